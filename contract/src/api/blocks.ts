@@ -1,0 +1,192 @@
+import { Type, type Static } from 'typebox';
+import { closed, Count, DomainQuery, Id, IdParams, Nullable, Page, paging, Timestamp } from '../common';
+import { route } from '../route';
+import { SyncReason } from './connections';
+
+export const BLOCK_KINDS = ['ip', 'range', 'device'] as const;
+export const BlockKind = Type.Enum(BLOCK_KINDS);
+export type BlockKind = Static<typeof BlockKind>;
+
+export const BlockSource = Type.Enum(['auto', 'manual']);
+export type BlockSource = Static<typeof BlockSource>;
+
+export const SYNC_STATES = ['pending', 'synced', 'failed', 'removing'] as const;
+export const SyncState = Type.Enum(SYNC_STATES);
+export type SyncState = Static<typeof SyncState>;
+
+export const MAX_MANUAL_BLOCKS = 5000;
+export const MAX_ALLOWLIST_ENTRIES = 500;
+export const MAX_IMPORT_BYTES = 1024 * 1024;
+
+const TypedValue = Type.String({ minLength: 1, maxLength: 100 });
+
+export const Block = Type.Object({
+  id: Id,
+  domainId: Id,
+  kind: BlockKind,
+  value: Type.String(),
+  source: BlockSource,
+  syncState: SyncState,
+  syncReason: Nullable(SyncReason),
+  platformRef: Nullable(Type.String()),
+  reason: Nullable(Type.String({ description: "An auto block's weightiest reason code" })),
+  visitorId: Nullable(Id),
+  expiresAt: Nullable(Timestamp),
+  createdAt: Timestamp,
+});
+export type Block = Static<typeof Block>;
+
+export const AllowlistEntry = Type.Object({
+  id: Id,
+  domainId: Id,
+  kind: BlockKind,
+  value: Type.String(),
+  note: Nullable(Type.String()),
+  createdAt: Timestamp,
+});
+export type AllowlistEntry = Static<typeof AllowlistEntry>;
+
+export const blockFieldErrors = [
+  'invalid_ip',
+  'invalid_range',
+  'invalid_device',
+  'range_too_wide',
+  'private_address',
+] as const;
+export type BlockValueFault = (typeof blockFieldErrors)[number];
+
+export const IMPORT_SKIP_CODES = [
+  'invalid_ip',
+  'invalid_range',
+  'range_too_wide',
+  'private_address',
+  'duplicate',
+  'allowlisted',
+  'too_many_blocks',
+] as const;
+export const ImportResult = Type.Object({
+  added: Type.Integer({ description: 'New blocks, and auto blocks made permanent' }),
+  madePermanent: Count,
+  values: Type.Array(Type.String(), { description: 'What was added, in canonical form' }),
+  skipped: Type.Array(Type.Object({ line: Count, code: Type.Enum(IMPORT_SKIP_CODES), text: Type.String() })),
+});
+export type ImportResult = Static<typeof ImportResult>;
+
+export const blockProblems = {
+  /** Carries `block`: the one that is equal to the value, or whose range holds it. */
+  duplicate_block: 409,
+  /** Carries `allowlistEntry`. */
+  allowlisted: 409,
+  too_many_blocks: 409,
+  allowlist_full: 409,
+  /** Carries `columns`. Repeat the import with one of their numbers as `column`. */
+  ambiguous_columns: 422,
+  no_addresses: 422,
+} as const;
+
+export const blockProblemDetails = {
+  block: Type.Optional(Block),
+  allowlistEntry: Type.Optional(AllowlistEntry),
+  columns: Type.Optional(Type.Array(Type.Object({ number: Count, name: Type.String() }))),
+};
+
+const ofBlock = { access: 'user', domainFrom: 'block', params: IdParams } as const;
+
+export const blockRoutes = {
+  listBlocks: route({
+    method: 'get',
+    path: '/blocks',
+    summary: 'Blocks, newest first',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({
+      domainId: Id,
+      kind: Type.Optional(BlockKind),
+      source: Type.Optional(BlockSource),
+      syncState: Type.Optional(SyncState),
+      q: Type.Optional(Type.String({ maxLength: 100, description: 'The start of a value, or an address in a range' })),
+      ...paging,
+    }),
+    response: Page(Block),
+  }),
+  createBlock: route({
+    method: 'post',
+    path: '/blocks',
+    summary: 'Block an address, a range or a device',
+    access: 'user',
+    domainFrom: 'body',
+    body: Type.Object({ domainId: Id, kind: BlockKind, value: TypedValue }, closed),
+    status: 201,
+    response: Block,
+  }),
+  makeBlockPermanent: route({
+    ...ofBlock,
+    method: 'post',
+    path: '/blocks/:id/permanent',
+    summary: 'Turn an auto block into a manual one, which neither ends nor rotates out',
+    response: Block,
+  }),
+  retryBlock: route({
+    ...ofBlock,
+    method: 'post',
+    path: '/blocks/:id/retry',
+    summary: 'Try a failed block again',
+    response: Block,
+  }),
+  deleteBlock: route({
+    ...ofBlock,
+    method: 'delete',
+    path: '/blocks/:id',
+    summary: 'Unblock. The block is `removing` until the platform confirms, and then gone',
+    status: 202,
+    response: Block,
+  }),
+  importBlocks: route({
+    method: 'post',
+    path: '/blocks/import',
+    summary: 'Block every address and range in a list or table of up to 1 MB',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({ domainId: Id, column: Type.Optional(Type.Integer({ minimum: 1, maximum: 1000 })) }),
+    consumes: 'text/csv',
+    body: Type.String(),
+    response: ImportResult,
+  }),
+  listAllowlist: route({
+    method: 'get',
+    path: '/allowlist',
+    summary: 'What is never scored as fake or blocked, newest first',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({ ...DomainQuery.properties, ...paging }),
+    response: Page(AllowlistEntry),
+  }),
+  createAllowlistEntry: route({
+    method: 'post',
+    path: '/allowlist',
+    summary: 'Always allow an address, a range or a device. Blocks make way for it',
+    access: 'user',
+    domainFrom: 'body',
+    body: Type.Object(
+      { domainId: Id, kind: BlockKind, value: TypedValue, note: Type.Optional(Type.String({ maxLength: 80 })) },
+      closed,
+    ),
+    status: 201,
+    response: AllowlistEntry,
+  }),
+  deleteAllowlistEntry: route({
+    method: 'delete',
+    path: '/allowlist/:id',
+    summary: 'Take an entry off the allowlist',
+    access: 'user',
+    domainFrom: 'allowlistEntry',
+    params: IdParams,
+  }),
+  getMyAddress: route({
+    method: 'get',
+    path: '/me/address',
+    summary: "The caller's own address as an allowlist value: an IPv4 address, or an IPv6 /64",
+    access: 'user',
+    response: Type.Object({ kind: BlockKind, value: Type.String() }),
+  }),
+};

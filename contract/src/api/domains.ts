@@ -1,0 +1,134 @@
+import { Type, type Static } from 'typebox';
+import { closed, Id, IdParams, Nullable, Page, paging, Timestamp } from '../common';
+import { route } from '../route';
+
+export const THRESHOLD = { min: 50, max: 95, default: 70 } as const;
+export const MAX_DOMAINS = 200;
+
+const Hostname = Type.String({ minLength: 1, maxLength: 2000 });
+const DisplayName = Type.String({ minLength: 1, maxLength: 80, pattern: '\\S' });
+const TimeZone = Type.String({ minLength: 1, maxLength: 64, description: 'An IANA name' });
+export const FraudThreshold = Type.Integer({ minimum: THRESHOLD.min, maximum: THRESHOLD.max });
+const BlockDays = Type.Integer({
+  minimum: 1,
+  maximum: 365,
+  description: 'An auto block ends this long after the last offence',
+});
+
+/** The advertiser's own rules. Null or false switches one off. */
+export const DomainRules = Type.Object(
+  {
+    clickLimit: Nullable(
+      Type.Object(
+        {
+          clicks: Type.Integer({ minimum: 1, maximum: 20, description: 'Clicks past this many are fake' }),
+          hours: Type.Integer({ minimum: 1, maximum: 720 }),
+        },
+        closed,
+      ),
+    ),
+    countries: Nullable(
+      Type.Array(Type.String({ pattern: '^[A-Z]{2}$' }), { minItems: 1, maxItems: 250, uniqueItems: true }),
+    ),
+    vpnIsFake: Type.Boolean(),
+  },
+  closed,
+);
+export type DomainRules = Static<typeof DomainRules>;
+
+export const Domain = Type.Object({
+  id: Id,
+  userId: Id,
+  hostname: Type.String(),
+  displayName: Type.String(),
+  verified: Type.Boolean(),
+  autoBlock: Type.Boolean(),
+  fraudThreshold: FraudThreshold,
+  blockDays: BlockDays,
+  rules: DomainRules,
+  holdout: Type.Boolean({ description: 'Leave a random tenth of offenders unblocked, to measure what blocks save' }),
+  timeZone: TimeZone,
+  reportTimeZone: Type.String({ description: "Where days begin: the ad account's zone, or else the domain's" }),
+  siteKey: Type.String(),
+  snippet: Type.String(),
+  proxyMisconfigured: Type.Boolean({ description: "Hits arrive only from private addresses or the server's proxies" }),
+  createdAt: Timestamp,
+});
+export type Domain = Static<typeof Domain>;
+
+export const domainProblems = {
+  duplicate_domain: 409,
+  too_many_domains: 409,
+  /** Carries `leftBehind`. Repeat the call with `force=true` to go ahead anyway. */
+  cleanup_needs_reconnect: 409,
+} as const;
+
+export const domainRoutes = {
+  listDomains: route({
+    method: 'get',
+    path: '/domains',
+    summary: "The user's domains, oldest first",
+    access: 'user',
+    query: Type.Object(paging),
+    response: Page(Domain),
+  }),
+  createDomain: route({
+    method: 'post',
+    path: '/domains',
+    summary: 'Add a domain',
+    access: 'user',
+    body: Type.Object({ hostname: Hostname, displayName: DisplayName, timeZone: Type.Optional(TimeZone) }, closed),
+    status: 201,
+    response: Domain,
+  }),
+  getDomain: route({
+    method: 'get',
+    path: '/domains/:id',
+    summary: 'One domain',
+    access: 'user',
+    domainFrom: 'domain',
+    params: IdParams,
+    response: Domain,
+  }),
+  updateDomain: route({
+    method: 'patch',
+    path: '/domains/:id',
+    summary: 'Change a domain. A new hostname must be verified again',
+    access: 'user',
+    domainFrom: 'domain',
+    params: IdParams,
+    body: Type.Object(
+      {
+        hostname: Type.Optional(Hostname),
+        displayName: Type.Optional(DisplayName),
+        timeZone: Type.Optional(TimeZone),
+        autoBlock: Type.Optional(Type.Boolean()),
+        fraudThreshold: Type.Optional(FraudThreshold),
+        blockDays: Type.Optional(BlockDays),
+        rules: Type.Optional(DomainRules),
+        holdout: Type.Optional(Type.Boolean()),
+      },
+      closed,
+    ),
+    response: Domain,
+  }),
+  deleteDomain: route({
+    method: 'delete',
+    path: '/domains/:id',
+    summary: 'Delete a domain: its entries leave the ad platforms first, then its records go',
+    access: 'user',
+    domainFrom: 'domain',
+    params: IdParams,
+    query: Type.Object({ force: Type.Optional(Type.Boolean()) }),
+    status: 202,
+  }),
+  verifyDomain: route({
+    method: 'post',
+    path: '/domains/:id/verify',
+    summary: 'Whether the first hit has arrived',
+    access: 'user',
+    domainFrom: 'domain',
+    params: IdParams,
+    response: Type.Object({ verified: Type.Boolean() }),
+  }),
+};

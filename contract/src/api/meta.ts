@@ -1,0 +1,2 @@
+export const metaProblems = {} as const;
+export const metaRoutes = {};

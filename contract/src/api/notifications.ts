@@ -1,0 +1,95 @@
+import { Type, type Static } from 'typebox';
+import { closed, Count, Id, IdParams, Page, paging, Timestamp } from '../common';
+import { route } from '../route';
+
+export const NOTIFICATION_KINDS = [
+  'lead',
+  'blockAdded',
+  'blocksRotated',
+  'syncFailed',
+  'connectionExpired',
+  'connectionExpiring',
+  'trackerQuiet',
+  'fraudSpike',
+  'quotaSpent',
+] as const;
+export const NotificationKind = Type.Enum(NOTIFICATION_KINDS);
+export type NotificationKind = Static<typeof NotificationKind>;
+
+/** The Android channel that the app creates and the server sends to. */
+export const PUSH_CHANNEL = 'alerts';
+
+const target = {
+  kind: NotificationKind,
+  domainId: Id,
+  targetId: Type.String({
+    description:
+      'The lead (lead), visitor (blockAdded), block (syncFailed) or connection (connectionExpired, connectionExpiring); otherwise the domain',
+  }),
+};
+
+export const Notification = Type.Object({
+  id: Id,
+  userId: Id,
+  ...target,
+  title: Type.String(),
+  body: Type.String(),
+  read: Type.Boolean(),
+  createdAt: Timestamp,
+});
+export type Notification = Static<typeof Notification>;
+
+/** The `data` of a push. */
+export const PushData = Type.Object({ notificationId: Id, ...target });
+export type PushData = Static<typeof PushData>;
+
+const Unread = Type.Object({ unread: Count });
+
+export const notificationRoutes = {
+  listNotifications: route({
+    method: 'get',
+    path: '/notifications',
+    summary: "Notifications, newest first, in the user's language",
+    access: 'user',
+    query: Type.Object({ filter: Type.Optional(Type.Enum(['all', 'unread'])), ...paging }),
+    response: Type.Object({ ...Page(Notification).properties, ...Unread.properties }),
+  }),
+  getUnreadCount: route({
+    method: 'get',
+    path: '/notifications/unread',
+    summary: 'How many notifications are unread',
+    access: 'user',
+    response: Unread,
+  }),
+  readAllNotifications: route({
+    method: 'post',
+    path: '/notifications/read',
+    summary: 'Mark every notification read',
+    access: 'user',
+    response: Unread,
+  }),
+  readNotification: route({
+    method: 'post',
+    path: '/notifications/:id/read',
+    summary: 'Mark one notification read',
+    access: 'user',
+    params: IdParams,
+    response: Unread,
+  }),
+  registerPushToken: route({
+    method: 'put',
+    path: '/push-token',
+    summary: 'Send pushes to this phone for as long as this sign-in lasts',
+    access: 'user',
+    body: Type.Object(
+      { pushToken: Type.String({ maxLength: 200, pattern: '^Expo(nent)?PushToken\\[[\\w.:-]+\\]$' }) },
+      closed,
+    ),
+  }),
+  removePushToken: route({
+    method: 'delete',
+    path: '/push-token',
+    summary: 'Stop pushes to this phone',
+    access: 'user',
+  }),
+};

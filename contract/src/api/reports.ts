@@ -1,0 +1,2 @@
+export const reportFieldErrors = [] as const;
+export const reportRoutes = {};

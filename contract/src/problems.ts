@@ -1,0 +1,43 @@
+import { Type, type Static } from 'typebox';
+import { accountProblems } from './api/accounts';
+import { blockProblemDetails, blockProblems } from './api/blocks';
+import { connectionProblemDetails, connectionProblems } from './api/connections';
+import { domainProblems } from './api/domains';
+import { metaProblems } from './api/meta';
+import { FIELD_ERROR_CODES } from './field-errors';
+
+/** Every stable error code, with its HTTP status. */
+export const PROBLEM_STATUS = {
+  malformed_request: 400,
+  unauthorized: 401,
+  plan_required: 403,
+  wrong_origin: 403,
+  not_found: 404,
+  unknown_site: 404,
+  too_large: 413,
+  unsupported_media_type: 415,
+  invalid_input: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  unavailable: 503,
+  ...accountProblems,
+  ...domainProblems,
+  ...blockProblems,
+  ...connectionProblems,
+  ...metaProblems,
+} as const;
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+/** An RFC 9457 problem document. */
+export const Problem = Type.Object({
+  type: Type.String(),
+  title: Type.String(),
+  status: Type.Integer(),
+  code: Type.String(),
+  detail: Type.Optional(Type.String()),
+  errors: Type.Optional(Type.Array(Type.Object({ field: Type.String(), code: Type.Enum(FIELD_ERROR_CODES) }))),
+  retryAfterSeconds: Type.Optional(Type.Integer()),
+  ...blockProblemDetails,
+  ...connectionProblemDetails,
+});
+export type Problem = Static<typeof Problem>;

@@ -1,0 +1,35 @@
+import type { TObject, TSchema } from 'typebox';
+
+/**
+ * Where a route names its domain: a `domainId` in the query or the body, or the record that `:id` points to.
+ * The server's one access check reads this.
+ */
+export type DomainSource = 'query' | 'body' | 'domain' | 'block' | 'allowlistEntry' | 'connection' | 'lead';
+
+export interface RouteDefinition {
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** Below `/api`, in Express's notation. */
+  path: string;
+  summary: string;
+  /** `user` needs a bearer token, and `enterprise` that plan as well. */
+  access: 'public' | 'user' | 'enterprise';
+  domainFrom?: DomainSource;
+  params?: TObject;
+  query?: TObject;
+  body?: TSchema;
+  /** The body is text of this type instead of JSON. */
+  consumes?: 'text/csv';
+  /** Defaults to 200 with a response, and to 204 without. */
+  status?: 201 | 202 | 302;
+  response?: TSchema;
+  /** The answer is a document of this type instead of JSON. */
+  produces?: 'text/csv' | 'text/html' | 'text/plain';
+}
+
+export function route<const Definition extends RouteDefinition>(definition: Definition): Definition {
+  return definition;
+}
+
+export function successStatus({ status, response, produces }: RouteDefinition): number {
+  return status ?? (response || produces ? 200 : 204);
+}

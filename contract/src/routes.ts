@@ -1,0 +1,53 @@
+import type { Static, TSchema } from 'typebox';
+import { accountRoutes } from './api/accounts';
+import { blockRoutes } from './api/blocks';
+import { connectionRoutes } from './api/connections';
+import { domainRoutes } from './api/domains';
+import { evidenceRoutes } from './api/evidence';
+import { leadRoutes } from './api/leads';
+import { metaRoutes } from './api/meta';
+import { networkRoutes } from './api/network';
+import { notificationRoutes } from './api/notifications';
+import { reportRoutes } from './api/reports';
+import { scoringRoutes } from './api/scoring';
+import { visitorRoutes } from './api/visitors';
+
+/** The whole API, by operation name. */
+export const routes = {
+  ...accountRoutes,
+  ...domainRoutes,
+  ...reportRoutes,
+  ...visitorRoutes,
+  ...evidenceRoutes,
+  ...scoringRoutes,
+  ...blockRoutes,
+  ...connectionRoutes,
+  ...metaRoutes,
+  ...leadRoutes,
+  ...notificationRoutes,
+  ...networkRoutes,
+};
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+
+type Part<Name extends RouteName, Key extends string> =
+  Routes[Name] extends Record<Key, infer Schema extends TSchema> ? Static<Schema> : undefined;
+
+export type RouteParams<Name extends RouteName> = Part<Name, 'params'>;
+export type RouteQuery<Name extends RouteName> = Part<Name, 'query'>;
+export type RouteBody<Name extends RouteName> = Part<Name, 'body'>;
+export type RouteResponse<Name extends RouteName> = Part<Name, 'response'>;
+
+/** What a caller passes: those of `params`, `query` and `body` that the route has. */
+export type RouteInput<Name extends RouteName> = {
+  [Key in keyof Routes[Name] & ('params' | 'query' | 'body')]: Part<Name, Key>;
+};
+
+/** The route's address below `/api`, with its parameters and query filled in. */
+export function pathOf(name: RouteName, input: { params?: object; query?: object } = {}): string {
+  const params = new Map(Object.entries(input.params ?? {}));
+  const path = routes[name].path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(String(params.get(key))));
+  const pairs = Object.entries(input.query ?? {}).filter(([, value]) => value !== undefined);
+  const query = new URLSearchParams(pairs.map(([key, value]) => [key, String(value)])).toString();
+  return query ? `${path}?${query}` : path;
+}

@@ -1,0 +1,54 @@
+import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+import type { RangeName } from '../common';
+
+/** Calendar days as `YYYY-MM-DD`, both ends included. */
+export interface DaySpan {
+  from: string;
+  to: string;
+}
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+const DAYS_IN_RANGE = { today: 1, '7d': 7, '14d': 14, '30d': 30 } as const;
+
+/** The zone's proper spelling, or null when no zone has that name. */
+export function canonicalTimeZone(name: string): string | null {
+  const wanted = name.trim().toLowerCase();
+  return moment.tz.names().find((known) => known.toLowerCase() === wanted) ?? null;
+}
+
+export function dayOf(instant: Date, timeZone: string): string {
+  return moment.tz(instant, timeZone).format(DAY_FORMAT);
+}
+
+export function startOfDay(day: string, timeZone: string): Date {
+  return moment.tz(day, DAY_FORMAT, timeZone).toDate();
+}
+
+export function addDays(day: string, count: number): string {
+  return moment.utc(day, DAY_FORMAT).add(count, 'days').format(DAY_FORMAT);
+}
+
+export function countDays({ from, to }: DaySpan): number {
+  return moment.utc(to, DAY_FORMAT).diff(moment.utc(from, DAY_FORMAT), 'days') + 1;
+}
+
+export function listDays(span: DaySpan): string[] {
+  return Array.from({ length: countDays(span) }, (_, index) => addDays(span.from, index));
+}
+
+export function spanOfRange(range: RangeName, now: Date, timeZone: string): DaySpan {
+  const today = dayOf(now, timeZone);
+  if (range === 'yesterday') return { from: addDays(today, -1), to: addDays(today, -1) };
+  if (range === 'month') return { from: `${today.slice(0, 8)}01`, to: today };
+  return { from: addDays(today, 1 - DAYS_IN_RANGE[range]), to: today };
+}
+
+/** As many days again, ending the day before the span begins. */
+export function previousSpan(span: DaySpan): DaySpan {
+  return { from: addDays(span.from, -countDays(span)), to: addDays(span.from, -1) };
+}
+
+/** The span as instants: `start` is inside it, and `end` is the first one after. */
+export function boundsOfSpan({ from, to }: DaySpan, timeZone: string): { start: Date; end: Date } {
+  return { start: startOfDay(from, timeZone), end: startOfDay(addDays(to, 1), timeZone) };
+}
