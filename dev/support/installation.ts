@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import type { Domain, Locale, Plan, RouteBody, SignIn } from '@clickweir/contract';
+import { createUser } from '../../server/src/accounts/commands';
+import type { Parts } from '../../server/src/parts';
+import { randomToken } from '../../server/src/secrets';
+import type { StandIns } from '../stand-ins';
+import { apiClient, type ApiClient } from './api-client';
+
+export const TEST_PASSWORD = 'clickweir-dev';
+
+/** The environment of a server on loopback whose every outside service is a stand-in. */
+export function localEnvironment(databaseUrl: string, port: number, standIns: StandIns): Record<string, string> {
+  return {
+    ...standIns.settings,
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: String(port),
+    PUBLIC_URL: `http://localhost:${port}`,
+    SECRET_KEY: randomToken(),
+    TRUST_PROXY: 'loopback',
+    SIGN_UP: 'open',
+    NETWORK_LISTS_REFRESH: 'off',
+  };
+}
+
+export interface SignedInUser extends SignIn, ApiClient {
+  addDomain(body?: Partial<RouteBody<'createDomain'>>): Promise<Domain>;
+}
+
+export interface UserChoices {
+  email?: string;
+  plan?: Plan;
+  locale?: Locale;
+}
+
+/** Makes a user as the admin command does, and signs them in through the API. */
+export async function addUser(parts: Parts, serverUrl: string, choices: UserChoices = {}): Promise<SignedInUser> {
+  const { email = `${randomUUID()}@clickweir.example`, plan = 'pro', locale = 'en' } = choices;
+  await createUser(parts, email, { plan, locale, password: TEST_PASSWORD });
+  const signIn = await apiClient(serverUrl).call('login', { body: { email, password: TEST_PASSWORD } });
+  const api = apiClient(serverUrl, signIn.token);
+  return {
+    ...signIn,
+    ...api,
+    addDomain: (body) => api.call('createDomain', { body: { hostname: 'shop.example', displayName: 'Shop', ...body } }),
+  };
+}

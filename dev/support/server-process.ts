@@ -1,0 +1,62 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { tmpdir } from 'node:os';
+import { text } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { freePort } from './listen';
+
+export interface ServerProcess {
+  url: string;
+  process: ChildProcess;
+  /** Resolves with the exit code once the process has ended. */
+  stop(signal?: 'SIGTERM' | 'SIGKILL'): Promise<number | null>;
+}
+
+/** Starts a file of the production build with these settings alone: it runs where no `.env` lies. */
+export function spawnBuilt(
+  file: 'main' | 'admin',
+  environment: Record<string, string>,
+  args: string[] = [],
+  stdio: 'pipe' | 'inherit' = 'inherit',
+): ChildProcess {
+  const path = fileURLToPath(new URL(`../../server/dist/${file}.js`, import.meta.url));
+  return spawn(process.execPath, [path, ...args], {
+    env: { LOG_LEVEL: 'error', ...environment },
+    cwd: tmpdir(),
+    stdio,
+  });
+}
+
+/** The production build in a process of its own, on `port` or a free one. Needs `npm run build`. */
+export async function startServerProcess(environment: Record<string, string>, port?: number): Promise<ServerProcess> {
+  const PORT = String(port ?? (await freePort()));
+  const child = spawnBuilt('main', { ...environment, PORT });
+  const exited = once(child, 'exit');
+  const url = `http://127.0.0.1:${PORT}`;
+  while (!(await fetch(`${url}/healthz`).catch(() => null))?.ok) {
+    if (child.exitCode !== null || child.signalCode !== null) throw new Error('The server stopped while starting.');
+    await sleep(50);
+  }
+  return {
+    url,
+    process: child,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exited;
+      return child.exitCode;
+    },
+  };
+}
+
+export async function runAdmin(
+  environment: Record<string, string>,
+  args: string[],
+  input = '',
+): Promise<{ code: number | null; output: string }> {
+  const child = spawnBuilt('admin', environment, args, 'pipe');
+  child.stdin?.end(input);
+  const printed = Promise.all([child.stdout, child.stderr].map((stream) => (stream ? text(stream) : '')));
+  await once(child, 'close');
+  return { code: child.exitCode, output: (await printed).join('') };
+}

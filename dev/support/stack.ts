@@ -1,0 +1,67 @@
+import { migrate } from '../../server/src/db/migrate';
+import { createLog } from '../../server/src/log';
+import { createParts, type Parts } from '../../server/src/parts';
+import { createServer } from '../../server/src/server';
+import { readSettings } from '../../server/src/settings';
+import { startStandIns, type StandIns } from '../stand-ins';
+import { apiClient, type ApiClient } from './api-client';
+import { createScratchDatabase } from './database';
+import { addUser, localEnvironment, type SignedInUser, type UserChoices } from './installation';
+import { freePort } from './listen';
+import { runDueJobs, runJob } from './run-jobs';
+
+export interface StackOptions {
+  purpose?: 'test' | 'bench';
+  settings?: Record<string, string>;
+  /** With a clock among them no worker runs, and jobs wait for `runDueJobs`. */
+  parts?: Partial<Parts>;
+}
+
+export interface Stack extends Omit<StandIns, 'settings'> {
+  url: string;
+  /** What another process needs to join this installation. */
+  environment: Record<string, string>;
+  parts: Parts;
+  logLines: string[];
+  anonymous: ApiClient;
+  addUser(choices?: UserChoices): Promise<SignedInUser>;
+  runJob(name: string, payload?: object): Promise<void>;
+  runDueJobs(): Promise<void>;
+}
+
+/** A whole installation in this process: a database of its own, the stand-ins, and the real server. */
+export async function startStack({ purpose = 'test', settings, parts: given }: StackOptions = {}): Promise<Stack> {
+  const database = await createScratchDatabase(purpose);
+  const [standIns, port] = await Promise.all([startStandIns(), freePort(), migrate(database.url)]);
+  const environment = {
+    ...localEnvironment(database.url, port, standIns),
+    ...(given?.clock && { ROLES: 'collector,api' }),
+    ...settings,
+  };
+  const logLines: string[] = [];
+  const log = createLog('debug', {
+    write(line) {
+      logLines.push(line);
+      if (line.startsWith('{"level":50')) console.error(line);
+    },
+  });
+  const parts = createParts(readSettings(environment), { log, ...given });
+  const server = await createServer(parts);
+  const url = parts.settings.PUBLIC_URL;
+  return {
+    ...standIns,
+    url,
+    environment,
+    parts,
+    logLines,
+    anonymous: apiClient(url),
+    addUser: (choices) => addUser(parts, url, choices),
+    runJob: (name, payload) => runJob(parts, name, payload),
+    runDueJobs: () => runDueJobs(parts),
+    async stop() {
+      await server.stop();
+      await Promise.all([standIns.stop(), parts.db.close()]);
+      await database.drop();
+    },
+  };
+}

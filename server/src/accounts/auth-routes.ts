@@ -1,0 +1,66 @@
+import { handle } from '../http/handler';
+import { ApiError } from '../http/problem';
+import type { Parts } from '../parts';
+import { requestChallenge } from './challenge-mail';
+import { redeemChallenge, type ChallengeRow } from './challenges';
+import { changePassword } from './change-password';
+import { limitGuesses, limitMails } from './limits';
+import { findUserByEmail, users, type UserRow } from './model';
+import { hashPassword, isPassword } from './passwords';
+import { signIns, startSignIn, thisSignIn } from './sign-ins';
+
+/** The user whose mail answered the challenge. A sign-up creates them, unless the address has an account by now. */
+async function ownerOf({ db, clock }: Parts, { purpose, email, locale, passwordHash }: ChallengeRow): Promise<UserRow> {
+  if (purpose === 'signUp') {
+    await users(db).bulkCreate([{ email, locale, passwordHash, createdAt: clock.now() }], { ignoreDuplicates: true });
+  }
+  const user = await findUserByEmail(db, email);
+  if (!user) throw new ApiError('invalid_link');
+  return user;
+}
+
+export const authHandlers = [
+  handle('getSignInOptions', ({ settings }) => ({ signUpOpen: settings.SIGN_UP === 'open' })),
+
+  handle('signUp', async (parts, { body: { email, password, locale }, request }) => {
+    if (parts.settings.SIGN_UP !== 'open') throw new ApiError('sign_up_closed');
+    await limitMails(parts, request, email);
+    await requestChallenge(parts, { purpose: 'signUp', email, locale, passwordHash: await hashPassword(password) });
+  }),
+
+  handle('login', (parts, { body: { email, password }, request }) =>
+    limitGuesses(parts, request, email, async () => {
+      const user = await findUserByEmail(parts.db, email);
+      if (!(await isPassword(user?.passwordHash, password)) || !user) throw new ApiError('invalid_credentials');
+      return startSignIn(parts, user);
+    }),
+  ),
+
+  handle('requestLink', async (parts, { body: { email }, request }) => {
+    await limitMails(parts, request, email);
+    await requestChallenge(parts, { purpose: 'signIn', email });
+  }),
+
+  handle('redeemLink', (parts, { body, request }) =>
+    limitGuesses(parts, request, body.email, async () => {
+      const challenge = await redeemChallenge(parts, body, ['signUp', 'signIn']);
+      return startSignIn(parts, await ownerOf(parts, challenge));
+    }),
+  ),
+
+  handle('requestPasswordReset', async (parts, { body: { email }, request }) => {
+    await limitMails(parts, request, email);
+    await requestChallenge(parts, { purpose: 'reset', email });
+  }),
+
+  handle('resetPassword', (parts, { body, request }) =>
+    limitGuesses(parts, request, body.email, async () => {
+      const challenge = await redeemChallenge(parts, body, ['reset']);
+      return changePassword(parts, await ownerOf(parts, challenge), body.password);
+    }),
+  ),
+
+  handle('logout', async ({ db }, { request }) => {
+    await signIns(db).destroy({ where: thisSignIn(request) });
+  }),
+];

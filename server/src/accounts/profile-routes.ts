@@ -1,0 +1,27 @@
+import { handle } from '../http/handler';
+import { invalidField } from '../http/problem';
+import { changePassword } from './change-password';
+import { beginAccountDeletion } from './deletion';
+import { limitGuesses } from './limits';
+import { presentUser, users } from './model';
+import { isPassword } from './passwords';
+
+export const profileHandlers = [
+  handle('getMe', (_parts, { user }) => presentUser(user)),
+
+  handle('updateMe', async ({ db }, { user, body }) => {
+    await users(db).update(body, { where: { id: user.id } });
+    return presentUser({ ...user, ...body });
+  }),
+
+  handle('changePassword', (parts, { user, body, request }) =>
+    limitGuesses(parts, request, user.email, async () => {
+      if (!(await isPassword(user.passwordHash, body.currentPassword))) {
+        throw invalidField('currentPassword', 'wrong_password');
+      }
+      return changePassword(parts, user, body.newPassword);
+    }),
+  ),
+
+  handle('deleteMe', (parts, { user }) => beginAccountDeletion(parts, user)),
+];

@@ -1,0 +1,44 @@
+import { Logger, runMigrations } from 'graphile-worker';
+import type { Sequelize, Transaction } from 'sequelize';
+import { Umzug, type UmzugStorage } from 'umzug';
+import { withMaintenanceConnection } from './connect';
+import { migrations } from './migrations';
+import { execute, select } from './sql';
+
+/** Records each migration in the transaction that runs it, which umzug's own storage cannot do. */
+function storageIn(db: Sequelize, transaction: Transaction): UmzugStorage {
+  return {
+    async executed() {
+      const rows = await select<{ name: string }>(db, 'select name from migrations', undefined, transaction);
+      const unknown = rows.find(({ name }) => !(name in migrations));
+      if (unknown)
+        throw new Error(`The database was migrated by a newer Clickweir (${unknown.name}); upgrade this one.`);
+      return rows.map(({ name }) => name);
+    },
+    async logMigration({ name }) {
+      await execute(db, 'insert into migrations (name) values ($name)', { name }, transaction);
+    },
+    async unlogMigration({ name }) {
+      await execute(db, 'delete from migrations where name = $name', { name }, transaction);
+    },
+  };
+}
+
+/** Brings the schema up to date, all or nothing. Processes that start together take turns. */
+export function migrate(url: string): Promise<void> {
+  return withMaintenanceConnection(url, (db) =>
+    db.transaction(async (transaction) => {
+      await db.query("select pg_advisory_xact_lock(hashtext('clickweir migrations'))", { transaction });
+      await runMigrations({ connectionString: url, logger: new Logger(() => () => undefined) });
+      await db.query('create table if not exists migrations (name text primary key)', { transaction });
+      await new Umzug({
+        migrations: Object.entries(migrations).map(([name, sql]) => ({
+          name,
+          up: () => db.query(sql, { transaction }),
+        })),
+        storage: storageIn(db, transaction),
+        logger: undefined,
+      }).up();
+    }),
+  );
+}

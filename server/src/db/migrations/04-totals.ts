@@ -1,0 +1,1 @@
+export const totalsSchema = `select 1`;

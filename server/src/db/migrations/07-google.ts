@@ -1,0 +1,1 @@
+export const googleSchema = `select 1`;

@@ -1,0 +1,1 @@
+export const networkSchema = `select 1`;

@@ -1,0 +1,1 @@
+export const alertsSchema = `select 1`;

@@ -1,0 +1,28 @@
+import { accountsSchema } from './01-accounts';
+import { domainsSchema } from './02-domains';
+import { trafficSchema } from './03-traffic';
+import { totalsSchema } from './04-totals';
+import { blocksSchema } from './05-blocks';
+import { connectionsSchema } from './06-connections';
+import { googleSchema } from './07-google';
+import { metaSchema } from './08-meta';
+import { networkSchema } from './09-network';
+import { notificationsSchema } from './10-notifications';
+import { alertsSchema } from './11-alerts';
+import { scoringSchema } from './12-scoring';
+
+/** Run in this order. A released migration never changes: add a new one. */
+export const migrations: Record<string, string> = {
+  '01-accounts': accountsSchema,
+  '02-domains': domainsSchema,
+  '03-traffic': trafficSchema,
+  '04-totals': totalsSchema,
+  '05-blocks': blocksSchema,
+  '06-connections': connectionsSchema,
+  '07-google': googleSchema,
+  '08-meta': metaSchema,
+  '09-network': networkSchema,
+  '10-notifications': notificationsSchema,
+  '11-alerts': alertsSchema,
+  '12-scoring': scoringSchema,
+};

@@ -1,0 +1,74 @@
+import { canonicalTimeZone, MAX_DOMAINS, type RouteBody } from '@clickweir/contract';
+import { UniqueConstraintError } from 'sequelize';
+import { findLeftBehind } from '../connections/release';
+import { handle } from '../http/handler';
+import { pageByCreation } from '../http/paging';
+import { ApiError, invalidField } from '../http/problem';
+import { refreshReportTimeZone } from '../totals/time-zone';
+import { beginDomainDeletion } from './deletion';
+import { bareHostname } from './hostname';
+import { domains } from './model';
+import { presentDomain } from './present';
+
+/** The typed fields in the form in which they are stored. */
+function cleaned<Typed extends RouteBody<'updateDomain'>>(typed: Typed): Typed {
+  const hostname = typed.hostname && bareHostname(typed.hostname);
+  if (hostname === null) throw invalidField('hostname', 'invalid_hostname');
+  const timeZone = typed.timeZone && canonicalTimeZone(typed.timeZone);
+  if (timeZone === null) throw invalidField('timeZone', 'invalid_time_zone');
+  const displayName = typed.displayName?.replace(/\s+/g, ' ').trim();
+  return {
+    ...typed,
+    ...(hostname && { hostname }),
+    ...(timeZone && { timeZone }),
+    ...(displayName && { displayName }),
+  };
+}
+
+function refuseDuplicate(error: unknown): never {
+  throw error instanceof UniqueConstraintError ? new ApiError('duplicate_domain') : error;
+}
+
+export const domainHandlers = [
+  handle('listDomains', async ({ db, settings }, { user, query }) => {
+    const page = await pageByCreation({ limit: MAX_DOMAINS, ...query }, 'ASC', ({ after, ...slice }) =>
+      domains(db).findAll({ where: { ...after, userId: user.id, deletingSince: null }, ...slice, raw: true }),
+    );
+    return { ...page, items: page.items.map((row) => presentDomain(settings, row)) };
+  }),
+
+  handle('createDomain', async ({ db, clock, settings }, { user, body }) => {
+    const { timeZone = 'UTC', ...names } = cleaned(body);
+    if ((await domains(db).count({ where: { userId: user.id, deletingSince: null } })) >= MAX_DOMAINS) {
+      throw new ApiError('too_many_domains', { detail: `An account holds at most ${MAX_DOMAINS} domains.` });
+    }
+    const domain = await domains(db)
+      .create({ ...names, userId: user.id, timeZone, reportTimeZone: timeZone, createdAt: clock.now() })
+      .catch(refuseDuplicate);
+    return presentDomain(settings, domain.get());
+  }),
+
+  handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
+
+  handle('updateDomain', (parts, { domain, body }) => {
+    const changes = cleaned(body);
+    const moved = changes.hostname !== undefined && changes.hostname !== domain.hostname;
+    return parts.db.transaction(async (transaction) => {
+      const thisDomain = { where: { id: domain.id }, transaction };
+      await domains(parts.db)
+        .update({ ...changes, ...(moved && { verified: false }) }, thisDomain)
+        .catch(refuseDuplicate);
+      if (changes.timeZone) await refreshReportTimeZone(parts, domain.id, transaction);
+      const changed = await domains(parts.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
+      return presentDomain(parts.settings, changed);
+    });
+  }),
+
+  handle('deleteDomain', async (parts, { domain, query }) => {
+    const leftBehind = query.force ? [] : await findLeftBehind(parts, domain.id);
+    if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
+    await parts.db.transaction((transaction) => beginDomainDeletion(parts, domain.id, transaction));
+  }),
+
+  handle('verifyDomain', (_parts, { domain }) => ({ verified: domain.verified })),
+];

@@ -1,0 +1,85 @@
+import { routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import cors from 'cors';
+import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import { once, sortBy } from 'lodash-es';
+import { promisify } from 'node:util';
+import type { UserRow } from '../accounts/model';
+import type { Parts } from '../parts';
+import { authenticate, authorizeDomain, type NamedIds } from './access';
+import type { Handler } from './handler';
+import { answerOnce, findFirstAnswer, idempotencyKeyOf } from './idempotency';
+import { describeApi } from './openapi';
+import { ApiError } from './problem';
+import { validator } from './validate';
+
+// The route says what its body is, so the Content-Type only chooses the character set.
+const readJson = promisify(express.json({ limit: '64kb', type: () => true }));
+const readText = promisify(express.text({ limit: '1mb', type: () => true }));
+
+function inputReader(route: RouteDefinition): (request: Request, response: Response) => Promise<NamedIds> {
+  const [params, query, body] = (['params', 'query', 'body'] as const).map((part) => {
+    const schema = route[part];
+    return schema && once(() => validator(schema, part));
+  });
+  return async (request, response) => {
+    if (body) await (route.consumes ? readText : readJson)(request, response);
+    return {
+      params: params?.()({ ...request.params }),
+      query: query?.()({ ...request.query }),
+      body: body?.()(request.body ?? (route.consumes ? '' : {})),
+    } as NamedIds;
+  };
+}
+
+function serve(parts: Parts, handler: Handler): RequestHandler {
+  const route: RouteDefinition = routes[handler.name];
+  const readInput = inputReader(route);
+
+  async function answer(request: Request, response: Response, user?: UserRow): Promise<unknown> {
+    const input = await readInput(request, response);
+    const call = { ...input, user, request, response };
+    if (!user || !route.domainFrom) return handler.run(parts, call as never);
+
+    const key = idempotencyKeyOf(request);
+    const first = key && (await findFirstAnswer(parts, user.id, key));
+    if (first) return first.body;
+    const domain = await authorizeDomain(parts, user, route.domainFrom, input);
+    const work = (): unknown => handler.run(parts, { ...call, domain } as never);
+    return key ? answerOnce(parts, domain, key, work) : work();
+  }
+
+  return async (request, response) => {
+    const started = performance.now();
+    // The route's name stands in for the address, whose query can hold codes and search terms.
+    response.on('close', () => {
+      const milliseconds = Math.round(performance.now() - started);
+      parts.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
+    });
+    const user = route.access === 'public' ? undefined : await authenticate(parts, route, request);
+    const body = await answer(request, response, user);
+    if (response.headersSent) return;
+    response.status(successStatus(route));
+    if (route.response) response.json(body);
+    else response.end();
+  };
+}
+
+export function apiRouter(parts: Parts, handlers: Handler[]): Router {
+  // Any origin may call: the only credential is a bearer token, which a browser never adds by itself.
+  const router = Router().use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
+  router.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  router.get('/openapi.json', (_request, response) => {
+    response.json(describeApi(parts.settings.PUBLIC_URL));
+  });
+  // Fixed paths go first, so that `/blocks/import` is never taken for `/blocks/:id`.
+  for (const handler of sortBy(handlers, ({ name }) => routes[name].path.includes(':'))) {
+    const { method, path } = routes[handler.name];
+    router[method](path, serve(parts, handler));
+  }
+  return router.use(() => {
+    throw new ApiError('not_found');
+  });
+}

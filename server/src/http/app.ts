@@ -1,0 +1,40 @@
+import compression from 'compression';
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import { probes } from '../operations/probes';
+import type { Parts } from '../parts';
+import { hasRole, splitList } from '../settings';
+import { apiRouter } from './api-router';
+import type { Handler } from './handler';
+import { answerErrors, ApiError } from './problem';
+import { webApp } from './web-app';
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      // react-native-web writes its style sheets at run time.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      imgSrc: ["'self'", 'data:'],
+      objectSrc: ["'none'"],
+      baseUri: ["'none'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+  // Any opener policy cuts the consent pop-up off from the app when it comes back from the provider.
+  crossOriginOpenerPolicy: false,
+});
+
+export function createApp(parts: Parts, handlers: Handler[], middleware: RequestHandler[]): Express {
+  const app = express().disable('x-powered-by').disable('etag');
+  app.set('trust proxy', splitList(parts.settings.TRUST_PROXY));
+  // The collector comes first, so that a hit passes through nothing else.
+  app.use(...middleware, securityHeaders, probes(parts));
+  if (hasRole(parts.settings, 'api')) app.use(compression()).use('/api', apiRouter(parts, handlers)).use(webApp());
+  app.use(() => {
+    throw new ApiError('not_found');
+  });
+  return app.use(answerErrors(parts.log));
+}

@@ -1,0 +1,47 @@
+import type { IncomingMessage } from 'node:http';
+import { isIP } from 'node:net';
+import ipaddr from 'ipaddr.js';
+import proxyAddress from 'proxy-addr';
+import { perServer, type Parts } from '../parts';
+import { splitList } from '../settings';
+
+export interface ClientAddress {
+  /** Canonical, and without a port. */
+  ip: string;
+  /** The address is one of our own proxies: no client was named beyond them. */
+  ownProxy: boolean;
+  /** `X-Forwarded-For` has entries that our own proxies did not add. */
+  forwardedByOthers: boolean;
+}
+
+const trustOf = perServer(({ settings }) => proxyAddress.compile(splitList(settings.TRUST_PROXY)));
+
+/** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
+function readHop(text: string): string | null {
+  const hop = text.trim();
+  const bare = /^\[(.+)\](?::\d+)?$/.exec(hop)?.[1] ?? /^([\d.]+):\d+$/.exec(hop)?.[1] ?? hop;
+  const family = isIP(bare);
+  if (family === 4) return bare;
+  return family === 6 ? ipaddr.process(bare.replace(/%.*/, '')).toString() : null;
+}
+
+/**
+ * Walks `X-Forwarded-For` from the socket outwards, and stops at the first hop that is not a trusted proxy.
+ * Express's `request.ip` does the same, but takes a hop with a port for a stranger and returns text that is no address.
+ */
+export function clientAddress(parts: Parts, request: IncomingMessage): ClientAddress {
+  const isTrusted = trustOf(parts);
+  const header = request.headers['x-forwarded-for'];
+  const hops = header ? String(header).split(',') : [];
+  let ip = readHop(request.socket.remoteAddress ?? '') ?? '0.0.0.0';
+  while (isTrusted(ip, 0)) {
+    const next = readHop(hops.pop() ?? '');
+    if (!next) return { ip, ownProxy: true, forwardedByOthers: false };
+    ip = next;
+  }
+  return { ip, ownProxy: false, forwardedByOthers: hops.length > 0 };
+}
+
+export function isOwnProxy(parts: Parts, ip: string): boolean {
+  return trustOf(parts)(ip, 0);
+}

@@ -1,0 +1,5 @@
+export type NetworkDirectory = object;
+
+export function createNetworkDirectory(): NetworkDirectory {
+  return {};
+}

@@ -1,0 +1,43 @@
+import type { NotificationKind, Platform } from '@clickweir/contract';
+import { DataTypes, type Sequelize } from 'sequelize';
+import { defineModel } from '../db/model';
+
+/** The facts that a notification's text is written from, in whatever language the user has when it is read. */
+export interface NotificationDetails {
+  hostname: string;
+  /** The address or range, for `blockAdded` and `syncFailed`. */
+  value?: string;
+  platform?: Platform;
+  /** Today's fraud rate and the usual one, for `fraudSpike`. */
+  rate?: number;
+  usualRate?: number;
+}
+
+export interface NotificationRow {
+  id: string;
+  userId: string;
+  domainId: string;
+  kind: NotificationKind;
+  targetId: string;
+  /** Blocks added, rotated or failed; days left for `connectionExpiring`; clicks for `trackerQuiet`. */
+  count: number;
+  details: NotificationDetails;
+  read: boolean;
+  createdAt: Date;
+}
+
+export const notifications = defineModel<NotificationRow, 'id' | 'read'>('notifications', {
+  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+  userId: DataTypes.UUID,
+  domainId: DataTypes.UUID,
+  kind: DataTypes.TEXT,
+  targetId: DataTypes.TEXT,
+  count: DataTypes.INTEGER,
+  details: DataTypes.JSONB,
+  read: { type: DataTypes.BOOLEAN, defaultValue: false },
+  createdAt: DataTypes.DATE,
+});
+
+export function countUnread(db: Sequelize, userId: string): Promise<number> {
+  return notifications(db).count({ where: { userId, read: false } });
+}

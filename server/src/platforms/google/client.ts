@@ -1,0 +1,7 @@
+import type { Settings } from '../../settings';
+
+export type GoogleClient = object;
+
+export function createGoogleClient(_settings: Settings): GoogleClient | null {
+  return null;
+}

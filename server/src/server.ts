@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SECOND } from './clock';
+import { createApp } from './http/app';
+import { startWorker } from './jobs/worker';
+import type { Parts } from './parts';
+import { hasRole } from './settings';
+import type { Running } from './subject';
+import { subjects } from './subjects';
+
+export interface Server {
+  port: number;
+  /** Answers what it has accepted, lets running jobs end, and stops. The database stays open. */
+  stop(): Promise<void>;
+}
+
+const SHUTDOWN_GRACE = 10 * SECOND;
+
+/** Starts the roles that the settings name, on a migrated database. */
+export async function createServer(parts: Parts): Promise<Server> {
+  const { settings } = parts;
+  const services = subjects
+    .flatMap((subject) => subject.services ?? [])
+    .filter(({ roles }) => roles.some((role) => hasRole(settings, role)));
+  const running: Running[] = await Promise.all(services.map(async (service) => service.start(parts)));
+
+  const handlers = subjects.flatMap((subject) => subject.handlers ?? []);
+  const middleware = running.flatMap((service) => service.middleware ?? []);
+  // Idle connections outlast a reverse proxy's usual 60 seconds, so it never reuses one that is closing.
+  const http = createHttpServer(
+    { requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND },
+    createApp(parts, handlers, middleware),
+  );
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+
+  const jobs = subjects.flatMap((subject) => subject.jobs ?? []);
+  if (hasRole(settings, 'worker')) running.push(startWorker(parts, jobs));
+
+  return {
+    port: (http.address() as AddressInfo).port,
+    async stop() {
+      const sweep = setInterval(() => http.closeIdleConnections(), 20);
+      const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE);
+      await once(http.close(), 'close');
+      clearInterval(sweep);
+      clearTimeout(deadline);
+      await Promise.all(running.map((service) => service.stop()));
+    },
+  };
+}

@@ -1,0 +1,171 @@
+import { describe, expect, it } from 'vitest';
+import { apiClient } from '../../../dev/support/api-client';
+import { TEST_PASSWORD } from '../../../dev/support/installation';
+import { DAY, MINUTE } from '../../src/clock';
+import { useStack } from '../support/use-stack';
+
+const stack = await useStack();
+const password = 'a long enough password';
+let callers = 0;
+
+/** Someone at an address of their own, so that no test uses up another's limits. */
+function caller() {
+  callers += 1;
+  const headers = { 'X-Forwarded-For': `203.0.113.${callers}` };
+  return {
+    email: `person${callers}@clickweir.example`,
+    call: (name, body) => stack.anonymous.call(name, { body, headers }),
+    refusal: (name, body) => stack.anonymous.refusal(name, { body, headers }),
+  };
+}
+
+async function readMail(email) {
+  await stack.runDueJobs();
+  const mail = await stack.mail.next(email);
+  return { ...mail, token: /token=([\w-]+)/.exec(mail.text)![1], code: /: (\d{8})\b/.exec(mail.text)![1] };
+}
+
+describe('sign-up', () => {
+  it('takes the password only once the address is confirmed', async () => {
+    const { email, call, refusal } = caller();
+    await call('signUp', { email: ` ${email.toUpperCase()} `, password, locale: 'pt-BR' });
+    expect(await refusal('login', { email, password })).toMatchObject({ status: 401, code: 'invalid_credentials' });
+
+    const mail = await readMail(email);
+    expect(mail.subject).toBe('Confirme sua conta no Clickweir');
+    const { user } = await call('redeemLink', { email, code: `${mail.code.slice(0, 4)} ${mail.code.slice(4)}` });
+    expect(user).toMatchObject({ email, plan: 'free', locale: 'pt-BR' });
+    expect((await call('login', { email, password })).user.id).toBe(user.id);
+  });
+
+  it("never replaces an existing account's password", async () => {
+    const { email, call, refusal } = caller();
+    await stack.addUser({ email });
+    await call('signUp', { email, password });
+    const mail = await readMail(email);
+    expect(mail.subject).toBe('You already have a Clickweir account');
+    await call('redeemLink', { token: mail.token });
+    expect((await refusal('login', { email, password })).status).toBe(401);
+  });
+
+  it('names each bad field', async () => {
+    expect(
+      (await caller().refusal('signUp', { email: 'a@b.example\nBcc: c@d.example', password: 'short', plan: 'pro' }))
+        .errors,
+    ).toEqual([
+      { field: 'plan', code: 'unknown_field' },
+      { field: 'email', code: 'invalid' },
+      { field: 'password', code: 'too_short' },
+    ]);
+  });
+});
+
+describe('links and codes', () => {
+  async function mailedLink() {
+    const person = caller();
+    await stack.addUser({ email: person.email });
+    await person.call('requestLink', { email: person.email });
+    return { ...person, ...(await readMail(person.email)) };
+  }
+
+  it('work once', async () => {
+    const { email, token, code, call, refusal } = await mailedLink();
+    const tries = await Promise.allSettled([1, 2, 3].map(() => call('redeemLink', { token })));
+    expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+    expect((await refusal('redeemLink', { email, code })).code).toBe('invalid_link');
+  });
+
+  it('last 15 minutes', async () => {
+    const { token, refusal } = await mailedLink();
+    stack.clock.advance(15 * MINUTE);
+    expect((await refusal('redeemLink', { token })).code).toBe('invalid_link');
+  });
+
+  it('lose the code after five wrong tries, and keep the link', async () => {
+    const { email, token, code, call, refusal } = await mailedLink();
+    const wrong = code === '00000000' ? '11111111' : '00000000';
+    for (let tries = 0; tries < 5; tries += 1) await caller().refusal('redeemLink', { email, code: wrong });
+    expect((await refusal('redeemLink', { email, code })).code).toBe('invalid_link');
+    expect((await call('redeemLink', { token })).user.email).toBe(email);
+  });
+
+  it('do not reset a password when they were sent for signing in', async () => {
+    const { token, refusal } = await mailedLink();
+    expect((await refusal('resetPassword', { token, password })).code).toBe('invalid_link');
+  });
+
+  it('are accepted for an unknown address, and not sent', async () => {
+    const { email, call } = caller();
+    await call('requestLink', { email });
+    await call('requestPasswordReset', { email });
+    await stack.runDueJobs();
+    expect(stack.mail.mails.filter(({ to }) => to === email)).toEqual([]);
+  });
+});
+
+describe('tokens', () => {
+  it('end with a password reset', async () => {
+    const { email, call } = caller();
+    const before = await stack.addUser({ email });
+    await call('requestPasswordReset', { email });
+    const after = await call('resetPassword', { token: (await readMail(email)).token, password });
+    expect((await before.refusal('getMe')).status).toBe(401);
+    expect((await apiClient(stack.url, after.token).call('getMe')).email).toBe(email);
+    expect((await call('login', { email, password })).user.email).toBe(email);
+  });
+
+  it('end with a password change, which needs the current password', async () => {
+    const user = await stack.addUser();
+    const wrong = await user.refusal('changePassword', { body: { currentPassword: 'no', newPassword: password } });
+    expect(wrong.errors).toEqual([{ field: 'currentPassword', code: 'wrong_password' }]);
+    await user.call('changePassword', { body: { currentPassword: TEST_PASSWORD, newPassword: password } });
+    expect((await user.refusal('getMe')).status).toBe(401);
+  });
+
+  it('end at sign-out', async () => {
+    const user = await stack.addUser();
+    await user.call('logout');
+    expect((await user.refusal('getMe')).code).toBe('unauthorized');
+  });
+
+  it('last while they are used, and end after 30 idle days', async () => {
+    const user = await stack.addUser();
+    for (const days of [20, 20]) {
+      stack.clock.advance(days * DAY);
+      expect((await user.call('getMe')).id).toBe(user.user.id);
+    }
+    stack.clock.advance(30 * DAY);
+    expect((await user.refusal('getMe')).status).toBe(401);
+  });
+});
+
+describe('limits', () => {
+  it('stop a guesser, and not the owner', async () => {
+    const [guesser, owner] = [caller(), caller()];
+    const { email } = owner;
+    await stack.addUser({ email });
+    for (let tries = 0; tries < 10; tries += 1) {
+      expect((await guesser.refusal('login', { email, password })).status).toBe(401);
+    }
+    const limited = await guesser.refusal('login', { email, password: TEST_PASSWORD });
+    expect(limited).toMatchObject({ status: 429, code: 'rate_limited', retryAfterSeconds: expect.any(Number) });
+    expect((await owner.call('login', { email, password: TEST_PASSWORD })).user.email).toBe(email);
+  });
+
+  it('do not count good sign-ins', async () => {
+    const { email, call } = caller();
+    await stack.addUser({ email });
+    for (let tries = 0; tries < 12; tries += 1) {
+      expect((await call('login', { email, password: TEST_PASSWORD })).token).toHaveLength(43);
+    }
+  });
+
+  it('keep a mailbox from being flooded, and leave its links working', async () => {
+    const { email, call } = caller();
+    await stack.addUser({ email });
+    for (let tries = 0; tries < 8; tries += 1) await caller().call('requestLink', { email });
+    const { token } = await readMail(email);
+    expect(stack.mail.mails.filter(({ to }) => to === email)).toHaveLength(5);
+    expect((await call('redeemLink', { token })).user.email).toBe(email);
+  });
+});
