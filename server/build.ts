@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import manifest from './package.json';
+import manifest from './package.json' with { type: 'json' };
 
 await build({
   entryPoints: ['src/main.ts', 'src/admin.ts'],

@@ -1,6 +1,6 @@
 import { Problem, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
 import type { TObject } from 'typebox';
-import manifest from '../../package.json';
+import manifest from '../../package.json' with { type: 'json' };
 
 function parametersOf(schema: TObject | undefined, place: 'path' | 'query'): object[] {
   const required: readonly string[] = schema?.required ?? [];
