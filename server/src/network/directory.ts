@@ -1,5 +1,11 @@
-export type NetworkDirectory = object;
+import { UNKNOWN_NETWORK, type NetworkFacts } from './facts';
+
+export type { NetworkFacts } from './facts';
+
+export interface NetworkDirectory {
+  lookup(ip: string, userAgent?: string | null): NetworkFacts;
+}
 
 export function createNetworkDirectory(): NetworkDirectory {
-  return {};
+  return { lookup: () => UNKNOWN_NETWORK };
 }

@@ -1,0 +1,37 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { BrowserReport } from '@clickweir/contract';
+
+export const BROWSER_CODES = [
+  'webdriver',
+  'headless',
+  'automation_traces',
+  'declared_bot',
+  'system_mismatch',
+  'engine_mismatch',
+  'worker_mismatch',
+  'emulated_screen',
+  'emulated_touch',
+  'agent_mismatch',
+  'no_pointer',
+  'software_graphics',
+  'debugger',
+] as const;
+export type BrowserCode = (typeof BROWSER_CODES)[number];
+
+export interface BrowserEvidence {
+  report?: BrowserReport | null;
+  /** The request's `User-Agent`. */
+  userAgent?: string | null;
+  headers?: IncomingHttpHeaders;
+}
+
+export interface BrowserFinding {
+  code: BrowserCode;
+  /**
+   * - `proof`: the browser says itself that a program runs it.
+   * - `strong`: traits that cannot coexist. A person with a disguising extension may show one, but hardly two.
+   * - `weak`: usual in bots, and seen in people too.
+   */
+  strength: 'proof' | 'strong' | 'weak';
+  params: Record<string, string>;
+}
