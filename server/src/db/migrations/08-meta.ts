@@ -1,1 +1,65 @@
-export const metaSchema = `select 1`;
+export const metaSchema = `
+create table meta_setups (
+  connection_id uuid primary key references connections on delete cascade,
+  domain_id uuid not null unique,
+  missing_permissions text[] not null default '{}',
+  pixel_id text,
+  pixel_name text,
+  protecting boolean not null default false,
+  protection_state text not null default 'off',
+  protection_message text,
+  audience_id text,
+  audience_pixel_id text,
+  history_read_at timestamptz
+);
+
+create table meta_ad_sets (
+  connection_id uuid not null references meta_setups on delete cascade,
+  id text not null,
+  name text not null,
+  state text not null check (state in ('pending', 'protected', 'refused', 'removing')),
+  message text,
+  primary key (connection_id, id)
+);
+
+create table meta_exclusions (
+  connection_id uuid not null references meta_setups on delete cascade,
+  visitor_id uuid not null,
+  session_id uuid not null,
+  fbp text,
+  fbc text,
+  noted_at timestamptz not null,
+  waiting boolean not null,
+  sent_at timestamptz,
+  primary key (connection_id, visitor_id)
+);
+create index meta_exclusions_waiting on meta_exclusions (connection_id, noted_at) where waiting;
+
+create table leads (
+  id uuid primary key,
+  domain_id uuid not null references domains on delete cascade,
+  connection_id uuid not null,
+  external_id text not null,
+  form_id text,
+  form_name text not null,
+  campaign_id text,
+  source text,
+  organic boolean not null,
+  answers jsonb not null,
+  name_key text,
+  email_key text,
+  phone_key text,
+  fraud_score smallint not null,
+  reasons jsonb not null,
+  label text not null check (label in ('unreviewed', 'real', 'fake')),
+  notified boolean not null,
+  received_at timestamptz not null,
+  unique (domain_id, external_id)
+);
+create index leads_by_age on leads (domain_id, received_at, id);
+create index leads_by_label on leads (domain_id, label, received_at, id);
+create index leads_by_form on leads (domain_id, form_id, received_at, id) include (label, fraud_score);
+create index leads_by_email on leads (domain_id, email_key, received_at);
+create index leads_by_phone on leads (domain_id, phone_key, received_at);
+create index leads_by_expiry on leads (received_at);
+`;
