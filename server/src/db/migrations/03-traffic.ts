@@ -1,3 +1,4 @@
+// Ids begin with their time, so most of these indexes grow at one end and stay in memory however large they get.
 export const trafficSchema = `
 create table visitors (
   domain_id uuid not null,
@@ -5,8 +6,8 @@ create table visitors (
   ip inet not null,
   device_fingerprint text collate "C" not null,
   country text,
-  city text,
-  isp text,
+  city text collate "C",
+  isp text collate "C",
   asn bigint,
   device_type text not null,
   browser text,
@@ -15,7 +16,27 @@ create table visitors (
   risk_score smallint not null,
   first_seen timestamptz not null,
   last_seen timestamptz not null,
+  session_count integer not null default 0,
+  ad_clicks integer not null default 0,
+  fake_clicks integer not null default 0,
+  page_views bigint not null default 0,
+  duration_sec bigint,
+  recent_sessions json not null default '[]',
   primary key (domain_id, id)
+);
+create unique index visitors_by_address on visitors (domain_id, ip, device_fingerprint);
+create index visitors_by_device on visitors (domain_id, device_fingerprint);
+create index visitors_by_time on visitors (domain_id, last_seen, id, ip);
+create index visitors_by_isp on visitors (domain_id, isp, last_seen, id) where isp is not null;
+create index visitors_by_city on visitors (domain_id, city, last_seen, id) where city is not null;
+create index visitors_at_risk on visitors (domain_id, last_seen, id, risk_score) where risk_score >= 50;
+
+create table visitor_places (
+  domain_id uuid not null,
+  kind text collate "C" not null check (kind in ('isp', 'city')),
+  name text collate "C" not null,
+  folded text collate "C" not null,
+  primary key (domain_id, kind, name)
 );
 
 create table sessions (
@@ -42,16 +63,33 @@ create table sessions (
   platform text,
   gclid text,
   fbclid text,
+  click_key bigint,
   keyword text,
   campaign_id text,
   ad_network text,
   placement text,
   risk_score smallint not null,
   reasons json not null,
+  threshold smallint not null default 70,
+  evidence json not null default '{}',
   fake boolean not null,
   under_block boolean not null,
   denied boolean not null,
   confirmed boolean not null,
   primary key (domain_id, id)
-);
+) with (fillfactor = 90);
+create index sessions_by_time on sessions (domain_id, started_at, id);
+create index sessions_by_visitor on sessions (domain_id, visitor_id, started_at);
+create index sessions_by_click on sessions (domain_id, click_key) where click_key is not null;
+create index sessions_fake on sessions (domain_id, started_at, id) where fake;
+
+create table views (
+  domain_id uuid not null,
+  id uuid not null,
+  session_id uuid not null,
+  opened_at timestamptz not null,
+  seconds integer,
+  interactions integer,
+  primary key (domain_id, id)
+) with (fillfactor = 90);
 `;
