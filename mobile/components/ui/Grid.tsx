@@ -1,0 +1,40 @@
+import chunk from 'lodash/chunk';
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { size, space } from '@/constants/theme';
+
+interface GridProps {
+  /** The narrowest a cell may be at normal text size. Larger text makes fewer columns. */
+  minCell?: number;
+  gap?: keyof typeof space;
+  /** The padding of a card that the grid stands in. */
+  inset?: number;
+  children: ReactNode;
+}
+
+/** Equal cells in as many columns as the screen holds, with rows of even length: four are 2 + 2, never 3 + 1. */
+export function Grid({ minCell = size.tile, gap = 'sm', inset = 0, children }: GridProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const cells = Children.toArray(children);
+  const room = Math.min(width, size.column) - 2 * (space.lg + inset);
+  const fitting = Math.max(1, Math.floor((room + space[gap]) / (minCell * fontScale + space[gap])));
+  const columns = Math.ceil(cells.length / Math.ceil(cells.length / fitting));
+  return (
+    <View style={{ gap: space[gap] }}>
+      {chunk(cells, columns).map((row, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, { gap: space[gap] }]}>
+          {row.map((cell, index) => (
+            <View key={index} style={styles.cell}>
+              {cell}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+});

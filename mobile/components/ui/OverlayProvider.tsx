@@ -1,0 +1,56 @@
+import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { Tone } from '@/constants/colors';
+import { ConfirmSheet, type Question } from './ConfirmSheet';
+import { Toast, type ToastProps } from './Toast';
+
+const TOAST_MS = 4000;
+const FAILURE_TOAST_MS = 8000;
+
+type Confirm = (question: Question) => Promise<boolean>;
+type ShowToast = (message: string, tone?: Tone) => void;
+
+const ConfirmContext = createContext<Confirm>(() => Promise.resolve(false));
+const ToastContext = createContext<ShowToast>(() => undefined);
+
+/** Asks before something that cannot be undone. `Alert.alert` would do nothing in a browser. */
+export function useConfirm(): Confirm {
+  return useContext(ConfirmContext);
+}
+
+export function useToast(): ShowToast {
+  return useContext(ToastContext);
+}
+
+/** Draws questions and toasts over whichever screen asks for them. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const [asked, setAsked] = useState<{ question: Question; resolve: (answer: boolean) => void }>();
+  const [toast, setToast] = useState<ToastProps>();
+
+  const confirm = useCallback<Confirm>((question) => new Promise((resolve) => setAsked({ question, resolve })), []);
+  const showToast = useCallback<ShowToast>((message, tone = 'good') => {
+    setToast({ message, tone });
+    AccessibilityInfo.announceForAccessibility(message);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(undefined), toast.tone === 'bad' ? FAILURE_TOAST_MS : TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function answer(confirmed: boolean): void {
+    setAsked(undefined);
+    asked?.resolve(confirmed);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      <ToastContext value={showToast}>
+        {children}
+        {toast && <Toast key={toast.message} {...toast} />}
+        {asked && <ConfirmSheet {...asked.question} onAnswer={answer} />}
+      </ToastContext>
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { palette } from '@/constants/colors';
+import { radius, size, space, surfaces } from '@/constants/theme';
+import type { ChoiceProps } from './Chips';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedProps<Value> extends ChoiceProps<Value> {
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+}
+
+/** Switches between two or three views of one screen. */
+export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        const color = chosen ? 'main' : 'secondary';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            {option.icon && <Icon name={option.icon} color={color} size={size.iconSmall} />}
+            <Text variant={options.length > 2 ? 'label' : 'strong'} color={color} align="center">
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { ...surfaces.row, flexDirection: 'row', padding: space.hair },
+  segment: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xs,
+    borderRadius: radius.control - space.hair,
+  },
+  chosen: { backgroundColor: palette.border },
+});
