@@ -1,2 +1,176 @@
-export const reportFieldErrors = [] as const;
-export const reportRoutes = {};
+import { Type, type Static } from 'typebox';
+import { Count, Day, Id, Micros, Nullable, Page, paging, Platform, RangeName } from '../common';
+import { route } from '../route';
+import { Figures, fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, Series } from './figures';
+
+export * from './figures';
+
+export const reportFieldErrors = ['before_start', 'in_future', 'no_longer_kept'] as const;
+
+export const KeywordRow = Type.Object({ keyword: Type.String(), ...fraudFigures });
+export type KeywordRow = Static<typeof KeywordRow>;
+
+export const KeywordStat = Type.Object({ ...KeywordRow.properties, costMicros: Nullable(Micros) });
+export type KeywordStat = Static<typeof KeywordStat>;
+
+/** `value` is an ISO country code, a device type, a path and so on, or NO_VALUE or OTHER_VALUES. */
+export const BreakdownRow = Type.Object({ value: Type.String(), visits: Count, ...fraudFigures });
+export type BreakdownRow = Static<typeof BreakdownRow>;
+
+export const Dashboard = Type.Object({
+  ...reportHeading,
+  totals: Figures,
+  previous: Figures,
+  days: Type.Array(Type.Object({ date: Day, ...Figures.properties })),
+  series: Series,
+  savings: PricedClicks,
+  /** The fake clicks that no block covered. Null while auto-block is on. */
+  wouldHaveBlocked: Nullable(PricedClicks),
+  topKeywords: Type.Array(KeywordRow),
+  topCountries: Type.Array(BreakdownRow),
+  topDevices: Type.Array(BreakdownRow),
+});
+export type Dashboard = Static<typeof Dashboard>;
+
+/** One row, with a null `externalId`, gathers the ad clicks that name no campaign of the account. */
+export const CampaignRow = Type.Object({
+  id: Nullable(Id),
+  externalId: Nullable(Type.String()),
+  name: Nullable(Type.String()),
+  status: Nullable(Type.String({ description: "The platform's own word, such as ENABLED, ACTIVE or PAUSED" })),
+  platform: Platform,
+  ...Figures.properties,
+  blockedVisitors: Type.Integer({ minimum: 0, description: 'Visitors blocked for a click on this campaign' }),
+  missingClicks: Type.Integer({ minimum: 0, description: 'Reported by the platform, and never seen on the site' }),
+});
+export type CampaignRow = Static<typeof CampaignRow>;
+
+/** Worst first. */
+export const TROUBLES = [
+  'connectionExpired',
+  'trackerQuiet',
+  'syncFailed',
+  'proxyMisconfigured',
+  'fraudSpike',
+  'quotaSpent',
+  'unverified',
+  'notConnected',
+  'autoBlockOff',
+] as const;
+export type Trouble = (typeof TROUBLES)[number];
+
+export const DomainOverview = Type.Object({
+  domainId: Id,
+  hostname: Type.String(),
+  displayName: Type.String(),
+  currency: reportHeading.currency,
+  ...fraudFigures,
+  savingsMicros: Micros,
+  fakeSpendMicros: Micros,
+  health: Type.Enum(['trouble', 'attention', 'good']),
+  troubles: Type.Array(Type.Enum(TROUBLES)),
+});
+export type DomainOverview = Static<typeof DomainOverview>;
+
+export const KEYWORD_SORTS = ['fakeClicks', 'fraudRate', 'adClicks', 'keyword'] as const;
+export type KeywordSort = (typeof KEYWORD_SORTS)[number];
+export const BREAKDOWN_SORTS = ['fakeClicks', 'fraudRate', 'adClicks', 'visits', 'value'] as const;
+export type BreakdownSort = (typeof BREAKDOWN_SORTS)[number];
+export const CAMPAIGN_SORTS = ['fakeClicks', 'fraudRate', 'clicks', 'costMicros', 'missingClicks', 'name'] as const;
+export type CampaignSort = (typeof CAMPAIGN_SORTS)[number];
+
+export const BREAKDOWNS = ['country', 'device', 'network', 'placement'] as const;
+export type Breakdown = (typeof BREAKDOWNS)[number];
+export const UTM_LISTS = ['source', 'medium', 'campaign', 'referrer', 'page'] as const;
+export type UtmList = (typeof UTM_LISTS)[number];
+
+const listQuery = {
+  ...rangeQuery,
+  order: Type.Optional(Type.Enum(['asc', 'desc'], { description: 'By default names ascend and figures descend' })),
+  ...paging,
+};
+
+export const reportRoutes = {
+  getDashboard: route({
+    method: 'get',
+    path: '/dashboard',
+    summary: "The ad account's figures beside the site's ad clicks, with the previous period and the top fives",
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object(rangeQuery),
+    response: Dashboard,
+  }),
+  listCampaigns: route({
+    method: 'get',
+    path: '/campaigns',
+    summary: "One platform's campaigns, by default Google's with the most fake clicks first. Meta's need Enterprise",
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({
+      ...listQuery,
+      platform: Type.Optional(Platform),
+      sort: Type.Optional(Type.Enum(CAMPAIGN_SORTS)),
+    }),
+    response: Type.Object({
+      ...Page(CampaignRow).properties,
+      ...reportHeading,
+      totals: Type.Object({ ...Figures.properties, blockedVisitors: Count, missingClicks: Count }),
+    }),
+  }),
+  listKeywords: route({
+    method: 'get',
+    path: '/keywords',
+    summary: 'Fraud by keyword, by default with the most fake clicks first',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({
+      ...listQuery,
+      sort: Type.Optional(Type.Enum(KEYWORD_SORTS)),
+      q: Type.Optional(Type.String({ maxLength: 200 })),
+    }),
+    response: Type.Object({ ...Page(KeywordStat).properties, currency: reportHeading.currency }),
+  }),
+  listBreakdown: route({
+    method: 'get',
+    path: '/breakdown',
+    summary: 'Fraud by country, device type, ad network or placement, by default with the most fake clicks first',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({ ...listQuery, by: Type.Enum(BREAKDOWNS), sort: Type.Optional(Type.Enum(BREAKDOWN_SORTS)) }),
+    response: Page(BreakdownRow),
+  }),
+  getReports: route({
+    method: 'get',
+    path: '/reports',
+    summary: 'Blocked IPs, visits and ad traffic over time',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object(rangeQuery),
+    response: Type.Object({
+      period: Period,
+      series: Series,
+      totals: Type.Object({ visits: Count, adClicks: Count, fakeClicks: Count, blockedIps: Count }),
+    }),
+  }),
+  listUtm: route({
+    method: 'get',
+    path: '/utm',
+    summary: 'Visits by UTM source (the default), medium, campaign, referrer or landing page, the most visited first',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({
+      ...listQuery,
+      by: Type.Optional(Type.Enum(UTM_LISTS)),
+      sort: Type.Optional(Type.Enum(BREAKDOWN_SORTS)),
+    }),
+    response: Page(BreakdownRow),
+  }),
+  getOverview: route({
+    method: 'get',
+    path: '/overview',
+    summary: "Fraud rate, money and health of all the user's domains, trouble first. The range defaults to 7 days",
+    access: 'user',
+    query: Type.Object({ range: Type.Optional(RangeName) }),
+    response: Type.Object({ items: Type.Array(DomainOverview) }),
+  }),
+};
