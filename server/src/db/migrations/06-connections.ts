@@ -4,17 +4,36 @@ create table connections (
   domain_id uuid not null references domains on delete cascade,
   platform text not null check (platform in ('google', 'meta')),
   status text not null check (status in ('connected', 'expired', 'revoked', 'error')),
+  fault text,
   provider_user_id text not null,
   token_sealed text not null,
   token_expires_at timestamptz,
+  declined_permissions text[] not null default '{}',
   external_account_id text,
   account_name text,
   currency text,
   time_zone text,
+  manager_id text,
+  warnings text[] not null default '{}',
+  all_campaigns boolean not null default true,
   connected_at timestamptz not null,
   last_sync_at timestamptz,
+  disconnecting_since timestamptz,
   unique (domain_id, platform)
 );
+
+create table consents (
+  id uuid primary key,
+  domain_id uuid not null references domains on delete cascade,
+  platform text not null,
+  return_url text not null,
+  state_hash text unique,
+  claim_hash text unique,
+  provider_user_id text,
+  grant_sealed text,
+  expires_at timestamptz not null
+);
+create index consents_by_domain on consents (domain_id);
 
 create table campaigns (
   domain_id uuid not null,
@@ -50,4 +69,5 @@ create table keyword_days (
   cost_micros bigint not null,
   primary key (domain_id, keyword, day, campaign_id)
 );
+create index keyword_days_by_day on keyword_days (domain_id, day);
 `;

@@ -1,0 +1,23 @@
+import type { ConnectionFault, ConnectionStatus } from '@clickweir/contract';
+import { lockDomain } from '../domains/model';
+import { notify } from '../notifications/notify';
+import type { Parts } from '../parts';
+import { connections, lockConnection, type ConnectionRow } from './model';
+
+/** Records that a connection has stopped working, and tells its owner once. A token renewed meanwhile is left alone. */
+export async function markBroken(
+  parts: Parts,
+  { id, domainId, platform, tokenSealed }: ConnectionRow,
+  status: Exclude<ConnectionStatus, 'connected'>,
+  fault: ConnectionFault | null = null,
+): Promise<void> {
+  const { db } = parts;
+  await db.transaction(async (transaction) => {
+    await lockDomain(db, domainId, transaction);
+    const current = await lockConnection(db, id, transaction);
+    if (current?.tokenSealed !== tokenSealed) return;
+    await connections(db).update({ status, fault }, { where: { id }, transaction });
+    if (current.status !== 'connected' || current.disconnectingSince) return;
+    await notify(parts, { domainId, kind: 'connectionExpired', targetId: id, platform }, transaction);
+  });
+}
