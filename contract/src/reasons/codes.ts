@@ -1,0 +1,58 @@
+export const REASON_GROUPS = ['browser', 'network', 'repetition', 'behaviour', 'rule', 'favour'] as const;
+export type ReasonGroup = (typeof REASON_GROUPS)[number];
+
+/** Every reason that a visit's score can have, with the kind of evidence that it rests on. */
+export const GROUP_OF_REASON = {
+  webdriver: 'browser',
+  headless: 'browser',
+  automation_traces: 'browser',
+  declared_bot: 'browser',
+  system_mismatch: 'browser',
+  engine_mismatch: 'browser',
+  worker_mismatch: 'browser',
+  agent_mismatch: 'browser',
+  emulated_screen: 'browser',
+  emulated_touch: 'browser',
+  no_pointer: 'browser',
+  software_graphics: 'browser',
+  debugger: 'browser',
+
+  hosting: 'network',
+  vpn: 'network',
+  proxy: 'network',
+  tor: 'network',
+  foreign_clock: 'network',
+
+  repeat_device: 'repetition',
+  repeat_address: 'repetition',
+  repeat_range: 'repetition',
+  repeat_hidden: 'repetition',
+  click_volume: 'repetition',
+  rotating_addresses: 'repetition',
+  click_farm: 'repetition',
+  clockwork: 'repetition',
+
+  no_input: 'behaviour',
+  quick_exit: 'behaviour',
+  alike_visits: 'behaviour',
+  mechanical_pointer: 'behaviour',
+
+  rule_click_limit: 'rule',
+  rule_country: 'rule',
+  rule_vpn: 'rule',
+
+  read: 'favour',
+  converted: 'favour',
+  customer: 'favour',
+  forgiven: 'favour',
+  allowlisted: 'favour',
+} as const satisfies Record<string, ReasonGroup>;
+export type ReasonCode = keyof typeof GROUP_OF_REASON;
+
+export interface ReasonWords {
+  title: string;
+  detail: string;
+}
+
+/** A title and a sentence for each reason. `{name}` stands for one of its `params`. */
+export type ReasonTexts = Record<ReasonCode, [title: string, detail: string]>;

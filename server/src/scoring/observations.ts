@@ -1,0 +1,32 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Hit, PointerReport } from '@clickweir/contract';
+import { unionBy } from 'lodash-es';
+import { judgeBrowser, type BrowserFinding } from './browser';
+
+/** What a session remembers of its hits so that it can be scored again. Absent is unknown. */
+export interface Observations {
+  /** The browser sent its stored id, so the device fingerprint names one device. */
+  hasDeviceId?: boolean;
+  traits?: string;
+  timeZone?: string;
+  findings?: BrowserFinding[];
+  pointer?: PointerReport;
+  /** Another site framed the page, so the viewer may never have chosen to open it. */
+  framed?: boolean;
+  /** The visitor has left, so a short time is an exit and not a visit still under way. */
+  left?: boolean;
+}
+
+/** Adds one hit to what is known of its session. */
+export function observe(known: Observations, hit: Hit, headers: IncomingHttpHeaders): Observations {
+  const findings = judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers });
+  return {
+    hasDeviceId: known.hasDeviceId || (hit.device ? true : undefined),
+    traits: known.traits ?? hit.traits,
+    timeZone: known.timeZone ?? hit.timeZone,
+    findings: findings.length > 0 ? unionBy(known.findings, findings, 'code') : known.findings,
+    pointer: (hit.pointer?.moves ?? 0) > (known.pointer?.moves ?? 0) ? hit.pointer : known.pointer,
+    framed: known.framed || hit.framed,
+    left: known.left || hit.closing,
+  };
+}

@@ -1,0 +1,46 @@
+import type { Reason } from '@clickweir/contract';
+import type { DomainRow } from '../domains/model';
+import type { NetworkFacts } from '../network/facts';
+import type { Observations } from './observations';
+
+export type ProtectedDomain = Pick<DomainRow, 'id' | 'salt' | 'autoBlock' | 'blockDays' | 'rules' | 'holdout'>;
+
+/** Who is visiting: enough to find their history and their standing. */
+export interface Caller {
+  domain: ProtectedDomain;
+  ip: string;
+  /** Without a device id it must include the address, as it then stands for "this browser at this address". */
+  deviceFingerprint: string;
+  network: NetworkFacts;
+  evidence: Observations;
+}
+
+/** A session as it stands after its latest hit. */
+export interface Visit extends Caller {
+  id: string;
+  visitorId: string;
+  startedAt: Date;
+  userAgent: string | null;
+  adClick: boolean;
+  /** The domain's threshold when the session began. */
+  threshold: number;
+  durationSec: number | null;
+  interactions: number | null;
+  pageViews: number;
+  converted: boolean;
+  /** The verdict before this hit; false for a new session. */
+  fake: boolean;
+}
+
+/** What the advertiser's rules need to know of an address. Null is an ordinary one. */
+export type AddressKind = 'allowed' | 'vpn' | 'shared' | null;
+
+/** Each field is a column of the session. */
+export interface Verdict {
+  riskScore: number;
+  reasons: Reason[];
+  fake: boolean;
+  /** The score without the advertiser's rules, where they changed it. Rehearsals start from it. */
+  baseScore: number | null;
+  addressKind: AddressKind;
+}
