@@ -23,7 +23,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   const buttons = (
     <>
       <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
-      <Button label={cancelLabel ?? t('ui.cancel')} variant="secondary" onPress={() => onAnswer(false)} />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={() => onAnswer(false)} />
     </>
   );
   return (

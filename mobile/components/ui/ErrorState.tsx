@@ -10,6 +10,6 @@ interface ErrorStateProps {
 /** What a screen shows when its data failed and nothing is cached. */
 export function ErrorState({ message, onRetry }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
-  const retry = { label: t('ui.retry'), onPress: onRetry };
+  const retry = { label: t('common.retry'), onPress: onRetry };
   return <EmptyState icon="circle-alert" tone="bad" title={t('ui.failed')} message={message} action={retry} />;
 }

@@ -36,7 +36,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             <Text variant="figure" role="heading" aria-level={2}>
               {title}
             </Text>
-            <IconButton bare icon="x" label={t('ui.close')} onPress={onClose} />
+            <IconButton bare icon="x" label={t('common.close')} onPress={onClose} />
           </Inline>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

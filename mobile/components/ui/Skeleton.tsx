@@ -35,7 +35,12 @@ export function Loading({ children }: { children: ReactNode }): ReactNode {
     return () => breathing.stop();
   }, [glow, still]);
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('ui.loading')} style={[styles.group, { opacity: glow }]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.group, { opacity: glow }]}
+    >
       {children}
     </Animated.View>
   );

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { joinFacts } from '@/components/ui/join-facts';
+import { Notice } from '@/components/ui/Notice';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useAsOf } from '@/hooks/useAsOf';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Asks the user to reconnect an ad account that no longer lets us in, and dates its last figures. */
+export function ReconnectBanner(): ReactNode {
+  const { t } = useTranslation();
+  const wordAsOf = useAsOf();
+  const { data } = useQuery('listConnections', { query: { domainId: useActiveDomain().id } });
+  const lapsed = data?.items.filter(({ status }) => status === 'expired' || status === 'revoked') ?? [];
+  return lapsed.map(({ id, platform, lastSyncAt }) => (
+    <Notice
+      key={id}
+      tone="bad"
+      icon="unplug"
+      message={joinFacts(
+        t('ui.connectionExpired', { platform: t(`ads.${platform}`) }),
+        lastSyncAt && wordAsOf(lastSyncAt),
+      )}
+      action={{ label: t('ui.reconnect'), onPress: () => router.push('/connect') }}
+    />
+  ));
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '@/components/ui/Column';
+import { palette } from '@/constants/colors';
+import { size, space, surfaces } from '@/constants/theme';
+import { Header, type HeaderProps } from './Header';
+import { OfflineStrip } from './OfflineStrip';
+import { PullToRefresh } from './PullToRefresh';
+import { ReconnectBanner } from './ReconnectBanner';
+
+export interface ScreenProps extends Partial<HeaderProps> {
+  /** The main action, which stays at the foot and above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => void;
+  refreshing?: boolean;
+  /** False when the child is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** As narrow as a form, in a wide window. */
+  narrow?: boolean;
+  /** In the middle of the height, like signing in. */
+  centered?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, the keyboard, the header, the strips and a readable column. */
+export function Screen(props: ScreenProps): ReactNode {
+  const { title, footer, onRefresh, refreshing = false, scroll = true, narrow, centered, children, ...header } = props;
+  const insets = useSafeAreaInsets();
+  const column = [surfaces.column, narrow && styles.narrow];
+  const safeSides = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+  const paddingBottom = space.xxl + (footer ? 0 : insets.bottom);
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeSides]}>
+      <Column gap="sm" style={[column, styles.top]}>
+        {title !== undefined && <Header title={title} {...header} />}
+        <OfflineStrip />
+        {header.domainSwitcher && <ReconnectBanner />}
+      </Column>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />}
+          contentContainerStyle={[column, styles.content, centered && styles.centered, { paddingBottom }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.list}>{children}</View>
+      )}
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+          <Column gap="sm" style={column}>
+            {footer}
+          </Column>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.screen },
+  top: { paddingTop: space.md, paddingBottom: space.sm },
+  content: { flexGrow: 1, gap: space.md, paddingTop: space.xs },
+  narrow: { maxWidth: size.form },
+  centered: { justifyContent: 'center' },
+  list: { flex: 1 },
+  footer: {
+    paddingTop: space.md,
+    borderTopWidth: size.border,
+    borderTopColor: palette.border,
+    backgroundColor: palette.bar,
+  },
+});
