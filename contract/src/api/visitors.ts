@@ -1,1 +1,136 @@
-export const visitorRoutes = {};
+import { Type, type Static } from 'typebox';
+import {
+  Count,
+  DeviceType,
+  DomainQuery,
+  Flags,
+  Id,
+  IdParams,
+  Micros,
+  Nullable,
+  Page,
+  paging,
+  Platform,
+  Score,
+  Timestamp,
+} from '../common';
+import { Reason } from '../reasons';
+import { route } from '../route';
+import { AllowlistEntry, Block } from './blocks';
+
+const OptionalText = Nullable(Type.String());
+
+export const VISITOR_FILTERS = ['all', 'flagged', 'blocked'] as const;
+export type VisitorFilter = (typeof VISITOR_FILTERS)[number];
+
+/** One address with one device. */
+export const Visitor = Type.Object({
+  id: Id,
+  domainId: Id,
+  ip: Type.String(),
+  country: OptionalText,
+  city: OptionalText,
+  isp: OptionalText,
+  asn: Nullable(Count),
+  deviceType: DeviceType,
+  deviceFingerprint: Type.String(),
+  browser: OptionalText,
+  os: OptionalText,
+  flags: Flags,
+  riskScore: Score,
+  blocked: Type.Boolean({ description: 'A block covers its address or its device' }),
+  sessionCount: Count,
+  adClicks: Count,
+  fakeClicks: Count,
+  pageViews: Count,
+  durationSec: Nullable(Count),
+  firstSeen: Timestamp,
+  lastSeen: Timestamp,
+});
+export type Visitor = Static<typeof Visitor>;
+
+export const Session = Type.Object({
+  id: Id,
+  visitorId: Id,
+  startedAt: Timestamp,
+  durationSec: Nullable(Type.Integer({ minimum: 0, description: 'Visible time; null when no hit reported it' })),
+  pageViews: Count,
+  converted: Type.Boolean(),
+  adClick: Type.Boolean(),
+  fake: Type.Boolean(),
+  denied: Type.Boolean({ description: 'The device was blocked, so the visit was denied ad attribution' }),
+  platform: Nullable(Platform),
+  keyword: OptionalText,
+  gclid: OptionalText,
+  fbclid: OptionalText,
+  utmSource: OptionalText,
+  utmMedium: OptionalText,
+  utmCampaign: OptionalText,
+  referrer: OptionalText,
+  landingPath: Type.String(),
+  riskScore: Score,
+  reasons: Type.Array(Reason),
+});
+export type Session = Static<typeof Session>;
+
+export const VisitorDetail = Type.Object({
+  ...Visitor.properties,
+  reasons: Type.Array(Reason, { description: 'Those of the recent session that gives the visitor its score' }),
+  clickCost: Nullable(
+    Type.Object({ micros: Micros, currency: Type.String() }, { description: 'Its ad clicks at the average CPC' }),
+  ),
+  blocks: Type.Array(Block, { description: 'Those that cover it, also while they are being removed' }),
+  allowlistEntry: Nullable(AllowlistEntry),
+  sessions: Type.Array(Session, { description: 'The first page of its sessions' }),
+  sessionsCursor: OptionalText,
+});
+export type VisitorDetail = Static<typeof VisitorDetail>;
+
+const ofVisitor = { access: 'user', domainFrom: 'query', params: IdParams } as const;
+
+export const visitorRoutes = {
+  listVisitors: route({
+    method: 'get',
+    path: '/visitors',
+    summary: 'Visitors, the last seen first',
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({
+      domainId: Id,
+      q: Type.Optional(
+        Type.String({
+          maxLength: 100,
+          description: 'An address or its start, a range, a device fingerprint, or part of an ISP or city',
+        }),
+      ),
+      filter: Type.Optional(
+        Type.Enum(VISITOR_FILTERS, { description: "`flagged` is a score at the domain's threshold or above" }),
+      ),
+      ...paging,
+    }),
+    response: Page(Visitor),
+  }),
+  getVisitor: route({
+    ...ofVisitor,
+    method: 'get',
+    path: '/visitors/:id',
+    summary: 'A visitor with its sessions and the reasons for its score',
+    query: DomainQuery,
+    response: VisitorDetail,
+  }),
+  listVisitorSessions: route({
+    ...ofVisitor,
+    method: 'get',
+    path: '/visitors/:id/sessions',
+    summary: "A visitor's sessions, newest first",
+    query: Type.Object({ domainId: Id, ...paging }),
+    response: Page(Session),
+  }),
+  eraseVisitor: route({
+    ...ofVisitor,
+    method: 'delete',
+    path: '/visitors/:id',
+    summary: 'Erase a visitor and its sessions. Daily totals and blocks stay',
+    query: DomainQuery,
+  }),
+};

@@ -49,11 +49,11 @@ export interface SessionRow {
   utmSource: string | null;
   utmMedium: string | null;
   utmCampaign: string | null;
+  fbclid: string | null;
   adClick: boolean;
   /** This and the fields down to `placement` are set on ad clicks, and on those denied. */
   platform: Platform | null;
   gclid: string | null;
-  fbclid: string | null;
   /** A hash of what makes the click one of a kind. */
   clickKey: number | null;
   keyword: string | null;
@@ -70,6 +70,8 @@ export interface SessionRow {
   fake: boolean;
   /** An IP or range block covered the address on arrival. */
   underBlock: boolean;
+  /** This click got its address blocked. */
+  causedBlock: boolean;
   /** The device was blocked on arrival, so the session is never an ad click. */
   denied: boolean;
   /** Google's click report holds the click. */
@@ -145,6 +147,7 @@ export const sessionsTable = defineTable<SessionRow>('sessions', {
   evidence: 'json',
   fake: 'boolean',
   underBlock: 'boolean',
+  causedBlock: 'boolean',
   denied: 'boolean',
   confirmed: 'boolean',
 });

@@ -27,9 +27,9 @@ create table visitors (
 create unique index visitors_by_address on visitors (domain_id, ip, device_fingerprint);
 create index visitors_by_device on visitors (domain_id, device_fingerprint);
 create index visitors_by_time on visitors (domain_id, last_seen, id, ip);
-create index visitors_by_isp on visitors (domain_id, isp, last_seen, id) where isp is not null;
-create index visitors_by_city on visitors (domain_id, city, last_seen, id) where city is not null;
-create index visitors_at_risk on visitors (domain_id, last_seen, id, risk_score) where risk_score >= 50;
+create index visitors_by_isp on visitors (domain_id, isp, last_seen, id, risk_score) where isp is not null;
+create index visitors_by_city on visitors (domain_id, city, last_seen, id, risk_score) where city is not null;
+create index visitors_at_risk on visitors (domain_id, last_seen, id, risk_score, ip) where risk_score >= 50;
 
 create table visitor_places (
   domain_id uuid not null,
@@ -74,6 +74,7 @@ create table sessions (
   evidence json not null default '{}',
   fake boolean not null,
   under_block boolean not null,
+  caused_block boolean not null default false,
   denied boolean not null,
   confirmed boolean not null,
   primary key (domain_id, id)

@@ -1,0 +1,107 @@
+import { Id, type RouteQuery } from '@clickweir/contract';
+import type { Sequelize } from 'sequelize';
+import { Type } from 'typebox';
+import { select, type Bind } from '../db/sql';
+import type { DomainRow } from '../domains/model';
+import { CursorTime, fetchLimit, readCursor } from '../http/paging';
+import { addressSpans } from './address-spans';
+import { IS_BLOCKED, STANDING_BLOCKS } from './coverage';
+import { visitorsTable, type VisitorRow } from './model';
+import { fold, PLACE_KINDS } from './places';
+
+export type ListedVisitor = VisitorRow & { blocked: boolean };
+
+export const TimePosition = Type.Object({ at: CursorTime, id: Id }, { additionalProperties: false });
+export const LISTED_VISITORS = `select ${visitorsTable.columns}, ${IS_BLOCKED} as blocked
+  from visitors where domain_id = $domainId`;
+
+const PAST_CURSOR = 'from visitors where domain_id = $domainId and (last_seen, id) < ($at::timestamptz, $id::uuid)';
+const NEWEST_FIRST = 'order by last_seen desc, id desc';
+export const START = { at: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+
+/** Something that narrows the list and that the index by time cannot answer. */
+interface Narrowing {
+  condition: string;
+  /** How many of the latest visitors are worth testing before turning to `lookUp`. */
+  glance: number;
+  /** Queries that together find the matches, among those that also meet `others`, through indexes of their own. */
+  lookUp(others: string): string[];
+}
+
+const firstPage = (condition: string): string =>
+  `(select id, last_seen ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit $limit)`;
+
+const BLOCKED: Narrowing = {
+  condition: IS_BLOCKED,
+  glance: 1000,
+  // "offset 0" keeps the planner starting from the blocks.
+  lookUp: (others) =>
+    [
+      ["kind = 'device'", 'device_fingerprint = block.value'],
+      ["kind <> 'device'", 'ip between host(block.network)::inet and host(broadcast(block.network))::inet'],
+    ].map(
+      ([kind, covered]) => `select found.* from (select value, network ${STANDING_BLOCKS} and ${kind}) block,
+        lateral (select id, last_seen ${PAST_CURSOR} and ${covered} and ${others} offset 0) found`,
+    ),
+};
+
+function searchFor(text: string): Narrowing & { bind: Bind } {
+  const bind: Bind = { text };
+  const exact = addressSpans(text).map(([first, last], index) => {
+    Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });
+    return `ip between $first${index}::inet and $last${index}::inet`;
+  });
+  if (/^[0-9a-f]{6,16}$/.test(text)) exact.push("device_fingerprint between $text and $text || 'g'");
+  const names = (kind: string): string =>
+    `(select name from visitor_places where domain_id = $domainId and kind = '${kind}' and strpos(folded, $text) > 0)`;
+  return {
+    bind,
+    condition: [...exact, ...PLACE_KINDS.map((kind) => `${kind} in ${names(kind)}`)].join(' or '),
+    glance: 3000,
+    lookUp: (others) => [
+      ...exact.map((condition) => firstPage(`${condition} and ${others}`)),
+      ...PLACE_KINDS.map(
+        (kind) =>
+          `select found.* from ${names(kind)} place, lateral ${firstPage(`${kind} = place.name and ${others}`)} found`,
+      ),
+    ],
+  };
+}
+
+/**
+ * What is common fills a page from the latest visitors at once, and what is rare has few rows in its own index. The
+ * planner cannot tell which a search is, so the first is tried before the second.
+ */
+export async function findVisitors(
+  db: Sequelize,
+  domain: DomainRow,
+  { q = '', filter, cursor, limit: pageSize }: RouteQuery<'listVisitors'>,
+): Promise<ListedVisitor[]> {
+  const search = fold(q) ? searchFor(fold(q)) : undefined;
+  const limit = fetchLimit(pageSize);
+  const bind = {
+    ...(readCursor(TimePosition, cursor) ?? START),
+    ...search?.bind,
+    domainId: domain.id,
+    threshold: domain.fraudThreshold,
+    limit,
+  };
+  const pageOf = (matches: string): Promise<ListedVisitor[]> =>
+    select(
+      db,
+      `${LISTED_VISITORS} and id = any(array(select id from (${matches}) matches ${NEWEST_FIRST} limit $limit))
+       ${NEWEST_FIRST}`,
+      bind,
+    );
+
+  const flagged = filter === 'flagged' ? 'risk_score >= $threshold' : 'true';
+  const narrowing = filter === 'blocked' ? BLOCKED : search;
+  if (!narrowing) return pageOf(firstPage(flagged));
+
+  const others = search && search !== narrowing ? `(${search.condition})` : flagged;
+  const latest = `select * ${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST} limit ${narrowing.glance}`;
+  const glanced = await pageOf(
+    `select id, last_seen from (${latest}) visitors where ${others} and (${narrowing.condition})`,
+  );
+  return glanced.length === limit ? glanced : pageOf(narrowing.lookUp(others).join(' union '));
+}
