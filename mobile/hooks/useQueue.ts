@@ -1,0 +1,45 @@
+import { parseBlockValue, type Block, type LeadLabel, type RouteBody } from '@clickweir/contract';
+import { useMemo } from 'react';
+import type { AppStore } from '@/store';
+import { useAppStore } from '@/store/hooks';
+import { queueAndWait, queueChange, type QueueResult } from '@/store/queue/saga';
+
+export interface QueuedActions {
+  /** A refusal that comes while the caller waits is the caller's to show. */
+  block: (block: RouteBody<'createBlock'>) => Promise<QueueResult>;
+  unblock: (block: Pick<Block, 'id' | 'value'>) => void;
+  labelLead: (id: string, label: LeadLabel) => void;
+  readNotification: (id: string) => void;
+  updateProfile: (changes: RouteBody<'updateMe'>) => void;
+}
+
+function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
+  return {
+    block(typed) {
+      const parsed = parseBlockValue(typed.kind, typed.value);
+      const body = 'fault' in parsed ? typed : { ...typed, ...parsed };
+      return run(() => queueAndWait({ name: 'createBlock', input: { body } }, body.value));
+    },
+    unblock({ id, value }) {
+      dispatch(queueChange({ name: 'deleteBlock', input: { params: { id } } }, value));
+    },
+    labelLead(id, label) {
+      dispatch(queueChange({ name: 'labelLead', input: { params: { id }, body: { label } } }));
+    },
+    readNotification(id) {
+      // Each waiting one lowers the badge, so the same one must not wait twice.
+      const { waiting } = getState().queue;
+      if (waiting.some(({ name, input }) => name === 'readNotification' && input.params.id === id)) return;
+      dispatch(queueChange({ name: 'readNotification', input: { params: { id } } }));
+    },
+    updateProfile(body) {
+      dispatch(queueChange({ name: 'updateMe', input: { body } }));
+    },
+  };
+}
+
+/** Changes that show at once and are sent when the server can be reached. */
+export function useQueue(): QueuedActions {
+  const store = useAppStore();
+  return useMemo(() => queuedActions(store), [store]);
+}

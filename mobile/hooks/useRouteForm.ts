@@ -1,0 +1,60 @@
+import { fieldErrorsOf, type FieldError, type RouteBody } from '@clickweir/contract';
+import {
+  get,
+  set,
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  type UseFormReturn,
+} from 'react-hook-form';
+import * as bodyChecks from '@/generated/bodies';
+import type { Failure } from '@/services/api';
+
+type FormRoute = keyof typeof bodyChecks;
+type ValuesOf<Name extends FormRoute> = Extract<RouteBody<Name>, FieldValues>;
+
+export interface RouteForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  /** Puts a 422's errors beside their fields, and any other failure where `FormError` shows it. */
+  showFailure: (failure: Failure) => void;
+}
+
+/** Errors carry only a code, as their `type`. The fields word it, so that it follows a change of language. */
+function resolverFor<Values extends FieldValues>(
+  name: FormRoute,
+  extraCheck?: (values: Values) => FieldError[],
+): Resolver<Values> {
+  return (values) => {
+    const isValid = bodyChecks[name];
+    isValid(values);
+    const found = [...(extraCheck?.(values) ?? []), ...fieldErrorsOf(isValid.errors ?? [], 'body')];
+    if (found.length === 0) return { values, errors: {} };
+    const errors = {};
+    for (const { field, code } of found) {
+      const isBlank = String(get(values, field) ?? '').trim() === '';
+      set(errors, field, { type: isBlank ? 'required' : code });
+    }
+    return { values: {}, errors };
+  };
+}
+
+/** A form for a route's body, checked by the same schema as on the server. */
+export function useRouteForm<Name extends FormRoute>(
+  name: Name,
+  defaultValues: ValuesOf<Name>,
+  extraCheck?: (values: ValuesOf<Name>) => FieldError[],
+): RouteForm<ValuesOf<Name>> {
+  const form = useForm<ValuesOf<Name>>({
+    defaultValues: defaultValues as DefaultValues<ValuesOf<Name>>,
+    resolver: resolverFor(name, extraCheck),
+  });
+
+  function showFailure({ code, problem }: Failure): void {
+    const onFields = problem?.errors?.filter(({ field }) => get(form.getValues(), field) !== undefined) ?? [];
+    for (const error of onFields) form.setError(error.field as Path<ValuesOf<Name>>, { type: error.code });
+    if (onFields.length === 0) form.setError('root.server', { type: code });
+  }
+
+  return { ...form, showFailure };
+}

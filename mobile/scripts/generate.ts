@@ -1,0 +1,9 @@
+// Writes mobile/generated/: what the app needs but cannot work out on the phone.
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { countryNames } from './country-names';
+import { validatorFiles } from './validators';
+
+const files = { 'countries.json': JSON.stringify(countryNames()), ...validatorFiles() };
+
+mkdirSync('generated', { recursive: true });
+for (const [name, text] of Object.entries(files)) writeFileSync(`generated/${name}`, text);

@@ -1,0 +1,36 @@
+import type { Problem, ProblemCode, RouteInput, RouteName } from '@clickweir/contract';
+
+export interface Failure {
+  code: ProblemCode | 'offline' | 'timeout' | 'bad_answer' | 'not_saved';
+  /** The server's own account of a refusal. */
+  problem?: Problem;
+}
+
+export type Outcome<Data> = { ok: true; data: Data } | { ok: false; error: Failure };
+
+export interface ApiRequest<Name extends RouteName = RouteName> {
+  name: Name;
+  input: RouteInput<Name>;
+}
+
+export interface CallOptions {
+  token: string | null;
+  signal: AbortSignal;
+  idempotencyKey?: string;
+}
+
+/**
+ * The server, as the store sees it. A call never throws. Its data is the route's JSON, not yet checked, or the
+ * unread `Response` of a route that produces a file.
+ */
+export interface Api {
+  call<Name extends RouteName>(request: ApiRequest<Name>, options: CallOptions): Promise<Outcome<unknown>>;
+}
+
+export function failed(code: Failure['code'], problem?: Problem): Outcome<never> {
+  return { ok: false, error: { code, problem } };
+}
+
+export function isUnreachable({ code }: Failure): boolean {
+  return code === 'offline' || code === 'timeout';
+}

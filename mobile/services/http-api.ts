@@ -1,0 +1,42 @@
+import { pathOf, PROBLEM_STATUS, routes, type ProblemCode, type RouteDefinition } from '@clickweir/contract';
+import { isProblem } from './answer-checks';
+import { failed, type Api, type Outcome } from './api';
+import { parseJson } from './json';
+
+const isKnownCode = (code: string): code is ProblemCode => code in PROBLEM_STATUS;
+
+async function outcomeOf(route: RouteDefinition, response: Response): Promise<Outcome<unknown>> {
+  if (response.ok && route.produces) return { ok: true, data: response };
+  const text = await response.text();
+  const data = parseJson(text);
+  // A Wi-Fi sign-in page answers 200 to everything.
+  if (response.ok) return text && data === undefined ? failed('bad_answer') : { ok: true, data };
+  if (isProblem(data)) return failed(isKnownCode(data.code) ? data.code : 'internal_error', data);
+  // Without a problem document, it is a proxy in front of the server that speaks.
+  if (response.status === PROBLEM_STATUS.too_large) return failed('too_large');
+  return failed(response.status >= 500 ? 'unavailable' : 'bad_answer');
+}
+
+export function httpApi(serverUrl: string): Api {
+  return {
+    async call({ name, input }, { token, signal, idempotencyKey }) {
+      const route: RouteDefinition = routes[name];
+      const { body, ...address }: { params?: object; query?: object; body?: unknown } = input as object;
+      try {
+        const response = await fetch(`${serverUrl}/api${pathOf(name, address)}`, {
+          method: route.method.toUpperCase(),
+          headers: {
+            ...(route.body && { 'Content-Type': `${route.consumes ?? 'application/json'}; charset=utf-8` }),
+            ...(token && { Authorization: `Bearer ${token}` }),
+            ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+          },
+          body: typeof body === 'string' ? body : JSON.stringify(body),
+          signal,
+        });
+        return await outcomeOf(route, response);
+      } catch {
+        return failed('offline');
+      }
+    },
+  };
+}

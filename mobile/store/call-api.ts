@@ -1,0 +1,41 @@
+import type { RouteName, RouteResponse } from '@clickweir/contract';
+import { call, delay, getContext, put, race, type SagaGenerator } from 'typed-redux-saga';
+import { isAnswerTo } from '@/services/answer-checks';
+import { failed, isUnreachable, type Api, type ApiRequest, type CallOptions, type Outcome } from '@/services/api';
+import { reachChanged } from './device';
+import { read } from './effects';
+import { tokenRefused } from './session/slice';
+
+export const CALL_TIMEOUT_MS = 15_000;
+
+function* callInTime(request: ApiRequest, options: Omit<CallOptions, 'signal'>): SagaGenerator<Outcome<unknown>> {
+  const api = yield* getContext<Api>('api');
+  const aborter = new AbortController();
+  let answer: Outcome<unknown> | undefined;
+  try {
+    ({ answer } = yield* race({
+      answer: call(() => api.call(request, { ...options, signal: aborter.signal })),
+      late: delay(CALL_TIMEOUT_MS),
+    }));
+    return answer ?? failed('timeout');
+  } finally {
+    if (!answer) aborter.abort();
+  }
+}
+
+/** Every call goes through here: the token, the timeout, the check of the answer, and what a failure tells us. */
+export function* callApi<Name extends RouteName>(
+  request: ApiRequest<Name>,
+  idempotencyKey?: string,
+): SagaGenerator<Outcome<RouteResponse<Name>>> {
+  const token = yield* read(({ session }) => session.token);
+  const outcome = yield* callInTime(request, { token, idempotencyKey });
+
+  const isOffline = !outcome.ok && isUnreachable(outcome.error);
+  if (isOffline !== (yield* read(({ device }) => device.isOffline))) yield* put(reachChanged(!isOffline));
+
+  if (outcome.ok)
+    return isAnswerTo(request.name, outcome.data) ? { ok: true, data: outcome.data } : failed('bad_answer');
+  if (outcome.error.code === 'unauthorized' && token) yield* put(tokenRefused(token));
+  return outcome;
+}

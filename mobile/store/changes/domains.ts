@@ -1,0 +1,17 @@
+import { patchItem, type Overlays } from './overlay';
+
+export const domainOverlays: Overlays = {
+  createDomain: {
+    listDomains: (list, { answer }) =>
+      answer ? { ...list, items: [...list.items.filter(({ id }) => id !== answer.id), answer] } : list,
+  },
+  updateDomain: {
+    listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? input.body),
+  },
+  verifyDomain: {
+    listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? {}),
+  },
+  deleteDomain: {
+    listDomains: (list, { input }) => ({ ...list, items: list.items.filter(({ id }) => id !== input.params.id) }),
+  },
+};

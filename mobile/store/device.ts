@@ -1,0 +1,46 @@
+import NetInfo from '@react-native-community/netinfo';
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import type { SagaGenerator } from 'typed-redux-saga';
+import { dispatchFrom } from './effects';
+
+export const deviceSlice = createSlice({
+  name: 'device',
+  initialState: () => ({ isOffline: false, isInForeground: AppState.currentState !== 'background' }),
+  reducers: {
+    /** From the system's word on the network, and from how each call went. */
+    reachChanged(state, { payload: canReach }: PayloadAction<boolean>) {
+      state.isOffline = !canReach;
+    },
+    foregroundChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isInForeground = payload;
+    },
+  },
+});
+export const { reachChanged, foregroundChanged } = deviceSlice.actions;
+
+/** The network or the user is back, so whatever was waiting should try again. */
+export function isWakeUp(action: UnknownAction): boolean {
+  return (reachChanged.match(action) || foregroundChanged.match(action)) && action.payload;
+}
+
+export function* watchDevice(): SagaGenerator<void> {
+  // NetInfo would probe a third party's server. Our own calls tell whether ours can be reached.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  yield* dispatchFrom((dispatch) => {
+    let wasConnected = true;
+    const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+      if (isConnected === null || isConnected === wasConnected) return;
+      wasConnected = isConnected;
+      dispatch(reachChanged(isConnected));
+    });
+    const appState = AppState.addEventListener('change', (status) => {
+      // iOS is "inactive" under a system prompt, with the app still in view.
+      if (status !== 'inactive') dispatch(foregroundChanged(status === 'active'));
+    });
+    return () => {
+      stopNetInfo();
+      appState.remove();
+    };
+  });
+}

@@ -1,0 +1,21 @@
+import type { Locale, RangeName } from '@clickweir/contract';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { deviceLocale } from '@/i18n';
+
+/** Choices that belong to this device. They outlive a restart. */
+export interface Preferences {
+  /** The language while no one is signed in. */
+  locale: Locale;
+  range: RangeName;
+  activeDomainId: string | null;
+  lockEnabled: boolean;
+}
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState: (): Preferences => ({ locale: deviceLocale(), range: '7d', activeDomainId: null, lockEnabled: false }),
+  reducers: {
+    preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({ ...state, ...payload }),
+  },
+});
+export const { preferencesChanged } = preferencesSlice.actions;

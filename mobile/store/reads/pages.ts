@@ -1,0 +1,41 @@
+import uniqBy from 'lodash/uniqBy';
+import type { SagaGenerator } from 'typed-redux-saga';
+import type { ApiRequest, Outcome } from '@/services/api';
+import { callApi } from '../call-api';
+
+const LARGEST_PAGE = 200;
+
+export interface Page<Item = { id?: string }> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function isPage(data: unknown): data is Page {
+  return typeof data === 'object' && data !== null && 'nextCursor' in data;
+}
+
+/** How many calls it takes to fetch this answer again. */
+export function callsToRefresh(data: unknown): number {
+  return isPage(data) ? Math.max(1, Math.ceil(data.items.length / LARGEST_PAGE)) : 1;
+}
+
+/** The list with the page that follows it. */
+export function* extend({ name, input }: ApiRequest, list: Page, limit?: number): SagaGenerator<Outcome<unknown>> {
+  const { query }: { query?: object } = input;
+  const next = { ...query, cursor: list.nextCursor, ...(limit && { limit }) };
+  const outcome: Outcome<unknown> = yield* callApi({ name, input: { ...input, query: next } });
+  if (!outcome.ok || !isPage(outcome.data)) return outcome;
+  // A row can move from one page to the next between two calls.
+  const items = uniqBy([...list.items, ...outcome.data.items], (item) => item.id ?? item);
+  return { ok: true, data: { ...list, items, nextCursor: outcome.data.nextCursor } };
+}
+
+/** Fetches an answer afresh. A list comes back as long as it was, so that the reader keeps their place. */
+export function* refetch(request: ApiRequest, shown: unknown): SagaGenerator<Outcome<unknown>> {
+  const wanted = isPage(shown) ? shown.items.length : 0;
+  let outcome: Outcome<unknown> = yield* callApi(request);
+  while (outcome.ok && isPage(outcome.data) && outcome.data.nextCursor && outcome.data.items.length < wanted) {
+    outcome = yield* extend(request, outcome.data, Math.min(LARGEST_PAGE, wanted - outcome.data.items.length));
+  }
+  return outcome;
+}

@@ -1,0 +1,85 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Task } from 'redux-saga';
+import { call, cancel, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
+import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
+import { isAnswerTo } from '@/services/answer-checks';
+import { isWakeUp } from '../device';
+import { read, waitUntil } from '../effects';
+import { callsToRefresh, extend, isPage, refetch } from './pages';
+import {
+  changeAccepted,
+  readAnswered,
+  readAsked,
+  readFailed,
+  readRestored,
+  readsOutdated,
+  readUnwatched,
+  readWatched,
+} from './slice';
+
+export const REFRESH_EVERY_MS = 10_000;
+
+function* restore(userId: string, key: string): SagaGenerator<void> {
+  const entry = yield* read(({ reads }) => reads[key]);
+  if (!entry || entry.data !== undefined) return;
+  const cached = yield* call(readCachedAnswer, userId, key);
+  // An earlier version of the app may have cached another shape.
+  if (cached && isAnswerTo(entry.name, cached.data)) yield* put(readRestored({ key, ...cached }));
+}
+
+function* fetchOnce(userId: string, key: string): SagaGenerator<void> {
+  const entry = yield* read(({ reads }) => reads[key]);
+  if (!entry) return;
+  const { name, input, data, awaited } = entry;
+  const isExtending = awaited === 'more' && isPage(data) && data.nextCursor !== null;
+  const outcome = yield* isExtending ? extend({ name, input }, data) : refetch({ name, input }, data);
+  const asOf = Date.now();
+
+  if (outcome.ok) {
+    if (!isExtending) void cacheAnswer(userId, key, { data: outcome.data, asOf });
+    yield* put(readAnswered({ key, name, answer: outcome.data, asOf }));
+    return;
+  }
+  const isGone = outcome.error.code === 'plan_required' || outcome.error.code === 'not_found';
+  if (isGone && data !== undefined) void cacheAnswer(userId, key, { data: null, asOf });
+  yield* put(readFailed({ key, error: outcome.error, isGone }));
+}
+
+function* waitUntilDue(key: string): SagaGenerator<void> {
+  const entry = yield* read(({ reads }) => reads[key]);
+  const periods = [...(entry?.watchers ?? []), entry?.error ? REFRESH_EVERY_MS : null].filter((ms) => ms !== null);
+  // A long list refreshes less often, which keeps its rate of calls level.
+  const timer = periods.length > 0 ? [delay(Math.min(...periods) * callsToRefresh(entry?.data))] : [];
+  const isWatchedAgain = (action: UnknownAction): boolean => readWatched.match(action) && action.payload.key === key;
+  yield* race([take(isWakeUp), take(isWatchedAgain), ...timer]);
+  yield* waitUntil(({ device }) => device.isInForeground);
+}
+
+function* keepFresh(userId: string, key: string): SagaGenerator<void> {
+  function* fetchAndWait(): SagaGenerator<void> {
+    yield* fetchOnce(userId, key);
+    yield* waitUntilDue(key);
+  }
+  const isAsked = (action: UnknownAction): boolean => readAsked.match(action) && action.payload.key === key;
+
+  yield* restore(userId, key);
+  // A new reason to fetch cancels the call under way, so the latest always wins.
+  while (true) yield* race([take([isAsked, changeAccepted.match, readsOutdated.match]), call(fetchAndWait)]);
+}
+
+/** Does every read: one task for each question that a visible screen asks, for as long as it asks. */
+export function* runReads(userId: string): SagaGenerator<void> {
+  const tasks = new Map<string, Task>();
+  while (true) {
+    const entries = yield* read(({ reads }) => reads);
+    for (const [key, task] of tasks) {
+      if (entries[key]?.watchers.length) continue;
+      tasks.delete(key);
+      yield* cancel(task);
+    }
+    for (const [key, { watchers }] of Object.entries(entries)) {
+      if (watchers.length > 0 && !tasks.has(key)) tasks.set(key, yield* fork(keepFresh, userId, key));
+    }
+    yield* take([readWatched, readUnwatched]);
+  }
+}

@@ -1,0 +1,82 @@
+import type { SignIn } from '@clickweir/contract';
+import { all, call, fork, put, race, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
+import { clearAnswerCache } from '@/services/answer-cache';
+import { isAnswerTo } from '@/services/answer-checks';
+import { clearSharedFiles } from '@/services/files';
+import { readStored, removeStored, writeStored } from '@/services/storage';
+import { tokenStore } from '@/services/token-store';
+import { watchDevice } from '../device';
+import { onChange, read, waitUntil } from '../effects';
+import { preferencesChanged, type Preferences } from '../preferences';
+import { forgetQueue, runQueue } from '../queue/saga';
+import { runReads } from '../reads/saga';
+import { changeAccepted, readAnswered } from '../reads/slice';
+import { sessionEnded, sessionRestored, tokenRefused, userChanged, type SessionEnd } from './slice';
+
+const USER = 'user';
+const PREFERENCES = 'preferences';
+
+async function loadSignIn(): Promise<SignIn | null> {
+  const [token, user] = await Promise.all([tokenStore.read().catch(() => null), readStored(USER)]);
+  // The iOS keychain outlives an uninstall and the stored user does not, so a new install starts signed out.
+  return token && isAnswerTo('getMe', user) ? { token, user } : null;
+}
+
+function* saveSignIn(): SagaGenerator<void> {
+  const { token, user } = yield* read(({ session }) => session);
+  if (!token || !user) return;
+  yield* put(preferencesChanged({ locale: user.locale }));
+  yield* call(() => Promise.allSettled([tokenStore.write(token), writeStored(USER, user)]));
+}
+
+function* noteUser({ payload }: ReturnType<typeof readAnswered | typeof changeAccepted>): SagaGenerator<void> {
+  const isAboutUser = payload.name === 'getMe' || payload.name === 'updateMe';
+  if (isAboutUser && isAnswerTo('getMe', payload.answer)) yield* put(userChanged(payload.answer));
+}
+
+function* endIfCurrent({ payload: refused }: ReturnType<typeof tokenRefused>): SagaGenerator<void> {
+  yield* waitUntil(({ session }) => !session.isRenewing);
+  if (refused === (yield* read(({ session }) => session.token))) yield* put(sessionEnded('expired'));
+}
+
+function* runSession(userId: string): SagaGenerator<void> {
+  yield* takeEvery([readAnswered, changeAccepted], noteUser);
+  yield* takeEvery(tokenRefused, endIfCurrent);
+  yield* fork(saveSignIn);
+  yield* all([onChange(({ session }) => session, saveSignIn), runReads(userId), runQueue(userId)]);
+}
+
+async function forgetSession(userId: string, end: SessionEnd | undefined): Promise<void> {
+  await Promise.allSettled([
+    tokenStore.remove(),
+    removeStored(USER),
+    clearAnswerCache().then(clearSharedFiles),
+    // Changes that were waiting when the token ran out are sent once the same user is back.
+    end !== 'expired' && forgetQueue(userId),
+  ]);
+}
+
+/** The root saga. All that runs for a user starts with the session and is cancelled when it ends. */
+export function* runApp(): SagaGenerator<void> {
+  yield* fork(watchDevice);
+  const [stored, signIn] = yield* call(() => Promise.all([readStored<Preferences>(PREFERENCES), loadSignIn()]));
+  yield* put(preferencesChanged(stored ?? {}));
+  yield* fork(() =>
+    onChange(
+      ({ preferences }) => preferences,
+      (preferences) => call(writeStored, PREFERENCES, preferences),
+    ),
+  );
+  yield* put(sessionRestored(signIn));
+
+  while (true) {
+    const user = yield* read(({ session }) => session.user);
+    if (user) {
+      const { ended } = yield* race({ ended: take(sessionEnded), running: runSession(user.id) });
+      yield* put(preferencesChanged({ activeDomainId: null }));
+      yield* call(forgetSession, user.id, ended?.payload);
+    } else {
+      yield* waitUntil(({ session }) => session.user !== null);
+    }
+  }
+}
