@@ -1,0 +1,50 @@
+import { MINUTE } from '../../clock';
+import type { Job } from '../../jobs/job';
+import type { Parts } from '../../parts';
+import { isLocationData, SOURCES, type Source } from './sources';
+import { networkFiles, storeFile } from './store';
+
+const DOWNLOAD_TIMEOUT = 3 * MINUTE;
+const MAX_MEGABYTES = { locations: 200, lists: 20 };
+/** A download ends a little after its run began, and must not make the next run skip it. */
+const SCHEDULE_SLACK = 30 * MINUTE;
+
+async function download(source: Source): Promise<Buffer> {
+  const response = await fetch(source.url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT) });
+  if (!response.ok || !response.body) {
+    await response.body?.cancel();
+    throw new Error(`its server answered ${response.status}`);
+  }
+  const limit = isLocationData(source) ? MAX_MEGABYTES.locations : MAX_MEGABYTES.lists;
+  const chunks: Uint8Array[] = [];
+  let size = 0;
+  for await (const chunk of response.body) {
+    size += chunk.length;
+    if (size > limit * 2 ** 20) throw new Error(`it is larger than ${limit} MB`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+/** Downloads each source that is due. One that fails keeps its last good copy, and is tried again on the next run. */
+export async function refreshLists(parts: Parts, sources: Source[]): Promise<void> {
+  const { db, clock, log, settings } = parts;
+  if (settings.NETWORK_LISTS_REFRESH === 'off') return;
+  for (const source of sources) {
+    const last = await networkFiles(db).findByPk(source.name);
+    if (last && clock.now().getTime() - last.updatedAt.getTime() < source.every - SCHEDULE_SLACK) continue;
+    try {
+      const { entries } = await storeFile(parts, source, await download(source));
+      log.info({ list: source.name, entries }, 'network list refreshed');
+    } catch (error) {
+      log.warn({ list: source.name, err: error }, 'network list not refreshed');
+    }
+  }
+}
+
+export const refreshJob: Job = {
+  name: 'refreshNetworkLists',
+  lane: 'bulk',
+  cron: '17 * * * *',
+  run: (parts) => refreshLists(parts, SOURCES),
+};
