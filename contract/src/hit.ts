@@ -71,7 +71,7 @@ export type PointerReport = Static<typeof PointerReport>;
 export const HIT_TYPES = ['view', 'engagement', 'conversion'] as const;
 export type HitType = (typeof HIT_TYPES)[number];
 
-/** How a view began. `route` is a change of page inside a single-page site. Only `navigate` can be an ad click. */
+/** How a view began. `route` is a change of page inside a single-page site. */
 export const NAVIGATIONS = ['navigate', 'reload', 'back_forward', 'route'] as const;
 export type Navigation = (typeof NAVIGATIONS)[number];
 
@@ -89,12 +89,15 @@ const Details = Type.Partial(
     /** The page is inside another site's frame, so its viewer may never have chosen to open it. */
     framed: Type.Boolean(),
 
-    /** Seconds for which this view was visible. Absent on the `view` hit. */
+    /** Seconds for which this view was visible. Only timed reports and closing hits have the figures. */
     seconds: Type.Number({ minimum: 0, maximum: 100_000_000 }),
-    /** Presses, key strokes, and bursts of scrolling or mouse movement in this view. Absent on the `view` hit. */
+    /** Presses, key strokes, and bursts of scrolling or mouse movement in this view. */
     interactions: Tally,
     /** The page was hidden or left, so these figures are its last unless the visitor comes back. */
     closing: Type.Boolean(),
+
+    /** In consent mode it holds only `webdriver` and `traces` at first, which are the same for all people. */
+    browser: BrowserReport,
 
     // In consent mode, the rest is absent until the site allows it.
     /** The random id in the browser's storage. Absent where storage is blocked. */
@@ -103,7 +106,6 @@ const Details = Type.Partial(
     traits: Text(100),
     language: Text(100),
     timeZone: Text(100),
-    browser: BrowserReport,
     pointer: PointerReport,
     /** The `_fbp` and `_fbc` cookies of the site's Meta pixel. */
     fbp: Text(1000),

@@ -35,3 +35,21 @@ export interface BrowserFinding {
   strength: 'proof' | 'strong' | 'weak';
   params: Record<string, string>;
 }
+
+/** The evidence with its gaps made empty, so that no signal has to ask. */
+export interface Observed {
+  report: BrowserReport;
+  userAgent: string;
+  /** The request's `Sec-CH-UA`, which only Chromium sends. */
+  brandsHeader: string;
+}
+
+export type BrowserSignal = (observed: Observed) => BrowserFinding | null;
+
+export function finding(
+  code: BrowserCode,
+  strength: BrowserFinding['strength'],
+  params: BrowserFinding['params'] = {},
+): BrowserFinding {
+  return { code, strength, params };
+}

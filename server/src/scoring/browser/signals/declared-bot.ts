@@ -1,0 +1,19 @@
+import { isbot } from 'isbot';
+import { LRUCache } from 'lru-cache';
+import { finding, type BrowserSignal } from '../finding';
+import { isHandheld } from '../systems';
+
+// CUBOT makes phones.
+const CRAWLER = /(?<!cu)bot\b|crawler|spider/i;
+
+const botNames = new LRUCache<string, boolean>({ max: 1000, memoMethod: (userAgent) => isbot(userAgent) });
+
+/**
+ * isbot also matches a few rare real browsers, so its word alone is no proof. It matches every HTTP library too, and a
+ * hit that an operator posts with one, without the tracker's report, shows nothing about a visitor.
+ */
+export const declaredBot: BrowserSignal = ({ report, userAgent }) => {
+  if (!botNames.memo(userAgent)) return null;
+  if (CRAWLER.test(userAgent)) return finding('declared_bot', 'proof');
+  return report.userAgent && !isHandheld(report) ? finding('declared_bot', 'strong') : null;
+};
