@@ -1,0 +1,43 @@
+import type { Hit } from '@clickweir/contract';
+import { KEY_PREFIX, withStorage } from './consent';
+import { attempt } from './guard';
+import { hash, newId } from './ids';
+
+const DEVICE_KEY = `${KEY_PREFIX}device`;
+
+let timeZone: string | undefined;
+
+function deviceId(storage: Storage): string {
+  const stored = storage.getItem(DEVICE_KEY);
+  if (stored?.length === 36) return stored;
+  const id = newId();
+  storage.setItem(DEVICE_KEY, id);
+  return id;
+}
+
+/** Leaves out what changes by itself: the browser's version, the zoom, and which way up a phone is held. */
+function traitsHash(): string {
+  const { userAgent, platform, languages, hardwareConcurrency, maxTouchPoints } = navigator;
+  const { deviceMemory } = navigator as { deviceMemory?: number };
+  const display = [[screen.width, screen.height].sort(), screen.colorDepth];
+  const browser = userAgent.replace(/[/:][\d.]+/g, '');
+  return hash(
+    [browser, platform, languages, timeZone, hardwareConcurrency, deviceMemory, maxTouchPoints, display].join(),
+  );
+}
+
+function cookie(name: string): string | undefined {
+  return attempt(() => new RegExp(`(?:^|; )${name}=([^;]{1,1000})`).exec(document.cookie)?.[1]);
+}
+
+export function readIdentity(): Partial<Hit> {
+  timeZone ??= attempt(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
+  return {
+    device: withStorage(deviceId),
+    traits: attempt(traitsHash),
+    language: navigator.language,
+    timeZone,
+    fbp: cookie('_fbp'),
+    fbc: cookie('_fbc'),
+  };
+}

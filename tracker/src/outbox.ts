@@ -1,0 +1,64 @@
+import type { Hit } from '@clickweir/contract';
+import { forget, KEY_PREFIX, storedKeys, withStorage } from './consent';
+import { after, attempt } from './guard';
+import { collectorUrl, setting } from './settings';
+
+interface Letter {
+  hit: Hit;
+  viewStartedAt: number;
+  madeAt: number;
+}
+
+const KEPT_FOR = 60 * 60 * 1000;
+const FIRST_PAUSE = 1000;
+const LONGEST_PAUSE = 60 * 1000;
+const LONGEST_AGE = 100_000_000;
+
+const prefix = `${KEY_PREFIX}${setting('site')}:`;
+/** A newer hit of the same view and type holds all that an older one did, and takes its place. */
+const unanswered = new Map<string, Letter>();
+
+function deliver(key: string, letter: Letter, pause = FIRST_PAUSE): void {
+  const isNewest = (): boolean => unanswered.get(key) === letter;
+  const settle = (): void => {
+    if (!isNewest()) return;
+    unanswered.delete(key);
+    forget(key);
+  };
+  // The random share keeps all open pages from coming back at once after an outage.
+  const retry = (): void =>
+    after(pause * (1 + Math.random()), () => isNewest() && deliver(key, letter, Math.min(pause * 2, LONGEST_PAUSE)));
+
+  unanswered.set(key, letter);
+  if (Date.now() - letter.madeAt > KEPT_FOR) return settle();
+  const age = Math.max(0, Math.min(Date.now() - letter.viewStartedAt, LONGEST_AGE));
+  // Unlike sendBeacon, fetch tells whether the hit arrived. A text body needs no preflight.
+  fetch(collectorUrl(), {
+    method: 'POST',
+    body: JSON.stringify({ ...letter.hit, age }),
+    keepalive: true,
+    credentials: 'omit',
+    // Under a site's "no-referrer", a post to its own host would have a null Origin.
+    referrerPolicy: 'origin',
+  }).then(({ status }) => (status === 429 || status >= 500 ? retry() : settle()), retry);
+}
+
+/** Sends a hit until it is answered. If this page ends first, the next one takes over. */
+export function post(hit: Hit, viewStartedAt: number): void {
+  const key = `${prefix}${hit.view ?? hit.id}:${hit.type}`;
+  const letter = { hit, viewStartedAt, madeAt: Date.now() };
+  withStorage((storage) => storage.setItem(key, JSON.stringify(letter)));
+  deliver(key, letter);
+}
+
+export function resendLeftovers(): void {
+  for (const key of storedKeys(prefix)) {
+    const letter = attempt(() => JSON.parse(localStorage.getItem(key) ?? '') as Letter | null);
+    if (!letter?.madeAt) forget(key);
+    else if (!unanswered.has(key)) deliver(key, letter);
+  }
+}
+
+export function stopResending(): void {
+  unanswered.clear();
+}
