@@ -37,7 +37,7 @@ const Environment = Type.Object({
   PREVIOUS_SECRET_KEY: Type.Optional(secretKey),
   RETENTION_DAYS: wholeNumber(1, 3650, 90),
   DATABASE_POOL_SIZE: wholeNumber(4, 200, 10),
-  SITE_HITS_PER_SECOND: wholeNumber(1, 1_000_000, 2000),
+  SITE_HITS_PER_SECOND: wholeNumber(1, 1_000_000, 20_000),
   LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], { default: 'info' }),
   METRICS_TOKEN: Type.Optional(Type.String({ minLength: 16, description: 'at least 16 random characters' })),
   NETWORK_LISTS_REFRESH: Type.Enum(['on', 'off'], { default: 'off' }),

@@ -11,6 +11,7 @@ export interface BlockValue {
 export type ParsedBlockValue = BlockValue | { fault: BlockValueFault };
 
 const BITS = { ipv4: { address: 32, widestRange: 24 }, ipv6: { address: 128, widestRange: 64 } } as const;
+const DOTTED_QUAD = /^((25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)(\.(?!$)|$)){4}$/;
 const DEVICE_FINGERPRINT = /^[0-9a-f]{16}$/;
 // Documentation addresses are left out on purpose: they count as public.
 const NON_PUBLIC = new Set([
@@ -26,10 +27,10 @@ const NON_PUBLIC = new Set([
 
 /** Stricter than ipaddr.js alone, which takes `1` for an address, `010` for octal, and a `%zone`. */
 function parseAddress(text: string): Address | null {
-  if (ipaddr.IPv4.isValidFourPartDecimal(text)) return ipaddr.IPv4.parse(text);
-  if (!/^[0-9a-f:.]+$/.test(text) || !ipaddr.IPv6.isValid(text)) return null;
+  if (DOTTED_QUAD.test(text)) return ipaddr.IPv4.parse(text);
+  if (!/^[0-9a-f:.]{2,45}$/.test(text) || !ipaddr.IPv6.isValid(text)) return null;
   const tail = text.slice(text.lastIndexOf(':') + 1);
-  return tail.includes('.') && !ipaddr.IPv4.isValidFourPartDecimal(tail) ? null : ipaddr.process(text);
+  return tail.includes('.') && !DOTTED_QUAD.test(tail) ? null : ipaddr.process(text);
 }
 
 /** Whether a valid address can belong to a visitor on the internet. */

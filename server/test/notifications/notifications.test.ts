@@ -1,0 +1,99 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { HOUR, MINUTE } from '../../src/clock';
+import { notify } from '../../src/notifications/notify';
+import { useStack } from '../support/use-stack';
+
+const stack = await useStack();
+
+async function userWithPhone() {
+  const user = await stack.addUser();
+  const { id: domainId } = await user.addDomain();
+  const pushToken = `ExponentPushToken[${randomUUID()}]`;
+  await user.call('registerPushToken', { body: { pushToken } });
+  const notice = { domainId, kind: 'quotaSpent', targetId: domainId } as const;
+  return {
+    user,
+    pushToken,
+    notice,
+    pushes: () => stack.push.messages.filter(({ to }) => to === pushToken),
+    async tell(changes?) {
+      await notify(stack.parts, { ...notice, ...changes });
+      await stack.runDueJobs();
+    },
+  };
+}
+
+describe('notifications', () => {
+  it('gather an hour of blocks into one', async () => {
+    const { user, tell, pushes } = await userWithPhone();
+    for (const value of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) {
+      await tell({ kind: 'blockAdded', value });
+      stack.clock.advance(HOUR / 2);
+    }
+    expect((await user.call('listNotifications')).items).toMatchObject([
+      { title: 'Fake click blocked', body: '192.0.2.3 was blocked on shop.example.' },
+      { title: '2 offenders blocked', body: 'The latest on shop.example is 192.0.2.2.' },
+    ]);
+    expect(pushes().map(({ badge }) => badge)).toEqual([1, 2]);
+  });
+
+  it('follow a change of language', async () => {
+    const { user, tell } = await userWithPhone();
+    await tell({ kind: 'fraudSpike', rate: 41.25, usualRate: 8 });
+    await user.call('updateMe', { body: { locale: 'pt-BR' } });
+    const [{ body }] = (await user.call('listNotifications')).items;
+    expect(body).toBe('41,3% dos cliques de hoje em shop.example são falsos. A taxa habitual é 8,0%.');
+  });
+
+  it('are read one by one or all at once, by their owner alone', async () => {
+    const { user, tell, pushes } = await userWithPhone();
+    for (let count = 0; count < 3; count += 1) await tell();
+    const params = { id: pushes()[0].data.notificationId };
+    expect((await (await stack.addUser()).refusal('readNotification', { params })).status).toBe(404);
+    expect(await user.call('readNotification', { params })).toEqual({ unread: 2 });
+    expect((await user.call('listNotifications', { query: { filter: 'unread' } })).items).toHaveLength(2);
+    expect(await user.call('readAllNotifications')).toEqual({ unread: 0 });
+  });
+});
+
+describe('pushes', () => {
+  it.each([
+    ['when switched off', ({ user }) => user.call('updateMe', { body: { pushEnabled: false } })],
+    ['when the token is removed', ({ user }) => user.call('removePushToken')],
+    ['at sign-out', ({ user }) => user.call('logout')],
+    [
+      'when another user takes the phone',
+      async ({ pushToken }) => (await stack.addUser()).call('registerPushToken', { body: { pushToken } }),
+    ],
+  ])('stop %s', async (_name, act) => {
+    const phone = await userWithPhone();
+    await phone.tell();
+    await act(phone);
+    await phone.tell();
+    expect(phone.pushes()).toHaveLength(1);
+  });
+
+  it.each(['ticket', 'receipt'])('stop once a %s says that the app is gone', async (where) => {
+    const { pushToken, tell, pushes } = await userWithPhone();
+    stack.push.unregistered.set(pushToken, where);
+    await tell();
+    stack.clock.advance(16 * MINUTE);
+    await stack.runJob('checkPushReceipts');
+    stack.push.unregistered.clear();
+    await tell();
+    expect(pushes()).toEqual([]);
+  });
+
+  it.each(['throttle', 'nonsense'])('arrive once when the first try meets %s', async (fault) => {
+    const { user, notice, pushes } = await userWithPhone();
+    await notify(stack.parts, notice);
+    const payload = { notificationId: (await user.call('listNotifications')).items[0].id };
+    stack.push.fault = fault;
+    await expect(stack.runJob('sendPush', payload)).rejects.toThrow('push service');
+    stack.push.fault = null;
+    await stack.runJob('sendPush', payload);
+    await stack.runDueJobs();
+    expect(pushes()).toHaveLength(1);
+  });
+});

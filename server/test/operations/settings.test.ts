@@ -1,0 +1,53 @@
+import { expect, it } from 'vitest';
+import { createSecrets } from '../../src/secrets';
+import { readSettings } from '../../src/settings';
+
+const required = {
+  DATABASE_URL: 'postgres://localhost/clickweir',
+  PUBLIC_URL: 'https://clickweir.example/',
+  SECRET_KEY: 'k'.repeat(32),
+  SMTP_URL: 'smtp://localhost',
+  MAIL_FROM: 'no-reply@clickweir.example',
+};
+
+it('is closed, trusts no proxy and downloads nothing by default', () => {
+  expect(readSettings({ ...required, SIGN_UP: '' })).toMatchObject({
+    SIGN_UP: 'closed',
+    TRUST_PROXY: '',
+    NETWORK_LISTS_REFRESH: 'off',
+    APP_URL: 'https://clickweir.example',
+  });
+});
+
+it('lists every missing or wrong setting in one message, without its value', () => {
+  const environment = {
+    ...required,
+    SMTP_URL: '',
+    SECRET_KEY: 'hunter2',
+    PORT: 'eighty',
+    TRUST_PROXY: 'true',
+    GOOGLE_CLIENT_ID: 'a',
+  };
+  const message = (() => {
+    try {
+      return readSettings(environment);
+    } catch (error) {
+      return error.message;
+    }
+  })();
+  expect(message.match(/[A-Z_]{4,}/g).sort()).toEqual([
+    'GOOGLE_CLIENT_SECRET',
+    'PORT',
+    'SECRET_KEY',
+    'SMTP_URL',
+    'TRUST_PROXY',
+  ]);
+  expect(message).not.toContain('hunter2');
+});
+
+it('opens a sealed token only with its key, and only unchanged', () => {
+  const sealed = createSecrets('old').encrypt('refresh-token');
+  expect(createSecrets('new', 'old').decrypt(sealed)).toBe('refresh-token');
+  expect(() => createSecrets('new').decrypt(sealed)).toThrow('PREVIOUS_SECRET_KEY');
+  expect(() => createSecrets('old').decrypt(`${sealed}AAAA`)).toThrow();
+});
