@@ -1,0 +1,95 @@
+import { existsSync } from 'node:fs';
+import { buildFolderOf } from '../built-files';
+import { DAY } from '../clock';
+import { select } from '../db/sql';
+import { domains } from '../domains/model';
+import { describeNetworkData } from '../network/age';
+import type { Parts } from '../parts';
+
+export interface Finding {
+  level: 'ok' | 'note' | 'fault';
+  text: string;
+}
+
+const ok = (text: string): Finding => ({ level: 'ok', text });
+const note = (text: string): Finding => ({ level: 'note', text });
+const fault = (text: string): Finding => ({ level: 'fault', text });
+
+const STALE_LIST_DAYS = 7;
+const STALE_LOCATION_DAYS = 180;
+
+function checkPlatform({ settings }: Parts, platform: 'google' | 'meta', appId: string | undefined): Finding {
+  if (!appId) return note('not set up on this server');
+  const callback = new URL(`${settings.PUBLIC_URL}/api/connections/${platform}/callback`);
+  if (callback.protocol !== 'https:' && callback.hostname !== 'localhost') return fault('it needs an https PUBLIC_URL');
+  return ok(`set up; its redirect address must be registered as ${callback.href}`);
+}
+
+const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
+  async database({ db }) {
+    const [server] = await select<{ version: string; durable: boolean }>(
+      db,
+      `select current_setting('server_version') as version,
+              current_setting('fsync') = 'on' and current_setting('synchronous_commit') <> 'off' as durable`,
+    );
+    if (!server?.durable) return fault('fsync or synchronous_commit is off, so a crash can lose answered hits');
+    return ok(`PostgreSQL ${server.version}, migrated`);
+  },
+
+  async worker({ db }) {
+    const [alive] = await select(db, "select 1 from worker_heartbeats where seen_at > now() - interval '20 seconds'");
+    return alive ? ok('running') : note('no process with the worker role is running, so blocks and mail wait');
+  },
+
+  build() {
+    const isBuilt =
+      existsSync(`${buildFolderOf('tracker')}/t.js`) && existsSync(`${buildFolderOf('mobile')}/index.html`);
+    return isBuilt ? ok('the tracker and the web app are built') : fault('run npm run build');
+  },
+
+  async mail({ mailer }) {
+    await mailer.check();
+    return ok('the server at SMTP_URL accepts the connection');
+  },
+
+  async proxy({ db, settings }) {
+    const affected = await domains(db).count({ where: { proxyMisconfigured: true, deletingSince: null } });
+    const remedy = 'set TRUST_PROXY to your proxies, and have them send X-Forwarded-For';
+    if (affected > 0) return fault(`hits for ${affected} domain(s) come only from private addresses: ${remedy}`);
+    if (settings.TRUST_PROXY) return ok(`trusting ${settings.TRUST_PROXY}`);
+    const isBehindProxy = settings.PUBLIC_URL.startsWith('https:');
+    return isBehindProxy ? fault(`PUBLIC_URL is https, so a proxy stands in front: ${remedy}`) : ok('none is trusted');
+  },
+
+  async 'stored tokens'({ db, secrets }) {
+    const tokens = await select<{ sealed: string }>(db, 'select token_sealed as sealed from connections');
+    for (const { sealed } of tokens) secrets.decrypt(sealed);
+    return ok(`all ${tokens.length} can be read`);
+  },
+
+  google: (parts) => checkPlatform(parts, 'google', parts.settings.GOOGLE_CLIENT_ID),
+  meta: (parts) => checkPlatform(parts, 'meta', parts.settings.META_APP_ID),
+
+  async 'network data'(parts) {
+    const { builtInAt, listsUpdatedAt } = await describeNetworkData(parts);
+    const daysSince = (time: string): number => Math.floor((parts.clock.now().getTime() - Date.parse(time)) / DAY);
+    const lists = listsUpdatedAt ? `the oldest list is ${daysSince(listsUpdatedAt)} days old` : 'no lists are loaded';
+    const ages = `locations are ${daysSince(builtInAt)} days old, and ${lists}`;
+    const isFresh =
+      listsUpdatedAt && daysSince(listsUpdatedAt) <= STALE_LIST_DAYS && daysSince(builtInAt) <= STALE_LOCATION_DAYS;
+    return isFresh ? ok(ages) : note(`${ages}: NETWORK_LISTS_REFRESH=on keeps them fresh`);
+  },
+};
+
+/** Runs every check. One that throws is a fault, and does not stop the others. */
+export function examine(parts: Parts): Promise<(Finding & { name: string })[]> {
+  return Promise.all(
+    Object.entries(CHECKS).map(async ([name, check]) => {
+      try {
+        return { name, ...(await check(parts)) };
+      } catch (error) {
+        return { name, ...fault(error instanceof Error ? error.message : String(error)) };
+      }
+    }),
+  );
+}
