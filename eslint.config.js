@@ -30,7 +30,15 @@ function importDirection(workspace) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/dist-native', '**/.expo', '**/expo-env.d.ts', 'test-results', 'playwright-report']),
+  globalIgnores([
+    '**/dist',
+    '**/dist-native',
+    '**/.expo',
+    'mobile/generated',
+    '**/expo-env.d.ts',
+    'test-results',
+    'playwright-report',
+  ]),
   js.configs.recommended,
   { languageOptions: { globals: globals.node } },
   {

@@ -1,4 +1,5 @@
-import { routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import { MAX_IMPORT_BYTES, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import cors from 'cors';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import { once, sortBy } from 'lodash-es';
@@ -12,9 +13,15 @@ import { describeApi } from './openapi';
 import { ApiError } from './problem';
 import { validator } from './validate';
 
-// The route says what its body is, so the Content-Type only chooses the character set.
-const readJson = promisify(express.json({ limit: '64kb', type: () => true }));
-const readText = promisify(express.text({ limit: '1mb', type: () => true }));
+// The route says what its body is, whatever the Content-Type.
+const parseJson = promisify(express.json({ limit: '64kb', type: () => true }));
+const gatherBytes = promisify(express.raw({ limit: MAX_IMPORT_BYTES, type: () => true }));
+
+async function readBody({ consumes }: RouteDefinition, request: Request, response: Response): Promise<unknown> {
+  await (consumes ? gatherBytes : parseJson)(request, response);
+  // The web's standard decoding: UTF-8, unless a byte-order mark says otherwise.
+  return consumes ? legacyHookDecode(request.body ?? new Uint8Array()) : (request.body ?? {});
+}
 
 function inputReader(route: RouteDefinition): (request: Request, response: Response) => Promise<NamedIds> {
   const [params, query, body] = (['params', 'query', 'body'] as const).map((part) => {
@@ -22,11 +29,10 @@ function inputReader(route: RouteDefinition): (request: Request, response: Respo
     return schema && once(() => validator(schema, part));
   });
   return async (request, response) => {
-    if (body) await (route.consumes ? readText : readJson)(request, response);
     return {
       params: params?.()({ ...request.params }),
       query: query?.()({ ...request.query }),
-      body: body?.()(request.body ?? (route.consumes ? '' : {})),
+      body: body?.()(await readBody(route, request, response)),
     } as NamedIds;
   };
 }
@@ -40,7 +46,7 @@ function serve(parts: Parts, handler: Handler): RequestHandler {
     const call = { ...input, user, request, response };
     if (!user || !route.domainFrom) return handler.run(parts, call as never);
 
-    const key = idempotencyKeyOf(request);
+    const key = idempotencyKeyOf(request, input.body);
     const first = key && (await findFirstAnswer(parts, user.id, key));
     if (first) return first.body;
     const domain = await authorizeDomain(parts, user, route.domainFrom, input);

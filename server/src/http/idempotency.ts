@@ -10,10 +10,10 @@ import { ApiError } from './problem';
 const ABANDONED_AFTER = 45 * SECOND;
 
 /** Names this request's `Idempotency-Key` together with what it asks, so a reused key cannot replay another call. */
-export function idempotencyKeyOf(request: Request): string | undefined {
+export function idempotencyKeyOf(request: Request, body: unknown): string | undefined {
   const key = request.get('Idempotency-Key');
   if (!key || request.method === 'GET') return undefined;
-  return hashToken(JSON.stringify([key, request.method, request.originalUrl, request.body]));
+  return hashToken(JSON.stringify([key, request.method, request.originalUrl, body]));
 }
 
 /** Asked before the access check, because a resent deletion names a record that is gone. */
