@@ -15,7 +15,7 @@ import {
   Score,
   Timestamp,
 } from '../common';
-
+import { Reason } from '../reasons';
 import { route } from '../route';
 import { fraudFigures, Period, PricedClicks, rangeQuery, reportHeading } from './figures';
 
@@ -40,7 +40,6 @@ export const Savings = Type.Object({
 });
 export type Savings = Static<typeof Savings>;
 
-const Reason = Type.Object({ code: Type.String(), points: Type.Number(), params: Type.Object({}) });
 export const VERDICTS = ['fake', 'valid'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 

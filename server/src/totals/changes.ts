@@ -37,7 +37,7 @@ export interface SessionChange {
 const QUARTER = 15 * MINUTE;
 
 /** Days begin on a quarter-hour in every zone, so a quarter belongs to one day whichever zone is in force later. */
-export function quarterOf(instant: Date): number {
+function quarterOf(instant: Date): number {
   return Math.floor(instant.getTime() / QUARTER) * QUARTER;
 }
 
@@ -64,7 +64,7 @@ function entryOf(facts: SessionFacts): Record<string, unknown> {
 }
 
 function countsTheSame({ before, after }: SessionChange): boolean {
-  if (!before || !after || quarterOf(before.startedAt) !== quarterOf(after.startedAt)) return false;
+  if (!before || !after || before.startedAt.getTime() !== after.startedAt.getTime()) return false;
   const [was, is] = [entryOf(before), entryOf(after)];
   return Object.keys(was).every((column) => was[column] === is[column]);
 }
@@ -81,7 +81,7 @@ export async function recordChanges(
     const key = `${domainId} ${quarter}`;
     const group = groups.get(key) ?? { domain_id: domainId, quarter: new Date(quarter), id: randomUUID(), entries: [] };
     groups.set(key, group);
-    group.entries.push(Object.assign(entryOf(facts), { sign }));
+    group.entries.push(Object.assign(entryOf(facts), { sign, started_at: facts.startedAt.toISOString() }));
   };
   for (const change of changes) {
     if (countsTheSame(change)) continue;

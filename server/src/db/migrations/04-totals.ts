@@ -46,7 +46,7 @@ create table running_totals (
   fake_clicks integer[] not null,
   primary key (domain_id, dimension, value)
 ) with (fillfactor = 85);
-create index running_totals_by_list on running_totals (domain_id, dimension, ever_fake);
+create index running_totals_with_fraud on running_totals (domain_id, dimension) where ever_fake;
 
 create table block_totals (
   domain_id uuid not null,

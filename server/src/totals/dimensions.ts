@@ -1,0 +1,89 @@
+import { NO_KEYWORD, NO_VALUE } from '@clickweir/contract';
+
+interface DimensionRule {
+  /** SQL for the value that a session counts under; null leaves the session out. */
+  value: string;
+  /** How many values a domain may have in use. Anyone can make up a keyword or a path. */
+  limit: number;
+}
+
+const MAX_VALUE_LENGTH = 300;
+
+const orNone = (column: string, none = NO_VALUE): string => `coalesce(nullif(${column}, ''), '${none}')`;
+const when = (condition: string, value: string): string => `case when ${condition} then ${value} end`;
+const campaignOn = (platform: string): string =>
+  when(`(ad_click or denied) and platform = '${platform}'`, orNone('campaign_id'));
+
+export const DIMENSIONS = {
+  site: { value: `'${NO_VALUE}'`, limit: 1 },
+  // Hours since the day began: a day has 23 or 25 when the clocks change.
+  hour: { value: "floor(date_part('epoch', started_at - $start::timestamptz) / 3600)::integer::text", limit: 48 },
+  googleCampaign: { value: campaignOn('google'), limit: 2_000 },
+  metaCampaign: { value: campaignOn('meta'), limit: 2_000 },
+  keyword: { value: when('ad_click', orNone('keyword', NO_KEYWORD)), limit: 50_000 },
+  network: { value: when('ad_click', orNone('ad_network')), limit: 200 },
+  placement: { value: when('ad_click', orNone('placement')), limit: 50_000 },
+  country: { value: orNone('country'), limit: 1_000 },
+  device: { value: 'device_type', limit: 10 },
+  source: { value: orNone('utm_source'), limit: 5_000 },
+  medium: { value: orNone('utm_medium'), limit: 5_000 },
+  campaign: { value: orNone('utm_campaign'), limit: 10_000 },
+  referrer: { value: orNone('referrer'), limit: 20_000 },
+  page: { value: orNone('landing_path'), limit: 100_000 },
+} satisfies Record<string, DimensionRule>;
+export type Dimension = keyof typeof DIMENSIONS;
+export const DIMENSION_NAMES = Object.keys(DIMENSIONS) as Dimension[];
+
+/** Each column of `daily_totals`, and which sessions it counts. */
+const MEASURES = {
+  visits: 'true',
+  ad_clicks: 'ad_click',
+  fake_clicks: 'ad_click and fake',
+  blocked_clicks: 'ad_click and fake and under_block',
+  denied_clicks: 'denied and platform is not null',
+  blocked_visitors: 'caused_block',
+};
+
+/** A piece of SQL for each measure, joined by commas. */
+export function eachMeasure(write: (column: string) => string = String): string {
+  return Object.keys(MEASURES).map(write).join(', ');
+}
+
+/** The columns of `sessions` that are counted, with their types. A queued change has the same. */
+export const COUNTED_COLUMNS = {
+  started_at: 'timestamptz',
+  country: 'text',
+  device_type: 'text',
+  landing_path: 'text',
+  referrer: 'text',
+  utm_source: 'text',
+  utm_medium: 'text',
+  utm_campaign: 'text',
+  ad_click: 'boolean',
+  platform: 'text',
+  keyword: 'text',
+  campaign_id: 'text',
+  ad_network: 'text',
+  placement: 'text',
+  fake: 'boolean',
+  under_block: 'boolean',
+  denied: 'boolean',
+  caused_block: 'boolean',
+};
+
+/** The sessions of `$domainId` that started from `$since` and before `$until`, as entries. */
+export const SESSION_ENTRIES = `
+  select 1 as sign, ${Object.keys(COUNTED_COLUMNS).join(', ')}
+    from sessions where domain_id = $domainId and started_at >= $since and started_at < $until`;
+
+/** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */
+export function countEntries(entries: string): string {
+  const values = Object.entries(DIMENSIONS).map(([name, { value }]) => `('${name}', ${value})`);
+  const amounts = Object.entries(MEASURES).map(([name, counts]) => `sign * (${counts})::integer as ${name}`);
+  return `
+    select dimension, left(value, ${MAX_VALUE_LENGTH}) as value, ${eachMeasure((name) => `sum(${name}) as ${name}`)}
+      from (select *, ${amounts.join(', ')} from (${entries}) entries offset 0) amounts,
+           lateral (values ${values.join(', ')}) counted_under (dimension, value)
+     where value is not null
+     group by 1, 2`;
+}

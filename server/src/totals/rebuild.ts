@@ -1,0 +1,113 @@
+import { addDays, boundsOfSpan, dayOf, startOfDay } from '@clickweir/contract';
+import { min } from 'lodash-es';
+import type { Transaction } from 'sequelize';
+import { DAY, shift } from '../clock';
+import { inBatches } from '../db/batches';
+import { execute, select } from '../db/sql';
+import { enqueue, type Job } from '../jobs/job';
+import type { Parts } from '../parts';
+import { addToTotals } from './add';
+import { countEntries, DIMENSION_NAMES, eachMeasure, SESSION_ENTRIES } from './dimensions';
+import { TAKEN_ENTRIES } from './fold';
+import { foldAll } from './settle';
+import { withTotals, type HeldTotals, type RebuildState } from './state';
+
+const ROWS_PER_STEP = 4000;
+
+/** Does one bounded piece of a rebuild, and gives the next, or null at the end. */
+type Step = (totals: HeldTotals, at: RebuildState, rows: number) => Promise<RebuildState | null>;
+
+/** Skips days that have neither sessions nor totals. */
+const seek: Step = async ({ db, transaction, domainId, timeZone }, { day }) => {
+  const [first] = await select<{ total: string | null; session: Date | null }>(
+    db,
+    `select min((select min(day) from daily_totals
+                  where domain_id = $domainId and dimension = named and day >= $day)) as total,
+            (select min(started_at) from sessions where domain_id = $domainId and started_at >= $start) as session
+       from unnest($dimensions::text[]) named`,
+    { domainId, day, dimensions: DIMENSION_NAMES, start: startOfDay(day, timeZone) },
+    transaction,
+  );
+  const next = min([first?.total, first?.session && dayOf(first.session, timeZone)]);
+  return next ? { day: next, step: 'clear' } : null;
+};
+
+const OF_THE_DAY =
+  'from daily_totals where domain_id = $domainId and dimension = any($dimensions::text[]) and day = $day';
+
+/** Subtracts the day's rows from themselves, which takes them out of the running sums as well. */
+const clear: Step = async (totals, at, rows) => {
+  const { db, transaction, domainId } = totals;
+  const bind = { domainId, day: at.day, dimensions: DIMENSION_NAMES };
+  const negated = eachMeasure((name) => `-${name} as ${name}`);
+  await addToTotals(totals, at.day, `counted as (select dimension, value, ${negated} ${OF_THE_DAY} limit ${rows})`, {
+    ...bind,
+    keepNames: true,
+  });
+  const emptied = `delete ${OF_THE_DAY} and (${eachMeasure()}) = (${eachMeasure(() => '0')})`;
+  return (await execute(db, emptied, bind, transaction)) < rows ? { ...at, step: 'count' } : at;
+};
+
+// One statement, and so one snapshot: each queued change is either already in the sessions read here, and dropped, or
+// commits later and is folded as usual. That is why the collector need not stop.
+const COUNT_SESSIONS = `
+  taken as (
+    delete from total_changes
+     where domain_id = $domainId and quarter >= $start::timestamptz and quarter < $end::timestamptz
+    returning entries
+  ), counted as (${countEntries(`${TAKEN_ENTRIES} union all ${SESSION_ENTRIES}`)})`;
+
+const count: Step = async (totals, { day, countedUntil }, rows) => {
+  const { db, transaction, domainId, timeZone } = totals;
+  const { start, end } = boundsOfSpan({ from: day, to: day }, timeZone);
+  const since = countedUntil ?? start;
+  const [last] = await select<{ startedAt: Date }>(
+    db,
+    `select started_at as "startedAt" from sessions
+      where domain_id = $domainId and started_at >= $since and started_at < $end
+      order by started_at offset ${rows - 1} limit 1`,
+    { domainId, since, end },
+    transaction,
+  );
+  const until = last ? shift(last.startedAt, 1) : end;
+  await addToTotals(totals, day, COUNT_SESSIONS, { since, until });
+  return until < end
+    ? { day, step: 'count', countedUntil: until.toISOString() }
+    : { day: addDays(day, 1), step: 'seek' };
+};
+
+const STEPS = { seek, clear, count };
+
+/** Takes the domain's rebuild one step further, and tells whether more is left. */
+export async function continueRebuild(parts: Parts, domainId: string, rows = ROWS_PER_STEP): Promise<boolean> {
+  await foldAll(parts, domainId);
+  const next = await withTotals(parts, domainId, async (totals) => {
+    const at = totals.state.rebuild;
+    totals.state.rebuild = at && (await STEPS[at.step](totals, at, rows));
+    return totals.state.rebuild;
+  });
+  return Boolean(next);
+}
+
+export const rebuildTotals: Job<{ domainId: string }> = {
+  name: 'rebuildTotals',
+  lane: 'bulk',
+  async run(parts, { domainId }) {
+    const finished = await inBatches(() => continueRebuild(parts, domainId));
+    if (!finished) await enqueue(parts, rebuildTotals, { domainId }, { key: domainId });
+  },
+};
+
+/** The first day of which retention has taken no session. */
+export function firstKeptDay({ clock, settings }: Parts, timeZone: string): string {
+  return addDays(dayOf(shift(clock.now(), -settings.RETENTION_DAYS * DAY), timeZone), 1);
+}
+
+/** Has the worker count again each day whose sessions are all still kept. Older days stay as they are. */
+export async function beginRebuild(parts: Parts, domainId: string, transaction?: Transaction): Promise<void> {
+  const begin = async (totals: HeldTotals): Promise<void> => {
+    totals.state.rebuild = { day: firstKeptDay(parts, totals.timeZone), step: 'seek' };
+    await enqueue(parts, rebuildTotals, { domainId }, { key: domainId, transaction: totals.transaction });
+  };
+  await withTotals(parts, domainId, begin, transaction);
+}

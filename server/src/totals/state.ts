@@ -1,0 +1,85 @@
+import type { Sequelize, Transaction } from 'sequelize';
+import { execute, select } from '../db/sql';
+import type { Parts } from '../parts';
+import type { Dimension } from './dimensions';
+
+export interface ListState {
+  /** How many values have a row of their own. */
+  size: number;
+  /** The last day on which a new value found no room. */
+  fullOn?: string;
+}
+
+export interface RebuildState {
+  day: string;
+  step: 'seek' | 'clear' | 'count';
+  /** While counting: the day's sessions that started before this instant are in the totals, and no others. */
+  countedUntil?: string;
+}
+
+export interface TotalsState {
+  lists: Partial<Record<Dimension, ListState>>;
+  sweptAt: Date | null;
+  rebuild: RebuildState | null;
+}
+
+/** One domain's totals while their lock is held. Changes to `state` are saved. */
+export interface HeldTotals {
+  db: Sequelize;
+  transaction: Transaction;
+  domainId: string;
+  timeZone: string;
+  state: TotalsState;
+}
+
+/**
+ * Runs `work` as the only writer of a domain's totals. The collector never waits for this lock. Gives undefined,
+ * without running it, when the domain is gone or going.
+ */
+export async function withTotals<Result>(
+  parts: Parts,
+  domainId: string,
+  work: (totals: HeldTotals) => Promise<Result>,
+  transaction?: Transaction,
+): Promise<Result | undefined> {
+  const { db } = parts;
+  if (!transaction) return db.transaction((own) => withTotals(parts, domainId, work, own));
+
+  const [state] = await select<TotalsState>(
+    db,
+    `insert into total_states (domain_id) values ($domainId)
+         on conflict (domain_id) do update set swept_at = total_states.swept_at
+     returning lists, swept_at as "sweptAt", rebuild`,
+    { domainId },
+    transaction,
+  );
+  // Read after the lock, which a change of zone takes too.
+  const [domain] = await select<{ timeZone: string }>(
+    db,
+    'select report_time_zone as "timeZone" from domains where id = $domainId and deleting_since is null',
+    { domainId },
+    transaction,
+  );
+  if (!domain || !state) {
+    await execute(db, 'delete from total_changes where domain_id = $domainId', { domainId }, transaction);
+    await execute(db, 'delete from total_states where domain_id = $domainId', { domainId }, transaction);
+    return undefined;
+  }
+
+  const before = JSON.stringify(state);
+  const result = await work({ db, transaction, domainId, timeZone: domain.timeZone, state });
+  if (JSON.stringify(state) === before) return result;
+  const { lists, sweptAt, rebuild } = state;
+  await execute(
+    db,
+    'update total_states set lists = $lists, swept_at = $sweptAt, rebuild = $rebuild where domain_id = $domainId',
+    { domainId, lists: JSON.stringify(lists), sweptAt, rebuild: rebuild && JSON.stringify(rebuild) },
+    transaction,
+  );
+  return result;
+}
+
+/** For a domain that is being deleted: waits for the writer in progress, after which none writes again. */
+export async function closeTotals(parts: Parts, domainId: string): Promise<void> {
+  await withTotals(parts, domainId, () => Promise.resolve());
+}
