@@ -13,7 +13,7 @@ import * as bodyChecks from '@/generated/bodies';
 import type { Failure } from '@/services/api';
 
 type FormRoute = keyof typeof bodyChecks;
-type ValuesOf<Name extends FormRoute> = Extract<RouteBody<Name>, FieldValues>;
+export type ValuesOf<Name extends FormRoute> = Extract<RouteBody<Name>, FieldValues>;
 
 export interface RouteForm<Values extends FieldValues> extends UseFormReturn<Values> {
   /** Puts a 422's errors beside their fields, and any other failure where `FormError` shows it. */

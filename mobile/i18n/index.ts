@@ -47,3 +47,6 @@ export function deviceLocale(): Locale {
   const spoken = getLocales().find(({ languageCode }) => languageCode === 'en' || languageCode === 'pt');
   return spoken?.languageCode === 'pt' ? 'pt-BR' : 'en';
 }
+
+/** Each language in its own words, so that it can be found from any other. */
+export const LANGUAGE_NAMES: Record<Locale, string> = { en: 'English', 'pt-BR': 'Português (Brasil)' };

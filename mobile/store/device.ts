@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, type Action, type PayloadAction } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import type { SagaGenerator } from 'typed-redux-saga';
 import { dispatchFrom } from './effects';
@@ -20,7 +20,7 @@ export const deviceSlice = createSlice({
 export const { reachChanged, foregroundChanged } = deviceSlice.actions;
 
 /** The network or the user is back, so whatever was waiting should try again. */
-export function isWakeUp(action: UnknownAction): boolean {
+export function isWakeUp(action: Action): boolean {
   return (reachChanged.match(action) || foregroundChanged.match(action)) && action.payload;
 }
 

@@ -9,11 +9,22 @@ export interface Preferences {
   range: RangeName;
   activeDomainId: string | null;
   lockEnabled: boolean;
+  /** Android cannot tell a refusal from a question that was never put. */
+  askedForPush: boolean;
+  /** Android can deliver a tap on a push again after a relaunch. */
+  lastOpenedPush: string | null;
 }
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: (): Preferences => ({ locale: deviceLocale(), range: '7d', activeDomainId: null, lockEnabled: false }),
+  initialState: (): Preferences => ({
+    locale: deviceLocale(),
+    range: '7d',
+    activeDomainId: null,
+    lockEnabled: false,
+    askedForPush: false,
+    lastOpenedPush: null,
+  }),
   reducers: {
     preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({ ...state, ...payload }),
   },

@@ -1,4 +1,4 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Action } from '@reduxjs/toolkit';
 import type { Task } from 'redux-saga';
 import { call, cancel, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
@@ -50,7 +50,7 @@ function* waitUntilDue(key: string): SagaGenerator<void> {
   const periods = [...(entry?.watchers ?? []), entry?.error ? REFRESH_EVERY_MS : null].filter((ms) => ms !== null);
   // A long list refreshes less often, which keeps its rate of calls level.
   const timer = periods.length > 0 ? [delay(Math.min(...periods) * callsToRefresh(entry?.data))] : [];
-  const isWatchedAgain = (action: UnknownAction): boolean => readWatched.match(action) && action.payload.key === key;
+  const isWatchedAgain = (action: Action): boolean => readWatched.match(action) && action.payload.key === key;
   yield* race([take(isWakeUp), take(isWatchedAgain), ...timer]);
   yield* waitUntil(({ device }) => device.isInForeground);
 }
@@ -60,7 +60,7 @@ function* keepFresh(userId: string, key: string): SagaGenerator<void> {
     yield* fetchOnce(userId, key);
     yield* waitUntilDue(key);
   }
-  const isAsked = (action: UnknownAction): boolean => readAsked.match(action) && action.payload.key === key;
+  const isAsked = (action: Action): boolean => readAsked.match(action) && action.payload.key === key;
 
   yield* restore(userId, key);
   // A new reason to fetch cancels the call under way, so the latest always wins.

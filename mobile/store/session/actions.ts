@@ -2,6 +2,7 @@ import type { RouteBody, SignIn } from '@clickweir/contract';
 import { put, spawn, type SagaGenerator } from 'typed-redux-saga';
 import type { Outcome } from '@/services/api';
 import { callApi } from '../call-api';
+import { read } from '../effects';
 import { preferencesChanged } from '../preferences';
 import { renewalChanged, sessionEnded, signedIn, type SessionEnd } from './slice';
 
@@ -28,4 +29,11 @@ export function* changePassword(body: RouteBody<'changePassword'>): SagaGenerato
   if (outcome.ok) yield* put(signedIn(outcome.data));
   yield* put(renewalChanged(false));
   return outcome;
+}
+
+export function* startSession(signIn: SignIn): SagaGenerator<void> {
+  // A mailed link can be opened while someone else is signed in here.
+  const current = yield* read(({ session }) => session.user);
+  if (current && current.id !== signIn.user.id) yield* signOut();
+  yield* put(signedIn(signIn));
 }

@@ -3,17 +3,20 @@ import { all, call, fork, put, race, take, takeEvery, type SagaGenerator } from 
 import { clearAnswerCache } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
 import { clearSharedFiles } from '@/services/files';
+import { stopPushes } from '@/services/push';
 import { readStored, removeStored, writeStored } from '@/services/storage';
 import { tokenStore } from '@/services/token-store';
 import { watchDevice } from '../device';
 import { onChange, read, waitUntil } from '../effects';
 import { preferencesChanged, type Preferences } from '../preferences';
+import { runPush } from '../push/saga';
 import { forgetQueue, runQueue } from '../queue/saga';
 import { runReads } from '../reads/saga';
 import { changeAccepted, readAnswered } from '../reads/slice';
 import { sessionEnded, sessionRestored, tokenRefused, userChanged, type SessionEnd } from './slice';
 
 const USER = 'user';
+const NO_USER = 'public';
 const PREFERENCES = 'preferences';
 
 async function loadSignIn(): Promise<SignIn | null> {
@@ -43,10 +46,12 @@ function* runSession(userId: string): SagaGenerator<void> {
   yield* takeEvery([readAnswered, changeAccepted], noteUser);
   yield* takeEvery(tokenRefused, endIfCurrent);
   yield* fork(saveSignIn);
-  yield* all([onChange(({ session }) => session, saveSignIn), runReads(userId), runQueue(userId)]);
+  yield* all([onChange(({ session }) => session, saveSignIn), runReads(userId), runQueue(userId), runPush()]);
 }
 
 async function forgetSession(userId: string, end: SessionEnd | undefined): Promise<void> {
+  // Not awaited: the system may need the network for this, and the next sign-in must not wait for that.
+  void stopPushes();
   await Promise.allSettled([
     tokenStore.remove(),
     removeStored(USER),
@@ -76,7 +81,7 @@ export function* runApp(): SagaGenerator<void> {
       yield* put(preferencesChanged({ activeDomainId: null }));
       yield* call(forgetSession, user.id, ended?.payload);
     } else {
-      yield* waitUntil(({ session }) => session.user !== null);
+      yield* race([waitUntil(({ session }) => session.user !== null), runReads(NO_USER)]);
     }
   }
 }

@@ -1,0 +1,7 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useStackOptions } from '@/components/frame/navigation';
+
+export default function AuthLayout(): ReactNode {
+  return <Stack screenOptions={useStackOptions()} />;
+}

@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import { Fragment, type ReactNode } from 'react';
+import { AppLock } from '@/components/frame/AppLock';
+import { DomainGate } from '@/components/frame/DomainGate';
+import { useStackOptions } from '@/components/frame/navigation';
+import { PushTaps } from '@/components/frame/PushTaps';
+import { Refusals } from '@/components/frame/Refusals';
+import { SharedReads } from '@/components/frame/SharedReads';
+import { useAppSelector } from '@/store/hooks';
+
+export default function SignedInLayout(): ReactNode {
+  const userId = useAppSelector(({ session }) => session.user?.id);
+  const options = useStackOptions();
+  if (!userId) return null;
+  return (
+    <Fragment key={userId}>
+      <SharedReads />
+      <Stack
+        screenOptions={options}
+        screenLayout={({ route, children }) => <DomainGate route={route.name}>{children}</DomainGate>}
+      />
+      <PushTaps />
+      <Refusals />
+      <AppLock />
+    </Fragment>
+  );
+}

@@ -1,0 +1,23 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AuthScreen } from '@/components/auth/AuthScreen';
+import { NewPasswordField } from '@/components/auth/fields';
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { TextLink } from '@/components/ui/TextLink';
+import { useSignInForm } from '@/hooks/useSignInForm';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Where a mailed reset link leads. */
+export default function ResetPasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { token } = useLocalSearchParams<{ token?: string }>();
+  const { control, submit } = useSignInForm('resetPassword', { token, password: '' }, () => router.replace('/'));
+  if (!token) return <Redirect href="/" />;
+  return (
+    <AuthScreen title={t('auth.reset.chooseTitle')} lead={t('auth.reset.chooseLead')}>
+      <NewPasswordField control={control} name="password" onSubmitEditing={submit} />
+      <SubmitButton control={control} label={t('auth.reset.submit')} onPress={submit} />
+      <TextLink label={t('auth.link.askAgain')} onPress={() => router.replace('/forgot-password')} />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import { ThemeProvider } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import type { AppStore } from '@/store';
+import { navigationTheme } from './navigation';
+import { RootStack } from './RootStack';
+import { SystemBars } from './SystemBars';
+
+/** The whole app around a store. The router supplies the safe areas. */
+export function AppRoot({ store }: { store: AppStore }): ReactNode {
+  useEffect(() => store.start(), [store]);
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <ThemeProvider value={navigationTheme}>
+          <SystemBars />
+          <OverlayProvider>
+            <RootStack />
+          </OverlayProvider>
+        </ThemeProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

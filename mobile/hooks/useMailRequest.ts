@@ -1,0 +1,31 @@
+import type { RouteInput } from '@clickweir/contract';
+import { useState } from 'react';
+import type { Outcome } from '@/services/api';
+import { useMutation } from './useMutation';
+import { useRouteForm, type RouteForm, type ValuesOf } from './useRouteForm';
+
+export interface SentMail {
+  email: string;
+  resend: () => Promise<Outcome<unknown>>;
+  /** Returns to the form, with what was typed. */
+  startOver: () => void;
+}
+
+/** A form that asks the server to mail a link and a code. */
+export function useMailRequest<Name extends 'signUp' | 'requestLink' | 'requestPasswordReset'>(
+  name: Name,
+  defaultValues: ValuesOf<Name>,
+): RouteForm<ValuesOf<Name>> & { submit: () => void; sent: SentMail | null } {
+  const form = useRouteForm(name, defaultValues);
+  const { run } = useMutation(name);
+  const [sent, setSent] = useState<SentMail | null>(null);
+
+  const submit = form.handleSubmit(async (body) => {
+    const send: SentMail['resend'] = () => run({ body } as RouteInput<Name>);
+    const outcome = await send();
+    if (outcome.ok) setSent({ email: body.email.trim(), resend: send, startOver: () => setSent(null) });
+    else form.showFailure(outcome.error);
+  });
+
+  return { ...form, submit: () => void submit(), sent };
+}

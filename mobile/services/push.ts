@@ -1,0 +1,68 @@
+import { PUSH_CHANNEL, type PushData } from '@clickweir/contract';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { isPushData } from './answer-checks';
+
+/** Expo's service does not deliver to browsers. */
+export const CAN_PUSH = Platform.OS !== 'web';
+
+/** `blocked` can be undone only in the phone's settings. */
+export type PushPermission = 'granted' | 'askable' | 'blocked';
+
+function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'blocked';
+}
+
+/** Android puts the question only once a channel exists, so this comes before `askPushPermission`. */
+export async function preparePushes(channelName: string): Promise<PushPermission> {
+  if (Platform.OS === 'android') {
+    const importance = Notifications.AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, { name: channelName, importance });
+  }
+  return permissionOf(await Notifications.getPermissionsAsync());
+}
+
+export async function askPushPermission(): Promise<PushPermission> {
+  return permissionOf(await Notifications.requestPermissionsAsync());
+}
+
+/** Throws offline, in Expo Go on Android, and in a build without an Expo project id. */
+export async function fetchPushToken(): Promise<string> {
+  return (await Notifications.getExpoPushTokenAsync()).data;
+}
+
+export async function setBadge(count: number): Promise<void> {
+  await Notifications.setBadgeCountAsync(count).catch(() => false);
+}
+
+/** Shows pushes that arrive while the app is open, and reports each. */
+export function onPushReceived(listener: () => void): () => void {
+  const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: true };
+  Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(shown) });
+  const subscription = Notifications.addNotificationReceivedListener(listener);
+  return () => subscription.remove();
+}
+
+/** Reports taps on pushes, beginning with the one that started the app. */
+export function onPushTapped(listener: (data: PushData) => void): () => void {
+  function report(response: Notifications.NotificationResponse | null): void {
+    const data = response?.notification.request.content.data;
+    if (!isPushData(data)) return;
+    Notifications.clearLastNotificationResponse();
+    listener(data);
+  }
+  report(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  return () => subscription.remove();
+}
+
+/** After signing out, this phone shows nothing more of that user, even if the server could not be told. */
+export async function stopPushes(): Promise<void> {
+  if (!CAN_PUSH) return;
+  await Promise.allSettled([
+    setBadge(0),
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.unregisterForNotificationsAsync(),
+  ]);
+}
