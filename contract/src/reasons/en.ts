@@ -50,21 +50,18 @@ export const en: ReasonTexts = {
   ],
   repeat_hidden: [
     'Returns in disguise',
-    'The same kind of device clicked your ads {clicks} times through VPNs, proxies or servers.',
+    'The same kind of device clicked your ads {clicks} times while hiding where it is.',
   ],
   click_volume: ['More clicks than a customer makes', 'There were {clicks} clicks within {hours} h.'],
   rotating_addresses: [
     'One device, many addresses',
     'The same kind of device clicked from {addresses} addresses in a row, and hardly ever used the page.',
   ],
-  click_farm: [
-    'Devices working together',
-    '{devices} related devices keep coming back to click, and none of them buys.',
-  ],
+  click_farm: ['Devices working together', '{devices} related devices keep clicking your ads, and none of them buys.'],
   clockwork: ['Clockwork timing', 'The last {clicks} clicks came at even intervals of about {seconds} s.'],
 
   no_input: ['No activity', 'The page was open for {seconds} s with no touch, scroll, key or mouse movement.'],
-  quick_exit: ['Left at once', 'The visitor left after {seconds} s.'],
+  quick_exit: ['Left quickly', 'The visitor left after {seconds} s.'],
   alike_visits: [
     'Visits all alike',
     '{visits} related visits each lasted about {seconds} s. Your other visitors vary far more.',

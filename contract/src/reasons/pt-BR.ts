@@ -53,7 +53,7 @@ export const ptBR: ReasonTexts = {
   ],
   repeat_hidden: [
     'Volta disfarçado',
-    'O mesmo tipo de aparelho clicou {clicks} vezes nos seus anúncios por VPNs, proxies ou servidores.',
+    'O mesmo tipo de aparelho clicou {clicks} vezes nos seus anúncios, escondendo onde está.',
   ],
   click_volume: ['Mais cliques do que um cliente faria', 'Foram {clicks} cliques em até {hours} h.'],
   rotating_addresses: [
@@ -62,7 +62,7 @@ export const ptBR: ReasonTexts = {
   ],
   click_farm: [
     'Aparelhos agindo em conjunto',
-    '{devices} aparelhos relacionados voltam sempre para clicar, e nenhum deles compra.',
+    '{devices} aparelhos relacionados não param de clicar nos seus anúncios, e nenhum deles compra.',
   ],
   clockwork: [
     'Ritmo de relógio',
@@ -73,7 +73,7 @@ export const ptBR: ReasonTexts = {
     'Nenhuma atividade',
     'A página ficou aberta por {seconds} s sem toque, rolagem, tecla ou movimento do mouse.',
   ],
-  quick_exit: ['Saiu na hora', 'O visitante saiu depois de {seconds} s.'],
+  quick_exit: ['Saiu rápido', 'O visitante saiu depois de {seconds} s.'],
   alike_visits: [
     'Visitas todas iguais',
     '{visits} visitas relacionadas duraram cerca de {seconds} s cada. Seus outros visitantes variam muito mais.',

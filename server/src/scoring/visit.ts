@@ -1,4 +1,4 @@
-import type { Reason } from '@clickweir/contract';
+import type { Platform, Reason } from '@clickweir/contract';
 import type { DomainRow } from '../domains/model';
 import type { NetworkFacts } from '../network/facts';
 import type { Observations } from './observations';
@@ -20,16 +20,19 @@ export interface Visit extends Caller {
   id: string;
   visitorId: string;
   startedAt: Date;
+  lastHitAt: Date;
   userAgent: string | null;
   adClick: boolean;
+  platform: Platform | null;
   /** The domain's threshold when the session began. */
   threshold: number;
   durationSec: number | null;
   interactions: number | null;
   pageViews: number;
   converted: boolean;
-  /** The verdict before this hit; false for a new session. */
+  /** These two are from the verdict before this hit, and false for a new session. */
   fake: boolean;
+  causedBlock: boolean;
 }
 
 /** What the advertiser's rules need to know of an address. Null is an ordinary one. */
@@ -43,4 +46,6 @@ export interface Verdict {
   /** The score without the advertiser's rules, where they changed it. Rehearsals start from it. */
   baseScore: number | null;
   addressKind: AddressKind;
+  /** This click got its address blocked. */
+  causedBlock: boolean;
 }

@@ -1,1 +1,24 @@
-export const scoringSchema = `select 1`;
+export const scoringSchema = `
+-- Recent clicks by device, address and so on, under a hash. No other index, so that updates stay inside their page.
+create table trails (
+  domain_id uuid not null,
+  key bigint not null,
+  touched_at timestamptz not null,
+  state json not null,
+  primary key (domain_id, key)
+) with (fillfactor = 80);
+
+-- A stretch of time for which an offender was blocked, or would have been but for the holdout.
+create table block_spells (
+  domain_id uuid not null,
+  territory cidr not null,
+  started_at timestamptz not null,
+  ends_at timestamptz not null,
+  held_out boolean not null,
+  repeats integer not null,
+  repeat_days real not null,
+  returns integer not null,
+  offences json not null,
+  primary key (domain_id, territory, started_at)
+) with (fillfactor = 90);
+`;

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { groupBy } from 'lodash-es';
+import type { Transaction } from 'sequelize';
+import { requestSync } from '../../connections/request-sync';
+import { execute, select } from '../../db/sql';
+import { notify } from '../../notifications/notify';
+import type { Parts } from '../../parts';
+import { recordBlocksAdded, type BlocksAdded } from '../../totals/changes';
+import type { Offence } from './offences';
+import type { Territory } from './territory';
+
+interface Imposed {
+  domainId: string;
+  value: string;
+  offence: Offence;
+  isNew: boolean;
+}
+
+interface Lifted {
+  domainId: string;
+  value: string;
+  withdrawn: boolean;
+}
+
+async function saveSpells({ db }: Parts, territories: Territory[], transaction: Transaction): Promise<void> {
+  const rows = territories.flatMap(({ domainId, value, spell }) =>
+    spell
+      ? {
+          domain_id: domainId,
+          territory: value,
+          started_at: new Date(spell.startedAt),
+          ends_at: new Date(Math.max(spell.startedAt, ...spell.offences.map(({ until }) => until))),
+          held_out: spell.heldOut,
+          repeats: spell.repeats,
+          repeat_days: spell.repeatDays,
+          returns: spell.returns,
+          offences: spell.offences,
+        }
+      : [],
+  );
+  await execute(
+    db,
+    `insert into block_spells select * from json_populate_recordset(null::block_spells, $rows::json)
+         on conflict (domain_id, territory, started_at)
+         do update set ends_at = excluded.ends_at, held_out = excluded.held_out, returns = excluded.returns,
+                       offences = excluded.offences`,
+    { rows: JSON.stringify(rows) },
+    transaction,
+  );
+}
+
+async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Transaction): Promise<void> {
+  if (imposed.length === 0) return;
+  const rows = imposed.map(({ domainId, value, offence }) => ({
+    domain_id: domainId,
+    id: randomUUID(),
+    kind: value.includes('/') ? 'range' : 'ip',
+    value,
+    reason: offence.reason,
+    visitor_id: offence.visitorId,
+    at: new Date(offence.at),
+    until: new Date(offence.until),
+  }));
+  // A block that is on its way out starts afresh.
+  const afresh = ['source', 'sync_state', 'sync_reason', 'sync_attempts', 'next_attempt_at', 'created_at']
+    .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
+    .join(', ');
+  await execute(
+    db,
+    `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
+                         expires_at, created_at)
+     select domain_id, id, kind, value, value::cidr, 'auto', 'pending', reason, visitor_id, at, until, at
+       from json_to_recordset($rows::json) as r(domain_id uuid, id uuid, kind text, value text, reason text,
+                                                visitor_id uuid, at timestamptz, until timestamptz)
+         on conflict (domain_id, value) do update
+        set reason = excluded.reason, visitor_id = excluded.visitor_id, last_offence_at = excluded.last_offence_at,
+            expires_at = excluded.expires_at, ${afresh}
+      where blocks.source = 'auto' or blocks.sync_state = 'removing'`,
+    { rows: JSON.stringify(rows) },
+    transaction,
+  );
+}
+
+/** Starts the blocks' way out, and gives those that no longer count as having been added. */
+async function liftBlocks({ db }: Parts, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
+  const uncounted: BlocksAdded[] = [];
+  for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
+    const rows = await select<{ value: string; at: Date }>(
+      db,
+      `update blocks set sync_state = 'removing', sync_reason = null, sync_attempts = 0, next_attempt_at = null
+        where domain_id = $domainId and value = any($values::text[]) and source = 'auto' and sync_state <> 'removing'
+    returning value, created_at as at`,
+      { domainId, values: ofDomain.map(({ value }) => value) },
+      transaction,
+    );
+    const withdrawn = new Set(ofDomain.filter((block) => block.withdrawn).map(({ value }) => value));
+    for (const { value, at } of rows) if (withdrawn.has(value)) uncounted.push({ domainId, at, count: -1 });
+  }
+  return uncounted;
+}
+
+/** Writes what a batch decided. An offender who is already blocked costs two statements, and no offender none. */
+export async function saveTerritories(parts: Parts, territories: Territory[], transaction: Transaction): Promise<void> {
+  if (territories.length === 0) return;
+  const imposed: Imposed[] = [];
+  const lifted: Lifted[] = [];
+  for (const { domainId, changes } of territories) {
+    for (const [value, change] of changes) {
+      if ('offence' in change)
+        imposed.push({ domainId, value, offence: change.offence, isNew: change.action === 'add' });
+      else lifted.push({ domainId, value, withdrawn: change.action === 'withdraw' });
+    }
+  }
+  await saveSpells(parts, territories, transaction);
+  await imposeBlocks(parts, imposed, transaction);
+  const uncounted = await liftBlocks(parts, lifted, transaction);
+
+  const added = imposed.filter(({ isNew }) => isNew);
+  const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.at) }));
+  await recordBlocksAdded(parts, [...counted, ...uncounted], transaction);
+  for (const [domainId, blocks] of Object.entries(groupBy(added, 'domainId'))) {
+    const targetId = blocks.at(-1)?.offence.visitorId ?? domainId;
+    await notify(parts, { domainId, kind: 'blockAdded', targetId, count: blocks.length }, transaction);
+  }
+  const changedDomains = new Set([...added, ...lifted].map(({ domainId }) => domainId));
+  if (changedDomains.size > 0) await requestSync(parts, [...changedDomains], transaction);
+}

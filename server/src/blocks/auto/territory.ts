@@ -1,0 +1,128 @@
+import { networkHolds, type BlockSource } from '@clickweir/contract';
+import { blocksFor, trimOffences, type Offence } from './offences';
+import { SHARED_BLOCK } from './sentence';
+
+export interface Standing {
+  /** The address or the device is on the allowlist, and then the other two are false. */
+  allowed: boolean;
+  deviceBlocked: boolean;
+  /** An IP or range block covers the address. */
+  underBlock: boolean;
+}
+
+/** A stretch of time for which an offender is blocked, or would be but for the holdout. Times are in milliseconds. */
+export interface Spell {
+  startedAt: number;
+  heldOut: boolean;
+  /** Its clicks before the one that began the spell, and the days that they took. */
+  repeats: number;
+  repeatDays: number;
+  /** A held-out offender's clicks that its blocks would have prevented. */
+  returns: number;
+  offences: Offence[];
+}
+
+/** What is to happen to the auto block of one value. */
+export type BlockChange =
+  | { action: 'add' | 'extend'; offence: Offence }
+  /** `withdraw` takes it out of the count of blocks too. */
+  | { action: 'merge' | 'withdraw' };
+
+/** One address, or one range in which blocks merge, with its blocks and its offences. Changes stay in memory. */
+export class Territory {
+  /** Live blocks, and allowlist entries, that overlap it. */
+  readonly blocks = new Map<string, BlockSource>();
+  readonly allowed: string[] = [];
+  spell: Spell | null = null;
+  spellChanged = false;
+  readonly changes = new Map<string, BlockChange>();
+
+  constructor(
+    readonly domainId: string,
+    readonly value: string,
+  ) {}
+
+  allows(ip: string): boolean {
+    return this.allowed.some((entry) => covers(entry, ip));
+  }
+
+  isBlocked(ip: string, source?: BlockSource): boolean {
+    for (const [value, from] of this.blocks) if ((source ?? from) === from && covers(value, ip)) return true;
+    return false;
+  }
+
+  /** Whether only the holdout keeps this address from being blocked. */
+  wouldBlock(ip: string): boolean {
+    return Boolean(this.spell?.heldOut) && [...this.wanted().keys()].some((value) => covers(value, ip));
+  }
+
+  countReturn(): void {
+    if (this.spell) this.spell.returns += 1;
+    this.spellChanged = true;
+  }
+
+  convict(offence: Offence, opening: Pick<Spell, 'heldOut' | 'repeats' | 'repeatDays'>): void {
+    if (this.spell?.heldOut !== opening.heldOut) {
+      this.spell = { ...opening, startedAt: offence.at, returns: 0, offences: [] };
+    }
+    this.revise([...this.spell.offences, offence], offence.ip, 'merge');
+  }
+
+  withdraw(sessionId: string, ip: string): void {
+    const offences = this.spell?.offences ?? [];
+    const standing = offences.filter((offence) => offence.sessionId !== sessionId);
+    if (standing.length < offences.length) this.revise(standing, ip, 'withdraw');
+  }
+
+  /** Cuts short the block of an address that has turned out to be shared. */
+  shorten(ip: string, now: number): void {
+    const offences = this.spell?.offences ?? [];
+    const cut = (offence: Offence): Offence =>
+      offence.ip === ip ? { ...offence, shared: true, until: Math.min(offence.until, now + SHARED_BLOCK) } : offence;
+    this.revise(offences.map(cut), ip, 'merge');
+  }
+
+  hasLongBlock(ip: string): boolean {
+    return this.blocks.get(ip) === 'auto' && Boolean(this.spell?.offences.some((one) => one.ip === ip && !one.shared));
+  }
+
+  private wanted(): Map<string, Offence> {
+    const mayMerge = this.value.includes('/') && this.allowed.length === 0;
+    const offences = this.spell?.offences.filter(({ ip }) => !this.allows(ip)) ?? [];
+    return blocksFor(offences, mayMerge ? this.value : null);
+  }
+
+  /** Brings the blocks in line with the offences, after those of `ip` changed. */
+  private revise(offences: Offence[], ip: string, leaving: 'merge' | 'withdraw'): void {
+    const { spell } = this;
+    if (!spell) return;
+    const before = this.wanted();
+    spell.offences = offences;
+    const after = this.wanted();
+    spell.offences = trimOffences(offences);
+    this.spellChanged = true;
+    if (spell.heldOut) return;
+
+    for (const value of before.keys()) if (!after.has(value)) this.lift(value, leaving);
+    for (const [value, offence] of after) if (covers(value, ip) || !before.has(value)) this.impose(value, offence);
+  }
+
+  private impose(value: string, offence: Offence): void {
+    if (this.blocks.get(value) === 'manual') return;
+    const pending = this.changes.get(value)?.action;
+    const isNew = pending ? pending === 'add' : !this.blocks.has(value);
+    this.changes.set(value, { action: isNew ? 'add' : 'extend', offence });
+    this.blocks.set(value, 'auto');
+  }
+
+  private lift(value: string, action: 'merge' | 'withdraw'): void {
+    if (this.blocks.get(value) !== 'auto') return;
+    this.blocks.delete(value);
+    if (this.changes.get(value)?.action === 'add') this.changes.delete(value);
+    else this.changes.set(value, { action });
+  }
+}
+
+function covers(value: string, ip: string): boolean {
+  return value === ip || (value.includes('/') && networkHolds(value, ip));
+}

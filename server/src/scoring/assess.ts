@@ -1,0 +1,61 @@
+import type { Evidence } from './evidence';
+import type { History } from './history/history';
+import type { Trails } from './history/keys';
+import { scoreVisit } from './score';
+import type { AddressKind, Verdict, Visit } from './visit';
+
+export interface Circumstances {
+  keys: Trails<number>;
+  allowed: boolean;
+  /** The address is a private one or our own proxy's, so every visitor may appear under it. */
+  unroutable: boolean;
+}
+
+export interface Assessment {
+  evidence: Evidence;
+  verdict: Omit<Verdict, 'causedBlock'>;
+  /** This hit is the first of an ad click. */
+  isNewClick: boolean;
+}
+
+function kindOfAddress({ allowed, network, sharedNetwork }: Evidence): AddressKind {
+  if (allowed) return 'allowed';
+  if (network.flags.vpn) return 'vpn';
+  return sharedNetwork ? 'shared' : null;
+}
+
+/** Scores a visit against its domain's history, and then adds it to that history. */
+export function assess(history: History, visit: Visit, { keys, allowed, unroutable }: Circumstances): Assessment {
+  const { adClick, ip, network } = visit;
+  const { findings = [], timeZone, pointer, framed } = visit.evidence;
+  const { own, trails, norm } = history.recall(visit, keys);
+  const sharedNetwork = unroutable || Boolean(network.shared ?? network.flags.vpn);
+  const { rules } = visit.domain;
+  const evidence = {
+    own,
+    trails,
+    norm,
+    adClick,
+    ip,
+    network,
+    sharedNetwork,
+    allowed,
+    findings,
+    timeZone,
+    pointer,
+    rules,
+  };
+
+  const { score, reasons, baseScore } = scoreVisit(evidence);
+  const verdict = {
+    riskScore: score,
+    reasons,
+    fake: adClick && score >= visit.threshold,
+    baseScore: baseScore === score ? null : baseScore,
+    addressKind: kindOfAddress(evidence),
+  };
+  // A hostile page could otherwise frame the site again and again to give its viewer a record.
+  if (framed || allowed) return { evidence, verdict, isNewClick: false };
+  if (baseScore < visit.threshold) history.recordPerson(own, keys);
+  return { evidence, verdict, isNewClick: adClick && history.recordClick(own, keys, verdict) };
+}

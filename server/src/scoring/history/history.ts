@@ -1,0 +1,120 @@
+import { reasonGroup, type Reason } from '@clickweir/contract';
+import type { Recollection } from '../evidence';
+import { isEngaged, outcomeOf } from '../outcome';
+import type { Visit } from '../visit';
+import { hashOf, type TrailKind, type Trails } from './keys';
+import { emptyNorm, tally, type Norm } from './norm';
+import { MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
+
+const TAG_VALUES = 100_000;
+const CLICK_TAG_VALUES = 1_000_000_000;
+const MAX_PEOPLE = 6;
+/** Trails that unrelated people share. */
+const COHORTS: ReadonlySet<TrailKind> = new Set(['traits', 'disguise', 'clock']);
+/** A full cohort takes one click in this many seconds, so that on a busy site its marks live to see their visits end. */
+const COHORT_SPACING = 10;
+const ORDINARY_POINTS = 30;
+
+/** The norm's sample is chosen without a look at behaviour, or it would only ever confirm itself. */
+function looksOrdinary(reasons: Reason[]): boolean {
+  return reasons.every(({ code, points }) => points < ORDINARY_POINTS || reasonGroup(code) === 'behaviour');
+}
+
+function isTooSoon({ marks }: Trail, mark: Mark): boolean {
+  const isCrowded = marks.length >= MAX_MARKS && mark.at - (marks.at(-1)?.at ?? 0) < COHORT_SPACING;
+  return isCrowded && !marks.some(({ click }) => click === mark.click);
+}
+
+/** The part of one domain's history that a batch of hits needs, changed in memory hit by hit. */
+export class History {
+  norm: Norm = emptyNorm();
+  normChanged = false;
+  readonly trails = new Map<number, Trail>();
+  readonly changed = new Set<number>();
+
+  recall(visit: Visit, keys: Trails<number>): Recollection {
+    const click = hashOf(visit.id) % CLICK_TAG_VALUES;
+    const others = (key: number): Trail => {
+      const trail = this.trails.get(key);
+      return { ...trail, marks: trail && visit.adClick ? trail.marks.filter((mark) => mark.click !== click) : [] };
+    };
+    const trails = {} as Trails<Trail>;
+    for (const [kind, key] of Object.entries(keys)) trails[kind as TrailKind] = others(key);
+
+    const before = this.markOf(click, keys);
+    const own: Mark = {
+      at: before?.at ?? toSeconds(visit.startedAt),
+      click,
+      device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
+      traits: (keys.traits ?? hashOf(visit.userAgent ?? '')) % TAG_VALUES,
+      address: (visit.ip.includes(':') ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
+      serial: before?.serial ?? this.norm.clicks,
+      outcome: outcomeOf(visit, visit.evidence.left ?? false),
+      seconds: visit.durationSec ?? 0,
+      returning: before?.returning ?? Boolean(trails.device?.marks.length),
+      sampled: before?.sampled ?? false,
+    };
+    return { own, trails, norm: this.norm };
+  }
+
+  /** Notes an ad click, or how it has gone on. Tells whether it is new. */
+  recordClick(own: Mark, keys: Trails<number>, verdict: { reasons: Reason[]; fake: boolean }): boolean {
+    const before = this.markOf(own.click, keys);
+    const { marks } = this.trail(keys.address);
+    const wasPushedOut = !before && marks.length >= MAX_MARKS && own.at < (marks[0]?.at ?? 0);
+    const isNew = !before && !wasPushedOut;
+    if (isNew) {
+      this.norm.clicks += 1;
+      own.sampled = !own.returning && looksOrdinary(verdict.reasons);
+    }
+    if (before?.sampled) tally(this.norm, before, -1);
+    if (own.sampled) tally(this.norm, own, 1);
+    const beganReading = isEngaged(own.outcome) && !wasPushedOut && !(before && isEngaged(before.outcome));
+    if (beganReading && !verdict.fake) this.countReader(keys);
+    this.normChanged = true;
+
+    for (const [kind, key] of Object.entries(keys)) {
+      if (!(COHORTS.has(kind as TrailKind) && isTooSoon(this.trail(key), own))) putMark(this.edit(key), own);
+    }
+    return isNew;
+  }
+
+  /** Notes that someone read or bought, in any visit. */
+  recordPerson({ at, click, device, traits, outcome }: Mark, keys: Trails<number>): void {
+    if (!isEngaged(outcome)) return;
+    const people = this.trail(keys.address).people ?? [];
+    if (!people.some((person) => person.device === device && person.at === at)) {
+      const others = people.filter((person) => person.device !== device);
+      this.edit(keys.address).people = [...others, { at, device, traits }].slice(-MAX_PEOPLE);
+    }
+    if (outcome === 'converted' && keys.device) this.edit(keys.device).purchase = { at, click };
+  }
+
+  /** A trail to change, which is then saved. */
+  edit(key: number): Trail {
+    this.changed.add(key);
+    return this.trail(key);
+  }
+
+  private trail(key: number): Trail {
+    const trail = this.trails.get(key) ?? { marks: [] };
+    this.trails.set(key, trail);
+    return trail;
+  }
+
+  private markOf(click: number, { address, device }: Trails<number>): Mark | undefined {
+    const find = (key: number): Mark | undefined => this.trails.get(key)?.marks.find((mark) => mark.click === click);
+    return find(address) ?? (device ? find(device) : undefined);
+  }
+
+  private countReader(keys: Trails<number>): void {
+    for (const kind of COHORTS) {
+      const key = keys[kind];
+      if (!key) continue;
+      const trail = this.edit(key);
+      trail.readersBefore ??= this.norm.readers;
+      trail.readers = (trail.readers ?? 0) + 1;
+    }
+    this.norm.readers += 1;
+  }
+}

@@ -1,0 +1,50 @@
+import { hash } from 'node:crypto';
+import { rangeAround } from '@clickweir/contract';
+import { hidesOrigin, isDataCentre, lineOf, neighbourhoodOf } from '../address';
+import { hasForeignClock } from '../foreign-clock';
+import type { Caller } from '../visit';
+
+/** The trails that one click joins. */
+export interface Trails<Item> {
+  /** Its IPv4 address, or its IPv6 /64. */
+  address: Item;
+  device?: Item;
+  /** The data-centre range around it. */
+  range?: Item;
+  /** Its kind of device, from any address. */
+  traits?: Item;
+  /** Its kind of device, among clicks that hide where they come from. */
+  disguise?: Item;
+  /** Its time zone, among clicks whose clock is foreign. */
+  clock?: Item;
+}
+export type TrailKind = keyof Trails<never>;
+
+/** The key under which a domain's norm is stored beside its trails. */
+export const NORM_KEY = 0;
+
+/** 48 bits of a hash: narrow in an index, and exact in a number. */
+export function hashOf(text: string): number {
+  return parseInt(hash('sha1', text).slice(0, 12), 16);
+}
+
+export function trailKey(domainId: string, kind: TrailKind, value: string): number {
+  return hashOf(`${domainId} ${kind} ${value}`);
+}
+
+/** What one renter of servers can easily spread over. */
+export function rentedRangeOf(ip: string): string {
+  return ip.includes(':') ? rangeAround(ip, 48) : neighbourhoodOf(ip);
+}
+
+export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Trails<number> {
+  const { hasDeviceId, traits, timeZone } = evidence;
+  const foreignClock = hasForeignClock(timeZone, network);
+  const keys: Trails<number> = { address: trailKey(domain.id, 'address', lineOf(ip)) };
+  if (hasDeviceId) keys.device = trailKey(domain.id, 'device', deviceFingerprint);
+  if (isDataCentre(network)) keys.range = trailKey(domain.id, 'range', rentedRangeOf(ip));
+  if (traits) keys.traits = trailKey(domain.id, 'traits', traits);
+  if (traits && (foreignClock || hidesOrigin(network))) keys.disguise = trailKey(domain.id, 'disguise', traits);
+  if (timeZone && foreignClock) keys.clock = trailKey(domain.id, 'clock', timeZone);
+  return keys;
+}

@@ -1,0 +1,40 @@
+/**
+ * How a visit went.
+ * - `blank`: left within seconds, with no input.
+ * - `idle`: stayed, with no input.
+ * - `brief`: touched the page, and left within seconds.
+ */
+export const OUTCOMES = ['unknown', 'blank', 'idle', 'brief', 'read', 'converted'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
+const IDLE_SECONDS = 10;
+const READING_SECONDS = 15;
+
+export interface Conduct {
+  durationSec: number | null;
+  interactions: number | null;
+  pageViews: number;
+  converted: boolean;
+}
+
+export function outcomeOf({ durationSec, interactions, pageViews, converted }: Conduct, closed: boolean): Outcome {
+  if (converted) return 'converted';
+  if (durationSec === null) return 'unknown';
+  if (interactions === 0 && durationSec >= IDLE_SECONDS) return 'idle';
+  if (durationSec >= READING_SECONDS) return interactions === null ? 'unknown' : 'read';
+  // Closing one page to open the next is no exit.
+  if (!closed || pageViews > 1) return 'unknown';
+  return interactions === 0 ? 'blank' : 'brief';
+}
+
+export function isSilent(outcome: Outcome): boolean {
+  return outcome === 'blank' || outcome === 'idle';
+}
+
+export function isShallow(outcome: Outcome): boolean {
+  return outcome === 'brief' || isSilent(outcome);
+}
+
+export function isEngaged(outcome: Outcome): boolean {
+  return outcome === 'read' || outcome === 'converted';
+}

@@ -1,0 +1,28 @@
+import { reason, type Signal } from '../evidence';
+
+/** What this visit did. A visit whose end is unknown gets nothing either way. */
+export const conduct: Signal = ({ own: { outcome, seconds } }) => {
+  switch (outcome) {
+    case 'idle':
+      return reason('no_input', 30, { seconds });
+    case 'blank':
+      return reason('no_input', 24, { seconds });
+    case 'brief':
+      return reason('quick_exit', 20, { seconds });
+    case 'read':
+      return reason('read', -15, { seconds });
+    case 'converted':
+      return reason('converted', -50);
+    case 'unknown':
+      return null;
+  }
+};
+
+const ENOUGH_MOVES = 15;
+const SCRIPTED_SHARE = 0.85;
+
+/** Below 50, because keyboard-driven pointers and other assistive tools move evenly too. */
+export const mechanicalPointer: Signal = ({ pointer }) =>
+  pointer && pointer.moves >= ENOUGH_MOVES && pointer.even / pointer.moves >= SCRIPTED_SHARE
+    ? reason('mechanical_pointer', 45)
+    : null;
