@@ -1,0 +1,78 @@
+import type { AnswerKind } from '@clickweir/contract';
+import { compact, countBy } from 'lodash-es';
+import { POINTS, type Finding } from './finding';
+import { isShady, linksIn } from './links';
+import { isKeyRun, isMashed } from './mashing';
+import { fold, wordsOf } from './text';
+import { ABUSE, DISOWNING, DISOWNING_ANSWERS, ENQUIRY, SALES_PITCH, SPAM_GOODS } from './words/messages';
+import { JUNK_ANSWERS } from './words/placeholders';
+
+export interface Typed {
+  kind: AnswerKind;
+  text: string;
+}
+
+const CODE = [
+  /<\/?(script|img|svg|iframe|a href)\b|\[url=|javascript:\S|\bon(error|load)=/i,
+  /\bdrop table\b|\bunion (all )?select\b|['"] ?or ['"]?1['"]? ?= ?['"]?1|\bsleep\(\d|(\.\.\/){2}/i,
+  /\{\{.{1,40}\}\}|\$\{.{1,80}\}|^%[a-z_]+%$|^[[{<](first|last|full)?[ _]?(name|nome|email|phone)[\]}>]/i,
+  /^=[a-z]+[(|]/i,
+];
+
+function isJunk(text: string): boolean {
+  if (/^((\d)\2{4,}|123456\d*)$/.test(text.replace(/[\s.-]/g, ''))) return true;
+  const words = wordsOf(text);
+  // Short words without vowels are abbreviations: CNPJ, FGTS, HVAC.
+  const mashed = words.filter((word) => isKeyRun(word) || (word.length > 4 && isMashed(word)));
+  return JUNK_ANSWERS.spelledBy(words) || (!/\d/.test(text) && mashed.length > words.length / 2);
+}
+
+function judgeJunk(texts: string[]): Finding | undefined {
+  const junk = texts.filter(isJunk).length;
+  if (junk > 1 || texts.some((text) => /lorem ipsum/i.test(text)))
+    return { code: 'answer_junk', points: POINTS.deliberate };
+  return junk > 0 ? { code: 'answer_junk', points: POINTS.odd } : undefined;
+}
+
+function judgeLinks(texts: string[]): Finding | undefined {
+  const links = texts.flatMap(linksIn);
+  if (links.length === 0) return undefined;
+  if (ENQUIRY.countIn(texts.flatMap(wordsOf)) > 0)
+    return { code: 'answer_link', points: links.some(isShady) ? POINTS.odd : POINTS.hint };
+  return { code: 'answer_link', points: links.some(isShady) ? POINTS.deliberate : POINTS.odd };
+}
+
+function judgeSpam(texts: string[]): Finding | undefined {
+  const words = texts.flatMap(wordsOf);
+  const [pitches, goods] = [SALES_PITCH.countIn(words), SPAM_GOODS.countIn(words)];
+  const signs = pitches + goods - 2 * ENQUIRY.countIn(words);
+  if (signs <= 0) return undefined;
+  if (signs === 1) return { code: 'answer_spam', points: POINTS.slip, needsSupport: true };
+  return { code: 'answer_spam', points: pitches > 0 || signs > 2 ? POINTS.deliberate : POINTS.odd };
+}
+
+function disowns(text: string): boolean {
+  const words = wordsOf(text);
+  return DISOWNING_ANSWERS.spelledBy(words) || DISOWNING.countIn(words) + ABUSE.countIn(words) > 0;
+}
+
+/** The name pasted into the other boxes. A sole trader's name is also the firm's, so twice is not enough. */
+function repeatsItself(typed: Typed[]): boolean {
+  const times = countBy(typed, ({ text }) => fold(text));
+  return typed.some(({ kind, text }) => kind === 'name' && (times[fold(text)] ?? 0) >= 3);
+}
+
+/** Judges what was written in answer to the form's own questions. */
+export function judgeFreeText(typed: Typed[]): Finding[] {
+  const of = (...kinds: AnswerKind[]): string[] =>
+    typed.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => text);
+  const points = POINTS.deliberate;
+  return compact<Finding>([
+    judgeJunk(of('other')),
+    judgeLinks(of('other')),
+    judgeSpam(of('name', 'other')),
+    of('other').some(disowns) && { code: 'answer_disowned', points },
+    typed.some(({ text }) => CODE.some((pattern) => pattern.test(text))) && { code: 'answer_code', points },
+    repeatsItself(typed) && { code: 'answers_identical', points },
+  ]);
+}

@@ -1,0 +1,117 @@
+import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
+import fc from 'fast-check';
+import { sumBy } from 'lodash-es';
+import { describe, expect, test } from 'vitest';
+import { answersOf } from '../answers';
+import { NO_HISTORY } from './repeats';
+import { contactKeysOf, scoreLead } from './score-lead';
+
+const evidence = (fields, country = 'BR', history = {}) => ({
+  answers: answersOf(
+    Object.entries(fields).map(([name, value]) => ({ name, values: [value] })),
+    [],
+  ),
+  countries: [country],
+  history: { ...NO_HISTORY, ...history },
+});
+const score = (...args) => scoreLead(evidence(...args));
+const list = (text) => text.trim().split(/\s*[|\n]\s*/);
+
+describe('real people', () => {
+  test.each(
+    list(`Kauã Vaz | Krzysztof Wojcik | Xu Zhiqiang | Grzegorz Brzęczyszczykiewicz | Nguyễn Thị Hằng | Ng Wai | Li Na
+      Christopher Null | Amy Sample | Marco Testa | Robert Test | Dick Cox | Ana Pinto Rego | Ewerton Doherty | Jhonnatan Jr
+      Wolfgang Goldschmidt | Kjell Dijkgraaf | Hrachya Mkrtchyan | Petr Vlk | Jiří Smrž | Tingting Fan | Lulu | Cher
+      Nkosinathi Dlamini | Oluwafunmilayo Adébáyọ̀ | Siobhán Ó Maoldhomhnaigh | Henry Ford III | D'Andre McDonald-LaSalle
+      王小明 | محمد عبد الله | Иван Петров | 김민준 | Sajjad Haddad | Assad Saad | Þórdís Hjálmarsdóttir | Kealiʻi Kaʻaiai
+      maria das dores 🌸 | JOSÉ DA SILVA | Zé do Gás | Maria Chaves | Bruce Wayne Tillman | James Bond | J. R. | Yang Yang
+      Wesllem Kawê | Madeinusa Souza | Samuel Doe | Nada Haddad | Joshua Shuster | Hashu Shah | Do Van My | Ana JPMC`),
+  )('the name %s costs nothing', (name) => {
+    expect(score({ full_name: name })).toEqual({ fraudScore: 0, reasons: [] });
+  });
+
+  test.each(
+    list(`x7k2p9qd4m@privaterelay.appleid.com | k3j4h5g6f@mozmail.com | ana+lojas@uol.com.br | jb@bol.com.br.example
+      contato@padaria.com.br | 839201746@qq.com | me@rivera.dev | mtesta@kpmg.com | joão@ação.com.br | jo@email.unc.edu`),
+  )('the address %s costs nothing', (email) => {
+    expect(score({ email }).reasons).toEqual([]);
+  });
+
+  test.each(
+    list('(11) 97413-2086 | 5511974132086 | 011 97413 2086 | +55 11 3500-0000 | 11 97413-2086 ou 11 3284-5190'),
+  )('the phone %s costs nothing', (phone) => expect(score({ phone_number: phone }).reasons).toEqual([]));
+
+  test.each([
+    { email: 'ana.lima@gmial.com', phone_number: '+55 11 8413-2086' },
+    { email: 'ana.lima@gmail', phone_number: '97413-2086' },
+    { email: 'não tenho', phone_number: '+351 912 384 650' },
+    { message: 'Gostaria de um orçamento igual a este: https://loja.example/sofa' },
+    { message: 'We need SEO and backlinks for www.rivera-plumbing.example', company: 'HVAC LLC' },
+    { message: 'Not interested in leasing. Do not call before 5, the damn boiler died', budget: '100000' },
+    { website: 'https://bit.ly/ana-doces', city: 'n/a', notes: '-' },
+  ])('honest slips and messages stay below the line: %j', (fields) => {
+    expect(score({ full_name: 'Ana Lima', ...fields }).fraudScore).toBeLessThan(LIKELY_FAKE_LEAD);
+  });
+});
+
+describe('one deliberate sign is enough', () => {
+  const cases = {
+    name_placeholder: [
+      'full_name',
+      'teste teste | Test User | Fulano de Tal | N/A | John Doe | Não Interessa | user8472',
+    ],
+    name_fictional: ['full_name', 'Mickey Mouse | Seu Madruga | Ben Dover | HomemAranha'],
+    name_gibberish: ['full_name', 'asdf asdf | kkkkkk | sdjkfh skjdfh | xKqPzLmNvB | qweqwe | Ana asdfgh | aaa bbb'],
+    name_not_a_name: ['full_name', '... | 12345 | www.promo.example'],
+    email_disposable: ['email', 'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io'],
+    email_placeholder: ['email', 'naotenho@gmail.com | a@a.com | email@email.com | ana@teste.com.br | asdf1@gmail.com'],
+    email_malformed: ['email', '@ | 123 | sdfjkhsdf | no@no'],
+    phone_patterned: ['phone_number', '+5511999999999 | +5511111111111 | 1234567890 | 0000 | +1 212 867 5309'],
+    phone_impossible: ['phone_number', '4821 | +55 20 97413-2086'],
+    answer_link: ['message', 'bit.ly/3xYz'],
+    answer_spam: ['message', 'We offer cheap backlinks | Ganhe renda extra sem sair de casa'],
+    answer_disowned: ['message', 'cliquei sem querer | Not interested.'],
+    answer_code: ['message', "<script>alert(1)</script> | {{first_name}} | x' OR 1=1"],
+    test_lead: ['email', 'test@meta.com'],
+  };
+  const rows = Object.entries(cases).flatMap(([code, [key, values]]) =>
+    list(values).map((value) => [code, value, key]),
+  );
+  test.each(rows)('%s: %s', (code, value, key) => {
+    const { fraudScore, reasons } = score({ [key]: value });
+    expect(reasons[0]?.code).toBe(code);
+    expect(fraudScore).toBeGreaterThanOrEqual(LIKELY_FAKE_LEAD);
+  });
+});
+
+test('a second submission or a shared phone is no verdict, but a habit is', () => {
+  const withHistory = (history) => score({ full_name: 'Ana Lima' }, 'BR', history).fraudScore;
+  expect(withHistory({ repeats: 1, otherNames: 1 })).toBeLessThan(LIKELY_FAKE_LEAD);
+  expect(withHistory({ formRecent: 10, formToday: 5000 })).toBe(0);
+  expect(withHistory({ formRecent: 10, formToday: 30 })).toBeGreaterThan(0);
+  for (const history of [{ repeats: 4 }, { otherNames: 2 }, { markedFake: true }])
+    expect(withHistory(history)).toBeGreaterThanOrEqual(LIKELY_FAKE_LEAD);
+});
+
+test('a contact is recognised however it is spelled', () => {
+  expect(
+    contactKeysOf(evidence({ nome: 'ÂNA Lima', 'e-mail': ' A.na+x@Gmail.com', celular: '(11) 97413-2086' })),
+  ).toEqual(contactKeysOf(evidence({ first_name: 'Ana', email: 'ana@gmail.com', phone: '+5511974132086' })));
+});
+
+test('any answers give a score from 0 to 100 that its reasons add up to', () => {
+  const text = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.emailAddress(),
+    fc.constantFrom('teste', '+5511999999999', 'bit.ly/x ganhe bonus', 'a'.repeat(100_000), 'a.'.repeat(50_000)),
+  );
+  const fields = fc.dictionary(fc.constantFrom('full_name', 'email', 'phone', 'city', 'message', '__proto__'), text);
+  fc.assert(
+    fc.property(fields, fc.constantFrom('BR', 'US', 'ZZ'), (given, country) => {
+      const { fraudScore, reasons } = score(given, country);
+      expect(fraudScore).toBe(sumBy(reasons, 'points'));
+      expect(fraudScore).toBeLessThanOrEqual(100);
+      expect(reasons.every(({ points }) => Number.isInteger(points) && points > 0)).toBe(true);
+    }),
+  );
+});

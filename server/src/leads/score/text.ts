@@ -1,0 +1,34 @@
+/** Lower case and without accents, so that "NÃO" and "nao" are one word. */
+export function fold(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
+export function wordsOf(text: string): string[] {
+  return (
+    fold(text)
+      .replace(/['’]/g, '')
+      .match(/\p{L}+/gu) ?? []
+  );
+}
+
+export interface Phrases {
+  has(phrase: string): boolean;
+  /** How many of the phrases stand, as whole words, among these words. */
+  countIn(words: string[]): number;
+  /** Whether the words spell one phrase and nothing else, however they are spaced. */
+  spelledBy(words: string[]): boolean;
+}
+
+/** Reads a comma-separated list of folded phrases. */
+export function phrases(list: string): Phrases {
+  const all = new Set(list.split(',').map((phrase) => phrase.trim().replace(/\s+/g, ' ')));
+  const unspaced = new Set([...all].map((phrase) => phrase.replaceAll(' ', '')));
+  return {
+    has: (phrase) => all.has(phrase),
+    countIn(words) {
+      const text = ` ${words.join(' ')} `;
+      return [...all].filter((phrase) => text.includes(` ${phrase} `)).length;
+    },
+    spelledBy: (words) => unspaced.has(words.join('')),
+  };
+}
