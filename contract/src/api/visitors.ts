@@ -130,7 +130,7 @@ export const visitorRoutes = {
     ...ofVisitor,
     method: 'delete',
     path: '/visitors/:id',
-    summary: 'Erase a visitor and its sessions. Daily totals and blocks stay',
+    summary: 'Erase a visitor, its sessions and its history. Blocks stay until they are removed',
     query: DomainQuery,
   }),
 };

@@ -1,4 +1,6 @@
-import type { DeviceType, Flags, Platform, Reason } from '@clickweir/contract';
+import type { DeviceType, Flags, Platform } from '@clickweir/contract';
+import type { Observations } from '../scoring/observations';
+import type { Verdict } from '../scoring/visit';
 import { defineTable } from './table';
 
 /** One address with one device. Its counts run from `firstSeen`. */
@@ -23,11 +25,12 @@ export interface VisitorRow {
   fakeClicks: number;
   pageViews: number;
   durationSec: number | null;
+  lastSessionId: string | null;
   /** Newest first. Kept here so that a visitor with a million sessions costs no more than a new one. */
   recentSessions: [sessionId: string, riskScore: number][];
 }
 
-export interface SessionRow {
+export interface SessionRow extends Verdict {
   domainId: string;
   id: string;
   visitorId: string;
@@ -61,13 +64,10 @@ export interface SessionRow {
   campaignId: string | null;
   adNetwork: string | null;
   placement: string | null;
-  riskScore: number;
-  reasons: Reason[];
   /** The domain's threshold when the session arrived. */
   threshold: number;
   /** What the score was made from, so that it can be made again. */
-  evidence: object;
-  fake: boolean;
+  evidence: Observations;
   /** An IP or range block covered the address on arrival. */
   underBlock: boolean;
   /** This click got its address blocked. */
@@ -109,6 +109,7 @@ export const visitorsTable = defineTable<VisitorRow>('visitors', {
   fakeClicks: 'integer',
   pageViews: 'bigint',
   durationSec: 'bigint',
+  lastSessionId: 'uuid',
   recentSessions: 'json',
 });
 
@@ -143,6 +144,8 @@ export const sessionsTable = defineTable<SessionRow>('sessions', {
   placement: 'text',
   riskScore: 'smallint',
   reasons: 'json',
+  baseScore: 'smallint',
+  addressKind: 'text',
   threshold: 'smallint',
   evidence: 'json',
   fake: 'boolean',

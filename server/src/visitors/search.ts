@@ -6,6 +6,7 @@ import type { DomainRow } from '../domains/model';
 import { CursorTime, fetchLimit, readCursor } from '../http/paging';
 import { addressSpans } from './address-spans';
 import { IS_BLOCKED, STANDING_BLOCKS } from './coverage';
+import { FIRST_ID } from './ids';
 import { visitorsTable, type VisitorRow } from './model';
 import { fold, PLACE_KINDS } from './places';
 
@@ -17,7 +18,7 @@ export const LISTED_VISITORS = `select ${visitorsTable.columns}, ${IS_BLOCKED} a
 
 const PAST_CURSOR = 'from visitors where domain_id = $domainId and (last_seen, id) < ($at::timestamptz, $id::uuid)';
 const NEWEST_FIRST = 'order by last_seen desc, id desc';
-export const START = { at: 'infinity', id: '00000000-0000-0000-0000-000000000000' };
+export const START = { at: 'infinity', id: FIRST_ID };
 
 /** Something that narrows the list and that the index by time cannot answer. */
 interface Narrowing {

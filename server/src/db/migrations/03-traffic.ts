@@ -21,10 +21,11 @@ create table visitors (
   fake_clicks integer not null default 0,
   page_views bigint not null default 0,
   duration_sec bigint,
+  last_session_id uuid,
   recent_sessions json not null default '[]',
   primary key (domain_id, id)
 );
-create unique index visitors_by_address on visitors (domain_id, ip, device_fingerprint);
+create index visitors_by_address on visitors (domain_id, ip, device_fingerprint);
 create index visitors_by_device on visitors (domain_id, device_fingerprint);
 create index visitors_by_time on visitors (domain_id, last_seen, id, ip);
 create index visitors_by_isp on visitors (domain_id, isp, last_seen, id, risk_score) where isp is not null;
@@ -70,6 +71,8 @@ create table sessions (
   placement text,
   risk_score smallint not null,
   reasons json not null,
+  base_score smallint,
+  address_kind text,
   threshold smallint not null default 70,
   evidence json not null default '{}',
   fake boolean not null,
@@ -79,8 +82,8 @@ create table sessions (
   confirmed boolean not null,
   primary key (domain_id, id)
 ) with (fillfactor = 90);
-create index sessions_by_time on sessions (domain_id, started_at, id);
-create index sessions_by_visitor on sessions (domain_id, visitor_id, started_at);
+create index sessions_by_time on sessions (domain_id, started_at, id, ad_click, fake);
+create index sessions_by_visitor on sessions (domain_id, visitor_id, started_at, id);
 create index sessions_by_click on sessions (domain_id, click_key) where click_key is not null;
 create index sessions_fake on sessions (domain_id, started_at, id) where fake;
 

@@ -1,0 +1,135 @@
+import { isEqual } from 'lodash-es';
+import { observe } from '../scoring/observations';
+import type { SessionRow, ViewRow, VisitorRow } from '../visitors/model';
+import { VISIT_TIMEOUT, type IdentifiedHit } from './identify';
+import { clickKey, visitorKey, type Traffic } from './load';
+import { newSession, newVisitor } from './new-rows';
+
+/** What a hit did to its session. */
+export interface Placed {
+  session: SessionRow;
+  /** `late` is news of a visit that has ended, and `identified` the device arriving once the visitor has consented. */
+  effect: 'opened' | 'identified' | 'continued' | 'late' | 'none';
+}
+
+const LARGEST_INTEGER = 2 ** 31 - 1;
+
+const isOpen = (session: SessionRow, at: Date): boolean => at.getTime() - session.lastHitAt.getTime() < VISIT_TIMEOUT;
+
+function visitorOf(traffic: Traffic, hit: IdentifiedHit): VisitorRow {
+  const key = visitorKey(hit.domain.id, hit);
+  const known = traffic.visitorsByDevice.get(key);
+  if (known) return Object.assign(known, { flags: hit.network.flags });
+  const visitor = traffic.visitors.add(newVisitor(hit));
+  traffic.visitorsByDevice.set(key, visitor);
+  return visitor;
+}
+
+function claimClick({ clickTimes }: Traffic, { click, domain, viewBegan }: IdentifiedHit): boolean {
+  if (!click) return false;
+  const key = clickKey(domain.id, click.key);
+  const counted = clickTimes.get(key);
+  if (counted !== undefined && (click.hasId || viewBegan.getTime() - counted < VISIT_TIMEOUT)) return false;
+  clickTimes.set(key, viewBegan.getTime());
+  return true;
+}
+
+function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: IdentifiedHit): SessionRow | undefined {
+  const domainId = hit.domain.id;
+  return [
+    views.get(domainId, hit.previousViewId)?.sessionId,
+    visitorsByDevice.get(visitorKey(domainId, hit))?.lastSessionId,
+  ]
+    .map((id) => sessions.get(domainId, id))
+    .find((session) => session && isOpen(session, hit.at));
+}
+
+function openSession(traffic: Traffic, hit: IdentifiedHit, adClick: boolean): SessionRow {
+  const visitor = visitorOf(traffic, hit);
+  const session = traffic.sessions.add(newSession(hit, visitor.id, adClick));
+  visitor.lastSessionId = session.id;
+  return session;
+}
+
+/** A later hit that names no view adds no page: its figures are those of the visit so far. */
+function namesNoView({ hit }: IdentifiedHit): boolean {
+  return hit.type !== 'view' && !hit.view;
+}
+
+function openView(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): ViewRow {
+  const isPage = !namesNoView(hit) || session.pageViews === 0;
+  if (isPage) session.pageViews += 1;
+  const visitor = traffic.visitors.get(session.domainId, session.visitorId);
+  if (visitor && visitor.lastSeen < hit.viewBegan) visitor.lastSeen = hit.viewBegan;
+  return traffic.views.add({
+    domainId: session.domainId,
+    id: hit.viewId,
+    sessionId: session.id,
+    openedAt: hit.viewBegan,
+    seconds: isPage ? null : session.durationSec,
+    interactions: isPage ? null : session.interactions,
+  });
+}
+
+/** A view's figures only grow, so the session takes what exceeds the last report. False when nothing was new. */
+function mergeFigures(view: ViewRow, session: SessionRow, { hit, headers }: IdentifiedHit): boolean {
+  let isNews = false;
+  for (const [figure, total] of [
+    ['seconds', 'durationSec'],
+    ['interactions', 'interactions'],
+  ] as const) {
+    const reported = Math.round(hit[figure] ?? -1);
+    if (reported <= (view[figure] ?? -1)) continue;
+    session[total] = Math.min((session[total] ?? 0) + reported - (view[figure] ?? 0), LARGEST_INTEGER);
+    view[figure] = reported;
+    isNews = true;
+  }
+  if (hit.type === 'conversion' && !session.converted) session.converted = isNews = true;
+  const evidence = observe(session.evidence, hit, headers);
+  const known: Record<string, unknown> = { ...session.evidence };
+  if (Object.entries(evidence).every(([name, value]) => isEqual(value, known[name]))) return isNews;
+  session.evidence = evidence;
+  return true;
+}
+
+/** Hands a session that began before consent to the visitor with the device that is now known. */
+function adoptDevice(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): void {
+  const { visitors, visitorsByDevice } = traffic;
+  const key = visitorKey(session.domainId, hit);
+  const anonymous = visitors.get(session.domainId, session.visitorId);
+  if (anonymous?.lastSessionId === session.id) {
+    anonymous.lastSessionId = null;
+    // A visitor with this session alone keeps its id, to which a block or a notification may point by now.
+    if (!visitorsByDevice.has(key) && anonymous.firstSeen >= session.startedAt && anonymous.sessionCount <= 1) {
+      visitorsByDevice.delete(visitorKey(session.domainId, anonymous));
+      visitorsByDevice.set(key, Object.assign(anonymous, { deviceFingerprint: hit.deviceFingerprint }));
+    }
+  }
+  const visitor = visitorOf(traffic, hit);
+  visitor.lastSessionId = session.id;
+  if (visitor.lastSeen < hit.viewBegan) visitor.lastSeen = hit.viewBegan;
+  Object.assign(session, { visitorId: visitor.id, deviceFingerprint: hit.deviceFingerprint });
+}
+
+/** Finds or opens the hit's view, session and visitor, and merges in what it reports. Null if they were erased. */
+export function placeHit(traffic: Traffic, hit: IdentifiedHit): Placed | null {
+  const knownView = traffic.views.get(hit.domain.id, hit.viewId);
+  const session = knownView ? traffic.sessions.get(hit.domain.id, knownView.sessionId) : sessionUnderWay(traffic, hit);
+  if (knownView && !session) return null;
+
+  const adClick = !knownView && !(session && namesNoView(hit)) && claimClick(traffic, hit);
+  if (adClick || !session) {
+    const opened = openSession(traffic, hit, adClick);
+    mergeFigures(openView(traffic, hit, opened), opened, hit);
+    return { session: opened, effect: 'opened' };
+  }
+
+  const wasAnonymous = !session.evidence.hasDeviceId && !session.evidence.traits;
+  const isNews = mergeFigures(knownView ?? openView(traffic, hit, session), session, hit);
+  if (knownView && !isNews) return { session, effect: 'none' };
+  if (!isOpen(session, hit.at)) return { session, effect: 'late' };
+  if (session.lastHitAt < hit.at) session.lastHitAt = hit.at;
+  const bringsDevice = wasAnonymous && (hit.hit.device || hit.hit.traits) && hit.ip === session.ip;
+  if (bringsDevice) adoptDevice(traffic, hit, session);
+  return { session, effect: bringsDevice ? 'identified' : 'continued' };
+}

@@ -1,0 +1,96 @@
+import { spanOfRange, type RouteResponse, type VisitorDetail } from '@clickweir/contract';
+import type { Sequelize } from 'sequelize';
+import { allowlistEntries, presentAllowlistEntry } from '../blocks/allowlist-model';
+import { blocks, presentBlock } from '../blocks/model';
+import { connections } from '../connections/model';
+import { select } from '../db/sql';
+import type { DomainRow } from '../domains/model';
+import { fetchLimit, readCursor, toPage } from '../http/paging';
+import { ApiError } from '../http/problem';
+import type { Parts } from '../parts';
+import { COVERS_VISITOR } from './coverage';
+import { sessionsTable, type SessionRow, type VisitorRow } from './model';
+import { presentSession, presentVisitor } from './present';
+import { LISTED_VISITORS, START, TimePosition, type ListedVisitor } from './search';
+
+export async function requireVisitor(db: Sequelize, domainId: string, id: string): Promise<ListedVisitor> {
+  const [visitor] = await select<ListedVisitor>(db, `${LISTED_VISITORS} and id = $id`, { domainId, id });
+  if (!visitor) throw new ApiError('not_found');
+  return visitor;
+}
+
+export async function pageSessions(
+  db: Sequelize,
+  { domainId, id: visitorId }: VisitorRow,
+  { cursor, limit }: { cursor?: string; limit?: number } = {},
+): Promise<RouteResponse<'listVisitorSessions'>> {
+  const rows = await select<SessionRow>(
+    db,
+    `select ${sessionsTable.columns} from sessions
+      where domain_id = $domainId and visitor_id = $visitorId and (started_at, id) < ($at::timestamptz, $id::uuid)
+      order by started_at desc, id desc limit $limit`,
+    { ...(readCursor(TimePosition, cursor) ?? START), domainId, visitorId, limit: fetchLimit(limit) },
+  );
+  return toPage(rows.map(presentSession), limit, ({ startedAt, id }) => ({ at: startedAt, id }));
+}
+
+async function reasonsOf(db: Sequelize, visitor: VisitorRow): Promise<VisitorDetail['reasons']> {
+  const [id] = visitor.recentSessions.find(([, score]) => score === visitor.riskScore) ?? [null];
+  const sql = 'select reasons from sessions where domain_id = $domainId and id = $id';
+  const [session] = await select<Pick<SessionRow, 'reasons'>>(db, sql, { domainId: visitor.domainId, id });
+  return session?.reasons ?? [];
+}
+
+/** The key of each row of that table that covers the visitor, as a condition for its model. */
+async function covering(
+  db: Sequelize,
+  table: 'blocks' | 'allowlist_entries',
+  { domainId, ip, deviceFingerprint }: VisitorRow,
+): Promise<{ domainId: string; id: string[] }> {
+  const rows = await select<{ id: string }>(
+    db,
+    `select id from ${table}, (select $ip::inet as ip, $deviceFingerprint::text as device_fingerprint) visitors
+      where domain_id = $domainId and (${COVERS_VISITOR.join(' or ')})`,
+    { domainId, ip, deviceFingerprint },
+  );
+  return { domainId, id: rows.map(({ id }) => id) };
+}
+
+/** Currencies are never added, so a visitor who came through both platforms has no one cost. */
+async function clickCostOf(
+  { db, clock }: Parts,
+  domain: DomainRow,
+  clicks: number,
+  sessions: VisitorDetail['sessions'],
+): Promise<VisitorDetail['clickCost']> {
+  const [platform, other] = new Set(sessions.filter(({ adClick }) => adClick).map((session) => session.platform));
+  if (!platform || other) return null;
+  const [cost] = await select<{ micros: number }>(
+    db,
+    `select round(sum(cost_micros) / sum(clicks) * $clicks)::bigint as micros from metric_days
+      where domain_id = $domainId and platform = $platform and day between $from and $to having sum(clicks) > 0`,
+    { domainId: domain.id, platform, clicks, ...spanOfRange('30d', clock.now(), domain.reportTimeZone) },
+  );
+  const connection = cost && (await connections(db).findOne({ where: { domainId: domain.id, platform } }));
+  return cost && connection?.currency ? { micros: cost.micros, currency: connection.currency } : null;
+}
+
+export async function describeVisitor(parts: Parts, domain: DomainRow, id: string): Promise<VisitorDetail> {
+  const { db } = parts;
+  const visitor = await requireVisitor(db, domain.id, id);
+  const [sessions, reasons, coveringBlocks, allowed] = await Promise.all([
+    pageSessions(db, visitor),
+    reasonsOf(db, visitor),
+    covering(db, 'blocks', visitor).then((where) => blocks(db).findAll({ where, order: ['createdAt'], raw: true })),
+    covering(db, 'allowlist_entries', visitor).then((where) => allowlistEntries(db).findOne({ where, raw: true })),
+  ]);
+  return {
+    ...presentVisitor(visitor),
+    reasons,
+    clickCost: await clickCostOf(parts, domain, visitor.adClicks, sessions.items),
+    blocks: coveringBlocks.map(presentBlock),
+    allowlistEntry: allowed && presentAllowlistEntry(allowed),
+    sessions: sessions.items,
+    sessionsCursor: sessions.nextCursor,
+  };
+}

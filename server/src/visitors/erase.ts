@@ -1,0 +1,65 @@
+import type { Transaction } from 'sequelize';
+import { blocks } from '../blocks/model';
+import { inBatches } from '../db/batches';
+import { execute, select } from '../db/sql';
+import { lockDomain } from '../domains/model';
+import { enqueue, type Job } from '../jobs/job';
+import { notifications } from '../notifications/model';
+import type { Parts } from '../parts';
+import { forgetExclusions } from '../platforms/meta/exclusions';
+import { eraseHistory } from '../scoring/history/erase';
+import { recordChanges } from '../totals/changes';
+import { sessionsTable, type SessionRow, type VisitorRow } from './model';
+
+const SESSIONS_PER_BATCH = 1000;
+
+type VisitorKey = Pick<VisitorRow, 'domainId' | 'id'>;
+
+/** The sessions leave the totals too, so that the ledger and the Dashboard still agree. True when more may be left. */
+async function eraseSomeSessions(
+  parts: Parts,
+  { domainId, id }: VisitorKey,
+  transaction: Transaction,
+): Promise<boolean> {
+  const erased = await select<SessionRow>(
+    parts.db,
+    `delete from sessions where domain_id = $domainId and id = any(array(
+       select id from sessions where domain_id = $domainId and visitor_id = $id limit ${SESSIONS_PER_BATCH}))
+     returning ${sessionsTable.columns}`,
+    { domainId, id },
+    transaction,
+  );
+  const changes = erased.map((before) => ({ domain: { id: domainId }, before, after: null }));
+  await recordChanges(parts, changes, transaction);
+  return erased.length === SESSIONS_PER_BATCH;
+}
+
+export const eraseRemainingSessions: Job<VisitorKey> = {
+  name: 'eraseRemainingSessions',
+  lane: 'bulk',
+  async run(parts, visitor) {
+    const isDone = await inBatches(() =>
+      parts.db.transaction(async (transaction) => {
+        const domain = await lockDomain(parts.db, visitor.domainId, transaction);
+        return domain !== null && eraseSomeSessions(parts, visitor, transaction);
+      }),
+    );
+    if (!isDone) await enqueue(parts, eraseRemainingSessions, visitor);
+  },
+};
+
+export function eraseVisitor(parts: Parts, visitor: VisitorRow): Promise<void> {
+  const { db } = parts;
+  const { domainId, id } = visitor;
+  return db.transaction(async (transaction) => {
+    if (!(await lockDomain(db, domainId, transaction))) return;
+    await execute(db, 'delete from visitors where domain_id = $domainId and id = $id', { domainId, id }, transaction);
+    await eraseHistory(parts, visitor, transaction);
+    await forgetExclusions(parts, domainId, [id], transaction);
+    await blocks(db).update({ visitorId: null }, { where: { domainId, visitorId: id }, transaction });
+    await notifications(db).destroy({ where: { domainId, targetId: id }, transaction });
+    if (await eraseSomeSessions(parts, visitor, transaction)) {
+      await enqueue(parts, eraseRemainingSessions, { domainId, id }, { transaction });
+    }
+  });
+}

@@ -1,0 +1,23 @@
+import { handle } from '../http/handler';
+import { toPage } from '../http/paging';
+import { describeVisitor, pageSessions, requireVisitor } from './detail';
+import { eraseVisitor } from './erase';
+import { presentVisitor } from './present';
+import { findVisitors } from './search';
+
+export const visitorHandlers = [
+  handle('listVisitors', async ({ db }, { domain, query }) => {
+    const visitors = await findVisitors(db, domain, query);
+    return toPage(visitors.map(presentVisitor), query.limit, ({ lastSeen, id }) => ({ at: lastSeen, id }));
+  }),
+
+  handle('getVisitor', (parts, { domain, params }) => describeVisitor(parts, domain, params.id)),
+
+  handle('listVisitorSessions', async ({ db }, { domain, params, query }) =>
+    pageSessions(db, await requireVisitor(db, domain.id, params.id), query),
+  ),
+
+  handle('eraseVisitor', async (parts, { domain, params }) =>
+    eraseVisitor(parts, await requireVisitor(parts.db, domain.id, params.id)),
+  ),
+];
