@@ -1,6 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { withMaintenanceConnection } from '../../server/src/db/connect';
+import { distribute } from '../../server/src/db/distribute';
+import { migrate } from '../../server/src/db/migrate';
 import { loadEnvironment } from '../../server/src/environment';
+import { splitList } from '../../server/src/settings';
 
 const DEFAULT_SERVER = 'postgres://postgres:postgres@localhost:5432';
 
@@ -18,8 +22,8 @@ export function databaseUrl(name?: string): string {
   return url.href;
 }
 
-async function administer(...statements: string[]): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl(), connectionTimeoutMillis: 10_000 });
+async function administer(url: string, ...statements: string[]): Promise<void> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new NoPostgresError(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}): set DATABASE_URL, in the environment or in .env, to a server where you may create databases, such as ${DEFAULT_SERVER}.`,
@@ -32,11 +36,36 @@ async function administer(...statements: string[]): Promise<void> {
   }
 }
 
-/** Makes an empty database of that name, in place of any that had it. */
+/** The same database on each worker that `CITUS_WORKERS` lists as `host:port`. */
+function onWorkers(url: string): URL[] {
+  return splitList(loadEnvironment().CITUS_WORKERS ?? '').map((host) => Object.assign(new URL(url), { host }));
+}
+
+/** Does for a new database what a Citus operator would. */
+async function joinCluster(url: string): Promise<void> {
+  const node = ({ hostname, port }: URL): string => `${pg.escapeLiteral(hostname)}, ${Number(port || 5432)}`;
+  for (const worker of onWorkers(url)) await administer(worker.href, 'create extension citus');
+  await administer(
+    url,
+    'create extension citus',
+    `select citus_set_coordinator_host(${node(new URL(url))})`,
+    ...onWorkers(url).map((worker) => `select citus_add_node(${node(worker)})`),
+  );
+  await migrate(url);
+  await withMaintenanceConnection(url, (db) => distribute(db, () => undefined));
+}
+
+/** Makes a new database of that name, in place of any that had it. */
 export async function recreateDatabase(name: `clickweir_${string}`): Promise<OwnDatabase> {
-  const drop = `drop database if exists ${pg.escapeIdentifier(name)} with (force)`;
-  await administer(drop, `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
-  return { url: databaseUrl(name), drop: () => administer(drop) };
+  const servers = [databaseUrl(), ...onWorkers(databaseUrl()).map(String)];
+  const onEach = async (statement: string): Promise<void> => {
+    for (const server of servers) await administer(server, statement);
+  };
+  const drop = (): Promise<void> => onEach(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  await drop();
+  await onEach(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
+  if (servers.length > 1) await joinCluster(databaseUrl(name));
+  return { url: databaseUrl(name), drop };
 }
 
 export function createScratchDatabase(purpose: 'test' | 'bench'): Promise<OwnDatabase> {

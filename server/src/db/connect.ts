@@ -17,7 +17,8 @@ export const CONNECTION_TIMEOUTS = {
 export function connect(url: string, poolSize: number): Sequelize {
   return new Sequelize(url, {
     dialectModule: pg,
-    dialectOptions: CONNECTION_TIMEOUTS,
+    // Compiling a plan takes longer than any of our statements runs.
+    dialectOptions: { ...CONNECTION_TIMEOUTS, options: '-c jit=off' },
     logging: false,
     pool: { max: poolSize, acquire: 10 * SECOND, idle: 60 * SECOND },
   });

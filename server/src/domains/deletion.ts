@@ -6,6 +6,7 @@ import { listShardedTables } from '../db/sharded-tables';
 import { execute, select } from '../db/sql';
 import { enqueue, type Job } from '../jobs/job';
 import type { Parts } from '../parts';
+import { closeTotals } from '../totals/state';
 import { domains } from './model';
 
 const ROWS_PER_BATCH = 5000;
@@ -57,6 +58,7 @@ export const deleteDomain: Job<{ domainId: string }> = {
         { key: domainId, runAt: shift(clock.now(), SECOND + waited / 10) },
       );
     }
+    await closeTotals(parts, domainId);
     if (!(await purgeRecords(db, domainId))) return enqueue(parts, deleteDomain, { domainId }, { key: domainId });
 
     await db.transaction(async (transaction) => {

@@ -27,8 +27,9 @@ function runnerOptions(parts: Parts, jobs: AnyJob[]): RunnerOptions {
         cron ? [{ task: name, match: cron, options: { maxAttempts, jobKey: name } }] : [],
       ),
     ),
-    // With a local queue the lane polls once, instead of once for each worker.
-    preset: { worker: { concurrentJobs: JOBS_PER_LANE, pollInterval: 500, localQueue: { size: 4 } } },
+    // With a local queue the lane polls once, not once for each worker. A larger one could take several jobs of one
+    // named queue in a single fetch, and run them together.
+    preset: { worker: { concurrentJobs: JOBS_PER_LANE, pollInterval: 500, localQueue: { size: 1 } } },
   };
 }
 
