@@ -52,7 +52,8 @@ export const PROTECTION_STATES = [
 ] as const;
 export type ProtectionState = (typeof PROTECTION_STATES)[number];
 
-export const AD_SET_STATES = ['pending', 'protected', 'refused', 'removing'] as const;
+/** In the order in which they are listed. `removed` means that a person took the audience out, which is respected. */
+export const AD_SET_STATES = ['refused', 'removed', 'removing', 'pending', 'protected'] as const;
 export type AdSetState = (typeof AD_SET_STATES)[number];
 
 export const MetaAdSet = Type.Object({
@@ -76,7 +77,6 @@ export const MetaProtection = Type.Object({
 export type MetaProtection = Static<typeof MetaProtection>;
 
 export const MetaStatus = Type.Object({
-  missingPermissions: Type.Array(Type.Enum(META_PERMISSIONS)),
   pages: Type.Array(MetaPage, { description: 'The Pages whose leads this domain takes' }),
   protection: MetaProtection,
 });
@@ -87,6 +87,8 @@ export const metaProblems = {
   wrong_verify_token: 403,
   /** The domain has no Meta connection, or none with an ad account. */
   meta_not_connected: 409,
+  /** The ad account and the pixel stay as they are until protection is off. */
+  meta_protection_on: 409,
 } as const;
 
 const byQuery = { access: 'enterprise', domainFrom: 'query', method: 'get' } as const;
@@ -97,7 +99,7 @@ export const metaRoutes = {
   getMetaStatus: route({
     ...byQuery,
     path: '/meta/status',
-    summary: "The permissions, Pages and protection of the domain's Meta connection",
+    summary: "The Pages and the protection of the domain's Meta connection",
     query: DomainQuery,
     response: MetaStatus,
   }),

@@ -1,18 +1,7 @@
 import type { AnswerKind, LeadAnswer } from '@clickweir/contract';
-import { sortBy, upperFirst } from 'lodash-es';
+import { castArray, sortBy, upperFirst } from 'lodash-es';
+import type { Field, Question } from '../platforms/meta/graph/lead-ads';
 import { wordsOf } from './score/text';
-
-export interface Question {
-  key?: string;
-  label?: string;
-  type?: string;
-  options?: { key?: string; value?: string }[];
-}
-
-export interface Field {
-  name?: string;
-  values?: string[];
-}
 
 const KIND_OF_TYPE = new Map<string | undefined, AnswerKind>([
   ['FULL_NAME', 'name'],
@@ -44,7 +33,10 @@ function kindOf(key: string, question?: Question): AnswerKind {
 /** Every field of a lead under its question, in the form's order. Fields that the form does not list come last. */
 export function answersOf(fields: Field[], questions: Question[]): LeadAnswer[] {
   const valuesByKey = new Map<string, string[]>();
-  for (const { name = '', values = [] } of fields) valuesByKey.set(name, (valuesByKey.get(name) ?? []).concat(values));
+  for (const { name = '', values = [] } of fields) {
+    const texts = castArray(values).map((value = '') => (typeof value === 'string' ? value : JSON.stringify(value)));
+    valuesByKey.set(name, (valuesByKey.get(name) ?? []).concat(texts));
+  }
 
   const places = new Map(questions.map(({ key }, place) => [key, place]));
   return sortBy([...valuesByKey], ([key]) => places.get(key) ?? questions.length).map(([key, values]) => {

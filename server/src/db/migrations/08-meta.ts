@@ -2,24 +2,72 @@ export const metaSchema = `
 create table meta_setups (
   connection_id uuid primary key references connections on delete cascade,
   domain_id uuid not null unique,
-  missing_permissions text[] not null default '{}',
+  pages_chosen boolean not null,
   pixel_id text,
   pixel_name text,
-  protecting boolean not null default false,
-  protection_state text not null default 'off',
+  protecting boolean not null,
+  protection_state text not null,
   protection_message text,
+  events_message text,
   audience_id text,
-  audience_pixel_id text,
-  history_read_at timestamptz
+  history_read_at timestamptz,
+  unread_days jsonb,
+  paused_until timestamptz,
+  warned_of_expiry timestamptz
 );
+
+create table meta_calls (
+  connection_id uuid not null references meta_setups on delete cascade,
+  account_id text not null,
+  points smallint not null,
+  counts_until timestamptz not null
+);
+create index meta_calls_by_account on meta_calls (account_id);
 
 create table meta_ad_sets (
   connection_id uuid not null references meta_setups on delete cascade,
   id text not null,
   name text not null,
-  state text not null check (state in ('pending', 'protected', 'refused', 'removing')),
+  state text not null,
   message text,
   primary key (connection_id, id)
+);
+
+create table meta_pages (
+  connection_id uuid not null references meta_setups on delete cascade,
+  id text not null,
+  name text not null,
+  token_sealed text not null,
+  state text not null,
+  message text,
+  imported boolean not null,
+  primary key (connection_id, id)
+);
+create index meta_pages_by_id on meta_pages (id);
+
+create table lead_forms (
+  connection_id uuid not null,
+  page_id text not null,
+  id text not null,
+  name text not null,
+  active boolean not null,
+  locale text,
+  questions jsonb not null,
+  read_until timestamptz,
+  primary key (connection_id, page_id, id),
+  foreign key (connection_id, page_id) references meta_pages on delete cascade
+);
+
+create table lead_deliveries (
+  connection_id uuid not null,
+  page_id text not null,
+  external_id text not null,
+  form_id text,
+  attempts smallint not null default 0,
+  announced_at timestamptz not null,
+  due_at timestamptz not null,
+  primary key (connection_id, page_id, external_id),
+  foreign key (connection_id, page_id) references meta_pages on delete cascade
 );
 
 create table meta_exclusions (

@@ -1,7 +1,72 @@
+import { createHmac } from 'node:crypto';
+import { stringify } from 'lossless-json';
+import type { Static, TSchema } from 'typebox';
+import { SECOND } from '../../clock';
 import type { Settings } from '../../settings';
+import { ErrorEnvelope, errorOf, GraphError } from './graph/errors';
+import { fits, readJson } from './graph/json';
+import { restAskedBy } from './graph/usage';
 
-export type MetaClient = object;
+export interface GraphRequest<Schema extends TSchema> {
+  method?: 'GET' | 'POST' | 'DELETE';
+  path: string;
+  /** Objects and arrays are sent as JSON. */
+  params?: Record<string, unknown>;
+  /** Numbers in the answer are read as text, unless `verbatim` is set. */
+  answer: Schema;
+  verbatim?: boolean;
+  /** For a report that Meta must compute first. */
+  slow?: boolean;
+}
 
-export function createMetaClient(_settings: Settings): MetaClient | null {
-  return null;
+/** Makes one call under one token. Whatever goes wrong is thrown as a `GraphError`. */
+export type Graph = <Schema extends TSchema>(request: GraphRequest<Schema>) => Promise<Static<Schema>>;
+
+export interface MetaClient {
+  appId: string;
+  appSecret: string;
+  /** `onRest` hears when a call succeeded but its headers say that the next must wait so many milliseconds. */
+  graph(token?: string, onRest?: (rest: number) => Promise<void>): Graph;
+}
+
+export function createMetaClient(settings: Settings, timeout = 10 * SECOND): MetaClient | null {
+  const { META_APP_ID: appId, META_APP_SECRET: appSecret } = settings;
+  if (!appId || !appSecret) return null;
+
+  const send = async (request: GraphRequest<TSchema>, token?: string): Promise<[Response, string]> => {
+    const { method = 'GET', path, params, slow } = request;
+    const proof = token && createHmac('sha256', appSecret).update(token).digest('hex');
+    const form = new URLSearchParams();
+    for (const [name, value] of Object.entries({ ...params, access_token: token, appsecret_proof: proof })) {
+      if (value !== undefined) form.set(name, typeof value === 'string' ? value : String(stringify(value)));
+    }
+    const url = `${settings.META_GRAPH_URL}/${settings.META_GRAPH_VERSION}/${path}`;
+    const response = await fetch(method === 'POST' ? url : `${url}?${form.toString()}`, {
+      method,
+      body: method === 'POST' ? form : undefined,
+      redirect: 'error',
+      signal: AbortSignal.timeout(slow ? 3 * timeout : timeout),
+    });
+    return [response, await response.text()];
+  };
+
+  return {
+    appId,
+    appSecret,
+    graph: (token, onRest) => async (request) => {
+      // The cause is dropped because it can hold the address, and with it the token.
+      const [response, text] = await send(request, token).catch((cause: Error) => {
+        throw new GraphError('temporary', `Meta did not answer (${cause.name}).`);
+      });
+      const rest = restAskedBy(response.headers);
+      const body = readJson(text);
+      if (fits(ErrorEnvelope, body)) throw errorOf(body, rest, token);
+      if (rest > 0) await onRest?.(rest);
+
+      const answer = request.verbatim ? readJson(text, true) : body;
+      if (response.ok && fits(request.answer, answer)) return answer;
+      const kind = response.status === 429 ? 'throttled' : 'temporary';
+      throw new GraphError(kind, `Meta's answer (HTTP ${response.status}) could not be read.`);
+    },
+  };
 }

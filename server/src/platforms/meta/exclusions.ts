@@ -26,6 +26,8 @@ export async function noteExclusions(parts: Parts, visits: ExcludedVisit[], tran
      select setup.connection_id, visit."visitorId", visit."sessionId", visit.fbp, visit.fbc, $now, true
        from json_to_recordset($visits) as visit("domainId" uuid, "visitorId" uuid, "sessionId" uuid, fbp text, fbc text)
        join meta_setups setup on setup.domain_id = visit."domainId" and setup.protecting
+       join domains on domains.id = setup.domain_id
+       join users on users.id = domains.user_id and users.plan = 'enterprise'
         for key share of setup skip locked
      on conflict (connection_id, visitor_id) do update
         set session_id = excluded.session_id, waiting = true,

@@ -1,0 +1,46 @@
+import { uniqBy } from 'lodash-es';
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../db/model';
+import type { Parts } from '../parts';
+import { listForms, type Question } from '../platforms/meta/graph/lead-ads';
+import type { PageKey, PageLink } from './page-job';
+
+export interface FormRow extends PageKey {
+  id: string;
+  name: string;
+  active: boolean;
+  /** Such as `pt_BR`. */
+  locale: string | null;
+  questions: Question[];
+  /** Polling has seen its leads up to here. */
+  readUntil: Date | null;
+}
+
+export const forms = defineModel<FormRow>('lead_forms', {
+  connectionId: { type: DataTypes.UUID, primaryKey: true },
+  pageId: { type: DataTypes.TEXT, primaryKey: true },
+  id: { type: DataTypes.TEXT, primaryKey: true },
+  name: DataTypes.TEXT,
+  active: DataTypes.BOOLEAN,
+  locale: DataTypes.TEXT,
+  questions: DataTypes.JSONB,
+  readUntil: DataTypes.DATE,
+});
+
+/** The Page's forms as Meta lists them now. */
+export async function refreshForms({ db }: Parts, { page, graph }: PageLink): Promise<FormRow[]> {
+  const ofPage = { connectionId: page.connectionId, pageId: page.id };
+  const listed = uniqBy(await listForms(graph, page.id), 'id');
+  await forms(db).bulkCreate(
+    listed.map(({ id, name = '', status = 'ACTIVE', locale = null, questions = [] }) => ({
+      ...ofPage,
+      id,
+      name,
+      active: status === 'ACTIVE',
+      locale,
+      questions,
+    })),
+    { updateOnDuplicate: ['name', 'active', 'locale', 'questions'], returning: false },
+  );
+  return forms(db).findAll({ where: { ...ofPage, id: listed.map(({ id }) => id) }, raw: true });
+}

@@ -1,0 +1,31 @@
+import type { Transaction } from 'sequelize';
+import { enqueue, type Job } from '../jobs/job';
+import type { Parts } from '../parts';
+import type { Graph } from '../platforms/meta/client';
+import { clientOf, findLink, type Link } from '../platforms/meta/link';
+import { pages, type PageRow } from '../platforms/meta/model';
+
+export type PageKey = { connectionId: string; pageId: string };
+
+/** A link with one of its Pages, and the way to call Meta as that Page. */
+export interface PageLink extends Link {
+  page: PageRow;
+  graph: Graph;
+}
+
+/** Each job runs once at a time for a Page, so a Page for which Meta hangs holds one worker and delays no other. */
+export function enqueueForPage(
+  parts: Parts,
+  job: Job<PageKey>,
+  { connectionId, pageId }: PageKey,
+  options: { transaction?: Transaction; runAt?: Date } = {},
+): Promise<void> {
+  const key = `${connectionId}:${pageId}`;
+  return enqueue(parts, job, { connectionId, pageId }, { ...options, key, queue: `${job.name}:${key}` });
+}
+
+export async function findPageLink(parts: Parts, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
+  const page = await pages(parts.db).findOne({ where: { connectionId, id: pageId }, raw: true });
+  const link = page && (await findLink(parts, { connectionId }));
+  return link && page && { ...link, page, graph: clientOf(parts).graph(parts.secrets.decrypt(page.tokenSealed)) };
+}

@@ -1,0 +1,118 @@
+import type { MetaPage } from '@clickweir/contract';
+import { sortBy } from 'lodash-es';
+import { Op } from 'sequelize';
+import { DAY, HOUR, shift } from '../clock';
+import type { Job } from '../jobs/job';
+import type { Parts } from '../parts';
+import { change } from '../platforms/meta/graph/calls';
+import { DEAD_TOKEN, isFailure, REFUSALS } from '../platforms/meta/graph/errors';
+import { leadsSince } from '../platforms/meta/graph/lead-ads';
+import { pages } from '../platforms/meta/model';
+import { forms, refreshForms, type FormRow } from './forms';
+import { findStoredIds, takeLead } from './intake';
+import { enqueueForPage, findPageLink, type PageKey, type PageLink } from './page-job';
+
+const DAYS_META_KEEPS_LEADS = 90;
+// A lead can show up in the list some time after it was sent.
+const OVERLAP = HOUR;
+// What is found after a long outage is listed without a push for each.
+const NEWS_FOR = DAY;
+
+/** Gives Meta's words when it refuses for good, and null when the work was done. */
+async function refusalOf(work: Promise<void>): Promise<string | null> {
+  try {
+    await work;
+    return null;
+  } catch (error) {
+    if (isFailure(error, ...REFUSALS, ...DEAD_TOKEN)) return error.words;
+    throw error;
+  }
+}
+
+async function readForm(parts: Parts, link: PageLink, form: FormRow): Promise<void> {
+  const { connectionId, pageId, id, readUntil } = form;
+  const now = parts.clock.now();
+  const oldest = shift(now, -Math.min(DAYS_META_KEEPS_LEADS, parts.settings.RETENTION_DAYS) * DAY);
+  const unread = readUntil && shift(readUntil, -OVERLAP);
+
+  for await (const found of leadsSince(link.graph, id, unread && unread > oldest ? unread : oldest)) {
+    const stored = await findStoredIds(
+      parts,
+      link.setup.domainId,
+      found.map((lead) => lead.id),
+    );
+    for (const lead of sortBy(found, 'created_time', 'id')) {
+      const isNews = link.page.imported && new Date(lead.created_time ?? now) > shift(now, -NEWS_FOR);
+      if (!stored.has(lead.id)) await takeLead(parts, link, { lead, form, by: 'polling', isNews });
+    }
+  }
+  await forms(parts.db).update({ readUntil: now }, { where: { connectionId, pageId, id } });
+}
+
+/** Reads the active forms, and each other one once. One form's refusal keeps none of the rest from being read. */
+async function readForms(parts: Parts, link: PageLink): Promise<void> {
+  const where = { connectionId: link.page.connectionId, pageId: link.page.id, active: false };
+  const wasClosed = new Set((await forms(parts.db).findAll({ attributes: ['id'], where })).map(({ id }) => id));
+  let refusal: unknown;
+  for (const form of await refreshForms(parts, link)) {
+    if (!form.active && form.readUntil && wasClosed.has(form.id)) continue;
+    await readForm(parts, link, form).catch((error: unknown) => {
+      if (!isFailure(error, ...REFUSALS)) throw error;
+      if (error.kind !== 'gone') refusal = error;
+    });
+  }
+  if (refusal) throw refusal;
+}
+
+async function follow(parts: Parts, link: PageLink): Promise<Pick<MetaPage, 'state' | 'message'>> {
+  const { page, graph } = link;
+  const subscribe = (): Promise<void> =>
+    change(graph, 'POST', `${page.id}/subscribed_apps`, { subscribed_fields: 'leadgen' });
+  const unsubscribed = page.state === 'receiving' ? null : await refusalOf(subscribe());
+  const unreadable = await refusalOf(readForms(parts, link));
+  if (unreadable !== null) return { state: 'no_access', message: unreadable };
+  return { state: unsubscribed === null ? 'receiving' : 'polling', message: unsubscribed };
+}
+
+/** The subscription belongs to the app, so it stays while any other connection takes the Page. */
+async function leave({ db }: Parts, { page: { connectionId, id }, graph }: PageLink): Promise<void> {
+  const takers = { id, state: { [Op.ne]: 'off' } };
+  if ((await pages(db).count({ where: takers })) === 0) {
+    await refusalOf(change(graph, 'DELETE', `${id}/subscribed_apps`));
+    // Whoever chose the Page during that call must subscribe again.
+    await pages(db).update({ state: 'starting' }, { where: takers });
+  }
+  await pages(db).destroy({ where: { connectionId, id, state: 'off' } });
+}
+
+/** Keeps a Page subscribed and reads the leads that no webhook brought. The first time, that is the import. */
+export const pollLeads: Job<PageKey> = {
+  name: 'pollLeads',
+  lane: 'bulk',
+  maxAttempts: 4,
+  async run(parts, key) {
+    const link = await findPageLink(parts, key);
+    try {
+      if (link?.page.state === 'off') return await leave(parts, link);
+      if (!link?.inService) return;
+      const outcome = await follow(parts, link);
+      const { connectionId, id, state, tokenSealed } = link.page;
+      if (outcome.state !== 'no_access')
+        await pages(parts.db).update({ imported: true }, { where: { connectionId, id } });
+      await pages(parts.db).update(outcome, { where: { connectionId, id, state, tokenSealed } });
+    } catch (error) {
+      if (!isFailure(error, 'throttled')) throw error;
+      parts.log.warn({ err: error, connectionId: key.connectionId }, 'polling for leads waits for its next turn');
+    }
+  },
+};
+
+export const scheduleLeadPolling: Job = {
+  name: 'scheduleLeadPolling',
+  lane: 'bulk',
+  cron: '*/5 * * * *',
+  async run(parts) {
+    for (const { connectionId, id } of await pages(parts.db).findAll({ attributes: ['connectionId', 'id'], raw: true }))
+      await enqueueForPage(parts, pollLeads, { connectionId, pageId: id });
+  },
+};

@@ -1,0 +1,56 @@
+import type { Transaction } from 'sequelize';
+import { shift } from '../../clock';
+import type { ConnectionRow } from '../../connections/model';
+import { enqueue, type Job } from '../../jobs/job';
+import type { Parts } from '../../parts';
+import type { Graph } from './client';
+import { DEAD_TOKEN, isFailure } from './graph/errors';
+import { findLink, hasLiveToken, updateSetup, type Link } from './link';
+import { accountGraph, POINT_LIFETIME, type Purpose } from './pacing';
+
+export type AccountJob = Job<{ connectionId: string }>;
+
+/** A link whose ad account is chosen, and the paced way to call it. */
+export interface AccountLink extends Link {
+  accountId: string;
+  graph: Graph;
+}
+
+/** An ad account's jobs run one at a time, so two domains never edit one ad set at once, and a slow account takes one worker. */
+export async function enqueueForAccount(
+  parts: Parts,
+  job: AccountJob,
+  { id, externalAccountId }: Pick<ConnectionRow, 'id' | 'externalAccountId'>,
+  options: { transaction?: Transaction; runAt?: Date } = {},
+): Promise<void> {
+  if (!externalAccountId) return;
+  await enqueue(parts, job, { connectionId: id }, { ...options, key: id, queue: `meta:${externalAccountId}` });
+}
+
+/** Work on an ad account. Throttling puts it off without using up an attempt, and a dead token ends it. */
+export function accountJob(
+  name: string,
+  purpose: Purpose,
+  work: (parts: Parts, link: AccountLink) => Promise<void>,
+): AccountJob {
+  const job: AccountJob = {
+    name,
+    lane: 'bulk',
+    maxAttempts: 5,
+    async run(parts, { connectionId }) {
+      const link = await findLink(parts, { connectionId });
+      const accountId = link?.connection.externalAccountId;
+      if (!link || !accountId || !hasLiveToken(link.connection)) return;
+      try {
+        await work(parts, { ...link, accountId, graph: accountGraph(parts, link.connection, accountId, purpose) });
+      } catch (error) {
+        if (isFailure(error, 'throttled')) {
+          const runAt = shift(parts.clock.now(), Math.max(error.wait, POINT_LIFETIME));
+          await updateSetup(parts, connectionId, { pausedUntil: runAt });
+          await enqueueForAccount(parts, job, link.connection, { runAt });
+        } else if (!isFailure(error, ...DEAD_TOKEN)) throw error;
+      }
+    },
+  };
+  return job;
+}

@@ -1,0 +1,121 @@
+import { difference, keyBy, map } from 'lodash-es';
+import { DAY, HOUR, MINUTE, SECOND, shift } from '../../clock';
+import { execute, select } from '../../db/sql';
+import type { Parts } from '../../parts';
+import { accountJob, enqueueForAccount, type AccountJob } from './account-job';
+import { EVENTS_PER_CALL, EXCLUSION_EVENT, sendEvents } from './graph/audiences';
+import { isFailure, REFUSALS } from './graph/errors';
+import { personGraph, updateSetup, type Link } from './link';
+
+/** Nobody can be taken out of an audience, so a verdict gets this long to be withdrawn before it is sent. */
+export const SETTLING_TIME = 5 * MINUTE;
+// One event older than seven days fails its whole call.
+const OLDEST_EVENT = 6 * DAY;
+// Enough to corner two bad events among a thousand by halving.
+const MAX_REFUSED_CALLS = 22;
+const PIXEL_COOKIE = /^fb\.\d\.\d{13}\.[\w.-]+$/;
+
+interface Waiting {
+  sessionId: string;
+  fbp: string | null;
+  fbc: string | null;
+}
+
+interface Offence {
+  sessionId: string;
+  ip: string;
+  userAgent: string;
+  fbclid: string | null;
+  startedAt: Date;
+}
+
+/**
+ * The visits that still deserve it. Sharing a carrier's address with an offender for an hour is no reason to lose a
+ * month of ads, so a visit that is not itself fake needs a block that lasts.
+ */
+function findOffences({ db, clock }: Parts, { setup: { domainId } }: Link, waiting: Waiting[]): Promise<Offence[]> {
+  const covers = (table: string): string =>
+    `select from ${table} e where e.domain_id = s.domain_id
+        and (e.value in (host(s.ip), s.device_fingerprint) or (e.kind = 'range' and e.network >>= s.ip))`;
+  return select<Offence>(
+    db,
+    `select id as "sessionId", host(ip) as ip, user_agent as "userAgent", fbclid, started_at as "startedAt"
+       from sessions s
+      where domain_id = $domainId and id = any($ids::uuid[]) and user_agent <> '' and started_at > $oldest
+        and not exists (${covers('allowlist_entries')})
+        and (fake and not caused_block and not under_block or exists (${covers('blocks')}
+             and e.sync_state <> 'removing' and (s.fake or e.expires_at is null or e.expires_at > $lasting)))`,
+    {
+      domainId,
+      ids: map(waiting, 'sessionId'),
+      oldest: shift(clock.now(), -OLDEST_EVENT),
+      lasting: shift(clock.now(), HOUR),
+    },
+  );
+}
+
+function eventOf(hostname: string, visit: Offence & Partial<Waiting>): { event_id: string } & Record<string, unknown> {
+  const { sessionId, ip, userAgent, fbclid, startedAt, fbp, fbc } = visit;
+  const firstValid = (...cookies: unknown[]): unknown => cookies.find((cookie) => PIXEL_COOKIE.test(String(cookie)));
+  // The cookie can be left from an earlier click.
+  const click = fbclid && !fbc?.endsWith(fbclid) && `fb.1.${startedAt.getTime()}.${fbclid}`;
+  return {
+    event_name: EXCLUSION_EVENT,
+    event_time: Math.floor(startedAt.getTime() / SECOND),
+    event_id: sessionId,
+    action_source: 'website',
+    event_source_url: `https://${hostname}/`,
+    user_data: {
+      client_ip_address: ip,
+      client_user_agent: userAgent,
+      fbc: firstValid(click, fbc),
+      fbp: firstValid(fbp),
+    },
+  };
+}
+
+/** Sends the queued visits to the pixel, whose event puts them in the audience. */
+export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protection', async (parts, link) => {
+  const { db, clock } = parts;
+  const { connectionId, protecting, pixelId, audienceId } = link.setup;
+  if (!link.inService || !protecting || !pixelId || !audienceId) return;
+  const waiting = await select<Waiting>(
+    db,
+    `select session_id as "sessionId", fbp, fbc from meta_exclusions
+      where connection_id = $connectionId and waiting and noted_at <= $settled order by noted_at limit ${EVENTS_PER_CALL}`,
+    { connectionId, settled: shift(clock.now(), -SETTLING_TIME) },
+  );
+  const finish = (ids: string[], sentAt: Date | null): Promise<number> =>
+    execute(
+      db,
+      `update meta_exclusions set waiting = false, fbp = null, fbc = null, sent_at = coalesce($sentAt, sent_at)
+        where connection_id = $connectionId and waiting and session_id = any($ids::uuid[])`,
+      { connectionId, ids, sentAt },
+    );
+
+  // Events have a limit of their own, and spend none of the ad account's points.
+  const graph = personGraph(parts, link.connection);
+  let refusedCalls = 0;
+  const send = async (events: { event_id: string }[]): Promise<void> => {
+    try {
+      await sendEvents(graph, pixelId, events);
+      await finish(map(events, 'event_id'), clock.now());
+      await updateSetup(parts, connectionId, { eventsMessage: null });
+    } catch (error) {
+      if (!isFailure(error, ...REFUSALS)) throw error;
+      if (refusedCalls++ === 0) await updateSetup(parts, connectionId, { eventsMessage: error.words });
+      if (error.kind !== 'refused' || refusedCalls > MAX_REFUSED_CALLS) return;
+      if (events.length === 1) return void (await finish(map(events, 'event_id'), null));
+      const half = Math.ceil(events.length / 2);
+      for (const part of [events.slice(0, half), events.slice(half)]) await send(part);
+    }
+  };
+
+  const offences = await findOffences(parts, link, waiting);
+  await finish(difference(map(waiting, 'sessionId'), map(offences, 'sessionId')), null);
+  const cookies = keyBy(waiting, 'sessionId');
+  const events = offences.map((offence) => eventOf(link.hostname, { ...cookies[offence.sessionId], ...offence }));
+  if (events.length > 0) await send(events);
+  if (waiting.length === EVENTS_PER_CALL && refusedCalls === 0)
+    await enqueueForAccount(parts, sendMetaEvents, link.connection);
+});

@@ -1,0 +1,97 @@
+import { addDays, dayOf, type DaySpan } from '@clickweir/contract';
+import { uniqBy } from 'lodash-es';
+import { DAY, shift } from '../../clock';
+import { storeFigures, type CampaignDay, type PlatformCampaign } from '../../connections/figures';
+import { connections } from '../../connections/model';
+import { markBroken } from '../../connections/status';
+import type { Parts } from '../../parts';
+import { accountJob, type AccountLink } from './account-job';
+import { listCampaigns, listInsights, type Campaign, type InsightRow } from './graph/ads';
+import { isFailure } from './graph/errors';
+import { updateSetup } from './link';
+
+// The longest range, and as many days again to compare it with.
+const FIRST_READ_DAYS = 62;
+const DAYS_META_MAY_REVISE = 28;
+const ROWS_PER_READ = 5000;
+
+/** Works on the digits, because `19.99 * 1e6` is not a whole number. */
+export function microsOf(amount: string): number {
+  const [whole = '', fraction = ''] = amount.split('.');
+  return Number(whole + fraction.padEnd(6, '0').slice(0, 6));
+}
+
+/** The kinds of action overlap, so only these are counted, and a purchase only once. */
+function conversionsOf({ actions = [] }: InsightRow): number {
+  const valueOf = (type: string): string | undefined => actions.find((action) => action.action_type === type)?.value;
+  return Number(valueOf('lead') ?? 0) + Number(valueOf('omni_purchase') ?? valueOf('purchase') ?? 0);
+}
+
+function campaignDayOf(row: InsightRow): CampaignDay {
+  return {
+    campaignId: row.campaign_id,
+    day: row.date_start,
+    // Meta's `clicks` also counts likes and taps on the profile.
+    clicks: Number(row.inline_link_clicks ?? 0),
+    impressions: Number(row.impressions ?? 0),
+    conversions: conversionsOf(row),
+    costMicros: microsOf(row.spend ?? '0'),
+    invalidClicks: null,
+  };
+}
+
+function campaignsOf(listed: Campaign[], rows: InsightRow[]): PlatformCampaign[] {
+  const unlisted: Campaign[] = rows.map((row) => ({ id: row.campaign_id, name: row.campaign_name }));
+  return uniqBy([...listed, ...unlisted], 'id').map(({ id, name = id, status = 'ARCHIVED', effective_status }) => ({
+    externalId: id,
+    name,
+    status: effective_status ?? status,
+  }));
+}
+
+/** Yesterday and today; once a day also the days that may have been revised or missed. */
+function daysDue({ connection, setup }: AccountLink, now: Date): { span: DaySpan; isHistory: boolean } {
+  const zone = connection.timeZone ?? 'UTC';
+  const to = dayOf(now, zone);
+  const earliest = addDays(to, 1 - FIRST_READ_DAYS);
+  if (!setup.historyReadAt) return { span: { from: earliest, to }, isHistory: true };
+  if (setup.historyReadAt > shift(now, -DAY)) return { span: { from: addDays(to, -1), to }, isHistory: false };
+  const from = addDays(dayOf(setup.historyReadAt, zone), -DAYS_META_MAY_REVISE);
+  return { span: { from: from > earliest ? from : earliest, to }, isHistory: true };
+}
+
+/** Reads newest days first and notes what is left, so that a large account gets further with every turn. */
+async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
+  const { connection, setup, graph, accountId } = link;
+  const listed = await listCampaigns(graph, accountId);
+  const daysPerRead = Math.ceil(ROWS_PER_READ / (listed.length + 1));
+
+  let unread = setup.unreadDays;
+  if (!unread) {
+    const { span, isHistory } = daysDue(link, parts.clock.now());
+    if (isHistory) await updateSetup(parts, connection.id, { unreadDays: span, historyReadAt: parts.clock.now() });
+    unread = span;
+  }
+  while (unread) {
+    const from = addDays(unread.to, 1 - daysPerRead);
+    const span: DaySpan = from > unread.from ? { from, to: unread.to } : unread;
+    const rows = uniqBy(await listInsights(graph, accountId, span), (row) => row.date_start + row.campaign_id);
+    const figures = { span, campaigns: campaignsOf(listed, rows), campaignDays: rows.map(campaignDayOf) };
+    if (!(await storeFigures(parts, connection, figures))) return;
+    unread = span === unread ? null : { from: unread.from, to: addDays(from, -1) };
+    await updateSetup(parts, connection.id, { unreadDays: unread });
+  }
+}
+
+export const syncMetaInsights = accountJob('syncMetaInsights', 'figures', async (parts, link) => {
+  const { connection } = link;
+  if (!link.inService) return;
+  try {
+    await readFigures(parts, link);
+    const where = { id: connection.id, status: 'error' };
+    await connections(parts.db).update({ status: 'connected', fault: null }, { where });
+  } catch (error) {
+    if (!isFailure(error, 'denied', 'gone')) throw error;
+    await markBroken(parts, connection, 'error', 'account_unreachable');
+  }
+});

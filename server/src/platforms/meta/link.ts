@@ -1,0 +1,75 @@
+import { connections, type ConnectionRow } from '../../connections/model';
+import { markBroken } from '../../connections/status';
+import { select } from '../../db/sql';
+import { ApiError } from '../../http/problem';
+import type { Parts } from '../../parts';
+import type { Graph, MetaClient } from './client';
+import { DEAD_TOKEN, GraphError, isFailure, REFUSALS } from './graph/errors';
+import { setups, type SetupRow } from './model';
+
+/** A Meta connection, with all that decides what may be done through it. */
+export interface Link {
+  connection: ConnectionRow;
+  setup: SetupRow;
+  hostname: string;
+  /** False below the Enterprise plan and on the way out, when Meta is called only to clean up. */
+  inService: boolean;
+}
+
+export function clientOf({ meta }: Parts): MetaClient {
+  if (!meta) throw new ApiError('platform_not_set_up');
+  return meta;
+}
+
+/** Every job starts here, so a downgrade or a deletion stops work that was queued before it. */
+export async function findLink(
+  { db, meta }: Parts,
+  where: { connectionId: string } | { domainId: string },
+): Promise<Link | null> {
+  const setup = meta && (await setups(db).findOne({ where, raw: true }));
+  const connection = setup && (await connections(db).findByPk(setup.connectionId, { raw: true }));
+  if (!setup || !connection) return null;
+  const [owner] = await select<{ hostname: string; entitled: boolean }>(
+    db,
+    `select hostname, plan = 'enterprise' and domains.deleting_since is null as entitled
+       from domains join users on users.id = user_id where domains.id = $domainId`,
+    { domainId: setup.domainId },
+  );
+  if (!owner) return null;
+  return { connection, setup, hostname: owner.hostname, inService: owner.entitled && !connection.disconnectingSince };
+}
+
+export function hasLiveToken({ status }: ConnectionRow): boolean {
+  return status === 'connected' || status === 'error';
+}
+
+export async function updateSetup({ db }: Parts, connectionId: string, values: Partial<SetupRow>): Promise<void> {
+  await setups(db).update(values, { where: { connectionId } });
+}
+
+/** Calls under the person's token. When Meta says that it is dead, the connection is marked before the error is thrown. */
+export function personGraph(parts: Parts, connection: ConnectionRow, onRest?: (rest: number) => Promise<void>): Graph {
+  const graph = clientOf(parts).graph(parts.secrets.decrypt(connection.tokenSealed), onRest);
+  return async (request) => {
+    try {
+      return await graph(request);
+    } catch (error) {
+      if (isFailure(error, ...DEAD_TOKEN))
+        await markBroken(parts, connection, error.kind === 'revoked' ? 'revoked' : 'expired');
+      throw error;
+    }
+  };
+}
+
+/** Turns the failure of calls that a user is waiting for into the API's own refusal. */
+export async function whileUserWaits<Result>(calls: Promise<Result>): Promise<Result> {
+  try {
+    return await calls;
+  } catch (error) {
+    if (!(error instanceof GraphError)) throw error;
+    if (DEAD_TOKEN.includes(error.kind)) throw new ApiError('connection_expired');
+    if (REFUSALS.includes(error.kind))
+      throw new ApiError('platform_refused', { fault: 'account_unreachable', detail: error.words });
+    throw new ApiError('platform_unavailable');
+  }
+}

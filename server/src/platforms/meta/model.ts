@@ -1,0 +1,73 @@
+import type { DaySpan, MetaAdSet, MetaPage, ProtectionState } from '@clickweir/contract';
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../../db/model';
+
+/** What is particular to Meta about a connection. */
+export interface SetupRow {
+  connectionId: string;
+  domainId: string;
+  /** Until a choice is made, a lone Page is taken unasked. */
+  pagesChosen: boolean;
+  pixelId: string | null;
+  pixelName: string | null;
+  /** What the user wants; `protectionState` is how far Meta has followed. */
+  protecting: boolean;
+  protectionState: ProtectionState;
+  protectionMessage: string | null;
+  /** Why the pixel refuses events, while it does. */
+  eventsMessage: string | null;
+  audienceId: string | null;
+  historyReadAt: Date | null;
+  /** What is left of a read of past days that the rate limit cut short. */
+  unreadDays: DaySpan | null;
+  pausedUntil: Date | null;
+  /** The end of the token that the user was last warned of. */
+  warnedOfExpiry: Date | null;
+}
+
+export const setups = defineModel<SetupRow, 'pagesChosen' | 'protecting' | 'protectionState'>('meta_setups', {
+  connectionId: { type: DataTypes.UUID, primaryKey: true },
+  domainId: DataTypes.UUID,
+  pagesChosen: { type: DataTypes.BOOLEAN, defaultValue: false },
+  pixelId: DataTypes.TEXT,
+  pixelName: DataTypes.TEXT,
+  protecting: { type: DataTypes.BOOLEAN, defaultValue: false },
+  protectionState: { type: DataTypes.TEXT, defaultValue: 'off' },
+  protectionMessage: DataTypes.TEXT,
+  eventsMessage: DataTypes.TEXT,
+  audienceId: DataTypes.TEXT,
+  historyReadAt: DataTypes.DATE,
+  unreadDays: DataTypes.JSONB,
+  pausedUntil: DataTypes.DATE,
+  warnedOfExpiry: DataTypes.DATE,
+});
+
+export interface AdSetRow extends MetaAdSet {
+  connectionId: string;
+}
+
+export const adSets = defineModel<AdSetRow>('meta_ad_sets', {
+  connectionId: { type: DataTypes.UUID, primaryKey: true },
+  id: { type: DataTypes.TEXT, primaryKey: true },
+  name: DataTypes.TEXT,
+  state: DataTypes.TEXT,
+  message: DataTypes.TEXT,
+});
+
+/** A chosen Page. One that is `off` waits to be unsubscribed, and then goes. */
+export interface PageRow extends MetaPage {
+  connectionId: string;
+  tokenSealed: string;
+  /** Its earlier leads have been read, so that any further one is news. */
+  imported: boolean;
+}
+
+export const pages = defineModel<PageRow, 'imported'>('meta_pages', {
+  connectionId: { type: DataTypes.UUID, primaryKey: true },
+  id: { type: DataTypes.TEXT, primaryKey: true },
+  name: DataTypes.TEXT,
+  tokenSealed: DataTypes.TEXT,
+  state: DataTypes.TEXT,
+  message: DataTypes.TEXT,
+  imported: { type: DataTypes.BOOLEAN, defaultValue: false },
+});

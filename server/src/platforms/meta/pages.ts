@@ -1,0 +1,58 @@
+import { Op } from 'sequelize';
+import type { Job } from '../../jobs/job';
+import { enqueueForPage } from '../../leads/page-job';
+import { pollLeads } from '../../leads/polling';
+import type { Parts } from '../../parts';
+import { DEAD_TOKEN, isFailure, REFUSALS } from './graph/errors';
+import { listPages, type Page } from './graph/lead-ads';
+import { findLink, hasLiveToken, personGraph } from './link';
+import { pages, setups } from './model';
+
+/**
+ * Makes these the connection's Pages. Each must be among those `offered` with a token, or be chosen already.
+ * Subscribing, importing and unsubscribing follow in the background.
+ */
+export function choosePages(parts: Parts, connectionId: string, pageIds: string[], offered: Page[]): Promise<void> {
+  const { db, secrets } = parts;
+  return db.transaction(async (transaction) => {
+    const where = { connectionId };
+    await setups(db).update({ pagesChosen: true }, { where, transaction });
+    await pages(db).update({ state: 'off' }, { where: { ...where, id: { [Op.notIn]: pageIds } }, transaction });
+    for (const { id, name = id, access_token: token } of offered) {
+      if (!token || !pageIds.includes(id)) continue;
+      const values = { name, tokenSealed: secrets.encrypt(token), state: 'starting', message: null } as const;
+      const [updated] = await pages(db).update(values, { where: { ...where, id }, transaction });
+      if (!updated) await pages(db).create({ ...values, ...where, id }, { transaction });
+    }
+    for (const { id } of await pages(db).findAll({ where, transaction }))
+      await enqueueForPage(parts, pollLeads, { connectionId, pageId: id }, { transaction });
+  });
+}
+
+/** After each consent: takes fresh tokens for the chosen Pages, or chooses the person's only Page. */
+export const refreshMetaPages: Job<{ connectionId: string }> = {
+  name: 'refreshMetaPages',
+  lane: 'prompt',
+  maxAttempts: 10,
+  async run(parts, { connectionId }) {
+    const link = await findLink(parts, { connectionId });
+    if (!link?.inService || !hasLiveToken(link.connection)) return;
+    const offered = await listPages(personGraph(parts, link.connection)).catch((error: unknown) => {
+      if (isFailure(error, ...DEAD_TOKEN, ...REFUSALS)) return [];
+      throw error;
+    });
+
+    // The user may have chosen, or disconnected, while Meta was answering.
+    const current = await findLink(parts, { connectionId });
+    if (!current?.inService || (!current.setup.pagesChosen && offered.length !== 1)) return;
+    const chosen = current.setup.pagesChosen
+      ? await pages(parts.db).findAll({ where: { connectionId, state: { [Op.ne]: 'off' } } })
+      : offered;
+    await choosePages(
+      parts,
+      connectionId,
+      chosen.map(({ id }) => id),
+      offered,
+    );
+  },
+};
