@@ -43,6 +43,9 @@ function isInspected(): boolean {
   return wasFormatted;
 }
 
+// Sites replace these globals with their own, such as a function `outerHeight`.
+const size = (...sides: number[]): number[] => sides.map((side) => +side || 0);
+
 export function describeBrowser(): BrowserReport {
   return {
     ...describeScope(),
@@ -50,8 +53,8 @@ export function describeBrowser(): BrowserReport {
     v8: isV8(),
     touchPoints: navigator.maxTouchPoints,
     pointerless: matchMedia('(any-pointer: none)').matches,
-    screen: [screen.width, screen.height],
-    window: [outerWidth, outerHeight],
-    viewport: [innerWidth, innerHeight],
+    screen: size(screen.width, screen.height),
+    window: size(outerWidth, outerHeight),
+    viewport: size(innerWidth, innerHeight),
   };
 }

@@ -1,4 +1,4 @@
-import { HOST_NAME, HOSTS, NOT_HOSTS, TOR_HOSTS, VPN_NAME, VPNS } from './hosts';
+import { HOST_BRAND, HOST_NAME, HOSTS, NOT_HOSTS, TOR_HOSTS, VPN_NAME, VPNS } from './hosts';
 import {
   CARRIER_NAME,
   CARRIERS,
@@ -27,6 +27,7 @@ const BY_NUMBER: [OperatorKind, Set<number>][] = [
 const BY_NAME: [OperatorKind, RegExp][] = [
   ['vpn', VPN_NAME],
   ['host', HOST_NAME],
+  ['host', HOST_BRAND],
   ['carrier', CARRIER_NAME],
   ['mixedCarrier', MIXED_CARRIER_NAME],
 ];
