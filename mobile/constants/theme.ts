@@ -25,6 +25,7 @@ export const size = {
   bar: 4,
   meter: 8,
   row: 64,
+  swipeAction: 104,
   chart: 150,
   /** The narrowest a cell of a grid may be, by what it holds. */
   tileSmall: 80,

@@ -1,4 +1,3 @@
-import chunk from 'lodash/chunk';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '@/constants/theme';
@@ -18,10 +17,12 @@ export function Grid({ minCell = size.tile, gap = 'sm', inset = 0, children }: G
   const cells = Children.toArray(children);
   const room = Math.min(width, size.column) - 2 * (space.lg + inset);
   const fitting = Math.max(1, Math.floor((room + space[gap]) / (minCell * fontScale + space[gap])));
-  const columns = Math.ceil(cells.length / Math.ceil(cells.length / fitting));
+  const rowCount = Math.ceil(cells.length / fitting);
+  const startOf = (row: number): number => Math.floor((row * cells.length) / rowCount);
+  const rows = Array.from({ length: rowCount }, (_, row) => cells.slice(startOf(row), startOf(row + 1)));
   return (
     <View style={{ gap: space[gap] }}>
-      {chunk(cells, columns).map((row, rowIndex) => (
+      {rows.map((row, rowIndex) => (
         <View key={rowIndex} style={[styles.row, { gap: space[gap] }]}>
           {row.map((cell, index) => (
             <View key={index} style={styles.cell}>

@@ -56,6 +56,17 @@ export function SkeletonCard({ height = size.row }: { height?: number }): ReactN
   );
 }
 
+/** A loading screen of cards. */
+export function SkeletonCards({ count = 3 }: { count?: number }): ReactNode {
+  return (
+    <Loading>
+      {Array.from({ length: count }, (_, index) => (
+        <SkeletonCard key={index} height={size.tile} />
+      ))}
+    </Loading>
+  );
+}
+
 /** A loading list. */
 export function SkeletonRows({ count = 6 }: { count?: number }): ReactNode {
   return (

@@ -1,0 +1,69 @@
+import type { Dashboard } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { AdTrafficCard } from '@/components/charts/AdTrafficCard';
+import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
+import { MetricTiles } from '@/components/dashboard/MetricTiles';
+import { ProtectionStatus } from '@/components/dashboard/ProtectionStatus';
+import { TopFive } from '@/components/dashboard/TopFive';
+import { WouldHaveBlocked } from '@/components/dashboard/WouldHaveBlocked';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
+import { RangeChips } from '@/components/reports/RangeChips';
+import { InstallInstructions } from '@/components/setup/InstallInstructions';
+import { Grid } from '@/components/ui/Grid';
+import { Notice } from '@/components/ui/Notice';
+import { size } from '@/constants/theme';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useQuery } from '@/hooks/useQuery';
+import { useReportScope } from '@/hooks/useReportScope';
+import { useTranslation } from '@/hooks/useTranslation';
+
+function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const { account, currency, wouldHaveBlocked, series, topKeywords, topCountries, topDevices } = dashboard;
+  return (
+    <>
+      <ProtectionStatus account={account} />
+      {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} currency={currency} />}
+      <MetricTiles dashboard={dashboard} />
+      {!account && <ConnectPrompt />}
+      <AdTrafficCard points={series.points} />
+      <Grid minCell={size.panel} gap="md">
+        <TopFive list="keyword" rows={topKeywords.map((row) => ({ ...row, value: row.keyword }))} />
+        <TopFive list="country" rows={topCountries} />
+        <TopFive list="device" rows={topDevices} />
+      </Grid>
+    </>
+  );
+}
+
+export default function DashboardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const domain = useActiveDomain();
+  const query = useQuery('getDashboard', { query: useReportScope() });
+  // An ad account has figures to show even before the tracker is installed.
+  const hasFigures = domain.verified || !!query.data?.account;
+  return (
+    <Screen title={t('dashboard.title')} domainSwitcher bell onRefresh={query.refresh} refreshing={query.isRefreshing}>
+      {!domain.verified && (
+        <>
+          <Notice
+            tone="waiting"
+            icon="code"
+            title={t('dashboard.install.title')}
+            message={t('dashboard.install.message', { hostname: domain.hostname })}
+          />
+          <InstallInstructions domain={domain} />
+        </>
+      )}
+      {hasFigures && (
+        <>
+          <RangeChips />
+          <QueryView query={query} skeleton={<DashboardSkeleton />}>
+            {(dashboard) => <Figures dashboard={dashboard} />}
+          </QueryView>
+        </>
+      )}
+    </Screen>
+  );
+}

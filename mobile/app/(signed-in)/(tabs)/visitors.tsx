@@ -1,0 +1,52 @@
+import { VISITOR_FILTERS, type VisitorFilter } from '@clickweir/contract';
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { NothingYet } from '@/components/reports/NothingYet';
+import { Chips } from '@/components/ui/Chips';
+import { IconButton } from '@/components/ui/IconButton';
+import { NoMatch } from '@/components/ui/NoMatch';
+import { SearchField } from '@/components/ui/SearchField';
+import { VisitorRow } from '@/components/visitors/VisitorRow';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useSearch } from '@/hooks/useSearch';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function VisitorsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id: domainId, fraudThreshold } = useActiveDomain();
+  const { q, field } = useSearch();
+  const [filter, setFilter] = useState<VisitorFilter>('all');
+  const query = usePagedQuery('listVisitors', { query: { domainId, filter, q } });
+  const filters = VISITOR_FILTERS.map((value) => ({ value, label: t(`visitors.filters.${value}`) }));
+  const blockedList = (
+    <IconButton icon="ban" label={t('visitors.blockedList')} onPress={() => router.push('/blocked')} />
+  );
+  return (
+    <Screen title={t('visitors.title')} domainSwitcher bell actions={blockedList} scroll={false}>
+      <PagedList
+        query={query}
+        header={
+          <>
+            <SearchField label={t('visitors.search')} {...field} />
+            <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
+          </>
+        }
+        renderItem={(visitor) => <VisitorRow visitor={visitor} threshold={fraudThreshold} />}
+        empty={
+          q ? (
+            <NoMatch />
+          ) : (
+            <NothingYet
+              icon="users"
+              title={t(`visitors.empty.${filter}.title`)}
+              message={t(`visitors.empty.${filter}.message`, { fraudThreshold })}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

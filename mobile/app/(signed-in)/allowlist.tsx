@@ -1,0 +1,84 @@
+import type { AllowlistEntry } from '@clickweir/contract';
+import { useState, type ReactNode } from 'react';
+import { AllowlistForm } from '@/components/blocks/AllowlistForm';
+import { AllowMyAddress } from '@/components/blocks/AllowMyAddress';
+import { KIND_ICONS } from '@/components/blocks/block-look';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { joinFacts } from '@/components/ui/join-facts';
+import { ListRow } from '@/components/ui/ListRow';
+import { useConfirm } from '@/components/ui/OverlayProvider';
+import { Text } from '@/components/ui/Text';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useFormat } from '@/hooks/useFormat';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function AllowlistScreen(): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const domainId = useActiveDomain().id;
+  const query = usePagedQuery('listAllowlist', { query: { domainId } });
+  const removal = useAnnouncedMutation('deleteAllowlistEntry');
+  const [adding, setAdding] = useState(false);
+
+  async function remove({ id, value }: AllowlistEntry): Promise<void> {
+    const question = {
+      title: t('allowlist.remove.title', { value }),
+      message: t('allowlist.remove.message'),
+      confirmLabel: t('allowlist.remove.confirm'),
+    };
+    if (await confirm({ ...question, destructive: true })) await removal.run({ params: { id } });
+  }
+
+  return (
+    <Screen
+      title={t('allowlist.title')}
+      back="/blocked"
+      domainSwitcher
+      scroll={false}
+      footer={<Button label={t('allowlist.add')} onPress={() => setAdding(true)} />}
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <Text color="secondary">{t('allowlist.intro')}</Text>
+            <AllowMyAddress domainId={domainId} entries={query.items} />
+          </>
+        }
+        renderItem={(entry) => (
+          <ListRow
+            testID="allowed"
+            icon={KIND_ICONS[entry.kind]}
+            tone="good"
+            title={entry.value}
+            subtitle={joinFacts(entry.note, format.relative(entry.createdAt))}
+            accessory={
+              <IconButton
+                bare
+                icon="trash"
+                label={t('allowlist.remove.label', { value: entry.value })}
+                onPress={() => void remove(entry)}
+              />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="user-check"
+            tone="good"
+            title={t('allowlist.empty.title')}
+            message={t('allowlist.empty.message')}
+          />
+        }
+      />
+      <AllowlistForm domainId={domainId} visible={adding} onClose={() => setAdding(false)} />
+    </Screen>
+  );
+}

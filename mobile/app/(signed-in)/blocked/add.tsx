@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { BlockRefusal } from '@/components/blocks/BlockRefusal';
+import { useAddBlock } from '@/components/blocks/useAddBlock';
+import { checkValue, ValueFields } from '@/components/blocks/ValueFields';
+import { goBack } from '@/components/layout/go-back';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useRouteForm } from '@/hooks/useRouteForm';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Failure } from '@/services/api';
+
+const leave = (): void => goBack('/blocked');
+
+export default function AddBlockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id: domainId, hostname } = useActiveDomain();
+  const addBlock = useAddBlock();
+  const form = useRouteForm('createBlock', { domainId, kind: 'ip', value: '' }, checkValue);
+  const [kind, value] = useWatch({ control: form.control, name: ['kind', 'value'] });
+  const [refused, setRefused] = useState<{ value: string; failure: Failure }>();
+
+  const submit = form.handleSubmit(async (block) => {
+    const failure = await addBlock({ ...block, domainId });
+    if (!failure) leave();
+    else if (failure.code === 'invalid_input') form.showFailure(failure);
+    else setRefused({ value: block.value, failure });
+  });
+
+  return (
+    <Screen
+      narrow
+      title={t('blocks.add')}
+      subtitle={hostname}
+      back="/blocked"
+      footer={<Button label={t('visitor.block')} loading={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <FormProvider {...form}>
+        <ValueFields onSubmit={submit} />
+      </FormProvider>
+      {refused?.value === value ? (
+        <BlockRefusal failure={refused.failure} onResolved={leave} />
+      ) : (
+        <Notice message={t(`blocks.effect.${kind}`)} />
+      )}
+    </Screen>
+  );
+}

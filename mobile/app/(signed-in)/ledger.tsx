@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { ClickList } from '@/components/evidence/ClickList';
+import { SAVE_ICON } from '@/components/evidence/FileRow';
+import { MissingClicks } from '@/components/evidence/MissingClicks';
+import { useSaveFile } from '@/components/evidence/useSaveFile';
+import { Screen } from '@/components/layout/Screen';
+import { BreakdownCards } from '@/components/reports/BreakdownCards';
+import { RangeChips } from '@/components/reports/RangeChips';
+import { IconButton } from '@/components/ui/IconButton';
+import { Segmented } from '@/components/ui/Segmented';
+import { useReportScope } from '@/hooks/useReportScope';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const VIEWS = ['clicks', 'missing', 'networks'] as const;
+
+export default function LedgerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useReportScope();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('clicks');
+  const csv = useSaveFile({ route: 'exportClicks', input: { query }, fileName: `clicks-${query.range}.csv` });
+  const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
+  const controls = (
+    <>
+      <Segmented label={t('ledger.title')} options={options} value={view} onChange={setView} />
+      <RangeChips />
+    </>
+  );
+  return (
+    <Screen
+      title={t('ledger.title')}
+      back="/reports"
+      domainSwitcher
+      scroll={view === 'networks'}
+      actions={<IconButton icon={SAVE_ICON} label={t('ledger.export')} disabled={csv.isPending} onPress={csv.save} />}
+    >
+      {view === 'clicks' && <ClickList controls={controls} />}
+      {view === 'missing' && <MissingClicks controls={controls} />}
+      {view === 'networks' && (
+        <>
+          {controls}
+          <BreakdownCards lists={['network', 'placement']} />
+        </>
+      )}
+    </Screen>
+  );
+}

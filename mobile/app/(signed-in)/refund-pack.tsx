@@ -1,0 +1,42 @@
+import { REFUND_DAYS, type DaySpan } from '@clickweir/contract';
+import { useState, type ReactNode } from 'react';
+import { DaySpanFields } from '@/components/evidence/DaySpanFields';
+import { RefundContents } from '@/components/evidence/RefundContents';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { Chips } from '@/components/ui/Chips';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function RefundPackScreen(): ReactNode {
+  const { t } = useTranslation();
+  const domainId = useActiveDomain().id;
+  const [isCustom, setIsCustom] = useState(false);
+  const [chosen, setChosen] = useState<DaySpan>();
+  const query = { domainId, ...(isCustom && chosen) };
+  const pack = useQuery('getRefundPack', { query });
+  const usual = useQuery('getRefundPack', { query: { domainId } }, { everyMs: null }).data;
+  const options = [
+    { value: false, label: t('refundPack.lastDays', { days: REFUND_DAYS }) },
+    { value: true, label: t('refundPack.chooseDates') },
+  ];
+  return (
+    <Screen title={t('refundPack.title')} back="/reports" domainSwitcher>
+      <Text variant="small">{t('refundPack.intro', { days: REFUND_DAYS })}</Text>
+      <Chips label={t('refundPack.dates')} options={options} value={isCustom} onChange={setIsCustom} />
+      {isCustom && usual && (
+        <DaySpanFields
+          span={chosen ?? usual.period}
+          limits={{ from: usual.earliestDay, to: usual.period.to }}
+          onChange={setChosen}
+        />
+      )}
+      <QueryView query={pack} skeleton={<SkeletonCards />}>
+        {(data) => <RefundContents pack={data} query={query} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { CampaignRow } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { metricWords, PLATFORM_METRICS } from '@/components/dashboard/metrics';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Figure } from '@/components/ui/Figure';
+import { Grid } from '@/components/ui/Grid';
+import { Inline } from '@/components/ui/Inline';
+import { joinFacts } from '@/components/ui/join-facts';
+import { Meter } from '@/components/ui/Meter';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { size, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const FIGURES = ['costMicros', ...PLATFORM_METRICS] as const;
+const STATUS_TONES = { active: 'good', paused: 'waiting', ended: 'neutral' } as const;
+
+function statusOf(word: string): keyof typeof STATUS_TONES {
+  if (word === 'ENABLED' || word === 'ACTIVE') return 'active';
+  return word.includes('PAUSED') ? 'paused' : 'ended';
+}
+
+interface CampaignCardProps {
+  campaign: CampaignRow;
+  currency: string | null;
+}
+
+/** One campaign: its fraud first, then the platform's own figures. */
+export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNode {
+  const { t } = useTranslation();
+  const words = metricWords(useFormat(), t, currency);
+  const status = campaign.status === null ? undefined : statusOf(campaign.status);
+  const name = campaign.name ?? t('ads.noCampaign');
+  return (
+    <Card
+      role="group"
+      aria-label={name}
+      title={name}
+      action={status && <Pill label={t(`ads.status.${status}`)} tone={STATUS_TONES[status]} />}
+    >
+      <Column gap="xs">
+        <Inline spread wrap gap="hair">
+          <Text variant="label">
+            {joinFacts(
+              t('ads.fakeClicks', { count: campaign.fakeClicks }),
+              t('ads.blockedVisitors', { count: campaign.blockedVisitors }),
+            )}
+          </Text>
+          <Text variant="strong">{words.value('fraudRate', campaign)}</Text>
+        </Inline>
+        <Meter parts={[{ value: campaign.fakeClicks, tone: 'bad' }]} max={campaign.adClicks} />
+      </Column>
+      {campaign.externalId === null ? (
+        <Text variant="small">{t('ads.noCampaignHint')}</Text>
+      ) : (
+        <Grid minCell={size.row} inset={space.lg}>
+          {FIGURES.map((figure) => (
+            <View key={figure} accessible style={styles.figure}>
+              <Text variant="caption">{t(`metrics.${figure}`)}</Text>
+              <Figure variant="strong" value={words.value(figure, campaign)} />
+            </View>
+          ))}
+        </Grid>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, justifyContent: 'space-between' },
+});

@@ -1,0 +1,37 @@
+import { networkHolds, type AllowlistEntry } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** One tap to allow the address that the user is at, so that trying their own ads never blocks them. */
+export function AllowMyAddress({ domainId, entries }: { domainId: string; entries: AllowlistEntry[] }): ReactNode {
+  const { t, errorText } = useTranslation();
+  const { data: mine, error } = useQuery('getMyAddress', {});
+  const create = useAnnouncedMutation('createAllowlistEntry');
+  const isAllowed = mine && entries.some(({ kind, value }) => kind !== 'device' && networkHolds(value, mine.value));
+
+  function allow(): void {
+    if (mine)
+      void create.run({ body: { domainId, ...mine, note: t('allowlist.myAddress') } }, t('allowlist.added', mine));
+  }
+
+  return (
+    <RowGroup>
+      {isAllowed ? (
+        <SettingsRow icon="circle-check" tone="good" label={t('allowlist.mineIsAllowed')} hint={mine.value} />
+      ) : (
+        <SettingsRow
+          icon="locate-fixed"
+          label={t('allowlist.addMine')}
+          hint={error ? errorText(error) : (mine?.value ?? t('common.loading'))}
+          disabled={!mine}
+          loading={create.isPending}
+          onPress={allow}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,51 @@
+import { reasonTitle, type Block } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { joinFacts } from '@/components/ui/join-facts';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { SwipeRow } from '@/components/ui/SwipeRow';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { useQueue } from '@/hooks/useQueue';
+import { useTranslation } from '@/hooks/useTranslation';
+import { KIND_ICONS, SYNC_TONES } from './block-look';
+
+/** A block, where it came from and how far it has got. A swipe unblocks it, and a tap opens it. */
+export function BlockRow({ block, onOpen }: { block: Block; onOpen: () => void }): ReactNode {
+  const { t, locale } = useTranslation();
+  const format = useFormat();
+  const queue = useQueue();
+  const { id, kind, value, source, reason, syncState, syncReason, createdAt, expiresAt } = block;
+  const subtitle = joinFacts(
+    t(`blocks.source.${source}`),
+    reason && reasonTitle(reason, locale),
+    expiresAt ? t('blocks.ends', { when: format.relative(expiresAt) }) : format.relative(createdAt),
+  );
+  return (
+    <SwipeRow
+      itemId={id}
+      icon="lock-open"
+      label={t('blocks.unblock')}
+      enabled={syncState !== 'removing'}
+      onAction={() => queue.unblock(block)}
+      onPress={onOpen}
+    >
+      {(onPress) => (
+        <ListRow
+          testID="block"
+          icon={KIND_ICONS[kind]}
+          title={value}
+          subtitle={subtitle}
+          trailing={<Pill label={t(`blocks.state.${syncState}`)} tone={SYNC_TONES[syncState]} />}
+          onPress={onPress}
+        >
+          {syncReason && (
+            <Text variant="caption" color={SYNC_TONES[syncState]}>
+              {t(`blocks.syncReason.${syncReason}.title`)}
+            </Text>
+          )}
+        </ListRow>
+      )}
+    </SwipeRow>
+  );
+}

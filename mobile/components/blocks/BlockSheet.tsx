@@ -1,0 +1,96 @@
+import { reasonTitle, type Block, type SyncReason } from '@clickweir/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Facts } from '@/components/ui/Facts';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { useMutation } from '@/hooks/useMutation';
+import { useQueue } from '@/hooks/useQueue';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { TextKey } from '@/i18n';
+import { SYNC_TONES } from './block-look';
+
+const MENDED_BY_CONNECTING: (SyncReason | null)[] = ['not_connected', 'connection_expired', 'account_problem'];
+
+function explanationOf({ kind, syncState, syncReason }: Block): TextKey {
+  if (syncReason) return `blocks.syncReason.${syncReason}.message`;
+  return kind === 'device' ? 'blocks.effect.device' : `blocks.stateMeans.${syncState}`;
+}
+
+/** One block: its state in words, and all that can be done with it. */
+export function BlockSheet({ block, onClose }: { block: Block; onClose: () => void }): ReactNode {
+  const { t, locale, errorText } = useTranslation();
+  const format = useFormat();
+  const queue = useQueue();
+  const retry = useMutation('retryBlock');
+  const keep = useMutation('makeBlockPermanent');
+  const { id, source, syncState, visitorId } = block;
+  const failure = retry.error ?? keep.error;
+  const stands = syncState !== 'removing';
+  const canKeep = stands && source === 'auto';
+
+  const closeAnd = (then: () => void) => (): void => {
+    onClose();
+    then();
+  };
+
+  const unblock = (
+    <Button
+      variant="danger"
+      icon="lock-open"
+      label={t('blocks.unblock')}
+      onPress={closeAnd(() => queue.unblock(block))}
+    />
+  );
+  return (
+    <Sheet visible title={block.value} footer={stands && unblock} onClose={onClose}>
+      {failure && <Notice tone="bad" message={errorText(failure)} />}
+      <Notice tone={SYNC_TONES[syncState]} title={t(`blocks.state.${syncState}`)} message={t(explanationOf(block))} />
+      {MENDED_BY_CONNECTING.includes(block.syncReason) && (
+        <Button label={t('blocks.openAccounts')} onPress={closeAnd(() => router.push('/connect'))} />
+      )}
+      {syncState === 'failed' && (
+        <Button
+          variant="secondary"
+          icon="refresh-cw"
+          label={t('common.retry')}
+          loading={retry.isPending}
+          onPress={() => void retry.run({ params: { id } })}
+        />
+      )}
+      <Facts
+        facts={[
+          [t('blocks.sourceLabel'), t(`blocks.source.${source}`)],
+          [t('blocks.reason'), block.reason && reasonTitle(block.reason, locale)],
+          [t('blocks.addedAt'), format.dateTime(block.createdAt)],
+          [t('blocks.endsAt'), block.expiresAt ? format.dateTime(block.expiresAt) : t('blocks.never')],
+        ]}
+      />
+      {(canKeep || visitorId !== null) && (
+        <RowGroup>
+          {visitorId !== null && (
+            <SettingsRow
+              icon="user"
+              label={t('visitor.open')}
+              onPress={closeAnd(() => router.push(`/visitor/${visitorId}`))}
+            />
+          )}
+          {canKeep && (
+            <SettingsRow
+              icon="pin"
+              tone="manual"
+              label={t('blocks.makePermanent')}
+              hint={t('blocks.permanentHint')}
+              loading={keep.isPending}
+              onPress={() => void keep.run({ params: { id } })}
+            />
+          )}
+        </RowGroup>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,12 @@
+import type { BlockKind, SyncState } from '@clickweir/contract';
+import type { IconName } from '@/components/ui/Icon';
+import type { Tone } from '@/constants/colors';
+
+export const KIND_ICONS: Record<BlockKind, IconName> = { ip: 'globe', range: 'network', device: 'smartphone' };
+
+export const SYNC_TONES: Record<SyncState, Tone> = {
+  pending: 'waiting',
+  synced: 'good',
+  failed: 'bad',
+  removing: 'info',
+};

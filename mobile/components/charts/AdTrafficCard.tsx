@@ -1,0 +1,23 @@
+import type { SeriesPoint } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from '@/hooks/useTranslation';
+import { TrendCard } from './TrendCard';
+
+interface AdTrafficCardProps {
+  points: Pick<SeriesPoint, 'date' | 'adClicks' | 'fakeClicks'>[];
+}
+
+/** Ad clicks over time, and the fake ones among them. */
+export function AdTrafficCard({ points }: AdTrafficCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TrendCard
+      title={t('reports.adTraffic')}
+      points={points}
+      lines={[
+        { key: 'adClicks', label: t('metrics.adClicks'), tone: 'accent' },
+        { key: 'fakeClicks', label: t('metrics.fake'), tone: 'bad' },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import sumBy from 'lodash/sumBy';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Inline } from '@/components/ui/Inline';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { size, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Format } from '@/i18n/format';
+import { TrendChart, type TrendLine } from './TrendChart';
+
+const WEEK = 7;
+
+interface Moment {
+  date: string;
+  hour?: number | null;
+}
+
+interface TrendCardProps<Key extends string> {
+  title: string;
+  points: (Moment & Record<NoInfer<Key>, number>)[];
+  lines: TrendLine<Key>[];
+}
+
+function wordMoment({ date, hour }: Moment, format: Format): string {
+  return hour == null ? format.day(date) : format.time(new Date(date).setUTCHours(hour), 'UTC');
+}
+
+/** A chart whose legend holds the totals, or the values of the point that was touched. */
+export function TrendCard<Key extends string>({ title, points, lines }: TrendCardProps<Key>): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  // Kept by name, so that the selection stays on its day when the range moves.
+  const [touched, setTouched] = useState<string>();
+  const moments = points.map((point) => wordMoment(point, format));
+  const index = moments.findIndex((moment) => moment === touched);
+  const point = points[index];
+  const isWeek = points.length <= WEEK && points[0]?.hour == null;
+  const legend = lines.map(({ key, label, tone }) => ({
+    tone,
+    label: `${label} ${format.number(point ? point[key] : sumBy(points, key))}`,
+  }));
+
+  const selection = point && (
+    <Touchable
+      aria-label={t('reports.showTotals', { moment: touched ?? '' })}
+      onPress={() => setTouched(undefined)}
+      style={styles.selection}
+    >
+      <Text variant="label" color="accent">
+        {touched}
+      </Text>
+      <Icon name="x" color="accent" size={size.iconSmall} />
+    </Touchable>
+  );
+
+  return (
+    <Card role="group" aria-label={title} title={title} action={selection} style={styles.card}>
+      <Inline wrap gap="xs">
+        {legend.map((pill) => (
+          <Pill key={pill.tone} {...pill} />
+        ))}
+      </Inline>
+      <TrendChart
+        label={title}
+        points={points}
+        lines={lines}
+        ticks={isWeek ? points.map(({ date }) => format.weekday(date)) : moments}
+        selected={point && index}
+        reading={[moments[index] ?? t('reports.total'), ...legend.map(({ label }) => label)].join(', ')}
+        onSelect={(chosen) => setTouched(moments[chosen])}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: space.sm },
+  selection: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.md },
+});

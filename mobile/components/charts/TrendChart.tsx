@@ -1,0 +1,118 @@
+import clamp from 'lodash/clamp';
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { palette, tones, type Tone } from '@/constants/colors';
+import { size, space, typography } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+
+/** With a lower top, the axis would count clicks in halves. */
+const LOWEST_TOP = 4;
+const AXIS_WIDTH = space.xxxl;
+/** The chart's own margins around its plot. */
+const PLOT_INSET = { left: AXIS_WIDTH + 18, right: 18 };
+
+const theme = {
+  background: palette.clear,
+  plotBackground: palette.clear,
+  grid: palette.divider,
+  axis: palette.divider,
+  text: palette.text,
+  mutedText: palette.textSecondary,
+  // A browser's SVG text is a serif unless told otherwise.
+  typography: {
+    axisLabelSize: typography.caption.fontSize,
+    fontFamily: Platform.select({ web: 'system-ui, Roboto, sans-serif' }),
+  },
+};
+
+export interface TrendLine<Key extends string> {
+  key: Key;
+  label: string;
+  tone: Tone;
+}
+
+interface TrendChartProps<Key extends string> {
+  label: string;
+  points: Record<Key, number>[];
+  lines: TrendLine<Key>[];
+  /** One for each point. */
+  ticks: string[];
+  selected: number | undefined;
+  /** The selected point in words. */
+  reading: string;
+  onSelect: (index: number) => void;
+}
+
+/** Lines over time. A touch, a drag or a screen reader's swipe selects a point. */
+export function TrendChart<Key extends string>(props: TrendChartProps<Key>): ReactNode {
+  const { label, points, lines, ticks, selected, reading, onSelect } = props;
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const last = points.length - 1;
+  const top = Math.max(LOWEST_TOP, ...points.flatMap((point) => lines.map(({ key }) => point[key])));
+  const select = (index: number): void => onSelect(clamp(index, 0, last));
+
+  function touch({ nativeEvent }: GestureResponderEvent): void {
+    const share = (nativeEvent.locationX - PLOT_INSET.left) / (width - PLOT_INSET.left - PLOT_INSET.right);
+    select(Math.round(share * last));
+  }
+
+  // The touches are handled here, as the chart's own handler cancels them and a browser logs that as an error.
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={last}
+      aria-valuenow={selected ?? 0}
+      aria-valuetext={reading}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        select((selected ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderMove={touch}
+      onResponderRelease={touch}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <View aria-hidden style={styles.drawing}>
+          <LineChart<Record<string, string | number>>
+            data={points.map((point, index) => ({ ...point, step: `step ${index}` }))}
+            xKey="step"
+            series={lines.map(({ key, tone }, index) => ({
+              yKey: key,
+              color: tones[tone].fill,
+              strokeWidth: space.hair,
+              area: index === 0,
+            }))}
+            width={width}
+            height={size.chart}
+            theme={theme}
+            curve="monotone"
+            yDomain={{ min: 0, max: top, nice: true }}
+            yAxisLabelWidth={AXIS_WIDTH}
+            formatXLabel={(_, index) => ticks[index] ?? ''}
+            formatYLabel={format.compact}
+            labelStrategy="skip"
+            showHorizontalGridLines
+            showDots={points.length === 1}
+            legend={false}
+            tooltip={false}
+            crosshair={{ color: palette.textSecondary }}
+            selectedIndex={selected}
+            accessibilityLabel={label}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: size.chart, marginLeft: -space.lg, marginRight: -space.sm, marginVertical: -space.sm },
+  drawing: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,54 @@
+import type { BreakdownRow } from '@clickweir/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { largest, RankedBar } from '@/components/reports/RankedBar';
+import { useRowNames } from '@/components/reports/useRowNames';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface TopFiveProps {
+  list: 'keyword' | 'country' | 'device';
+  rows: Omit<BreakdownRow, 'visits'>[];
+}
+
+/** Where most fake clicks come from. It opens the screen with the whole list. */
+export function TopFive({ list, rows }: TopFiveProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useRowNames(list);
+  const max = largest(rows, 'fakeClicks');
+  const open = (): void => router.push(list === 'keyword' ? '/keywords' : '/countries');
+  return (
+    <Card
+      fill
+      title={t(`dashboard.top.${list}`)}
+      action={{ label: t('ui.viewAll'), onPress: open }}
+      style={styles.card}
+    >
+      <View>
+        {rows.length === 0 && <Text variant="small">{t('dashboard.noFakeClicks')}</Text>}
+        {rows.map(({ value, fakeClicks, fraudRate }) => (
+          <Touchable key={value} role="link" onPress={open} style={styles.row}>
+            <RankedBar
+              {...nameOf(value)}
+              note={t('metrics.fakeCount', { count: fakeClicks })}
+              figure={format.rate(fraudRate)}
+              value={fakeClicks}
+              max={max}
+            />
+          </Touchable>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm },
+  row: { justifyContent: 'center', paddingVertical: space.xs },
+});

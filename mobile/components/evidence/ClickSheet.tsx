@@ -1,0 +1,58 @@
+import type { LedgerClick } from '@clickweir/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useRowNames } from '@/components/reports/useRowNames';
+import { Button } from '@/components/ui/Button';
+import { Facts } from '@/components/ui/Facts';
+import { joinFacts } from '@/components/ui/join-facts';
+import { Sheet } from '@/components/ui/Sheet';
+import { ScoreReasons } from '@/components/visitors/ScoreReasons';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+
+interface ClickSheetProps {
+  click: LedgerClick;
+  timeZone: string;
+  onClose: () => void;
+}
+
+/** All that the ledger holds on one ad click. */
+export function ClickSheet({ click, timeZone, onClose }: ClickSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const networkOf = useRowNames('network');
+  const isGoogles = click.platform === 'google';
+
+  function openVisitor(): void {
+    onClose();
+    router.push(`/visitor/${click.visitorId}`);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={click.ip}
+      onClose={onClose}
+      footer={<Button variant="secondary" label={t('visitor.open')} onPress={openVisitor} />}
+    >
+      <Facts
+        footer={isGoogles && !click.confirmed ? t('ledger.unconfirmedHint') : undefined}
+        facts={[
+          [
+            t('ledger.verdictLabel'),
+            joinFacts(t(`ledger.verdict.${click.verdict}`), t('ui.score', { score: click.riskScore })),
+          ],
+          [t('ledger.time'), joinFacts(format.dateTime(click.at, timeZone), timeZone)],
+          [t('ads.platform'), click.platform && t(`ads.${click.platform}`)],
+          [t('ledger.campaign'), click.campaignName ?? click.campaignId],
+          [t('metrics.keyword'), click.keyword],
+          [t('ledger.shownOn'), joinFacts(click.network && networkOf(click.network).name, click.placement)],
+          [t('ledger.clickId'), click.clickId],
+          [t('ledger.underBlock'), click.underBlock && t('common.yes')],
+          [t('ledger.confirmed'), isGoogles && t(click.confirmed ? 'common.yes' : 'common.no')],
+        ]}
+      />
+      <ScoreReasons reasons={click.reasons} />
+    </Sheet>
+  );
+}

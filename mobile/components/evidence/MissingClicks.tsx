@@ -1,0 +1,51 @@
+import { percentage } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { PagedList } from '@/components/layout/PagedList';
+import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
+import { RankedBar } from '@/components/reports/RankedBar';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useReportScope } from '@/hooks/useReportScope';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** For each campaign, the clicks that Google reports and that never reached the site. */
+export function MissingClicks({ controls }: { controls: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = usePagedQuery('listCampaigns', {
+    query: { ...useReportScope(), platform: 'google', sort: 'missingClicks' },
+  });
+  return (
+    <PagedList
+      query={{ ...query, items: query.items.filter(({ externalId }) => externalId !== null) }}
+      header={
+        <>
+          {controls}
+          <Text variant="small">{t('ledger.missing.intro')}</Text>
+        </>
+      }
+      renderItem={({ name, clicks, missingClicks }) => (
+        <Card accessible testID="campaign">
+          <RankedBar
+            name={name ?? t('ads.noCampaign')}
+            figure={format.rate(percentage(missingClicks, clicks))}
+            detail={t('ledger.missing.detail', { missingClicks, clicks })}
+            value={missingClicks}
+            max={clicks}
+            tone="waiting"
+          />
+        </Card>
+      )}
+      empty={
+        query.data?.account ? (
+          <EmptyState icon="megaphone" title={t('ads.empty.title')} message={t('ads.empty.message')} />
+        ) : (
+          <ConnectPrompt />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { RANGES } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { Chips } from '@/components/ui/Chips';
+import { useRange } from '@/hooks/useRange';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Chooses the date range for every screen at once. */
+export function RangeChips(): ReactNode {
+  const { t } = useTranslation();
+  const { range, setRange } = useRange();
+  const options = RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }));
+  return <Chips label={t('ranges.label')} options={options} value={range} onChange={setRange} />;
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Column } from '@/components/ui/Column';
+import { Inline } from '@/components/ui/Inline';
+import { Meter } from '@/components/ui/Meter';
+import { RowContent } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/colors';
+import { space } from '@/constants/theme';
+
+export interface RankedBarProps {
+  name: string;
+  leading?: ReactNode;
+  /** Stands before the figure: "188 fake". */
+  note?: string;
+  figure: string;
+  /** A line of its own below the bar. */
+  detail?: string;
+  value: number;
+  /** The largest value in the list, which fills the bar. */
+  max: number;
+  tone?: Tone;
+}
+
+/** One line of a ranking: a name, its figure and a bar. */
+export function RankedBar({
+  name,
+  leading,
+  note,
+  figure,
+  detail,
+  value,
+  max,
+  tone = 'bad',
+}: RankedBarProps): ReactNode {
+  return (
+    <RowContent leading={leading}>
+      <Column gap="xs">
+        <Inline spread wrap={!!note} style={styles.line}>
+          <Text>{name}</Text>
+          <Text variant="label" style={styles.figure}>
+            {note && `${note} · `}
+            <Text variant="strong">{figure}</Text>
+          </Text>
+        </Inline>
+        <Meter parts={[{ value, tone }]} max={max} />
+        {!!detail && <Text variant="caption">{detail}</Text>}
+      </Column>
+    </RowContent>
+  );
+}
+
+export function largest<Key extends string>(rows: readonly Record<Key, number | null>[], key: Key): number {
+  return rows.reduce((max, row) => Math.max(max, row[key] ?? 0), 0);
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  figure: { flexShrink: 0 },
+});

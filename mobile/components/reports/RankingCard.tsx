@@ -1,0 +1,62 @@
+import type { BreakdownRow, RouteResponse } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { QueryView } from '@/components/layout/QueryView';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Loading, Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { size } from '@/constants/theme';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import { RankedBar, type RankedBarProps } from './RankedBar';
+import { useRowNames, type RankedList } from './useRowNames';
+
+export const RANKING_PAGE_SIZE = 8;
+
+interface RankingCardProps {
+  list: Exclude<RankedList, 'keyword'>;
+  query: PagedQuery<RouteResponse<'listBreakdown'>>;
+  figuresOf: (row: BreakdownRow) => Omit<RankedBarProps, 'name'>;
+  empty: string;
+}
+
+/** A ranking that loads by itself, and grows a page at a time. */
+export function RankingCard({ list, query, figuresOf, empty }: RankingCardProps): ReactNode {
+  const { t } = useTranslation();
+  const nameOf = useRowNames(list);
+  const title = t(`reports.lists.${list}`);
+  const skeleton = (
+    <Loading>
+      <Skeleton height={size.bubble} />
+      <Skeleton height={size.bubble} width="70%" />
+      <Skeleton height={size.bubble} width="40%" />
+    </Loading>
+  );
+  const rows = (
+    <Column role="list" aria-label={title}>
+      {query.items.map((row) => (
+        <View key={row.value} accessible role="listitem">
+          <RankedBar {...nameOf(row.value)} {...figuresOf(row)} />
+        </View>
+      ))}
+    </Column>
+  );
+  return (
+    <Card fill title={title}>
+      <QueryView query={query} skeleton={skeleton}>
+        {({ items }) => (items.length > 0 ? rows : <Text variant="small">{empty}</Text>)}
+      </QueryView>
+      {query.hasMore && (
+        <Button
+          compact
+          variant="plain"
+          label={t('ui.showMore')}
+          loading={query.isLoadingMore}
+          onPress={query.loadMore}
+        />
+      )}
+    </Card>
+  );
+}

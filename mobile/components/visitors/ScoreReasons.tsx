@@ -1,0 +1,25 @@
+import { reasonGroup, wordReason, type Reason, type ReasonGroup } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import type { IconName } from '@/components/ui/Icon';
+import { ReasonList } from '@/components/ui/ReasonList';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const ICONS: Record<ReasonGroup, IconName> = {
+  browser: 'bot',
+  network: 'database',
+  repetition: 'repeat',
+  behaviour: 'mouse-pointer-click',
+  rule: 'sliders-horizontal',
+  favour: 'user-check',
+};
+
+/** The evidence behind a visit's score, in the user's language. */
+export function ScoreReasons({ reasons }: { reasons: Reason[] }): ReactNode {
+  const { t, locale } = useTranslation();
+  const worded = reasons.map((reason) => ({
+    ...wordReason(reason, locale),
+    icon: ICONS[reasonGroup(reason.code)],
+    points: reason.points,
+  }));
+  return <ReasonList title={t('visitor.why')} reasons={worded} empty={t('visitor.noReasons')} />;
+}

@@ -1,0 +1,31 @@
+import type { Session } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { Facts } from '@/components/ui/Facts';
+import { joinFacts } from '@/components/ui/join-facts';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { ScoreReasons } from './ScoreReasons';
+
+/** One session: how it arrived, and why it scored as it did. */
+export function SessionSheet({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Sheet visible title={format.dateTime(session.startedAt)} onClose={onClose}>
+      <Facts
+        facts={[
+          [t('visitor.score'), format.number(session.riskScore)],
+          [t('visitor.session.landingPage'), session.landingPath],
+          [t('metrics.keyword'), session.keyword],
+          [t('reports.views.utm'), joinFacts(session.utmSource, session.utmMedium, session.utmCampaign)],
+          [t('visitor.session.referrer'), session.referrer],
+          [t('ledger.clickId'), session.gclid ?? session.fbclid],
+          [t('visitor.pages'), format.number(session.pageViews)],
+          [t('visitor.timeOnSite'), format.duration(session.durationSec)],
+        ]}
+      />
+      <ScoreReasons reasons={session.reasons} />
+    </Sheet>
+  );
+}
