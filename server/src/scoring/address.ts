@@ -21,3 +21,9 @@ export function isDataCentre({ flags }: NetworkFacts): boolean {
 export function hidesOrigin({ flags }: NetworkFacts): boolean {
   return Boolean(flags.vpn || flags.tor || flags.proxy || flags.hosting);
 }
+
+/** Many people use this address at the same time. Over IPv6, carriers and satellites give each customer a /64. */
+export function isSharedByNature(ip: string, { shared, flags }: NetworkFacts): boolean {
+  if (shared === 'carrier' || shared === 'satellite') return !ip.includes(':');
+  return Boolean(shared ?? flags.vpn);
+}

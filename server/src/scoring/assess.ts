@@ -1,3 +1,4 @@
+import { isSharedByNature } from './address';
 import type { Evidence } from './evidence';
 import type { History } from './history/history';
 import type { Trails } from './history/keys';
@@ -29,7 +30,7 @@ export function assess(history: History, visit: Visit, { keys, allowed, unroutab
   const { adClick, ip, network } = visit;
   const { findings = [], timeZone, pointer, framed } = visit.evidence;
   const { own, trails, norm } = history.recall(visit, keys);
-  const sharedNetwork = unroutable || Boolean(network.shared ?? network.flags.vpn);
+  const sharedNetwork = unroutable || isSharedByNature(ip, network);
   const { rules } = visit.domain;
   const evidence = {
     own,

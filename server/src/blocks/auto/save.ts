@@ -119,8 +119,9 @@ export async function saveTerritories(parts: Parts, territories: Territory[], tr
   const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.at) }));
   await recordBlocksAdded(parts, [...counted, ...uncounted], transaction);
   for (const [domainId, blocks] of Object.entries(groupBy(added, 'domainId'))) {
-    const targetId = blocks.at(-1)?.offence.visitorId ?? domainId;
-    await notify(parts, { domainId, kind: 'blockAdded', targetId, count: blocks.length }, transaction);
+    const latest = blocks.at(-1);
+    const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: blocks.length };
+    await notify(parts, { domainId, kind: 'blockAdded', ...about }, transaction);
   }
   const changedDomains = new Set([...added, ...lifted].map(({ domainId }) => domainId));
   if (changedDomains.size > 0) await requestSync(parts, [...changedDomains], transaction);

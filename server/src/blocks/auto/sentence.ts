@@ -15,7 +15,7 @@ const HOLDOUT_ONE_IN = 10;
 
 /** The addresses that one offender is taken to command, and within which blocks merge. Home IPv4 ranges never do. */
 export function territoryOf(ip: string, network: NetworkFacts): string {
-  return !network.shared && (ip.includes(':') || isDataCentre(network)) ? neighbourhoodOf(ip) : ip;
+  return ip.includes(':') || isDataCentre(network) ? neighbourhoodOf(ip) : ip;
 }
 
 /** The draw depends on the domain's secret salt, so an offender can neither foresee it nor draw again. */
