@@ -1,4 +1,3 @@
-import type { MetaPage } from '@clickweir/contract';
 import { sortBy } from 'lodash-es';
 import { Op } from 'sequelize';
 import { DAY, HOUR, shift } from '../clock';
@@ -7,7 +6,7 @@ import type { Parts } from '../parts';
 import { change } from '../platforms/meta/graph/calls';
 import { DEAD_TOKEN, isFailure, REFUSALS } from '../platforms/meta/graph/errors';
 import { leadsSince } from '../platforms/meta/graph/lead-ads';
-import { pages } from '../platforms/meta/model';
+import { pages, type PageRow } from '../platforms/meta/model';
 import { forms, refreshForms, type FormRow } from './forms';
 import { findStoredIds, takeLead } from './intake';
 import { enqueueForPage, findPageLink, type PageKey, type PageLink } from './page-job';
@@ -17,6 +16,7 @@ const DAYS_META_KEEPS_LEADS = 90;
 const OVERLAP = HOUR;
 // What is found after a long outage is listed without a push for each.
 const NEWS_FOR = DAY;
+const RENEWED_AFTER = 6 * HOUR;
 
 /** Gives Meta's words when it refuses for good, and null when the work was done. */
 async function refusalOf(work: Promise<void>): Promise<string | null> {
@@ -64,24 +64,24 @@ async function readForms(parts: Parts, link: PageLink): Promise<void> {
   if (refusal) throw refusal;
 }
 
-async function follow(parts: Parts, link: PageLink): Promise<Pick<MetaPage, 'state' | 'message'>> {
+async function follow(parts: Parts, link: PageLink): Promise<Partial<PageRow>> {
   const { page, graph } = link;
-  const subscribe = (): Promise<void> =>
-    change(graph, 'POST', `${page.id}/subscribed_apps`, { subscribed_fields: 'leadgen' });
-  const unsubscribed = page.state === 'receiving' ? null : await refusalOf(subscribe());
+  const now = parts.clock.now();
+  // A subscription ends unannounced when another person who manages the Page removes the app, so it is renewed.
+  const holds = page.state === 'receiving' && Number(page.subscribedAt) > now.getTime() - RENEWED_AFTER;
+  const unsubscribed = holds
+    ? null
+    : await refusalOf(change(graph, 'POST', `${page.id}/subscribed_apps`, { subscribed_fields: 'leadgen' }));
   const unreadable = await refusalOf(readForms(parts, link));
   if (unreadable !== null) return { state: 'no_access', message: unreadable };
-  return { state: unsubscribed === null ? 'receiving' : 'polling', message: unsubscribed };
+  if (unsubscribed !== null) return { state: 'polling', message: unsubscribed, imported: true };
+  return { state: 'receiving', message: null, imported: true, ...(!holds && { subscribedAt: now }) };
 }
 
 /** The subscription belongs to the app, so it stays while any other connection takes the Page. */
 async function leave({ db }: Parts, { page: { connectionId, id }, graph }: PageLink): Promise<void> {
-  const takers = { id, state: { [Op.ne]: 'off' } };
-  if ((await pages(db).count({ where: takers })) === 0) {
-    await refusalOf(change(graph, 'DELETE', `${id}/subscribed_apps`));
-    // Whoever chose the Page during that call must subscribe again.
-    await pages(db).update({ state: 'starting' }, { where: takers });
-  }
+  const takers = await pages(db).count({ where: { id, state: { [Op.ne]: 'off' } } });
+  if (takers === 0) await refusalOf(change(graph, 'DELETE', `${id}/subscribed_apps`));
   await pages(db).destroy({ where: { connectionId, id, state: 'off' } });
 }
 
@@ -97,8 +97,7 @@ export const pollLeads: Job<PageKey> = {
       if (!link?.inService) return;
       const outcome = await follow(parts, link);
       const { connectionId, id, state, tokenSealed } = link.page;
-      if (outcome.state !== 'no_access')
-        await pages(parts.db).update({ imported: true }, { where: { connectionId, id } });
+      // A choice or a consent made meanwhile wins, and has queued the next run.
       await pages(parts.db).update(outcome, { where: { connectionId, id, state, tokenSealed } });
     } catch (error) {
       if (!isFailure(error, 'throttled')) throw error;

@@ -41,6 +41,7 @@ create table meta_pages (
   state text not null,
   message text,
   imported boolean not null,
+  subscribed_at timestamptz,
   primary key (connection_id, id)
 );
 create index meta_pages_by_id on meta_pages (id);

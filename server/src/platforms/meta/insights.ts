@@ -13,7 +13,8 @@ import { updateSetup } from './link';
 // The longest range, and as many days again to compare it with.
 const FIRST_READ_DAYS = 62;
 const DAYS_META_MAY_REVISE = 28;
-const ROWS_PER_READ = 5000;
+// Meta may give smaller pages than were asked for, so a read that was cut short goes on in smaller steps.
+const ROWS_PER_READ = { first: 5000, resumed: 500 };
 
 /** Works on the digits, because `19.99 * 1e6` is not a whole number. */
 export function microsOf(amount: string): number {
@@ -64,7 +65,7 @@ function daysDue({ connection, setup }: AccountLink, now: Date): { span: DaySpan
 async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
   const { connection, setup, graph, accountId } = link;
   const listed = await listCampaigns(graph, accountId);
-  const daysPerRead = Math.ceil(ROWS_PER_READ / (listed.length + 1));
+  const daysPerRead = Math.ceil(ROWS_PER_READ[setup.unreadDays ? 'resumed' : 'first'] / (listed.length + 1));
 
   let unread = setup.unreadDays;
   if (!unread) {

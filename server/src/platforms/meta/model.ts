@@ -60,6 +60,7 @@ export interface PageRow extends MetaPage {
   tokenSealed: string;
   /** Its earlier leads have been read, so that any further one is news. */
   imported: boolean;
+  subscribedAt: Date | null;
 }
 
 export const pages = defineModel<PageRow, 'imported'>('meta_pages', {
@@ -70,4 +71,5 @@ export const pages = defineModel<PageRow, 'imported'>('meta_pages', {
   state: DataTypes.TEXT,
   message: DataTypes.TEXT,
   imported: { type: DataTypes.BOOLEAN, defaultValue: false },
+  subscribedAt: DataTypes.DATE,
 });
