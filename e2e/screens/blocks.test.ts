@@ -1,0 +1,104 @@
+import type { Locator } from '@playwright/test';
+import type { Fault } from '../../dev/stand-ins/google';
+import { openApp } from '../support/app';
+import { button, chip, expect, test } from './fixtures';
+
+async function swipeLeft(row: Locator) {
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const { mouse } = row.page();
+  await mouse.move(x + width - 20, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width - 200, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
+
+test('acceptance check 4: auto-block sync', async ({ page, stack, shop }) => {
+  const { account } = await shop.connect();
+  // Google asks us to wait, so that the block can be seen before it is synced.
+  const quota = { rateScope: 'ACCOUNT', retryDelay: '1s' } as const;
+  const busy: Fault = { answer: 'quotaError.RESOURCE_TEMPORARILY_EXHAUSTED', on: 'mutate', account, quota };
+  stack.google.faults.push(busy);
+  await shop.fakeClick({ ip: '203.0.113.9' });
+
+  await openApp(page, shop.user, '/blocked');
+  const row = page.getByTestId('block');
+  await expect(row).toHaveText(/^203\.0\.113\.9Auto · .*Pending$/);
+  expect(account.excluded()).toEqual([]);
+
+  busy.times = 0;
+  await expect(row).toHaveText(/^203\.0\.113\.9Auto · .*Synced$/);
+  expect(account.excluded()).toEqual(['203.0.113.9']);
+});
+
+test('acceptance check 5: range validation', async ({ page, shop }) => {
+  await openApp(page, shop.user, '/blocked');
+  await button(page, 'Add block').click();
+  await page.getByRole('tab', { name: 'Range' }).click();
+  await page.getByLabel('IP range').fill('198.51.100.0/16');
+  await button(page, 'Block').click();
+
+  await expect(page.getByRole('alert')).toContainText('/24');
+  await expect(page.getByLabel('IP range')).toHaveAttribute('aria-invalid', 'true');
+  expect(await shop.blocks()).toEqual([]);
+
+  await page.getByLabel('IP range').fill(' 198.51.100.* ');
+  await button(page, 'Block').click();
+  await expect(page.getByTestId('block')).toHaveText(/^198\.51\.100\.0\/24Manual.*Waiting for a Google Ads account/);
+  await chip(page, 'IPs').click();
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+});
+
+test('acceptance check 6: offline unblock', async ({ page, context, shop }) => {
+  const { account } = await shop.connect();
+  await shop.user.call('createBlock', { body: { domainId: shop.domainId, kind: 'ip', value: '203.0.113.9' } });
+  await expect.poll(shop.blocks).toMatchObject([{ syncState: 'synced' }]);
+  await openApp(page, shop.user, '/blocked');
+  const row = page.getByTestId('block');
+  await expect(row).toContainText('Synced');
+  await expect(page.getByText('1 of 500')).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(page.getByText(/^Offline · as of /)).toBeVisible();
+  await swipeLeft(row);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await button(page, 'Unblock').click();
+  await expect(row).toContainText('Removing');
+  await expect(page.getByText('1 change waiting')).toBeVisible();
+  expect(account.excluded()).toEqual(['203.0.113.9']);
+
+  await context.setOffline(false);
+  await expect(page.getByText('Nothing is blocked')).toBeVisible();
+  expect(account.excluded()).toEqual([]);
+});
+
+test('a duplicate names the block in the way, and an auto one can be made permanent', async ({ page, shop }) => {
+  await shop.fakeClick({ ip: '203.0.113.9' });
+  await openApp(page, shop.user, '/blocked/add');
+  await page.getByLabel('IP address').fill('203.0.113.9');
+  await button(page, 'Block').click();
+  await expect(page.getByText('already blocked by the auto block 203.0.113.9')).toBeVisible();
+
+  await button(page, 'Make it permanent').click();
+  await page.getByTestId('block').filter({ hasText: 'Manual' }).click();
+  await expect(page.getByRole('dialog')).toContainText('When you unblock it');
+
+  await button(page, 'Unblock').click();
+  await expect.poll(shop.blocks).toEqual([]);
+});
+
+test('"Add my current address" keeps my own clicks from being blocked', async ({ page, shop }) => {
+  await page.setExtraHTTPHeaders({ 'X-Forwarded-For': '198.51.100.77' });
+  await openApp(page, shop.user, '/allowlist');
+  await page.getByRole('button', { name: 'Add my current address' }).click();
+  await expect(page.getByTestId('allowed')).toContainText('198.51.100.77');
+  await shop.fakeClick({ ip: '198.51.100.77' });
+  expect(await shop.blocks()).toEqual([]);
+
+  await button(page, 'Add to allowlist').click();
+  await page.getByLabel('IP address').fill('192.0.2.0/24');
+  await page.getByLabel('Note (optional)').fill('The agency');
+  await button(page, 'Always allow').click();
+  await button(page, 'Remove 198.51.100.77').click();
+  await button(page, 'Remove').click();
+  await expect(page.getByTestId('allowed')).toHaveText([/^192\.0\.2\.0\/24The agency/]);
+});
