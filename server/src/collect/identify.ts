@@ -13,28 +13,38 @@ export interface IdentifiedHit extends EnrichedHit {
   viewId: string;
   previousViewId: string | undefined;
   viewBegan: Date;
-  /** Null when the hit cannot be an ad click. Without a click id, the same key counts again after a while. */
-  click: { key: number; hasId: boolean } | null;
+  /** Null when the hit cannot be an ad click. */
+  click: {
+    /** The click is stored under the first, and is no new one if any is stored. */
+    keys: [number, ...number[]];
+    /** Without a click id, the same landing counts again after a while. */
+    hasId: boolean;
+  } | null;
 }
 
-function fingerprintOf({ hit, ip, device }: EnrichedHit, salt: string): string {
-  // Identical phones share their traits, so without a stored id only the address tells them apart.
-  const identity = hit.device || `${ip} ${device.userAgent}`;
-  return hash('sha256', `${salt}\n${identity}\n${hit.traits ?? ''}`).slice(0, 16);
+function fingerprintOf(salt: string, identity: string, traits = ''): string {
+  return hash('sha256', `${salt}\n${identity}\n${traits}`).slice(0, 16);
 }
 
-function clickOf({ hit, landing }: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
-  const { navigation = 'navigate', age = 0 } = hit;
+/** Identical phones share their traits, so without a stored id only the address tells them apart. */
+const anonymousIdentity = ({ ip, device }: EnrichedHit): string => `${ip} ${device.userAgent}`;
+
+function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
+  const { navigation = 'navigate', age = 0 } = enriched.hit;
+  const { ad, fbclid } = enriched.landing;
+  if (!ad) return null;
+  const keyOf = (text: string): number => parseInt(hash('sha256', `${salt}\n${text}`).slice(0, 13), 16);
+  const id = ad.gclid ?? fbclid;
+  if (id) return { keys: [keyOf(id)], hasId: true };
   // A tab that was left open for days outlives the record of its view, and must not land a second time.
-  if (!landing.ad || navigation !== 'navigate' || age >= DAY) return null;
-  const id = landing.ad.gclid ?? landing.fbclid;
-  const digest = hash('sha256', `${salt}\n${id ?? `${deviceFingerprint}\n${landing.ad.address}`}`);
-  return { key: parseInt(digest.slice(0, 13), 16), hasId: id !== null };
+  if (navigation !== 'navigate' || age >= DAY) return null;
+  const beforeConsent = fingerprintOf(salt, anonymousIdentity(enriched));
+  return { keys: [keyOf(deviceFingerprint + ad.address), keyOf(beforeConsent + ad.address)], hasId: false };
 }
 
 export function identify(enriched: EnrichedHit, domain: LockedDomain): IdentifiedHit {
   const { hit, at } = enriched;
-  const deviceFingerprint = fingerprintOf(enriched, domain.salt);
+  const deviceFingerprint = fingerprintOf(domain.salt, hit.device || anonymousIdentity(enriched), hit.traits);
   return Object.assign(enriched, {
     domain,
     deviceFingerprint,

@@ -44,7 +44,7 @@ function keysOf(hits: IdentifiedHit[]): Record<string, string> {
     views.push({ domain_id: domain.id, id: viewId });
     if (previousViewId) views.push({ domain_id: domain.id, id: previousViewId });
     visitors.push({ domain_id: domain.id, ip, device_fingerprint: deviceFingerprint });
-    if (click) clicks.push({ domain_id: domain.id, click_key: click.key });
+    for (const key of click?.keys ?? []) clicks.push({ domain_id: domain.id, click_key: key });
   }
   return { views: JSON.stringify(views), visitors: JSON.stringify(visitors), clicks: JSON.stringify(clicks) };
 }

@@ -57,7 +57,7 @@ export function newSession(opening: IdentifiedHit, visitorId: string, adClick: b
     adClick,
     platform: ad?.platform ?? null,
     gclid: ad?.gclid ?? null,
-    clickKey: (ad && opening.click?.key) ?? null,
+    clickKey: (ad && opening.click?.keys[0]) ?? null,
     keyword: ad?.keyword ?? null,
     campaignId: ad?.campaignId ?? null,
     adNetwork: ad?.network ?? null,

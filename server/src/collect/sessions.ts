@@ -27,10 +27,9 @@ function visitorOf(traffic: Traffic, hit: IdentifiedHit): VisitorRow {
 
 function claimClick({ clickTimes }: Traffic, { click, domain, viewBegan }: IdentifiedHit): boolean {
   if (!click) return false;
-  const key = clickKey(domain.id, click.key);
-  const counted = clickTimes.get(key);
-  if (counted !== undefined && (click.hasId || viewBegan.getTime() - counted < VISIT_TIMEOUT)) return false;
-  clickTimes.set(key, viewBegan.getTime());
+  const countedSince = click.hasId ? 0 : viewBegan.getTime() - VISIT_TIMEOUT;
+  if (click.keys.some((key) => (clickTimes.get(clickKey(domain.id, key)) ?? 0) > countedSince)) return false;
+  clickTimes.set(clickKey(domain.id, click.keys[0]), viewBegan.getTime());
   return true;
 }
 

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { countBy, times } from 'lodash-es';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { enrich, type EnrichedHit } from '../../src/collect/enrich';
+import { createGroupCommit, MAX_WAITING_PER_SITE } from '../../src/collect/group-commit';
+import { select } from '../../src/db/sql';
+import { lockDomain } from '../../src/domains/model';
+import { useStack } from '../support/use-stack';
+import { addSite } from './site';
+
+const stack = await useStack({ settings: { SITE_HITS_PER_SECOND: '10' } });
+const { parts } = stack;
+const user = await stack.addUser();
+const twoSites = () => Promise.all([addSite(stack, user), addSite(stack, user)]);
+
+test('past its rate a site gets 429, and the others are served', async () => {
+  const [flooded, other] = await twoSites();
+  const frozen = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+  onTestFinished(() => frozen.mockRestore());
+  const responses = await Promise.all(times(25, () => flooded.post()));
+  expect(countBy(responses, 'status')).toEqual({ 204: 10, 429: 15 });
+  expect((await other.post()).status).toBe(204);
+});
+
+test("a flood holds a bounded share of the queue, and another site's hit goes ahead of it", async () => {
+  const [flooded, other] = await twoSites();
+  const groupCommit = createGroupCommit(parts);
+  const store = ({ domain }) => {
+    const origin = `https://${domain.hostname}`;
+    const hit = { site: domain.siteKey, id: randomUUID(), type: 'view' as const, url: origin };
+    const arrival = { hit, ip: '203.0.113.9', headers: { origin }, at: stack.clock.now() };
+    return groupCommit.store(enrich(parts, arrival) as EnrichedHit);
+  };
+
+  const flood = Promise.all(times(3 * MAX_WAITING_PER_SITE, () => store(flooded)));
+  expect(groupCommit.countWaiting()).toBe(MAX_WAITING_PER_SITE);
+  expect(await Promise.race([store(other), flood])).toBe('stored');
+  expect(countBy(await flood)).toEqual({ stored: MAX_WAITING_PER_SITE, unavailable: 2 * MAX_WAITING_PER_SITE });
+  expect(await flooded.sessions()).toMatchObject([{ pageViews: MAX_WAITING_PER_SITE }]);
+});
+
+test('the hits of a locked domain wait for it, and hold up no other', async () => {
+  const [locked, other] = await twoSites();
+  const waiters = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  const { waiting } = await parts.db.transaction(async (transaction) => {
+    await lockDomain(parts.db, locked.domain.id, transaction);
+    const waiting = locked.post();
+    await expect.poll(() => select(parts.db, waiters)).toHaveLength(1);
+    expect((await other.post()).status).toBe(204);
+    return { waiting };
+  });
+  expect((await waiting).status).toBe(204);
+});

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import { sumBy, times } from 'lodash-es';
+import { describe, expect, test } from 'vitest';
+import { CHROME } from '../../../dev/support/hits';
+import { DAY, HOUR, SECOND, shift } from '../../src/clock';
+import { ingest } from '../../src/collect/ingest';
+import { listShardedTables } from '../../src/db/sharded-tables';
+import { select } from '../../src/db/sql';
+import { UNKNOWN_NETWORK } from '../../src/network/facts';
+import { addSite } from '../collect/site';
+import { useStack } from '../support/use-stack';
+
+const PLACES = {
+  '203.0.113.9': { isp: 'Example Hosting', city: 'Frankfurt' },
+  '203.0.113.90': { isp: 'Telefônica Brasil', city: 'São Paulo' },
+  '198.51.100.7': { isp: '100% Fibra', city: 'São Luís' },
+  '2001:db8:4f:12::a1': { isp: 'Example Relay', city: 'Austin' },
+};
+const network = { lookup: (ip) => ({ ...UNKNOWN_NETWORK, ...PLACES[ip] }), use() {} };
+const stack = await useStack({ parts: { network } });
+const { clock, parts } = stack;
+const user = await stack.addUser();
+const newSite = () => addSite(stack, user);
+
+/** Each hit is an hour after the last, and so begins a session. */
+function visitOften({ domain }, count: number, ipOf: (visit: number) => string) {
+  const origin = `https://${domain.hostname}`;
+  return ingest(
+    parts,
+    times(count, (visit) => ({
+      hit: { site: domain.siteKey, id: randomUUID(), type: 'view', url: origin },
+      ip: ipOf(visit),
+      headers: { origin, 'user-agent': CHROME },
+      at: shift(clock.now(), (visit - count) * HOUR),
+    })),
+  );
+}
+
+describe('the list', async () => {
+  const site = await newSite();
+  const [frankfurt, saoPaulo, saoLuis, austin] = Object.keys(PLACES);
+  for (const ip of [frankfurt, saoPaulo, saoLuis, austin]) {
+    clock.advance(SECOND);
+    await (ip === frankfurt ? site.fakeClick : site.click)({ ip, device: ip });
+  }
+  const found = async (query: object) => (await site.visitors(query)).map(({ ip }) => ip);
+
+  test.each([
+    ['', [austin, saoLuis, saoPaulo, frankfurt]],
+    [' 203.0.113.9 ', [frankfurt]],
+    ['203.0.1', [saoPaulo, frankfurt]],
+    ['203.0.113.*', [saoPaulo, frankfurt]],
+    ['203.0.113.64/26', [saoPaulo]],
+    ['2001:DB8:4', [austin]],
+    ['2001:0db8:004f:0012:0:0:0:a1', [austin]],
+    ['SAO', [saoLuis, saoPaulo]],
+    ['telefonica', [saoPaulo]],
+    ['hosting', [frankfurt]],
+    ['%', [saoLuis]],
+    ["'); $text", []],
+  ])('searched for "%s"', async (q, ips) => {
+    expect(await found({ q })).toEqual(ips);
+    expect(await found({ q, limit: 1 })).toEqual(ips.slice(0, 1));
+  });
+
+  test('is filtered to the flagged, and to those blocked by address, range or device', async () => {
+    expect(await found({ filter: 'flagged' })).toEqual([frankfurt]);
+    expect(await found({ filter: 'flagged', q: 'example' })).toEqual([frankfurt]);
+
+    const { deviceFingerprint } = (await site.visitors({ q: saoLuis }))[0]!;
+    expect(await found({ q: deviceFingerprint })).toEqual([saoLuis]);
+    const block = (kind, value) => user.call('createBlock', { body: { domainId: site.domain.id, kind, value } });
+    await block('device', deviceFingerprint);
+    await block('range', '203.0.113.96/27');
+    const range = await block('range', '2001:db8:4f:12::/64');
+    expect(await found({ filter: 'blocked' })).toEqual([austin, saoLuis, frankfurt]);
+    expect(await found({ filter: 'blocked', limit: 2 })).toEqual([austin, saoLuis]);
+    expect(await found({ filter: 'blocked', q: 'são' })).toEqual([saoLuis]);
+    const visitors = await site.visitors();
+    expect(visitors.map(({ blocked }) => blocked)).toEqual([true, true, false, true]);
+    expect(await site.visitor(visitors[0]!.id)).toMatchObject({ blocks: [{ id: range.id }] });
+
+    await user.call('deleteBlock', { params: { id: range.id } });
+    expect(await found({ filter: 'blocked' })).toEqual([saoLuis, frankfurt]);
+  });
+});
+
+test('pages hold each visitor once, also when they were seen in the same instant', async () => {
+  const site = await newSite();
+  await Promise.all(times(7, (n) => site.send({ ip: `192.0.2.${n}` })));
+  const seen = [];
+  let cursor;
+  do {
+    const page = await user.call('listVisitors', { query: { domainId: site.domain.id, q: '192', limit: 3, cursor } });
+    seen.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  expect(seen).toHaveLength(7);
+  expect(seen).toEqual(await site.visitors());
+});
+
+test("a visitor's score and reasons are those of its worst recent session", async () => {
+  const site = await newSite();
+  await site.click({ browser: { webdriver: true } });
+  clock.advance(DAY);
+  await site.send({ url: '/blog' });
+  const { id } = (await site.visitors())[0]!;
+  const visitor = await site.visitor(id);
+  expect(visitor.sessions).toMatchObject([{ landingPath: '/blog' }, { fake: true, keyword: 'shoes' }]);
+  expect(visitor.riskScore).toBe(visitor.sessions[1]!.riskScore);
+  expect(sumBy(visitor.reasons, 'points')).toBe(visitor.riskScore);
+
+  clock.advance(60 * DAY);
+  await site.send();
+  clock.advance(-60 * DAY);
+  expect(await site.visitor(id)).toMatchObject({ riskScore: 0, sessionCount: 3, fakeClicks: 1 });
+
+  await user.call('createAllowlistEntry', {
+    body: { domainId: site.domain.id, kind: 'range', value: '203.0.113.0/28' },
+  });
+  expect(await site.visitor(id)).toMatchObject({ allowlistEntry: { value: '203.0.113.0/28' } });
+  const elsewhere = { params: { id }, query: { domainId: (await newSite()).domain.id } };
+  expect(await user.refusal('getVisitor', elsewhere)).toMatchObject({ status: 404 });
+});
+
+test('erasing a visitor leaves nothing of it, however many sessions it had, and the others as they were', async () => {
+  const site = await newSite();
+  await site.change({ autoBlock: false });
+  await visitOften(site, 1001, () => '203.0.113.9');
+  const view = await site.click({ browser: { webdriver: true } });
+  const visitor = await site.visitor((await site.visitors())[0]!.id);
+  await site.click({ ip: '198.51.100.7' });
+  const input = { params: { id: visitor.id }, query: { domainId: site.domain.id } };
+  const older = await user.call('listVisitorSessions', {
+    ...input,
+    query: { ...input.query, cursor: visitor.sessionsCursor! },
+  });
+  expect(Date.parse(older.items[0]!.startedAt)).toBe(Date.parse(visitor.sessions.at(-1)!.startedAt) - HOUR);
+
+  await user.call('eraseVisitor', input);
+  await stack.runDueJobs();
+  await site.send({ type: 'engagement', view, seconds: 9 });
+
+  expect(await site.visitors()).toMatchObject([{ ip: '198.51.100.7' }]);
+  expect(await site.totals()).toMatchObject({ adClicks: 1, fakeClicks: 0 });
+  const traces = [visitor.id, visitor.ip, visitor.deviceFingerprint].join('|');
+  for (const table of await listShardedTables(parts.db)) {
+    const sql = `select from ${table} row where domain_id = $domainId and row::text ~ $traces`;
+    expect(await select(parts.db, sql, { domainId: site.domain.id, traces }), table).toEqual([]);
+  }
+});
+
+test('retention deletes what is over 90 days old, and keeps the totals', async () => {
+  const site = await newSite();
+  await visitOften(site, 2100, (visit) => `2001:db8::${(visit + 1).toString(16)}`);
+  await site.click();
+  const totals = await site.totals();
+
+  const today = clock.now();
+  clock.advance(89 * DAY);
+  const view = await site.send();
+  clock.advance(2 * DAY);
+  await stack.runJob('expireTraffic');
+  await stack.runDueJobs();
+  clock.set(today);
+
+  expect(await site.sessions()).toMatchObject([{ adClick: false }]);
+  expect(await site.visitors()).toMatchObject([{ ip: '203.0.113.9' }]);
+  const views = await select(parts.db, 'select id from views where domain_id = $id', { id: site.domain.id });
+  expect(views).toEqual([{ id: view }]);
+  expect(await site.totals()).toEqual(totals);
+});
