@@ -1,7 +1,13 @@
 import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#112044';
-const { CLICKWEIR_API_URL, CLICKWEIR_APP_ID = 'com.clickweir.app', CLICKWEIR_EXPO_PROJECT_ID } = process.env;
+const BLUE = '#1A56DB';
+const {
+  CLICKWEIR_API_URL,
+  CLICKWEIR_APP_ID = 'com.clickweir.app',
+  CLICKWEIR_EXPO_PROJECT_ID,
+  CLICKWEIR_GOOGLE_SERVICES_FILE,
+} = process.env;
 
 const config: ExpoConfig = {
   name: 'Clickweir',
@@ -11,10 +17,30 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: NAVY,
-  ios: { bundleIdentifier: CLICKWEIR_APP_ID, supportsTablet: true },
-  android: { package: CLICKWEIR_APP_ID },
-  web: { output: 'single', themeColor: NAVY },
-  plugins: ['expo-router'],
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: CLICKWEIR_APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: CLICKWEIR_APP_ID,
+    googleServicesFile: CLICKWEIR_GOOGLE_SERVICES_FILE,
+    // The cache holds visitors and leads, which have no place in a phone's cloud backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: NAVY,
+    },
+  },
+  web: { output: 'single', themeColor: NAVY, favicon: './assets/favicon.png' },
+  locales: { 'pt-BR': { ios: { NSFaceIDUsageDescription: 'O Clickweir usa o Face ID para desbloquear o app.' } } },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-web-browser',
+    ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
+    ['expo-local-authentication', { faceIDPermission: 'Clickweir uses Face ID to unlock the app.' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: NAVY }],
+  ],
+  experiments: { typedRoutes: true },
   extra: { apiUrl: CLICKWEIR_API_URL, eas: { projectId: CLICKWEIR_EXPO_PROJECT_ID } },
 };
 

@@ -50,6 +50,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Minus from 'lucide-react-native/icons/minus';
 import Monitor from 'lucide-react-native/icons/monitor';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Network from 'lucide-react-native/icons/network';
@@ -139,6 +140,7 @@ export const icons = {
   mail: Mail,
   'map-pin': MapPin,
   megaphone: Megaphone,
+  minus: Minus,
   monitor: Monitor,
   'mouse-pointer-click': MousePointerClick,
   network: Network,

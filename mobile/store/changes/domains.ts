@@ -8,9 +8,6 @@ export const domainOverlays: Overlays = {
   updateDomain: {
     listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? input.body),
   },
-  verifyDomain: {
-    listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? {}),
-  },
   deleteDomain: {
     listDomains: (list, { input }) => ({ ...list, items: list.items.filter(({ id }) => id !== input.params.id) }),
   },

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import uniqBy from 'lodash/uniqBy';
 import type { SagaGenerator } from 'typed-redux-saga';
 import type { ApiRequest, Outcome } from '@/services/api';
@@ -19,10 +20,14 @@ export function callsToRefresh(data: unknown): number {
   return isPage(data) ? Math.max(1, Math.ceil(data.items.length / LARGEST_PAGE)) : 1;
 }
 
-/** The list with the page that follows it. */
-export function* extend({ name, input }: ApiRequest, list: Page, limit?: number): SagaGenerator<Outcome<unknown>> {
+/** The list with the rows that follow it: by default as many again, so that a long scroll takes few calls. */
+export function* extend(
+  { name, input }: ApiRequest,
+  list: Page,
+  wanted = list.items.length,
+): SagaGenerator<Outcome<unknown>> {
   const { query }: { query?: object } = input;
-  const next = { ...query, cursor: list.nextCursor, ...(limit && { limit }) };
+  const next = { ...query, cursor: list.nextCursor, limit: clamp(wanted, 1, LARGEST_PAGE) };
   const outcome: Outcome<unknown> = yield* callApi({ name, input: { ...input, query: next } });
   if (!outcome.ok || !isPage(outcome.data)) return outcome;
   // A row can move from one page to the next between two calls.
@@ -35,7 +40,7 @@ export function* refetch(request: ApiRequest, shown: unknown): SagaGenerator<Out
   const wanted = isPage(shown) ? shown.items.length : 0;
   let outcome: Outcome<unknown> = yield* callApi(request);
   while (outcome.ok && isPage(outcome.data) && outcome.data.nextCursor && outcome.data.items.length < wanted) {
-    outcome = yield* extend(request, outcome.data, Math.min(LARGEST_PAGE, wanted - outcome.data.items.length));
+    outcome = yield* extend(request, outcome.data, wanted - outcome.data.items.length);
   }
   return outcome;
 }

@@ -1,0 +1,32 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { AboutGroup } from '@/components/settings/AboutGroup';
+import { AccountGroup } from '@/components/settings/AccountGroup';
+import { AlertsGroup } from '@/components/settings/AlertsGroup';
+import { LanguageGroup } from '@/components/settings/LanguageGroup';
+import { LeaveGroup } from '@/components/settings/LeaveGroup';
+import { ManageGroup } from '@/components/settings/ManageGroup';
+import { ProtectionGroup } from '@/components/settings/ProtectionGroup';
+import { Text } from '@/components/ui/Text';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const domain = useActiveDomain();
+  return (
+    <Screen title={t('tabs.settings')} domainSwitcher bell>
+      <ProtectionGroup key={domain.id} domain={domain} />
+      <ManageGroup />
+      <AlertsGroup />
+      <LanguageGroup />
+      <AccountGroup />
+      <AboutGroup />
+      <LeaveGroup />
+      <Text variant="caption" color="faint" align="center">
+        {t('settings.about.version', { version: Constants.expoConfig?.version ?? '' })}
+      </Text>
+    </Screen>
+  );
+}

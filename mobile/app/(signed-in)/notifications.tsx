@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { useToast } from '@/components/ui/OverlayProvider';
+import { useMutation } from '@/hooks/useMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUnreadCount } from '@/hooks/useUnreadCount';
+
+const FILTERS = ['all', 'unread'] as const;
+
+export default function NotificationsScreen(): ReactNode {
+  const { t, errorText } = useTranslation();
+  const toast = useToast();
+  const count = useUnreadCount();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const notifications = usePagedQuery('listNotifications', { query: { filter } });
+  const { run, isPending } = useMutation('readAllNotifications');
+  const filters = FILTERS.map((value) => ({ value, label: t(`notifications.${value}`) }));
+
+  async function readAll(): Promise<void> {
+    const outcome = await run({});
+    if (!outcome.ok) toast(errorText(outcome.error), 'bad');
+  }
+
+  return (
+    <Screen
+      back
+      scroll={false}
+      title={t('notifications.title')}
+      subtitle={count > 0 ? t('notifications.unreadCount', { count }) : undefined}
+      actions={
+        count > 0 && (
+          <IconButton icon="check-check" label={t('notifications.readAll')} disabled={isPending} onPress={readAll} />
+        )
+      }
+    >
+      <PagedList
+        query={notifications}
+        header={<Chips label={t('notifications.filter')} options={filters} value={filter} onChange={setFilter} />}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={
+          <EmptyState
+            icon="bell"
+            title={t(`notifications.empty.${filter}`)}
+            message={t('notifications.empty.message')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

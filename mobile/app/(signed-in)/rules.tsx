@@ -1,0 +1,56 @@
+import type { DomainRules } from '@clickweir/contract';
+import isEqual from 'lodash/isEqual';
+import { useState, type ReactNode } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { ClickLimitRule } from '@/components/settings/ClickLimitRule';
+import { CountriesRule } from '@/components/settings/CountriesRule';
+import { RehearsalSheet } from '@/components/settings/RehearsalSheet';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function RulesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const domain = useActiveDomain();
+  // By domain, because a tapped push can switch the domain while this screen is open.
+  const [drafts, setDrafts] = useState<Record<string, DomainRules>>({});
+  const [isRehearsing, setIsRehearsing] = useState(false);
+  const rules = drafts[domain.id] ?? domain.rules;
+  const hasChanges = !isEqual(rules, domain.rules);
+  const change = (changed: Partial<DomainRules>): void => setDrafts({ [domain.id]: { ...rules, ...changed } });
+  useLeaveGuard(hasChanges);
+
+  return (
+    <Screen
+      narrow
+      title={t('rules.title')}
+      subtitle={domain.hostname}
+      back="/settings"
+      footer={<Button label={t('rehearsal.open')} disabled={!hasChanges} onPress={() => setIsRehearsing(true)} />}
+    >
+      <Text color="secondary">{t('rules.lead')}</Text>
+      <ClickLimitRule limit={rules.clickLimit} onChange={(clickLimit) => change({ clickLimit })} />
+      <CountriesRule countries={rules.countries} onChange={(countries) => change({ countries })} />
+      <RowGroup>
+        <SwitchRow
+          icon="eye-off"
+          label={t('rules.vpn.label')}
+          hint={t('rules.vpn.hint')}
+          value={rules.vpnIsFake}
+          onChange={(vpnIsFake) => change({ vpnIsFake })}
+        />
+      </RowGroup>
+      {isRehearsing && (
+        <RehearsalSheet
+          proposal={{ domainId: domain.id, rules }}
+          onSaved={() => setDrafts({})}
+          onClose={() => setIsRehearsing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import type { Domain, DomainOverview, Trouble } from '@clickweir/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { openDashboard } from '@/components/frame/navigation';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Column';
+import { Figure } from '@/components/ui/Figure';
+import { IconBubble } from '@/components/ui/IconBubble';
+import { IconButton } from '@/components/ui/IconButton';
+import { Inline } from '@/components/ui/Inline';
+import { Pill } from '@/components/ui/Pill';
+import { RowContent } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import { Toggle } from '@/components/ui/Toggle';
+import { Touchable } from '@/components/ui/Touchable';
+import { palette } from '@/constants/colors';
+import { size, space } from '@/constants/theme';
+import { useDomains } from '@/hooks/useDomains';
+import { useDomainSwitch } from '@/hooks/useDomainSwitch';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const HEALTH = {
+  trouble: { icon: 'shield-alert', tone: 'bad' },
+  attention: { icon: 'shield', tone: 'waiting' },
+  good: { icon: 'shield-check', tone: 'good' },
+  unknown: { icon: 'globe', tone: 'neutral' },
+} as const;
+/** Set-up that is not finished, as against something that has broken. */
+const MILD: Trouble[] = ['unverified', 'notConnected', 'autoBlockOff'];
+
+export interface DomainCardProps {
+  domain: Domain;
+  overview?: DomainOverview;
+}
+
+/** One domain at a glance: its health, fraud rate and money. A tap makes it the active one. */
+export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
+  const { id, hostname, displayName, verified } = domain;
+  const { t } = useTranslation();
+  const { rate, money } = useFormat();
+  const { active, activate } = useDomains();
+  const protection = useDomainSwitch(domain, 'autoBlock');
+  const troubles = overview?.troubles.filter((trouble) => trouble !== 'unverified') ?? [];
+  const figures = [
+    [t('domains.fraudRate'), rate(overview?.fraudRate)],
+    [t('domains.fakeSpend'), money(overview?.fakeSpendMicros, overview?.currency)],
+    [t('domains.savings'), money(overview?.savingsMicros, overview?.currency)],
+  ] as const;
+
+  function open(): void {
+    activate(id);
+    openDashboard();
+  }
+
+  return (
+    <Card role="group" aria-label={hostname} style={styles.card}>
+      <Touchable onPress={open} style={styles.summary}>
+        <RowContent
+          pinned
+          leading={<IconBubble {...HEALTH[overview?.health ?? 'unknown']} />}
+          trailing={id === active?.id && <Pill tone="accent" label={t('domains.active')} />}
+        >
+          <Text variant="heading">{displayName}</Text>
+          <Text variant="small">{hostname}</Text>
+        </RowContent>
+        <Inline wrap gap="xs">
+          {troubles.map((trouble) => (
+            <Pill
+              key={trouble}
+              tone={MILD.includes(trouble) ? 'waiting' : 'bad'}
+              label={t(`domains.troubles.${trouble}`)}
+            />
+          ))}
+          <Pill
+            tone={verified ? 'good' : 'waiting'}
+            label={t(verified ? 'domains.verified' : 'domains.troubles.unverified')}
+          />
+          {overview?.health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
+        </Inline>
+        {verified && (
+          <Inline style={styles.figures}>
+            {figures.map(([label, value]) => (
+              <Column key={label} gap="hair" grow>
+                <Text variant="caption">{label}</Text>
+                <Figure value={value} />
+              </Column>
+            ))}
+          </Inline>
+        )}
+      </Touchable>
+      <Inline gap="md" style={styles.controls}>
+        <Toggle label={t('domains.protectionOf', { hostname })} {...protection} />
+        <Column grow>
+          <Text>{t('domains.protection')}</Text>
+        </Column>
+        <IconButton
+          bare
+          icon="pencil"
+          label={t('domains.editNamed', { hostname })}
+          onPress={() => router.push({ pathname: '/domains/[id]', params: { id } })}
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: space.xs },
+  summary: { gap: space.md },
+  figures: { alignItems: 'flex-end' },
+  controls: { paddingTop: space.xs, borderTopWidth: size.border, borderTopColor: palette.divider },
+});

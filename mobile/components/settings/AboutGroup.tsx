@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useFormat } from '@/hooks/useFormat';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** The age of the network data, and the way to its credits. */
+export function AboutGroup(): ReactNode {
+  const { t } = useTranslation();
+  const { relative, date } = useFormat();
+  const { data } = useQuery('getNetworkData', {}, { everyMs: null });
+  const age = data?.listsUpdatedAt
+    ? t('settings.about.listsUpdated', { when: relative(data.listsUpdatedAt) })
+    : data && t('settings.about.builtIn', { date: date(data.builtInAt, 'UTC') });
+  return (
+    <RowGroup title={t('settings.about.title')}>
+      <SettingsRow icon="database" label={t('credits.title')} hint={age} onPress={() => router.push('/credits')} />
+    </RowGroup>
+  );
+}

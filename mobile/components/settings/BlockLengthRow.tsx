@@ -1,0 +1,53 @@
+import type { Domain } from '@clickweir/contract';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { useState, type ReactNode } from 'react';
+import { useToast } from '@/components/ui/OverlayProvider';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { useMutation } from '@/hooks/useMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const USUAL_DAYS = [1, 7, 14, 30, 90, 365];
+
+/** How long an auto block lasts. */
+export function BlockLengthRow({ domain: { id, blockDays } }: { domain: Domain }): ReactNode {
+  const { t, errorText } = useTranslation();
+  const toast = useToast();
+  const { run, isPending } = useMutation('updateDomain');
+  const [isOpen, setIsOpen] = useState(false);
+  const title = t('settings.protection.blockLength');
+
+  async function choose(days: number): Promise<void> {
+    setIsOpen(false);
+    const outcome = await run({ params: { id }, body: { blockDays: days } });
+    if (!outcome.ok) toast(errorText(outcome.error), 'bad');
+  }
+
+  return (
+    <>
+      <SettingsRow
+        icon="timer"
+        tone="info"
+        label={title}
+        hint={t('settings.protection.blockLengthHint')}
+        value={t('units.days', { count: blockDays })}
+        loading={isPending}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        <RowGroup footer={t('settings.protection.blockLengthNote')}>
+          {sortBy(uniq([...USUAL_DAYS, blockDays])).map((days) => (
+            <SettingsRow
+              key={days}
+              label={t('units.days', { count: days })}
+              selected={days === blockDays}
+              onPress={() => choose(days)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

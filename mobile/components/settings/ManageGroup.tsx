@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useDomains } from '@/hooks/useDomains';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const PLACES = [
+  { name: 'accounts', icon: 'plug', path: '/connect' },
+  { name: 'blocked', icon: 'ban', path: '/blocked' },
+  { name: 'allowlist', icon: 'user-check', path: '/allowlist' },
+] as const;
+
+/** The ways to the domains, the ad accounts and the two lists. */
+export function ManageGroup(): ReactNode {
+  const { t } = useTranslation();
+  const count = useDomains().domains.length;
+  return (
+    <RowGroup title={t('settings.manage.title')}>
+      <SettingsRow
+        icon="globe"
+        label={t('domains.title')}
+        hint={t('domains.count', { count })}
+        onPress={() => router.push('/domains')}
+      />
+      {PLACES.map(({ name, icon, path }) => (
+        <SettingsRow
+          key={name}
+          icon={icon}
+          label={t(`settings.manage.${name}`)}
+          hint={t(`settings.manage.${name}Hint`)}
+          onPress={() => router.push(path)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

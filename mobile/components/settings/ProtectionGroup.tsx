@@ -1,0 +1,38 @@
+import type { Domain } from '@clickweir/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useDomainSwitch } from '@/hooks/useDomainSwitch';
+import { useTranslation } from '@/hooks/useTranslation';
+import { BlockLengthRow } from './BlockLengthRow';
+import { ThresholdRow } from './ThresholdRow';
+
+/** How a domain judges and blocks. */
+export function ProtectionGroup({ domain }: { domain: Domain }): ReactNode {
+  const { t } = useTranslation();
+  const autoBlock = useDomainSwitch(domain, 'autoBlock');
+  const count = Object.values(domain.rules).filter(Boolean).length;
+  return (
+    <RowGroup title={t('settings.protection.title')}>
+      <SwitchRow
+        icon="shield-check"
+        tone="good"
+        label={t('settings.protection.autoBlock')}
+        hint={t('settings.protection.autoBlockHint')}
+        {...autoBlock}
+      />
+      <ThresholdRow domain={domain} />
+      <SettingsRow
+        icon="sliders-horizontal"
+        tone="manual"
+        label={t('rules.title')}
+        hint={t('settings.protection.rulesHint')}
+        value={count > 0 ? t('settings.protection.rulesOn', { count }) : t('settings.protection.noRules')}
+        onPress={() => router.push('/rules')}
+      />
+      <BlockLengthRow domain={domain} />
+    </RowGroup>
+  );
+}
