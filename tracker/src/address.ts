@@ -1,6 +1,6 @@
 const CAMPAIGN_PARAMETER = /^((utm|gad|cw)_\w+|gclid|fbclid|[gw]braid|keyword|campaignid|network|placement)=/i;
 const LONGEST_PART = 600;
-const MOST_PARAMETERS = 16;
+const MOST_PARAMETERS = 20;
 
 export function withoutQuery(url: string): string {
   return url.replace(/[?#].*/, '').slice(0, LONGEST_PART);

@@ -1,0 +1,18 @@
+import { AUTOMATED } from '../../bench/browsers/automated';
+import { adAddress, clickAfter, startUnvisitedSite } from '../../bench/browsers/click';
+import { homeEnvironment } from '../../bench/browsers/setup';
+import { expect, test } from '../support/test';
+
+for (const setup of AUTOMATED.filter(({ needs }) => needs.length === 0)) {
+  test(`${setup.name} is fake on its first click from a home address`, async ({ stack }) => {
+    const site = await startUnvisitedSite(stack.url, await stack.addUser());
+    site.page('/', site.snippet());
+    const close = await setup.visit(adAddress(site), homeEnvironment());
+    try {
+      expect(await clickAfter(site, 'arrival')).toMatchObject({ fake: true });
+    } finally {
+      await close();
+      await site.stop();
+    }
+  });
+}

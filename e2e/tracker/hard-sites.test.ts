@@ -1,0 +1,65 @@
+import { accepted, expect, sessionsOf, test } from './fixtures';
+
+test('a hit that meets a busy collector is sent again, and a refused one is not', async ({ site, tab }) => {
+  const tries: string[] = [];
+  site.intercept = ({ type }) => {
+    tries.push(type);
+    if (type === 'conversion') return 422;
+    return tries.filter((tried) => tried === 'view').length < 3 ? 503 : undefined;
+  };
+  site.page('/', site.snippet(`data-worker="off" onload="clickweir('conversion')"`));
+  await tab.goto(`${site.origin}/?gclid=A`);
+
+  expect((await accepted(site)).age).toBeGreaterThan(2000);
+  await sessionsOf(site).toMatchObject([{ adClick: true, pageViews: 1 }]);
+  expect(tries.sort()).toEqual(['conversion', 'view', 'view', 'view']);
+  await expect.poll(() => tab.evaluate('Object.keys(localStorage)')).toEqual(['clickweir:device']);
+});
+
+test('hits that were lost with their page are sent from the next one', async ({ site, tab }) => {
+  site.page('/', `<script>fetch = () => Promise.reject(new TypeError('offline'))</script>${site.snippet()}`);
+  const damage = `localStorage['clickweir:${site.domain.siteKey}:damaged'] = '{'`;
+  site.page('/b', `<script>${damage}</script>${site.snippet()}`);
+  await tab.goto(`${site.origin}/?gclid=A`);
+  await tab.keyboard.press('End');
+  await tab.goto(`${site.origin}/elsewhere`);
+  expect(site.hits).toEqual([]);
+
+  await tab.goto(`${site.origin}/b`);
+  expect(await accepted(site, ({ closing }) => closing)).toMatchObject({ interactions: 1 });
+  await expect.poll(() => tab.evaluate('Object.keys(localStorage)')).toEqual(['clickweir:device']);
+  expect((await site.sessions()).filter(({ adClick }) => adClick)).toMatchObject([{ gclid: 'A' }]);
+});
+
+test('with storage blocked, a visit of two pages is still one', async ({ site, tab }) => {
+  const block = `Object.defineProperty(window, 'localStorage', { get() { throw new DOMException('', 'SecurityError'); } })`;
+  site.page('/{b}', `<script>${block}</script>${site.snippet()}`);
+  await tab.goto(`${site.origin}/?gclid=A`);
+  expect(await accepted(site)).not.toHaveProperty('device');
+  await tab.goto(`${site.origin}/b`);
+  await sessionsOf(site).toMatchObject([{ adClick: true, pageViews: 2 }]);
+});
+
+for (const [name, rule] of [
+  ['workers', "worker-src 'none'"],
+  ['untrusted script addresses', "require-trusted-types-for 'script'"],
+]) {
+  test(`a content policy that forbids ${name} costs only the worker's answer`, async ({ site, tab }) => {
+    const policy = `default-src 'none'; script-src ${site.trackerOrigin}; connect-src ${site.trackerOrigin}; ${rule}`;
+    site.page('/', site.snippet(), { 'Content-Security-Policy': policy, 'Referrer-Policy': 'no-referrer' });
+    await tab.goto(`${site.origin}/?gclid=A`);
+    await sessionsOf(site).toMatchObject([{ adClick: true }]);
+    await tab.goto(`${site.origin}/elsewhere`);
+    const { browser } = await accepted(site, ({ closing }) => closing);
+    expect(browser).toHaveProperty('platform');
+    expect(browser).not.toHaveProperty('worker');
+  });
+}
+
+test("it works from the site's own host, under no-referrer and beside clashing globals", async ({ site, tab }) => {
+  const globals = '<script>function outerHeight() {} var screen = "home"; Intl = null</script>';
+  site.page('/', globals + site.snippet().replace(site.trackerOrigin, ''), { 'Referrer-Policy': 'no-referrer' });
+  await tab.goto(`${site.origin}/?gclid=A`);
+  await tab.evaluate(`clickweir(); clickweir('unknown', {})`);
+  await sessionsOf(site).toMatchObject([{ adClick: true }]);
+});
