@@ -13,6 +13,11 @@ import { periodOf } from './period';
 
 type Campaign = Pick<CampaignRow, 'id' | 'externalId' | 'name' | 'status'>;
 
+export interface CampaignSums {
+  campaign: Campaign;
+  sums: AccountSums;
+}
+
 const NO_CAMPAIGN: Campaign = { id: null, externalId: null, name: null, status: null };
 const GONE = /^(removed|deleted|archived)$/i;
 
@@ -22,7 +27,7 @@ export async function readCampaigns(
   domainId: string,
   platform: Platform,
   span: DaySpan,
-): Promise<{ campaign: Campaign; sums: AccountSums }[]> {
+): Promise<CampaignSums[]> {
   const [campaigns, [tracked]] = await Promise.all([
     select<Campaign>(
       parts.db,

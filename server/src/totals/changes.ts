@@ -37,7 +37,7 @@ export interface SessionChange {
 const QUARTER = 15 * MINUTE;
 
 /** Days begin on a quarter-hour in every zone, so a quarter belongs to one day whichever zone is in force later. */
-function quarterOf(instant: Date): number {
+export function quarterOf(instant: Date): number {
   return Math.floor(instant.getTime() / QUARTER) * QUARTER;
 }
 

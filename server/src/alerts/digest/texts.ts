@@ -1,0 +1,58 @@
+import type { Locale, Trouble } from '@clickweir/contract';
+
+const en = {
+  subject: (from: string, to: string): string => `Your week with Clickweir: ${from} to ${to}`,
+  adClicks: 'Ad clicks',
+  fakeClicks: 'Fake clicks',
+  weekBefore: 'the week before',
+  fakeSpend: 'Spend on fake clicks',
+  savings: 'Savings',
+  more: (count: string): string => `More domains in the app: ${count}.`,
+  open: 'Open Clickweir',
+  footer: 'You get this summary once a week.',
+  unsubscribe: 'Unsubscribe',
+  askToStop: 'Stop the weekly digest?',
+  stopped: 'You are unsubscribed',
+  canResume: 'You can switch the weekly digest on again in Settings. Alerts in the app are not affected.',
+  troubles: {
+    connectionExpired: 'An ad account needs reconnecting.',
+    trackerQuiet: 'The tracker has gone quiet while Google still reports clicks.',
+    syncFailed: 'Some blocks did not reach Google Ads.',
+    proxyMisconfigured: "Visitors' addresses are hidden by a misconfigured proxy.",
+    fraudSpike: 'Fraud is well above its usual rate.',
+    quotaSpent: 'The Google Ads quota is spent.',
+    unverified: 'The snippet has not reported a visit yet.',
+    notConnected: 'No ad account is connected.',
+    autoBlockOff: 'Auto-block is off.',
+  } satisfies Record<Trouble, string>,
+};
+
+export const digestTexts: Record<Locale, typeof en> = {
+  en,
+  'pt-BR': {
+    subject: (from, to) => `Sua semana no Clickweir: ${from} a ${to}`,
+    adClicks: 'Cliques em anúncios',
+    fakeClicks: 'Cliques falsos',
+    weekBefore: 'na semana anterior',
+    fakeSpend: 'Gasto com cliques falsos',
+    savings: 'Economia',
+    more: (count) => `Outros domínios no app: ${count}.`,
+    open: 'Abrir o Clickweir',
+    footer: 'Você recebe este resumo uma vez por semana.',
+    unsubscribe: 'Cancelar inscrição',
+    askToStop: 'Parar de receber o resumo semanal?',
+    stopped: 'Inscrição cancelada',
+    canResume: 'Você pode reativar o resumo semanal nas configurações. Os alertas do app não mudam.',
+    troubles: {
+      connectionExpired: 'Uma conta de anúncios precisa ser reconectada.',
+      trackerQuiet: 'O rastreador parou de enviar dados, mas o Google ainda registra cliques.',
+      syncFailed: 'Alguns bloqueios não chegaram ao Google Ads.',
+      proxyMisconfigured: 'Um proxy mal configurado está ocultando os endereços dos visitantes.',
+      fraudSpike: 'A fraude está bem acima da taxa habitual.',
+      quotaSpent: 'A cota do Google Ads acabou.',
+      unverified: 'O código ainda não registrou nenhuma visita.',
+      notConnected: 'Nenhuma conta de anúncios está conectada.',
+      autoBlockOff: 'O bloqueio automático está desativado.',
+    },
+  },
+};

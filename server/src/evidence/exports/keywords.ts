@@ -1,0 +1,29 @@
+import type { DaySpan, KeywordStat } from '@clickweir/contract';
+import { chunk, round } from 'lodash-es';
+import type { Parts } from '../../parts';
+import { findAccount } from '../../reports/account';
+import { withKeywordCosts } from '../../reports/keywords';
+import { readList } from '../../totals/lists';
+import { ROWS_PER_READ, type Columns } from './csv';
+
+type PricedKeyword = KeywordStat & { currency: string | null };
+
+export const KEYWORD_COLUMNS: Columns<PricedKeyword> = {
+  keyword: ({ keyword }) => keyword,
+  adClicks: ({ adClicks }) => adClicks,
+  fakeClicks: ({ fakeClicks }) => fakeClicks,
+  fraudRate: ({ fraudRate }) => fraudRate && round(fraudRate, 1),
+  cost: ({ costMicros }) => costMicros && round(costMicros / 1e6, 2),
+  currency: ({ currency }) => currency,
+};
+
+/** The list is bounded, and is read at once: its order shifts as clicks arrive, so pages could repeat a keyword. */
+export async function* keywordPieces(parts: Parts, domainId: string, span: DaySpan): AsyncGenerator<PricedKeyword[]> {
+  const order = { having: 'ad_clicks', sort: 'fakeClicks', descending: true, limit: null } as const;
+  const listed = await readList(parts, { domainId, dimension: 'keyword', span, ...order });
+  const currency = (await findAccount(parts, domainId, 'google'))?.currency ?? null;
+  for (const piece of chunk(listed, ROWS_PER_READ)) {
+    const rows = piece.map(({ row }) => row);
+    yield (await withKeywordCosts(parts, domainId, span, rows)).map((stat) => ({ ...stat, currency }));
+  }
+}

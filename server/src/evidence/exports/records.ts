@@ -1,0 +1,104 @@
+import {
+  boundsOfSpan,
+  FLAGS,
+  reasonTitle,
+  type AnswerKind,
+  type Lead,
+  type LeadAnswer,
+  type Period,
+} from '@clickweir/contract';
+import { Op } from 'sequelize';
+import { blocks, type BlockRow } from '../../blocks/model';
+import { select } from '../../db/sql';
+import type { Parts } from '../../parts';
+import { visitorsTable, type VisitorRow } from '../../visitors/model';
+import { readInPieces, type Columns } from './csv';
+import { say } from './words';
+
+export const VISITOR_COLUMNS: Columns<VisitorRow> = {
+  ip: ({ ip }) => ip,
+  country: ({ country }) => country,
+  city: ({ city }) => city,
+  isp: ({ isp }) => isp,
+  device: ({ deviceType }, locale) => say(deviceType, locale),
+  fingerprint: ({ deviceFingerprint }) => deviceFingerprint,
+  flags: ({ flags }, locale) => FLAGS.flatMap((flag) => (flags[flag] ? say(flag, locale) : [])).join(' | '),
+  riskScore: ({ riskScore }) => riskScore,
+  visits: ({ sessionCount }) => sessionCount,
+  adClicks: ({ adClicks }) => adClicks,
+  fakeClicks: ({ fakeClicks }) => fakeClicks,
+  firstSeen: ({ firstSeen }) => firstSeen,
+  lastSeen: ({ lastSeen }) => lastSeen,
+};
+
+/** By id, which never changes, so that a visitor who returns during the download is neither repeated nor missed. */
+export function visitorPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<VisitorRow[]> {
+  const bounds = period && boundsOfSpan(period, period.timeZone);
+  const cameThen = `and last_seen >= $start and first_seen < $end and (first_seen >= $start or exists (
+    select from sessions s
+     where s.domain_id = $domainId and s.visitor_id = visitors.id and started_at >= $start and started_at < $end
+    offset 0))`;
+  return readInPieces<VisitorRow>((limit, last) =>
+    select(
+      db,
+      `select ${visitorsTable.columns} from visitors
+        where domain_id = $domainId ${last ? 'and id > $after' : ''} ${bounds ? cameThen : ''} order by id limit $limit`,
+      { domainId, limit, after: last?.id, ...bounds },
+    ),
+  );
+}
+
+export const BLOCK_COLUMNS: Columns<BlockRow> = {
+  value: ({ value }) => value,
+  kind: ({ kind }, locale) => say(`${kind}Block`, locale),
+  source: ({ source }, locale) => say(source, locale),
+  syncState: ({ syncState }, locale) => say(syncState, locale),
+  reason: ({ reason }, locale) => reason && reasonTitle(reason, locale),
+  created: ({ createdAt }) => createdAt,
+  ends: ({ expiresAt }) => expiresAt,
+};
+
+export function blockPieces({ db }: Parts, domainId: string): AsyncGenerator<BlockRow[]> {
+  return readInPieces<BlockRow>((limit, last) => {
+    const where = { domainId, ...(last && { value: { [Op.gt]: last.value } }) };
+    return blocks(db).findAll({ where, order: ['value'], limit, raw: true });
+  });
+}
+
+type ExportedLead = Pick<Lead, 'id' | 'formName' | 'answers' | 'fraudScore' | 'label'> & { receivedAt: Date };
+
+const CONTACT_KINDS: AnswerKind[] = ['name', 'email', 'phone'];
+
+function valuesOf(answers: LeadAnswer[], wanted: AnswerKind): string[] {
+  return answers.flatMap(({ kind, values }) => (kind === wanted ? values : []));
+}
+
+export const LEAD_COLUMNS: Columns<ExportedLead> = {
+  received: ({ receivedAt }) => receivedAt,
+  form: ({ formName }) => formName,
+  name: ({ answers }) => valuesOf(answers, 'name').join(' '),
+  email: ({ answers }) => valuesOf(answers, 'email').join(' | '),
+  phone: ({ answers }) => valuesOf(answers, 'phone').join(' | '),
+  fraudScore: ({ fraudScore }) => fraudScore,
+  label: ({ label }, locale) => say(label, locale),
+  otherAnswers: ({ answers }) =>
+    answers
+      .filter(({ kind }) => !CONTACT_KINDS.includes(kind))
+      .map(({ label, values }) => `${label}: ${values.join(', ')}`)
+      .join('\n'),
+};
+
+export function leadPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<ExportedLead[]> {
+  const bounds = period && boundsOfSpan(period, period.timeZone);
+  return readInPieces<ExportedLead>((limit, last) =>
+    select(
+      db,
+      `select id, form_name as "formName", answers, fraud_score as "fraudScore", label, received_at as "receivedAt"
+         from leads
+        where domain_id = $domainId ${bounds ? 'and received_at >= $start and received_at < $end' : ''}
+              ${last ? 'and (received_at, id) < ($at, $id)' : ''}
+        order by received_at desc, id desc limit $limit`,
+      { domainId, limit, at: last?.receivedAt, id: last?.id, ...bounds },
+    ),
+  );
+}
