@@ -8,7 +8,11 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState: () => ({ isOffline: false, isInForeground: AppState.currentState !== 'background' }),
   reducers: {
-    /** From the system's word on the network, and from how each call went. */
+    /** The system's word on the network. */
+    networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
+      state.isOffline = !isConnected;
+    },
+    /** What the latest call found. */
     reachChanged(state, { payload: canReach }: PayloadAction<boolean>) {
       state.isOffline = !canReach;
     },
@@ -17,11 +21,11 @@ export const deviceSlice = createSlice({
     },
   },
 });
-export const { reachChanged, foregroundChanged } = deviceSlice.actions;
+export const { networkChanged, reachChanged, foregroundChanged } = deviceSlice.actions;
 
 /** The network or the user is back, so whatever was waiting should try again. */
 export function isWakeUp(action: Action): boolean {
-  return (reachChanged.match(action) || foregroundChanged.match(action)) && action.payload;
+  return (networkChanged.match(action) || foregroundChanged.match(action)) && action.payload;
 }
 
 export function* watchDevice(): SagaGenerator<void> {
@@ -32,7 +36,7 @@ export function* watchDevice(): SagaGenerator<void> {
     const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
       if (isConnected === null || isConnected === wasConnected) return;
       wasConnected = isConnected;
-      dispatch(reachChanged(isConnected));
+      dispatch(networkChanged(isConnected));
     });
     const appState = AppState.addEventListener('change', (status) => {
       // iOS is "inactive" under a system prompt, with the app still in view.

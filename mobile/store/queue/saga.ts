@@ -18,7 +18,7 @@ import {
 } from './slice';
 
 const FIRST_PAUSE_MS = 1000;
-const LONGEST_PAUSE_MS = 60_000;
+const LONGEST_PAUSE_MS = 30_000;
 // A change that the server itself fails on must not hold up the others for ever.
 const MAX_SERVER_FAULTS = 6;
 const WORTH_RETRYING: Failure['code'][] = [
@@ -86,7 +86,7 @@ export function* queueAndWait(request: QueuedRequest, subject: string): SagaGene
   const { id } = (yield* put(queueChange(request, subject))).payload;
   const isWaiting = ({ queue }: RootState): boolean => queue.waiting.some((change) => change.id === id);
   yield* waitUntil((state) => state.device.isOffline || state.queue.isStalled || !isWaiting(state));
-  if (yield* read(isWaiting)) return { status: 'queued' };
+  if (yield* read((state) => isWaiting(state) || !state.session.user)) return { status: 'queued' };
 
   const refusal = yield* read(({ queue }) => queue.refusals.find(({ change }) => change.id === id));
   if (!refusal) return { status: 'sent' };
