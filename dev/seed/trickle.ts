@@ -1,0 +1,36 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sortBy } from 'lodash-es';
+import { HOUR, SECOND, shift } from '../../server/src/clock';
+import { repeat } from '../../server/src/jobs/repeat';
+import type { Log } from '../../server/src/log';
+import type { Running } from '../../server/src/subject';
+import { postHit } from '../support/hits';
+import { hitsOfVisit, simulateVisits } from '../traffic';
+import { Dice } from '../traffic/dice';
+import { bill } from './billing';
+import type { SeededDomain } from './domain';
+
+// About two a minute, so that a screen left open has something to show.
+const VISITS_PER_DAY = 3000;
+
+/** Keeps simulated visitors coming to a seeded domain, over HTTP and in real time. */
+export function startTrickle(serverUrl: string, log: Log, { domain, account, simulation }: SeededDomain): Running {
+  return repeat(log, 'the trickle of visits', SECOND, async (signal) => {
+    const from = new Date();
+    const seed = Math.floor(from.getTime() / SECOND);
+    const dice = new Dice(seed);
+    const hits = simulateVisits({
+      ...simulation,
+      seed,
+      from,
+      to: shift(from, HOUR),
+      visitsPerDay: VISITS_PER_DAY,
+    }).flatMap((visit) => hitsOfVisit(visit, domain.siteKey).map((arrival, index) => ({ ...arrival, visit, index })));
+    for (const { hit, ip, at, visit, index } of sortBy(hits, 'at')) {
+      await sleep(Math.max(0, at.getTime() - Date.now()), undefined, { signal }).catch(() => undefined);
+      if (signal.aborted) return;
+      if (index === 0) bill(account, visit, dice);
+      await postHit(serverUrl, domain, { ...hit, ip, userAgent: visit.userAgent });
+    }
+  });
+}
