@@ -1,8 +1,11 @@
-import { isSharedByNature } from './address';
+import type { Reason } from '@clickweir/contract';
+import { isDataCentre, isSharedByNature } from './address';
 import type { Evidence } from './evidence';
 import type { History } from './history/history';
-import type { Trails } from './history/keys';
+import type { TrailKind, Trails } from './history/keys';
+import { isSilent } from './outcome';
 import { scoreVisit } from './score';
+import { isProvenAutomated } from './signals/browser';
 import type { AddressKind, Verdict, Visit } from './visit';
 
 export interface Circumstances {
@@ -23,6 +26,20 @@ function kindOfAddress({ allowed, network, sharedNetwork }: Evidence): AddressKi
   if (allowed) return 'allowed';
   if (network.flags.vpn) return 'vpn';
   return sharedNetwork ? 'shared' : null;
+}
+
+const OWN_REPEATS = new Set(['repeat_address', 'repeat_range']);
+
+/** A click that has an explanation of its own is not held against strangers who happen to have the same device. */
+function sparedTrails(evidence: Evidence, reasons: Reason[]): TrailKind[] {
+  const { own, network } = evidence;
+  const isExplained =
+    isProvenAutomated(evidence) ||
+    (isDataCentre(network) && isSilent(own.outcome)) ||
+    reasons.some(({ code }) => OWN_REPEATS.has(code));
+  // A returning device stays in its time zone's trail, since that is where click farms show.
+  if (own.returning) return ['traits', 'disguise'];
+  return isExplained ? ['traits', 'disguise', 'clock'] : [];
 }
 
 /** Scores a visit against its domain's history, and then adds it to that history. */
@@ -58,5 +75,9 @@ export function assess(history: History, visit: Visit, { keys, allowed, unroutab
   // A hostile page could otherwise frame the site again and again to give its viewer a record.
   if (framed || allowed) return { evidence, verdict, isNewClick: false };
   if (baseScore < visit.threshold) history.recordPerson(own, keys);
-  return { evidence, verdict, isNewClick: adClick && history.recordClick(own, keys, verdict) };
+  return {
+    evidence,
+    verdict,
+    isNewClick: adClick && history.recordClick(own, keys, verdict, sparedTrails(evidence, reasons)),
+  };
 }

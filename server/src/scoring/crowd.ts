@@ -1,7 +1,8 @@
 import { isDataCentre } from './address';
 import type { Evidence } from './evidence';
-import { countDistinct } from './signals/statistics';
+import type { Sighting } from './history/trail';
 import { isEngaged, isShallow } from './outcome';
+import { countDistinct } from './signals/statistics';
 
 /** So many people read the site from this address that its clicks cannot be laid at one visitor's door. */
 export function isCrowded({ sharedNetwork, network, trails }: Evidence): boolean {
@@ -10,20 +11,26 @@ export function isCrowded({ sharedNetwork, network, trails }: Evidence): boolean
   return people.length >= 4 && countDistinct(people, 'traits') > 1 && !isDataCentre(network);
 }
 
-/**
- * Whether the address's own traffic shows other people behind it. This asks for less than `isCrowded`, because a
- * block that is too short costs a few clicks, and one that is too long shuts customers out for weeks.
- */
-export function hasBystanders({ network, own, trails }: Evidence): boolean {
-  if (isDataCentre(network)) return false;
-  const { marks, people = [] } = trails.address;
-  const touched = [...people, ...marks.filter(({ outcome }) => outcome === 'brief')];
-  const strangers = touched.filter(({ traits, device }) => traits !== own.traits && device !== own.device);
-  if (countDistinct(strangers, 'device') >= 2) return true;
+function peopleAt({ own, trails: { address } }: Evidence): Sighting[] {
+  const touched = address.marks.filter(({ outcome }) => outcome === 'brief');
+  return [...(address.people ?? []), ...touched].filter(({ device }) => device !== own.device);
+}
 
-  // Identical office computers look like one person's private windows, but they mostly read.
-  const readers = people.filter(({ device }) => device !== own.device).length;
-  const others = marks.filter(({ device }) => device !== own.device);
+/** Two or more people with other kinds of device have used the site from this address. */
+export function hasBystanders(evidence: Evidence): boolean {
+  const strangers = peopleAt(evidence).filter(({ traits }) => traits !== evidence.own.traits);
+  return countDistinct(strangers, 'device') >= 2;
+}
+
+/** Someone has used the site from this address under another device id: a private window, or another person. */
+export function hasCompany(evidence: Evidence): boolean {
+  return peopleAt(evidence).length > 0;
+}
+
+/** Identical office computers look like one person's private windows, but they mostly read. */
+export function looksLikeOffice({ own, trails: { address } }: Evidence): boolean {
+  const readers = (address.people ?? []).filter(({ device }) => device !== own.device).length;
+  const others = address.marks.filter(({ device }) => device !== own.device);
   const reads = Math.max(readers, others.filter(({ outcome }) => isEngaged(outcome)).length);
   return readers >= 3 && 2 * reads >= others.filter(({ outcome }) => isShallow(outcome)).length;
 }
@@ -32,10 +39,15 @@ const COMMON_SHARE = 0.03;
 /** Keeps the first few readers of a new kind of device from making it look common. */
 const SETTLING_READERS = 100;
 
-/** Many of the domain's readers have this kind of device, so two clicks with it are easily two people. */
-export function hasCommonTraits({ trails: { traits }, norm }: Evidence): boolean {
+/** The share of the domain's readers who have this kind of device. */
+export function shareOfTraits({ trails: { traits }, norm }: Evidence): number {
   // Without traits the user agent stands in for them, and that says little.
-  if (!traits) return true;
+  if (!traits) return COMMON_SHARE;
   const { readers = 0, readersBefore = 0 } = traits;
-  return readers / (norm.readers - readersBefore + SETTLING_READERS) >= COMMON_SHARE;
+  return readers / (norm.readers - readersBefore + SETTLING_READERS);
+}
+
+/** Two clicks with this kind of device are easily two people. */
+export function hasCommonTraits(evidence: Evidence): boolean {
+  return shareOfTraits(evidence) >= COMMON_SHARE;
 }

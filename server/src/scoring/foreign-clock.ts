@@ -19,8 +19,10 @@ const answers = new LRUCache<string, boolean>({
 
 /** Whether the device keeps a time that is far from every zone of its address's country. */
 export function hasForeignClock(timeZone: string | undefined, network: NetworkFacts): boolean {
+  // Servers and anonymising browsers keep UTC. People keep their city's zone, even where the two agree.
+  if (timeZone === 'UTC' || timeZone === 'Etc/UTC') return network.country !== null;
   // moment keeps its zones in a plain object, where a made-up name such as "constructor" would find something.
-  if (!timeZone || !/^(UTC$|[A-Z]\w+\/)/.test(timeZone)) return false;
-  if (!network.country || hidesOrigin(network) || network.flags.satellite) return false;
+  if (!timeZone || !/^[A-Z]\w+\//.test(timeZone)) return false;
+  if (!network.country || hidesOrigin(network) || network.flags.satellite || network.flags.relay) return false;
   return answers.memo(network.country + timeZone);
 }

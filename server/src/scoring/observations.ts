@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Hit, PointerReport } from '@clickweir/contract';
-import { unionBy } from 'lodash-es';
+import { sortBy, uniqBy } from 'lodash-es';
 import { judgeBrowser, type BrowserFinding } from './browser';
 
 /** What a session remembers of its hits so that it can be scored again. Absent is unknown. */
@@ -17,6 +17,14 @@ export interface Observations {
   left?: boolean;
 }
 
+const STRENGTHS = ['proof', 'strong', 'weak'];
+
+/** A later hit may bring what turns a weak finding into a strong one. */
+function strongestOfEach(findings: BrowserFinding[]): BrowserFinding[] {
+  const strongestFirst = sortBy(findings, ({ strength }) => STRENGTHS.indexOf(strength));
+  return uniqBy(strongestFirst, 'code');
+}
+
 /** Adds one hit to what is known of its session. */
 export function observe(known: Observations, hit: Hit, headers: IncomingHttpHeaders): Observations {
   const findings = judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers });
@@ -24,7 +32,7 @@ export function observe(known: Observations, hit: Hit, headers: IncomingHttpHead
     hasDeviceId: known.hasDeviceId || (hit.device ? true : undefined),
     traits: known.traits ?? hit.traits,
     timeZone: known.timeZone ?? hit.timeZone,
-    findings: findings.length > 0 ? unionBy(known.findings, findings, 'code') : known.findings,
+    findings: findings.length > 0 ? strongestOfEach([...(known.findings ?? []), ...findings]) : known.findings,
     pointer: (hit.pointer?.moves ?? 0) > (known.pointer?.moves ?? 0) ? hit.pointer : known.pointer,
     framed: known.framed || hit.framed,
     left: known.left || hit.closing,

@@ -1,3 +1,5 @@
 import type { Subject } from '../subject';
+import { scoringHandlers } from './routes';
+import { expireHistory } from './upkeep';
 
-export const scoringSubject: Subject = {};
+export const scoringSubject: Subject = { handlers: scoringHandlers, jobs: [expireHistory] };

@@ -3,6 +3,7 @@ import type { Transaction } from 'sequelize';
 import type { Parts } from '../../parts';
 import type { Assessment } from '../../scoring/assess';
 import type { Lookup } from '../../scoring/lookup';
+import { isEngaged } from '../../scoring/outcome';
 import type { Caller, Visit } from '../../scoring/visit';
 import { saveTerritories } from './save';
 import { isHeldOut, isSharedAddress, offenceOf, paceOf, territoryOf } from './sentence';
@@ -112,7 +113,8 @@ export class Enforcement {
     const { domain, ip } = visit;
     const { evidence, verdict, isNewClick } = assessment;
     const territory = this.territoryOf(visit);
-    if (territory.hasLongBlock(ip) && isSharedAddress(evidence)) territory.shorten(ip, this.now);
+    const isBystander = isEngaged(evidence.own.outcome) && verdict.riskScore < visit.threshold;
+    if (isBystander && territory.hasLongBlock(ip) && isSharedAddress(assessment)) territory.shorten(ip, this.now);
 
     const heldOut = isHeldOut(domain, territory.value);
     const wouldBeExcluded = heldOut && territory.wouldBlock(ip);
@@ -127,9 +129,10 @@ export class Enforcement {
     if (!domain.autoBlock || wouldBeExcluded || territory.isBlocked(ip, 'manual')) return false;
 
     const wasBlocked = territory.isBlocked(ip);
+    const offence = offenceOf(visit, assessment);
     // An offender who was blocked before the holdout began stays blocked.
-    const opening = { heldOut: heldOut && (territory.spell?.heldOut ?? !wasBlocked), ...paceOf(evidence) };
-    territory.convict(offenceOf(visit, assessment), opening);
+    const opening = { heldOut: heldOut && (territory.spell?.heldOut ?? !wasBlocked), ...paceOf(evidence, offence) };
+    territory.convict(offence, opening);
     return !wasBlocked && !opening.heldOut;
   }
 

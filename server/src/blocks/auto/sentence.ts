@@ -1,8 +1,9 @@
-import { DAY, HOUR } from '../../clock';
+import { clamp } from 'lodash-es';
+import { DAY, HOUR, MINUTE, SECOND } from '../../clock';
 import type { NetworkFacts } from '../../network/facts';
 import { isDataCentre, neighbourhoodOf } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
-import { hasBystanders } from '../../scoring/crowd';
+import { hasBystanders, hasCompany, looksLikeOffice } from '../../scoring/crowd';
 import type { Evidence } from '../../scoring/evidence';
 import { hashOf } from '../../scoring/history/keys';
 import { DAY_SECONDS } from '../../scoring/history/trail';
@@ -11,6 +12,9 @@ import type { ProtectedDomain, Visit } from '../../scoring/visit';
 import type { Offence } from './offences';
 
 export const SHARED_BLOCK = HOUR;
+const SHORTEST_BLOCK = 10 * MINUTE;
+const BUSY_CLICKS = 5;
+const BEYOND_DOUBT = 100;
 const HOLDOUT_ONE_IN = 10;
 
 /** The addresses that one offender is taken to command, and within which blocks merge. Home IPv4 ranges never do. */
@@ -23,33 +27,51 @@ export function isHeldOut({ holdout, salt }: ProtectedDomain, territory: string)
   return holdout && hashOf(`${salt} holdout ${territory}`) % HOLDOUT_ONE_IN === 0;
 }
 
-/** Whether a long block would shut out other people too. */
-export function isSharedAddress(evidence: Evidence): boolean {
-  const { network, rules } = evidence;
+/** A script that acts out reading leaves the traces of a crowd, so these reasons discredit them. */
+const ACTED = new Set(['alike_visits', 'clockwork', 'mechanical_pointer']);
+
+/** Whether a long block would shut out other people too. In doubt it would: too short a block costs far less. */
+export function isSharedAddress({ evidence, verdict }: Assessment): boolean {
+  const { network, rules, own, trails } = evidence;
   if (network.shared) return true;
-  if (!network.flags.vpn) return hasBystanders(evidence);
   // Networks that carry VPN exits also rent out plain servers, and a bot on one most likely has it to itself.
-  return !rules.vpnIsFake && (!isProvenAutomated(evidence) || hasBystanders(evidence));
+  if (network.flags.vpn) return !rules.vpnIsFake && (!isProvenAutomated(evidence) || hasBystanders(evidence));
+  if (network.flags.tor || verdict.reasons.some(({ code }) => ACTED.has(code))) return false;
+  if (isDataCentre(network)) {
+    // A person who comes from another data centre each time is using a VPN that the address data does not know.
+    const isPerson = [own, ...(trails.disguise?.marks ?? [])].some(({ outcome }) => outcome === 'brief');
+    return isPerson && !isProvenAutomated(evidence) && verdict.reasons.some(({ code }) => code === 'repeat_hidden');
+  }
+  if (hasBystanders(evidence) || looksLikeOffice(evidence)) return true;
+  return verdict.riskScore < BEYOND_DOUBT && !own.returning && hasCompany(evidence);
 }
 
-export function offenceOf(visit: Visit, { evidence, verdict }: Assessment): Offence {
+/** The busier a shared address, the shorter its block: it should seldom cost even one other person's click. */
+function sharedBlockLength({ own, trails: { address } }: Evidence): number {
+  const others = address.marks.filter(({ traits, returning }) => traits !== own.traits && !returning);
+  const [first] = others;
+  if (!first || others.length < BUSY_CLICKS) return SHARED_BLOCK;
+  const usualGap = ((own.at - first.at) * SECOND) / others.length;
+  return Math.round(clamp(usualGap / 10, SHORTEST_BLOCK, SHARED_BLOCK));
+}
+
+export function offenceOf(visit: Visit, assessment: Assessment): Offence {
   const at = visit.lastHitAt.getTime();
-  const shared = isSharedAddress(evidence);
+  const shared = isSharedAddress(assessment);
   return {
     sessionId: visit.id,
     visitorId: visit.visitorId,
     ip: visit.ip,
-    reason: verdict.reasons[0]?.code ?? null,
+    reason: assessment.verdict.reasons[0]?.code ?? null,
     at,
-    until: at + (shared ? SHARED_BLOCK : visit.domain.blockDays * DAY),
+    until: at + (shared ? sharedBlockLength(assessment.evidence) : visit.domain.blockDays * DAY),
     shared,
   };
 }
 
 /** How often, and over how many days, the offender had already clicked from this territory. */
-export function paceOf(evidence: Evidence): { repeats: number; repeatDays: number } {
-  const { own, trails } = evidence;
+export function paceOf({ own, trails }: Evidence, { shared }: Offence): { repeats: number; repeatDays: number } {
   const { marks } = trails.range ?? trails.address;
-  const its = isSharedAddress(evidence) ? marks.filter(({ device }) => device === own.device) : marks;
+  const its = shared ? marks.filter(({ device }) => device === own.device) : marks;
   return { repeats: its.length, repeatDays: Math.max(0, own.at - (its[0] ?? own).at) / DAY_SECONDS };
 }

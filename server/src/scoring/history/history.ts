@@ -1,4 +1,5 @@
 import { reasonGroup, type Reason } from '@clickweir/contract';
+import { hidesOrigin } from '../address';
 import type { Recollection } from '../evidence';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
@@ -9,6 +10,7 @@ import { MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
 const TAG_VALUES = 100_000;
 const CLICK_TAG_VALUES = 1_000_000_000;
 const MAX_PEOPLE = 6;
+const NO_TRAIL: Trail = { marks: [] };
 /** Trails that unrelated people share. */
 const COHORTS: ReadonlySet<TrailKind> = new Set(['traits', 'disguise', 'clock']);
 /** A full cohort takes one click in this many seconds, so that on a busy site its marks live to see their visits end. */
@@ -36,7 +38,8 @@ export class History {
     const click = hashOf(visit.id) % CLICK_TAG_VALUES;
     const others = (key: number): Trail => {
       const trail = this.trails.get(key);
-      return { ...trail, marks: trail && visit.adClick ? trail.marks.filter((mark) => mark.click !== click) : [] };
+      if (!trail) return NO_TRAIL;
+      return { ...trail, marks: visit.adClick ? trail.marks.filter((mark) => mark.click !== click) : [] };
     };
     const trails = {} as Trails<Trail>;
     for (const [kind, key] of Object.entries(keys)) trails[kind as TrailKind] = others(key);
@@ -46,19 +49,25 @@ export class History {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
       device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
-      traits: (keys.traits ?? hashOf(visit.userAgent ?? '')) % TAG_VALUES,
+      traits: hashOf(`${visit.evidence.traits ?? visit.userAgent} ${visit.evidence.timeZone}`) % TAG_VALUES,
       address: (visit.ip.includes(':') ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
       serial: before?.serial ?? this.norm.clicks,
       outcome: outcomeOf(visit, visit.evidence.left ?? false),
       seconds: visit.durationSec ?? 0,
       returning: before?.returning ?? Boolean(trails.device?.marks.length),
+      hidden: hidesOrigin(visit.network),
       sampled: before?.sampled ?? false,
     };
     return { own, trails, norm: this.norm };
   }
 
-  /** Notes an ad click, or how it has gone on. Tells whether it is new. */
-  recordClick(own: Mark, keys: Trails<number>, verdict: { reasons: Reason[]; fake: boolean }): boolean {
+  /** Notes an ad click, or how it has gone on, in all its trails but the `spared`. Tells whether it is new. */
+  recordClick(
+    own: Mark,
+    keys: Trails<number>,
+    verdict: { reasons: Reason[]; fake: boolean },
+    spared: TrailKind[],
+  ): boolean {
     const before = this.markOf(own.click, keys);
     const { marks } = this.trail(keys.address);
     const wasPushedOut = !before && marks.length >= MAX_MARKS && own.at < (marks[0]?.at ?? 0);
@@ -73,8 +82,9 @@ export class History {
     if (beganReading && !verdict.fake) this.countReader(keys);
     this.normChanged = true;
 
-    for (const [kind, key] of Object.entries(keys)) {
-      if (!(COHORTS.has(kind as TrailKind) && isTooSoon(this.trail(key), own))) putMark(this.edit(key), own);
+    for (const [kind, key] of Object.entries(keys) as [TrailKind, number][]) {
+      if (spared.includes(kind)) this.dropMark(key, own);
+      else if (!(COHORTS.has(kind) && isTooSoon(this.trail(key), own))) putMark(this.edit(key), own);
     }
     return isNew;
   }
@@ -100,6 +110,11 @@ export class History {
     const trail = this.trails.get(key) ?? { marks: [] };
     this.trails.set(key, trail);
     return trail;
+  }
+
+  private dropMark(key: number, own: Mark): void {
+    const index = this.trail(key).marks.findLastIndex(({ click }) => click === own.click);
+    if (index >= 0) this.edit(key).marks.splice(index, 1);
   }
 
   private markOf(click: number, { address, device }: Trails<number>): Mark | undefined {

@@ -13,7 +13,7 @@ export interface Trails<Item> {
   range?: Item;
   /** Its kind of device, from any address. */
   traits?: Item;
-  /** Its kind of device, among clicks that hide where they come from. */
+  /** Its kind of device and its time zone, among clicks that hide where they come from. */
   disguise?: Item;
   /** Its time zone, among clicks whose clock is foreign. */
   clock?: Item;
@@ -44,7 +44,8 @@ export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Cal
   if (hasDeviceId) keys.device = trailKey(domain.id, 'device', deviceFingerprint);
   if (isDataCentre(network)) keys.range = trailKey(domain.id, 'range', rentedRangeOf(ip));
   if (traits) keys.traits = trailKey(domain.id, 'traits', traits);
-  if (traits && (foreignClock || hidesOrigin(network))) keys.disguise = trailKey(domain.id, 'disguise', traits);
+  if (traits && (foreignClock || hidesOrigin(network)))
+    keys.disguise = trailKey(domain.id, 'disguise', `${traits} ${timeZone}`);
   if (timeZone && foreignClock) keys.clock = trailKey(domain.id, 'clock', timeZone);
   return keys;
 }

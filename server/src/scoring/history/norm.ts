@@ -23,7 +23,7 @@ const PRIOR_VISITS = 30;
 const TYPICAL: Record<KnownOutcome, number> = { blank: 0.15, idle: 0.05, brief: 0.2, read: 0.57, converted: 0.03 };
 const TYPICAL_BAND_SHARE = 0.07;
 /** However rare something has been, it is never taken as rarer than this. */
-const LEAST_SHARE = 0.03;
+const LEAST_SHARE = 0.01;
 
 export function emptyNorm(): Norm {
   const outcomes = { blank: 0, idle: 0, brief: 0, read: 0, converted: 0 };

@@ -11,6 +11,7 @@ export const MAX_MARKS = 24;
 export interface Sighting {
   at: number;
   device: number;
+  /** Of the kind of device together with its time zone. */
   traits: number;
 }
 
@@ -24,6 +25,8 @@ export interface Mark extends Sighting {
   seconds: number;
   /** Its device had clicked before. */
   returning: boolean;
+  /** It came through a VPN, a proxy, Tor or a server. */
+  hidden: boolean;
   /** It counts towards the domain's norm. */
   sampled: boolean;
 }
@@ -42,6 +45,7 @@ export interface Trail {
   forgivenAt?: number;
 }
 
+const [RETURNING, HIDDEN, SAMPLED] = [1, 2, 4];
 type PackedMark = [number, number, number, number, number, number, number, number, number, number];
 export type PackedTrail = Omit<Trail, 'marks'> & { marks: PackedMark[] };
 
@@ -49,35 +53,18 @@ export function toSeconds(instant: Date): number {
   return Math.floor(instant.getTime() / 1000);
 }
 
-function packMark({
-  at,
-  click,
-  device,
-  traits,
-  address,
-  serial,
-  outcome,
-  seconds,
-  returning,
-  sampled,
-}: Mark): PackedMark {
-  return [at, click, device, traits, address, serial, OUTCOMES.indexOf(outcome), seconds, +returning, +sampled];
+function packMark(mark: Mark): PackedMark {
+  const { at, click, device, traits, address, serial, outcome, seconds } = mark;
+  const flags = (mark.returning ? RETURNING : 0) | (mark.hidden ? HIDDEN : 0) | (mark.sampled ? SAMPLED : 0);
+  return [at, click, device, traits, address, serial, OUTCOMES.indexOf(outcome), seconds, flags];
 }
 
-function unpackMark([
-  at,
-  click,
-  device,
-  traits,
-  address,
-  serial,
-  index,
-  seconds,
-  returning,
-  sampled,
-]: PackedMark): Mark {
+function unpackMark([at, click, device, traits, address, serial, index, seconds, flags]: PackedMark): Mark {
   const outcome = OUTCOMES[index] ?? 'unknown';
-  return { at, click, device, traits, address, serial, outcome, seconds, returning: !!returning, sampled: !!sampled };
+  const returning = Boolean(flags & RETURNING);
+  const hidden = Boolean(flags & HIDDEN);
+  const sampled = Boolean(flags & SAMPLED);
+  return { at, click, device, traits, address, serial, outcome, seconds, returning, hidden, sampled };
 }
 
 export function packTrail(trail: Trail): PackedTrail {

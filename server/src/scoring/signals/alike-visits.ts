@@ -38,7 +38,8 @@ function likeness({ own, norm }: Evidence, trail: Trail | undefined, doubt: numb
 export const alikeVisits: Signal = (evidence) => {
   if (evidence.own.outcome !== 'read') return null;
   const { device, address, range, traits, disguise, clock } = evidence.trails;
-  const cohorts = isForgiven(evidence) ? [] : [range, traits, disguise, clock];
+  // Travellers share a far time zone with whoever else is there, so it speaks only against a device that returns.
+  const cohorts = isForgiven(evidence) ? [] : [range, traits, disguise, evidence.own.returning ? clock : undefined];
   return strongest([
     // One person has habits, so more is asked of a single device.
     likeness(evidence, device, 8),

@@ -1,10 +1,13 @@
+import { clamp } from 'lodash-es';
 import { reason, type Signal } from '../evidence';
+import { usualShare } from '../history/norm';
 
 /** What this visit did. A visit whose end is unknown gets nothing either way. */
-export const conduct: Signal = ({ own: { outcome, seconds } }) => {
+export const conduct: Signal = ({ own: { outcome, seconds }, norm }) => {
   switch (outcome) {
     case 'idle':
-      return reason('no_input', 30, { seconds });
+      // On a page that shows a phone number or a video, many people need touch nothing.
+      return reason('no_input', clamp(-10 * Math.log(usualShare(norm, 'idle')), 15, 45), { seconds });
     case 'blank':
       return reason('no_input', 24, { seconds });
     case 'brief':

@@ -4,7 +4,7 @@
  */
 import { clamp } from 'lodash-es';
 import { lineOf } from '../address';
-import { hasCommonTraits, isCrowded } from '../crowd';
+import { hasCommonTraits, isCrowded, shareOfTraits } from '../crowd';
 import { graded, type Evidence, type Signal } from '../evidence';
 import { rentedRangeOf } from '../history/keys';
 import { usualBounceShare } from '../history/norm';
@@ -16,17 +16,20 @@ import { countDistinct } from './statistics';
 type Weights = Record<Outcome, number>;
 
 // The less sure it is that a click was the same person's, the less a bounce counts and the more reading does.
-const SAME_DEVICE: Weights = { blank: 26, idle: 26, brief: 26, unknown: 9, read: -12, converted: -12 };
-const SAME_TRAITS: Weights = { blank: 20, idle: 22, brief: 19, unknown: 6, read: -30, converted: -60 };
+const SAME_DEVICE: Weights = { blank: 36, idle: 36, brief: 36, unknown: 9, read: -14, converted: -14 };
+const SAME_TRAITS: Weights = { blank: 26, idle: 28, brief: 24, unknown: 6, read: -35, converted: -60 };
 const STRANGER: Weights = { blank: 14, idle: 20, brief: 8, unknown: 3, read: -35, converted: -60 };
 const NEIGHBOUR: Weights = { blank: 20, idle: 26, brief: 4, unknown: 9, read: -25, converted: -60 };
 
 const SOON_AFTER_POINTS = 14;
-const COMMON_TRAITS_POINTS = -12;
+/** Back within the hour with both a new device id and a new address. */
+const COVERING_TRACKS_POINTS = 27;
+/** Taken off for each doubling of how common the traits are. */
+const COMMON_TRAITS_POINTS = 6;
 const FADES_AFTER = 14 * DAY_SECONDS;
 const FUMBLE = { seconds: 20, taps: 3 };
 /** Where more visitors than this bounce, a bounce says less. */
-const TYPICAL_BOUNCE_SHARE = 0.45;
+const TYPICAL_BOUNCE_SHARE = 0.4;
 
 /** Two or three taps within seconds are one attempt to open the page, and only the last of them counts. */
 function withoutFumbles(marks: Mark[], own: Mark): Mark[] {
@@ -53,14 +56,19 @@ function addUp({ own, norm }: Evidence, marks: Mark[], strangers: Weights): numb
   return points;
 }
 
-/** Whether look-alike clicks under other device ids are one person in private windows, or several people. */
+/** Whether look-alike bounces under other device ids are one person in private windows, or several people. */
 function sameHandPoints(evidence: Evidence, marks: Mark[]): number {
   const { own } = evidence;
-  const twins = marks.filter((mark) => mark.traits === own.traits && mark.device !== own.device);
-  const times = twins.filter(({ outcome }) => isShallow(outcome)).map(({ at }) => at);
-  if (times.length === 0) return 0;
-  const cameSoonAfter = times.some((at, index) => Math.abs((times[index + 1] ?? own.at) - at) <= HOUR_SECONDS);
-  return (cameSoonAfter ? SOON_AFTER_POINTS : 0) + (hasCommonTraits(evidence) ? COMMON_TRAITS_POINTS : 0);
+  const twins = marks.filter(
+    (mark) => mark.traits === own.traits && mark.device !== own.device && isShallow(mark.outcome),
+  );
+  if (twins.length === 0) return 0;
+  const links = twins.map((mark, index) => {
+    const next = twins[index + 1] ?? own;
+    if (Math.abs(next.at - mark.at) > HOUR_SECONDS) return 0;
+    return next.address === mark.address ? SOON_AFTER_POINTS : COVERING_TRACKS_POINTS;
+  });
+  return Math.max(...links) - COMMON_TRAITS_POINTS * Math.log2(1 + 100 * shareOfTraits(evidence));
 }
 
 export const repeatsByDevice: Signal = (evidence) => {
@@ -93,11 +101,11 @@ export const repeatsByRange: Signal = (evidence) => {
 };
 
 /** With no address in common, the first look-alike is put down to chance. */
-const CHANCE_POINTS = -20;
+const CHANCE_POINTS = -21;
 
 export const repeatsInDisguise: Signal = (evidence) => {
   const marks = evidence.trails.disguise?.marks ?? [];
   if (marks.length === 0 || isForgiven(evidence)) return null;
   const points = addUp(evidence, marks, SAME_TRAITS) + sameHandPoints(evidence, marks) + CHANCE_POINTS;
-  return graded('repeat_hidden', points, 75, () => ({ clicks: marks.length + 1 }));
+  return graded('repeat_hidden', points, hasCommonTraits(evidence) ? 50 : 75, () => ({ clicks: marks.length + 1 }));
 };

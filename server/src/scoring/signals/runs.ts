@@ -71,7 +71,10 @@ function doubtFrom(readers = 0): number {
 /** Rare traits on many addresses: one machine behind a network of home proxies. */
 export const rotatingAddresses: Signal = (evidence) => {
   const { traits } = evidence.trails;
-  const run = traits && findRun(evidence, firstClicks(traits.marks), doubtFrom(traits.readers));
+  if (!traits) return null;
+  // Someone who hops between VPNs keeps their clock, so their run is not held against other time zones.
+  const marks = traits.marks.filter((mark) => !mark.hidden || mark.traits === evidence.own.traits);
+  const run = findRun(evidence, marks, doubtFrom(traits.readers));
   if (!run) return null;
   const addresses = countDistinct(run.marks, 'address');
   return addresses < SHORTEST_RUN ? null : graded('rotating_addresses', run.points, MOST_POINTS, () => ({ addresses }));
@@ -79,7 +82,7 @@ export const rotatingAddresses: Signal = (evidence) => {
 
 export const runInTimeZone: Signal = (evidence) => {
   const { clock } = evidence.trails;
-  const run = clock && findRun(evidence, firstClicks(clock.marks), doubtFrom(clock.readers));
+  const run = clock && findRun(evidence, uniqBy(clock.marks, 'traits'), doubtFrom(clock.readers));
   if (!run) return null;
   return graded('click_farm', run.points, MOST_POINTS, () => ({ devices: countDistinct(run.marks, 'device') }));
 };

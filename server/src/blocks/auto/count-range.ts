@@ -1,0 +1,31 @@
+import type { Between } from '@clickweir/contract';
+
+/** What a random sample of offenders did. */
+export interface Sample {
+  returns: number;
+  /** The sum of each one's returns squared, and the most that any one had. */
+  squares: number;
+  most: number;
+}
+
+/** The normal deviate that leaves 5% on each side. */
+const DEVIATE = 1.645;
+
+/** A quantile of the gamma distribution with this mean and variance, by Wilson and Hilferty's approximation. */
+function gammaQuantile(mean: number, variance: number, deviate: number): number {
+  if (mean === 0) return 0;
+  const spread = variance / (9 * mean ** 2);
+  return mean * Math.max(0, 1 - spread + deviate * Math.sqrt(spread)) ** 3;
+}
+
+/**
+ * A 90% range for the returns of `scale` times as many offenders. A few of them make most of the clicks and a sample
+ * easily misses those, so the upper end allows for one more like the busiest seen.
+ */
+export function rangeOfReturns({ returns, squares, most }: Sample, scale: number): Between {
+  const missed = Math.max(1, most);
+  return {
+    low: Math.floor(scale * gammaQuantile(returns, squares, -DEVIATE)),
+    high: Math.ceil(scale * gammaQuantile(returns + missed, squares + missed ** 2, DEVIATE)),
+  };
+}

@@ -1,0 +1,105 @@
+import {
+  listDays,
+  spanOfRange,
+  startOfDay,
+  type Platform,
+  type Rehearsal,
+  type RehearsalOutcome,
+} from '@clickweir/contract';
+import { sumBy } from 'lodash-es';
+import type { UserRow } from '../accounts/model';
+import { HOUR, shift } from '../clock';
+import { select, type Bind } from '../db/sql';
+import type { DomainRow } from '../domains/model';
+import type { Parts } from '../parts';
+import { isInPlan, listAccounts } from '../reports/account';
+import { loadPrices } from '../reports/prices';
+
+export type Policy = Pick<DomainRow, 'fraudThreshold' | 'rules'>;
+type PolicyName = 'current' | 'proposed';
+
+/** One campaign's clicks on one day, which is counted from 1. */
+interface Tally extends Record<PolicyName | `${PolicyName}Buyers` | 'adClicks' | 'buyers', number> {
+  day: number;
+  platform: Platform;
+  campaignId: string | null;
+}
+
+/** SQL for whether a policy flags a stored click, with the values that it needs. */
+function flaggedBy(name: PolicyName, { fraudThreshold, rules }: Policy): { sql: string; bind: Bind } {
+  const tests = [`coalesce(base_score, risk_score) >= $${name}Threshold`];
+  if (rules.countries) tests.push(`country <> all($${name}Countries::text[])`);
+  if (rules.vpnIsFake) tests.push(`address_kind = 'vpn'`);
+  if (rules.clickLimit) {
+    const isOverLimit = (window: string): string =>
+      `lag(started_at, $${name}Clicks::integer) over ${window} > started_at - $${name}Period::interval`;
+    tests.push(isOverLimit('device'), `address_kind is null and ${isOverLimit('line')}`);
+  }
+  return {
+    sql: `address_kind is distinct from 'allowed' and (${tests.join(' or ')})`,
+    bind: {
+      [`${name}Threshold`]: fraudThreshold,
+      [`${name}Countries`]: rules.countries,
+      [`${name}Clicks`]: rules.clickLimit?.clicks,
+      [`${name}Period`]: `${rules.clickLimit?.hours} hours`,
+    },
+  };
+}
+
+function tallyClicks({ db }: Parts, domain: DomainRow, proposal: Policy, dayStarts: Date[]): Promise<Tally[]> {
+  const [current, proposed] = [flaggedBy('current', domain), flaggedBy('proposed', proposal)];
+  // A click early in the period may be over a limit because of clicks before it.
+  const hoursBefore = Math.max(domain.rules.clickLimit?.hours ?? 0, proposal.rules.clickLimit?.hours ?? 0);
+  const since = shift(dayStarts[0] as Date, -hoursBefore * HOUR);
+  return select(
+    db,
+    `select day, platform, campaign_id as "campaignId",
+            count(*) as "adClicks", count(*) filter (where converted) as buyers,
+            count(*) filter (where now) as current, count(*) filter (where now and converted) as "currentBuyers",
+            count(*) filter (where next) as proposed, count(*) filter (where next and converted) as "proposedBuyers"
+       from (select width_bucket(started_at, $dayStarts::timestamptz[]) as day, platform, campaign_id, converted,
+                    ${current.sql} as now, ${proposed.sql} as next
+               from sessions
+              where domain_id = $domainId and started_at >= $since and ad_click
+             window device as (partition by device_fingerprint order by started_at),
+                    line as (partition by set_masklen(ip::cidr, least(masklen(ip), 64)) order by started_at)) clicks
+      where day > 0
+      group by 1, 2, 3`,
+    { domainId: domain.id, since, dayStarts, ...current.bind, ...proposed.bind },
+  );
+}
+
+/** Judges the last 30 days' clicks by the saved policy and by a proposed one, from their stored scores. */
+export async function rehearse(parts: Parts, user: UserRow, domain: DomainRow, proposal: Policy): Promise<Rehearsal> {
+  const span = spanOfRange('30d', parts.clock.now(), domain.reportTimeZone);
+  const days = listDays(span);
+  const dayStarts = days.map((day) => startOfDay(day, domain.reportTimeZone));
+  const tallies = await tallyClicks(parts, domain, proposal, dayStarts);
+  const accounts = (await listAccounts(parts, [domain.id])).filter((account) => isInPlan(account, user.plan));
+  const priceLists = await Promise.all(
+    accounts.map(async (account) => ({
+      ...account,
+      priceOf: await loadPrices(parts, domain.id, account.platform, span),
+    })),
+  );
+
+  const outcomeOf = (name: PolicyName): RehearsalOutcome => {
+    const costs = new Map<string, number>();
+    for (const { platform, currency, priceOf } of priceLists) {
+      const costOf = (tally: Tally): number =>
+        tally.platform === platform ? tally[name] * (priceOf(days[tally.day - 1] ?? '', tally.campaignId) ?? 0) : 0;
+      if (currency) costs.set(currency, (costs.get(currency) ?? 0) + sumBy(tallies, costOf));
+    }
+    return {
+      flaggedClicks: sumBy(tallies, name),
+      buyersCaught: sumBy(tallies, `${name}Buyers`),
+      costs: [...costs].map(([currency, micros]) => ({ currency, micros })),
+    };
+  };
+  return {
+    adClicks: sumBy(tallies, 'adClicks'),
+    buyers: sumBy(tallies, 'buyers'),
+    current: outcomeOf('current'),
+    proposed: outcomeOf('proposed'),
+  };
+}

@@ -1,0 +1,12 @@
+import { estimateAvoidedSpend } from '../blocks/auto/avoided-spend';
+import { handle } from '../http/handler';
+import { rehearse } from './rehearsal';
+
+export const scoringHandlers = [
+  handle('rehearse', (parts, { user, domain, body }) => {
+    const { fraudThreshold = domain.fraudThreshold, rules = domain.rules } = body;
+    return rehearse(parts, user, domain, { fraudThreshold, rules });
+  }),
+
+  handle('getAvoidedSpend', (parts, { domain, query }) => estimateAvoidedSpend(parts, domain, query.range)),
+];

@@ -1,0 +1,59 @@
+import { blocksFor, trimOffences, type Offence } from '../../src/blocks/auto/offences';
+import { offenceOf, territoryOf } from '../../src/blocks/auto/sentence';
+import { NO_RULES } from '../../src/domains/model';
+import { createNetworkDirectory } from '../../src/network/directory';
+import { assess } from '../../src/scoring/assess';
+import { History } from '../../src/scoring/history/history';
+import { keysOf } from '../../src/scoring/history/keys';
+import type { SimulatedVisit } from '../../../dev/traffic';
+
+const directory = createNetworkDirectory();
+const domain = { id: 'domain', salt: 'salt', autoBlock: true, blockDays: 30, rules: NO_RULES, holdout: false };
+const WEBDRIVER = [{ code: 'webdriver', strength: 'proof', params: {} }];
+
+/** The scorer and the block rules without the collector or a database, for weeks of traffic in a second. */
+export function playInMemory(visits: SimulatedVisit[]) {
+  const history = new History();
+  const offences = new Map<string, Offence[]>();
+  const rows = visits
+    .filter(({ billed }) => billed)
+    .map((visit) => ({ ...visit, adClick: true, excluded: false, fake: false, reasons: [] }));
+  const events = rows.flatMap((row) => [
+    { row, ended: false, time: Date.parse(row.at) },
+    { row, ended: true, time: Date.parse(row.at) + 1000 * (row.seconds ?? 0) },
+  ]);
+
+  for (const { row, ended, time } of events.sort((a, b) => a.time - b.time)) {
+    const { id, ip, userAgent, traits, timeZone } = row;
+    const network = directory.lookup(ip, userAgent);
+    const territory = territoryOf(ip, network);
+    const standing = (offences.get(territory) ?? []).filter(({ until }) => until > time);
+    const blocks = blocksFor(standing, territory === ip ? null : territory);
+    if (!ended) row.excluded = !row.url.includes('fbclid') && (blocks.has(ip) || blocks.has(territory));
+    if (row.excluded) continue;
+
+    const visit = {
+      id,
+      visitorId: id,
+      domain,
+      ip,
+      userAgent,
+      network,
+      deviceFingerprint: row.browser,
+      adClick: true,
+      threshold: 70,
+      startedAt: new Date(row.at),
+      lastHitAt: new Date(time),
+      pageViews: row.pages,
+      converted: ended && row.converted,
+      durationSec: ended ? row.seconds : null,
+      interactions: ended ? row.interactions : null,
+      evidence: { hasDeviceId: true, traits, timeZone, left: ended, findings: row.automated ? WEBDRIVER : [] },
+    };
+    const assessment = assess(history, visit, { keys: keysOf(visit), allowed: false, unroutable: false });
+    Object.assign(row, assessment.verdict);
+    const others = standing.filter(({ sessionId }) => sessionId !== id);
+    offences.set(territory, trimOffences(row.fake ? [...others, offenceOf(visit, assessment)] : others));
+  }
+  return rows;
+}
