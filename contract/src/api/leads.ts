@@ -5,7 +5,6 @@ import { MetaId } from './meta';
 
 /** From this score on, a lead is shown as likely fake. */
 export const LIKELY_FAKE_LEAD = 70;
-export const SUSPECT_LEAD = 40;
 
 export const LEAD_LABELS = ['unreviewed', 'real', 'fake'] as const;
 export const LeadLabel = Type.Enum(LEAD_LABELS);

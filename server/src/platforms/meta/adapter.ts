@@ -1,5 +1,4 @@
 import { canonicalTimeZone, type AdAccount } from '@clickweir/contract';
-import { DAY, shift } from '../../clock';
 import type { PlatformAdapter } from '../../connections/platform';
 import { ApiError } from '../../http/problem';
 import { enqueue } from '../../jobs/job';
@@ -12,9 +11,6 @@ import { clientOf, findLink, hasLiveToken, personGraph, updateSetup, whileUserWa
 import { adSets, pages, setups } from './model';
 import { choosePages, refreshMetaPages } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
-
-/** Deleting must end even if Meta never answers. A day of paced edits clears about 3,000 ad sets. */
-const CLEAN_UP_FOR = DAY;
 
 /** An account that is behind with a payment or under review still has figures, and will run again. */
 function stateOf({ account_status: status }: Account): AdAccount['state'] {
@@ -71,8 +67,7 @@ export const metaAdapter: PlatformAdapter = {
 
   async release(parts, { id: connectionId }) {
     const link = await findLink(parts, { connectionId });
-    const since = link?.connection.disconnectingSince;
-    if (!link || (since && since < shift(parts.clock.now(), -CLEAN_UP_FOR))) return true;
+    if (!link) return true;
     const { connection, setup } = link;
 
     const isWithdrawn = setup.protectionState === 'off' || !hasLiveToken(connection);

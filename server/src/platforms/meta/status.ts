@@ -17,7 +17,7 @@ export async function requireLink(parts: Parts, domainId: string): Promise<Link>
 async function protectionOf({ db, clock }: Parts, { setup, connection }: Link): Promise<MetaProtection> {
   const { connectionId, pixelId, pixelName, eventsMessage, pausedUntil } = setup;
   const counts = { refused: 0, removed: 0, removing: 0, pending: 0, protected: 0 };
-  for (const { state, count } of await adSets(db).count({ where: { connectionId }, group: 'state' }))
+  for (const { state, count } of await adSets(db).count({ where: { connectionId }, group: ['state'] }))
     counts[state as AdSetState] = count;
   const sql = 'select count(sent_at) from meta_exclusions where connection_id = $connectionId';
   const [sent] = await select<{ count: number }>(db, sql, { connectionId });
