@@ -49,7 +49,10 @@ const ADD_CAMPAIGN_DAYS = `
          (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros, invalid_clicks)
   select $domainId, $platform, given.*
     from json_to_recordset($rows) as given (day date, "campaignId" text, clicks bigint, impressions bigint,
-                                            conversions numeric, "costMicros" bigint, "invalidClicks" bigint)`;
+                                            conversions numeric, "costMicros" bigint, "invalidClicks" bigint)
+      on conflict (domain_id, platform, day, campaign_id) do update
+     set clicks = excluded.clicks, impressions = excluded.impressions, conversions = excluded.conversions,
+         cost_micros = excluded.cost_micros, invalid_clicks = excluded.invalid_clicks`;
 
 const ADD_KEYWORD_DAYS = `
   insert into keyword_days (domain_id, keyword, day, campaign_id, clicks, cost_micros)
@@ -78,7 +81,10 @@ export function storeFigures({ db, clock }: Parts, connection: ConnectionRow, fi
     const theseDays = 'domain_id = $domainId and day between $from and $to';
 
     await write(SAVE_CAMPAIGNS, campaigns);
-    await execute(db, `delete from metric_days where ${theseDays} and platform = $platform`, bind, transaction);
+    // Google leaves out a day that was restated to nothing. Meta leaves out the real days of archived campaigns.
+    if (platform === 'google') {
+      await execute(db, `delete from metric_days where ${theseDays} and platform = $platform`, bind, transaction);
+    }
     await write(ADD_CAMPAIGN_DAYS, campaignDays.filter(inSpan));
     if (keywordDays) {
       await execute(db, `delete from keyword_days where ${theseDays}`, bind, transaction);

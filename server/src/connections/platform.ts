@@ -48,7 +48,7 @@ export interface PlatformAdapter {
   leaveAccount?(parts: Parts, connection: ConnectionRow): Promise<void>;
   /** Queues the platform's work. Runs under the domain's lock after every claim and every choice of account. */
   activate(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void>;
-  /** What `release` could not take off the platform if it ran now. Makes no outside call. */
+  /** What `release` could not take off the platform if it ran now. */
   findLeftBehind(parts: Parts, connection: ConnectionRow): Promise<string[]>;
   /**
    * Takes our entries off the platform, once `disconnectingSince` is set. It is called again until it gives true:
