@@ -9,7 +9,7 @@ import { asKeywordRow } from './keywords';
 import { settledPeriod } from './period';
 import { readSeries } from './series';
 
-const TOP_FRAUD = { having: 'fake_clicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
+const TOP_FRAUD = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
 
 export const dashboardHandler = handle('getDashboard', async (parts, { user, domain, query }) => {
   const [period, account] = await Promise.all([

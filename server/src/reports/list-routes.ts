@@ -35,7 +35,7 @@ export const listHandlers = [
   handle('listKeywords', async (parts, { domain, query: { sort = 'fakeClicks', q, ...query } }) => {
     const { period, page } = await readPage(parts, domain, query, {
       dimension: 'keyword',
-      having: 'ad_clicks',
+      having: 'adClicks',
       sort: sort === 'keyword' ? 'value' : sort,
       containing: q?.trim().toLowerCase(),
     });
@@ -47,7 +47,7 @@ export const listHandlers = [
   }),
 
   handle('listBreakdown', async (parts, { domain, query: { by, sort = 'fakeClicks', ...query } }) => {
-    return (await readPage(parts, domain, query, { dimension: by, having: 'ad_clicks', sort })).page;
+    return (await readPage(parts, domain, query, { dimension: by, having: 'adClicks', sort })).page;
   }),
 
   handle('listUtm', async (parts, { domain, query: { by = 'source', sort = 'visits', ...query } }) => {

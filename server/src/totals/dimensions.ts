@@ -34,7 +34,7 @@ export const DIMENSIONS = {
 export type Dimension = keyof typeof DIMENSIONS;
 export const DIMENSION_NAMES = Object.keys(DIMENSIONS) as Dimension[];
 
-/** Each column of `daily_totals`, and which sessions it counts. */
+/** Each column of `daily_totals`, and which sessions it counts. The running sums take the first three. */
 const MEASURES = {
   visits: 'true',
   ad_clicks: 'ad_click',
@@ -45,7 +45,7 @@ const MEASURES = {
 };
 
 /** A piece of SQL for each measure, joined by commas. */
-export function eachMeasure(write: (column: string) => string = String): string {
+export function eachMeasure(write: (column: string, index: number) => string = String): string {
   return Object.keys(MEASURES).map(write).join(', ');
 }
 

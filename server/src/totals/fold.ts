@@ -42,7 +42,7 @@ async function foldBatch(totals: HeldTotals, recordedBy: Date): Promise<boolean>
   const { start, end } = boundsOfSpan({ from: day, to: day }, timeZone);
   const { rebuild } = state;
   const since = rebuild?.day === day && rebuild.step !== 'seek' ? (rebuild.countedUntil ?? start) : end;
-  await addToTotals(totals, day, TAKE_OLDEST, { since });
+  await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
   return quarters.some(({ quarter }) => quarter >= end) || sumBy(quarters, 'size') > ENTRIES_PER_FOLD;
 }
 

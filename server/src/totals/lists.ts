@@ -1,11 +1,14 @@
 import { percentage, type BreakdownRow, type BreakdownSort, type DaySpan } from '@clickweir/contract';
+import { range } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import type { Dimension } from './dimensions';
-import { totalBetween, type RunningColumn } from './running-sums';
+import { firstInOrder } from './first-in-order';
+import { COUNTS_PER_SLOT, readSlotTotals, SUMMED } from './running-sums';
 
-export const ListPosition = Type.Tuple([Type.Number(), Type.Number(), Type.String()]);
+/** A row's two sort keys and its slot. Its value could be too long for a cursor. */
+export const ListPosition = Type.Tuple([Type.Number(), Type.Number(), Type.Integer({ minimum: 0, maximum: 1e9 })]);
 export type ListPosition = Static<typeof ListPosition>;
 
 export interface ListRequest {
@@ -14,54 +17,88 @@ export interface ListRequest {
   /** Within the last 31 days. */
   span: DaySpan;
   /** Values with none of these in the span are left out. */
-  having: RunningColumn;
+  having: keyof typeof SUMMED;
   sort: BreakdownSort;
   descending: boolean;
-  limit: number | null;
+  limit: number;
   after?: ListPosition;
   containing?: string;
 }
 
-const total = (column: RunningColumn): string => totalBetween(column, '$from::date', '$to::date');
+type SlotKey = (slot: number) => number;
+type Named = { slot: number; value: string };
 
-/** What each sort goes by, and what settles its ties before the value does. */
-const SORT_KEYS: Record<BreakdownSort, [string, string]> = {
-  fakeClicks: [total('fake_clicks'), total('ad_clicks')],
-  fraudRate: [`${total('fake_clicks')}::float8 / greatest(${total('ad_clicks')}, 1)`, total('ad_clicks')],
-  adClicks: [total('ad_clicks'), '0'],
-  visits: [total('visits'), '0'],
-  value: ['0', '0'],
-};
+const VALUES = 'from list_values where domain_id = $domainId and dimension = $dimension';
+
+function selectValues<Row extends object>({ db }: Parts, list: ListRequest, sql: string, bind: object): Promise<Row[]> {
+  return select(db, sql, { ...bind, domainId: list.domainId, dimension: list.dimension });
+}
+
+async function findSlots(parts: Parts, list: ListRequest, containing: string): Promise<number[]> {
+  const sql = `select json_agg(slot) as slots ${VALUES} and strpos(value, $containing) > 0`;
+  return (await selectValues<{ slots: number[] | null }>(parts, list, sql, { containing }))[0]?.slots ?? [];
+}
+
+function pageByName(parts: Parts, list: ListRequest, slots: number[], slotCount: number): Promise<Named[]> {
+  const wanted = Buffer.alloc(slotCount + 1);
+  for (const slot of slots) wanted[slot] = 1;
+  const [direction, past] = list.descending ? ['desc', '<'] : ['asc', '>'];
+  return selectValues(
+    parts,
+    list,
+    `select slot, value ${VALUES}
+        and get_byte($wanted, least(slot, $slotCount)) > 0 ${list.after ? `and value ${past} (select value ${VALUES} and slot >= 0 and slot = $after)` : ''}
+      order by value ${direction} limit $limit`,
+    { wanted, slotCount, after: list.after?.[2], limit: Math.min(list.limit, slots.length) },
+  );
+}
+
+async function pageByKeys(
+  parts: Parts,
+  list: ListRequest,
+  slots: number[],
+  [first, second]: [SlotKey, SlotKey],
+): Promise<Named[]> {
+  const { after, limit } = list;
+  const sign = list.descending ? -1 : 1;
+  const isPast = (slot: number): boolean =>
+    !after || (sign * (first(slot) - after[0] || second(slot) - after[1]) || slot - after[2]) > 0;
+  const compare = (a: number, b: number): number => sign * (first(a) - first(b) || second(a) - second(b)) || a - b;
+  const page = firstInOrder(slots.filter(isPast), limit, compare);
+  if (page.length === 0) return [];
+  const sql = `select slot, value ${VALUES} and slot >= 0 and slot = any($page::integer[])`;
+  return (await selectValues<Named>(parts, list, sql, { page })).sort((a, b) => compare(a.slot, b.slot));
+}
 
 /** One dimension's values with their totals over a span, in order. */
 export async function readList(
-  { db }: Parts,
-  { span, having, sort, descending, after, ...request }: ListRequest,
+  parts: Parts,
+  list: ListRequest,
 ): Promise<{ row: BreakdownRow; position: ListPosition }[]> {
-  const [first, second] = SORT_KEYS[sort].map((key) => (descending ? `-(${key})` : key));
-  const byName = sort === 'value';
-  const pastPosition = byName
-    ? `value ${descending ? '<' : '>'} $value`
-    : `(${first}, ${second}, value) > ($first::float8, $second::float8, $value)`;
-  const conditions = [
-    'domain_id = $domainId and dimension = $dimension and last_day >= $from::date',
-    having === 'fake_clicks' && 'ever_fake',
-    request.containing && 'strpos(value, $containing) > 0',
-    after && pastPosition,
-    `${total(having)} > 0`,
-  ];
-  const rows = await select<Omit<BreakdownRow, 'fraudRate'> & { first: number; second: number }>(
-    db,
-    `select value, ${first} as first, ${second} as second, greatest(${total('visits')}, 0) as visits,
-            greatest(${total('ad_clicks')}, 0) as "adClicks", greatest(${total('fake_clicks')}, 0) as "fakeClicks"
-       from running_totals r
-      where ${conditions.filter(Boolean).join(' and ')}
-      order by ${byName ? `value ${descending ? 'desc' : 'asc'}` : 'first, second, value'}
-      limit $limit`,
-    { ...request, ...span, first: after?.[0], second: after?.[1], value: after?.[2] },
-  );
-  return rows.map(({ first, second, ...row }) => ({
-    row: { ...row, fraudRate: percentage(row.fakeClicks, row.adClicks) },
-    position: [first, second, row.value],
+  const counts = await readSlotTotals(parts.db, list, list.span);
+  const slotCount = counts.length / COUNTS_PER_SLOT;
+  const count = (slot: number, which: number): number => Math.max(0, counts[slot * COUNTS_PER_SLOT + which] ?? 0);
+  const visits: SlotKey = (slot) => count(slot, SUMMED.visits);
+  const adClicks: SlotKey = (slot) => count(slot, SUMMED.adClicks);
+  const fakeClicks: SlotKey = (slot) => count(slot, SUMMED.fakeClicks);
+  const fraudRate: SlotKey = (slot) => fakeClicks(slot) / (adClicks(slot) || 1);
+  const key = { visits, adClicks, fakeClicks, fraudRate, value: () => 0 }[list.sort];
+
+  const having = SUMMED[list.having];
+  const candidates = list.containing ? await findSlots(parts, list, list.containing) : range(slotCount);
+  const slots = candidates.filter((slot) => count(slot, having) > 0);
+  const byName = list.sort === 'value';
+  const page = await (byName
+    ? pageByName(parts, list, slots, slotCount)
+    : pageByKeys(parts, list, slots, [key, adClicks]));
+  return page.map(({ slot, value }) => ({
+    row: {
+      value,
+      visits: visits(slot),
+      adClicks: adClicks(slot),
+      fakeClicks: fakeClicks(slot),
+      fraudRate: percentage(fakeClicks(slot), adClicks(slot)),
+    },
+    position: [key(slot), adClicks(slot), slot],
   }));
 }

@@ -1,37 +1,59 @@
-import { addDays, dayOf } from '@clickweir/contract';
-import { execute, select } from '../db/sql';
+import { range } from 'lodash-es';
+import { execute } from '../db/sql';
 import type { Parts } from '../parts';
-import { ALWAYS_NAMED } from './add';
-import { DIMENSION_NAMES, type Dimension } from './dimensions';
+import type { Dimension } from './dimensions';
 import { domainRound } from './domain-round';
-import { RUNNING_DAYS } from './running-sums';
-import { withTotals, type HeldTotals } from './state';
+import { COUNTS_PER_SLOT, readSlotTotals, SUMMED } from './running-sums';
+import { FIXED_VALUES } from './slots';
+import { withTotals, type HeldTotals, type ListState } from './state';
 
-const ROWS_PER_BATCH = 5000;
+const VALUES_PER_BATCH = 5000;
 
-async function pruneBatch({ clock }: Parts, totals: HeldTotals): Promise<boolean> {
-  const { db, transaction, domainId, timeZone, state } = totals;
-  const deleted = await execute(
-    db,
-    `delete from running_totals where domain_id = $domainId and ctid = any(array(
-       select ctid from running_totals where domain_id = $domainId and last_day < $oldest limit ${ROWS_PER_BATCH}))`,
-    { domainId, oldest: addDays(dayOf(clock.now(), timeZone), -RUNNING_DAYS) },
-    transaction,
-  );
-  const sizes = await select<{ dimension: Dimension; size: number }>(
-    db,
-    `select dimension, count(*) as size from running_totals
-      where domain_id = $domainId and value <> all($alwaysNamed::text[]) group by 1`,
-    { domainId, alwaysNamed: ALWAYS_NAMED },
-    transaction,
-  );
-  for (const name of DIMENSION_NAMES) {
-    state.lists[name] = { ...state.lists[name], size: sizes.find(({ dimension }) => dimension === name)?.size ?? 0 };
+/** Frees slots of values that no range reaches any more, and tells whether more may be left. */
+async function freeIdleSlots({ db, transaction, domainId, firstSummedDay, state }: HeldTotals): Promise<boolean> {
+  // Until a rebuild ends, a value's sums can be zero while it is in use.
+  if (state.rebuild) return false;
+  for (const [dimension, list] of Object.entries(state.lists) as [Dimension, ListState][]) {
+    const bind = { domainId, dimension };
+    const counts = await readSlotTotals(db, bind, { from: firstSummedDay, to: 'infinity' }, transaction);
+    const idle = range(FIXED_VALUES.length, list.slots).filter(
+      (slot) => !counts[slot * COUNTS_PER_SLOT + SUMMED.visits],
+    );
+    if (idle.length === list.free) continue;
+    const ofTheList = 'from list_values where domain_id = $domainId and dimension = $dimension and slot >= 0';
+    const freed = await execute(
+      db,
+      `with freed as (
+         delete ${ofTheList}
+            and slot = any(array(select slot ${ofTheList} and slot = any($idle::integer[]) limit ${VALUES_PER_BATCH}))
+         returning domain_id, dimension, slot)
+       insert into free_slots (domain_id, dimension, slot) select * from freed`,
+      { ...bind, idle },
+      transaction,
+    );
+    list.free += freed;
+    if (freed === VALUES_PER_BATCH) return true;
   }
-  return deleted === ROWS_PER_BATCH;
+  return false;
 }
 
-/** Makes room in the lists by dropping the running sums of values that no range reaches any more. */
-export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', async (parts, { id }) => {
-  while (await withTotals(parts, id, (totals) => pruneBatch(parts, totals)));
-});
+/** Of the sums from before the first summed day, only each chunk's latest is ever subtracted. */
+async function dropOldSums({ db, transaction, domainId, firstSummedDay }: HeldTotals): Promise<void> {
+  await execute(
+    db,
+    `delete from running_totals r
+      where domain_id = $domainId and day < $firstSummedDay
+        and day < (select max(day) from running_totals later
+                    where later.domain_id = $domainId and later.dimension = r.dimension and later.chunk = r.chunk
+                      and later.day < $firstSummedDay)`,
+    { domainId, firstSummedDay },
+    transaction,
+  );
+}
+
+export async function pruneLists(parts: Parts, domainId: string): Promise<void> {
+  while (await withTotals(parts, domainId, freeIdleSlots));
+  await withTotals(parts, domainId, dropOldSums);
+}
+
+export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', (parts, { id }) => pruneLists(parts, id));

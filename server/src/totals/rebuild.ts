@@ -9,6 +9,7 @@ import type { Parts } from '../parts';
 import { addToTotals } from './add';
 import { countEntries, DIMENSION_NAMES, eachMeasure, SESSION_ENTRIES } from './dimensions';
 import { TAKEN_ENTRIES } from './fold';
+import { pruneLists } from './prune';
 import { foldAll } from './settle';
 import { withTotals, type HeldTotals, type RebuildState } from './state';
 
@@ -19,33 +20,36 @@ type Step = (totals: HeldTotals, at: RebuildState, rows: number) => Promise<Rebu
 
 /** Skips days that have neither sessions nor totals. */
 const seek: Step = async ({ db, transaction, domainId, timeZone }, { day }) => {
-  const [first] = await select<{ total: string | null; session: Date | null }>(
+  const [first] = await select<{ total: string | null; sums: string | null; session: Date | null }>(
     db,
     `select min((select min(day) from daily_totals
                   where domain_id = $domainId and dimension = named and day >= $day)) as total,
+            (select min(day) from running_totals where domain_id = $domainId and day >= $day) as sums,
             (select min(started_at) from sessions where domain_id = $domainId and started_at >= $start) as session
        from unnest($dimensions::text[]) named`,
     { domainId, day, dimensions: DIMENSION_NAMES, start: startOfDay(day, timeZone) },
     transaction,
   );
-  const next = min([first?.total, first?.session && dayOf(first.session, timeZone)]);
+  const next = min([first?.total, first?.sums, first?.session && dayOf(first.session, timeZone)]);
   return next ? { day: next, step: 'clear' } : null;
 };
 
-const OF_THE_DAY =
-  'from daily_totals where domain_id = $domainId and dimension = any($dimensions::text[]) and day = $day';
-
-/** Subtracts the day's rows from themselves, which takes them out of the running sums as well. */
-const clear: Step = async (totals, at, rows) => {
-  const { db, transaction, domainId } = totals;
+const clear: Step = async ({ db, transaction, domainId, firstSummedDay }, at, rows) => {
   const bind = { domainId, day: at.day, dimensions: DIMENSION_NAMES };
-  const negated = eachMeasure((name) => `-${name} as ${name}`);
-  await addToTotals(totals, at.day, `counted as (select dimension, value, ${negated} ${OF_THE_DAY} limit ${rows})`, {
-    ...bind,
-    keepNames: true,
-  });
-  const emptied = `delete ${OF_THE_DAY} and (${eachMeasure()}) = (${eachMeasure(() => '0')})`;
-  return (await execute(db, emptied, bind, transaction)) < rows ? { ...at, step: 'count' } : at;
+  const deleted = await execute(
+    db,
+    `delete from daily_totals where domain_id = $domainId and ctid = any(array(
+       select ctid from daily_totals
+        where domain_id = $domainId and dimension = any($dimensions::text[]) and day = $day limit ${rows}))`,
+    bind,
+    transaction,
+  );
+  if (deleted === rows) return at;
+  // Earlier sums stay as the base of the later ones, which keeps the lists near the truth meanwhile.
+  if (at.day >= firstSummedDay) {
+    await execute(db, 'delete from running_totals where domain_id = $domainId and day = $day', bind, transaction);
+  }
+  return { ...at, step: 'count' };
 };
 
 // One statement, and so one snapshot: each queued change is either already in the sessions read here, and dropped, or
@@ -70,7 +74,7 @@ const count: Step = async (totals, { day, countedUntil }, rows) => {
     transaction,
   );
   const until = last ? shift(last.startedAt, 1) : end;
-  await addToTotals(totals, day, COUNT_SESSIONS, { since, until });
+  await addToTotals(totals, { day, queries: COUNT_SESSIONS, bind: { since, until }, leavesLaterDays: true });
   return until < end
     ? { day, step: 'count', countedUntil: until.toISOString() }
     : { day: addDays(day, 1), step: 'seek' };
@@ -94,7 +98,8 @@ export const rebuildTotals: Job<{ domainId: string }> = {
   lane: 'bulk',
   async run(parts, { domainId }) {
     const finished = await inBatches(() => continueRebuild(parts, domainId));
-    if (!finished) await enqueue(parts, rebuildTotals, { domainId }, { key: domainId });
+    // The values of old days have taken up slots again.
+    await (finished ? pruneLists(parts, domainId) : enqueue(parts, rebuildTotals, { domainId }, { key: domainId }));
   },
 };
 

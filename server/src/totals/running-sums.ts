@@ -1,28 +1,118 @@
 /**
- * A value's running sums give its total over any recent span by one subtraction, so a list reads one row for each
- * value however long the range is, and nothing needs recomputing at midnight.
+ * A list over any range is one subtraction: its running sums through the last day, less those before the first. Each
+ * value has a slot, and the sums of many slots are packed into one row, so 50,000 values are a few hundred rows.
+ * A chunk has a row only for the days on which it changed.
  */
+import { addDays, type DaySpan } from '@clickweir/contract';
+import { groupBy, max } from 'lodash-es';
+import type { Sequelize, Transaction } from 'sequelize';
+import { execute, select } from '../db/sql';
+import type { Dimension } from './dimensions';
+import type { HeldTotals } from './state';
 
-/** A 31-day month, the day before it, and two days by which a change of zone can set today back. */
-export const RUNNING_DAYS = 34;
+/** Where each count stands among its slot's. */
+export const SUMMED = { visits: 0, adClicks: 1, fakeClicks: 2 };
+export const COUNTS_PER_SLOT = 3;
+/** Two versions of a full chunk fit one page, so PostgreSQL updates it in place and the table does not bloat. */
+export const SLOTS_PER_CHUNK = 320;
+const COUNT_BYTES = 4;
+const SLOT_BYTES = COUNTS_PER_SLOT * COUNT_BYTES;
 
-export const RUNNING_COLUMNS = ['visits', 'ad_clicks', 'fake_clicks'] as const;
-export type RunningColumn = (typeof RUNNING_COLUMNS)[number];
-
-/** SQL for the total of a row of `running_totals r` over a span that begins no later than its `last_day`. */
-export function totalBetween(column: RunningColumn, from: string, to: string): string {
-  const throughTo = `coalesce(r.${column}[greatest(1, r.last_day - (${to} - 1))], 0)`;
-  return `(${throughTo} - coalesce(r.${column}[r.last_day - (${from} - 2)], 0))`;
+export interface SlotAmounts {
+  dimension: Dimension;
+  slot: number;
+  /** The first three are summed. */
+  counts: number[];
 }
 
-/** SQL for the running sum of `r` once the total of `day` has become `total`. */
-export function withDayTotal(column: RunningColumn, day: string, total: string): string {
-  const sums = `r.${column}`;
-  const movedOn = `(array_fill(${sums}[1], array[least(${day} - r.last_day, ${RUNNING_DAYS})]) || ${sums})`;
-  const position = `(r.last_day - ${day} + 1)`;
-  return `case
-    when ${day} >= r.last_day then (coalesce(${movedOn}[2], 0) + ${total}) || ${movedOn}[2:${RUNNING_DAYS}]
-    else array(select coalesce(${sums}[i], 0) + ${total} - ${totalBetween(column, day, day)}
-                 from generate_series(1, ${position}) i) || ${sums}[${position} + 1:]
-    end`;
+interface Chunk {
+  dimension: Dimension;
+  chunk: number;
+  day: string;
+  sums: Buffer;
+}
+
+const OF_THE_CHUNK = `
+  select day, sums from running_totals r
+   where r.domain_id = $domainId and r.dimension = wanted.dimension and r.chunk = wanted.chunk`;
+const latestBy = (day: string): string => `${OF_THE_CHUNK} and day <= ${day} order by day desc limit 1`;
+
+/** Sums wrap around at 32 bits, which leaves their differences right. */
+function plus(sums: Buffer | undefined, amounts: SlotAmounts[]): Buffer {
+  const offsetOf = ({ slot }: SlotAmounts): number => (slot % SLOTS_PER_CHUNK) * SLOT_BYTES;
+  const changed = Buffer.alloc(Math.max(sums?.length ?? 0, ...amounts.map((each) => offsetOf(each) + SLOT_BYTES)));
+  sums?.copy(changed);
+  for (const each of amounts) {
+    for (let count = 0; count < COUNTS_PER_SLOT; count += 1) {
+      const offset = offsetOf(each) + count * COUNT_BYTES;
+      changed.writeInt32BE((changed.readInt32BE(offset) + (each.counts[count] ?? 0)) | 0, offset);
+    }
+  }
+  return changed;
+}
+
+/** Adds one day's amounts to the sums of the days from that one through `lastDay`. */
+export async function addToSums(
+  totals: HeldTotals,
+  day: string,
+  lastDay: string,
+  amounts: SlotAmounts[],
+): Promise<void> {
+  const { db, transaction, domainId } = totals;
+  const touched = new Map<string, Pick<Chunk, 'dimension' | 'chunk'> & { amounts: SlotAmounts[] }>();
+  for (const each of amounts) {
+    const chunk = Math.floor(each.slot / SLOTS_PER_CHUNK);
+    const group = touched.get(each.dimension + chunk) ?? { dimension: each.dimension, chunk, amounts: [] };
+    touched.set(each.dimension + chunk, group);
+    group.amounts.push(each);
+  }
+  const stored = await select<Chunk>(
+    db,
+    `select * from json_to_recordset($wanted::json) as wanted(dimension text, chunk integer),
+                   lateral ((${latestBy('$day')}) union all ${OF_THE_CHUNK} and day > $day and day <= $lastDay) stored`,
+    { domainId, day, lastDay, wanted: JSON.stringify([...touched.values()], ['dimension', 'chunk']) },
+    transaction,
+  );
+  const storedOf = groupBy(stored, ({ dimension, chunk }) => dimension + chunk);
+  const changed = [...touched].flatMap(([key, { amounts, ...chunk }]) => {
+    const sumsByDay = new Map<string, Buffer | undefined>([[day, undefined]]);
+    for (const row of storedOf[key] ?? []) sumsByDay.set(row.day < day ? day : row.day, row.sums);
+    return [...sumsByDay].map(([day, sums]) => ({ ...chunk, day, sums: plus(sums, amounts).toString('base64') }));
+  });
+  await execute(
+    db,
+    `insert into running_totals (domain_id, dimension, chunk, day, sums)
+     select $domainId::uuid, dimension, chunk, day, decode(sums, 'base64')
+       from json_to_recordset($changed::json) as changed(dimension text, chunk integer, day date, sums text)
+         on conflict (domain_id, dimension, chunk, day) do update set sums = excluded.sums`,
+    { domainId, changed: JSON.stringify(changed) },
+    transaction,
+  );
+}
+
+/** The counts of all of a list's slots over the span, one slot after another. */
+export async function readSlotTotals(
+  db: Sequelize,
+  list: { domainId: string; dimension: Dimension },
+  { from, to }: DaySpan,
+  transaction?: Transaction,
+): Promise<Int32Array> {
+  const chunks = await select<{ chunk: number; sign: number; sums: Buffer }>(
+    db,
+    `select chunk, sign, sums
+       from (select $dimension::text as dimension, generate_series(0, max(chunk)) as chunk
+               from running_totals where domain_id = $domainId and dimension = $dimension) wanted,
+            (values (1, $to::date), (-1, $dayBefore::date)) ends (sign, through),
+            lateral (${latestBy('through')}) stored`,
+    { domainId: list.domainId, dimension: list.dimension, to, dayBefore: addDays(from, -1) },
+    transaction,
+  );
+  const startOf = (chunk: number): number => chunk * SLOTS_PER_CHUNK * COUNTS_PER_SLOT;
+  const counts = new Int32Array(max(chunks.map(({ chunk, sums }) => startOf(chunk) + sums.length / COUNT_BYTES)) ?? 0);
+  for (const { chunk, sign, sums } of chunks) {
+    for (let offset = 0, index = startOf(chunk); offset < sums.length; offset += COUNT_BYTES, index += 1) {
+      counts[index] = (counts[index] ?? 0) + sign * sums.readInt32BE(offset);
+    }
+  }
+  return counts;
 }

@@ -1,13 +1,18 @@
+import { addDays, dayOf } from '@clickweir/contract';
 import type { Sequelize, Transaction } from 'sequelize';
 import { execute, select } from '../db/sql';
 import type { Parts } from '../parts';
 import type { Dimension } from './dimensions';
 
+/** A 31-day month, and two days by which a change of zone can set today back. */
+export const SUMMED_DAYS = 33;
+
 export interface ListState {
-  /** How many values have a row of their own. */
-  size: number;
+  slots: number;
+  /** How many of them wait in `free_slots` for a new value. */
+  free: number;
   /** The last day on which a new value found no room. */
-  fullOn?: string;
+  fullOn: string | null;
 }
 
 export interface RebuildState {
@@ -29,6 +34,8 @@ export interface HeldTotals {
   transaction: Transaction;
   domainId: string;
   timeZone: string;
+  /** No list reaches further back, so earlier days need no running sums. */
+  firstSummedDay: string;
   state: TotalsState;
 }
 
@@ -67,7 +74,9 @@ export async function withTotals<Result>(
   }
 
   const before = JSON.stringify(state);
-  const result = await work({ db, transaction, domainId, timeZone: domain.timeZone, state });
+  const { timeZone } = domain;
+  const firstSummedDay = addDays(dayOf(parts.clock.now(), timeZone), 1 - SUMMED_DAYS);
+  const result = await work({ db, transaction, domainId, timeZone, firstSummedDay, state });
   if (JSON.stringify(state) === before) return result;
   const { lists, sweptAt, rebuild } = state;
   await execute(

@@ -63,7 +63,7 @@ function expectedTotals(sessions: SessionRow[], timeZone: string) {
 
 async function listed(domainId: string, dimension: 'keyword' | 'network', name: RangeName, timeZone = 'UTC') {
   const span = spanOfRange(name, clock.now(), timeZone);
-  const order = { having: 'ad_clicks', sort: 'value', descending: false, limit: null } as const;
+  const order = { having: 'adClicks', sort: 'value', descending: false, limit: Infinity } as const;
   const rows = await readList(parts, { domainId, dimension, span, ...order });
   return Object.fromEntries(rows.map(({ row }) => [row.value, [row.visits, row.adClicks, row.fakeClicks]]));
 }
@@ -162,9 +162,9 @@ describe('the totals', () => {
     const domainId = await newDomain();
     const sessions = [session(domainId, NOW, { keyword: 'unlucky' })];
     await addSessions(parts, sessions);
-    await execute(parts.db, "alter table running_totals add constraint fails check (value <> 'unlucky')");
+    await execute(parts.db, "alter table daily_totals add constraint fails check (value <> 'unlucky')");
     await expect(foldAll(parts, domainId)).rejects.toThrow('fails');
-    await execute(parts.db, 'alter table running_totals drop constraint fails');
+    await execute(parts.db, 'alter table daily_totals drop constraint fails');
     await foldAll(parts, domainId);
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
   });

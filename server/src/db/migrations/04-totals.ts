@@ -33,20 +33,34 @@ create table daily_totals (
   primary key (domain_id, dimension, day, value)
 ) with (fillfactor = 85);
 
--- Each array is a running sum: element 1 counts through last_day, element 2 through the day before, and so on.
-create table running_totals (
+-- A value has a row of its own in the totals of the days after named_after, or of all days when that is null.
+create table list_values (
   domain_id uuid not null,
-  last_day date not null,
-  named_after date not null,
-  ever_fake boolean not null,
+  slot integer not null,
+  named_after date,
   dimension text collate "C" not null,
   value text collate "C" not null,
-  visits integer[] not null,
-  ad_clicks integer[] not null,
-  fake_clicks integer[] not null,
-  primary key (domain_id, dimension, value)
-) with (fillfactor = 85);
-create index running_totals_with_fraud on running_totals (domain_id, dimension) where ever_fake;
+  primary key (domain_id, dimension, value) include (slot, named_after)
+);
+-- Its condition always holds. It keeps a planner without statistics from looking a value up by this index.
+create index list_values_by_slot on list_values (domain_id, dimension, slot) where slot >= 0;
+
+create table free_slots (
+  domain_id uuid not null,
+  dimension text collate "C" not null,
+  slot integer not null,
+  primary key (domain_id, dimension, slot)
+);
+
+-- For each slot of the chunk, its visits, ad clicks and fake clicks through that day, as big-endian 32-bit integers.
+create table running_totals (
+  domain_id uuid not null,
+  chunk integer not null,
+  day date not null,
+  dimension text collate "C" not null,
+  sums bytea not null,
+  primary key (domain_id, dimension, chunk, day)
+) with (fillfactor = 50, toast_tuple_target = 8160);
 
 create table block_totals (
   domain_id uuid not null,

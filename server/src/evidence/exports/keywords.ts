@@ -19,7 +19,7 @@ export const KEYWORD_COLUMNS: Columns<PricedKeyword> = {
 
 /** The list is bounded, and is read at once: its order shifts as clicks arrive, so pages could repeat a keyword. */
 export async function* keywordPieces(parts: Parts, domainId: string, span: DaySpan): AsyncGenerator<PricedKeyword[]> {
-  const order = { having: 'ad_clicks', sort: 'fakeClicks', descending: true, limit: null } as const;
+  const order = { having: 'adClicks', sort: 'fakeClicks', descending: true, limit: Infinity } as const;
   const listed = await readList(parts, { domainId, dimension: 'keyword', span, ...order });
   const currency = (await findAccount(parts, domainId, 'google'))?.currency ?? null;
   for (const piece of chunk(listed, ROWS_PER_READ)) {
