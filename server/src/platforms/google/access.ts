@@ -1,0 +1,85 @@
+import type { Static, TSchema } from 'typebox';
+import type { ConnectionRow } from '../../connections/model';
+import { markBroken } from '../../connections/status';
+import type { Parts } from '../../parts';
+import type { AccountPath, GoogleClient, Query } from './client';
+import { asGoogleFailure, GoogleFailure } from './failure';
+import type { Operation, Outcome } from './mutate-outcomes';
+import { pause, spend, type Purpose } from './quota';
+
+/** One ad account, reached with one connection's token. Every call is booked against the quota first. */
+export interface AccountAccess extends AccountPath {
+  search<Row extends TSchema>(query: Query<Row>): Promise<Static<Row>[]>;
+  mutate(operations: Operation[]): Promise<Outcome[]>;
+  validate(operation: Operation): Promise<void>;
+}
+
+export function clientOf({ google }: Parts): GoogleClient {
+  if (!google) throw new GoogleFailure('GOOGLE_CLIENT_ID is not set', { kind: 'fault', fault: 'server_not_approved' });
+  return google;
+}
+
+async function obeyThrottle(parts: Parts, { meaning }: GoogleFailure, customerId?: string): Promise<void> {
+  if (meaning.kind !== 'quota') return;
+  if (meaning.pauses === 'project') await pause(parts, meaning.wait);
+  else if (meaning.pauses && customerId) await pause(parts, meaning.wait, customerId);
+}
+
+interface Booking {
+  purpose: Purpose;
+  customerId?: string;
+  operations?: number;
+}
+
+export async function callGoogle<Result>(
+  parts: Parts,
+  { domainId, tokenSealed }: ConnectionRow,
+  { purpose, customerId, operations = 1 }: Booking,
+  call: (client: GoogleClient, refreshToken: string) => Promise<Result>,
+): Promise<Result> {
+  const [client, refreshToken] = [clientOf(parts), parts.secrets.decrypt(tokenSealed)];
+  await spend(parts, { domainId, customerId }, purpose, operations);
+  return call(client, refreshToken).catch(async (error: unknown) => {
+    await obeyThrottle(parts, asGoogleFailure(error), customerId);
+    throw error;
+  });
+}
+
+export function accessAccount(
+  parts: Parts,
+  connection: ConnectionRow,
+  path: AccountPath,
+  purpose: Purpose,
+): AccountAccess {
+  const { customerId, managerId } = path;
+  const booking = { purpose, customerId };
+  return {
+    customerId,
+    managerId,
+    search: (query) => callGoogle(parts, connection, booking, (client, token) => client.search(token, path, query)),
+    validate: (operation) =>
+      callGoogle(parts, connection, booking, (client, token) => client.validateExclusion(token, path, operation)),
+    async mutate(operations) {
+      if (operations.length === 0) return [];
+      const outcomes = await callGoogle(
+        parts,
+        connection,
+        { ...booking, operations: operations.length },
+        (client, token) => client.mutateExclusions(token, path, operations),
+      );
+      const throttled = outcomes.find((outcome) => typeof outcome !== 'string' && outcome.meaning.kind === 'quota');
+      if (throttled) await obeyThrottle(parts, asGoogleFailure(throttled), customerId);
+      return outcomes;
+    },
+  };
+}
+
+/** Marks the connection when the failure is one that only a person can put right, and says whether it was. */
+export async function markIfBroken(parts: Parts, connection: ConnectionRow, failure: GoogleFailure): Promise<boolean> {
+  const { meaning } = failure;
+  if (meaning.kind !== 'token_dead' && meaning.kind !== 'fault') return false;
+  parts.log.warn({ err: failure, connectionId: connection.id }, 'a Google Ads connection needs attention');
+  if (meaning.kind === 'fault') await markBroken(parts, connection, 'error', meaning.fault);
+  else await markBroken(parts, connection, 'expired');
+  return true;
+}

@@ -1,0 +1,168 @@
+import { canonicalTimeZone, connectionFieldErrors, type AccountRefusal, type AdAccount } from '@clickweir/contract';
+import { compact, sortBy, uniqBy } from 'lodash-es';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
+import type { Static } from 'typebox';
+import { MINUTE } from '../../clock';
+import type { ConnectionRow } from '../../connections/model';
+import type { ReachedAccount } from '../../connections/platform';
+import { perServer, type Parts } from '../../parts';
+import { accessAccount, callGoogle, type AccountAccess } from './access';
+import type { AccountPath } from './client';
+import { createOperation } from './exclusions/notation';
+import { asGoogleFailure, GoogleFailure } from './failure';
+import { clientsQuery, customerQuery, type Customer } from './queries';
+
+type Customer = Static<typeof Customer>;
+
+interface Found {
+  path: AccountPath;
+  account: AdAccount;
+}
+
+const STATE_OF_STATUS = new Map<unknown, AdAccount['state']>([
+  ['CANCELED', 'cancelled'],
+  ['SUSPENDED', 'suspended'],
+  ['CLOSED', 'closed'],
+]);
+const DOCUMENTATION_ADDRESS = '192.0.2.1';
+
+// Test accounts report themselves as closed.
+const stateOf = ({ testAccount, status }: Customer): AdAccount['state'] =>
+  testAccount ? 'test' : (STATE_OF_STATUS.get(status) ?? 'active');
+const nameOf = (id: string, { descriptiveName }: Customer): string =>
+  descriptiveName || id.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1-$2-$3');
+const currencyOf = ({ currencyCode = '' }: Customer): string | null =>
+  /^[A-Z]{3}$/.test(currencyCode) ? currencyCode : null;
+
+function found(path: AccountPath, customer: Customer, managerName: string | null, state = stateOf(customer)): Found {
+  const id = path.customerId;
+  return {
+    path,
+    account: { externalAccountId: id, name: nameOf(id, customer), currency: currencyOf(customer), managerName, state },
+  };
+}
+
+function refusalOf({ meaning }: GoogleFailure): AccountRefusal | undefined {
+  return connectionFieldErrors.find((refusal) => meaning.kind === 'fault' && meaning.fault === refusal);
+}
+
+async function readCustomer(access: AccountAccess): Promise<Customer> {
+  const [row] = await access.search(customerQuery);
+  if (!row) throw new GoogleFailure('Google did not describe the account');
+  return row.customer;
+}
+
+/** The account itself or, for a manager, every ad account below it. */
+async function explore(access: AccountAccess): Promise<Found[]> {
+  const { customerId } = access;
+  const customer = await readCustomer(access);
+  if (!customer.manager) return [found({ customerId, managerId: null }, customer, null)];
+  const clients = (await access.search(clientsQuery))
+    .map((row) => row.customerClient)
+    .filter(({ manager }) => !manager);
+  return clients.map((client) =>
+    found({ customerId: String(client.id), managerId: customerId }, client, nameOf(customerId, customer)),
+  );
+}
+
+function listDirectIds(parts: Parts, connection: ConnectionRow): Promise<string[]> {
+  return callGoogle(parts, connection, { purpose: 'requested' }, (client, token) => client.listCustomers(token));
+}
+
+async function discover(parts: Parts, connection: ConnectionRow): Promise<Found[]> {
+  const all = await pLimit(8).map(await listDirectIds(parts, connection), (customerId) => {
+    const path = { customerId, managerId: null };
+    return explore(accessAccount(parts, connection, path, 'requested')).catch((error: unknown) => {
+      const failure = asGoogleFailure(error);
+      const refusal = refusalOf(failure);
+      if (!refusal && failure.meaning.kind !== 'uncertain') throw failure;
+      return [found(path, {}, null, refusal === 'account_inactive' ? 'cancelled' : 'unreachable')];
+    });
+  });
+  const directFirst = sortBy(
+    all.flat(),
+    ({ account }) => account.state === 'unreachable',
+    ({ path }) => path.managerId !== null,
+  );
+  return uniqBy(directFirst, ({ path }) => path.customerId);
+}
+
+// A listing costs an operation for each account, and the picker asks again with every search and page.
+const recentListings = perServer(
+  (parts) =>
+    new LRUCache<string, Found[], ConnectionRow>({
+      max: 200,
+      ttl: 2 * MINUTE,
+      ttlAutopurge: true,
+      async fetchMethod(_token, _stale, { context, options }) {
+        const listing = await discover(parts, context);
+        if (listing.some(({ account }) => account.state === 'unreachable')) options.ttl = MINUTE / 6;
+        return listing;
+      },
+    }),
+);
+
+function listing(parts: Parts, connection: ConnectionRow): Promise<Found[]> {
+  return recentListings(parts).forceFetch(connection.tokenSealed, { context: connection });
+}
+
+export async function listAccounts(parts: Parts, connection: ConnectionRow): Promise<AdAccount[]> {
+  return (await listing(parts, connection)).map(({ account }) => account);
+}
+
+async function findPath(parts: Parts, connection: ConnectionRow, customerId: string): Promise<AccountPath | undefined> {
+  if ((await listDirectIds(parts, connection)).includes(customerId)) return { customerId, managerId: null };
+  return (await listing(parts, connection)).find(({ path }) => path.customerId === customerId)?.path;
+}
+
+/** Fails when the account serves no ads. */
+export async function describeAccount(access: AccountAccess): Promise<ReachedAccount> {
+  const customer = await readCustomer(access);
+  const { manager, autoTaggingEnabled, finalUrlSuffix = '', trackingUrlTemplate = '', timeZone = '' } = customer;
+  if (manager) throw new GoogleFailure('A manager account has no ads', { kind: 'fault', fault: 'account_unreachable' });
+  const state = stateOf(customer);
+  if (state !== 'active' && state !== 'test') {
+    throw new GoogleFailure(`The account is ${state}`, { kind: 'fault', fault: 'account_inactive' });
+  }
+  const sendsKeyword = /\b(utm_term|keyword)=\{keyword\}/i.test(`${finalUrlSuffix} ${trackingUrlTemplate}`);
+  return {
+    externalAccountId: access.customerId,
+    managerId: access.managerId,
+    accountName: nameOf(access.customerId, customer),
+    currency: currencyOf(customer),
+    timeZone: canonicalTimeZone(timeZone),
+    warnings: compact([!autoTaggingEnabled && 'auto_tagging_off', !sendsKeyword && 'url_suffix_missing'] as const),
+  };
+}
+
+/** Fails when the person, or the state of the account, would stop a change to the exclusion list. */
+export async function checkWriteAccess(access: AccountAccess): Promise<void> {
+  await access.validate(createOperation(DOCUMENTATION_ADDRESS)).catch((error: unknown) => {
+    if (['fault', 'token_dead', 'quota'].includes(asGoogleFailure(error).meaning.kind)) throw error;
+  });
+}
+
+export async function inspectAccount(
+  parts: Parts,
+  connection: ConnectionRow,
+  typedId: string,
+): Promise<ReachedAccount | AccountRefusal> {
+  const customerId = typedId.replace(/[\s-]/g, '');
+  const path = /^\d+$/.test(customerId) && (await findPath(parts, connection, customerId));
+  if (!path) return 'account_unreachable';
+
+  const access = accessAccount(parts, connection, path, 'requested');
+  let account: ReachedAccount | undefined;
+  try {
+    account = await describeAccount(access);
+    await checkWriteAccess(access);
+    return account;
+  } catch (error) {
+    const failure = asGoogleFailure(error);
+    const refusal = refusalOf(failure);
+    if (refusal) return refusal;
+    if (account && failure.meaning.kind === 'fault') return { ...account, fault: failure.meaning.fault };
+    throw failure;
+  }
+}

@@ -1,0 +1,156 @@
+import { SYNC_REASONS, type SyncReason } from '@clickweir/contract';
+import { countBy, without } from 'lodash-es';
+import type { Transaction } from 'sequelize';
+import { MINUTE, SECOND, shift } from '../../../clock';
+import { requestSync } from '../../../connections/request-sync';
+import { select, type Bind } from '../../../db/sql';
+import { notify } from '../../../notifications/notify';
+import type { Parts } from '../../../parts';
+import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
+
+const RETRIES = 5;
+
+/** The pause after so many earlier failures: five quick retries, then one every quarter of an hour. */
+export function retryPause(earlierFailures: number): number {
+  return earlierFailures < RETRIES ? 2 * SECOND * 2 ** earlierFailures : 15 * MINUTE;
+}
+
+interface Changed {
+  domainId: string;
+  id: string;
+  value: string;
+  syncAttempts: number;
+}
+
+const OF_ACCOUNT = 'domain_id = any($domainIds)';
+const OF_LINK = `${OF_ACCOUNT} and domain_id = $ownDomainId`;
+
+/** Moves the blocks of one account's domains from one sync state to the next, on behalf of one link. */
+export class BlockStates {
+  constructor(
+    private readonly parts: Parts,
+    private readonly link: Link,
+  ) {}
+
+  markSynced(values: string[], names: Map<string, string>): Promise<void> {
+    return this.change(
+      `update blocks set sync_state = 'synced', sync_reason = null, sync_attempts = 0, next_attempt_at = null,
+              platform_ref = $names::jsonb ->> value
+        where ${OF_ACCOUNT} and value = any($values) and sync_state <> 'removing'`,
+      { values, names: JSON.stringify(Object.fromEntries(values.map((value) => [value, names.get(value)]))) },
+    );
+  }
+
+  /** For blocks whose entry has left the list. Each domain sends its own again. */
+  markMissing(values: string[]): Promise<void> {
+    return this.change(
+      `update blocks set sync_state = 'pending', platform_ref = null
+        where ${OF_ACCOUNT} and value = any($values) and sync_state = 'synced'`,
+      { values },
+      (changed, transaction) => this.wake(changed, transaction),
+    );
+  }
+
+  offerFreedSlots(): Promise<void> {
+    return this.change(
+      `update blocks set sync_reason = null
+        where ${OF_ACCOUNT} and domain_id <> $ownDomainId and sync_state = 'pending' and sync_reason = 'no_slots'`,
+      {},
+      (changed, transaction) => this.wake(changed, transaction),
+    );
+  }
+
+  finishRemoving(values: string[]): Promise<void> {
+    return this.change(`delete from blocks where ${OF_ACCOUNT} and value = any($values) and sync_state = 'removing'`, {
+      values,
+    });
+  }
+
+  rotateOut(values: string[]): Promise<void> {
+    return this.change(
+      `delete from blocks where ${OF_ACCOUNT} and value = any($values) and source = 'auto'`,
+      { values },
+      async (changed, transaction) => {
+        for (const [domainId, count] of Object.entries(countBy(changed, 'domainId'))) {
+          await notify(this.parts, { domainId, kind: 'blocksRotated', targetId: domainId, count }, transaction);
+        }
+      },
+    );
+  }
+
+  /** Says why blocks wait, which uses up no retry. Without `values` it covers all that wait for anything but a slot. */
+  explainWait(reason: SyncReason, values?: string[]): Promise<void> {
+    const others = values ? without(SYNC_REASONS, reason) : without(SYNC_REASONS, reason, 'no_slots');
+    return this.change(
+      `update blocks set sync_reason = $reason, next_attempt_at = null
+        where ${OF_LINK} and sync_state in ('pending', 'removing') ${values ? 'and value = any($values)' : ''}
+          and (sync_reason is null or sync_reason = any($others) ${values ? 'or next_attempt_at is not null' : ''})`,
+      { reason, others, values },
+    );
+  }
+
+  /** A block fails when its retries are used up, or at once when Google refuses the value itself. */
+  countFailure(reason: SyncReason, values: string[]): Promise<void> {
+    const isFinal = reason === 'value_refused';
+    const now = this.parts.clock.now();
+    const retryTimes = Array.from({ length: RETRIES + 1 }, (_, failures) =>
+      isFinal ? null : shift(now, retryPause(failures)),
+    );
+    return this.change(
+      `update blocks set sync_reason = $reason, sync_attempts = least(sync_attempts + 1, 1000),
+              sync_state = case when $isFinal or sync_attempts >= ${RETRIES} then 'failed' else 'pending' end,
+              next_attempt_at = ($retryTimes::timestamptz[])[least(sync_attempts, ${RETRIES}) + 1]
+        where ${OF_LINK} and value = any($values) and sync_state in ('pending', 'failed')`,
+      { reason, isFinal, retryTimes, values },
+      async (changed, transaction) => {
+        const failed = changed.filter(({ syncAttempts }) =>
+          isFinal ? syncAttempts <= RETRIES + 1 : syncAttempts === RETRIES + 1,
+        );
+        if (!failed[0]) return;
+        const { domainId, id, value } = failed[0];
+        await notify(
+          this.parts,
+          { domainId, kind: 'syncFailed', targetId: id, value, count: failed.length },
+          transaction,
+        );
+      },
+    );
+  }
+
+  private wake(changed: Changed[], transaction: Transaction): Promise<void> {
+    return requestSync(
+      this.parts,
+      changed.map(({ domainId }) => domainId),
+      transaction,
+    );
+  }
+
+  /** Runs a statement under the domains' locks. A domain that has left the account meanwhile is not touched. */
+  private async change(
+    statement: string,
+    bind: Bind & { values?: string[] },
+    then?: (changed: Changed[], transaction: Transaction) => Promise<void>,
+  ): Promise<void> {
+    if (bind.values?.length === 0) return;
+    const { db } = this.parts;
+    const { customerId, connection } = this.link;
+    await db.transaction(async (transaction) => {
+      await select(
+        db,
+        `select 1 from domains where id in (select domain_id from ${STAYING_LINKS} where customer_id = $customerId)
+          order by id for no key update`,
+        { customerId },
+        transaction,
+      );
+      const domainIds = (await domainsOnAccount(db, customerId, transaction)).map(({ domainId }) => domainId);
+      const returning = then ? 'returning domain_id as "domainId", id, value, sync_attempts as "syncAttempts"' : '';
+      const changed = await select<Changed>(
+        db,
+        `${statement} ${returning}`,
+        { ...bind, domainIds, ownDomainId: connection.domainId },
+        transaction,
+      );
+      await then?.(changed, transaction);
+    });
+  }
+}

@@ -1,0 +1,61 @@
+import { EXCLUSION_SLOTS } from '@clickweir/contract';
+import { DataTypes, type Sequelize } from 'sequelize';
+import { HOUR, shift } from '../../../clock';
+import { defineModel } from '../../../db/model';
+import type { Parts } from '../../../parts';
+
+/** An entry that Clickweir made. Google keeps no author, so this is all that tells ours from other people's. */
+export interface EntryRow {
+  customerId: string;
+  value: string;
+  resourceName: string | null;
+  /** It was on the list when that was last seen. */
+  listed: boolean;
+  /** Set before a create is sent, and until its outcome is known: an entry that turns up meanwhile is ours. */
+  sentAt: Date | null;
+}
+
+export const entries = defineModel<EntryRow>('google_entries', {
+  customerId: { type: DataTypes.TEXT, primaryKey: true },
+  value: { type: DataTypes.TEXT, primaryKey: true },
+  resourceName: DataTypes.TEXT,
+  listed: DataTypes.BOOLEAN,
+  sentAt: DataTypes.DATE,
+});
+
+interface ListRow {
+  customerId: string;
+  foreignEntries: number;
+  readAt: Date | null;
+  /** How many entries the list held when Google kept saying that it was full. */
+  fullWith: number | null;
+  fullAt: Date | null;
+}
+
+export const lists = defineModel<ListRow>('google_lists', {
+  customerId: { type: DataTypes.TEXT, primaryKey: true },
+  foreignEntries: DataTypes.INTEGER,
+  readAt: DataTypes.DATE,
+  fullWith: DataTypes.INTEGER,
+  fullAt: DataTypes.DATE,
+});
+
+const LOWER_CAP_BELIEVED_FOR = HOUR;
+
+/** A row with neither a name nor an open create stands for nothing, and is deleted. */
+export const isVoid = ({ resourceName, sentAt }: EntryRow): boolean => !resourceName && !sentAt;
+
+export async function saveEntries(db: Sequelize, customerId: string, rows: EntryRow[]): Promise<void> {
+  const value = rows.filter(isVoid).map((row) => row.value);
+  if (value.length > 0) await entries(db).destroy({ where: { customerId, value } });
+  await entries(db).bulkCreate(
+    rows.filter((row) => !isVoid(row)),
+    { updateOnDuplicate: ['resourceName', 'listed', 'sentAt'], returning: false },
+  );
+}
+
+export async function capacityOf({ db, clock }: Parts, customerId: string): Promise<number> {
+  const { fullWith, fullAt } = await lists(db).findByPk(customerId, { raw: true, rejectOnEmpty: true });
+  const isBelieved = fullAt && shift(fullAt, LOWER_CAP_BELIEVED_FOR) > clock.now();
+  return Math.min(EXCLUSION_SLOTS.limit, (isBelieved ? fullWith : null) ?? Infinity);
+}

@@ -1,0 +1,131 @@
+import { isEqual } from 'lodash-es';
+import { SECOND, shift } from '../../../clock';
+import type { Parts } from '../../../parts';
+import type { AccountAccess } from '../access';
+import { asGoogleFailure, type GoogleFailure } from '../failure';
+import type { Operation, Outcome } from '../mutate-outcomes';
+import { exclusionsQuery } from '../queries';
+import { isVoid, lists, saveEntries, type EntryRow } from './entries';
+import { createOperation, valueOfEntry } from './notation';
+
+/** A create whose answer never came may still land for this long. */
+export const IN_DOUBT_FOR = 45 * SECOND;
+
+/** The values whose operation failed. */
+export type Failures = Map<string, GoogleFailure>;
+
+/** An account's exclusion list as Google has it, kept in step with our record of which entries are ours. */
+export class ExclusionList {
+  private readonly records: Map<string, EntryRow>;
+  /** Values by resource name. */
+  private listed = new Map<string, string>();
+
+  constructor(
+    private readonly parts: Parts,
+    private readonly access: AccountAccess,
+    records: EntryRow[],
+  ) {
+    this.records = new Map(records.map((record) => [record.value, record]));
+  }
+
+  get size(): number {
+    return this.listed.size;
+  }
+
+  /** The resource name for each listed value, whoever made the entry. */
+  names(): Map<string, string> {
+    return new Map([...this.listed].map(([name, value]) => [value, name]));
+  }
+
+  ours(): string[] {
+    return [...this.records.values()].filter(({ listed }) => listed).map(({ value }) => value);
+  }
+
+  /** Whether an entry of ours for the value is on the list, or may yet appear there. */
+  mayHold(value: string): boolean {
+    return this.records.has(value);
+  }
+
+  async read(isWanted: (value: string) => boolean): Promise<void> {
+    const { db, clock } = this.parts;
+    const criteria = (await this.access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
+    this.listed = new Map(
+      criteria.flatMap(({ resourceName, ipBlock }) =>
+        ipBlock?.ipAddress ? [[resourceName, valueOfEntry(ipBlock.ipAddress)] as const] : [],
+      ),
+    );
+
+    const names = this.names();
+    const checked = [...this.records.values()].map((record): EntryRow => {
+      const { value, resourceName, sentAt } = record;
+      const name = resourceName && this.listed.has(resourceName) ? resourceName : sentAt && names.get(value);
+      if (name) return { ...record, resourceName: name, listed: true, sentAt: null };
+      const isInDoubt = sentAt && shift(sentAt, IN_DOUBT_FOR) > clock.now();
+      // A wanted entry keeps its name, so that one wrongly empty answer cannot make it look like someone else's.
+      return {
+        ...record,
+        resourceName: isWanted(value) ? resourceName : null,
+        listed: false,
+        sentAt: isInDoubt ? sentAt : null,
+      };
+    });
+    await this.record(checked);
+    const seen = { foreignEntries: this.size - this.ours().length, readAt: clock.now() };
+    await lists(db).update(seen, { where: { customerId: this.access.customerId } });
+  }
+
+  /** The values must be among `ours()`. */
+  async remove(values: string[]): Promise<Failures> {
+    const records = values.flatMap((value) => this.records.get(value) ?? []);
+    const failures: Failures = new Map();
+    const removed: EntryRow[] = [];
+    for (const [record, outcome] of await this.send(records, ({ resourceName }) => ({ remove: resourceName ?? '' }))) {
+      if (typeof outcome === 'string' || outcome.meaning.kind === 'already_gone') {
+        this.listed.delete(record.resourceName ?? '');
+        removed.push({ ...record, resourceName: null, listed: false });
+      } else {
+        failures.set(record.value, outcome);
+      }
+    }
+    await this.record(removed);
+    return failures;
+  }
+
+  async create(values: string[]): Promise<Failures> {
+    const blank = { customerId: this.access.customerId, resourceName: null, listed: false, sentAt: null };
+    const before = values.map((value) => this.records.get(value) ?? { ...blank, value });
+    await this.record(before.map((record) => ({ ...record, sentAt: this.parts.clock.now() })));
+
+    const failures: Failures = new Map();
+    const settled: EntryRow[] = [];
+    for (const [record, outcome] of await this.send(before, ({ value }) => createOperation(value))) {
+      if (typeof outcome === 'string') {
+        this.listed.set(outcome, record.value);
+        settled.push({ ...record, resourceName: outcome, listed: true, sentAt: null });
+      } else {
+        failures.set(record.value, outcome);
+        if (outcome.meaning.kind !== 'uncertain') settled.push(record);
+      }
+    }
+    await this.record(settled);
+    return failures;
+  }
+
+  /** A request that fails as a whole counts as a failure of each operation. */
+  private async send(
+    records: EntryRow[],
+    operationOf: (record: EntryRow) => Operation,
+  ): Promise<[EntryRow, Outcome][]> {
+    const answer = await this.access.mutate(records.map(operationOf)).catch(asGoogleFailure);
+    return records.map((record, index) => [record, Array.isArray(answer) ? (answer[index] as Outcome) : answer]);
+  }
+
+  private async record(rows: EntryRow[]): Promise<void> {
+    const changed = rows.filter((row) => !isEqual(row, this.records.get(row.value)));
+    await saveEntries(this.parts.db, this.access.customerId, changed);
+    for (const row of changed) {
+      if (isVoid(row)) this.records.delete(row.value);
+      else this.records.set(row.value, row);
+    }
+  }
+}

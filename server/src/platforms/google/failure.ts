@@ -1,0 +1,111 @@
+import type { ConnectionFault } from '@clickweir/contract';
+import { clamp } from 'lodash-es';
+import { Type, type Static, type TObject, type TOptional, type TProperties } from 'typebox';
+import { DAY, SECOND } from '../../clock';
+import { matches } from '../../http/validate';
+
+/** An object of Google's, any of whose fields may be absent. */
+export function Sparse<Fields extends TProperties>(
+  fields: Fields,
+): TObject<{ [Name in keyof Fields]: TOptional<Fields[Name]> }> {
+  return Type.Partial(Type.Object(fields)) as never;
+}
+
+/** What a failure means for us. Only after `uncertain` may Google have made the change all the same. */
+export type Meaning =
+  | { kind: 'uncertain' | 'token_dead' | 'value_refused' | 'list_full' | 'already_there' | 'already_gone' }
+  | { kind: 'fault'; fault: ConnectionFault }
+  | { kind: 'quota'; wait: number; pauses?: 'project' | 'account' };
+
+/** Its message holds Google's codes and never a token, so it is safe to log. */
+export class GoogleFailure extends Error {
+  override name = 'GoogleFailure';
+
+  constructor(
+    message: string,
+    readonly meaning: Meaning = { kind: 'uncertain' },
+  ) {
+    super(message);
+  }
+}
+
+/** For a `catch`: gives a failure of Google's as a value, and throws anything else on. */
+export function asGoogleFailure(error: unknown): GoogleFailure {
+  if (error instanceof GoogleFailure) return error;
+  throw error;
+}
+
+const AdsError = Sparse({
+  errorCode: Type.Record(Type.String(), Type.Unknown()),
+  location: Sparse({ fieldPathElements: Type.Array(Sparse({ fieldName: Type.String(), index: Type.Integer() })) }),
+  details: Sparse({ quotaErrorDetails: Sparse({ rateScope: Type.String(), retryDelay: Type.String() }) }),
+});
+type AdsError = Static<typeof AdsError>;
+
+export const Status = Sparse({
+  details: Type.Array(Sparse({ errors: Type.Array(AdsError), requestId: Type.String(), reason: Type.String() })),
+});
+type Status = Static<typeof Status>;
+const Envelope = Type.Object({ error: Status });
+
+const fault = (name: ConnectionFault): Meaning => ({ kind: 'fault', fault: name });
+const UNSTATED_QUOTA_WAIT = 10 * SECOND;
+
+// Matched against `family.VALUE`, or against the reason of an error that comes from outside the Ads API.
+const MEANINGS: [RegExp, Meaning][] = [
+  [/\.OAUTH_TOKEN_|^ACCESS_TOKEN_SCOPE_INSUFFICIENT$/, { kind: 'token_dead' }],
+  [/\.NOT_ADS_USER$/, fault('not_ads_user')],
+  [/\.TWO_STEP_VERIFICATION_NOT_ENROLLED$/, fault('two_step_required')],
+  [/\.(USER_PERMISSION_DENIED|CUSTOMER_NOT_FOUND)$/, fault('account_unreachable')],
+  [/\.(CUSTOMER_NOT_ENABLED|ACTION_NOT_PERMITTED_FOR_SUSPENDED_ACCOUNT)$/, fault('account_inactive')],
+  [/^authorizationError\.ACTION_NOT_PERMITTED$/, fault('account_read_only')],
+  [/\.EU_POLITICAL_ADVERTISING_DECLARATION_REQUIRED$/, fault('eu_declaration_missing')],
+  [
+    /\.(CLOUD_PROJECT_NOT_|PROJECT_DISABLED|MISSING_TOS|DEVELOPER_TOKEN_|UNSUPPORTED_VERSION)|^SERVICE_DISABLED$/,
+    fault('server_not_approved'),
+  ],
+  [/^criterionError\.INVALID_IP_/, { kind: 'value_refused' }],
+  [/^resourceCountLimitExceededError\./, { kind: 'list_full' }],
+  [/\.RESOURCE_ALREADY_EXISTS$/, { kind: 'already_there' }],
+  [/\.RESOURCE_NOT_FOUND$/, { kind: 'already_gone' }],
+];
+
+const MEANING_OF_STATUS: Record<number, Meaning> = {
+  401: { kind: 'token_dead' },
+  403: fault('account_unreachable'),
+  429: { kind: 'quota', wait: UNSTATED_QUOTA_WAIT, pauses: 'account' },
+};
+
+function meaningOf(code: string, details?: AdsError['details']): Meaning | undefined {
+  if (!code.startsWith('quotaError.')) return MEANINGS.find(([pattern]) => pattern.test(code))?.[1];
+  const { rateScope, retryDelay = '' } = details?.quotaErrorDetails ?? {};
+  const wait = clamp(parseFloat(retryDelay) * SECOND || UNSTATED_QUOTA_WAIT, SECOND, DAY);
+  return { kind: 'quota', wait, pauses: rateScope === 'DEVELOPER' ? 'project' : 'account' };
+}
+
+/** Each error of a refusal or a partial failure, with the index of its operation where Google gives one. */
+export function failuresIn({ details = [] }: Status): { failure: GoogleFailure; index?: number }[] {
+  return details.flatMap(({ errors = [], requestId }) =>
+    errors.map((error) => {
+      const code = Object.entries(error.errorCode ?? {})[0]?.join('.') ?? 'an error without a code';
+      const failure = new GoogleFailure(
+        requestId ? `${code} (request ${requestId})` : code,
+        meaningOf(code, error.details),
+      );
+      const operation = error.location?.fieldPathElements?.find(({ fieldName }) => fieldName === 'operations');
+      return { failure, index: operation?.index };
+    }),
+  );
+}
+
+/** Decides by Google's code, and by the HTTP status only where there is none. */
+export function failureOfAnswer(status: number, body: unknown): GoogleFailure {
+  const message = `Google answered ${status}`;
+  // Without Google's envelope the answer may be a proxy's, which knows nothing of the token or the account.
+  if (!matches(Envelope, body)) return new GoogleFailure(message, status === 429 ? MEANING_OF_STATUS[429] : undefined);
+  const reason = body.error.details?.find((detail) => detail.reason)?.reason ?? '';
+  return (
+    failuresIn(body.error)[0]?.failure ??
+    new GoogleFailure(`${message} ${reason}`.trim(), meaningOf(reason) ?? MEANING_OF_STATUS[status])
+  );
+}

@@ -1,0 +1,103 @@
+import type { ConnectionStatus } from '@clickweir/contract';
+import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
+import { connections, type ConnectionRow } from '../../connections/model';
+import { defineModel } from '../../db/model';
+import { execute, select } from '../../db/sql';
+import type { Parts } from '../../parts';
+import type { AccountPath } from './client';
+
+/** A connection's tie to an ad account. It outlasts a disconnection or a change of account until our entries are gone. */
+export interface LinkRow extends AccountPath {
+  connectionId: string;
+  /** The list is to be read although no block asks for it. */
+  auditDue: boolean;
+  /** Failures in a row, which lengthen the pause before the next try. */
+  listFailures: number;
+  reportFailures: number;
+  nextReportAt: Date;
+  /** The account's day on which the last month was last fetched. */
+  longReportDay: string | null;
+}
+export type LinkKey = Pick<LinkRow, 'connectionId' | 'customerId'>;
+
+export interface Link extends LinkRow {
+  connection: ConnectionRow;
+  isLeaving: boolean;
+}
+
+export const links = defineModel<LinkRow>('google_links', {
+  connectionId: { type: DataTypes.UUID, primaryKey: true },
+  customerId: { type: DataTypes.TEXT, primaryKey: true },
+  managerId: DataTypes.TEXT,
+  auditDue: DataTypes.BOOLEAN,
+  listFailures: DataTypes.INTEGER,
+  reportFailures: DataTypes.INTEGER,
+  nextReportAt: DataTypes.DATE,
+  longReportDay: DataTypes.DATEONLY,
+});
+
+/** The links that are not leaving, as `link`, each with its `connection`. */
+export const STAYING_LINKS = `google_links link join connections connection
+  on connection.id = link.connection_id and connection.external_account_id = link.customer_id
+  and connection.disconnecting_since is null`;
+
+export const keyOf = ({ connectionId, customerId }: LinkKey): LinkKey => ({ connectionId, customerId });
+
+export async function findLink(db: Sequelize, key: LinkKey, transaction?: Transaction): Promise<Link | null> {
+  const row = await links(db).findOne({ where: keyOf(key), raw: true, transaction });
+  const connection = row && (await connections(db).findByPk(key.connectionId, { raw: true, transaction }));
+  if (!row || !connection) return null;
+  const isLeaving = connection.disconnectingSince !== null || connection.externalAccountId !== key.customerId;
+  return { ...(row as LinkRow), connection, isLeaving };
+}
+
+export async function updateLink(
+  db: Sequelize,
+  key: LinkKey,
+  changes: Partial<LinkRow>,
+  transaction?: Transaction,
+): Promise<void> {
+  await links(db).update(changes, { where: keyOf(key), transaction });
+}
+
+/** The domains whose blocks belong on the account's list. */
+export function domainsOnAccount(
+  db: Sequelize,
+  customerId: string,
+  transaction?: Transaction,
+): Promise<{ domainId: string; status: ConnectionStatus }[]> {
+  const sql = `select domain_id as "domainId", status from ${STAYING_LINKS} where customer_id = $customerId`;
+  return select(db, sql, { customerId }, transaction);
+}
+
+/** Makes the link, or gives it a fresh start. */
+export async function renewLink(
+  { db }: Parts,
+  link: LinkKey & Pick<LinkRow, 'managerId' | 'nextReportAt'>,
+  transaction: Transaction,
+): Promise<void> {
+  // The update changes nothing, but it locks the row against the last other link taking it along.
+  await execute(
+    db,
+    'insert into google_lists values ($customerId) on conflict (customer_id) do update set customer_id = $customerId',
+    keyOf(link),
+    transaction,
+  );
+  await links(db).upsert(
+    { ...link, auditDue: true, listFailures: 0, reportFailures: 0, longReportDay: null },
+    { transaction },
+  );
+}
+
+/** What is known of the account's list goes with its last link. */
+export async function deleteLink(db: Sequelize, key: LinkKey, transaction: Transaction): Promise<void> {
+  const thisList = 'from google_lists where customer_id = $customerId';
+  await select(db, `select 1 ${thisList} for update`, keyOf(key), transaction);
+  await links(db).destroy({ where: keyOf(key), transaction });
+  await execute(
+    db,
+    `delete ${thisList} and not exists (select from google_links where customer_id = $customerId)`,
+    keyOf(key),
+    transaction,
+  );
+}

@@ -1,0 +1,35 @@
+import { Gauge, Histogram } from 'prom-client';
+import { metricsOf } from '../../operations/metrics';
+import { perServer } from '../../parts';
+import type { Service } from '../../subject';
+import { readUsage } from './quota';
+
+export const googleMetricsOf = perServer((parts) => {
+  const registers = [metricsOf(parts)];
+  return {
+    syncDelay: new Histogram({
+      name: 'clickweir_sync_delay_seconds',
+      help: 'Time from a block being made to Google Ads accepting its exclusion.',
+      buckets: [0.25, 0.5, 1, 2, 5, 15, 60, 600, 3600],
+      registers,
+    }),
+    quotaLeft: new Gauge({
+      name: 'clickweir_google_quota_left',
+      help: "Google Ads operations left of the installation's 24-hour quota.",
+      registers,
+      async collect() {
+        const usage = await readUsage(parts).catch(() => null);
+        this.set(usage?.left ?? NaN);
+      },
+    }),
+  };
+});
+
+/** Shows the metrics from the start, and not only after the first block. */
+export const googleMetricsService: Service = {
+  roles: ['api', 'worker'],
+  start(parts) {
+    googleMetricsOf(parts);
+    return { stop: () => Promise.resolve() };
+  },
+};

@@ -1,0 +1,88 @@
+import type { DaySpan } from '@clickweir/contract';
+import { Type } from 'typebox';
+import type { Query } from './client';
+import { Sparse } from './failure';
+
+// Protobuf's JSON writes a 64-bit integer as text, and allows a number.
+const Int64 = Type.Union([Type.String({ pattern: '^-?\\d{1,18}$' }), Type.Integer({ minimum: -1e15, maximum: 1e15 })]);
+const Text = Type.String();
+const Identified = Type.Object({ id: Int64 });
+const segments = Type.Object({ date: Type.String({ format: 'date' }) });
+
+const accountFields = {
+  descriptiveName: Text,
+  currencyCode: Text,
+  timeZone: Text,
+  manager: Type.Boolean(),
+  testAccount: Type.Boolean(),
+  status: Text,
+};
+const accountColumns = (resource: string): string =>
+  ['id', 'descriptive_name', 'currency_code', 'time_zone', 'manager', 'test_account', 'status']
+    .map((field) => `${resource}.${field}`)
+    .join(', ');
+
+export const Customer = Sparse({
+  ...accountFields,
+  autoTaggingEnabled: Type.Boolean(),
+  finalUrlSuffix: Text,
+  trackingUrlTemplate: Text,
+});
+
+export const customerQuery = {
+  text: `SELECT ${accountColumns('customer')}, customer.auto_tagging_enabled, customer.final_url_suffix, customer.tracking_url_template FROM customer`,
+  row: Type.Object({ customer: Customer }),
+};
+
+export const clientsQuery = {
+  text: `SELECT ${accountColumns('customer_client')}, customer_client.level FROM customer_client`,
+  row: Type.Object({ customerClient: Type.Object({ id: Int64, ...Sparse(accountFields).properties }) }),
+};
+
+export const exclusionsQuery = {
+  text: "SELECT customer_negative_criterion.id, customer_negative_criterion.ip_block.ip_address FROM customer_negative_criterion WHERE customer_negative_criterion.type = 'IP_BLOCK'",
+  row: Type.Object({
+    customerNegativeCriterion: Type.Object({ resourceName: Text, ipBlock: Type.Optional(Sparse({ ipAddress: Text })) }),
+  }),
+};
+
+export const Campaign = Type.Object({ id: Int64, ...Sparse({ name: Text, status: Text }).properties });
+
+export const campaignsQuery = {
+  text: 'SELECT campaign.id, campaign.name, campaign.status FROM campaign',
+  row: Type.Object({ campaign: Campaign }),
+};
+
+const metrics = Type.Optional(
+  Sparse({ clicks: Int64, impressions: Int64, conversions: Type.Number(), costMicros: Int64, invalidClicks: Int64 }),
+);
+const during = ({ from, to }: DaySpan): string => `WHERE segments.date BETWEEN '${from}' AND '${to}'`;
+
+const CampaignDayRow = Type.Object({ campaign: Campaign, segments, metrics });
+export const campaignDaysQuery = (span: DaySpan): Query<typeof CampaignDayRow> => ({
+  text: `SELECT campaign.id, campaign.name, campaign.status, segments.date, metrics.clicks, metrics.impressions, metrics.conversions, metrics.cost_micros, metrics.invalid_clicks FROM campaign ${during(span)}`,
+  row: CampaignDayRow,
+  isReport: true,
+});
+
+const KeywordDayRow = Type.Object({
+  campaign: Identified,
+  adGroupCriterion: Type.Optional(Sparse({ keyword: Sparse({ text: Text }) })),
+  segments,
+  metrics,
+});
+export const keywordDaysQuery = (span: DaySpan): Query<typeof KeywordDayRow> => ({
+  text: `SELECT campaign.id, ad_group_criterion.keyword.text, segments.date, metrics.clicks, metrics.cost_micros FROM keyword_view ${during(span)}`,
+  row: KeywordDayRow,
+  isReport: true,
+});
+
+const ClickRow = Sparse({
+  clickView: Sparse({ gclid: Text, keywordInfo: Sparse({ text: Text }) }),
+  campaign: Identified,
+});
+export const clicksQuery = (day: string): Query<typeof ClickRow> => ({
+  text: `SELECT click_view.gclid, click_view.keyword_info.text, campaign.id, segments.date FROM click_view WHERE segments.date = '${day}'`,
+  row: ClickRow,
+  isReport: true,
+});

@@ -1,0 +1,103 @@
+import { boundsOfSpan, dayOf, listDays } from '@clickweir/contract';
+import { chunk } from 'lodash-es';
+import { MINUTE, shift } from '../../../clock';
+import { execute, select } from '../../../db/sql';
+import { lockDomain } from '../../../domains/model';
+import type { Parts } from '../../../parts';
+import { recordChanges } from '../../../totals/changes';
+import { sessionsTable, type SessionRow } from '../../../visitors/model';
+import type { AccountAccess } from '../access';
+import { clicksQuery } from '../queries';
+import { keywordOf } from './figures';
+
+/** What Google knows of each click, by its gclid. */
+type ClickReport = Map<string, Partial<Pick<SessionRow, 'campaignId' | 'keyword'>>>;
+
+const CLICKS_PER_LOOKUP = 20_000;
+const SESSIONS_PER_LOCK = 250;
+// A click just before midnight lands on the site just after it.
+const LANDING_DELAY = 5 * MINUTE;
+
+const UNCONFIRMED = `from sessions where domain_id = $domainId and started_at >= $start and started_at < $end
+  and gclid is not null and not confirmed`;
+
+async function fetchClickReport(access: AccountAccess, day: string): Promise<ClickReport> {
+  const report: ClickReport = new Map();
+  for (const { clickView, campaign } of await access.search(clicksQuery(day))) {
+    const keyword = keywordOf(clickView?.keywordInfo?.text);
+    const facts = { ...(campaign && { campaignId: String(campaign.id) }), ...(keyword && { keyword }) };
+    if (clickView?.gclid) report.set(clickView.gclid, facts);
+  }
+  return report;
+}
+
+function confirmSessions(parts: Parts, domainId: string, ids: string[], report: ClickReport): Promise<void> {
+  const { db } = parts;
+  return db.transaction(async (transaction) => {
+    const domain = await lockDomain(db, domainId, transaction);
+    if (!domain) return;
+    const sessions = await select<SessionRow>(
+      db,
+      `select ${sessionsTable.columns} from sessions where domain_id = $domainId and id = any($ids)`,
+      { domainId, ids },
+      transaction,
+    );
+    const changes = sessions.map((before) => ({
+      domain,
+      before,
+      after: { ...before, ...report.get(before.gclid ?? ''), confirmed: true },
+    }));
+    await execute(
+      db,
+      sessionsTable.overwrite('rows'),
+      { rows: JSON.stringify(changes.map(({ after }) => after)) },
+      transaction,
+    );
+    await recordChanges(parts, changes, transaction);
+
+    const offenders = sessions.filter(({ fake }) => fake).map(({ ip }) => ip);
+    await execute(
+      db,
+      `update blocks set confirmed = true
+        where domain_id = $domainId and not confirmed
+          and (value = any($values) or (kind = 'range' and network >>= any($addresses::inet[])))`,
+      { domainId, values: offenders, addresses: offenders },
+      transaction,
+    );
+  });
+}
+
+/**
+ * Holds the clicks that arrived since then against Google's click report. That takes one day at a time and finds
+ * nothing when filtered by gclid, so each day with an unconfirmed click is fetched whole.
+ */
+export async function confirmClicks(
+  parts: Parts,
+  access: AccountAccess,
+  { domainId, timeZone, since }: { domainId: string; timeZone: string; since: Date },
+): Promise<void> {
+  const { db, clock } = parts;
+  for (const day of listDays({
+    from: dayOf(shift(since, -LANDING_DELAY), timeZone),
+    to: dayOf(clock.now(), timeZone),
+  })) {
+    const { start, end } = boundsOfSpan({ from: day, to: day }, timeZone);
+    const window = { domainId, start, end: shift(end, LANDING_DELAY) };
+    const [recent] = await select(db, `select 1 ${UNCONFIRMED} and started_at >= $since limit 1`, { ...window, since });
+    if (!recent) continue;
+
+    const report = await fetchClickReport(access, day);
+    for (const gclids of chunk([...report.keys()], CLICKS_PER_LOOKUP)) {
+      const found = await select<{ id: string }>(db, `select id ${UNCONFIRMED} and gclid = any($gclids)`, {
+        ...window,
+        gclids,
+      });
+      for (const ids of chunk(
+        found.map(({ id }) => id),
+        SESSIONS_PER_LOCK,
+      )) {
+        await confirmSessions(parts, domainId, ids, report);
+      }
+    }
+  }
+}

@@ -1,0 +1,48 @@
+import { addDays, dayOf, type DaySpan } from '@clickweir/contract';
+import { clamp, max, min } from 'lodash-es';
+import { DAY, HOUR, shift } from '../../../clock';
+
+export interface RefreshScope {
+  span: DaySpan;
+  /** Unconfirmed clicks from then on are looked for in the click report. */
+  clicksSince: Date;
+  /** Set on the first refresh of each of the account's days, which goes further back. */
+  longReportDay: string | null;
+}
+
+// Twice the longest range, so that each has a previous period.
+const FIRST_DAYS = 62;
+const NIGHTLY_DAYS = 31;
+const RECENT_DAYS = 2;
+// Most figures lag by under three hours, so yesterday's are whole by then.
+const NIGHT_ENDS = 3 * HOUR;
+
+/** What a refresh covers. After a gap, such as a dead token, it reaches back to the last one that worked. */
+export function scopeOfRefresh(
+  now: Date,
+  timeZone: string,
+  last: { syncAt: Date | null; longReportDay: string | null },
+): RefreshScope {
+  const today = dayOf(now, timeZone);
+  const startOfLast = (days: number): string => addDays(today, 1 - days);
+  const night = dayOf(shift(now, -NIGHT_ENDS), timeZone);
+  const isLong = !last.syncAt || last.longReportDay !== night;
+
+  const usual = startOfLast(isLong ? NIGHTLY_DAYS : RECENT_DAYS);
+  const needed = last.syncAt ? min([usual, dayOf(shift(last.syncAt, -NIGHT_ENDS), timeZone)]) : undefined;
+  const from = max([needed, startOfLast(FIRST_DAYS)]) ?? usual;
+  const clicksSince = isLong ? shift(now, -3 * DAY) : shift(last.syncAt ?? now, -4 * HOUR);
+  return { span: { from, to: today }, clicksSince, longReportDay: isLong ? night : null };
+}
+
+// Campaign days, keyword days, one or two days of clicks and now and then the list; and what the long refresh adds.
+const COST = { refresh: 4, daily: 5 };
+/** Reports aim below the point at which they are stopped, and leave blocks at least `forBlocks`. */
+const SHARE = { planned: 0.85, forBlocks: 0.35 };
+
+/** The pause between an account's refreshes: an hour, or as much longer as the quota needs. */
+export function refreshInterval(quota: number, spentOnLists: number, connections: number): number {
+  const forReports = SHARE.planned * quota - Math.max(spentOnLists, SHARE.forBlocks * quota);
+  const refreshesADay = (forReports / Math.max(1, connections) - COST.daily) / COST.refresh;
+  return Math.round(DAY / clamp(refreshesADay, 1, 24));
+}
