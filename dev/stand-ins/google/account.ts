@@ -1,0 +1,83 @@
+export interface Campaign {
+  id: string;
+  name: string;
+  status?: 'ENABLED' | 'PAUSED' | 'REMOVED';
+}
+
+/** `date` is `YYYY-MM-DD` in the account's zone. */
+interface OfCampaignDay {
+  campaignId: string;
+  date: string;
+}
+
+export interface Metrics {
+  clicks?: number;
+  impressions?: number;
+  conversions?: number;
+  costMicros?: number;
+  invalidClicks?: number;
+}
+
+export type CampaignDay = OfCampaignDay & Metrics;
+/** One keyword of one ad group, so the same text may come more than once a day. */
+export type KeywordDay = OfCampaignDay & Pick<Metrics, 'clicks' | 'costMicros'> & { keyword: string };
+export type Click = OfCampaignDay & { gclid: string; keyword?: string | null };
+
+export interface Exclusion {
+  id: string;
+  /** Always with a prefix length. */
+  cidr: string;
+  /** `performance.now()` */
+  receivedAt: number;
+}
+
+export const withPrefixLength = (value: string): string =>
+  value.includes('/') ? value : `${value}/${value.includes(':') ? 128 : 32}`;
+export const withoutFullLength = (cidr: string): string => cidr.replace(cidr.includes(':') ? /\/128$/ : /\/32$/, '');
+
+let lastId = 4_100_000_000;
+export const newId = (): string => String((lastId += 1));
+
+/** A Google Ads account. Change its fields and lists directly: the API serves what they hold at the time. */
+export class Account {
+  id = newId();
+  name = 'Shop';
+  currency = 'USD';
+  timeZone = 'UTC';
+  status: 'ENABLED' | 'CANCELED' | 'SUSPENDED' | 'CLOSED' = 'ENABLED';
+  isTest = false;
+  /** Makes it a manager account. */
+  clients: Account[] | null = null;
+  autoTagging = true;
+  finalUrlSuffix = '';
+  lacksEuDeclaration = false;
+
+  campaigns: Campaign[] = [];
+  campaignDays: CampaignDay[] = [];
+  keywordDays: KeywordDay[] = [];
+  clicks: Click[] = [];
+  exclusions: Exclusion[] = [];
+  /** How many entries were refused because the list was full. */
+  refusedOverCap = 0;
+
+  /** The exclusion list in the notation of a block's value. */
+  excluded(): string[] {
+    return this.exclusions.map(({ cidr }) => withoutFullLength(cidr));
+  }
+
+  /** Adds an entry as someone would in Google Ads itself. */
+  exclude(value: string): Exclusion {
+    const exclusion = { id: newId(), cidr: withPrefixLength(value), receivedAt: performance.now() };
+    this.exclusions.push(exclusion);
+    return exclusion;
+  }
+
+  removeExclusion(value: string): void {
+    this.exclusions = this.exclusions.filter(({ cidr }) => cidr !== withPrefixLength(value));
+  }
+
+  /** Itself and every account below it. */
+  family(level = 0): { account: Account; level: number }[] {
+    return [{ account: this, level }, ...(this.clients ?? []).flatMap((client) => client.family(level + 1))];
+  }
+}

@@ -1,0 +1,105 @@
+import ipaddr from 'ipaddr.js';
+import { withPrefixLength, type Account } from './account';
+import { AdsError, failureDetails } from './errors';
+import type { Behaviours } from './world';
+
+const CAP = 500;
+
+interface Operation {
+  create?: { ipBlock?: { ipAddress?: string } };
+  remove?: string;
+}
+
+export interface MutateRequest {
+  operations?: Operation[];
+  partialFailure?: boolean;
+  validateOnly?: boolean;
+}
+
+export const exclusionName = (account: Account, id: string): string =>
+  `customers/${account.id}/customerNegativeCriteria/${id}`;
+
+const isRange = (cidr: string): boolean => !cidr.endsWith(cidr.includes(':') ? '/128' : '/32');
+
+function readCidr(text: string, { takesLooseRanges, takesNarrowRanges }: Behaviours): string | null {
+  const cidr = withPrefixLength(takesLooseRanges ? text.replace(/\.\*$/, '.0/24') : text);
+  const family = cidr.includes(':') ? ipaddr.IPv6 : ipaddr.IPv4;
+  if (!ipaddr.IPv4.isValidCIDRFourPartDecimal(cidr) && !ipaddr.IPv6.isValidCIDR(cidr)) return null;
+  const [address, length] = ipaddr.parseCIDR(cidr);
+  const network = family.networkAddressFromCIDR(cidr).toString();
+  if (network !== address.toString() && !takesLooseRanges) return null;
+  if (address.kind() === 'ipv4' && length < 24) return null;
+  const isNarrow = isRange(cidr) && length > (address.kind() === 'ipv4' ? 24 : 63);
+  return isNarrow && !takesNarrowRanges ? null : `${network}/${length}`;
+}
+
+function apply(account: Account, { create, remove }: Operation, behaviours: Behaviours): string | AdsError {
+  if (remove) {
+    const exclusion = account.exclusions.find(({ id }) => exclusionName(account, id) === remove);
+    if (exclusion) account.removeExclusion(exclusion.cidr);
+    return exclusion ? remove : new AdsError(behaviours.missingError);
+  }
+  if (!create) return new AdsError('requestError.OPERATION_REQUIRED');
+
+  const cidr = readCidr(create.ipBlock?.ipAddress ?? '', behaviours);
+  if (!cidr) return new AdsError(behaviours.badValueError);
+  const existing = account.exclusions.find((exclusion) => exclusion.cidr === cidr);
+  if (existing && behaviours.duplicateError) return new AdsError(behaviours.duplicateError);
+  if (existing) return exclusionName(account, existing.id);
+
+  const slots = [...account.exclusions, { cidr }].reduce(
+    (sum, entry) => sum + (isRange(entry.cidr) ? behaviours.slotsPerRange : 1),
+    0,
+  );
+  if (slots > CAP) account.refusedOverCap += 1;
+  return slots > CAP ? new AdsError(behaviours.overCapError) : exclusionName(account, account.exclude(cidr).id);
+}
+
+function checkRequest(account: Account, operations: Operation[], behaviours: Behaviours): void {
+  const removals = operations.flatMap(({ remove }) => remove ?? []);
+  if (operations.length === 0) throw new AdsError('fieldError.REQUIRED');
+  if (operations.length > 10_000) throw new AdsError('requestError.TOO_MANY_MUTATE_OPERATIONS');
+  if (new Set(removals).size < removals.length) throw new AdsError('mutateError.ID_EXISTS_IN_MULTIPLE_MUTATES');
+  if (account.status === 'SUSPENDED')
+    throw new AdsError('authorizationError.ACTION_NOT_PERMITTED_FOR_SUSPENDED_ACCOUNT');
+  if (account.lacksEuDeclaration && behaviours.euDeclarationCoversExclusions) {
+    throw new AdsError('mutateError.EU_POLITICAL_ADVERTISING_DECLARATION_REQUIRED');
+  }
+}
+
+/** `customerNegativeCriteria:mutate`. The first operation fails with `firstError`, if that is given. */
+export function mutateExclusions(
+  account: Account,
+  request: MutateRequest,
+  behaviours: Behaviours,
+  firstError?: AdsError,
+): object {
+  const { operations = [], partialFailure, validateOnly } = request;
+  checkRequest(account, operations, behaviours);
+
+  const before = [...account.exclusions];
+  const outcomes = operations.map(
+    (operation, index) => (index === 0 && firstError) || apply(account, operation, behaviours),
+  );
+  const errors = outcomes.flatMap((outcome, index) => {
+    if (typeof outcome === 'string') return [];
+    const isLocated = behaviours.locatesFailedRemovals || !operations[index]?.remove;
+    const location = { fieldPathElements: [{ fieldName: 'operations', index }] };
+    return new AdsError(outcome.code, { ...outcome.extra, ...(isLocated && { location }) });
+  });
+
+  const refusal = partialFailure ? undefined : errors[0];
+  if (validateOnly || refusal) account.exclusions = before;
+  if (refusal) throw refusal;
+
+  const results = outcomes.flatMap((outcome) => {
+    if (typeof outcome === 'string') return { resourceName: outcome };
+    return behaviours.keepsPlaceOfFailed ? {} : [];
+  });
+  return {
+    ...(!validateOnly && results.length > 0 && { results }),
+    ...(errors.length > 0 && {
+      partialFailureError: { code: 3, message: 'Partial failure', details: failureDetails(errors) },
+    }),
+  };
+}

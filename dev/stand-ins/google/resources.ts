@@ -1,0 +1,119 @@
+import { withoutFullLength, type Account, type Metrics } from './account';
+import { exclusionName } from './exclusions';
+import type { Behaviours } from './world';
+
+/** Values by their names in the query language, and `name` for the row's own resource name. */
+export type Row = Record<string, string | number | boolean | null | undefined>;
+
+interface Resource {
+  fields: string[];
+  rows(account: Account, query: { byDate: boolean; behaviours: Behaviours }): Row[];
+}
+
+const named = (prefix: string, names: string): string[] => names.split(' ').map((name) => `${prefix}.${name}`);
+const ACCOUNT_FIELDS = 'id descriptive_name currency_code time_zone manager test_account status';
+const CAMPAIGN_FIELDS = [...named('campaign', 'id name status'), 'segments.date'];
+
+function accountRow(prefix: string, account: Account): Row {
+  return {
+    [`${prefix}.id`]: account.id,
+    [`${prefix}.descriptive_name`]: account.name || undefined,
+    [`${prefix}.currency_code`]: account.currency,
+    [`${prefix}.time_zone`]: account.timeZone,
+    [`${prefix}.manager`]: account.clients !== null,
+    [`${prefix}.test_account`]: account.isTest,
+    [`${prefix}.status`]: account.isTest ? 'CLOSED' : account.status,
+  };
+}
+
+function campaignRow(account: Account, campaignId: string, date?: string): Row {
+  const campaign = account.campaigns.find(({ id }) => id === campaignId);
+  return {
+    name: `customers/${account.id}/campaigns/${campaignId}`,
+    'campaign.id': campaignId,
+    'campaign.name': campaign?.name ?? `Campaign ${campaignId}`,
+    'campaign.status': campaign?.status ?? 'ENABLED',
+    'segments.date': date,
+  };
+}
+
+// 64-bit integers travel as strings, and doubles as numbers.
+function metricsRow({ clicks = 0, impressions = 0, conversions = 0, costMicros = 0, invalidClicks = 0 }: Metrics): Row {
+  return {
+    'metrics.clicks': String(clicks),
+    'metrics.impressions': String(impressions),
+    'metrics.conversions': conversions,
+    'metrics.cost_micros': String(Math.round(costMicros)),
+    'metrics.invalid_clicks': String(invalidClicks),
+  };
+}
+
+export const RESOURCES: Record<string, Resource> = {
+  customer: {
+    fields: named('customer', `${ACCOUNT_FIELDS} auto_tagging_enabled final_url_suffix tracking_url_template`),
+    rows: (account) => [
+      {
+        ...accountRow('customer', account),
+        name: `customers/${account.id}`,
+        'customer.auto_tagging_enabled': account.autoTagging,
+        'customer.final_url_suffix': account.finalUrlSuffix || undefined,
+      },
+    ],
+  },
+  customer_client: {
+    fields: named('customer_client', `${ACCOUNT_FIELDS} level`),
+    rows: (manager) =>
+      manager.family().map(({ account, level }) => ({
+        ...accountRow('customer_client', account),
+        name: `customers/${manager.id}/customerClients/${account.id}`,
+        'customer_client.level': String(level),
+      })),
+  },
+  customer_negative_criterion: {
+    fields: named('customer_negative_criterion', 'id type ip_block.ip_address'),
+    rows: (account, { behaviours }) => [
+      // An account's list also holds excluded placements and labels, which a query must filter out.
+      {
+        name: exclusionName(account, '1'),
+        'customer_negative_criterion.id': '1',
+        'customer_negative_criterion.type': 'PLACEMENT',
+      },
+      ...account.exclusions.map(({ id, cidr }) => ({
+        name: exclusionName(account, id),
+        'customer_negative_criterion.id': id,
+        'customer_negative_criterion.type': 'IP_BLOCK',
+        'customer_negative_criterion.ip_block.ip_address': behaviours.readsBackFullLength
+          ? cidr
+          : withoutFullLength(cidr),
+      })),
+    ],
+  },
+  campaign: {
+    fields: [...CAMPAIGN_FIELDS, ...named('metrics', 'clicks impressions conversions cost_micros invalid_clicks')],
+    rows: (account, { byDate }) =>
+      byDate
+        ? account.campaignDays.map((day) => ({ ...campaignRow(account, day.campaignId, day.date), ...metricsRow(day) }))
+        : account.campaigns.map(({ id }) => campaignRow(account, id)),
+  },
+  keyword_view: {
+    fields: [...CAMPAIGN_FIELDS, 'ad_group_criterion.keyword.text', ...named('metrics', 'clicks cost_micros')],
+    rows: (account) =>
+      account.keywordDays.map((day, index) => ({
+        ...campaignRow(account, day.campaignId, day.date),
+        ...metricsRow(day),
+        name: `customers/${account.id}/keywordViews/${day.campaignId}~${index}`,
+        'ad_group_criterion.keyword.text': day.keyword,
+      })),
+  },
+  click_view: {
+    fields: [...CAMPAIGN_FIELDS, ...named('click_view', 'gclid keyword_info.text'), 'metrics.clicks'],
+    rows: (account) =>
+      account.clicks.map(({ gclid, keyword, campaignId, date }) => ({
+        ...campaignRow(account, campaignId, date),
+        name: `customers/${account.id}/clickViews/${date}~${gclid}`,
+        'click_view.gclid': gclid,
+        'click_view.keyword_info.text': keyword,
+        'metrics.clicks': '1',
+      })),
+  },
+};
