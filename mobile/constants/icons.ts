@@ -55,6 +55,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import MousePointerClick from 'lucide-react-native/icons/mouse-pointer-click';
 import Network from 'lucide-react-native/icons/network';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Phone from 'lucide-react-native/icons/phone';
 import Pin from 'lucide-react-native/icons/pin';
 import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
@@ -145,6 +146,7 @@ export const icons = {
   'mouse-pointer-click': MousePointerClick,
   network: Network,
   pencil: Pencil,
+  phone: Phone,
   pin: Pin,
   plug: Plug,
   plus: Plus,

@@ -48,9 +48,11 @@ export const leadHandlers = [
     return { ...presentLead(lead), campaignName: campaign?.name ?? null, unreadNotificationId: unread?.id ?? null };
   }),
 
-  handle('labelLead', async ({ db }, { params: { id }, body }) => {
+  handle('labelLead', async ({ db }, { user, params: { id }, body }) => {
     const [, [lead]] = await leads(db).update(body, { where: { id }, returning: true });
     if (!lead) throw new ApiError('not_found');
+    // A lead that was opened and labelled offline has been read, though the app never saw its notification.
+    await notifications(db).update({ read: true }, { where: { userId: user.id, targetId: lead.id, read: false } });
     return presentLead(lead.get());
   }),
 ];

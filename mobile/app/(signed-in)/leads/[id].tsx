@@ -1,0 +1,58 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { AnswerRow } from '@/components/leads/AnswerRow';
+import { wordLeadReason } from '@/components/leads/lead-look';
+import { LeadFacts } from '@/components/leads/LeadFacts';
+import { LeadVerdict } from '@/components/leads/LeadVerdict';
+import { TriageButtons } from '@/components/leads/TriageButtons';
+import { useLead } from '@/components/leads/useLead';
+import { enterpriseOnly } from '@/components/meta/enterprise-only';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ReasonList } from '@/components/ui/ReasonList';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useTranslation } from '@/hooks/useTranslation';
+
+function LeadScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useLead(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen
+      title={t('lead.title')}
+      back="/leads"
+      bell
+      onRefresh={query.refresh}
+      refreshing={query.isRefreshing}
+      footer={query.data && <TriageButtons lead={query.data} />}
+    >
+      {query.error?.code === 'not_found' ? (
+        <EmptyState icon="inbox" tone="neutral" title={t('lead.gone.title')} message={t('lead.gone.message')} />
+      ) : (
+        <QueryView query={query} skeleton={<SkeletonCards />}>
+          {(lead) => (
+            <>
+              <LeadVerdict lead={lead} />
+              <RowGroup title={t('lead.answers')}>
+                {lead.answers.length === 0 && <SettingsRow label={t('lead.noAnswers')} />}
+                {lead.answers.map((answer) => (
+                  <AnswerRow key={answer.key} answer={answer} />
+                ))}
+              </RowGroup>
+              <ReasonList
+                title={t('lead.why')}
+                reasons={lead.reasons.map((reason) => wordLeadReason(reason, t))}
+                empty={t('lead.noReasons')}
+              />
+              <LeadFacts lead={lead} />
+            </>
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+export default enterpriseOnly(LeadScreen);

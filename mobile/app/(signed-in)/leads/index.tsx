@@ -1,0 +1,74 @@
+import { LEAD_LABELS, type LeadLabel } from '@clickweir/contract';
+import { useState, type ReactNode } from 'react';
+import { useSaveFile } from '@/components/evidence/useSaveFile';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { LeadForms } from '@/components/leads/LeadForms';
+import { LeadRow } from '@/components/leads/LeadRow';
+import { NoLeads } from '@/components/leads/NoLeads';
+import { enterpriseOnly } from '@/components/meta/enterprise-only';
+import { PageTrouble } from '@/components/meta/PageTrouble';
+import { useMetaStatus } from '@/components/meta/useMetaStatus';
+import { Chips } from '@/components/ui/Chips';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+function LeadsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const ofDomain = { domainId: useActiveDomain().id };
+  const [label, setLabel] = useState<LeadLabel>();
+  const [formId, setFormId] = useState<string>();
+  const forms = usePagedQuery('listLeadForms', { query: ofDomain }).items;
+  // A form that was chosen on another domain is not among these.
+  const form = forms.find(({ id }) => id === formId);
+  const leads = usePagedQuery('listLeads', { query: { ...ofDomain, label, formId: form?.id } });
+  const file = useSaveFile({ route: 'exportLeads', input: { query: ofDomain }, fileName: 'leads.csv' });
+  const pages = useMetaStatus().data?.pages;
+  const cause = label === 'unreviewed' ? 'reviewed' : 'filtered';
+
+  return (
+    <Screen
+      title={t('leads.title')}
+      back="/ads"
+      domainSwitcher
+      scroll={false}
+      actions={<IconButton icon="download" label={t('leads.export')} disabled={file.isPending} onPress={file.save} />}
+    >
+      <PagedList
+        query={leads}
+        renderItem={(lead) => <LeadRow lead={lead} />}
+        header={
+          <>
+            <PageTrouble pages={pages} />
+            {forms.length > 0 && <LeadForms forms={forms} chosen={form} onChoose={setFormId} />}
+            <Chips
+              label={t('leads.filter')}
+              options={[undefined, ...LEAD_LABELS].map((value) => ({
+                value,
+                label: t(`leads.filters.${value ?? 'all'}`),
+              }))}
+              value={label}
+              onChange={setLabel}
+            />
+          </>
+        }
+        empty={
+          label || form ? (
+            <EmptyState
+              icon="check-check"
+              title={t(`leads.empty.${cause}.title`)}
+              message={t(`leads.empty.${cause}.message`)}
+            />
+          ) : (
+            <NoLeads />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+export default enterpriseOnly(LeadsScreen);

@@ -1,0 +1,36 @@
+import type { LeadDetail, RouteResponse } from '@clickweir/contract';
+import { useEffect, useMemo } from 'react';
+import { useQuery, type Query } from '@/hooks/useQuery';
+import { useQueue } from '@/hooks/useQueue';
+import type { ApiRequest } from '@/services/api';
+import { useAppSelector } from '@/store/hooks';
+import { answerSelector } from '@/store/selectors';
+
+type ListRead = ApiRequest<'listLeads'> & { data?: RouteResponse<'listLeads'> };
+
+/** A list holds each of its leads whole, so one opens at once, and offline too. */
+function useListedLead(id: string): LeadDetail | undefined {
+  const list = useAppSelector(({ reads }) =>
+    (Object.values(reads).filter((read) => read?.name === 'listLeads') as ListRead[]).find(({ data }) =>
+      data?.items.some((lead) => lead.id === id),
+    ),
+  );
+  const shown = useAppSelector(useMemo(() => (list ? answerSelector<'listLeads'>(list) : () => undefined), [list]));
+  const listed = shown?.items.find((lead) => lead.id === id);
+  return listed && { ...listed, campaignName: null, unreadNotificationId: null };
+}
+
+/** Reads a lead. Its notification is then read too, however the lead was reached. */
+export function useLead(id: string): Query<LeadDetail> {
+  const query = useQuery('getLead', { params: { id } });
+  const listed = useListedLead(id);
+  const { readNotification } = useQueue();
+  const unread = query.data?.unreadNotificationId;
+
+  useEffect(() => {
+    if (unread) readNotification(unread);
+  }, [unread, readNotification]);
+
+  const isRefused = query.error?.code === 'not_found' || query.error?.code === 'plan_required';
+  return { ...query, data: query.data ?? (isRefused ? undefined : listed) };
+}

@@ -1,0 +1,38 @@
+import { META_AUDIENCE_DAYS, type MetaProtection } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { useConfirm } from '@/components/ui/OverlayProvider';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { PROTECTION_LOOKS } from './ProtectionRow';
+
+/** Either way every ad set is edited, so the switch says what follows and asks first. */
+export function ProtectionSwitch({ protection: { enabled, state } }: { protection: MetaProtection }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const domainId = useActiveDomain().id;
+  const { run, isPending } = useAnnouncedMutation('updateMetaProtection');
+
+  async function flip(wanted: boolean): Promise<void> {
+    const question = wanted ? 'meta.protection.askOn' : 'meta.protection.askOff';
+    const isSure = await confirm({
+      title: t(`${question}.title`),
+      message: t(`${question}.message`, { days: META_AUDIENCE_DAYS }),
+      confirmLabel: t(`${question}.confirm`),
+      destructive: !wanted,
+    });
+    if (isSure) await run({ body: { domainId, enabled: wanted } });
+  }
+
+  return (
+    <SwitchRow
+      {...PROTECTION_LOOKS[state]}
+      label={t('meta.protection.switch')}
+      hint={t(`meta.protection.states.${state}`)}
+      value={enabled}
+      disabled={isPending}
+      onChange={flip}
+    />
+  );
+}

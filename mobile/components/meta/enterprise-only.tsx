@@ -1,0 +1,18 @@
+import type { ComponentType, ReactNode } from 'react';
+import { MetaLocked } from '@/components/layout/MetaLocked';
+import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/hooks/useTranslation';
+import { useUser } from '@/hooks/useUser';
+
+/** Below the Enterprise plan the screen is never mounted, so it asks for no Meta data. */
+export function enterpriseOnly(MetaScreen: ComponentType): ComponentType {
+  return function EnterpriseOnly(): ReactNode {
+    const { t } = useTranslation();
+    if (useUser().plan === 'enterprise') return <MetaScreen />;
+    return (
+      <Screen title={t('ads.meta')} back="/ads">
+        <MetaLocked />
+      </Screen>
+    );
+  };
+}
