@@ -9,18 +9,17 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useDomainSwitch } from '@/hooks/useDomainSwitch';
 import { useQuery } from '@/hooks/useQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export default function SavingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const domain = useActiveDomain();
   const query = useReportScope();
   const counted = useQuery('getSavings', { query });
   const estimated = useQuery('getAvoidedSpend', { query });
-  const update = useAnnouncedMutation('updateDomain');
+  const holdout = useDomainSwitch(useActiveDomain(), 'holdout');
   return (
     <Screen title={t('savings.title')} back="/dashboard" domainSwitcher>
       <RangeChips />
@@ -40,9 +39,7 @@ export default function SavingsScreen(): ReactNode {
           tone="manual"
           label={t('savings.holdout')}
           hint={t('savings.holdoutHint')}
-          value={domain.holdout}
-          disabled={update.isPending}
-          onChange={(holdout) => void update.run({ params: { id: domain.id }, body: { holdout } })}
+          {...holdout}
         />
       </RowGroup>
     </Screen>

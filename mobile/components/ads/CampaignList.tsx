@@ -1,6 +1,7 @@
 import type { Platform } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { PagedList } from '@/components/layout/PagedList';
+import { MetaShortcuts } from '@/components/meta/MetaShortcuts';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { SortBar, WORST_FIRST, type Sorting } from '@/components/reports/SortBar';
@@ -37,6 +38,7 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
           <Tile label={t('metrics.blockedVisitors')} value={format.number(totals.blockedVisitors)} />
         </Grid>
       )}
+      {platform === 'meta' && account !== null && <MetaShortcuts />}
       {query.items.length > 1 && <SortBar keys={SORTS} value={sorting} onChange={setSorting} />}
     </>
   );

@@ -13,6 +13,7 @@ import { size, space, typography } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useDomains } from '@/hooks/useDomains';
 import { useTranslation } from '@/hooks/useTranslation';
+import { matchesSearch } from '@/i18n/search';
 
 const SEARCHABLE_FROM = 8;
 
@@ -23,10 +24,7 @@ export function DomainSwitcher(): ReactNode {
   const { domains, activate } = useDomains();
   const [open, setOpen] = useState(false);
   const [search, setSearch] = useState('');
-  const wanted = search.trim().toLowerCase();
-  const shown = domains.filter(({ displayName, hostname }) =>
-    `${displayName} ${hostname}`.toLowerCase().includes(wanted),
-  );
+  const shown = domains.filter(({ displayName, hostname }) => matchesSearch(`${displayName} ${hostname}`, search));
 
   function closeAnd(then?: () => void): void {
     setOpen(false);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Notice } from '@/components/ui/Notice';
@@ -12,6 +12,8 @@ export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
   const wordAsOf = useAsOf();
   const { data } = useQuery('listConnections', { query: { domainId: useActiveDomain().id } });
+  // That screen's cards say the same, and have the button.
+  if (usePathname() === '/connect') return null;
   const lapsed = data?.items.filter(({ status }) => status === 'expired' || status === 'revoked') ?? [];
   return lapsed.map(({ id, platform, lastSyncAt }) => (
     <Notice

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, type ViewProps } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { motion, space } from '@/constants/theme';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 export const useNativeDriver = Platform.OS !== 'web';
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, StyleSheet, View, type DimensionValue } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { palette } from '@/constants/colors';
 import { motion, opacity, radius, size, space, surfaces } from '@/constants/theme';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Card } from './Card';
 import { Column } from './Column';
