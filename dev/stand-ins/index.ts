@@ -13,7 +13,9 @@ export interface StandIns {
   stop(): Promise<void>;
 }
 
-export async function startStandIns(ports: { google?: number; meta?: number; mail?: number } = {}): Promise<StandIns> {
+export type StandInPorts = Partial<Record<'google' | 'meta' | 'mail', number>>;
+
+export async function startStandIns(ports: StandInPorts = {}): Promise<StandIns> {
   const started = await Promise.all([
     startGoogleStandIn(ports.google),
     startMetaStandIn(ports.meta),

@@ -42,6 +42,7 @@ export function apiClient(serverUrl: string, token?: string): ApiClient {
     const { method, consumes }: RouteDefinition = routes[name];
     return fetch(`${serverUrl}/api${pathOf(name, input)}`, {
       method: method.toUpperCase(),
+      redirect: 'manual',
       headers: {
         'Content-Type': consumes ?? 'application/json',
         ...(token && { Authorization: `Bearer ${token}` }),

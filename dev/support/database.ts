@@ -55,8 +55,11 @@ async function joinCluster(url: string): Promise<void> {
   await withMaintenanceConnection(url, (db) => distribute(db, () => undefined));
 }
 
-/** Makes a new database of that name, in place of any that had it. */
-export async function recreateDatabase(name: `clickweir_${string}`): Promise<OwnDatabase> {
+export type Purpose = 'dev' | 'test' | 'bench';
+
+/** Makes a new database. Development's always has the same name, and replaces the last. */
+export async function createScratchDatabase(purpose: Purpose): Promise<OwnDatabase> {
+  const name = purpose === 'dev' ? 'clickweir_dev' : `clickweir_${purpose}_${randomBytes(6).toString('hex')}`;
   const servers = [databaseUrl(), ...onWorkers(databaseUrl()).map(String)];
   const onEach = async (statement: string): Promise<void> => {
     for (const server of servers) await administer(server, statement);
@@ -66,8 +69,4 @@ export async function recreateDatabase(name: `clickweir_${string}`): Promise<Own
   await onEach(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
   if (servers.length > 1) await joinCluster(databaseUrl(name));
   return { url: databaseUrl(name), drop };
-}
-
-export function createScratchDatabase(purpose: 'test' | 'bench'): Promise<OwnDatabase> {
-  return recreateDatabase(`clickweir_${purpose}_${randomBytes(6).toString('hex')}`);
 }

@@ -3,15 +3,16 @@ import { createLog } from '../../server/src/log';
 import { createParts, type Parts } from '../../server/src/parts';
 import { createServer } from '../../server/src/server';
 import { readSettings } from '../../server/src/settings';
-import { startStandIns, type StandIns } from '../stand-ins';
+import { startStandIns, type StandInPorts, type StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
-import { createScratchDatabase } from './database';
+import { createScratchDatabase, type Purpose } from './database';
 import { addUser, localEnvironment, type SignedInUser, type UserChoices } from './installation';
 import { freePort } from './listen';
 import { runDueJobs, runJob } from './run-jobs';
 
 export interface StackOptions {
-  purpose?: 'test' | 'bench';
+  purpose?: Purpose;
+  ports?: StandInPorts;
   settings?: Record<string, string>;
   /** With a clock among them no worker runs, and jobs wait for `runDueJobs`. */
   parts?: Partial<Parts>;
@@ -30,9 +31,14 @@ export interface Stack extends Omit<StandIns, 'settings'> {
 }
 
 /** A whole installation in this process: a database of its own, the stand-ins, and the real server. */
-export async function startStack({ purpose = 'test', settings, parts: given }: StackOptions = {}): Promise<Stack> {
+export async function startStack({
+  purpose = 'test',
+  ports,
+  settings,
+  parts: given,
+}: StackOptions = {}): Promise<Stack> {
   const database = await createScratchDatabase(purpose);
-  const [standIns, port] = await Promise.all([startStandIns(), freePort(), migrate(database.url)]);
+  const [standIns, port] = await Promise.all([startStandIns(ports), freePort(), migrate(database.url)]);
   const environment = {
     ...localEnvironment(database.url, port, standIns),
     ...(given?.clock && { ROLES: 'collector,api' }),
@@ -47,7 +53,8 @@ export async function startStack({ purpose = 'test', settings, parts: given }: S
   });
   const parts = createParts(readSettings(environment), { log, ...given });
   const server = await createServer(parts);
-  const url = parts.settings.PUBLIC_URL;
+  const url = `http://localhost:${port}`;
+  standIns.meta.webhookUrl = `${url}/api/webhooks/meta`;
   return {
     ...standIns,
     url,

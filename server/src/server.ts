@@ -3,6 +3,7 @@ import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { SECOND } from './clock';
 import { createApp } from './http/app';
+import { messageClassesOf } from './http/message-classes';
 import { startWorker } from './jobs/worker';
 import type { Parts } from './parts';
 import { hasRole } from './settings';
@@ -27,10 +28,11 @@ export async function createServer(parts: Parts): Promise<Server> {
 
   const handlers = subjects.flatMap((subject) => subject.handlers ?? []);
   const middleware = running.flatMap((service) => service.middleware ?? []);
+  const app = createApp(parts, handlers, middleware);
   // Idle connections outlast a reverse proxy's usual 60 seconds, so it never reuses one that is closing.
   const http = createHttpServer(
-    { requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND },
-    createApp(parts, handlers, middleware),
+    { requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND, ...messageClassesOf(app) },
+    app,
   );
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
 

@@ -1,0 +1,45 @@
+import { connectGoogle } from '../../../dev/support/connect-google';
+import { connectMeta } from '../../../dev/support/connect-meta';
+import { sendClick, sendFakeClick } from '../../../dev/support/hits';
+
+export const LEAD_ANSWERS = {
+  full_name: 'Quillon Leadname',
+  email: 'quillon@lead.example',
+  phone_number: '+14158392716',
+};
+
+/** An Enterprise user with one record of every kind, on a stack with a hand clock. */
+export async function furnishedUser(stack, hostname = 'furnished.example') {
+  const user = await stack.addUser({ plan: 'enterprise' });
+  const domain = await user.addDomain({ hostname });
+  const domainId = domain.id;
+  const query = { domainId };
+  stack.meta.clock = stack.clock;
+  await user.call('registerPushToken', { body: { pushToken: `ExponentPushToken[${domainId}]` } });
+  const google = await connectGoogle(user, stack.google, domainId);
+  const meta = await connectMeta(user, stack.meta, domainId);
+  await stack.runDueJobs();
+  await user.call('updateMetaProtection', { body: { domainId, enabled: true } });
+
+  await sendClick(stack.url, domain, { ip: '198.51.100.41' });
+  await sendFakeClick(stack.url, domain, { ip: '198.51.100.42' });
+  await stack.meta.submitLead(meta, LEAD_ANSWERS);
+  const allowed = await user.call('createAllowlistEntry', {
+    body: { domainId, kind: 'ip', value: '198.51.100.43' },
+    headers: { 'Idempotency-Key': 'furnishing' },
+  });
+  await stack.runDueJobs();
+
+  const firstOf = async (name) => (await user.call(name, { query })).items[0].id;
+  /** By the first part of the paths that name them. */
+  const ids = {
+    domains: domainId,
+    connections: google.connection.id,
+    allowlist: allowed.id,
+    blocks: await firstOf('listBlocks'),
+    visitors: await firstOf('listVisitors'),
+    leads: await firstOf('listLeads'),
+    notifications: await firstOf('listNotifications'),
+  };
+  return { user, domain, google, meta, ids };
+}
