@@ -67,13 +67,13 @@ export const Lead = Type.Object({
   source: Nullable(Type.String({ description: 'Where the form was filled in, such as `fb` or `ig`' })),
   organic: Type.Boolean(),
   receivedAt: Timestamp,
+  unreadNotificationId: Nullable(Id),
 });
 export type Lead = Static<typeof Lead>;
 
 export const LeadDetail = Type.Object({
   ...Lead.properties,
   campaignName: Nullable(Type.String()),
-  unreadNotificationId: Nullable(Id),
 });
 export type LeadDetail = Static<typeof LeadDetail>;
 

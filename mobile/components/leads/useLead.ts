@@ -17,7 +17,7 @@ function useListedLead(id: string): LeadDetail | undefined {
   );
   const shown = useAppSelector(useMemo(() => (list ? answerSelector<'listLeads'>(list) : () => undefined), [list]));
   const listed = shown?.items.find((lead) => lead.id === id);
-  return listed && { ...listed, campaignName: null, unreadNotificationId: null };
+  return listed && { ...listed, campaignName: null };
 }
 
 /** Reads a lead. Its notification is then read too, however the lead was reached. */

@@ -4,8 +4,8 @@ import { select } from '../db/sql';
 import { handle } from '../http/handler';
 import { pageByCreation } from '../http/paging';
 import { ApiError } from '../http/problem';
-import { notifications } from '../notifications/model';
-import { leads, presentLead } from './model';
+import { leads } from './model';
+import { findUnread, presentLead } from './present';
 
 // Forms that are open but empty are listed too, and so are forms of a Page that was dropped, while their leads last.
 const FORMS = `
@@ -33,7 +33,8 @@ export const leadHandlers = [
     const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
       leads(db).findAll({ where: { ...after, ...wanted }, ...slice, raw: true }),
     );
-    return { items: items.map(presentLead), nextCursor };
+    const unread = await findUnread(db, domain.userId, items);
+    return { items: items.map((lead) => presentLead(lead, unread)), nextCursor };
   }),
 
   handle('getLead', async ({ db }, { user, params: { id } }) => {
@@ -44,15 +45,12 @@ export const leadHandlers = [
       `select name from campaigns where domain_id = $domainId and platform = 'meta' and external_id = $campaignId`,
       pick(lead, 'domainId', 'campaignId'),
     );
-    const unread = await notifications(db).findOne({ where: { userId: user.id, targetId: lead.id, read: false } });
-    return { ...presentLead(lead), campaignName: campaign?.name ?? null, unreadNotificationId: unread?.id ?? null };
+    return { ...presentLead(lead, await findUnread(db, user.id, [lead])), campaignName: campaign?.name ?? null };
   }),
 
   handle('labelLead', async ({ db }, { user, params: { id }, body }) => {
     const [, [lead]] = await leads(db).update(body, { where: { id }, returning: true });
     if (!lead) throw new ApiError('not_found');
-    // A lead that was opened and labelled offline has been read, though the app never saw its notification.
-    await notifications(db).update({ read: true }, { where: { userId: user.id, targetId: lead.id, read: false } });
-    return presentLead(lead.get());
+    return presentLead(lead.get(), await findUnread(db, user.id, [lead]));
   }),
 ];

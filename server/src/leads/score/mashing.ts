@@ -10,10 +10,11 @@ const KEY_RUNS = ROWS.flatMap((row) => [row, [...row].reverse().join('')])
   .flatMap((row) => range(row.length - 3).map((start) => row.slice(start, start + 4)))
   .filter((run) => !ALSO_IN_NAMES.includes(run));
 
+const LONGEST_WORD = 60;
 const DRUMMED = /^(asd|sdf|dfg|fgh|ghj|hjk|jkl|lkj|qwe|ewq|zxc|xcv|cvb|vbn|dsa|fds|abc|xyz|qaz|wsx)+(as?|d|f|qw?)?$/;
 const LAUGHTER = /^((ha|he|hue|rs|bla|blah|lol|kk|ks|sk){2,}[hk]?|[ahsu]*(hua|shu|hsu|uhs)[ahsu]*\3[ahsu]*)$/;
 const REPEATED_UNIT = /^(.{1,3})\1{2,}.?$/;
-const HELD_KEYS = /^((.)\2{2,})+$/;
+const HELD_KEYS = /^((.)\2{2,}(?!\2))+$/;
 
 // Each occurs in some name (Kjell, Dijk, Wolfgang), but no name is mostly made of them.
 const AWKWARD_PAIR =
@@ -38,6 +39,7 @@ export function isKeyRun(word: string): boolean {
 export function isMashed(word: string): boolean {
   if (!/^[a-z]{3,}$/.test(word) || word === 'iii') return false;
   return (
+    word.length > LONGEST_WORD ||
     isKeyRun(word) ||
     [LAUGHTER, REPEATED_UNIT, NO_SYLLABLE, /^[aeiou]{5,}$/].some((pattern) => pattern.test(word)) ||
     (/^[asd]{6,}$/.test(word) && /sd|ds/.test(word)) ||

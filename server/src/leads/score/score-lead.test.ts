@@ -115,3 +115,11 @@ test('any answers give a score from 0 to 100 that its reasons add up to', () => 
     }),
   );
 });
+
+test('a long run that only just misses a pattern does not stall the scorer', () => {
+  for (const unit of ['a', 'aaab', 'shu', 'asd', 'kks', 'blah', 'a-', 'a.', '1', '1 ', '{{']) {
+    const text = `${unit.repeat(600)}z`;
+    const { reasons } = score({ full_name: text, email: `${text.slice(-200)}@b.com`, phone: text, message: text });
+    expect(reasons).not.toEqual([]);
+  }
+});

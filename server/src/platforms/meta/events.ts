@@ -35,7 +35,7 @@ interface Offence {
  */
 function findOffences({ db, clock }: Parts, { setup: { domainId } }: Link, waiting: Waiting[]): Promise<Offence[]> {
   const covers = (table: string): string =>
-    `select from ${table} e where e.domain_id = s.domain_id
+    `select from ${table} e where e.domain_id = $domainId
         and (e.value in (host(s.ip), s.device_fingerprint) or (e.kind = 'range' and e.network >>= s.ip))`;
   return select<Offence>(
     db,
