@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { GoogleCard } from '@/components/connect/GoogleCard';
+import { Screen } from '@/components/layout/Screen';
+import { MetaCard } from '@/components/meta/MetaCard';
+import { Column } from '@/components/ui/Column';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function ConnectAccountsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const domainId = useActiveDomain().id;
+  const { refresh, isRefreshing } = useQuery('listConnections', { query: { domainId } });
+  return (
+    <Screen title={t('connect.title')} back="/settings" domainSwitcher onRefresh={refresh} refreshing={isRefreshing}>
+      <Column key={domainId} gap="xxl">
+        <GoogleCard domainId={domainId} />
+        <MetaCard domainId={domainId} />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { CONSENT_ERRORS } from '@clickweir/contract';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { originOf } from '@/components/connect/origin';
+import { goBack } from '@/components/layout/go-back';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useToast } from '@/components/ui/OverlayProvider';
+import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useDomains } from '@/hooks/useDomains';
+import { useMutation } from '@/hooks/useMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Where a consent ends. It redeems the claim, and goes on to the picker unless an account is chosen already. */
+export default function ConsentReturnScreen(): ReactNode {
+  const { t, errorText } = useTranslation();
+  const toast = useToast();
+  const { activate } = useDomains();
+  const { claim, error, from } = useLocalSearchParams<{ claim?: string; error?: string; from?: string }>();
+  const origin = originOf(from, useActiveDomain().id);
+  const redemption = useMutation('claimConnection');
+
+  async function redeem(): Promise<void> {
+    const outcome = claim ? await redemption.run({ body: { claim } }) : null;
+    if (!outcome?.ok) return;
+    const { domainId, platform, externalAccountId, status } = outcome.data;
+    activate(domainId);
+    if (!externalAccountId) return router.replace({ pathname: '/connect/accounts', params: { platform, from } });
+    if (status === 'connected') toast(t('connect.reconnected', { platform: t(`ads.${platform}`) }));
+    goBack(origin);
+  }
+
+  // A claim works once, and a phone may deliver it twice: as a link, and as the browser sheet's result.
+  const sent = useRef<string>(undefined);
+  useEffect(() => {
+    if (sent.current === claim) return;
+    sent.current = claim;
+    void redeem();
+  });
+
+  function content(): ReactNode {
+    if (claim && !redemption.error) return <SkeletonRows count={3} />;
+    if (redemption.error && redemption.error.code !== 'not_found')
+      return <ErrorState message={errorText(redemption.error)} onRetry={redeem} />;
+    return (
+      <EmptyState
+        icon="unplug"
+        tone="waiting"
+        title={t('connect.refused.title')}
+        message={t(`connect.refused.${CONSENT_ERRORS.find((known) => known === error) ?? 'expired'}`)}
+        action={{ label: t('connect.backToAccounts'), onPress: () => goBack(origin) }}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t('connect.title')} back={origin}>
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { AdConnection } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { stageOf } from './connection-look';
+import type { Consent } from './useConsent';
+
+/** What is wrong with a connection, and the way to put it right. */
+export function ConnectionTrouble({ connection, consent }: { connection: AdConnection; consent: Consent }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const check = useAnnouncedMutation('chooseAdAccount');
+  const { id, platform, externalAccountId, fault, warnings, tokenExpiresAt } = connection;
+  const named = { platform: t(`ads.${platform}`) };
+  const stage = stageOf(connection);
+
+  if (stage === 'expired' || stage === 'expiring') {
+    return (
+      <>
+        <Notice
+          tone={stage === 'expired' ? 'bad' : 'waiting'}
+          message={t(`connect.${stage}`, { date: format.date(tokenExpiresAt) })}
+        />
+        <Button label={t('connect.reconnect', named)} loading={consent.isPending} onPress={consent.ask} />
+      </>
+    );
+  }
+
+  const isUntagged = warnings.includes('auto_tagging_off');
+  return (
+    <>
+      {fault && <Notice tone="bad" message={t(`connect.fault.${fault}`, named)} />}
+      {isUntagged && (
+        <Notice tone="waiting" title={t('connect.autoTagging.title')} message={t('connect.autoTagging.message')} />
+      )}
+      {(fault !== null || isUntagged) && externalAccountId !== null && (
+        <Button
+          compact
+          variant="secondary"
+          icon="refresh-cw"
+          label={t('connect.checkAgain')}
+          loading={check.isPending}
+          onPress={() => check.run({ params: { id }, body: { externalAccountId } }, t('connect.checked'))}
+        />
+      )}
+    </>
+  );
+}

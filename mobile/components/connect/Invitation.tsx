@@ -1,0 +1,37 @@
+import type { Platform } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconBubble } from '@/components/ui/IconBubble';
+import { Notice } from '@/components/ui/Notice';
+import { RowContent } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/hooks/useTranslation';
+import type { Consent } from './useConsent';
+
+interface InvitationProps {
+  platform: Platform;
+  isSetUp: boolean;
+  consent: Consent;
+}
+
+/** What connecting a platform brings, and the button that starts it. */
+export function Invitation({ platform, isSetUp, consent }: InvitationProps): ReactNode {
+  const { t } = useTranslation();
+  const named = { platform: t(`ads.${platform}`) };
+  return (
+    <Card>
+      <RowContent leading={<IconBubble icon="plug" />}>
+        <Text color="secondary">{t(`connect.${platform}.pitch`)}</Text>
+      </RowContent>
+      {isSetUp ? (
+        <>
+          <Button label={t('ads.connect', named)} loading={consent.isPending} onPress={consent.ask} />
+          <Text variant="small">{t(`connect.${platform}.signIn`)}</Text>
+        </>
+      ) : (
+        <Notice message={t('connect.notSetUp', named)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,84 @@
+import type { AdConnection, Platform } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { QueryView } from '@/components/layout/QueryView';
+import { Column } from '@/components/ui/Column';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Loading, SkeletonCard } from '@/components/ui/Skeleton';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import { AccountRow } from './AccountRow';
+import { CampaignsRow } from './CampaignsRow';
+import { CardHeading } from './CardHeading';
+import { stageOf } from './connection-look';
+import { ConnectionTrouble } from './ConnectionTrouble';
+import { DisconnectRow } from './DisconnectRow';
+import { Invitation } from './Invitation';
+import { useConsent } from './useConsent';
+
+const WHILE_CHANGING_MS = 2000;
+
+interface PlatformCardProps {
+  platform: Platform;
+  domainId: string;
+  /** The platform's own notices, above the rows. */
+  notices?: (connection: AdConnection) => ReactNode;
+  /** The platform's own rows. Several come as an array, so that each gets its dividing line. */
+  children?: (connection: AdConnection) => ReactNode;
+}
+
+/** One platform's connection for a domain: connecting, choosing the account, mending and disconnecting. */
+export function PlatformCard({ platform, domainId, notices, children }: PlatformCardProps): ReactNode {
+  const { t } = useTranslation();
+  const consent = useConsent(platform, domainId);
+  const input = { query: { domainId } };
+  const query = useQuery('listConnections', input);
+  const connection = query.data?.items.find((item) => item.platform === platform);
+  const stage = stageOf(connection);
+  const isChanging = stage === 'disconnecting' || (stage === 'connected' && !connection?.lastSyncAt);
+  useQuery('listConnections', isChanging ? input : null, { everyMs: WHILE_CHANGING_MS });
+
+  function content(platformsSetUp: Platform[]): ReactNode {
+    if (!connection)
+      return <Invitation platform={platform} isSetUp={platformsSetUp.includes(platform)} consent={consent} />;
+    if (stage === 'disconnecting') return <Notice icon="unplug" message={t('connect.disconnect.underWay')} />;
+    return (
+      <>
+        <ConnectionTrouble connection={connection} consent={consent} />
+        {notices?.(connection)}
+        <RowGroup>
+          <AccountRow connection={connection} />
+          {connection.externalAccountId !== null && <CampaignsRow connection={connection} />}
+          {children?.(connection)}
+          {stage !== 'expired' && stage !== 'expiring' && (
+            <SettingsRow
+              icon="key-round"
+              label={t('connect.signInAgain')}
+              hint={t('connect.signInAgainHint')}
+              loading={consent.isPending}
+              onPress={consent.ask}
+            />
+          )}
+          <DisconnectRow connection={connection} />
+        </RowGroup>
+      </>
+    );
+  }
+
+  return (
+    <Column role="region" aria-label={t(`ads.${platform}`)}>
+      <CardHeading platform={platform} stage={query.data && stage} />
+      <QueryView
+        query={query}
+        skeleton={
+          <Loading>
+            <SkeletonCard />
+          </Loading>
+        }
+      >
+        {({ platformsSetUp }) => content(platformsSetUp)}
+      </QueryView>
+    </Column>
+  );
+}
