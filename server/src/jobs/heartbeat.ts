@@ -24,3 +24,13 @@ export async function beat(db: Sequelize, poolIds: string[]): Promise<void> {
      having count(*) > 0`,
   );
 }
+
+/** The jobs that these pools took so long ago that they must have begun them. */
+export function findLongHeld(db: Sequelize, poolIds: string[]): Promise<{ id: string; poolId: string }[]> {
+  return select(
+    db,
+    `select id::text, locked_by as "poolId" from graphile_worker.jobs
+      where locked_by = any($poolIds::text[]) and locked_at < now() - interval '${SILENT_FOR}'`,
+    { poolIds },
+  );
+}

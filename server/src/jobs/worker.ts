@@ -6,7 +6,7 @@ import { CONNECTION_TIMEOUTS } from '../db/connect';
 import type { Log } from '../log';
 import type { Parts } from '../parts';
 import type { Running } from '../subject';
-import { beat } from './heartbeat';
+import { beat, findLongHeld } from './heartbeat';
 import { LANES, type AnyJob } from './job';
 import { repeat } from './repeat';
 
@@ -27,9 +27,18 @@ function runnerOptions(parts: Parts, jobs: AnyJob[]): RunnerOptions {
         cron ? [{ task: name, match: cron, options: { maxAttempts, jobKey: name } }] : [],
       ),
     ),
-    // With a local queue the lane polls once, not once for each worker. A larger one could take several jobs of one
-    // named queue in a single fetch, and run them together.
-    preset: { worker: { concurrentJobs: JOBS_PER_LANE, pollInterval: 500, localQueue: { size: 1 } } },
+    preset: {
+      worker: {
+        concurrentJobs: JOBS_PER_LANE,
+        pollInterval: 500,
+        // With a local queue the lane polls once, not once for each worker. A larger one could take several jobs of
+        // one named queue in a single fetch, and run them together.
+        localQueue: { size: 1 },
+        // Only in batches is a job's result written again after a lost connection. Otherwise that ends the process.
+        completeJobBatchDelay: 0,
+        failJobBatchDelay: 0,
+      },
+    },
   };
 }
 
@@ -44,23 +53,35 @@ export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
   });
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
 
-  const poolIds = new Map<string, string>();
+  const pools = new Map<string, { running: Set<string>; restart(): void }>();
   const lanes = LANES.map((lane) =>
     repeat(log, `the ${lane} lane`, SECOND, async (stopping) => {
       const events = new EventEmitter() as WorkerEvents;
-      events.on('pool:create', ({ workerPool }) => poolIds.set(lane, workerPool.id));
+      const running = new Set<string>();
+      let poolId = '';
+      events.on('pool:create', ({ workerPool }) => (poolId = workerPool.id));
+      events.on('job:start', ({ job }) => running.add(String(job.id)));
+      events.on('job:complete', ({ job }) => running.delete(String(job.id)));
       const laneJobs = jobs.filter((job) => job.lane === lane);
       const runner = await run({ ...runnerOptions(parts, laneJobs), pgPool, events });
       const stop = (): void => void runner.stop().catch(() => undefined);
+      pools.set(poolId, { running, restart: stop });
       if (stopping.aborted) stop();
       stopping.addEventListener('abort', stop);
       await runner.promise.finally(() => {
         stopping.removeEventListener('abort', stop);
-        poolIds.delete(lane);
+        pools.delete(poolId);
       });
     }),
   );
-  const heartbeat = repeat(log, 'the heartbeat', 5 * SECOND, () => beat(db, [...poolIds.values()]));
+  const heartbeat = repeat(log, 'the heartbeat', 5 * SECOND, async () => {
+    await beat(db, [...pools.keys()]);
+    // When the answer to a fetch is lost, a live pool holds a job that it never got. Ending the pool frees the job.
+    for (const { id, poolId } of await findLongHeld(db, [...pools.keys()])) {
+      const pool = pools.get(poolId);
+      if (pool && !pool.running.has(id) && pool.running.size < JOBS_PER_LANE) pool.restart();
+    }
+  });
 
   return {
     async stop() {

@@ -4,20 +4,32 @@ import { afterAll, expect, test } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { HEADLESS_CHROME, postHit, type HitChoices } from '../../../dev/support/hits';
 import { startServerProcess } from '../../../dev/support/server-process';
+import { expireTraffic } from '../../src/collect/retention';
+import { select } from '../../src/db/sql';
+import { enqueue } from '../../src/jobs/job';
 import { useLiveStack } from '../support/use-stack';
 import { addSite } from './site';
 import { startTcpProxy } from './tcp-proxy';
 
-const stack = await useLiveStack({ settings: { ROLES: 'api,worker' } });
+const PATIENTLY = { interval: 300, timeout: 60_000 };
+
+const stack = await useLiveStack({ settings: { ROLES: 'api' } });
+const { db } = stack.parts;
 const user = await stack.addUser();
 const proxy = await startTcpProxy(stack.parts.settings.DATABASE_URL);
-const startCollector = () =>
-  startServerProcess({ ...stack.environment, DATABASE_URL: proxy.url, ROLES: 'collector', LOG_LEVEL: 'silent' });
-let collector = await startCollector();
+const startServer = () =>
+  startServerProcess({ ...stack.environment, DATABASE_URL: proxy.url, ROLES: 'collector,worker', LOG_LEVEL: 'silent' });
+let server = await startServer();
 afterAll(async () => {
-  await collector.stop('SIGKILL');
+  await server.stop('SIGKILL');
   proxy.stop();
 });
+
+/** Spares a test the twenty seconds after which the jobs of a silent worker are freed. */
+const ageLocks = () =>
+  db.query(`delete from worker_heartbeats where seen_at < (select max(seen_at) from worker_heartbeats);
+    update graphile_worker._private_jobs set locked_at = now() - interval '1 minute'
+     where locked_at < now() - interval '1 second'`);
 
 /** Sends clicks, one in ten of them fake, and keeps those that got no 2xx to resend them as the tracker does. */
 async function newSender() {
@@ -26,7 +38,7 @@ async function newSender() {
   const answered: HitChoices[] = [];
   const unanswered: HitChoices[] = [];
   const post = (hit: HitChoices) =>
-    postHit(collector.url, site.domain, hit).then(
+    postHit(server.url, site.domain, hit).then(
       ({ status }) => status,
       () => 0,
     );
@@ -64,15 +76,15 @@ async function newSender() {
       const offenders = all.filter(({ userAgent }) => userAgent).map(({ ip }) => ip);
       expect(await storedIds()).toEqual(all.map(({ id }) => id).sort());
       expect(await site.totals()).toMatchObject({ adClicks: all.length, fakeClicks: offenders.length });
-      await expect.poll(() => account.excluded().sort()).toEqual(offenders.sort());
+      await expect.poll(() => ageLocks().then(() => account.excluded().sort()), PATIENTLY).toEqual(offenders.sort());
     },
   };
 }
 
-test('a collector that is killed under load loses no answered hit, and counts no resend twice', async () => {
+test('a server that is killed under load loses no answered hit, and counts no resend twice', async () => {
   const sender = await newSender();
-  await sender.sendUntilStruck(() => collector.stop('SIGKILL'));
-  collector = await startCollector();
+  await sender.sendUntilStruck(() => server.stop('SIGKILL'));
+  server = await startServer();
   await sender.expectEachCountedOnce();
 });
 
@@ -89,4 +101,19 @@ test('when the connection to PostgreSQL stalls the collector answers 503, and re
   expect(new Set(await sender.sendUntilStruck(() => proxy.become('stalled')))).toEqual(new Set([503]));
   proxy.become('open');
   await sender.expectEachCountedOnce();
+});
+
+test('a job whose fetch was committed, but never reached the worker, is run all the same', async () => {
+  await db.transaction(async (transaction) => {
+    await enqueue(stack.parts, expireTraffic, {}, { key: 'lost', transaction });
+    await db.query(
+      `update graphile_worker._private_jobs
+          set locked_at = now(), locked_by = (select pool_id from worker_heartbeats order by seen_at desc limit 1)
+        where key = 'expireTraffic:lost'`,
+      { transaction },
+    );
+  });
+  const waiting = () => select(db, "select from graphile_worker.jobs where key = 'expireTraffic:lost'");
+  expect(await waiting()).toHaveLength(1);
+  await expect.poll(() => ageLocks().then(waiting), PATIENTLY).toEqual([]);
 });
