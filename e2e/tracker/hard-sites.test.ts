@@ -63,3 +63,24 @@ test("it works from the site's own host, under no-referrer and beside clashing g
   await tab.evaluate(`clickweir(); clickweir('unknown', {})`);
   await sessionsOf(site).toMatchObject([{ adClick: true }]);
 });
+
+test('reading is reported while it lasts, in case the closing hit is lost', async ({ site, tab }) => {
+  const hurry = 'const wait = setTimeout; setTimeout = (work, delay) => wait(work, delay / 100)';
+  site.page('/', `<script>${hurry}</script>${site.snippet()}`);
+  await tab.goto(site.origin);
+  expect(await accepted(site, ({ seconds }) => seconds)).not.toHaveProperty('closing');
+  await sessionsOf(site).toMatchObject([{ durationSec: expect.any(Number) }]);
+});
+
+test("an agency's key beside the owner's gets the same view and conversion", async ({ stack, site, tab }) => {
+  const { siteKey } = await (await stack.addUser()).addDomain();
+  site.page('/', site.snippet() + site.snippet().replace(site.domain.siteKey, siteKey));
+  await tab.goto(site.origin);
+  await tab.evaluate(`clickweir('conversion')`);
+  for (const key of [site.domain.siteKey, siteKey]) {
+    const view = await accepted(site, (hit) => hit.site === key && hit.type === 'view');
+    expect(await accepted(site, (hit) => hit.site === key && hit.type === 'conversion')).toMatchObject({
+      view: view.id,
+    });
+  }
+});

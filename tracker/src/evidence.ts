@@ -7,12 +7,13 @@ import { readIdentity } from './identity';
 import { setting } from './settings';
 import { askWorker } from './worker';
 
+let automation: BrowserReport | undefined;
 let fromPage: BrowserReport | undefined;
 let fromWorker: BrowserReport | undefined;
 
 /** All that is known of the visitor, as far as consent goes. */
 export function gatherEvidence(): Partial<Hit> {
-  const automation = attempt(describeAutomation);
+  automation ??= attempt(describeAutomation);
   if (!isAllowed) return { browser: automation };
   fromPage ??= attempt(describeBrowser);
   return { ...attempt(readIdentity), pointer: readPointer(), browser: { ...automation, ...fromPage, ...fromWorker } };

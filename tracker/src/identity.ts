@@ -6,6 +6,13 @@ import { hash, newId } from './ids';
 const DEVICE_KEY = `${KEY_PREFIX}device`;
 
 let timeZone: string | undefined;
+let traits: string | undefined;
+
+/** A page's first `Intl.DateTimeFormat` loads locale data, which takes longer than all else that the tracker does. */
+function readTimeZone(): string {
+  const { Temporal } = window as { Temporal?: { Now: { timeZoneId(): string } } };
+  return attempt(() => Temporal?.Now.timeZoneId()) ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
 
 function deviceId(storage: Storage): string {
   const stored = storage.getItem(DEVICE_KEY);
@@ -31,10 +38,11 @@ function cookie(name: string): string | undefined {
 }
 
 export function readIdentity(): Partial<Hit> {
-  timeZone ??= attempt(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
+  timeZone ??= attempt(readTimeZone);
+  traits ??= attempt(traitsHash);
   return {
     device: withStorage(deviceId),
-    traits: attempt(traitsHash),
+    traits,
     language: navigator.language,
     timeZone,
     fbp: cookie('_fbp'),

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { Reader, type CityResponse } from 'mmdb-lib';
 
 export interface Place {
@@ -19,7 +20,8 @@ export class PlaceFile {
   readonly entries: number;
 
   constructor(file: Buffer, family: 4 | 6) {
-    this.reader = new Reader(file);
+    // Records share their field names and many of their values, so even a small cache halves the decoding.
+    this.reader = new Reader(file, { cache: new LRUCache<string | number, object>({ max: 5000 }) });
     const { ipVersion, nodeCount } = this.reader.metadata;
     if (ipVersion !== family) throw new Error(`it is not an IPv${family} file`);
     this.entries = nodeCount;

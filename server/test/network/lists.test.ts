@@ -6,9 +6,10 @@ import { times } from 'lodash-es';
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { listen } from '../../../dev/support/listen';
 import { HOUR, MINUTE } from '../../src/clock';
+import { select } from '../../src/db/sql';
 import { createNetworkDirectory } from '../../src/network/directory';
 import { networkCommands } from '../../src/network/lists/command';
-import { refreshLists } from '../../src/network/lists/refresh';
+import { refreshLists, refreshService } from '../../src/network/lists/refresh';
 import { sourceNamed } from '../../src/network/lists/sources';
 import { networkFiles, storeFile } from '../../src/network/lists/store';
 import { takeUpLists, takeUpService } from '../../src/network/lists/take-up';
@@ -64,6 +65,21 @@ test('a list is downloaded when it is due, and a running process takes up each n
   await refreshLists(refreshing, sources);
   await expect.poll(() => parts.network.lookup('192.0.2.2').flags.tor).toBe(true);
   expect(parts.network.lookup('198.51.100.2').flags.tor).toBe(false);
+});
+
+test('a starting worker queues a refresh, and a stopping one gives up a stalled download', async () => {
+  const sql = "select id from graphile_worker.jobs where task_identifier = 'refreshNetworkLists'";
+  await refreshService.start({ ...parts });
+  expect(await select(parts.db, sql)).toEqual([]);
+
+  const worker = { ...refreshing };
+  const running = await refreshService.start(worker);
+  expect(await select(parts.db, sql)).toHaveLength(1);
+
+  const stalled = await listen(() => void running.stop());
+  onTestFinished(() => stalled.stop());
+  await refreshLists(worker, [{ ...sources[0]!, url: stalled.url }, ...sources]);
+  expect(downloads).toBe(0);
 });
 
 test.each([

@@ -13,7 +13,8 @@ const botNames = new LRUCache<string, boolean>({ max: 1000, memoMethod: (userAge
  * hit that an operator posts with one, without the tracker's report, shows nothing about a visitor.
  */
 export const declaredBot: BrowserSignal = ({ report, userAgent }) => {
-  if (!botNames.memo(userAgent)) return null;
+  // Phones and their apps bear all kinds of names.
+  if (!botNames.memo(userAgent) || isHandheld(report)) return null;
   if (CRAWLER.test(userAgent)) return finding('declared_bot', 'proof');
-  return report.userAgent && !isHandheld(report) ? finding('declared_bot', 'strong') : null;
+  return report.userAgent ? finding('declared_bot', 'strong') : null;
 };
