@@ -47,29 +47,30 @@ export async function readOverview(
   if (!from || !to) return [];
 
   const domainIds = owned.map(({ id }) => id);
-  await settleTotals(parts, domainIds);
-  const byDomain = async <Row extends { domainId: string }>(rows: Promise<Row[]>): Promise<Record<string, Row[]>> =>
-    groupBy(await rows, 'domainId');
-  const [accounts, incidents, siteDays, ...accountDays] = await Promise.all([
-    byDomain(listAccounts(parts, domainIds)),
-    byDomain(readIncidents(parts, domainIds)),
-    byDomain(readSiteDays(parts, domainIds, { from, to })),
-    ...PLATFORMS.map((platform) => byDomain(readAccountDays(parts, { domainIds, platform, span: { from, to } }))),
+  const [allAccounts] = await Promise.all([listAccounts(parts, domainIds), settleTotals(parts, domainIds)]);
+  const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
+  const accounts = groupBy(inPlan, 'domainId');
+  const daysOfShownAccounts = PLATFORMS.map((platform) => {
+    const showing = domainIds.filter((id) => accounts[id]?.[0]?.platform === platform);
+    return showing.length > 0 ? readAccountDays(parts, { domainIds: showing, platform, span: { from, to } }) : [];
+  });
+  const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');
+  const [incidents, siteDays, accountDays] = await Promise.all([
+    readIncidents(parts, domainIds).then(byDomain),
+    readSiteDays(parts, domainIds, { from, to }).then(byDomain),
+    Promise.all(daysOfShownAccounts).then((days) => byDomain(days.flat())),
   ]);
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
     const { id, hostname, displayName } = domain;
-    const inPlan = (accounts[id] ?? []).filter((account) => isInPlan(account, user.plan));
-    const [account] = inPlan;
-    const days = account && accountDays[PLATFORMS.indexOf(account.platform)]?.[id];
-    const { savingsMicros, fakeSpendMicros } = addUp(NO_SUMS, within(days ?? [], span));
-    const troubles = troublesOf(domain, inPlan, incidents[id] ?? []);
+    const { savingsMicros, fakeSpendMicros } = addUp(NO_SUMS, within(accountDays[id] ?? [], span));
+    const troubles = troublesOf(domain, accounts[id] ?? [], incidents[id] ?? []);
     const [worst] = troubles;
     return {
       domainId: id,
       hostname,
       displayName,
-      currency: account?.currency ?? null,
+      currency: accounts[id]?.[0]?.currency ?? null,
       ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDays[id] ?? [], span))),
       savingsMicros,
       fakeSpendMicros,

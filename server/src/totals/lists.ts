@@ -1,5 +1,4 @@
 import { percentage, type BreakdownRow, type BreakdownSort, type DaySpan } from '@clickweir/contract';
-import { range } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
@@ -61,10 +60,11 @@ async function pageByKeys(
 ): Promise<Named[]> {
   const { after, limit } = list;
   const sign = list.descending ? -1 : 1;
-  const isPast = (slot: number): boolean =>
-    !after || (sign * (first(slot) - after[0] || second(slot) - after[1]) || slot - after[2]) > 0;
+  const left = after
+    ? slots.filter((slot) => (sign * (first(slot) - after[0] || second(slot) - after[1]) || slot - after[2]) > 0)
+    : slots;
   const compare = (a: number, b: number): number => sign * (first(a) - first(b) || second(a) - second(b)) || a - b;
-  const page = firstInOrder(slots.filter(isPast), limit, compare);
+  const page = firstInOrder(left, limit, compare);
   if (page.length === 0) return [];
   const sql = `select slot, value ${VALUES} and slot >= 0 and slot = any($page::integer[])`;
   return (await selectValues<Named>(parts, list, sql, { page })).sort((a, b) => compare(a.slot, b.slot));
@@ -85,8 +85,10 @@ export async function readList(
   const key = { visits, adClicks, fakeClicks, fraudRate, value: () => 0 }[list.sort];
 
   const having = SUMMED[list.having];
-  const candidates = list.containing ? await findSlots(parts, list, list.containing) : range(slotCount);
-  const slots = candidates.filter((slot) => count(slot, having) > 0);
+  const present: number[] = [];
+  for (let slot = 0; slot < slotCount; slot += 1) if (count(slot, having) > 0) present.push(slot);
+  const found = list.containing && (await findSlots(parts, list, list.containing));
+  const slots = found ? found.filter((slot) => count(slot, having) > 0) : present;
   const byName = list.sort === 'value';
   const page = await (byName
     ? pageByName(parts, list, slots, slotCount)

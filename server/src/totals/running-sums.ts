@@ -110,8 +110,9 @@ export async function readSlotTotals(
   const startOf = (chunk: number): number => chunk * SLOTS_PER_CHUNK * COUNTS_PER_SLOT;
   const counts = new Int32Array(max(chunks.map(({ chunk, sums }) => startOf(chunk) + sums.length / COUNT_BYTES)) ?? 0);
   for (const { chunk, sign, sums } of chunks) {
+    const view = new DataView(sums.buffer, sums.byteOffset, sums.length);
     for (let offset = 0, index = startOf(chunk); offset < sums.length; offset += COUNT_BYTES, index += 1) {
-      counts[index] = (counts[index] ?? 0) + sign * sums.readInt32BE(offset);
+      counts[index] = (counts[index] ?? 0) + sign * view.getInt32(offset);
     }
   }
   return counts;
