@@ -9,3 +9,8 @@ export async function openApp(page: Page, user: SignedInUser, path = '/', locale
   await signInBrowser(page, user);
   await page.goto(path);
 }
+
+/** Screens further back in the stack stay in the page, hidden. */
+export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true, level: 1 });

@@ -1,12 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createSlice, type Action, type PayloadAction } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
-import type { SagaGenerator } from 'typed-redux-saga';
+import { AccessibilityInfo, AppState } from 'react-native';
+import { call, fork, put, takeLatest, type SagaGenerator } from 'typed-redux-saga';
 import { dispatchFrom } from './effects';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: () => ({ isOffline: false, isInForeground: AppState.currentState !== 'background' }),
+  initialState: () => ({
+    isOffline: false,
+    isInForeground: AppState.currentState !== 'background',
+    reducesMotion: false,
+  }),
   reducers: {
     /** The system's word on the network. */
     networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
@@ -19,16 +23,25 @@ export const deviceSlice = createSlice({
     foregroundChanged(state, { payload }: PayloadAction<boolean>) {
       state.isInForeground = payload;
     },
+    motionChanged(state, { payload }: PayloadAction<boolean>) {
+      state.reducesMotion = payload;
+    },
   },
 });
-export const { networkChanged, reachChanged, foregroundChanged } = deviceSlice.actions;
+export const { networkChanged, reachChanged, foregroundChanged, motionChanged } = deviceSlice.actions;
 
 /** The network or the user is back, so whatever was waiting should try again. */
 export function isWakeUp(action: Action): boolean {
   return (networkChanged.match(action) || foregroundChanged.match(action)) && action.payload;
 }
 
+function* readMotionSetting(): SagaGenerator<void> {
+  yield* put(motionChanged(yield* call(() => AccessibilityInfo.isReduceMotionEnabled())));
+}
+
 export function* watchDevice(): SagaGenerator<void> {
+  yield* fork(readMotionSetting);
+  yield* takeLatest(foregroundChanged, readMotionSetting);
   // NetInfo would probe a third party's server. Our own calls tell whether ours can be reached.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   yield* dispatchFrom((dispatch) => {

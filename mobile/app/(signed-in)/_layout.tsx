@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { AppLock } from '@/components/frame/AppLock';
-import { DomainGate } from '@/components/frame/DomainGate';
+import { behindDomainGate } from '@/components/frame/DomainGate';
 import { useStackOptions } from '@/components/frame/navigation';
 import { PushTaps } from '@/components/frame/PushTaps';
 import { Refusals } from '@/components/frame/Refusals';
@@ -15,10 +15,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <Fragment key={userId}>
       <SharedReads />
-      <Stack
-        screenOptions={options}
-        screenLayout={({ route, children }) => <DomainGate route={route.name}>{children}</DomainGate>}
-      />
+      <Stack screenOptions={options} screenLayout={behindDomainGate} />
       <PushTaps />
       <Refusals />
       <AppLock />

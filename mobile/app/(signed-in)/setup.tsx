@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { GoogleCard } from '@/components/connect/GoogleCard';
 import { openDashboard } from '@/components/frame/navigation';
 import { DomainStep } from '@/components/setup/DomainStep';
 import { InstallGuides } from '@/components/setup/InstallGuides';
@@ -66,7 +67,11 @@ export default function SetupScreen(): ReactNode {
         onPress={openDashboard}
       />
     );
-    return <SetupStep step={step} back={goTo('verify')} footer={footer}></SetupStep>;
+    return (
+      <SetupStep step={step} back={goTo('verify')} footer={footer}>
+        <GoogleCard domainId={domain.id} />
+      </SetupStep>
+    );
   }
 
   return (

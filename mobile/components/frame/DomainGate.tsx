@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -24,8 +24,19 @@ function LoadingDomains(): ReactNode {
 }
 
 /** Holds a screen back until the user's domains are known, and sends a user who has none to add one. */
-export function DomainGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
+function DomainGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const count = useAppSelector((state) => selectDomains(state)?.length);
   if (count === undefined) return <LoadingDomains />;
   return count > 0 || NEED_NO_DOMAIN.includes(route) ? children : <Redirect href="/domains" />;
+}
+
+/** A navigator's `screenLayout`. The tabs gate their own screens: a navigator that mounts late loses its address. */
+export function behindDomainGate({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  return route.name === '(tabs)' ? children : <DomainGate route={route.name}>{children}</DomainGate>;
 }

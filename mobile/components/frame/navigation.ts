@@ -1,6 +1,6 @@
 import { DarkTheme, router, type NativeStackNavigationOptions } from 'expo-router';
-import { useReducedMotion } from 'react-native-reanimated';
 import { palette } from '@/constants/colors';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 export const navigationTheme = {
   ...DarkTheme,

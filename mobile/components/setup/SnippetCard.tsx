@@ -1,11 +1,9 @@
 import type { Domain } from '@clickweir/contract';
 import type { ReactNode } from 'react';
-import { Platform, Share, StyleSheet } from 'react-native';
+import { Share } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { palette } from '@/constants/colors';
-import { radius, space } from '@/constants/theme';
+import { Code } from '@/components/ui/Code';
 import { useCopy } from '@/hooks/useCopy';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -27,20 +25,9 @@ export function SnippetCard({ domain: { snippet, hostname } }: { domain: Domain 
 
   return (
     <Card title={t('setup.snippet.heading')}>
-      <Text selectable variant="small" color="accent" style={styles.code}>
-        {snippet}
-      </Text>
+      <Code>{snippet}</Code>
       <Button compact variant="secondary" icon="copy" label={t('setup.snippet.copy')} onPress={() => copy(snippet)} />
       <Button compact variant="secondary" icon="send" label={t('setup.snippet.send')} onPress={send} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
-    padding: space.md,
-    borderRadius: radius.control,
-    backgroundColor: palette.bar,
-  },
-});

@@ -1,0 +1,79 @@
+import { translationFor } from '@/i18n';
+import { COUNTRY_CODES, formatFor } from '@/i18n/format';
+import { texts } from '@/i18n/texts';
+
+// That the code asks only for keys that English has, every error code among them, is checked by the types.
+
+function flatten(group, path = '') {
+  return Object.entries(group).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[path + key, value]] : flatten(value, `${path}${key}.`),
+  );
+}
+
+const english = new Map(flatten(texts.en));
+const portuguese = new Map(flatten(texts['pt-BR']));
+
+describe('texts', () => {
+  test('no key is missing from either language, and none is empty', () => {
+    expect([...english.keys()].filter((key) => !portuguese.get(key))).toEqual([]);
+    expect([...portuguese.keys()].filter((key) => !english.get(key))).toEqual([]);
+  });
+
+  test('both languages take the same values', () => {
+    // A language may spell out a count of one, or leave it out.
+    const valuesOf = (text = '') => [...new Set(text.match(/\{\{(?!count)\w+\}\}/g))].sort().join();
+    expect([...english].filter(([key, text]) => valuesOf(text) !== valuesOf(portuguese.get(key)))).toEqual([]);
+  });
+
+  test('a count chooses the plural and is written in the language', () => {
+    const { t } = translationFor('pt-BR');
+    expect([0, 1, 1200].map((count) => t('domains.count', { count }))).toEqual([
+      '0 domínios',
+      '1 domínio',
+      '1.200 domínios',
+    ]);
+  });
+
+  test('a value that looks like a placeholder stays text', () => {
+    const text = translationFor('en').t('setup.snippet.message', { hostname: '{{snippet}} $&', snippet: 'code' });
+    expect(text).toMatch(/on \{\{snippet\}\} \$&\..*code$/s);
+  });
+});
+
+describe('formats', () => {
+  const NOW = Date.parse('2027-01-07T12:00:00Z');
+  beforeAll(() => jest.useFakeTimers({ now: NOW }));
+
+  test.each([
+    ['number', [96204.5], '96,204.5', '96.204,5'],
+    ['compact', [1540], '1.5K', '1,5 mil'],
+    ['compact', [999_960], '1M', '1 mi'],
+    ['money', [1_412_800_000, 'BRL'], 'R$1,412.80', 'R$ 1.412,80'],
+    ['money', [5e6, null], '—', '—'],
+    ['rate', [25], '25.0%', '25,0%'],
+    ['rate', [2, 2], '2.00%', '2,00%'],
+    ['rate', [null], '—', '—'],
+    ['day', ['2027-01-01'], 'Jan 1', '1 de jan.'],
+    ['time', ['2027-01-07T17:32:00Z', 'America/Sao_Paulo'], '2:32 PM', '14:32'],
+    ['relative', [NOW + 5000], 'just now', 'agora'],
+    ['relative', [NOW - 150_000], '2 min ago', 'há 2 min'],
+    ['relative', [NOW + 29.99 * 86_400_000], 'in 30 days', 'em 30 dias'],
+    ['duration', [0], '0 s', '0 s'],
+    ['duration', [119.6], '2 min', '2 min'],
+    ['duration', [3725], '1 h 2 min', '1 h 2 min'],
+    ['country', ['DE'], 'Germany', 'Alemanha'],
+    ['country', [null], 'Unknown', 'Desconhecido'],
+  ])('%s of %j', (name, values, ...expected) => {
+    expect(
+      ['en', 'pt-BR'].map((locale) =>
+        formatFor(locale)
+          [name](...values)
+          .replace(/\s/g, ' '),
+      ),
+    ).toEqual(expected);
+  });
+
+  test('the countries are those of ISO 3166, and Kosovo', () => {
+    expect(COUNTRY_CODES).toHaveLength(250);
+  });
+});
