@@ -6,7 +6,7 @@ export const palette = {
   border: '#1E3A5F',
   borderStrong: '#34557F',
   divider: 'rgba(255, 255, 255, 0.08)',
-  scrim: 'rgba(3, 8, 20, 0.72)',
+  scrim: 'rgba(3, 8, 20, 0.62)',
   primary: '#1A56DB',
   danger: '#DC2626',
   link: '#60A5FA',

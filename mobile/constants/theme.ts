@@ -54,6 +54,9 @@ export const typography = {
   tag: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
+/** For what a browser draws outside React Native's Text, which has this stack by itself. */
+export const WEB_FONT = '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif';
+
 const bordered = { backgroundColor: palette.card, borderColor: palette.border, borderWidth: size.border };
 
 export const surfaces = {

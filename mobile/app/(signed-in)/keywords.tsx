@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { fraudFacts } from '@/components/reports/fraud-facts';
+import { fraudBar } from '@/components/reports/fraud-facts';
 import { NothingYet } from '@/components/reports/NothingYet';
 import { RangeChips } from '@/components/reports/RangeChips';
-import { largest, RankedBar } from '@/components/reports/RankedBar';
+import { RankedBar } from '@/components/reports/RankedBar';
 import { SortBar, WORST_FIRST, type Sorting } from '@/components/reports/SortBar';
 import { useRowNames } from '@/components/reports/useRowNames';
 import { NoMatch } from '@/components/ui/NoMatch';
@@ -25,8 +25,6 @@ export default function KeywordsScreen(): ReactNode {
   const { q, field } = useSearch();
   const [sorting, setSorting] = useState<Sorting<KeywordSort>>(WORST_FIRST);
   const query = usePagedQuery('listKeywords', { query: { ...useReportScope(), ...sorting, q } });
-  const ranked = sorting.sort === 'keyword' ? 'fakeClicks' : sorting.sort;
-  const max = largest(query.items, ranked);
   return (
     <Screen title={t('keywords.title')} back="/dashboard" domainSwitcher scroll={false}>
       <PagedList
@@ -41,13 +39,7 @@ export default function KeywordsScreen(): ReactNode {
         keyOf={({ keyword }) => keyword}
         renderItem={(row) => (
           <View accessible testID="keyword" style={styles.row}>
-            <RankedBar
-              {...nameOf(row.keyword)}
-              figure={format.rate(row.fraudRate)}
-              detail={fraudFacts(row, t)}
-              value={row[ranked] ?? 0}
-              max={max}
-            />
+            <RankedBar {...nameOf(row.keyword)} {...fraudBar(row, t, format)} />
           </View>
         )}
         empty={

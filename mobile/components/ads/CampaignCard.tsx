@@ -56,7 +56,7 @@ export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNo
       {campaign.externalId === null ? (
         <Text variant="small">{t('ads.noCampaignHint')}</Text>
       ) : (
-        <Grid minCell={size.row} inset={space.lg}>
+        <Grid aligned minCell={size.row} inset={space.lg}>
           {FIGURES.map((figure) => (
             <View key={figure} accessible style={styles.figure}>
               <Text variant="caption">{t(`metrics.${figure}`)}</Text>

@@ -1,5 +1,6 @@
 import { networkHolds, type AllowlistEntry } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
@@ -27,6 +28,7 @@ export function AllowMyAddress({ domainId, entries }: { domainId: string; entrie
           icon="locate-fixed"
           label={t('allowlist.addMine')}
           hint={error ? errorText(error) : (mine?.value ?? t('common.loading'))}
+          control={<Icon name="plus" color="accent" />}
           disabled={!mine}
           loading={create.isPending}
           onPress={allow}

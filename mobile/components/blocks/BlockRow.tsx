@@ -1,6 +1,6 @@
 import { reasonTitle, type Block } from '@clickweir/contract';
 import type { ReactNode } from 'react';
-import { joinFacts } from '@/components/ui/join-facts';
+import { joinFacts, unbroken } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { SwipeRow } from '@/components/ui/SwipeRow';
@@ -16,10 +16,11 @@ export function BlockRow({ block, onOpen }: { block: Block; onOpen: () => void }
   const format = useFormat();
   const queue = useQueue();
   const { id, kind, value, source, reason, syncState, syncReason, createdAt, expiresAt } = block;
+  const when = unbroken(format.relative(expiresAt ?? createdAt));
   const subtitle = joinFacts(
     t(`blocks.source.${source}`),
     reason && reasonTitle(reason, locale),
-    expiresAt ? t('blocks.ends', { when: format.relative(expiresAt) }) : format.relative(createdAt),
+    expiresAt ? t('blocks.ends', { when }) : when,
   );
   return (
     <SwipeRow

@@ -3,11 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { palette, tones, type Tone } from '@/constants/colors';
-import { size, space, typography } from '@/constants/theme';
+import { size, space, typography, WEB_FONT } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 
 /** With a lower top, the axis would count clicks in halves. */
 const LOWEST_TOP = 4;
+/** Tops that the chart divides into three or four steps. */
+const ROUND_TOPS = [1.5, 2, 3, 4, 6, 8, 15];
 const AXIS_WIDTH = space.xxxl;
 /** The chart's own margins around its plot. */
 const PLOT_INSET = { left: AXIS_WIDTH + 18, right: 18 };
@@ -22,7 +24,7 @@ const theme = {
   // A browser's SVG text is a serif unless told otherwise.
   typography: {
     axisLabelSize: typography.caption.fontSize,
-    fontFamily: Platform.select({ web: 'system-ui, Roboto, sans-serif' }),
+    fontFamily: Platform.select({ web: WEB_FONT }),
   },
 };
 
@@ -44,13 +46,19 @@ interface TrendChartProps<Key extends string> {
   onSelect: (index: number) => void;
 }
 
+function roundTop(values: number[]): number {
+  const highest = Math.max(LOWEST_TOP, ...values);
+  const magnitude = 10 ** Math.floor(Math.log10(highest));
+  return ROUND_TOPS.map((top) => top * magnitude).find((top) => top >= highest) ?? highest;
+}
+
 /** Lines over time. A touch, a drag or a screen reader's swipe selects a point. */
 export function TrendChart<Key extends string>(props: TrendChartProps<Key>): ReactNode {
   const { label, points, lines, ticks, selected, reading, onSelect } = props;
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const last = points.length - 1;
-  const top = Math.max(LOWEST_TOP, ...points.flatMap((point) => lines.map(({ key }) => point[key])));
+  const top = roundTop(points.flatMap((point) => lines.map(({ key }) => point[key])));
   const select = (index: number): void => onSelect(clamp(index, 0, last));
 
   function touch({ nativeEvent }: GestureResponderEvent): void {
@@ -93,7 +101,7 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
             height={size.chart}
             theme={theme}
             curve="monotone"
-            yDomain={{ min: 0, max: top, nice: true }}
+            yDomain={[0, top]}
             yAxisLabelWidth={AXIS_WIDTH}
             formatXLabel={(_, index) => ticks[index] ?? ''}
             formatYLabel={format.compact}

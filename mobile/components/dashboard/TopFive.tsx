@@ -11,6 +11,9 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
+/** Fraud rates are mostly low, so this one already fills a bar, unless a row has more. */
+const FULL_BAR_RATE = 50;
+
 interface TopFiveProps {
   list: 'keyword' | 'country' | 'device';
   rows: Omit<BreakdownRow, 'visits'>[];
@@ -21,7 +24,7 @@ export function TopFive({ list, rows }: TopFiveProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useRowNames(list);
-  const max = largest(rows, 'fakeClicks');
+  const max = Math.max(FULL_BAR_RATE, largest(rows, 'fraudRate'));
   const open = (): void => router.push(list === 'keyword' ? '/keywords' : '/countries');
   return (
     <Card
@@ -38,7 +41,7 @@ export function TopFive({ list, rows }: TopFiveProps): ReactNode {
               {...nameOf(value)}
               note={t('metrics.fakeCount', { count: fakeClicks })}
               figure={format.rate(fraudRate)}
-              value={fakeClicks}
+              value={fraudRate ?? 0}
               max={max}
             />
           </Touchable>

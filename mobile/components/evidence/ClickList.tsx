@@ -52,7 +52,7 @@ export function ClickList({ controls }: { controls: ReactNode }): ReactNode {
             testID="click"
             leading={<Flag country={click.country} />}
             title={click.ip}
-            subtitle={joinFacts(format.dateTime(click.at, reportTimeZone), click.keyword, click.campaignName)}
+            subtitle={joinFacts(format.dateTime(click.at, reportTimeZone), click.keyword ?? click.campaignName)}
             pills={pillsOf(click, translation)}
             accessory={<ScoreBadge score={click.riskScore} threshold={fraudThreshold} />}
             onPress={() => setOpened(click)}

@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactNode } from 'react';
 import { palette } from '@/constants/colors';
-import { radius, size, space, typography } from '@/constants/theme';
+import { radius, size, space, typography, WEB_FONT } from '@/constants/theme';
 import type { DayPickerProps } from './DayPicker';
 
 /** The browser's own date picker. A half-typed or impossible day is not passed on, and is undone on leaving. */
@@ -29,5 +29,5 @@ const style: CSSProperties = {
   background: palette.raised,
   color: palette.text,
   colorScheme: 'dark',
-  fontFamily: 'system-ui, Roboto, sans-serif',
+  fontFamily: WEB_FONT,
 };

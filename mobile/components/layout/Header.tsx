@@ -10,6 +10,9 @@ import { Bell } from './Bell';
 import { DomainSwitcher } from './DomainSwitcher';
 import { goBack } from './go-back';
 
+/** Such as a full IPv6 address. */
+const LONG_TITLE = 26;
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -29,7 +32,12 @@ export function Header({ title, subtitle, back, domainSwitcher, bell, actions }:
     <Inline gap="md" style={styles.header}>
       {!!back && <IconButton icon="chevron-left" label={t('common.back')} onPress={leave} />}
       <View style={styles.words}>
-        <Text variant="title" role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={title.length > LONG_TITLE ? 'heading' : 'title'}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         {!!subtitle && <Text variant="label">{subtitle}</Text>}

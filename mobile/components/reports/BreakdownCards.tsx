@@ -6,8 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
-import { fraudFacts } from './fraud-facts';
-import { largest } from './RankedBar';
+import { fraudBar } from './fraud-facts';
 import { RANKING_PAGE_SIZE, RankingCard } from './RankingCard';
 import { SortBar, WORST_FIRST, type Sorting } from './SortBar';
 
@@ -20,18 +19,12 @@ function BreakdownCard({ by, sorting }: { by: Breakdown; sorting: FraudSorting }
   const query = usePagedQuery('listBreakdown', {
     query: { ...useReportScope(), by, ...sorting, limit: RANKING_PAGE_SIZE },
   });
-  const max = largest(query.items, sorting.sort);
   return (
     <RankingCard
       list={by}
       query={query}
       empty={t('reports.noAdClicks')}
-      figuresOf={(row) => ({
-        figure: format.rate(row.fraudRate),
-        detail: fraudFacts(row, t),
-        value: row[sorting.sort] ?? 0,
-        max,
-      })}
+      figuresOf={(row) => fraudBar(row, t, format)}
     />
   );
 }

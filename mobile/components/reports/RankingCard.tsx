@@ -13,7 +13,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { RankedBar, type RankedBarProps } from './RankedBar';
 import { useRowNames, type RankedList } from './useRowNames';
 
-export const RANKING_PAGE_SIZE = 8;
+export const RANKING_PAGE_SIZE = 6;
 
 interface RankingCardProps {
   list: Exclude<RankedList, 'keyword'>;

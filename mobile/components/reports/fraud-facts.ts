@@ -1,10 +1,20 @@
+import type { KeywordRow } from '@clickweir/contract';
 import { joinFacts } from '@/components/ui/join-facts';
 import type { Translate } from '@/i18n';
+import type { Format } from '@/i18n/format';
+import type { RankedBarProps } from './RankedBar';
+
+type FraudFigures = Omit<KeywordRow, 'keyword'>;
 
 /** "40 ad clicks · 10 fake" */
-export function fraudFacts(row: { adClicks: number; fakeClicks: number }, t: Translate): string {
+export function fraudFacts(row: FraudFigures, t: Translate): string {
   return joinFacts(
     t('metrics.adClickCount', { count: row.adClicks }),
     t('metrics.fakeCount', { count: row.fakeClicks }),
   );
+}
+
+/** A row's fraud rate, as a figure and as the red share of its bar. */
+export function fraudBar(row: FraudFigures, t: Translate, format: Format): Omit<RankedBarProps, 'name'> {
+  return { figure: format.rate(row.fraudRate), detail: fraudFacts(row, t), value: row.fakeClicks, max: row.adClicks };
 }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '@/constants/theme';
@@ -8,16 +9,19 @@ interface GridProps {
   gap?: keyof typeof space;
   /** The padding of a card that the grid stands in. */
   inset?: number;
+  /** Lines the columns up like a table's, leaving the last row short. */
+  aligned?: boolean;
   children: ReactNode;
 }
 
 /** Equal cells in as many columns as the screen holds, with rows of even length: four are 2 + 2, never 3 + 1. */
-export function Grid({ minCell = size.tile, gap = 'sm', inset = 0, children }: GridProps): ReactNode {
+export function Grid({ minCell = size.tile, gap = 'sm', inset = 0, aligned, children }: GridProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const cells = Children.toArray(children);
+  const cells: ReactNode[] = Children.toArray(children);
   const room = Math.min(width, size.column) - 2 * (space.lg + inset);
-  const fitting = Math.max(1, Math.floor((room + space[gap]) / (minCell * fontScale + space[gap])));
+  const fitting = clamp(Math.floor((room + space[gap]) / (minCell * fontScale + space[gap])), 1, cells.length);
   const rowCount = Math.ceil(cells.length / fitting);
+  while (aligned && cells.length < rowCount * fitting) cells.push(null);
   const startOf = (row: number): number => Math.floor((row * cells.length) / rowCount);
   const rows = Array.from({ length: rowCount }, (_, row) => cells.slice(startOf(row), startOf(row + 1)));
   return (

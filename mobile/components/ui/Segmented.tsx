@@ -27,7 +27,12 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             style={[styles.segment, chosen && styles.chosen]}
           >
             {option.icon && <Icon name={option.icon} color={color} size={size.iconSmall} />}
-            <Text variant={options.length > 2 ? 'label' : 'strong'} color={color} align="center">
+            <Text
+              variant={options.length > 2 ? 'label' : 'strong'}
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -33,7 +33,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
       >
         <Rise style={[styles.panel, wide && styles.floating, { paddingBottom: insets.bottom + space.lg }]}>
           <Inline spread style={styles.header}>
-            <Text variant="figure" role="heading" aria-level={2}>
+            <Text variant="figure" role="heading" aria-level={2} style={styles.title}>
               {title}
             </Text>
             <IconButton bare icon="x" label={t('common.close')} onPress={onClose} />
@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
   },
   floating: { borderRadius: radius.sheet },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  title: { paddingVertical: space.sm },
   content: { gap: space.md, paddingHorizontal: space.lg },
   footer: { paddingHorizontal: space.lg, paddingTop: space.lg },
 });

@@ -37,6 +37,7 @@ export function Loading({ children }: { children: ReactNode }): ReactNode {
   return (
     <Animated.View
       accessible
+      testID="loading"
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.group, { opacity: glow }]}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
-import { space, surfaces } from '@/constants/theme';
+import { size, space, surfaces } from '@/constants/theme';
 import { Figure } from './Figure';
 import type { IconName } from './Icon';
 import { IconBubble } from './IconBubble';
@@ -59,8 +59,8 @@ export function Tile({ label, value, icon, tone, change, caption, onPress }: Til
 
 const styles = StyleSheet.create({
   tile: { ...surfaces.card, flexGrow: 1, paddingLeft: space.md, paddingRight: space.xs, paddingVertical: space.sm },
-  large: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.md, gap: space.hair },
-  largeLabel: { marginBottom: space.xs },
+  large: { paddingVertical: space.md, gap: space.hair },
+  largeLabel: { marginBottom: space.xs, columnGap: size.dot },
   // Figures of one row stay level when only some labels wrap.
   smallLabel: { flexGrow: 1, alignItems: 'flex-start' },
 });

@@ -2,7 +2,7 @@ import type { Visitor } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Flag } from '@/components/ui/Flag';
-import { joinFacts } from '@/components/ui/join-facts';
+import { joinFacts, unbroken } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScoreBadge } from '@/components/ui/ScoreBadge';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,7 +21,7 @@ export function VisitorRow({ visitor, threshold }: { visitor: Visitor; threshold
       testID="visitor"
       leading={<Flag country={country} />}
       title={ip}
-      subtitle={joinFacts(city ?? (country && format.country(country)), isp, format.relative(lastSeen))}
+      subtitle={joinFacts(city ?? (country && format.country(country)), isp, unbroken(format.relative(lastSeen)))}
       pills={pills}
       accessory={<ScoreBadge score={riskScore} threshold={threshold} />}
       onPress={() => router.push(`/visitor/${id}`)}

@@ -11,6 +11,7 @@ import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { pickTextFile, type TextFile } from '@/services/pick-text-file';
@@ -27,6 +28,7 @@ export default function ImportBlocksScreen(): ReactNode {
   const [sent, setSent] = useState<string>();
   const [result, setResult] = useState<ImportResult>();
   const body = file?.text ?? pasted;
+  useLeaveGuard(pasted.trim() !== '' && !result);
   const frame = { narrow: true, title: t('blockImport.title'), subtitle: hostname, back: '/blocked' } as const;
 
   async function pick(): Promise<void> {
