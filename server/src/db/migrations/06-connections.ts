@@ -67,7 +67,7 @@ create table keyword_days (
   campaign_id text not null,
   clicks bigint not null,
   cost_micros bigint not null,
-  primary key (domain_id, keyword, day, campaign_id)
+  primary key (domain_id, keyword, day, campaign_id) include (cost_micros)
 );
 create index keyword_days_by_day on keyword_days (domain_id, day);
 `;

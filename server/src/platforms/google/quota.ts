@@ -3,6 +3,7 @@ import { DAY, MINUTE, shift } from '../../clock';
 import { execute, select } from '../../db/sql';
 import type { Job } from '../../jobs/job';
 import type { Parts } from '../../parts';
+import { quarterOf } from '../../totals/changes';
 import { GoogleFailure } from './failure';
 
 /** `requested` is whatever a user sets off: connecting, blocking by hand, and also every removal. */
@@ -30,8 +31,7 @@ const DOMAIN_SHARE = { requested: 0.9, autoBlocks: 0.5 };
 export const QUOTA_RECHECK = 5 * MINUTE;
 const WHOLE_PROJECT = 'project';
 
-const quarterOf = (instant: Date): Date => shift(instant, -(instant.getTime() % (15 * MINUTE)));
-const windowStart = (now: Date): Date => quarterOf(shift(now, -DAY));
+const windowStart = (now: Date): Date => new Date(quarterOf(shift(now, -DAY)));
 const scopeOf = ({ secrets }: Parts, customerId?: string): string =>
   customerId ? secrets.digest(customerId) : WHOLE_PROJECT;
 
@@ -79,7 +79,7 @@ export function spend(parts: Parts, spender: Spender, purpose: Purpose, operatio
       `insert into google_operations as booked values ($quarter, $domainId, $forReports, $operations)
        on conflict (quarter, domain_id, for_reports) do update set operations = booked.operations + $operations`,
       {
-        quarter: quarterOf(clock.now()),
+        quarter: new Date(quarterOf(clock.now())),
         domainId: spender.domainId ?? null,
         forReports: purpose === 'reports',
         operations,

@@ -10,6 +10,7 @@ import { createOperation, valueOfEntry } from './notation';
 
 /** A create whose answer never came may still land for this long. */
 export const IN_DOUBT_FOR = 45 * SECOND;
+const TRIAL_SIZE = 5;
 
 /** The values whose operation failed. */
 export type Failures = Map<string, GoogleFailure>;
@@ -24,6 +25,7 @@ export class ExclusionList {
     private readonly parts: Parts,
     private readonly access: AccountAccess,
     records: EntryRow[],
+    private readonly isRetry: boolean,
   ) {
     this.records = new Map(records.map((record) => [record.value, record]));
   }
@@ -111,13 +113,24 @@ export class ExclusionList {
     return failures;
   }
 
-  /** A request that fails as a whole counts as a failure of each operation. */
+  /**
+   * A request that fails as a whole counts as a failure of each operation. Google also bills those, so on a retry a
+   * few go ahead, and the rest follow only if that request gets through.
+   */
   private async send(
     records: EntryRow[],
     operationOf: (record: EntryRow) => Operation,
   ): Promise<[EntryRow, Outcome][]> {
-    const answer = await this.access.mutate(records.map(operationOf)).catch(asGoogleFailure);
-    return records.map((record, index) => [record, Array.isArray(answer) ? (answer[index] as Outcome) : answer]);
+    const operations = records.map(operationOf);
+    const trial = operations.splice(0, this.isRetry ? TRIAL_SIZE : 0);
+    const outcomes: Outcome[] = [];
+    let refusal: GoogleFailure | undefined;
+    try {
+      for (const request of [trial, operations]) outcomes.push(...(await this.access.mutate(request)));
+    } catch (error) {
+      refusal = asGoogleFailure(error);
+    }
+    return records.map((record, index) => [record, (outcomes[index] ?? refusal) as Outcome]);
   }
 
   private async record(rows: EntryRow[]): Promise<void> {

@@ -35,8 +35,6 @@ const REASON_OF_FAILURE: Partial<Record<Meaning['kind'], SyncReason>> = {
   value_refused: 'value_refused',
   list_full: 'no_slots',
 };
-// Google also bills refused operations, so after a failure a few go ahead of the rest.
-const TRIAL_SIZE = 5;
 
 const valuesOf = (blocks: DemandingBlock[]): string[] => blocks.map(({ value }) => value);
 
@@ -119,20 +117,11 @@ async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
   return failures;
 }
 
-async function sendBlocks(pass: Pass, values: string[]): Promise<GoogleFailure | undefined> {
-  const isRetry = pass.demand.wanted.some(({ isDue, syncAttempts }) => isDue && syncAttempts > 0);
-  const first = isRetry ? take(values, TRIAL_SIZE) : values;
-  const rest = values.slice(first.length);
-  const failures = [...(await createEntries(pass, first)).values()];
-  const isStillDown = failures.filter(({ meaning }) => meaning.kind === 'uncertain').length === first.length;
-  if (isStillDown) await pass.states.countFailure('platform_error', rest);
-  else failures.push(...(await createEntries(pass, rest)).values());
-  return failures[0];
-}
-
 /** Reads the list, removes, then creates. Throws a failure that concerns the whole account. */
 export async function reconcile(parts: Parts, link: Link, demand: Demand, usage: Usage): Promise<PassResult> {
-  const list = new ExclusionList(parts, accessAccount(parts, link.connection, link, 'requested'), demand.records);
+  const isRetry = link.listFailures > 0 || demand.wanted.some(({ isDue, syncAttempts }) => isDue && syncAttempts > 0);
+  const access = accessAccount(parts, link.connection, link, 'requested');
+  const list = new ExclusionList(parts, access, demand.records, isRetry);
   const states = new BlockStates(parts, link);
   const pass = { parts, link, demand, list, states };
   await compareWithList(pass);
@@ -156,7 +145,7 @@ export async function reconcile(parts: Parts, link: Link, demand: Demand, usage:
   const [removalFailure] = (await makeRoom(pass, plan)).values();
   const fitting = take(plan.create, capacity - list.size);
   await states.countFailure('platform_error', plan.create.slice(fitting.length));
-  const createFailure = await sendBlocks(pass, fitting);
+  const [createFailure] = (await createEntries(pass, fitting)).values();
 
   const pauses = [
     ...(removalFailure ? [retryPause(link.listFailures)] : []),
