@@ -45,7 +45,7 @@ function sparedTrails(evidence: Evidence, reasons: Reason[]): TrailKind[] {
 /** Scores a visit against its domain's history, and then adds it to that history. */
 export function assess(history: History, visit: Visit, { keys, allowed, unroutable }: Circumstances): Assessment {
   const { adClick, ip, network } = visit;
-  const { findings = [], timeZone, pointer, framed } = visit.evidence;
+  const { findings = [], timeZone, pointer } = visit.evidence;
   const { own, trails, norm } = history.recall(visit, keys);
   const sharedNetwork = unroutable || isSharedByNature(ip, network);
   const { rules } = visit.domain;
@@ -72,8 +72,7 @@ export function assess(history: History, visit: Visit, { keys, allowed, unroutab
     baseScore: baseScore === score ? null : baseScore,
     addressKind: kindOfAddress(evidence),
   };
-  // A hostile page could otherwise frame the site again and again to give its viewer a record.
-  if (framed || allowed) return { evidence, verdict, isNewClick: false };
+  if (allowed) return { evidence, verdict, isNewClick: false };
   if (baseScore < visit.threshold) history.recordPerson(own, keys);
   return {
     evidence,

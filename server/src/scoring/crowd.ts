@@ -16,10 +16,10 @@ function peopleAt({ own, trails: { address } }: Evidence): Sighting[] {
   return [...(address.people ?? []), ...touched].filter(({ device }) => device !== own.device);
 }
 
-/** Two or more people with other kinds of device have used the site from this address. */
-export function hasBystanders(evidence: Evidence): boolean {
+/** So many people with other kinds of device have used the site from this address. */
+export function hasBystanders(evidence: Evidence, fewest = 2): boolean {
   const strangers = peopleAt(evidence).filter(({ traits }) => traits !== evidence.own.traits);
-  return countDistinct(strangers, 'device') >= 2;
+  return countDistinct(strangers, 'device') >= fewest;
 }
 
 /** Someone has used the site from this address under another device id: a private window, or another person. */

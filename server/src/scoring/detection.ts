@@ -1,7 +1,8 @@
 import { isPublicAddress } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
-import { Enforcement } from '../blocks/auto/enforcement';
-import type { Standing } from '../blocks/auto/territory';
+import { Docket, type Standing } from '../blocks/auto/docket';
+import { enforce } from '../blocks/auto/enforce';
+import { saveTerritories } from '../blocks/auto/save';
 import { isOwnProxy } from '../http/client-address';
 import type { Parts } from '../parts';
 import { assess } from './assess';
@@ -21,23 +22,27 @@ export interface Detection {
 /** Loads, in one statement, all that is known of these callers. The transaction holds their domains' locks. */
 export async function openDetection(parts: Parts, callers: Caller[], transaction: Transaction): Promise<Detection> {
   const histories = new HistoryStore(parts);
-  const enforcement = new Enforcement(parts, callers);
-  for (const caller of callers) histories.want(caller.domain.id, Object.values(keysOf(caller)));
-  if (callers.length > 0) await runLookups(parts.db, [histories.lookup(), ...enforcement.lookups()], transaction);
+  const docket = new Docket(callers);
+  const keysByCaller = new Map(callers.map((caller) => [caller, keysOf(caller)]));
+  for (const [{ domain }, keys] of keysByCaller) histories.want(domain.id, Object.values(keys));
+  await runLookups(parts.db, [histories.lookup(), ...docket.lookups(parts.clock.now())], transaction);
 
   return {
-    standingOf: (caller) => enforcement.standingOf(caller),
+    standingOf: (caller) => docket.standingOf(caller),
     judge(visit) {
-      const { allowed } = enforcement.standingOf(visit);
-      const unroutable = !isPublicAddress(visit.ip) || isOwnProxy(parts, visit.ip);
+      const { allowed } = docket.standingOf(visit);
+      const isPublic = visit.network.asn !== null || isPublicAddress(visit.ip);
+      const unroutable = !isPublic || isOwnProxy(parts, visit.ip);
+      const keys = keysByCaller.get(visit) ?? keysOf(visit);
       const history = histories.historyOf(visit.domain.id);
-      const assessment = assess(history, visit, { keys: keysOf(visit), allowed, unroutable });
-      const causedBlock = allowed || unroutable ? visit.causedBlock : enforcement.apply(visit, assessment);
+      const assessment = assess(history, visit, { keys, allowed, unroutable });
+      const causedBlock =
+        allowed || unroutable ? visit.causedBlock : enforce(docket.territoryOf(visit), visit, assessment);
       return { ...assessment.verdict, causedBlock };
     },
     async save() {
       await histories.save(transaction);
-      await enforcement.save(transaction);
+      await saveTerritories(parts, docket.changedTerritories(), transaction);
     },
   };
 }

@@ -11,8 +11,6 @@ export interface Observations {
   timeZone?: string;
   findings?: BrowserFinding[];
   pointer?: PointerReport;
-  /** Another site framed the page, so the viewer may never have chosen to open it. */
-  framed?: boolean;
   /** The visitor has left, so a short time is an exit and not a visit still under way. */
   left?: boolean;
 }
@@ -34,7 +32,6 @@ export function observe(known: Observations, hit: Hit, headers: IncomingHttpHead
     timeZone: known.timeZone ?? hit.timeZone,
     findings: findings.length > 0 ? strongestOfEach([...(known.findings ?? []), ...findings]) : known.findings,
     pointer: (hit.pointer?.moves ?? 0) > (known.pointer?.moves ?? 0) ? hit.pointer : known.pointer,
-    framed: known.framed || hit.framed,
     left: known.left || hit.closing,
   };
 }

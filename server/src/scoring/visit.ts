@@ -9,7 +9,7 @@ export type ProtectedDomain = Pick<DomainRow, 'id' | 'salt' | 'autoBlock' | 'blo
 export interface Caller {
   domain: ProtectedDomain;
   ip: string;
-  /** Without a device id it must include the address, as it then stands for "this browser at this address". */
+  /** Without a device id it stands for this kind of browser at this address. */
   deviceFingerprint: string;
   network: NetworkFacts;
   evidence: Observations;

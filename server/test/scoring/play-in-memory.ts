@@ -7,12 +7,11 @@ import { History } from '../../src/scoring/history/history';
 import { keysOf } from '../../src/scoring/history/keys';
 import type { SimulatedVisit } from '../../../dev/traffic';
 
-const directory = createNetworkDirectory();
 const domain = { id: 'domain', salt: 'salt', autoBlock: true, blockDays: 30, rules: NO_RULES, holdout: false };
 const WEBDRIVER = [{ code: 'webdriver', strength: 'proof', params: {} }];
 
 /** The scorer and the block rules without the collector or a database, for weeks of traffic in a second. */
-export function playInMemory(visits: SimulatedVisit[]) {
+export function playInMemory(visits: SimulatedVisit[], directory = createNetworkDirectory()) {
   const history = new History();
   const offences = new Map<string, Offence[]>();
   const rows = visits

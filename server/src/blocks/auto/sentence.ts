@@ -30,20 +30,28 @@ export function isHeldOut({ holdout, salt }: ProtectedDomain, territory: string)
 /** A script that acts out reading leaves the traces of a crowd, so these reasons discredit them. */
 const ACTED = new Set(['alike_visits', 'clockwork', 'mechanical_pointer']);
 
+const ROAMING = new Set(['repeat_hidden', 'rotating_addresses']);
+
+/** A person who came by hand from other hidden addresses is on a VPN now too, even if the address data misses it. */
+function isHoppingVpns({ own, trails: { disguise, traits } }: Evidence): boolean {
+  return [...(disguise?.marks ?? []), ...(traits?.marks ?? [])].some(
+    (mark) => mark.hidden && mark.outcome === 'brief' && mark.traits === own.traits && mark.address !== own.address,
+  );
+}
+
 /** Whether a long block would shut out other people too. In doubt it would: too short a block costs far less. */
-export function isSharedAddress({ evidence, verdict }: Assessment): boolean {
-  const { network, rules, own, trails } = evidence;
+export function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Assessment): boolean {
+  const { network, rules, own } = evidence;
   if (network.shared) return true;
   // Networks that carry VPN exits also rent out plain servers, and a bot on one most likely has it to itself.
   if (network.flags.vpn) return !rules.vpnIsFake && (!isProvenAutomated(evidence) || hasBystanders(evidence));
   if (network.flags.tor || verdict.reasons.some(({ code }) => ACTED.has(code))) return false;
-  if (isDataCentre(network)) {
-    // A person who comes from another data centre each time is using a VPN that the address data does not know.
-    const isPerson = [own, ...(trails.disguise?.marks ?? [])].some(({ outcome }) => outcome === 'brief');
-    return isPerson && !isProvenAutomated(evidence) && verdict.reasons.some(({ code }) => code === 'repeat_hidden');
-  }
+  if (verdict.reasons.some(({ code }) => ROAMING.has(code)) && isHoppingVpns(evidence) && !isProvenAutomated(evidence))
+    return true;
+  if (isDataCentre(network)) return false;
   if (hasBystanders(evidence) || looksLikeOffice(evidence)) return true;
-  return verdict.riskScore < BEYOND_DOUBT && !own.returning && hasCompany(evidence);
+  const mayBeOnCarrier = userAgent?.includes('Mobi') && hasBystanders(evidence, 1);
+  return mayBeOnCarrier || (verdict.riskScore < BEYOND_DOUBT && !own.returning && hasCompany(evidence));
 }
 
 /** The busier a shared address, the shorter its block: it should seldom cost even one other person's click. */
@@ -57,7 +65,7 @@ function sharedBlockLength({ own, trails: { address } }: Evidence): number {
 
 export function offenceOf(visit: Visit, assessment: Assessment): Offence {
   const at = visit.lastHitAt.getTime();
-  const shared = isSharedAddress(assessment);
+  const shared = isSharedAddress(visit, assessment);
   return {
     sessionId: visit.id,
     visitorId: visit.visitorId,

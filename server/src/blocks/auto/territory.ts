@@ -1,14 +1,7 @@
 import { networkHolds, type BlockSource } from '@clickweir/contract';
+import { lineOf } from '../../scoring/address';
 import { blocksFor, trimOffences, type Offence } from './offences';
 import { SHARED_BLOCK } from './sentence';
-
-export interface Standing {
-  /** The address or the device is on the allowlist, and then the other two are false. */
-  allowed: boolean;
-  deviceBlocked: boolean;
-  /** An IP or range block covers the address. */
-  underBlock: boolean;
-}
 
 /** A stretch of time for which an offender is blocked, or would be but for the holdout. Times are in milliseconds. */
 export interface Spell {
@@ -30,8 +23,9 @@ export type BlockChange =
 
 /** One address, or one range in which blocks merge, with its blocks and its offences. Changes stay in memory. */
 export class Territory {
-  /** Live blocks, and allowlist entries, that overlap it. */
+  /** The live ranges that overlap it, and the live blocks of the batch's own addresses. */
   readonly blocks = new Map<string, BlockSource>();
+  /** The allowlist entries that overlap it. */
   readonly allowed: string[] = [];
   spell: Spell | null = null;
   spellChanged = false;
@@ -74,16 +68,16 @@ export class Territory {
     if (standing.length < offences.length) this.revise(standing, ip, 'withdraw');
   }
 
-  /** Cuts short the block of an address that has turned out to be shared. */
+  /** Cuts short the blocks of an IPv4 address, or of a /64, that has turned out to be shared. */
   shorten(ip: string, now: number): void {
-    const offences = this.spell?.offences ?? [];
-    const cut = (offence: Offence): Offence =>
-      offence.ip === ip ? { ...offence, shared: true, until: Math.min(offence.until, now + SHARED_BLOCK) } : offence;
-    this.revise(offences.map(cut), ip, 'merge');
+    for (const long of this.longOffences(ip)) {
+      const short = { ...long, shared: true, until: Math.min(long.until, now + SHARED_BLOCK) };
+      this.revise(this.spell?.offences.map((offence) => (offence === long ? short : offence)) ?? [], long.ip, 'merge');
+    }
   }
 
-  hasLongBlock(ip: string): boolean {
-    return this.blocks.get(ip) === 'auto' && Boolean(this.spell?.offences.some((one) => one.ip === ip && !one.shared));
+  longOffences(ip: string): Offence[] {
+    return this.spell?.offences.filter((offence) => !offence.shared && lineOf(offence.ip) === lineOf(ip)) ?? [];
   }
 
   private wanted(): Map<string, Offence> {
@@ -116,7 +110,7 @@ export class Territory {
   }
 
   private lift(value: string, action: 'merge' | 'withdraw'): void {
-    if (this.blocks.get(value) !== 'auto') return;
+    if (this.blocks.get(value) === 'manual') return;
     this.blocks.delete(value);
     if (this.changes.get(value)?.action === 'add') this.changes.delete(value);
     else this.changes.set(value, { action });

@@ -2,6 +2,9 @@ import { clamp } from 'lodash-es';
 import { reason, type Signal } from '../evidence';
 import { usualShare } from '../history/norm';
 
+/** Someone who tapped an ad by mistake is gone by then. */
+const MISTAP_SECONDS = 3;
+
 /** What this visit did. A visit whose end is unknown gets nothing either way. */
 export const conduct: Signal = ({ own: { outcome, seconds }, norm }) => {
   switch (outcome) {
@@ -9,7 +12,7 @@ export const conduct: Signal = ({ own: { outcome, seconds }, norm }) => {
       // On a page that shows a phone number or a video, many people need touch nothing.
       return reason('no_input', clamp(-10 * Math.log(usualShare(norm, 'idle')), 15, 45), { seconds });
     case 'blank':
-      return reason('no_input', 24, { seconds });
+      return reason('no_input', seconds < MISTAP_SECONDS ? 22 : 25, { seconds });
     case 'brief':
       return reason('quick_exit', 20, { seconds });
     case 'read':

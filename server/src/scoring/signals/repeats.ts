@@ -2,28 +2,30 @@
  * Clicking again is no offence: shoppers compare, and customers return. Clicking again and again without reading is.
  * So each other click of the same visitor adds points or takes them away, by how its visit went.
  */
-import { clamp } from 'lodash-es';
+import { clamp, sortBy, unionBy } from 'lodash-es';
 import { lineOf } from '../address';
 import { hasCommonTraits, isCrowded, shareOfTraits } from '../crowd';
 import { graded, type Evidence, type Signal } from '../evidence';
 import { rentedRangeOf } from '../history/keys';
 import { usualBounceShare } from '../history/norm';
 import { DAY_SECONDS, HOUR_SECONDS, type Mark } from '../history/trail';
-import { isShallow, type Outcome } from '../outcome';
+import { isEngaged, isShallow, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
 import { countDistinct } from './statistics';
+import { within } from './volume';
 
 type Weights = Record<Outcome, number>;
 
 // The less sure it is that a click was the same person's, the less a bounce counts and the more reading does.
 const SAME_DEVICE: Weights = { blank: 36, idle: 36, brief: 36, unknown: 9, read: -14, converted: -14 };
 const SAME_TRAITS: Weights = { blank: 26, idle: 28, brief: 24, unknown: 6, read: -35, converted: -60 };
-const STRANGER: Weights = { blank: 14, idle: 20, brief: 8, unknown: 3, read: -35, converted: -60 };
+const STRANGER: Weights = { blank: 14, idle: 20, brief: 0, unknown: 3, read: -35, converted: -60 };
 const NEIGHBOUR: Weights = { blank: 20, idle: 26, brief: 4, unknown: 9, read: -25, converted: -60 };
 
-const SOON_AFTER_POINTS = 14;
-/** Back within the hour with both a new device id and a new address. */
-const COVERING_TRACKS_POINTS = 27;
+/** For clicking three times or more, when each visit whose end is known was a bounce. */
+const NEVER_READ_POINTS = 7;
+/** For coming back within an hour of a bounce, with the browser's storage wiped. */
+const SOON_AFTER_POINTS = 30;
 /** Taken off for each doubling of how common the traits are. */
 const COMMON_TRAITS_POINTS = 6;
 const FADES_AFTER = 14 * DAY_SECONDS;
@@ -47,28 +49,32 @@ function withoutFumbles(marks: Mark[], own: Mark): Mark[] {
 
 function addUp({ own, norm }: Evidence, marks: Mark[], strangers: Weights): number {
   const bounceWorth = clamp(Math.log(usualBounceShare(norm)) / Math.log(TYPICAL_BOUNCE_SHARE), 0.25, 1);
-  let points = 0;
-  for (const mark of withoutFumbles(marks, own)) {
+  let [points, lost, bounces] = [0, 0, 0];
+  const counted = withoutFumbles(marks, own);
+  for (const mark of counted) {
     const weights = mark.device === own.device ? SAME_DEVICE : mark.traits === own.traits ? SAME_TRAITS : strangers;
     const worth = (isShallow(mark.outcome) ? bounceWorth : 1) * (own.at - mark.at > FADES_AFTER ? 0.5 : 1);
     points += weights[mark.outcome] * worth;
+    if (mark.outcome === 'unknown') lost += 1;
+    if (isShallow(mark.outcome)) bounces += 1;
   }
-  return points;
+  const onlyEverBounces = isShallow(own.outcome) && bounces > 0 && bounces + lost === counted.length;
+  return points + (onlyEverBounces && lost > 0 ? NEVER_READ_POINTS * bounceWorth : 0);
 }
 
 /** Whether look-alike bounces under other device ids are one person in private windows, or several people. */
 function sameHandPoints(evidence: Evidence, marks: Mark[]): number {
   const { own } = evidence;
   const twins = marks.filter(
-    (mark) => mark.traits === own.traits && mark.device !== own.device && isShallow(mark.outcome),
+    ({ traits, device, outcome }) => traits === own.traits && device !== own.device && isShallow(outcome),
   );
   if (twins.length === 0) return 0;
-  const links = twins.map((mark, index) => {
-    const next = twins[index + 1] ?? own;
-    if (Math.abs(next.at - mark.at) > HOUR_SECONDS) return 0;
-    return next.address === mark.address ? SOON_AFTER_POINTS : COVERING_TRACKS_POINTS;
-  });
-  return Math.max(...links) - COMMON_TRAITS_POINTS * Math.log2(1 + 100 * shareOfTraits(evidence));
+  const cameSoonAfter = twins.some(({ at }, index) => Math.abs((twins[index + 1] ?? own).at - at) <= HOUR_SECONDS);
+  const isAlone = countDistinct(marks, 'traits') <= 2;
+  return (
+    (cameSoonAfter && isAlone ? SOON_AFTER_POINTS : 0) -
+    COMMON_TRAITS_POINTS * Math.log2(1 + 100 * shareOfTraits(evidence))
+  );
 }
 
 export const repeatsByDevice: Signal = (evidence) => {
@@ -101,11 +107,30 @@ export const repeatsByRange: Signal = (evidence) => {
 };
 
 /** With no address in common, the first look-alike is put down to chance. */
-const CHANCE_POINTS = -21;
+const CHANCE_POINTS = -24;
+const RARE_SHARE = 0.01;
+
+/** The address data misses some VPN exits, so a rare device's plain-looking clicks count if they came with the others. */
+function disguisedClicks(evidence: Evidence): Mark[] {
+  const { own, trails } = evidence;
+  const known = trails.disguise?.marks ?? [];
+  if (!trails.traits || shareOfTraits(evidence) >= RARE_SHARE) return known;
+  const twins = trails.traits.marks.filter(({ traits }) => traits === own.traits);
+  if (!trails.disguise && (isEngaged(own.outcome) || !twins.some(({ hidden }) => hidden))) return [];
+
+  const bounces = [...twins.filter(({ outcome }) => isShallow(outcome)), own];
+  const hasNeighbour = (mark: Mark): boolean => within(bounces, mark, 1).some((other) => other !== mark);
+  if (!trails.disguise && !hasNeighbour(own)) return [];
+  const related = twins.filter((mark) => mark.hidden || hasNeighbour(mark));
+  return sortBy(unionBy(known, related, 'click'), 'at');
+}
 
 export const repeatsInDisguise: Signal = (evidence) => {
-  const marks = evidence.trails.disguise?.marks ?? [];
+  const marks = disguisedClicks(evidence);
   if (marks.length === 0 || isForgiven(evidence)) return null;
   const points = addUp(evidence, marks, SAME_TRAITS) + sameHandPoints(evidence, marks) + CHANCE_POINTS;
-  return graded('repeat_hidden', points, hasCommonTraits(evidence) ? 50 : 75, () => ({ clicks: marks.length + 1 }));
+  // Someone who reads, or who has a common device, may well be a stranger unless they came on a bounce's heels.
+  const followsBounce = within(marks, evidence.own, 1).some(({ outcome }) => isShallow(outcome));
+  const doubts = [isEngaged(evidence.own.outcome), hasCommonTraits(evidence), !followsBounce].filter(Boolean).length;
+  return graded('repeat_hidden', points, doubts > 1 ? 35 : 75, () => ({ clicks: marks.length + 1 }));
 };

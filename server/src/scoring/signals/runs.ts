@@ -80,9 +80,17 @@ export const rotatingAddresses: Signal = (evidence) => {
   return addresses < SHORTEST_RUN ? null : graded('rotating_addresses', run.points, MOST_POINTS, () => ({ addresses }));
 };
 
+export const runInDisguise: Signal = (evidence) => {
+  const { disguise } = evidence.trails;
+  const run = disguise && findRun(evidence, disguise.marks, Math.log1p(disguise.readers ?? 0));
+  return run ? graded('repeat_hidden', run.points, MOST_POINTS, () => ({ clicks: run.marks.length })) : null;
+};
+
 export const runInTimeZone: Signal = (evidence) => {
   const { clock } = evidence.trails;
-  const run = clock && findRun(evidence, uniqBy(clock.marks, 'traits'), doubtFrom(clock.readers));
+  const run =
+    clock &&
+    findRun(evidence, uniqBy(uniqBy(clock.marks, 'traits'), 'address'), FREE_WEIGHT + doubtFrom(clock.readers));
   if (!run) return null;
   return graded('click_farm', run.points, MOST_POINTS, () => ({ devices: countDistinct(run.marks, 'device') }));
 };

@@ -1,0 +1,156 @@
+import { describe, expect, test } from 'vitest';
+import { MAX_MARKS } from '../../src/scoring/history/trail';
+import { BOUNCES, BUYS, CARRIER, createScene, firstFake, HOSTING, IDLES, READS, SILENT, VPN } from './scene';
+
+const HOME = { ip: '203.0.113.9' };
+const ONE_DEVICE = { device: 'one', traits: 'model' };
+const BARE_HIT = { device: null, traits: null };
+const variedReading = (index) => ({ durationSec: 16 * 2 ** (index % 6), interactions: 20 });
+
+function settledScene(bouncesInTen = 3) {
+  const scene = createScene();
+  scene.crowd(200, bouncesInTen, (index) => (index % 4 === 1 ? { traits: 'popular' } : {}));
+  return scene;
+}
+
+describe('one device', () => {
+  test.each([10, 26 * 60])('is caught on its third bounce, about %i minutes apart, from any address', (minutes) => {
+    const verdicts = settledScene().clicks(3, ONE_DEVICE, BOUNCES, { minutesLater: minutes });
+    expect(firstFake(verdicts)).toBe(3);
+    expect(verdicts[2].reasons[0]).toMatchObject({ code: 'repeat_device', params: { clicks: 3 } });
+  });
+
+  test('gets more bounces on a site where most visitors bounce', () => {
+    expect(firstFake(settledScene(7).clicks(8, ONE_DEVICE, BOUNCES))).toBeGreaterThan(3);
+  });
+
+  test('may compare offers, and bounce now and then', () => {
+    const conduct = [READS, BOUNCES, READS, READS, BOUNCES, READS];
+    expect(firstFake(settledScene().clicks(6, ONE_DEVICE, HOME, (index) => conduct[index]))).toBe(0);
+  });
+
+  test('may fumble three taps, but not keep tapping', () => {
+    expect(firstFake(settledScene().clicks(5, ONE_DEVICE, HOME, SILENT, { minutesLater: 0.05 }))).toBe(4);
+  });
+
+  test('may return daily once it has bought, and is caught in the end if it never does', () => {
+    const daily = (index) => ({ ...ONE_DEVICE, ...variedReading(index), minutesLater: 900 + ((index * 97) % 500) });
+    const buyer = settledScene();
+    buyer.click(ONE_DEVICE, BUYS);
+    expect(firstFake(buyer.clicks(18, daily))).toBe(0);
+    expect(settledScene().clicks(18, daily).at(-1)).toMatchObject({ fake: true, codes: ['click_volume', 'read'] });
+  });
+
+  test('is caught by a timer, however it reads', () => {
+    const verdicts = settledScene().clicks(9, HOME, { traits: 'model', minutesLater: 240 }, variedReading);
+    expect(verdicts[8]).toMatchObject({
+      fake: true,
+      reasons: [{ code: 'clockwork', params: { seconds: 14_400 } }, {}],
+    });
+  });
+});
+
+describe('one address', () => {
+  test('private windows do not hide a competitor, and rare traits tell sooner', () => {
+    const caughtAt = (traits) => firstFake(settledScene().clicks(6, HOME, BOUNCES, { traits }));
+    expect([caughtAt('rare'), caughtAt('popular')]).toEqual([2, 3]);
+  });
+
+  test('an office of identical computers is left alone', () => {
+    expect(firstFake(settledScene().crowd(40, 3, HOME, { traits: 'model' }))).toBe(0);
+  });
+
+  test.each([
+    ['known', CARRIER],
+    ['unknown', {}],
+  ])('a busy %s carrier with one popular phone is left alone', (_name, network) => {
+    const oftenPopular = (index) => ({ traits: index % 3 ? 'popular' : undefined, minutesLater: (index % 5) / 10 });
+    expect(firstFake(settledScene().crowd(300, 4, HOME, network, oftenPopular))).toBe(0);
+  });
+
+  test('an offender behind a carrier is found among its neighbours, who stay clear', () => {
+    const scene = settledScene();
+    scene.crowd(12, 3, HOME, CARRIER);
+    expect(scene.clicks(8, HOME, CARRIER, BOUNCES, { traits: 'rare' }).at(-1).fake).toBe(true);
+    expect(scene.click(HOME, CARRIER, BOUNCES).codes).toEqual(['quick_exit']);
+  });
+
+  test('changing addresses inside a /64 changes nothing', () => {
+    const verdicts = settledScene().clicks(3, SILENT, (index) => ({
+      traits: 'rare',
+      ip: `2001:db8:1:2::${index + 1}`,
+    }));
+    expect(verdicts[2].reasons[0]).toMatchObject({ code: 'repeat_range', params: { range: '2001:db8:1:2::/64' } });
+    expect(verdicts[2].fake).toBe(true);
+  });
+
+  test('a /24 counts as one only in a data centre', () => {
+    const sweep = (network) =>
+      firstFake(settledScene().clicks(8, network, (index) => ({ ip: `203.0.113.${index + 1}` })));
+    expect([sweep(HOSTING), sweep(VPN), sweep({})]).toEqual([4, 0, 0]);
+  });
+});
+
+describe('hits with nothing but the required fields', () => {
+  const rapid = (times, ...choices) =>
+    firstFake(createScene().clicks(times, BARE_HIT, { minutesLater: 0 }, ...choices));
+
+  test('one address that clicks again and again is caught', () => {
+    expect(rapid(10, HOME)).toBe(6);
+    expect(rapid(20, HOME, CARRIER)).toBe(13);
+    expect(rapid(30, HOME, (index) => ({ userAgent: `browser ${index}` }))).toBe(25);
+  });
+
+  test('identical phones on many addresses are not', () => expect(rapid(100)).toBe(0));
+});
+
+describe('many addresses', () => {
+  test('rare traits that never give input are one machine', () => {
+    const scene = settledScene();
+    const verdicts = scene.clicks(4, IDLES, { traits: 'rare' });
+    expect(firstFake(verdicts)).toBe(3);
+    expect(verdicts[3].codes).toContain('rotating_addresses');
+    expect(scene.click(READS, { traits: 'rare' }).riskScore).toBe(0);
+  });
+
+  test("a popular phone's run of bounces is not", () => {
+    expect(firstFake(settledScene().clicks(8, BOUNCES, { traits: 'popular' }))).toBe(0);
+  });
+
+  test("a competitor's repeats are not held against others with its phone", () => {
+    const scene = settledScene();
+    scene.clicks(15, ONE_DEVICE, SILENT);
+    expect(scene.click(SILENT, { traits: 'model' }).codes).toEqual(['no_input']);
+  });
+
+  test('hopping between VPNs does not hide a competitor', () => {
+    const verdicts = settledScene().clicks(3, VPN, BOUNCES, { traits: 'rare' });
+    expect(verdicts.map(({ fake }) => fake)).toEqual([false, true, true]);
+    expect(verdicts[2].codes[0]).toBe('repeat_hidden');
+  });
+
+  test('visits that all last the same are a script', () => {
+    const acted = (index) => ({ traits: 'rare', durationSec: 33 + (index % 9), interactions: 12 });
+    expect(settledScene().clicks(10, acted).at(-1)).toMatchObject({ fake: true, codes: ['alike_visits', 'read'] });
+  });
+
+  test('but not where everyone watches the same video', () => {
+    const viewer = (index) => ({ traits: `model ${index % 30}`, durationSec: 33 + (index % 9), interactions: 3 });
+    expect(firstFake(settledScene().clicks(600, viewer))).toBe(0);
+  });
+
+  test('phones in one far zone that all keep returning are a farm, and a traveller from there is not', () => {
+    const scene = settledScene();
+    const inDhaka = { observed: { timeZone: 'Asia/Dhaka' } };
+    const phone = (index) => ({ device: `phone ${index % 7}`, traits: `model ${index % 7}` });
+    const last = scene.clicks(28, inDhaka, phone, variedReading).at(-1);
+    expect(last).toMatchObject({ fake: true, codes: ['click_farm', 'foreign_clock', 'read'] });
+    expect(scene.click(inDhaka, BOUNCES).fake).toBe(false);
+  });
+});
+
+test('a trail stays small however often its address clicks', () => {
+  const scene = createScene();
+  scene.clicks(200, HOME, ONE_DEVICE);
+  expect(Math.max(...[...scene.history.trails.values()].map(({ marks }) => marks.length))).toBe(MAX_MARKS);
+});
