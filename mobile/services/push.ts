@@ -1,5 +1,21 @@
 import { PUSH_CHANNEL, type PushData } from '@clickweir/contract';
-import * as Notifications from 'expo-notifications';
+import {
+  addNotificationReceivedListener,
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getExpoPushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+  setBadgeCountAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  unregisterForNotificationsAsync,
+  type NotificationPermissionsStatus,
+  type NotificationResponse,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { isPushData } from './answer-checks';
 
@@ -9,7 +25,7 @@ export const CAN_PUSH = Platform.OS !== 'web';
 /** `blocked` can be undone only in the phone's settings. */
 export type PushPermission = 'granted' | 'askable' | 'blocked';
 
-function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
+function permissionOf({ granted, canAskAgain }: NotificationPermissionsStatus): PushPermission {
   if (granted) return 'granted';
   return canAskAgain ? 'askable' : 'blocked';
 }
@@ -17,52 +33,48 @@ function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermis
 /** Android puts the question only once a channel exists, so this comes before `askPushPermission`. */
 export async function preparePushes(channelName: string): Promise<PushPermission> {
   if (Platform.OS === 'android') {
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL, { name: channelName, importance });
+    const importance = AndroidImportance.HIGH;
+    await setNotificationChannelAsync(PUSH_CHANNEL, { name: channelName, importance });
   }
-  return permissionOf(await Notifications.getPermissionsAsync());
+  return permissionOf(await getPermissionsAsync());
 }
 
 export async function askPushPermission(): Promise<PushPermission> {
-  return permissionOf(await Notifications.requestPermissionsAsync());
+  return permissionOf(await requestPermissionsAsync());
 }
 
 /** Throws offline, in Expo Go on Android, and in a build without an Expo project id. */
 export async function fetchPushToken(): Promise<string> {
-  return (await Notifications.getExpoPushTokenAsync()).data;
+  return (await getExpoPushTokenAsync()).data;
 }
 
 export async function setBadge(count: number): Promise<void> {
-  await Notifications.setBadgeCountAsync(count).catch(() => false);
+  await setBadgeCountAsync(count).catch(() => false);
 }
 
 /** Shows pushes that arrive while the app is open, and reports each. */
 export function onPushReceived(listener: () => void): () => void {
   const shown = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: true };
-  Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(shown) });
-  const subscription = Notifications.addNotificationReceivedListener(listener);
+  setNotificationHandler({ handleNotification: () => Promise.resolve(shown) });
+  const subscription = addNotificationReceivedListener(listener);
   return () => subscription.remove();
 }
 
 /** Reports taps on pushes, beginning with the one that started the app. */
 export function onPushTapped(listener: (data: PushData) => void): () => void {
-  function report(response: Notifications.NotificationResponse | null): void {
+  function report(response: NotificationResponse | null): void {
     const data = response?.notification.request.content.data;
     if (!isPushData(data)) return;
-    Notifications.clearLastNotificationResponse();
+    clearLastNotificationResponse();
     listener(data);
   }
-  report(Notifications.getLastNotificationResponse());
-  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  report(getLastNotificationResponse());
+  const subscription = addNotificationResponseReceivedListener(report);
   return () => subscription.remove();
 }
 
 /** After signing out, this phone shows nothing more of that user, even if the server could not be told. */
 export async function stopPushes(): Promise<void> {
   if (!CAN_PUSH) return;
-  await Promise.allSettled([
-    setBadge(0),
-    Notifications.dismissAllNotificationsAsync(),
-    Notifications.unregisterForNotificationsAsync(),
-  ]);
+  await Promise.allSettled([setBadge(0), dismissAllNotificationsAsync(), unregisterForNotificationsAsync()]);
 }
