@@ -180,6 +180,18 @@ describe('insights', () => {
     expect([(await totalsOf(shop)).clicks, account.timesThrottled]).toEqual([50 * 30 * 25, 0]);
   });
 
+  test('another account brings its own history and pixel', async () => {
+    const [shop, other] = [await connect({ account: accountWith(1, 5) }), accountWith(1, 30)];
+    shop.person.accounts.push(other);
+    await shop.user.call('chooseAdAccount', {
+      params: { id: shop.connection.id },
+      body: { externalAccountId: other.id },
+    });
+    await after(0);
+    expect((await totalsOf(shop)).clicks).toBe(750);
+    expect((await shop.status()).protection.pixel.id).toBe(other.pixels[0].id);
+  });
+
   test('throttling is waited out for as long as Meta asks', async () => {
     meta.faults.push({ on: 'insights', answer: { code: 80000, waitMinutes: 40 }, times: 1 });
     const shop = await connect({ account: accountWith(1, 1) });

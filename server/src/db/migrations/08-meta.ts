@@ -3,6 +3,7 @@ create table meta_setups (
   connection_id uuid primary key references connections on delete cascade,
   domain_id uuid not null unique,
   pages_chosen boolean not null,
+  account_id text,
   pixel_id text,
   pixel_name text,
   protecting boolean not null,

@@ -46,7 +46,7 @@ export function accountJob(
       } catch (error) {
         if (isFailure(error, 'throttled')) {
           const runAt = shift(parts.clock.now(), Math.max(error.wait, POINT_LIFETIME));
-          await updateSetup(parts, connectionId, { pausedUntil: runAt });
+          await updateSetup(parts, link, { pausedUntil: runAt });
           await enqueueForAccount(parts, job, link.connection, { runAt });
         } else if (!isFailure(error, ...DEAD_TOKEN)) throw error;
       }

@@ -7,10 +7,20 @@ import { listAccounts, type Account } from './graph/ads';
 import { change } from './graph/calls';
 import { dialogUrl, redeemCode } from './graph/login';
 import { syncMetaInsights } from './insights';
-import { clientOf, findLink, hasLiveToken, personGraph, updateSetup, whileUserWaits } from './link';
-import { adSets, pages, setups } from './model';
+import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits } from './link';
+import { adSets, pages, setups, type SetupRow } from './model';
 import { choosePages, refreshMetaPages } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
+
+const NEW_ACCOUNT: Partial<SetupRow> = {
+  pixelId: null,
+  pixelName: null,
+  audienceId: null,
+  protectionMessage: null,
+  historyReadAt: null,
+  unreadDays: null,
+  pausedUntil: null,
+};
 
 /** An account that is behind with a payment or under review still has figures, and will run again. */
 function stateOf({ account_status: status }: Account): AdAccount['state'] {
@@ -46,14 +56,18 @@ export const metaAdapter: PlatformAdapter = {
   async leaveAccount(parts, { id: connectionId }) {
     const setup = await setups(parts.db).findByPk(connectionId);
     if (setup && setup.protectionState !== 'off') throw new ApiError('meta_protection_on');
-    await adSets(parts.db).destroy({ where: { connectionId } });
-    const pixel = { pixelId: null, pixelName: null, audienceId: null, protectionMessage: null };
-    await updateSetup(parts, connectionId, { ...pixel, historyReadAt: null, unreadDays: null, pausedUntil: null });
   },
 
   async activate(parts, connection, transaction) {
-    const { id: connectionId, domainId } = connection;
-    await setups(parts.db).bulkCreate([{ connectionId, domainId }], { ignoreDuplicates: true, transaction });
+    const { db } = parts;
+    const { id: connectionId, domainId, externalAccountId: accountId } = connection;
+    const setup =
+      (await setups(db).findByPk(connectionId, { transaction })) ??
+      (await setups(db).create({ connectionId, domainId, accountId }, { transaction }));
+    if (setup.accountId !== accountId) {
+      await setups(db).update({ ...NEW_ACCOUNT, accountId }, { where: { connectionId }, transaction });
+      await adSets(db).destroy({ where: { connectionId }, transaction });
+    }
     await enqueue(parts, refreshMetaPages, { connectionId }, { key: connectionId, transaction });
     await enqueueForAccount(parts, syncMetaInsights, connection, { transaction });
     await enqueueForAccount(parts, syncMetaProtection, connection, { transaction });

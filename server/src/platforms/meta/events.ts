@@ -100,10 +100,10 @@ export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protecti
     try {
       await sendEvents(graph, pixelId, events);
       await finish(map(events, 'event_id'), clock.now());
-      await updateSetup(parts, connectionId, { eventsMessage: null });
+      await updateSetup(parts, link, { eventsMessage: null });
     } catch (error) {
       if (!isFailure(error, ...REFUSALS)) throw error;
-      if (refusedCalls++ === 0) await updateSetup(parts, connectionId, { eventsMessage: error.words });
+      if (refusedCalls++ === 0) await updateSetup(parts, link, { eventsMessage: error.words });
       if (error.kind !== 'refused' || refusedCalls > MAX_REFUSED_CALLS) return;
       if (events.length === 1) return void (await finish(map(events, 'event_id'), null));
       const half = Math.ceil(events.length / 2);

@@ -70,7 +70,7 @@ async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
   let unread = setup.unreadDays;
   if (!unread) {
     const { span, isHistory } = daysDue(link, parts.clock.now());
-    if (isHistory) await updateSetup(parts, connection.id, { unreadDays: span, historyReadAt: parts.clock.now() });
+    if (isHistory) await updateSetup(parts, link, { unreadDays: span, historyReadAt: parts.clock.now() });
     unread = span;
   }
   while (unread) {
@@ -80,7 +80,7 @@ async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
     const figures = { span, campaigns: campaignsOf(listed, rows), campaignDays: rows.map(campaignDayOf) };
     if (!(await storeFigures(parts, connection, figures))) return;
     unread = span === unread ? null : { from: unread.from, to: addDays(from, -1) };
-    await updateSetup(parts, connection.id, { unreadDays: unread });
+    await updateSetup(parts, link, { unreadDays: unread });
   }
 }
 

@@ -43,8 +43,9 @@ export function hasLiveToken({ status }: ConnectionRow): boolean {
   return status === 'connected' || status === 'error';
 }
 
-export async function updateSetup({ db }: Parts, connectionId: string, values: Partial<SetupRow>): Promise<void> {
-  await setups(db).update(values, { where: { connectionId } });
+/** Changes nothing when another ad account has been chosen since the link was read. */
+export async function updateSetup({ db }: Parts, { setup }: Link, values: Partial<SetupRow>): Promise<void> {
+  await setups(db).update(values, { where: { connectionId: setup.connectionId, accountId: setup.accountId } });
 }
 
 /** Calls under the person's token. When Meta says that it is dead, the connection is marked before the error is thrown. */

@@ -8,6 +8,8 @@ export interface SetupRow {
   domainId: string;
   /** Until a choice is made, a lone Page is taken unasked. */
   pagesChosen: boolean;
+  /** The ad account that the fields from here to `pausedUntil` are about. */
+  accountId: string | null;
   pixelId: string | null;
   pixelName: string | null;
   /** What the user wants; `protectionState` is how far Meta has followed. */
@@ -29,6 +31,7 @@ export const setups = defineModel<SetupRow, 'pagesChosen' | 'protecting' | 'prot
   connectionId: { type: DataTypes.UUID, primaryKey: true },
   domainId: DataTypes.UUID,
   pagesChosen: { type: DataTypes.BOOLEAN, defaultValue: false },
+  accountId: DataTypes.TEXT,
   pixelId: DataTypes.TEXT,
   pixelName: DataTypes.TEXT,
   protecting: { type: DataTypes.BOOLEAN, defaultValue: false },

@@ -11,11 +11,11 @@ import { updateSetup } from './link';
 import { adSets, setups } from './model';
 
 /** The chosen pixel. An account's only one needs no choosing. */
-async function pixelOf(parts: Parts, { setup, graph, accountId }: AccountLink): Promise<string | null> {
-  if (setup.pixelId) return setup.pixelId;
-  const [pixel, another] = await listPixels(graph, accountId);
+async function pixelOf(parts: Parts, link: AccountLink): Promise<string | null> {
+  if (link.setup.pixelId) return link.setup.pixelId;
+  const [pixel, another] = await listPixels(link.graph, link.accountId);
   if (!pixel || another) return null;
-  await updateSetup(parts, setup.connectionId, { pixelId: pixel.id, pixelName: pixel.name });
+  await updateSetup(parts, link, { pixelId: pixel.id, pixelName: pixel.name });
   return pixel.id;
 }
 
@@ -30,13 +30,13 @@ async function findAudience(link: AccountLink, pixelId: string): Promise<string 
 }
 
 async function protect(parts: Parts, link: AccountLink): Promise<ProtectionState> {
-  const { setup, graph, accountId, hostname } = link;
+  const { graph, accountId, hostname } = link;
   const pixelId = await pixelOf(parts, link);
   if (!pixelId) return 'needs_pixel';
   const audienceId =
     (await findAudience(link, pixelId)) ??
     (await createAudience(graph, accountId, `Clickweir exclusions: ${hostname} ${tagOf(link, pixelId)}`, pixelId));
-  await updateSetup(parts, setup.connectionId, { audienceId });
+  await updateSetup(parts, link, { audienceId });
   await reconcileAdSets(parts, link, audienceId);
   return 'on';
 }
@@ -50,7 +50,7 @@ async function withdraw(parts: Parts, link: AccountLink): Promise<ProtectionStat
   await change(link.graph, 'DELETE', audienceId).catch((error: unknown) => {
     if (!isFailure(error, 'gone')) throw error;
   });
-  await updateSetup(parts, connectionId, { audienceId: null });
+  await updateSetup(parts, link, { audienceId: null });
   return 'off';
 }
 

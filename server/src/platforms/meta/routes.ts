@@ -32,11 +32,11 @@ const offeredPixels = ({ graph, accountId }: AccountLink): Promise<MetaPixel[]> 
   whileUserWaits(listPixels(graph, accountId));
 
 async function choosePixel(parts: Parts, link: AccountLink, pixelId: string): Promise<void> {
-  const { connectionId, audienceId, protectionState } = link.setup;
+  const { audienceId, protectionState } = link.setup;
   if (audienceId && protectionState !== 'off') throw new ApiError('meta_protection_on');
   const pixel = (await offeredPixels(link)).find(({ id }) => id === pixelId);
   if (!pixel) throw invalidField('pixelId');
-  await updateSetup(parts, connectionId, { pixelId, pixelName: pixel.name, audienceId: null });
+  await updateSetup(parts, link, { pixelId, pixelName: pixel.name, audienceId: null });
 }
 
 export const metaHandlers = [
