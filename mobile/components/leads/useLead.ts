@@ -25,12 +25,13 @@ export function useLead(id: string): Query<LeadDetail> {
   const query = useQuery('getLead', { params: { id } });
   const listed = useListedLead(id);
   const { readNotification } = useQueue();
-  const unread = query.data?.unreadNotificationId;
+  const isRefused = query.error?.code === 'not_found' || query.error?.code === 'plan_required';
+  const data = query.data ?? (isRefused ? undefined : listed);
+  const unread = data?.unreadNotificationId;
 
   useEffect(() => {
     if (unread) readNotification(unread);
   }, [unread, readNotification]);
 
-  const isRefused = query.error?.code === 'not_found' || query.error?.code === 'plan_required';
-  return { ...query, data: query.data ?? (isRefused ? undefined : listed) };
+  return { ...query, data };
 }

@@ -1,0 +1,58 @@
+import { makeAccount, makeAdSet, makePage, makePixel } from '../../dev/stand-ins/meta';
+import { openApp } from '../support/app';
+import { expect, test } from '../support/test';
+
+test('Meta is connected, set up, switched on and disconnected from the app', async ({ page, stack }) => {
+  const user = await stack.addUser({ plan: 'enterprise' });
+  await user.addDomain();
+  const adSets = [makeAdSet(), makeAdSet({ name: 'Old', refusal: 'This interest is retired.' })];
+  const account = makeAccount({ adSets, pixels: [makePixel({ name: 'Blog pixel' }), makePixel()] });
+  const pages = [makePage({ name: 'The Blog' }), makePage()];
+  const person = stack.meta.addPerson({ accounts: [account], pages });
+  const card = page.getByRole('region', { name: 'Meta Ads' });
+  const press = (name, within = page) => within.getByRole('button', { name }).click();
+  const sheet = page.getByRole('dialog');
+
+  await openApp(page, user, '/connect');
+  await press('Connect Meta Ads');
+  await page.getByLabel('business_management').uncheck();
+  await press(`Continue as ${person.name}`);
+  await press(account.name);
+  await expect(card).toContainText('Pages that belong to a business may be missing.');
+
+  await press(/^Pages/, card);
+  await page.getByRole('switch', { name: 'The Shop' }).click();
+  await expect(page.getByText('Receiving leads')).toBeVisible();
+  expect(pages.map(({ subscribed }) => subscribed)).toEqual([false, true]);
+  await press('Back');
+
+  await press(/^Pixel/, card);
+  await page.getByRole('radio', { name: 'Shop pixel' }).click();
+  await press('Meta protection', card);
+  await page.getByRole('switch', { name: 'Exclude offenders' }).click();
+  await expect(sheet).toContainText(/Visitor data goes to Meta.*returns its ads to review/s);
+  expect(account.audiences).toEqual([]);
+  await press('Switch on', sheet);
+  await expect(page.getByTestId('ad-set')).toHaveText([/Old.*This interest is retired.*Refused/, /Broad.*Protected/]);
+  await press('Back');
+
+  await press('Disconnect', card);
+  await press('Disconnect', sheet);
+  await expect(card).toContainText('Not connected');
+  expect([adSets[0].targeting.excluded_custom_audiences, account.audiences, pages[1].subscribed]).toEqual([
+    undefined,
+    [],
+    false,
+  ]);
+});
+
+test('below Enterprise a link to the leads shows the lock and asks for no Meta data', async ({ page, stack }) => {
+  const user = await stack.addUser({ plan: 'pro' });
+  await user.addDomain();
+  const asked = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await openApp(page, user, '/leads');
+  await expect(page.getByText('Meta Ads is part of Enterprise')).toBeVisible();
+  expect(asked).toContain('/api/domains');
+  expect(asked.filter((path) => /^\/api\/(lead|meta)/.test(path))).toEqual([]);
+});
