@@ -95,7 +95,9 @@ describe('a click that clears itself before its visit ends', () => {
     expect(await site.blocked()).toEqual(['95.216.7.0/24']);
     await end(READING);
     expect(await site.blocked()).toEqual([server(1)]);
-    expect(await site.blocks()).toContainEqual(expect.objectContaining({ id: before.id, expiresAt: before.expiresAt }));
+    expect(await site.blocks()).toContainEqual(
+      expect.objectContaining({ value: server(1), expiresAt: before.expiresAt }),
+    );
   });
 });
 
@@ -103,6 +105,7 @@ test('a block is cut short when other people turn up behind its address', async 
   const site = await newSite();
   await site.botClick(HOME);
   for (const person of ['a', 'b', 'c']) {
+    expect(timeLeft((await site.blocks())[0])).toBe(30 * DAY);
     const who = { ip: HOME, device: person, traits: person };
     const view = await sendHit(stack.url, site.domain, who);
     await sendHit(stack.url, site.domain, { ...who, ...READING, type: 'engagement', view });

@@ -1,7 +1,7 @@
 import type { Assessment } from '../../scoring/assess';
 import { isEngaged } from '../../scoring/outcome';
 import type { Visit } from '../../scoring/visit';
-import { isHeldOut, isSharedAddress, offenceOf, paceOf } from './sentence';
+import { isHeldOut, offenceOf, paceOf, provesShared } from './sentence';
 import type { Territory } from './territory';
 
 /** Acts on a new verdict, and tells whether this click is the one that got its address blocked. */
@@ -9,8 +9,7 @@ export function enforce(territory: Territory, visit: Visit, assessment: Assessme
   const { domain, ip } = visit;
   const { evidence, verdict, isNewClick } = assessment;
   const isBystander = isEngaged(evidence.own.outcome) && verdict.riskScore < visit.threshold;
-  if (isBystander && territory.longOffences(ip).length > 0 && isSharedAddress(visit, assessment))
-    territory.shorten(ip, visit.lastHitAt.getTime());
+  if (isBystander && territory.spell && provesShared(evidence)) territory.shorten(ip, visit.lastHitAt.getTime());
 
   const heldOut = isHeldOut(domain, territory.value);
   const wouldBeExcluded = heldOut && territory.wouldBlock(ip);

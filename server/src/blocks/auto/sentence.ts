@@ -1,7 +1,7 @@
 import { clamp } from 'lodash-es';
 import { DAY, HOUR, MINUTE, SECOND } from '../../clock';
 import type { NetworkFacts } from '../../network/facts';
-import { isDataCentre, neighbourhoodOf } from '../../scoring/address';
+import { hidesOrigin, isDataCentre, neighbourhoodOf } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
 import { hasBystanders, hasCompany, looksLikeOffice } from '../../scoring/crowd';
 import type { Evidence } from '../../scoring/evidence';
@@ -39,8 +39,13 @@ function isHoppingVpns({ own, trails: { disguise, traits } }: Evidence): boolean
   );
 }
 
+/** Its own traffic shows many people behind an address that the address data takes for one subscriber's. */
+export function provesShared(evidence: Evidence): boolean {
+  return !hidesOrigin(evidence.network) && (hasBystanders(evidence) || looksLikeOffice(evidence));
+}
+
 /** Whether a long block would shut out other people too. In doubt it would: too short a block costs far less. */
-export function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Assessment): boolean {
+function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Assessment): boolean {
   const { network, rules, own } = evidence;
   if (network.shared) return true;
   // Networks that carry VPN exits also rent out plain servers, and a bot on one most likely has it to itself.
@@ -49,7 +54,7 @@ export function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Ass
   if (verdict.reasons.some(({ code }) => ROAMING.has(code)) && isHoppingVpns(evidence) && !isProvenAutomated(evidence))
     return true;
   if (isDataCentre(network)) return false;
-  if (hasBystanders(evidence) || looksLikeOffice(evidence)) return true;
+  if (provesShared(evidence)) return true;
   const mayBeOnCarrier = userAgent?.includes('Mobi') && hasBystanders(evidence, 1);
   return mayBeOnCarrier || (verdict.riskScore < BEYOND_DOUBT && !own.returning && hasCompany(evidence));
 }

@@ -76,7 +76,7 @@ export class Territory {
     }
   }
 
-  longOffences(ip: string): Offence[] {
+  private longOffences(ip: string): Offence[] {
     return this.spell?.offences.filter((offence) => !offence.shared && lineOf(offence.ip) === lineOf(ip)) ?? [];
   }
 

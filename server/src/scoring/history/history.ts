@@ -45,16 +45,17 @@ export class History {
     for (const [kind, key] of Object.entries(keys)) trails[kind as TrailKind] = others(key);
 
     const before = this.markOf(click, keys);
+    const serial = before?.serial ?? this.norm.clicks;
     const own: Mark = {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
       device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
       traits: hashOf(`${visit.evidence.traits ?? visit.userAgent} ${visit.evidence.timeZone}`) % TAG_VALUES,
       address: (visit.ip.includes(':') ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
-      serial: before?.serial ?? this.norm.clicks,
+      serial,
       outcome: outcomeOf(visit, visit.evidence.left ?? false),
       seconds: visit.durationSec ?? 0,
-      returning: before?.returning ?? Boolean(trails.device?.marks.length),
+      returning: trails.device?.marks.some((mark) => mark.serial < serial) ?? false,
       hidden: hidesOrigin(visit.network),
       sampled: before?.sampled ?? false,
     };

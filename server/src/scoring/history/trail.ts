@@ -46,7 +46,7 @@ export interface Trail {
 }
 
 const [RETURNING, HIDDEN, SAMPLED] = [1, 2, 4];
-type PackedMark = [number, number, number, number, number, number, number, number, number, number];
+type PackedMark = [number, number, number, number, number, number, number, number, number];
 export type PackedTrail = Omit<Trail, 'marks'> & { marks: PackedMark[] };
 
 export function toSeconds(instant: Date): number {
