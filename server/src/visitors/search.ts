@@ -1,4 +1,5 @@
 import { Id, type RouteQuery } from '@clickweir/contract';
+import { compact, without } from 'lodash-es';
 import type { Sequelize } from 'sequelize';
 import { Type } from 'typebox';
 import { select, type Bind } from '../db/sql';
@@ -18,13 +19,14 @@ export const LISTED_VISITORS = `select ${visitorsTable.columns}, ${IS_BLOCKED} a
 
 const PAST_CURSOR = 'from visitors where domain_id = $domainId and (last_seen, id) < ($at::timestamptz, $id::uuid)';
 const NEWEST_FIRST = 'order by last_seen desc, id desc';
+const PAGES_IN_A_GLANCE = 50;
+const GLANCES_IN_A_SCAN = 40;
+const MANY_BLOCKS = 3000;
 export const START = { at: 'infinity', id: FIRST_ID };
 
 /** Something that narrows the list and that the index by time cannot answer. */
 interface Narrowing {
   condition: string;
-  /** How many of the latest visitors are worth testing before turning to `lookUp`. */
-  glance: number;
   /** Queries that together find the matches, among those that also meet `others`, through indexes of their own. */
   lookUp(others: string): string[];
 }
@@ -34,7 +36,6 @@ const firstPage = (condition: string): string =>
 
 const BLOCKED: Narrowing = {
   condition: IS_BLOCKED,
-  glance: 1000,
   // "offset 0" keeps the planner starting from the blocks.
   lookUp: (others) =>
     [
@@ -52,16 +53,16 @@ function searchFor(text: string): Narrowing & { bind: Bind } {
     Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });
     return `ip between $first${index}::inet and $last${index}::inet`;
   });
+  const kinds = exact.length > 0 && /[.:]/.test(text) ? [] : PLACE_KINDS;
   if (/^[0-9a-f]{6,16}$/.test(text)) exact.push("device_fingerprint between $text and $text || 'g'");
   const names = (kind: string): string =>
     `(select name from visitor_places where domain_id = $domainId and kind = '${kind}' and strpos(folded, $text) > 0)`;
   return {
     bind,
-    condition: [...exact, ...PLACE_KINDS.map((kind) => `${kind} in ${names(kind)}`)].join(' or '),
-    glance: 3000,
+    condition: [...exact, ...kinds.map((kind) => `${kind} in ${names(kind)}`)].join(' or '),
     lookUp: (others) => [
       ...exact.map((condition) => firstPage(`${condition} and ${others}`)),
-      ...PLACE_KINDS.map(
+      ...kinds.map(
         (kind) =>
           `select found.* from ${names(kind)} place, lateral ${firstPage(`${kind} = place.name and ${others}`)} found`,
       ),
@@ -87,6 +88,8 @@ export async function findVisitors(
     threshold: domain.fraudThreshold,
     limit,
   };
+  const hasMoreThan = async (count: number, rows: string): Promise<boolean> =>
+    (await select(db, `select ${rows} offset ${count} limit 1`, bind)).length > 0;
   const pageOf = (matches: string): Promise<ListedVisitor[]> =>
     select(
       db,
@@ -96,13 +99,27 @@ export async function findVisitors(
     );
 
   const flagged = filter === 'flagged' ? 'risk_score >= $threshold' : 'true';
-  const narrowing = filter === 'blocked' ? BLOCKED : search;
-  if (!narrowing) return pageOf(firstPage(flagged));
+  const narrowings = compact([search, filter === 'blocked' && BLOCKED]);
+  const allOf = (some: Narrowing[]): string =>
+    [flagged, ...some.map(({ condition }) => `(${condition})`)].join(' and ');
+  if (narrowings.length === 0) return pageOf(firstPage(flagged));
 
-  const others = search && search !== narrowing ? `(${search.condition})` : flagged;
-  const latest = `select * ${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST} limit ${narrowing.glance}`;
-  const glanced = await pageOf(
-    `select id, last_seen from (${latest}) visitors where ${others} and (${narrowing.condition})`,
-  );
-  return glanced.length === limit ? glanced : pageOf(narrowing.lookUp(others).join(' union '));
+  const latest = `${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST}`;
+  const amongLatest = (count: number, some: Narrowing[]): Promise<ListedVisitor[]> =>
+    pageOf(`select id, last_seen from (select * ${latest} limit ${count}) visitors where ${allOf(some)}`);
+  const glance = limit * PAGES_IN_A_GLANCE;
+  for (const count of [glance, glance * GLANCES_IN_A_SCAN]) {
+    const found = await amongLatest(count, narrowings);
+    if (found.length === limit || !(await hasMoreThan(count, latest))) return found;
+    // The longer scan pays only where, at this pace, it fills the page well before its end.
+    if (found.length * GLANCES_IN_A_SCAN < 3 * limit) break;
+  }
+
+  const searchLeads =
+    filter !== 'blocked' ||
+    (search &&
+      (await hasMoreThan(MANY_BLOCKS, STANDING_BLOCKS)) &&
+      (await amongLatest(glance, [search])).length < limit);
+  const leading = search && searchLeads ? search : BLOCKED;
+  return pageOf(leading.lookUp(allOf(without(narrowings, leading))).join(' union '));
 }

@@ -36,17 +36,20 @@ function visitOften({ domain }, count: number, ipOf: (visit: number) => string) 
   );
 }
 
-describe('the list', async () => {
+// Past a glance at the latest visitors, the search goes another way.
+describe.each([0, 300])('the list, behind %i later visitors,', async (crowd) => {
   const site = await newSite();
   const [frankfurt, saoPaulo, saoLuis, austin] = Object.keys(PLACES);
   for (const ip of [frankfurt, saoPaulo, saoLuis, austin]) {
     clock.advance(SECOND);
     await (ip === frankfurt ? site.fakeClick : site.click)({ ip, device: ip });
   }
-  const found = async (query: object) => (await site.visitors(query)).map(({ ip }) => ip);
+  clock.advance((crowd + 1) * HOUR);
+  await visitOften(site, crowd, (visit) => `3fff::${visit + 1}`);
+  const found = async (query: object) => (await site.visitors({ limit: 4, ...query })).map(({ ip }) => ip);
 
   test.each([
-    ['', [austin, saoLuis, saoPaulo, frankfurt]],
+    ['a', [austin, saoLuis, saoPaulo, frankfurt]],
     [' 203.0.113.9 ', [frankfurt]],
     ['203.0.1', [saoPaulo, frankfurt]],
     ['203.0.113.*', [saoPaulo, frankfurt]],
@@ -76,7 +79,7 @@ describe('the list', async () => {
     expect(await found({ filter: 'blocked' })).toEqual([austin, saoLuis, frankfurt]);
     expect(await found({ filter: 'blocked', limit: 2 })).toEqual([austin, saoLuis]);
     expect(await found({ filter: 'blocked', q: 'são' })).toEqual([saoLuis]);
-    const visitors = await site.visitors();
+    const visitors = await site.visitors({ q: 'a' });
     expect(visitors.map(({ blocked }) => blocked)).toEqual([true, true, false, true]);
     expect(await site.visitor(visitors[0]!.id)).toMatchObject({ blocks: [{ id: range.id }] });
 
