@@ -1,15 +1,12 @@
-import { listDays, previousSpan, type BreakdownRow, type DaySpan, type Figures } from '@clickweir/contract';
+import { listDays, previousSpan, type DaySpan, type Figures } from '@clickweir/contract';
 import { handle } from '../http/handler';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
-import type { Dimension } from '../totals/dimensions';
-import { readList } from '../totals/lists';
+import { readMostFaked } from '../totals/lists';
 import { findShownAccount, presentAccount } from './account';
-import { figuresOf, NO_SUMS, readAccountDays } from './account-figures';
+import { figuresOf, NO_SUMS, readAccountDays, type AccountDay } from './account-figures';
 import { asKeywordRow } from './keywords';
 import { settledPeriod } from './period';
 import { readSeries } from './series';
-
-const TOP_FRAUD = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
 
 export const dashboardHandler = handle('getDashboard', async (parts, { user, domain, query }) => {
   const [period, account] = await Promise.all([
@@ -18,16 +15,14 @@ export const dashboardHandler = handle('getDashboard', async (parts, { user, dom
   ]);
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
-  const bothPeriods = { from: before.from, to: period.to };
-  const top = async (dimension: Dimension): Promise<BreakdownRow[]> =>
-    (await readList(parts, { ...TOP_FRAUD, domainId: domain.id, dimension, span: period })).map(({ row }) => row);
-  const [topKeywords, accountDays, siteDays, series, topCountries, topDevices] = await Promise.all([
-    top('keyword'),
-    readAccountDays(parts, { domainIds: [domain.id], platform, span: bothPeriods }),
-    readSiteDays(parts, [domain.id], bothPeriods),
+  const accountDaysOf = (span: DaySpan): Promise<AccountDay[]> =>
+    readAccountDays(parts, { domainIds: [domain.id], platform, span });
+  const [accountDays, [topKeywords = [], topCountries = [], topDevices = []], siteDays, series] = await Promise.all([
+    // This is the slowest part, so each period has a connection of its own.
+    Promise.all([period, before].map(accountDaysOf)).then((days) => days.flat()),
+    readMostFaked(parts, { domainId: domain.id, dimensions: ['keyword', 'country', 'device'], span: period }, 5),
+    readSiteDays(parts, [domain.id], { from: before.from, to: period.to }),
     readSeries(parts, domain.id, period),
-    top('country'),
-    top('device'),
   ]);
 
   const figuresOver = (span: DaySpan): Figures =>

@@ -1,9 +1,10 @@
-import { range } from 'lodash-es';
+import { max, range } from 'lodash-es';
 import { execute } from '../db/sql';
 import type { Parts } from '../parts';
-import type { Dimension } from './dimensions';
+import { DIMENSION_NAMES, type Dimension } from './dimensions';
 import { domainRound } from './domain-round';
-import { COUNTS_PER_SLOT, readSlotTotals, SUMMED } from './running-sums';
+import { retentionCutoff } from './kept-days';
+import { readSlotTotals } from './running-sums';
 import { FIXED_VALUES } from './slots';
 import { withTotals, type HeldTotals, type ListState } from './state';
 
@@ -13,12 +14,11 @@ const VALUES_PER_BATCH = 5000;
 async function freeIdleSlots({ db, transaction, domainId, firstSummedDay, state }: HeldTotals): Promise<boolean> {
   // Until a rebuild ends, a value's sums can be zero while it is in use.
   if (state.rebuild) return false;
+  const span = { from: firstSummedDay, to: 'infinity' };
+  const totalsOf = await readSlotTotals(db, { domainId, dimensions: DIMENSION_NAMES, span }, transaction);
   for (const [dimension, list] of Object.entries(state.lists) as [Dimension, ListState][]) {
-    const bind = { domainId, dimension };
-    const counts = await readSlotTotals(db, bind, { from: firstSummedDay, to: 'infinity' }, transaction);
-    const idle = range(FIXED_VALUES.length, list.slots).filter(
-      (slot) => !counts[slot * COUNTS_PER_SLOT + SUMMED.visits],
-    );
+    const { visits } = totalsOf(dimension);
+    const idle = range(FIXED_VALUES.length, list.slots).filter((slot) => visits(slot) === 0);
     if (idle.length === list.free) continue;
     const ofTheList = 'from list_values where domain_id = $domainId and dimension = $dimension and slot >= 0';
     const freed = await execute(
@@ -28,7 +28,7 @@ async function freeIdleSlots({ db, transaction, domainId, firstSummedDay, state 
             and slot = any(array(select slot ${ofTheList} and slot = any($idle::integer[]) limit ${VALUES_PER_BATCH}))
          returning domain_id, dimension, slot)
        insert into free_slots (domain_id, dimension, slot) select * from freed`,
-      { ...bind, idle },
+      { domainId, dimension, idle },
       transaction,
     );
     list.free += freed;
@@ -53,7 +53,10 @@ async function dropOldSums({ db, transaction, domainId, firstSummedDay }: HeldTo
 
 export async function pruneLists(parts: Parts, domainId: string): Promise<void> {
   while (await withTotals(parts, domainId, freeIdleSlots));
-  await withTotals(parts, domainId, dropOldSums);
+  await withTotals(parts, domainId, (totals) => {
+    totals.state.keptSince = max([totals.state.keptSince, retentionCutoff(parts)]) ?? null;
+    return dropOldSums(totals);
+  });
 }
 
 export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', (parts, { id }) => pruneLists(parts, id));

@@ -1,7 +1,7 @@
 import { addDays, boundsOfSpan, dayOf, startOfDay } from '@clickweir/contract';
-import { min } from 'lodash-es';
+import { max, min } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { DAY, shift } from '../clock';
+import { shift } from '../clock';
 import { inBatches } from '../db/batches';
 import { execute, select } from '../db/sql';
 import { enqueue, type Job } from '../jobs/job';
@@ -9,6 +9,7 @@ import type { Parts } from '../parts';
 import { addToTotals } from './add';
 import { countEntries, DIMENSION_NAMES, eachMeasure, SESSION_ENTRIES } from './dimensions';
 import { TAKEN_ENTRIES } from './fold';
+import { firstKeptDay } from './kept-days';
 import { pruneLists } from './prune';
 import { foldAll } from './settle';
 import { withTotals, type HeldTotals, type RebuildState } from './state';
@@ -87,6 +88,8 @@ export async function continueRebuild(parts: Parts, domainId: string, rows = ROW
   await foldAll(parts, domainId);
   const next = await withTotals(parts, domainId, async (totals) => {
     const at = totals.state.rebuild;
+    // Retention moves on while a rebuild waits for a worker.
+    if (at?.step === 'seek') at.day = max([at.day, firstKeptDay(parts, totals.timeZone)]) ?? at.day;
     totals.state.rebuild = at && (await STEPS[at.step](totals, at, rows));
     return totals.state.rebuild;
   });
@@ -103,15 +106,10 @@ export const rebuildTotals: Job<{ domainId: string }> = {
   },
 };
 
-/** The first day of which retention has taken no session. */
-export function firstKeptDay({ clock, settings }: Parts, timeZone: string): string {
-  return addDays(dayOf(shift(clock.now(), -settings.RETENTION_DAYS * DAY), timeZone), 1);
-}
-
 /** Has the worker count again each day whose sessions are all still kept. Older days stay as they are. */
 export async function beginRebuild(parts: Parts, domainId: string, transaction?: Transaction): Promise<void> {
   const begin = async (totals: HeldTotals): Promise<void> => {
-    totals.state.rebuild = { day: firstKeptDay(parts, totals.timeZone), step: 'seek' };
+    totals.state.rebuild = { day: firstKeptDay(parts, totals.timeZone, totals.state.keptSince), step: 'seek' };
     await enqueue(parts, rebuildTotals, { domainId }, { key: domainId, transaction: totals.transaction });
   };
   await withTotals(parts, domainId, begin, transaction);

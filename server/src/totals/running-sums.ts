@@ -8,11 +8,9 @@ import { groupBy, max } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
 import { execute, select } from '../db/sql';
 import type { Dimension } from './dimensions';
+import { COUNTS_PER_SLOT, SlotTotals } from './slot-totals';
 import type { HeldTotals } from './state';
 
-/** Where each count stands among its slot's. */
-export const SUMMED = { visits: 0, adClicks: 1, fakeClicks: 2 };
-export const COUNTS_PER_SLOT = 3;
 /** Two versions of a full chunk fit one page, so PostgreSQL updates it in place and the table does not bloat. */
 export const SLOTS_PER_CHUNK = 320;
 const COUNT_BYTES = 4;
@@ -90,23 +88,9 @@ export async function addToSums(
   );
 }
 
-/** The counts of all of a list's slots over the span, one slot after another. */
-export async function readSlotTotals(
-  db: Sequelize,
-  list: { domainId: string; dimension: Dimension },
-  { from, to }: DaySpan,
-  transaction?: Transaction,
-): Promise<Int32Array> {
-  const chunks = await select<{ chunk: number; sign: number; sums: Buffer }>(
-    db,
-    `select chunk, sign, sums
-       from (select $dimension::text as dimension, generate_series(0, max(chunk)) as chunk
-               from running_totals where domain_id = $domainId and dimension = $dimension) wanted,
-            (values (1, $to::date), (-1, $dayBefore::date)) ends (sign, through),
-            lateral (${latestBy('through')}) stored`,
-    { domainId: list.domainId, dimension: list.dimension, to, dayBefore: addDays(from, -1) },
-    transaction,
-  );
+type SignedChunk = Omit<Chunk, 'day'> & { sign: number };
+
+function combine(chunks: SignedChunk[]): SlotTotals {
   const startOf = (chunk: number): number => chunk * SLOTS_PER_CHUNK * COUNTS_PER_SLOT;
   const counts = new Int32Array(max(chunks.map(({ chunk, sums }) => startOf(chunk) + sums.length / COUNT_BYTES)) ?? 0);
   for (const { chunk, sign, sums } of chunks) {
@@ -115,5 +99,26 @@ export async function readSlotTotals(
       counts[index] = (counts[index] ?? 0) + sign * view.getInt32(offset);
     }
   }
-  return counts;
+  return new SlotTotals(counts);
+}
+
+/** Reads some of a domain's lists over a span in one statement. */
+export async function readSlotTotals(
+  db: Sequelize,
+  { domainId, dimensions, span }: { domainId: string; dimensions: Dimension[]; span: DaySpan },
+  transaction?: Transaction,
+): Promise<(dimension: Dimension) => SlotTotals> {
+  const chunks = await select<SignedChunk>(
+    db,
+    `select dimension, chunk, sign, sums
+       from (select named as dimension,
+                    generate_series(0, (select max(chunk) from running_totals
+                                         where domain_id = $domainId and dimension = named)) as chunk
+               from unnest($dimensions::text[]) named) wanted,
+            (values (1, $to::date), (-1, $dayBefore::date)) ends (sign, through),
+            lateral (${latestBy('through')}) stored`,
+    { domainId, dimensions, to: span.to, dayBefore: addDays(span.from, -1) },
+    transaction,
+  );
+  return (wanted) => combine(chunks.filter(({ dimension }) => dimension === wanted));
 }

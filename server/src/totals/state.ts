@@ -25,6 +25,8 @@ export interface RebuildState {
 export interface TotalsState {
   lists: Partial<Record<Dimension, ListState>>;
   sweptAt: Date | null;
+  /** How far retention had come by last night. A longer setting brings no session back. */
+  keptSince: Date | null;
   rebuild: RebuildState | null;
 }
 
@@ -56,7 +58,7 @@ export async function withTotals<Result>(
     db,
     `insert into total_states (domain_id) values ($domainId)
          on conflict (domain_id) do update set swept_at = total_states.swept_at
-     returning lists, swept_at as "sweptAt", rebuild`,
+     returning lists, swept_at as "sweptAt", kept_since as "keptSince", rebuild`,
     { domainId },
     transaction,
   );
@@ -78,11 +80,12 @@ export async function withTotals<Result>(
   const firstSummedDay = addDays(dayOf(parts.clock.now(), timeZone), 1 - SUMMED_DAYS);
   const result = await work({ db, transaction, domainId, timeZone, firstSummedDay, state });
   if (JSON.stringify(state) === before) return result;
-  const { lists, sweptAt, rebuild } = state;
+  const { lists, rebuild } = state;
   await execute(
     db,
-    'update total_states set lists = $lists, swept_at = $sweptAt, rebuild = $rebuild where domain_id = $domainId',
-    { domainId, lists: JSON.stringify(lists), sweptAt, rebuild: rebuild && JSON.stringify(rebuild) },
+    `update total_states set lists = $lists, swept_at = $sweptAt, kept_since = $keptSince, rebuild = $rebuild
+      where domain_id = $domainId`,
+    { ...state, domainId, lists: JSON.stringify(lists), rebuild: rebuild && JSON.stringify(rebuild) },
     transaction,
   );
   return result;

@@ -1,11 +1,14 @@
 import { dayOf, NO_KEYWORD, NO_VALUE, OTHER_VALUES, RANGES, spanOfRange, type RangeName } from '@clickweir/contract';
+import { Command } from 'commander';
 import fc from 'fast-check';
 import { groupBy, mapValues, range, sumBy } from 'lodash-es';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY, HOUR, MINUTE, shift } from '../../src/clock';
 import { execute, select } from '../../src/db/sql';
+import { totalsCommands } from '../../src/totals/commands';
 import { DIMENSIONS } from '../../src/totals/dimensions';
 import { readList } from '../../src/totals/lists';
+import { pruneLists } from '../../src/totals/prune';
 import { beginRebuild, continueRebuild } from '../../src/totals/rebuild';
 import { foldAll, totalsSweep } from '../../src/totals/settle';
 import type { SessionRow } from '../../src/visitors/model';
@@ -191,10 +194,42 @@ describe('the totals', () => {
       bind,
     );
 
-    await beginRebuild(parts, domainId);
-    await stack.runJob('rebuildTotals', { domainId });
+    await execute(parts.db, "update running_totals set sums = '' where domain_id = $domainId", bind);
+
+    const admin = new Command();
+    totalsCommands(admin, (work) => work(parts));
+    await expect(admin.parseAsync(['totals:rebuild', 'nowhere.example'], { from: 'user' })).rejects.toThrow(
+      'No domain',
+    );
+    await admin.parseAsync(['totals:rebuild', domainId], { from: 'user' });
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
     expect(await listed(domainId, 'keyword', '30d')).toEqual({ shoes: [1, 1, 0] });
+  });
+
+  it('keep the days that a shorter retention has emptied, when it is made longer', async () => {
+    const domainId = await newDomain();
+    const sessions = [session(domainId, shift(clock.now(), -20 * DAY))];
+    await addSessions(parts, sessions);
+    await foldAll(parts, domainId);
+    await execute(parts.db, 'delete from sessions where domain_id = $domainId', { domainId });
+    await pruneLists({ ...parts, settings: { ...parts.settings, RETENTION_DAYS: 10 } }, domainId);
+
+    await beginRebuild(parts, domainId);
+    await finishRebuild(domainId);
+    expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
+    expect(await listed(domainId, 'keyword', '30d')).toEqual({ shoes: [1, 1, 0] });
+  });
+});
+
+describe('a deleted domain', () => {
+  it('gets no totals from changes that were still queued', async () => {
+    const domainId = await newDomain();
+    await addSessions(parts, [session(domainId, NOW)]);
+    await user.call('deleteDomain', { params: { id: domainId } });
+    await foldAll(parts, domainId);
+    for (const table of ['daily_totals', 'total_changes', 'total_states']) {
+      expect(await select(parts.db, `select 1 from ${table} where domain_id = $domainId`, { domainId })).toEqual([]);
+    }
   });
 });
 

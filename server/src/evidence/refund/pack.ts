@@ -7,7 +7,7 @@ import type { Parts } from '../../parts';
 import { findAccount, presentAccount } from '../../reports/account';
 import { fraudFiguresOf, NO_SUMS, readAccountDays } from '../../reports/account-figures';
 import { addUp } from '../../totals/days';
-import { firstKeptDay } from '../../totals/rebuild';
+import { firstKeptDay } from '../../totals/kept-days';
 import { settleTotals } from '../../totals/settle';
 
 /** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */
