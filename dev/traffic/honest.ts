@@ -2,6 +2,8 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../server/src/clock';
 import { ABROAD, DATA_CENTRES, FAR_ZONES, IN_APP, RELAYS, SATELLITE, VPNS } from './markets';
 import type { Scenario, Step, World } from './world';
 
+type Return = Omit<Step, 'ip' | 'device'>;
+
 function once(name: string, perThousand: number, differences: (world: World) => Partial<Step>): Scenario {
   const story = (world: World): Step[] => {
     const ip = world.dice.chance(world.market.homeNatShare)
@@ -11,6 +13,24 @@ function once(name: string, perThousand: number, differences: (world: World) => 
   };
   return { name, perThousand, story };
 }
+
+function returns(
+  name: string,
+  perThousand: number,
+  clicks: [number, number],
+  visit: (world: World) => Return,
+): Scenario {
+  const story = (world: World): Step[] => {
+    const person = { ip: world.home(), device: world.anyDevice() };
+    return world.repeat(...clicks, () => ({ ...person, ...visit(world) }));
+  };
+  return { name, perThousand, story };
+}
+
+const comesToBuy = (world: World): Return => ({
+  wait: world.dice.spread(8 * HOUR, 4 * DAY),
+  conduct: world.reads(0.25),
+});
 
 export const HONEST: Scenario[] = [
   once('single click', 300, () => ({})),
@@ -58,30 +78,15 @@ export const HONEST: Scenario[] = [
       ];
     },
   },
-  {
-    name: 'shopper comparing',
-    perThousand: 14,
-    story(world) {
-      const person = { ip: world.home(), device: world.anyDevice() };
-      return world.repeat(2, 6, () => ({
-        ...person,
-        wait: world.dice.spread(2 * MINUTE, 2 * DAY),
-        conduct: world.behaves(1.8),
-      }));
-    },
-  },
-  {
-    name: 'regular customer',
-    perThousand: 2.5,
-    story(world) {
-      const person = { ip: world.home(), device: world.anyDevice(), loss: world.dice.chance(0.2) ? 0.6 : undefined };
-      return world.repeat(4, 12, () => ({
-        ...person,
-        wait: world.dice.spread(8 * HOUR, 4 * DAY),
-        conduct: world.reads(0.25),
-      }));
-    },
-  },
+  returns('shopper comparing', 14, [2, 6], (world) => ({
+    wait: world.dice.spread(2 * MINUTE, 2 * DAY),
+    conduct: world.behaves(1.8),
+  })),
+  returns('regular customer', 2, [4, 12], comesToBuy),
+  returns('regular customer whose closing hits get lost', 0.5, [4, 12], (world) => ({
+    ...comesToBuy(world),
+    loss: 0.6,
+  })),
   {
     name: 'family',
     perThousand: 2,

@@ -122,6 +122,6 @@ describe('spend avoided', () => {
     const { clicks, ...working } = await estimate(site);
     expect(working).toMatchObject({ basis: 'measured', blockedOffenders: 10, heldOutOffenders: 5, heldOutReturns: 10 });
     // Each spared offender came back twice, so the ten blocked ones would have clicked 20 times.
-    expect(clicks).toEqual({ low: 7, high: 43 });
+    expect(clicks).toEqual({ low: 6, high: 47 });
   });
 });

@@ -8,8 +8,8 @@ export interface Sample {
   most: number;
 }
 
-/** The normal deviate that leaves 5% on each side. */
-const DEVIATE = 1.645;
+/** The normal deviate that leaves 2.5% on each side. */
+const DEVIATE = 1.96;
 
 /** A quantile of the gamma distribution with this mean and variance, by Wilson and Hilferty's approximation. */
 function gammaQuantile(mean: number, variance: number, deviate: number): number {
@@ -19,7 +19,7 @@ function gammaQuantile(mean: number, variance: number, deviate: number): number 
 }
 
 /**
- * A 90% range for the returns of `scale` times as many offenders. A few of them make most of the clicks and a sample
+ * A 95% range for the returns of `scale` times as many offenders. A few of them make most of the clicks and a sample
  * easily misses those, so the upper end allows for one more like the busiest seen.
  */
 export function rangeOfReturns({ returns, squares, most }: Sample, scale: number): Between {

@@ -1,7 +1,7 @@
 import { networkHolds, type BlockSource } from '@clickweir/contract';
 import { lineOf } from '../../scoring/address';
 import { blocksFor, trimOffences, type Offence } from './offences';
-import { SHARED_BLOCK } from './sentence';
+import { SHARED_BLOCK } from './sharing';
 
 /** A stretch of time for which an offender is blocked, or would be but for the holdout. Times are in milliseconds. */
 export interface Spell {
