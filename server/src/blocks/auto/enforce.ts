@@ -1,7 +1,8 @@
 import type { Assessment } from '../../scoring/assess';
 import { isEngaged } from '../../scoring/outcome';
 import type { Visit } from '../../scoring/visit';
-import { isHeldOut, offenceOf, paceOf, provesShared } from './sentence';
+import { isHeldOut, offenceOf, paceOf } from './sentence';
+import { provesShared } from './sharing';
 import type { Territory } from './territory';
 
 /** Acts on a new verdict, and tells whether this click is the one that got its address blocked. */
