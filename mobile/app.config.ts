@@ -2,12 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const NAVY = '#112044';
 const BLUE = '#1A56DB';
-const {
-  CLICKWEIR_API_URL,
-  CLICKWEIR_APP_ID = 'com.clickweir.app',
-  CLICKWEIR_EXPO_PROJECT_ID,
-  CLICKWEIR_GOOGLE_SERVICES_FILE,
-} = process.env;
+const APP_ID = process.env.CLICKWEIR_APP_ID ?? 'com.clickweir.app';
 
 const config: ExpoConfig = {
   name: 'Clickweir',
@@ -18,10 +13,10 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: NAVY,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: CLICKWEIR_APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
-    package: CLICKWEIR_APP_ID,
-    googleServicesFile: CLICKWEIR_GOOGLE_SERVICES_FILE,
+    package: APP_ID,
+    googleServicesFile: process.env.CLICKWEIR_GOOGLE_SERVICES_FILE,
     // The cache holds visitors and leads, which have no place in a phone's cloud backup.
     allowBackup: false,
     adaptiveIcon: {
@@ -41,7 +36,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: NAVY }],
   ],
   experiments: { typedRoutes: true },
-  extra: { apiUrl: CLICKWEIR_API_URL, eas: { projectId: CLICKWEIR_EXPO_PROJECT_ID } },
+  extra: { apiUrl: process.env.CLICKWEIR_API_URL, eas: { projectId: process.env.CLICKWEIR_EXPO_PROJECT_ID } },
 };
 
 export default config;

@@ -33,6 +33,7 @@ module.exports = {
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${TRANSPILED.join('|')}))`,
+      '<rootDir>/generated/',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

@@ -10,6 +10,7 @@ test('after a restart a cached screen draws without the network, and says "as of
   await openApp(page, shop.user, '/dashboard');
   await expectTiles(page, { 'Fraud rate': '100.0%' });
 
+  await expect(page).toHaveURL('/dashboard');
   await page.route('**/api/**', () => undefined);
   await page.reload();
   await expectTiles(page, { 'Fraud rate': '100.0%' });

@@ -5,22 +5,37 @@ import standaloneCode from 'ajv/dist/standalone';
 
 type Schemas = Record<string, object>;
 
+interface SchemaPart {
+  type?: unknown;
+  enum?: unknown;
+  anyOf?: SchemaPart[];
+}
+
 function schemasOf(part: 'body' | 'response'): Schemas {
   const definitions: [string, RouteDefinition][] = Object.entries(routes);
   return Object.fromEntries(definitions.flatMap(([name, route]) => (route[part] ? [[name, route[part]]] : [])));
 }
 
+/** ajv's own word for "or null", which compiles to a fraction of the code of a union. */
+function withNullable(schema: SchemaPart | null): unknown {
+  const [value, orNull, ...others] = schema?.anyOf ?? [];
+  const isNullable = value?.type && !value.enum && orNull?.type === 'null' && others.length === 0;
+  return isNullable ? { ...value, nullable: true } : schema;
+}
+
 /** A module with one validator for each schema. An object that many schemas hold is compiled once. */
 function compile(schemas: Schemas, options: Options): string {
-  const ajv = new Ajv({ ...options, messages: false, inlineRefs: false, code: { source: true, esm: true } });
+  const ajv = new Ajv({ ...options, messages: false, inlineRefs: false, code: { source: true } });
   addFormats(ajv, { mode: 'fast' });
   const ids = new Map<string, string>();
 
-  function share(_key: string, schema: { type?: unknown } | null): unknown {
-    if (schema?.type !== 'object') return schema;
+  function share(_key: string, schema: SchemaPart | null): unknown {
+    if (schema?.type !== 'object') return withNullable(schema);
     const text = JSON.stringify(schema);
-    if (!ids.has(text)) ajv.addSchema(schema, ids.set(text, `shape${ids.size}`).get(text));
-    return { $ref: ids.get(text) };
+    const id = ids.get(text) ?? `shape${ids.size}`;
+    if (!ids.has(text)) ajv.addSchema(schema, id);
+    ids.set(text, id);
+    return { $ref: id };
   }
 
   for (const [name, schema] of Object.entries(schemas)) ajv.addSchema(JSON.parse(JSON.stringify(schema), share), name);

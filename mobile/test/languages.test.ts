@@ -64,13 +64,8 @@ describe('formats', () => {
     ['country', ['DE'], 'Germany', 'Alemanha'],
     ['country', [null], 'Unknown', 'Desconhecido'],
   ])('%s of %j', (name, values, ...expected) => {
-    expect(
-      ['en', 'pt-BR'].map((locale) =>
-        formatFor(locale)
-          [name](...values)
-          .replace(/\s/g, ' '),
-      ),
-    ).toEqual(expected);
+    const written = ['en', 'pt-BR'].map((locale) => formatFor(locale)[name](...values));
+    expect(written.map((text) => text.replace(/\s/g, ' '))).toEqual(expected);
   });
 
   test('the countries are those of ISO 3166, and Kosovo', () => {
