@@ -1,7 +1,7 @@
 import { AUTOMATED } from '../../bench/browsers/automated';
-import { adAddress, clickAfter, startUnvisitedSite } from '../../bench/browsers/click';
+import { adAddress, startUnvisitedSite } from '../../bench/browsers/click';
 import { homeEnvironment } from '../../bench/browsers/setup';
-import { expect, test } from '../support/test';
+import { sessionsOf, test } from './fixtures';
 
 for (const setup of AUTOMATED.filter(({ needs }) => needs.length === 0)) {
   test(`${setup.name} is fake on its first click from a home address`, async ({ stack }) => {
@@ -9,7 +9,7 @@ for (const setup of AUTOMATED.filter(({ needs }) => needs.length === 0)) {
     site.page('/', site.snippet());
     const close = await setup.visit(adAddress(site), homeEnvironment());
     try {
-      expect(await clickAfter(site, 'arrival')).toMatchObject({ fake: true });
+      await sessionsOf(site).toMatchObject([{ adClick: true, fake: true }]);
     } finally {
       await close();
       await site.stop();

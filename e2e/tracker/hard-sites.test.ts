@@ -64,11 +64,23 @@ test("it works from the site's own host, under no-referrer and beside clashing g
   await sessionsOf(site).toMatchObject([{ adClick: true }]);
 });
 
+test('data-worker="off" starts no worker', async ({ site, tab }) => {
+  const spy = '<script>workers = 0; Worker = function () { workers += 1; }</script>';
+  const counts = [];
+  for (const choice of ['on', 'off']) {
+    site.page(`/${choice}`, spy + site.snippet(`data-worker="${choice}"`));
+    await tab.goto(`${site.origin}/${choice}`);
+    counts.push(await tab.evaluate('new Promise((resolve) => setTimeout(() => resolve(workers), 10))'));
+  }
+  expect(counts).toEqual([1, 0]);
+});
+
 test('reading is reported while it lasts, in case the closing hit is lost', async ({ site, tab }) => {
   const hurry = 'const wait = setTimeout; setTimeout = (work, delay) => wait(work, delay / 100)';
   site.page('/', `<script>${hurry}</script>${site.snippet()}`);
   await tab.goto(site.origin);
   expect(await accepted(site, ({ seconds }) => seconds)).not.toHaveProperty('closing');
+  await accepted(site, ({ browser }) => browser?.worker);
   await sessionsOf(site).toMatchObject([{ durationSec: expect.any(Number) }]);
 });
 

@@ -32,7 +32,7 @@ test('in a single-page site a new path or hash route is a view, and a new query 
 test('Back to a page that the browser kept is a view, and no click', async ({ site, tab }) => {
   site.page('/', site.snippet());
   await tab.goto(`${site.origin}/?gbraid=x`);
-  await accepted(site, ({ browser }) => browser?.worker);
+  await accepted(site);
   await tab.evaluate('wasKept = true');
   await tab.goto(`${site.origin}/elsewhere`);
   await tab.goBack();

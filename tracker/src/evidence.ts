@@ -1,6 +1,6 @@
 import type { BrowserReport, Hit } from '@clickweir/contract';
 import { readPointer } from './attention';
-import { describeAutomation, describeBrowser } from './browser';
+import { describeAutomation, describeBrowser, describeScope } from './browser';
 import { isAllowed } from './consent';
 import { attempt } from './guard';
 import { readIdentity } from './identity';
@@ -19,14 +19,14 @@ export function gatherEvidence(): Partial<Hit> {
   return { ...attempt(readIdentity), pointer: readPointer(), browser: { ...automation, ...fromPage, ...fromWorker } };
 }
 
-/** Adds the worker's answer to the evidence, once for a page, and calls `listener` when it has. */
-export function gatherFromWorker(listener: () => void): void {
+/** Asks once for a page. An answer that only repeats the page's own is no news, and waits for the next hit. */
+export function gatherFromWorker(onNews: () => void): void {
   if (!isAllowed || fromWorker || setting('worker') === 'off') return;
   fromWorker = {};
   attempt(() =>
     askWorker((answer) => {
       fromWorker = answer;
-      listener();
+      if (JSON.stringify(answer.worker) !== JSON.stringify(describeScope())) onNews();
     }),
   );
 }

@@ -25,7 +25,7 @@ export function sendUpdate(type: HitType = 'engagement', figures?: Partial<Hit>)
     post({ ...view.facts, ...gatherEvidence(), ...figures, type, id: newId(), view: view.facts.id }, view.startedAt);
 }
 
-/** Only landings ask the worker: it costs the visitor a WebGL context and the server a hit, and its answer stays. */
+/** Only landings ask the worker: it costs the visitor a WebGL context, and the session keeps its answer. */
 export function examineLanding(): void {
   if (!view) return;
   const { url, referrer } = view.facts;
