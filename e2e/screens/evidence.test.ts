@@ -1,0 +1,131 @@
+import { readFile } from 'node:fs/promises';
+import { addDays } from '@clickweir/contract';
+import type { Locator, Page } from '@playwright/test';
+import { sumBy } from 'lodash-es';
+import Papa from 'papaparse';
+import { openApp } from '../support/app';
+import { button, chip, expect, expectTiles, tile } from './fixtures';
+import { test } from './seeded';
+
+const dollars = (micros: number) => (micros / 1e6).toLocaleString('en', { style: 'currency', currency: 'USD' });
+const rowsOf = (csv: string) => Papa.parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data;
+const row = (page: Page, label: string) =>
+  page.getByRole('button').filter({ has: page.getByText(label, { exact: true }) });
+
+async function download(control: Locator) {
+  const [file] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return readFile(await file.path(), 'utf8');
+}
+
+test('the Savings tile opens three figures with their working, and the holdout switch', async ({ page, seeded }) => {
+  const { user, domain } = seeded;
+  const query = { ...seeded.query, range: '7d' } as const;
+  const { savings, fakeSpend, working } = await user.call('getSavings', { query });
+  expect(savings.micros).toBeGreaterThan(0);
+  await openApp(page, user, '/dashboard', 'en');
+  await expectTiles(page, { Savings: dollars(savings.micros) });
+
+  await tile(page, 'Savings').click();
+  const card = (name: string) => page.getByRole('group', { name, exact: true });
+  await expect(card('Savings')).toContainText(`${savings.clicks} clicks${dollars(savings.micros)}`);
+  await expect(card('Spend on fake clicks')).toContainText(dollars(fakeSpend.micros));
+  await expect(card('Spend on fake clicks')).toContainText(`${working[0].name}${working[0].fakeSpend.clicks} × `);
+  await expect(card('Spend likely avoided')).toContainText(/Estimate\$[\d,.]+ – \$[\d,.]+.*we assume/);
+
+  const holdout = page.getByRole('switch', { name: 'Measure the estimate' });
+  await expect(holdout).not.toBeChecked();
+  await holdout.click();
+  await expect.poll(() => user.call('getDomain', { params: { id: domain.id } })).toMatchObject({ holdout: true });
+});
+
+test('the ledger, the exports and the Dashboard agree to the click', async ({ page, seeded: { user, query } }) => {
+  const { adClicks, fakeClicks } = (await user.call('getDashboard', { query: { ...query, range: '7d' } })).totals;
+  const [all, fake] = [adClicks, fakeClicks].map((count) => count.toLocaleString('en'));
+  await openApp(page, user, '/dashboard', 'en');
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', `Total, Ad clicks ${all}, Fake ${fake}`);
+
+  await page.getByRole('tab', { name: 'Reports' }).click();
+  await page.getByRole('tab', { name: 'Evidence' }).click();
+  await row(page, 'Exports').click();
+  const clicks = rowsOf(await download(row(page, 'Clicks')));
+  const fakes = clicks.filter(({ Verdict }) => Verdict === 'fake');
+  expect([clicks.length, fakes.length]).toEqual([adClicks, fakeClicks]);
+  const keywords = rowsOf(await download(row(page, 'Keywords')));
+  const totalOf = (column: string) => sumBy(keywords, (keyword) => Number(keyword[column]));
+  expect([totalOf('Ad clicks'), totalOf('Fake clicks')]).toEqual([adClicks, fakeClicks]);
+  for (const table of ['Visitors', 'Blocks', 'Leads']) expect(rowsOf(await download(row(page, table)))).not.toEqual([]);
+
+  await button(page, 'Back').click();
+  await row(page, 'Click ledger').click();
+  await expectTiles(page, { 'Ad clicks': all, 'Fake clicks': fake });
+  await chip(page, 'Fake').click();
+  await page.getByTestId('click').first().filter({ hasText: fakes[0]['IP address'] }).click();
+  await expect(page.getByRole('dialog')).toContainText(`Fake · Score ${fakes[0]['Risk score']} of 100`);
+  await expect(page.getByRole('dialog')).toContainText(new RegExp(`${fakes[0]['Click ID']}.*Why this score.*\\+\\d`));
+  await button(page, 'Close').click();
+
+  await page.getByRole('tab', { name: 'Never arrived' }).click();
+  const [worst] = (await user.call('listCampaigns', { query: { ...query, range: '7d', sort: 'missingClicks' } })).items;
+  await expect(page.getByTestId('campaign').first()).toContainText(`${worst.missingClicks} of ${worst.clicks}`);
+  await page.getByRole('tab', { name: 'Networks' }).click();
+  await expect(page.getByRole('list', { name: 'By network' })).toContainText('Google Search');
+  await expect(page.getByRole('list', { name: 'By placement' })).toContainText(/ad clicks · \d+ fake/);
+});
+
+test('the refund pack downloads its summary and clicks, for 60 days or chosen dates', async ({ page, seeded }) => {
+  const { fakeClicks, period } = await seeded.user.call('getRefundPack', { query: seeded.query });
+  await openApp(page, seeded.user, '/refund-pack', 'en');
+  await expect(page.getByText('not a promise of a refund')).toBeVisible();
+  const summary = await download(row(page, 'Printable summary'));
+  expect(summary).toContain('<svg');
+  expect(summary.replaceAll('-', '')).toContain(seeded.account.id);
+  const clicks = rowsOf(await download(row(page, 'Fake clicks (CSV)')));
+  expect(clicks).toHaveLength(fakeClicks);
+
+  const from = addDays(period.to, -2);
+  const recent = clicks.filter((click) => click['Account day'] >= from);
+  expect(recent.length).toBeLessThan(fakeClicks);
+  await chip(page, 'Choose dates').click();
+  await page.getByLabel('From').fill(from);
+  await expectTiles(page, { 'Fake clicks': String(recent.length) });
+  expect(rowsOf(await download(row(page, 'Fake clicks (CSV)')))).toHaveLength(recent.length);
+});
+
+test('with auto-block off, the Dashboard shows what would have been blocked', async ({ page, seeded }) => {
+  const { user, domain, query } = seeded;
+  await user.call('updateDomain', { params: { id: domain.id }, body: { autoBlock: false } });
+  const { clicks, micros } = (await user.call('getDashboard', { query: { ...query, range: '7d' } })).wouldHaveBlocked!;
+  await openApp(page, user, '/dashboard', 'en');
+  const sentence = page.getByText(`${clicks} fake clicks would have been blocked. That is about ${dollars(micros)}`);
+  await expect(sentence).toBeVisible();
+
+  await button(page, 'Turn on auto-block').click();
+  await expect(sentence).toBeHidden();
+  expect(await user.call('getDomain', { params: { id: domain.id } })).toMatchObject({ autoBlock: true });
+});
+
+test('an import, pasted or picked, shows what was added and why each line was skipped', async ({ page, seeded }) => {
+  await openApp(page, seeded.user, '/blocked/import', 'en');
+  await page.getByLabel('Paste a list').fill('IP address\n203.0.113.50\n\n10.0.0.1\n198.51.0.0/16\n203.0.113.50');
+  await button(page, 'Import').click();
+  await expectTiles(page, { Added: '1', Skipped: '3' });
+  await expect(page.getByRole('main')).toContainText(
+    /10\.0\.0\.1Line 4A private address.*Line 5Wider than \/24.*Line 6Already blockedNow blocked203\.0\.113\.50/,
+  );
+  await button(page, 'Done').click();
+
+  async function pick(buffer: Buffer) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').click()]);
+    await chooser.setFiles({ name: 'exclusões.csv', mimeType: 'text/csv', buffer });
+  }
+  await button(page, 'Import blocks').click();
+  await pick(Buffer.alloc(1024 * 1024 + 1, '1'));
+  await expect(page.getByRole('alert')).toContainText('over 1 MB');
+
+  await pick(Buffer.from('\uFEFFServidor\tEndereço\n192.0.2.7\t203.0.113.60\n192.0.2.8\t203.0.113.61\n', 'utf16le'));
+  await button(page, 'Import').click();
+  await expect(row(page, 'Servidor')).toBeVisible();
+  await row(page, 'Endereço').click();
+  await expectTiles(page, { Added: '2', Skipped: '0' });
+  await expect.poll(() => seeded.account.excluded()).toEqual(expect.arrayContaining(['203.0.113.50', '203.0.113.61']));
+});
