@@ -1,5 +1,6 @@
 import type { Transaction } from 'sequelize';
 import { isDatabaseUnavailable } from '../db/connect';
+import { prepareStatementsOf } from '../db/prepared';
 import { coversHost } from '../domains/hostname';
 import type { Parts } from '../parts';
 import { recordChanges } from '../totals/changes';
@@ -32,6 +33,7 @@ async function storeBatch(parts: Parts, batch: EnrichedHit[], whenBusy: WhenBusy
   const results: Results = new Map();
   const sites = [...new Set(batch.map(({ hit }) => hit.site))];
   const places = await parts.db.transaction(async (transaction) => {
+    prepareStatementsOf(transaction);
     const domains = await lockSites(parts, sites, whenBusy, transaction);
     const hits = admitHits(batch, domains, results);
     if (hits.length === 0) return [];

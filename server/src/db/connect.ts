@@ -1,6 +1,7 @@
 import pg from 'pg';
 import { ConnectionError, DatabaseError, Sequelize } from 'sequelize';
 import { SECOND } from '../clock';
+import { PreparingClient } from './prepared';
 
 // Counts and micros stay far below 2^53, and platform ids are stored as text.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -16,7 +17,7 @@ export const CONNECTION_TIMEOUTS = {
 
 export function connect(url: string, poolSize: number): Sequelize {
   return new Sequelize(url, {
-    dialectModule: pg,
+    dialectModule: { ...pg, Client: PreparingClient },
     // Compiling a plan takes longer than any of our statements runs.
     dialectOptions: { ...CONNECTION_TIMEOUTS, options: '-c jit=off' },
     logging: false,
