@@ -1,5 +1,5 @@
 import { SYNC_REASONS, type SyncReason } from '@clickweir/contract';
-import { countBy, without } from 'lodash-es';
+import { countBy, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { MINUTE, SECOND, shift } from '../../../clock';
 import { requestSync } from '../../../connections/request-sync';
@@ -24,6 +24,11 @@ interface Changed {
 
 const OF_ACCOUNT = 'domain_id = any($domainIds)';
 const OF_LINK = `${OF_ACCOUNT} and domain_id = $ownDomainId`;
+// Indexing a bound array by a column would be shorter, but it crashes Citus 14.
+const NEXT_ATTEMPT = `case least(sync_attempts, ${RETRIES})
+  ${range(RETRIES + 1)
+    .map((failures) => `when ${failures} then $after${failures}::timestamptz`)
+    .join(' ')} end`;
 
 /** Moves the blocks of one account's domains from one sync state to the next, on behalf of one link. */
 export class BlockStates {
@@ -93,15 +98,15 @@ export class BlockStates {
   countFailure(reason: SyncReason, values: string[]): Promise<void> {
     const isFinal = reason === 'value_refused';
     const now = this.parts.clock.now();
-    const retryTimes = Array.from({ length: RETRIES + 1 }, (_, failures) =>
-      isFinal ? null : shift(now, retryPause(failures)),
+    const retryTimes = range(RETRIES + 1).map(
+      (failures) => [`after${failures}`, isFinal ? null : shift(now, retryPause(failures))] as const,
     );
     return this.change(
       `update blocks set sync_reason = $reason, sync_attempts = least(sync_attempts + 1, 1000),
               sync_state = case when $isFinal or sync_attempts >= ${RETRIES} then 'failed' else 'pending' end,
-              next_attempt_at = ($retryTimes::timestamptz[])[least(sync_attempts, ${RETRIES}) + 1]
+              next_attempt_at = ${NEXT_ATTEMPT}
         where ${OF_LINK} and value = any($values) and sync_state in ('pending', 'failed')`,
-      { reason, isFinal, retryTimes, values },
+      { reason, isFinal, values, ...Object.fromEntries(retryTimes) },
       async (changed, transaction) => {
         const failed = changed.filter(({ syncAttempts }) =>
           isFinal ? syncAttempts <= RETRIES + 1 : syncAttempts === RETRIES + 1,
