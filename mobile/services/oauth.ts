@@ -1,6 +1,5 @@
 import { CONSENT_RETURN_PATH } from '@clickweir/contract';
 import { makeRedirectUri } from 'expo-auth-session';
-import { parse } from 'expo-linking';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
@@ -16,6 +15,6 @@ export async function openConsentPage(url: string): Promise<void> {
 
   // Android delivers the return address as a link, even when it reports the sheet as dismissed. iOS gives it only here.
   const result = await openAuthSessionAsync(url, consentReturnUrl());
-  if (result.type === 'success')
-    router.navigate({ pathname: CONSENT_RETURN_PATH, params: { ...parse(result.url).queryParams } });
+  if (result.type !== 'success') return;
+  router.navigate({ pathname: CONSENT_RETURN_PATH, params: Object.fromEntries(new URL(result.url).searchParams) });
 }

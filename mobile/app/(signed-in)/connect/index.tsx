@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { GoogleCard } from '@/components/connect/GoogleCard';
 import { Screen } from '@/components/layout/Screen';
 import { MetaCard } from '@/components/meta/MetaCard';
 import { Column } from '@/components/ui/Column';
+import { space } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -13,10 +15,14 @@ export default function ConnectAccountsScreen(): ReactNode {
   const { refresh, isRefreshing } = useQuery('listConnections', { query: { domainId } });
   return (
     <Screen title={t('connect.title')} back="/settings" domainSwitcher onRefresh={refresh} refreshing={isRefreshing}>
-      <Column key={domainId} gap="xxl">
+      <Column key={domainId} gap="xxl" style={styles.cards}>
         <GoogleCard domainId={domainId} />
         <MetaCard domainId={domainId} />
       </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cards: { paddingTop: space.sm },
+});
