@@ -39,16 +39,15 @@ export function hitsOfVisit(visit: RecordedVisit, siteKey: string): Arrival[] {
 
     const view = idOf(page);
     send(0, { id: view, type: 'view' });
-    if (visit.converted && page === pages - 1) send(pageTime, { id: idOf('conversion'), type: 'conversion', view });
-    if (seconds === null) continue;
-    send(pageTime, {
-      id: idOf(`closing ${page}`),
-      type: 'engagement',
+    const figures = {
       view,
-      closing: true,
-      seconds: partOf(seconds, page, pages),
+      seconds: seconds === null ? undefined : partOf(seconds, page, pages),
       interactions: interactions === null ? undefined : partOf(interactions, page, pages),
-    });
+    };
+    if (visit.converted && page === pages - 1)
+      send(pageTime, { id: idOf('conversion'), type: 'conversion', ...figures });
+    if (seconds !== null)
+      send(pageTime, { id: idOf(`closing ${page}`), type: 'engagement', closing: true, ...figures });
   }
   return arrivals;
 }

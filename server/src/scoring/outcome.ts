@@ -18,7 +18,8 @@ export interface Conduct {
 }
 
 export function outcomeOf({ durationSec, interactions, pageViews, converted }: Conduct, closed: boolean): Outcome {
-  if (converted) return 'converted';
+  // A form that was sent without a touch or a key was sent by a script.
+  if (converted && interactions !== 0) return 'converted';
   if (durationSec === null) return 'unknown';
   if (interactions === 0 && durationSec >= IDLE_SECONDS) return 'idle';
   if (durationSec >= READING_SECONDS) return interactions === null ? 'unknown' : 'read';

@@ -33,6 +33,7 @@ describe('one visit', () => {
 
   test.each([
     ['a server that gives no input', [HOSTING, IDLES]],
+    ['a server that converts without any input', [HOSTING, IDLES, { converted: true }]],
     ['a bounce through Tor', [networkWith({ tor: true }), BOUNCES]],
     ['two impossible traits, despite reading', [finds(['no_pointer', 'strong'], ['emulated_screen', 'strong']), READS]],
   ])('%s is fake', (_name, signs) => expect(click(...signs).fake).toBe(true));
