@@ -13,10 +13,11 @@ import { startStack, type Stack } from './support/stack';
 const PHONE = { width: 390, height: 820 };
 const GAP = 24;
 const SYNC_SECONDS = 120;
+const FILTERS: Record<string, string> = { '/visitors': 'Flagged', '/ledger': 'Fake' };
 
 /** Gives each picture's screens, once Google's figures have arrived and every block is synced. */
 async function prepare(stack: Stack, user: SignedInUser): Promise<Record<string, string[]>> {
-  const { domain } = await seedDomain(stack, user, { days: 15, visitsPerDay: 500, fraudLevel: 2 });
+  const { domain } = await seedDomain(stack, user, { days: 15, visitsPerDay: 400, fraudLevel: 1.5 });
   const query = { domainId: domain.id };
   await user.call('createBlock', { body: { ...query, kind: 'range', value: '192.0.2.0/24' } });
   for (let waited = 0; ; waited += 1) {
@@ -62,6 +63,7 @@ try {
     const shots: Buffer[] = [];
     for (const screen of screens) {
       await moveTo(phone, screen);
+      if (FILTERS[screen]) await phone.getByRole('radio', { name: FILTERS[screen] }).click();
       await untilLoaded(phone);
       shots.push(await phone.screenshot());
     }

@@ -103,7 +103,6 @@ test('a touch on a chart shows the values there, and a single day goes by hour',
   const card = page.getByRole('group', { name: 'Site visits' });
   const chart = card.getByRole('slider');
   await expect(card).toContainText('Visits 2');
-  errors.length = 0;
 
   await chart.tap({ position: { x: 60, y: 60 } });
   await expect(card).toContainText('Visits 0');
@@ -114,5 +113,7 @@ test('a touch on a chart shows the values there, and a single day goes by hour',
   await expect(card).toContainText('Visits 0');
   await chart.tap({ position: { x: 20, y: 60 } });
   await expect(chart).toHaveAttribute('aria-valuetext', /^12:00\sAM, Visits 0$/);
+  await chart.press('ArrowRight');
+  await expect(chart).toHaveAttribute('aria-valuetext', /^1:00\sAM/);
   expect(errors).toEqual([]);
 });

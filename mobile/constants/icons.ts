@@ -9,7 +9,6 @@ import Bot from 'lucide-react-native/icons/bot';
 import Building from 'lucide-react-native/icons/building';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -17,8 +16,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Code from 'lucide-react-native/icons/code';
@@ -100,7 +97,6 @@ export const icons = {
   building: Building,
   calendar: Calendar,
   'chart-column': ChartColumn,
-  'chart-line': ChartLine,
   check: Check,
   'check-check': CheckCheck,
   'chevron-down': ChevronDown,
@@ -108,8 +104,6 @@ export const icons = {
   'chevron-right': ChevronRight,
   'circle-alert': CircleAlert,
   'circle-check': CircleCheck,
-  'circle-question-mark': CircleQuestionMark,
-  'clipboard-paste': ClipboardPaste,
   clock: Clock,
   'cloud-off': CloudOff,
   code: Code,

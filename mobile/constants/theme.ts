@@ -36,7 +36,7 @@ export const size = {
   column: 760,
 } as const;
 
-export const motion = { quick: 150, steady: 250, slow: 400 } as const;
+export const motion = { steady: 250, slow: 400 } as const;
 
 export const opacity = { pressed: 0.6, disabled: 0.45 } as const;
 

@@ -17,11 +17,7 @@ export function BlockRow({ block, onOpen }: { block: Block; onOpen: () => void }
   const queue = useQueue();
   const { id, kind, value, source, reason, syncState, syncReason, createdAt, expiresAt } = block;
   const when = unbroken(format.relative(expiresAt ?? createdAt));
-  const subtitle = joinFacts(
-    t(`blocks.source.${source}`),
-    reason && reasonTitle(reason, locale),
-    expiresAt ? t('blocks.ends', { when }) : when,
-  );
+  const subtitle = joinFacts(t(`blocks.source.${source}`), expiresAt ? t('blocks.ends', { when }) : when);
   return (
     <SwipeRow
       itemId={id}
@@ -40,6 +36,7 @@ export function BlockRow({ block, onOpen }: { block: Block; onOpen: () => void }
           trailing={<Pill label={t(`blocks.state.${syncState}`)} tone={SYNC_TONES[syncState]} />}
           onPress={onPress}
         >
+          {!!reason && <Text variant="caption">{reasonTitle(reason, locale)}</Text>}
           {syncReason && (
             <Text variant="caption" color={SYNC_TONES[syncState]}>
               {t(`blocks.syncReason.${syncReason}.title`)}

@@ -14,6 +14,9 @@ const AXIS_WIDTH = space.xxxl;
 /** The chart's own margins around its plot. */
 const PLOT_INSET = { left: AXIS_WIDTH + 18, right: 18 };
 
+/** A screen reader's actions, and a browser's keys. */
+const STEPS: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
+
 const theme = {
   background: palette.clear,
   plotBackground: palette.clear,
@@ -52,7 +55,7 @@ function roundTop(values: number[]): number {
   return ROUND_TOPS.map((top) => top * magnitude).find((top) => top >= highest) ?? highest;
 }
 
-/** Lines over time. A touch, a drag or a screen reader's swipe selects a point. */
+/** Lines over time. A touch, a drag, an arrow key or a screen reader's swipe selects a point. */
 export function TrendChart<Key extends string>(props: TrendChartProps<Key>): ReactNode {
   const { label, points, lines, ticks, selected, reading, onSelect } = props;
   const format = useFormat();
@@ -60,6 +63,10 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
   const last = points.length - 1;
   const top = roundTop(points.flatMap((point) => lines.map(({ key }) => point[key])));
   const select = (index: number): void => onSelect(clamp(index, 0, last));
+
+  function step(action: string): void {
+    if (STEPS[action]) select((selected ?? -1) + STEPS[action]);
+  }
 
   function touch({ nativeEvent }: GestureResponderEvent): void {
     const share = (nativeEvent.locationX - PLOT_INSET.left) / (width - PLOT_INSET.left - PLOT_INSET.right);
@@ -77,14 +84,13 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
       aria-valuenow={selected ?? 0}
       aria-valuetext={reading}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        select((selected ?? -1) + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderMove={touch}
       onResponderRelease={touch}
       style={styles.chart}
+      {...Platform.select({ web: { tabIndex: 0 as const, onKeyDown: ({ key }: KeyboardEvent) => step(key) } })}
     >
       {width > 0 && (
         <View aria-hidden style={styles.drawing}>

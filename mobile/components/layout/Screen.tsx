@@ -62,9 +62,9 @@ export function Screen(props: ScreenProps): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.screen },
   top: { paddingTop: space.md, paddingBottom: space.sm },
-  content: { flexGrow: 1, gap: space.md, paddingTop: space.xs },
+  content: { gap: space.md, paddingTop: space.xs },
   narrow: { maxWidth: size.form },
-  centered: { justifyContent: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   list: { flex: 1 },
   footer: {
     paddingTop: space.md,

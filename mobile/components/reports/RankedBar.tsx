@@ -6,7 +6,6 @@ import { Meter } from '@/components/ui/Meter';
 import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
-import { space } from '@/constants/theme';
 
 export interface RankedBarProps {
   name: string;

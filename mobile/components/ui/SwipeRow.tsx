@@ -24,6 +24,7 @@ export function SwipeRow({ itemId, icon, label, enabled, onAction, onPress, chil
   const swipeable = useRef<SwipeableMethods>(null);
   const [pulled, setPulled] = useState<string>();
   const isPulled = pulled === itemId;
+  if (pulled && !isPulled) setPulled(undefined);
   useEffect(() => swipeable.current?.reset(), [itemId]);
 
   function act(): void {

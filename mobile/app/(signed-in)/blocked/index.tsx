@@ -38,6 +38,7 @@ export default function BlockedScreen(): ReactNode {
   const query = usePagedQuery('listBlocks', input);
   useSyncWatch('listBlocks', input, query.items);
   const opened = query.items.find(({ id }) => id === openedId);
+  if (openedId && !opened) setOpenedId(undefined);
   const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: t(`blocks.filters.${value}`) }));
 
   return (
