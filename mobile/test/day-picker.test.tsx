@@ -3,13 +3,17 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DayPicker } from '@/components/evidence/DayPicker';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@/hooks/useTranslation', () => ({ useTranslation: () => ({ locale: 'en' }) }));
 
 function openPicker() {
   if (Platform.OS === 'ios') return screen.UNSAFE_getByType(DateTimePicker).props;
-  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
   fireEvent.press(screen.getByRole('button', { name: 'From: Jan 5, 2027' }));
-  return open.mock.calls[0][0];
+  return jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0];
 }
 
 test("the phone's date picker opens on the day, and gives back the calendar day that was picked", () => {
