@@ -51,7 +51,6 @@ function apply(account: Account, { create, remove }: Operation, behaviours: Beha
     (sum, entry) => sum + (isRange(entry.cidr) ? behaviours.slotsPerRange : 1),
     0,
   );
-  if (slots > CAP) account.refusedOverCap += 1;
   return slots > CAP ? new AdsError(behaviours.overCapError) : exclusionName(account, account.exclude(cidr).id);
 }
 
@@ -88,6 +87,7 @@ export function mutateExclusions(
     return new AdsError(outcome.code, { ...outcome.extra, ...(isLocated && { location }) });
   });
 
+  if (!validateOnly) account.refusedOverCap += errors.filter(({ code }) => code === behaviours.overCapError).length;
   const refusal = partialFailure ? undefined : errors[0];
   if (validateOnly || refusal) account.exclusions = before;
   if (refusal) throw refusal;

@@ -13,6 +13,7 @@ import { connections, lockConnection, type ConnectionRow } from './model';
 import type { ReachedAccount } from './platform';
 
 const MAX_UNAVAILABLE_LISTED = 50;
+const Offset = Type.Integer({ minimum: 0 });
 
 // Google writes ids as 123-456-7890.
 const fold = (text: string): string => deburr(text).toLowerCase().replaceAll('-', '').trim();
@@ -28,7 +29,7 @@ export function pageOfAccounts(
     sortBy(found, ({ name }) => fold(name), 'externalAccountId'),
     ({ state }) => state === 'active' || state === 'test',
   );
-  const start = readCursor(Type.Integer({ minimum: 0 }), cursor) ?? 0;
+  const start = readCursor(Offset, cursor) ?? 0;
   const page = toPage(usable.slice(start, start + fetchLimit(limit)), limit, (last) => usable.indexOf(last) + 1);
   return { ...page, unavailable: unavailable.slice(0, MAX_UNAVAILABLE_LISTED) };
 }

@@ -1,4 +1,3 @@
-import type { Transaction } from 'sequelize';
 import { DAY, MINUTE, shift } from '../../clock';
 import { execute, select } from '../../db/sql';
 import type { Job } from '../../jobs/job';
@@ -25,7 +24,7 @@ export interface Spender {
 }
 
 /** Reports stop with this share of the quota left. */
-export const BLOCK_RESERVE = 0.1;
+const BLOCK_RESERVE = 0.1;
 /** One domain may take this share of what all the others leave, so that no flood spends the whole quota. */
 const DOMAIN_SHARE = { requested: 0.9, autoBlocks: 0.5 };
 export const QUOTA_RECHECK = 5 * MINUTE;
@@ -35,58 +34,64 @@ const windowStart = (now: Date): Date => new Date(quarterOf(shift(now, -DAY)));
 const scopeOf = ({ secrets }: Parts, customerId?: string): string =>
   customerId ? secrets.digest(customerId) : WHOLE_PROJECT;
 
-export async function readUsage(parts: Parts, spender: Spender = {}, transaction?: Transaction): Promise<Usage> {
+export async function readUsage(parts: Parts, spender: Spender = {}): Promise<Usage> {
   const now = parts.clock.now();
   const limit = parts.settings.GOOGLE_DAILY_OPERATIONS;
   const scopes = [WHOLE_PROJECT, scopeOf(parts, spender.customerId)];
   const [usage] = await select<Usage>(
     parts.db,
-    `select greatest(0, $limit - coalesce(sum(operations), 0))::bigint as "left",
+    `select ($limit - coalesce(sum(operations), 0))::bigint as "left",
             coalesce(sum(operations) filter (where not for_reports), 0)::bigint as "onLists",
             coalesce(sum(operations) filter (where not for_reports and domain_id = $domainId), 0)::bigint as "byDomain",
             (select max(ends_at) from google_pauses where scope = any($scopes) and ends_at > $now) as "pausedUntil"
        from google_operations where quarter >= $since`,
     { limit, domainId: spender.domainId ?? null, scopes, now, since: windowStart(now) },
-    transaction,
   );
   return usage as Usage;
 }
 
+function headroom({ settings }: Parts, { left, byDomain }: Usage, purpose: Purpose): number {
+  if (purpose === 'reports') return Math.floor(left - BLOCK_RESERVE * settings.GOOGLE_DAILY_OPERATIONS);
+  return Math.floor(DOMAIN_SHARE[purpose] * (left + byDomain) - byDomain);
+}
+
 /** How many operations may go on that purpose now. */
-export function allowance({ settings }: Parts, { left, byDomain, pausedUntil }: Usage, purpose: Purpose): number {
-  if (pausedUntil) return 0;
-  const allowed =
-    purpose === 'reports'
-      ? left - BLOCK_RESERVE * settings.GOOGLE_DAILY_OPERATIONS
-      : DOMAIN_SHARE[purpose] * (left + byDomain) - byDomain;
-  return Math.max(0, Math.floor(allowed));
+export function allowance(parts: Parts, usage: Usage, purpose: Purpose): number {
+  return usage.pausedUntil ? 0 : Math.max(0, headroom(parts, usage, purpose));
+}
+
+function quotaFailure({ clock }: Parts, { pausedUntil }: Usage): GoogleFailure {
+  const wait = pausedUntil ? pausedUntil.getTime() - clock.now().getTime() : QUOTA_RECHECK;
+  return new GoogleFailure('The Google Ads quota allows no more for now', { kind: 'quota', wait });
 }
 
 export function requireAllowance(parts: Parts, usage: Usage, purpose: Purpose, operations: number): void {
-  if (allowance(parts, usage, purpose) >= operations) return;
-  const wait = usage.pausedUntil ? usage.pausedUntil.getTime() - parts.clock.now().getTime() : QUOTA_RECHECK;
-  throw new GoogleFailure('The Google Ads quota allows no more for now', { kind: 'quota', wait });
+  if (allowance(parts, usage, purpose) < operations) throw quotaFailure(parts, usage);
 }
 
-/** Books operations before they are sent, since Google also counts those that it refuses. */
-export function spend(parts: Parts, spender: Spender, purpose: Purpose, operations: number): Promise<void> {
-  const { db, clock } = parts;
-  return db.transaction(async (transaction) => {
-    await select(db, "select pg_advisory_xact_lock(hashtext('google_operations'))", {}, transaction);
-    requireAllowance(parts, await readUsage(parts, spender, transaction), purpose, operations);
-    await execute(
-      db,
-      `insert into google_operations as booked values ($quarter, $domainId, $forReports, $operations)
-       on conflict (quarter, domain_id, for_reports) do update set operations = booked.operations + $operations`,
-      {
-        quarter: new Date(quarterOf(clock.now())),
-        domainId: spender.domainId ?? null,
-        forReports: purpose === 'reports',
-        operations,
-      },
-      transaction,
+/**
+ * Books operations before they are sent, since Google also counts those that it refuses. Booking first and checking
+ * second needs no lock: of two processes that race for the last operations, at least one sees the other's.
+ */
+export async function spend(parts: Parts, spender: Spender, purpose: Purpose, operations: number): Promise<void> {
+  const row = {
+    quarter: new Date(quarterOf(parts.clock.now())),
+    domainId: spender.domainId ?? null,
+    forReports: purpose === 'reports',
+  };
+  const book = (count: number): Promise<number> =>
+    execute(
+      parts.db,
+      `insert into google_operations as booked values ($quarter, $domainId, $forReports, $count)
+       on conflict (quarter, domain_id, for_reports) do update set operations = booked.operations + $count`,
+      { ...row, count },
     );
-  });
+
+  await book(operations);
+  const usage = await readUsage(parts, spender);
+  if (!usage.pausedUntil && headroom(parts, usage, purpose) >= 0) return;
+  await book(-operations);
+  throw quotaFailure(parts, usage);
 }
 
 /** Holds every process back from one account or, without one, from Google altogether. */
@@ -103,7 +108,7 @@ export async function pause(parts: Parts, wait: number, customerId?: string): Pr
 export async function isQuotaSpent(parts: Parts): Promise<boolean> {
   const usage = await readUsage(parts);
   const isLongPause = usage.pausedUntil !== null && usage.pausedUntil > shift(parts.clock.now(), QUOTA_RECHECK);
-  return isLongPause || allowance(parts, { ...usage, pausedUntil: null }, 'reports') === 0;
+  return isLongPause || headroom(parts, usage, 'reports') <= 0;
 }
 
 export const deleteOldGoogleUsage: Job = {
