@@ -1,0 +1,113 @@
+import { sumBy } from 'lodash-es';
+import { expect, test } from 'vitest';
+import { sendClick } from '../../../dev/support/hits';
+import { blocks } from '../../src/blocks/model';
+import { DAY, HOUR, MINUTE, SECOND, shift } from '../../src/clock';
+import { connections } from '../../src/connections/model';
+import { isQuotaSpent, readUsage, spend } from '../../src/platforms/google/quota';
+import { addresses, useGoogleStack } from './support';
+
+const METRICS_TOKEN = 'a-token-for-prometheus';
+const stack = await useGoogleStack({ settings: { METRICS_TOKEN } });
+const { google, clock, parts, addConnectedSite, wait } = stack;
+const QUOTA = 2880;
+const spent = () => sumBy(google.calls, 'operations');
+
+test('twenty accounts with 15 new and 15 ending blocks each get through a day on the default quota', async () => {
+  const accounts = Array.from({ length: 20 }, () => google.addAccount());
+  const person = google.addPerson({ accounts: [google.addAccount({ clients: accounts })] });
+  const sites = [];
+  for (const account of accounts) sites.push(await addConnectedSite({ account, person }));
+
+  // Every 96 minutes each account gains a block and, half-way between, loses one: never two changes in one pass.
+  const STEP = 24 * MINUTE;
+  const start = shift(clock.now(), MINUTE);
+  for (const site of sites) await site.autoBlock(addresses(15));
+  for (const [index, value] of addresses(15).entries()) {
+    await blocks(parts.db).update({ expiresAt: shift(start, (4 * index + 2) * STEP) }, { where: { value } });
+  }
+  await wait(MINUTE);
+  await stack.reset();
+
+  let stalest = 0;
+  for (let step = 1; step <= DAY / STEP; step += 1) {
+    clock.advance(STEP);
+    stalest = Math.max(stalest, clock.now() - (await connections(parts.db).min('lastSyncAt')));
+    const offenders = step % 4 === 0 ? addresses(1, 100 + step) : [];
+    // Clicks that Google never confirms keep the click report in every refresh.
+    if (step % 8 === 1)
+      await Promise.all(sites.map(({ domain }) => sendClick(stack.url, domain, { ip: addresses(1, 900 + step)[0] })));
+    if (offenders.length > 0) for (const site of sites) await site.autoBlock(offenders);
+    await stack.runJob('expireBlocks');
+    await stack.runJob('scheduleGoogleReports');
+    await stack.runDueJobs();
+    for (const account of accounts) expect(account.excluded()).toEqual(expect.arrayContaining(offenders));
+  }
+
+  expect(accounts.map((account) => account.excluded().length)).toEqual(Array(20).fill(15));
+  expect(spent()).toBeLessThan(QUOTA);
+  expect((await readUsage(parts)).left).toBe(QUOTA - spent());
+  expect(await isQuotaSpent(parts)).toBe(false);
+  expect(stalest).toBeLessThanOrEqual(3 * HOUR);
+}, 400_000);
+
+test('reports stop first, and blocks go on from the reserve', async () => {
+  const site = await addConnectedSite();
+  await spend(parts, {}, 'reports', QUOTA * 0.9 - spent());
+  google.calls = [];
+  await site.refresh(HOUR);
+  expect([google.calls, await isQuotaSpent(parts)]).toEqual([[], true]);
+
+  await site.autoBlock(['203.0.113.9']);
+  await wait();
+  expect(site.account.excluded()).toEqual(['203.0.113.9']);
+  const metrics = await (
+    await fetch(`${stack.url}/metrics`, { headers: { Authorization: `Bearer ${METRICS_TOKEN}` } })
+  ).text();
+  expect(metrics).toContain('clickweir_google_quota_left 286');
+  expect(metrics).toMatch(/clickweir_sync_delay_seconds_count [1-9]/);
+});
+
+test('calls that race for the last operations never overspend', async () => {
+  const tries = await Promise.allSettled(Array.from({ length: 8 }, () => spend(parts, {}, 'reports', 1000)));
+  const granted = tries.filter(({ status }) => status === 'fulfilled').length;
+  expect(granted).toBeLessThanOrEqual(2);
+  expect((await readUsage(parts)).left).toBe(QUOTA - 1000 * granted);
+});
+
+test('a flooded site spends at most half the quota, and its newest offenders follow as it frees up', async () => {
+  const [flooded, other] = [await addConnectedSite(), await addConnectedSite()];
+  for (let wave = 0; wave < 6; wave += 1) {
+    await flooded.autoBlock(addresses(400, wave * 400));
+    await wait(MINUTE);
+  }
+  expect(spent()).toBeLessThanOrEqual(QUOTA / 2 + 10);
+  const waiting = (await flooded.blocks()).filter(({ syncState }) => syncState !== 'synced');
+  expect(new Set(waiting.map(({ syncReason, syncAttempts }) => `${syncReason} ${syncAttempts}`))).toEqual(
+    new Set(['quota 0']),
+  );
+
+  await other.autoBlock(['203.0.113.1']);
+  await flooded.block('203.0.113.2');
+  await wait();
+  expect([other.account.excluded(), flooded.account.excluded().slice(479)]).toEqual([['203.0.113.1'], ['203.0.113.2']]);
+
+  await wait(DAY + HOUR);
+  expect(flooded.account.excluded().sort()).toEqual(['203.0.113.2', ...addresses(479, 2400 - 479)].sort());
+});
+
+test.each([
+  ['ACCOUNT', ['203.0.113.9']],
+  ['DEVELOPER', []],
+])("Google's own wait of 11 hours, with scope %s, is kept and uses no retry", async (rateScope, meanwhileOnOther) => {
+  const [site, other] = [await addConnectedSite(), await addConnectedSite()];
+  google.faults.push({ answer: 'quotaError.RESOURCE_EXHAUSTED', times: 1, quota: { rateScope, retryDelay: '40591s' } });
+  for (const each of [site, other]) await each.block('203.0.113.9');
+  await wait();
+  await site.refresh(40_000 * SECOND);
+  expect(await site.blocks()).toMatchObject([{ syncState: 'pending', syncReason: 'quota', syncAttempts: 0 }]);
+  expect(other.account.excluded()).toEqual(meanwhileOnOther);
+
+  await wait(591 * SECOND);
+  expect([site.account.excluded(), other.account.excluded()]).toEqual([['203.0.113.9'], ['203.0.113.9']]);
+});
