@@ -111,5 +111,7 @@ create index leads_by_label on leads (domain_id, label, received_at, id);
 create index leads_by_form on leads (domain_id, form_id, received_at, id) include (label, fraud_score);
 create index leads_by_email on leads (domain_id, email_key, received_at);
 create index leads_by_phone on leads (domain_id, phone_key, received_at);
+create index labelled_leads_by_email on leads (domain_id, email_key, received_at) where label <> 'unreviewed';
+create index labelled_leads_by_phone on leads (domain_id, phone_key, received_at) where label <> 'unreviewed';
 create index leads_by_expiry on leads (received_at);
 `;
