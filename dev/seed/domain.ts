@@ -3,6 +3,7 @@ import { groupBy, sortBy } from 'lodash-es';
 import { Op } from 'sequelize';
 import { DAY, HOUR, shift } from '../../server/src/clock';
 import { ingest } from '../../server/src/collect/ingest';
+import { connections } from '../../server/src/connections/model';
 import { notifications } from '../../server/src/notifications/model';
 import type { Parts } from '../../server/src/parts';
 import type { Account, GoogleStandIn, Person } from '../stand-ins/google';
@@ -75,5 +76,8 @@ export async function seedDomain(
   const domain = await user.addDomain({ hostname: simulation.hostname, displayName, timeZone: account.timeZone });
   await relive(parts, domain, visits);
   await runJob(parts, 'expireBlocks');
-  return { ...(await connectGoogle(user, google, domain.id, { account, person })), domain, simulation, visits };
+  const connected = await connectGoogle(user, google, domain.id, { account, person });
+  // The estimate of spend avoided counts only the days since connecting.
+  await connections(parts.db).update({ connectedAt: from }, { where: { domainId: domain.id } });
+  return { ...connected, domain, simulation, visits };
 }
