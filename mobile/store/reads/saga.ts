@@ -3,11 +3,13 @@ import type { Task } from 'redux-saga';
 import { call, cancel, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
+import type { ApiRequest } from '@/services/api';
 import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
 import { callsToRefresh, extend, isPage, refetch } from './pages';
 import {
   changeAccepted,
+  keyOfRead,
   readAnswered,
   readAsked,
   readFailed,
@@ -19,12 +21,13 @@ import {
 
 export const REFRESH_EVERY_MS = 10_000;
 
-function* restore(userId: string, key: string): SagaGenerator<void> {
-  const entry = yield* read(({ reads }) => reads[key]);
-  if (!entry || entry.data !== undefined) return;
+/** Brings a read's last answer back from the disk, unless one is in memory. */
+export function* restoreRead(userId: string, { name, input }: ApiRequest): SagaGenerator<void> {
+  const key = keyOfRead({ name, input });
+  if (yield* read(({ reads }) => reads[key]?.data !== undefined)) return;
   const cached = yield* call(readCachedAnswer, userId, key);
   // An earlier version of the app may have cached another shape.
-  if (cached && isAnswerTo(entry.name, cached.data)) yield* put(readRestored({ key, ...cached }));
+  if (cached && isAnswerTo(name, cached.data)) yield* put(readRestored({ name, input, ...cached }));
 }
 
 function* fetchOnce(userId: string, key: string): SagaGenerator<void> {
@@ -55,14 +58,15 @@ function* waitUntilDue(key: string): SagaGenerator<void> {
   yield* waitUntil(({ device }) => device.isInForeground);
 }
 
-function* keepFresh(userId: string, key: string): SagaGenerator<void> {
+function* keepFresh(userId: string, request: ApiRequest): SagaGenerator<void> {
+  const key = keyOfRead(request);
   function* fetchAndWait(): SagaGenerator<void> {
     yield* fetchOnce(userId, key);
     yield* waitUntilDue(key);
   }
   const isAsked = (action: Action): boolean => readAsked.match(action) && action.payload.key === key;
 
-  yield* restore(userId, key);
+  yield* restoreRead(userId, request);
   // A new reason to fetch cancels the call under way, so the latest always wins.
   while (true) yield* race([take([isAsked, changeAccepted.match, readsOutdated.match]), call(fetchAndWait)]);
 }
@@ -77,8 +81,8 @@ export function* runReads(userId: string): SagaGenerator<void> {
       tasks.delete(key);
       yield* cancel(task);
     }
-    for (const [key, { watchers }] of Object.entries(entries)) {
-      if (watchers.length > 0 && !tasks.has(key)) tasks.set(key, yield* fork(keepFresh, userId, key));
+    for (const [key, entry] of Object.entries(entries)) {
+      if (entry.watchers.length > 0 && !tasks.has(key)) tasks.set(key, yield* fork(keepFresh, userId, entry));
     }
     yield* take([readWatched, readUnwatched]);
   }

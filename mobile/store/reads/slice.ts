@@ -28,6 +28,8 @@ export function keyOfRead({ name, input }: ApiRequest): string {
   return JSON.stringify({ name, input });
 }
 
+const newRead = (request: ApiRequest): Read => ({ ...request, asOf: null, error: null, awaited: null, watchers: [] });
+
 /** The server has accepted a change, sent at once or from the queue. */
 export const changeAccepted = createAction<Change>('reads/changeAccepted');
 /** Something happened on the server, so that every visible read may be out of date. */
@@ -38,7 +40,7 @@ export const readsSlice = createSlice({
   initialState: {} as Record<string, Read>,
   reducers: {
     readWatched(reads, { payload: { key, everyMs, ...request } }: PayloadAction<Watch>) {
-      reads[key] ??= { ...request, asOf: null, error: null, awaited: null, watchers: [] };
+      reads[key] ??= newRead(request);
       reads[key].watchers.push(everyMs);
     },
     readUnwatched(reads, { payload: { key, everyMs } }: PayloadAction<Watch>) {
@@ -57,8 +59,9 @@ export const readsSlice = createSlice({
       read.awaited = payload.awaited;
       if (read.data === undefined) read.error = null;
     },
-    readRestored(reads, { payload: { key, ...cached } }: PayloadAction<CachedAnswer & { key: string }>) {
-      Object.assign(reads[key] ?? {}, cached);
+    readRestored(reads, { payload: { data, asOf, ...request } }: PayloadAction<CachedAnswer & ApiRequest>) {
+      const key = keyOfRead(request);
+      reads[key] = { ...(reads[key] ?? newRead(request)), data, asOf };
     },
     readAnswered(
       reads,

@@ -11,8 +11,9 @@ import { onChange, read, waitUntil } from '../effects';
 import { preferencesChanged, type Preferences } from '../preferences';
 import { runPush } from '../push/saga';
 import { forgetQueue, runQueue } from '../queue/saga';
-import { runReads } from '../reads/saga';
+import { restoreRead, runReads } from '../reads/saga';
 import { changeAccepted, readAnswered } from '../reads/slice';
+import { DOMAINS_READ } from '../selectors';
 import { sessionEnded, sessionRestored, tokenRefused, userChanged, type SessionEnd } from './slice';
 
 const USER = 'user';
@@ -72,6 +73,8 @@ export function* runApp(): SagaGenerator<void> {
       (preferences) => call(writeStored, PREFERENCES, preferences),
     ),
   );
+  // Every screen waits for the domains, so they are read while the splash is still up.
+  if (signIn) yield* restoreRead(signIn.user.id, DOMAINS_READ);
   yield* put(sessionRestored(signIn));
 
   while (true) {
