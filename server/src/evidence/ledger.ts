@@ -1,12 +1,12 @@
 import { boundsOfSpan, Id, type LedgerClick, type Period, type Platform, type Verdict } from '@clickweir/contract';
 import { Type, type Static } from 'typebox';
-import { select } from '../db/sql';
 import { handle } from '../http/handler';
 import { CursorTime, fetchLimit, readCursor, toPage } from '../http/paging';
 import type { Parts } from '../parts';
 import { fraudFiguresOf } from '../reports/account-figures';
 import { settledPeriod } from '../reports/period';
 import { addUp, NO_COUNTS, readSiteDays } from '../totals/days';
+import { selectPiece } from './pieces';
 
 const ClickPosition = Type.Object({ at: CursorTime, id: Id });
 
@@ -37,7 +37,7 @@ export async function readClicks(
     platform && 'platform = $platform',
     after && 'started_at <= $at and (started_at, id) < ($at, $id)',
   ];
-  const rows = await select<Omit<Click, 'at'> & { at: Date }>(
+  const rows = await selectPiece<Omit<Click, 'at'> & { at: Date }>(
     db,
     `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, fbclid) as "clickId",
             host(ip) as ip, country, device_type as "deviceType", campaign_id as "campaignId",
@@ -52,7 +52,8 @@ export async function readClicks(
       limit $limit`,
     { domainId, platform, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
   );
-  return rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+  // In place: spread copies pile up in the old heap during a long export.
+  return rows.map((row) => Object.assign(row, { at: row.at.toISOString() }));
 }
 
 export const ledgerHandler = handle('listClicks', async (parts, { domain, query }) => {

@@ -55,12 +55,12 @@ export interface Backlog {
 }
 
 /** Moves queued changes into the totals. Each leaves the queue in the transaction that adds it, so it counts once. */
-export async function fold(parts: Parts, { domainId, newest }: Backlog, sweeping?: AbortSignal): Promise<void> {
+export async function fold(parts: Parts, { domainId, size, newest }: Backlog, sweeping?: AbortSignal): Promise<void> {
   let more: boolean | undefined = true;
   while (more && !sweeping?.aborted) {
     more = await withTotals(parts, domainId, async (totals) => {
       const left = await foldBatch(totals, newest);
-      if (sweeping) totals.state.sweptAt = parts.clock.now();
+      if (sweeping) Object.assign(totals.state, { sweptAt: parts.clock.now(), sweptSize: size });
       return left;
     });
   }

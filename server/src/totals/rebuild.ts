@@ -7,7 +7,7 @@ import { execute, select } from '../db/sql';
 import { enqueue, type Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import { addToTotals } from './add';
-import { countEntries, DIMENSION_NAMES, eachMeasure, SESSION_ENTRIES } from './dimensions';
+import { countEntries, DIMENSION_NAMES, SESSION_ENTRIES } from './dimensions';
 import { TAKEN_ENTRIES } from './fold';
 import { firstKeptDay } from './kept-days';
 import { pruneLists } from './prune';

@@ -17,12 +17,13 @@ const BACKLOGS = `
   select domain_id as "domainId", sum(size) as size, min(recorded_at) as oldest, max(recorded_at) as newest
     from total_changes`;
 
-type SweptBacklog = Backlog & { sweptAt: Date | null };
+/** `flow` is about how many changes come between two sweeps. */
+type SweptBacklog = Backlog & { sweptAt: Date | null; flow: number };
 
 function findBacklogs({ db }: Parts, domainIds: string[]): Promise<SweptBacklog[]> {
   return select(
     db,
-    `select b.*, s.swept_at as "sweptAt"
+    `select b.*, s.swept_at as "sweptAt", greatest(b.size, s.swept_size) as flow
        from (${BACKLOGS} where domain_id = any($domainIds::uuid[]) group by 1) b
        left join (select * from total_states where domain_id = any($domainIds::uuid[])) s on s.domain_id = b."domainId"`,
     { domainIds },
@@ -44,7 +45,7 @@ export async function settleTotals(parts: Parts, domainIds: string[]): Promise<v
   const isRecent = (instant: Date | null): boolean =>
     instant !== null && parts.clock.now().getTime() - instant.getTime() < MAX_TRAIL;
   const due = backlogs.filter(
-    ({ size, oldest, sweptAt }) => size * backlogs.length <= SMALL_BACKLOG || !isRecent(oldest) || !isRecent(sweptAt),
+    ({ flow, oldest, sweptAt }) => flow * backlogs.length <= SMALL_BACKLOG || !isRecent(oldest) || !isRecent(sweptAt),
   );
   await pLimit(3).map(due, (backlog) => fold(parts, backlog));
 }

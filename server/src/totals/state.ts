@@ -24,7 +24,9 @@ export interface RebuildState {
 
 export interface TotalsState {
   lists: Partial<Record<Dimension, ListState>>;
+  /** When the worker last folded, and how many changes it found. */
   sweptAt: Date | null;
+  sweptSize: number;
   /** How far retention had come by last night. A longer setting brings no session back. */
   keptSince: Date | null;
   rebuild: RebuildState | null;
@@ -58,7 +60,7 @@ export async function withTotals<Result>(
     db,
     `insert into total_states (domain_id) values ($domainId)
          on conflict (domain_id) do update set swept_at = total_states.swept_at
-     returning lists, swept_at as "sweptAt", kept_since as "keptSince", rebuild`,
+     returning lists, swept_at as "sweptAt", swept_size as "sweptSize", kept_since as "keptSince", rebuild`,
     { domainId },
     transaction,
   );
@@ -83,7 +85,8 @@ export async function withTotals<Result>(
   const { lists, rebuild } = state;
   await execute(
     db,
-    `update total_states set lists = $lists, swept_at = $sweptAt, kept_since = $keptSince, rebuild = $rebuild
+    `update total_states
+        set lists = $lists, swept_at = $sweptAt, swept_size = $sweptSize, kept_since = $keptSince, rebuild = $rebuild
       where domain_id = $domainId`,
     { ...state, domainId, lists: JSON.stringify(lists), rebuild: rebuild && JSON.stringify(rebuild) },
     transaction,

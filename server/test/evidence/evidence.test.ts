@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
 import { DAY, HOUR, shift } from '../../src/clock';
 import { execute } from '../../src/db/sql';
-import { ROWS_PER_READ } from '../../src/evidence/exports/csv';
+import { ROWS_PER_READ } from '../../src/evidence/pieces';
 import { openShop } from '../reports/shop';
 import { useStack } from '../support/use-stack';
 import { addSessions, ORGANIC, session } from '../totals/store-sessions';

@@ -172,13 +172,19 @@ describe('the totals', () => {
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
   });
 
-  it('are folded by the worker without any read', async () => {
+  it('are folded by the worker, behind which a read trails a burst by three seconds at most', async () => {
     const domainId = await newDomain();
-    const sessions = [session(domainId, NOW)];
+    const sessions = range(150).map(() => session(domainId, NOW));
     await addSessions(parts, sessions);
     const sweep = await totalsSweep.start(parts);
     await expect.poll(() => storedTotals(domainId), { timeout: 20_000 }).toEqual(expectedTotals(sessions, 'UTC'));
     await sweep.stop();
+
+    await addSessions(parts, [session(domainId, NOW)]);
+    const visits = async () => (await user.call('getReports', { query: { domainId, range: 'today' } })).totals.visits;
+    expect(await visits()).toBe(150);
+    clock.advance(3000);
+    expect(await visits()).toBe(151);
   });
 
   it('are repaired by a rebuild, which leaves the days past retention as they are', async () => {

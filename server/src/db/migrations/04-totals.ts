@@ -16,6 +16,7 @@ create table total_states (
   domain_id uuid primary key,
   lists jsonb not null default '{}',
   swept_at timestamptz,
+  swept_size integer not null default 0,
   kept_since timestamptz,
   rebuild jsonb
 ) with (fillfactor = 50);

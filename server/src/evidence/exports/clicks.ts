@@ -1,7 +1,8 @@
 import { listDays, reasonTitle } from '@clickweir/contract';
 import type { Parts } from '../../parts';
 import { readClicks, type Click, type ClickFilter } from '../ledger';
-import { readInPieces, type Columns } from './csv';
+import { readInPieces } from '../pieces';
+import type { Columns } from './csv';
 import { say } from './words';
 
 type DatedClick = Click & { day: string };

@@ -9,17 +9,6 @@ type Cell = string | number | boolean | Date | null;
 /** Each heading, with how to get its cell from a row. */
 export type Columns<Row> = Partial<Record<Word, (row: Row, locale: Locale) => Cell>>;
 
-export const ROWS_PER_READ = 500;
-
-/** Reads a list piece by piece, so that a slow download holds neither memory nor a database connection. */
-export async function* readInPieces<Row>(read: (limit: number, last?: Row) => Promise<Row[]>): AsyncGenerator<Row[]> {
-  let rows: Row[] = [];
-  do {
-    rows = await read(ROWS_PER_READ, rows.at(-1));
-    yield rows;
-  } while (rows.length === ROWS_PER_READ);
-}
-
 /** Excel in Brazil takes the comma as the decimal mark, and splits columns at semicolons. */
 function dialectOf(locale: Locale): Options {
   const [delimiter, decimalMark] = locale === 'pt-BR' ? [';', ','] : [',', '.'];

@@ -4,7 +4,8 @@ import type { Parts } from '../../parts';
 import { findAccount } from '../../reports/account';
 import { withKeywordCosts } from '../../reports/keywords';
 import { readList } from '../../totals/lists';
-import { ROWS_PER_READ, type Columns } from './csv';
+import { ROWS_PER_READ } from '../pieces';
+import type { Columns } from './csv';
 
 type PricedKeyword = KeywordStat & { currency: string | null };
 

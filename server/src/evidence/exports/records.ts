@@ -9,10 +9,10 @@ import {
 } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { blocks, type BlockRow } from '../../blocks/model';
-import { select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import { visitorsTable, type VisitorRow } from '../../visitors/model';
-import { readInPieces, type Columns } from './csv';
+import { readInPieces, selectPiece } from '../pieces';
+import type { Columns } from './csv';
 import { say } from './words';
 
 export const VISITOR_COLUMNS: Columns<VisitorRow> = {
@@ -39,7 +39,7 @@ export function visitorPieces({ db }: Parts, domainId: string, period?: Period):
      where s.domain_id = $domainId and s.visitor_id = visitors.id and started_at >= $start and started_at < $end
     offset 0))`;
   return readInPieces<VisitorRow>((limit, last) =>
-    select(
+    selectPiece(
       db,
       `select ${visitorsTable.columns} from visitors
         where domain_id = $domainId ${last ? 'and id > $after' : ''} ${bounds ? cameThen : ''} order by id limit $limit`,
@@ -91,7 +91,7 @@ export const LEAD_COLUMNS: Columns<ExportedLead> = {
 export function leadPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<ExportedLead[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
   return readInPieces<ExportedLead>((limit, last) =>
-    select(
+    selectPiece(
       db,
       `select id, form_name as "formName", answers, fraud_score as "fraudScore", label, received_at as "receivedAt"
          from leads
