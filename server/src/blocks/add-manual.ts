@@ -7,7 +7,8 @@ import { recordBlocksAdded } from '../totals/changes';
 import { allowlistEntries, type AllowlistRow } from './allowlist-model';
 import { FRESH_TRIES, type LockedDomain } from './change-blocks';
 import { blocks, type BlockRow } from './model';
-import { holds, networkOf, ValueIndex } from './values';
+import { ValueIndex } from './value-index';
+import { networkOf } from './values';
 
 export type Outcome =
   | { result: 'added' | 'madePermanent' | 'duplicate'; block: BlockRow }
@@ -57,9 +58,9 @@ export async function addManualBlocks(
     const standing = equal?.syncState === 'removing' ? undefined : equal;
     if (standing && (standing.source === 'manual' || !adoptAuto)) return { result: 'duplicate', block: standing };
     if (manual.length + written.length >= MAX_MANUAL_BLOCKS) return { result: 'too_many_blocks' };
-    const range = ranges.overlapping(value).find((candidate) => holds(candidate, value));
+    const range = ranges.holding(value);
     if (range) return { result: 'duplicate', block: range };
-    const [entry] = allowed.overlapping(value);
+    const entry = allowed.overlapping(value);
     if (entry) return { result: 'allowlisted', entry };
     if (value.kind === 'ip' && isOwnProxy(parts, value.value)) return { result: 'private_address' };
 

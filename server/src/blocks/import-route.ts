@@ -1,21 +1,20 @@
 import { parseBlockValue, type BlockValue, type ImportResult } from '@clickweir/contract';
-import { sortBy } from 'lodash-es';
+import { sortBy, truncate } from 'lodash-es';
 import { handle } from '../http/handler';
 import { addManualBlocks } from './add-manual';
 import { changeBlocks } from './change-blocks';
-import { readBlockList, type ListedText } from './read-block-list';
+import { isAddress, readBlockList, type ListedText } from './read-block-list';
 
 export const importHandler = handle('importBlocks', async (parts, { domain, query, body }) => {
   const result: ImportResult = { added: 0, madePermanent: 0, values: [], skipped: [] };
   const skip = ({ line, text }: ListedText, code: ImportResult['skipped'][number]['code']): void => {
-    result.skipped.push({ line, code, text: text.slice(0, 60) });
+    result.skipped.push({ line, code, text: truncate(text, { length: 60, omission: '…' }) });
   };
 
   const valid: (ListedText & { parsed: BlockValue })[] = [];
   for (const entry of readBlockList(body, query.column)) {
     // Our own export lists device fingerprints among the addresses.
-    const device = parseBlockValue('device', entry.text);
-    const parsed = 'fault' in device ? parseBlockValue('ip', entry.text) : device;
+    const parsed = parseBlockValue(isAddress(entry.text) ? 'ip' : 'device', entry.text);
     if ('fault' in parsed) skip(entry, parsed.fault === 'invalid_device' ? 'invalid_ip' : parsed.fault);
     else valid.push({ ...entry, parsed });
   }

@@ -1,5 +1,5 @@
-import { parseBlockValue } from '@clickweir/contract';
-import { maxBy } from 'lodash-es';
+import { isIP } from 'node:net';
+import { maxBy, sumBy } from 'lodash-es';
 import Papa from 'papaparse';
 import { ApiError, invalidField } from '../http/problem';
 
@@ -11,34 +11,65 @@ export interface ListedText {
 interface Row {
   line: number;
   cells: string[];
-  /** The indexes of the cells that hold an address or a range. */
-  addressCells: number[];
 }
 
 const SEPARATORS = [',', ';', '\t', '|', ' '];
-const BEGINS_LIKE_ADDRESS = /^(\d+\.[\d*]+\.[\d*]+\.|[\da-f]*:[\da-f]*:)/i;
+// A mistyped address or a device fingerprint, which no title or header looks like.
+const LOOKS_LIKE_ENTRY = /^(\d+\.[\d*]+\.[\d*]+\.|[\da-f]*:[\da-f]*:|[\da-f]{16}$)/i;
 const MAX_COLUMNS_NAMED = 10;
+// More than a megabyte of addresses can fill.
+const MAX_ROWS = 150_000;
+const LONGEST_QUOTED_LINE = 100_000;
 
 /** True also for a value that cannot be blocked, such as a private address. */
-function isAddress(text: string): boolean {
-  if (!BEGINS_LIKE_ADDRESS.test(text)) return false;
-  const parsed = parseBlockValue('ip', text);
-  return !('fault' in parsed && parsed.fault.startsWith('invalid'));
+export function isAddress(text: string): boolean {
+  if (text.length > 100 || !LOOKS_LIKE_ENTRY.test(text)) return false;
+  return isIP(text.replace(/\s*\/\s*\d+$/, '').replaceAll('*', '0')) > 0;
 }
 
-function parseRows(file: string, delimiter: string, ignoreQuotes?: true): Row[] {
-  const { data, errors } = Papa.parse<string[]>(file, { delimiter, newline: '\n', fastMode: ignoreQuotes });
-  // One stray quote would otherwise swallow every line after it.
-  if (errors.length > 0) return parseRows(file, delimiter, true);
+function bare(cell: string): string {
+  const text = cell.trim();
+  return text.startsWith('"') && text.endsWith('"') ? text.slice(1, -1).trim() : text;
+}
+
+/** The one that shows an address on the most lines. */
+function separatorOf(file: string, lines: string[]): string {
+  const present = SEPARATORS.filter((separator) => separator === ',' || file.includes(separator));
+  const likely = lines.filter((line) => /\d\.[\d*]|:.*:/.test(line));
+  const shows = (line: string, separator: string): boolean =>
+    line.split(separator).some((cell) => isAddress(bare(cell)));
+  return maxBy(present, (separator) => sumBy(likely, (line) => Number(shows(line, separator)))) ?? ',';
+}
+
+function parseRows(lines: string[], delimiter: string, ignoreQuotes: boolean): Row[] {
   const rows: Row[] = [];
   let line = 1;
-  for (const raw of data) {
-    const cells = raw.map((cell) => cell.trim()).filter((cell) => cell || delimiter !== ' ');
-    const addressCells = [...cells.keys()].filter((index) => isAddress(cells[index] ?? ''));
-    if (cells.some(Boolean)) rows.push({ line, cells, addressCells });
-    line += raw.join('').split('\n').length;
+  let hasStrayQuote = false;
+  // After each quoted cell, Papa Parse searches for the next separator and the next line end, so both must be near.
+  Papa.parse<string[]>(lines.join(`${delimiter}\n`), {
+    delimiter,
+    newline: '\n',
+    fastMode: ignoreQuotes || lines.some(({ length }) => length > LONGEST_QUOTED_LINE),
+    step({ data, errors }, parser) {
+      hasStrayQuote ||= errors.length > 0;
+      if (hasStrayQuote) return parser.abort();
+      const cells = data.map(bare).filter((cell) => cell || delimiter !== ' ');
+      if (cells.some(Boolean) && rows.push({ line, cells }) > MAX_ROWS) {
+        throw new ApiError('too_large', { detail: `The file has more than ${MAX_ROWS} rows that are not empty.` });
+      }
+      line += data.join('').split('\n').length;
+    },
+  });
+  // One stray quote would otherwise swallow every line after it.
+  return hasStrayQuote ? parseRows(lines, delimiter, true) : rows;
+}
+
+function addressColumns(rows: Row[]): number[] {
+  const columns = new Set<number>();
+  for (const { cells } of rows) {
+    for (const [index, cell] of cells.entries()) if (!columns.has(index) && isAddress(cell)) columns.add(index);
   }
-  return rows;
+  return [...columns].sort((a, b) => a - b);
 }
 
 function refuseAmbiguous(indexes: number[], header?: Row): never {
@@ -51,18 +82,19 @@ function refuseAmbiguous(indexes: number[], header?: Row): never {
 }
 
 /**
- * The entries of a pasted list or an exported table. The separator is the one that shows the most addresses, and the
- * column is the one that holds them, so neither a title nor the header's language matters.
+ * The entries of a pasted list or an exported table. The separator and the column are found by the addresses, so
+ * neither a title nor the header's language matters.
  */
 export function readBlockList(file: string, chosenColumn?: number): ListedText[] {
-  const lines = file.replace(/\r\n?/g, '\n').replace(/^#( .*)?$/gm, '');
-  const readings = SEPARATORS.filter((separator) => separator === ',' || lines.includes(separator));
-  const tables = readings.map((separator) => parseRows(lines, separator));
-  const rows = maxBy(tables, (table) => table.filter(({ addressCells }) => addressCells.length > 0).length) ?? [];
+  const lines = file
+    .replace(/\r\n?/g, '\n')
+    .replace(/^#( .*)?$/gm, '')
+    .split('\n');
+  const rows = parseRows(lines, separatorOf(file, lines), false);
 
-  const firstData = rows.findIndex(({ addressCells }) => addressCells.length > 0);
+  const firstData = rows.findIndex(({ cells }) => cells.some(isAddress));
   if (firstData < 0) throw new ApiError('no_addresses', { detail: 'The file holds no IP address or range.' });
-  const columns = [...new Set(rows.flatMap(({ addressCells }) => addressCells))].sort((a, b) => a - b);
+  const columns = addressColumns(rows);
   if (chosenColumn && !columns.includes(chosenColumn - 1)) throw invalidField('column');
   if (!chosenColumn && columns.length > 1) {
     if (rows.length > 1) refuseAmbiguous(columns, rows[firstData - 1]);
@@ -72,5 +104,5 @@ export function readBlockList(file: string, chosenColumn?: number): ListedText[]
   const column = chosenColumn ? chosenColumn - 1 : (columns[0] ?? 0);
   return rows
     .map(({ line, cells }) => ({ line, text: cells[column] ?? '' }))
-    .filter(({ text }, index) => index >= firstData || BEGINS_LIKE_ADDRESS.test(text));
+    .filter(({ text }, index) => index >= firstData || LOOKS_LIKE_ENTRY.test(text));
 }

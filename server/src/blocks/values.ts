@@ -17,30 +17,6 @@ export function holds(outer: BlockValue, inner: BlockValue): boolean {
   return networkHolds(outer.value, inner.value);
 }
 
-/** Finds the values that overlap another without comparing it to them all: no range reaches past its /24 or /64. */
-export class ValueIndex<Item extends BlockValue> {
-  private readonly groups = new Map<string, Item[]>();
-
-  constructor(items: Item[]) {
-    for (const item of items) this.add(item);
-  }
-
-  add(item: Item): void {
-    this.groupOf(item).push(item);
-  }
-
-  overlapping(value: BlockValue): Item[] {
-    return this.groupOf(value).filter((item) => holds(item, value) || holds(value, item));
-  }
-
-  private groupOf({ kind, value }: BlockValue): Item[] {
-    const key = kind === 'device' ? value : rangeAround(value.replace(/\/.*/, ''), value.includes(':') ? 64 : 24);
-    const group = this.groups.get(key) ?? [];
-    this.groups.set(key, group);
-    return group;
-  }
-}
-
 /** The fewest values that cover `range` but for `hole`, which lies inside it. */
 export function rangeWithout(range: string, hole: string): BlockValue[] {
   const [holeAddress = '', holeLength] = hole.split('/');

@@ -177,6 +177,15 @@ describe('an import', () => {
     expect(await standing()).toEqual(['198.51.100.0/24', '203.0.113.9']);
   });
 
+  it('skips only the line that holds a NUL or a long text, and gives a resend the same answer', async () => {
+    const query = { domainId: (await newDomain()).domain.id };
+    const body = `192.0.2.1,a\0b\n192.0.\0.2\na${'😀'.repeat(70)}`;
+    const send = () => user.call('importBlocks', { query, body, headers: { 'Idempotency-Key': 'once' } });
+    const first = await send();
+    expect(first).toMatchObject({ values: ['192.0.2.1'], skipped: [{ line: 2 }, { text: `a${'😀'.repeat(58)}…` }] });
+    expect(await send()).toEqual(first);
+  });
+
   it('stops adding at 5,000 manual blocks', async () => {
     const { domain } = await newDomain();
     const body = Array.from({ length: 5001 }, (_, index) => `2001:db8::${(index + 1).toString(16)}`).join('\n');

@@ -13,6 +13,12 @@ it.each([
   ['times beside the addresses', 'Hora\tIP\n12:30:45\t192.0.2.1', ['2:192.0.2.1']],
   ['a note over two lines', 'note,ip\n"a,\nb",192.0.2.1\nc,192.0.2.2', ['2:192.0.2.1', '4:192.0.2.2']],
   ['a stray quote', 'ip,note\n192.0.2.1,"oops\n192.0.2.2,fine', ['2:192.0.2.1', '3:192.0.2.2']],
+  ['a stray quote among quoted cells', '"192.0.2.1","a"b\n"192.0.2.2","c"', ['1:192.0.2.1', '2:192.0.2.2']],
+  [
+    'a fingerprint above the first address',
+    'Value\n0123456789abcdef\n192.0.2.*',
+    ['2:0123456789abcdef', '3:192.0.2.*'],
+  ],
   ["Excel's separator line", 'sep=;\nIP;Custo\n192.0.2.1;1,50', ['3:192.0.2.1']],
 ])('reads %s', (_name, file, entries) => {
   expect(read(file)).toEqual(entries);
@@ -27,6 +33,15 @@ it('names two columns that both hold addresses, and then reads the chosen one', 
 it('says when a file holds no address', () => {
   expect(() => read('keyword,clicks\nshoes,4')).toThrow('holds no IP address');
   expect(() => read('')).toThrow('holds no IP address');
+});
+
+it('reads a very long line of quoted addresses', () => {
+  expect(read('"192.0.2.1",'.repeat(10_000))).toEqual(Array(10_000).fill('1:192.0.2.1'));
+});
+
+it('refuses more rows than a megabyte of addresses can fill, and does not count empty ones', () => {
+  expect(() => read(`192.0.2.1${'\na'.repeat(150_000)}`)).toThrow('more than 150000 rows');
+  expect(read(`${',\n'.repeat(150_000)}192.0.2.1`)).toEqual(['150001:192.0.2.1']);
 });
 
 it('finds the same addresses however a spreadsheet saved the table', () => {

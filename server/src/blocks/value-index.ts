@@ -1,0 +1,48 @@
+import type { BlockValue } from '@clickweir/contract';
+import ipaddr from 'ipaddr.js';
+import { sortedIndexBy } from 'lodash-es';
+
+/** The bits that all of a value's addresses share. One value holds another when its bits begin the other's. */
+function bitsOf({ kind, value }: BlockValue): string {
+  if (kind === 'device') return `device ${value}`;
+  const [text = '', length = Infinity] = value.split('/');
+  const address = ipaddr.parse(text);
+  const bits = address.toByteArray().map((byte) => byte.toString(2).padStart(8, '0'));
+  return `${address.kind()} ${bits.join('').slice(0, Number(length))}`;
+}
+
+/** Finds what overlaps a value by binary search. It keeps only the items that no other one holds, so none overlap. */
+export class ValueIndex<Item extends BlockValue> {
+  private readonly sorted: { bits: string; item: Item }[] = [];
+
+  constructor(items: Item[]) {
+    for (const item of items) this.add(item);
+  }
+
+  add(item: Item): void {
+    const { bits, place, around } = this.locate(item);
+    if (around) return;
+    let end = place;
+    while (this.sorted[end]?.bits.startsWith(bits)) end += 1;
+    this.sorted.splice(place, end - place, { bits, item });
+  }
+
+  /** The item that equals the value or holds it. */
+  holding(value: BlockValue): Item | undefined {
+    return this.locate(value).around;
+  }
+
+  /** The item that holds the value, or else one that lies inside it. */
+  overlapping(value: BlockValue): Item | undefined {
+    const { bits, place, around } = this.locate(value);
+    const next = this.sorted[place];
+    return around ?? (next?.bits.startsWith(bits) ? next.item : undefined);
+  }
+
+  private locate(value: BlockValue): { bits: string; place: number; around?: Item } {
+    const bits = bitsOf(value);
+    const place = sortedIndexBy<{ bits: string }>(this.sorted, { bits }, (entry) => entry.bits);
+    const around = [this.sorted[place - 1], this.sorted[place]].find((entry) => entry && bits.startsWith(entry.bits));
+    return { bits, place, around: around?.item };
+  }
+}
