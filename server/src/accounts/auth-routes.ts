@@ -1,3 +1,5 @@
+import type { SignIn } from '@clickweir/contract';
+import { Transaction } from 'sequelize';
 import { handle } from '../http/handler';
 import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
@@ -19,6 +21,19 @@ async function ownerOf({ db, clock }: Parts, { purpose, email, locale, passwordH
   return user;
 }
 
+async function signInByPassword(parts: Parts, email: string, password: string): Promise<SignIn> {
+  const { db } = parts;
+  const user = await findUserByEmail(db, email);
+  if (!(await isPassword(user?.passwordHash, password)) || !user) throw new ApiError('invalid_credentials');
+  // Under the lock, a change of password either has been made, or waits and then ends this token too.
+  return db.transaction(async (transaction) => {
+    const where = { id: user.id, passwordHash: user.passwordHash };
+    const unchanged = await users(db).findOne({ where, lock: Transaction.LOCK.SHARE, transaction });
+    if (!unchanged) throw new ApiError('invalid_credentials');
+    return startSignIn(parts, user, transaction);
+  });
+}
+
 export const authHandlers = [
   handle('getSignInOptions', ({ settings }) => ({ signUpOpen: settings.SIGN_UP === 'open' })),
 
@@ -29,11 +44,7 @@ export const authHandlers = [
   }),
 
   handle('login', (parts, { body: { email, password }, request }) =>
-    limitGuesses(parts, request, email, async () => {
-      const user = await findUserByEmail(parts.db, email);
-      if (!(await isPassword(user?.passwordHash, password)) || !user) throw new ApiError('invalid_credentials');
-      return startSignIn(parts, user);
-    }),
+    limitGuesses(parts, request, email, () => signInByPassword(parts, email, password)),
   ),
 
   handle('requestLink', async (parts, { body: { email }, request }) => {

@@ -50,7 +50,11 @@ export async function requestChallenge(parts: Parts, request: ChallengeRequest):
   const { db, clock } = parts;
   const email = canonicalEmail(request.email);
   const where = { email, purpose: request.purpose, expiresAt: { [Op.gt]: clock.now() } };
-  if ((await challenges(db).count({ where })) >= MAX_LIVE_CHALLENGES) return;
+  if ((await challenges(db).count({ where })) >= MAX_LIVE_CHALLENGES) {
+    // The owner is left with links that a stranger may have asked for, so those must not set a password.
+    await challenges(db).update({ passwordHash: null }, { where });
+    return;
+  }
   await db.transaction(async (transaction) => {
     const expiresAt = shift(clock.now(), CHALLENGE_LIFETIME);
     const { id } = await challenges(db).create({ ...request, email, expiresAt }, { transaction });

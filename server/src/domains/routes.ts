@@ -1,5 +1,6 @@
 import { canonicalTimeZone, MAX_DOMAINS, type RouteBody } from '@clickweir/contract';
-import { UniqueConstraintError } from 'sequelize';
+import { Transaction, UniqueConstraintError } from 'sequelize';
+import { users } from '../accounts/model';
 import { findLeftBehind } from '../connections/release';
 import { handle } from '../http/handler';
 import { pageByCreation } from '../http/paging';
@@ -37,15 +38,21 @@ export const domainHandlers = [
     return { ...page, items: page.items.map((row) => presentDomain(settings, row)) };
   }),
 
-  handle('createDomain', async ({ db, clock, settings }, { user, body }) => {
+  handle('createDomain', ({ db, clock, settings }, { user: { id: userId }, body }) => {
     const { timeZone = 'UTC', ...names } = cleaned(body);
-    if ((await domains(db).count({ where: { userId: user.id, deletingSince: null } })) >= MAX_DOMAINS) {
-      throw new ApiError('too_many_domains', { detail: `An account holds at most ${MAX_DOMAINS} domains.` });
-    }
-    const domain = await domains(db)
-      .create({ ...names, userId: user.id, timeZone, reportTimeZone: timeZone, createdAt: clock.now() })
-      .catch(refuseDuplicate);
-    return presentDomain(settings, domain.get());
+    return db.transaction(async (transaction) => {
+      // Without the lock, a domain added while the account closes would keep it from ever being removed.
+      const lock = Transaction.LOCK.NO_KEY_UPDATE;
+      const owner = await users(db).findOne({ where: { id: userId, deletingSince: null }, lock, transaction });
+      if (!owner) throw new ApiError('unauthorized');
+      if ((await domains(db).count({ where: { userId, deletingSince: null }, transaction })) >= MAX_DOMAINS) {
+        throw new ApiError('too_many_domains', { detail: `An account holds at most ${MAX_DOMAINS} domains.` });
+      }
+      const domain = await domains(db)
+        .create({ ...names, userId, timeZone, reportTimeZone: timeZone, createdAt: clock.now() }, { transaction })
+        .catch(refuseDuplicate);
+      return presentDomain(settings, domain.get());
+    });
   }),
 
   handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),

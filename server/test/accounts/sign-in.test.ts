@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { apiClient } from '../../../dev/support/api-client';
 import { TEST_PASSWORD } from '../../../dev/support/installation';
 import { DAY, MINUTE } from '../../src/clock';
+import { execute, select } from '../../src/db/sql';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();
@@ -46,6 +47,15 @@ describe('sign-up', () => {
     expect(mail.subject).toBe('You already have a Clickweir account');
     await call('redeemLink', { token: mail.token });
     expect((await refusal('login', { email, password })).status).toBe(401);
+  });
+
+  it("takes no stranger's password when their mails have crowded out the owner's", async () => {
+    const { email, call, refusal } = caller();
+    const planted = { email, password: "a stranger's password" };
+    for (let tries = 0; tries < 5; tries += 1) await caller().call('signUp', planted);
+    await call('signUp', { email, password });
+    expect((await call('redeemLink', { token: (await readMail(email)).token })).user.email).toBe(email);
+    expect((await refusal('login', planted)).status).toBe(401);
   });
 
   it('names each bad field', async () => {
@@ -136,6 +146,33 @@ describe('tokens', () => {
     }
     stack.clock.advance(30 * DAY);
     expect((await user.refusal('getMe')).status).toBe(401);
+  });
+});
+
+describe('a request that is under way', () => {
+  /** Commits the change to the user only once the request is waiting for it. */
+  async function overtake({ id }, change, send) {
+    const { db } = stack.parts;
+    const waiting = `select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+    const { answer } = await db.transaction(async (transaction) => {
+      await execute(db, `update users set ${change} where id = $id`, { id }, transaction);
+      const answer = send();
+      await expect.poll(() => select(db, waiting)).toHaveLength(1);
+      return { answer };
+    });
+    return (await answer).status;
+  }
+
+  it('gets no token for a password that has just been changed', async () => {
+    const { user } = await stack.addUser();
+    const send = () => caller().refusal('login', { email: user.email, password: TEST_PASSWORD });
+    expect(await overtake(user, `password_hash = 'another'`, send)).toBe(401);
+  });
+
+  it('adds no domain to an account that has just been closed', async () => {
+    const { user, refusal } = await stack.addUser();
+    const send = () => refusal('createDomain', { body: { hostname: 'shop.example', displayName: 'Shop' } });
+    expect(await overtake(user, 'deleting_since = created_at', send)).toBe(401);
   });
 });
 
