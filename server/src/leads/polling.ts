@@ -4,7 +4,7 @@ import { DAY, HOUR, shift } from '../clock';
 import type { Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import { change } from '../platforms/meta/graph/calls';
-import { DEAD_TOKEN, isFailure, REFUSALS } from '../platforms/meta/graph/errors';
+import { DEAD_TOKEN, isFailure, isPutOff, REFUSALS } from '../platforms/meta/graph/errors';
 import { leadsSince } from '../platforms/meta/graph/lead-ads';
 import { pages, type PageRow } from '../platforms/meta/model';
 import { forms, refreshForms, type FormRow } from './forms';
@@ -34,6 +34,8 @@ async function readForm(parts: Parts, link: PageLink, form: FormRow): Promise<vo
   const now = parts.clock.now();
   const oldest = shift(now, -Math.min(DAYS_META_KEEPS_LEADS, parts.settings.RETENTION_DAYS) * DAY);
   const unread = readUntil && shift(readUntil, -OVERLAP);
+  // A Page's import stays unfinished for as long as one of its forms cannot be read.
+  const isImported = link.page.imported || readUntil !== null;
 
   for await (const found of leadsSince(link.graph, id, unread && unread > oldest ? unread : oldest)) {
     const stored = await findStoredIds(
@@ -42,7 +44,7 @@ async function readForm(parts: Parts, link: PageLink, form: FormRow): Promise<vo
       found.map((lead) => lead.id),
     );
     for (const lead of sortBy(found, 'created_time', 'id')) {
-      const isNews = link.page.imported && new Date(lead.created_time ?? now) > shift(now, -NEWS_FOR);
+      const isNews = isImported && new Date(lead.created_time ?? now) > shift(now, -NEWS_FOR);
       if (!stored.has(lead.id)) await takeLead(parts, link, { lead, form, by: 'polling', isNews });
     }
   }
@@ -57,7 +59,7 @@ async function readForms(parts: Parts, link: PageLink): Promise<void> {
   for (const form of await refreshForms(parts, link)) {
     if (!form.active && form.readUntil && wasClosed.has(form.id)) continue;
     await readForm(parts, link, form).catch((error: unknown) => {
-      if (!isFailure(error, ...REFUSALS)) throw error;
+      if (!isFailure(error, ...REFUSALS) && !isPutOff(error)) throw error;
       if (error.kind !== 'gone') refusal = error;
     });
   }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { map, range } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
-import { makeForm, newId } from '../../../dev/stand-ins/meta';
+import { makeForm, makePage, newId } from '../../../dev/stand-ins/meta';
 import { postSigned, updateOf } from '../../../dev/stand-ins/meta/webhook';
 import { DAY, MINUTE, SECOND, shift } from '../../src/clock';
 import { select } from '../../src/db/sql';
@@ -97,6 +97,22 @@ describe('polling', () => {
     for (const target of [form, newer]) meta.addLead(target, ANA);
     await after(5 * MINUTE, 'scheduleLeadPolling');
     expect([(await shop.leads()).length, shop.pushes().length]).toEqual([12, 2]);
+  });
+
+  test('a form that cannot be read keeps no other form’s leads from being pushed', async () => {
+    const shop = await connect();
+    const [broken, form] = [makeForm({ id: '1001' }), makeForm({ id: '1002' })];
+    const page = makePage({ forms: [broken, form] });
+    shop.person.pages.push(page);
+    meta.faults = [{ on: `${broken.id}/leads`, answer: { code: 200 } }];
+    await shop.user.call('chooseMetaPages', { body: { ...shop.query, pageIds: [page.id] } });
+    await after(0);
+
+    meta.faults[0].answer = { code: 1 };
+    meta.addLead(form, ANA);
+    await expect(after(5 * MINUTE, 'scheduleLeadPolling')).rejects.toThrow('error 1/0');
+    await after(0);
+    expect(shop.pushes()).toHaveLength(1);
   });
 
   test('a Page that shuts the app out says so, and catches up when it is let in', async () => {

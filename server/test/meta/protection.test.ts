@@ -75,6 +75,16 @@ describe('ad sets', () => {
     expect((await retry(shop)).adSets).toMatchObject({ refused: 0, removed: 1, protected: 2 });
   });
 
+  test('one on which Meta keeps failing holds up no other', async () => {
+    const shop = await connect({ account: makeAccount({ adSets: [makeAdSet(), makeAdSet()] }) });
+    meta.faults.push({ on: `POST ${shop.account.adSets[0].id}`, answer: { code: 1 } });
+    await expect(setProtection(shop, { enabled: true })).rejects.toThrow('error 1/0');
+    expect(exclusionsOf(shop.account)).toEqual([0, 1]);
+    meta.faults = [];
+    await after(15 * MINUTE, 'scheduleMetaSync');
+    expect((await shop.status()).protection).toMatchObject({ state: 'on', adSets: { protected: 2 } });
+  });
+
   test('only the campaigns chosen for the domain are touched', async () => {
     const adSets = [makeAdSet(), makeAdSet()];
     const campaigns = adSets.map(({ campaignId }) => ({ id: campaignId, name: 'Sale', status: 'ACTIVE' }));

@@ -5,7 +5,7 @@ import { select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import type { AccountLink } from './account-job';
 import { excludes, listAdSets, setExclusion, type AdSet } from './graph/audiences';
-import { isFailure } from './graph/errors';
+import { isFailure, isPutOff, type GraphError } from './graph/errors';
 import { adSets, setups, type AdSetRow } from './model';
 
 const NO_LONGER_EDITABLE = ['ARCHIVED', 'DELETED'];
@@ -64,18 +64,24 @@ export async function reconcileAdSets(parts: Parts, link: AccountLink, audienceI
     await table.bulkCreate(rows, { transaction });
   });
 
+  let putOff: GraphError | undefined;
   for (const { id, state } of rows) {
     if (!isCurrent) break;
     if (state !== 'pending' && state !== 'removing') continue;
     const refusal = await setExclusion(link.graph, id, audienceId, state === 'pending').catch((error: unknown) => {
-      if (isFailure(error, 'refused', 'denied', 'gone')) return error;
+      if (isFailure(error, 'refused', 'denied', 'gone') || isPutOff(error)) return error;
       throw error;
     });
+    if (refusal?.kind === 'temporary') {
+      putOff = refusal;
+      continue;
+    }
     isCurrent = await unlessSwitched(parts, link, (transaction) => {
       const row = { where: { connectionId, id }, transaction };
       if (refusal) return table.update({ state: 'refused', message: refusal.words }, row);
       return state === 'pending' ? table.update({ state: 'protected' }, row) : table.destroy(row);
     });
   }
+  if (putOff) throw putOff;
   return isCurrent;
 }

@@ -33,6 +33,11 @@ export function isFailure(error: unknown, ...kinds: FailureKind[]): error is Gra
   return error instanceof GraphError && kinds.includes(error.kind);
 }
 
+/** Meta is up and says to try later. It can go on saying so of one object, which must not hold up the others. */
+export function isPutOff(error: unknown): error is GraphError {
+  return isFailure(error, 'temporary') && error.words !== '';
+}
+
 /** Asking again will get the same answer until a person changes something. */
 export const REFUSALS: FailureKind[] = ['denied', 'terms', 'gone', 'refused'];
 export const DEAD_TOKEN: FailureKind[] = ['expired', 'revoked'];
