@@ -35,7 +35,7 @@ export interface PushClient {
   receipts(ticketIds: string[]): Promise<Record<string, PushOutcome>>;
 }
 
-export function createPushClient({ PUSH_URL, PUSH_ACCESS_TOKEN }: Settings): PushClient {
+export function createPushClient({ PUSH_URL, PUSH_ACCESS_TOKEN }: Settings, timeout = 10 * SECOND): PushClient {
   // The setting may be the service's origin, or any longer part of the send address.
   const base = PUSH_URL.replace(/\/(--(\/.*)?)?$/, '');
 
@@ -47,7 +47,7 @@ export function createPushClient({ PUSH_URL, PUSH_ACCESS_TOKEN }: Settings): Pus
         ...(PUSH_ACCESS_TOKEN && { Authorization: `Bearer ${PUSH_ACCESS_TOKEN}` }),
       },
       body: JSON.stringify(body),
-      signal: AbortSignal.timeout(10 * SECOND),
+      signal: AbortSignal.timeout(timeout),
     });
     const answer: unknown = await response.json().catch(() => null);
     if (!response.ok || !matches(schema, answer))

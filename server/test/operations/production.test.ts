@@ -124,3 +124,21 @@ it('holds sign-in limits across processes', async () => {
   for (let tries = 0; tries < 10; tries += 1) await stack.anonymous.refusal('login', guess);
   expect((await apiClient(other.url).refusal('login', guess)).status).toBe(429);
 });
+
+it('holds the limits of size and nesting under a memory cap', async () => {
+  const NODE_OPTIONS = '--max-old-space-size=256';
+  const capped = await startServerProcess({ ...stack.environment, ROLES: 'api', NODE_OPTIONS });
+  onTestFinished(() => void capped.stop());
+  const user = await stack.addUser();
+  const query = { domainId: (await user.addDomain()).id };
+  const { call, refusal } = apiClient(capped.url, user.token);
+
+  const refusals = await Promise.all([
+    refusal('importBlocks', { query, body: `192.0.2.1,;|\t ${'\na'.repeat(500_000)}` }),
+    refusal('importBlocks', { query, body: 'a'.repeat(20_000_000) }),
+    refusal('createDomain', { body: `{"hostname":${'['.repeat(30_000)}${']'.repeat(30_000)}}` }),
+  ]);
+  expect(refusals.map(({ status }) => status)).toEqual([413, 413, 422]);
+  const longest = await call('importBlocks', { query, body: `192.0.2.1${'\n1.2.3'.repeat(149_999)}` });
+  expect([longest.added, longest.skipped.length]).toEqual([1, 149_999]);
+});
