@@ -2,7 +2,7 @@ import { dayOf, NO_KEYWORD, NO_VALUE, OTHER_VALUES, RANGES, spanOfRange, type Ra
 import { Command } from 'commander';
 import fc from 'fast-check';
 import { groupBy, mapValues, range, sumBy } from 'lodash-es';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { DAY, HOUR, MINUTE, shift } from '../../src/clock';
 import { execute, select } from '../../src/db/sql';
 import { totalsCommands } from '../../src/totals/commands';
@@ -207,7 +207,9 @@ describe('the totals', () => {
     await expect(admin.parseAsync(['totals:rebuild', 'nowhere.example'], { from: 'user' })).rejects.toThrow(
       'No domain',
     );
+    const print = vi.spyOn(console, 'log').mockImplementationOnce(() => undefined);
     await admin.parseAsync(['totals:rebuild', domainId], { from: 'user' });
+    expect(print).toHaveBeenCalledExactlyOnceWith(expect.stringContaining('Rebuilt the totals of shop'));
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
     expect(await listed(domainId, 'keyword', '30d')).toEqual({ shoes: [1, 1, 0] });
   });
