@@ -20,8 +20,8 @@ const gatherBytes = promisify(express.raw({ limit: MAX_IMPORT_BYTES, type: () =>
 async function readBody({ consumes }: RouteDefinition, request: Request, response: Response): Promise<unknown> {
   await (consumes ? gatherBytes : parseJson)(request, response);
   if (!consumes) return request.body ?? {};
-  // The web's standard decoding: UTF-8, unless a byte-order mark says otherwise. A NUL spoils only its own cell.
-  return legacyHookDecode(request.body ?? new Uint8Array()).replaceAll('\0', '\uFFFD');
+  // The web's standard decoding: UTF-8, unless a byte-order mark says otherwise. NULs are padding.
+  return legacyHookDecode(request.body ?? new Uint8Array()).replaceAll('\0', '');
 }
 
 function inputReader(route: RouteDefinition): (request: Request, response: Response) => Promise<NamedIds> {

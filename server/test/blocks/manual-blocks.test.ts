@@ -177,12 +177,12 @@ describe('an import', () => {
     expect(await standing()).toEqual(['198.51.100.0/24', '203.0.113.9']);
   });
 
-  it('skips only the line that holds a NUL or a long text, and gives a resend the same answer', async () => {
+  it('reads past NULs, cuts a long text between characters, and gives a resend the same answer', async () => {
     const query = { domainId: (await newDomain()).domain.id };
-    const body = `192.0.2.1,a\0b\n192.0.\0.2\na${'😀'.repeat(70)}`;
+    const body = `192.0.2.1,a\0b\n192.0.2.2\0\na${'😀'.repeat(70)}`;
     const send = () => user.call('importBlocks', { query, body, headers: { 'Idempotency-Key': 'once' } });
     const first = await send();
-    expect(first).toMatchObject({ values: ['192.0.2.1'], skipped: [{ line: 2 }, { text: `a${'😀'.repeat(58)}…` }] });
+    expect(first).toMatchObject({ values: ['192.0.2.1', '192.0.2.2'], skipped: [{ text: `a${'😀'.repeat(58)}…` }] });
     expect(await send()).toEqual(first);
   });
 
