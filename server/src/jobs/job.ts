@@ -3,7 +3,7 @@ import { select } from '../db/sql';
 import type { Parts } from '../parts';
 
 /** Each lane has workers of its own, so that slow reports or a hanging mail server never hold up a block. */
-export const LANES = ['blocks', 'prompt', 'mail', 'bulk'] as const;
+export const LANES = ['blocks', 'prompt', 'push', 'mail', 'bulk'] as const;
 export type Lane = (typeof LANES)[number];
 
 /** A job may run twice, as after a crash. Its payload holds ids, and never personal data or secrets. */

@@ -37,7 +37,7 @@ async function heed({ db, log }: Parts, pushToken: string, { status, details }: 
 
 export const sendPush: Job<{ notificationId: string }> = {
   name: 'sendPush',
-  lane: 'prompt',
+  lane: 'push',
   maxAttempts: 8,
   async run(parts, { notificationId }) {
     const { db, clock } = parts;
