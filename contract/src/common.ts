@@ -8,6 +8,7 @@ import {
   type TString,
   type TUnion,
 } from 'typebox';
+import { RANGES } from './rules/days';
 
 export function Nullable<Schema extends TSchema>(schema: Schema): TUnion<[Schema, TNull]> {
   return Type.Union([schema, Type.Null()]);
@@ -53,7 +54,6 @@ export type Flag = (typeof FLAGS)[number];
 export const Flags = Type.Record(Type.Enum(FLAGS), Nullable(Type.Boolean()));
 export type Flags = Record<Flag, boolean | null>;
 
-export const RANGES = ['today', 'yesterday', '7d', '14d', '30d', 'month'] as const;
 export const RangeName = Type.Enum(RANGES);
 export type RangeName = Static<typeof RangeName>;
 

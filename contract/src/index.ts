@@ -18,5 +18,6 @@ export * from './reasons';
 export * from './route';
 export * from './routes';
 export * from './rules/block-values';
+export * from './rules/days';
 export * from './rules/ranges';
 export * from './rules/rates';

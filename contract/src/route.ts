@@ -33,3 +33,11 @@ export function route<const Definition extends RouteDefinition>(definition: Defi
 export function successStatus({ status, response, produces }: RouteDefinition): number {
   return status ?? (response || produces ? 200 : 204);
 }
+
+export function fillPath(pattern: string, input: { params?: object; query?: object }): string {
+  const params = new Map(Object.entries(input.params ?? {}));
+  const path = pattern.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(String(params.get(key))));
+  const pairs = Object.entries(input.query ?? {}).filter(([, value]) => value !== undefined);
+  const query = new URLSearchParams(pairs.map(([key, value]) => [key, String(value)])).toString();
+  return query ? `${path}?${query}` : path;
+}

@@ -11,6 +11,7 @@ import { notificationRoutes } from './api/notifications';
 import { reportRoutes } from './api/reports';
 import { scoringRoutes } from './api/scoring';
 import { visitorRoutes } from './api/visitors';
+import { fillPath } from './route';
 
 /** The whole API, by operation name. */
 export const routes = {
@@ -45,9 +46,5 @@ export type RouteInput<Name extends RouteName> = {
 
 /** The route's address below `/api`, with its parameters and query filled in. */
 export function pathOf(name: RouteName, input: { params?: object; query?: object } = {}): string {
-  const params = new Map(Object.entries(input.params ?? {}));
-  const path = routes[name].path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(String(params.get(key))));
-  const pairs = Object.entries(input.query ?? {}).filter(([, value]) => value !== undefined);
-  const query = new URLSearchParams(pairs.map(([key, value]) => [key, String(value)])).toString();
-  return query ? `${path}?${query}` : path;
+  return fillPath(routes[name].path, input);
 }

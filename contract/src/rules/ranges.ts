@@ -1,11 +1,6 @@
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import type { RangeName } from '../common';
-
-/** Calendar days as `YYYY-MM-DD`, both ends included. */
-export interface DaySpan {
-  from: string;
-  to: string;
-}
+import { countDays, type DaySpan } from './days';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 const DAYS_IN_RANGE = { today: 1, '7d': 7, '14d': 14, '30d': 30 } as const;
@@ -26,10 +21,6 @@ export function startOfDay(day: string, timeZone: string): Date {
 
 export function addDays(day: string, count: number): string {
   return moment.utc(day, DAY_FORMAT).add(count, 'days').format(DAY_FORMAT);
-}
-
-export function countDays({ from, to }: DaySpan): number {
-  return moment.utc(to, DAY_FORMAT).diff(moment.utc(from, DAY_FORMAT), 'days') + 1;
 }
 
 export function listDays(span: DaySpan): string[] {
