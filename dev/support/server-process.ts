@@ -4,7 +4,10 @@ import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import manifest from '../../package.json' with { type: 'json' };
 import { freePort } from './listen';
+
+const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
 
 export interface ServerProcess {
   url: string;
@@ -21,7 +24,7 @@ export function spawnBuilt(
   stdio: 'pipe' | 'inherit' = 'inherit',
 ): ChildProcess {
   const path = fileURLToPath(new URL(`../../server/dist/${file}.js`, import.meta.url));
-  return spawn(process.execPath, [path, ...args], {
+  return spawn(process.execPath, [...NODE_FLAGS, path, ...args], {
     env: { LOG_LEVEL: 'error', ...environment },
     cwd: tmpdir(),
     stdio,
