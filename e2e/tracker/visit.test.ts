@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { CAMPAIGN_PARAMETERS } from '../../server/src/collect/landing';
 import { accepted, expect, sessionsOf, test, viewsOf } from './fixtures';
 
+const PIXEL = '<script>fbq = () => {}</script>';
 const QUEUE = '<script>window.clickweir ||= (...call) => (clickweir.q ||= []).push(call)</script>';
 
 test('the script is at most 4,500 bytes gzipped', async ({ stack }) => {
@@ -14,7 +15,7 @@ test('a visit over plain HTTP reports its campaign, input and conversion, and no
   site,
   tab,
 }) => {
-  site.page('/', `${site.snippet()}<input>`, { 'Set-Cookie': '_fbp=fb.1.17.42' });
+  site.page('/', `${PIXEL}${site.snippet()}<input>`, { 'Set-Cookie': '_fbp=fb.1.17.42' });
   const campaign = CAMPAIGN_PARAMETERS.map((name) => `${name}=${name}`).join('&');
   await tab.goto(`${site.origin}/?email=secret&${campaign}#secret`, { referer: 'http://search.example/?q=secret' });
   const view = await accepted(site, ({ type }) => type === 'view');
@@ -89,7 +90,7 @@ test('consent mode stores and fingerprints nothing until it is allowed, and coun
       Object.defineProperty(owner, name, { get() { touched.push(name); return get.call(this); } });
     }
   </script>`;
-  site.page('/', spy + site.snippet('data-consent="required"'), { 'Set-Cookie': '_fbp=fb.1.17.42' });
+  site.page('/', PIXEL + spy + site.snippet('data-consent="required"'), { 'Set-Cookie': '_fbp=fb.1.17.42' });
   await tab.goto(`${site.origin}/?gbraid=x`);
   const view = await accepted(site);
   expect(Object.keys(view).sort()).toEqual(['age', 'browser', 'id', 'navigation', 'site', 'type', 'url']);

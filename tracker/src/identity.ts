@@ -33,7 +33,9 @@ function traitsHash(): string {
   );
 }
 
-function cookie(name: string): string | undefined {
+/** Reading cookies makes the page wait for another process, so it is done only where Meta's pixel is. */
+function pixelCookie(name: string): string | undefined {
+  if (!('fbq' in window)) return undefined;
   return attempt(() => new RegExp(`(?:^|; )${name}=([^;]{1,1000})`).exec(document.cookie)?.[1]);
 }
 
@@ -45,7 +47,7 @@ export function readIdentity(): Partial<Hit> {
     traits,
     language: navigator.language,
     timeZone,
-    fbp: cookie('_fbp'),
-    fbc: cookie('_fbc'),
+    fbp: pixelCookie('_fbp'),
+    fbc: pixelCookie('_fbc'),
   };
 }
