@@ -11,7 +11,7 @@ export interface Norm {
   /** A running sample of first clicks that aroused no suspicion on arrival. */
   sample: number;
   outcomes: Record<KnownOutcome, number>;
-  /** The sample's readers, by `lengthBand`. */
+  /** The sample's visits that had input, by `lengthBand`. */
   lengths: number[];
 }
 
@@ -41,7 +41,8 @@ export function tally(norm: Norm, { outcome, seconds }: Pick<Mark, 'outcome' | '
   const changed = (count = 0): number => Math.max(0, count + change);
   norm.sample = changed(norm.sample);
   norm.outcomes[outcome] = changed(norm.outcomes[outcome]);
-  if (outcome === 'read') norm.lengths[lengthBand(seconds)] = changed(norm.lengths[lengthBand(seconds)]);
+  if (outcome === 'read' || outcome === 'brief')
+    norm.lengths[lengthBand(seconds)] = changed(norm.lengths[lengthBand(seconds)]);
   if (norm.sample < FULL_SAMPLE) return;
 
   const half = (count: number): number => Math.round(count / 2);
@@ -68,7 +69,7 @@ export function usualBounceShare(norm: Norm): number {
   return usualShare(norm, 'blank', 'idle', 'brief');
 }
 
-/** The share of ordinary visits that read for a time in `width` bands from `first` on. */
+/** The share of ordinary visits that had input and lasted for a time in `width` bands from `first` on. */
 export function usualLengthShare(norm: Norm, first: number, width: number): number {
   const count = norm.lengths.slice(first, first + width).reduce((sum, visits) => sum + visits, 0);
   return shareOf(norm, count, TYPICAL_BAND_SHARE * width);
