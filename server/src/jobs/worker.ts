@@ -7,7 +7,7 @@ import type { Log } from '../log';
 import type { Parts } from '../parts';
 import type { Running } from '../subject';
 import { beat, findLongHeld } from './heartbeat';
-import { LANES, type AnyJob } from './job';
+import { LANES, type AnyJob, type Lane } from './job';
 import { repeat } from './repeat';
 
 // Jobs mostly wait on other services, so many run at once.
@@ -17,7 +17,7 @@ function workerLogger(log: Log): Logger {
   return new Logger(() => (level, message) => (level === 'error' ? log.warn(message) : log.debug(message)));
 }
 
-function runnerOptions(parts: Parts, jobs: AnyJob[]): RunnerOptions {
+function runnerOptions(parts: Parts, lane: Lane, jobs: AnyJob[]): RunnerOptions {
   return {
     noHandleSignals: true,
     logger: workerLogger(parts.log),
@@ -30,7 +30,7 @@ function runnerOptions(parts: Parts, jobs: AnyJob[]): RunnerOptions {
     preset: {
       worker: {
         concurrentJobs: JOBS_PER_LANE,
-        pollInterval: 500,
+        pollInterval: lane === 'blocks' ? 130 : 500,
         // With a local queue the lane polls once, not once for each worker. A larger one could take several jobs of
         // one named queue in a single fetch, and run them together.
         localQueue: { size: 1 },
@@ -48,7 +48,9 @@ export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
   const warn = (error: Error): void => log.warn({ err: error }, 'job connection lost');
   const pgPool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
-    max: LANES.length + 2,
+    // Each lane listens on one connection, and all fetch through the last. A fetch locks every free named queue, so
+    // lanes that fetched at once would pass over each other's jobs.
+    max: LANES.length + 1,
     ...CONNECTION_TIMEOUTS,
   });
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
@@ -63,7 +65,7 @@ export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
       events.on('job:start', ({ job }) => running.add(String(job.id)));
       events.on('job:complete', ({ job }) => running.delete(String(job.id)));
       const laneJobs = jobs.filter((job) => job.lane === lane);
-      const runner = await run({ ...runnerOptions(parts, laneJobs), pgPool, events });
+      const runner = await run({ ...runnerOptions(parts, lane, laneJobs), pgPool, events });
       const stop = (): void => void runner.stop().catch(() => undefined);
       pools.set(poolId, { running, restart: stop });
       if (stopping.aborted) stop();
