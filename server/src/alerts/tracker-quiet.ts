@@ -2,7 +2,7 @@ import { dayOf } from '@clickweir/contract';
 import { HOUR, shift } from '../clock';
 import { select } from '../db/sql';
 import { NO_SUMS, readAccountDays } from '../reports/account-figures';
-import { addUp } from '../totals/days';
+import { addUp, readFirstDay } from '../totals/days';
 import type { Alert } from './alert';
 
 /** Google's figures lag up to three hours, so a shorter silence could not show in them. */
@@ -13,7 +13,8 @@ const CLICKS_PER_ARRIVAL = 2;
 
 export const trackerQuiet: Alert = {
   kind: 'trackerQuiet',
-  calm: 2 * HOUR,
+  // A stray hit from a cached page ends no episode, and an outage's clicks stay unexplained for the rest of its day.
+  calm: 24 * HOUR,
   async check(parts, { id, verified, createdAt, reportTimeZone }) {
     if (!verified) return null;
     const now = parts.clock.now();
@@ -22,7 +23,11 @@ export const trackerQuiet: Alert = {
     if (lastHit > shift(now, -SILENCE)) return null;
 
     const span = { from: dayOf(lastHit, reportTimeZone), to: dayOf(now, reportTimeZone) };
-    const since = addUp(NO_SUMS, await readAccountDays(parts, { domainIds: [id], platform: 'google', span }));
+    const days = await readAccountDays(parts, { domainIds: [id], platform: 'google', span });
+    // The first day's clicks may all be from before the tracker was installed.
+    const firstDay = (await readFirstDay(parts, id)) ?? span.from;
+    const tracked = days.filter(({ day }) => day > firstDay);
+    const since = addUp(NO_SUMS, tracked);
     const arrived = since.adClicks + since.deniedClicks;
     const unexplained = since.clicks - CLICKS_PER_ARRIVAL * arrived;
     return unexplained >= MIN_UNEXPLAINED_CLICKS ? { count: since.clicks - arrived } : null;

@@ -5,7 +5,7 @@ import { requireEnterprise } from '../http/access';
 import { handle } from '../http/handler';
 import { fetchLimit, readCursor, toPage } from '../http/paging';
 import type { Parts } from '../parts';
-import { addUp } from '../totals/days';
+import { addUp, readFirstDay } from '../totals/days';
 import { settleTotals } from '../totals/settle';
 import { findAccount, presentAccount, zoneOf } from './account';
 import { figuresOf, NO_SUMS, readCampaignSums, type AccountSums } from './account-figures';
@@ -28,20 +28,16 @@ export async function readCampaigns(
   platform: Platform,
   span: DaySpan,
 ): Promise<CampaignSums[]> {
-  const [campaigns, [tracked]] = await Promise.all([
+  const [campaigns, trackedSince] = await Promise.all([
     select<Campaign>(
       parts.db,
       `select id, external_id as "externalId", name, status from campaigns
         where domain_id = $domainId and platform = $platform and chosen order by external_id`,
       { domainId, platform },
     ),
-    select<{ day: string }>(
-      parts.db,
-      "select day from daily_totals where domain_id = $domainId and dimension = 'site' order by day limit 1",
-      { domainId },
-    ),
+    readFirstDay(parts, domainId),
   ]);
-  const rows = await readCampaignSums(parts, { domainIds: [domainId], platform, span, trackedSince: tracked?.day });
+  const rows = await readCampaignSums(parts, { domainIds: [domainId], platform, span, trackedSince });
   const known = new Set(campaigns.map(({ externalId }) => externalId));
   const rowsOf = groupBy(rows, ({ campaignId }) => (known.has(campaignId) ? campaignId : ''));
   return [...campaigns, NO_CAMPAIGN]

@@ -47,6 +47,13 @@ export function readSiteDays(
   );
 }
 
+/** The day of the domain's first visit. The tracker was not there for the whole of it. */
+export async function readFirstDay({ db }: Parts, domainId: string): Promise<string | undefined> {
+  const sql = "select day from daily_totals where domain_id = $domainId and dimension = 'site' order by day limit 1";
+  const [first] = await select<{ day: string }>(db, sql, { domainId });
+  return first?.day;
+}
+
 export function within<Row extends { day: string }>(rows: Row[], { from, to }: DaySpan): Row[] {
   return rows.filter(({ day }) => day >= from && day <= to);
 }

@@ -25,29 +25,32 @@ const troublesOf = async (user: SignedInUser) => (await user.call('getOverview')
 
 describe('an alert fires once for an episode', () => {
   it('of a tracker gone quiet while Google reports clicks', async () => {
-    const { user, domain, connect } = await openShop(stack);
-    await sendClick(stack.url, domain);
-    await connect({
-      campaigns: [{ id: '1', name: 'Brand' }],
-      campaignDays: [{ campaignId: '1', date: '2027-03-10', clicks: 41 }],
-    });
-    const quiet = await openShop(stack);
-    await sendClick(stack.url, quiet.domain);
-    await quiet.connect({
-      campaigns: [{ id: '1', name: 'Brand' }],
-      campaignDays: [{ campaignId: '1', date: '2027-03-10', clicks: 5 }],
-    });
+    const trackedFor = async (milliseconds: number, clicks: number) => {
+      clock.set(NOW);
+      clock.advance(-milliseconds);
+      const shop = await openShop(stack);
+      await sendClick(stack.url, shop.domain);
+      clock.set(NOW);
+      await sendClick(stack.url, shop.domain, { ip: '203.0.113.11' });
+      const campaignDays = [{ campaignId: '1', date: '2027-03-10', clicks }];
+      await shop.connect({ campaigns: [{ id: '1', name: 'Brand' }], campaignDays });
+      return shop;
+    };
+    const { user, domain } = await trackedFor(DAY, 41);
+    const [quiet, installedToday] = [await trackedFor(DAY, 5), await trackedFor(0, 41)];
 
     expect(await toldAfter(HOUR, user, 'trackerQuiet')).toEqual([]);
     expect(await toldAfter(2 * HOUR, user, 'trackerQuiet')).toEqual([expect.stringContaining('40 clicks')]);
     expect(await toldAfter(HOUR, user, 'trackerQuiet')).toHaveLength(1);
     expect(await troublesOf(user)).toEqual(['trackerQuiet']);
     expect(await troublesOf(quiet.user)).toEqual([]);
+    expect(await troublesOf(installedToday.user)).toEqual([]);
 
     await sendClick(stack.url, domain, { ip: '203.0.113.10' });
     expect(await toldAfter(2.5 * HOUR, user, 'trackerQuiet')).toHaveLength(1);
     expect(await troublesOf(user)).toEqual([]);
-    expect(await toldAfter(HOUR, user, 'trackerQuiet')).toHaveLength(2);
+    expect(await toldAfter(HOUR, user, 'trackerQuiet')).toHaveLength(1);
+    expect(await troublesOf(user)).toEqual(['trackerQuiet']);
   });
 
   it("of fraud above the domain's own norm, also across midnight", async () => {
