@@ -1,11 +1,25 @@
-import { costPerClick, percentage, type DaySpan, type Figures, type Platform } from '@clickweir/contract';
-import { mapValues } from 'lodash-es';
+import { costPerClick, NO_VALUE, percentage, type DaySpan, type Figures, type Platform } from '@clickweir/contract';
+import { chunk, mapValues } from 'lodash-es';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import { SITE_COUNTS, type SiteCounts } from '../totals/days';
-import { CHOSEN_METRICS, CLICK_PRICE } from './prices';
+import { accountCpc, CAMPAIGN_CPC, CHOSEN_METRICS, CLICK_PRICE, OVER_THE_DAY } from './prices';
 
-/** What is summed over one platform's campaign days, where its own figures meet the site's. */
+/** One platform's campaign days, where its own figures meet the site's. */
+const CAMPAIGN_DAYS = `
+  (${CHOSEN_METRICS}) metrics
+  full join (select domain_id, day, value collate "default" as campaign_id, ${SITE_COUNTS}
+               from daily_totals
+              where domain_id = any($domainIds::uuid[]) and dimension = $dimension
+                and day between $from and $to) seen using (domain_id, day, campaign_id)`;
+
+const ARRIVED = 'coalesce("adClicks" + "deniedClicks", 0)';
+const UNSEEN = `greatest(clicks - ${ARRIVED}, 0)::float8`;
+/** A click that names no campaign did arrive, so those are shared out among the campaigns that lack some that day. */
+const MISSING = `round(${UNSEEN} * greatest(0,
+  1 - coalesce(sum(${ARRIVED}) filter (where campaign_id = '${NO_VALUE}') ${OVER_THE_DAY}, 0)
+      / nullif(sum(${UNSEEN}) ${OVER_THE_DAY}, 0)))`;
+
 const SUMS = {
   clicks: 'clicks',
   impressions: 'impressions',
@@ -20,8 +34,7 @@ const SUMS = {
   savingsMicros: '"blockedClicks" * price',
   fakeSpendMicros: '"fakeClicks" * price',
   unpricedClicks: 'case when price is null then "fakeClicks" end',
-  missingClicks: `case when day > $trackedSince::date
-                       then greatest(clicks - coalesce("adClicks" + "deniedClicks", 0), 0) end`,
+  missingClicks: 'case when day > $trackedSince::date then missing end',
 };
 export type AccountSums = Record<keyof typeof SUMS, number>;
 export const NO_SUMS: AccountSums = mapValues(SUMS, () => 0);
@@ -43,12 +56,7 @@ function readSums<Keys extends object>(
   return select(
     db,
     `select ${keys}, ${sums.join(', ')}
-       from (select *, ${CLICK_PRICE} as price
-               from (${CHOSEN_METRICS}) metrics
-               full join (select domain_id, day, value collate "default" as campaign_id, ${SITE_COUNTS}
-                            from daily_totals
-                           where domain_id = any($domainIds::uuid[]) and dimension = $dimension
-                             and day between $from and $to) seen using (domain_id, day, campaign_id)) campaign_days
+       from (select *, ${CLICK_PRICE} as price, ${MISSING} as missing from ${CAMPAIGN_DAYS}) priced
       group by 1, 2`,
     { ...span, domainIds, platform, dimension: `${platform}Campaign`, trackedSince: trackedSince ?? null },
   );
@@ -65,6 +73,25 @@ export function readCampaignSums(
   request: AccountRequest,
 ): Promise<(AccountSums & { campaignId: string })[]> {
   return readSums(parts, request, 'domain_id as "domainId", campaign_id as "campaignId"');
+}
+
+export const NO_MONEY = { savingsMicros: 0, fakeSpendMicros: 0 };
+type MoneyDay = typeof NO_MONEY & { domainId: string; day: string };
+
+const MONEY_STATEMENTS = 3;
+
+/** The money of `readAccountDays` alone, for many domains. It sorts nothing, and shares them among a few connections. */
+export async function readMoneyDays({ db }: Parts, { domainIds, platform, span }: AccountRequest): Promise<MoneyDay[]> {
+  const priceOf = (clicks: string): string => `coalesce(sum(${clicks} * cpc), 0)
+    + coalesce(sum(${clicks}) filter (where cpc is null) * ${accountCpc()}, 0)`;
+  const sql = `
+    select domain_id as "domainId", day,
+           ${priceOf('"blockedClicks"')} as "savingsMicros", ${priceOf('"fakeClicks"')} as "fakeSpendMicros"
+      from (select *, ${CAMPAIGN_CPC} as cpc from ${CAMPAIGN_DAYS}) priced
+     group by 1, 2`;
+  const bind = { ...span, platform, dimension: `${platform}Campaign` };
+  const shares = chunk(domainIds, Math.ceil(domainIds.length / MONEY_STATEMENTS));
+  return (await Promise.all(shares.map((share) => select<MoneyDay>(db, sql, { ...bind, domainIds: share })))).flat();
 }
 
 export function fraudFiguresOf({

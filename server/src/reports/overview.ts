@@ -8,7 +8,7 @@ import type { Parts } from '../parts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
 import { settleTotals } from '../totals/settle';
 import { isInPlan, listAccounts, type AdAccount } from './account';
-import { fraudFiguresOf, NO_SUMS, readAccountDays } from './account-figures';
+import { fraudFiguresOf, NO_MONEY, readMoneyDays } from './account-figures';
 
 /** These are set-up left undone or a choice, where the others mean that something has gone wrong. */
 const MILD: Trouble[] = ['unverified', 'notConnected', 'autoBlockOff'];
@@ -52,7 +52,7 @@ export async function readOverview(
   const accounts = groupBy(inPlan, 'domainId');
   const daysOfShownAccounts = PLATFORMS.map((platform) => {
     const showing = domainIds.filter((id) => accounts[id]?.[0]?.platform === platform);
-    return showing.length > 0 ? readAccountDays(parts, { domainIds: showing, platform, span: { from, to } }) : [];
+    return readMoneyDays(parts, { domainIds: showing, platform, span: { from, to } });
   });
   const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');
   const [incidents, siteDays, accountDays] = await Promise.all([
@@ -63,7 +63,7 @@ export async function readOverview(
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
     const { id, hostname, displayName } = domain;
-    const { savingsMicros, fakeSpendMicros } = addUp(NO_SUMS, within(accountDays[id] ?? [], span));
+    const { savingsMicros, fakeSpendMicros } = addUp(NO_MONEY, within(accountDays[id] ?? [], span));
     const troubles = troublesOf(domain, accounts[id] ?? [], incidents[id] ?? []);
     const [worst] = troubles;
     return {

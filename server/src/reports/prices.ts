@@ -11,9 +11,11 @@ export const CHOSEN_METRICS = `
                         and c.platform = m.platform and c.external_id = m.campaign_id and not c.chosen)`;
 
 /** SQL for CPCs over rows of those. They are whole micros, so that money adds up alike by day and by campaign. */
-const ACCOUNT_CPC = `round((sum(cost_micros) over (partition by domain_id, day))::float8
-  / nullif(sum(clicks::integer) over (partition by domain_id, day), 0))::bigint`;
-export const CLICK_PRICE = `coalesce(round(cost_micros::float8 / nullif(clicks, 0))::bigint, ${ACCOUNT_CPC})`;
+const cpc = (cost: string, clicks: string): string => `round((${cost})::float8 / nullif(${clicks}, 0))`;
+export const CAMPAIGN_CPC = cpc('cost_micros', 'clicks');
+export const accountCpc = (over = ''): string => cpc(`sum(cost_micros::float8) ${over}`, `sum(clicks::float8) ${over}`);
+export const OVER_THE_DAY = 'over (partition by domain_id, day)';
+export const CLICK_PRICE = `coalesce(${CAMPAIGN_CPC}, ${accountCpc(OVER_THE_DAY)})`;
 
 /** A click's price in micros: its campaign's CPC that day, or else the account's. Null when neither is known. */
 export type PriceOf = (day: string, campaignId: string | null) => number | null;
@@ -26,7 +28,7 @@ export async function loadPrices(
 ): Promise<PriceOf> {
   const rows = await select<{ day: string; campaignId: string; price: number | null; accountCpc: number | null }>(
     db,
-    `select day, campaign_id as "campaignId", ${CLICK_PRICE} as price, ${ACCOUNT_CPC} as "accountCpc"
+    `select day, campaign_id as "campaignId", ${CLICK_PRICE} as price, ${accountCpc(OVER_THE_DAY)} as "accountCpc"
        from (${CHOSEN_METRICS}) metrics`,
     { domainIds: [domainId], platform, from, to },
   );

@@ -124,6 +124,19 @@ describe('the lists', () => {
     expect(map((await user.call('listCampaigns', during('7d'))).items, 'name')).toEqual(['Brand', null]);
     expect((await user.call('getDashboard', during('7d'))).totals.clicks).toBe(30);
   });
+
+  it('take no click for missing that arrived without naming its campaign', async () => {
+    const { user, connect, visits, during } = await openShop(stack);
+    const campaignDays = [30, 10].map((clicks, index) => ({ campaignId: `${index + 1}`, date: TODAY, clicks }));
+    await connect({ campaigns, campaignDays });
+    await visits(1, ORGANIC, YESTERDAY);
+    const missing = async () =>
+      map((await user.call('listCampaigns', during('7d', { sort: 'missingClicks' }))).items, 'missingClicks');
+    await visits(36);
+    expect(await missing()).toEqual([3, 1, 0]);
+    await visits(5);
+    expect(await missing()).toEqual([0, 0, 0]);
+  });
 });
 
 describe('the overview', () => {

@@ -81,6 +81,9 @@ describe('the Dashboard', () => {
       totals: { savingsMicros: savings.micros, fakeSpendMicros: savings.micros + 11e6 },
       wouldHaveBlocked: { clicks: 2, micros: 11e6 },
     });
+    expect((await user.call('getOverview')).items).toMatchObject([
+      { savingsMicros: savings.micros, fakeSpendMicros: savings.micros + 11e6 },
+    ]);
     expect(await user.call('getSavings', during('7d'))).toMatchObject({
       savings,
       fakeSpend: { clicks: 7, micros: savings.micros + 11e6 },
