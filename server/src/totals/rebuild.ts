@@ -35,7 +35,9 @@ const seek: Step = async ({ db, transaction, domainId, timeZone }, { day }) => {
   return next ? { day: next, step: 'clear' } : null;
 };
 
-const clear: Step = async ({ db, transaction, domainId, firstSummedDay }, at, rows) => {
+/** Goes on to count in the same transaction, so that a day which fits one step is never seen half done. */
+const clear: Step = async (totals, at, rows) => {
+  const { db, transaction, domainId, firstSummedDay } = totals;
   const bind = { domainId, day: at.day, dimensions: DIMENSION_NAMES };
   const deleted = await execute(
     db,
@@ -50,7 +52,7 @@ const clear: Step = async ({ db, transaction, domainId, firstSummedDay }, at, ro
   if (at.day >= firstSummedDay) {
     await execute(db, 'delete from running_totals where domain_id = $domainId and day = $day', bind, transaction);
   }
-  return { ...at, step: 'count' };
+  return count(totals, at, rows);
 };
 
 // One statement, and so one snapshot: each queued change is either already in the sessions read here, and dropped, or

@@ -161,6 +161,16 @@ describe('the totals', () => {
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
   });
 
+  it('keep their lists right at every step of a rebuild whose days fit a step', async () => {
+    const domainId = await newDomain();
+    const sessions = range(3).map((days) => session(domainId, shift(clock.now(), -days * DAY)));
+    await addSessions(parts, sessions);
+    await beginRebuild(parts, domainId);
+    while (await continueRebuild(parts, domainId)) {
+      expect(await listed(domainId, 'keyword', 'yesterday')).toEqual({ shoes: [1, 1, 0] });
+    }
+  });
+
   it('lose nothing and count nothing twice when a fold fails halfway', async () => {
     const domainId = await newDomain();
     const sessions = [session(domainId, NOW, { keyword: 'unlucky' })];
