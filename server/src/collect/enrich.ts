@@ -47,7 +47,7 @@ export function enrich(parts: Parts, { hit, ip, headers, at, ownProxy, proxied }
   const network = parts.network.lookup(ip, headers['user-agent']);
   if (network.crawler) return 'crawler';
 
-  const isInternal = ownProxy || !isPublicAddress(ip);
+  const isInternal = ownProxy || (network.asn === null && !isPublicAddress(ip));
   return {
     hit,
     ip,

@@ -29,6 +29,14 @@ function fingerprintOf(salt: string, identity: string, traits = ''): string {
 /** Identical phones share their traits, so without a stored id only the address tells them apart. */
 const anonymousIdentity = ({ ip, device }: EnrichedHit): string => `${ip} ${device.userAgent}`;
 
+/**
+ * In consent mode every page begins without its device. A view under this id leads such a hit to the session that has
+ * since moved to the device.
+ */
+export function forwardingId(anonymousFingerprint: string): string {
+  return `00000000-0000-0000-${anonymousFingerprint.slice(0, 4)}-${anonymousFingerprint.slice(4)}`;
+}
+
 function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
   const { navigation = 'navigate', age = 0 } = enriched.hit;
   const { ad, fbclid } = enriched.landing;
@@ -49,7 +57,8 @@ export function identify(enriched: EnrichedHit, domain: LockedDomain): Identifie
     domain,
     deviceFingerprint,
     viewId: (hit.view ?? hit.id).toLowerCase(),
-    previousViewId: hit.previous?.toLowerCase(),
+    previousViewId:
+      hit.previous?.toLowerCase() ?? (hit.device || hit.traits ? undefined : forwardingId(deviceFingerprint)),
     viewBegan: shift(at, -Math.min(hit.age ?? 0, VISIT_TIMEOUT)),
     click: clickOf(enriched, domain.salt, deviceFingerprint),
   });

@@ -1,5 +1,6 @@
+import { uniqBy, unzip } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
-import { select } from '../db/sql';
+import { select, type Bind } from '../db/sql';
 import { sessionsTable, visitorsTable, type SessionRow, type ViewRow, type VisitorRow } from '../visitors/model';
 import type { Table } from '../visitors/table';
 import type { IdentifiedHit } from './identify';
@@ -28,48 +29,51 @@ type Found =
 const FIND_STORED = `
   select 'view' as kind, domain_id as "domainId", id, session_id as "sessionId", opened_at as "openedAt",
          seconds, interactions, null::bigint as key
-    from json_to_recordset($views::json) as wanted(domain_id uuid, id uuid) join views using (domain_id, id)
+    from unnest($viewDomains::uuid[], $views::uuid[]) as wanted(domain_id, id) join views using (domain_id, id)
   union all
   select 'visitor', domain_id, id, last_session_id, null, null, null, null
-    from json_to_recordset($visitors::json) as wanted(domain_id uuid, ip inet, device_fingerprint text collate "C")
+    from unnest($domains::uuid[], $ips::inet[], $devices::text[]) as wanted(domain_id, ip, device_fingerprint)
     join visitors using (domain_id, ip, device_fingerprint)
   union all
   select 'click', domain_id, null, null, started_at, null, null, click_key
-    from json_to_recordset($clicks::json) as wanted(domain_id uuid, click_key bigint)
+    from unnest($clickDomains::uuid[], $clicks::bigint[]) as wanted(domain_id, click_key)
     join sessions using (domain_id, click_key)`;
 
-function keysOf(hits: IdentifiedHit[]): Record<string, string> {
-  const [views, visitors, clicks]: [object[], object[], object[]] = [[], [], []];
-  for (const { domain, viewId, previousViewId, ip, deviceFingerprint, click } of hits) {
-    views.push({ domain_id: domain.id, id: viewId });
-    if (previousViewId) views.push({ domain_id: domain.id, id: previousViewId });
-    visitors.push({ domain_id: domain.id, ip, device_fingerprint: deviceFingerprint });
-    for (const key of click?.keys ?? []) clicks.push({ domain_id: domain.id, click_key: key });
-  }
-  return { views: JSON.stringify(views), visitors: JSON.stringify(visitors), clicks: JSON.stringify(clicks) };
+function keysOf(hits: IdentifiedHit[]): Bind {
+  const domains = hits.map(({ domain }) => domain.id);
+  const following = hits.filter(({ previousViewId }) => previousViewId);
+  return {
+    domains,
+    ips: hits.map(({ ip }) => ip),
+    devices: hits.map(({ deviceFingerprint }) => deviceFingerprint),
+    viewDomains: [...domains, ...following.map(({ domain }) => domain.id)],
+    views: [...hits.map(({ viewId }) => viewId), ...following.map(({ previousViewId }) => previousViewId)],
+    clickDomains: hits.flatMap(({ click, domain }) => click?.keys.map(() => domain.id) ?? []),
+    clicks: hits.flatMap(({ click }) => click?.keys ?? []),
+  };
 }
 
 /** One statement when every hit is a new visitor's, and otherwise three. */
 export async function loadTraffic(db: Sequelize, hits: IdentifiedHit[], transaction: Transaction): Promise<Traffic> {
   async function load<Row extends object>(
     table: Table,
-    keys: { domain_id: string; id: string | null }[],
+    keys: (readonly [domainId: string, id: string | null])[],
   ): Promise<Row[]> {
     if (keys.length === 0) return [];
-    const sql = `select ${table.columns} from json_to_recordset($keys::json) as wanted(domain_id uuid, id uuid)
+    const sql = `select ${table.columns} from unnest($domains::uuid[], $ids::uuid[]) as wanted(domain_id, id)
                    join ${table.name} using (domain_id, id)`;
-    const distinct = new Map(keys.map((key) => [key.domain_id + key.id, key]));
-    return select<Row>(db, sql, { keys: JSON.stringify([...distinct.values()]) }, transaction);
+    const [domains, ids] = unzip(uniqBy(keys, String));
+    return select<Row>(db, sql, { domains, ids }, transaction);
   }
 
   const found = await select<Found>(db, FIND_STORED, keysOf(hits), transaction);
   const sessions = await load<SessionRow>(
     sessionsTable,
-    found.filter((row) => row.kind !== 'click').map((row) => ({ domain_id: row.domainId, id: row.sessionId })),
+    found.filter((row) => row.kind !== 'click').map((row) => [row.domainId, row.sessionId] as const),
   );
   const visitors = await load<VisitorRow>(visitorsTable, [
-    ...found.filter((row) => row.kind === 'visitor').map((row) => ({ domain_id: row.domainId, id: row.id })),
-    ...sessions.map((session) => ({ domain_id: session.domainId, id: session.visitorId })),
+    ...found.filter((row) => row.kind === 'visitor').map((row) => [row.domainId, row.id] as const),
+    ...sessions.map((session) => [session.domainId, session.visitorId] as const),
   ]);
   const clickTimes = found
     .filter((row) => row.kind === 'click')

@@ -1,7 +1,7 @@
 import { isEqual } from 'lodash-es';
 import { observe } from '../scoring/observations';
 import type { SessionRow, ViewRow, VisitorRow } from '../visitors/model';
-import { VISIT_TIMEOUT, type IdentifiedHit } from './identify';
+import { forwardingId, VISIT_TIMEOUT, type IdentifiedHit } from './identify';
 import { clickKey, visitorKey, type Traffic } from './load';
 import { newSession, newVisitor } from './new-rows';
 
@@ -93,7 +93,12 @@ function mergeFigures(view: ViewRow, session: SessionRow, { hit, headers }: Iden
 
 /** Hands a session that began before consent to the visitor with the device that is now known. */
 function adoptDevice(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): void {
-  const { visitors, visitorsByDevice } = traffic;
+  const { views, visitors, visitorsByDevice } = traffic;
+  const { domainId, id: sessionId } = session;
+  const id = forwardingId(session.deviceFingerprint);
+  const forwarding = { domainId, id, sessionId, openedAt: hit.at, seconds: null, interactions: null };
+  Object.assign(views.get(domainId, id) ?? views.add(forwarding), forwarding);
+
   const key = visitorKey(session.domainId, hit);
   const anonymous = visitors.get(session.domainId, session.visitorId);
   if (anonymous?.lastSessionId === session.id) {

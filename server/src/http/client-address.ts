@@ -1,6 +1,7 @@
 import type { IncomingMessage } from 'node:http';
 import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
+import { LRUCache } from 'lru-cache';
 import proxyAddress from 'proxy-addr';
 import { perServer, type Parts } from '../parts';
 import { splitList } from '../settings';
@@ -14,7 +15,12 @@ export interface ClientAddress {
   forwardedByOthers: boolean;
 }
 
-const trustOf = perServer(({ settings }) => proxyAddress.compile(splitList(settings.TRUST_PROXY)));
+// Each hit asks about the proxy's address, and twice about the visitor's, and parsing one is slow.
+const trustOf = perServer(({ settings }) => {
+  const isTrusted = proxyAddress.compile(splitList(settings.TRUST_PROXY));
+  const answers = new LRUCache<string, boolean>({ max: 1000, memoMethod: (ip) => isTrusted(ip, 0) });
+  return (ip: string): boolean => answers.memo(ip);
+});
 
 /** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
 function readHop(text: string): string | null {
@@ -34,7 +40,7 @@ export function clientAddress(parts: Parts, request: IncomingMessage): ClientAdd
   const header = request.headers['x-forwarded-for'];
   const hops = header ? String(header).split(',') : [];
   let ip = readHop(request.socket.remoteAddress ?? '') ?? '0.0.0.0';
-  while (isTrusted(ip, 0)) {
+  while (isTrusted(ip)) {
     const next = readHop(hops.pop() ?? '');
     if (!next) return { ip, ownProxy: true, forwardedByOthers: false };
     ip = next;
@@ -43,5 +49,5 @@ export function clientAddress(parts: Parts, request: IncomingMessage): ClientAdd
 }
 
 export function isOwnProxy(parts: Parts, ip: string): boolean {
-  return trustOf(parts)(ip, 0);
+  return trustOf(parts)(ip);
 }

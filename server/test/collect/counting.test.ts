@@ -184,7 +184,8 @@ describe('visitors and sessions', () => {
       clock.advance(5 * SECOND);
       await site.send({ url: '/?gbraid=x', type: 'engagement', view, ...device });
       await site.send({ url: '/?gbraid=x', ...device });
-      expect(await site.visitors()).toMatchObject([{ sessionCount: visit, adClicks: visit, pageViews: 2 * visit }]);
+      await site.send({ type: 'engagement', view: await site.send({ url: '/cart' }), ...device });
+      expect(await site.visitors()).toMatchObject([{ sessionCount: visit, adClicks: visit, pageViews: 3 * visit }]);
     }
   });
 
