@@ -4,7 +4,7 @@ import type { RootState } from '@/store/state';
 
 export interface Freshness {
   isOffline: boolean;
-  /** Something on screen could not be refreshed. */
+  /** Something on screen could not be refreshed, or a change could not be sent. */
   isStale: boolean;
   /** While offline or stale: when the oldest such data was fetched. */
   asOf: number | null;
@@ -16,11 +16,12 @@ function selectFreshness({ device: { isOffline }, reads, queue }: RootState): Fr
   const shown = Object.values(reads).filter(({ watchers, data }) => watchers.length > 0 && data !== undefined);
   const stale = shown.filter(({ error }) => error);
   const times = (stale.length > 0 || !isOffline ? stale : shown).flatMap(({ asOf }) => asOf ?? []);
+  const waiting = queue.waiting.filter(({ name }) => name !== 'readNotification').length;
   return {
     isOffline,
-    isStale: stale.length > 0,
+    isStale: stale.length > 0 || (queue.isStalled && waiting > 0),
     asOf: times.length > 0 ? Math.min(...times) : null,
-    waiting: queue.waiting.filter(({ name }) => name !== 'readNotification').length,
+    waiting,
   };
 }
 

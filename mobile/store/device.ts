@@ -6,11 +6,7 @@ import { dispatchFrom } from './effects';
 
 export const deviceSlice = createSlice({
   name: 'device',
-  initialState: () => ({
-    isOffline: false,
-    isInForeground: AppState.currentState !== 'background',
-    reducesMotion: false,
-  }),
+  initialState: { isOffline: false, isInForeground: true, reducesMotion: false },
   reducers: {
     /** The system's word on the network. */
     networkChanged(state, { payload: isConnected }: PayloadAction<boolean>) {
@@ -51,6 +47,8 @@ export function* watchDevice(): SagaGenerator<void> {
       wasConnected = isConnected;
       dispatch(networkChanged(isConnected));
     });
+    // Read together with subscribing: an app that is still starting can come to the front at any moment.
+    dispatch(foregroundChanged(AppState.currentState !== 'background'));
     const appState = AppState.addEventListener('change', (status) => {
       // iOS is "inactive" under a system prompt, with the app still in view.
       if (status !== 'inactive') dispatch(foregroundChanged(status === 'active'));

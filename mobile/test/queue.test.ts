@@ -93,11 +93,13 @@ test('unblocking what is already gone is no failure', async () => {
   expect(app.state().queue).toMatchObject({ waiting: [], refusals: [] });
 });
 
-test('a change that the server keeps failing on does not hold up the next', async () => {
-  app.api.faults.createBlock = 'internal_error';
+test.each(['internal_error', 'nonsense'])('a change that keeps getting %s does not hold up the next', async (fault) => {
+  app.api.faults.createBlock = fault;
   await block('192.0.2.1');
   unblock(app.records.blocks[0]);
+  expect(app.state().queue.isStalled).toBe(true);
   await pass(60_000);
+  expect(app.state().queue.isStalled).toBe(false);
   expect(app.records.blocks).toEqual([]);
   expect(app.state().queue.refusals).toHaveLength(1);
 });

@@ -1,5 +1,7 @@
 import { Visitor } from '@clickweir/contract';
+import { AppState } from 'react-native';
 import { CACHE_LIMITS, cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
+import { createStore } from '@/store';
 import { phone } from './support/phone';
 import { sample } from './support/records';
 import { pass, runStore } from './support/run-store';
@@ -25,6 +27,26 @@ test('a read refreshes every 10 seconds, and only while its screen and the app a
   dashboard.leave();
   await pass(60_000);
   expect(calls()).toBe(4);
+});
+
+test('an app that comes to the front while it is starting knows that it is there', async () => {
+  AppState.currentState = 'background';
+  const store = createStore(app.api);
+  AppState.currentState = 'active';
+  const stop = store.start();
+  await pass();
+  stop();
+  expect(store.getState().device.isInForeground).toBe(true);
+});
+
+test.each([
+  ['offline', 4],
+  ['platform_refused', 1],
+])('a read that is wanted once and fails with %s is asked %d times in 30 seconds', async (fault, times) => {
+  app.api.faults.listAdAccounts = fault;
+  await app.watch('listAdAccounts', {}, null);
+  await pass(30_000);
+  expect(app.api.callsTo('listAdAccounts')).toHaveLength(times);
 });
 
 test('a call times out after 15 seconds', async () => {

@@ -11,8 +11,8 @@ import {
   changeQueued,
   changeRefused,
   queueRestored,
+  queueStalled,
   refusalsSeen,
-  stallChanged,
   type QueuedChange,
   type QueuedRequest,
 } from './slice';
@@ -21,14 +21,14 @@ const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
 // A change that the server itself fails on must not hold up the others for ever.
 const MAX_SERVER_FAULTS = 6;
+const SERVER_FAULTS: Failure['code'][] = ['internal_error', 'bad_answer'];
 const WORTH_RETRYING: Failure['code'][] = [
   'offline',
   'timeout',
-  'bad_answer',
   'unavailable',
   'rate_limited',
   'unauthorized',
-  'internal_error',
+  ...SERVER_FAULTS,
 ];
 
 export type QueueResult = { status: 'sent' | 'queued' } | { status: 'refused'; error: Failure };
@@ -49,14 +49,13 @@ function* send(change: QueuedChange): SagaGenerator<UnknownAction> {
 
     const { error } = outcome;
     if (isAlreadyDone(change, error)) return changeAccepted(change);
-    if (error.code === 'internal_error') serverFaults += 1;
+    if (SERVER_FAULTS.includes(error.code)) serverFaults += 1;
     if (!WORTH_RETRYING.includes(error.code) || serverFaults === MAX_SERVER_FAULTS)
       return changeRefused({ change, error });
 
-    yield* put(stallChanged(true));
+    yield* put(queueStalled());
     const askedPause = (error.problem?.retryAfterSeconds ?? 0) * 1000;
     yield* race([delay(Math.max(pause, askedPause)), take(isWakeUp)]);
-    yield* put(stallChanged(false));
   }
 }
 

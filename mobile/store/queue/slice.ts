@@ -21,7 +21,7 @@ export interface Refusal {
 
 interface QueueState {
   waiting: QueuedChange[];
-  /** The first change could not be sent, so all of them wait for its next try. */
+  /** The first change has failed and is being retried, so all of them wait. */
   isStalled: boolean;
   /** Those that the user has not seen yet. */
   refusals: Refusal[];
@@ -44,13 +44,14 @@ export const queueSlice = createSlice({
     changeQueued(state, { payload }: PayloadAction<QueuedChange>) {
       state.waiting.push(payload);
     },
-    stallChanged(state, { payload }: PayloadAction<boolean>) {
-      state.isStalled = payload;
+    queueStalled(state) {
+      state.isStalled = true;
     },
     changeRefused(state, { payload }: PayloadAction<Refusal>) {
       const { id } = payload.change;
       state.waiting = state.waiting.filter((change) => change.id !== id && !undoes(change, id));
       state.refusals.push(payload);
+      state.isStalled = false;
     },
     refusalsSeen(state, { payload: ids }: PayloadAction<string[]>) {
       state.refusals = state.refusals.filter(({ change }) => !ids.includes(change.id));
@@ -65,6 +66,7 @@ export const queueSlice = createSlice({
           if (undoes(change, id) && isAnswerTo('createBlock', answer)) change.input.params.id = answer.id;
         }
         state.waiting = state.waiting.filter((change) => change.id !== id);
+        state.isStalled = false;
       }),
 });
-export const { queueRestored, changeQueued, stallChanged, changeRefused, refusalsSeen } = queueSlice.actions;
+export const { queueRestored, changeQueued, queueStalled, changeRefused, refusalsSeen } = queueSlice.actions;

@@ -3,7 +3,7 @@ import type { Task } from 'redux-saga';
 import { call, cancel, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
-import type { ApiRequest } from '@/services/api';
+import { isUnreachable, type ApiRequest } from '@/services/api';
 import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
 import { callsToRefresh, extend, isPage, refetch } from './pages';
@@ -50,7 +50,9 @@ function* fetchOnce(userId: string, key: string): SagaGenerator<void> {
 
 function* waitUntilDue(key: string): SagaGenerator<void> {
   const entry = yield* read(({ reads }) => reads[key]);
-  const periods = [...(entry?.watchers ?? []), entry?.error ? REFRESH_EVERY_MS : null].filter((ms) => ms !== null);
+  // A refusal is not retried by the clock: asking again can spend an ad platform's quota.
+  const wasLost = entry?.error && isUnreachable(entry.error);
+  const periods = [...(entry?.watchers ?? []), wasLost ? REFRESH_EVERY_MS : null].filter((ms) => ms !== null);
   // A long list refreshes less often, which keeps its rate of calls level.
   const timer = periods.length > 0 ? [delay(Math.min(...periods) * callsToRefresh(entry?.data))] : [];
   const isWatchedAgain = (action: Action): boolean => readWatched.match(action) && action.payload.key === key;

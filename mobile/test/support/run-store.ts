@@ -28,9 +28,9 @@ export function runStore() {
       await pass();
     },
     /** Asks for a route as a visible screen does. */
-    async watch(name, input = { query: { domainId: app.records.domains[0].id } }) {
+    async watch(name, input = { query: { domainId: app.records.domains[0].id } }, everyMs = REFRESH_EVERY_MS) {
       const key = keyOfRead({ name, input });
-      const watch = { name, input, key, everyMs: REFRESH_EVERY_MS };
+      const watch = { name, input, key, everyMs };
       app.store.dispatch(readWatched(watch));
       await pass();
       return {
