@@ -13,6 +13,7 @@ export * from './api/visitors';
 export * from './common';
 export * from './field-errors';
 export * from './hit';
+export { PUSH_CHANNEL } from './light';
 export * from './problems';
 export * from './reasons';
 export * from './route';

@@ -39,9 +39,14 @@ export type RouteQuery<Name extends RouteName> = Part<Name, 'query'>;
 export type RouteBody<Name extends RouteName> = Part<Name, 'body'>;
 export type RouteResponse<Name extends RouteName> = Part<Name, 'response'>;
 
+/** A body that is text can be sent as a file's bytes, which the server decodes. */
+type Bytes<Name extends RouteName, Key> = [Routes[Name], Key] extends [{ consumes: string }, 'body']
+  ? ArrayBuffer
+  : never;
+
 /** What a caller passes: those of `params`, `query` and `body` that the route has. */
 export type RouteInput<Name extends RouteName> = {
-  [Key in keyof Routes[Name] & ('params' | 'query' | 'body')]: Part<Name, Key>;
+  [Key in keyof Routes[Name] & ('params' | 'query' | 'body')]: Part<Name, Key> | Bytes<Name, Key>;
 };
 
 /** The route's address below `/api`, with its parameters and query filled in. */

@@ -1,12 +1,13 @@
-import { pathOf, PROBLEM_STATUS, routes, type ProblemCode, type RouteDefinition } from '@clickweir/contract';
+import { PROBLEM_STATUS, type ProblemCode } from '@clickweir/contract';
+import { fillPath } from '@clickweir/contract/light';
+import routes from '@/generated/routes.json';
 import { isProblem } from './answer-checks';
 import { failed, type Api, type Outcome } from './api';
 import { parseJson } from './json';
 
 const isKnownCode = (code: string): code is ProblemCode => code in PROBLEM_STATUS;
 
-async function outcomeOf(route: RouteDefinition, response: Response): Promise<Outcome<unknown>> {
-  if (response.ok && route.produces) return { ok: true, data: response };
+async function outcomeOf(response: Response): Promise<Outcome<unknown>> {
   const text = await response.text();
   const data = parseJson(text);
   // A Wi-Fi sign-in page answers 200 to everything.
@@ -20,20 +21,20 @@ async function outcomeOf(route: RouteDefinition, response: Response): Promise<Ou
 export function httpApi(serverUrl: string): Api {
   return {
     async call({ name, input }, { token, signal, idempotencyKey }) {
-      const route: RouteDefinition = routes[name];
+      const { method, path, bodyType, isFile } = routes[name];
       const { body, ...address }: { params?: object; query?: object; body?: unknown } = input as object;
       try {
-        const response = await fetch(`${serverUrl}/api${pathOf(name, address)}`, {
-          method: route.method.toUpperCase(),
+        const response = await fetch(`${serverUrl}/api${fillPath(path, address)}`, {
+          method,
           headers: {
-            ...(route.body && { 'Content-Type': `${route.consumes ?? 'application/json'}; charset=utf-8` }),
+            ...(bodyType && { 'Content-Type': `${bodyType}; charset=utf-8` }),
             ...(token && { Authorization: `Bearer ${token}` }),
             ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
           },
-          body: typeof body === 'string' ? body : JSON.stringify(body),
+          body: bodyType === 'application/json' ? JSON.stringify(body) : (body as string | ArrayBuffer | undefined),
           signal,
         });
-        return await outcomeOf(route, response);
+        return response.ok && isFile ? { ok: true, data: response } : await outcomeOf(response);
       } catch {
         return failed('offline');
       }

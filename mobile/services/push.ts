@@ -1,4 +1,5 @@
-import { PUSH_CHANNEL, type PushData } from '@clickweir/contract';
+import type { PushData } from '@clickweir/contract';
+import { PUSH_CHANNEL } from '@clickweir/contract/light';
 import {
   addNotificationReceivedListener,
   addNotificationResponseReceivedListener,

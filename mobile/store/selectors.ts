@@ -1,23 +1,14 @@
-import {
-  MAX_DOMAINS,
-  type Domain,
-  type Locale,
-  type RouteName,
-  type RouteResponse,
-  type User,
-} from '@clickweir/contract';
+import type { Domain, Locale, RouteName, RouteResponse, User } from '@clickweir/contract';
 import { createSelector } from '@reduxjs/toolkit';
 import type { ApiRequest } from '@/services/api';
 import { withChanges } from './changes';
 import { keyOfRead } from './reads/slice';
 import type { RootState } from './state';
 
-/** Reads that the signed-in frame keeps fresh for every screen. */
-export const DOMAINS_READ: ApiRequest<'listDomains'> = {
-  name: 'listDomains',
-  input: { query: { limit: MAX_DOMAINS } },
-};
+// Reads that are the same on every domain and range.
+export const DOMAINS_READ: ApiRequest<'listDomains'> = { name: 'listDomains', input: { query: {} } };
 export const UNREAD_READ: ApiRequest<'getUnreadCount'> = { name: 'getUnreadCount', input: {} };
+export const TROUBLES_READ: ApiRequest<'getOverview'> = { name: 'getOverview', input: { query: {} } };
 
 const selectWaiting = ({ queue }: RootState): RootState['queue']['waiting'] => queue.waiting;
 

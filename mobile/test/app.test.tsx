@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppRoot } from '@/components/frame/AppRoot';
 import { createStore } from '@/store';
+import { keyOfRead } from '@/store/reads/slice';
 import { MemoryApi, PASSWORD } from './support/memory-api';
 import { phone } from './support/phone';
 import { pass } from './support/run-store';
@@ -67,6 +68,19 @@ test('acceptance check 9: lead triage from a push, on a cold start', async () =>
   expect((await launch()).getPathname()).toBe('/dashboard');
 });
 
+test('a cold start reads the answers that the Dashboard asks for before it draws', async () => {
+  const firstRun = await launch();
+  await signIn();
+  firstRun.unmount();
+
+  const store = createStore(api);
+  const stop = store.start();
+  await pass();
+  stop();
+  const asked = api.callsTo('listDomains', 'getUnreadCount', 'getOverview', 'getDashboard').map(keyOfRead);
+  expect(new Set(Object.keys(store.getState().reads))).toEqual(new Set(asked));
+});
+
 test('a tapped push waits for the sign-in, and a tap while the app is open goes straight there', async () => {
   phone.tapPush(pushOf(records.notifications[1]));
   const app = await launch();
@@ -78,7 +92,7 @@ test('a tapped push waits for the sign-in, and a tap while the app is open goes 
   expect([app.getPathname(), phone.badge]).toEqual([`/leads/${records.leads[0].id}`, 0]);
 });
 
-test('the lock asks for the owner after a minute away and at the start', async () => {
+test('the lock asks for the owner after a minute away and at the start, while the phone has a passcode', async () => {
   const lock = () => screen.queryByText('Clickweir is locked');
   async function stayAway(ms: number) {
     await happen(() => phone.setAppState('background'));
@@ -102,5 +116,9 @@ test('the lock asks for the owner after a minute away and at the start', async (
   expect(lock()).toBeVisible();
   phone.isHeldByOwner = true;
   await press('Unlock');
+  expect(lock()).toBeNull();
+
+  phone.hasPasscode = false;
+  await stayAway(61_000);
   expect(lock()).toBeNull();
 });

@@ -16,9 +16,6 @@ export const NOTIFICATION_KINDS = [
 export const NotificationKind = Type.Enum(NOTIFICATION_KINDS);
 export type NotificationKind = Static<typeof NotificationKind>;
 
-/** The Android channel that the app creates and the server sends to. */
-export const PUSH_CHANNEL = 'alerts';
-
 const target = {
   kind: NotificationKind,
   domainId: Id,

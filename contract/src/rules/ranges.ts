@@ -15,6 +15,11 @@ export function dayOf(instant: Date, timeZone: string): string {
   return moment.tz(instant, timeZone).format(DAY_FORMAT);
 }
 
+/** The instant at which a UTC clock shows what the zone's clocks show at this one. */
+export function wallClock(instant: Date, timeZone: string): Date {
+  return moment.tz(instant, timeZone).utc(true).toDate();
+}
+
 export function startOfDay(day: string, timeZone: string): Date {
   return moment.tz(day, DAY_FORMAT, timeZone).toDate();
 }

@@ -1,4 +1,5 @@
-import { countDays, type Dashboard } from '@clickweir/contract';
+import type { Dashboard } from '@clickweir/contract';
+import { countDays } from '@clickweir/contract/light';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { Column } from '@/components/ui/Column';

@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { TROUBLES_READ } from '@/store/selectors';
 
 const CHECK_EVERY_MS = 30_000;
 
@@ -23,7 +24,7 @@ const hasRemedy = (trouble: Trouble): trouble is keyof typeof REMEDIES => troubl
 export function ProtectionStatus({ account }: { account: ReportAccount | null }): ReactNode {
   const { t } = useTranslation();
   const { id } = useActiveDomain();
-  const overview = useQuery('getOverview', { query: {} }, { everyMs: CHECK_EVERY_MS });
+  const overview = useQuery(TROUBLES_READ.name, TROUBLES_READ.input, { everyMs: CHECK_EVERY_MS });
   const troubles = overview.data?.items.find(({ domainId }) => domainId === id)?.troubles;
   const trouble = troubles?.find(hasRemedy);
 

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AppState, Modal, Platform, StyleSheet, View } from 'react-native';
+import { AppState, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,6 +37,7 @@ export function AppLock(): ReactNode {
   }, [isEnabled]);
 
   function unlock(): void {
+    Keyboard.dismiss();
     void confirmOwner(t('lock.prompt')).then((isOwner) => isOwner && setIsLocked(false));
   }
 

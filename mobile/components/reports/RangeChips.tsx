@@ -1,4 +1,4 @@
-import { RANGES } from '@clickweir/contract';
+import { RANGES } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { Chips } from '@/components/ui/Chips';
 import { useRange } from '@/hooks/useRange';

@@ -13,7 +13,7 @@ import { runPush } from '../push/saga';
 import { forgetQueue, runQueue } from '../queue/saga';
 import { restoreRead, runReads } from '../reads/saga';
 import { changeAccepted, readAnswered } from '../reads/slice';
-import { DOMAINS_READ } from '../selectors';
+import { DOMAINS_READ, selectActiveDomain, TROUBLES_READ, UNREAD_READ } from '../selectors';
 import { sessionEnded, sessionRestored, tokenRefused, userChanged, type SessionEnd } from './slice';
 
 const USER = 'user';
@@ -62,6 +62,14 @@ async function forgetSession(userId: string, end: SessionEnd | undefined): Promi
   ]);
 }
 
+/** Read while the splash is still up, so that the Dashboard is drawn once and without its skeleton. */
+function* restoreFirstScreen(userId: string): SagaGenerator<void> {
+  yield* all([DOMAINS_READ, UNREAD_READ, TROUBLES_READ].map((request) => restoreRead(userId, request)));
+  const domain = yield* read(selectActiveDomain);
+  const range = yield* read(({ preferences }) => preferences.range);
+  if (domain) yield* restoreRead(userId, { name: 'getDashboard', input: { query: { domainId: domain.id, range } } });
+}
+
 /** The root saga. All that runs for a user starts with the session and is cancelled when it ends. */
 export function* runApp(): SagaGenerator<void> {
   yield* fork(watchDevice);
@@ -73,8 +81,7 @@ export function* runApp(): SagaGenerator<void> {
       (preferences) => call(writeStored, PREFERENCES, preferences),
     ),
   );
-  // Every screen waits for the domains, so they are read while the splash is still up.
-  if (signIn) yield* restoreRead(signIn.user.id, DOMAINS_READ);
+  if (signIn) yield* restoreFirstScreen(signIn.user.id);
   yield* put(sessionRestored(signIn));
 
   while (true) {

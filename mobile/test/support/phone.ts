@@ -21,6 +21,7 @@ const newPhone = () => ({
   isRegistered: false,
   badge: 0,
   lastTap: null as object | null,
+  hasPasscode: true,
   isHeldByOwner: true,
 });
 
@@ -56,8 +57,8 @@ export const secureStore = {
 export const localAuthentication = {
   SecurityLevel: { NONE: 0 },
   hasHardwareAsync: async () => true,
-  getEnrolledLevelAsync: async () => 3,
-  authenticateAsync: async () => ({ success: phone.isHeldByOwner }),
+  getEnrolledLevelAsync: async () => (phone.hasPasscode ? 3 : 0),
+  authenticateAsync: async () => ({ success: phone.hasPasscode && phone.isHeldByOwner }),
 };
 
 const permissions = async () => ({

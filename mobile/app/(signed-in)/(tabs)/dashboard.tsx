@@ -1,5 +1,5 @@
 import type { Dashboard } from '@clickweir/contract';
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { AdTrafficCard } from '@/components/charts/AdTrafficCard';
 import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
 import { MetricTiles } from '@/components/dashboard/MetricTiles';
@@ -19,23 +19,29 @@ import { useQuery } from '@/hooks/useQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
 
-function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
+const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): ReactNode {
   const { account, currency, wouldHaveBlocked, series, topKeywords, topCountries, topDevices } = dashboard;
+  // The tiles are drawn first, without waiting for what lies below them.
+  const hasDrawnTiles = useDeferredValue(true, false);
   return (
     <>
       <ProtectionStatus account={account} />
       {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} currency={currency} />}
       <MetricTiles dashboard={dashboard} />
       {!account && <ConnectPrompt />}
-      <AdTrafficCard points={series.points} />
-      <Grid minCell={size.panel} gap="md">
-        <TopFive list="keyword" rows={topKeywords.map((row) => ({ ...row, value: row.keyword }))} />
-        <TopFive list="country" rows={topCountries} />
-        <TopFive list="device" rows={topDevices} />
-      </Grid>
+      {hasDrawnTiles && (
+        <>
+          <AdTrafficCard points={series.points} />
+          <Grid minCell={size.panel} gap="md">
+            <TopFive list="keyword" rows={topKeywords.map((row) => ({ ...row, value: row.keyword }))} />
+            <TopFive list="country" rows={topCountries} />
+            <TopFive list="device" rows={topDevices} />
+          </Grid>
+        </>
+      )}
     </>
   );
-}
+});
 
 export default function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
@@ -44,7 +50,7 @@ export default function DashboardScreen(): ReactNode {
   // An ad account has figures to show even before the tracker is installed.
   const hasFigures = domain.verified || !!query.data?.account;
   return (
-    <Screen title={t('dashboard.title')} domainSwitcher bell onRefresh={query.refresh} refreshing={query.isRefreshing}>
+    <Screen title={t('tabs.dashboard')} domainSwitcher bell onRefresh={query.refresh} refreshing={query.isRefreshing}>
       {!domain.verified && (
         <>
           <Notice

@@ -14,7 +14,7 @@ import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { pickTextFile, type TextFile } from '@/services/pick-text-file';
+import { pickFile, type PickedFile } from '@/services/pick-file';
 
 const EXAMPLE = '203.0.113.9\n198.51.100.0/24\n192.0.2.*';
 
@@ -24,15 +24,15 @@ export default function ImportBlocksScreen(): ReactNode {
   const { id: domainId, hostname } = useActiveDomain();
   const importing = useMutation('importBlocks');
   const [pasted, setPasted] = useState('');
-  const [file, setFile] = useState<TextFile>();
-  const [sent, setSent] = useState<string>();
+  const [file, setFile] = useState<PickedFile>();
+  const [sent, setSent] = useState<string | ArrayBuffer>();
   const [result, setResult] = useState<ImportResult>();
-  const body = file?.text ?? pasted;
+  const body = file?.bytes ?? pasted;
   useLeaveGuard(pasted.trim() !== '' && !result);
   const frame = { narrow: true, title: t('blockImport.title'), subtitle: hostname, back: '/blocked' } as const;
 
   async function pick(): Promise<void> {
-    const picked = await pickTextFile(MAX_IMPORT_BYTES);
+    const picked = await pickFile(MAX_IMPORT_BYTES);
     if (typeof picked === 'object') setFile(picked);
     else if (picked !== 'cancelled') toast(t(`blockImport.${picked}`), 'bad');
   }

@@ -1,0 +1,2 @@
+// A browser needs no root for gestures, and starts sooner without loading their libraries.
+export { Fragment as GestureRoot } from 'react';
