@@ -28,6 +28,7 @@ export function sendError({ behaviours }: World, error: AdsError, response: Resp
 export function sendFault(world: World, fault: Fault, response: Response): void {
   const error = errorOfFault(fault);
   if (error) sendError(world, error, response);
+  else if (fault.answer === 'hang') world.hanging.push(response);
   else if (fault.answer === 'drop') response.destroy();
-  else if (typeof fault.answer === 'object') response.send(fault.answer.body);
+  else if (typeof fault.answer === 'object') response.status(fault.answer.status ?? 200).send(fault.answer.body);
 }

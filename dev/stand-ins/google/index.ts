@@ -29,6 +29,7 @@ export async function startGoogleStandIn(port = 0): Promise<GoogleStandIn> {
     behaviours: { ...LIKELY_BEHAVIOURS },
     faults: [],
     calls: [],
+    hanging: [],
     pageSize: 10_000,
     clock: null,
     refreshTokens: new Map(),

@@ -78,7 +78,7 @@ export function oauth(world: World): Router {
     if (person) codes.set(code, { person, asked, scopes });
     const answer = new URLSearchParams({
       state: asked.state ?? '',
-      ...(person ? { code } : { error: 'access_denied' }),
+      ...(person ? { code, scope: scopes.join(' '), authuser: '0' } : { error: 'access_denied' }),
     });
     response.redirect(`${asked.redirect_uri}?${answer}`);
   };

@@ -66,8 +66,8 @@ export const CONTRARY_BEHAVIOURS: Behaviours = {
 export type CallKind = 'token' | 'list' | 'search' | 'mutate';
 
 export interface Fault {
-  /** Never answer, cut the connection, answer 200 with this body, or refuse with that error. */
-  answer: 'hang' | 'drop' | { body: string } | ErrorCode;
+  /** Never answer, cut the connection, answer with this body (and 200), or refuse with that error. */
+  answer: 'hang' | 'drop' | { body: string; status?: number } | ErrorCode;
   /** Left out, every call of the Ads API. */
   on?: CallKind;
   account?: Account;
@@ -95,6 +95,8 @@ export interface World {
   /** The first that matches a call applies to it. */
   faults: Fault[];
   calls: Call[];
+  /** The calls that a `hang` has left unanswered. */
+  hanging: { destroy(): void }[];
   /** Google's is fixed at 10,000. */
   pageSize: number;
   /** Given one, the click report refuses days more than 90 before it. */

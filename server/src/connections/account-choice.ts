@@ -10,7 +10,7 @@ import { refreshReportTimeZone } from '../totals/time-zone';
 import { adapterOf } from './adapters';
 import { deleteFigures } from './figures';
 import { connections, lockConnection, type ConnectionRow } from './model';
-import type { ReachedAccount } from './platform';
+import { isChoosable, type ReachedAccount } from './platform';
 
 const MAX_UNAVAILABLE_LISTED = 50;
 const Offset = Type.Integer({ minimum: 0 });
@@ -27,7 +27,7 @@ export function pageOfAccounts(
   );
   const [usable, unavailable] = partition(
     sortBy(found, ({ name }) => fold(name), 'externalAccountId'),
-    ({ state }) => state === 'active' || state === 'test',
+    ({ state }) => isChoosable(state),
   );
   const start = readCursor(Offset, cursor) ?? 0;
   const page = toPage(usable.slice(start, start + fetchLimit(limit)), limit, (last) => usable.indexOf(last) + 1);
@@ -58,7 +58,7 @@ export async function updateAndActivate(
 }
 
 export async function chooseAccount(parts: Parts, connection: ConnectionRow, typedId: string): Promise<ConnectionRow> {
-  const { db } = parts;
+  const { db, clock } = parts;
   const adapter = adapterOf(connection.platform);
   const account = await adapter.inspectAccount(parts, connection, typedId);
   if (typeof account === 'string') throw invalidField('externalAccountId', account);
@@ -72,7 +72,7 @@ export async function chooseAccount(parts: Parts, connection: ConnectionRow, typ
     if (!current || current.disconnectingSince) throw new ApiError('not_found');
     const isAnother = current.externalAccountId !== account.externalAccountId;
     if (isAnother) await deleteFigures(db, current, transaction);
-    const changes = { ...columnsOfAccount(account), ...(isAnother && { allCampaigns: true, lastSyncAt: null }) };
-    return updateAndActivate(parts, current, changes, transaction);
+    const freshStart = isAnother && { allCampaigns: true, lastSyncAt: null, connectedAt: clock.now() };
+    return updateAndActivate(parts, current, { ...columnsOfAccount(account), ...freshStart }, transaction);
   });
 }

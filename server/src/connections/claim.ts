@@ -11,10 +11,9 @@ import { consents } from './consent';
 import { connections, type ConnectionRow } from './model';
 import type { Grant, PlatformAdapter } from './platform';
 
-type Renewal = Omit<Grant, 'token'> &
-  Pick<ConnectionRow, 'tokenSealed' | 'status' | 'fault' | 'connectedAt' | 'disconnectingSince'>;
+type Renewal = Omit<Grant, 'token'> & Pick<ConnectionRow, 'tokenSealed' | 'status' | 'fault' | 'disconnectingSince'>;
 
-function columnsOfGrant({ secrets, clock }: Parts, grantSealed: string): Renewal {
+function columnsOfGrant({ secrets }: Parts, grantSealed: string): Renewal {
   const { token, tokenExpiresAt, ...grant } = JSON.parse(secrets.decrypt(grantSealed)) as Grant;
   return {
     ...grant,
@@ -22,7 +21,6 @@ function columnsOfGrant({ secrets, clock }: Parts, grantSealed: string): Renewal
     tokenExpiresAt: tokenExpiresAt && new Date(tokenExpiresAt),
     status: 'connected',
     fault: null,
-    connectedAt: clock.now(),
     disconnectingSince: null,
   };
 }
@@ -67,7 +65,7 @@ export async function redeemClaim(parts: Parts, user: UserRow, claim: string): P
     if (!isFirstUse) throw new ApiError('not_found');
     const current =
       (await connections(db).findOne({ where, raw: true, transaction })) ??
-      (await connections(db).create({ ...where, ...renewal }, { transaction })).get();
+      (await connections(db).create({ ...where, ...renewal, connectedAt: clock.now() }, { transaction })).get();
     const isSameAccount = current.externalAccountId === before?.externalAccountId;
     return updateAndActivate(parts, current, { ...renewal, ...(isSameAccount && accountChanges) }, transaction);
   });

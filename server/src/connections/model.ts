@@ -23,6 +23,7 @@ export interface ConnectionRow {
   managerId: string | null;
   warnings: ConnectionWarning[];
   allCampaigns: boolean;
+  /** Since when the domain has had this ad account. A new token leaves it as it is. */
   connectedAt: Date;
   /** When the figures were last fetched. */
   lastSyncAt: Date | null;

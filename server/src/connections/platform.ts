@@ -18,6 +18,8 @@ export interface Grant {
   declinedPermissions: string[];
 }
 
+export const isChoosable = (state: AdAccount['state']): boolean => state === 'active' || state === 'test';
+
 /** An ad account that the token was just seen to reach. */
 export interface ReachedAccount {
   /** In the form in which it is stored, whichever way it was typed. */

@@ -196,6 +196,20 @@ describe.each([
   });
 });
 
+test.each([
+  ['authenticationError.TWO_STEP_VERIFICATION_NOT_ENROLLED', 'platform_refused'],
+  ['authorizationError.CLOUD_PROJECT_NOT_APPROVED_FOR_PRODUCTION', 'platform_refused'],
+  ['quotaError.RESOURCE_EXHAUSTED', 'platform_unavailable'],
+])('an account that gives %s hides no other, and is explained when it is alone', async (answer, code) => {
+  const [account, trial] = [google.addAccount(), google.addAccount({ isTest: true })];
+  google.faults.push({ account, answer });
+  expect(await (await signInWith({ accounts: [account, trial] })).list()).toMatchObject({
+    items: [{ externalAccountId: trial.id }],
+    unavailable: [{ externalAccountId: account.id, state: 'unreachable' }],
+  });
+  await expect((await signInWith({ accounts: [account] })).list()).rejects.toMatchObject({ problem: { code } });
+});
+
 test('choosing an account changes nothing on it, and warns until tagging is set up', async () => {
   const account = google.addAccount({ autoTagging: false });
   const site = await addConnectedSite({ account });

@@ -44,7 +44,8 @@ describe.each([
     expect(totals.clicks).toBe(40);
 
     const renewed = await signInToGoogle(owner, site.domainId, site.person);
-    expect(renewed).toMatchObject({ id: site.connection.id, status: 'connected', externalAccountId: site.account.id });
+    const { id, connectedAt } = site.connection;
+    expect(renewed).toMatchObject({ id, connectedAt, status: 'connected', externalAccountId: site.account.id });
     await wait();
     expect(site.account.excluded()).toEqual(['198.51.100.1']);
   });
@@ -98,7 +99,7 @@ describe.each([
   });
 });
 
-test("a domain that has lost access cannot block through another domain's token", async () => {
+test("a domain that has lost access cannot block through another domain's token, or hold its entries", async () => {
   const agency = await addConnectedSite();
   const former = await addConnectedSite({ account: agency.account, user: await stack.addUser() });
   former.person.accounts = [google.addAccount()];
@@ -108,6 +109,15 @@ test("a domain that has lost access cannot block through another domain's token"
   expect(agency.account.excluded()).toEqual(['203.0.113.1']);
   expect(await former.connectionNow()).toMatchObject({ status: 'error', fault: 'account_unreachable' });
   expect(await agency.connectionNow()).toMatchObject({ status: 'connected' });
+
+  await former.block('203.0.113.3');
+  const shared = await agency.block('203.0.113.3');
+  await wait();
+  expect(await former.blocks()).toMatchObject(Array(2).fill({ syncState: 'pending', syncReason: 'account_problem' }));
+  expect(await former.slots()).toMatchObject({ used: 0 });
+  await agency.unblock(shared);
+  await wait();
+  expect(agency.account.excluded()).toEqual(['203.0.113.1']);
 });
 
 test('reconnecting as someone who does not reach the account says so', async () => {
@@ -116,11 +126,13 @@ test('reconnecting as someone who does not reach the account says so', async () 
   expect(renewed).toMatchObject({ status: 'error', fault: 'account_unreachable' });
 });
 
-test('choosing another account moves the entries there', async () => {
+test('choosing another account moves the entries there, and counts as a new connection', async () => {
   const site = await addProtectedSite();
   const next = google.addAccount();
   site.person.accounts.push(next);
-  await owner.call('chooseAdAccount', { params: site.params, body: { externalAccountId: next.id } });
+  const choose = ({ id }) => owner.call('chooseAdAccount', { params: site.params, body: { externalAccountId: id } });
+  expect((await choose(site.account)).connectedAt).toBe(site.connection.connectedAt);
+  expect((await choose(next)).connectedAt).toBe(clock.now().toISOString());
   await wait();
   expect([site.account.excluded(), next.excluded()]).toEqual([[], ['203.0.113.9']]);
   expect(await hasRow('google_lists', 'customer_id', site.account.id)).toBe(false);

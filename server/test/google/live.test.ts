@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { startServerProcess } from '../../../dev/support/server-process';
+import { HOUR } from '../../src/clock';
+import { startWorker } from '../../src/jobs/worker';
+import { createGoogleClient } from '../../src/platforms/google/client';
+import { subjects } from '../../src/subjects';
 import { useLiveStack } from '../support/use-stack';
 import { addresses } from './support';
 
@@ -9,10 +13,13 @@ const stack = await useLiveStack({ settings: { ROLES: 'collector,api' } });
 const { google, parts } = stack;
 const user = await stack.addUser();
 
-async function startWorker() {
-  const worker = await startServerProcess({ ...stack.environment, ROLES: 'worker' });
-  onTestFinished(() => worker.stop('SIGKILL'));
-  return worker;
+// A call hangs until the test cuts it off.
+parts.google = createGoogleClient(parts.settings, HOUR);
+
+function runWorkerHere() {
+  const jobs = subjects.flatMap((subject) => subject.jobs ?? []);
+  const worker = startWorker(parts, jobs);
+  onTestFinished(() => worker.stop());
 }
 
 async function addSite() {
@@ -27,12 +34,11 @@ async function addSite() {
 }
 
 test('an account that hangs delays no other, a burst goes in batches, and the hung call is made good', async () => {
-  await startWorker();
+  runWorkerHere();
   const [hanging, busy] = [await addSite(), await addSite()];
   google.faults.push({ account: hanging.account, on: 'mutate', answer: 'hang', afterApplying: true, times: 1 });
   await hanging.block('203.0.113.9');
   await expect.poll(() => hanging.account.excluded()).toEqual(['203.0.113.9']);
-  google.faults.push({ account: hanging.account, answer: 'hang' });
 
   for (const value of addresses(40)) await busy.block(value);
   await expect.poll(() => busy.account.excluded().length).toBe(40);
@@ -40,12 +46,13 @@ test('an account that hangs delays no other, a burst goes in batches, and the hu
   expect(mutates.length).toBeLessThan(30);
   expect(await hanging.states()).toEqual(['pending']);
 
-  google.faults = [];
+  for (const call of google.hanging) call.destroy();
   await expect.poll(hanging.states).toEqual(['synced']);
 });
 
 test('a worker killed after Google applied a change leaves an entry that the next one knows for ours', async () => {
-  const doomed = await startWorker();
+  const doomed = await startServerProcess({ ...stack.environment, ROLES: 'worker' });
+  onTestFinished(() => doomed.stop('SIGKILL'));
   const site = await addSite();
   google.faults = [{ on: 'mutate', answer: 'hang', afterApplying: true, times: 1 }];
   const { id } = await site.block('203.0.113.1');
@@ -57,7 +64,7 @@ test('a worker killed after Google applied a change leaves an entry that the nex
   // Spares the test the twenty seconds after which a silent worker's jobs are freed.
   await parts.db.query(`update worker_heartbeats set seen_at = seen_at - interval '1 minute';
     update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute'`);
-  await startWorker();
+  runWorkerHere();
   await expect.poll(site.states).toEqual(['synced']);
   expect(site.account.excluded()).toEqual(['203.0.113.2']);
 });

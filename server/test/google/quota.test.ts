@@ -96,6 +96,17 @@ test('a flooded site spends at most half the quota, and its newest offenders fol
   expect(flooded.account.excluded().sort()).toEqual(['203.0.113.2', ...addresses(479, 2400 - 479)].sort());
 });
 
+test('a list that keeps failing stops at half the quota, however many offenders ask for it', async () => {
+  const site = await addConnectedSite();
+  await spend(parts, site, 'requested', QUOTA / 2 - 10 - spent());
+  Object.assign(google, { calls: [], faults: [{ answer: 'internalError.INTERNAL_ERROR' }] });
+  for (const offender of addresses(12)) {
+    await site.autoBlock([offender]);
+    await wait();
+  }
+  expect(spent()).toBeLessThanOrEqual(10);
+});
+
 test.each([
   ['ACCOUNT', ['203.0.113.9']],
   ['DEVELOPER', []],

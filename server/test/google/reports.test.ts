@@ -157,6 +157,14 @@ test("the click report fills in a click's campaign and keyword, and confirms it 
   expect(items).toMatchObject([{ keyword: 'red shoes', adClicks: 2 }, { adClicks: 1 }]);
 });
 
+test('after a week without a refresh, the click report is read for that whole week', async () => {
+  const site = await addConnectedSite();
+  await sendHit(stack.url, site.domain, { url: '/?gclid=Meanwhile' });
+  site.account.clicks.push({ gclid: 'Meanwhile', date: TODAY, campaignId: '9' });
+  await site.refresh(7 * DAY);
+  expect(await rowsOf('sessions', site, 'ip')).toMatchObject([{ confirmed: true }]);
+});
+
 test("a click just before midnight is found in that day's report", async () => {
   const site = await addConnectedSite();
   clock.set('2027-03-11T00:00:02Z');

@@ -1,16 +1,105 @@
 import fc from 'fast-check';
 import { difference, uniq } from 'lodash-es';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
 import { HOUR, MINUTE, SECOND } from '../../src/clock';
-import { addresses, useGoogleStack } from './support';
+import { addresses, statesOf, useGoogleStack } from './support';
 
 const stack = await useGoogleStack({ settings: { GOOGLE_DAILY_OPERATIONS: '1000000' } });
 const { google, owner, addConnectedSite, wait } = stack;
 
+describe('slots', () => {
+  test('an entry stays while another domain needs it, and for good when it was made elsewhere', async () => {
+    const first = await addConnectedSite();
+    const second = await addConnectedSite({ account: first.account });
+    first.account.exclude('203.0.113.1');
+    const [byHand, shared] = [await first.block('203.0.113.1'), await first.block('203.0.113.2')];
+    const last = await second.block('203.0.113.2');
+    await wait();
+    expect(await statesOf(first)).toEqual(['synced', 'synced']);
+
+    for (const block of [byHand, shared]) await first.unblock(block);
+    await wait();
+    expect([await first.blocks(), first.account.excluded()]).toEqual([[], ['203.0.113.1', '203.0.113.2']]);
+    await second.unblock(last);
+    await wait();
+    expect(first.account.excluded()).toEqual(['203.0.113.1']);
+  });
+
+  test('from 480 on, the auto blocks with the oldest offence rotate out, whichever domain has them', async () => {
+    const first = await addConnectedSite();
+    const second = await addConnectedSite({ account: first.account });
+    for (const value of addresses(470, 1000)) first.account.exclude(value);
+    await first.block('198.51.100.1');
+    await wait(HOUR);
+    await first.autoBlock(addresses(8));
+    await wait(HOUR);
+    await first.autoBlock(['203.0.113.9'], { createdAt: new Date(0) });
+    await wait(HOUR);
+    expect(await first.notices('blocksRotated')).toEqual([]);
+
+    for (const value of addresses(3, 100)) {
+      await second.autoBlock([value]);
+      await wait();
+    }
+    const kept = ['198.51.100.1', '203.0.113.9', ...addresses(5, 3)];
+    expect((await first.blocks()).map(({ value }) => value)).toEqual(kept);
+    expect(first.account.excluded().slice(470).sort()).toEqual([...kept, ...addresses(3, 100)].sort());
+    expect(await first.notices('blocksRotated')).toMatchObject([{ body: expect.stringContaining('3 oldest') }]);
+    expect(await first.slots()).toMatchObject({
+      limit: 500,
+      used: 480,
+      auto: 6,
+      manual: 1,
+      otherDomains: 3,
+      foreign: 470,
+    });
+  });
+
+  test('manual blocks fill the list to 500, and the next waits for a slot without failing', async () => {
+    const first = await addConnectedSite();
+    const second = await addConnectedSite({ account: first.account });
+    for (const value of addresses(499)) first.account.exclude(value);
+    const block = await first.block('203.0.113.1');
+    await wait();
+    await second.block('203.0.113.2');
+    await wait(HOUR);
+    expect(await second.blocks()).toMatchObject([{ syncState: 'pending', syncReason: 'no_slots', syncAttempts: 0 }]);
+
+    await first.unblock(block);
+    await wait();
+    expect([first.account.excluded().slice(499), first.account.refusedOverCap]).toEqual([['203.0.113.2'], 0]);
+  });
+
+  test('a slot freed by hand goes to the block that waits for it, whichever domain notices', async () => {
+    const first = await addConnectedSite();
+    const second = await addConnectedSite({ account: first.account, user: await stack.addUser() });
+    for (const value of addresses(500)) first.account.exclude(value);
+    await second.block('203.0.113.2');
+    await wait();
+    first.account.removeExclusion(addresses(1)[0]);
+    await first.autoBlock(['203.0.113.1']);
+    await wait();
+    expect(first.account.excluded().slice(499)).toEqual(['203.0.113.2']);
+  });
+
+  test('clicks with invented ids push out no more than half of the confirmed blocks', async () => {
+    const site = await addConnectedSite();
+    await site.autoBlock(addresses(480), { confirmed: true });
+    for (const from of [1000, 3000]) {
+      await wait(MINUTE);
+      await site.autoBlock(addresses(1200, from));
+    }
+    await wait(MINUTE);
+    expect(site.account.excluded().sort()).toEqual([...addresses(240, 240), ...addresses(240, 3960)].sort());
+    expect(await site.blocks()).toHaveLength(480);
+  });
+});
+
 const FAULTS = [
   { answer: 'internalError.INTERNAL_ERROR' },
   { answer: { body: '<html>' } },
+  { answer: { body: '{}' } },
   { answer: 'quotaError.RESOURCE_EXHAUSTED', quota: { rateScope: 'ACCOUNT', retryDelay: '20s' } },
   { on: 'mutate', answer: 'drop' },
   { on: 'mutate', answer: 'drop', afterApplying: true },

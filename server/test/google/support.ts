@@ -11,6 +11,9 @@ import { useStack } from '../support/use-stack';
 export const addresses = (count: number, from = 0) =>
   Array.from({ length: count }, (_, index) => `45.${(from + index) >> 8}.${(from + index) & 255}.7`);
 
+export const statesOf = async (site) =>
+  (await site.blocks()).map(({ syncState, syncReason }) => syncReason ?? syncState);
+
 /** Auto blocks as the collector leaves them, each a millisecond newer than the one before. */
 export async function addAutoBlocks(parts, domainId: string, values: string[], facts = {}) {
   const now = parts.clock.now();

@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import type { Static } from 'typebox';
 import { MINUTE } from '../../clock';
 import type { ConnectionRow } from '../../connections/model';
-import type { ReachedAccount } from '../../connections/platform';
+import { isChoosable, type ReachedAccount } from '../../connections/platform';
 import { perServer, type Parts } from '../../parts';
 import { accessAccount, callGoogle, type AccountAccess } from './access';
 import type { AccountPath } from './client';
@@ -47,7 +47,7 @@ function refusalOf({ meaning }: GoogleFailure): AccountRefusal | undefined {
   return connectionFieldErrors.find((refusal) => meaning.kind === 'fault' && meaning.fault === refusal);
 }
 
-async function readCustomer(access: AccountAccess): Promise<Customer> {
+export async function readCustomer(access: AccountAccess): Promise<Customer> {
   const [row] = await access.search(customerQuery);
   if (!row) throw new GoogleFailure('Google did not describe the account');
   return row.customer;
@@ -70,16 +70,19 @@ function listDirectIds(parts: Parts, connection: ConnectionRow): Promise<string[
   return callGoogle(parts, connection, { purpose: 'requested' }, (client, token) => client.listCustomers(token));
 }
 
+/** An account that cannot be read hides no other. Its failure is thrown only when there is nothing else to offer. */
 async function discover(parts: Parts, connection: ConnectionRow): Promise<Found[]> {
+  const failures: GoogleFailure[] = [];
   const all = await pLimit(8).map(await listDirectIds(parts, connection), (customerId) => {
     const path = { customerId, managerId: null };
     return explore(accessAccount(parts, connection, path, 'requested')).catch((error: unknown) => {
       const failure = asGoogleFailure(error);
       const refusal = refusalOf(failure);
-      if (!refusal && failure.meaning.kind !== 'uncertain') throw failure;
+      if (!refusal) failures.push(failure);
       return [found(path, {}, null, refusal === 'account_inactive' ? 'cancelled' : 'unreachable')];
     });
   });
+  if (failures[0] && !all.flat().some(({ account }) => isChoosable(account.state))) throw failures[0];
   const directFirst = sortBy(
     all.flat(),
     ({ account }) => account.state === 'unreachable',
@@ -122,7 +125,7 @@ export async function describeAccount(access: AccountAccess): Promise<ReachedAcc
   const { manager, autoTaggingEnabled, finalUrlSuffix = '', trackingUrlTemplate = '', timeZone = '' } = customer;
   if (manager) throw new GoogleFailure('A manager account has no ads', { kind: 'fault', fault: 'account_unreachable' });
   const state = stateOf(customer);
-  if (state !== 'active' && state !== 'test') {
+  if (!isChoosable(state)) {
     throw new GoogleFailure(`The account is ${state}`, { kind: 'fault', fault: 'account_inactive' });
   }
   const sendsKeyword = /\b(utm_term|keyword)=\{keyword\}/i.test(`${finalUrlSuffix} ${trackingUrlTemplate}`);

@@ -1,7 +1,7 @@
 import { CodeChallengeMethod, OAuth2Client } from 'google-auth-library';
-import { get } from 'lodash-es';
+import { attempt, get } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
-import { SECOND } from '../../clock';
+import { HOUR, SECOND } from '../../clock';
 import type { ConsentRequest, Grant } from '../../connections/platform';
 import { hashToken } from '../../secrets';
 import type { Settings } from '../../settings';
@@ -35,7 +35,7 @@ function rethrowBare(error: unknown): never {
  */
 function subjectOf(idToken?: string | null): string {
   const claims = idToken?.split('.')[1];
-  const subject: unknown = claims && get(JSON.parse(Buffer.from(claims, 'base64url').toString()), 'sub');
+  const subject: unknown = claims && get(attempt(JSON.parse, Buffer.from(claims, 'base64url').toString()), 'sub');
   return typeof subject === 'string' && subject ? subject : 'unknown';
 }
 
@@ -52,7 +52,13 @@ export function createGoogleAuth(settings: Settings): GoogleAuth {
       },
       transporterOptions: { timeout: TIMEOUT, retryConfig: { retry: 1, noResponseRetries: 0 } },
     });
-  const clients = new LRUCache<string, OAuth2Client>({ max: 2000, memoMethod: (token) => createClient(token) });
+  // Each goes when its access token would, so that no process keeps the token of a deleted connection.
+  const clients = new LRUCache<string, OAuth2Client>({
+    max: 2000,
+    ttl: HOUR,
+    ttlAutopurge: true,
+    memoMethod: (token) => createClient(token),
+  });
 
   return {
     consentUrl: ({ state, redirectUri, verifier }) =>

@@ -64,7 +64,7 @@ const MEANINGS: [RegExp, Meaning][] = [
     /\.(CLOUD_PROJECT_NOT_|PROJECT_DISABLED|MISSING_TOS|DEVELOPER_TOKEN_|UNSUPPORTED_VERSION)|^SERVICE_DISABLED$/,
     fault('server_not_approved'),
   ],
-  [/^criterionError\.INVALID_IP_/, { kind: 'value_refused' }],
+  [/^criterionError\./, { kind: 'value_refused' }],
   [/^resourceCountLimitExceededError\./, { kind: 'list_full' }],
   [/\.RESOURCE_ALREADY_EXISTS$/, { kind: 'already_there' }],
   [/\.RESOURCE_NOT_FOUND$/, { kind: 'already_gone' }],
@@ -101,8 +101,9 @@ export function failuresIn({ details = [] }: Status): { failure: GoogleFailure; 
 /** Decides by Google's code, and by the HTTP status only where there is none. */
 export function failureOfAnswer(status: number, body: unknown): GoogleFailure {
   const message = `Google answered ${status}`;
-  // Without Google's envelope the answer may be a proxy's, which knows nothing of the token or the account.
-  if (!matches(Envelope, body)) return new GoogleFailure(message, status === 429 ? MEANING_OF_STATUS[429] : undefined);
+  // Without Google's envelope a 403 may be a proxy's, which knows nothing of the account.
+  if (!matches(Envelope, body))
+    return new GoogleFailure(message, status === 403 ? undefined : MEANING_OF_STATUS[status]);
   const reason = body.error.details?.find((detail) => detail.reason)?.reason ?? '';
   return (
     failuresIn(body.error)[0]?.failure ??

@@ -1,4 +1,4 @@
-import type { ConnectionStatus } from '@clickweir/contract';
+import { map } from 'lodash-es';
 import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
 import { connections, type ConnectionRow } from '../../connections/model';
 import { defineModel } from '../../db/model';
@@ -60,14 +60,16 @@ export async function updateLink(
   await links(db).update(changes, { where: keyOf(key), transaction });
 }
 
-/** The domains whose blocks belong on the account's list. */
-export function domainsOnAccount(
+/** The domains whose blocks belong on the account's list, and those of them whose connection works. */
+export async function domainsOnAccount(
   db: Sequelize,
   customerId: string,
   transaction?: Transaction,
-): Promise<{ domainId: string; status: ConnectionStatus }[]> {
+): Promise<{ domainIds: string[]; workingIds: string[] }> {
   const sql = `select domain_id as "domainId", status from ${STAYING_LINKS} where customer_id = $customerId`;
-  return select(db, sql, { customerId }, transaction);
+  const rows = await select<Pick<ConnectionRow, 'domainId' | 'status'>>(db, sql, { customerId }, transaction);
+  const working = rows.filter(({ status }) => status === 'connected');
+  return { domainIds: map(rows, 'domainId'), workingIds: map(working, 'domainId') };
 }
 
 /** Makes the link, or gives it a fresh start. */

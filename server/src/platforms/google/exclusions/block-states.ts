@@ -7,8 +7,9 @@ import { select, type Bind } from '../../../db/sql';
 import { notify } from '../../../notifications/notify';
 import type { Parts } from '../../../parts';
 import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
+import { OF_WORKING, PARKED_ELSEWHERE } from './demand';
 
-const RETRIES = 5;
+export const RETRIES = 5;
 
 /** The pause after so many earlier failures: five quick retries, then one every quarter of an hour. */
 export function retryPause(earlierFailures: number): number {
@@ -41,7 +42,8 @@ export class BlockStates {
     return this.change(
       `update blocks set sync_state = 'synced', sync_reason = null, sync_attempts = 0, next_attempt_at = null,
               platform_ref = $names::jsonb ->> value
-        where ${OF_ACCOUNT} and value = any($values) and sync_state <> 'removing'`,
+        where ${OF_ACCOUNT} and value = any($values) and sync_state <> 'removing'
+          and (${OF_WORKING} or sync_state = 'synced')`,
       { values, names: JSON.stringify(Object.fromEntries(values.map((value) => [value, names.get(value)]))) },
     );
   }
@@ -57,11 +59,8 @@ export class BlockStates {
   }
 
   offerFreedSlots(): Promise<void> {
-    return this.change(
-      `update blocks set sync_reason = null
-        where ${OF_ACCOUNT} and domain_id <> $ownDomainId and sync_state = 'pending' and sync_reason = 'no_slots'`,
-      {},
-      (changed, transaction) => this.wake(changed, transaction),
+    return this.change(`update blocks set sync_reason = null where ${PARKED_ELSEWHERE}`, {}, (changed, transaction) =>
+      this.wake(changed, transaction),
     );
   }
 
@@ -71,9 +70,11 @@ export class BlockStates {
     });
   }
 
+  /** Another domain's block that is still to be sent may rest on a newer offence, so its own pass decides on it. */
   rotateOut(values: string[]): Promise<void> {
     return this.change(
-      `delete from blocks where ${OF_ACCOUNT} and value = any($values) and source = 'auto'`,
+      `delete from blocks where ${OF_ACCOUNT} and value = any($values) and source = 'auto'
+          and (sync_state = 'synced' or domain_id = $ownDomainId)`,
       { values },
       async (changed, transaction) => {
         for (const [domainId, count] of Object.entries(countBy(changed, 'domainId'))) {
@@ -87,14 +88,16 @@ export class BlockStates {
   explainWait(reason: SyncReason, values?: string[]): Promise<void> {
     const others = values ? without(SYNC_REASONS, reason) : without(SYNC_REASONS, reason, 'no_slots');
     return this.change(
-      `update blocks set sync_reason = $reason, next_attempt_at = null
-        where ${OF_LINK} and sync_state in ('pending', 'removing') ${values ? 'and value = any($values)' : ''}
-          and (sync_reason is null or sync_reason = any($others) ${values ? 'or next_attempt_at is not null' : ''})`,
+      `update blocks set sync_reason = $reason, next_attempt_at = null,
+              sync_state = case sync_state when 'failed' then 'pending' else sync_state end
+        where ${OF_LINK} ${values ? 'and value = any($values)' : ''}
+          and ((sync_state in ('pending', 'removing') and (sync_reason is null or sync_reason = any($others)))
+               or (sync_state = 'failed' and next_attempt_at is not null))`,
       { reason, others, values },
     );
   }
 
-  /** A block fails when its retries are used up, or at once when Google refuses the value itself. */
+  /** The user is told when a block's retries are used up, or at once when Google refuses the value itself. */
   countFailure(reason: SyncReason, values: string[]): Promise<void> {
     const isFinal = reason === 'value_refused';
     const now = this.parts.clock.now();
@@ -102,11 +105,10 @@ export class BlockStates {
       (failures) => [`after${failures}`, isFinal ? null : shift(now, retryPause(failures))] as const,
     );
     return this.change(
-      `update blocks set sync_reason = $reason, sync_attempts = least(sync_attempts + 1, 1000),
-              sync_state = case when $isFinal or sync_attempts >= ${RETRIES} then 'failed' else 'pending' end,
+      `update blocks set sync_state = 'failed', sync_reason = $reason, sync_attempts = least(sync_attempts + 1, 1000),
               next_attempt_at = ${NEXT_ATTEMPT}
         where ${OF_LINK} and value = any($values) and sync_state in ('pending', 'failed')`,
-      { reason, isFinal, values, ...Object.fromEntries(retryTimes) },
+      { reason, values, ...Object.fromEntries(retryTimes) },
       async (changed, transaction) => {
         const failed = changed.filter(({ syncAttempts }) =>
           isFinal ? syncAttempts <= RETRIES + 1 : syncAttempts === RETRIES + 1,
@@ -147,12 +149,12 @@ export class BlockStates {
         { customerId },
         transaction,
       );
-      const domainIds = (await domainsOnAccount(db, customerId, transaction)).map(({ domainId }) => domainId);
+      const domains = await domainsOnAccount(db, customerId, transaction);
       const returning = then ? 'returning domain_id as "domainId", id, value, sync_attempts as "syncAttempts"' : '';
       const changed = await select<Changed>(
         db,
         `${statement} ${returning}`,
-        { ...bind, domainIds, ownDomainId: connection.domainId },
+        { ...bind, ...domains, ownDomainId: connection.domainId },
         transaction,
       );
       await then?.(changed, transaction);

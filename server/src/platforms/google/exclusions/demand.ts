@@ -4,7 +4,7 @@ import type { Parts } from '../../../parts';
 import { domainsOnAccount, type Link } from '../links';
 import { entries, type EntryRow } from './entries';
 
-type Loaded = 'domainId' | 'value' | 'source' | 'syncState' | 'syncReason' | 'syncAttempts' | 'nextAttemptAt';
+type Loaded = 'domainId' | 'value' | 'source' | 'syncState' | 'syncReason' | 'syncAttempts';
 
 export interface DemandingBlock extends Pick<
   BlockRow,
@@ -17,7 +17,7 @@ export interface DemandingBlock extends Pick<
 /** What the domains on an account ask of its list, as far as one link can act on it. */
 export interface Demand {
   records: EntryRow[];
-  /** Every domain's blocks that have an entry, and the link's own that are due. */
+  /** Every domain's blocks that have an entry, the link's own that are due, and one of another's that is parked. */
   wanted: DemandingBlock[];
   /** The values of `removing` blocks. */
   released: string[];
@@ -31,29 +31,34 @@ export interface Demand {
 const PER_PASS = 1000;
 
 const DUE = `domain_id = $ownDomainId and sync_state in ('pending', 'failed')
-  and coalesce(next_attempt_at <= $now, sync_state = 'pending')`;
+  and (sync_state = 'pending' or next_attempt_at <= $now)`;
+/** A domain whose connection is broken keeps the entries that it has, and gets a hold on no more. */
+export const OF_WORKING = 'domain_id = any($workingIds)';
+export const PARKED_ELSEWHERE = `${OF_WORKING} and domain_id is distinct from $ownDomainId
+  and sync_state = 'pending' and sync_reason = 'no_slots'`;
 
 const SELECT = `select domain_id as "domainId", value, source, sync_state as "syncState", sync_reason as "syncReason",
-    sync_attempts as "syncAttempts", next_attempt_at as "nextAttemptAt", platform_ref as "platformRef", confirmed,
+    sync_attempts as "syncAttempts", platform_ref as "platformRef", confirmed,
     last_offence_at as "lastOffenceAt", created_at as "createdAt", (${DUE}) is true as "isDue"
   from blocks where domain_id = any($domainIds)`;
 
 /** It waits for a slot, and is tried again when one comes free. */
-export const isParked = ({ syncReason, nextAttemptAt }: DemandingBlock): boolean =>
-  syncReason === 'no_slots' && !nextAttemptAt;
+export const isParked = ({ syncState, syncReason }: DemandingBlock): boolean =>
+  syncState === 'pending' && syncReason === 'no_slots';
 
 export async function loadDemand({ db, clock }: Parts, { customerId, connection, isLeaving }: Link): Promise<Demand> {
   const records: EntryRow[] = await entries(db).findAll({ where: { customerId }, raw: true });
   const recorded = records.map(({ value }) => value);
-  const domainIds = (await domainsOnAccount(db, customerId)).map(({ domainId }) => domainId);
+  const domains = await domainsOnAccount(db, customerId);
   const blocks = await select<DemandingBlock>(
     db,
     `(${SELECT} and sync_state = 'synced' and kind <> 'device')
-     union (${SELECT} and value = any($recorded))
+     union (${SELECT} and ${OF_WORKING} and value = any($recorded))
+     union (${SELECT} and ${PARKED_ELSEWHERE} limit 1)
      union (${SELECT} and sync_state = 'removing' limit ${PER_PASS})
      union (${SELECT} and ${DUE} and source = 'manual')
      union (${SELECT} and ${DUE} and source = 'auto' order by created_at desc limit ${PER_PASS})`,
-    { domainIds, recorded, ownDomainId: isLeaving ? null : connection.domainId, now: clock.now() },
+    { ...domains, recorded, ownDomainId: isLeaving ? null : connection.domainId, now: clock.now() },
   );
 
   const wanted = blocks.filter(({ syncState }) => syncState !== 'removing');

@@ -1,3 +1,4 @@
+import { without } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { blocks } from '../../../blocks/model';
 import { lockConnection, type ConnectionRow } from '../../../connections/model';
@@ -14,10 +15,7 @@ import { entries } from './entries';
 export async function finishLeaving(parts: Parts, key: LinkKey): Promise<void> {
   const { db } = parts;
   const { connectionId, customerId } = key;
-  await requestSync(
-    parts,
-    (await domainsOnAccount(db, customerId)).map(({ domainId }) => domainId),
-  );
+  await requestSync(parts, (await domainsOnAccount(db, customerId)).domainIds);
   await db.transaction(async (transaction) => {
     await lockConnection(db, connectionId, transaction);
     if (!(await findLink(db, key, transaction))?.isLeaving) return;
@@ -42,14 +40,14 @@ export async function findStrandedEntries(parts: Parts, connection: ConnectionRo
   const { db } = parts;
   const { domainId, externalAccountId: customerId } = connection;
   if (!customerId) return [];
-  const others = (await domainsOnAccount(db, customerId)).filter((domain) => domain.domainId !== domainId);
-  if (others.some(({ status }) => status === 'connected')) return [];
+  const { domainIds, workingIds } = await domainsOnAccount(db, customerId);
+  if (without(workingIds, domainId).length > 0) return [];
 
   const ours = (await entries(db).findAll({ where: { customerId, listed: true }, order: ['value'], raw: true })).map(
     ({ value }) => value,
   );
   const shared = await blocks(db).findAll({
-    where: { domainId: others.map((other) => other.domainId), value: ours },
+    where: { domainId: without(domainIds, domainId), value: ours },
     raw: true,
   });
   const stranded = ours.filter((value) => !shared.some((block) => block.value === value));

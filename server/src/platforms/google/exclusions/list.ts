@@ -2,7 +2,8 @@ import { isEqual } from 'lodash-es';
 import { SECOND, shift } from '../../../clock';
 import type { Parts } from '../../../parts';
 import type { AccountAccess } from '../access';
-import { asGoogleFailure, type GoogleFailure } from '../failure';
+import { readCustomer } from '../accounts';
+import { asGoogleFailure, GoogleFailure } from '../failure';
 import type { Operation, Outcome } from '../mutate-outcomes';
 import { exclusionsQuery } from '../queries';
 import { isVoid, lists, saveEntries, type EntryRow } from './entries';
@@ -48,14 +49,18 @@ export class ExclusionList {
     return this.records.has(value);
   }
 
+  isInDoubt(value: string): boolean {
+    return Boolean(this.records.get(value)?.sentAt);
+  }
+
   async read(isWanted: (value: string) => boolean): Promise<void> {
     const { db, clock } = this.parts;
-    const criteria = (await this.access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
-    this.listed = new Map(
-      criteria.flatMap(({ resourceName, ipBlock }) =>
-        ipBlock?.ipAddress ? [[resourceName, valueOfEntry(ipBlock.ipAddress)] as const] : [],
-      ),
-    );
+    this.listed = await this.fetch();
+    // An empty list looks just like a senseless answer, so Google first has to give a row that it must have.
+    if (this.size === 0 && (await this.expectsEntries())) {
+      await readCustomer(this.access);
+      this.listed = await this.fetch();
+    }
 
     const names = this.names();
     const checked = [...this.records.values()].map((record): EntryRow => {
@@ -63,7 +68,7 @@ export class ExclusionList {
       const name = resourceName && this.listed.has(resourceName) ? resourceName : sentAt && names.get(value);
       if (name) return { ...record, resourceName: name, listed: true, sentAt: null };
       const isInDoubt = sentAt && shift(sentAt, IN_DOUBT_FOR) > clock.now();
-      // A wanted entry keeps its name, so that one wrongly empty answer cannot make it look like someone else's.
+      // A wanted entry keeps its name, so that a read that lags behind cannot make it look like someone else's.
       return {
         ...record,
         resourceName: isWanted(value) ? resourceName : null,
@@ -113,6 +118,21 @@ export class ExclusionList {
     return failures;
   }
 
+  private async fetch(): Promise<Map<string, string>> {
+    const criteria = (await this.access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
+    return new Map(
+      criteria.flatMap(({ resourceName, ipBlock }) =>
+        ipBlock?.ipAddress ? [[resourceName, valueOfEntry(ipBlock.ipAddress)] as const] : [],
+      ),
+    );
+  }
+
+  private async expectsEntries(): Promise<boolean> {
+    if ([...this.records.values()].some(({ listed, sentAt }) => listed || sentAt)) return true;
+    const { foreignEntries } = await lists(this.parts.db).findByPk(this.access.customerId, { rejectOnEmpty: true });
+    return foreignEntries > 0;
+  }
+
   /**
    * A request that fails as a whole counts as a failure of each operation. Google also bills those, so on a retry a
    * few go ahead, and the rest follow only if that request gets through.
@@ -129,6 +149,8 @@ export class ExclusionList {
       for (const request of [trial, operations]) outcomes.push(...(await this.access.mutate(request)));
     } catch (error) {
       refusal = asGoogleFailure(error);
+      const isOfOneEntry = ['already_gone', 'value_refused'].includes(refusal.meaning.kind);
+      if (isOfOneEntry && records.length > 1) refusal = new GoogleFailure(refusal.message);
     }
     return records.map((record, index) => [record, (outcomes[index] ?? refusal) as Outcome]);
   }

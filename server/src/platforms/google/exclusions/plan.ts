@@ -33,6 +33,8 @@ export interface Plan {
   create: string[];
   withoutSlot: string[];
   withoutQuota: string[];
+  /** Manual blocks and entries made elsewhere do not hold every slot. */
+  hasRoom: boolean;
 }
 
 const valuesOf = (wants: Want[]): string[] => wants.map(({ value }) => value);
@@ -81,5 +83,6 @@ export function planChanges({ wants, unwanted, foreignEntries, capacity, budget 
     create: valuesOf(missing.slice(0, paid)),
     withoutSlot: valuesOf([...waitingManual.slice(newManual.length), ...(room > 0 ? [] : unsent)]),
     withoutQuota: [...unwanted.slice(remove.length), ...valuesOf(missing.slice(paid))],
+    hasRoom: room > 0,
   };
 }

@@ -8,7 +8,7 @@ import type { Link } from '../links';
 import { googleMetricsOf } from '../metrics';
 import { allowance, QUOTA_RECHECK, type Usage } from '../quota';
 import { BlockStates, retryPause } from './block-states';
-import type { Demand, DemandingBlock } from './demand';
+import { isParked, type Demand, type DemandingBlock } from './demand';
 import { capacityOf, lists } from './entries';
 import { ExclusionList, IN_DOUBT_FOR, type Failures } from './list';
 import { planChanges, type Plan, type Want } from './plan';
@@ -79,7 +79,6 @@ async function makeRoom({ demand, list, states }: Pass, { remove, evict, passOve
   await states.rotateOut([...evicted, ...passOver]);
   // Still there are only blocks that were made permanent while their entry was on its way out.
   await states.markMissing(evicted);
-  if (remove.some((value) => !failures.has(value))) await states.offerFreedSlots();
   stopOnAccountFailure(failures);
   await states.explainWait('platform_error', [...failures.keys()]);
   return failures;
@@ -146,11 +145,14 @@ export async function reconcile(parts: Parts, link: Link, demand: Demand, usage:
   const fitting = take(plan.create, capacity - list.size);
   await states.countFailure('platform_error', plan.create.slice(fitting.length));
   const [createFailure] = (await createEntries(pass, fitting)).values();
+  if (plan.hasRoom && demand.wanted.some(isParked)) await states.offerFreedSlots();
 
+  const own = valuesOf(demand.wanted.filter(({ domainId }) => domainId === link.connection.domainId));
   const pauses = [
     ...(removalFailure ? [retryPause(link.listFailures)] : []),
     ...(plan.withoutQuota.length > 0 ? [QUOTA_RECHECK] : demand.hasMore ? [0] : []),
-    ...(demand.orphans.some((value) => list.mayHold(value) && !ours.has(value)) ? [IN_DOUBT_FOR] : []),
+    // Until a read has ended the doubt, an entry that someone adds by hand would pass for ours.
+    ...([...demand.orphans, ...own].some((value) => list.isInDoubt(value)) ? [IN_DOUBT_FOR] : []),
   ];
   if (createFailure)
     parts.log.warn({ err: createFailure, connectionId: link.connectionId }, 'an exclusion was not made');

@@ -19,7 +19,7 @@ export const slotsHandler = handle('getSlots', async (parts, { domain }) => {
   const { db } = parts;
   const connection = await connections(db).findOne({ where: { domainId: domain.id, platform: 'google' }, raw: true });
   const list = connection?.externalAccountId && (await lists(db).findByPk(connection.externalAccountId, { raw: true }));
-  if (!list) return NO_SLOTS;
+  if (!list || connection.fault === 'account_unreachable') return NO_SLOTS;
 
   const { customerId, foreignEntries, readAt } = list;
   const ours = await entries(db).findAll({ attributes: ['value'], where: { customerId, listed: true }, raw: true });

@@ -1,5 +1,5 @@
 import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
-import { difference } from 'lodash-es';
+import { difference, map } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { blocks } from '../../../blocks/model';
 import { shift } from '../../../clock';
@@ -9,8 +9,8 @@ import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
 import { findLink, keyOf, updateLink, type Link, type LinkKey } from '../links';
 import { readUsage, requireAllowance } from '../quota';
-import { BlockStates, retryPause } from './block-states';
-import { isParked, loadDemand, type Demand } from './demand';
+import { BlockStates, RETRIES, retryPause } from './block-states';
+import { isParked, loadDemand, type Demand, type DemandingBlock } from './demand';
 import { finishLeaving } from './leaving';
 import { paceBurst } from './pacing';
 import { reconcile, type PassResult } from './reconcile';
@@ -23,7 +23,9 @@ const COST_OF_A_BLOCK = 3;
 const waitingFor = (status: ConnectionStatus): SyncReason =>
   status === 'error' ? 'account_problem' : 'connection_expired';
 
-async function handleFailure(parts: Parts, link: Link, due: string[], failure: GoogleFailure): Promise<PassResult> {
+const dueIn = ({ wanted }: Demand): DemandingBlock[] => wanted.filter((block) => block.isDue && !isParked(block));
+
+async function handleFailure(parts: Parts, link: Link, demand: Demand, failure: GoogleFailure): Promise<PassResult> {
   const { meaning } = failure;
   const states = new BlockStates(parts, link);
   if (meaning.kind === 'quota') {
@@ -31,7 +33,8 @@ async function handleFailure(parts: Parts, link: Link, due: string[], failure: G
     return { pauses: [meaning.wait] };
   }
   if (meaning.kind !== 'token_dead' && meaning.kind !== 'fault') {
-    await states.countFailure('platform_error', due);
+    await states.countFailure('platform_error', map(dueIn(demand), 'value'));
+    await states.explainWait('platform_error', demand.released);
     return { pauses: [retryPause(link.listFailures)], failure };
   }
   // The fault of an account that the connection has left says nothing of the one that it has now.
@@ -51,10 +54,12 @@ async function runPass(parts: Parts, link: Link, demand: Demand): Promise<PassRe
     return STUCK;
   }
 
-  const due = demand.wanted.filter((block) => block.isDue && !isParked(block));
-  const isRequested =
-    (link.auditDue && !link.isLeaving) || demand.orphans.length > 0 || due.some(({ source }) => source === 'manual');
-  if (!isRequested && due.length === 0) return { pauses: [] };
+  const due = dueIn(demand);
+  const needsUpkeep = (link.auditDue && !link.isLeaving) || demand.orphans.length > 0;
+  const isInDoubt = !link.isLeaving && demand.records.some(({ sentAt }) => sentAt);
+  if (!needsUpkeep && !isInDoubt && due.length === 0) return { pauses: [] };
+  // Each new auto block sets off a read, so a list that keeps failing is held to their smaller share of the quota.
+  const isRequested = due.some(({ source }) => source === 'manual') || (needsUpkeep && link.listFailures <= RETRIES);
   try {
     const usage = await readUsage(parts, { domainId: connection.domainId, customerId });
     requireAllowance(parts, usage, isRequested ? 'requested' : 'autoBlocks', COST_OF_A_BLOCK);
@@ -64,22 +69,12 @@ async function runPass(parts: Parts, link: Link, demand: Demand): Promise<PassRe
     if (!result.failure) await updateLink(parts.db, link, { auditDue: link.isLeaving, listFailures: 0 });
     return result;
   } catch (error) {
-    return handleFailure(
-      parts,
-      link,
-      due.map(({ value }) => value),
-      asGoogleFailure(error),
-    );
+    return handleFailure(parts, link, demand, asGoogleFailure(error));
   }
 }
 
 async function nextRetryTime({ db }: Parts, { connection }: Link, after: Date): Promise<Date[]> {
-  const where = {
-    domainId: connection.domainId,
-    syncState: ['pending', 'failed'],
-    syncReason: ['platform_error', 'no_slots'],
-    nextAttemptAt: { [Op.gt]: after },
-  };
+  const where = { domainId: connection.domainId, syncState: 'failed', nextAttemptAt: { [Op.gt]: after } };
   const time: Date | null = await blocks(db).min('nextAttemptAt', { where });
   return time ? [time] : [];
 }

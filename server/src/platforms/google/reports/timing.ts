@@ -31,7 +31,8 @@ export function scopeOfRefresh(
   const usual = startOfLast(isLong ? NIGHTLY_DAYS : RECENT_DAYS);
   const needed = last.syncAt ? min([usual, dayOf(shift(last.syncAt, -NIGHT_ENDS), timeZone)]) : undefined;
   const from = max([needed, startOfLast(FIRST_DAYS)]) ?? usual;
-  const clicksSince = isLong ? shift(now, -3 * DAY) : shift(last.syncAt ?? now, -4 * HOUR);
+  const gap = now.getTime() - (last.syncAt ?? now).getTime();
+  const clicksSince = shift(now, -clamp(gap + 4 * HOUR, isLong ? 3 * DAY : 0, NIGHTLY_DAYS * DAY));
   return { span: { from, to: today }, clicksSince, longReportDay: isLong ? night : null };
 }
 
