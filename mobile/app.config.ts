@@ -19,6 +19,10 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.CLICKWEIR_GOOGLE_SERVICES_FILE,
     // The cache holds visitors and leads, which have no place in a phone's cloud backup.
     allowBackup: false,
+    // Expo's template asks for these, and the app needs none of them.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

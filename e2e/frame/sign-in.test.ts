@@ -51,7 +51,7 @@ test('signing up takes the mailed code, and leads to Domains', async ({ page, st
 
   await field(page, 'Código').fill(codeIn(await stack.mail.next(email)));
   await button(page, 'Continuar').click();
-  await expect(button(page, 'Adicione seu primeiro domínio')).toBeVisible();
+  await expect(button(page, 'Adicionar meu domínio')).toBeVisible();
 
   await button(page, 'Ajustes').click();
   await button(page, 'Excluir conta').click();
@@ -83,8 +83,9 @@ test('a password is reset by mail, and changed without ending this session', asy
   const owner = await stack.addUser();
   const { email } = owner.user;
   await owner.addDomain();
-  await page.goto('/forgot-password');
+  await page.goto('/');
   await field(page, 'Email').fill(email);
+  await page.getByRole('link', { name: 'Forgot your password?' }).click();
   await button(page, 'Send link').click();
   await expect(heading(page, 'Check your email')).toBeVisible();
 

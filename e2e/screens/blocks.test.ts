@@ -71,6 +71,23 @@ test('acceptance check 6: offline unblock', async ({ page, context, shop }) => {
   expect(account.excluded()).toEqual([]);
 });
 
+test('a new block is in view, though the list was filtered and scrolled', async ({ page, shop }) => {
+  const ranges = Array.from({ length: 20 }, (_, index) => `2001:db8:${index}::/64`);
+  await shop.user.call('importBlocks', { query: { domainId: shop.domainId }, body: ranges.join('\n') });
+  await openApp(page, shop.user, '/blocked');
+  const rows = page.getByTestId('block');
+  await rows.first().waitFor();
+  await chip(page, 'Ranges').click();
+  await rows.first().hover();
+  await page.mouse.wheel(0, 800);
+  await expect(chip(page, 'Ranges')).not.toBeInViewport();
+
+  await button(page, 'Add block').click();
+  await page.getByLabel('IP address').fill('203.0.113.9');
+  await button(page, 'Block').click();
+  await expect(rows.filter({ hasText: '203.0.113.9' })).toBeInViewport();
+});
+
 test('a duplicate names the block in the way, and an auto one can be made permanent', async ({ page, shop }) => {
   await shop.fakeClick({ ip: '203.0.113.9' });
   await openApp(page, shop.user, '/blocked/add');

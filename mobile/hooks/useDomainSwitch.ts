@@ -1,26 +1,21 @@
 import type { Domain } from '@clickweir/contract';
 import { useState } from 'react';
-import { useToast } from '@/components/ui/OverlayProvider';
-import { useMutation } from './useMutation';
-import { useTranslation } from './useTranslation';
+import { useAnnouncedMutation } from './useAnnouncedMutation';
 
 /** A switch for one of a domain's settings. It moves at once, and moves back with the reason if the save fails. */
 export function useDomainSwitch(
   domain: Domain,
   setting: 'autoBlock' | 'holdout',
 ): { value: boolean; onChange: (value: boolean) => void } {
-  const { errorText } = useTranslation();
-  const toast = useToast();
-  const { run } = useMutation('updateDomain');
+  const { run } = useAnnouncedMutation('updateDomain');
   // With its domain, because a list reuses this row for another one as it scrolls.
   const [saving, setSaving] = useState<{ id: string; value: boolean }>();
 
   async function save(value: boolean): Promise<void> {
     const wanted = { id: domain.id, value };
     setSaving(wanted);
-    const outcome = await run({ params: { id: domain.id }, body: { [setting]: value } });
+    await run({ params: { id: domain.id }, body: { [setting]: value } });
     setSaving((latest) => (latest === wanted ? undefined : latest));
-    if (!outcome.ok) toast(errorText(outcome.error), 'bad');
   }
 
   return { value: saving?.id === domain.id ? saving.value : domain[setting], onChange: (value) => void save(value) };

@@ -1,4 +1,5 @@
 import type { RouteInput } from '@clickweir/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Outcome } from '@/services/api';
 import { useMutation } from './useMutation';
@@ -11,12 +12,13 @@ export interface SentMail {
   startOver: () => void;
 }
 
-/** A form that asks the server to mail a link and a code. */
+/** A form that asks the server to mail a link and a code. It starts with the address typed at Sign in. */
 export function useMailRequest<Name extends 'signUp' | 'requestLink' | 'requestPasswordReset'>(
   name: Name,
   defaultValues: ValuesOf<Name>,
 ): RouteForm<ValuesOf<Name>> & { submit: () => void; sent: SentMail | null } {
-  const form = useRouteForm(name, defaultValues);
+  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const form = useRouteForm(name, { ...defaultValues, email });
   const { run } = useMutation(name);
   const [sent, setSent] = useState<SentMail | null>(null);
 

@@ -1,4 +1,4 @@
-import type { Locale } from '@clickweir/contract';
+import { wallClock, type Locale } from '@clickweir/contract';
 import memoize from 'lodash/memoize';
 import countryNames from '@/generated/countries.json';
 import { translationFor } from '.';
@@ -61,7 +61,11 @@ export const formatFor = memoize((locale: Locale): Format => {
 
   const number = (value: number, maximumFractionDigits = 2): string => numbers({ maximumFractionDigits }).format(value);
   const instantAs = (options: Intl.DateTimeFormatOptions): Format['date'] =>
-    orDash((instant: Instant, timeZone?: string) => dates({ ...options, timeZone }).format(new Date(instant)));
+    orDash((instant: Instant, timeZone?: string) => {
+      // `Intl` throws on a zone whose name the phone does not know, so it is given none but UTC.
+      const shown = timeZone && timeZone !== 'UTC' ? wallClock(new Date(instant), timeZone) : new Date(instant);
+      return dates({ ...options, timeZone: timeZone && 'UTC' }).format(shown);
+    });
   const date = instantAs({ ...dayAndMonth, year: 'numeric' });
 
   function compact(value: number): string {

@@ -3,7 +3,8 @@ import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 import memoize from 'lodash/memoize';
 import type { Failure } from '@/services/api';
-import { texts } from './texts';
+import en from './en.json';
+import ptBR from './pt-BR.json';
 
 type KeysOf<Group> = {
   [Key in keyof Group & string]: Group[Key] extends string | { one: string; other: string }
@@ -11,7 +12,7 @@ type KeysOf<Group> = {
     : `${Key}.${KeysOf<Group[Key]>}`;
 }[keyof Group & string];
 
-export type TextKey = KeysOf<typeof texts.en>;
+export type TextKey = KeysOf<typeof en>;
 /** `count` chooses between a text's `one` and `other` forms. */
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
@@ -23,7 +24,7 @@ export interface Translation {
 
 export const translationFor = memoize((locale: Locale): Translation => {
   const i18n = new I18n({}, { locale });
-  i18n.translations = texts;
+  i18n.translations = { en, 'pt-BR': ptBR };
   const numbers = new Intl.NumberFormat(locale);
   // One pass, so that a value which looks like a placeholder stays text.
   i18n.interpolate = ({ placeholder }, message, values) =>

@@ -1,6 +1,7 @@
 import { translationFor } from '@/i18n';
 import { COUNTRY_CODES, formatFor } from '@/i18n/format';
-import { texts } from '@/i18n/texts';
+import en from '@/i18n/en.json';
+import ptBR from '@/i18n/pt-BR.json';
 
 // That the code asks only for keys that English has, every error code among them, is checked by the types.
 
@@ -10,8 +11,8 @@ function flatten(group, path = '') {
   );
 }
 
-const english = new Map(flatten(texts.en));
-const portuguese = new Map(flatten(texts['pt-BR']));
+const english = new Map(flatten(en));
+const portuguese = new Map(flatten(ptBR));
 
 describe('texts', () => {
   test('no key is missing from either language, and none is empty', () => {
@@ -66,6 +67,15 @@ describe('formats', () => {
   ])('%s of %j', (name, values, ...expected) => {
     const written = ['en', 'pt-BR'].map((locale) => formatFor(locale)[name](...values));
     expect(written.map((text) => text.replace(/\s/g, ' '))).toEqual(expected);
+  });
+
+  test('a time is written in a zone whose name the phone does not know', () => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+      if (options.timeZone === 'Asia/Calcutta') throw new RangeError('Incorrect timeZone information provided');
+      return new DateTimeFormat(locale, options);
+    });
+    expect(formatFor('pt-BR').dateTime('2027-01-07T20:00:00Z', 'Asia/Calcutta')).toMatch(/^8 de jan\.,? 0?1:30$/);
   });
 
   test('the countries are those of ISO 3166, and Kosovo', () => {

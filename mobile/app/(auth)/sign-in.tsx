@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import pickBy from 'lodash/pickBy';
 import type { ReactNode } from 'react';
 import { useDispatch } from 'react-redux';
 import { AuthScreen } from '@/components/auth/AuthScreen';
@@ -20,8 +21,11 @@ export default function SignInScreen(): ReactNode {
   const dispatch = useDispatch();
   const lastEnd = useAppSelector(({ session }) => session.lastEnd);
   const options = useQuery('getSignInOptions', {}, { everyMs: null });
-  const { control, submit, setFocus } = useSignInForm('login', { email: '', password: '' });
+  const { control, submit, setFocus, getValues } = useSignInForm('login', { email: '', password: '' });
   const otherLocale = locale === 'en' ? 'pt-BR' : 'en';
+
+  const goTo = (pathname: '/email-link' | '/forgot-password' | '/sign-up') => (): void =>
+    router.push({ pathname, params: pickBy({ email: getValues('email') }) });
 
   return (
     <AuthScreen title={t('auth.signIn.title')} lead={t('auth.signIn.lead')}>
@@ -30,21 +34,16 @@ export default function SignInScreen(): ReactNode {
       <EmailField control={control} name="email" enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />
       <PasswordField control={control} name="password" enterKeyHint="go" onSubmitEditing={submit} />
       <SubmitButton control={control} label={t('auth.signIn.submit')} onPress={submit} />
-      <Button
-        variant="secondary"
-        icon="mail"
-        label={t('auth.signIn.byLink')}
-        onPress={() => router.push('/email-link')}
-      />
+      <Button variant="secondary" icon="mail" label={t('auth.signIn.byLink')} onPress={goTo('/email-link')} />
       <Inline spread wrap>
-        <TextLink label={t('auth.signIn.forgot')} onPress={() => router.push('/forgot-password')} />
+        <TextLink label={t('auth.signIn.forgot')} onPress={goTo('/forgot-password')} />
         <TextLink
           role="button"
           label={LANGUAGE_NAMES[otherLocale]}
           onPress={() => dispatch(preferencesChanged({ locale: otherLocale }))}
         />
       </Inline>
-      {options.data?.signUpOpen && <TextLink label={t('auth.signIn.create')} onPress={() => router.push('/sign-up')} />}
+      {options.data?.signUpOpen && <TextLink label={t('auth.signIn.create')} onPress={goTo('/sign-up')} />}
     </AuthScreen>
   );
 }

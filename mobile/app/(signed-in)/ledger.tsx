@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { ClickList } from '@/components/evidence/ClickList';
 import { SAVE_ICON } from '@/components/evidence/FileRow';
 import { MissingClicks } from '@/components/evidence/MissingClicks';
-import { useSaveFile } from '@/components/evidence/useSaveFile';
 import { Screen } from '@/components/layout/Screen';
 import { BreakdownCards } from '@/components/reports/BreakdownCards';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
 import { useReportScope } from '@/hooks/useReportScope';
+import { useSaveFile } from '@/hooks/useSaveFile';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const VIEWS = ['clicks', 'missing', 'networks'] as const;

@@ -5,8 +5,7 @@ import { NotificationRow } from '@/components/notifications/NotificationRow';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { useToast } from '@/components/ui/OverlayProvider';
-import { useMutation } from '@/hooks/useMutation';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUnreadCount } from '@/hooks/useUnreadCount';
@@ -14,18 +13,12 @@ import { useUnreadCount } from '@/hooks/useUnreadCount';
 const FILTERS = ['all', 'unread'] as const;
 
 export default function NotificationsScreen(): ReactNode {
-  const { t, errorText } = useTranslation();
-  const toast = useToast();
+  const { t } = useTranslation();
   const count = useUnreadCount();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const notifications = usePagedQuery('listNotifications', { query: { filter } });
-  const { run, isPending } = useMutation('readAllNotifications');
+  const { run, isPending } = useAnnouncedMutation('readAllNotifications');
   const filters = FILTERS.map((value) => ({ value, label: t(`notifications.${value}`) }));
-
-  async function readAll(): Promise<void> {
-    const outcome = await run({});
-    if (!outcome.ok) toast(errorText(outcome.error), 'bad');
-  }
 
   return (
     <Screen
@@ -35,7 +28,12 @@ export default function NotificationsScreen(): ReactNode {
       subtitle={count > 0 ? t('notifications.unreadCount', { count }) : undefined}
       actions={
         count > 0 && (
-          <IconButton icon="check-check" label={t('notifications.readAll')} disabled={isPending} onPress={readAll} />
+          <IconButton
+            icon="check-check"
+            label={t('notifications.readAll')}
+            disabled={isPending}
+            onPress={() => run({})}
+          />
         )
       }
     >

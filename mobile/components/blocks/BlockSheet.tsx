@@ -51,7 +51,7 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
       {failure && <Notice tone="bad" message={errorText(failure)} />}
       <Notice tone={SYNC_TONES[syncState]} title={t(`blocks.state.${syncState}`)} message={t(explanationOf(block))} />
       {MENDED_BY_CONNECTING.includes(block.syncReason) && (
-        <Button label={t('blocks.openAccounts')} onPress={closeAnd(() => router.push('/connect'))} />
+        <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
       )}
       {syncState === 'failed' && (
         <Button

@@ -44,9 +44,9 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
   const protection = useDomainSwitch(domain, 'autoBlock');
   const troubles = overview?.troubles.filter((trouble) => trouble !== 'unverified') ?? [];
   const figures = [
-    [t('domains.fraudRate'), rate(overview?.fraudRate)],
+    [t('metrics.fraudRate'), rate(overview?.fraudRate)],
     [t('domains.fakeSpend'), money(overview?.fakeSpendMicros, overview?.currency)],
-    [t('domains.savings'), money(overview?.savingsMicros, overview?.currency)],
+    [t('metrics.savingsMicros'), money(overview?.savingsMicros, overview?.currency)],
   ] as const;
 
   function open(): void {
@@ -93,7 +93,7 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
       <Inline gap="md" style={styles.controls}>
         <Toggle label={t('domains.protectionOf', { hostname })} {...protection} />
         <Column grow>
-          <Text>{t('domains.protection')}</Text>
+          <Text>{t('settings.protection.title')}</Text>
         </Column>
         <IconButton
           bare

@@ -27,7 +27,7 @@ export function LeftBehindSheet({
   const { t } = useTranslation();
   const choices = (
     <>
-      <Button label={t('domains.leftBehind.reconnect')} onPress={onReconnect} />
+      <Button label={t('ui.reconnect')} onPress={onReconnect} />
       <Button variant="danger" label={forceLabel} loading={loading} onPress={onForce} />
     </>
   );

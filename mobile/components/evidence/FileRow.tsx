@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { SettingsRow, type SettingsRowProps } from '@/components/ui/SettingsRow';
-import type { FileRoute } from '@/hooks/useFileExport';
-import { useSaveFile, type FileRequest } from './useSaveFile';
+import { useSaveFile, type FileRequest, type FileRoute } from '@/hooks/useSaveFile';
 
 export const SAVE_ICON = Platform.OS === 'web' ? 'download' : 'share-2';
 

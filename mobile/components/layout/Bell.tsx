@@ -8,6 +8,6 @@ import { useUnreadCount } from '@/hooks/useUnreadCount';
 export function Bell(): ReactNode {
   const { t } = useTranslation();
   const count = useUnreadCount();
-  const label = count > 0 ? t('ui.unreadNotifications', { count }) : t('ui.notifications');
+  const label = count > 0 ? t('ui.unreadNotifications', { count }) : t('notifications.title');
   return <IconButton icon="bell" label={label} badge={count} onPress={() => router.push('/notifications')} />;
 }

@@ -1,11 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/Column';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { TextLink } from '@/components/ui/TextLink';
 import { space, surfaces } from '@/constants/theme';
+import { useDomains } from '@/hooks/useDomains';
 import type { Query } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { PullToRefresh } from './PullToRefresh';
@@ -27,6 +28,7 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function idOf(item: object, index: number): string {
@@ -41,9 +43,11 @@ export function PagedList<Item extends object>({
   header,
   empty,
   skeleton,
+  ref,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
+  const { active } = useDomains();
   const more = query.isLoadingMore ? (
     <SkeletonRows count={1} />
   ) : (
@@ -51,6 +55,9 @@ export function PagedList<Item extends object>({
   );
   return (
     <FlashList
+      // Another domain's list starts at its top.
+      key={active?.id}
+      ref={ref}
       data={query.items}
       keyExtractor={keyOf ?? idOf}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
@@ -70,6 +77,7 @@ export function PagedList<Item extends object>({
       // A new sort or filter must not follow the old first row down the list.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       refreshControl={<PullToRefresh refreshing={query.isRefreshing} onRefresh={query.refresh} />}
     />
   );

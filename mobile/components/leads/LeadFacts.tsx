@@ -19,7 +19,7 @@ export function LeadFacts({ lead }: { lead: LeadDetail }): ReactNode {
       title={t('lead.facts.title')}
       facts={[
         [t('lead.facts.form'), lead.formName],
-        [t('lead.facts.campaign'), lead.campaignName],
+        [t('ledger.campaign'), lead.campaignName],
         [
           t('lead.facts.source'),
           joinFacts(APP_NAMES.get(lead.source) ?? lead.source, lead.organic && t('lead.facts.organic')),

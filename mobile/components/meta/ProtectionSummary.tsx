@@ -34,7 +34,7 @@ export function ProtectionSummary({ protection }: { protection: MetaProtection }
           <Tile
             icon="user-x"
             tone="bad"
-            label={t('meta.protection.visitors')}
+            label={t('tabs.visitors')}
             value={format.number(protection.visitorsSent)}
             caption={t('meta.protection.sentWithin', { days: META_AUDIENCE_DAYS })}
           />

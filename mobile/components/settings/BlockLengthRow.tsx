@@ -2,27 +2,24 @@ import type { Domain } from '@clickweir/contract';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import { useState, type ReactNode } from 'react';
-import { useToast } from '@/components/ui/OverlayProvider';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMutation } from '@/hooks/useMutation';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const USUAL_DAYS = [1, 7, 14, 30, 90, 365];
 
 /** How long an auto block lasts. */
 export function BlockLengthRow({ domain: { id, blockDays } }: { domain: Domain }): ReactNode {
-  const { t, errorText } = useTranslation();
-  const toast = useToast();
-  const { run, isPending } = useMutation('updateDomain');
+  const { t } = useTranslation();
+  const { run, isPending } = useAnnouncedMutation('updateDomain');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('settings.protection.blockLength');
 
   async function choose(days: number): Promise<void> {
     setIsOpen(false);
-    const outcome = await run({ params: { id }, body: { blockDays: days } });
-    if (!outcome.ok) toast(errorText(outcome.error), 'bad');
+    await run({ params: { id }, body: { blockDays: days } });
   }
 
   return (

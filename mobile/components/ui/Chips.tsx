@@ -1,7 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { palette } from '@/constants/colors';
 import { radius, size, space, surfaces } from '@/constants/theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,6 +23,8 @@ interface ChipsProps<Value> extends ChoiceProps<Value> {
 export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsProps<Value>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
+  const [lineWidth, setLineWidth] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
 
   function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     const hidden = layout.x + layout.width + space.lg - width;
@@ -53,21 +56,40 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
   );
   if (wrap) return chips;
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-    >
-      {chips}
-    </ScrollView>
+    <View style={styles.scroller}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onContentSizeChange={(measured) => setLineWidth(measured)}
+        onScroll={({ nativeEvent: { contentOffset, contentSize } }) =>
+          setIsAtEnd(contentOffset.x + width >= contentSize.width - space.lg)
+        }
+      >
+        {chips}
+      </ScrollView>
+      {lineWidth - space.lg > width && !isAtEnd && (
+        <View style={styles.more}>
+          <Icon name="chevron-right" color="secondary" size={size.iconSmall} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The line runs to the edges of the screen, so that a cut chip shows there are more.
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
+  scroller: { marginHorizontal: -space.lg, marginVertical: -space.xs },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    backgroundColor: palette.screen,
+    pointerEvents: 'none',
+  },
   chips: { flexDirection: 'row', columnGap: space.sm },
   line: { paddingHorizontal: space.lg },
   wrap: { flexWrap: 'wrap' },

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { ConfirmSheet, type Question } from './ConfirmSheet';
 import { Toast, type ToastProps } from './Toast';
@@ -29,6 +29,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 
   const confirm = useCallback<Confirm>((question) => new Promise((resolve) => setAsked({ question, resolve })), []);
   const showToast = useCallback<ShowToast>((message, tone = 'good') => {
+    // A keyboard would cover it.
+    Keyboard.dismiss();
     setToast({ message, tone });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);

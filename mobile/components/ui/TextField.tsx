@@ -41,6 +41,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           keyboardAppearance="dark"
           placeholderTextColor={palette.textFaint}
           selectionColor={palette.link}
+          submitBehavior={input.enterKeyHint === 'next' ? 'submit' : undefined}
           secureTextEntry={secure && !revealed}
           style={[styles.input, input.multiline && styles.multiline, style]}
           onFocus={(event) => {

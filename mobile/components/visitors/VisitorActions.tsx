@@ -31,7 +31,7 @@ export function VisitorActions({ visitor, onBlock }: { visitor: VisitorDetail; o
   }
 
   return (
-    <RowGroup title={t('visitor.manage')}>
+    <RowGroup title={t('settings.manage.title')}>
       {allowlistEntry ? (
         <SettingsRow
           icon="user-check"

@@ -14,8 +14,8 @@ export default function ReportsScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('trends');
   const options = VIEWS.map((value) => ({ value, label: t(`reports.views.${value}`) }));
   return (
-    <Screen title={t('reports.title')} domainSwitcher bell>
-      <Segmented label={t('reports.title')} options={options} value={view} onChange={setView} />
+    <Screen title={t('tabs.reports')} domainSwitcher bell>
+      <Segmented label={t('tabs.reports')} options={options} value={view} onChange={setView} />
       {view !== 'evidence' && <RangeChips />}
       {view === 'trends' && <TrendCards />}
       {view === 'utm' && <UtmCards />}

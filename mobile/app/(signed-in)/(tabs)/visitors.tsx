@@ -22,10 +22,10 @@ export default function VisitorsScreen(): ReactNode {
   const query = usePagedQuery('listVisitors', { query: { domainId, filter, q } });
   const filters = VISITOR_FILTERS.map((value) => ({ value, label: t(`visitors.filters.${value}`) }));
   const blockedList = (
-    <IconButton icon="ban" label={t('visitors.blockedList')} onPress={() => router.push('/blocked')} />
+    <IconButton icon="ban" label={t('settings.manage.blocked')} onPress={() => router.push('/blocked')} />
   );
   return (
-    <Screen title={t('visitors.title')} domainSwitcher bell actions={blockedList} scroll={false}>
+    <Screen title={t('tabs.visitors')} domainSwitcher bell actions={blockedList} scroll={false}>
       <PagedList
         query={query}
         header={

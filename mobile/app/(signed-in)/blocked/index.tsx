@@ -1,5 +1,7 @@
+import type { Block } from '@clickweir/contract';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { BlockRow } from '@/components/blocks/BlockRow';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
 import { SlotMeter } from '@/components/blocks/SlotMeter';
@@ -34,12 +36,21 @@ export default function BlockedScreen(): ReactNode {
   const { q, field } = useSearch();
   const [filter, setFilter] = useState<Filter>('all');
   const [openedId, setOpenedId] = useState<string>();
+  const list = useRef<FlashListRef<Block>>(null);
   const input = { query: { domainId: useActiveDomain().id, ...FILTERS[filter], q } };
   const query = usePagedQuery('listBlocks', input);
   useSyncWatch('listBlocks', input, query.items);
   const opened = query.items.find(({ id }) => id === openedId);
   if (openedId && !opened) setOpenedId(undefined);
   const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: t(`blocks.filters.${value}`) }));
+
+  /** Leaves the whole list showing from its top, where the new blocks will be. */
+  function addOn(screen: '/blocked/add' | '/blocked/import'): void {
+    setFilter('all');
+    field.onChangeText('');
+    list.current?.scrollToTop({ animated: false });
+    router.push(screen);
+  }
 
   return (
     <Screen
@@ -50,12 +61,13 @@ export default function BlockedScreen(): ReactNode {
       actions={
         <>
           <IconButton icon="user-check" label={t('allowlist.title')} onPress={() => router.push('/allowlist')} />
-          <IconButton icon="upload" label={t('blockImport.title')} onPress={() => router.push('/blocked/import')} />
+          <IconButton icon="upload" label={t('blockImport.title')} onPress={() => addOn('/blocked/import')} />
         </>
       }
-      footer={<Button label={t('blocks.add')} onPress={() => router.push('/blocked/add')} />}
+      footer={<Button label={t('blocks.add')} onPress={() => addOn('/blocked/add')} />}
     >
       <PagedList
+        ref={list}
         query={query}
         header={
           <>

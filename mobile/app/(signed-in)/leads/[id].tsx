@@ -42,7 +42,7 @@ function LeadScreen(): ReactNode {
                 ))}
               </RowGroup>
               <ReasonList
-                title={t('lead.why')}
+                title={t('visitor.why')}
                 reasons={lead.reasons.map((reason) => wordLeadReason(reason, t))}
                 empty={t('lead.noReasons')}
               />

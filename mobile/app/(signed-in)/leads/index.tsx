@@ -1,6 +1,5 @@
 import { LEAD_LABELS, type LeadLabel } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { useSaveFile } from '@/components/evidence/useSaveFile';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { LeadForms } from '@/components/leads/LeadForms';
@@ -14,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useSaveFile } from '@/hooks/useSaveFile';
 import { useTranslation } from '@/hooks/useTranslation';
 
 function LeadsScreen(): ReactNode {
