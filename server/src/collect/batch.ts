@@ -28,8 +28,14 @@ export interface HitResult {
 }
 type Results = Map<EnrichedHit, HitResult>;
 
+export interface BatchOptions {
+  whenBusy: WhenBusy;
+  /** Called as the writes go out, which is when this process has nothing to do but wait for PostgreSQL. */
+  onWriting?(): void;
+}
+
 /** Every step of the collector that needs the database, for hits of any number of domains in one transaction. */
-async function storeBatch(parts: Parts, batch: EnrichedHit[], whenBusy: WhenBusy): Promise<Results> {
+async function storeBatch(parts: Parts, batch: EnrichedHit[], { whenBusy, onWriting }: BatchOptions): Promise<Results> {
   const results: Results = new Map();
   const sites = [...new Set(batch.map(({ hit }) => hit.site))];
   const places = await parts.db.transaction(async (transaction) => {
@@ -39,10 +45,14 @@ async function storeBatch(parts: Parts, batch: EnrichedHit[], whenBusy: WhenBusy
     if (hits.length === 0) return [];
     const traffic = await loadTraffic(parts.db, hits, transaction);
     const moments = placeHits(parts, traffic, hits, results);
-    await judgeMoments(parts, moments, transaction);
+    const saveVerdicts = await judgeMoments(parts, moments, transaction);
     const changes = tallyVisitors(parts, traffic);
-    await saveTraffic(parts.db, changes, transaction);
-    await addToTotals(parts, changes, transaction);
+    onWriting?.();
+    await together([
+      saveVerdicts(),
+      saveTraffic(parts.db, changes, transaction),
+      addToTotals(parts, changes, transaction),
+    ]);
     await updateDomainHealth(parts, hits, transaction);
     return changes.places;
   });
@@ -98,10 +108,15 @@ function addToTotals(parts: Parts, { sessions }: TrafficChanges, transaction: Tr
   return recordChanges(parts, changes, transaction);
 }
 
+/** Even when one write fails, the others must end before the rollback, or they would go on outside the transaction. */
+function together(writes: Promise<void>[]): Promise<unknown> {
+  return Promise.all(writes).finally(() => Promise.allSettled(writes));
+}
+
 /** A batch that fails is halved until the hit at fault stands alone. Throws only when the database is unavailable. */
-export async function storeHits(parts: Parts, batch: EnrichedHit[], whenBusy: WhenBusy): Promise<Results> {
+export async function storeHits(parts: Parts, batch: EnrichedHit[], options: BatchOptions): Promise<Results> {
   try {
-    return await storeBatch(parts, batch, whenBusy);
+    return await storeBatch(parts, batch, options);
   } catch (error) {
     if (isDatabaseUnavailable(error)) throw error;
     if (batch.length === 1) {
@@ -109,7 +124,7 @@ export async function storeHits(parts: Parts, batch: EnrichedHit[], whenBusy: Wh
       return new Map(batch.map((hit) => [hit, { outcome: 'internal_error' }]));
     }
     const middle = Math.ceil(batch.length / 2);
-    const first = await storeHits(parts, batch.slice(0, middle), whenBusy);
-    return new Map([...first, ...(await storeHits(parts, batch.slice(middle), whenBusy))]);
+    const first = await storeHits(parts, batch.slice(0, middle), options);
+    return new Map([...first, ...(await storeHits(parts, batch.slice(middle), options))]);
   }
 }

@@ -1,8 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { clamp } from 'lodash-es';
 import { SECOND } from '../clock';
 import type { Parts } from '../parts';
 import { MAX_BATCH, storeHits } from './batch';
-import type { WhenBusy } from './domains';
 import type { EnrichedHit } from './enrich';
 import { FairQueue } from './fair-queue';
 import type { Outcome } from './outcomes';
@@ -10,6 +10,8 @@ import type { Outcome } from './outcomes';
 const MAX_WAITING = 2500;
 export const MAX_WAITING_PER_SITE = 1000;
 const BATCH_TIMEOUT = 8 * SECOND;
+const SMALLEST_SPLIT = 16;
+const LONGEST_HOLD = SECOND / 20;
 
 interface Waiting {
   hit: EnrichedHit;
@@ -23,10 +25,15 @@ function inTime<Result>(work: Promise<Result>): Promise<Result> {
   });
 }
 
-/** Writes one batch at a time. The hits that arrive meanwhile make up the next. */
+/**
+ * Writes one batch at a time, and the hits that arrive meanwhile make up the next. A proxy sends a connection's next hit
+ * only after the last one's answer, so under load the senders are kept in two like groups: one is answered, and its
+ * next hits are read, while PostgreSQL writes the other's.
+ */
 class Lane {
   readonly queue = new FairQueue<Waiting>(MAX_WAITING, MAX_WAITING_PER_SITE);
   draining: Promise<void> | undefined;
+  private readonly unanswered: [Waiting, Outcome][] = [];
 
   constructor(
     private readonly parts: Parts,
@@ -41,25 +48,37 @@ class Lane {
 
   private async drain(): Promise<void> {
     await nextTurn();
-    while (this.queue.size > 0) await this.write(this.queue.take(MAX_BATCH));
+    while (this.queue.size > 0) {
+      const half = Math.ceil((this.queue.size + this.unanswered.length) / 2);
+      await this.write(this.queue.take(clamp(half, SMALLEST_SPLIT, MAX_BATCH)));
+    }
+    this.answerAll();
     this.draining = undefined;
   }
 
+  private answerAll(): void {
+    for (const [{ answer }, outcome] of this.unanswered.splice(0)) answer(outcome);
+  }
+
   private async write(batch: Waiting[]): Promise<void> {
-    const whenBusy: WhenBusy = this.detour ? 'skip' : 'wait';
+    const whenBusy = this.detour ? 'skip' : 'wait';
+    const onWriting = (): unknown => setImmediate(() => this.answerAll());
+    const holding = setTimeout(() => this.answerAll(), LONGEST_HOLD);
     const hits = batch.map(({ hit }) => hit);
     try {
-      const results = await inTime(storeHits(this.parts, hits, whenBusy));
+      const results = await inTime(storeHits(this.parts, hits, { whenBusy, onWriting }));
+      this.answerAll();
       for (const waiting of batch) {
         const outcome = results.get(waiting.hit)?.outcome ?? 'internal_error';
         if (outcome === 'busy') this.detour?.add(waiting);
-        else waiting.answer(outcome);
+        else this.unanswered.push([waiting, outcome]);
       }
     } catch (error) {
       // The batch may have been committed all the same. Its resends then count as duplicates.
       this.parts.log.warn({ err: error }, 'hits turned away: database unavailable');
       for (const { answer } of [...batch, ...this.queue.take(Infinity)]) answer('unavailable');
     }
+    clearTimeout(holding);
   }
 }
 

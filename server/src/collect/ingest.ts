@@ -11,7 +11,7 @@ export async function ingest(parts: Parts, arrivals: Arrival[]): Promise<HitResu
   for (const some of chunk(arrivals, MAX_BATCH)) {
     const enriched = some.map((arrival) => enrich(parts, arrival));
     const hits = enriched.filter((hit) => typeof hit !== 'string');
-    const stored = hits.length > 0 ? await storeHits(parts, hits, 'wait') : undefined;
+    const stored = hits.length > 0 ? await storeHits(parts, hits, { whenBusy: 'wait' }) : undefined;
     for (const hit of enriched) {
       results.push(typeof hit === 'string' ? { outcome: hit } : (stored?.get(hit) ?? { outcome: 'internal_error' }));
     }

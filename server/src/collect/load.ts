@@ -26,18 +26,20 @@ type Found =
   | { kind: 'visitor'; domainId: string; id: string; sessionId: string | null }
   | { kind: 'click'; domainId: string; key: number; openedAt: Date };
 
+// Each table stands first in its join, or Citus mistakes the types of the columns.
 const FIND_STORED = `
   select 'view' as kind, domain_id as "domainId", id, session_id as "sessionId", opened_at as "openedAt",
          seconds, interactions, null::bigint as key
-    from unnest($viewDomains::uuid[], $views::uuid[]) as wanted(domain_id, id) join views using (domain_id, id)
+    from views join unnest($viewDomains::uuid[], $views::uuid[]) as wanted(domain_id, id)
+   using (domain_id, id)
   union all
   select 'visitor', domain_id, id, last_session_id, null, null, null, null
-    from unnest($domains::uuid[], $ips::inet[], $devices::text[]) as wanted(domain_id, ip, device_fingerprint)
-    join visitors using (domain_id, ip, device_fingerprint)
+    from visitors join unnest($domains::uuid[], $ips::inet[], $devices::text[]) as wanted(domain_id, ip, device_fingerprint)
+   using (domain_id, ip, device_fingerprint)
   union all
   select 'click', domain_id, null, null, started_at, null, null, click_key
-    from unnest($clickDomains::uuid[], $clicks::bigint[]) as wanted(domain_id, click_key)
-    join sessions using (domain_id, click_key)`;
+    from sessions join unnest($clickDomains::uuid[], $clicks::bigint[]) as wanted(domain_id, click_key)
+   using (domain_id, click_key)`;
 
 function keysOf(hits: IdentifiedHit[]): Bind {
   const domains = hits.map(({ domain }) => domain.id);
@@ -60,8 +62,8 @@ export async function loadTraffic(db: Sequelize, hits: IdentifiedHit[], transact
     keys: (readonly [domainId: string, id: string | null])[],
   ): Promise<Row[]> {
     if (keys.length === 0) return [];
-    const sql = `select ${table.columns} from unnest($domains::uuid[], $ids::uuid[]) as wanted(domain_id, id)
-                   join ${table.name} using (domain_id, id)`;
+    const sql = `select ${table.columns} from ${table.name} join unnest($domains::uuid[], $ids::uuid[]) as wanted(domain_id, id)
+   using (domain_id, id)`;
     const [domains, ids] = unzip(uniqBy(keys, String));
     return select<Row>(db, sql, { domains, ids }, transaction);
   }

@@ -36,7 +36,9 @@ export async function saveTraffic(db: Sequelize, changes: TrafficChanges, transa
     write(stored, table.overwrite);
   }
 
-  writeTable(viewsTable, changes.views);
+  // A forwarding view is written without having been loaded.
+  const views = changes.views.map(({ after }) => after);
+  write(views, viewsTable.overwrite);
   writeTable(sessionsTable, changes.sessions);
   writeTable(visitorsTable, changes.visitors);
   write(changes.places, (name) => `${placesTable.insert(name)} on conflict do nothing`);

@@ -37,9 +37,13 @@ export function momentOf(parts: Parts, hit: IdentifiedHit, { session, effect }: 
   return { hit, session, effect, visit };
 }
 
-/** Scores the sessions, blocks the offenders, and queues fake or blocked visitors for Meta's exclusion audience. */
-export async function judgeMoments(parts: Parts, moments: Moment[], transaction: Transaction): Promise<void> {
-  if (moments.length === 0) return;
+/** Scores the sessions. Gives the step that saves their history, blocks offenders and queues Meta's exclusions. */
+export async function judgeMoments(
+  parts: Parts,
+  moments: Moment[],
+  transaction: Transaction,
+): Promise<() => Promise<void>> {
+  if (moments.length === 0) return async () => undefined;
   const detection = await openDetection(
     parts,
     moments.map(({ visit }) => visit),
@@ -59,6 +63,8 @@ export async function judgeMoments(parts: Parts, moments: Moment[], transaction:
       excluded.set(session.id, { domainId, visitorId, sessionId: session.id, fbp: hit.hit.fbp, fbc: hit.hit.fbc });
     }
   }
-  await detection.save();
-  await noteExclusions(parts, [...excluded.values()], transaction);
+  return async () => {
+    await detection.save();
+    await noteExclusions(parts, [...excluded.values()], transaction);
+  };
 }

@@ -100,19 +100,22 @@ describe('a hit', () => {
     expect(await site.clicks()).toMatchObject([{ evidence: { traits: 'ab' } }]);
   });
 
-  test('that the database refuses fails no other in its batch', async () => {
-    const site = await newSite();
-    const origin = `https://${site.domain.hostname}`;
-    const arrivals = times(7, (n) => ({
-      hit: { site: site.domain.siteKey, id: n === 2 ? 'no uuid' : randomUUID(), type: 'view' as const, url: origin },
-      ip: `203.0.113.${n}`,
-      headers: { origin },
-      at: stack.clock.now(),
-    }));
-    const results = await ingest({ ...stack.parts, log: createLog('silent') }, arrivals);
-    expect(results.map(({ outcome }) => outcome)).toEqual(times(7, (n) => (n === 2 ? 'internal_error' : 'stored')));
-    expect(await site.sessions()).toHaveLength(6);
-  });
+  test.each([{ id: 'no uuid' }, { seconds: 2 ** 40 }])(
+    'that the database refuses fails no other in its batch: %o',
+    async (fault) => {
+      const site = await newSite();
+      const origin = `https://${site.domain.hostname}`;
+      const arrivals = times(7, (n) => ({
+        hit: { site: site.domain.siteKey, id: randomUUID(), type: 'view' as const, url: origin, ...(n === 2 && fault) },
+        ip: `203.0.113.${n}`,
+        headers: { origin },
+        at: stack.clock.now(),
+      }));
+      const results = await ingest({ ...stack.parts, log: createLog('silent') }, arrivals);
+      expect(results.map(({ outcome }) => outcome)).toEqual(times(7, (n) => (n === 2 ? 'internal_error' : 'stored')));
+      expect(await site.sessions()).toHaveLength(6);
+    },
+  );
 });
 
 describe("the visitor's address", () => {
