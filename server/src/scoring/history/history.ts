@@ -1,5 +1,4 @@
 import { reasonGroup, type Reason } from '@clickweir/contract';
-import { hidesOrigin } from '../address';
 import type { Recollection } from '../evidence';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
@@ -56,7 +55,7 @@ export class History {
       outcome: outcomeOf(visit, visit.evidence.left ?? false),
       seconds: visit.durationSec ?? 0,
       returning: trails.device?.marks.some((mark) => mark.serial < serial) ?? false,
-      hidden: hidesOrigin(visit.network),
+      hidden: keys.range !== undefined,
       sampled: before?.sampled ?? false,
     };
     return { own, trails, norm: this.norm };

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { rangeAround } from '@clickweir/contract';
-import { hidesOrigin, isDataCentre, lineOf, neighbourhoodOf } from '../address';
+import { hidesOrigin, lineOf, neighbourhoodOf } from '../address';
 import { hasForeignClock } from '../foreign-clock';
 import type { Caller } from '../visit';
 
@@ -9,7 +9,7 @@ export interface Trails<Item> {
   /** Its IPv4 address, or its IPv6 /64. */
   address: Item;
   device?: Item;
-  /** The data-centre range around it. */
+  /** The range around an address that hides where its visitor is. */
   range?: Item;
   /** Its kind of device, from any address. */
   traits?: Item;
@@ -40,12 +40,12 @@ export function rentedRangeOf(ip: string): string {
 export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Trails<number> {
   const { hasDeviceId, traits, timeZone } = evidence;
   const foreignClock = hasForeignClock(timeZone, network);
+  const hidden = foreignClock || hidesOrigin(network);
   const keys: Trails<number> = { address: trailKey(domain.id, 'address', lineOf(ip)) };
   if (hasDeviceId) keys.device = trailKey(domain.id, 'device', deviceFingerprint);
-  if (isDataCentre(network)) keys.range = trailKey(domain.id, 'range', rentedRangeOf(ip));
+  if (hidden) keys.range = trailKey(domain.id, 'range', rentedRangeOf(ip));
   if (traits) keys.traits = trailKey(domain.id, 'traits', traits);
-  if (traits && (foreignClock || hidesOrigin(network)))
-    keys.disguise = trailKey(domain.id, 'disguise', `${traits} ${timeZone}`);
+  if (traits && hidden) keys.disguise = trailKey(domain.id, 'disguise', `${traits} ${timeZone}`);
   if (timeZone && foreignClock) keys.clock = trailKey(domain.id, 'clock', timeZone);
   return keys;
 }

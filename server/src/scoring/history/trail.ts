@@ -25,7 +25,7 @@ export interface Mark extends Sighting {
   seconds: number;
   /** Its device had clicked before. */
   returning: boolean;
-  /** It came through a VPN, a proxy, Tor or a server. */
+  /** It came through a VPN, a proxy, Tor or a server, or its clock is foreign. */
   hidden: boolean;
   /** It counts towards the domain's norm. */
   sampled: boolean;
