@@ -1,4 +1,4 @@
-import { sumBy } from 'lodash-es';
+import { sumBy, times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { sendClick } from '../../../dev/support/hits';
 import { blocks } from '../../src/blocks/model';
@@ -37,10 +37,11 @@ test('twenty accounts with 15 new and 15 ending blocks each get through a day on
     // Clicks that Google never confirms keep the click report in every refresh.
     if (step % 8 === 1)
       await Promise.all(sites.map(({ domain }) => sendClick(stack.url, domain, { ip: addresses(1, 900 + step)[0] })));
-    if (offenders.length > 0) for (const site of sites) await site.autoBlock(offenders);
+    if (offenders.length > 0) await Promise.all(sites.map((site) => site.autoBlock(offenders)));
     await stack.runJob('expireBlocks');
     await stack.runJob('scheduleGoogleReports');
-    await stack.runDueJobs();
+    // No account has two passes waiting, so jobs can run side by side as they do in the worker.
+    await Promise.all(times(4, () => stack.runDueJobs()));
     for (const account of accounts) expect(account.excluded()).toEqual(expect.arrayContaining(offenders));
   }
 

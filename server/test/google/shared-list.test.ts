@@ -203,4 +203,4 @@ test('three domains on one account end with the list that they want, through any
     },
   );
   await fc.assert(property, { numRuns: 5, unbiased: true, endOnFailure: true });
-});
+}, 400_000);

@@ -31,6 +31,9 @@ export async function useGoogleStack(options?) {
   const stack = await useStack(options);
   const { google, clock, parts } = stack;
   google.clock = clock;
+  // These tests commit many thousands of times, and need not wait for the disk.
+  const skipDisk = 'set synchronous_commit = off';
+  await parts.db.query(`alter database ${parts.db.getDatabaseName()} ${skipDisk}; ${skipDisk}`);
   const owner = await stack.addUser();
 
   async function reset() {
