@@ -16,7 +16,11 @@ export interface Notice extends Omit<NotificationDetails, 'hostname'> {
 }
 
 /** Notices of these kinds join the domain's last notification for this long, and send no further push. */
-const GATHERED_FOR: Partial<Record<NotificationKind, number>> = { blockAdded: HOUR, blocksRotated: DAY };
+const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
+  blockAdded: HOUR,
+  syncFailed: HOUR,
+  blocksRotated: DAY,
+};
 
 /** Tells the domain's owner, in the app and by push. */
 export async function notify(parts: Parts, notice: Notice, transaction?: Transaction): Promise<void> {

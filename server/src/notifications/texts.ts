@@ -53,12 +53,12 @@ const WORDINGS: Record<Locale, Record<NotificationKind, Wording>> = {
     blockAdded: ({ one, count, site, value }) =>
       one
         ? ['Clique falso bloqueado', `${value} foi bloqueado em ${site}.`]
-        : [`${count} infratores bloqueados`, `O mais recente em ${site} é ${value}.`],
+        : [`${count} fraudadores bloqueados`, `O mais recente em ${site} é ${value}.`],
     blocksRotated: ({ one, count, site }) => [
       'A lista de exclusões está quase cheia',
       one
-        ? `O bloqueio automático mais antigo de ${site} deu lugar a novos infratores.`
-        : `Os ${count} bloqueios automáticos mais antigos de ${site} deram lugar a novos infratores.`,
+        ? `O bloqueio automático mais antigo de ${site} deu lugar a novos fraudadores.`
+        : `Os ${count} bloqueios automáticos mais antigos de ${site} deram lugar a novos fraudadores.`,
     ],
     syncFailed: ({ one, count, site, value }) => [
       one ? 'Um bloqueio não chegou ao Google Ads' : `${count} bloqueios não chegaram ao Google Ads`,
