@@ -2,7 +2,7 @@ import { Op, type Transaction } from 'sequelize';
 import { DAY, shift } from '../clock';
 import { inBatches } from '../db/batches';
 import { execute, select } from '../db/sql';
-import { domains, lockDomain } from '../domains/model';
+import { domains, lockDomain, type DomainRow } from '../domains/model';
 import { enqueue, type Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import { FIRST_ID } from '../visitors/ids';
@@ -17,15 +17,16 @@ interface Progress {
   afterKey?: number;
 }
 
-/** Deletes old spells, and ends those whose block has rotated out, so that the estimate stops counting them. */
-async function tidySpells({ db, clock, settings }: Parts, domainId: string, transaction: Transaction): Promise<void> {
+/** Deletes old spells, and ends those whose block has gone or whose holdout is off, so that no estimate counts them. */
+async function tidySpells({ db, clock, settings }: Parts, domain: DomainRow, transaction: Transaction): Promise<void> {
+  const { id: domainId, holdout } = domain;
   const now = clock.now();
-  const bind = { domainId, now, keptSince: shift(now, -settings.RETENTION_DAYS * DAY) };
+  const bind = { domainId, holdout, now, keptSince: shift(now, -settings.RETENTION_DAYS * DAY) };
   await execute(db, 'delete from block_spells where domain_id = $domainId and ends_at < $keptSince', bind, transaction);
   await execute(
     db,
     `update block_spells s set ends_at = $now, offences = '[]'
-      where domain_id = $domainId and ends_at > $now and not held_out
+      where domain_id = $domainId and ends_at > $now and not (held_out and $holdout)
         and not exists (select from blocks b
                          where b.domain_id = $domainId and b.value in (text(s.territory), s.offences -> -1 ->> 'ip'))`,
     bind,
@@ -66,8 +67,9 @@ export const expireHistory: Job<Progress> = {
       const domainId = left[0]?.id;
       if (!domainId) return false;
       const lastKey = await db.transaction(async (transaction) => {
-        if (!(await lockDomain(db, domainId, transaction))) return null;
-        if (afterKey === NORM_KEY) await tidySpells(parts, domainId, transaction);
+        const domain = await lockDomain(db, domainId, transaction);
+        if (!domain) return null;
+        if (afterKey === NORM_KEY) await tidySpells(parts, domain, transaction);
         return forgetTrails(parts, domainId, afterKey, transaction);
       });
       if (lastKey === null) left.shift();

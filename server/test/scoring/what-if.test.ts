@@ -104,6 +104,12 @@ describe('spend avoided', () => {
       spendMicros: { low: 0, high: 2 * CPC },
       currency: 'USD',
     });
+
+    const revoke = `update connections set status = 'revoked', last_sync_at = $now where domain_id = $domainId`;
+    await execute(stack.parts.db, revoke, { ...site.query, now: stack.clock.now() });
+    await site.botClick(addresses[6]);
+    stack.clock.advance(DAY);
+    expect(await estimate(site), 'a block that cannot reach Google').toMatchObject({ blockedOffenders: 6 });
   });
 
   test('is measured from the offenders that the holdout leaves unblocked', async () => {
@@ -123,5 +129,16 @@ describe('spend avoided', () => {
     expect(working).toMatchObject({ basis: 'measured', blockedOffenders: 10, heldOutOffenders: 5, heldOutReturns: 10 });
     // Each spared offender came back twice, so the ten blocked ones would have clicked 20 times.
     expect(clicks).toEqual({ low: 6, high: 47 });
+
+    // With the switch off their returns are not counted, so their days must not be either.
+    await site.change({ holdout: false });
+    await stack.runJob('expireHistory');
+    stack.clock.advance(2 * DAY);
+    expect((await estimate(site)).clicks).toEqual({ low: 12, high: 94 });
+
+    // Half of the measured days now lie over a month back, and the rate stays the same.
+    stack.clock.advance(27 * DAY);
+    const { blockedDays, clicks: later } = await estimate(site);
+    expect(later.high / blockedDays).toBeCloseTo(47 / 20, 1);
   });
 });

@@ -1,6 +1,14 @@
-import { boundsOfSpan, costPerClick, spanOfRange, type AvoidedSpend, type RangeName } from '@clickweir/contract';
+import {
+  boundsOfSpan,
+  costPerClick,
+  spanOfRange,
+  type AvoidedSpend,
+  type Between,
+  type RangeName,
+} from '@clickweir/contract';
 import { round } from 'lodash-es';
 import { DAY, shift } from '../../clock';
+import { connections } from '../../connections/model';
 import { select } from '../../db/sql';
 import type { DomainRow } from '../../domains/model';
 import type { Parts } from '../../parts';
@@ -9,48 +17,68 @@ import { rangeOfReturns, type Sample } from './count-range';
 
 export type AvoidedClicks = Omit<AvoidedSpend, 'spendMicros' | 'cpcMicros' | 'currency'>;
 
-interface Spells extends Sample {
+interface Spells {
   offenders: number;
   days: number;
-  /** The clicks that they are assumed to have been kept from, at least and at most. */
-  low: number;
-  high: number;
+}
+
+/** With the clicks that they are assumed to have been kept from, at least and at most. */
+type Blocked = Spells & Between;
+
+/** Two instants that have passed. */
+interface Period {
+  start: Date;
+  end: Date;
+  /** Blocks from this instant on have not reached Google, and so have prevented nothing. */
+  unsentSince?: Date;
 }
 
 const FEWEST_OFFENDERS = 5;
 const HOLDOUT_WINDOW = 30 * DAY;
 
-async function sumSpells({ db }: Parts, domainId: string, heldOut: boolean, start: Date, end: Date): Promise<Spells> {
-  const [sums] = await select<Spells>(
-    db,
-    `select count(*) as offenders, coalesce(sum(days), 0) as days, coalesce(sum(returns), 0)::float8 as returns,
-            coalesce(sum(returns::float8 ^ 2), 0) as squares, coalesce(max(returns), 0) as most,
-            coalesce(sum(low), 0) as low, coalesce(sum(high), 0) as high
-       from (select sum(days) as days, sum(returns) as returns, sum(days * repeats / greatest(length, 1)) as low,
-                    sum(days * greatest(repeats / greatest(repeat_days, 1), 1 / 7::float8)) as high
-               from (select *, date_part('epoch', ends_at - started_at) / 86400 as length,
-                            date_part('epoch', least(ends_at, $end) - greatest(started_at, $start)) / 86400 as days
-                       from block_spells
-                      where domain_id = $domainId and held_out = $heldOut and ends_at > $start and started_at < $end) s
-              where days > 0
-              group by territory) offenders`,
-    { domainId, heldOut, start, end },
-  );
-  return sums as Spells;
+const daysFrom = (start: string, end: string): string => `date_part('epoch', ${end} - ${start}) / 86400`;
+
+/** Two statements side by side, because grouping a large domain's spells by offender takes several times as long. */
+async function sumBlocked({ db }: Parts, domainId: string, period: Period): Promise<Blocked> {
+  const { start, end, unsentSince = end } = period;
+  const bind = { domainId, start, end, unsentSince };
+  const spells = `from block_spells
+                 where domain_id = $domainId and not held_out and started_at < $unsentSince
+                   and least(ends_at, $end) > greatest(started_at, $start)`;
+  const [[sums], [count]] = await Promise.all([
+    select(
+      db,
+      `select coalesce(sum(days), 0) as days, coalesce(sum(days * repeats / greatest(length, 1)), 0) as low,
+              coalesce(sum(days * greatest(repeats / greatest(repeat_days, 1), 1 / 7::float8)), 0) as high
+         from (select repeats, repeat_days, ${daysFrom('started_at', 'ends_at')} as length,
+                      ${daysFrom('greatest(started_at, $start)', 'least(ends_at, $end)')} as days
+               ${spells} offset 0) s`,
+      bind,
+    ),
+    select(db, `select count(distinct hashinetextended(territory, 0)) as offenders ${spells}`, bind),
+  ]);
+  return { ...sums, ...count } as Blocked;
 }
 
-/** How many clicks the domain's auto blocks likely prevented between two instants that have passed. */
-export async function estimateAvoidedClicks(
-  parts: Parts,
-  domainId: string,
-  start: Date,
-  end: Date,
-): Promise<AvoidedClicks> {
-  const now = parts.clock.now();
-  const [blocked, heldOut] = await Promise.all([
-    sumSpells(parts, domainId, false, start, end),
-    sumSpells(parts, domainId, true, shift(now, -HOLDOUT_WINDOW), now),
-  ]);
+/** A spell keeps its returns as one count, so all its days go with them, also those before the window. */
+async function sumHeldOut({ db, clock }: Parts, domainId: string): Promise<Spells & Sample> {
+  const now = clock.now();
+  const [sums] = await select(
+    db,
+    `select count(*) as offenders, coalesce(sum(days), 0) as days, coalesce(sum(returns), 0)::float8 as returns,
+            coalesce(sum(returns::float8 ^ 2), 0) as squares, coalesce(max(returns), 0) as most
+       from (select sum(${daysFrom('started_at', 'least(ends_at, $now)')}) as days, sum(returns) as returns
+               from block_spells
+              where domain_id = $domainId and held_out and least(ends_at, $now) > greatest(started_at, $since)
+              group by territory) offenders`,
+    { domainId, now, since: shift(now, -HOLDOUT_WINDOW) },
+  );
+  return sums as Spells & Sample;
+}
+
+/** How many clicks the domain's auto blocks likely prevented. */
+export async function estimateAvoidedClicks(parts: Parts, domainId: string, period: Period): Promise<AvoidedClicks> {
+  const [blocked, heldOut] = await Promise.all([sumBlocked(parts, domainId, period), sumHeldOut(parts, domainId)]);
   const working = {
     blockedOffenders: blocked.offenders,
     blockedDays: round(blocked.days, 1),
@@ -69,13 +97,8 @@ export async function estimateAvoidedClicks(
 export async function estimateAvoidedSpend(parts: Parts, domain: DomainRow, range: RangeName): Promise<AvoidedSpend> {
   const now = parts.clock.now();
   const span = spanOfRange(range, now, domain.reportTimeZone);
-  const [[account], [spent]] = await Promise.all([
-    select<{ connectedAt: Date; currency: string | null }>(
-      parts.db,
-      `select connected_at as "connectedAt", currency from connections
-        where domain_id = $domainId and platform = 'google' and external_account_id is not null`,
-      { domainId: domain.id },
-    ),
+  const [connection, [spent]] = await Promise.all([
+    connections(parts.db).findOne({ where: { domainId: domain.id, platform: 'google' }, raw: true }),
     select<{ cost: number; clicks: number }>(
       parts.db,
       `select coalesce(sum(cost_micros), 0)::float8 as cost, coalesce(sum(clicks), 0)::float8 as clicks
@@ -84,8 +107,13 @@ export async function estimateAvoidedSpend(parts: Parts, domain: DomainRow, rang
     ),
   ]);
   const { start, end } = boundsOfSpan(span, domain.reportTimeZone);
+  const account = connection?.externalAccountId ? connection : null;
   const since = account?.connectedAt ?? now;
-  const estimate = await estimateAvoidedClicks(parts, domain.id, since > start ? since : start, now < end ? now : end);
+  const estimate = await estimateAvoidedClicks(parts, domain.id, {
+    start: since > start ? since : start,
+    end: now < end ? now : end,
+    unsentSince: account?.status === 'connected' ? undefined : (account?.lastSyncAt ?? since),
+  });
 
   const cpcMicros = account && spent ? costPerClick(spent.cost, spent.clicks) : null;
   const { clicks } = estimate;
