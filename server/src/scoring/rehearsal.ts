@@ -51,9 +51,8 @@ function tallyClicks({ db }: Parts, domain: DomainRow, proposal: Policy, dayStar
   // A click early in the period may be over a limit because of clicks before it.
   const hoursBefore = Math.max(domain.rules.clickLimit?.hours ?? 0, proposal.rules.clickLimit?.hours ?? 0);
   const since = shift(dayStarts[0] as Date, -hoursBefore * HOUR);
-  return select(
-    db,
-    `select day, platform, campaign_id as "campaignId",
+  const sql = `
+     select day, platform, campaign_id as "campaignId",
             count(*) as "adClicks", count(*) filter (where converted) as buyers,
             count(*) filter (where now) as current, count(*) filter (where now and converted) as "currentBuyers",
             count(*) filter (where next) as proposed, count(*) filter (where next and converted) as "proposedBuyers"
@@ -61,12 +60,17 @@ function tallyClicks({ db }: Parts, domain: DomainRow, proposal: Policy, dayStar
                     ${current.sql} as now, ${proposed.sql} as next
                from sessions
               where domain_id = $domainId and started_at >= $since and ad_click
-             window device as (partition by device_fingerprint order by started_at),
-                    line as (partition by set_masklen(ip::cidr, least(masklen(ip), 64)) order by started_at)) clicks
+             window device as (partition by device_fingerprint order by started_at rows current row),
+                    line as (partition by set_masklen(ip::cidr, least(masklen(ip), 64))
+                             order by started_at rows current row)) clicks
       where day > 0
-      group by 1, 2, 3`,
-    { domainId: domain.id, since, dayStarts, ...current.bind, ...proposed.bind },
-  );
+      group by 1, 2, 3`;
+  const bind = { domainId: domain.id, since, dayStarts, ...current.bind, ...proposed.bind };
+  return db.transaction(async (transaction) => {
+    // A click limit sorts the clicks twice, and with the default memory both sorts go to disk.
+    await db.query(`set local work_mem = '32MB'`, { transaction });
+    return select<Tally>(db, sql, bind, transaction);
+  });
 }
 
 /** Judges the last 30 days' clicks by the saved policy and by a proposed one, from their stored scores. */
