@@ -1,6 +1,6 @@
 import type { Reason } from '@clickweir/contract';
 import { isDataCentre, isSharedByNature } from './address';
-import type { Evidence } from './evidence';
+import type { Evidence, Recollection } from './evidence';
 import type { History } from './history/history';
 import type { TrailKind, Trails } from './history/keys';
 import { isSilent } from './outcome';
@@ -28,6 +28,15 @@ function kindOfAddress({ allowed, network, sharedNetwork }: Evidence): AddressKi
   return sharedNetwork ? 'shared' : null;
 }
 
+/** Before so many readers with other devices, a site cannot tell a popular phone from a rare one. */
+const READERS_TO_COMPARE = 30;
+
+/** Identical phones share their traits, so these join strangers' clicks only once they can be known to be rare. */
+function tellingTrails({ userAgent }: Visit, { trails, norm }: Recollection): Evidence['trails'] {
+  const otherReaders = norm.readers - (trails.traits?.readers ?? 0);
+  return otherReaders < READERS_TO_COMPARE && userAgent?.includes('Mobi') ? { ...trails, traits: undefined } : trails;
+}
+
 const OWN_REPEATS = new Set(['repeat_address', 'repeat_range']);
 
 /** A click that has an explanation of its own is not held against strangers who happen to have the same device. */
@@ -46,12 +55,13 @@ function sparedTrails(evidence: Evidence, reasons: Reason[]): TrailKind[] {
 export function assess(history: History, visit: Visit, { keys, allowed, unroutable }: Circumstances): Assessment {
   const { adClick, ip, network } = visit;
   const { findings = [], timeZone, pointer } = visit.evidence;
-  const { own, trails, norm } = history.recall(visit, keys);
+  const recalled = history.recall(visit, keys);
+  const { own, norm } = recalled;
   const sharedNetwork = unroutable || isSharedByNature(ip, network);
   const { rules } = visit.domain;
   const evidence = {
     own,
-    trails,
+    trails: tellingTrails(visit, recalled),
     norm,
     adClick,
     ip,

@@ -1,6 +1,7 @@
+import { differenceBy } from 'lodash-es';
 import { isDataCentre } from './address';
 import type { Evidence } from './evidence';
-import type { Sighting } from './history/trail';
+import type { Sighting, Trail } from './history/trail';
 import { isEngaged, isShallow } from './outcome';
 import { countDistinct } from './signals/statistics';
 
@@ -12,7 +13,9 @@ export function isCrowded({ sharedNetwork, network, trails }: Evidence): boolean
 }
 
 function peopleAt({ own, trails: { address } }: Evidence): Sighting[] {
-  const touched = address.marks.filter(({ outcome }) => outcome === 'brief');
+  // A device that has come back to bounce again may be the offender's other one.
+  const suspects = address.marks.filter((mark) => mark.returning && isShallow(mark.outcome));
+  const touched = differenceBy(address.marks, suspects, 'device').filter(({ outcome }) => outcome === 'brief');
   return [...(address.people ?? []), ...touched].filter(({ device }) => device !== own.device);
 }
 
@@ -33,6 +36,12 @@ export function looksLikeOffice({ own, trails: { address } }: Evidence): boolean
   const others = address.marks.filter(({ device }) => device !== own.device);
   const reads = Math.max(readers, others.filter(({ outcome }) => isEngaged(outcome)).length);
   return readers >= 3 && 2 * reads >= others.filter(({ outcome }) => isShallow(outcome)).length;
+}
+
+/** A trail's part in all the domain's ad clicks since its oldest. */
+export function shareOfClicks({ norm }: Evidence, trail: Trail | undefined): number {
+  const first = trail?.marks[0];
+  return first ? trail.marks.length / (norm.clicks - first.serial) : 0;
 }
 
 const COMMON_SHARE = 0.03;

@@ -36,6 +36,11 @@ export function isShallow(outcome: Outcome): boolean {
   return outcome === 'brief' || isSilent(outcome);
 }
 
+/** The page was used, and nothing was bought. */
+export function hasInput(outcome: Outcome): boolean {
+  return outcome === 'brief' || outcome === 'read';
+}
+
 export function isEngaged(outcome: Outcome): boolean {
   return outcome === 'read' || outcome === 'converted';
 }

@@ -10,7 +10,7 @@ import { customer, forgiven } from './signals/goodwill';
 import { foreignClock, hiddenNetwork } from './signals/network';
 import { repeatsByAddress, repeatsByDevice, repeatsByRange, repeatsInDisguise } from './signals/repeats';
 import { RULES } from './signals/rules';
-import { rotatingAddresses, runAtAddress, runInDisguise, runInTimeZone } from './signals/runs';
+import { rotatingAddresses, runAtAddress, runInDisguise, runInRange, runInTimeZone } from './signals/runs';
 import { clickVolume } from './signals/volume';
 
 export interface Scored {
@@ -32,6 +32,7 @@ const REPETITION = [
   runAtAddress,
   runInDisguise,
   rotatingAddresses,
+  runInRange,
   runInTimeZone,
   clickFarm,
 ];

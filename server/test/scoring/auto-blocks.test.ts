@@ -101,6 +101,16 @@ describe('a click that clears itself before its visit ends', () => {
   });
 });
 
+test('a block that began short in doubt gets its full time when the visit removes the doubt', async () => {
+  const site = await newSite();
+  const inPrivateWindow = (window) => ({ ...COMPETITOR, device: `window ${window}` });
+  for (const window of [1, 2]) await site.click(inPrivateWindow(window));
+  const end = await site.open(inPrivateWindow(3));
+  expect(timeLeft((await site.blocks())[0])).toBe(HOUR);
+  await end({ seconds: 20, interactions: 0 });
+  expect(timeLeft((await site.blocks())[0])).toBe(30 * DAY);
+});
+
 test('a block is cut short when other people turn up behind its address', async () => {
   const site = await newSite();
   await site.botClick(HOME);

@@ -1,4 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { IPHONE } from '../../../dev/support/hits';
+import { Dice } from '../../../dev/traffic/dice';
 import { MAX_MARKS } from '../../src/scoring/history/trail';
 import { BOUNCES, BUYS, CARRIER, createScene, firstFake, HOSTING, IDLES, READS, SILENT, VPN } from './scene';
 
@@ -48,6 +50,11 @@ describe('one device', () => {
       reasons: [{ code: 'clockwork', params: { seconds: 14_400 } }, {}],
     });
   });
+
+  test('is caught later by a timer that wobbles', () => {
+    const wobbling = (index) => ({ minutesLater: [218, 262, 240, 225, 255][index % 5] });
+    expect(firstFake(settledScene().clicks(14, HOME, { traits: 'model' }, wobbling, variedReading))).toBe(11);
+  });
 });
 
 describe('one address', () => {
@@ -91,6 +98,15 @@ describe('one address', () => {
   });
 });
 
+test.each([
+  ['that the address data takes for homes abroad', { observed: { timeZone: 'Asia/Dhaka' } }],
+  ['that also carries VPNs', VPN],
+])('a silent sweep is caught in a range %s', (_name, network) => {
+  const verdicts = settledScene().clicks(6, network, SILENT, (index) => ({ ip: `203.0.113.${index + 1}` }));
+  expect(verdicts[5].fake).toBe(true);
+  expect(verdicts[5].reasons[0]).toMatchObject({ code: 'repeat_range', params: { range: '203.0.113.0/24' } });
+});
+
 describe('hits with nothing but the required fields', () => {
   const rapid = (times, ...choices) =>
     firstFake(createScene().clicks(times, BARE_HIT, { minutesLater: 0 }, ...choices));
@@ -129,13 +145,41 @@ describe('many addresses', () => {
     expect(verdicts[2].codes[0]).toBe('repeat_hidden');
   });
 
+  test("a hopper's clicks are not held against its model at home, or on a VPN days after it stopped", () => {
+    const scene = settledScene();
+    scene.clicks(10, VPN, BOUNCES, { traits: 'rare' });
+    expect(scene.click(BOUNCES, { traits: 'rare', minutesLater: 180 }).codes).toEqual(['quick_exit']);
+    expect(scene.click(VPN, BOUNCES, { traits: 'rare', minutesLater: 3000 }).codes).toEqual(['vpn', 'quick_exit']);
+  });
+
+  test.each([
+    ['bounce', BOUNCES],
+    ['give no input', IDLES],
+    ['read alike, a minute apart', { ...READS, minutesLater: 1 }],
+  ])('on a new site, 20 identical phones are 20 people even if they all %s', (_name, conduct) => {
+    expect(firstFake(createScene().clicks(20, conduct, { userAgent: IPHONE, traits: 'model' }))).toBe(0);
+  });
+
+  test('a flood of wiped phones from one far zone that all skim is caught', () => {
+    const skims = (index) => ({ durationSec: 10 + ((index * 7) % 24), interactions: 3 });
+    const last = settledScene()
+      .clicks(24, { observed: { timeZone: 'Asia/Dhaka' } }, skims)
+      .at(-1);
+    expect(last).toMatchObject({ fake: true, codes: expect.arrayContaining(['alike_visits']) });
+  });
+
   test('visits that all last the same are a script', () => {
     const acted = (index) => ({ traits: 'rare', durationSec: 33 + (index % 9), interactions: 12 });
     expect(settledScene().clicks(10, acted).at(-1)).toMatchObject({ fake: true, codes: ['alike_visits', 'read'] });
   });
 
   test('but not where everyone watches the same video', () => {
-    const viewer = (index) => ({ traits: `model ${index % 30}`, durationSec: 33 + (index % 9), interactions: 3 });
+    const dice = new Dice(1);
+    const viewer = (index) => ({
+      traits: `model ${dice.between(1, 30)}`,
+      durationSec: 33 + (index % 9),
+      interactions: 3,
+    });
     expect(firstFake(settledScene().clicks(600, viewer))).toBe(0);
   });
 

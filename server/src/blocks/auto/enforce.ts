@@ -21,7 +21,10 @@ export function enforce(territory: Territory, visit: Visit, assessment: Assessme
     if (visit.fake) territory.withdraw(visit.id, ip);
     return false;
   }
-  if (visit.fake) return visit.causedBlock;
+  if (visit.fake) {
+    territory.reconsider(visit.id, () => offenceOf(visit, assessment));
+    return visit.causedBlock;
+  }
   if (!domain.autoBlock || wouldBeExcluded || territory.isBlocked(ip, 'manual')) return false;
 
   const wasBlocked = territory.isBlocked(ip);

@@ -36,8 +36,11 @@ export function offenceOf(visit: Visit, assessment: Assessment): Offence {
 }
 
 /** How often, and over how many days, the offender had already clicked from this territory. */
-export function paceOf({ own, trails }: Evidence, { shared }: Offence): { repeats: number; repeatDays: number } {
-  const { marks } = trails.range ?? trails.address;
+export function paceOf(
+  { own, trails, network }: Evidence,
+  { shared }: Offence,
+): { repeats: number; repeatDays: number } {
+  const { marks } = (isDataCentre(network) && trails.range) || trails.address;
   const its = shared ? marks.filter(({ device }) => device === own.device) : marks;
   return { repeats: its.length, repeatDays: Math.max(0, own.at - (its[0] ?? own).at) / DAY_SECONDS };
 }

@@ -36,9 +36,9 @@ export function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Ass
   if (network.shared) return true;
   // Networks that carry VPN exits also rent out plain servers, and a bot on one most likely has it to itself.
   if (network.flags.vpn) return !rules.vpnIsFake && (!isProvenAutomated(evidence) || hasBystanders(evidence));
-  if (network.flags.tor || cites(ACTED)) return false;
+  if (network.flags.tor) return false;
   if (cites(ROAMING) && isHoppingVpns(evidence) && !isProvenAutomated(evidence)) return true;
-  if (isDataCentre(network)) return false;
+  if (isDataCentre(network) || cites(ACTED)) return false;
   if (provesShared(evidence)) return true;
   const mayBeOnCarrier = userAgent?.includes('Mobi') && hasBystanders(evidence, 1);
   return mayBeOnCarrier || (verdict.riskScore < BEYOND_DOUBT && !own.returning && hasCompany(evidence));

@@ -62,6 +62,13 @@ export class Territory {
     this.revise([...this.spell.offences, offence], offence.ip, 'merge');
   }
 
+  /** Gives a click the full block after all, when the rest of its visit has removed the doubt behind a short one. */
+  reconsider(sessionId: string, judge: () => Offence): void {
+    const short = this.spell?.offences.find((offence) => offence.shared && offence.sessionId === sessionId);
+    const offence = short && judge();
+    if (offence && !offence.shared) this.replace(short, offence);
+  }
+
   withdraw(sessionId: string, ip: string): void {
     const offences = this.spell?.offences ?? [];
     const standing = offences.filter((offence) => offence.sessionId !== sessionId);
@@ -71,9 +78,12 @@ export class Territory {
   /** Cuts short the blocks of an IPv4 address, or of a /64, that has turned out to be shared. */
   shorten(ip: string, now: number): void {
     for (const long of this.longOffences(ip)) {
-      const short = { ...long, shared: true, until: Math.min(long.until, now + SHARED_BLOCK) };
-      this.revise(this.spell?.offences.map((offence) => (offence === long ? short : offence)) ?? [], long.ip, 'merge');
+      this.replace(long, { ...long, shared: true, until: Math.min(long.until, now + SHARED_BLOCK) });
     }
+  }
+
+  private replace(old: Offence, offence: Offence): void {
+    this.revise(this.spell?.offences.map((each) => (each === old ? offence : each)) ?? [], old.ip, 'merge');
   }
 
   private longOffences(ip: string): Offence[] {

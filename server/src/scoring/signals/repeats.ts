@@ -3,7 +3,7 @@
  * So each other click of the same visitor adds points or takes them away, by how its visit went.
  */
 import { clamp, sortBy, unionBy } from 'lodash-es';
-import { lineOf } from '../address';
+import { isDataCentre, lineOf } from '../address';
 import { hasCommonTraits, isCrowded, shareOfTraits } from '../crowd';
 import { graded, type Evidence, type Signal } from '../evidence';
 import { rentedRangeOf } from '../history/keys';
@@ -12,22 +12,23 @@ import { DAY_SECONDS, HOUR_SECONDS, type Mark } from '../history/trail';
 import { isEngaged, isShallow, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
 import { countDistinct } from './statistics';
-import { within } from './volume';
+import { haveStopped, within } from './timing';
 
 type Weights = Record<Outcome, number>;
 
 // The less sure it is that a click was the same person's, the less a bounce counts and the more reading does.
 const SAME_DEVICE: Weights = { blank: 36, idle: 36, brief: 36, unknown: 9, read: -14, converted: -14 };
-const SAME_TRAITS: Weights = { blank: 26, idle: 28, brief: 24, unknown: 6, read: -35, converted: -60 };
-const STRANGER: Weights = { blank: 14, idle: 20, brief: 0, unknown: 3, read: -35, converted: -60 };
+const SAME_TRAITS: Weights = { blank: 26, idle: 28, brief: 26, unknown: 6, read: -30, converted: -60 };
+const STRANGER: Weights = { blank: 12, idle: 20, brief: 8, unknown: 3, read: -35, converted: -60 };
 const NEIGHBOUR: Weights = { blank: 20, idle: 26, brief: 4, unknown: 9, read: -25, converted: -60 };
 
 /** For clicking three times or more, when each visit whose end is known was a bounce. */
 const NEVER_READ_POINTS = 7;
 /** For coming back within an hour of a bounce, with the browser's storage wiped. */
 const SOON_AFTER_POINTS = 30;
-/** Taken off for each doubling of how common the traits are. */
+/** Taken off for each doubling of the traits' share of readers, from one in a hundred on. */
 const COMMON_TRAITS_POINTS = 6;
+const RARE_SHARE = 0.01;
 const FADES_AFTER = 14 * DAY_SECONDS;
 const FUMBLE = { seconds: 20, taps: 3 };
 /** Where more visitors than this bounce, a bounce says less. */
@@ -73,7 +74,7 @@ function sameHandPoints(evidence: Evidence, marks: Mark[]): number {
   const isAlone = countDistinct(marks, 'traits') <= 2;
   return (
     (cameSoonAfter && isAlone ? SOON_AFTER_POINTS : 0) -
-    COMMON_TRAITS_POINTS * Math.log2(1 + 100 * shareOfTraits(evidence))
+    COMMON_TRAITS_POINTS * Math.log2(Math.max(1, shareOfTraits(evidence) / RARE_SHARE))
   );
 }
 
@@ -96,7 +97,7 @@ export const repeatsByAddress: Signal = (evidence) => {
 
 export const repeatsByRange: Signal = (evidence) => {
   const marks = evidence.trails.range?.marks ?? [];
-  if (marks.length === 0 || isForgiven(evidence)) return null;
+  if (marks.length === 0 || !isDataCentre(evidence.network) || isForgiven(evidence)) return null;
   const addresses = countDistinct([...marks, evidence.own], 'address');
   if (addresses === 1) return null;
   return graded('repeat_range', addUp(evidence, marks, NEIGHBOUR), 60, () => ({
@@ -107,8 +108,7 @@ export const repeatsByRange: Signal = (evidence) => {
 };
 
 /** With no address in common, the first look-alike is put down to chance. */
-const CHANCE_POINTS = -24;
-const RARE_SHARE = 0.01;
+const CHANCE_POINTS = -28;
 
 /** The address data misses some VPN exits, so a rare device's plain-looking clicks count if they came with the others. */
 function disguisedClicks(evidence: Evidence): Mark[] {
@@ -127,7 +127,7 @@ function disguisedClicks(evidence: Evidence): Mark[] {
 
 export const repeatsInDisguise: Signal = (evidence) => {
   const marks = disguisedClicks(evidence);
-  if (marks.length === 0 || isForgiven(evidence)) return null;
+  if (marks.length === 0 || isForgiven(evidence) || haveStopped(marks, evidence.own)) return null;
   const points = addUp(evidence, marks, SAME_TRAITS) + sameHandPoints(evidence, marks) + CHANCE_POINTS;
   // Someone who reads, or who has a common device, may well be a stranger unless they came on a bounce's heels.
   const followsBounce = within(marks, evidence.own, 1).some(({ outcome }) => isShallow(outcome));

@@ -1,7 +1,7 @@
 /** The advertiser's own rules. Rehearsal applies the same three to stored clicks, in SQL, and a test holds both equal. */
 import { reason, type Signal } from '../evidence';
 import type { Trail } from '../history/trail';
-import { within } from './volume';
+import { within } from './timing';
 
 const BROKEN_RULE = 100;
 

@@ -6,11 +6,13 @@ import type { Reason } from '@clickweir/contract';
 import { uniqBy } from 'lodash-es';
 import { hasCommonTraits } from '../crowd';
 import { graded, strongest, type Evidence, type Signal } from '../evidence';
+import { rentedRangeOf } from '../history/keys';
 import { usualBounceShare, usualShare, type Norm } from '../history/norm';
 import type { Mark } from '../history/trail';
 import { isEngaged, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
 import { countDistinct } from './statistics';
+import { haveStopped, within } from './timing';
 
 /** For each outcome, the logarithm of how much likelier it is from an attacker than from an ordinary visitor. */
 type Likelihoods = Record<Outcome, number>;
@@ -54,8 +56,9 @@ function findRun(evidence: Evidence, marks: Mark[], doubt: number): Run | null {
       if (weight > best.weight && marks.length - start >= SHORTEST_RUN - 1) best = { start, weight };
     }
   }
-  if (best.start < 0) return null;
-  return { marks: [...marks.slice(best.start), own], points: (best.weight - doubt - FREE_WEIGHT) * POINTS_PER_WEIGHT };
+  const run = marks.slice(best.start);
+  if (best.start < 0 || haveStopped(run, own)) return null;
+  return { marks: [...run, own], points: (best.weight - doubt - FREE_WEIGHT) * POINTS_PER_WEIGHT };
 }
 
 /** A device that keeps its id answers for its own repeats, and they are not held against those around it. */
@@ -70,10 +73,15 @@ function doubtFrom(readers = 0): number {
 
 /** Rare traits on many addresses: one machine behind a network of home proxies. */
 export const rotatingAddresses: Signal = (evidence) => {
-  const { traits } = evidence.trails;
-  if (!traits) return null;
-  // Someone who hops between VPNs keeps their clock, so their run is not held against other time zones.
-  const marks = traits.marks.filter((mark) => !mark.hidden || mark.traits === evidence.own.traits);
+  const {
+    own,
+    trails: { traits },
+  } = evidence;
+  if (!traits || isEngaged(own.outcome)) return null;
+  // A run in disguise is not held against other time zones, or against those who come openly at another hour.
+  const isHiddenTwin = (mark: Mark): boolean => mark.hidden && mark.traits === own.traits;
+  const mayHaveHidden = own.hidden || within(traits.marks, own, 1).some(isHiddenTwin);
+  const marks = traits.marks.filter((mark) => !mark.hidden || (mayHaveHidden && isHiddenTwin(mark)));
   const run = findRun(evidence, marks, doubtFrom(traits.readers));
   if (!run) return null;
   const addresses = countDistinct(run.marks, 'address');
@@ -84,6 +92,18 @@ export const runInDisguise: Signal = (evidence) => {
   const { disguise } = evidence.trails;
   const run = disguise && findRun(evidence, disguise.marks, Math.log1p(disguise.readers ?? 0));
   return run ? graded('repeat_hidden', run.points, MOST_POINTS, () => ({ clicks: run.marks.length })) : null;
+};
+
+/** A sweep over a range that the address data does not know for a data centre's. */
+export const runInRange: Signal = (evidence) => {
+  const { range } = evidence.trails;
+  const run = range && findRun(evidence, uniqBy(range.marks, 'address'), 1);
+  if (!run) return null;
+  return graded('repeat_range', run.points, MOST_POINTS, () => ({
+    clicks: run.marks.length,
+    addresses: countDistinct(run.marks, 'address'),
+    range: rentedRangeOf(evidence.ip),
+  }));
 };
 
 export const runInTimeZone: Signal = (evidence) => {

@@ -1,9 +1,11 @@
 import type { Reason } from '@clickweir/contract';
-import { isCrowded } from '../crowd';
+import { isDataCentre } from '../address';
+import { isCrowded, shareOfClicks } from '../crowd';
 import { graded, strongest, type Evidence, type Signal } from '../evidence';
-import { HOUR_SECONDS, type Mark } from '../history/trail';
+import type { Mark } from '../history/trail';
 import { isEngaged } from '../outcome';
 import { isCustomer, isForgiven } from './goodwill';
+import { within } from './timing';
 
 /** The most that a keen shopper clicks. */
 const ALLOWANCES = [
@@ -12,11 +14,6 @@ const ALLOWANCES = [
   { hours: 14 * 24, clicks: 11 },
 ] as const;
 const POINTS_PER_EXTRA_CLICK = 30;
-
-/** The other clicks that lie within so many hours of this one. */
-export function within(marks: Mark[], own: Mark, hours: number): Mark[] {
-  return marks.filter(({ at }) => Math.abs(own.at - at) < hours * HOUR_SECONDS);
-}
 
 function excess(marks: Mark[], own: Mark, leeway: number): Reason | null {
   if (marks.length < ALLOWANCES[0].clicks) return null;
@@ -45,12 +42,10 @@ function ofVisitor(evidence: Evidence): Reason | null {
 const OUTSIZED_SHARE = 0.01;
 
 function ofDataCentre(evidence: Evidence): Reason | null {
-  const { own, norm, trails } = evidence;
-  const [first] = trails.range?.marks ?? [];
-  if (!trails.range || !first || isForgiven(evidence)) return null;
-  const { marks } = trails.range;
-  const isOutsized = marks.length >= OUTSIZED_SHARE * (norm.clicks - first.serial);
-  return isOutsized && !marks.some(({ outcome }) => outcome === 'converted') ? excess(marks, own, 1) : null;
+  const { range } = evidence.trails;
+  if (!range || !isDataCentre(evidence.network) || isForgiven(evidence)) return null;
+  const hasBought = range.marks.some(({ outcome }) => outcome === 'converted');
+  return hasBought || shareOfClicks(evidence, range) < OUTSIZED_SHARE ? null : excess(range.marks, evidence.own, 1);
 }
 
 /** More clicks than a customer makes, however well each visit imitates one. */
