@@ -93,7 +93,7 @@ const Details = Type.Partial(
     seconds: Type.Number({ minimum: 0, maximum: 100_000_000 }),
     /** Presses, key strokes, and bursts of scrolling or mouse movement in this view. */
     interactions: Tally,
-    /** The page was hidden or left, so these figures are its last unless the visitor comes back. */
+    /** The page was hidden or left, and not by one of its links or forms. The visit is over unless they come back. */
     closing: Type.Boolean(),
 
     /** In consent mode it holds only `webdriver` and `traces` at first, which are the same for all people. */

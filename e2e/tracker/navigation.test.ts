@@ -29,6 +29,20 @@ test('in a single-page site a new path or hash route is a view, and a new query 
   await sessionsOf(site).toMatchObject([{ adClick: true, pageViews: 4 }]);
 });
 
+test('leaving by a link is no bounce, and leaving after pressing a banner is', async ({ site, tab }) => {
+  site.page('/', `${site.snippet()}<a id="banner" href="#">OK</a> <a href="/elsewhere"><b id="onward">Book</b></a>`);
+  await tab.goto(`${site.origin}/?gclid=A`);
+  await accepted(site);
+  await Promise.all([tab.waitForNavigation(), tab.click('#onward')]);
+  await tab.goto(`${site.origin}/?gclid=B`);
+  await accepted(site, ({ url }) => url.endsWith('B'));
+  await tab.click('#banner');
+  await tab.goto(`${site.origin}/elsewhere`);
+
+  const lastOf = (gclid) => accepted(site, ({ url, closing }) => url.endsWith(gclid) && closing !== undefined);
+  expect([await lastOf('A'), await lastOf('B')]).toMatchObject([{ closing: false }, { closing: true }]);
+});
+
 test('Back to a page that the browser kept is a view, and no click', async ({ site, tab }) => {
   site.page('/', site.snippet());
   await tab.goto(`${site.origin}/?gbraid=x`);

@@ -28,6 +28,16 @@ export function pageLoad(): { url: string; navigation: Navigation } {
   };
 }
 
+/** Banners use the two kinds that are left out as buttons. */
+const LINK = 'a[href]:not([href^="#"]):not([href^="javascript:"])';
+
+/** The visitor sent a form or followed a link: to the next page, a booking site, a chat or a phone number. */
+export function onGoingOn(listener: () => void): void {
+  on('click submit', ({ isTrusted, type, target }) => {
+    if (isTrusted && (type === 'submit' || (target as Element).closest(LINK))) listener();
+  });
+}
+
 /** A new query or anchor is the same page, but a hash router's `#/path` is not. */
 const currentRoute = (): string => location.pathname + (/^#!?(\/[^?]+)/.exec(location.hash)?.[1] ?? '');
 

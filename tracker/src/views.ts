@@ -5,7 +5,7 @@ import { gatherEvidence, gatherFromWorker } from './evidence';
 import { after, on } from './guard';
 import { newId } from './ids';
 import { post } from './outbox';
-import { isFramedByAnotherSite, isVisible, onRouteChange, pageLoad } from './page';
+import { isFramedByAnotherSite, isVisible, onGoingOn, onRouteChange, pageLoad } from './page';
 
 interface View {
   /** What every hit of this view repeats. */
@@ -13,6 +13,8 @@ interface View {
   startedAt: number;
   /** Shown, and not yet reported as hidden or left. */
   isOpen: boolean;
+  /** The visitor followed a link or sent a form, so leaving this page is no exit. */
+  wentOn?: boolean;
 }
 
 /** Seconds into a view at which its figures are sent, in case the closing hit is lost. */
@@ -35,7 +37,7 @@ export function examineLanding(): void {
 function closeView(): void {
   if (!view?.isOpen) return;
   view.isOpen = false;
-  sendUpdate('engagement', { ...readAttention(), closing: true });
+  sendUpdate('engagement', { ...readAttention(), closing: !view.wentOn });
 }
 
 function openView(site: string, navigation: Navigation, url = location.href): void {
@@ -67,6 +69,7 @@ export function trackViews(site: string): void {
     else closeView();
   });
   on('pagehide', closeView);
+  onGoingOn(() => view && (view.wentOn = true));
   on<PageTransitionEvent>('pageshow', ({ persisted }) => persisted && openView(site, 'back_forward'));
   after(0, examineLanding);
   onRouteChange(() => openView(site, 'route'));
