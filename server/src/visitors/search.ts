@@ -34,6 +34,11 @@ interface Narrowing {
 const firstPage = (condition: string): string =>
   `(select id, last_seen ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit $limit)`;
 
+/** The same for a `costly` test: sorting comes first, so that testing stops once the page is full. */
+const firstPageThatPasses = (condition: string, costly: string): string =>
+  `(select id, last_seen from (select * ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} offset 0) visitors
+     where ${costly} ${NEWEST_FIRST} limit $limit)`;
+
 const BLOCKED: Narrowing = {
   condition: IS_BLOCKED,
   // "offset 0" keeps the planner starting from the blocks.
@@ -47,7 +52,7 @@ const BLOCKED: Narrowing = {
     ),
 };
 
-function searchFor(text: string): Narrowing & { bind: Bind } {
+function searchFor(text: string, amongBlocked: boolean): Narrowing & { bind: Bind } {
   const bind: Bind = { text };
   const exact = addressSpans(text).map(([first, last], index) => {
     Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });
@@ -61,7 +66,9 @@ function searchFor(text: string): Narrowing & { bind: Bind } {
     bind,
     condition: [...exact, ...kinds.map((kind) => `${kind} in ${names(kind)}`)].join(' or '),
     lookUp: (others) => [
-      ...exact.map((condition) => firstPage(`${condition} and ${others}`)),
+      ...exact.map((condition) =>
+        amongBlocked ? firstPageThatPasses(condition, others) : firstPage(`${condition} and ${others}`),
+      ),
       ...kinds.map(
         (kind) =>
           `select found.* from ${names(kind)} place, lateral ${firstPage(`${kind} = place.name and ${others}`)} found`,
@@ -79,7 +86,7 @@ export async function findVisitors(
   domain: DomainRow,
   { q = '', filter, cursor, limit: pageSize }: RouteQuery<'listVisitors'>,
 ): Promise<ListedVisitor[]> {
-  const search = fold(q) ? searchFor(fold(q)) : undefined;
+  const search = fold(q) ? searchFor(fold(q), filter === 'blocked') : undefined;
   const limit = fetchLimit(pageSize);
   const bind = {
     ...(readCursor(TimePosition, cursor) ?? START),
