@@ -1,4 +1,5 @@
 import { makeAccount, makeAdSet, makePage, makePixel } from '../../dev/stand-ins/meta';
+import { textsFromTop } from '../screens/fixtures';
 import { openApp } from '../support/app';
 import { expect, test } from '../support/test';
 
@@ -33,7 +34,12 @@ test('Meta is connected, set up, switched on and disconnected from the app', asy
   await expect(sheet).toContainText(/Visitor data goes to Meta.*returns its ads to review/s);
   expect(account.audiences).toEqual([]);
   await press('Switch on', sheet);
-  await expect(page.getByTestId('ad-set')).toHaveText([/Old.*This interest is retired.*Refused/, /Broad.*Protected/]);
+  await expect
+    .poll(() => textsFromTop(page.getByTestId('ad-set')))
+    .toEqual([
+      expect.stringMatching(/Old.*This interest is retired.*Refused/),
+      expect.stringMatching(/Broad.*Protected/),
+    ]);
   await press('Back');
 
   await press('Disconnect', card);

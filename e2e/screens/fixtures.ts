@@ -57,3 +57,11 @@ export async function expectTiles(page: Page, values: Record<string, string>) {
     await expect(tile(page, label).getByText(value, { exact: true })).toBeVisible();
   }
 }
+
+/** A list moves its rows by position, so their order in the page is not the one on the screen. */
+export const textsFromTop = (rows: Locator) =>
+  rows.evaluateAll((all) =>
+    all
+      .sort((one, other) => one.getBoundingClientRect().y - other.getBoundingClientRect().y)
+      .map((row) => row.textContent),
+  );
