@@ -45,14 +45,20 @@ async function sumBlocked({ db }: Parts, domainId: string, period: Period): Prom
   const spells = `from block_spells
                  where domain_id = $domainId and not held_out and started_at < $unsentSince
                    and least(ends_at, $end) > greatest(started_at, $start)`;
+  const [from, to] = ['greatest(started_at, $start)', 'least(ends_at, $end)'];
+  // Most offenders never repeated, and their time is added up with no arithmetic on each.
+  const allDays = (condition: string): string =>
+    `coalesce(date_part('epoch', sum(${to} - ${from}) filter (where ${condition})) / 86400, 0)`;
+  const ofRepeaters = (perDay: string): string =>
+    `coalesce(sum(${daysFrom(from, to)} * ${perDay}) filter (where repeats > 0), 0)`;
   const [[sums], [count]] = await Promise.all([
     select(
       db,
-      `select coalesce(sum(days), 0) as days, coalesce(sum(days * repeats / greatest(length, 1)), 0) as low,
-              coalesce(sum(days * greatest(repeats / greatest(repeat_days, 1), 1 / 7::float8)), 0) as high
-         from (select repeats, repeat_days, ${daysFrom('started_at', 'ends_at')} as length,
-                      ${daysFrom('greatest(started_at, $start)', 'least(ends_at, $end)')} as days
-               ${spells} offset 0) s`,
+      `select ${allDays('true')} as days,
+              ${ofRepeaters(`repeats / greatest(${daysFrom('started_at', 'ends_at')}, 1)`)} as low,
+              ${ofRepeaters('greatest(repeats / greatest(repeat_days, 1), 1 / 7::float8)')}
+                + ${allDays('repeats = 0')} / 7 as high
+         ${spells}`,
       bind,
     ),
     select(db, `select count(distinct hashinetextended(territory, 0)) as offenders ${spells}`, bind),

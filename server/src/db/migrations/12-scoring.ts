@@ -21,4 +21,5 @@ create table block_spells (
   offences json not null,
   primary key (domain_id, territory, started_at)
 ) with (fillfactor = 90);
+create index block_spells_held_out on block_spells (domain_id) where held_out;
 `;
