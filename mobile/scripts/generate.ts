@@ -1,5 +1,5 @@
 // Writes mobile/generated/: what the app needs but cannot work out on the phone, or not quickly.
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { countryNames } from './country-names';
 import { routeTable } from './route-table';
 import { validatorFiles } from './validators';
@@ -11,4 +11,8 @@ const files = {
 };
 
 mkdirSync('generated', { recursive: true });
-for (const [name, text] of Object.entries(files)) writeFileSync(`generated/${name}`, text);
+for (const [name, text] of Object.entries(files)) {
+  const path = `generated/${name}`;
+  // A file that is up to date is left alone, because a bundler or a test may be reading it.
+  if (!existsSync(path) || readFileSync(path, 'utf8') !== text) writeFileSync(path, text);
+}
