@@ -46,15 +46,16 @@ async function storeBatch(parts: Parts, batch: EnrichedHit[], { whenBusy, onWrit
     const traffic = await loadTraffic(parts.db, hits, transaction);
     const moments = placeHits(parts, traffic, hits, results);
     const saveVerdicts = await judgeMoments(parts, moments, transaction);
-    const changes = tallyVisitors(parts, traffic);
     onWriting?.();
+    // Each write is put together while PostgreSQL runs the one before.
+    const tallied = afterSending().then(() => tallyVisitors(parts, traffic));
     await together([
       saveVerdicts(),
-      saveTraffic(parts.db, changes, transaction),
-      addToTotals(parts, changes, transaction),
+      tallied.then((changes) => saveTraffic(parts.db, changes, transaction)),
+      tallied.finally(afterSending).then((changes) => addToTotals(parts, changes, transaction)),
     ]);
     await updateDomainHealth(parts, hits, transaction);
-    return changes.places;
+    return (await tallied).places;
   });
   notePlacesStored(parts, places);
   return results;
@@ -106,6 +107,11 @@ function tallyVisitors(parts: Parts, traffic: Traffic): TrafficChanges {
 function addToTotals(parts: Parts, { sessions }: TrafficChanges, transaction: Transaction): Promise<void> {
   const changes = sessions.map(({ before, after }) => ({ domain: { id: after.domainId }, before, after }));
   return recordChanges(parts, changes, transaction);
+}
+
+/** Sequelize sends a statement some promise steps after it is begun, and a tick comes after all of those. */
+function afterSending(): Promise<void> {
+  return new Promise((resolve) => process.nextTick(resolve));
 }
 
 /** Even when one write fails, the others must end before the rollback, or they would go on outside the transaction. */

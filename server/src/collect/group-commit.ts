@@ -11,6 +11,8 @@ const MAX_WAITING = 2500;
 export const MAX_WAITING_PER_SITE = 1000;
 const BATCH_TIMEOUT = 8 * SECOND;
 const SMALLEST_SPLIT = 16;
+/** The share of a batch's waiting that is for its lookups. So many senders are answered in time to fill it. */
+const ANSWERED_EARLY = 0.4;
 const LONGEST_HOLD = SECOND / 20;
 
 interface Waiting {
@@ -52,22 +54,23 @@ class Lane {
       const half = Math.ceil((this.queue.size + this.unanswered.length) / 2);
       await this.write(this.queue.take(clamp(half, SMALLEST_SPLIT, MAX_BATCH)));
     }
-    this.answerAll();
+    this.answer();
     this.draining = undefined;
   }
 
-  private answerAll(): void {
-    for (const [{ answer }, outcome] of this.unanswered.splice(0)) answer(outcome);
+  private answer(share = 1): void {
+    for (const [{ answer }, outcome] of this.unanswered.splice(0, this.unanswered.length * share)) answer(outcome);
   }
 
   private async write(batch: Waiting[]): Promise<void> {
     const whenBusy = this.detour ? 'skip' : 'wait';
-    const onWriting = (): unknown => setImmediate(() => this.answerAll());
-    const holding = setTimeout(() => this.answerAll(), LONGEST_HOLD);
+    const onWriting = (): unknown => setImmediate(() => this.answer());
+    const holding = setTimeout(() => this.answer(), LONGEST_HOLD);
+    this.answer(ANSWERED_EARLY);
     const hits = batch.map(({ hit }) => hit);
     try {
       const results = await inTime(storeHits(this.parts, hits, { whenBusy, onWriting }));
-      this.answerAll();
+      this.answer();
       for (const waiting of batch) {
         const outcome = results.get(waiting.hit)?.outcome ?? 'internal_error';
         if (outcome === 'busy') this.detour?.add(waiting);

@@ -39,7 +39,7 @@ export function forwardingId(anonymousFingerprint: string): string {
 
 function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
   const { navigation = 'navigate', age = 0 } = enriched.hit;
-  const { ad, fbclid } = enriched.landing;
+  const { ad, fbclid, path } = enriched.landing;
   if (!ad) return null;
   const keyOf = (text: string): number => parseInt(hash('sha256', `${salt}\n${text}`).slice(0, 13), 16);
   const id = ad.gclid ?? fbclid;
@@ -47,7 +47,8 @@ function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string)
   // A tab that was left open for days outlives the record of its view, and must not land a second time.
   if (navigation !== 'navigate' || age >= DAY) return null;
   const beforeConsent = fingerprintOf(salt, anonymousIdentity(enriched));
-  return { keys: [keyOf(deviceFingerprint + ad.address), keyOf(beforeConsent + ad.address)], hasId: false };
+  const address = path + JSON.stringify(ad.parameters);
+  return { keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)], hasId: false };
 }
 
 export function identify(enriched: EnrichedHit, domain: LockedDomain): IdentifiedHit {

@@ -41,8 +41,8 @@ export interface Ad {
   campaignId: string | null;
   network: string | null;
   placement: string | null;
-  /** The path and the campaign parameters, which tell clicks apart when they have no id. */
-  address: string;
+  /** With the path, these tell clicks apart when they have no id. */
+  parameters: Parameters;
 }
 
 const MAX_TEXT = 200;
@@ -53,12 +53,14 @@ const KEPT = new Set<string>(CAMPAIGN_PARAMETERS);
 const PAID_MEDIUM = /^(cp[acmv]|ppc|sem|paid.*|.*[ _-]paid|ads?|display|banner|re(marketing|targeting)|pmax|.*pago)$/;
 const GOOGLE_SOURCE = /^(google|adwords|gads$|gdn$|youtube)/;
 const META_SOURCE = /^(facebook|instagram|messenger|threads|(meta|fb|ig|msg|an|th)([ _-]?ads?)?$)/;
+const PLAIN = /^[!-~]*$/;
 const UNFILLED_PLACEHOLDER = /^\{.*\}$/;
 // Control characters, bytes that were no UTF-8, a pair cut in half, and marks that reverse the text around them.
 const UNREADABLE = /[\p{Cc}\p{Cs}\uFFFD\u202A-\u202E\u2066-\u2069]/gu;
 
 export function cleanText(text: string, maxLength = MAX_TEXT): string {
-  return text.slice(0, maxLength).replace(/\s/g, ' ').replace(UNREADABLE, '').replace(/ {2,}/g, ' ').trim();
+  const cut = text.slice(0, maxLength);
+  return PLAIN.test(cut) ? cut : cut.replace(/\s/g, ' ').replace(UNREADABLE, '').replace(/ {2,}/g, ' ').trim();
 }
 
 /** Of a repeated parameter the first with a value counts, and names match in any case. */
@@ -94,7 +96,7 @@ export function readLanding(url: URL): Landing {
       [given.gad_campaignid, given.campaignid, given.utm_id].find((id) => id && /^\d{1,20}$/.test(id)) ?? null,
     network: (given.cw_net ?? given.network)?.toLowerCase() ?? null,
     placement: given.cw_plc ?? given.placement ?? null,
-    address: path + JSON.stringify(given),
+    parameters: given,
   };
   return { path, utmSource, utmMedium, utmCampaign: given.utm_campaign ?? null, fbclid: given.fbclid ?? null, ad };
 }

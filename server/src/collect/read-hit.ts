@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fieldErrorsOf, Hit, MAX_HIT_BYTES } from '@clickweir/contract';
 import { Ajv } from 'ajv';
 import readBody from 'raw-body';
@@ -17,13 +18,22 @@ function parse(text: string): unknown {
   return JSON.parse(text, clean);
 }
 
+let turn: Promise<void> | undefined;
+
+/** Hits that came in together go through each step together, which runs far faster than between reads of sockets. */
+function endOfTurn(): Promise<void> {
+  return (turn ??= nextTurn().then(() => (turn = undefined)));
+}
+
 /** Throws an `ApiError` for anything but one valid hit. */
 export async function readHit(request: IncomingMessage): Promise<Hit> {
   const { 'content-type': type = 'text/plain', 'content-length': length } = request.headers;
   if (!MEDIA_TYPE.test(type)) throw new ApiError('unsupported_media_type');
   let hit: unknown;
   try {
-    hit = parse(String(await readBody(request, { limit: MAX_HIT_BYTES, length })));
+    const body = await readBody(request, { limit: MAX_HIT_BYTES, length });
+    await endOfTurn();
+    hit = parse(String(body));
   } catch (error) {
     // The rest of the body is discarded, so that a sender who is still writing gets to read the answer.
     request.resume();

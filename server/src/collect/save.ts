@@ -23,25 +23,25 @@ export interface TrafficChanges {
 export async function saveTraffic(db: Sequelize, changes: TrafficChanges, transaction: Transaction): Promise<void> {
   const writes: string[] = [];
   const bind: Bind = {};
-  function write(rows: object[], statement: (parameter: string) => string): void {
+  function write(table: Table, rows: object[], statement: (parameter: string) => string): void {
     if (rows.length === 0) return;
     const name = `rows${writes.length}`;
-    bind[name] = JSON.stringify(rows);
+    bind[name] = table.toJson(rows);
     writes.push(`${name} as (${statement(name)})`);
   }
   function writeTable(table: Table, changed: Change<object>[]): void {
     const [added, stored]: [object[], object[]] = [[], []];
     for (const { before, after } of changed) (before ? stored : added).push(after);
-    write(added, table.insert);
-    write(stored, table.overwrite);
+    write(table, added, table.insert);
+    write(table, stored, table.overwrite);
   }
 
   // A forwarding view is written without having been loaded.
   const views = changes.views.map(({ after }) => after);
-  write(views, viewsTable.overwrite);
+  write(viewsTable, views, viewsTable.overwrite);
   writeTable(sessionsTable, changes.sessions);
   writeTable(visitorsTable, changes.visitors);
-  write(changes.places, (name) => `${placesTable.insert(name)} on conflict do nothing`);
+  write(placesTable, changes.places, (name) => `${placesTable.insert(name)} on conflict do nothing`);
   if (writes.length > 0) await execute(db, `with ${writes.join()} select`, bind, transaction);
 
   // A returning visitor who consents leaves an anonymous twin behind, without a session.

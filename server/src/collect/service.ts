@@ -28,11 +28,14 @@ function refusalOf(outcome: Refused): ApiError {
 }
 
 async function readArrival(parts: Parts, request: Request): Promise<Arrival> {
+  // A socket that has closed no longer tells its address, unless it was asked before.
+  void request.socket.remoteAddress;
+  const hit = await readHit(request);
   const { headers } = request;
   const { ip, ownProxy, forwardedByOthers } = clientAddress(parts, request);
   // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
   const proxied = headers['x-forwarded-for'] ? forwardedByOthers : Boolean(headers.via ?? headers.forwarded);
-  return { hit: await readHit(request), ip, headers, at: parts.clock.now(), ownProxy, proxied };
+  return { hit, ip, headers, at: parts.clock.now(), ownProxy, proxied };
 }
 
 /** Serves `GET /t.js` and `POST /t`. */

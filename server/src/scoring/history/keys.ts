@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { rangeAround } from '@clickweir/contract';
 import { hidesOrigin, lineOf, neighbourhoodOf } from '../address';
 import { hasForeignClock } from '../foreign-clock';
@@ -23,9 +22,16 @@ export type TrailKind = keyof Trails<never>;
 /** The key under which a domain's norm is stored beside its trails. */
 export const NORM_KEY = 0;
 
-/** 48 bits of a hash: narrow in an index, and exact in a number. */
+const scramble = (bits: number): number => Math.imul(bits ^ (bits >>> 15), 0x85ebca6b) >>> 0;
+
+/** 48 bits: narrow in an index, and exact in a number. A hit needs up to nine, which is too many for node:crypto. */
 export function hashOf(text: string): number {
-  return parseInt(hash('sha1', text).slice(0, 12), 16);
+  let [high, low] = [1, 2];
+  for (let index = 0; index < text.length; index += 1) {
+    low = scramble(low ^ text.charCodeAt(index));
+    high = scramble(high + low);
+  }
+  return (scramble(high) >>> 8) * 2 ** 24 + (scramble(high ^ low) >>> 8);
 }
 
 export function trailKey(domainId: string, kind: TrailKind, value: string): number {
