@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
+import { sendFakeClick } from '../../../dev/support/hits';
 import { startServerProcess } from '../../../dev/support/server-process';
 import { HOUR } from '../../src/clock';
+import { select } from '../../src/db/sql';
 import { startWorker } from '../../src/jobs/worker';
 import { createGoogleClient } from '../../src/platforms/google/client';
 import { subjects } from '../../src/subjects';
@@ -22,10 +24,19 @@ function runWorkerHere() {
   onTestFinished(() => worker.stop());
 }
 
+async function takeOverFromTheDead() {
+  // Spares the test the twenty seconds after which a silent worker's jobs are freed.
+  await parts.db.query(`update worker_heartbeats set seen_at = seen_at - interval '1 minute';
+    update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute'`);
+  runWorkerHere();
+}
+
 async function addSite() {
-  const { id: domainId } = await user.addDomain({ hostname: `${randomUUID()}.example` });
+  const domain = await user.addDomain({ hostname: `${randomUUID()}.example` });
+  const domainId = domain.id;
   const { account } = await connectGoogle(user, google, domainId);
   return {
+    domain,
     account,
     block: (value: string) => user.call('createBlock', { body: { domainId, kind: 'ip', value } }),
     states: async () =>
@@ -61,10 +72,31 @@ test('a worker killed after Google applied a change leaves an entry that the nex
 
   await user.call('deleteBlock', { params: { id } });
   await site.block('203.0.113.2');
-  // Spares the test the twenty seconds after which a silent worker's jobs are freed.
-  await parts.db.query(`update worker_heartbeats set seen_at = seen_at - interval '1 minute';
-    update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute'`);
-  runWorkerHere();
+  await takeOverFromTheDead();
   await expect.poll(site.states).toEqual(['synced']);
   expect(site.account.excluded()).toEqual(['203.0.113.2']);
+});
+
+test('a deletion whose worker is killed half way through the records is finished by the next', async () => {
+  const doomed = await startServerProcess({ ...stack.environment, ROLES: 'worker' });
+  onTestFinished(() => doomed.stop('SIGKILL'));
+  const { domain, account } = await addSite();
+  const params = { id: domain.id };
+  const rowsIn = async (table, column = 'domain_id') =>
+    (await select(parts.db, `select 1 from ${table} where ${column} = $id`, params)).length;
+  await sendFakeClick(stack.url, domain);
+  await expect.poll(() => account.excluded()).toEqual(['203.0.113.9']);
+
+  // A locked visitor holds the deletion up once the sessions have gone.
+  await parts.db.transaction(async (transaction) => {
+    await select(parts.db, 'select 1 from visitors where domain_id = $id for update', params, transaction);
+    await user.call('deleteDomain', { params });
+    await expect.poll(() => rowsIn('sessions')).toBe(0);
+    await doomed.stop('SIGKILL');
+  });
+  expect([account.excluded(), await rowsIn('domains', 'id')]).toEqual([[], 1]);
+
+  await takeOverFromTheDead();
+  await expect.poll(() => rowsIn('domains', 'id')).toBe(0);
+  expect(await rowsIn('visitors')).toBe(0);
 });

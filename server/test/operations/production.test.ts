@@ -4,7 +4,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { apiClient } from '../../../dev/support/api-client';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { createScratchDatabase } from '../../../dev/support/database';
-import { sendFakeClick } from '../../../dev/support/hits';
+import { postHit, sendFakeClick } from '../../../dev/support/hits';
 import { runAdmin, spawnBuilt, startServerProcess } from '../../../dev/support/server-process';
 import { findShardingObstacles } from '../../src/db/distribute';
 import { migrate } from '../../src/db/migrate';
@@ -125,12 +125,13 @@ it('holds sign-in limits across processes', async () => {
   expect((await apiClient(other.url).refusal('login', guess)).status).toBe(429);
 });
 
-it('holds the limits of size and nesting under a memory cap', async () => {
+it('holds the limits of size, nesting and rate under a memory cap', async () => {
   const NODE_OPTIONS = '--max-old-space-size=256';
-  const capped = await startServerProcess({ ...stack.environment, ROLES: 'api', NODE_OPTIONS });
+  const capped = await startServerProcess({ ...stack.environment, NODE_OPTIONS, SITE_HITS_PER_SECOND: '2' });
   onTestFinished(() => void capped.stop());
   const user = await stack.addUser();
-  const query = { domainId: (await user.addDomain()).id };
+  const domain = await user.addDomain();
+  const query = { domainId: domain.id };
   const { call, refusal } = apiClient(capped.url, user.token);
 
   const refusals = await Promise.all([
@@ -141,4 +142,8 @@ it('holds the limits of size and nesting under a memory cap', async () => {
   expect(refusals.map(({ status }) => status)).toEqual([413, 413, 422]);
   const longest = await call('importBlocks', { query, body: `192.0.2.1${'\n1.2.3'.repeat(149_999)}` });
   expect([longest.added, longest.skipped.length]).toEqual([1, 149_999]);
+
+  const hits = [{ referrer: 'a'.repeat(20_000) }, ...Array(60).fill({})];
+  const answers = await Promise.all(hits.map((hit) => postHit(capped.url, domain, hit)));
+  expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([413, 204, 429]));
 });
