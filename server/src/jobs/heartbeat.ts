@@ -3,17 +3,21 @@ import { execute, select } from '../db/sql';
 
 const SILENT_FOR = '20 seconds';
 
-/**
- * Marks these worker pools alive, and frees the jobs of pools that have gone silent.
- * Left to itself, graphile-worker keeps a dead worker's locks for four hours.
- */
-export async function beat(db: Sequelize, poolIds: string[]): Promise<void> {
+export async function markAlive(db: Sequelize, poolIds: string[]): Promise<void> {
   await execute(
     db,
     `insert into worker_heartbeats select unnest($poolIds::text[]), now()
      on conflict (pool_id) do update set seen_at = now()`,
     { poolIds },
   );
+}
+
+/**
+ * Marks these worker pools alive, and frees the jobs of pools that have gone silent.
+ * Left to itself, graphile-worker keeps a dead worker's locks for four hours.
+ */
+export async function beat(db: Sequelize, poolIds: string[]): Promise<void> {
+  await markAlive(db, poolIds);
   await execute(db, `delete from worker_heartbeats where seen_at < now() - interval '${SILENT_FOR}'`);
   await select(
     db,

@@ -6,7 +6,7 @@ import { CONNECTION_TIMEOUTS } from '../db/connect';
 import type { Log } from '../log';
 import type { Parts } from '../parts';
 import type { Running } from '../subject';
-import { beat, findLongHeld } from './heartbeat';
+import { beat, findLongHeld, markAlive } from './heartbeat';
 import { LANES, type AnyJob, type Lane } from './job';
 import { repeat } from './repeat';
 
@@ -68,6 +68,7 @@ export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
       const runner = await run({ ...runnerOptions(parts, lane, laneJobs), pgPool, events });
       const stop = (): void => void runner.stop().catch(() => undefined);
       pools.set(poolId, { running, restart: stop });
+      void markAlive(db, [poolId]).catch(warn);
       if (stopping.aborted) stop();
       stopping.addEventListener('abort', stop);
       await runner.promise.finally(() => {
