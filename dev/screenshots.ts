@@ -17,7 +17,8 @@ const FILTERS: Record<string, string> = { '/visitors': 'Flagged', '/ledger': 'Fa
 
 /** Gives each picture's screens, once Google's figures have arrived and every block is synced. */
 async function prepare(stack: Stack, user: SignedInUser): Promise<Record<string, string[]>> {
-  const { domain } = await seedDomain(stack, user, { days: 15, visitsPerDay: 400, fraudLevel: 1.5 });
+  const account = stack.google.addAccount({ timeZone: 'America/New_York' });
+  const { domain } = await seedDomain(stack, user, { account, days: 15, visitsPerDay: 400, fraudLevel: 1.5 });
   const query = { domainId: domain.id };
   await user.call('createBlock', { body: { ...query, kind: 'range', value: '192.0.2.0/24' } });
   for (let waited = 0; ; waited += 1) {
