@@ -66,6 +66,8 @@ try {
       await moveTo(phone, screen);
       if (FILTERS[screen]) await phone.getByRole('radio', { name: FILTERS[screen] }).click();
       await untilLoaded(phone);
+      // Charts are drawn last, once their card has been measured.
+      await phone.waitForTimeout(2000);
       shots.push(await phone.screenshot());
     }
     const path = fileURLToPath(new URL(`../docs/images/${name}.png`, import.meta.url));
