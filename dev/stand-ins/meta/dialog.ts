@@ -1,7 +1,7 @@
 import { META_PERMISSIONS } from '@clickweir/contract';
 import express, { Router } from 'express';
 import { escape } from 'lodash-es';
-import { htmlPage } from './html';
+import { htmlPage } from '../html-page';
 import { issueCode } from './login';
 import { APP, type World } from './world';
 
@@ -24,7 +24,7 @@ export function dialog(world: World): Router {
   return Router().all('/dialog/oauth', express.urlencoded({ extended: false }), (request, response) => {
     const query = request.query as Strings;
     const fault = faultOf(query);
-    if (fault) return void response.status(400).send(htmlPage(fault, ''));
+    if (fault) return void response.status(400).send(htmlPage('Meta', fault, ''));
     if (request.method === 'GET') {
       const boxes = askedIn(query)
         .map(escape)
@@ -33,7 +33,7 @@ export function dialog(world: World): Router {
         ({ id, name }) => `<button name="person" value="${id}">Continue as ${escape(name)}</button>`,
       );
       const form = `<form method="post">${[...boxes, ...buttons].join('')}<button class="plain">Cancel</button></form>`;
-      return void response.send(htmlPage('Clickweir is asking for access', form));
+      return void response.send(htmlPage('Meta', 'Clickweir is asking for access', form));
     }
 
     const choices = (request.body ?? {}) as Strings;

@@ -1,6 +1,6 @@
 import express, { Router } from 'express';
 import { escape, uniq } from 'lodash-es';
-import { htmlPage } from './html';
+import { htmlPage } from '../html-page';
 import { addLead, announce, type PageForm } from './webhook';
 import type { World } from './world';
 
@@ -20,7 +20,7 @@ export function leadPage(world: World): Router {
       page.forms.filter(({ status }) => status === 'ACTIVE').map((form) => ({ page, form })),
     );
   const render = (status: string): string =>
-    htmlPage('Submit a lead', `<p role="status">${status}</p>${openForms().map(formHtml).join('')}`);
+    htmlPage('Meta', 'Submit a lead', `<p role="status">${status}</p>${openForms().map(formHtml).join('')}`);
 
   return Router()
     .get('/', (_request, response) => {
