@@ -1,4 +1,4 @@
-import { readStored, removeStored, writeStored } from './storage';
+import { readStored, removeStored, removeStoredGroup, writeStored } from './storage';
 
 // In characters. Android allows 6 MB in all and 2 MB an entry, a browser about 5 MB, and the queue needs room too.
 export const CACHE_LIMITS = { total: 1_500_000, entry: 250_000, count: 200 };
@@ -12,7 +12,7 @@ export interface CachedAnswer {
 /** Storage keys with their sizes, the latest written first. */
 type Index = [key: string, size: number][];
 
-const keyOf = (userId: string, readKey: string): string => `cache.${userId}.${readKey}`;
+const keyOf = (userId: string, readKey: string): string => `${INDEX}.${userId}.${readKey}`;
 const readIndex = async (): Promise<Index> => (await readStored<Index>(INDEX)) ?? [];
 
 let lastChange = Promise.resolve();
@@ -42,6 +42,7 @@ export function cacheAnswer(userId: string, readKey: string, answer: CachedAnswe
   });
 }
 
+/** Does not go by the index, which can miss an answer when two tabs rewrite it at once. */
 export function clearAnswerCache(): Promise<void> {
-  return inTurn(async () => removeStored(...(await readIndex()).map(([key]) => key), INDEX));
+  return inTurn(() => removeStoredGroup(INDEX).then(() => removeStored(INDEX)));
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { parseJson } from './json';
 
 const PREFIX = 'clickweir.';
@@ -9,10 +10,46 @@ export async function readStored<Value>(key: string): Promise<Value | undefined>
   return parseJson(await AsyncStorage.getItem(PREFIX + key).catch(() => null)) as Value | undefined;
 }
 
-export async function writeStored(key: string, value: unknown): Promise<void> {
-  await AsyncStorage.setItem(PREFIX + key, JSON.stringify(value)).catch(() => undefined);
+/** Resolves to whether the value was written. */
+export function writeStored(key: string, value: unknown): Promise<boolean> {
+  return AsyncStorage.setItem(PREFIX + key, JSON.stringify(value)).then(
+    () => true,
+    () => false,
+  );
 }
 
 export async function removeStored(...keys: string[]): Promise<void> {
   if (keys.length > 0) await AsyncStorage.multiRemove(keys.map((key) => PREFIX + key)).catch(() => undefined);
+}
+
+/** A group is all the keys that begin with its name and a dot. */
+const isInGroup = (fullKey: string, group: string): boolean => fullKey.startsWith(`${PREFIX}${group}.`);
+
+async function fullKeysOf(group: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((fullKey) => isInGroup(fullKey, group));
+}
+
+/** Undefined when the group cannot be read, which is not the same as empty. */
+export async function readStoredGroup<Value>(group: string): Promise<Value[] | undefined> {
+  try {
+    const texts = await Promise.all((await fullKeysOf(group)).map((fullKey) => AsyncStorage.getItem(fullKey)));
+    return texts.map(parseJson).filter(Boolean) as Value[];
+  } catch {
+    return undefined;
+  }
+}
+
+export async function removeStoredGroup(group: string): Promise<void> {
+  const fullKeys = await fullKeysOf(group).catch(() => []);
+  await removeStored(...fullKeys.map((fullKey) => fullKey.slice(PREFIX.length)));
+}
+
+/** Reports each time that another tab of the browser changes the group. */
+export function onStoredByOtherTab(group: string, listener: () => void): () => void {
+  if (Platform.OS !== 'web') return () => undefined;
+  function report({ key }: StorageEvent): void {
+    if (key && isInGroup(key, group)) listener();
+  }
+  window.addEventListener('storage', report);
+  return () => window.removeEventListener('storage', report);
 }

@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { queueAndWait, queueChange } from '@/store/queue/saga';
+import { refusalsSeen } from '@/store/queue/slice';
 import { selectLocale } from '@/store/selectors';
 import { phone } from './support/phone';
 import { pass, runStore } from './support/run-store';
@@ -85,6 +87,35 @@ test('a block that is added and removed again offline leaves nothing', async () 
   await setOnline(true);
   expect(summary(app.records.blocks)).toEqual(['203.0.113.9 synced']);
   expect(app.state().queue).toMatchObject({ waiting: [], refusals: [] });
+});
+
+test('a refusal outlives a restart until it has been seen', async () => {
+  app.api.faults.deleteBlock = 'plan_required';
+  const { id } = unblock(app.records.blocks[0]).payload;
+  await pass();
+  await app.restart();
+  expect(app.state().queue).toMatchObject({ waiting: [], refusals: [{ error: { code: 'plan_required' } }] });
+
+  app.store.dispatch(refusalsSeen([id]));
+  await pass();
+  await app.restart();
+  expect(app.state().queue.refusals).toEqual([]);
+  expect(app.api.callsTo('deleteBlock')).toHaveLength(1);
+});
+
+test('a change that storage has no room for is sent from memory', async () => {
+  const setItem = jest.mocked(AsyncStorage.setItem);
+  await setItem.withImplementation(
+    () => Promise.reject(new Error('The disk is full')),
+    async () => {
+      await setOnline(false);
+      await block('192.0.2.1');
+      await pass(5000);
+      expect(await phone.storedText()).not.toContain('192.0.2.1');
+      await setOnline(true);
+    },
+  );
+  expect(summary(app.records.blocks)).toContain('192.0.2.1 pending');
 });
 
 test('unblocking what is already gone is no failure', async () => {

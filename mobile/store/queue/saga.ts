@@ -1,24 +1,25 @@
 import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
-import { call, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, delay, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 import type { Failure } from '@/services/api';
-import { readStored, removeStored, writeStored } from '@/services/storage';
-import { callApi } from '../call-api';
+import { askForTurn } from '@/services/tab-turns';
+import { CALL_TIMEOUT_MS, callApi } from '../call-api';
 import { isWakeUp } from '../device';
-import { onChange, read, waitUntil } from '../effects';
+import { read, waitUntil } from '../effects';
 import { changeAccepted } from '../reads/slice';
 import type { RootState } from '../state';
 import {
   changeQueued,
   changeRefused,
-  queueRestored,
   queueStalled,
   refusalsSeen,
   type QueuedChange,
   type QueuedRequest,
 } from './slice';
+import { keepQueueStored, type SyncQueue } from './stored';
 
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
+const LONGEST_TURN_MS = CALL_TIMEOUT_MS + 1000;
 // A change that the server itself fails on must not hold up the others for ever.
 const MAX_SERVER_FAULTS = 6;
 const SERVER_FAULTS: Failure['code'][] = ['internal_error', 'bad_answer'];
@@ -33,46 +34,78 @@ const WORTH_RETRYING: Failure['code'][] = [
 
 export type QueueResult = { status: 'sent' | 'queued' } | { status: 'refused'; error: Failure };
 
-const storageKey = (userId: string): string => `queue.${userId}`;
-export const forgetQueue = (userId: string): Promise<void> => removeStored(storageKey(userId));
+const selectFirst = ({ queue }: RootState): QueuedChange | undefined => queue.waiting[0];
 
 /** Removing or reading something that is gone has had its effect. */
 function isAlreadyDone({ name }: QueuedChange, { code }: Failure): boolean {
   return code === 'not_found' && (name === 'deleteBlock' || name === 'readNotification');
 }
 
-function* send(change: QueuedChange): SagaGenerator<UnknownAction> {
-  let serverFaults = 0;
-  for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
-    const outcome = yield* callApi({ name: change.name, input: change.input }, change.id);
-    if (outcome.ok) return changeAccepted({ ...change, answer: outcome.data });
+/** Does the work while no other tab does. A tab that the browser has frozen in its turn is not waited for. */
+function* inTurn<Result>(work: () => SagaGenerator<Result>): SagaGenerator<Result> {
+  const turn = askForTurn('queue');
+  try {
+    yield* race([call(() => turn.started), delay(LONGEST_TURN_MS)]);
+    return yield* work();
+  } finally {
+    turn.end();
+  }
+}
 
-    const { error } = outcome;
+/** Tries the first change until it is answered, here or in another tab. */
+function* send(id: string, sync: SyncQueue): SagaGenerator<void> {
+  let serverFaults = 0;
+
+  function settlementOf(change: QueuedChange, error: Failure): UnknownAction | null {
     if (isAlreadyDone(change, error)) return changeAccepted(change);
     if (SERVER_FAULTS.includes(error.code)) serverFaults += 1;
-    if (!WORTH_RETRYING.includes(error.code) || serverFaults === MAX_SERVER_FAULTS)
-      return changeRefused({ change, error });
+    const hasHope = WORTH_RETRYING.includes(error.code) && serverFaults < MAX_SERVER_FAULTS;
+    return hasHope ? null : changeRefused({ change, error });
+  }
 
+  function* settle(settlement: UnknownAction): SagaGenerator<null> {
+    yield* put(settlement);
+    yield* sync();
+    return null;
+  }
+
+  /** Gives the failure, if it calls for another try. */
+  function* tryOnce(): SagaGenerator<Failure | null> {
+    yield* sync();
+    const change = yield* read(selectFirst);
+    if (change?.id !== id) return null;
+    const outcome = yield* callApi({ name: change.name, input: change.input }, id);
+    if (outcome.ok) return yield* settle(changeAccepted({ ...change, answer: outcome.data }));
+    const settlement = settlementOf(change, outcome.error);
+    return settlement ? yield* settle(settlement) : outcome.error;
+  }
+
+  for (let pause = FIRST_PAUSE_MS; ; pause = Math.min(pause * 2, LONGEST_PAUSE_MS)) {
+    const error = yield* inTurn(tryOnce);
+    if (!error) return;
     yield* put(queueStalled());
     const askedPause = (error.problem?.retryAfterSeconds ?? 0) * 1000;
-    yield* race([delay(Math.max(pause, askedPause)), take(isWakeUp)]);
+    yield* race([
+      delay(Math.max(pause, askedPause)),
+      take(isWakeUp),
+      waitUntil((state) => selectFirst(state)?.id !== id),
+    ]);
   }
+}
+
+/** The tab that made a change gets the first try, because its screen is the one that wants the answer. */
+function* waitForOtherTabsChange(): SagaGenerator<void> {
+  yield* waitUntil((state) => selectFirst(state) !== undefined);
+  yield* delay(FIRST_PAUSE_MS);
 }
 
 /** Sends this user's waiting changes one at a time, in order, and keeps them on disk until each is answered. */
 export function* runQueue(userId: string): SagaGenerator<void> {
-  const stored = yield* call(readStored<QueuedChange[]>, storageKey(userId));
-  yield* fork(() =>
-    onChange(
-      ({ queue }) => queue.waiting,
-      (waiting) => call(writeStored, storageKey(userId), waiting),
-    ),
-  );
-  yield* put(queueRestored(stored ?? []));
+  const sync = yield* keepQueueStored(userId);
   while (true) {
-    const [first] = yield* read(({ queue }) => queue.waiting);
-    if (first) yield* put(yield* send(first));
-    else yield* take(changeQueued);
+    const first = yield* read(selectFirst);
+    if (first) yield* send(first.id, sync);
+    else yield* race([take(changeQueued), waitForOtherTabsChange()]);
   }
 }
 

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
 import { isAnswerTo } from '@/services/answer-checks';
 import type { ApiRequest, Failure } from '@/services/api';
 import { changeAccepted } from '../reads/slice';
@@ -7,17 +8,23 @@ import { sessionEnded } from '../session/slice';
 type QueuedRoute = 'createBlock' | 'deleteBlock' | 'labelLead' | 'readNotification' | 'updateMe';
 export type QueuedRequest = { [Name in QueuedRoute]: ApiRequest<Name> }[QueuedRoute];
 
-export type QueuedChange = QueuedRequest & {
+type NewChange = QueuedRequest & {
   id: string;
   createdAt: string;
   /** What the change is about, for telling the user if it is refused. */
   subject?: string;
 };
 
-export interface Refusal {
+/** `place` orders the queue: the time of the change, but always after those that were already waiting. */
+export type QueuedChange = NewChange & { place: number };
+
+/** A change that waits, or with `error` one that was refused. */
+export interface QueueEntry {
   change: QueuedChange;
-  error: Failure;
+  error?: Failure;
 }
+
+export type Refusal = Required<QueueEntry>;
 
 interface QueueState {
   waiting: QueuedChange[];
@@ -38,14 +45,25 @@ export const queueSlice = createSlice({
   name: 'queue',
   initialState,
   reducers: {
-    queueRestored(state, { payload }: PayloadAction<QueuedChange[]>) {
-      state.waiting = [...payload, ...state.waiting];
+    /** Storage holds these new or altered entries, and no longer those. */
+    queueMerged(state, { payload: { news, goneIds } }: PayloadAction<{ news: QueueEntry[]; goneIds: string[] }>) {
+      const outdated = new Set([...goneIds, ...news.map(({ change }) => change.id)]);
+      const firstId = state.waiting[0]?.id;
+      const waiting = state.waiting.filter(({ id }) => !outdated.has(id));
+      state.refusals = state.refusals.filter(({ change }) => !outdated.has(change.id));
+      for (const { change, error } of news) {
+        if (error) state.refusals.push({ change, error });
+        else waiting.push(change);
+      }
+      state.waiting = sortBy(waiting, ['place', 'id']);
+      state.isStalled &&= state.waiting[0]?.id === firstId;
     },
-    changeQueued(state, { payload }: PayloadAction<QueuedChange>) {
-      state.waiting.push(payload);
+    changeQueued(state, { payload }: PayloadAction<NewChange>) {
+      const place = Math.max(Date.parse(payload.createdAt), (state.waiting.at(-1)?.place ?? 0) + 1);
+      state.waiting.push({ ...payload, place });
     },
     queueStalled(state) {
-      state.isStalled = true;
+      state.isStalled = state.waiting.length > 0;
     },
     changeRefused(state, { payload }: PayloadAction<Refusal>) {
       const { id } = payload.change;
@@ -69,4 +87,4 @@ export const queueSlice = createSlice({
         state.isStalled = false;
       }),
 });
-export const { queueRestored, changeQueued, queueStalled, changeRefused, refusalsSeen } = queueSlice.actions;
+export const { queueMerged, changeQueued, queueStalled, changeRefused, refusalsSeen } = queueSlice.actions;
