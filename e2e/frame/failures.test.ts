@@ -12,7 +12,7 @@ test('after a restart a cached screen draws without the network, and says "as of
 
   await expect(page).toHaveURL('/dashboard');
   await page.route('**/api/**', () => undefined);
-  await page.reload();
+  await Promise.all([page.waitForRequest('**/api/dashboard?*'), page.reload()]);
   await expectTiles(page, { 'Fraud rate': '100.0%' });
   await page.clock.fastForward(15_000);
   await expect(page.getByRole('status').filter({ hasText: /^Offline · as of/ })).toBeVisible();

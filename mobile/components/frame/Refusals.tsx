@@ -17,9 +17,10 @@ export function Refusals(): ReactNode {
     dispatch(refusalsSeen(refusals.map(({ change }) => change.id)));
   }
 
+  if (refusals.length === 0) return null;
   return (
     <Sheet
-      visible={refusals.length > 0}
+      visible
       title={t('queue.title', { count: refusals.length })}
       footer={<Button label={t('common.ok')} onPress={dismiss} />}
       onClose={dismiss}

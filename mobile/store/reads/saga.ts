@@ -1,6 +1,7 @@
 import type { Action } from '@reduxjs/toolkit';
 import type { Task } from 'redux-saga';
 import { call, cancel, delay, fork, put, race, take, type SagaGenerator } from 'typed-redux-saga';
+import { afterPaint } from '@/services/after-paint';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
 import { isUnreachable, type ApiRequest } from '@/services/api';
@@ -21,10 +22,12 @@ import {
 
 export const REFRESH_EVERY_MS = 10_000;
 
+const hasData = (key: string): SagaGenerator<boolean> => read(({ reads }) => reads[key]?.data !== undefined);
+
 /** Brings a read's last answer back from the disk, unless one is in memory. */
 export function* restoreRead(userId: string, { name, input }: ApiRequest): SagaGenerator<void> {
   const key = keyOfRead({ name, input });
-  if (yield* read(({ reads }) => reads[key]?.data !== undefined)) return;
+  if (yield* hasData(key)) return;
   const cached = yield* call(readCachedAnswer, userId, key);
   // An earlier version of the app may have cached another shape.
   if (cached && isAnswerTo(name, cached.data)) yield* put(readRestored({ name, input, ...cached }));
@@ -69,6 +72,8 @@ function* keepFresh(userId: string, request: ApiRequest): SagaGenerator<void> {
   const isAsked = (action: Action): boolean => readAsked.match(action) && action.payload.key === key;
 
   yield* restoreRead(userId, request);
+  // Starting a screen's calls would hold up the frame that shows its cached data.
+  if (yield* hasData(key)) yield* call(afterPaint);
   // A new reason to fetch cancels the call under way, so the latest always wins.
   while (true) yield* race([take([isAsked, changeAccepted.match, readsOutdated.match]), call(fetchAndWait)]);
 }

@@ -28,9 +28,9 @@ const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): 
       <ProtectionStatus account={account} />
       {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} currency={currency} />}
       <MetricTiles dashboard={dashboard} />
-      {!account && <ConnectPrompt />}
       {hasDrawnTiles && (
         <>
+          {!account && <ConnectPrompt />}
           <AdTrafficCard points={series.points} />
           <Grid minCell={size.panel} gap="md">
             <TopFive list="keyword" rows={topKeywords.map((row) => ({ ...row, value: row.keyword }))} />
