@@ -1,16 +1,6 @@
-import type { Locator } from '@playwright/test';
 import type { Fault } from '../../dev/stand-ins/google';
 import { openApp } from '../support/app';
-import { button, chip, expect, test } from './fixtures';
-
-async function swipeLeft(row: Locator) {
-  const { x, y, width, height } = (await row.boundingBox())!;
-  const { mouse } = row.page();
-  await mouse.move(x + width - 20, y + height / 2);
-  await mouse.down();
-  await mouse.move(x + width - 200, y + height / 2, { steps: 10 });
-  await mouse.up();
-}
+import { button, chip, expect, swipeLeft, test } from './fixtures';
 
 test('acceptance check 4: auto-block sync', async ({ page, stack, shop }) => {
   const { account } = await shop.connect();

@@ -58,6 +58,16 @@ export async function expectTiles(page: Page, values: Record<string, string>) {
   }
 }
 
+export async function swipeLeft(row: Locator) {
+  await row.page().getByTestId('swipeable').filter({ has: row }).waitFor();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const { mouse } = row.page();
+  await mouse.move(x + width - 20, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width - 200, y + height / 2, { steps: 10 });
+  await mouse.up();
+}
+
 /** A list moves its rows by position, so their order in the page is not the one on the screen. */
 export const textsFromTop = (rows: Locator) =>
   rows.evaluateAll((all) =>

@@ -1,7 +1,7 @@
-import { readdirSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { moveTo, untilLoaded } from '../../dev/support/browse-app';
 import { openApp } from '../support/app';
+import { screensOf } from '../support/screens';
 import { expect } from './fixtures';
 import { accessibilityFaults, layoutFaults } from './inspect';
 import { test } from './seeded';
@@ -11,13 +11,6 @@ const DESKTOP = { width: 1280, height: 800 };
 /** Rows that open a sheet. */
 const OPENERS = /^(block|click|session)$/;
 
-/** Every screen of a route group, read from its files so that a new one is swept without being listed. */
-function screensOf(group: string) {
-  return readdirSync(new URL(`../../mobile/app/${group}`, import.meta.url), { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
-    .map((file) => `/${file.replaceAll('\\', '/')}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, ''))
-    .sort();
-}
 const SIGNED_IN = screensOf('(signed-in)');
 const WITHOUT_ID = SIGNED_IN.filter((path) => !path.includes('[id]'));
 const LAST = SIGNED_IN.findLast((path) => WITHOUT_ID.includes(path))!;

@@ -1,2 +1,0 @@
-// A browser needs no root for gestures, and starts sooner without loading their libraries.
-export { Fragment as GestureRoot } from 'react';
