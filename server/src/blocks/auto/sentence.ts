@@ -1,9 +1,9 @@
+import { hash } from 'node:crypto';
 import { DAY } from '../../clock';
 import type { NetworkFacts } from '../../network/facts';
 import { isDataCentre, neighbourhoodOf } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
 import type { Evidence } from '../../scoring/evidence';
-import { hashOf } from '../../scoring/history/keys';
 import { DAY_SECONDS } from '../../scoring/history/trail';
 import type { ProtectedDomain, Visit } from '../../scoring/visit';
 import type { Offence } from './offences';
@@ -18,7 +18,7 @@ export function territoryOf(ip: string, network: NetworkFacts): string {
 
 /** The draw depends on the domain's secret salt, so an offender can neither foresee it nor draw again. */
 export function isHeldOut({ holdout, salt }: ProtectedDomain, territory: string): boolean {
-  return holdout && hashOf(`${salt} holdout ${territory}`) % HOLDOUT_ONE_IN === 0;
+  return holdout && hash('sha256', `${salt} holdout ${territory}`, 'buffer').readUInt32BE() % HOLDOUT_ONE_IN === 0;
 }
 
 export function offenceOf(visit: Visit, assessment: Assessment): Offence {
