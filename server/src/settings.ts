@@ -1,7 +1,7 @@
 import { Ajv } from 'ajv';
 import { pickBy } from 'lodash-es';
-import proxyAddress from 'proxy-addr';
 import { Type, type Static, type TInteger, type TString } from 'typebox';
+import { trustProxies } from './http/trusted-proxies';
 
 export type Role = 'collector' | 'api' | 'worker';
 
@@ -77,10 +77,8 @@ export function hasRole(settings: Settings, role: Role): boolean {
 }
 
 function isProxyList(list: string): boolean {
-  // A bare number would be read as an address, where its author meant a count of hops.
-  if (splitList(list).some((entry) => /^\d+$/.test(entry))) return false;
   try {
-    proxyAddress.compile(splitList(list));
+    trustProxies(splitList(list));
     return true;
   } catch {
     return false;

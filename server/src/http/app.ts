@@ -3,7 +3,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { probes } from '../operations/probes';
 import type { Parts } from '../parts';
-import { hasRole, splitList } from '../settings';
+import { hasRole } from '../settings';
 import { apiRouter } from './api-router';
 import type { Handler } from './handler';
 import { answerErrors, ApiError } from './problem';
@@ -29,7 +29,6 @@ const securityHeaders = helmet({
 
 export function createApp(parts: Parts, handlers: Handler[], middleware: RequestHandler[]): Express {
   const app = express().disable('x-powered-by').disable('etag');
-  app.set('trust proxy', splitList(parts.settings.TRUST_PROXY));
   // The collector comes first, so that a hit passes through nothing else.
   app.use(...middleware, securityHeaders, probes(parts));
   if (hasRole(parts.settings, 'api')) app.use(compression()).use('/api', apiRouter(parts, handlers)).use(webApp());

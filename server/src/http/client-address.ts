@@ -1,10 +1,9 @@
 import type { IncomingMessage } from 'node:http';
 import { isIP } from 'node:net';
-import ipaddr from 'ipaddr.js';
-import { LRUCache } from 'lru-cache';
-import proxyAddress from 'proxy-addr';
+import { addressOf } from '../network/address';
 import { perServer, type Parts } from '../parts';
 import { splitList } from '../settings';
+import { trustProxies } from './trusted-proxies';
 
 export interface ClientAddress {
   /** Canonical, and without a port. */
@@ -15,12 +14,7 @@ export interface ClientAddress {
   forwardedByOthers: boolean;
 }
 
-// Each hit asks about the proxy's address, and twice about the visitor's, and parsing one is slow.
-const trustOf = perServer(({ settings }) => {
-  const isTrusted = proxyAddress.compile(splitList(settings.TRUST_PROXY));
-  const answers = new LRUCache<string, boolean>({ max: 1000, memoMethod: (ip) => isTrusted(ip, 0) });
-  return (ip: string): boolean => answers.memo(ip);
-});
+const trustOf = perServer(({ settings }) => trustProxies(splitList(settings.TRUST_PROXY)));
 
 /** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
 function readHop(text: string): string | null {
@@ -28,7 +22,7 @@ function readHop(text: string): string | null {
   const bare = /^\[(.+)\](?::\d+)?$/.exec(hop)?.[1] ?? /^([\d.]+):\d+$/.exec(hop)?.[1] ?? hop;
   const family = isIP(bare);
   if (family === 4) return bare;
-  return family === 6 ? ipaddr.process(bare.replace(/%.*/, '')).toString() : null;
+  return family === 6 ? addressOf(bare.replace(/%.*/, '')).toString() : null;
 }
 
 /**

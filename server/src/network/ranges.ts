@@ -1,5 +1,5 @@
 import { isIP } from 'node:net';
-import ipaddr from 'ipaddr.js';
+import { addressOf } from './address';
 
 /**
  * Both families on one 64-bit line: an IPv4 address is its own number, and an IPv6 address is its /64.
@@ -19,9 +19,9 @@ const WIDEST_PREFIX = { 4: 8, 6: 16 };
 
 /** The key of a valid address. */
 export function keyOf(ip: string): AddressKey {
-  if (!ip.includes(':')) return BigInt(ip.split('.').reduce((number, octet) => number * 256 + Number(octet), 0));
-  const groups = ipaddr.IPv6.parse(ip).parts.slice(0, 4);
-  return groups.reduce((key, group) => (key << 16n) | BigInt(group), 0n);
+  const address = addressOf(ip);
+  if ('octets' in address) return BigInt(address.octets.reduce((number, octet) => number * 256 + octet));
+  return address.parts.slice(0, 4).reduce((key, group) => (key << 16n) | BigInt(group), 0n);
 }
 
 /** Reads an address or a CIDR range. */

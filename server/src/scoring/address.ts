@@ -4,7 +4,9 @@ import type { NetworkFacts } from '../network/facts';
 /** The widest range that can be blocked around an address: its /24, or its /64. */
 export function neighbourhoodOf(ip: string): string {
   // This runs for every hit, and cutting the text is many times faster than parsing it.
-  return ip.includes(':') ? rangeAround(ip, 64) : `${ip.slice(0, ip.lastIndexOf('.'))}.0/24`;
+  if (!ip.includes(':')) return `${ip.slice(0, ip.lastIndexOf('.'))}.0/24`;
+  const start = /^(\w+:){3}[^0:]\w*/.exec(ip);
+  return start ? `${start[0]}::/64` : rangeAround(ip, 64);
 }
 
 /** What one subscriber holds: an IPv4 address, or a whole IPv6 /64. */
