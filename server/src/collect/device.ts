@@ -27,10 +27,12 @@ function parseUserAgent(header: string): Device {
 }
 
 // Parsing costs more than all the rest of reading a hit, and most visitors share a few thousand strings.
-const parsed = new LRUCache<string, Device>({ max: 10_000, memoMethod: parseUserAgent });
+const parsed = new LRUCache<string, Device>({ max: 10_000 });
 
 export function readDevice(userAgent = '', report?: BrowserReport): Device {
-  const device = parsed.memo(userAgent.slice(0, MAX_USER_AGENT));
+  const header = userAgent.slice(0, MAX_USER_AGENT);
+  let device = parsed.get(header);
+  if (!device) parsed.set(header, (device = parseUserAgent(header)));
   // An iPad calls itself a Mac, and no Mac has a touch screen.
   const isIpad = device.os === 'macOS' && (report?.touchPoints ?? 0) > 1;
   return isIpad ? { ...device, type: 'tablet', os: 'iPadOS' } : device;

@@ -12,8 +12,9 @@ import { readHit } from './read-hit';
 import { createSiteLimit } from './site-limit';
 import { sendTrackerScript } from './tracker-script';
 
+const ANY_ORIGIN = { 'Access-Control-Allow-Origin': '*' };
 const PREFLIGHT_HEADERS = {
-  'Access-Control-Allow-Origin': '*',
+  ...ANY_ORIGIN,
   'Access-Control-Allow-Methods': 'POST',
   'Access-Control-Allow-Headers': 'Content-Type',
   'Access-Control-Max-Age': '86400',
@@ -59,14 +60,14 @@ export function startCollector(parts: Parts): Running {
   }
 
   async function answerHit(request: Request, response: Response): Promise<void> {
-    // The tracker reads the status of a refusal too, to know whether to resend.
-    response.setHeader('Access-Control-Allow-Origin', '*');
     try {
       const outcome = await collect(await readArrival(parts, request));
       if (isRefusal(outcome)) throw refusalOf(outcome);
       counter.inc({ outcome });
-      response.writeHead(204).end();
+      response.writeHead(204, ANY_ORIGIN).end();
     } catch (error) {
+      // The tracker reads the status of a refusal too, to know whether to resend.
+      response.set(ANY_ORIGIN);
       counter.inc({ outcome: error instanceof ApiError ? error.problem.code : 'internal_error' });
       if (!(error instanceof ApiError)) throw error;
       sendProblem(response, error.problem);
