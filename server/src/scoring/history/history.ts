@@ -2,14 +2,14 @@ import { reasonGroup, type Reason } from '@clickweir/contract';
 import type { Recollection } from '../evidence';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
-import { hashOf, type TrailKind, type Trails } from './keys';
+import { hashOf, TRAIL_KINDS, type TrailKind, type Trails } from './keys';
 import { emptyNorm, tally, type Norm } from './norm';
-import { MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
+import { emptyTrail, MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
 
 const TAG_VALUES = 100_000;
 const CLICK_TAG_VALUES = 1_000_000_000;
 const MAX_PEOPLE = 6;
-const NO_TRAIL: Trail = { marks: [] };
+const NO_TRAIL = emptyTrail();
 /** Trails that unrelated people share. */
 const COHORTS: ReadonlySet<TrailKind> = new Set(['traits', 'disguise', 'clock']);
 /** A full cohort takes one click in this many seconds, so that on a busy site its marks live to see their visits end. */
@@ -35,13 +35,20 @@ export class History {
 
   recall(visit: Visit, keys: Trails<number>): Recollection {
     const click = hashOf(visit.id) % CLICK_TAG_VALUES;
-    const others = (key: number): Trail => {
+    const others = (key: number | undefined): Trail | undefined => {
+      if (key === undefined) return undefined;
       const trail = this.trails.get(key);
       if (!trail) return NO_TRAIL;
       return { ...trail, marks: visit.adClick ? trail.marks.filter((mark) => mark.click !== click) : [] };
     };
-    const trails = {} as Trails<Trail>;
-    for (const [kind, key] of Object.entries(keys)) trails[kind as TrailKind] = others(key);
+    const trails = {
+      address: others(keys.address) ?? NO_TRAIL,
+      device: others(keys.device),
+      range: others(keys.range),
+      traits: others(keys.traits),
+      disguise: others(keys.disguise),
+      clock: others(keys.clock),
+    };
 
     const before = this.markOf(click, keys);
     const serial = before?.serial ?? this.norm.clicks;
@@ -49,7 +56,7 @@ export class History {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
       device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
-      traits: hashOf(`${visit.evidence.traits ?? visit.userAgent} ${visit.evidence.timeZone}`) % TAG_VALUES,
+      traits: hashOf(String(visit.evidence.traits ?? visit.userAgent), String(visit.evidence.timeZone)) % TAG_VALUES,
       address: (visit.ip.includes(':') ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
       serial,
       outcome: outcomeOf(visit, visit.evidence.left ?? false),
@@ -82,7 +89,9 @@ export class History {
     if (beganReading && !verdict.fake) this.countReader(keys);
     this.normChanged = true;
 
-    for (const [kind, key] of Object.entries(keys) as [TrailKind, number][]) {
+    for (const kind of TRAIL_KINDS) {
+      const key = keys[kind];
+      if (key === undefined) continue;
       if (spared.includes(kind)) this.dropMark(key, own);
       else if (!(COHORTS.has(kind) && isTooSoon(this.trail(key), own))) putMark(this.edit(key), own);
     }
@@ -107,8 +116,8 @@ export class History {
   }
 
   private trail(key: number): Trail {
-    const trail = this.trails.get(key) ?? { marks: [] };
-    this.trails.set(key, trail);
+    let trail = this.trails.get(key);
+    if (!trail) this.trails.set(key, (trail = emptyTrail()));
     return trail;
   }
 

@@ -17,25 +17,30 @@ export interface Trails<Item> {
   /** Its time zone, among clicks whose clock is foreign. */
   clock?: Item;
 }
-export type TrailKind = keyof Trails<never>;
+export const TRAIL_KINDS = ['address', 'device', 'range', 'traits', 'disguise', 'clock'] as const;
+export type TrailKind = (typeof TRAIL_KINDS)[number];
 
 /** The key under which a domain's norm is stored beside its trails. */
 export const NORM_KEY = 0;
 
-const scramble = (bits: number): number => Math.imul(bits ^ (bits >>> 15), 0x85ebca6b) >>> 0;
+const SEPARATOR = ' '.charCodeAt(0);
+const scramble = (bits: number): number => Math.imul(bits ^ (bits >>> 15), 0x85ebca6b);
 
 /** 48 bits: narrow in an index, and exact in a number. A hit needs up to nine, which is too many for node:crypto. */
-export function hashOf(text: string): number {
+export function hashOf(...texts: string[]): number {
   let [high, low] = [1, 2];
-  for (let index = 0; index < text.length; index += 1) {
-    low = scramble(low ^ text.charCodeAt(index));
-    high = scramble(high + low);
+  for (let nth = 0; nth < texts.length; nth += 1) {
+    const text = texts[nth] as string;
+    for (let index = nth > 0 ? -1 : 0; index < text.length; index += 1) {
+      low = scramble(low ^ (index < 0 ? SEPARATOR : text.charCodeAt(index)));
+      high = scramble((high + low) | 0);
+    }
   }
   return (scramble(high) >>> 8) * 2 ** 24 + (scramble(high ^ low) >>> 8);
 }
 
 export function trailKey(domainId: string, kind: TrailKind, value: string): number {
-  return hashOf(`${domainId} ${kind} ${value}`);
+  return hashOf(domainId, kind, value);
 }
 
 /** What one renter of servers can easily spread over. */
@@ -47,11 +52,12 @@ export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Cal
   const { hasDeviceId, traits, timeZone } = evidence;
   const foreignClock = hasForeignClock(timeZone, network);
   const hidden = foreignClock || hidesOrigin(network);
-  const keys: Trails<number> = { address: trailKey(domain.id, 'address', lineOf(ip)) };
-  if (hasDeviceId) keys.device = trailKey(domain.id, 'device', deviceFingerprint);
-  if (hidden) keys.range = trailKey(domain.id, 'range', rentedRangeOf(ip));
-  if (traits) keys.traits = trailKey(domain.id, 'traits', traits);
-  if (traits && hidden) keys.disguise = trailKey(domain.id, 'disguise', `${traits} ${timeZone}`);
-  if (timeZone && foreignClock) keys.clock = trailKey(domain.id, 'clock', timeZone);
-  return keys;
+  return {
+    address: trailKey(domain.id, 'address', lineOf(ip)),
+    device: hasDeviceId ? trailKey(domain.id, 'device', deviceFingerprint) : undefined,
+    range: hidden ? trailKey(domain.id, 'range', rentedRangeOf(ip)) : undefined,
+    traits: traits ? trailKey(domain.id, 'traits', traits) : undefined,
+    disguise: traits && hidden ? trailKey(domain.id, 'disguise', `${traits} ${timeZone}`) : undefined,
+    clock: timeZone && foreignClock ? trailKey(domain.id, 'clock', timeZone) : undefined,
+  };
 }

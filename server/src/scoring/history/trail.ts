@@ -85,6 +85,9 @@ export function unpackTrail(packed: PackedTrail, now: number): Trail {
   };
 }
 
+/** It has every field, because code that meets objects of one shape runs faster. */
+export const emptyTrail = (): Trail => unpackTrail({ marks: [] }, 0);
+
 /** Adds a mark in the order of time, or replaces the one of the same click. */
 export function putMark({ marks }: Trail, mark: Mark): void {
   const index = marks.findLastIndex(({ click }) => click === mark.click);
