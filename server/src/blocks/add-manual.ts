@@ -3,7 +3,7 @@ import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { isOwnProxy } from '../http/client-address';
 import type { Parts } from '../parts';
-import { recordBlocksAdded } from '../totals/changes';
+import { recordBlocksAdded } from '../totals/blocks-added';
 import { allowlistEntries, type AllowlistRow } from './allowlist-model';
 import { FRESH_TRIES, type LockedDomain } from './change-blocks';
 import { blocks, type BlockRow } from './model';

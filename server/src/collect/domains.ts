@@ -15,9 +15,8 @@ export type LockedDomain = ProtectedDomain &
 export type WhenBusy = 'wait' | 'skip';
 
 const LATEST_VISITORS = 20;
-const OF_SITES = 'from domains where site_key = any($sites) and deleting_since is null';
 
-/** Takes the lock of `lockDomain` for many sites at once. Nothing is cached, so a change applies to the next hit. */
+/** Takes the lock of `lockDomain` for many sites at once. A change to a setting applies to the next hit. */
 export async function lockSites(
   { db }: Parts,
   sites: string[],
@@ -26,16 +25,21 @@ export async function lockSites(
 ): Promise<Map<string, LockedDomain | 'busy'>> {
   const locked = await select<LockedDomain>(
     db,
-    `select id, site_key as "siteKey", salt, hostname, verified, proxy_misconfigured as "proxyMisconfigured",
-            fraud_threshold as "fraudThreshold", auto_block as "autoBlock", block_days as "blockDays", rules, holdout
-       ${OF_SITES} order by id for no key update ${whenBusy === 'skip' ? 'skip locked' : ''}`,
+    // Each site is sought by itself, or the planner would test every domain of a small installation against the list.
+    `select locked.*
+       from (select (select id from domains where site_key = site) from unnest($sites::text[]) site order by 1) wanted,
+            lateral (select id, site_key as "siteKey", salt, hostname, verified, rules, holdout,
+                            proxy_misconfigured as "proxyMisconfigured", fraud_threshold as "fraudThreshold",
+                            auto_block as "autoBlock", block_days as "blockDays"
+                       from domains where id = wanted.id and deleting_since is null
+                        for no key update ${whenBusy === 'skip' ? 'skip locked' : ''}) locked`,
     { sites },
     transaction,
   );
   const found = new Map<string, LockedDomain | 'busy'>(locked.map((domain) => [domain.siteKey, domain]));
   const missing = sites.filter((site) => !found.has(site));
   if (whenBusy === 'skip' && missing.length > 0) {
-    const sql = `select site_key as site ${OF_SITES}`;
+    const sql = 'select site_key as site from domains where site_key = any($sites) and deleting_since is null';
     for (const { site } of await select<{ site: string }>(db, sql, { sites: missing }, transaction))
       found.set(site, 'busy');
   }
@@ -58,7 +62,11 @@ async function hadPublicVisitorLately(
 }
 
 /** Verifies a domain by its first hit, and notes whether its visitors' own addresses reach us. */
-export async function updateDomainHealth(parts: Parts, hits: IdentifiedHit[], transaction: Transaction): Promise<void> {
+export async function updateDomainHealth(
+  parts: Parts,
+  hits: Iterable<IdentifiedHit>,
+  transaction: Transaction,
+): Promise<void> {
   const telling = new Map<LockedDomain, IdentifiedHit>();
   for (const hit of hits) if (!hit.isInternal || !telling.has(hit.domain)) telling.set(hit.domain, hit);
   for (const [domain, hit] of telling) {

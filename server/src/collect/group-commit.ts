@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { clamp } from 'lodash-es';
 import { SECOND } from '../clock';
+import { Pipeline } from '../db/pipeline';
 import type { Parts } from '../parts';
 import { MAX_BATCH, storeHits } from './batch';
 import type { EnrichedHit } from './enrich';
@@ -11,9 +12,11 @@ const MAX_WAITING = 2500;
 export const MAX_WAITING_PER_SITE = 1000;
 const BATCH_TIMEOUT = 8 * SECOND;
 const SMALLEST_SPLIT = 16;
-/** The share of a batch's waiting that is for its lookups. So many senders are answered in time to fill it. */
-const ANSWERED_EARLY = 0.4;
-const LONGEST_HOLD = SECOND / 20;
+const ANSWERS_PER_TURN = 2;
+/** The next batch does not wait for a commit once it is nearly as large. */
+const NEARLY = 0.9;
+/** Such a batch gets its locks ahead of whoever waits for them, so this often the next one does wait, and leaves a gap. */
+const GAP_EVERY = SECOND / 10;
 
 interface Waiting {
   hit: EnrichedHit;
@@ -35,53 +38,86 @@ function inTime<Result>(work: Promise<Result>): Promise<Result> {
 class Lane {
   readonly queue = new FairQueue<Waiting>(MAX_WAITING, MAX_WAITING_PER_SITE);
   draining: Promise<void> | undefined;
+  private pipeline: Pipeline;
+  private beingWritten = 0;
   private readonly unanswered: [Waiting, Outcome][] = [];
+  private onQueued: (() => void) | undefined;
 
   constructor(
     private readonly parts: Parts,
     /** Where hits go whose domain is locked. Without one, this lane waits for the lock. */
     private readonly detour?: Lane,
-  ) {}
+  ) {
+    this.pipeline = new Pipeline(parts.db);
+  }
 
   add(waiting: Waiting): void {
-    if (this.queue.add(waiting.hit.hit.site, waiting)) this.draining ??= this.drain();
-    else waiting.answer('unavailable');
+    if (!this.queue.add(waiting.hit.hit.site, waiting)) return waiting.answer('unavailable');
+    this.draining ??= this.drain();
+    this.onQueued?.();
   }
 
   private async drain(): Promise<void> {
     await nextTurn();
+    let earlier: Promise<void> | undefined;
+    let gapDue = 0;
     while (this.queue.size > 0) {
-      const half = Math.ceil((this.queue.size + this.unanswered.length) / 2);
-      await this.write(this.queue.take(clamp(half, SMALLEST_SPLIT, MAX_BATCH)));
+      const half = Math.ceil((this.queue.size + this.beingWritten + this.unanswered.length) / 2);
+      const batch = this.queue.take(clamp(half, SMALLEST_SPLIT, MAX_BATCH));
+      const writing = this.write(batch);
+      await earlier;
+      await Promise.race([writing, this.untilQueued(Math.max(NEARLY * batch.length, SMALLEST_SPLIT))]);
+      if (performance.now() >= gapDue) {
+        await writing;
+        gapDue = performance.now() + GAP_EVERY;
+      }
+      earlier = writing;
     }
     this.answer();
-    this.draining = undefined;
+    this.draining = this.onQueued = undefined;
   }
 
-  private answer(share = 1): void {
-    for (const [{ answer }, outcome] of this.unanswered.splice(0, this.unanswered.length * share)) answer(outcome);
+  private untilQueued(count: number): Promise<void> {
+    return new Promise((resolve) => {
+      this.onQueued = () => this.queue.size >= count && resolve();
+      this.onQueued();
+    });
+  }
+
+  private answer(count = Infinity): void {
+    for (const [{ answer }, outcome] of this.unanswered.splice(0, count)) answer(outcome);
+  }
+
+  /** Fills the wait for the next batch's lookups with work in small pieces, which do not hold that batch up. */
+  private async answerSlowly(): Promise<void> {
+    while (this.unanswered.length > 0) {
+      await nextTurn();
+      this.answer(ANSWERS_PER_TURN);
+    }
   }
 
   private async write(batch: Waiting[]): Promise<void> {
     const whenBusy = this.detour ? 'skip' : 'wait';
     const onWriting = (): unknown => setImmediate(() => this.answer());
-    const holding = setTimeout(() => this.answer(), LONGEST_HOLD);
-    this.answer(ANSWERED_EARLY);
     const hits = batch.map(({ hit }) => hit);
+    this.beingWritten += batch.length;
     try {
-      const results = await inTime(storeHits(this.parts, hits, { whenBusy, onWriting }));
+      const results = await inTime(storeHits(this.parts, hits, { pipeline: this.pipeline, whenBusy, onWriting }));
       this.answer();
       for (const waiting of batch) {
         const outcome = results.get(waiting.hit)?.outcome ?? 'internal_error';
         if (outcome === 'busy') this.detour?.add(waiting);
         else this.unanswered.push([waiting, outcome]);
       }
+      void this.answerSlowly();
     } catch (error) {
+      // Its connection may have stalled.
+      this.pipeline = new Pipeline(this.parts.db);
       // The batch may have been committed all the same. Its resends then count as duplicates.
       this.parts.log.warn({ err: error }, 'hits turned away: database unavailable');
       for (const { answer } of [...batch, ...this.queue.take(Infinity)]) answer('unavailable');
     }
-    clearTimeout(holding);
+    this.beingWritten -= batch.length;
   }
 }
 

@@ -29,13 +29,17 @@ function fingerprintOf(salt: string, identity: string, traits = ''): string {
 /** Identical phones share their traits, so without a stored id only the address tells them apart. */
 const anonymousIdentity = ({ ip, device }: EnrichedHit): string => `${ip} ${device.userAgent}`;
 
+const FORWARDING = '00000000-0000-0000-';
+
 /**
  * In consent mode every page begins without its device. A view under this id leads such a hit to the session that has
  * since moved to the device.
  */
 export function forwardingId(anonymousFingerprint: string): string {
-  return `00000000-0000-0000-${anonymousFingerprint.slice(0, 4)}-${anonymousFingerprint.slice(4)}`;
+  return `${FORWARDING}${anonymousFingerprint.slice(0, 4)}-${anonymousFingerprint.slice(4)}`;
 }
+
+export const isForwardingId = (id: string): boolean => id.startsWith(FORWARDING);
 
 function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
   const { navigation = 'navigate', age = 0 } = enriched.hit;

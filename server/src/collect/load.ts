@@ -1,8 +1,10 @@
-import { uniqBy, unzip } from 'lodash-es';
-import type { Sequelize, Transaction } from 'sequelize';
-import { select, type Bind } from '../db/sql';
+import type { Transaction } from 'sequelize';
+import { defineLookup, runLookups, type Lookup } from '../db/lookups';
+import { select } from '../db/sql';
+import type { Table } from '../db/table';
+import { DomainMap } from '../domains/domain-map';
+import type { Parts } from '../parts';
 import { sessionsTable, visitorsTable, type SessionRow, type ViewRow, type VisitorRow } from '../visitors/model';
-import type { Table } from '../visitors/table';
 import type { IdentifiedHit } from './identify';
 import { Rows } from './rows';
 
@@ -12,79 +14,114 @@ export interface Traffic {
   sessions: Rows<SessionRow>;
   visitors: Rows<VisitorRow>;
   /** By `visitorKey`. */
-  visitorsByDevice: Map<string, VisitorRow>;
-  /** When each click was last counted, by `clickKey`. */
-  clickTimes: Map<string, number>;
+  visitorsByDevice: DomainMap<string, VisitorRow>;
+  /** When each click was last counted. */
+  clickTimes: DomainMap<number, number>;
 }
 
-export const visitorKey = (domainId: string, who: { ip: string; deviceFingerprint: string }): string =>
-  domainId + who.deviceFingerprint + who.ip;
-export const clickKey = (domainId: string, key: number): string => domainId + key;
+type Who = Pick<VisitorRow, 'ip' | 'deviceFingerprint'>;
 
-type Found =
-  | ({ kind: 'view' } & ViewRow)
-  | { kind: 'visitor'; domainId: string; id: string; sessionId: string | null }
-  | { kind: 'click'; domainId: string; key: number; openedAt: Date };
+export const visitorKey = (who: Who): string => who.deviceFingerprint + who.ip;
 
-// Each table stands first in its join, or Citus mistakes the types of the columns.
-const FIND_STORED = `
-  select 'view' as kind, domain_id as "domainId", id, session_id as "sessionId", opened_at as "openedAt",
-         seconds, interactions, null::bigint as key
-    from views join unnest($viewDomains::uuid[], $views::uuid[]) as wanted(domain_id, id)
-   using (domain_id, id)
-  union all
-  select 'visitor', domain_id, id, last_session_id, null, null, null, null
-    from visitors join unnest($domains::uuid[], $ips::inet[], $devices::text[]) as wanted(domain_id, ip, device_fingerprint)
-   using (domain_id, ip, device_fingerprint)
-  union all
-  select 'click', domain_id, null, null, started_at, null, null, click_key
-    from sessions join unnest($clickDomains::uuid[], $clicks::bigint[]) as wanted(domain_id, click_key)
-   using (domain_id, click_key)`;
-
-function keysOf(hits: IdentifiedHit[]): Bind {
-  const domains = hits.map(({ domain }) => domain.id);
-  const following = hits.filter(({ previousViewId }) => previousViewId);
-  return {
-    domains,
-    ips: hits.map(({ ip }) => ip),
-    devices: hits.map(({ deviceFingerprint }) => deviceFingerprint),
-    viewDomains: [...domains, ...following.map(({ domain }) => domain.id)],
-    views: [...hits.map(({ viewId }) => viewId), ...following.map(({ previousViewId }) => previousViewId)],
-    clickDomains: hits.flatMap(({ click, domain }) => click?.keys.map(() => domain.id) ?? []),
-    clicks: hits.flatMap(({ click }) => click?.keys ?? []),
-  };
+interface RowKey {
+  domainId: string;
+  id: string;
 }
 
-/** One statement when every hit is a new visitor's, and otherwise three. */
-export async function loadTraffic(db: Sequelize, hits: IdentifiedHit[], transaction: Transaction): Promise<Traffic> {
-  async function load<Row extends object>(
-    table: Table,
-    keys: (readonly [domainId: string, id: string | null])[],
-  ): Promise<Row[]> {
+/** The traffic found so far, and the rows that it points to. */
+interface Found extends Traffic {
+  sessionKeys: DomainMap<string, RowKey>;
+  visitorKeys: DomainMap<string, RowKey>;
+}
+type Sought<Key> = Key & { domainId: string; found: Found };
+
+function note(keys: DomainMap<string, RowKey>, domainId: string, id: string | null): void {
+  if (id) keys.set(domainId, id, { domainId, id });
+}
+
+const findViews = defineLookup<Sought<{ id: string }>>('views', { id: 'uuid' }, [
+  {
+    table: 'views',
+    where: 't.id = wanted.id',
+    found: 'json_build_array(session_id, opened_at, seconds, interactions)',
+    take(
+      { found, domainId, id },
+      [sessionId, at, seconds, interactions]: [string, string, number | null, number | null],
+    ) {
+      found.views.addStored({ domainId, id, sessionId, openedAt: new Date(at), seconds, interactions });
+      note(found.sessionKeys, domainId, sessionId);
+    },
+  },
+]);
+
+const findVisitors = defineLookup<Sought<Who>>('visitors', { ip: 'inet', deviceFingerprint: 'text' }, [
+  {
+    table: 'visitors',
+    where: 't.ip = wanted.ip and t.device_fingerprint = wanted.device_fingerprint',
+    found: 'json_build_array(id, last_session_id)',
+    take({ found, domainId }, [id, lastSessionId]: [string, string | null]) {
+      note(found.visitorKeys, domainId, id);
+      note(found.sessionKeys, domainId, lastSessionId);
+    },
+  },
+]);
+
+const findClicks = defineLookup<Sought<{ key: number }>>('clicks', { key: 'bigint' }, [
+  {
+    table: 'sessions',
+    where: 't.click_key = wanted.key',
+    found: 'to_json(started_at)',
+    take({ found: { clickTimes }, domainId, key }, at: string) {
+      clickTimes.set(domainId, key, Math.max(Date.parse(at), clickTimes.get(domainId, key) ?? 0));
+    },
+  },
+]);
+
+function lookupsFor(hits: IdentifiedHit[], found: Found): Lookup[] {
+  const views: Sought<{ id: string }>[] = [];
+  const visitors: Sought<Who>[] = [];
+  const clicks: Sought<{ key: number }>[] = [];
+  for (const { domain, viewId, previousViewId, ip, deviceFingerprint, click } of hits) {
+    const domainId = domain.id;
+    views.push({ found, domainId, id: viewId });
+    if (previousViewId) views.push({ found, domainId, id: previousViewId });
+    visitors.push({ found, domainId, ip, deviceFingerprint });
+    for (const key of click?.keys ?? []) clicks.push({ found, domainId, key });
+  }
+  return [findViews(views), findVisitors(visitors), findClicks(clicks)];
+}
+
+/** One statement, which the `others` share, when every hit is a new visitor's. Otherwise three. */
+export async function loadTraffic(
+  parts: Parts,
+  hits: IdentifiedHit[],
+  others: Lookup[],
+  transaction: Transaction,
+): Promise<Traffic> {
+  async function load<Row extends object>(table: Table<Row>, keys: RowKey[]): Promise<Row[]> {
     if (keys.length === 0) return [];
-    const sql = `select ${table.columns} from ${table.name} join unnest($domains::uuid[], $ids::uuid[]) as wanted(domain_id, id)
-   using (domain_id, id)`;
-    const [domains, ids] = unzip(uniqBy(keys, String));
-    return select<Row>(db, sql, { domains, ids }, transaction);
+    // The table stands first in the join, or Citus mistakes the types of the columns.
+    const sql = `select ${table.columns} from ${table.name}
+      join unnest($domainIds::uuid[], $ids::uuid[]) as wanted(domain_id, id) using (domain_id, id)`;
+    const bind = { domainIds: keys.map(({ domainId }) => domainId), ids: keys.map(({ id }) => id) };
+    return select<Row>(parts.db, sql, bind, transaction);
   }
 
-  const found = await select<Found>(db, FIND_STORED, keysOf(hits), transaction);
-  const sessions = await load<SessionRow>(
-    sessionsTable,
-    found.filter((row) => row.kind !== 'click').map((row) => [row.domainId, row.sessionId] as const),
-  );
-  const visitors = await load<VisitorRow>(visitorsTable, [
-    ...found.filter((row) => row.kind === 'visitor').map((row) => [row.domainId, row.id] as const),
-    ...sessions.map((session) => [session.domainId, session.visitorId] as const),
-  ]);
-  const clickTimes = found
-    .filter((row) => row.kind === 'click')
-    .map((click) => [clickKey(click.domainId, click.key), click.openedAt.getTime()] as const);
-  return {
-    views: new Rows<ViewRow>(found.filter((row) => row.kind === 'view')),
-    sessions: new Rows(sessions),
-    visitors: new Rows(visitors),
-    visitorsByDevice: new Map(visitors.map((visitor) => [visitorKey(visitor.domainId, visitor), visitor])),
-    clickTimes: new Map(clickTimes.sort(([, a], [, b]) => a - b)),
+  const found: Found = {
+    views: new Rows(),
+    sessions: new Rows(),
+    visitors: new Rows(),
+    visitorsByDevice: new DomainMap(),
+    clickTimes: new DomainMap(),
+    sessionKeys: new DomainMap(),
+    visitorKeys: new DomainMap(),
   };
+  await runLookups(parts, [...lookupsFor(hits, found), ...others], transaction);
+  for (const session of await load(sessionsTable, found.sessionKeys.values())) {
+    note(found.visitorKeys, session.domainId, found.sessions.addStored(session).visitorId);
+  }
+  for (const visitor of await load(visitorsTable, found.visitorKeys.values())) {
+    found.visitorsByDevice.set(visitor.domainId, visitorKey(visitor), found.visitors.addStored(visitor));
+  }
+  return found;
 }

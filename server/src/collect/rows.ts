@@ -1,3 +1,5 @@
+import { DomainMap } from '../domains/domain-map';
+
 interface Keyed {
   domainId: string;
   id: string;
@@ -11,24 +13,26 @@ export interface Change<Row> {
 
 /** The rows of one table that a batch works on. They are changed in place, and a changed field gets a new value. */
 export class Rows<Row extends Keyed> {
-  private readonly entries = new Map<string, Change<Row>>();
-
-  constructor(stored: Row[]) {
-    for (const row of stored) this.entries.set(row.domainId + row.id, { before: { ...row }, after: row });
-  }
+  private readonly entries = new DomainMap<string, Change<Row>>();
 
   get(domainId: string, id: string | null | undefined): Row | undefined {
-    return id ? this.entries.get(domainId + id)?.after : undefined;
+    return id ? this.entries.get(domainId, id)?.after : undefined;
   }
 
   add(row: Row): Row {
-    this.entries.set(row.domainId + row.id, { before: null, after: row });
-    return row;
+    return this.entries.set(row.domainId, row.id, { before: null, after: row }).after;
+  }
+
+  addStored(row: Row): Row {
+    return this.entries.set(row.domainId, row.id, { before: { ...row }, after: row }).after;
   }
 
   changes(): Change<Row>[] {
-    return [...this.entries.values()].filter(
-      ({ before, after }) => !before || (Object.keys(after) as (keyof Row)[]).some((key) => before[key] !== after[key]),
-    );
+    return this.entries
+      .values()
+      .filter(
+        ({ before, after }) =>
+          !before || (Object.keys(after) as (keyof Row)[]).some((key) => before[key] !== after[key]),
+      );
   }
 }

@@ -1,53 +1,63 @@
-import type { Sequelize, Transaction } from 'sequelize';
-import { execute, type Bind } from '../db/sql';
-import {
-  sessionsTable,
-  viewsTable,
-  visitorsTable,
-  type SessionRow,
-  type ViewRow,
-  type VisitorRow,
-} from '../visitors/model';
-import { placesTable, type PlaceRow } from '../visitors/places';
-import type { Table } from '../visitors/table';
+import type { Transaction } from 'sequelize';
+import { send } from '../db/sql';
+import { writeRows, type Table, type Write } from '../db/table';
+import type { Parts } from '../parts';
+import { queueChanges } from '../totals/changes';
+import { sessionsTable, viewsTable, visitorsTable, type SessionRow } from '../visitors/model';
+import { placesTable, unstoredPlaces, type PlaceRow } from '../visitors/places';
+import { tally } from '../visitors/tally';
+import { isForwardingId } from './identify';
+import type { Traffic } from './load';
 import type { Change } from './rows';
 
-export interface TrafficChanges {
-  views: Change<ViewRow>[];
-  sessions: Change<SessionRow>[];
-  visitors: Change<VisitorRow>[];
-  places: PlaceRow[];
+function writesOf<Row>(
+  table: Table<Row>,
+  changes: Change<Row>[],
+  isNew = ({ before }: Change<Row>) => !before,
+): Write[] {
+  const [added, stored]: [Row[], Row[]] = [[], []];
+  for (const change of changes) (isNew(change) ? added : stored).push(change.after);
+  return [table.insert(added), table.overwrite(stored)];
 }
 
-/** Writes a whole batch in one statement. */
-export async function saveTraffic(db: Sequelize, changes: TrafficChanges, transaction: Transaction): Promise<void> {
-  const writes: string[] = [];
-  const bind: Bind = {};
-  function write(table: Table, rows: object[], statement: (parameter: string) => string): void {
-    if (rows.length === 0) return;
-    const name = `rows${writes.length}`;
-    bind[name] = table.toJson(rows);
-    writes.push(`${name} as (${statement(name)})`);
+function tallyVisitors({ visitors }: Traffic, sessions: Change<SessionRow>[]): void {
+  const count = (session: SessionRow | null, sign: 1 | -1): void => {
+    const visitor = session && visitors.get(session.domainId, session.visitorId);
+    if (visitor) tally(visitor, session, sign);
+  };
+  for (const { before, after } of sessions) {
+    count(before, -1);
+    count(after, 1);
   }
-  function writeTable(table: Table, changed: Change<object>[]): void {
-    const [added, stored]: [object[], object[]] = [[], []];
-    for (const { before, after } of changed) (before ? stored : added).push(after);
-    write(table, added, table.insert);
-    write(table, stored, table.overwrite);
-  }
+}
 
-  // A forwarding view is written without having been loaded.
-  const views = changes.views.map(({ after }) => after);
-  write(viewsTable, views, viewsTable.overwrite);
-  writeTable(sessionsTable, changes.sessions);
-  writeTable(visitorsTable, changes.visitors);
-  write(placesTable, changes.places, (name) => `${placesTable.insert(name)} on conflict do nothing`);
-  if (writes.length > 0) await execute(db, `with ${writes.join()} select`, bind, transaction);
+/** Writes a whole batch in one statement, and gives the places that were part of it. */
+export async function saveTraffic(parts: Parts, traffic: Traffic, transaction: Transaction): Promise<PlaceRow[]> {
+  const sessions = traffic.sessions.changes();
+  tallyVisitors(traffic, sessions);
+  const visitors = traffic.visitors.changes();
+  const newcomers = visitors.filter(({ before }) => !before).map(({ after }) => after);
+  const places = unstoredPlaces(parts, newcomers);
+  const writes = [
+    // A forwarding view is written without having been loaded.
+    ...writesOf(viewsTable, traffic.views.changes(), ({ before, after }) => !before && !isForwardingId(after.id)),
+    ...writesOf(sessionsTable, sessions),
+    ...writesOf(visitorsTable, visitors),
+    placesTable.insertMissing(places),
+    queueChanges(parts, sessions),
+  ];
+  await writeRows(parts.db, writes, transaction);
 
   // A returning visitor who consents leaves an anonymous twin behind, without a session.
-  for (const { after: visitor } of changes.visitors) {
+  for (const { after: visitor } of visitors) {
     if (visitor.sessionCount > 0 || visitor.recentSessions.length > 0) continue;
     const { domainId, id } = visitor;
-    await execute(db, 'delete from visitors where domain_id = $domainId and id = $id', { domainId, id }, transaction);
+    await send(
+      parts.db,
+      'delete from visitors where domain_id = $domainId and id = $id',
+      { domainId, id },
+      transaction,
+    );
   }
+  return places;
 }

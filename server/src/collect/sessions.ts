@@ -1,8 +1,8 @@
 import { isEqual } from 'lodash-es';
-import { observe } from '../scoring/observations';
+import { observe, type Observations } from '../scoring/observations';
 import type { SessionRow, ViewRow, VisitorRow } from '../visitors/model';
 import { forwardingId, VISIT_TIMEOUT, type IdentifiedHit } from './identify';
-import { clickKey, visitorKey, type Traffic } from './load';
+import { visitorKey, type Traffic } from './load';
 import { newSession, newVisitor } from './new-rows';
 
 /** What a hit did to its session. */
@@ -17,19 +17,17 @@ const LARGEST_INTEGER = 2 ** 31 - 1;
 const isOpen = (session: SessionRow, at: Date): boolean => at.getTime() - session.lastHitAt.getTime() < VISIT_TIMEOUT;
 
 function visitorOf(traffic: Traffic, hit: IdentifiedHit): VisitorRow {
-  const key = visitorKey(hit.domain.id, hit);
-  const known = traffic.visitorsByDevice.get(key);
+  const key = visitorKey(hit);
+  const known = traffic.visitorsByDevice.get(hit.domain.id, key);
   if (known) return Object.assign(known, { flags: hit.network.flags });
-  const visitor = traffic.visitors.add(newVisitor(hit));
-  traffic.visitorsByDevice.set(key, visitor);
-  return visitor;
+  return traffic.visitorsByDevice.set(hit.domain.id, key, traffic.visitors.add(newVisitor(hit)));
 }
 
 function claimClick({ clickTimes }: Traffic, { click, domain, viewBegan }: IdentifiedHit): boolean {
   if (!click) return false;
   const countedSince = click.hasId ? 0 : viewBegan.getTime() - VISIT_TIMEOUT;
-  if (click.keys.some((key) => (clickTimes.get(clickKey(domain.id, key)) ?? 0) > countedSince)) return false;
-  clickTimes.set(clickKey(domain.id, click.keys[0]), viewBegan.getTime());
+  if (click.keys.some((key) => (clickTimes.get(domain.id, key) ?? 0) > countedSince)) return false;
+  clickTimes.set(domain.id, click.keys[0], viewBegan.getTime());
   return true;
 }
 
@@ -37,7 +35,7 @@ function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: Id
   const domainId = hit.domain.id;
   return [
     views.get(domainId, hit.previousViewId)?.sessionId,
-    visitorsByDevice.get(visitorKey(domainId, hit))?.lastSessionId,
+    visitorsByDevice.get(domainId, visitorKey(hit))?.lastSessionId,
   ]
     .map((id) => sessions.get(domainId, id))
     .find((session) => session && isOpen(session, hit.at));
@@ -85,8 +83,8 @@ function mergeFigures(view: ViewRow, session: SessionRow, { hit, headers }: Iden
   }
   if (hit.type === 'conversion' && !session.converted) session.converted = isNews = true;
   const evidence = observe(session.evidence, hit, headers);
-  const known: Record<string, unknown> = { ...session.evidence };
-  if (Object.entries(evidence).every(([name, value]) => isEqual(value, known[name]))) return isNews;
+  const names = Object.keys(evidence) as (keyof Observations)[];
+  if (names.every((name) => isEqual(evidence[name], session.evidence[name]))) return isNews;
   session.evidence = evidence;
   return true;
 }
@@ -99,14 +97,18 @@ function adoptDevice(traffic: Traffic, hit: IdentifiedHit, session: SessionRow):
   const forwarding = { domainId, id, sessionId, openedAt: hit.at, seconds: null, interactions: null };
   Object.assign(views.get(domainId, id) ?? views.add(forwarding), forwarding);
 
-  const key = visitorKey(session.domainId, hit);
+  const key = visitorKey(hit);
   const anonymous = visitors.get(session.domainId, session.visitorId);
   if (anonymous?.lastSessionId === session.id) {
     anonymous.lastSessionId = null;
     // A visitor with this session alone keeps its id, to which a block or a notification may point by now.
-    if (!visitorsByDevice.has(key) && anonymous.firstSeen >= session.startedAt && anonymous.sessionCount <= 1) {
-      visitorsByDevice.delete(visitorKey(session.domainId, anonymous));
-      visitorsByDevice.set(key, Object.assign(anonymous, { deviceFingerprint: hit.deviceFingerprint }));
+    if (
+      !visitorsByDevice.get(domainId, key) &&
+      anonymous.firstSeen >= session.startedAt &&
+      anonymous.sessionCount <= 1
+    ) {
+      visitorsByDevice.delete(domainId, visitorKey(anonymous));
+      visitorsByDevice.set(domainId, key, Object.assign(anonymous, { deviceFingerprint: hit.deviceFingerprint }));
     }
   }
   const visitor = visitorOf(traffic, hit);

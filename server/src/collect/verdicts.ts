@@ -1,8 +1,9 @@
-import type { Transaction } from 'sequelize';
+import { standingOf } from '../blocks/auto/docket';
 import type { Parts } from '../parts';
-import { noteExclusions, type ExcludedVisit } from '../platforms/meta/exclusions';
-import { openDetection } from '../scoring/detection';
+import type { ExcludedVisit } from '../platforms/meta/exclusions';
+import type { Detection, Dossier } from '../scoring/detection';
 import type { Visit } from '../scoring/visit';
+import type { SessionRow } from '../visitors/model';
 import type { IdentifiedHit } from './identify';
 import type { Placed } from './sessions';
 
@@ -10,10 +11,11 @@ import type { Placed } from './sessions';
 export interface Moment extends Placed {
   hit: IdentifiedHit;
   visit: Visit;
+  dossier: Dossier;
 }
 
-export function momentOf(parts: Parts, hit: IdentifiedHit, { session, effect }: Placed): Moment {
-  const visit = {
+export function visitOf(parts: Parts, hit: IdentifiedHit, session: SessionRow): Visit {
+  return {
     domain: hit.domain,
     network: hit.ip === session.ip ? hit.network : parts.network.lookup(session.ip, session.userAgent),
     id: session.id,
@@ -34,37 +36,23 @@ export function momentOf(parts: Parts, hit: IdentifiedHit, { session, effect }: 
     fake: session.fake,
     causedBlock: session.causedBlock,
   };
-  return { hit, session, effect, visit };
 }
 
-/** Scores the sessions. Gives the step that saves their history, blocks offenders and queues Meta's exclusions. */
-export async function judgeMoments(
-  parts: Parts,
-  moments: Moment[],
-  transaction: Transaction,
-): Promise<() => Promise<void>> {
-  if (moments.length === 0) return async () => undefined;
-  const detection = await openDetection(
-    parts,
-    moments.map(({ visit }) => visit),
-    transaction,
-  );
+/** Scores the sessions, and gives the visits that Meta's campaigns should leave out. */
+export function judgeMoments(detection: Detection, moments: Moment[]): ExcludedVisit[] {
   const excluded = new Map<string, ExcludedVisit>();
-  for (const { hit, session, effect, visit } of moments) {
+  for (const { hit, session, effect, visit, dossier } of moments) {
     if (effect !== 'continued') {
-      const { deviceBlocked, underBlock } = detection.standingOf(visit);
+      const { deviceBlocked, underBlock } = standingOf(dossier.entry);
       if (effect === 'opened') session.underBlock = underBlock;
       if (deviceBlocked) Object.assign(session, { denied: true, adClick: false });
     }
     const { domainId, visitorId, adClick, fake, causedBlock } = session;
-    Object.assign(session, detection.judge(Object.assign(visit, { adClick, fake, causedBlock })));
+    Object.assign(session, detection.judge(dossier, Object.assign(visit, { adClick, fake, causedBlock })));
 
     if (session.fake || session.underBlock || session.denied) {
       excluded.set(session.id, { domainId, visitorId, sessionId: session.id, fbp: hit.hit.fbp, fbc: hit.hit.fbc });
     }
   }
-  return async () => {
-    await detection.save();
-    await noteExclusions(parts, [...excluded.values()], transaction);
-  };
+  return [...excluded.values()];
 }

@@ -12,13 +12,25 @@ export interface Caller {
   /** Without a device id it stands for this kind of browser at this address. */
   deviceFingerprint: string;
   network: NetworkFacts;
-  evidence: Observations;
+  evidence: Pick<Observations, 'hasDeviceId' | 'traits' | 'timeZone'>;
+}
+
+/** Of two callers on one domain. */
+export function isSameCaller(a: Caller, b: Caller): boolean {
+  return (
+    a.ip === b.ip &&
+    a.deviceFingerprint === b.deviceFingerprint &&
+    !a.evidence.hasDeviceId === !b.evidence.hasDeviceId &&
+    a.evidence.traits === b.evidence.traits &&
+    a.evidence.timeZone === b.evidence.timeZone
+  );
 }
 
 /** A session as it stands after its latest hit. */
 export interface Visit extends Caller {
   id: string;
   visitorId: string;
+  evidence: Observations;
   startedAt: Date;
   lastHitAt: Date;
   userAgent: string | null;

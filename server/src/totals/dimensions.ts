@@ -1,4 +1,5 @@
 import { NO_KEYWORD, NO_VALUE } from '@clickweir/contract';
+import { COUNTED } from './changes';
 
 interface DimensionRule {
   /** SQL for the value that a session counts under; null leaves the session out. */
@@ -49,31 +50,9 @@ export function eachMeasure(write: (column: string, index: number) => string = S
   return Object.keys(MEASURES).map(write).join(', ');
 }
 
-/** The columns of `sessions` that are counted, with their types. A queued change has the same. */
-export const COUNTED_COLUMNS = {
-  started_at: 'timestamptz',
-  country: 'text',
-  device_type: 'text',
-  landing_path: 'text',
-  referrer: 'text',
-  utm_source: 'text',
-  utm_medium: 'text',
-  utm_campaign: 'text',
-  ad_click: 'boolean',
-  platform: 'text',
-  keyword: 'text',
-  campaign_id: 'text',
-  ad_network: 'text',
-  placement: 'text',
-  fake: 'boolean',
-  under_block: 'boolean',
-  denied: 'boolean',
-  caused_block: 'boolean',
-};
-
 /** The sessions of `$domainId` that started from `$since` and before `$until`, as entries. */
 export const SESSION_ENTRIES = `
-  select 1 as sign, ${Object.keys(COUNTED_COLUMNS).join(', ')}
+  select 1 as sign, ${COUNTED.columns.join(', ')}
     from sessions where domain_id = $domainId and started_at >= $since and started_at < $until`;
 
 /** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */

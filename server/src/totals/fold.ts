@@ -3,16 +3,16 @@ import { sumBy } from 'lodash-es';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import { addToTotals } from './add';
-import { COUNTED_COLUMNS, countEntries } from './dimensions';
+import { COUNTED } from './changes';
+import { countEntries } from './dimensions';
 import { withTotals, type HeldTotals } from './state';
 
 const ENTRIES_PER_FOLD = 5000;
 
-const ENTRY_TYPE = Object.entries(COUNTED_COLUMNS).map(([name, type]) => `${name} ${type}`);
-
 /** The entries in the rows of `taken`, less those of sessions from `$since` on, which a rebuild has yet to count. */
 export const TAKEN_ENTRIES = `
-  select e.* from taken, jsonb_to_recordset(entries) as e(sign integer, ${ENTRY_TYPE.join(', ')})
+  select sign, e.*
+    from taken, lateral (values (1, added), (-1, removed)) signed (sign, tuples), lateral (${COUNTED.unpack('tuples')}) e
    where e.started_at < $since::timestamptz`;
 
 const TAKE_OLDEST = `
@@ -23,7 +23,7 @@ const TAKE_OLDEST = `
              select id from (select id, sum(size) over (order by recorded_at, id) - size as ahead from total_changes
                               where domain_id = $domainId and quarter >= $start and quarter < $end) queue
               where ahead < ${ENTRIES_PER_FOLD}))
-    returning entries
+    returning added, removed
   ), counted as (${countEntries(TAKEN_ENTRIES)})`;
 
 /** Folds one batch of one day's changes, and tells whether any recorded by `recordedBy` may be left. */

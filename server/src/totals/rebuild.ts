@@ -61,7 +61,7 @@ const COUNT_SESSIONS = `
   taken as (
     delete from total_changes
      where domain_id = $domainId and quarter >= $start::timestamptz and quarter < $end::timestamptz
-    returning entries
+    returning added, removed
   ), counted as (${countEntries(`${TAKEN_ENTRIES} union all ${SESSION_ENTRIES}`)})`;
 
 const count: Step = async (totals, { day, countedUntil }, rows) => {

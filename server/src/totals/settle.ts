@@ -6,7 +6,7 @@ import type { Parts } from '../parts';
 import type { Service } from '../subject';
 import { fold, type Backlog } from './fold';
 
-const SWEEP_PAUSE = SECOND / 2;
+const SWEEP_PAUSE = SECOND;
 /** Keeps the sweep's cost level however many domains are busy. The others wait for their turn, or for a read. */
 const DOMAINS_PER_SWEEP = 10;
 /** A read folds this many changes without being noticeably slower. */

@@ -2,13 +2,14 @@ import type { Transaction } from 'sequelize';
 import { blocks } from '../blocks/model';
 import { inBatches } from '../db/batches';
 import { execute, select } from '../db/sql';
+import { writeRows } from '../db/table';
 import { lockDomain } from '../domains/model';
 import { enqueue, type Job } from '../jobs/job';
 import { notifications } from '../notifications/model';
 import type { Parts } from '../parts';
 import { forgetExclusions } from '../platforms/meta/exclusions';
 import { eraseHistory } from '../scoring/history/erase';
-import { recordChanges } from '../totals/changes';
+import { queueChanges } from '../totals/changes';
 import { sessionsTable, type SessionRow, type VisitorRow } from './model';
 
 const SESSIONS_PER_BATCH = 1000;
@@ -29,8 +30,8 @@ async function eraseSomeSessions(
     { domainId, id },
     transaction,
   );
-  const changes = erased.map((before) => ({ domain: { id: domainId }, before, after: null }));
-  await recordChanges(parts, changes, transaction);
+  const changes = erased.map((before) => ({ before, after: null }));
+  await writeRows(parts.db, [queueChanges(parts, changes)], transaction);
   return erased.length === SESSIONS_PER_BATCH;
 }
 

@@ -1,7 +1,7 @@
 import type { DeviceType, Flags, Platform } from '@clickweir/contract';
+import { defineTable } from '../db/table';
 import type { Observations } from '../scoring/observations';
 import type { Verdict } from '../scoring/visit';
-import { defineTable } from './table';
 
 /** One address with one device. Its counts run from `firstSeen`. */
 export interface VisitorRow {
@@ -89,7 +89,6 @@ export interface ViewRow {
 }
 
 export const visitorsTable = defineTable<VisitorRow>('visitors', {
-  domainId: 'uuid',
   id: 'uuid',
   ip: 'inet',
   deviceFingerprint: 'text',
@@ -114,7 +113,6 @@ export const visitorsTable = defineTable<VisitorRow>('visitors', {
 });
 
 export const sessionsTable = defineTable<SessionRow>('sessions', {
-  domainId: 'uuid',
   id: 'uuid',
   visitorId: 'uuid',
   startedAt: 'timestamptz',
@@ -156,7 +154,6 @@ export const sessionsTable = defineTable<SessionRow>('sessions', {
 });
 
 export const viewsTable = defineTable<ViewRow>('views', {
-  domainId: 'uuid',
   id: 'uuid',
   sessionId: 'uuid',
   openedAt: 'timestamptz',

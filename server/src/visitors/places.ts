@@ -1,7 +1,7 @@
-import { LRUCache } from 'lru-cache';
+import { defineTable } from '../db/table';
+import { DomainMap } from '../domains/domain-map';
 import { perServer, type Parts } from '../parts';
 import type { VisitorRow } from './model';
-import { defineTable } from './table';
 
 export const PLACE_KINDS = ['isp', 'city'] as const;
 
@@ -14,7 +14,6 @@ export interface PlaceRow {
 }
 
 export const placesTable = defineTable<PlaceRow>('visitor_places', {
-  domainId: 'uuid',
   kind: 'text',
   name: 'text',
   folded: 'text',
@@ -25,8 +24,14 @@ export function fold(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
-const storedOf = perServer(() => new LRUCache<string, true>({ max: 100_000 }));
-const keyOf = (domainId: string, kind: string, name: string): string => [domainId, kind, name].join();
+const MOST_REMEMBERED = 100_000;
+
+const noPlaces = (): Record<PlaceRow['kind'], DomainMap<string, true>> & { count: number } => ({
+  isp: new DomainMap(),
+  city: new DomainMap(),
+  count: 0,
+});
+const storedOf = perServer(noPlaces);
 
 /** The places of these visitors that this process does not know to be stored. */
 export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[] {
@@ -34,12 +39,15 @@ export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[]
   const places: PlaceRow[] = [];
   for (const kind of PLACE_KINDS) {
     for (const { domainId, [kind]: name } of visitors) {
-      if (name && !stored.get(keyOf(domainId, kind, name))) places.push({ domainId, kind, name, folded: fold(name) });
+      if (name && !stored[kind].get(domainId, name)) places.push({ domainId, kind, name, folded: fold(name) });
     }
   }
   return places;
 }
 
 export function notePlacesStored(parts: Parts, places: PlaceRow[]): void {
-  for (const { domainId, kind, name } of places) storedOf(parts).set(keyOf(domainId, kind, name), true);
+  const stored = storedOf(parts);
+  if (stored.count >= MOST_REMEMBERED) Object.assign(stored, noPlaces());
+  stored.count += places.length;
+  for (const { domainId, kind, name } of places) stored[kind].set(domainId, name, true);
 }

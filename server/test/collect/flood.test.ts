@@ -13,6 +13,12 @@ const { parts } = stack;
 const user = await stack.addUser();
 const twoSites = () => Promise.all([addSite(stack, user), addSite(stack, user)]);
 
+function viewOf({ domain }) {
+  const origin = `https://${domain.hostname}`;
+  const hit = { site: domain.siteKey, id: randomUUID(), type: 'view' as const, url: origin };
+  return enrich(parts, { hit, ip: '203.0.113.9', headers: { origin }, at: stack.clock.now() }) as EnrichedHit;
+}
+
 test('past its rate a site gets 429, and the others are served', async () => {
   const [flooded, other] = await twoSites();
   const frozen = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
@@ -25,12 +31,7 @@ test('past its rate a site gets 429, and the others are served', async () => {
 test("a flood holds a bounded share of the queue, and another site's hit goes ahead of it", async () => {
   const [flooded, other] = await twoSites();
   const groupCommit = createGroupCommit(parts);
-  const store = ({ domain }) => {
-    const origin = `https://${domain.hostname}`;
-    const hit = { site: domain.siteKey, id: randomUUID(), type: 'view' as const, url: origin };
-    const arrival = { hit, ip: '203.0.113.9', headers: { origin }, at: stack.clock.now() };
-    return groupCommit.store(enrich(parts, arrival) as EnrichedHit);
-  };
+  const store = (site) => groupCommit.store(viewOf(site));
 
   const flood = Promise.all(times(3 * MAX_WAITING_PER_SITE, () => store(flooded)));
   expect(groupCommit.countWaiting()).toBe(MAX_WAITING_PER_SITE);
@@ -50,4 +51,18 @@ test('the hits of a locked domain wait for it, and hold up no other', async () =
     return { waiting };
   });
   expect((await waiting).status).toBe(204);
+});
+
+test("a flood does not keep its domain's lock from others, and the next hits see what they changed", async () => {
+  const site = await addSite(stack, user);
+  const groupCommit = createGroupCommit(parts);
+  let answered = 0;
+  const sendOn = async () => {
+    const outcome = await groupCommit.store(viewOf(site));
+    return outcome === 'stored' && ++answered < 20_000 ? sendOn() : outcome;
+  };
+  const flood = Promise.all(times(64, sendOn));
+  await expect.poll(() => answered).toBeGreaterThan(500);
+  await user.call('deleteDomain', { params: { id: site.domain.id } });
+  expect(new Set(await flood)).toEqual(new Set(['unknown_site']));
 });

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { execute } from '../../src/db/sql';
+import { writeRows } from '../../src/db/table';
 import type { Parts } from '../../src/parts';
-import { recordChanges } from '../../src/totals/changes';
+import { queueChanges } from '../../src/totals/changes';
 import { sessionsTable, type SessionRow } from '../../src/visitors/model';
 
 /** An honest Google ad click, unless `fields` say otherwise. */
@@ -53,8 +54,8 @@ export const ORGANIC = { adClick: false, platform: null, gclid: null, keyword: n
 /** Writes sessions and queues their changes in one transaction, as the collector does. */
 export function changeSessions(parts: Parts, changes: { before: SessionRow | null; after: SessionRow | null }[]) {
   return parts.db.transaction(async (transaction) => {
-    const rows = JSON.stringify(changes.flatMap(({ after }) => after ?? []));
-    await execute(parts.db, sessionsTable.overwrite('rows'), { rows }, transaction);
+    const sessions = sessionsTable.overwrite(changes.flatMap(({ after }) => after ?? []));
+    await writeRows(parts.db, [sessions, queueChanges(parts, changes)], transaction);
     for (const { before } of changes.filter(({ after }) => !after)) {
       await execute(
         parts.db,
@@ -63,8 +64,6 @@ export function changeSessions(parts: Parts, changes: { before: SessionRow | nul
         transaction,
       );
     }
-    const named = changes.map((change) => ({ ...change, domain: { id: (change.after ?? change.before)!.domainId } }));
-    await recordChanges(parts, named, transaction);
   });
 }
 

@@ -7,7 +7,7 @@ import {
   type RangeName,
 } from '@clickweir/contract';
 import { round } from 'lodash-es';
-import { DAY, shift } from '../../clock';
+import { DAY, SECOND, shift } from '../../clock';
 import { connections } from '../../connections/model';
 import { select } from '../../db/sql';
 import type { DomainRow } from '../../domains/model';
@@ -36,32 +36,34 @@ interface Period {
 const FEWEST_OFFENDERS = 5;
 const HOLDOUT_WINDOW = 30 * DAY;
 
-const daysFrom = (start: string, end: string): string => `date_part('epoch', ${end} - ${start}) / 86400`;
+/** As `start_day` and `end_day` have it. */
+const dayNumber = (instant: Date): number => instant.getTime() / SECOND / (DAY / SECOND);
 
 /** Two statements side by side, because grouping a large domain's spells by offender takes several times as long. */
 async function sumBlocked({ db }: Parts, domainId: string, period: Period): Promise<Blocked> {
-  const { start, end, unsentSince = end } = period;
-  const bind = { domainId, start, end, unsentSince };
+  const [start, end] = [dayNumber(period.start), dayNumber(period.end)];
+  if (start >= end) return { offenders: 0, days: 0, low: 0, high: 0 };
+  const bind = { domainId, start, end, sentBefore: Math.min(end, dayNumber(period.unsentSince ?? period.end)) };
   const spells = `from block_spells
-                 where domain_id = $domainId and not held_out and started_at < $unsentSince
-                   and least(ends_at, $end) > greatest(started_at, $start)`;
-  const [from, to] = ['greatest(started_at, $start)', 'least(ends_at, $end)'];
-  // Most offenders never repeated, and their time is added up with no arithmetic on each.
-  const allDays = (condition: string): string =>
-    `coalesce(date_part('epoch', sum(${to} - ${from}) filter (where ${condition})) / 86400, 0)`;
-  const ofRepeaters = (perDay: string): string =>
-    `coalesce(sum(${daysFrom(from, to)} * ${perDay}) filter (where repeats > 0), 0)`;
+    where domain_id = $domainId and not held_out and end_day > start_day and start_day < $sentBefore and end_day > $start`;
+  const days = '(least(end_day, $end) - greatest(start_day, $start))';
+  // Most offenders never repeated, and their time is added up with no more arithmetic.
+  const ofRepeaters = (perDay: string): string => `coalesce(sum(${days} * ${perDay}) filter (where repeats > 0), 0)`;
   const [[sums], [count]] = await Promise.all([
     select(
       db,
-      `select ${allDays('true')} as days,
-              ${ofRepeaters(`repeats / greatest(${daysFrom('started_at', 'ends_at')}, 1)`)} as low,
-              ${ofRepeaters('greatest(repeats / greatest(repeat_days, 1), 1 / 7::float8)')}
-                + ${allDays('repeats = 0')} / 7 as high
+      `select coalesce(sum(${days}), 0) as days,
+              ${ofRepeaters('repeats / greatest(end_day - start_day, 1)')} as low,
+              coalesce(sum(${days}), 0) / 7
+                + ${ofRepeaters('greatest(repeats / greatest(repeat_days, 1) - 1 / 7::float8, 0)')} as high
          ${spells}`,
       bind,
     ),
-    select(db, `select count(distinct hashinetextended(territory, 0)) as offenders ${spells}`, bind),
+    select(
+      db,
+      `select count(*) as offenders from (select distinct on (territory) territory ${spells}) offenders`,
+      bind,
+    ),
   ]);
   return { ...sums, ...count } as Blocked;
 }
@@ -73,11 +75,11 @@ async function sumHeldOut({ db, clock }: Parts, domainId: string): Promise<Spell
     db,
     `select count(*) as offenders, coalesce(sum(days), 0) as days, coalesce(sum(returns), 0)::float8 as returns,
             coalesce(sum(returns::float8 ^ 2), 0) as squares, coalesce(max(returns), 0) as most
-       from (select sum(${daysFrom('started_at', 'least(ends_at, $now)')}) as days, sum(returns) as returns
+       from (select sum(least(end_day, $now) - start_day) as days, sum(returns) as returns
                from block_spells
-              where domain_id = $domainId and held_out and least(ends_at, $now) > greatest(started_at, $since)
+              where domain_id = $domainId and held_out and least(end_day, $now) > greatest(start_day, $since)
               group by territory) offenders`,
-    { domainId, now, since: shift(now, -HOLDOUT_WINDOW) },
+    { domainId, now: dayNumber(now), since: dayNumber(shift(now, -HOLDOUT_WINDOW)) },
   );
   return sums as Spells & Sample;
 }
@@ -95,7 +97,9 @@ export async function estimateAvoidedClicks(parts: Parts, domainId: string, peri
   if (heldOut.offenders >= FEWEST_OFFENDERS) {
     return { ...working, basis: 'measured', clicks: rangeOfReturns(heldOut, blocked.days / heldOut.days) };
   }
-  const clicks = { low: Math.floor(Math.min(blocked.low, blocked.high)), high: Math.ceil(blocked.high) };
+  // A sum that should be whole can be a hair beside it.
+  const [low, high] = [round(blocked.low, 6), round(blocked.high, 6)];
+  const clicks = { low: Math.floor(Math.min(low, high)), high: Math.ceil(high) };
   return { ...working, basis: 'assumed', clicks };
 }
 

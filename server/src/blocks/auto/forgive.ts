@@ -1,11 +1,11 @@
 import type { Transaction } from 'sequelize';
+import { runLookups } from '../../db/lookups';
 import { execute, select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import { lineOf } from '../../scoring/address';
 import { rentedRangeOf, trailKey } from '../../scoring/history/keys';
 import { HistoryStore } from '../../scoring/history/store';
 import { toSeconds } from '../../scoring/history/trail';
-import { runLookups } from '../../scoring/lookup';
 import type { BlockRow } from '../model';
 
 const MOST_VISITORS = 1000;
@@ -31,9 +31,9 @@ export async function forgive(parts: Parts, block: BlockRow, transaction: Transa
   ];
 
   const store = new HistoryStore(parts);
-  store.want(domainId, keys);
-  await runLookups(parts.db, [store.lookup()], transaction);
-  for (const key of keys) Object.assign(store.historyOf(domainId).edit(key), { marks: [], forgivenAt: toSeconds(now) });
+  const history = store.want(domainId, keys);
+  await runLookups(parts, [store.lookup()], transaction);
+  for (const key of keys) Object.assign(history.edit(key), { marks: [], forgivenAt: toSeconds(now) });
   await store.save(transaction);
 
   await execute(

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { groupBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { requestSync } from '../../connections/request-sync';
-import { execute, select } from '../../db/sql';
+import { select, send } from '../../db/sql';
 import { notify } from '../../notifications/notify';
 import type { Parts } from '../../parts';
-import { recordBlocksAdded, type BlocksAdded } from '../../totals/changes';
+import { recordBlocksAdded, type BlocksAdded } from '../../totals/blocks-added';
 import type { Offence } from './offences';
 import type { Territory } from './territory';
 
@@ -38,9 +38,10 @@ async function saveSpells({ db }: Parts, territories: Territory[], transaction: 
         }
       : [],
   );
-  await execute(
+  const columns = 'domain_id, territory, started_at, ends_at, held_out, repeats, repeat_days, returns, offences';
+  await send(
     db,
-    `insert into block_spells select * from json_populate_recordset(null::block_spells, $rows::json)
+    `insert into block_spells (${columns}) select ${columns} from json_populate_recordset(null::block_spells, $rows::json)
          on conflict (domain_id, territory, started_at)
          do update set ends_at = excluded.ends_at, held_out = excluded.held_out, returns = excluded.returns,
                        offences = excluded.offences`,
@@ -65,7 +66,7 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
   const afresh = ['source', 'sync_state', 'sync_reason', 'sync_attempts', 'next_attempt_at', 'created_at']
     .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
     .join(', ');
-  await execute(
+  await send(
     db,
     `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
                          expires_at, created_at)

@@ -6,10 +6,11 @@ create table total_changes (
   id uuid not null,
   recorded_at timestamptz not null,
   size integer not null,
-  entries jsonb not null,
+  added jsonb not null,
+  removed jsonb not null,
   primary key (domain_id, quarter, id)
 ) with (autovacuum_vacuum_scale_factor = 0, autovacuum_vacuum_threshold = 1000, vacuum_truncate = false);
-alter table total_changes alter entries set storage external;
+alter table total_changes alter added set storage external, alter removed set storage external;
 
 -- Whoever changes a domain's totals holds this row's lock.
 create table total_states (

@@ -25,6 +25,8 @@ create index blocks_by_age on blocks (domain_id, created_at, id);
 create index blocks_by_hand on blocks (domain_id, created_at, id) where source = 'manual';
 create index blocks_of_ranges on blocks (domain_id, network) where kind = 'range';
 create index blocks_failed on blocks (domain_id) where sync_state = 'failed';
+create index blocks_unsettled on blocks (domain_id)
+  where sync_state = 'removing' or (sync_state = 'pending' and sync_reason is null);
 create index blocks_by_expiry on blocks (expires_at) where expires_at is not null and sync_state <> 'removing';
 
 create table allowlist_entries (

@@ -1,77 +1,80 @@
 import type { Transaction } from 'sequelize';
-import { execute } from '../../db/sql';
+import { defineLookup, type Lookup } from '../../db/lookups';
+import { defineTable, writeRows } from '../../db/table';
 import type { Parts } from '../../parts';
-import type { Lookup } from '../lookup';
 import { History } from './history';
 import { NORM_KEY } from './keys';
 import type { Norm } from './norm';
 import { packTrail, toSeconds, unpackTrail, type PackedTrail } from './trail';
 
+interface TrailRow {
+  domainId: string;
+  key: number;
+  touchedAt: Date;
+  state: PackedTrail | Norm;
+}
+
+const trailsTable = defineTable<TrailRow>('trails', { key: 'bigint', touchedAt: 'timestamptz', state: 'json' }, 'key');
+
+interface OfDomain {
+  history: History;
+  /** Of each trail that was asked for, whether it has a row. */
+  isStored: Map<number, boolean>;
+}
+
+interface Wanted {
+  domainId: string;
+  key: number;
+  domain: OfDomain;
+}
+
+const findTrails = defineLookup<Wanted>('trails', { key: 'bigint' }, [
+  {
+    table: 'trails',
+    where: 't.key = wanted.key',
+    found: 'state',
+    take({ key, domain: { history, isStored } }, state: TrailRow['state'], now) {
+      isStored.set(key, true);
+      if (key === NORM_KEY) history.norm = state as Norm;
+      else history.trails.set(key, unpackTrail(state as PackedTrail, toSeconds(now)));
+    },
+  },
+]);
+
 /** Loads and saves the histories of a batch's domains. Its user holds their locks. */
 export class HistoryStore {
-  private readonly domains = new Map<string, { history: History; wanted: Set<number> }>();
+  private readonly domains = new Map<string, OfDomain>();
+  private readonly wanted: Wanted[] = [];
 
   constructor(private readonly parts: Parts) {}
 
-  /** Says, before the lookup, which trails will be needed. */
-  want(domainId: string, keys: number[]): void {
-    const domain = this.domains.get(domainId) ?? { history: new History(), wanted: new Set([NORM_KEY]) };
+  /** The domain's history, which holds these trails once the next lookup has run. */
+  want(domainId: string, keys: (number | undefined)[]): History {
+    const domain = this.domains.get(domainId) ?? { history: new History(), isStored: new Map<number, boolean>() };
     this.domains.set(domainId, domain);
-    for (const key of keys) domain.wanted.add(key);
-  }
-
-  historyOf(domainId: string): History {
-    const domain = this.domains.get(domainId);
-    if (!domain) throw new Error('The history of this domain was not asked for.');
+    for (const key of [NORM_KEY, ...keys]) {
+      if (key === undefined || domain.isStored.has(key)) continue;
+      domain.isStored.set(key, false);
+      this.wanted.push({ domainId, key, domain });
+    }
     return domain.history;
   }
 
+  /** Of the trails that have been wanted since the last one. */
   lookup(): Lookup {
-    const trailDomains: string[] = [];
-    const trailKeys: number[] = [];
-    for (const [domainId, { wanted }] of this.domains) {
-      for (const key of wanted) {
-        trailDomains.push(domainId);
-        trailKeys.push(key);
-      }
-    }
-    const now = toSeconds(this.parts.clock.now());
-    return {
-      sql: `select k.place, t.state as found
-              from unnest($trailDomains::uuid[], $trailKeys::bigint[]) with ordinality as k(domain_id, key, place)
-              join trails t on t.domain_id = k.domain_id and t.key = k.key`,
-      bind: { trailDomains, trailKeys },
-      take: (index, state) => {
-        const history = this.historyOf(trailDomains[index] ?? '');
-        const key = trailKeys[index] ?? NORM_KEY;
-        if (key === NORM_KEY) history.norm = state as Norm;
-        else history.trails.set(key, unpackTrail(state as PackedTrail, now));
-      },
-    };
+    return findTrails(this.wanted.splice(0));
   }
 
-  async save(transaction: Transaction): Promise<void> {
-    const [domainIds, keys, states]: [string[], number[], object[]] = [[], [], []];
-    for (const [domainId, { history, wanted }] of this.domains) {
-      const add = (key: number, state: object): void => {
-        domainIds.push(domainId);
-        keys.push(key);
-        states.push(state);
-      };
+  save(transaction: Transaction): Promise<void> {
+    const touchedAt = this.parts.clock.now();
+    const [added, stored]: [TrailRow[], TrailRow[]] = [[], []];
+    for (const [domainId, { history, isStored }] of this.domains) {
+      const add = (key: number, state: TrailRow['state']): unknown =>
+        (isStored.get(key) ? stored : added).push({ domainId, key, touchedAt, state });
       if (history.normChanged) add(NORM_KEY, history.norm);
       // A trail that was not loaded must not replace the stored one.
-      for (const key of history.changed) if (wanted.has(key)) add(key, packTrail(history.edit(key)));
+      for (const key of history.changed) if (isStored.has(key)) add(key, packTrail(history.edit(key)));
     }
-    if (keys.length === 0) return;
-    await execute(
-      this.parts.db,
-      `insert into trails (domain_id, key, state, touched_at)
-       select domain_id, key, state, $now::timestamptz
-         from rows from (unnest($domainIds::uuid[]), unnest($keys::bigint[]), json_array_elements($states::json))
-              as t(domain_id, key, state)
-           on conflict (domain_id, key) do update set state = excluded.state, touched_at = excluded.touched_at`,
-      { domainIds, keys, states: JSON.stringify(states), now: this.parts.clock.now() },
-      transaction,
-    );
+    return writeRows(this.parts.db, [trailsTable.insert(added), trailsTable.overwrite(stored)], transaction);
   }
 }

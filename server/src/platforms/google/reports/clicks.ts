@@ -2,9 +2,10 @@ import { boundsOfSpan, dayOf, listDays } from '@clickweir/contract';
 import { chunk } from 'lodash-es';
 import { MINUTE, shift } from '../../../clock';
 import { execute, select } from '../../../db/sql';
+import { writeRows } from '../../../db/table';
 import { lockDomain } from '../../../domains/model';
 import type { Parts } from '../../../parts';
-import { recordChanges } from '../../../totals/changes';
+import { queueChanges } from '../../../totals/changes';
 import { sessionsTable, type SessionRow } from '../../../visitors/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
@@ -34,8 +35,7 @@ async function fetchClickReport(access: AccountAccess, day: string): Promise<Cli
 function confirmSessions(parts: Parts, domainId: string, ids: string[], report: ClickReport): Promise<void> {
   const { db } = parts;
   return db.transaction(async (transaction) => {
-    const domain = await lockDomain(db, domainId, transaction);
-    if (!domain) return;
+    if (!(await lockDomain(db, domainId, transaction))) return;
     const sessions = await select<SessionRow>(
       db,
       `select ${sessionsTable.columns} from sessions where domain_id = $domainId and id = any($ids)`,
@@ -43,17 +43,11 @@ function confirmSessions(parts: Parts, domainId: string, ids: string[], report: 
       transaction,
     );
     const changes = sessions.map((before) => ({
-      domain,
       before,
       after: { ...before, ...report.get(before.gclid ?? ''), confirmed: true },
     }));
-    await execute(
-      db,
-      sessionsTable.overwrite('rows'),
-      { rows: JSON.stringify(changes.map(({ after }) => after)) },
-      transaction,
-    );
-    await recordChanges(parts, changes, transaction);
+    const confirmed = sessionsTable.overwrite(changes.map(({ after }) => after));
+    await writeRows(db, [confirmed, queueChanges(parts, changes)], transaction);
 
     const offenders = sessions.filter(({ fake }) => fake).map(({ ip }) => ip);
     await execute(

@@ -1,0 +1,66 @@
+import { snakeCase } from 'lodash-es';
+import type { Transaction } from 'sequelize';
+import type { Parts } from '../parts';
+import { DomainNumbers, numberedDomain } from './domain-numbers';
+import { select, type Bind } from './sql';
+
+interface OfDomain {
+  domainId: string;
+}
+
+/** Its SQL knows `$now`, a row of the table as `t`, and a key as `wanted`. The two are always of one domain. */
+interface Search<Key> {
+  table: string;
+  where: string;
+  /** What `take` gets of each row, as JSON. */
+  found: string;
+  take(key: Key, found: never, now: Date): void;
+}
+
+/** Searches for many keys at once, which `runLookups` carries out. */
+export interface Lookup<Key extends OfDomain = OfDomain> {
+  name: string;
+  fields: string[];
+  keys: Key[];
+  searches: (Search<Key> & { sql: string })[];
+}
+
+/** `types` names the fields of a key that the searches use. */
+export function defineLookup<Key extends OfDomain>(
+  name: string,
+  types: Partial<Record<keyof Key & string, string>>,
+  given: Search<Key>[],
+): (keys: Key[]) => Lookup {
+  const fields = Object.keys(types);
+  const arrays = Object.entries(types).map(([field, type]) => `$${name}_${field}::${String(type)}[]`);
+  const wanted = `unnest($${name}::integer[], ${arrays.join()})
+    with ordinality as wanted(nth_domain, ${fields.map(snakeCase).join()}, place)`;
+  const searches = given.map((search) => ({
+    ...search,
+    sql: `place::integer, ${search.found} as found from ${search.table} t join ${wanted}
+      on t.domain_id = ${numberedDomain('nth_domain')} and ${search.where}`,
+  }));
+  return (keys) => ({ name, fields, keys, searches });
+}
+
+/** Runs several lookups as one statement, since a round trip costs the collector more than any of them. */
+export async function runLookups({ db, clock }: Parts, lookups: Lookup[], transaction: Transaction): Promise<void> {
+  const asked = lookups.filter(({ keys }) => keys.length > 0);
+  if (asked.length === 0) return;
+  const domains = new DomainNumbers();
+  const now = clock.now();
+  const bind: Bind = { now };
+  for (const { name, fields, keys } of asked) {
+    bind[name] = keys.map(({ domainId }) => domains.numberOf(domainId));
+    for (const field of fields) bind[`${name}_${field}`] = keys.map((key) => key[field as keyof OfDomain]);
+  }
+  bind.domainIds = domains.ids;
+
+  const searches = asked.flatMap(({ keys, searches }) => searches.map(({ sql, take }) => ({ keys, sql, take })));
+  const sql = searches.map(({ sql }, index) => `select ${index} as search, ${sql}`).join(' union all ');
+  const rows = await select<{ search: number; place: number; found: never }>(db, sql, bind, transaction);
+  for (const { search, place, found } of rows) {
+    const { keys, take } = searches[search] as (typeof searches)[number];
+    take(keys[place - 1] as OfDomain, found, now);
+  }
+}

@@ -1,0 +1,25 @@
+/** Values by domain and key. One text made of the two would be copied and hashed anew at every use. */
+export class DomainMap<Key, Value> {
+  private readonly domains = new Map<string, Map<Key, Value>>();
+
+  get(domainId: string, key: Key): Value | undefined {
+    return this.domains.get(domainId)?.get(key);
+  }
+
+  set(domainId: string, key: Key, value: Value): Value {
+    const values = this.domains.get(domainId);
+    if (values) values.set(key, value);
+    else this.domains.set(domainId, new Map<Key, Value>().set(key, value));
+    return value;
+  }
+
+  delete(domainId: string, key: Key): void {
+    this.domains.get(domainId)?.delete(key);
+  }
+
+  values(): Value[] {
+    const all: Value[] = [];
+    for (const values of this.domains.values()) for (const value of values.values()) all.push(value);
+    return all;
+  }
+}
