@@ -26,8 +26,10 @@ export async function lockSites(
   const locked = await select<LockedDomain>(
     db,
     // Each site is sought by itself, or the planner would test every domain of a small installation against the list.
+    // The subquery hides how many sites there are, or a lone one would be planned anew each time.
     `select locked.*
-       from (select (select id from domains where site_key = site) from unnest($sites::text[]) site order by 1) wanted,
+       from (select (select id from domains where site_key = site)
+               from unnest((select $sites::text[])) site order by 1) wanted,
             lateral (select id, site_key as "siteKey", salt, hostname, verified, rules, holdout,
                             proxy_misconfigured as "proxyMisconfigured", fraud_threshold as "fraudThreshold",
                             auto_block as "autoBlock", block_days as "blockDays"

@@ -19,8 +19,8 @@ export interface DocketEntry {
   ip: string;
   device: string;
   territory: Territory;
-  /** The territory's address or range. */
-  area: string;
+  /** The territory's address or range, in its first entry alone, so that it is looked up once. */
+  area: string | null;
   deviceAllowed: boolean;
   deviceBlocked: boolean;
 }
@@ -75,9 +75,10 @@ export class Docket {
 
   /** The entry is filled in by the next lookup. */
   enter({ domain: { id: domainId }, ip, deviceFingerprint: device, network }: Caller): DocketEntry {
-    const area = territoryOf(ip, network);
-    const territory =
-      this.territories.get(domainId, area) ?? this.territories.set(domainId, area, new Territory(domainId, area));
+    const value = territoryOf(ip, network);
+    const known = this.territories.get(domainId, value);
+    const territory = known ?? this.territories.set(domainId, value, new Territory(domainId, value));
+    const area = known ? null : value;
     const entry = { domainId, ip, device, territory, area, deviceAllowed: false, deviceBlocked: false };
     this.unread.push(entry);
     return entry;
