@@ -21,6 +21,8 @@ const GAP_EVERY = SECOND / 10;
 interface Waiting {
   hit: EnrichedHit;
   answer(outcome: Outcome): void;
+  /** How often it has found its domain locked. */
+  detours: number;
 }
 
 function inTime<Result>(work: Promise<Result>): Promise<Result> {
@@ -45,8 +47,8 @@ class Lane {
 
   constructor(
     private readonly parts: Parts,
-    /** Where hits go whose domain is locked. Without one, this lane waits for the lock. */
-    private readonly detour?: Lane,
+    private readonly whenBusy: WhenBusy,
+    private readonly toOtherLane: (waiting: Waiting) => void,
   ) {
     this.pipeline = new Pipeline(parts.db);
   }
@@ -67,14 +69,23 @@ class Lane {
       const writing = this.write(batch);
       await earlier;
       await Promise.race([writing, this.untilQueued(Math.max(NEARLY * batch.length, SMALLEST_SPLIT))]);
-      if (performance.now() >= gapDue) {
+      if (this.whenBusy === 'wait' || performance.now() >= gapDue) {
         await writing;
         gapDue = performance.now() + GAP_EVERY;
       }
+      if (this.whenBusy === 'wait') this.sendBack();
       earlier = writing;
     }
     this.answer();
     this.draining = this.onQueued = undefined;
+  }
+
+  /** The lock that these hits met may have been this lane's own, and a busy domain would otherwise never leave it. */
+  private sendBack(): void {
+    for (const waiting of this.queue.take(Infinity)) {
+      if (waiting.detours > 1) this.add(waiting);
+      else this.toOtherLane(waiting);
+    }
   }
 
   private untilQueued(count: number): Promise<void> {
@@ -97,16 +108,16 @@ class Lane {
   }
 
   private async write(batch: Waiting[]): Promise<void> {
-    const whenBusy = this.detour ? 'skip' : 'wait';
+    const { pipeline, whenBusy } = this;
     const onWriting = (): unknown => setImmediate(() => this.answer());
     const hits = batch.map(({ hit }) => hit);
     this.beingWritten += batch.length;
     try {
-      const results = await inTime(storeHits(this.parts, hits, { pipeline: this.pipeline, whenBusy, onWriting }));
+      const results = await inTime(storeHits(this.parts, hits, { pipeline, whenBusy, onWriting }));
       this.answer();
       for (const waiting of batch) {
         const outcome = results.get(waiting.hit)?.outcome ?? 'internal_error';
-        if (outcome === 'busy') this.detour?.add(waiting);
+        if (outcome === 'busy') this.toOtherLane({ ...waiting, detours: waiting.detours + 1 });
         else this.unanswered.push([waiting, outcome]);
       }
       void this.answerSlowly();
@@ -130,14 +141,13 @@ export interface GroupCommit {
 
 /** Hits of a locked domain wait in a lane of their own, so that they hold up no other domain's. */
 export function createGroupCommit(parts: Parts): GroupCommit {
-  const patient = new Lane(parts);
-  const quick = new Lane(parts, patient);
+  const patient: Lane = new Lane(parts, 'wait', (waiting) => quick.add(waiting));
+  const quick = new Lane(parts, 'skip', (waiting) => patient.add(waiting));
   return {
-    store: (hit) => new Promise((answer) => quick.add({ hit, answer })),
+    store: (hit) => new Promise((answer) => quick.add({ hit, answer, detours: 0 })),
     countWaiting: () => quick.queue.size + patient.queue.size,
     async drain() {
-      await quick.draining;
-      await patient.draining;
+      while (quick.draining ?? patient.draining) await Promise.all([quick.draining, patient.draining]);
     },
   };
 }

@@ -35,6 +35,8 @@ export async function readBatch(
   const seen = seenSitesOf(parts);
   const sites = [...new Set(batch.map(({ hit }) => hit.site))];
   const locking = lockSites(parts, sites, whenBusy, transaction);
+  // It is awaited below, unless something throws first.
+  locking.catch(() => undefined);
   const known = sites.every((site) => seen.has(site)) ? seen : await locking;
 
   const detection = new Detection(parts);
@@ -51,7 +53,11 @@ export async function readBatch(
   const hits = [...admitted.keys()];
   const [locked, traffic] = await Promise.all([locking, loadTraffic(parts, hits, detection.lookups(), transaction)]);
 
-  for (const [site, domain] of locked) if (domain !== 'busy') seen.set(site, domain);
+  for (const site of sites) {
+    const domain = locked.get(site);
+    if (domain && domain !== 'busy') seen.set(site, domain);
+    else seen.delete(site);
+  }
   for (const hit of hits) {
     const domain = locked.get(hit.hit.site) ?? 'unknown_site';
     if (typeof domain !== 'string' && coversHost(domain.hostname, hit.originHost)) hit.domain = domain;

@@ -34,7 +34,9 @@ export async function readHit(request: IncomingMessage): Promise<Hit> {
     await endOfTurn();
     // Nearly every body is here by now, and taking it in one piece costs a fraction of streaming it.
     const isHere = request.complete && request.readableLength <= MAX_HIT_BYTES;
-    const body: unknown = isHere ? request.read() : await readBody(request, { limit: MAX_HIT_BYTES, length });
+    const body: unknown = isHere
+      ? (request.read(request.readableLength) ?? '')
+      : await readBody(request, { limit: MAX_HIT_BYTES, length });
     hit = parse(String(body));
   } catch (error) {
     // The rest of the body is discarded, so that a sender who is still writing gets to read the answer.
