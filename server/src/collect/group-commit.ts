@@ -4,6 +4,7 @@ import { SECOND } from '../clock';
 import { Pipeline } from '../db/pipeline';
 import type { Parts } from '../parts';
 import { MAX_BATCH, storeHits } from './batch';
+import type { WhenBusy } from './domains';
 import type { EnrichedHit } from './enrich';
 import { FairQueue } from './fair-queue';
 import type { Outcome } from './outcomes';

@@ -1,7 +1,6 @@
 import { snakeCase } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import type { Parts } from '../parts';
-import { DomainNumbers, numberedDomain } from './domain-numbers';
 import { select, type Bind } from './sql';
 
 interface OfDomain {
@@ -33,12 +32,13 @@ export function defineLookup<Key extends OfDomain>(
 ): (keys: Key[]) => Lookup {
   const fields = Object.keys(types);
   const arrays = Object.entries(types).map(([field, type]) => `$${name}_${field}::${String(type)}[]`);
+  // A batch has few domains and many keys, so a key gives its domain by number.
   const wanted = `unnest($${name}::integer[], ${arrays.join()})
     with ordinality as wanted(nth_domain, ${fields.map(snakeCase).join()}, place)`;
   const searches = given.map((search) => ({
     ...search,
     sql: `place::integer, ${search.found} as found from ${search.table} t join ${wanted}
-      on t.domain_id = ${numberedDomain('nth_domain')} and ${search.where}`,
+      on t.domain_id = ($domainIds::uuid[])[nth_domain] and ${search.where}`,
   }));
   return (keys) => ({ name, fields, keys, searches });
 }
@@ -47,14 +47,16 @@ export function defineLookup<Key extends OfDomain>(
 export async function runLookups({ db, clock }: Parts, lookups: Lookup[], transaction: Transaction): Promise<void> {
   const asked = lookups.filter(({ keys }) => keys.length > 0);
   if (asked.length === 0) return;
-  const domains = new DomainNumbers();
+  const numbers = new Map<string, number>();
+  const numberOf = ({ domainId }: OfDomain): number =>
+    numbers.get(domainId) ?? numbers.set(domainId, numbers.size + 1).size;
   const now = clock.now();
   const bind: Bind = { now };
   for (const { name, fields, keys } of asked) {
-    bind[name] = keys.map(({ domainId }) => domains.numberOf(domainId));
+    bind[name] = keys.map(numberOf);
     for (const field of fields) bind[`${name}_${field}`] = keys.map((key) => key[field as keyof OfDomain]);
   }
-  bind.domainIds = domains.ids;
+  bind.domainIds = [...numbers.keys()];
 
   const searches = asked.flatMap(({ keys, searches }) => searches.map(({ sql, take }) => ({ keys, sql, take })));
   const sql = searches.map(({ sql }, index) => `select ${index} as search, ${sql}`).join(' union all ');

@@ -1,34 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '../clock';
 import { defineTable, type Write } from '../db/table';
-import { tupleFormat, type ColumnTypes } from '../db/tuples';
 import { DomainMap } from '../domains/domain-map';
 import type { Parts } from '../parts';
 import type { SessionRow } from '../visitors/model';
-
-/** The fields of a session that the totals count. The queue is stored in this order. */
-const COUNTED_FIELDS = {
-  startedAt: 'timestamptz',
-  country: 'text',
-  deviceType: 'text',
-  landingPath: 'text',
-  referrer: 'text',
-  utmSource: 'text',
-  utmMedium: 'text',
-  utmCampaign: 'text',
-  adClick: 'boolean',
-  platform: 'text',
-  keyword: 'text',
-  campaignId: 'text',
-  adNetwork: 'text',
-  placement: 'text',
-  fake: 'boolean',
-  underBlock: 'boolean',
-  denied: 'boolean',
-  causedBlock: 'boolean',
-} satisfies Partial<ColumnTypes<SessionRow>>;
-
-export const COUNTED = tupleFormat<Pick<SessionRow, keyof typeof COUNTED_FIELDS>>(COUNTED_FIELDS);
+import { entryOf } from './entries';
 
 /** `before` is null for a new session, and `after` for one that should no longer count. */
 export interface SessionChange {
@@ -42,12 +18,13 @@ interface QueueRow {
   id: string;
   recordedAt: Date;
   size: number;
-  /** Sessions, in the format `COUNTED`. */
+  /** Sessions, as entries. */
   added: unknown[][];
   removed: unknown[][];
 }
 
-const queueTable = defineTable<QueueRow>('total_changes', {
+export const queueTable = defineTable<QueueRow>('total_changes', {
+  domainId: 'uuid',
   quarter: 'timestamptz',
   id: 'uuid',
   recordedAt: 'timestamptz',
@@ -84,8 +61,8 @@ export function queueChanges({ clock }: Parts, changes: readonly SessionChange[]
     return row;
   };
   for (const { before, after } of changes) {
-    const was = before ? COUNTED.pack(before) : [];
-    const is = after ? COUNTED.pack(after) : [];
+    const was = before ? entryOf(before) : [];
+    const is = after ? entryOf(after) : [];
     if (before && after && was.every((value, index) => value === is[index])) continue;
     if (before) rowFor(before).removed.push(was);
     if (after) rowFor(after).added.push(is);

@@ -1,5 +1,4 @@
 import { NO_KEYWORD, NO_VALUE } from '@clickweir/contract';
-import { COUNTED } from './changes';
 
 interface DimensionRule {
   /** SQL for the value that a session counts under; null leaves the session out. */
@@ -49,11 +48,6 @@ const MEASURES = {
 export function eachMeasure(write: (column: string, index: number) => string = String): string {
   return Object.keys(MEASURES).map(write).join(', ');
 }
-
-/** The sessions of `$domainId` that started from `$since` and before `$until`, as entries. */
-export const SESSION_ENTRIES = `
-  select 1 as sign, ${COUNTED.columns.join(', ')}
-    from sessions where domain_id = $domainId and started_at >= $since and started_at < $until`;
 
 /** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */
 export function countEntries(entries: string): string {

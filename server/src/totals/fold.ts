@@ -3,16 +3,17 @@ import { sumBy } from 'lodash-es';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import { addToTotals } from './add';
-import { COUNTED } from './changes';
 import { countEntries } from './dimensions';
+import { ENTRY_COLUMNS } from './entries';
 import { withTotals, type HeldTotals } from './state';
 
 const ENTRIES_PER_FOLD = 5000;
 
 /** The entries in the rows of `taken`, less those of sessions from `$since` on, which a rebuild has yet to count. */
 export const TAKEN_ENTRIES = `
-  select sign, e.*
-    from taken, lateral (values (1, added), (-1, removed)) signed (sign, tuples), lateral (${COUNTED.unpack('tuples')}) e
+  select * from (select sign, ${ENTRY_COLUMNS}
+                   from taken, lateral (values (1, added), (-1, removed)) signed (sign, entries),
+                        jsonb_array_elements(entries) entry offset 0) e
    where e.started_at < $since::timestamptz`;
 
 const TAKE_OLDEST = `

@@ -89,6 +89,7 @@ export interface ViewRow {
 }
 
 export const visitorsTable = defineTable<VisitorRow>('visitors', {
+  domainId: 'uuid',
   id: 'uuid',
   ip: 'inet',
   deviceFingerprint: 'text',
@@ -113,6 +114,7 @@ export const visitorsTable = defineTable<VisitorRow>('visitors', {
 });
 
 export const sessionsTable = defineTable<SessionRow>('sessions', {
+  domainId: 'uuid',
   id: 'uuid',
   visitorId: 'uuid',
   startedAt: 'timestamptz',
@@ -154,6 +156,7 @@ export const sessionsTable = defineTable<SessionRow>('sessions', {
 });
 
 export const viewsTable = defineTable<ViewRow>('views', {
+  domainId: 'uuid',
   id: 'uuid',
   sessionId: 'uuid',
   openedAt: 'timestamptz',

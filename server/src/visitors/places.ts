@@ -14,6 +14,7 @@ export interface PlaceRow {
 }
 
 export const placesTable = defineTable<PlaceRow>('visitor_places', {
+  domainId: 'uuid',
   kind: 'text',
   name: 'text',
   folded: 'text',

@@ -53,16 +53,32 @@ test('the hits of a locked domain wait for it, and hold up no other', async () =
   expect((await waiting).status).toBe(204);
 });
 
-test("a flood does not keep its domain's lock from others, and the next hits see what they changed", async () => {
-  const site = await addSite(stack, user);
+/** Senders who each go on for as long as their hits are stored. Gives the outcomes at which they stopped. */
+function startFlood(site) {
   const groupCommit = createGroupCommit(parts);
   let answered = 0;
   const sendOn = async () => {
     const outcome = await groupCommit.store(viewOf(site));
-    return outcome === 'stored' && ++answered < 20_000 ? sendOn() : outcome;
+    return outcome === 'stored' && ++answered < 50_000 ? sendOn() : outcome;
   };
-  const flood = Promise.all(times(64, sendOn));
-  await expect.poll(() => answered).toBeGreaterThan(500);
+  return {
+    ended: Promise.all(times(200, sendOn)).then((outcomes) => [...new Set(outcomes)]),
+    goesOn: () => expect.poll(() => answered).toBeGreaterThan(answered + 1000),
+  };
+}
+
+test('the hits of a flood go by their domain as it is now', async () => {
+  const site = await addSite(stack, user);
+  const flood = startFlood(site);
+  await flood.goesOn();
   await user.call('deleteDomain', { params: { id: site.domain.id } });
-  expect(new Set(await flood)).toEqual(new Set(['unknown_site']));
+  expect(await flood.ended).toEqual(['unknown_site']);
+});
+
+test('two collectors that are flooded for one domain both get their turns', async () => {
+  const site = await addSite(stack, user);
+  const floods = [startFlood(site), startFlood(site)];
+  for (const flood of [...floods, ...floods]) await flood.goesOn();
+  await user.call('deleteDomain', { params: { id: site.domain.id } });
+  for (const flood of floods) expect(await flood.ended).toEqual(['unknown_site']);
 });

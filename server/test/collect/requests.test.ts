@@ -78,9 +78,30 @@ describe('a hit', () => {
       expect(await response.json()).toMatchObject({ status, errors: [{ field }] });
     }
     expect((await site.post({ headers: { 'Content-Type': 'image/png' } })).status).toBe(415);
-    expect((await fetch(`${stack.url}/t`, { method: 'POST', body: '{"site":' })).status).toBe(400);
+    for (const body of ['{"site":', '']) {
+      expect((await fetch(`${stack.url}/t`, { method: 'POST', body })).status).toBe(400);
+    }
     expect(await site.sessions()).toEqual([]);
     expect(await site.reload()).toMatchObject({ verified: false });
+  });
+
+  test('that arrives in pieces is read whole', async () => {
+    const site = await newSite();
+    const Origin = `https://${site.domain.hostname}`;
+    const text = JSON.stringify({
+      site: site.domain.siteKey,
+      id: crypto.randomUUID(),
+      type: 'view',
+      url: `${Origin}/é`,
+    });
+    async function* body() {
+      const bytes = Buffer.from(text);
+      yield bytes.subarray(0, -3);
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      yield bytes.subarray(-3);
+    }
+    await fetch(`${stack.url}/t`, { method: 'POST', headers: { Origin }, body: body(), duplex: 'half' });
+    expect(await site.sessions()).toMatchObject([{ landingPath: '/é' }]);
   });
 
   test('over 16 KB gets 413, with or without a declared length', async () => {

@@ -1,9 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { Pipeline } from '../../src/db/pipeline';
 import { select } from '../../src/db/sql';
 import { defineTable, writeRows } from '../../src/db/table';
+import { trailsTable } from '../../src/scoring/history/store';
+import { queueTable } from '../../src/totals/changes';
+import { sessionsTable, viewsTable, visitorsTable } from '../../src/visitors/model';
+import { placesTable } from '../../src/visitors/places';
 import { useStack } from '../support/use-stack';
 
 const { db } = (await useStack()).parts;
@@ -19,10 +22,11 @@ const text = fc
   )
   .map((any) => any.replaceAll('\0', ''));
 
-test('rows of several domains come back exactly as they were written', async () => {
+test('rows come back exactly as they were written', async () => {
   await db.query(`create table samples (domain_id uuid, id integer, note text, seen_at timestamptz, amount bigint,
-    liked boolean, plain json, parsed jsonb, primary key (domain_id, id))`);
+    liked boolean, plain json, parsed jsonb, ip inet, score smallint, primary key (domain_id, id))`);
   const samples = defineTable('samples', {
+    domainId: 'uuid',
     id: 'integer',
     note: 'text',
     seenAt: 'timestamptz',
@@ -30,13 +34,17 @@ test('rows of several domains come back exactly as they were written', async () 
     liked: 'boolean',
     plain: 'json',
     parsed: 'jsonb',
+    ip: 'inet',
+    score: 'smallint',
   });
   const row = fc.record({
-    domainId: fc.constantFrom(randomUUID(), randomUUID(), randomUUID()),
-    note: fc.option(text),
+    domainId: fc.uuid(),
+    note: fc.option(fc.oneof(text, fc.constant('語'.repeat(9000)))),
     seenAt: fc.date({ min: new Date('2020-01-01'), max: new Date('2100-01-01'), noInvalidDate: true }),
     amount: fc.option(fc.maxSafeInteger()),
     liked: fc.boolean(),
+    ip: fc.oneof(fc.ipV4(), fc.constantFrom('::1', '2001:db8::ff00:42:8329')),
+    score: fc.integer({ min: -32768, max: 32767 }),
     plain: fc.array(text),
     parsed: fc.record({ text, flag: fc.option(fc.boolean()) }),
   });
@@ -61,3 +69,13 @@ test('a prepared statement gets any list of texts unchanged', async () => {
     }),
   );
 });
+
+test.each([sessionsTable, viewsTable, visitorsTable, placesTable, trailsTable, queueTable])(
+  'the fields of $name are in the order of its columns',
+  async ({ name, columns }) => {
+    const sql =
+      'select attname from pg_attribute where attrelid = $name::regclass and attnum > 0 and not attisdropped order by attnum';
+    const stored = await select<{ attname: string }>(db, sql, { name });
+    expect(columns.match(/\w+(?= as )/g)).toEqual(stored.map(({ attname }) => attname));
+  },
+);

@@ -28,7 +28,8 @@ export interface DocketEntry {
 // No range is wider than this, so those around an address lie close together in their index.
 const NEIGHBOURHOOD = `set_masklen(area, case family(area) when 4 then 24 else 64 end)`;
 const COVERING_BLOCKS = [
-  't.value = any(array[wanted.ip, wanted.device])',
+  't.value = wanted.ip',
+  't.value = wanted.device',
   `kind = 'range' and network && area and network between ${NEIGHBOURHOOD} and host(broadcast(${NEIGHBOURHOOD}))::inet`,
 ];
 

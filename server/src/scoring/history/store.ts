@@ -14,7 +14,12 @@ interface TrailRow {
   state: PackedTrail | Norm;
 }
 
-const trailsTable = defineTable<TrailRow>('trails', { key: 'bigint', touchedAt: 'timestamptz', state: 'json' }, 'key');
+export const trailsTable = defineTable<TrailRow>('trails', {
+  domainId: 'uuid',
+  key: 'bigint',
+  touchedAt: 'timestamptz',
+  state: 'json',
+});
 
 interface OfDomain {
   history: History;
