@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore } from '@/store';
 import { queueAndWait, queueChange } from '@/store/queue/saga';
 import { refusalsSeen } from '@/store/queue/slice';
 import { selectLocale } from '@/store/selectors';
+import { signOut } from '@/store/session/actions';
 import { phone } from './support/phone';
 import { pass, runStore } from './support/run-store';
 
@@ -87,6 +89,49 @@ test('a block that is added and removed again offline leaves nothing', async () 
   await setOnline(true);
   expect(summary(app.records.blocks)).toEqual(['203.0.113.9 synced']);
   expect(app.state().queue).toMatchObject({ waiting: [], refusals: [] });
+});
+
+describe('with a second tab, which alone can reach the server', () => {
+  let blocks;
+  let closeTab;
+
+  async function openTab(faults = {}) {
+    const tab = createStore(Object.assign(Object.create(app.api), { faults }));
+    closeTab = tab.start();
+    await pass();
+    return tab;
+  }
+
+  beforeEach(async () => {
+    blocks = await app.watch('listBlocks');
+    app.api.faults = { all: 'offline' };
+    await block('192.0.2.1');
+    app.store.dispatch(queueChange({ name: 'updateMe', input: { body: { locale: 'pt-BR' } } }));
+    await pass();
+  });
+  afterEach(() => closeTab());
+
+  test('what it sends stays on screen here, and can be undone', async () => {
+    await openTab();
+    await pass(1000);
+    expect(app.state().queue.waiting).toEqual([]);
+    expect(summary(blocks.shown().items)).toEqual(['192.0.2.1 pending', '203.0.113.9 synced']);
+    expect(selectLocale(app.state())).toBe('pt-BR');
+
+    unblock(blocks.shown().items[0]);
+    await setOnline(true);
+    await pass(1000);
+    expect(summary(app.records.blocks)).toEqual(['203.0.113.9 synced']);
+  });
+
+  test('what it drops by signing out does not count as sent', async () => {
+    const tab = await openTab({ createBlock: 'unavailable' });
+    await tab.run(signOut);
+    await pass(1000);
+    expect(app.state().queue.waiting).toEqual([]);
+    expect(summary(blocks.shown().items)).toEqual(['203.0.113.9 synced']);
+    expect(selectLocale(app.state())).toBe('en');
+  });
 });
 
 test('a refusal outlives a restart until it has been seen', async () => {

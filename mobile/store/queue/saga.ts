@@ -7,6 +7,7 @@ import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
 import { changeAccepted } from '../reads/slice';
 import type { RootState } from '../state';
+import { leaveReceipt } from './receipts';
 import {
   changeQueued,
   changeRefused,
@@ -53,7 +54,7 @@ function* inTurn<Result>(work: () => SagaGenerator<Result>): SagaGenerator<Resul
 }
 
 /** Tries the first change until it is answered, here or in another tab. */
-function* send(id: string, sync: SyncQueue): SagaGenerator<void> {
+function* send(userId: string, id: string, sync: SyncQueue): SagaGenerator<void> {
   let serverFaults = 0;
 
   function settlementOf(change: QueuedChange, error: Failure): UnknownAction | null {
@@ -64,6 +65,7 @@ function* send(id: string, sync: SyncQueue): SagaGenerator<void> {
   }
 
   function* settle(settlement: UnknownAction): SagaGenerator<null> {
+    if (changeAccepted.match(settlement)) yield* call(leaveReceipt, userId, id, settlement.payload.answer);
     yield* put(settlement);
     yield* sync();
     return null;
@@ -104,7 +106,7 @@ export function* runQueue(userId: string): SagaGenerator<void> {
   const sync = yield* keepQueueStored(userId);
   while (true) {
     const first = yield* read(selectFirst);
-    if (first) yield* send(first.id, sync);
+    if (first) yield* send(userId, first.id, sync);
     else yield* race([take(changeQueued), waitForOtherTabsChange()]);
   }
 }

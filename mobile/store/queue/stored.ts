@@ -4,6 +4,7 @@ import { onStoredByOtherTab, readStoredGroup, removeStored, removeStoredGroup, w
 import { onChange, read } from '../effects';
 import { readsOutdated } from '../reads/slice';
 import type { RootState } from '../state';
+import { acceptIfSent } from './receipts';
 import { queueMerged, type QueueEntry } from './slice';
 
 // A browser's tabs share one storage. So each change has a key of its own, and a tab writes only those that it altered.
@@ -36,8 +37,8 @@ function* save(group: string, known: Known): SagaGenerator<void> {
   yield* call(() => removeStored(...missingFrom(entries, known).map((id) => `${group}.${id}`)));
 }
 
-function* load(group: string, known: Known): SagaGenerator<void> {
-  const stored = yield* call(readStoredGroup<QueueEntry>, group);
+function* load(userId: string, known: Known): SagaGenerator<void> {
+  const stored = yield* call(readStoredGroup<QueueEntry>, groupOf(userId));
   if (!stored) return;
   const news = stored.filter((entry) => isNews(entry, known));
   const goneIds = missingFrom(stored, known);
@@ -45,9 +46,10 @@ function* load(group: string, known: Known): SagaGenerator<void> {
 
   for (const entry of news) known.set(idOf(entry), JSON.stringify(entry));
   for (const id of goneIds) known.delete(id);
-  const wasSentElsewhere = yield* read(({ queue }) => queue.waiting.some(({ id }) => goneIds.includes(id)));
+  const gone = yield* read(({ queue }) => queue.waiting.filter(({ id }) => goneIds.includes(id)));
+  for (const change of gone) yield* acceptIfSent(userId, change);
   yield* put(queueMerged({ news, goneIds }));
-  if (wasSentElsewhere) yield* put(readsOutdated());
+  if (gone.length > 0) yield* put(readsOutdated());
 }
 
 function* followOtherTabs(group: string, sync: SyncQueue): SagaGenerator<void> {
@@ -73,7 +75,7 @@ export function* keepQueueStored(userId: string): SagaGenerator<SyncQueue> {
   function* sync(): SagaGenerator<void> {
     yield* take(idle);
     yield* save(group, known);
-    yield* load(group, known);
+    yield* load(userId, known);
     yield* put(idle, true);
   }
 
