@@ -1,6 +1,6 @@
 import type { BrowserReport, DeviceType } from '@clickweir/contract';
 import Bowser from 'bowser';
-import { LRUCache } from 'lru-cache';
+import { remember } from '../remember';
 import { cleanText } from './landing';
 
 export interface Device {
@@ -27,12 +27,10 @@ function parseUserAgent(header: string): Device {
 }
 
 // Parsing costs more than all the rest of reading a hit, and most visitors share a few thousand strings.
-const parsed = new LRUCache<string, Device>({ max: 10_000 });
+const deviceOf = remember(10_000, parseUserAgent);
 
 export function readDevice(userAgent = '', report?: BrowserReport): Device {
-  const header = userAgent.slice(0, MAX_USER_AGENT);
-  let device = parsed.get(header);
-  if (!device) parsed.set(header, (device = parseUserAgent(header)));
+  const device = deviceOf(userAgent.slice(0, MAX_USER_AGENT));
   // An iPad calls itself a Mac, and no Mac has a touch screen.
   const isIpad = device.os === 'macOS' && (report?.touchPoints ?? 0) > 1;
   return isIpad ? { ...device, type: 'tablet', os: 'iPadOS' } : device;

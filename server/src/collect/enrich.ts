@@ -3,7 +3,7 @@ import { isPublicAddress, type Hit } from '@clickweir/contract';
 import { behindProxy, type NetworkFacts } from '../network/facts';
 import type { Parts } from '../parts';
 import { readDevice, type Device } from './device';
-import { readLanding, referrerHost, type Landing } from './landing';
+import { hostOf, readLanding, referrerHost, type Landing } from './landing';
 import type { Outcome } from './outcomes';
 
 export interface Arrival {
@@ -40,7 +40,7 @@ function isPrefetch(headers: IncomingHttpHeaders): boolean {
 export function enrich(parts: Parts, { hit, ip, headers, at, ownProxy, proxied }: Arrival): EnrichedHit | Outcome {
   const url = URL.parse(hit.url);
   if (!url) return 'invalid_input';
-  const originHost = URL.parse(headers.origin ?? '')?.hostname;
+  const originHost = hostOf(headers.origin ?? '');
   if (!originHost) return 'wrong_origin';
   if (isPrefetch(headers)) return 'prefetch';
   if (hit.framed) return 'framed';

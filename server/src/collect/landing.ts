@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring';
 import type { Platform } from '@clickweir/contract';
+import { remember } from '../remember';
 
 /** All that is read of a URL's query. */
 export const CAMPAIGN_PARAMETERS = [
@@ -101,7 +102,10 @@ export function readLanding(url: URL): Landing {
   return { path, utmSource, utmMedium, utmCampaign: given.utm_campaign ?? null, fbclid: given.fbclid ?? null, ad };
 }
 
+/** Empty for what is no address. Most hits share a few origins and referrers. */
+export const hostOf = remember(500, (address: string) => URL.parse(address)?.hostname ?? '');
+
 /** The referrer's host without `www.`. Its path may hold what someone searched for, and is not kept. */
 export function referrerHost(referrer = ''): string | null {
-  return cleanText(URL.parse(referrer)?.hostname.replace(/^www\./, '') ?? '') || null;
+  return cleanText(hostOf(referrer).replace(/^www\./, '')) || null;
 }

@@ -47,8 +47,11 @@ export function judgeMoments(detection: Detection, moments: Moment[]): ExcludedV
       if (effect === 'opened') session.underBlock = underBlock;
       if (deviceBlocked) Object.assign(session, { denied: true, adClick: false });
     }
-    const { domainId, visitorId, adClick, fake, causedBlock } = session;
-    Object.assign(session, detection.judge(dossier, Object.assign(visit, { adClick, fake, causedBlock })));
+    const { domainId, visitorId } = session;
+    visit.adClick = session.adClick;
+    visit.fake = session.fake;
+    visit.causedBlock = session.causedBlock;
+    Object.assign(session, detection.judge(dossier, visit));
 
     if (session.fake || session.underBlock || session.denied) {
       excluded.set(session.id, { domainId, visitorId, sessionId: session.id, fbp: hit.hit.fbp, fbc: hit.hit.fbc });

@@ -4,96 +4,116 @@
  */
 import { addressOf } from '../network/address';
 
-const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
-const WORD = 2 ** 32;
-const [INET, INET6, JSONB_VERSION] = [2, 3, '\x01'];
-
-class Output {
-  bytes = Buffer.allocUnsafe(16 * 1024);
-  length = 0;
-
-  /** Gives the offset at which there is room for so many more bytes. */
-  private reserve(size: number): number {
-    if (this.length + size > this.bytes.length) this.bytes = Buffer.concat([this.bytes], 2 * (this.length + size));
-    return this.length;
-  }
-
-  int16(value: number): void {
-    const at = this.reserve(2);
-    this.length = this.bytes.writeInt16BE(value, at);
-  }
-
-  int32(value: number): void {
-    const at = this.reserve(4);
-    this.length = this.bytes.writeInt32BE(value, at);
-  }
-
-  int64(value: number): void {
-    this.int32(Math.floor(value / WORD));
-    this.int32(value | 0);
-  }
-
-  byte(value: number): void {
-    const at = this.reserve(1);
-    this.length = this.bytes.writeUInt8(value, at);
-  }
-
-  text(value: string, encoding?: 'hex'): void {
-    const at = this.reserve(3 * value.length);
-    this.length += this.bytes.write(value, at, encoding);
-  }
-
-  /** Leaves room for the size of what follows, which stands for null until `endSized` fills it in. */
-  beginSized(): number {
-    this.int32(-1);
-    return this.length;
-  }
-
-  endSized(start: number): void {
-    this.bytes.writeInt32BE(this.length - start, start - 4);
-  }
-}
-
-function writeAddress(out: Output, ip: string): void {
-  const bytes = addressOf(ip).toByteArray();
-  for (const byte of [bytes.length === 4 ? INET : INET6, 8 * bytes.length, 0, bytes.length, ...bytes]) out.byte(byte);
-}
-
-const TYPES = {
-  boolean: { oid: 16, write: (out, value: boolean) => out.byte(Number(value)) },
-  bigint: { oid: 20, write: (out, value: number) => out.int64(value) },
-  smallint: { oid: 21, write: (out, value: number) => out.int16(value) },
-  integer: { oid: 23, write: (out, value: number) => out.int32(value) },
-  text: { oid: 25, write: (out, value: string) => out.text(value) },
-  json: { oid: 114, write: (out, value: object) => out.text(JSON.stringify(value)) },
-  inet: { oid: 869, write: writeAddress },
-  timestamptz: { oid: 1184, write: (out, value: Date) => out.int64((value.getTime() - POSTGRES_EPOCH) * 1000) },
-  uuid: { oid: 2950, write: (out, value: string) => out.text(value.replaceAll('-', ''), 'hex') },
-  jsonb: { oid: 3802, write: (out, value: object) => out.text(JSONB_VERSION + JSON.stringify(value)) },
-} satisfies Record<string, { oid: number; write(out: Output, value: never): void }>;
+const TYPE_IDS = {
+  boolean: 16,
+  bigint: 20,
+  smallint: 21,
+  integer: 23,
+  text: 25,
+  json: 114,
+  inet: 869,
+  timestamptz: 1184,
+  uuid: 2950,
+  jsonb: 3802,
+};
+type ColumnType = keyof typeof TYPE_IDS;
 
 /** Each field's type in PostgreSQL, in the order of the table's columns. These have the fields' names in snake case. */
-export type ColumnTypes<Row> = Record<keyof Row & string, keyof typeof TYPES>;
+export type ColumnTypes<Row> = Record<keyof Row & string, ColumnType>;
+
+const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
+const [INET, INET6, JSONB_VERSION] = [2, 3, 1];
+const DASH = '-'.charCodeAt(0);
+/** More than any value but a text takes, with the headers around it. */
+const ROOM_FOR_A_VALUE = 64;
+
+// One buffer serves every statement, and grows to fit the largest.
+let bytes = Buffer.alloc(64 * 1024);
+let view = new DataView(bytes.buffer);
+
+function makeRoom(end: number): void {
+  if (end + ROOM_FOR_A_VALUE <= bytes.length) return;
+  bytes = Buffer.alloc(2 * end, bytes);
+  view = new DataView(bytes.buffer);
+}
+
+// Each of these writes at an offset, and gives the offset after.
+
+function putText(text: string, at: number): number {
+  makeRoom(at + 3 * text.length);
+  return at + bytes.write(text, at);
+}
+
+function putInt64(number: number, at: number): number {
+  view.setInt32(at, Math.floor(number / 2 ** 32));
+  view.setInt32(at + 4, number);
+  return at + 8;
+}
+
+const hexDigit = (code: number): number => (code & 15) + 9 * (code >> 6);
+
+function putUuid(id: string, at: number): number {
+  for (let index = 0; index < id.length; index += 2) {
+    if (id.charCodeAt(index) === DASH) index += 1;
+    bytes[at++] = 16 * hexDigit(id.charCodeAt(index)) + hexDigit(id.charCodeAt(index + 1));
+  }
+  return at;
+}
+
+function putAddress(ip: string, at: number): number {
+  const octets = addressOf(ip).toByteArray();
+  for (const byte of [octets.length === 4 ? INET : INET6, 8 * octets.length, 0, octets.length]) bytes[at++] = byte;
+  for (const byte of octets) bytes[at++] = byte;
+  return at;
+}
+
+function putValue(type: ColumnType, value: unknown, at: number): number {
+  switch (type) {
+    case 'text':
+      return putText(value as string, at);
+    case 'uuid':
+      return putUuid(value as string, at);
+    case 'timestamptz':
+      return putInt64(((value as Date).getTime() - POSTGRES_EPOCH) * 1000, at);
+    case 'boolean':
+      return bytes.writeUInt8(Number(value), at);
+    case 'smallint':
+      return bytes.writeInt16BE(value as number, at);
+    case 'integer':
+      return bytes.writeInt32BE(value as number, at);
+    case 'bigint':
+      return putInt64(value as number, at);
+    case 'json':
+      return putText(JSON.stringify(value), at);
+    case 'jsonb':
+      return putText(JSON.stringify(value), bytes.writeUInt8(JSONB_VERSION, at));
+    case 'inet':
+      return putAddress(value as string, at);
+  }
+}
 
 export function rowPacker<Row>(types: ColumnTypes<Row>): (rows: Row[]) => Buffer {
-  const columns = (Object.keys(types) as (keyof Row & string)[]).map((field) => ({ field, ...TYPES[types[field]] }));
+  const fields = Object.keys(types) as (keyof Row & string)[];
+  const columns = fields.map((field) => ({ field, type: types[field], typeId: TYPE_IDS[types[field]] }));
   return (rows) => {
-    const out = new Output();
+    let at = 0;
     // One dimension, no null rows, the type that the statement names, so many rows, counted from 1.
-    for (const word of [1, 0, 0, rows.length, 1]) out.int32(word);
+    for (const word of [1, 0, 0, rows.length, 1]) at = bytes.writeInt32BE(word, at);
     for (const row of rows) {
-      const rowStart = out.beginSized();
-      out.int32(columns.length);
-      for (const { field, oid, write } of columns) {
+      // A row has its size and its number of columns, and each value its type and its size, or -1 for null.
+      const start = at;
+      at += 8;
+      for (const { field, type, typeId } of columns) {
+        makeRoom(at);
         const value = row[field] ?? null;
-        out.int32(oid);
-        const start = out.beginSized();
-        if (value === null) continue;
-        write(out, value as never);
-        out.endSized(start);
+        const end = value === null ? at + 8 : putValue(type, value, at + 8);
+        view.setInt32(at, typeId);
+        view.setInt32(at + 4, value === null ? -1 : end - at - 8);
+        at = end;
       }
-      out.endSized(rowStart);
+      view.setInt32(start, at - start - 4);
+      view.setInt32(start + 4, columns.length);
     }
-    return out.bytes.subarray(0, out.length);
+    return Buffer.from(bytes.subarray(0, at));
   };
 }

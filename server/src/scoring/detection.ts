@@ -47,7 +47,8 @@ export class Detection {
     const unroutable = !isPublic || isOwnProxy(this.parts, visit.ip);
     const assessment = assess(history, visit, { keys, allowed, unroutable });
     const causedBlock = allowed || unroutable ? visit.causedBlock : enforce(entry.territory, visit, assessment);
-    return { causedBlock, ...assessment.verdict };
+    const { riskScore, reasons, fake, baseScore, addressKind } = assessment.verdict;
+    return { riskScore, reasons, fake, baseScore, addressKind, causedBlock };
   }
 
   saveHistories(transaction: Transaction): Promise<void> {

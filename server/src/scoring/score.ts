@@ -70,6 +70,7 @@ function shrink(reasons: Reason[], most: number): Reason[] {
 
 /** Makes the points add up to a score from 0 to 100. */
 function balance(reasons: Reason[]): Reason[] {
+  if (reasons.length === 0) return reasons;
   const against = reasons.filter(({ points }) => points > 0);
   const inFavour = shrink(
     reasons.filter(({ points }) => points < 0),

@@ -18,7 +18,8 @@ const POPULAR_READERS = 40;
 const FLOOD_SHARE = 0.02;
 
 function likeness({ own, norm }: Evidence, trail: Trail | undefined, doubt: number): Reason | null {
-  const visits = [...(trail?.marks ?? []), own].filter(({ outcome }) => outcome !== 'unknown');
+  if (!trail || trail.marks.length < FEWEST_VISITS - 1) return null;
+  const visits = [...trail.marks, own].filter(({ outcome }) => outcome !== 'unknown');
   if (visits.length < FEWEST_VISITS || visits.some(({ outcome }) => outcome === 'converted')) return null;
   // Nothing but bounces is for the signals of repetition to judge.
   if (!visits.some(({ outcome }) => outcome === 'read')) return null;

@@ -14,7 +14,8 @@ const POINTS_PER_SURPRISE = 10;
 
 /** The latest gaps that are most surprisingly even. The looser a timer, the more of them it takes. */
 function beatOf(trail: Trail | undefined, own: Mark, doubt: number): Reason | null {
-  const marks = trail?.marks ?? [];
+  if (!trail || trail.marks.length < FEWEST_GAPS) return null;
+  const { marks } = trail;
   const last = marks.findLastIndex(({ at }) => at <= own.at);
   let [shortest, longest, since] = [Infinity, 0, own.at];
   let best = { weight: 0, clicks: 0, seconds: 0 };

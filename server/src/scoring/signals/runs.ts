@@ -118,6 +118,7 @@ export const runInTimeZone: Signal = (evidence) => {
 /** Finds one offender among the many people behind an address, by its kind of device where that is telling. */
 export const runAtAddress: Signal = (evidence) => {
   const { own, trails } = evidence;
+  if (trails.address.marks.length < SHORTEST_RUN - 1) return null;
   const marks = firstClicks(trails.address.marks);
   const tell = (run: Run | null): Reason | null =>
     run && graded('repeat_address', run.points, MOST_POINTS, () => ({ clicks: run.marks.length }));
