@@ -13,7 +13,7 @@ const MAX_WAITING = 2500;
 export const MAX_WAITING_PER_SITE = 1000;
 const BATCH_TIMEOUT = 8 * SECOND;
 const SMALLEST_SPLIT = 16;
-const ANSWERS_PER_TURN = 2;
+const ANSWERS_PER_TURN = 4;
 /** The next batch does not wait for a commit once it is nearly as large. */
 const NEARLY = 0.9;
 /** Such a batch gets its locks ahead of whoever waits for them, so this often the next one does wait, and leaves a gap. */

@@ -1,7 +1,7 @@
-import { LRUCache } from 'lru-cache';
 import type { Transaction } from 'sequelize';
 import { coversHost } from '../domains/hostname';
 import { perServer, type Parts } from '../parts';
+import { ForgetfulMap } from '../remember';
 import { Detection, type Dossier } from '../scoring/detection';
 import type { Caller } from '../scoring/visit';
 import { lockSites, type LockedDomain, type WhenBusy } from './domains';
@@ -19,7 +19,7 @@ export interface ReadBatch {
 }
 
 /** Good only for a site's id and salt, which never change. With those, the lookups need not wait for the lock's answer. */
-const seenSitesOf = perServer(() => new LRUCache<string, LockedDomain>({ max: 10_000 }));
+const seenSitesOf = perServer(() => new ForgetfulMap<string, LockedDomain>(10_000));
 
 function callerOf({ domain, ip, deviceFingerprint, network, hit }: IdentifiedHit): Caller {
   const evidence = { hasDeviceId: Boolean(hit.device), traits: hit.traits, timeZone: hit.timeZone };

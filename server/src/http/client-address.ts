@@ -2,6 +2,7 @@ import type { IncomingMessage } from 'node:http';
 import { isIP } from 'node:net';
 import { addressOf } from '../network/address';
 import { perServer, type Parts } from '../parts';
+import { remember } from '../remember';
 import { splitList } from '../settings';
 import { trustProxies } from './trusted-proxies';
 
@@ -14,7 +15,8 @@ export interface ClientAddress {
   forwardedByOthers: boolean;
 }
 
-const trustOf = perServer(({ settings }) => trustProxies(splitList(settings.TRUST_PROXY)));
+// Each hit asks about its proxy's address, and twice about its visitor's.
+const trustOf = perServer(({ settings }) => remember(200, trustProxies(splitList(settings.TRUST_PROXY))));
 
 /** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
 function readHop(text: string): string | null {
