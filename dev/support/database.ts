@@ -22,7 +22,7 @@ export function databaseUrl(name?: string): string {
   return url.href;
 }
 
-async function administer(url: string, ...statements: string[]): Promise<void> {
+async function withClient(url: string, work: (client: pg.Client) => Promise<void>): Promise<void> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new NoPostgresError(
@@ -30,10 +30,16 @@ async function administer(url: string, ...statements: string[]): Promise<void> {
     );
   });
   try {
-    for (const statement of statements) await client.query(statement);
+    await work(client);
   } finally {
     await client.end();
   }
+}
+
+function administer(url: string, ...statements: string[]): Promise<void> {
+  return withClient(url, async (client) => {
+    for (const statement of statements) await client.query(statement);
+  });
 }
 
 /** The same database on each worker that `CITUS_WORKERS` lists as `host:port`. */
@@ -45,12 +51,12 @@ function onWorkers(url: string): URL[] {
 async function joinCluster(url: string): Promise<void> {
   const node = ({ hostname, port }: URL): string => `${pg.escapeLiteral(hostname)}, ${Number(port || 5432)}`;
   for (const worker of onWorkers(url)) await administer(worker.href, 'create extension citus');
-  await administer(
-    url,
-    'create extension citus',
-    `select citus_set_coordinator_host(${node(new URL(url))})`,
-    ...onWorkers(url).map((worker) => `select citus_add_node(${node(worker)})`),
-  );
+  await administer(url, 'create extension citus', `select citus_set_coordinator_host(${node(new URL(url))})`);
+  // Adding a worker rewrites its roles, which all databases share, so two at once fail.
+  await withClient(databaseUrl(), async (turn) => {
+    await turn.query("select pg_advisory_lock(hashtext('citus_add_node'))");
+    await administer(url, ...onWorkers(url).map((worker) => `select citus_add_node(${node(worker)})`));
+  });
   await migrate(url);
   await withMaintenanceConnection(url, (db) => distribute(db, () => undefined));
 }
