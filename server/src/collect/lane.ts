@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
-import { clamp } from 'lodash-es';
+import { clamp, partition } from 'lodash-es';
 import { SECOND } from '../clock';
 import { Pipeline } from '../db/pipeline';
 import type { Parts } from '../parts';
@@ -76,7 +76,7 @@ export class Lane {
         await writing;
         gapDue = performance.now() + GAP_EVERY;
       }
-      if (this.whenBusy === 'wait') this.sendBack();
+      if (this.whenBusy === 'wait') await this.sendBack();
       await this.gather(performance.now() - began);
       earlier = writing;
     }
@@ -91,11 +91,12 @@ export class Lane {
   }
 
   /** The lock that these hits met may have been this lane's own, and a busy domain would otherwise never leave it. */
-  private sendBack(): void {
-    for (const waiting of this.queue.take(Infinity)) {
-      if (waiting.detours > 1) this.add(waiting);
-      else this.toOtherLane(waiting);
-    }
+  private async sendBack(): Promise<void> {
+    const [staying, leaving] = partition(this.queue.take(MAX_BATCH), ({ detours }) => detours > 1);
+    for (const waiting of staying) this.add(waiting);
+    for (const waiting of leaving) this.toOtherLane(waiting);
+    // The other lane must get to the lock first.
+    if (leaving.length > 0) await sleep(LONGEST_REST);
   }
 
   private untilQueued(count: number): Promise<void> {

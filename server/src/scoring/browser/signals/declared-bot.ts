@@ -1,12 +1,12 @@
 import { isbot } from 'isbot';
-import { LRUCache } from 'lru-cache';
+import { remember } from '../../../remember';
 import { finding, type BrowserSignal } from '../finding';
 import { isHandheld } from '../systems';
 
 // CUBOT makes phones.
 const CRAWLER = /(?<!cu)bot\b|crawler|spider/i;
 
-const botNames = new LRUCache<string, boolean>({ max: 1000, memoMethod: (userAgent) => isbot(userAgent) });
+const isBotName = remember(1000, (userAgent: string) => isbot(userAgent));
 
 /**
  * isbot also matches a few rare real browsers, so its word alone is no proof. It matches every HTTP library too, and a
@@ -14,7 +14,7 @@ const botNames = new LRUCache<string, boolean>({ max: 1000, memoMethod: (userAge
  */
 export const declaredBot: BrowserSignal = ({ report, userAgent }) => {
   // Phones and their apps bear all kinds of names.
-  if (!botNames.memo(userAgent) || isHandheld(report)) return null;
+  if (!isBotName(userAgent) || isHandheld(report)) return null;
   if (CRAWLER.test(userAgent)) return finding('declared_bot', 'proof');
   return report.userAgent ? finding('declared_bot', 'strong') : null;
 };
