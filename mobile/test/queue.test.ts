@@ -124,6 +124,15 @@ describe('with a second tab, which alone can reach the server', () => {
     expect(summary(app.records.blocks)).toEqual(['203.0.113.9 synced']);
   });
 
+  test('a block that it adds and removes again does not come back here', async () => {
+    unblock(blocks.shown().items[0]);
+    await pass();
+    await openTab();
+    await pass(1000);
+    expect(app.state().queue.waiting).toEqual([]);
+    expect(summary(blocks.shown().items)).toEqual(['192.0.2.1 removing', '203.0.113.9 synced']);
+  });
+
   test('what it drops by signing out does not count as sent', async () => {
     const tab = await openTab({ createBlock: 'unavailable' });
     await tab.run(signOut);

@@ -1,7 +1,7 @@
 import { call, put, type SagaGenerator } from 'typed-redux-saga';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
+import { read } from '../effects';
 import { changeAccepted } from '../reads/slice';
-import type { QueuedChange } from './slice';
 
 // A change leaves storage when it is accepted, but also when it is dropped. A receipt tells the other tabs which.
 // It lies in the answer cache, which bounds their number and clears them with the session.
@@ -14,7 +14,9 @@ export function leaveReceipt(userId: string, changeId: string, answer: unknown):
 }
 
 /** If another tab has sent the change, takes its answer as if this one had. */
-export function* acceptIfSent(userId: string, change: QueuedChange): SagaGenerator<void> {
-  const receipt = yield* call(readCachedAnswer, userId, keyOf(change.id));
-  if (receipt) yield* put(changeAccepted({ ...change, answer: receipt.data }));
+export function* acceptIfSent(userId: string, changeId: string): SagaGenerator<void> {
+  const receipt = yield* call(readCachedAnswer, userId, keyOf(changeId));
+  // It is read only now, because accepting a block gives the change that undoes it the block's real id.
+  const change = yield* read(({ queue }) => queue.waiting.find(({ id }) => id === changeId));
+  if (receipt && change) yield* put(changeAccepted({ ...change, answer: receipt.data }));
 }

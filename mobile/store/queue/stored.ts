@@ -47,7 +47,7 @@ function* load(userId: string, known: Known): SagaGenerator<void> {
   for (const entry of news) known.set(idOf(entry), JSON.stringify(entry));
   for (const id of goneIds) known.delete(id);
   const gone = yield* read(({ queue }) => queue.waiting.filter(({ id }) => goneIds.includes(id)));
-  for (const change of gone) yield* acceptIfSent(userId, change);
+  for (const { id } of gone) yield* acceptIfSent(userId, id);
   yield* put(queueMerged({ news, goneIds }));
   if (gone.length > 0) yield* put(readsOutdated());
 }
