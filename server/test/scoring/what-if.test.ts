@@ -128,17 +128,17 @@ describe('spend avoided', () => {
     const { clicks, ...working } = await estimate(site);
     expect(working).toMatchObject({ basis: 'measured', blockedOffenders: 10, heldOutOffenders: 5, heldOutReturns: 10 });
     // Each spared offender came back twice, so the ten blocked ones would have clicked 20 times.
-    expect(clicks).toEqual({ low: 6, high: 47 });
+    expect(clicks).toEqual({ low: 6, high: 58 });
 
     // With the switch off their returns are not counted, so their days must not be either.
     await site.change({ holdout: false });
     await stack.runJob('expireHistory');
     stack.clock.advance(2 * DAY);
-    expect((await estimate(site)).clicks).toEqual({ low: 12, high: 94 });
+    expect((await estimate(site)).clicks).toEqual({ low: 12, high: 116 });
 
     // Half of the measured days now lie over a month back, and the rate stays the same.
     stack.clock.advance(27 * DAY);
     const { blockedDays, clicks: later } = await estimate(site);
-    expect(later.high / blockedDays).toBeCloseTo(47 / 20, 1);
+    expect(later.high / blockedDays).toBeCloseTo(58 / 20, 1);
   });
 });

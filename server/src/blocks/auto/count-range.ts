@@ -10,6 +10,8 @@ export interface Sample {
 
 /** The normal deviate that leaves 2.5% on each side. */
 const DEVIATE = 1.96;
+/** One sample in twenty has none of a kind of offender of which it should have this many. */
+const UNSEEN = 3;
 
 /** A quantile of the gamma distribution with this mean and variance, by Wilson and Hilferty's approximation. */
 function gammaQuantile(mean: number, variance: number, deviate: number): number {
@@ -20,12 +22,12 @@ function gammaQuantile(mean: number, variance: number, deviate: number): number 
 
 /**
  * A 95% range for the returns of `scale` times as many offenders. A few of them make most of the clicks and a sample
- * easily misses those, so the upper end allows for one more like the busiest seen.
+ * easily misses those, so the upper end allows for three more like the busiest seen.
  */
 export function rangeOfReturns({ returns, squares, most }: Sample, scale: number): Between {
   const missed = Math.max(1, most);
   return {
     low: Math.floor(scale * gammaQuantile(returns, squares, -DEVIATE)),
-    high: Math.ceil(scale * gammaQuantile(returns + missed, squares + missed ** 2, DEVIATE)),
+    high: Math.ceil(scale * gammaQuantile(returns + UNSEEN * missed, squares + UNSEEN * missed ** 2, DEVIATE)),
   };
 }
