@@ -1,5 +1,4 @@
 import type { IncomingMessage } from 'node:http';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { fieldErrorsOf, Hit, MAX_HIT_BYTES } from '@clickweir/contract';
 import { Ajv } from 'ajv';
 import readBody from 'raw-body';
@@ -18,20 +17,12 @@ function parse(text: string): unknown {
   return JSON.parse(text, clean);
 }
 
-let turn: Promise<void> | undefined;
-
-/** Hits that came in together go through each step together, which runs far faster than between reads of sockets. */
-function endOfTurn(): Promise<void> {
-  return (turn ??= nextTurn().then(() => (turn = undefined)));
-}
-
 /** Throws an `ApiError` for anything but one valid hit. */
 export async function readHit(request: IncomingMessage): Promise<Hit> {
   const { 'content-type': type = 'text/plain', 'content-length': length } = request.headers;
   if (!MEDIA_TYPE.test(type)) throw new ApiError('unsupported_media_type');
   let hit: unknown;
   try {
-    await endOfTurn();
     // Nearly every body is here by now, and taking it in one piece costs a fraction of streaming it.
     const isHere = request.complete && request.readableLength <= MAX_HIT_BYTES;
     const body: unknown = isHere

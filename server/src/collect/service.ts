@@ -1,3 +1,4 @@
+import type { Hit } from '@clickweir/contract';
 import type { Request, Response } from 'express';
 import { Gauge } from 'prom-client';
 import { clientAddress } from '../http/client-address';
@@ -28,10 +29,7 @@ function refusalOf(outcome: Refused): ApiError {
   return new ApiError(outcome, outcome === 'internal_error' ? {} : { retryAfterSeconds: 2 });
 }
 
-async function readArrival(parts: Parts, request: Request): Promise<Arrival> {
-  // A socket that has closed no longer tells its address, unless it was asked before.
-  void request.socket.remoteAddress;
-  const hit = await readHit(request);
+function arrivalOf(parts: Parts, request: Request, hit: Hit): Arrival {
   const { headers } = request;
   const { ip, ownProxy, forwardedByOthers } = clientAddress(parts, request);
   // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
@@ -60,8 +58,11 @@ export function startCollector(parts: Parts): Running {
   }
 
   async function answerHit(request: Request, response: Response): Promise<void> {
+    // A socket that has closed no longer tells its address, unless it was asked before.
+    void request.socket.remoteAddress;
+    await groupCommit.turnToRead();
     try {
-      const outcome = await collect(await readArrival(parts, request));
+      const outcome = await collect(arrivalOf(parts, request, await readHit(request)));
       if (isRefusal(outcome)) throw refusalOf(outcome);
       counter.inc({ outcome });
       response.writeHead(204, ANY_ORIGIN).end();

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { countBy, times } from 'lodash-es';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { enrich, type EnrichedHit } from '../../src/collect/enrich';
@@ -41,13 +43,34 @@ test("a flood holds a bounded share of the queue, and another site's hit goes ah
   expect(await flooded.sessions()).toMatchObject([{ pageViews: MAX_WAITING_PER_SITE }]);
 });
 
+function untilSomeoneWaits() {
+  const waiters = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+  return expect.poll(() => select(parts.db, waiters), { interval: 5 }).not.toHaveLength(0);
+}
+
+test('a hit counts though its sender hangs up while a batch is under way', async () => {
+  const site = await addSite(stack, user);
+  const body = JSON.stringify(viewOf(site).hit);
+  const headers = `Host: any\r\nOrigin: https://${site.domain.hostname}\r\nX-Forwarded-For: 198.51.100.7`;
+  const { held } = await parts.db.transaction(async (transaction) => {
+    await parts.db.query('lock table trails', { transaction });
+    const held = site.send();
+    await untilSomeoneWaits();
+    const { hostname, port } = new URL(stack.url);
+    const socket = connect(Number(port), hostname).resume();
+    await once(socket.end(`POST /t HTTP/1.1\r\n${headers}\r\nContent-Length: ${body.length}\r\n\r\n${body}`), 'close');
+    return { held };
+  });
+  await held;
+  await expect.poll(site.sessions).toContainEqual(expect.objectContaining({ ip: '198.51.100.7' }));
+});
+
 test('the hits of a locked domain wait for it, and hold up no other', async () => {
   const [locked, other] = await twoSites();
-  const waiters = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
   const { waiting } = await parts.db.transaction(async (transaction) => {
     await lockDomain(parts.db, locked.domain.id, transaction);
     const waiting = locked.post();
-    await expect.poll(() => select(parts.db, waiters)).toHaveLength(1);
+    await untilSomeoneWaits();
     expect((await other.post()).status).toBe(204);
     return { waiting };
   });
@@ -63,6 +86,7 @@ function startFlood(site) {
     return outcome === 'stored' && ++answered < 50_000 ? sendOn() : outcome;
   };
   return {
+    store: groupCommit.store,
     ended: Promise.all(times(200, sendOn)).then((outcomes) => [...new Set(outcomes)]),
     goesOn: () => expect.poll(() => answered).toBeGreaterThan(answered + 1000),
   };
@@ -73,6 +97,26 @@ test('the hits of a flood go by their domain as it is now', async () => {
   const flood = startFlood(site);
   await flood.goesOn();
   await user.call('deleteDomain', { params: { id: site.domain.id } });
+  expect(await flood.ended).toEqual(['unknown_site']);
+});
+
+test('a flood that has once met a lock does not stay among the hits that wait for one', async () => {
+  const [flooded, other] = await twoSites();
+  const flood = startFlood(flooded);
+  await parts.db.transaction(async (transaction) => {
+    await lockDomain(parts.db, flooded.domain.id, transaction);
+    await untilSomeoneWaits();
+  });
+  await flood.goesOn();
+  const { waiting } = await parts.db.transaction(async (transaction) => {
+    await lockDomain(parts.db, other.domain.id, transaction);
+    const waiting = flood.store(viewOf(other));
+    await untilSomeoneWaits();
+    await flood.goesOn();
+    return { waiting };
+  });
+  expect(await waiting).toBe('stored');
+  await user.call('deleteDomain', { params: { id: flooded.domain.id } });
   expect(await flood.ended).toEqual(['unknown_site']);
 });
 

@@ -1,0 +1,55 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '../clock';
+import { Lane, LONGEST_REST, SMALL_BATCH, type Waiting } from './lane';
+
+/** The next batch does not wait for a commit once it is nearly as large. */
+const NEARLY = 0.9;
+/** Such a batch gets its locks ahead of whoever waits for them, so this often the next one does wait, and leaves a gap. */
+const GAP_EVERY = SECOND / 10;
+const LONGEST_JUDGING = SECOND / 10;
+
+/** Takes every hit first, and passes on those whose domain someone else has locked. */
+export class QuickLane extends Lane {
+  protected readonly whenBusy = 'skip';
+  /** Resolves once the latest batch has gone to be written, or has taken too long to. */
+  judged: Promise<void> = Promise.resolve();
+  private written: Promise<void> | undefined;
+  private gapDue = 0;
+  private onQueued: (() => void) | undefined;
+
+  override add(waiting: Waiting): void {
+    super.add(waiting);
+    this.onQueued?.();
+  }
+
+  protected async pace(batch: Waiting[]): Promise<void> {
+    const [began, earlier] = [performance.now(), this.written];
+    this.judged = new Promise((resolve) => {
+      setTimeout(resolve, LONGEST_JUDGING).unref();
+      this.written = this.write(batch, resolve).then(resolve);
+    });
+    await earlier;
+    await this.overlap(batch.length);
+    await this.gather(performance.now() - began);
+  }
+
+  private async overlap(size: number): Promise<void> {
+    await Promise.race([this.written, this.untilQueued(Math.max(NEARLY * size, SMALL_BATCH))]);
+    if (performance.now() < this.gapDue) return;
+    await this.written;
+    this.gapDue = performance.now() + GAP_EVERY;
+  }
+
+  /** Batches of a few hits, back to back, would take all of the process's time at a fraction of its top rate. */
+  private async gather(lastBatchTook: number): Promise<void> {
+    if (this.queue.size === 0 || this.queue.size >= SMALL_BATCH) return;
+    await Promise.race([sleep(Math.min(lastBatchTook, LONGEST_REST)), this.untilQueued(SMALL_BATCH)]);
+  }
+
+  private untilQueued(count: number): Promise<void> {
+    return new Promise((resolve) => {
+      this.onQueued = () => this.queue.size >= count && resolve();
+      this.onQueued();
+    });
+  }
+}
