@@ -2,6 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { isPublicAddress, type Hit } from '@clickweir/contract';
 import { behindProxy, type NetworkFacts } from '../network/facts';
 import type { Parts } from '../parts';
+import { judgeBrowser, type BrowserFinding } from '../scoring/browser';
 import { readDevice, type Device } from './device';
 import { hostOf, readLanding, referrerHost, type Landing } from './landing';
 import type { Outcome } from './outcomes';
@@ -22,7 +23,6 @@ export interface Arrival {
 export interface EnrichedHit {
   hit: Hit;
   ip: string;
-  headers: IncomingHttpHeaders;
   at: Date;
   originHost: string;
   /** The address is private or one of our own proxies, and so not the visitor's. */
@@ -30,6 +30,7 @@ export interface EnrichedHit {
   landing: Landing;
   referrer: string | null;
   device: Device;
+  findings: BrowserFinding[];
   network: NetworkFacts;
 }
 
@@ -51,13 +52,13 @@ export function enrich(parts: Parts, { hit, ip, headers, at, ownProxy, proxied }
   return {
     hit,
     ip,
-    headers,
     at,
     originHost,
     isInternal,
     landing: readLanding(url),
     referrer: referrerHost(hit.referrer),
     device: readDevice(headers['user-agent'], hit.browser),
+    findings: judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers }),
     network: proxied && !isInternal ? behindProxy(network) : network,
   };
 }

@@ -69,7 +69,7 @@ function openView(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): Vi
 }
 
 /** A view's figures only grow, so the session takes what exceeds the last report. False when nothing was new. */
-function mergeFigures(view: ViewRow, session: SessionRow, { hit, headers }: IdentifiedHit): boolean {
+function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: IdentifiedHit): boolean {
   let isNews = false;
   for (const [figure, total] of [
     ['seconds', 'durationSec'],
@@ -82,7 +82,7 @@ function mergeFigures(view: ViewRow, session: SessionRow, { hit, headers }: Iden
     isNews = true;
   }
   if (hit.type === 'conversion' && !session.converted) session.converted = isNews = true;
-  const evidence = observe(session.evidence, hit, headers);
+  const evidence = observe(session.evidence, hit, findings);
   const names = Object.keys(evidence) as (keyof Observations)[];
   if (names.every((name) => isEqual(evidence[name], session.evidence[name]))) return isNews;
   session.evidence = evidence;

@@ -1,7 +1,6 @@
-import type { IncomingHttpHeaders } from 'node:http';
 import type { Hit, PointerReport } from '@clickweir/contract';
 import { sortBy, uniqBy } from 'lodash-es';
-import { judgeBrowser, type BrowserFinding } from './browser';
+import type { BrowserFinding } from './browser';
 
 /** What a session remembers of its hits so that it can be scored again. Absent is unknown. */
 export interface Observations {
@@ -24,8 +23,7 @@ function strongestOfEach(findings: BrowserFinding[]): BrowserFinding[] {
 }
 
 /** Adds one hit to what is known of its session. */
-export function observe(known: Observations, hit: Hit, headers: IncomingHttpHeaders): Observations {
-  const findings = judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers });
+export function observe(known: Observations, hit: Hit, findings: BrowserFinding[]): Observations {
   return {
     hasDeviceId: known.hasDeviceId || (hit.device ? true : undefined),
     traits: known.traits ?? hit.traits,
