@@ -1,7 +1,7 @@
 import { snakeCase } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import type { Parts } from '../parts';
-import { select, type Bind } from './sql';
+import { selectAsJson, type Bind } from './sql';
 
 interface OfDomain {
   domainId: string;
@@ -60,7 +60,7 @@ export async function runLookups({ db, clock }: Parts, lookups: Lookup[], transa
 
   const searches = asked.flatMap(({ keys, searches }) => searches.map(({ sql, take }) => ({ keys, sql, take })));
   const sql = searches.map(({ sql }, index) => `select ${index} as search, ${sql}`).join(' union all ');
-  const rows = await select<{ search: number; place: number; found: never }>(db, sql, bind, transaction);
+  const rows = await selectAsJson<{ search: number; place: number; found: never }>(db, sql, bind, transaction);
   for (const { search, place, found } of rows) {
     const { keys, take } = searches[search] as (typeof searches)[number];
     take(keys[place - 1] as OfDomain, found, now);

@@ -3,7 +3,7 @@ import pg from 'pg';
 import { SECOND } from '../clock';
 
 const MARK = '/* prepared */ ';
-const PLAN_LIFETIME = SECOND / 2;
+const PLAN_LIFETIME = 2 * SECOND;
 
 export const markPrepared = (sql: string): string => MARK + sql;
 

@@ -1,6 +1,7 @@
 import { defineTable } from '../db/table';
 import { DomainMap } from '../domains/domain-map';
 import { perServer, type Parts } from '../parts';
+import { remember } from '../remember';
 import type { VisitorRow } from './model';
 
 export const PLACE_KINDS = ['isp', 'city'] as const;
@@ -26,6 +27,8 @@ export function fold(text: string): string {
 }
 
 const MOST_REMEMBERED = 100_000;
+// Each domain meets the same names anew.
+const foldName = remember(10_000, fold);
 
 const noPlaces = (): Record<PlaceRow['kind'], DomainMap<string, true>> & { count: number } => ({
   isp: new DomainMap(),
@@ -40,7 +43,7 @@ export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[]
   const places: PlaceRow[] = [];
   for (const kind of PLACE_KINDS) {
     for (const { domainId, [kind]: name } of visitors) {
-      if (name && !stored[kind].get(domainId, name)) places.push({ domainId, kind, name, folded: fold(name) });
+      if (name && !stored[kind].get(domainId, name)) places.push({ domainId, kind, name, folded: foldName(name) });
     }
   }
   return places;
