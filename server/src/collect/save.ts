@@ -15,9 +15,8 @@ function writesOf<Row>(
   changes: Change<Row>[],
   isNew = ({ before }: Change<Row>) => !before,
 ): Write[] {
-  const [added, stored]: [Row[], Row[]] = [[], []];
-  for (const change of changes) (isNew(change) ? added : stored).push(change.after);
-  return [table.insert(added), table.overwrite(stored)];
+  const rows = changes.map(({ after }) => after);
+  return table.save(rows, (_, index) => isNew(changes[index] as Change<Row>));
 }
 
 function tallyVisitors({ visitors }: Traffic, sessions: Change<SessionRow>[]): void {

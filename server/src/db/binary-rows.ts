@@ -6,6 +6,7 @@ import { addressOf } from '../network/address';
 
 const TYPE_IDS = {
   boolean: 16,
+  bytea: 17,
   bigint: 20,
   smallint: 21,
   integer: 23,
@@ -24,7 +25,7 @@ export type ColumnTypes<Row> = Record<keyof Row & string, ColumnType>;
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
 const [INET, INET6, JSONB_VERSION] = [2, 3, 1];
 const DASH = '-'.charCodeAt(0);
-/** More than any value but a text takes, with the headers around it. */
+/** More than any value of a fixed size takes, with the headers around it. */
 const ROOM_FOR_A_VALUE = 64;
 
 // One buffer serves every statement, and grows to fit the largest.
@@ -42,6 +43,12 @@ function makeRoom(end: number): void {
 function putText(text: string, at: number): number {
   makeRoom(at + 3 * text.length);
   return at + bytes.write(text, at);
+}
+
+function putBytes(given: Buffer, at: number): number {
+  makeRoom(at + given.length);
+  bytes.set(given, at);
+  return at + given.length;
 }
 
 function putInt64(number: number, at: number): number {
@@ -87,6 +94,8 @@ function putValue(type: ColumnType, value: unknown, at: number): number {
       return putText(JSON.stringify(value), at);
     case 'jsonb':
       return putText(JSON.stringify(value), bytes.writeUInt8(JSONB_VERSION, at));
+    case 'bytea':
+      return putBytes(value as Buffer, at);
     case 'inet':
       return putAddress(value as string, at);
   }

@@ -9,12 +9,15 @@ export type Write = { statement(parameter: string): string; rows: Buffer } | nul
 /** SQL for a table whose rows are read and written many at a time. */
 export interface Table<Row> {
   name: string;
+  types: ColumnTypes<Row>;
   /** Every column under its field's name: `select ${table.columns} from ${table.name}`. */
   columns: string;
   /** Of rows that are known to be new, which is the cheapest. */
   insert(rows: Row[]): Write;
   insertMissing(rows: Row[]): Write;
   overwrite(rows: Row[]): Write;
+  /** Inserts those that are known to be new, and overwrites the others. */
+  save(rows: Row[], isNew: (row: Row, index: number) => boolean): Write[];
 }
 
 /** To be overwritten, a table must have its first two columns as its key. */
@@ -28,12 +31,20 @@ export function defineTable<Row>(name: string, types: ColumnTypes<Row>): Table<R
       `insert into ${name} select * from unnest($${parameter}::${name}[]) ${onConflict}`;
     return (rows: Row[]): Write => (rows.length > 0 ? { statement, rows: pack(rows) } : null);
   };
+  const insert = writing('');
+  const overwrite = writing(`on conflict (${columns.slice(0, 2).join()}) do update set ${changes.join()}`);
   return {
     name,
+    types,
     columns: fields.map((field, index) => `${name}.${columns[index]} as "${field}"`).join(),
-    insert: writing(''),
+    insert,
     insertMissing: writing('on conflict do nothing'),
-    overwrite: writing(`on conflict (${columns.slice(0, 2).join()}) do update set ${changes.join()}`),
+    overwrite,
+    save(rows, isNew) {
+      const [added, stored]: [Row[], Row[]] = [[], []];
+      rows.forEach((row, index) => (isNew(row, index) ? added : stored).push(row));
+      return [insert(added), overwrite(stored)];
+    },
   };
 }
 

@@ -29,8 +29,8 @@ export const queueTable = defineTable<QueueRow>('total_changes', {
   id: 'uuid',
   recordedAt: 'timestamptz',
   size: 'integer',
-  added: 'jsonb',
-  removed: 'jsonb',
+  added: 'json',
+  removed: 'json',
 });
 
 const QUARTER = 15 * MINUTE;

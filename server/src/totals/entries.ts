@@ -1,29 +1,26 @@
 import { snakeCase } from 'lodash-es';
-import type { ColumnTypes } from '../db/binary-rows';
-import type { SessionRow } from '../visitors/model';
+import { sessionsTable, type SessionRow } from '../visitors/model';
 
 /** What the totals count of a session, besides its start. Queued entries are stored in this order. */
-const COUNTED_FIELDS = {
-  country: 'text',
-  deviceType: 'text',
-  landingPath: 'text',
-  referrer: 'text',
-  utmSource: 'text',
-  utmMedium: 'text',
-  utmCampaign: 'text',
-  adClick: 'boolean',
-  platform: 'text',
-  keyword: 'text',
-  campaignId: 'text',
-  adNetwork: 'text',
-  placement: 'text',
-  fake: 'boolean',
-  underBlock: 'boolean',
-  denied: 'boolean',
-  causedBlock: 'boolean',
-} satisfies Partial<ColumnTypes<SessionRow>>;
-
-const FIELDS = Object.keys(COUNTED_FIELDS) as (keyof typeof COUNTED_FIELDS)[];
+const FIELDS: (keyof SessionRow)[] = [
+  'country',
+  'deviceType',
+  'landingPath',
+  'referrer',
+  'utmSource',
+  'utmMedium',
+  'utmCampaign',
+  'adClick',
+  'platform',
+  'keyword',
+  'campaignId',
+  'adNetwork',
+  'placement',
+  'fake',
+  'underBlock',
+  'denied',
+  'causedBlock',
+];
 
 export function entryOf(session: SessionRow): unknown[] {
   const entry: unknown[] = [session.startedAt.getTime()];
@@ -33,7 +30,7 @@ export function entryOf(session: SessionRow): unknown[] {
 
 /** SQL that gives a queued `entry` the columns of a session. */
 export const ENTRY_COLUMNS = `to_timestamp((entry->0)::bigint / 1000::float8) as started_at,
-  ${FIELDS.map((field, index) => `(entry->>${index + 1})::${COUNTED_FIELDS[field]} as ${snakeCase(field)}`).join()}`;
+  ${FIELDS.map((field, index) => `(entry->>${index + 1})::${sessionsTable.types[field]} as ${snakeCase(field)}`).join()}`;
 
 /** The sessions of `$domainId` that started from `$since` and before `$until`, as entries. */
 export const SESSION_ENTRIES = `

@@ -13,7 +13,7 @@ const ENTRIES_PER_FOLD = 5000;
 export const TAKEN_ENTRIES = `
   select * from (select sign, ${ENTRY_COLUMNS}
                    from taken, lateral (values (1, added), (-1, removed)) signed (sign, entries),
-                        jsonb_array_elements(entries) entry offset 0) e
+                        jsonb_array_elements(entries::jsonb) entry offset 0) e
    where e.started_at < $since::timestamptz`;
 
 const TAKE_OLDEST = `

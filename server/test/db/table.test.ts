@@ -24,7 +24,7 @@ const text = fc
 
 test('rows come back exactly as they were written', async () => {
   await db.query(`create table samples (domain_id uuid, id integer, note text, seen_at timestamptz, amount bigint,
-    liked boolean, plain json, parsed jsonb, ip inet, score smallint, primary key (domain_id, id))`);
+    liked boolean, plain json, parsed jsonb, ip inet, score smallint, bytes bytea, primary key (domain_id, id))`);
   const samples = defineTable('samples', {
     domainId: 'uuid',
     id: 'integer',
@@ -36,6 +36,7 @@ test('rows come back exactly as they were written', async () => {
     parsed: 'jsonb',
     ip: 'inet',
     score: 'smallint',
+    bytes: 'bytea',
   });
   const row = fc.record({
     domainId: fc.uuid(),
@@ -45,6 +46,7 @@ test('rows come back exactly as they were written', async () => {
     liked: fc.boolean(),
     ip: fc.oneof(fc.ipV4(), fc.constantFrom('::1', '2001:db8::ff00:42:8329')),
     score: fc.integer({ min: -32768, max: 32767 }),
+    bytes: fc.uint8Array().map((bytes) => Buffer.from(bytes)),
     plain: fc.array(text),
     parsed: fc.record({ text, flag: fc.option(fc.boolean()) }),
   });

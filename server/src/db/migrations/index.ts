@@ -10,6 +10,7 @@ import { networkSchema } from './09-network';
 import { notificationsSchema } from './10-notifications';
 import { alertsSchema } from './11-alerts';
 import { scoringSchema } from './12-scoring';
+import { lighterWrites } from './13-lighter-writes';
 
 /** Run in this order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '10-notifications': notificationsSchema,
   '11-alerts': alertsSchema,
   '12-scoring': scoringSchema,
+  '13-lighter-writes': lighterWrites,
 };

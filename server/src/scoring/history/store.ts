@@ -5,20 +5,25 @@ import type { Parts } from '../../parts';
 import { History } from './history';
 import { NORM_KEY } from './keys';
 import type { Norm } from './norm';
-import { packTrail, toSeconds, unpackTrail, type PackedTrail } from './trail';
+import { packTrail, unpackTrail, type PackedTrail } from './packed-trail';
+import { toSeconds } from './trail';
 
 interface TrailRow {
   domainId: string;
   key: number;
   touchedAt: Date;
-  state: PackedTrail | Norm;
+  state: PackedTrail['state'] | Norm;
+  marks: Buffer;
 }
+
+const NO_MARKS = Buffer.alloc(0);
 
 export const trailsTable = defineTable<TrailRow>('trails', {
   domainId: 'uuid',
   key: 'bigint',
   touchedAt: 'timestamptz',
   state: 'json',
+  marks: 'bytea',
 });
 
 interface OfDomain {
@@ -37,11 +42,11 @@ const findTrails = defineLookup<Wanted>('trails', { key: 'bigint' }, [
   {
     table: 'trails',
     where: 't.key = wanted.key',
-    found: 'state',
-    take({ key, domain: { history, isStored } }, state: TrailRow['state'], now) {
+    found: "json_build_array(state, encode(marks, 'base64'))",
+    take({ key, domain: { history, isStored } }, [state, marks]: [TrailRow['state'], string], now) {
       isStored.set(key, true);
       if (key === NORM_KEY) history.norm = state as Norm;
-      else history.trails.set(key, unpackTrail(state as PackedTrail, toSeconds(now)));
+      else history.trails.set(key, unpackTrail({ state, marks: Buffer.from(marks, 'base64') }, toSeconds(now)));
     },
   },
 ]);
@@ -72,14 +77,17 @@ export class HistoryStore {
 
   save(transaction: Transaction): Promise<void> {
     const touchedAt = this.parts.clock.now();
-    const [added, stored]: [TrailRow[], TrailRow[]] = [[], []];
+    const rows: TrailRow[] = [];
     for (const [domainId, { history, isStored }] of this.domains) {
-      const add = (key: number, state: TrailRow['state']): unknown =>
-        (isStored.get(key) ? stored : added).push({ domainId, key, touchedAt, state });
-      if (history.normChanged) add(NORM_KEY, history.norm);
-      // A trail that was not loaded must not replace the stored one.
-      for (const key of history.changed) if (isStored.has(key)) add(key, packTrail(history.edit(key)));
+      if (history.normChanged) rows.push({ domainId, key: NORM_KEY, touchedAt, state: history.norm, marks: NO_MARKS });
+      for (const key of history.changed) {
+        // A trail that was not loaded must not replace the stored one.
+        if (!isStored.has(key)) continue;
+        const { state, marks } = packTrail(history.edit(key));
+        rows.push({ domainId, key, touchedAt, state, marks });
+      }
     }
-    return writeRows(this.parts.db, [trailsTable.insert(added), trailsTable.overwrite(stored)], transaction);
+    const isNew = ({ domainId, key }: TrailRow): boolean => !this.domains.get(domainId)?.isStored.get(key);
+    return writeRows(this.parts.db, trailsTable.save(rows, isNew), transaction);
   }
 }

@@ -45,48 +45,19 @@ export interface Trail {
   forgivenAt?: number;
 }
 
-const [RETURNING, HIDDEN, SAMPLED] = [1, 2, 4];
-type PackedMark = [number, number, number, number, number, number, number, number, number];
-export type PackedTrail = Omit<Trail, 'marks'> & { marks: PackedMark[] };
-
 export function toSeconds(instant: Date): number {
   return Math.floor(instant.getTime() / 1000);
 }
 
-function packMark(mark: Mark): PackedMark {
-  const { at, click, device, traits, address, serial, outcome, seconds } = mark;
-  const flags = (mark.returning ? RETURNING : 0) | (mark.hidden ? HIDDEN : 0) | (mark.sampled ? SAMPLED : 0);
-  return [at, click, device, traits, address, serial, OUTCOMES.indexOf(outcome), seconds, flags];
-}
-
-function unpackMark([at, click, device, traits, address, serial, index, seconds, flags]: PackedMark): Mark {
-  const outcome = OUTCOMES[index] ?? 'unknown';
-  const returning = Boolean(flags & RETURNING);
-  const hidden = Boolean(flags & HIDDEN);
-  const sampled = Boolean(flags & SAMPLED);
-  return { at, click, device, traits, address, serial, outcome, seconds, returning, hidden, sampled };
-}
-
-export function packTrail(trail: Trail): PackedTrail {
-  return { ...trail, marks: trail.marks.map(packMark) };
-}
-
-/** Leaves out what is too old to remember at `now`. */
-export function unpackTrail(packed: PackedTrail, now: number): Trail {
-  const horizon = now - MEMORY_DAYS * DAY_SECONDS;
-  const { readers, readersBefore, purchase, forgivenAt } = packed;
-  return {
-    marks: packed.marks.filter(([at]) => at > horizon).map(unpackMark),
-    people: packed.people?.filter(({ at }) => at > horizon),
-    readers,
-    readersBefore,
-    purchase: purchase && purchase.at > horizon ? purchase : undefined,
-    forgivenAt: forgivenAt && forgivenAt > horizon ? forgivenAt : undefined,
-  };
-}
-
 /** It has every field, because code that meets objects of one shape runs faster. */
-export const emptyTrail = (): Trail => unpackTrail({ marks: [] }, 0);
+export const emptyTrail = (): Trail => ({
+  marks: [],
+  people: undefined,
+  readers: undefined,
+  readersBefore: undefined,
+  purchase: undefined,
+  forgivenAt: undefined,
+});
 
 /** Adds a mark in the order of time, or replaces the one of the same click. */
 export function putMark({ marks }: Trail, mark: Mark): void {

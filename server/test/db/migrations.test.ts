@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createScratchDatabase } from '../../../dev/support/database';
+import { connect } from '../../src/db/connect';
+import { migrate } from '../../src/db/migrate';
+import { migrations } from '../../src/db/migrations';
+import { select } from '../../src/db/sql';
+import { unpackTrail, type PackedTrail } from '../../src/scoring/history/packed-trail';
+
+const domainId = randomUUID();
+
+async function databaseBefore(migration: string) {
+  const { url, drop } = await createScratchDatabase('test');
+  const db = connect(url, 1);
+  onTestFinished(() => db.close().then(drop));
+  await db.query('create table migrations (name text primary key)');
+  for (const [name, sql] of Object.entries(migrations)) {
+    if (name < migration) await db.query(`${sql}; insert into migrations values ('${name}')`);
+  }
+  return { db, upgrade: () => migrate(url) };
+}
+
+// A database on Citus is migrated as it is made.
+describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
+  test('scoring history and queued totals', async () => {
+    const { db, upgrade } = await databaseBefore('13');
+    await db.query(`insert into trails values
+      ('${domainId}', 0, now(), '{"clicks":7}'),
+      ('${domainId}', 1, now(), '{"marks":[[1799481787,638507753,93538,15396,43997,6,0,0,6],[1799481790,1,2,3,4,7,4,45,1]]}'),
+      ('${domainId}', 2, now(), '{"marks":[],"readers":3,"forgivenAt":1799481000}');
+      insert into total_changes values ('${domainId}', now(), '${domainId}', now(), 1, '[[1, "São Paulo", null]]', '[]')`);
+    await upgrade();
+
+    const [norm, ...trails] = await select<PackedTrail>(db, 'select state, marks from trails order by key');
+    expect(norm.state).toEqual({ clicks: 7 });
+    const [clicked, forgiven] = trails.map((packed) => unpackTrail(packed, 1799490000));
+    expect(clicked.marks.map(Object.values)).toEqual([
+      [1799481787, 638507753, 93538, 15396, 43997, 6, 'unknown', 0, false, true, true],
+      [1799481790, 1, 2, 3, 4, 7, 'read', 45, true, false, false],
+    ]);
+    expect(forgiven).toEqual({ marks: [], readers: 3, forgivenAt: 1799481000 });
+    expect(await select(db, 'select added from total_changes')).toEqual([{ added: [[1, 'São Paulo', null]] }]);
+  });
+});
