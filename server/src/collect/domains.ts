@@ -1,7 +1,7 @@
 import { isPublicAddress } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { HOUR, shift } from '../clock';
-import { select, selectAsJson } from '../db/sql';
+import { select } from '../db/sql';
 import { domains, type DomainRow } from '../domains/model';
 import { isOwnProxy } from '../http/client-address';
 import type { Parts } from '../parts';
@@ -23,7 +23,7 @@ export async function lockSites(
   whenBusy: WhenBusy,
   transaction: Transaction,
 ): Promise<Map<string, LockedDomain | 'busy'>> {
-  const locked = await selectAsJson<LockedDomain>(
+  const locked = await select<LockedDomain>(
     db,
     // Each site is sought by itself, or the planner would test every domain of a small installation against the list.
     // The subquery hides how many sites there are, or a lone one would be planned anew each time.
