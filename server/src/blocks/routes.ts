@@ -14,9 +14,11 @@ import { readValue } from './values';
 function matching(search: string): WhereOptions {
   const text = search.trim().toLowerCase();
   const parsed = parseBlockValue('ip', text);
-  const tests = [fn('starts_with', col('value'), text)];
-  if ('value' in parsed) tests.push(fn('network_supeq', col('network'), parsed.value));
-  return { [Op.or]: tests.map((test) => where(test, true)) };
+  const beginsAlike = { value: { [Op.between]: [text, `${text}~`] } };
+  if (!('value' in parsed)) return beginsAlike;
+  const holdsIt = where(fn('network_supeq', col('network'), parsed.value), true);
+  // An index can answer each of these.
+  return { [Op.or]: [beginsAlike, { value: parsed.value }, { kind: 'range', [Op.and]: [holdsIt] }] };
 }
 
 function blockOrRefusal([outcome]: Outcome[]): BlockRow {
