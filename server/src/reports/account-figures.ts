@@ -1,6 +1,6 @@
 import { costPerClick, NO_VALUE, percentage, type DaySpan, type Figures, type Platform } from '@clickweir/contract';
 import { chunk, mapValues } from 'lodash-es';
-import { select } from '../db/sql';
+import { select, selectAsJson } from '../db/sql';
 import type { Parts } from '../parts';
 import { SITE_COUNTS, type SiteCounts } from '../totals/days';
 import { accountCpc, CAMPAIGN_CPC, CHOSEN_METRICS, CLICK_PRICE, OVER_THE_DAY } from './prices';
@@ -78,7 +78,7 @@ export function readCampaignSums(
 export const NO_MONEY = { savingsMicros: 0, fakeSpendMicros: 0 };
 type MoneyDay = typeof NO_MONEY & { domainId: string; day: string };
 
-const MONEY_STATEMENTS = 3;
+const MONEY_STATEMENTS = 4;
 
 /** The money of `readAccountDays` alone, for many domains. It sorts nothing, and shares them among a few connections. */
 export async function readMoneyDays({ db }: Parts, { domainIds, platform, span }: AccountRequest): Promise<MoneyDay[]> {
@@ -91,7 +91,9 @@ export async function readMoneyDays({ db }: Parts, { domainIds, platform, span }
      group by 1, 2`;
   const bind = { ...span, platform, dimension: `${platform}Campaign` };
   const shares = chunk(domainIds, Math.ceil(domainIds.length / MONEY_STATEMENTS));
-  return (await Promise.all(shares.map((share) => select<MoneyDay>(db, sql, { ...bind, domainIds: share })))).flat();
+  return (
+    await Promise.all(shares.map((share) => selectAsJson<MoneyDay>(db, sql, { ...bind, domainIds: share })))
+  ).flat();
 }
 
 export function fraudFiguresOf({
