@@ -58,7 +58,7 @@ async function storeBatch(parts: Parts, batch: EnrichedHit[], options: BatchOpti
     for (const [hit, outcome] of refused) results.set(hit, { outcome });
     const moments = placeHits(parts, found, results);
     await runLookups(parts, detection.lookups(), transaction);
-    const excluded = judgeMoments(detection, moments);
+    const excluded = judgeMoments(found, moments);
 
     // These go first, and PostgreSQL writes them while the traffic is put together.
     await detection.saveHistories(transaction);

@@ -27,6 +27,7 @@ export function newVisitor({ domain, ip, deviceFingerprint, network, device, vie
     durationSec: null,
     lastSessionId: null,
     recentSessions: [],
+    metBlock: false,
   };
 }
 

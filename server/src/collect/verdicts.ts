@@ -1,10 +1,11 @@
-import { standingOf } from '../blocks/auto/docket';
+import { isCovered, standingOf } from '../blocks/auto/docket';
 import type { Parts } from '../parts';
 import type { ExcludedVisit } from '../platforms/meta/exclusions';
-import type { Detection, Dossier } from '../scoring/detection';
+import type { Dossier } from '../scoring/detection';
 import type { Visit } from '../scoring/visit';
 import type { SessionRow } from '../visitors/model';
 import type { IdentifiedHit } from './identify';
+import type { ReadBatch } from './read-batch';
 import type { Placed } from './sessions';
 
 /** A session as it stood after one hit. Judging each in turn makes verdicts the same however hits fall into batches. */
@@ -39,7 +40,7 @@ export function visitOf(parts: Parts, hit: IdentifiedHit, session: SessionRow): 
 }
 
 /** Scores the sessions, and gives the visits that Meta's campaigns should leave out. */
-export function judgeMoments(detection: Detection, moments: Moment[]): ExcludedVisit[] {
+export function judgeMoments({ detection, traffic }: ReadBatch, moments: Moment[]): ExcludedVisit[] {
   const excluded = new Map<string, ExcludedVisit>();
   for (const { hit, session, effect, visit, dossier } of moments) {
     if (effect !== 'continued') {
@@ -52,6 +53,8 @@ export function judgeMoments(detection: Detection, moments: Moment[]): ExcludedV
     visit.fake = session.fake;
     visit.causedBlock = session.causedBlock;
     Object.assign(session, detection.judge(dossier, visit));
+    const blocked = isCovered(dossier.entry) && traffic.visitors.get(domainId, visitorId);
+    if (blocked) blocked.metBlock = true;
 
     if (session.fake || session.underBlock || session.denied) {
       excluded.set(session.id, { domainId, visitorId, sessionId: session.id, fbp: hit.hit.fbp, fbc: hit.hit.fbc });

@@ -28,6 +28,8 @@ export interface VisitorRow {
   lastSessionId: string | null;
   /** Newest first. Kept here so that a visitor with a million sessions costs no more than a new one. */
   recentSessions: [sessionId: string, riskScore: number][];
+  /** A block covered it after one of its hits. */
+  metBlock: boolean;
 }
 
 export interface SessionRow extends Verdict {
@@ -111,6 +113,7 @@ export const visitorsTable = defineTable<VisitorRow>('visitors', {
   durationSec: 'bigint',
   lastSessionId: 'uuid',
   recentSessions: 'json',
+  metBlock: 'boolean',
 });
 
 export const sessionsTable = defineTable<SessionRow>('sessions', {

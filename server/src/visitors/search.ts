@@ -2,14 +2,22 @@ import { Id, type RouteQuery } from '@clickweir/contract';
 import { compact, without } from 'lodash-es';
 import type { Sequelize } from 'sequelize';
 import { Type } from 'typebox';
-import { select, type Bind } from '../db/sql';
+import { select } from '../db/sql';
 import type { DomainRow } from '../domains/model';
 import { CursorTime, fetchLimit, readCursor } from '../http/paging';
-import { addressSpans } from './address-spans';
 import { IS_BLOCKED, STANDING_BLOCKS } from './coverage';
 import { FIRST_ID } from './ids';
 import { visitorsTable, type VisitorRow } from './model';
-import { fold, PLACE_KINDS } from './places';
+import {
+  blockedOnes,
+  firstPage,
+  firstPageThatPasses,
+  NEWEST_FIRST,
+  PAST_CURSOR,
+  searchFor,
+  type Narrowing,
+} from './narrowings';
+import { fold } from './places';
 
 export type ListedVisitor = VisitorRow & { blocked: boolean };
 
@@ -17,65 +25,10 @@ export const TimePosition = Type.Object({ at: CursorTime, id: Id }, { additional
 export const LISTED_VISITORS = `select ${visitorsTable.columns}, ${IS_BLOCKED} as blocked
   from visitors where domain_id = $domainId`;
 
-const PAST_CURSOR = 'from visitors where domain_id = $domainId and (last_seen, id) < ($at::timestamptz, $id::uuid)';
-const NEWEST_FIRST = 'order by last_seen desc, id desc';
 const PAGES_IN_A_GLANCE = 50;
 const GLANCES_IN_A_SCAN = 40;
 const MANY_BLOCKS = 3000;
 export const START = { at: 'infinity', id: FIRST_ID };
-
-/** Something that narrows the list and that the index by time cannot answer. */
-interface Narrowing {
-  condition: string;
-  /** Queries that together find the matches, among those that also meet `others`, through indexes of their own. */
-  lookUp(others: string): string[];
-}
-
-const firstPage = (condition: string): string =>
-  `(select id, last_seen ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit $limit)`;
-
-/** The same for a `costly` test: sorting comes first, so that testing stops once the page is full. */
-const firstPageThatPasses = (condition: string, costly: string): string =>
-  `(select id, last_seen from (select * ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} offset 0) visitors
-     where ${costly} ${NEWEST_FIRST} limit $limit)`;
-
-const BLOCKED: Narrowing = {
-  condition: IS_BLOCKED,
-  // "offset 0" keeps the planner starting from the blocks.
-  lookUp: (others) =>
-    [
-      ["kind = 'device'", 'device_fingerprint = block.value'],
-      ["kind <> 'device'", 'ip between host(block.network)::inet and host(broadcast(block.network))::inet'],
-    ].map(
-      ([kind, covered]) => `select found.* from (select value, network ${STANDING_BLOCKS} and ${kind}) block,
-        lateral (select id, last_seen ${PAST_CURSOR} and ${covered} and ${others} offset 0) found`,
-    ),
-};
-
-function searchFor(text: string, amongBlocked: boolean): Narrowing & { bind: Bind } {
-  const bind: Bind = { text };
-  const exact = addressSpans(text).map(([first, last], index) => {
-    Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });
-    return `ip between $first${index}::inet and $last${index}::inet`;
-  });
-  const kinds = exact.length > 0 && /[.:]/.test(text) ? [] : PLACE_KINDS;
-  if (/^[0-9a-f]{6,16}$/.test(text)) exact.push("device_fingerprint between $text and $text || 'g'");
-  const names = (kind: string): string =>
-    `(select name from visitor_places where domain_id = $domainId and kind = '${kind}' and strpos(folded, $text) > 0)`;
-  return {
-    bind,
-    condition: [...exact, ...kinds.map((kind) => `${kind} in ${names(kind)}`)].join(' or '),
-    lookUp: (others) => [
-      ...exact.map((condition) =>
-        amongBlocked ? firstPageThatPasses(condition, others) : firstPage(`${condition} and ${others}`),
-      ),
-      ...kinds.map(
-        (kind) =>
-          `select found.* from ${names(kind)} place, lateral ${firstPage(`${kind} = place.name and ${others}`)} found`,
-      ),
-    ],
-  };
-}
 
 /**
  * What is common fills a page from the latest visitors at once, and what is rare has few rows in its own index. The
@@ -86,12 +39,15 @@ export async function findVisitors(
   domain: DomainRow,
   { q = '', filter, cursor, limit: pageSize }: RouteQuery<'listVisitors'>,
 ): Promise<ListedVisitor[]> {
-  const search = fold(q) ? searchFor(fold(q), filter === 'blocked') : undefined;
+  const [domainId, text, amongBlocked] = [domain.id, fold(q), filter === 'blocked'];
   const limit = fetchLimit(pageSize);
+  const glance = limit * PAGES_IN_A_GLANCE;
+  const search = text ? await searchFor(db, { domainId, text, amongBlocked }) : undefined;
+  const blocked = blockedOnes(glance, !cursor);
   const bind = {
     ...(readCursor(TimePosition, cursor) ?? START),
     ...search?.bind,
-    domainId: domain.id,
+    domainId,
     threshold: domain.fraudThreshold,
     limit,
   };
@@ -106,27 +62,26 @@ export async function findVisitors(
     );
 
   const flagged = filter === 'flagged' ? 'risk_score >= $threshold' : 'true';
-  const narrowings = compact([search, filter === 'blocked' && BLOCKED]);
+  const narrowings = compact([search, amongBlocked && blocked]);
   const allOf = (some: Narrowing[]): string =>
     [flagged, ...some.map(({ condition }) => `(${condition})`)].join(' and ');
   if (narrowings.length === 0) return pageOf(firstPage(flagged));
 
-  const latest = `${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST}`;
   const amongLatest = (count: number, some: Narrowing[]): Promise<ListedVisitor[]> =>
-    pageOf(`select id, last_seen from (select * ${latest} limit ${count}) visitors where ${allOf(some)}`);
-  const glance = limit * PAGES_IN_A_GLANCE;
-  for (const count of [glance, glance * GLANCES_IN_A_SCAN]) {
+    pageOf(firstPageThatPasses(flagged, allOf(some), count));
+  for (const count of narrowings.every(({ isDirect }) => isDirect) ? [] : [glance, glance * GLANCES_IN_A_SCAN]) {
     const found = await amongLatest(count, narrowings);
-    if (found.length === limit || !(await hasMoreThan(count, latest))) return found;
+    if (found.length === limit || !(await hasMoreThan(count, `${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST}`)))
+      return found;
     // The longer scan pays only where, at this pace, it fills the page well before its end.
     if (found.length * GLANCES_IN_A_SCAN < 3 * limit) break;
   }
 
   const searchLeads =
-    filter !== 'blocked' ||
+    !amongBlocked ||
     (search &&
       (await hasMoreThan(MANY_BLOCKS, STANDING_BLOCKS)) &&
       (await amongLatest(glance, [search])).length < limit);
-  const leading = search && searchLeads ? search : BLOCKED;
-  return pageOf(leading.lookUp(allOf(without(narrowings, leading))).join(' union '));
+  const leading = search && searchLeads ? search : blocked;
+  return pageOf(leading.lookUp(allOf(without(narrowings, leading))));
 }

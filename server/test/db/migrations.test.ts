@@ -41,4 +41,18 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
     expect(forgiven).toEqual({ marks: [], readers: 3, forgivenAt: 1799481000 });
     expect(await select(db, 'select added from total_changes')).toEqual([{ added: [[1, 'São Paulo', null]] }]);
   });
+
+  test('blocked visitors findable', async () => {
+    const { db, upgrade } = await databaseBefore('14');
+    await db.query(`
+      insert into visitors (domain_id, id, ip, device_fingerprint, device_type, flags, risk_score, first_seen, last_seen)
+      select '${domainId}', gen_random_uuid(), ('192.0.' || n || '.9')::inet, n, 'other', '{}', 0, now(), now()
+        from generate_series(1, 4) n;
+      insert into blocks (domain_id, id, kind, value, network, source, sync_state, created_at)
+      select '${domainId}', gen_random_uuid(), kind, value, nullif(value, '3')::cidr, 'manual', 'synced', now()
+        from (values ('ip', '192.0.1.9'), ('range', '192.0.2.0/24'), ('device', '3')) made (kind, value)`);
+    await upgrade();
+    const sql = 'select array_agg(met_block order by ip) as met from visitors';
+    expect(await select(db, sql)).toEqual([{ met: [true, true, true, false] }]);
+  });
 });

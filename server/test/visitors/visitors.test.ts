@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 import { sumBy, times } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CHROME } from '../../../dev/support/hits';
@@ -16,7 +17,8 @@ const PLACES = {
   '198.51.100.7': { isp: '100% Fibra', city: 'São Luís' },
   '2001:db8:4f:12::a1': { isp: 'Example Relay', city: 'Austin' },
 };
-const network = { lookup: (ip) => ({ ...UNKNOWN_NETWORK, ...PLACES[ip] }), use() {} };
+const placeOf = (ip) => PLACES[ip] ?? (ip.startsWith('3fff') && { city: `Town ${parseInt(ip.slice(6), 16)}` });
+const network = { lookup: (ip) => ({ ...UNKNOWN_NETWORK, ...placeOf(ip) }), use() {} };
 const stack = await useStack({ parts: { network } });
 const { clock, parts } = stack;
 const user = await stack.addUser();
@@ -88,6 +90,12 @@ describe.each([0, 300])('the list, behind %i later visitors,', async (crowd) => 
   });
 });
 
+test('a search that matches many places finds the latest visitors of them all', async () => {
+  const site = await newSite();
+  await visitOften(site, 300, (visit) => (visit < 80 ? `3fff::${(visit + 1).toString(16)}` : `2001:db8::${visit}`));
+  expect(await site.visitors({ q: 'town', limit: 2 })).toMatchObject([{ city: 'Town 80' }, { city: 'Town 79' }]);
+});
+
 test('pages hold each visitor once, also when they were seen in the same instant', async () => {
   const site = await newSite();
   await Promise.all(times(7, (n) => site.send({ ip: `192.0.2.${n}` })));
@@ -100,6 +108,35 @@ test('pages hold each visitor once, also when they were seen in the same instant
   } while (cursor);
   expect(seen).toHaveLength(7);
   expect(seen).toEqual(await site.visitors());
+});
+
+test('the blocked visitors are those of the whole list, whether they came before their block or after it', async () => {
+  const ip = fc.constantFrom('192.0.2.1', '192.0.2.2', '192.0.2.3', '198.51.100.1');
+  const action = fc.constantFrom('visit', 'visit', 'visit', 'fakeClick', 'ip', 'range', 'device', 'allow');
+  const step = fc.record({ action, ip, device: fc.constantFrom('a', 'b', 'c') });
+  const began = clock.now();
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 15 }), async (steps) => {
+      const site = await newSite();
+      const domainId = site.domain.id;
+      for (const { action, ip, device } of steps) {
+        clock.advance(2 * HOUR);
+        const [latest] = await site.visitors();
+        const values = { ip, range: '192.0.2.0/24', device: latest?.deviceFingerprint };
+        // Some of these are refused, as duplicates or for the allowlist.
+        if (action === 'visit') await site.send({ ip, device });
+        else if (action === 'fakeClick') await site.fakeClick({ ip, device });
+        else if (action === 'allow')
+          await user.send('createAllowlistEntry', { body: { domainId, kind: 'device', value: values.device } });
+        else await user.send('createBlock', { body: { domainId, kind: action, value: values[action] } });
+
+        const blocked = (await site.visitors()).filter(({ blocked }) => blocked);
+        expect(await site.visitors({ filter: 'blocked', limit: 1 })).toEqual(blocked.slice(0, 1));
+      }
+      clock.advance(began.getTime() - clock.now().getTime());
+    }),
+    { numRuns: 8 },
+  );
 });
 
 test("a visitor's score and reasons are those of its worst recent session", async () => {

@@ -13,6 +13,7 @@ import { select } from '../../db/sql';
 import type { DomainRow } from '../../domains/model';
 import type { Parts } from '../../parts';
 import { CHOSEN_METRICS } from '../../reports/prices';
+import { addUp } from '../../totals/days';
 import { rangeOfReturns, type Sample } from './count-range';
 
 export type AvoidedClicks = Omit<AvoidedSpend, 'spendMicros' | 'cpcMicros' | 'currency'>;
@@ -33,6 +34,9 @@ interface Period {
   unsentSince?: Date;
 }
 
+const NONE_BLOCKED: Blocked = { offenders: 0, days: 0, low: 0, high: 0 };
+/** These are added up side by side. */
+const HALVES = ['offender < 0', 'offender >= 0'];
 const FEWEST_OFFENDERS = 5;
 const HOLDOUT_WINDOW = 30 * DAY;
 
@@ -40,12 +44,13 @@ const HOLDOUT_WINDOW = 30 * DAY;
 const dayNumber = (instant: Date): number => instant.getTime() / SECOND / (DAY / SECOND);
 
 /** Two statements side by side, because grouping a large domain's spells by offender takes several times as long. */
-async function sumBlocked({ db }: Parts, domainId: string, period: Period): Promise<Blocked> {
+async function sumBlocked({ db }: Parts, domainId: string, period: Period, among: string): Promise<Blocked> {
   const [start, end] = [dayNumber(period.start), dayNumber(period.end)];
-  if (start >= end) return { offenders: 0, days: 0, low: 0, high: 0 };
+  if (start >= end) return NONE_BLOCKED;
   const bind = { domainId, start, end, sentBefore: Math.min(end, dayNumber(period.unsentSince ?? period.end)) };
   const spells = `from block_spells
-    where domain_id = $domainId and not held_out and end_day > start_day and start_day < $sentBefore and end_day > $start`;
+    where domain_id = $domainId and ${among} and not held_out and end_day > start_day
+      and start_day < $sentBefore and end_day > $start`;
   const days = '(least(end_day, $end) - greatest(start_day, $start))';
   // Most offenders never repeated, and their time is added up with no more arithmetic.
   const ofRepeaters = (perDay: string): string => `coalesce(sum(${days} * ${perDay}) filter (where repeats > 0), 0)`;
@@ -59,11 +64,7 @@ async function sumBlocked({ db }: Parts, domainId: string, period: Period): Prom
          ${spells}`,
       bind,
     ),
-    select(
-      db,
-      `select count(*) as offenders from (select distinct on (territory) territory ${spells}) offenders`,
-      bind,
-    ),
+    select(db, `select count(*) as offenders from (select distinct on (offender) offender ${spells}) offenders`, bind),
   ]);
   return { ...sums, ...count } as Blocked;
 }
@@ -86,7 +87,11 @@ async function sumHeldOut({ db, clock }: Parts, domainId: string): Promise<Spell
 
 /** How many clicks the domain's auto blocks likely prevented. */
 export async function estimateAvoidedClicks(parts: Parts, domainId: string, period: Period): Promise<AvoidedClicks> {
-  const [blocked, heldOut] = await Promise.all([sumBlocked(parts, domainId, period), sumHeldOut(parts, domainId)]);
+  const [heldOut, ...halves] = await Promise.all([
+    sumHeldOut(parts, domainId),
+    ...HALVES.map((half) => sumBlocked(parts, domainId, period, half)),
+  ]);
+  const blocked = addUp(NONE_BLOCKED, halves);
   const working = {
     blockedOffenders: blocked.offenders,
     blockedDays: round(blocked.days, 1),

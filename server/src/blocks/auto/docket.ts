@@ -69,6 +69,11 @@ export function standingOf({ territory, ip, deviceAllowed, deviceBlocked }: Dock
   return { allowed, deviceBlocked: !allowed && deviceBlocked, underBlock: !allowed && territory.isBlocked(ip) };
 }
 
+/** By any block, whatever the allowlist says. */
+export function isCovered({ territory, ip, deviceBlocked }: DocketEntry): boolean {
+  return deviceBlocked || territory.isBlocked(ip);
+}
+
 /** The blocks, the allowlist entries and the offences that concern one batch's callers. */
 export class Docket {
   private readonly territories = new DomainMap<string, Territory>();

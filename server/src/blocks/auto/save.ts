@@ -62,8 +62,8 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
     at: new Date(offence.at),
     until: new Date(offence.until),
   }));
-  // A block that is on its way out starts afresh.
-  const afresh = ['source', 'sync_state', 'sync_reason', 'sync_attempts', 'next_attempt_at', 'created_at']
+  // A block that is on its way out starts afresh. One that has only just expired is new too, but still synced.
+  const afresh = ['source', 'sync_state', 'sync_reason', 'sync_attempts', 'next_attempt_at']
     .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
     .join(', ');
   await send(
@@ -75,7 +75,9 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
                                                 visitor_id uuid, at timestamptz, until timestamptz)
          on conflict (domain_id, value) do update
         set reason = excluded.reason, visitor_id = excluded.visitor_id, last_offence_at = excluded.last_offence_at,
-            expires_at = excluded.expires_at, ${afresh}
+            expires_at = excluded.expires_at, ${afresh},
+            created_at = case when blocks.sync_state = 'removing' or blocks.expires_at <= excluded.created_at
+                              then excluded.created_at else blocks.created_at end
       where blocks.source = 'auto' or blocks.sync_state = 'removing'`,
     { rows: JSON.stringify(rows) },
     transaction,

@@ -11,6 +11,7 @@ import { notificationsSchema } from './10-notifications';
 import { alertsSchema } from './11-alerts';
 import { scoringSchema } from './12-scoring';
 import { lighterWrites } from './13-lighter-writes';
+import { quickerReads } from './14-quicker-reads';
 
 /** Run in this order. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrations: Record<string, string> = {
   '11-alerts': alertsSchema,
   '12-scoring': scoringSchema,
   '13-lighter-writes': lighterWrites,
+  '14-quicker-reads': quickerReads,
 };
