@@ -1,6 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sumBy, times } from 'lodash-es';
 import type { Parts } from '../parts';
+import { hashOf } from '../scoring/history/keys';
 import type { EnrichedHit } from './enrich';
+import type { Waiting } from './lane';
 import type { Outcome } from './outcomes';
 import { PatientLane } from './patient-lane';
 import { QuickLane } from './quick-lane';
@@ -17,23 +20,33 @@ export interface GroupCommit {
   drain(): Promise<void>;
 }
 
+/** Over many sites a hit touches more pages, and one PostgreSQL process is then slower than Node. */
+const QUICK_LANES = 2;
+export const laneNumberOf = (site: string): number => hashOf(site) % QUICK_LANES;
+
 export function createGroupCommit(parts: Parts): GroupCommit {
-  const patient: PatientLane = new PatientLane(parts, (waiting) => quick.add(waiting));
-  const quick = new QuickLane(parts, (waiting) => patient.add(waiting));
+  const toQuickLane = (waiting: Waiting): void => quick[laneNumberOf(waiting.hit.hit.site)]?.add(waiting);
+  const countSenders = (): number => sumBy(quick, (lane) => lane.senders);
+  const patient = new PatientLane(parts, toQuickLane);
+  const quick = times(QUICK_LANES, () => new QuickLane(parts, (waiting) => patient.add(waiting), countSenders));
+  const lanes = [...quick, patient];
+
   let turn: Promise<void> | undefined;
   async function awaitTurn(): Promise<void> {
-    await quick.judged;
+    const busy = quick.filter(({ draining }) => draining);
+    if (busy.length > 0) await Promise.race(busy.map(({ judged }) => judged));
     await nextTurn();
     turn = undefined;
   }
+
   return {
     turnToRead: () => (turn ??= awaitTurn()),
-    store: (hit) => new Promise((answer) => quick.add({ hit, answer, detours: 0 })),
-    countWaiting: () => quick.queue.size + patient.queue.size,
+    store: (hit) => new Promise((answer) => toQuickLane({ hit, answer, detours: 0 })),
+    countWaiting: () => sumBy(lanes, ({ queue }) => queue.size),
     async drain() {
       // A sender who did not wait for the answer has left a hit that is still to be read.
       await turn?.then(nextTurn);
-      while (quick.draining ?? patient.draining) await Promise.all([quick.draining, patient.draining]);
+      while (lanes.some(({ draining }) => draining)) for (const lane of lanes) await lane.draining;
     },
   };
 }

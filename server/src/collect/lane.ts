@@ -1,9 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { clamp } from 'lodash-es';
 import { SECOND } from '../clock';
 import { Pipeline } from '../db/pipeline';
 import type { Parts } from '../parts';
-import { MAX_BATCH, storeHits } from './batch';
+import { storeHits } from './batch';
 import type { WhenBusy } from './domains';
 import type { EnrichedHit } from './enrich';
 import { FairQueue } from './fair-queue';
@@ -12,8 +11,6 @@ import type { Outcome } from './outcomes';
 const MAX_WAITING = 2500;
 export const MAX_WAITING_PER_SITE = 1000;
 const BATCH_TIMEOUT = 8 * SECOND;
-/** Below this many hits, a batch's statements cost more than its hits. */
-export const SMALL_BATCH = 16;
 export const LONGEST_REST = SECOND / 100;
 
 export interface Waiting {
@@ -49,19 +46,12 @@ export abstract class Lane {
     else waiting.answer('unavailable');
   }
 
-  /** Has the batch written, and resolves when the next may begin. */
-  protected abstract pace(batch: Waiting[]): Promise<void>;
+  /** Begins a batch, and resolves when the next may begin. */
+  protected abstract step(): Promise<void>;
 
   private async drain(): Promise<void> {
     await nextTurn();
-    let batch: Waiting[] = [];
-    while (this.queue.size > 0) {
-      // A proxy sends a connection's next hit only after the last one's answer. With the senders in two like groups,
-      // one is answered and read again while PostgreSQL works for the other.
-      const half = Math.ceil((this.queue.size + batch.length) / 2);
-      batch = this.queue.take(clamp(half, SMALL_BATCH, MAX_BATCH));
-      await this.pace(batch);
-    }
+    while (this.queue.size > 0) await this.step();
     this.draining = undefined;
   }
 

@@ -1,7 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { clamp } from 'lodash-es';
 import { SECOND } from '../clock';
-import { Lane, LONGEST_REST, SMALL_BATCH, type Waiting } from './lane';
+import type { Parts } from '../parts';
+import { MAX_BATCH } from './batch';
+import { Lane, LONGEST_REST, type Waiting } from './lane';
 
+/** Below this many hits, a batch's statements cost more than its hits. */
+const SMALL_BATCH = 16;
 /** The next batch does not wait for a commit once it is nearly as large. */
 const NEARLY = 0.9;
 /** Such a batch gets its locks ahead of whoever waits for them, so this often the next one does wait, and leaves a gap. */
@@ -14,15 +19,32 @@ export class QuickLane extends Lane {
   /** Resolves once the latest batch has gone to be written, or has taken too long to. */
   judged: Promise<void> = Promise.resolve();
   private written: Promise<void> | undefined;
+  private latestSize = 0;
   private gapDue = 0;
   private onQueued: (() => void) | undefined;
+
+  constructor(
+    parts: Parts,
+    toOtherLane: (waiting: Waiting) => void,
+    private readonly countAllSenders: () => number,
+  ) {
+    super(parts, toOtherLane);
+  }
+
+  get senders(): number {
+    return this.queue.size + this.latestSize;
+  }
 
   override add(waiting: Waiting): void {
     super.add(waiting);
     this.onQueued?.();
   }
 
-  protected async pace(batch: Waiting[]): Promise<void> {
+  protected async step(): Promise<void> {
+    // A proxy sends a connection's next hit only after the last one's answer. With the senders in two like groups, one
+    // is answered and read again while PostgreSQL works for the other.
+    const batch = this.queue.take(clamp(Math.ceil(this.countAllSenders() / 2), SMALL_BATCH, MAX_BATCH));
+    this.latestSize = batch.length;
     const [began, earlier] = [performance.now(), this.written];
     this.judged = new Promise((resolve) => {
       setTimeout(resolve, LONGEST_JUDGING).unref();
@@ -31,6 +53,7 @@ export class QuickLane extends Lane {
     await earlier;
     await this.overlap(batch.length);
     await this.gather(performance.now() - began);
+    if (this.queue.size === 0) this.latestSize = 0;
   }
 
   private async overlap(size: number): Promise<void> {

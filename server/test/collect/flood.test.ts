@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { countBy, times } from 'lodash-es';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { enrich, type EnrichedHit } from '../../src/collect/enrich';
-import { createGroupCommit } from '../../src/collect/group-commit';
+import { createGroupCommit, laneNumberOf } from '../../src/collect/group-commit';
 import { MAX_WAITING_PER_SITE } from '../../src/collect/lane';
 import { select } from '../../src/db/sql';
 import { lockDomain } from '../../src/domains/model';
@@ -14,7 +14,13 @@ import { addSite } from './site';
 const stack = await useStack({ settings: { SITE_HITS_PER_SECOND: '10' } });
 const { parts } = stack;
 const user = await stack.addUser();
-const twoSites = () => Promise.all([addSite(stack, user), addSite(stack, user)]);
+
+/** Sites can only be in each other's way when they share a lane. */
+async function siteInFirstLane() {
+  const site = await addSite(stack, user);
+  return laneNumberOf(site.domain.siteKey) === 0 ? site : siteInFirstLane();
+}
+const twoSites = () => Promise.all([siteInFirstLane(), siteInFirstLane()]);
 
 function viewOf({ domain }) {
   const origin = `https://${domain.hostname}`;
