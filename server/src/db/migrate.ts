@@ -34,7 +34,10 @@ export function migrate(url: string): Promise<void> {
       await new Umzug({
         migrations: Object.entries(migrations).map(([name, sql]) => ({
           name,
-          up: () => db.query(sql, { transaction }),
+          async up() {
+            // Citus passes a change of schema on to its workers only when it is sent by itself.
+            for (const statement of sql.trim().split(/;\n/)) await db.query(statement, { transaction });
+          },
         })),
         storage: storageIn(db, transaction),
         logger: undefined,

@@ -9,5 +9,6 @@ update trails
 
 -- The fold parses these, and no longer the collector under its lock.
 alter table total_changes alter added type json, alter removed type json;
-alter table total_changes alter added set storage external, alter removed set storage external;
+-- Nor does it compress a row that fits its page.
+alter table total_changes set (toast_tuple_target = 8160);
 `;
