@@ -66,12 +66,11 @@ async function pageByKey(
 ): Promise<Named[]> {
   const { after, limit } = list;
   const sign = list.descending ? -1 : 1;
-  const left = after
-    ? slots.filter((slot) => (sign * (key(slot) - after[0] || totals.adClicks(slot) - after[1]) || slot - after[2]) > 0)
-    : slots;
+  const isPastCursor = (slot: number): boolean =>
+    !after || (sign * (key(slot) - after[0] || totals.adClicks(slot) - after[1]) || slot - after[2]) > 0;
   const compare = comparing(totals, key, sign);
   const sql = `select slot, value ${VALUES} and slot >= 0 and slot = any($page::integer[])`;
-  const page = await select<Named>(db, sql, { ...list, page: firstInOrder(left, limit, compare) });
+  const page = await select<Named>(db, sql, { ...list, page: firstInOrder(slots, limit, compare, isPastCursor) });
   return page.sort((a, b) => compare(a.slot, b.slot));
 }
 

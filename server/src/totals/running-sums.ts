@@ -94,9 +94,10 @@ function combine(chunks: SignedChunk[]): SlotTotals {
   const startOf = (chunk: number): number => chunk * SLOTS_PER_CHUNK * COUNTS_PER_SLOT;
   const counts = new Int32Array(max(chunks.map(({ chunk, sums }) => startOf(chunk) + sums.length / COUNT_BYTES)) ?? 0);
   for (const { chunk, sign, sums } of chunks) {
-    const view = new DataView(sums.buffer, sums.byteOffset, sums.length);
-    for (let offset = 0, index = startOf(chunk); offset < sums.length; offset += COUNT_BYTES, index += 1) {
-      counts[index] = (counts[index] ?? 0) + sign * view.getInt32(offset);
+    const { buffer, byteOffset, length } = sums;
+    const view = new DataView(buffer, byteOffset, length);
+    for (let offset = 0, index = startOf(chunk); offset < length; offset += COUNT_BYTES, index += 1) {
+      counts[index] = (counts[index] ?? 0) + Math.imul(sign, view.getInt32(offset));
     }
   }
   return new SlotTotals(counts);

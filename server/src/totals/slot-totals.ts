@@ -21,8 +21,11 @@ export class SlotTotals {
 
   slotsHaving(wanted: SummedCount): number[] {
     const [position, slotCount] = [POSITION[wanted], this.counts.length / COUNTS_PER_SLOT];
-    const slots: number[] = [];
-    for (let slot = 0; slot < slotCount; slot += 1) if (this.count(slot, position) > 0) slots.push(slot);
+    // An array that grows to 50,000 is copied again and again.
+    const slots = new Array<number>(slotCount);
+    let found = 0;
+    for (let slot = 0; slot < slotCount; slot += 1) if (this.count(slot, position) > 0) slots[found++] = slot;
+    slots.length = found;
     return slots;
   }
 
