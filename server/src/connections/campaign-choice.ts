@@ -2,6 +2,9 @@ import type { CampaignChoice } from '@clickweir/contract';
 import type { Sequelize } from 'sequelize';
 import { execute, select } from '../db/sql';
 import { invalidField } from '../http/problem';
+import type { Parts } from '../parts';
+import { ALL_DAYS, priceDays } from '../reports/money-days';
+import { withTotals } from '../totals/state';
 import { connections, type ConnectionRow } from './model';
 
 export async function findCampaignChoice(db: Sequelize, connection: ConnectionRow): Promise<CampaignChoice> {
@@ -17,10 +20,11 @@ export async function findCampaignChoice(db: Sequelize, connection: ConnectionRo
 
 /** Figures are kept for every campaign, so a new choice shows at once and asks nothing of the platform. */
 export async function chooseCampaigns(
-  db: Sequelize,
+  parts: Parts,
   connection: ConnectionRow,
   ids: string[] | null,
 ): Promise<CampaignChoice> {
+  const { db } = parts;
   const { id, domainId, platform } = connection;
   const known = new Set((await findCampaignChoice(db, connection)).campaigns.map(({ externalId }) => externalId));
   if (ids?.some((campaignId) => !known.has(campaignId))) throw invalidField('campaignIds');
@@ -35,6 +39,7 @@ export async function chooseCampaigns(
       { domainId, platform, allCampaigns, ids: ids ?? [] },
       transaction,
     );
+    await withTotals(parts, domainId, (totals) => priceDays(totals, platform, ALL_DAYS), transaction);
   });
   return findCampaignChoice(db, { ...connection, allCampaigns });
 }

@@ -4,6 +4,8 @@ import { chunk, uniqBy } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
 import { execute } from '../db/sql';
 import type { Parts } from '../parts';
+import { priceDays } from '../reports/money-days';
+import { withTotals } from '../totals/state';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
 export interface PlatformCampaign {
@@ -63,7 +65,8 @@ const ADD_KEYWORD_DAYS = `
  * Puts the figures in place of those stored for their days, and sets `lastSyncAt`.
  * Gives false, and stores nothing, when the connection has left that account since they were asked for.
  */
-export function storeFigures({ db, clock }: Parts, connection: ConnectionRow, figures: Figures): Promise<boolean> {
+export function storeFigures(parts: Parts, connection: ConnectionRow, figures: Figures): Promise<boolean> {
+  const { db, clock } = parts;
   const { id, domainId, platform, externalAccountId } = connection;
   const { span, campaignDays, keywordDays } = figures;
   const inSpan = ({ day }: { day: string }): boolean => day >= span.from && day <= span.to;
@@ -91,13 +94,14 @@ export function storeFigures({ db, clock }: Parts, connection: ConnectionRow, fi
       await write(ADD_KEYWORD_DAYS, keywordDays.filter(inSpan));
     }
     await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
+    await withTotals(parts, domainId, (totals) => priceDays(totals, platform, span), transaction);
     return true;
   });
 }
 
 export async function deleteFigures(db: Sequelize, connection: ConnectionRow, transaction: Transaction): Promise<void> {
   const { domainId, platform } = connection;
-  for (const table of ['campaigns', 'metric_days']) {
+  for (const table of ['campaigns', 'metric_days', 'money_days']) {
     const sql = `delete from ${table} where domain_id = $domainId and platform = $platform`;
     await execute(db, sql, { domainId, platform }, transaction);
   }

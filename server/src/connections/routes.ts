@@ -71,6 +71,6 @@ export const connectionHandlers = [
   ),
 
   handle('chooseCampaigns', async (parts, { user, params, body }) =>
-    chooseCampaigns(parts.db, await findUsableConnection(parts, user, params.id), body.campaignIds),
+    chooseCampaigns(parts, await findUsableConnection(parts, user, params.id), body.campaignIds),
   ),
 ];

@@ -1,12 +1,12 @@
 import { costPerClick, NO_VALUE, percentage, type DaySpan, type Figures, type Platform } from '@clickweir/contract';
-import { chunk, mapValues } from 'lodash-es';
-import { select, selectAsJson } from '../db/sql';
+import { mapValues } from 'lodash-es';
+import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import { SITE_COUNTS, type SiteCounts } from '../totals/days';
-import { accountCpc, CAMPAIGN_CPC, CHOSEN_METRICS, CLICK_PRICE, OVER_THE_DAY } from './prices';
+import { CHOSEN_METRICS, CLICK_PRICE, OVER_THE_DAY } from './prices';
 
 /** One platform's campaign days, where its own figures meet the site's. */
-const CAMPAIGN_DAYS = `
+export const CAMPAIGN_DAYS = `
   (${CHOSEN_METRICS}) metrics
   full join (select domain_id, day, value collate "default" as campaign_id, ${SITE_COUNTS}
                from daily_totals
@@ -20,7 +20,7 @@ const MISSING = `round(${UNSEEN} * greatest(0,
   1 - coalesce(sum(${ARRIVED}) filter (where campaign_id = '${NO_VALUE}') ${OVER_THE_DAY}, 0)
       / nullif(sum(${UNSEEN}) ${OVER_THE_DAY}, 0)))`;
 
-const SUMS = {
+export const SUMS = {
   clicks: 'clicks',
   impressions: 'impressions',
   conversions: 'conversions',
@@ -73,27 +73,6 @@ export function readCampaignSums(
   request: AccountRequest,
 ): Promise<(AccountSums & { campaignId: string })[]> {
   return readSums(parts, request, 'domain_id as "domainId", campaign_id as "campaignId"');
-}
-
-export const NO_MONEY = { savingsMicros: 0, fakeSpendMicros: 0 };
-type MoneyDay = typeof NO_MONEY & { domainId: string; day: string };
-
-const MONEY_STATEMENTS = 4;
-
-/** The money of `readAccountDays` alone, for many domains. It sorts nothing, and shares them among a few connections. */
-export async function readMoneyDays({ db }: Parts, { domainIds, platform, span }: AccountRequest): Promise<MoneyDay[]> {
-  const priceOf = (clicks: string): string => `coalesce(sum(${clicks} * cpc), 0)
-    + coalesce(sum(${clicks}) filter (where cpc is null) * ${accountCpc()}, 0)`;
-  const sql = `
-    select domain_id as "domainId", day,
-           ${priceOf('"blockedClicks"')} as "savingsMicros", ${priceOf('"fakeClicks"')} as "fakeSpendMicros"
-      from (select *, ${CAMPAIGN_CPC} as cpc from ${CAMPAIGN_DAYS}) priced
-     group by 1, 2`;
-  const bind = { ...span, platform, dimension: `${platform}Campaign` };
-  const shares = chunk(domainIds, Math.ceil(domainIds.length / MONEY_STATEMENTS));
-  return (
-    await Promise.all(shares.map((share) => selectAsJson<MoneyDay>(db, sql, { ...bind, domainIds: share })))
-  ).flat();
 }
 
 export function fraudFiguresOf({

@@ -1,4 +1,4 @@
-import { PLATFORMS, spanOfRange, TROUBLES, type DaySpan, type DomainOverview, type Trouble } from '@clickweir/contract';
+import { spanOfRange, TROUBLES, type DaySpan, type DomainOverview, type Trouble } from '@clickweir/contract';
 import { groupBy, max, memoize, min, orderBy } from 'lodash-es';
 import type { UserRow } from '../accounts/model';
 import { select } from '../db/sql';
@@ -8,7 +8,8 @@ import type { Parts } from '../parts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
 import { settleTotals } from '../totals/settle';
 import { isInPlan, listAccounts, type AdAccount } from './account';
-import { fraudFiguresOf, NO_MONEY, readMoneyDays } from './account-figures';
+import { fraudFiguresOf } from './account-figures';
+import { NO_MONEY, readMoneyDays } from './money-days';
 
 /** These are set-up left undone or a choice, where the others mean that something has gone wrong. */
 const MILD: Trouble[] = ['unverified', 'notConnected', 'autoBlockOff'];
@@ -50,27 +51,25 @@ export async function readOverview(
   const [allAccounts] = await Promise.all([listAccounts(parts, domainIds), settleTotals(parts, domainIds)]);
   const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
   const accounts = groupBy(inPlan, 'domainId');
-  const daysOfShownAccounts = PLATFORMS.map((platform) => {
-    const showing = domainIds.filter((id) => accounts[id]?.[0]?.platform === platform);
-    return readMoneyDays(parts, { domainIds: showing, platform, span: { from, to } });
-  });
   const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');
-  const [incidents, siteDays, accountDays] = await Promise.all([
+  const [incidents, siteDays, moneyDays] = await Promise.all([
     readIncidents(parts, domainIds).then(byDomain),
     readSiteDays(parts, domainIds, { from, to }).then(byDomain),
-    Promise.all(daysOfShownAccounts).then((days) => byDomain(days.flat())),
+    readMoneyDays(parts, domainIds, { from, to }).then(byDomain),
   ]);
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
     const { id, hostname, displayName } = domain;
-    const { savingsMicros, fakeSpendMicros } = addUp(NO_MONEY, within(accountDays[id] ?? [], span));
+    const shown = accounts[id]?.[0];
+    const itsDays = moneyDays[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
+    const { savingsMicros, fakeSpendMicros } = addUp(NO_MONEY, within(itsDays, span));
     const troubles = troublesOf(domain, accounts[id] ?? [], incidents[id] ?? []);
     const [worst] = troubles;
     return {
       domainId: id,
       hostname,
       displayName,
-      currency: accounts[id]?.[0]?.currency ?? null,
+      currency: shown?.currency ?? null,
       ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDays[id] ?? [], span))),
       savingsMicros,
       fakeSpendMicros,

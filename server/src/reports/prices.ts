@@ -12,10 +12,9 @@ export const CHOSEN_METRICS = `
 
 /** SQL for CPCs over rows of those. They are whole micros, so that money adds up alike by day and by campaign. */
 const cpc = (cost: string, clicks: string): string => `round((${cost})::float8 / nullif(${clicks}, 0))`;
-export const CAMPAIGN_CPC = cpc('cost_micros', 'clicks');
-export const accountCpc = (over = ''): string => cpc(`sum(cost_micros::float8) ${over}`, `sum(clicks::float8) ${over}`);
 export const OVER_THE_DAY = 'over (partition by domain_id, day)';
-export const CLICK_PRICE = `coalesce(${CAMPAIGN_CPC}, ${accountCpc(OVER_THE_DAY)})`;
+const ACCOUNT_CPC = cpc(`sum(cost_micros::float8) ${OVER_THE_DAY}`, `sum(clicks::float8) ${OVER_THE_DAY}`);
+export const CLICK_PRICE = `coalesce(${cpc('cost_micros', 'clicks')}, ${ACCOUNT_CPC})`;
 
 /** A click's price in micros: its campaign's CPC that day, or else the account's. Null when neither is known. */
 export type PriceOf = (day: string, campaignId: string | null) => number | null;
@@ -28,7 +27,7 @@ export async function loadPrices(
 ): Promise<PriceOf> {
   const rows = await select<{ day: string; campaignId: string; price: number | null; accountCpc: number | null }>(
     db,
-    `select day, campaign_id as "campaignId", ${CLICK_PRICE} as price, ${accountCpc(OVER_THE_DAY)} as "accountCpc"
+    `select day, campaign_id as "campaignId", ${CLICK_PRICE} as price, ${ACCOUNT_CPC} as "accountCpc"
        from (${CHOSEN_METRICS}) metrics`,
     { domainIds: [domainId], platform, from, to },
   );

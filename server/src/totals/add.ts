@@ -1,6 +1,7 @@
-import { boundsOfSpan } from '@clickweir/contract';
+import { boundsOfSpan, PLATFORMS } from '@clickweir/contract';
 import { execute, select, type Bind } from '../db/sql';
-import { eachMeasure } from './dimensions';
+import { priceDays } from '../reports/money-days';
+import { changesMoney, eachMeasure } from './dimensions';
 import { addToSums } from './running-sums';
 import { placeValues, type LookedUp } from './slots';
 import type { HeldTotals } from './state';
@@ -49,4 +50,10 @@ export async function addToTotals(
   const placed = await placeValues(totals, day, found.values);
   await execute(db, ADD_TO_DAY, { domainId, day, placed: JSON.stringify(placed) }, transaction);
   if (day >= firstSummedDay) await addToSums(totals, day, leavesLaterDays ? day : 'infinity', placed);
+  for (const platform of PLATFORMS) {
+    const isChanged = placed.some(
+      ({ dimension, counts }) => dimension === `${platform}Campaign` && changesMoney(counts),
+    );
+    if (isChanged) await priceDays(totals, platform, { from: day, to: day });
+  }
 }

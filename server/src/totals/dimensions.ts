@@ -44,6 +44,9 @@ const MEASURES = {
   blocked_visitors: 'caused_block',
 };
 
+const PRICED = ['fake_clicks', 'blocked_clicks'].map((name) => Object.keys(MEASURES).indexOf(name));
+export const changesMoney = (counts: number[]): boolean => PRICED.some((index) => counts[index] !== 0);
+
 /** A piece of SQL for each measure, joined by commas. */
 export function eachMeasure(write: (column: string, index: number) => string = String): string {
   return Object.keys(MEASURES).map(write).join(', ');

@@ -49,6 +49,7 @@ const clear: Step = async (totals, at, rows) => {
     transaction,
   );
   if (deleted === rows) return at;
+  await execute(db, 'delete from money_days where domain_id = $domainId and day = $day', bind, transaction);
   // Earlier sums stay as the base of the later ones, which keeps the lists near the truth meanwhile.
   if (at.day >= firstSummedDay) {
     await execute(db, 'delete from running_totals where domain_id = $domainId and day = $day', bind, transaction);

@@ -12,8 +12,9 @@ import { alertsSchema } from './11-alerts';
 import { scoringSchema } from './12-scoring';
 import { lighterWrites } from './13-lighter-writes';
 import { quickerReads } from './14-quicker-reads';
+import { moneyDaysSchema } from './15-money-days';
 
-/** Run in this order. A released migration never changes: add a new one. */
+/** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
   '01-accounts': accountsSchema,
   '02-domains': domainsSchema,
@@ -29,4 +30,5 @@ export const migrations: Record<string, string> = {
   '12-scoring': scoringSchema,
   '13-lighter-writes': lighterWrites,
   '14-quicker-reads': quickerReads,
+  '15-money-days': moneyDaysSchema,
 };

@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { sendFakeClick } from '../../../dev/support/hits';
+import { migrate } from '../../src/db/migrate';
+import { execute } from '../../src/db/sql';
+import { beginRebuild } from '../../src/totals/rebuild';
+import { useStack } from '../support/use-stack';
+import { openShop } from './shop';
+
+const [TODAY, YESTERDAY] = ['2027-03-10', '2027-03-09'];
+const stack = await useStack({ now: `${TODAY}T15:00:00Z` });
+const { db } = stack.parts;
+
+test("the overview's money follows each thing that changes the Dashboard's", async () => {
+  const { user, domain, connect, visits, during } = await openShop(stack);
+  async function expectMoney(savings: number, fakeSpend: number) {
+    const money = { savingsMicros: savings * 1e6, fakeSpendMicros: fakeSpend * 1e6 };
+    expect((await user.call('getOverview')).items).toMatchObject([money]);
+    expect((await user.call('getDashboard', during('7d'))).totals).toMatchObject(money);
+  }
+
+  await visits(1, { fake: true, underBlock: true, campaignId: '1' }, YESTERDAY);
+  await expectMoney(0, 0);
+  const { connection } = await connect({
+    campaigns: ['1', '2'].map((id) => ({ id, name: `Campaign ${id}` })),
+    campaignDays: [
+      { campaignId: '1', date: YESTERDAY, clicks: 1, costMicros: 1e6 },
+      { campaignId: '1', date: TODAY, clicks: 1, costMicros: 20e6 },
+      { campaignId: '2', date: TODAY, clicks: 1, costMicros: 60e6 },
+    ],
+  });
+  await expectMoney(1, 1);
+  await visits(1, { fake: true });
+  await sendFakeClick(stack.url, domain, { campaignId: '1' });
+  await expectMoney(1, 1 + 40 + 20);
+
+  const params = { id: connection.id };
+  await user.call('chooseCampaigns', { params, body: { campaignIds: ['1'] } });
+  await expectMoney(1, 1 + 20 + 20);
+
+  await db.query("drop table money_days; delete from migrations where name = '15-money-days'");
+  await migrate(stack.environment.DATABASE_URL);
+  await expectMoney(1, 1 + 20 + 20);
+
+  const query = { domainId: domain.id };
+  const [offender] = (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items;
+  await user.call('eraseVisitor', { params: { id: offender.id }, query });
+  await stack.runDueJobs();
+  await expectMoney(1, 1 + 20);
+
+  await execute(db, 'delete from sessions where under_block');
+  await beginRebuild(stack.parts, domain.id);
+  await stack.runDueJobs();
+  await expectMoney(0, 20);
+});
