@@ -1,7 +1,7 @@
 import { snakeCase } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import type { Parts } from '../parts';
-import { selectAsJson, type Bind } from './sql';
+import { select, type Bind } from './sql';
 
 interface OfDomain {
   domainId: string;
@@ -59,9 +59,11 @@ export async function runLookups({ db, clock }: Parts, lookups: Lookup[], transa
   bind.domainIds = [...numbers.keys()];
 
   const searches = asked.flatMap(({ keys, searches }) => searches.map(({ sql, take }) => ({ keys, sql, take })));
-  const sql = searches.map(({ sql }, index) => `select ${index} as search, ${sql}`).join(' union all ');
-  const rows = await selectAsJson<{ search: number; place: number; found: never }>(db, sql, bind, transaction);
-  for (const { search, place, found } of rows) {
+  const all = searches.map(({ sql }, index) => `select ${index} as search, ${sql}`).join(' union all ');
+  // One document is far cheaper to receive than many rows.
+  const sql = `select json_agg(json_build_array(search, place, found)) as rows from (${all}) searches`;
+  const [answer] = await select<{ rows: [number, number, never][] | null }>(db, sql, bind, transaction);
+  for (const [search, place, found] of answer?.rows ?? []) {
     const { keys, take } = searches[search] as (typeof searches)[number];
     take(keys[place - 1] as OfDomain, found, now);
   }

@@ -17,17 +17,6 @@ export function select<Row extends object>(
   return db.query<Row>(textOf(sql, transaction), { type: QueryTypes.SELECT, bind, transaction });
 }
 
-/** The rows as JSON has them. One document is far cheaper to receive than many rows. */
-export async function selectAsJson<Row>(
-  db: Sequelize,
-  sql: string,
-  bind: Bind,
-  transaction?: Transaction,
-): Promise<Row[]> {
-  const all = `select json_agg(selected) as rows from (${sql}) selected`;
-  return (await select<{ rows: Row[] | null }>(db, all, bind, transaction))[0]?.rows ?? [];
-}
-
 /** Runs a statement, and gives the number of rows that it changed. */
 export function execute(db: Sequelize, sql: string, bind?: Bind, transaction?: Transaction): Promise<number> {
   return db.query(textOf(sql, transaction), { type: QueryTypes.BULKUPDATE, bind, transaction });

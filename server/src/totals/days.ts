@@ -1,6 +1,6 @@
 import type { DaySpan } from '@clickweir/contract';
 import { camelCase, sumBy } from 'lodash-es';
-import { select, selectAsJson } from '../db/sql';
+import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import { eachMeasure } from './dimensions';
 
@@ -39,7 +39,7 @@ export function readSiteDays(
   { from, to }: DaySpan,
   dimension: 'site' | 'hour' = 'site',
 ): Promise<SiteDay[]> {
-  return selectAsJson(
+  return select(
     db,
     `select domain_id as "domainId", day, value, ${SITE_COUNTS} from daily_totals
       where domain_id = any($domainIds::uuid[]) and dimension = $dimension and day between $from and $to`,

@@ -1,4 +1,4 @@
-import { OUTCOMES, type Outcome } from '../outcome';
+import type { Outcome } from '../outcome';
 
 /** Times in a trail are whole seconds since 1970. */
 export const HOUR_SECONDS = 3600;
