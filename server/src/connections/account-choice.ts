@@ -71,7 +71,7 @@ export async function chooseAccount(parts: Parts, connection: ConnectionRow, typ
     const current = domain && (await lockConnection(db, connection.id, transaction));
     if (!current || current.disconnectingSince) throw new ApiError('not_found');
     const isAnother = current.externalAccountId !== account.externalAccountId;
-    if (isAnother) await deleteFigures(db, current, transaction);
+    if (isAnother) await deleteFigures(parts, current, transaction);
     const freshStart = isAnother && { allCampaigns: true, lastSyncAt: null, connectedAt: clock.now() };
     return updateAndActivate(parts, current, { ...columnsOfAccount(account), ...freshStart }, transaction);
   });

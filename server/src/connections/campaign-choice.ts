@@ -3,8 +3,7 @@ import type { Sequelize } from 'sequelize';
 import { execute, select } from '../db/sql';
 import { invalidField } from '../http/problem';
 import type { Parts } from '../parts';
-import { ALL_DAYS, priceDays } from '../reports/money-days';
-import { withTotals } from '../totals/state';
+import { repriceDays } from '../reports/money-days';
 import { connections, type ConnectionRow } from './model';
 
 export async function findCampaignChoice(db: Sequelize, connection: ConnectionRow): Promise<CampaignChoice> {
@@ -39,7 +38,7 @@ export async function chooseCampaigns(
       { domainId, platform, allCampaigns, ids: ids ?? [] },
       transaction,
     );
-    await withTotals(parts, domainId, (totals) => priceDays(totals, platform, ALL_DAYS), transaction);
+    await repriceDays(parts, connection, transaction);
   });
   return findCampaignChoice(db, { ...connection, allCampaigns });
 }

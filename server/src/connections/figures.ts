@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { DaySpan } from '@clickweir/contract';
 import { chunk, uniqBy } from 'lodash-es';
-import type { Sequelize, Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { execute } from '../db/sql';
 import type { Parts } from '../parts';
-import { priceDays } from '../reports/money-days';
-import { withTotals } from '../totals/state';
+import { repriceDays } from '../reports/money-days';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
 export interface PlatformCampaign {
@@ -94,18 +93,20 @@ export function storeFigures(parts: Parts, connection: ConnectionRow, figures: F
       await write(ADD_KEYWORD_DAYS, keywordDays.filter(inSpan));
     }
     await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
-    await withTotals(parts, domainId, (totals) => priceDays(totals, platform, span), transaction);
+    await repriceDays(parts, connection, transaction, span);
     return true;
   });
 }
 
-export async function deleteFigures(db: Sequelize, connection: ConnectionRow, transaction: Transaction): Promise<void> {
+export async function deleteFigures(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void> {
+  const { db } = parts;
   const { domainId, platform } = connection;
-  for (const table of ['campaigns', 'metric_days', 'money_days']) {
+  for (const table of ['campaigns', 'metric_days']) {
     const sql = `delete from ${table} where domain_id = $domainId and platform = $platform`;
     await execute(db, sql, { domainId, platform }, transaction);
   }
   if (platform === 'google') {
     await execute(db, 'delete from keyword_days where domain_id = $domainId', { domainId }, transaction);
   }
+  await repriceDays(parts, connection, transaction);
 }

@@ -36,7 +36,7 @@ function deleteConnection(parts: Parts, { id, domainId }: ConnectionRow): Promis
     await adapterOf(connection.platform).forget?.(parts, connection, transaction);
     await connections(db).destroy({ where: { id }, transaction });
     if (domain) {
-      await deleteFigures(db, connection, transaction);
+      await deleteFigures(parts, connection, transaction);
       await refreshReportTimeZone(parts, domainId, transaction);
     }
     return true;

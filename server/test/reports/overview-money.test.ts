@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { sendFakeClick } from '../../../dev/support/hits';
 import { migrate } from '../../src/db/migrate';
-import { execute } from '../../src/db/sql';
+import { execute, select } from '../../src/db/sql';
 import { beginRebuild } from '../../src/totals/rebuild';
 import { useStack } from '../support/use-stack';
 import { openShop } from './shop';
@@ -51,4 +51,26 @@ test("the overview's money follows each thing that changes the Dashboard's", asy
   await beginRebuild(stack.parts, domain.id);
   await stack.runDueJobs();
   await expectMoney(0, 20);
+});
+
+test('a fold while an account is disconnected does not keep its money', async () => {
+  const { user, domain, connect, visits } = await openShop(stack);
+  const { connection } = await connect({
+    timeZone: 'UTC',
+    campaigns: [{ id: '1', name: 'Brand' }],
+    campaignDays: [{ campaignId: '1', date: TODAY, clicks: 1, costMicros: 20e6 }],
+  });
+  await visits(1, { fake: true });
+  const waiters = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+  const { disconnecting } = await db.transaction(async (transaction) => {
+    // This holds the disconnection up once it has deleted the account's figures.
+    await db.query('lock table keyword_days', { transaction });
+    const disconnecting = user.call('disconnect', { params: { id: connection.id } }).then(() => stack.runDueJobs());
+    await expect.poll(() => select(db, waiters)).toHaveLength(1);
+    await user.call('getOverview');
+    return { disconnecting };
+  });
+  await disconnecting;
+  expect(await select(db, 'select from money_days where domain_id = $id', { id: domain.id })).toEqual([]);
 });
