@@ -66,8 +66,10 @@ export async function addManualBlocks(
 
     // A block on its way out is taken back, since its entry may still be on the platform.
     const takenBack = equal && { id: equal.id, platformRef: equal.platformRef };
+    // One that has run out begins anew, since visitors may have come in between without meeting it.
+    const anew = standing?.expiresAt && standing.expiresAt <= clock.now() && { createdAt: clock.now() };
     const block = standing
-      ? { ...standing, ...PERMANENT }
+      ? { ...standing, ...PERMANENT, ...anew }
       : { ...manualBlock(domainId, value, clock.now()), ...takenBack };
     written.push(block);
     byValue.set(block.value, block);

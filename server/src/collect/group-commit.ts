@@ -25,7 +25,7 @@ const QUICK_LANES = 2;
 export const laneNumberOf = (site: string): number => hashOf(site) % QUICK_LANES;
 
 export function createGroupCommit(parts: Parts): GroupCommit {
-  const toQuickLane = (waiting: Waiting): void => quick[laneNumberOf(waiting.hit.hit.site)]?.add(waiting);
+  const toQuickLane = (waiting: Waiting): void => (quick[laneNumberOf(waiting.hit.hit.site)] as QuickLane).add(waiting);
   const countSenders = (): number => sumBy(quick, (lane) => lane.senders);
   const patient = new PatientLane(parts, toQuickLane);
   const quick = times(QUICK_LANES, () => new QuickLane(parts, (waiting) => patient.add(waiting), countSenders));

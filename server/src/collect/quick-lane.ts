@@ -46,14 +46,19 @@ export class QuickLane extends Lane {
     const batch = this.queue.take(clamp(Math.ceil(this.countAllSenders() / 2), SMALL_BATCH, MAX_BATCH));
     this.latestSize = batch.length;
     const [began, earlier] = [performance.now(), this.written];
-    this.judged = new Promise((resolve) => {
-      setTimeout(resolve, LONGEST_JUDGING).unref();
-      this.written = this.write(batch, resolve).then(resolve);
-    });
+    this.begin(batch);
     await earlier;
     await this.overlap(batch.length);
     await this.gather(performance.now() - began);
     if (this.queue.size === 0) this.latestSize = 0;
+  }
+
+  private begin(batch: Waiting[]): void {
+    this.judged = new Promise((markJudged) => {
+      // A batch that stalls or fails never gets as far as writing.
+      setTimeout(markJudged, LONGEST_JUDGING).unref();
+      this.written = this.write(batch, markJudged).then(markJudged);
+    });
   }
 
   private async overlap(size: number): Promise<void> {

@@ -53,8 +53,8 @@ export function judgeMoments({ detection, traffic }: ReadBatch, moments: Moment[
     visit.fake = session.fake;
     visit.causedBlock = session.causedBlock;
     Object.assign(session, detection.judge(dossier, visit));
-    const blocked = isCovered(dossier.entry) && traffic.visitors.get(domainId, visitorId);
-    if (blocked) blocked.metBlock = true;
+    const visitor = traffic.visitors.get(domainId, visitorId);
+    if (visitor && isCovered(dossier.entry)) visitor.metBlock = true;
 
     if (session.fake || session.underBlock || session.denied) {
       excluded.set(session.id, { domainId, visitorId, sessionId: session.id, fbp: hit.hit.fbp, fbc: hit.hit.fbc });

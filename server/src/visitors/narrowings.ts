@@ -9,8 +9,8 @@ export interface Narrowing {
   condition: string;
   /** A query for at least the first page of matches that also meet `others`, through indexes of their own. */
   lookUp(others: string): string;
-  /** That query is quick however common the matches are. */
-  isDirect: boolean;
+  /** Common matches can make that query slow, so this many looks at the latest visitors come first. */
+  glances: 0 | 1 | 2;
 }
 
 export const PAST_CURSOR =
@@ -40,7 +40,7 @@ export function blockedOnes(glance: number, isFirstPage: boolean): Narrowing {
     "select case when count(*) = $limit then min(last_seen) - interval '1 hour' else '-infinity' end from met";
   return {
     condition: IS_BLOCKED,
-    isDirect: isFirstPage,
+    glances: isFirstPage ? 1 : 2,
     lookUp: (others) =>
       [
         `with met as ${firstPageThatPasses('met_block', `(${IS_BLOCKED}) and ${others}`, glance)} select * from met`,
@@ -87,7 +87,7 @@ export async function searchFor(
   return {
     bind,
     condition: [...exact, ...places.map(({ kind, names }) => `${kind} in ${names}`)].join(' or '),
-    isDirect: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew),
+    glances: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew) ? 0 : 2,
     lookUp: (others) =>
       [
         ...exact.map((condition) =>

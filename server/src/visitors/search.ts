@@ -69,7 +69,8 @@ export async function findVisitors(
 
   const amongLatest = (count: number, some: Narrowing[]): Promise<ListedVisitor[]> =>
     pageOf(firstPageThatPasses(flagged, allOf(some), count));
-  for (const count of narrowings.every(({ isDirect }) => isDirect) ? [] : [glance, glance * GLANCES_IN_A_SCAN]) {
+  const glances = Math.max(...narrowings.map((narrowing) => narrowing.glances));
+  for (const count of [glance, glance * GLANCES_IN_A_SCAN].slice(0, glances)) {
     const found = await amongLatest(count, narrowings);
     if (found.length === limit || !(await hasMoreThan(count, `${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST}`)))
       return found;

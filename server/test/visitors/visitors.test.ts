@@ -116,12 +116,16 @@ test('the blocked visitors are those of the whole list, whether they came before
   const step = fc.record({ action, ip, device: fc.constantFrom('a', 'b', 'c') });
   const began = clock.now();
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 15 }), async (steps) => {
+    fc.asyncProperty(fc.array(step, { minLength: 15, maxLength: 20 }), async (steps) => {
       const site = await newSite();
       const domainId = site.domain.id;
+      // These stay the latest, so that a glance finds nothing.
+      clock.advance(10 * DAY);
+      await visitOften(site, 101, (visit) => `2001:db8::${visit + 1}`);
+      clock.advance(-10 * DAY);
       for (const { action, ip, device } of steps) {
         clock.advance(2 * HOUR);
-        const [latest] = await site.visitors();
+        const [latest] = await site.visitors({ q: ip });
         const values = { ip, range: '192.0.2.0/24', device: latest?.deviceFingerprint };
         // Some of these are refused, as duplicates or for the allowlist.
         if (action === 'visit') await site.send({ ip, device });
@@ -130,13 +134,28 @@ test('the blocked visitors are those of the whole list, whether they came before
           await user.send('createAllowlistEntry', { body: { domainId, kind: 'device', value: values.device } });
         else await user.send('createBlock', { body: { domainId, kind: action, value: values[action] } });
 
-        const blocked = (await site.visitors()).filter(({ blocked }) => blocked);
+        const blocked = (await site.visitors({ q: '19' })).filter(({ blocked }) => blocked);
         expect(await site.visitors({ filter: 'blocked', limit: 1 })).toEqual(blocked.slice(0, 1));
       }
       clock.advance(began.getTime() - clock.now().getTime());
     }),
-    { numRuns: 8 },
+    { numRuns: 8, endOnFailure: true },
   );
+});
+
+test('a visitor who came after a block had run out is listed once that block is made permanent', async () => {
+  const site = await newSite();
+  await site.change({ blockDays: 1 });
+  await site.fakeClick({ ip: '192.0.2.1' });
+  const [{ id }] = await site.blocks();
+  clock.advance(3 * HOUR);
+  for (const ip of ['192.0.2.2', '192.0.2.3']) await site.fakeClick({ ip });
+  clock.advance(22 * HOUR);
+  await site.send({ ip: '192.0.2.1', device: 'newcomer' });
+  await user.call('makeBlockPermanent', { params: { id } });
+  clock.advance(5 * DAY);
+  await visitOften(site, 101, (visit) => `2001:db8::${visit + 1}`);
+  expect(await site.visitors({ filter: 'blocked', limit: 1 })).toMatchObject([{ ip: '192.0.2.1', fakeClicks: 0 }]);
 });
 
 test("a visitor's score and reasons are those of its worst recent session", async () => {
