@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sumBy, times } from 'lodash-es';
+import { hashOf } from '../hash';
 import type { Parts } from '../parts';
-import { hashOf } from '../scoring/history/keys';
 import type { EnrichedHit } from './enrich';
 import type { Waiting } from './lane';
 import type { Outcome } from './outcomes';

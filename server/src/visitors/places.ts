@@ -1,5 +1,5 @@
 import { defineTable } from '../db/table';
-import { DomainMap } from '../domains/domain-map';
+import { hashOf } from '../hash';
 import { perServer, type Parts } from '../parts';
 import { remember } from '../remember';
 import type { VisitorRow } from './model';
@@ -26,16 +26,11 @@ export function fold(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
-const MOST_REMEMBERED = 100_000;
 // Each domain meets the same names anew.
 const foldName = remember(10_000, fold);
 
-const noPlaces = (): Record<PlaceRow['kind'], DomainMap<string, true>> & { count: number } => ({
-  isp: new DomainMap(),
-  city: new DomainMap(),
-  count: 0,
-});
-const storedOf = perServer(noPlaces);
+/** The hashes of places that are known to be stored. Each has one slot, where it replaces any other. */
+const storedOf = perServer(() => new Float64Array(1_000_000));
 
 /** The places of these visitors that this process does not know to be stored. */
 export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[] {
@@ -43,7 +38,9 @@ export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[]
   const places: PlaceRow[] = [];
   for (const kind of PLACE_KINDS) {
     for (const { domainId, [kind]: name } of visitors) {
-      if (name && !stored[kind].get(domainId, name)) places.push({ domainId, kind, name, folded: foldName(name) });
+      if (!name) continue;
+      const hash = hashOf(domainId, kind, name);
+      if (stored[hash % stored.length] !== hash) places.push({ domainId, kind, name, folded: foldName(name) });
     }
   }
   return places;
@@ -51,7 +48,8 @@ export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[]
 
 export function notePlacesStored(parts: Parts, places: PlaceRow[]): void {
   const stored = storedOf(parts);
-  if (stored.count >= MOST_REMEMBERED) Object.assign(stored, noPlaces());
-  stored.count += places.length;
-  for (const { domainId, kind, name } of places) stored[kind].set(domainId, name, true);
+  for (const { domainId, kind, name } of places) {
+    const hash = hashOf(domainId, kind, name);
+    stored[hash % stored.length] = hash;
+  }
 }

@@ -1,8 +1,9 @@
 import { reasonGroup, type Reason } from '@clickweir/contract';
+import { hashOf } from '../../hash';
 import type { Recollection } from '../evidence';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
-import { hashOf, TRAIL_KINDS, type TrailKind, type Trails } from './keys';
+import { TRAIL_KINDS, type TrailKind, type Trails } from './keys';
 import { emptyNorm, tally, type Norm } from './norm';
 import { emptyTrail, MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
 
