@@ -1,6 +1,7 @@
 // What the app needs for its first screen. Unlike the index, this loads without building every schema.
 export { fillPath } from './route';
 export { countDays, RANGES } from './rules/days';
+export { severityOf } from './rules/health';
 
 /** The Android channel that the app creates and the server sends to. */
 export const PUSH_CHANNEL = 'alerts';

@@ -12,6 +12,10 @@ export const NOTIFICATION_KINDS = [
   'trackerQuiet',
   'fraudSpike',
   'quotaSpent',
+  'listFull',
+  'removalFailed',
+  'accountProblem',
+  'leadsStopped',
 ] as const;
 export const NotificationKind = Type.Enum(NOTIFICATION_KINDS);
 export type NotificationKind = Static<typeof NotificationKind>;
@@ -21,7 +25,7 @@ const target = {
   domainId: Id,
   targetId: Type.String({
     description:
-      'The lead (lead), visitor (blockAdded), block (syncFailed) or connection (connectionExpired, connectionExpiring); otherwise the domain',
+      'The lead (lead), visitor (blockAdded), block (syncFailed, removalFailed) or connection (connectionExpired, connectionExpiring, accountProblem); otherwise the domain',
   }),
 };
 

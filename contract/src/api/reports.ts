@@ -2,6 +2,7 @@ import { Type, type Static } from 'typebox';
 import { Count, Day, Id, Micros, Nullable, Page, paging, Platform, RangeName } from '../common';
 import { route } from '../route';
 import { Figures, fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, Series } from './figures';
+import { DomainHealth } from './health';
 
 export * from './figures';
 
@@ -19,6 +20,7 @@ export type BreakdownRow = Static<typeof BreakdownRow>;
 
 export const Dashboard = Type.Object({
   ...reportHeading,
+  ...DomainHealth.properties,
   totals: Figures,
   previous: Figures,
   days: Type.Array(Type.Object({ date: Day, ...Figures.properties })),
@@ -45,20 +47,6 @@ export const CampaignRow = Type.Object({
 });
 export type CampaignRow = Static<typeof CampaignRow>;
 
-/** Worst first. */
-export const TROUBLES = [
-  'connectionExpired',
-  'trackerQuiet',
-  'syncFailed',
-  'proxyMisconfigured',
-  'fraudSpike',
-  'quotaSpent',
-  'unverified',
-  'notConnected',
-  'autoBlockOff',
-] as const;
-export type Trouble = (typeof TROUBLES)[number];
-
 export const DomainOverview = Type.Object({
   domainId: Id,
   hostname: Type.String(),
@@ -67,8 +55,7 @@ export const DomainOverview = Type.Object({
   ...fraudFigures,
   savingsMicros: Micros,
   fakeSpendMicros: Micros,
-  health: Type.Enum(['trouble', 'attention', 'good']),
-  troubles: Type.Array(Type.Enum(TROUBLES)),
+  ...DomainHealth.properties,
 });
 export type DomainOverview = Static<typeof DomainOverview>;
 

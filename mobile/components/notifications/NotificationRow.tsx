@@ -20,6 +20,10 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   trackerQuiet: ['activity', 'bad'],
   fraudSpike: ['trending-up', 'bad'],
   quotaSpent: ['gauge', 'waiting'],
+  listFull: ['shield-alert', 'bad'],
+  removalFailed: ['circle-alert', 'bad'],
+  accountProblem: ['circle-alert', 'bad'],
+  leadsStopped: ['inbox', 'bad'],
 };
 
 /** One notification. A tap opens what it is about and marks it read. */

@@ -5,7 +5,7 @@ import { defineModel } from '../db/model';
 /** The facts that a notification's text is written from, in whatever language the user has when it is read. */
 export interface NotificationDetails {
   hostname: string;
-  /** The address or range, for `blockAdded` and `syncFailed`. */
+  /** A block's address or range, or the Page's name for `leadsStopped`. */
   value?: string;
   platform?: Platform;
   /** Today's fraud rate and the usual one, for `fraudSpike`. */

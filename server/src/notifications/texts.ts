@@ -47,6 +47,22 @@ const WORDINGS: Record<Locale, Record<NotificationKind, Wording>> = {
       'The Google Ads quota is spent',
       `Blocks and figures for ${site} are waiting, and resume as the quota frees up.`,
     ],
+    listFull: ({ site }) => [
+      "Google's list is full",
+      `New offenders can still see the ads of ${site}. Tap to make room on the exclusion list.`,
+    ],
+    removalFailed: ({ one, count, site, value }) => [
+      one ? 'Google Ads did not remove a block' : `Google Ads did not remove ${count} blocks`,
+      `${value} still cannot see the ads of ${site}. Tap to see why.`,
+    ],
+    accountProblem: ({ site, platform }) => [
+      `Your ${platform} account needs attention`,
+      `Protection of ${site} is waiting. Tap to see the cause and how to fix it.`,
+    ],
+    leadsStopped: ({ site, value }) => [
+      'Leads have stopped arriving',
+      `Meta no longer lets us read the leads of ${value} for ${site}. Tap to see how to restore Leads Access.`,
+    ],
   },
   'pt-BR': {
     lead: ({ site }) => ['Novo lead', `Um lead de ${site} aguarda sua avaliação.`],
@@ -83,6 +99,22 @@ const WORDINGS: Record<Locale, Record<NotificationKind, Wording>> = {
     quotaSpent: ({ site }) => [
       'A cota do Google Ads acabou',
       `Os bloqueios e os números de ${site} estão em espera e voltam assim que houver cota.`,
+    ],
+    listFull: ({ site }) => [
+      'A lista do Google está cheia',
+      `Novos fraudadores ainda podem ver os anúncios de ${site}. Toque para abrir espaço na lista de exclusões.`,
+    ],
+    removalFailed: ({ one, count, site, value }) => [
+      one ? 'O Google Ads não removeu um bloqueio' : `O Google Ads não removeu ${count} bloqueios`,
+      `${value} continua sem ver os anúncios de ${site}. Toque para ver o motivo.`,
+    ],
+    accountProblem: ({ site, platform }) => [
+      `Sua conta do ${platform} precisa de atenção`,
+      `A proteção de ${site} está em espera. Toque para ver a causa e como resolver.`,
+    ],
+    leadsStopped: ({ site, value }) => [
+      'Os leads pararam de chegar',
+      `A Meta não nos deixa mais ler os leads de ${value} para ${site}. Toque para ver como restaurar o Acesso a Leads.`,
     ],
   },
 };

@@ -29,7 +29,7 @@ export async function findAccount(parts: Parts, domainId: string, platform: Plat
   return (await listAccounts(parts, [domainId])).find((account) => account.platform === platform);
 }
 
-export function isInPlan({ platform }: AdAccount, plan: Plan): boolean {
+export function isInPlan({ platform }: { platform: Platform }, plan: Plan): boolean {
   return platform === 'google' || plan === 'enterprise';
 }
 

@@ -1,4 +1,5 @@
 import { listDays, previousSpan, type DaySpan, type Figures } from '@clickweir/contract';
+import { readHealth } from '../health/read-health';
 import { handle } from '../http/handler';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
 import { readMostFaked } from '../totals/lists';
@@ -9,9 +10,10 @@ import { settledPeriod } from './period';
 import { readSeries } from './series';
 
 export const dashboardHandler = handle('getDashboard', async (parts, { user, domain, query }) => {
-  const [period, account] = await Promise.all([
+  const [period, account, healthOf] = await Promise.all([
     settledPeriod(parts, domain, query.range),
     findShownAccount(parts, user, domain.id),
+    readHealth(parts, user, [domain]),
   ]);
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
@@ -31,6 +33,7 @@ export const dashboardHandler = handle('getDashboard', async (parts, { user, dom
   return {
     period,
     ...presentAccount(account),
+    ...healthOf(domain.id),
     totals,
     previous: figuresOver(before),
     days: listDays(period).map((date) => ({ date, ...figuresOver({ from: date, to: date }) })),

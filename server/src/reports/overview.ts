@@ -1,40 +1,15 @@
-import { spanOfRange, TROUBLES, type DaySpan, type DomainOverview, type Trouble } from '@clickweir/contract';
+import { spanOfRange, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
 import { groupBy, max, memoize, min, orderBy } from 'lodash-es';
 import type { UserRow } from '../accounts/model';
-import { select } from '../db/sql';
-import { domains, type DomainRow } from '../domains/model';
+import { domains } from '../domains/model';
+import { readHealth } from '../health/read-health';
 import { handle } from '../http/handler';
 import type { Parts } from '../parts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
 import { settleTotals } from '../totals/settle';
-import { isInPlan, listAccounts, type AdAccount } from './account';
+import { isInPlan, listAccounts } from './account';
 import { fraudFiguresOf } from './account-figures';
 import { NO_MONEY, readMoneyDays } from './money-days';
-
-/** These are set-up left undone or a choice, where the others mean that something has gone wrong. */
-const MILD: Trouble[] = ['unverified', 'notConnected', 'autoBlockOff'];
-
-/** Running alerts and failed blocks. */
-async function readIncidents({ db }: Parts, domainIds: string[]): Promise<{ domainId: string; kind: Trouble }[]> {
-  const ofDomains = 'domain_id = any($domainIds::uuid[])';
-  const queries = [
-    `select domain_id as "domainId", kind from alert_episodes where ${ofDomains} and holds`,
-    `select distinct domain_id as "domainId", 'syncFailed' as kind from blocks where ${ofDomains} and sync_state = 'failed'`,
-  ];
-  const found = queries.map((sql) => select<{ domainId: string; kind: Trouble }>(db, sql, { domainIds }));
-  return (await Promise.all(found)).flat();
-}
-
-function troublesOf(domain: DomainRow, accounts: AdAccount[], incidents: { kind: Trouble }[]): Trouble[] {
-  const holds: Partial<Record<Trouble, boolean>> = {
-    connectionExpired: accounts.some(({ status }) => status !== 'connected'),
-    proxyMisconfigured: domain.proxyMisconfigured,
-    unverified: !domain.verified,
-    notConnected: accounts.length === 0,
-    autoBlockOff: !domain.autoBlock,
-  };
-  return TROUBLES.filter((trouble) => holds[trouble] ?? incidents.some(({ kind }) => kind === trouble));
-}
 
 /** All of a user's domains, trouble first, in a number of statements that does not grow with them. */
 export async function readOverview(
@@ -52,8 +27,8 @@ export async function readOverview(
   const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
   const accounts = groupBy(inPlan, 'domainId');
   const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');
-  const [incidents, siteDays, moneyDays] = await Promise.all([
-    readIncidents(parts, domainIds).then(byDomain),
+  const [healthOf, siteDays, moneyDays] = await Promise.all([
+    readHealth(parts, user, owned),
     readSiteDays(parts, domainIds, { from, to }).then(byDomain),
     readMoneyDays(parts, domainIds, { from, to }).then(byDomain),
   ]);
@@ -63,8 +38,6 @@ export async function readOverview(
     const shown = accounts[id]?.[0];
     const itsDays = moneyDays[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
     const { savingsMicros, fakeSpendMicros } = addUp(NO_MONEY, within(itsDays, span));
-    const troubles = troublesOf(domain, accounts[id] ?? [], incidents[id] ?? []);
-    const [worst] = troubles;
     return {
       domainId: id,
       hostname,
@@ -73,8 +46,7 @@ export async function readOverview(
       ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDays[id] ?? [], span))),
       savingsMicros,
       fakeSpendMicros,
-      health: !worst ? 'good' : MILD.includes(worst) ? 'attention' : 'trouble',
-      troubles,
+      ...healthOf(id),
     };
   });
   const gravity = ({ troubles: [worst] }: DomainOverview): number => (worst ? TROUBLES.indexOf(worst) : Infinity);

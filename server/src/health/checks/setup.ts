@@ -1,0 +1,11 @@
+import { compact } from 'lodash-es';
+import type { Finding, HealthCheck } from '../check';
+
+export const checkSetup: HealthCheck = (_parts, { domains }) =>
+  domains.flatMap(({ id: domainId, verified, autoBlock, proxyMisconfigured }) =>
+    compact<Finding>([
+      !verified && { domainId, trouble: 'unverified' },
+      !autoBlock && { domainId, trouble: 'autoBlockOff' },
+      proxyMisconfigured && { domainId, trouble: 'proxyMisconfigured' },
+    ]),
+  );
