@@ -43,7 +43,7 @@ test('check 9: a lead is pushed, opens with its fields and score, lowers the bad
   await expect(heading(page, 'Lead')).toBeVisible();
   await expect(page.getByTestId('lead-verdict')).toHaveText(/100.*teste teste.*Likely fake.*To review/);
   await expect(page.getByRole('link', { name: 'Write to promo@mailinator.com' })).toBeVisible();
-  for (const text of ['<b>olá</b>', 'Not answered', 'Throwaway email', 'Placeholder name'])
+  for (const text of ['<b>olá</b>', 'Not answered', 'Throwaway email', 'Made-up name'])
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
 

@@ -29,7 +29,7 @@ test('acceptance check 3: range switch', async ({ page, shop }) => {
   await expectTiles(page, { 'Invalid clicks': '2', 'Invalid rate': '4.00%', 'Fraud rate': '—', Savings: '$0.00' });
   await expect(tile(page, 'Clicks')).toContainText('▲ 25%');
   await expect(tile(page, 'CPC')).toContainText('▼ 50%');
-  await expect(page.getByText('No fake clicks in this range.')).toHaveCount(3);
+  await expect(page.getByText('No fake clicks in this period.')).toHaveCount(3);
 
   await page.getByRole('tab', { name: 'Ads' }).click();
   await expect(chip(page, 'Yesterday')).toBeChecked();

@@ -32,7 +32,7 @@ test('a visitor is found, explained, unblocked, blocked by device, allowed and e
   await expect.poll(shop.blocks).toMatchObject([{ kind: 'device', source: 'manual' }]);
 
   await page.getByRole('button', { name: 'Always allow' }).click();
-  await expect(page.getByText('Allowed by the entry 203.0.113.9.')).toBeVisible();
+  await expect(page.getByText('203.0.113.9 is on your allowlist.')).toBeVisible();
 
   await page.getByRole('button', { name: "Erase this visitor's data" }).click();
   await button(page, 'Erase').click();
