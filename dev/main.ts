@@ -1,57 +1,65 @@
-import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+import express from 'express';
+import { once } from 'lodash-es';
 import { createLog } from '../server/src/log';
 import { startExpo, warmUp } from './expo';
 import { loginOf, seedAccounts } from './seed/accounts';
 import { startTrickle } from './seed/trickle';
 import { demoShop, SHOP_HOSTNAME } from './shop/shop';
 import { documentationAddress, visitorProxy } from './shop/visitor-proxy';
-import { NoPostgresError } from './support/database';
+import { checkPostgres } from './support/database';
 import { TEST_PASSWORD } from './support/installation';
-import { freePort, listen } from './support/listen';
+import { listen } from './support/listen';
 import { startStack } from './support/stack';
 
-const [appPort, serverPort, shopPort] = [await freePort(8081), await freePort(3000), await freePort(4100)];
-const [appUrl, serverUrl] = [`http://localhost:${appPort}`, `http://localhost:${serverPort}`];
+const { temporary } = parseArgs({ options: { temporary: { type: 'boolean' } } }).values;
 
-const stack = await startStack({
-  purpose: 'dev',
-  ports: { mail: await freePort(4101), google: await freePort(4102), meta: await freePort(4103) },
-  settings: {
-    PUBLIC_URL: serverUrl,
-    APP_URL: appUrl,
-    APP_RETURN_URLS: 'clickweir://,exp://',
-    GOOGLE_DAILY_OPERATIONS: '15000',
-  },
-  parts: { log: createLog('warn') },
-}).catch((error: unknown) => {
-  if (!(error instanceof NoPostgresError)) throw error;
+await checkPostgres().catch((error: Error) => {
   console.error(error.message);
   process.exit(1);
 });
 
-// All but Expo runs in this process, and the database is made anew each time, so exiting ends everything.
-const expo = startExpo(appPort, serverUrl);
-process.on('exit', () => expo.kill());
-void Promise.race([once(expo, 'exit'), once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(() =>
-  process.exit(expo.exitCode ?? 0),
-);
+// Exiting ends everything, and the next start makes `clickweir_dev` anew. Only a temporary database has to be dropped.
+let cleanUp = (): Promise<void> => Promise.resolve();
+const exit = (code: number): void => void cleanUp().finally(() => process.exit(code));
+process.on('SIGINT', () => exit(0)).on('SIGTERM', () => exit(0));
 
-// A phone on this network calls the server too.
+// Expo and the server are told this address, so its port is opened first. A phone on this network calls it too.
+const front = express();
+const serverUrl = `http://localhost:${(await listen(front, 3000, '0.0.0.0')).port}`;
+
+const expo = await startExpo(8081, serverUrl);
+expo.process.on('exit', (code) => exit(code ?? 0));
+
+const starting = startStack({
+  purpose: temporary ? 'test' : 'dev',
+  ports: { mail: 4101, google: 4102, meta: 4103 },
+  settings: {
+    PUBLIC_URL: serverUrl,
+    APP_URL: expo.url,
+    APP_RETURN_URLS: 'clickweir://,exp://',
+    GOOGLE_DAILY_OPERATIONS: '15000',
+  },
+  parts: { log: createLog('warn') },
+});
+if (temporary) cleanUp = once(async () => (await starting).stop());
+const stack = await starting;
+
 const disguise = { ip: documentationAddress() };
-await listen(visitorProxy(stack.url, disguise), serverPort, '0.0.0.0');
+front.use(visitorProxy(stack.url, disguise));
 
 console.log('Seeding 30 days of traffic and bundling the app…');
-const [shop] = await Promise.all([seedAccounts(stack), warmUp(expo, appUrl)]);
+const [shop] = await Promise.all([seedAccounts(stack), warmUp(expo)]);
 const ads = (shop.simulation.campaigns ?? []).flatMap(({ id, keywords }) =>
   keywords.slice(0, 2).map((keyword) => ({ keyword, campaignId: id })),
 );
-await listen(demoShop(shop.domain.snippet, ads, disguise), shopPort);
+const { port: shopPort } = await listen(demoShop(shop.domain.snippet, ads, disguise), 4100);
 startTrickle(stack.url, stack.parts.log, shop);
 
 console.log(`
 Clickweir is running. Ctrl-C ends it.
 
-  App                   ${appUrl}
+  App                   ${expo.url}
   Demo shop's ads       http://${SHOP_HOSTNAME}:${shopPort}/ads
   API                   ${serverUrl}/api/openapi.json
   Caught mail           ${stack.mail.url}

@@ -13,8 +13,6 @@ export interface OwnDatabase {
   drop(): Promise<void>;
 }
 
-export class NoPostgresError extends Error {}
-
 /** The address of a database on the PostgreSQL server that development, tests and benchmarks use. */
 export function databaseUrl(name?: string): string {
   const url = new URL(loadEnvironment().DATABASE_URL || DEFAULT_SERVER);
@@ -25,7 +23,7 @@ export function databaseUrl(name?: string): string {
 async function withClient(url: string, work: (client: pg.Client) => Promise<void>): Promise<void> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new NoPostgresError(
+    throw new Error(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}): set DATABASE_URL, in the environment or in .env, to a server where you may create databases, such as ${DEFAULT_SERVER}.`,
     );
   });
@@ -40,6 +38,11 @@ function administer(url: string, ...statements: string[]): Promise<void> {
   return withClient(url, async (client) => {
     for (const statement of statements) await client.query(statement);
   });
+}
+
+/** Fails with advice when the PostgreSQL server cannot be used. */
+export function checkPostgres(): Promise<void> {
+  return administer(databaseUrl());
 }
 
 /** The same database on each worker that `CITUS_WORKERS` lists as `host:port`. */

@@ -8,14 +8,14 @@ import { apiClient, type ApiClient } from './api-client';
 
 export const TEST_PASSWORD = 'clickweir-dev';
 
-/** The environment of a server on loopback whose every outside service is a stand-in. */
-export function localEnvironment(databaseUrl: string, port: number, standIns: StandIns): Record<string, string> {
+/** The environment of a server on any port of loopback, whose every outside service is a stand-in. */
+export function localEnvironment(databaseUrl: string, standIns: StandIns): Record<string, string> {
   return {
     ...standIns.settings,
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
-    PORT: String(port),
-    PUBLIC_URL: `http://localhost:${port}`,
+    PORT: '0',
+    PUBLIC_URL: 'http://localhost',
     SECRET_KEY: randomToken(),
     TRUST_PROXY: 'loopback',
     SIGN_UP: 'open',

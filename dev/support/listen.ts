@@ -8,10 +8,18 @@ export interface Listening {
   stop(): Promise<void>;
 }
 
-/** Serves on loopback unless told otherwise; port 0 takes a free one. */
+// A fixed step gives the same addresses at the next start, and Metro's cache is kept for each address.
+export const PORT_STEP = 10;
+
+/** Serves on loopback unless told otherwise. Port 0 takes any port, and one that is taken gives way to a higher one. */
 export async function listen(app: RequestListener, wantedPort = 0, host = '127.0.0.1'): Promise<Listening> {
-  const server = createServer({ keepAliveTimeout: 65_000 }, app).listen(wantedPort, host);
-  await once(server, 'listening');
+  const server = createServer({ keepAliveTimeout: 65_000 }, app);
+  try {
+    await once(server.listen(wantedPort, host), 'listening');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE' || wantedPort === 0) throw error;
+    return listen(app, wantedPort + PORT_STEP, host);
+  }
   const { port } = server.address() as AddressInfo;
   return {
     port,
@@ -21,13 +29,4 @@ export async function listen(app: RequestListener, wantedPort = 0, host = '127.0
       await once(server, 'close');
     },
   };
-}
-
-/** A free port, the preferred one if possible, for a server that must know its address before it starts. */
-export async function freePort(preferred?: number): Promise<number> {
-  // Below the range that the system gives to outgoing connections, so that none takes it meanwhile.
-  const candidate = preferred ?? 11_000 + Math.floor(Math.random() * 20_000);
-  const probe = await listen(() => undefined, candidate).catch(() => null);
-  await probe?.stop();
-  return probe ? candidate : freePort();
 }

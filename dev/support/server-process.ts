@@ -2,12 +2,11 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { text } from 'node:stream/consumers';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import manifest from '../../package.json' with { type: 'json' };
-import { freePort } from './listen';
 
 const NODE_FLAGS = manifest.scripts.start.split(' ').filter((word) => word.startsWith('--'));
+const REPORT_PORT = new URL('report-port.js', import.meta.url).href;
 
 export interface ServerProcess {
   url: string;
@@ -24,23 +23,22 @@ export function spawnBuilt(
   stdio: 'pipe' | 'inherit' = 'inherit',
 ): ChildProcess {
   const path = fileURLToPath(new URL(`../../server/dist/${file}.js`, import.meta.url));
-  return spawn(process.execPath, [...NODE_FLAGS, path, ...args], {
+  return spawn(process.execPath, [...NODE_FLAGS, '--import', REPORT_PORT, path, ...args], {
     env: { LOG_LEVEL: 'error', ...environment },
     cwd: tmpdir(),
-    stdio,
+    stdio: [stdio, stdio, stdio, 'ipc'],
   });
 }
 
-/** The production build in a process of its own, on `port` or a free one. Needs `npm run build`. */
-export async function startServerProcess(environment: Record<string, string>, port?: number): Promise<ServerProcess> {
-  const PORT = String(port ?? (await freePort()));
-  const child = spawnBuilt('main', { ...environment, PORT });
+/** The production build in a process of its own, on a free port. Needs `npm run build`. */
+export async function startServerProcess(environment: Record<string, string>): Promise<ServerProcess> {
+  const child = spawnBuilt('main', { ...environment, PORT: '0' });
   const exited = once(child, 'exit');
-  const url = `http://127.0.0.1:${PORT}`;
-  while (!(await fetch(`${url}/healthz`).catch(() => null))?.ok) {
-    if (child.exitCode !== null || child.signalCode !== null) throw new Error('The server stopped while starting.');
-    await sleep(50);
-  }
+  const listening = await Promise.race([once(child, 'message'), exited.then(() => null)]);
+  if (!listening) throw new Error('The server stopped while starting.');
+  const url = `http://127.0.0.1:${Number(listening[0])}`;
+  // Once it answers, it also handles signals.
+  await (await fetch(`${url}/healthz`)).text();
   return {
     url,
     process: child,

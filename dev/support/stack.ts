@@ -7,7 +7,6 @@ import { startStandIns, type StandInPorts, type StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
 import { createScratchDatabase, type Purpose } from './database';
 import { addUser, localEnvironment, type SignedInUser, type UserChoices } from './installation';
-import { freePort } from './listen';
 import { runDueJobs, runJob } from './run-jobs';
 
 export interface StackOptions {
@@ -38,9 +37,9 @@ export async function startStack({
   parts: given,
 }: StackOptions = {}): Promise<Stack> {
   const database = await createScratchDatabase(purpose);
-  const [standIns, port] = await Promise.all([startStandIns(ports), freePort(), migrate(database.url)]);
-  const environment = {
-    ...localEnvironment(database.url, port, standIns),
+  const [standIns] = await Promise.all([startStandIns(ports), migrate(database.url)]);
+  const environment: Record<string, string> = {
+    ...localEnvironment(database.url, standIns),
     ...(given?.clock && { ROLES: 'collector,api' }),
     ...settings,
   };
@@ -53,7 +52,10 @@ export async function startStack({
   });
   const parts = createParts(readSettings(environment), { log, ...given });
   const server = await createServer(parts);
-  const url = `http://localhost:${port}`;
+  const url = `http://localhost:${server.port}`;
+  // The system chose the port, so the server learns its own address only now.
+  environment.PUBLIC_URL = settings?.PUBLIC_URL ?? url;
+  Object.assign(parts.settings, readSettings(environment));
   standIns.meta.webhookUrl = `${url}/api/webhooks/meta`;
   return {
     ...standIns,

@@ -13,7 +13,7 @@ import { pass } from './support/run-store';
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-auth-session', () => ({ makeRedirectUri: ({ path }) => `clickweir://${path}` }));
 
-const RETURN = 'connect/return?claim=once&platform=google';
+const RETURN = 'connect/return?claim=once';
 const SUCCESS = { type: 'success', url: `clickweir://${RETURN}#_=_` };
 
 async function press(name?: string) {

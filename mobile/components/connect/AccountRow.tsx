@@ -5,6 +5,7 @@ import { joinFacts } from '@/components/ui/join-facts';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { accountNumber } from './connection-look';
+import { pickerAddress } from './picker-address';
 
 /** The chosen ad account, and the way to the picker. */
 export function AccountRow({ connection }: { connection: AdConnection }): ReactNode {
@@ -18,7 +19,7 @@ export function AccountRow({ connection }: { connection: AdConnection }): ReactN
       tone={id ? 'accent' : 'waiting'}
       label={accountName ?? t('connect.picker.title')}
       hint={facts ?? t('connect.noAccount')}
-      onPress={canList ? () => router.push({ pathname: '/connect/accounts', params: { platform } }) : undefined}
+      onPress={canList ? () => router.push(pickerAddress(platform)) : undefined}
     />
   );
 }

@@ -103,7 +103,7 @@ export async function finishConsent(parts: Parts, platform: Platform, callback: 
   const outcome: Outcome = consent ? await redeemCode(parts, consent, callback) : { error: 'expired' };
 
   const address = new URL(consent?.returnUrl ?? parts.settings.APP_URL + CONSENT_RETURN_PATH);
-  for (const [name, value] of Object.entries({ ...outcome, platform })) address.searchParams.set(name, value);
+  for (const [name, value] of Object.entries(outcome)) address.searchParams.set(name, value);
   return address.href;
 }
 

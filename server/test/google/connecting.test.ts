@@ -70,7 +70,7 @@ describe('consent', () => {
   test('a refusal, a withheld scope and a failed exchange each come back to the app by name', async () => {
     const refused = await startConsent('clickweir://connect/return');
     const returned = await followCallback(await answerGoogleConsent(refused.url, {}));
-    expect(returned.href).toBe('clickweir://connect/return?error=denied&platform=google');
+    expect(returned.href).toBe('clickweir://connect/return?error=denied');
 
     const { url, email } = await startConsent();
     expect(queryOf(await followCallback(await answerGoogleConsent(url, { email }))).error).toBe('scope_missing');

@@ -11,10 +11,10 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 export default function AdAccountsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { platform = 'google', from } = useLocalSearchParams<{ platform?: string; from?: string }>();
+  const { provider = 'google', from } = useLocalSearchParams<{ provider?: string; from?: string }>();
   const { id: domainId, hostname } = useActiveDomain();
   const query = useQuery('listConnections', { query: { domainId } });
-  const connection = query.data?.items.find((item) => item.platform === platform);
+  const connection = query.data?.items.find((item) => item.platform === provider);
   // A list from before this screen opened may be older than the connection.
   const [openedAt] = useState(Date.now);
   const origin = originOf(from, domainId);

@@ -2,6 +2,7 @@ import { CONSENT_ERRORS } from '@clickweir/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { originOf } from '@/components/connect/origin';
+import { pickerAddress } from '@/components/connect/picker-address';
 import { goBack } from '@/components/layout/go-back';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -27,7 +28,7 @@ export default function ConsentReturnScreen(): ReactNode {
     if (!outcome?.ok) return;
     const { domainId, platform, externalAccountId, status } = outcome.data;
     activate(domainId);
-    if (!externalAccountId) return router.replace({ pathname: '/connect/accounts', params: { platform, from } });
+    if (!externalAccountId) return router.replace(pickerAddress(platform, from));
     if (status === 'connected') toast(t('connect.reconnected', { platform: t(`ads.${platform}`) }));
     goBack(origin);
   }
