@@ -81,7 +81,7 @@ test('a notification opens its visitor, on its own domain, and is then read', as
   await page.getByRole('button', { name: /^Other/ }).click();
 
   await page.getByRole('button', { name: /^Notifications.*1/ }).click();
-  await page.getByRole('button', { name: /Fake click blocked.*New/ }).click();
+  await page.getByRole('button', { name: /Fake click (caught|blocked).*New/ }).click();
   await expect(heading(page, '203.0.113.9')).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Unread' }).click();

@@ -14,6 +14,7 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   removalFailed: (blockId) => ({ pathname: '/blocked', params: { blockId } }),
   listFull: () => '/blocked',
   leadsStopped: () => '/meta/pages',
+  leftBehind: () => '/connect',
   accountProblem: () => '/connect',
   quotaSpent: () => '/blocked',
   connectionExpired: () => '/connect',

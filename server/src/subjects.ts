@@ -1,14 +1,16 @@
 import { accountsSubject } from './accounts/subject';
 import { alertsSubject } from './alerts/subject';
+import { readBlockStates } from './blocks/notification-states';
 import { blocksSubject } from './blocks/subject';
 import { collectSubject } from './collect/subject';
 import { connectionsSubject } from './connections/subject';
 import { databaseSubject } from './db/subject';
 import { domainsSubject } from './domains/subject';
 import { evidenceSubject } from './evidence/subject';
+import { readLeadStates } from './leads/notification-states';
 import { leadsSubject } from './leads/subject';
 import { networkSubject } from './network/subject';
-import { notificationsSubject } from './notifications/subject';
+import { createNotificationsSubject } from './notifications/subject';
 import { operationsSubject } from './operations/subject';
 import { googleSubject } from './platforms/google/subject';
 import { metaSubject } from './platforms/meta/subject';
@@ -29,7 +31,7 @@ export const subjects: Subject[] = [
   evidenceSubject,
   leadsSubject,
   networkSubject,
-  notificationsSubject,
+  createNotificationsSubject([readBlockStates, readLeadStates]),
   operationsSubject,
   googleSubject,
   metaSubject,

@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { closed, Count, Id, IdParams, Page, paging, Timestamp } from '../common';
+import { closed, Count, Day, Id, IdParams, Page, paging, Timestamp } from '../common';
 import { route } from '../route';
 
 export const NOTIFICATION_KINDS = [
@@ -14,6 +14,7 @@ export const NOTIFICATION_KINDS = [
   'quotaSpent',
   'listFull',
   'removalFailed',
+  'leftBehind',
   'accountProblem',
   'leadsStopped',
 ] as const;
@@ -27,6 +28,7 @@ const target = {
     description:
       'The lead (lead), visitor (blockAdded), block (syncFailed, removalFailed) or connection (connectionExpired, connectionExpiring, accountProblem); otherwise the domain',
   }),
+  day: Type.Optional(Day),
 };
 
 export const Notification = Type.Object({

@@ -22,6 +22,7 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   quotaSpent: ['gauge', 'waiting'],
   listFull: ['shield-alert', 'bad'],
   removalFailed: ['circle-alert', 'bad'],
+  leftBehind: ['unplug', 'waiting'],
   accountProblem: ['circle-alert', 'bad'],
   leadsStopped: ['inbox', 'bad'],
 };

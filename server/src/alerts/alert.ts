@@ -3,7 +3,7 @@ import type { DomainRow } from '../domains/model';
 import type { Notice } from '../notifications/notify';
 import type { Parts } from '../parts';
 
-export type AlertFacts = Pick<Notice, 'count' | 'rate' | 'usualRate'>;
+export type AlertFacts = Pick<Notice, 'count' | 'day' | 'rate' | 'usualRate'>;
 
 /** A failure that nobody would notice by themselves. */
 export interface Alert {

@@ -30,6 +30,7 @@ export const fraudSpike: Alert = {
     const [today, before] = partition(await readSiteDays(parts, [id], { from: addDays(to, -NORM_DAYS), to }), {
       day: to,
     });
-    return findSpike(addUp(NO_COUNTS, today), addUp(NO_COUNTS, before));
+    const spike = findSpike(addUp(NO_COUNTS, today), addUp(NO_COUNTS, before));
+    return spike && { ...spike, day: to };
   },
 };

@@ -4,6 +4,9 @@ import { notify } from '../notifications/notify';
 import type { Parts } from '../parts';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
+/** Reconnecting mends a dead token, but not an account that refuses. */
+const NOTICE_OF = { expired: 'connectionExpired', revoked: 'connectionExpired', error: 'accountProblem' } as const;
+
 /** Records that a connection has stopped working, and tells its owner once. A token renewed meanwhile is left alone. */
 export async function markBroken(
   parts: Parts,
@@ -17,7 +20,8 @@ export async function markBroken(
     const current = await lockConnection(db, id, transaction);
     if (current?.tokenSealed !== tokenSealed) return;
     await connections(db).update({ status, fault }, { where: { id }, transaction });
-    if (current.status !== 'connected' || current.disconnectingSince) return;
-    await notify(parts, { domainId, kind: 'connectionExpired', targetId: id, platform }, transaction);
+    const kind = NOTICE_OF[status];
+    if (current.disconnectingSince || (current.status !== 'connected' && NOTICE_OF[current.status] === kind)) return;
+    await notify(parts, { domainId, kind, targetId: id, platform, fault }, transaction);
   });
 }

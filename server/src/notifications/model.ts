@@ -1,14 +1,18 @@
-import type { NotificationKind, Platform } from '@clickweir/contract';
+import type { ConnectionFault, NotificationKind, Platform } from '@clickweir/contract';
 import { DataTypes, type Sequelize } from 'sequelize';
 import { defineModel } from '../db/model';
 
 /** The facts that a notification's text is written from, in whatever language the user has when it is read. */
 export interface NotificationDetails {
   hostname: string;
-  /** A block's address or range, or the Page's name for `leadsStopped`. */
+  /** A block's address or range, the Page's name for `leadsStopped`, or the first entries for `leftBehind`. */
   value?: string;
   platform?: Platform;
-  /** Today's fraud rate and the usual one, for `fraudSpike`. */
+  /** The ad account, for `leftBehind`. */
+  account?: string;
+  fault?: ConnectionFault | null;
+  /** The day of a `fraudSpike` in the domain's report zone, its fraud rate, and the usual one. */
+  day?: string;
   rate?: number;
   usualRate?: number;
 }

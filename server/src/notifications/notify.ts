@@ -15,11 +15,13 @@ export interface Notice extends Omit<NotificationDetails, 'hostname'> {
   count?: number;
 }
 
-/** Notices of these kinds join the domain's last notification for this long, and send no further push. */
+/** Notices of these kinds join the domain's last notification for this long. It becomes unread, without a new push. */
 const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   blockAdded: HOUR,
   syncFailed: HOUR,
+  removalFailed: HOUR,
   blocksRotated: DAY,
+  listFull: DAY,
 };
 
 /** Tells the domain's owner, in the app and by push. */
@@ -33,7 +35,8 @@ export async function notify(parts: Parts, notice: Notice, transaction?: Transac
     gatheredFor &&
     (await execute(
       db,
-      `update notifications set count = count + $count, target_id = $targetId, details = details || $details::jsonb
+      `update notifications
+          set count = count + $count, target_id = $targetId, details = details || $details::jsonb, read = false
         where domain_id = $domainId and kind = $kind and created_at > $since`,
       { domainId, kind, targetId, count, details: JSON.stringify(details), since: shift(clock.now(), -gatheredFor) },
       transaction,

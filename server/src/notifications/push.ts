@@ -45,8 +45,8 @@ export const sendPush: Job<{ notificationId: string }> = {
     const user = notification && (await users(db).findByPk(notification.userId));
     if (!notification || notification.read || !user?.pushEnabled) return;
 
-    const { kind, domainId, targetId } = notification;
-    const data: PushData = { notificationId, kind, domainId, targetId };
+    const { kind, domainId, targetId, details } = notification;
+    const data: PushData = { notificationId, kind, domainId, targetId, day: details.day };
     const content = { ...wordNotification(notification, user.locale), badge: await countUnread(db, user.id), data };
     // A repeated run leaves out the phones that an earlier one reached.
     const reached = (await tickets(db).findAll({ where: { notificationId } })).map(({ tokenHash }) => tokenHash);

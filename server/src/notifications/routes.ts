@@ -1,26 +1,9 @@
-import type { Locale, Notification } from '@clickweir/contract';
 import { signIns, thisSignIn } from '../accounts/sign-ins';
 import { handle } from '../http/handler';
-import { pageByCreation } from '../http/paging';
 import { ApiError } from '../http/problem';
-import { countUnread, notifications, type NotificationRow } from './model';
-import { wordNotification } from './texts';
-
-function presentNotification(row: NotificationRow, locale: Locale): Notification {
-  const { count, details, createdAt, ...shown } = row;
-  return { ...shown, ...wordNotification(row, locale), createdAt: createdAt.toISOString() };
-}
+import { countUnread, notifications } from './model';
 
 export const notificationHandlers = [
-  handle('listNotifications', async ({ db }, { user, query }) => {
-    const mine = { userId: user.id, ...(query.filter === 'unread' && { read: false }) };
-    const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
-      notifications(db).findAll({ where: { ...after, ...mine }, ...slice, raw: true }),
-    );
-    const unread = await countUnread(db, user.id);
-    return { items: items.map((row) => presentNotification(row, user.locale)), nextCursor, unread };
-  }),
-
   handle('getUnreadCount', async ({ db }, { user }) => ({ unread: await countUnread(db, user.id) })),
 
   handle('readAllNotifications', async ({ db }, { user }) => {

@@ -1,5 +1,12 @@
 import type { Subject } from '../subject';
+import { createListHandler } from './list-route';
 import { checkPushReceipts, sendPush } from './push';
 import { notificationHandlers } from './routes';
+import type { TargetStateReader } from './target-state';
 
-export const notificationsSubject: Subject = { handlers: notificationHandlers, jobs: [sendPush, checkPushReceipts] };
+export function createNotificationsSubject(stateReaders: TargetStateReader[]): Subject {
+  return {
+    handlers: [createListHandler(stateReaders), ...notificationHandlers],
+    jobs: [sendPush, checkPushReceipts],
+  };
+}

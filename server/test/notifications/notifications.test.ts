@@ -32,18 +32,18 @@ describe('notifications', () => {
       stack.clock.advance(HOUR / 2);
     }
     expect((await user.call('listNotifications')).items).toMatchObject([
-      { title: 'Fake click blocked', body: '192.0.2.3 was blocked on shop.example.' },
-      { title: '2 offenders blocked', body: 'The latest on shop.example is 192.0.2.2.' },
+      { title: 'Fake click caught', body: '192.0.2.3 was caught on shop.example.' },
+      { title: '2 offenders caught', body: 'The latest, 192.0.2.2, was caught on shop.example.' },
     ]);
     expect(pushes().map(({ badge }) => badge)).toEqual([1, 2]);
   });
 
   it('follow a change of language', async () => {
     const { user, tell } = await userWithPhone();
-    await tell({ kind: 'fraudSpike', rate: 41.25, usualRate: 8 });
+    await tell({ kind: 'fraudSpike', day: '2027-03-10', rate: 41.25, usualRate: 8 });
     await user.call('updateMe', { body: { locale: 'pt-BR' } });
     const [{ body }] = (await user.call('listNotifications')).items;
-    expect(body).toBe('41,3% dos cliques de hoje em shop.example são falsos. A taxa habitual é 8,0%.');
+    expect(body).toBe('41,3% dos cliques de 10 de mar. em shop.example foram falsos. A taxa habitual é 8,0%.');
   });
 
   it('are read one by one or all at once, by their owner alone', async () => {

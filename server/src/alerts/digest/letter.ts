@@ -1,3 +1,4 @@
+import { domainToUnicode } from 'node:url';
 import { addDays, previousSpan, type DomainOverview, type Locale } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
 import type { UserRow } from '../../accounts/model';
@@ -14,7 +15,7 @@ function describeDomain(week: DomainOverview, rateBefore: number | null, locale:
   const comparison = rateBefore === null ? '' : `; ${fraudRate(rateBefore)} ${texts.weekBefore}`;
   const rate = week.fraudRate === null ? '' : ` (${fraudRate(week.fraudRate)}${comparison})`;
   const lines = [
-    `${week.displayName} (${week.hostname})`,
+    `${week.displayName} (${domainToUnicode(week.hostname)})`,
     `${texts.adClicks}: ${count(week.adClicks)}`,
     `${texts.fakeClicks}: ${count(week.fakeClicks)}${rate}`,
     week.currency && `${texts.fakeSpend}: ${money(week.fakeSpendMicros, week.currency)}`,

@@ -1,0 +1,92 @@
+import type { NotificationTexts } from './wording';
+
+const LEAD_LABELS = { unreviewed: 'Waiting for your review.', real: 'Marked as real.', fake: 'Marked as fake.' };
+
+const wordings: NotificationTexts['wordings'] = {
+  lead: ({ site, lead }) => [
+    'New lead',
+    lead
+      ? `${lead.form || 'A form'} on ${site}, fraud score ${lead.score}. ${LEAD_LABELS[lead.label]}`
+      : `A lead came in for ${site}. Tap to review it.`,
+  ],
+  blockAdded({ one, count, site, value, isExcluded, isWaiting }) {
+    const offender = one ? value : `The latest, ${value},`;
+    if (isExcluded)
+      return [one ? 'Fake click blocked' : `${count} offenders caught`, `${offender} was blocked on ${site}.`];
+    return [
+      one ? 'Fake click caught' : `${count} offenders caught`,
+      `${offender} was caught on ${site}${isWaiting ? ', and is not excluded in Google Ads yet' : ''}.`,
+    ];
+  },
+  blocksRotated: ({ one, count, site }) => [
+    'The exclusion list is nearly full',
+    `${one ? 'The oldest auto block' : `The ${count} oldest auto blocks`} of ${site} made room for new offenders.`,
+  ],
+  syncFailed: ({ one, count, site, value, isExcluded }) => [
+    one ? 'A block did not reach Google Ads' : `${count} blocks did not reach Google Ads`,
+    isExcluded
+      ? `${value} has since been excluded from the ads of ${site}.`
+      : `${value} can still see the ads of ${site}. Tap to see why and retry.`,
+  ],
+  connectionExpired: ({ site, platform, cause }) => [
+    `Reconnect ${platform}`,
+    `The connection of ${site} has stopped working. Protection and figures wait until you reconnect. ${cause}`,
+  ],
+  connectionExpiring: ({ one, count, site, platform }) => [
+    `${platform} access ends in ${one ? 'a day' : `${count} days`}`,
+    `Reconnect ${site} now to stay protected.`,
+  ],
+  trackerQuiet: ({ none, count, site }) => [
+    'The tracker has gone quiet',
+    none
+      ? `No visit has arrived from ${site} for days. Check that the snippet is still on the site.`
+      : `Google reports ${count} clicks, but none arrived from ${site}. Check that the snippet is still on the site.`,
+  ],
+  fraudSpike: ({ site, day, rate, usualRate }) => [
+    'Fraud spike',
+    `${rate} of the ad clicks on ${site} were fake on ${day}. The usual rate is ${usualRate}.`,
+  ],
+  quotaSpent: ({ site }) => [
+    'The Google Ads quota is spent',
+    `Blocks and figures for ${site} are waiting, and resume as the quota frees up.`,
+  ],
+  listFull: ({ site }) => [
+    "Google's list is full",
+    `New offenders can still see the ads of ${site}. Tap to make room on the exclusion list.`,
+  ],
+  removalFailed: ({ one, count, site, value }) => [
+    one ? 'Google Ads did not remove a block' : `Google Ads did not remove ${count} blocks`,
+    `${value} still cannot see the ads of ${site}. Tap to see why.`,
+  ],
+  leftBehind: ({ one, count, value, platform, account }) => [
+    one ? `An entry stays in ${platform}` : `${count} entries stay in ${platform}`,
+    `We could not remove ${one ? 'this' : 'these'} from account ${account}: ${value}. The whole list is in your email.`,
+  ],
+  accountProblem: ({ site, platform, cause }) => [
+    `Your ${platform} account needs attention`,
+    `Protection of ${site} is waiting. ${cause}`,
+  ],
+  leadsStopped: ({ site, value }) => [
+    'Leads have stopped arriving',
+    `Meta no longer lets us read the leads of ${value} for ${site}. Tap to see how to restore Leads Access.`,
+  ],
+};
+
+const causes: NotificationTexts['causes'] = {
+  account_unreachable: 'The login has lost its access to the ad account. Ask its admin to restore it.',
+  account_inactive: 'The ad account is cancelled, suspended or closed. Reactivate it, or choose another.',
+  account_read_only: 'The login can only read the ad account. Ask its admin for Standard access.',
+  not_ads_user: 'The login has no ad account. Connect with the one that you use for your ads.',
+  two_step_required: 'The ad account requires 2-Step Verification. Turn it on for your Google login.',
+  eu_declaration_missing: "A campaign lacks its EU political ads declaration. Answer it in the campaign's settings.",
+  server_not_approved: 'This Clickweir server is not approved. Ask whoever runs it to check its set-up.',
+  advanced_protection_required: 'The ad account requires Advanced Protection. Turn it on for your Google login.',
+  login_deleted: 'The login was deleted. Connect with another.',
+  signup_incomplete: "The ad account's sign-up is unfinished. Finish it in Google Ads.",
+  access_refused: "Access was refused. Check the login's access to the ad account.",
+  key_changed: "This server's secret key was changed, so the saved access cannot be read.",
+  consent_in_testing:
+    'Google ends access after seven days while the consent screen is in “Testing”. Ask whoever runs this server to publish it.',
+};
+
+export const en: NotificationTexts = { wordings, causes, testPush: ['Test push', 'Pushes reach this phone.'] };

@@ -1,0 +1,38 @@
+import { domainToUnicode } from 'node:url';
+import type { Locale } from '@clickweir/contract';
+import type { NotificationRow } from '../model';
+import type { TargetState } from '../target-state';
+import { en } from './en';
+import { ptBR } from './pt-BR';
+import type { NotificationTexts } from './wording';
+
+export const notificationTexts: Record<Locale, NotificationTexts> = { en, 'pt-BR': ptBR };
+
+/** A push is worded without its target's state, and so carries no lead's details. */
+export function wordNotification(
+  { kind, count, details }: NotificationRow,
+  locale: Locale,
+  { lead, syncState }: TargetState = {},
+): { title: string; body: string } {
+  const { wordings, causes } = notificationTexts[locale];
+  const { day, fault } = details;
+  const percent = (rate?: number): string =>
+    rate === undefined ? '' : (rate / 100).toLocaleString(locale, { style: 'percent', minimumFractionDigits: 1 });
+  const [title, body] = wordings[kind]({
+    lead,
+    none: count === 0,
+    one: count === 1,
+    count: count.toLocaleString(locale),
+    site: domainToUnicode(details.hostname),
+    value: details.value ?? '',
+    isExcluded: syncState === 'synced',
+    isWaiting: syncState === 'pending' || syncState === 'failed',
+    platform: details.platform === 'meta' ? 'Meta Ads' : 'Google Ads',
+    account: details.account ?? '',
+    cause: (fault && causes[fault]) ?? '',
+    day: day ? new Date(day).toLocaleDateString(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' }) : '',
+    rate: percent(details.rate),
+    usualRate: percent(details.usualRate),
+  });
+  return { title, body: body.trim() };
+}

@@ -1,0 +1,103 @@
+import type { NotificationTexts } from './wording';
+
+const LEAD_LABELS = { unreviewed: 'Aguarda sua avaliação.', real: 'Marcado como real.', fake: 'Marcado como falso.' };
+
+const wordings: NotificationTexts['wordings'] = {
+  lead: ({ site, lead }) => [
+    'Novo lead',
+    lead
+      ? `${lead.form || 'Um formulário'} em ${site}, pontuação de fraude ${lead.score}. ${LEAD_LABELS[lead.label]}`
+      : `Chegou um lead de ${site}. Toque para avaliar.`,
+  ],
+  blockAdded({ one, count, site, value, isExcluded, isWaiting }) {
+    const offender = one ? value : `O mais recente, ${value},`;
+    if (isExcluded)
+      return [
+        one ? 'Clique falso bloqueado' : `${count} fraudadores detectados`,
+        `${offender} foi bloqueado em ${site}.`,
+      ];
+    return [
+      one ? 'Clique falso detectado' : `${count} fraudadores detectados`,
+      `${offender} foi detectado em ${site}${isWaiting ? ' e ainda não foi excluído no Google Ads' : ''}.`,
+    ];
+  },
+  blocksRotated: ({ one, count, site }) => [
+    'A lista de exclusões está quase cheia',
+    one
+      ? `O bloqueio automático mais antigo de ${site} deu lugar a novos fraudadores.`
+      : `Os ${count} bloqueios automáticos mais antigos de ${site} deram lugar a novos fraudadores.`,
+  ],
+  syncFailed: ({ one, count, site, value, isExcluded }) => [
+    one ? 'Um bloqueio não chegou ao Google Ads' : `${count} bloqueios não chegaram ao Google Ads`,
+    isExcluded
+      ? `Depois disso, ${value} foi excluído dos anúncios de ${site}.`
+      : `${value} ainda pode ver os anúncios de ${site}. Toque para ver o motivo e tentar de novo.`,
+  ],
+  connectionExpired: ({ site, platform, cause }) => [
+    `Reconecte o ${platform}`,
+    `A conexão de ${site} parou de funcionar. A proteção e os números ficam em espera até você reconectar. ${cause}`,
+  ],
+  connectionExpiring: ({ one, count, site, platform }) => [
+    `O acesso ao ${platform} termina em ${one ? 'um dia' : `${count} dias`}`,
+    `Reconecte ${site} agora para manter a proteção.`,
+  ],
+  trackerQuiet: ({ none, count, site }) => [
+    'O script parou de enviar visitas',
+    none
+      ? `Há dias não chega nenhuma visita de ${site}. Confira se o código continua no site.`
+      : `O Google registrou ${count} cliques, mas nenhum chegou de ${site}. Confira se o código continua no site.`,
+  ],
+  fraudSpike: ({ site, day, rate, usualRate }) => [
+    'Pico de fraude',
+    `${rate} dos cliques de ${day} em ${site} foram falsos. A taxa habitual é ${usualRate}.`,
+  ],
+  quotaSpent: ({ site }) => [
+    'A cota do Google Ads acabou',
+    `Os bloqueios e os números de ${site} estão em espera e voltam assim que houver cota.`,
+  ],
+  listFull: ({ site }) => [
+    'A lista do Google está cheia',
+    `Novos fraudadores ainda podem ver os anúncios de ${site}. Toque para abrir espaço na lista de exclusões.`,
+  ],
+  removalFailed: ({ one, count, site, value }) => [
+    one ? 'O Google Ads não removeu um bloqueio' : `O Google Ads não removeu ${count} bloqueios`,
+    `${value} continua sem ver os anúncios de ${site}. Toque para ver o motivo.`,
+  ],
+  leftBehind: ({ one, count, value, platform, account }) => [
+    one ? `Um item ficou no ${platform}` : `${count} itens ficaram no ${platform}`,
+    `Não conseguimos remover da conta ${account}: ${value}. A lista completa está no seu e-mail.`,
+  ],
+  accountProblem: ({ site, platform, cause }) => [
+    `Sua conta do ${platform} precisa de atenção`,
+    `A proteção de ${site} está em espera. ${cause}`,
+  ],
+  leadsStopped: ({ site, value }) => [
+    'Os leads pararam de chegar',
+    `A Meta não nos deixa mais ler os leads de ${value} para ${site}. Toque para ver como restaurar o Acesso a Leads.`,
+  ],
+};
+
+const causes: NotificationTexts['causes'] = {
+  account_unreachable: 'O login perdeu o acesso à conta de anúncios. Peça ao administrador dela para restaurá-lo.',
+  account_inactive: 'A conta de anúncios está cancelada, suspensa ou encerrada. Reative-a ou escolha outra.',
+  account_read_only: 'O login só pode ler a conta de anúncios. Peça o acesso Padrão ao administrador dela.',
+  not_ads_user: 'O login não tem conta de anúncios. Conecte com o que você usa para anunciar.',
+  two_step_required: 'A conta de anúncios exige a verificação em duas etapas. Ative-a no seu login do Google.',
+  eu_declaration_missing:
+    'Falta a declaração de anúncios políticos da UE em uma campanha. Responda nas configurações da campanha.',
+  server_not_approved:
+    'Este servidor do Clickweir não foi aprovado. Peça a quem o administra para conferir a configuração.',
+  advanced_protection_required: 'A conta de anúncios exige a Proteção Avançada. Ative-a no seu login do Google.',
+  login_deleted: 'O login foi excluído. Conecte com outro.',
+  signup_incomplete: 'O cadastro da conta de anúncios está incompleto. Conclua-o no Google Ads.',
+  access_refused: 'O acesso foi recusado. Confira o acesso do login à conta de anúncios.',
+  key_changed: 'A chave secreta deste servidor mudou, e o acesso salvo não pode mais ser lido.',
+  consent_in_testing:
+    'O Google encerra o acesso após sete dias enquanto a tela de consentimento está em “Teste”. Peça a quem administra este servidor para publicá-la.',
+};
+
+export const ptBR: NotificationTexts = {
+  wordings,
+  causes,
+  testPush: ['Notificação de teste', 'As notificações chegam a este celular.'],
+};

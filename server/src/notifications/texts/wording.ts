@@ -1,0 +1,29 @@
+import type { NotificationKind } from '@clickweir/contract';
+import type { TargetState } from '../target-state';
+
+/** A notification's details, written out in the reader's language. */
+export interface Facts extends Pick<TargetState, 'lead'> {
+  none: boolean;
+  one: boolean;
+  count: string;
+  site: string;
+  value: string;
+  /** The block of `value` is on Google's list now, or is still to get there. Neither holds once it has ended. */
+  isExcluded: boolean;
+  isWaiting: boolean;
+  platform: string;
+  account: string;
+  cause: string;
+  day: string;
+  rate: string;
+  usualRate: string;
+}
+
+type Message = [title: string, body: string];
+
+export interface NotificationTexts {
+  wordings: Record<NotificationKind, (facts: Facts) => Message>;
+  /** What is wrong with a connection, and its remedy. */
+  causes: Record<string, string>;
+  testPush: Message;
+}
