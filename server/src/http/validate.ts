@@ -13,6 +13,8 @@ const forUrls = addFormats(new Ajv({ allErrors: true, coerceTypes: true, removeA
 
 function findUnstorable(value: unknown, path: string[]): string[] | undefined {
   if (typeof value === 'string') return UNSTORABLE.test(value) ? path : undefined;
+  // Ajv turns "Infinity" or "1e999" in a URL into a number, and then skips its minimum and maximum.
+  if (typeof value === 'number') return Number.isFinite(value) ? undefined : path;
   if (typeof value !== 'object' || value === null) return undefined;
   for (const [key, child] of Object.entries(value)) {
     const found = findUnstorable(child, [...path, key]);

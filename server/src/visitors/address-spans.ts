@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import ipaddr from 'ipaddr.js';
+import { times } from 'lodash-es';
 
 export type AddressSpan = [first: string, last: string];
 
@@ -24,7 +25,18 @@ function spansStartingWith(text: string, family: (typeof FAMILIES)[number]): Add
   return scales.map((scale) => span(begun * scale, (begun + 1) * scale - 1));
 }
 
-/** The addresses that someone means by an address, a range, or the start of an address, in lower case. */
+/** In a half-typed IPv6 address, `::` can still stand for any number of groups. */
+function withZerosWrittenOut(text: string): string[] {
+  const [head = '', tail, ...rest] = text.split('::');
+  if (tail === undefined || rest.length > 0) return [text];
+  if (tail === '') return [`${head}:`];
+  const [before, after] = [head ? head.split(':') : [], tail.split(':')];
+  return times(8 - before.length - after.length, (extra) =>
+    [...before, ...times(extra + 1, () => '0'), ...after].join(':'),
+  );
+}
+
+/** The addresses that someone means by a range or the start of an address, in lower case. 73.24.95.6 starts 73.24.95.63. */
 export function addressSpans(text: string): AddressSpan[] {
   const [address = '', length] = text.split('/');
   const family = address.includes('%') ? 0 : isIP(address);
@@ -33,10 +45,8 @@ export function addressSpans(text: string): AddressSpan[] {
     const kind = family === 4 ? ipaddr.IPv4 : ipaddr.IPv6;
     return [[kind.networkAddressFromCIDR(text).toString(), kind.broadcastAddressFromCIDR(text).toString()]];
   }
-  if (family && !text.endsWith('::')) {
-    const ip = ipaddr.process(text).toString();
-    return [[ip, ip]];
-  }
-  const typed = text.replace(/::$/, ':').replace(/(\.\*)+$/, '.');
-  return FAMILIES.flatMap((candidate) => spansStartingWith(typed, candidate));
+  const unmapped = text.replace(/^::ffff:(?=\d+\.)/, '').replace(/(\.\*)+$/, '.');
+  return withZerosWrittenOut(unmapped).flatMap((typed) =>
+    FAMILIES.flatMap((candidate) => spansStartingWith(typed, candidate)),
+  );
 }
