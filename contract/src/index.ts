@@ -22,5 +22,6 @@ export * from './routes';
 export * from './rules/block-values';
 export * from './rules/days';
 export * from './rules/health';
+export * from './rules/names';
 export * from './rules/ranges';
 export * from './rules/rates';

@@ -2,6 +2,7 @@
 export { fillPath } from './route';
 export { countDays, RANGES } from './rules/days';
 export { severityOf } from './rules/health';
+export { placeOfZone } from './rules/names';
 
 /** The Android channel that the app creates and the server sends to. */
 export const PUSH_CHANNEL = 'alerts';

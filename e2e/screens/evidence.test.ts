@@ -69,7 +69,7 @@ test('the ledger, the exports and the Dashboard agree to the click', async ({ pa
   await expect(page.getByTestId('campaign').first()).toContainText(`${worst.missingClicks} of ${worst.clicks}`);
   await page.getByRole('tab', { name: 'Networks' }).click();
   await expect(page.getByRole('list', { name: 'By network' })).toContainText('Google Search');
-  await expect(page.getByRole('list', { name: 'By site or placement' })).toContainText(/ad clicks · \d+ fake/);
+  await expect(page.getByRole('list', { name: 'By site or placement' })).toContainText(/\d+ fake of \d+ ad clicks/);
 });
 
 test('the refund pack downloads its summary and clicks, for 60 days or chosen dates', async ({ page, seeded }) => {

@@ -44,7 +44,7 @@ test('acceptance check 7: keyword fraud rate', async ({ page, shop }) => {
 
   await page.getByRole('link', { name: 'locksmith' }).click();
   const rows = page.getByTestId('keyword');
-  await expect(rows.filter({ hasText: 'locksmith' })).toHaveText(/^locksmith25\.0%40 ad clicks · 10 fake$/);
+  await expect(rows.filter({ hasText: 'locksmith' })).toHaveText(/^locksmith25\.0%10 fake of 40 ad clicks$/);
   await expect(rows).toHaveText([/locksmith/, /spare key/]);
 
   await button(page, 'Sort by: Fake clicks').click();

@@ -5,7 +5,7 @@ import type { Page } from '@/store/reads/pages';
 import { keyOfRead, readAsked } from '@/store/reads/slice';
 import { useQuery, type Query, type QueryOptions } from './useQuery';
 
-type ListRoute = { [Name in RouteName]: RouteResponse<Name> extends Page<unknown> ? Name : never }[RouteName];
+type ListRoute = { [Name in RouteName]: RouteResponse<Name> extends Page ? Name : never }[RouteName];
 type ItemOf<List> = List extends { items: (infer Item)[] } ? Item : never;
 
 export interface PagedQuery<List> extends Query<List> {

@@ -2,6 +2,7 @@ import { wallClock, type Locale } from '@clickweir/contract';
 import memoize from 'lodash/memoize';
 import countryNames from '@/generated/countries.json';
 import { translationFor } from '.';
+import { offsetName } from './zones';
 
 /** Stands for a figure that cannot be worked out, such as a rate with a zero denominator. */
 export const NO_VALUE = '—';
@@ -28,9 +29,13 @@ export interface Format {
   /** Of a calendar day, `YYYY-MM-DD`. */
   day: (day: Maybe<string>) => string;
   weekday: (day: Maybe<string>) => string;
-  date: (instant: Maybe<Instant>, timeZone?: string) => string;
-  time: (instant: Maybe<Instant>, timeZone?: string) => string;
-  dateTime: (instant: Maybe<Instant>, timeZone?: string) => string;
+  dayWithYear: (day: Maybe<string>) => string;
+  /** A full hour, from 0 to 23. */
+  hour: (hour: number) => string;
+  /** Of an instant, in the format's zone. The zone is named wherever the device would say something else. */
+  date: (instant: Maybe<Instant>) => string;
+  time: (instant: Maybe<Instant>) => string;
+  dateTime: (instant: Maybe<Instant>) => string;
   relative: (instant: Maybe<Instant>) => string;
   duration: (seconds: Maybe<number>) => string;
   country: (code: Maybe<string>) => string;
@@ -45,7 +50,7 @@ function orDash<Value, Rest extends unknown[]>(
 }
 
 /** Uses only the plain number and date formats of `Intl`, which Hermes has on both platforms. */
-export const formatFor = memoize((locale: Locale): Format => {
+function createFormat(locale: Locale, timeZone?: string): Format {
   const { t } = translationFor(locale);
   const countries: Record<string, string> = countryNames[locale];
   const numbers = memoize(
@@ -60,11 +65,17 @@ export const formatFor = memoize((locale: Locale): Format => {
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
 
   const number = (value: number, maximumFractionDigits = 2): string => numbers({ maximumFractionDigits }).format(value);
+  const inUtc = (options: Intl.DateTimeFormatOptions, instant: Instant | Date): string =>
+    dates({ ...options, timeZone: 'UTC' }).format(new Date(instant));
+  const dayAs = (options: Intl.DateTimeFormatOptions): Format['day'] => orDash((day: string) => inUtc(options, day));
   const instantAs = (options: Intl.DateTimeFormatOptions): Format['date'] =>
-    orDash((instant: Instant, timeZone?: string) => {
+    orDash((given: Instant) => {
+      const instant = new Date(given);
+      const onDevice = dates(options).format(instant);
+      if (!timeZone) return onDevice;
       // `Intl` throws on a zone whose name the phone does not know, so it is given none but UTC.
-      const shown = timeZone && timeZone !== 'UTC' ? wallClock(new Date(instant), timeZone) : new Date(instant);
-      return dates({ ...options, timeZone: timeZone && 'UTC' }).format(shown);
+      const inZone = inUtc(options, wallClock(instant, timeZone));
+      return inZone === onDevice ? inZone : `${inZone} ${offsetName(timeZone, instant)}`;
     });
   const date = instantAs({ ...dayAndMonth, year: 'numeric' });
 
@@ -91,11 +102,13 @@ export const formatFor = memoize((locale: Locale): Format => {
 
   function duration(exactSeconds: number): string {
     const total = Math.round(exactSeconds);
-    const [hours, minutes, seconds] = [Math.floor(total / HOUR), Math.floor((total % HOUR) / MINUTE), total % MINUTE];
+    const [days, hours] = [Math.floor(total / DAY), Math.floor((total % DAY) / HOUR)];
+    const [minutes, seconds] = [Math.floor((total % HOUR) / MINUTE), total % MINUTE];
     return [
+      days > 0 && t('units.days', { count: days }),
       hours > 0 && t('units.hours', { count: hours }),
-      minutes > 0 && t('units.minutes', { count: minutes }),
-      (total === 0 || (hours === 0 && seconds > 0)) && t('units.seconds', { count: seconds }),
+      total < DAY && minutes > 0 && t('units.minutes', { count: minutes }),
+      (total === 0 || (total < HOUR && seconds > 0)) && t('units.seconds', { count: seconds }),
     ]
       .filter(Boolean)
       .join(' ');
@@ -110,8 +123,10 @@ export const formatFor = memoize((locale: Locale): Format => {
       (value: number, digits: number = 1) =>
         `${numbers({ minimumFractionDigits: digits, maximumFractionDigits: digits }).format(value)}%`,
     ),
-    day: (day) => instantAs(dayAndMonth)(day, 'UTC'),
-    weekday: (day) => instantAs({ weekday: 'short' })(day, 'UTC'),
+    day: dayAs(dayAndMonth),
+    weekday: dayAs({ weekday: 'short' }),
+    dayWithYear: dayAs({ ...dayAndMonth, year: 'numeric' }),
+    hour: (hour) => inUtc(clock, hour * HOUR * 1000),
     date,
     time: instantAs(clock),
     dateTime: instantAs({ ...dayAndMonth, ...clock }),
@@ -119,4 +134,7 @@ export const formatFor = memoize((locale: Locale): Format => {
     duration: orDash(duration),
     country: (code) => countries[code ?? ''] ?? t('common.unknown'),
   };
-});
+}
+
+/** Without a zone, times are the device's. */
+export const formatFor = memoize(createFormat, (locale, timeZone) => `${locale} ${timeZone}`);

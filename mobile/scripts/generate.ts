@@ -3,9 +3,11 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { countryNames } from './country-names';
 import { routeTable } from './route-table';
 import { validatorFiles } from './validators';
+import { zoneNames } from './zone-names';
 
 const files = {
   'countries.json': JSON.stringify(countryNames()),
+  'zones.json': JSON.stringify(zoneNames()),
   'routes.json': JSON.stringify(routeTable()),
   ...validatorFiles(),
 };

@@ -1,5 +1,6 @@
 import type { Domain, Locale, RouteName, RouteResponse, User } from '@clickweir/contract';
 import { createSelector } from '@reduxjs/toolkit';
+import { readableHostname } from '@/i18n/hostname';
 import type { ApiRequest } from '@/services/api';
 import { withChanges } from './changes';
 import { keyOfRead } from './reads/slice';
@@ -33,7 +34,10 @@ export const selectUser = createSelector(
 export const selectLocale = (state: RootState): Locale => selectUser(state)?.locale ?? state.preferences.locale;
 
 const selectDomainList = answerSelector(DOMAINS_READ);
-export const selectDomains = (state: RootState): Domain[] | undefined => selectDomainList(state)?.items;
+/** With hostnames as their owners write them. The server answers in punycode, and takes either form. */
+export const selectDomains = createSelector([selectDomainList], (list): Domain[] | undefined =>
+  list?.items.map((domain) => ({ ...domain, hostname: readableHostname(domain.hostname) })),
+);
 
 export function selectActiveDomain(state: RootState): Domain | undefined {
   const domains = selectDomains(state);

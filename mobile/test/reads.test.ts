@@ -41,6 +41,7 @@ test('an app that comes to the front while it is starting knows that it is there
 
 test.each([
   ['offline', 4],
+  ['unavailable', 4],
   ['platform_refused', 1],
 ])('a read that is wanted once and fails with %s is asked %d times in 30 seconds', async (fault, times) => {
   app.api.faults.listAdAccounts = fault;
@@ -56,6 +57,17 @@ test('a call times out after 15 seconds', async () => {
   expect(keywords.entry().error).toBeNull();
   await pass(1);
   expect(keywords.entry().error.code).toBe('timeout');
+});
+
+test('once one read gets through after an outage, the others do not wait for their turn', async () => {
+  app.api.faults.all = 'unavailable';
+  await app.watch('listKeywords');
+  await pass(9000);
+  const me = await app.watch('getMe', {}, 60_000);
+  expect(me.entry().error.code).toBe('unavailable');
+  app.api.faults = {};
+  await pass(1000);
+  expect(me.entry().error).toBeNull();
 });
 
 test('a slow answer never replaces a newer one', async () => {

@@ -9,40 +9,40 @@ export const ptBR: ReasonTexts = {
   ],
   declared_bot: [
     'Robô declarado',
-    'O visitante se identificou como robô ou script e não é um rastreador verificado de busca ou de anúncios.',
+    'O visitante se identificou como robô e não é de nenhum buscador ou plataforma de anúncios.',
   ],
   system_mismatch: ['Sistema disfarçado', 'O navegador disse rodar em {claimed}, mas roda em {actual}.'],
   engine_mismatch: ['Navegador disfarçado', 'O navegador disse ser o {claimed}, mas funciona como outro.'],
   worker_mismatch: ['Duas identidades', 'Consultado duas vezes, o navegador se identificou de duas formas diferentes.'],
-  agent_mismatch: ['Requisição alterada', 'A requisição indicou um navegador diferente do que abriu a página.'],
+  agent_mismatch: ['Nome de navegador falso', 'A visita informou o nome de um navegador, mas outro abriu a página.'],
   emulated_screen: ['Tela simulada', 'A janela era maior do que a tela em que dizia estar.'],
   emulated_touch: [
     'Celular simulado',
-    'O aparelho disse ser um celular ou tablet, mas não tem uma tela de toque de verdade.',
+    'O dispositivo disse ser um celular ou tablet, mas não tem uma tela de toque de verdade.',
   ],
   no_pointer: ['Sem mouse', 'O computador não tinha mouse, touchpad nem tela de toque.'],
   software_graphics: [
     'Sem placa de vídeo',
-    'O aparelho não tinha placa de vídeo, o que é comum em servidores e máquinas virtuais.',
+    'O dispositivo não tinha placa de vídeo, o que é comum em servidores e máquinas virtuais.',
   ],
   debugger: [
-    'Depurador conectado',
-    'Uma ferramenta de depuração estava conectada ao navegador. Robôs são operados assim, e desenvolvedores também a usam.',
+    'Ferramenta de desenvolvedor conectada',
+    'Uma ferramenta capaz de controlar o navegador estava conectada a ele. Robôs são operados assim, e desenvolvedores também a usam.',
   ],
 
   hosting: [
     'Endereço de data center',
-    'O endereço é de uma empresa que aluga servidores, de onde clientes raramente navegam.',
+    'O endereço é de uma empresa que aluga servidores. Isso é comum em robôs e raro em clientes.',
   ],
   vpn: ['VPN', 'O visitante escondeu o endereço atrás de uma VPN. Muitos clientes reais também fazem isso.'],
   proxy: ['Proxy', 'A visita foi repassada por outro computador, que esconde a origem dela.'],
   tor: ['Rede Tor', 'A visita veio pelo Tor, que esconde quem é o visitante e onde ele está.'],
   foreign_clock: [
     'Relógio de outro lugar',
-    'O aparelho usa o horário de {timeZone}, mas o endereço é de outro país ({country}). Isso também acontece com quem viaja.',
+    'O dispositivo usa o horário de {timeZone}, mas o endereço é de outro país ({country}). Isso também acontece com quem viaja.',
   ],
 
-  repeat_device: ['Cliques repetidos', 'Este aparelho clicou {clicks} vezes nos seus anúncios.'],
+  repeat_device: ['Cliques repetidos', 'Este dispositivo clicou {clicks} vezes nos seus anúncios.'],
   repeat_address: [
     'Cliques repetidos de um endereço',
     'Seus anúncios receberam {clicks} cliques deste endereço, aparentemente do mesmo visitante.',
@@ -53,30 +53,27 @@ export const ptBR: ReasonTexts = {
   ],
   repeat_hidden: [
     'Volta disfarçado',
-    'O mesmo tipo de aparelho clicou {clicks} vezes nos seus anúncios, escondendo onde está.',
+    'O mesmo tipo de dispositivo clicou {clicks} vezes nos seus anúncios, escondendo onde está.',
   ],
-  click_volume: ['Mais cliques do que um cliente faria', 'Foram {clicks} cliques em até {hours} h.'],
+  click_volume: ['Mais cliques do que um cliente faria', 'Foram {clicks} cliques em até {hours}.'],
   rotating_addresses: [
-    'Um aparelho, muitos endereços',
-    'O mesmo tipo de aparelho clicou de {addresses} endereços seguidos e quase nunca usou a página.',
+    'Um dispositivo, muitos endereços',
+    'O mesmo tipo de dispositivo clicou de {addresses} endereços seguidos e quase nunca usou a página.',
   ],
   click_farm: [
-    'Aparelhos agindo em conjunto',
-    '{devices} aparelhos relacionados não param de clicar nos seus anúncios, e nenhum deles compra.',
+    'Dispositivos agindo em conjunto',
+    '{devices} dispositivos relacionados não param de clicar nos seus anúncios, e nenhum deles compra.',
   ],
-  clockwork: [
-    'Ritmo de relógio',
-    'Os últimos {clicks} cliques vieram em intervalos regulares de cerca de {seconds} s.',
-  ],
+  clockwork: ['Ritmo de relógio', 'Os últimos {clicks} cliques vieram em intervalos regulares de cerca de {seconds}.'],
 
   no_input: [
     'Nenhuma atividade',
-    'A página ficou aberta por {seconds} s sem toque, rolagem, tecla ou movimento do mouse.',
+    'A página ficou aberta por {seconds} sem toque, rolagem, tecla ou movimento do mouse.',
   ],
-  quick_exit: ['Saiu rápido', 'O visitante saiu depois de {seconds} s.'],
+  quick_exit: ['Saiu rápido', 'O visitante saiu depois de {seconds}.'],
   alike_visits: [
     'Visitas todas iguais',
-    '{visits} visitas relacionadas duraram cerca de {seconds} s cada. Seus outros visitantes variam muito mais.',
+    '{visits} visitas relacionadas duraram cerca de {seconds} cada. Seus outros visitantes variam muito mais.',
   ],
   mechanical_pointer: [
     'Mouse mecânico',
@@ -85,14 +82,14 @@ export const ptBR: ReasonTexts = {
 
   rule_click_limit: [
     'Acima do seu limite de cliques',
-    'Este foi o {clicks}º clique em {hours} h, e o seu limite é {limit}.',
+    'Este foi o {clicks}º clique em {hours}, e o seu limite é {limit}.',
   ],
   rule_country: ['Fora dos seus países', 'O clique veio de um país que você não atende ({country}).'],
   rule_vpn: ['Sua regra de VPN', 'Você escolheu tratar como falso todo clique feito por VPN.'],
 
-  read: ['Leu o site', 'O visitante usou o site por {seconds} s.'],
-  converted: ['Converteu', 'Seu site registrou uma conversão nesta visita.'],
-  customer: ['Cliente conhecido', 'Este aparelho converteu em outra visita recente.'],
+  read: ['Leu o site', 'O visitante usou o site por {seconds}.'],
+  converted: ['Converteu', 'Seu site registrou uma venda ou um cadastro nesta visita.'],
+  customer: ['Cliente conhecido', 'Este dispositivo comprou ou se cadastrou em outra visita recente.'],
   forgiven: [
     'Desbloqueado por você',
     'Você desbloqueou este endereço, então os cliques anteriores dele não contam mais.',

@@ -23,14 +23,14 @@ const SOURCES = [
 
 export default function CreditsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { date, relative, number } = useFormat();
+  const { dayWithYear, relative, number } = useFormat();
   const networkData = useQuery('getNetworkData', {}, { everyMs: null });
   return (
     <Screen narrow title={t('credits.title')} back="/settings">
       <QueryView query={networkData} skeleton={<SkeletonRows count={3} />}>
         {({ builtInAt, listsUpdatedAt, lists, refresh }) => (
           <RowGroup title={t('settings.about.networkData')} footer={t('credits.note')}>
-            <FactRow label={t('credits.builtIn')} value={date(builtInAt, 'UTC')} />
+            <FactRow label={t('credits.builtIn')} value={dayWithYear(builtInAt)} />
             <FactRow
               label={t('credits.lists')}
               value={listsUpdatedAt ? relative(listsUpdatedAt) : t('credits.noLists')}

@@ -36,7 +36,6 @@ export default function KeywordsScreen(): ReactNode {
             <SortBar keys={KEYWORD_SORTS} value={sorting} onChange={setSorting} />
           </>
         }
-        keyOf={({ keyword }) => keyword}
         renderItem={(row) => (
           <View accessible testID="keyword" style={styles.row}>
             <RankedBar {...nameOf(row.keyword)} {...fraudBar(row, t, format)} />

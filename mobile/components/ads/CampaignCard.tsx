@@ -2,6 +2,7 @@ import type { CampaignRow } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { metricWords, PLATFORM_METRICS } from '@/components/dashboard/metrics';
+import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Figure } from '@/components/ui/Figure';
@@ -43,15 +44,13 @@ export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNo
     >
       <Column gap="xs">
         <Inline spread wrap gap="hair">
-          <Text variant="label">
-            {joinFacts(
-              t('ads.fakeClicks', { count: campaign.fakeClicks }),
-              t('ads.blockedVisitors', { count: campaign.blockedVisitors }),
-            )}
-          </Text>
+          <Text variant="label">{t('metrics.fraudRate')}</Text>
           <Text variant="strong">{words.value('fraudRate', campaign)}</Text>
         </Inline>
         <Meter parts={[{ value: campaign.fakeClicks, tone: 'bad' }]} max={campaign.adClicks} />
+        <Text variant="caption">
+          {joinFacts(fraudFacts(campaign, t), t('ads.blockedVisitors', { count: campaign.blockedVisitors }))}
+        </Text>
       </Column>
       {campaign.externalId === null ? (
         <Text variant="small">{t('ads.noCampaignHint')}</Text>

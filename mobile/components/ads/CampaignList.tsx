@@ -25,6 +25,8 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
   const [sorting, setSorting] = useState<Sorting<(typeof SORTS)[number]>>(WORST_FIRST);
   const query = usePagedQuery('listCampaigns', { query: { ...useReportScope(), platform, ...sorting } });
   const { account, totals, currency = null } = query.data ?? {};
+  // Without an answer the control stays, since it is the way back to a sort that has one.
+  const isSortable = !query.data || query.items.length > 1;
 
   const header = (
     <>
@@ -39,7 +41,7 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
         </Grid>
       )}
       {platform === 'meta' && account !== null && <MetaShortcuts />}
-      {query.items.length > 1 && <SortBar keys={SORTS} value={sorting} onChange={setSorting} />}
+      {isSortable && <SortBar keys={SORTS} value={sorting} onChange={setSorting} />}
     </>
   );
 
@@ -48,7 +50,6 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
       query={query}
       header={header}
       skeleton={<SkeletonCards />}
-      keyOf={({ externalId }) => String(externalId)}
       renderItem={(campaign) => <CampaignCard campaign={campaign} currency={currency} />}
       empty={account && <EmptyState icon="megaphone" title={t('ads.empty.title')} message={t('ads.empty.message')} />}
     />

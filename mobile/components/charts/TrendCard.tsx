@@ -27,7 +27,7 @@ interface TrendCardProps<Key extends string> {
 }
 
 function wordMoment({ date, hour }: Moment, format: Format): string {
-  return hour == null ? format.day(date) : format.time(new Date(date).setUTCHours(hour), 'UTC');
+  return hour == null ? format.day(date) : format.hour(hour);
 }
 
 /** A chart whose legend holds the totals, or the values of the point that was touched. */

@@ -2,6 +2,7 @@ import type { BreakdownRow } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fraudFacts } from '@/components/reports/fraud-facts';
 import { largest, RankedBar } from '@/components/reports/RankedBar';
 import { useRowNames } from '@/components/reports/useRowNames';
 import { Card } from '@/components/ui/Card';
@@ -35,13 +36,13 @@ export function TopFive({ list, rows }: TopFiveProps): ReactNode {
     >
       <View>
         {rows.length === 0 && <Text variant="small">{t('dashboard.noFakeClicks')}</Text>}
-        {rows.map(({ value, fakeClicks, fraudRate }) => (
+        {rows.map(({ value, ...row }) => (
           <Touchable key={value} role="link" onPress={open} style={styles.row}>
             <RankedBar
               {...nameOf(value)}
-              note={t('metrics.fakeCount', { count: fakeClicks })}
-              figure={format.rate(fraudRate)}
-              value={fraudRate ?? 0}
+              detail={fraudFacts(row, t)}
+              figure={format.rate(row.fraudRate)}
+              value={row.fraudRate ?? 0}
               max={max}
             />
           </Touchable>

@@ -31,7 +31,7 @@ export function ClickList({ controls }: { controls: ReactNode }): ReactNode {
   const translation = useTranslation();
   const { t } = translation;
   const format = useFormat();
-  const { reportTimeZone, fraudThreshold } = useActiveDomain();
+  const { fraudThreshold } = useActiveDomain();
   const [verdict, setVerdict] = useState<Verdict>();
   const [opened, setOpened] = useState<LedgerClick>();
   const query = usePagedQuery('listClicks', { query: { ...useReportScope(), verdict } });
@@ -52,7 +52,7 @@ export function ClickList({ controls }: { controls: ReactNode }): ReactNode {
             testID="click"
             leading={<Flag country={click.country} />}
             title={click.ip}
-            subtitle={joinFacts(format.dateTime(click.at, reportTimeZone), click.keyword ?? click.campaignName)}
+            subtitle={joinFacts(format.dateTime(click.at), click.keyword ?? click.campaignName)}
             pills={pillsOf(click, translation)}
             accessory={<ScoreBadge score={click.riskScore} threshold={fraudThreshold} />}
             onPress={() => setOpened(click)}
@@ -60,7 +60,7 @@ export function ClickList({ controls }: { controls: ReactNode }): ReactNode {
         )}
         empty={<NothingYet icon="list-checks" title={t('ledger.empty.title')} message={t('ledger.empty.message')} />}
       />
-      {opened && <ClickSheet click={opened} timeZone={reportTimeZone} onClose={() => setOpened(undefined)} />}
+      {opened && <ClickSheet click={opened} onClose={() => setOpened(undefined)} />}
     </>
   );
 }

@@ -12,15 +12,15 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 interface ClickSheetProps {
   click: LedgerClick;
-  timeZone: string;
   onClose: () => void;
 }
 
 /** All that the ledger holds on one ad click. */
-export function ClickSheet({ click, timeZone, onClose }: ClickSheetProps): ReactNode {
+export function ClickSheet({ click, onClose }: ClickSheetProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const networkOf = useRowNames('network');
+  const placementOf = useRowNames('placement');
   const isGoogles = click.platform === 'google';
 
   function openVisitor(): void {
@@ -42,11 +42,17 @@ export function ClickSheet({ click, timeZone, onClose }: ClickSheetProps): React
             t('ledger.verdictLabel'),
             joinFacts(t(`ledger.verdict.${click.verdict}`), t('ui.score', { score: click.riskScore })),
           ],
-          [t('ledger.time'), joinFacts(format.dateTime(click.at, timeZone), timeZone)],
+          [t('ledger.time'), format.dateTime(click.at)],
           [t('ads.platform'), click.platform && t(`ads.${click.platform}`)],
           [t('ledger.campaign'), click.campaignName ?? click.campaignId],
           [t('metrics.keyword'), click.keyword],
-          [t('ledger.shownOn'), joinFacts(click.network && networkOf(click.network).name, click.placement)],
+          [
+            t('ledger.shownOn'),
+            joinFacts(
+              click.network && networkOf(click.network).name,
+              click.placement && placementOf(click.placement).name,
+            ),
+          ],
           [t('ledger.clickId'), click.clickId],
           [t('ledger.underBlock'), click.underBlock && t('common.yes')],
           [t('ledger.confirmed'), isGoogles && t(click.confirmed ? 'common.yes' : 'common.no')],

@@ -19,7 +19,7 @@ export interface DayPickerProps {
 /** The phone's own date picker. */
 export function DayPicker({ label, value, min, max, onChange }: DayPickerProps): ReactNode {
   const { locale } = useTranslation();
-  const shown = useFormat().date(value, 'UTC');
+  const shown = useFormat().dayWithYear(value);
   const picker = {
     value: moment(value).toDate(),
     minimumDate: moment(min).toDate(),

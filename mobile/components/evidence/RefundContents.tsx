@@ -52,7 +52,7 @@ export function RefundContents({ pack, query }: { pack: RefundPack; query: Route
         title={t('refundPack.forTheForm')}
         facts={[
           [t('refundPack.customerId'), pack.account?.externalAccountId],
-          [t('refundPack.dates'), `${format.date(from, 'UTC')} – ${format.date(to, 'UTC')}`],
+          [t('refundPack.dates'), `${format.dayWithYear(from)} – ${format.dayWithYear(to)}`],
           [t('refundPack.campaigns'), format.number(pack.campaigns)],
           [t('savings.fakeSpend.title'), format.money(pack.fakeSpendMicros, pack.currency)],
           [t('refundPack.alreadyInvalid'), pack.account && format.number(pack.invalidClicks)],

@@ -6,13 +6,19 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useTranslation } from '@/hooks/useTranslation';
-import { matchesSearch } from '@/i18n/search';
+import { searchOptions, type Searchable } from '@/i18n/search';
 
 const MAX_SHOWN = 30;
 
+export interface PickerOption extends Searchable {
+  value: string;
+  hint?: string;
+  leading?: ReactNode;
+}
+
 interface PickerSheetProps {
   title: string;
-  options: { value: string; label: string; leading?: ReactNode }[];
+  options: PickerOption[];
   chosen: string[];
   multiple?: boolean;
   onPick: (value: string) => void;
@@ -24,7 +30,7 @@ export function PickerSheet({ title, options, chosen, multiple, onPick, onClose 
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosenAtFirst] = useState(chosen);
-  const found = options.filter(({ label }) => matchesSearch(label, search));
+  const found = searchOptions(options, search);
   const [first, rest] = partition(found, ({ value }) => chosenAtFirst.includes(value));
   const hidden = rest.length - MAX_SHOWN;
 
@@ -38,7 +44,7 @@ export function PickerSheet({ title, options, chosen, multiple, onPick, onClose 
       <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
       <RowGroup footer={hidden > 0 ? t('common.moreBySearch', { count: hidden }) : undefined}>
         {found.length === 0 && <SettingsRow label={t('ui.noMatch')} />}
-        {[...first, ...rest.slice(0, MAX_SHOWN)].map(({ value, ...row }) => (
+        {[...first, ...rest.slice(0, MAX_SHOWN)].map(({ value, otherNames, ...row }) => (
           <SettingsRow
             key={value}
             {...row}

@@ -9,12 +9,13 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function OfflineStrip(): ReactNode {
   const { t } = useTranslation();
   const wordAsOf = useAsOf();
-  const { isOffline, isStale, asOf, waiting } = useFreshness();
-  if (!isOffline && !isStale) return null;
+  const { isOffline, isStale, isSlow, asOf, waiting } = useFreshness();
+  const hasFailed = isOffline || isStale;
+  if (!hasFailed && !isSlow) return null;
   const message = joinFacts(
-    t(isOffline ? 'ui.offline' : 'ui.unreachable'),
+    hasFailed ? t(isOffline ? 'ui.offline' : 'ui.unreachable') : t('ui.refreshing'),
     asOf !== null && wordAsOf(asOf),
     waiting > 0 && t('ui.changesWaiting', { count: waiting }),
   );
-  return <Notice tone="waiting" icon="cloud-off" message={message} />;
+  return <Notice tone="waiting" icon={hasFailed ? 'cloud-off' : 'clock'} message={message} />;
 }

@@ -9,10 +9,11 @@ import { space, surfaces } from '@/constants/theme';
 import { useDomains } from '@/hooks/useDomains';
 import type { Query } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { keyOfRow, type Row } from '@/store/reads/pages';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryView } from './QueryView';
 
-interface Pages<Item> extends Pick<Query<unknown>, 'data' | 'error' | 'refresh' | 'isRefreshing'> {
+interface Pages<Item> extends Pick<Query<unknown>, 'data' | 'error' | 'refresh'> {
   items: readonly Item[];
   hasMore: boolean;
   isLoadingMore: boolean;
@@ -22,17 +23,13 @@ interface Pages<Item> extends Pick<Query<unknown>, 'data' | 'error' | 'refresh' 
 interface PagedListProps<Item> {
   query: Pages<Item>;
   renderItem: (item: Item) => ReactNode;
-  /** Needed only for items without an `id`. */
+  /** Needed only for items that are not a route's own rows. */
   keyOf?: (item: Item) => string;
   /** Search, chips and summaries. They scroll with the list, and stay through every state. */
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
   ref?: Ref<FlashListRef<Item>>;
-}
-
-function idOf(item: object, index: number): string {
-  return String('id' in item ? item.id : index);
 }
 
 /** A list that mounts only the rows in view and loads pages as it scrolls. Its Screen needs `scroll={false}`. */
@@ -59,7 +56,7 @@ export function PagedList<Item extends object>({
       key={active?.id}
       ref={ref}
       data={query.items}
-      keyExtractor={keyOf ?? idOf}
+      keyExtractor={keyOf ?? ((item) => keyOfRow(item as Row))}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       ListEmptyComponent={
@@ -78,7 +75,7 @@ export function PagedList<Item extends object>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-      refreshControl={<PullToRefresh refreshing={query.isRefreshing} onRefresh={query.refresh} />}
+      refreshControl={<PullToRefresh />}
     />
   );
 }

@@ -16,7 +16,7 @@ export interface ScreenProps extends Partial<HeaderProps> {
   refreshing?: boolean;
   /** False when the child is a list that scrolls by itself. */
   scroll?: boolean;
-  /** As narrow as a form, in a wide window. */
+  /** For a form: it stays narrow in a wide window, and is not pulled to refresh. */
   narrow?: boolean;
   /** In the middle of the height, like signing in. */
   centered?: boolean;
@@ -25,7 +25,7 @@ export interface ScreenProps extends Partial<HeaderProps> {
 
 /** The frame of every screen: safe areas, the keyboard, the header, the strips and a readable column. */
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, footer, onRefresh, refreshing = false, scroll = true, narrow, centered, children, ...header } = props;
+  const { title, footer, scroll = true, narrow, centered, children, ...header } = props;
   const insets = useSafeAreaInsets();
   const column = [surfaces.column, narrow && styles.narrow];
   const safeSides = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
@@ -40,7 +40,7 @@ export function Screen(props: ScreenProps): ReactNode {
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />}
+          refreshControl={narrow ? undefined : <PullToRefresh />}
           contentContainerStyle={[column, styles.content, centered && styles.centered, { paddingBottom }]}
         >
           {children}

@@ -3,11 +3,17 @@ import type { ReactNode } from 'react';
 import { Chips } from '@/components/ui/Chips';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
+import { ZoneNote } from './ZoneNote';
 
-/** Chooses the date range for every screen at once. */
-export function RangeChips(): ReactNode {
+/** Chooses the date range for every screen at once. Over `allDomains`, each has its own days, so no zone is named. */
+export function RangeChips({ allDomains }: { allDomains?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { range, setRange } = useRange();
   const options = RANGES.map((value) => ({ value, label: t(`ranges.${value}`) }));
-  return <Chips label={t('ranges.label')} options={options} value={range} onChange={setRange} />;
+  return (
+    <>
+      <Chips label={t('ranges.label')} options={options} value={range} onChange={setRange} />
+      {!allDomains && <ZoneNote />}
+    </>
+  );
 }

@@ -10,8 +10,6 @@ import type { Tone } from '@/constants/colors';
 export interface RankedBarProps {
   name: string;
   leading?: ReactNode;
-  /** Stands before the figure: "188 fake". */
-  note?: string;
   figure: string;
   /** A line of its own below the bar. */
   detail?: string;
@@ -22,24 +20,14 @@ export interface RankedBarProps {
 }
 
 /** One line of a ranking: a name, its figure and a bar. */
-export function RankedBar({
-  name,
-  leading,
-  note,
-  figure,
-  detail,
-  value,
-  max,
-  tone = 'bad',
-}: RankedBarProps): ReactNode {
+export function RankedBar({ name, leading, figure, detail, value, max, tone = 'bad' }: RankedBarProps): ReactNode {
   return (
     <RowContent leading={leading}>
       <Column gap="xs">
-        <Inline spread wrap={!!note} style={styles.line}>
+        <Inline spread>
           <Text>{name}</Text>
-          <Text variant="label" style={styles.figure}>
-            {note && `${note} · `}
-            <Text variant="strong">{figure}</Text>
+          <Text variant="strong" style={styles.figure}>
+            {figure}
           </Text>
         </Inline>
         <Meter parts={[{ value, tone }]} max={max} />
@@ -54,6 +42,5 @@ export function largest<Key extends string>(rows: readonly Record<Key, number | 
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
   figure: { flexShrink: 0 },
 });

@@ -1,17 +1,16 @@
 import type { KeywordRow } from '@clickweir/contract';
-import { joinFacts } from '@/components/ui/join-facts';
 import type { Translate } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import type { RankedBarProps } from './RankedBar';
 
 type FraudFigures = Omit<KeywordRow, 'keyword'>;
 
-/** "40 ad clicks · 10 fake" */
+/** What a fraud rate divides: "10 fake of 40 ad clicks". */
 export function fraudFacts(row: FraudFigures, t: Translate): string {
-  return joinFacts(
-    t('metrics.adClickCount', { count: row.adClicks }),
-    t('metrics.fakeCount', { count: row.fakeClicks }),
-  );
+  return t('metrics.fakeOf', {
+    fake: t('metrics.fakeCount', { count: row.fakeClicks }),
+    adClicks: t('metrics.adClickCount', { count: row.adClicks }),
+  });
 }
 
 /** A row's fraud rate, as a figure and as the red share of its bar. */

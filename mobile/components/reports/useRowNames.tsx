@@ -1,5 +1,6 @@
 import {
   DEVICE_TYPES,
+  networkName,
   NO_KEYWORD,
   NO_VALUE,
   OTHER_VALUES,
@@ -12,6 +13,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { IconBubble } from '@/components/ui/IconBubble';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { readableHostname } from '@/i18n/hostname';
 import type { RankedBarProps } from './RankedBar';
 
 export type RankedList = Breakdown | UtmList | 'keyword';
@@ -22,12 +24,10 @@ const DEVICE_ICONS: Record<DeviceType, IconName> = {
   tablet: 'tablet',
   other: 'cpu',
 };
-/** What Google puts in a landing URL's `{network}`. */
-const NETWORKS = ['g', 's', 'd', 'x', 'ytv', 'vp'] as const;
 
 /** Turns a row's value into what people read: a country's name and flag, a device's name and glyph. */
 export function useRowNames(list: RankedList): (value: string) => Pick<RankedBarProps, 'name' | 'leading'> {
-  const { t } = useTranslation();
+  const { t, locale } = useTranslation();
   const format = useFormat();
   return (value) => {
     if (value === NO_KEYWORD) return { name: t('keywords.none') };
@@ -40,7 +40,7 @@ export function useRowNames(list: RankedList): (value: string) => Pick<RankedBar
       return { name: t(`deviceTypes.${type}`), leading: <IconBubble icon={DEVICE_ICONS[type]} /> };
     }
     if (value === NO_VALUE) return { name: t('reports.noValue') };
-    const network = list === 'network' && NETWORKS.find((known) => known === value);
-    return { name: network ? t(`ledger.networks.${network}`) : value };
+    if (list === 'network' || list === 'source') return { name: networkName(value, locale) };
+    return { name: list === 'referrer' || list === 'placement' ? readableHostname(value) : value };
   };
 }

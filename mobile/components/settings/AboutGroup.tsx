@@ -9,11 +9,11 @@ import { useTranslation } from '@/hooks/useTranslation';
 /** The age of the network data, and the way to its credits. */
 export function AboutGroup(): ReactNode {
   const { t } = useTranslation();
-  const { relative, date } = useFormat();
+  const { relative, dayWithYear } = useFormat();
   const { data } = useQuery('getNetworkData', {}, { everyMs: null });
   const age = data?.listsUpdatedAt
     ? t('settings.about.listsUpdated', { when: relative(data.listsUpdatedAt) })
-    : data && t('settings.about.builtIn', { date: date(data.builtInAt, 'UTC') });
+    : data && t('settings.about.builtIn', { date: dayWithYear(data.builtInAt) });
   return (
     <RowGroup title={t('settings.about.title')}>
       <SettingsRow icon="database" label={t('credits.title')} hint={age} onPress={() => router.push('/credits')} />

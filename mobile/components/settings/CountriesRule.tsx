@@ -7,6 +7,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { namesOfCountry } from '@/i18n/country-names';
 import { COUNTRY_CODES } from '@/i18n/format';
 
 interface CountriesRuleProps {
@@ -21,7 +22,12 @@ export function CountriesRule({ countries, onChange }: CountriesRuleProps): Reac
   const [isPicking, setIsPicking] = useState(false);
   const options = useMemo(() => {
     const alphabet = new Intl.Collator(locale);
-    const named = COUNTRY_CODES.map((value) => ({ value, label: country(value), leading: <Flag country={value} /> }));
+    const named = COUNTRY_CODES.map((value) => ({
+      value,
+      label: country(value),
+      otherNames: namesOfCountry(value),
+      leading: <Flag country={value} />,
+    }));
     return named.sort((one, other) => alphabet.compare(one.label, other.label));
   }, [country, locale]);
 

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/colors';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { siteUrl } from '@/i18n/hostname';
 import { readsOutdated } from '@/store/reads/slice';
 
 const POLL_EVERY_MS = 2000;
@@ -39,7 +40,7 @@ export function Verification({ domain: { id, hostname, verified } }: { domain: D
         variant="secondary"
         icon="external-link"
         label={t('setup.verify.openSite')}
-        onPress={() => Linking.openURL(`https://${hostname}`)}
+        onPress={() => Linking.openURL(siteUrl(hostname))}
       />
     </Card>
   );

@@ -1,5 +1,6 @@
-import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
+import clamp from 'lodash/clamp';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { palette } from '@/constants/colors';
 import { radius, size, space, surfaces } from '@/constants/theme';
 import { Icon } from './Icon';
@@ -25,11 +26,16 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
   const { width } = useWindowDimensions();
   const [lineWidth, setLineWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
+  const scrolled = useRef(0);
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
+  const chosenLayout = layouts[String(value)];
 
-  function reveal({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const hidden = layout.x + layout.width + space.lg - width;
-    if (hidden > 0) scroller.current?.scrollTo({ x: hidden + size.touch, animated: false });
-  }
+  // The choice can also change on another screen. Either way, the line moves just enough to show it.
+  useEffect(() => {
+    if (!chosenLayout) return;
+    const [start, end] = [chosenLayout.x - size.touch, chosenLayout.x + chosenLayout.width + size.touch];
+    scroller.current?.scrollTo({ x: Math.max(0, clamp(scrolled.current, end - width, start)), animated: false });
+  }, [chosenLayout, width, lineWidth]);
 
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, wrap ? styles.wrap : styles.line]}>
@@ -41,7 +47,9 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            onLayout={(event) => chosen && reveal(event)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setLayouts((known) => ({ ...known, [String(option.value)]: layout }))
+            }
             style={styles.target}
           >
             <View style={[styles.chip, chosen && styles.chosen]}>
@@ -64,9 +72,10 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onContentSizeChange={(measured) => setLineWidth(measured)}
-        onScroll={({ nativeEvent: { contentOffset, contentSize } }) =>
-          setIsAtEnd(contentOffset.x + width >= contentSize.width - space.lg)
-        }
+        onScroll={({ nativeEvent: { contentOffset, contentSize } }) => {
+          scrolled.current = contentOffset.x;
+          setIsAtEnd(contentOffset.x + width >= contentSize.width - space.lg);
+        }}
       >
         {chips}
       </ScrollView>

@@ -2,6 +2,7 @@ import { reasonGroup, wordReason, type Reason, type ReasonGroup } from '@clickwe
 import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { ReasonList } from '@/components/ui/ReasonList';
+import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const ICONS: Record<ReasonGroup, IconName> = {
@@ -16,8 +17,9 @@ const ICONS: Record<ReasonGroup, IconName> = {
 /** The evidence behind a visit's score, in the user's language. */
 export function ScoreReasons({ reasons }: { reasons: Reason[] }): ReactNode {
   const { t, locale } = useTranslation();
+  const format = useFormat();
   const worded = reasons.map((reason) => ({
-    ...wordReason(reason, locale),
+    ...wordReason(reason, locale, format),
     icon: ICONS[reasonGroup(reason.code)],
     points: reason.points,
   }));

@@ -1,16 +1,18 @@
-import type { Session } from '@clickweir/contract';
+import { networkName, type Session } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Facts } from '@/components/ui/Facts';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { readableHostname } from '@/i18n/hostname';
 import { ScoreReasons } from './ScoreReasons';
 
 /** One session: how it arrived, and why it scored as it did. */
 export function SessionSheet({ session, onClose }: { session: Session; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
+  const { t, locale } = useTranslation();
   const format = useFormat();
+  const source = session.utmSource && networkName(session.utmSource, locale);
   return (
     <Sheet visible title={format.dateTime(session.startedAt)} onClose={onClose}>
       <Facts
@@ -18,8 +20,8 @@ export function SessionSheet({ session, onClose }: { session: Session; onClose: 
           [t('visitor.score'), format.number(session.riskScore)],
           [t('visitor.session.landingPage'), session.landingPath],
           [t('metrics.keyword'), session.keyword],
-          [t('reports.views.utm'), joinFacts(session.utmSource, session.utmMedium, session.utmCampaign)],
-          [t('visitor.session.referrer'), session.referrer],
+          [t('reports.views.utm'), joinFacts(source, session.utmMedium, session.utmCampaign)],
+          [t('visitor.session.referrer'), session.referrer && readableHostname(session.referrer)],
           [t('ledger.clickId'), session.gclid ?? session.fbclid],
           [t('visitor.pages'), format.number(session.pageViews)],
           [t('visitor.timeOnSite'), format.duration(session.durationSec)],

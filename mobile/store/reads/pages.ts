@@ -1,12 +1,21 @@
 import clamp from 'lodash/clamp';
-import uniqBy from 'lodash/uniqBy';
+import differenceBy from 'lodash/differenceBy';
 import type { SagaGenerator } from 'typed-redux-saga';
 import type { ApiRequest, Outcome } from '@/services/api';
 import { callApi } from '../call-api';
 
 const LARGEST_PAGE = 200;
 
-export interface Page<Item = { id?: string }> {
+/** A list's row has one of these, which tells it from the others. */
+export type Row = { id: string | null } | { keyword: string } | { value: string } | { externalAccountId: string };
+
+export function keyOfRow(row: Row): string {
+  if ('id' in row) return String(row.id);
+  if ('keyword' in row) return row.keyword;
+  return 'value' in row ? row.value : row.externalAccountId;
+}
+
+export interface Page<Item = Row> {
   items: Item[];
   nextCursor: string | null;
 }
@@ -30,8 +39,8 @@ export function* extend(
   const next = { ...query, cursor: list.nextCursor, limit: clamp(wanted, 1, LARGEST_PAGE) };
   const outcome: Outcome<unknown> = yield* callApi({ name, input: { ...input, query: next } });
   if (!outcome.ok || !isPage(outcome.data)) return outcome;
-  // A row can move from one page to the next between two calls.
-  const items = uniqBy([...list.items, ...outcome.data.items], (item) => item.id ?? item);
+  // A row can move from one page to the next between two calls. Its newer figures and place are the right ones.
+  const items = [...differenceBy(list.items, outcome.data.items, keyOfRow), ...outcome.data.items];
   return { ok: true, data: { ...list, items, nextCursor: outcome.data.nextCursor } };
 }
 

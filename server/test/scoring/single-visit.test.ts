@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { BROWSER_CODES } from '../../src/scoring/browser';
 import { BOUNCES, BUYS, CARRIER, createScene, HOSTING, IDLES, networkWith, READS, SILENT, VPN } from './scene';
 
+const AS_GIVEN = { number: String, duration: String, country: String };
 const click = (...choices) => createScene().click(...choices);
 const finds = (...pairs) => ({
   observed: { findings: pairs.map(([code, strength]) => ({ code, strength, params: {} })) },
@@ -125,7 +126,9 @@ test('whatever happens, points add up to the score and every reason reads as a w
       for (const { riskScore, reasons } of clicks.map((choices) => scene.click(...choices))) {
         expect(Number.isInteger(riskScore) && riskScore >= 0 && riskScore <= 100).toBe(true);
         expect(sumBy(reasons, 'points')).toBe(riskScore);
-        const text = LOCALES.flatMap((locale) => reasons.map((reason) => wordReason(reason, locale).detail || '?'));
+        const text = LOCALES.flatMap((locale) =>
+          reasons.map((reason) => wordReason(reason, locale, AS_GIVEN).detail || '?'),
+        );
         expect(text.join(' ')).not.toMatch(/[?{]|NaN|undefined/);
       }
     }),
@@ -137,7 +140,7 @@ test('each browser finding has a reason, and both languages name the same figure
   expect(Object.keys(GROUP_OF_REASON)).toEqual(expect.arrayContaining([...BROWSER_CODES]));
   const params = new Proxy({}, { get: (_target, name) => `<${String(name)}>` });
   for (const code of Object.keys(GROUP_OF_REASON)) {
-    const [english, portuguese] = LOCALES.map((locale) => wordReason({ code, params }, locale).detail);
+    const [english, portuguese] = LOCALES.map((locale) => wordReason({ code, params }, locale, AS_GIVEN).detail);
     expect(portuguese).not.toBe(english);
     expect(portuguese.match(/<\w+>/g)?.sort()).toEqual(english.match(/<\w+>/g)?.sort());
   }
