@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sortBy } from 'lodash-es';
 import { HOUR, SECOND, shift } from '../../server/src/clock';
-import { repeat } from '../../server/src/jobs/repeat';
+import { repeat } from '../../server/src/repeat';
 import type { Log } from '../../server/src/log';
 import type { Running } from '../../server/src/subject';
 import { postHit } from '../support/hits';

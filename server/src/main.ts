@@ -2,13 +2,11 @@ import { once } from 'node:events';
 import { migrate } from './db/migrate';
 import { loadEnvironment } from './environment';
 import { exitWithFault } from './operations/exit';
-import { keepTicksFast } from './operations/keep-ticks-fast';
 import { createParts } from './parts';
 import { createServer } from './server';
 import { readSettings } from './settings';
 
 async function main(): Promise<void> {
-  keepTicksFast();
   const parts = createParts(readSettings(loadEnvironment()));
   await migrate(parts.settings.DATABASE_URL);
   const server = await createServer(parts);

@@ -27,8 +27,7 @@ export async function createServer(parts: Parts): Promise<Server> {
   const running: Running[] = await Promise.all(services.map(async (service) => service.start(parts)));
 
   const handlers = subjects.flatMap((subject) => subject.handlers ?? []);
-  const middleware = running.flatMap((service) => service.middleware ?? []);
-  const app = createApp(parts, handlers, middleware);
+  const app = createApp(parts, handlers, running);
   // Idle connections outlast a reverse proxy's usual 60 seconds, so it never reuses one that is closing.
   const http = createHttpServer(
     { requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND, ...messageClassesOf(app) },

@@ -8,6 +8,8 @@ import type { Role } from './settings';
 export interface Running {
   /** Sees each request before the API does. */
   middleware?: RequestHandler;
+  /** Throws when it cannot do its work, which `/readyz` then reports. */
+  checkReady?(): Promise<void>;
   stop(): Promise<void>;
 }
 

@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import { isDatabaseUnavailable } from '../db/connect';
+import { isDatabaseUnavailable } from '../db/availability';
 import { runLookups } from '../db/lookups';
 import type { Pipeline } from '../db/pipeline';
 import type { Parts } from '../parts';

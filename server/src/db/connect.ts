@@ -1,28 +1,82 @@
+import { Socket } from 'node:net';
 import pg from 'pg';
-import { ConnectionError, DatabaseError, Sequelize } from 'sequelize';
+import { ConnectionError, Sequelize } from 'sequelize';
 import { SECOND } from '../clock';
 import { PreparingClient } from './prepared';
 
 // Counts and micros stay far below 2^53, and platform ids are stored as text.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-/** Without these, a connection that stalls would hold its caller, and its locks, for ever. */
-export const CONNECTION_TIMEOUTS = {
-  keepAlive: true,
-  connectionTimeoutMillis: 10 * SECOND,
-  statement_timeout: 25 * SECOND,
-  query_timeout: 30 * SECOND,
-  idle_in_transaction_session_timeout: 30 * SECOND,
-};
+// Without the timeouts, a connection that stalls would hold its caller, and its locks, for ever.
+const CLIENT_OPTIONS = { keepAlive: true, connectionTimeoutMillis: 10 * SECOND, query_timeout: 30 * SECOND };
+const TIMEOUTS = "set statement_timeout = '25s'; set idle_in_transaction_session_timeout = '30s'";
+
+export const READ_ONLY = 'PostgreSQL is read-only';
+
+/** Refuses a session that begins read-only, because it would stay so after the database has recovered. */
+async function startSession(client: pg.ClientBase): Promise<void> {
+  // Compiling a plan takes longer than any of our statements runs.
+  await client.query(`${TIMEOUTS}; set jit = off`);
+  const { rows } = await client.query<{ transaction_read_only: string }>('show transaction_read_only');
+  if (rows[0]?.transaction_read_only === 'on') throw new Error(READ_ONLY);
+}
+
+interface Driver {
+  Client: typeof pg.Client;
+  sockets: Set<Socket>;
+}
+const drivers = new WeakMap<Sequelize, Driver>();
+
+/** Gives pg the options that Sequelize does not pass on. */
+function createDriver(): Driver {
+  const sockets = new Set<Socket>();
+  function openSocket(): Socket {
+    const socket: Socket = new Socket().once('close', () => sockets.delete(socket));
+    sockets.add(socket);
+    return socket;
+  }
+  class Client extends PreparingClient {
+    constructor(config?: string | pg.ClientConfig) {
+      super({ ...(config as pg.ClientConfig), ...CLIENT_OPTIONS, pipeline: true, stream: openSocket });
+      // A connection can fail before its pool listens to it, and an error without a listener ends the process.
+      this.on('error', () => undefined);
+    }
+  }
+  return { Client, sockets };
+}
 
 export function connect(url: string, poolSize: number): Sequelize {
-  return new Sequelize(url, {
-    dialectModule: { ...pg, Client: PreparingClient },
-    // Compiling a plan takes longer than any of our statements runs.
-    dialectOptions: { ...CONNECTION_TIMEOUTS, options: '-c jit=off' },
+  const driver = createDriver();
+  const db = new Sequelize(url, {
+    dialectModule: { ...pg, Client: driver.Client },
     logging: false,
     pool: { max: poolSize, acquire: 10 * SECOND, idle: 60 * SECOND },
+    hooks: {
+      afterConnect: (client) =>
+        startSession(client as pg.Client).catch((error: Error) => {
+          void (client as pg.Client).end();
+          throw new ConnectionError(error);
+        }),
+    },
   });
+  drivers.set(db, driver);
+  return db;
+}
+
+/** A pool of the same kind of connections, for a library that needs pg itself. */
+export function connectPool(db: Sequelize, url: string, size: number): pg.Pool {
+  return new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: CLIENT_OPTIONS.connectionTimeoutMillis,
+    Client: drivers.get(db)?.Client,
+    onConnect: startSession,
+  });
+}
+
+/** Cuts every open connection. Their statements fail at once, and the pools open new ones. */
+export function dropConnections(db: Sequelize): void {
+  for (const socket of drivers.get(db)?.sockets ?? []) socket.destroy();
 }
 
 /** One connection without time limits, for changes to the schema. */
@@ -30,7 +84,7 @@ export async function withMaintenanceConnection<Result>(
   url: string,
   work: (db: Sequelize) => Promise<Result>,
 ): Promise<Result> {
-  const { connectionTimeoutMillis } = CONNECTION_TIMEOUTS;
+  const { connectionTimeoutMillis } = CLIENT_OPTIONS;
   const db = new Sequelize(url, {
     dialectModule: pg,
     dialectOptions: { connectionTimeoutMillis },
@@ -42,12 +96,4 @@ export async function withMaintenanceConnection<Result>(
   } finally {
     await db.close();
   }
-}
-
-/** True when PostgreSQL is away or overloaded, so that the same request may work later. */
-export function isDatabaseUnavailable(error: unknown): boolean {
-  if (error instanceof ConnectionError) return true;
-  if (!(error instanceof DatabaseError)) return false;
-  // An error that PostgreSQL did not send is the socket's. The classes are connection, resources and intervention.
-  return !(error.parent instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.parent.code ?? '');
 }

@@ -26,3 +26,9 @@ export function execute(db: Sequelize, sql: string, bind?: Bind, transaction?: T
 export async function send(db: Sequelize, sql: string, bind: Bind, transaction?: Transaction): Promise<void> {
   await untilSent(execute(db, sql, bind, transaction), transaction);
 }
+
+/** The one clock that all processes share. */
+export async function databaseTime(db: Sequelize): Promise<Date> {
+  const [row] = await select<{ now: Date }>(db, 'select now()');
+  return (row as { now: Date }).now;
+}

@@ -1,9 +1,10 @@
 import compression from 'compression';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { probes } from '../operations/probes';
 import type { Parts } from '../parts';
 import { hasRole } from '../settings';
+import type { Running } from '../subject';
 import { apiRouter } from './api-router';
 import type { Handler } from './handler';
 import { answerErrors, ApiError } from './problem';
@@ -27,10 +28,11 @@ const securityHeaders = helmet({
   crossOriginOpenerPolicy: false,
 });
 
-export function createApp(parts: Parts, handlers: Handler[], middleware: RequestHandler[]): Express {
+export function createApp(parts: Parts, handlers: Handler[], services: Running[]): Express {
+  const middleware = services.flatMap((service) => service.middleware ?? []);
   const app = express().disable('x-powered-by').disable('etag');
   // The collector comes first, so that a hit passes through nothing else.
-  app.use(...middleware, securityHeaders, probes(parts));
+  app.use(...middleware, securityHeaders, probes(parts, services));
   if (hasRole(parts.settings, 'api')) app.use(compression()).use('/api', apiRouter(parts, handlers)).use(webApp());
   app.use(() => {
     throw new ApiError('not_found');

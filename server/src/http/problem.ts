@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { PROBLEM_STATUS, type FieldErrorCode, type Problem, type ProblemCode } from '@clickweir/contract';
 import type { ErrorRequestHandler, Response } from 'express';
-import { isDatabaseUnavailable } from '../db/connect';
+import { isDatabaseUnavailable } from '../db/availability';
 import type { Log } from '../log';
 
 type ProblemDetails = Omit<Problem, 'type' | 'title' | 'status' | 'code'>;

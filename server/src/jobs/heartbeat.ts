@@ -1,31 +1,43 @@
-import type { Sequelize } from 'sequelize';
+import { DataTypes, fn, type Sequelize } from 'sequelize';
+import { defineModel } from '../db/model';
 import { execute, select } from '../db/sql';
 
-const SILENT_FOR = '20 seconds';
+const workerHeartbeats = defineModel<{ poolId: string; seenAt: Date | ReturnType<typeof fn> }>('worker_heartbeats', {
+  poolId: { type: DataTypes.TEXT, primaryKey: true },
+  seenAt: DataTypes.DATE,
+});
+
+/** A time in the future was written before the clock was put back, so it is not recent either. */
+const isRecent = (column: string): string =>
+  `${column} between now() - interval '20 seconds' and now() + interval '20 seconds'`;
 
 export async function markAlive(db: Sequelize, poolIds: string[]): Promise<void> {
-  await execute(
-    db,
-    `insert into worker_heartbeats select unnest($poolIds::text[]), now()
-     on conflict (pool_id) do update set seen_at = now()`,
-    { poolIds },
-  );
+  const beats = poolIds.map((poolId) => ({ poolId, seenAt: fn('now') }));
+  await workerHeartbeats(db).bulkCreate(beats, { updateOnDuplicate: ['seenAt'] });
 }
 
-/**
- * Marks these worker pools alive, and frees the jobs of pools that have gone silent.
- * Left to itself, graphile-worker keeps a dead worker's locks for four hours.
- */
-export async function beat(db: Sequelize, poolIds: string[]): Promise<void> {
-  await markAlive(db, poolIds);
-  await execute(db, `delete from worker_heartbeats where seen_at < now() - interval '${SILENT_FOR}'`);
+export async function isAnyWorkerAlive(db: Sequelize): Promise<boolean> {
+  return (await select(db, `select from worker_heartbeats where ${isRecent('seen_at')}`)).length > 0;
+}
+
+/** Left to itself, graphile-worker keeps a dead worker's jobs locked for four hours. */
+export async function freeJobsOfDeadWorkers(db: Sequelize): Promise<void> {
+  await execute(db, `delete from worker_heartbeats where not ${isRecent('seen_at')}`);
   await select(
     db,
     `select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
        from graphile_worker.jobs
-      where locked_at < now() - interval '${SILENT_FOR}'
-        and locked_by not in (select pool_id from worker_heartbeats)
+      where not ${isRecent('locked_at')} and locked_by not in (select pool_id from worker_heartbeats)
      having count(*) > 0`,
+  );
+}
+
+/** Jobs that were queued while the clock ran fast keep the delay that they were meant to have. */
+export async function rescheduleJobsFromTheFuture(db: Sequelize): Promise<void> {
+  await select(
+    db,
+    `select graphile_worker.reschedule_jobs(array[id], run_at := now() + (run_at - updated_at))
+       from graphile_worker.jobs where updated_at > now() + interval '1 minute'`,
   );
 }
 
@@ -34,7 +46,7 @@ export function findLongHeld(db: Sequelize, poolIds: string[]): Promise<{ id: st
   return select(
     db,
     `select id::text, locked_by as "poolId" from graphile_worker.jobs
-      where locked_by = any($poolIds::text[]) and locked_at < now() - interval '${SILENT_FOR}'`,
+      where locked_by = any($poolIds::text[]) and not ${isRecent('locked_at')}`,
     { poolIds },
   );
 }

@@ -1,94 +1,62 @@
-import { EventEmitter } from 'node:events';
-import { Logger, parseCronItems, run, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
-import pg from 'pg';
 import { SECOND } from '../clock';
-import { CONNECTION_TIMEOUTS } from '../db/connect';
-import type { Log } from '../log';
+import { connectPool } from '../db/connect';
 import type { Parts } from '../parts';
+import { repeat } from '../repeat';
 import type { Running } from '../subject';
-import { beat, findLongHeld, markAlive } from './heartbeat';
+import { findLongHeld, freeJobsOfDeadWorkers, markAlive, rescheduleJobsFromTheFuture } from './heartbeat';
 import { LANES, type AnyJob, type Lane } from './job';
-import { repeat } from './repeat';
+import { startRunner, type QueueRunner } from './runner';
+import { enqueueScheduled } from './schedule';
 
-// Jobs mostly wait on other services, so many run at once.
-const JOBS_PER_LANE = 24;
+const TICK = 5 * SECOND;
 
-function workerLogger(log: Log): Logger {
-  return new Logger(() => (level, message) => (level === 'error' ? log.warn(message) : log.debug(message)));
-}
-
-function runnerOptions(parts: Parts, lane: Lane, jobs: AnyJob[]): RunnerOptions {
-  return {
-    noHandleSignals: true,
-    logger: workerLogger(parts.log),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload) => job.run(parts, payload as never)])),
-    parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, cron, maxAttempts = 3 }) =>
-        cron ? [{ task: name, match: cron, options: { maxAttempts, jobKey: name } }] : [],
-      ),
-    ),
-    preset: {
-      worker: {
-        concurrentJobs: JOBS_PER_LANE,
-        pollInterval: lane === 'blocks' ? 130 : 500,
-        // With a local queue the lane polls once, not once for each worker. A larger one could take several jobs of
-        // one named queue in a single fetch, and run them together.
-        localQueue: { size: 1 },
-        // Only in batches is a job's result written again after a lost connection. Otherwise that ends the process.
-        completeJobBatchDelay: 0,
-        failJobBatchDelay: 0,
-      },
-    },
-  };
-}
-
-/** Runs the jobs until stopped. A lane that dies with its database connection starts again. */
+/** Runs the jobs and their schedules until stopped. A queue's runner that dies or stalls is replaced. */
 export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
   const { db, log, settings } = parts;
   const warn = (error: Error): void => log.warn({ err: error }, 'job connection lost');
-  const pgPool = new pg.Pool({
-    connectionString: settings.DATABASE_URL,
-    // Each lane listens on one connection, and all fetch through the last. A fetch locks every free named queue, so
-    // lanes that fetched at once would pass over each other's jobs.
-    max: LANES.length + 1,
-    ...CONNECTION_TIMEOUTS,
-  });
+  // Each runner listens on one connection, and all fetch through the last. A fetch locks every free serial queue, so
+  // runners that fetched at once would pass over each other's jobs.
+  const pgPool = connectPool(db, settings.DATABASE_URL, LANES.length + 1);
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
+  const runners = new Map<string, QueueRunner>();
 
-  const pools = new Map<string, { running: Set<string>; restart(): void }>();
-  const lanes = LANES.map((lane) =>
-    repeat(log, `the ${lane} lane`, SECOND, async (stopping) => {
-      const events = new EventEmitter() as WorkerEvents;
-      const running = new Set<string>();
-      let poolId = '';
-      events.on('pool:create', ({ workerPool }) => (poolId = workerPool.id));
-      events.on('job:start', ({ job }) => running.add(String(job.id)));
-      events.on('job:complete', ({ job }) => running.delete(String(job.id)));
-      const laneJobs = jobs.filter((job) => job.lane === lane);
-      const runner = await run({ ...runnerOptions(parts, lane, laneJobs), pgPool, events });
-      const stop = (): void => void runner.stop().catch(() => undefined);
-      pools.set(poolId, { running, restart: stop });
-      void markAlive(db, [poolId]).catch(warn);
-      if (stopping.aborted) stop();
-      stopping.addEventListener('abort', stop);
-      await runner.promise.finally(() => {
-        stopping.removeEventListener('abort', stop);
-        pools.delete(poolId);
-      });
-    }),
-  );
-  const heartbeat = repeat(log, 'the heartbeat', 5 * SECOND, async () => {
-    await beat(db, [...pools.keys()]);
-    // When the answer to a fetch is lost, a live pool holds a job that it never got. Ending the pool frees the job.
-    for (const { id, poolId } of await findLongHeld(db, [...pools.keys()])) {
-      const pool = pools.get(poolId);
-      if (pool && !pool.running.has(id) && pool.running.size < JOBS_PER_LANE) pool.restart();
+  async function runQueue(queue: Lane, stopping: AbortSignal): Promise<void> {
+    const itsJobs = jobs.filter((job) => job.lane === queue);
+    const runner = await startRunner(parts, pgPool, queue, itsJobs);
+    runners.set(runner.poolId, runner);
+    void markAlive(db, [runner.poolId]).catch(warn);
+    if (stopping.aborted) runner.stop();
+    stopping.addEventListener('abort', runner.stop);
+    await runner.ended.finally(() => {
+      stopping.removeEventListener('abort', runner.stop);
+      runners.delete(runner.poolId);
+    });
+  }
+
+  async function beat(): Promise<void> {
+    await markAlive(db, [...runners.keys()]);
+    await freeJobsOfDeadWorkers(db);
+    await rescheduleJobsFromTheFuture(db);
+    // When the answer to a fetch is lost, a live runner holds a job that it never got. Ending the runner frees the job.
+    const held = await findLongHeld(db, [...runners.keys()]);
+    for (const runner of runners.values()) {
+      const hasLostJob = held.some(({ id, poolId }) => poolId === runner.poolId && runner.hasLost(id));
+      if (hasLostJob || runner.isStalled()) runner.stop();
     }
-  });
+  }
+
+  const loops = [
+    ...LANES.map((queue) => repeat(log, `the ${queue} queue`, SECOND, (stopping) => runQueue(queue, stopping))),
+    repeat(log, 'the schedule', TICK, () => enqueueScheduled(parts, jobs)),
+  ];
+  const heartbeat = repeat(log, 'the heartbeat', TICK, beat);
 
   return {
+    async checkReady() {
+      if ([...runners.values()].some((runner) => runner.isStalled())) throw new Error('The worker cannot fetch jobs');
+    },
     async stop() {
-      await Promise.all(lanes.map((lane) => lane.stop()));
+      await Promise.all(loops.map((loop) => loop.stop()));
       await heartbeat.stop();
       await pgPool.end();
     },

@@ -1,8 +1,11 @@
 import { existsSync } from 'node:fs';
 import { buildFolderOf } from '../built-files';
-import { DAY } from '../clock';
-import { select } from '../db/sql';
+import { DAY, SECOND } from '../clock';
+import { checkWritable } from '../db/availability';
+import { databaseTime, select } from '../db/sql';
 import { domains } from '../domains/model';
+import { readBacklog } from '../jobs/backlog';
+import { isAnyWorkerAlive } from '../jobs/heartbeat';
 import { describeNetworkData } from '../network/age';
 import type { Parts } from '../parts';
 
@@ -15,6 +18,7 @@ const ok = (text: string): Finding => ({ level: 'ok', text });
 const note = (text: string): Finding => ({ level: 'note', text });
 const fault = (text: string): Finding => ({ level: 'fault', text });
 
+const OVERDUE_SECONDS = 60;
 const STALE_LIST_DAYS = 7;
 const STALE_LOCATION_DAYS = 180;
 
@@ -27,6 +31,7 @@ function checkPlatform({ settings }: Parts, platform: 'google' | 'meta', appId: 
 
 const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
   async database({ db }) {
+    await checkWritable(db);
     const [server] = await select<{ version: string; durable: boolean }>(
       db,
       `select current_setting('server_version') as version,
@@ -37,8 +42,17 @@ const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
   },
 
   async worker({ db }) {
-    const [alive] = await select(db, "select 1 from worker_heartbeats where seen_at > now() - interval '20 seconds'");
-    return alive ? ok('running') : note('no process with the worker role is running, so blocks and mail wait');
+    const [isAlive, { jobSeconds, scheduleSeconds }] = await Promise.all([isAnyWorkerAlive(db), readBacklog(db)]);
+    const state = isAlive ? 'running' : 'no process with the worker role is running';
+    if (jobSeconds > OVERDUE_SECONDS) return fault(`${state}, and a job has waited ${Math.round(jobSeconds)} seconds`);
+    if (!isAlive) return note(`${state}, so blocks and mail wait`);
+    return scheduleSeconds > OVERDUE_SECONDS ? fault('running, but scheduled jobs are not being queued') : ok(state);
+  },
+
+  async clock({ db }) {
+    const seconds = Math.round(Math.abs((await databaseTime(db)).getTime() - Date.now()) / SECOND);
+    if (seconds <= OVERDUE_SECONDS) return ok("agrees with PostgreSQL's");
+    return fault(`it differs from PostgreSQL's by ${seconds} seconds: keep both in time with NTP`);
   },
 
   build() {

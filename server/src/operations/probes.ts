@@ -1,19 +1,27 @@
 import { Router } from 'express';
-import { select } from '../db/sql';
+import pTimeout from 'p-timeout';
+import { SECOND } from '../clock';
 import { bearerToken } from '../http/bearer-token';
 import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
 import { hashToken } from '../secrets';
+import type { Running } from '../subject';
 import { metricsOf } from './metrics';
 
 /** What a load balancer and Prometheus ask of every process, whatever its roles. */
-export function probes(parts: Parts): Router {
+export function probes(parts: Parts, services: Running[]): Router {
   return Router()
     .get('/healthz', (_request, response) => {
       response.json({ status: 'ok' });
     })
     .get('/readyz', async (_request, response) => {
-      await select(parts.db, 'select 1');
+      const checks = Promise.all(services.map((service) => service.checkReady?.()));
+      await pTimeout(checks, { milliseconds: 3 * SECOND, message: 'PostgreSQL does not answer' }).catch(
+        (error: Error) => {
+          parts.log.warn({ err: error }, 'not ready');
+          throw new ApiError('unavailable', { retryAfterSeconds: 2 });
+        },
+      );
       response.json({ status: 'ok' });
     })
     .get('/metrics', async (request, response) => {

@@ -1,5 +1,5 @@
 import { Gauge } from 'prom-client';
-import { select } from '../db/sql';
+import { readBacklog } from '../jobs/backlog';
 import type { Service } from '../subject';
 import { metricsOf } from './metrics';
 
@@ -18,13 +18,13 @@ export const processMetrics: Service = {
       });
 
     gauge('process_resident_memory_bytes', 'Memory that this process holds', () => process.memoryUsage.rss());
-    gauge('clickweir_job_queue_age_seconds', 'How long the oldest due job has waited', async () => {
-      const sql = `select coalesce(extract(epoch from now() - min(run_at)), 0)::float8 as age
-                     from graphile_worker.jobs where run_at <= now() and locked_at is null and attempts < max_attempts`;
+    gauge('clickweir_job_queue_age_seconds', 'How long the oldest due job has waited', () =>
       // The other metrics matter most while the database is away.
-      const [oldest] = await select<{ age: number }>(parts.db, sql).catch(() => []);
-      return oldest?.age ?? NaN;
-    });
+      readBacklog(parts.db).then(
+        ({ jobSeconds }) => jobSeconds,
+        () => NaN,
+      ),
+    );
     return { stop: async () => metricsOf(parts).clear() };
   },
 };

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { SECOND } from '../clock';
 import { select } from '../db/sql';
-import { repeat } from '../jobs/repeat';
+import { repeat } from '../repeat';
 import type { Parts } from '../parts';
 import type { Service } from '../subject';
 import { fold, type Backlog } from './fold';

@@ -30,6 +30,10 @@ export async function startTcpProxy(databaseUrl: string) {
   return {
     url: Object.assign(new URL(databaseUrl), { host }).href,
     become,
+    /** The connections that are open never pass anything on again. New ones work. */
+    silenceOpenConnections() {
+      for (const socket of sockets) socket.removeAllListeners('data');
+    },
     stop() {
       become('down');
       server.close();

@@ -13,6 +13,7 @@ import { scoringSchema } from './12-scoring';
 import { lighterWrites } from './13-lighter-writes';
 import { quickerReads } from './14-quicker-reads';
 import { moneyDaysSchema } from './15-money-days';
+import { jobSchedulesSchema } from './16-job-schedules';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrations: Record<string, string> = {
   '13-lighter-writes': lighterWrites,
   '14-quicker-reads': quickerReads,
   '15-money-days': moneyDaysSchema,
+  '16-job-schedules': jobSchedulesSchema,
 };

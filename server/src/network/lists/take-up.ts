@@ -1,5 +1,5 @@
 import { SECOND } from '../../clock';
-import { repeat } from '../../jobs/repeat';
+import { repeat } from '../../repeat';
 import { perServer, type Parts } from '../../parts';
 import type { Service } from '../../subject';
 import { SOURCES } from './sources';

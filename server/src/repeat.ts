@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Log } from '../log';
-import type { Running } from '../subject';
+import type { Log } from './log';
+import type { Running } from './subject';
 
 /** Runs `work` in this process again and again, `pause` milliseconds apart, whether or not it fails. */
 export function repeat(log: Log, name: string, pause: number, work: (stopping: AbortSignal) => Promise<void>): Running {

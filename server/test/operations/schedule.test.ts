@@ -1,0 +1,48 @@
+import { beforeEach, expect, test } from 'vitest';
+import { select } from '../../src/db/sql';
+import { markAlive, rescheduleJobsFromTheFuture } from '../../src/jobs/heartbeat';
+import { enqueue } from '../../src/jobs/job';
+import { enqueueScheduled } from '../../src/jobs/schedule';
+import { examine } from '../../src/operations/doctor';
+import { useStack } from '../support/use-stack';
+
+const { parts } = await useStack();
+const { db } = parts;
+const yearly = { name: 'yearly', lane: 'bulk', cron: '0 0 1 1 *', run: async () => undefined } as const;
+const nextNewYear = new Date(Date.UTC(new Date().getUTCFullYear() + 1, 0));
+
+const tick = () => Promise.all([enqueueScheduled(parts, [yearly]), enqueueScheduled(parts, [yearly])]);
+const queued = () => select(db, 'select revision, run_at <= now() as due from graphile_worker.jobs');
+const schedule = () => select(db, 'select due_at as "dueAt" from job_schedules');
+const worker = async () => (await examine(parts)).find(({ name }) => name === 'worker');
+const moveJobs = (by: string) =>
+  db.query(`update graphile_worker._private_jobs set run_at = run_at + '${by}', updated_at = updated_at + '${by}'`);
+
+beforeEach(() => db.query('delete from graphile_worker._private_jobs').then(tick));
+
+test('a job whose time has come is queued once, however many processes look', async () => {
+  expect(await queued()).toEqual([]);
+  await db.query("update job_schedules set due_at = due_at - interval '1 year'");
+  await tick();
+  expect(await queued()).toEqual([{ revision: 0, due: true }]);
+  expect(await schedule()).toEqual([{ dueAt: nextNewYear }]);
+});
+
+test('what was planned while the clock ran fast does not wait for the clock to catch up', async () => {
+  await db.query("update job_schedules set due_at = due_at + interval '1 year'");
+  await enqueue(parts, yearly, {});
+  await moveJobs('3 hours');
+  await Promise.all([tick(), rescheduleJobsFromTheFuture(db)]);
+  expect(await schedule()).toEqual([{ dueAt: nextNewYear }]);
+  expect(await queued()).toMatchObject([{ due: true }]);
+});
+
+test('the doctor reports a worker that is alive and gets nothing done', async () => {
+  await markAlive(db, ['pool']);
+  expect(await worker()).toMatchObject({ level: 'ok' });
+  await db.query("update job_schedules set due_at = date_trunc('minute', now()) - interval '5 minutes'");
+  expect(await worker()).toMatchObject({ level: 'fault', text: expect.stringContaining('not being queued') });
+  await tick();
+  await moveJobs('-5 minutes');
+  expect(await worker()).toMatchObject({ level: 'fault', text: expect.stringContaining('a job has waited') });
+});
