@@ -14,6 +14,7 @@ import { lighterWrites } from './13-lighter-writes';
 import { quickerReads } from './14-quicker-reads';
 import { moneyDaysSchema } from './15-money-days';
 import { jobSchedulesSchema } from './16-job-schedules';
+import { savingsSchema } from './17-savings';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrations: Record<string, string> = {
   '14-quicker-reads': quickerReads,
   '15-money-days': moneyDaysSchema,
   '16-job-schedules': jobSchedulesSchema,
+  '17-savings': savingsSchema,
 };
