@@ -15,6 +15,7 @@ import { quickerReads } from './14-quicker-reads';
 import { moneyDaysSchema } from './15-money-days';
 import { jobSchedulesSchema } from './16-job-schedules';
 import { savingsSchema } from './17-savings';
+import { pushRefusalsSchema } from './18-push-refusals';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -35,4 +36,5 @@ export const migrations: Record<string, string> = {
   '15-money-days': moneyDaysSchema,
   '16-job-schedules': jobSchedulesSchema,
   '17-savings': savingsSchema,
+  '18-push-refusals': pushRefusalsSchema,
 };
