@@ -16,6 +16,7 @@ import { moneyDaysSchema } from './15-money-days';
 import { jobSchedulesSchema } from './16-job-schedules';
 import { savingsSchema } from './17-savings';
 import { pushRefusalsSchema } from './18-push-refusals';
+import { googleListSchema } from './19-google-list';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -37,4 +38,5 @@ export const migrations: Record<string, string> = {
   '16-job-schedules': jobSchedulesSchema,
   '17-savings': savingsSchema,
   '18-push-refusals': pushRefusalsSchema,
+  '19-google-list': googleListSchema,
 };
