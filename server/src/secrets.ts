@@ -4,6 +4,7 @@ export interface Secrets {
   encrypt(plain: string): string;
   /** Opens what the current or the previous key sealed, and throws otherwise. */
   decrypt(sealed: string): string;
+  canDecrypt(sealed: string): boolean;
   /** A keyed hash, for values so short that a plain hash could be reversed by trying them all. */
   digest(value: string): string;
 }
@@ -46,6 +47,7 @@ export function createSecrets(secretKey: string, previousKey?: string): Secrets 
       decipher.setAuthTag(Buffer.from(tag, 'base64url'));
       return decipher.update(data, 'base64url', 'utf8') + decipher.final('utf8');
     },
+    canDecrypt: (sealed) => known.some(({ id }) => sealed.startsWith(`${id}.`)),
     digest: (value) => createHmac('sha256', digestKey).update(value).digest('base64url'),
   };
 }

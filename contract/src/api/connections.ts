@@ -9,14 +9,18 @@ export const SYNC_REASONS = [
   'account_problem',
   'quota',
   'no_slots',
+  'allowlisted',
   'value_refused',
   'platform_error',
 ] as const;
 export const SyncReason = Type.Enum(SYNC_REASONS);
 export type SyncReason = Static<typeof SyncReason>;
 
-/** A Google Ads account holds `limit` exclusions. From `rotateFrom` on, the oldest auto blocks make room. */
-export const EXCLUSION_SLOTS = { limit: 500, rotateFrom: 480 } as const;
+/**
+ * A Google Ads account holds `limit` exclusions. From `rotateFrom` on, the oldest auto blocks make room. While
+ * auto-block is on, imports leave them `keptForAuto` slots.
+ */
+export const EXCLUSION_SLOTS = { limit: 500, rotateFrom: 480, keptForAuto: 100 } as const;
 
 /** The final URL suffix that brings each click's keyword, campaign, network and placement to the site. */
 export const GOOGLE_URL_SUFFIX =
@@ -34,13 +38,19 @@ export type ConnectionStatus = Static<typeof ConnectionStatus>;
 export const connectionFieldErrors = ['account_unreachable', 'account_inactive', 'account_read_only'] as const;
 export type AccountRefusal = (typeof connectionFieldErrors)[number];
 
-/** What someone must put right while a connection's status is `error`. */
+/** What someone must put right while a connection's status is `error`. The last two say why one is `expired`. */
 export const CONNECTION_FAULTS = [
   ...connectionFieldErrors,
   'not_ads_user',
   'two_step_required',
+  'advanced_protection_required',
+  'login_deleted',
+  'signup_incomplete',
   'eu_declaration_missing',
   'server_not_approved',
+  'access_refused',
+  'key_changed',
+  'consent_in_testing',
 ] as const;
 export const ConnectionFault = Type.Enum(CONNECTION_FAULTS);
 export type ConnectionFault = Static<typeof ConnectionFault>;

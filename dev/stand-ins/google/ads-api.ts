@@ -13,6 +13,7 @@ function authenticate({ accessTokens, behaviours }: World, request: AdsRequest):
   if (!grant?.hasAdsScope) throw new AdsError('authenticationError.OAUTH_TOKEN_INVALID');
   if (grant.expiresAt <= Date.now()) throw new AdsError('authenticationError.OAUTH_TOKEN_EXPIRED');
   if (grant.person.accounts.length === 0) throw new AdsError('authenticationError.NOT_ADS_USER');
+  if (grant.person.refusal?.startsWith('auth')) throw new AdsError(grant.person.refusal);
   if (behaviours.refusesDeveloperToken && request.get('developer-token')) throw new AdsError('headerError.UNKNOWN');
   return grant.person;
 }
@@ -40,6 +41,7 @@ export function adsApi(world: World): Router {
       const accountId = request.params.id;
       world.calls.push({ kind, accountId, query, operations: pageToken ? 0 : (operations?.length ?? 1) });
 
+      if (world.isRetired) return void response.status(404).send('<!DOCTYPE html><title>Error 404 (Not Found)</title>');
       const fault = takeFault(world, kind, accountId);
       if (fault && !fault.afterApplying && !fault.partial) return sendFault(world, fault, response);
       try {
@@ -60,6 +62,7 @@ export function adsApi(world: World): Router {
   const mutate: Answer = (person, request, firstError) => {
     const account = reachAccount(person, request);
     if (person.readOnly) throw new AdsError('authorizationError.ACTION_NOT_PERMITTED');
+    if (person.refusal) throw new AdsError(person.refusal);
     return mutateExclusions(account, request.body ?? {}, world.behaviours, firstError);
   };
 

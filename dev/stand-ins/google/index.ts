@@ -32,6 +32,8 @@ export async function startGoogleStandIn(port = 0): Promise<GoogleStandIn> {
     hanging: [],
     pageSize: 10_000,
     clock: null,
+    isInTesting: false,
+    isRetired: false,
     refreshTokens: new Map(),
     accessTokens: new Map(),
     settings: {

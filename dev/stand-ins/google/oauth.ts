@@ -1,4 +1,5 @@
 import express, { Router, type RequestHandler } from 'express';
+import { DAY } from '../../../server/src/clock';
 import { hashToken, randomToken } from '../../../server/src/secrets';
 import { consentPage } from './consent-page';
 import { sendFault, takeFault } from './faults';
@@ -33,6 +34,8 @@ function idTokenOf(person: Person): string {
 /** Google's OAuth 2 endpoints for web servers, with PKCE. */
 export function oauth(world: World): Router {
   const codes = new Map<string, { person: Person; asked: Fields; scopes: string[] }>();
+  const endsInTesting = new Map<string, number>();
+  const now = (): number => world.clock?.now().getTime() ?? Date.now();
 
   function issueAccess(person: Person, hasAdsScope: boolean): object {
     const token = `ya29.${randomToken()}`;
@@ -52,6 +55,7 @@ export function oauth(world: World): Router {
     const isOffline = asked.access_type === 'offline' && (!isRepeat || asked.prompt?.includes('consent'));
     const refreshToken = isOffline ? `1//${randomToken()}` : undefined;
     if (refreshToken) world.refreshTokens.set(refreshToken, person);
+    if (refreshToken && world.isInTesting) endsInTesting.set(refreshToken, now() + 7 * DAY);
     const description = {
       scope: scopes.join(' '),
       id_token: scopes.includes('openid') ? idTokenOf(person) : undefined,
@@ -65,7 +69,7 @@ export function oauth(world: World): Router {
 
   function refresh({ refresh_token = '' }: Fields): object | null {
     const person = world.refreshTokens.get(refresh_token);
-    if (!person) return null;
+    if (!person || now() >= (endsInTesting.get(refresh_token) ?? Infinity)) return null;
     return { ...issueAccess(person, true), ...(world.behaviours.refreshRepeatsToken && { refresh_token }) };
   }
 

@@ -9,6 +9,8 @@ export interface Person {
   /** Direct access. A manager's clients are reached through it. */
   accounts: Account[];
   readOnly: boolean;
+  /** What the Ads API answers to this login until someone mends it. Denials of an operation or a resource stop only changes. */
+  refusal?: ErrorCode;
 }
 
 /** What Google's documentation leaves open. The client must work whichever way each is set. */
@@ -101,6 +103,10 @@ export interface World {
   pageSize: number;
   /** Given one, the click report refuses days more than 90 before it. */
   clock: Clock | null;
+  /** The consent screen is not published, so each token ends seven days after it was given. */
+  isInTesting: boolean;
+  /** The version of the API is long past its end, and answers a plain 404. */
+  isRetired: boolean;
   refreshTokens: Map<string, Person>;
   accessTokens: Map<string, { person: Person; expiresAt: number; hasAdsScope: boolean }>;
 }

@@ -11,14 +11,16 @@ import { consents } from './consent';
 import { connections, type ConnectionRow } from './model';
 import type { Grant, PlatformAdapter } from './platform';
 
-type Renewal = Omit<Grant, 'token'> & Pick<ConnectionRow, 'tokenSealed' | 'status' | 'fault' | 'disconnectingSince'>;
+type Renewal = Omit<Grant, 'token'> &
+  Pick<ConnectionRow, 'tokenSealed' | 'grantedAt' | 'status' | 'fault' | 'disconnectingSince'>;
 
-function columnsOfGrant({ secrets }: Parts, grantSealed: string): Renewal {
+function columnsOfGrant({ secrets, clock }: Parts, grantSealed: string): Renewal {
   const { token, tokenExpiresAt, ...grant } = JSON.parse(secrets.decrypt(grantSealed)) as Grant;
   return {
     ...grant,
     tokenSealed: secrets.encrypt(token),
     tokenExpiresAt: tokenExpiresAt && new Date(tokenExpiresAt),
+    grantedAt: clock.now(),
     status: 'connected',
     fault: null,
     disconnectingSince: null,
@@ -49,7 +51,7 @@ export async function redeemClaim(parts: Parts, user: UserRow, claim: string): P
   const consent = await consents(db).findOne({
     where: { claimHash: hashToken(claim), expiresAt: { [Op.gt]: clock.now() } },
   });
-  if (!consent?.grantSealed) throw new ApiError('not_found');
+  if (!consent?.grantSealed || !parts.secrets.canDecrypt(consent.grantSealed)) throw new ApiError('not_found');
   const { domainId, platform } = consent;
   await authorizeDomain(parts, user, 'domain', { params: { id: domainId } });
   const adapter = adapterFor(parts, user, platform);

@@ -13,6 +13,8 @@ export interface ConnectionRow {
   providerUserId: string;
   tokenSealed: string;
   tokenExpiresAt: Date | null;
+  /** When the token was given, if that is known. */
+  grantedAt: Date | null;
   declinedPermissions: string[];
   /** This and the account's other facts are null until one is chosen. */
   externalAccountId: string | null;
@@ -41,6 +43,7 @@ export const connections = defineModel<ConnectionRow, Defaulted>('connections', 
   providerUserId: DataTypes.TEXT,
   tokenSealed: DataTypes.TEXT,
   tokenExpiresAt: DataTypes.DATE,
+  grantedAt: DataTypes.DATE,
   declinedPermissions: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
   externalAccountId: DataTypes.TEXT,
   accountName: DataTypes.TEXT,

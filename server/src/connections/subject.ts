@@ -1,9 +1,12 @@
 import type { Subject } from '../subject';
 import { deleteOldConsents } from './consent';
+import { sendLeftBehindMail } from './left-behind';
 import { finishDisconnect } from './release';
 import { connectionHandlers } from './routes';
+import { checkTokenKeys, tokenKeysService } from './token-keys';
 
 export const connectionsSubject: Subject = {
   handlers: connectionHandlers,
-  jobs: [finishDisconnect, deleteOldConsents],
+  jobs: [finishDisconnect, deleteOldConsents, checkTokenKeys, sendLeftBehindMail],
+  services: [tokenKeysService],
 };

@@ -9,7 +9,7 @@ import type { HealthCheck } from './check';
 import { checkRunningAlerts } from './checks/alerts';
 import { checkConnections } from './checks/connections';
 import { checkFailedBlocks } from './checks/failed-blocks';
-import { checkFullLists } from './checks/full-lists';
+import { checkGoogleObstacles } from './checks/google-obstacles';
 import { checkMeta } from './checks/meta';
 import { checkSetup } from './checks/setup';
 
@@ -17,7 +17,7 @@ const CHECKS: HealthCheck[] = [
   checkSetup,
   checkConnections,
   checkRunningAlerts,
-  checkFullLists,
+  checkGoogleObstacles,
   checkFailedBlocks,
   checkMeta,
 ];

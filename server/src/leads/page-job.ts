@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import { enqueue, type Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import type { Graph } from '../platforms/meta/client';
-import { clientOf, findLink, type Link } from '../platforms/meta/link';
+import { findLink, graphOf, type Link } from '../platforms/meta/link';
 import { pages, type PageRow } from '../platforms/meta/model';
 
 export type PageKey = { connectionId: string; pageId: string };
@@ -27,5 +27,5 @@ export function enqueueForPage(
 export async function findPageLink(parts: Parts, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
   const page = await pages(parts.db).findOne({ where: { connectionId, id: pageId }, raw: true });
   const link = page && (await findLink(parts, { connectionId }));
-  return link && page && { ...link, page, graph: clientOf(parts).graph(parts.secrets.decrypt(page.tokenSealed)) };
+  return link && page && { ...link, page, graph: graphOf(parts, page.tokenSealed) };
 }

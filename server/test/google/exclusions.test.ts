@@ -223,11 +223,11 @@ describe('failures', () => {
       () => owner.call('disconnect', { params: { id: site.connection.id } }),
     ];
     for (const change of changes) {
+      await change();
       Object.assign(google, {
         calls: [],
         faults: [{ on: 'mutate', answer: 'internalError.INTERNAL_ERROR', times: 3 }],
       });
-      await change();
       for (let tries = 0; tries < 4; tries += 1) await wait(10 * SECOND);
       expect(callsTo(site.account, 'mutate').map(({ operations }) => operations)).toEqual([100, 5, 5, 5, 95]);
     }

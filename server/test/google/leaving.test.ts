@@ -17,6 +17,7 @@ async function addProtectedSite(given = {}, value = '203.0.113.9') {
 }
 
 const isSignedIn = (person) => [...google.refreshTokens.values()].includes(person);
+const mailsTo = ({ user }) => stack.mail.mails.filter(({ to }) => to === user.email);
 const hasRow = async (table: string, column: string, value: string) =>
   (await select(parts.db, `select 1 from ${table} where ${column} = $value`, { value })).length > 0;
 
@@ -136,12 +137,13 @@ test('choosing another account moves the entries there, and counts as a new conn
   await wait();
   expect([site.account.excluded(), next.excluded()]).toEqual([[], ['203.0.113.9']]);
   expect(await hasRow('google_lists', 'customer_id', site.account.id)).toBe(false);
+  expect(await site.notices('leftBehind')).toEqual([]);
 });
 
 test('reconnecting halfway through a disconnection puts the entries back', async () => {
   const site = await addProtectedSite();
-  google.faults.push({ on: 'mutate', answer: 'drop', afterApplying: true, times: 1 });
   await owner.call('disconnect', { params: site.params });
+  google.faults.push({ on: 'mutate', answer: 'drop', afterApplying: true, times: 1 });
   await wait();
   expect(site.account.excluded()).toEqual([]);
   await signInToGoogle(owner, site.domainId, site.person);
@@ -179,6 +181,49 @@ test('with a dead token the user sees what would be left, and may delete anyway'
   await wait();
   await wait();
   expect([await hasRow('domains', 'id', site.domainId), site.account.excluded()]).toEqual([false, ['203.0.113.9']]);
+});
+
+describe.each([
+  ['read-only', (site) => (site.person.readOnly = true)],
+  ['revoked', (site) => google.revoke(site.person)],
+  [
+    "another person's",
+    (site) => signInToGoogle(site.user, site.domainId, google.addPerson({ accounts: [google.addAccount()] })),
+  ],
+])('with a login that is %s', (_, spoil) => {
+  test('disconnecting first shows what would stay, even beside another domain of that login', async () => {
+    const site = await addProtectedSite();
+    const beside = await addProtectedSite({ account: site.account, person: site.person }, '198.51.100.1');
+    for (const each of [site, beside]) await spoil(each);
+    expect(await owner.refusal('disconnect', { params: site.params })).toMatchObject({
+      leftBehind: [{ externalAccountId: site.account.id, entries: ['203.0.113.9'] }],
+    });
+  });
+
+  test('a deleted user is mailed what stays, and no copy is kept', async () => {
+    const user = await stack.addUser();
+    await spoil(await addProtectedSite({ user }));
+    await user.call('deleteMe');
+    await wait();
+    await wait();
+    expect(mailsTo(user)).toMatchObject([{ text: expect.stringContaining('203.0.113.9') }]);
+    const { email } = user.user;
+    expect([await hasRow('users', 'email', email), await hasRow('left_behind_mails', 'email', email)]).toEqual([
+      false,
+      false,
+    ]);
+  });
+});
+
+test('switching to the account of another login tells what stays on the old one', async () => {
+  const user = await stack.addUser();
+  const site = await addProtectedSite({ user });
+  const next = google.addAccount();
+  await signInToGoogle(user, site.domainId, google.addPerson({ accounts: [next] }));
+  await user.call('chooseAdAccount', { params: site.params, body: { externalAccountId: next.id } });
+  await wait();
+  const naming = expect.stringContaining('203.0.113.9');
+  expect([await site.notices('leftBehind'), mailsTo(user)]).toMatchObject([[{ body: naming }], [{ text: naming }]]);
 });
 
 test('account deletion completes even when Google never answers', async () => {

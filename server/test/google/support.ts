@@ -38,6 +38,7 @@ export async function useGoogleStack(options?) {
 
   async function reset() {
     Object.assign(google, { faults: [], calls: [], pageSize: 10_000, behaviours: { ...LIKELY_BEHAVIOURS } });
+    Object.assign(google, { isInTesting: false, isRetired: false });
     await parts.db.query(
       'delete from google_operations; delete from google_pauses; delete from graphile_worker._private_jobs',
     );
@@ -53,12 +54,15 @@ export async function useGoogleStack(options?) {
   async function addSite(user = owner) {
     const domain = await user.addDomain({ hostname: `${randomUUID()}.example` });
     const domainId = domain.id;
+    const listed = (value: string) => ({ domainId, kind: value.includes('/') ? 'range' : 'ip', value });
     return {
       user,
       domain,
       domainId,
-      block: (value: string) =>
-        user.call('createBlock', { body: { domainId, kind: value.includes('/') ? 'range' : 'ip', value } }),
+      block: (value: string) => user.call('createBlock', { body: listed(value) }),
+      allow: (value: string) => user.call('createAllowlistEntry', { body: listed(value) }),
+      import: (values: string[]) => user.call('importBlocks', { query: { domainId }, body: values.join('\n') }),
+      troubles: async () => (await user.call('getDashboard', { query: { domainId, range: '7d' } })).troubles,
       unblock: ({ id }) => user.call('deleteBlock', { params: { id } }),
       autoBlock: (values: string[], facts?) => addAutoBlocks(parts, domainId, values, facts),
       blocks: () => blocks(parts.db).findAll({ where: { domainId }, order: ['value'], raw: true }),

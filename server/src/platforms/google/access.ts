@@ -1,4 +1,6 @@
+import type { ConnectionFault } from '@clickweir/contract';
 import type { Static, TSchema } from 'typebox';
+import { DAY, HOUR } from '../../clock';
 import type { ConnectionRow } from '../../connections/model';
 import { markBroken } from '../../connections/status';
 import type { Parts } from '../../parts';
@@ -19,6 +21,11 @@ export function clientOf({ google }: Parts): GoogleClient {
   return google;
 }
 
+export function refreshTokenOf({ secrets }: Parts, { tokenSealed }: ConnectionRow): string {
+  if (secrets.canDecrypt(tokenSealed)) return secrets.decrypt(tokenSealed);
+  throw new GoogleFailure('The token was encrypted with another SECRET_KEY', { kind: 'token_dead' });
+}
+
 async function obeyThrottle(parts: Parts, { meaning }: GoogleFailure, customerId?: string): Promise<void> {
   if (meaning.kind !== 'quota') return;
   if (meaning.pauses === 'project') await pause(parts, meaning.wait);
@@ -33,12 +40,12 @@ interface Booking {
 
 export async function callGoogle<Result>(
   parts: Parts,
-  { domainId, tokenSealed }: ConnectionRow,
+  connection: ConnectionRow,
   { purpose, customerId, operations = 1 }: Booking,
   call: (client: GoogleClient, refreshToken: string) => Promise<Result>,
 ): Promise<Result> {
-  const [client, refreshToken] = [clientOf(parts), parts.secrets.decrypt(tokenSealed)];
-  await spend(parts, { domainId, customerId }, purpose, operations);
+  const [client, refreshToken] = [clientOf(parts), refreshTokenOf(parts, connection)];
+  await spend(parts, { domainId: connection.domainId, customerId }, purpose, operations);
   return call(client, refreshToken).catch(async (error: unknown) => {
     await obeyThrottle(parts, asGoogleFailure(error), customerId);
     throw error;
@@ -74,12 +81,24 @@ export function accessAccount(
   };
 }
 
+// Google ends a token this long after the consent while the consent screen is in Testing.
+const TOKEN_LIFE_IN_TESTING = 7 * DAY;
+
+function causeOfDeadToken({ clock, secrets }: Parts, connection: ConnectionRow): ConnectionFault | null {
+  const { tokenSealed, grantedAt, connectedAt, lastSyncAt } = connection;
+  if (!secrets.canDecrypt(tokenSealed)) return 'key_changed';
+  const endInTesting = (grantedAt ?? connectedAt).getTime() + TOKEN_LIFE_IN_TESTING;
+  // The last access token works for another hour.
+  const workedLater = lastSyncAt !== null && lastSyncAt.getTime() > endInTesting + 2 * HOUR;
+  return clock.now().getTime() >= endInTesting - HOUR && !workedLater ? 'consent_in_testing' : null;
+}
+
 /** Marks the connection when the failure is one that only a person can put right, and says whether it was. */
 export async function markIfBroken(parts: Parts, connection: ConnectionRow, failure: GoogleFailure): Promise<boolean> {
   const { meaning } = failure;
   if (meaning.kind !== 'token_dead' && meaning.kind !== 'fault') return false;
   parts.log.warn({ err: failure, connectionId: connection.id }, 'a Google Ads connection needs attention');
   if (meaning.kind === 'fault') await markBroken(parts, connection, 'error', meaning.fault);
-  else await markBroken(parts, connection, 'expired');
+  else await markBroken(parts, connection, 'expired', causeOfDeadToken(parts, connection));
   return true;
 }

@@ -56,14 +56,18 @@ const MEANINGS: [RegExp, Meaning][] = [
   [/\.OAUTH_TOKEN_|^ACCESS_TOKEN_SCOPE_INSUFFICIENT$/, { kind: 'token_dead' }],
   [/\.NOT_ADS_USER$/, fault('not_ads_user')],
   [/\.TWO_STEP_VERIFICATION_NOT_ENROLLED$/, fault('two_step_required')],
-  [/\.(USER_PERMISSION_DENIED|CUSTOMER_NOT_FOUND)$/, fault('account_unreachable')],
+  [/\.ADVANCED_PROTECTION_NOT_ENROLLED$/, fault('advanced_protection_required')],
+  [/\.GOOGLE_ACCOUNT_DELETED$/, fault('login_deleted')],
+  [/\.INCOMPLETE_SIGNUP$/, fault('signup_incomplete')],
+  [/\.(USER_PERMISSION_DENIED$|CUSTOMER_NOT_FOUND$|INVALID_LOGIN_CUSTOMER_ID)/, fault('account_unreachable')],
   [/\.(CUSTOMER_NOT_ENABLED|ACTION_NOT_PERMITTED_FOR_SUSPENDED_ACCOUNT)$/, fault('account_inactive')],
-  [/^authorizationError\.ACTION_NOT_PERMITTED$/, fault('account_read_only')],
+  [/\.(ACTION_NOT_PERMITTED|WRITE_ACCESS_DENIED)$/, fault('account_read_only')],
   [/\.EU_POLITICAL_ADVERTISING_DECLARATION_REQUIRED$/, fault('eu_declaration_missing')],
   [
-    /\.(CLOUD_PROJECT_NOT_|PROJECT_DISABLED|MISSING_TOS|DEVELOPER_TOKEN_|UNSUPPORTED_VERSION)|^SERVICE_DISABLED$/,
+    /\.(CLOUD_PROJECT_NOT_|PROJECT_DISABLED|MISSING_TOS|DEVELOPER_TOKEN_|ORGANIZATION_NOT_|UNSUPPORTED_VERSION)|^SERVICE_DISABLED$/,
     fault('server_not_approved'),
   ],
+  [/^(authentication|authorization|operationAccessDenied|resourceAccessDenied)Error\./, fault('access_refused')],
   [/^criterionError\./, { kind: 'value_refused' }],
   [/^resourceCountLimitExceededError\./, { kind: 'list_full' }],
   [/\.RESOURCE_ALREADY_EXISTS$/, { kind: 'already_there' }],
@@ -72,7 +76,9 @@ const MEANINGS: [RegExp, Meaning][] = [
 
 const MEANING_OF_STATUS: Record<number, Meaning> = {
   401: { kind: 'token_dead' },
-  403: fault('account_unreachable'),
+  403: fault('access_refused'),
+  // What is left of a retired version of the API.
+  404: fault('server_not_approved'),
   429: { kind: 'quota', wait: UNSTATED_QUOTA_WAIT, pauses: 'account' },
 };
 
@@ -84,13 +90,16 @@ function meaningOf(code: string, details?: AdsError['details']): Meaning | undef
 }
 
 /** Each error of a refusal or a partial failure, with the index of its operation where Google gives one. */
-export function failuresIn({ details = [] }: Status): { failure: GoogleFailure; index?: number }[] {
+export function failuresIn(
+  { details = [] }: Status,
+  ifUnlisted?: Meaning,
+): { failure: GoogleFailure; index?: number }[] {
   return details.flatMap(({ errors = [], requestId }) =>
     errors.map((error) => {
       const code = Object.entries(error.errorCode ?? {})[0]?.join('.') ?? 'an error without a code';
       const failure = new GoogleFailure(
         requestId ? `${code} (request ${requestId})` : code,
-        meaningOf(code, error.details),
+        meaningOf(code, error.details) ?? ifUnlisted,
       );
       const operation = error.location?.fieldPathElements?.find(({ fieldName }) => fieldName === 'operations');
       return { failure, index: operation?.index };
@@ -98,15 +107,13 @@ export function failuresIn({ details = [] }: Status): { failure: GoogleFailure; 
   );
 }
 
-/** Decides by Google's code, and by the HTTP status only where there is none. */
+/** Decides by Google's code, and by the HTTP status where there is none that we know. */
 export function failureOfAnswer(status: number, body: unknown): GoogleFailure {
   const message = `Google answered ${status}`;
-  // Without Google's envelope a 403 may be a proxy's, which knows nothing of the account.
-  if (!matches(Envelope, body))
-    return new GoogleFailure(message, status === 403 ? undefined : MEANING_OF_STATUS[status]);
+  if (!matches(Envelope, body)) return new GoogleFailure(message, MEANING_OF_STATUS[status]);
   const reason = body.error.details?.find((detail) => detail.reason)?.reason ?? '';
   return (
-    failuresIn(body.error)[0]?.failure ??
+    failuresIn(body.error, MEANING_OF_STATUS[status])[0]?.failure ??
     new GoogleFailure(`${message} ${reason}`.trim(), meaningOf(reason) ?? MEANING_OF_STATUS[status])
   );
 }

@@ -11,6 +11,8 @@ export interface LinkRow extends AccountPath {
   connectionId: string;
   /** The list is to be read although no block asks for it. */
   auditDue: boolean;
+  /** Manual blocks and entries made elsewhere hold every slot, and the domain's owner has been told. */
+  listFull: boolean;
   /** Failures in a row, which lengthen the pause before the next try. */
   listFailures: number;
   reportFailures: number;
@@ -25,11 +27,12 @@ export interface Link extends LinkRow {
   isLeaving: boolean;
 }
 
-export const links = defineModel<LinkRow>('google_links', {
+export const links = defineModel<LinkRow, 'listFull'>('google_links', {
   connectionId: { type: DataTypes.UUID, primaryKey: true },
   customerId: { type: DataTypes.TEXT, primaryKey: true },
   managerId: DataTypes.TEXT,
   auditDue: DataTypes.BOOLEAN,
+  listFull: DataTypes.BOOLEAN,
   listFailures: DataTypes.INTEGER,
   reportFailures: DataTypes.INTEGER,
   nextReportAt: DataTypes.DATE,
@@ -49,6 +52,18 @@ export async function findLink(db: Sequelize, key: LinkKey, transaction?: Transa
   if (!row || !connection) return null;
   const isLeaving = connection.disconnectingSince !== null || connection.externalAccountId !== key.customerId;
   return { ...(row as LinkRow), connection, isLeaving };
+}
+
+/** The link to the ad account that the domain has now. */
+export async function findLinkOfDomain(
+  db: Sequelize,
+  domainId: string,
+  transaction?: Transaction,
+): Promise<Link | null> {
+  const where = { domainId, platform: 'google', disconnectingSince: null };
+  const connection = await connections(db).findOne({ where, raw: true, transaction });
+  if (!connection?.externalAccountId) return null;
+  return findLink(db, { connectionId: connection.id, customerId: connection.externalAccountId }, transaction);
 }
 
 export async function updateLink(

@@ -6,14 +6,15 @@ import { quarterOf } from '../../totals/changes';
 import { GoogleFailure } from './failure';
 
 /** `requested` is whatever a user sets off: connecting, blocking by hand, and also every removal. */
-export type Purpose = 'requested' | 'autoBlocks' | 'reports';
+export type Purpose = 'requested' | 'autoBlocks' | 'imports' | 'reports';
 
 /** Operations of the last 24 hours. */
 export interface Usage {
   left: number;
-  /** Spent on everything but reports: by all domains, and by the one asked about. */
+  /** Spent on everything but reports: by all domains, by the one asked about, and by all of its owner's. */
   onLists: number;
   byDomain: number;
+  byUser: number;
   /** When a wait that Google demanded ends. */
   pausedUntil: Date | null;
 }
@@ -23,10 +24,18 @@ export interface Spender {
   customerId?: string;
 }
 
-/** Reports stop with this share of the quota left. */
-const BLOCK_RESERVE = 0.1;
-/** One domain may take this share of what all the others leave, so that no flood spends the whole quota. */
-const DOMAIN_SHARE = { requested: 0.9, autoBlocks: 0.5 };
+/**
+ * A domain, and all of a user's together, may take that share of what everyone else leaves, so that no flood or
+ * import spends the whole quota. The purpose also stops with `reserve` of the quota left, which is kept for new blocks.
+ */
+const LIMITS: Record<Purpose, { ofDomain: number; ofUser: number; reserve: number }> = {
+  requested: { ofDomain: 0.9, ofUser: 0.9, reserve: 0 },
+  autoBlocks: { ofDomain: 0.5, ofUser: 0.8, reserve: 0 },
+  imports: { ofDomain: 0.25, ofUser: 0.4, reserve: 0.1 },
+  reports: { ofDomain: 1, ofUser: 1, reserve: 0.1 },
+};
+/** A read, an eviction and a create. */
+export const COST_OF_A_BLOCK = 3;
 export const QUOTA_RECHECK = 5 * MINUTE;
 const WHOLE_PROJECT = 'project';
 
@@ -34,25 +43,51 @@ const windowStart = (now: Date): Date => new Date(quarterOf(shift(now, -DAY)));
 const scopeOf = ({ secrets }: Parts, customerId?: string): string =>
   customerId ? secrets.digest(customerId) : WHOLE_PROJECT;
 
-export async function readUsage(parts: Parts, spender: Spender = {}): Promise<Usage> {
+/** One for each spender, in their order. */
+export function readUsages(parts: Parts, spenders: Spender[]): Promise<Usage[]> {
   const now = parts.clock.now();
-  const limit = parts.settings.GOOGLE_DAILY_OPERATIONS;
-  const scopes = [WHOLE_PROJECT, scopeOf(parts, spender.customerId)];
-  const [usage] = await select<Usage>(
+  return select<Usage>(
     parts.db,
-    `select ($limit - coalesce(sum(operations), 0))::bigint as "left",
-            coalesce(sum(operations) filter (where not for_reports), 0)::bigint as "onLists",
-            coalesce(sum(operations) filter (where not for_reports and domain_id = $domainId), 0)::bigint as "byDomain",
-            (select max(ends_at) from google_pauses where scope = any($scopes) and ends_at > $now) as "pausedUntil"
-       from google_operations where quarter >= $since`,
-    { limit, domainId: spender.domainId ?? null, scopes, now, since: windowStart(now) },
+    `with spent as (select domain_id, for_reports, sum(operations) as operations
+                      from google_operations where quarter >= $since group by 1, 2),
+          by_user as (select user_id, sum(operations) as operations
+                        from spent join domains on id = domain_id where not for_reports group by 1)
+     select (select $limit - coalesce(sum(operations), 0) from spent)::bigint as "left",
+            (select coalesce(sum(operations), 0) from spent where not for_reports)::bigint as "onLists",
+            coalesce(spent.operations, 0)::bigint as "byDomain",
+            coalesce(by_user.operations, 0)::bigint as "byUser",
+            (select max(ends_at) from google_pauses
+              where scope in ($project, asked.scope) and ends_at > $now) as "pausedUntil"
+       from unnest($domainIds::uuid[], $scopes::text[]) with ordinality as asked (domain_id, scope, place)
+       left join spent on spent.domain_id = asked.domain_id and not for_reports
+       left join domains on domains.id = asked.domain_id
+       left join by_user using (user_id)
+      order by place`,
+    {
+      domainIds: spenders.map(({ domainId }) => domainId ?? null),
+      scopes: spenders.map(({ customerId }) => scopeOf(parts, customerId)),
+      project: WHOLE_PROJECT,
+      limit: parts.settings.GOOGLE_DAILY_OPERATIONS,
+      now,
+      since: windowStart(now),
+    },
   );
+}
+
+export async function readUsage(parts: Parts, spender: Spender = {}): Promise<Usage> {
+  const [usage] = await readUsages(parts, [spender]);
   return usage as Usage;
 }
 
-function headroom({ settings }: Parts, { left, byDomain }: Usage, purpose: Purpose): number {
-  if (purpose === 'reports') return Math.floor(left - BLOCK_RESERVE * settings.GOOGLE_DAILY_OPERATIONS);
-  return Math.floor(DOMAIN_SHARE[purpose] * (left + byDomain) - byDomain);
+function headroom({ settings }: Parts, { left, byDomain, byUser }: Usage, purpose: Purpose): number {
+  const { ofDomain, ofUser, reserve } = LIMITS[purpose];
+  return Math.floor(
+    Math.min(
+      ofDomain * (left + byDomain) - byDomain,
+      ofUser * (left + byUser) - byUser,
+      left - reserve * settings.GOOGLE_DAILY_OPERATIONS,
+    ),
+  );
 }
 
 /** How many operations may go on that purpose now. */

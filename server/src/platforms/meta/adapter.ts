@@ -92,6 +92,6 @@ export const metaAdapter: PlatformAdapter = {
     return isWithdrawn && (await pages(parts.db).count({ where: { connectionId } })) === 0;
   },
 
-  revoke: (parts, { tokenSealed }) =>
+  revoke: async (parts, { tokenSealed }) =>
     change(clientOf(parts).graph(parts.secrets.decrypt(tokenSealed)), 'DELETE', 'me/permissions'),
 };

@@ -48,9 +48,15 @@ export async function updateSetup({ db }: Parts, { setup }: Link, values: Partia
   await setups(db).update(values, { where: { connectionId: setup.connectionId, accountId: setup.accountId } });
 }
 
+/** Calls under a stored token. One that no configured key opens fails as an expired one does. */
+export function graphOf(parts: Parts, tokenSealed: string, onRest?: (rest: number) => Promise<void>): Graph {
+  if (parts.secrets.canDecrypt(tokenSealed)) return clientOf(parts).graph(parts.secrets.decrypt(tokenSealed), onRest);
+  return () => Promise.reject(new GraphError('expired', 'The token was encrypted with another SECRET_KEY.'));
+}
+
 /** Calls under the person's token. When Meta says that it is dead, the connection is marked before the error is thrown. */
 export function personGraph(parts: Parts, connection: ConnectionRow, onRest?: (rest: number) => Promise<void>): Graph {
-  const graph = clientOf(parts).graph(parts.secrets.decrypt(connection.tokenSealed), onRest);
+  const graph = graphOf(parts, connection.tokenSealed, onRest);
   return async (request) => {
     try {
       return await graph(request);

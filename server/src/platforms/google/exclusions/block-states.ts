@@ -1,5 +1,5 @@
-import { SYNC_REASONS, type SyncReason } from '@clickweir/contract';
-import { countBy, range, without } from 'lodash-es';
+import { SYNC_REASONS, type NotificationKind, type SyncReason } from '@clickweir/contract';
+import { countBy, filter, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { MINUTE, SECOND, shift } from '../../../clock';
 import { requestSync } from '../../../connections/request-sync';
@@ -7,7 +7,7 @@ import { select, type Bind } from '../../../db/sql';
 import { notify } from '../../../notifications/notify';
 import type { Parts } from '../../../parts';
 import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
-import { OF_WORKING, PARKED_ELSEWHERE } from './demand';
+import { ALLOWLISTED, OF_WORKING, PARKED_ELSEWHERE } from './demand';
 
 export const RETRIES = 5;
 
@@ -38,13 +38,14 @@ export class BlockStates {
     private readonly link: Link,
   ) {}
 
-  markSynced(values: string[], names: Map<string, string>): Promise<void> {
+  /** Takes the resource name of each block's entry, by the block's value. */
+  markSynced(names: Map<string, string>): Promise<void> {
     return this.change(
       `update blocks set sync_state = 'synced', sync_reason = null, sync_attempts = 0, next_attempt_at = null,
               platform_ref = $names::jsonb ->> value
         where ${OF_ACCOUNT} and value = any($values) and sync_state <> 'removing'
           and (${OF_WORKING} or sync_state = 'synced')`,
-      { values, names: JSON.stringify(Object.fromEntries(values.map((value) => [value, names.get(value)]))) },
+      { values: [...names.keys()], names: JSON.stringify(Object.fromEntries(names)) },
     );
   }
 
@@ -58,10 +59,13 @@ export class BlockStates {
     );
   }
 
-  offerFreedSlots(): Promise<void> {
-    return this.change(`update blocks set sync_reason = null where ${PARKED_ELSEWHERE}`, {}, (changed, transaction) =>
-      this.wake(changed, transaction),
-    );
+  offerFreedSlots({ alsoToImports }: { alsoToImports: boolean }): Promise<void> {
+    return this.resume(`${PARKED_ELSEWHERE} and ($alsoToImports or import_id is null)`, { alsoToImports });
+  }
+
+  /** For blocks that no allowlist holds back any more. */
+  resumeAllowlisted(values: string[]): Promise<void> {
+    return this.resume(`${OF_ACCOUNT} and value = any($values) and ${ALLOWLISTED}`, { values });
   }
 
   finishRemoving(values: string[]): Promise<void> {
@@ -84,9 +88,9 @@ export class BlockStates {
     );
   }
 
-  /** Says why blocks wait, which uses up no retry. Without `values` it covers all that wait for anything but a slot. */
+  /** Says why blocks wait, which uses up no retry. Without `values` it covers all that wait for Google. */
   explainWait(reason: SyncReason, values?: string[]): Promise<void> {
-    const others = values ? without(SYNC_REASONS, reason) : without(SYNC_REASONS, reason, 'no_slots');
+    const others = values ? without(SYNC_REASONS, reason) : without(SYNC_REASONS, reason, 'no_slots', 'allowlisted');
     return this.change(
       `update blocks set sync_reason = $reason, next_attempt_at = null,
               sync_state = case sync_state when 'failed' then 'pending' else sync_state end
@@ -109,18 +113,34 @@ export class BlockStates {
               next_attempt_at = ${NEXT_ATTEMPT}
         where ${OF_LINK} and value = any($values) and sync_state in ('pending', 'failed')`,
       { reason, values, ...Object.fromEntries(retryTimes) },
-      async (changed, transaction) => {
+      (changed, transaction) => {
         const failed = changed.filter(({ syncAttempts }) =>
           isFinal ? syncAttempts <= RETRIES + 1 : syncAttempts === RETRIES + 1,
         );
-        if (!failed[0]) return;
-        const { domainId, id, value } = failed[0];
-        await notify(
-          this.parts,
-          { domainId, kind: 'syncFailed', targetId: id, value, count: failed.length },
-          transaction,
-        );
+        return this.tell('syncFailed', failed, transaction);
       },
+    );
+  }
+
+  /** A removal is tried for as long as it takes. The user is told once, when the quick tries have failed. */
+  countFailedRemoval(values: string[]): Promise<void> {
+    return this.change(
+      `update blocks set sync_reason = 'platform_error', sync_attempts = least(sync_attempts + 1, 1000)
+        where ${OF_LINK} and value = any($values) and sync_state = 'removing'`,
+      { values },
+      (changed, transaction) => this.tell('removalFailed', filter(changed, { syncAttempts: RETRIES }), transaction),
+    );
+  }
+
+  private async tell(kind: NotificationKind, failed: Changed[], transaction: Transaction): Promise<void> {
+    if (!failed[0]) return;
+    const { domainId, id, value } = failed[0];
+    await notify(this.parts, { domainId, kind, targetId: id, value, count: failed.length }, transaction);
+  }
+
+  private resume(condition: string, bind: Bind): Promise<void> {
+    return this.change(`update blocks set sync_reason = null where ${condition}`, bind, (changed, transaction) =>
+      this.wake(changed, transaction),
     );
   }
 

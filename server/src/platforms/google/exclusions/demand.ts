@@ -1,26 +1,38 @@
+import { EXCLUSION_SLOTS } from '@clickweir/contract';
+import { map, partition } from 'lodash-es';
+import type { Transaction } from 'sequelize';
 import type { BlockRow } from '../../../blocks/model';
 import { select } from '../../../db/sql';
+import { domains } from '../../../domains/model';
 import type { Parts } from '../../../parts';
 import { domainsOnAccount, type Link } from '../links';
-import { entries, type EntryRow } from './entries';
+import { AccountAllowlist } from './allowlist';
+import { capacityOf, findEntries, findList, type EntryRow, type ListRow } from './entries';
 
-type Loaded = 'domainId' | 'value' | 'source' | 'syncState' | 'syncReason' | 'syncAttempts';
+type Loaded = 'domainId' | 'id' | 'kind' | 'value' | 'source' | 'syncState' | 'syncReason' | 'syncAttempts';
 
 export interface DemandingBlock extends Pick<
   BlockRow,
   Loaded | 'platformRef' | 'confirmed' | 'lastOffenceAt' | 'createdAt'
 > {
+  imported: boolean;
   /** It is this link's to send, and its time has come. */
   isDue: boolean;
+  /** What stands for it on the list: its own value, unless an allowlist on the account is in the way. */
+  entries: string[];
 }
 
 /** What the domains on an account ask of its list, as far as one link can act on it. */
 export interface Demand {
   records: EntryRow[];
-  /** Every domain's blocks that have an entry, the link's own that are due, and one of another's that is parked. */
+  lastSeen: ListRow;
+  capacity: number;
+  /** The slots that imports leave to auto blocks. */
+  keptForAuto: number;
+  /** Every domain's blocks that have an entry or meet an allowlist, the link's own that are due, and one of another's that is parked. */
   wanted: DemandingBlock[];
-  /** The values of `removing` blocks. */
-  released: string[];
+  /** The `removing` blocks. */
+  released: DemandingBlock[];
   /** Values that have a record and no block that wants it. */
   orphans: string[];
   /** More is due or released than was loaded. */
@@ -36,35 +48,69 @@ const DUE = `domain_id = $ownDomainId and sync_state in ('pending', 'failed')
 export const OF_WORKING = 'domain_id = any($workingIds)';
 export const PARKED_ELSEWHERE = `${OF_WORKING} and domain_id is distinct from $ownDomainId
   and sync_state = 'pending' and sync_reason = 'no_slots'`;
+export const ALLOWLISTED = "sync_state = 'pending' and sync_reason = 'allowlisted'";
 
-const SELECT = `select domain_id as "domainId", value, source, sync_state as "syncState", sync_reason as "syncReason",
-    sync_attempts as "syncAttempts", platform_ref as "platformRef", confirmed,
-    last_offence_at as "lastOffenceAt", created_at as "createdAt", (${DUE}) is true as "isDue"
+const SELECT = `select domain_id as "domainId", id, kind, value, source, import_id is not null as imported,
+    sync_state as "syncState", sync_reason as "syncReason", sync_attempts as "syncAttempts",
+    platform_ref as "platformRef", confirmed, last_offence_at as "lastOffenceAt", created_at as "createdAt",
+    (${DUE}) is true as "isDue"
   from blocks where domain_id = any($domainIds)`;
 
 /** It waits for a slot, and is tried again when one comes free. */
 export const isParked = ({ syncState, syncReason }: DemandingBlock): boolean =>
   syncState === 'pending' && syncReason === 'no_slots';
 
-export async function loadDemand({ db, clock }: Parts, { customerId, connection, isLeaving }: Link): Promise<Demand> {
-  const records: EntryRow[] = await entries(db).findAll({ where: { customerId }, raw: true });
-  const recorded = records.map(({ value }) => value);
-  const domains = await domainsOnAccount(db, customerId);
-  const blocks = await select<DemandingBlock>(
+export const isToBeSent = (block: DemandingBlock): boolean =>
+  block.isDue && !isParked(block) && block.entries.length > 0;
+
+/** The values of the blocks that have, or had before an allowlist cut into them, any of these entries. */
+export function blocksWith(blocks: DemandingBlock[], entryValues: string[]): string[] {
+  const meant = new Set(entryValues);
+  const found = blocks.filter(({ value, entries }) => meant.has(value) || entries.some((entry) => meant.has(entry)));
+  return map(found, 'value');
+}
+
+export async function loadDemand(parts: Parts, link: Link, transaction?: Transaction): Promise<Demand> {
+  const { db, clock } = parts;
+  const { customerId, connection, isLeaving } = link;
+  const records = await findEntries(db, customerId, transaction);
+  const lastSeen = await findList(db, customerId, transaction);
+  const allowlist = await AccountAllowlist.load(db, customerId, transaction);
+  const onAccount = await domainsOnAccount(db, customerId, transaction);
+  const autoBlocking = await domains(db).count({ where: { id: onAccount.domainIds, autoBlock: true }, transaction });
+  const recorded = map(records, 'value');
+  const rows = await select<Omit<DemandingBlock, 'entries'>>(
     db,
     `(${SELECT} and sync_state = 'synced' and kind <> 'device')
      union (${SELECT} and ${OF_WORKING} and value = any($recorded))
+     union (${SELECT} and ${OF_WORKING} and kind = 'range' and network >> any($allowed::cidr[]))
+     union (${SELECT} and ${ALLOWLISTED} limit ${PER_PASS})
      union (${SELECT} and ${PARKED_ELSEWHERE} limit 1)
      union (${SELECT} and sync_state = 'removing' limit ${PER_PASS})
      union (${SELECT} and ${DUE} and source = 'manual')
      union (${SELECT} and ${DUE} and source = 'auto' order by created_at desc limit ${PER_PASS})`,
-    { ...domains, recorded, ownDomainId: isLeaving ? null : connection.domainId, now: clock.now() },
+    {
+      ...onAccount,
+      recorded,
+      allowed: map(allowlist.allowed, 'value'),
+      ownDomainId: isLeaving ? null : connection.domainId,
+      now: clock.now(),
+    },
+    transaction,
   );
 
-  const wanted = blocks.filter(({ syncState }) => syncState !== 'removing');
-  const released = blocks.filter(({ syncState }) => syncState === 'removing').map(({ value }) => value);
-  const wantedValues = new Set(wanted.map(({ value }) => value));
-  const dueAuto = wanted.filter((block) => block.isDue && block.source === 'auto' && !isParked(block));
-  const hasMore = released.length >= PER_PASS || dueAuto.length >= PER_PASS;
-  return { records, wanted, released, orphans: recorded.filter((value) => !wantedValues.has(value)), hasMore };
+  const blocks = rows.map((row) => ({ ...row, entries: allowlist.entriesFor(row) }));
+  const [released, wanted] = partition(blocks, ({ syncState }) => syncState === 'removing');
+  const wantedEntries = new Set(wanted.flatMap(({ entries }) => entries));
+  const dueAuto = wanted.filter((block) => block.source === 'auto' && isToBeSent(block));
+  return {
+    records,
+    lastSeen,
+    capacity: capacityOf(parts, lastSeen),
+    keptForAuto: autoBlocking > 0 ? EXCLUSION_SLOTS.keptForAuto : 0,
+    wanted,
+    released,
+    orphans: recorded.filter((value) => !wantedEntries.has(value)),
+    hasMore: released.length >= PER_PASS || dueAuto.length >= PER_PASS,
+  };
 }

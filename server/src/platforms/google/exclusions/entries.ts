@@ -1,5 +1,5 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
-import { DataTypes, type Sequelize } from 'sequelize';
+import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
 import { HOUR, shift } from '../../../clock';
 import { defineModel } from '../../../db/model';
 import type { Parts } from '../../../parts';
@@ -23,9 +23,16 @@ export const entries = defineModel<EntryRow>('google_entries', {
   sentAt: DataTypes.DATE,
 });
 
-interface ListRow {
+export interface ListedEntry {
+  resourceName: string;
+  value: string;
+}
+
+export interface ListRow {
   customerId: string;
+  /** How many entries were made elsewhere, and which, as of `readAt`. */
   foreignEntries: number;
+  foreignList: ListedEntry[];
   readAt: Date | null;
   /** How many entries the list held when Google kept saying that it was full. */
   fullWith: number | null;
@@ -35,6 +42,7 @@ interface ListRow {
 export const lists = defineModel<ListRow>('google_lists', {
   customerId: { type: DataTypes.TEXT, primaryKey: true },
   foreignEntries: DataTypes.INTEGER,
+  foreignList: DataTypes.JSONB,
   readAt: DataTypes.DATE,
   fullWith: DataTypes.INTEGER,
   fullAt: DataTypes.DATE,
@@ -54,8 +62,24 @@ export async function saveEntries(db: Sequelize, customerId: string, rows: Entry
   );
 }
 
-export async function capacityOf({ db, clock }: Parts, customerId: string): Promise<number> {
-  const { fullWith, fullAt } = await lists(db).findByPk(customerId, { raw: true, rejectOnEmpty: true });
+export function findEntries(db: Sequelize, customerId: string, transaction?: Transaction): Promise<EntryRow[]> {
+  return entries(db).findAll({ where: { customerId }, order: ['value'], raw: true, transaction });
+}
+
+export function findList(db: Sequelize, customerId: string, transaction?: Transaction): Promise<ListRow> {
+  return lists(db).findByPk(customerId, { raw: true, rejectOnEmpty: true, transaction });
+}
+
+export async function saveForeignList(
+  { db, clock }: Parts,
+  customerId: string,
+  foreignList: ListedEntry[],
+): Promise<void> {
+  const seen = { foreignList, foreignEntries: foreignList.length, readAt: clock.now() };
+  await lists(db).update(seen, { where: { customerId } });
+}
+
+export function capacityOf({ clock }: Parts, { fullWith, fullAt }: ListRow): number {
   const isBelieved = fullAt && shift(fullAt, LOWER_CAP_BELIEVED_FOR) > clock.now();
   return Math.min(EXCLUSION_SLOTS.limit, (isBelieved ? fullWith : null) ?? Infinity);
 }

@@ -1,15 +1,47 @@
-import { without } from 'lodash-es';
+import { difference, map, without } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { blocks } from '../../../blocks/model';
+import { reportLeftBehind } from '../../../connections/left-behind';
 import { lockConnection, type ConnectionRow } from '../../../connections/model';
 import { finishDisconnect } from '../../../connections/release';
 import { requestSync } from '../../../connections/request-sync';
 import { enqueue } from '../../../jobs/job';
 import type { Parts } from '../../../parts';
-import { clientOf, markIfBroken } from '../access';
+import { accessAccount, clientOf, markIfBroken, refreshTokenOf } from '../access';
+import { checkWriteAccess } from '../accounts';
 import { asGoogleFailure } from '../failure';
-import { deleteLink, domainsOnAccount, findLink, links, type LinkKey } from '../links';
-import { entries } from './entries';
+import { deleteLink, domainsOnAccount, findLink, findLinkOfDomain, links, type Link, type LinkKey } from '../links';
+import { loadDemand } from './demand';
+
+/** Our entries on the account that no other domain's block wants. */
+async function entriesLeavingWith(parts: Parts, link: Link, transaction?: Transaction): Promise<string[]> {
+  const { records, wanted } = await loadDemand(parts, link, transaction);
+  const staying = wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? [] : entries));
+  return difference(
+    map(
+      records.filter(({ listed }) => listed),
+      'value',
+    ),
+    staying,
+  );
+}
+
+/** Deletes the link, and tells the owner of the entries that no other link is going to remove. */
+async function endLink(parts: Parts, link: Link, transaction: Transaction): Promise<void> {
+  const { db } = parts;
+  const { customerId, connection } = link;
+  const entries = await entriesLeavingWith(parts, link, transaction);
+  await deleteLink(db, link, transaction);
+  const { domainIds, workingIds } = await domainsOnAccount(db, customerId, transaction);
+  const stillLeaving = (await links(db).count({ where: { customerId }, transaction })) - domainIds.length;
+  if (workingIds.length > 0 || stillLeaving > 0) return;
+  await reportLeftBehind(
+    parts,
+    connection.domainId,
+    { platform: 'google', externalAccountId: customerId, entries },
+    transaction,
+  );
+}
 
 /** Ends a link that has taken our entries off its account, or never can. Another domain there takes up what is left. */
 export async function finishLeaving(parts: Parts, key: LinkKey): Promise<void> {
@@ -18,17 +50,21 @@ export async function finishLeaving(parts: Parts, key: LinkKey): Promise<void> {
   await requestSync(parts, (await domainsOnAccount(db, customerId)).domainIds);
   await db.transaction(async (transaction) => {
     await lockConnection(db, connectionId, transaction);
-    if (!(await findLink(db, key, transaction))?.isLeaving) return;
-    await deleteLink(db, key, transaction);
+    const link = await findLink(db, key, transaction);
+    if (!link?.isLeaving) return;
+    await endLink(parts, link, transaction);
     await enqueue(parts, finishDisconnect, { connectionId }, { key: connectionId, transaction });
   });
 }
 
-/** Renewing the access token costs no quota, and finds a token that has died since its last use. */
-async function isWorking(parts: Parts, connection: ConnectionRow): Promise<boolean> {
+/** Finds a token that has died, or a login that has lost its rights, since the last call. */
+async function mayEdit(parts: Parts, link: Link): Promise<boolean> {
+  const { connection } = link;
   if (connection.status !== 'connected') return false;
   try {
-    await clientOf(parts).accessToken(parts.secrets.decrypt(connection.tokenSealed), { renew: true });
+    // This costs no quota, so it answers even when the second check cannot.
+    await clientOf(parts).accessToken(refreshTokenOf(parts, connection), { renew: true });
+    await checkWriteAccess(accessAccount(parts, connection, link, 'requested'));
     return true;
   } catch (error) {
     return !(await markIfBroken(parts, connection, asGoogleFailure(error)));
@@ -36,22 +72,17 @@ async function isWorking(parts: Parts, connection: ConnectionRow): Promise<boole
 }
 
 /** The domain's entries that no working connection could take off its account. */
-export async function findStrandedEntries(parts: Parts, connection: ConnectionRow): Promise<string[]> {
+export async function findStrandedEntries(parts: Parts, { domainId }: ConnectionRow): Promise<string[]> {
   const { db } = parts;
-  const { domainId, externalAccountId: customerId } = connection;
-  if (!customerId) return [];
-  const { domainIds, workingIds } = await domainsOnAccount(db, customerId);
-  if (without(workingIds, domainId).length > 0) return [];
-
-  const ours = (await entries(db).findAll({ where: { customerId, listed: true }, order: ['value'], raw: true })).map(
-    ({ value }) => value,
-  );
-  const shared = await blocks(db).findAll({
-    where: { domainId: without(domainIds, domainId), value: ours },
-    raw: true,
-  });
-  const stranded = ours.filter((value) => !shared.some((block) => block.value === value));
-  return stranded.length === 0 || (await isWorking(parts, connection)) ? [] : stranded;
+  const own = await findLinkOfDomain(db, domainId);
+  const entries = own ? await entriesLeavingWith(parts, own) : [];
+  if (!own || entries.length === 0) return [];
+  const { workingIds } = await domainsOnAccount(db, own.customerId);
+  for (const id of [domainId, ...without(workingIds, domainId)]) {
+    const link = await findLinkOfDomain(db, id);
+    if (link && (await mayEdit(parts, link))) return [];
+  }
+  return entries;
 }
 
 /** Gives a fresh start to every block that is not on that account's list. The caller holds the domain's lock. */
@@ -82,12 +113,10 @@ export async function forgetConnection(
   { id, domainId }: ConnectionRow,
   transaction: Transaction,
 ): Promise<void> {
-  for (const link of await links(parts.db).findAll({
-    where: { connectionId: id },
-    order: ['customerId'],
-    transaction,
-  })) {
-    await deleteLink(parts.db, link, transaction);
+  const keys = await links(parts.db).findAll({ where: { connectionId: id }, order: ['customerId'], transaction });
+  for (const key of keys) {
+    const link = await findLink(parts.db, key, transaction);
+    if (link) await endLink(parts, link, transaction);
   }
   await resetBlocks(parts, domainId, null, transaction);
   await requestSync(parts, [domainId], transaction);

@@ -6,7 +6,7 @@ import { readCustomer } from '../accounts';
 import { asGoogleFailure, GoogleFailure } from '../failure';
 import type { Operation, Outcome } from '../mutate-outcomes';
 import { exclusionsQuery } from '../queries';
-import { isVoid, lists, saveEntries, type EntryRow } from './entries';
+import { isVoid, saveEntries, saveForeignList, type EntryRow, type ListedEntry, type ListRow } from './entries';
 import { createOperation, valueOfEntry } from './notation';
 
 /** A create whose answer never came may still land for this long. */
@@ -15,6 +15,27 @@ const TRIAL_SIZE = 5;
 
 /** The values whose operation failed. */
 export type Failures = Map<string, GoogleFailure>;
+
+async function searchEntries(access: AccountAccess): Promise<ListedEntry[]> {
+  const criteria = (await access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
+  return criteria.flatMap(({ resourceName, ipBlock }) =>
+    ipBlock?.ipAddress ? { resourceName, value: valueOfEntry(ipBlock.ipAddress) } : [],
+  );
+}
+
+/** Every IP exclusion that the account has now. */
+export async function fetchEntries(
+  access: AccountAccess,
+  lastSeen: ListRow,
+  records: EntryRow[],
+): Promise<ListedEntry[]> {
+  const found = await searchEntries(access);
+  const expectsSome = lastSeen.foreignEntries > 0 || records.some(({ listed, sentAt }) => listed || sentAt);
+  if (found.length > 0 || !expectsSome) return found;
+  // An empty list looks just like a senseless answer, so Google first has to give a row that it must have.
+  await readCustomer(access);
+  return searchEntries(access);
+}
 
 /** An account's exclusion list as Google has it, kept in step with our record of which entries are ours. */
 export class ExclusionList {
@@ -53,14 +74,17 @@ export class ExclusionList {
     return Boolean(this.records.get(value)?.sentAt);
   }
 
-  async read(isWanted: (value: string) => boolean): Promise<void> {
-    const { db, clock } = this.parts;
-    this.listed = await this.fetch();
-    // An empty list looks just like a senseless answer, so Google first has to give a row that it must have.
-    if (this.size === 0 && (await this.expectsEntries())) {
-      await readCustomer(this.access);
-      this.listed = await this.fetch();
-    }
+  foreign(): ListedEntry[] {
+    const ours = new Set([...this.records.values()].map(({ resourceName }) => resourceName));
+    return [...this.listed]
+      .filter(([name]) => !ours.has(name))
+      .map(([resourceName, value]) => ({ resourceName, value }));
+  }
+
+  async read(lastSeen: ListRow, isWanted: (value: string) => boolean): Promise<void> {
+    const { clock } = this.parts;
+    const fetched = await fetchEntries(this.access, lastSeen, [...this.records.values()]);
+    this.listed = new Map(fetched.map(({ resourceName, value }) => [resourceName, value]));
 
     const names = this.names();
     const checked = [...this.records.values()].map((record): EntryRow => {
@@ -77,8 +101,7 @@ export class ExclusionList {
       };
     });
     await this.record(checked);
-    const seen = { foreignEntries: this.size - this.ours().length, readAt: clock.now() };
-    await lists(db).update(seen, { where: { customerId: this.access.customerId } });
+    await saveForeignList(this.parts, this.access.customerId, this.foreign());
   }
 
   /** The values must be among `ours()`. */
@@ -116,21 +139,6 @@ export class ExclusionList {
     }
     await this.record(settled);
     return failures;
-  }
-
-  private async fetch(): Promise<Map<string, string>> {
-    const criteria = (await this.access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
-    return new Map(
-      criteria.flatMap(({ resourceName, ipBlock }) =>
-        ipBlock?.ipAddress ? [[resourceName, valueOfEntry(ipBlock.ipAddress)] as const] : [],
-      ),
-    );
-  }
-
-  private async expectsEntries(): Promise<boolean> {
-    if ([...this.records.values()].some(({ listed, sentAt }) => listed || sentAt)) return true;
-    const { foreignEntries } = await lists(this.parts.db).findByPk(this.access.customerId, { rejectOnEmpty: true });
-    return foreignEntries > 0;
   }
 
   /**

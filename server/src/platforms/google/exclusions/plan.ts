@@ -1,29 +1,17 @@
-import { EXCLUSION_SLOTS } from '@clickweir/contract';
-import { difference, orderBy, partition, take, union } from 'lodash-es';
+import { map, partition, take } from 'lodash-es';
+import { allotSlots, type Allotment, type Claims } from './allot';
 
-/** An address or range that at least one block asks for. */
-export interface Want {
-  value: string;
-  isManual: boolean;
-  /** Google's click report holds a click behind it. */
-  isConfirmed: boolean;
-  /** Its last offence, or when it was blocked by hand. */
-  at: number;
-  /** It has an entry of ours on the list. */
-  isPlaced: boolean;
-}
+/** What each kind of block is booked as. */
+export const PURPOSE_OF_ORIGIN = { manual: 'requested', auto: 'autoBlocks', imported: 'imports' } as const;
 
-export interface Situation {
-  wants: Want[];
+export interface Situation extends Claims {
   /** Our entries that no block asks for any more. */
   unwanted: string[];
-  foreignEntries: number;
-  capacity: number;
-  /** The operations that may be spent in all, and how far into them auto blocks may reach. */
-  budget: { requested: number; autoBlocks: number };
+  /** The operations that may be spent in all, and how far into them auto blocks and imports may reach. */
+  budget: { requested: number; autoBlocks: number; imports: number };
 }
 
-export interface Plan {
+export interface Plan extends Pick<Allotment, 'hasRoom' | 'hasRoomForImports'> {
   remove: string[];
   /** Placed auto blocks that make room, oldest first. */
   evict: string[];
@@ -33,56 +21,28 @@ export interface Plan {
   create: string[];
   withoutSlot: string[];
   withoutQuota: string[];
-  /** Manual blocks and entries made elsewhere do not hold every slot. */
-  hasRoom: boolean;
-}
-
-const valuesOf = (wants: Want[]): string[] => wants.map(({ value }) => value);
-
-/** Past the rotation mark each new offender takes the place of the last, so that slots stay free for manual blocks. */
-function roomForAuto(taken: number, capacity: number): number {
-  return Math.max(0, Math.min(EXCLUSION_SLOTS.rotateFrom, capacity) - taken, Math.min(1, capacity - taken));
-}
-
-/**
- * The newest stay. Anyone can invent click ids, so half the room is first given to offenders whose clicks Google
- * confirmed: a flood can then push out no more than half of those.
- */
-function chooseAuto(auto: Want[], room: number): Want[] {
-  const newestFirst = orderBy(auto, ['at', 'isPlaced', 'value'], ['desc', 'asc', 'desc']);
-  const reserved = take(
-    newestFirst.filter(({ isConfirmed }) => isConfirmed),
-    Math.ceil(room / 2),
-  );
-  return take(union(reserved, newestFirst), room);
 }
 
 /** Decides what the list should hold, and how much of the way there the quota pays for. */
-export function planChanges({ wants, unwanted, foreignEntries, capacity, budget }: Situation): Plan {
-  const [manual, auto] = partition(wants, 'isManual');
-  const [placedManual, waitingManual] = partition(orderBy(manual, ['at', 'value']), 'isPlaced');
-  const newManual = take(waitingManual, capacity - foreignEntries - placedManual.length);
-  const room = roomForAuto(foreignEntries + placedManual.length + newManual.length, capacity);
-  const keptAuto = chooseAuto(auto, room);
-  const [evictable, unsent] = partition(orderBy(difference(auto, keptAuto), ['at', 'value']), 'isPlaced');
-  const missing = [...newManual, ...keptAuto.filter(({ isPlaced }) => !isPlaced)];
+export function planChanges({ unwanted, budget, ...claims }: Situation): Plan {
+  const { admitted, rotatedOut, withoutSlot, ...room } = allotSlots(claims);
+  const [evictable, unsent] = partition(rotatedOut, 'isPlaced');
 
   // An entry is evicted only for a newcomer that the quota also pays for.
   const remove = take(unwanted, budget.requested);
-  const evictionsFor = (creates: number): number => Math.max(0, evictable.length - (missing.length - creates));
-  const firstUnpaid = missing.findIndex(
-    ({ isManual }, index) =>
-      remove.length + index + 1 + evictionsFor(index + 1) > (isManual ? budget.requested : budget.autoBlocks),
+  const evictionsFor = (creates: number): number => Math.max(0, evictable.length - (admitted.length - creates));
+  const firstUnpaid = admitted.findIndex(
+    ({ origin }, index) => remove.length + index + 1 + evictionsFor(index + 1) > budget[PURPOSE_OF_ORIGIN[origin]],
   );
-  const paid = firstUnpaid === -1 ? missing.length : firstUnpaid;
+  const paid = firstUnpaid === -1 ? admitted.length : firstUnpaid;
 
   return {
+    ...room,
     remove,
-    evict: valuesOf(take(evictable, Math.min(evictionsFor(paid), budget.requested - remove.length))),
-    passOver: room > 0 ? valuesOf(unsent) : [],
-    create: valuesOf(missing.slice(0, paid)),
-    withoutSlot: valuesOf([...waitingManual.slice(newManual.length), ...(room > 0 ? [] : unsent)]),
-    withoutQuota: [...unwanted.slice(remove.length), ...valuesOf(missing.slice(paid))],
-    hasRoom: room > 0,
+    evict: map(take(evictable, Math.min(evictionsFor(paid), budget.requested - remove.length)), 'value'),
+    passOver: map(unsent, 'value'),
+    create: map(admitted.slice(0, paid), 'value'),
+    withoutSlot: map(withoutSlot, 'value'),
+    withoutQuota: [...unwanted.slice(remove.length), ...map(admitted.slice(paid), 'value')],
   };
 }

@@ -1,17 +1,19 @@
 import type { SyncReason } from '@clickweir/contract';
-import { groupBy, take } from 'lodash-es';
+import { difference, intersection, take } from 'lodash-es';
 import { SECOND } from '../../../clock';
 import type { Parts } from '../../../parts';
 import { accessAccount } from '../access';
 import type { GoogleFailure, Meaning } from '../failure';
 import type { Link } from '../links';
 import { googleMetricsOf } from '../metrics';
-import { allowance, QUOTA_RECHECK, type Usage } from '../quota';
+import { allowance, QUOTA_RECHECK, type Purpose, type Usage } from '../quota';
 import { BlockStates, retryPause } from './block-states';
-import { isParked, type Demand, type DemandingBlock } from './demand';
-import { capacityOf, lists } from './entries';
+import { claimsOn } from './claims';
+import { blocksWith, isParked, type Demand, type DemandingBlock } from './demand';
+import { lists } from './entries';
 import { ExclusionList, IN_DOUBT_FOR, type Failures } from './list';
-import { planChanges, type Plan, type Want } from './plan';
+import { recordListFull } from './obstacles';
+import { planChanges, type Plan } from './plan';
 
 interface Pass {
   parts: Parts;
@@ -42,45 +44,56 @@ function stopOnAccountFailure(failures: Failures): void {
   for (const failure of failures.values()) if (!REASON_OF_FAILURE[failure.meaning.kind]) throw failure;
 }
 
-/** A value that someone else's entry covers needs no slot. Another domain's missing ones go out with its own token. */
-function wantsOf({ demand, list, link }: Pass): Want[] {
-  const [ours, listed] = [new Set(list.ours()), list.names()];
-  const isOursToSend = ({ value, isDue, domainId, syncState }: DemandingBlock): boolean =>
-    !listed.has(value) && (isDue || (syncState === 'synced' && domainId === link.connection.domainId));
-  const inPlay = demand.wanted.filter((block) => ours.has(block.value) || isOursToSend(block));
-  return Object.entries(groupBy(inPlay, 'value')).map(([value, blocks]) => ({
-    value,
-    isPlaced: ours.has(value),
-    isManual: blocks.some(({ source }) => source === 'manual'),
-    isConfirmed: blocks.some(({ confirmed }) => confirmed),
-    at: Math.max(...blocks.map(({ lastOffenceAt, createdAt }) => (lastOffenceAt ?? createdAt).getTime())),
-  }));
+/** The resource name of a block's first entry, once all its entries are on the list. */
+function nameOf({ entries }: DemandingBlock, names: Map<string, string>): string | undefined {
+  return entries.every((entry) => names.has(entry)) ? names.get(entries[0] ?? '') : undefined;
 }
 
-async function compareWithList({ demand, list, states }: Pass): Promise<void> {
-  const wanted = new Set(valuesOf(demand.wanted));
-  await list.read((value) => wanted.has(value));
+function markListed({ list, states }: Pass, blocks: DemandingBlock[]): Promise<void> {
   const names = list.names();
-  const isOutdated = ({ value, syncState, platformRef }: DemandingBlock): boolean =>
-    syncState !== 'synced' || platformRef !== names.get(value);
-  await states.markSynced(
-    valuesOf(demand.wanted.filter((block) => names.has(block.value) && isOutdated(block))),
-    names,
+  const listed = blocks.flatMap((block) => {
+    const name = nameOf(block, names);
+    return name ? [[block.value, name] as const] : [];
+  });
+  return states.markSynced(new Map(listed));
+}
+
+/** Settles the blocks that are to have no entry, unless one of `stillListed` is theirs. */
+export async function settleUnlisted(states: BlockStates, demand: Demand, stillListed: string[]): Promise<void> {
+  const gone = (blocks: DemandingBlock[]): string[] => difference(valuesOf(blocks), blocksWith(blocks, stillListed));
+  await states.finishRemoving(gone(demand.released));
+  const allowed = gone(
+    demand.wanted.filter(({ entries, syncReason }) => entries.length === 0 && syncReason !== 'allowlisted'),
   );
-  await states.markMissing(
-    valuesOf(demand.wanted.filter(({ value, syncState }) => !names.has(value) && syncState === 'synced')),
+  await states.markMissing(allowed);
+  await states.explainWait('allowlisted', allowed);
+}
+
+async function compareWithList(pass: Pass): Promise<void> {
+  const { demand, list, states } = pass;
+  const wanted = new Set(demand.wanted.flatMap(({ entries }) => entries));
+  await list.read(demand.lastSeen, (value) => wanted.has(value));
+  const names = list.names();
+  const outdated = demand.wanted.filter(
+    (block) => block.entries.length > 0 && (block.syncState !== 'synced' || block.platformRef !== nameOf(block, names)),
   );
+  await markListed(pass, outdated);
+  await states.markMissing(valuesOf(outdated.filter((block) => block.syncState === 'synced' && !nameOf(block, names))));
 }
 
 async function makeRoom({ demand, list, states }: Pass, { remove, evict, passOver }: Plan): Promise<Failures> {
   const failures = await list.remove([...remove, ...evict]);
   const evicted = evict.filter((value) => !failures.has(value));
-  await states.finishRemoving(demand.orphans.filter((value) => !list.mayHold(value)));
-  await states.rotateOut([...evicted, ...passOver]);
+  await settleUnlisted(
+    states,
+    demand,
+    demand.orphans.filter((value) => list.mayHold(value)),
+  );
+  await states.rotateOut(blocksWith(demand.wanted, [...evicted, ...passOver]));
   // Still there are only blocks that were made permanent while their entry was on its way out.
-  await states.markMissing(evicted);
+  await states.markMissing(blocksWith(demand.wanted, evicted));
   stopOnAccountFailure(failures);
-  await states.explainWait('platform_error', [...failures.keys()]);
+  await states.countFailedRemoval(blocksWith(demand.released, [...failures.keys()]));
   return failures;
 }
 
@@ -99,8 +112,9 @@ async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
   const { parts, demand, list, states } = pass;
   const failures = await list.create(values);
   const created = new Set(values.filter((value) => !failures.has(value)));
-  await states.markSynced([...created], list.names());
-  for (const { createdAt } of demand.wanted.filter(({ value, isDue }) => isDue && created.has(value))) {
+  const sent = demand.wanted.filter(({ entries }) => entries.some((entry) => created.has(entry)));
+  await markListed(pass, sent);
+  for (const { createdAt } of sent.filter(({ isDue }) => isDue)) {
     googleMetricsOf(parts).syncDelay.observe((parts.clock.now().getTime() - createdAt.getTime()) / SECOND);
   }
 
@@ -108,10 +122,8 @@ async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
   await learnCapacity(pass, failures);
   for (const reason of new Set(Object.values(REASON_OF_FAILURE))) {
     const failed = [...failures].filter(([, { meaning }]) => REASON_OF_FAILURE[meaning.kind] === reason);
-    await states.countFailure(
-      reason,
-      failed.map(([value]) => value),
-    );
+    const entries = failed.map(([value]) => value);
+    await states.countFailure(reason, blocksWith(demand.wanted, entries));
   }
   return failures;
 }
@@ -125,29 +137,26 @@ export async function reconcile(parts: Parts, link: Link, demand: Demand, usage:
   const pass = { parts, link, demand, list, states };
   await compareWithList(pass);
 
-  const ours = new Set(list.ours());
-  const capacity = await capacityOf(parts, link.customerId);
+  // Less the read that was just made.
+  const budgetFor = (purpose: Purpose): number => allowance(parts, usage, purpose) - 1;
   const plan = planChanges({
-    wants: wantsOf(pass),
-    unwanted: demand.orphans.filter((value) => ours.has(value)),
-    foreignEntries: list.size - ours.size,
-    capacity,
-    // Less the read that was just made.
-    budget: {
-      requested: allowance(parts, usage, 'requested') - 1,
-      autoBlocks: allowance(parts, usage, 'autoBlocks') - 1,
-    },
+    ...claimsOn(link, demand, list.ours(), list.foreign()),
+    unwanted: intersection(demand.orphans, list.ours()),
+    budget: { requested: budgetFor('requested'), autoBlocks: budgetFor('autoBlocks'), imports: budgetFor('imports') },
   });
-  await states.explainWait('no_slots', plan.withoutSlot);
-  await states.explainWait('quota', plan.withoutQuota);
+  await recordListFull(parts, link.customerId, !plan.hasRoom);
+  await states.explainWait('no_slots', blocksWith(demand.wanted, plan.withoutSlot));
+  await states.explainWait('quota', blocksWith([...demand.wanted, ...demand.released], plan.withoutQuota));
 
   const [removalFailure] = (await makeRoom(pass, plan)).values();
-  const fitting = take(plan.create, capacity - list.size);
-  await states.countFailure('platform_error', plan.create.slice(fitting.length));
+  const fitting = take(plan.create, demand.capacity - list.size);
+  await states.countFailure('platform_error', blocksWith(demand.wanted, plan.create.slice(fitting.length)));
   const [createFailure] = (await createEntries(pass, fitting)).values();
-  if (plan.hasRoom && demand.wanted.some(isParked)) await states.offerFreedSlots();
+  if (plan.hasRoom && demand.wanted.some(isParked)) {
+    await states.offerFreedSlots({ alsoToImports: plan.hasRoomForImports });
+  }
 
-  const own = valuesOf(demand.wanted.filter(({ domainId }) => domainId === link.connection.domainId));
+  const own = demand.wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? entries : []));
   const pauses = [
     ...(removalFailure ? [retryPause(link.listFailures)] : []),
     ...(plan.withoutQuota.length > 0 ? [QUOTA_RECHECK] : demand.hasMore ? [0] : []),

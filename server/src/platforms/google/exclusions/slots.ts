@@ -1,8 +1,33 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
+import { difference, intersection, map } from 'lodash-es';
+import type { Transaction } from 'sequelize';
 import { blocks } from '../../../blocks/model';
 import { connections } from '../../../connections/model';
 import { handle } from '../../../http/handler';
+import type { Parts } from '../../../parts';
+import { findLinkOfDomain } from '../links';
+import { allotSlots, type Want } from './allot';
+import { storedClaims } from './claims';
+import { loadDemand } from './demand';
 import { capacityOf, entries, lists } from './entries';
+
+/** How many of an import's addresses and ranges get no slot, whether they are saved yet or not. */
+export async function countWaiting(
+  parts: Parts,
+  domainId: string,
+  values: string[],
+  transaction?: Transaction,
+): Promise<number> {
+  const link = await findLinkOfDomain(parts.db, domainId, transaction);
+  if (!link) return 0;
+  const demand = await loadDemand(parts, link, transaction);
+  const claims = storedClaims(link, demand);
+  const unsaved = difference(values, map(claims.wants, 'value'), map(demand.lastSeen.foreignList, 'value')).map(
+    (value): Want => ({ value, origin: 'imported', isPlaced: false, isConfirmed: false, at: Infinity }),
+  );
+  const { withoutSlot } = allotSlots({ ...claims, wants: [...claims.wants, ...unsaved] });
+  return intersection(values, map(withoutSlot, 'value')).length;
+}
 
 const NO_SLOTS = {
   ...EXCLUSION_SLOTS,
@@ -29,7 +54,7 @@ export const slotsHandler = handle('getSlots', async (parts, { domain }) => {
     raw: true,
   });
   const manual = own.filter(({ source }) => source === 'manual').length;
-  const limit = await capacityOf(parts, customerId);
+  const limit = capacityOf(parts, list);
   return {
     connected: true,
     limit,

@@ -1,29 +1,29 @@
 import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
-import { difference, map } from 'lodash-es';
+import { map } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { blocks } from '../../../blocks/model';
 import { shift } from '../../../clock';
+import { requestSync } from '../../../connections/request-sync';
 import { enqueue, type Job } from '../../../jobs/job';
 import type { Parts } from '../../../parts';
 import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
-import { findLink, keyOf, updateLink, type Link, type LinkKey } from '../links';
-import { readUsage, requireAllowance } from '../quota';
+import { domainsOnAccount, findLink, keyOf, updateLink, type Link, type LinkKey } from '../links';
+import { COST_OF_A_BLOCK, readUsage, requireAllowance, type Purpose } from '../quota';
+import { allotSlots, type Want } from './allot';
 import { BlockStates, RETRIES, retryPause } from './block-states';
-import { isParked, loadDemand, type Demand, type DemandingBlock } from './demand';
+import { originOf, storedClaims } from './claims';
+import { blocksWith, isToBeSent, loadDemand, type Demand } from './demand';
 import { finishLeaving } from './leaving';
+import { recordListFull } from './obstacles';
 import { paceBurst } from './pacing';
-import { reconcile, type PassResult } from './reconcile';
+import { reconcile, settleUnlisted, type PassResult } from './reconcile';
 
 /** Nothing can be done until a person has mended the connection. */
 const STUCK: PassResult = { pauses: [] };
-// A read, an eviction and a create.
-const COST_OF_A_BLOCK = 3;
 
 const waitingFor = (status: ConnectionStatus): SyncReason =>
   status === 'error' ? 'account_problem' : 'connection_expired';
-
-const dueIn = ({ wanted }: Demand): DemandingBlock[] => wanted.filter((block) => block.isDue && !isParked(block));
 
 async function handleFailure(parts: Parts, link: Link, demand: Demand, failure: GoogleFailure): Promise<PassResult> {
   const { meaning } = failure;
@@ -33,8 +33,8 @@ async function handleFailure(parts: Parts, link: Link, demand: Demand, failure: 
     return { pauses: [meaning.wait] };
   }
   if (meaning.kind !== 'token_dead' && meaning.kind !== 'fault') {
-    await states.countFailure('platform_error', map(dueIn(demand), 'value'));
-    await states.explainWait('platform_error', demand.released);
+    await states.countFailure('platform_error', map(demand.wanted.filter(isToBeSent), 'value'));
+    await states.countFailedRemoval(map(demand.released, 'value'));
     return { pauses: [retryPause(link.listFailures)], failure };
   }
   // The fault of an account that the connection has left says nothing of the one that it has now.
@@ -43,26 +43,44 @@ async function handleFailure(parts: Parts, link: Link, demand: Demand, failure: 
   return STUCK;
 }
 
+/** What the pass is booked as: the most pressing of its reasons. */
+function purposeOf(link: Link, origins: Want['origin'][], needsUpkeep: boolean): Purpose {
+  // Each new auto block sets off a read, so a list that keeps failing is held to their smaller share of the quota.
+  if (origins.includes('manual') || (needsUpkeep && link.listFailures <= RETRIES)) return 'requested';
+  return origins.includes('imported') && !origins.includes('auto') && !needsUpkeep ? 'imports' : 'autoBlocks';
+}
+
+/** The changes of state for which Google need not be asked. */
+async function settleWithoutGoogle(parts: Parts, link: Link, demand: Demand): Promise<void> {
+  const { wanted, released, orphans, hasMore } = demand;
+  const states = new BlockStates(parts, link);
+  await settleUnlisted(states, demand, orphans);
+  const freed = wanted.filter(({ syncReason, entries }) => syncReason === 'allowlisted' && entries.length > 0);
+  await states.resumeAllowlisted(map(freed, 'value'));
+  if (hasMore && blocksWith(released, orphans).length < released.length) await requestLinkSync(parts, link);
+}
+
 async function runPass(parts: Parts, link: Link, demand: Demand): Promise<PassResult> {
   const { connection, customerId } = link;
-  const states = new BlockStates(parts, link);
-  const neverSent = difference(demand.released, demand.orphans);
-  await states.finishRemoving(neverSent);
-  if (demand.hasMore && neverSent.length > 0) await requestLinkSync(parts, link);
+  await settleWithoutGoogle(parts, link, demand);
   if (connection.status !== 'connected' && !link.isLeaving) {
-    await states.explainWait(waitingFor(connection.status));
+    await new BlockStates(parts, link).explainWait(waitingFor(connection.status));
+    // Another domain's token can still remove what this one has unblocked or allowed.
+    if (demand.orphans.length > 0) await requestSync(parts, (await domainsOnAccount(parts.db, customerId)).workingIds);
     return STUCK;
   }
 
-  const due = dueIn(demand);
+  const { admitted, hasRoom } = allotSlots(storedClaims(link, demand));
+  const origins = [...map(admitted, 'origin'), ...demand.wanted.filter(isToBeSent).map((block) => originOf([block]))];
   const needsUpkeep = (link.auditDue && !link.isLeaving) || demand.orphans.length > 0;
   const isInDoubt = !link.isLeaving && demand.records.some(({ sentAt }) => sentAt);
-  if (!needsUpkeep && !isInDoubt && due.length === 0) return { pauses: [] };
-  // Each new auto block sets off a read, so a list that keeps failing is held to their smaller share of the quota.
-  const isRequested = due.some(({ source }) => source === 'manual') || (needsUpkeep && link.listFailures <= RETRIES);
+  if (!needsUpkeep && !isInDoubt && origins.length === 0) {
+    await recordListFull(parts, customerId, !hasRoom);
+    return { pauses: [] };
+  }
   try {
     const usage = await readUsage(parts, { domainId: connection.domainId, customerId });
-    requireAllowance(parts, usage, isRequested ? 'requested' : 'autoBlocks', COST_OF_A_BLOCK);
+    requireAllowance(parts, usage, purposeOf(link, origins, needsUpkeep), COST_OF_A_BLOCK);
     // Until the pass has ended well, the list is not known to be right.
     await updateLink(parts.db, link, { auditDue: true });
     const result = await reconcile(parts, link, demand, usage);
@@ -111,6 +129,14 @@ export const syncExclusions: Job<LinkKey> = {
     if (times.length > 0) await requestLinkSync(parts, link, { runAt: new Date(Math.min(...times.map(Number))) });
   },
 };
+
+/** Has the list read, although no block asks for it. */
+export function requestAudit(parts: Parts, link: LinkKey): Promise<void> {
+  return parts.db.transaction(async (transaction) => {
+    await updateLink(parts.db, link, { auditDue: true }, transaction);
+    await requestLinkSync(parts, link, { transaction });
+  });
+}
 
 /** The queue gives each ad account one writer, across all processes. */
 export function requestLinkSync(

@@ -8,8 +8,8 @@ import { enqueue, type Job } from '../../../jobs/job';
 import type { Parts } from '../../../parts';
 import { accessAccount, markIfBroken, type AccountAccess } from '../access';
 import { checkWriteAccess, describeAccount } from '../accounts';
-import { lists } from '../exclusions/entries';
-import { requestLinkSync } from '../exclusions/sync';
+import { findList } from '../exclusions/entries';
+import { requestAudit } from '../exclusions/sync';
 import { asGoogleFailure } from '../failure';
 import { findLink, keyOf, STAYING_LINKS, updateLink, type Link, type LinkKey } from '../links';
 import { readUsage, requireAllowance } from '../quota';
@@ -21,26 +21,19 @@ import { refreshInterval, scopeOfRefresh } from './timing';
 export const REFRESH_LEASE = 30 * MINUTE;
 const AUDIT_AFTER = 3 * HOUR;
 const LEAST_WORTH_STARTING = 5;
-const STOPS_ONLY_CHANGES: ConnectionFault[] = ['account_read_only', 'eu_declaration_missing'];
+const STOPS_ONLY_CHANGES: ConnectionFault[] = ['account_read_only', 'eu_declaration_missing', 'access_refused'];
 const REFRESHED_LINKS = `${STAYING_LINKS} and connection.status in ('connected', 'error')`;
 
-function requestAudit(parts: Parts, link: Link): Promise<void> {
-  return parts.db.transaction(async (transaction) => {
-    await updateLink(parts.db, link, { auditDue: true }, transaction);
-    await requestLinkSync(parts, link, { transaction });
-  });
-}
-
-/** Takes up a new name and mended warnings, and ends an `error` whose cause someone has put right. */
+/** Takes up a new name and mended warnings, finds a login that may no longer edit, and ends a mended `error`. */
 async function recheckAccount(parts: Parts, link: Link, access: AccountAccess): Promise<void> {
   const { id, tokenSealed, status } = link.connection;
   const where = { id, tokenSealed, externalAccountId: link.customerId };
   const { accountName, warnings } = await describeAccount(access);
   await connections(parts.db).update({ accountName, warnings }, { where });
-  if (status !== 'error') return;
 
   const failure = await checkWriteAccess(access).catch(asGoogleFailure);
   if (!failure) {
+    if (status !== 'error') return;
     await connections(parts.db).update({ status: 'connected', fault: null }, { where });
     return requestAudit(parts, link);
   }
@@ -58,7 +51,7 @@ async function refresh(parts: Parts, link: Link): Promise<void> {
   requireAllowance(parts, await readUsage(parts, { domainId, customerId }), purpose, LEAST_WORTH_STARTING);
 
   // Only a read shows an entry that was removed by hand.
-  const { readAt } = await lists(db).findByPk(customerId, { rejectOnEmpty: true });
+  const { readAt } = await findList(db, customerId);
   if (readAt && shift(readAt, AUDIT_AFTER) <= clock.now()) await requestAudit(parts, link);
 
   const access = accessAccount(parts, connection, link, purpose);

@@ -1,0 +1,90 @@
+import { EXCLUSION_SLOTS } from '@clickweir/contract';
+import { difference, orderBy, partition, take, union } from 'lodash-es';
+
+/** An address or range that at least one block asks for. */
+export interface Want {
+  value: string;
+  /** `manual` is a block made singly by hand. Imported ones are as permanent, but come last for a slot. */
+  origin: 'manual' | 'imported' | 'auto';
+  /** Google's click report holds a click behind it. */
+  isConfirmed: boolean;
+  /** Its last offence, or when it was blocked by hand. */
+  at: number;
+  /** It has an entry of ours on the list. */
+  isPlaced: boolean;
+}
+
+export interface Claims {
+  wants: Want[];
+  foreignEntries: number;
+  capacity: number;
+  /** The slots that imports leave to auto blocks. */
+  keptForAuto: number;
+}
+
+export interface Allotment {
+  /** Wants that get a slot, the most pressing first. */
+  admitted: Want[];
+  /** Auto blocks that make room, oldest first. Some may never have been sent. */
+  rotatedOut: Want[];
+  withoutSlot: Want[];
+  /** A new auto block would get a slot, if need be another one's. */
+  hasRoom: boolean;
+  hasRoomForImports: boolean;
+}
+
+const { rotateFrom, keptForAuto: MOST_KEPT } = EXCLUSION_SLOTS;
+
+/**
+ * Past the rotation mark each new offender takes the place of the last, so that slots stay free for manual blocks.
+ * The slots that an import has left can all be used, although they reach past that mark.
+ */
+function roomForAuto(taken: number, imported: number, capacity: number): number {
+  const belowMark = Math.min(rotateFrom, capacity) - taken;
+  const free = capacity - taken;
+  return Math.max(0, belowMark, Math.min(1, free), Math.min(MOST_KEPT, free, belowMark + imported));
+}
+
+/** An import takes neither the slots that are kept for auto blocks nor any that one of them holds. */
+function roomForImports(taken: number, autoBlocks: number, { capacity, keptForAuto }: Claims): number {
+  const ceiling = autoBlocks > MOST_KEPT ? Math.min(rotateFrom, capacity) : capacity;
+  return ceiling - Math.max(keptForAuto, autoBlocks) - taken;
+}
+
+/**
+ * The newest stay. Anyone can invent click ids, so half the room is first given to offenders whose clicks Google
+ * confirmed: a flood can then push out no more than half of those.
+ */
+function chooseAuto(auto: Want[], room: number): Want[] {
+  const newestFirst = orderBy(auto, ['at', 'isPlaced', 'value'], ['desc', 'asc', 'desc']);
+  const reserved = take(
+    newestFirst.filter(({ isConfirmed }) => isConfirmed),
+    Math.ceil(room / 2),
+  );
+  return take(union(reserved, newestFirst), room);
+}
+
+/** Decides who gets the list's slots. */
+export function allotSlots(claims: Claims): Allotment {
+  const { wants, foreignEntries, capacity } = claims;
+  const [auto, permanent] = partition(orderBy(wants, ['at', 'value']), { origin: 'auto' });
+  const [placed, waiting] = partition(permanent, 'isPlaced');
+  const [waitingImports, waitingManual] = partition(waiting, { origin: 'imported' });
+
+  const newManual = take(waitingManual, capacity - foreignEntries - placed.length);
+  const importRoom = roomForImports(foreignEntries + placed.length + newManual.length, auto.length, claims);
+  const newImports = take(waitingImports, importRoom);
+  const staying = [...placed, ...newManual, ...newImports];
+  const imported = staying.filter(({ origin }) => origin === 'imported').length;
+  const room = roomForAuto(foreignEntries + staying.length, imported, capacity);
+  const keptAuto = chooseAuto(auto, room);
+  const [rotatedOut, parkedAuto] = partition(difference(auto, keptAuto), ({ isPlaced }) => isPlaced || room > 0);
+
+  return {
+    admitted: [...newManual, ...keptAuto.filter(({ isPlaced }) => !isPlaced), ...newImports],
+    rotatedOut,
+    withoutSlot: [...difference(waiting, staying), ...parkedAuto],
+    hasRoom: room > 0,
+    hasRoomForImports: importRoom > newImports.length,
+  };
+}

@@ -1,0 +1,40 @@
+import type { BlockValue } from '@clickweir/contract';
+import { Op, type Sequelize, type Transaction } from 'sequelize';
+import { allowlistEntries } from '../../../blocks/allowlist-model';
+import { ValueIndex } from '../../../blocks/value-index';
+import { rangeWithout } from '../../../blocks/values';
+import { connections } from '../../../connections/model';
+
+// One address out of a /24 leaves 8 entries. Out of a /64 it would leave 64, to keep out one household.
+const MAX_ENTRIES_OF_A_BLOCK = 32;
+
+/** What the domains on one ad account allow. They share its list, so each one's allowlist wins over all their blocks. */
+export class AccountAllowlist {
+  private readonly index: ValueIndex<BlockValue>;
+
+  constructor(readonly allowed: BlockValue[]) {
+    this.index = new ValueIndex(allowed);
+  }
+
+  /** A domain that has lost its access to the account has no say in it. */
+  static async load(db: Sequelize, customerId: string, transaction?: Transaction): Promise<AccountAllowlist> {
+    const onAccount = { platform: 'google', externalAccountId: customerId, disconnectingSince: null };
+    const domainId = (await connections(db).findAll({ where: onAccount, raw: true, transaction }))
+      .filter(({ fault }) => fault !== 'account_unreachable')
+      .map((connection) => connection.domainId);
+    const where = { domainId, kind: { [Op.ne]: 'device' } };
+    return new AccountAllowlist(await allowlistEntries(db).findAll({ where, raw: true, transaction }));
+  }
+
+  /** The entries that a block may have: its own value, what is left of it around allowed addresses, or none. */
+  entriesFor(block: BlockValue): string[] {
+    const entries = this.allowed.length > 0 ? this.leftOf(block) : [block.value];
+    return entries.length > MAX_ENTRIES_OF_A_BLOCK ? [] : entries;
+  }
+
+  private leftOf(block: BlockValue): string[] {
+    if (this.index.holding(block)) return [];
+    const hole = this.index.overlapping(block);
+    return hole ? rangeWithout(block.value, hole.value).flatMap((rest) => this.leftOf(rest)) : [block.value];
+  }
+}

@@ -1,0 +1,26 @@
+import { SECOND } from '../../clock';
+import type { ConnectionRow } from '../../connections/model';
+import { ApiError } from '../../http/problem';
+import type { Parts } from '../../parts';
+import { markIfBroken } from './access';
+import { asGoogleFailure } from './failure';
+
+/** Turns a failure of Google's into what the waiting user is told. */
+export async function explained<Result>(
+  parts: Parts,
+  connection: ConnectionRow,
+  work: Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work;
+  } catch (error) {
+    const failure = asGoogleFailure(error);
+    const { meaning } = failure;
+    parts.log.warn({ err: error, connectionId: connection.id }, 'Google Ads failed a call that a user waited for');
+    if (meaning.kind === 'fault') throw new ApiError('platform_refused', { fault: meaning.fault });
+    if (await markIfBroken(parts, connection, failure)) throw new ApiError('connection_expired');
+    throw new ApiError('platform_unavailable', {
+      retryAfterSeconds: meaning.kind === 'quota' ? Math.ceil(meaning.wait / SECOND) : 5,
+    });
+  }
+}
