@@ -17,6 +17,7 @@ import { jobSchedulesSchema } from './16-job-schedules';
 import { savingsSchema } from './17-savings';
 import { pushRefusalsSchema } from './18-push-refusals';
 import { googleListSchema } from './19-google-list';
+import { metaRecoverySchema } from './20-meta-recovery';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -39,4 +40,5 @@ export const migrations: Record<string, string> = {
   '17-savings': savingsSchema,
   '18-push-refusals': pushRefusalsSchema,
   '19-google-list': googleListSchema,
+  '20-meta-recovery': metaRecoverySchema,
 };
