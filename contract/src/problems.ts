@@ -18,6 +18,7 @@ export const PROBLEM_STATUS = {
   unsupported_media_type: 415,
   invalid_input: 422,
   rate_limited: 429,
+  too_many_at_once: 429,
   internal_error: 500,
   unavailable: 503,
   ...accountProblems,

@@ -14,6 +14,10 @@ export interface RouteDefinition {
   /** `user` needs a bearer token, and `enterprise` that plan as well. */
   access: 'public' | 'user' | 'enterprise';
   domainFrom?: DomainSource;
+  /** The answer is a new domain. */
+  createsDomain?: true;
+  /** It costs the server so much that a user may run only a few such calls at once. */
+  heavy?: true;
   params?: TObject;
   query?: TObject;
   body?: TSchema;
@@ -32,6 +36,11 @@ export function route<const Definition extends RouteDefinition>(definition: Defi
 
 export function successStatus({ status, response, produces }: RouteDefinition): number {
   return status ?? (response || produces ? 200 : 204);
+}
+
+/** Whether a resend with the same `Idempotency-Key` gets the first answer. */
+export function isResendable({ method, domainFrom }: RouteDefinition): boolean {
+  return method !== 'get' && Boolean(domainFrom);
 }
 
 export function fillPath(pattern: string, input: { params?: object; query?: object }): string {

@@ -28,14 +28,24 @@ export type User = Static<typeof User>;
 export const SignIn = Type.Object({ token: Type.String(), user: User });
 export type SignIn = Static<typeof SignIn>;
 
+const LinkToken = Type.String({ minLength: 1, maxLength: 200 });
 /** Proof that the caller reads the account's mail: the link's `token`, or `email` with `code`. */
 const mailProof = {
-  token: Type.Optional(Type.String({ minLength: 1, maxLength: 200 })),
+  token: Type.Optional(LinkToken),
   email: Type.Optional(Email),
   code: Type.Optional(MailCode),
 };
 const MailProof = Type.Object(mailProof, closed);
 export type MailProof = Static<typeof MailProof>;
+
+const MailRequested = Type.Object({
+  limitReached: Type.Boolean({
+    description: "The mailbox has five unused links, so no mail is sent. A sign-up's links then set no password",
+  }),
+});
+export type MailRequested = Static<typeof MailRequested>;
+/** Without `locale`, the mail is in the account's language. */
+const MailRequest = Type.Object({ email: Email, locale: Type.Optional(Locale) }, closed);
 
 export const accountProblems = {
   invalid_credentials: 401,
@@ -58,6 +68,7 @@ export const accountRoutes = {
     access: 'public',
     body: Type.Object({ email: Email, password: NewPassword, locale: Type.Optional(Locale) }, closed),
     status: 202,
+    response: MailRequested,
   }),
   login: route({
     method: 'post',
@@ -72,8 +83,17 @@ export const accountRoutes = {
     path: '/auth/link/request',
     summary: 'Mail a sign-in link and code',
     access: 'public',
-    body: Type.Object({ email: Email }, closed),
+    body: MailRequest,
     status: 202,
+    response: MailRequested,
+  }),
+  getLinkOwner: route({
+    method: 'post',
+    path: '/auth/link/owner',
+    summary: 'The address that a link was mailed to. The link stays unused',
+    access: 'public',
+    body: Type.Object({ token: LinkToken }, closed),
+    response: Type.Object({ email: Type.String() }),
   }),
   redeemLink: route({
     method: 'post',
@@ -88,8 +108,9 @@ export const accountRoutes = {
     path: '/auth/reset/request',
     summary: 'Mail a password reset link and code',
     access: 'public',
-    body: Type.Object({ email: Email }, closed),
+    body: MailRequest,
     status: 202,
+    response: MailRequested,
   }),
   resetPassword: route({
     method: 'post',

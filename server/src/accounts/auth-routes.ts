@@ -4,9 +4,9 @@ import { handle } from '../http/handler';
 import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
 import { requestChallenge } from './challenge-mail';
-import { redeemChallenge, type ChallengeRow } from './challenges';
+import { redeemChallenge, requireChallenge, type ChallengeRow } from './challenges';
 import { changePassword } from './change-password';
-import { limitGuesses, limitMails } from './limits';
+import { forgiveWrongPasswords, limitMails, mailProofGuard, passwordGuard } from './limits';
 import { findUserByEmail, users, type UserRow } from './model';
 import { hashPassword, isPassword } from './passwords';
 import { signIns, startSignIn, thisSignIn } from './sign-ins';
@@ -14,7 +14,8 @@ import { signIns, startSignIn, thisSignIn } from './sign-ins';
 /** The user whose mail answered the challenge. A sign-up creates them, unless the address has an account by now. */
 async function ownerOf({ db, clock }: Parts, { purpose, email, locale, passwordHash }: ChallengeRow): Promise<UserRow> {
   if (purpose === 'signUp') {
-    await users(db).bulkCreate([{ email, locale, passwordHash, createdAt: clock.now() }], { ignoreDuplicates: true });
+    const newUser = { email, locale: locale ?? 'en', passwordHash, createdAt: clock.now() };
+    await users(db).bulkCreate([newUser], { ignoreDuplicates: true });
   }
   const user = await findUserByEmail(db, email);
   if (!user) throw new ApiError('invalid_link');
@@ -39,37 +40,43 @@ export const authHandlers = [
 
   handle('signUp', async (parts, { body: { email, password, locale }, request }) => {
     if (parts.settings.SIGN_UP !== 'open') throw new ApiError('sign_up_closed');
-    await limitMails(parts, request, email);
-    await requestChallenge(parts, { purpose: 'signUp', email, locale, passwordHash: await hashPassword(password) });
+    await limitMails(parts, request, email, 'signUp');
+    return requestChallenge(parts, { purpose: 'signUp', email, locale, passwordHash: await hashPassword(password) });
   }),
 
-  handle('login', (parts, { body: { email, password }, request }) =>
-    limitGuesses(parts, request, email, () => signInByPassword(parts, email, password)),
-  ),
-
-  handle('requestLink', async (parts, { body: { email }, request }) => {
-    await limitMails(parts, request, email);
-    await requestChallenge(parts, { purpose: 'signIn', email });
+  handle('login', (parts, { body: { email, password }, request }) => {
+    const guarded = passwordGuard(parts, request, email);
+    return guarded(() => signInByPassword(parts, email, password));
   }),
 
-  handle('redeemLink', (parts, { body, request }) =>
-    limitGuesses(parts, request, body.email, async () => {
-      const challenge = await redeemChallenge(parts, body, ['signUp', 'signIn']);
-      return startSignIn(parts, await ownerOf(parts, challenge));
-    }),
-  ),
-
-  handle('requestPasswordReset', async (parts, { body: { email }, request }) => {
-    await limitMails(parts, request, email);
-    await requestChallenge(parts, { purpose: 'reset', email });
+  handle('requestLink', async (parts, { body, request }) => {
+    await limitMails(parts, request, body.email, 'signIn');
+    return requestChallenge(parts, { ...body, purpose: 'signIn' });
   }),
 
-  handle('resetPassword', (parts, { body, request }) =>
-    limitGuesses(parts, request, body.email, async () => {
-      const challenge = await redeemChallenge(parts, body, ['reset']);
-      return changePassword(parts, await ownerOf(parts, challenge), body.password);
-    }),
-  ),
+  handle('getLinkOwner', async (parts, { body, request }) => {
+    const guarded = mailProofGuard(parts, request, body);
+    const { email } = await guarded(() => requireChallenge(parts, body, ['signUp', 'signIn', 'reset']));
+    return { email };
+  }),
+
+  handle('redeemLink', async (parts, { body, request }) => {
+    const guarded = mailProofGuard(parts, request, body);
+    const challenge = await guarded(() => redeemChallenge(parts, body, ['signUp', 'signIn']));
+    return startSignIn(parts, await ownerOf(parts, challenge));
+  }),
+
+  handle('requestPasswordReset', async (parts, { body, request }) => {
+    await limitMails(parts, request, body.email, 'reset');
+    return requestChallenge(parts, { ...body, purpose: 'reset' });
+  }),
+
+  handle('resetPassword', async (parts, { body, request }) => {
+    const guarded = mailProofGuard(parts, request, body);
+    const challenge = await guarded(() => redeemChallenge(parts, body, ['reset']));
+    await forgiveWrongPasswords(parts, request, challenge.email);
+    return changePassword(parts, await ownerOf(parts, challenge), body.password);
+  }),
 
   handle('logout', async ({ db }, { request }) => {
     await signIns(db).destroy({ where: thisSignIn(request) });

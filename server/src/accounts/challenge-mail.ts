@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import type { MailRequested } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { shift } from '../clock';
 import { enqueue, type Job } from '../jobs/job';
@@ -28,7 +29,7 @@ export const sendChallengeMail: Job<{ challengeId: string }> = {
     const expiresAt = shift(clock.now(), CHALLENGE_LIFETIME);
     await challenge.update({ tokenHash: hashToken(token), codeHash: secrets.digest(code), expiresAt });
 
-    const texts = accountTexts[user?.locale ?? challenge.locale];
+    const texts = accountTexts[user?.locale ?? challenge.locale ?? 'en'];
     const text = texts[user && challenge.purpose === 'signUp' ? 'alreadySignedUp' : challenge.purpose];
     const page = challenge.purpose === 'reset' ? 'reset-password' : 'sign-in-link';
     await mailer.send(
@@ -46,18 +47,22 @@ export const sendChallengeMail: Job<{ challengeId: string }> = {
 type ChallengeRequest = Pick<ChallengeRow, 'email' | 'purpose'> &
   Partial<Pick<ChallengeRow, 'locale' | 'passwordHash'>>;
 
-export async function requestChallenge(parts: Parts, request: ChallengeRequest): Promise<void> {
+export async function requestChallenge(parts: Parts, request: ChallengeRequest): Promise<MailRequested> {
   const { db, clock } = parts;
   const email = canonicalEmail(request.email);
   const where = { email, purpose: request.purpose, expiresAt: { [Op.gt]: clock.now() } };
   if ((await challenges(db).count({ where })) >= MAX_LIVE_CHALLENGES) {
     // The owner is left with links that a stranger may have asked for, so those must not set a password.
     await challenges(db).update({ passwordHash: null }, { where });
-    return;
+    return { limitReached: true };
   }
   await db.transaction(async (transaction) => {
     const expiresAt = shift(clock.now(), CHALLENGE_LIFETIME);
-    const { id } = await challenges(db).create({ ...request, email, expiresAt }, { transaction });
+    const { id } = await challenges(db).create(
+      { ...request, locale: request.locale ?? 'en', email, expiresAt },
+      { transaction },
+    );
     await enqueue(parts, sendChallengeMail, { challengeId: id }, { transaction });
   });
+  return { limitReached: false };
 }

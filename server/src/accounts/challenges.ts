@@ -17,7 +17,8 @@ export interface ChallengeRow {
   id: string;
   email: string;
   purpose: Purpose;
-  locale: Locale;
+  /** The language that the mail was asked for in. Null means the account's. */
+  locale: Locale | null;
   /** The password chosen at sign-up. It works only once this very challenge is redeemed. */
   passwordHash: string | null;
   tokenHash: string | null;
@@ -26,11 +27,11 @@ export interface ChallengeRow {
   expiresAt: Date;
 }
 
-export const challenges = defineModel<ChallengeRow, 'id' | 'tries' | 'locale'>('mail_challenges', {
+export const challenges = defineModel<ChallengeRow, 'id' | 'tries'>('mail_challenges', {
   id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
   email: DataTypes.TEXT,
   purpose: DataTypes.TEXT,
-  locale: { type: DataTypes.TEXT, defaultValue: 'en' },
+  locale: DataTypes.TEXT,
   passwordHash: DataTypes.TEXT,
   tokenHash: DataTypes.TEXT,
   codeHash: DataTypes.TEXT,
@@ -54,10 +55,17 @@ async function findChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]
   return tried.find((challenge) => challenge.codeHash === codeHash) ?? null;
 }
 
+/** The challenge that the proof answers. */
+export async function requireChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
+  const challenge = await findChallenge(parts, proof, purposes);
+  if (!challenge) throw new ApiError('invalid_link');
+  return challenge;
+}
+
 /** Uses up the challenge that the proof answers. */
 export async function redeemChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
-  const challenge = await findChallenge(parts, proof, purposes);
-  const wasFirst = challenge && (await challenges(parts.db).destroy({ where: { id: challenge.id } })) === 1;
+  const challenge = await requireChallenge(parts, proof, purposes);
+  const wasFirst = (await challenges(parts.db).destroy({ where: { id: challenge.id } })) === 1;
   if (!wasFirst) throw new ApiError('invalid_link');
   return challenge;
 }

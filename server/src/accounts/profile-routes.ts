@@ -2,7 +2,7 @@ import { handle } from '../http/handler';
 import { invalidField } from '../http/problem';
 import { changePassword } from './change-password';
 import { beginAccountDeletion } from './deletion';
-import { limitGuesses } from './limits';
+import { signedInPasswordGuard } from './limits';
 import { presentUser, users } from './model';
 import { isPassword } from './passwords';
 
@@ -14,14 +14,14 @@ export const profileHandlers = [
     return presentUser({ ...user, ...body });
   }),
 
-  handle('changePassword', (parts, { user, body, request }) =>
-    limitGuesses(parts, request, user.email, async () => {
-      if (!(await isPassword(user.passwordHash, body.currentPassword))) {
-        throw invalidField('currentPassword', 'wrong_password');
-      }
-      return changePassword(parts, user, body.newPassword);
-    }),
-  ),
+  handle('changePassword', async (parts, { user, body }) => {
+    const guarded = signedInPasswordGuard(parts, user.id);
+    await guarded(async () => {
+      const isRight = await isPassword(user.passwordHash, body.currentPassword);
+      if (!isRight) throw invalidField('currentPassword', 'wrong_password');
+    });
+    return changePassword(parts, user, body.newPassword);
+  }),
 
   handle('deleteMe', (parts, { user }) => beginAccountDeletion(parts, user)),
 ];

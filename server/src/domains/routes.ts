@@ -58,12 +58,14 @@ export const domainHandlers = [
   handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
 
   handle('updateDomain', (parts, { domain, body }) => {
-    const changes = cleaned(body);
-    const moved = changes.hostname !== undefined && changes.hostname !== domain.hostname;
+    const { rules, ...changes } = cleaned(body);
     return parts.db.transaction(async (transaction) => {
       const thisDomain = { where: { id: domain.id }, transaction };
+      const lock = Transaction.LOCK.NO_KEY_UPDATE;
+      const saved = await domains(parts.db).findOne({ ...thisDomain, lock, raw: true, rejectOnEmpty: true });
+      const moved = changes.hostname !== undefined && changes.hostname !== saved.hostname;
       await domains(parts.db)
-        .update({ ...changes, ...(moved && { verified: false }) }, thisDomain)
+        .update({ ...changes, rules: { ...saved.rules, ...rules }, ...(moved && { verified: false }) }, thisDomain)
         .catch(refuseDuplicate);
       if (changes.timeZone) await refreshReportTimeZone(parts, domain.id, transaction);
       const changed = await domains(parts.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });

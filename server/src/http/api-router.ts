@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import { isResendable, MAX_IMPORT_BYTES, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import cors from 'cors';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
@@ -8,6 +8,7 @@ import type { UserRow } from '../accounts/model';
 import type { Parts } from '../parts';
 import { authenticate, authorizeDomain, type NamedIds } from './access';
 import type { Handler } from './handler';
+import { limitHeavyCalls } from './heavy-calls';
 import { answerOnce, findFirstAnswer, idempotencyKeyOf } from './idempotency';
 import { describeApi } from './openapi';
 import { ApiError } from './problem';
@@ -45,14 +46,14 @@ function serve(parts: Parts, handler: Handler): RequestHandler {
   async function answer(request: Request, response: Response, user?: UserRow): Promise<unknown> {
     const input = await readInput(request, response);
     const call = { ...input, user, request, response };
-    if (!user || !route.domainFrom) return handler.run(parts, call as never);
+    if (!user) return handler.run(parts, call as never);
 
-    const key = idempotencyKeyOf(request, input.body);
+    const key = isResendable(route) && idempotencyKeyOf(request, input.body);
     const first = key && (await findFirstAnswer(parts, user.id, key));
     if (first) return first.body;
-    const domain = await authorizeDomain(parts, user, route.domainFrom, input);
+    const domain = route.domainFrom && (await authorizeDomain(parts, user, route.domainFrom, input));
     const work = (): unknown => handler.run(parts, { ...call, domain } as never);
-    return key ? answerOnce(parts, domain, key, work) : work();
+    return key ? answerOnce(parts, { userId: user.id, key, domainId: domain?.id ?? null }, work) : work();
   }
 
   return async (request, response) => {
@@ -63,7 +64,8 @@ function serve(parts: Parts, handler: Handler): RequestHandler {
       parts.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
     });
     const user = route.access === 'public' ? undefined : await authenticate(parts, route, request);
-    const body = await answer(request, response, user);
+    const work = (): Promise<unknown> => answer(request, response, user);
+    const body = await (user && route.heavy ? limitHeavyCalls(parts, user.id, work) : work());
     if (response.headersSent) return;
     response.status(successStatus(route));
     if (route.response) response.json(body);

@@ -1,4 +1,4 @@
-import { Problem, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import { isResendable, Problem, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
 import type { TObject } from 'typebox';
 import manifest from '../../package.json' with { type: 'json' };
 
@@ -33,7 +33,7 @@ function describeOperation(operationId: string, route: RouteDefinition): object 
     parameters: [
       ...parametersOf(route.params, 'path'),
       ...parametersOf(route.query, 'query'),
-      ...(route.domainFrom && route.method !== 'get' ? [idempotencyKey] : []),
+      ...(isResendable(route) ? [idempotencyKey] : []),
     ],
     requestBody: body && { required: true, content: { [consumes ?? 'application/json']: { schema: body } } },
     responses: {

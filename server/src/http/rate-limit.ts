@@ -7,6 +7,7 @@ export interface RateLimit {
   /** Counts one use, and throws a 429 past the limit. */
   spend(parts: Parts, key: string): Promise<void>;
   refund(parts: Parts, key: string): Promise<void>;
+  clear(parts: Parts, key: string): Promise<void>;
 }
 
 /** At most `uses` for one key in `period` milliseconds, counted in PostgreSQL and so across processes. */
@@ -36,6 +37,9 @@ export function rateLimit(name: string, uses: number, period: number): RateLimit
     },
     async refund(parts, key) {
       await limiterOf(parts).reward(parts.secrets.digest(key));
+    },
+    async clear(parts, key) {
+      await limiterOf(parts).delete(parts.secrets.digest(key));
     },
   };
 }

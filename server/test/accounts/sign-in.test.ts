@@ -1,3 +1,4 @@
+import { times } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { apiClient } from '../../../dev/support/api-client';
 import { TEST_PASSWORD } from '../../../dev/support/installation';
@@ -6,6 +7,7 @@ import { execute, select } from '../../src/db/sql';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();
+const behindUnlistedProxy = await useStack({ settings: { TRUST_PROXY: '' } });
 const password = 'a long enough password';
 let callers = 0;
 
@@ -20,9 +22,9 @@ function caller() {
   };
 }
 
-async function readMail(email) {
-  await stack.runDueJobs();
-  const mail = await stack.mail.next(email);
+async function readMail(email, from = stack) {
+  await from.runDueJobs();
+  const mail = await from.mail.next(email);
   return { ...mail, token: /token=([\w-]+)/.exec(mail.text)![1], code: /: (\d{8})\b/.exec(mail.text)![1] };
 }
 
@@ -53,7 +55,7 @@ describe('sign-up', () => {
     const { email, call, refusal } = caller();
     const planted = { email, password: "a stranger's password" };
     for (let tries = 0; tries < 5; tries += 1) await caller().call('signUp', planted);
-    await call('signUp', { email, password });
+    expect(await call('signUp', { email, password })).toEqual({ limitReached: true });
     expect((await call('redeemLink', { token: (await readMail(email)).token })).user.email).toBe(email);
     expect((await refusal('login', planted)).status).toBe(401);
   });
@@ -83,6 +85,13 @@ describe('links and codes', () => {
     const tries = await Promise.allSettled([1, 2, 3].map(() => call('redeemLink', { token })));
     expect(tries.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
     expect((await refusal('redeemLink', { email, code })).code).toBe('invalid_link');
+  });
+
+  it('name their owner without being used up', async () => {
+    const { email, token, call, refusal } = await mailedLink();
+    expect(await call('getLinkOwner', { token })).toEqual({ email });
+    await call('redeemLink', { token });
+    expect((await refusal('getLinkOwner', { token })).code).toBe('invalid_link');
   });
 
   it('last 15 minutes', async () => {
@@ -187,6 +196,47 @@ describe('limits', () => {
     const limited = await guesser.refusal('login', { email, password: TEST_PASSWORD });
     expect(limited).toMatchObject({ status: 429, code: 'rate_limited', retryAfterSeconds: expect.any(Number) });
     expect((await owner.call('login', { email, password: TEST_PASSWORD })).user.email).toBe(email);
+  });
+
+  it('leave the codes to an owner who has run out of passwords, and let the new password in', async () => {
+    const { email, call, refusal } = caller();
+    await stack.addUser({ email });
+    await Promise.all(times(10, () => refusal('login', { email, password })));
+    await call('requestLink', { email });
+    expect((await call('redeemLink', { email, code: (await readMail(email)).code })).user.email).toBe(email);
+    expect((await refusal('login', { email, password })).status).toBe(429);
+
+    await call('requestPasswordReset', { email });
+    await call('resetPassword', { email, code: (await readMail(email)).code, password });
+    expect((await call('login', { email, password })).user.email).toBe(email);
+  });
+
+  it('stop wrong codes and bad links, and neither a valid link nor the password', async () => {
+    const { email, call, refusal } = caller();
+    await stack.addUser({ email });
+    await call('requestLink', { email });
+    const { token } = await readMail(email);
+    for (const guess of [{ email, code: '00000000' }, { token: 'a guess' }]) {
+      const refusals = await Promise.all(times(11, () => refusal('redeemLink', guess)));
+      expect(refusals.map(({ status }) => status).sort()).toEqual([...times(10, () => 401), 429]);
+    }
+    expect((await call('redeemLink', { token })).user.email).toBe(email);
+    expect((await call('login', { email, password: TEST_PASSWORD })).user.email).toBe(email);
+  });
+
+  it('leave the owner a way in behind an unlisted proxy', async () => {
+    const { anonymous, addUser } = behindUnlistedProxy;
+    const owner = await addUser();
+    const { email } = owner.user;
+    const from = (host, body) => ({ body, headers: { 'X-Forwarded-For': `203.0.113.${host}` } });
+    await Promise.all(times(10, (host) => anonymous.refusal('login', from(host, { email, password }))));
+    expect((await anonymous.refusal('login', from(11, { email, password }))).status).toBe(429);
+    await Promise.all(times(31, (n) => anonymous.send('requestLink', from(1, { email: `${n}@clickweir.example` }))));
+
+    await anonymous.call('requestLink', from(200, { email }));
+    const { code } = await readMail(email, behindUnlistedProxy);
+    expect((await anonymous.call('redeemLink', from(200, { email, code }))).user.email).toBe(email);
+    await owner.call('changePassword', from(200, { currentPassword: TEST_PASSWORD, newPassword: password }));
   });
 
   it('do not count good sign-ins', async () => {

@@ -91,3 +91,11 @@ describe('domains', () => {
     expect(second.nextCursor).toBeNull();
   });
 });
+
+it('keeps both rules that two devices change at once', async () => {
+  const user = await stack.addUser();
+  const params = { id: (await user.addDomain()).id };
+  const changes = [{ vpnIsFake: true }, { countries: ['BR'] }];
+  await Promise.all(changes.map((rules) => user.call('updateDomain', { params, body: { rules } })));
+  expect((await user.call('getDomain', { params })).rules).toMatchObject({ vpnIsFake: true, countries: ['BR'] });
+});

@@ -2,7 +2,13 @@ import { pipeline } from 'node:stream/promises';
 import type { Locale } from '@clickweir/contract';
 import { stringify, type Options } from 'csv-stringify/sync';
 import type { Response } from 'express';
+import { MINUTE, SECOND } from '../../clock';
 import { say, type Word } from './words';
+
+const STALL_TIMEOUT = 30 * SECOND;
+const DOWNLOAD_TIMEOUT = 30 * MINUTE;
+// The reader left or stalled, or the time ran out.
+const CUT_SHORT = ['ERR_STREAM_PREMATURE_CLOSE', 'ABORT_ERR'];
 
 type Cell = string | number | boolean | Date | null;
 
@@ -45,8 +51,10 @@ export async function sendCsv<Row>(response: Response, { name, locale, columns, 
       yield stringify(records, dialect);
     }
   }
-  await pipeline(lines, response.attachment(name)).catch((error: NodeJS.ErrnoException) => {
-    // That code means that the user cancelled the download.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  response.attachment(name).setTimeout(STALL_TIMEOUT);
+  const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT);
+  await pipeline(lines, response, { signal }).catch((error: NodeJS.ErrnoException) => {
+    if (!CUT_SHORT.includes(error.code ?? '')) throw error;
+    response.destroy();
   });
 }

@@ -1,0 +1,43 @@
+import { routes, type Locale, type Problem } from '@clickweir/contract';
+import type { Request } from 'express';
+import { noticePage } from './notice-page';
+
+const en = {
+  badLink: {
+    title: 'This link does not work',
+    text: 'It may be old, or cut off. Check that you have the whole address.',
+  },
+  badUnsubscribeLink: {
+    title: 'This link does not work',
+    text: 'It may be old, or cut off. To stop the weekly digest, switch it off in Settings.',
+  },
+  serverFault: { title: 'Something went wrong', text: 'The fault is ours. Reload this page in a moment.' },
+  appLink: 'Open Clickweir',
+};
+
+const texts: Record<Locale, typeof en> = {
+  en,
+  'pt-BR': {
+    badLink: {
+      title: 'Este link não funciona',
+      text: 'Ele pode ser antigo ou estar cortado. Confira se o endereço está completo.',
+    },
+    badUnsubscribeLink: {
+      title: 'Este link não funciona',
+      text: 'Ele pode ser antigo ou estar cortado. Para não receber mais o resumo semanal, desative-o em Ajustes.',
+    },
+    serverFault: { title: 'Algo deu errado', text: 'A falha é nossa. Recarregue esta página em instantes.' },
+    appLink: 'Abrir o Clickweir',
+  },
+};
+
+/** The page that stands for a problem document when a person opened the address, or null for a program. */
+export function errorPageFor(request: Request, { status }: Problem): string | null {
+  const isUnsubscribing = request.originalUrl.startsWith(`/api${routes.unsubscribe.path}`);
+  const isBrowsing = !request.get('Authorization') && request.accepts('json', 'html') === 'html';
+  if (!isUnsubscribing && !(isBrowsing && request.method === 'GET')) return null;
+
+  const locale = request.acceptsLanguages('en', 'pt') === 'pt' ? 'pt-BR' : 'en';
+  const cause = status >= 500 ? 'serverFault' : isUnsubscribing ? 'badUnsubscribeLink' : 'badLink';
+  return noticePage({ locale, ...texts[locale][cause], appLink: texts[locale].appLink });
+}
