@@ -2,8 +2,8 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { NewPasswordField } from '@/components/auth/fields';
+import { LeaveLink } from '@/components/auth/LeaveLink';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { TextLink } from '@/components/ui/TextLink';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -17,7 +17,7 @@ export default function ResetPasswordScreen(): ReactNode {
     <AuthScreen title={t('auth.reset.chooseTitle')} lead={t('auth.reset.chooseLead')}>
       <NewPasswordField control={control} name="password" onSubmitEditing={submit} />
       <SubmitButton control={control} label={t('auth.reset.submit')} onPress={submit} />
-      <TextLink label={t('auth.link.askAgain')} onPress={() => router.replace('/forgot-password')} />
+      <LeaveLink askAgainAt="/forgot-password" />
     </AuthScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AuthScreen } from '@/components/auth/AuthScreen';
+import { LeaveLink } from '@/components/auth/LeaveLink';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { TextLink } from '@/components/ui/TextLink';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -15,7 +15,7 @@ export default function SignInLinkScreen(): ReactNode {
   return (
     <AuthScreen title={t('auth.link.finishTitle')} lead={t('auth.link.finishLead')}>
       <SubmitButton control={control} label={t('auth.signIn.submit')} onPress={submit} />
-      <TextLink label={t('auth.link.askAgain')} onPress={() => router.replace('/email-link')} />
+      <LeaveLink askAgainAt="/email-link" />
     </AuthScreen>
   );
 }

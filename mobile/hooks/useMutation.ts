@@ -1,28 +1,39 @@
 import type { RouteInput, RouteName, RouteResponse } from '@clickweir/contract';
-import { useCallback, useState } from 'react';
-import type { Failure, Outcome } from '@/services/api';
+import { nanoid } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
+import { useCallback, useRef, useState } from 'react';
+import routes from '@/generated/routes.json';
+import { isAnswerLost, type Failure, type Outcome } from '@/services/api';
 import { useAppStore } from '@/store/hooks';
 import { mutate } from '@/store/mutate';
 
 export interface Mutation<Name extends RouteName> {
-  /** Never throws. */
+  /** Never throws. Running it again after a lost answer gets that answer, and does not make the change twice. */
   run: (input: RouteInput<Name>) => Promise<Outcome<RouteResponse<Name>>>;
   isPending: boolean;
   error: Failure | null;
   reset: () => void;
 }
 
+// Setting a value twice is harmless, while a replayed answer could hide what another device set in between.
+const SETS_VALUES = ['PATCH', 'PUT'];
+
 /** A change that needs the server now. Those that can wait for the network go through `useQueue`. */
 export function useMutation<Name extends RouteName>(name: Name): Mutation<Name> {
   const store = useAppStore();
   const [pending, setPending] = useState(0);
   const [error, setError] = useState<Failure | null>(null);
+  const unanswered = useRef<{ input: RouteInput<Name>; key: string }>(null);
 
   const run = useCallback(
     async (input: RouteInput<Name>) => {
       setError(null);
       setPending((count) => count + 1);
-      const outcome = await store.run(() => mutate({ name, input }));
+      const last = unanswered.current;
+      const key = last && isEqual(last.input, input) ? last.key : nanoid();
+      const isKeyed = !SETS_VALUES.includes(routes[name].method);
+      const outcome = await store.run(() => mutate({ name, input }, isKeyed ? key : undefined));
+      unanswered.current = !outcome.ok && isAnswerLost(outcome.error) ? { input, key } : null;
       setPending((count) => count - 1);
       if (!outcome.ok) setError(outcome.error);
       return outcome;

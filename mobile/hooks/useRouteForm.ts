@@ -1,4 +1,5 @@
 import { fieldErrorsOf, type FieldError, type RouteBody } from '@clickweir/contract';
+import pick from 'lodash/pick';
 import {
   get,
   set,
@@ -39,6 +40,15 @@ function resolverFor<Values extends FieldValues>(
   };
 }
 
+function withFailures<Values extends FieldValues>(form: UseFormReturn<Values>): RouteForm<Values> {
+  function showFailure({ code, problem }: Failure): void {
+    const onFields = problem?.errors?.filter(({ field }) => get(form.getValues(), field) !== undefined) ?? [];
+    for (const error of onFields) form.setError(error.field as Path<Values>, { type: error.code });
+    if (onFields.length === 0) form.setError('root.server', { type: code });
+  }
+  return { ...form, showFailure };
+}
+
 /** A form for a route's body, checked by the same schema as on the server. */
 export function useRouteForm<Name extends FormRoute>(
   name: Name,
@@ -49,12 +59,24 @@ export function useRouteForm<Name extends FormRoute>(
     defaultValues: defaultValues as DefaultValues<ValuesOf<Name>>,
     resolver: resolverFor(name, extraCheck),
   });
+  return withFailures(form);
+}
 
-  function showFailure({ code, problem }: Failure): void {
-    const onFields = problem?.errors?.filter(({ field }) => get(form.getValues(), field) !== undefined) ?? [];
-    for (const error of onFields) form.setError(error.field as Path<ValuesOf<Name>>, { type: error.code });
-    if (onFields.length === 0) form.setError('root.server', { type: code });
-  }
+interface EditForm<Values extends FieldValues> extends RouteForm<Values> {
+  /** The fields that the user has changed. Sending the others would undo what another device did to them. */
+  editsOf: (values: Values) => Partial<Values>;
+}
 
-  return { ...form, showFailure };
+/** A form over a saved record. The fields that the user has not touched follow the record as it changes. */
+export function useEditForm<Name extends FormRoute>(name: Name, saved: ValuesOf<Name>): EditForm<ValuesOf<Name>> {
+  const form = useForm<ValuesOf<Name>>({
+    values: saved,
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    resolver: resolverFor(name),
+  });
+  const { dirtyFields } = form.formState;
+  return {
+    ...withFailures(form),
+    editsOf: (values) => pick(values, Object.keys(dirtyFields)) as Partial<ValuesOf<Name>>,
+  };
 }

@@ -34,3 +34,8 @@ export function failed(code: Failure['code'], problem?: Problem): Outcome<never>
 export function isUnreachable({ code }: Failure): boolean {
   return code === 'offline' || code === 'timeout';
 }
+
+/** The server may have made the change all the same. */
+export function isAnswerLost(failure: Failure): boolean {
+  return isUnreachable(failure) || ['unavailable', 'bad_answer', 'internal_error'].includes(failure.code);
+}

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { Platform } from 'react-native';
 
-const KEY = 'clickweir.token';
 // A backup that is restored to another phone must not carry the sign-in with it.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -13,15 +12,22 @@ interface TokenStore {
 }
 
 /** The keychain on a phone. A browser has none, so there it is the page's own storage. */
-export const tokenStore: TokenStore =
-  Platform.OS === 'web'
-    ? {
-        read: () => AsyncStorage.getItem(KEY),
-        write: (token) => AsyncStorage.setItem(KEY, token),
-        remove: () => AsyncStorage.removeItem(KEY),
-      }
-    : {
-        read: () => SecureStore.getItemAsync(KEY, OPTIONS),
-        write: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
-        remove: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
-      };
+function secureValue(key: string): TokenStore {
+  if (Platform.OS === 'web') {
+    return {
+      read: () => AsyncStorage.getItem(key),
+      write: (value) => AsyncStorage.setItem(key, value),
+      remove: () => AsyncStorage.removeItem(key),
+    };
+  }
+  return {
+    read: () => SecureStore.getItemAsync(key, OPTIONS),
+    write: (value) => SecureStore.setItemAsync(key, value, OPTIONS),
+    remove: () => SecureStore.deleteItemAsync(key, OPTIONS),
+  };
+}
+
+export const tokenStore = secureValue('clickweir.token');
+
+/** Tokens that were signed out here and that the server has yet to end, separated by spaces. */
+export const signedOutTokenStore = secureValue('clickweir.signed-out-tokens');

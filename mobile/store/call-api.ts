@@ -8,7 +8,10 @@ import { tokenRefused } from './session/slice';
 
 export const CALL_TIMEOUT_MS = 15_000;
 
-function* callInTime(request: ApiRequest, options: Omit<CallOptions, 'signal'>): SagaGenerator<Outcome<unknown>> {
+export function* callInTime(
+  request: ApiRequest,
+  options: Omit<CallOptions, 'signal'>,
+): SagaGenerator<Outcome<unknown>> {
   const api = yield* getContext<Api>('api');
   const aborter = new AbortController();
   let answer: Outcome<unknown> | undefined;

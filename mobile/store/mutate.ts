@@ -7,8 +7,9 @@ import { changeAccepted } from './reads/slice';
 /** Sends a change at once. When it is accepted, every visible read is fetched again. */
 export function* mutate<Name extends RouteName>(
   request: ApiRequest<Name>,
+  idempotencyKey?: string,
 ): SagaGenerator<Outcome<RouteResponse<Name>>> {
-  const outcome = yield* callApi(request);
+  const outcome = yield* callApi(request, idempotencyKey);
   if (outcome.ok) yield* put(changeAccepted({ ...request, answer: outcome.data }));
   return outcome;
 }

@@ -6,6 +6,8 @@ import { deviceLocale } from '@/i18n';
 export interface Preferences {
   /** The language while no one is signed in. */
   locale: Locale;
+  /** Picked on Sign in, for the account that signs in next. */
+  pickedLocale: Locale | null;
   range: RangeName;
   activeDomainId: string | null;
   lockEnabled: boolean;
@@ -19,6 +21,7 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: (): Preferences => ({
     locale: deviceLocale(),
+    pickedLocale: null,
     range: '7d',
     activeDomainId: null,
     lockEnabled: false,

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { queueChange } from '@/store/queue/saga';
 import { DOMAINS_READ, UNREAD_READ } from '@/store/selectors';
-import { changePassword, signOut } from '@/store/session/actions';
+import { signOut } from '@/store/session/actions';
+import { changePassword } from '@/store/session/change-password';
 import { netInfo, phone, PUSH_TOKEN } from './support/phone';
 import { pass, runStore } from './support/run-store';
 
@@ -32,7 +33,7 @@ describe('the session', () => {
     expect(app.state().session.user).toBeNull();
   });
 
-  test('signing out leaves no token, data, badge or push behind, even offline', async () => {
+  test('signing out offline leaves no data or badge, and ends the token and pushes once the network is back', async () => {
     await watchDomains();
     await watchUnread();
     expect(phone).toMatchObject({ badge: 2, isRegistered: true });
@@ -41,9 +42,44 @@ describe('the session', () => {
 
     await app.store.run(signOut);
     await pass();
-    expect(phone).toMatchObject({ keychain: new Map(), badge: 0, isRegistered: false });
+    expect(phone).toMatchObject({ badge: 0, isRegistered: false });
     expect(await phone.storedText()).not.toMatch(new RegExp(`${app.records.user.id}|shop.example`));
     expect(app.state().reads).toEqual({});
+
+    await app.restart();
+    phone.setConnected(false);
+    expect([app.state().session.user, app.api.pushTokens()]).toEqual([null, [PUSH_TOKEN]]);
+    app.api.faults = {};
+    phone.setConnected(true);
+    await pass();
+    expect([app.api.signIns.size, app.api.pushTokens(), phone.keychain.size]).toEqual([0, [], 0]);
+  });
+
+  describe('after a password change whose answer was lost', () => {
+    const change = (newPassword) => app.store.run(() => changePassword({ currentPassword: 'old one', newPassword }));
+
+    beforeEach(async () => {
+      app.api.faults = { all: 'offline', changePassword: 'answer_lost' };
+      await change('new password');
+      await pass();
+      app.api.faults = {};
+    });
+
+    test.each([
+      ['a retry', () => change('new password')],
+      ['the next read', watchDomains],
+    ])('%s finds that it took effect', async (_name, act) => {
+      await act();
+      await pass();
+      expect(app.state().session).toMatchObject({ passwordChanges: 1, token: [...app.api.signIns.keys()].at(-1) });
+      expect(await phone.storedText()).not.toContain('new password');
+    });
+
+    test('a different password is not said to have been set', async () => {
+      expect(await change('another password')).toMatchObject({ ok: false });
+      await pass();
+      expect(app.state().session.lastEnd).toBe('expired');
+    });
   });
 
   test('a 401 to the old token during a password change does not end it', async () => {

@@ -22,6 +22,8 @@ export default function SignInScreen(): ReactNode {
   const lastEnd = useAppSelector(({ session }) => session.lastEnd);
   const options = useQuery('getSignInOptions', {}, { everyMs: null });
   const { control, submit, setFocus, getValues } = useSignInForm('login', { email: '', password: '' });
+  // Without an answer the link is offered: a closed server says so on the next screen.
+  const maySignUp = options.data?.signUpOpen ?? Boolean(options.error);
   const otherLocale = locale === 'en' ? 'pt-BR' : 'en';
 
   const goTo = (pathname: '/email-link' | '/forgot-password' | '/sign-up') => (): void =>
@@ -40,10 +42,10 @@ export default function SignInScreen(): ReactNode {
         <TextLink
           role="button"
           label={LANGUAGE_NAMES[otherLocale]}
-          onPress={() => dispatch(preferencesChanged({ locale: otherLocale }))}
+          onPress={() => dispatch(preferencesChanged({ locale: otherLocale, pickedLocale: otherLocale }))}
         />
       </Inline>
-      {options.data?.signUpOpen && <TextLink label={t('auth.signIn.create')} onPress={goTo('/sign-up')} />}
+      {maySignUp && <TextLink label={t('auth.signIn.create')} onPress={goTo('/sign-up')} />}
     </AuthScreen>
   );
 }

@@ -10,7 +10,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 export default function SignUpScreen(): ReactNode {
   const { t, locale } = useTranslation();
   const { control, submit, setFocus, sent } = useMailRequest('signUp', { email: '', password: '', locale });
-  if (sent) return <SignInByCode isCertain mail={sent} />;
+  if (sent) return <SignInByCode isSignUp mail={sent} />;
   return (
     <AuthScreen title={t('auth.signUp.title')} lead={t('auth.signUp.lead')}>
       <EmailField control={control} name="email" enterKeyHint="next" onSubmitEditing={() => setFocus('password')} />

@@ -3,17 +3,16 @@ import { NewPasswordField, PasswordField } from '@/components/auth/fields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { goBack } from '@/components/layout/go-back';
 import { Screen } from '@/components/layout/Screen';
-import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
+import { useOnPasswordChanged } from '@/hooks/useOnPasswordChanged';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppStore } from '@/store/hooks';
-import { changePassword } from '@/store/session/actions';
+import { changePassword } from '@/store/session/change-password';
 
 export default function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const store = useAppStore();
-  const toast = useToast();
   const { control, handleSubmit, setFocus, showFailure } = useRouteForm('changePassword', {
     currentPassword: '',
     newPassword: '',
@@ -21,10 +20,9 @@ export default function ChangePasswordScreen(): ReactNode {
 
   const submit = handleSubmit(async (passwords) => {
     const outcome = await store.run(() => changePassword(passwords));
-    if (!outcome.ok) return showFailure(outcome.error);
-    toast(t('settings.account.passwordChanged'));
-    goBack('/settings');
+    if (!outcome.ok) showFailure(outcome.error);
   });
+  useOnPasswordChanged(() => goBack('/settings'));
 
   return (
     <Screen

@@ -17,11 +17,12 @@ export default function RulesScreen(): ReactNode {
   const { t } = useTranslation();
   const domain = useActiveDomain();
   // By domain, because a tapped push can switch the domain while this screen is open.
-  const [drafts, setDrafts] = useState<Record<string, DomainRules>>({});
+  const [drafts, setDrafts] = useState<Record<string, Partial<DomainRules>>>({});
   const [isRehearsing, setIsRehearsing] = useState(false);
-  const rules = drafts[domain.id] ?? domain.rules;
+  const edited = drafts[domain.id];
+  const rules = { ...domain.rules, ...edited };
   const hasChanges = !isEqual(rules, domain.rules);
-  const change = (changed: Partial<DomainRules>): void => setDrafts({ [domain.id]: { ...rules, ...changed } });
+  const change = (changed: Partial<DomainRules>): void => setDrafts({ [domain.id]: { ...edited, ...changed } });
   useLeaveGuard(hasChanges);
 
   return (
@@ -46,7 +47,8 @@ export default function RulesScreen(): ReactNode {
       </RowGroup>
       {isRehearsing && (
         <RehearsalSheet
-          proposal={{ domainId: domain.id, rules }}
+          domain={domain}
+          edits={{ rules: edited }}
           onSaved={() => setDrafts({})}
           onClose={() => setIsRehearsing(false)}
         />

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Inline } from '@/components/ui/Inline';
+import { Notice } from '@/components/ui/Notice';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { TextLink } from '@/components/ui/TextLink';
 import type { SentMail } from '@/hooks/useMailRequest';
@@ -9,23 +10,28 @@ import { AuthScreen } from './AuthScreen';
 export interface CheckMailProps {
   mail: SentMail;
   /** A sign-up is always answered. Other mail goes only to an address that has an account. */
-  isCertain?: boolean;
+  isSignUp?: boolean;
 }
 
 /** The step after a mail was asked for, around the form that takes its code. */
-export function CheckMail({ mail, isCertain, children }: CheckMailProps & { children: ReactNode }): ReactNode {
+export function CheckMail({ mail, isSignUp, children }: CheckMailProps & { children: ReactNode }): ReactNode {
   const { t, errorText } = useTranslation();
   const toast = useToast();
-  const lead = t(isCertain ? 'auth.mail.sent' : 'auth.mail.sentIfKnown', { email: mail.email });
+  const [limitReached, setLimitReached] = useState(mail.limitReached);
+  const lead = t(isSignUp ? 'auth.mail.sent' : 'auth.mail.sentIfKnown', { email: mail.email });
+  const limitText = isSignUp ? `${t('auth.mail.limit')} ${t('auth.mail.passwordDropped')}` : t('auth.mail.limit');
 
   async function resend(): Promise<void> {
     const outcome = await mail.resend();
-    if (outcome.ok) toast(t('auth.mail.resent'));
-    else toast(errorText(outcome.error), 'bad');
+    if (!outcome.ok) return toast(errorText(outcome.error), 'bad');
+    setLimitReached(outcome.data.limitReached);
+    if (outcome.data.limitReached) toast(t('auth.mail.limitTitle'), 'waiting');
+    else toast(t('auth.mail.resent'));
   }
 
   return (
     <AuthScreen title={t('auth.mail.title')} lead={lead}>
+      {limitReached && <Notice tone="waiting" title={t('auth.mail.limitTitle')} message={limitText} />}
       {children}
       <Inline spread wrap>
         <TextLink role="button" label={t('auth.mail.resend')} onPress={resend} />

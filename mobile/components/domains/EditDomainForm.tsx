@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMutation } from '@/hooks/useMutation';
-import { useRouteForm } from '@/hooks/useRouteForm';
+import { useEditForm } from '@/hooks/useRouteForm';
 import { useTranslation } from '@/hooks/useTranslation';
 import { DomainFields } from './DomainFields';
 
@@ -18,14 +18,14 @@ export function EditDomainForm({ domain }: { domain: Domain }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const { run } = useMutation('updateDomain');
-  const { showFailure, ...form } = useRouteForm('updateDomain', pick(domain, FIELDS));
+  const { showFailure, editsOf, ...form } = useEditForm('updateDomain', pick(domain, FIELDS));
   const { isDirty, dirtyFields } = form.formState;
   useLeaveGuard(isDirty);
 
-  const submit = form.handleSubmit(async (body) => {
-    const outcome = await run({ params: { id: domain.id }, body });
+  const submit = form.handleSubmit(async (values) => {
+    const outcome = await run({ params: { id: domain.id }, body: editsOf(values) });
     if (!outcome.ok) return showFailure(outcome.error);
-    form.reset(pick(outcome.data, FIELDS));
+    form.reset(pick(outcome.data, FIELDS), { keepDirtyValues: false, keepDirty: false });
     toast(t('common.saved'));
   });
 

@@ -1,4 +1,4 @@
-import type { RouteBody } from '@clickweir/contract';
+import type { Domain, RouteBody } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
 import { Button } from '@/components/ui/Button';
@@ -13,21 +13,22 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { RehearsalResult } from './RehearsalResult';
 
 interface RehearsalSheetProps {
-  proposal: RouteBody<'rehearse'>;
+  domain: Domain;
+  edits: Pick<RouteBody<'updateDomain'>, 'fraudThreshold' | 'rules'>;
   onSaved: () => void;
   onClose: () => void;
 }
 
 /** Shows what a threshold or rules would have done over the last 30 days, and only then saves them. */
-export function RehearsalSheet({ proposal, onSaved, onClose }: RehearsalSheetProps): ReactNode {
+export function RehearsalSheet({ domain, edits, onSaved, onClose }: RehearsalSheetProps): ReactNode {
   const { t, errorText } = useTranslation();
   const toast = useToast();
+  const proposal = { domainId: domain.id, ...edits, rules: { ...domain.rules, ...edits.rules } };
   const rehearsal = useQuery('rehearse', { body: proposal }, { everyMs: null });
   const { run, isPending, error } = useMutation('updateDomain');
 
   async function save(): Promise<void> {
-    const { domainId, ...body } = proposal;
-    if (!(await run({ params: { id: domainId }, body })).ok) return;
+    if (!(await run({ params: { id: domain.id }, body: edits })).ok) return;
     onClose();
     onSaved();
     toast(t('common.saved'));

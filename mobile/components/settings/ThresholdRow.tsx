@@ -39,7 +39,8 @@ export function ThresholdRow({ domain }: { domain: Domain }): ReactNode {
       )}
       {isRehearsing && (
         <RehearsalSheet
-          proposal={{ domainId: domain.id, fraudThreshold: value }}
+          domain={domain}
+          edits={{ fraudThreshold: value }}
           onSaved={() => setProposed(null)}
           onClose={() => setIsRehearsing(false)}
         />

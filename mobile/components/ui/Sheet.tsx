@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { Column } from './Column';
 import { IconButton } from './IconButton';
 import { Inline } from './Inline';
 import { Rise } from './Rise';
+import { StackedModal } from './StackedModal';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -26,7 +27,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
   const wide = useWindowDimensions().width > size.column;
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <StackedModal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top }]}
@@ -49,7 +50,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
         </Rise>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Modal>
+    </StackedModal>
   );
 }
 

@@ -6,7 +6,7 @@ export const domainOverlays: Overlays = {
       answer ? { ...list, items: [...list.items.filter(({ id }) => id !== answer.id), answer] } : list,
   },
   updateDomain: {
-    listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? input.body),
+    listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? {}),
   },
   deleteDomain: {
     listDomains: (list, { input }) => ({ ...list, items: list.items.filter(({ id }) => id !== input.params.id) }),

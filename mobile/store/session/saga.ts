@@ -1,5 +1,5 @@
 import type { SignIn } from '@clickweir/contract';
-import { all, call, fork, put, race, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
+import { all, call, fork, put, race, take, takeEvery, takeLeading, type SagaGenerator } from 'typed-redux-saga';
 import { clearAnswerCache } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
 import { clearSharedFiles } from '@/services/files';
@@ -15,6 +15,8 @@ import { forgetQueue } from '../queue/stored';
 import { restoreRead, runReads } from '../reads/saga';
 import { changeAccepted, readAnswered } from '../reads/slice';
 import { DOMAINS_READ, selectActiveDomain, TROUBLES_READ, UNREAD_READ } from '../selectors';
+import { recoverPasswordChange } from './change-password';
+import { endSignedOutTokens } from './end-tokens';
 import { sessionEnded, sessionRestored, tokenRefused, userChanged, type SessionEnd } from './slice';
 
 const USER = 'user';
@@ -41,12 +43,14 @@ function* noteUser({ payload }: ReturnType<typeof readAnswered | typeof changeAc
 
 function* endIfCurrent({ payload: refused }: ReturnType<typeof tokenRefused>): SagaGenerator<void> {
   yield* waitUntil(({ session }) => !session.isRenewing);
-  if (refused === (yield* read(({ session }) => session.token))) yield* put(sessionEnded('expired'));
+  if (refused !== (yield* read(({ session }) => session.token))) return;
+  const outcome = yield* recoverPasswordChange();
+  if (!outcome.ok && outcome.error.code === 'unauthorized') yield* put(sessionEnded('expired'));
 }
 
 function* runSession(userId: string): SagaGenerator<void> {
   yield* takeEvery([readAnswered, changeAccepted], noteUser);
-  yield* takeEvery(tokenRefused, endIfCurrent);
+  yield* takeLeading(tokenRefused, endIfCurrent);
   yield* fork(saveSignIn);
   yield* all([onChange(({ session }) => session, saveSignIn), runReads(userId), runQueue(userId), runPush()]);
 }
@@ -74,6 +78,7 @@ function* restoreFirstScreen(userId: string): SagaGenerator<void> {
 /** The root saga. All that runs for a user starts with the session and is cancelled when it ends. */
 export function* runApp(): SagaGenerator<void> {
   yield* fork(watchDevice);
+  yield* fork(endSignedOutTokens);
   const [stored, signIn] = yield* call(() => Promise.all([readStored<Preferences>(PREFERENCES), loadSignIn()]));
   yield* put(preferencesChanged(stored ?? {}));
   yield* fork(() =>

@@ -9,10 +9,21 @@ interface SessionState {
   user: User | null;
   /** A password change is under way: the old token has ended, and the new one has not arrived. */
   isRenewing: boolean;
+  /** The new password of a change whose answer was lost. It is never stored. */
+  unconfirmedPassword: string | null;
+  passwordChanges: number;
   lastEnd: SessionEnd | null;
 }
 
-const initialState: SessionState = { isRestored: false, token: null, user: null, isRenewing: false, lastEnd: null };
+const initialState: SessionState = {
+  isRestored: false,
+  token: null,
+  user: null,
+  isRenewing: false,
+  unconfirmedPassword: null,
+  passwordChanges: 0,
+  lastEnd: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -26,6 +37,13 @@ export const sessionSlice = createSlice({
     renewalChanged(state, { payload }: PayloadAction<boolean>) {
       state.isRenewing = payload;
     },
+    passwordAnswerLost(state, { payload }: PayloadAction<string | null>) {
+      state.unconfirmedPassword = payload;
+    },
+    passwordChanged(state, { payload }: PayloadAction<SignIn>) {
+      if (state.user?.id !== payload.user.id) return state;
+      return { ...state, ...payload, unconfirmedPassword: null, passwordChanges: state.passwordChanges + 1 };
+    },
     sessionEnded: (_state, { payload }: PayloadAction<SessionEnd>) => ({
       ...initialState,
       isRestored: true,
@@ -33,7 +51,18 @@ export const sessionSlice = createSlice({
     }),
   },
 });
-export const { sessionRestored, signedIn, userChanged, renewalChanged, sessionEnded } = sessionSlice.actions;
+export const {
+  sessionRestored,
+  signedIn,
+  userChanged,
+  renewalChanged,
+  passwordAnswerLost,
+  passwordChanged,
+  sessionEnded,
+} = sessionSlice.actions;
 
 /** The server answered 401 to this token. */
 export const tokenRefused = createAction<string>('session/tokenRefused');
+
+/** The user has signed out of this token, and the server is to end it. */
+export const tokenSignedOut = createAction<string>('session/tokenSignedOut');

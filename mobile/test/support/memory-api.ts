@@ -61,14 +61,17 @@ export class MemoryApi implements Api {
     if (name === 'login' || name === 'redeemLink') {
       const records = this.users.find(({ user }) => user.email === input.body.email);
       if (name === 'redeemLink') return records ? this.signIn(records) : 'invalid_link';
-      return records && input.body.password === PASSWORD ? this.signIn(records) : 'invalid_credentials';
+      return records && input.body.password === (records.password ?? PASSWORD)
+        ? this.signIn(records)
+        : 'invalid_credentials';
     }
 
     const signIn = this.signIns.get(token);
     if (access !== 'public' && !signIn) return 'unauthorized';
     if (access === 'enterprise' && signIn.records.user.plan !== 'enterprise') return 'plan_required';
     if (name === 'logout' || name === 'changePassword') this.signIns.delete(token);
-    if (name === 'changePassword') return this.signIn(signIn.records);
+    if (name === 'changePassword')
+      return this.signIn(Object.assign(signIn.records, { password: input.body.newPassword }));
     if (name === 'registerPushToken' || name === 'removePushToken') signIn.pushToken = input.body?.pushToken ?? null;
     return memoryRoutes[name]?.(signIn?.records, input) ?? (response && sample(response));
   }
