@@ -18,6 +18,7 @@ import { savingsSchema } from './17-savings';
 import { pushRefusalsSchema } from './18-push-refusals';
 import { googleListSchema } from './19-google-list';
 import { metaRecoverySchema } from './20-meta-recovery';
+import { optionalDomainAndLocaleSchema } from './21-optional-domain-and-locale';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -41,4 +42,5 @@ export const migrations: Record<string, string> = {
   '18-push-refusals': pushRefusalsSchema,
   '19-google-list': googleListSchema,
   '20-meta-recovery': metaRecoverySchema,
+  '21-optional-domain-and-locale': optionalDomainAndLocaleSchema,
 };
