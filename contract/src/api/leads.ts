@@ -40,7 +40,8 @@ export type LeadReasonCode = (typeof LEAD_REASON_CODES)[number];
 export const LeadReason = Type.Object({ code: Type.Enum(LEAD_REASON_CODES), points: Count });
 export type LeadReason = Static<typeof LeadReason>;
 
-export const ANSWER_KINDS = ['name', 'email', 'phone', 'website', 'other'] as const;
+/** `name` is the person's. A `choice` was picked from the form's own options. */
+export const ANSWER_KINDS = ['name', 'email', 'phone', 'website', 'business', 'choice', 'other'] as const;
 export type AnswerKind = (typeof ANSWER_KINDS)[number];
 
 export const LeadAnswer = Type.Object({

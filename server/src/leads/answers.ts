@@ -13,18 +13,23 @@ const KIND_OF_TYPE = new Map<string | undefined, AnswerKind>([
   ['WORK_PHONE_NUMBER', 'phone'],
   ['WHATSAPP_NUMBER', 'phone'],
   ['WEBSITE', 'website'],
+  ['COMPANY_NAME', 'business'],
 ]);
 
-const ASKING = /^((what is|whats|qual|e|o|your|seu|best|melhor|work|business) )+(?!mail)/;
+const ASKING = /^((what is|whats|qual|e|o|your|seu|best|melhor|(work|business)(?! name)) )+(?!mail)/;
+const BUSINESS = '(business|company|companys|organi[sz]ation|brand|store|shop|empresa|negocio|loja|marca)';
 const KIND_OF_WORDING: [RegExp, AnswerKind][] = [
   [/^((full|first|last) name|name|surname|nome( completo)?|primeiro nome|sobrenome)$/, 'name'],
   [/^(endereco de )?e ?mail( address| comercial| de trabalho)?$/, 'email'],
   [/^(numero d[eo] )?((cell |mobile |tele)?phone|mobile|telefone|celular|whatsapp)( number| com ddd)?$/, 'phone'],
   [/\b(website|site|url|link|linkedin|instagram|portfolio)\b/, 'website'],
+  [new RegExp(`^${BUSINESS}$|\\b${BUSINESS} name\\b|\\b(name of|nome d[aeo])( \\w+)? ${BUSINESS}\\b`), 'business'],
+  [/^(nome fantasia|razao social)$/, 'business'],
 ];
 
 /** A custom question, or one from a form that cannot be read, is known only by its wording. */
 function kindOf(key: string, question?: Question): AnswerKind {
+  if (question?.options?.length) return 'choice';
   const wordings = [key, question?.label ?? ''].map((text) => wordsOf(text).join(' ').replace(ASKING, ''));
   const worded = KIND_OF_WORDING.find(([pattern]) => wordings.some((wording) => pattern.test(wording)));
   return KIND_OF_TYPE.get(question?.type) ?? worded?.[1] ?? 'other';

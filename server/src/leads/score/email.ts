@@ -1,20 +1,15 @@
-import mailchecker from 'mailchecker';
 import { parse } from 'tldts';
 import { POINTS, type Finding } from './finding';
 import { isShady } from './links';
+import { isInstitutional, isLasting, isThrowaway, mayBeThrowaway, type MailHost } from './mail-hosts';
 import { isKeyRun, isMashed, looksGenerated } from './mashing';
 import { fold, phrases, wordsOf } from './text';
 import { BORROWED_NAMES, FICTIONAL_MAIL_DOMAINS } from './words/characters';
-import { ABUSE, DISOWNING, DISOWNING_ANSWERS, RUDE_IN_A_NAME } from './words/messages';
-import { FILLER, NO_ADDRESS } from './words/placeholders';
+import { ABUSE, BRUSH_OFFS, DISOWNING, RUDE_IN_A_NAME } from './words/messages';
+import { ALSO_COMMON_NAMES, FILLER, NO_ADDRESS } from './words/placeholders';
 
 const ADDRESS = /^([\p{L}\d!#$%&'*+/=?^_`{|}~-]+(?:\.[\p{L}\d!#$%&'*+/=?^_`{|}~-]+)*)@((?:[\p{L}\d-]+\.)+\p{L}{2,})$/u;
 
-/** They forward to a real inbox for as long as their owner likes, under random names. Throwaway lists carry some. */
-const RELAYS = phrases(`
-  appleid.com, icloud.com, duck.com, mozmail.com, firefox.com, simplelogin.com, simplelogin.co, slmail.me, aleeas.com,
-  passmail.net, passmail.com, passinbox.com, anonaddy.com, anonaddy.me, addy.io, fastmail.com, 33mail.com
-`);
 const BIG_PROVIDER = /^(gmail|hotmail|outlook|yahoo|icloud|live|aol|uol|bol|email|mail)$/;
 // Squatters own many of these, so throwaway lists carry them, but whoever types one meant the real thing.
 const MISTYPED_PROVIDER = phrases(`
@@ -40,7 +35,7 @@ export function isNamedAfter(email: string, name: string): boolean {
 
 function saysNothing(part: string): boolean {
   const words = wordsOf(part);
-  const lists = [NO_ADDRESS, ABUSE, RUDE_IN_A_NAME, DISOWNING, DISOWNING_ANSWERS];
+  const lists = [NO_ADDRESS, ABUSE, RUDE_IN_A_NAME, DISOWNING, BRUSH_OFFS];
   return lists.some((list) => list.spelledBy(words)) || (words.join('').length > 3 && words.every(isKeyRun));
 }
 
@@ -59,36 +54,45 @@ function judgeMalformed(text: string): Finding {
   return { code: 'email_malformed', points: wasAttempted ? POINTS.slip : POINTS.odd };
 }
 
-export function judgeEmail(typed: string): Finding | undefined {
+/** Nada Haddad may write from nada@, and Noor Ali from na@. */
+function isOwnMailbox(mailbox: string, name: string): boolean {
+  const [letters, names] = [wordsOf(mailbox).join(''), wordsOf(name)];
+  const initials = names.map((word) => word.charAt(0)).join('');
+  return ALSO_COMMON_NAMES.has(letters) && names.some((word) => !FILLER.has(word)) && [...names, initials].includes(letters);
+}
+
+function isPlaceholder(mailbox: string, mailHost: MailHost, name: string): boolean {
+  const { site } = mailHost;
+  const isBlank = isScrap(mailbox) || FILLER.has(mailbox);
+  if (isBlank && (BIG_PROVIDER.test(site) || site === mailbox || isScrap(mailbox + site))) return true;
+  if (saysNothing(mailbox) && !isOwnMailbox(mailbox, name)) return true;
+  return !isInstitutional(mailHost) && (saysNothing(site) || (isScrap(mailbox) && isKeyRun(site)));
+}
+
+/** `name` is the one that the lead gives. */
+export function judgeEmail(typed: string, name: string): Finding | undefined {
   const text = typed.trim().toLowerCase();
   const [, tagged, host] = ADDRESS.exec(text) ?? [];
   if (!tagged || !host) return judgeMalformed(text);
 
   const mailbox = tagged.replace(/(?<=.)\+.*/, '');
   const parsed = parse(host);
-  const [domain, site] = [parsed.domain ?? host, parsed.domainWithoutSuffix ?? host];
+  const site = parsed.domainWithoutSuffix ?? host;
+  const mailHost = { host, domain: parsed.domain ?? host, site };
   const { deliberate, suspect, odd, slip, hint } = POINTS;
 
-  const isBlank = (part: string): boolean => isScrap(part) || FILLER.has(part);
-  const isMadeUp = isBlank(mailbox) && (BIG_PROVIDER.test(site) || site === mailbox || isScrap(mailbox + site));
-  if (saysNothing(mailbox) || saysNothing(site) || isMadeUp || (isScrap(mailbox) && isKeyRun(site)))
-    return { code: 'email_placeholder', points: deliberate };
-  if (RELAYS.has(domain)) return undefined;
+  if (isPlaceholder(mailbox, mailHost, name)) return { code: 'email_placeholder', points: deliberate };
+  if (isLasting(mailHost)) return undefined;
   if (MISTYPED_PROVIDER.has(site) || MISTYPED_SUFFIX.test(host)) return { code: 'email_mistyped', points: hint };
-  if ([host, domain].some((name) => mailchecker.blacklist().has(name)) || isCalledThrowaway(site))
-    return { code: 'email_disposable', points: deliberate };
+  if (isThrowaway(mailHost)) return { code: 'email_disposable', points: deliberate };
+  if (isInstitutional(mailHost)) return undefined;
+
+  const isOddHost = isRandom(site) || isShady(host);
+  if (mayBeThrowaway(mailHost)) return { code: 'email_disposable', points: isOddHost || isRandom(mailbox) ? deliberate : odd };
   if (FICTIONAL_MAIL_DOMAINS.spelledBy(wordsOf(site)) || BORROWED_NAMES.spelledBy(wordsOf(mailbox)))
     return { code: 'email_placeholder', points: odd };
 
-  const isOddHost = isRandom(site) || isShady(host);
   if (isRandom(mailbox)) return { code: 'email_gibberish', points: isOddHost || isMashed(site) ? deliberate : odd };
   if (isRandom(site)) return { code: 'email_gibberish', points: isShady(host) ? suspect : slip };
   return isOddHost ? { code: 'email_disposable', points: slip, needsSupport: true } : undefined;
-}
-
-/** New throwaway services appear faster than any list grows, and most say what they are. */
-function isCalledThrowaway(site: string): boolean {
-  const purpose =
-    '(temp|tmp|temporary|temporario|trash|throwaway|burner|disposable|descartavel|fake|spam|junk|minutes?)';
-  return new RegExp(`${purpose}-?(e?mail|inbox|box)|(mail|inbox)-?${purpose}$`).test(site);
 }

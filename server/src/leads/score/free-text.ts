@@ -1,10 +1,11 @@
 import type { AnswerKind } from '@clickweir/contract';
 import { compact, countBy } from 'lodash-es';
+import { disowns } from './disowning';
 import { POINTS, type Finding } from './finding';
 import { isShady, linksIn } from './links';
 import { isKeyRun, isMashed } from './mashing';
 import { fold, wordsOf } from './text';
-import { ABUSE, DISOWNING, DISOWNING_ANSWERS, ENQUIRY, SALES_PITCH, SPAM_GOODS } from './words/messages';
+import { ENQUIRY, NO_ENQUIRY, SALES_PITCH, SELF_DESCRIPTION, SPAM_GOODS } from './words/messages';
 import { JUNK_ANSWERS } from './words/placeholders';
 
 export interface Typed {
@@ -14,10 +15,12 @@ export interface Typed {
 
 const CODE = [
   /<\/?(script|img|svg|iframe|a href)\b|\[url=|javascript:\S|\bon(error|load)=/i,
-  /\bdrop table\b|\bunion (all )?select\b|['"] ?or ['"]?1['"]? ?= ?['"]?1|\bsleep\(\d|(\.\.\/){2}/i,
+  /(^|; ?)drop table\b|\bunion (all )?select\b.{0,80}(--|\bfrom\b|\bnull\b)|['"] ?or ['"]?1['"]? ?= ?['"]?1|\bsleep\(\d+\)|(\.\.\/){2}/i,
   /\{\{.{1,40}\}\}|\$\{.{1,80}\}|^%[a-z_]+%$|^[[{<](first|last|full)?[ _]?(name|nome|email|phone)[\]}>]/i,
   /^=[a-z]+[(|]/i,
 ];
+
+const countEnquiries = (texts: string[]): number => ENQUIRY.countIn(NO_ENQUIRY.removeFrom(texts.flatMap(wordsOf)));
 
 function isJunk(text: string): boolean {
   if (/^((\d)\2{4,}|123456\d*)$/.test(text.replace(/[\s.-]/g, ''))) return true;
@@ -37,7 +40,7 @@ function judgeJunk(texts: string[]): Finding | undefined {
 function judgeLinks(texts: string[]): Finding | undefined {
   const links = texts.flatMap(linksIn);
   if (links.length === 0) return undefined;
-  if (ENQUIRY.countIn(texts.flatMap(wordsOf)) > 0)
+  if (countEnquiries(texts) > 0)
     return { code: 'answer_link', points: links.some(isShady) ? POINTS.odd : POINTS.hint };
   return { code: 'answer_link', points: links.some(isShady) ? POINTS.deliberate : POINTS.odd };
 }
@@ -45,15 +48,11 @@ function judgeLinks(texts: string[]): Finding | undefined {
 function judgeSpam(texts: string[]): Finding | undefined {
   const words = texts.flatMap(wordsOf);
   const [pitches, goods] = [SALES_PITCH.countIn(words), SPAM_GOODS.countIn(words)];
-  const signs = pitches + goods - 2 * ENQUIRY.countIn(words);
+  const describesItself = SELF_DESCRIPTION.countIn(words) > 0;
+  const signs = pitches + goods + Number(describesItself) - 2 * countEnquiries(texts);
   if (signs <= 0) return undefined;
   if (signs === 1) return { code: 'answer_spam', points: POINTS.slip, needsSupport: true };
   return { code: 'answer_spam', points: pitches > 0 || signs > 2 ? POINTS.deliberate : POINTS.odd };
-}
-
-function disowns(text: string): boolean {
-  const words = wordsOf(text);
-  return DISOWNING_ANSWERS.spelledBy(words) || DISOWNING.countIn(words) + ABUSE.countIn(words) > 0;
 }
 
 /** The name pasted into the other boxes. A sole trader's name is also the firm's, so twice is not enough. */
@@ -68,10 +67,10 @@ export function judgeFreeText(typed: Typed[]): Finding[] {
     typed.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => text);
   const points = POINTS.deliberate;
   return compact<Finding>([
-    judgeJunk(of('other')),
+    judgeJunk(of('business', 'other')),
     judgeLinks(of('other')),
     judgeSpam(of('name', 'other')),
-    of('other').some(disowns) && { code: 'answer_disowned', points },
+    of('other').some(disowns) && countEnquiries(of('other')) === 0 && { code: 'answer_disowned', points },
     typed.some(({ text }) => CODE.some((pattern) => pattern.test(text))) && { code: 'answer_code', points },
     repeatsItself(typed) && { code: 'answers_identical', points },
   ]);

@@ -12,7 +12,8 @@ const KEY_RUNS = ROWS.flatMap((row) => [row, [...row].reverse().join('')])
 
 const LONGEST_WORD = 60;
 const DRUMMED = /^(asd|sdf|dfg|fgh|ghj|hjk|jkl|lkj|qwe|ewq|zxc|xcv|cvb|vbn|dsa|fds|abc|xyz|qaz|wsx)+(as?|d|f|qw?)?$/;
-const LAUGHTER = /^((ha|he|hue|rs|bla|blah|lol|kk|ks|sk){2,}[hk]?|[ahsu]*(hua|shu|hsu|uhs)[ahsu]*\3[ahsu]*)$/;
+// One syllable over and over. Mixed ones spell names: Ha-rs-ha, Bla-ha.
+const LAUGHTER = /^((ha|he|hue|rs|blah?|lol)\2+h?|[ks]{4,}|[ahsu]*(hua|shu|hsu|uhs)[ahsu]*\3[ahsu]*)$/;
 const REPEATED_UNIT = /^(.{1,3})\1{2,}.?$/;
 const HELD_KEYS = /^((.)\2{2,}(?!\2))+$/;
 

@@ -1,20 +1,25 @@
+import { isBrushOff } from './disowning';
 import { POINTS, type Finding } from './finding';
 import { linksIn } from './links';
 import { isKeyRun, isMashed, looksGenerated } from './mashing';
 import { wordsOf } from './text';
 import { BORROWED_NAMES, BORROWED_WHOLE_NAMES, SHARED_FAMOUS_NAMES } from './words/characters';
 import { ABUSE, RUDE_IN_A_NAME } from './words/messages';
-import { FILLER, NEVER_A_FIRST_NAME, NEVER_A_NAME } from './words/placeholders';
+import { ALSO_COMMON_NAMES, FILLER, NEVER_A_FIRST_NAME, NEVER_A_NAME } from './words/placeholders';
 
-// Given names in Arabic, Korean, Chinese, Japanese and Thai that are filler in English or Portuguese.
-const ALSO_GIVEN_NAMES = ['nada', 'na', 'nan', 'nao', 'anon', 'ola', 'ela', 'dia', 'tal', 'bar', 'you', 'my', 'nil'];
+const INTRODUCTION = /^(my name is|meu nome [eé]) (?=\p{L})/iu;
 
-function isPlaceholder(words: string[], mailedAs: boolean): boolean {
+function isPlaceholder(words: string[]): boolean {
   const [first = ''] = words;
   if ([NEVER_A_NAME, RUDE_IN_A_NAME, ABUSE].some((list) => list.countIn(words) > 0)) return true;
-  if (NEVER_A_FIRST_NAME.has(first)) return true;
-  if (mailedAs && words.some((word) => ALSO_GIVEN_NAMES.includes(word))) return false;
-  return words.every((word) => FILLER.has(word));
+  return NEVER_A_FIRST_NAME.has(first) || isBrushOff(words);
+}
+
+/** Judges a name that is all filler words. */
+function judgeFiller(words: string[], mailedAs: boolean): Finding | undefined {
+  const names = new Set(words.filter((word) => ALSO_COMMON_NAMES.has(word)));
+  if (mailedAs && names.size > 0) return undefined;
+  return { code: 'name_placeholder', points: names.size === words.length ? POINTS.odd : POINTS.deliberate };
 }
 
 /** One odd word beside a real one may be initials or a firm ("Ana JPMC"), unless it is a long run of keys. */
@@ -28,13 +33,14 @@ function isMashedName(words: string[]): boolean {
 export function judgeName(name: string, mailedAs: boolean): Finding | undefined {
   // Autofill puts addresses in the wrong box for honest people too.
   if (/\S@\S+\.\S/.test(name)) return { code: 'name_not_a_name', points: POINTS.slip, needsSupport: true };
-  const words = wordsOf(name);
+  const words = wordsOf(name.replace(INTRODUCTION, ''));
   const { deliberate, odd } = POINTS;
 
   if (words.length === 0 || linksIn(name).length > 0) return { code: 'name_not_a_name', points: deliberate };
   if (BORROWED_NAMES.countIn(words) > 0 || [BORROWED_NAMES, BORROWED_WHOLE_NAMES].some((list) => list.spelledBy(words)))
     return { code: 'name_fictional', points: deliberate };
-  if (isPlaceholder(words, mailedAs)) return { code: 'name_placeholder', points: deliberate };
+  if (isPlaceholder(words)) return { code: 'name_placeholder', points: deliberate };
+  if (words.every((word) => FILLER.has(word))) return judgeFiller(words, mailedAs);
   if (isMashedName(words) || looksGenerated(name)) return { code: 'name_gibberish', points: deliberate };
 
   if (SHARED_FAMOUS_NAMES.spelledBy(words)) return { code: 'name_fictional', points: POINTS.slip, needsSupport: true };

@@ -17,6 +17,11 @@ const RUNS = ['01234567890', '09876543210', '1122334455667788', '998877665544332
 );
 const WELL_KNOWN_FAKE = /^\+1(555\d{7}|\d{3}(5551212|5551234|5550000|8675309))$/;
 const KEPT_FOR_FICTION = /^\+1\d{3}55501\d\d$/;
+// Mexico dropped the 1 before mobile numbers, and Benin put 01 before all. Older accounts still hold the old forms.
+const RENUMBERED: [old: RegExp, today: string][] = [
+  [/^521(\d{10})$/, '52$1'],
+  [/^229(\d{8})$/, '22901$1'],
+];
 
 /** The best reading of what was typed: a national number, an international one without its plus, or one among words. */
 function readPhone(text: string, countries: CountryCode[]): PhoneNumber | undefined {
@@ -25,7 +30,8 @@ function readPhone(text: string, countries: CountryCode[]): PhoneNumber | undefi
     findPhoneNumbersInText(text, country)[0]?.number,
   ]);
   const digits = text.replace(/\D/g, '').replace(/^00/, '');
-  const readings = [...national, digits.length > 10 ? parsePhoneNumberFromString(`+${digits}`) : undefined];
+  const current = RENUMBERED.reduce((number, [old, today]) => number.replace(old, today), digits);
+  const readings = [...national, digits.length > 10 ? parsePhoneNumberFromString(`+${current}`) : undefined];
   return readings.find((reading) => reading?.isValid()) ?? national[0];
 }
 
@@ -61,13 +67,14 @@ export function judgePhone(text: string, countries: CountryCode[], vouchedFor: b
   if (RUNS.some((run) => typedDigits.includes(run)))
     return { code: 'phone_patterned', points: vouchedFor && phone?.isValid() ? odd : deliberate };
 
+  const isLocal = countries.some((country) => getCountryCallingCode(country) === phone?.countryCallingCode);
   if (phone?.isValid()) {
     if (KEPT_FOR_FICTION.test(phone.number)) return { code: 'phone_impossible', points: odd };
-    const isLocal = countries.some((country) => getCountryCallingCode(country) === phone.countryCallingCode);
     return isLocal || countries.length === 0 ? undefined : { code: 'phone_foreign', points: hint };
   }
   if (digits.length < SHORTEST_NUMBER) return { code: 'phone_impossible', points: deliberate };
-  const mayBeFromAbroad = countries.length === 0 || /^\(?0[1-9]/.test(text.trim());
+  // Other countries have renumbered too, and people keep writing the number that they learned.
+  const mayBeFromAbroad = countries.length === 0 || (phone && !isLocal) || /^\(?0[1-9]/.test(text.trim());
   if (mayBeFromAbroad || (phone && isOneSlipAway(phone))) return { code: 'phone_impossible', points: slip };
   return { code: 'phone_impossible', points: vouchedFor ? suspect : deliberate };
 }

@@ -25,14 +25,17 @@ describe('real people', () => {
       Nkosinathi Dlamini | Oluwafunmilayo Adébáyọ̀ | Siobhán Ó Maoldhomhnaigh | Henry Ford III | D'Andre McDonald-LaSalle
       王小明 | محمد عبد الله | Иван Петров | 김민준 | Sajjad Haddad | Assad Saad | Þórdís Hjálmarsdóttir | Kealiʻi Kaʻaiai
       maria das dores 🌸 | JOSÉ DA SILVA | Zé do Gás | Maria Chaves | Bruce Wayne Tillman | James Bond | J. R. | Yang Yang
-      Wesllem Kawê | Madeinusa Souza | Samuel Doe | Nada Haddad | Joshua Shuster | Hashu Shah | Do Van My | Ana JPMC`),
+      Wesllem Kawê | Madeinusa Souza | Samuel Doe | Nada Haddad | Joshua Shuster | Hashu Shah | Do Van My | Ana JPMC
+      Harsha Reddy | Harsh | Pavel Blaha | Hans Loser | Ali Batman | Nunya Mensah | One Stop Auto Repair | Meu nome é Ana Lima`),
   )('the name %s costs nothing', (name) => {
     expect(score({ full_name: name })).toEqual({ fraudScore: 0, reasons: [] });
   });
 
   test.each(
     list(`x7k2p9qd4m@privaterelay.appleid.com | k3j4h5g6f@mozmail.com | ana+lojas@uol.com.br | jb@bol.com.br.example
-      contato@padaria.com.br | 839201746@qq.com | me@rivera.dev | mtesta@kpmg.com | joão@ação.com.br | jo@email.unc.edu`),
+      contato@padaria.com.br | 839201746@qq.com | me@rivera.dev | mtesta@kpmg.com | joão@ação.com.br | jo@email.unc.edu
+      e0123456@u.nus.edu | wei@nus.edu.sg | ana@cccc.edu | ana@na.edu | ana@pjwstk.edu.pl | ana@tulsa.gov | harsha@gmail.com
+      ana@hush.com | ana@keemail.me | ana@nospammail.net | ana@mailbox.org`),
   )('the address %s costs nothing', (email) => {
     expect(score({ email }).reasons).toEqual([]);
   });
@@ -40,6 +43,50 @@ describe('real people', () => {
   test.each(
     list('(11) 97413-2086 | 5511974132086 | 011 97413 2086 | +55 11 3500-0000 | 11 97413-2086 ou 11 3284-5190'),
   )('the phone %s costs nothing', (phone) => expect(score({ phone_number: phone }).reasons).toEqual([]));
+
+  test.each(list('+5215584132086 | +52 1 55 8413 2086 | 5215584132086 | +52 55 8413 2086'))(
+    'the Mexican mobile %s is one sound number',
+    (phone) => {
+      expect(score({ phone }, 'MX').reasons).toEqual([]);
+      expect(score({ phone }, 'US').reasons).toMatchObject([{ code: 'phone_foreign' }]);
+      expect(contactKeysOf(evidence({ phone }, 'MX')).phoneKey).toBe('+525584132086');
+    },
+  );
+
+  test.each(
+    list(`My back pain will not go away, can I book an appointment? | The mold won't go away | My neighbour's dog tried to bite me
+      I just want the free estimate for my kitchen | I only want the free trial | Please do not ignore this, my roof is leaking
+      Debt collectors won't stop calling | I accidentally clicked a link and now my laptop is locked | Packages get lost here
+      My boss told me to fuck off and fired me | They bill me for a plan I never signed up for | My doctor wants to take me off statins
+      Clicked by mistake, but I need a new boiler | The drop table in my camper broke | I have a Credit Union Select account
+      We sell cakes and we offer delivery, our services are local | Come and check my furnace, your website is down
+      Bati o carro, foi sem querer, preciso de um orçamento | Bati o carro, foi sem querer | O banco não para de me ligar
+      Meu filho mexeu no celular e a tela quebrou | Cobraram um empréstimo que não solicitei | Essa dor não me deixa em paz
+      A caixa d'água não para de encher | Apertei sem querer o botão e o portão travou | Ainda não me cadastrei no plano`),
+  )('the message “%s” costs nothing', (message) => expect(score({ message }).reasons).toEqual([]));
+
+  test.each([
+    { message: 'I earn 3,000 a month and work from home' },
+    { full_name: 'Nada' },
+    { full_name: 'Nada Haddad', email: 'nada1985@hotmail.com' },
+    { email: 'sales@aver.com' },
+    { phone: '+225 07 48 29 61' },
+  ])('%j leaves the lead under 50', (fields) => expect(score(fields).fraudScore).toBeLessThan(50));
+
+  test.each(list('Business name | company_name | What is the name of your business? | Nome da empresa | Razão social'))(
+    '“%s” is not the person’s name',
+    (question) => {
+      const given = evidence({ full_name: 'Sarah Miller', [question]: 'Spider Man Soil Testing' });
+      expect(given.answers.map(({ kind }) => kind)).toEqual(['name', 'business']);
+      expect(scoreLead(given).reasons).toEqual([]);
+    },
+  );
+
+  test('an option that the form offers is never held against whoever picks it', () => {
+    const question = { key: 'financing', type: 'CUSTOM', options: [{ key: 'no', value: 'Not interested' }] };
+    const answers = answersOf([{ name: 'financing', values: ['no'] }], [question]);
+    expect(scoreLead({ answers, countries: ['US'] }).reasons).toEqual([]);
+  });
 
   test.each([
     { email: 'ana.lima@gmial.com', phone_number: '+55 11 8413-2086' },
@@ -58,19 +105,20 @@ describe('one deliberate sign is enough', () => {
   const cases = {
     name_placeholder: [
       'full_name',
-      'teste teste | Test User | Fulano de Tal | N/A | John Doe | Não Interessa | user8472',
+      'teste teste | Test User | Fulano de Tal | N/A | John Doe | Não Interessa | user8472 | Go Away',
     ],
     name_fictional: ['full_name', 'Mickey Mouse | Seu Madruga | Ben Dover | HomemAranha'],
     name_gibberish: ['full_name', 'asdf asdf | kkkkkk | sdjkfh skjdfh | xKqPzLmNvB | qweqwe | Ana asdfgh | aaa bbb'],
     name_not_a_name: ['full_name', '... | 12345 | www.promo.example'],
-    email_disposable: ['email', 'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io'],
+    email_disposable: ['email', 'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io | ana@mikfarm.com | ana@webxio.pro | ana@imail.edu.vn'],
     email_placeholder: ['email', 'naotenho@gmail.com | a@a.com | email@email.com | ana@teste.com.br | asdf1@gmail.com'],
     email_malformed: ['email', '@ | 123 | sdfjkhsdf | no@no'],
     phone_patterned: ['phone_number', '+5511999999999 | +5511111111111 | 1234567890 | 0000 | +1 212 867 5309'],
     phone_impossible: ['phone_number', '4821 | +55 20 97413-2086'],
     answer_link: ['message', 'bit.ly/3xYz'],
     answer_spam: ['message', 'We offer cheap backlinks | Ganhe renda extra sem sair de casa'],
-    answer_disowned: ['message', 'cliquei sem querer | Not interested.'],
+    answer_disowned: ['message', `cliquei sem querer | Not interested. | Go away! | Sorry, I clicked by mistake | I just want the free gift
+ Please take me off your list | fuck you, scammers | Foi sem querer, desculpa | Cliquei errado, não quero nada`],
     answer_code: ['message', "<script>alert(1)</script> | {{first_name}} | x' OR 1=1"],
     test_lead: ['email', 'test@meta.com'],
   };

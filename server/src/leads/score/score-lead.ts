@@ -25,7 +25,7 @@ export interface ContactKeys {
 
 // A lead is stored whole, but only this much is judged, which bounds the time that any answer can take.
 const JUDGED_VALUES = 100;
-const JUDGED_LENGTH: Record<AnswerKind, number> = { name: 200, email: 254, phone: 100, website: 500, other: 2000 };
+const JUDGED_LENGTH: Record<AnswerKind, number> = { name: 200, email: 254, phone: 100, website: 500, business: 200, choice: 200, other: 2000 };
 const FROM_TESTING_TOOL = /^<test lead: dummy data|^test@(meta|fb)\.com$/i;
 
 function typedIn(answers: LeadAnswer[]): Typed[] {
@@ -75,11 +75,11 @@ export function scoreLead({ answers, countries, history = NO_HISTORY }: LeadEvid
 
   const name = textsOf(typed, 'name').join(' ');
   const emails = textsOf(typed, 'email');
-  const vouchedFor = emails.some((email) => !judgeEmail(email) && isNamedAfter(email, name));
+  const vouchedFor = emails.some((email) => !judgeEmail(email, name) && isNamedAfter(email, name));
   const reasons = reasonsFrom(
     compact([
       name !== '' && judgeName(name, vouchedFor),
-      ...emails.map(judgeEmail),
+      ...emails.map((email) => judgeEmail(email, name)),
       ...textsOf(typed, 'phone').map((phone) => judgePhone(phone, dialled(countries), vouchedFor)),
       ...judgeFreeText(typed),
       ...judgeRepeats(history),

@@ -8,7 +8,7 @@ export const BORROWED_NAMES = phrases(`
   ash ketchum, super mario, hello kitty, naruto uzumaki, sasuke uchiha, son goku, darth vader, luke skywalker,
   anakin skywalker, obi wan, han solo, chewbacca, gandalf, frodo, bilbo baggins, dumbledore, voldemort, hermione granger,
   ron weasley, sherlock holmes, indiana jones, jack sparrow, forrest gump, rocky balboa, marty mcfly, willy wonka,
-  ronald mcdonald, tyler durden, saul goodman, dwight schrute, mclovin, batman, superman, spiderman, spider man, iron man,
+  ronald mcdonald, tyler durden, saul goodman, dwight schrute, mclovin, superman, spiderman, spider man, iron man,
   ironman, wonder woman, captain america, deadpool, santa claus, easter bunny, tooth fairy, jesus christ,
   elon musk, jeff bezos, mark zuckerberg, donald trump, donald j trump, joe biden, barack obama, vladimir putin, kim jong un,
   adolf hitler, bin laden, abraham lincoln, abe lincoln, albert einstein, elvis presley, kanye west, kim kardashian,
@@ -23,7 +23,7 @@ export const BORROWED_NAMES = phrases(`
   branca de neve, chapeuzinho vermelho, galinha pintadinha, seu madruga, dona florinda, professor girafales, chapolin,
   chaves do oito, agostinho carrara, didi moco, ze ruela, ze mane, ze das couves, ze da manga, ze droguinha, jesus cristo,
   jair bolsonaro, jair messias bolsonaro, lula da silva, dilma rousseff, neymar jr, neymar junior, ronaldinho gaucho,
-  xuxa meneghel, ivete sangalo, pabllo vittar, pedro alvares cabral, dom pedro,
+  xuxa meneghel, ivete sangalo, pabllo vittar, pedro alvares cabral,
   jacinto leite aquino, aquino rego, paula tejano, paula tejando, paula dentro, paula vadao, cuca beludo, tomas turbando,
   thomas turbando, tomas turbano, oscar alho, simas turbo, deide costa, elma maria pinto, isadora pinto duro,
   mila ascaro, giuseppe cadura, power guido, paulo brificado, kiko lindo, rolando escada, rolando lero, um dois tres
@@ -32,7 +32,7 @@ export const BORROWED_NAMES = phrases(`
 /** Borrowed when they are the whole name: "Bruce Wayne Tillman" and "Maria Chaves" are real. */
 export const BORROWED_WHOLE_NAMES = phrases(`
   bruce wayne, clark kent, tony stark, harry potter, peter pan, john wick, john cena, chuck norris, bill gates, steve jobs,
-  cristiano ronaldo, mike hunt, god, satan, santa, hulk, yoda, goku, vegeta, naruto, sonic, goofy, popeye, tarzan, zorro,
+  cristiano ronaldo, mike hunt, dom pedro, batman, god, satan, santa, hulk, yoda, goku, vegeta, naruto, sonic, goofy, popeye, tarzan, zorro,
   joker, obama, trump, hitler, deus, diabo, capeta, coringa, pateta, cebolinha, cascao, faustao, tiririca, bolsonaro, pele,
   chico bento, jacinto pinto, jacinto leite, decio pinto
 `);

@@ -8,7 +8,7 @@ export const NEVER_A_NAME = phrases(`
   mctesterson, foobar, foo bar, whatever, someone, somebody, spam, spammer, spambot, not real, not applicable, no one,
   redacted, object object, john doe, jane doe, jon doe, john q public, joe bloggs, joe blow, joe schmo, joe schmoe,
   some guy, random guy, random person,
-  teste, testes, testando, testador, fulano, fulana, fulaninho, beltrano, beltrana, sicrano, sicrana, ciclano, ciclana,
+  teste, testes, testando, testador, fulano, fulana, fulaninho, beltrana, sicrano, sicrana, ciclano, ciclana,
   ninguem, alguem, anonimo, anonima, desconhecido, desconhecida, nenhum, nenhuma, sobrenome, nome completo, seu nome,
   meu nome, sem nome, nome falso, qualquer, exemplo, usuario, ficticio, inexistente, eu mesmo, eu mesma, sei la, seila,
   tanto faz, nao informado, nao informar, nao tenho, nao sei
@@ -21,12 +21,18 @@ export const FILLER = phrases(`
   nothing, private, hidden, secret, default, temp, bot, robot, qa, foo, bar, baz, hello, hi, hey, there, world, me, myself,
   you, who, what, why, idk, lol, lmao, bruh, meh, guy, dude, human, random, real, my, the, is, this, just, here, new, only,
   mr, mrs, ms, sir, facebook, instagram, google, email, phone, info, contact, form, one, two, three, thanks, n, a, x, y, z,
+  loser, nunya, beltrano, corno, foder, golpe, lixo,
   nome, falso, falsa, nada, nao, sim, oi, ola, eu, voce, vc, ele, ela, cliente, pessoa, conta, contato, visitante, vazio,
   sigilo, segredo, privado, oculto, coisa, tal, de, da, do, um, uma, sem, sr, sra, bom, dia, boa, tarde, noite, tudo, bem
 `);
 
 /** Only a surname when they come last. */
-export const NEVER_A_FIRST_NAME = phrases('test, tester, fake, sample, example, user, admin, falso, nome, bot');
+export const NEVER_A_FIRST_NAME = phrases('test, tester, fake, sample, example, user, admin, falso, nome, bot, beltrano');
+
+/** Filler in English or Portuguese, and a common name in Arabic, Korean, Chinese, Japanese, Thai or another language. */
+export const ALSO_COMMON_NAMES = phrases(
+  'nada, na, nan, nao, anon, ola, ela, dia, tal, bar, you, my, nil, guy, sim, sem, um, uma, ok, no, do, pessoa',
+);
 
 /** The whole of a mailbox's or a mail domain's name. */
 export const NO_ADDRESS = phrases(`
