@@ -58,7 +58,9 @@ function judgeMalformed(text: string): Finding {
 function isOwnMailbox(mailbox: string, name: string): boolean {
   const [letters, names] = [wordsOf(mailbox).join(''), wordsOf(name)];
   const initials = names.map((word) => word.charAt(0)).join('');
-  return ALSO_COMMON_NAMES.has(letters) && names.some((word) => !FILLER.has(word)) && [...names, initials].includes(letters);
+  return (
+    ALSO_COMMON_NAMES.has(letters) && names.some((word) => !FILLER.has(word)) && [...names, initials].includes(letters)
+  );
 }
 
 function isPlaceholder(mailbox: string, mailHost: MailHost, name: string): boolean {
@@ -88,7 +90,8 @@ export function judgeEmail(typed: string, name: string): Finding | undefined {
   if (isInstitutional(mailHost)) return undefined;
 
   const isOddHost = isRandom(site) || isShady(host);
-  if (mayBeThrowaway(mailHost)) return { code: 'email_disposable', points: isOddHost || isRandom(mailbox) ? deliberate : odd };
+  if (mayBeThrowaway(mailHost))
+    return { code: 'email_disposable', points: isOddHost || isRandom(mailbox) ? deliberate : odd };
   if (FICTIONAL_MAIL_DOMAINS.spelledBy(wordsOf(site)) || BORROWED_NAMES.spelledBy(wordsOf(mailbox)))
     return { code: 'email_placeholder', points: odd };
 

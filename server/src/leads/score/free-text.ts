@@ -40,8 +40,7 @@ function judgeJunk(texts: string[]): Finding | undefined {
 function judgeLinks(texts: string[]): Finding | undefined {
   const links = texts.flatMap(linksIn);
   if (links.length === 0) return undefined;
-  if (countEnquiries(texts) > 0)
-    return { code: 'answer_link', points: links.some(isShady) ? POINTS.odd : POINTS.hint };
+  if (countEnquiries(texts) > 0) return { code: 'answer_link', points: links.some(isShady) ? POINTS.odd : POINTS.hint };
   return { code: 'answer_link', points: links.some(isShady) ? POINTS.deliberate : POINTS.odd };
 }
 

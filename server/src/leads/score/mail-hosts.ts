@@ -34,7 +34,8 @@ export const isInstitutional = ({ host }: MailHost): boolean => INSTITUTIONAL.te
 
 /** Both lists take only domains that were seen at a throwaway service. */
 export function isThrowaway({ host, domain, site }: MailHost): boolean {
-  const isListed = isDisposableEmailDomain(host) || [host, domain].some((name) => Object.hasOwn(fakeFilter.domains, name));
+  const isListed =
+    isDisposableEmailDomain(host) || [host, domain].some((name) => Object.hasOwn(fakeFilter.domains, name));
   return isListed || CALLED_THROWAWAY.test(site);
 }
 

@@ -110,15 +110,21 @@ describe('one deliberate sign is enough', () => {
     name_fictional: ['full_name', 'Mickey Mouse | Seu Madruga | Ben Dover | HomemAranha'],
     name_gibberish: ['full_name', 'asdf asdf | kkkkkk | sdjkfh skjdfh | xKqPzLmNvB | qweqwe | Ana asdfgh | aaa bbb'],
     name_not_a_name: ['full_name', '... | 12345 | www.promo.example'],
-    email_disposable: ['email', 'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io | ana@mikfarm.com | ana@webxio.pro | ana@imail.edu.vn'],
+    email_disposable: [
+      'email',
+      'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io | ana@mikfarm.com | ana@webxio.pro | ana@imail.edu.vn',
+    ],
     email_placeholder: ['email', 'naotenho@gmail.com | a@a.com | email@email.com | ana@teste.com.br | asdf1@gmail.com'],
     email_malformed: ['email', '@ | 123 | sdfjkhsdf | no@no'],
     phone_patterned: ['phone_number', '+5511999999999 | +5511111111111 | 1234567890 | 0000 | +1 212 867 5309'],
     phone_impossible: ['phone_number', '4821 | +55 20 97413-2086'],
     answer_link: ['message', 'bit.ly/3xYz'],
     answer_spam: ['message', 'We offer cheap backlinks | Ganhe renda extra sem sair de casa'],
-    answer_disowned: ['message', `cliquei sem querer | Not interested. | Go away! | Sorry, I clicked by mistake | I just want the free gift
- Please take me off your list | fuck you, scammers | Foi sem querer, desculpa | Cliquei errado, não quero nada`],
+    answer_disowned: [
+      'message',
+      `cliquei sem querer | Not interested. | Go away! | Sorry, I clicked by mistake | I just want the free gift
+ Please take me off your list | fuck you, scammers | Foi sem querer, desculpa | Cliquei errado, não quero nada`,
+    ],
     answer_code: ['message', "<script>alert(1)</script> | {{first_name}} | x' OR 1=1"],
     test_lead: ['email', 'test@meta.com'],
   };

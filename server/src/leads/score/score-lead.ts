@@ -25,7 +25,15 @@ export interface ContactKeys {
 
 // A lead is stored whole, but only this much is judged, which bounds the time that any answer can take.
 const JUDGED_VALUES = 100;
-const JUDGED_LENGTH: Record<AnswerKind, number> = { name: 200, email: 254, phone: 100, website: 500, business: 200, choice: 200, other: 2000 };
+const JUDGED_LENGTH: Record<AnswerKind, number> = {
+  name: 200,
+  email: 254,
+  phone: 100,
+  website: 500,
+  business: 200,
+  choice: 200,
+  other: 2000,
+};
 const FROM_TESTING_TOOL = /^<test lead: dummy data|^test@(meta|fb)\.com$/i;
 
 function typedIn(answers: LeadAnswer[]): Typed[] {

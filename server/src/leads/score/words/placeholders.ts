@@ -27,7 +27,9 @@ export const FILLER = phrases(`
 `);
 
 /** Only a surname when they come last. */
-export const NEVER_A_FIRST_NAME = phrases('test, tester, fake, sample, example, user, admin, falso, nome, bot, beltrano');
+export const NEVER_A_FIRST_NAME = phrases(
+  'test, tester, fake, sample, example, user, admin, falso, nome, bot, beltrano',
+);
 
 /** Filler in English or Portuguese, and a common name in Arabic, Korean, Chinese, Japanese, Thai or another language. */
 export const ALSO_COMMON_NAMES = phrases(
