@@ -1,8 +1,7 @@
+import { unwrapIpv4 } from '@clickweir/contract';
 import ipaddr from 'ipaddr.js';
 
 export type Address = ipaddr.IPv4 | ipaddr.IPv6;
-
-const MAPPED_IPV4 = ipaddr.IPv6.parseCIDR('::ffff:0:0/96');
 
 const [DOT, COLON, ZERO, LETTER_A] = [0x2e, 0x3a, 0x30, 0x61];
 const LOWER_CASE = 0x20;
@@ -23,15 +22,14 @@ function readNumbers(text: string, base: number): number[] {
 }
 
 /**
- * Reads an address that is known to be valid, and takes a mapped IPv4 one for what it maps. This runs several times for
- * each hit, and ipaddr.js spends ten times as long on checking the text.
+ * Reads an address that is known to be valid, and unwraps an IPv4 one that is written as IPv6. This runs several times
+ * for each hit, and ipaddr.js spends ten times as long on checking the text.
  */
 export function addressOf(ip: string): Address {
   if (!ip.includes(':')) return new ipaddr.IPv4(readNumbers(ip, 10));
-  if (ip.includes('.')) return ipaddr.process(ip);
+  if (ip.includes('.')) return unwrapIpv4(ipaddr.IPv6.parse(ip));
   const [start = '', end = ''] = ip.split('::');
   const [groups, last] = [readNumbers(start, 16), readNumbers(end, 16)];
   while (groups.length + last.length < 8) groups.push(0);
-  const address = new ipaddr.IPv6(groups.concat(last));
-  return address.match(MAPPED_IPV4) ? address.toIPv4Address() : address;
+  return unwrapIpv4(new ipaddr.IPv6(groups.concat(last)));
 }

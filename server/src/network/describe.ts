@@ -1,3 +1,4 @@
+import { isCdnEdge } from './cdn-edges';
 import { verifyCrawler } from './crawlers';
 import { BUILT_IN_RELAYS, builtInOperators, builtInPlaces, type Datasets, type Family } from './data';
 import type { NetworkFacts, SharedNetwork } from './facts';
@@ -52,6 +53,7 @@ export function describeAddress(
     asn: operator?.asn ?? null,
     flags: { proxy, vpn, tor, relay, anonymous: anyOf(proxy, vpn, tor, relay), hosting, satellite },
     crawler,
+    cdnEdge: !relay && isCdnEdge(key, operator?.asn),
     shared: relay ? 'relay' : satellite ? 'satellite' : sharingOf(kind, userAgent),
   };
 }

@@ -1,6 +1,16 @@
 import type { Flags } from '@clickweir/contract';
 
-export const CRAWLERS = ['google', 'bing', 'meta', 'apple', 'duckduckgo', 'yandex', 'openai', 'perplexity'] as const;
+export const CRAWLERS = [
+  'google',
+  'bing',
+  'meta',
+  'apple',
+  'duckduckgo',
+  'yandex',
+  'openai',
+  'perplexity',
+  'mailScanner',
+] as const;
 export type Crawler = (typeof CRAWLERS)[number];
 
 /** Why many unrelated people may stand behind one address. A gateway is a company's or a public Wi-Fi's way out. */
@@ -15,8 +25,10 @@ export interface NetworkFacts {
   asn: number | null;
   /** A relay or a verified crawler is never also `hosting` or `vpn`. */
   flags: Flags;
-  /** Set only when both the address and the user agent are that crawler's. */
+  /** A user agent alone never sets it. */
   crawler: Crawler | null;
+  /** The address is a CDN's, and so no visitor's. */
+  cdnEdge: boolean;
   shared: SharedNetwork | null;
 }
 
@@ -27,6 +39,7 @@ export const UNKNOWN_NETWORK: NetworkFacts = {
   asn: null,
   flags: { proxy: null, vpn: null, tor: null, relay: null, anonymous: null, hosting: null, satellite: null },
   crawler: null,
+  cdnEdge: false,
   shared: null,
 };
 
