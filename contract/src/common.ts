@@ -44,6 +44,10 @@ export const PLATFORMS = ['google', 'meta'] as const;
 export const Platform = Type.Enum(PLATFORMS);
 export type Platform = Static<typeof Platform>;
 
+/** Whose ad was clicked. Microsoft's clicks are scored and listed, but no account there can be connected. */
+export const ClickPlatform = Type.Enum([...PLATFORMS, 'microsoft']);
+export type ClickPlatform = Static<typeof ClickPlatform>;
+
 export const DEVICE_TYPES = ['desktop', 'mobile', 'tablet', 'other'] as const;
 export const DeviceType = Type.Enum(DEVICE_TYPES);
 export type DeviceType = Static<typeof DeviceType>;

@@ -93,6 +93,8 @@ const Details = Type.Partial(
     seconds: Type.Number({ minimum: 0, maximum: 100_000_000 }),
     /** Presses, key strokes, and bursts of scrolling or mouse movement in this view. */
     interactions: Tally,
+    /** There were signs of input that cannot be counted: in an embedded frame, or through a screen reader. */
+    unseenInput: Type.Boolean(),
     /** The page was hidden or left, and not by one of its links or forms. The visit is over unless they come back. */
     closing: Type.Boolean(),
 

@@ -1,6 +1,7 @@
 import type { Domain, Hit, Session } from '@clickweir/contract';
 import express, { type Express } from 'express';
 import { createProxyMiddleware, fixRequestBody } from 'http-proxy-middleware';
+import { snippetFor } from '../../server/src/domains/snippet';
 import type { SignedInUser } from './installation';
 import { listen } from './listen';
 
@@ -37,8 +38,7 @@ export async function startTrackedSite(
     app,
     hits: [],
     intercept: () => undefined,
-    snippet: (attributes = '') =>
-      `<script async src="${site.trackerOrigin}/t.js" data-site="${domain.siteKey}" ${attributes}></script>`,
+    snippet: (attributes = '') => snippetFor(site.trackerOrigin, domain.siteKey).replace('>', ` ${attributes}>`),
     page(path, html, headers = {}) {
       app.get(path, (_request, response) => response.set(headers).send(`<!doctype html><title>Shop</title>${html}`));
     },

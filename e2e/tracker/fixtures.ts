@@ -7,7 +7,9 @@ import { test as base, expect } from '../support/test';
 export { expect };
 
 // Unlike a name under .localhost, this one is plain HTTP to the browser, without the features that need HTTPS.
-const args = CHROMIUM_ARGS.map((arg) => arg.replace('-rules=', '-rules=MAP shop.example 127.0.0.1, '));
+const args = CHROMIUM_ARGS.map((arg) =>
+  arg.replace('-rules=', '-rules=MAP shop.example 127.0.0.1, MAP *.translate.goog 127.0.0.1, '),
+);
 
 /** Puppeteer drives these tests, because under Playwright no page is ever hidden, prerendered or kept for Back. */
 export const test = base.extend<{ site: TrackedSite; tab: Page }, { chromium: Browser }>({

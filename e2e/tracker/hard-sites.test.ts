@@ -1,3 +1,4 @@
+import { escape } from 'lodash-es';
 import { accepted, expect, sessionsOf, test } from './fixtures';
 
 test('a hit that meets a busy collector is sent again, and a refused one is not', async ({ site, tab }) => {
@@ -96,3 +97,43 @@ test("an agency's key beside the owner's gets the same view and conversion", asy
     });
   }
 });
+
+test("an optimiser's copy of the tracker still reports to the server", async ({ stack, site, tab }) => {
+  const script = await (await fetch(`${stack.url}/t.js`)).text();
+  const strays: string[] = [];
+  site.app.post('/{*any}', (request, response) => {
+    strays.push(request.path);
+    response.sendStatus(404);
+  });
+  const copies = ['/wp-content/cache/min/1/t.js', '/litespeed/js/5d41402a.js', '/assets/t.js'];
+  for (const [n, path] of copies.entries()) {
+    site.app.get(path, (_request, response) => response.type('js').send(script));
+    site.page(`/${n}`, site.snippet().replace(`${site.trackerOrigin}/t.js`, path));
+    await tab.goto(`${site.origin}/${n}?gclid=${n}`);
+    await sessionsOf(site).toHaveLength(n + 1);
+  }
+  // Only a copy that looks like the site's own forwarding of the script has to ask.
+  expect(new Set(strays)).toEqual(new Set(['/assets/t']));
+});
+
+test("a click on Google Translate's copy of the site counts", async ({ site, tab }) => {
+  site.page('/', site.snippet());
+  await tab.goto(`${site.origin.replace('shop.example', 'shop-example.translate.goog')}/?gclid=A`);
+  await sessionsOf(site).toMatchObject([{ adClick: true }]);
+});
+
+for (const source of ['src', 'srcdoc']) {
+  test(`a conversion from a sandboxed frame with ${source} converts the visit`, async ({ site, tab }) => {
+    const pixel = site.snippet(`onload="clickweir('conversion')"`);
+    site.page('/', site.snippet());
+    site.page('/pixel', pixel);
+    site.page(
+      '/checkout',
+      `<iframe sandbox="allow-scripts" ${source}="${source === 'src' ? '/pixel' : escape(pixel)}"></iframe>`,
+    );
+    await tab.goto(`${site.origin}/?gclid=A`);
+    await accepted(site);
+    await tab.goto(`${site.origin}/checkout`);
+    await sessionsOf(site).toMatchObject([{ adClick: true, converted: true, pageViews: 1 }]);
+  });
+}

@@ -1,7 +1,8 @@
 import type { Hit } from '@clickweir/contract';
+import { send } from './collector';
 import { forget, KEY_PREFIX, storedKeys, withStorage } from './consent';
 import { after, attempt } from './guard';
-import { collectorUrl, setting } from './settings';
+import { setting } from './settings';
 
 interface Letter {
   hit: Hit;
@@ -32,15 +33,10 @@ function deliver(key: string, letter: Letter, pause = FIRST_PAUSE): void {
   unanswered.set(key, letter);
   if (Date.now() - letter.madeAt > KEPT_FOR) return settle();
   const age = Math.max(0, Math.min(Date.now() - letter.viewStartedAt, LONGEST_AGE));
-  // Unlike sendBeacon, fetch tells whether the hit arrived. A text body needs no preflight.
-  fetch(collectorUrl(), {
-    method: 'POST',
-    body: JSON.stringify({ ...letter.hit, age }),
-    keepalive: true,
-    credentials: 'omit',
-    // Under a site's "no-referrer", a post to its own host would have a null Origin.
-    referrerPolicy: 'origin',
-  }).then(({ status }) => (status === 429 || status >= 500 ? retry() : settle()), retry);
+  send(JSON.stringify({ ...letter.hit, age })).then(
+    (status) => (status === 429 || status >= 500 ? retry() : settle()),
+    retry,
+  );
 }
 
 /** Sends a hit until it is answered. If this page ends first, the next one takes over. */

@@ -22,8 +22,10 @@ export const isFramedByAnotherSite = (): boolean => !attempt(() => top?.location
 export function pageLoad(): { url: string; navigation: Navigation } {
   const entry = performance.getEntriesByType('navigation')[0] as PerformanceNavigationTiming | undefined;
   const type = entry?.type;
+  // A frame written with `srcdoc` has no address but its parent's.
+  const shown = location.host ? location.href : document.baseURI;
   return {
-    url: entry?.name.startsWith(`${location.origin}/`) ? entry.name : location.href,
+    url: entry?.name.startsWith(`${location.origin}/`) ? entry.name : shown,
     navigation: type === 'reload' || type === 'back_forward' ? type : 'navigate',
   };
 }
@@ -31,11 +33,27 @@ export function pageLoad(): { url: string; navigation: Navigation } {
 /** Banners use the two kinds that are left out as buttons. */
 const LINK = 'a[href]:not([href^="#"]):not([href^="javascript:"])';
 
+/** The part of the Navigation API's `navigate` event that is used here. */
+interface PageChange {
+  navigationType: string;
+  destination: { sameDocument: boolean };
+}
+
 /** The visitor sent a form or followed a link: to the next page, a booking site, a chat or a phone number. */
 export function onGoingOn(listener: () => void): void {
-  on('click submit', ({ isTrusted, type, target }) => {
-    if (isTrusted && (type === 'submit' || (target as Element).closest(LINK))) listener();
+  on('click submit', (event) => {
+    // Outside a shadow root, the target is only the root's host.
+    const isOnLink = event.composedPath().some((node) => (node as Partial<Element>).matches?.(LINK));
+    if (event.isTrusted && (event.type === 'submit' || isOnLink)) listener();
   });
+  // This also hears of closed shadow roots, of forms inside open ones, and of buttons that set the address.
+  const { navigation } = window as { navigation?: Partial<EventTarget> };
+  navigation?.addEventListener?.('navigate', (event) =>
+    attempt(() => {
+      const { navigationType, destination } = event as Event & PageChange;
+      if (navigationType === 'push' && !destination.sameDocument && navigator.userActivation.isActive) listener();
+    }),
+  );
 }
 
 /** A new query or anchor is the same page, but a hash router's `#/path` is not. */

@@ -6,6 +6,7 @@ import { after, on } from './guard';
 import { newId } from './ids';
 import { post } from './outbox';
 import { isFramedByAnotherSite, isVisible, onGoingOn, onRouteChange, pageLoad } from './page';
+import { hadUnseenInput, resetUnseenInput, watchUnseenInput } from './unseen-input';
 
 interface View {
   /** What every hit of this view repeats. */
@@ -23,8 +24,9 @@ const REPORT_TIMES = [10, 30, 90, 300, 900];
 let view: View | undefined;
 
 export function sendUpdate(type: HitType = 'engagement', figures?: Partial<Hit>): void {
-  if (view)
-    post({ ...view.facts, ...gatherEvidence(), ...figures, type, id: newId(), view: view.facts.id }, view.startedAt);
+  if (!view) return;
+  const news = { ...gatherEvidence(), ...figures, unseenInput: hadUnseenInput() || undefined };
+  post({ ...view.facts, ...news, type, id: newId(), view: view.facts.id }, view.startedAt);
 }
 
 /** Only landings ask the worker: it costs the visitor a WebGL context, and the session keeps its answer. */
@@ -53,6 +55,7 @@ function openView(site: string, navigation: Navigation, url = location.href): vo
   };
   const opened = (view = { facts, startedAt: Date.now(), isOpen: isVisible() });
   resetAttention();
+  resetUnseenInput();
   post({ ...facts, ...gatherEvidence(), type: 'view' }, opened.startedAt);
   for (const seconds of REPORT_TIMES) {
     after(seconds * 1000, () => opened.isOpen && sendUpdate('engagement', readAttention()));
@@ -63,6 +66,7 @@ export function trackViews(site: string): void {
   const { navigation, url } = pageLoad();
   openView(site, navigation, url);
   watchAttention();
+  watchUnseenInput();
   // A phone may end a hidden page without another event, so hiding is the last sure moment to report.
   on('visibilitychange', () => {
     if (view && isVisible()) view.isOpen = true;

@@ -10,7 +10,7 @@ import {
   Nullable,
   Page,
   paging,
-  Platform,
+  ClickPlatform,
   Score,
   Timestamp,
 } from '../common';
@@ -59,7 +59,7 @@ export const Session = Type.Object({
   adClick: Type.Boolean(),
   fake: Type.Boolean(),
   denied: Type.Boolean({ description: 'The device was blocked, so the visit was denied ad attribution' }),
-  platform: Nullable(Platform),
+  platform: Nullable(ClickPlatform),
   keyword: OptionalText,
   gclid: OptionalText,
   fbclid: OptionalText,

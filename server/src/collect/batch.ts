@@ -7,8 +7,10 @@ import { noteExclusions } from '../platforms/meta/exclusions';
 import { isSameCaller } from '../scoring/visit';
 import type { SessionRow } from '../visitors/model';
 import { notePlacesStored, type PlaceRow } from '../visitors/places';
-import { updateDomainHealth, type WhenBusy } from './domains';
+import { creditConversion } from './conversions';
+import { updateDomainHealth, type LockedDomain, type WhenBusy } from './domains';
 import type { EnrichedHit } from './enrich';
+import { noteForwarding } from './forwarded-hits';
 import type { Outcome } from './outcomes';
 import { readBatch, type ReadBatch } from './read-batch';
 import { saveTraffic } from './save';
@@ -34,16 +36,29 @@ export interface BatchOptions {
   onWriting?(): void;
 }
 
+/** Gives the domains whose own pages sent a hit, each with whether a proxy hides its visitors' addresses. */
+function noteSenders({ admitted }: ReadBatch): Map<LockedDomain, boolean> {
+  const reached = new Map<LockedDomain, boolean>();
+  for (const [hit, { history }] of admitted) {
+    if (hit.originHost !== null) reached.set(hit.domain, noteForwarding(history, hit));
+  }
+  return reached;
+}
+
 function placeHits(parts: Parts, { admitted, traffic, detection }: ReadBatch, results: Results): Moment[] {
   const moments: Moment[] = [];
   for (const [hit, likely] of admitted) {
-    const { session, effect = 'none' } = placeHit(traffic, hit) ?? {};
+    const own = hit.originHost === null ? null : placeHit(traffic, hit);
+    const credited = creditConversion(traffic, hit, own?.session);
+    const { session, effect = 'none' } = own ?? credited ?? {};
     results.set(hit, { outcome: effect === 'none' ? 'duplicate' : 'stored', session, opened: effect === 'opened' });
-    // A verdict is final once its visit has ended.
-    if (!session || effect === 'none' || effect === 'late') continue;
-    const visit = visitOf(parts, hit, session);
-    const dossier = isSameCaller(likely.caller, visit) ? likely : detection.open(visit);
-    moments.push({ hit, session, effect, visit, dossier });
+    for (const placed of [own, credited]) {
+      // A verdict is final once its visit has ended.
+      if (!placed || placed.effect === 'none' || placed.effect === 'late') continue;
+      const visit = visitOf(parts, hit, placed.session);
+      const dossier = isSameCaller(likely.caller, visit) ? likely : detection.open(visit);
+      moments.push({ hit, session: placed.session, effect: placed.effect, visit, dossier });
+    }
   }
   return moments;
 }
@@ -54,8 +69,9 @@ async function storeBatch(parts: Parts, batch: EnrichedHit[], options: BatchOpti
   const read = (transaction: Transaction): Promise<ReadBatch> => readBatch(parts, batch, options.whenBusy, transaction);
 
   async function write(found: ReadBatch, transaction: Transaction): Promise<PlaceRow[]> {
-    const { admitted, refused, traffic, detection } = found;
+    const { refused, traffic, detection } = found;
     for (const [hit, outcome] of refused) results.set(hit, { outcome });
+    const reached = noteSenders(found);
     const moments = placeHits(parts, found, results);
     await runLookups(parts, detection.lookups(), transaction);
     const excluded = judgeMoments(found, moments);
@@ -66,7 +82,7 @@ async function storeBatch(parts: Parts, batch: EnrichedHit[], options: BatchOpti
     options.onWriting?.();
     await noteExclusions(parts, excluded, transaction);
     await detection.saveBlocks(transaction);
-    await updateDomainHealth(parts, admitted.keys(), transaction);
+    await updateDomainHealth(parts, reached, transaction);
     return places;
   }
 

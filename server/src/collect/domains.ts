@@ -1,20 +1,14 @@
-import { isPublicAddress } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
-import { HOUR, shift } from '../clock';
 import { select } from '../db/sql';
 import { domains, type DomainRow } from '../domains/model';
-import { isOwnProxy } from '../http/client-address';
 import type { Parts } from '../parts';
 import type { ProtectedDomain } from '../scoring/visit';
-import type { IdentifiedHit } from './identify';
 
 export type LockedDomain = ProtectedDomain &
   Pick<DomainRow, 'siteKey' | 'salt' | 'hostname' | 'verified' | 'fraudThreshold' | 'proxyMisconfigured'>;
 
 /** What to do about a domain whose lock someone else holds. */
 export type WhenBusy = 'wait' | 'skip';
-
-const LATEST_VISITORS = 20;
 
 /** Takes the lock of `lockDomain` for many sites at once. A change to a setting applies to the next hit. */
 export async function lockSites(
@@ -48,32 +42,13 @@ export async function lockSites(
   return found;
 }
 
-async function hadPublicVisitorLately(
-  parts: Parts,
-  { domain, at }: IdentifiedHit,
-  transaction: Transaction,
-): Promise<boolean> {
-  const latest = await select<{ ip: string }>(
-    parts.db,
-    `select ip from visitors where domain_id = $domainId and last_seen > $since
-      order by last_seen desc limit ${LATEST_VISITORS}`,
-    { domainId: domain.id, since: shift(at, -HOUR) },
-    transaction,
-  );
-  return latest.some(({ ip }) => isPublicAddress(ip) && !isOwnProxy(parts, ip));
-}
-
-/** Verifies a domain by its first hit, and notes whether its visitors' own addresses reach us. */
+/** Verifies the domains that have had a hit. The map tells of each whether a proxy hides its visitors' addresses. */
 export async function updateDomainHealth(
   parts: Parts,
-  hits: Iterable<IdentifiedHit>,
+  reached: Map<LockedDomain, boolean>,
   transaction: Transaction,
 ): Promise<void> {
-  const telling = new Map<LockedDomain, IdentifiedHit>();
-  for (const hit of hits) if (!hit.isInternal || !telling.has(hit.domain)) telling.set(hit.domain, hit);
-  for (const [domain, hit] of telling) {
-    const proxyMisconfigured =
-      hit.isInternal && (domain.proxyMisconfigured || !(await hadPublicVisitorLately(parts, hit, transaction)));
+  for (const [domain, proxyMisconfigured] of reached) {
     if (domain.verified && domain.proxyMisconfigured === proxyMisconfigured) continue;
     await domains(parts.db).update({ verified: true, proxyMisconfigured }, { where: { id: domain.id }, transaction });
   }

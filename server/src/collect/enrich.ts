@@ -1,11 +1,14 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import { isPublicAddress, type Hit } from '@clickweir/contract';
+import type { Hit } from '@clickweir/contract';
+import { isProxyAddress } from '../http/client-address';
 import { behindProxy, type NetworkFacts } from '../network/facts';
 import type { Parts } from '../parts';
 import { judgeBrowser, type BrowserFinding } from '../scoring/browser';
+import type { Sender } from '../scoring/unlisted-proxy';
 import { readDevice, type Device } from './device';
-import { hostOf, readLanding, referrerHost, type Landing } from './landing';
+import { readLanding, referrerHost, type Landing } from './landing';
 import type { Outcome } from './outcomes';
+import { siteHostOf } from './site-host';
 
 export interface Arrival {
   hit: Hit;
@@ -13,8 +16,8 @@ export interface Arrival {
   ip: string;
   headers: IncomingHttpHeaders;
   at: Date;
-  /** The address is one of our own proxies. */
-  ownProxy?: boolean;
+  /** For whom the sender says that it forwards, nearest first. */
+  claimedClients?: string[];
   /** The request had proxy headers that our own proxies did not add. */
   proxied?: boolean;
 }
@@ -24,9 +27,11 @@ export interface EnrichedHit {
   hit: Hit;
   ip: string;
   at: Date;
-  originHost: string;
-  /** The address is private or one of our own proxies, and so not the visitor's. */
-  isInternal: boolean;
+  /** Null for a conversion from a sandboxed frame, which may be on anyone's page. */
+  originHost: string | null;
+  sender: Sender;
+  /** The visitor for whom the sender says that it forwards. It is never shown or blocked. */
+  claimedClient: string | undefined;
   landing: Landing;
   referrer: string | null;
   device: Device;
@@ -38,27 +43,35 @@ function isPrefetch(headers: IncomingHttpHeaders): boolean {
   return /pre(fetch|render|view)/.test(String(headers['sec-purpose'] ?? headers.purpose ?? headers['x-purpose']));
 }
 
-export function enrich(parts: Parts, { hit, ip, headers, at, ownProxy, proxied }: Arrival): EnrichedHit | Outcome {
+export function enrich(
+  parts: Parts,
+  { hit, ip, headers, at, claimedClients, proxied }: Arrival,
+): EnrichedHit | Outcome {
   const url = URL.parse(hit.url);
   if (!url) return 'invalid_input';
-  const originHost = hostOf(headers.origin ?? '');
-  if (!originHost) return 'wrong_origin';
+  const isSandboxedConversion = headers.origin === 'null' && hit.type === 'conversion';
+  const originHost = isSandboxedConversion ? null : siteHostOf(headers.origin ?? '');
+  if (originHost === '') return 'wrong_origin';
   if (isPrefetch(headers)) return 'prefetch';
-  if (hit.framed) return 'framed';
-  const network = parts.network.lookup(ip, headers['user-agent']);
-  if (network.crawler) return 'crawler';
+  if (hit.framed && !isSandboxedConversion) return 'framed';
 
-  const isInternal = ownProxy || (network.asn === null && !isPublicAddress(ip));
+  const factsOf = (address: string): NetworkFacts => parts.network.lookup(address, headers['user-agent']);
+  const network = factsOf(ip);
+  const claimedClient = claimedClients?.find((client) => !isProxyAddress(parts, client, factsOf(client)));
+  const sender = isProxyAddress(parts, ip, network) ? 'proxy' : claimedClient ? 'forwarder' : 'visitor';
+  if ((sender === 'proxy' && claimedClient ? factsOf(claimedClient) : network).crawler) return 'crawler';
+
   return {
     hit,
     ip,
     at,
     originHost,
-    isInternal,
+    sender,
+    claimedClient,
     landing: readLanding(url),
     referrer: referrerHost(hit.referrer),
     device: readDevice(headers['user-agent'], hit.browser),
     findings: judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers }),
-    network: proxied && !isInternal ? behindProxy(network) : network,
+    network: proxied && sender !== 'proxy' ? behindProxy(network) : network,
   };
 }

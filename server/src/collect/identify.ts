@@ -19,7 +19,11 @@ export interface IdentifiedHit extends EnrichedHit {
     keys: [number, ...number[]];
     /** Without a click id, the same landing counts again after a while. */
     hasId: boolean;
+    /** Without a click id: the id of the view that remembers that a person has opened this very link. */
+    linkId?: string;
   } | null;
+  /** Set once the address is taken for a proxy's. */
+  addressStandIn: number | undefined;
 }
 
 function fingerprintOf(salt: string, identity: string, traits = ''): string {
@@ -43,16 +47,16 @@ export const isForwardingId = (id: string): boolean => id.startsWith(FORWARDING)
 
 function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
   const { navigation = 'navigate', age = 0 } = enriched.hit;
-  const { ad, fbclid, path } = enriched.landing;
+  const { ad, path } = enriched.landing;
   if (!ad) return null;
   const keyOf = (text: string): number => parseInt(hash('sha256', `${salt}\n${text}`).slice(0, 13), 16);
-  const id = ad.gclid ?? fbclid;
-  if (id) return { keys: [keyOf(id)], hasId: true };
+  if (ad.clickId) return { keys: [keyOf(ad.clickId)], hasId: true };
   // A tab that was left open for days outlives the record of its view, and must not land a second time.
   if (navigation !== 'navigate' || age >= DAY) return null;
   const beforeConsent = fingerprintOf(salt, anonymousIdentity(enriched));
   const address = path + JSON.stringify(ad.parameters);
-  return { keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)], hasId: false };
+  const linkId = forwardingId(fingerprintOf(salt, address));
+  return { keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)], hasId: false, linkId };
 }
 
 export function identify(enriched: EnrichedHit, domain: LockedDomain): IdentifiedHit {
@@ -66,5 +70,6 @@ export function identify(enriched: EnrichedHit, domain: LockedDomain): Identifie
       hit.previous?.toLowerCase() ?? (hit.device || hit.traits ? undefined : forwardingId(deviceFingerprint)),
     viewBegan: shift(at, -Math.min(hit.age ?? 0, VISIT_TIMEOUT)),
     click: clickOf(enriched, domain.salt, deviceFingerprint),
+    addressStandIn: undefined,
   });
 }

@@ -13,6 +13,19 @@ test.each([
   ['utm_source=facebook.com&utm_medium=cpc', 'meta'],
   ['utm_source=an&utm_medium=paid_social', 'meta'],
   ['utm_source={{site_source_name}}&utm_medium=paid&fbclid=x', 'meta'],
+  ['utm_source=facebook_paid&utm_medium=social', 'meta'],
+  ['utm_source=paid-social-ig', 'meta'],
+  ['utm_source=FBads', 'meta'],
+  ['utm_source=google+/+cpc', 'google'],
+  ['utm_source=googleads&utm_medium=search', 'google'],
+  ['msclkid=M&gclid=A&gad_campaignid=1&utm_source=google&utm_medium=cpc', 'microsoft'],
+  ['msclkid={msclkid}&gclid=A', 'google'],
+  ['utm_source=facebook_unpaid', undefined],
+  ['utm_source=facebook_non_paid', undefined],
+  ['utm_source=facebook_leads', undefined],
+  ['utm_source=threads', undefined],
+  ['utm_source=tiktok_paid&fbclid=x', undefined],
+  ['notgclid=A&q=gclid', undefined],
   ['gclid=', undefined],
   ['gclid={gclid}', undefined],
   ['gad_source=1', undefined],
@@ -22,6 +35,45 @@ test.each([
   ['utm_source=facebook&utm_medium=social&fbclid=x', undefined],
 ])('?%s is an ad of %s', (query, platform) => {
   expect(landingOf(query).ad?.platform).toBe(platform);
+});
+
+test.each([
+  ['/#/offer?gclid=A', '/'],
+  ['/offer#prices?gclid=A', '/offer'],
+  ['/offer#gclid=A', '/offer'],
+  ['/?lang=en&amp;gclid=A', '/'],
+  ['/?lang=en&amp;amp;gclid=A&amp;x=1', '/'],
+  ['/?lang=en&amp%3Bgclid=A', '/'],
+  ['/?lang=en&#038;gclid=A', '/'],
+  ['/?lang=en\\u0026gclid=A', '/'],
+  ['/?lang=en?gclid=A', '/'],
+  ['/??gclid=A', '/'],
+  ['/?lang=en;gclid=A;x=1', '/'],
+  ['/?gclid=A?lang=en', '/'],
+  ['/?gclid=A/', '/'],
+  ['/?gclid=A,A', '/'],
+  ['/?gclid%3DA', '/'],
+  ['/?utm_term=shoes%26gclid%3DA', '/'],
+  ['/offer&gclid=A', '/offer'],
+  ['/offer&lang=en&gclid=A', '/offer'],
+  ['/offer%3Flang=en%26gclid=A', '/offer'],
+  ['/q&a/network/?gclid=A', '/q&a/network/'],
+  ['/network%20cables/?gclid=A', '/network cables/'],
+  ['/login?next=/offer?gclid=A', '/login'],
+  ['/login?next=%2F%3Fgclid%3Dold&gclid=A', '/login'],
+])('%s holds the click id A, on the page %s', (address, path) => {
+  expect(readLanding(new URL(`https://shop.example${address}`))).toMatchObject({ path, ad: { gclid: 'A' } });
+});
+
+test('redirects that wrap an address in another keep its click id and its keyword', () => {
+  const keyword = fc.stringMatching(/^[a-zç&?=%+#]{1,10}( [a-z]{1,5})?$/);
+  fc.assert(
+    fc.property(fc.stringMatching(/^[\w-]{1,90}$/), keyword, fc.nat(3), (gclid, term, redirects) => {
+      let address = `https://shop.example/?utm_term=${encodeURIComponent(term)}&gclid=${gclid}&email=a@b.example`;
+      for (let n = 0; n < redirects; n += 1) address = `https://shop.example/go?to=${encodeURIComponent(address)}`;
+      expect(readLanding(new URL(address)).ad?.parameters).toEqual({ gclid, utm_term: term });
+    }),
+  );
 });
 
 test('any bytes in an address give short, printable text', () => {

@@ -1,28 +1,7 @@
 import { unescape } from 'node:querystring';
-import type { Platform } from '@clickweir/contract';
-import { remember } from '../remember';
-
-/** All that is read of a URL's query. */
-export const CAMPAIGN_PARAMETERS = [
-  'gclid',
-  'gbraid',
-  'wbraid',
-  'gad_campaignid',
-  'fbclid',
-  'utm_source',
-  'utm_medium',
-  'utm_campaign',
-  'utm_term',
-  'utm_content',
-  'utm_id',
-  'cw_net',
-  'cw_plc',
-  'keyword',
-  'campaignid',
-  'network',
-  'placement',
-] as const;
-type Parameters = Partial<Record<(typeof CAMPAIGN_PARAMETERS)[number], string>>;
+import { splitCampaign, type ClickPlatform } from '@clickweir/contract';
+import { platformOf, type CampaignParameters } from './ad-platform';
+import { siteHostOf } from './site-host';
 
 /** What a page's address says of how the visitor got there. */
 export interface Landing {
@@ -36,24 +15,25 @@ export interface Landing {
 }
 
 export interface Ad {
-  platform: Platform;
+  platform: ClickPlatform;
+  /** The id that only this click has. `gbraid` and `wbraid` are shared by many. */
+  clickId: string | null;
   gclid: string | null;
   keyword: string | null;
   campaignId: string | null;
   network: string | null;
   placement: string | null;
   /** With the path, these tell clicks apart when they have no id. */
-  parameters: Parameters;
+  parameters: CampaignParameters;
 }
 
 const MAX_TEXT = 200;
 const MAX_PATH = 300;
 const MAX_CLICK_ID = 500;
 
-const KEPT = new Set<string>(CAMPAIGN_PARAMETERS);
-const PAID_MEDIUM = /^(cp[acmv]|ppc|sem|paid.*|.*[ _-]paid|ads?|display|banner|re(marketing|targeting)|pmax|.*pago)$/;
-const GOOGLE_SOURCE = /^(google|adwords|gads$|gdn$|youtube)/;
-const META_SOURCE = /^(facebook|instagram|messenger|threads|(meta|fb|ig|msg|an|th)([ _-]?ads?)?$)/;
+const CLICK_ID = /(clid|clkid|braid)$/;
+/** What a template or a mail program joined to the end of a click id. */
+const AFTER_CLICK_ID = /[?&#,;"'<>)].*|[/.]$/;
 const PLAIN = /^[!-~]*$/;
 const UNFILLED_PLACEHOLDER = /^\{.*\}$/;
 // Control characters, bytes that were no UTF-8, a pair cut in half, and marks that reverse the text around them.
@@ -65,36 +45,35 @@ export function cleanText(text: string, maxLength = MAX_TEXT): string {
 }
 
 /** Of a repeated parameter the first with a value counts, and names match in any case. */
-function readParameters(url: URL): Parameters {
+function readParameters(pairs: string[]): CampaignParameters {
   const parameters: Record<string, string> = {};
-  url.searchParams.forEach((text, typedName) => {
+  new URLSearchParams(pairs.join('&')).forEach((text, typedName) => {
     const name = typedName.toLowerCase();
-    if (!KEPT.has(name)) return;
-    const value = cleanText(text, name.endsWith('clid') ? MAX_CLICK_ID : MAX_TEXT);
+    const value = CLICK_ID.test(name) ? cleanText(text, MAX_CLICK_ID).replace(AFTER_CLICK_ID, '') : cleanText(text);
     if (value && !UNFILLED_PLACEHOLDER.test(value)) parameters[name] ??= value;
   });
   return parameters;
 }
 
-function platformOf(given: Parameters, source: string | null, medium: string | null): Platform | null {
-  if (given.gclid || given.gbraid || given.wbraid || given.gad_campaignid) return 'google';
-  if (!medium || !PAID_MEDIUM.test(medium)) return null;
-  if (source && GOOGLE_SOURCE.test(source)) return 'google';
-  return (source ? META_SOURCE.test(source) : given.fbclid) ? 'meta' : null;
+function campaignIdOf({ gad_campaignid, campaignid, utm_id }: CampaignParameters): string | null {
+  return [gad_campaignid, campaignid, utm_id].find((id) => id && /^\d{1,20}$/.test(id)) ?? null;
 }
 
 export function readLanding(url: URL): Landing {
-  const given = readParameters(url);
-  const path = cleanText(unescape(url.pathname), MAX_PATH);
+  const { path: encodedPath, pairs } = splitCampaign(url);
+  const given = readParameters(pairs);
+  const path = cleanText(unescape(encodedPath), MAX_PATH);
   const utmSource = given.utm_source?.toLowerCase() ?? null;
   const utmMedium = given.utm_medium?.toLowerCase() ?? null;
-  const platform = platformOf(given, utmSource, utmMedium);
+  const platform = platformOf(given);
+  // Any gclid or campaign number on a Microsoft click was copied from Google, and would match Google's records.
+  const isMicrosofts = platform === 'microsoft';
   const ad = platform && {
     platform,
-    gclid: given.gclid ?? null,
+    clickId: given.msclkid ?? given.gclid ?? given.fbclid ?? null,
+    gclid: isMicrosofts ? null : (given.gclid ?? null),
     keyword: (given.utm_term ?? given.keyword)?.toLowerCase() ?? null,
-    campaignId:
-      [given.gad_campaignid, given.campaignid, given.utm_id].find((id) => id && /^\d{1,20}$/.test(id)) ?? null,
+    campaignId: isMicrosofts ? null : campaignIdOf(given),
     network: (given.cw_net ?? given.network)?.toLowerCase() ?? null,
     placement: given.cw_plc ?? given.placement ?? null,
     parameters: given,
@@ -102,10 +81,7 @@ export function readLanding(url: URL): Landing {
   return { path, utmSource, utmMedium, utmCampaign: given.utm_campaign ?? null, fbclid: given.fbclid ?? null, ad };
 }
 
-/** Empty for what is no address. Most hits share a few origins and referrers. */
-export const hostOf = remember(500, (address: string) => URL.parse(address)?.hostname ?? '');
-
 /** The referrer's host without `www.`. Its path may hold what someone searched for, and is not kept. */
 export function referrerHost(referrer = ''): string | null {
-  return cleanText(hostOf(referrer).replace(/^www\./, '')) || null;
+  return cleanText(siteHostOf(referrer).replace(/^www\./, '')) || null;
 }

@@ -77,6 +77,39 @@ const findClicks = defineLookup<Sought<{ key: number }>>('clicks', { key: 'bigin
   },
 ]);
 
+/** A conversion's device or address may have thousands of visits, of which only the latest are loaded. */
+const MOST_RECENT_VISITS = 20;
+
+interface Converter {
+  domainId: string;
+  device: string | null;
+  address: string | null;
+  sessionIds: string[];
+}
+
+const findRecentVisits = defineLookup<Converter>(
+  'converters',
+  { device: 'text', address: 'inet' },
+  ['t.device_fingerprint = wanted.device', 't.ip = wanted.address'].map((matches) => ({
+    table: 'visitors',
+    // A visitor is last seen when a page opens, and its visit goes on for as long as that page reports.
+    where: `${matches} and t.last_seen + interval '2 hours' > $now::timestamptz and t.last_session_id is not null`,
+    found: 'to_json(last_session_id)',
+    take: ({ sessionIds }: Converter, id: string) => void sessionIds.push(id),
+  })),
+);
+
+function convertersAmong(hits: IdentifiedHit[]): Converter[] {
+  return hits
+    .filter(({ hit }) => hit.type === 'conversion')
+    .map(({ domain, hit, deviceFingerprint, ip, originHost }) => ({
+      domainId: domain.id,
+      device: hit.device ? deviceFingerprint : null,
+      address: originHost === null ? ip : null,
+      sessionIds: [],
+    }));
+}
+
 function lookupsFor(hits: IdentifiedHit[], found: Found): Lookup[] {
   const views: Sought<{ id: string }>[] = [];
   const visitors: Sought<Who>[] = [];
@@ -85,6 +118,7 @@ function lookupsFor(hits: IdentifiedHit[], found: Found): Lookup[] {
     const domainId = domain.id;
     views.push({ found, domainId, id: viewId });
     if (previousViewId) views.push({ found, domainId, id: previousViewId });
+    if (click?.linkId) views.push({ found, domainId, id: click.linkId });
     visitors.push({ found, domainId, ip, deviceFingerprint });
     for (const key of click?.keys ?? []) clicks.push({ found, domainId, key });
   }
@@ -116,7 +150,12 @@ export async function loadTraffic(
     sessionKeys: new DomainMap(),
     visitorKeys: new DomainMap(),
   };
-  await runLookups(parts, [...lookupsFor(hits, found), ...others], transaction);
+  const converters = convertersAmong(hits);
+  await runLookups(parts, [...lookupsFor(hits, found), findRecentVisits(converters), ...others], transaction);
+  for (const { domainId, sessionIds } of converters) {
+    // Ids begin with their time.
+    for (const id of sessionIds.sort().slice(-MOST_RECENT_VISITS)) note(found.sessionKeys, domainId, id);
+  }
   for (const session of await load(sessionsTable, found.sessionKeys.values())) {
     note(found.visitorKeys, session.domainId, found.sessions.addStored(session).visitorId);
   }

@@ -68,7 +68,7 @@ export function newSession(opening: IdentifiedHit, visitorId: string, adClick: b
     baseScore: null,
     addressKind: null,
     threshold: domain.fraudThreshold,
-    evidence: {},
+    evidence: { addressStandIn: opening.addressStandIn },
     fake: false,
     underBlock: false,
     causedBlock: false,

@@ -60,7 +60,8 @@ export async function readBatch(
   }
   for (const hit of hits) {
     const domain = locked.get(hit.hit.site) ?? 'unknown_site';
-    if (typeof domain !== 'string' && coversHost(domain.hostname, hit.originHost)) hit.domain = domain;
+    if (typeof domain !== 'string' && (hit.originHost === null || coversHost(domain.hostname, hit.originHost)))
+      hit.domain = domain;
     else {
       admitted.delete(hit);
       refused.set(hit, typeof domain === 'string' ? domain : 'wrong_origin');

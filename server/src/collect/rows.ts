@@ -27,6 +27,10 @@ export class Rows<Row extends Keyed> {
     return this.entries.set(row.domainId, row.id, { before: { ...row }, after: row }).after;
   }
 
+  values(): Row[] {
+    return this.entries.values().map(({ after }) => after);
+  }
+
   changes(): Change<Row>[] {
     return this.entries
       .values()

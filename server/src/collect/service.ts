@@ -31,10 +31,10 @@ function refusalOf(outcome: Refused): ApiError {
 
 function arrivalOf(parts: Parts, request: Request, hit: Hit): Arrival {
   const { headers } = request;
-  const { ip, ownProxy, forwardedByOthers } = clientAddress(parts, request);
+  const { ip, claimedClients, forwardedByOthers } = clientAddress(parts, request);
   // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
   const proxied = headers['x-forwarded-for'] ? forwardedByOthers : Boolean(headers.via ?? headers.forwarded);
-  return { hit, ip, headers, at: parts.clock.now(), ownProxy, proxied };
+  return { hit, ip, headers, at: parts.clock.now(), claimedClients, proxied };
 }
 
 /** Serves `GET /t.js` and `POST /t`. */
@@ -80,7 +80,8 @@ export function startCollector(parts: Parts): Running {
       const { method, path } = request;
       if (path === '/t' && method === 'POST') return answerHit(request, response);
       if (path === '/t' && method === 'OPTIONS') return response.writeHead(204, PREFLIGHT_HEADERS).end();
-      if (path === '/t.js' && (method === 'GET' || method === 'HEAD')) return sendTrackerScript(request, response);
+      if (path === '/t.js' && (method === 'GET' || method === 'HEAD'))
+        return sendTrackerScript(parts, request, response);
       return next();
     },
     stop: groupCommit.drain,

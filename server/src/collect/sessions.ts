@@ -1,6 +1,8 @@
 import { isEqual } from 'lodash-es';
+import { isDataCentre } from '../scoring/address';
 import { observe, type Observations } from '../scoring/observations';
 import type { SessionRow, ViewRow, VisitorRow } from '../visitors/model';
+import { isCarriedOn, mayBeMailScanner } from './copied-links';
 import { forwardingId, VISIT_TIMEOUT, type IdentifiedHit } from './identify';
 import { visitorKey, type Traffic } from './load';
 import { newSession, newVisitor } from './new-rows';
@@ -8,13 +10,17 @@ import { newSession, newVisitor } from './new-rows';
 /** What a hit did to its session. */
 export interface Placed {
   session: SessionRow;
-  /** `late` is news of a visit that has ended, and `identified` the device arriving once the visitor has consented. */
-  effect: 'opened' | 'identified' | 'continued' | 'late' | 'none';
+  /**
+   * `identified` is the device arriving once the visitor has consented, `credited` a conversion that came from outside
+   * the visit, and `late` news of a visit that has ended.
+   */
+  effect: 'opened' | 'identified' | 'continued' | 'credited' | 'late' | 'none';
 }
 
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
-const isOpen = (session: SessionRow, at: Date): boolean => at.getTime() - session.lastHitAt.getTime() < VISIT_TIMEOUT;
+export const isOpen = (session: SessionRow, at: Date): boolean =>
+  at.getTime() - session.lastHitAt.getTime() < VISIT_TIMEOUT;
 
 function visitorOf(traffic: Traffic, hit: IdentifiedHit): VisitorRow {
   const key = visitorKey(hit);
@@ -23,8 +29,11 @@ function visitorOf(traffic: Traffic, hit: IdentifiedHit): VisitorRow {
   return traffic.visitorsByDevice.set(hit.domain.id, key, traffic.visitors.add(newVisitor(hit)));
 }
 
-function claimClick({ clickTimes }: Traffic, { click, domain, viewBegan }: IdentifiedHit): boolean {
+function claimClick({ clickTimes, views }: Traffic, hit: IdentifiedHit, underWay: SessionRow | undefined): boolean {
+  const { click, domain, viewBegan } = hit;
   if (!click) return false;
+  if (!click.hasId && isCarriedOn(hit, underWay)) return false;
+  if (views.get(domain.id, click.linkId) && mayBeMailScanner(hit)) return false;
   const countedSince = click.hasId ? 0 : viewBegan.getTime() - VISIT_TIMEOUT;
   if (click.keys.some((key) => (clickTimes.get(domain.id, key) ?? 0) > countedSince)) return false;
   clickTimes.set(domain.id, click.keys[0], viewBegan.getTime());
@@ -41,10 +50,18 @@ function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: Id
     .find((session) => session && isOpen(session, hit.at));
 }
 
+/** Adds or renews a view that is no page, and only leads from its id to a session. */
+function pointToSession({ views }: Traffic, id: string, { domainId, id: sessionId }: SessionRow, openedAt: Date): void {
+  const pointer = { domainId, id, sessionId, openedAt, seconds: null, interactions: null };
+  Object.assign(views.get(domainId, id) ?? views.add(pointer), pointer);
+}
+
 function openSession(traffic: Traffic, hit: IdentifiedHit, adClick: boolean): SessionRow {
   const visitor = visitorOf(traffic, hit);
   const session = traffic.sessions.add(newSession(hit, visitor.id, adClick));
   visitor.lastSessionId = session.id;
+  const linkId = adClick && !isDataCentre(hit.network) && hit.click?.linkId;
+  if (linkId) pointToSession(traffic, linkId, session, hit.at);
   return session;
 }
 
@@ -91,11 +108,9 @@ function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: Ide
 
 /** Hands a session that began before consent to the visitor with the device that is now known. */
 function adoptDevice(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): void {
-  const { views, visitors, visitorsByDevice } = traffic;
-  const { domainId, id: sessionId } = session;
-  const id = forwardingId(session.deviceFingerprint);
-  const forwarding = { domainId, id, sessionId, openedAt: hit.at, seconds: null, interactions: null };
-  Object.assign(views.get(domainId, id) ?? views.add(forwarding), forwarding);
+  const { visitors, visitorsByDevice } = traffic;
+  const { domainId } = session;
+  pointToSession(traffic, forwardingId(session.deviceFingerprint), session, hit.at);
 
   const key = visitorKey(hit);
   const anonymous = visitors.get(session.domainId, session.visitorId);
@@ -123,7 +138,7 @@ export function placeHit(traffic: Traffic, hit: IdentifiedHit): Placed | null {
   const session = knownView ? traffic.sessions.get(hit.domain.id, knownView.sessionId) : sessionUnderWay(traffic, hit);
   if (knownView && !session) return null;
 
-  const adClick = !knownView && !(session && namesNoView(hit)) && claimClick(traffic, hit);
+  const adClick = !knownView && !(session && namesNoView(hit)) && claimClick(traffic, hit, session);
   if (adClick || !session) {
     const opened = openSession(traffic, hit, adClick);
     mergeFigures(openView(traffic, hit, opened), opened, hit);

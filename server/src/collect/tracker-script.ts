@@ -4,6 +4,7 @@ import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 import { buildFolderOf } from '../built-files';
+import { perServer, type Parts } from '../parts';
 
 const ENCODINGS = ['br', 'gzip'] as const;
 
@@ -11,15 +12,17 @@ interface Script extends Record<(typeof ENCODINGS)[number] | 'plain', Buffer> {
   etag: string;
 }
 
-let script: Script | undefined;
+/** In the built tracker, this string stands where the server's own address for hits goes. */
+const COLLECTOR_PLACEHOLDER = '"CLICKWEIR_COLLECTOR"';
 
-function loadScript(): Script {
-  const plain = readFileSync(path.join(buildFolderOf('tracker'), 't.js'));
+const scriptOf = perServer(({ settings }): Script => {
+  const built = readFileSync(path.join(buildFolderOf('tracker'), 't.js'), 'utf8');
+  const plain = Buffer.from(built.replaceAll(COLLECTOR_PLACEHOLDER, () => JSON.stringify(`${settings.PUBLIC_URL}/t`)));
   return { plain, br: brotliCompressSync(plain), gzip: gzipSync(plain, { level: 9 }), etag: hash('sha1', plain) };
-}
+});
 
-export function sendTrackerScript(request: Request, response: Response): void {
-  script ??= loadScript();
+export function sendTrackerScript(parts: Parts, request: Request, response: Response): void {
+  const script = scriptOf(parts);
   const encoding = ENCODINGS.find((offered) => request.acceptsEncodings(offered));
   response.set({
     'Content-Type': 'text/javascript; charset=utf-8',

@@ -1,4 +1,5 @@
 import { isCovered, standingOf } from '../blocks/auto/docket';
+import { UNKNOWN_NETWORK, type NetworkFacts } from '../network/facts';
 import type { Parts } from '../parts';
 import type { ExcludedVisit } from '../platforms/meta/exclusions';
 import type { Dossier } from '../scoring/detection';
@@ -15,10 +16,16 @@ export interface Moment extends Placed {
   dossier: Dossier;
 }
 
+function networkOf(parts: Parts, hit: IdentifiedHit, session: SessionRow): NetworkFacts {
+  if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
+  const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
+  return isAsLookedUp ? hit.network : parts.network.lookup(session.ip, session.userAgent);
+}
+
 export function visitOf(parts: Parts, hit: IdentifiedHit, session: SessionRow): Visit {
   return {
     domain: hit.domain,
-    network: hit.ip === session.ip ? hit.network : parts.network.lookup(session.ip, session.userAgent),
+    network: networkOf(parts, hit, session),
     id: session.id,
     visitorId: session.visitorId,
     ip: session.ip,
@@ -33,7 +40,7 @@ export function visitOf(parts: Parts, hit: IdentifiedHit, session: SessionRow): 
     interactions: session.interactions,
     pageViews: session.pageViews,
     converted: session.converted,
-    adClick: session.adClick,
+    adClick: session.platform !== null,
     fake: session.fake,
     causedBlock: session.causedBlock,
   };
@@ -43,20 +50,20 @@ export function visitOf(parts: Parts, hit: IdentifiedHit, session: SessionRow): 
 export function judgeMoments({ detection, traffic }: ReadBatch, moments: Moment[]): ExcludedVisit[] {
   const excluded = new Map<string, ExcludedVisit>();
   for (const { hit, session, effect, visit, dossier } of moments) {
-    if (effect !== 'continued') {
+    if (effect === 'opened' || effect === 'identified') {
       const { deviceBlocked, underBlock } = standingOf(dossier.entry);
-      if (effect === 'opened') session.underBlock = underBlock;
+      if (effect === 'opened') session.underBlock = underBlock && hit.addressStandIn === undefined;
       if (deviceBlocked) Object.assign(session, { denied: true, adClick: false });
     }
     const { domainId, visitorId } = session;
-    visit.adClick = session.adClick;
     visit.fake = session.fake;
     visit.causedBlock = session.causedBlock;
-    Object.assign(session, detection.judge(dossier, visit));
+    // A conversion from outside the visit may be a stranger's doing, so it never adds points.
+    Object.assign(session, detection.judge(dossier, visit, effect === 'credited' ? session.riskScore : undefined));
     const visitor = traffic.visitors.get(domainId, visitorId);
     if (visitor && isCovered(dossier.entry)) visitor.metBlock = true;
 
-    if (session.fake || session.underBlock || session.denied) {
+    if (effect !== 'credited' && (session.fake || session.underBlock || session.denied)) {
       excluded.set(session.id, { domainId, visitorId, sessionId: session.id, fbp: hit.hit.fbp, fbc: hit.hit.fbc });
     }
   }

@@ -1,18 +1,20 @@
-import type { IncomingMessage } from 'node:http';
+import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import { isIP } from 'node:net';
+import { isPublicAddress } from '@clickweir/contract';
 import { addressOf } from '../network/address';
+import type { NetworkFacts } from '../network/facts';
 import { perServer, type Parts } from '../parts';
 import { remember } from '../remember';
 import { splitList } from '../settings';
 import { trustProxies } from './trusted-proxies';
 
 export interface ClientAddress {
-  /** Canonical, and without a port. */
+  /** Canonical, and without a port. It is one of our own proxies if they named no client. */
   ip: string;
-  /** The address is one of our own proxies: no client was named beyond them. */
-  ownProxy: boolean;
   /** `X-Forwarded-For` has entries that our own proxies did not add. */
   forwardedByOthers: boolean;
+  /** For whom the sender says that it forwards, nearest first. Anyone can make these up. */
+  claimedClients: string[];
 }
 
 // Each hit asks about its proxy's address, and twice about its visitor's.
@@ -27,6 +29,17 @@ function readHop(text: string): string | null {
   return family === 6 ? addressOf(bare.replace(/%.*/, '')).toString() : null;
 }
 
+const CLIENT_HEADERS = ['cf-connecting-ip', 'true-client-ip', 'fastly-client-ip', 'x-real-ip'];
+const MOST_CLAIMED_HOPS = 5;
+
+/** A proxy of ours that overwrites `X-Forwarded-For` still passes on the other headers of a proxy before it. */
+function readClaims(headers: IncomingHttpHeaders, hops: string[]): string[] {
+  const claims = hops.slice(-MOST_CLAIMED_HOPS).reverse();
+  for (const name of CLIENT_HEADERS) if (headers[name]) claims.push(String(headers[name]));
+  if (headers.forwarded) claims.push(/\bfor="?([^",;]+)/i.exec(headers.forwarded)?.[1] ?? '');
+  return claims.flatMap((claim) => readHop(claim) ?? []);
+}
+
 /**
  * Walks `X-Forwarded-For` from the socket outwards, and stops at the first hop that is not a trusted proxy.
  * Express's `request.ip` does the same, but takes a hop with a port for a stranger and returns text that is no address.
@@ -38,12 +51,18 @@ export function clientAddress(parts: Parts, request: IncomingMessage): ClientAdd
   let ip = readHop(request.socket.remoteAddress ?? '') ?? '0.0.0.0';
   while (isTrusted(ip)) {
     const next = readHop(hops.pop() ?? '');
-    if (!next) return { ip, ownProxy: true, forwardedByOthers: false };
+    if (!next) return { ip, forwardedByOthers: false, claimedClients: readClaims(request.headers, []) };
     ip = next;
   }
-  return { ip, ownProxy: false, forwardedByOthers: hops.length > 0 };
+  const claimedClients = readClaims(request.headers, hops).filter((claim) => claim !== ip && !isTrusted(claim));
+  return { ip, forwardedByOthers: hops.length > 0, claimedClients };
 }
 
 export function isOwnProxy(parts: Parts, ip: string): boolean {
   return trustOf(parts)(ip);
+}
+
+/** A private address, one of our own proxies or a CDN's edge. It is no visitor's, and is never blocked. */
+export function isProxyAddress(parts: Parts, ip: string, network: NetworkFacts): boolean {
+  return network.cdnEdge || (network.asn === null && !isPublicAddress(ip)) || isOwnProxy(parts, ip);
 }

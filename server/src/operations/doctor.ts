@@ -3,11 +3,11 @@ import { buildFolderOf } from '../built-files';
 import { DAY, SECOND } from '../clock';
 import { checkWritable } from '../db/availability';
 import { databaseTime, select } from '../db/sql';
-import { domains } from '../domains/model';
 import { readBacklog } from '../jobs/backlog';
 import { isAnyWorkerAlive } from '../jobs/heartbeat';
 import { describeNetworkData } from '../network/age';
 import type { Parts } from '../parts';
+import { describeProxiedDomains } from './proxied-domains';
 
 export interface Finding {
   level: 'ok' | 'note' | 'fault';
@@ -66,10 +66,11 @@ const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
     return ok('the server at SMTP_URL accepts the connection');
   },
 
-  async proxy({ db, settings }) {
-    const affected = await domains(db).count({ where: { proxyMisconfigured: true, deletingSince: null } });
-    const remedy = 'set TRUST_PROXY to your proxies, and have them send X-Forwarded-For';
-    if (affected > 0) return fault(`hits for ${affected} domain(s) come only from private addresses: ${remedy}`);
+  async proxy(parts) {
+    const { settings } = parts;
+    const affected = await describeProxiedDomains(parts);
+    const remedy = 'set TRUST_PROXY to your proxies and your CDN, and have them send X-Forwarded-For';
+    if (affected) return fault(`a proxy hides the addresses of the visitors to ${affected}: ${remedy}`);
     if (settings.TRUST_PROXY) return ok(`trusting ${settings.TRUST_PROXY}`);
     const isBehindProxy = settings.PUBLIC_URL.startsWith('https:');
     return isBehindProxy ? fault(`PUBLIC_URL is https, so a proxy stands in front: ${remedy}`) : ok('none is trusted');

@@ -11,7 +11,7 @@ import type { AddressKind, Verdict, Visit } from './visit';
 export interface Circumstances {
   keys: Trails<number>;
   allowed: boolean;
-  /** The address is a private one or our own proxy's, so every visitor may appear under it. */
+  /** The address is a proxy's, so every visitor may appear under it. */
   unroutable: boolean;
 }
 

@@ -1,15 +1,15 @@
-import { isPublicAddress } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { Docket, standingOf, type DocketEntry } from '../blocks/auto/docket';
 import { enforce } from '../blocks/auto/enforce';
 import { saveTerritories } from '../blocks/auto/save';
 import type { Lookup } from '../db/lookups';
-import { isOwnProxy } from '../http/client-address';
+import { isProxyAddress } from '../http/client-address';
 import type { Parts } from '../parts';
 import { assess } from './assess';
 import type { History } from './history/history';
 import { keysOf, type Trails } from './history/keys';
 import { HistoryStore } from './history/store';
+import { isBehindProxy, NO_ARRIVALS } from './unlisted-proxy';
 import type { Caller, Verdict, Visit } from './visit';
 
 /** All that is known of a caller. */
@@ -40,14 +40,23 @@ export class Detection {
     return [this.histories.lookup(), this.docket.lookup()];
   }
 
-  /** Scores a session after one of its hits, and blocks or releases its address to match. */
-  judge({ keys, history, entry }: Dossier, visit: Visit): Verdict {
+  /**
+   * Scores a session after one of its hits, and blocks or releases its address to match. A score above `ceiling`
+   * gives no verdict, and changes no block.
+   */
+  judge({ keys, history, entry }: Dossier, visit: Visit, ceiling = Infinity): Verdict | null {
     const { allowed } = standingOf(entry);
-    const isPublic = visit.network.asn !== null || isPublicAddress(visit.ip);
-    const unroutable = !isPublic || isOwnProxy(this.parts, visit.ip);
+    const isStoodIn = visit.evidence.addressStandIn !== undefined;
+    // A stood-in visit's own facts are blank.
+    const network = isStoodIn ? this.parts.network.lookup(visit.ip) : visit.network;
+    // Until several visitors have shown a forwarder to be the domain's proxy, its fake clicks are its own.
+    const unroutable =
+      isProxyAddress(this.parts, visit.ip, network) ||
+      (isStoodIn && isBehindProxy(history.norm.arrivals ?? NO_ARRIVALS));
     const assessment = assess(history, visit, { keys, allowed, unroutable });
-    const causedBlock = allowed || unroutable ? visit.causedBlock : enforce(entry.territory, visit, assessment);
     const { riskScore, reasons, fake, baseScore, addressKind } = assessment.verdict;
+    if (riskScore > ceiling) return null;
+    const causedBlock = allowed || unroutable ? visit.causedBlock : enforce(entry.territory, visit, assessment);
     return { riskScore, reasons, fake, baseScore, addressKind, causedBlock };
   }
 

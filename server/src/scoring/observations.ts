@@ -12,6 +12,10 @@ export interface Observations {
   pointer?: PointerReport;
   /** The visitor has left, so a short time is an exit and not a visit still under way. */
   left?: boolean;
+  /** The visitor may have given input that the tracker cannot count. */
+  unseenInput?: boolean;
+  /** Set when the address is taken for a proxy's. The visit's history is then kept under this number. */
+  addressStandIn?: number;
 }
 
 const STRENGTHS = ['proof', 'strong', 'weak'];
@@ -31,5 +35,7 @@ export function observe(known: Observations, hit: Hit, findings: BrowserFinding[
     findings: findings.length > 0 ? strongestOfEach([...(known.findings ?? []), ...findings]) : known.findings,
     pointer: (hit.pointer?.moves ?? 0) > (known.pointer?.moves ?? 0) ? hit.pointer : known.pointer,
     left: known.left || hit.closing,
+    unseenInput: known.unseenInput || hit.unseenInput,
+    addressStandIn: known.addressStandIn,
   };
 }

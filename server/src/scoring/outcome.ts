@@ -1,3 +1,5 @@
+import type { Observations } from './observations';
+
 /**
  * How a visit went.
  * - `blank`: left within seconds, with no input.
@@ -15,16 +17,20 @@ export interface Conduct {
   interactions: number | null;
   pageViews: number;
   converted: boolean;
+  evidence: Pick<Observations, 'left' | 'unseenInput'>;
 }
 
-export function outcomeOf({ durationSec, interactions, pageViews, converted }: Conduct, closed: boolean): Outcome {
+export function outcomeOf({ durationSec, interactions: counted, pageViews, converted, evidence }: Conduct): Outcome {
+  const interactions = counted === 0 && evidence.unseenInput ? null : counted;
   // A form that was sent without a touch or a key was sent by a script.
   if (converted && interactions !== 0) return 'converted';
   if (durationSec === null) return 'unknown';
   if (interactions === 0 && durationSec >= IDLE_SECONDS) return 'idle';
   if (durationSec >= READING_SECONDS) return interactions === null ? 'unknown' : 'read';
   // Closing one page to open the next is no exit.
-  if (!closed || pageViews > 1) return 'unknown';
+  if (!evidence.left || pageViews > 1) return 'unknown';
+  // Whatever was done in an embedded form or through a screen reader, it may have been all that they came for.
+  if (interactions !== counted) return 'unknown';
   return interactions === 0 ? 'blank' : 'brief';
 }
 

@@ -1,4 +1,4 @@
-import type { Platform, Reason } from '@clickweir/contract';
+import type { ClickPlatform, Reason } from '@clickweir/contract';
 import type { DomainRow } from '../domains/model';
 import type { NetworkFacts } from '../network/facts';
 import type { Observations } from './observations';
@@ -12,7 +12,7 @@ export interface Caller {
   /** Without a device id it stands for this kind of browser at this address. */
   deviceFingerprint: string;
   network: NetworkFacts;
-  evidence: Pick<Observations, 'hasDeviceId' | 'traits' | 'timeZone'>;
+  evidence: Pick<Observations, 'hasDeviceId' | 'traits' | 'timeZone' | 'addressStandIn'>;
 }
 
 /** Of two callers on one domain. */
@@ -22,7 +22,8 @@ export function isSameCaller(a: Caller, b: Caller): boolean {
     a.deviceFingerprint === b.deviceFingerprint &&
     !a.evidence.hasDeviceId === !b.evidence.hasDeviceId &&
     a.evidence.traits === b.evidence.traits &&
-    a.evidence.timeZone === b.evidence.timeZone
+    a.evidence.timeZone === b.evidence.timeZone &&
+    a.evidence.addressStandIn === b.evidence.addressStandIn
   );
 }
 
@@ -34,8 +35,9 @@ export interface Visit extends Caller {
   startedAt: Date;
   lastHitAt: Date;
   userAgent: string | null;
+  /** A blocked device's clicks are scored as ad clicks too. */
   adClick: boolean;
-  platform: Platform | null;
+  platform: ClickPlatform | null;
   /** The domain's threshold when the session began. */
   threshold: number;
   durationSec: number | null;

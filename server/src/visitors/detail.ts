@@ -64,7 +64,7 @@ async function clickCostOf(
   sessions: VisitorDetail['sessions'],
 ): Promise<VisitorDetail['clickCost']> {
   const [platform, other] = new Set(sessions.filter(({ adClick }) => adClick).map((session) => session.platform));
-  if (!platform || other) return null;
+  if (!platform || platform === 'microsoft' || other) return null;
   const [cost] = await select<{ micros: number }>(
     db,
     `select round(sum(cost_micros) / sum(clicks) * $clicks)::bigint as micros from metric_days

@@ -1,4 +1,4 @@
-import type { DeviceType, Flags, Platform } from '@clickweir/contract';
+import type { ClickPlatform, DeviceType, Flags } from '@clickweir/contract';
 import { defineTable } from '../db/table';
 import type { Observations } from '../scoring/observations';
 import type { Verdict } from '../scoring/visit';
@@ -57,7 +57,7 @@ export interface SessionRow extends Verdict {
   fbclid: string | null;
   adClick: boolean;
   /** This and the fields down to `placement` are set on ad clicks, and on those denied. */
-  platform: Platform | null;
+  platform: ClickPlatform | null;
   gclid: string | null;
   /** A hash of what makes the click one of a kind. */
   clickKey: number | null;
@@ -74,7 +74,7 @@ export interface SessionRow extends Verdict {
   underBlock: boolean;
   /** This click got its address blocked. */
   causedBlock: boolean;
-  /** The device was blocked on arrival, so the session is never an ad click. */
+  /** The device was blocked on arrival, so the session is not among the ad clicks. It can still be fake. */
   denied: boolean;
   /** Google's click report holds the click. */
   confirmed: boolean;

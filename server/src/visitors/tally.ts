@@ -10,7 +10,7 @@ export function tally(visitor: VisitorRow, session: SessionRow, sign: 1 | -1): v
   visitor.sessionCount += sign;
   visitor.pageViews += sign * session.pageViews;
   if (session.adClick) visitor.adClicks += sign;
-  if (session.fake) visitor.fakeClicks += sign;
+  if (session.adClick && session.fake) visitor.fakeClicks += sign;
   if (session.durationSec !== null) visitor.durationSec = (visitor.durationSec ?? 0) + sign * session.durationSec;
 
   const recent = visitor.recentSessions.filter(

@@ -19,7 +19,7 @@ test('the tracker is served compressed and cached, to any origin', async () => {
   for (const encoding of ['br', 'gzip', 'identity']) {
     const response = await fetch(`${stack.url}/t.js`, { headers: { 'Accept-Encoding': encoding } });
     expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding);
-    expect(await response.text()).toBe(built);
+    expect(await response.text()).toBe(built.replaceAll('CLICKWEIR_COLLECTOR', `${stack.url}/t`));
   }
   const { headers } = await fetch(`${stack.url}/t.js`);
   expect(headers.get('cache-control')).toContain('max-age=3600');
@@ -144,6 +144,7 @@ describe("the visitor's address", () => {
     ['203.0.113.9:51008', '203.0.113.9', false],
     ['198.51.100.66, 203.0.113.9:51008', '203.0.113.9', true],
     ['::ffff:203.0.113.9, 127.0.0.1', '203.0.113.9', false],
+    ['64:ff9b::c633:6407', '198.51.100.7', false],
     ['[2001:DB8:0:0::1]:443', '2001:db8::1', false],
   ])('in X-Forwarded-For: %s is %s', async (forwarded, ip, isProxied) => {
     const site = await newSite();

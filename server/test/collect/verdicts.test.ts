@@ -79,7 +79,7 @@ test('a click remembers that it arrived under a block', async () => {
   ]);
 });
 
-test('a blocked device is counted apart, with no ad click or IP block, also when it is known only after consent', async () => {
+test("a blocked device's clicks are counted apart and still scored, also when it is known only after consent", async () => {
   const site = await newSite();
   const device = { device: 'laptop' };
   await site.send(device);
@@ -87,12 +87,15 @@ test('a blocked device is counted apart, with no ad click or IP block, also when
   await user.call('createBlock', { body: { domainId: site.domain.id, kind: 'device', value } });
 
   clock.advance(SECOND);
-  await site.fakeClick({ ...device, ip: '198.51.100.7' });
+  const addresses = ['198.51.100.7', '198.51.100.8', '2001:db8::9'];
+  for (const ip of addresses) await site.fakeClick({ ...device, ip });
+  clock.advance(SECOND);
   const away = { ip: '192.0.2.3' };
   await site.send({ ...device, ...away, type: 'engagement', view: await site.click(away) });
 
-  const denied = { denied: true, adClick: false, fake: false, platform: 'google' };
-  expect(await site.sessions()).toMatchObject([{ denied: false }, denied, denied]);
-  expect(await site.blocks()).toMatchObject([{ kind: 'device' }]);
-  expect(await site.totals()).toMatchObject({ adClicks: 0, fakeClicks: 0 });
+  const denied = { denied: true, adClick: false, platform: 'google' };
+  const fakes = addresses.map(() => ({ ...denied, fake: true, causedBlock: true }));
+  expect(await site.sessions()).toMatchObject([{ denied: false }, ...fakes, { ...denied, fake: false }]);
+  expect((await site.blocks()).map((block) => block.value).sort()).toEqual([value, ...addresses].sort());
+  expect(await site.totals()).toMatchObject({ adClicks: 0, fakeClicks: 0, deniedClicks: 4 });
 });

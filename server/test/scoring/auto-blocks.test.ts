@@ -133,7 +133,7 @@ test('unblocking forgives the evidence, and only new offences bring the block ba
   expect(await site.blocks()).toMatchObject([{ value: HOME, syncState: 'pending' }]);
 });
 
-test('a blocked device adds no click and no block, and an allowed one is never fake', async () => {
+test('a blocked device adds no click but gets its address blocked, and an allowed one is never fake', async () => {
   const site = await newSite();
   for (const device of ['blocked', 'allowed'])
     await site.click({ ip: '198.51.100.1', device, traits: 'model' }, READING);
@@ -144,9 +144,9 @@ test('a blocked device adds no click and no block, and an allowed one is never f
     stack.clock.advance(SECOND);
     await site.botClick(HOME, { device, traits: 'model' });
   }
-  expect(await site.blocked()).toEqual([blocked]);
+  expect((await site.blocked()).sort()).toEqual([blocked, HOME].sort());
   expect((await site.sessions()).slice(2)).toMatchObject([
-    { denied: true, ad_click: false, fake: false },
+    { denied: true, ad_click: false, fake: true },
     { ad_click: true, risk_score: 0 },
   ]);
 });

@@ -13,6 +13,7 @@ const WEB_VIEW = ANDROID.replace('K)', 'SM-A546E Build/UP1A; wv)').replace('Chro
 const MAC_SAFARI = IPHONE.replace(/\(.*?\)/, '(Macintosh; Intel Mac OS X 10_15_7)').replace(' Mobile/15E148', '');
 const FIREFOX = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0';
 const LINUX_FIREFOX = FIREFOX.replace('Windows NT 10.0; Win64; x64', 'X11; Linux x86_64');
+const ON_ARM = { platform: 'Linux aarch64', worker: { platform: 'Linux aarch64' } };
 
 /** A browser that really is `actual`, but for `changes`. A changed user agent is also the request's. */
 function browser(actual: string, changes: BrowserReport = {}): BrowserEvidence {
@@ -31,6 +32,11 @@ describe('each signal alone', () => {
     ['automation_traces proof Playwright', browser(CHROME, { traces: ['__playwright__binding__'] })],
     ['automation_traces proof Selenium', browser(CHROME, { traces: ['cdc_adoQpoasnfa76pfcZLmcfl_Array'] })],
     ['declared_bot proof', { userAgent: 'Mozilla/5.0 (compatible; Googlebot/2.1; +http://www.google.com/bot.html)' }],
+    ['declared_bot proof', browser(`${LINUX} AhrefsBot/7.0`, ON_ARM)],
+    ['declared_bot proof', { userAgent: `${LINUX} PriceBot`, report: ON_ARM }],
+    ['declared_bot proof', browser(`${ANDROID} (compatible; Bytespider; spider@crawler.example)`, ON_ARM)],
+    ['declared_bot strong', browser(`${LINUX} Chrome-Lighthouse`, ON_ARM)],
+    ['system_mismatch strong Windows Linux', browser(LINUX, { ...ON_ARM, userAgent: CHROME })],
     ['declared_bot strong', browser(`${CHROME} Chrome-Lighthouse`)],
     ['system_mismatch strong Windows Linux', browser(LINUX, { userAgent: CHROME })],
     ['engine_mismatch strong Firefox', browser(CHROME, { userAgent: FIREFOX })],
@@ -73,6 +79,9 @@ describe('nothing is held against', () => {
     ['Instagram on an iPhone', browser(IPHONE.replace(/Version.*/, 'Mobile/15E148 Instagram 350.0 (iPhone15,2)'))],
     ['the Google app', browser(IPHONE.replace('Version/18.6', 'GSA/380.0.788317806'))],
     ['a CUBOT phone before consent', { userAgent: WEB_VIEW.replace('SM-A546E', 'CUBOT KingKong 9') }],
+    ['an M bot 60 before consent', { userAgent: WEB_VIEW.replace('SM-A546E', 'M bot 60'), report: { traces: [] } }],
+    ['an app that repeats such a name', { userAgent: `${ANDROID} [FBAN/FB4A;FBMF/CUBOT;FBDV/M bot 60;FBSV/9]` }],
+    ['a laptop with Linux on ARM', browser(LINUX, ON_ARM)],
     ['a phone that is named like a bot', browser(WEB_VIEW.replace('SM-A546E', 'M Bot 54'))],
     ['an app whose name isbot knows', browser(`${WEB_VIEW} NewsReader/2.0 (+https://news.example)`)],
     ['an iPad, which calls itself a Mac', { ...browser(MAC_SAFARI, { touchPoints: 5 }), userAgent: IPHONE }],

@@ -26,8 +26,10 @@ export function nameDifferentSystems(one?: string, other?: string): boolean {
  * The hardware is a phone's or a tablet's. These rename themselves for honest reasons, in in-app browsers and under
  * "Request desktop site", so no disguise is held against them.
  */
-export function isHandheld({ platform, worker, touchPoints = 0, v8 }: BrowserReport): boolean {
+export function isHandheld({ userAgent = '', platform, worker, touchPoints, v8 }: BrowserReport): boolean {
   const hardware = worker?.platform ?? platform ?? '';
-  const isIpadAsMac = hardware === 'MacIntel' && touchPoints > 1 && !v8;
-  return isIpadAsMac || /arm|aarch|^iP|^Android/.test(hardware);
+  const isIpadAsMac = hardware === 'MacIntel' && (touchPoints ?? 0) > 1 && !v8;
+  // Servers run on ARM too, and have no touch screen. Nor have Android's television boxes.
+  const isArmHandheld = /arm|aarch/.test(hardware) && (touchPoints !== 0 || userAgent.includes('Android'));
+  return isIpadAsMac || isArmHandheld || /^iP|^Android/.test(hardware);
 }

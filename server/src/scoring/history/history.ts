@@ -58,9 +58,10 @@ export class History {
       click,
       device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
       traits: hashOf(String(visit.evidence.traits ?? visit.userAgent), String(visit.evidence.timeZone)) % TAG_VALUES,
-      address: (visit.ip.includes(':') ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
+      address:
+        (visit.ip.includes(':') && !visit.evidence.addressStandIn ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
       serial,
-      outcome: outcomeOf(visit, visit.evidence.left ?? false),
+      outcome: outcomeOf(visit),
       seconds: visit.durationSec ?? 0,
       returning: trails.device?.marks.some((mark) => mark.serial < serial) ?? false,
       hidden: keys.range !== undefined,

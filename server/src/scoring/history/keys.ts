@@ -34,11 +34,11 @@ export function rentedRangeOf(ip: string): string {
 }
 
 export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Trails<number> {
-  const { hasDeviceId, traits, timeZone } = evidence;
+  const { hasDeviceId, traits, timeZone, addressStandIn } = evidence;
   const foreignClock = hasForeignClock(timeZone, network);
   const hidden = foreignClock || hidesOrigin(network);
   return {
-    address: trailKey(domain.id, 'address', lineOf(ip)),
+    address: trailKey(domain.id, 'address', addressStandIn?.toString() ?? lineOf(ip)),
     device: hasDeviceId ? trailKey(domain.id, 'device', deviceFingerprint) : undefined,
     range: hidden ? trailKey(domain.id, 'range', rentedRangeOf(ip)) : undefined,
     traits: traits ? trailKey(domain.id, 'traits', traits) : undefined,

@@ -1,4 +1,5 @@
 import type { Outcome } from '../outcome';
+import type { Arrivals } from '../unlisted-proxy';
 import type { Mark } from './trail';
 
 type KnownOutcome = Exclude<Outcome, 'unknown'>;
@@ -13,6 +14,8 @@ export interface Norm {
   outcomes: Record<KnownOutcome, number>;
   /** The sample's visits that had input, by `lengthBand`. */
   lengths: number[];
+  /** Whether its visitors come directly or through a proxy. Absent before the first. */
+  arrivals?: Arrivals;
 }
 
 const LAST_BAND = 23;

@@ -29,6 +29,8 @@ const SOON_AFTER_POINTS = 30;
 /** Taken off for each doubling of the traits' share of readers, from one in a hundred on. */
 const COMMON_TRAITS_POINTS = 6;
 const RARE_SHARE = 0.01;
+/** A lost closing hit is no bounce, however many people at one address lose theirs. */
+const MOST_FOR_OTHERS_LOST_ENDS = 18;
 const FADES_AFTER = 14 * DAY_SECONDS;
 const FUMBLE = { seconds: 20, taps: 3 };
 /** Where more visitors than this bounce, a bounce says less. */
@@ -48,17 +50,20 @@ function withoutFumbles(marks: Mark[], own: Mark): Mark[] {
   return counted.filter((mark) => mark !== own);
 }
 
-function addUp({ own, norm }: Evidence, marks: Mark[], strangers: Weights): number {
+function addUp({ own, norm, network }: Evidence, marks: Mark[], strangers: Weights): number {
   const bounceWorth = clamp(Math.log(usualBounceShare(norm)) / Math.log(TYPICAL_BOUNCE_SHARE), 0.25, 1);
-  let [points, lost, bounces] = [0, 0, 0];
+  let [points, forOthersLostEnds, lost, bounces] = [0, 0, 0, 0];
   const counted = withoutFumbles(marks, own);
   for (const mark of counted) {
     const weights = mark.device === own.device ? SAME_DEVICE : mark.traits === own.traits ? SAME_TRAITS : strangers;
     const worth = (isShallow(mark.outcome) ? bounceWorth : 1) * (own.at - mark.at > FADES_AFTER ? 0.5 : 1);
-    points += weights[mark.outcome] * worth;
+    const isOthersLostEnd = mark.outcome === 'unknown' && mark.device !== own.device && !isDataCentre(network);
+    if (isOthersLostEnd) forOthersLostEnds += weights.unknown * worth;
+    else points += weights[mark.outcome] * worth;
     if (mark.outcome === 'unknown') lost += 1;
     if (isShallow(mark.outcome)) bounces += 1;
   }
+  points += Math.min(forOthersLostEnds, MOST_FOR_OTHERS_LOST_ENDS);
   const onlyEverBounces = isShallow(own.outcome) && bounces > 0 && bounces + lost === counted.length;
   return points + (onlyEverBounces && lost > 0 ? NEVER_READ_POINTS * bounceWorth : 0);
 }

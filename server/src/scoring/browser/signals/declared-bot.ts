@@ -3,8 +3,10 @@ import { remember } from '../../../remember';
 import { finding, type BrowserSignal } from '../finding';
 import { isHandheld } from '../systems';
 
-// CUBOT makes phones.
-const CRAWLER = /(?<!cu)bot\b|crawler|spider/i;
+const CRAWLER_WORD = /bot\b|crawler|spider/i;
+/** How crawlers sign a phone's user agent: `(compatible; Bytespider`, or a name with a version as in `Googlebot/2.1`. */
+const CRAWLER_SIGNATURE = /compatible; ?[\w .-]{0,40}(bot|crawler|spider)|(?<!cu)(bot|crawler|spider)(-\w+)?\/\d/i;
+const PHONE = /Android|iPhone|iPad|Mobile/;
 
 const isBotName = remember(1000, (userAgent: string) => isbot(userAgent));
 
@@ -13,8 +15,9 @@ const isBotName = remember(1000, (userAgent: string) => isbot(userAgent));
  * hit that an operator posts with one, without the tracker's report, shows nothing about a visitor.
  */
 export const declaredBot: BrowserSignal = ({ report, userAgent }) => {
-  // Phones and their apps bear all kinds of names.
-  if (!isBotName(userAgent) || isHandheld(report)) return null;
-  if (CRAWLER.test(userAgent)) return finding('declared_bot', 'proof');
-  return report.userAgent ? finding('declared_bot', 'strong') : null;
+  if (!isBotName(userAgent)) return null;
+  // Phones and their apps bear all kinds of names, such as "M bot 60" and "CUBOT".
+  const declaration = PHONE.test(userAgent) ? CRAWLER_SIGNATURE : CRAWLER_WORD;
+  if (declaration.test(userAgent)) return finding('declared_bot', 'proof');
+  return report.userAgent && !isHandheld(report) ? finding('declared_bot', 'strong') : null;
 };

@@ -1,0 +1,28 @@
+import type { CampaignParameter, ClickPlatform } from '@clickweir/contract';
+
+export type CampaignParameters = Partial<Record<CampaignParameter, string>>;
+
+const PAID_MEDIUM = /^(cp[acmv]|ppc|sem|paid.*|.*[ _-]paid|ads?|display|banner|re(marketing|targeting)|pmax|.*pago)$/;
+const PAID_WORD = /^(cp[acmv]|ppc|sem|paid(social|search|media)?|g?ads|ad|adwords|gdn|pmax|pago)$/;
+const UNPAID = /\b(non?|not)[ _-]paid/;
+const GOOGLE_SOURCE = /^(google|adwords|gads$|gdn$|youtube)/;
+const META_SOURCE = /^(facebook|instagram|messenger|threads|(meta|fb|ig|msg|an|th)$)/;
+/** As in `googleads` and `fbpaid`. */
+const JOINED_NAME = /^(google|youtube|facebook|instagram|meta|fb|ig)(?=(ads?|paid|cpc|ppc)$)/;
+const FILLER = /^(social|search|media|trafego)$/;
+
+/** Which platform billed for a landing with these parameters, if any did. */
+export function platformOf(given: CampaignParameters): ClickPlatform | null {
+  // Microsoft's import copies a Google campaign's URL suffix.
+  if (given.msclkid) return 'microsoft';
+  if (given.gclid || given.gbraid || given.wbraid || given.gad_campaignid) return 'google';
+
+  const source = given.utm_source?.toLowerCase() ?? '';
+  const words: string[] = source.replace(JOINED_NAME, '$1 ').match(/[\p{L}\d]+/gu) ?? [];
+  const isPaidSource = words.some((word) => PAID_WORD.test(word)) && !UNPAID.test(words.join(' '));
+  if (!isPaidSource && !PAID_MEDIUM.test(given.utm_medium?.toLowerCase() ?? '')) return null;
+
+  const name = words.find((word) => GOOGLE_SOURCE.test(word) || !(PAID_WORD.test(word) || FILLER.test(word)));
+  if (name && GOOGLE_SOURCE.test(name)) return 'google';
+  return (name ? META_SOURCE.test(name) : given.fbclid) ? 'meta' : null;
+}

@@ -1,0 +1,33 @@
+import { maxBy } from 'lodash-es';
+import type { SessionRow } from '../visitors/model';
+import type { IdentifiedHit } from './identify';
+import type { Traffic } from './load';
+import { isOpen, type Placed } from './sessions';
+
+/** A sandboxed frame cannot read the stored id, so there the address and the browser stand for the device. */
+function isSameDevice(session: SessionRow, { deviceFingerprint, originHost, ip, device, hit }: IdentifiedHit): boolean {
+  if (session.deviceFingerprint === deviceFingerprint) return true;
+  if (originHost !== null || (hit.device && session.evidence.hasDeviceId)) return false;
+  const { traits = hit.traits } = session.evidence;
+  return session.ip === ip && session.userAgent === device.userAgent && traits === (hit.traits ?? traits);
+}
+
+/**
+ * Marks the visit that a conversion belongs to, when the conversion came by another way: from a sandboxed frame, or
+ * from another network than the ad click. `own` is the session that the hit itself was placed in. Null if nothing changed.
+ */
+export function creditConversion({ sessions, views }: Traffic, hit: IdentifiedHit, own?: SessionRow): Placed | null {
+  if (hit.hit.type !== 'conversion' || own?.platform) return null;
+  const domainId = hit.domain.id;
+  const named = views.get(domainId, hit.viewId)?.sessionId;
+  const underWay = sessions
+    .values()
+    .filter((session) => session.domainId === domainId && isOpen(session, hit.at))
+    .filter((session) => session.id === named || isSameDevice(session, hit));
+  const clicks = underWay.filter(({ platform }) => platform);
+  const session =
+    clicks.find(({ id }) => id === named) ?? maxBy(own || clicks.length > 0 ? clicks : underWay, 'startedAt');
+  if (!session || session.converted) return null;
+  session.converted = true;
+  return { session, effect: 'credited' };
+}

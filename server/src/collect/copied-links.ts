@@ -1,0 +1,17 @@
+/** A link without a click id looks like a new ad click wherever it is copied to. These are the copies that can be told. */
+import { coversHost } from '../domains/hostname';
+import { isDataCentre } from '../scoring/address';
+import type { SessionRow } from '../visitors/model';
+import type { IdentifiedHit } from './identify';
+
+const MAIL_HOST = /(^|\.)(mail|outlook|safelinks|urldefense|mimecast\w*|linkprotect)\./;
+
+/** Mail scanners also run on rented servers. No page with an ad has sent them. */
+export function mayBeMailScanner({ network, referrer, addressStandIn }: IdentifiedHit): boolean {
+  return isDataCentre(network) && addressStandIn === undefined && (!referrer || MAIL_HOST.test(referrer));
+}
+
+/** The site has carried the landing's parameters on to its next page, as a login's return address does. */
+export function isCarriedOn({ domain, referrer }: IdentifiedHit, underWay: SessionRow | undefined): boolean {
+  return Boolean(underWay?.platform && referrer && coversHost(domain.hostname, referrer));
+}

@@ -1,0 +1,27 @@
+import { source } from './settings';
+
+/** The server writes its own address here as it serves the script. */
+const SERVER = 'CLICKWEIR_COLLECTOR';
+/** Optimisers keep their copies in a cache folder, or under another name. */
+const ORIGINAL_PATH = /^(?!.*(cache|wp-content)).*\/t\.js$/;
+
+/** Beside the script, so that a site can forward both from any path of its own host. */
+let collector = source && ORIGINAL_PATH.test(source.pathname) ? new URL('t', source).href : SERVER;
+
+/** Posts a hit, and gives the status of the collector's answer. */
+export async function send(body: string): Promise<number> {
+  const address = collector;
+  // Unlike sendBeacon, fetch tells whether the hit arrived. A text body needs no preflight.
+  const { status } = await fetch(address, {
+    method: 'POST',
+    body,
+    keepalive: true,
+    credentials: 'omit',
+    // Under a site's "no-referrer", a post to its own host would have a null Origin.
+    referrerPolicy: 'origin',
+  });
+  // These are a web server's answers: the script is a copy, with no collector beside it.
+  if (address === SERVER || ![200, 403, 404, 405].includes(status)) return status;
+  collector = SERVER;
+  return send(body);
+}
