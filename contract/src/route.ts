@@ -39,8 +39,8 @@ export function successStatus({ status, response, produces }: RouteDefinition): 
 }
 
 /** Whether a resend with the same `Idempotency-Key` gets the first answer. */
-export function isResendable({ method, domainFrom }: RouteDefinition): boolean {
-  return method !== 'get' && Boolean(domainFrom);
+export function isResendable({ method, domainFrom, createsDomain }: RouteDefinition): boolean {
+  return method !== 'get' && Boolean(domainFrom ?? createsDomain);
 }
 
 export function fillPath(pattern: string, input: { params?: object; query?: object }): string {

@@ -29,7 +29,7 @@ export const sendChallengeMail: Job<{ challengeId: string }> = {
     const expiresAt = shift(clock.now(), CHALLENGE_LIFETIME);
     await challenge.update({ tokenHash: hashToken(token), codeHash: secrets.digest(code), expiresAt });
 
-    const texts = accountTexts[user?.locale ?? challenge.locale ?? 'en'];
+    const texts = accountTexts[challenge.locale ?? user?.locale ?? 'en'];
     const text = texts[user && challenge.purpose === 'signUp' ? 'alreadySignedUp' : challenge.purpose];
     const page = challenge.purpose === 'reset' ? 'reset-password' : 'sign-in-link';
     await mailer.send(
@@ -58,10 +58,7 @@ export async function requestChallenge(parts: Parts, request: ChallengeRequest):
   }
   await db.transaction(async (transaction) => {
     const expiresAt = shift(clock.now(), CHALLENGE_LIFETIME);
-    const { id } = await challenges(db).create(
-      { ...request, locale: request.locale ?? 'en', email, expiresAt },
-      { transaction },
-    );
+    const { id } = await challenges(db).create({ ...request, email, expiresAt }, { transaction });
     await enqueue(parts, sendChallengeMail, { challengeId: id }, { transaction });
   });
   return { limitReached: false };

@@ -3,6 +3,7 @@ import { PROBLEM_STATUS, type FieldErrorCode, type Problem, type ProblemCode } f
 import type { ErrorRequestHandler, Response } from 'express';
 import { isDatabaseUnavailable } from '../db/availability';
 import type { Log } from '../log';
+import { errorPageFor } from './error-page';
 
 type ProblemDetails = Omit<Problem, 'type' | 'title' | 'status' | 'code'>;
 
@@ -45,10 +46,12 @@ function problemOf(error: unknown, log: Log): Problem {
 }
 
 export function answerErrors(log: Log): ErrorRequestHandler {
-  return (error: unknown, _request, response, _next) => {
+  return (error: unknown, request, response, _next) => {
     const problem = problemOf(error, log);
+    const page = errorPageFor(request, problem);
     // Cutting the connection is the only way left to say that a streamed answer is incomplete.
     if (response.headersSent) response.destroy();
+    else if (page) response.status(problem.status).type('html').send(page);
     else sendProblem(response, problem);
   };
 }

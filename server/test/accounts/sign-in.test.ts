@@ -94,6 +94,15 @@ describe('links and codes', () => {
     expect((await refusal('getLinkOwner', { token })).code).toBe('invalid_link');
   });
 
+  it("come in the language asked for, and otherwise in the account's", async () => {
+    const { email, call } = caller();
+    await stack.addUser({ email, locale: 'pt-BR' });
+    await call('requestLink', { email });
+    expect((await readMail(email)).subject).toBe('Entre no Clickweir');
+    await call('requestPasswordReset', { email, locale: 'en' });
+    expect((await readMail(email)).subject).toBe('Choose your Clickweir password');
+  });
+
   it('last 15 minutes', async () => {
     const { token, refusal } = await mailedLink();
     stack.clock.advance(15 * MINUTE);
