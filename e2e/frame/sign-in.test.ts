@@ -61,7 +61,39 @@ test('signing up takes the mailed code, and leads to Domains', async ({ page, st
   expect(refusal.code).toBe('invalid_credentials');
 });
 
-test('a mailed link signs in on a tap, once, also over another user', async ({ page, stack }) => {
+test('sign-up is offered after a 502, and says so when no more mail is sent', async ({ page, stack }) => {
+  const body = { email: `${randomUUID()}@clickweir.example`, password: 'a long password' };
+  const headers = { 'X-Forwarded-For': '203.0.113.77' };
+  for (let mails = 0; mails < 4; mails += 1) await stack.anonymous.call('signUp', { body, headers });
+  await page.route('**/api/auth/options', (route) => route.fulfill({ status: 502 }), { times: 1 });
+  await page.goto('/');
+  await page.getByRole('link', { name: /Create an account/ }).click();
+  await field(page, 'Email').fill(body.email);
+  await field(page, 'Password').fill(body.password);
+  await button(page, 'Create account').click();
+
+  await button(page, 'Send it again').click();
+  await expect(page.getByText(/no longer keep the password that you chose/)).toBeVisible();
+  await expect(page.getByText('Sent again')).toBeHidden();
+});
+
+test('a language picked on Sign in words the mail, and stays with the account', async ({ page, stack }) => {
+  const owner = await stack.addUser();
+  await page.goto('/');
+  await button(page, 'Português (Brasil)').click();
+  await field(page, 'E-mail').fill(owner.user.email);
+  await page.getByRole('button', { name: /link/ }).click();
+  await button(page, 'Enviar link').click();
+
+  const mail = await stack.mail.next(owner.user.email);
+  expect(mail.subject).toBe('Entre no Clickweir');
+  await field(page, 'Código').fill(codeIn(mail));
+  await button(page, 'Continuar').click();
+  await expect(button(page, 'Adicionar meu domínio')).toBeVisible();
+  await expect.poll(() => owner.call('getMe')).toMatchObject({ locale: 'pt-BR' });
+});
+
+test('a mailed link signs in on a tap, once, and asks before it replaces another user', async ({ page, stack }) => {
   const [owner, other] = await Promise.all([stack.addUser(), stack.addUser()]);
   await Promise.all([owner.addDomain({ hostname: 'mine.example' }), other.addDomain({ hostname: 'theirs.example' })]);
   await openApp(page, other, '/domains');
@@ -71,12 +103,19 @@ test('a mailed link signs in on a tap, once, also over another user', async ({ p
   const link = linkIn(await stack.mail.next(owner.user.email));
   await page.goto(link);
   await button(page, 'Sign in').click();
+  await expect(page.getByRole('dialog')).toContainText(`${owner.user.email}. Using it signs ${other.user.email} out`);
+  await button(page, 'Cancel').click();
+  expect((await other.call('getMe')).id).toBe(other.user.id);
+  await button(page, 'Sign in').click();
+  await button(page, 'Switch accounts').click();
   await expect(page.getByText('mine.example', { exact: true })).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('theirs.example');
 
   await page.goto(link);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText('wrong, used or expired');
+  await page.getByRole('link', { name: `Continue as ${owner.user.email}` }).click();
+  await expect(heading(page, 'Dashboard')).toBeVisible();
 });
 
 test('a password is reset by mail, and changed without ending this session', async ({ page, stack }) => {
