@@ -13,6 +13,8 @@ export interface CaughtMail {
   text: string;
   html: string;
   headerLines: ParsedMail['headerLines'];
+  /** The name that the sender gave in its EHLO. */
+  greeting: string;
 }
 
 export interface MailCatcher {
@@ -46,10 +48,17 @@ export async function startMailCatcher(pagePort = 0): Promise<MailCatcher> {
       if (catcher.fault === 'hang') return;
       done(catcher.fault && Object.assign(new Error('Try again later'), { responseCode: 421 }));
     },
-    onData(stream, { envelope }, done) {
+    onData(stream, { envelope, hostNameAppearsAs: greeting }, done) {
       simpleParser(stream).then(({ subject = '', text = '', html, headerLines }) => {
         mails.push(
-          ...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, html: html || '', headerLines })),
+          ...envelope.rcptTo.map(({ address }) => ({
+            to: address,
+            subject,
+            text,
+            html: html || '',
+            headerLines,
+            greeting,
+          })),
         );
         done();
       }, done);
