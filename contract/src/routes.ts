@@ -4,6 +4,7 @@ import { blockRoutes } from './api/blocks';
 import { connectionRoutes } from './api/connections';
 import { domainRoutes } from './api/domains';
 import { evidenceRoutes } from './api/evidence';
+import { healthRoutes } from './api/health';
 import { leadRoutes } from './api/leads';
 import { metaRoutes } from './api/meta';
 import { networkRoutes } from './api/network';
@@ -17,6 +18,7 @@ import { fillPath } from './route';
 export const routes = {
   ...accountRoutes,
   ...domainRoutes,
+  ...healthRoutes,
   ...reportRoutes,
   ...visitorRoutes,
   ...evidenceRoutes,

@@ -7,6 +7,7 @@ import { connectionsSubject } from './connections/subject';
 import { databaseSubject } from './db/subject';
 import { domainsSubject } from './domains/subject';
 import { evidenceSubject } from './evidence/subject';
+import { healthSubject } from './health/subject';
 import { readLeadStates } from './leads/notification-states';
 import { leadsSubject } from './leads/subject';
 import { networkSubject } from './network/subject';
@@ -29,6 +30,7 @@ export const subjects: Subject[] = [
   databaseSubject,
   domainsSubject,
   evidenceSubject,
+  healthSubject,
   leadsSubject,
   networkSubject,
   createNotificationsSubject([readBlockStates, readLeadStates]),

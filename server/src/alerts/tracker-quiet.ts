@@ -1,12 +1,13 @@
 import { dayOf } from '@clickweir/contract';
-import { HOUR, shift } from '../clock';
-import { select } from '../db/sql';
+import { DAY, HOUR, shift } from '../clock';
+import { isRecent, readLastVisit } from '../health/last-visit';
+import { listAccounts } from '../reports/account';
 import { NO_SUMS, readAccountDays } from '../reports/account-figures';
 import { addUp, readFirstDay } from '../totals/days';
 import type { Alert } from './alert';
 
-/** Google's figures lag up to three hours, so a shorter silence could not show in them. */
-const SILENCE = 3 * HOUR;
+/** After this long the silence alone is enough, as there may be no Google figures to hold it against. */
+const LONG_SILENCE = 3 * DAY;
 const MIN_UNEXPLAINED_CLICKS = 10;
 /** A working tracker misses clicks too, to blockers and early exits. Up to half are put down to that. */
 const CLICKS_PER_ARRIVAL = 2;
@@ -18,9 +19,8 @@ export const trackerQuiet: Alert = {
   async check(parts, { id, verified, createdAt, reportTimeZone }) {
     if (!verified) return null;
     const now = parts.clock.now();
-    const sql = 'select max(last_seen) as at from visitors where domain_id = $id';
-    const lastHit = (await select<{ at: Date | null }>(parts.db, sql, { id }))[0]?.at ?? createdAt;
-    if (lastHit > shift(now, -SILENCE)) return null;
+    const lastHit = (await readLastVisit(parts, id)) ?? createdAt;
+    if (isRecent(parts, lastHit)) return null;
 
     const span = { from: dayOf(lastHit, reportTimeZone), to: dayOf(now, reportTimeZone) };
     const days = await readAccountDays(parts, { domainIds: [id], platform: 'google', span });
@@ -30,6 +30,8 @@ export const trackerQuiet: Alert = {
     const since = addUp(NO_SUMS, tracked);
     const arrived = since.adClicks + since.deniedClicks;
     const unexplained = since.clicks - CLICKS_PER_ARRIVAL * arrived;
-    return unexplained >= MIN_UNEXPLAINED_CLICKS ? { count: since.clicks - arrived } : null;
+    if (unexplained >= MIN_UNEXPLAINED_CLICKS) return { count: since.clicks - arrived };
+    const isLongSilent = lastHit < shift(now, -LONG_SILENCE) && (await listAccounts(parts, [id])).length > 0;
+    return isLongSilent ? { count: 0 } : null;
   },
 };

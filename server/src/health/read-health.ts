@@ -9,6 +9,7 @@ import type { HealthCheck } from './check';
 import { checkRunningAlerts } from './checks/alerts';
 import { checkConnections } from './checks/connections';
 import { checkFailedBlocks } from './checks/failed-blocks';
+import { checkFigures } from './checks/figures';
 import { checkGoogleObstacles } from './checks/google-obstacles';
 import { checkMeta } from './checks/meta';
 import { checkSetup } from './checks/setup';
@@ -20,6 +21,7 @@ const CHECKS: HealthCheck[] = [
   checkGoogleObstacles,
   checkFailedBlocks,
   checkMeta,
+  checkFigures,
 ];
 
 /** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */
