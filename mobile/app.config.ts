@@ -33,6 +33,8 @@ const config: ExpoConfig = {
   locales: { 'pt-BR': { ios: { NSFaceIDUsageDescription: 'O Clickweir usa o Face ID para desbloquear o app.' } } },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // An app built with the iOS 27 SDK does not launch without the scene life cycle, which Expo SDK 57 leaves off.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     ['expo-local-authentication', { faceIDPermission: 'Clickweir uses Face ID to unlock the app.' }],
