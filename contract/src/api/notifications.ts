@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { closed, Count, Day, Id, IdParams, Page, paging, Timestamp } from '../common';
+import { closed, Count, Day, Id, IdParams, Nullable, Page, paging, Timestamp } from '../common';
 import { route } from '../route';
 
 export const NOTIFICATION_KINDS = [
@@ -46,6 +46,15 @@ export type Notification = Static<typeof Notification>;
 export const PushData = Type.Object({ notificationId: Id, ...target });
 export type PushData = Static<typeof PushData>;
 
+export const PushRefusal = Type.Object({
+  code: Type.String({ description: "Expo's error code, or `Unavailable` when its service gave no usable answer" }),
+  message: Type.String(),
+});
+export type PushRefusal = Static<typeof PushRefusal>;
+
+export const PushStatus = Type.Object({ registered: Type.Boolean(), refusal: Nullable(PushRefusal) });
+export type PushStatus = Static<typeof PushStatus>;
+
 const Unread = Type.Object({ unread: Count });
 
 export const notificationRoutes = {
@@ -78,6 +87,20 @@ export const notificationRoutes = {
     access: 'user',
     params: IdParams,
     response: Unread,
+  }),
+  getPushStatus: route({
+    method: 'get',
+    path: '/push-token',
+    summary: 'Whether this phone is registered for pushes, and why its last one failed',
+    access: 'user',
+    response: PushStatus,
+  }),
+  sendTestPush: route({
+    method: 'post',
+    path: '/push-token/test',
+    summary: 'Send this phone a push, if it is registered. A refusal by Apple or Google shows in its status soon after',
+    access: 'user',
+    response: PushStatus,
   }),
   registerPushToken: route({
     method: 'put',

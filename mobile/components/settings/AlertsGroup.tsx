@@ -1,40 +1,46 @@
 import type { ReactNode } from 'react';
-import { Linking } from 'react-native';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUser } from '@/hooks/useUser';
-import { useAppSelector } from '@/store/hooks';
+import { TestPushRow } from './TestPushRow';
+import { usePhonePushes } from './usePhonePushes';
 
 /** Pushes and the weekly mail. */
 export function AlertsGroup(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
   const { updateProfile } = useQueue();
-  const isDenied = useAppSelector(
-    ({ push: { permission }, preferences }) =>
-      permission === 'blocked' || (permission === 'askable' && preferences.askedForPush),
-  );
+  const { isRegistered, obstacle, refusal } = usePhonePushes();
   return (
     <RowGroup title={t('notifications.title')}>
       <SwitchRow
         icon="bell"
         label={t('settings.alerts.push')}
         hint={t('settings.alerts.pushHint')}
-        value={user.pushEnabled}
-        onChange={(pushEnabled) => updateProfile({ pushEnabled })}
+        value={user.pushEnabled && !obstacle}
+        onChange={obstacle?.clear ?? ((pushEnabled) => updateProfile({ pushEnabled }))}
       />
-      {isDenied && user.pushEnabled && (
+      {obstacle && (
         <SettingsRow
           icon="bell-off"
           tone="waiting"
-          label={t('settings.alerts.denied')}
-          hint={t('settings.alerts.deniedHint')}
-          onPress={() => Linking.openSettings()}
+          label={t(`settings.alerts.${obstacle.name}`)}
+          hint={t(`settings.alerts.${obstacle.name}Hint`)}
+          onPress={obstacle.clear}
         />
       )}
+      {refusal && (
+        <SettingsRow
+          icon="circle-alert"
+          tone="bad"
+          label={t('settings.alerts.refused')}
+          hint={t('settings.alerts.refusedHint', refusal)}
+        />
+      )}
+      {isRegistered && !obstacle && <TestPushRow />}
       <SwitchRow
         icon="mail"
         label={t('settings.alerts.digest')}

@@ -9,7 +9,7 @@ import { preferencesChanged } from '../preferences';
 import { readsOutdated } from '../reads/slice';
 import { selectDomains, selectLocale, selectUnreadCount, selectUser } from '../selectors';
 import type { RootState } from '../state';
-import { permissionChanged } from './slice';
+import { permissionChanged, registrationChanged } from './slice';
 
 const wantsPushes = (state: RootState): boolean => selectUser(state)?.pushEnabled ?? false;
 
@@ -41,25 +41,34 @@ function* isPermitted(): SagaGenerator<boolean> {
   return permission === 'granted';
 }
 
-function* keepRegistered(): SagaGenerator<void> {
-  // The server keeps the push token with the sign-in, so a new session token needs it again.
-  let told: { token: string | null; isOn: boolean } | undefined;
+function* tellServer(isOn: boolean): SagaGenerator<boolean> {
+  const outcome = isOn
+    ? yield* callApi({ name: 'registerPushToken', input: { body: { pushToken: yield* call(fetchPushToken) } } })
+    : yield* callApi({ name: 'removePushToken', input: {} });
+  return outcome.ok;
+}
 
-  function* tellServer(): SagaGenerator<void> {
+/** The server keeps the push token with the sign-in, so a new session token needs it again. So does a retry. */
+const selectOccasion = ({ session, push }: RootState): string => [session.token, push.retries].join();
+
+function* keepRegistered(): SagaGenerator<void> {
+  let told: { occasion: string; isOn: boolean } | undefined;
+
+  function* register(): SagaGenerator<void> {
     try {
       const isOn = (yield* isPermitted()) && (yield* read(wantsPushes));
-      const token = yield* read(({ session }) => session.token);
-      if (told?.token === token && told.isOn === isOn) return;
-      const outcome = isOn
-        ? yield* callApi({ name: 'registerPushToken', input: { body: { pushToken: yield* call(fetchPushToken) } } })
-        : yield* callApi({ name: 'removePushToken', input: {} });
-      if (outcome.ok) told = { token, isOn };
+      const occasion = yield* read(selectOccasion);
+      if (told?.occasion === occasion && told.isOn === isOn) return;
+      yield* put(registrationChanged('pending'));
+      told = (yield* tellServer(isOn)) ? { occasion, isOn } : undefined;
     } catch {
       // There is no push token to be had now. All else works without one, and the next wake-up tries again.
+      told = undefined;
     }
+    yield* put(registrationChanged(told ? 'done' : 'failed'));
   }
 
-  yield* keepUp((state) => [state.session.token, wantsPushes(state), isTimeToAsk(state)].join(), tellServer);
+  yield* keepUp((state) => [selectOccasion(state), wantsPushes(state), isTimeToAsk(state)].join(), register);
 }
 
 const selectBadge = (state: RootState): number | undefined =>

@@ -1,4 +1,3 @@
-import { signIns, thisSignIn } from '../accounts/sign-ins';
 import { handle } from '../http/handler';
 import { ApiError } from '../http/problem';
 import { countUnread, notifications } from './model';
@@ -15,17 +14,5 @@ export const notificationHandlers = [
     const [found] = await notifications(db).update({ read: true }, { where: { id: params.id, userId: user.id } });
     if (!found) throw new ApiError('not_found');
     return { unread: await countUnread(db, user.id) };
-  }),
-
-  handle('registerPushToken', ({ db }, { body: { pushToken }, request }) =>
-    db.transaction(async (transaction) => {
-      // A phone belongs to whoever signed in on it last.
-      await signIns(db).update({ pushToken: null }, { where: { pushToken }, transaction });
-      await signIns(db).update({ pushToken }, { where: thisSignIn(request), transaction });
-    }),
-  ),
-
-  handle('removePushToken', async ({ db }, { request }) => {
-    await signIns(db).update({ pushToken: null }, { where: thisSignIn(request) });
   }),
 ];

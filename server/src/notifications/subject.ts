@@ -1,12 +1,14 @@
 import type { Subject } from '../subject';
 import { createListHandler } from './list-route';
-import { checkPushReceipts, sendPush } from './push';
+import { sendPush } from './push';
+import { checkPushReceipts } from './push-receipts';
+import { pushHandlers } from './push-routes';
 import { notificationHandlers } from './routes';
 import type { TargetStateReader } from './target-state';
 
 export function createNotificationsSubject(stateReaders: TargetStateReader[]): Subject {
   return {
-    handlers: [createListHandler(stateReaders), ...notificationHandlers],
+    handlers: [createListHandler(stateReaders), ...notificationHandlers, ...pushHandlers],
     jobs: [sendPush, checkPushReceipts],
   };
 }

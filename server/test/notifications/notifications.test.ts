@@ -1,10 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it } from 'vitest';
 import { HOUR, MINUTE } from '../../src/clock';
 import { notify } from '../../src/notifications/notify';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();
+afterEach(() => void Object.assign(stack.push, { fault: null, accessToken: null }));
+
+async function readReceipts() {
+  stack.clock.advance(16 * MINUTE);
+  await stack.runJob('checkPushReceipts');
+  await stack.runDueJobs();
+}
 
 async function userWithPhone() {
   const user = await stack.addUser();
@@ -36,6 +43,14 @@ describe('notifications', () => {
       { title: '2 offenders caught', body: 'The latest, 192.0.2.2, was caught on shop.example.' },
     ]);
     expect(pushes().map(({ badge }) => badge)).toEqual([1, 2]);
+  });
+
+  it.each(['blockAdded', 'syncFailed', 'removalFailed'])('become unread when a read %s gathers more', async (kind) => {
+    const { user, tell } = await userWithPhone();
+    await tell({ kind, value: '192.0.2.1' });
+    await user.call('readAllNotifications');
+    await tell({ kind, value: '192.0.2.2' });
+    expect(await user.call('listNotifications')).toMatchObject({ items: [{ read: false }], unread: 1 });
   });
 
   it('follow a change of language', async () => {
@@ -74,18 +89,47 @@ describe('pushes', () => {
     expect(phone.pushes()).toHaveLength(1);
   });
 
-  it.each(['ticket', 'receipt'])('stop once a %s says that the app is gone', async (where) => {
+  it.each(['ticket', 'receipt'])('stop once a %s says that the app is gone', async (by) => {
     const { pushToken, tell, pushes } = await userWithPhone();
-    stack.push.unregistered.set(pushToken, where);
+    stack.push.refusals.set(pushToken, { error: 'DeviceNotRegistered', by });
     await tell();
-    stack.clock.advance(16 * MINUTE);
-    await stack.runJob('checkPushReceipts');
-    stack.push.unregistered.clear();
+    await readReceipts();
+    stack.push.refusals.clear();
     await tell();
     expect(pushes()).toEqual([]);
   });
 
-  it.each(['throttle', 'nonsense'])('arrive once when the first try meets %s', async (fault) => {
+  it.each([
+    ['InvalidCredentials', 'ticket'],
+    ['MismatchSenderId', 'receipt'],
+  ])('keep the %s of a %s for the phone and the log, until one is delivered', async (error, by) => {
+    const { user, pushToken, tell } = await userWithPhone();
+    stack.push.refusals.set(pushToken, { error, by });
+    await tell();
+    stack.push.fault = 'late_receipts';
+    await readReceipts();
+    stack.push.fault = null;
+    await readReceipts();
+    expect(await user.call('getPushStatus')).toMatchObject({ registered: true, refusal: { code: error } });
+    expect(stack.logLines.join()).toContain(error);
+    expect(stack.logLines.join()).not.toContain(pushToken);
+
+    stack.push.refusals.clear();
+    await tell();
+    await readReceipts();
+    expect(await user.call('getPushStatus')).toEqual({ registered: true, refusal: null });
+  });
+
+  it('are sent again when a receipt says that they came too fast', async () => {
+    const { pushToken, tell, pushes } = await userWithPhone();
+    stack.push.refusals.set(pushToken, { error: 'MessageRateExceeded', by: 'receipt' });
+    await tell();
+    stack.push.refusals.clear();
+    await readReceipts();
+    expect(pushes()).toHaveLength(1);
+  });
+
+  it.each(['throttle', 'down', 'nonsense'])('arrive once when the first try meets %s', async (fault) => {
     const { user, notice, pushes } = await userWithPhone();
     await notify(stack.parts, notice);
     const payload = { notificationId: (await user.call('listNotifications')).items[0].id };
@@ -95,5 +139,33 @@ describe('pushes', () => {
     await stack.runJob('sendPush', payload);
     await stack.runDueJobs();
     expect(pushes()).toHaveLength(1);
+  });
+});
+
+describe('a test push', () => {
+  it('reaches this phone, and leaves no notification', async () => {
+    const { user, pushes } = await userWithPhone();
+    expect(await user.call('sendTestPush')).toEqual({ registered: true, refusal: null });
+    expect(pushes()).toMatchObject([{ title: 'Test push', badge: 0 }]);
+    expect((await user.call('listNotifications')).items).toEqual([]);
+    expect(await (await stack.addUser()).call('sendTestPush')).toEqual({ registered: false, refusal: null });
+  });
+
+  it.each([
+    [{ accessToken: 'secret' }, { code: 'UNAUTHORIZED' }],
+    [{ fault: 'throttle' }, { code: 'Unavailable', message: expect.stringContaining('TOO_MANY_REQUESTS') }],
+  ])('to a service with %o says why it failed', async (service, refusal) => {
+    const { user } = await userWithPhone();
+    Object.assign(stack.push, service);
+    expect(await user.call('sendTestPush')).toMatchObject({ refusal });
+  });
+
+  it('has its receipt read within a minute', async () => {
+    const { user, pushToken } = await userWithPhone();
+    stack.push.refusals.set(pushToken, { error: 'InvalidCredentials', by: 'receipt' });
+    await user.call('sendTestPush');
+    stack.clock.advance(MINUTE);
+    await stack.runDueJobs();
+    expect(await user.call('getPushStatus')).toMatchObject({ refusal: { code: 'InvalidCredentials' } });
   });
 });

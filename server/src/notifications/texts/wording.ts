@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@clickweir/contract';
+import type { ConnectionFault, NotificationKind } from '@clickweir/contract';
 import type { TargetState } from '../target-state';
 
 /** A notification's details, written out in the reader's language. */
@@ -24,6 +24,6 @@ type Message = [title: string, body: string];
 export interface NotificationTexts {
   wordings: Record<NotificationKind, (facts: Facts) => Message>;
   /** What is wrong with a connection, and its remedy. */
-  causes: Record<string, string>;
+  causes: Record<ConnectionFault, string>;
   testPush: Message;
 }
