@@ -1,39 +1,43 @@
-import type { NotificationKind, PushData } from '@clickweir/contract';
+import { spanOfRange, type NotificationKind, type PushData, type RangeName } from '@clickweir/contract';
+import { RANGES } from '@clickweir/contract/light';
 import { router, type Href } from 'expo-router';
-import { useDispatch } from 'react-redux';
+import { REMEDIES } from '@/components/dashboard/remedies';
 import { openDashboard } from '@/components/frame/navigation';
+import { useAppStore } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferences';
+import { selectActiveDomain } from '@/store/selectors';
 import { useQueue } from './useQueue';
 
+const blockSheet = (blockId: string): Href => ({ pathname: '/blocked', params: { blockId } });
+
 const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => Href> = {
+  ...REMEDIES,
   lead: (id) => ({ pathname: '/leads/[id]', params: { id } }),
   blockAdded: (id) => ({ pathname: '/visitor/[id]', params: { id } }),
-  trackerQuiet: (id) => ({ pathname: '/domains/[id]', params: { id } }),
   blocksRotated: () => '/blocked',
-  syncFailed: (blockId) => ({ pathname: '/blocked', params: { blockId } }),
-  removalFailed: (blockId) => ({ pathname: '/blocked', params: { blockId } }),
-  listFull: () => '/blocked',
-  leadsStopped: () => '/meta/pages',
+  syncFailed: blockSheet,
+  removalFailed: blockSheet,
   leftBehind: () => '/connect',
-  accountProblem: () => '/connect',
-  quotaSpent: () => '/blocked',
-  connectionExpired: () => '/connect',
   connectionExpiring: () => '/connect',
 };
 
+/** The shortest range that holds the day. */
+function rangeWith(day: string, timeZone: string): RangeName {
+  return RANGES.find((range) => spanOfRange(range, new Date(), timeZone).from <= day) ?? '30d';
+}
+
 /** Opens what a notification is about, on its domain, and marks it read. */
 export function useOpenNotification(): (notification: PushData & { read?: boolean }) => void {
-  const dispatch = useDispatch();
+  const store = useAppStore();
   const { readNotification } = useQueue();
 
-  return ({ notificationId, kind, domainId, targetId, read }) => {
+  return ({ notificationId, kind, domainId, targetId, day, read }) => {
     if (!read) readNotification(notificationId);
-    dispatch(preferencesChanged({ activeDomainId: domainId }));
-    if (kind === 'fraudSpike') {
-      dispatch(preferencesChanged({ range: 'today' }));
-      openDashboard();
-    } else {
-      router.push(TARGETS[kind](targetId));
-    }
+    store.dispatch(preferencesChanged({ activeDomainId: domainId }));
+    if (kind !== 'fraudSpike') return router.push(TARGETS[kind](targetId));
+
+    const timeZone = selectActiveDomain(store.getState())?.reportTimeZone ?? 'UTC';
+    store.dispatch(preferencesChanged({ range: day ? rangeWith(day, timeZone) : 'today' }));
+    openDashboard();
   };
 }

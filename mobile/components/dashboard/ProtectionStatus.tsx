@@ -1,45 +1,56 @@
-import type { ReportAccount, Trouble } from '@clickweir/contract';
-import { router, type Href } from 'expo-router';
+import type { Dashboard, Trouble } from '@clickweir/contract';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { toneOfTrouble } from '@/components/domains/health-look';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useFormat } from '@/hooks/useFormat';
 import { useQuery } from '@/hooks/useQuery';
+import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
-import { TROUBLES_READ } from '@/store/selectors';
+import { REMEDIES } from './remedies';
 
-const CHECK_EVERY_MS = 30_000;
+/** These have a banner or a card of their own on the Dashboard. */
+const SHOWN_ELSEWHERE = ['connectionExpired', 'unverified', 'autoBlockOff'] as const;
+type ShownTrouble = Exclude<Trouble, (typeof SHOWN_ELSEWHERE)[number]>;
 
-/** The other troubles have a banner or a card of their own on the Dashboard. */
-const REMEDIES = {
-  trackerQuiet: (id) => `/domains/${id}`,
-  syncFailed: () => '/blocked',
-  proxyMisconfigured: (id) => `/domains/${id}`,
-  fraudSpike: () => '/ledger',
-  quotaSpent: () => '/blocked',
-} satisfies Partial<Record<Trouble, (domainId: string) => Href>>;
+const isShown = (trouble: Trouble): trouble is ShownTrouble => !SHOWN_ELSEWHERE.some((other) => other === trouble);
 
-const hasRemedy = (trouble: Trouble): trouble is keyof typeof REMEDIES => trouble in REMEDIES;
-
-/** The answer to "is my money safe?" in one line: protected, or the worst trouble and the way to it. */
-export function ProtectionStatus({ account }: { account: ReportAccount | null }): ReactNode {
+/** The answer to "is my money safe?": protected, or each trouble and the way to its remedy. */
+export function ProtectionStatus({ dashboard: { health, troubles, account } }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
-  const { id } = useActiveDomain();
-  const overview = useQuery(TROUBLES_READ.name, TROUBLES_READ.input, { everyMs: CHECK_EVERY_MS });
-  const troubles = overview.data?.items.find(({ domainId }) => domainId === id)?.troubles;
-  const trouble = troubles?.find(hasRemedy);
+  const format = useFormat();
+  const { setRange } = useRange();
+  const { id: domainId } = useActiveDomain();
+  const connections = useQuery('listConnections', { query: { domainId } }).data?.items ?? [];
 
-  function warn(message: string, href: Href): ReactNode {
-    return (
-      <Notice
-        tone="waiting"
-        message={message}
-        action={{ label: t('dashboard.review'), onPress: () => router.push(href) }}
-      />
-    );
+  function describe(trouble: ShownTrouble): string {
+    const refused = connections.find(({ status }) => status === 'error');
+    if (trouble === 'accountProblem' && refused?.fault) {
+      return t(`connect.fault.${refused.fault}`, { platform: t(`ads.${refused.platform}`) });
+    }
+    // With two accounts it may be either, and their cards give each one's date.
+    if (trouble === 'figuresStale' && account && connections.length === 1) {
+      const facts = { platform: t(`ads.${account.platform}`), time: format.dateTime(account.lastSyncAt) };
+      return t(account.lastSyncAt ? 'dashboard.figuresOld' : 'dashboard.figuresMissing', facts);
+    }
+    return t(`dashboard.troubles.${trouble}`);
   }
 
-  if (account?.status === 'error') return warn(t('dashboard.accountFault'), '/connect');
-  if (trouble) return warn(t(`dashboard.troubles.${trouble}`), REMEDIES[trouble](id));
-  if (troubles?.length !== 0 || account?.status !== 'connected') return null;
-  return <Notice tone="good" icon="shield-check" message={t('dashboard.protected')} />;
+  function openRemedy(trouble: Trouble): void {
+    if (trouble === 'fraudSpike') setRange('today');
+    router.push(REMEDIES[trouble](domainId));
+  }
+
+  if (health === 'good') return <Notice tone="good" icon="shield-check" message={t('dashboard.protected')} />;
+  return troubles
+    .filter(isShown)
+    .map((trouble) => (
+      <Notice
+        key={trouble}
+        tone={toneOfTrouble(trouble)}
+        message={describe(trouble)}
+        action={{ label: t('dashboard.review'), onPress: () => openRemedy(trouble) }}
+      />
+    ));
 }

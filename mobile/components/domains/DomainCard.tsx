@@ -1,8 +1,9 @@
-import type { Domain, DomainOverview, Trouble } from '@clickweir/contract';
+import type { Domain, DomainOverview } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { openDashboard } from '@/components/frame/navigation';
+import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Figure } from '@/components/ui/Figure';
@@ -20,15 +21,7 @@ import { useDomains } from '@/hooks/useDomains';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-
-const HEALTH = {
-  trouble: { icon: 'shield-alert', tone: 'bad' },
-  attention: { icon: 'shield', tone: 'waiting' },
-  good: { icon: 'shield-check', tone: 'good' },
-  unknown: { icon: 'globe', tone: 'neutral' },
-} as const;
-/** Set-up that is not finished, as against something that has broken. */
-const MILD: Trouble[] = ['unverified', 'notConnected', 'autoBlockOff'];
+import { HEALTH_LOOKS, toneOfTrouble } from './health-look';
 
 export interface DomainCardProps {
   domain: Domain;
@@ -42,6 +35,8 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
   const { rate, money } = useFormat();
   const { active, activate } = useDomains();
   const protection = useDomainSwitch(domain, 'autoBlock');
+  // The overview may be older than the domain, whose new hostname is not verified yet.
+  const health = !verified && overview?.health === 'good' ? 'attention' : overview?.health;
   const troubles = overview?.troubles.filter((trouble) => trouble !== 'unverified') ?? [];
   const figures = [
     [t('metrics.fraudRate'), rate(overview?.fraudRate)],
@@ -59,25 +54,21 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
       <Touchable onPress={open} style={styles.summary}>
         <RowContent
           pinned
-          leading={<IconBubble {...HEALTH[overview?.health ?? 'unknown']} />}
-          trailing={id === active?.id && <Pill tone="accent" label={t('domains.active')} />}
+          leading={<IconBubble {...HEALTH_LOOKS[health ?? 'unknown']} />}
+          trailing={id === active?.id && <Pill tone="accent" label={t('domains.viewing')} />}
         >
           <Text variant="heading">{displayName}</Text>
           <Text variant="small">{hostname}</Text>
         </RowContent>
         <Inline wrap gap="xs">
           {troubles.map((trouble) => (
-            <Pill
-              key={trouble}
-              tone={MILD.includes(trouble) ? 'waiting' : 'bad'}
-              label={t(`domains.troubles.${trouble}`)}
-            />
+            <Pill key={trouble} tone={toneOfTrouble(trouble)} label={t(`domains.troubles.${trouble}`)} />
           ))}
           <Pill
             tone={verified ? 'good' : 'waiting'}
             label={t(verified ? 'domains.verified' : 'domains.troubles.unverified')}
           />
-          {overview?.health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
+          {health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
         </Inline>
         {verified && (
           <Inline style={styles.figures}>
@@ -89,6 +80,7 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
             ))}
           </Inline>
         )}
+        {verified && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
       </Touchable>
       <Inline gap="md" style={styles.controls}>
         <Toggle label={t('domains.protectionOf', { hostname })} {...protection} />

@@ -25,7 +25,7 @@ const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): 
   const hasDrawnTiles = useDeferredValue(true, false);
   return (
     <>
-      <ProtectionStatus account={account} />
+      <ProtectionStatus dashboard={dashboard} />
       {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} currency={currency} />}
       <MetricTiles dashboard={dashboard} />
       {hasDrawnTiles && (

@@ -4,6 +4,7 @@ import { DeleteDomain } from '@/components/domains/DeleteDomain';
 import { EditDomainForm } from '@/components/domains/EditDomainForm';
 import { Screen } from '@/components/layout/Screen';
 import { InstallInstructions } from '@/components/setup/InstallInstructions';
+import { QuietTracker } from '@/components/setup/QuietTracker';
 import { Notice } from '@/components/ui/Notice';
 import { useDomains } from '@/hooks/useDomains';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -22,6 +23,7 @@ export default function EditDomainScreen(): ReactNode {
   return (
     <Screen narrow title={t('domains.edit.title')} subtitle={domain.hostname} back="/domains">
       {domain.proxyMisconfigured && <Notice tone="bad" message={t('domains.edit.proxy')} />}
+      <QuietTracker domain={domain} />
       <EditDomainForm domain={domain} />
       <InstallInstructions domain={domain} />
       <DeleteDomain domain={domain} />

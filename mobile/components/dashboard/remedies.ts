@@ -1,0 +1,23 @@
+import type { Trouble } from '@clickweir/contract';
+import type { Href } from 'expo-router';
+
+const domainScreen = (id: string): Href => ({ pathname: '/domains/[id]', params: { id } });
+
+/** Where each of a domain's troubles is put right. */
+export const REMEDIES: Record<Trouble, (domainId: string) => Href> = {
+  connectionExpired: () => '/connect',
+  accountProblem: () => '/connect',
+  trackerQuiet: domainScreen,
+  listFull: () => '/blocked',
+  syncFailed: () => '/blocked?state=failed',
+  googleFailing: () => '/blocked',
+  proxyMisconfigured: domainScreen,
+  quotaSpent: () => '/blocked',
+  leadsStopped: () => '/meta/pages',
+  metaUnprotected: () => '/meta/protection',
+  fraudSpike: () => '/ledger',
+  unverified: domainScreen,
+  notConnected: () => '/connect',
+  autoBlockOff: () => '/settings',
+  figuresStale: () => '/connect',
+};
