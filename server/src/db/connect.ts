@@ -8,8 +8,9 @@ import { PreparingClient } from './prepared';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 // Without the timeouts, a connection that stalls would hold its caller, and its locks, for ever.
-const CLIENT_OPTIONS = { keepAlive: true, connectionTimeoutMillis: 10 * SECOND, query_timeout: 30 * SECOND };
+const CLIENT_OPTIONS = { connectionTimeoutMillis: 10 * SECOND, query_timeout: 30 * SECOND };
 const TIMEOUTS = "set statement_timeout = '25s'; set idle_in_transaction_session_timeout = '30s'";
+const PING_AFTER = 5 * SECOND;
 
 export const READ_ONLY = 'PostgreSQL is read-only';
 
@@ -21,34 +22,23 @@ async function startSession(client: pg.ClientBase): Promise<void> {
   if (rows[0]?.transaction_read_only === 'on') throw new Error(READ_ONLY);
 }
 
-interface Driver {
-  Client: typeof pg.Client;
-  sockets: Set<Socket>;
-}
-const drivers = new WeakMap<Sequelize, Driver>();
-
-/** Gives pg the options that Sequelize does not pass on. */
-function createDriver(): Driver {
-  const sockets = new Set<Socket>();
-  function openSocket(): Socket {
-    const socket: Socket = new Socket().once('close', () => sockets.delete(socket));
-    sockets.add(socket);
-    return socket;
+/** Gives pg the options that Sequelize does not pass on, and closes itself when PostgreSQL stops answering. */
+class Client extends PreparingClient {
+  constructor(config: pg.ClientConfig = {}) {
+    const socket = new Socket();
+    super({ ...config, ...CLIENT_OPTIONS, pipeline: true, stream: () => socket });
+    // A connection can fail before its pool listens to it, and an error without a listener ends the process.
+    this.on('error', () => undefined);
+    // After a failover, open connections may never answer again. Pings find them all at once, not one use at a time.
+    socket
+      .setTimeout(PING_AFTER)
+      .on('timeout', () => this.query('', (error: Error | null) => error && socket.destroy()));
   }
-  class Client extends PreparingClient {
-    constructor(config?: string | pg.ClientConfig) {
-      super({ ...(config as pg.ClientConfig), ...CLIENT_OPTIONS, pipeline: true, stream: openSocket });
-      // A connection can fail before its pool listens to it, and an error without a listener ends the process.
-      this.on('error', () => undefined);
-    }
-  }
-  return { Client, sockets };
 }
 
 export function connect(url: string, poolSize: number): Sequelize {
-  const driver = createDriver();
-  const db = new Sequelize(url, {
-    dialectModule: { ...pg, Client: driver.Client },
+  return new Sequelize(url, {
+    dialectModule: { ...pg, Client },
     logging: false,
     pool: { max: poolSize, acquire: 10 * SECOND, idle: 60 * SECOND },
     hooks: {
@@ -59,24 +49,17 @@ export function connect(url: string, poolSize: number): Sequelize {
         }),
     },
   });
-  drivers.set(db, driver);
-  return db;
 }
 
 /** A pool of the same kind of connections, for a library that needs pg itself. */
-export function connectPool(db: Sequelize, url: string, size: number): pg.Pool {
+export function connectPool(url: string, size: number): pg.Pool {
   return new pg.Pool({
     connectionString: url,
     max: size,
     connectionTimeoutMillis: CLIENT_OPTIONS.connectionTimeoutMillis,
-    Client: drivers.get(db)?.Client,
+    Client,
     onConnect: startSession,
   });
-}
-
-/** Cuts every open connection. Their statements fail at once, and the pools open new ones. */
-export function dropConnections(db: Sequelize): void {
-  for (const socket of drivers.get(db)?.sockets ?? []) socket.destroy();
 }
 
 /** One connection without time limits, for changes to the schema. */

@@ -1,10 +1,8 @@
 import type { Subject } from '../subject';
-import { connectionWatchdog } from './availability';
 import { withMaintenanceConnection } from './connect';
 import { distribute } from './distribute';
 
 export const databaseSubject: Subject = {
-  services: [connectionWatchdog],
   commands(program, withParts) {
     program
       .command('db:distribute')

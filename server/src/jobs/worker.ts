@@ -16,7 +16,7 @@ export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
   const warn = (error: Error): void => log.warn({ err: error }, 'job connection lost');
   // Each runner listens on one connection, and all fetch through the last. A fetch locks every free serial queue, so
   // runners that fetched at once would pass over each other's jobs.
-  const pgPool = connectPool(db, settings.DATABASE_URL, LANES.length + 1);
+  const pgPool = connectPool(settings.DATABASE_URL, LANES.length + 1);
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
   const runners = new Map<string, QueueRunner>();
 

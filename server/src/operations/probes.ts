@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import pTimeout from 'p-timeout';
 import { SECOND } from '../clock';
+import { checkWritable } from '../db/availability';
 import { bearerToken } from '../http/bearer-token';
 import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
@@ -15,7 +16,7 @@ export function probes(parts: Parts, services: Running[]): Router {
       response.json({ status: 'ok' });
     })
     .get('/readyz', async (_request, response) => {
-      const checks = Promise.all(services.map((service) => service.checkReady?.()));
+      const checks = Promise.all([checkWritable(parts.db), ...services.map((service) => service.checkReady?.())]);
       await pTimeout(checks, { milliseconds: 3 * SECOND, message: 'PostgreSQL does not answer' }).catch(
         (error: Error) => {
           parts.log.warn({ err: error }, 'not ready');
