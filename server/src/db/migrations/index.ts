@@ -19,6 +19,7 @@ import { pushRefusalsSchema } from './18-push-refusals';
 import { googleListSchema } from './19-google-list';
 import { metaRecoverySchema } from './20-meta-recovery';
 import { optionalDomainAndLocaleSchema } from './21-optional-domain-and-locale';
+import { plainValuesSchema } from './22-plain-values';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrations: Record<string, string> = {
   '19-google-list': googleListSchema,
   '20-meta-recovery': metaRecoverySchema,
   '21-optional-domain-and-locale': optionalDomainAndLocaleSchema,
+  '22-plain-values': plainValuesSchema,
 };
