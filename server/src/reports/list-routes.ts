@@ -37,7 +37,7 @@ export const listHandlers = [
       dimension: 'keyword',
       having: 'adClicks',
       sort: sort === 'keyword' ? 'value' : sort,
-      containing: q?.trim().toLowerCase(),
+      containing: q?.trim().replace(/\s+/g, ' ').toLowerCase(),
     });
     const [items, account] = await Promise.all([
       withKeywordCosts(parts, domain.id, period, page.items),

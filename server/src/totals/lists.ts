@@ -1,6 +1,7 @@
 import type { BreakdownRow, BreakdownSort, DaySpan } from '@clickweir/contract';
 import { filter, max } from 'lodash-es';
 import { Type, type Static } from 'typebox';
+import { plainText } from '../db/migrations/22-plain-values';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
 import type { Dimension } from './dimensions';
@@ -38,7 +39,7 @@ function comparing({ adClicks }: SlotTotals, key: SlotKey, sign: number): (a: nu
 
 async function chooseSlots({ db }: Parts, list: ListRequest, totals: SlotTotals): Promise<number[]> {
   if (!list.containing) return totals.slotsHaving(list.having);
-  const sql = `select json_agg(slot) as slots ${VALUES} and strpos(value, $containing) > 0`;
+  const sql = `select json_agg(slot) as slots ${VALUES} and strpos(plain_value, ${plainText('$containing::text')}) > 0`;
   const [found] = await select<{ slots: number[] | null }>(db, sql, { ...list });
   return found?.slots?.filter(totals[list.having]) ?? [];
 }
@@ -48,11 +49,12 @@ function pageByName({ db }: Parts, list: ListRequest, slots: number[]): Promise<
   const wanted = Buffer.alloc(pastLastSlot + 1);
   for (const slot of slots) wanted[slot] = 1;
   const [direction, past] = list.descending ? ['desc', '<'] : ['asc', '>'];
-  const pastCursor = `and value ${past} (select value ${VALUES} and slot >= 0 and slot = $after)`;
+  const pastCursor = `and (plain_value, slot) ${past} (select plain_value, slot ${VALUES} and slot >= 0 and slot = $after)`;
   return select(
     db,
-    `select slot, value ${VALUES} and get_byte($wanted, least(slot, $pastLastSlot)) > 0 ${list.after ? pastCursor : ''}
-      order by value ${direction} limit $limit`,
+    `select slot, value ${VALUES} and plain_value is not null
+        and get_byte($wanted, least(slot, $pastLastSlot)) > 0 ${list.after ? pastCursor : ''}
+      order by plain_value ${direction}, slot ${direction} limit $limit`,
     { ...list, wanted, pastLastSlot, after: list.after?.[2], limit: Math.min(list.limit, slots.length) },
   );
 }

@@ -155,6 +155,18 @@ describe('odd input never gives a 500', () => {
     }
   });
 
+  it.each(all.filter(([, route]) => route.query?.properties.limit))(
+    'as an infinite limit to %s',
+    async (name, route) => {
+      const valid = sampleInput(route, owner.ids);
+      for (const limit of ['Infinity', '-Infinity', '1e999', 'NaN']) {
+        expect(
+          await statusOf(stranger, name, { ...valid, query: { ...valid.query, domainId: strangersDomain.id, limit } }),
+        ).toBe(422);
+      }
+    },
+  );
+
   it('as a path that cannot be decoded', async () => {
     expect((await fetch(`${stack.url}/api/domains/%E7%`)).status).toBe(400);
   });
