@@ -18,7 +18,7 @@ export interface Searchable {
   otherNames?: string[];
 }
 
-/** The options that match. Whole words come first, so that "UK" gives the United Kingdom before Ukraine. */
+/** The options that match. Whole names and words come first, so that "UK" gives the United Kingdom before Ukraine. */
 export function searchOptions<Option extends Searchable>(options: Option[], typed: string): Option[] {
   const wanted = plain(typed);
   if (!wanted) return options;
@@ -27,6 +27,7 @@ export function searchOptions<Option extends Searchable>(options: Option[], type
     .filter(({ names }) => matchesSearch(names, wanted));
   const ranked = sortBy(found, [
     ({ option }) => plain(option.label) !== wanted,
+    ({ option }) => !option.otherNames?.some((name) => plain(name) === wanted),
     ({ names }) => !names.includes(` ${wanted} `),
     ({ names }) => !names.includes(` ${wanted}`),
   ]);

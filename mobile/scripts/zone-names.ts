@@ -1,6 +1,6 @@
 import { LOCALES } from '@clickweir/contract';
 import groupBy from 'lodash/groupBy';
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
+import moment from 'moment-timezone';
 
 // The rest are old aliases, and offsets whose sign is the reverse of what people expect.
 const PLACE = /^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
@@ -20,12 +20,18 @@ function namesOf(timeZone: string, locale: string, timeZoneName: 'long' | 'short
   }
 }
 
+/** Of the zone's city. An alias, which no country lists, would otherwise borrow that of the zone it stands for. */
+function populationOf(name: string): number {
+  const zone = moment.tz.zone(name);
+  return zone?.countries().length ? zone.population : 0;
+}
+
 /** The zones to choose from, grouped under what people call their time: "Eastern Standard Time", "BRT". */
-export function zoneNames(): { zones: string[]; names: string[] }[] {
+export function zoneNames(): { zones: { zone: string; population: number }[]; names: string[] }[] {
   const places = moment.tz.names().filter((zone) => PLACE.test(zone));
   return Object.values(groupBy(places, (zone) => namesOf(zone, 'en', 'long'))).map((zones) => {
     const [zone = 'UTC'] = zones;
     const names = LOCALES.flatMap((locale) => [...namesOf(zone, locale, 'long'), ...namesOf(zone, locale, 'short')]);
-    return { zones, names: [...new Set(names)] };
+    return { zones: zones.map((each) => ({ zone: each, population: populationOf(each) })), names: [...new Set(names)] };
   });
 }

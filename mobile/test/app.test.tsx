@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { RefreshControl } from 'react-native';
 import { AppRoot } from '@/components/frame/AppRoot';
 import { createStore } from '@/store';
 import { keyOfRead } from '@/store/reads/slice';
@@ -121,4 +123,21 @@ test('the lock asks for the owner after a minute away and at the start, while th
   phone.hasPasscode = false;
   await stayAway(61_000);
   expect(lock()).toBeNull();
+});
+
+test.each([
+  ['/reports', 'getReports', 1],
+  ['/countries', 'listBreakdown', 2],
+])('pulling %s down reads it again, and spins until the answer is in', async (path, route, calls) => {
+  await launch();
+  await signIn();
+  await happen(() => router.push(path));
+  const control = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+  const before = api.callsTo(route).length;
+  api.delays[route] = 300;
+
+  await happen(() => fireEvent(control(), 'refresh'));
+  expect([api.callsTo(route).length - before, control().props.refreshing]).toEqual([calls, true]);
+  await settle(300);
+  expect(control().props.refreshing).toBe(false);
 });

@@ -1,4 +1,3 @@
-import { placeOfZone } from '@clickweir/contract/light';
 import sortBy from 'lodash/sortBy';
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 import type { PickerOption } from '@/components/forms/PickerSheet';
@@ -12,17 +11,15 @@ export const labelOfZone = (zone: string): string => zone.replaceAll('_', ' ');
 
 /** Every zone, found by its city, country, offset or the name of its time. The largest cities come first. */
 export function zoneOptions(format: Format): PickerOption[] {
-  const options = zoneGroups.flatMap(({ zones, names }) =>
-    zones.map((value) => {
-      const countries = moment.tz.zone(value)?.countries() ?? [];
-      const offset = offsetName(value);
-      return {
-        value,
-        label: labelOfZone(value),
-        hint: joinFacts(offset, countries.length === 1 && format.country(countries[0])),
-        otherNames: [placeOfZone(value), offset, ...names, ...countries.flatMap(namesOfCountry)],
-      };
-    }),
-  );
-  return sortBy(options, [({ value }) => -(moment.tz.zone(value)?.population ?? 0), 'value']);
+  const all = zoneGroups.flatMap(({ zones, names }) => zones.map((place) => ({ ...place, names })));
+  return sortBy(all, [({ population }) => -population, 'zone']).map(({ zone, names }) => {
+    const countries = moment.tz.zone(zone)?.countries() ?? [];
+    const offset = offsetName(zone);
+    return {
+      value: zone,
+      label: labelOfZone(zone),
+      hint: joinFacts(offset !== zone && offset, countries.length === 1 && format.country(countries[0])),
+      otherNames: [offset, offset.replace('GMT', 'UTC'), ...names, ...countries.flatMap(namesOfCountry)],
+    };
+  });
 }
