@@ -9,7 +9,6 @@ import type { RootState } from './state';
 // Reads that are the same on every domain and range.
 export const DOMAINS_READ: ApiRequest<'listDomains'> = { name: 'listDomains', input: { query: {} } };
 export const UNREAD_READ: ApiRequest<'getUnreadCount'> = { name: 'getUnreadCount', input: {} };
-export const TROUBLES_READ: ApiRequest<'getOverview'> = { name: 'getOverview', input: { query: {} } };
 
 const selectWaiting = ({ queue }: RootState): RootState['queue']['waiting'] => queue.waiting;
 

@@ -14,7 +14,7 @@ import { runQueue } from '../queue/saga';
 import { forgetQueue } from '../queue/stored';
 import { restoreRead, runReads } from '../reads/saga';
 import { changeAccepted, readAnswered } from '../reads/slice';
-import { DOMAINS_READ, selectActiveDomain, TROUBLES_READ, UNREAD_READ } from '../selectors';
+import { DOMAINS_READ, selectActiveDomain, UNREAD_READ } from '../selectors';
 import { recoverPasswordChange } from './change-password';
 import { endSignedOutTokens } from './end-tokens';
 import { sessionEnded, sessionRestored, tokenRefused, userChanged, type SessionEnd } from './slice';
@@ -69,7 +69,7 @@ async function forgetSession(userId: string, end: SessionEnd | undefined): Promi
 
 /** Read while the splash is still up, so that the Dashboard is drawn once and without its skeleton. */
 function* restoreFirstScreen(userId: string): SagaGenerator<void> {
-  yield* all([DOMAINS_READ, UNREAD_READ, TROUBLES_READ].map((request) => restoreRead(userId, request)));
+  yield* all([DOMAINS_READ, UNREAD_READ].map((request) => restoreRead(userId, request)));
   const domain = yield* read(selectActiveDomain);
   const range = yield* read(({ preferences }) => preferences.range);
   if (domain) yield* restoreRead(userId, { name: 'getDashboard', input: { query: { domainId: domain.id, range } } });
