@@ -1,11 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { networkHolds } from '@clickweir/contract';
 import { sortBy } from 'lodash-es';
 import { HOUR, SECOND, shift } from '../../server/src/clock';
 import { repeat } from '../../server/src/repeat';
 import type { Log } from '../../server/src/log';
 import type { Running } from '../../server/src/subject';
+import type { Account } from '../stand-ins/google';
 import { postHit } from '../support/hits';
-import { hitsOfVisit, simulateVisits } from '../traffic';
+import { hitsOfVisit, simulateVisits, type SimulatedVisit } from '../traffic';
 import { Dice } from '../traffic/dice';
 import { bill } from './billing';
 import type { SeededDomain } from './domain';
@@ -13,12 +15,18 @@ import type { SeededDomain } from './domain';
 // About two a minute, so that a screen left open has something to show.
 const VISITS_PER_DAY = 3000;
 
+/** Google shows no ad to an excluded address. */
+function isExcluded({ exclusions }: Account, { ad, ip }: SimulatedVisit): boolean {
+  return ad?.campaign.platform === 'google' && exclusions.some(({ cidr }) => networkHolds(cidr, ip));
+}
+
 /** Keeps simulated visitors coming to a seeded domain, over HTTP and in real time. */
 export function startTrickle(serverUrl: string, log: Log, { domain, account, simulation }: SeededDomain): Running {
   return repeat(log, 'the trickle of visits', SECOND, async (signal) => {
     const from = new Date();
     const seed = Math.floor(from.getTime() / SECOND);
     const dice = new Dice(seed);
+    const prevented = new Set<SimulatedVisit>();
     const hits = simulateVisits({
       ...simulation,
       seed,
@@ -29,6 +37,8 @@ export function startTrickle(serverUrl: string, log: Log, { domain, account, sim
     for (const { hit, ip, at, visit, index } of sortBy(hits, 'at')) {
       await sleep(Math.max(0, at.getTime() - Date.now()), undefined, { signal }).catch(() => undefined);
       if (signal.aborted) return;
+      if (index === 0 && isExcluded(account, visit)) prevented.add(visit);
+      if (prevented.has(visit)) continue;
       if (index === 0) bill(account, visit, dice);
       await postHit(serverUrl, domain, { ...hit, ip, userAgent: visit.userAgent });
     }

@@ -1,5 +1,6 @@
 import { Type, type Static } from 'typebox';
 import {
+  ClickPlatform,
   Count,
   Day,
   DeviceType,
@@ -17,25 +18,47 @@ import {
 } from '../common';
 import { Reason } from '../reasons';
 import { route } from '../route';
-import { fraudFigures, Period, PricedClicks, rangeQuery, reportHeading } from './figures';
+import { fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, SavedClicks } from './figures';
+
+/** One campaign's clicks on one day. Each counts at `cpcMicros`, or for nothing without one. */
+export const SavingsDay = Type.Object({
+  date: Day,
+  cpcMicros: Nullable(Micros),
+  spentClicks: Count,
+  seenClicks: Type.Integer({
+    minimum: 0,
+    description: "Fake, from an excluded address, and not in Google's click report",
+  }),
+  expectedClicks: Count,
+});
+export type SavingsDay = Static<typeof SavingsDay>;
 
 /** One campaign's share of the money. A null `externalId` stands for the clicks priced at the account's CPC. */
 export const SavingsLine = Type.Object({
   externalId: Nullable(Type.String()),
   name: Nullable(Type.String()),
-  cpcMicros: Nullable(Type.Integer({ description: 'The mean price of its fake clicks; each has that of its day' })),
-  savings: PricedClicks,
+  cpcMicros: Nullable(Type.Integer({ description: 'The mean price of its clicks; each has that of its day' })),
+  savings: SavedClicks,
   fakeSpend: PricedClicks,
+  days: Type.Array(SavingsDay),
 });
 export type SavingsLine = Static<typeof SavingsLine>;
 
-/** Only clicks on the shown account's platform are priced. */
+/** The money of the shown account's chosen campaigns. No click is in both `savings` and `fakeSpend`. */
 export const Savings = Type.Object({
   ...reportHeading,
-  savings: PricedClicks,
+  savings: SavedClicks,
   fakeSpend: PricedClicks,
-  unpricedClicks: Type.Integer({ minimum: 0, description: 'Fake clicks on days with no CPC yet, counted as free' }),
+  unpricedClicks: Type.Integer({
+    minimum: 0,
+    description: 'Spent or saved on days with no CPC, and left out of the amounts',
+  }),
   deniedClicks: Count,
+  deniedMicros: Nullable(Micros),
+  /** What fake clicks cost on the domain's other ad accounts, each in its own currency. */
+  otherSpend: Type.Array(
+    Type.Object({ platform: Platform, currency: reportHeading.currency, ...PricedClicks.properties }),
+  ),
   working: Type.Array(SavingsLine),
 });
 export type Savings = Static<typeof Savings>;
@@ -47,7 +70,7 @@ export const LedgerClick = Type.Object({
   id: Id,
   visitorId: Id,
   at: Timestamp,
-  platform: Nullable(Platform),
+  platform: Nullable(ClickPlatform),
   clickId: Nullable(Type.String({ description: 'The gclid or fbclid' })),
   ip: Type.String(),
   country: Nullable(Type.String()),
@@ -61,21 +84,31 @@ export const LedgerClick = Type.Object({
   riskScore: Score,
   reasons: Type.Array(Reason),
   underBlock: Type.Boolean(),
-  confirmed: Type.Boolean({ description: "Google's click report lists it. That it does not is no proof of fraud" }),
+  denied: Type.Boolean({ description: 'From a blocked device: billed, but not among the ad clicks' }),
+  confirmed: Nullable(
+    Type.Boolean({
+      description: "Whether Google's click report lists it, which is no verdict. Null when it was never looked up",
+    }),
+  ),
 });
 export type LedgerClick = Static<typeof LedgerClick>;
 
 /** How far back Google investigates. */
 export const REFUND_DAYS = 60;
 
-/** Covers Google's ad clicks only. */
+/** Covers one Google account's chosen campaigns. A former account has no `account`, and no figures from Google. */
 export const RefundPack = Type.Object({
   ...reportHeading,
+  customerId: Nullable(Type.String()),
+  /** Every Google account that the domain has had, the latest first. */
+  accounts: Type.Array(Type.Object({ customerId: Type.String(), name: Nullable(Type.String()) })),
   earliestDay: Type.String({ format: 'date', description: 'The first day whose clicks are all still kept' }),
   ...fraudFigures,
-  fakeSpendMicros: Micros,
-  invalidClicks: Count,
-  campaigns: Type.Integer({ minimum: 0, description: 'How many had fake clicks' }),
+  fakeSpendMicros: Nullable(Micros),
+  deniedClicks: Type.Integer({ minimum: 0, description: 'From blocked devices, and claimed beside the fake clicks' }),
+  deniedMicros: Nullable(Micros),
+  invalidClicks: Nullable(Count),
+  campaigns: Type.Integer({ minimum: 0, description: 'How many had claimed clicks' }),
   days: Type.Array(Type.Object({ date: Day, adClicks: Count, fakeClicks: Count })),
 });
 export type RefundPack = Static<typeof RefundPack>;
@@ -84,13 +117,15 @@ const RefundQuery = Type.Object({
   domainId: Id,
   from: Type.Optional(Day),
   to: Type.Optional(Day),
+  customerId: Type.Optional(Type.String({ maxLength: 20, description: 'One of `accounts`; by default the first' })),
   locale: Type.Optional(Locale),
 });
+const ledgerQuery = { ...rangeQuery, verdict: Type.Optional(Type.Enum(VERDICTS)) };
 const UnsubscribeQuery = Type.Object({ token: Type.String({ maxLength: 200 }) });
 const OptionalRangeQuery = Type.Object({ domainId: Id, range: Type.Optional(RangeName) });
 
 const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as const;
-const csvExport = { ...domainRead, produces: 'text/csv' } as const;
+const csvExport = { ...domainRead, produces: 'text/csv', heavy: true } as const;
 
 export const evidenceRoutes = {
   getSavings: route({
@@ -103,9 +138,13 @@ export const evidenceRoutes = {
   listClicks: route({
     ...domainRead,
     path: '/clicks',
-    summary: 'The ledger: every ad click, newest first',
-    query: Type.Object({ ...rangeQuery, verdict: Type.Optional(Type.Enum(VERDICTS)), ...paging }),
-    response: Type.Object({ ...Page(LedgerClick).properties, period: Period, totals: Type.Object(fraudFigures) }),
+    summary: 'The ledger: every ad click and every click from a blocked device, newest first',
+    query: Type.Object({ ...ledgerQuery, ...paging }),
+    response: Type.Object({
+      ...Page(LedgerClick).properties,
+      period: Period,
+      totals: Type.Object({ ...fraudFigures, deniedClicks: Count }),
+    }),
   }),
   getRefundPack: route({
     ...domainRead,
@@ -120,18 +159,19 @@ export const evidenceRoutes = {
     summary: "The printable summary for Google's invalid-click investigation",
     query: RefundQuery,
     produces: 'text/html',
+    heavy: true,
   }),
   exportRefundClicks: route({
     ...csvExport,
     path: '/refund-pack/clicks.csv',
-    summary: "The fake clicks behind the refund pack's summary",
+    summary: "The clicks behind the refund pack's summary",
     query: RefundQuery,
   }),
   exportClicks: route({
     ...csvExport,
     path: '/exports/clicks.csv',
-    summary: 'One row for each ad click',
-    query: Type.Object(rangeQuery),
+    summary: 'One row for each click of the ledger',
+    query: Type.Object(ledgerQuery),
   }),
   exportKeywords: route({
     ...csvExport,
@@ -142,7 +182,7 @@ export const evidenceRoutes = {
   exportVisitors: route({
     ...csvExport,
     path: '/exports/visitors.csv',
-    summary: 'One row for each visitor, or for those with a visit in the range',
+    summary: "One row for each visitor, or for each with a visit in the range, with that range's figures",
     query: OptionalRangeQuery,
   }),
   exportBlocks: route({

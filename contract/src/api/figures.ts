@@ -33,12 +33,15 @@ export const reportHeading = {
 /** What the tracker counted. */
 export const fraudFigures = { adClicks: Count, fakeClicks: Count, fraudRate: Rate };
 
-/** From `clicks` to `invalidRate` the figures are the platform's. Invalid and fake clicks overlap. */
+/**
+ * From `clicks` to `invalidRate` the figures are the platform's, as of the account's `lastSyncAt`. They and the money are
+ * null when it has delivered none of these days. Invalid and fake clicks overlap.
+ */
 export const Figures = Type.Object({
-  clicks: Count,
-  impressions: Count,
-  conversions: Type.Number(),
-  costMicros: Micros,
+  clicks: Nullable(Count),
+  impressions: Nullable(Count),
+  conversions: Nullable(Type.Number()),
+  costMicros: Nullable(Micros),
   ctr: Rate,
   cpcMicros: Nullable(Micros),
   invalidClicks: Nullable(Type.Integer({ minimum: 0, description: 'Null for Meta, which reports none' })),
@@ -46,13 +49,23 @@ export const Figures = Type.Object({
   ...fraudFigures,
   blockedClicks: Type.Integer({ minimum: 0, description: 'Fake clicks that arrived under an IP or range block' }),
   deniedClicks: Type.Integer({ minimum: 0, description: 'From blocked devices: billed, but not among the ad clicks' }),
-  savingsMicros: Micros,
-  fakeSpendMicros: Micros,
+  savingsMicros: Nullable(Micros),
+  fakeSpendMicros: Nullable(Micros),
 });
 export type Figures = Static<typeof Figures>;
 
-export const PricedClicks = Type.Object({ clicks: Count, micros: Micros });
+/** `micros` is null while the platform has delivered no figures for the clicks' days. */
+export const PricedClicks = Type.Object({ clicks: Count, micros: Nullable(Micros) });
 export type PricedClicks = Static<typeof PricedClicks>;
+
+export const SavedClicks = Type.Object({
+  ...PricedClicks.properties,
+  expectedClicks: Type.Integer({
+    minimum: 0,
+    description: 'Those of the clicks that were never seen, and are an estimate',
+  }),
+});
+export type SavedClicks = Static<typeof SavedClicks>;
 
 export const SeriesPoint = Type.Object({
   date: Day,

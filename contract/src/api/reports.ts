@@ -1,7 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { Count, Day, Id, Micros, Nullable, Page, paging, Platform, RangeName } from '../common';
 import { route } from '../route';
-import { Figures, fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, Series } from './figures';
+import { Figures, fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, SavedClicks, Series } from './figures';
 import { DomainHealth } from './health';
 
 export * from './figures';
@@ -18,21 +18,32 @@ export type KeywordStat = Static<typeof KeywordStat>;
 export const BreakdownRow = Type.Object({ value: Type.String(), visits: Count, ...fraudFigures });
 export type BreakdownRow = Static<typeof BreakdownRow>;
 
+const ComparedDays = Type.Object({ from: Day, to: Day, ...Figures.properties });
+
 export const Dashboard = Type.Object({
   ...reportHeading,
   ...DomainHealth.properties,
   totals: Figures,
   previous: Figures,
+  /** The period's whole, delivered days beside the same days of the period before. Null when it has none. */
+  comparison: Nullable(Type.Object({ current: ComparedDays, earlier: ComparedDays })),
   days: Type.Array(Type.Object({ date: Day, ...Figures.properties })),
   series: Series,
-  savings: PricedClicks,
-  /** The fake clicks that no block covered. Null while auto-block is on. */
+  savings: SavedClicks,
+  /** The fake clicks that came while auto-block was off, and that no block covered. Null while it is on. */
   wouldHaveBlocked: Nullable(PricedClicks),
   topKeywords: Type.Array(KeywordRow),
   topCountries: Type.Array(BreakdownRow),
   topDevices: Type.Array(BreakdownRow),
 });
 export type Dashboard = Static<typeof Dashboard>;
+
+const arrivals = {
+  trackedClicks: Nullable(
+    Type.Integer({ minimum: 0, description: "The platform's clicks on the days after the tracker's first" }),
+  ),
+  missingClicks: Nullable(Type.Integer({ minimum: 0, description: 'Those of them that were never seen on the site' })),
+};
 
 /** One row, with a null `externalId`, gathers the ad clicks that name no campaign of the account. */
 export const CampaignRow = Type.Object({
@@ -43,7 +54,7 @@ export const CampaignRow = Type.Object({
   platform: Platform,
   ...Figures.properties,
   blockedVisitors: Type.Integer({ minimum: 0, description: 'Visitors blocked for a click on this campaign' }),
-  missingClicks: Type.Integer({ minimum: 0, description: 'Reported by the platform, and never seen on the site' }),
+  ...arrivals,
 });
 export type CampaignRow = Static<typeof CampaignRow>;
 
@@ -53,8 +64,8 @@ export const DomainOverview = Type.Object({
   displayName: Type.String(),
   currency: reportHeading.currency,
   ...fraudFigures,
-  savingsMicros: Micros,
-  fakeSpendMicros: Micros,
+  savingsMicros: Nullable(Micros),
+  fakeSpendMicros: Nullable(Micros),
   ...DomainHealth.properties,
 });
 export type DomainOverview = Static<typeof DomainOverview>;
@@ -101,7 +112,7 @@ export const reportRoutes = {
     response: Type.Object({
       ...Page(CampaignRow).properties,
       ...reportHeading,
-      totals: Type.Object({ ...Figures.properties, blockedVisitors: Count, missingClicks: Count }),
+      totals: Type.Object({ ...Figures.properties, blockedVisitors: Count, ...arrivals }),
     }),
   }),
   listKeywords: route({

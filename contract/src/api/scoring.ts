@@ -1,11 +1,11 @@
 import { Type, type Static } from 'typebox';
-import { closed, Count, Id, Micros, Nullable, RangeName } from '../common';
+import { closed, Count, Id, Micros, Nullable, RangeName, Timestamp } from '../common';
 import { route } from '../route';
 import { DomainRules, FraudThreshold } from './domains';
 
 const RehearsalOutcome = Type.Object({
   flaggedClicks: Count,
-  buyersCaught: Type.Integer({ description: 'Flagged clicks whose visit converted' }),
+  buyersCaught: Type.Integer({ description: 'The buyers with a flagged click' }),
   costs: Type.Array(Type.Object({ currency: Type.String(), micros: Micros }), {
     description: 'What the flagged clicks cost, for each currency. Empty while no ad account reports a cost',
   }),
@@ -14,7 +14,7 @@ export type RehearsalOutcome = Static<typeof RehearsalOutcome>;
 
 export const Rehearsal = Type.Object({
   adClicks: Count,
-  buyers: Type.Integer({ description: 'Ad clicks whose visit converted' }),
+  buyers: Type.Integer({ description: 'People who clicked an ad, and converted in that visit or another' }),
   /** Under the domain's saved threshold and rules. */
   current: RehearsalOutcome,
   proposed: RehearsalOutcome,
@@ -24,24 +24,38 @@ export type Rehearsal = Static<typeof Rehearsal>;
 const Between = Type.Object({ low: Count, high: Count });
 export type Between = Static<typeof Between>;
 
+export const ExcludedOffender = Type.Object({
+  value: Type.String(),
+  blockedAt: Timestamp,
+  clicksBefore: Count,
+  daysBefore: Type.Integer({ description: 'The days from its first click to its block, both counted' }),
+  arrived: Type.Integer({ description: 'Its fake clicks since the block' }),
+  expectedClicks: Type.Integer({ description: 'In the range' }),
+});
+export type ExcludedOffender = Static<typeof ExcludedOffender>;
+
 export const AvoidedSpend = Type.Object({
   /**
    * - `measured`: from how often the offenders that the holdout left unblocked came back.
-   * - `assumed`: at least, each offender would have repeated its clicks once more during its block; at most, it would
-   *   have kept its own pace, and one that clicked once would have come back weekly.
+   * - `assumed`: at least, half of the repeat offenders would have come back; at most, each would have kept its own
+   *   pace, and one that clicked once would have come back weekly.
    * - `too_little_data`: there is no estimate.
    */
   basis: Type.Enum(['measured', 'assumed', 'too_little_data']),
-  /** Clicks that exclusions likely prevented in the range. */
+  /** Savings' expected clicks, and the range around them. */
+  expectedClicks: Count,
   clicks: Nullable(Between),
   /** Those clicks at `cpcMicros`. Null without an estimate or a cost per click. */
   spendMicros: Nullable(Between),
   cpcMicros: Nullable(Micros),
   currency: Nullable(Type.String()),
-  blockedOffenders: Type.Integer({ description: 'Offenders under an auto block at some time in the range' }),
-  blockedDays: Type.Number({ description: 'The days that they spent blocked in the range, added up' }),
+  /** The 50 with the most expected clicks. Empty when the basis is measured. */
+  offenders: Type.Array(ExcludedOffender),
+  blockedOffenders: Type.Integer({ description: "Offenders on Google's list at some time in the range" }),
+  blockedDays: Type.Number({ description: 'The days that they spent there in the range, added up' }),
   heldOutOffenders: Type.Integer({ description: 'Offenders left unblocked by the holdout in the last 30 days' }),
   heldOutReturns: Type.Integer({ description: 'Their clicks that a block would have prevented' }),
+  returnsPerDay: Nullable(Type.Number({ description: "One offender's measured clicks a day" })),
 });
 export type AvoidedSpend = Static<typeof AvoidedSpend>;
 
@@ -52,6 +66,7 @@ export const scoringRoutes = {
     summary: 'What a threshold or rules would have done over the last 30 days. Saves nothing',
     access: 'user',
     domainFrom: 'body',
+    heavy: true,
     body: Type.Object(
       { domainId: Id, fraudThreshold: Type.Optional(FraudThreshold), rules: Type.Optional(DomainRules) },
       closed,
@@ -61,7 +76,7 @@ export const scoringRoutes = {
   getAvoidedSpend: route({
     method: 'get',
     path: '/savings/avoided',
-    summary: 'An estimate of the spend on clicks that exclusions prevented',
+    summary: "The range around Savings' expected clicks, and what they rest on",
     access: 'user',
     domainFrom: 'query',
     query: Type.Object({ domainId: Id, range: RangeName }),

@@ -30,7 +30,7 @@ export function WouldHaveBlocked({ clicks, micros, currency }: WouldHaveBlockedP
           {clicks === 0
             ? t('dashboard.autoBlock.nothing')
             : t('dashboard.autoBlock.wouldHaveBlocked', { count: clicks })}
-          {micros > 0 && ` ${t('dashboard.autoBlock.cost', { cost: format.money(micros, currency) })}`}
+          {!!micros && ` ${t('dashboard.autoBlock.cost', { cost: format.money(micros, currency) })}`}
         </Text>
       </RowContent>
       <Button compact label={t('dashboard.autoBlock.turnOn')} loading={update.isPending} onPress={turnOn} />

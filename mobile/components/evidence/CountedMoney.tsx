@@ -23,7 +23,7 @@ export function CountedMoney({ savings }: { savings: Savings }): ReactNode {
       .filter((line) => line[figure].clicks > 0)
       .map(({ name, [figure]: { clicks, micros } }) => [
         name ?? t('ads.noCampaign'),
-        `${format.number(clicks)} × ${money(costPerClick(micros, clicks))} ≈ ${money(micros)}`,
+        `${format.number(clicks)} × ${money(micros && costPerClick(micros, clicks))} ≈ ${money(micros)}`,
       ]);
   }
 

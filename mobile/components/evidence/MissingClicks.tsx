@@ -27,14 +27,17 @@ export function MissingClicks({ controls }: { controls: ReactNode }): ReactNode 
           <Text variant="small">{t('ledger.missing.intro')}</Text>
         </>
       }
-      renderItem={({ name, clicks, missingClicks }) => (
+      renderItem={({ name, trackedClicks, missingClicks }) => (
         <Card accessible testID="campaign">
           <RankedBar
             name={name ?? t('ads.noCampaign')}
-            figure={format.rate(percentage(missingClicks, clicks))}
-            detail={t('ledger.missing.detail', { missingClicks, clicks })}
-            value={missingClicks}
-            max={clicks}
+            figure={format.rate(percentage(missingClicks, trackedClicks))}
+            detail={t('ledger.missing.detail', {
+              missingClicks: format.number(missingClicks),
+              clicks: format.number(trackedClicks),
+            })}
+            value={missingClicks ?? 0}
+            max={trackedClicks ?? 0}
             tone="waiting"
           />
         </Card>

@@ -74,5 +74,7 @@ export function newSession(opening: IdentifiedHit, visitorId: string, adClick: b
     causedBlock: false,
     denied: false,
     confirmed: false,
+    excluded: false,
+    guarded: domain.autoBlock,
   };
 }

@@ -52,7 +52,10 @@ export function judgeMoments({ detection, traffic }: ReadBatch, moments: Moment[
   for (const { hit, session, effect, visit, dossier } of moments) {
     if (effect === 'opened' || effect === 'identified') {
       const { deviceBlocked, underBlock } = standingOf(dossier.entry);
-      if (effect === 'opened') session.underBlock = underBlock && hit.addressStandIn === undefined;
+      if (effect === 'opened') {
+        session.underBlock = underBlock && hit.addressStandIn === undefined;
+        session.excluded = session.underBlock && dossier.entry.territory.isListed(session.ip);
+      }
       if (deviceBlocked) Object.assign(session, { denied: true, adClick: false });
     }
     const { domainId, visitorId } = session;

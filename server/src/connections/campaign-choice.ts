@@ -3,7 +3,7 @@ import type { Sequelize } from 'sequelize';
 import { execute, select } from '../db/sql';
 import { invalidField } from '../http/problem';
 import type { Parts } from '../parts';
-import { repriceDays } from '../reports/money-days';
+import { repriceDays } from '../totals/money-days';
 import { connections, type ConnectionRow } from './model';
 
 export async function findCampaignChoice(db: Sequelize, connection: ConnectionRow): Promise<CampaignChoice> {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { DaySpan } from '@clickweir/contract';
-import { chunk, uniqBy } from 'lodash-es';
+import { chunk, map, uniqBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { execute } from '../db/sql';
+import { execute, select } from '../db/sql';
 import type { Parts } from '../parts';
-import { repriceDays } from '../reports/money-days';
+import { repriceDays } from '../totals/money-days';
+import { recountCrowdedCampaigns } from '../totals/rebuild';
+import { formerAccounts } from './former-accounts';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
 export interface PlatformCampaign {
@@ -38,6 +40,10 @@ export interface Figures {
 }
 
 const ROWS_PER_STATEMENT = 5000;
+
+const NEW_CAMPAIGN = `
+  select unnest($ids::text[])
+  except select external_id from campaigns where domain_id = $domainId and platform = $platform limit 1`;
 
 const SAVE_CAMPAIGNS = `
   insert into campaigns (domain_id, platform, external_id, id, connection_id, name, status, chosen)
@@ -82,7 +88,9 @@ export function storeFigures(parts: Parts, connection: ConnectionRow, figures: F
     };
     const theseDays = 'domain_id = $domainId and day between $from and $to';
 
+    const [newCampaign] = await select(db, NEW_CAMPAIGN, { ...bind, ids: map(campaigns, 'externalId') }, transaction);
     await write(SAVE_CAMPAIGNS, campaigns);
+    if (newCampaign) await recountCrowdedCampaigns(parts, connection, transaction);
     // Google leaves out a day that was restated to nothing. Meta leaves out the real days of archived campaigns.
     if (platform === 'google') {
       await execute(db, `delete from metric_days where ${theseDays} and platform = $platform`, bind, transaction);
@@ -98,9 +106,15 @@ export function storeFigures(parts: Parts, connection: ConnectionRow, figures: F
   });
 }
 
+/** For a domain that leaves its ad account. The clicks so far stay that account's. */
 export async function deleteFigures(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void> {
-  const { db } = parts;
-  const { domainId, platform } = connection;
+  const { db, clock } = parts;
+  const { domainId, platform, externalAccountId, accountName: name, currency } = connection;
+  if (!externalAccountId) return;
+  await formerAccounts(db).create(
+    { domainId, platform, externalAccountId, name, currency, leftAt: clock.now() },
+    { transaction },
+  );
   for (const table of ['campaigns', 'metric_days']) {
     const sql = `delete from ${table} where domain_id = $domainId and platform = $platform`;
     await execute(db, sql, { domainId, platform }, transaction);

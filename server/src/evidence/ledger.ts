@@ -1,8 +1,11 @@
-import { boundsOfSpan, Id, type LedgerClick, type Period, type Platform, type Verdict } from '@clickweir/contract';
+import { boundsOfSpan, Id, type LedgerClick, type Period, type Verdict } from '@clickweir/contract';
+import { compact } from 'lodash-es';
 import { Type, type Static } from 'typebox';
+import type { Bind } from '../db/sql';
 import { handle } from '../http/handler';
 import { CursorTime, fetchLimit, readCursor, toPage } from '../http/paging';
 import type { Parts } from '../parts';
+import { IN_CLICK_REPORT } from '../platforms/google/reports/click-lookups';
 import { fraudFiguresOf } from '../reports/account-figures';
 import { settledPeriod } from '../reports/period';
 import { addUp, NO_COUNTS, readSiteDays } from '../totals/days';
@@ -17,26 +20,39 @@ export interface Click extends LedgerClick {
   landingPath: string;
 }
 
+/** SQL over a session's columns, with the values that it needs. */
+export interface ClickCondition {
+  sql: string;
+  bind: Bind;
+}
+
 export interface ClickFilter {
   domainId: string;
   period: Period;
   verdict?: Verdict;
-  platform?: Platform;
+  only?: ClickCondition;
 }
 
-/** Ad clicks, newest first. They are the sessions that the totals count as `ad_clicks`. */
+/** The sessions that the totals count as `ad_clicks` and as `denied_clicks`. Each kind is read through its own index. */
+const BILLED = ['ad_click', 'denied and platform is not null'];
+const NEWEST = 'order by started_at desc, id desc limit $limit';
+
+/** Every click that a platform bills, newest first. */
 export async function readClicks(
   { db }: Parts,
-  { domainId, period, verdict, platform }: ClickFilter,
+  { domainId, period, verdict, only }: ClickFilter,
   limit: number,
   after?: Static<typeof ClickPosition>,
 ): Promise<Click[]> {
   const conditions = [
-    'domain_id = $domainId and started_at >= $start and started_at < $end and ad_click',
+    'domain_id = $domainId and started_at >= $start and started_at < $end',
     verdict && (verdict === 'fake' ? 'fake' : 'not fake'),
-    platform && 'platform = $platform',
+    only?.sql,
     after && 'started_at <= $at and (started_at, id) < ($at, $id)',
   ];
+  const newestOfEach = BILLED.map(
+    (kind) => `(select * from sessions where ${compact([kind, ...conditions]).join(' and ')} ${NEWEST})`,
+  );
   const rows = await selectPiece<Omit<Click, 'at'> & { at: Date }>(
     db,
     `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, fbclid) as "clickId",
@@ -44,13 +60,12 @@ export async function readClicks(
             (select name from campaigns c where c.domain_id = $domainId and c.platform = s.platform
                 and c.external_id = s.campaign_id) as "campaignName",
             keyword, ad_network as network, placement, case when fake then 'fake' else 'valid' end as verdict,
-            risk_score as "riskScore", reasons, under_block as "underBlock", confirmed,
+            risk_score as "riskScore", reasons, under_block as "underBlock", denied,
+            ${IN_CLICK_REPORT} as confirmed,
             user_agent as "userAgent", referrer, landing_path as "landingPath"
-       from sessions s
-      where ${conditions.filter(Boolean).join(' and ')}
-      order by started_at desc, id desc
-      limit $limit`,
-    { domainId, platform, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
+       from (${newestOfEach.join(' union all ')}) s
+     ${NEWEST}`,
+    { ...only?.bind, domainId, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
   );
   // In place: spread copies pile up in the old heap during a long export.
   return rows.map((row) => Object.assign(row, { at: row.at.toISOString() }));
@@ -65,5 +80,6 @@ export const ledgerHandler = handle('listClicks', async (parts, { domain, query 
   ]);
   const lines = clicks.map(({ userAgent, referrer, landingPath, ...line }) => line);
   const page = toPage(lines, query.limit, ({ at, id }) => ({ at, id }));
-  return { ...page, period, totals: fraudFiguresOf(addUp(NO_COUNTS, days)) };
+  const counts = addUp(NO_COUNTS, days);
+  return { ...page, period, totals: { ...fraudFiguresOf(counts), deniedClicks: counts.deniedClicks } };
 });

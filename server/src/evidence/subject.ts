@@ -2,8 +2,9 @@ import type { Subject } from '../subject';
 import { exportHandlers } from './exports/routes';
 import { ledgerHandler } from './ledger';
 import { refundHandlers } from './refund/routes';
-import { savingsHandler } from './savings';
+import { avoidedSpendHandler } from './savings/avoided-spend';
+import { savingsHandler } from './savings/savings';
 
 export const evidenceSubject: Subject = {
-  handlers: [savingsHandler, ledgerHandler, ...refundHandlers, ...exportHandlers],
+  handlers: [savingsHandler, avoidedSpendHandler, ledgerHandler, ...refundHandlers, ...exportHandlers],
 };

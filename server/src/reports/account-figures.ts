@@ -1,17 +1,20 @@
-import { costPerClick, NO_VALUE, percentage, type DaySpan, type Figures, type Platform } from '@clickweir/contract';
+import {
+  costPerClick,
+  NO_VALUE,
+  percentage,
+  type DaySpan,
+  type Figures,
+  type Platform,
+  type PricedClicks,
+  type SavedClicks,
+} from '@clickweir/contract';
 import { mapValues } from 'lodash-es';
+import { loadAccountHistory } from '../connections/former-accounts';
+import { OVER_THE_DAY } from '../connections/prices';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
-import { SITE_COUNTS, type SiteCounts } from '../totals/days';
-import { CHOSEN_METRICS, CLICK_PRICE, OVER_THE_DAY } from './prices';
-
-/** One platform's campaign days, where its own figures meet the site's. */
-export const CAMPAIGN_DAYS = `
-  (${CHOSEN_METRICS}) metrics
-  full join (select domain_id, day, value collate "default" as campaign_id, ${SITE_COUNTS}
-               from daily_totals
-              where domain_id = any($domainIds::uuid[]) and dimension = $dimension
-                and day between $from and $to) seen using (domain_id, day, campaign_id)`;
+import { bindCampaignDays, CAMPAIGN_DAYS, MONEY, sumEach, type AccountScope } from '../totals/campaign-days';
+import type { SiteCounts } from '../totals/days';
 
 const ARRIVED = 'coalesce("adClicks" + "deniedClicks", 0)';
 const UNSEEN = `greatest(clicks - ${ARRIVED}, 0)::float8`;
@@ -19,8 +22,9 @@ const UNSEEN = `greatest(clicks - ${ARRIVED}, 0)::float8`;
 const MISSING = `round(${UNSEEN} * greatest(0,
   1 - coalesce(sum(${ARRIVED}) filter (where campaign_id = '${NO_VALUE}') ${OVER_THE_DAY}, 0)
       / nullif(sum(${UNSEEN}) ${OVER_THE_DAY}, 0)))`;
+const whileTracked = (amount: string): string => `case when day > $trackedSince::date then ${amount} end`;
 
-export const SUMS = {
+const SUMS = {
   clicks: 'clicks',
   impressions: 'impressions',
   conversions: 'conversions',
@@ -29,50 +33,48 @@ export const SUMS = {
   adClicks: '"adClicks"',
   fakeClicks: '"fakeClicks"',
   blockedClicks: '"blockedClicks"',
-  deniedClicks: '"deniedClicks"',
   blockedVisitors: '"blockedVisitors"',
-  savingsMicros: '"blockedClicks" * price',
-  fakeSpendMicros: '"fakeClicks" * price',
-  unpricedClicks: 'case when price is null then "fakeClicks" end',
-  missingClicks: 'case when day > $trackedSince::date then missing end',
+  ...MONEY,
+  unguardedMicros: '"unguardedClicks" * price',
+  trackedClicks: whileTracked('clicks'),
+  missingClicks: whileTracked('missing'),
 };
 export type AccountSums = Record<keyof typeof SUMS, number>;
 export const NO_SUMS: AccountSums = mapValues(SUMS, () => 0);
 
-export interface AccountRequest {
-  domainIds: string[];
-  platform: Platform;
-  span: DaySpan;
-  /** The day of the first visit. Only the clicks of later days can be missing. */
-  trackedSince?: string;
+export async function findAccountScope({ db }: Parts, domainId: string, platform: Platform): Promise<AccountScope> {
+  return { domainId, platform, tenures: (await loadAccountHistory(db, domainId)).tenuresOf(platform) };
 }
 
-function readSums<Keys extends object>(
+function readSums<Key extends string>(
   { db }: Parts,
-  { domainIds, platform, span, trackedSince }: AccountRequest,
-  keys: string,
-): Promise<(AccountSums & Keys)[]> {
-  const sums = Object.entries(SUMS).map(([name, amount]) => `coalesce(sum(${amount}), 0)::float8 as "${name}"`);
+  scope: AccountScope,
+  span: DaySpan,
+  [column, key]: [string, Key],
+  trackedSince: string | null = null,
+): Promise<(AccountSums & Record<Key, string>)[]> {
   return select(
     db,
-    `select ${keys}, ${sums.join(', ')}
-       from (select *, ${CLICK_PRICE} as price, ${MISSING} as missing from ${CAMPAIGN_DAYS}) priced
-      group by 1, 2`,
-    { ...span, domainIds, platform, dimension: `${platform}Campaign`, trackedSince: trackedSince ?? null },
+    `select ${column} as "${key}", ${sumEach(SUMS)}
+       from (select *, ${MISSING} as missing from (${CAMPAIGN_DAYS}) days) compared group by 1`,
+    { ...bindCampaignDays(scope, span), trackedSince },
   );
 }
 
-export type AccountDay = AccountSums & { domainId: string; day: string };
+export type AccountDay = AccountSums & { day: string };
 
-export function readAccountDays(parts: Parts, request: AccountRequest): Promise<AccountDay[]> {
-  return readSums(parts, request, 'domain_id as "domainId", day');
+export function readDaySums(parts: Parts, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
+  return readSums(parts, scope, span, ['day', 'day']);
 }
 
+/** `trackedSince` is the day of the first visit. Only the clicks of later days can be missing. */
 export function readCampaignSums(
   parts: Parts,
-  request: AccountRequest,
+  scope: AccountScope,
+  span: DaySpan,
+  trackedSince?: string,
 ): Promise<(AccountSums & { campaignId: string })[]> {
-  return readSums(parts, request, 'domain_id as "domainId", campaign_id as "campaignId"');
+  return readSums(parts, scope, span, ['campaign_id', 'campaignId'], trackedSince);
 }
 
 export function fraudFiguresOf({
@@ -82,16 +84,37 @@ export function fraudFiguresOf({
   return { adClicks, fakeClicks, fraudRate: percentage(fakeClicks, adClicks) };
 }
 
-/** `seen` gives the site's counts when they are not to be limited to this platform's clicks. */
-export function figuresOf(platform: Platform, sums: AccountSums, seen: Omit<SiteCounts, 'visits'> = sums): Figures {
-  const { clicks, impressions, conversions, costMicros, savingsMicros, fakeSpendMicros } = sums;
-  const invalidClicks = platform === 'meta' ? null : sums.invalidClicks;
+/** Clicks have no known price until the platform has delivered its figures. */
+export function pricedClicks(clicks: number, micros: number, isDelivered: boolean): PricedClicks {
+  return { clicks, micros: isDelivered || clicks === 0 ? micros : null };
+}
+
+export type MoneySums = Record<keyof typeof MONEY, number>;
+
+export function moneyOf(sums: MoneySums, isDelivered: boolean): { savings: SavedClicks; fakeSpend: PricedClicks } {
+  const { savingsClicks, savingsMicros, expectedClicks, fakeSpendClicks, fakeSpendMicros } = sums;
   return {
-    clicks,
-    impressions,
+    savings: { ...pricedClicks(savingsClicks, savingsMicros, isDelivered), expectedClicks },
+    fakeSpend: pricedClicks(fakeSpendClicks, fakeSpendMicros, isDelivered),
+  };
+}
+
+/** `seen` gives the site's counts when they are not to be limited to this account's clicks. */
+export function figuresOf(
+  { platform, isDelivered }: { platform: Platform; isDelivered: boolean },
+  sums: AccountSums,
+  seen: Pick<SiteCounts, 'adClicks' | 'fakeClicks' | 'blockedClicks' | 'deniedClicks'> = sums,
+): Figures {
+  const { clicks, impressions, conversions, costMicros } = sums;
+  const reported = (figure: number): number | null => (isDelivered ? figure : null);
+  const invalidClicks = platform === 'meta' ? null : reported(sums.invalidClicks);
+  const { savings, fakeSpend } = moneyOf(sums, isDelivered);
+  return {
+    clicks: reported(clicks),
+    impressions: reported(impressions),
     // Sums of fractions pick up binary noise, as in 0.1 + 0.2.
-    conversions: Number(conversions.toFixed(6)),
-    costMicros,
+    conversions: reported(Number(conversions.toFixed(6))),
+    costMicros: reported(costMicros),
     ctr: percentage(clicks, impressions),
     cpcMicros: costPerClick(costMicros, clicks),
     invalidClicks,
@@ -99,7 +122,14 @@ export function figuresOf(platform: Platform, sums: AccountSums, seen: Omit<Site
     ...fraudFiguresOf(seen),
     blockedClicks: seen.blockedClicks,
     deniedClicks: seen.deniedClicks,
-    savingsMicros,
-    fakeSpendMicros,
+    savingsMicros: savings.micros,
+    fakeSpendMicros: fakeSpend.micros,
   };
+}
+
+export async function readAccountDays(
+  parts: Parts,
+  { domainIds: [domainId], platform, span }: { domainIds: [string]; platform: Platform; span: DaySpan },
+): Promise<AccountDay[]> {
+  return readDaySums(parts, await findAccountScope(parts, domainId, platform), span);
 }

@@ -1,4 +1,11 @@
-import { canonicalTimeZone, type Plan, type Platform, type ReportAccount } from '@clickweir/contract';
+import {
+  canonicalTimeZone,
+  dayOf,
+  type Period,
+  type Plan,
+  type Platform,
+  type ReportAccount,
+} from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { select } from '../db/sql';
 import type { Parts } from '../parts';
@@ -45,6 +52,11 @@ export async function findShownAccount(
 /** Where the account's days begin: in its own zone, or else in the domain's. */
 export function zoneOf(account: AdAccount | undefined, domain: { timeZone: string }): string {
   return canonicalTimeZone(account?.timeZone ?? '') ?? domain.timeZone;
+}
+
+/** False when the account's figures were last fetched before these days, or never. They are then unknown, not zero. */
+export function hasDelivered(account: AdAccount | undefined, { from, timeZone }: Omit<Period, 'to'>): boolean {
+  return !account || (account.lastSyncAt !== null && dayOf(account.lastSyncAt, timeZone) >= from);
 }
 
 export function presentAccount(account?: AdAccount): { account: ReportAccount | null; currency: string | null } {

@@ -1,14 +1,15 @@
-import { Count, type CampaignRow, type DaySpan, type Platform } from '@clickweir/contract';
+import { Count, sortByName, type CampaignRow, type DaySpan, type Platform } from '@clickweir/contract';
 import { groupBy, orderBy } from 'lodash-es';
 import { select } from '../db/sql';
 import { requireEnterprise } from '../http/access';
 import { handle } from '../http/handler';
 import { fetchLimit, readCursor, toPage } from '../http/paging';
 import type { Parts } from '../parts';
+import type { AccountScope } from '../totals/campaign-days';
 import { addUp, readFirstDay } from '../totals/days';
 import { settleTotals } from '../totals/settle';
-import { findAccount, presentAccount, zoneOf } from './account';
-import { figuresOf, NO_SUMS, readCampaignSums, type AccountSums } from './account-figures';
+import { findAccount, hasDelivered, presentAccount, zoneOf } from './account';
+import { figuresOf, findAccountScope, NO_SUMS, readCampaignSums, type AccountSums } from './account-figures';
 import { periodOf } from './period';
 
 type Campaign = Pick<CampaignRow, 'id' | 'externalId' | 'name' | 'status'>;
@@ -21,23 +22,22 @@ export interface CampaignSums {
 const NO_CAMPAIGN: Campaign = { id: null, externalId: null, name: null, status: null };
 const GONE = /^(removed|deleted|archived)$/i;
 
-/** The domain's campaigns with their sums, and a last row for the clicks that name none of them. */
-export async function readCampaigns(
-  parts: Parts,
-  domainId: string,
-  platform: Platform,
-  span: DaySpan,
-): Promise<CampaignSums[]> {
+export function listChosenCampaigns({ db }: Parts, domainId: string, platform: Platform): Promise<Campaign[]> {
+  return select(
+    db,
+    `select id, external_id as "externalId", name, status from campaigns
+      where domain_id = $domainId and platform = $platform and chosen order by external_id`,
+    { domainId, platform },
+  );
+}
+
+/** The domain's campaigns with their sums, and a last row for the clicks that name none of the account's. */
+export async function readCampaigns(parts: Parts, scope: AccountScope, span: DaySpan): Promise<CampaignSums[]> {
   const [campaigns, trackedSince] = await Promise.all([
-    select<Campaign>(
-      parts.db,
-      `select id, external_id as "externalId", name, status from campaigns
-        where domain_id = $domainId and platform = $platform and chosen order by external_id`,
-      { domainId, platform },
-    ),
-    readFirstDay(parts, domainId),
+    listChosenCampaigns(parts, scope.domainId, scope.platform),
+    readFirstDay(parts, scope.domainId),
   ]);
-  const rows = await readCampaignSums(parts, { domainIds: [domainId], platform, span, trackedSince });
+  const rows = await readCampaignSums(parts, scope, span, trackedSince);
   const known = new Set(campaigns.map(({ externalId }) => externalId));
   const rowsOf = groupBy(rows, ({ campaignId }) => (known.has(campaignId) ? campaignId : ''));
   return [...campaigns, NO_CAMPAIGN]
@@ -51,18 +51,18 @@ export const campaignsHandler = handle('listCampaigns', async (parts, { user, do
   const offset = readCursor(Count, query.cursor) ?? 0;
   const [account] = await Promise.all([findAccount(parts, domain.id, platform), settleTotals(parts, [domain.id])]);
   const period = periodOf(parts, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);
-  const campaigns = await readCampaigns(parts, domain.id, platform, period);
+  const campaigns = await readCampaigns(parts, await findAccountScope(parts, domain.id, platform), period);
+  const source = { platform, isDelivered: hasDelivered(account, period) };
 
   const present = (sums: AccountSums): Omit<CampaignRow, keyof Campaign | 'platform'> => ({
-    ...figuresOf(platform, sums),
+    ...figuresOf(source, sums),
     blockedVisitors: sums.blockedVisitors,
-    missingClicks: sums.missingClicks,
+    missingClicks: source.isDelivered ? sums.missingClicks : null,
+    trackedClicks: source.isDelivered ? sums.trackedClicks : null,
   });
-  const rows = orderBy(
-    campaigns.map(({ campaign, sums }) => ({ ...campaign, platform, ...present(sums) })),
-    [(row) => (sort === 'name' ? row.name?.toLowerCase() : (row[sort] ?? -1)), 'clicks'],
-    [order, 'desc'],
-  );
+  const byName = sortByName(campaigns.map(({ campaign, sums }) => ({ ...campaign, platform, ...present(sums) })));
+  if (sort === 'name' && order === 'desc') byName.reverse();
+  const rows = sort === 'name' ? byName : orderBy(byName, [(row) => row[sort] ?? -1, 'clicks'], [order, 'desc']);
   const slice = rows.slice(offset, offset + fetchLimit(query.limit));
   const all = campaigns.map(({ sums }) => sums);
   return {

@@ -1,10 +1,12 @@
 import { listDays, previousSpan, type DaySpan, type Figures } from '@clickweir/contract';
+import { mapValues } from 'lodash-es';
 import { readHealth } from '../health/read-health';
 import { handle } from '../http/handler';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
 import { readMostFaked } from '../totals/lists';
-import { findShownAccount, presentAccount } from './account';
-import { figuresOf, NO_SUMS, readAccountDays, type AccountDay } from './account-figures';
+import { findShownAccount, hasDelivered, presentAccount } from './account';
+import { figuresOf, findAccountScope, moneyOf, NO_SUMS, pricedClicks, readDaySums } from './account-figures';
+import { comparableDays } from './comparison';
 import { asKeywordRow } from './keywords';
 import { settledPeriod } from './period';
 import { readSeries } from './series';
@@ -17,34 +19,36 @@ export const dashboardHandler = handle('getDashboard', async (parts, { user, dom
   ]);
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
-  const accountDaysOf = (span: DaySpan): Promise<AccountDay[]> =>
-    readAccountDays(parts, { domainIds: [domain.id], platform, span });
+  const scope = await findAccountScope(parts, domain.id, platform);
   const [accountDays, [topKeywords = [], topCountries = [], topDevices = []], siteDays, series] = await Promise.all([
     // This is the slowest part, so each period has a connection of its own.
-    Promise.all([period, before].map(accountDaysOf)).then((days) => days.flat()),
+    Promise.all([period, before].map((span) => readDaySums(parts, scope, span))).then((days) => days.flat()),
     readMostFaked(parts, { domainId: domain.id, dimensions: ['keyword', 'country', 'device'], span: period }, 5),
     readSiteDays(parts, [domain.id], { from: before.from, to: period.to }),
     readSeries(parts, domain.id, period),
   ]);
 
   const figuresOver = (span: DaySpan): Figures =>
-    figuresOf(platform, addUp(NO_SUMS, within(accountDays, span)), addUp(NO_COUNTS, within(siteDays, span)));
-  const totals = figuresOver(period);
+    figuresOf(
+      { platform, isDelivered: hasDelivered(account, { ...period, ...span }) },
+      addUp(NO_SUMS, within(accountDays, span)),
+      addUp(NO_COUNTS, within(siteDays, span)),
+    );
+  const compared = comparableDays(period, account ? account.lastSyncAt : parts.clock.now());
+  const isDelivered = hasDelivered(account, period);
+  const sums = addUp(NO_SUMS, within(accountDays, period));
+  const { unguardedClicks } = addUp(NO_COUNTS, within(siteDays, period));
   return {
     period,
     ...presentAccount(account),
     ...healthOf(domain.id),
-    totals,
+    totals: figuresOver(period),
     previous: figuresOver(before),
+    comparison: compared && mapValues(compared, (span) => ({ ...span, ...figuresOver(span) })),
     days: listDays(period).map((date) => ({ date, ...figuresOver({ from: date, to: date }) })),
     series,
-    savings: { clicks: addUp(NO_SUMS, within(accountDays, period)).blockedClicks, micros: totals.savingsMicros },
-    wouldHaveBlocked: domain.autoBlock
-      ? null
-      : {
-          clicks: Math.max(0, totals.fakeClicks - totals.blockedClicks),
-          micros: totals.fakeSpendMicros - totals.savingsMicros,
-        },
+    savings: moneyOf(sums, isDelivered).savings,
+    wouldHaveBlocked: domain.autoBlock ? null : pricedClicks(unguardedClicks, sums.unguardedMicros, isDelivered),
     topKeywords: topKeywords.map(asKeywordRow),
     topCountries,
     topDevices,

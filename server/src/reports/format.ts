@@ -3,7 +3,7 @@ import type { Locale } from '@clickweir/contract';
 export interface Format {
   count(value: number): string;
   fraudRate(percent: number | null): string;
-  money(micros: number, currency: string | null): string;
+  money(micros: number | null, currency: string | null): string;
   day(day: string): string;
   shortDay(day: string): string;
 }
@@ -21,7 +21,7 @@ export function formatIn(locale: Locale): Format {
         ? UNKNOWN
         : (percent / 100).toLocaleString(locale, { style: 'percent', minimumFractionDigits: 1 }),
     money: (micros, currency) =>
-      currency ? (micros / 1e6).toLocaleString(locale, { style: 'currency', currency }) : UNKNOWN,
+      currency && micros !== null ? (micros / 1e6).toLocaleString(locale, { style: 'currency', currency }) : UNKNOWN,
     day: (day) => date(day, { dateStyle: 'long' }),
     shortDay: (day) => date(day, { day: 'numeric', month: 'short' }),
   };

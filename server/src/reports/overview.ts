@@ -6,10 +6,10 @@ import { readHealth } from '../health/read-health';
 import { handle } from '../http/handler';
 import type { Parts } from '../parts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../totals/days';
+import { NO_MONEY, readMoneyDays } from '../totals/money-days';
 import { settleTotals } from '../totals/settle';
-import { isInPlan, listAccounts } from './account';
+import { hasDelivered, isInPlan, listAccounts } from './account';
 import { fraudFiguresOf } from './account-figures';
-import { NO_MONEY, readMoneyDays } from './money-days';
 
 /** All of a user's domains, trouble first, in a number of statements that does not grow with them. */
 export async function readOverview(
@@ -37,7 +37,9 @@ export async function readOverview(
     const { id, hostname, displayName } = domain;
     const shown = accounts[id]?.[0];
     const itsDays = moneyDays[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
-    const { savingsMicros, fakeSpendMicros } = addUp(NO_MONEY, within(itsDays, span));
+    const { savingsMicros, fakeSpendMicros } = hasDelivered(shown, { ...span, timeZone: domain.reportTimeZone })
+      ? addUp(NO_MONEY, within(itsDays, span))
+      : { savingsMicros: null, fakeSpendMicros: null };
     return {
       domainId: id,
       hostname,

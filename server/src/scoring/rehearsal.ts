@@ -9,19 +9,23 @@ import {
 import { sumBy } from 'lodash-es';
 import type { UserRow } from '../accounts/model';
 import { HOUR, shift } from '../clock';
+import { loadAccountHistory, TENURE_OF_CLICK, type TenureEnds } from '../connections/former-accounts';
+import { loadPrices } from '../connections/prices';
 import { select, type Bind } from '../db/sql';
 import type { DomainRow } from '../domains/model';
 import type { Parts } from '../parts';
 import { isInPlan, listAccounts } from '../reports/account';
-import { loadPrices } from '../reports/prices';
 
 export type Policy = Pick<DomainRow, 'fraudThreshold' | 'rules'>;
 type PolicyName = 'current' | 'proposed';
+/** The devices behind the clicks, or behind the flagged ones, that converted in any visit. */
+type Buyers = 'buyers' | `${PolicyName}Buyers`;
 
 /** One campaign's clicks on one day, which is counted from 1. */
-interface Tally extends Record<PolicyName | `${PolicyName}Buyers` | 'adClicks' | 'buyers', number> {
+interface Tally extends Record<PolicyName | 'adClicks', number>, Record<Buyers, string[] | null> {
   day: number;
   platform: Platform;
+  tenure: number;
   campaignId: string | null;
 }
 
@@ -46,17 +50,26 @@ function flaggedBy(name: PolicyName, { fraudThreshold, rules }: Policy): { sql: 
   };
 }
 
-function tallyClicks({ db }: Parts, domain: DomainRow, proposal: Policy, dayStarts: Date[]): Promise<Tally[]> {
+function tallyClicks(
+  { db }: Parts,
+  domain: DomainRow,
+  proposal: Policy,
+  dayStarts: Date[],
+  ends: TenureEnds,
+): Promise<Tally[]> {
   const [current, proposed] = [flaggedBy('current', domain), flaggedBy('proposed', proposal)];
   // A click early in the period may be over a limit because of clicks before it.
   const hoursBefore = Math.max(domain.rules.clickLimit?.hours ?? 0, proposal.rules.clickLimit?.hours ?? 0);
   const since = shift(dayStarts[0] as Date, -hoursBefore * HOUR);
   const sql = `
-     select day, platform, campaign_id as "campaignId",
-            count(*) as "adClicks", count(*) filter (where converted) as buyers,
-            count(*) filter (where now) as current, count(*) filter (where now and converted) as "currentBuyers",
-            count(*) filter (where next) as proposed, count(*) filter (where next and converted) as "proposedBuyers"
-       from (select width_bucket(started_at, $dayStarts::timestamptz[]) as day, platform, campaign_id, converted,
+     select day, platform, tenure, campaign_id as "campaignId",
+            count(*) as "adClicks", json_agg(device) filter (where bought) as buyers,
+            count(*) filter (where now) as current, json_agg(device) filter (where now and bought) as "currentBuyers",
+            count(*) filter (where next) as proposed, json_agg(device) filter (where next and bought) as "proposedBuyers"
+       from (select width_bucket(started_at, $dayStarts::timestamptz[]) as day, platform, campaign_id,
+                    ${TENURE_OF_CLICK} as tenure, device_fingerprint as device,
+                    device_fingerprint in (select device_fingerprint from sessions
+                                            where domain_id = $domainId and started_at >= $since and converted) as bought,
                     ${current.sql} as now, ${proposed.sql} as next
                from sessions
               where domain_id = $domainId and started_at >= $since and ad_click
@@ -64,8 +77,8 @@ function tallyClicks({ db }: Parts, domain: DomainRow, proposal: Policy, dayStar
                     line as (partition by set_masklen(ip::cidr, least(masklen(ip), 64))
                              order by started_at rows current row)) clicks
       where day > 0
-      group by 1, 2, 3`;
-  const bind = { domainId: domain.id, since, dayStarts, ...current.bind, ...proposed.bind };
+      group by 1, 2, 3, 4`;
+  const bind = { domainId: domain.id, since, dayStarts, ...ends, ...current.bind, ...proposed.bind };
   return db.transaction(async (transaction) => {
     // A click limit sorts the clicks twice, and with the default memory both sorts go to disk.
     await db.query(`set local work_mem = '32MB'`, { transaction });
@@ -78,7 +91,9 @@ export async function rehearse(parts: Parts, user: UserRow, domain: DomainRow, p
   const span = spanOfRange('30d', parts.clock.now(), domain.reportTimeZone);
   const days = listDays(span);
   const dayStarts = days.map((day) => startOfDay(day, domain.reportTimeZone));
-  const tallies = await tallyClicks(parts, domain, proposal, dayStarts);
+  const history = await loadAccountHistory(parts.db, domain.id);
+  const tallies = await tallyClicks(parts, domain, proposal, dayStarts, history.ends);
+  const countPeople = (buyers: Buyers): number => new Set(tallies.flatMap((tally) => tally[buyers] ?? [])).size;
   const accounts = (await listAccounts(parts, [domain.id])).filter((account) => isInPlan(account, user.plan));
   const priceLists = await Promise.all(
     accounts.map(async (account) => ({
@@ -90,19 +105,22 @@ export async function rehearse(parts: Parts, user: UserRow, domain: DomainRow, p
   const outcomeOf = (name: PolicyName): RehearsalOutcome => {
     const costs = new Map<string, number>();
     for (const { platform, currency, priceOf } of priceLists) {
+      const tenures = history.tenuresOf(platform);
       const costOf = (tally: Tally): number =>
-        tally.platform === platform ? tally[name] * (priceOf(days[tally.day - 1] ?? '', tally.campaignId) ?? 0) : 0;
+        tally.platform === platform && tenures.includes(tally.tenure)
+          ? tally[name] * (priceOf(days[tally.day - 1] ?? '', tally.campaignId) ?? 0)
+          : 0;
       if (currency) costs.set(currency, (costs.get(currency) ?? 0) + sumBy(tallies, costOf));
     }
     return {
       flaggedClicks: sumBy(tallies, name),
-      buyersCaught: sumBy(tallies, `${name}Buyers`),
+      buyersCaught: countPeople(`${name}Buyers`),
       costs: [...costs].map(([currency, micros]) => ({ currency, micros })),
     };
   };
   return {
     adClicks: sumBy(tallies, 'adClicks'),
-    buyers: sumBy(tallies, 'buyers'),
+    buyers: countPeople('buyers'),
     current: outcomeOf('current'),
     proposed: outcomeOf('proposed'),
   };

@@ -1,4 +1,3 @@
-import { estimateAvoidedSpend } from '../blocks/auto/avoided-spend';
 import { handle } from '../http/handler';
 import { rehearse } from './rehearsal';
 
@@ -7,6 +6,4 @@ export const scoringHandlers = [
     const { fraudThreshold = domain.fraudThreshold, rules = domain.rules } = body;
     return rehearse(parts, user, domain, { fraudThreshold, rules });
   }),
-
-  handle('getAvoidedSpend', (parts, { domain, query }) => estimateAvoidedSpend(parts, domain, query.range)),
 ];

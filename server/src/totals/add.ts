@@ -1,9 +1,10 @@
 import { boundsOfSpan, PLATFORMS } from '@clickweir/contract';
 import { execute, select, type Bind } from '../db/sql';
-import { priceDays } from '../reports/money-days';
-import { changesMoney, eachMeasure } from './dimensions';
+import { changesAny, eachMeasure } from './dimensions';
+import { priceDays, reviseSavings } from './money-days';
+import { countArrivals } from './offender-clicks';
 import { addToSums } from './running-sums';
-import { placeValues, type LookedUp } from './slots';
+import { placeValues, type Amounts, type LookedUp } from './slots';
 import type { HeldTotals } from './state';
 
 // One JSON document is far cheaper to receive than thousands of rows.
@@ -35,6 +36,19 @@ export interface Addition {
   leavesLaterDays?: boolean;
 }
 
+async function updateMoney(totals: HeldTotals, day: string, added: Amounts[]): Promise<void> {
+  for (const platform of PLATFORMS) {
+    const changes = added.filter(({ dimension }) => dimension === `${platform}Campaign`);
+    if (changes.some(({ counts }) => changesAny(counts, 'fake_clicks', 'saved_clicks'))) {
+      await priceDays(totals, platform, { from: day, to: day });
+    }
+  }
+  const cameUnderBlock = added.some(
+    ({ dimension, counts }) => dimension === 'googleCampaign' && changesAny(counts, 'blocked_clicks', 'denied_clicks'),
+  );
+  if (cameUnderBlock && (await countArrivals(totals))) await reviseSavings(totals);
+}
+
 export async function addToTotals(
   totals: HeldTotals,
   { day, queries, bind, leavesLaterDays }: Addition,
@@ -43,17 +57,12 @@ export async function addToTotals(
   const [found] = await select<{ values: LookedUp[] | null }>(
     db,
     `with ${queries} ${LOOK_UP}`,
-    { ...bind, ...boundsOfSpan({ from: day, to: day }, timeZone), domainId },
+    { ...bind, ...totals.accounts.ends, ...boundsOfSpan({ from: day, to: day }, timeZone), domainId },
     transaction,
   );
   if (!found?.values) return;
   const placed = await placeValues(totals, day, found.values);
   await execute(db, ADD_TO_DAY, { domainId, day, placed: JSON.stringify(placed) }, transaction);
   if (day >= firstSummedDay) await addToSums(totals, day, leavesLaterDays ? day : 'infinity', placed);
-  for (const platform of PLATFORMS) {
-    const isChanged = placed.some(
-      ({ dimension, counts }) => dimension === `${platform}Campaign` && changesMoney(counts),
-    );
-    if (isChanged) await priceDays(totals, platform, { from: day, to: day });
-  }
+  await updateMoney(totals, day, placed);
 }

@@ -11,6 +11,8 @@ export interface SiteCounts {
   blockedClicks: number;
   deniedClicks: number;
   blockedVisitors: number;
+  savedClicks: number;
+  unguardedClicks: number;
 }
 
 export const NO_COUNTS: SiteCounts = {
@@ -20,6 +22,8 @@ export const NO_COUNTS: SiteCounts = {
   blockedClicks: 0,
   deniedClicks: 0,
   blockedVisitors: 0,
+  savedClicks: 0,
+  unguardedClicks: 0,
 };
 
 /** The measures of `daily_totals` as SiteCounts. One can be below zero between a change of zone and its rebuild. */

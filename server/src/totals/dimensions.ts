@@ -1,4 +1,5 @@
-import { NO_KEYWORD, NO_VALUE } from '@clickweir/contract';
+import { NO_KEYWORD, NO_VALUE, type Platform } from '@clickweir/contract';
+import { campaignValueOn } from './campaign-values';
 
 interface DimensionRule {
   /** SQL for the value that a session counts under; null leaves the session out. */
@@ -11,8 +12,8 @@ const MAX_VALUE_LENGTH = 300;
 
 const orNone = (column: string, none = NO_VALUE): string => `coalesce(nullif(${column}, ''), '${none}')`;
 const when = (condition: string, value: string): string => `case when ${condition} then ${value} end`;
-const campaignOn = (platform: string): string =>
-  when(`(ad_click or denied) and platform = '${platform}'`, orNone('campaign_id'));
+const campaignOn = (platform: Platform): string =>
+  when(`(ad_click or denied) and platform = '${platform}'`, campaignValueOn(platform));
 
 export const DIMENSIONS = {
   site: { value: `'${NO_VALUE}'`, limit: 1 },
@@ -42,10 +43,14 @@ const MEASURES = {
   blocked_clicks: 'ad_click and fake and under_block',
   denied_clicks: 'denied and platform is not null',
   blocked_visitors: 'caused_block',
+  // A click that is in Google's click report got through its exclusion.
+  saved_clicks: "ad_click and fake and platform = 'google' and excluded and not confirmed",
+  unguarded_clicks: 'ad_click and fake and not (guarded or under_block or caused_block)',
 };
 
-const PRICED = ['fake_clicks', 'blocked_clicks'].map((name) => Object.keys(MEASURES).indexOf(name));
-export const changesMoney = (counts: number[]): boolean => PRICED.some((index) => counts[index] !== 0);
+const MEASURE_NAMES = Object.keys(MEASURES);
+export const changesAny = (counts: number[], ...measures: (keyof typeof MEASURES)[]): boolean =>
+  measures.some((name) => counts[MEASURE_NAMES.indexOf(name)] !== 0);
 
 /** A piece of SQL for each measure, joined by commas. */
 export function eachMeasure(write: (column: string, index: number) => string = String): string {
@@ -55,7 +60,7 @@ export function eachMeasure(write: (column: string, index: number) => string = S
 /** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */
 export function countEntries(entries: string): string {
   const values = Object.entries(DIMENSIONS).map(([name, { value }]) => `('${name}', ${value})`);
-  const amounts = Object.entries(MEASURES).map(([name, counts]) => `sign * (${counts})::integer as ${name}`);
+  const amounts = Object.entries(MEASURES).map(([name, counts]) => `sign * ((${counts}) is true)::integer as ${name}`);
   return `
     select dimension, left(value, ${MAX_VALUE_LENGTH}) as value, ${eachMeasure((name) => `sum(${name}) as ${name}`)}
       from (select *, ${amounts.join(', ')} from (${entries}) entries offset 0) amounts,

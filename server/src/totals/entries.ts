@@ -20,6 +20,9 @@ const FIELDS: (keyof SessionRow)[] = [
   'underBlock',
   'denied',
   'causedBlock',
+  'excluded',
+  'guarded',
+  'confirmed',
 ];
 
 export function entryOf(session: SessionRow): unknown[] {

@@ -1,4 +1,6 @@
 import { max, range } from 'lodash-es';
+import { Op } from 'sequelize';
+import { exclusionPeriods } from '../blocks/exclusion-periods';
 import { execute } from '../db/sql';
 import type { Parts } from '../parts';
 import { DIMENSION_NAMES, type Dimension } from './dimensions';
@@ -59,4 +61,7 @@ export async function pruneLists(parts: Parts, domainId: string): Promise<void> 
   });
 }
 
-export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', (parts, { id }) => pruneLists(parts, id));
+export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', async (parts, { id: domainId }) => {
+  await pruneLists(parts, domainId);
+  await exclusionPeriods(parts.db).destroy({ where: { domainId, endedAt: { [Op.lt]: retentionCutoff(parts) } } });
+});

@@ -1,4 +1,4 @@
-import { addDays, boundsOfSpan, dayOf, startOfDay } from '@clickweir/contract';
+import { addDays, boundsOfSpan, dayOf, PLATFORMS, startOfDay, type Platform } from '@clickweir/contract';
 import { max, min } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { shift } from '../clock';
@@ -11,6 +11,7 @@ import { countEntries, DIMENSION_NAMES } from './dimensions';
 import { SESSION_ENTRIES } from './entries';
 import { TAKEN_ENTRIES } from './fold';
 import { firstKeptDay } from './kept-days';
+import { priceDays, reviseSavings } from './money-days';
 import { pruneLists } from './prune';
 import { foldAll } from './settle';
 import { withTotals, type HeldTotals, type RebuildState } from './state';
@@ -49,7 +50,7 @@ const clear: Step = async (totals, at, rows) => {
     transaction,
   );
   if (deleted === rows) return at;
-  await execute(db, 'delete from money_days where domain_id = $domainId and day = $day', bind, transaction);
+  for (const platform of PLATFORMS) await priceDays(totals, platform, { from: at.day, to: at.day });
   // Earlier sums stay as the base of the later ones, which keeps the lists near the truth meanwhile.
   if (at.day >= firstSummedDay) {
     await execute(db, 'delete from running_totals where domain_id = $domainId and day = $day', bind, transaction);
@@ -95,6 +96,7 @@ export async function continueRebuild(parts: Parts, domainId: string, rows = ROW
     // Retention moves on while a rebuild waits for a worker.
     if (at?.step === 'seek') at.day = max([at.day, firstKeptDay(parts, totals.timeZone)]) ?? at.day;
     totals.state.rebuild = at && (await STEPS[at.step](totals, at, rows));
+    if (at && !totals.state.rebuild) await reviseSavings(totals);
     return totals.state.rebuild;
   });
   return Boolean(next);
@@ -113,8 +115,19 @@ export const rebuildTotals: Job<{ domainId: string }> = {
 /** Has the worker count again each day whose sessions are all still kept. Older days stay as they are. */
 export async function beginRebuild(parts: Parts, domainId: string, transaction?: Transaction): Promise<void> {
   const begin = async (totals: HeldTotals): Promise<void> => {
-    totals.state.rebuild = { day: firstKeptDay(parts, totals.timeZone, totals.state.keptSince), step: 'seek' };
+    totals.state.rebuild = { day: totals.firstKeptDay, step: 'seek' };
     await enqueue(parts, rebuildTotals, { domainId }, { key: domainId, transaction: totals.transaction });
   };
   await withTotals(parts, domainId, begin, transaction);
+}
+
+/** For an account with new campaigns, whose clicks may have found no room while nobody knew them to be its own. */
+export async function recountCrowdedCampaigns(
+  parts: Parts,
+  { domainId, platform }: { domainId: string; platform: Platform },
+  transaction: Transaction,
+): Promise<void> {
+  const wasFull = ({ state, firstKeptDay }: HeldTotals): Promise<boolean> =>
+    Promise.resolve((state.lists[`${platform}Campaign`]?.fullOn ?? '') >= firstKeptDay);
+  if (await withTotals(parts, domainId, wasFull, transaction)) await beginRebuild(parts, domainId, transaction);
 }

@@ -1,6 +1,8 @@
-import { NO_KEYWORD, NO_VALUE, OTHER_VALUES } from '@clickweir/contract';
+import { NO_KEYWORD, NO_VALUE, OTHER_VALUES, PLATFORMS, type Platform } from '@clickweir/contract';
 import { groupBy, max, orderBy, range, sum, unzip } from 'lodash-es';
+import { CAMPAIGN_IDS } from '../connections/prices';
 import { execute, select } from '../db/sql';
+import { campaignOfValue, otherCampaignsOf } from './campaign-values';
 import { DIMENSIONS, type Dimension } from './dimensions';
 import type { HeldTotals, ListState } from './state';
 
@@ -32,6 +34,16 @@ async function takeSlots(totals: HeldTotals, dimension: Dimension, list: ListSta
   return [...reused.map(({ slot }) => slot), ...added];
 }
 
+/** Those of the values that always have room: an ad account's own campaigns, however many others are made up. */
+async function findReserved(totals: HeldTotals, platform: Platform, rows: LookedUp[]): Promise<Set<LookedUp>> {
+  const { db, transaction, domainId } = totals;
+  const inDoubt = rows.filter(({ slot, namedAfter }) => slot === null || namedAfter !== null);
+  if (inDoubt.length === 0) return new Set();
+  const campaigns = await select<{ id: string }>(db, CAMPAIGN_IDS, { domainId, platform }, transaction);
+  const own = new Set([NO_VALUE, ...campaigns.map(({ id }) => id)]);
+  return new Set(inDoubt.filter(({ value }) => own.has(campaignOfValue(value))));
+}
+
 /**
  * Gives each value its slot, and gathers those for which there is no room as OTHER_VALUES. A value that found no room
  * on a day stays among that day's others even once room is made, so a session always leaves the row it was added to.
@@ -45,30 +57,39 @@ export async function placeValues(totals: HeldTotals, day: string, values: Looke
       admitted.push(...FIXED_VALUES.map((value, slot) => ({ dimension, value, slot, namedAfter: null })));
     }
     const list = (state.lists[dimension] ??= { slots: FIXED_VALUES.length, free: 0, fullOn: null });
+    const platform = PLATFORMS.find((each) => dimension === `${each}Campaign`);
+    const reserved = platform ? await findReserved(totals, platform, rows) : new Set();
     const newcomers: LookedUp[] = [];
     const others: LookedUp[] = [];
     for (const row of rows) {
       const slot = row.slot ?? FIXED_VALUES.indexOf(row.value);
       if (slot < 0) newcomers.push(row);
-      else if (row.value === OTHER_VALUES || day <= (row.namedAfter ?? '')) others.push(row);
+      else if (row.value === OTHER_VALUES || (day <= (row.namedAfter ?? '') && !reserved.has(row))) others.push(row);
       else placed.push({ ...row, slot });
     }
 
     const inUse = list.slots - list.free - FIXED_VALUES.length;
-    const room = day > (list.fullOn ?? '') ? Math.max(0, DIMENSIONS[dimension].limit - inUse) : 0;
+    const spare = day > (list.fullOn ?? '') ? DIMENSIONS[dimension].limit - inUse : 0;
+    const room = Math.max(spare, newcomers.filter((row) => reserved.has(row)).length);
+    const inTurn = orderBy(
+      newcomers,
+      [(row) => reserved.has(row), ({ counts }) => counts[0], 'value'],
+      ['desc', 'desc', 'asc'],
+    );
     const slots = await takeSlots(totals, dimension, list, Math.min(room, newcomers.length));
-    for (const [index, row] of orderBy(newcomers, [({ counts }) => counts[0], 'value'], ['desc', 'asc']).entries()) {
+    for (const [index, row] of inTurn.entries()) {
       const slot = slots[index];
       if (slot === undefined) others.push(row);
       else {
         placed.push({ ...row, slot });
-        admitted.push({ dimension, value: row.value, slot, namedAfter: list.fullOn });
+        admitted.push({ dimension, value: row.value, slot, namedAfter: reserved.has(row) ? null : list.fullOn });
       }
     }
     if (newcomers.length > room) list.fullOn = max([list.fullOn, day]) ?? day;
-    if (others.length > 0) {
-      const counts = unzip(others.map((row) => row.counts)).map(sum);
-      placed.push({ dimension, value: OTHER_VALUES, slot: FIXED_VALUES.indexOf(OTHER_VALUES), counts });
+    const gathered = groupBy(others, ({ value }) => (platform ? otherCampaignsOf(value) : OTHER_VALUES));
+    for (const [value, crowded] of Object.entries(gathered)) {
+      const counts = unzip(crowded.map((row) => row.counts)).map(sum);
+      placed.push({ dimension, value, slot: FIXED_VALUES.indexOf(OTHER_VALUES), counts });
     }
   }
 

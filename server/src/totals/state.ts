@@ -1,8 +1,10 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import type { Sequelize, Transaction } from 'sequelize';
+import { loadAccountHistory, type AccountHistory } from '../connections/former-accounts';
 import { execute, select } from '../db/sql';
 import type { Parts } from '../parts';
 import type { Dimension } from './dimensions';
+import { firstKeptDay } from './kept-days';
 
 /** A 31-day month, and two days by which a change of zone can set today back. */
 export const SUMMED_DAYS = 33;
@@ -38,6 +40,10 @@ export interface HeldTotals {
   transaction: Transaction;
   domainId: string;
   timeZone: string;
+  holdout: boolean;
+  accounts: AccountHistory;
+  now: Date;
+  firstKeptDay: string;
   /** No list reaches further back, so earlier days need no running sums. */
   firstSummedDay: string;
   state: TotalsState;
@@ -64,10 +70,10 @@ export async function withTotals<Result>(
     { domainId },
     transaction,
   );
-  // Read after the lock, which a change of zone takes too.
-  const [domain] = await select<{ timeZone: string }>(
+  // Read after the lock, which a change of zone or of ad account takes too.
+  const [domain] = await select<{ timeZone: string; holdout: boolean }>(
     db,
-    'select report_time_zone as "timeZone" from domains where id = $domainId and deleting_since is null',
+    'select report_time_zone as "timeZone", holdout from domains where id = $domainId and deleting_since is null',
     { domainId },
     transaction,
   );
@@ -79,8 +85,18 @@ export async function withTotals<Result>(
 
   const before = JSON.stringify(state);
   const { timeZone } = domain;
-  const firstSummedDay = addDays(dayOf(parts.clock.now(), timeZone), 1 - SUMMED_DAYS);
-  const result = await work({ db, transaction, domainId, timeZone, firstSummedDay, state });
+  const now = parts.clock.now();
+  const result = await work({
+    ...domain,
+    db,
+    transaction,
+    domainId,
+    accounts: await loadAccountHistory(db, domainId, transaction),
+    now,
+    firstKeptDay: firstKeptDay(parts, timeZone, state.keptSince),
+    firstSummedDay: addDays(dayOf(now, timeZone), 1 - SUMMED_DAYS),
+    state,
+  });
   if (JSON.stringify(state) === before) return result;
   const { lists, rebuild } = state;
   await execute(

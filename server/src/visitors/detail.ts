@@ -1,13 +1,13 @@
-import { spanOfRange, type RouteResponse, type VisitorDetail } from '@clickweir/contract';
+import type { RouteResponse, VisitorDetail } from '@clickweir/contract';
 import type { Sequelize } from 'sequelize';
 import { allowlistEntries, presentAllowlistEntry } from '../blocks/allowlist-model';
 import { blocks, presentBlock } from '../blocks/model';
-import { connections } from '../connections/model';
 import { select } from '../db/sql';
 import type { DomainRow } from '../domains/model';
 import { fetchLimit, readCursor, toPage } from '../http/paging';
 import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
+import { clickCostOf } from './click-cost';
 import { COVERS_VISITOR } from './coverage';
 import { sessionsTable, type SessionRow, type VisitorRow } from './model';
 import { presentSession, presentVisitor } from './present';
@@ -56,25 +56,6 @@ async function covering(
   return { domainId, id: rows.map(({ id }) => id) };
 }
 
-/** Currencies are never added, so a visitor who came through both platforms has no one cost. */
-async function clickCostOf(
-  { db, clock }: Parts,
-  domain: DomainRow,
-  clicks: number,
-  sessions: VisitorDetail['sessions'],
-): Promise<VisitorDetail['clickCost']> {
-  const [platform, other] = new Set(sessions.filter(({ adClick }) => adClick).map((session) => session.platform));
-  if (!platform || platform === 'microsoft' || other) return null;
-  const [cost] = await select<{ micros: number }>(
-    db,
-    `select round(sum(cost_micros) / sum(clicks) * $clicks)::bigint as micros from metric_days
-      where domain_id = $domainId and platform = $platform and day between $from and $to having sum(clicks) > 0`,
-    { domainId: domain.id, platform, clicks, ...spanOfRange('30d', clock.now(), domain.reportTimeZone) },
-  );
-  const connection = cost && (await connections(db).findOne({ where: { domainId: domain.id, platform } }));
-  return cost && connection?.currency ? { micros: cost.micros, currency: connection.currency } : null;
-}
-
 export async function describeVisitor(parts: Parts, domain: DomainRow, id: string): Promise<VisitorDetail> {
   const { db } = parts;
   const visitor = await requireVisitor(db, domain.id, id);
@@ -87,7 +68,7 @@ export async function describeVisitor(parts: Parts, domain: DomainRow, id: strin
   return {
     ...presentVisitor(visitor),
     reasons,
-    clickCost: await clickCostOf(parts, domain, visitor.adClicks, sessions.items),
+    clickCost: await clickCostOf(parts, domain, visitor),
     blocks: coveringBlocks.map(presentBlock),
     allowlistEntry: allowed && presentAllowlistEntry(allowed),
     sessions: sessions.items,

@@ -78,6 +78,10 @@ export interface SessionRow extends Verdict {
   denied: boolean;
   /** Google's click report holds the click. */
   confirmed: boolean;
+  /** The block that covered the address on arrival was on Google's list. */
+  excluded: boolean;
+  /** Auto-block was on when it arrived. */
+  guarded: boolean;
 }
 
 /** A page view, remembered so that its later hits and resends find their session. */
@@ -156,6 +160,8 @@ export const sessionsTable = defineTable<SessionRow>('sessions', {
   causedBlock: 'boolean',
   denied: 'boolean',
   confirmed: 'boolean',
+  excluded: 'boolean',
+  guarded: 'boolean',
 });
 
 export const viewsTable = defineTable<ViewRow>('views', {

@@ -47,7 +47,7 @@ describe('the ledger', () => {
       const keywords = await rowsOf(user.send('exportKeywords', during(name)));
 
       expect(totals.fakeClicks).toBeGreaterThan(0);
-      expect(new Set(map(ledger, 'id')).size).toBe(totals.adClicks);
+      expect(new Set(map(ledger, 'id')).size).toBe(totals.adClicks + totals.deniedClicks);
       expect(fakes).toEqual(ledger.filter(({ verdict }) => verdict === 'fake'));
       expect(fakes).toHaveLength(totals.fakeClicks);
       expect(map(await rowsOf(user.send('exportClicks', during(name))), 'Click ID')).toEqual(map(ledger, 'clickId'));
@@ -66,11 +66,16 @@ describe('the ledger', () => {
       ip: '2001:db8::7',
       campaignName: 'Brand',
       keyword: 'boots',
-      confirmed: false,
+      confirmed: null,
     });
     expect(map(click!.reasons, 'code')).toContain('headless');
     expect(await rowsOf(user.send('exportClicks', during('today')))).toMatchObject([
-      { 'Time (UTC)': '2027-03-10T15:00:00.000Z', Campaign: 'Brand', Verdict: 'fake', 'Confirmed by Google': 'no' },
+      {
+        'Time (UTC)': '2027-03-10T15:00:00.000Z',
+        Campaign: 'Brand',
+        Verdict: 'fake',
+        "In Google's click report": 'unknown',
+      },
     ]);
   });
 });

@@ -15,7 +15,7 @@ const campaigns = [
   { id: '2', name: 'agency test' },
 ];
 const FAKE = { fake: true };
-const BLOCKED = { fake: true, underBlock: true };
+const BLOCKED = { fake: true, underBlock: true, excluded: true };
 
 describe('the lists', () => {
   it('page through keywords in every order, and add up to the totals', async () => {

@@ -15,7 +15,7 @@ const campaigns = [
   { id: '2', name: 'agency test' },
 ];
 const FAKE = { fake: true };
-const BLOCKED = { fake: true, underBlock: true };
+const BLOCKED = { fake: true, underBlock: true, excluded: true };
 
 describe('the Dashboard', () => {
   it('derives its tiles from the account, beside the previous period', async () => {
@@ -56,7 +56,7 @@ describe('the Dashboard', () => {
     });
   });
 
-  it("prices each fake click at its campaign's CPC that day, or else at the account's", async () => {
+  it("prices each fake click at its campaign's CPC that day, or an unknown campaign's at the account's", async () => {
     const { user, domain, connect, visits, during } = await openShop(stack);
     await connect({
       campaigns,
@@ -78,19 +78,19 @@ describe('the Dashboard', () => {
     const savings = { clicks: 5, micros: 2 * 2e6 + 333_333 + 5e6 };
     expect(await user.call('getDashboard', during('7d'))).toMatchObject({
       savings,
-      totals: { savingsMicros: savings.micros, fakeSpendMicros: savings.micros + 11e6 },
+      totals: { savingsMicros: savings.micros, fakeSpendMicros: 11e6 },
       wouldHaveBlocked: { clicks: 2, micros: 11e6 },
     });
     expect((await user.call('getOverview')).items).toMatchObject([
-      { savingsMicros: savings.micros, fakeSpendMicros: savings.micros + 11e6 },
+      { savingsMicros: savings.micros, fakeSpendMicros: 11e6 },
     ]);
     expect(await user.call('getSavings', during('7d'))).toMatchObject({
       savings,
-      fakeSpend: { clicks: 7, micros: savings.micros + 11e6 },
+      fakeSpend: { clicks: 2, micros: 11e6 },
       unpricedClicks: 1,
       working: [
-        { externalId: null, cpcMicros: 5e6, savings: { clicks: 2, micros: 5e6 }, fakeSpend: { clicks: 3 } },
         { externalId: '2', cpcMicros: 6e6, savings: { clicks: 0, micros: 0 } },
+        { externalId: null, cpcMicros: 5e6, savings: { clicks: 2, micros: 5e6 }, fakeSpend: { clicks: 1 } },
         { name: 'Brand', savings: { clicks: 3, micros: 4_333_333 } },
       ],
     });
@@ -103,7 +103,7 @@ describe('the Dashboard', () => {
     await visits(1, { ...BLOCKED, campaignId: '1' });
     const meta = {
       currency: 'EUR',
-      totals: { clicks: 10, invalidClicks: null, invalidRate: null, savingsMicros: 1e6 },
+      totals: { clicks: 10, invalidClicks: null, invalidRate: null, savingsMicros: 0, fakeSpendMicros: 1e6 },
     };
     expect(await user.call('getDashboard', during('today'))).toMatchObject(meta);
 

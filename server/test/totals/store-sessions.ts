@@ -45,6 +45,8 @@ export function session(domainId: string, at: Date | string, fields: Partial<Ses
     causedBlock: false,
     denied: false,
     confirmed: false,
+    excluded: false,
+    guarded: false,
     ...fields,
   } as SessionRow;
 }

@@ -37,10 +37,11 @@ const findStanding = defineLookup<DocketEntry>('docket', { ip: 'text', device: '
   ...COVERING_BLOCKS.map((covers) => ({
     table: 'blocks',
     where: `${covers} and sync_state <> 'removing' and (expires_at is null or expires_at > $now::timestamptz)`,
-    found: 'json_build_array(value, source)',
-    take(entry: DocketEntry, [value, source]: [string, BlockSource]) {
+    found: "json_build_array(value, source, sync_state = 'synced')",
+    take(entry: DocketEntry, [value, source, isSynced]: [string, BlockSource, boolean]) {
       if (value === entry.device) entry.deviceBlocked = true;
       else entry.territory.blocks.set(value, source);
+      if (isSynced) entry.territory.listed.push(value);
     },
   })),
   {

@@ -25,6 +25,8 @@ export type BlockChange =
 export class Territory {
   /** The live ranges that overlap it, and the live blocks of the batch's own addresses. */
   readonly blocks = new Map<string, BlockSource>();
+  /** Those of them that are on Google's list. */
+  readonly listed: string[] = [];
   /** The allowlist entries that overlap it. */
   readonly allowed: string[] = [];
   spell: Spell | null = null;
@@ -43,6 +45,10 @@ export class Territory {
   isBlocked(ip: string, source?: BlockSource): boolean {
     for (const [value, from] of this.blocks) if ((source ?? from) === from && covers(value, ip)) return true;
     return false;
+  }
+
+  isListed(ip: string): boolean {
+    return this.listed.some((value) => covers(value, ip));
   }
 
   /** Whether only the holdout keeps this address from being blocked. */

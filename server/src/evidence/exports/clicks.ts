@@ -1,4 +1,4 @@
-import { listDays, reasonTitle } from '@clickweir/contract';
+import { listDays, networkName, reasonTitle } from '@clickweir/contract';
 import type { Parts } from '../../parts';
 import { readClicks, type Click, type ClickFilter } from '../ledger';
 import { readInPieces } from '../pieces';
@@ -20,15 +20,17 @@ export const CLICK_COLUMNS: Columns<DatedClick> = {
   riskScore: ({ riskScore }) => riskScore,
   reasons: ({ reasons }, locale) =>
     reasons.map(({ code, points }) => `${reasonTitle(code, locale)} (${points > 0 ? '+' : ''}${points})`).join(' | '),
-  confirmed: ({ confirmed }) => confirmed,
+  confirmed: ({ platform, confirmed }, locale) =>
+    platform === 'google' ? (confirmed ?? say('unknown', locale)) : null,
   underBlock: ({ underBlock }) => underBlock,
-  network: ({ network }) => network,
+  network: ({ network }, locale) => network && networkName(network, locale),
   placement: ({ placement }) => placement,
   country: ({ country }) => country,
   device: ({ deviceType }, locale) => say(deviceType, locale),
   landingPage: ({ landingPath }) => landingPath,
   referrer: ({ referrer }) => referrer,
   userAgent: ({ userAgent }) => userAgent,
+  denied: ({ denied }) => denied,
 };
 
 /** The ledger's clicks in the ledger's order. */

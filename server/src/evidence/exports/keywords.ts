@@ -1,4 +1,4 @@
-import type { DaySpan, KeywordStat } from '@clickweir/contract';
+import { NO_KEYWORD, OTHER_VALUES, type DaySpan, type KeywordStat } from '@clickweir/contract';
 import { chunk, round } from 'lodash-es';
 import type { Parts } from '../../parts';
 import { findAccount } from '../../reports/account';
@@ -6,11 +6,13 @@ import { withKeywordCosts } from '../../reports/keywords';
 import { readList } from '../../totals/lists';
 import { ROWS_PER_READ } from '../pieces';
 import type { Columns } from './csv';
+import { say } from './words';
 
 type PricedKeyword = KeywordStat & { currency: string | null };
 
 export const KEYWORD_COLUMNS: Columns<PricedKeyword> = {
-  keyword: ({ keyword }) => keyword,
+  keyword: ({ keyword }, locale) =>
+    keyword === NO_KEYWORD || keyword === OTHER_VALUES ? say(keyword, locale) : keyword,
   adClicks: ({ adClicks }) => adClicks,
   fakeClicks: ({ fakeClicks }) => fakeClicks,
   fraudRate: ({ fraudRate }) => fraudRate && round(fraudRate, 1),

@@ -10,12 +10,18 @@ import {
 import { Op } from 'sequelize';
 import { blocks, type BlockRow } from '../../blocks/model';
 import type { Parts } from '../../parts';
-import { visitorsTable, type VisitorRow } from '../../visitors/model';
+import type { VisitorRow } from '../../visitors/model';
 import { readInPieces, selectPiece } from '../pieces';
 import type { Columns } from './csv';
 import { say } from './words';
 
-export const VISITOR_COLUMNS: Columns<VisitorRow> = {
+type ExportedVisitor = Pick<
+  VisitorRow,
+  'id' | 'ip' | 'country' | 'city' | 'isp' | 'deviceType' | 'deviceFingerprint' | 'flags'
+> &
+  Pick<VisitorRow, 'riskScore' | 'sessionCount' | 'adClicks' | 'fakeClicks' | 'firstSeen' | 'lastSeen'>;
+
+export const VISITOR_COLUMNS: Columns<ExportedVisitor> = {
   ip: ({ ip }) => ip,
   country: ({ country }) => country,
   city: ({ city }) => city,
@@ -31,20 +37,36 @@ export const VISITOR_COLUMNS: Columns<VisitorRow> = {
   lastSeen: ({ lastSeen }) => lastSeen,
 };
 
-/** By id, which never changes, so that a visitor who returns during the download is neither repeated nor missed. */
-export function visitorPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<VisitorRow[]> {
+const VISITORS = `
+  select host(ip) as ip, id, country, city, isp, device_type as "deviceType", device_fingerprint as "deviceFingerprint", flags`;
+
+const ALL_TIME = `${VISITORS}, risk_score as "riskScore", session_count as "sessionCount", ad_clicks as "adClicks",
+         fake_clicks as "fakeClicks", first_seen as "firstSeen", last_seen as "lastSeen"
+    from visitors where domain_id = $domainId`;
+
+const IN_PERIOD = `${VISITORS}, visits.*
+    from visitors,
+         lateral (select max(s.risk_score) as "riskScore", count(*) as "sessionCount",
+                         count(*) filter (where ad_click) as "adClicks",
+                         count(*) filter (where ad_click and fake) as "fakeClicks",
+                         min(started_at) as "firstSeen", max(last_hit_at) as "lastSeen"
+                    from sessions s
+                   where s.domain_id = $domainId and visitor_id = visitors.id and started_at >= $start and started_at < $end) visits
+   where domain_id = $domainId and last_seen >= $start and first_seen < $end and "sessionCount" > 0`;
+
+/**
+ * By id, which never changes, so that a visitor who returns during the download is neither repeated nor missed. With a
+ * period, the figures are those of its visits.
+ */
+export function visitorPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<ExportedVisitor[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
-  const cameThen = `and last_seen >= $start and first_seen < $end and (first_seen >= $start or exists (
-    select from sessions s
-     where s.domain_id = $domainId and s.visitor_id = visitors.id and started_at >= $start and started_at < $end
-    offset 0))`;
-  return readInPieces<VisitorRow>((limit, last) =>
-    selectPiece(
-      db,
-      `select ${visitorsTable.columns} from visitors
-        where domain_id = $domainId ${last ? 'and id > $after' : ''} ${bounds ? cameThen : ''} order by id limit $limit`,
-      { domainId, limit, after: last?.id, ...bounds },
-    ),
+  return readInPieces<ExportedVisitor>((limit, last) =>
+    selectPiece(db, `${bounds ? IN_PERIOD : ALL_TIME} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
+      domainId,
+      limit,
+      after: last?.id,
+      ...bounds,
+    }),
   );
 }
 

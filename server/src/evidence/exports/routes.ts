@@ -9,8 +9,8 @@ import { BLOCK_COLUMNS, blockPieces, LEAD_COLUMNS, leadPieces, VISITOR_COLUMNS, 
 export const exportHandlers = [
   handle('exportClicks', (parts, { user: { locale }, domain, query, response }) => {
     const period = periodOf(parts, query.range, domain.reportTimeZone);
-    const name = fileName(domain, period, 'clicks.csv');
-    const pieces = clickPieces(parts, { domainId: domain.id, period });
+    const name = fileName(domain, period, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
+    const pieces = clickPieces(parts, { domainId: domain.id, period, verdict: query.verdict });
     return sendCsv(response, { name, locale, columns: CLICK_COLUMNS, pieces });
   }),
 

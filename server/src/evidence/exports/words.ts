@@ -1,9 +1,12 @@
-import type { Locale } from '@clickweir/contract';
+import { NO_KEYWORD, OTHER_VALUES, type Locale } from '@clickweir/contract';
 
 /** Column headings, and the words that stand for stored codes. */
 const WORDS = {
   yes: ['yes', 'sim'],
   no: ['no', 'não'],
+  unknown: ['unknown', 'desconhecido'],
+  [NO_KEYWORD]: [NO_KEYWORD, '(sem palavra-chave)'],
+  [OTHER_VALUES]: [OTHER_VALUES, '(outras)'],
 
   time: ['Time (UTC)', 'Horário (UTC)'],
   day: ['Account day', 'Dia na conta'],
@@ -21,7 +24,8 @@ const WORDS = {
   riskScore: ['Risk score', 'Pontuação de risco'],
   reasons: ['Reasons', 'Motivos'],
   underBlock: ['Arrived under a block', 'Chegou sob bloqueio'],
-  confirmed: ['Confirmed by Google', 'Confirmado pelo Google'],
+  confirmed: ["In Google's click report", 'No relatório de cliques do Google'],
+  denied: ['From a blocked device', 'De dispositivo bloqueado'],
   landingPage: ['Landing page', 'Página de destino'],
   referrer: ['Referrer', 'Site de origem'],
   userAgent: ['User agent', 'User agent'],
@@ -59,6 +63,7 @@ const WORDS = {
 
   google: ['Google Ads', 'Google Ads'],
   meta: ['Meta Ads', 'Meta Ads'],
+  microsoft: ['Microsoft Ads', 'Microsoft Ads'],
   fake: ['fake', 'falso'],
   valid: ['valid', 'válido'],
   real: ['real', 'real'],

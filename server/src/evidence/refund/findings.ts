@@ -1,6 +1,7 @@
-import { boundsOfSpan, type Period } from '@clickweir/contract';
+import { boundsOfSpan } from '@clickweir/contract';
 import { select } from '../../db/sql';
 import type { Parts } from '../../parts';
+import type { Claim } from './claim';
 
 /** A summary that can be read through names the worst; the CSV has every click. */
 const ROWS_PER_LIST = 15;
@@ -16,8 +17,8 @@ export interface Finding {
 
 export type Findings = Record<'addresses' | 'keywords' | 'placements' | 'reasons', Finding[]>;
 
-/** What Google's fake clicks of a period have in common. The totals know neither addresses nor reasons. */
-export async function readFindings({ db }: Parts, domainId: string, period: Period): Promise<Findings> {
+/** What the claimed clicks have in common. The totals know neither addresses nor reasons. */
+export async function readFindings({ db }: Parts, { period, clicks }: Claim): Promise<Findings> {
   const mostCommon = (value: string, alsoFrom = '', condition = `${value} is not null`): Promise<Finding[]> =>
     select(
       db,
@@ -25,9 +26,9 @@ export async function readFindings({ db }: Parts, domainId: string, period: Peri
               count(*) over () as "outOf"
          from sessions ${alsoFrom}
         where domain_id = $domainId and started_at >= $start and started_at < $end
-          and ad_click and fake and platform = 'google' and ${condition}
+          and ${clicks.sql} and ${condition}
         group by 1 order by 2 desc, 1 limit ${ROWS_PER_LIST}`,
-      { domainId, ...boundsOfSpan(period, period.timeZone) },
+      { ...clicks.bind, ...boundsOfSpan(period, period.timeZone) },
     );
   return {
     addresses: await mostCommon('host(ip)'),

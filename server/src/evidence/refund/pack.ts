@@ -1,64 +1,72 @@
-import { addDays, dayOf, listDays, REFUND_DAYS, type DaySpan, type Period, type RefundPack } from '@clickweir/contract';
+import { listDays, NO_VALUE, OTHER_VALUES, type RefundPack } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
-import { select } from '../../db/sql';
-import type { DomainRow } from '../../domains/model';
-import { invalidField } from '../../http/problem';
 import type { Parts } from '../../parts';
-import { findAccount, presentAccount } from '../../reports/account';
-import { fraudFiguresOf, NO_SUMS, readAccountDays } from '../../reports/account-figures';
+import { hasDelivered, presentAccount } from '../../reports/account';
+import {
+  fraudFiguresOf,
+  NO_SUMS,
+  pricedClicks,
+  readDaySums,
+  readCampaignSums,
+  type AccountSums,
+} from '../../reports/account-figures';
+import { readCampaigns } from '../../reports/campaigns';
 import { addUp } from '../../totals/days';
 import { firstKeptDay } from '../../totals/kept-days';
 import { settleTotals } from '../../totals/settle';
+import type { Claim } from './claim';
 
-/** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */
-export function refundPeriod(parts: Parts, { reportTimeZone: timeZone }: DomainRow, chosen: Partial<DaySpan>): Period {
-  const [earliest, today] = [firstKeptDay(parts, timeZone), dayOf(parts.clock.now(), timeZone)];
-  for (const field of ['from', 'to'] as const) {
-    const day = chosen[field] ?? today;
-    if (day > today) throw invalidField(field, 'in_future');
-    if (day < earliest) throw invalidField(field, 'no_longer_kept');
-  }
-  const to = chosen.to ?? today;
-  const usualStart = addDays(to, 1 - REFUND_DAYS);
-  const from = chosen.from ?? (usualStart < earliest ? earliest : usualStart);
-  if (to < from) throw invalidField('to', 'before_start');
-  return { from, to, timeZone };
+export interface AffectedCampaign {
+  externalId: string | null;
+  name: string | null;
+  sums: AccountSums;
 }
 
-async function countAffectedCampaigns({ db }: Parts, domainId: string, { from, to }: DaySpan): Promise<number> {
-  const affected = await select(
-    db,
-    `select 1 from campaigns
-      where domain_id = $domainId and platform = 'google' and chosen
-        and external_id = any(array(
-              select distinct value from daily_totals
-               where domain_id = $domainId and dimension = 'googleCampaign' and day between $from and $to
-                 and fake_clicks > 0))`,
-    { domainId, from, to },
-  );
-  return affected.length;
+export const claimedClicks = (sums: Pick<AccountSums, 'fakeClicks' | 'deniedClicks'>): number =>
+  sums.fakeClicks + sums.deniedClicks;
+
+/** Without a connection, all that is known of a campaign is the id that its clicks carried. */
+async function readAffectedCampaigns(parts: Parts, { connected, scope, period }: Claim): Promise<AffectedCampaign[]> {
+  const campaigns = connected
+    ? (await readCampaigns(parts, scope, period)).map(({ campaign, sums }) => ({ ...campaign, sums }))
+    : (await readCampaignSums(parts, scope, period)).map(({ campaignId, ...sums }) => ({
+        externalId: campaignId === NO_VALUE || campaignId === OTHER_VALUES ? null : campaignId,
+        name: null,
+        sums,
+      }));
+  return campaigns.filter(({ sums }) => claimedClicks(sums) > 0);
 }
 
-export async function readRefundPack(parts: Parts, domain: DomainRow, period: Period): Promise<RefundPack> {
-  await settleTotals(parts, [domain.id]);
-  const [account, accountDays, campaigns] = await Promise.all([
-    findAccount(parts, domain.id, 'google'),
-    readAccountDays(parts, { domainIds: [domain.id], platform: 'google', span: period }),
-    countAffectedCampaigns(parts, domain.id, period),
+export async function readRefundPack(
+  parts: Parts,
+  claim: Claim,
+): Promise<{ pack: RefundPack; campaigns: AffectedCampaign[] }> {
+  const { period, scope, accounts, owner, connected } = claim;
+  await settleTotals(parts, [scope.domainId]);
+  const [accountDays, campaigns] = await Promise.all([
+    readDaySums(parts, scope, period),
+    readAffectedCampaigns(parts, claim),
   ]);
+  const isDelivered = connected !== undefined && hasDelivered(connected, period);
   const total = addUp(NO_SUMS, accountDays);
   const sumsOf = keyBy(accountDays, 'day');
-  return {
+  const pack = {
     period,
-    ...presentAccount(account),
+    account: presentAccount(connected).account,
+    currency: owner?.currency ?? null,
+    customerId: owner?.externalAccountId ?? null,
+    accounts,
     earliestDay: firstKeptDay(parts, period.timeZone),
     ...fraudFiguresOf(total),
-    fakeSpendMicros: total.fakeSpendMicros,
-    invalidClicks: total.invalidClicks,
-    campaigns,
+    fakeSpendMicros: pricedClicks(total.fakeSpendClicks, total.fakeSpendMicros, isDelivered).micros,
+    deniedClicks: total.deniedClicks,
+    deniedMicros: pricedClicks(total.deniedClicks, total.deniedMicros, isDelivered).micros,
+    invalidClicks: isDelivered ? total.invalidClicks : null,
+    campaigns: campaigns.filter(({ externalId }) => externalId).length,
     days: listDays(period).map((date) => {
       const { adClicks, fakeClicks } = sumsOf[date] ?? NO_SUMS;
       return { date, adClicks, fakeClicks };
     }),
   };
+  return { pack, campaigns };
 }

@@ -7,8 +7,6 @@ export interface RefundFacts {
   adClicks: string;
   fakeClicks: string;
   rate: string;
-  addresses: string;
-  signs: string;
 }
 
 const en = {
@@ -20,11 +18,18 @@ const en = {
   site: 'Site',
   dates: 'Dates',
   explanation: 'Explanation',
-  explain: ({ site, from, to, adClicks, fakeClicks, rate, addresses, signs }: RefundFacts): string =>
-    `From ${from} to ${to}, we judged ${fakeClicks} of ${adClicks} Google ad clicks on ${site} (${rate}) to be invalid. Distinct IP addresses: ${addresses}. The most common signs were: ${signs}. The attached CSV lists each click with its time, GCLID, IP address, user agent, referrer, campaign and keyword. Please investigate them.`,
+  judged: ({ site, from, to, adClicks, fakeClicks, rate }: RefundFacts): string =>
+    `From ${from} to ${to}, we judged ${fakeClicks} of ${adClicks} Google ad clicks on ${site} (${rate}) to be invalid.`,
+  alsoDenied: (count: string): string => `Further clicks from devices that we had blocked for abuse: ${count}.`,
+  addressCount: (count: string): string => `Distinct IP addresses: ${count}.`,
+  signs: (signs: string): string => `The most common signs were: ${signs}.`,
+  closing:
+    'The attached CSV lists each click with its time, GCLID, IP address, user agent, referrer, campaign and keyword. Please investigate them.',
   nothingFound: 'No Google ad click in these dates was judged fake, so there is nothing to ask Google to investigate.',
   adClicks: 'Ad clicks seen on the site',
   fakeClicks: 'Fake clicks',
+  deniedClicks: 'Clicks from blocked devices',
+  claimedClicks: 'Clicks claimed',
   fraudRate: 'Fraud rate',
   cost: 'Estimated cost',
   invalidClicks: 'Already found invalid by Google',
@@ -59,12 +64,19 @@ const ptBR: RefundTexts = {
   site: 'Site',
   dates: 'Período',
   explanation: 'Explicação',
-  explain: ({ site, from, to, adClicks, fakeClicks, rate, addresses, signs }) =>
-    `De ${from} a ${to}, consideramos inválidos ${fakeClicks} de ${adClicks} cliques em anúncios do Google que chegaram a ${site} (${rate}). Endereços IP distintos: ${addresses}. Os sinais mais comuns foram: ${signs}. O CSV anexo lista cada clique com horário, GCLID, endereço IP, user agent, site de origem, campanha e palavra-chave. Solicitamos a investigação desses cliques.`,
+  judged: ({ site, from, to, adClicks, fakeClicks, rate }) =>
+    `De ${from} a ${to}, consideramos inválidos ${fakeClicks} de ${adClicks} cliques em anúncios do Google que chegaram a ${site} (${rate}).`,
+  alsoDenied: (count) => `Outros cliques, de dispositivos que já tínhamos bloqueado por abuso: ${count}.`,
+  addressCount: (count) => `Endereços IP distintos: ${count}.`,
+  signs: (signs) => `Os sinais mais comuns foram: ${signs}.`,
+  closing:
+    'O CSV anexo lista cada clique com horário, GCLID, endereço IP, user agent, site de origem, campanha e palavra-chave. Solicitamos a investigação desses cliques.',
   nothingFound:
     'Nenhum clique em anúncios do Google foi considerado falso neste período, então não há o que pedir para investigar.',
   adClicks: 'Cliques que chegaram ao site',
   fakeClicks: 'Cliques falsos',
+  deniedClicks: 'Cliques de dispositivos bloqueados',
+  claimedClicks: 'Cliques contestados',
   fraudRate: 'Taxa de fraude',
   cost: 'Custo estimado',
   invalidClicks: 'Já considerados inválidos pelo Google',

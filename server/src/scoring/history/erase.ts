@@ -18,4 +18,7 @@ export async function eraseHistory({ db }: Parts, visitor: Erased, transaction: 
   await execute(db, trails, { domainId, keys }, transaction);
   const spells = 'delete from block_spells where domain_id = $domainId and territory >>= $ip::inet';
   await execute(db, spells, { domainId, ip }, transaction);
+  const periods =
+    'delete from exclusion_periods where domain_id = $domainId and network = $ip::cidr and ended_at is not null';
+  await execute(db, periods, { domainId, ip }, transaction);
 }

@@ -1,5 +1,6 @@
 import { difference, map, without } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
+import { recordExclusionPeriods } from '../../../blocks/exclusion-periods';
 import { blocks } from '../../../blocks/model';
 import { reportLeftBehind } from '../../../connections/left-behind';
 import { lockConnection, type ConnectionRow } from '../../../connections/model';
@@ -87,7 +88,7 @@ export async function findStrandedEntries(parts: Parts, { domainId }: Connection
 
 /** Gives a fresh start to every block that is not on that account's list. The caller holds the domain's lock. */
 export async function resetBlocks(
-  { db }: Parts,
+  parts: Parts,
   domainId: string,
   customerId: string | null,
   transaction: Transaction,
@@ -96,7 +97,7 @@ export async function resetBlocks(
     { syncState: 'synced', platformRef: { [Op.notLike]: `customers/${customerId}/%` } },
     { syncState: ['pending', 'failed'], syncReason: { [Op.ne]: null } },
   ];
-  await blocks(db).update(
+  await blocks(parts.db).update(
     {
       syncState: 'pending',
       syncReason: customerId ? null : 'not_connected',
@@ -106,6 +107,7 @@ export async function resetBlocks(
     },
     { where: { domainId, [Op.or]: notOnThisList }, transaction },
   );
+  await recordExclusionPeriods(parts, [domainId], transaction);
 }
 
 export async function forgetConnection(

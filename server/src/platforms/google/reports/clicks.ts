@@ -1,6 +1,7 @@
 import { boundsOfSpan, dayOf, listDays } from '@clickweir/contract';
-import { chunk } from 'lodash-es';
+import { chunk, max, min } from 'lodash-es';
 import { MINUTE, shift } from '../../../clock';
+import { loadAccountHistory } from '../../../connections/former-accounts';
 import { execute, select } from '../../../db/sql';
 import { writeRows } from '../../../db/table';
 import { lockDomain } from '../../../domains/model';
@@ -9,6 +10,7 @@ import { queueChanges } from '../../../totals/changes';
 import { sessionsTable, type SessionRow } from '../../../visitors/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
+import { clickLookups } from './click-lookups';
 import { keywordOf } from './figures';
 
 /** What Google knows of each click, by its gclid. */
@@ -71,6 +73,8 @@ export async function confirmClicks(
   { domainId, timeZone, since }: { domainId: string; timeZone: string; since: Date },
 ): Promise<void> {
   const { db, clock } = parts;
+  // Earlier clicks are another account's, and this one's report says nothing of them.
+  const ownSince = (await loadAccountHistory(db, domainId)).ends.googleLeftAt.at(-1);
   for (const day of listDays({
     from: dayOf(shift(since, -LANDING_DELAY), timeZone),
     to: dayOf(clock.now(), timeZone),
@@ -80,6 +84,7 @@ export async function confirmClicks(
     const [recent] = await select(db, `select 1 ${UNCONFIRMED} and started_at >= $since limit 1`, { ...window, since });
     if (!recent) continue;
 
+    const lookup = { domainId, since: max([start, ownSince]) ?? start, through: min([clock.now(), end]) ?? end };
     const report = await fetchClickReport(access, day);
     for (const gclids of chunk([...report.keys()], CLICKS_PER_LOOKUP)) {
       const found = await select<{ id: string }>(db, `select id ${UNCONFIRMED} and gclid = any($gclids)`, {
@@ -93,5 +98,6 @@ export async function confirmClicks(
         await confirmSessions(parts, domainId, ids, report);
       }
     }
+    if (lookup.since <= lookup.through) await clickLookups(db).upsert(lookup);
   }
 }

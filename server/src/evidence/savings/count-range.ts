@@ -1,12 +1,5 @@
 import type { Between } from '@clickweir/contract';
-
-/** What a random sample of offenders did. */
-export interface Sample {
-  returns: number;
-  /** The sum of each one's returns squared, and the most that any one had. */
-  squares: number;
-  most: number;
-}
+import type { HoldoutSample } from '../../blocks/auto/holdout';
 
 /** The normal deviate that leaves 2.5% on each side. */
 const DEVIATE = 1.96;
@@ -24,7 +17,7 @@ function gammaQuantile(mean: number, variance: number, deviate: number): number 
  * A 95% range for the returns of `scale` times as many offenders. A few of them make most of the clicks and a sample
  * easily misses those, so the upper end allows for three more like the busiest seen.
  */
-export function rangeOfReturns({ returns, squares, most }: Sample, scale: number): Between {
+export function rangeOfReturns({ returns, squares, most }: HoldoutSample, scale: number): Between {
   const missed = Math.max(1, most);
   return {
     low: Math.floor(scale * gammaQuantile(returns, squares, -DEVIATE)),

@@ -1,0 +1,127 @@
+import type { Domain } from '@clickweir/contract';
+import { recordExclusionPeriods } from '../../server/src/blocks/exclusion-periods';
+import { MINUTE } from '../../server/src/clock';
+import { ingest, type Arrival } from '../../server/src/collect/ingest';
+import { execute, select } from '../../server/src/db/sql';
+import type { Parts } from '../../server/src/parts';
+import { neighbourhoodOf } from '../../server/src/scoring/address';
+import type { HandClock } from '../support/hand-clock';
+import { runJob } from '../support/run-jobs';
+import { hitsOfVisit } from './hits';
+import type { RecordedVisit } from './visit';
+
+export interface ReplayVerdict {
+  id: string;
+  /** A block kept Google from showing the ad, so the visit never happened. */
+  excluded: boolean;
+  /** This visit created an ad click. */
+  adClick: boolean;
+  /** That click's verdict when the visit ended. */
+  fake: boolean;
+}
+
+interface Event {
+  visit: RecordedVisit;
+  verdict: ReplayVerdict;
+  arrival: Arrival;
+  isFirst: boolean;
+}
+
+const GOOGLE_SLOTS = 500;
+
+const ON_THE_LIST = `
+  select id, network from blocks
+   where domain_id = $domainId and kind <> 'device' and sync_state <> 'removing'
+     and (expires_at is null or expires_at > $at)
+   order by last_offence_at desc limit ${GOOGLE_SLOTS}`;
+
+function googleClickId({ url }: RecordedVisit): string | null {
+  const { searchParams } = new URL(url);
+  return searchParams.get('gclid') ?? searchParams.get('gbraid') ?? searchParams.get('wbraid');
+}
+
+async function isExcluded({ db }: Parts, domainId: string, { ip, at }: Arrival): Promise<boolean> {
+  const sql = `select from (${ON_THE_LIST}) listed where network >>= $ip::inet`;
+  return (await select(db, sql, { domainId, ip, at })).length > 0;
+}
+
+/** Stands in for the sync with Google, and records the list as the sync does. */
+async function markListed(parts: Parts, domainId: string): Promise<void> {
+  await execute(
+    parts.db,
+    `update blocks set sync_state = case sync_state when 'synced' then 'pending' else 'synced' end
+      where domain_id = $domainId and (sync_state = 'synced') <> (id in (select id from (${ON_THE_LIST}) listed))`,
+    { domainId, at: parts.clock.now() },
+  );
+  await recordExclusionPeriods(parts, [domainId]);
+}
+
+/**
+ * Plays visits through the collector as Google would let them happen, and gives their verdicts in the same order. The
+ * clock follows them. Longer batches are quicker, and date the changes of the list less exactly.
+ */
+export async function replay(
+  liveParts: Parts,
+  clock: HandClock,
+  domain: Domain,
+  visits: RecordedVisit[],
+  { longestBatch = 20 * MINUTE, until = Infinity } = {},
+): Promise<ReplayVerdict[]> {
+  const parts = { ...liveParts, clock };
+  const verdicts: ReplayVerdict[] = [];
+  const events = visits.flatMap((visit): Event[] => {
+    const verdict = { id: visit.id, excluded: false, adClick: false, fake: false };
+    verdicts.push(verdict);
+    return hitsOfVisit(visit, domain.siteKey).map((arrival, index) => ({
+      visit,
+      verdict,
+      arrival,
+      isFirst: index === 0,
+    }));
+  });
+  events.sort((a, b) => a.arrival.at.getTime() - b.arrival.at.getTime());
+
+  // A hit changes blocks only in its own /24 or /64, so hits can wait in a batch until a new click comes from there.
+  let waiting: Event[] = [];
+  const waitingFrom = new Set<string>();
+  const everFakeFrom = new Set<string>();
+  const flush = async (): Promise<void> => {
+    const last = waiting.at(-1);
+    if (!last) return;
+    clock.set(last.arrival.at);
+    const results = await ingest(
+      parts,
+      waiting.map(({ arrival }) => arrival),
+    );
+    for (const [index, { verdict, arrival, isFirst }] of waiting.entries()) {
+      const { session, opened } = results[index] ?? {};
+      if (isFirst) verdict.adClick = Boolean(opened && session?.adClick);
+      if (verdict.adClick && session?.adClick) verdict.fake = session.fake;
+      if (session?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
+    }
+    await markListed(parts, domain.id);
+    waiting = [];
+    waitingFrom.clear();
+  };
+
+  const excludedByClickId = new Map<string, boolean>();
+  for (const event of events) {
+    const { visit, verdict, arrival, isFirst } = event;
+    if (arrival.at.getTime() > until) break;
+    const neighbourhood = neighbourhoodOf(arrival.ip);
+    const clickId = isFirst ? googleClickId(visit) : null;
+    if (clickId && !excludedByClickId.has(clickId)) {
+      if (waitingFrom.has(neighbourhood)) await flush();
+      excludedByClickId.set(clickId, everFakeFrom.has(neighbourhood) && (await isExcluded(parts, domain.id, arrival)));
+    }
+    if (clickId && excludedByClickId.get(clickId)) verdict.excluded = true;
+    if (verdict.excluded) continue;
+
+    if (arrival.at.getTime() - (waiting[0] ?? event).arrival.at.getTime() > longestBatch) await flush();
+    waiting.push(event);
+    waitingFrom.add(neighbourhood);
+  }
+  await flush();
+  await runJob(parts, 'updateSavings', { domainId: domain.id });
+  return verdicts;
+}

@@ -1,0 +1,23 @@
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../../../db/model';
+
+/** The clicks that arrived in this time, at most a day, have been looked for in Google's click report. */
+interface ClickLookupRow {
+  domainId: string;
+  since: Date;
+  through: Date;
+}
+
+export const clickLookups = defineModel<ClickLookupRow>('click_lookups', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  since: { type: DataTypes.DATE, primaryKey: true },
+  through: DataTypes.DATE,
+});
+
+/** SQL for whether the report lists the session `s` of `$domainId`. Null when it was never looked for. */
+export const IN_CLICK_REPORT = `
+  case when s.confirmed then true
+       when s.gclid is not null
+        and s.started_at <= (select through from click_lookups
+                              where domain_id = $domainId and since <= s.started_at order by since desc limit 1)
+       then false end`;

@@ -1,0 +1,59 @@
+/** Counts each excluded offender's clicks from the sessions, so that no read has to. */
+import { DAY, shift } from '../clock';
+import { execute } from '../db/sql';
+import type { HeldTotals } from './state';
+
+/** How far back an offender's clicks count, and how many of them at most. */
+export const LOOK_BACK_DAYS = 30;
+const MOST_CLICKS = 1000;
+/** For this long, the click report may still name a campaign, or the device turn up at another address. */
+const RECOUNTED_FOR = 2 * DAY;
+
+// OFFSET 0 keeps the planner on the visitor's own sessions.
+const clicksWhere = (condition: string): string => `
+  select s.* from visitors v,
+         lateral (select * from sessions s
+                   where s.domain_id = $domainId and s.visitor_id = v.id and s.platform = 'google' and ${condition}
+                  offset 0) s
+   where v.domain_id = $domainId and v.ip between host(p.network)::inet and host(broadcast(p.network))::inet
+   limit ${MOST_CLICKS}`;
+
+/** Unblocking and blocking again must not count the same clicks twice. */
+const COUNTED_BEFORE = `
+  select from exclusion_periods earlier
+   where earlier.domain_id = $domainId and earlier.network in (p.network, s.ip::cidr)
+     and earlier.blocked_at >= s.started_at and earlier.blocked_at < p.blocked_at`;
+
+// Of a shared address, only the visitors with a fake click are the offender.
+const BEFORE_THE_BLOCK = clicksWhere(`
+  s.started_at between p.blocked_at - interval '${LOOK_BACK_DAYS * 24} hours' and p.blocked_at and not s.under_block
+  and (s.address_kind is null or v.fake_clicks > 0) and not exists (${COUNTED_BEFORE})`);
+
+const ARRIVED = `(select count(*) from (${clicksWhere(`
+  s.started_at between p.blocked_at and coalesce(p.ended_at, 'infinity') and s.under_block and s.fake`)}) clicks)`;
+
+const ROTATES = `
+  exists (select from json_to_recordset(clicks.reasons) as reason(code text)
+           where code in ('rotating_addresses', 'repeat_hidden', 'repeat_range', 'alike_visits', 'click_farm', 'clockwork'))
+  or exists (select from visitors other
+              where other.domain_id = $domainId and other.device_fingerprint = clicks.device_fingerprint
+                and other.ip <> clicks.ip and other.ad_clicks > 0)`;
+
+const COUNT_EARLIER_CLICKS = `
+  update exclusion_periods p
+     set arrived = ${ARRIVED},
+         (clicks_before, first_click_at, campaign_id, rotating) = (
+           select count(*), min(started_at), mode() within group (order by campaign_id), count(*) = 1 and bool_or(${ROTATES})
+             from (${BEFORE_THE_BLOCK}) clicks)
+   where domain_id = $domainId and (clicks_before is null or (ended_at is null and blocked_at > $recently))`;
+
+export async function countEarlierClicks({ db, domainId, now, transaction }: HeldTotals): Promise<void> {
+  await execute(db, COUNT_EARLIER_CLICKS, { domainId, recently: shift(now, -RECOUNTED_FOR) }, transaction);
+}
+
+/** True when more have arrived than were known. */
+export async function countArrivals({ db, domainId, transaction }: HeldTotals): Promise<boolean> {
+  const sql = `update exclusion_periods p set arrived = ${ARRIVED}
+                where domain_id = $domainId and ended_at is null and arrived < clicks_before and arrived < ${ARRIVED}`;
+  return (await execute(db, sql, { domainId }, transaction)) > 0;
+}
