@@ -43,7 +43,10 @@ describe('domains', () => {
     const domain = await user.addDomain({ hostname: 'https://WWW.Shop.Example/a', timeZone: 'america/sao_paulo' });
     expect(domain).toMatchObject({ hostname: 'shop.example', verified: false, autoBlock: true, fraudThreshold: 70 });
     expect(domain.reportTimeZone).toBe('America/Sao_Paulo');
-    expect(domain.snippet).toBe(`<script async src="${stack.url}/t.js" data-site="${domain.siteKey}"></script>`);
+    expect(domain.snippet).toBe(
+      `<script async data-cfasync="false" src="${stack.url}/t.js" data-site="${domain.siteKey}" ` +
+        'nowprocket data-no-minify="1" data-no-optimize="1" data-no-defer="1"></script>',
+    );
     expect(domain).not.toHaveProperty('salt');
     expect((await user.call('listDomains')).items).toEqual([domain]);
   });
