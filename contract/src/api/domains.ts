@@ -51,7 +51,7 @@ export const Domain = Type.Object({
   reportTimeZone: Type.String({ description: "Where days begin: the ad account's zone, or else the domain's" }),
   siteKey: Type.String(),
   snippet: Type.String(),
-  proxyMisconfigured: Type.Boolean({ description: "Hits arrive only from private addresses or the server's proxies" }),
+  proxyMisconfigured: Type.Boolean({ description: "An unlisted proxy or CDN hides the visitors' addresses" }),
   createdAt: Timestamp,
 });
 export type Domain = Static<typeof Domain>;

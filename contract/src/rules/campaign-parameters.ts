@@ -3,6 +3,7 @@
 /** All that is read of a URL besides its path. */
 export const CAMPAIGN_PARAMETERS = [
   'gclid',
+  'gclsrc',
   'gbraid',
   'wbraid',
   'gad_campaignid',

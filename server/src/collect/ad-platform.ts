@@ -13,8 +13,8 @@ const FILLER = /^(social|search|media|trafego)$/;
 
 /** Which platform billed for a landing with these parameters, if any did. */
 export function platformOf(given: CampaignParameters): ClickPlatform | null {
-  // Microsoft's import copies a Google campaign's URL suffix.
-  if (given.msclkid) return 'microsoft';
+  // Microsoft's import copies a Google campaign's URL suffix, and Search Ads 360 gives its clicks a third-party gclid.
+  if (given.msclkid || (given.gclid && given.gclsrc === '3p.ds')) return 'microsoft';
   if (given.gclid || given.gbraid || given.wbraid || given.gad_campaignid) return 'google';
 
   const source = given.utm_source?.toLowerCase() ?? '';

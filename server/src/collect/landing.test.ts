@@ -19,6 +19,8 @@ test.each([
   ['utm_source=google+/+cpc', 'google'],
   ['utm_source=googleads&utm_medium=search', 'google'],
   ['msclkid=M&gclid=A&gad_campaignid=1&utm_source=google&utm_medium=cpc', 'microsoft'],
+  ['gclid=A&gclsrc=3p.ds', 'microsoft'],
+  ['gclid=A&gclsrc=aw.ds', 'google'],
   ['msclkid={msclkid}&gclid=A', 'google'],
   ['utm_source=facebook_unpaid', undefined],
   ['utm_source=facebook_non_paid', undefined],
