@@ -35,6 +35,7 @@ describe('each signal alone', () => {
     ['declared_bot proof', browser(`${LINUX} AhrefsBot/7.0`, ON_ARM)],
     ['declared_bot proof', { userAgent: `${LINUX} PriceBot`, report: ON_ARM }],
     ['declared_bot proof', browser(`${ANDROID} (compatible; Bytespider; spider@crawler.example)`, ON_ARM)],
+    ['declared_bot proof', { userAgent: `${ANDROID} https://crawler.example/bot` }],
     ['declared_bot strong', browser(`${LINUX} Chrome-Lighthouse`, ON_ARM)],
     ['system_mismatch strong Windows Linux', browser(LINUX, { ...ON_ARM, userAgent: CHROME })],
     ['declared_bot strong', browser(`${CHROME} Chrome-Lighthouse`)],

@@ -4,8 +4,9 @@ import { finding, type BrowserSignal } from '../finding';
 import { isHandheld } from '../systems';
 
 const CRAWLER_WORD = /bot\b|crawler|spider/i;
-/** How crawlers sign a phone's user agent: `(compatible; Bytespider`, or a name with a version as in `Googlebot/2.1`. */
-const CRAWLER_SIGNATURE = /compatible; ?[\w .-]{0,40}(bot|crawler|spider)|(?<!cu)(bot|crawler|spider)(-\w+)?\/\d/i;
+/** How crawlers sign a phone's user agent: `compatible; Bytespider`, `Googlebot/2.1`, or an address about themselves. */
+const CRAWLER_SIGNATURE =
+  /(compatible; ?[\w .-]{0,40}|https?:\/\/\S{0,80})(bot\b|crawler|spider)|((?<!cu)bot|crawler|spider)((-\w+)?\/\d|@)/i;
 const PHONE = /Android|iPhone|iPad|Mobile/;
 
 const isBotName = remember(1000, (userAgent: string) => isbot(userAgent));
