@@ -1,8 +1,8 @@
-import { isPublicAddress, type MailProof } from '@clickweir/contract';
+import type { MailProof } from '@clickweir/contract';
 import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
 import { MINUTE } from '../clock';
-import { clientAddress } from '../http/client-address';
+import { clientAddress, isProxyAddress } from '../http/client-address';
 import { ApiError } from '../http/problem';
 import { rateLimit, type RateLimit } from '../http/rate-limit';
 import type { Parts } from '../parts';
@@ -67,11 +67,15 @@ export function mailProofGuard(parts: Parts, request: Request, { token, email }:
     });
 }
 
+function isFromUnlistedProxy(parts: Parts, request: Request): boolean {
+  const { ip, claimedClients } = clientAddress(parts, request);
+  return claimedClients.length > 0 && isProxyAddress(parts, ip, parts.network.lookup(ip));
+}
+
 export async function limitMails(parts: Parts, request: Request, email: string, purpose: Purpose): Promise<void> {
   // Behind an unlisted proxy everyone shares one address, and anyone could use up the owner's last way in.
   // These mails go only to users, and the limit on a mailbox's unused links still holds.
-  const { ip, forwardedByOthers } = clientAddress(parts, request);
-  if (purpose !== 'signUp' && forwardedByOthers && !isPublicAddress(ip)) return;
+  if (purpose !== 'signUp' && isFromUnlistedProxy(parts, request)) return;
 
   const network = networkOf(parts, request);
   await mailsToAddress.spend(parts, accountKey(network, email));
