@@ -4,6 +4,7 @@ export * from './api/connections';
 export * from './api/domains';
 export * from './api/evidence';
 export * from './api/health';
+export * from './api/exclusions';
 export * from './api/leads';
 export * from './api/meta';
 export * from './api/network';

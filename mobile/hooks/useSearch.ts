@@ -9,9 +9,9 @@ interface Search {
   field: { value: string; onChangeText: (text: string) => void };
 }
 
-export function useSearch(): Search {
-  const [value, onChangeText] = useState('');
-  const [q, setQ] = useState<string>();
+export function useSearch(initial?: string): Search {
+  const [value, onChangeText] = useState(initial ?? '');
+  const [q, setQ] = useState(initial);
   useEffect(() => {
     const timer = setTimeout(() => setQ(value.trim() || undefined), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);

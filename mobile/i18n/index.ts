@@ -36,6 +36,9 @@ export const translationFor = memoize((locale: Locale): Translation => {
   const t: Translate = (key, values) => i18n.t(key, values);
 
   function errorText({ code, problem }: Failure): string {
+    if (problem?.fault && problem.platform) {
+      return t(`connect.fault.${problem.fault}`, { platform: t(`ads.${problem.platform}`) });
+    }
     const fieldError = problem?.errors?.[0];
     return fieldError ? t(`fieldErrors.${fieldError.code}`) : t(`errors.${code}`);
   }

@@ -122,11 +122,14 @@ export const connectionProblems = {
   /** Carries `fault`. */
   platform_refused: 409,
   platform_unavailable: 503,
+  /** Another domain's block rests on that entry of Google's list. */
+  exclusion_needed: 409,
 } as const;
 
 export const connectionProblemDetails = {
   leftBehind: Type.Optional(Type.Array(LeftBehind)),
   fault: Type.Optional(ConnectionFault),
+  platform: Type.Optional(Platform),
 };
 
 const PlatformId = Type.String({ minLength: 1, maxLength: 40 });

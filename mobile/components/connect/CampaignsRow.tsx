@@ -65,7 +65,8 @@ export function CampaignsRow({ connection: { id, lastSyncAt } }: { connection: A
           options={options}
           chosen={draft}
           onPick={pick}
-          onClose={save}
+          onDone={save}
+          onClose={() => setDraft(null)}
         />
       )}
     </>

@@ -2,18 +2,18 @@ import type { AdConnection } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { stageOf } from './connection-look';
+import { needsMending, stageOf } from './connection-look';
+import { useAccountCheck } from './useAccountCheck';
 import type { Consent } from './useConsent';
 
 /** What is wrong with a connection, and the way to put it right. */
 export function ConnectionTrouble({ connection, consent }: { connection: AdConnection; consent: Consent }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const check = useAnnouncedMutation('chooseAdAccount');
-  const { id, platform, externalAccountId, fault, warnings, tokenExpiresAt } = connection;
+  const check = useAccountCheck(connection, needsMending);
+  const { platform, externalAccountId, fault, warnings, tokenExpiresAt } = connection;
   const named = { platform: t(`ads.${platform}`) };
   const stage = stageOf(connection);
 
@@ -22,7 +22,7 @@ export function ConnectionTrouble({ connection, consent }: { connection: AdConne
       <>
         <Notice
           tone={stage === 'expired' ? 'bad' : 'waiting'}
-          message={t(`connect.${stage}`, { date: format.date(tokenExpiresAt) })}
+          message={t(fault ? `connect.fault.${fault}` : `connect.${stage}`, { date: format.date(tokenExpiresAt) })}
         />
         <Button label={t('connect.reconnect', named)} loading={consent.isPending} onPress={consent.ask} />
       </>
@@ -36,15 +36,8 @@ export function ConnectionTrouble({ connection, consent }: { connection: AdConne
       {isUntagged && (
         <Notice tone="waiting" title={t('connect.autoTagging.title')} message={t('connect.autoTagging.message')} />
       )}
-      {(fault !== null || isUntagged) && externalAccountId !== null && (
-        <Button
-          compact
-          variant="secondary"
-          icon="refresh-cw"
-          label={t('connect.checkAgain')}
-          loading={check.isPending}
-          onPress={() => check.run({ params: { id }, body: { externalAccountId } }, t('connect.checked'))}
-        />
+      {needsMending(connection) && externalAccountId !== null && (
+        <Button compact variant="secondary" icon="refresh-cw" {...check} />
       )}
     </>
   );

@@ -1,19 +1,33 @@
-import { GOOGLE_URL_SUFFIX } from '@clickweir/contract';
+import { GOOGLE_URL_SUFFIX, type AdConnection } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useTranslation } from '@/hooks/useTranslation';
+import { needsMending } from './connection-look';
 import { PlatformCard } from './PlatformCard';
 import { TagsRow } from './TagsRow';
+import { useAccountCheck } from './useAccountCheck';
+
+const lacksSuffix = ({ warnings }: AdConnection): boolean => warnings.includes('url_suffix_missing');
+
+function SuffixCheckRow({ connection }: { connection: AdConnection }): ReactNode {
+  const { t } = useTranslation();
+  const check = useAccountCheck(connection, lacksSuffix);
+  return <SettingsRow icon="refresh-cw" hint={t('connect.suffix.checkHint')} {...check} />;
+}
 
 /** The domain's Google Ads connection, with the URL suffix that brings each click's keyword. */
 export function GoogleCard({ domainId }: { domainId: string }): ReactNode {
   const { t } = useTranslation();
   return (
     <PlatformCard platform="google" domainId={domainId}>
-      {({ externalAccountId, warnings }) => {
-        if (!externalAccountId) return null;
-        const isMissing = warnings.includes('url_suffix_missing');
-        return (
+      {(connection) => {
+        if (!connection.externalAccountId) return null;
+        const isMissing = lacksSuffix(connection);
+        // Any other trouble puts its own button at the top of the card.
+        const isOnlyTrouble = isMissing && connection.status === 'connected' && !needsMending(connection);
+        return [
           <TagsRow
+            key="suffix"
             tags={GOOGLE_URL_SUFFIX}
             tone={isMissing ? 'waiting' : 'accent'}
             label={t('connect.suffix.label')}
@@ -21,8 +35,9 @@ export function GoogleCard({ domainId }: { domainId: string }): ReactNode {
             explanation={t('connect.suffix.explanation')}
             caution={t('connect.suffix.caution')}
             copyLabel={t('connect.suffix.copy')}
-          />
-        );
+          />,
+          isOnlyTrouble && <SuffixCheckRow key="check" connection={connection} />,
+        ];
       }}
     </PlatformCard>
   );

@@ -27,3 +27,7 @@ export function stageOf(connection: AdConnection | undefined): Stage {
 export function accountNumber(platform: Platform, id: string): string {
   return platform === 'google' ? id.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1-$2-$3') : id.replace(/^act_/, '');
 }
+
+/** Someone has to change something in the ad account, and then have it checked again. */
+export const needsMending = ({ fault, warnings }: AdConnection): boolean =>
+  fault !== null || warnings.includes('auto_tagging_off');

@@ -22,11 +22,21 @@ interface PickerSheetProps {
   chosen: string[];
   multiple?: boolean;
   onPick: (value: string) => void;
+  /** Done was pressed. Without this it only closes the sheet. */
+  onDone?: () => void;
   onClose: () => void;
 }
 
 /** A choice from a long list, with a search box. What was chosen when it opened stands first. */
-export function PickerSheet({ title, options, chosen, multiple, onPick, onClose }: PickerSheetProps): ReactNode {
+export function PickerSheet({
+  title,
+  options,
+  chosen,
+  multiple,
+  onPick,
+  onDone,
+  onClose,
+}: PickerSheetProps): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [chosenAtFirst] = useState(chosen);
@@ -39,7 +49,7 @@ export function PickerSheet({ title, options, chosen, multiple, onPick, onClose 
       visible
       title={title}
       onClose={onClose}
-      footer={multiple && <Button label={t('common.done')} onPress={onClose} />}
+      footer={multiple && <Button label={t('common.done')} onPress={onDone ?? onClose} />}
     >
       <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
       <RowGroup footer={hidden > 0 ? t('common.moreBySearch', { count: hidden }) : undefined}>

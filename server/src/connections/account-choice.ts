@@ -1,9 +1,8 @@
 import type { AdAccount, RouteQuery, RouteResponse } from '@clickweir/contract';
 import { deburr, partition, sortBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { Type } from 'typebox';
 import { lockDomain } from '../domains/model';
-import { fetchLimit, readCursor, toPage } from '../http/paging';
+import { pageOfList } from '../http/paging';
 import { ApiError, invalidField } from '../http/problem';
 import type { Parts } from '../parts';
 import { refreshReportTimeZone } from '../totals/time-zone';
@@ -13,7 +12,6 @@ import { connections, lockConnection, type ConnectionRow } from './model';
 import { isChoosable, type ReachedAccount } from './platform';
 
 const MAX_UNAVAILABLE_LISTED = 50;
-const Offset = Type.Integer({ minimum: 0 });
 
 // Google writes ids as 123-456-7890.
 const fold = (text: string): string => deburr(text).toLowerCase().replaceAll('-', '').trim();
@@ -29,9 +27,7 @@ export function pageOfAccounts(
     sortBy(found, ({ name }) => fold(name), 'externalAccountId'),
     ({ state }) => isChoosable(state),
   );
-  const start = readCursor(Offset, cursor) ?? 0;
-  const page = toPage(usable.slice(start, start + fetchLimit(limit)), limit, (last) => usable.indexOf(last) + 1);
-  return { ...page, unavailable: unavailable.slice(0, MAX_UNAVAILABLE_LISTED) };
+  return { ...pageOfList(usable, { cursor, limit }), unavailable: unavailable.slice(0, MAX_UNAVAILABLE_LISTED) };
 }
 
 export function columnsOfAccount({

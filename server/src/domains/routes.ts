@@ -2,6 +2,7 @@ import { canonicalTimeZone, MAX_DOMAINS, type RouteBody } from '@clickweir/contr
 import { Transaction, UniqueConstraintError } from 'sequelize';
 import { users } from '../accounts/model';
 import { findLeftBehind } from '../connections/release';
+import { requestSync } from '../connections/request-sync';
 import { handle } from '../http/handler';
 import { pageByCreation } from '../http/paging';
 import { ApiError, invalidField } from '../http/problem';
@@ -68,6 +69,8 @@ export const domainHandlers = [
         .update({ ...changes, rules: { ...saved.rules, ...rules }, ...(moved && { verified: false }) }, thisDomain)
         .catch(refuseDuplicate);
       if (changes.timeZone) await refreshReportTimeZone(parts, domain.id, transaction);
+      // Imports that wait may now take the slots that were kept for auto blocks.
+      if (changes.autoBlock === false) await requestSync(parts, [domain.id], transaction);
       const changed = await domains(parts.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
       return presentDomain(parts.settings, changed);
     });

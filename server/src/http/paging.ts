@@ -37,6 +37,17 @@ export function toPage<Row>(
   return { items, nextCursor: hasMore ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null };
 }
 
+const Offset = Type.Integer({ minimum: 0 });
+
+/** One page of a list that is held whole. */
+export function pageOfList<Row>(
+  rows: Row[],
+  { cursor, limit }: { cursor?: string; limit?: number },
+): { items: Row[]; nextCursor: string | null } {
+  const start = readCursor(Offset, cursor) ?? 0;
+  return toPage(rows.slice(start, start + fetchLimit(limit)), limit, (last) => rows.indexOf(last) + 1);
+}
+
 const CreationPosition = Type.Object({ createdAt: CursorTime, id: Id }, { additionalProperties: false });
 
 interface CreationQuery {

@@ -17,7 +17,7 @@ export async function explained<Result>(
     const failure = asGoogleFailure(error);
     const { meaning } = failure;
     parts.log.warn({ err: error, connectionId: connection.id }, 'Google Ads failed a call that a user waited for');
-    if (meaning.kind === 'fault') throw new ApiError('platform_refused', { fault: meaning.fault });
+    if (meaning.kind === 'fault') throw new ApiError('platform_refused', { platform: 'google', fault: meaning.fault });
     if (await markIfBroken(parts, connection, failure)) throw new ApiError('connection_expired');
     throw new ApiError('platform_unavailable', {
       retryAfterSeconds: meaning.kind === 'quota' ? Math.ceil(meaning.wait / SECOND) : 5,

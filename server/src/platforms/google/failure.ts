@@ -48,6 +48,9 @@ export const Status = Sparse({
 type Status = Static<typeof Status>;
 const Envelope = Type.Object({ error: Status });
 
+/** The faults under which the account can still be read. */
+export const STOPS_ONLY_CHANGES: ConnectionFault[] = ['account_read_only', 'eu_declaration_missing'];
+
 const fault = (name: ConnectionFault): Meaning => ({ kind: 'fault', fault: name });
 const UNSTATED_QUOTA_WAIT = 10 * SECOND;
 

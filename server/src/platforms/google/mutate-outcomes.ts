@@ -7,6 +7,9 @@ export type Operation = { create: { ipBlock: { ipAddress: string } } } | { remov
 /** The resource name of the entry that was made or removed, or why it was not. */
 export type Outcome = string | GoogleFailure;
 
+export const isRemoved = (outcome: Outcome): boolean =>
+  typeof outcome === 'string' || outcome.meaning.kind === 'already_gone';
+
 export const MutateAnswer = Sparse({
   results: Type.Array(Sparse({ resourceName: Type.String() })),
   partialFailureError: Status,

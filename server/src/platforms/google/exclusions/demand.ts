@@ -16,6 +16,7 @@ export interface DemandingBlock extends Pick<
   Loaded | 'platformRef' | 'confirmed' | 'lastOffenceAt' | 'createdAt'
 > {
   imported: boolean;
+  hasEnded: boolean;
   /** It is this link's to send, and its time has come. */
   isDue: boolean;
   /** What stands for it on the list: its own value, unless an allowlist on the account is in the way. */
@@ -53,7 +54,7 @@ export const ALLOWLISTED = "sync_state = 'pending' and sync_reason = 'allowliste
 const SELECT = `select domain_id as "domainId", id, kind, value, source, import_id is not null as imported,
     sync_state as "syncState", sync_reason as "syncReason", sync_attempts as "syncAttempts",
     platform_ref as "platformRef", confirmed, last_offence_at as "lastOffenceAt", created_at as "createdAt",
-    (${DUE}) is true as "isDue"
+    (expires_at <= $now) is true as "hasEnded", (${DUE}) is true as "isDue"
   from blocks where domain_id = any($domainIds)`;
 
 /** It waits for a slot, and is tried again when one comes free. */

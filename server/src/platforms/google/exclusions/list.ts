@@ -4,7 +4,7 @@ import type { Parts } from '../../../parts';
 import type { AccountAccess } from '../access';
 import { readCustomer } from '../accounts';
 import { asGoogleFailure, GoogleFailure } from '../failure';
-import type { Operation, Outcome } from '../mutate-outcomes';
+import { isRemoved, type Operation, type Outcome } from '../mutate-outcomes';
 import { exclusionsQuery } from '../queries';
 import { isVoid, saveEntries, saveForeignList, type EntryRow, type ListedEntry, type ListRow } from './entries';
 import { createOperation, valueOfEntry } from './notation';
@@ -110,11 +110,11 @@ export class ExclusionList {
     const failures: Failures = new Map();
     const removed: EntryRow[] = [];
     for (const [record, outcome] of await this.send(records, ({ resourceName }) => ({ remove: resourceName ?? '' }))) {
-      if (typeof outcome === 'string' || outcome.meaning.kind === 'already_gone') {
+      if (isRemoved(outcome)) {
         this.listed.delete(record.resourceName ?? '');
         removed.push({ ...record, resourceName: null, listed: false });
       } else {
-        failures.set(record.value, outcome);
+        failures.set(record.value, asGoogleFailure(outcome));
       }
     }
     await this.record(removed);

@@ -1,4 +1,3 @@
-import type { ConnectionFault } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { HOUR, MINUTE, shift } from '../../../clock';
 import { storeFigures } from '../../../connections/figures';
@@ -10,7 +9,7 @@ import { accessAccount, markIfBroken, type AccountAccess } from '../access';
 import { checkWriteAccess, describeAccount } from '../accounts';
 import { findList } from '../exclusions/entries';
 import { requestAudit } from '../exclusions/sync';
-import { asGoogleFailure } from '../failure';
+import { asGoogleFailure, STOPS_ONLY_CHANGES } from '../failure';
 import { findLink, keyOf, STAYING_LINKS, updateLink, type Link, type LinkKey } from '../links';
 import { readUsage, requireAllowance } from '../quota';
 import { confirmClicks } from './clicks';
@@ -21,7 +20,6 @@ import { refreshInterval, scopeOfRefresh } from './timing';
 export const REFRESH_LEASE = 30 * MINUTE;
 const AUDIT_AFTER = 3 * HOUR;
 const LEAST_WORTH_STARTING = 5;
-const STOPS_ONLY_CHANGES: ConnectionFault[] = ['account_read_only', 'eu_declaration_missing', 'access_refused'];
 const REFRESHED_LINKS = `${STAYING_LINKS} and connection.status in ('connected', 'error')`;
 
 /** Takes up a new name and mended warnings, finds a login that may no longer edit, and ends a mended `error`. */
