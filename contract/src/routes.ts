@@ -5,6 +5,7 @@ import { connectionRoutes } from './api/connections';
 import { domainRoutes } from './api/domains';
 import { evidenceRoutes } from './api/evidence';
 import { healthRoutes } from './api/health';
+import { exclusionRoutes } from './api/exclusions';
 import { leadRoutes } from './api/leads';
 import { metaRoutes } from './api/meta';
 import { networkRoutes } from './api/network';
@@ -25,6 +26,7 @@ export const routes = {
   ...scoringRoutes,
   ...blockRoutes,
   ...connectionRoutes,
+  ...exclusionRoutes,
   ...metaRoutes,
   ...leadRoutes,
   ...notificationRoutes,

@@ -17,6 +17,7 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   blocksRotated: () => '/blocked',
   syncFailed: blockSheet,
   removalFailed: blockSheet,
+  stillExcluded: () => '/exclusions',
   leftBehind: () => '/connect',
   connectionExpiring: () => '/connect',
 };

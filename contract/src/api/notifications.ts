@@ -14,6 +14,7 @@ export const NOTIFICATION_KINDS = [
   'quotaSpent',
   'listFull',
   'removalFailed',
+  'stillExcluded',
   'leftBehind',
   'accountProblem',
   'leadsStopped',
@@ -26,7 +27,7 @@ const target = {
   domainId: Id,
   targetId: Type.String({
     description:
-      'The lead (lead), visitor (blockAdded), block (syncFailed, removalFailed) or connection (connectionExpired, connectionExpiring, accountProblem); otherwise the domain',
+      'The lead (lead), visitor (blockAdded), block (syncFailed, removalFailed, stillExcluded) or connection (connectionExpired, connectionExpiring, accountProblem); otherwise the domain',
   }),
   day: Type.Optional(Day),
 };

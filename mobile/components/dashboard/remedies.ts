@@ -8,7 +8,7 @@ export const REMEDIES: Record<Trouble, (domainId: string) => Href> = {
   connectionExpired: () => '/connect',
   accountProblem: () => '/connect',
   trackerQuiet: domainScreen,
-  listFull: () => '/blocked',
+  listFull: () => '/exclusions',
   syncFailed: () => '/blocked?state=failed',
   googleFailing: () => '/blocked',
   proxyMisconfigured: domainScreen,

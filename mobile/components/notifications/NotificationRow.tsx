@@ -21,6 +21,7 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   fraudSpike: ['trending-up', 'bad'],
   quotaSpent: ['gauge', 'waiting'],
   listFull: ['shield-alert', 'bad'],
+  stillExcluded: ['ban', 'waiting'],
   removalFailed: ['circle-alert', 'bad'],
   leftBehind: ['unplug', 'waiting'],
   accountProblem: ['circle-alert', 'bad'],

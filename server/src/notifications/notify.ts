@@ -20,6 +20,7 @@ const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   blockAdded: HOUR,
   syncFailed: HOUR,
   removalFailed: HOUR,
+  stillExcluded: HOUR,
   blocksRotated: DAY,
   listFull: DAY,
 };

@@ -37,6 +37,7 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
     connections: google.connection.id,
     allowlist: allowed.id,
     blocks: await firstOf('listBlocks'),
+    exclusions: await firstOf('listExclusions'),
     visitors: await firstOf('listVisitors'),
     leads: await firstOf('listLeads'),
     notifications: await firstOf('listNotifications'),

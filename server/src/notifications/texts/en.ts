@@ -58,6 +58,10 @@ const wordings: NotificationTexts['wordings'] = {
     one ? 'Google Ads did not remove a block' : `Google Ads did not remove ${count} blocks`,
     `${value} still cannot see the ads of ${site}. Tap to see why.`,
   ],
+  stillExcluded: ({ one, count, site, value }) => [
+    one ? 'An unblocked address is still excluded' : `${count} unblocked addresses are still excluded`,
+    `${value} was also excluded outside Clickweir, so it cannot see the ads of ${site}. Tap to open Google's list.`,
+  ],
   leftBehind: ({ one, count, value, platform, account }) => [
     one ? `An entry stays in ${platform}` : `${count} entries stay in ${platform}`,
     `We could not remove ${one ? 'this' : 'these'} from account ${account}: ${value}. The whole list is in your email.`,

@@ -63,6 +63,10 @@ const wordings: NotificationTexts['wordings'] = {
     one ? 'O Google Ads não removeu um bloqueio' : `O Google Ads não removeu ${count} bloqueios`,
     `${value} continua sem ver os anúncios de ${site}. Toque para ver o motivo.`,
   ],
+  stillExcluded: ({ one, count, site, value }) => [
+    one ? 'Um endereço desbloqueado continua excluído' : `${count} endereços desbloqueados continuam excluídos`,
+    `${value} também foi excluído fora do Clickweir e não vê os anúncios de ${site}. Toque para abrir a lista do Google.`,
+  ],
   leftBehind: ({ one, count, value, platform, account }) => [
     one ? `Um item ficou no ${platform}` : `${count} itens ficaram no ${platform}`,
     `Não conseguimos remover da conta ${account}: ${value}. A lista completa está no seu e-mail.`,

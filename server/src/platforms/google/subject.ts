@@ -6,9 +6,10 @@ import { syncExclusions } from './exclusions/sync';
 import { googleMetricsService } from './metrics';
 import { deleteOldGoogleUsage } from './quota';
 import { refreshGoogleReports, scheduleGoogleReports } from './reports/refresh';
+import { wholeListHandlers } from './whole-list/routes';
 
 export const googleSubject: Subject = {
-  handlers: [slotsHandler],
+  handlers: [slotsHandler, ...wholeListHandlers],
   jobs: [syncExclusions, expireBlocks, scheduleGoogleReports, refreshGoogleReports, deleteOldGoogleUsage],
   services: [googleMetricsService],
   commands: googleCommands,

@@ -1,5 +1,5 @@
 import { SYNC_REASONS, type NotificationKind, type SyncReason } from '@clickweir/contract';
-import { countBy, filter, range, without } from 'lodash-es';
+import { countBy, filter, groupBy, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { MINUTE, SECOND, shift } from '../../../clock';
 import { requestSync } from '../../../connections/request-sync';
@@ -68,10 +68,17 @@ export class BlockStates {
     return this.resume(`${OF_ACCOUNT} and value = any($values) and ${ALLOWLISTED}`, { values });
   }
 
-  finishRemoving(values: string[]): Promise<void> {
-    return this.change(`delete from blocks where ${OF_ACCOUNT} and value = any($values) and sync_state = 'removing'`, {
-      values,
-    });
+  /** The user is told of those that an entry made elsewhere keeps excluded. */
+  finishRemoving(values: string[], stillExcluded: string[]): Promise<void> {
+    return this.change(
+      `delete from blocks where ${OF_ACCOUNT} and value = any($values) and sync_state = 'removing'`,
+      { values },
+      async (changed, transaction) => {
+        const kept = changed.filter(({ value }) => stillExcluded.includes(value));
+        for (const ofDomain of Object.values(groupBy(kept, 'domainId')))
+          await this.tell('stillExcluded', ofDomain, transaction);
+      },
+    );
   }
 
   /** Another domain's block that is still to be sent may rest on a newer offence, so its own pass decides on it. */
@@ -132,10 +139,10 @@ export class BlockStates {
     );
   }
 
-  private async tell(kind: NotificationKind, failed: Changed[], transaction: Transaction): Promise<void> {
-    if (!failed[0]) return;
-    const { domainId, id, value } = failed[0];
-    await notify(this.parts, { domainId, kind, targetId: id, value, count: failed.length }, transaction);
+  private async tell(kind: NotificationKind, blocks: Changed[], transaction: Transaction): Promise<void> {
+    if (!blocks[0]) return;
+    const { domainId, id, value } = blocks[0];
+    await notify(this.parts, { domainId, kind, targetId: id, value, count: blocks.length }, transaction);
   }
 
   private resume(condition: string, bind: Bind): Promise<void> {

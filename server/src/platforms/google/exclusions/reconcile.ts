@@ -12,6 +12,7 @@ import { claimsOn } from './claims';
 import { blocksWith, isParked, type Demand, type DemandingBlock } from './demand';
 import { lists } from './entries';
 import { ExclusionList, IN_DOUBT_FOR, type Failures } from './list';
+import { valuesHeldBy } from './notation';
 import { recordListFull } from './obstacles';
 import { planChanges, type Plan } from './plan';
 
@@ -61,7 +62,8 @@ function markListed({ list, states }: Pass, blocks: DemandingBlock[]): Promise<v
 /** Settles the blocks that are to have no entry, unless one of `stillListed` is theirs. */
 export async function settleUnlisted(states: BlockStates, demand: Demand, stillListed: string[]): Promise<void> {
   const gone = (blocks: DemandingBlock[]): string[] => difference(valuesOf(blocks), blocksWith(blocks, stillListed));
-  await states.finishRemoving(gone(demand.released));
+  const unblocked = demand.released.filter(({ hasEnded }) => !hasEnded);
+  await states.finishRemoving(gone(demand.released), valuesOf(valuesHeldBy(demand.lastSeen.foreignList, unblocked)));
   const allowed = gone(
     demand.wanted.filter(({ entries, syncReason }) => entries.length === 0 && syncReason !== 'allowlisted'),
   );

@@ -1,0 +1,37 @@
+import type { RouteQuery } from '@clickweir/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/Notice';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+const MAX_NAMED = 3;
+
+interface OutsideNoticeProps extends Pick<RouteQuery<'listExclusions'>, 'q' | 'filter' | 'stored'> {
+  /** Called as the user leaves for Google's list. */
+  onLeave?: () => void;
+}
+
+/** Names the matching entries that were made outside Clickweir, which neither unblocking nor allowing removes. */
+export function OutsideNotice({ q, filter = 'foreign', stored = true, onLeave }: OutsideNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const query = { domainId: useActiveDomain().id, q, filter, stored, limit: MAX_NAMED };
+  const { data } = useQuery('listExclusions', { query }, { everyMs: null });
+  if (!data?.items.length) return null;
+  const values = data.items.map(({ value }) => value);
+
+  function open(): void {
+    onLeave?.();
+    router.push({ pathname: '/exclusions', params: { q: values.length === 1 ? values[0] : q } });
+  }
+
+  const named = { count: values.length, values: values.join(', ') + (data.nextCursor ? '…' : '') };
+  return (
+    <Notice
+      tone="waiting"
+      message={t('exclusions.outside.message', named)}
+      action={{ label: t('exclusions.outside.action'), onPress: open }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { Exclusion } from '@clickweir/contract';
+import { groupBy, map, partition, xorBy } from 'lodash-es';
+import type { Parts } from '../../../parts';
+import type { AccountAccess } from '../access';
+import { loadDemand } from '../exclusions/demand';
+import { findEntries, findList, saveForeignList, type ListedEntry } from '../exclusions/entries';
+import { fetchEntries } from '../exclusions/list';
+import { requestAudit } from '../exclusions/sync';
+import type { Link } from '../links';
+
+export interface Entry extends Exclusion, ListedEntry {
+  /** The domain's own blocks that rest on it. */
+  blockIds: string[];
+}
+
+async function readStored({ db }: Parts, { customerId }: Link): Promise<ListedEntry[]> {
+  const ours = (await findEntries(db, customerId)).flatMap(({ listed, resourceName, value }) =>
+    listed && resourceName ? { resourceName, value } : [],
+  );
+  return [...(await findList(db, customerId)).foreignList, ...ours];
+}
+
+/** Runs beside the account's one writer, so it changes no record of ours, and leaves any surprise to that writer. */
+async function readFromGoogle(parts: Parts, link: Link, access: AccountAccess): Promise<ListedEntry[]> {
+  const { db } = parts;
+  const { customerId } = link;
+  const [stored, recordsBefore] = [await readStored(parts, link), await findEntries(db, customerId)];
+  const listed = await fetchEntries(access, await findList(db, customerId), recordsBefore);
+  const records = [...recordsBefore, ...(await findEntries(db, customerId))];
+  const names = new Set(map(records, 'resourceName'));
+  const beingSent = new Set(records.flatMap(({ sentAt, value }) => (sentAt ? value : [])));
+  const foreign = listed.filter(({ resourceName, value }) => !names.has(resourceName) && !beingSent.has(value));
+  await saveForeignList(parts, customerId, foreign);
+  if (xorBy(stored, listed, 'resourceName').length > 0) await requestAudit(parts, link);
+  return listed;
+}
+
+const byAddress = new Intl.Collator('en', { numeric: true });
+
+/** The account's whole list, entries made elsewhere first: from Google when given access, otherwise as last read. */
+export async function readWholeList(parts: Parts, link: Link, access?: AccountAccess): Promise<Entry[]> {
+  const listed = await (access ? readFromGoogle(parts, link, access) : readStored(parts, link));
+  const { wanted, lastSeen } = await loadDemand(parts, link);
+  const foreign = new Set(map(lastSeen.foreignList, 'resourceName'));
+  const needs = groupBy(
+    wanted.flatMap(({ id, domainId, entries }) => entries.map((value) => ({ id, domainId, value }))),
+    'value',
+  );
+
+  const entries = listed.map(({ resourceName, value }): Entry => {
+    const [own, others] = partition(needs[value], { domainId: link.connection.domainId });
+    return {
+      id: resourceName.slice(resourceName.lastIndexOf('/') + 1),
+      resourceName,
+      value,
+      ours: !foreign.has(resourceName),
+      neededBy: others.length > 0 ? 'otherDomain' : own.length > 0 ? 'thisDomain' : null,
+      blockIds: map(own, 'id'),
+    };
+  });
+  return entries.sort((a, b) => Number(a.ours) - Number(b.ours) || byAddress.compare(a.value, b.value));
+}

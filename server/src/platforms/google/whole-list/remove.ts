@@ -1,0 +1,73 @@
+import type { RouteResponse } from '@clickweir/contract';
+import { differenceBy, partition, uniqBy } from 'lodash-es';
+import { changeBlocks } from '../../../blocks/change-blocks';
+import { blocks } from '../../../blocks/model';
+import { unblock } from '../../../blocks/unblock';
+import { ApiError } from '../../../http/problem';
+import type { Parts } from '../../../parts';
+import { accessAccount } from '../access';
+import { checkWriteAccess } from '../accounts';
+import { findList, saveEntries, saveForeignList } from '../exclusions/entries';
+import { requestAudit } from '../exclusions/sync';
+import { asGoogleFailure } from '../failure';
+import type { Link } from '../links';
+import { isRemoved } from '../mutate-outcomes';
+import { readWholeList, type Entry } from './read';
+
+/** Gives those that Google removed. They go with the domain's own token, so Google decides whether its login may. */
+async function removeAtGoogle(parts: Parts, link: Link, entries: Entry[]): Promise<Entry[]> {
+  const access = accessAccount(parts, link.connection, link, 'requested');
+  const outcomes = await access.mutate(entries.map(({ resourceName }) => ({ remove: resourceName })));
+  const isGone = outcomes.map(isRemoved);
+  if (outcomes[0] && !isGone.includes(true)) throw asGoogleFailure(outcomes[0]);
+  return entries.filter((_, index) => isGone[index]);
+}
+
+/** Takes entries off the stored list of foreign ones, and offers the freed slots to blocks that wait. */
+async function forgetForeign(parts: Parts, link: Link, entries: Entry[]): Promise<void> {
+  const { foreignList } = await findList(parts.db, link.customerId);
+  await saveForeignList(parts, link.customerId, differenceBy(foreignList, entries, 'resourceName'));
+  await requestAudit(parts, link);
+}
+
+export async function removeEntry(parts: Parts, link: Link, id: string): Promise<void> {
+  const { domainId } = link.connection;
+  const entry = (await readWholeList(parts, link)).find((listed) => listed.id === id);
+  if (!entry) throw new ApiError('not_found');
+  if (entry.neededBy === 'otherDomain') {
+    throw new ApiError('exclusion_needed', { detail: `Another domain on this ad account blocks ${entry.value}.` });
+  }
+
+  await removeAtGoogle(parts, link, [entry]);
+  await changeBlocks(parts, domainId, async (locked) => {
+    const { transaction } = locked;
+    const resting = await blocks(parts.db).findAll({ where: { domainId, id: entry.blockIds }, raw: true, transaction });
+    for (const block of resting) await unblock(parts, locked, block);
+  });
+  await forgetForeign(parts, link, [entry]);
+}
+
+export async function removeForeignEntries(
+  parts: Parts,
+  link: Link,
+): Promise<RouteResponse<'removeForeignExclusions'>> {
+  const { customerId } = link;
+  const access = accessAccount(parts, link.connection, link, 'requested');
+  // Google bills each operation of a request that it refuses, so one goes ahead.
+  await checkWriteAccess(access);
+  const [ours, foreign] = partition(await readWholeList(parts, link, access), 'ours');
+  const kept = uniqBy(differenceBy(foreign, ours, 'value'), 'value').filter(({ neededBy }) => neededBy);
+  const unneeded = differenceBy(foreign, kept, 'id');
+  const removed = await removeAtGoogle(parts, link, unneeded);
+
+  const adopted = kept.map(({ value, resourceName }) => ({
+    customerId,
+    value,
+    resourceName,
+    listed: true,
+    sentAt: null,
+  }));
+  await saveEntries(parts.db, customerId, adopted);
+  await forgetForeign(parts, link, [...removed, ...kept]);
+  return { removed: removed.length, kept: kept.length, failed: unneeded.length - removed.length };
+}

@@ -1,0 +1,94 @@
+import { parseBlockValue, type RouteQuery } from '@clickweir/contract';
+import { pick } from 'lodash-es';
+import { allowlistEntries } from '../../../blocks/allowlist-model';
+import { handle } from '../../../http/handler';
+import { pageOfList } from '../../../http/paging';
+import { ApiError } from '../../../http/problem';
+import type { Parts } from '../../../parts';
+import { accessAccount, markIfBroken } from '../access';
+import { findList } from '../exclusions/entries';
+import { entriesOverlapping } from '../exclusions/notation';
+import { explained } from '../explained';
+import { asGoogleFailure, STOPS_ONLY_CHANGES } from '../failure';
+import { findLinkOfDomain, type Link } from '../links';
+import { readWholeList, type Entry } from './read';
+import { removeEntry, removeForeignEntries } from './remove';
+
+const NO_LIST = { items: [], nextCursor: null, foreign: 0, checkedAt: null, outdated: false };
+
+/** Other domains keep the stored list current, so a login that can no longer read the account is not shown it. */
+function requireReadAccess({ connection: { status, fault } }: Link): void {
+  if (status === 'expired' || status === 'revoked') throw new ApiError('connection_expired');
+  if (fault && !STOPS_ONLY_CHANGES.includes(fault))
+    throw new ApiError('platform_refused', { platform: 'google', fault });
+}
+
+async function changeList<Result>(
+  parts: Parts,
+  domainId: string,
+  change: (link: Link) => Promise<Result>,
+): Promise<Result> {
+  const link = await findLinkOfDomain(parts.db, domainId);
+  if (!link) throw new ApiError('not_found');
+  requireReadAccess(link);
+  const marked = change(link).catch(async (error: unknown) => {
+    await markIfBroken(parts, link.connection, asGoogleFailure(error));
+    throw error;
+  });
+  return explained(parts, link.connection, marked);
+}
+
+/** Null when Google is away. Looking is booked with imports, so that it never takes the quota of a block. */
+async function tryGoogle(parts: Parts, link: Link): Promise<Entry[] | null> {
+  try {
+    return await readWholeList(parts, link, accessAccount(parts, link.connection, link, 'imports'));
+  } catch (error) {
+    if (await markIfBroken(parts, link.connection, asGoogleFailure(error))) throw error;
+    return null;
+  }
+}
+
+function search(entries: Entry[], q: string): Entry[] {
+  const start = q.trim().toLowerCase().replace(/\*.*/, '');
+  const parsed = parseBlockValue('ip', q);
+  const overlapping = 'value' in parsed ? entriesOverlapping(entries, [parsed]) : [];
+  return entries.filter((entry) => entry.value.startsWith(start) || overlapping.includes(entry));
+}
+
+async function applyFilter(
+  { db }: Parts,
+  entries: Entry[],
+  { domainId, filter }: RouteQuery<'listExclusions'>,
+): Promise<Entry[]> {
+  if (!filter) return entries;
+  const foreign = entries.filter(({ ours }) => !ours);
+  if (filter === 'foreign') return foreign;
+  return entriesOverlapping(foreign, await allowlistEntries(db).findAll({ where: { domainId }, raw: true }));
+}
+
+export const wholeListHandlers = [
+  handle('listExclusions', async (parts, { domain, query }) => {
+    const link = await findLinkOfDomain(parts.db, domain.id);
+    if (!link) return NO_LIST;
+    requireReadAccess(link);
+    const asksGoogle = !query.stored && !query.cursor;
+    const current = asksGoogle ? await explained(parts, link.connection, tryGoogle(parts, link)) : null;
+    const entries = current ?? (await readWholeList(parts, link));
+    const { items, nextCursor } = pageOfList(search(await applyFilter(parts, entries, query), query.q ?? ''), query);
+    return {
+      items: items.map((entry) => pick(entry, 'id', 'value', 'ours', 'neededBy')),
+      nextCursor,
+      foreign: entries.filter(({ ours }) => !ours).length,
+      checkedAt: (await findList(parts.db, link.customerId)).readAt?.toISOString() ?? null,
+      outdated: asksGoogle && !current,
+    };
+  }),
+
+  handle('deleteExclusion', (parts, { domain, params }) =>
+    changeList(parts, domain.id, (link) => removeEntry(parts, link, params.id)),
+  ),
+
+  handle('removeForeignExclusions', (parts, { domain }) =>
+    changeList(parts, domain.id, (link) => removeForeignEntries(parts, link)),
+  ),
+];
