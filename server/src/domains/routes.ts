@@ -6,6 +6,7 @@ import { requestSync } from '../connections/request-sync';
 import { handle } from '../http/handler';
 import { pageByCreation } from '../http/paging';
 import { ApiError, invalidField } from '../http/problem';
+import { requestSavingsUpdate } from '../totals/money-days';
 import { refreshReportTimeZone } from '../totals/time-zone';
 import { beginDomainDeletion } from './deletion';
 import { bareHostname } from './hostname';
@@ -69,6 +70,7 @@ export const domainHandlers = [
         .update({ ...changes, rules: { ...saved.rules, ...rules }, ...(moved && { verified: false }) }, thisDomain)
         .catch(refuseDuplicate);
       if (changes.timeZone) await refreshReportTimeZone(parts, domain.id, transaction);
+      if (changes.holdout !== undefined) await requestSavingsUpdate(parts, domain.id, transaction);
       // Imports that wait may now take the slots that were kept for auto blocks.
       if (changes.autoBlock === false) await requestSync(parts, [domain.id], transaction);
       const changed = await domains(parts.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });

@@ -1,6 +1,7 @@
 import { SYNC_REASONS, type NotificationKind, type SyncReason } from '@clickweir/contract';
 import { countBy, filter, groupBy, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
+import { recordExclusionPeriods } from '../../../blocks/exclusion-periods';
 import { MINUTE, SECOND, shift } from '../../../clock';
 import { requestSync } from '../../../connections/request-sync';
 import { select, type Bind } from '../../../db/sql';
@@ -185,6 +186,7 @@ export class BlockStates {
         transaction,
       );
       await then?.(changed, transaction);
+      await recordExclusionPeriods(this.parts, domains.domainIds, transaction);
     });
   }
 }
