@@ -15,10 +15,11 @@ import { SessionSheet } from './SessionSheet';
 
 const SHOWN_AT_FIRST = 5;
 
-function pillsOf({ adClick, fake, denied, converted }: Session, t: Translate): PillProps[] {
+function pillsOf({ adClick, fake, denied, converted, platform }: Session, t: Translate): PillProps[] {
   const pills: PillProps[] = [];
   if (fake) pills.push({ label: t('visitor.session.fake'), tone: 'bad' });
   else if (adClick) pills.push({ label: t('visitor.session.adClick'), tone: 'accent' });
+  if (platform === 'microsoft') pills.push({ label: t('ads.microsoft'), quiet: true });
   if (denied) pills.push({ label: t('visitor.session.denied'), tone: 'manual' });
   if (converted) pills.push({ label: t('visitor.session.converted'), tone: 'good' });
   return pills;

@@ -18,6 +18,7 @@ export function SessionSheet({ session, onClose }: { session: Session; onClose: 
       <Facts
         facts={[
           [t('visitor.score'), format.number(session.riskScore)],
+          [t('ads.platform'), session.platform && t(`ads.${session.platform}`)],
           [t('visitor.session.landingPage'), session.landingPath],
           [t('metrics.keyword'), session.keyword],
           [t('reports.views.utm'), joinFacts(source, session.utmMedium, session.utmCampaign)],
