@@ -16,6 +16,7 @@ export type SyncState = Static<typeof SyncState>;
 
 export const MAX_MANUAL_BLOCKS = 5000;
 export const MAX_ALLOWLIST_ENTRIES = 500;
+export const MAX_BLOCKS_REMOVED = 1000;
 export const MAX_IMPORT_BYTES = 1024 * 1024;
 
 const TypedValue = Type.String({ minLength: 1, maxLength: 100 });
@@ -31,6 +32,7 @@ export const Block = Type.Object({
   platformRef: Nullable(Type.String()),
   reason: Nullable(Type.String({ description: "An auto block's weightiest reason code" })),
   visitorId: Nullable(Id),
+  importId: Nullable(Id),
   expiresAt: Nullable(Timestamp),
   createdAt: Timestamp,
 });
@@ -63,10 +65,17 @@ export const IMPORT_SKIP_CODES = [
   'duplicate',
   'allowlisted',
   'too_many_blocks',
+  'commented_out',
+  'allow_rule',
+  'in_note',
 ] as const;
+export type ImportSkipCode = (typeof IMPORT_SKIP_CODES)[number];
+
 export const ImportResult = Type.Object({
+  importId: Nullable(Id),
   added: Type.Integer({ description: 'New blocks, and auto blocks made permanent' }),
   madePermanent: Count,
+  waiting: Type.Integer({ description: "How many of those get no slot on Google's list for now" }),
   values: Type.Array(Type.String(), { description: 'What was added, in canonical form' }),
   skipped: Type.Array(Type.Object({ line: Count, code: Type.Enum(IMPORT_SKIP_CODES), text: Type.String() })),
 });
@@ -79,7 +88,11 @@ export const blockProblems = {
   allowlisted: 409,
   too_many_blocks: 409,
   allowlist_full: 409,
-  /** Carries `columns`. Repeat the import with one of their numbers as `column`. */
+  /** Carries `split`. Repeat the call with `split: true` to accept it. */
+  costly_split: 409,
+  /** The rest of a blocked range would take the domain past its limit of manual blocks. */
+  no_room_to_split: 409,
+  /** Carries `columns`. Repeat the import with one of their numbers as `column`, or with `columns`. */
   ambiguous_columns: 422,
   no_addresses: 422,
 } as const;
@@ -87,8 +100,17 @@ export const blockProblems = {
 export const blockProblemDetails = {
   block: Type.Optional(Block),
   allowlistEntry: Type.Optional(AllowlistEntry),
+  split: Type.Optional(
+    Type.Object({
+      range: Type.String({ description: 'The blocked range that holds the value to allow' }),
+      blocks: Type.Integer({ description: 'How many blocks it takes to keep the rest of it blocked' }),
+      waiting: Type.Integer({ description: 'How many of those would get no slot' }),
+    }),
+  ),
   columns: Type.Optional(Type.Array(Type.Object({ number: Count, name: Type.String() }))),
 };
+
+const Removal = Type.Object({ removing: Type.Integer({ description: 'How many blocks began their way out' }) });
 
 const ofBlock = { access: 'user', domainFrom: 'block', params: IdParams } as const;
 
@@ -104,11 +126,12 @@ export const blockRoutes = {
       kind: Type.Optional(BlockKind),
       source: Type.Optional(BlockSource),
       syncState: Type.Optional(SyncState),
-      q: Type.Optional(Type.String({ maxLength: 100, description: 'The start of a value, or an address in a range' })),
+      q: Type.Optional(Type.String({ maxLength: 100, description: 'The start of a value, or an address or range' })),
       ...paging,
     }),
     response: Page(Block),
   }),
+  getBlock: route({ ...ofBlock, method: 'get', path: '/blocks/:id', summary: 'One block', response: Block }),
   createBlock: route({
     method: 'post',
     path: '/blocks',
@@ -141,16 +164,44 @@ export const blockRoutes = {
     status: 202,
     response: Block,
   }),
+  removeBlocks: route({
+    method: 'post',
+    path: '/blocks/remove',
+    summary: 'Unblock several at once. Those that are gone already are passed over',
+    access: 'user',
+    domainFrom: 'body',
+    body: Type.Object({ domainId: Id, ids: Type.Array(Id, { minItems: 1, maxItems: MAX_BLOCKS_REMOVED }) }, closed),
+    status: 202,
+    response: Removal,
+  }),
   importBlocks: route({
     method: 'post',
     path: '/blocks/import',
     summary: 'Block every address and range in a list or table of up to 1 MB',
     access: 'user',
     domainFrom: 'query',
-    query: Type.Object({ domainId: Id, column: Type.Optional(Type.Integer({ minimum: 1, maximum: 1000 })) }),
+    query: Type.Object({
+      domainId: Id,
+      dryRun: Type.Optional(Type.Boolean({ description: 'Give the same report, and save nothing' })),
+      column: Type.Optional(Type.Integer({ minimum: 1, maximum: 1000 })),
+      columns: Type.Optional(
+        Type.Enum(['all', 'range'], { description: 'Take every column, or two as the first and last of a range' }),
+      ),
+    }),
+    heavy: true,
     consumes: 'text/csv',
     body: Type.String(),
     response: ImportResult,
+  }),
+  undoImport: route({
+    method: 'post',
+    path: '/blocks/import/undo',
+    summary: 'Remove the blocks that an import added, and let those that it made permanent end by themselves again',
+    access: 'user',
+    domainFrom: 'body',
+    body: Type.Object({ domainId: Id, importId: Id }, closed),
+    status: 202,
+    response: Removal,
   }),
   listAllowlist: route({
     method: 'get',
@@ -168,7 +219,13 @@ export const blockRoutes = {
     access: 'user',
     domainFrom: 'body',
     body: Type.Object(
-      { domainId: Id, kind: BlockKind, value: TypedValue, note: Type.Optional(Type.String({ maxLength: 80 })) },
+      {
+        domainId: Id,
+        kind: BlockKind,
+        value: TypedValue,
+        note: Type.Optional(Type.String({ maxLength: 80 })),
+        split: Type.Optional(Type.Boolean({ description: 'Split a blocked range around it, whatever that takes' })),
+      },
       closed,
     ),
     status: 201,

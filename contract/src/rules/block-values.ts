@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
 import type { BlockKind, BlockValueFault } from '../api/blocks';
+import { unwrapIpv4 } from './embedded-ipv4';
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;
 
@@ -61,7 +62,8 @@ export function parseBlockValue(kind: BlockKind, typed: string): ParsedBlockValu
   const length = lengthText === undefined ? bits.address : Number(lengthText) - mappedBits;
   if (length > bits.address) return invalid;
   if (length < bits.widestRange) return { fault: 'range_too_wide' };
-  const ip = address.toString();
+  const isOneIpv6 = length === bits.address && address instanceof ipaddr.IPv6;
+  const ip = (isOneIpv6 ? unwrapIpv4(address) : address).toString();
   if (!isPublicAddress(ip)) return { fault: 'private_address' };
   return length === bits.address ? { kind: 'ip', value: ip } : { kind: 'range', value: rangeAround(ip, length) };
 }

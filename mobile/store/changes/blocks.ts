@@ -9,7 +9,14 @@ import {
 import { patchItem, type Change, type Overlays } from './overlay';
 
 function blockOf({ input: { body }, answer, id = '', createdAt = '' }: Change<'createBlock'>): Block {
-  const unknownYet = { syncReason: null, platformRef: null, reason: null, visitorId: null, expiresAt: null };
+  const unknownYet = {
+    syncReason: null,
+    platformRef: null,
+    reason: null,
+    visitorId: null,
+    importId: null,
+    expiresAt: null,
+  };
   return answer ?? { ...body, ...unknownYet, id, createdAt, source: 'manual', syncState: 'pending' };
 }
 

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
-import { Op } from 'sequelize';
-import { isOwnProxy } from '../http/client-address';
+import { Op, type Transaction } from 'sequelize';
+import type { DomainRow } from '../domains/model';
+import { isProxyAddress } from '../http/client-address';
 import type { Parts } from '../parts';
 import { recordBlocksAdded } from '../totals/blocks-added';
 import { allowlistEntries, type AllowlistRow } from './allowlist-model';
-import { FRESH_TRIES, type LockedDomain } from './change-blocks';
+import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
+import { flatMapInTurns } from './in-turns';
 import { blocks, type BlockRow } from './model';
 import { ValueIndex } from './value-index';
 import { networkOf } from './values';
@@ -17,7 +19,7 @@ export type Outcome =
 
 export const PERMANENT = { source: 'manual', expiresAt: null } as const;
 
-export function manualBlock(domainId: string, value: BlockValue, createdAt: Date): BlockRow {
+function manualBlock(domainId: string, value: BlockValue, createdAt: Date): BlockRow {
   return {
     ...value,
     ...PERMANENT,
@@ -32,16 +34,18 @@ export function manualBlock(domainId: string, value: BlockValue, createdAt: Date
     visitorId: null,
     confirmed: false,
     lastOffenceAt: null,
+    importId: null,
+    autoExpiresAt: null,
     createdAt,
   };
 }
 
-/** Blocks each value by hand, and says what became of it. With `adoptAuto`, an equal auto block is made permanent. */
-export async function addManualBlocks(
+/** Says what blocking each value by hand would do. With `adoptAuto`, an equal auto block is made permanent. */
+export async function planManualBlocks(
   parts: Parts,
-  { domain, transaction }: LockedDomain,
+  { domain, transaction }: { domain: DomainRow; transaction?: Transaction },
   values: BlockValue[],
-  { adoptAuto }: { adoptAuto: boolean },
+  { adoptAuto, importId = null }: { adoptAuto: boolean; importId?: string | null },
 ): Promise<Outcome[]> {
   const { db, clock } = parts;
   const domainId = domain.id;
@@ -51,35 +55,43 @@ export async function addManualBlocks(
   const byValue = new Map(stored.map((block) => [block.value, block]));
   const ranges = new ValueIndex(manual.filter(({ kind }) => kind === 'range'));
   const allowed = new ValueIndex(await allowlistEntries(db).findAll({ where: { domainId }, raw: true, transaction }));
-  const written: BlockRow[] = [];
+  let manualCount = manual.length;
 
-  const outcomes = values.map((value): Outcome => {
+  function outcomeOf(value: BlockValue): Outcome {
     const equal = byValue.get(value.value);
-    const standing = equal?.syncState === 'removing' ? undefined : equal;
-    if (standing && (standing.source === 'manual' || !adoptAuto)) return { result: 'duplicate', block: standing };
-    if (manual.length + written.length >= MAX_MANUAL_BLOCKS) return { result: 'too_many_blocks' };
+    const live = equal?.syncState === 'removing' ? undefined : equal;
+    if (live && (live.source === 'manual' || !adoptAuto)) return { result: 'duplicate', block: live };
+    if (manualCount >= MAX_MANUAL_BLOCKS) return { result: 'too_many_blocks' };
     const range = ranges.holding(value);
     if (range) return { result: 'duplicate', block: range };
     const entry = allowed.overlapping(value);
     if (entry) return { result: 'allowlisted', entry };
-    if (value.kind === 'ip' && isOwnProxy(parts, value.value)) return { result: 'private_address' };
+    if (value.kind === 'ip' && isProxyAddress(parts, value.value, parts.network.lookup(value.value)))
+      return { result: 'private_address' };
 
     // A block on its way out is taken back, since its entry may still be on the platform.
     const takenBack = equal && { id: equal.id, platformRef: equal.platformRef };
     // One that has run out begins anew, since visitors may have come in between without meeting it.
-    const anew = standing?.expiresAt && standing.expiresAt <= clock.now() && { createdAt: clock.now() };
-    const block = standing
-      ? { ...standing, ...PERMANENT, ...anew }
-      : { ...manualBlock(domainId, value, clock.now()), ...takenBack };
-    written.push(block);
+    const anew = live?.expiresAt && live.expiresAt <= clock.now() && { createdAt: clock.now() };
+    const block = live
+      ? { ...live, ...PERMANENT, ...anew, importId, autoExpiresAt: live.expiresAt }
+      : { ...manualBlock(domainId, value, clock.now()), ...takenBack, importId };
+    manualCount += 1;
     byValue.set(block.value, block);
     if (block.kind === 'range') ranges.add(block);
-    return { result: standing ? 'madePermanent' : 'added', block };
-  });
+    return { result: live ? 'madePermanent' : 'added', block };
+  }
+  return flatMapInTurns(values, (value) => [outcomeOf(value)]);
+}
 
-  const updateOnDuplicate = Object.keys(blocks(db).getAttributes()) as (keyof BlockRow)[];
-  await blocks(db).bulkCreate(written, { updateOnDuplicate, returning: false, transaction });
+export function blocksMadeBy(outcomes: Outcome[]): BlockRow[] {
+  return outcomes.flatMap((outcome) => ('block' in outcome && outcome.result !== 'duplicate' ? outcome.block : []));
+}
+
+/** Carries out what `planManualBlocks` gave under the same lock. */
+export async function saveManualBlocks(parts: Parts, locked: LockedDomain, outcomes: Outcome[]): Promise<void> {
+  const { domain, transaction } = locked;
+  await saveBlocks(parts, locked, blocksMadeBy(outcomes));
   const count = outcomes.filter((outcome) => outcome.result === 'added' && outcome.block.kind !== 'device').length;
-  if (count > 0) await recordBlocksAdded(parts, [{ domainId, at: clock.now(), count }], transaction);
-  return outcomes;
+  if (count > 0) await recordBlocksAdded(parts, [{ domainId: domain.id, at: parts.clock.now(), count }], transaction);
 }

@@ -1,32 +1,13 @@
 import { MAX_ALLOWLIST_ENTRIES, rangeAround, type BlockValue } from '@clickweir/contract';
-import { col, fn, Op, where } from 'sequelize';
 import { clientAddress } from '../http/client-address';
 import { handle } from '../http/handler';
 import { pageByCreation } from '../http/paging';
 import { ApiError } from '../http/problem';
-import type { Parts } from '../parts';
-import { addManualBlocks } from './add-manual';
+import { makeWayForAddresses } from './allow-addresses';
+import { liftBlocksCausedBy } from './allow-device';
 import { allowlistEntries, presentAllowlistEntry } from './allowlist-model';
-import { changeBlocks, type LockedDomain } from './change-blocks';
-import { blocks } from './model';
-import { unblock } from './unblock';
-import { holds, networkOf, rangeWithout, readValue } from './values';
-
-/** Lifts every block that touches the allowed value. The rest of a wider manual range stays blocked. */
-async function makeWayFor(parts: Parts, locked: LockedDomain, allowed: BlockValue): Promise<void> {
-  const { value } = allowed;
-  const touching = allowed.kind === 'device' ? { value } : where(fn('network_overlap', col('network'), value), true);
-  const inTheWay = await blocks(parts.db).findAll({
-    where: { domainId: locked.domain.id, syncState: { [Op.ne]: 'removing' }, [Op.and]: [touching] },
-    raw: true,
-    transaction: locked.transaction,
-  });
-  for (const block of inTheWay) await unblock(parts, locked, block);
-  const rest = inTheWay
-    .filter((block) => block.source === 'manual' && !holds(allowed, block))
-    .flatMap((block) => rangeWithout(block.value, value));
-  await addManualBlocks(parts, locked, rest, { adoptAuto: true });
-}
+import { changeBlocks } from './change-blocks';
+import { networkOf, readValue } from './values';
 
 export const allowlistHandlers = [
   handle('listAllowlist', async ({ db }, { domain, query }) => {
@@ -49,13 +30,17 @@ export const allowlistHandlers = [
       }
       const row = { ...allowed, domainId, network: networkOf(allowed), note, createdAt: parts.clock.now() };
       const entry = await entries.create(row, { transaction });
-      await makeWayFor(parts, locked, allowed);
+      if (allowed.kind === 'device') await liftBlocksCausedBy(parts, locked, allowed.value);
+      else await makeWayForAddresses(parts, locked, allowed, { splitAtAnyCost: body.split ?? false });
       return presentAllowlistEntry(entry);
     });
   }),
 
-  handle('deleteAllowlistEntry', async ({ db }, { domain, params }) => {
-    await allowlistEntries(db).destroy({ where: { domainId: domain.id, id: params.id } });
+  handle('deleteAllowlistEntry', async (parts, { domain, params }) => {
+    const where = { domainId: domain.id, id: params.id };
+    await changeBlocks(parts, domain.id, ({ transaction }) =>
+      allowlistEntries(parts.db).destroy({ where, transaction }),
+    );
   }),
 
   handle('getMyAddress', (parts, { request }) => {

@@ -1,8 +1,10 @@
-import type { Transaction } from 'sequelize';
+import { chunk } from 'lodash-es';
+import { Op, type Transaction, type WhereOptions } from 'sequelize';
 import { requestSync } from '../connections/request-sync';
 import { lockDomain, type DomainRow } from '../domains/model';
 import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
+import { blocks, type BlockRow } from './model';
 
 /** A domain whose lock this transaction holds. */
 export interface LockedDomain {
@@ -10,8 +12,25 @@ export interface LockedDomain {
   transaction: Transaction;
 }
 
+const ROWS_PER_STATEMENT = 500;
+
 /** The sync columns of a block that gets all its tries again. */
 export const FRESH_TRIES = { syncReason: null, syncAttempts: 0, nextAttemptAt: null } as const;
+
+/** The domain's blocks that meet the condition and are not on their way out. */
+export function findLiveBlocks({ db }: Parts, locked: LockedDomain, condition: WhereOptions): Promise<BlockRow[]> {
+  const where = { domainId: locked.domain.id, syncState: { [Op.ne]: 'removing' }, [Op.and]: [condition] };
+  return blocks(db).findAll({ where, raw: true, transaction: locked.transaction });
+}
+
+/** Writes whole rows, new or changed. */
+export async function saveBlocks({ db }: Parts, { transaction }: LockedDomain, rows: BlockRow[]): Promise<void> {
+  const updateOnDuplicate = Object.keys(blocks(db).getAttributes()) as (keyof BlockRow)[];
+  // Building one statement of thousands of rows would hold up the process.
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
+    await blocks(db).bulkCreate(some, { updateOnDuplicate, returning: false, transaction });
+  }
+}
 
 /** Changes a domain's blocks under its lock, and has the platforms follow. */
 export function changeBlocks<Result>(

@@ -36,6 +36,10 @@ export interface BlockRow extends ListedValue {
   confirmed: boolean;
   lastOffenceAt: Date | null;
   expiresAt: Date | null;
+  /** The import that added it, or made it permanent. */
+  importId: string | null;
+  /** When it would end as an auto block, which it becomes again if its import is undone. */
+  autoExpiresAt: Date | null;
 }
 
 export const blocks = defineModel<BlockRow, 'id' | 'syncAttempts' | 'confirmed'>('blocks', {
@@ -51,10 +55,25 @@ export const blocks = defineModel<BlockRow, 'id' | 'syncAttempts' | 'confirmed'>
   confirmed: { type: DataTypes.BOOLEAN, defaultValue: false },
   lastOffenceAt: DataTypes.DATE,
   expiresAt: DataTypes.DATE,
+  importId: DataTypes.UUID,
+  autoExpiresAt: DataTypes.DATE,
 });
 
 export function presentBlock(row: BlockRow): Block {
-  const { id, domainId, kind, value, source, syncState, syncReason, platformRef, reason, visitorId } = row;
+  const { id, domainId, kind, value, source, syncState, syncReason, platformRef, reason, visitorId, importId } = row;
   const times = { expiresAt: row.expiresAt?.toISOString() ?? null, createdAt: row.createdAt.toISOString() };
-  return { id, domainId, kind, value, source, syncState, syncReason, platformRef, reason, visitorId, ...times };
+  return {
+    id,
+    domainId,
+    kind,
+    value,
+    source,
+    syncState,
+    syncReason,
+    platformRef,
+    reason,
+    visitorId,
+    importId,
+    ...times,
+  };
 }

@@ -1,30 +1,28 @@
-import { parseBlockValue } from '@clickweir/contract';
-import { col, fn, Op, where, type WhereOptions } from 'sequelize';
+import type { BlockValue } from '@clickweir/contract';
+import { Op, type Transaction } from 'sequelize';
 import { handle, type Handler } from '../http/handler';
 import { pageByCreation } from '../http/paging';
 import { ApiError, invalidField } from '../http/problem';
 import type { Parts } from '../parts';
-import { addManualBlocks, type Outcome } from './add-manual';
+import { planManualBlocks, saveManualBlocks } from './add-manual';
 import { presentAllowlistEntry } from './allowlist-model';
-import { changeBlocks, FRESH_TRIES, type LockedDomain } from './change-blocks';
+import { changeBlocks, findLiveBlocks, FRESH_TRIES, type LockedDomain } from './change-blocks';
 import { blocks, presentBlock, type BlockRow } from './model';
-import { unblock } from './unblock';
+import { matching } from './search';
+import { LEAVING, unblock } from './unblock';
 import { readValue } from './values';
 
-function matching(search: string): WhereOptions {
-  const text = search.trim().toLowerCase();
-  const parsed = parseBlockValue('ip', text);
-  const beginsAlike = { value: { [Op.between]: [text, `${text}~`] } };
-  if (!('value' in parsed)) return beginsAlike;
-  const holdsIt = where(fn('network_supeq', col('network'), parsed.value), true);
-  // An index can answer each of these.
-  return { [Op.or]: [beginsAlike, { value: parsed.value }, { kind: 'range', [Op.and]: [holdsIt] }] };
-}
-
-function blockOrRefusal([outcome]: Outcome[]): BlockRow {
+async function blockByHand(
+  parts: Parts,
+  locked: LockedDomain,
+  value: BlockValue,
+  options: { adoptAuto: boolean },
+): Promise<BlockRow> {
+  const [outcome] = await planManualBlocks(parts, locked, [value], options);
   switch (outcome?.result) {
     case 'added':
     case 'madePermanent':
+      await saveManualBlocks(parts, locked, [outcome]);
       return outcome.block;
     case 'duplicate': {
       const { source, value } = outcome.block;
@@ -43,15 +41,19 @@ function blockOrRefusal([outcome]: Outcome[]): BlockRow {
   }
 }
 
+async function requireBlock({ db }: Parts, domainId: string, id: string, transaction?: Transaction): Promise<BlockRow> {
+  const block = await blocks(db).findOne({ where: { domainId, id }, raw: true, transaction });
+  if (!block) throw new ApiError('not_found');
+  return block;
+}
+
 function handleBlock(
   name: 'makeBlockPermanent' | 'retryBlock' | 'deleteBlock',
   change: (parts: Parts, locked: LockedDomain, block: BlockRow) => Promise<BlockRow>,
 ): Handler {
   return handle(name, (parts, { domain, params: { id } }) =>
     changeBlocks(parts, domain.id, async (locked) => {
-      const { transaction } = locked;
-      const block = await blocks(parts.db).findOne({ where: { domainId: domain.id, id }, raw: true, transaction });
-      if (!block) throw new ApiError('not_found');
+      const block = await requireBlock(parts, domain.id, id, locked.transaction);
       return presentBlock(await change(parts, locked, block));
     }),
   );
@@ -65,17 +67,21 @@ export const blockHandlers = [
     return { ...page, items: page.items.map(presentBlock) };
   }),
 
+  handle('getBlock', async (parts, { domain, params }) =>
+    presentBlock(await requireBlock(parts, domain.id, params.id)),
+  ),
+
   handle('createBlock', (parts, { domain, body }) => {
     const value = readValue(body);
     return changeBlocks(parts, domain.id, async (locked) =>
-      presentBlock(blockOrRefusal(await addManualBlocks(parts, locked, [value], { adoptAuto: false }))),
+      presentBlock(await blockByHand(parts, locked, value, { adoptAuto: false })),
     );
   }),
 
   handleBlock('makeBlockPermanent', async (parts, locked, block) => {
     if (block.source === 'manual') return block;
     const { kind, value } = block;
-    return blockOrRefusal(await addManualBlocks(parts, locked, [{ kind, value }], { adoptAuto: true }));
+    return blockByHand(parts, locked, { kind, value }, { adoptAuto: true });
   }),
 
   handleBlock('retryBlock', async ({ db }, { transaction }, block) => {
@@ -84,5 +90,16 @@ export const blockHandlers = [
     return { ...block, ...again };
   }),
 
-  handleBlock('deleteBlock', unblock),
+  handleBlock('deleteBlock', async (parts, locked, block) => {
+    await unblock(parts, locked, [block]);
+    return { ...block, ...LEAVING };
+  }),
+
+  handle('removeBlocks', (parts, { domain, body }) =>
+    changeBlocks(parts, domain.id, async (locked) => {
+      const chosen = await findLiveBlocks(parts, locked, { id: body.ids });
+      await unblock(parts, locked, chosen);
+      return { removing: chosen.length };
+    }),
+  ),
 ];

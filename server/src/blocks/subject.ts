@@ -1,6 +1,6 @@
 import type { Subject } from '../subject';
 import { allowlistHandlers } from './allowlist-routes';
-import { importHandler } from './import-route';
+import { importHandlers } from './import/routes';
 import { blockHandlers } from './routes';
 
-export const blocksSubject: Subject = { handlers: [...blockHandlers, importHandler, ...allowlistHandlers] };
+export const blocksSubject: Subject = { handlers: [...blockHandlers, ...importHandlers, ...allowlistHandlers] };

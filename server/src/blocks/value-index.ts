@@ -22,9 +22,7 @@ export class ValueIndex<Item extends BlockValue> {
   add(item: Item): void {
     const { bits, place, around } = this.locate(item);
     if (around) return;
-    let end = place;
-    while (this.sorted[end]?.bits.startsWith(bits)) end += 1;
-    this.sorted.splice(place, end - place, { bits, item });
+    this.sorted.splice(place, this.countInside(bits, place), { bits, item });
   }
 
   /** The item that equals the value or holds it. */
@@ -37,6 +35,18 @@ export class ValueIndex<Item extends BlockValue> {
     const { bits, place, around } = this.locate(value);
     const next = this.sorted[place];
     return around ?? (next?.bits.startsWith(bits) ? next.item : undefined);
+  }
+
+  /** The items that equal the value or lie inside it. */
+  inside(value: BlockValue): Item[] {
+    const { bits, place } = this.locate(value);
+    return this.sorted.slice(place, place + this.countInside(bits, place)).map(({ item }) => item);
+  }
+
+  private countInside(bits: string, place: number): number {
+    let count = 0;
+    while (this.sorted[place + count]?.bits.startsWith(bits)) count += 1;
+    return count;
   }
 
   private locate(value: BlockValue): { bits: string; place: number; around?: Item } {

@@ -1,6 +1,7 @@
-import { networkHolds, parseBlockValue, rangeAround, type BlockKind, type BlockValue } from '@clickweir/contract';
-import ipaddr from 'ipaddr.js';
+import { networkHolds, parseBlockValue, type BlockKind, type BlockValue } from '@clickweir/contract';
+import { sortBy } from 'lodash-es';
 import { invalidField } from '../http/problem';
+import { spanOf, valuesOf } from './spans';
 
 export function readValue({ kind, value }: { kind: BlockKind; value: string }): BlockValue {
   const parsed = parseBlockValue(kind, value);
@@ -17,20 +18,11 @@ export function holds(outer: BlockValue, inner: BlockValue): boolean {
   return networkHolds(outer.value, inner.value);
 }
 
-/** The fewest values that cover `range` but for `hole`, which lies inside it. */
-export function rangeWithout(range: string, hole: string): BlockValue[] {
-  const [holeAddress = '', holeLength] = hole.split('/');
-  const bytes = ipaddr.parse(holeAddress).toByteArray();
-  const addressBits = bytes.length * 8;
-  const pieces: BlockValue[] = [];
-  // Each step halves what is left, and keeps the half that the hole is not in.
-  for (let bit = ipaddr.parseCIDR(range)[1]; bit < Number(holeLength ?? addressBits); bit += 1) {
-    const flipped = bytes.map((byte, index) => (index === bit >> 3 ? byte ^ (0x80 >> (bit % 8)) : byte));
-    const otherHalf = ipaddr.fromByteArray(flipped).toString();
-    const isAddress = bit + 1 === addressBits;
-    pieces.push(
-      isAddress ? { kind: 'ip', value: otherHalf } : { kind: 'range', value: rangeAround(otherHalf, bit + 1) },
-    );
-  }
-  return pieces;
+/** The fewest values that cover `range` but for the holes, which lie inside it and do not overlap. */
+export function rangeWithout(range: string, ...holes: string[]): BlockValue[] {
+  const whole = spanOf(range);
+  const gaps = sortBy(holes.map(spanOf), 'first');
+  const firsts = [whole.first, ...gaps.map(({ last }) => last + 1n)];
+  const lasts = gaps.map(({ first }) => first - 1n);
+  return firsts.flatMap((first, index) => valuesOf({ ...whole, first, last: lasts[index] ?? whole.last }));
 }

@@ -50,6 +50,8 @@ export interface PlatformAdapter {
   leaveAccount?(parts: Parts, connection: ConnectionRow): Promise<void>;
   /** Queues the platform's work. Runs under the domain's lock after every claim and every choice of account. */
   activate(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** How many of these addresses and ranges get no slot, on a platform that keeps a list of them. */
+  countWaiting?(parts: Parts, domainId: string, values: string[], transaction?: Transaction): Promise<number>;
   /** What `release` could not take off the platform if it ran now. */
   findLeftBehind(parts: Parts, connection: ConnectionRow): Promise<string[]>;
   /**

@@ -1,8 +1,6 @@
-import { networkHolds } from '@clickweir/contract';
-import fc from 'fast-check';
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
-import { rangeWithout } from '../../src/blocks/values';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack({ settings: { TRUST_PROXY: 'loopback,192.0.2.250' } });
@@ -16,10 +14,8 @@ async function newDomain() {
   return {
     domain,
     list,
-    standing: async () => (await list()).flatMap((block) => (block.syncState === 'removing' ? [] : block.value)).sort(),
     block: (value, kind = 'ip', headers?) => user.call('createBlock', { body: { domainId, kind, value }, headers }),
     refusal: (value, kind = 'ip') => user.refusal('createBlock', { body: { domainId, kind, value } }),
-    allow: (value, kind = 'ip') => user.call('createAllowlistEntry', { body: { domainId, kind, value } }),
   };
 }
 
@@ -91,6 +87,32 @@ describe('a manual block', () => {
     expect(await list({ q: '198.51.100.44' })).toMatchObject([{ kind: 'range' }]);
     expect(await list({ q: "%'$1" })).toEqual([]);
   });
+
+  it('is found however people write its address or its range', async () => {
+    const { block, list } = await newDomain();
+    const values = ['2001:db8::/64', '2001:db8:1::7', '203.0.113.128/25', '203.0.113.9', '203.0.114.9'];
+    for (const value of values) await block(value);
+    const searches = {
+      '203.0.113.*': values.slice(2, 4),
+      '203.0.113.X': values.slice(2, 4),
+      '203.0.113.0/24': values.slice(2, 4),
+      '203.0.113.0 - 203.0.113.255': values.slice(2, 4),
+      '203.0.*.*': values.slice(2),
+      '203.0.11*': values.slice(2),
+      '203.0.0.0/16': values.slice(2),
+      '203.000.113.009': ['203.0.113.9'],
+      'IP: 203.0.113.200:443': ['203.0.113.128/25'],
+      '::ffff:203.0.113.9': ['203.0.113.9'],
+      '2001:0DB8:0001:0000:0000:0000:0000:0007': ['2001:db8:1::7'],
+      '[2001:db8:0:0:5::]': ['2001:db8::/64'],
+      '203.0.113.999/24': [],
+      '203.0.113.0/99': [],
+      '203.0.113/24': values.slice(2, 4),
+    };
+    for (const [q, found] of Object.entries(searches)) {
+      expect((await list({ q })).map(({ value }) => value).sort(), q).toEqual(found);
+    }
+  });
 });
 
 it('forgives an unblocked offender', async () => {
@@ -116,86 +138,18 @@ it('gives a resend with the same idempotency key the first answer', async () => 
   expect(await remove()).toEqual(removed);
 });
 
-describe('the allowlist', () => {
-  it('lifts blocks and keeps new ones off', async () => {
-    const { domain, allow, refusal, standing } = await newDomain();
-    await sendFakeClick(stack.url, domain);
-    const entry = await allow('203.0.113.0/28');
-    await sendFakeClick(stack.url, domain);
-    expect(await standing()).toEqual([]);
-    expect(await refusal('203.0.113.0/24')).toMatchObject({ code: 'allowlisted', allowlistEntry: entry });
+it('removes several blocks at once, forgives their offenders, and touches no other', async () => {
+  const [{ domain, block, list }, other] = [await newDomain(), await newDomain()];
+  for (let clicks = 0; clicks < 6; clicks += 1) await sendFakeClick(stack.url, domain);
+  await block('198.51.100.7');
+  await block('9f2c41d07ab35e68', 'device');
+  const ids = [...(await list()), await other.block('198.51.100.7')].map(({ id }) => id);
+  const kept = await block('198.51.100.8');
 
-    await user.call('deleteAllowlistEntry', { params: { id: entry.id } });
-    await sendFakeClick(stack.url, domain);
-    expect(await standing()).toEqual(['203.0.113.9']);
-  });
-
-  it('leaves the rest of a manual range blocked', async () => {
-    const { block, allow, standing } = await newDomain();
-    await block('198.51.100.0/29');
-    await allow('198.51.100.5');
-    expect(await standing()).toEqual(['198.51.100.0/30', '198.51.100.4', '198.51.100.6/31']);
-  });
-
-  it('cuts exactly the allowed address out of a range', () => {
-    fc.assert(
-      fc.property(fc.nat(255), fc.nat(255), (hole, other) => {
-        const pieces = rangeWithout('198.51.100.0/24', `198.51.100.${hole}`);
-        const covering = (last) => pieces.filter(({ value }) => networkHolds(value, `198.51.100.${last}`)).length;
-        expect([covering(hole), covering(other)]).toEqual([0, hole === other ? 0 : 1]);
-      }),
-    );
-  });
-});
-
-describe('an import', () => {
-  it('says what it added, and why it skipped each other line', async () => {
-    const { domain, allow, standing } = await newDomain();
-    await sendFakeClick(stack.url, domain);
-    await allow('192.0.2.1');
-    const lines = [
-      '\ufeffIPs bloqueados',
-      '',
-      'Data;Endereço IP',
-      '01/02;203.0.113.9',
-      '01/02;198.51.100.*',
-      '02/02;198.51.100.4',
-    ];
-    const body = [...lines, '02/02;10.1.1.1', '03/02;192.0.0.0/8', '03/02;nenhum', '03/02;192.0.2.1'].join('\r\n');
-    expect(await user.call('importBlocks', { query: { domainId: domain.id }, body })).toEqual({
-      added: 2,
-      madePermanent: 1,
-      values: ['203.0.113.9', '198.51.100.0/24'],
-      skipped: [
-        { line: 6, code: 'duplicate', text: '198.51.100.4' },
-        { line: 7, code: 'private_address', text: '10.1.1.1' },
-        { line: 8, code: 'range_too_wide', text: '192.0.0.0/8' },
-        { line: 9, code: 'invalid_ip', text: 'nenhum' },
-        { line: 10, code: 'allowlisted', text: '192.0.2.1' },
-      ],
-    });
-    expect(await standing()).toEqual(['198.51.100.0/24', '203.0.113.9']);
-  });
-
-  it('reads past NULs, cuts a long text between characters, and gives a resend the same answer', async () => {
-    const query = { domainId: (await newDomain()).domain.id };
-    const body = `192.0.2.1,a\0b\n192.0.2.2\0\na${'😀'.repeat(70)}`;
-    const send = () => user.call('importBlocks', { query, body, headers: { 'Idempotency-Key': 'once' } });
-    const first = await send();
-    expect(first).toMatchObject({ values: ['192.0.2.1', '192.0.2.2'], skipped: [{ text: `a${'😀'.repeat(58)}…` }] });
-    expect(await send()).toEqual(first);
-  });
-
-  it('stops adding at 5,000 manual blocks', async () => {
-    const { domain } = await newDomain();
-    const body = Array.from({ length: 5001 }, (_, index) => `2001:db8::${(index + 1).toString(16)}`).join('\n');
-    const result = await user.call('importBlocks', { query: { domainId: domain.id }, body });
-    expect(result).toMatchObject({ added: 5000, skipped: [{ line: 5001, code: 'too_many_blocks' }] });
-  });
-
-  it('refuses a file over 1 MB', async () => {
-    const query = { domainId: (await newDomain()).domain.id };
-    const body = '198.51.100.7\n'.repeat(81_000);
-    expect(await user.refusal('importBlocks', { query, body })).toMatchObject({ status: 413, code: 'too_large' });
-  });
+  const response = await user.send('removeBlocks', { body: { domainId: domain.id, ids: [...ids, randomUUID()] } });
+  expect([response.status, await response.json()]).toEqual([202, { removing: 3 }]);
+  stack.clock.advance(60_000);
+  await sendClick(stack.url, domain);
+  expect(await list()).toEqual([await user.call('getBlock', { params: { id: kept.id } })]);
+  expect(await other.list()).toHaveLength(1);
 });

@@ -8,6 +8,7 @@ export const PLAUSIBLE_TEXTS = [
   '2027-03-01',
   'US',
   'ExponentPushToken[a]',
+  '00000000-0000-4000-8000-000000000000',
 ];
 
 function sampleOf(schema, known = {}) {

@@ -1,4 +1,5 @@
-import type { Transaction } from 'sequelize';
+import type { BlockValue } from '@clickweir/contract';
+import { map, uniq } from 'lodash-es';
 import { runLookups } from '../../db/lookups';
 import { execute, select } from '../../db/sql';
 import type { Parts } from '../../parts';
@@ -6,29 +7,34 @@ import { lineOf } from '../../scoring/address';
 import { rentedRangeOf, trailKey } from '../../scoring/history/keys';
 import { HistoryStore } from '../../scoring/history/store';
 import { toSeconds } from '../../scoring/history/trail';
-import type { BlockRow } from '../model';
+import type { LockedDomain } from '../change-blocks';
 
-const MOST_VISITORS = 1000;
+const MOST_VISITORS = 10_000;
+const OTHER_OFFENCES = `from json_array_elements(offences) offence
+  where not (offence ->> 'ip')::inet <<= any($values::inet[])`;
 
-/** Clears the clicks behind a block that the user lifts, so that the next ordinary one does not bring it back. */
-export async function forgive(parts: Parts, block: BlockRow, transaction: Transaction): Promise<void> {
-  const { domainId, value } = block;
-  const now = parts.clock.now();
+/** Clears the clicks behind blocks that the user lifts, so that the next ordinary one does not bring them back. */
+export async function forgive(
+  parts: Parts,
+  { domain, transaction }: LockedDomain,
+  lifted: BlockValue[],
+): Promise<void> {
+  const [domainId, values, now] = [domain.id, map(lifted, 'value'), parts.clock.now()];
   const offenders = await select<{ ip: string; device: string }>(
     parts.db,
-    `select host(ip) as ip, device_fingerprint as device from visitors
-      where domain_id = $domainId and ip <<= $value::inet and fake_clicks > 0
-      order by last_seen desc limit ${MOST_VISITORS}`,
-    { domainId, value },
+    `select host(ip) as ip, device_fingerprint as device from unnest($values::inet[]) area
+       join visitors on domain_id = $domainId and ip between host(area)::inet and host(broadcast(area))::inet
+      where fake_clicks > 0 order by last_seen desc limit ${MOST_VISITORS}`,
+    { domainId, values },
     transaction,
   );
-  const [firstAddress = value] = value.split('/');
-  const addresses = [...offenders.map(({ ip }) => ip), firstAddress];
-  const keys = [
-    ...addresses.map((ip) => trailKey(domainId, 'address', lineOf(ip))),
+  const firstAddressOf = ({ value }: BlockValue): string => value.replace(/\/.*/, '');
+  const ranges = lifted.filter(({ kind }) => kind === 'range');
+  const keys = uniq([
+    ...[...map(offenders, 'ip'), ...lifted.map(firstAddressOf)].map((ip) => trailKey(domainId, 'address', lineOf(ip))),
     ...offenders.map(({ device }) => trailKey(domainId, 'device', device)),
-    ...(block.kind === 'range' ? [trailKey(domainId, 'range', rentedRangeOf(firstAddress))] : []),
-  ];
+    ...ranges.map((range) => trailKey(domainId, 'range', rentedRangeOf(firstAddressOf(range)))),
+  ]);
 
   const store = new HistoryStore(parts);
   const history = store.want(domainId, keys);
@@ -36,11 +42,14 @@ export async function forgive(parts: Parts, block: BlockRow, transaction: Transa
   for (const key of keys) Object.assign(history.edit(key), { marks: [], forgivenAt: toSeconds(now) });
   await store.save(transaction);
 
+  // A neighbour in the same range keeps its own offences.
   await execute(
     parts.db,
-    `update block_spells set ends_at = $now, offences = '[]'
-      where domain_id = $domainId and territory && $value::inet and ends_at > $now`,
-    { domainId, value, now },
+    `update block_spells
+        set offences = coalesce((select json_agg(offence) ${OTHER_OFFENCES}), '[]'),
+            ends_at = case when exists (select ${OTHER_OFFENCES}) then ends_at else $now end
+      where domain_id = $domainId and territory && any($values::inet[]) and ends_at > $now`,
+    { domainId, values, now },
     transaction,
   );
 }

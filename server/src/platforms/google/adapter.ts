@@ -5,6 +5,7 @@ import type { Parts } from '../../parts';
 import { clientOf, refreshTokenOf } from './access';
 import { inspectAccount, listAccounts } from './accounts';
 import { findStrandedEntries, forgetConnection, resetBlocks } from './exclusions/leaving';
+import { countWaiting } from './exclusions/slots';
 import { requestLinkSync } from './exclusions/sync';
 import { explained } from './explained';
 import { links, renewLink } from './links';
@@ -37,6 +38,7 @@ export const googleAdapter: PlatformAdapter = {
     await requestRefresh(parts, link, transaction);
   },
 
+  countWaiting,
   findLeftBehind: (parts, connection) => findStrandedEntries(parts, connection),
   release: async (parts, { id }) => (await syncEveryLink(parts, id)) === 0,
   forget: (parts, connection, transaction) => forgetConnection(parts, connection, transaction),
