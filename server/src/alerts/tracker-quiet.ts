@@ -2,7 +2,7 @@ import { dayOf } from '@clickweir/contract';
 import { DAY, HOUR, shift } from '../clock';
 import { isRecent, readLastVisit } from '../health/last-visit';
 import { listAccounts } from '../reports/account';
-import { NO_SUMS, readAccountDays } from '../reports/account-figures';
+import { findAccountScope, NO_SUMS, readDaySums } from '../reports/account-figures';
 import { addUp, readFirstDay } from '../totals/days';
 import type { Alert } from './alert';
 
@@ -23,7 +23,7 @@ export const trackerQuiet: Alert = {
     if (isRecent(parts, lastHit)) return null;
 
     const span = { from: dayOf(lastHit, reportTimeZone), to: dayOf(now, reportTimeZone) };
-    const days = await readAccountDays(parts, { domainIds: [id], platform: 'google', span });
+    const days = await readDaySums(parts, await findAccountScope(parts, id, 'google'), span);
     // The first day's clicks may all be from before the tracker was installed.
     const firstDay = (await readFirstDay(parts, id)) ?? span.from;
     const tracked = days.filter(({ day }) => day > firstDay);
