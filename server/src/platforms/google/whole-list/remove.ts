@@ -42,7 +42,7 @@ export async function removeEntry(parts: Parts, link: Link, id: string): Promise
   await changeBlocks(parts, domainId, async (locked) => {
     const { transaction } = locked;
     const resting = await blocks(parts.db).findAll({ where: { domainId, id: entry.blockIds }, raw: true, transaction });
-    for (const block of resting) await unblock(parts, locked, block);
+    await unblock(parts, locked, resting);
   });
   await forgetForeign(parts, link, [entry]);
 }
