@@ -27,6 +27,9 @@ export const exclusionRoutes = {
       q: Type.Optional(
         Type.String({ maxLength: 100, description: 'The start of a value, or an address or range that overlaps it' }),
       ),
+      value: Type.Optional(
+        Type.String({ maxLength: 100, description: 'Only entries that overlap this address or range' }),
+      ),
       filter: Type.Optional(
         Type.Enum(['foreign', 'allowlisted'], {
           description: "Entries made outside Clickweir, or those of them that overlap the domain's allowlist",

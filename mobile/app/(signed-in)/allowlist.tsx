@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AllowlistForm } from '@/components/blocks/AllowlistForm';
 import { AllowMyAddress } from '@/components/blocks/AllowMyAddress';
 import { KIND_ICONS } from '@/components/blocks/block-look';
+import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -49,6 +50,7 @@ export default function AllowlistScreen(): ReactNode {
         header={
           <>
             <Text color="secondary">{t('allowlist.intro')}</Text>
+            <OutsideNotice filter="allowlisted" stored={false} />
             <AllowMyAddress domainId={domainId} entries={query.items} />
           </>
         }

@@ -1,6 +1,7 @@
 import { reasonTitle, type Block, type SyncReason } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
@@ -50,6 +51,7 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
     <Sheet visible title={block.value} footer={stands && unblock} onClose={onClose}>
       {failure && <Notice tone="bad" message={errorText(failure)} />}
       <Notice tone={SYNC_TONES[syncState]} title={t(`blocks.state.${syncState}`)} message={t(explanationOf(block))} />
+      {block.kind !== 'device' && <OutsideNotice value={block.value} onLeave={onClose} />}
       {MENDED_BY_CONNECTING.includes(block.syncReason) && (
         <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
       )}

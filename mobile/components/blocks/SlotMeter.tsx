@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { Card } from '@/components/ui/Card';
@@ -6,6 +7,7 @@ import { Meter } from '@/components/ui/Meter';
 import { Pill } from '@/components/ui/Pill';
 import { Loading, SkeletonCard } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
 import { size } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery } from '@/hooks/useQuery';
@@ -49,6 +51,7 @@ export function SlotMeter(): ReactNode {
         </Inline>
       )}
       {slots.used >= slots.rotateFrom && <Text variant="small">{t('blocks.slots.rotating')}</Text>}
+      <TextLink label={t('exclusions.open')} onPress={() => router.push('/exclusions')} />
     </Card>
   );
 }

@@ -8,22 +8,22 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 const MAX_NAMED = 3;
 
-interface OutsideNoticeProps extends Pick<RouteQuery<'listExclusions'>, 'q' | 'filter' | 'stored'> {
+interface OutsideNoticeProps extends Pick<RouteQuery<'listExclusions'>, 'q' | 'value' | 'filter' | 'stored'> {
   /** Called as the user leaves for Google's list. */
   onLeave?: () => void;
 }
 
 /** Names the matching entries that were made outside Clickweir, which neither unblocking nor allowing removes. */
-export function OutsideNotice({ q, filter = 'foreign', stored = true, onLeave }: OutsideNoticeProps): ReactNode {
+export function OutsideNotice({ filter = 'foreign', stored = true, onLeave, ...match }: OutsideNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const query = { domainId: useActiveDomain().id, q, filter, stored, limit: MAX_NAMED };
+  const query = { domainId: useActiveDomain().id, ...match, filter, stored, limit: MAX_NAMED };
   const { data } = useQuery('listExclusions', { query }, { everyMs: null });
   if (!data?.items.length) return null;
   const values = data.items.map(({ value }) => value);
 
   function open(): void {
     onLeave?.();
-    router.push({ pathname: '/exclusions', params: { q: values.length === 1 ? values[0] : q } });
+    router.push({ pathname: '/exclusions', params: { q: values.length === 1 ? values[0] : (match.q ?? match.value) } });
   }
 
   const named = { count: values.length, values: values.join(', ') + (data.nextCursor ? '…' : '') };

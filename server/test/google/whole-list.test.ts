@@ -27,6 +27,7 @@ test('the whole list can be paged and searched, whoever made its entries', async
     ['198.51.100.1', true],
   ]);
   expect(await valuesOf(site, { q: '203.0.113.77' })).toEqual(['203.0.113.0/24']);
+  expect(await valuesOf(site, { value: '198.51.100.1' })).toEqual(['198.51.100.1']);
   expect(await valuesOf(site, { q: '2001:DB8:0:1::5' })).toEqual(['2001:db8::/48']);
   expect(await valuesOf(site, { q: '198.51.*', filter: 'foreign' })).toEqual(['198.51.100.9', '198.51.100.10']);
 });

@@ -1,4 +1,4 @@
-import type { Block } from '@clickweir/contract';
+import { parseBlockValue, type Block } from '@clickweir/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { BlockRow } from '@/components/blocks/BlockRow';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
 import { SlotMeter } from '@/components/blocks/SlotMeter';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
+import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -74,6 +75,7 @@ export default function BlockedScreen(): ReactNode {
             <SlotMeter />
             <SearchField label={t('blocks.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
+            {q !== undefined && <OutsideNotice q={q} stored={'fault' in parseBlockValue('ip', q)} />}
           </>
         }
         renderItem={(block) => <BlockRow block={block} onOpen={() => setOpenedId(block.id)} />}

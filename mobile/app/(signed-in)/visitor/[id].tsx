@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
+import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -47,6 +48,7 @@ export default function VisitorScreen(): ReactNode {
           {(visitor) => (
             <>
               <VisitorVerdict visitor={visitor} />
+              <OutsideNotice value={visitor.ip} />
               <ScoreReasons reasons={visitor.reasons} />
               <VisitorProfile visitor={visitor} />
               <SessionList visitor={visitor} />

@@ -48,11 +48,16 @@ async function tryGoogle(parts: Parts, link: Link): Promise<Entry[] | null> {
   }
 }
 
-function search(entries: Entry[], q: string): Entry[] {
+function overlapping(entries: Entry[], typed: string): Entry[] {
+  const parsed = parseBlockValue('ip', typed);
+  return 'value' in parsed ? entriesOverlapping(entries, [parsed]) : [];
+}
+
+function search(all: Entry[], { q = '', value }: RouteQuery<'listExclusions'>): Entry[] {
+  const entries = value === undefined ? all : overlapping(all, value);
   const start = q.trim().toLowerCase().replace(/\*.*/, '');
-  const parsed = parseBlockValue('ip', q);
-  const overlapping = 'value' in parsed ? entriesOverlapping(entries, [parsed]) : [];
-  return entries.filter((entry) => entry.value.startsWith(start) || overlapping.includes(entry));
+  const holdingIt = overlapping(entries, q);
+  return entries.filter((entry) => entry.value.startsWith(start) || holdingIt.includes(entry));
 }
 
 async function applyFilter(
@@ -74,7 +79,7 @@ export const wholeListHandlers = [
     const asksGoogle = !query.stored && !query.cursor;
     const current = asksGoogle ? await explained(parts, link.connection, tryGoogle(parts, link)) : null;
     const entries = current ?? (await readWholeList(parts, link));
-    const { items, nextCursor } = pageOfList(search(await applyFilter(parts, entries, query), query.q ?? ''), query);
+    const { items, nextCursor } = pageOfList(search(await applyFilter(parts, entries, query), query), query);
     return {
       items: items.map((entry) => pick(entry, 'id', 'value', 'ours', 'neededBy')),
       nextCursor,
