@@ -26,8 +26,8 @@ export type CampaignParameter = (typeof CAMPAIGN_PARAMETERS)[number];
 
 const NAME = `(?:${CAMPAIGN_PARAMETERS.join('|')})`;
 const PAIR = new RegExp(`^${NAME}=`, 'i');
-/** An ampersand as HTML or JSON escapes it, an anchor, or another mark that a template put before a parameter. */
-const SEPARATOR = new RegExp(`(?:&|\\\\u0026)(?:amp(?:;|%3B)|#0*38;|#x26;)*|#|[?;/](?=${NAME}=)`, 'i');
+/** An ampersand as HTML or JSON escapes it, an anchor, or a mark or a space that a template put before a name. */
+const SEPARATOR = new RegExp(`(?:&|\\\\u0026)(?:amp(?:;|%3B)|#0*38;|#x26;)*|#|(?:[?;/]|%20|%0[9AD])(?=${NAME}=)`, 'i');
 /** The start of a parameter that a redirect has percent-encoded, once or several times. */
 const ENCODED = new RegExp(`(^|%(25){0,3}(3F|26|23))(amp%(25){0,3}3B)?${NAME}(=|%(25){0,3}3D)`, 'i');
 /** A suffix that was joined to the path without a question mark, or with an encoded one. */
