@@ -59,7 +59,7 @@ function chooseAuto(auto: Want[], room: number): Want[] {
   const newestFirst = orderBy(auto, ['at', 'isPlaced', 'value'], ['desc', 'asc', 'desc']);
   const reserved = take(
     newestFirst.filter(({ isConfirmed }) => isConfirmed),
-    Math.ceil(room / 2),
+    Math.floor(room / 2),
   );
   return take(union(reserved, newestFirst), room);
 }

@@ -63,7 +63,7 @@ test('an import costs no auto block its slot', () => {
 });
 
 test('with 490 entries made elsewhere, each new offender takes the place of the last', () => {
-  const wants = [...wanted('old', 1, { isPlaced: true }), ...wanted('new', 1, { at: 1000 })];
+  const wants = [...wanted('old', 1, { isPlaced: true, isConfirmed: true }), ...wanted('new', 1, { at: 1000 })];
   const plan = planChanges({
     wants,
     unwanted: [],
