@@ -1,7 +1,8 @@
 import type { Domain } from '@clickweir/contract';
 import { recordExclusionPeriods } from '../../server/src/blocks/exclusion-periods';
 import { MINUTE } from '../../server/src/clock';
-import { ingest, type Arrival } from '../../server/src/collect/ingest';
+import type { Arrival } from '../../server/src/collect/arrival';
+import { ingest } from '../../server/src/collect/ingest';
 import { execute, select } from '../../server/src/db/sql';
 import type { Parts } from '../../server/src/parts';
 import { neighbourhoodOf } from '../../server/src/scoring/address';

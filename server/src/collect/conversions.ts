@@ -1,11 +1,11 @@
 import { maxBy } from 'lodash-es';
 import type { SessionRow } from '../visitors/model';
-import type { IdentifiedHit } from './identify';
-import type { Traffic } from './load';
+import type { AdmittedHit } from './steps/admit';
+import type { Traffic } from './traffic';
 import { isOpen, type Placed } from './sessions';
 
 /** A sandboxed frame cannot read the stored id, so there the address and the browser stand for the device. */
-function isSameDevice(session: SessionRow, { deviceFingerprint, originHost, ip, device, hit }: IdentifiedHit): boolean {
+function isSameDevice(session: SessionRow, { deviceFingerprint, originHost, ip, device, hit }: AdmittedHit): boolean {
   if (session.deviceFingerprint === deviceFingerprint) return true;
   if (originHost !== null || (hit.device && session.evidence.hasDeviceId)) return false;
   const { traits = hit.traits } = session.evidence;
@@ -16,7 +16,7 @@ function isSameDevice(session: SessionRow, { deviceFingerprint, originHost, ip, 
  * Marks the visit that a conversion belongs to, when the conversion came by another way: from a sandboxed frame, or
  * from another network than the ad click. `own` is the session that the hit itself was placed in. Null if nothing changed.
  */
-export function creditConversion({ sessions, views }: Traffic, hit: IdentifiedHit, own?: SessionRow): Placed | null {
+export function creditConversion({ sessions, views }: Traffic, hit: AdmittedHit, own?: SessionRow): Placed | null {
   if (hit.hit.type !== 'conversion' || own?.platform) return null;
   const domainId = hit.domain.id;
   const named = views.get(domainId, hit.viewId)?.sessionId;

@@ -2,16 +2,16 @@
 import { coversHost } from '../domains/hostname';
 import { isDataCentre } from '../scoring/address';
 import type { SessionRow } from '../visitors/model';
-import type { IdentifiedHit } from './identify';
+import type { AdmittedHit } from './steps/admit';
 
 const MAIL_HOST = /(^|\.)(mail|outlook|safelinks|urldefense|mimecast\w*|linkprotect)\./;
 
 /** Mail scanners also run on rented servers. No page with an ad has sent them. */
-export function mayBeMailScanner({ network, referrer, addressStandIn }: IdentifiedHit): boolean {
+export function mayBeMailScanner({ network, referrer, addressStandIn }: AdmittedHit): boolean {
   return isDataCentre(network) && addressStandIn === undefined && (!referrer || MAIL_HOST.test(referrer));
 }
 
 /** The site has carried the landing's parameters on to its next page, as a login's return address does. */
-export function isCarriedOn({ domain, referrer }: IdentifiedHit, underWay: SessionRow | undefined): boolean {
+export function isCarriedOn({ domain, referrer }: AdmittedHit, underWay: SessionRow | undefined): boolean {
   return Boolean(underWay?.platform && referrer && coversHost(domain.hostname, referrer));
 }

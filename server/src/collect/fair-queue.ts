@@ -1,18 +1,26 @@
+import { sumBy } from 'lodash-es';
+
 /** A bounded queue with a line for each site, so that a flood on one takes neither the room nor the turn of another. */
 export class FairQueue<Item> {
   private readonly lines = new Map<string, Item[]>();
+  private readonly paused = new Set<string>();
   size = 0;
 
   constructor(
+    private readonly siteOf: (item: Item) => string,
     private readonly capacity: number,
     private readonly capacityPerSite: number,
   ) {}
 
+  /** The number of items whose site is not paused. */
+  get ready(): number {
+    return this.size - sumBy([...this.paused], (site) => this.lines.get(site)?.length ?? 0);
+  }
+
   /** False when there is no room. */
-  add(site: string, item: Item): boolean {
-    const line = this.lines.get(site) ?? [];
-    if (this.size >= this.capacity || line.length >= this.capacityPerSite) return false;
-    if (line.push(item) === 1) this.lines.set(site, line);
+  add(item: Item): boolean {
+    if (this.size >= this.capacity || this.lineOf(item).length >= this.capacityPerSite) return false;
+    this.lineOf(item).push(item);
     this.size += 1;
     return true;
   }
@@ -23,11 +31,33 @@ export class FairQueue<Item> {
     // A Map also visits what is added while it is walked, so a line that goes to the back comes up again.
     for (const [site, line] of this.lines) {
       if (taken.length >= count) break;
+      if (this.paused.has(site)) continue;
       taken.push(...line.splice(0, this.lines.size === 1 ? count - taken.length : 1));
       this.lines.delete(site);
       if (line.length > 0) this.lines.set(site, line);
     }
     this.size -= taken.length;
     return taken;
+  }
+
+  /** Returns items that were taken to the heads of their lines. */
+  putBack(items: Item[]): void {
+    for (const item of [...items].reverse()) this.lineOf(item).unshift(item);
+    this.size += items.length;
+  }
+
+  pause(site: string): void {
+    this.paused.add(site);
+  }
+
+  resume(site: string): void {
+    this.paused.delete(site);
+  }
+
+  private lineOf(item: Item): Item[] {
+    const site = this.siteOf(item);
+    const line = this.lines.get(site) ?? [];
+    this.lines.set(site, line);
+    return line;
   }
 }

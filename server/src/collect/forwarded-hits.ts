@@ -1,7 +1,7 @@
 import { hashOf } from '../hash';
-import { UNKNOWN_NETWORK } from '../network/facts';
+import { UNKNOWN_NETWORK, type NetworkFacts } from '../network/facts';
 import { isDataCentre, lineOf } from '../scoring/address';
-import type { History } from '../scoring/history/history';
+import type { Norm } from '../scoring/history/norm';
 import { toSeconds, type Sighting } from '../scoring/history/trail';
 import {
   hasDirectVisitors,
@@ -10,7 +10,16 @@ import {
   NO_ARRIVALS,
   noteArrival,
 } from '../scoring/unlisted-proxy';
-import type { IdentifiedHit } from './identify';
+import type { IdentifiedHit } from './steps/identify';
+
+export interface Forwarding {
+  /** Takes the place of an address that is a proxy's, so that the proxy's visitors are not judged as one. */
+  addressStandIn?: number;
+  /** Unknown behind a proxy, whose place and network are not its visitors'. */
+  network: NetworkFacts;
+  /** What the domain's status should now say. */
+  proxyMisconfigured?: boolean;
+}
 
 /** Bots go around a site's proxy and forge its headers, so they say nothing of how its visitors come. */
 function mayBePerson({ sender, findings, network }: IdentifiedHit): boolean {
@@ -22,23 +31,17 @@ function sightingOf({ sender, ip, claimedClient, deviceFingerprint, device, hit,
   return { at: toSeconds(at), device: hashOf(who), traits: hashOf(hit.traits ?? device.userAgent ?? '') };
 }
 
-/**
- * Notes how a hit reached its domain. Where its address is taken for a proxy's, the hit gets a stand-in for it, so that
- * the proxy's visitors are not judged as one. Tells whether the domain's proxy now counts as misconfigured.
- */
-export function noteForwarding(history: History, hit: IdentifiedHit): boolean {
-  const { sender, domain } = hit;
-  const before = history.norm.arrivals ?? NO_ARRIVALS;
+/** Adds to the domain's norm how this hit reached it, and tells what follows from that. */
+export function noteForwarding(norm: Norm, hit: IdentifiedHit): Forwarding {
+  const { sender, site } = hit;
+  const before = norm.arrivals ?? NO_ARRIVALS;
   const arrivals = hit.hit.type === 'view' && mayBePerson(hit) ? noteArrival(before, sender, sightingOf(hit)) : before;
-  if (arrivals !== before) {
-    history.norm.arrivals = arrivals;
-    history.normChanged = true;
-  }
+  norm.arrivals = arrivals;
 
-  if (sender === 'proxy' || (sender === 'forwarder' && !hasDirectVisitors(arrivals))) {
-    hit.addressStandIn = hashOf(domain.salt, hit.claimedClient ?? hit.hit.device ?? hit.viewId);
-    // A proxy's place and network are not its visitors'.
-    if (sender === 'proxy' || isBehindProxy(arrivals)) hit.network = UNKNOWN_NETWORK;
-  }
-  return isProxyMisconfigured(arrivals, sender, toSeconds(hit.at));
+  const isHidden = sender === 'proxy' || (sender === 'forwarder' && !hasDirectVisitors(arrivals));
+  return {
+    addressStandIn: isHidden ? hashOf(site.salt, hit.claimedClient ?? hit.hit.device ?? hit.viewId) : undefined,
+    network: isHidden && (sender === 'proxy' || isBehindProxy(arrivals)) ? UNKNOWN_NETWORK : hit.network,
+    proxyMisconfigured: isProxyMisconfigured(arrivals, sender, toSeconds(hit.at)),
+  };
 }

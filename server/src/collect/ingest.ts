@@ -1,22 +1,40 @@
 import { chunk } from 'lodash-es';
-import { Pipeline } from '../db/pipeline';
+import { isDatabaseUnavailable, isLockTimeout } from '../db/availability';
 import type { Parts } from '../parts';
-import { MAX_BATCH, storeHits, type HitResult } from './batch';
-import { enrich, type Arrival } from './enrich';
+import type { Arrival } from './arrival';
+import type { HitResult } from './outcomes';
+import { runPipeline } from './pipeline';
 
-export type { Arrival, HitResult };
+export const MAX_BATCH = 500;
 
-/** Takes recorded hits, in order of time, through the same steps as `POST /t`, and gives the result of each. */
+/**
+ * Gives the result of each hit. A batch that fails is halved until the hit at fault stands alone, so this throws only
+ * when the database is unavailable or a lock is taken.
+ */
+export async function writeBatch(parts: Parts, batch: Arrival[], onSent?: () => void): Promise<HitResult[]> {
+  try {
+    return await runPipeline(parts, batch, onSent);
+  } catch (error) {
+    if (isDatabaseUnavailable(error) || isLockTimeout(error)) throw error;
+    if (batch.length === 1) {
+      parts.log.error({ err: error }, 'a hit could not be stored');
+      return [{ outcome: 'internal_error' }];
+    }
+    const middle = Math.ceil(batch.length / 2);
+    const first = await writeBatch(parts, batch.slice(0, middle));
+    return [...first, ...(await writeBatch(parts, batch.slice(middle)))];
+  }
+}
+
+function writeWhenUnlocked(parts: Parts, batch: Arrival[]): Promise<HitResult[]> {
+  return writeBatch(parts, batch).catch((error: unknown) =>
+    isLockTimeout(error) ? writeWhenUnlocked(parts, batch) : Promise.reject(error),
+  );
+}
+
+/** Takes recorded hits, in order of time, through the same steps as `POST /t`. */
 export async function ingest(parts: Parts, arrivals: Arrival[]): Promise<HitResult[]> {
   const results: HitResult[] = [];
-  const pipeline = new Pipeline(parts.db);
-  for (const some of chunk(arrivals, MAX_BATCH)) {
-    const enriched = some.map((arrival) => enrich(parts, arrival));
-    const hits = enriched.filter((hit) => typeof hit !== 'string');
-    const stored = hits.length > 0 ? await storeHits(parts, hits, { pipeline, whenBusy: 'wait' }) : undefined;
-    for (const hit of enriched) {
-      results.push(typeof hit === 'string' ? { outcome: hit } : (stored?.get(hit) ?? { outcome: 'internal_error' }));
-    }
-  }
+  for (const batch of chunk(arrivals, MAX_BATCH)) results.push(...(await writeWhenUnlocked(parts, batch)));
   return results;
 }

@@ -1,9 +1,9 @@
 import { coversHost } from '../domains/hostname';
 import { timeOrderedId } from '../visitors/ids';
 import type { SessionRow, VisitorRow } from '../visitors/model';
-import type { IdentifiedHit } from './identify';
+import type { AdmittedHit } from './steps/admit';
 
-export function newVisitor({ domain, ip, deviceFingerprint, network, device, viewBegan }: IdentifiedHit): VisitorRow {
+export function newVisitor({ domain, ip, deviceFingerprint, network, device, viewBegan }: AdmittedHit): VisitorRow {
   return {
     domainId: domain.id,
     id: timeOrderedId(viewBegan),
@@ -31,7 +31,7 @@ export function newVisitor({ domain, ip, deviceFingerprint, network, device, vie
   };
 }
 
-export function newSession(opening: IdentifiedHit, visitorId: string, adClick: boolean): SessionRow {
+export function newSession(opening: AdmittedHit, visitorId: string, adClick: boolean): SessionRow {
   const { domain, device, landing, referrer } = opening;
   const ad = adClick ? landing.ad : null;
   return {

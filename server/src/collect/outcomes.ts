@@ -1,6 +1,8 @@
+import { range } from 'lodash-es';
 import { Counter } from 'prom-client';
 import { metricsOf } from '../operations/metrics';
 import { perServer } from '../parts';
+import type { SessionRow } from '../visitors/model';
 
 /** The hit is committed. A `duplicate` was so before. */
 export type Kept = 'stored' | 'duplicate';
@@ -24,6 +26,45 @@ export type Outcome = Kept | Ignored | Refused;
 
 export function isRefusal(outcome: string): outcome is Refused {
   return (REFUSALS as readonly string[]).includes(outcome);
+}
+
+export interface HitResult {
+  outcome: Outcome;
+  /** As it stood at the end of the batch. */
+  session?: SessionRow;
+  /** This hit began the session. */
+  opened?: boolean;
+}
+
+/** Follows a batch's hits from step to step, and notes what became of each. */
+export class Results {
+  private readonly results: HitResult[] = [];
+  /** The places in the batch of the hits that no step has dropped. */
+  private places: number[];
+
+  constructor(size: number) {
+    this.places = range(size);
+  }
+
+  /** Takes the remaining hits through a step, and gives those that it did not drop. */
+  keep<From, To extends object>(hits: From[], step: (hit: From) => To | Outcome): To[] {
+    const kept: To[] = [];
+    this.places = this.places.filter((place, index) => {
+      const next = step(hits[index] as From);
+      if (typeof next === 'string') this.results[place] = { outcome: next };
+      else kept.push(next);
+      return typeof next !== 'string';
+    });
+    return kept;
+  }
+
+  /** Takes the results of the remaining hits, and gives those of the whole batch. */
+  finish(remaining: HitResult[]): HitResult[] {
+    remaining.forEach(({ outcome, session, opened }, index) => {
+      this.results[this.places[index] as number] = { outcome, session, opened };
+    });
+    return this.results;
+  }
 }
 
 export const hitCounterOf = perServer(

@@ -23,12 +23,7 @@ export async function readHit(request: IncomingMessage): Promise<Hit> {
   if (!MEDIA_TYPE.test(type)) throw new ApiError('unsupported_media_type');
   let hit: unknown;
   try {
-    // Nearly every body is here by now, and taking it in one piece costs a fraction of streaming it.
-    const isHere = request.complete && request.readableLength <= MAX_HIT_BYTES;
-    const body: unknown = isHere
-      ? (request.read(request.readableLength) ?? '')
-      : await readBody(request, { limit: MAX_HIT_BYTES, length });
-    hit = parse(String(body));
+    hit = parse(String(await readBody(request, { limit: MAX_HIT_BYTES, length })));
   } catch (error) {
     // The rest of the body is discarded, so that a sender who is still writing gets to read the answer.
     request.resume();

@@ -15,16 +15,16 @@ export interface Change<Row> {
 export class Rows<Row extends Keyed> {
   private readonly entries = new DomainMap<string, Change<Row>>();
 
+  constructor(stored: Row[]) {
+    for (const row of stored) this.entries.set(row.domainId, row.id, { before: { ...row }, after: row });
+  }
+
   get(domainId: string, id: string | null | undefined): Row | undefined {
     return id ? this.entries.get(domainId, id)?.after : undefined;
   }
 
   add(row: Row): Row {
     return this.entries.set(row.domainId, row.id, { before: null, after: row }).after;
-  }
-
-  addStored(row: Row): Row {
-    return this.entries.set(row.domainId, row.id, { before: { ...row }, after: row }).after;
   }
 
   values(): Row[] {

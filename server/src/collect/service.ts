@@ -1,25 +1,20 @@
-import type { Hit } from '@clickweir/contract';
-import type { Request, Response } from 'express';
+import cors from 'cors';
+import { Router, type Request, type Response } from 'express';
 import { Gauge } from 'prom-client';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { DAY, SECOND } from '../clock';
 import { clientAddress } from '../http/client-address';
 import { ApiError, invalidField, sendProblem } from '../http/problem';
 import { metricsOf } from '../operations/metrics';
 import type { Parts } from '../parts';
 import type { Running } from '../subject';
-import { enrich, type Arrival } from './enrich';
-import { createGroupCommit } from './group-commit';
+import type { Arrival } from './arrival';
+import { BatchWriter } from './batch-writer';
 import { hitCounterOf, isRefusal, type Outcome, type Refused } from './outcomes';
 import { readHit } from './read-hit';
-import { createSiteLimit } from './site-limit';
 import { sendTrackerScript } from './tracker-script';
 
-const ANY_ORIGIN = { 'Access-Control-Allow-Origin': '*' };
-const PREFLIGHT_HEADERS = {
-  ...ANY_ORIGIN,
-  'Access-Control-Allow-Methods': 'POST',
-  'Access-Control-Allow-Headers': 'Content-Type',
-  'Access-Control-Max-Age': '86400',
-};
+const anyOrigin = cors({ methods: 'POST', allowedHeaders: 'Content-Type', maxAge: DAY / SECOND });
 
 function refusalOf(outcome: Refused): ApiError {
   // Past the schema, only the address can still be at fault.
@@ -29,46 +24,42 @@ function refusalOf(outcome: Refused): ApiError {
   return new ApiError(outcome, outcome === 'internal_error' ? {} : { retryAfterSeconds: 2 });
 }
 
-function arrivalOf(parts: Parts, request: Request, hit: Hit): Arrival {
+async function readArrival(parts: Parts, request: Request): Promise<Arrival> {
   const { headers } = request;
+  // This comes before the body, because a socket that has closed no longer tells its address.
   const { ip, claimedClients, forwardedByOthers } = clientAddress(parts, request);
   // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
   const proxied = headers['x-forwarded-for'] ? forwardedByOthers : Boolean(headers.via ?? headers.forwarded);
-  return { hit, ip, headers, at: parts.clock.now(), claimedClients, proxied };
+  return { hit: await readHit(request), ip, headers, at: parts.clock.now(), claimedClients, proxied };
 }
 
 /** Serves `GET /t.js` and `POST /t`. */
 export function startCollector(parts: Parts): Running {
-  const groupCommit = createGroupCommit(parts);
-  const isWithinLimit = createSiteLimit(parts);
+  const writer = new BatchWriter(parts);
+  const siteLimit = new RateLimiterMemory({ points: parts.settings.SITE_HITS_PER_SECOND, duration: 1 });
   const counter = hitCounterOf(parts);
   new Gauge({
     name: 'clickweir_hits_waiting',
     help: 'Hits that wait for a batch',
     registers: [metricsOf(parts)],
     collect() {
-      this.set(groupCommit.countWaiting());
+      this.set(writer.queue.size);
     },
   });
 
-  function collect(arrival: Arrival): Outcome | Promise<Outcome> {
-    if (!isWithinLimit(arrival.hit.site)) return 'rate_limited';
-    const enriched = enrich(parts, arrival);
-    return typeof enriched === 'string' ? enriched : groupCommit.store(enriched);
-  }
+  const collect = (arrival: Arrival): Promise<Outcome> =>
+    siteLimit.consume(arrival.hit.site).then(
+      () => writer.store(arrival),
+      () => 'rate_limited',
+    );
 
   async function answerHit(request: Request, response: Response): Promise<void> {
-    // A socket that has closed no longer tells its address, unless it was asked before.
-    void request.socket.remoteAddress;
-    await groupCommit.turnToRead();
     try {
-      const outcome = await collect(arrivalOf(parts, request, await readHit(request)));
+      const outcome = await collect(await readArrival(parts, request));
       if (isRefusal(outcome)) throw refusalOf(outcome);
       counter.inc({ outcome });
-      response.writeHead(204, ANY_ORIGIN).end();
+      response.status(204).end();
     } catch (error) {
-      // The tracker reads the status of a refusal too, to know whether to resend.
-      response.set(ANY_ORIGIN);
       counter.inc({ outcome: error instanceof ApiError ? error.problem.code : 'internal_error' });
       if (!(error instanceof ApiError)) throw error;
       sendProblem(response, error.problem);
@@ -76,14 +67,10 @@ export function startCollector(parts: Parts): Running {
   }
 
   return {
-    middleware(request, response, next) {
-      const { method, path } = request;
-      if (path === '/t' && method === 'POST') return answerHit(request, response);
-      if (path === '/t' && method === 'OPTIONS') return response.writeHead(204, PREFLIGHT_HEADERS).end();
-      if (path === '/t.js' && (method === 'GET' || method === 'HEAD'))
-        return sendTrackerScript(parts, request, response);
-      return next();
-    },
-    stop: groupCommit.drain,
+    middleware: Router()
+      .post('/t', anyOrigin, answerHit)
+      .options('/t', anyOrigin)
+      .get('/t.js', anyOrigin, (request, response) => sendTrackerScript(parts, request, response)),
+    stop: () => writer.finish(),
   };
 }

@@ -3,9 +3,10 @@ import { isDataCentre } from '../scoring/address';
 import { observe, type Observations } from '../scoring/observations';
 import type { SessionRow, ViewRow, VisitorRow } from '../visitors/model';
 import { isCarriedOn, mayBeMailScanner } from './copied-links';
-import { forwardingId, VISIT_TIMEOUT, type IdentifiedHit } from './identify';
-import { visitorKey, type Traffic } from './load';
 import { newSession, newVisitor } from './new-rows';
+import type { AdmittedHit } from './steps/admit';
+import { forwardingId, VISIT_TIMEOUT } from './steps/identify';
+import { visitorKey, type Traffic } from './traffic';
 
 /** What a hit did to its session. */
 export interface Placed {
@@ -22,25 +23,23 @@ const LARGEST_INTEGER = 2 ** 31 - 1;
 export const isOpen = (session: SessionRow, at: Date): boolean =>
   at.getTime() - session.lastHitAt.getTime() < VISIT_TIMEOUT;
 
-function visitorOf(traffic: Traffic, hit: IdentifiedHit): VisitorRow {
+function visitorOf(traffic: Traffic, hit: AdmittedHit): VisitorRow {
   const key = visitorKey(hit);
   const known = traffic.visitorsByDevice.get(hit.domain.id, key);
   if (known) return Object.assign(known, { flags: hit.network.flags });
   return traffic.visitorsByDevice.set(hit.domain.id, key, traffic.visitors.add(newVisitor(hit)));
 }
 
-function claimClick({ clickTimes, views }: Traffic, hit: IdentifiedHit, underWay: SessionRow | undefined): boolean {
+function isNewClick({ sessionsByClick, views }: Traffic, hit: AdmittedHit, underWay: SessionRow | undefined): boolean {
   const { click, domain, viewBegan } = hit;
   if (!click) return false;
   if (!click.hasId && isCarriedOn(hit, underWay)) return false;
   if (views.get(domain.id, click.linkId) && mayBeMailScanner(hit)) return false;
   const countedSince = click.hasId ? 0 : viewBegan.getTime() - VISIT_TIMEOUT;
-  if (click.keys.some((key) => (clickTimes.get(domain.id, key) ?? 0) > countedSince)) return false;
-  clickTimes.set(domain.id, click.keys[0], viewBegan.getTime());
-  return true;
+  return !click.keys.some((key) => Number(sessionsByClick.get(domain.id, key)?.startedAt) > countedSince);
 }
 
-function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: IdentifiedHit): SessionRow | undefined {
+function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: AdmittedHit): SessionRow | undefined {
   const domainId = hit.domain.id;
   return [
     views.get(domainId, hit.previousViewId)?.sessionId,
@@ -56,21 +55,22 @@ function pointToSession({ views }: Traffic, id: string, { domainId, id: sessionI
   Object.assign(views.get(domainId, id) ?? views.add(pointer), pointer);
 }
 
-function openSession(traffic: Traffic, hit: IdentifiedHit, adClick: boolean): SessionRow {
+function openSession(traffic: Traffic, hit: AdmittedHit, adClick: boolean): SessionRow {
   const visitor = visitorOf(traffic, hit);
   const session = traffic.sessions.add(newSession(hit, visitor.id, adClick));
   visitor.lastSessionId = session.id;
+  if (session.clickKey) traffic.sessionsByClick.set(session.domainId, session.clickKey, session);
   const linkId = adClick && !isDataCentre(hit.network) && hit.click?.linkId;
   if (linkId) pointToSession(traffic, linkId, session, hit.at);
   return session;
 }
 
 /** A later hit that names no view adds no page: its figures are those of the visit so far. */
-function namesNoView({ hit }: IdentifiedHit): boolean {
+function namesNoView({ hit }: AdmittedHit): boolean {
   return hit.type !== 'view' && !hit.view;
 }
 
-function openView(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): ViewRow {
+function openView(traffic: Traffic, hit: AdmittedHit, session: SessionRow): ViewRow {
   const isPage = !namesNoView(hit) || session.pageViews === 0;
   if (isPage) session.pageViews += 1;
   const visitor = traffic.visitors.get(session.domainId, session.visitorId);
@@ -86,7 +86,7 @@ function openView(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): Vi
 }
 
 /** A view's figures only grow, so the session takes what exceeds the last report. False when nothing was new. */
-function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: IdentifiedHit): boolean {
+function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: AdmittedHit): boolean {
   let isNews = false;
   for (const [figure, total] of [
     ['seconds', 'durationSec'],
@@ -107,7 +107,7 @@ function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: Ide
 }
 
 /** Hands a session that began before consent to the visitor with the device that is now known. */
-function adoptDevice(traffic: Traffic, hit: IdentifiedHit, session: SessionRow): void {
+function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionRow): void {
   const { visitors, visitorsByDevice } = traffic;
   const { domainId } = session;
   pointToSession(traffic, forwardingId(session.deviceFingerprint), session, hit.at);
@@ -133,12 +133,12 @@ function adoptDevice(traffic: Traffic, hit: IdentifiedHit, session: SessionRow):
 }
 
 /** Finds or opens the hit's view, session and visitor, and merges in what it reports. Null if they were erased. */
-export function placeHit(traffic: Traffic, hit: IdentifiedHit): Placed | null {
+export function placeHit(traffic: Traffic, hit: AdmittedHit): Placed | null {
   const knownView = traffic.views.get(hit.domain.id, hit.viewId);
   const session = knownView ? traffic.sessions.get(hit.domain.id, knownView.sessionId) : sessionUnderWay(traffic, hit);
   if (knownView && !session) return null;
 
-  const adClick = !knownView && !(session && namesNoView(hit)) && claimClick(traffic, hit, session);
+  const adClick = !knownView && !(session && namesNoView(hit)) && isNewClick(traffic, hit, session);
   if (adClick || !session) {
     const opened = openSession(traffic, hit, adClick);
     mergeFigures(openView(traffic, hit, opened), opened, hit);

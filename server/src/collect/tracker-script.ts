@@ -29,7 +29,6 @@ export function sendTrackerScript(parts: Parts, request: Request, response: Resp
     'Cache-Control': 'public, max-age=3600, stale-while-revalidate=86400',
     ETag: `W/"${script.etag}"`,
     Vary: 'Accept-Encoding',
-    'Access-Control-Allow-Origin': '*',
     'Cross-Origin-Resource-Policy': 'cross-origin',
     'X-Content-Type-Options': 'nosniff',
     ...(encoding && { 'Content-Encoding': encoding }),

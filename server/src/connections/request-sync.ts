@@ -1,6 +1,6 @@
 import { difference } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { select, send } from '../db/sql';
+import { execute, select } from '../db/sql';
 import type { Parts } from '../parts';
 import { requestLinkSync } from '../platforms/google/exclusions/sync';
 import { STAYING_LINKS, type LinkKey } from '../platforms/google/links';
@@ -8,13 +8,13 @@ import { STAYING_LINKS, type LinkKey } from '../platforms/google/links';
 /** With no ad account there is no platform to wait for: blocks say so, and those being removed go at once. */
 async function settleUnconnected({ db }: Parts, domainIds: string[], transaction?: Transaction): Promise<void> {
   const theirs = 'domain_id = any($domainIds)';
-  await send(
+  await execute(
     db,
     `update blocks set sync_reason = 'not_connected' where ${theirs} and sync_state = 'pending' and sync_reason is null`,
     { domainIds },
     transaction,
   );
-  await send(db, `delete from blocks where ${theirs} and sync_state = 'removing'`, { domainIds }, transaction);
+  await execute(db, `delete from blocks where ${theirs} and sync_state = 'removing'`, { domainIds }, transaction);
 }
 
 /** Says that these domains' blocks changed, so that the platforms are brought in line after the commit. */

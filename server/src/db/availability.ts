@@ -16,6 +16,9 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   return error instanceof DatabaseError || LOST_CONNECTION.test(String(error));
 }
 
+export const isLockTimeout = (error: unknown): boolean =>
+  error instanceof DatabaseError && error.parent instanceof pg.DatabaseError && error.parent.code === '55P03';
+
 export async function checkWritable(db: Sequelize): Promise<void> {
   const [writable] = await select(db, "select 1 where current_setting('transaction_read_only') = 'off'");
   if (!writable) throw new Error(READ_ONLY);

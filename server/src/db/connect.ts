@@ -1,8 +1,7 @@
 import { Socket } from 'node:net';
 import pg from 'pg';
-import { ConnectionError, Sequelize } from 'sequelize';
+import { ConnectionError, Sequelize, type Transaction } from 'sequelize';
 import { SECOND } from '../clock';
-import { PreparingClient } from './prepared';
 
 // Counts and micros stay far below 2^53, and platform ids are stored as text.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -23,18 +22,21 @@ async function startSession(client: pg.ClientBase): Promise<void> {
 }
 
 /** Gives pg the options that Sequelize does not pass on, and closes itself when PostgreSQL stops answering. */
-class Client extends PreparingClient {
+class Client extends pg.Client {
   constructor(config: pg.ClientConfig = {}) {
     const socket = new Socket();
     super({ ...config, ...CLIENT_OPTIONS, pipeline: true, stream: () => socket });
     // A connection can fail before its pool listens to it, and an error without a listener ends the process.
     this.on('error', () => undefined);
     // After a failover, open connections may never answer again. Pings find them all at once, not one use at a time.
-    socket
-      .setTimeout(PING_AFTER)
-      .on('timeout', () => this.query('', (error: Error | null) => error && socket.destroy()));
+    socket.setTimeout(PING_AFTER).on('timeout', () => void this.query('').catch(() => socket.destroy()));
   }
 }
+
+const clients = new WeakMap<Transaction, pg.Client>();
+
+/** The connection that a transaction runs on. */
+export const clientOf = (transaction: Transaction): pg.Client => clients.get(transaction) as pg.Client;
 
 export function connect(url: string, poolSize: number): Sequelize {
   return new Sequelize(url, {
@@ -42,6 +44,9 @@ export function connect(url: string, poolSize: number): Sequelize {
     logging: false,
     pool: { max: poolSize, acquire: 10 * SECOND, idle: 60 * SECOND },
     hooks: {
+      beforeQuery({ transaction }, { connection }) {
+        if (transaction) clients.set(transaction, connection as pg.Client);
+      },
       afterConnect: (client) =>
         startSession(client as pg.Client).catch((error: Error) => {
           void (client as pg.Client).end();

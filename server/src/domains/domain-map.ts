@@ -2,6 +2,13 @@
 export class DomainMap<Key, Value> {
   private readonly domains = new Map<string, Map<Key, Value>>();
 
+  /** Of rows with the same key, the last one stays. */
+  static of<Key, Row extends { domainId: string }>(rows: Row[], keyOf: (row: Row) => Key): DomainMap<Key, Row> {
+    const map = new DomainMap<Key, Row>();
+    for (const row of rows) map.set(row.domainId, keyOf(row), row);
+    return map;
+  }
+
   get(domainId: string, key: Key): Value | undefined {
     return this.domains.get(domainId)?.get(key);
   }

@@ -1,4 +1,5 @@
 import { THRESHOLD, type DomainRules } from '@clickweir/contract';
+import { differenceBy, map } from 'lodash-es';
 import { DataTypes, Transaction, type Sequelize } from 'sequelize';
 import { defineModel } from '../db/model';
 import { randomToken } from '../secrets';
@@ -56,4 +57,13 @@ export const domains = defineModel<DomainRow, Exclude<keyof DomainRow, Chosen>>(
 export function lockDomain(db: Sequelize, id: string, transaction: Transaction): Promise<DomainRow | null> {
   const lock = Transaction.LOCK.NO_KEY_UPDATE;
   return domains(db).findOne({ where: { id, deletingSince: null }, lock, raw: true, transaction });
+}
+
+/** The site keys, among these, of the domains whose lock someone holds right now. */
+export async function findLockedSites(db: Sequelize, siteKey: string[]): Promise<string[]> {
+  const search = { attributes: ['siteKey'], where: { siteKey }, raw: true };
+  const free = await db.transaction((transaction) =>
+    domains(db).findAll({ ...search, lock: Transaction.LOCK.NO_KEY_UPDATE, skipLocked: true, transaction }),
+  );
+  return map(differenceBy(await domains(db).findAll(search), free, 'siteKey'), 'siteKey');
 }

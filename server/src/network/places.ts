@@ -1,5 +1,5 @@
+import { LRUCache } from 'lru-cache';
 import { Reader, type CityResponse } from 'mmdb-lib';
-import { ForgetfulMap } from '../remember';
 
 export interface Place {
   country: string | null;
@@ -21,7 +21,7 @@ export class PlaceFile {
 
   constructor(file: Buffer, family: 4 | 6) {
     // Records share their field names and many of their values, so even a small cache halves the decoding.
-    this.reader = new Reader(file, { cache: new ForgetfulMap<string | number, object>(20_000) });
+    this.reader = new Reader(file, { cache: new LRUCache<string | number, object>({ max: 20_000 }) });
     const { ipVersion, nodeCount } = this.reader.metadata;
     if (ipVersion !== family) throw new Error(`it is not an IPv${family} file`);
     this.entries = nodeCount;

@@ -7,7 +7,7 @@ export type ProtectedDomain = Pick<DomainRow, 'id' | 'salt' | 'autoBlock' | 'blo
 
 /** Who is visiting: enough to find their history and their standing. */
 export interface Caller {
-  domain: ProtectedDomain;
+  domain: Pick<DomainRow, 'id'>;
   ip: string;
   /** Without a device id it stands for this kind of browser at this address. */
   deviceFingerprint: string;
@@ -29,6 +29,7 @@ export function isSameCaller(a: Caller, b: Caller): boolean {
 
 /** A session as it stands after its latest hit. */
 export interface Visit extends Caller {
+  domain: ProtectedDomain;
   id: string;
   visitorId: string;
   evidence: Observations;
@@ -44,9 +45,6 @@ export interface Visit extends Caller {
   interactions: number | null;
   pageViews: number;
   converted: boolean;
-  /** These two are from the verdict before this hit, and false for a new session. */
-  fake: boolean;
-  causedBlock: boolean;
 }
 
 /** What the advertiser's rules need to know of an address. Null is an ordinary one. */

@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import { send } from '../db/sql';
+import { execute } from '../db/sql';
 import type { Parts } from '../parts';
 import { quarterOf } from './changes';
 
@@ -18,7 +18,7 @@ export async function recordBlocksAdded(
 ): Promise<void> {
   if (added.length === 0) return;
   const rows = added.map(({ domainId, at, count = 1 }) => ({ domainId, quarter: new Date(quarterOf(at)), count }));
-  await send(
+  await execute(
     db,
     `insert into block_totals (domain_id, quarter, blocks)
      select "domainId", quarter, sum(count)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { DataTypes, type Transaction } from 'sequelize';
 import { MINUTE } from '../clock';
-import { defineTable, type Write } from '../db/table';
+import { defineModel } from '../db/model';
 import { DomainMap } from '../domains/domain-map';
 import type { Parts } from '../parts';
 import type { SessionRow } from '../visitors/model';
@@ -23,14 +24,14 @@ interface QueueRow {
   removed: unknown[][];
 }
 
-export const queueTable = defineTable<QueueRow>('total_changes', {
-  domainId: 'uuid',
-  quarter: 'timestamptz',
-  id: 'uuid',
-  recordedAt: 'timestamptz',
-  size: 'integer',
-  added: 'json',
-  removed: 'json',
+export const totalChanges = defineModel<QueueRow>('total_changes', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  quarter: { type: DataTypes.DATE, primaryKey: true },
+  id: { type: DataTypes.UUID, primaryKey: true },
+  recordedAt: DataTypes.DATE,
+  size: DataTypes.INTEGER,
+  added: DataTypes.JSON,
+  removed: DataTypes.JSON,
 });
 
 const QUARTER = 15 * MINUTE;
@@ -41,7 +42,7 @@ export function quarterOf(instant: Date): number {
 }
 
 /** Changes to sessions as rows of the totals' queue, to be written in the transaction that makes them. */
-export function queueChanges({ clock }: Parts, changes: readonly SessionChange[]): Write {
+export function changesToCount({ clock }: Parts, changes: readonly SessionChange[]): QueueRow[] {
   const recordedAt = clock.now();
   const rows = new DomainMap<number, QueueRow>();
   const rowFor = ({ domainId, startedAt }: SessionRow): QueueRow => {
@@ -67,5 +68,9 @@ export function queueChanges({ clock }: Parts, changes: readonly SessionChange[]
     if (before) rowFor(before).removed.push(was);
     if (after) rowFor(after).added.push(is);
   }
-  return queueTable.insert(rows.values());
+  return rows.values();
+}
+
+export async function queueChanges(parts: Parts, changes: SessionChange[], transaction: Transaction): Promise<void> {
+  await totalChanges(parts.db).bulkCreate(changesToCount(parts, changes), { transaction });
 }

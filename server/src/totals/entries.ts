@@ -1,5 +1,5 @@
 import { snakeCase } from 'lodash-es';
-import { sessionsTable, type SessionRow } from '../visitors/model';
+import type { SessionRow } from '../visitors/model';
 
 /** What the totals count of a session, besides its start. Queued entries are stored in this order. */
 const FIELDS: (keyof SessionRow)[] = [
@@ -24,6 +24,7 @@ const FIELDS: (keyof SessionRow)[] = [
   'guarded',
   'confirmed',
 ];
+const FLAGS = ['adClick', ...FIELDS.slice(FIELDS.indexOf('fake'))];
 
 export function entryOf(session: SessionRow): unknown[] {
   const entry: unknown[] = [session.startedAt.getTime()];
@@ -33,7 +34,7 @@ export function entryOf(session: SessionRow): unknown[] {
 
 /** SQL that gives a queued `entry` the columns of a session. */
 export const ENTRY_COLUMNS = `to_timestamp((entry->0)::bigint / 1000::float8) as started_at,
-  ${FIELDS.map((field, index) => `(entry->>${index + 1})::${sessionsTable.types[field]} as ${snakeCase(field)}`).join()}`;
+  ${FIELDS.map((field, index) => `(entry->>${index + 1})::${FLAGS.includes(field) ? 'boolean' : 'text'} as ${snakeCase(field)}`).join()}`;
 
 /** The sessions of `$domainId` that started from `$since` and before `$until`, as entries. */
 export const SESSION_ENTRIES = `

@@ -9,7 +9,7 @@ import { ApiError } from '../http/problem';
 import type { Parts } from '../parts';
 import { clickCostOf } from './click-cost';
 import { COVERS_VISITOR } from './coverage';
-import { sessionsTable, type SessionRow, type VisitorRow } from './model';
+import { sessions, type SessionRow, type VisitorRow } from './model';
 import { presentSession, presentVisitor } from './present';
 import { LISTED_VISITORS, START, TimePosition, type ListedVisitor } from './search';
 
@@ -26,7 +26,7 @@ export async function pageSessions(
 ): Promise<RouteResponse<'listVisitorSessions'>> {
   const rows = await select<SessionRow>(
     db,
-    `select ${sessionsTable.columns} from sessions
+    `select ${sessions.columns} from sessions
       where domain_id = $domainId and visitor_id = $visitorId and (started_at, id) < ($at::timestamptz, $id::uuid)
       order by started_at desc, id desc limit $limit`,
     { ...(readCursor(TimePosition, cursor) ?? START), domainId, visitorId, limit: fetchLimit(limit) },

@@ -2,7 +2,6 @@ import type { Transaction } from 'sequelize';
 import { blocks } from '../blocks/model';
 import { inBatches } from '../db/batches';
 import { execute, select } from '../db/sql';
-import { writeRows } from '../db/table';
 import { lockDomain } from '../domains/model';
 import { enqueue, type Job } from '../jobs/job';
 import { notifications } from '../notifications/model';
@@ -10,7 +9,7 @@ import type { Parts } from '../parts';
 import { forgetExclusions } from '../platforms/meta/exclusions';
 import { eraseHistory } from '../scoring/history/erase';
 import { queueChanges } from '../totals/changes';
-import { sessionsTable, type SessionRow, type VisitorRow } from './model';
+import { sessions, type SessionRow, type VisitorRow } from './model';
 
 const SESSIONS_PER_BATCH = 1000;
 
@@ -26,12 +25,12 @@ async function eraseSomeSessions(
     parts.db,
     `delete from sessions where domain_id = $domainId and id = any(array(
        select id from sessions where domain_id = $domainId and visitor_id = $id limit ${SESSIONS_PER_BATCH}))
-     returning ${sessionsTable.columns}`,
+     returning ${sessions.columns}`,
     { domainId, id },
     transaction,
   );
   const changes = erased.map((before) => ({ before, after: null }));
-  await writeRows(parts.db, [queueChanges(parts, changes)], transaction);
+  await queueChanges(parts, changes, transaction);
   return erased.length === SESSIONS_PER_BATCH;
 }
 

@@ -1,6 +1,5 @@
-import { defineTable } from '../db/table';
-import { hashOf } from '../hash';
-import { perServer, type Parts } from '../parts';
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../db/model';
 import { remember } from '../remember';
 import type { VisitorRow } from './model';
 
@@ -14,11 +13,11 @@ export interface PlaceRow {
   folded: string;
 }
 
-export const placesTable = defineTable<PlaceRow>('visitor_places', {
-  domainId: 'uuid',
-  kind: 'text',
-  name: 'text',
-  folded: 'text',
+export const places = defineModel<PlaceRow>('visitor_places', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  kind: { type: DataTypes.TEXT, primaryKey: true },
+  name: { type: DataTypes.TEXT, primaryKey: true },
+  folded: DataTypes.TEXT,
 });
 
 /** Without case or accents, so that `sao paulo` finds São Paulo. */
@@ -29,27 +28,11 @@ export function fold(text: string): string {
 // Each domain meets the same names anew.
 const foldName = remember(10_000, fold);
 
-/** The hashes of places that are known to be stored. Each has one slot, where it replaces any other. */
-const storedOf = perServer(() => new Float64Array(1_000_000));
-
-/** The places of these visitors that this process does not know to be stored. */
-export function unstoredPlaces(parts: Parts, visitors: VisitorRow[]): PlaceRow[] {
-  const stored = storedOf(parts);
-  const places: PlaceRow[] = [];
-  for (const kind of PLACE_KINDS) {
-    for (const { domainId, [kind]: name } of visitors) {
-      if (!name) continue;
-      const hash = hashOf(domainId, kind, name);
-      if (stored[hash % stored.length] !== hash) places.push({ domainId, kind, name, folded: foldName(name) });
-    }
-  }
-  return places;
-}
-
-export function notePlacesStored(parts: Parts, places: PlaceRow[]): void {
-  const stored = storedOf(parts);
-  for (const { domainId, kind, name } of places) {
-    const hash = hashOf(domainId, kind, name);
-    stored[hash % stored.length] = hash;
-  }
+export function placesOf(visitors: VisitorRow[]): PlaceRow[] {
+  return visitors.flatMap((visitor) =>
+    PLACE_KINDS.flatMap((kind) => {
+      const { domainId, [kind]: name } = visitor;
+      return name ? { domainId, kind, name, folded: foldName(name) } : [];
+    }),
+  );
 }

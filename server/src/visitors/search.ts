@@ -7,7 +7,7 @@ import type { DomainRow } from '../domains/model';
 import { CursorTime, fetchLimit, readCursor } from '../http/paging';
 import { IS_BLOCKED, STANDING_BLOCKS } from './coverage';
 import { FIRST_ID } from './ids';
-import { visitorsTable, type VisitorRow } from './model';
+import { visitors, type VisitorRow } from './model';
 import {
   blockedOnes,
   firstPage,
@@ -22,7 +22,7 @@ import { fold } from './places';
 export type ListedVisitor = VisitorRow & { blocked: boolean };
 
 export const TimePosition = Type.Object({ at: CursorTime, id: Id }, { additionalProperties: false });
-export const LISTED_VISITORS = `select ${visitorsTable.columns}, ${IS_BLOCKED} as blocked
+export const LISTED_VISITORS = `select ${visitors.columns}, ${IS_BLOCKED} as blocked
   from visitors where domain_id = $domainId`;
 
 const PAGES_IN_A_GLANCE = 50;

@@ -1,19 +1,13 @@
 import { postHit, sendClick, sendFakeClick, sendHit, type HitChoices } from '../../../dev/support/hits';
 import type { SignedInUser } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
-import { select } from '../../src/db/sql';
-import { sessionsTable, type SessionRow } from '../../src/visitors/model';
+import { sessions as sessionRows } from '../../src/visitors/model';
 
 /** A new domain of the user's, with ways to send it hits and to read what became of them. */
 export async function addSite(stack: Stack, user: SignedInUser) {
   const domain = await user.addDomain({ hostname: `${crypto.randomUUID()}.example` });
   const domainId = domain.id;
-  const sessions = () =>
-    select<SessionRow>(
-      stack.parts.db,
-      `select ${sessionsTable.columns} from sessions where domain_id = $domainId order by started_at`,
-      { domainId },
-    );
+  const sessions = () => sessionRows(stack.parts.db).findAll({ where: { domainId }, order: ['startedAt'], raw: true });
   return {
     domain,
     post: (choices?: HitChoices) => postHit(stack.url, domain, choices),

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { execute } from '../../src/db/sql';
-import { writeRows } from '../../src/db/table';
+import { withStore } from '../../src/db/store';
 import type { Parts } from '../../src/parts';
 import { queueChanges } from '../../src/totals/changes';
-import { sessionsTable, type SessionRow } from '../../src/visitors/model';
+import { sessions, type SessionRow } from '../../src/visitors/model';
 
 /** An honest Google ad click, unless `fields` say otherwise. */
 export function session(domainId: string, at: Date | string, fields: Partial<SessionRow> = {}): SessionRow {
@@ -55,9 +55,13 @@ export const ORGANIC = { adClick: false, platform: null, gclid: null, keyword: n
 
 /** Writes sessions and queues their changes in one transaction, as the collector does. */
 export function changeSessions(parts: Parts, changes: { before: SessionRow | null; after: SessionRow | null }[]) {
-  return parts.db.transaction(async (transaction) => {
-    const sessions = sessionsTable.overwrite(changes.flatMap(({ after }) => after ?? []));
-    await writeRows(parts.db, [sessions, queueChanges(parts, changes)], transaction);
+  return withStore(parts.db, async ({ insert, transaction }) => {
+    insert(
+      sessions,
+      changes.flatMap(({ after }) => after ?? []),
+      'overwrite',
+    );
+    await queueChanges(parts, changes, transaction);
     for (const { before } of changes.filter(({ after }) => !after)) {
       await execute(
         parts.db,

@@ -1,12 +1,17 @@
 import type { Assessment } from '../../scoring/assess';
 import { isEngaged } from '../../scoring/outcome';
-import type { Visit } from '../../scoring/visit';
+import type { Verdict, Visit } from '../../scoring/visit';
 import { isHeldOut, offenceOf, paceOf } from './sentence';
 import { provesShared } from './sharing';
 import type { Territory } from './territory';
 
 /** Acts on a new verdict, and tells whether this click is the one that got its address blocked. */
-export function enforce(territory: Territory, visit: Visit, assessment: Assessment): boolean {
+export function enforce(
+  territory: Territory,
+  visit: Visit,
+  assessment: Assessment,
+  before: Pick<Verdict, 'fake' | 'causedBlock'>,
+): boolean {
   const { domain, ip } = visit;
   const { evidence, verdict, isNewClick } = assessment;
   const isBystander = isEngaged(evidence.own.outcome) && verdict.riskScore < visit.threshold;
@@ -18,12 +23,12 @@ export function enforce(territory: Territory, visit: Visit, assessment: Assessme
   if (wouldBeExcluded && isNewClick && visit.platform === 'google') territory.countReturn();
 
   if (!verdict.fake) {
-    if (visit.fake) territory.withdraw(visit.id, ip);
+    if (before.fake) territory.withdraw(visit.id, ip);
     return false;
   }
-  if (visit.fake) {
+  if (before.fake) {
     territory.reconsider(visit.id, () => offenceOf(visit, assessment));
-    return visit.causedBlock;
+    return before.causedBlock;
   }
   if (!domain.autoBlock || wouldBeExcluded || territory.isBlocked(ip, 'manual')) return false;
 

@@ -1,12 +1,10 @@
 import type { BlockValue } from '@clickweir/contract';
 import { map, uniq } from 'lodash-es';
-import { runLookups } from '../../db/lookups';
 import { execute, select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import { lineOf } from '../../scoring/address';
 import { rentedRangeOf, trailKey } from '../../scoring/history/keys';
-import { HistoryStore } from '../../scoring/history/store';
-import { toSeconds } from '../../scoring/history/trail';
+import { forgiveClicks } from '../../scoring/history/store';
 import type { LockedDomain } from '../change-blocks';
 
 const MOST_VISITORS = 10_000;
@@ -36,11 +34,7 @@ export async function forgive(
     ...ranges.map((range) => trailKey(domainId, 'range', rentedRangeOf(firstAddressOf(range)))),
   ]);
 
-  const store = new HistoryStore(parts);
-  const history = store.want(domainId, keys);
-  await runLookups(parts, [store.lookup()], transaction);
-  for (const key of keys) Object.assign(history.edit(key), { marks: [], forgivenAt: toSeconds(now) });
-  await store.save(transaction);
+  await forgiveClicks(parts, domainId, keys, transaction);
 
   // A neighbour in the same range keeps its own offences.
   await execute(

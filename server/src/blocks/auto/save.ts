@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { groupBy } from 'lodash-es';
+import { groupBy, uniqBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { requestSync } from '../../connections/request-sync';
-import { select, send } from '../../db/sql';
+import { execute, select } from '../../db/sql';
+import type { Store } from '../../db/store';
 import { notify } from '../../notifications/notify';
 import type { Parts } from '../../parts';
 import { recordBlocksAdded, type BlocksAdded } from '../../totals/blocks-added';
 import type { Offence } from './offences';
+import { blockSpells } from './spell-model';
 import type { Territory } from './territory';
 
 interface Imposed {
@@ -20,34 +22,6 @@ interface Lifted {
   domainId: string;
   value: string;
   withdrawn: boolean;
-}
-
-async function saveSpells({ db }: Parts, territories: Territory[], transaction: Transaction): Promise<void> {
-  const rows = territories.flatMap(({ domainId, value, spell }) =>
-    spell
-      ? {
-          domain_id: domainId,
-          territory: value,
-          started_at: new Date(spell.startedAt),
-          ends_at: new Date(Math.max(spell.startedAt, ...spell.offences.map(({ until }) => until))),
-          held_out: spell.heldOut,
-          repeats: spell.repeats,
-          repeat_days: spell.repeatDays,
-          returns: spell.returns,
-          offences: spell.offences,
-        }
-      : [],
-  );
-  const columns = 'domain_id, territory, started_at, ends_at, held_out, repeats, repeat_days, returns, offences';
-  await send(
-    db,
-    `insert into block_spells (${columns}) select ${columns} from json_populate_recordset(null::block_spells, $rows::json)
-         on conflict (domain_id, territory, started_at)
-         do update set ends_at = excluded.ends_at, held_out = excluded.held_out, returns = excluded.returns,
-                       offences = excluded.offences`,
-    { rows: JSON.stringify(rows) },
-    transaction,
-  );
 }
 
 async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Transaction): Promise<void> {
@@ -66,7 +40,7 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
   const afresh = ['source', 'sync_state', 'sync_reason', 'sync_attempts', 'next_attempt_at']
     .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
     .join(', ');
-  await send(
+  await execute(
     db,
     `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
                          expires_at, created_at)
@@ -103,8 +77,8 @@ async function liftBlocks({ db }: Parts, lifted: Lifted[], transaction: Transact
 }
 
 /** Writes what a batch decided. An offender who is already blocked costs two statements, and no offender none. */
-export async function saveTerritories(parts: Parts, territories: Territory[], transaction: Transaction): Promise<void> {
-  if (territories.length === 0) return;
+export async function saveTerritories(parts: Parts, store: Store, territories: Territory[]): Promise<void> {
+  const { transaction } = store;
   const imposed: Imposed[] = [];
   const lifted: Lifted[] = [];
   for (const { domainId, changes } of territories) {
@@ -114,7 +88,11 @@ export async function saveTerritories(parts: Parts, territories: Territory[], tr
       else lifted.push({ domainId, value, withdrawn: change.action === 'withdraw' });
     }
   }
-  await saveSpells(parts, territories, transaction);
+  // A period that was withdrawn gives way to one that began in the same instant.
+  const periods = territories.flatMap(({ changedPeriods }) =>
+    uniqBy([...changedPeriods].reverse(), ({ startedAt }) => startedAt.getTime()),
+  );
+  store.insert(blockSpells, periods, 'overwrite');
   await imposeBlocks(parts, imposed, transaction);
   const uncounted = await liftBlocks(parts, lifted, transaction);
 

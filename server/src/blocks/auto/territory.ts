@@ -1,18 +1,35 @@
 import { networkHolds, type BlockSource } from '@clickweir/contract';
+import { CLOCK_SLACK } from '../../clock';
 import { lineOf } from '../../scoring/address';
+import type { BlockRow } from '../model';
 import { blocksFor, trimOffences, type Offence } from './offences';
 import { SHARED_BLOCK } from './sharing';
+import type { SpellRow } from './spell-model';
 
-/** A stretch of time for which an offender is blocked, or would be but for the holdout. Times are in milliseconds. */
-export interface Spell {
-  startedAt: number;
-  heldOut: boolean;
-  /** Its clicks before the one that began the spell, and the days that they took. */
-  repeats: number;
-  repeatDays: number;
-  /** A held-out offender's clicks that its blocks would have prevented. */
-  returns: number;
-  offences: Offence[];
+/** A block in force. Times are milliseconds since 1970. */
+interface LiveBlock {
+  source: BlockSource;
+  since: number;
+  until: number;
+  /** It is on Google's list. */
+  listed: boolean;
+}
+
+interface Stored {
+  /** The ranges that overlap the scope, and the blocks of the batch's own addresses in it. */
+  blocks: BlockRow[];
+  /** The values of the allowlist entries that overlap it. */
+  allowed: string[];
+  period?: SpellRow;
+}
+
+function liveBlockOf({ source, createdAt, expiresAt, syncState }: BlockRow): LiveBlock {
+  return {
+    source,
+    since: createdAt.getTime(),
+    until: expiresAt?.getTime() ?? Infinity,
+    listed: syncState === 'synced',
+  };
 }
 
 /** What is to happen to the auto block of one value. */
@@ -23,32 +40,41 @@ export type BlockChange =
 
 /** One address, or one range in which blocks merge, with its blocks and its offences. Changes stay in memory. */
 export class Territory {
-  /** The live ranges that overlap it, and the live blocks of the batch's own addresses. */
-  readonly blocks = new Map<string, BlockSource>();
-  /** Those of them that are on Google's list. */
-  readonly listed: string[] = [];
-  /** The allowlist entries that overlap it. */
-  readonly allowed: string[] = [];
-  spell: Spell | null = null;
-  spellChanged = false;
+  private readonly blocks: Map<string, LiveBlock>;
+  private readonly allowed: string[];
+  spell: SpellRow | null;
+  readonly changedPeriods = new Set<SpellRow>();
   readonly changes = new Map<string, BlockChange>();
 
   constructor(
     readonly domainId: string,
     readonly value: string,
-  ) {}
+    { blocks, allowed, period }: Stored = { blocks: [], allowed: [] },
+  ) {
+    this.blocks = new Map(blocks.map((block) => [block.value, liveBlockOf(block)]));
+    this.allowed = allowed;
+    this.spell = period ?? null;
+  }
+
+  /** Lets go of the blocks and offences that have run out by then. */
+  advanceTo(at: Date): void {
+    const isLive = ({ until }: { until: number }): boolean => until > at.getTime();
+    for (const [value, block] of this.blocks) if (!isLive(block)) this.blocks.delete(value);
+    if (this.spell && this.spell.endsAt <= at) this.spell = null;
+    if (this.spell) this.spell.offences = this.spell.offences.filter(isLive);
+  }
 
   allows(ip: string): boolean {
     return this.allowed.some((entry) => covers(entry, ip));
   }
 
   isBlocked(ip: string, source?: BlockSource): boolean {
-    for (const [value, from] of this.blocks) if ((source ?? from) === from && covers(value, ip)) return true;
-    return false;
+    return this.covering(ip).some((block) => block.source === (source ?? block.source));
   }
 
-  isListed(ip: string): boolean {
-    return this.listed.some((value) => covers(value, ip));
+  /** Leaves out blocks that were made after that time, as when an old record is read. */
+  blocksAt(ip: string, at: Date): LiveBlock[] {
+    return this.covering(ip).filter(({ since }) => since <= at.getTime() + CLOCK_SLACK);
   }
 
   /** Whether only the holdout keeps this address from being blocked. */
@@ -57,13 +83,16 @@ export class Territory {
   }
 
   countReturn(): void {
-    if (this.spell) this.spell.returns += 1;
-    this.spellChanged = true;
+    if (!this.spell) return;
+    this.spell.returns += 1;
+    this.changedPeriods.add(this.spell);
   }
 
-  convict(offence: Offence, opening: Pick<Spell, 'heldOut' | 'repeats' | 'repeatDays'>): void {
+  convict(offence: Offence, opening: Pick<SpellRow, 'heldOut' | 'repeats' | 'repeatDays'>): void {
     if (this.spell?.heldOut !== opening.heldOut) {
-      this.spell = { ...opening, startedAt: offence.at, returns: 0, offences: [] };
+      const { domainId, value: territory } = this;
+      const startedAt = new Date(offence.at);
+      this.spell = { domainId, territory, startedAt, endsAt: startedAt, returns: 0, offences: [], ...opening };
     }
     this.revise([...this.spell.offences, offence], offence.ip, 'merge');
   }
@@ -88,6 +117,10 @@ export class Territory {
     }
   }
 
+  private covering(ip: string): LiveBlock[] {
+    return [...this.blocks].flatMap(([value, block]) => (covers(value, ip) ? block : []));
+  }
+
   private replace(old: Offence, offence: Offence): void {
     this.revise(this.spell?.offences.map((each) => (each === old ? offence : each)) ?? [], old.ip, 'merge');
   }
@@ -110,7 +143,8 @@ export class Territory {
     spell.offences = offences;
     const after = this.wanted();
     spell.offences = trimOffences(offences);
-    this.spellChanged = true;
+    spell.endsAt = new Date(Math.max(spell.startedAt.getTime(), ...spell.offences.map(({ until }) => until)));
+    this.changedPeriods.add(spell);
     if (spell.heldOut) return;
 
     for (const value of before.keys()) if (!after.has(value)) this.lift(value, leaving);
@@ -118,21 +152,22 @@ export class Territory {
   }
 
   private impose(value: string, offence: Offence): void {
-    if (this.blocks.get(value) === 'manual') return;
+    const known = this.blocks.get(value);
+    if (known?.source === 'manual') return;
     const pending = this.changes.get(value)?.action;
-    const isNew = pending ? pending === 'add' : !this.blocks.has(value);
+    const isNew = pending ? pending === 'add' : !known;
     this.changes.set(value, { action: isNew ? 'add' : 'extend', offence });
-    this.blocks.set(value, 'auto');
+    this.blocks.set(value, { source: 'auto', since: offence.at, listed: false, ...known, until: offence.until });
   }
 
   private lift(value: string, action: 'merge' | 'withdraw'): void {
-    if (this.blocks.get(value) === 'manual') return;
+    if (this.blocks.get(value)?.source === 'manual') return;
     this.blocks.delete(value);
     if (this.changes.get(value)?.action === 'add') this.changes.delete(value);
     else this.changes.set(value, { action });
   }
 }
 
-function covers(value: string, ip: string): boolean {
+export function covers(value: string, ip: string): boolean {
   return value === ip || (value.includes('/') && networkHolds(value, ip));
 }

@@ -1,6 +1,6 @@
 import { keyBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { execute, send } from '../../db/sql';
+import { execute } from '../../db/sql';
 import type { Parts } from '../../parts';
 
 export interface ExcludedVisit {
@@ -20,7 +20,7 @@ export async function noteExclusions(parts: Parts, visits: ExcludedVisit[], tran
   if (visits.length === 0) return;
   const latest = Object.values(keyBy(visits, ({ domainId, visitorId }) => domainId + visitorId));
   // "skip locked" passes over a connection that is being deleted, which would otherwise hold up or fail the batch.
-  await send(
+  await execute(
     parts.db,
     `insert into meta_exclusions as held (connection_id, visitor_id, session_id, fbp, fbc, noted_at, waiting)
      select setup.connection_id, visit."visitorId", visit."sessionId", visit.fbp, visit.fbc, $now, true

@@ -1,11 +1,12 @@
 import { reasonGroup, type Reason } from '@clickweir/contract';
+import { CLOCK_SLACK, SECOND } from '../../clock';
 import { hashOf } from '../../hash';
 import type { Recollection } from '../evidence';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
 import { TRAIL_KINDS, type TrailKind, type Trails } from './keys';
 import { emptyNorm, tally, type Norm } from './norm';
-import { emptyTrail, MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
+import { emptyTrail, forgetOld, MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './trail';
 
 const TAG_VALUES = 100_000;
 const CLICK_TAG_VALUES = 1_000_000_000;
@@ -29,18 +30,27 @@ function isTooSoon({ marks }: Trail, mark: Mark): boolean {
 
 /** The part of one domain's history that a batch of hits needs, changed in memory hit by hit. */
 export class History {
-  norm: Norm = emptyNorm();
-  normChanged = false;
-  readonly trails = new Map<number, Trail>();
+  readonly storedKeys: ReadonlySet<number>;
   readonly changed = new Set<number>();
 
+  constructor(
+    readonly norm: Norm = emptyNorm(),
+    readonly trails = new Map<number, Trail>(),
+  ) {
+    this.storedKeys = new Set(trails.keys());
+  }
+
+  /** What was known around this visit at the time of its latest hit. */
   recall(visit: Visit, keys: Trails<number>): Recollection {
     const click = hashOf(visit.id) % CLICK_TAG_VALUES;
+    const now = toSeconds(visit.lastHitAt);
+    const isOther = (mark: Mark): boolean => mark.click !== click && mark.at <= now + CLOCK_SLACK / SECOND;
     const others = (key: number | undefined): Trail | undefined => {
       if (key === undefined) return undefined;
       const trail = this.trails.get(key);
       if (!trail) return NO_TRAIL;
-      return { ...trail, marks: visit.adClick ? trail.marks.filter((mark) => mark.click !== click) : [] };
+      forgetOld(trail, now);
+      return { ...trail, marks: visit.adClick ? trail.marks.filter(isOther) : [] };
     };
     const trails = {
       address: others(keys.address) ?? NO_TRAIL,
@@ -89,7 +99,6 @@ export class History {
     if (own.sampled) tally(this.norm, own, 1);
     const beganReading = isEngaged(own.outcome) && !wasPushedOut && !(before && isEngaged(before.outcome));
     if (beganReading && !verdict.fake) this.countReader(keys);
-    this.normChanged = true;
 
     for (const kind of TRAIL_KINDS) {
       const key = keys[kind];

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { OUTCOMES } from '../outcome';
 import { packTrail, unpackTrail } from './packed-trail';
-import { DAY_SECONDS, MAX_MARKS, MEMORY_DAYS } from './trail';
+import { DAY_SECONDS, forgetOld, MAX_MARKS, MEMORY_DAYS } from './trail';
 
 const NOW = Date.UTC(2040, 0, 1) / 1000;
 const at = fc.integer({ min: NOW - DAY_SECONDS, max: NOW });
@@ -31,14 +31,15 @@ const trail = fc.record(
 );
 
 test('a trail comes back as it was packed, also after 2038', () => {
-  fc.assert(fc.property(trail, (given) => void expect(unpackTrail(packTrail(given), NOW)).toEqual(given)));
+  fc.assert(fc.property(trail, (given) => void expect(unpackTrail(packTrail(given))).toEqual(given)));
 });
 
 test('of a trail that is too old, only the counts of readers come back', () => {
   fc.assert(
     fc.property(trail, (given) => {
       const { people, readers, readersBefore } = given;
-      const later = unpackTrail(packTrail(given), NOW + MEMORY_DAYS * DAY_SECONDS);
+      const later = unpackTrail(packTrail(given));
+      forgetOld(later, NOW + MEMORY_DAYS * DAY_SECONDS);
       expect(later).toEqual({ marks: [], people: people && [], readers, readersBefore });
     }),
   );

@@ -1,5 +1,5 @@
 import { OUTCOMES } from '../outcome';
-import { DAY_SECONDS, MEMORY_DAYS, type Mark, type Trail } from './trail';
+import { emptyTrail, type Mark, type Trail } from './trail';
 
 /** A trail as it is stored. Most have nothing but marks, and then no `state`. */
 export interface PackedTrail {
@@ -44,18 +44,8 @@ export function packTrail({ marks, people, readers, readersBefore, purchase, for
   return { marks: bytes, state: Object.values(state).some((value) => value !== undefined) ? state : null };
 }
 
-/** Leaves out what is too old to remember at `now`. */
-export function unpackTrail(packed: PackedTrail, now: number): Trail {
-  const horizon = now - MEMORY_DAYS * DAY_SECONDS;
-  const { people, readers, readersBefore, purchase, forgivenAt } = packed.state ?? {};
-  const marks: Mark[] = [];
-  for (let start = 0; start < packed.marks.length; start += MARK_BYTES) marks.push(readMark(packed.marks, start));
-  return {
-    marks: marks.filter(({ at }) => at > horizon),
-    people: people?.filter(({ at }) => at > horizon),
-    readers,
-    readersBefore,
-    purchase: purchase && purchase.at > horizon ? purchase : undefined,
-    forgivenAt: forgivenAt && forgivenAt > horizon ? forgivenAt : undefined,
-  };
+export function unpackTrail({ state, marks: bytes }: PackedTrail): Trail {
+  const trail = Object.assign(emptyTrail(), state);
+  for (let start = 0; start < bytes.length; start += MARK_BYTES) trail.marks.push(readMark(bytes, start));
+  return trail;
 }

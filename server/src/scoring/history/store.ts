@@ -1,14 +1,17 @@
-import type { Transaction } from 'sequelize';
-import { defineLookup, type Lookup } from '../../db/lookups';
-import { defineTable, writeRows } from '../../db/table';
+import { groupBy } from 'lodash-es';
+import { DataTypes, type Transaction } from 'sequelize';
+import { defineModel } from '../../db/model';
+import type { Store } from '../../db/store';
+import { DomainMap } from '../../domains/domain-map';
 import type { Parts } from '../../parts';
 import { History } from './history';
-import { NORM_KEY } from './keys';
-import type { Norm } from './norm';
+import { NORM_KEY, TRAIL_KINDS, type Trails } from './keys';
+import { emptyNorm, type Norm } from './norm';
 import { packTrail, unpackTrail, type PackedTrail } from './packed-trail';
 import { toSeconds } from './trail';
 
-interface TrailRow {
+/** A domain's norm is stored as one more trail, under `NORM_KEY`. */
+export interface TrailRow {
   domainId: string;
   key: number;
   touchedAt: Date;
@@ -16,78 +19,97 @@ interface TrailRow {
   marks: Buffer;
 }
 
-const NO_MARKS = Buffer.alloc(0);
-
-export const trailsTable = defineTable<TrailRow>('trails', {
-  domainId: 'uuid',
-  key: 'bigint',
-  touchedAt: 'timestamptz',
-  state: 'json',
-  marks: 'bytea',
+export const trailRows = defineModel<TrailRow>('trails', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  key: { type: DataTypes.BIGINT, primaryKey: true },
+  touchedAt: DataTypes.DATE,
+  state: DataTypes.JSON,
+  marks: DataTypes.BLOB,
 });
 
-interface OfDomain {
-  history: History;
-  /** Of each trail that was asked for, whether it has a row. */
-  isStored: Map<number, boolean>;
+const NO_MARKS = Buffer.alloc(0);
+
+export function findHistoryRows(
+  store: Store,
+  visitors: { domainId: string; historyKeys: Trails<number> }[],
+): Promise<TrailRow[]> {
+  const wanted = new DomainMap<number, Pick<TrailRow, 'domainId' | 'key'>>();
+  for (const { domainId, historyKeys } of visitors) {
+    wanted.set(domainId, NORM_KEY, { domainId, key: NORM_KEY });
+    for (const kind of TRAIL_KINDS) {
+      const key = historyKeys[kind];
+      if (key !== undefined) wanted.set(domainId, key, { domainId, key });
+    }
+  }
+  return store.find(trailRows, wanted.values());
 }
 
-interface Wanted {
-  domainId: string;
-  key: number;
-  domain: OfDomain;
+/** The norms of a batch's domains, which its hits change in place. */
+export class Baselines {
+  private readonly norms = new Map<string, { norm: Norm; asLoaded: string }>();
+
+  constructor(domainIds: string[], rows: TrailRow[]) {
+    const stored = DomainMap.of(rows, ({ key }) => key);
+    for (const id of domainIds) {
+      const norm = (stored.get(id, NORM_KEY)?.state as Norm | undefined) ?? emptyNorm();
+      this.norms.set(id, { norm, asLoaded: JSON.stringify(norm) });
+    }
+  }
+
+  of(domainId: string): Norm {
+    return this.norms.get(domainId)?.norm ?? emptyNorm();
+  }
+
+  changed(): { domainId: string; norm: Norm }[] {
+    return [...this.norms].flatMap(([domainId, { norm, asLoaded }]) =>
+      JSON.stringify(norm) === asLoaded ? [] : { domainId, norm },
+    );
+  }
 }
 
-const findTrails = defineLookup<Wanted>('trails', { key: 'bigint' }, [
-  {
-    table: 'trails',
-    where: 't.key = wanted.key',
-    found: "json_build_array(state, encode(marks, 'base64'))",
-    take({ key, domain: { history, isStored } }, [state, marks]: [TrailRow['state'], string], now) {
-      isStored.set(key, true);
-      if (key === NORM_KEY) history.norm = state as Norm;
-      else history.trails.set(key, unpackTrail({ state, marks: Buffer.from(marks, 'base64') }, toSeconds(now)));
-    },
-  },
-]);
+export function historiesIn(domainIds: string[], baselines: Baselines, rows: TrailRow[]): Map<string, History> {
+  const byDomain = groupBy(
+    rows.filter(({ key }) => key !== NORM_KEY),
+    'domainId',
+  );
+  const historyOf = (id: string): History =>
+    new History(baselines.of(id), new Map(byDomain[id]?.map((row) => [row.key, unpackTrail(row)])));
+  return new Map(domainIds.map((id) => [id, historyOf(id)]));
+}
 
-/** Loads and saves the histories of a batch's domains. Its user holds their locks. */
-export class HistoryStore {
-  private readonly domains = new Map<string, OfDomain>();
-  private readonly wanted: Wanted[] = [];
-
-  constructor(private readonly parts: Parts) {}
-
-  /** The domain's history, which holds these trails once the next lookup has run. */
-  want(domainId: string, keys: (number | undefined)[]): History {
-    const domain = this.domains.get(domainId) ?? { history: new History(), isStored: new Map<number, boolean>() };
-    this.domains.set(domainId, domain);
-    for (const key of [NORM_KEY, ...keys]) {
-      if (key === undefined || domain.isStored.has(key)) continue;
-      domain.isStored.set(key, false);
-      this.wanted.push({ domainId, key, domain });
+export function saveHistories(
+  store: Store,
+  baselines: Baselines,
+  histories: Map<string, History>,
+  touchedAt: Date,
+): void {
+  const [added, stored]: [TrailRow[], TrailRow[]] = [[], []];
+  for (const { domainId, norm } of baselines.changed()) {
+    stored.push({ domainId, key: NORM_KEY, touchedAt, marks: NO_MARKS, state: norm });
+  }
+  for (const [domainId, history] of histories) {
+    for (const key of history.changed) {
+      const row = { domainId, key, touchedAt, ...packTrail(history.edit(key)) };
+      (history.storedKeys.has(key) ? stored : added).push(row);
     }
-    return domain.history;
   }
+  store.insert(trailRows, added);
+  store.insert(trailRows, stored, 'overwrite');
+}
 
-  /** Of the trails that have been wanted since the last one. */
-  lookup(): Lookup {
-    return findTrails(this.wanted.splice(0));
-  }
-
-  save(transaction: Transaction): Promise<void> {
-    const touchedAt = this.parts.clock.now();
-    const rows: TrailRow[] = [];
-    for (const [domainId, { history, isStored }] of this.domains) {
-      if (history.normChanged) rows.push({ domainId, key: NORM_KEY, touchedAt, state: history.norm, marks: NO_MARKS });
-      for (const key of history.changed) {
-        // A trail that was not loaded must not replace the stored one.
-        if (!isStored.has(key)) continue;
-        const { state, marks } = packTrail(history.edit(key));
-        rows.push({ domainId, key, touchedAt, state, marks });
-      }
-    }
-    const isNew = ({ domainId, key }: TrailRow): boolean => !this.domains.get(domainId)?.isStored.get(key);
-    return writeRows(this.parts.db, trailsTable.save(rows, isNew), transaction);
-  }
+/** Clears the clicks in these trails, and notes when. The caller holds the domain's lock. */
+export async function forgiveClicks(
+  { db, clock }: Parts,
+  domainId: string,
+  keys: number[],
+  transaction: Transaction,
+): Promise<void> {
+  const touchedAt = clock.now();
+  const stored = await trailRows(db).findAll({ where: { domainId, key: keys }, raw: true, transaction });
+  const states = new Map(stored.map(({ key, state }) => [key, state]));
+  const forgiven = keys.map((key) => {
+    const state = { ...states.get(key), forgivenAt: toSeconds(touchedAt) };
+    return { domainId, key, touchedAt, state, marks: NO_MARKS };
+  });
+  await trailRows(db).bulkCreate(forgiven, { updateOnDuplicate: ['touchedAt', 'state', 'marks'], transaction });
 }

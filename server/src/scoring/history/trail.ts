@@ -66,3 +66,12 @@ export function putMark({ marks }: Trail, mark: Mark): void {
   else marks.splice(marks.findLastIndex(({ at }) => at <= mark.at) + 1, 0, mark);
   if (marks.length > MAX_MARKS) marks.shift();
 }
+
+/** Drops what is too old to remember at `now`. */
+export function forgetOld(trail: Trail, now: number): void {
+  const isRecent = ({ at }: { at: number }): boolean => at > now - MEMORY_DAYS * DAY_SECONDS;
+  trail.marks = trail.marks.filter(isRecent);
+  trail.people &&= trail.people.filter(isRecent);
+  if (trail.purchase && !isRecent(trail.purchase)) trail.purchase = undefined;
+  if (trail.forgivenAt && !isRecent({ at: trail.forgivenAt })) trail.forgivenAt = undefined;
+}

@@ -3,11 +3,10 @@ import { chunk, max, min } from 'lodash-es';
 import { MINUTE, shift } from '../../../clock';
 import { loadAccountHistory } from '../../../connections/former-accounts';
 import { execute, select } from '../../../db/sql';
-import { writeRows } from '../../../db/table';
 import { lockDomain } from '../../../domains/model';
 import type { Parts } from '../../../parts';
 import { queueChanges } from '../../../totals/changes';
-import { sessionsTable, type SessionRow } from '../../../visitors/model';
+import { sessions, type SessionRow } from '../../../visitors/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
 import { clickLookups } from './click-lookups';
@@ -38,20 +37,19 @@ function confirmSessions(parts: Parts, domainId: string, ids: string[], report: 
   const { db } = parts;
   return db.transaction(async (transaction) => {
     if (!(await lockDomain(db, domainId, transaction))) return;
-    const sessions = await select<SessionRow>(
-      db,
-      `select ${sessionsTable.columns} from sessions where domain_id = $domainId and id = any($ids)`,
-      { domainId, ids },
-      transaction,
-    );
-    const changes = sessions.map((before) => ({
+    const found = await sessions(db).findAll({ where: { domainId, id: ids }, raw: true, transaction });
+    const changes = found.map((before) => ({
       before,
       after: { ...before, ...report.get(before.gclid ?? ''), confirmed: true },
     }));
-    const confirmed = sessionsTable.overwrite(changes.map(({ after }) => after));
-    await writeRows(db, [confirmed, queueChanges(parts, changes)], transaction);
+    const confirmed = changes.map(({ after }) => after);
+    await sessions(db).bulkCreate(confirmed, {
+      updateOnDuplicate: ['confirmed', 'campaignId', 'keyword'],
+      transaction,
+    });
+    await queueChanges(parts, changes, transaction);
 
-    const offenders = sessions.filter(({ fake }) => fake).map(({ ip }) => ip);
+    const offenders = found.filter(({ fake }) => fake).map(({ ip }) => ip);
     await execute(
       db,
       `update blocks set confirmed = true

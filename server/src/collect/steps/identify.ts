@@ -1,14 +1,24 @@
 import { hash } from 'node:crypto';
-import { DAY, MINUTE, shift } from '../clock';
-import type { LockedDomain } from './domains';
+import { LRUCache } from 'lru-cache';
+import { DAY, MINUTE, shift } from '../../clock';
+import { domains, type DomainRow } from '../../domains/model';
+import { perServer, type Parts } from '../../parts';
+import type { Caller } from '../../scoring/visit';
+import type { Arrival } from '../arrival';
+import type { Outcome } from '../outcomes';
+import { contextKeysOf, type ContextKeys } from '../scoring-context';
 import type { EnrichedHit } from './enrich';
 
 /** A visit ends after this long without a hit. */
 export const VISIT_TIMEOUT = 30 * MINUTE;
 
+/** What never changes about a domain, and so can be kept between batches. */
+type Site = Pick<DomainRow, 'id' | 'siteKey' | 'salt'>;
+type Sites = LRUCache<string, Site>;
+
 /** A hit together with the keys by which its view, visitor and click are found. */
 export interface IdentifiedHit extends EnrichedHit {
-  domain: LockedDomain;
+  site: Site;
   deviceFingerprint: string;
   viewId: string;
   previousViewId: string | undefined;
@@ -22,8 +32,25 @@ export interface IdentifiedHit extends EnrichedHit {
     /** Without a click id: the id of the view that remembers that a person has opened this very link. */
     linkId?: string;
   } | null;
-  /** Set once the address is taken for a proxy's. */
-  addressStandIn: number | undefined;
+  /** Who the hit says that its visitor is. */
+  caller: Caller;
+  contextKeys: ContextKeys;
+}
+
+const sitesOf = perServer((): Sites => new LRUCache({ max: 10_000 }));
+
+/** By site key. */
+export async function findSites(parts: Parts, arrivals: Arrival[]): Promise<Sites> {
+  const sites = sitesOf(parts);
+  const siteKey = arrivals.map(({ hit }) => hit.site).filter((key) => !sites.get(key));
+  if (siteKey.length === 0) return sites;
+  const found = await domains(parts.db).findAll({
+    attributes: ['id', 'siteKey', 'salt'],
+    where: { siteKey },
+    raw: true,
+  });
+  for (const site of found) sites.set(site.siteKey, site);
+  return sites;
 }
 
 function fingerprintOf(salt: string, identity: string, traits = ''): string {
@@ -59,17 +86,24 @@ function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string)
   return { keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)], hasId: false, linkId };
 }
 
-export function identify(enriched: EnrichedHit, domain: LockedDomain): IdentifiedHit {
-  const { hit, at } = enriched;
-  const deviceFingerprint = fingerprintOf(domain.salt, hit.device || anonymousIdentity(enriched), hit.traits);
-  return Object.assign(enriched, {
-    domain,
+/** Works out the keys under which all that is known of the hit is stored. */
+export function identify(sites: Sites, enriched: EnrichedHit): IdentifiedHit | Outcome {
+  const { hit, ip, network, at } = enriched;
+  const site = sites.get(hit.site);
+  if (!site) return 'unknown_site';
+  const deviceFingerprint = fingerprintOf(site.salt, hit.device || anonymousIdentity(enriched), hit.traits);
+  const evidence = { hasDeviceId: Boolean(hit.device), traits: hit.traits, timeZone: hit.timeZone };
+  const caller = { domain: site, ip, deviceFingerprint, network, evidence };
+  return {
+    site,
     deviceFingerprint,
     viewId: (hit.view ?? hit.id).toLowerCase(),
     previousViewId:
       hit.previous?.toLowerCase() ?? (hit.device || hit.traits ? undefined : forwardingId(deviceFingerprint)),
     viewBegan: shift(at, -Math.min(hit.age ?? 0, VISIT_TIMEOUT)),
-    click: clickOf(enriched, domain.salt, deviceFingerprint),
-    addressStandIn: undefined,
-  });
+    click: clickOf(enriched, site.salt, deviceFingerprint),
+    caller,
+    contextKeys: contextKeysOf(caller, at),
+    ...enriched,
+  };
 }

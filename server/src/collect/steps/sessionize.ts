@@ -1,0 +1,48 @@
+import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
+import type { Parts } from '../../parts';
+import type { Visit } from '../../scoring/visit';
+import type { SessionRow } from '../../visitors/model';
+import { creditConversion } from '../conversions';
+import type { HitResult } from '../outcomes';
+import { placeHit, type Placed } from '../sessions';
+import type { Traffic } from '../traffic';
+import type { AdmittedHit } from './admit';
+
+/** A session that a hit has changed. Scoring after each hit makes verdicts the same however hits fall into batches. */
+export interface ChangedVisit extends Placed {
+  cause: AdmittedHit;
+  /** The session as it stood after that hit. */
+  visit: Visit;
+}
+
+export interface PlacedHit extends HitResult {
+  changed: ChangedVisit[];
+}
+
+function networkOf(parts: Parts, hit: AdmittedHit, session: SessionRow): NetworkFacts {
+  if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
+  const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
+  return isAsLookedUp ? hit.network : parts.network.lookup(session.ip, session.userAgent);
+}
+
+function visitOf(parts: Parts, hit: AdmittedHit, session: SessionRow): Visit {
+  return {
+    ...session,
+    adClick: session.platform !== null,
+    domain: hit.domain,
+    network: networkOf(parts, hit, session),
+  };
+}
+
+/** Merges the hit into its view, session and visitor, and opens those that do not exist yet. */
+export function sessionize(parts: Parts, traffic: Traffic, hit: AdmittedHit): PlacedHit {
+  const own = hit.originHost === null ? null : placeHit(traffic, hit);
+  const credited = creditConversion(traffic, hit, own?.session);
+  const changed = [own, credited].flatMap((placed) => {
+    // A verdict is final once its visit has ended.
+    if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];
+    return { cause: hit, visit: visitOf(parts, hit, placed.session), ...placed };
+  });
+  const { session, effect = 'none' } = own ?? credited ?? {};
+  return { outcome: effect === 'none' ? 'duplicate' : 'stored', session, opened: effect === 'opened', changed };
+}

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { DataTypes } from 'sequelize';
+import { expect, test } from 'vitest';
+import { defineModel } from '../../src/db/model';
+import { select } from '../../src/db/sql';
+import { withStore } from '../../src/db/store';
+import { useStack } from '../support/use-stack';
+
+const { db } = (await useStack()).parts;
+// Its columns are in another order than the model's fields.
+await db.query(`create table samples (bytes bytea, id integer, note text, seen_at timestamptz, amount bigint,
+  liked boolean, plain json, parsed jsonb, ip inet, score smallint, domain_id uuid, primary key (domain_id, id))`);
+const samples = defineModel('samples', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  id: { type: DataTypes.INTEGER, primaryKey: true },
+  note: DataTypes.TEXT,
+  seenAt: DataTypes.DATE,
+  amount: DataTypes.BIGINT,
+  liked: DataTypes.BOOLEAN,
+  plain: DataTypes.JSON,
+  parsed: DataTypes.JSONB,
+  ip: DataTypes.INET,
+  score: DataTypes.SMALLINT,
+  bytes: DataTypes.BLOB,
+});
+
+const text = fc
+  .oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string(),
+    fc.constantFrom('null', 'NULL', '{a,b}', '$1', "'", '\\u0000', ' '),
+  )
+  .map((any) => any.replaceAll('\0', ''));
+
+test('rows come back exactly as they were written', async () => {
+  const row = fc.record({
+    domainId: fc.uuid(),
+    note: fc.option(fc.oneof(text, fc.constant('語'.repeat(9000)))),
+    seenAt: fc.date({ min: new Date('2020-01-01'), max: new Date('2100-01-01'), noInvalidDate: true }),
+    amount: fc.option(fc.maxSafeInteger()),
+    liked: fc.boolean(),
+    ip: fc.oneof(fc.ipV4(), fc.constantFrom('::1', '2001:db8::ff00:42:8329')),
+    score: fc.integer({ min: -32768, max: 32767 }),
+    bytes: fc.uint8Array().map((bytes) => Buffer.from(bytes)),
+    plain: fc.array(text),
+    parsed: fc.record({ text, flag: fc.option(fc.boolean()) }),
+  });
+  // A time that is a microsecond off would read back alike, and then slip past a page's cursor.
+  const stored = `select ${samples.columns} from samples
+    where id >= $first and date_trunc('milliseconds', seen_at) = seen_at order by id`;
+  let id = 0;
+  await fc.assert(
+    fc.asyncProperty(fc.array(row), async (made) => {
+      const [first, rows] = [id, made.map((fields) => ({ ...fields, id: id++ }))];
+      await withStore(db, async (store) => store.insert(samples, rows));
+      expect(await select(db, stored, { first })).toEqual(rows);
+    }),
+  );
+});
+
+test('a write that fails undoes the whole batch, and is reported as the cause', async () => {
+  const row = { domainId: crypto.randomUUID(), id: -1 };
+  const batch = withStore(db, async (store) => {
+    store.insert(samples, [row]);
+    store.insert(samples, [row]);
+    store.insert(samples, [{ ...row, id: -2 }]);
+  });
+  await expect(batch).rejects.toThrow('duplicate key');
+  expect(await samples(db).count({ where: { domainId: row.domainId } })).toBe(0);
+});
