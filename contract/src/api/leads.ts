@@ -116,4 +116,5 @@ export const leadRoutes = {
     body: Type.Object({ label: LeadLabel }, closed),
     response: Lead,
   }),
+  eraseLead: route({ ...ofLead, method: 'delete', summary: 'Erase a lead. It is never fetched from Meta again' }),
 };

@@ -48,11 +48,14 @@ export const PROTECTION_STATES = [
   'stopping',
   'needs_pixel',
   'needs_terms',
+  'needs_reconnect',
   'refused',
+  'unprotected',
+  'failed',
 ] as const;
 export type ProtectionState = (typeof PROTECTION_STATES)[number];
 
-/** In the order in which they are listed. `removed` means that a person took the audience out, which is respected. */
+/** In the order in which they are listed. `removed` means that a person took the audience out, which stays so until the user asks. */
 export const AD_SET_STATES = ['refused', 'removed', 'removing', 'pending', 'protected'] as const;
 export type AdSetState = (typeof AD_SET_STATES)[number];
 
@@ -66,7 +69,7 @@ export type MetaAdSet = Static<typeof MetaAdSet>;
 
 export const MetaProtection = Type.Object({
   enabled: Type.Boolean(),
-  state: Type.Enum(PROTECTION_STATES),
+  state: Type.Enum(PROTECTION_STATES, { description: '`unprotected`: it is on, and covers none of the ad sets. `failed`: the last five tries to change them failed' }),
   message: Nullable(Type.String({ description: "Meta's own words for a refusal" })),
   termsUrl: Nullable(Type.String({ description: 'Where a person accepts the custom audience terms' })),
   pixel: Nullable(Type.Object({ id: MetaId, name: Type.String() })),
@@ -89,7 +92,13 @@ export const metaProblems = {
   meta_not_connected: 409,
   /** The ad account and the pixel stay as they are until protection is off. */
   meta_protection_on: 409,
+  too_many_pages: 409,
 } as const;
+
+const AdSetsToRestore = Type.Union([Type.Literal('all'), Type.Array(MetaId, { maxItems: 200 })], {
+  description: 'Ad sets to protect again, though a person took the audience out of them',
+});
+export type AdSetsToRestore = Static<typeof AdSetsToRestore>;
 
 const byQuery = { access: 'enterprise', domainFrom: 'query', method: 'get' } as const;
 const byBody = { access: 'enterprise', domainFrom: 'body' } as const;
@@ -121,6 +130,15 @@ export const metaRoutes = {
     ),
     response: MetaStatus,
   }),
+  switchMetaPage: route({
+    ...byBody,
+    method: 'put',
+    path: '/meta/pages/:id',
+    summary: "Take one Page's leads, or stop. The other Pages stay as they are",
+    params: Type.Object({ id: MetaId }),
+    body: Type.Object({ domainId: Id, enabled: Type.Boolean() }, closed),
+    response: MetaStatus,
+  }),
   listMetaPixels: route({
     ...byQuery,
     path: '/meta/pixels',
@@ -140,8 +158,8 @@ export const metaRoutes = {
     ...byBody,
     method: 'post',
     path: '/meta/protection/retry',
-    summary: 'Try again whatever Meta refused',
-    body: Type.Object({ domainId: Id }, closed),
+    summary: 'Try again whatever Meta refused or failed to do',
+    body: Type.Object({ domainId: Id, restore: Type.Optional(AdSetsToRestore) }, closed),
     response: MetaStatus,
   }),
   listMetaAdSets: route({

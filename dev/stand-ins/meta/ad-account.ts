@@ -7,6 +7,7 @@ import {
   jsonParameter,
   paged,
   Refusal,
+  tooMuchData,
   withFields,
   type Call,
   type NodeHandler,
@@ -28,6 +29,7 @@ function insights(call: Call, account: Account): object {
   if (!(since <= until)) throw badParameter('since must be less than or equal to until in time_range');
   if (countDays({ from: since, to: until }) > account.longestReport)
     throw new Refusal(100, "Please reduce the amount of data you're asking for", { subcode: 1487534 });
+  if (countDays({ from: since, to: until }) > call.world.dataLimits.days) throw tooMuchData();
 
   const names = new Map(account.campaigns.filter(isListed).map(({ id, name }) => [id, name]));
   const rows = account.deliveries

@@ -1,3 +1,4 @@
+import { get, has } from 'lodash-es';
 import { DAY, SECOND } from '../../../server/src/clock';
 import {
   badParameter,
@@ -57,11 +58,27 @@ export function adSetRecord({ id, name, campaignId, status, targeting }: AdSet):
   return { id, name, campaign_id: campaignId, effective_status: status, targeting };
 }
 
+/** Older ad sets still return these values. Each post is refused for the first that it holds. */
+function refuseRetired(targeting: AdSet['targeting']): void {
+  const lists = (key: string, position: string): boolean => [targeting[key]].flat().includes(position);
+  const isManual = get(targeting, 'targeting_automation.advantage_audience') === 0;
+  const retired: [isHeld: boolean, subcode: number, what: string][] = [
+    [has(targeting, 'targeting_optimization'), 1870197, 'targeting_optimization'],
+    [has(targeting, 'geo_locations.location_types'), 1870199, 'location_types'],
+    [lists('instagram_positions', 'explore'), 2490589, 'The Instagram Explore placement'],
+    [lists('facebook_positions', 'video_feeds'), 2490562, 'The Facebook video feeds placement'],
+    [has(targeting, 'age_range') && isManual, 1487079, 'age_range without Advantage+ audience'],
+  ];
+  const [, subcode, what] = retired.find(([isHeld]) => isHeld) ?? [];
+  if (subcode) throw new Refusal(100, 'Invalid parameter', { subcode, forUser: `${what} is no longer available.` });
+}
+
 /** What is posted takes the place of the whole targeting. Nothing is merged. */
 function replaceTargeting(call: Call, account: Account, adSet: AdSet): object {
   const targeting = jsonParameter<AdSet['targeting']>(call, 'targeting');
   const refusal = adSet.status === 'ARCHIVED' ? 'Archived ad sets cannot be edited.' : adSet.refusal;
   if (refusal) throw new Refusal(100, 'Invalid parameter', { subcode: 1885502, forUser: refusal });
+  refuseRetired(targeting);
   if (targeting.excluded_custom_audiences) requireTerms(account);
   for (const excluded of targeting.excluded_custom_audiences ?? []) {
     excluded.name = account.audiences.find(({ id }) => id === excluded.id)?.name;

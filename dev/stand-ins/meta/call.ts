@@ -7,13 +7,15 @@ export class Refusal extends Error {
   constructor(
     readonly code: number,
     message: string,
-    readonly details: { subcode?: number; forUser?: string; waitMinutes?: number } = {},
+    readonly details: { subcode?: number; forUser?: string; waitMinutes?: number; status?: number } = {},
   ) {
     super(message);
   }
 }
 
 export const badParameter = (message: string): Refusal => new Refusal(100, `(#100) ${message}`);
+export const tooMuchData = (): Refusal =>
+  new Refusal(1, "Please reduce the amount of data you're asking for, then retry your request", { status: 500 });
 
 /** A call whose token has been checked. */
 export interface Call {
@@ -22,6 +24,8 @@ export interface Call {
   /** The method and the edge, such as `GET campaigns`, or the method alone for the object itself. */
   action: string;
   params: Record<string, string | undefined>;
+  /** Sets a header of the answer. */
+  setHeader(name: string, value: string): void;
 }
 
 /** Answers a call on the object with this id, or gives undefined when it knows no such object or action. */
@@ -52,6 +56,7 @@ export function withFields(record: object, { params }: Call, always = ['id']): o
 /** The last page still has cursors, and an empty list has no `paging` at all. */
 export function paged(records: object[], call: Call, always?: string[]): object {
   const { limit = '25', after = '', access_token } = call.params;
+  if (Number(limit) > call.world.dataLimits.rows) throw tooMuchData();
   const start = Number(Buffer.from(after, 'base64url').toString());
   const data = records.slice(start, start + Math.min(Number(limit), call.world.largestPage));
   if (data.length === 0) return { data };

@@ -32,7 +32,7 @@ function liveToken(world: World, text = ''): Token {
   return token;
 }
 
-function answer(world: World, method: string, path: string, params: Call['params']): unknown {
+function answer(world: World, method: string, path: string, params: Call['params'], response: Response): unknown {
   const closed = CLOSED_TO_NEW_APPS.find((name) => name in params) ?? (params.fields?.includes('.as(') && 'aliases');
   if (closed) throw badParameter(`New apps may not use ${closed}`);
   if (path === 'oauth/access_token') return exchangeToken(world, params);
@@ -40,11 +40,12 @@ function answer(world: World, method: string, path: string, params: Call['params
   if (path === 'debug_token') return debugToken(world, params);
 
   const [id = '', edge] = path.split('/');
-  const call = {
+  const call: Call = {
     world,
     params,
     token: liveToken(world, params.access_token),
     action: edge ? `${method} ${edge}` : method,
+    setHeader: (name, value) => response.set(name, value),
   };
   for (const node of NODES) {
     const found = node(call, id);
@@ -55,13 +56,14 @@ function answer(world: World, method: string, path: string, params: Call['params
   });
 }
 
-function refuse(response: Response, { code, message, details: { subcode, forUser, waitMinutes } }: Refusal): void {
+function refuse(response: Response, { code, message, details }: Refusal): void {
+  const { subcode, forUser, waitMinutes, status = 400 } = details;
   if (waitMinutes) {
     const usage = { type: 'ads_management', call_count: 100, estimated_time_to_regain_access: waitMinutes };
     response.set('X-Business-Use-Case-Usage', JSON.stringify({ [APP.id]: [usage] }));
   }
   const error = { message, type: 'OAuthException', code, error_subcode: subcode, error_user_msg: forUser };
-  response.status(400).json({ error: { ...error, fbtrace_id: 'AStandIn' } });
+  response.status(status).json({ error: { ...error, fbtrace_id: 'AStandIn' } });
 }
 
 export function graphApi(world: World): Router {
@@ -77,7 +79,7 @@ export function graphApi(world: World): Router {
     try {
       if (typeof fault === 'object') throw new Refusal(fault.code, `(#${fault.code}) Refused`, fault);
       if (version !== VERSION) throw new Refusal(2635, '(#2635) You are calling a deprecated version of the Ads API.');
-      const body = answer(world, request.method, path, { ...request.query, ...request.body } as Call['params']);
+      const body = answer(world, request.method, path, { ...request.query, ...request.body } as Call['params'], response);
       if (fault === 'lost') response.destroy();
       else response.type('json').send(stringify(body));
     } catch (error) {

@@ -38,6 +38,7 @@ export async function startMetaStandIn(port = 0): Promise<MetaStandIn> {
     faults: [],
     calls: [],
     largestPage: 500,
+    dataLimits: { rows: Infinity, days: Infinity },
     clock: null,
     webhookUrl: null,
     settings: {

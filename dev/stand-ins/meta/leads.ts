@@ -11,6 +11,7 @@ import {
   type Call,
   type NodeHandler,
 } from './call';
+import { chargePage } from './points';
 import { APP, type Form, type Lead } from './world';
 
 function leadRecord(form: Form, { id, createdAt, fields, campaignId, platform, consents }: Lead): object {
@@ -33,7 +34,9 @@ function leadRecord(form: Form, { id, createdAt, fields, campaignId, platform, c
 
 function requireLeadAccess(call: Call): void {
   requirePermission(call, 'leads_retrieval');
-  if (call.token.page?.leadsDenied)
+  const { page } = call.token;
+  if (page) chargePage(call, page);
+  if (page?.leadsDenied)
     throw new Refusal(200, '(#200) CRM access has been revoked from Lead Access Manager');
 }
 
@@ -45,6 +48,7 @@ export const pageNode: NodeHandler = (call, id) => {
   }
   if (call.action === 'GET leadgen_forms') {
     requirePermission(call, 'pages_manage_ads');
+    chargePage(call, page);
     return paged(
       page.forms.map(({ leads, ...form }) => form),
       call,

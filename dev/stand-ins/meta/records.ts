@@ -40,5 +40,5 @@ export function makeForm(facts: Partial<Form> = {}): Form {
 }
 
 export function makePage(facts: Partial<Page> = {}): Page {
-  return { id: newId(), name: 'The Shop', forms: [], subscribed: false, leadsDenied: false, ...facts };
+  return { id: newId(), name: 'The Shop', forms: [], subscribed: false, leadsDenied: false, leadCalls: [], ...facts };
 }

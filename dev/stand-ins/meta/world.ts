@@ -91,6 +91,8 @@ export interface Page {
   subscribed: boolean;
   /** Leads Access Manager has shut the app out. */
   leadsDenied: boolean;
+  /** When each of the last day's calls for forms and leads was made. */
+  leadCalls: number[];
 }
 
 export interface Person {
@@ -125,6 +127,8 @@ export interface World {
   /** `METHOD path` of every Graph call. */
   calls: string[];
   largestPage: number;
+  /** A larger `limit`, or an insights query over more days, is too much data. */
+  dataLimits: { rows: number; days: number };
   /** Rate limits and the age of tokens and events are enforced only once this is the server's own clock. */
   clock: Clock | null;
   /** Where leads are announced. A consent sets it, as the operator would in the app's dashboard. */

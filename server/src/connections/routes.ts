@@ -60,9 +60,11 @@ export const connectionHandlers = [
 
   // Needs no plan: someone who has left Enterprise can still take us out of their Meta account.
   handle('disconnect', async (parts, { params, query }) => {
-    const { id, domainId, platform } = await findConnection(parts, params.id);
+    const connection = await findConnection(parts, params.id);
+    const { id, domainId, platform } = connection;
     const leftBehind = query.force ? [] : await findLeftBehind(parts, domainId, platform);
     if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
+    if (query.force) await adapterOf(platform).acceptLeftBehind?.(parts, connection);
     await beginDisconnect(parts, id);
   }),
 

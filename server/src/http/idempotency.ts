@@ -1,6 +1,6 @@
 import type { Domain } from '@clickweir/contract';
 import type { Request } from 'express';
-import { DataTypes } from 'sequelize';
+import { DataTypes, type Transaction } from 'sequelize';
 import { SECOND, shift } from '../clock';
 import { defineModel } from '../db/model';
 import { execute } from '../db/sql';
@@ -64,4 +64,9 @@ export async function answerOnce({ db, clock }: Parts, call: KeyedCall, work: ()
   }
   await idempotencyKeys(db).update({ answer: { body }, domainId: call.domainId ?? (body as Domain).id }, { where });
   return body;
+}
+
+/** Drops the kept answers that are a copy of a record which is being erased. */
+export async function forgetAnswersAbout({ db }: Parts, domainId: string, id: string, transaction: Transaction): Promise<void> {
+  await idempotencyKeys(db).destroy({ where: { domainId, answer: { body: { id } } }, transaction });
 }

@@ -5,9 +5,10 @@ import type { Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import { GraphError, isFailure } from '../platforms/meta/graph/errors';
 import { getLead } from '../platforms/meta/graph/lead-ads';
-import { forms, refreshForms, type FormRow } from './forms';
-import { announceLeads, findStoredIds, takeLead } from './intake';
+import { forms, noteSubmission, refreshForms, type FormRow } from './forms';
+import { announceLeads, findKnownIds, takeLead } from './intake';
 import { enqueueForPage, findPageLink, type PageKey, type PageLink } from './page-job';
+import { pollLeads } from './polling';
 
 /** A lead that the webhook announced and that is still to be fetched. */
 interface DeliveryRow extends PageKey {
@@ -35,7 +36,7 @@ const LONGEST_PAUSE = 10 * MINUTE;
 const KEEP_TRYING = { outage: 36 * HOUR, refusal: 2 * MINUTE };
 const TRIES_FOR_A_FORM = 3;
 
-const isOutage = (error: unknown): boolean => isFailure(error, 'temporary', 'throttled');
+const isOutage = (error: unknown): boolean => isFailure(error, 'temporary', 'too_large', 'throttled');
 
 async function putOff({ clock, log }: Parts, delivery: Delivery, error: GraphError): Promise<void> {
   log.warn({ err: error, connectionId: delivery.connectionId }, 'a lead could not be fetched');
@@ -43,6 +44,12 @@ async function putOff({ clock, log }: Parts, delivery: Delivery, error: GraphErr
   if (shift(delivery.announcedAt, KEEP_TRYING[isOutage(error) ? 'outage' : 'refusal']) < now) return delivery.destroy();
   const pause = Math.max(error.wait, Math.min(LONGEST_PAUSE, SECOND * 2 ** delivery.attempts));
   await delivery.update({ attempts: delivery.attempts + 1, dueAt: shift(now, pause) });
+}
+
+/** A refused lead may mean that the Page has shut us out, which polling its form finds out at once. */
+async function checkAccess(parts: Parts, { connectionId, pageId, formId }: Delivery): Promise<void> {
+  if (formId) await noteSubmission(parts, { connectionId, id: formId }, parts.clock.now());
+  await enqueueForPage(parts, pollLeads, { connectionId, pageId });
 }
 
 /** Finds a lead's form, and asks Meta at most once a run for forms that are new. A lead never waits long for its form. */
@@ -67,13 +74,13 @@ function formFinder(
 async function fetchTogether(parts: Parts, link: PageLink, due: Delivery[]): Promise<boolean> {
   const { domainId } = link.setup;
   const formOf = formFinder(parts, link);
-  const stored = await findStoredIds(
+  const known = await findKnownIds(
     parts,
     domainId,
     due.map(({ externalId }) => externalId),
   );
   const fetches = await Promise.allSettled(
-    due.map(async ({ externalId }) => (stored.has(externalId) ? null : getLead(link.graph, externalId))),
+    due.map(async ({ externalId }) => (known.has(externalId) ? null : getLead(link.graph, externalId))),
   );
 
   // One by one, because each lead is part of the next one's history.
@@ -94,6 +101,7 @@ async function fetchTogether(parts: Parts, link: PageLink, due: Delivery[]): Pro
       await delivery.destroy();
     } catch (error) {
       if (!(error instanceof GraphError)) throw error;
+      if (!isOutage(error) && delivery.attempts === 0) await checkAccess(parts, delivery);
       await putOff(parts, delivery, error);
     }
   }

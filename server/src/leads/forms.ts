@@ -1,5 +1,5 @@
 import { uniqBy } from 'lodash-es';
-import { DataTypes } from 'sequelize';
+import { col, DataTypes, fn } from 'sequelize';
 import { defineModel } from '../db/model';
 import type { Parts } from '../parts';
 import { listForms, type Question } from '../platforms/meta/graph/lead-ads';
@@ -14,6 +14,8 @@ export interface FormRow extends PageKey {
   questions: Question[];
   /** Polling has seen its leads up to here. */
   readUntil: Date | null;
+  /** Its latest lead, or its first reading if it has had none. */
+  quietSince: Date | null;
 }
 
 export const forms = defineModel<FormRow>('lead_forms', {
@@ -25,6 +27,7 @@ export const forms = defineModel<FormRow>('lead_forms', {
   locale: DataTypes.TEXT,
   questions: DataTypes.JSONB,
   readUntil: DataTypes.DATE,
+  quietSince: DataTypes.DATE,
 });
 
 /** The Page's forms as Meta lists them now. */
@@ -43,4 +46,10 @@ export async function refreshForms({ db }: Parts, { page, graph }: PageLink): Pr
     { updateOnDuplicate: ['name', 'active', 'locale', 'questions'], returning: false },
   );
   return forms(db).findAll({ where: { ...ofPage, id: listed.map(({ id }) => id) }, raw: true });
+}
+
+/** Notes that someone sent the form, so that it is polled often again. */
+export async function noteSubmission({ db }: Parts, form: Pick<FormRow, 'connectionId' | 'id'>, sentAt: Date): Promise<void> {
+  const where = { connectionId: form.connectionId, id: form.id };
+  await forms(db).update({ quietSince: fn('greatest', col('quiet_since'), sentAt) }, { where });
 }

@@ -8,9 +8,9 @@ import { perServer, type Parts } from '../parts';
 import type { Field, SubmittedLead } from '../platforms/meta/graph/lead-ads';
 import type { Link } from '../platforms/meta/link';
 import { answersOf } from './answers';
-import type { FormRow } from './forms';
+import { noteSubmission, type FormRow } from './forms';
 import { historyOf } from './history';
-import { leads, type LeadRow } from './model';
+import { erasedLeads, leads, type LeadRow } from './model';
 import { contactKeysOf, scoreLead } from './score/score-lead';
 
 export interface Arrival {
@@ -73,6 +73,7 @@ export async function takeLead(parts: Parts, link: Link, { lead, form, by, isNew
     await leads(db).bulkCreate([row], { ignoreDuplicates: true, returning: false, transaction });
     if (isNews) await announceLeads(parts, { domainId, externalId: lead.id }, transaction);
   });
+  if (form) await noteSubmission(parts, form, traits.createdAt);
   arrivalsOf(parts).inc({ by });
 }
 
@@ -87,7 +88,10 @@ export async function announceLeads(
   for (const { id, domainId } of untold) await notify(parts, { domainId, kind: 'lead', targetId: id }, transaction);
 }
 
-export async function findStoredIds({ db }: Parts, domainId: string, externalId: string[]): Promise<Set<string>> {
-  const stored = await leads(db).findAll({ attributes: ['externalId'], where: { domainId, externalId }, raw: true });
-  return new Set(stored.map((lead) => lead.externalId));
+/** Which of these leads need no fetching, because they are stored or were erased. */
+export async function findKnownIds({ db }: Parts, domainId: string, externalId: string[]): Promise<Set<string>> {
+  const wanted = { attributes: ['externalId'], where: { domainId, externalId }, raw: true };
+  // In this order, a lead that is being erased is found in one of the two.
+  const known = [...(await leads(db).findAll(wanted)), ...(await erasedLeads(db).findAll(wanted))];
+  return new Set(known.map((lead) => lead.externalId));
 }

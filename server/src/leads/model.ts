@@ -31,3 +31,10 @@ export const leads = defineModel<LeadRow, 'id' | 'label' | 'notified'>('leads', 
   notified: { type: DataTypes.BOOLEAN, defaultValue: false },
   createdAt: { type: DataTypes.DATE, field: 'received_at' },
 });
+
+/** Only the id of an erased lead is kept, so that polling does not bring it back. */
+export const erasedLeads = defineModel<{ externalId: string; domainId: string; erasedAt: Date }>('erased_leads', {
+  externalId: { type: DataTypes.TEXT, primaryKey: true },
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  erasedAt: DataTypes.DATE,
+});

@@ -2,6 +2,7 @@ import type { Transaction } from 'sequelize';
 import { enqueue, type Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import type { Graph } from '../platforms/meta/client';
+import type { Usage } from '../platforms/meta/graph/usage';
 import { findLink, graphOf, type Link } from '../platforms/meta/link';
 import { pages, type PageRow } from '../platforms/meta/model';
 
@@ -11,6 +12,8 @@ export type PageKey = { connectionId: string; pageId: string };
 export interface PageLink extends Link {
   page: PageRow;
   graph: Graph;
+  /** What the latest answer through `graph` said of the Page's quota. */
+  usage: Usage;
 }
 
 /** Each job runs once at a time for a Page, so a Page for which Meta hangs holds one worker and delays no other. */
@@ -27,5 +30,7 @@ export function enqueueForPage(
 export async function findPageLink(parts: Parts, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
   const page = await pages(parts.db).findOne({ where: { connectionId, id: pageId }, raw: true });
   const link = page && (await findLink(parts, { connectionId }));
-  return link && page && { ...link, page, graph: graphOf(parts, page.tokenSealed) };
+  if (!page || !link) return null;
+  const usage = { percent: 0, rest: 0 };
+  return { ...link, page, usage, graph: graphOf(parts, page.tokenSealed, (latest) => void Object.assign(usage, latest)) };
 }

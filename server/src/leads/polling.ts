@@ -1,17 +1,18 @@
 import { sortBy } from 'lodash-es';
-import { Op } from 'sequelize';
+import { col, fn, Op } from 'sequelize';
 import { DAY, HOUR, shift } from '../clock';
 import type { Job } from '../jobs/job';
+import { notify } from '../notifications/notify';
 import type { Parts } from '../parts';
 import { change } from '../platforms/meta/graph/calls';
 import { DEAD_TOKEN, isFailure, isPutOff, REFUSALS } from '../platforms/meta/graph/errors';
-import { leadsSince } from '../platforms/meta/graph/lead-ads';
+import { DAYS_META_KEEPS_LEADS, leadsSince } from '../platforms/meta/graph/lead-ads';
 import { pages, type PageRow } from '../platforms/meta/model';
 import { forms, refreshForms, type FormRow } from './forms';
-import { findStoredIds, takeLead } from './intake';
+import { findKnownIds, takeLead } from './intake';
 import { enqueueForPage, findPageLink, type PageKey, type PageLink } from './page-job';
+import { isDue, mustStop, pauseAfter, pauseWhenThrottled } from './polling-pace';
 
-const DAYS_META_KEEPS_LEADS = 90;
 // A lead can show up in the list some time after it was sent.
 const OVERLAP = HOUR;
 // What is found after a long outage is listed without a push for each.
@@ -38,30 +39,42 @@ async function readForm(parts: Parts, link: PageLink, form: FormRow): Promise<vo
   const isImported = link.page.imported || readUntil !== null;
 
   for await (const found of leadsSince(link.graph, id, unread && unread > oldest ? unread : oldest)) {
-    const stored = await findStoredIds(
+    const known = await findKnownIds(
       parts,
       link.setup.domainId,
       found.map((lead) => lead.id),
     );
     for (const lead of sortBy(found, 'created_time', 'id')) {
       const isNews = isImported && new Date(lead.created_time ?? now) > shift(now, -NEWS_FOR);
-      if (!stored.has(lead.id)) await takeLead(parts, link, { lead, form, by: 'polling', isNews });
+      if (!known.has(lead.id)) await takeLead(parts, link, { lead, form, by: 'polling', isNews });
     }
   }
-  await forms(parts.db).update({ readUntil: now }, { where: { connectionId, pageId, id } });
+  await forms(parts.db).update({ readUntil: now, quietSince: fn('coalesce', col('quiet_since'), now) }, { where: { connectionId, pageId, id } });
 }
 
-/** Reads the active forms, and each other one once. One form's refusal keeps none of the rest from being read. */
-async function readForms(parts: Parts, link: PageLink): Promise<void> {
-  const where = { connectionId: link.page.connectionId, pageId: link.page.id, active: false };
+/** The active forms whose turn it is, and each other one once, the longest unread first. */
+async function findDueForms(parts: Parts, link: PageLink): Promise<FormRow[]> {
+  const { page } = link;
+  const where = { connectionId: page.connectionId, pageId: page.id, active: false };
   const wasClosed = new Set((await forms(parts.db).findAll({ attributes: ['id'], where })).map(({ id }) => id));
+  const listed = sortBy(await refreshForms(parts, link), ({ readUntil }) => Number(readUntil));
+  const due = listed.filter((form) =>
+    form.active ? isDue(form, page, parts.clock.now()) : !form.readUntil || !wasClosed.has(form.id),
+  );
+  // Only reading a form shows whether Meta gives out the Page's leads.
+  const needsProof = page.state === 'starting' || page.state === 'no_access';
+  return due.length === 0 && needsProof ? listed.slice(0, 1) : due;
+}
+
+/** One form's refusal keeps none of the rest from being read. */
+async function readForms(parts: Parts, link: PageLink): Promise<void> {
   let refusal: unknown;
-  for (const form of await refreshForms(parts, link)) {
-    if (!form.active && form.readUntil && wasClosed.has(form.id)) continue;
+  for (const form of await findDueForms(parts, link)) {
     await readForm(parts, link, form).catch((error: unknown) => {
       if (!isFailure(error, ...REFUSALS) && !isPutOff(error)) throw error;
       if (error.kind !== 'gone') refusal = error;
     });
+    if (mustStop(link.usage)) break;
   }
   if (refusal) throw refusal;
 }
@@ -76,8 +89,9 @@ async function follow(parts: Parts, link: PageLink): Promise<Partial<PageRow>> {
     : await refusalOf(change(graph, 'POST', `${page.id}/subscribed_apps`, { subscribed_fields: 'leadgen' }));
   const unreadable = await refusalOf(readForms(parts, link));
   if (unreadable !== null) return { state: 'no_access', message: unreadable };
-  if (unsubscribed !== null) return { state: 'polling', message: unsubscribed, imported: true };
-  return { state: 'receiving', message: null, imported: true, ...(!holds && { subscribedAt: now }) };
+  const imported = page.imported || !mustStop(link.usage);
+  if (unsubscribed !== null) return { state: 'polling', message: unsubscribed, imported };
+  return { state: 'receiving', message: null, imported, ...(!holds && { subscribedAt: now }) };
 }
 
 /** The subscription belongs to the app, so it stays while any other connection takes the Page. */
@@ -87,6 +101,19 @@ async function leave({ db }: Parts, { page: { connectionId, id }, graph }: PageL
   await pages(db).destroy({ where: { connectionId, id, state: 'off' } });
 }
 
+/** Stores how a round went, and tells the user when the Page's leads have just stopped. */
+function saveOutcome(parts: Parts, { page, setup }: PageLink, outcome: Partial<PageRow>, pause: number): Promise<void> {
+  const { connectionId, id, name, state, tokenSealed } = page;
+  const pausedUntil = pause > 0 ? shift(parts.clock.now(), pause) : null;
+  return parts.db.transaction(async (transaction) => {
+    // A choice or a consent made meanwhile wins, and has queued the next run.
+    const where = { connectionId, id, state, tokenSealed };
+    const [saved] = await pages(parts.db).update({ ...outcome, pausedUntil }, { where, transaction });
+    if (saved && outcome.state === 'no_access' && state !== 'no_access')
+      await notify(parts, { domainId: setup.domainId, kind: 'leadsStopped', targetId: connectionId, value: name }, transaction);
+  });
+}
+
 /** Keeps a Page subscribed and reads the leads that no webhook brought. The first time, that is the import. */
 export const pollLeads: Job<PageKey> = {
   name: 'pollLeads',
@@ -94,15 +121,15 @@ export const pollLeads: Job<PageKey> = {
   maxAttempts: 4,
   async run(parts, key) {
     const link = await findPageLink(parts, key);
+    if (!link) return;
     try {
-      if (link?.page.state === 'off') return await leave(parts, link);
-      if (!link?.inService) return;
+      if (link.page.state === 'off') return await leave(parts, link);
+      if (!link.inService || Number(link.page.pausedUntil) > parts.clock.now().getTime()) return;
       const outcome = await follow(parts, link);
-      const { connectionId, id, state, tokenSealed } = link.page;
-      // A choice or a consent made meanwhile wins, and has queued the next run.
-      await pages(parts.db).update(outcome, { where: { connectionId, id, state, tokenSealed } });
+      await saveOutcome(parts, link, outcome, pauseAfter(link.usage));
     } catch (error) {
       if (!isFailure(error, 'throttled')) throw error;
+      await saveOutcome(parts, link, {}, pauseWhenThrottled(error.wait));
       parts.log.warn({ err: error, connectionId: key.connectionId }, 'polling for leads waits for its next turn');
     }
   },

@@ -1,7 +1,10 @@
+import { Op } from 'sequelize';
 import { DAY, shift } from '../clock';
 import { inBatches } from '../db/batches';
 import { select } from '../db/sql';
 import { enqueue, type Job } from '../jobs/job';
+import { DAYS_META_KEEPS_LEADS } from '../platforms/meta/graph/lead-ads';
+import { erasedLeads } from './model';
 
 const LEADS_PER_BATCH = 1000;
 
@@ -27,6 +30,8 @@ export const expireLeads: Job = {
       );
       return deleted.length === LEADS_PER_BATCH;
     });
+    const unfetchable = shift(parts.clock.now(), -DAYS_META_KEEPS_LEADS * DAY);
+    await erasedLeads(parts.db).destroy({ where: { erasedAt: { [Op.lt]: unfetchable } } });
     if (!isDone) await enqueue(parts, expireLeads, {}, { key: 'rest' });
   },
 };

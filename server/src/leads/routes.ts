@@ -4,6 +4,7 @@ import { select } from '../db/sql';
 import { handle } from '../http/handler';
 import { pageByCreation } from '../http/paging';
 import { ApiError } from '../http/problem';
+import { eraseLead } from './erase';
 import { leads } from './model';
 import { findUnread, presentLead } from './present';
 
@@ -53,4 +54,6 @@ export const leadHandlers = [
     if (!lead) throw new ApiError('not_found');
     return presentLead(lead.get(), await findUnread(db, user.id, [lead]));
   }),
+
+  handle('eraseLead', (parts, { params: { id } }) => eraseLead(parts, id)),
 ];

@@ -8,6 +8,8 @@ import { DEAD_TOKEN, isFailure } from './graph/errors';
 import { findLink, hasLiveToken, updateSetup, type Link } from './link';
 import { accountGraph, POINT_LIFETIME, type Purpose } from './pacing';
 
+export const MAX_ATTEMPTS = 5;
+
 export type AccountJob = Job<{ connectionId: string }>;
 
 /** A link whose ad account is chosen, and the paced way to call it. */
@@ -36,7 +38,7 @@ export function accountJob(
   const job: AccountJob = {
     name,
     lane: 'bulk',
-    maxAttempts: 5,
+    maxAttempts: MAX_ATTEMPTS,
     async run(parts, { connectionId }) {
       const link = await findLink(parts, { connectionId });
       const accountId = link?.connection.externalAccountId;

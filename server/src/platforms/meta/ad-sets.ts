@@ -1,21 +1,44 @@
 import type { AdSetState } from '@clickweir/contract';
-import { keyBy, sortBy, uniqBy } from 'lodash-es';
+import { compact, keyBy, sortBy, uniq, uniqBy, without } from 'lodash-es';
 import { Transaction } from 'sequelize';
 import { select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import type { AccountLink } from './account-job';
-import { excludes, listAdSets, setExclusion, type AdSet } from './graph/audiences';
-import { isFailure, isPutOff, type GraphError } from './graph/errors';
-import { adSets, setups, type AdSetRow } from './model';
+import { changeExclusions, excludes, isEditable, listAdSets, type AdSet, type ExclusionChange } from './graph/audiences';
+import { isFailure, isPutOff, REFUSALS, type GraphError } from './graph/errors';
+import { adSets, setups, type AdSetRow, type SetupRow } from './model';
 
-const NO_LONGER_EDITABLE = ['ARCHIVED', 'DELETED'];
+export interface OurAudiences {
+  /** The one that protected ad sets exclude, while protection is on. */
+  current?: string;
+  /** Those to be taken off every ad set. */
+  unwanted: string[];
+}
+
+/** What one ad set excludes of ours, and what must change. */
+interface Plan extends ExclusionChange {
+  id: string;
+  name: string;
+  holds: string[];
+}
 
 /** Each edit sends an ad set back to review, so one that Meta refused or a person undid is not made again unasked. */
-function nextState(wanted: boolean, excluded: boolean, before?: AdSetState): AdSetState | null {
-  if (wanted === excluded) return wanted ? 'protected' : null;
+function nextState({ add, remove, holds }: Plan, before?: AdSetState): AdSetState | null {
+  if (remove.length === 0 && (!add || holds.includes(add))) return add ? 'protected' : null;
   if (before === 'refused') return 'refused';
-  if (!wanted) return 'removing';
-  return before === 'protected' || before === 'removed' ? 'removed' : 'pending';
+  if (!add) return 'removing';
+  return holds.length === 0 && (before === 'protected' || before === 'removed') ? 'removed' : 'pending';
+}
+
+/** The names of the ad sets that exclude one of our audiences. */
+export async function findAdSetsWithAudience(
+  { db }: Parts,
+  { connectionId, protecting }: SetupRow,
+  transaction?: Transaction,
+): Promise<string[]> {
+  // While protection is off, what Meta refused was the removal.
+  const where = { connectionId, state: ['protected', 'removing', ...(protecting ? [] : ['refused'])] };
+  return (await adSets(db).findAll({ where, order: ['name'], transaction })).map(({ name }) => name);
 }
 
 /** Writes only while the switch stands as it did when the job began. Whoever flipped it has queued the next run. */
@@ -39,49 +62,65 @@ async function wantedAdSets({ db }: Parts, { connection, setup }: AccountLink): 
   return ({ campaign_id = '' }) => campaign_id in chosen;
 }
 
-/** Where each of the account's ad sets stands, those that are running first. */
-async function survey(parts: Parts, link: AccountLink, audienceId: string): Promise<AdSetRow[]> {
-  const { connectionId } = link.setup;
-  const listed = uniqBy(await listAdSets(link.graph, link.accountId), 'id');
-  const known = keyBy(await adSets(parts.db).findAll({ where: { connectionId }, raw: true }), 'id');
+/** A plan for each of the account's editable ad sets, those that are running first. */
+async function planAdSets(parts: Parts, link: AccountLink, { current, unwanted }: OurAudiences): Promise<Plan[]> {
+  const listed = uniqBy(await listAdSets(link.graph, link.accountId), 'id').filter(isEditable);
   const isWanted = await wantedAdSets(parts, link);
 
-  return sortBy(listed, (adSet) => adSet.effective_status !== 'ACTIVE').flatMap((adSet) => {
-    const { id, name = id, effective_status = '' } = adSet;
-    const state = nextState(isWanted(adSet), excludes(adSet, audienceId), known[id]?.state);
-    if (!state || NO_LONGER_EDITABLE.includes(effective_status)) return [];
-    return { connectionId, id, name, state, message: (state === 'refused' && known[id]?.message) || null };
+  return sortBy(listed, (adSet) => adSet.effective_status !== 'ACTIVE').map((adSet) => {
+    const { id, name = id } = adSet;
+    const holds = compact([current, ...unwanted]).filter((audienceId) => excludes(adSet, audienceId));
+    const add = isWanted(adSet) ? current : undefined;
+    return { id, name, holds, add, remove: add ? without(holds, add) : holds };
   });
 }
 
-/** Puts the audience on the ad sets that should have it and takes it off the rest. False when the switch was flipped. */
-export async function reconcileAdSets(parts: Parts, link: AccountLink, audienceId: string): Promise<boolean> {
+/** Stores each ad set's state, and gives the plans that call for an edit. */
+async function storeStates({ db }: Parts, connectionId: string, plans: Plan[], transaction: Transaction): Promise<Plan[]> {
+  const known = keyBy(await adSets(db).findAll({ where: { connectionId }, raw: true, transaction }), 'id');
+  const [rows, edits]: [AdSetRow[], Plan[]] = [[], []];
+  for (const plan of plans) {
+    const { id, name } = plan;
+    const state = nextState(plan, known[id]?.state);
+    if (state) rows.push({ connectionId, id, name, state, message: (state === 'refused' && known[id]?.message) || null });
+    if (state === 'pending' || state === 'removing') edits.push(plan);
+  }
+  await adSets(db).destroy({ where: { connectionId }, transaction });
+  await adSets(db).bulkCreate(rows, { transaction });
+  return edits;
+}
+
+/**
+ * Puts the current audience on the ad sets that should have it, and takes ours off the rest. Gives the audiences that
+ * some ad set would not let go of, or null when the switch was flipped meanwhile.
+ */
+export async function reconcileAdSets(parts: Parts, link: AccountLink, audiences: OurAudiences): Promise<string[] | null> {
   const table = adSets(parts.db);
   const { connectionId } = link.setup;
-  const rows = await survey(parts, link, audienceId);
+  const unfinished = new Set(await planAdSets(parts, link, audiences));
+  let edits: Plan[] = [];
   let isCurrent = await unlessSwitched(parts, link, async (transaction) => {
-    await table.destroy({ where: { connectionId }, transaction });
-    await table.bulkCreate(rows, { transaction });
+    edits = await storeStates(parts, connectionId, [...unfinished], transaction);
   });
 
   let putOff: GraphError | undefined;
-  for (const { id, state } of rows) {
+  for (const plan of edits) {
     if (!isCurrent) break;
-    if (state !== 'pending' && state !== 'removing') continue;
-    const refusal = await setExclusion(link.graph, id, audienceId, state === 'pending').catch((error: unknown) => {
+    const refusal = await changeExclusions(link.graph, plan.id, plan).catch((error: unknown) => {
       if (isFailure(error, 'refused', 'denied', 'gone') || isPutOff(error)) return error;
       throw error;
     });
-    if (refusal?.kind === 'temporary') {
+    if (refusal && !REFUSALS.includes(refusal.kind)) {
       putOff = refusal;
       continue;
     }
+    if (!refusal) unfinished.delete(plan);
     isCurrent = await unlessSwitched(parts, link, (transaction) => {
-      const row = { where: { connectionId, id }, transaction };
+      const row = { where: { connectionId, id: plan.id }, transaction };
       if (refusal) return table.update({ state: 'refused', message: refusal.words }, row);
-      return state === 'pending' ? table.update({ state: 'protected' }, row) : table.destroy(row);
+      return plan.add ? table.update({ state: 'protected' }, row) : table.destroy(row);
     });
   }
   if (putOff) throw putOff;
-  return isCurrent;
+  return isCurrent ? uniq([...unfinished].flatMap(({ remove }) => remove)) : null;
 }

@@ -1,13 +1,17 @@
 import { canonicalTimeZone, type AdAccount } from '@clickweir/contract';
+import type { Transaction } from 'sequelize';
+import { reportLeftBehind } from '../../connections/left-behind';
 import type { PlatformAdapter } from '../../connections/platform';
 import { ApiError } from '../../http/problem';
 import { enqueue } from '../../jobs/job';
-import { enqueueForAccount } from './account-job';
-import { listAccounts, type Account } from './graph/ads';
+import type { Parts } from '../../parts';
+import { enqueueForAccount, MAX_ATTEMPTS } from './account-job';
+import { findAdSetsWithAudience } from './ad-sets';
+import { accountIdOf, listAccounts, type Account } from './graph/ads';
 import { change } from './graph/calls';
 import { dialogUrl, redeemCode } from './graph/login';
 import { syncMetaInsights } from './insights';
-import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits } from './link';
+import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits, type Link } from './link';
 import { adSets, pages, setups, type SetupRow } from './model';
 import { choosePages, refreshMetaPages } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
@@ -16,6 +20,8 @@ const NEW_ACCOUNT: Partial<SetupRow> = {
   pixelId: null,
   pixelName: null,
   audienceId: null,
+  formerAudienceIds: [],
+  failedSyncs: 0,
   protectionMessage: null,
   historyReadAt: null,
   unreadDays: null,
@@ -25,6 +31,19 @@ const NEW_ACCOUNT: Partial<SetupRow> = {
 /** An account that is behind with a payment or under review still has figures, and will run again. */
 function stateOf({ account_status: status }: Account): AdAccount['state'] {
   return status === '2' ? 'suspended' : status === '100' || status === '101' ? 'closed' : 'active';
+}
+
+async function reportAdSetsLeft(parts: Parts, setup: SetupRow, transaction: Transaction): Promise<void> {
+  const entries = await findAdSetsWithAudience(parts, setup, transaction);
+  const leftBehind = { platform: 'meta', externalAccountId: setup.accountId ?? '', entries } as const;
+  await reportLeftBehind(parts, setup.domainId, leftBehind, transaction);
+}
+
+/** Retry needs the token, so a disconnection waits on a refusing ad set for as long as its user can still decide. */
+async function isWithdrawn(parts: Parts, { connection, setup, entitled }: Link): Promise<boolean> {
+  if (!hasLiveToken(connection)) return true;
+  if (setup.protectionState !== 'off') return setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS;
+  return !entitled || setup.leftBehindAccepted || (await findAdSetsWithAudience(parts, setup)).length === 0;
 }
 
 export const metaAdapter: PlatformAdapter = {
@@ -46,7 +65,7 @@ export const metaAdapter: PlatformAdapter = {
 
   async inspectAccount(parts, connection, typed) {
     const accounts = await whileUserWaits(listAccounts(personGraph(parts, connection)));
-    const account = accounts.find(({ id }) => id === typed.trim().replace(/^(act_)?/i, 'act_'));
+    const account = accounts.find(({ id }) => id === accountIdOf(typed));
     if (!account) return 'account_unreachable';
     if (stateOf(account) !== 'active') return 'account_inactive';
     const { id, name = id, currency = null, timezone_name = '' } = account;
@@ -64,7 +83,9 @@ export const metaAdapter: PlatformAdapter = {
     const setup =
       (await setups(db).findByPk(connectionId, { transaction })) ??
       (await setups(db).create({ connectionId, domainId, accountId }, { transaction }));
+    await setup.update({ leftBehindAccepted: false }, { transaction });
     if (setup.accountId !== accountId) {
+      await reportAdSetsLeft(parts, setup, transaction);
       await setups(db).update({ ...NEW_ACCOUNT, accountId }, { where: { connectionId }, transaction });
       await adSets(db).destroy({ where: { connectionId }, transaction });
     }
@@ -73,10 +94,14 @@ export const metaAdapter: PlatformAdapter = {
     await enqueueForAccount(parts, syncMetaProtection, connection, { transaction });
   },
 
-  async findLeftBehind({ db, meta }, connection) {
-    if (meta && connection.status === 'connected') return [];
-    const where = { connectionId: connection.id, state: ['protected', 'removing'] };
-    return (await adSets(db).findAll({ where, order: ['name'] })).map(({ name }) => name);
+  async findLeftBehind(parts, { id, status }) {
+    if (parts.meta && status === 'connected') return [];
+    const setup = await setups(parts.db).findByPk(id);
+    return setup ? findAdSetsWithAudience(parts, setup) : [];
+  },
+
+  async acceptLeftBehind({ db }, { id: connectionId }) {
+    await setups(db).update({ leftBehindAccepted: true }, { where: { connectionId } });
   },
 
   async release(parts, { id: connectionId }) {
@@ -84,12 +109,16 @@ export const metaAdapter: PlatformAdapter = {
     if (!link) return true;
     const { connection, setup } = link;
 
-    const isWithdrawn = setup.protectionState === 'off' || !hasLiveToken(connection);
     if (setup.protecting) await switchProtection(parts, connection, false);
-    else if (!isWithdrawn) await enqueueForAccount(parts, syncMetaProtection, connection);
+    else if (setup.protectionState !== 'off') await enqueueForAccount(parts, syncMetaProtection, connection);
     // A Page's token outlives the person's, so Pages are unsubscribed even when the ad sets are out of reach.
-    await choosePages(parts, connectionId, [], []);
-    return isWithdrawn && (await pages(parts.db).count({ where: { connectionId } })) === 0;
+    await choosePages(parts, connectionId, () => [], []);
+    return (await isWithdrawn(parts, link)) && (await pages(parts.db).count({ where: { connectionId } })) === 0;
+  },
+
+  async forget(parts, { id }, transaction) {
+    const setup = await setups(parts.db).findByPk(id, { transaction });
+    if (setup) await reportAdSetsLeft(parts, setup, transaction);
   },
 
   revoke: async (parts, { tokenSealed }) =>

@@ -5,7 +5,7 @@ import { SECOND } from '../../clock';
 import type { Settings } from '../../settings';
 import { ErrorEnvelope, errorOf, GraphError } from './graph/errors';
 import { fits, readJson } from './graph/json';
-import { restAskedBy } from './graph/usage';
+import { usageOf, type Usage } from './graph/usage';
 
 export interface GraphRequest<Schema extends TSchema> {
   method?: 'GET' | 'POST' | 'DELETE';
@@ -22,11 +22,13 @@ export interface GraphRequest<Schema extends TSchema> {
 /** Makes one call under one token. Whatever goes wrong is thrown as a `GraphError`. */
 export type Graph = <Schema extends TSchema>(request: GraphRequest<Schema>) => Promise<Static<Schema>>;
 
+/** Hears what the headers of a successful call say of the quotas. */
+export type UsageListener = (usage: Usage) => Promise<void> | void;
+
 export interface MetaClient {
   appId: string;
   appSecret: string;
-  /** `onRest` hears when a call succeeded but its headers say that the next must wait so many milliseconds. */
-  graph(token?: string, onRest?: (rest: number) => Promise<void>): Graph;
+  graph(token?: string, onUsage?: UsageListener): Graph;
 }
 
 export function createMetaClient(settings: Settings, timeout = 10 * SECOND): MetaClient | null {
@@ -53,15 +55,15 @@ export function createMetaClient(settings: Settings, timeout = 10 * SECOND): Met
   return {
     appId,
     appSecret,
-    graph: (token, onRest) => async (request) => {
+    graph: (token, onUsage) => async (request) => {
       // The cause is dropped because it can hold the address, and with it the token.
       const [response, text] = await send(request, token).catch((cause: Error) => {
         throw new GraphError('temporary', `Meta did not answer (${cause.name}).`);
       });
-      const rest = restAskedBy(response.headers);
+      const usage = usageOf(response.headers);
       const body = readJson(text);
-      if (fits(ErrorEnvelope, body)) throw errorOf(body, rest, token);
-      if (rest > 0) await onRest?.(rest);
+      if (fits(ErrorEnvelope, body)) throw errorOf(body, usage.rest, token);
+      await onUsage?.(usage);
 
       const answer = request.verbatim ? readJson(text, true) : body;
       if (response.ok && fits(request.answer, answer)) return answer;

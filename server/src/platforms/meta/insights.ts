@@ -1,4 +1,4 @@
-import { addDays, dayOf, type DaySpan } from '@clickweir/contract';
+import { addDays, countDays, dayOf, type DaySpan } from '@clickweir/contract';
 import { uniqBy } from 'lodash-es';
 import { DAY, shift } from '../../clock';
 import { storeFigures, type CampaignDay, type PlatformCampaign } from '../../connections/figures';
@@ -7,7 +7,7 @@ import { markBroken } from '../../connections/status';
 import type { Parts } from '../../parts';
 import { accountJob, type AccountLink } from './account-job';
 import { listCampaigns, listInsights, type Campaign, type InsightRow } from './graph/ads';
-import { isFailure } from './graph/errors';
+import { isFailure, TOO_MANY_DAYS } from './graph/errors';
 import { updateSetup } from './link';
 
 // The longest range, and as many days again to compare it with.
@@ -15,6 +15,7 @@ const FIRST_READ_DAYS = 62;
 const DAYS_META_MAY_REVISE = 28;
 // Meta may give smaller pages than were asked for, so a read that was cut short goes on in smaller steps.
 const ROWS_PER_READ = { first: 5000, resumed: 500 };
+const PAGE_SIZE = { largest: 500, smallest: 25 };
 
 /** Works on the digits, because `19.99 * 1e6` is not a whole number. */
 export function microsOf(amount: string): number {
@@ -65,7 +66,8 @@ function daysDue({ connection, setup }: AccountLink, now: Date): { span: DaySpan
 async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
   const { connection, setup, graph, accountId } = link;
   const listed = await listCampaigns(graph, accountId);
-  const daysPerRead = Math.ceil(ROWS_PER_READ[setup.unreadDays ? 'resumed' : 'first'] / (listed.length + 1));
+  let pageSize = PAGE_SIZE.largest;
+  let daysPerRead = Math.ceil(ROWS_PER_READ[setup.unreadDays ? 'resumed' : 'first'] / (listed.length + 1));
 
   let unread = setup.unreadDays;
   if (!unread) {
@@ -76,7 +78,17 @@ async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
   while (unread) {
     const from = addDays(unread.to, 1 - daysPerRead);
     const span: DaySpan = from > unread.from ? { from, to: unread.to } : unread;
-    const rows = uniqBy(await listInsights(graph, accountId, span), (row) => row.date_start + row.campaign_id);
+    let listedRows: InsightRow[];
+    try {
+      listedRows = await listInsights(graph, accountId, span, pageSize);
+    } catch (error) {
+      if (!isFailure(error, 'too_large') || span.from === span.to) throw error;
+      // Meta seldom says whether the days or the page were too many, and each try costs a point, so both shrink.
+      daysPerRead = Math.floor(countDays(span) / 2);
+      if (error.subcode !== TOO_MANY_DAYS) pageSize = Math.max(PAGE_SIZE.smallest, Math.floor(pageSize / 2));
+      continue;
+    }
+    const rows = uniqBy(listedRows, (row) => row.date_start + row.campaign_id);
     const figures = { span, campaigns: campaignsOf(listed, rows), campaignDays: rows.map(campaignDayOf) };
     if (!(await storeFigures(parts, connection, figures))) return;
     unread = span === unread ? null : { from: unread.from, to: addDays(from, -1) };

@@ -3,7 +3,7 @@ import { markBroken } from '../../connections/status';
 import { select } from '../../db/sql';
 import { ApiError } from '../../http/problem';
 import type { Parts } from '../../parts';
-import type { Graph, MetaClient } from './client';
+import type { Graph, MetaClient, UsageListener } from './client';
 import { DEAD_TOKEN, GraphError, isFailure, REFUSALS } from './graph/errors';
 import { setups, type SetupRow } from './model';
 
@@ -12,7 +12,9 @@ export interface Link {
   connection: ConnectionRow;
   setup: SetupRow;
   hostname: string;
-  /** False below the Enterprise plan and on the way out, when Meta is called only to clean up. */
+  /** False below the Enterprise plan, and while the domain is being deleted. */
+  entitled: boolean;
+  /** False then and during a disconnection, when Meta is called only to clean up. */
   inService: boolean;
 }
 
@@ -36,7 +38,7 @@ export async function findLink(
     { domainId: setup.domainId },
   );
   if (!owner) return null;
-  return { connection, setup, hostname: owner.hostname, inService: owner.entitled && !connection.disconnectingSince };
+  return { connection, setup, ...owner, inService: owner.entitled && !connection.disconnectingSince };
 }
 
 export function hasLiveToken({ status }: ConnectionRow): boolean {
@@ -49,14 +51,14 @@ export async function updateSetup({ db }: Parts, { setup }: Link, values: Partia
 }
 
 /** Calls under a stored token. One that no configured key opens fails as an expired one does. */
-export function graphOf(parts: Parts, tokenSealed: string, onRest?: (rest: number) => Promise<void>): Graph {
-  if (parts.secrets.canDecrypt(tokenSealed)) return clientOf(parts).graph(parts.secrets.decrypt(tokenSealed), onRest);
+export function graphOf(parts: Parts, tokenSealed: string, onUsage?: UsageListener): Graph {
+  if (parts.secrets.canDecrypt(tokenSealed)) return clientOf(parts).graph(parts.secrets.decrypt(tokenSealed), onUsage);
   return () => Promise.reject(new GraphError('expired', 'The token was encrypted with another SECRET_KEY.'));
 }
 
 /** Calls under the person's token. When Meta says that it is dead, the connection is marked before the error is thrown. */
-export function personGraph(parts: Parts, connection: ConnectionRow, onRest?: (rest: number) => Promise<void>): Graph {
-  const graph = graphOf(parts, connection.tokenSealed, onRest);
+export function personGraph(parts: Parts, connection: ConnectionRow, onUsage?: UsageListener): Graph {
+  const graph = graphOf(parts, connection.tokenSealed, onUsage);
   return async (request) => {
     try {
       return await graph(request);

@@ -19,15 +19,23 @@ export interface SetupRow {
   /** Why the pixel refuses events, while it does. */
   eventsMessage: string | null;
   audienceId: string | null;
+  /** Audiences that are no longer wanted, and that some ad set would not let go of. */
+  formerAudienceIds: string[];
+  /** How many runs of the protection job have failed in a row. */
+  failedSyncs: number;
   historyReadAt: Date | null;
   /** What is left of a read of past days that the rate limit cut short. */
   unreadDays: DaySpan | null;
   pausedUntil: Date | null;
   /** The end of the token that the user was last warned of. */
   warnedOfExpiry: Date | null;
+  /** The user chose to disconnect whatever stays on the ad sets. */
+  leftBehindAccepted: boolean;
 }
 
-export const setups = defineModel<SetupRow, 'pagesChosen' | 'protecting' | 'protectionState'>('meta_setups', {
+type SetupDefaults = 'pagesChosen' | 'protecting' | 'protectionState' | 'formerAudienceIds' | 'failedSyncs' | 'leftBehindAccepted';
+
+export const setups = defineModel<SetupRow, SetupDefaults>('meta_setups', {
   connectionId: { type: DataTypes.UUID, primaryKey: true },
   domainId: DataTypes.UUID,
   pagesChosen: { type: DataTypes.BOOLEAN, defaultValue: false },
@@ -39,10 +47,13 @@ export const setups = defineModel<SetupRow, 'pagesChosen' | 'protecting' | 'prot
   protectionMessage: DataTypes.TEXT,
   eventsMessage: DataTypes.TEXT,
   audienceId: DataTypes.TEXT,
+  formerAudienceIds: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
+  failedSyncs: { type: DataTypes.INTEGER, defaultValue: 0 },
   historyReadAt: DataTypes.DATE,
   unreadDays: DataTypes.JSONB,
   pausedUntil: DataTypes.DATE,
   warnedOfExpiry: DataTypes.DATE,
+  leftBehindAccepted: { type: DataTypes.BOOLEAN, defaultValue: false },
 });
 
 export interface AdSetRow extends MetaAdSet {
@@ -64,6 +75,8 @@ export interface PageRow extends MetaPage {
   /** Its earlier leads have been read, so that any further one is news. */
   imported: boolean;
   subscribedAt: Date | null;
+  /** Polling waits until then, to spare the Page's quota. */
+  pausedUntil: Date | null;
 }
 
 export const pages = defineModel<PageRow, 'imported'>('meta_pages', {
@@ -75,4 +88,5 @@ export const pages = defineModel<PageRow, 'imported'>('meta_pages', {
   message: DataTypes.TEXT,
   imported: { type: DataTypes.BOOLEAN, defaultValue: false },
   subscribedAt: DataTypes.DATE,
+  pausedUntil: DataTypes.DATE,
 });

@@ -47,7 +47,9 @@ export function accountGraph(parts: Parts, connection: ConnectionRow, accountId:
   const rest = async (lifetime: number): Promise<void> => {
     await book(parts, { ...account, points: limit, lifetime, ceiling: Number.MAX_SAFE_INTEGER });
   };
-  const graph = personGraph(parts, connection, rest);
+  const graph = personGraph(parts, connection, async (usage) => {
+    if (usage.rest > 0) await rest(usage.rest);
+  });
 
   return async (request) => {
     const points = (request.method ?? 'GET') === 'GET' ? 1 : 3;

@@ -1,14 +1,16 @@
-import type { ProtectionState } from '@clickweir/contract';
+import type { AdSetState, AdSetsToRestore, ProtectionState } from '@clickweir/contract';
+import { compact, difference, intersection, union, without } from 'lodash-es';
+import { Transaction, type UpdateOptions } from 'sequelize';
 import type { ConnectionRow } from '../../connections/model';
 import { execute } from '../../db/sql';
 import type { Parts } from '../../parts';
 import { accountJob, enqueueForAccount, type AccountLink } from './account-job';
-import { reconcileAdSets, unlessSwitched } from './ad-sets';
+import { reconcileAdSets, unlessSwitched, type OurAudiences } from './ad-sets';
 import { createAudience, listAudiences, listPixels } from './graph/audiences';
 import { change } from './graph/calls';
 import { isFailure, REFUSALS } from './graph/errors';
 import { updateSetup } from './link';
-import { adSets, setups } from './model';
+import { adSets, setups, type AdSetRow } from './model';
 
 /** The chosen pixel. An account's only one needs no choosing. */
 async function pixelOf(parts: Parts, link: AccountLink): Promise<string | null> {
@@ -29,6 +31,18 @@ async function findAudience(link: AccountLink, pixelId: string): Promise<string 
   return audiences.find(({ id, name }) => id === link.setup.audienceId || name?.endsWith(tagOf(link, pixelId)))?.id;
 }
 
+/** Updates the ad sets, then deletes the unwanted audiences. One that an ad set still names stays, or that ad set could stop. */
+async function applyAudiences(parts: Parts, link: AccountLink, audiences: OurAudiences): Promise<void> {
+  const stuck = await reconcileAdSets(parts, link, audiences);
+  if (!stuck) return;
+  for (const audienceId of difference(audiences.unwanted, stuck)) {
+    await change(link.graph, 'DELETE', audienceId).catch((error: unknown) => {
+      if (!isFailure(error, 'gone')) throw error;
+    });
+  }
+  await updateSetup(parts, link, { audienceId: audiences.current ?? null, formerAudienceIds: intersection(audiences.unwanted, stuck) });
+}
+
 async function protect(parts: Parts, link: AccountLink): Promise<ProtectionState> {
   const { graph, accountId, hostname } = link;
   const pixelId = await pixelOf(parts, link);
@@ -37,20 +51,15 @@ async function protect(parts: Parts, link: AccountLink): Promise<ProtectionState
     (await findAudience(link, pixelId)) ??
     (await createAudience(graph, accountId, `Clickweir exclusions: ${hostname} ${tagOf(link, pixelId)}`, pixelId));
   await updateSetup(parts, link, { audienceId });
-  await reconcileAdSets(parts, link, audienceId);
+  await applyAudiences(parts, link, { current: audienceId, unwanted: without(link.setup.formerAudienceIds, audienceId) });
   return 'on';
 }
 
 async function withdraw(parts: Parts, link: AccountLink): Promise<ProtectionState> {
-  const { connectionId, pixelId } = link.setup;
+  const { pixelId, formerAudienceIds } = link.setup;
   const audienceId = link.setup.audienceId ?? (pixelId && (await findAudience(link, pixelId)));
-  if (!audienceId || !(await reconcileAdSets(parts, link, audienceId))) return 'off';
-  // Deleting an audience that an ad set still names could stop that ad set.
-  if ((await adSets(parts.db).count({ where: { connectionId } })) > 0) return 'off';
-  await change(link.graph, 'DELETE', audienceId).catch((error: unknown) => {
-    if (!isFailure(error, 'gone')) throw error;
-  });
-  await updateSetup(parts, link, { audienceId: null });
+  const unwanted = union(compact([audienceId]), formerAudienceIds);
+  if (unwanted.length > 0) await applyAudiences(parts, link, { unwanted });
   return 'off';
 }
 
@@ -72,10 +81,13 @@ async function follow(parts: Parts, link: AccountLink): Promise<[state: Protecti
 export const syncMetaProtection = accountJob('syncMetaProtection', 'protection', async (parts, link) => {
   const { connectionId } = link.setup;
   if (!link.inService && link.setup.protectionState !== 'stopping') return;
-  const [protectionState, message] = await follow(parts, link);
+  const [protectionState, message] = await follow(parts, link).catch(async (error: unknown) => {
+    if (!isFailure(error, 'throttled')) await setups(parts.db).increment('failedSyncs', { where: { connectionId } });
+    throw error;
+  });
   await unlessSwitched(parts, link, async (transaction) => {
     const where = { connectionId };
-    await setups(parts.db).update({ protectionState, protectionMessage: message }, { where, transaction });
+    await setups(parts.db).update({ protectionState, protectionMessage: message, failedSyncs: 0 }, { where, transaction });
     await adSets(parts.db).update(
       { state: 'refused', message },
       { where: { ...where, state: 'removing' }, transaction },
@@ -83,18 +95,30 @@ export const syncMetaProtection = accountJob('syncMetaProtection', 'protection',
   });
 });
 
-/** Sets the switch and forgets Meta's refusals, so that setting it as it was is a retry. */
-export function switchProtection(parts: Parts, connection: ConnectionRow, protecting: boolean): Promise<void> {
+/** Sets the switch and tries again what Meta refused, so that setting it as it was is a retry. */
+export function switchProtection(
+  parts: Parts,
+  connection: ConnectionRow,
+  protecting: boolean,
+  restore: AdSetsToRestore = [],
+): Promise<void> {
   const { db } = parts;
   const where = { connectionId: connection.id };
   return db.transaction(async (transaction) => {
-    const protectionState = protecting ? 'starting' : 'stopping';
-    const cleared = { protectionMessage: null, eventsMessage: null };
-    await setups(db).update({ protecting, protectionState, ...cleared }, { where, transaction });
-    const moot = protecting ? ['refused', 'removing'] : ['refused', 'removed', 'pending'];
-    await adSets(db).destroy({ where: { ...where, state: moot }, transaction });
-    if (!protecting) {
-      await adSets(db).update({ state: 'removing' }, { where, transaction });
+    const lock = Transaction.LOCK.NO_KEY_UPDATE;
+    const setup = await setups(db).findOne({ where, lock, transaction });
+    if (!setup) return;
+    const among = (...state: AdSetState[]): UpdateOptions<AdSetRow> => ({ where: { ...where, state }, transaction });
+    if (setup.protecting !== protecting) await adSets(db).destroy(among('refused', 'removed', 'pending'));
+    const cleared = { protectionMessage: null, eventsMessage: null, failedSyncs: 0 };
+    await setup.update({ protecting, protectionState: protecting ? 'starting' : 'stopping', ...cleared }, { transaction });
+
+    if (protecting) {
+      await adSets(db).update({ state: 'pending', message: null }, among('refused', 'removing'));
+      const restored = { ...where, state: 'removed', ...(restore !== 'all' && { id: restore }) };
+      await adSets(db).update({ state: 'pending' }, { where: restored, transaction });
+    } else {
+      await adSets(db).update({ state: 'removing', message: null }, among('refused', 'protected'));
       await execute(db, 'delete from meta_exclusions where connection_id = $connectionId', where, transaction);
     }
     await enqueueForAccount(parts, syncMetaProtection, connection, { transaction });

@@ -1,17 +1,18 @@
-import { AD_SET_STATES, MetaId, type MetaAdSet, type MetaPage, type MetaPixel } from '@clickweir/contract';
-import { sortBy, unionBy } from 'lodash-es';
+import { AD_SET_STATES, MAX_META_PAGES, MetaId, sortByName, type MetaAdSet, type MetaPage, type MetaPixel, type MetaStatus } from '@clickweir/contract';
+import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
+import { finishDisconnect } from '../../connections/release';
 import { select } from '../../db/sql';
 import { handle } from '../../http/handler';
 import { fetchLimit, readCursor, toPage } from '../../http/paging';
 import { ApiError, invalidField } from '../../http/problem';
 import type { Parts } from '../../parts';
-import type { AccountLink } from './account-job';
+import { enqueueForAccount, type AccountLink } from './account-job';
 import { listPixels } from './graph/audiences';
 import { listPages, type Page } from './graph/lead-ads';
 import { personGraph, updateSetup, whileUserWaits, type Link } from './link';
 import { accountGraph } from './pacing';
-import { choosePages } from './pages';
+import { choosePages, type PageChoice } from './pages';
 import { switchProtection } from './protection';
 import { requireLink, statusOf } from './status';
 
@@ -28,15 +29,26 @@ async function offeredPages(parts: Parts, { connection }: Link): Promise<Page[]>
   return (await whileUserWaits(listPages(personGraph(parts, connection)))).filter((page) => page.access_token);
 }
 
+/** `wanted` are the Pages that the choice may add. Dropping one needs no call, so it works after the token has ended. */
+async function changePages(parts: Parts, domainId: string, wanted: string[], choose: PageChoice): Promise<MetaStatus> {
+  const link = await requireLink(parts, domainId);
+  const { pages: chosen } = await statusOf(parts, domainId);
+  const added = wanted.filter((id) => !chosen.some((page) => page.id === id));
+  const offered = added.length > 0 ? (await offeredPages(parts, link)).filter(({ id }) => added.includes(id)) : [];
+  if (offered.length < added.length) throw invalidField('pageIds');
+  await choosePages(parts, link.connection.id, choose, offered);
+  return statusOf(parts, domainId);
+}
+
 const offeredPixels = ({ graph, accountId }: AccountLink): Promise<MetaPixel[]> =>
   whileUserWaits(listPixels(graph, accountId));
 
 async function choosePixel(parts: Parts, link: AccountLink, pixelId: string): Promise<void> {
-  const { audienceId, protectionState } = link.setup;
+  const { audienceId, formerAudienceIds, protectionState } = link.setup;
   if (audienceId && protectionState !== 'off') throw new ApiError('meta_protection_on');
   const pixel = (await offeredPixels(link)).find(({ id }) => id === pixelId);
   if (!pixel) throw invalidField('pixelId');
-  await updateSetup(parts, link, { pixelId, pixelName: pixel.name, audienceId: null });
+  await updateSetup(parts, link, { pixelId, pixelName: pixel.name, audienceId: null, formerAudienceIds: union(formerAudienceIds, compact([audienceId])) });
 }
 
 export const metaHandlers = [
@@ -46,22 +58,21 @@ export const metaHandlers = [
     const offered = await offeredPages(parts, await requireLink(parts, domain.id));
     const unchosen = offered.map(({ id, name = id }): MetaPage => ({ id, name, state: 'off', message: null }));
     const { pages } = await statusOf(parts, domain.id);
-    return { items: sortBy(unionBy(pages, unchosen, 'id'), 'name'), nextCursor: null };
+    return { items: sortByName(unionBy(pages, unchosen, 'id')), nextCursor: null };
   }),
 
-  handle('chooseMetaPages', async (parts, { domain, body: { pageIds } }) => {
-    const link = await requireLink(parts, domain.id);
-    const { pages: chosen } = await statusOf(parts, domain.id);
-    const added = pageIds.filter((id) => !chosen.some((page) => page.id === id));
-    // Dropping a Page needs no call, so it works after the token has ended.
-    const offered = added.length > 0 ? (await offeredPages(parts, link)).filter(({ id }) => added.includes(id)) : [];
-    if (offered.length < added.length) throw invalidField('pageIds');
-    await choosePages(parts, link.connection.id, pageIds, offered);
-    return statusOf(parts, domain.id);
-  }),
+  handle('chooseMetaPages', (parts, { domain, body: { pageIds } }) => changePages(parts, domain.id, pageIds, () => pageIds)),
+
+  handle('switchMetaPage', (parts, { domain, params: { id }, body: { enabled } }) =>
+    changePages(parts, domain.id, enabled ? [id] : [], (taken) => {
+      const pageIds = enabled ? union(taken, [id]) : without(taken, id);
+      if (pageIds.length > MAX_META_PAGES) throw new ApiError('too_many_pages');
+      return pageIds;
+    }),
+  ),
 
   handle('listMetaPixels', async (parts, { domain }) => ({
-    items: sortBy(await offeredPixels(await requireAccount(parts, domain.id)), 'name'),
+    items: sortByName(await offeredPixels(await requireAccount(parts, domain.id))),
     nextCursor: null,
   })),
 
@@ -75,14 +86,17 @@ export const metaHandlers = [
     return statusOf(parts, domain.id);
   }),
 
-  handle('retryMetaProtection', async (parts, { domain }) => {
-    const { connection, setup } = await requireAccount(parts, domain.id);
-    await switchProtection(parts, connection, setup.protecting);
+  handle('retryMetaProtection', async (parts, { domain, body }) => {
+    const { connection, setup } = await requireLink(parts, domain.id, 'entitled');
+    if (!connection.externalAccountId) throw new ApiError('meta_not_connected');
+    await switchProtection(parts, connection, setup.protecting, body.restore);
+    // In the account's queue it runs right after the retry.
+    if (connection.disconnectingSince) await enqueueForAccount(parts, finishDisconnect, connection);
     return statusOf(parts, domain.id);
   }),
 
   handle('listMetaAdSets', async (parts, { domain, query: { cursor, limit } }) => {
-    const { connection } = await requireLink(parts, domain.id);
+    const { connection } = await requireLink(parts, domain.id, 'entitled');
     const after = readCursor(AdSetPosition, cursor) ?? { rank: 0, name: '', id: '' };
     const rows = await select<MetaAdSet & { rank: number; sortName: string }>(
       parts.db,

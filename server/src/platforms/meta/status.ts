@@ -1,27 +1,52 @@
-import type { AdSetState, MetaProtection, MetaStatus } from '@clickweir/contract';
-import { Op } from 'sequelize';
+import { sortByName, type AdSetState, type MetaProtection, type MetaStatus, type ProtectionState } from '@clickweir/contract';
+import { Op, type Sequelize } from 'sequelize';
+import type { ConnectionRow } from '../../connections/model';
 import { select } from '../../db/sql';
 import { ApiError } from '../../http/problem';
 import type { Parts } from '../../parts';
-import { findLink, type Link } from './link';
-import { adSets, pages } from './model';
+import { MAX_ATTEMPTS } from './account-job';
+import { findLink, hasLiveToken, type Link } from './link';
+import { adSets, pages, type SetupRow } from './model';
 
 const TERMS_PAGE = 'https://www.facebook.com/customaudiences/app/tos/?act=';
 
-export async function requireLink(parts: Parts, domainId: string): Promise<Link> {
+type AdSetCounts = MetaProtection['adSets'];
+
+/** `entitled` lets a connection through that is being disconnected. */
+export async function requireLink(parts: Parts, domainId: string, need: 'inService' | 'entitled' = 'inService'): Promise<Link> {
   const link = await findLink(parts, { domainId });
-  if (!link?.inService) throw new ApiError('meta_not_connected');
+  if (!link?.[need]) throw new ApiError('meta_not_connected');
   return link;
+}
+
+/** Counts these connections' ad sets by state, and gives a look-up by connection. */
+export async function countAdSets(db: Sequelize, connectionIds: string[]): Promise<(id: string) => AdSetCounts> {
+  const groups = await adSets(db).count({ where: { connectionId: connectionIds }, group: ['connectionId', 'state'] });
+  return (id) => {
+    const counts = { refused: 0, removed: 0, removing: 0, pending: 0, protected: 0 };
+    for (const { connectionId, state, count } of groups) if (connectionId === id) counts[state as AdSetState] = count;
+    return counts;
+  };
+}
+
+/** The stored state is how far the last run got. This is what is in effect. */
+export function protectionStateOf(setup: SetupRow, connection: ConnectionRow, counts: AdSetCounts): ProtectionState {
+  const { protectionState: stored, failedSyncs, eventsMessage } = setup;
+  if (stored === 'off') return stored;
+  if (!hasLiveToken(connection)) return 'needs_reconnect';
+  const hasWorkLeft = stored === 'starting' || stored === 'stopping' || counts.pending + counts.removing > 0;
+  if (hasWorkLeft && failedSyncs >= MAX_ATTEMPTS) return 'failed';
+  if (stored !== 'on') return stored;
+  if (eventsMessage !== null) return 'refused';
+  return counts.protected === 0 && counts.refused + counts.removed > 0 ? 'unprotected' : 'on';
 }
 
 async function protectionOf({ db, clock }: Parts, { setup, connection }: Link): Promise<MetaProtection> {
   const { connectionId, pixelId, pixelName, eventsMessage, pausedUntil } = setup;
-  const counts = { refused: 0, removed: 0, removing: 0, pending: 0, protected: 0 };
-  for (const { state, count } of await adSets(db).count({ where: { connectionId }, group: ['state'] }))
-    counts[state as AdSetState] = count;
+  const counts = (await countAdSets(db, [connectionId]))(connectionId);
   const sql = 'select count(sent_at) from meta_exclusions where connection_id = $connectionId';
   const [sent] = await select<{ count: number }>(db, sql, { connectionId });
-  const state = setup.protectionState === 'on' && eventsMessage !== null ? 'refused' : setup.protectionState;
+  const state = protectionStateOf(setup, connection, counts);
   return {
     enabled: setup.protecting,
     state,
@@ -35,12 +60,11 @@ async function protectionOf({ db, clock }: Parts, { setup, connection }: Link): 
 }
 
 export async function statusOf(parts: Parts, domainId: string): Promise<MetaStatus> {
-  const link = await requireLink(parts, domainId);
+  const link = await requireLink(parts, domainId, 'entitled');
   const chosen = await pages(parts.db).findAll({
     attributes: ['id', 'name', 'state', 'message'],
     where: { connectionId: link.connection.id, state: { [Op.ne]: 'off' } },
-    order: ['name'],
     raw: true,
   });
-  return { pages: chosen, protection: await protectionOf(parts, link) };
+  return { pages: sortByName(chosen), protection: await protectionOf(parts, link) };
 }

@@ -1,4 +1,5 @@
 import type { Subject } from '../../subject';
+import { metaCommands } from './check';
 import { sendMetaEvents } from './events';
 import { syncMetaInsights } from './insights';
 import { refreshMetaPages } from './pages';
@@ -8,6 +9,7 @@ import { scheduleMetaEvents, scheduleMetaSync, watchMetaTokens } from './schedul
 
 export const metaSubject: Subject = {
   handlers: metaHandlers,
+  commands: metaCommands,
   jobs: [
     refreshMetaPages,
     syncMetaInsights,

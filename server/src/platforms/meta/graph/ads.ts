@@ -1,8 +1,7 @@
-import { addDays, countDays, MetaId, type DaySpan } from '@clickweir/contract';
+import { MetaId, type DaySpan } from '@clickweir/contract';
 import { Type, type Static } from 'typebox';
 import type { Graph } from '../client';
 import { listAll, OptionalText } from './calls';
-import { isFailure } from './errors';
 
 const Account = Type.Object({
   id: Type.String({ pattern: '^act_\\w+$' }),
@@ -30,29 +29,27 @@ const InsightRow = Type.Object({
 });
 export type InsightRow = Static<typeof InsightRow>;
 
+/** Ads Manager shows the id without its prefix. */
+export function accountIdOf(typed: string): string {
+  return typed.trim().replace(/^(act_)?/i, 'act_');
+}
+
 export function listAccounts(graph: Graph): Promise<Account[]> {
   return listAll(graph, { path: 'me/adaccounts', item: Account });
 }
 
 export function listCampaigns(graph: Graph, accountId: string): Promise<Campaign[]> {
-  return listAll(graph, { path: `${accountId}/campaigns`, item: Campaign, params: { limit: 500 } });
+  return listAll(graph, { path: `${accountId}/campaigns`, item: Campaign, pageSize: 500 });
 }
 
-/** One row for each campaign and day with delivery. A span that Meta finds too large is read in halves. */
-export async function listInsights(graph: Graph, accountId: string, span: DaySpan): Promise<InsightRow[]> {
+/** One row for each campaign and day with delivery. Several days that Meta finds too large fail as `too_large`. */
+export function listInsights(graph: Graph, accountId: string, span: DaySpan, pageSize?: number): Promise<InsightRow[]> {
   const params = {
     level: 'campaign',
     time_increment: 1,
     time_range: { since: span.from, until: span.to },
     fields: 'campaign_id,campaign_name,impressions,inline_link_clicks,spend,actions',
-    limit: 500,
   };
-  try {
-    return await listAll(graph, { path: `${accountId}/insights`, item: InsightRow, params, slow: true });
-  } catch (error) {
-    if (!isFailure(error, 'too_large') || span.from === span.to) throw error;
-    const middle = addDays(span.from, Math.floor(countDays(span) / 2));
-    const earlier = await listInsights(graph, accountId, { from: span.from, to: addDays(middle, -1) });
-    return earlier.concat(await listInsights(graph, accountId, { from: middle, to: span.to }));
-  }
+  const neverShrink = span.from !== span.to;
+  return listAll(graph, { path: `${accountId}/insights`, item: InsightRow, params, pageSize, neverShrink, slow: true });
 }

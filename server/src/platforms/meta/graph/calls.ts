@@ -1,7 +1,7 @@
 import { memoize } from 'lodash-es';
 import { Type, type Static, type TObject } from 'typebox';
 import type { Graph } from '../client';
-import { GraphError } from './errors';
+import { GraphError, isFailure } from './errors';
 
 export const OptionalText = Type.Optional(Type.String());
 
@@ -17,26 +17,36 @@ export interface Edge<Item extends TObject> {
   item: Item;
   params?: Record<string, unknown>;
   slow?: boolean;
+  pageSize?: number;
+  /** For a caller that has a better way to ask for less. */
+  neverShrink?: boolean;
 }
 
 export function fieldsOf(schema: TObject): string {
   return Object.keys(schema.properties).join(',');
 }
 
-/** An edge, page by page. `next` only says that more follows: it can hold the token, so it is never used. */
+/**
+ * An edge, page by page, in smaller pages once Meta finds one too large. `next` only says that more follows: it can hold
+ * the token, so it is never used.
+ */
 export async function* pagesOf<Item extends TObject>(graph: Graph, edge: Edge<Item>): AsyncGenerator<Static<Item>[]> {
-  const { item, params, ...request } = edge;
+  const { item, params, pageSize = 100, neverShrink, ...request } = edge;
   const visited = new Set<string | undefined>();
+  let limit = pageSize;
   for (let after: string | undefined; !visited.has(after);) {
-    visited.add(after);
-    const { data, paging } = await graph({
-      ...request,
-      params: { fields: fieldsOf(item), limit: 100, ...params, after },
-      answer: listOf(item),
+    const asked: Record<string, unknown> = { fields: fieldsOf(item), limit, ...params, after };
+    const page = await graph({ ...request, params: asked, answer: listOf(item) }).catch((error: unknown) => {
+      if (!isFailure(error, 'too_large') || neverShrink || limit === 1) throw error;
     });
-    yield data as Static<Item>[];
-    if (!paging?.next) return;
-    after = paging.cursors?.after;
+    if (!page) {
+      limit = Math.floor(limit / 2);
+      continue;
+    }
+    visited.add(after);
+    yield page.data as Static<Item>[];
+    if (!page.paging?.next) return;
+    after = page.paging.cursors?.after;
   }
   throw new GraphError('temporary', "Meta's pages went round in a circle.");
 }

@@ -4,8 +4,12 @@ import { SECOND } from '../../../clock';
 import type { Graph } from '../client';
 import { fieldsOf, listAll, OptionalText, pagesOf } from './calls';
 
+export const DAYS_META_KEEPS_LEADS = 90;
+
 const Page = Type.Object({ id: MetaId, name: OptionalText, access_token: OptionalText });
 export type Page = Static<typeof Page>;
+
+const SubscribedApp = Type.Object({ id: MetaId, subscribed_fields: Type.Optional(Type.Array(Type.String())) });
 
 const Question = Type.Object({
   key: OptionalText,
@@ -43,6 +47,11 @@ export type SubmittedLead = Static<typeof SubmittedLead>;
 
 export function listPages(graph: Graph): Promise<Page[]> {
   return listAll(graph, { path: 'me/accounts', item: Page });
+}
+
+export async function isSubscribed(graph: Graph, pageId: string, appId: string): Promise<boolean> {
+  const apps = await listAll(graph, { path: `${pageId}/subscribed_apps`, item: SubscribedApp, params: { fields: undefined } });
+  return apps.some(({ id, subscribed_fields = [] }) => id === appId && subscribed_fields.includes('leadgen'));
 }
 
 export function listForms(graph: Graph, pageId: string): Promise<Form[]> {

@@ -3,7 +3,7 @@ import { Type, type Static } from 'typebox';
 import { SECOND, shift } from '../../../clock';
 import type { ConsentRequest, Grant } from '../../../connections/platform';
 import type { Settings } from '../../../settings';
-import type { MetaClient } from '../client';
+import type { Graph, MetaClient } from '../client';
 import { listAll } from './calls';
 
 const Seconds = Type.Optional(Type.String({ pattern: '^\\d{1,11}$' }));
@@ -33,6 +33,12 @@ async function factsOf(client: MetaClient, token: string): Promise<Static<typeof
   }
 }
 
+export async function listDeclinedPermissions(graph: Graph): Promise<string[]> {
+  const permissions = await listAll(graph, { path: 'me/permissions', item: Permission, params: { fields: undefined } });
+  const granted = permissions.filter(({ status }) => status === 'granted').map(({ permission }) => permission);
+  return META_PERMISSIONS.filter((permission) => !granted.includes(permission));
+}
+
 /** Trades the dialog's code for a token that lasts about 60 days. There is no refresh token. */
 export async function redeemCode(client: MetaClient, code: string, redirectUri: string, now: Date): Promise<Grant> {
   const exchange = (params: object): Promise<Static<typeof Token>> =>
@@ -45,16 +51,12 @@ export async function redeemCode(client: MetaClient, code: string, redirectUri: 
   const long = await exchange({ grant_type: 'fb_exchange_token', fb_exchange_token: short.access_token });
   const token = long.access_token;
 
-  const [facts, permissions] = await Promise.all([
-    factsOf(client, token),
-    listAll(client.graph(token), { path: 'me/permissions', item: Permission, params: { fields: undefined } }),
-  ]);
-  const granted = permissions.filter(({ status }) => status === 'granted').map(({ permission }) => permission);
+  const [facts, declinedPermissions] = await Promise.all([factsOf(client, token), listDeclinedPermissions(client.graph(token))]);
   const [lasts, endsAt] = [Number(long.expires_in) * SECOND, Number(facts.expires_at) * SECOND];
   return {
     providerUserId: facts.user_id,
     token,
     tokenExpiresAt: lasts ? shift(now, lasts) : endsAt ? new Date(endsAt) : null,
-    declinedPermissions: META_PERMISSIONS.filter((permission) => !granted.includes(permission)),
+    declinedPermissions,
   };
 }
