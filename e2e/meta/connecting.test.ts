@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { makeAccount, makeAdSet, makePage, makePixel } from '../../dev/stand-ins/meta';
+import { connectMeta } from '../../dev/support/connect-meta';
 import { textsFromTop } from '../screens/fixtures';
-import { openApp } from '../support/app';
+import { heading, openApp } from '../support/app';
 import { expect, test } from '../support/test';
 
 test('Meta is connected, set up, switched on and disconnected from the app', async ({ page, stack }) => {
@@ -41,15 +43,39 @@ test('Meta is connected, set up, switched on and disconnected from the app', asy
       expect.stringMatching(/Broad.*Protected/),
     ]);
   await press('Back');
+  await expect(card).toContainText('1 of 2 ad sets protected');
 
+  adSets[0].refusal = 'This ad set has errors.';
   await press('Disconnect', card);
   await press('Disconnect', sheet);
+  await expect(card).toContainText(/Disconnecting is on hold.*Broad.*This ad set has errors/);
+  delete adSets[0].refusal;
+  await press('Retry', card);
   await expect(card).toContainText('Not connected');
   expect([adSets[0].targeting.excluded_custom_audiences, account.audiences, pages[1].subscribed]).toEqual([
     undefined,
     [],
     false,
   ]);
+
+  await page.goto(`${stack.url}/ads`);
+  await page.getByText('Meta Ads', { exact: true }).click();
+  await press('Lead forms');
+  await expect(heading(page, 'Leads')).toBeVisible();
+});
+
+test('Pages that are switched on in quick succession over a slow network are all kept', async ({ page, stack }) => {
+  const user = await stack.addUser({ plan: 'enterprise' });
+  const account = makeAccount();
+  const pages = ['Água', 'Blog', 'Shop'].map((name) => makePage({ name }));
+  const person = stack.meta.addPerson({ accounts: [account], pages });
+  await connectMeta(user, stack.meta, (await user.addDomain()).id, { account, person });
+  await openApp(page, user, '/meta/pages');
+  await page.route('**/api/meta/**', (route) => sleep(300).then(() => route.continue()));
+
+  for (const { name } of pages) await page.getByRole('switch', { name }).click();
+  await expect(page.getByText('Receiving leads')).toHaveCount(3);
+  expect(pages.map(({ subscribed }) => subscribed)).toEqual([true, true, true]);
 });
 
 test('below Enterprise a link to the leads shows the lock and asks for no Meta data', async ({ page, stack }) => {

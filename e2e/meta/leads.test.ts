@@ -47,10 +47,16 @@ test('check 9: a lead is pushed, opens with its fields and score, lowers the bad
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
 
-  await button(page, 'Fake').click();
+  // Its right end is where Undo appears.
+  const { width, height } = await button(page, 'Fake').boundingBox();
+  await button(page, 'Fake').dblclick({ position: { x: width - 20, y: height / 2 }, delay: 60 });
   await expect(page.getByText('Marked Fake', { exact: true })).toBeVisible();
   await expect.poll(shop.labels).toContain('teste teste: fake');
   expect(await shop.unread()).toBe(1);
+
+  await button(page, 'Erase this lead').click();
+  await button(page.getByRole('dialog'), 'Erase').click();
+  await expect.poll(shop.labels).toEqual(['Maya Okafor: unreviewed']);
 });
 
 test('a listed lead opens and is labelled offline, and the label can be undone', async ({ page, context, stack }) => {
@@ -61,17 +67,24 @@ test('a listed lead opens and is labelled offline, and the label can be undone',
   await page.getByText('Meta Ads', { exact: true }).click();
   await page.getByRole('button', { name: /Lead forms.*1 to review/ }).click();
   await expect(page.getByTestId('lead')).toContainText('Request a quote');
+  const filter = (name) => page.getByRole('radio', { name, exact: true }).click();
+  await filter('Real');
+  await expect(page.getByText('No leads match')).toBeVisible();
+  await filter('To review');
+  await expect(page.getByTestId('lead')).toBeVisible();
 
   await context.setOffline(true);
   await page.getByTestId('lead').click();
   await expect(page.getByRole('link', { name: 'Call +1 512 847 3092' })).toBeVisible();
   for (const name of ['Fake', 'Undo', 'Real', 'Back']) await button(page, name).click();
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+  await filter('Real');
   await expect(page.getByTestId('lead')).toContainText('Real');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: /Lead forms.*Scored as they arrive/ })).toBeVisible();
   expect(await shop.labels()).toEqual(['Kauã Vaz: unreviewed']);
 
   await context.setOffline(false);
   await expect.poll(shop.labels).toEqual(['Kauã Vaz: real']);
   await expect.poll(shop.unread).toBe(0);
-  await page.getByRole('radio', { name: 'To review' }).click();
-  await expect(page.getByText('Nothing to review')).toBeVisible();
 });

@@ -69,7 +69,10 @@ export type MetaAdSet = Static<typeof MetaAdSet>;
 
 export const MetaProtection = Type.Object({
   enabled: Type.Boolean(),
-  state: Type.Enum(PROTECTION_STATES, { description: '`unprotected`: it is on, and covers none of the ad sets. `failed`: the last five tries to change them failed' }),
+  state: Type.Enum(PROTECTION_STATES, {
+    description:
+      '`unprotected`: it is on, and covers none of the ad sets. `failed`: the last five tries to change them failed',
+  }),
   message: Nullable(Type.String({ description: "Meta's own words for a refusal" })),
   termsUrl: Nullable(Type.String({ description: 'Where a person accepts the custom audience terms' })),
   pixel: Nullable(Type.Object({ id: MetaId, name: Type.String() })),

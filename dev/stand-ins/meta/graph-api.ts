@@ -79,7 +79,13 @@ export function graphApi(world: World): Router {
     try {
       if (typeof fault === 'object') throw new Refusal(fault.code, `(#${fault.code}) Refused`, fault);
       if (version !== VERSION) throw new Refusal(2635, '(#2635) You are calling a deprecated version of the Ads API.');
-      const body = answer(world, request.method, path, { ...request.query, ...request.body } as Call['params'], response);
+      const body = answer(
+        world,
+        request.method,
+        path,
+        { ...request.query, ...request.body } as Call['params'],
+        response,
+      );
       if (fault === 'lost') response.destroy();
       else response.type('json').send(stringify(body));
     } catch (error) {

@@ -36,8 +36,7 @@ function requireLeadAccess(call: Call): void {
   requirePermission(call, 'leads_retrieval');
   const { page } = call.token;
   if (page) chargePage(call, page);
-  if (page?.leadsDenied)
-    throw new Refusal(200, '(#200) CRM access has been revoked from Lead Access Manager');
+  if (page?.leadsDenied) throw new Refusal(200, '(#200) CRM access has been revoked from Lead Access Manager');
 }
 
 export const pageNode: NodeHandler = (call, id) => {

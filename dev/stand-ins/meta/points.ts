@@ -26,13 +26,20 @@ export function chargeAccount(call: Call, account: Account): void {
 /** Counts a call for forms or leads against the Page's day. Meta does not say what a Page without leads gets, so it has one's worth. */
 export function chargePage(call: Call, page: Page): void {
   const at = nowOf(call.world).getTime();
-  const recent = page.forms.flatMap(({ leads }) => leads).filter(({ createdAt }) => createdAt.getTime() > at - 90 * DAY);
+  const recent = page.forms
+    .flatMap(({ leads }) => leads)
+    .filter(({ createdAt }) => createdAt.getTime() > at - 90 * DAY);
   const allowed = DAILY_CALLS_PER_LEAD * Math.max(1, recent.length);
   page.leadCalls = [...page.leadCalls.filter((past) => past > at - DAY), at];
 
   const blockedSince = page.leadCalls.at(-allowed - 1);
   const waitMinutes = blockedSince ? Math.ceil((blockedSince + DAY - at) / MINUTE) : 0;
-  if (waitMinutes) throw new Refusal(80005, 'There have been too many leadgen api calls to this Page account.', { waitMinutes });
-  const usage = { type: 'leadgen', call_count: Math.floor((100 * page.leadCalls.length) / allowed), estimated_time_to_regain_access: 0 };
+  if (waitMinutes)
+    throw new Refusal(80005, 'There have been too many leadgen api calls to this Page account.', { waitMinutes });
+  const usage = {
+    type: 'leadgen',
+    call_count: Math.floor((100 * page.leadCalls.length) / allowed),
+    estimated_time_to_regain_access: 0,
+  };
   call.setHeader('X-Business-Use-Case-Usage', JSON.stringify({ [page.id]: [usage] }));
 }

@@ -40,7 +40,7 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
           <Tile label={t('metrics.blockedVisitors')} value={format.number(totals.blockedVisitors)} />
         </Grid>
       )}
-      {platform === 'meta' && account !== null && <MetaShortcuts />}
+      {platform === 'meta' && <MetaShortcuts />}
       {isSortable && <SortBar keys={SORTS} value={sorting} onChange={setSorting} />}
     </>
   );

@@ -24,12 +24,14 @@ interface PlatformCardProps {
   domainId: string;
   /** The platform's own notices, above the rows. */
   notices?: (connection: AdConnection) => ReactNode;
+  /** Takes the place of the notice that a disconnection is under way, which it is given. */
+  disconnecting?: (connection: AdConnection, underWay: ReactNode) => ReactNode;
   /** The platform's own rows. Several come as an array, so that each gets its dividing line. */
   children?: (connection: AdConnection) => ReactNode;
 }
 
 /** One platform's connection for a domain: connecting, choosing the account, mending and disconnecting. */
-export function PlatformCard({ platform, domainId, notices, children }: PlatformCardProps): ReactNode {
+export function PlatformCard({ platform, domainId, notices, disconnecting, children }: PlatformCardProps): ReactNode {
   const { t } = useTranslation();
   const consent = useConsent(platform, domainId);
   const input = { query: { domainId } };
@@ -42,7 +44,10 @@ export function PlatformCard({ platform, domainId, notices, children }: Platform
   function content(platformsSetUp: Platform[]): ReactNode {
     if (!connection)
       return <Invitation platform={platform} isSetUp={platformsSetUp.includes(platform)} consent={consent} />;
-    if (stage === 'disconnecting') return <Notice icon="unplug" message={t('connect.disconnect.underWay')} />;
+    if (stage === 'disconnecting') {
+      const underWay = <Notice icon="unplug" message={t('connect.disconnect.underWay')} />;
+      return disconnecting?.(connection, underWay) ?? underWay;
+    }
     return (
       <>
         <ConnectionTrouble connection={connection} consent={consent} />

@@ -1,18 +1,13 @@
-import type { LeadDetail } from '@clickweir/contract';
+import { networkName, type LeadDetail } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Facts } from '@/components/ui/Facts';
 import { joinFacts } from '@/components/ui/join-facts';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
-const APP_NAMES = new Map<string | null, string>([
-  ['fb', 'Facebook'],
-  ['ig', 'Instagram'],
-]);
-
 /** Where and when a lead came from. */
 export function LeadFacts({ lead }: { lead: LeadDetail }): ReactNode {
-  const { t } = useTranslation();
+  const { t, locale } = useTranslation();
   const format = useFormat();
   return (
     <Facts
@@ -22,7 +17,7 @@ export function LeadFacts({ lead }: { lead: LeadDetail }): ReactNode {
         [t('ledger.campaign'), lead.campaignName],
         [
           t('lead.facts.source'),
-          joinFacts(APP_NAMES.get(lead.source) ?? lead.source, lead.organic && t('lead.facts.organic')),
+          joinFacts(lead.source && networkName(lead.source, locale), lead.organic && t('lead.facts.organic')),
         ],
         [t('lead.facts.received'), format.dateTime(lead.receivedAt)],
         [t('lead.facts.id'), lead.externalId],

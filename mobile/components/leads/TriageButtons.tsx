@@ -7,6 +7,7 @@ import { Grid } from '@/components/ui/Grid';
 import { IconBubble } from '@/components/ui/IconBubble';
 import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { labelPill } from './lead-look';
@@ -17,8 +18,10 @@ const ICONS = { real: 'user-check', fake: 'user-x' } as const;
 export function TriageButtons({ lead }: { lead: Lead }): ReactNode {
   const { t } = useTranslation();
   const { labelLead } = useQueue();
+  const { isGuarding, guard } = useDoubleTapGuard();
 
   function mark(label: LeadLabel): void {
+    guard();
     labelLead(lead.id, label);
     void selectionAsync();
     AccessibilityInfo.announceForAccessibility(t(`lead.marked.${label}`));
@@ -27,8 +30,14 @@ export function TriageButtons({ lead }: { lead: Lead }): ReactNode {
   if (lead.label === 'unreviewed') {
     return (
       <Grid>
-        <Button icon={ICONS.real} label={t('leads.labels.real')} onPress={() => mark('real')} />
-        <Button variant="danger" icon={ICONS.fake} label={t('leads.labels.fake')} onPress={() => mark('fake')} />
+        <Button icon={ICONS.real} label={t('leads.labels.real')} disabled={isGuarding} onPress={() => mark('real')} />
+        <Button
+          variant="danger"
+          icon={ICONS.fake}
+          label={t('leads.labels.fake')}
+          disabled={isGuarding}
+          onPress={() => mark('fake')}
+        />
       </Grid>
     );
   }
@@ -36,7 +45,9 @@ export function TriageButtons({ lead }: { lead: Lead }): ReactNode {
     <RowContent
       pinned
       leading={<IconBubble icon={ICONS[lead.label]} tone={labelPill(lead, t).tone} />}
-      trailing={<Button variant="secondary" label={t('lead.undo')} onPress={() => mark('unreviewed')} />}
+      trailing={
+        <Button variant="secondary" label={t('lead.undo')} disabled={isGuarding} onPress={() => mark('unreviewed')} />
+      }
     >
       <Text variant="strong">{t(`lead.marked.${lead.label}`)}</Text>
     </RowContent>

@@ -1,22 +1,13 @@
-import type { LeadDetail, RouteResponse } from '@clickweir/contract';
+import type { LeadDetail } from '@clickweir/contract';
 import { useEffect, useMemo } from 'react';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { useQueue } from '@/hooks/useQueue';
-import type { ApiRequest } from '@/services/api';
 import { useAppSelector } from '@/store/hooks';
-import { answerSelector } from '@/store/selectors';
-
-type ListRead = ApiRequest<'listLeads'> & { data?: RouteResponse<'listLeads'> };
+import { leadSelector } from './known-leads';
 
 /** A list holds each of its leads whole, so one opens at once, and offline too. */
 function useListedLead(id: string): LeadDetail | undefined {
-  const list = useAppSelector(({ reads }) =>
-    (Object.values(reads).filter((read) => read?.name === 'listLeads') as ListRead[]).find(({ data }) =>
-      data?.items.some((lead) => lead.id === id),
-    ),
-  );
-  const shown = useAppSelector(useMemo(() => (list ? answerSelector<'listLeads'>(list) : () => undefined), [list]));
-  const listed = shown?.items.find((lead) => lead.id === id);
+  const listed = useAppSelector(useMemo(() => leadSelector(id), [id]));
   return listed && { ...listed, campaignName: null };
 }
 

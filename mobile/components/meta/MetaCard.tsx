@@ -11,6 +11,7 @@ import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUser } from '@/hooks/useUser';
 import { DeclinedPermissions } from './DeclinedPermissions';
+import { HeldDisconnection } from './HeldDisconnection';
 import { PageTrouble } from './PageTrouble';
 import { PixelRow } from './PixelRow';
 import { ProtectionRow } from './ProtectionRow';
@@ -40,6 +41,9 @@ function OpenCard({ domainId }: MetaCardProps): ReactNode {
     <PlatformCard
       platform="meta"
       domainId={domainId}
+      disconnecting={(connection, underWay) => (
+        <HeldDisconnection connection={connection}>{underWay}</HeldDisconnection>
+      )}
       notices={({ declinedPermissions }) => (
         <>
           <DeclinedPermissions declined={declinedPermissions} />

@@ -1,21 +1,20 @@
 import { router } from 'expo-router';
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
+import { useLeadForms } from '@/components/leads/useLeadLists';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { ProtectionRow } from './ProtectionRow';
 import { UrlTagsRow } from './UrlTagsRow';
 import { useMetaStatus } from './useMetaStatus';
 
-/** What the Ads tab offers for Meta alone. */
+/** What the Ads tab offers for Meta alone. Leads outlive the connection, so their row stays without one. */
 export function MetaShortcuts(): ReactNode {
   const { t } = useTranslation();
   const { connection, data } = useMetaStatus();
-  const forms = useQuery('listLeadForms', { query: { domainId: useActiveDomain().id } });
-  const unreviewed = sumBy(forms.data?.items, 'unreviewed');
+  const unreviewed = sumBy(useLeadForms(useActiveDomain().id), 'unreviewed');
   return (
     <RowGroup>
       <SettingsRow
@@ -25,7 +24,7 @@ export function MetaShortcuts(): ReactNode {
         onPress={() => router.push('/leads')}
       />
       {data && !!connection?.externalAccountId && <ProtectionRow protection={data.protection} />}
-      <UrlTagsRow />
+      {connection !== null && <UrlTagsRow />}
     </RowGroup>
   );
 }

@@ -1,9 +1,10 @@
 import type { MetaPage, MetaPageState } from '@clickweir/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { Toggle, type ToggleProps } from '@/components/ui/Toggle';
+import { Toggle } from '@/components/ui/Toggle';
 import type { Tone } from '@/constants/colors';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const TONES: Record<MetaPageState, Tone> = {
@@ -14,20 +15,32 @@ const TONES: Record<MetaPageState, Tone> = {
   no_access: 'bad',
 };
 
-interface PageSwitchProps extends Pick<ToggleProps, 'disabled' | 'onChange'> {
+interface PageSwitchProps {
+  domainId: string;
   page: MetaPage;
 }
 
 /** Whether a Page's leads are taken, and what stands in their way. */
-export function PageSwitch({ page: { name, state, message }, ...toggle }: PageSwitchProps): ReactNode {
+export function PageSwitch({ domainId, page: { id, name, state, message } }: PageSwitchProps): ReactNode {
   const { t } = useTranslation();
+  const { run } = useAnnouncedMutation('switchMetaPage');
+  const [wanted, setWanted] = useState<boolean>();
+
+  async function flip(enabled: boolean): Promise<void> {
+    setWanted(enabled);
+    await run({ params: { id }, body: { domainId, enabled } });
+    setWanted(undefined);
+  }
+
   return (
     <ListRow
       icon="building"
       tone={TONES[state]}
       title={name}
       pills={state === 'off' ? [] : [{ label: t(`meta.pages.states.${state}`), tone: TONES[state] }]}
-      accessory={<Toggle label={name} value={state !== 'off'} {...toggle} />}
+      accessory={
+        <Toggle label={name} value={wanted ?? state !== 'off'} disabled={wanted !== undefined} onChange={flip} />
+      }
     >
       {(state === 'polling' || state === 'no_access') && <Text variant="small">{t(`meta.pages.advice.${state}`)}</Text>}
       {!!message && <Text variant="caption">{t('meta.says', { message })}</Text>}

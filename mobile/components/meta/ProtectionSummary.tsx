@@ -8,6 +8,7 @@ import { Tile } from '@/components/ui/Tile';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { PixelRow } from './PixelRow';
+import { protectionLook } from './protection-look';
 import { ProtectionNotices } from './ProtectionNotices';
 import { ProtectionSwitch } from './ProtectionSwitch';
 
@@ -16,6 +17,7 @@ export function ProtectionSummary({ protection }: { protection: MetaProtection }
   const { t } = useTranslation();
   const format = useFormat();
   const total = sum(Object.values(protection.adSets));
+  const { icon, tone } = protectionLook(protection, t);
   return (
     <>
       <RowGroup footer={t('meta.protection.explanation')}>
@@ -25,8 +27,8 @@ export function ProtectionSummary({ protection }: { protection: MetaProtection }
       {protection.enabled && total > 0 && (
         <Grid>
           <Tile
-            icon="shield-check"
-            tone="good"
+            icon={icon}
+            tone={tone}
             label={t('meta.adSets.protected')}
             value={format.number(protection.adSets.protected)}
             caption={t('meta.adSets.ofTotal', { count: total })}

@@ -5,10 +5,10 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { PROTECTION_LOOKS } from './ProtectionRow';
+import { protectionLook } from './protection-look';
 
 /** Either way every ad set is edited, so the switch says what follows and asks first. */
-export function ProtectionSwitch({ protection: { enabled, state } }: { protection: MetaProtection }): ReactNode {
+export function ProtectionSwitch({ protection }: { protection: MetaProtection }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const domainId = useActiveDomain().id;
@@ -27,10 +27,9 @@ export function ProtectionSwitch({ protection: { enabled, state } }: { protectio
 
   return (
     <SwitchRow
-      {...PROTECTION_LOOKS[state]}
+      {...protectionLook(protection, t)}
       label={t('meta.protection.switch')}
-      hint={t(`meta.protection.states.${state}`)}
-      value={enabled}
+      value={protection.enabled}
       disabled={isPending}
       onChange={flip}
     />

@@ -2,7 +2,7 @@ import type { AdConnection, MetaStatus } from '@clickweir/contract';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery, type Query, type QueryOptions } from '@/hooks/useQuery';
 
-const WHILE_META_WORKS: QueryOptions = { everyMs: 1500 };
+export const WHILE_META_WORKS: QueryOptions = { everyMs: 1500 };
 
 interface MetaStatusQuery extends Query<MetaStatus> {
   /** Null when the domain has none, and undefined until that is known. */

@@ -1,5 +1,6 @@
 import type { ApiRequest } from '@/services/api';
 import { blockOverlays } from './blocks';
+import { connectionOverlays } from './connections';
 import { domainOverlays } from './domains';
 import { leadOverlays } from './leads';
 import { notificationOverlays } from './notifications';
@@ -9,7 +10,13 @@ export type { Change };
 
 type AnyOverlay = (answer: unknown, change: Change, asked: unknown) => unknown;
 
-const overlays: Overlays = { ...blockOverlays, ...domainOverlays, ...leadOverlays, ...notificationOverlays };
+const overlays: Overlays = {
+  ...blockOverlays,
+  ...connectionOverlays,
+  ...domainOverlays,
+  ...leadOverlays,
+  ...notificationOverlays,
+};
 
 /** A read's data as it looks once the change has taken effect. */
 export function withChange({ name, input, data }: ApiRequest & { data?: unknown }, change: Change): unknown {

@@ -67,6 +67,11 @@ export async function answerOnce({ db, clock }: Parts, call: KeyedCall, work: ()
 }
 
 /** Drops the kept answers that are a copy of a record which is being erased. */
-export async function forgetAnswersAbout({ db }: Parts, domainId: string, id: string, transaction: Transaction): Promise<void> {
+export async function forgetAnswersAbout(
+  { db }: Parts,
+  domainId: string,
+  id: string,
+  transaction: Transaction,
+): Promise<void> {
   await idempotencyKeys(db).destroy({ where: { domainId, answer: { body: { id } } }, transaction });
 }

@@ -49,7 +49,11 @@ export async function refreshForms({ db }: Parts, { page, graph }: PageLink): Pr
 }
 
 /** Notes that someone sent the form, so that it is polled often again. */
-export async function noteSubmission({ db }: Parts, form: Pick<FormRow, 'connectionId' | 'id'>, sentAt: Date): Promise<void> {
+export async function noteSubmission(
+  { db }: Parts,
+  form: Pick<FormRow, 'connectionId' | 'id'>,
+  sentAt: Date,
+): Promise<void> {
   const where = { connectionId: form.connectionId, id: form.id };
   await forms(db).update({ quietSince: fn('greatest', col('quiet_since'), sentAt) }, { where });
 }

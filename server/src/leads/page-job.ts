@@ -32,5 +32,10 @@ export async function findPageLink(parts: Parts, { connectionId, pageId }: PageK
   const link = page && (await findLink(parts, { connectionId }));
   if (!page || !link) return null;
   const usage = { percent: 0, rest: 0 };
-  return { ...link, page, usage, graph: graphOf(parts, page.tokenSealed, (latest) => void Object.assign(usage, latest)) };
+  return {
+    ...link,
+    page,
+    usage,
+    graph: graphOf(parts, page.tokenSealed, (latest) => void Object.assign(usage, latest)),
+  };
 }

@@ -49,7 +49,10 @@ async function readForm(parts: Parts, link: PageLink, form: FormRow): Promise<vo
       if (!known.has(lead.id)) await takeLead(parts, link, { lead, form, by: 'polling', isNews });
     }
   }
-  await forms(parts.db).update({ readUntil: now, quietSince: fn('coalesce', col('quiet_since'), now) }, { where: { connectionId, pageId, id } });
+  await forms(parts.db).update(
+    { readUntil: now, quietSince: fn('coalesce', col('quiet_since'), now) },
+    { where: { connectionId, pageId, id } },
+  );
 }
 
 /** The active forms whose turn it is, and each other one once, the longest unread first. */
@@ -110,7 +113,11 @@ function saveOutcome(parts: Parts, { page, setup }: PageLink, outcome: Partial<P
     const where = { connectionId, id, state, tokenSealed };
     const [saved] = await pages(parts.db).update({ ...outcome, pausedUntil }, { where, transaction });
     if (saved && outcome.state === 'no_access' && state !== 'no_access')
-      await notify(parts, { domainId: setup.domainId, kind: 'leadsStopped', targetId: connectionId, value: name }, transaction);
+      await notify(
+        parts,
+        { domainId: setup.domainId, kind: 'leadsStopped', targetId: connectionId, value: name },
+        transaction,
+      );
   });
 }
 

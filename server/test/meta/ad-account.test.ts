@@ -161,6 +161,16 @@ describe('insights', () => {
     expect(await totalsOf(shop)).toMatchObject({ clicks: 750, ctr: 2.5, invalidClicks: null, invalidRate: null });
   });
 
+  test.each([{ days: 7 }, { days: 1 }, { rows: 100 }, { rows: 10 }])(
+    'are read in full when more than %j is too much data',
+    async (limit) => {
+      Object.assign(meta.dataLimits, limit);
+      const shop = await connect({ account: accountWith(2, 30) });
+      for (let turn = 0; turn < 2; turn += 1) await after(5 * MINUTE);
+      expect([(await totalsOf(shop)).clicks, shop.account.timesThrottled]).toEqual([1500, 0]);
+    },
+  );
+
   test('revised days are read again daily, and an archived campaign keeps its days', async () => {
     const account = accountWith(2, 10);
     const shop = await connect({ account });

@@ -34,6 +34,8 @@ test.each([
   [613, 4841018, 'throttled'],
   [80005, undefined, 'throttled'],
   [100, 1487534, 'too_large'],
+  [1, 99, 'too_large'],
+  [1, undefined, 'temporary'],
   [100, 33, 'gone'],
   [2663, undefined, 'terms'],
   [100, 1885502, 'refused'],
@@ -62,13 +64,20 @@ test('paging passes an empty page, ends without `next`, and keeps long numeric i
 });
 
 test.each([
-  [{ 'X-Ad-Account-Usage': '{"acc_id_util_pct":97.5,"reset_time_duration":120}' }, [[2 * MINUTE]]],
-  [{ 'X-Business-Use-Case-Usage': '{"1":[{"total_time":99,"estimated_time_to_regain_access":0}]}' }, [[5 * MINUTE]]],
-  [{ 'X-Ad-Account-Usage': '{"acc_id_util_pct":9,"reset_time_duration":120}', 'X-Business-Use-Case-Usage': '[' }, []],
-])('usage headers %j ask for a rest of %j', async (headers, rests) => {
-  const onRest = vi.fn();
-  await listAll((await clientOf(() => ({ data: [] }), { headers })).graph('TOKEN', onRest), EDGE);
-  expect(onRest.mock.calls).toEqual(rests);
+  [{ 'X-Ad-Account-Usage': '{"acc_id_util_pct":97.5,"reset_time_duration":120}' }, { percent: 97.5, rest: 2 * MINUTE }],
+  [
+    { 'X-Business-Use-Case-Usage': '{"1":[{"total_time":99,"estimated_time_to_regain_access":0}]}' },
+    { percent: 99, rest: 5 * MINUTE },
+  ],
+  [
+    { 'X-Ad-Account-Usage': '{"acc_id_util_pct":9,"reset_time_duration":120}', 'X-Business-Use-Case-Usage': '[' },
+    { percent: 9, rest: 0 },
+  ],
+  [{ 'X-Page-Usage': '{"call_count":12,"total_cputime":61}' }, { percent: 61, rest: 0 }],
+])('usage headers %j are read as %j', async (headers, usage) => {
+  const onUsage = vi.fn();
+  await listAll((await clientOf(() => ({ data: [] }), { headers })).graph('TOKEN', onUsage), EDGE);
+  expect(onUsage.mock.calls).toEqual([[usage]]);
 });
 
 test('a token without an end is taken as one, also when the app token is refused', async () => {

@@ -119,13 +119,56 @@ describe('polling', () => {
     const shop = await connect();
     shop.page.leadsDenied = true;
     await meta.submitLead(shop, ANA);
+    await after(0);
+    expect(await shop.troubles()).toContain('leadsStopped');
     await after(5 * MINUTE, 'scheduleLeadPolling');
+    expect(await shop.notices('leadsStopped')).toMatchObject([{ body: expect.stringContaining('The Shop') }]);
     expect((await shop.status()).pages).toMatchObject([
       { state: 'no_access', message: expect.stringContaining('Access') },
     ]);
     shop.page.leadsDenied = false;
     await after(180 * MINUTE, 'scheduleLeadPolling');
     expect([(await shop.status()).pages[0].state, (await shop.leads()).length]).toEqual(['receiving', 1]);
+    expect(await shop.troubles()).not.toContain('leadsStopped');
+  });
+
+  test('a quiet form is read every two hours, and often again after a lead', async () => {
+    const form = makeForm();
+    meta.addLead(form, ANA, { createdAt: shift(clock.now(), -30 * DAY) });
+    const shop = await connect({ form });
+    meta.addLead(form, ANA, { createdAt: shift(clock.now(), 100 * MINUTE) });
+    const reads = () => meta.calls.filter((call) => call === `GET ${form.id}/leads`).length;
+    for (let turn = 0; turn < 8; turn += 1) await after(15 * MINUTE, 'scheduleLeadPolling');
+    expect([reads(), shop.pushes().length]).toEqual([2, 1]);
+    await after(5 * MINUTE, 'scheduleLeadPolling');
+    expect(reads()).toBe(3);
+  });
+
+  test.each([
+    { spent: 2500, calls: 4, minutes: 30 },
+    { spent: 3700, calls: 2, minutes: 120 },
+    { spent: 4800, calls: 1, minutes: 1435 },
+  ])(
+    'with $spent of a Page’s 4,800 calls spent, it makes $calls and waits $minutes minutes',
+    async ({ spent, calls, minutes }) => {
+      const { page } = await connect({ page: makePage({ forms: range(3).map(() => makeForm()) }) });
+      page.leadCalls = range(spent).map(() => clock.now().getTime());
+      meta.calls = [];
+      await after(5 * MINUTE, 'scheduleLeadPolling');
+      await after((minutes - 1) * MINUTE, 'scheduleLeadPolling');
+      expect(meta.calls).toHaveLength(calls);
+      await after(MINUTE, 'scheduleLeadPolling');
+      expect(meta.calls.length).toBeGreaterThan(calls);
+    },
+  );
+
+  test('Pages that are switched at the same moment are all kept', async () => {
+    const { user, query, person, page, status } = await connect();
+    const added = range(4).map(() => makePage());
+    person.pages.push(...added);
+    const flip = ({ id }, enabled) => user.call('switchMetaPage', { params: { id }, body: { ...query, enabled } });
+    await Promise.all([flip(page, false), ...added.map((other) => flip(other, true))]);
+    expect(map((await status()).pages, 'id').sort()).toEqual(map(added, 'id').sort());
   });
 });
 
@@ -208,6 +251,31 @@ describe('a lead', () => {
       'contact_renamed',
       'contact_repeated',
       'form_burst',
+    ]);
+  });
+
+  test('is shown under the person’s name, not the business’s', async () => {
+    const lead = await submit(await connect(), { full_name: 'Sarah Miller', business_name: 'One Stop Auto Repair' });
+    expect(lead).toMatchObject({ name: 'Sarah Miller', fraudScore: 0 });
+  });
+
+  test('is erased by its owner with every copy, and neither polling nor the webhook brings it back', async () => {
+    const [shop, stranger] = [await connect(), await connect()];
+    const params = { id: (await submit(shop, ANA)).id };
+    const kept = await submit(shop, { full_name: 'Kauã Vaz' });
+    await shop.user.call('labelLead', { params, body: { label: 'real' }, headers: { 'Idempotency-Key': 'one' } });
+    const copies = () =>
+      select(stack.parts.db, `select key from idempotency_keys where answer::text like '%${ANA.email}%'`);
+    expect(await copies()).toHaveLength(1);
+    expect((await stranger.user.refusal('eraseLead', { params })).status).toBe(404);
+
+    await shop.user.call('eraseLead', { params });
+    await meta.announce(shop, shop.form.leads);
+    await after(5 * MINUTE, 'expireLeads', 'scheduleLeadPolling');
+    expect([map(await shop.leads(), 'id'), map(await shop.notices('lead'), 'targetId'), await copies()]).toEqual([
+      [kept.id],
+      [kept.id],
+      [],
     ]);
   });
 

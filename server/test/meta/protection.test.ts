@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { makeAccount, makeAdSet, makePixel, newId } from '../../../dev/stand-ins/meta';
 import { HEADLESS_CHROME, sendHit } from '../../../dev/support/hits';
 import { MINUTE, SECOND } from '../../src/clock';
+import { checkAccount } from '../../src/platforms/meta/check';
 import { useMetaStack } from './support';
 
 const stack = await useMetaStack();
@@ -14,8 +15,8 @@ async function setProtection({ user, query, status }, changes) {
   return (await status()).protection;
 }
 
-async function retry({ user, query, status }) {
-  await user.call('retryMetaProtection', { body: query });
+async function retry({ user, query, status }, restore = undefined) {
+  await user.call('retryMetaProtection', { body: { ...query, restore } });
   await after(0);
   return (await status()).protection;
 }
@@ -31,7 +32,7 @@ describe('ad sets', () => {
   test('each is edited once, and its targeting is unchanged but for our audience', async () => {
     const customers = { id: newId(), name: 'Customers' };
     const targeting = {
-      geo_locations: { custom_locations: [{ latitude: -23.550519, radius: 17 }], location_types: ['home'] },
+      geo_locations: { custom_locations: [{ latitude: -23.550519, radius: 17 }] },
       flexible_spec: [{ interests: [{ id: 60031392664612345n, name: 'Café ☕ "especial" & chá' }] }],
       excluded_custom_audiences: [customers],
       targeting_automation: { advantage_audience: 1 },
@@ -169,11 +170,180 @@ describe('ad sets', () => {
     meta.endTokens(shop.person, 458);
     await after(15 * MINUTE, 'scheduleMetaSync');
     const params = { id: shop.connection.id };
+    expect((await shop.status()).protection.state).toBe('needs_reconnect');
     expect((await shop.user.refusal('disconnect', { params })).leftBehind).toMatchObject([{ entries: ['Broad'] }]);
     await shop.user.call('disconnect', { params, query: { force: true } });
     await after(0);
     await after(2 * SECOND);
     expect(await shop.connectionNow()).toBeUndefined();
+  });
+});
+
+describe('older ad sets', () => {
+  const older = () => ({
+    geo_locations: { countries: ['BR'], location_types: ['home'] },
+    flexible_spec: [{ interests: [{ id: 60031392664612345n }] }],
+    targeting_optimization: 'none',
+    instagram_positions: ['stream', 'explore'],
+    facebook_positions: ['video_feeds', 'feed'],
+    age_range: [25, 45],
+    targeting_automation: { advantage_audience: 0 },
+  });
+
+  test('lose only the retired values that Meta refuses, and never their last placement', async () => {
+    const targetings = [older(), { instagram_positions: ['explore'] }];
+    targetings[0].geo_locations.custom_locations = [{ latitude: -23.550519 }];
+    const shop = await protect({ adSets: targetings.map((targeting) => makeAdSet({ targeting })) });
+    expect(map(shop.account.adSets, 'targeting')).toStrictEqual([
+      {
+        geo_locations: { countries: ['BR'], custom_locations: [{ latitude: -23.550519 }] },
+        flexible_spec: older().flexible_spec,
+        instagram_positions: ['stream'],
+        facebook_positions: ['feed'],
+        targeting_automation: { advantage_audience: 0 },
+        excluded_custom_audiences: [expect.anything()],
+      },
+      { instagram_positions: ['explore'] },
+    ]);
+    expect(shop.protection.adSets).toMatchObject({ protected: 1, refused: 1 });
+  });
+
+  test('give the audience back after a value was retired under them', async () => {
+    const shop = await protect();
+    Object.assign(shop.account.adSets[0].targeting, older());
+    await setProtection(shop, { enabled: false });
+    expect([exclusionsOf(shop.account), shop.account.audiences]).toEqual([[0], []]);
+  });
+
+  test('meta:check tries them without changing anything, and fails on what is wrong', async () => {
+    const adSets = [makeAdSet({ targeting: older() })];
+    const { account, page } = await connect({ account: makeAccount({ adSets }) });
+    const lines = [];
+    const check = () => checkAccount(stack.parts, account.id.slice(4), (line) => lines.push(line));
+    await check();
+    expect(lines).toContain('A dry-run edit of "Broad": accepted');
+    expect([adSets[0].edits, adSets[0].targeting, account.audiences]).toEqual([0, older(), []]);
+
+    page.leadsDenied = true;
+    account.termsAccepted = false;
+    adSets[0].refusal = 'This ad set has errors.';
+    await expect(check()).rejects.toThrow('3 of the checks failed');
+    expect(lines.join('\n')).toMatch(/The leads of "The Shop": FAILED.*Lead Access/);
+  });
+});
+
+describe('on a bad day', () => {
+  const listed = async ({ user, query }) =>
+    (await user.call('listMetaAdSets', { query })).items.map(({ name, state }) => `${name}: ${state}`);
+
+  async function protectWithStuckAdSet(facts = {}) {
+    const stuck = makeAdSet({ name: 'Stuck' });
+    const shop = await protect({ adSets: [makeAdSet(), stuck], ...facts });
+    stuck.refusal = 'This ad set has errors.';
+    await after(5 * MINUTE);
+    return { ...shop, mend: () => delete stuck.refusal };
+  }
+
+  async function disconnect({ user, connection }, force = false) {
+    await user.call('disconnect', { params: { id: connection.id }, query: { force } });
+    await after(0);
+    await after(2 * SECOND);
+  }
+
+  test('protection that covers no ad set says so, until Retry mends it', async () => {
+    const shop = await protect({ adSets: range(3).map(() => makeAdSet({ refusal: 'Broken.' })) });
+    expect(shop.protection).toMatchObject({ state: 'unprotected', adSets: { protected: 0, refused: 3 } });
+    expect(await shop.troubles()).toContain('metaUnprotected');
+    for (const adSet of shop.account.adSets) delete adSet.refusal;
+    expect(await retry(shop)).toMatchObject({ state: 'on', adSets: { protected: 3 } });
+    expect(await shop.troubles()).not.toContain('metaUnprotected');
+  });
+
+  test('protection that has spent its retries says so, until Retry mends it', async () => {
+    const shop = await connect({ account: makeAccount({ adSets: [makeAdSet(), makeAdSet()] }) });
+    meta.faults.push({ on: `POST ${shop.account.adSets[0].id}`, answer: { code: 2 }, times: 5 });
+    await expect(setProtection(shop, { enabled: true })).rejects.toThrow('error 2/0');
+    for (let run = 1; run < 5; run += 1) {
+      expect((await shop.status()).protection.state).toBe('starting');
+      await expect(after(15 * MINUTE, 'scheduleMetaSync')).rejects.toThrow('error 2/0');
+    }
+    expect((await shop.status()).protection).toMatchObject({ state: 'failed', adSets: { protected: 1, pending: 1 } });
+    expect(await retry(shop)).toMatchObject({ state: 'on', adSets: { protected: 2 } });
+  });
+
+  test('an ad set from which a person took the audience is protected again on request', async () => {
+    const shop = await protect({ adSets: range(3).map(() => makeAdSet()) });
+    for (const { targeting } of shop.account.adSets) delete targeting.excluded_custom_audiences;
+    await after(15 * MINUTE, 'scheduleMetaSync');
+    expect((await shop.status()).protection.state).toBe('unprotected');
+    await retry(shop, [shop.account.adSets[1].id]);
+    expect(exclusionsOf(shop.account)).toEqual([0, 1, 0]);
+    await retry(shop, 'all');
+    expect(exclusionsOf(shop.account)).toEqual([1, 1, 1]);
+  });
+
+  test.each([false, true])(
+    'after a change of pixel (protection on: %s), Retry still takes the old audience out',
+    async (enabled) => {
+      const shop = await protectWithStuckAdSet();
+      const [{ account }, pixel] = [shop, makePixel()];
+      const [old] = account.audiences;
+      account.pixels.push(pixel);
+      await setProtection(shop, { enabled: false });
+      await setProtection(shop, { pixelId: pixel.id, enabled });
+      await retry(shop);
+      expect([(await listed(shop))[0], account.audiences[0]]).toEqual(['Stuck: refused', old]);
+
+      shop.mend();
+      await after(5 * MINUTE);
+      expect((await retry(shop)).adSets.refused).toBe(0);
+      expect(JSON.stringify([account.adSets, account.audiences])).not.toContain(old.id);
+      expect(exclusionsOf(account)).toEqual(enabled ? [1, 1] : [0, 0]);
+    },
+  );
+
+  test('a disconnection names the ad set that refuses, and ends after Retry', async () => {
+    const shop = await protectWithStuckAdSet();
+    await disconnect(shop);
+    await after(MINUTE);
+    expect(await listed(shop)).toEqual(['Stuck: refused']);
+    expect(await shop.notices('disconnectHeld')).toMatchObject([{ body: expect.stringContaining('Stuck') }]);
+
+    shop.mend();
+    await shop.user.call('retryMetaProtection', { body: shop.query });
+    await after(0);
+    expect([exclusionsOf(shop.account), shop.account.audiences, await shop.connectionNow()]).toEqual([
+      [0, 0],
+      [],
+      undefined,
+    ]);
+    expect(await shop.notices('leftBehind')).toEqual([]);
+  });
+
+  test('disconnecting anyway, or leaving for another account, tells what stays', async () => {
+    const [leaving, moving] = [await protectWithStuckAdSet(), await protectWithStuckAdSet()];
+    await disconnect(leaving);
+    await disconnect(leaving, true);
+    expect(await leaving.connectionNow()).toBeUndefined();
+
+    const other = makeAccount();
+    moving.person.accounts.push(other);
+    await setProtection(moving, { enabled: false });
+    await moving.user.call('chooseAdAccount', {
+      params: { id: moving.connection.id },
+      body: { externalAccountId: other.id },
+    });
+    for (const shop of [leaving, moving])
+      expect(await shop.notices('leftBehind')).toMatchObject([{ body: expect.stringContaining('Stuck') }]);
+  });
+
+  test('deleting the domain waits for no ad set, and mails what stays', async () => {
+    const { user, domain, person } = await protectWithStuckAdSet();
+    await user.call('deleteDomain', { params: { id: domain.id } });
+    await after(0);
+    await after(2 * SECOND);
+    expect(person.permissions.size).toBe(0);
+    expect((await stack.mail.next(user.user.email)).text).toContain('Stuck');
   });
 });
 

@@ -21,6 +21,7 @@ export async function addAdvertiser(stack: Stack) {
     connectionNow: async () => (await user.call('listConnections', { query })).items[0],
     leads: async (filter = {}) => (await user.call('listLeads', { query: { ...query, limit: 200, ...filter } })).items,
     notices: async (kind) => (await user.call('listNotifications')).items.filter((item) => item.kind === kind),
+    troubles: async () => (await user.call('getDashboard', { query })).troubles,
     pushes: () => stack.push.messages.filter(({ to }) => to === pushToken),
     downgrade: () => execute(stack.parts.db, `update users set plan = 'pro' where id = $id`, { id: user.user.id }),
   };
@@ -31,7 +32,12 @@ export async function useMetaStack() {
   const stack = await useStack();
   stack.meta.clock = stack.clock;
   afterEach(async () => {
-    Object.assign(stack.meta, { faults: [], calls: [], largestPage: 500 });
+    Object.assign(stack.meta, {
+      faults: [],
+      calls: [],
+      largestPage: 500,
+      dataLimits: { rows: Infinity, days: Infinity },
+    });
     // Schedules visit every connection, so none is left for the next test.
     await execute(stack.parts.db, 'delete from connections');
   });

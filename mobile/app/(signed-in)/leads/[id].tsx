@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { AnswerRow } from '@/components/leads/AnswerRow';
+import { EraseLead } from '@/components/leads/EraseLead';
 import { wordLeadReason } from '@/components/leads/lead-look';
 import { LeadFacts } from '@/components/leads/LeadFacts';
 import { LeadVerdict } from '@/components/leads/LeadVerdict';
@@ -20,14 +21,7 @@ function LeadScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useLead(useLocalSearchParams<{ id: string }>().id);
   return (
-    <Screen
-      title={t('lead.title')}
-      back="/leads"
-      bell
-      onRefresh={query.refresh}
-      refreshing={query.isRefreshing}
-      footer={query.data && <TriageButtons lead={query.data} />}
-    >
+    <Screen title={t('lead.title')} back="/leads" bell footer={query.data && <TriageButtons lead={query.data} />}>
       {query.error?.code === 'not_found' ? (
         <EmptyState icon="inbox" tone="neutral" title={t('lead.gone.title')} message={t('lead.gone.message')} />
       ) : (
@@ -47,6 +41,7 @@ function LeadScreen(): ReactNode {
                 empty={t('lead.noReasons')}
               />
               <LeadFacts lead={lead} />
+              <EraseLead id={lead.id} />
             </>
           )}
         </QueryView>

@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { LeadForms } from '@/components/leads/LeadForms';
 import { LeadRow } from '@/components/leads/LeadRow';
 import { NoLeads } from '@/components/leads/NoLeads';
+import { useLeadForms, useLeads } from '@/components/leads/useLeadLists';
 import { enterpriseOnly } from '@/components/meta/enterprise-only';
 import { PageTrouble } from '@/components/meta/PageTrouble';
 import { useMetaStatus } from '@/components/meta/useMetaStatus';
@@ -12,7 +13,6 @@ import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSaveFile } from '@/hooks/useSaveFile';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -21,10 +21,10 @@ function LeadsScreen(): ReactNode {
   const ofDomain = { domainId: useActiveDomain().id };
   const [label, setLabel] = useState<LeadLabel>();
   const [formId, setFormId] = useState<string>();
-  const forms = usePagedQuery('listLeadForms', { query: ofDomain }).items;
+  const forms = useLeadForms(ofDomain.domainId);
   // A form that was chosen on another domain is not among these.
   const form = forms.find(({ id }) => id === formId);
-  const leads = usePagedQuery('listLeads', { query: { ...ofDomain, label, formId: form?.id } });
+  const leads = useLeads({ ...ofDomain, label, formId: form?.id });
   const file = useSaveFile({ route: 'exportLeads', input: { query: ofDomain }, fileName: 'leads.csv' });
   const pages = useMetaStatus().data?.pages;
   const cause = label === 'unreviewed' ? 'reviewed' : 'filtered';

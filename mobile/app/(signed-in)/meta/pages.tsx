@@ -1,6 +1,6 @@
+import { sortByName } from '@clickweir/contract';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
-import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
@@ -13,7 +13,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -23,29 +22,16 @@ function PagesScreen(): ReactNode {
   const status = useMetaStatus();
   // Each read is a call to Meta, so the states come from the status instead.
   const offered = usePagedQuery('listMetaPages', status.data ? { query: { domainId } } : null, { everyMs: null });
-  const { run, isPending } = useAnnouncedMutation('chooseMetaPages');
   const chosen = status.data?.pages ?? [];
-  const chosenIds = chosen.map(({ id }) => id);
   const others = offered.items.map((page) => ({ ...page, state: 'off' as const, message: null }));
-  const pages = sortBy(unionBy(chosen, others, 'id'), 'name', 'id');
+  const pages = sortByName(sortBy(unionBy(chosen, others, 'id'), 'id'));
 
   return (
-    <Screen
-      title={t('meta.pages.title')}
-      back="/connect"
-      domainSwitcher
-      onRefresh={offered.refresh}
-      refreshing={offered.isRefreshing}
-    >
+    <Screen title={t('meta.pages.title')} back="/connect" domainSwitcher>
       <Text color="secondary">{t('meta.pages.explanation')}</Text>
       <Column gap="sm">
         {pages.map((page) => (
-          <PageSwitch
-            key={page.id}
-            page={page}
-            disabled={isPending}
-            onChange={() => run({ body: { domainId, pageIds: xor(chosenIds, [page.id]) } })}
-          />
+          <PageSwitch key={page.id} page={page} domainId={domainId} />
         ))}
       </Column>
       {status.connection === null ? (

@@ -4,7 +4,14 @@ import { Transaction } from 'sequelize';
 import { select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import type { AccountLink } from './account-job';
-import { changeExclusions, excludes, isEditable, listAdSets, type AdSet, type ExclusionChange } from './graph/audiences';
+import {
+  changeExclusions,
+  excludes,
+  isEditable,
+  listAdSets,
+  type AdSet,
+  type ExclusionChange,
+} from './graph/audiences';
 import { isFailure, isPutOff, REFUSALS, type GraphError } from './graph/errors';
 import { adSets, setups, type AdSetRow, type SetupRow } from './model';
 
@@ -76,13 +83,19 @@ async function planAdSets(parts: Parts, link: AccountLink, { current, unwanted }
 }
 
 /** Stores each ad set's state, and gives the plans that call for an edit. */
-async function storeStates({ db }: Parts, connectionId: string, plans: Plan[], transaction: Transaction): Promise<Plan[]> {
+async function storeStates(
+  { db }: Parts,
+  connectionId: string,
+  plans: Plan[],
+  transaction: Transaction,
+): Promise<Plan[]> {
   const known = keyBy(await adSets(db).findAll({ where: { connectionId }, raw: true, transaction }), 'id');
   const [rows, edits]: [AdSetRow[], Plan[]] = [[], []];
   for (const plan of plans) {
     const { id, name } = plan;
     const state = nextState(plan, known[id]?.state);
-    if (state) rows.push({ connectionId, id, name, state, message: (state === 'refused' && known[id]?.message) || null });
+    if (state)
+      rows.push({ connectionId, id, name, state, message: (state === 'refused' && known[id]?.message) || null });
     if (state === 'pending' || state === 'removing') edits.push(plan);
   }
   await adSets(db).destroy({ where: { connectionId }, transaction });
@@ -94,7 +107,11 @@ async function storeStates({ db }: Parts, connectionId: string, plans: Plan[], t
  * Puts the current audience on the ad sets that should have it, and takes ours off the rest. Gives the audiences that
  * some ad set would not let go of, or null when the switch was flipped meanwhile.
  */
-export async function reconcileAdSets(parts: Parts, link: AccountLink, audiences: OurAudiences): Promise<string[] | null> {
+export async function reconcileAdSets(
+  parts: Parts,
+  link: AccountLink,
+  audiences: OurAudiences,
+): Promise<string[] | null> {
   const table = adSets(parts.db);
   const { connectionId } = link.setup;
   const unfinished = new Set(await planAdSets(parts, link, audiences));

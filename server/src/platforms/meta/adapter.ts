@@ -42,7 +42,8 @@ async function reportAdSetsLeft(parts: Parts, setup: SetupRow, transaction: Tran
 /** Retry needs the token, so a disconnection waits on a refusing ad set for as long as its user can still decide. */
 async function isWithdrawn(parts: Parts, { connection, setup, entitled }: Link): Promise<boolean> {
   if (!hasLiveToken(connection)) return true;
-  if (setup.protectionState !== 'off') return setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS;
+  if (setup.protectionState !== 'off')
+    return setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS;
   return !entitled || setup.leftBehindAccepted || (await findAdSetsWithAudience(parts, setup)).length === 0;
 }
 

@@ -7,7 +7,14 @@ import type { Parts } from '../../parts';
 import type { WithParts } from '../../subject';
 import type { Graph } from './client';
 import { accountIdOf, listCampaigns, listInsights } from './graph/ads';
-import { hasAcceptedTerms, isEditable, listAdSets, listAudiences, listPixels, validateTargeting } from './graph/audiences';
+import {
+  hasAcceptedTerms,
+  isEditable,
+  listAdSets,
+  listAudiences,
+  listPixels,
+  validateTargeting,
+} from './graph/audiences';
 import { GraphError } from './graph/errors';
 import { isSubscribed, leadsSince, listForms } from './graph/lead-ads';
 import { listDeclinedPermissions } from './graph/login';
@@ -44,7 +51,9 @@ async function checkAdAccount(parts: Parts, connection: ConnectionRow, accountId
     return declined.length === 0 ? 'all granted' : fail(`Not granted: ${declined.join(', ')}.`);
   });
   await step('Campaigns', () => count(listCampaigns(graph, accountId)));
-  await step('Figures since yesterday', () => count(listInsights(graph, accountId, { from: addDays(today, -1), to: today })));
+  await step('Figures since yesterday', () =>
+    count(listInsights(graph, accountId, { from: addDays(today, -1), to: today })),
+  );
   await step('Pixels', () => count(listPixels(graph, accountId)));
   await step('Audiences', () => count(listAudiences(graph, accountId)));
   await step('Custom audience terms', async () =>

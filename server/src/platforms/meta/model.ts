@@ -33,7 +33,8 @@ export interface SetupRow {
   leftBehindAccepted: boolean;
 }
 
-type SetupDefaults = 'pagesChosen' | 'protecting' | 'protectionState' | 'formerAudienceIds' | 'failedSyncs' | 'leftBehindAccepted';
+type SetupDefaults =
+  'pagesChosen' | 'protecting' | 'protectionState' | 'formerAudienceIds' | 'failedSyncs' | 'leftBehindAccepted';
 
 export const setups = defineModel<SetupRow, SetupDefaults>('meta_setups', {
   connectionId: { type: DataTypes.UUID, primaryKey: true },

@@ -28,7 +28,13 @@ export function choosePages(parts: Parts, connectionId: string, choose: PageChoi
     await pages(db).update({ state: 'off' }, { where: { ...where, id: { [Op.notIn]: pageIds } }, transaction });
     for (const { id, name = id, access_token: token } of offered) {
       if (!token || !pageIds.includes(id)) continue;
-      const values = { name, tokenSealed: secrets.encrypt(token), state: 'starting', message: null, pausedUntil: null } as const;
+      const values = {
+        name,
+        tokenSealed: secrets.encrypt(token),
+        state: 'starting',
+        message: null,
+        pausedUntil: null,
+      } as const;
       const [updated] = await pages(db).update(values, { where: { ...where, id }, transaction });
       if (!updated) await pages(db).create({ ...values, ...where, id }, { transaction });
     }

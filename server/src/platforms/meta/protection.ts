@@ -40,7 +40,10 @@ async function applyAudiences(parts: Parts, link: AccountLink, audiences: OurAud
       if (!isFailure(error, 'gone')) throw error;
     });
   }
-  await updateSetup(parts, link, { audienceId: audiences.current ?? null, formerAudienceIds: intersection(audiences.unwanted, stuck) });
+  await updateSetup(parts, link, {
+    audienceId: audiences.current ?? null,
+    formerAudienceIds: intersection(audiences.unwanted, stuck),
+  });
 }
 
 async function protect(parts: Parts, link: AccountLink): Promise<ProtectionState> {
@@ -51,7 +54,10 @@ async function protect(parts: Parts, link: AccountLink): Promise<ProtectionState
     (await findAudience(link, pixelId)) ??
     (await createAudience(graph, accountId, `Clickweir exclusions: ${hostname} ${tagOf(link, pixelId)}`, pixelId));
   await updateSetup(parts, link, { audienceId });
-  await applyAudiences(parts, link, { current: audienceId, unwanted: without(link.setup.formerAudienceIds, audienceId) });
+  await applyAudiences(parts, link, {
+    current: audienceId,
+    unwanted: without(link.setup.formerAudienceIds, audienceId),
+  });
   return 'on';
 }
 
@@ -87,7 +93,10 @@ export const syncMetaProtection = accountJob('syncMetaProtection', 'protection',
   });
   await unlessSwitched(parts, link, async (transaction) => {
     const where = { connectionId };
-    await setups(parts.db).update({ protectionState, protectionMessage: message, failedSyncs: 0 }, { where, transaction });
+    await setups(parts.db).update(
+      { protectionState, protectionMessage: message, failedSyncs: 0 },
+      { where, transaction },
+    );
     await adSets(parts.db).update(
       { state: 'refused', message },
       { where: { ...where, state: 'removing' }, transaction },
@@ -111,7 +120,10 @@ export function switchProtection(
     const among = (...state: AdSetState[]): UpdateOptions<AdSetRow> => ({ where: { ...where, state }, transaction });
     if (setup.protecting !== protecting) await adSets(db).destroy(among('refused', 'removed', 'pending'));
     const cleared = { protectionMessage: null, eventsMessage: null, failedSyncs: 0 };
-    await setup.update({ protecting, protectionState: protecting ? 'starting' : 'stopping', ...cleared }, { transaction });
+    await setup.update(
+      { protecting, protectionState: protecting ? 'starting' : 'stopping', ...cleared },
+      { transaction },
+    );
 
     if (protecting) {
       await adSets(db).update({ state: 'pending', message: null }, among('refused', 'removing'));

@@ -1,4 +1,13 @@
-import { AD_SET_STATES, MAX_META_PAGES, MetaId, sortByName, type MetaAdSet, type MetaPage, type MetaPixel, type MetaStatus } from '@clickweir/contract';
+import {
+  AD_SET_STATES,
+  MAX_META_PAGES,
+  MetaId,
+  sortByName,
+  type MetaAdSet,
+  type MetaPage,
+  type MetaPixel,
+  type MetaStatus,
+} from '@clickweir/contract';
 import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
 import { finishDisconnect } from '../../connections/release';
@@ -48,7 +57,12 @@ async function choosePixel(parts: Parts, link: AccountLink, pixelId: string): Pr
   if (audienceId && protectionState !== 'off') throw new ApiError('meta_protection_on');
   const pixel = (await offeredPixels(link)).find(({ id }) => id === pixelId);
   if (!pixel) throw invalidField('pixelId');
-  await updateSetup(parts, link, { pixelId, pixelName: pixel.name, audienceId: null, formerAudienceIds: union(formerAudienceIds, compact([audienceId])) });
+  await updateSetup(parts, link, {
+    pixelId,
+    pixelName: pixel.name,
+    audienceId: null,
+    formerAudienceIds: union(formerAudienceIds, compact([audienceId])),
+  });
 }
 
 export const metaHandlers = [
@@ -61,7 +75,9 @@ export const metaHandlers = [
     return { items: sortByName(unionBy(pages, unchosen, 'id')), nextCursor: null };
   }),
 
-  handle('chooseMetaPages', (parts, { domain, body: { pageIds } }) => changePages(parts, domain.id, pageIds, () => pageIds)),
+  handle('chooseMetaPages', (parts, { domain, body: { pageIds } }) =>
+    changePages(parts, domain.id, pageIds, () => pageIds),
+  ),
 
   handle('switchMetaPage', (parts, { domain, params: { id }, body: { enabled } }) =>
     changePages(parts, domain.id, enabled ? [id] : [], (taken) => {

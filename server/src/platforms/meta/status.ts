@@ -1,4 +1,10 @@
-import { sortByName, type AdSetState, type MetaProtection, type MetaStatus, type ProtectionState } from '@clickweir/contract';
+import {
+  sortByName,
+  type AdSetState,
+  type MetaProtection,
+  type MetaStatus,
+  type ProtectionState,
+} from '@clickweir/contract';
 import { Op, type Sequelize } from 'sequelize';
 import type { ConnectionRow } from '../../connections/model';
 import { select } from '../../db/sql';
@@ -13,7 +19,11 @@ const TERMS_PAGE = 'https://www.facebook.com/customaudiences/app/tos/?act=';
 type AdSetCounts = MetaProtection['adSets'];
 
 /** `entitled` lets a connection through that is being disconnected. */
-export async function requireLink(parts: Parts, domainId: string, need: 'inService' | 'entitled' = 'inService'): Promise<Link> {
+export async function requireLink(
+  parts: Parts,
+  domainId: string,
+  need: 'inService' | 'entitled' = 'inService',
+): Promise<Link> {
   const link = await findLink(parts, { domainId });
   if (!link?.[need]) throw new ApiError('meta_not_connected');
   return link;

@@ -47,7 +47,11 @@ const RETIRED_VERSION = 2635;
 export const TOO_MANY_DAYS = 1487534;
 
 /** The HTTP status and `type` say nothing reliable, so the codes decide. */
-function kindOf(code: number, subcode: number, { message = '', is_transient: isTransient }: Static<typeof ErrorEnvelope>['error']): FailureKind {
+function kindOf(
+  code: number,
+  subcode: number,
+  { message = '', is_transient: isTransient }: Static<typeof ErrorEnvelope>['error'],
+): FailureKind {
   if (code === 190 || code === 102) return subcode === 492 ? 'denied' : subcode === 458 ? 'revoked' : 'expired';
   if ([4, 17, 32, 613].includes(code) || inRange(code, 80000, 80015)) return 'throttled';
   if (subcode === 1870090 || code === 2663 || code === 2655) return 'terms';

@@ -50,7 +50,11 @@ export function listPages(graph: Graph): Promise<Page[]> {
 }
 
 export async function isSubscribed(graph: Graph, pageId: string, appId: string): Promise<boolean> {
-  const apps = await listAll(graph, { path: `${pageId}/subscribed_apps`, item: SubscribedApp, params: { fields: undefined } });
+  const apps = await listAll(graph, {
+    path: `${pageId}/subscribed_apps`,
+    item: SubscribedApp,
+    params: { fields: undefined },
+  });
   return apps.some(({ id, subscribed_fields = [] }) => id === appId && subscribed_fields.includes('leadgen'));
 }
 

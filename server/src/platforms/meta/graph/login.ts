@@ -51,7 +51,10 @@ export async function redeemCode(client: MetaClient, code: string, redirectUri: 
   const long = await exchange({ grant_type: 'fb_exchange_token', fb_exchange_token: short.access_token });
   const token = long.access_token;
 
-  const [facts, declinedPermissions] = await Promise.all([factsOf(client, token), listDeclinedPermissions(client.graph(token))]);
+  const [facts, declinedPermissions] = await Promise.all([
+    factsOf(client, token),
+    listDeclinedPermissions(client.graph(token)),
+  ]);
   const [lasts, endsAt] = [Number(long.expires_in) * SECOND, Number(facts.expires_at) * SECOND];
   return {
     providerUserId: facts.user_id,

@@ -22,7 +22,9 @@ const MEND_BY_SUBCODE: Partial<Record<number, Mend>> = {
   2490562: (targeting) => dropPosition(targeting, 'facebook_positions', 'video_feeds'),
   // This subcode has other causes too. `age_range` does nothing only while Advantage+ audience is off.
   1487079: (targeting) =>
-    Number(get(targeting, 'targeting_automation.advantage_audience')) === 0 ? dropKey(targeting, 'age_range') : undefined,
+    Number(get(targeting, 'targeting_automation.advantage_audience')) === 0
+      ? dropKey(targeting, 'age_range')
+      : undefined,
 };
 
 /**

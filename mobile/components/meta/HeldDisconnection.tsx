@@ -1,0 +1,41 @@
+import type { AdConnection } from '@clickweir/contract';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+import { AdSetRow } from './AdSetRow';
+import { RetryButton } from './RetryButton';
+import { WHILE_META_WORKS } from './useMetaStatus';
+
+interface HeldDisconnectionProps {
+  connection: AdConnection;
+  /** What is shown while nothing holds it up. */
+  children: ReactNode;
+}
+
+/** The ad sets that a disconnection waits on, and the two ways on from there. */
+export function HeldDisconnection({ connection: { id, domainId }, children }: HeldDisconnectionProps): ReactNode {
+  const { t } = useTranslation();
+  const adSets = usePagedQuery('listMetaAdSets', { query: { domainId } }, WHILE_META_WORKS);
+  const { run, isPending } = useAnnouncedMutation('disconnect');
+  const [isForced, setForced] = useState(false);
+  const refused = adSets.items.filter(({ state }) => state === 'refused');
+  if (refused.length === 0 || isForced) return children;
+  return (
+    <>
+      <Notice tone="waiting" title={t('meta.leaving.title')} message={t('meta.leaving.message')} />
+      {refused.map((adSet) => (
+        <AdSetRow key={adSet.id} adSet={adSet} />
+      ))}
+      <RetryButton label={t('meta.protection.retry')} />
+      <Button
+        variant="danger"
+        label={t('connect.disconnect.force')}
+        loading={isPending}
+        onPress={async () => setForced(await run({ params: { id }, query: { force: true } }))}
+      />
+    </>
+  );
+}
