@@ -18,6 +18,7 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   syncFailed: blockSheet,
   removalFailed: blockSheet,
   stillExcluded: () => '/exclusions',
+  disconnectHeld: () => '/connect',
   leftBehind: () => '/connect',
   connectionExpiring: () => '/connect',
 };

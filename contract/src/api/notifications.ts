@@ -16,6 +16,7 @@ export const NOTIFICATION_KINDS = [
   'removalFailed',
   'stillExcluded',
   'leftBehind',
+  'disconnectHeld',
   'accountProblem',
   'leadsStopped',
 ] as const;

@@ -23,6 +23,7 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   listFull: ['shield-alert', 'bad'],
   stillExcluded: ['ban', 'waiting'],
   removalFailed: ['circle-alert', 'bad'],
+  disconnectHeld: ['unplug', 'waiting'],
   leftBehind: ['unplug', 'waiting'],
   accountProblem: ['circle-alert', 'bad'],
   leadsStopped: ['inbox', 'bad'],

@@ -54,6 +54,8 @@ export interface PlatformAdapter {
   countWaiting?(parts: Parts, domainId: string, values: string[], transaction?: Transaction): Promise<number>;
   /** What `release` could not take off the platform if it ran now. */
   findLeftBehind(parts: Parts, connection: ConnectionRow): Promise<string[]>;
+  /** Hears that the user disconnects whatever stays behind. */
+  acceptLeftBehind?(parts: Parts, connection: ConnectionRow): Promise<void>;
   /**
    * Takes our entries off the platform, once `disconnectingSince` is set. It is called again until it gives true:
    * done, or never possible. The connection is then deleted.

@@ -112,7 +112,7 @@ describe('polling', () => {
     meta.addLead(form, ANA);
     await expect(after(5 * MINUTE, 'scheduleLeadPolling')).rejects.toThrow('error 1/0');
     await after(0);
-    expect(shop.pushes()).toHaveLength(1);
+    expect(map(shop.pushes(), 'data.kind')).toEqual(['leadsStopped', 'lead']);
   });
 
   test('a Page that shuts the app out says so, and catches up when it is let in', async () => {

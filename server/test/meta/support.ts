@@ -21,7 +21,7 @@ export async function addAdvertiser(stack: Stack) {
     connectionNow: async () => (await user.call('listConnections', { query })).items[0],
     leads: async (filter = {}) => (await user.call('listLeads', { query: { ...query, limit: 200, ...filter } })).items,
     notices: async (kind) => (await user.call('listNotifications')).items.filter((item) => item.kind === kind),
-    troubles: async () => (await user.call('getDashboard', { query })).troubles,
+    troubles: async () => (await user.call('getDashboard', { query: { ...query, range: 'today' } })).troubles,
     pushes: () => stack.push.messages.filter(({ to }) => to === pushToken),
     downgrade: () => execute(stack.parts.db, `update users set plan = 'pro' where id = $id`, { id: user.user.id }),
   };

@@ -62,6 +62,10 @@ const wordings: NotificationTexts['wordings'] = {
     one ? 'An unblocked address is still excluded' : `${count} unblocked addresses are still excluded`,
     `${value} was also excluded outside Clickweir, so it cannot see the ads of ${site}. Tap to open Google's list.`,
   ],
+  disconnectHeld: ({ site, value }) => [
+    'Disconnecting Meta Ads is on hold',
+    `Meta will not take the audience for ${site} out of ${value}. Tap to retry, or to disconnect anyway.`,
+  ],
   leftBehind: ({ one, count, value, platform, account }) => [
     one ? `An entry stays in ${platform}` : `${count} entries stay in ${platform}`,
     `We could not remove ${one ? 'this' : 'these'} from account ${account}: ${value}. The whole list is in your email.`,

@@ -67,6 +67,10 @@ const wordings: NotificationTexts['wordings'] = {
     one ? 'Um endereço desbloqueado continua excluído' : `${count} endereços desbloqueados continuam excluídos`,
     `${value} também foi excluído fora do Clickweir e não vê os anúncios de ${site}. Toque para abrir a lista do Google.`,
   ],
+  disconnectHeld: ({ site, value }) => [
+    'A desconexão do Meta Ads está parada',
+    `A Meta não deixa retirar o público do site ${site} de ${value}. Toque para tentar de novo ou desconectar mesmo assim.`,
+  ],
   leftBehind: ({ one, count, value, platform, account }) => [
     one ? `Um item ficou no ${platform}` : `${count} itens ficaram no ${platform}`,
     `Não conseguimos remover da conta ${account}: ${value}. A lista completa está no seu e-mail.`,

@@ -13,6 +13,7 @@ import {
   type ExclusionChange,
 } from './graph/audiences';
 import { isFailure, isPutOff, REFUSALS, type GraphError } from './graph/errors';
+import type { Link } from './link';
 import { adSets, setups, type AdSetRow, type SetupRow } from './model';
 
 export interface OurAudiences {
@@ -46,6 +47,13 @@ export async function findAdSetsWithAudience(
   // While protection is off, what Meta refused was the removal.
   const where = { connectionId, state: ['protected', 'removing', ...(protecting ? [] : ['refused'])] };
   return (await adSets(db).findAll({ where, order: ['name'], transaction })).map(({ name }) => name);
+}
+
+/** Retry needs the token, so a disconnection waits on the ad sets that refused, while its user can still decide. */
+export async function findAdSetsHoldingUp(parts: Parts, { connection, setup, entitled }: Link): Promise<string[]> {
+  return connection.disconnectingSince && entitled && !setup.leftBehindAccepted
+    ? findAdSetsWithAudience(parts, setup)
+    : [];
 }
 
 /** Writes only while the switch stands as it did when the job began. Whoever flipped it has queued the next run. */

@@ -6,7 +6,7 @@ import { ApiError } from '../../http/problem';
 import { enqueue } from '../../jobs/job';
 import type { Parts } from '../../parts';
 import { enqueueForAccount, MAX_ATTEMPTS } from './account-job';
-import { findAdSetsWithAudience } from './ad-sets';
+import { findAdSetsHoldingUp, findAdSetsWithAudience } from './ad-sets';
 import { accountIdOf, listAccounts, type Account } from './graph/ads';
 import { change } from './graph/calls';
 import { dialogUrl, redeemCode } from './graph/login';
@@ -39,12 +39,12 @@ async function reportAdSetsLeft(parts: Parts, setup: SetupRow, transaction: Tran
   await reportLeftBehind(parts, setup.domainId, leftBehind, transaction);
 }
 
-/** Retry needs the token, so a disconnection waits on a refusing ad set for as long as its user can still decide. */
-async function isWithdrawn(parts: Parts, { connection, setup, entitled }: Link): Promise<boolean> {
+async function isWithdrawn(parts: Parts, link: Link): Promise<boolean> {
+  const { connection, setup } = link;
   if (!hasLiveToken(connection)) return true;
   if (setup.protectionState !== 'off')
     return setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS;
-  return !entitled || setup.leftBehindAccepted || (await findAdSetsWithAudience(parts, setup)).length === 0;
+  return (await findAdSetsHoldingUp(parts, link)).length === 0;
 }
 
 export const metaAdapter: PlatformAdapter = {

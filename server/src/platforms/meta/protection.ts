@@ -3,14 +3,17 @@ import { compact, difference, intersection, union, without } from 'lodash-es';
 import { Transaction, type UpdateOptions } from 'sequelize';
 import type { ConnectionRow } from '../../connections/model';
 import { execute } from '../../db/sql';
+import { notify } from '../../notifications/notify';
 import type { Parts } from '../../parts';
 import { accountJob, enqueueForAccount, type AccountLink } from './account-job';
-import { reconcileAdSets, unlessSwitched, type OurAudiences } from './ad-sets';
+import { findAdSetsHoldingUp, reconcileAdSets, unlessSwitched, type OurAudiences } from './ad-sets';
 import { createAudience, listAudiences, listPixels } from './graph/audiences';
 import { change } from './graph/calls';
 import { isFailure, REFUSALS } from './graph/errors';
 import { updateSetup } from './link';
 import { adSets, setups, type AdSetRow } from './model';
+
+const NAMED_IN_A_NOTIFICATION = 3;
 
 /** The chosen pixel. An account's only one needs no choosing. */
 async function pixelOf(parts: Parts, link: AccountLink): Promise<string | null> {
@@ -83,6 +86,14 @@ async function follow(parts: Parts, link: AccountLink): Promise<[state: Protecti
   }
 }
 
+async function tellOfHeldDisconnection(parts: Parts, link: AccountLink): Promise<void> {
+  const names = await findAdSetsHoldingUp(parts, link);
+  if (names.length === 0) return;
+  const { domainId, connectionId: targetId } = link.setup;
+  const value = names.slice(0, NAMED_IN_A_NOTIFICATION).join(', ');
+  await notify(parts, { domainId, kind: 'disconnectHeld', targetId, value, count: names.length });
+}
+
 /** Brings the audience and the ad sets in line with the switch. It also runs on a schedule, to pick up new ad sets. */
 export const syncMetaProtection = accountJob('syncMetaProtection', 'protection', async (parts, link) => {
   const { connectionId } = link.setup;
@@ -102,6 +113,7 @@ export const syncMetaProtection = accountJob('syncMetaProtection', 'protection',
       { where: { ...where, state: 'removing' }, transaction },
     );
   });
+  if (link.setup.protectionState === 'stopping') await tellOfHeldDisconnection(parts, link);
 });
 
 /** Sets the switch and tries again what Meta refused, so that setting it as it was is a retry. */
