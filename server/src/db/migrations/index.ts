@@ -20,6 +20,7 @@ import { googleListSchema } from './19-google-list';
 import { metaRecoverySchema } from './20-meta-recovery';
 import { optionalDomainAndLocaleSchema } from './21-optional-domain-and-locale';
 import { plainValuesSchema } from './22-plain-values';
+import { clicksSchema } from './23-clicks';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrations: Record<string, string> = {
   '20-meta-recovery': metaRecoverySchema,
   '21-optional-domain-and-locale': optionalDomainAndLocaleSchema,
   '22-plain-values': plainValuesSchema,
+  '23-clicks': clicksSchema,
 };
