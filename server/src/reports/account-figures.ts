@@ -126,10 +126,3 @@ export function figuresOf(
     fakeSpendMicros: fakeSpend.micros,
   };
 }
-
-export async function readAccountDays(
-  parts: Parts,
-  { domainIds: [domainId], platform, span }: { domainIds: [string]; platform: Platform; span: DaySpan },
-): Promise<AccountDay[]> {
-  return readDaySums(parts, await findAccountScope(parts, domainId, platform), span);
-}

@@ -1,4 +1,5 @@
 /** Counts each excluded offender's clicks from the sessions, so that no read has to. */
+import { dayOf, startOfDay, type ReasonCode } from '@clickweir/contract';
 import { DAY, shift } from '../clock';
 import { execute } from '../db/sql';
 import type { HeldTotals } from './state';
@@ -18,11 +19,12 @@ const clicksWhere = (condition: string): string => `
    where v.domain_id = $domainId and v.ip between host(p.network)::inet and host(broadcast(p.network))::inet
    limit ${MOST_CLICKS}`;
 
-/** Unblocking and blocking again must not count the same clicks twice. */
+/** Unblocking and blocking again must not count the same clicks twice. A period within one day counted for nothing. */
 const COUNTED_BEFORE = `
   select from exclusion_periods earlier
    where earlier.domain_id = $domainId and earlier.network in (p.network, s.ip::cidr)
-     and earlier.blocked_at >= s.started_at and earlier.blocked_at < p.blocked_at`;
+     and earlier.blocked_at >= s.started_at and earlier.blocked_at < p.blocked_at
+     and date_bin('1 day', earlier.listed_at, $midnight::timestamptz) is distinct from date_bin('1 day', earlier.ended_at, $midnight)`;
 
 // Of a shared address, only the visitors with a fake click are the offender.
 const BEFORE_THE_BLOCK = clicksWhere(`
@@ -32,9 +34,10 @@ const BEFORE_THE_BLOCK = clicksWhere(`
 const ARRIVED = `(select count(*) from (${clicksWhere(`
   s.started_at between p.blocked_at and coalesce(p.ended_at, 'infinity') and s.under_block and s.fake`)}) clicks)`;
 
+/** On an address's only click, these tie it to clicks from other addresses. */
+const SIGNS_OF_ROTATION: ReasonCode[] = ['rotating_addresses', 'repeat_hidden', 'alike_visits', 'clockwork'];
 const ROTATES = `
-  exists (select from json_to_recordset(clicks.reasons) as reason(code text)
-           where code in ('rotating_addresses', 'repeat_hidden', 'repeat_range', 'alike_visits', 'click_farm', 'clockwork'))
+  exists (select from json_to_recordset(clicks.reasons) as reason(code text) where code = any($signs::text[]))
   or exists (select from visitors other
               where other.domain_id = $domainId and other.device_fingerprint = clicks.device_fingerprint
                 and other.ip <> clicks.ip and other.ad_clicks > 0)`;
@@ -47,8 +50,10 @@ const COUNT_EARLIER_CLICKS = `
              from (${BEFORE_THE_BLOCK}) clicks)
    where domain_id = $domainId and (clicks_before is null or (ended_at is null and blocked_at > $recently))`;
 
-export async function countEarlierClicks({ db, domainId, now, transaction }: HeldTotals): Promise<void> {
-  await execute(db, COUNT_EARLIER_CLICKS, { domainId, recently: shift(now, -RECOUNTED_FOR) }, transaction);
+export async function countEarlierClicks({ db, domainId, now, timeZone, transaction }: HeldTotals): Promise<void> {
+  const midnight = startOfDay(dayOf(now, timeZone), timeZone);
+  const bind = { domainId, midnight, recently: shift(now, -RECOUNTED_FOR), signs: SIGNS_OF_ROTATION };
+  await execute(db, COUNT_EARLIER_CLICKS, bind, transaction);
 }
 
 /** True when more have arrived than were known. */

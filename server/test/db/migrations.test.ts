@@ -42,6 +42,32 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
     expect(await select(db, 'select added from total_changes')).toEqual([{ added: [[1, 'São Paulo', null]] }]);
   });
 
+  test("fake clicks as spend, and the blocks on Google's list saving from when they got there", async () => {
+    const { db, upgrade } = await databaseBefore('17');
+    await db.query(`
+      alter table connections drop constraint connections_domain_id_fkey;
+      insert into connections (id, domain_id, platform, status, provider_user_id, token_sealed, connected_at)
+      values ('${domainId}', '${domainId}', 'google', 'connected', '', '', '2027-01-05Z');
+      insert into blocks (domain_id, id, kind, value, network, source, sync_state, created_at)
+      select '${domainId}', gen_random_uuid(), 'ip', value, value::cidr, 'auto', state, made::timestamptz
+        from (values ('192.0.2.1', 'synced', '2027-01-01Z'), ('192.0.2.2', 'synced', '2027-01-07Z'),
+                     ('192.0.2.3', 'pending', '2027-01-07Z')) given (value, state, made);
+      insert into daily_totals values ('${domainId}', '2027-01-07', 9, 9, 6, 3, 0, 2, 'googleCampaign', '1');
+      insert into money_days values ('${domainId}', '2027-01-07', 'google', 3, 6)`);
+    await upgrade();
+
+    expect(await select(db, 'select listed_at from exclusion_periods order by network')).toEqual([
+      { listed_at: new Date('2027-01-05') },
+      { listed_at: new Date('2027-01-07') },
+    ]);
+    expect(await select(db, 'select * from daily_totals natural join money_days')).toMatchObject([
+      { fake_clicks: 6, saved_clicks: 0, unguarded_clicks: 1, savings_micros: 0, fake_spend_micros: 6 },
+    ]);
+    expect(await select(db, 'select task_identifier as job from graphile_worker.jobs')).toContainEqual({
+      job: 'repriceAccount',
+    });
+  });
+
   test('blocked visitors findable', async () => {
     const { db, upgrade } = await databaseBefore('14');
     await db.query(`

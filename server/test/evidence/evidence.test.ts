@@ -51,6 +51,8 @@ describe('the ledger', () => {
       expect(fakes).toEqual(ledger.filter(({ verdict }) => verdict === 'fake'));
       expect(fakes).toHaveLength(totals.fakeClicks);
       expect(map(await rowsOf(user.send('exportClicks', during(name))), 'Click ID')).toEqual(map(ledger, 'clickId'));
+      const exportedFakes = await rowsOf(user.send('exportClicks', during(name, { verdict: 'fake' })));
+      expect(map(exportedFakes, 'Click ID')).toEqual(map(fakes, 'clickId'));
       expect(sumBy(keywords, (row) => Number(row['Ad clicks']))).toBe(totals.adClicks);
     }
   });
@@ -95,8 +97,12 @@ describe('the exports', () => {
     const { user, visits, during } = await openShop(stack, { locale: 'pt-BR' });
     await visits(2);
     await visits(1, { fake: true });
+    await visits(1, { keyword: null });
     const answer = user.send('exportKeywords', during('7d'));
-    expect(await rowsOf(answer, ';')).toMatchObject([{ 'Palavra-chave': 'shoes', 'Taxa de fraude (%)': '33,3' }]);
+    expect(await rowsOf(answer, ';')).toMatchObject([
+      { 'Palavra-chave': 'shoes', 'Taxa de fraude (%)': '33,3' },
+      { 'Palavra-chave': '(sem palavra-chave)' },
+    ]);
     expect((await answer).headers.get('Content-Disposition')).toContain(
       'shop.example-2027-03-04-2027-03-10-keywords.csv',
     );
@@ -113,7 +119,9 @@ describe('the exports', () => {
     const visitors = async (input: object) =>
       map(await rowsOf(user.send('exportVisitors', input)), 'IP address').sort();
     expect(await visitors(everything)).toEqual(['203.0.113.1', '203.0.113.2']);
-    expect(await visitors(during('today'))).toEqual(['203.0.113.2']);
+    expect(await rowsOf(user.send('exportVisitors', during('today')))).toMatchObject([
+      { 'IP address': '203.0.113.2', Visits: '1', 'Ad clicks': '1', 'First seen (UTC)': '2027-03-12T15:00:00.000Z' },
+    ]);
     expect(await visitors(during('yesterday'))).toEqual([]);
     expect(await rowsOf(user.send('exportBlocks', everything))).toMatchObject([
       { 'Blocked value': '203.0.113.1', Source: 'auto', 'Sync state': 'pending' },
