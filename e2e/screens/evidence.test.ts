@@ -17,22 +17,33 @@ async function download(control: Locator) {
   return readFile(await file.path(), 'utf8');
 }
 
-test('the Savings tile opens three figures with their working, and the holdout switch', async ({ page, seeded }) => {
+test('the Savings tile opens two sentences, the working behind them, and the holdout switch', async ({
+  page,
+  seeded,
+}) => {
   const { user, domain } = seeded;
   const query = { ...seeded.query, range: '7d' } as const;
   const { savings, fakeSpend, working } = await user.call('getSavings', { query });
-  expect(savings.micros).toBeGreaterThan(0);
+  expect(savings.expectedClicks).toBeGreaterThan(0);
   await openApp(page, user, '/dashboard', 'en');
   await expectTiles(page, { Savings: dollars(savings.micros) });
 
-  await tile(page, 'Savings').click();
-  const card = (name: string) => page.getByRole('group', { name, exact: true });
-  await expect(card('Savings')).toContainText(`${savings.clicks} clicks${dollars(savings.micros)}`);
-  await expect(card('Spend on fake clicks')).toContainText(dollars(fakeSpend.micros));
-  await expect(card('Spend on fake clicks')).toContainText(`${working[0].name}${working[0].fakeSpend.clicks} × `);
-  await expect(card('Spend likely avoided')).toContainText(/Estimate\$[\d,.]+ – \$[\d,.]+.*we assume/);
+  await tile(page, 'Savings').filter({ hasText: 'Estimate · Google Ads' }).click();
+  await expect(page.getByText(`Fake clicks cost you ${dollars(fakeSpend.micros)}.`)).toBeVisible();
+  await expect(page.getByText(`Blocking saved you an estimated ${dollars(savings.micros)}.`)).toBeVisible();
+  await expect(page.getByText(/^Not included: \d+ fake clicks? on Meta Ads, which cost \$/)).toBeVisible();
 
-  const holdout = page.getByRole('switch', { name: 'Measure the estimate' });
+  const card = (name: string) => page.getByRole('group', { name, exact: true });
+  await expect(card('Savings')).toBeHidden();
+  await button(page, 'How this is worked out').click();
+  await expect(card('Savings')).toContainText(`${savings.clicks} clicks${dollars(savings.micros)}`);
+  await expect(card('Expected clicks')).toContainText(`Estimate${savings.expectedClicks}We assume`);
+  const [{ name, days }] = working;
+  const { spentClicks, cpcMicros } = days.find((day) => day.spentClicks > 0);
+  await card('Spend on fake clicks').getByRole('button', { name }).click();
+  await expect(card('Spend on fake clicks')).toContainText(`${spentClicks} × ${dollars(cpcMicros)}`);
+
+  const holdout = page.getByRole('switch', { name: 'Leave 1 in 10 offenders unblocked' });
   await expect(holdout).not.toBeChecked();
   await holdout.click();
   await expect.poll(() => user.call('getDomain', { params: { id: domain.id } })).toMatchObject({ holdout: true });
@@ -59,6 +70,7 @@ test('the ledger, the exports and the Dashboard agree to the click', async ({ pa
   await row(page, 'Click ledger').click();
   await expectTiles(page, { 'Ad clicks': all, 'Fake clicks': fake });
   await chip(page, 'Fake').click();
+  expect(rowsOf(await download(button(page, 'Export these clicks as CSV')))).toHaveLength(fakeClicks);
   await page.getByTestId('click').first().filter({ hasText: fakes[0]['IP address'] }).click();
   await expect(page.getByRole('dialog')).toContainText(`Fake · Score ${fakes[0]['Risk score']} of 100`);
   await expect(page.getByRole('dialog')).toContainText(new RegExp(`${fakes[0]['Click ID']}.*Why this score.*\\+\\d`));
@@ -66,7 +78,7 @@ test('the ledger, the exports and the Dashboard agree to the click', async ({ pa
 
   await page.getByRole('tab', { name: 'Never arrived' }).click();
   const [worst] = (await user.call('listCampaigns', { query: { ...query, range: '7d', sort: 'missingClicks' } })).items;
-  await expect(page.getByTestId('campaign').first()).toContainText(`${worst.missingClicks} of ${worst.clicks}`);
+  await expect(page.getByTestId('campaign').first()).toContainText(`${worst.missingClicks} of ${worst.trackedClicks}`);
   await page.getByRole('tab', { name: 'Networks' }).click();
   await expect(page.getByRole('list', { name: 'By network' })).toContainText('Google Search');
   await expect(page.getByRole('list', { name: 'By site or placement' })).toContainText(/\d+ fake of \d+ ad clicks/);

@@ -24,6 +24,10 @@ test('acceptance check 3: range switch', async ({ page, shop }) => {
   await expectTiles(page, { Clicks: '240', 'Fraud rate': '100.0%' });
   await expect(page.getByRole('link', { name: 'emergency locksmith' })).toBeVisible();
 
+  await chip(page, 'Today').click();
+  await expect(tile(page, 'Clicks'), 'an unfinished day shows no change').toHaveText('Clicks150');
+  await expect(page.getByText(/^Google Ads · Shop · as of /)).toBeVisible();
+
   await chip(page, 'Yesterday').click();
   await expectTiles(page, { Clicks: '50', Impressions: '1,000', Conversions: '1.5', CTR: '5.00%', CPC: '$1.00' });
   await expectTiles(page, { 'Invalid clicks': '2', 'Invalid rate': '4.00%', 'Fraud rate': '—', Savings: '$0.00' });

@@ -1,3 +1,4 @@
+import type { Verdict } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { ClickList } from '@/components/evidence/ClickList';
 import { SAVE_ICON } from '@/components/evidence/FileRow';
@@ -17,7 +18,9 @@ export default function LedgerScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useReportScope();
   const [view, setView] = useState<(typeof VIEWS)[number]>('clicks');
-  const csv = useSaveFile({ route: 'exportClicks', input: { query }, fileName: `clicks-${query.range}.csv` });
+  const [verdict, setVerdict] = useState<Verdict>();
+  const fileName = `${verdict ? `${verdict}-` : ''}clicks-${query.range}.csv`;
+  const csv = useSaveFile({ route: 'exportClicks', input: { query: { ...query, verdict } }, fileName });
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
   const controls = (
     <>
@@ -31,9 +34,13 @@ export default function LedgerScreen(): ReactNode {
       back="/reports"
       domainSwitcher
       scroll={view === 'networks'}
-      actions={<IconButton icon={SAVE_ICON} label={t('ledger.export')} disabled={csv.isPending} onPress={csv.save} />}
+      actions={
+        view === 'clicks' && (
+          <IconButton icon={SAVE_ICON} label={t('ledger.export')} disabled={csv.isPending} onPress={csv.save} />
+        )
+      }
     >
-      {view === 'clicks' && <ClickList controls={controls} />}
+      {view === 'clicks' && <ClickList controls={controls} verdict={verdict} onFilter={setVerdict} />}
       {view === 'missing' && <MissingClicks controls={controls} />}
       {view === 'networks' && (
         <>

@@ -16,9 +16,14 @@ export default function RefundPackScreen(): ReactNode {
   const domainId = useActiveDomain().id;
   const [isCustom, setIsCustom] = useState(false);
   const [chosen, setChosen] = useState<DaySpan>();
-  const query = { domainId, ...(isCustom && chosen) };
-  const pack = useQuery('getRefundPack', { query });
+  const [pickedId, setPickedId] = useState<string>();
   const usual = useQuery('getRefundPack', { query: { domainId } }, { everyMs: null }).data;
+  const accounts =
+    usual?.accounts.map(({ customerId, name }) => ({ value: customerId, label: name ?? customerId })) ?? [];
+  // The pick may be an account of the domain that was shown before.
+  const customerId = accounts.find(({ value }) => value === pickedId)?.value;
+  const query = { domainId, ...(customerId && { customerId }), ...(isCustom && chosen) };
+  const pack = useQuery('getRefundPack', { query });
   const options = [
     { value: false, label: t('refundPack.lastDays', { days: REFUND_DAYS }) },
     { value: true, label: t('refundPack.chooseDates') },
@@ -26,6 +31,14 @@ export default function RefundPackScreen(): ReactNode {
   return (
     <Screen title={t('refundPack.title')} back="/reports" domainSwitcher>
       <Text variant="small">{t('refundPack.intro', { days: REFUND_DAYS })}</Text>
+      {accounts.length > 1 && (
+        <Chips
+          label={t('refundPack.account')}
+          options={accounts}
+          value={customerId ?? accounts[0]?.value}
+          onChange={setPickedId}
+        />
+      )}
       <Chips label={t('refundPack.dates')} options={options} value={isCustom} onChange={setIsCustom} />
       {isCustom && usual && (
         <DaySpanFields

@@ -2,6 +2,7 @@ import type { Platform } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { PagedList } from '@/components/layout/PagedList';
 import { MetaShortcuts } from '@/components/meta/MetaShortcuts';
+import { AccountLine } from '@/components/reports/AccountLine';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { SortBar, WORST_FIRST, type Sorting } from '@/components/reports/SortBar';
@@ -33,6 +34,7 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
       {switcher}
       <RangeChips />
       {account === null && <ConnectPrompt platform={platform} />}
+      {account && <AccountLine {...account} />}
       {account && totals && (
         <Grid minCell={size.tileSmall}>
           <Tile label={t('metrics.costMicros')} value={format.money(totals.costMicros, currency)} />

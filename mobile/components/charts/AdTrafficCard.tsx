@@ -5,14 +5,17 @@ import { TrendCard } from './TrendCard';
 
 interface AdTrafficCardProps {
   points: Pick<SeriesPoint, 'date' | 'adClicks' | 'fakeClicks'>[];
+  /** Whose clicks these are, unless they are the whole site's. */
+  caption?: string;
 }
 
 /** Ad clicks over time, and the fake ones among them. */
-export function AdTrafficCard({ points }: AdTrafficCardProps): ReactNode {
+export function AdTrafficCard({ points, caption }: AdTrafficCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <TrendCard
       title={t('reports.adTraffic')}
+      caption={caption ?? t('reports.seenOnSite')}
       points={points}
       lines={[
         { key: 'adClicks', label: t('metrics.adClicks'), tone: 'accent' },

@@ -22,6 +22,7 @@ interface Moment {
 
 interface TrendCardProps<Key extends string> {
   title: string;
+  caption?: string;
   points: (Moment & Record<NoInfer<Key>, number>)[];
   lines: TrendLine<Key>[];
 }
@@ -31,7 +32,7 @@ function wordMoment({ date, hour }: Moment, format: Format): string {
 }
 
 /** A chart whose legend holds the totals, or the values of the point that was touched. */
-export function TrendCard<Key extends string>({ title, points, lines }: TrendCardProps<Key>): ReactNode {
+export function TrendCard<Key extends string>({ title, caption, points, lines }: TrendCardProps<Key>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   // Kept by name, so that the selection stays on its day when the range moves.
@@ -60,6 +61,7 @@ export function TrendCard<Key extends string>({ title, points, lines }: TrendCar
 
   return (
     <Card role="group" aria-label={title} title={title} action={selection} style={styles.card}>
+      {!!caption && <Text variant="caption">{caption}</Text>}
       <Inline wrap gap="xs">
         {legend.map((pill) => (
           <Pill key={pill.tone} {...pill} />

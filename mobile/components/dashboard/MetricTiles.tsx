@@ -1,10 +1,12 @@
-import type { Dashboard } from '@clickweir/contract';
-import { countDays } from '@clickweir/contract/light';
+import type { Dashboard, DaySpan } from '@clickweir/contract';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
+import { AccountLine } from '@/components/reports/AccountLine';
+import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Column } from '@/components/ui/Column';
 import { FactRow } from '@/components/ui/FactRow';
 import { Grid } from '@/components/ui/Grid';
+import { joinFacts } from '@/components/ui/join-facts';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -18,36 +20,43 @@ type ExplainedMetric = Exclude<MetricName, 'savingsMicros'>;
 
 /** Savings and fraud rate, then the ad account's figures. A tap on a tile explains it. */
 export function MetricTiles({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const { totals, previous, period, account, currency } = dashboard;
+  const { totals, comparison, account, currency } = dashboard;
   const { t } = useTranslation();
-  const words = metricWords(useFormat(), t, currency);
+  const format = useFormat();
+  const words = metricWords(format, t, currency);
   const [explained, setExplained] = useState<ExplainedMetric>();
   const working = explained && words.working(explained, totals);
+
+  const daysOf = ({ from, to }: DaySpan): string =>
+    from === to ? format.day(from) : `${format.day(from)} – ${format.day(to)}`;
 
   function tileOf(name: MetricName): ComponentProps<typeof Tile> {
     return {
       label: t(`metrics.${name}`),
       value: words.value(name, totals),
-      change: words.change(name, totals, previous),
+      change: comparison ? words.change(name, comparison.current, comparison.earlier) : undefined,
     };
-  }
-
-  function largeTileOf(name: MetricName): ComponentProps<typeof Tile> {
-    const tile = tileOf(name);
-    return { ...tile, caption: tile.change && t('dashboard.versusPrevious', { count: countDays(period) }) };
   }
 
   return (
     <Column gap="sm">
       <Grid>
-        <Tile {...largeTileOf('savingsMicros')} icon="wallet" tone="good" onPress={() => router.push('/savings')} />
         <Tile
-          {...largeTileOf('fraudRate')}
+          {...tileOf('savingsMicros')}
+          caption={joinFacts(t('savings.estimate'), account && t(`ads.${account.platform}`))}
+          icon="wallet"
+          tone="good"
+          onPress={() => router.push('/savings')}
+        />
+        <Tile
+          {...tileOf('fraudRate')}
+          caption={joinFacts(fraudFacts(totals, t), t('dashboard.allPlatforms'))}
           icon="triangle-alert"
           tone="bad"
           onPress={() => setExplained('fraudRate')}
         />
       </Grid>
+      {account && <AccountLine {...account} />}
       {account && (
         <Grid minCell={size.tileSmall}>
           {PLATFORM_METRICS.map((name) => (
@@ -55,12 +64,19 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }): ReactNode 
           ))}
         </Grid>
       )}
+      {comparison && (
+        <Text variant="caption">
+          {t('dashboard.compared', { current: daysOf(comparison.current), earlier: daysOf(comparison.earlier) })}
+        </Text>
+      )}
       {explained && (
         <Sheet visible title={t(`metrics.${explained}`)} onClose={() => setExplained(undefined)}>
           <Text color="secondary">{t(`metrics.explained.${explained}`)}</Text>
           <RowGroup>
             <FactRow label={t('dashboard.thisPeriod')} value={working ?? words.value(explained, totals)} />
-            <FactRow label={t('dashboard.previousPeriod')} value={words.value(explained, previous)} />
+            {Object.values(comparison ?? {}).map((days) => (
+              <FactRow key={days.from} label={daysOf(days)} value={words.value(explained, days)} />
+            ))}
           </RowGroup>
         </Sheet>
       )}

@@ -1,4 +1,4 @@
-import type { PricedClicks } from '@clickweir/contract';
+import type { Dashboard, PricedClicks } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,12 +10,10 @@ import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
-interface WouldHaveBlockedProps extends PricedClicks {
-  currency: string | null;
-}
+type WouldHaveBlockedProps = PricedClicks & Pick<Dashboard, 'account' | 'currency'>;
 
 /** With auto-block off: what it would have done in the range, and a button to turn it on. */
-export function WouldHaveBlocked({ clicks, micros, currency }: WouldHaveBlockedProps): ReactNode {
+export function WouldHaveBlocked({ clicks, micros, account, currency }: WouldHaveBlockedProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { id } = useActiveDomain();
@@ -30,7 +28,9 @@ export function WouldHaveBlocked({ clicks, micros, currency }: WouldHaveBlockedP
           {clicks === 0
             ? t('dashboard.autoBlock.nothing')
             : t('dashboard.autoBlock.wouldHaveBlocked', { count: clicks })}
-          {!!micros && ` ${t('dashboard.autoBlock.cost', { cost: format.money(micros, currency) })}`}
+          {account &&
+            !!micros &&
+            ` ${t('dashboard.autoBlock.costOn', { cost: format.money(micros, currency), platform: t(`ads.${account.platform}`) })}`}
         </Text>
       </RowContent>
       <Button compact label={t('dashboard.autoBlock.turnOn')} loading={update.isPending} onPress={turnOn} />

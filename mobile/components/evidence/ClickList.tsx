@@ -8,6 +8,7 @@ import { joinFacts } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
 import type { PillProps } from '@/components/ui/Pill';
 import { ScoreBadge } from '@/components/ui/ScoreBadge';
+import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -17,24 +18,34 @@ import type { Translation } from '@/i18n';
 import { ClickSheet } from './ClickSheet';
 import { FraudTiles } from './FraudTiles';
 
-function pillsOf({ verdict, reasons: [weightiest], confirmed }: LedgerClick, { t, locale }: Translation): PillProps[] {
+function pillsOf(
+  { verdict, reasons: [weightiest], platform, denied, confirmed }: LedgerClick,
+  { t, locale }: Translation,
+): PillProps[] {
   const isFake = verdict === 'fake';
   const label = joinFacts(t(`ledger.verdict.${verdict}`), isFake && weightiest && reasonTitle(weightiest.code, locale));
+  const notes = [denied && t('ledger.denied'), confirmed ? t('ledger.confirmed') : platform && t(`ads.${platform}`)];
   return [
     { label, tone: isFake ? 'bad' : 'good' },
-    ...(confirmed ? [{ label: t('ledger.confirmed'), quiet: true }] : []),
+    ...notes.flatMap((note) => (note ? { label: note, quiet: true } : [])),
   ];
 }
 
+interface ClickListProps {
+  controls: ReactNode;
+  verdict: Verdict | undefined;
+  onFilter: (verdict: Verdict | undefined) => void;
+}
+
 /** Every ad click of the range, newest first, with its verdict. */
-export function ClickList({ controls }: { controls: ReactNode }): ReactNode {
+export function ClickList({ controls, verdict, onFilter }: ClickListProps): ReactNode {
   const translation = useTranslation();
   const { t } = translation;
   const format = useFormat();
   const { fraudThreshold } = useActiveDomain();
-  const [verdict, setVerdict] = useState<Verdict>();
   const [opened, setOpened] = useState<LedgerClick>();
   const query = usePagedQuery('listClicks', { query: { ...useReportScope(), verdict } });
+  const denied = query.data?.totals.deniedClicks;
   const filters = [undefined, ...VERDICTS].map((value) => ({ value, label: t(`ledger.filters.${value ?? 'all'}`) }));
   return (
     <>
@@ -44,7 +55,8 @@ export function ClickList({ controls }: { controls: ReactNode }): ReactNode {
           <>
             {controls}
             <FraudTiles {...query.data?.totals} />
-            <Chips label={t('ui.filter')} options={filters} value={verdict} onChange={setVerdict} />
+            {!!denied && <Text variant="small">{t('ledger.deniedCount', { count: denied })}</Text>}
+            <Chips label={t('ui.filter')} options={filters} value={verdict} onChange={onFilter} />
           </>
         }
         renderItem={(click) => (

@@ -21,7 +21,7 @@ export function ClickSheet({ click, onClose }: ClickSheetProps): ReactNode {
   const format = useFormat();
   const networkOf = useRowNames('network');
   const placementOf = useRowNames('placement');
-  const isGoogles = click.platform === 'google';
+  const inReport = click.confirmed === null ? 'ledger.notLookedUp' : click.confirmed ? 'common.yes' : 'common.no';
 
   function openVisitor(): void {
     onClose();
@@ -36,7 +36,7 @@ export function ClickSheet({ click, onClose }: ClickSheetProps): ReactNode {
       footer={<Button variant="secondary" label={t('visitor.open')} onPress={openVisitor} />}
     >
       <Facts
-        footer={isGoogles && !click.confirmed ? t('ledger.unconfirmedHint') : undefined}
+        footer={click.confirmed === false ? t('ledger.unconfirmedHint') : undefined}
         facts={[
           [
             t('ledger.verdictLabel'),
@@ -55,7 +55,8 @@ export function ClickSheet({ click, onClose }: ClickSheetProps): ReactNode {
           ],
           [t('ledger.clickId'), click.clickId],
           [t('ledger.underBlock'), click.underBlock && t('common.yes')],
-          [t('ledger.confirmed'), isGoogles && t(click.confirmed ? 'common.yes' : 'common.no')],
+          [t('ledger.denied'), click.denied && t('common.yes')],
+          [t('ledger.confirmed'), click.platform === 'google' && t(inReport)],
         ]}
       />
       <ScoreReasons reasons={click.reasons} />

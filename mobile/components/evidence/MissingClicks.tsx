@@ -1,6 +1,7 @@
 import { percentage } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { PagedList } from '@/components/layout/PagedList';
+import { AccountLine } from '@/components/reports/AccountLine';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RankedBar } from '@/components/reports/RankedBar';
 import { Card } from '@/components/ui/Card';
@@ -20,11 +21,12 @@ export function MissingClicks({ controls }: { controls: ReactNode }): ReactNode 
   });
   return (
     <PagedList
-      query={{ ...query, items: query.items.filter(({ externalId }) => externalId !== null) }}
+      query={{ ...query, items: query.items.filter(({ externalId, trackedClicks }) => externalId && trackedClicks) }}
       header={
         <>
           {controls}
           <Text variant="small">{t('ledger.missing.intro')}</Text>
+          {query.data?.account && <AccountLine {...query.data.account} />}
         </>
       }
       renderItem={({ name, trackedClicks, missingClicks }) => (
@@ -44,7 +46,7 @@ export function MissingClicks({ controls }: { controls: ReactNode }): ReactNode 
       )}
       empty={
         query.data?.account ? (
-          <EmptyState icon="megaphone" title={t('ads.empty.title')} message={t('ads.empty.message')} />
+          <EmptyState icon="megaphone" title={t('ledger.empty.title')} message={t('ledger.missing.notYet')} />
         ) : (
           <ConnectPrompt />
         )

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AdTrafficCard } from '@/components/charts/AdTrafficCard';
 import { NothingYet } from '@/components/reports/NothingYet';
 import { Facts } from '@/components/ui/Facts';
+import { joinFacts } from '@/components/ui/join-facts';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -15,7 +16,7 @@ export function RefundContents({ pack, query }: { pack: RefundPack; query: Route
   const format = useFormat();
   const { from, to } = pack.period;
   const input = { query: { ...query, locale } };
-  if (pack.fakeClicks === 0) {
+  if (pack.fakeClicks + pack.deniedClicks === 0) {
     return (
       <NothingYet
         icon="shield-check"
@@ -47,14 +48,20 @@ export function RefundContents({ pack, query }: { pack: RefundPack; query: Route
           hint={t('refundPack.clicksHint')}
         />
       </RowGroup>
-      <AdTrafficCard points={pack.days} />
+      <AdTrafficCard points={pack.days} caption={t('refundPack.seenOnSite')} />
       <Facts
         title={t('refundPack.forTheForm')}
+        footer={pack.customerId && !pack.account ? t('refundPack.former') : undefined}
         facts={[
-          [t('refundPack.customerId'), pack.account?.externalAccountId],
+          [t('refundPack.customerId'), pack.customerId],
           [t('refundPack.dates'), `${format.dayWithYear(from)} – ${format.dayWithYear(to)}`],
           [t('refundPack.campaigns'), format.number(pack.campaigns)],
           [t('savings.fakeSpend.title'), format.money(pack.fakeSpendMicros, pack.currency)],
+          [
+            t('refundPack.denied'),
+            pack.deniedClicks > 0 &&
+              joinFacts(format.number(pack.deniedClicks), format.money(pack.deniedMicros, pack.currency)),
+          ],
           [t('refundPack.alreadyInvalid'), pack.account && format.number(pack.invalidClicks)],
         ]}
       />

@@ -26,7 +26,7 @@ const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): 
   return (
     <>
       <ProtectionStatus dashboard={dashboard} />
-      {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} currency={currency} />}
+      {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} account={account} currency={currency} />}
       <MetricTiles dashboard={dashboard} />
       {hasDrawnTiles && (
         <>

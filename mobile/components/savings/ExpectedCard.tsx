@@ -1,0 +1,90 @@
+import type { AvoidedSpend, Between, ExcludedOffender } from '@clickweir/contract';
+import sumBy from 'lodash/sumBy';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { FactRow } from '@/components/ui/FactRow';
+import { Figure } from '@/components/ui/Figure';
+import { joinFacts } from '@/components/ui/join-facts';
+import { Pill } from '@/components/ui/Pill';
+import { RowContent } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/hooks/useTranslation';
+import { WorkingLines } from './WorkingLines';
+
+const wordRange = ({ low, high }: Between, word: (value: number) => string): string => `${word(low)} – ${word(high)}`;
+
+function OffenderRow({
+  value,
+  blockedAt,
+  clicksBefore,
+  daysBefore,
+  arrived,
+  expectedClicks,
+}: ExcludedOffender): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const before = t('savings.expected.before', {
+    clicks: t('savings.clicksCounted', { count: clicksBefore }),
+    days: t('units.days', { count: daysBefore }),
+    date: format.date(blockedAt),
+  });
+  return (
+    <View accessible style={styles.offender}>
+      <RowContent pinned trailing={<Text>{format.number(expectedClicks)}</Text>}>
+        <Text variant="label" color="main">
+          {value}
+        </Text>
+        <Text variant="caption">
+          {joinFacts(before, arrived > 0 && t('savings.expected.arrived', { count: arrived }))}
+        </Text>
+      </RowContent>
+    </View>
+  );
+}
+
+/** Where the expected clicks come from, and how far off they may be. */
+export function ExpectedCard({ avoided }: { avoided: AvoidedSpend }): ReactNode {
+  const { expectedClicks, clicks, spendMicros, currency, offenders, returnsPerDay } = avoided;
+  const { t } = useTranslation();
+  const { number, money } = useFormat();
+  const title = t('savings.expected.title');
+  const unlisted = expectedClicks - sumBy(offenders, 'expectedClicks');
+  const hasHoldout = avoided.heldOutOffenders > 0;
+  return (
+    <Card role="group" aria-label={title} title={title} action={<Pill quiet label={t('savings.estimate')} />}>
+      <Figure variant="hero" value={number(expectedClicks)} />
+      <Text variant="small">
+        {t(returnsPerDay === null ? 'savings.expected.assumed' : 'savings.expected.measured')}
+      </Text>
+      <WorkingLines>
+        <FactRow label={t('savings.expected.offenders')} value={number(avoided.blockedOffenders)} />
+        {hasHoldout && <FactRow label={t('savings.expected.heldOut')} value={number(avoided.heldOutOffenders)} />}
+        {hasHoldout && <FactRow label={t('savings.expected.returns')} value={number(avoided.heldOutReturns)} />}
+        {returnsPerDay !== null && <FactRow label={t('savings.expected.perDay')} value={number(returnsPerDay, 2)} />}
+        {clicks && <FactRow label={t('savings.expected.range')} value={wordRange(clicks, number)} />}
+        {spendMicros && (
+          <FactRow
+            label={t('savings.expected.worth')}
+            value={wordRange(spendMicros, (micros) => money(micros, currency))}
+          />
+        )}
+        {offenders.length > 0 && (
+          <Disclosure summary={<Text variant="label">{t('savings.expected.byOffender')}</Text>}>
+            {offenders.map((offender) => (
+              <OffenderRow key={offender.value + offender.blockedAt} {...offender} />
+            ))}
+            {unlisted > 0 && <FactRow label={t('savings.expected.others')} value={number(unlisted)} />}
+          </Disclosure>
+        )}
+      </WorkingLines>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  offender: { paddingLeft: space.md, paddingBottom: space.md },
+});
