@@ -63,7 +63,7 @@ test('own rules are rehearsed on the last 30 days before they are saved', async 
   await button(page, 'Done').click();
   await button(page, 'Review and save').click();
   await expect(page.getByRole('dialog')).toContainText(
-    /Clicks counted as fake\s+Without the change: 0\s+1\s+Cost of those clicks\s+Without the change: \S+\s+\$2\.00/,
+    /Clicks counted as fake\s+1\s+Without the change: 0\s+Cost of those clicks\s+\$2\.00/,
     { useInnerText: true },
   );
 

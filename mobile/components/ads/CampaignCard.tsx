@@ -1,18 +1,15 @@
 import type { CampaignRow } from '@clickweir/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { metricWords, PLATFORM_METRICS } from '@/components/dashboard/metrics';
 import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
-import { Figure } from '@/components/ui/Figure';
-import { Grid } from '@/components/ui/Grid';
+import { FigureGrid } from '@/components/ui/FigureGrid';
 import { Inline } from '@/components/ui/Inline';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Meter } from '@/components/ui/Meter';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { size, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -55,19 +52,11 @@ export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNo
       {campaign.externalId === null ? (
         <Text variant="small">{t('ads.noCampaignHint')}</Text>
       ) : (
-        <Grid aligned minCell={size.row} inset={space.lg}>
-          {FIGURES.map((figure) => (
-            <View key={figure} accessible style={styles.figure}>
-              <Text variant="caption">{t(`metrics.${figure}`)}</Text>
-              <Figure variant="strong" value={words.value(figure, campaign)} />
-            </View>
-          ))}
-        </Grid>
+        <FigureGrid
+          variant="strong"
+          figures={FIGURES.map((figure) => [t(`metrics.${figure}`), words.value(figure, campaign)])}
+        />
       )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1, justifyContent: 'space-between' },
-});

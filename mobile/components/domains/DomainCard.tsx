@@ -6,7 +6,7 @@ import { openDashboard } from '@/components/frame/navigation';
 import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
-import { Figure } from '@/components/ui/Figure';
+import { FigureGrid } from '@/components/ui/FigureGrid';
 import { IconBubble } from '@/components/ui/IconBubble';
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
@@ -70,16 +70,7 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
           />
           {health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
         </Inline>
-        {verified && (
-          <Inline style={styles.figures}>
-            {figures.map(([label, value]) => (
-              <Column key={label} gap="hair" grow>
-                <Text variant="caption">{label}</Text>
-                <Figure value={value} />
-              </Column>
-            ))}
-          </Inline>
-        )}
+        {verified && <FigureGrid figures={figures} />}
         {verified && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
       </Touchable>
       <Inline gap="md" style={styles.controls}>
@@ -101,6 +92,5 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingBottom: space.xs },
   summary: { gap: space.md },
-  figures: { alignItems: 'flex-end' },
   controls: { paddingTop: space.xs, borderTopWidth: size.border, borderTopColor: palette.divider },
 });

@@ -19,11 +19,7 @@ export function RehearsalResult({ adClicks, buyers, current, proposed }: Rehears
     costs.map(({ micros, currency }) => money(micros, currency)).join('\n') || NO_VALUE;
   const compared = (figureOf: (outcome: RehearsalOutcome) => string): Partial<SettingsRowProps> => ({
     hint: t('rehearsal.current', { value: figureOf(current) }),
-    control: (
-      <Text variant="figure" align="right">
-        {figureOf(proposed)}
-      </Text>
-    ),
+    figure: figureOf(proposed),
   });
 
   return (

@@ -17,6 +17,8 @@ export interface SettingsRowProps {
   /** A flag or any other element, in place of the icon's bubble. */
   leading?: ReactNode;
   value?: string;
+  /** A value in large type. Like `value`, it moves below the label rather than break. */
+  figure?: string;
   /** Takes the place of the chevron. */
   control?: ReactNode;
   /** Makes the row one of several choices, with a tick when it is the chosen one. */
@@ -46,6 +48,7 @@ export function SettingsRow(props: SettingsRowProps): ReactNode {
       <Inline spread wrap gap="xs">
         <Text color={destructive ? 'bad' : 'main'}>{label}</Text>
         {!!value && <Text variant="label">{value}</Text>}
+        {!!props.figure && <Text variant="figure">{props.figure}</Text>}
       </Inline>
       {!!hint && <Text variant="small">{hint}</Text>}
     </RowContent>

@@ -1,4 +1,4 @@
-import type { CampaignChoice } from '@clickweir/contract';
+import { sortByName, type CampaignChoice } from '@clickweir/contract';
 import type { Sequelize } from 'sequelize';
 import { execute, select } from '../db/sql';
 import { invalidField } from '../http/problem';
@@ -11,10 +11,10 @@ export async function findCampaignChoice(db: Sequelize, connection: ConnectionRo
   const campaigns = await select<CampaignChoice['campaigns'][number]>(
     db,
     `select external_id as "externalId", name, status, chosen from campaigns
-      where domain_id = $domainId and platform = $platform order by lower(name), external_id`,
+      where domain_id = $domainId and platform = $platform order by external_id`,
     { domainId, platform },
   );
-  return { allCampaigns, campaigns };
+  return { allCampaigns, campaigns: sortByName(campaigns) };
 }
 
 /** Figures are kept for every campaign, so a new choice shows at once and asks nothing of the platform. */

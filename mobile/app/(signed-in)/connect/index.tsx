@@ -6,15 +6,13 @@ import { MetaCard } from '@/components/meta/MetaCard';
 import { Column } from '@/components/ui/Column';
 import { space } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export default function ConnectAccountsScreen(): ReactNode {
   const { t } = useTranslation();
   const domainId = useActiveDomain().id;
-  const { refresh, isRefreshing } = useQuery('listConnections', { query: { domainId } });
   return (
-    <Screen title={t('connect.title')} back="/settings" domainSwitcher onRefresh={refresh} refreshing={isRefreshing}>
+    <Screen title={t('connect.title')} back="/settings" domainSwitcher>
       <Column key={domainId} gap="xxl" style={styles.cards}>
         <GoogleCard domainId={domainId} />
         <MetaCard domainId={domainId} />
