@@ -14,8 +14,8 @@ export interface RouteDefinition {
   /** `user` needs a bearer token, and `enterprise` that plan as well. */
   access: 'public' | 'user' | 'enterprise';
   domainFrom?: DomainSource;
-  /** The answer is a new domain. */
-  createsDomain?: true;
+  /** For a change whose request names no domain: the field of its answer that does. */
+  domainInAnswer?: 'id' | 'domainId';
   /** It costs the server so much that a user may run only a few such calls at once. */
   heavy?: true;
   params?: TObject;
@@ -39,8 +39,8 @@ export function successStatus({ status, response, produces }: RouteDefinition): 
 }
 
 /** Whether a resend with the same `Idempotency-Key` gets the first answer. */
-export function isResendable({ method, domainFrom, createsDomain }: RouteDefinition): boolean {
-  return method !== 'get' && Boolean(domainFrom ?? createsDomain);
+export function isResendable({ method, domainFrom, domainInAnswer }: RouteDefinition): boolean {
+  return method !== 'get' && Boolean(domainFrom ?? domainInAnswer);
 }
 
 export function fillPath(pattern: string, input: { params?: object; query?: object }): string {

@@ -171,6 +171,7 @@ export const connectionRoutes = {
     path: '/connections/claim',
     summary: 'Make or renew the connection. A claim works once, and only for the user who started the consent',
     access: 'user',
+    domainInAnswer: 'domainId',
     body: Type.Object({ claim: Type.String({ minLength: 1, maxLength: 200 }) }, closed),
     response: AdConnection,
   }),

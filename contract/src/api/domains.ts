@@ -77,7 +77,7 @@ export const domainRoutes = {
     path: '/domains',
     summary: 'Add a domain',
     access: 'user',
-    createsDomain: true,
+    domainInAnswer: 'id',
     body: Type.Object({ hostname: Hostname, displayName: DisplayName, timeZone: Type.Optional(TimeZone) }, closed),
     status: 201,
     response: Domain,

@@ -53,7 +53,8 @@ function serve(parts: Parts, handler: Handler): RequestHandler {
     if (first) return first.body;
     const domain = route.domainFrom && (await authorizeDomain(parts, user, route.domainFrom, input));
     const work = (): unknown => handler.run(parts, { ...call, domain } as never);
-    return key ? answerOnce(parts, { userId: user.id, key, domainId: domain?.id ?? null }, work) : work();
+    if (!key) return work();
+    return answerOnce(parts, { userId: user.id, key, domainId: domain?.id ?? null }, work, route.domainInAnswer);
   }
 
   return async (request, response) => {

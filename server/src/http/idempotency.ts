@@ -1,5 +1,5 @@
-import type { Domain } from '@clickweir/contract';
 import type { Request } from 'express';
+import { get } from 'lodash-es';
 import { DataTypes, type Transaction } from 'sequelize';
 import { SECOND, shift } from '../clock';
 import { defineModel } from '../db/model';
@@ -14,7 +14,7 @@ const ABANDONED_AFTER = 45 * SECOND;
 interface KeyedCall {
   userId: string;
   key: string;
-  /** The answer is deleted with this domain. Null while the call is still creating it. */
+  /** The answer is deleted with this domain. Null until the answer, if only that names it. */
   domainId: string | null;
 }
 
@@ -44,7 +44,12 @@ export async function findFirstAnswer({ db }: Parts, userId: string, key: string
 }
 
 /** Does the work and keeps its answer for resends. A refusal changed nothing, so it is not kept. */
-export async function answerOnce({ db, clock }: Parts, call: KeyedCall, work: () => unknown): Promise<unknown> {
+export async function answerOnce(
+  { db, clock }: Parts,
+  call: KeyedCall,
+  work: () => unknown,
+  domainInAnswer?: string,
+): Promise<unknown> {
   const claimed = await execute(
     db,
     `insert into idempotency_keys as held (user_id, key, domain_id, created_at) values ($userId, $key, $domainId, $now)
@@ -62,7 +67,8 @@ export async function answerOnce({ db, clock }: Parts, call: KeyedCall, work: ()
     await idempotencyKeys(db).destroy({ where });
     throw error;
   }
-  await idempotencyKeys(db).update({ answer: { body }, domainId: call.domainId ?? (body as Domain).id }, { where });
+  const domainId = domainInAnswer ? String(get(body, domainInAnswer)) : call.domainId;
+  await idempotencyKeys(db).update({ answer: { body }, domainId }, { where });
   return body;
 }
 
