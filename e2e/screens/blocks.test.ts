@@ -1,6 +1,6 @@
 import type { Fault } from '../../dev/stand-ins/google';
 import { openApp } from '../support/app';
-import { button, chip, expect, swipeLeft, test } from './fixtures';
+import { button, chip, expect, expectTiles, swipeLeft, test } from './fixtures';
 
 test('acceptance check 4: auto-block sync', async ({ page, stack, shop }) => {
   const { account } = await shop.connect();
@@ -83,7 +83,7 @@ test('a duplicate names the block in the way, and an auto one can be made perman
   await openApp(page, shop.user, '/blocked/add');
   await page.getByLabel('IP address').fill('203.0.113.9');
   await button(page, 'Block').click();
-  await expect(page.getByText('already blocked by the auto block 203.0.113.9')).toBeVisible();
+  await expect(page.getByText('The auto block 203.0.113.9 already covers this')).toBeVisible();
 
   await button(page, 'Make it permanent').click();
   await page.getByTestId('block').filter({ hasText: 'Manual' }).click();
@@ -108,4 +108,95 @@ test('"Add my current address" keeps my own clicks from being blocked', async ({
   await button(page, 'Remove 198.51.100.77').click();
   await button(page, 'Remove').click();
   await expect(page.getByTestId('allowed')).toHaveText([/^192\.0\.2\.0\/24The agency/]);
+});
+
+const importList = (shop, values: string[]) =>
+  shop.user.call('importBlocks', { query: { domainId: shop.domainId }, body: values.join('\n') });
+
+test('an import is previewed, names what does not fit, and can be undone', async ({ page, shop }) => {
+  const { account } = await shop.connect();
+  await shop.fakeClick({ ip: '203.0.113.9' });
+  await openApp(page, shop.user, '/blocked/import');
+  const list = Array.from({ length: 420 }, (_, index) => `deny 2001:db8::${index + 1};`);
+  await page.getByLabel('Paste a list').fill([...list, 'allow 198.51.100.7;'].join('\n'));
+  await button(page, 'Preview import').click();
+  await expectTiles(page, { 'To add': '420', 'To skip': '1' });
+  await expect(page.getByText('20 do not fit in Google Ads')).toBeVisible();
+  expect(await shop.blocks()).toHaveLength(1);
+
+  await button(page, 'Import 420 blocks').click();
+  await expect.poll(() => account.excluded().length).toBe(401);
+  await button(page, 'Undo import').click();
+  await button(page, 'Undo').click();
+  await expect.poll(() => account.excluded()).toEqual(['203.0.113.9']);
+});
+
+test('several blocks are selected and removed at once, also offline', async ({ page, context, shop }) => {
+  await importList(shop, ['203.0.113.1', '203.0.113.2', '203.0.113.3', '198.51.100.7']);
+  await openApp(page, shop.user, '/blocked');
+  await page.getByLabel('Search for an address').fill('203.0.113.*');
+  await expect(page.getByTestId('block')).toHaveCount(3);
+  await context.setOffline(true);
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await page.getByRole('checkbox', { name: '203.0.113.2' }).click();
+  await button(page, 'Unblock 2').click();
+  await button(page.getByRole('dialog'), 'Unblock').click();
+  await expect(page.getByTestId('block').filter({ hasText: 'Removing' })).toHaveCount(2);
+
+  await context.setOffline(false);
+  const values = async () => (await shop.blocks()).map(({ value }) => value).sort();
+  await expect.poll(values).toEqual(['198.51.100.7', '203.0.113.2']);
+});
+
+test('a link opens its block, however far down the list it is', async ({ page, shop }) => {
+  await shop.fakeClick({ ip: '203.0.113.9' });
+  const [{ id }] = await shop.blocks();
+  await importList(
+    shop,
+    Array.from({ length: 250 }, (_, host) => `198.51.100.${host}`),
+  );
+  await openApp(page, shop.user, `/blocked?blockId=${id}&state=pending`);
+  await expect(page.getByRole('dialog')).toContainText('203.0.113.9');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(chip(page, 'Pending')).toBeChecked();
+});
+
+test('allowing one address of a blocked /64 asks first', async ({ page, shop }) => {
+  await importList(shop, ['2001:db8::/64']);
+  await openApp(page, shop.user, '/allowlist');
+  await button(page, 'Add to allowlist').click();
+  await page.getByLabel('IP address').fill('2001:db8::7');
+  await button(page, 'Always allow').click();
+  await expect(page.getByText('takes 64 slots')).toBeVisible();
+  expect(await shop.blocks()).toHaveLength(1);
+  await button(page, 'Split and allow').click();
+  await expect(page.getByTestId('allowed')).toContainText('2001:db8::7');
+});
+
+test('unblocking a visitor asks about a permanent block, and offline its row stops saying Blocked', async ({
+  page,
+  context,
+  shop,
+}) => {
+  await shop.connect();
+  await shop.fakeClick({ ip: '203.0.113.9' });
+  const [visitor] = (await shop.user.call('listVisitors', { query: { domainId: shop.domainId, q: '203.0.113.9' } }))
+    .items;
+  await importList(shop, [visitor.ip, visitor.deviceFingerprint]);
+  await expect.poll(shop.blocks).toMatchObject([{ syncState: 'synced' }, { syncState: 'synced' }]);
+  await openApp(page, shop.user, '/visitors');
+  const row = page.getByTestId('visitor').filter({ hasText: visitor.ip });
+  await expect(row).toContainText('Blocked');
+  await row.click();
+  await button(page, 'Unblock').click();
+  await expect(page.getByRole('dialog')).toContainText('your permanent block of 203.0.113.9');
+  await expect(page.getByRole('dialog')).toContainText('the block on its device');
+
+  await context.setOffline(true);
+  await button(page.getByRole('dialog'), 'Unblock').click();
+  await button(page, 'Back').click();
+  await expect(row).toContainText('Unblocking');
+  await expect(row).not.toContainText('Blocked');
 });

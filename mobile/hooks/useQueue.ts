@@ -1,4 +1,6 @@
-import { parseBlockValue, type Block, type LeadLabel, type RouteBody } from '@clickweir/contract';
+import { MAX_BLOCKS_REMOVED, parseBlockValue, type Block, type LeadLabel, type RouteBody } from '@clickweir/contract';
+import chunk from 'lodash/chunk';
+import partition from 'lodash/partition';
 import { useMemo } from 'react';
 import type { AppStore } from '@/store';
 import { useAppStore } from '@/store/hooks';
@@ -8,20 +10,35 @@ export interface QueuedActions {
   /** A refusal that comes while the caller waits is the caller's to show. */
   block: (block: RouteBody<'createBlock'>) => Promise<QueueResult>;
   unblock: (block: Pick<Block, 'id' | 'value'>) => void;
+  /** The blocks are one domain's. */
+  unblockMany: (blocks: Block[]) => void;
   labelLead: (id: string, label: LeadLabel) => void;
   readNotification: (id: string) => void;
   updateProfile: (changes: RouteBody<'updateMe'>) => void;
 }
 
 function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
+  const unblock: QueuedActions['unblock'] = ({ id, value }) => {
+    dispatch(queueChange({ name: 'deleteBlock', input: { params: { id } } }, value));
+  };
   return {
     block(typed) {
       const parsed = parseBlockValue(typed.kind, typed.value);
       const body = 'fault' in parsed ? typed : { ...typed, ...parsed };
       return run(() => queueAndWait({ name: 'createBlock', input: { body } }, body.value));
     },
-    unblock({ id, value }) {
-      dispatch(queueChange({ name: 'deleteBlock', input: { params: { id } } }, value));
+    unblock,
+    unblockMany(blocks) {
+      // A block that is still in the queue has no id on the server yet, which only a single unblock waits for.
+      const [unsent, stored] = partition(blocks, (block) => getState().queue.waiting.some(({ id }) => id === block.id));
+      unsent.forEach(unblock);
+      const domainId = stored[0]?.domainId ?? '';
+      for (const ids of chunk(
+        stored.map(({ id }) => id),
+        MAX_BLOCKS_REMOVED,
+      )) {
+        dispatch(queueChange({ name: 'removeBlocks', input: { body: { domainId, ids } } }));
+      }
     },
     labelLead(id, label) {
       dispatch(queueChange({ name: 'labelLead', input: { params: { id }, body: { label } } }));

@@ -49,6 +49,12 @@ export const Visitor = Type.Object({
 });
 export type Visitor = Static<typeof Visitor>;
 
+export const VisitorListItem = Type.Object({
+  ...Visitor.properties,
+  blocks: Type.Array(Type.Pick(Block, ['id', 'value', 'syncState']), { description: 'Those that cover it' }),
+});
+export type VisitorListItem = Static<typeof VisitorListItem>;
+
 export const Session = Type.Object({
   id: Id,
   visitorId: Id,
@@ -108,7 +114,7 @@ export const visitorRoutes = {
       ),
       ...paging,
     }),
-    response: Page(Visitor),
+    response: Page(VisitorListItem),
   }),
   getVisitor: route({
     ...ofVisitor,

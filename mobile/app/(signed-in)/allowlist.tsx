@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AllowlistForm } from '@/components/blocks/AllowlistForm';
 import { AllowMyAddress } from '@/components/blocks/AllowMyAddress';
 import { KIND_ICONS } from '@/components/blocks/block-look';
+import { StillRemoving } from '@/components/blocks/StillRemoving';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -51,6 +52,7 @@ export default function AllowlistScreen(): ReactNode {
           <>
             <Text color="secondary">{t('allowlist.intro')}</Text>
             <OutsideNotice filter="allowlisted" stored={false} />
+            <StillRemoving domainId={domainId} entries={query.items} />
             <AllowMyAddress domainId={domainId} entries={query.items} />
           </>
         }

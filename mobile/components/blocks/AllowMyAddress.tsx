@@ -3,20 +3,19 @@ import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useAllow } from './useAllow';
 
 /** One tap to allow the address that the user is at, so that trying their own ads never blocks them. */
 export function AllowMyAddress({ domainId, entries }: { domainId: string; entries: AllowlistEntry[] }): ReactNode {
   const { t, errorText } = useTranslation();
   const { data: mine, error } = useQuery('getMyAddress', {});
-  const create = useAnnouncedMutation('createAllowlistEntry');
+  const create = useAllow();
   const isAllowed = mine && entries.some(({ kind, value }) => kind !== 'device' && networkHolds(value, mine.value));
 
   function allow(): void {
-    if (mine)
-      void create.run({ body: { domainId, ...mine, note: t('allowlist.myAddress') } }, t('allowlist.added', mine));
+    if (mine) void create.run({ domainId, ...mine, note: t('allowlist.myAddress') });
   }
 
   return (

@@ -3,11 +3,10 @@ import { FormProvider } from 'react-hook-form';
 import { FormError } from '@/components/forms/FormError';
 import { FormField } from '@/components/forms/FormField';
 import { Button } from '@/components/ui/Button';
-import { useToast } from '@/components/ui/OverlayProvider';
 import { Sheet } from '@/components/ui/Sheet';
-import { useMutation } from '@/hooks/useMutation';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useTranslation } from '@/hooks/useTranslation';
+import { useAllow } from './useAllow';
 import { checkValue, ValueFields } from './ValueFields';
 
 interface AllowlistFormProps {
@@ -19,14 +18,11 @@ interface AllowlistFormProps {
 /** Adds an allowlist entry. What was typed is still there if the sheet is closed and opened again. */
 export function AllowlistForm({ domainId, visible, onClose }: AllowlistFormProps): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
-  const create = useMutation('createAllowlistEntry');
+  const create = useAllow();
   const form = useRouteForm('createAllowlistEntry', { domainId, kind: 'ip', value: '', note: '' }, checkValue);
 
   const submit = form.handleSubmit(async (values) => {
-    const outcome = await create.run({ body: { ...values, domainId } });
-    if (!outcome.ok) return form.showFailure(outcome.error);
-    toast(t('allowlist.added', { value: outcome.data.value }));
+    if (!(await create.run({ ...values, domainId }, form.showFailure))) return;
     form.reset();
     onClose();
   });

@@ -5,36 +5,48 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
+import { Tick } from '@/components/ui/Tick';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { KIND_ICONS, SYNC_TONES } from './block-look';
 
-/** A block, where it came from and how far it has got. A swipe unblocks it, and a tap opens it. */
-export function BlockRow({ block, onOpen }: { block: Block; onOpen: () => void }): ReactNode {
+interface BlockRowProps {
+  block: Block;
+  /** Given while blocks are being selected. */
+  selected?: boolean;
+  onPress: () => void;
+}
+
+/** A block, where it came from and how far it has got. A swipe unblocks it, and a tap opens or selects it. */
+export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode {
   const { t, locale } = useTranslation();
   const format = useFormat();
   const queue = useQueue();
   const { id, kind, value, source, reason, syncState, syncReason, createdAt, expiresAt } = block;
   const when = unbroken(format.relative(expiresAt ?? createdAt));
   const subtitle = joinFacts(t(`blocks.source.${source}`), expiresAt ? t('blocks.ends', { when }) : when);
+  const look =
+    selected === undefined
+      ? { icon: KIND_ICONS[kind] }
+      : ({ role: 'checkbox', 'aria-checked': selected, leading: <Tick checked={selected} /> } as const);
   return (
     <SwipeRow
       itemId={id}
       icon="lock-open"
       label={t('blocks.unblock')}
-      enabled={syncState !== 'removing'}
+      enabled={syncState !== 'removing' && selected === undefined}
       onAction={() => queue.unblock(block)}
-      onPress={onOpen}
+      onPress={onPress}
     >
-      {(onPress) => (
+      {(press) => (
         <ListRow
           testID="block"
-          icon={KIND_ICONS[kind]}
+          {...look}
           title={value}
           subtitle={subtitle}
           trailing={<Pill label={t(`blocks.state.${syncState}`)} tone={SYNC_TONES[syncState]} />}
-          onPress={onPress}
+          onPress={press}
         >
           {!!reason && <Text variant="caption">{reasonTitle(reason, locale)}</Text>}
           {syncReason && (

@@ -14,6 +14,7 @@ import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n';
 import { SYNC_TONES } from './block-look';
+import { useUndoImport } from './useUndoImport';
 
 const MENDED_BY_CONNECTING: (SyncReason | null)[] = ['not_connected', 'connection_expired', 'account_problem'];
 
@@ -29,10 +30,12 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
   const queue = useQueue();
   const retry = useMutation('retryBlock');
   const keep = useMutation('makeBlockPermanent');
-  const { id, source, syncState, visitorId } = block;
+  const undo = useUndoImport(onClose);
+  const { id, domainId, source, syncState, syncReason, visitorId, importId } = block;
   const failure = retry.error ?? keep.error;
   const stands = syncState !== 'removing';
   const canKeep = stands && source === 'auto';
+  const canUndoImport = stands && importId !== null;
 
   const closeAnd = (then: () => void) => (): void => {
     onClose();
@@ -55,7 +58,7 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
       {MENDED_BY_CONNECTING.includes(block.syncReason) && (
         <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
       )}
-      {syncState === 'failed' && (
+      {(syncState === 'failed' || syncReason === 'platform_error') && (
         <Button
           variant="secondary"
           icon="refresh-cw"
@@ -72,7 +75,7 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
           [t('blocks.endsAt'), block.expiresAt ? format.dateTime(block.expiresAt) : t('blocks.never')],
         ]}
       />
-      {(canKeep || visitorId !== null) && (
+      {(canKeep || canUndoImport || visitorId !== null) && (
         <RowGroup>
           {visitorId !== null && (
             <SettingsRow
@@ -89,6 +92,16 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
               hint={t('blocks.permanentHint')}
               loading={keep.isPending}
               onPress={() => void keep.run({ params: { id } })}
+            />
+          )}
+          {canUndoImport && (
+            <SettingsRow
+              destructive
+              icon="trash"
+              label={t('blockImport.undo.label')}
+              hint={t('blockImport.undo.hint')}
+              loading={undo.isPending}
+              onPress={() => void undo.run({ domainId, importId })}
             />
           )}
         </RowGroup>

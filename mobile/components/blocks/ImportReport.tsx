@@ -2,11 +2,13 @@ import type { ImportResult } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Grid } from '@/components/ui/Grid';
+import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow, type SettingsRowProps } from '@/components/ui/SettingsRow';
 import { Tile } from '@/components/ui/Tile';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { ImportWaiting } from './ImportWaiting';
 
 const LINES_AT_A_TIME = 50;
 
@@ -26,28 +28,31 @@ function Lines({ title, rows }: { title: string; rows: SettingsRowProps[] }): Re
   );
 }
 
-/** What an import added, and each line that it skipped, with the cause. */
-export function ImportReport({ added, madePermanent, values, skipped }: ImportResult): ReactNode {
+/** What an import would add or has added, what of that waits, and each line that it skips, with the cause. */
+export function ImportReport({ result, stage }: { result: ImportResult; stage: 'preview' | 'report' }): ReactNode {
+  const { added, madePermanent, waiting, values, skipped } = result;
   const { t } = useTranslation();
   const format = useFormat();
   const kept = madePermanent > 0 ? t('blockImport.madePermanent', { count: madePermanent }) : undefined;
   return (
     <>
+      {(stage === 'preview' || added > 0) && <Notice message={t(`blockImport.${stage}.notice`)} />}
       <Grid>
         <Tile
           icon="circle-check"
           tone="good"
-          label={t('blockImport.added')}
+          label={t(`blockImport.${stage}.added`)}
           value={format.number(added)}
           caption={kept}
         />
         <Tile
           icon="circle-alert"
           tone="waiting"
-          label={t('blockImport.skipped')}
+          label={t(`blockImport.${stage}.skipped`)}
           value={format.number(skipped.length)}
         />
       </Grid>
+      {added > 0 && <ImportWaiting count={waiting} />}
       <Lines
         title={t('blockImport.skippedLines')}
         rows={skipped.map(({ line, code, text }) => ({
@@ -56,7 +61,7 @@ export function ImportReport({ added, madePermanent, values, skipped }: ImportRe
           hint: t(`blockImport.causes.${code}`),
         }))}
       />
-      <Lines title={t('blockImport.nowBlocked')} rows={values.map((label) => ({ label }))} />
+      <Lines title={t(`blockImport.${stage}.values`)} rows={values.map((label) => ({ label }))} />
     </>
   );
 }

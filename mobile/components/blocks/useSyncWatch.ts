@@ -7,7 +7,7 @@ const isOnItsWay = ({ syncState, syncReason }: Block): boolean =>
   (syncState === 'pending' || syncState === 'removing') && syncReason === null;
 
 /** Reads again more often while one of these blocks is on its way to or from the platform, which takes seconds. */
-export function useSyncWatch<Name extends 'listBlocks' | 'getVisitor'>(
+export function useSyncWatch<Name extends 'listBlocks' | 'getBlock' | 'getVisitor'>(
   name: Name,
   input: RouteInput<Name>,
   blocks: Block[] = [],

@@ -10,7 +10,7 @@ import { RowContent } from './RowContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends Pick<ViewProps, 'aria-label' | 'testID' | 'children'> {
+interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'testID' | 'children'> {
   title: string;
   subtitle?: string;
   /** A flag or any other element, in place of the icon's bubble. */

@@ -5,24 +5,22 @@ import { useConfirm } from '@/components/ui/OverlayProvider';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Block, or Unblock, which lifts every block that covers the visitor. */
+/** Block, or Unblock, which lifts every block that covers the visitor, and asks first unless that is one auto block. */
 export function BlockButton({ visitor, onBlock }: { visitor: VisitorDetail; onBlock: () => void }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const queue = useQueue();
-  const standing = visitor.blocks.filter(({ syncState }) => syncState !== 'removing');
+  const live = visitor.blocks.filter(({ syncState }) => syncState !== 'removing');
 
   async function unblock(): Promise<void> {
-    const range = standing.find(({ kind }) => kind === 'range');
-    const question = range && {
-      title: t('visitor.unblockRange.title'),
-      message: t('visitor.unblockRange.message', { value: range.value }),
-      confirmLabel: t('blocks.unblock'),
-    };
-    if (question && !(await confirm(question))) return;
-    for (const block of standing) queue.unblock(block);
+    const losses = live
+      .filter(({ kind, source }) => kind === 'range' || source === 'manual')
+      .map(({ kind, value }) => t(`visitor.unblockAsk.${kind}`, { value }));
+    const question = { title: t('visitor.unblockAsk.title'), message: losses.join('\n\n') };
+    if (losses.length > 0 && !(await confirm({ ...question, confirmLabel: t('blocks.unblock') }))) return;
+    for (const block of live) queue.unblock(block);
   }
 
-  if (standing.length === 0) return <Button variant="danger" icon="ban" label={t('visitor.block')} onPress={onBlock} />;
-  return <Button variant="secondary" label={t('blocks.unblock')} onPress={() => void unblock()} />;
+  if (live.length > 0) return <Button variant="secondary" label={t('blocks.unblock')} onPress={() => void unblock()} />;
+  return <Button variant="danger" icon="ban" label={t('visitor.block')} onPress={onBlock} />;
 }

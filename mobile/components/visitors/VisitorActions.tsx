@@ -1,24 +1,25 @@
-import type { VisitorDetail } from '@clickweir/contract';
+import type { RouteBody, VisitorDetail } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useAllow } from '@/components/blocks/useAllow';
 import { goBack } from '@/components/layout/go-back';
 import { useConfirm } from '@/components/ui/OverlayProvider';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SettingsRow, type SettingsRowProps } from '@/components/ui/SettingsRow';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useTranslation } from '@/hooks/useTranslation';
+
+function AllowRow({ entry, ...row }: SettingsRowProps & { entry: RouteBody<'createAllowlistEntry'> }): ReactNode {
+  const { run, isPending } = useAllow();
+  return <SettingsRow icon="user-check" tone="good" {...row} loading={isPending} onPress={() => void run(entry)} />;
+}
 
 /** What else can be done with a visitor: allow it for good, block it more widely, or erase its data. */
 export function VisitorActions({ visitor, onBlock }: { visitor: VisitorDetail; onBlock: () => void }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const allowing = useAnnouncedMutation('createAllowlistEntry');
   const erasing = useAnnouncedMutation('eraseVisitor');
-  const { id, domainId, ip: value, allowlistEntry } = visitor;
-
-  function allow(): void {
-    void allowing.run({ body: { domainId, kind: 'ip', value } }, t('allowlist.added', { value }));
-  }
+  const { id, domainId, ip, deviceFingerprint, allowlistEntry } = visitor;
 
   async function erase(): Promise<void> {
     const question = {
@@ -41,13 +42,18 @@ export function VisitorActions({ visitor, onBlock }: { visitor: VisitorDetail; o
           onPress={() => router.push('/allowlist')}
         />
       ) : (
-        <SettingsRow
-          icon="user-check"
-          tone="good"
+        <AllowRow
+          entry={{ domainId, kind: 'ip', value: ip }}
           label={t('visitor.allow')}
           hint={t('visitor.allowHint')}
-          loading={allowing.isPending}
-          onPress={allow}
+        />
+      )}
+      {!allowlistEntry && (
+        <AllowRow
+          entry={{ domainId, kind: 'device', value: deviceFingerprint }}
+          icon="smartphone"
+          label={t('visitor.allowDevice')}
+          hint={t('visitor.allowDeviceHint')}
         />
       )}
       {visitor.blocked && (

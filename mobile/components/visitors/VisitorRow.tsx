@@ -1,6 +1,7 @@
-import type { Visitor } from '@clickweir/contract';
+import type { VisitorListItem } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { SYNC_TONES } from '@/components/blocks/block-look';
 import { Flag } from '@/components/ui/Flag';
 import { joinFacts, unbroken } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
@@ -9,13 +10,17 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { raisedFlags } from './flags';
 
+const FURTHEST_FIRST = ['synced', 'pending', 'failed', 'removing'] as const;
+
 /** An address, where it is, what stands out about it, and its score. */
-export function VisitorRow({ visitor, threshold }: { visitor: Visitor; threshold: number }): ReactNode {
+export function VisitorRow({ visitor, threshold }: { visitor: VisitorListItem; threshold: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, ip, country, city, isp, lastSeen, flags, blocked, riskScore } = visitor;
+  const { id, ip, country, city, isp, lastSeen, flags, blocks, riskScore } = visitor;
   const pills = raisedFlags(flags, t);
-  if (blocked) pills.push({ label: t('visitors.blocked'), tone: 'bad' });
+  const state = FURTHEST_FIRST.find((candidate) => blocks.some(({ syncState }) => syncState === candidate));
+  if (state === 'synced') pills.push({ label: t('visitors.blocked'), tone: 'bad' });
+  else if (state) pills.push({ label: t(`visitor.blockIs.${state}`), tone: SYNC_TONES[state] });
   return (
     <ListRow
       testID="visitor"

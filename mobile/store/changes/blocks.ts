@@ -2,11 +2,14 @@ import {
   networkHolds,
   parseBlockValue,
   type Block,
+  type RouteName,
   type RouteQuery,
   type Visitor,
-  type VisitorDetail,
+  type VisitorListItem,
 } from '@clickweir/contract';
-import { patchItem, type Change, type Overlays } from './overlay';
+import type { Change, Overlays, OverlaysOf } from './overlay';
+
+type BriefBlock = VisitorListItem['blocks'][number];
 
 function blockOf({ input: { body }, answer, id = '', createdAt = '' }: Change<'createBlock'>): Block {
   const unknownYet = {
@@ -31,7 +34,7 @@ function belongsIn(block: Block, { domainId, kind, source, syncState, q = '' }: 
 }
 
 /** A block that is being removed gives way to a new one of the same value. Any other stays as it is. */
-function including(blocks: Block[], added: Block): Block[] {
+function including<Shown extends BriefBlock>(blocks: Shown[], added: Shown): Shown[] {
   const isThere = blocks.some(({ value, syncState }) => value === added.value && syncState !== 'removing');
   return isThere ? blocks : [added, ...blocks.filter(({ value }) => value !== added.value)];
 }
@@ -41,26 +44,46 @@ function covers({ domainId, kind, value }: Block, visitor: Visitor): boolean {
   return kind === 'device' ? value === visitor.deviceFingerprint : networkHolds(value, visitor.ip);
 }
 
-function withBlocks(visitor: VisitorDetail, blocks: Block[]): VisitorDetail {
+function withBlocks<Shown extends VisitorListItem>(visitor: Shown, blocks: Shown['blocks']): Shown {
   return { ...visitor, blocks, blocked: blocks.some(({ syncState }) => syncState !== 'removing') };
 }
 
-const REMOVING = { syncState: 'removing', syncReason: null } as const;
+function withAdded<Shown extends VisitorListItem>(visitor: Shown, added: Block): Shown {
+  return covers(added, visitor) ? withBlocks(visitor, including(visitor.blocks, added)) : visitor;
+}
+
+/** How every answer looks once a change has started these blocks' way out. */
+function removing<Name extends RouteName>(idsOf: (change: Change<Name>) => string[]): OverlaysOf<Name> {
+  const mark = <Shown extends BriefBlock>(block: Shown, change: Change<Name>): Shown =>
+    idsOf(change).includes(block.id) ? { ...block, syncState: 'removing', syncReason: null } : block;
+  const markIn = <Shown extends VisitorListItem>(visitor: Shown, change: Change<Name>): Shown =>
+    withBlocks(
+      visitor,
+      visitor.blocks.map((block) => mark(block, change)),
+    );
+  return {
+    getBlock: mark,
+    listBlocks: (list, change) => ({ ...list, items: list.items.map((block) => mark(block, change)) }),
+    getVisitor: markIn,
+    listVisitors: (list, change, { query }) => ({
+      ...list,
+      items: list.items
+        .map((visitor) => markIn(visitor, change))
+        .filter(({ blocked }) => blocked || query.filter !== 'blocked'),
+    }),
+  };
+}
 
 export const blockOverlays: Overlays = {
   createBlock: {
     listBlocks: (list, change, { query }) =>
       belongsIn(blockOf(change), query) ? { ...list, items: including(list.items, blockOf(change)) } : list,
-    getVisitor: (visitor, change) =>
-      covers(blockOf(change), visitor) ? withBlocks(visitor, including(visitor.blocks, blockOf(change))) : visitor,
+    getVisitor: (visitor, change) => withAdded(visitor, blockOf(change)),
     listVisitors: (list, change) => ({
       ...list,
-      items: list.items.map((visitor) => (covers(blockOf(change), visitor) ? { ...visitor, blocked: true } : visitor)),
+      items: list.items.map((visitor) => withAdded(visitor, blockOf(change))),
     }),
   },
-  deleteBlock: {
-    listBlocks: (list, { input }) => patchItem(list, input.params.id, REMOVING),
-    getVisitor: (visitor, { input }) =>
-      withBlocks(visitor, patchItem({ items: visitor.blocks }, input.params.id, REMOVING).items),
-  },
+  deleteBlock: removing<'deleteBlock'>(({ input }) => [input.params.id]),
+  removeBlocks: removing<'removeBlocks'>(({ input }) => input.body.ids),
 };

@@ -13,14 +13,14 @@ export interface Change<Name extends RouteName = RouteName> extends ApiRequest<N
  * For each change, how the answers that it touches look after it. Applying one twice must do no harm: a refresh
  * can bring the server's version while the change still waits for its own answer.
  */
-export type Overlays = {
-  [Changed in RouteName]?: {
-    [Asked in RouteName]?: (
-      answer: RouteResponse<Asked>,
-      change: Change<Changed>,
-      asked: RouteInput<Asked>,
-    ) => RouteResponse<Asked>;
-  };
+export type Overlays = { [Changed in RouteName]?: OverlaysOf<Changed> };
+
+export type OverlaysOf<Changed extends RouteName> = {
+  [Asked in RouteName]?: (
+    answer: RouteResponse<Asked>,
+    change: Change<Changed>,
+    asked: RouteInput<Asked>,
+  ) => RouteResponse<Asked>;
 };
 
 export function patchItem<List extends { items: { id: string }[] }>(

@@ -5,7 +5,7 @@ import type { ApiRequest, Failure } from '@/services/api';
 import { changeAccepted } from '../reads/slice';
 import { sessionEnded } from '../session/slice';
 
-type QueuedRoute = 'createBlock' | 'deleteBlock' | 'labelLead' | 'readNotification' | 'updateMe';
+type QueuedRoute = 'createBlock' | 'deleteBlock' | 'removeBlocks' | 'labelLead' | 'readNotification' | 'updateMe';
 export type QueuedRequest = { [Name in QueuedRoute]: ApiRequest<Name> }[QueuedRoute];
 
 type NewChange = QueuedRequest & {

@@ -4,11 +4,13 @@ import { describeVisitor, pageSessions, requireVisitor } from './detail';
 import { eraseVisitor } from './erase';
 import { presentVisitor } from './present';
 import { findVisitors } from './search';
+import { withBlocks } from './with-blocks';
 
 export const visitorHandlers = [
   handle('listVisitors', async ({ db }, { domain, query }) => {
     const visitors = await findVisitors(db, domain, query);
-    return toPage(visitors.map(presentVisitor), query.limit, ({ lastSeen, id }) => ({ at: lastSeen, id }));
+    const listed = await withBlocks(db, domain.id, visitors.map(presentVisitor));
+    return toPage(listed, query.limit, ({ lastSeen, id }) => ({ at: lastSeen, id }));
   }),
 
   handle('getVisitor', (parts, { domain, params }) => describeVisitor(parts, domain, params.id)),

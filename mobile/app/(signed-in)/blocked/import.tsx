@@ -1,7 +1,8 @@
 import { MAX_IMPORT_BYTES, type ImportResult } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { ImportRefusal } from '@/components/blocks/ImportRefusal';
+import { ImportRefusal, type ColumnChoice } from '@/components/blocks/ImportRefusal';
 import { ImportReport } from '@/components/blocks/ImportReport';
+import { useUndoImport } from '@/components/blocks/useUndoImport';
 import { goBack } from '@/components/layout/go-back';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
@@ -18,17 +19,20 @@ import { pickFile, type PickedFile } from '@/services/pick-file';
 
 const EXAMPLE = '203.0.113.9\n198.51.100.0/24\n192.0.2.*';
 
+const leave = (): void => goBack('/blocked');
+
 export default function ImportBlocksScreen(): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const { id: domainId, hostname } = useActiveDomain();
   const importing = useMutation('importBlocks');
+  const undo = useUndoImport(leave);
   const [pasted, setPasted] = useState('');
   const [file, setFile] = useState<PickedFile>();
   const [sent, setSent] = useState<string | ArrayBuffer>();
-  const [result, setResult] = useState<ImportResult>();
+  const [answer, setAnswer] = useState<{ stage: 'preview' | 'report'; result: ImportResult; choice: ColumnChoice }>();
   const body = file?.bytes ?? pasted;
-  useLeaveGuard(pasted.trim() !== '' && !result);
+  useLeaveGuard(pasted.trim() !== '' && answer?.stage !== 'report');
   const frame = { narrow: true, title: t('blockImport.title'), subtitle: hostname, back: '/blocked' } as const;
 
   async function pick(): Promise<void> {
@@ -37,16 +41,62 @@ export default function ImportBlocksScreen(): ReactNode {
     else if (picked !== 'cancelled') toast(t(`blockImport.${picked}`), 'bad');
   }
 
-  async function send(column?: number): Promise<void> {
+  async function send(dryRun: boolean, choice: ColumnChoice = {}): Promise<void> {
     setSent(body);
-    const outcome = await importing.run({ query: { domainId, column }, body });
-    if (outcome.ok) setResult(outcome.data);
+    const outcome = await importing.run({ query: { domainId, dryRun, ...choice }, body });
+    if (outcome.ok) setAnswer({ stage: dryRun ? 'preview' : 'report', result: outcome.data, choice });
   }
 
-  if (result) {
+  const refusal = importing.error && sent === body && (
+    <ImportRefusal failure={importing.error} onChoose={(choice) => void send(true, choice)} />
+  );
+  if (answer) {
+    const { stage, result, choice } = answer;
+    const { added: count, importId } = result;
+    const footers = {
+      preview: (
+        <>
+          {count > 0 && (
+            <Button
+              label={t('blockImport.confirm', { count })}
+              loading={importing.isPending}
+              onPress={() => void send(false, choice)}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t('blockImport.changeList')}
+            disabled={importing.isPending}
+            onPress={() => setAnswer(undefined)}
+          />
+        </>
+      ),
+      report: (
+        <>
+          <Button label={t('common.done')} onPress={leave} />
+          {importId !== null && (
+            <Button
+              variant="secondary"
+              label={t('blockImport.undo.label')}
+              loading={undo.isPending}
+              onPress={() => void undo.run({ domainId, importId })}
+            />
+          )}
+        </>
+      ),
+    };
     return (
-      <Screen {...frame} footer={<Button label={t('common.done')} onPress={() => goBack('/blocked')} />}>
-        <ImportReport {...result} />
+      <Screen
+        key={stage}
+        {...frame}
+        footer={
+          <>
+            {refusal}
+            {footers[stage]}
+          </>
+        }
+      >
+        <ImportReport stage={stage} result={result} />
       </Screen>
     );
   }
@@ -55,14 +105,14 @@ export default function ImportBlocksScreen(): ReactNode {
       {...frame}
       footer={
         <Button
-          label={t('blockImport.submit')}
+          label={t('blockImport.check')}
           disabled={!file && pasted.trim() === ''}
           loading={importing.isPending}
-          onPress={send}
+          onPress={() => void send(true)}
         />
       }
     >
-      {importing.error && sent === body && <ImportRefusal failure={importing.error} onChooseColumn={send} />}
+      {refusal}
       <Text color="secondary">{t('blockImport.intro')}</Text>
       {file ? (
         <ListRow

@@ -1,10 +1,13 @@
 import { parseBlockValue, type Block } from '@clickweir/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { BlockRow } from '@/components/blocks/BlockRow';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
+import { LinkedBlock } from '@/components/blocks/LinkedBlock';
+import { SelectionButtons, SelectLink } from '@/components/blocks/SelectionControls';
 import { SlotMeter } from '@/components/blocks/SlotMeter';
+import { useBlockSelection } from '@/components/blocks/useBlockSelection';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
@@ -29,21 +32,27 @@ const FILTERS = {
   manual: { source: 'manual' },
   pending: { syncState: 'pending' },
   failed: { syncState: 'failed' },
+  removing: { syncState: 'removing' },
 } as const;
 type Filter = keyof typeof FILTERS;
+const FILTER_NAMES = Object.keys(FILTERS) as Filter[];
+
+const setFilter = (filter: Filter): void => router.setParams({ state: filter === 'all' ? undefined : filter });
 
 export default function BlockedScreen(): ReactNode {
   const { t } = useTranslation();
   const { q, field } = useSearch();
-  const [filter, setFilter] = useState<Filter>('all');
+  const { state, blockId } = useLocalSearchParams<{ state?: string; blockId?: string }>();
+  const filter = FILTER_NAMES.find((name) => name === state) ?? 'all';
   const [openedId, setOpenedId] = useState<string>();
   const list = useRef<FlashListRef<Block>>(null);
   const input = { query: { domainId: useActiveDomain().id, ...FILTERS[filter], q } };
   const query = usePagedQuery('listBlocks', input);
   useSyncWatch('listBlocks', input, query.items);
+  const selection = useBlockSelection(query.items);
   const opened = query.items.find(({ id }) => id === openedId);
   if (openedId && !opened) setOpenedId(undefined);
-  const filters = (Object.keys(FILTERS) as Filter[]).map((value) => ({ value, label: t(`blocks.filters.${value}`) }));
+  const filters = FILTER_NAMES.map((value) => ({ value, label: t(`blocks.filters.${value}`) }));
 
   /** Leaves the whole list showing from its top, where the new blocks will be. */
   function addOn(screen: '/blocked/add' | '/blocked/import'): void {
@@ -65,7 +74,13 @@ export default function BlockedScreen(): ReactNode {
           <IconButton icon="upload" label={t('blockImport.title')} onPress={() => addOn('/blocked/import')} />
         </>
       }
-      footer={<Button label={t('blocks.add')} onPress={() => addOn('/blocked/add')} />}
+      footer={
+        selection.isOn ? (
+          <SelectionButtons selection={selection} />
+        ) : (
+          <Button label={t('blocks.add')} onPress={() => addOn('/blocked/add')} />
+        )
+      }
     >
       <PagedList
         ref={list}
@@ -76,9 +91,20 @@ export default function BlockedScreen(): ReactNode {
             <SearchField label={t('blocks.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
             {q !== undefined && <OutsideNotice q={q} stored={'fault' in parseBlockValue('ip', q)} />}
+            <SelectLink selection={selection} hasMore={query.hasMore} />
           </>
         }
-        renderItem={(block) => <BlockRow block={block} onOpen={() => setOpenedId(block.id)} />}
+        renderItem={(block) =>
+          selection.isOn && selection.selectable.includes(block) ? (
+            <BlockRow
+              block={block}
+              selected={selection.chosen.includes(block)}
+              onPress={() => selection.toggle(block)}
+            />
+          ) : (
+            <BlockRow block={block} onPress={() => setOpenedId(block.id)} />
+          )
+        }
         empty={
           q || filter !== 'all' ? (
             <NoMatch />
@@ -93,6 +119,7 @@ export default function BlockedScreen(): ReactNode {
         }
       />
       {opened && <BlockSheet block={opened} onClose={() => setOpenedId(undefined)} />}
+      {!!blockId && <LinkedBlock id={blockId} onClose={() => router.setParams({ blockId: undefined })} />}
     </Screen>
   );
 }

@@ -39,7 +39,10 @@ export default function VisitorScreen(): ReactNode {
       back="/visitors"
       onRefresh={query.refresh}
       refreshing={query.isRefreshing}
-      footer={query.data && !query.data.allowlistEntry && <BlockButton visitor={query.data} onBlock={choose} />}
+      footer={
+        query.data &&
+        (query.data.blocked || !query.data.allowlistEntry) && <BlockButton visitor={query.data} onBlock={choose} />
+      }
     >
       {query.error?.code === 'not_found' ? (
         <EmptyState icon="user-x" tone="neutral" title={t('visitor.gone.title')} message={t('visitor.gone.message')} />
