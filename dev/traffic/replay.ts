@@ -96,9 +96,9 @@ export async function replay(
     );
     for (const [index, { verdict, arrival, isFirst }] of waiting.entries()) {
       const { session, opened } = results[index] ?? {};
-      if (isFirst) verdict.adClick = Boolean(opened && session?.adClick);
-      if (verdict.adClick && session?.adClick) verdict.fake = session.fake;
-      if (session?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
+      if (isFirst) verdict.adClick = Boolean(opened && session?.click);
+      if (verdict.adClick && session?.click) verdict.fake = session.click.fake;
+      if (session?.click?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
     }
     await markListed(parts, domain.id);
     waiting = [];

@@ -19,6 +19,7 @@ export const CAMPAIGN_PARAMETERS = [
   'cw_plc',
   'keyword',
   'campaignid',
+  'adgroupid',
   'network',
   'placement',
 ] as const;

@@ -21,7 +21,7 @@ export interface Metrics {
 export type CampaignDay = OfCampaignDay & Metrics;
 /** One keyword of one ad group, so the same text may come more than once a day. */
 export type KeywordDay = OfCampaignDay & Pick<Metrics, 'clicks' | 'costMicros'> & { keyword: string };
-export type Click = OfCampaignDay & { gclid: string; keyword?: string | null };
+export type Click = OfCampaignDay & { gclid: string; adGroupId?: string; keyword?: string | null };
 
 export interface Exclusion {
   id: string;

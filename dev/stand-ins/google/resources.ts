@@ -106,13 +106,14 @@ export const RESOURCES: Record<string, Resource> = {
       })),
   },
   click_view: {
-    fields: [...CAMPAIGN_FIELDS, ...named('click_view', 'gclid keyword_info.text'), 'metrics.clicks'],
+    fields: [...CAMPAIGN_FIELDS, ...named('click_view', 'gclid keyword_info.text'), 'ad_group.id', 'metrics.clicks'],
     rows: (account) =>
-      account.clicks.map(({ gclid, keyword, campaignId, date }) => ({
+      account.clicks.map(({ gclid, keyword, campaignId, adGroupId, date }) => ({
         ...campaignRow(account, campaignId, date),
         name: `customers/${account.id}/clickViews/${date}~${gclid}`,
         'click_view.gclid': gclid,
         'click_view.keyword_info.text': keyword,
+        'ad_group.id': adGroupId,
         'metrics.clicks': '1',
       })),
   },

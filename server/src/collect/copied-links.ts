@@ -1,8 +1,8 @@
 /** A link without a click id looks like a new ad click wherever it is copied to. These are the copies that can be told. */
 import { coversHost } from '../domains/hostname';
 import { isDataCentre } from '../scoring/address';
-import type { SessionRow } from '../visitors/model';
 import type { AdmittedHit } from './steps/admit';
+import type { SessionWithClick } from '../visitors/clicks';
 
 const MAIL_HOST = /(^|\.)(mail|outlook|safelinks|urldefense|mimecast\w*|linkprotect)\./;
 
@@ -12,6 +12,6 @@ export function mayBeMailScanner({ network, referrer, addressStandIn }: Admitted
 }
 
 /** The site has carried the landing's parameters on to its next page, as a login's return address does. */
-export function isCarriedOn({ domain, referrer }: AdmittedHit, underWay: SessionRow | undefined): boolean {
-  return Boolean(underWay?.platform && referrer && coversHost(domain.hostname, referrer));
+export function isCarriedOn({ domain, referrer }: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
+  return Boolean(underWay?.click && referrer && coversHost(domain.hostname, referrer));
 }

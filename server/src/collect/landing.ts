@@ -19,9 +19,13 @@ export interface Ad {
   /** The id that only this click has. `gbraid` and `wbraid` are shared by many. */
   clickId: string | null;
   gclid: string | null;
+  gbraid: string | null;
+  wbraid: string | null;
+  msclkid: string | null;
   keyword: string | null;
   campaignId: string | null;
-  network: string | null;
+  adGroupId: string | null;
+  adNetwork: string | null;
   placement: string | null;
   /** With the path, these tell clicks apart when they have no id. */
   parameters: CampaignParameters;
@@ -55,8 +59,8 @@ function readParameters(pairs: string[]): CampaignParameters {
   return parameters;
 }
 
-function campaignIdOf({ gad_campaignid, campaignid, utm_id }: CampaignParameters): string | null {
-  return [gad_campaignid, campaignid, utm_id].find((id) => id && /^\d{1,20}$/.test(id)) ?? null;
+function firstId(...candidates: (string | undefined)[]): string | null {
+  return candidates.find((id) => id && /^\d{1,20}$/.test(id)) ?? null;
 }
 
 export function readLanding(url: URL): Landing {
@@ -72,9 +76,13 @@ export function readLanding(url: URL): Landing {
     platform,
     clickId: given.msclkid ?? given.gclid ?? given.fbclid ?? null,
     gclid: isMicrosofts ? null : (given.gclid ?? null),
+    gbraid: given.gbraid ?? null,
+    wbraid: given.wbraid ?? null,
+    msclkid: given.msclkid ?? null,
     keyword: (given.utm_term ?? given.keyword)?.toLowerCase() ?? null,
-    campaignId: isMicrosofts ? null : campaignIdOf(given),
-    network: (given.cw_net ?? given.network)?.toLowerCase() ?? null,
+    campaignId: isMicrosofts ? null : firstId(given.gad_campaignid, given.campaignid, given.utm_id),
+    adGroupId: isMicrosofts ? null : firstId(given.adgroupid),
+    adNetwork: (given.cw_net ?? given.network)?.toLowerCase() ?? null,
     placement: given.cw_plc ?? given.placement ?? null,
     parameters: given,
   };

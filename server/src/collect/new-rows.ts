@@ -1,7 +1,8 @@
 import { coversHost } from '../domains/hostname';
 import { timeOrderedId } from '../visitors/ids';
-import type { SessionRow, VisitorRow } from '../visitors/model';
+import type { VisitorRow } from '../visitors/model';
 import type { AdmittedHit } from './steps/admit';
+import type { ClickRow, SessionWithClick } from '../visitors/clicks';
 
 export function newVisitor({ domain, ip, deviceFingerprint, network, device, viewBegan }: AdmittedHit): VisitorRow {
   return {
@@ -31,12 +32,27 @@ export function newVisitor({ domain, ip, deviceFingerprint, network, device, vie
   };
 }
 
-export function newSession(opening: AdmittedHit, visitorId: string, adClick: boolean): SessionRow {
-  const { domain, device, landing, referrer } = opening;
-  const ad = adClick ? landing.ad : null;
+function newClick({ domain, landing, click, viewBegan }: AdmittedHit, id: string): ClickRow | null {
+  if (!landing.ad || !click) return null;
+  const { clickId, parameters, ...ad } = landing.ad;
+  const verdict = { fake: false, causedBlock: false, excluded: false, confirmed: false };
   return {
     domainId: domain.id,
-    id: timeOrderedId(opening.viewBegan),
+    key: click.keys[0],
+    id,
+    startedAt: viewBegan,
+    guarded: domain.autoBlock,
+    ...verdict,
+    ...ad,
+  };
+}
+
+export function newSession(opening: AdmittedHit, visitorId: string, isClick: boolean): SessionWithClick {
+  const { domain, device, landing, referrer } = opening;
+  const id = timeOrderedId(opening.viewBegan);
+  return {
+    domainId: domain.id,
+    id,
     visitorId,
     startedAt: opening.viewBegan,
     lastHitAt: opening.at,
@@ -55,26 +71,14 @@ export function newSession(opening: AdmittedHit, visitorId: string, adClick: boo
     utmMedium: landing.utmMedium,
     utmCampaign: landing.utmCampaign,
     fbclid: landing.fbclid,
-    adClick,
-    platform: ad?.platform ?? null,
-    gclid: ad?.gclid ?? null,
-    clickKey: (ad && opening.click?.keys[0]) ?? null,
-    keyword: ad?.keyword ?? null,
-    campaignId: ad?.campaignId ?? null,
-    adNetwork: ad?.network ?? null,
-    placement: ad?.placement ?? null,
     riskScore: 0,
     reasons: [],
     baseScore: null,
     addressKind: null,
     threshold: domain.fraudThreshold,
     evidence: { addressStandIn: opening.addressStandIn },
-    fake: false,
     underBlock: false,
-    causedBlock: false,
     denied: false,
-    confirmed: false,
-    excluded: false,
-    guarded: domain.autoBlock,
+    click: isClick ? newClick(opening, id) : null,
   };
 }

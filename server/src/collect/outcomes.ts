@@ -2,7 +2,7 @@ import { range } from 'lodash-es';
 import { Counter } from 'prom-client';
 import { metricsOf } from '../operations/metrics';
 import { perServer } from '../parts';
-import type { SessionRow } from '../visitors/model';
+import type { SessionWithClick } from '../visitors/clicks';
 
 /** The hit is committed. A `duplicate` was so before. */
 export type Kept = 'stored' | 'duplicate';
@@ -31,7 +31,7 @@ export function isRefusal(outcome: string): outcome is Refused {
 export interface HitResult {
   outcome: Outcome;
   /** As it stood at the end of the batch. */
-  session?: SessionRow;
+  session?: SessionWithClick;
   /** This hit began the session. */
   opened?: boolean;
 }

@@ -1,4 +1,4 @@
-import { Op, type Sequelize } from 'sequelize';
+import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { DAY, shift } from '../clock';
 import { inBatches } from '../db/batches';
 import { execute, select } from '../db/sql';
@@ -6,20 +6,39 @@ import { domains, lockDomain } from '../domains/model';
 import { enqueue, type Job } from '../jobs/job';
 import type { Parts } from '../parts';
 import { FIRST_ID } from '../visitors/ids';
+import { deleteSessions } from '../visitors/delete-sessions';
+import { sessions } from '../visitors/model';
 
 const ROWS_PER_BATCH = 2000;
 /** Far longer than the tracker goes on resending a hit. */
 const VIEWS_KEPT_FOR = 3 * DAY;
-const AGED_BY = { sessions: 'started_at', visitors: 'last_seen' };
+
+type Expiry = (db: Sequelize, domainId: string, before: Date, transaction: Transaction) => Promise<number>;
+
+const expireSessions: Expiry = async (db, domainId, before, transaction) => {
+  const oldest = await sessions(db).findAll({
+    attributes: ['id', 'startedAt'],
+    where: { domainId, startedAt: { [Op.lt]: before } },
+    order: ['startedAt'],
+    limit: ROWS_PER_BATCH,
+    raw: true,
+    transaction,
+  });
+  await deleteSessions(db, domainId, oldest, transaction);
+  return oldest.length;
+};
+
+const expireVisitors: Expiry = (db, domainId, before, transaction) => {
+  const sql = `delete from visitors where domain_id = $domainId and id = any(array(
+    select id from visitors where domain_id = $domainId and last_seen < $before order by last_seen limit ${ROWS_PER_BATCH}))`;
+  return execute(db, sql, { domainId, before }, transaction);
+};
 
 /** True when more may be left. */
-function deleteOldest(db: Sequelize, domainId: string, table: keyof typeof AGED_BY, before: Date): Promise<boolean> {
-  const sql = `delete from ${table} where domain_id = $domainId and id = any(array(
-    select id from ${table} where domain_id = $domainId and ${AGED_BY[table]} < $before
-     order by ${AGED_BY[table]} limit ${ROWS_PER_BATCH}))`;
+function deleteOldest(db: Sequelize, domainId: string, expire: Expiry, before: Date): Promise<boolean> {
   return db.transaction(async (transaction) => {
     if (!(await lockDomain(db, domainId, transaction))) return false;
-    return (await execute(db, sql, { domainId, before }, transaction)) === ROWS_PER_BATCH;
+    return (await expire(db, domainId, before, transaction)) === ROWS_PER_BATCH;
   });
 }
 
@@ -49,8 +68,8 @@ async function* expireInSteps({ db, clock, settings }: Parts, from: Progress): A
   const where = { id: { [Op.gte]: from.domainId ?? FIRST_ID } };
   for (const { id: domainId } of await domains(db).findAll({ attributes: ['id'], where, order: ['id'], raw: true })) {
     let afterView: string | undefined = (domainId === from.domainId && from.afterView) || FIRST_ID;
-    while (await deleteOldest(db, domainId, 'sessions', keptSince)) yield { domainId, afterView };
-    while (await deleteOldest(db, domainId, 'visitors', keptSince)) yield { domainId, afterView };
+    while (await deleteOldest(db, domainId, expireSessions, keptSince)) yield { domainId, afterView };
+    while (await deleteOldest(db, domainId, expireVisitors, keptSince)) yield { domainId, afterView };
     while (afterView) {
       yield { domainId, afterView };
       afterView = await forgetViews(db, domainId, afterView, viewsSince);

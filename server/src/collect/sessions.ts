@@ -1,16 +1,18 @@
 import { isEqual } from 'lodash-es';
+import { shift } from '../clock';
 import { isDataCentre } from '../scoring/address';
 import { observe, type Observations } from '../scoring/observations';
-import type { SessionRow, ViewRow, VisitorRow } from '../visitors/model';
+import type { ViewRow, VisitorRow } from '../visitors/model';
 import { isCarriedOn, mayBeMailScanner } from './copied-links';
 import { newSession, newVisitor } from './new-rows';
 import type { AdmittedHit } from './steps/admit';
 import { forwardingId, VISIT_TIMEOUT } from './steps/identify';
 import { visitorKey, type Traffic } from './traffic';
+import type { SessionWithClick } from '../visitors/clicks';
 
 /** What a hit did to its session. */
 export interface Placed {
-  session: SessionRow;
+  session: SessionWithClick;
   /**
    * `identified` is the device arriving once the visitor has consented, `credited` a conversion that came from outside
    * the visit, and `late` news of a visit that has ended.
@@ -20,8 +22,9 @@ export interface Placed {
 
 const LARGEST_INTEGER = 2 ** 31 - 1;
 
-export const isOpen = (session: SessionRow, at: Date): boolean =>
-  at.getTime() - session.lastHitAt.getTime() < VISIT_TIMEOUT;
+/** Also just before its start, as an old record may be read after a newer one. */
+export const isOpen = ({ startedAt, lastHitAt }: SessionWithClick, at: Date): boolean =>
+  at > shift(startedAt, -VISIT_TIMEOUT) && at < shift(lastHitAt, VISIT_TIMEOUT);
 
 function visitorOf(traffic: Traffic, hit: AdmittedHit): VisitorRow {
   const key = visitorKey(hit);
@@ -30,16 +33,34 @@ function visitorOf(traffic: Traffic, hit: AdmittedHit): VisitorRow {
   return traffic.visitorsByDevice.set(hit.domain.id, key, traffic.visitors.add(newVisitor(hit)));
 }
 
-function isNewClick({ sessionsByClick, views }: Traffic, hit: AdmittedHit, underWay: SessionRow | undefined): boolean {
+/** The session that began with this hit's click, if the click has been counted. */
+function sessionOfClick({ sessionsByClick, sessions, views }: Traffic, hit: AdmittedHit): SessionWithClick | undefined {
   const { click, domain, viewBegan } = hit;
-  if (!click) return false;
-  if (!click.hasId && isCarriedOn(hit, underWay)) return false;
-  if (views.get(domain.id, click.linkId) && mayBeMailScanner(hit)) return false;
-  const countedSince = click.hasId ? 0 : viewBegan.getTime() - VISIT_TIMEOUT;
-  return !click.keys.some((key) => Number(sessionsByClick.get(domain.id, key)?.startedAt) > countedSince);
+  if (!click) return undefined;
+  const anonymous = hit.hit.device ? undefined : views.get(domain.id, click.anonymousId);
+  return [
+    ...click.keys.map((key) => sessionsByClick.get(domain.id, key)),
+    sessions.get(domain.id, anonymous?.sessionId),
+  ].find((session) => session && (click.hasId || Math.abs(+viewBegan - +session.startedAt) < VISIT_TIMEOUT));
 }
 
-function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: AdmittedHit): SessionRow | undefined {
+function mayBeNewClick({ views }: Traffic, hit: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
+  const { click, domain } = hit;
+  if (!click || (underWay && namesNoView(hit))) return false;
+  if (click.hasId) return true;
+  return !isCarriedOn(hit, underWay) && !(views.get(domain.id, click.linkId) && mayBeMailScanner(hit));
+}
+
+/** Whoever else opens a click's link, from another address and device, adds nothing to that click. */
+function isWitness(hit: AdmittedHit, clicked: SessionWithClick): boolean {
+  const isSameAddress = hit.ip === clicked.ip && hit.addressStandIn === clicked.evidence.addressStandIn;
+  return (isSameAddress || hit.deviceFingerprint === clicked.deviceFingerprint) && isOpen(clicked, hit.at);
+}
+
+function sessionUnderWay(
+  { views, sessions, visitorsByDevice }: Traffic,
+  hit: AdmittedHit,
+): SessionWithClick | undefined {
   const domainId = hit.domain.id;
   return [
     views.get(domainId, hit.previousViewId)?.sessionId,
@@ -50,18 +71,25 @@ function sessionUnderWay({ views, sessions, visitorsByDevice }: Traffic, hit: Ad
 }
 
 /** Adds or renews a view that is no page, and only leads from its id to a session. */
-function pointToSession({ views }: Traffic, id: string, { domainId, id: sessionId }: SessionRow, openedAt: Date): void {
+function pointToSession(
+  { views }: Traffic,
+  id: string,
+  { domainId, id: sessionId }: SessionWithClick,
+  openedAt: Date,
+): void {
   const pointer = { domainId, id, sessionId, openedAt, seconds: null, interactions: null };
   Object.assign(views.get(domainId, id) ?? views.add(pointer), pointer);
 }
 
-function openSession(traffic: Traffic, hit: AdmittedHit, adClick: boolean): SessionRow {
+function openSession(traffic: Traffic, hit: AdmittedHit, isClick: boolean): SessionWithClick {
   const visitor = visitorOf(traffic, hit);
-  const session = traffic.sessions.add(newSession(hit, visitor.id, adClick));
+  const session = traffic.sessions.add(newSession(hit, visitor.id, isClick));
   visitor.lastSessionId = session.id;
-  if (session.clickKey) traffic.sessionsByClick.set(session.domainId, session.clickKey, session);
-  const linkId = adClick && !isDataCentre(hit.network) && hit.click?.linkId;
-  if (linkId) pointToSession(traffic, linkId, session, hit.at);
+  if (!session.click) return session;
+  traffic.sessionsByClick.set(session.domainId, session.click.key, session);
+  const { linkId, anonymousId } = hit.click ?? {};
+  if (linkId && !isDataCentre(hit.network)) pointToSession(traffic, linkId, session, hit.at);
+  if (anonymousId && hit.hit.device) pointToSession(traffic, anonymousId, session, hit.at);
   return session;
 }
 
@@ -70,8 +98,7 @@ function namesNoView({ hit }: AdmittedHit): boolean {
   return hit.type !== 'view' && !hit.view;
 }
 
-function openView(traffic: Traffic, hit: AdmittedHit, session: SessionRow): ViewRow {
-  const isPage = !namesNoView(hit) || session.pageViews === 0;
+function openView(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick, isPage: boolean): ViewRow {
   if (isPage) session.pageViews += 1;
   const visitor = traffic.visitors.get(session.domainId, session.visitorId);
   if (visitor && visitor.lastSeen < hit.viewBegan) visitor.lastSeen = hit.viewBegan;
@@ -86,7 +113,7 @@ function openView(traffic: Traffic, hit: AdmittedHit, session: SessionRow): View
 }
 
 /** A view's figures only grow, so the session takes what exceeds the last report. False when nothing was new. */
-function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: AdmittedHit): boolean {
+function mergeFigures(view: ViewRow, session: SessionWithClick, { hit, findings }: AdmittedHit): boolean {
   let isNews = false;
   for (const [figure, total] of [
     ['seconds', 'durationSec'],
@@ -107,7 +134,7 @@ function mergeFigures(view: ViewRow, session: SessionRow, { hit, findings }: Adm
 }
 
 /** Hands a session that began before consent to the visitor with the device that is now known. */
-function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionRow): void {
+function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): void {
   const { visitors, visitorsByDevice } = traffic;
   const { domainId } = session;
   pointToSession(traffic, forwardingId(session.deviceFingerprint), session, hit.at);
@@ -135,18 +162,25 @@ function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionRow): v
 /** Finds or opens the hit's view, session and visitor, and merges in what it reports. Null if they were erased. */
 export function placeHit(traffic: Traffic, hit: AdmittedHit): Placed | null {
   const knownView = traffic.views.get(hit.domain.id, hit.viewId);
-  const session = knownView ? traffic.sessions.get(hit.domain.id, knownView.sessionId) : sessionUnderWay(traffic, hit);
-  if (knownView && !session) return null;
+  const underWay = knownView ? traffic.sessions.get(hit.domain.id, knownView.sessionId) : sessionUnderWay(traffic, hit);
+  if (knownView && !underWay) return null;
 
-  const adClick = !knownView && !(session && namesNoView(hit)) && isNewClick(traffic, hit, session);
-  if (adClick || !session) {
-    const opened = openSession(traffic, hit, adClick);
-    mergeFigures(openView(traffic, hit, opened), opened, hit);
+  const clicked = knownView ? undefined : sessionOfClick(traffic, hit);
+  const joinsClick = clicked && clicked.visitorId !== underWay?.visitorId && isWitness(hit, clicked);
+  const session = joinsClick ? clicked : underWay;
+  const isClick = !knownView && !clicked && mayBeNewClick(traffic, hit, underWay);
+  if (isClick || !session) {
+    const opened = openSession(traffic, hit, isClick);
+    mergeFigures(openView(traffic, hit, opened, true), opened, hit);
     return { session: opened, effect: 'opened' };
   }
 
   const wasAnonymous = !session.evidence.hasDeviceId && !session.evidence.traits;
-  const isNews = mergeFigures(knownView ?? openView(traffic, hit, session), session, hit);
+  const isNews = mergeFigures(
+    knownView ?? openView(traffic, hit, session, !joinsClick && !namesNoView(hit)),
+    session,
+    hit,
+  );
   if (knownView && !isNews) return { session, effect: 'none' };
   if (!isOpen(session, hit.at)) return { session, effect: 'late' };
   if (session.lastHitAt < hit.at) session.lastHitAt = hit.at;

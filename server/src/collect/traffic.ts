@@ -1,19 +1,24 @@
+import { keyBy, uniqBy } from 'lodash-es';
 import { HOUR, shift } from '../clock';
 import type { Store } from '../db/store';
 import { DomainMap } from '../domains/domain-map';
-import { sessions, views, visitors, type SessionRow, type ViewRow, type VisitorRow } from '../visitors/model';
+import { sessions, views, visitors, type ViewRow, type VisitorRow } from '../visitors/model';
 import { Rows } from './rows';
 import type { IdentifiedHit } from './steps/identify';
+import { clicks, type SessionWithClick } from '../visitors/clicks';
+import type { ConversionRow } from '../visitors/conversions';
+import { timeOfId } from '../visitors/ids';
 
 /** The stored traffic that a batch's hits refer to, and what they add to it. */
 export interface Traffic {
   views: Rows<ViewRow>;
-  sessions: Rows<SessionRow>;
+  sessions: Rows<SessionWithClick>;
   visitors: Rows<VisitorRow>;
   /** By `visitorKey`. */
   visitorsByDevice: DomainMap<string, VisitorRow>;
   /** The latest session that each click began. */
-  sessionsByClick: DomainMap<number, SessionRow>;
+  sessionsByClick: DomainMap<number, SessionWithClick>;
+  conversions: ConversionRow[];
 }
 
 export const visitorKey = (who: Pick<VisitorRow, 'ip' | 'deviceFingerprint'>): string => who.deviceFingerprint + who.ip;
@@ -56,25 +61,33 @@ async function findConverters(store: Store, hits: IdentifiedHit[]): Promise<Visi
   return (await Promise.all(found)).flat();
 }
 
+async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWithClick[]> {
+  const keys = uniqBy(wanted, 'id');
+  const clickKeys = keys.map((key) => ({ ...key, startedAt: new Date(timeOfId(key.id)) }));
+  const [rows, theirClicks] = await Promise.all([store.find(sessions, keys), store.find(clicks, clickKeys)]);
+  const clickOf = keyBy(theirClicks, 'id');
+  return rows.map((row) => ({ ...row, click: clickOf[row.id] ?? null }));
+}
+
 /** One round trip when every hit is a new visitor's, and up to three otherwise. */
 export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<Traffic> {
-  const viewKeys = hits.flatMap((hit) => rowKeys(hit.site.id, hit.viewId, hit.previousViewId, hit.click?.linkId));
-  const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
-  const clickKeys = hits.flatMap(
-    ({ site, click }) => click?.keys.map((clickKey) => ({ domainId: site.id, clickKey })) ?? [],
+  const viewKeys = hits.flatMap(({ site, viewId, previousViewId, click }) =>
+    rowKeys(site.id, viewId, previousViewId, click?.linkId, click?.anonymousId),
   );
-  const [knownViews, knownVisitors, converters, clicked] = await Promise.all([
+  const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
+  const clickKeys = hits.flatMap(({ site, click }) => click?.keys.map((key) => ({ domainId: site.id, key })) ?? []);
+  const [knownViews, knownVisitors, knownClicks, converters] = await Promise.all([
     store.find(views, viewKeys),
     store.find(visitors, visitorKeys),
+    store.find(clicks, clickKeys),
     findConverters(store, hits),
-    store.find(sessions, clickKeys),
   ]);
 
-  const theirSessions = await store.find(sessions, [
+  const knownSessions = await findSessions(store, [
     ...knownViews.flatMap(({ domainId, sessionId }) => rowKeys(domainId, sessionId)),
+    ...knownClicks.flatMap(({ domainId, id }) => rowKeys(domainId, id)),
     ...[...knownVisitors, ...converters].flatMap(({ domainId, lastSessionId }) => rowKeys(domainId, lastSessionId)),
   ]);
-  const knownSessions = [...theirSessions, ...clicked];
   const visitorIds = new Set(knownVisitors.map(({ id }) => id));
   const otherVisitors = await store.find(
     visitors,
@@ -83,12 +96,13 @@ export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<
   return trafficOf(knownViews, knownSessions, [...knownVisitors, ...otherVisitors]);
 }
 
-function trafficOf(viewRows: ViewRow[], sessionRows: SessionRow[], visitorRows: VisitorRow[]): Traffic {
+function trafficOf(viewRows: ViewRow[], sessionRows: SessionWithClick[], visitorRows: VisitorRow[]): Traffic {
   const rows = { views: new Rows(viewRows), sessions: new Rows(sessionRows), visitors: new Rows(visitorRows) };
   const oldestFirst = rows.sessions.values().sort((a, b) => +a.startedAt - +b.startedAt);
   return {
     ...rows,
+    conversions: [],
     visitorsByDevice: DomainMap.of(rows.visitors.values(), visitorKey),
-    sessionsByClick: DomainMap.of(oldestFirst, ({ clickKey }) => clickKey ?? NaN),
+    sessionsByClick: DomainMap.of(oldestFirst, ({ click }) => click?.key ?? NaN),
   };
 }

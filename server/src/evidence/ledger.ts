@@ -10,6 +10,7 @@ import { fraudFiguresOf } from '../reports/account-figures';
 import { settledPeriod } from '../reports/period';
 import { addUp, NO_COUNTS, readSiteDays } from '../totals/days';
 import { selectPiece } from './pieces';
+import { CLICKS_WITH_SESSIONS } from '../visitors/clicks';
 
 const ClickPosition = Type.Object({ at: CursorTime, id: Id });
 
@@ -18,9 +19,12 @@ export interface Click extends LedgerClick {
   userAgent: string | null;
   referrer: string | null;
   landingPath: string;
+  gbraid: string | null;
+  wbraid: string | null;
+  adGroupId: string | null;
 }
 
-/** SQL over a session's columns, with the values that it needs. */
+/** SQL over the columns of a click and its session, with the values that it needs. */
 export interface ClickCondition {
   sql: string;
   bind: Bind;
@@ -32,10 +36,6 @@ export interface ClickFilter {
   verdict?: Verdict;
   only?: ClickCondition;
 }
-
-/** The sessions that the totals count as `ad_clicks` and as `denied_clicks`. Each kind is read through its own index. */
-const BILLED = ['ad_click', 'denied and platform is not null'];
-const NEWEST = 'order by started_at desc, id desc limit $limit';
 
 /** Every click that a platform bills, newest first. */
 export async function readClicks(
@@ -50,21 +50,20 @@ export async function readClicks(
     only?.sql,
     after && 'started_at <= $at and (started_at, id) < ($at, $id)',
   ];
-  const newestOfEach = BILLED.map(
-    (kind) => `(select * from sessions where ${compact([kind, ...conditions]).join(' and ')} ${NEWEST})`,
-  );
   const rows = await selectPiece<Omit<Click, 'at'> & { at: Date }>(
     db,
-    `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, fbclid) as "clickId",
+    `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, msclkid, fbclid) as "clickId",
             host(ip) as ip, country, device_type as "deviceType", campaign_id as "campaignId",
             (select name from campaigns c where c.domain_id = $domainId and c.platform = s.platform
                 and c.external_id = s.campaign_id) as "campaignName",
             keyword, ad_network as network, placement, case when fake then 'fake' else 'valid' end as verdict,
             risk_score as "riskScore", reasons, under_block as "underBlock", denied,
             ${IN_CLICK_REPORT} as confirmed,
-            user_agent as "userAgent", referrer, landing_path as "landingPath"
-       from (${newestOfEach.join(' union all ')}) s
-     ${NEWEST}`,
+            user_agent as "userAgent", referrer, landing_path as "landingPath",
+            gbraid, wbraid, ad_group_id as "adGroupId"
+       from (${CLICKS_WITH_SESSIONS}) s
+      where ${compact(conditions).join(' and ')}
+      order by started_at desc, id desc limit $limit`,
     { ...only?.bind, domainId, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
   );
   // In place: spread copies pile up in the old heap during a long export.

@@ -17,7 +17,7 @@ export interface Circumstances {
 
 export interface Assessment {
   evidence: Evidence;
-  verdict: Omit<Verdict, 'causedBlock'>;
+  verdict: Verdict;
   /** This hit is the first of an ad click. */
   isNewClick: boolean;
 }

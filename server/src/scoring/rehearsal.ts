@@ -15,6 +15,7 @@ import { select, type Bind } from '../db/sql';
 import type { DomainRow } from '../domains/model';
 import type { Parts } from '../parts';
 import { isInPlan, listAccounts } from '../reports/account';
+import { CLICKS_WITH_SESSIONS } from '../visitors/clicks';
 
 export type Policy = Pick<DomainRow, 'fraudThreshold' | 'rules'>;
 type PolicyName = 'current' | 'proposed';
@@ -71,8 +72,8 @@ function tallyClicks(
                     device_fingerprint in (select device_fingerprint from sessions
                                             where domain_id = $domainId and started_at >= $since and converted) as bought,
                     ${current.sql} as now, ${proposed.sql} as next
-               from sessions
-              where domain_id = $domainId and started_at >= $since and ad_click
+               from ${CLICKS_WITH_SESSIONS}
+              where domain_id = $domainId and started_at >= $since and sessions.started_at >= $since and not denied
              window device as (partition by device_fingerprint order by started_at rows current row),
                     line as (partition by set_masklen(ip::cidr, least(masklen(ip), 64))
                              order by started_at rows current row)) clicks

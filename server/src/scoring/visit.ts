@@ -50,7 +50,6 @@ export interface Visit extends Caller {
 /** What the advertiser's rules need to know of an address. Null is an ordinary one. */
 export type AddressKind = 'allowed' | 'vpn' | 'shared' | null;
 
-/** Each field is a column of the session. */
 export interface Verdict {
   riskScore: number;
   reasons: Reason[];
@@ -58,6 +57,4 @@ export interface Verdict {
   /** The score without the advertiser's rules, where they changed it. Rehearsals start from it. */
   baseScore: number | null;
   addressKind: AddressKind;
-  /** This click got its address blocked. */
-  causedBlock: boolean;
 }

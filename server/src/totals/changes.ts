@@ -4,13 +4,13 @@ import { MINUTE } from '../clock';
 import { defineModel } from '../db/model';
 import { DomainMap } from '../domains/domain-map';
 import type { Parts } from '../parts';
-import type { SessionRow } from '../visitors/model';
 import { entryOf } from './entries';
+import type { SessionWithClick } from '../visitors/clicks';
 
 /** `before` is null for a new session, and `after` for one that should no longer count. */
 export interface SessionChange {
-  before: SessionRow | null;
-  after: SessionRow | null;
+  before: SessionWithClick | null;
+  after: SessionWithClick | null;
 }
 
 interface QueueRow {
@@ -45,7 +45,7 @@ export function quarterOf(instant: Date): number {
 export function changesToCount({ clock }: Parts, changes: readonly SessionChange[]): QueueRow[] {
   const recordedAt = clock.now();
   const rows = new DomainMap<number, QueueRow>();
-  const rowFor = ({ domainId, startedAt }: SessionRow): QueueRow => {
+  const rowFor = ({ domainId, startedAt }: SessionWithClick): QueueRow => {
     const quarter = quarterOf(startedAt);
     const row =
       rows.get(domainId, quarter) ??

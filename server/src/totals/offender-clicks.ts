@@ -2,6 +2,7 @@
 import { dayOf, startOfDay, type ReasonCode } from '@clickweir/contract';
 import { DAY, shift } from '../clock';
 import { execute } from '../db/sql';
+import { CLICKS_WITH_SESSIONS } from '../visitors/clicks';
 import type { HeldTotals } from './state';
 
 /** How far back an offender's clicks count, and how many of them at most. */
@@ -13,7 +14,7 @@ const RECOUNTED_FOR = 2 * DAY;
 // OFFSET 0 keeps the planner on the visitor's own sessions.
 const clicksWhere = (condition: string): string => `
   select s.* from visitors v,
-         lateral (select * from sessions s
+         lateral (select * from (${CLICKS_WITH_SESSIONS}) s
                    where s.domain_id = $domainId and s.visitor_id = v.id and s.platform = 'google' and ${condition}
                   offset 0) s
    where v.domain_id = $domainId and v.ip between host(p.network)::inet and host(broadcast(p.network))::inet

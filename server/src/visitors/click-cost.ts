@@ -6,7 +6,8 @@ import { loadPrices } from '../connections/prices';
 import { select } from '../db/sql';
 import type { DomainRow } from '../domains/model';
 import type { Parts } from '../parts';
-import type { SessionRow, VisitorRow } from './model';
+import type { VisitorRow } from './model';
+import { CLICKS_WITH_SESSIONS, type ClickRow } from './clicks';
 
 /** The latest so many clicks are priced, and stand for the earlier ones. */
 const PRICED_CLICKS = 200;
@@ -19,10 +20,11 @@ export async function clickCostOf(
 ): Promise<VisitorDetail['clickCost']> {
   const { db, clock } = parts;
   const history = await loadAccountHistory(db, domainId);
-  const clicks = await select<Pick<SessionRow, 'startedAt' | 'platform' | 'campaignId'> & { tenure: number }>(
+  const clicks = await select<Pick<ClickRow, 'startedAt' | 'platform' | 'campaignId'> & { tenure: number }>(
     db,
-    `select started_at as "startedAt", platform, campaign_id as "campaignId", ${TENURE_OF_CLICK} as tenure from sessions
-      where domain_id = $domainId and visitor_id = $id and ad_click order by started_at desc limit $limit`,
+    `select started_at as "startedAt", platform, campaign_id as "campaignId", ${TENURE_OF_CLICK} as tenure
+       from ${CLICKS_WITH_SESSIONS}
+      where domain_id = $domainId and visitor_id = $id and not denied order by started_at desc limit $limit`,
     { domainId, id, limit: Math.min(adClicks, PRICED_CLICKS), ...history.ends },
   );
   const [platform, other] = uniq(map(clicks, 'platform'));

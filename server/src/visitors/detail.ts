@@ -12,6 +12,7 @@ import { COVERS_VISITOR } from './coverage';
 import { sessions, type SessionRow, type VisitorRow } from './model';
 import { presentSession, presentVisitor } from './present';
 import { LISTED_VISITORS, START, TimePosition, type ListedVisitor } from './search';
+import { withClicks } from './clicks';
 
 export async function requireVisitor(db: Sequelize, domainId: string, id: string): Promise<ListedVisitor> {
   const [visitor] = await select<ListedVisitor>(db, `${LISTED_VISITORS} and id = $id`, { domainId, id });
@@ -31,7 +32,10 @@ export async function pageSessions(
       order by started_at desc, id desc limit $limit`,
     { ...(readCursor(TimePosition, cursor) ?? START), domainId, visitorId, limit: fetchLimit(limit) },
   );
-  return toPage(rows.map(presentSession), limit, ({ startedAt, id }) => ({ at: startedAt, id }));
+  return toPage((await withClicks(db, rows)).map(presentSession), limit, ({ startedAt, id }) => ({
+    at: startedAt,
+    id,
+  }));
 }
 
 async function reasonsOf(db: Sequelize, visitor: VisitorRow): Promise<VisitorDetail['reasons']> {

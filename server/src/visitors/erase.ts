@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { blocks } from '../blocks/model';
 import { inBatches } from '../db/batches';
-import { execute, select } from '../db/sql';
+import { execute } from '../db/sql';
 import { lockDomain } from '../domains/model';
 import { enqueue, type Job } from '../jobs/job';
 import { notifications } from '../notifications/model';
@@ -9,7 +9,9 @@ import type { Parts } from '../parts';
 import { forgetExclusions } from '../platforms/meta/exclusions';
 import { eraseHistory } from '../scoring/history/erase';
 import { queueChanges } from '../totals/changes';
-import { sessions, type SessionRow, type VisitorRow } from './model';
+import { sessions, type VisitorRow } from './model';
+import { withClicks } from './clicks';
+import { deleteSessions } from './delete-sessions';
 
 const SESSIONS_PER_BATCH = 1000;
 
@@ -21,14 +23,11 @@ async function eraseSomeSessions(
   { domainId, id }: VisitorKey,
   transaction: Transaction,
 ): Promise<boolean> {
-  const erased = await select<SessionRow>(
-    parts.db,
-    `delete from sessions where domain_id = $domainId and id = any(array(
-       select id from sessions where domain_id = $domainId and visitor_id = $id limit ${SESSIONS_PER_BATCH}))
-     returning ${sessions.columns}`,
-    { domainId, id },
-    transaction,
-  );
+  const { db } = parts;
+  const where = { domainId, visitorId: id };
+  const found = await sessions(db).findAll({ where, limit: SESSIONS_PER_BATCH, raw: true, transaction });
+  const erased = await withClicks(db, found, transaction);
+  await deleteSessions(db, domainId, erased, transaction);
   const changes = erased.map((before) => ({ before, after: null }));
   await queueChanges(parts, changes, transaction);
   return erased.length === SESSIONS_PER_BATCH;

@@ -1,4 +1,4 @@
-import type { ClickPlatform, DeviceType, Flags } from '@clickweir/contract';
+import type { DeviceType, Flags } from '@clickweir/contract';
 import { DataTypes } from 'sequelize';
 import { defineModel } from '../db/model';
 import type { Observations } from '../scoring/observations';
@@ -33,7 +33,7 @@ export interface VisitorRow {
   metBlock: boolean;
 }
 
-export interface SessionRow extends Verdict {
+export interface SessionRow extends Omit<Verdict, 'fake'> {
   domainId: string;
   id: string;
   visitorId: string;
@@ -56,33 +56,14 @@ export interface SessionRow extends Verdict {
   utmMedium: string | null;
   utmCampaign: string | null;
   fbclid: string | null;
-  adClick: boolean;
-  /** This and the fields down to `placement` are set on ad clicks, and on those denied. */
-  platform: ClickPlatform | null;
-  gclid: string | null;
-  /** A hash of what makes the click one of a kind. */
-  clickKey: number | null;
-  keyword: string | null;
-  /** The platform's own id. */
-  campaignId: string | null;
-  adNetwork: string | null;
-  placement: string | null;
   /** The domain's threshold when the session arrived. */
   threshold: number;
   /** What the score was made from, so that it can be made again. */
   evidence: Observations;
   /** An IP or range block covered the address on arrival. */
   underBlock: boolean;
-  /** This click got its address blocked. */
-  causedBlock: boolean;
-  /** The device was blocked on arrival, so the session is not among the ad clicks. It can still be fake. */
+  /** The device was blocked on arrival, so the session is not among the ad clicks. */
   denied: boolean;
-  /** Google's click report holds the click. */
-  confirmed: boolean;
-  /** The block that covered the address on arrival was on Google's list. */
-  excluded: boolean;
-  /** Auto-block was on when it arrived. */
-  guarded: boolean;
 }
 
 /** A page view, remembered so that its later hits and resends find their session. */
@@ -141,28 +122,15 @@ export const sessions = defineModel<SessionRow>('sessions', {
   utmSource: DataTypes.TEXT,
   utmMedium: DataTypes.TEXT,
   utmCampaign: DataTypes.TEXT,
-  adClick: DataTypes.BOOLEAN,
-  platform: DataTypes.TEXT,
-  gclid: DataTypes.TEXT,
   fbclid: DataTypes.TEXT,
-  clickKey: DataTypes.BIGINT,
-  keyword: DataTypes.TEXT,
-  campaignId: DataTypes.TEXT,
-  adNetwork: DataTypes.TEXT,
-  placement: DataTypes.TEXT,
   riskScore: DataTypes.SMALLINT,
   reasons: DataTypes.JSON,
   baseScore: DataTypes.SMALLINT,
   addressKind: DataTypes.TEXT,
   threshold: DataTypes.SMALLINT,
   evidence: DataTypes.JSON,
-  fake: DataTypes.BOOLEAN,
   underBlock: DataTypes.BOOLEAN,
-  causedBlock: DataTypes.BOOLEAN,
   denied: DataTypes.BOOLEAN,
-  confirmed: DataTypes.BOOLEAN,
-  excluded: DataTypes.BOOLEAN,
-  guarded: DataTypes.BOOLEAN,
 });
 
 export const views = defineModel<ViewRow>('views', {

@@ -1,7 +1,7 @@
 import { Session, type Visitor } from '@clickweir/contract';
 import { pick } from 'lodash-es';
-import type { SessionRow } from './model';
 import type { ListedVisitor } from './search';
+import { isAdClick, type SessionWithClick } from './clicks';
 
 const SESSION_FIELDS = Object.keys(Session.properties) as (keyof Session)[];
 
@@ -15,6 +15,8 @@ export function presentVisitor({
   return { ...shown, firstSeen: firstSeen.toISOString(), lastSeen: lastSeen.toISOString() };
 }
 
-export function presentSession(row: SessionRow): Session {
-  return { ...pick(row, SESSION_FIELDS), startedAt: row.startedAt.toISOString() };
+export function presentSession(row: SessionWithClick): Session {
+  const { fake = false, platform = null, keyword = null, gclid = null } = row.click ?? {};
+  const click = { adClick: isAdClick(row), fake, platform, keyword, gclid };
+  return pick({ ...row, ...click, startedAt: row.startedAt.toISOString() }, SESSION_FIELDS);
 }

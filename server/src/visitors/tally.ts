@@ -1,16 +1,17 @@
 import { DAY } from '../clock';
 import { timeOfId } from './ids';
-import type { SessionRow, VisitorRow } from './model';
+import type { VisitorRow } from './model';
+import { isAdClick, type SessionWithClick } from './clicks';
 
 const RECENT_SESSIONS = 20;
 const RECENT_TIME = 30 * DAY;
 
 /** Adds a session to its visitor's counts and score, or with a sign of -1 takes it out. */
-export function tally(visitor: VisitorRow, session: SessionRow, sign: 1 | -1): void {
+export function tally(visitor: VisitorRow, session: SessionWithClick, sign: 1 | -1): void {
   visitor.sessionCount += sign;
   visitor.pageViews += sign * session.pageViews;
-  if (session.adClick) visitor.adClicks += sign;
-  if (session.adClick && session.fake) visitor.fakeClicks += sign;
+  if (isAdClick(session)) visitor.adClicks += sign;
+  if (isAdClick(session) && session.click?.fake) visitor.fakeClicks += sign;
   if (session.durationSec !== null) visitor.durationSec = (visitor.durationSec ?? 0) + sign * session.durationSec;
 
   const recent = visitor.recentSessions.filter(

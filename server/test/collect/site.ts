@@ -1,13 +1,13 @@
 import { postHit, sendClick, sendFakeClick, sendHit, type HitChoices } from '../../../dev/support/hits';
 import type { SignedInUser } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
-import { sessions as sessionRows } from '../../src/visitors/model';
+import { readSessions } from '../totals/store-sessions';
 
 /** A new domain of the user's, with ways to send it hits and to read what became of them. */
 export async function addSite(stack: Stack, user: SignedInUser) {
   const domain = await user.addDomain({ hostname: `${crypto.randomUUID()}.example` });
   const domainId = domain.id;
-  const sessions = () => sessionRows(stack.parts.db).findAll({ where: { domainId }, order: ['startedAt'], raw: true });
+  const sessions = () => readSessions(stack.parts, domainId);
   return {
     domain,
     post: (choices?: HitChoices) => postHit(stack.url, domain, choices),

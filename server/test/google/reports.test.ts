@@ -4,6 +4,7 @@ import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/g
 import { HEADLESS_CHROME, sendHit } from '../../../dev/support/hits';
 import { DAY, HOUR, MINUTE } from '../../src/clock';
 import { select } from '../../src/db/sql';
+import { CLICKS_WITH_SESSIONS } from '../../src/visitors/clicks';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();
@@ -143,7 +144,7 @@ test("the click report fills in a click's campaign and keyword, and confirms it 
   site.account.clicks.push({ gclid: 'Real', date: TODAY, campaignId: '9', keyword: 'Red Shoes' });
   await site.refresh(HOUR);
   const unknown = { confirmed: false, keyword: null };
-  expect(await rowsOf('sessions', site, 'ip')).toMatchObject([
+  expect(await rowsOf(CLICKS_WITH_SESSIONS, site, 'ip')).toMatchObject([
     { confirmed: true, keyword: 'red shoes', campaign_id: '9' },
     unknown,
     unknown,
@@ -162,7 +163,7 @@ test('after a week without a refresh, the click report is read for that whole we
   await sendHit(stack.url, site.domain, { url: '/?gclid=Meanwhile' });
   site.account.clicks.push({ gclid: 'Meanwhile', date: TODAY, campaignId: '9' });
   await site.refresh(7 * DAY);
-  expect(await rowsOf('sessions', site, 'ip')).toMatchObject([{ confirmed: true }]);
+  expect(await rowsOf(CLICKS_WITH_SESSIONS, site, 'ip')).toMatchObject([{ confirmed: true }]);
 });
 
 test("a click just before midnight is found in that day's report", async () => {
@@ -171,5 +172,5 @@ test("a click just before midnight is found in that day's report", async () => {
   await sendHit(stack.url, site.domain, { url: '/?gclid=Midnight' });
   site.account.clicks.push({ gclid: 'Midnight', date: TODAY, campaignId: '9' });
   await site.refresh(HOUR);
-  expect(await rowsOf('sessions', site, 'ip')).toMatchObject([{ confirmed: true, campaign_id: '9' }]);
+  expect(await rowsOf(CLICKS_WITH_SESSIONS, site, 'ip')).toMatchObject([{ confirmed: true, campaign_id: '9' }]);
 });

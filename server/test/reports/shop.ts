@@ -6,7 +6,7 @@ import { connectGoogle } from '../../../dev/support/connect-google';
 import type { UserChoices } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
 import { execute } from '../../src/db/sql';
-import type { SessionRow } from '../../src/visitors/model';
+import type { FlatSession } from '../totals/store-sessions';
 import { addSessions, session } from '../totals/store-sessions';
 
 /** A new user with one domain, and ways to give it figures. */
@@ -19,7 +19,7 @@ export async function openShop(stack: Stack, { timeZone, ...choices }: UserChoic
     during: <More extends object>(range: RangeName, more?: More) => ({
       query: { domainId: domain.id, range, ...(more as More) },
     }),
-    visits: (count: number, fields: Partial<SessionRow> = {}, at: Date | string = stack.parts.clock.now()) =>
+    visits: (count: number, fields: Partial<FlatSession> = {}, at: Date | string = stack.parts.clock.now()) =>
       addSessions(
         stack.parts,
         times(count, () => session(domain.id, at, fields)),

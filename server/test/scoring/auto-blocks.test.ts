@@ -26,8 +26,8 @@ test('a block names its reason and its visitor, and ends so many days after the 
   expect(block).toMatchObject({ value: HOME, source: 'auto', syncState: 'pending', reason: 'headless' });
   expect(timeLeft(block)).toBe(5 * DAY);
   expect(sessions).toMatchObject([
-    { caused_block: true, under_block: false, visitor_id: block.visitorId },
-    { caused_block: false, under_block: true },
+    { causedBlock: true, underBlock: false, visitorId: block.visitorId },
+    { causedBlock: false, underBlock: true },
   ]);
   const { items } = await user.call('listNotifications', { query: {} });
   expect(items).toMatchObject([{ kind: 'blockAdded', targetId: block.visitorId, body: expect.stringContaining(HOME) }]);
@@ -44,7 +44,7 @@ test('bare hits from one address are blocked in the end', async () => {
 test('nothing is blocked with auto-block off, on a private address, or inside a manual range', async () => {
   const off = await newSite({ autoBlock: false });
   await off.botClick(HOME);
-  expect([await off.blocked(), await off.sessions()]).toMatchObject([[], [{ fake: true, caused_block: false }]]);
+  expect([await off.blocked(), await off.sessions()]).toMatchObject([[], [{ fake: true, causedBlock: false }]]);
 
   const site = await newSite();
   await user.call('createBlock', { body: { ...site.query, kind: 'range', value: '203.0.113.128/25' } });
@@ -52,7 +52,7 @@ test('nothing is blocked with auto-block off, on a private address, or inside a 
   stack.clock.advance(SECOND);
   await site.botClick('10.1.2.3');
   expect(await site.blocks()).toMatchObject([{ source: 'manual', expiresAt: null }]);
-  expect(await site.sessions()).toMatchObject([{ under_block: true }, { fake: true }]);
+  expect(await site.sessions()).toMatchObject([{ underBlock: true }, { fake: true }]);
 });
 
 describe('merging', () => {
@@ -84,7 +84,7 @@ describe('a click that clears itself before its visit ends', () => {
     expect(await site.blocked()).toEqual([HOME]);
     await end({ ...READING, converted: true });
     expect(await site.blocked()).toEqual([]);
-    expect((await site.sessions())[2]).toMatchObject({ fake: false, caused_block: false });
+    expect((await site.sessions())[2]).toMatchObject({ fake: false, causedBlock: false });
   });
 
   test("leaves another click's block as it was, also after a merge", async () => {
@@ -137,7 +137,7 @@ test('a blocked device adds no click but gets its address blocked, and an allowe
   const site = await newSite();
   for (const device of ['blocked', 'allowed'])
     await site.click({ ip: '198.51.100.1', device, traits: 'model' }, READING);
-  const [blocked, allowed] = (await site.sessions()).map((session) => session.device_fingerprint);
+  const [blocked, allowed] = (await site.sessions()).map((session) => session.deviceFingerprint);
   await user.call('createBlock', { body: { ...site.query, kind: 'device', value: blocked } });
   await user.call('createAllowlistEntry', { body: { ...site.query, kind: 'device', value: allowed } });
   for (const device of ['blocked', 'allowed']) {
@@ -146,8 +146,8 @@ test('a blocked device adds no click but gets its address blocked, and an allowe
   }
   expect((await site.blocked()).sort()).toEqual([blocked, HOME].sort());
   expect((await site.sessions()).slice(2)).toMatchObject([
-    { denied: true, ad_click: false, fake: true },
-    { ad_click: true, risk_score: 0 },
+    { denied: true, adClick: false, fake: true },
+    { adClick: true, riskScore: 0 },
   ]);
 });
 

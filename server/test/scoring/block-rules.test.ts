@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { Dice } from '../../../dev/traffic/dice';
-import { rangeOfReturns } from '../../src/blocks/auto/count-range';
+import { rangeOfReturns } from '../../src/evidence/savings/count-range';
 import { isHeldOut, offenceOf, territoryOf } from '../../src/blocks/auto/sentence';
 import { DAY, HOUR, MINUTE } from '../../src/clock';
 import { BOUNCES, CARRIER, createScene, HOSTING, IDLES, networkWith, VPN } from './scene';

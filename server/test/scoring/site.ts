@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendClick, sendFakeClick, sendHit } from '../../../dev/support/hits';
 import { MINUTE, SECOND } from '../../src/clock';
-import { select } from '../../src/db/sql';
+import { readSessions } from '../totals/store-sessions';
 
 export const BOUNCE = { seconds: 4, interactions: 1 };
 export const READING = { seconds: 45, interactions: 20 };
@@ -41,7 +41,6 @@ export async function createSite(stack, user, settings?) {
         .filter(({ syncState }) => syncState !== 'removing')
         .map(({ value }) => value)
         .sort(),
-    sessions: () =>
-      select(stack.parts.db, 'select * from sessions where domain_id = $domainId order by started_at, id', query),
+    sessions: () => readSessions(stack.parts, domain.id),
   };
 }

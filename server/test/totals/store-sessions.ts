@@ -1,12 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { execute } from '../../src/db/sql';
 import { withStore } from '../../src/db/store';
 import type { Parts } from '../../src/parts';
 import { queueChanges } from '../../src/totals/changes';
 import { sessions, type SessionRow } from '../../src/visitors/model';
+import { clicks, isAdClick, withClicks, type ClickRow, type SessionWithClick } from '../../src/visitors/clicks';
+import { deleteSessions } from '../../src/visitors/delete-sessions';
+
+/** A session and its click as one object, which tests can state and compare at a glance. */
+export type FlatSession = SessionRow & ClickRow & { adClick: boolean };
+
+function flatten({ click, ...session }: SessionWithClick) {
+  const noClick = { platform: null, gclid: null, fake: false, causedBlock: false };
+  return { ...noClick, ...click, ...session, adClick: isAdClick({ ...session, click }) } as FlatSession;
+}
+
+export async function readSessions({ db }: Parts, domainId: string) {
+  const rows = await sessions(db).findAll({ where: { domainId }, order: ['startedAt', 'id'], raw: true });
+  return (await withClicks(db, rows)).map(flatten);
+}
+
+const unflatten = (flat: FlatSession | null) =>
+  flat && { ...flat, click: flat.platform && (flat.adClick || flat.denied) ? flat : null };
 
 /** An honest Google ad click, unless `fields` say otherwise. */
-export function session(domainId: string, at: Date | string, fields: Partial<SessionRow> = {}): SessionRow {
+export function session(domainId: string, at: Date | string, fields: Partial<FlatSession> = {}): FlatSession {
   return {
     domainId,
     id: randomUUID(),
@@ -31,7 +48,7 @@ export function session(domainId: string, at: Date | string, fields: Partial<Ses
     platform: 'google',
     gclid: randomUUID(),
     fbclid: null,
-    clickKey: null,
+    key: 0,
     keyword: 'shoes',
     campaignId: null,
     adNetwork: null,
@@ -48,32 +65,27 @@ export function session(domainId: string, at: Date | string, fields: Partial<Ses
     excluded: false,
     guarded: false,
     ...fields,
-  } as SessionRow;
+  } as FlatSession;
 }
 
 export const ORGANIC = { adClick: false, platform: null, gclid: null, keyword: null };
 
 /** Writes sessions and queues their changes in one transaction, as the collector does. */
-export function changeSessions(parts: Parts, changes: { before: SessionRow | null; after: SessionRow | null }[]) {
+export function changeSessions(parts: Parts, changes: { before: FlatSession | null; after: FlatSession | null }[]) {
   return withStore(parts.db, async ({ insert, transaction }) => {
+    const stored = changes.map(({ before, after }) => ({ before: unflatten(before), after: unflatten(after) }));
+    for (const { before } of stored) if (before) await deleteSessions(parts.db, before.domainId, [before], transaction);
+    const kept = stored.flatMap(({ after }) => after ?? []);
+    insert(sessions, kept);
     insert(
-      sessions,
-      changes.flatMap(({ after }) => after ?? []),
-      'overwrite',
+      clicks,
+      kept.flatMap(({ click }) => click ?? []),
     );
-    await queueChanges(parts, changes, transaction);
-    for (const { before } of changes.filter(({ after }) => !after)) {
-      await execute(
-        parts.db,
-        'delete from sessions where domain_id = $domainId and id = $id',
-        { ...before },
-        transaction,
-      );
-    }
+    await queueChanges(parts, stored, transaction);
   });
 }
 
-export function addSessions(parts: Parts, sessions: SessionRow[]) {
+export function addSessions(parts: Parts, sessions: FlatSession[]) {
   return changeSessions(
     parts,
     sessions.map((after) => ({ before: null, after })),

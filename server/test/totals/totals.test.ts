@@ -11,9 +11,8 @@ import { readList } from '../../src/totals/lists';
 import { pruneLists } from '../../src/totals/prune';
 import { beginRebuild, continueRebuild } from '../../src/totals/rebuild';
 import { foldAll, totalsSweep } from '../../src/totals/settle';
-import type { SessionRow } from '../../src/visitors/model';
 import { useStack } from '../support/use-stack';
-import { addSessions, changeSessions, session } from './store-sessions';
+import { addSessions, changeSessions, session, type FlatSession } from './store-sessions';
 
 const NOW = '2027-03-31T15:00:00Z';
 const stack = await useStack({ now: NOW });
@@ -40,7 +39,7 @@ async function storedTotals(domainId: string) {
   return Object.fromEntries(rows.filter(({ counts }) => counts.some(Boolean)).map(({ key, counts }) => [key, counts]));
 }
 
-function countsOf(sessions: SessionRow[]) {
+function countsOf(sessions: FlatSession[]) {
   const fakes = sessions.filter(({ adClick, fake }) => adClick && fake);
   return [
     sessions,
@@ -52,7 +51,7 @@ function countsOf(sessions: SessionRow[]) {
   ].map(({ length }) => length);
 }
 
-function expectedTotals(sessions: SessionRow[], timeZone: string) {
+function expectedTotals(sessions: FlatSession[], timeZone: string) {
   const filed = sessions.flatMap((row) =>
     [
       `site ${NO_VALUE}`,
@@ -71,20 +70,22 @@ async function listed(domainId: string, dimension: 'keyword' | 'network', name: 
   return Object.fromEntries(rows.map(({ row }) => [row.value, [row.visits, row.adClicks, row.fakeClicks]]));
 }
 
-const facts = fc.record({
-  adClick: fc.boolean(),
-  fake: fc.boolean(),
-  underBlock: fc.boolean(),
-  causedBlock: fc.boolean(),
-  denied: fc.boolean(),
-  platform: fc.constantFrom('google', 'meta'),
-  keyword: fc.constantFrom('shoes', 'promoção "50%"', OTHER_VALUES, null),
-  campaignId: fc.constantFrom('1', null),
-  landingPath: fc.constantFrom('/', '/a'),
-  startedAt: fc
-    .tuple(fc.constantFrom(0, 0, 0, 1, 6, 29, 30, 40), fc.nat(20 * HOUR))
-    .map(([days, milliseconds]) => shift(new Date(NOW), -days * DAY - milliseconds)),
-});
+const facts = fc
+  .record({
+    adClick: fc.boolean(),
+    fake: fc.boolean(),
+    underBlock: fc.boolean(),
+    causedBlock: fc.boolean(),
+    denied: fc.boolean(),
+    platform: fc.constantFrom('google', 'meta'),
+    keyword: fc.constantFrom('shoes', 'promoção "50%"', OTHER_VALUES, null),
+    campaignId: fc.constantFrom('1', null),
+    landingPath: fc.constantFrom('/', '/a'),
+    startedAt: fc
+      .tuple(fc.constantFrom(0, 0, 0, 1, 6, 29, 30, 40), fc.nat(20 * HOUR))
+      .map(([days, milliseconds]) => shift(new Date(NOW), -days * DAY - milliseconds)),
+  })
+  .map((any) => ({ ...any, denied: any.denied && !any.adClick, causedBlock: any.causedBlock && any.adClick }));
 const action = fc.oneof(
   { weight: 3, arbitrary: fc.record({ add: fc.array(facts, { minLength: 1, maxLength: 6 }) }) },
   { weight: 3, arbitrary: fc.record({ change: fc.nat(), to: fc.option(facts) }) },
@@ -100,7 +101,7 @@ describe('the totals', () => {
       fc.asyncProperty(fc.array(action, { minLength: 15, maxLength: 25 }), async (actions) => {
         const domainId = await newDomain();
         let timeZone = 'UTC';
-        const sessions: SessionRow[] = [];
+        const sessions: FlatSession[] = [];
         for (const next of actions) {
           if ('add' in next) {
             const added = next.add.map((fields) => session(domainId, NOW, fields));

@@ -1,6 +1,6 @@
 import type { Assessment } from '../../scoring/assess';
 import { isEngaged } from '../../scoring/outcome';
-import type { Verdict, Visit } from '../../scoring/visit';
+import type { Visit } from '../../scoring/visit';
 import { isHeldOut, offenceOf, paceOf } from './sentence';
 import { provesShared } from './sharing';
 import type { Territory } from './territory';
@@ -10,7 +10,7 @@ export function enforce(
   territory: Territory,
   visit: Visit,
   assessment: Assessment,
-  before: Pick<Verdict, 'fake' | 'causedBlock'>,
+  before: { fake: boolean; causedBlock: boolean },
 ): boolean {
   const { domain, ip } = visit;
   const { evidence, verdict, isNewClick } = assessment;

@@ -15,13 +15,13 @@ export function decide(scored: ScoredVisit): DecidedVisit {
   if (effect === 'opened' && !allowed && cause.addressStandIn === undefined) {
     const covering = scope.blocksAt(session.ip, cause.at);
     session.underBlock = covering.length > 0;
-    session.excluded = covering.some(({ listed }) => listed);
+    if (session.click && covering.some(({ listed }) => listed)) session.click = { ...session.click, excluded: true };
   }
-  if ((effect === 'opened' || effect === 'identified') && deviceBlocked && !allowed) {
-    Object.assign(session, { denied: true, adClick: false });
-  }
+  if ((effect === 'opened' || effect === 'identified') && deviceBlocked && !allowed) session.denied = true;
   if (mayBlock) {
-    session.causedBlock = enforce(scope, visit, assessment, { fake: wasFake, causedBlock: session.causedBlock });
+    const before = { fake: wasFake, causedBlock: session.click?.causedBlock ?? false };
+    const causedBlock = enforce(scope, visit, assessment, before);
+    if (session.click && causedBlock !== before.causedBlock) session.click = { ...session.click, causedBlock };
   }
   return { isCovered: deviceBlocked || scope.isBlocked(session.ip), ...scored };
 }

@@ -31,6 +31,8 @@ export interface IdentifiedHit extends EnrichedHit {
     hasId: boolean;
     /** Without a click id: the id of the view that remembers that a person has opened this very link. */
     linkId?: string;
+    /** Without a click id: the id of the view by which a hit that names no device finds this click. */
+    anonymousId?: string;
   } | null;
   /** Who the hit says that its visitor is. */
   caller: Caller;
@@ -83,7 +85,13 @@ function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string)
   const beforeConsent = fingerprintOf(salt, anonymousIdentity(enriched));
   const address = path + JSON.stringify(ad.parameters);
   const linkId = forwardingId(fingerprintOf(salt, address));
-  return { keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)], hasId: false, linkId };
+  const anonymousId = forwardingId(fingerprintOf(salt, beforeConsent + address));
+  return {
+    keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)],
+    hasId: false,
+    linkId,
+    anonymousId,
+  };
 }
 
 /** Works out the keys under which all that is known of the hit is stored. */

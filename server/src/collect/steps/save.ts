@@ -8,7 +8,7 @@ import { noteExclusions, type ExcludedVisit } from '../../platforms/meta/exclusi
 import type { History } from '../../scoring/history/history';
 import { saveHistories } from '../../scoring/history/store';
 import { changesToCount, totalChanges } from '../../totals/changes';
-import { sessions, views, visitors, type SessionRow } from '../../visitors/model';
+import { sessions, views, visitors } from '../../visitors/model';
 import { places, placesOf } from '../../visitors/places';
 import { tally } from '../../visitors/tally';
 import type { Change } from '../rows';
@@ -17,6 +17,8 @@ import type { AdmittedHit } from './admit';
 import type { DecidedVisit } from './decide';
 import { isForwardingId } from './identify';
 import type { Loaded } from './load';
+import { clicks, type SessionWithClick } from '../../visitors/clicks';
+import { conversions } from '../../visitors/conversions';
 
 interface Batch extends Loaded {
   hits: AdmittedHit[];
@@ -37,8 +39,8 @@ function saveChanges<Row extends object>(
   store.insert(table, rowsAfter(stored), 'overwrite');
 }
 
-function tallyVisitors(traffic: Traffic, changes: Change<SessionRow>[]): void {
-  const count = (session: SessionRow | null, sign: 1 | -1): void => {
+function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): void {
+  const count = (session: SessionWithClick | null, sign: 1 | -1): void => {
     const visitor = session && traffic.visitors.get(session.domainId, session.visitorId);
     if (visitor) tally(visitor, session, sign);
   };
@@ -50,7 +52,12 @@ function tallyVisitors(traffic: Traffic, changes: Change<SessionRow>[]): void {
 
 async function saveTraffic(parts: Parts, store: Store, { traffic, visits }: Batch): Promise<void> {
   const changedSessions = traffic.sessions.changes();
+  const changedClicks = changedSessions.flatMap(({ before, after: { click } }) =>
+    click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
+  );
   saveChanges(store, sessions, changedSessions);
+  saveChanges(store, clicks, changedClicks);
+  store.insert(conversions, traffic.conversions, 'ignore');
   // A forwarding view is written without having been loaded.
   saveChanges(
     store,
@@ -88,7 +95,9 @@ async function saveDomains({ db }: Parts, { transaction }: Store, hits: Admitted
 
 function unwantedAmong(visits: DecidedVisit[]): ExcludedVisit[] {
   return visits
-    .filter(({ effect, session }) => effect !== 'credited' && (session.fake || session.underBlock || session.denied))
+    .filter(
+      ({ effect, session }) => effect !== 'credited' && (session.click?.fake || session.underBlock || session.denied),
+    )
     .map(({ cause: { hit }, session: { domainId, visitorId, id } }) => ({
       domainId,
       visitorId,

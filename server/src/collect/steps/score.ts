@@ -26,7 +26,9 @@ export function score(parts: Parts, recalled: RecalledVisit): ScoredVisit | null
   const assessment = assess(history, visit, { keys: historyKeys, allowed, unroutable });
   // A conversion from outside the visit may be a stranger's doing, so it never adds points.
   if (effect === 'credited' && assessment.verdict.riskScore > session.riskScore) return null;
-  const wasFake = session.fake;
-  Object.assign(session, assessment.verdict);
+  const { fake, ...scores } = assessment.verdict;
+  const wasFake = session.click?.fake ?? false;
+  Object.assign(session, scores);
+  if (session.click && fake !== wasFake) session.click = { ...session.click, fake };
   return { assessment, wasFake, mayBlock: !allowed && !unroutable, ...recalled };
 }

@@ -1,12 +1,12 @@
 import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
 import type { Parts } from '../../parts';
 import type { Visit } from '../../scoring/visit';
-import type { SessionRow } from '../../visitors/model';
 import { creditConversion } from '../conversions';
 import type { HitResult } from '../outcomes';
 import { placeHit, type Placed } from '../sessions';
 import type { Traffic } from '../traffic';
 import type { AdmittedHit } from './admit';
+import type { SessionWithClick } from '../../visitors/clicks';
 
 /** A session that a hit has changed. Scoring after each hit makes verdicts the same however hits fall into batches. */
 export interface ChangedVisit extends Placed {
@@ -19,16 +19,17 @@ export interface PlacedHit extends HitResult {
   changed: ChangedVisit[];
 }
 
-function networkOf(parts: Parts, hit: AdmittedHit, session: SessionRow): NetworkFacts {
+function networkOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): NetworkFacts {
   if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
   const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
   return isAsLookedUp ? hit.network : parts.network.lookup(session.ip, session.userAgent);
 }
 
-function visitOf(parts: Parts, hit: AdmittedHit, session: SessionRow): Visit {
+function visitOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): Visit {
   return {
     ...session,
-    adClick: session.platform !== null,
+    adClick: session.click !== null,
+    platform: session.click?.platform ?? null,
     domain: hit.domain,
     network: networkOf(parts, hit, session),
   };
@@ -38,6 +39,14 @@ function visitOf(parts: Parts, hit: AdmittedHit, session: SessionRow): Visit {
 export function sessionize(parts: Parts, traffic: Traffic, hit: AdmittedHit): PlacedHit {
   const own = hit.originHost === null ? null : placeHit(traffic, hit);
   const credited = creditConversion(traffic, hit, own?.session);
+  const converted = hit.hit.type === 'conversion' && (credited ?? own)?.session;
+  if (converted)
+    traffic.conversions.push({
+      domainId: converted.domainId,
+      sessionId: converted.id,
+      id: hit.hit.id,
+      convertedAt: hit.at,
+    });
   const changed = [own, credited].flatMap((placed) => {
     // A verdict is final once its visit has ended.
     if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];

@@ -31,6 +31,9 @@ export const CLICK_COLUMNS: Columns<DatedClick> = {
   referrer: ({ referrer }) => referrer,
   userAgent: ({ userAgent }) => userAgent,
   denied: ({ denied }) => denied,
+  adGroupId: ({ adGroupId }) => adGroupId,
+  gbraid: ({ gbraid }) => gbraid,
+  wbraid: ({ wbraid }) => wbraid,
 };
 
 /** The ledger's clicks in the ledger's order. */

@@ -14,6 +14,7 @@ import type { VisitorRow } from '../../visitors/model';
 import { readInPieces, selectPiece } from '../pieces';
 import type { Columns } from './csv';
 import { say } from './words';
+import { IS_AD_CLICK, SESSIONS_WITH_CLICKS } from '../../visitors/clicks';
 
 type ExportedVisitor = Pick<
   VisitorRow,
@@ -47,10 +48,10 @@ const ALL_TIME = `${VISITORS}, risk_score as "riskScore", session_count as "sess
 const IN_PERIOD = `${VISITORS}, visits.*
     from visitors,
          lateral (select max(s.risk_score) as "riskScore", count(*) as "sessionCount",
-                         count(*) filter (where ad_click) as "adClicks",
-                         count(*) filter (where ad_click and fake) as "fakeClicks",
+                         count(*) filter (where ${IS_AD_CLICK}) as "adClicks",
+                         count(*) filter (where ${IS_AD_CLICK} and fake) as "fakeClicks",
                          min(started_at) as "firstSeen", max(last_hit_at) as "lastSeen"
-                    from sessions s
+                    from (${SESSIONS_WITH_CLICKS}) s
                    where s.domain_id = $domainId and visitor_id = visitors.id and started_at >= $start and started_at < $end) visits
    where domain_id = $domainId and last_seen >= $start and first_seen < $end and "sessionCount" > 0`;
 

@@ -2,6 +2,7 @@ import { boundsOfSpan } from '@clickweir/contract';
 import { select } from '../../db/sql';
 import type { Parts } from '../../parts';
 import type { Claim } from './claim';
+import { CLICKS_WITH_SESSIONS } from '../../visitors/clicks';
 
 /** A summary that can be read through names the worst; the CSV has every click. */
 const ROWS_PER_LIST = 15;
@@ -24,7 +25,7 @@ export async function readFindings({ db }: Parts, { period, clicks }: Claim): Pr
       db,
       `select ${value} collate "C" as value, count(*) as clicks, count(*) filter (where confirmed) as confirmed,
               count(*) over () as "outOf"
-         from sessions ${alsoFrom}
+         from ${CLICKS_WITH_SESSIONS} ${alsoFrom}
         where domain_id = $domainId and started_at >= $start and started_at < $end
           and ${clicks.sql} and ${condition}
         group by 1 order by 2 desc, 1 limit ${ROWS_PER_LIST}`,

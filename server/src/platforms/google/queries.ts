@@ -80,9 +80,10 @@ export const keywordDaysQuery = (span: DaySpan): Query<typeof KeywordDayRow> => 
 const ClickRow = Sparse({
   clickView: Sparse({ gclid: Text, keywordInfo: Sparse({ text: Text }) }),
   campaign: Identified,
+  adGroup: Identified,
 });
 export const clicksQuery = (day: string): Query<typeof ClickRow> => ({
-  text: `SELECT click_view.gclid, click_view.keyword_info.text, campaign.id, segments.date FROM click_view WHERE segments.date = '${day}'`,
+  text: `SELECT click_view.gclid, click_view.keyword_info.text, campaign.id, ad_group.id, segments.date FROM click_view WHERE segments.date = '${day}'`,
   row: ClickRow,
   isReport: true,
 });

@@ -6,6 +6,7 @@ import { accountJob, enqueueForAccount, type AccountJob } from './account-job';
 import { EVENTS_PER_CALL, EXCLUSION_EVENT, sendEvents } from './graph/audiences';
 import { isFailure, REFUSALS } from './graph/errors';
 import { personGraph, updateSetup, type Link } from './link';
+import { SESSIONS_WITH_CLICKS } from '../../visitors/clicks';
 
 /** Nobody can be taken out of an audience, so a verdict gets this long to be withdrawn before it is sent. */
 export const SETTLING_TIME = 5 * MINUTE;
@@ -40,7 +41,7 @@ function findOffences({ db, clock }: Parts, { setup: { domainId } }: Link, waiti
   return select<Offence>(
     db,
     `select id as "sessionId", host(ip) as ip, user_agent as "userAgent", fbclid, started_at as "startedAt"
-       from sessions s
+       from (${SESSIONS_WITH_CLICKS}) s
       where domain_id = $domainId and id = any($ids::uuid[]) and user_agent <> '' and started_at > $oldest
         and not exists (${covers('allowlist_entries')})
         and (fake and not caused_block and not under_block or exists (${covers('blocks')}

@@ -6,28 +6,33 @@ import { execute, select } from '../../../db/sql';
 import { lockDomain } from '../../../domains/model';
 import type { Parts } from '../../../parts';
 import { queueChanges } from '../../../totals/changes';
-import { sessions, type SessionRow } from '../../../visitors/model';
+import { sessions } from '../../../visitors/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
 import { clickLookups } from './click-lookups';
 import { keywordOf } from './figures';
+import { clicks, withClicks, type ClickRow } from '../../../visitors/clicks';
 
 /** What Google knows of each click, by its gclid. */
-type ClickReport = Map<string, Partial<Pick<SessionRow, 'campaignId' | 'keyword'>>>;
+type ClickReport = Map<string, Partial<Pick<ClickRow, 'campaignId' | 'adGroupId' | 'keyword'>>>;
 
 const CLICKS_PER_LOOKUP = 20_000;
 const SESSIONS_PER_LOCK = 250;
 // A click just before midnight lands on the site just after it.
 const LANDING_DELAY = 5 * MINUTE;
 
-const UNCONFIRMED = `from sessions where domain_id = $domainId and started_at >= $start and started_at < $end
+const UNCONFIRMED = `from clicks where domain_id = $domainId and started_at >= $start and started_at < $end
   and gclid is not null and not confirmed`;
 
 async function fetchClickReport(access: AccountAccess, day: string): Promise<ClickReport> {
   const report: ClickReport = new Map();
-  for (const { clickView, campaign } of await access.search(clicksQuery(day))) {
+  for (const { clickView, campaign, adGroup } of await access.search(clicksQuery(day))) {
     const keyword = keywordOf(clickView?.keywordInfo?.text);
-    const facts = { ...(campaign && { campaignId: String(campaign.id) }), ...(keyword && { keyword }) };
+    const facts = {
+      ...(campaign && { campaignId: String(campaign.id) }),
+      ...(adGroup && { adGroupId: String(adGroup.id) }),
+      ...(keyword && { keyword }),
+    };
     if (clickView?.gclid) report.set(clickView.gclid, facts);
   }
   return report;
@@ -38,18 +43,21 @@ function confirmSessions(parts: Parts, domainId: string, ids: string[], report: 
   return db.transaction(async (transaction) => {
     if (!(await lockDomain(db, domainId, transaction))) return;
     const found = await sessions(db).findAll({ where: { domainId, id: ids }, raw: true, transaction });
-    const changes = found.map((before) => ({
+    const changes = (await withClicks(db, found, transaction)).map((before) => ({
       before,
-      after: { ...before, ...report.get(before.gclid ?? ''), confirmed: true },
+      after: {
+        ...before,
+        click: before.click && { ...before.click, ...report.get(before.click.gclid ?? ''), confirmed: true },
+      },
     }));
-    const confirmed = changes.map(({ after }) => after);
-    await sessions(db).bulkCreate(confirmed, {
-      updateOnDuplicate: ['confirmed', 'campaignId', 'keyword'],
+    const confirmed = changes.flatMap(({ after }) => after.click ?? []);
+    await clicks(db).bulkCreate(confirmed, {
+      updateOnDuplicate: ['confirmed', 'campaignId', 'adGroupId', 'keyword'],
       transaction,
     });
     await queueChanges(parts, changes, transaction);
 
-    const offenders = found.filter(({ fake }) => fake).map(({ ip }) => ip);
+    const offenders = changes.flatMap(({ after }) => (after.click?.fake ? after.ip : []));
     await execute(
       db,
       `update blocks set confirmed = true
