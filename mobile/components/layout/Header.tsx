@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
 import { size } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Bell } from './Bell';
 import { DomainSwitcher } from './DomainSwitcher';
@@ -28,6 +29,7 @@ export interface HeaderProps {
 export function Header({ title, subtitle, back, domainSwitcher, bell, actions }: HeaderProps): ReactNode {
   const { t } = useTranslation();
   const leave = typeof back === 'function' ? back : (): void => goBack(typeof back === 'boolean' ? undefined : back);
+  useAndroidBack(typeof back === 'function' ? back : undefined);
   return (
     <Inline gap="md" style={styles.header}>
       {!!back && <IconButton icon="chevron-left" label={t('common.back')} onPress={leave} />}

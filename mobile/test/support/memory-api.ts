@@ -73,6 +73,8 @@ export class MemoryApi implements Api {
     if (name === 'changePassword')
       return this.signIn(Object.assign(signIn.records, { password: input.body.newPassword }));
     if (name === 'registerPushToken' || name === 'removePushToken') signIn.pushToken = input.body?.pushToken ?? null;
+    if (name === 'getPushStatus' || name === 'sendTestPush')
+      return { registered: !!signIn.pushToken, refusal: signIn.records.pushRefusal ?? null };
     return memoryRoutes[name]?.(signIn?.records, input) ?? (response && sample(response));
   }
 }

@@ -38,6 +38,7 @@ export const memoryRoutes = {
   getVisitor: ({ visitors }, input) => one(visitors, input),
 
   listBlocks: ({ blocks }, { query }) => page(blocks, query),
+  getBlock: ({ blocks }, input) => one(blocks, input),
   createBlock({ blocks }, { body }) {
     if (blocks.some(({ value }) => value === body.value)) return 'duplicate_block';
     blocks.unshift(sample(Block, { ...body, source: 'manual' }));

@@ -7,3 +7,6 @@ jest.mock('@react-native-community/netinfo', () => jest.requireActual('./phone')
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
 jest.mock('expo-local-authentication', () => jest.requireActual('./phone').localAuthentication);
 jest.mock('expo-notifications', () => jest.requireActual('./phone').notifications);
+jest.mock('expo-file-system', () => jest.requireActual('./phone-files').fileSystem);
+jest.mock('expo-document-picker', () => jest.requireActual('./phone-files').documentPicker);
+jest.mock('expo-sharing', () => jest.requireActual('./phone-files').sharing);

@@ -23,6 +23,10 @@ const newPhone = () => ({
   lastTap: null as object | null,
   hasPasscode: true,
   isHeldByOwner: true,
+  /** Each file's text, by its address. */
+  disk: new Map<string, string>(),
+  fileToPick: null as { name: string; text: string } | null,
+  shared: [] as object[],
 });
 
 /** The phone under the app: what it holds, and what can happen to it. */

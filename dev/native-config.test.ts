@@ -1,0 +1,15 @@
+import { execFile } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { promisify } from 'node:util';
+import { expect, it } from 'vitest';
+
+it('generates an iOS project with the scene life cycle, without which an iOS 27 build does not launch', async () => {
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const { stdout } = await promisify(execFile)(process.execPath, [cli, 'config', '--type', 'introspect', '--json'], {
+    cwd: new URL('../mobile', import.meta.url),
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  expect(JSON.parse(stdout).ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+});
