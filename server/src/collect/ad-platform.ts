@@ -9,7 +9,8 @@ const GOOGLE_SOURCE = /^(google|adwords|gads$|gdn$|youtube)/;
 const META_SOURCE = /^(facebook|instagram|messenger|threads|(meta|fb|ig|msg|an|th)$)/;
 /** As in `googleads` and `fbpaid`. */
 const JOINED_NAME = /^(google|youtube|facebook|instagram|meta|fb|ig)(?=(ads?|paid|cpc|ppc)$)/;
-const FILLER = /^(social|search|media|trafego)$/;
+/** Words that may stand before a source's name, as in `paid_social_fb` and `l.facebook.com`. */
+const FILLER = /^(social|search|media|trafego|www|l|m|lm)$/;
 
 /** Which platform billed for a landing with these parameters, if any did. */
 export function platformOf(given: CampaignParameters): ClickPlatform | null {

@@ -15,6 +15,7 @@ test.each([
   ['utm_source={{site_source_name}}&utm_medium=paid&fbclid=x', 'meta'],
   ['utm_source=facebook_paid&utm_medium=social', 'meta'],
   ['utm_source=paid-social-ig', 'meta'],
+  ['utm_source=l.facebook.com&utm_medium=cpc', 'meta'],
   ['utm_source=FBads', 'meta'],
   ['utm_source=google+/+cpc', 'google'],
   ['utm_source=googleads&utm_medium=search', 'google'],
