@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../dev/support/installation';
-import { button, expect, test } from '../screens/fixtures';
+import { button, expect, expectTiles, test } from '../screens/fixtures';
 import { field, heading, openApp } from '../support/app';
 
 /** The next POST to this path takes effect, and its answer never arrives. */
@@ -52,6 +52,18 @@ test('Add domain goes on after a lost answer', async ({ page, stack }) => {
   await expect(page.getByText(/The server cannot be reached/)).toBeVisible();
   await button(page, 'Continue').click();
   await expect(button(page, 'Copy snippet')).toBeVisible();
+});
+
+test('an import reports what it added after a lost answer', async ({ page, shop }) => {
+  await openApp(page, shop.user, '/blocked/import');
+  await page.getByLabel('Paste a list').fill('203.0.113.1\n203.0.113.2');
+  await button(page, 'Preview import').click();
+  await button(page, 'Import 2 blocks').waitFor();
+  await loseAnswer(page, '/blocks/import?*');
+  await button(page, 'Import 2 blocks').click();
+  await expect(page.getByText(/The server cannot be reached/)).toBeVisible();
+  await button(page, 'Import 2 blocks').click();
+  await expectTiles(page, { Added: '2', Skipped: '0' });
 });
 
 test('Change password says that it took effect after a lost answer', async ({ page, shop }) => {
