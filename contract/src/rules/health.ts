@@ -2,6 +2,7 @@
 const FAULTS = [
   'connectionExpired',
   'accountProblem',
+  'workerDown',
   'trackerQuiet',
   'listFull',
   'syncFailed',

@@ -7,6 +7,7 @@ const domainScreen = (id: string): Href => ({ pathname: '/domains/[id]', params:
 export const REMEDIES: Record<Trouble, (domainId: string) => Href> = {
   connectionExpired: () => '/connect',
   accountProblem: () => '/connect',
+  workerDown: () => '/blocked?state=pending',
   trackerQuiet: domainScreen,
   listFull: () => '/exclusions',
   syncFailed: () => '/blocked?state=failed',

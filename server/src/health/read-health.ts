@@ -13,6 +13,7 @@ import { checkFigures } from './checks/figures';
 import { checkGoogleObstacles } from './checks/google-obstacles';
 import { checkMeta } from './checks/meta';
 import { checkSetup } from './checks/setup';
+import { checkWorker } from './checks/worker';
 
 const CHECKS: HealthCheck[] = [
   checkSetup,
@@ -20,6 +21,7 @@ const CHECKS: HealthCheck[] = [
   checkRunningAlerts,
   checkGoogleObstacles,
   checkFailedBlocks,
+  checkWorker,
   checkMeta,
   checkFigures,
 ];

@@ -6,6 +6,7 @@ import { databaseTime, select } from '../db/sql';
 import { readBacklog } from '../jobs/backlog';
 import { isAnyWorkerAlive } from '../jobs/heartbeat';
 import { describeNetworkData } from '../network/age';
+import { refusals } from '../notifications/push-records';
 import type { Parts } from '../parts';
 import { describeProxiedDomains } from './proxied-domains';
 
@@ -64,6 +65,12 @@ const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
   async mail({ mailer }) {
     await mailer.check();
     return ok('the server at SMTP_URL accepts the connection');
+  },
+
+  async push({ db }) {
+    const counts = await refusals(db).count({ group: ['code'] });
+    const causes = counts.map(({ code, count }) => `${String(code)} for ${count} phone(s)`);
+    return causes.length > 0 ? note(`the last push failed with ${causes.join(', ')}`) : ok('no refusal is on record');
   },
 
   async proxy(parts) {

@@ -68,6 +68,20 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
     });
   });
 
+  test("a fraud spike, dated in its domain's zone", async () => {
+    const { db, upgrade } = await databaseBefore('16');
+    await db.query(`
+      insert into users values ('${domainId}', 'owner@shop.example', null, 'pro', 'en', true, true, now());
+      insert into domains values ('${domainId}', '${domainId}', 'shop.example', 'Shop', 'key', 'salt', true, true, 70, 30,
+                                  '{}', false, 'UTC', 'America/Sao_Paulo', false, now());
+      insert into notifications values ('${domainId}', '${domainId}', '${domainId}', 'fraudSpike', '${domainId}', 1,
+                                        '{"rate":40}', false, '2027-01-08T01:00:00Z')`);
+    await upgrade();
+    expect(await select(db, 'select details from notifications')).toEqual([
+      { details: { rate: 40, day: '2027-01-07' } },
+    ]);
+  });
+
   test('blocked visitors findable', async () => {
     const { db, upgrade } = await databaseBefore('14');
     await db.query(`

@@ -75,6 +75,16 @@ describe('a domain is good', () => {
     expect(await health()).toEqual(GOOD);
     expect(await notices('blockAdded')).toMatchObject([{ title: 'Fake click blocked' }]);
   });
+
+  it('no longer when a block waits for a worker that is not running', async () => {
+    const { domain, connect, health } = await trackedShop();
+    await connect();
+    await sendFakeClick(stack.url, domain, { ip: '203.0.113.78' });
+    clock.advance(2 * MINUTE);
+    expect(await health()).toEqual({ health: 'trouble', troubles: ['workerDown'] });
+    await stack.runDueJobs();
+    expect(await health()).toEqual(GOOD);
+  });
 });
 
 describe('figures are stale', () => {

@@ -17,6 +17,7 @@ const en = {
   troubles: {
     connectionExpired: 'An ad account no longer lets us in. Reconnect it.',
     accountProblem: 'An ad account refuses our changes. Its card in the app says why.',
+    workerDown: 'The server has stopped sending blocks. Ask its operator to start the worker.',
     trackerQuiet: 'Visits have stopped arriving. Check that the snippet is still on the site.',
     listFull: "Google's list is full, so new offenders are not excluded. Remove some entries.",
     syncFailed: 'Some blocks did not reach Google Ads. Open them to see why and retry.',
@@ -52,6 +53,7 @@ export const digestTexts: Record<Locale, typeof en> = {
     troubles: {
       connectionExpired: 'Perdemos o acesso a uma conta de anúncios. Reconecte-a.',
       accountProblem: 'Uma conta de anúncios recusa nossas alterações. O cartão dela no app mostra o motivo.',
+      workerDown: 'O servidor parou de enviar bloqueios. Peça a quem o administra para iniciar o worker.',
       trackerQuiet: 'As visitas pararam de chegar. Confira se o código continua no site.',
       listFull: 'A lista do Google está cheia, e novos fraudadores não são excluídos. Remova alguns itens.',
       syncFailed: 'Alguns bloqueios não chegaram ao Google Ads. Abra-os para ver o motivo e tentar de novo.',
