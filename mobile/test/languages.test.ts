@@ -1,5 +1,5 @@
 import { domainToASCII } from 'node:url';
-import { wordReason } from '@clickweir/contract';
+import { networkName, wordReason } from '@clickweir/contract';
 import { translationFor } from '@/i18n';
 import { COUNTRY_CODES, formatFor } from '@/i18n/format';
 import { readableHostname, siteUrl } from '@/i18n/hostname';
@@ -92,6 +92,11 @@ describe('formats', () => {
   ])('the reason %s words its values', (code, params, ...expected) => {
     const details = ['en', 'pt-BR'].map((locale) => wordReason({ code, params }, locale, formatFor(locale)).detail);
     expect(details).toEqual(expected.map((text) => expect.stringContaining(text)));
+  });
+
+  test("a network's code becomes its name, and any other source stays", () => {
+    const names = ['ig', 'g', 'd', 'newsletter', 'constructor'].map((code) => networkName(code, 'pt-BR'));
+    expect(names).toEqual(['Instagram', 'Pesquisa do Google', 'Rede de Display', 'newsletter', 'constructor']);
   });
 
   test('a hostname is shown in its own letters, unless it only looks encoded', () => {

@@ -49,6 +49,16 @@ test('changes made offline show at once, survive a restart, and go out in order'
   expect(app.state().queue.waiting).toEqual([]);
 });
 
+test('a waiting change goes out as soon as a read finds the server back', async () => {
+  app.api.faults.all = 'offline';
+  await app.watch('listKeywords');
+  await block('192.0.2.1');
+  await pass(35_000);
+  app.api.faults = {};
+  await pass(5000);
+  expect(app.state().queue.waiting).toEqual([]);
+});
+
 test('a change whose answer is lost is resent with the same key and growing pauses, and counts once', async () => {
   app.api.faults.createBlock = 'answer_lost';
   const started = Date.now();

@@ -4,6 +4,7 @@ import { DaySpanFields } from '@/components/evidence/DaySpanFields';
 import { RefundContents } from '@/components/evidence/RefundContents';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
+import { ZoneNote } from '@/components/reports/ZoneNote';
 import { Chips } from '@/components/ui/Chips';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -47,6 +48,7 @@ export default function RefundPackScreen(): ReactNode {
           onChange={setChosen}
         />
       )}
+      <ZoneNote timeZone={pack.data?.period.timeZone} />
       <QueryView query={pack} skeleton={<SkeletonCards />}>
         {(data) => <RefundContents pack={data} query={query} />}
       </QueryView>

@@ -25,14 +25,14 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
   const format = useFormat();
   const [sorting, setSorting] = useState<Sorting<(typeof SORTS)[number]>>(WORST_FIRST);
   const query = usePagedQuery('listCampaigns', { query: { ...useReportScope(), platform, ...sorting } });
-  const { account, totals, currency = null } = query.data ?? {};
+  const { account, period, totals, currency = null } = query.data ?? {};
   // Without an answer the control stays, since it is the way back to a sort that has one.
   const isSortable = !query.data || query.items.length > 1;
 
   const header = (
     <>
       {switcher}
-      <RangeChips />
+      <RangeChips timeZone={period?.timeZone} />
       {account === null && <ConnectPrompt platform={platform} />}
       {account && <AccountLine {...account} />}
       {account && totals && (

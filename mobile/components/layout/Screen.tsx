@@ -12,8 +12,6 @@ import { ReconnectBanner } from './ReconnectBanner';
 export interface ScreenProps extends Partial<HeaderProps> {
   /** The main action, which stays at the foot and above the keyboard. */
   footer?: ReactNode;
-  onRefresh?: () => void;
-  refreshing?: boolean;
   /** False when the child is a list that scrolls by itself. */
   scroll?: boolean;
   /** For a form: it stays narrow in a wide window, and is not pulled to refresh. */

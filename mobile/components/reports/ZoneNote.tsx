@@ -4,10 +4,11 @@ import { useDomains } from '@/hooks/useDomains';
 import { useTranslation } from '@/hooks/useTranslation';
 import { isDeviceTime, zoneName } from '@/i18n/zones';
 
-/** Names the zone of the active domain's days and hours, unless it is the device's. */
-export function ZoneNote(): ReactNode {
+/** Names the zone of a report's days, by default the active domain's, unless it is the device's. */
+export function ZoneNote({ timeZone }: { timeZone?: string }): ReactNode {
   const { t } = useTranslation();
-  const zone = useDomains().active?.reportTimeZone;
+  const { active } = useDomains();
+  const zone = timeZone ?? active?.reportTimeZone;
   if (!zone || isDeviceTime(zone)) return null;
   return <Text variant="caption">{t('ranges.zone', { zone: zoneName(zone) })}</Text>;
 }

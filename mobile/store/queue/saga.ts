@@ -5,7 +5,7 @@ import { askForTurn } from '@/services/tab-turns';
 import { CALL_TIMEOUT_MS, callApi } from '../call-api';
 import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
-import { changeAccepted } from '../reads/slice';
+import { changeAccepted, serverRecovered } from '../reads/slice';
 import type { RootState } from '../state';
 import { leaveReceipt } from './receipts';
 import {
@@ -89,7 +89,7 @@ function* send(userId: string, id: string, sync: SyncQueue): SagaGenerator<void>
     const askedPause = (error.problem?.retryAfterSeconds ?? 0) * 1000;
     yield* race([
       delay(Math.max(pause, askedPause)),
-      take(isWakeUp),
+      take([isWakeUp, serverRecovered.match]),
       waitUntil((state) => selectFirst(state)?.id !== id),
     ]);
   }

@@ -50,7 +50,7 @@ export default function DashboardScreen(): ReactNode {
   // An ad account has figures to show even before the tracker is installed.
   const hasFigures = domain.verified || !!query.data?.account;
   return (
-    <Screen title={t('tabs.dashboard')} domainSwitcher bell onRefresh={query.refresh} refreshing={query.isRefreshing}>
+    <Screen title={t('tabs.dashboard')} domainSwitcher bell>
       {!domain.verified && (
         <>
           <Notice

@@ -59,7 +59,7 @@ export default function DomainsScreen(): ReactNode {
   const unwell = overview.data?.items.filter(({ health }) => health !== 'good').length ?? 0;
   const header = (
     <>
-      <RangeChips />
+      <RangeChips allDomains />
       {domains.length >= SEARCHABLE_FROM && (
         <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
       )}

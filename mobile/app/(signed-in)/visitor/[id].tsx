@@ -37,8 +37,6 @@ export default function VisitorScreen(): ReactNode {
         country ? `${flagOf(country)} ${[city, format.country(country)].filter(Boolean).join(', ')}` : undefined
       }
       back="/visitors"
-      onRefresh={query.refresh}
-      refreshing={query.isRefreshing}
       footer={
         query.data &&
         (query.data.blocked || !query.data.allowlistEntry) && <BlockButton visitor={query.data} onBlock={choose} />

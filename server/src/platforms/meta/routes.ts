@@ -11,6 +11,7 @@ import {
 import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
 import { finishDisconnect } from '../../connections/release';
+import { plainText } from '../../db/migrations/22-plain-values';
 import { select } from '../../db/sql';
 import { handle } from '../../http/handler';
 import { fetchLimit, readCursor, toPage } from '../../http/paging';
@@ -117,7 +118,8 @@ export const metaHandlers = [
     const rows = await select<MetaAdSet & { rank: number; sortName: string }>(
       parts.db,
       `select id, name, state, message, rank, "sortName"
-         from meta_ad_sets, array_position($states::text[], state) as rank, left(name, 100) as "sortName"
+         from meta_ad_sets, array_position($states::text[], state) as rank,
+              left(${plainText('name')}, 100) as "sortName"
         where connection_id = $connectionId and (rank, "sortName", id) > ($rank, $name, $id)
         order by rank, "sortName", id limit $limit`,
       { ...after, connectionId: connection.id, states: AD_SET_STATES, limit: fetchLimit(limit) },
