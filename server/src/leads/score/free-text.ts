@@ -40,8 +40,11 @@ function judgeJunk(texts: string[]): Finding | undefined {
 function judgeLinks(texts: string[]): Finding | undefined {
   const links = texts.flatMap(linksIn);
   if (links.length === 0) return undefined;
-  if (countEnquiries(texts) > 0) return { code: 'answer_link', points: links.some(isShady) ? POINTS.odd : POINTS.hint };
-  return { code: 'answer_link', points: links.some(isShady) ? POINTS.deliberate : POINTS.odd };
+  const isEnquiry = countEnquiries(texts) > 0;
+  if (!links.some(isShady)) return { code: 'answer_link', points: isEnquiry ? POINTS.hint : POINTS.odd };
+  // Customers shorten links too, but they say what the link is.
+  const isExplained = texts.flatMap(wordsOf).length - links.flatMap(wordsOf).length > 3;
+  return { code: 'answer_link', points: isEnquiry || isExplained ? POINTS.odd : POINTS.deliberate };
 }
 
 function judgeSpam(texts: string[]): Finding | undefined {
@@ -51,7 +54,9 @@ function judgeSpam(texts: string[]): Finding | undefined {
   const signs = pitches + goods + Number(describesItself) - 2 * countEnquiries(texts);
   if (signs <= 0) return undefined;
   if (signs === 1) return { code: 'answer_spam', points: POINTS.slip, needsSupport: true };
-  return { code: 'answer_spam', points: pitches > 0 || signs > 2 ? POINTS.deliberate : POINTS.odd };
+  // A customer may name three things that spam sells, but not in a seller's voice.
+  const isPitch = pitches > 0 || signs > (describesItself ? 2 : 3);
+  return { code: 'answer_spam', points: isPitch ? POINTS.deliberate : POINTS.odd };
 }
 
 /** The name pasted into the other boxes. A sole trader's name is also the firm's, so twice is not enough. */

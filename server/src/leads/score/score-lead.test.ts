@@ -67,6 +67,10 @@ describe('real people', () => {
 
   test.each([
     { message: 'I earn 3,000 a month and work from home' },
+    { message: 'Please dm me, I work from home' },
+    { message: 'I lost my bitcoin and crypto in a forex scam' },
+    { message: 'Photos of the damage: https://bit.ly/3xYz' },
+    { message: 'Cliquei errado, o carro é um Gol 2015' },
     { full_name: 'Nada' },
     { full_name: 'Nada Haddad', email: 'nada1985@hotmail.com' },
     { email: 'sales@aver.com' },

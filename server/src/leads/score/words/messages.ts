@@ -25,11 +25,11 @@ export const RUDE_IN_A_NAME = phrases(`
 
 /** The sender says that the form itself was a mistake or a test. */
 export const DISOWNING = phrases(`
-  clicked by accident, clicked by mistake, clicked this by accident, clicked this by mistake, clicked on accident,
+  clicked by accident, clicked this by accident, clicked this by mistake, clicked on accident,
   accidentally clicked, accidental click, submitted by mistake, didnt mean to click, did not mean to click, stop calling,
   stop contacting, stop emailing, stop texting, remove me from, take me off, unsubscribe me, just testing, this is a test,
   test lead, test submission, just here for the, just for the giveaway, not a real person,
-  cliquei sem querer, cliquei por engano, cliquei errado, enviei por engano, preenchi sem querer, parem de me ligar,
+  cliquei sem querer, cliquei por engano, enviei por engano, preenchi sem querer, parem de me ligar,
   pare de me ligar, parem de ligar, parem de mandar, me tira dessa lista, me tirem da lista, meu filho clicou, so testando,
   apenas testando, isso e um teste, lead de teste, so quero o brinde, so pelo brinde, so pelo sorteio
 `);
@@ -38,26 +38,28 @@ export const DISOWNING = phrases(`
 export const BRUSH_OFFS = phrases(`
   not interested, stop, unsubscribe, remove me, wrong number, ignore, do not contact, go away, get lost, bite me, no way,
   leave me alone, didnt sign up, did not sign up, never signed up, only a test, just a test, just want the free,
-  only want the free, just want the gift,
+  only want the free, just want the gift, clicked by mistake,
   nao tenho interesse, sem interesse, nao quero nada, engano, sem querer, apertei sem querer, nao me cadastrei,
   nao solicitei, nao pedi nada, para de me ligar, me tira dessa, me tirem da, meu filho mexeu, apenas um teste, so um teste,
-  ignorar, desconsiderar, me deixa em paz, me deixem em paz, me esquece, para de encher, parem de encher
+  ignorar, desconsiderar, me deixa em paz, me deixem em paz, me esquece, para de encher, parem de encher,
+  cliquei errado
 `);
 
 /** Words around a brush-off that bring up no subject of their own. */
 export const ASIDES = phrases(`
   i, im, am, me, my, you, your, guys, it, its, this, that, these, is, was, a, the, and, so, for, from, on, with, just, go,
   please, pls, sorry, oops, lol, thanks, thank, no thanks, hi, hello, now, already, again, ad, ads, form, message, number,
-  list, mailing, gift, card, prize, stuff, free, giveaway,
+  list, mailing, gift, card, prize, stuff, free, giveaway, dont call, do not call, dont contact,
   eu, o, e, foi, por, no, na, em, de, nesse, neste, nisso, isso, esse, essa, este, aqui, favor, desculpa, desculpe,
-  obrigado, obrigada, oi, ola, opa, mais, anuncio, anuncios, formulario, mensagem, mensagens, lista, saco
+  obrigado, obrigada, oi, ola, opa, mais, anuncio, anuncios, formulario, mensagem, mensagens, lista, saco, nao quero,
+  nao me liga, nao me ligue, nao me liguem
 `);
 
 /** How a seller talks, and also a customer who is asked about their own business or income. */
 export const SELF_DESCRIPTION = phrases(`
   we offer, we provide, i offer, we sell, our agency, our services, dear sir, i noticed your, i came across your,
   i visited your, your website is, your site is, your page has, special offer, limited time, free audit, guaranteed, earn,
-  congratulations, confirm your,
+  congratulations, confirm your, check out my, dm me, make money,
   oferecemos, ofereco, vendemos, nossa agencia, nossos servicos, garantido, garantida, resgate
 `);
 
@@ -66,8 +68,8 @@ export const SALES_PITCH = phrases(`
   we can help you, i can help you, we can get you, i can get you, we can rank, our team can, dear friend, dear owner,
   dear business owner, dear beneficiary, hello dear, rank your, boost your, grow your, increase your, double your,
   triple your, improve your, redesign your, recover your, verify your, claim your, click here, click the link, click below,
-  visit our, check out my, check my profile, check my bio, follow me, follow back, subscribe to, join my, join our, join now,
-  buy now, order now, act now, sign up now, apply now, dm me, make money, get rich, you have won, you won, youve won,
+  visit our, check out my profile, check my profile, check my bio, follow me, follow back, subscribe to, join my, join our, join now,
+  buy now, order now, act now, sign up now, apply now, get rich, you have won, you won, youve won,
   you have been selected, your page will be, your account will be, your account has been,
   aumente, alavanque, turbine seu, turbine suas, multiplique, dobre seu, ganhe, fature, lucre, invista, compre, aposte,
   clique aqui, clique no link, acesse, confira, cadastre se, inscreva se, aproveite, entre no grupo, entre no nosso,
