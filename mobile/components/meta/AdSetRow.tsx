@@ -35,5 +35,5 @@ export function AdSetRow({ adSet: { id, name, state, message } }: { adSet: MetaA
 }
 
 const styles = StyleSheet.create({
-  action: { alignSelf: 'flex-start', marginTop: space.sm },
+  action: { alignSelf: 'flex-start', marginVertical: space.xs },
 });
