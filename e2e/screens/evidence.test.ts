@@ -119,10 +119,11 @@ test('with auto-block off, the Dashboard shows what would have been blocked', as
 test('an import, pasted or picked, shows what was added and why each line was skipped', async ({ page, seeded }) => {
   await openApp(page, seeded.user, '/blocked/import', 'en');
   await page.getByLabel('Paste a list').fill('IP address\n203.0.113.50\n\n10.0.0.1\n198.51.0.0/16\n203.0.113.50');
-  await button(page, 'Import').click();
+  await button(page, 'Preview import').click();
+  await button(page, 'Import 1 block').click();
   await expectTiles(page, { Added: '1', Skipped: '3' });
   await expect(page.getByRole('main')).toContainText(
-    /10\.0\.0\.1Line 4A private address.*Line 5Wider than \/24.*Line 6Already blockedNow blocked203\.0\.113\.50/,
+    /10\.0\.0\.1Line 4A private address.*Line 5Wider than \/24.*Line 6Already among.*Added to your blocks203\.0\.113\.50/,
   );
   await button(page, 'Done').click();
 
@@ -135,9 +136,10 @@ test('an import, pasted or picked, shows what was added and why each line was sk
   await expect(page.getByRole('alert')).toContainText('over 1 MB');
 
   await pick(Buffer.from('\uFEFFServidor\tEndereço\n192.0.2.7\t203.0.113.60\n192.0.2.8\t203.0.113.61\n', 'utf16le'));
-  await button(page, 'Import').click();
+  await button(page, 'Preview import').click();
   await expect(row(page, 'Servidor')).toBeVisible();
   await row(page, 'Endereço').click();
+  await button(page, 'Import 2 blocks').click();
   await expectTiles(page, { Added: '2', Skipped: '0' });
   await expect.poll(() => seeded.account.excluded()).toEqual(expect.arrayContaining(['203.0.113.50', '203.0.113.61']));
 });

@@ -18,7 +18,8 @@ import { useUndoImport } from './useUndoImport';
 
 const MENDED_BY_CONNECTING: (SyncReason | null)[] = ['not_connected', 'connection_expired', 'account_problem'];
 
-function explanationOf({ kind, syncState, syncReason }: Block): TextKey {
+function explanationOf({ kind, syncState, syncReason, importId }: Block): TextKey {
+  if (importId && syncReason === 'no_slots') return 'blocks.importWaits';
   if (syncReason) return `blocks.syncReason.${syncReason}.message`;
   return kind === 'device' ? 'blocks.effect.device' : `blocks.stateMeans.${syncState}`;
 }

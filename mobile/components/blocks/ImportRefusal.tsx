@@ -26,8 +26,8 @@ export function ImportRefusal({ failure, onChoose }: ImportRefusalProps): ReactN
         {columns.map(({ number, name }) => (
           <SettingsRow
             key={number}
-            label={name}
-            value={t('blockImport.column', { number })}
+            label={t('blockImport.column', { number })}
+            value={name === String(number) ? undefined : name}
             onPress={() => onChoose({ column: number })}
           />
         ))}

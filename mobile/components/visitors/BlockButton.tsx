@@ -2,6 +2,7 @@ import type { VisitorDetail } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { useConfirm } from '@/components/ui/OverlayProvider';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -10,6 +11,7 @@ export function BlockButton({ visitor, onBlock }: { visitor: VisitorDetail; onBl
   const { t } = useTranslation();
   const confirm = useConfirm();
   const queue = useQueue();
+  const { isGuarding, guard } = useDoubleTapGuard();
   const live = visitor.blocks.filter(({ syncState }) => syncState !== 'removing');
 
   async function unblock(): Promise<void> {
@@ -18,9 +20,10 @@ export function BlockButton({ visitor, onBlock }: { visitor: VisitorDetail; onBl
       .map(({ kind, value }) => t(`visitor.unblockAsk.${kind}`, { value }));
     const question = { title: t('visitor.unblockAsk.title'), message: losses.join('\n\n') };
     if (losses.length > 0 && !(await confirm({ ...question, confirmLabel: t('blocks.unblock') }))) return;
+    guard();
     for (const block of live) queue.unblock(block);
   }
 
   if (live.length > 0) return <Button variant="secondary" label={t('blocks.unblock')} onPress={() => void unblock()} />;
-  return <Button variant="danger" icon="ban" label={t('visitor.block')} onPress={onBlock} />;
+  return <Button variant="danger" icon="ban" label={t('visitor.block')} disabled={isGuarding} onPress={onBlock} />;
 }

@@ -55,6 +55,34 @@ it('previews what it will do, keeps slots for auto blocks, and can be undone', a
   expect(await site.blocks()).toHaveLength(4);
 });
 
+it('counts an auto block that it makes permanent against its own slots', async () => {
+  const site = await addConnectedSite();
+  await site.autoBlock(addresses(3));
+  await wait();
+  expect(await importTo(site, addresses(410))).toMatchObject({ madePermanent: 3, waiting: 10 });
+  await wait();
+  expect(countBy(await statesOf(site))).toEqual({ synced: 400, no_slots: 10 });
+});
+
+it('gives a slot to an address that offends while it waits, and keeps it blocked when undone', async () => {
+  const site = await addConnectedSite();
+  const bots = ['73.1.2.3', '73.1.3.3'];
+  const report = await importTo(site, [...addresses(400), '73.1.2.3', '73.1.3.0/24']);
+  await wait();
+  expect(site.account.excluded()).not.toContain('73.1.2.3');
+
+  for (const ip of bots) await sendFakeClick(stack.url, site.domain, { ip });
+  await wait();
+  await wait();
+  expect(site.account.excluded()).toEqual(expect.arrayContaining(bots));
+  expect(countBy(await statesOf(site))).toEqual({ synced: 401, no_slots: 2 });
+  expect(countBy(await site.blocks(), 'source')).toEqual({ manual: 402, auto: 1 });
+
+  await undo(site, report);
+  await wait();
+  expect(site.account.excluded().sort()).toEqual(bots);
+});
+
 it('when undone, leaves earlier blocks as they were', async () => {
   const site = await addSite();
   await sendFakeClick(stack.url, site.domain);

@@ -12,6 +12,7 @@ import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -27,6 +28,7 @@ export default function ImportBlocksScreen(): ReactNode {
   const { id: domainId, hostname } = useActiveDomain();
   const importing = useMutation('importBlocks');
   const undo = useUndoImport(leave);
+  const { isGuarding, guard } = useDoubleTapGuard();
   const [pasted, setPasted] = useState('');
   const [file, setFile] = useState<PickedFile>();
   const [sent, setSent] = useState<string | ArrayBuffer>();
@@ -42,6 +44,7 @@ export default function ImportBlocksScreen(): ReactNode {
   }
 
   async function send(dryRun: boolean, choice: ColumnChoice = {}): Promise<void> {
+    guard();
     setSent(body);
     const outcome = await importing.run({ query: { domainId, dryRun, ...choice }, body });
     if (outcome.ok) setAnswer({ stage: dryRun ? 'preview' : 'report', result: outcome.data, choice });
@@ -59,6 +62,7 @@ export default function ImportBlocksScreen(): ReactNode {
           {count > 0 && (
             <Button
               label={t('blockImport.confirm', { count })}
+              disabled={isGuarding}
               loading={importing.isPending}
               onPress={() => void send(false, choice)}
             />
@@ -73,7 +77,7 @@ export default function ImportBlocksScreen(): ReactNode {
       ),
       report: (
         <>
-          <Button label={t('common.done')} onPress={leave} />
+          <Button label={t('common.done')} disabled={isGuarding} onPress={leave} />
           {importId !== null && (
             <Button
               variant="secondary"

@@ -37,9 +37,11 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
     until: new Date(offence.until),
   }));
   // A block that is on its way out starts afresh. One that has only just expired is new too, but still synced.
-  const afresh = ['source', 'sync_state', 'sync_reason', 'sync_attempts', 'next_attempt_at']
+  const afresh = ['source', 'import_id', 'sync_state', 'sync_attempts', 'next_attempt_at']
     .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
     .join(', ');
+  // An imported block that waits for a slot stays permanent, and asks again.
+  const isWaitingImport = "blocks.import_id is not null and blocks.sync_reason = 'no_slots'";
   await execute(
     db,
     `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
@@ -49,10 +51,12 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
                                                 visitor_id uuid, at timestamptz, until timestamptz)
          on conflict (domain_id, value) do update
         set reason = excluded.reason, visitor_id = excluded.visitor_id, last_offence_at = excluded.last_offence_at,
-            expires_at = excluded.expires_at, ${afresh},
+            expires_at = case when ${isWaitingImport} then null else excluded.expires_at end,
+            auto_expires_at = case when ${isWaitingImport} then excluded.expires_at end, ${afresh},
+            sync_reason = case when blocks.source = 'auto' and blocks.sync_state <> 'removing' then blocks.sync_reason end,
             created_at = case when blocks.sync_state = 'removing' or blocks.expires_at <= excluded.created_at
                               then excluded.created_at else blocks.created_at end
-      where blocks.source = 'auto' or blocks.sync_state = 'removing'`,
+      where blocks.source = 'auto' or blocks.sync_state = 'removing' or ${isWaitingImport}`,
     { rows: JSON.stringify(rows) },
     transaction,
   );

@@ -13,6 +13,8 @@ interface LiveBlock {
   until: number;
   /** It is on Google's list. */
   listed: boolean;
+  /** It was imported and got no slot. A first offence is judged as if it were not there, and earns it one. */
+  awaitsOffence: boolean;
 }
 
 interface Stored {
@@ -23,9 +25,12 @@ interface Stored {
   period?: SpellRow;
 }
 
-function liveBlockOf({ source, createdAt, expiresAt, syncState }: BlockRow): LiveBlock {
+function liveBlockOf(block: BlockRow): LiveBlock {
+  const { source, createdAt, expiresAt, syncState } = block;
+  const awaitsOffence = Boolean(block.importId) && block.syncReason === 'no_slots' && !block.lastOffenceAt;
   return {
-    source,
+    source: awaitsOffence ? 'auto' : source,
+    awaitsOffence,
     since: createdAt.getTime(),
     until: expiresAt?.getTime() ?? Infinity,
     listed: syncState === 'synced',
@@ -155,9 +160,16 @@ export class Territory {
     const known = this.blocks.get(value);
     if (known?.source === 'manual') return;
     const pending = this.changes.get(value)?.action;
-    const isNew = pending ? pending === 'add' : !known;
+    const isNew = pending ? pending === 'add' : !known || known.awaitsOffence;
     this.changes.set(value, { action: isNew ? 'add' : 'extend', offence });
-    this.blocks.set(value, { source: 'auto', since: offence.at, listed: false, ...known, until: offence.until });
+    this.blocks.set(value, {
+      source: 'auto',
+      since: offence.at,
+      listed: false,
+      ...known,
+      until: offence.until,
+      awaitsOffence: false,
+    });
   }
 
   private lift(value: string, action: 'merge' | 'withdraw'): void {

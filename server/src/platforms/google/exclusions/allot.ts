@@ -1,5 +1,5 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
-import { difference, orderBy, partition, take, union } from 'lodash-es';
+import { difference, orderBy, partition, sortBy, take, union } from 'lodash-es';
 
 /** An address or range that at least one block asks for. */
 export interface Want {
@@ -8,6 +8,8 @@ export interface Want {
   origin: 'manual' | 'imported' | 'auto';
   /** Google's click report holds a click behind it. */
   isConfirmed: boolean;
+  /** A fake click came from it. */
+  hasOffended?: boolean;
   /** Its last offence, or when it was blocked by hand. */
   at: number;
   /** It has an entry of ours on the list. */
@@ -25,7 +27,7 @@ export interface Claims {
 export interface Allotment {
   /** Wants that get a slot, the most pressing first. */
   admitted: Want[];
-  /** Auto blocks that make room, oldest first. Some may never have been sent. */
+  /** Auto blocks that make room, oldest first, of which some were never sent. Then imported ones, which wait again. */
   rotatedOut: Want[];
   withoutSlot: Want[];
   /** A new auto block would get a slot, if need be another one's. */
@@ -64,6 +66,13 @@ function chooseAuto(auto: Want[], room: number): Want[] {
   return take(union(reserved, newestFirst), room);
 }
 
+/** An imported address that offends while it waits changes places with one that never did. */
+function swapInOffenders(placed: Want[], leftOut: Want[]): { entering: Want[]; leaving: Want[] } {
+  const offenders = leftOut.filter(({ hasOffended }) => hasOffended);
+  const quiet = placed.filter(({ origin, hasOffended }) => origin === 'imported' && !hasOffended);
+  return { entering: take(offenders, quiet.length), leaving: take(quiet, offenders.length) };
+}
+
 /** Decides who gets the list's slots. */
 export function allotSlots(claims: Claims): Allotment {
   const { wants, foreignEntries, capacity } = claims;
@@ -73,7 +82,11 @@ export function allotSlots(claims: Claims): Allotment {
 
   const newManual = take(waitingManual, capacity - foreignEntries - placed.length);
   const importRoom = roomForImports(foreignEntries + placed.length + newManual.length, auto.length, claims);
-  const newImports = take(waitingImports, importRoom);
+  const newImports = take(
+    sortBy(waitingImports, ({ hasOffended }) => !hasOffended),
+    importRoom,
+  );
+  const { entering, leaving } = swapInOffenders(placed, difference(waitingImports, newImports));
   const staying = [...placed, ...newManual, ...newImports];
   const imported = staying.filter(({ origin }) => origin === 'imported').length;
   const room = roomForAuto(foreignEntries + staying.length, imported, capacity);
@@ -81,9 +94,9 @@ export function allotSlots(claims: Claims): Allotment {
   const [rotatedOut, parkedAuto] = partition(difference(auto, keptAuto), ({ isPlaced }) => isPlaced || room > 0);
 
   return {
-    admitted: [...newManual, ...keptAuto.filter(({ isPlaced }) => !isPlaced), ...newImports],
-    rotatedOut,
-    withoutSlot: [...difference(waiting, staying), ...parkedAuto],
+    admitted: [...newManual, ...keptAuto.filter(({ isPlaced }) => !isPlaced), ...entering, ...newImports],
+    rotatedOut: [...rotatedOut, ...leaving],
+    withoutSlot: [...difference(waiting, staying, entering), ...parkedAuto],
     hasRoom: room > 0,
     hasRoomForImports: importRoom > newImports.length,
   };

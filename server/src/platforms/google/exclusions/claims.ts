@@ -23,6 +23,7 @@ export function claimsOn(link: Link, demand: Demand, ourValues: string[], foreig
     value,
     origin: originOf(blocks),
     isPlaced: ours.has(value),
+    hasOffended: blocks.some(({ lastOffenceAt }) => lastOffenceAt),
     isConfirmed: blocks.some(({ confirmed }) => confirmed),
     at: Math.max(...blocks.map(({ lastOffenceAt, createdAt }) => (lastOffenceAt ?? createdAt).getTime())),
   }));

@@ -25,7 +25,12 @@ export async function countWaiting(
   const unsaved = difference(values, map(claims.wants, 'value'), map(demand.lastSeen.foreignList, 'value')).map(
     (value): Want => ({ value, origin: 'imported', isPlaced: false, isConfirmed: false, at: Infinity }),
   );
-  const { withoutSlot } = allotSlots({ ...claims, wants: [...claims.wants, ...unsaved] });
+  const listed = new Set(values);
+  // An import makes the auto blocks that it lists its own.
+  const saved = claims.wants.map((want): Want =>
+    want.origin === 'auto' && listed.has(want.value) ? { ...want, origin: 'imported' } : want,
+  );
+  const { withoutSlot } = allotSlots({ ...claims, wants: [...saved, ...unsaved] });
   return intersection(values, map(withoutSlot, 'value')).length;
 }
 
