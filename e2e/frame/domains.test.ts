@@ -84,7 +84,7 @@ test('deleting a domain whose connection is dead shows what would be left behind
   await openApp(page, shop.user, `/domains/${shop.domainId}`);
   await button(page, 'Delete domain').click();
   await button(page, 'Delete').click();
-  await expect(page.getByRole('dialog', { name: 'The ad account cannot be reached' })).toContainText('203.0.113.9');
+  await expect(page.getByRole('dialog', { name: 'Some changes would stay' })).toContainText('203.0.113.9');
   await button(page, 'Delete anyway').click();
   await expect(button(page, 'Add your first domain')).toBeVisible();
 });
