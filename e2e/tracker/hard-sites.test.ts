@@ -105,15 +105,16 @@ test("an optimiser's copy of the tracker still reports to the server", async ({ 
     strays.push(request.path);
     response.sendStatus(404);
   });
-  const copies = ['/wp-content/cache/min/1/t.js', '/litespeed/js/5d41402a.js', '/assets/t.js'];
+  const onCdn = `${site.trackerOrigin}/cdn/t.js`;
+  const copies = ['/wp-content/cache/min/1/t.js', '/litespeed/js/5d41402a.js', '/assets/t.js', onCdn];
   for (const [n, path] of copies.entries()) {
-    site.app.get(path, (_request, response) => response.type('js').send(script));
+    site.app.get(new URL(path, site.origin).pathname, (_request, response) => response.type('js').send(script));
     site.page(`/${n}`, site.snippet().replace(`${site.trackerOrigin}/t.js`, path));
     await tab.goto(`${site.origin}/${n}?gclid=${n}`);
     await sessionsOf(site).toHaveLength(n + 1);
   }
   // Only a copy that looks like the site's own forwarding of the script has to ask.
-  expect(new Set(strays)).toEqual(new Set(['/assets/t']));
+  expect(new Set(strays)).toEqual(new Set(['/assets/t', '/cdn/t']));
 });
 
 test("a click on Google Translate's copy of the site counts", async ({ site, tab }) => {

@@ -53,12 +53,13 @@ test('a screen reader that moves only the focus and the scroll is not idle', asy
 
 test('a page that moves by itself does not hide an idle visitor', async ({ site, tab }) => {
   const carousel = '<div id="slides" style="overflow: auto"><p style="width: 9000px">Offers</p></div>';
-  await land(
-    site,
-    tab,
-    `<input id="search">${carousel}<iframe id="chat" src="${site.trackerOrigin}/elsewhere"></iframe>`,
-  );
-  await runInPage(tab, `search.focus(); slides.scrollLeft = 500; chat.focus(); ${NEXT_FRAMES}`);
+  const ticker = '<div id="news" style="overflow: auto; height: 60px"><p style="height: 900px">News</p></div>';
+  const banner = '<div role="dialog"><button id="agree">Accept cookies</button></div>';
+  const chat = `<iframe id="chat" src="${site.trackerOrigin}/elsewhere"></iframe>`;
+  await land(site, tab, `<input id="search">${carousel}${ticker}${banner}${chat}<p style="height: 9000px"></p>`);
+  await runInPage(tab, 'search.focus(); agree.focus(); chat.focus()');
+  await runInPage(tab, `slides.scrollLeft = 500; news.scrollTop = 60; ${NEXT_FRAMES}`);
+  await runInPage(tab, `scrollTo({ top: 8000, behavior: 'smooth' }); new Promise((done) => (onscrollend = done))`);
   await runInPage(tab, STAY_40_SECONDS);
   await tab.goto(`${site.origin}/elsewhere`);
   expect(await conductReasons(site)).toEqual(['no_input']);

@@ -8,9 +8,7 @@ const ORIGINAL_PATH = /^(?!.*(cache|wp-content)).*\/t\.js$/;
 /** Beside the script, so that a site can forward both from any path of its own host. */
 let collector = source && ORIGINAL_PATH.test(source.pathname) ? new URL('t', source).href : SERVER;
 
-/** Posts a hit, and gives the status of the collector's answer. */
-export async function send(body: string): Promise<number> {
-  const address = collector;
+async function postTo(address: string, body: string): Promise<number> {
   // Unlike sendBeacon, fetch tells whether the hit arrived. A text body needs no preflight.
   const { status } = await fetch(address, {
     method: 'POST',
@@ -20,8 +18,17 @@ export async function send(body: string): Promise<number> {
     // Under a site's "no-referrer", a post to its own host would have a null Origin.
     referrerPolicy: 'origin',
   });
-  // These are a web server's answers: the script is a copy, with no collector beside it.
-  if (address === SERVER || ![200, 403, 404, 405].includes(status)) return status;
+  return status;
+}
+
+/** Posts a hit, and gives the status of the collector's answer. */
+export async function send(body: string): Promise<number> {
+  if (collector !== SERVER) {
+    // Beside a copy of the script there is only a web server, whose answer cannot be read if it is a CDN's.
+    const status = await postTo(collector, body).catch(() => 404);
+    if (![200, 403, 404, 405].includes(status)) return status;
+  }
+  const status = await postTo(SERVER, body);
   collector = SERVER;
-  return send(body);
+  return status;
 }

@@ -1,8 +1,11 @@
 import { after, on } from './guard';
 
-/** A page may itself focus one field, or jump to one anchor. */
+/** A page may itself jump to one anchor. */
 const FEWEST_MOVES = 2;
-const SCROLL_BURST = 500;
+/** A smooth scroll is one move, however long it takes. */
+const SCROLL_PAUSE = 200;
+/** Pages put the focus into these by themselves. */
+const SELF_FOCUSED = 'input,textarea,[autofocus],dialog,[role$=dialog],[id*=cookie i]';
 
 let moves = 0;
 let enteredFrame = false;
@@ -13,6 +16,8 @@ export function resetUnseenInput(): void {
 }
 
 const isFrame = (element: Element | null): boolean => element?.tagName === 'IFRAME';
+const selfFocusedKind = (target: EventTarget | null): string | undefined =>
+  (target as Element | null)?.closest(SELF_FOCUSED)?.tagName;
 
 /** A frame can take the focus by itself, but only a person's input there activates the page around it. */
 function usedFrame(): boolean {
@@ -24,15 +29,19 @@ function usedFrame(): boolean {
 export const hadUnseenInput = (): boolean => moves >= FEWEST_MOVES || usedFrame();
 
 export function watchUnseenInput(): void {
-  let lastScroll = -SCROLL_BURST;
+  let lastScroll = -SCROLL_PAUSE;
   on('scroll', ({ isTrusted, target, timeStamp }) => {
-    // A carousel scrolls by itself, and only sideways.
-    if (!isTrusted || timeStamp - lastScroll < SCROLL_BURST || (target as Element).scrollTop === 0) return;
+    const { scrollTop, clientHeight } = target as Element;
+    const mayBeCarousel = scrollTop === 0 || clientHeight < innerHeight / 2;
+    if (!isTrusted || mayBeCarousel) return;
+    if (timeStamp - lastScroll >= SCROLL_PAUSE) moves += 1;
     lastScroll = timeStamp;
-    moves += 1;
   });
-  on('focusin', ({ isTrusted, target }) => {
-    if (isTrusted && !isFrame(target as Element)) moves += 1;
+  on<FocusEvent>('focusin', ({ isTrusted, target, relatedTarget }) => {
+    const kind = selfFocusedKind(target);
+    // Going on from field to field, or within a banner, is a reader's doing.
+    const mayBeByPage = isFrame(target as Element) || (kind && kind !== selfFocusedKind(relatedTarget));
+    if (isTrusted && !mayBeByPage) moves += 1;
   });
   // When the window has lost the focus and its document still holds it, it is in a frame, even one in a shadow root.
   on('blur', ({ target }) => target === window && after(0, () => (enteredFrame ||= document.hasFocus())));
