@@ -97,6 +97,25 @@ test('a flooded site spends at most half the quota, and its newest offenders fol
   expect(flooded.account.excluded().sort()).toEqual(['203.0.113.2', ...addresses(479, 2400 - 479)].sort());
 });
 
+test("one user's imports into seven accounts leave quota for new auto blocks, and for everyone else", async () => {
+  const sites = [];
+  for (let count = 0; count < 7; count += 1) sites.push(await addConnectedSite());
+  const other = await addConnectedSite({ user: await stack.addUser() });
+  for (const site of sites) await site.import(addresses(500));
+  await wait(MINUTE);
+  await wait(10 * MINUTE);
+  expect(spent()).toBeLessThan(QUOTA / 2);
+
+  await other.import(addresses(300));
+  for (const site of [...sites, other]) await site.autoBlock(['203.0.113.9']);
+  await wait();
+  for (const site of [...sites, other]) expect(site.account.excluded()).toContain('203.0.113.9');
+  expect([other.account.exclusions.length, await isQuotaSpent(parts)]).toEqual([301, false]);
+
+  for (let days = 0; days < 2; days += 1) await wait(DAY + HOUR);
+  expect(sites.map(({ account }) => account.exclusions.length)).toEqual(Array(7).fill(401));
+});
+
 test('a list that keeps failing stops at half the quota, however many offenders ask for it', async () => {
   const site = await addConnectedSite();
   await spend(parts, site, 'requested', QUOTA / 2 - 10 - spent());

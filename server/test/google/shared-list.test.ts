@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { difference, uniq } from 'lodash-es';
+import { countBy, difference, uniq } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
 import { HOUR, MINUTE, SECOND } from '../../src/clock';
@@ -93,6 +93,96 @@ describe('slots', () => {
     await wait(MINUTE);
     expect(site.account.excluded().sort()).toEqual([...addresses(240, 240), ...addresses(240, 3960)].sort());
     expect(await site.blocks()).toHaveLength(480);
+  });
+});
+
+describe('a full list', () => {
+  test('shows before any bot clicks, notifies once, and ends when a slot is free', async () => {
+    const account = google.addAccount();
+    for (const value of addresses(500)) account.exclude(value);
+    const site = await addConnectedSite({ account });
+    expect(await site.troubles()).toContain('listFull');
+    for (const bot of addresses(7, 1000)) {
+      await site.autoBlock([bot]);
+      await wait();
+    }
+    expect(await site.notices('listFull')).toHaveLength(1);
+
+    account.removeExclusion(addresses(1)[0]);
+    await site.refresh(4 * HOUR);
+    expect(await site.troubles()).not.toContain('listFull');
+    const [last] = await site.blocks();
+    await owner.call('makeBlockPermanent', { params: { id: last.id } });
+    await wait();
+    expect(await site.troubles()).toContain('listFull');
+  });
+});
+
+describe('an import', () => {
+  test('leaves 100 slots to auto blocks, and what does not fit waits', async () => {
+    const site = await addConnectedSite();
+    await site.autoBlock(addresses(3));
+    await wait();
+    await site.import(addresses(600, 1000));
+    await wait();
+    expect(countBy(await statesOf(site))).toEqual({ synced: 403, no_slots: 200 });
+
+    await site.autoBlock(addresses(97, 3));
+    await wait();
+    expect(difference(addresses(100), site.account.excluded())).toEqual([]);
+    await site.autoBlock(['203.0.113.1']);
+    await site.block('203.0.113.2');
+    await wait();
+    expect(site.account.excluded().slice(498).sort()).toEqual(['203.0.113.1', '203.0.113.2']);
+    expect(await site.troubles()).not.toContain('listFull');
+  });
+
+  test('takes the kept slots once auto-block is off on every domain of the account', async () => {
+    const first = await addConnectedSite();
+    const second = await addConnectedSite({ account: first.account });
+    await first.import(addresses(450));
+    await second.import(addresses(450, 1000));
+    const sizes = [];
+    for (const { domainId } of [first, second]) {
+      await owner.call('updateDomain', { params: { id: domainId }, body: { autoBlock: false } });
+      await wait();
+      sizes.push(first.account.exclusions.length);
+    }
+    expect(sizes).toEqual([400, 500]);
+  });
+});
+
+describe("one domain's allowlist", () => {
+  test("keeps an address off the list against another's blocks, for as long as it is allowed", async () => {
+    const office = await addConnectedSite();
+    const other = await addConnectedSite({ account: office.account, user: await stack.addUser() });
+    await other.block('203.0.113.1');
+    await wait();
+    const allowed = await office.allow('203.0.113.0/28');
+    await wait();
+    await other.autoBlock(['203.0.113.2']);
+    await wait();
+    expect([office.account.excluded(), await statesOf(other)]).toEqual([[], ['allowlisted', 'allowlisted']]);
+
+    await owner.call('deleteAllowlistEntry', { params: { id: allowed.id } });
+    await wait();
+    expect(office.account.excluded().sort()).toEqual(['203.0.113.1', '203.0.113.2']);
+  });
+
+  test("is cut out of another's range, whose rest stays excluded until it is unblocked", async () => {
+    const office = await addConnectedSite();
+    const other = await addConnectedSite({ account: office.account });
+    const range = await other.block('203.0.113.0/24');
+    await other.block('2001:db8::/64');
+    await wait();
+    for (const value of ['203.0.113.128/26', '2001:db8::1']) await office.allow(value);
+    await wait();
+    expect(office.account.excluded().sort()).toEqual(['203.0.113.0/25', '203.0.113.192/26']);
+    expect(await statesOf(other)).toEqual(['allowlisted', 'synced']);
+
+    await other.unblock(range);
+    await wait();
+    expect([office.account.excluded(), await statesOf(other)]).toEqual([[], ['allowlisted']]);
   });
 });
 
