@@ -100,6 +100,19 @@ test('a removal that fails five times notifies once, and goes through when Googl
   expect([await site.blocks(), site.account.excluded()]).toEqual([[], []]);
 });
 
+test('a list that takes no changes shows as failing until it does, also once the failed block is gone', async () => {
+  const site = await addConnectedSite();
+  google.faults.push({ on: 'mutate', answer: 'internalError.INTERNAL_ERROR' });
+  const block = await site.block('203.0.113.9');
+  await wait();
+  await site.unblock(block);
+  await wait(HOUR);
+  expect([await site.blocks(), await site.troubles()]).toEqual([[], expect.arrayContaining(['googleFailing'])]);
+  google.faults = [];
+  await wait(HOUR);
+  expect(await site.troubles()).not.toContain('googleFailing');
+});
+
 test('tokens under a lost SECRET_KEY expire, return with it, and hold up no disconnection or deletion', async () => {
   const user = await stack.addUser({ plan: 'enterprise' });
   const sites = [await addConnectedSite({ user }), await addConnectedSite({ user })];

@@ -139,11 +139,18 @@ export async function describeAccount(access: AccountAccess): Promise<ReachedAcc
   };
 }
 
-/** Fails when the person, or the state of the account, would stop a change to the exclusion list. */
+/**
+ * Rehearses a change to the exclusion list. Fails when the person, or the state of the account, would stop it, and
+ * gives the failure when Google merely did not answer properly.
+ */
+export async function rehearseChange(access: AccountAccess): Promise<GoogleFailure | undefined> {
+  const failure = await access.validate(createOperation(DOCUMENTATION_ADDRESS)).catch(asGoogleFailure);
+  if (failure && ['fault', 'token_dead', 'quota'].includes(failure.meaning.kind)) throw failure;
+  return failure?.meaning.kind === 'uncertain' ? failure : undefined;
+}
+
 export async function checkWriteAccess(access: AccountAccess): Promise<void> {
-  await access.validate(createOperation(DOCUMENTATION_ADDRESS)).catch((error: unknown) => {
-    if (['fault', 'token_dead', 'quota'].includes(asGoogleFailure(error).meaning.kind)) throw error;
-  });
+  await rehearseChange(access);
 }
 
 export async function inspectAccount(

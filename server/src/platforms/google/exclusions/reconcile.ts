@@ -2,8 +2,9 @@ import type { SyncReason } from '@clickweir/contract';
 import { difference, intersection, take } from 'lodash-es';
 import { SECOND } from '../../../clock';
 import type { Parts } from '../../../parts';
-import { accessAccount } from '../access';
-import type { GoogleFailure, Meaning } from '../failure';
+import { accessAccount, type AccountAccess } from '../access';
+import { rehearseChange } from '../accounts';
+import { GoogleFailure, type Meaning } from '../failure';
 import type { Link } from '../links';
 import { googleMetricsOf } from '../metrics';
 import { allowance, QUOTA_RECHECK, type Purpose, type Usage } from '../quota';
@@ -130,6 +131,13 @@ async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
   return failures;
 }
 
+/** A list that can be read may still take no changes, so only a change ends a run of failures: a retry, or a rehearsal. */
+async function findLastingFailure({ demand, list }: Pass, access: AccountAccess): Promise<GoogleFailure | undefined> {
+  const names = list.names();
+  const awaitsRetry = demand.wanted.some((block) => block.syncReason === 'platform_error' && !nameOf(block, names));
+  return awaitsRetry ? new GoogleFailure('A failed block awaits its retry') : rehearseChange(access);
+}
+
 /** Reads the list, removes, then creates. Throws a failure that concerns the whole account. */
 export async function reconcile(parts: Parts, link: Link, demand: Demand, usage: Usage): Promise<PassResult> {
   const isRetry = link.listFailures > 0 || demand.wanted.some(({ isDue, syncAttempts }) => isDue && syncAttempts > 0);
@@ -153,19 +161,25 @@ export async function reconcile(parts: Parts, link: Link, demand: Demand, usage:
   const [removalFailure] = (await makeRoom(pass, plan)).values();
   const fitting = take(plan.create, demand.capacity - list.size);
   await states.countFailure('platform_error', blocksWith(demand.wanted, plan.create.slice(fitting.length)));
-  const [createFailure] = (await createEntries(pass, fitting)).values();
+  const createFailures = [...(await createEntries(pass, fitting)).values()];
   if (plan.hasRoom && demand.wanted.some(isParked)) {
     await states.offerFreedSlots({ alsoToImports: plan.hasRoomForImports });
   }
 
+  const isUntried = link.listFailures > 0 && plan.remove.length + plan.evict.length + fitting.length === 0;
+  const unanswered = createFailures.filter(({ meaning }) => meaning.kind === 'uncertain');
+  const outage = unanswered.length === fitting.length ? unanswered[0] : undefined;
+  const failure = isUntried ? await findLastingFailure(pass, access) : (removalFailure ?? outage);
+
   const own = demand.wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? entries : []));
   const pauses = [
-    ...(removalFailure ? [retryPause(link.listFailures)] : []),
+    ...(failure ? [retryPause(link.listFailures)] : []),
     ...(plan.withoutQuota.length > 0 ? [QUOTA_RECHECK] : demand.hasMore ? [0] : []),
     // Until a read has ended the doubt, an entry that someone adds by hand would pass for ours.
     ...([...demand.orphans, ...own].some((value) => list.isInDoubt(value)) ? [IN_DOUBT_FOR] : []),
   ];
-  if (createFailure)
-    parts.log.warn({ err: createFailure, connectionId: link.connectionId }, 'an exclusion was not made');
-  return { pauses, failure: removalFailure };
+  if (createFailures[0] && !failure) {
+    parts.log.warn({ err: createFailures[0], connectionId: link.connectionId }, 'an exclusion was not made');
+  }
+  return { pauses, failure };
 }
