@@ -60,7 +60,15 @@ test("an agency connects a manager's client, picks its campaigns, and disconnect
   await press(page, 'Copy suffix');
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(GOOGLE_URL_SUFFIX);
 
+  cafe.finalUrlSuffix = GOOGLE_URL_SUFFIX;
+  await press(card, /^Check again/);
+  await expect(card).toContainText('Each click brings its keyword');
+
   await press(card, /^Campaigns/);
+  await page.getByRole('checkbox', { name: 'Breakfast' }).click();
+  await press(page, 'Close');
+  await press(card, /^Campaigns/);
+  await expect(page.getByRole('checkbox', { name: 'Breakfast' })).not.toBeChecked();
   await page.getByRole('checkbox', { name: 'Catering' }).click();
   await press(page, 'Done');
   await expect(card).toContainText('1 of 2');
