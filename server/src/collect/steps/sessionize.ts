@@ -26,12 +26,27 @@ function networkOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): N
 }
 
 function visitOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): Visit {
+  const { id, visitorId, ip, deviceFingerprint, userAgent, startedAt, lastHitAt, threshold, evidence, click } = session;
+  const { durationSec, interactions, pageViews, converted } = session;
+  const network = networkOf(parts, hit, session);
   return {
-    ...session,
-    adClick: session.click !== null,
-    platform: session.click?.platform ?? null,
     domain: hit.domain,
-    network: networkOf(parts, hit, session),
+    id,
+    visitorId,
+    ip,
+    deviceFingerprint,
+    userAgent,
+    network,
+    startedAt,
+    lastHitAt,
+    threshold,
+    evidence,
+    adClick: click !== null,
+    platform: click?.platform ?? null,
+    durationSec,
+    interactions,
+    pageViews,
+    converted,
   };
 }
 
