@@ -1,18 +1,16 @@
 import type { AvoidedSpend, Between, ExcludedOffender } from '@clickweir/contract';
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { FactRow } from '@/components/ui/FactRow';
 import { Figure } from '@/components/ui/Figure';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Pill } from '@/components/ui/Pill';
-import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { CountRow } from './CountRow';
 import { WorkingLines } from './WorkingLines';
 
 const wordRange = ({ low, high }: Between, word: (value: number) => string): string => `${word(low)} – ${word(high)}`;
@@ -32,18 +30,8 @@ function OffenderRow({
     days: t('units.days', { count: daysBefore }),
     date: format.date(blockedAt),
   });
-  return (
-    <View accessible style={styles.offender}>
-      <RowContent pinned trailing={<Text>{format.number(expectedClicks)}</Text>}>
-        <Text variant="label" color="main">
-          {value}
-        </Text>
-        <Text variant="caption">
-          {joinFacts(before, arrived > 0 && t('savings.expected.arrived', { count: arrived }))}
-        </Text>
-      </RowContent>
-    </View>
-  );
+  const hint = joinFacts(before, arrived > 0 && t('savings.expected.arrived', { count: arrived }));
+  return <CountRow label={value} hint={hint} count={expectedClicks} />;
 }
 
 /** Where the expected clicks come from, and how far off they may be. */
@@ -84,7 +72,3 @@ export function ExpectedCard({ avoided }: { avoided: AvoidedSpend }): ReactNode 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  offender: { paddingLeft: space.md, paddingBottom: space.md },
-});

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { CountRow, type CountRowProps } from './CountRow';
 import { WorkingLines } from './WorkingLines';
 
 const CLICKS_OF_DAY = {
@@ -22,7 +23,7 @@ interface MoneyCardProps {
   figures: Savings;
   amount: keyof typeof CLICKS_OF_DAY;
   /** The kinds of click that make it up. */
-  kinds?: [label: string, clicks: number][];
+  kinds?: CountRowProps[];
 }
 
 /** One amount, by campaign. Each campaign opens to its days: clicks times that day's price. */
@@ -49,8 +50,8 @@ export function MoneyCard({ figures, amount, kinds = [] }: MoneyCardProps): Reac
       <Figure variant="hero" value={money(figures[amount].micros)} />
       <Text variant="small">{t(`savings.${amount}.explanation`)}</Text>
       <WorkingLines>
-        {kinds.map(([label, clicks]) => (
-          <FactRow key={label} label={label} value={format.number(clicks)} />
+        {kinds.map((kind) => (
+          <CountRow key={kind.label} {...kind} />
         ))}
         {figures.working
           .filter((line) => line[amount].clicks > 0)

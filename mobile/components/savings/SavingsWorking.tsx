@@ -23,8 +23,8 @@ export function SavingsWorking({ figures }: { figures: Savings }): ReactNode {
         figures={figures}
         amount="savings"
         kinds={[
-          [t('savings.savings.seen'), clicks - expectedClicks],
-          [t('savings.savings.expected'), expectedClicks],
+          { label: t('savings.savings.seenLabel'), hint: t('savings.savings.seen'), count: clicks - expectedClicks },
+          { label: t('savings.savings.expectedLabel'), hint: t('savings.savings.expected'), count: expectedClicks },
         ]}
       />
       <QueryView query={estimate} skeleton={<SkeletonCards count={1} />}>
