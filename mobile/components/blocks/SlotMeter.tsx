@@ -35,6 +35,7 @@ export function SlotMeter(): ReactNode {
   if (!slots.connected) return <ConnectPrompt />;
 
   const parts = HOLDERS.map((part) => ({ ...part, value: slots[part.holder] })).filter(({ value }) => value > 0);
+  const isRotating = slots.used >= slots.rotateFrom && slots.auto > 0;
   const count = (
     <Text variant="label">
       <Text variant="heading">{slots.used}</Text> {t('blocks.slots.of', { limit: slots.limit })}
@@ -50,7 +51,7 @@ export function SlotMeter(): ReactNode {
           ))}
         </Inline>
       )}
-      {slots.used >= slots.rotateFrom && <Text variant="small">{t('blocks.slots.rotating')}</Text>}
+      {isRotating && <Text variant="small">{t('blocks.slots.rotating')}</Text>}
       <TextLink label={t('exclusions.open')} onPress={() => router.push('/exclusions')} />
     </Card>
   );

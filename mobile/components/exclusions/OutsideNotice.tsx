@@ -11,14 +11,25 @@ const MAX_NAMED = 3;
 interface OutsideNoticeProps extends Pick<RouteQuery<'listExclusions'>, 'q' | 'value' | 'filter' | 'stored'> {
   /** Called as the user leaves for Google's list. */
   onLeave?: () => void;
+  /** Shown when there is no such entry. */
+  otherwise?: ReactNode;
 }
 
 /** Names the matching entries that were made outside Clickweir, which neither unblocking nor allowing removes. */
-export function OutsideNotice({ filter = 'foreign', stored = true, onLeave, ...match }: OutsideNoticeProps): ReactNode {
+export function OutsideNotice({
+  filter = 'foreign',
+  stored = true,
+  onLeave,
+  otherwise,
+  ...match
+}: OutsideNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const query = { domainId: useActiveDomain().id, ...match, filter, stored, limit: MAX_NAMED };
-  const { data } = useQuery('listExclusions', { query }, { everyMs: null });
-  if (!data?.items.length) return null;
+  const domainId = useActiveDomain().id;
+  const connections = useQuery('listConnections', { query: { domainId } }, { everyMs: null }).data?.items;
+  const isConnected = connections?.some(({ platform, status }) => platform === 'google' && status === 'connected');
+  const query = { domainId, ...match, filter, stored, limit: MAX_NAMED };
+  const { data } = useQuery('listExclusions', isConnected ? { query } : null, { everyMs: null });
+  if (!data?.items.length) return otherwise;
   const values = data.items.map(({ value }) => value);
 
   function open(): void {

@@ -53,6 +53,8 @@ export default function BlockedScreen(): ReactNode {
   const opened = query.items.find(({ id }) => id === openedId);
   if (openedId && !opened) setOpenedId(undefined);
   const filters = FILTER_NAMES.map((value) => ({ value, label: t(`blocks.filters.${value}`) }));
+  // Google itself is asked only about a whole address, since each look spends quota.
+  const outside = q !== undefined && { q, stored: 'fault' in parseBlockValue('ip', q) };
 
   /** Leaves the whole list showing from its top, where the new blocks will be. */
   function addOn(screen: '/blocked/add' | '/blocked/import'): void {
@@ -90,7 +92,7 @@ export default function BlockedScreen(): ReactNode {
             <SlotMeter />
             <SearchField label={t('blocks.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
-            {q !== undefined && <OutsideNotice q={q} stored={'fault' in parseBlockValue('ip', q)} />}
+            {outside && query.items.length > 0 && <OutsideNotice {...outside} />}
             <SelectLink selection={selection} hasMore={query.hasMore} />
           </>
         }
@@ -106,7 +108,9 @@ export default function BlockedScreen(): ReactNode {
           )
         }
         empty={
-          q || filter !== 'all' ? (
+          outside ? (
+            <OutsideNotice {...outside} otherwise={<NoMatch />} />
+          ) : filter !== 'all' ? (
             <NoMatch />
           ) : (
             <EmptyState
