@@ -1,7 +1,6 @@
 import { ReadableStream } from 'node:stream/web';
 import { MAX_IMPORT_BYTES } from '@clickweir/contract';
 import { screen } from 'expo-router/testing-library';
-import en from '@/i18n/en.json';
 import { memoryRoutes } from './support/memory-routes';
 import { phone } from './support/phone';
 import { press, runApp } from './support/run-app';
@@ -14,7 +13,7 @@ describe('the file picker', () => {
     phone.fileToPick = { name: 'offenders.csv', text: '203.0.113.50\r\n' };
     await press('Choose a file');
     expect(screen.getByText('offenders.csv')).toBeVisible();
-    await press(en.blockImport.submit);
+    await press('Change the list');
     const [{ input }] = app.api.callsTo('importBlocks');
     expect(Buffer.from(input.body).toString()).toBe('203.0.113.50\r\n');
   });
@@ -25,7 +24,7 @@ describe('the file picker', () => {
     phone.fileToPick = { name: 'everyone.csv', text: '1'.repeat(MAX_IMPORT_BYTES + 1) };
     await press('Choose a file');
     expect(screen.getByText(/over 1 MB/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: en.blockImport.submit })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Change the list' })).toBeDisabled();
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Dashboard, Trouble } from '@clickweir/contract';
+import type { ConnectionStatus, Dashboard, Trouble } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toneOfTrouble } from '@/components/domains/health-look';
@@ -10,12 +10,6 @@ import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
 import { REMEDIES } from './remedies';
 
-/** These have a banner or a card of their own on the Dashboard. */
-const SHOWN_ELSEWHERE = ['connectionExpired', 'unverified', 'autoBlockOff'] as const;
-type ShownTrouble = Exclude<Trouble, (typeof SHOWN_ELSEWHERE)[number]>;
-
-const isShown = (trouble: Trouble): trouble is ShownTrouble => !SHOWN_ELSEWHERE.some((other) => other === trouble);
-
 /** The answer to "is my money safe?": protected, or each trouble and the way to its remedy. */
 export function ProtectionStatus({ dashboard: { health, troubles, account } }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
@@ -24,11 +18,16 @@ export function ProtectionStatus({ dashboard: { health, troubles, account } }: {
   const { id: domainId } = useActiveDomain();
   const connections = useQuery('listConnections', { query: { domainId } }).data?.items ?? [];
 
-  function describe(trouble: ShownTrouble): string {
-    const refused = connections.find(({ status }) => status === 'error');
-    if (trouble === 'accountProblem' && refused?.fault) {
-      return t(`connect.fault.${refused.fault}`, { platform: t(`ads.${refused.platform}`) });
-    }
+  function causeOf(status: ConnectionStatus): string | undefined {
+    const broken = connections.find((connection) => connection.status === status && connection.fault);
+    return broken?.fault ? t(`connect.fault.${broken.fault}`, { platform: t(`ads.${broken.platform}`) }) : undefined;
+  }
+
+  /** Leaves out what has a banner or a card of its own on the Dashboard. */
+  function describe(trouble: Trouble): string | undefined {
+    if (trouble === 'unverified' || trouble === 'autoBlockOff') return undefined;
+    if (trouble === 'connectionExpired') return causeOf('expired');
+    if (trouble === 'accountProblem') return causeOf('error') ?? t('dashboard.troubles.accountProblem');
     // With two accounts it may be either, and their cards give each one's date.
     if (trouble === 'figuresStale' && account && connections.length === 1) {
       const facts = { platform: t(`ads.${account.platform}`), time: format.dateTime(account.lastSyncAt) };
@@ -43,14 +42,9 @@ export function ProtectionStatus({ dashboard: { health, troubles, account } }: {
   }
 
   if (health === 'good') return <Notice tone="good" icon="shield-check" message={t('dashboard.protected')} />;
-  return troubles
-    .filter(isShown)
-    .map((trouble) => (
-      <Notice
-        key={trouble}
-        tone={toneOfTrouble(trouble)}
-        message={describe(trouble)}
-        action={{ label: t('dashboard.review'), onPress: () => openRemedy(trouble) }}
-      />
-    ));
+  return troubles.map((trouble) => {
+    const message = describe(trouble);
+    const action = { label: t('dashboard.review'), onPress: () => openRemedy(trouble) };
+    return !!message && <Notice key={trouble} tone={toneOfTrouble(trouble)} message={message} action={action} />;
+  });
 }

@@ -15,17 +15,16 @@ export function ReconnectBanner(): ReactNode {
   // That screen's cards say the same, and have the button.
   if (usePathname() === '/connect') return null;
   const lapsed = data?.items.filter(({ status }) => status === 'expired' || status === 'revoked') ?? [];
-  return lapsed.map(({ id, platform, fault, lastSyncAt }) => {
-    const named = { platform: t(`ads.${platform}`) };
-    const summary = joinFacts(t('ui.connectionExpired', named), lastSyncAt && wordAsOf(lastSyncAt));
-    return (
-      <Notice
-        key={id}
-        tone="bad"
-        icon="unplug"
-        {...(fault ? { title: summary, message: t(`connect.fault.${fault}`, named) } : { message: summary })}
-        action={{ label: t('ui.reconnect'), onPress: () => router.push('/connect') }}
-      />
-    );
-  });
+  return lapsed.map(({ id, platform, lastSyncAt }) => (
+    <Notice
+      key={id}
+      tone="bad"
+      icon="unplug"
+      message={joinFacts(
+        t('ui.connectionExpired', { platform: t(`ads.${platform}`) }),
+        lastSyncAt && wordAsOf(lastSyncAt),
+      )}
+      action={{ label: t('ui.reconnect'), onPress: () => router.push('/connect') }}
+    />
+  ));
 }

@@ -12,7 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   lead: ['inbox', 'accent'],
-  blockAdded: ['shield-check', 'good'],
+  blockAdded: ['shield', 'accent'],
   blocksRotated: ['repeat', 'info'],
   syncFailed: ['circle-alert', 'bad'],
   connectionExpired: ['unplug', 'bad'],

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GoogleCard } from '@/components/connect/GoogleCard';
+import { LateFigures } from '@/components/connect/LateFigures';
 import { Screen } from '@/components/layout/Screen';
 import { MetaCard } from '@/components/meta/MetaCard';
 import { Column } from '@/components/ui/Column';
@@ -13,6 +14,7 @@ export default function ConnectAccountsScreen(): ReactNode {
   const domainId = useActiveDomain().id;
   return (
     <Screen title={t('connect.title')} back="/settings" domainSwitcher>
+      <LateFigures domainId={domainId} />
       <Column key={domainId} gap="xxl" style={styles.cards}>
         <GoogleCard domainId={domainId} />
         <MetaCard domainId={domainId} />
