@@ -1,3 +1,4 @@
+import { connections } from '../../server/src/connections/model';
 import { openApp } from '../support/app';
 import { button, chip, expect, expectTiles, test, tile } from './fixtures';
 
@@ -86,6 +87,18 @@ test('acceptance check 11: expired Google token', async ({ page, stack, shop }) 
 
   await button(page, 'Reconnect').click();
   await expect(page).toHaveURL('/connect');
+});
+
+test('figures that Google has not sent show as missing', async ({ page, stack, shop }) => {
+  await shop.connect();
+  await connections(stack.parts.db).update({ lastSyncAt: null }, { where: { domainId: shop.domainId } });
+  await shop.fakeClick({});
+  await openApp(page, shop.user, '/dashboard');
+  await expectTiles(page, { Clicks: '—', Impressions: '—', 'Fraud rate': '100.0%' });
+  await expect(page.getByText('Google Ads · Shop · no figures yet')).toBeVisible();
+
+  await tile(page, 'Savings').click();
+  await expect(page.getByText('What fake clicks cost you is not known yet.')).toBeVisible();
 });
 
 test('an unverified domain shows how to install, and one without ads asks for Google', async ({ page, shop }) => {

@@ -53,7 +53,8 @@ export const EXCLUDED_OFFENDERS = `
          coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${tenureAt('listed_at', 'google')} as tenure,
          blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
          greatest(${dayNumberOf('listed_at')} + 1, 0) - blocked_on as first_day,
-         ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day
+         ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day,
+         ${dayNumberOf("coalesce(ended_at, 'infinity')")} > ${dayNumberOf('listed_at')} as stayed_overnight
     from exclusion_periods, lateral (select ${dayNumberOf('blocked_at')} as blocked_on) block
    where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
      and (ended_at is null or ended_at >= $start::timestamptz)`;
@@ -80,7 +81,7 @@ const BY_DAY = `
   select $domainId::uuid as "domainId", $from::date + blocked_on + nth as day, tenure, campaign_id as "campaignId",
          round(sum(${expectedBetween('nth', 'nth')}))::integer as clicks
     from (${EXCLUDED_OFFENDERS}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
-   group by 2, 3, 4`;
+   where stayed_overnight group by 2, 3, 4`;
 
 /**
  * Works the recent days out again, and gives those that changed. The coming days are written too, as if the list stayed

@@ -22,6 +22,8 @@ const OFFENDERS = `
     from (${EXCLUDED_OFFENDERS}) offenders
    where tenure = any($tenures::integer[]) and ${IS_CHOSEN}`;
 
+const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / days_before::float8 end';
+
 /** With the clicks that they are assumed to have been kept from, at least and at most. */
 type Excluded = Between & { offenders: number; days: number };
 
@@ -29,8 +31,8 @@ async function sumOffenders({ db }: Parts, bind: Bind): Promise<Excluded> {
   const [sums] = await select(
     db,
     `select count(distinct network) as offenders, coalesce(sum(days), 0) as days,
-            floor(coalesce(sum(expected) filter (where clicks_before > 1), 0) / 2) as low,
-            round(coalesce(sum(days * greatest((clicks_before - 1) / days_before::float8, 1 / 7::float8)), 0)) as high
+            floor(coalesce(sum(expected) filter (where clicks_before > 1 and stayed_overnight), 0) / 2) as low,
+            round(coalesce(sum(days * greatest(${REPEATS_A_DAY}, 1 / 7::float8)), 0)) as high
        from (${OFFENDERS}) offenders`,
     bind,
   );
@@ -43,7 +45,8 @@ async function listOffenders({ db }: Parts, bind: Bind): Promise<ExcludedOffende
     `select abbrev(network::inet) as value, blocked_at as "blockedAt", max(clicks_before) as "clicksBefore",
             max(days_before) as "daysBefore", max(arrived) as arrived, sum(expected) as "expectedClicks"
        from (${OFFENDERS}) offenders
-      where expected > 0 group by network, blocked_at order by "expectedClicks" desc, network limit ${OFFENDERS_LISTED}`,
+      where stayed_overnight and expected > 0
+      group by network, blocked_at order by "expectedClicks" desc, network limit ${OFFENDERS_LISTED}`,
     bind,
   );
   return rows.map((row) => ({ ...row, blockedAt: row.blockedAt.toISOString() }));
