@@ -13,7 +13,7 @@ describe('the file picker', () => {
     phone.fileToPick = { name: 'offenders.csv', text: '203.0.113.50\r\n' };
     await press('Choose a file');
     expect(screen.getByText('offenders.csv')).toBeVisible();
-    await press('Change the list');
+    await press('Preview import');
     const [{ input }] = app.api.callsTo('importBlocks');
     expect(Buffer.from(input.body).toString()).toBe('203.0.113.50\r\n');
   });
@@ -24,7 +24,7 @@ describe('the file picker', () => {
     phone.fileToPick = { name: 'everyone.csv', text: '1'.repeat(MAX_IMPORT_BYTES + 1) };
     await press('Choose a file');
     expect(screen.getByText(/over 1 MB/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Change the list' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Preview import' })).toBeDisabled();
   });
 });
 
