@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import express from 'express';
 import { once } from 'lodash-es';
-import { createLog } from '../server/src/log';
+import { createLog } from '../server/src/core/log';
 import { startExpo, warmUp } from './expo';
 import { loginOf, seedAccounts } from './seed/accounts';
 import { startTrickle } from './seed/trickle';

@@ -1,9 +1,9 @@
 import { GOOGLE_URL_SUFFIX, type Domain } from '@clickweir/contract';
 import { Op } from 'sequelize';
-import { blocks } from '../../server/src/blocks/model';
-import { DAY, HOUR, shift } from '../../server/src/clock';
-import { notifications } from '../../server/src/notifications/model';
-import type { Parts } from '../../server/src/parts';
+import { notifications } from '../../server/src/accounts/notifications/model';
+import { DAY, HOUR, shift } from '../../server/src/core/clock';
+import type { Parts } from '../../server/src/core/dependencies';
+import { blocks } from '../../server/src/protection/blocks/model';
 import type { Account, GoogleStandIn, Person } from '../stand-ins/google';
 import { connectGoogle, type GoogleConnection } from '../support/connect-google';
 import { HandClock } from '../support/hand-clock';

@@ -1,5 +1,5 @@
 import { deburr, range, zipObject } from 'lodash-es';
-import { MINUTE, shift } from '../../server/src/clock';
+import { MINUTE, shift } from '../../server/src/core/clock';
 import { makeForm, type Form, type MetaStandIn } from '../stand-ins/meta';
 import { nowOf } from '../stand-ins/meta/world';
 import type { Dice } from '../traffic/dice';

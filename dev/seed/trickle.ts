@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { networkHolds } from '@clickweir/contract';
 import { sortBy } from 'lodash-es';
-import { HOUR, SECOND, shift } from '../../server/src/clock';
-import { repeat } from '../../server/src/repeat';
-import type { Log } from '../../server/src/log';
-import type { Running } from '../../server/src/subject';
+import { HOUR, SECOND, shift } from '../../server/src/core/clock';
+import type { Log } from '../../server/src/core/log';
+import type { Running } from '../../server/src/core/module';
+import { repeat } from '../../server/src/core/repeat';
 import type { Account } from '../stand-ins/google';
 import { postHit } from '../support/hits';
 import { hitsOfVisit, simulateVisits, type SimulatedVisit } from '../traffic';

@@ -1,5 +1,5 @@
 import express, { type Express } from 'express';
-import { randomToken } from '../../server/src/secrets';
+import { randomToken } from '../../server/src/core/secrets';
 import { adsPage, shopPage } from './pages';
 import { documentationAddress, type Disguise } from './visitor-proxy';
 

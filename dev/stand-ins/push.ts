@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import express, { type RequestHandler, type Response } from 'express';
 import { castArray, groupBy, map, size } from 'lodash-es';
-import type { PushMessage, PushOutcome } from '../../server/src/notifications/push-client';
+import type { PushMessage, PushOutcome } from '../../server/src/accounts/notifications/push-client';
 import { listen, type Listening } from '../support/listen';
 
 type PushError =

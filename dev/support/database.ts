@@ -1,10 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { withMaintenanceConnection } from '../../server/src/db/connect';
-import { distribute } from '../../server/src/db/distribute';
-import { migrate } from '../../server/src/db/migrate';
-import { loadEnvironment } from '../../server/src/environment';
-import { splitList } from '../../server/src/settings';
+import { withMaintenanceConnection } from '../../server/src/core/db/connect';
+import { distribute } from '../../server/src/core/db/distribute';
+import { migrate } from '../../server/src/core/db/migrate';
+import { loadEnvironment } from '../../server/src/core/environment';
+import { splitList } from '../../server/src/core/settings';
 
 const DEFAULT_SERVER = 'postgres://postgres:postgres@localhost:5432';
 

@@ -1,4 +1,4 @@
-import { shift, type Clock } from '../../server/src/clock';
+import { shift, type Clock } from '../../server/src/core/clock';
 
 /** A clock that moves only when it is told to. */
 export class HandClock implements Clock {

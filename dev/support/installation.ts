@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Domain, Locale, Plan, RouteBody, SignIn } from '@clickweir/contract';
-import { createUser } from '../../server/src/accounts/commands';
-import type { Parts } from '../../server/src/parts';
-import { randomToken } from '../../server/src/secrets';
+import { createUser } from '../../server/src/accounts/users/commands';
+import type { Parts } from '../../server/src/core/dependencies';
+import { randomToken } from '../../server/src/core/secrets';
 import type { StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
 

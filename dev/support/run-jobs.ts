@@ -1,6 +1,6 @@
-import { select } from '../../server/src/db/sql';
-import type { Parts } from '../../server/src/parts';
-import { subjects } from '../../server/src/subjects';
+import { select } from '../../server/src/core/db/sql';
+import type { Parts } from '../../server/src/core/dependencies';
+import { subjects } from '../../server/src/modules';
 
 const MAX_RUNS = 5000;
 

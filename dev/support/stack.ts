@@ -1,8 +1,8 @@
-import { migrate } from '../../server/src/db/migrate';
-import { createLog } from '../../server/src/log';
-import { createParts, type Parts } from '../../server/src/parts';
+import { migrate } from '../../server/src/core/db/migrate';
+import { createParts, type Parts } from '../../server/src/core/dependencies';
+import { createLog } from '../../server/src/core/log';
+import { readSettings } from '../../server/src/core/settings';
 import { createServer } from '../../server/src/server';
-import { readSettings } from '../../server/src/settings';
 import { startStandIns, type StandInPorts, type StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
 import { createScratchDatabase, type Purpose } from './database';

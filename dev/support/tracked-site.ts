@@ -1,7 +1,7 @@
 import type { Domain, Hit, Session } from '@clickweir/contract';
 import express, { type Express } from 'express';
 import { createProxyMiddleware, fixRequestBody } from 'http-proxy-middleware';
-import { snippetFor } from '../../server/src/domains/snippet';
+import { snippetFor } from '../../server/src/accounts/domains/snippet';
 import type { SignedInUser } from './installation';
 import { listen } from './listen';
 

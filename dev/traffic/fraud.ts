@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from '../../server/src/clock';
+import { DAY, HOUR, MINUTE, SECOND } from '../../server/src/core/clock';
 import { DATA_CENTRES, FAR_ZONES, TOR_EXITS, VPNS } from './markets';
 import type { Device, Scenario, Step, World } from './world';
 

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Hit } from '@clickweir/contract';
-import { SECOND } from '../../server/src/clock';
-import type { Arrival } from '../../server/src/collect/arrival';
+import { SECOND } from '../../server/src/core/clock';
+import type { Arrival } from '../../server/src/protection/collect/arrival';
 import { automatedReport, plainReport } from '../support/browser-reports';
 import { PATHS } from './landings';
 import type { RecordedVisit } from './visit';

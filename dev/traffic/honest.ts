@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND } from '../../server/src/clock';
+import { DAY, HOUR, MINUTE, SECOND } from '../../server/src/core/clock';
 import { ABROAD, DATA_CENTRES, FAR_ZONES, IN_APP, RELAYS, SATELLITE, VPNS } from './markets';
 import type { Scenario, Step, World } from './world';
 

@@ -1,11 +1,11 @@
 import type { Domain } from '@clickweir/contract';
-import { recordExclusionPeriods } from '../../server/src/blocks/exclusion-periods';
-import { MINUTE } from '../../server/src/clock';
-import type { Arrival } from '../../server/src/collect/arrival';
-import { ingest } from '../../server/src/collect/ingest';
-import { execute, select } from '../../server/src/db/sql';
-import type { Parts } from '../../server/src/parts';
-import { neighbourhoodOf } from '../../server/src/scoring/address';
+import { MINUTE } from '../../server/src/core/clock';
+import { execute, select } from '../../server/src/core/db/sql';
+import type { Parts } from '../../server/src/core/dependencies';
+import { recordExclusionPeriods } from '../../server/src/protection/blocks/exclusion-periods';
+import type { Arrival } from '../../server/src/protection/collect/arrival';
+import { ingest } from '../../server/src/protection/collect/ingest';
+import { neighbourhoodOf } from '../../server/src/protection/scoring/address';
 import type { HandClock } from '../support/hand-clock';
 import { runJob } from '../support/run-jobs';
 import { hitsOfVisit } from './hits';

@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../../server/src/clock';
+import { DAY, HOUR } from '../../server/src/core/clock';
 import type { Dice } from './dice';
 import { FRAUD } from './fraud';
 import { HONEST } from './honest';

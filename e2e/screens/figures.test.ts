@@ -1,4 +1,4 @@
-import { connections } from '../../server/src/connections/model';
+import { connections } from '../../server/src/protection/connections/model';
 import { openApp } from '../support/app';
 import { button, chip, expect, expectTiles, test, tile } from './fixtures';
 

@@ -1,8 +1,8 @@
 import { range } from 'lodash-es';
-import { checkAlerts } from '../../server/src/alerts/episodes';
-import { DAY, shift } from '../../server/src/clock';
-import { enqueue } from '../../server/src/jobs/job';
-import { visitors } from '../../server/src/visitors/model';
+import { DAY, shift } from '../../server/src/core/clock';
+import { enqueue } from '../../server/src/core/jobs/job';
+import { visitors } from '../../server/src/protection/traffic/model';
+import { checkAlerts } from '../../server/src/reporting/alerts/episodes';
 import { openApp } from '../support/app';
 import { button, expect, test } from './fixtures';
 

@@ -1,4 +1,4 @@
-import { execute } from '../../server/src/db/sql';
+import { execute } from '../../server/src/core/db/sql';
 import { openApp } from '../support/app';
 import { button, chip, expect, test } from './fixtures';
 

@@ -1,12 +1,12 @@
 import { Command } from 'commander';
-import { migrate } from './db/migrate';
-import { loadEnvironment } from './environment';
-import { createLog } from './log';
-import { exitWithFault } from './operations/exit';
-import { createParts } from './parts';
-import { readSettings } from './settings';
-import type { WithParts } from './subject';
-import { subjects } from './subjects';
+import { migrate } from './core/db/migrate';
+import { createParts } from './core/dependencies';
+import { loadEnvironment } from './core/environment';
+import { exitWithFault } from './core/exit';
+import { createLog } from './core/log';
+import type { WithParts } from './core/module';
+import { readSettings } from './core/settings';
+import { subjects } from './modules';
 
 const withParts: WithParts = async (work) => {
   const parts = createParts(readSettings(loadEnvironment()), { log: createLog('warn', process.stderr) });

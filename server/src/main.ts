@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { migrate } from './db/migrate';
-import { loadEnvironment } from './environment';
-import { exitWithFault } from './operations/exit';
-import { createParts } from './parts';
+import { migrate } from './core/db/migrate';
+import { createParts } from './core/dependencies';
+import { loadEnvironment } from './core/environment';
+import { exitWithFault } from './core/exit';
+import { readSettings } from './core/settings';
 import { createServer } from './server';
-import { readSettings } from './settings';
 
 async function main(): Promise<void> {
   const parts = createParts(readSettings(loadEnvironment()));

@@ -1,14 +1,14 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { SECOND } from './clock';
-import { createApp } from './http/app';
-import { messageClassesOf } from './http/message-classes';
-import { startWorker } from './jobs/worker';
-import type { Parts } from './parts';
-import { hasRole } from './settings';
-import type { Running } from './subject';
-import { subjects } from './subjects';
+import { SECOND } from './core/clock';
+import type { Parts } from './core/dependencies';
+import { createApp } from './core/http/app';
+import { messageClassesOf } from './core/http/message-classes';
+import { startWorker } from './core/jobs/worker';
+import type { Running } from './core/module';
+import { hasRole } from './core/settings';
+import { subjects } from './modules';
 
 export interface Server {
   port: number;

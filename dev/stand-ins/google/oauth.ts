@@ -1,6 +1,6 @@
 import express, { Router, type RequestHandler } from 'express';
-import { DAY } from '../../../server/src/clock';
-import { hashToken, randomToken } from '../../../server/src/secrets';
+import { DAY } from '../../../server/src/core/clock';
+import { hashToken, randomToken } from '../../../server/src/core/secrets';
 import { consentPage } from './consent-page';
 import { sendFault, takeFault } from './faults';
 import { revokeTokens, type Person, type World } from './world';

@@ -1,6 +1,6 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import { camelCase, set } from 'lodash-es';
-import { hashToken } from '../../../server/src/secrets';
+import { hashToken } from '../../../server/src/core/secrets';
 import type { Account } from './account';
 import { AdsError } from './errors';
 import { RESOURCES, type Row } from './resources';

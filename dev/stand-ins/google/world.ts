@@ -1,4 +1,4 @@
-import type { Clock } from '../../../server/src/clock';
+import type { Clock } from '../../../server/src/core/clock';
 import type { Account } from './account';
 import type { ErrorCode } from './errors';
 

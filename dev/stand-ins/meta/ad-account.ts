@@ -1,5 +1,5 @@
 import { countDays } from '@clickweir/contract';
-import { MINUTE } from '../../../server/src/clock';
+import { MINUTE } from '../../../server/src/core/clock';
 import { adSetRecord, createAudience } from './audiences';
 import {
   badParameter,

@@ -1,5 +1,5 @@
 import { get, has } from 'lodash-es';
-import { DAY, SECOND } from '../../../server/src/clock';
+import { DAY, SECOND } from '../../../server/src/core/clock';
 import {
   badParameter,
   jsonParameter,

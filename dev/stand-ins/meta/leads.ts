@@ -1,5 +1,5 @@
 import { orderBy } from 'lodash-es';
-import { SECOND } from '../../../server/src/clock';
+import { SECOND } from '../../../server/src/core/clock';
 import {
   badParameter,
   graphTime,

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY, HOUR, SECOND } from '../../../server/src/clock';
+import { DAY, HOUR, SECOND } from '../../../server/src/core/clock';
 import { badParameter, paged, Refusal, requirePermission, withFields, type Call, type NodeHandler } from './call';
 import { APP, nowOf, type Person, type Token, type World } from './world';
 

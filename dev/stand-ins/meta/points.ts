@@ -1,5 +1,5 @@
 import { sumBy } from 'lodash-es';
-import { DAY, MINUTE } from '../../../server/src/clock';
+import { DAY, MINUTE } from '../../../server/src/core/clock';
 import { Refusal, requirePermission, type Call } from './call';
 import { nowOf, type Account, type Page } from './world';
 

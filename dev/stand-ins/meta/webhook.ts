@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { stringify } from 'lossless-json';
-import { SECOND } from '../../../server/src/clock';
+import { SECOND } from '../../../server/src/core/clock';
 import { APP, newId, nowOf, type Form, type Lead, type Page, type World } from './world';
 
 /** A form, and the Page that it belongs to. */

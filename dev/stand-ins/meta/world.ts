@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import type { Clock } from '../../../server/src/clock';
+import type { Clock } from '../../../server/src/core/clock';
 
 export const APP = { id: '1029384756473829', secret: 'stand-in-app-secret', verifyToken: 'stand-in-verify-token' };
 export const VERSION = 'v27.0';

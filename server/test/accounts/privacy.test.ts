@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { TEST_PASSWORD } from '../../../dev/support/installation';
-import { MINUTE } from '../../src/clock';
-import { select } from '../../src/db/sql';
+import { MINUTE } from '../../src/core/clock';
+import { select } from '../../src/core/db/sql';
 import { furnishedUser, LEAD_ANSWERS } from '../support/furnished-user';
 import { useStack } from '../support/use-stack';
 

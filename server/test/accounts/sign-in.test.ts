@@ -2,8 +2,8 @@ import { times } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { apiClient } from '../../../dev/support/api-client';
 import { TEST_PASSWORD } from '../../../dev/support/installation';
-import { DAY, MINUTE } from '../../src/clock';
-import { execute, select } from '../../src/db/sql';
+import { DAY, MINUTE } from '../../src/core/clock';
+import { execute, select } from '../../src/core/db/sql';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();

@@ -2,9 +2,9 @@ import type { NotificationKind } from '@clickweir/contract';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
 import type { SignedInUser } from '../../../dev/support/installation';
-import { findSpike } from '../../src/alerts/fraud-spike';
-import { DAY, HOUR } from '../../src/clock';
+import { DAY, HOUR } from '../../src/core/clock';
 import { pause } from '../../src/platforms/google/quota';
+import { findSpike } from '../../src/reporting/alerts/fraud-spike';
 import { openShop } from '../reports/shop';
 import { useStack } from '../support/use-stack';
 

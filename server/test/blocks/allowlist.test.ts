@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { map, range, without } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
-import { rangeWithout } from '../../src/blocks/values';
+import { rangeWithout } from '../../src/protection/blocks/values';
 import { addresses, useGoogleStack } from '../google/support';
 
 const stack = await useGoogleStack();

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { range } from 'lodash-es';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { readList } from '../../src/blocks/import/read-list';
+import { readList } from '../../src/protection/blocks/import/read-list';
 
 const shown = ({ found }) => found.value ?? found;
 const read = async (file, choice?) => (await readList(file, choice)).map((entry) => `${entry.line}:${shown(entry)}`);

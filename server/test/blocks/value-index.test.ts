@@ -1,8 +1,8 @@
 import { parseBlockValue } from '@clickweir/contract';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { ValueIndex } from '../../src/blocks/value-index';
-import { holds } from '../../src/blocks/values';
+import { ValueIndex } from '../../src/protection/blocks/value-index';
+import { holds } from '../../src/protection/blocks/values';
 
 const value = fc.oneof(
   fc.tuple(fc.nat(255), fc.nat(6)).map(([last, free]) => parseBlockValue('ip', `192.0.2.${last}/${32 - free}`)),

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { automatedReport } from '../../../dev/support/browser-reports';
 import { CHROME } from '../../../dev/support/hits';
-import { DAY, MINUTE, shift } from '../../src/clock';
-import { ingest } from '../../src/collect/ingest';
-import { conversions } from '../../src/visitors/conversions';
+import { DAY, MINUTE, shift } from '../../src/core/clock';
+import { ingest } from '../../src/protection/collect/ingest';
+import { conversions } from '../../src/protection/traffic/conversions';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

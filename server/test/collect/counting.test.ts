@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { sumBy, times } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CHROME, IPHONE } from '../../../dev/support/hits';
-import { DAY, MINUTE, SECOND } from '../../src/clock';
-import { ingest } from '../../src/collect/ingest';
+import { DAY, MINUTE, SECOND } from '../../src/core/clock';
+import { ingest } from '../../src/protection/collect/ingest';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

@@ -3,9 +3,9 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { countBy, times } from 'lodash-es';
 import { expect, test } from 'vitest';
-import { BatchWriter, MAX_WAITING_PER_SITE } from '../../src/collect/batch-writer';
-import { select } from '../../src/db/sql';
-import { lockDomain } from '../../src/domains/model';
+import { lockDomain } from '../../src/accounts/domains/model';
+import { select } from '../../src/core/db/sql';
+import { BatchWriter, MAX_WAITING_PER_SITE } from '../../src/protection/collect/batch-writer';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

@@ -1,7 +1,7 @@
 import { range } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { HEADLESS_CHROME, IPHONE } from '../../../dev/support/hits';
-import { HOUR, MINUTE, SECOND } from '../../src/clock';
+import { HOUR, MINUTE, SECOND } from '../../src/core/clock';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

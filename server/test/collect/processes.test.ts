@@ -5,7 +5,7 @@ import { apiClient } from '../../../dev/support/api-client';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { HEADLESS_CHROME, sendHit, type HitChoices } from '../../../dev/support/hits';
 import { startServerProcess } from '../../../dev/support/server-process';
-import { select } from '../../src/db/sql';
+import { select } from '../../src/core/db/sql';
 import { useLiveStack } from '../support/use-stack';
 import { addSite } from './site';
 

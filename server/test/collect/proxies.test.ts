@@ -1,8 +1,8 @@
 import { range } from 'lodash-es';
 import { expect, test } from 'vitest';
 import type { HitChoices } from '../../../dev/support/hits';
-import { HOUR } from '../../src/clock';
-import { examine } from '../../src/operations/doctor';
+import { HOUR } from '../../src/core/clock';
+import { examine } from '../../src/reporting/operations/doctor';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { times } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
-import { buildFolderOf } from '../../src/built-files';
-import { HOUR } from '../../src/clock';
-import { ingest } from '../../src/collect/ingest';
-import { hitCounterOf } from '../../src/collect/outcomes';
-import { createLog } from '../../src/log';
+import { buildFolderOf } from '../../src/core/built-files';
+import { HOUR } from '../../src/core/clock';
+import { createLog } from '../../src/core/log';
+import { ingest } from '../../src/protection/collect/ingest';
+import { hitCounterOf } from '../../src/protection/collect/outcomes';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

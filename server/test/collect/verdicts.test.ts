@@ -1,6 +1,6 @@
 import { sumBy } from 'lodash-es';
 import { expect, test } from 'vitest';
-import { MINUTE, SECOND } from '../../src/clock';
+import { MINUTE, SECOND } from '../../src/core/clock';
 import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../dev/support/database';
-import { connect } from '../../src/db/connect';
-import { migrate } from '../../src/db/migrate';
-import { migrations } from '../../src/db/migrations';
-import { select } from '../../src/db/sql';
-import { unpackTrail, type PackedTrail } from '../../src/scoring/history/packed-trail';
+import { connect } from '../../src/core/db/connect';
+import { migrate } from '../../src/core/db/migrate';
+import { migrations } from '../../src/core/db/migrations';
+import { select } from '../../src/core/db/sql';
+import { unpackTrail, type PackedTrail } from '../../src/protection/scoring/history/packed-history';
 
 const domainId = randomUUID();
 

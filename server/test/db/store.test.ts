@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { DataTypes } from 'sequelize';
 import { expect, test } from 'vitest';
-import { defineModel } from '../../src/db/model';
-import { select } from '../../src/db/sql';
-import { withStore } from '../../src/db/store';
+import { defineModel } from '../../src/core/db/model';
+import { select } from '../../src/core/db/sql';
+import { withStore } from '../../src/core/db/store';
 import { useStack } from '../support/use-stack';
 
 const { db } = (await useStack()).parts;

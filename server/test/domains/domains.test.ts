@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { bareHostname, coversHost } from '../../src/domains/hostname';
+import { bareHostname, coversHost } from '../../src/accounts/domains/hostname';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();

@@ -7,7 +7,7 @@ import {
   followCallback,
   signInToGoogle,
 } from '../../../dev/support/connect-google';
-import { HOUR, MINUTE } from '../../src/clock';
+import { HOUR, MINUTE } from '../../src/core/clock';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();

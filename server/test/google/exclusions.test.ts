@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
 import { sendFakeClick } from '../../../dev/support/hits';
-import { HOUR, MINUTE, SECOND } from '../../src/clock';
+import { HOUR, MINUTE, SECOND } from '../../src/core/clock';
 import { checkAccount } from '../../src/platforms/google/check';
 import { createGoogleClient } from '../../src/platforms/google/client';
 import { addresses, statesOf, useGoogleStack } from './support';

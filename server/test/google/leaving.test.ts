@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
 import { signInToGoogle } from '../../../dev/support/connect-google';
-import { beginAccountDeletion } from '../../src/accounts/deletion';
-import { DAY, HOUR, MINUTE } from '../../src/clock';
-import { select } from '../../src/db/sql';
+import { beginAccountDeletion } from '../../src/accounts/users/deletion';
+import { DAY, HOUR, MINUTE } from '../../src/core/clock';
+import { select } from '../../src/core/db/sql';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();

@@ -3,11 +3,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { sendFakeClick } from '../../../dev/support/hits';
 import { startServerProcess } from '../../../dev/support/server-process';
-import { HOUR } from '../../src/clock';
-import { select } from '../../src/db/sql';
-import { startWorker } from '../../src/jobs/worker';
+import { HOUR } from '../../src/core/clock';
+import { select } from '../../src/core/db/sql';
+import { startWorker } from '../../src/core/jobs/worker';
+import { subjects } from '../../src/modules';
 import { createGoogleClient } from '../../src/platforms/google/client';
-import { subjects } from '../../src/subjects';
 import { useLiveStack } from '../support/use-stack';
 import { addresses } from './support';
 

@@ -1,10 +1,10 @@
 import { sumBy, times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { sendClick } from '../../../dev/support/hits';
-import { blocks } from '../../src/blocks/model';
-import { DAY, HOUR, MINUTE, SECOND, shift } from '../../src/clock';
-import { connections } from '../../src/connections/model';
+import { DAY, HOUR, MINUTE, SECOND, shift } from '../../src/core/clock';
 import { isQuotaSpent, readUsage, spend } from '../../src/platforms/google/quota';
+import { blocks } from '../../src/protection/blocks/model';
+import { connections } from '../../src/protection/connections/model';
 import { addresses, useGoogleStack } from './support';
 
 const METRICS_TOKEN = 'a-token-for-prometheus';

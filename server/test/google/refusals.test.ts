@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { signInToGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
-import { DAY, HOUR, MINUTE } from '../../src/clock';
-import { connections } from '../../src/connections/model';
-import { tokenKeysService } from '../../src/connections/token-keys';
-import { domains } from '../../src/domains/model';
-import { createSecrets } from '../../src/secrets';
+import { domains } from '../../src/accounts/domains/model';
+import { DAY, HOUR, MINUTE } from '../../src/core/clock';
+import { createSecrets } from '../../src/core/secrets';
+import { connections } from '../../src/protection/connections/model';
+import { tokenKeysService } from '../../src/protection/connections/token-keys';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();

@@ -2,9 +2,9 @@ import { addDays, listDays } from '@clickweir/contract';
 import { beforeEach, expect, test } from 'vitest';
 import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
 import { HEADLESS_CHROME, sendHit } from '../../../dev/support/hits';
-import { DAY, HOUR, MINUTE } from '../../src/clock';
-import { select } from '../../src/db/sql';
-import { CLICKS_WITH_SESSIONS } from '../../src/visitors/clicks';
+import { DAY, HOUR, MINUTE } from '../../src/core/clock';
+import { select } from '../../src/core/db/sql';
+import { CLICKS_WITH_SESSIONS } from '../../src/protection/traffic/clicks';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { countBy, difference, uniq } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
-import { HOUR, MINUTE, SECOND } from '../../src/clock';
+import { HOUR, MINUTE, SECOND } from '../../src/core/clock';
 import { addresses, statesOf, useGoogleStack } from './support';
 
 const stack = await useGoogleStack({ settings: { GOOGLE_DAILY_OPERATIONS: '1000000' } });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach } from 'vitest';
 import { LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/google';
 import { connectGoogle } from '../../../dev/support/connect-google';
-import { blocks } from '../../src/blocks/model';
-import { DAY, MINUTE, SECOND, shift } from '../../src/clock';
-import { requestSync } from '../../src/connections/request-sync';
+import { DAY, MINUTE, SECOND, shift } from '../../src/core/clock';
+import { blocks } from '../../src/protection/blocks/model';
+import { requestSync } from '../../src/protection/blocks/request-sync';
 import { useStack } from '../support/use-stack';
 
 /** Distinct public addresses, each in a /24 of its own. */

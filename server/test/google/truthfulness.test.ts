@@ -5,7 +5,7 @@ import { times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { signInToGoogle } from '../../../dev/support/connect-google';
 import { sendFakeClick } from '../../../dev/support/hits';
-import { HOUR, MINUTE, SECOND } from '../../src/clock';
+import { HOUR, MINUTE, SECOND } from '../../src/core/clock';
 import { addresses, useGoogleStack } from './support';
 
 const stack = await useGoogleStack({ settings: { GOOGLE_DAILY_OPERATIONS: '15000' } });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { HOUR } from '../../src/clock';
+import { HOUR } from '../../src/core/clock';
 import { addresses, statesOf, useGoogleStack } from './support';
 
 const stack = await useGoogleStack();

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
-import { DAY, HOUR, MINUTE } from '../../src/clock';
+import { DAY, HOUR, MINUTE } from '../../src/core/clock';
 import { openShop } from '../reports/shop';
 import { useStack } from '../support/use-stack';
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { mapValues, omit, pick } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { CHROME } from '../../../dev/support/hits';
-import { subjects } from '../../src/subjects';
+import { subjects } from '../../src/modules';
 import { furnishedUser } from '../support/furnished-user';
 import { oddText, oddValueFor } from '../support/odd-values';
 import { sampleInput } from '../support/sample-input';

@@ -5,8 +5,8 @@ import express from 'express';
 import { times } from 'lodash-es';
 import { expect, it, onTestFinished } from 'vitest';
 import { listen } from '../../../dev/support/listen';
-import { sendCsv } from '../../src/evidence/exports/csv';
-import { MAX_HEAVY_CALLS } from '../../src/http/heavy-calls';
+import { MAX_HEAVY_CALLS } from '../../src/accounts/api/heavy-calls';
+import { sendCsv } from '../../src/reporting/exports/csv';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();

@@ -3,7 +3,7 @@ import { range } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { makeAccount, makePage, newId } from '../../../dev/stand-ins/meta';
 import { connectMeta, consentToMeta, signInToMeta } from '../../../dev/support/connect-meta';
-import { DAY, MINUTE, SECOND } from '../../src/clock';
+import { DAY, MINUTE, SECOND } from '../../src/core/clock';
 import { addAdvertiser, ANA, useMetaStack } from './support';
 
 const stack = await useMetaStack();

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Type } from 'typebox';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { listen } from '../../../dev/support/listen';
-import { MINUTE } from '../../src/clock';
+import { MINUTE } from '../../src/core/clock';
 import { createMetaClient } from '../../src/platforms/meta/client';
 import { listAll } from '../../src/platforms/meta/graph/calls';
 import { redeemCode } from '../../src/platforms/meta/graph/login';

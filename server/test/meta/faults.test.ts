@@ -2,7 +2,7 @@ import { map, range } from 'lodash-es';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { startServerProcess } from '../../../dev/support/server-process';
-import { execute } from '../../src/db/sql';
+import { execute } from '../../src/core/db/sql';
 import { useLiveStack } from '../support/use-stack';
 import { addAdvertiser, ANA } from './support';
 

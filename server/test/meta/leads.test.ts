@@ -3,8 +3,8 @@ import { map, range } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { makeForm, makePage, newId } from '../../../dev/stand-ins/meta';
 import { postSigned, updateOf } from '../../../dev/stand-ins/meta/webhook';
-import { DAY, MINUTE, SECOND, shift } from '../../src/clock';
-import { select } from '../../src/db/sql';
+import { DAY, MINUTE, SECOND, shift } from '../../src/core/clock';
+import { select } from '../../src/core/db/sql';
 import { ANA, useMetaStack } from './support';
 
 const stack = await useMetaStack();

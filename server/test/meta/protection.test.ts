@@ -2,7 +2,7 @@ import { cloneDeep, map, range } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { makeAccount, makeAdSet, makePixel, newId } from '../../../dev/stand-ins/meta';
 import { HEADLESS_CHROME, sendHit } from '../../../dev/support/hits';
-import { MINUTE, SECOND } from '../../src/clock';
+import { MINUTE, SECOND } from '../../src/core/clock';
 import { checkAccount } from '../../src/platforms/meta/check';
 import { useMetaStack } from './support';
 

@@ -1,7 +1,7 @@
 import { afterEach } from 'vitest';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import type { Stack } from '../../../dev/support/stack';
-import { execute } from '../../src/db/sql';
+import { execute } from '../../src/core/db/sql';
 import { useStack } from '../support/use-stack';
 
 export const ANA = { full_name: 'Ana Lima', email: 'ana.lima@gmail.com', phone_number: '+1 512 847 3092' };

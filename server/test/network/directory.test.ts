@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CHROME, IPHONE } from '../../../dev/support/hits';
-import { createNetworkDirectory, type NetworkFacts } from '../../src/network/directory';
-import { UNKNOWN_NETWORK } from '../../src/network/facts';
-import { sourceNamed } from '../../src/network/lists/sources';
+import { createNetworkDirectory, type NetworkFacts } from '../../src/protection/network/directory';
+import { UNKNOWN_NETWORK } from '../../src/protection/network/facts';
+import { sourceNamed } from '../../src/protection/network/lists/sources';
 
 const GOOGLEBOT = 'Mozilla/5.0 (compatible; Googlebot/2.1; +http://www.google.com/bot.html)';
 const BINGBOT = 'Mozilla/5.0 (compatible; bingbot/2.0; +http://www.bing.com/bingbot.htm)';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { SECOND } from '../../src/clock';
+import { SECOND } from '../../src/core/clock';
 import { ANA, useMetaStack } from '../meta/support';
 
 const { meta, connect, after } = await useMetaStack();

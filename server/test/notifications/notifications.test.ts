@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, it } from 'vitest';
-import { HOUR, MINUTE } from '../../src/clock';
-import { notify } from '../../src/notifications/notify';
+import { notify } from '../../src/accounts/notifications/notify';
+import { HOUR, MINUTE } from '../../src/core/clock';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();

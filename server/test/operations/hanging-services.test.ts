@@ -1,11 +1,11 @@
 import { range } from 'lodash-es';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
-import { requestChallenge } from '../../src/accounts/challenge-mail';
-import { HOUR } from '../../src/clock';
-import { createSmtpMailer } from '../../src/mail/mailer';
-import { notify } from '../../src/notifications/notify';
-import { createPushClient } from '../../src/notifications/push-client';
+import { notify } from '../../src/accounts/notifications/notify';
+import { createPushClient } from '../../src/accounts/notifications/push-client';
+import { requestChallenge } from '../../src/accounts/users/challenge-mail';
+import { HOUR } from '../../src/core/clock';
+import { createSmtpMailer } from '../../src/core/mail/mailer';
 import { startTcpProxy } from '../collect/tcp-proxy';
 import { useLiveStack } from '../support/use-stack';
 

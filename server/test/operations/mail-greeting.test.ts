@@ -1,6 +1,6 @@
 import { afterAll, expect, it } from 'vitest';
 import { startMailCatcher } from '../../../dev/stand-ins/mail-catcher';
-import { createSmtpMailer } from '../../src/mail/mailer';
+import { createSmtpMailer } from '../../src/core/mail/mailer';
 
 const catcher = await startMailCatcher();
 afterAll(() => catcher.stop());

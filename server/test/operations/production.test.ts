@@ -6,11 +6,11 @@ import { connectGoogle } from '../../../dev/support/connect-google';
 import { createScratchDatabase } from '../../../dev/support/database';
 import { postHit, sendFakeClick } from '../../../dev/support/hits';
 import { runAdmin, spawnBuilt, startServerProcess } from '../../../dev/support/server-process';
-import { findShardingObstacles } from '../../src/db/distribute';
-import { migrate } from '../../src/db/migrate';
-import { listShardedTables } from '../../src/db/sharded-tables';
-import { select } from '../../src/db/sql';
-import { createSecrets } from '../../src/secrets';
+import { findShardingObstacles } from '../../src/core/db/distribute';
+import { migrate } from '../../src/core/db/migrate';
+import { listShardedTables } from '../../src/core/db/sharded-tables';
+import { select } from '../../src/core/db/sql';
+import { createSecrets } from '../../src/core/secrets';
 import { useStack } from '../support/use-stack';
 
 const METRICS_TOKEN = 'a-token-for-prometheus';

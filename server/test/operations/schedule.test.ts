@@ -1,9 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
-import { select } from '../../src/db/sql';
-import { markAlive, rescheduleJobsFromTheFuture } from '../../src/jobs/heartbeat';
-import { enqueue } from '../../src/jobs/job';
-import { enqueueScheduled } from '../../src/jobs/schedule';
-import { examine } from '../../src/operations/doctor';
+import { select } from '../../src/core/db/sql';
+import { markAlive, rescheduleJobsFromTheFuture } from '../../src/core/jobs/heartbeat';
+import { enqueue } from '../../src/core/jobs/job';
+import { enqueueScheduled } from '../../src/core/jobs/schedule';
+import { examine } from '../../src/reporting/operations/doctor';
 import { useStack } from '../support/use-stack';
 
 const { parts } = await useStack();

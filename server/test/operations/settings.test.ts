@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { createSecrets } from '../../src/secrets';
-import { readSettings } from '../../src/settings';
+import { createSecrets } from '../../src/core/secrets';
+import { readSettings } from '../../src/core/settings';
 
 const required = {
   DATABASE_URL: 'postgres://localhost/clickweir',

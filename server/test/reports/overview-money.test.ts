@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { sendFakeClick } from '../../../dev/support/hits';
-import { execute, select } from '../../src/db/sql';
-import { beginRebuild } from '../../src/totals/rebuild';
+import { execute, select } from '../../src/core/db/sql';
+import { beginRebuild } from '../../src/protection/rollups/rebuild';
 import { useStack } from '../support/use-stack';
 import { openShop } from './shop';
 

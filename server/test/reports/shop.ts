@@ -5,7 +5,7 @@ import type { Account } from '../../../dev/stand-ins/google';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import type { UserChoices } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
-import { execute } from '../../src/db/sql';
+import { execute } from '../../src/core/db/sql';
 import type { FlatSession } from '../totals/store-sessions';
 import { addSessions, session } from '../totals/store-sessions';
 

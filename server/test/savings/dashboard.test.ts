@@ -1,7 +1,7 @@
 import { map } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { sendClick, sendHit } from '../../../dev/support/hits';
-import { DAY, HOUR } from '../../src/clock';
+import { DAY, HOUR } from '../../src/core/clock';
 import { dollars, FIRST_DAY, useMoneyStack } from './site';
 
 const stack = await useMoneyStack();

@@ -1,8 +1,8 @@
 import { map, range } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
-import { isHeldOut } from '../../src/blocks/auto/sentence';
-import { DAY } from '../../src/clock';
-import { domains } from '../../src/domains/model';
+import { domains } from '../../src/accounts/domains/model';
+import { DAY } from '../../src/core/clock';
+import { isHeldOut } from '../../src/protection/blocks/auto/block-duration';
 import { dollars, FIRST_DAY, useMoneyStack } from './site';
 
 const stack = await useMoneyStack();

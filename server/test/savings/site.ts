@@ -3,7 +3,7 @@ import { addDays } from '@clickweir/contract';
 import { range } from 'lodash-es';
 import { beforeEach } from 'vitest';
 import { sendFakeClick } from '../../../dev/support/hits';
-import { DAY, MINUTE } from '../../src/clock';
+import { DAY, MINUTE } from '../../src/core/clock';
 import { useGoogleStack } from '../google/support';
 
 export const FIRST_DAY = '2027-03-10';

@@ -2,7 +2,7 @@ import { addDays } from '@clickweir/contract';
 import fc from 'fast-check';
 import { range, sumBy } from 'lodash-es';
 import { expect, test } from 'vitest';
-import { DAY, shift } from '../../src/clock';
+import { DAY, shift } from '../../src/core/clock';
 import { addSessions, session } from '../totals/store-sessions';
 import { dollars, FIRST_DAY, pricedAccount, useMoneyStack } from './site';
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { sendClick, sendHit } from '../../../dev/support/hits';
-import { DAY, HOUR, SECOND } from '../../src/clock';
-import { select } from '../../src/db/sql';
+import { DAY, HOUR, SECOND } from '../../src/core/clock';
+import { select } from '../../src/core/db/sql';
 import { useStack } from '../support/use-stack';
 import { BOUNCE, createSite, READING } from './site';
 

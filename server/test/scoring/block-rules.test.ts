@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { Dice } from '../../../dev/traffic/dice';
-import { rangeOfReturns } from '../../src/evidence/savings/count-range';
-import { isHeldOut, offenceOf, territoryOf } from '../../src/blocks/auto/sentence';
-import { DAY, HOUR, MINUTE } from '../../src/clock';
+import { DAY, HOUR, MINUTE } from '../../src/core/clock';
+import { isHeldOut, offenceOf, territoryOf } from '../../src/protection/blocks/auto/block-duration';
+import { rangeOfReturns } from '../../src/reporting/savings/count-range';
 import { BOUNCES, CARRIER, createScene, HOSTING, IDLES, networkWith, VPN } from './scene';
 
 const HOME = { ip: '203.0.113.9' };

@@ -1,13 +1,13 @@
 import { memoize } from 'lodash-es';
 import type { SimulatedVisit } from '../../../dev/traffic';
-import { enforce } from '../../src/blocks/auto/enforce';
-import { territoryOf } from '../../src/blocks/auto/sentence';
-import { Territory } from '../../src/blocks/auto/territory';
-import { NO_RULES } from '../../src/domains/model';
-import { createNetworkDirectory } from '../../src/network/directory';
-import { assess } from '../../src/scoring/assess';
-import { History } from '../../src/scoring/history/history';
-import { keysOf } from '../../src/scoring/history/keys';
+import { NO_RULES } from '../../src/accounts/domains/model';
+import { territoryOf } from '../../src/protection/blocks/auto/block-duration';
+import { Territory } from '../../src/protection/blocks/auto/block-scope';
+import { enforce } from '../../src/protection/blocks/auto/enforce';
+import { createNetworkDirectory } from '../../src/protection/network/directory';
+import { assess } from '../../src/protection/scoring/assess';
+import { History } from '../../src/protection/scoring/history/domain-history';
+import { keysOf } from '../../src/protection/scoring/history/keys';
 
 const domain = { id: 'domain', salt: 'salt', autoBlock: true, blockDays: 30, rules: NO_RULES, holdout: false };
 const WEBDRIVER = [{ code: 'webdriver', strength: 'proof', params: {} }];

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { IPHONE } from '../../../dev/support/hits';
 import { Dice } from '../../../dev/traffic/dice';
-import { MAX_MARKS } from '../../src/scoring/history/trail';
+import { MAX_MARKS } from '../../src/protection/scoring/history/click-history';
 import { BOUNCES, BUYS, CARRIER, createScene, firstFake, HOSTING, IDLES, READS, SILENT, VPN } from './scene';
 
 const HOME = { ip: '203.0.113.9' };

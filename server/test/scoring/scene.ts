@@ -1,9 +1,9 @@
-import { NO_RULES } from '../../src/domains/model';
-import { MINUTE } from '../../src/clock';
-import { UNKNOWN_NETWORK } from '../../src/network/facts';
-import { assess } from '../../src/scoring/assess';
-import { History } from '../../src/scoring/history/history';
-import { keysOf } from '../../src/scoring/history/keys';
+import { NO_RULES } from '../../src/accounts/domains/model';
+import { MINUTE } from '../../src/core/clock';
+import { UNKNOWN_NETWORK } from '../../src/protection/network/facts';
+import { assess } from '../../src/protection/scoring/assess';
+import { History } from '../../src/protection/scoring/history/domain-history';
+import { keysOf } from '../../src/protection/scoring/history/keys';
 
 export const BOUNCES = { durationSec: 4, interactions: 2 };
 export const SILENT = { durationSec: 5, interactions: 0 };

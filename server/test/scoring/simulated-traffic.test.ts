@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { measure } from '../../../bench/detection/measure';
 import { simulateVisits } from '../../../dev/traffic';
-import { DAY, shift } from '../../src/clock';
+import { DAY, shift } from '../../src/core/clock';
 import { playInMemory } from './play-in-memory';
 
 const from = new Date('2027-02-01');

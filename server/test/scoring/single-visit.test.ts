@@ -2,7 +2,7 @@ import { GROUP_OF_REASON, LOCALES, wordReason } from '@clickweir/contract';
 import fc from 'fast-check';
 import { sumBy } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
-import { BROWSER_CODES } from '../../src/scoring/browser';
+import { BROWSER_CODES } from '../../src/protection/scoring/browser';
 import { BOUNCES, BUYS, CARRIER, createScene, HOSTING, IDLES, networkWith, READS, SILENT, VPN } from './scene';
 
 const AS_GIVEN = { number: String, duration: String, country: String };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sendClick, sendFakeClick, sendHit } from '../../../dev/support/hits';
-import { MINUTE, SECOND } from '../../src/clock';
+import { MINUTE, SECOND } from '../../src/core/clock';
 import { readSessions } from '../totals/store-sessions';
 
 export const BOUNCE = { seconds: 4, interactions: 1 };

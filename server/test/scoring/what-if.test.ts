@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { sendHit } from '../../../dev/support/hits';
-import { HOUR } from '../../src/clock';
-import { execute } from '../../src/db/sql';
-import { NO_RULES } from '../../src/domains/model';
+import { NO_RULES } from '../../src/accounts/domains/model';
+import { HOUR } from '../../src/core/clock';
+import { execute } from '../../src/core/db/sql';
 import { useStack } from '../support/use-stack';
 import { BOUNCE, createSite, READING } from './site';
 

@@ -1,5 +1,5 @@
 import { mapValues, pick } from 'lodash-es';
-import { matches } from '../../src/http/validate';
+import { matches } from '../../src/core/http/validate';
 
 export const PLAUSIBLE_TEXTS = [
   '198.51.100.77',

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { withStore } from '../../src/db/store';
-import type { Parts } from '../../src/parts';
-import { queueChanges } from '../../src/totals/changes';
-import { sessions, type SessionRow } from '../../src/visitors/model';
-import { clicks, isAdClick, withClicks, type ClickRow, type SessionWithClick } from '../../src/visitors/clicks';
-import { deleteSessions } from '../../src/visitors/delete-sessions';
+import { withStore } from '../../src/core/db/store';
+import type { Parts } from '../../src/core/dependencies';
+import { queueChanges } from '../../src/protection/rollups/changes';
+import {
+  clicks,
+  isAdClick,
+  withClicks,
+  type ClickRow,
+  type SessionWithClick,
+} from '../../src/protection/traffic/clicks';
+import { deleteSessions } from '../../src/protection/traffic/delete-sessions';
+import { sessions, type SessionRow } from '../../src/protection/traffic/model';
 
 /** A session and its click as one object, which tests can state and compare at a glance. */
 export type FlatSession = SessionRow & ClickRow & { adClick: boolean };

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { sumBy, times } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CHROME } from '../../../dev/support/hits';
-import { DAY, HOUR, SECOND, shift } from '../../src/clock';
-import { ingest } from '../../src/collect/ingest';
-import { listShardedTables } from '../../src/db/sharded-tables';
-import { select } from '../../src/db/sql';
-import { UNKNOWN_NETWORK } from '../../src/network/facts';
+import { DAY, HOUR, SECOND, shift } from '../../src/core/clock';
+import { listShardedTables } from '../../src/core/db/sharded-tables';
+import { select } from '../../src/core/db/sql';
+import { ingest } from '../../src/protection/collect/ingest';
+import { UNKNOWN_NETWORK } from '../../src/protection/network/facts';
 import { addSite } from '../collect/site';
 import { useStack } from '../support/use-stack';
 

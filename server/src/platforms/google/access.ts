@@ -1,9 +1,9 @@
 import type { ConnectionFault } from '@clickweir/contract';
 import type { Static, TSchema } from 'typebox';
-import { DAY, HOUR } from '../../clock';
-import type { ConnectionRow } from '../../connections/model';
-import { markBroken } from '../../connections/status';
-import type { Parts } from '../../parts';
+import { DAY, HOUR } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import type { ConnectionRow } from '../../protection/connections/model';
+import { markBroken } from '../../protection/connections/status';
 import type { AccountPath, GoogleClient, Query } from './client';
 import { asGoogleFailure, GoogleFailure } from './failure';
 import type { Operation, Outcome } from './mutate-outcomes';

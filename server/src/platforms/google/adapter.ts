@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
-import { shift } from '../../clock';
-import type { PlatformAdapter } from '../../connections/platform';
-import type { Parts } from '../../parts';
+import { shift } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import type { PlatformAdapter } from '../../protection/connections/platform';
 import { clientOf, refreshTokenOf } from './access';
 import { inspectAccount, listAccounts } from './accounts';
 import { findStrandedEntries, forgetConnection, resetBlocks } from './exclusions/leaving';

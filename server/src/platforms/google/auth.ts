@@ -1,10 +1,10 @@
 import { CodeChallengeMethod, OAuth2Client } from 'google-auth-library';
 import { attempt, get } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
-import { HOUR, SECOND } from '../../clock';
-import type { ConsentRequest, Grant } from '../../connections/platform';
-import { hashToken } from '../../secrets';
-import type { Settings } from '../../settings';
+import { HOUR, SECOND } from '../../core/clock';
+import { hashToken } from '../../core/secrets';
+import type { Settings } from '../../core/settings';
+import type { ConsentRequest, Grant } from '../../protection/connections/platform';
 import { GoogleFailure } from './failure';
 
 const ADS_SCOPE = 'https://www.googleapis.com/auth/adwords';

@@ -1,9 +1,9 @@
 import { networkHolds } from '@clickweir/contract';
 import type { Command } from 'commander';
 import ipaddr from 'ipaddr.js';
-import { connections } from '../../connections/model';
-import type { Parts } from '../../parts';
-import type { WithParts } from '../../subject';
+import type { Parts } from '../../core/dependencies';
+import type { WithParts } from '../../core/module';
+import { connections } from '../../protection/connections/model';
 import { accessAccount, type AccountAccess } from './access';
 import { valueOfEntry } from './exclusions/notation';
 import { asGoogleFailure } from './failure';

@@ -1,8 +1,8 @@
 import { isEmpty } from 'lodash-es';
 import { Type, type Static, type TObject, type TSchema } from 'typebox';
-import { SECOND } from '../../clock';
-import { matches } from '../../http/validate';
-import type { Settings } from '../../settings';
+import { SECOND } from '../../core/clock';
+import { matches } from '../../core/http/validate';
+import type { Settings } from '../../core/settings';
 import { createGoogleAuth, type GoogleAuth } from './auth';
 import { asGoogleFailure, failureOfAnswer, GoogleFailure, Sparse } from './failure';
 import { MutateAnswer, outcomesOf, type Operation, type Outcome } from './mutate-outcomes';

@@ -1,7 +1,7 @@
-import { SECOND } from '../../clock';
-import type { ConnectionRow } from '../../connections/model';
-import { ApiError } from '../../http/problem';
-import type { Parts } from '../../parts';
+import { SECOND } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import { ApiError } from '../../core/http/problem';
+import type { ConnectionRow } from '../../protection/connections/model';
 import { markIfBroken } from './access';
 import { asGoogleFailure } from './failure';
 

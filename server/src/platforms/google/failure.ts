@@ -1,8 +1,8 @@
 import type { ConnectionFault } from '@clickweir/contract';
 import { clamp } from 'lodash-es';
 import { Type, type Static, type TObject, type TOptional, type TProperties } from 'typebox';
-import { DAY, SECOND } from '../../clock';
-import { matches } from '../../http/validate';
+import { DAY, SECOND } from '../../core/clock';
+import { matches } from '../../core/http/validate';
 
 /** An object of Google's, any of whose fields may be absent. */
 export function Sparse<Fields extends TProperties>(

@@ -1,9 +1,9 @@
 import { map } from 'lodash-es';
 import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
-import { connections, type ConnectionRow } from '../../connections/model';
-import { defineModel } from '../../db/model';
-import { execute, select } from '../../db/sql';
-import type { Parts } from '../../parts';
+import { defineModel } from '../../core/db/model';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { connections, type ConnectionRow } from '../../protection/connections/model';
 import type { AccountPath } from './client';
 
 /** A connection's tie to an ad account. It outlasts a disconnection or a change of account until our entries are gone. */

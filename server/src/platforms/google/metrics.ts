@@ -1,7 +1,7 @@
 import { Gauge, Histogram } from 'prom-client';
-import { metricsOf } from '../../operations/metrics';
-import { perServer } from '../../parts';
-import type { Service } from '../../subject';
+import { perServer } from '../../core/dependencies';
+import { metricsOf } from '../../core/metrics';
+import type { Service } from '../../core/module';
 import { readUsage } from './quota';
 
 export const googleMetricsOf = perServer((parts) => {

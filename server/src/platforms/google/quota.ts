@@ -1,8 +1,8 @@
-import { DAY, MINUTE, shift } from '../../clock';
-import { execute, select } from '../../db/sql';
-import type { Job } from '../../jobs/job';
-import type { Parts } from '../../parts';
-import { quarterOf } from '../../totals/changes';
+import { DAY, MINUTE, shift } from '../../core/clock';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import type { Job } from '../../core/jobs/job';
+import { quarterOf } from '../../protection/rollups/changes';
 import { GoogleFailure } from './failure';
 
 /** `requested` is whatever a user sets off: connecting, blocking by hand, and also every removal. */

@@ -1,8 +1,8 @@
 import type { Transaction } from 'sequelize';
-import { shift } from '../../clock';
-import type { ConnectionRow } from '../../connections/model';
-import { enqueue, type Job } from '../../jobs/job';
-import type { Parts } from '../../parts';
+import { shift } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import { enqueue, type Job } from '../../core/jobs/job';
+import type { ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
 import { DEAD_TOKEN, isFailure } from './graph/errors';
 import { findLink, hasLiveToken, updateSetup, type Link } from './link';

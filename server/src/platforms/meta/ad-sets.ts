@@ -1,8 +1,8 @@
 import type { AdSetState } from '@clickweir/contract';
 import { compact, keyBy, sortBy, uniq, uniqBy, without } from 'lodash-es';
 import { Transaction } from 'sequelize';
-import { select } from '../../db/sql';
-import type { Parts } from '../../parts';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
 import type { AccountLink } from './account-job';
 import {
   changeExclusions,

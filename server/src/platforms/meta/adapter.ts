@@ -1,10 +1,10 @@
 import { canonicalTimeZone, type AdAccount } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
-import { reportLeftBehind } from '../../connections/left-behind';
-import type { PlatformAdapter } from '../../connections/platform';
-import { ApiError } from '../../http/problem';
-import { enqueue } from '../../jobs/job';
-import type { Parts } from '../../parts';
+import type { Parts } from '../../core/dependencies';
+import { ApiError } from '../../core/http/problem';
+import { enqueue } from '../../core/jobs/job';
+import { reportLeftBehind } from '../../protection/connections/left-behind';
+import type { PlatformAdapter } from '../../protection/connections/platform';
 import { enqueueForAccount, MAX_ATTEMPTS } from './account-job';
 import { findAdSetsHoldingUp, findAdSetsWithAudience } from './ad-sets';
 import { accountIdOf, listAccounts, type Account } from './graph/ads';

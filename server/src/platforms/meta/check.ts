@@ -1,10 +1,10 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import type { Command } from 'commander';
 import { sortBy } from 'lodash-es';
-import { DAY, shift } from '../../clock';
-import { connections, type ConnectionRow } from '../../connections/model';
-import type { Parts } from '../../parts';
-import type { WithParts } from '../../subject';
+import { DAY, shift } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import type { WithParts } from '../../core/module';
+import { connections, type ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
 import { accountIdOf, listCampaigns, listInsights } from './graph/ads';
 import {

@@ -1,8 +1,8 @@
 import { createHmac } from 'node:crypto';
 import { stringify } from 'lossless-json';
 import type { Static, TSchema } from 'typebox';
-import { SECOND } from '../../clock';
-import type { Settings } from '../../settings';
+import { SECOND } from '../../core/clock';
+import type { Settings } from '../../core/settings';
 import { ErrorEnvelope, errorOf, GraphError } from './graph/errors';
 import { fits, readJson } from './graph/json';
 import { usageOf, type Usage } from './graph/usage';

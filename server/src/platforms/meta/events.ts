@@ -1,12 +1,12 @@
 import { difference, keyBy, map } from 'lodash-es';
-import { DAY, HOUR, MINUTE, SECOND, shift } from '../../clock';
-import { execute, select } from '../../db/sql';
-import type { Parts } from '../../parts';
+import { DAY, HOUR, MINUTE, SECOND, shift } from '../../core/clock';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
 import { accountJob, enqueueForAccount, type AccountJob } from './account-job';
 import { EVENTS_PER_CALL, EXCLUSION_EVENT, sendEvents } from './graph/audiences';
 import { isFailure, REFUSALS } from './graph/errors';
 import { personGraph, updateSetup, type Link } from './link';
-import { SESSIONS_WITH_CLICKS } from '../../visitors/clicks';
 
 /** Nobody can be taken out of an audience, so a verdict gets this long to be withdrawn before it is sent. */
 export const SETTLING_TIME = 5 * MINUTE;

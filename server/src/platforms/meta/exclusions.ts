@@ -1,7 +1,7 @@
 import { keyBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { execute } from '../../db/sql';
-import type { Parts } from '../../parts';
+import { execute } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
 
 export interface ExcludedVisit {
   domainId: string;

@@ -1,10 +1,10 @@
 import { addDays, countDays, dayOf, type DaySpan } from '@clickweir/contract';
 import { uniqBy } from 'lodash-es';
-import { DAY, shift } from '../../clock';
-import { storeFigures, type CampaignDay, type PlatformCampaign } from '../../connections/figures';
-import { connections } from '../../connections/model';
-import { markBroken } from '../../connections/status';
-import type { Parts } from '../../parts';
+import { DAY, shift } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import { storeFigures, type CampaignDay, type PlatformCampaign } from '../../protection/connections/figures';
+import { connections } from '../../protection/connections/model';
+import { markBroken } from '../../protection/connections/status';
 import { accountJob, type AccountLink } from './account-job';
 import { listCampaigns, listInsights, type Campaign, type InsightRow } from './graph/ads';
 import { isFailure, TOO_MANY_DAYS } from './graph/errors';

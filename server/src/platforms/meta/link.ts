@@ -1,8 +1,8 @@
-import { connections, type ConnectionRow } from '../../connections/model';
-import { markBroken } from '../../connections/status';
-import { select } from '../../db/sql';
-import { ApiError } from '../../http/problem';
-import type { Parts } from '../../parts';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { ApiError } from '../../core/http/problem';
+import { connections, type ConnectionRow } from '../../protection/connections/model';
+import { markBroken } from '../../protection/connections/status';
 import type { Graph, MetaClient, UsageListener } from './client';
 import { DEAD_TOKEN, GraphError, isFailure, REFUSALS } from './graph/errors';
 import { setups, type SetupRow } from './model';

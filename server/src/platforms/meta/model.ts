@@ -1,6 +1,6 @@
 import type { DaySpan, MetaAdSet, MetaPage, ProtectionState } from '@clickweir/contract';
 import { DataTypes } from 'sequelize';
-import { defineModel } from '../../db/model';
+import { defineModel } from '../../core/db/model';
 
 /** What is particular to Meta about a connection. */
 export interface SetupRow {

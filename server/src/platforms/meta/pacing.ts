@@ -1,7 +1,7 @@
-import { MINUTE, shift } from '../../clock';
-import type { ConnectionRow } from '../../connections/model';
-import { execute, select } from '../../db/sql';
-import type { Parts } from '../../parts';
+import { MINUTE, shift } from '../../core/clock';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import type { ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
 import { GraphError, isFailure } from './graph/errors';
 import { personGraph } from './link';

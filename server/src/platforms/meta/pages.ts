@@ -1,10 +1,10 @@
 import { Op, Transaction } from 'sequelize';
-import type { Job } from '../../jobs/job';
-import { enqueueForPage } from '../../leads/page-job';
-import { pollLeads } from '../../leads/polling';
-import type { Parts } from '../../parts';
+import type { Parts } from '../../core/dependencies';
+import type { Job } from '../../core/jobs/job';
 import { DEAD_TOKEN, isFailure, REFUSALS } from './graph/errors';
 import { listPages, type Page } from './graph/lead-ads';
+import { enqueueForPage } from './leads/page-job';
+import { pollLeads } from './leads/polling';
 import { findLink, hasLiveToken, personGraph } from './link';
 import { pages, setups } from './model';
 

@@ -1,10 +1,10 @@
 import type { AdSetState, AdSetsToRestore, ProtectionState } from '@clickweir/contract';
 import { compact, difference, intersection, union, without } from 'lodash-es';
 import { Transaction, type UpdateOptions } from 'sequelize';
-import type { ConnectionRow } from '../../connections/model';
-import { execute } from '../../db/sql';
-import { notify } from '../../notifications/notify';
-import type { Parts } from '../../parts';
+import { notify } from '../../accounts/notifications/notify';
+import { execute } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import type { ConnectionRow } from '../../protection/connections/model';
 import { accountJob, enqueueForAccount, type AccountLink } from './account-job';
 import { findAdSetsHoldingUp, reconcileAdSets, unlessSwitched, type OurAudiences } from './ad-sets';
 import { createAudience, listAudiences, listPixels } from './graph/audiences';

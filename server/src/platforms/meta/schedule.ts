@@ -1,11 +1,11 @@
 import { META_AUDIENCE_DAYS } from '@clickweir/contract';
-import { DAY, shift } from '../../clock';
-import type { ConnectionRow } from '../../connections/model';
-import { markBroken } from '../../connections/status';
-import { execute, select } from '../../db/sql';
-import type { Job } from '../../jobs/job';
-import { notify } from '../../notifications/notify';
-import type { Parts } from '../../parts';
+import { notify } from '../../accounts/notifications/notify';
+import { DAY, shift } from '../../core/clock';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import type { Job } from '../../core/jobs/job';
+import type { ConnectionRow } from '../../protection/connections/model';
+import { markBroken } from '../../protection/connections/status';
 import { enqueueForAccount, type AccountJob } from './account-job';
 import { sendMetaEvents } from './events';
 import { syncMetaInsights } from './insights';

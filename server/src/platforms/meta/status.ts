@@ -6,10 +6,10 @@ import {
   type ProtectionState,
 } from '@clickweir/contract';
 import { Op, type Sequelize } from 'sequelize';
-import type { ConnectionRow } from '../../connections/model';
-import { select } from '../../db/sql';
-import { ApiError } from '../../http/problem';
-import type { Parts } from '../../parts';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { ApiError } from '../../core/http/problem';
+import type { ConnectionRow } from '../../protection/connections/model';
 import { MAX_ATTEMPTS } from './account-job';
 import { findLink, hasLiveToken, type Link } from './link';
 import { adSets, pages, type SetupRow } from './model';

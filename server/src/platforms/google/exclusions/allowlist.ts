@@ -1,9 +1,9 @@
 import type { BlockValue } from '@clickweir/contract';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
-import { allowlistEntries } from '../../../blocks/allowlist-model';
-import { ValueIndex } from '../../../blocks/value-index';
-import { rangeWithout } from '../../../blocks/values';
-import { connections } from '../../../connections/model';
+import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
+import { ValueIndex } from '../../../protection/blocks/value-index';
+import { rangeWithout } from '../../../protection/blocks/values';
+import { connections } from '../../../protection/connections/model';
 
 // One address out of a /24 leaves 8 entries. Out of a /64 it would leave 64, to keep out one household.
 const MAX_ENTRIES_OF_A_BLOCK = 32;

@@ -1,12 +1,12 @@
 import { SYNC_REASONS, type NotificationKind, type SyncReason } from '@clickweir/contract';
 import { countBy, filter, groupBy, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { recordExclusionPeriods } from '../../../blocks/exclusion-periods';
-import { MINUTE, SECOND, shift } from '../../../clock';
-import { requestSync } from '../../../connections/request-sync';
-import { select, type Bind } from '../../../db/sql';
-import { notify } from '../../../notifications/notify';
-import type { Parts } from '../../../parts';
+import { notify } from '../../../accounts/notifications/notify';
+import { MINUTE, SECOND, shift } from '../../../core/clock';
+import { select, type Bind } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
+import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-periods';
+import { requestSync } from '../../../protection/blocks/request-sync';
 import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
 import { ALLOWLISTED, OF_WORKING, PARKED_ELSEWHERE } from './demand';
 

@@ -1,10 +1,10 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { map, partition } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import type { BlockRow } from '../../../blocks/model';
-import { select } from '../../../db/sql';
-import { domains } from '../../../domains/model';
-import type { Parts } from '../../../parts';
+import { domains } from '../../../accounts/domains/model';
+import { select } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
+import type { BlockRow } from '../../../protection/blocks/model';
 import { domainsOnAccount, type Link } from '../links';
 import { AccountAllowlist } from './allowlist';
 import { capacityOf, findEntries, findList, type EntryRow, type ListRow } from './entries';

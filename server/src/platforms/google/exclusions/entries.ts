@@ -1,8 +1,8 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
-import { HOUR, shift } from '../../../clock';
-import { defineModel } from '../../../db/model';
-import type { Parts } from '../../../parts';
+import { HOUR, shift } from '../../../core/clock';
+import { defineModel } from '../../../core/db/model';
+import type { Parts } from '../../../core/dependencies';
 
 /** An entry that Clickweir made. Google keeps no author, so this is all that tells ours from other people's. */
 export interface EntryRow {

@@ -1,6 +1,6 @@
 import { isEqual } from 'lodash-es';
-import { SECOND, shift } from '../../../clock';
-import type { Parts } from '../../../parts';
+import { SECOND, shift } from '../../../core/clock';
+import type { Parts } from '../../../core/dependencies';
 import type { AccountAccess } from '../access';
 import { readCustomer } from '../accounts';
 import { asGoogleFailure, GoogleFailure } from '../failure';

@@ -1,6 +1,6 @@
 import { parseBlockValue, type BlockValue } from '@clickweir/contract';
 import ipaddr from 'ipaddr.js';
-import { ValueIndex } from '../../../blocks/value-index';
+import { ValueIndex } from '../../../protection/blocks/value-index';
 import type { Operation } from '../mutate-outcomes';
 import type { ListedEntry } from './entries';
 

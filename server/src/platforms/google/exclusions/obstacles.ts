@@ -1,8 +1,8 @@
 import { compact, map } from 'lodash-es';
-import { select } from '../../../db/sql';
-import { lockDomain } from '../../../domains/model';
-import { notify } from '../../../notifications/notify';
-import type { Parts } from '../../../parts';
+import { lockDomain } from '../../../accounts/domains/model';
+import { notify } from '../../../accounts/notifications/notify';
+import { select } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
 import { STAYING_LINKS, updateLink, type LinkKey, type LinkRow } from '../links';
 import { allowance, COST_OF_A_BLOCK, readUsages } from '../quota';
 

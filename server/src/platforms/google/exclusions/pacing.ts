@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
-import { MINUTE, SECOND } from '../../../clock';
-import { perServer, type Parts } from '../../../parts';
+import { MINUTE, SECOND } from '../../../core/clock';
+import { perServer, type Parts } from '../../../core/dependencies';
 import type { LinkKey } from '../links';
 
 const PASSES_AT_ONCE = 4;

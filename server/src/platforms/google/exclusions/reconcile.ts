@@ -1,7 +1,7 @@
 import type { SyncReason } from '@clickweir/contract';
 import { difference, intersection, take } from 'lodash-es';
-import { SECOND } from '../../../clock';
-import type { Parts } from '../../../parts';
+import { SECOND } from '../../../core/clock';
+import type { Parts } from '../../../core/dependencies';
 import { accessAccount, type AccountAccess } from '../access';
 import { rehearseChange } from '../accounts';
 import { GoogleFailure, type Meaning } from '../failure';

@@ -1,10 +1,10 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { difference, intersection, map } from 'lodash-es';
 import type { Transaction } from 'sequelize';
-import { blocks } from '../../../blocks/model';
-import { connections } from '../../../connections/model';
-import { handle } from '../../../http/handler';
-import type { Parts } from '../../../parts';
+import { handle } from '../../../accounts/handler';
+import type { Parts } from '../../../core/dependencies';
+import { blocks } from '../../../protection/blocks/model';
+import { connections } from '../../../protection/connections/model';
 import { findLinkOfDomain } from '../links';
 import { allotSlots, type Want } from './allot';
 import { storedClaims } from './claims';

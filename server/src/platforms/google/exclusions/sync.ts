@@ -1,11 +1,11 @@
 import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
 import { map } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
-import { blocks } from '../../../blocks/model';
-import { shift } from '../../../clock';
-import { requestSync } from '../../../connections/request-sync';
-import { enqueue, type Job } from '../../../jobs/job';
-import type { Parts } from '../../../parts';
+import { shift } from '../../../core/clock';
+import type { Parts } from '../../../core/dependencies';
+import { enqueue, type Job } from '../../../core/jobs/job';
+import { blocks } from '../../../protection/blocks/model';
+import { requestSync } from '../../../protection/blocks/request-sync';
 import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
 import { domainsOnAccount, findLink, keyOf, updateLink, type Link, type LinkKey } from '../links';

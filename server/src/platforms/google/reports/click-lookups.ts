@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { defineModel } from '../../../db/model';
+import { defineModel } from '../../../core/db/model';
 
 /** The clicks that arrived in this time, at most a day, have been looked for in Google's click report. */
 interface ClickLookupRow {

@@ -1,17 +1,17 @@
 import { boundsOfSpan, dayOf, listDays } from '@clickweir/contract';
 import { chunk, max, min } from 'lodash-es';
-import { MINUTE, shift } from '../../../clock';
-import { loadAccountHistory } from '../../../connections/former-accounts';
-import { execute, select } from '../../../db/sql';
-import { lockDomain } from '../../../domains/model';
-import type { Parts } from '../../../parts';
-import { queueChanges } from '../../../totals/changes';
-import { sessions } from '../../../visitors/model';
+import { lockDomain } from '../../../accounts/domains/model';
+import { MINUTE, shift } from '../../../core/clock';
+import { execute, select } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
+import { loadAccountHistory } from '../../../protection/connections/former-accounts';
+import { queueChanges } from '../../../protection/rollups/changes';
+import { clicks, withClicks, type ClickRow } from '../../../protection/traffic/clicks';
+import { sessions } from '../../../protection/traffic/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
 import { clickLookups } from './click-lookups';
 import { keywordOf } from './figures';
-import { clicks, withClicks, type ClickRow } from '../../../visitors/clicks';
 
 /** What Google knows of each click, by its gclid. */
 type ClickReport = Map<string, Partial<Pick<ClickRow, 'campaignId' | 'adGroupId' | 'keyword'>>>;

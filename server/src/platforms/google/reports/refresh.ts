@@ -1,10 +1,10 @@
 import type { Transaction } from 'sequelize';
-import { HOUR, MINUTE, shift } from '../../../clock';
-import { storeFigures } from '../../../connections/figures';
-import { connections } from '../../../connections/model';
-import { select } from '../../../db/sql';
-import { enqueue, type Job } from '../../../jobs/job';
-import type { Parts } from '../../../parts';
+import { HOUR, MINUTE, shift } from '../../../core/clock';
+import { select } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
+import { enqueue, type Job } from '../../../core/jobs/job';
+import { storeFigures } from '../../../protection/connections/figures';
+import { connections } from '../../../protection/connections/model';
 import { accessAccount, markIfBroken, type AccountAccess } from '../access';
 import { checkWriteAccess, describeAccount } from '../accounts';
 import { findList } from '../exclusions/entries';

@@ -1,6 +1,6 @@
 import { addDays, dayOf, type DaySpan } from '@clickweir/contract';
 import { clamp, max, min } from 'lodash-es';
-import { DAY, HOUR, shift } from '../../../clock';
+import { DAY, HOUR, shift } from '../../../core/clock';
 
 export interface RefreshScope {
   span: DaySpan;

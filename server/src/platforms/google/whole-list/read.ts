@@ -1,6 +1,6 @@
 import type { Exclusion } from '@clickweir/contract';
 import { groupBy, map, partition, xorBy } from 'lodash-es';
-import type { Parts } from '../../../parts';
+import type { Parts } from '../../../core/dependencies';
 import type { AccountAccess } from '../access';
 import { loadDemand } from '../exclusions/demand';
 import { findEntries, findList, saveForeignList, type ListedEntry } from '../exclusions/entries';

@@ -1,10 +1,10 @@
 import type { RouteResponse } from '@clickweir/contract';
 import { differenceBy, partition, uniqBy } from 'lodash-es';
-import { changeBlocks } from '../../../blocks/change-blocks';
-import { blocks } from '../../../blocks/model';
-import { unblock } from '../../../blocks/unblock';
-import { ApiError } from '../../../http/problem';
-import type { Parts } from '../../../parts';
+import type { Parts } from '../../../core/dependencies';
+import { ApiError } from '../../../core/http/problem';
+import { changeBlocks } from '../../../protection/blocks/change-blocks';
+import { blocks } from '../../../protection/blocks/model';
+import { unblock } from '../../../protection/blocks/unblock';
 import { accessAccount } from '../access';
 import { checkWriteAccess } from '../accounts';
 import { findList, saveEntries, saveForeignList } from '../exclusions/entries';

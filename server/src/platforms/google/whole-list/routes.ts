@@ -1,10 +1,10 @@
 import { parseBlockValue, type RouteQuery } from '@clickweir/contract';
 import { pick } from 'lodash-es';
-import { allowlistEntries } from '../../../blocks/allowlist-model';
-import { handle } from '../../../http/handler';
-import { pageOfList } from '../../../http/paging';
-import { ApiError } from '../../../http/problem';
-import type { Parts } from '../../../parts';
+import { handle } from '../../../accounts/handler';
+import type { Parts } from '../../../core/dependencies';
+import { pageOfList } from '../../../core/http/paging';
+import { ApiError } from '../../../core/http/problem';
+import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
 import { accessAccount, markIfBroken } from '../access';
 import { findList } from '../exclusions/entries';
 import { entriesOverlapping } from '../exclusions/notation';

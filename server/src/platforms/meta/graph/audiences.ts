@@ -1,6 +1,6 @@
 import { META_AUDIENCE_DAYS, MetaId, type MetaPixel } from '@clickweir/contract';
 import { Type, type Static } from 'typebox';
-import { DAY, SECOND } from '../../../clock';
+import { DAY, SECOND } from '../../../core/clock';
 import type { Graph } from '../client';
 import { change, listAll, OptionalText } from './calls';
 import { isFailure } from './errors';

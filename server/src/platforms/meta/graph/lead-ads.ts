@@ -1,6 +1,6 @@
 import { MetaId } from '@clickweir/contract';
 import { Type, type Static } from 'typebox';
-import { SECOND } from '../../../clock';
+import { SECOND } from '../../../core/clock';
 import type { Graph } from '../client';
 import { fieldsOf, listAll, OptionalText, pagesOf } from './calls';
 

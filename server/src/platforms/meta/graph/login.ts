@@ -1,8 +1,8 @@
 import { META_PERMISSIONS } from '@clickweir/contract';
 import { Type, type Static } from 'typebox';
-import { SECOND, shift } from '../../../clock';
-import type { ConsentRequest, Grant } from '../../../connections/platform';
-import type { Settings } from '../../../settings';
+import { SECOND, shift } from '../../../core/clock';
+import type { Settings } from '../../../core/settings';
+import type { ConsentRequest, Grant } from '../../../protection/connections/platform';
 import type { Graph, MetaClient } from '../client';
 import { listAll } from './calls';
 

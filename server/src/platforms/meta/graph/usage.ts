@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { DAY, MINUTE, SECOND } from '../../../clock';
+import { DAY, MINUTE, SECOND } from '../../../core/clock';
 import { fits, readJson } from './json';
 
 const NEARLY_SPENT = 95;

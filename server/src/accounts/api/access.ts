@@ -1,0 +1,57 @@
+import type { DomainSource, RouteDefinition } from '@clickweir/contract';
+import type { Request } from 'express';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { bearerToken } from '../../core/http/bearer-token';
+import { ApiError } from '../../core/http/problem';
+import { domains, type DomainRow } from '../domains/model';
+import type { UserRow } from '../users/model';
+import { findSignedInUser } from '../users/sign-ins';
+
+export interface NamedIds {
+  params?: { id?: string };
+  query?: { domainId?: string };
+  body?: { domainId?: string };
+}
+
+const TABLE_OF_RECORD = {
+  block: 'blocks',
+  allowlistEntry: 'allowlist_entries',
+  connection: 'connections',
+  lead: 'leads',
+} as const;
+
+export async function authenticate(parts: Parts, { access }: RouteDefinition, request: Request): Promise<UserRow> {
+  const token = bearerToken(request);
+  const user = token && (await findSignedInUser(parts, token));
+  if (!user) throw new ApiError('unauthorized');
+  if (access === 'enterprise') requireEnterprise(user);
+  return user;
+}
+
+export function requireEnterprise(user: UserRow): void {
+  if (user.plan !== 'enterprise') throw new ApiError('plan_required');
+}
+
+async function domainIdOf({ db }: Parts, source: DomainSource, input: NamedIds): Promise<string | undefined> {
+  if (source === 'query' || source === 'body') return input[source]?.domainId;
+  const id = input.params?.id;
+  if (source === 'domain') return id;
+  const sql = `select domain_id as "domainId" from ${TABLE_OF_RECORD[source]} where id = $id`;
+  const [record] = await select<{ domainId: string }>(db, sql, { id });
+  return record?.domainId;
+}
+
+/** The one access check. Another user's domain looks exactly like one that does not exist. */
+export async function authorizeDomain(
+  parts: Parts,
+  user: UserRow,
+  source: DomainSource,
+  input: NamedIds,
+): Promise<DomainRow> {
+  const id = await domainIdOf(parts, source, input);
+  const domain =
+    id && (await domains(parts.db).findOne({ where: { id, userId: user.id, deletingSince: null }, raw: true }));
+  if (!domain) throw new ApiError('not_found');
+  return domain;
+}

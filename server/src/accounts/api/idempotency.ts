@@ -1,0 +1,83 @@
+import type { Request } from 'express';
+import { get } from 'lodash-es';
+import { DataTypes, type Transaction } from 'sequelize';
+import { SECOND, shift } from '../../core/clock';
+import { defineModel } from '../../core/db/model';
+import { execute } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { ApiError } from '../../core/http/problem';
+import { hashToken } from '../../core/secrets';
+
+// A first try that has given no answer for this long died with its process.
+const ABANDONED_AFTER = 45 * SECOND;
+
+interface KeyedCall {
+  userId: string;
+  key: string;
+  /** The answer is deleted with this domain. Null until the answer, if only that names it. */
+  domainId: string | null;
+}
+
+interface KeyRow extends KeyedCall {
+  /** Null while the call is running. */
+  answer: { body?: unknown } | null;
+  createdAt: Date;
+}
+
+const idempotencyKeys = defineModel<KeyRow>('idempotency_keys', {
+  userId: { type: DataTypes.UUID, primaryKey: true },
+  key: { type: DataTypes.TEXT, primaryKey: true },
+  domainId: DataTypes.UUID,
+  answer: DataTypes.JSONB,
+  createdAt: DataTypes.DATE,
+});
+
+/** Names this request's `Idempotency-Key` together with what it asks, so a reused key cannot replay another call. */
+export function idempotencyKeyOf(request: Request, body: unknown): string | undefined {
+  const key = request.get('Idempotency-Key');
+  return key && hashToken(JSON.stringify([key, request.method, request.originalUrl, body]));
+}
+
+/** Asked before the access check, because a resent deletion names a record that is gone. */
+export async function findFirstAnswer({ db }: Parts, userId: string, key: string): Promise<KeyRow['answer']> {
+  return (await idempotencyKeys(db).findOne({ where: { userId, key }, raw: true }))?.answer ?? null;
+}
+
+/** Does the work and keeps its answer for resends. A refusal changed nothing, so it is not kept. */
+export async function answerOnce(
+  { db, clock }: Parts,
+  call: KeyedCall,
+  work: () => unknown,
+  domainInAnswer?: string,
+): Promise<unknown> {
+  const claimed = await execute(
+    db,
+    `insert into idempotency_keys as held (user_id, key, domain_id, created_at) values ($userId, $key, $domainId, $now)
+     on conflict (user_id, key) do update set created_at = $now
+     where held.answer is null and held.created_at < $abandoned`,
+    { ...call, now: clock.now(), abandoned: shift(clock.now(), -ABANDONED_AFTER) },
+  );
+  if (!claimed) throw new ApiError('unavailable', { detail: 'This request is still running.', retryAfterSeconds: 1 });
+
+  const where = { userId: call.userId, key: call.key };
+  let body: unknown;
+  try {
+    body = await work();
+  } catch (error) {
+    await idempotencyKeys(db).destroy({ where });
+    throw error;
+  }
+  const domainId = domainInAnswer ? String(get(body, domainInAnswer)) : call.domainId;
+  await idempotencyKeys(db).update({ answer: { body }, domainId }, { where });
+  return body;
+}
+
+/** Drops the kept answers that are a copy of a record which is being erased. */
+export async function forgetAnswersAbout(
+  { db }: Parts,
+  domainId: string,
+  id: string,
+  transaction: Transaction,
+): Promise<void> {
+  await idempotencyKeys(db).destroy({ where: { domainId, answer: { body: { id } } }, transaction });
+}

@@ -1,0 +1,95 @@
+import { isResendable, MAX_IMPORT_BYTES, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import cors from 'cors';
+import express, { Router, type Request, type RequestHandler, type Response } from 'express';
+import { once, sortBy } from 'lodash-es';
+import { promisify } from 'node:util';
+import type { Parts } from '../../core/dependencies';
+import { describeApi } from '../../core/http/openapi';
+import { ApiError } from '../../core/http/problem';
+import { validator } from '../../core/http/validate';
+import type { Handler } from '../handler';
+import type { UserRow } from '../users/model';
+import { authenticate, authorizeDomain, type NamedIds } from './access';
+import { limitHeavyCalls } from './heavy-calls';
+import { answerOnce, findFirstAnswer, idempotencyKeyOf } from './idempotency';
+
+// The route says what its body is, whatever the Content-Type.
+const parseJson = promisify(express.json({ limit: '64kb', type: () => true }));
+const gatherBytes = promisify(express.raw({ limit: MAX_IMPORT_BYTES, type: () => true }));
+
+async function readBody({ consumes }: RouteDefinition, request: Request, response: Response): Promise<unknown> {
+  await (consumes ? gatherBytes : parseJson)(request, response);
+  if (!consumes) return request.body ?? {};
+  // The web's standard decoding: UTF-8, unless a byte-order mark says otherwise. NULs are padding.
+  return legacyHookDecode(request.body ?? new Uint8Array()).replaceAll('\0', '');
+}
+
+function inputReader(route: RouteDefinition): (request: Request, response: Response) => Promise<NamedIds> {
+  const [params, query, body] = (['params', 'query', 'body'] as const).map((part) => {
+    const schema = route[part];
+    return schema && once(() => validator(schema, part));
+  });
+  return async (request, response) => {
+    return {
+      params: params?.()({ ...request.params }),
+      query: query?.()({ ...request.query }),
+      body: body?.()(await readBody(route, request, response)),
+    } as NamedIds;
+  };
+}
+
+function serve(parts: Parts, handler: Handler): RequestHandler {
+  const route: RouteDefinition = routes[handler.name];
+  const readInput = inputReader(route);
+
+  async function answer(request: Request, response: Response, user?: UserRow): Promise<unknown> {
+    const input = await readInput(request, response);
+    const call = { ...input, user, request, response };
+    if (!user) return handler.run(parts, call as never);
+
+    const key = isResendable(route) && idempotencyKeyOf(request, input.body);
+    const first = key && (await findFirstAnswer(parts, user.id, key));
+    if (first) return first.body;
+    const domain = route.domainFrom && (await authorizeDomain(parts, user, route.domainFrom, input));
+    const work = (): unknown => handler.run(parts, { ...call, domain } as never);
+    if (!key) return work();
+    return answerOnce(parts, { userId: user.id, key, domainId: domain?.id ?? null }, work, route.domainInAnswer);
+  }
+
+  return async (request, response) => {
+    const started = performance.now();
+    // The route's name stands in for the address, whose query can hold codes and search terms.
+    response.on('close', () => {
+      const milliseconds = Math.round(performance.now() - started);
+      parts.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
+    });
+    const user = route.access === 'public' ? undefined : await authenticate(parts, route, request);
+    const work = (): Promise<unknown> => answer(request, response, user);
+    const body = await (user && route.heavy ? limitHeavyCalls(parts, user.id, work) : work());
+    if (response.headersSent) return;
+    response.status(successStatus(route));
+    if (route.response) response.json(body);
+    else response.end();
+  };
+}
+
+export function apiRouter(parts: Parts, handlers: Handler[]): Router {
+  // Any origin may call: the only credential is a bearer token, which a browser never adds by itself.
+  const router = Router().use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
+  router.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  router.get('/openapi.json', (_request, response) => {
+    response.json(describeApi(parts.settings.PUBLIC_URL));
+  });
+  // Fixed paths go first, so that `/blocks/import` is never taken for `/blocks/:id`.
+  for (const handler of sortBy(handlers, ({ name }) => routes[name].path.includes(':'))) {
+    const { method, path } = routes[handler.name];
+    router[method](path, serve(parts, handler));
+  }
+  return router.use(() => {
+    throw new ApiError('not_found');
+  });
+}

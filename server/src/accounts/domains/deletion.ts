@@ -1,0 +1,76 @@
+import type { Sequelize, Transaction } from 'sequelize';
+import { SECOND, shift } from '../../core/clock';
+import { inBatches } from '../../core/db/batches';
+import { listShardedTables } from '../../core/db/sharded-tables';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { enqueue, type Job } from '../../core/jobs/job';
+import { releaseDomain } from '../../protection/connections/release';
+import { closeTotals } from '../../protection/rollups/state';
+import { domains } from './model';
+
+const ROWS_PER_BATCH = 5000;
+
+/** True once no sharded table holds a row of the domain. */
+async function purgeRecords(db: Sequelize, domainId: string): Promise<boolean> {
+  const tables = await listShardedTables(db);
+  return inBatches(async () => {
+    const [table] = tables;
+    if (!table) return false;
+    const deleted = await execute(
+      db,
+      `delete from ${table} where domain_id = $domainId
+          and ctid = any(array(select ctid from ${table} where domain_id = $domainId limit ${ROWS_PER_BATCH}))`,
+      { domainId },
+    );
+    if (deleted === 0) tables.shift();
+    return true;
+  });
+}
+
+/** Removes a closed account when it has no domain left. The lock keeps two last domains from each leaving it to the other. */
+export async function removeUserOnceEmpty(db: Sequelize, userId: string, transaction: Transaction): Promise<void> {
+  const closed = 'from users where id = $userId and deleting_since is not null';
+  await select(db, `select 1 ${closed} for update`, { userId }, transaction);
+  await execute(
+    db,
+    `delete ${closed} and not exists (select from domains where user_id = $userId)`,
+    { userId },
+    transaction,
+  );
+}
+
+/** Each run takes up where the last one stopped, so a crash loses nothing. */
+export const deleteDomain: Job<{ domainId: string }> = {
+  name: 'deleteDomain',
+  lane: 'bulk',
+  async run(parts, { domainId }) {
+    const { db, clock } = parts;
+    const domain = await domains(db).findByPk(domainId);
+    if (!domain?.deletingSince) return;
+
+    if (!(await releaseDomain(parts, domainId))) {
+      const waited = clock.now().getTime() - domain.deletingSince.getTime();
+      return enqueue(
+        parts,
+        deleteDomain,
+        { domainId },
+        { key: domainId, runAt: shift(clock.now(), SECOND + waited / 10) },
+      );
+    }
+    await closeTotals(parts, domainId);
+    if (!(await purgeRecords(db, domainId))) return enqueue(parts, deleteDomain, { domainId }, { key: domainId });
+
+    await db.transaction(async (transaction) => {
+      await domain.destroy({ transaction });
+      await removeUserOnceEmpty(db, domain.userId, transaction);
+    });
+  },
+};
+
+/** Hides the domain and stops its hits at once. The platforms are cleared, and then the records, in the background. */
+export async function beginDomainDeletion(parts: Parts, domainId: string, transaction: Transaction): Promise<void> {
+  const where = { id: domainId, deletingSince: null };
+  await domains(parts.db).update({ deletingSince: parts.clock.now() }, { where, transaction });
+  await enqueue(parts, deleteDomain, { domainId }, { key: domainId, transaction });
+}

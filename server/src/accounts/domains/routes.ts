@@ -1,0 +1,88 @@
+import { canonicalTimeZone, MAX_DOMAINS, type RouteBody } from '@clickweir/contract';
+import { Transaction, UniqueConstraintError } from 'sequelize';
+import { pageByCreation } from '../../core/http/paging';
+import { ApiError, invalidField } from '../../core/http/problem';
+import { requestSync } from '../../protection/blocks/request-sync';
+import { findLeftBehind } from '../../protection/connections/release';
+import { requestSavingsUpdate } from '../../protection/rollups/money-days';
+import { refreshReportTimeZone } from '../../protection/rollups/time-zone';
+import { handle } from '../handler';
+import { users } from '../users/model';
+import { beginDomainDeletion } from './deletion';
+import { bareHostname } from './hostname';
+import { domains } from './model';
+import { presentDomain } from './present';
+
+/** The typed fields in the form in which they are stored. */
+function cleaned<Typed extends RouteBody<'updateDomain'>>(typed: Typed): Typed {
+  const hostname = typed.hostname && bareHostname(typed.hostname);
+  if (hostname === null) throw invalidField('hostname', 'invalid_hostname');
+  const timeZone = typed.timeZone && canonicalTimeZone(typed.timeZone);
+  if (timeZone === null) throw invalidField('timeZone', 'invalid_time_zone');
+  const displayName = typed.displayName?.replace(/\s+/g, ' ').trim();
+  return {
+    ...typed,
+    ...(hostname && { hostname }),
+    ...(timeZone && { timeZone }),
+    ...(displayName && { displayName }),
+  };
+}
+
+function refuseDuplicate(error: unknown): never {
+  throw error instanceof UniqueConstraintError ? new ApiError('duplicate_domain') : error;
+}
+
+export const domainHandlers = [
+  handle('listDomains', async ({ db, settings }, { user, query }) => {
+    const page = await pageByCreation({ limit: MAX_DOMAINS, ...query }, 'ASC', ({ after, ...slice }) =>
+      domains(db).findAll({ where: { ...after, userId: user.id, deletingSince: null }, ...slice, raw: true }),
+    );
+    return { ...page, items: page.items.map((row) => presentDomain(settings, row)) };
+  }),
+
+  handle('createDomain', ({ db, clock, settings }, { user: { id: userId }, body }) => {
+    const { timeZone = 'UTC', ...names } = cleaned(body);
+    return db.transaction(async (transaction) => {
+      // Without the lock, a domain added while the account closes would keep it from ever being removed.
+      const lock = Transaction.LOCK.NO_KEY_UPDATE;
+      const owner = await users(db).findOne({ where: { id: userId, deletingSince: null }, lock, transaction });
+      if (!owner) throw new ApiError('unauthorized');
+      if ((await domains(db).count({ where: { userId, deletingSince: null }, transaction })) >= MAX_DOMAINS) {
+        throw new ApiError('too_many_domains', { detail: `An account holds at most ${MAX_DOMAINS} domains.` });
+      }
+      const domain = await domains(db)
+        .create({ ...names, userId, timeZone, reportTimeZone: timeZone, createdAt: clock.now() }, { transaction })
+        .catch(refuseDuplicate);
+      return presentDomain(settings, domain.get());
+    });
+  }),
+
+  handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
+
+  handle('updateDomain', (parts, { domain, body }) => {
+    const { rules, ...changes } = cleaned(body);
+    return parts.db.transaction(async (transaction) => {
+      const thisDomain = { where: { id: domain.id }, transaction };
+      const lock = Transaction.LOCK.NO_KEY_UPDATE;
+      const saved = await domains(parts.db).findOne({ ...thisDomain, lock, raw: true, rejectOnEmpty: true });
+      const moved = changes.hostname !== undefined && changes.hostname !== saved.hostname;
+      await domains(parts.db)
+        .update({ ...changes, rules: { ...saved.rules, ...rules }, ...(moved && { verified: false }) }, thisDomain)
+        .catch(refuseDuplicate);
+      if (changes.timeZone) await refreshReportTimeZone(parts, domain.id, transaction);
+      if (changes.holdout !== undefined) await requestSavingsUpdate(parts, domain.id, transaction);
+      // Imports that wait may now take the slots that were kept for auto blocks.
+      if (changes.autoBlock === false) await requestSync(parts, [domain.id], transaction);
+      const changed = await domains(parts.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
+      return presentDomain(parts.settings, changed);
+    });
+  }),
+
+  handle('deleteDomain', async (parts, { domain, query }) => {
+    const leftBehind = query.force ? [] : await findLeftBehind(parts, domain.id);
+    if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
+    await parts.db.transaction((transaction) => beginDomainDeletion(parts, domain.id, transaction));
+  }),
+
+  handle('verifyDomain', (_parts, { domain }) => ({ verified: domain.verified })),
+];

@@ -1,0 +1,36 @@
+import type { RouteBody, RouteName, RouteParams, RouteQuery, RouteResponse, Routes } from '@clickweir/contract';
+import type { Request, Response } from 'express';
+import type { Parts } from '../core/dependencies';
+import type { DomainRow } from './domains/model';
+import type { UserRow } from './users/model';
+
+/** A request that has passed validation and the access check. */
+export interface Call<Name extends RouteName> {
+  params: RouteParams<Name>;
+  query: RouteQuery<Name>;
+  body: RouteBody<Name>;
+  user: Routes[Name]['access'] extends 'public' ? undefined : UserRow;
+  domain: Routes[Name] extends { domainFrom: string } ? DomainRow : undefined;
+  /** When the route declares no body, this stream is still unread. */
+  request: Request;
+  /** For routes that redirect or produce a document; all others return their answer. */
+  response: Response;
+}
+
+type Answer<Name extends RouteName> =
+  RouteResponse<Name> extends undefined
+    ? Promise<void> | undefined
+    : Promise<RouteResponse<Name>> | RouteResponse<Name>;
+
+export interface Handler {
+  name: RouteName;
+  run(parts: Parts, call: never): unknown;
+}
+
+/** Implements one route of the contract. */
+export function handle<Name extends RouteName>(
+  name: Name,
+  run: (parts: Parts, call: Call<Name>) => Answer<Name>,
+): Handler {
+  return { name, run };
+}

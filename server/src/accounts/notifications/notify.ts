@@ -1,0 +1,55 @@
+import type { NotificationKind } from '@clickweir/contract';
+import type { Transaction } from 'sequelize';
+import { DAY, HOUR, shift } from '../../core/clock';
+import { execute } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { enqueue } from '../../core/jobs/job';
+import { domains } from '../domains/model';
+import { notifications, type NotificationDetails } from './model';
+import { sendPush } from './push';
+
+export interface Notice extends Omit<NotificationDetails, 'hostname'> {
+  domainId: string;
+  kind: NotificationKind;
+  targetId: string;
+  count?: number;
+}
+
+/** Notices of these kinds join the domain's last notification for this long. It becomes unread, without a new push. */
+const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
+  blockAdded: HOUR,
+  syncFailed: HOUR,
+  removalFailed: HOUR,
+  stillExcluded: HOUR,
+  blocksRotated: DAY,
+  listFull: DAY,
+};
+
+/** Tells the domain's owner, in the app and by push. */
+export async function notify(parts: Parts, notice: Notice, transaction?: Transaction): Promise<void> {
+  const { db, clock } = parts;
+  if (!transaction) return db.transaction((own) => notify(parts, notice, own));
+  const { domainId, kind, targetId, count = 1, ...details } = notice;
+
+  const gatheredFor = GATHERED_FOR[kind];
+  const joined =
+    gatheredFor &&
+    (await execute(
+      db,
+      `update notifications
+          set count = count + $count, target_id = $targetId, details = details || $details::jsonb, read = false
+        where domain_id = $domainId and kind = $kind and created_at > $since`,
+      { domainId, kind, targetId, count, details: JSON.stringify(details), since: shift(clock.now(), -gatheredFor) },
+      transaction,
+    ));
+  if (joined) return;
+
+  const domain = await domains(db).findOne({ where: { id: domainId, deletingSince: null }, transaction });
+  if (!domain) return;
+  const { userId, hostname } = domain;
+  const { id } = await notifications(db).create(
+    { userId, domainId, kind, targetId, count, details: { ...details, hostname }, createdAt: clock.now() },
+    { transaction },
+  );
+  await enqueue(parts, sendPush, { notificationId: id }, { transaction });
+}

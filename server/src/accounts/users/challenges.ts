@@ -1,0 +1,71 @@
+import type { Locale, MailProof } from '@clickweir/contract';
+import { DataTypes, literal, Op } from 'sequelize';
+import { MINUTE } from '../../core/clock';
+import { defineModel } from '../../core/db/model';
+import type { Parts } from '../../core/dependencies';
+import { ApiError, invalidField } from '../../core/http/problem';
+import { hashToken } from '../../core/secrets';
+import { canonicalEmail } from './model';
+
+export const CHALLENGE_LIFETIME = 15 * MINUTE;
+const MAX_CODE_TRIES = 5;
+
+export type Purpose = 'signUp' | 'signIn' | 'reset';
+
+/** A link and code sent by mail. Their hashes are null until the mail goes out. */
+export interface ChallengeRow {
+  id: string;
+  email: string;
+  purpose: Purpose;
+  /** The language that the mail was asked for in. Null means the account's. */
+  locale: Locale | null;
+  /** The password chosen at sign-up. It works only once this very challenge is redeemed. */
+  passwordHash: string | null;
+  tokenHash: string | null;
+  codeHash: string | null;
+  tries: number;
+  expiresAt: Date;
+}
+
+export const challenges = defineModel<ChallengeRow, 'id' | 'tries'>('mail_challenges', {
+  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+  email: DataTypes.TEXT,
+  purpose: DataTypes.TEXT,
+  locale: DataTypes.TEXT,
+  passwordHash: DataTypes.TEXT,
+  tokenHash: DataTypes.TEXT,
+  codeHash: DataTypes.TEXT,
+  tries: { type: DataTypes.INTEGER, defaultValue: 0 },
+  expiresAt: DataTypes.DATE,
+});
+
+async function findChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow | null> {
+  const { db, clock, secrets } = parts;
+  const live = { purpose: purposes, expiresAt: { [Op.gt]: clock.now() } };
+  // Wrong codes never spoil the link, or a stranger could keep the owner out by guessing.
+  if (proof.token) return challenges(db).findOne({ where: { ...live, tokenHash: hashToken(proof.token) } });
+  if (!proof.email) throw invalidField('email', 'required');
+  if (!proof.code) throw invalidField('code', 'required');
+
+  const [, tried] = await challenges(db).update(
+    { tries: literal('tries + 1') },
+    { where: { ...live, email: canonicalEmail(proof.email), tries: { [Op.lt]: MAX_CODE_TRIES } }, returning: true },
+  );
+  const codeHash = secrets.digest(proof.code.replace(/\D/g, ''));
+  return tried.find((challenge) => challenge.codeHash === codeHash) ?? null;
+}
+
+/** The challenge that the proof answers. */
+export async function requireChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
+  const challenge = await findChallenge(parts, proof, purposes);
+  if (!challenge) throw new ApiError('invalid_link');
+  return challenge;
+}
+
+/** Uses up the challenge that the proof answers. */
+export async function redeemChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
+  const challenge = await requireChallenge(parts, proof, purposes);
+  const wasFirst = (await challenges(parts.db).destroy({ where: { id: challenge.id } })) === 1;
+  if (!wasFirst) throw new ApiError('invalid_link');
+  return challenge;
+}

@@ -1,0 +1,11 @@
+import type { Subject } from '../../core/module';
+import { authHandlers } from './auth-routes';
+import { sendChallengeMail } from './challenge-mail';
+import { accountCommands } from './commands';
+import { profileHandlers } from './profile-routes';
+
+export const accountsSubject: Subject = {
+  handlers: [...authHandlers, ...profileHandlers],
+  jobs: [sendChallengeMail],
+  commands: accountCommands,
+};

@@ -1,0 +1,27 @@
+import { invalidField } from '../../core/http/problem';
+import { handle } from '../handler';
+import { changePassword } from './change-password';
+import { beginAccountDeletion } from './deletion';
+import { signedInPasswordGuard } from './limits';
+import { presentUser, users } from './model';
+import { isPassword } from './passwords';
+
+export const profileHandlers = [
+  handle('getMe', (_parts, { user }) => presentUser(user)),
+
+  handle('updateMe', async ({ db }, { user, body }) => {
+    await users(db).update(body, { where: { id: user.id } });
+    return presentUser({ ...user, ...body });
+  }),
+
+  handle('changePassword', async (parts, { user, body }) => {
+    const guarded = signedInPasswordGuard(parts, user.id);
+    await guarded(async () => {
+      const isRight = await isPassword(user.passwordHash, body.currentPassword);
+      if (!isRight) throw invalidField('currentPassword', 'wrong_password');
+    });
+    return changePassword(parts, user, body.newPassword);
+  }),
+
+  handle('deleteMe', (parts, { user }) => beginAccountDeletion(parts, user)),
+];

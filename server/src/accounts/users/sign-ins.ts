@@ -1,0 +1,46 @@
+import type { SignIn } from '@clickweir/contract';
+import type { Request } from 'express';
+import { DataTypes, type Transaction } from 'sequelize';
+import { DAY, shift } from '../../core/clock';
+import { defineModel } from '../../core/db/model';
+import type { Parts } from '../../core/dependencies';
+import { bearerToken } from '../../core/http/bearer-token';
+import { hashToken, randomToken } from '../../core/secrets';
+import { presentUser, users, type UserRow } from './model';
+
+const IDLE_LIFETIME = 30 * DAY;
+
+/** One signed-in device. Its push token lives here, so that pushes end with the sign-in. */
+interface SignInRow {
+  tokenHash: string;
+  userId: string;
+  pushToken: string | null;
+  expiresAt: Date;
+}
+
+export const signIns = defineModel<SignInRow>('sign_ins', {
+  tokenHash: { type: DataTypes.TEXT, primaryKey: true },
+  userId: DataTypes.UUID,
+  pushToken: DataTypes.TEXT,
+  expiresAt: DataTypes.DATE,
+});
+
+/** Selects the sign-in that made this request. */
+export function thisSignIn(request: Request): { tokenHash: string } {
+  return { tokenHash: hashToken(bearerToken(request) ?? '') };
+}
+
+export async function startSignIn({ db, clock }: Parts, user: UserRow, transaction?: Transaction): Promise<SignIn> {
+  const token = randomToken();
+  const expiresAt = shift(clock.now(), IDLE_LIFETIME);
+  await signIns(db).create({ tokenHash: hashToken(token), userId: user.id, expiresAt }, { transaction });
+  return { token, user: presentUser(user) };
+}
+
+export async function findSignedInUser({ db, clock }: Parts, token: string): Promise<UserRow | null> {
+  const signIn = await signIns(db).findByPk(hashToken(token));
+  if (!signIn || signIn.expiresAt <= clock.now()) return null;
+  const renewed = shift(clock.now(), IDLE_LIFETIME);
+  if (signIn.expiresAt < shift(renewed, -DAY)) await signIn.update({ expiresAt: renewed });
+  return users(db).findOne({ where: { id: signIn.userId, deletingSince: null }, raw: true });
+}

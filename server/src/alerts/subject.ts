@@ -1,6 +1,0 @@
-import type { Subject } from '../subject';
-import { queueDigests, sendDigest } from './digest/jobs';
-import { unsubscribeHandlers } from './digest/unsubscribe';
-import { checkAlerts } from './episodes';
-
-export const alertsSubject: Subject = { handlers: unsubscribeHandlers, jobs: [checkAlerts, queueDigests, sendDigest] };

@@ -1,0 +1,68 @@
+import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
+import { isIP } from 'node:net';
+import { isPublicAddress } from '@clickweir/contract';
+import type { NetworkFacts } from '../../protection/network/facts';
+import { addressOf } from '../address';
+import { perServer, type Parts } from '../dependencies';
+import { remember } from '../remember';
+import { splitList } from '../settings';
+import { trustProxies } from './trusted-proxies';
+
+export interface ClientAddress {
+  /** Canonical, and without a port. It is one of our own proxies if they named no client. */
+  ip: string;
+  /** `X-Forwarded-For` has entries that our own proxies did not add. */
+  forwardedByOthers: boolean;
+  /** For whom the sender says that it forwards, nearest first. Anyone can make these up. */
+  claimedClients: string[];
+}
+
+// Each hit asks about its proxy's address, and twice about its visitor's.
+const trustOf = perServer(({ settings }) => remember(200, trustProxies(splitList(settings.TRUST_PROXY))));
+
+/** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
+function readHop(text: string): string | null {
+  const hop = text.trim();
+  const bare = /^\[(.+)\](?::\d+)?$/.exec(hop)?.[1] ?? /^([\d.]+):\d+$/.exec(hop)?.[1] ?? hop;
+  const family = isIP(bare);
+  if (family === 4) return bare;
+  return family === 6 ? addressOf(bare.replace(/%.*/, '')).toString() : null;
+}
+
+const CLIENT_HEADERS = ['cf-connecting-ip', 'true-client-ip', 'fastly-client-ip', 'x-real-ip'];
+const MOST_CLAIMED_HOPS = 5;
+
+/** A proxy of ours that overwrites `X-Forwarded-For` still passes on the other headers of a proxy before it. */
+function readClaims(headers: IncomingHttpHeaders, hops: string[]): string[] {
+  const claims = hops.slice(-MOST_CLAIMED_HOPS).reverse();
+  for (const name of CLIENT_HEADERS) if (headers[name]) claims.push(String(headers[name]));
+  if (headers.forwarded) claims.push(/\bfor="?([^",;]+)/i.exec(headers.forwarded)?.[1] ?? '');
+  return claims.flatMap((claim) => readHop(claim) ?? []);
+}
+
+/**
+ * Walks `X-Forwarded-For` from the socket outwards, and stops at the first hop that is not a trusted proxy.
+ * Express's `request.ip` does the same, but takes a hop with a port for a stranger and returns text that is no address.
+ */
+export function clientAddress(parts: Parts, request: IncomingMessage): ClientAddress {
+  const isTrusted = trustOf(parts);
+  const header = request.headers['x-forwarded-for'];
+  const hops = header ? String(header).split(',') : [];
+  let ip = readHop(request.socket.remoteAddress ?? '') ?? '0.0.0.0';
+  while (isTrusted(ip)) {
+    const next = readHop(hops.pop() ?? '');
+    if (!next) return { ip, forwardedByOthers: false, claimedClients: readClaims(request.headers, []) };
+    ip = next;
+  }
+  const claimedClients = readClaims(request.headers, hops).filter((claim) => claim !== ip && !isTrusted(claim));
+  return { ip, forwardedByOthers: hops.length > 0, claimedClients };
+}
+
+export function isOwnProxy(parts: Parts, ip: string): boolean {
+  return trustOf(parts)(ip);
+}
+
+/** A private address, one of our own proxies or a CDN's edge. It is no visitor's, and is never blocked. */
+export function isProxyAddress(parts: Parts, ip: string, network: NetworkFacts): boolean {
+  return network.cdnEdge || (network.asn === null && !isPublicAddress(ip)) || isOwnProxy(parts, ip);
+}

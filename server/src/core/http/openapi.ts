@@ -1,0 +1,62 @@
+import { isResendable, Problem, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import type { TObject } from 'typebox';
+import manifest from '../../../package.json' with { type: 'json' };
+
+function parametersOf(schema: TObject | undefined, place: 'path' | 'query'): object[] {
+  const required: readonly string[] = schema?.required ?? [];
+  return Object.entries(schema?.properties ?? {}).map(([name, property]) => ({
+    name,
+    in: place,
+    required: required.includes(name),
+    schema: property,
+  }));
+}
+
+const idempotencyKey = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description: 'A resend with the same key gets the first answer.',
+  schema: { type: 'string' },
+};
+
+function describeOperation(operationId: string, route: RouteDefinition): object {
+  const { summary, access, body, consumes, response, produces } = route;
+  const content = produces
+    ? { [produces]: { schema: { type: 'string' } } }
+    : response && { 'application/json': { schema: response } };
+  return {
+    operationId,
+    summary,
+    description: access === 'enterprise' ? 'Needs the Enterprise plan.' : undefined,
+    tags: [route.path.split('/')[1]],
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    parameters: [
+      ...parametersOf(route.params, 'path'),
+      ...parametersOf(route.query, 'query'),
+      ...(isResendable(route) ? [idempotencyKey] : []),
+    ],
+    requestBody: body && { required: true, content: { [consumes ?? 'application/json']: { schema: body } } },
+    responses: {
+      [successStatus(route)]: { description: 'Success', content },
+      default: {
+        description: 'A problem',
+        content: { 'application/problem+json': { schema: { $ref: '#/components/schemas/Problem' } } },
+      },
+    },
+  };
+}
+
+/** The contract as an OpenAPI document. */
+export function describeApi(publicUrl: string): object {
+  const paths: Record<string, Record<string, object>> = {};
+  for (const [name, route] of Object.entries<RouteDefinition>(routes)) {
+    (paths[route.path.replace(/:(\w+)/g, '{$1}')] ??= {})[route.method] = describeOperation(name, route);
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Clickweir', version: manifest.version },
+    servers: [{ url: `${publicUrl}/api` }],
+    components: { schemas: { Problem }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  };
+}

@@ -1,0 +1,38 @@
+import { Cron } from 'croner';
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../db/model';
+import { databaseTime } from '../db/sql';
+import type { Parts } from '../dependencies';
+import { enqueue, type AnyJob } from './job';
+
+const DEFAULT_ATTEMPTS = 3;
+
+export const jobSchedules = defineModel<{ name: string; dueAt: Date }>('job_schedules', {
+  name: { type: DataTypes.TEXT, primaryKey: true },
+  dueAt: DataTypes.DATE,
+});
+
+/**
+ * Queues each scheduled job whose time has come, once across all processes. Its next time is always worked out from the
+ * present, so a clock that is put back delays nothing. graphile-worker's own cron would wait for the clock to catch up.
+ */
+export async function enqueueScheduled(parts: Parts, jobs: AnyJob[]): Promise<void> {
+  const { db } = parts;
+  const stored = await jobSchedules(db).findAll({ raw: true });
+  const now = await databaseTime(db);
+  for (const job of jobs) {
+    const next = job.cron && new Cron(job.cron, { utcOffset: 0 }).nextRun(now);
+    if (!next) continue;
+    const schedule = stored.find(({ name }) => name === job.name);
+    if (!schedule) await jobSchedules(db).bulkCreate([{ name: job.name, dueAt: next }], { ignoreDuplicates: true });
+    if (!schedule || schedule.dueAt.getTime() === next.getTime()) continue;
+    await db.transaction(async (transaction) => {
+      const { name, dueAt } = schedule;
+      const [moved] = await jobSchedules(db).update({ dueAt: next }, { where: { name, dueAt }, transaction });
+      if (moved === 0 || dueAt > now) return;
+      await enqueue(parts, { maxAttempts: DEFAULT_ATTEMPTS, ...job }, {} as never, { key: 'scheduled', transaction });
+    });
+  }
+  const gone = stored.map(({ name }) => name).filter((name) => !jobs.some((job) => job.name === name && job.cron));
+  if (gone.length > 0) await jobSchedules(db).destroy({ where: { name: gone } });
+}

@@ -1,0 +1,64 @@
+import { SECOND } from '../clock';
+import { connectPool } from '../db/connect';
+import type { Parts } from '../dependencies';
+import type { Running } from '../module';
+import { repeat } from '../repeat';
+import { findLongHeld, freeJobsOfDeadWorkers, markAlive, rescheduleJobsFromTheFuture } from './heartbeat';
+import { LANES, type AnyJob, type Lane } from './job';
+import { startRunner, type QueueRunner } from './runner';
+import { enqueueScheduled } from './schedule';
+
+const TICK = 5 * SECOND;
+
+/** Runs the jobs and their schedules until stopped. A queue's runner that dies or stalls is replaced. */
+export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
+  const { db, log, settings } = parts;
+  const warn = (error: Error): void => log.warn({ err: error }, 'job connection lost');
+  // Each runner listens on one connection, and all fetch through the last. A fetch locks every free serial queue, so
+  // runners that fetched at once would pass over each other's jobs.
+  const pgPool = connectPool(settings.DATABASE_URL, LANES.length + 1);
+  pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
+  const runners = new Map<string, QueueRunner>();
+
+  async function runQueue(queue: Lane, stopping: AbortSignal): Promise<void> {
+    const itsJobs = jobs.filter((job) => job.lane === queue);
+    const runner = await startRunner(parts, pgPool, queue, itsJobs);
+    runners.set(runner.poolId, runner);
+    void markAlive(db, [runner.poolId]).catch(warn);
+    if (stopping.aborted) runner.stop();
+    stopping.addEventListener('abort', runner.stop);
+    await runner.ended.finally(() => {
+      stopping.removeEventListener('abort', runner.stop);
+      runners.delete(runner.poolId);
+    });
+  }
+
+  async function beat(): Promise<void> {
+    await markAlive(db, [...runners.keys()]);
+    await freeJobsOfDeadWorkers(db);
+    await rescheduleJobsFromTheFuture(db);
+    // When the answer to a fetch is lost, a live runner holds a job that it never got. Ending the runner frees the job.
+    const held = await findLongHeld(db, [...runners.keys()]);
+    for (const runner of runners.values()) {
+      const hasLostJob = held.some(({ id, poolId }) => poolId === runner.poolId && runner.hasLost(id));
+      if (hasLostJob || runner.isStalled()) runner.stop();
+    }
+  }
+
+  const loops = [
+    ...LANES.map((queue) => repeat(log, `the ${queue} queue`, SECOND, (stopping) => runQueue(queue, stopping))),
+    repeat(log, 'the schedule', TICK, () => enqueueScheduled(parts, jobs)),
+  ];
+  const heartbeat = repeat(log, 'the heartbeat', TICK, beat);
+
+  return {
+    async checkReady() {
+      if ([...runners.values()].some((runner) => runner.isStalled())) throw new Error('The worker cannot fetch jobs');
+    },
+    async stop() {
+      await Promise.all(loops.map((loop) => loop.stop()));
+      await heartbeat.stop();
+      await pgPool.end();
+    },
+  };
+}

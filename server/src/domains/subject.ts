@@ -1,5 +1,0 @@
-import type { Subject } from '../subject';
-import { deleteDomain } from './deletion';
-import { domainHandlers } from './routes';
-
-export const domainsSubject: Subject = { handlers: domainHandlers, jobs: [deleteDomain] };

@@ -1,5 +1,0 @@
-import { Registry } from 'prom-client';
-import { perServer } from '../parts';
-
-/** Each subject registers its own Prometheus metrics here. */
-export const metricsOf = perServer(() => new Registry());

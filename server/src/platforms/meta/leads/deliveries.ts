@@ -1,0 +1,133 @@
+import { DataTypes, Op } from 'sequelize';
+import { HOUR, MINUTE, SECOND, shift } from '../../../core/clock';
+import { defineModel, type Stored } from '../../../core/db/model';
+import type { Parts } from '../../../core/dependencies';
+import type { Job } from '../../../core/jobs/job';
+import { GraphError, isFailure } from '../graph/errors';
+import { getLead } from '../graph/lead-ads';
+import { forms, noteSubmission, refreshForms, type FormRow } from './forms';
+import { announceLeads, findKnownIds, takeLead } from './intake';
+import { enqueueForPage, findPageLink, type PageKey, type PageLink } from './page-job';
+import { pollLeads } from './polling';
+
+/** A lead that the webhook announced and that is still to be fetched. */
+interface DeliveryRow extends PageKey {
+  externalId: string;
+  formId: string | null;
+  attempts: number;
+  announcedAt: Date;
+  dueAt: Date;
+}
+type Delivery = Stored<DeliveryRow>;
+
+export const deliveries = defineModel<DeliveryRow>('lead_deliveries', {
+  connectionId: { type: DataTypes.UUID, primaryKey: true },
+  pageId: { type: DataTypes.TEXT, primaryKey: true },
+  externalId: { type: DataTypes.TEXT, primaryKey: true },
+  formId: DataTypes.TEXT,
+  attempts: DataTypes.SMALLINT,
+  announcedAt: DataTypes.DATE,
+  dueAt: DataTypes.DATE,
+});
+
+const FETCHED_TOGETHER = 10;
+const LONGEST_PAUSE = 10 * MINUTE;
+// After this, polling is left to find the lead. A new one can be unknown to Meta for a moment; its test id always is.
+const KEEP_TRYING = { outage: 36 * HOUR, refusal: 2 * MINUTE };
+const TRIES_FOR_A_FORM = 3;
+
+const isOutage = (error: unknown): boolean => isFailure(error, 'temporary', 'too_large', 'throttled');
+
+async function putOff({ clock, log }: Parts, delivery: Delivery, error: GraphError): Promise<void> {
+  log.warn({ err: error, connectionId: delivery.connectionId }, 'a lead could not be fetched');
+  const now = clock.now();
+  if (shift(delivery.announcedAt, KEEP_TRYING[isOutage(error) ? 'outage' : 'refusal']) < now) return delivery.destroy();
+  const pause = Math.max(error.wait, Math.min(LONGEST_PAUSE, SECOND * 2 ** delivery.attempts));
+  await delivery.update({ attempts: delivery.attempts + 1, dueAt: shift(now, pause) });
+}
+
+/** A refused lead may mean that the Page has shut us out, which polling its form finds out at once. */
+async function checkAccess(parts: Parts, { connectionId, pageId, formId }: Delivery): Promise<void> {
+  if (formId) await noteSubmission(parts, { connectionId, id: formId }, parts.clock.now());
+  await enqueueForPage(parts, pollLeads, { connectionId, pageId });
+}
+
+/** Finds a lead's form, and asks Meta at most once a run for forms that are new. A lead never waits long for its form. */
+function formFinder(
+  parts: Parts,
+  link: PageLink,
+): (id: string | null, attempts: number) => Promise<FormRow | undefined> {
+  let refreshed: Promise<FormRow[]> | undefined;
+  return async (id, attempts) => {
+    if (!id) return undefined;
+    const known = await forms(parts.db).findOne({ where: { connectionId: link.connection.id, id }, raw: true });
+    try {
+      return known ?? (await (refreshed ??= refreshForms(parts, link))).find((form) => form.id === id);
+    } catch (error) {
+      if (!(error instanceof GraphError) || (isOutage(error) && attempts < TRIES_FOR_A_FORM)) throw error;
+      return undefined;
+    }
+  };
+}
+
+/** Gives false when Meta failed every call, so that the rest of a large delivery does not hammer it. */
+async function fetchTogether(parts: Parts, link: PageLink, due: Delivery[]): Promise<boolean> {
+  const { domainId } = link.setup;
+  const formOf = formFinder(parts, link);
+  const known = await findKnownIds(
+    parts,
+    domainId,
+    due.map(({ externalId }) => externalId),
+  );
+  const fetches = await Promise.allSettled(
+    due.map(async ({ externalId }) => (known.has(externalId) ? null : getLead(link.graph, externalId))),
+  );
+
+  // One by one, because each lead is part of the next one's history.
+  for (const [index, delivery] of due.entries()) {
+    const fetched = fetches[index];
+    try {
+      if (fetched?.status === 'rejected') throw fetched.reason;
+      const lead = fetched?.value;
+      if (lead) {
+        const form = await formOf(lead.form_id ?? delivery.formId, delivery.attempts);
+        await takeLead(parts, link, { lead, form, by: 'webhook', isNews: true });
+      } else {
+        // The silent first import may have overtaken the webhook of a new lead.
+        const isNew = { createdAt: { [Op.gt]: shift(delivery.announcedAt, -HOUR) } };
+        const match = { domainId, externalId: delivery.externalId, ...isNew };
+        await parts.db.transaction((transaction) => announceLeads(parts, match, transaction));
+      }
+      await delivery.destroy();
+    } catch (error) {
+      if (!(error instanceof GraphError)) throw error;
+      if (!isOutage(error) && delivery.attempts === 0) await checkAccess(parts, delivery);
+      await putOff(parts, delivery, error);
+    }
+  }
+  return !fetches.every((fetched) => fetched.status === 'rejected' && isOutage(fetched.reason));
+}
+
+export const fetchLeads: Job<PageKey> = {
+  name: 'fetchLeads',
+  lane: 'prompt',
+  maxAttempts: 10,
+  async run(parts, key) {
+    const { db, clock } = parts;
+    const link = await findPageLink(parts, key);
+    if (!link?.inService) return void (await deliveries(db).destroy({ where: key }));
+
+    for (let isWorking = true; isWorking;) {
+      const due = await deliveries(db).findAll({
+        where: { ...key, dueAt: { [Op.lte]: clock.now() } },
+        order: ['dueAt', 'externalId'],
+        limit: FETCHED_TOGETHER,
+      });
+      isWorking = due.length > 0 && (await fetchTogether(parts, link, due));
+    }
+    const next = await deliveries(db).findOne({ where: key, order: ['dueAt'] });
+    if (!next) return;
+    const soonest = shift(clock.now(), SECOND);
+    await enqueueForPage(parts, fetchLeads, key, { runAt: next.dueAt > soonest ? next.dueAt : soonest });
+  },
+};

@@ -1,0 +1,41 @@
+import type { Transaction } from 'sequelize';
+import type { Parts } from '../../../core/dependencies';
+import { enqueue, type Job } from '../../../core/jobs/job';
+import type { Graph } from '../client';
+import type { Usage } from '../graph/usage';
+import { findLink, graphOf, type Link } from '../link';
+import { pages, type PageRow } from '../model';
+
+export type PageKey = { connectionId: string; pageId: string };
+
+/** A link with one of its Pages, and the way to call Meta as that Page. */
+export interface PageLink extends Link {
+  page: PageRow;
+  graph: Graph;
+  /** What the latest answer through `graph` said of the Page's quota. */
+  usage: Usage;
+}
+
+/** Each job runs once at a time for a Page, so a Page for which Meta hangs holds one worker and delays no other. */
+export function enqueueForPage(
+  parts: Parts,
+  job: Job<PageKey>,
+  { connectionId, pageId }: PageKey,
+  options: { transaction?: Transaction; runAt?: Date } = {},
+): Promise<void> {
+  const key = `${connectionId}:${pageId}`;
+  return enqueue(parts, job, { connectionId, pageId }, { ...options, key, queue: `${job.name}:${key}` });
+}
+
+export async function findPageLink(parts: Parts, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
+  const page = await pages(parts.db).findOne({ where: { connectionId, id: pageId }, raw: true });
+  const link = page && (await findLink(parts, { connectionId }));
+  if (!page || !link) return null;
+  const usage = { percent: 0, rest: 0 };
+  return {
+    ...link,
+    page,
+    usage,
+    graph: graphOf(parts, page.tokenSealed, (latest) => void Object.assign(usage, latest)),
+  };
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
+import { Op, type Transaction } from 'sequelize';
+import type { DomainRow } from '../../accounts/domains/model';
+import type { Parts } from '../../core/dependencies';
+import { isProxyAddress } from '../../core/http/client-address';
+import { recordBlocksAdded } from '../rollups/blocks-added';
+import { allowlistEntries, type AllowlistRow } from './allowlist-model';
+import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
+import { flatMapInTurns } from './in-turns';
+import { blocks, type BlockRow } from './model';
+import { ValueIndex } from './value-index';
+import { networkOf } from './values';
+
+export type Outcome =
+  | { result: 'added' | 'madePermanent' | 'duplicate'; block: BlockRow }
+  | { result: 'allowlisted'; entry: AllowlistRow }
+  | { result: 'too_many_blocks' | 'private_address' };
+
+export const PERMANENT = { source: 'manual', expiresAt: null } as const;
+
+function manualBlock(domainId: string, value: BlockValue, createdAt: Date): BlockRow {
+  return {
+    ...value,
+    ...PERMANENT,
+    ...FRESH_TRIES,
+    domainId,
+    id: randomUUID(),
+    network: networkOf(value),
+    // A device block is applied by the collector alone, so there is nothing to wait for.
+    syncState: value.kind === 'device' ? 'synced' : 'pending',
+    platformRef: null,
+    reason: null,
+    visitorId: null,
+    confirmed: false,
+    lastOffenceAt: null,
+    importId: null,
+    autoExpiresAt: null,
+    createdAt,
+  };
+}
+
+/** Says what blocking each value by hand would do. With `adoptAuto`, an equal auto block is made permanent. */
+export async function planManualBlocks(
+  parts: Parts,
+  { domain, transaction }: { domain: DomainRow; transaction?: Transaction },
+  values: BlockValue[],
+  { adoptAuto, importId = null }: { adoptAuto: boolean; importId?: string | null },
+): Promise<Outcome[]> {
+  const { db, clock } = parts;
+  const domainId = domain.id;
+  const relevant = { domainId, [Op.or]: [{ source: 'manual' }, { value: values.map(({ value }) => value) }] };
+  const stored: BlockRow[] = await blocks(db).findAll({ where: relevant, raw: true, transaction });
+  const manual = stored.filter(({ source, syncState }) => source === 'manual' && syncState !== 'removing');
+  const byValue = new Map(stored.map((block) => [block.value, block]));
+  const ranges = new ValueIndex(manual.filter(({ kind }) => kind === 'range'));
+  const allowed = new ValueIndex(await allowlistEntries(db).findAll({ where: { domainId }, raw: true, transaction }));
+  let manualCount = manual.length;
+
+  function outcomeOf(value: BlockValue): Outcome {
+    const equal = byValue.get(value.value);
+    const live = equal?.syncState === 'removing' ? undefined : equal;
+    if (live && (live.source === 'manual' || !adoptAuto)) return { result: 'duplicate', block: live };
+    if (manualCount >= MAX_MANUAL_BLOCKS) return { result: 'too_many_blocks' };
+    const range = ranges.holding(value);
+    if (range) return { result: 'duplicate', block: range };
+    const entry = allowed.overlapping(value);
+    if (entry) return { result: 'allowlisted', entry };
+    if (value.kind === 'ip' && isProxyAddress(parts, value.value, parts.network.lookup(value.value)))
+      return { result: 'private_address' };
+
+    // A block on its way out is taken back, since its entry may still be on the platform.
+    const takenBack = equal && { id: equal.id, platformRef: equal.platformRef };
+    // One that has run out begins anew, since visitors may have come in between without meeting it.
+    const anew = live?.expiresAt && live.expiresAt <= clock.now() && { createdAt: clock.now() };
+    const block = live
+      ? { ...live, ...PERMANENT, ...anew, importId, autoExpiresAt: live.expiresAt }
+      : { ...manualBlock(domainId, value, clock.now()), ...takenBack, importId };
+    manualCount += 1;
+    byValue.set(block.value, block);
+    if (block.kind === 'range') ranges.add(block);
+    return { result: live ? 'madePermanent' : 'added', block };
+  }
+  return flatMapInTurns(values, (value) => [outcomeOf(value)]);
+}
+
+export function blocksMadeBy(outcomes: Outcome[]): BlockRow[] {
+  return outcomes.flatMap((outcome) => ('block' in outcome && outcome.result !== 'duplicate' ? outcome.block : []));
+}
+
+/** Carries out what `planManualBlocks` gave under the same lock. */
+export async function saveManualBlocks(parts: Parts, locked: LockedDomain, outcomes: Outcome[]): Promise<void> {
+  const { domain, transaction } = locked;
+  await saveBlocks(parts, locked, blocksMadeBy(outcomes));
+  const count = outcomes.filter((outcome) => outcome.result === 'added' && outcome.block.kind !== 'device').length;
+  if (count > 0) await recordBlocksAdded(parts, [{ domainId: domain.id, at: parts.clock.now(), count }], transaction);
+}

@@ -1,0 +1,30 @@
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../../../core/db/model';
+import type { Offence } from './offences';
+
+/** A stretch of time for which an offender is blocked, or would be but for the holdout. */
+export interface SpellRow {
+  domainId: string;
+  territory: string;
+  startedAt: Date;
+  endsAt: Date;
+  heldOut: boolean;
+  /** Its clicks before the one that began the period, and the days that they took. */
+  repeats: number;
+  repeatDays: number;
+  /** A held-out offender's clicks that its blocks would have prevented. */
+  returns: number;
+  offences: Offence[];
+}
+
+export const blockSpells = defineModel<SpellRow>('block_spells', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  territory: { type: DataTypes.CIDR, primaryKey: true },
+  startedAt: { type: DataTypes.DATE, primaryKey: true },
+  endsAt: DataTypes.DATE,
+  heldOut: DataTypes.BOOLEAN,
+  repeats: DataTypes.INTEGER,
+  repeatDays: DataTypes.REAL,
+  returns: DataTypes.INTEGER,
+  offences: DataTypes.JSON,
+});

@@ -1,0 +1,185 @@
+import { networkHolds, type BlockSource } from '@clickweir/contract';
+import { CLOCK_SLACK } from '../../../core/clock';
+import { lineOf } from '../../scoring/address';
+import type { BlockRow } from '../model';
+import type { SpellRow } from './block-periods';
+import { blocksFor, trimOffences, type Offence } from './offences';
+import { SHARED_BLOCK } from './sharing';
+
+/** A block in force. Times are milliseconds since 1970. */
+interface LiveBlock {
+  source: BlockSource;
+  since: number;
+  until: number;
+  /** It is on Google's list. */
+  listed: boolean;
+  /** It was imported and got no slot. A first offence is judged as if it were not there, and earns it one. */
+  awaitsOffence: boolean;
+}
+
+interface Stored {
+  /** The ranges that overlap the scope, and the blocks of the batch's own addresses in it. */
+  blocks: BlockRow[];
+  /** The values of the allowlist entries that overlap it. */
+  allowed: string[];
+  period?: SpellRow;
+}
+
+function liveBlockOf(block: BlockRow): LiveBlock {
+  const { source, createdAt, expiresAt, syncState } = block;
+  const awaitsOffence = Boolean(block.importId) && block.syncReason === 'no_slots' && !block.lastOffenceAt;
+  return {
+    source: awaitsOffence ? 'auto' : source,
+    awaitsOffence,
+    since: createdAt.getTime(),
+    until: expiresAt?.getTime() ?? Infinity,
+    listed: syncState === 'synced',
+  };
+}
+
+/** What is to happen to the auto block of one value. */
+export type BlockChange =
+  | { action: 'add' | 'extend'; offence: Offence }
+  /** `withdraw` takes it out of the count of blocks too. */
+  | { action: 'merge' | 'withdraw' };
+
+/** One address, or one range in which blocks merge, with its blocks and its offences. Changes stay in memory. */
+export class Territory {
+  private readonly blocks: Map<string, LiveBlock>;
+  private readonly allowed: string[];
+  spell: SpellRow | null;
+  readonly changedPeriods = new Set<SpellRow>();
+  readonly changes = new Map<string, BlockChange>();
+
+  constructor(
+    readonly domainId: string,
+    readonly value: string,
+    { blocks, allowed, period }: Stored = { blocks: [], allowed: [] },
+  ) {
+    this.blocks = new Map(blocks.map((block) => [block.value, liveBlockOf(block)]));
+    this.allowed = allowed;
+    this.spell = period ?? null;
+  }
+
+  /** Lets go of the blocks and offences that have run out by then. */
+  advanceTo(at: Date): void {
+    const isLive = ({ until }: { until: number }): boolean => until > at.getTime();
+    for (const [value, block] of this.blocks) if (!isLive(block)) this.blocks.delete(value);
+    if (this.spell && this.spell.endsAt <= at) this.spell = null;
+    if (this.spell) this.spell.offences = this.spell.offences.filter(isLive);
+  }
+
+  allows(ip: string): boolean {
+    return this.allowed.some((entry) => covers(entry, ip));
+  }
+
+  isBlocked(ip: string, source?: BlockSource): boolean {
+    return this.covering(ip).some((block) => block.source === (source ?? block.source));
+  }
+
+  /** Leaves out blocks that were made after that time, as when an old record is read. */
+  blocksAt(ip: string, at: Date): LiveBlock[] {
+    return this.covering(ip).filter(({ since }) => since <= at.getTime() + CLOCK_SLACK);
+  }
+
+  /** Whether only the holdout keeps this address from being blocked. */
+  wouldBlock(ip: string): boolean {
+    return Boolean(this.spell?.heldOut) && [...this.wanted().keys()].some((value) => covers(value, ip));
+  }
+
+  countReturn(): void {
+    if (!this.spell) return;
+    this.spell.returns += 1;
+    this.changedPeriods.add(this.spell);
+  }
+
+  convict(offence: Offence, opening: Pick<SpellRow, 'heldOut' | 'repeats' | 'repeatDays'>): void {
+    if (this.spell?.heldOut !== opening.heldOut) {
+      const { domainId, value: territory } = this;
+      const startedAt = new Date(offence.at);
+      this.spell = { domainId, territory, startedAt, endsAt: startedAt, returns: 0, offences: [], ...opening };
+    }
+    this.revise([...this.spell.offences, offence], offence.ip, 'merge');
+  }
+
+  /** Gives a click the full block after all, when the rest of its visit has removed the doubt behind a short one. */
+  reconsider(sessionId: string, judge: () => Offence): void {
+    const short = this.spell?.offences.find((offence) => offence.shared && offence.sessionId === sessionId);
+    const offence = short && judge();
+    if (offence && !offence.shared) this.replace(short, offence);
+  }
+
+  withdraw(sessionId: string, ip: string): void {
+    const offences = this.spell?.offences ?? [];
+    const standing = offences.filter((offence) => offence.sessionId !== sessionId);
+    if (standing.length < offences.length) this.revise(standing, ip, 'withdraw');
+  }
+
+  /** Cuts short the blocks of an IPv4 address, or of a /64, that has turned out to be shared. */
+  shorten(ip: string, now: number): void {
+    for (const long of this.longOffences(ip)) {
+      this.replace(long, { ...long, shared: true, until: Math.min(long.until, now + SHARED_BLOCK) });
+    }
+  }
+
+  private covering(ip: string): LiveBlock[] {
+    return [...this.blocks].flatMap(([value, block]) => (covers(value, ip) ? block : []));
+  }
+
+  private replace(old: Offence, offence: Offence): void {
+    this.revise(this.spell?.offences.map((each) => (each === old ? offence : each)) ?? [], old.ip, 'merge');
+  }
+
+  private longOffences(ip: string): Offence[] {
+    return this.spell?.offences.filter((offence) => !offence.shared && lineOf(offence.ip) === lineOf(ip)) ?? [];
+  }
+
+  private wanted(): Map<string, Offence> {
+    const mayMerge = this.value.includes('/') && this.allowed.length === 0;
+    const offences = this.spell?.offences.filter(({ ip }) => !this.allows(ip)) ?? [];
+    return blocksFor(offences, mayMerge ? this.value : null);
+  }
+
+  /** Brings the blocks in line with the offences, after those of `ip` changed. */
+  private revise(offences: Offence[], ip: string, leaving: 'merge' | 'withdraw'): void {
+    const { spell } = this;
+    if (!spell) return;
+    const before = this.wanted();
+    spell.offences = offences;
+    const after = this.wanted();
+    spell.offences = trimOffences(offences);
+    spell.endsAt = new Date(Math.max(spell.startedAt.getTime(), ...spell.offences.map(({ until }) => until)));
+    this.changedPeriods.add(spell);
+    if (spell.heldOut) return;
+
+    for (const value of before.keys()) if (!after.has(value)) this.lift(value, leaving);
+    for (const [value, offence] of after) if (covers(value, ip) || !before.has(value)) this.impose(value, offence);
+  }
+
+  private impose(value: string, offence: Offence): void {
+    const known = this.blocks.get(value);
+    if (known?.source === 'manual') return;
+    const pending = this.changes.get(value)?.action;
+    const isNew = pending ? pending === 'add' : !known || known.awaitsOffence;
+    this.changes.set(value, { action: isNew ? 'add' : 'extend', offence });
+    this.blocks.set(value, {
+      source: 'auto',
+      since: offence.at,
+      listed: false,
+      ...known,
+      until: offence.until,
+      awaitsOffence: false,
+    });
+  }
+
+  private lift(value: string, action: 'merge' | 'withdraw'): void {
+    if (this.blocks.get(value)?.source === 'manual') return;
+    this.blocks.delete(value);
+    if (this.changes.get(value)?.action === 'add') this.changes.delete(value);
+    else this.changes.set(value, { action });
+  }
+}
+
+export function covers(value: string, ip: string): boolean {
+  return value === ip || (value.includes('/') && networkHolds(value, ip));
+}

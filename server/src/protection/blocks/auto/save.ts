@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { groupBy, uniqBy } from 'lodash-es';
+import type { Transaction } from 'sequelize';
+import { notify } from '../../../accounts/notifications/notify';
+import { execute, select } from '../../../core/db/sql';
+import type { Store } from '../../../core/db/store';
+import type { Parts } from '../../../core/dependencies';
+import { recordBlocksAdded, type BlocksAdded } from '../../rollups/blocks-added';
+import { requestSync } from '../request-sync';
+import { blockSpells } from './block-periods';
+import type { Territory } from './block-scope';
+import type { Offence } from './offences';
+
+interface Imposed {
+  domainId: string;
+  value: string;
+  offence: Offence;
+  isNew: boolean;
+}
+
+interface Lifted {
+  domainId: string;
+  value: string;
+  withdrawn: boolean;
+}
+
+async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Transaction): Promise<void> {
+  if (imposed.length === 0) return;
+  const rows = imposed.map(({ domainId, value, offence }) => ({
+    domain_id: domainId,
+    id: randomUUID(),
+    kind: value.includes('/') ? 'range' : 'ip',
+    value,
+    reason: offence.reason,
+    visitor_id: offence.visitorId,
+    at: new Date(offence.at),
+    until: new Date(offence.until),
+  }));
+  // A block that is on its way out starts afresh. One that has only just expired is new too, but still synced.
+  const afresh = ['source', 'import_id', 'sync_state', 'sync_attempts', 'next_attempt_at']
+    .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
+    .join(', ');
+  // An imported block that waits for a slot stays permanent, and asks again.
+  const isWaitingImport = "blocks.import_id is not null and blocks.sync_reason = 'no_slots'";
+  await execute(
+    db,
+    `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
+                         expires_at, created_at)
+     select domain_id, id, kind, value, value::cidr, 'auto', 'pending', reason, visitor_id, at, until, at
+       from json_to_recordset($rows::json) as r(domain_id uuid, id uuid, kind text, value text, reason text,
+                                                visitor_id uuid, at timestamptz, until timestamptz)
+         on conflict (domain_id, value) do update
+        set reason = excluded.reason, visitor_id = excluded.visitor_id, last_offence_at = excluded.last_offence_at,
+            expires_at = case when ${isWaitingImport} then null else excluded.expires_at end,
+            auto_expires_at = case when ${isWaitingImport} then excluded.expires_at end, ${afresh},
+            sync_reason = case when blocks.source = 'auto' and blocks.sync_state <> 'removing' then blocks.sync_reason end,
+            created_at = case when blocks.sync_state = 'removing' or blocks.expires_at <= excluded.created_at
+                              then excluded.created_at else blocks.created_at end
+      where blocks.source = 'auto' or blocks.sync_state = 'removing' or ${isWaitingImport}`,
+    { rows: JSON.stringify(rows) },
+    transaction,
+  );
+}
+
+/** Starts the blocks' way out, and gives those that no longer count as having been added. */
+async function liftBlocks({ db }: Parts, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
+  const uncounted: BlocksAdded[] = [];
+  for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
+    const rows = await select<{ value: string; at: Date }>(
+      db,
+      `update blocks set sync_state = 'removing', sync_reason = null, sync_attempts = 0, next_attempt_at = null
+        where domain_id = $domainId and value = any($values::text[]) and source = 'auto' and sync_state <> 'removing'
+    returning value, created_at as at`,
+      { domainId, values: ofDomain.map(({ value }) => value) },
+      transaction,
+    );
+    const withdrawn = new Set(ofDomain.filter((block) => block.withdrawn).map(({ value }) => value));
+    for (const { value, at } of rows) if (withdrawn.has(value)) uncounted.push({ domainId, at, count: -1 });
+  }
+  return uncounted;
+}
+
+/** Writes what a batch decided. An offender who is already blocked costs two statements, and no offender none. */
+export async function saveTerritories(parts: Parts, store: Store, territories: Territory[]): Promise<void> {
+  const { transaction } = store;
+  const imposed: Imposed[] = [];
+  const lifted: Lifted[] = [];
+  for (const { domainId, changes } of territories) {
+    for (const [value, change] of changes) {
+      if ('offence' in change)
+        imposed.push({ domainId, value, offence: change.offence, isNew: change.action === 'add' });
+      else lifted.push({ domainId, value, withdrawn: change.action === 'withdraw' });
+    }
+  }
+  // A period that was withdrawn gives way to one that began in the same instant.
+  const periods = territories.flatMap(({ changedPeriods }) =>
+    uniqBy([...changedPeriods].reverse(), ({ startedAt }) => startedAt.getTime()),
+  );
+  store.insert(blockSpells, periods, 'overwrite');
+  await imposeBlocks(parts, imposed, transaction);
+  const uncounted = await liftBlocks(parts, lifted, transaction);
+
+  const added = imposed.filter(({ isNew }) => isNew);
+  const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.at) }));
+  await recordBlocksAdded(parts, [...counted, ...uncounted], transaction);
+  for (const [domainId, blocks] of Object.entries(groupBy(added, 'domainId'))) {
+    const latest = blocks.at(-1);
+    const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: blocks.length };
+    await notify(parts, { domainId, kind: 'blockAdded', ...about }, transaction);
+  }
+  const changedDomains = new Set([...added, ...lifted].map(({ domainId }) => domainId));
+  if (changedDomains.size > 0) await requestSync(parts, [...changedDomains], transaction);
+}

@@ -1,0 +1,48 @@
+import { chunk } from 'lodash-es';
+import { Op, type Transaction, type WhereOptions } from 'sequelize';
+import { lockDomain, type DomainRow } from '../../accounts/domains/model';
+import type { Parts } from '../../core/dependencies';
+import { ApiError } from '../../core/http/problem';
+import { blocks, type BlockRow } from './model';
+import { requestSync } from './request-sync';
+
+/** A domain whose lock this transaction holds. */
+export interface LockedDomain {
+  domain: DomainRow;
+  transaction: Transaction;
+}
+
+const ROWS_PER_STATEMENT = 500;
+
+/** The sync columns of a block that gets all its tries again. */
+export const FRESH_TRIES = { syncReason: null, syncAttempts: 0, nextAttemptAt: null } as const;
+
+/** The domain's blocks that meet the condition and are not on their way out. */
+export function findLiveBlocks({ db }: Parts, locked: LockedDomain, condition: WhereOptions): Promise<BlockRow[]> {
+  const where = { domainId: locked.domain.id, syncState: { [Op.ne]: 'removing' }, [Op.and]: [condition] };
+  return blocks(db).findAll({ where, raw: true, transaction: locked.transaction });
+}
+
+/** Writes whole rows, new or changed. */
+export async function saveBlocks({ db }: Parts, { transaction }: LockedDomain, rows: BlockRow[]): Promise<void> {
+  const updateOnDuplicate = Object.keys(blocks(db).getAttributes()) as (keyof BlockRow)[];
+  // Building one statement of thousands of rows would hold up the process.
+  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
+    await blocks(db).bulkCreate(some, { updateOnDuplicate, returning: false, transaction });
+  }
+}
+
+/** Changes a domain's blocks under its lock, and has the platforms follow. */
+export function changeBlocks<Result>(
+  parts: Parts,
+  domainId: string,
+  change: (locked: LockedDomain) => Promise<Result>,
+): Promise<Result> {
+  return parts.db.transaction(async (transaction) => {
+    const domain = await lockDomain(parts.db, domainId, transaction);
+    if (!domain) throw new ApiError('not_found');
+    const result = await change({ domain, transaction });
+    await requestSync(parts, [domainId], transaction);
+    return result;
+  });
+}

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import type { BlockValue, ImportResult } from '@clickweir/contract';
+import { map, partition, truncate } from 'lodash-es';
+import { col } from 'sequelize';
+import { handle } from '../../../accounts/handler';
+import type { Parts } from '../../../core/dependencies';
+import { blocksMadeBy, planManualBlocks, saveManualBlocks, type Outcome } from '../add-manual';
+import { allowlistEntries } from '../allowlist-model';
+import { changeBlocks, findLiveBlocks } from '../change-blocks';
+import { countWaiting } from '../count-waiting';
+import { flatMapInTurns } from '../in-turns';
+import { blocks } from '../model';
+import { startRemoval } from '../unblock';
+import { ValueIndex } from '../value-index';
+import { rangeWithout } from '../values';
+import { readList, type Listed } from './read-list';
+
+/** Replaces each range that holds allowed addresses with the rest of it, and reports those addresses. */
+async function leaveOutAllowed({ db }: Parts, domainId: string, list: Listed[]): Promise<Listed[]> {
+  const allowed = new ValueIndex(await allowlistEntries(db).findAll({ where: { domainId }, raw: true }));
+  const split = new Set<string>();
+  return flatMapInTurns(list, (listed): Listed[] => {
+    const { line, found: range } = listed;
+    if (typeof range === 'string' || range.kind !== 'range') return [listed];
+    const holes = map(allowed.inside(range), 'value');
+    if (holes.length === 0) return [listed];
+    if (split.has(range.value)) return [{ ...listed, found: 'duplicate' }];
+    split.add(range.value);
+    return [
+      ...holes.map((text) => ({ line, text, found: 'allowlisted' as const })),
+      ...rangeWithout(range.value, ...holes).map((found) => ({ ...listed, found })),
+    ];
+  });
+}
+
+function reportOn(list: Listed[], outcomes: Outcome[]): Omit<ImportResult, 'importId' | 'waiting'> {
+  const values: string[] = [];
+  const skipped: ImportResult['skipped'] = [];
+  const results = map(outcomes, 'result');
+  const nextResults = results.values();
+  for (const { line, text, found } of list) {
+    const code = typeof found === 'string' ? found : nextResults.next().value;
+    const shown =
+      typeof found === 'string' ? truncate(text.replaceAll('\t', ' '), { length: 60, omission: '…' }) : found.value;
+    if (code === 'added' || code === 'madePermanent') values.push(shown);
+    else if (code) skipped.push({ line, code, text: shown });
+  }
+  const madePermanent = results.filter((result) => result === 'madePermanent').length;
+  return { added: values.length, madePermanent, values, skipped };
+}
+
+export const importHandlers = [
+  handle('importBlocks', async (parts, { domain, query, body }) => {
+    const list = await leaveOutAllowed(parts, domain.id, await readList(body, query));
+    const values = map(list, 'found').filter((found): found is BlockValue => typeof found !== 'string');
+    if (query.dryRun) {
+      const outcomes = await planManualBlocks(parts, { domain }, values, { adoptAuto: true });
+      const waiting = await countWaiting(parts, domain.id, blocksMadeBy(outcomes));
+      return { ...reportOn(list, outcomes), importId: null, waiting };
+    }
+
+    const importId = randomUUID();
+    return changeBlocks(parts, domain.id, async (locked) => {
+      const outcomes = await planManualBlocks(parts, locked, values, { adoptAuto: true, importId });
+      const report = reportOn(list, outcomes);
+      const waiting = await countWaiting(parts, domain.id, blocksMadeBy(outcomes), locked.transaction);
+      await saveManualBlocks(parts, locked, outcomes);
+      return { ...report, importId: report.added > 0 ? importId : null, waiting };
+    });
+  }),
+
+  handle('undoImport', (parts, { domain, body: { importId } }) =>
+    changeBlocks(parts, domain.id, async (locked) => {
+      const [wereAuto, added] = partition(await findLiveBlocks(parts, locked, { importId }), 'autoExpiresAt');
+      await blocks(parts.db).update(
+        { source: 'auto', expiresAt: col('auto_expires_at'), importId: null, autoExpiresAt: null },
+        { where: { domainId: domain.id, id: map(wereAuto, 'id') }, transaction: locked.transaction },
+      );
+      await startRemoval(parts, locked, added);
+      return { removing: added.length };
+    }),
+  ),
+];

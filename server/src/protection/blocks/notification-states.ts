@@ -1,0 +1,17 @@
+import { compact, find, map } from 'lodash-es';
+import type { TargetStateReader } from '../../accounts/notifications/target-state';
+import { blocks } from './model';
+
+export const readBlockStates: TargetStateReader = async ({ db }, rows) => {
+  const aboutBlocks = rows.filter(({ kind }) => kind === 'blockAdded' || kind === 'syncFailed');
+  if (aboutBlocks.length === 0) return [];
+  const found = await blocks(db).findAll({
+    attributes: ['domainId', 'value', 'syncState'],
+    where: { domainId: map(aboutBlocks, 'domainId'), value: compact(aboutBlocks.map(({ details }) => details.value)) },
+    raw: true,
+  });
+  return aboutBlocks.map(({ id, domainId, details: { value } }) => [
+    id,
+    { syncState: find(found, { domainId, value })?.syncState },
+  ]);
+};

@@ -1,0 +1,23 @@
+import { map, partition } from 'lodash-es';
+import type { Parts } from '../../core/dependencies';
+import { forgive } from './auto/forgive';
+import { FRESH_TRIES, type LockedDomain } from './change-blocks';
+import { blocks, type BlockRow } from './model';
+
+export const LEAVING = { ...FRESH_TRIES, syncState: 'removing' } as const;
+
+/** Starts the blocks' way out. The sync deletes each once the platform has let go. */
+export async function startRemoval({ db }: Parts, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
+  const { domain, transaction } = locked;
+  const [devices, others] = partition(leaving, { kind: 'device' });
+  await blocks(db).destroy({ where: { domainId: domain.id, id: map(devices, 'id') }, transaction });
+  await blocks(db).update(LEAVING, { where: { domainId: domain.id, id: map(others, 'id') }, transaction });
+}
+
+/** Removes blocks that the user holds to be wrong, and forgives the clicks behind them. */
+export async function unblock(parts: Parts, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
+  await startRemoval(parts, locked, leaving);
+  // Also when one was made permanent since, or the old evidence would bring it straight back.
+  const offenders = leaving.filter(({ lastOffenceAt }) => lastOffenceAt);
+  if (offenders.length > 0) await forgive(parts, locked, offenders);
+}

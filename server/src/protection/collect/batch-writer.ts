@@ -1,0 +1,108 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { clamp, partition, uniq } from 'lodash-es';
+import pTimeout from 'p-timeout';
+import { findLockedSites } from '../../accounts/domains/model';
+import { SECOND } from '../../core/clock';
+import { isLockTimeout } from '../../core/db/availability';
+import type { Parts } from '../../core/dependencies';
+import type { Arrival } from './arrival';
+import { FairQueue } from './fair-queue';
+import { MAX_BATCH, writeBatch } from './ingest';
+import type { Outcome } from './outcomes';
+
+const MAX_WAITING = 5000;
+export const MAX_WAITING_PER_SITE = 1000;
+const LONGEST_WAIT = 8 * SECOND;
+/** Below this many hits a batch's statements cost more than its hits, so it waits a moment for more. */
+const SMALL_BATCH = 16;
+const GATHER_TIME = 3;
+const LOCK_POLL = { every: 50, times: 20 };
+
+interface Waiting {
+  arrival: Arrival;
+  deadline: number;
+  answer(outcome: Outcome): void;
+}
+
+const siteOf = ({ arrival }: Waiting): string => arrival.hit.site;
+
+/** Group commit: the hits that arrive while one batch is being written make up the next. */
+export class BatchWriter {
+  readonly queue = new FairQueue(siteOf, MAX_WAITING, MAX_WAITING_PER_SITE);
+  private readonly unanswered = new Set<Promise<Outcome>>();
+  private isDraining = false;
+
+  constructor(private readonly parts: Parts) {}
+
+  /** Resolves once the hit is committed or refused. Never rejects. */
+  async store(arrival: Arrival): Promise<Outcome> {
+    const outcome = new Promise<Outcome>((answer) => {
+      if (this.queue.add({ arrival, answer, deadline: performance.now() + LONGEST_WAIT })) void this.drain();
+      else answer('unavailable');
+    });
+    this.unanswered.add(outcome);
+    return outcome.finally(() => this.unanswered.delete(outcome));
+  }
+
+  async finish(): Promise<void> {
+    await Promise.all(this.unanswered);
+  }
+
+  private async drain(): Promise<void> {
+    if (this.isDraining) return;
+    this.isDraining = true;
+    let previous = { size: 0, written: Promise.resolve() };
+    await nextTurn();
+    while (this.queue.ready > 0) {
+      // Senders that wait for their answers are split into two like groups, so that Node serves one while PostgreSQL
+      // writes the other.
+      const batch = this.queue.take(clamp(Math.ceil((this.queue.ready + previous.size) / 2), SMALL_BATCH, MAX_BATCH));
+      await new Promise<void>((onSent) => {
+        previous = { size: batch.length, written: this.write(batch, previous.written, onSent).then(onSent) };
+      });
+      await nextTurn();
+      if (this.queue.ready < SMALL_BATCH) await previous.written;
+      if (this.queue.ready > 0 && this.queue.ready < SMALL_BATCH) await sleep(GATHER_TIME);
+    }
+    this.isDraining = false;
+  }
+
+  private async write(taken: Waiting[], previousWritten: Promise<void>, onSent: () => void): Promise<void> {
+    const now = performance.now();
+    const [batch, overdue] = partition(taken, ({ deadline }) => deadline > now);
+    for (const { answer } of overdue) answer('unavailable');
+    try {
+      const arrivals = batch.map(({ arrival }) => arrival);
+      const results = await pTimeout(writeBatch(this.parts, arrivals, onSent), { milliseconds: LONGEST_WAIT });
+      results.forEach(({ outcome }, index) => batch[index]?.answer(outcome));
+    } catch (error) {
+      // The lock may have been the previous batch's own.
+      if (isLockTimeout(error)) return previousWritten.then(() => this.retry(batch));
+      // The batch may have been committed all the same. Its resends then count as duplicates.
+      this.parts.log.warn({ err: error }, 'hits turned away: database unavailable');
+      for (const { answer } of batch) answer('unavailable');
+    }
+  }
+
+  /** The sites whose domain is locked stand aside, so that they hold up no other. */
+  private async retry(batch: Waiting[]): Promise<void> {
+    for (const site of await this.lockedAmong(uniq(batch.map(siteOf)))) void this.pauseWhileLocked(site);
+    this.queue.putBack(batch);
+  }
+
+  /** The site also tries again now and then, because another busy collector would never be seen to let go. */
+  private async pauseWhileLocked(site: string): Promise<void> {
+    this.queue.pause(site);
+    for (let polls = 0; polls < LOCK_POLL.times; polls += 1) {
+      await sleep(LOCK_POLL.every);
+      if ((await this.lockedAmong([site])).length === 0) break;
+    }
+    this.queue.resume(site);
+    await this.drain();
+  }
+
+  /** Should this fail, so will the next batch, whose hits are then answered. */
+  private lockedAmong(sites: string[]): Promise<string[]> {
+    return findLockedSites(this.parts.db, sites).catch(() => []);
+  }
+}

@@ -1,0 +1,41 @@
+import { maxBy } from 'lodash-es';
+import type { SessionWithClick } from '../traffic/clicks';
+import { isOpen, type Placed } from './sessions';
+import type { AdmittedHit } from './steps/admit';
+import type { Traffic } from './traffic';
+
+/** A sandboxed frame cannot read the stored id, so there the address and the browser stand for the device. */
+function isSameDevice(
+  session: SessionWithClick,
+  { deviceFingerprint, originHost, ip, device, hit }: AdmittedHit,
+): boolean {
+  if (session.deviceFingerprint === deviceFingerprint) return true;
+  if (originHost !== null || (hit.device && session.evidence.hasDeviceId)) return false;
+  const { traits = hit.traits } = session.evidence;
+  return session.ip === ip && session.userAgent === device.userAgent && traits === (hit.traits ?? traits);
+}
+
+/**
+ * Marks the visit that a conversion belongs to, when the conversion came by another way: from a sandboxed frame, or
+ * from another network than the ad click. `own` is the session that the hit itself was placed in. Null if there is none.
+ */
+export function creditConversion(
+  { sessions, views }: Traffic,
+  hit: AdmittedHit,
+  own?: SessionWithClick,
+): Placed | null {
+  if (hit.hit.type !== 'conversion' || own?.click) return null;
+  const domainId = hit.domain.id;
+  const named = views.get(domainId, hit.viewId)?.sessionId;
+  const underWay = sessions
+    .values()
+    .filter((session) => session.domainId === domainId && isOpen(session, hit.at))
+    .filter((session) => session.id === named || isSameDevice(session, hit));
+  const clicks = underWay.filter(({ click }) => click);
+  const session =
+    clicks.find(({ id }) => id === named) ?? maxBy(own || clicks.length > 0 ? clicks : underWay, 'startedAt');
+  if (!session) return null;
+  if (session.converted) return { session, effect: 'none' };
+  session.converted = true;
+  return { session, effect: 'credited' };
+}

@@ -1,0 +1,40 @@
+import { chunk } from 'lodash-es';
+import { isDatabaseUnavailable, isLockTimeout } from '../../core/db/availability';
+import type { Parts } from '../../core/dependencies';
+import type { Arrival } from './arrival';
+import type { HitResult } from './outcomes';
+import { runPipeline } from './pipeline';
+
+export const MAX_BATCH = 500;
+
+/**
+ * Gives the result of each hit. A batch that fails is halved until the hit at fault stands alone, so this throws only
+ * when the database is unavailable or a lock is taken.
+ */
+export async function writeBatch(parts: Parts, batch: Arrival[], onSent?: () => void): Promise<HitResult[]> {
+  try {
+    return await runPipeline(parts, batch, onSent);
+  } catch (error) {
+    if (isDatabaseUnavailable(error) || isLockTimeout(error)) throw error;
+    if (batch.length === 1) {
+      parts.log.error({ err: error }, 'a hit could not be stored');
+      return [{ outcome: 'internal_error' }];
+    }
+    const middle = Math.ceil(batch.length / 2);
+    const first = await writeBatch(parts, batch.slice(0, middle));
+    return [...first, ...(await writeBatch(parts, batch.slice(middle)))];
+  }
+}
+
+function writeWhenUnlocked(parts: Parts, batch: Arrival[]): Promise<HitResult[]> {
+  return writeBatch(parts, batch).catch((error: unknown) =>
+    isLockTimeout(error) ? writeWhenUnlocked(parts, batch) : Promise.reject(error),
+  );
+}
+
+/** Takes recorded hits, in order of time, through the same steps as `POST /t`. */
+export async function ingest(parts: Parts, arrivals: Arrival[]): Promise<HitResult[]> {
+  const results: HitResult[] = [];
+  for (const batch of chunk(arrivals, MAX_BATCH)) results.push(...(await writeWhenUnlocked(parts, batch)));
+  return results;
+}

@@ -1,0 +1,40 @@
+import { withStore } from '../../core/db/store';
+import type { Parts } from '../../core/dependencies';
+import type { Arrival } from './arrival';
+import { Results, type HitResult } from './outcomes';
+import { admit } from './steps/admit';
+import { decide } from './steps/decide';
+import { enrich } from './steps/enrich';
+import { findSites, identify } from './steps/identify';
+import { load } from './steps/load';
+import { parse } from './steps/parse';
+import { recall } from './steps/recall';
+import { save } from './steps/save';
+import { score } from './steps/score';
+import { sessionize } from './steps/sessionize';
+
+/**
+ * Every step of a batch of hits, whatever their source and however many domains they are for. A step that drops a hit
+ * gives the reason in its place. `onSent` is called when nothing is left to do but wait for the commit.
+ */
+export async function runPipeline(parts: Parts, arrivals: Arrival[], onSent?: () => void): Promise<HitResult[]> {
+  const results = new Results(arrivals.length);
+  const sites = await findSites(parts, arrivals);
+
+  const parsed = results.keep(arrivals, parse);
+  const enriched = results.keep(parsed, (hit) => enrich(parts, hit));
+  const identified = results.keep(enriched, (hit) => identify(sites, hit));
+  if (identified.length === 0) return results.finish([]);
+
+  return withStore(parts.db, async (store) => {
+    const loaded = await load(store, identified);
+    const admitted = results.keep(identified, (hit) => admit(loaded, hit));
+    const placed = admitted.map((hit) => sessionize(parts, loaded.traffic, hit));
+    const { visits, histories } = await recall(store, loaded, placed);
+    const scored = visits.flatMap((visit) => score(parts, visit) ?? []);
+    const decided = scored.map(decide);
+    await save(parts, store, { ...loaded, histories, hits: admitted, visits: decided });
+    onSent?.();
+    return results.finish(placed);
+  });
+}

@@ -1,0 +1,76 @@
+import cors from 'cors';
+import { Router, type Request, type Response } from 'express';
+import { Gauge } from 'prom-client';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { DAY, SECOND } from '../../core/clock';
+import type { Parts } from '../../core/dependencies';
+import { clientAddress } from '../../core/http/client-address';
+import { ApiError, invalidField, sendProblem } from '../../core/http/problem';
+import { metricsOf } from '../../core/metrics';
+import type { Running } from '../../core/module';
+import type { Arrival } from './arrival';
+import { BatchWriter } from './batch-writer';
+import { hitCounterOf, isRefusal, type Outcome, type Refused } from './outcomes';
+import { readHit } from './read-hit';
+import { sendTrackerScript } from './tracker-script';
+
+const anyOrigin = cors({ methods: 'POST', allowedHeaders: 'Content-Type', maxAge: DAY / SECOND });
+
+function refusalOf(outcome: Refused): ApiError {
+  // Past the schema, only the address can still be at fault.
+  if (outcome === 'invalid_input') return invalidField('url');
+  if (outcome === 'unknown_site') return new ApiError(outcome, { errors: [{ field: 'site', code: 'invalid' }] });
+  if (outcome === 'wrong_origin') return new ApiError(outcome, { errors: [{ field: 'Origin', code: 'invalid' }] });
+  return new ApiError(outcome, outcome === 'internal_error' ? {} : { retryAfterSeconds: 2 });
+}
+
+async function readArrival(parts: Parts, request: Request): Promise<Arrival> {
+  const { headers } = request;
+  // This comes before the body, because a socket that has closed no longer tells its address.
+  const { ip, claimedClients, forwardedByOthers } = clientAddress(parts, request);
+  // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
+  const proxied = headers['x-forwarded-for'] ? forwardedByOthers : Boolean(headers.via ?? headers.forwarded);
+  return { hit: await readHit(request), ip, headers, at: parts.clock.now(), claimedClients, proxied };
+}
+
+/** Serves `GET /t.js` and `POST /t`. */
+export function startCollector(parts: Parts): Running {
+  const writer = new BatchWriter(parts);
+  const siteLimit = new RateLimiterMemory({ points: parts.settings.SITE_HITS_PER_SECOND, duration: 1 });
+  const counter = hitCounterOf(parts);
+  new Gauge({
+    name: 'clickweir_hits_waiting',
+    help: 'Hits that wait for a batch',
+    registers: [metricsOf(parts)],
+    collect() {
+      this.set(writer.queue.size);
+    },
+  });
+
+  const collect = (arrival: Arrival): Promise<Outcome> =>
+    siteLimit.consume(arrival.hit.site).then(
+      () => writer.store(arrival),
+      () => 'rate_limited',
+    );
+
+  async function answerHit(request: Request, response: Response): Promise<void> {
+    try {
+      const outcome = await collect(await readArrival(parts, request));
+      if (isRefusal(outcome)) throw refusalOf(outcome);
+      counter.inc({ outcome });
+      response.status(204).end();
+    } catch (error) {
+      counter.inc({ outcome: error instanceof ApiError ? error.problem.code : 'internal_error' });
+      if (!(error instanceof ApiError)) throw error;
+      sendProblem(response, error.problem);
+    }
+  }
+
+  return {
+    middleware: Router()
+      .post('/t', anyOrigin, answerHit)
+      .options('/t', anyOrigin)
+      .get('/t.js', anyOrigin, (request, response) => sendTrackerScript(parts, request, response)),
+    stop: () => writer.finish(),
+  };
+}

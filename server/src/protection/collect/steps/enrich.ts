@@ -1,0 +1,33 @@
+import type { Parts } from '../../../core/dependencies';
+import { isProxyAddress } from '../../../core/http/client-address';
+import { behindProxy, type NetworkFacts } from '../../network/facts';
+import { judgeBrowser, type BrowserFinding } from '../../scoring/browser';
+import type { Sender } from '../../scoring/unlisted-proxy';
+import type { Outcome } from '../outcomes';
+import type { ParsedHit } from './parse';
+
+export interface EnrichedHit extends ParsedHit {
+  sender: Sender;
+  /** The visitor for whom the sender says that it forwards. It is never shown or blocked. */
+  claimedClient: string | undefined;
+  findings: BrowserFinding[];
+  network: NetworkFacts;
+}
+
+/** Adds what the address data and the browser checks say. Drops a verified crawler. */
+export function enrich(parts: Parts, parsed: ParsedHit): EnrichedHit | Outcome {
+  const { hit, ip, headers, claimedClients, proxied } = parsed;
+  const factsOf = (address: string): NetworkFacts => parts.network.lookup(address, headers['user-agent']);
+  const network = factsOf(ip);
+  const claimedClient = claimedClients?.find((client) => !isProxyAddress(parts, client, factsOf(client)));
+  const sender = isProxyAddress(parts, ip, network) ? 'proxy' : claimedClient ? 'forwarder' : 'visitor';
+  if ((sender === 'proxy' && claimedClient ? factsOf(claimedClient) : network).crawler) return 'crawler';
+
+  return {
+    sender,
+    claimedClient,
+    findings: judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers }),
+    network: proxied && sender !== 'proxy' ? behindProxy(network) : network,
+    ...parsed,
+  };
+}

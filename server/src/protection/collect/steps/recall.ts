@@ -1,0 +1,45 @@
+import type { Store } from '../../../core/db/store';
+import { BlockLookup, type Blocking } from '../../blocks/auto/block-lookup';
+import type { History } from '../../scoring/history/domain-history';
+import type { Trails } from '../../scoring/history/keys';
+import { historiesIn } from '../../scoring/history/store';
+import { isSameCaller } from '../../scoring/visit';
+import { contextKeysOf, findContext } from '../scoring-context';
+import type { Loaded } from './load';
+import type { ChangedVisit, PlacedHit } from './sessionize';
+
+export interface RecalledVisit extends ChangedVisit {
+  history: History;
+  historyKeys: Trails<number>;
+  blocking: Blocking;
+}
+
+export interface Recalled {
+  visits: RecalledVisit[];
+  histories: Map<string, History>;
+}
+
+/** Gives each visit its domain's earlier clicks, and the blocks and allowlist entries around its visitor. */
+export async function recall(store: Store, loaded: Loaded, hits: PlacedHit[]): Promise<Recalled> {
+  const keyed = hits
+    .flatMap(({ changed }) => changed)
+    .map((changed) => {
+      const { cause, visit } = changed;
+      const isLoaded = isSameCaller(cause.caller, visit);
+      return { changed, isLoaded, keys: isLoaded ? cause.contextKeys : contextKeysOf(visit, cause.at) };
+    });
+  // `load` went by each hit alone. Now and then its session has another address or knows more of the device.
+  const missing = keyed.flatMap(({ isLoaded, keys }) => (isLoaded ? [] : keys));
+  const context = [loaded.context, await findContext(store, missing)];
+
+  const historyRows = context.flatMap((rows) => rows.histories);
+  const histories = historiesIn([...loaded.domains.keys()], loaded.baselines, historyRows);
+  const blocks = new BlockLookup(context);
+  const visits = keyed.map(({ changed, keys }) => ({
+    history: histories.get(keys.domainId) as History,
+    historyKeys: keys.historyKeys,
+    blocking: blocks.around(keys),
+    ...changed,
+  }));
+  return { visits, histories };
+}

@@ -1,0 +1,118 @@
+import { partition, uniq } from 'lodash-es';
+import { domains } from '../../../accounts/domains/model';
+import type { Table } from '../../../core/db/model';
+import type { Store } from '../../../core/db/store';
+import type { Parts } from '../../../core/dependencies';
+import { noteExclusions, type ExcludedVisit } from '../../../platforms/meta/exclusions';
+import { saveTerritories } from '../../blocks/auto/save';
+import { changesToCount, totalChanges } from '../../rollups/changes';
+import type { History } from '../../scoring/history/domain-history';
+import { saveHistories } from '../../scoring/history/store';
+import { clicks, type SessionWithClick } from '../../traffic/clicks';
+import { conversions } from '../../traffic/conversions';
+import { sessions, views, visitors } from '../../traffic/model';
+import { places, placesOf } from '../../traffic/places';
+import { tally } from '../../traffic/tally';
+import type { Change } from '../rows';
+import type { Traffic } from '../traffic';
+import type { AdmittedHit } from './admit';
+import type { DecidedVisit } from './decide';
+import { isForwardingId } from './identify';
+import type { Loaded } from './load';
+
+interface Batch extends Loaded {
+  hits: AdmittedHit[];
+  visits: DecidedVisit[];
+  histories: Map<string, History>;
+}
+
+const rowsAfter = <Row>(changes: Change<Row>[]): Row[] => changes.map(({ after }) => after);
+
+function saveChanges<Row extends object>(
+  store: Store,
+  table: Table<Row>,
+  changes: Change<Row>[],
+  mayExist = ({ before }: Change<Row>) => before !== null,
+): void {
+  const [stored, added] = partition(changes, mayExist);
+  store.insert(table, rowsAfter(added));
+  store.insert(table, rowsAfter(stored), 'overwrite');
+}
+
+function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): void {
+  const count = (session: SessionWithClick | null, sign: 1 | -1): void => {
+    const visitor = session && traffic.visitors.get(session.domainId, session.visitorId);
+    if (visitor) tally(visitor, session, sign);
+  };
+  for (const { before, after } of changes) {
+    count(before, -1);
+    count(after, 1);
+  }
+}
+
+async function saveTraffic(parts: Parts, store: Store, { traffic, visits }: Batch): Promise<void> {
+  const changedSessions = traffic.sessions.changes();
+  const changedClicks = changedSessions.flatMap(({ before, after: { click } }) =>
+    click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
+  );
+  saveChanges(store, sessions, changedSessions);
+  saveChanges(store, clicks, changedClicks);
+  store.insert(conversions, traffic.conversions, 'ignore');
+  // A forwarding view is written without having been loaded.
+  saveChanges(
+    store,
+    views,
+    traffic.views.changes(),
+    ({ before, after }) => before !== null || isForwardingId(after.id),
+  );
+  tallyVisitors(traffic, changedSessions);
+  for (const { session, isCovered } of visits) {
+    const visitor = isCovered && traffic.visitors.get(session.domainId, session.visitorId);
+    if (visitor) visitor.metBlock = true;
+  }
+  const changedVisitors = traffic.visitors.changes();
+  saveChanges(store, visitors, changedVisitors);
+  store.insert(places, placesOf(rowsAfter(changedVisitors.filter(({ before }) => !before))), 'ignore');
+  store.insert(totalChanges, changesToCount(parts, changedSessions));
+
+  // A returning visitor who consents leaves an anonymous twin behind, without a session.
+  for (const { domainId, id, sessionCount, recentSessions } of rowsAfter(changedVisitors)) {
+    if (sessionCount > 0 || recentSessions.length > 0) continue;
+    await visitors(parts.db).destroy({ where: { domainId, id }, transaction: store.transaction });
+  }
+}
+
+/** A hit from its own pages verifies a domain, and the latest tells whether a proxy hides its visitors. */
+async function saveDomains({ db }: Parts, { transaction }: Store, hits: AdmittedHit[]): Promise<void> {
+  const latest = new Map(
+    hits.filter(({ originHost }) => originHost).map((hit) => [hit.domain, hit.proxyMisconfigured]),
+  );
+  for (const [domain, proxyMisconfigured] of latest) {
+    if (domain.verified && domain.proxyMisconfigured === proxyMisconfigured) continue;
+    await domains(db).update({ verified: true, proxyMisconfigured }, { where: { id: domain.id }, transaction });
+  }
+}
+
+function unwantedAmong(visits: DecidedVisit[]): ExcludedVisit[] {
+  return visits
+    .filter(
+      ({ effect, session }) => effect !== 'credited' && (session.click?.fake || session.underBlock || session.denied),
+    )
+    .map(({ cause: { hit }, session: { domainId, visitorId, id } }) => ({
+      domainId,
+      visitorId,
+      sessionId: id,
+      fbp: hit.fbp,
+      fbc: hit.fbc,
+    }));
+}
+
+/** Writes all that the batch changed. The number of statements does not grow with its hits. */
+export async function save(parts: Parts, store: Store, batch: Batch): Promise<void> {
+  const { hits, visits, baselines, histories } = batch;
+  saveHistories(store, baselines, histories, parts.clock.now());
+  await saveTraffic(parts, store, batch);
+  await noteExclusions(parts, unwantedAmong(visits), store.transaction);
+  await saveTerritories(parts, store, uniq(visits.map(({ blocking }) => blocking.scope)));
+  await saveDomains(parts, store, hits);
+}

@@ -1,0 +1,34 @@
+import type { Parts } from '../../../core/dependencies';
+import { isProxyAddress } from '../../../core/http/client-address';
+import { assess, type Assessment } from '../../scoring/assess';
+import { isBehindProxy, NO_ARRIVALS } from '../../scoring/unlisted-proxy';
+import type { RecalledVisit } from './recall';
+
+export interface ScoredVisit extends RecalledVisit {
+  assessment: Assessment;
+  /** The verdict before this hit. */
+  wasFake: boolean;
+  /** False for an allowed visitor, and for a proxy's address. */
+  mayBlock: boolean;
+}
+
+/** Until several visitors have shown a forwarder to be the domain's proxy, its fake clicks are its own. */
+function isProxy(parts: Parts, { visit: { ip, network, evidence }, history }: RecalledVisit): boolean {
+  if (evidence.addressStandIn === undefined) return isProxyAddress(parts, ip, network);
+  return isProxyAddress(parts, ip, parts.network.lookup(ip)) || isBehindProxy(history.norm.arrivals ?? NO_ARRIVALS);
+}
+
+/** Gives the session its score and reasons. Null when the verdict stays as it was. */
+export function score(parts: Parts, recalled: RecalledVisit): ScoredVisit | null {
+  const { session, visit, effect, history, historyKeys, blocking } = recalled;
+  const { allowed } = blocking;
+  const unroutable = isProxy(parts, recalled);
+  const assessment = assess(history, visit, { keys: historyKeys, allowed, unroutable });
+  // A conversion from outside the visit may be a stranger's doing, so it never adds points.
+  if (effect === 'credited' && assessment.verdict.riskScore > session.riskScore) return null;
+  const { fake, ...scores } = assessment.verdict;
+  const wasFake = session.click?.fake ?? false;
+  Object.assign(session, scores);
+  if (session.click && fake !== wasFake) session.click = { ...session.click, fake };
+  return { assessment, wasFake, mayBlock: !allowed && !unroutable, ...recalled };
+}

@@ -1,0 +1,72 @@
+import type { Parts } from '../../../core/dependencies';
+import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
+import type { Visit } from '../../scoring/visit';
+import type { SessionWithClick } from '../../traffic/clicks';
+import { creditConversion } from '../conversions';
+import type { HitResult } from '../outcomes';
+import { placeHit, type Placed } from '../sessions';
+import type { Traffic } from '../traffic';
+import type { AdmittedHit } from './admit';
+
+/** A session that a hit has changed. Scoring after each hit makes verdicts the same however hits fall into batches. */
+export interface ChangedVisit extends Placed {
+  cause: AdmittedHit;
+  /** The session as it stood after that hit. */
+  visit: Visit;
+}
+
+export interface PlacedHit extends HitResult {
+  changed: ChangedVisit[];
+}
+
+function networkOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): NetworkFacts {
+  if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
+  const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
+  return isAsLookedUp ? hit.network : parts.network.lookup(session.ip, session.userAgent);
+}
+
+function visitOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): Visit {
+  const { id, visitorId, ip, deviceFingerprint, userAgent, startedAt, lastHitAt, threshold, evidence, click } = session;
+  const { durationSec, interactions, pageViews, converted } = session;
+  const network = networkOf(parts, hit, session);
+  return {
+    domain: hit.domain,
+    id,
+    visitorId,
+    ip,
+    deviceFingerprint,
+    userAgent,
+    network,
+    startedAt,
+    lastHitAt,
+    threshold,
+    evidence,
+    adClick: click !== null,
+    platform: click?.platform ?? null,
+    durationSec,
+    interactions,
+    pageViews,
+    converted,
+  };
+}
+
+/** Merges the hit into its view, session and visitor, and opens those that do not exist yet. */
+export function sessionize(parts: Parts, traffic: Traffic, hit: AdmittedHit): PlacedHit {
+  const own = hit.originHost === null ? null : placeHit(traffic, hit);
+  const credited = creditConversion(traffic, hit, own?.session);
+  const converted = hit.hit.type === 'conversion' && (credited ?? own)?.session;
+  if (converted)
+    traffic.conversions.push({
+      domainId: converted.domainId,
+      sessionId: converted.id,
+      id: hit.hit.id,
+      convertedAt: hit.at,
+    });
+  const changed = [own, credited].flatMap((placed) => {
+    // A verdict is final once its visit has ended.
+    if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];
+    return { cause: hit, visit: visitOf(parts, hit, placed.session), ...placed };
+  });
+  const { session, effect = 'none' } = own ?? credited ?? {};
+  return { outcome: effect === 'none' ? 'duplicate' : 'stored', session, opened: effect === 'opened', changed };
+}

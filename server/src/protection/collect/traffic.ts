@@ -1,0 +1,108 @@
+import { keyBy, uniqBy } from 'lodash-es';
+import { DomainMap } from '../../accounts/domains/domain-map';
+import { HOUR, shift } from '../../core/clock';
+import type { Store } from '../../core/db/store';
+import { clicks, type SessionWithClick } from '../traffic/clicks';
+import type { ConversionRow } from '../traffic/conversions';
+import { timeOfId } from '../traffic/ids';
+import { sessions, views, visitors, type ViewRow, type VisitorRow } from '../traffic/model';
+import { Rows } from './rows';
+import type { IdentifiedHit } from './steps/identify';
+
+/** The stored traffic that a batch's hits refer to, and what they add to it. */
+export interface Traffic {
+  views: Rows<ViewRow>;
+  sessions: Rows<SessionWithClick>;
+  visitors: Rows<VisitorRow>;
+  /** By `visitorKey`. */
+  visitorsByDevice: DomainMap<string, VisitorRow>;
+  /** The latest session that each click began. */
+  sessionsByClick: DomainMap<number, SessionWithClick>;
+  conversions: ConversionRow[];
+}
+
+export const visitorKey = (who: Pick<VisitorRow, 'ip' | 'deviceFingerprint'>): string => who.deviceFingerprint + who.ip;
+
+/** A conversion's device or address may have thousands of visits, of which only the latest are loaded. */
+const MOST_RECENT_VISITS = 20;
+/** A visitor is last seen when a page opens, and its visit goes on for as long as that page reports. */
+const LONGEST_PAGE = 2 * HOUR;
+
+interface RowKey {
+  domainId: string;
+  id: string;
+}
+
+const rowKeys = (domainId: string, ...ids: (string | null | undefined)[]): RowKey[] =>
+  ids.flatMap((id) => (id ? { domainId, id } : []));
+
+/** The visitors whose visit a conversion may belong to, when it comes from another network or a sandboxed frame. */
+async function findConverters(store: Store, hits: IdentifiedHit[]): Promise<VisitorRow[]> {
+  const conversions = hits.filter(({ hit }) => hit.type === 'conversion');
+  async function findBy(
+    field: 'ip' | 'deviceFingerprint',
+    column: string,
+    some: IdentifiedHit[],
+  ): Promise<VisitorRow[]> {
+    const keys = some.map((hit) => ({
+      domainId: hit.site.id,
+      [field]: hit[field],
+      lastSeen: shift(hit.at, -LONGEST_PAGE),
+    }));
+    const isRecent = `visitors.${column} = wanted.${column} and visitors.last_seen - wanted.last_seen > '0'`;
+    const found = (await store.find(visitors, keys, isRecent)).sort((a, b) => +b.lastSeen - +a.lastSeen);
+    return some.flatMap((hit) =>
+      found.filter((row) => row.domainId === hit.site.id && row[field] === hit[field]).slice(0, MOST_RECENT_VISITS),
+    );
+  }
+  const withDevice = conversions.filter(({ hit }) => hit.device);
+  const sandboxed = conversions.filter(({ originHost }) => originHost === null);
+  const found = [findBy('deviceFingerprint', 'device_fingerprint', withDevice), findBy('ip', 'ip', sandboxed)];
+  return (await Promise.all(found)).flat();
+}
+
+async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWithClick[]> {
+  const keys = uniqBy(wanted, 'id');
+  const clickKeys = keys.map((key) => ({ ...key, startedAt: new Date(timeOfId(key.id)) }));
+  const [rows, theirClicks] = await Promise.all([store.find(sessions, keys), store.find(clicks, clickKeys)]);
+  const clickOf = keyBy(theirClicks, 'id');
+  return rows.map((row) => ({ ...row, click: clickOf[row.id] ?? null }));
+}
+
+/** One round trip when every hit is a new visitor's, and up to three otherwise. */
+export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<Traffic> {
+  const viewKeys = hits.flatMap(({ site, viewId, previousViewId, click }) =>
+    rowKeys(site.id, viewId, previousViewId, click?.linkId, click?.anonymousId),
+  );
+  const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
+  const clickKeys = hits.flatMap(({ site, click }) => click?.keys.map((key) => ({ domainId: site.id, key })) ?? []);
+  const [knownViews, knownVisitors, knownClicks, converters] = await Promise.all([
+    store.find(views, viewKeys),
+    store.find(visitors, visitorKeys),
+    store.find(clicks, clickKeys),
+    findConverters(store, hits),
+  ]);
+
+  const knownSessions = await findSessions(store, [
+    ...knownViews.flatMap(({ domainId, sessionId }) => rowKeys(domainId, sessionId)),
+    ...knownClicks.flatMap(({ domainId, id }) => rowKeys(domainId, id)),
+    ...[...knownVisitors, ...converters].flatMap(({ domainId, lastSessionId }) => rowKeys(domainId, lastSessionId)),
+  ]);
+  const visitorIds = new Set(knownVisitors.map(({ id }) => id));
+  const otherVisitors = await store.find(
+    visitors,
+    knownSessions.flatMap(({ domainId, visitorId }) => (visitorIds.has(visitorId) ? [] : rowKeys(domainId, visitorId))),
+  );
+  return trafficOf(knownViews, knownSessions, [...knownVisitors, ...otherVisitors]);
+}
+
+function trafficOf(viewRows: ViewRow[], sessionRows: SessionWithClick[], visitorRows: VisitorRow[]): Traffic {
+  const rows = { views: new Rows(viewRows), sessions: new Rows(sessionRows), visitors: new Rows(visitorRows) };
+  const oldestFirst = rows.sessions.values().sort((a, b) => +a.startedAt - +b.startedAt);
+  return {
+    ...rows,
+    conversions: [],
+    visitorsByDevice: DomainMap.of(rows.visitors.values(), visitorKey),
+    sessionsByClick: DomainMap.of(oldestFirst, ({ click }) => click?.key ?? NaN),
+  };
+}

@@ -1,0 +1,66 @@
+import {
+  canonicalTimeZone,
+  dayOf,
+  type Period,
+  type Plan,
+  type Platform,
+  type ReportAccount,
+} from '@clickweir/contract';
+import type { Transaction } from 'sequelize';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+
+/** A connection whose ad account has been chosen. */
+export interface AdAccount extends Omit<ReportAccount, 'lastSyncAt'> {
+  domainId: string;
+  currency: string | null;
+  timeZone: string | null;
+  lastSyncAt: Date | null;
+}
+
+/** Google's accounts come before Meta's. */
+export function listAccounts({ db }: Parts, domainIds: string[], transaction?: Transaction): Promise<AdAccount[]> {
+  return select(
+    db,
+    `select id as "connectionId", domain_id as "domainId", platform, status, external_account_id as "externalAccountId",
+            account_name as name, currency, time_zone as "timeZone", last_sync_at as "lastSyncAt"
+       from connections
+      where domain_id = any($domainIds::uuid[]) and external_account_id is not null and disconnecting_since is null
+      order by platform`,
+    { domainIds },
+    transaction,
+  );
+}
+
+export async function findAccount(parts: Parts, domainId: string, platform: Platform): Promise<AdAccount | undefined> {
+  return (await listAccounts(parts, [domainId])).find((account) => account.platform === platform);
+}
+
+export function isInPlan({ platform }: { platform: Platform }, plan: Plan): boolean {
+  return platform === 'google' || plan === 'enterprise';
+}
+
+/** The account whose figures and currency the Dashboard shows: Google's, or Meta's when it is alone. */
+export async function findShownAccount(
+  parts: Parts,
+  { plan }: { plan: Plan },
+  domainId: string,
+): Promise<AdAccount | undefined> {
+  return (await listAccounts(parts, [domainId])).find((account) => isInPlan(account, plan));
+}
+
+/** Where the account's days begin: in its own zone, or else in the domain's. */
+export function zoneOf(account: AdAccount | undefined, domain: { timeZone: string }): string {
+  return canonicalTimeZone(account?.timeZone ?? '') ?? domain.timeZone;
+}
+
+/** False when the account's figures were last fetched before these days, or never. They are then unknown, not zero. */
+export function hasDelivered(account: AdAccount | undefined, { from, timeZone }: Omit<Period, 'to'>): boolean {
+  return !account || (account.lastSyncAt !== null && dayOf(account.lastSyncAt, timeZone) >= from);
+}
+
+export function presentAccount(account?: AdAccount): { account: ReportAccount | null; currency: string | null } {
+  if (!account) return { account: null, currency: null };
+  const { domainId, timeZone, currency, lastSyncAt, ...shown } = account;
+  return { account: { ...shown, lastSyncAt: lastSyncAt?.toISOString() ?? null }, currency };
+}

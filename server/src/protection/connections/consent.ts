@@ -1,0 +1,117 @@
+import { CONSENT_RETURN_PATH, type ConsentError, type Platform, type RouteQuery } from '@clickweir/contract';
+import { DataTypes, Op } from 'sequelize';
+import type { Call } from '../../accounts/handler';
+import { MINUTE, shift } from '../../core/clock';
+import { defineModel } from '../../core/db/model';
+import type { Parts } from '../../core/dependencies';
+import { invalidField } from '../../core/http/problem';
+import { rateLimit } from '../../core/http/rate-limit';
+import type { Job } from '../../core/jobs/job';
+import { hashToken, randomToken } from '../../core/secrets';
+import { adapterFor, adapterOf } from './adapters';
+import type { ConsentRequest } from './platform';
+import { isAllowedReturnAddress } from './return-address';
+
+/** One trip to a platform's consent page. It has a state on the way there, and a claim on the way back. */
+export interface ConsentRow {
+  id: string;
+  domainId: string;
+  platform: Platform;
+  returnUrl: string;
+  stateHash: string | null;
+  claimHash: string | null;
+  providerUserId: string | null;
+  grantSealed: string | null;
+  expiresAt: Date;
+}
+
+export const consents = defineModel<ConsentRow, 'id'>('consents', {
+  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+  domainId: DataTypes.UUID,
+  platform: DataTypes.TEXT,
+  returnUrl: DataTypes.TEXT,
+  stateHash: DataTypes.TEXT,
+  claimHash: DataTypes.TEXT,
+  providerUserId: DataTypes.TEXT,
+  grantSealed: DataTypes.TEXT,
+  expiresAt: DataTypes.DATE,
+});
+
+const STATE_LASTS = 30 * MINUTE;
+const CLAIM_LASTS = 10 * MINUTE;
+const startsByDomain = rateLimit('consent', 60, 15 * MINUTE);
+
+type Callback = RouteQuery<'googleCallback'>;
+type Outcome = { claim: string } | { error: ConsentError };
+
+function requestOf({ settings, secrets }: Parts, platform: Platform, state: string): ConsentRequest {
+  const redirectUri = `${settings.PUBLIC_URL}/api/connections/${platform}/callback`;
+  return { state, redirectUri, verifier: secrets.digest(`verifier ${state}`) };
+}
+
+export async function startConsent(
+  parts: Parts,
+  platform: Platform,
+  { user, domain, body }: Pick<Call<'startGoogleConnection'>, 'user' | 'domain' | 'body'>,
+): Promise<{ url: string }> {
+  const { db, clock, settings } = parts;
+  const adapter = adapterFor(parts, user, platform);
+  const returnUrl = body.returnUrl ?? settings.APP_URL + CONSENT_RETURN_PATH;
+  if (!isAllowedReturnAddress(settings, returnUrl)) throw invalidField('returnUrl');
+  await startsByDomain.spend(parts, domain.id);
+
+  const state = randomToken();
+  const expiresAt = shift(clock.now(), STATE_LASTS);
+  await consents(db).create({ domainId: domain.id, platform, returnUrl, stateHash: hashToken(state), expiresAt });
+  return { url: adapter.consentUrl(parts, requestOf(parts, platform, state)) };
+}
+
+async function redeemCode(parts: Parts, consent: ConsentRow, { state = '', code, error }: Callback): Promise<Outcome> {
+  const { db, clock, secrets, log } = parts;
+  const { id, platform } = consent;
+  if (consent.expiresAt <= clock.now()) return { error: 'expired' };
+  if (error || !code) return { error: error === 'access_denied' ? 'denied' : 'failed' };
+
+  const grant = await adapterOf(platform)
+    .exchangeCode(parts, code, requestOf(parts, platform, state))
+    .catch((failure: unknown) => {
+      log.warn({ err: failure, platform }, 'a consent could not be completed');
+      return 'failed' as const;
+    });
+  if (typeof grant === 'string') return { error: grant };
+
+  const claim = randomToken();
+  await consents(db).update(
+    {
+      claimHash: hashToken(claim),
+      providerUserId: grant.providerUserId,
+      grantSealed: secrets.encrypt(JSON.stringify(grant)),
+      expiresAt: shift(clock.now(), CLAIM_LASTS),
+    },
+    { where: { id } },
+  );
+  return { claim };
+}
+
+/**
+ * Uses up the state, and gives the address to send the browser on to. Nothing is connected yet: whoever followed a
+ * forwarded consent link receives a claim that only its sender could redeem, and the sender never sees it.
+ */
+export async function finishConsent(parts: Parts, platform: Platform, callback: Callback): Promise<string> {
+  const where = { platform, stateHash: hashToken(callback.state ?? '') };
+  const [, [consent]] = await consents(parts.db).update({ stateHash: null }, { where, returning: true });
+  const outcome: Outcome = consent ? await redeemCode(parts, consent, callback) : { error: 'expired' };
+
+  const address = new URL(consent?.returnUrl ?? parts.settings.APP_URL + CONSENT_RETURN_PATH);
+  for (const [name, value] of Object.entries(outcome)) address.searchParams.set(name, value);
+  return address.href;
+}
+
+export const deleteOldConsents: Job = {
+  name: 'deleteOldConsents',
+  lane: 'bulk',
+  cron: '23 * * * *',
+  async run({ db, clock }) {
+    await consents(db).destroy({ where: { expiresAt: { [Op.lt]: clock.now() } } });
+  },
+};

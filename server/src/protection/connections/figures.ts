@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import type { DaySpan } from '@clickweir/contract';
+import { chunk, map, uniqBy } from 'lodash-es';
+import type { Transaction } from 'sequelize';
+import { execute, select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { repriceDays } from '../rollups/money-days';
+import { recountCrowdedCampaigns } from '../rollups/rebuild';
+import { formerAccounts } from './former-accounts';
+import { connections, lockConnection, type ConnectionRow } from './model';
+
+export interface PlatformCampaign {
+  externalId: string;
+  name: string;
+  status: string;
+}
+
+export interface CampaignDay {
+  campaignId: string;
+  day: string;
+  clicks: number;
+  impressions: number;
+  conversions: number;
+  costMicros: number;
+  /** Null on a platform that does not report them. */
+  invalidClicks: number | null;
+}
+
+export interface KeywordDay extends Pick<CampaignDay, 'campaignId' | 'day' | 'clicks' | 'costMicros'> {
+  keyword: string;
+}
+
+/** All that a platform reports for the days of `span`, with one row for each key. */
+export interface Figures {
+  span: DaySpan;
+  /** Added or updated. A stored campaign that is not among them stays. */
+  campaigns: PlatformCampaign[];
+  campaignDays: CampaignDay[];
+  keywordDays?: KeywordDay[];
+}
+
+const ROWS_PER_STATEMENT = 5000;
+
+const NEW_CAMPAIGN = `
+  select unnest($ids::text[])
+  except select external_id from campaigns where domain_id = $domainId and platform = $platform limit 1`;
+
+const SAVE_CAMPAIGNS = `
+  insert into campaigns (domain_id, platform, external_id, id, connection_id, name, status, chosen)
+  select $domainId, $platform, "externalId", id, $id, name, status, $allCampaigns
+    from json_to_recordset($rows) as given ("externalId" text, id uuid, name text, status text)
+      on conflict (domain_id, platform, external_id) do update set name = excluded.name, status = excluded.status`;
+
+const ADD_CAMPAIGN_DAYS = `
+  insert into metric_days
+         (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros, invalid_clicks)
+  select $domainId, $platform, given.*
+    from json_to_recordset($rows) as given (day date, "campaignId" text, clicks bigint, impressions bigint,
+                                            conversions numeric, "costMicros" bigint, "invalidClicks" bigint)
+      on conflict (domain_id, platform, day, campaign_id) do update
+     set clicks = excluded.clicks, impressions = excluded.impressions, conversions = excluded.conversions,
+         cost_micros = excluded.cost_micros, invalid_clicks = excluded.invalid_clicks`;
+
+const ADD_KEYWORD_DAYS = `
+  insert into keyword_days (domain_id, keyword, day, campaign_id, clicks, cost_micros)
+  select $domainId, given.*
+    from json_to_recordset($rows) as given (keyword text, day date, "campaignId" text, clicks bigint, "costMicros" bigint)`;
+
+/**
+ * Puts the figures in place of those stored for their days, and sets `lastSyncAt`.
+ * Gives false, and stores nothing, when the connection has left that account since they were asked for.
+ */
+export function storeFigures(parts: Parts, connection: ConnectionRow, figures: Figures): Promise<boolean> {
+  const { db, clock } = parts;
+  const { id, domainId, platform, externalAccountId } = connection;
+  const { span, campaignDays, keywordDays } = figures;
+  const inSpan = ({ day }: { day: string }): boolean => day >= span.from && day <= span.to;
+  const campaigns = uniqBy(figures.campaigns, 'externalId').map((campaign) => ({ ...campaign, id: randomUUID() }));
+
+  return db.transaction(async (transaction) => {
+    const current = await lockConnection(db, id, transaction);
+    if (current?.externalAccountId !== externalAccountId || current.disconnectingSince) return false;
+    const bind = { id, domainId, platform, allCampaigns: current.allCampaigns, ...span };
+    const write = async (sql: string, all: object[]): Promise<void> => {
+      for (const rows of chunk(all, ROWS_PER_STATEMENT)) {
+        await execute(db, sql, { ...bind, rows: JSON.stringify(rows) }, transaction);
+      }
+    };
+    const theseDays = 'domain_id = $domainId and day between $from and $to';
+
+    const [newCampaign] = await select(db, NEW_CAMPAIGN, { ...bind, ids: map(campaigns, 'externalId') }, transaction);
+    await write(SAVE_CAMPAIGNS, campaigns);
+    if (newCampaign) await recountCrowdedCampaigns(parts, connection, transaction);
+    // Google leaves out a day that was restated to nothing. Meta leaves out the real days of archived campaigns.
+    if (platform === 'google') {
+      await execute(db, `delete from metric_days where ${theseDays} and platform = $platform`, bind, transaction);
+    }
+    await write(ADD_CAMPAIGN_DAYS, campaignDays.filter(inSpan));
+    if (keywordDays) {
+      await execute(db, `delete from keyword_days where ${theseDays}`, bind, transaction);
+      await write(ADD_KEYWORD_DAYS, keywordDays.filter(inSpan));
+    }
+    await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
+    await repriceDays(parts, connection, transaction, span);
+    return true;
+  });
+}
+
+/** For a domain that leaves its ad account. The clicks so far stay that account's. */
+export async function deleteFigures(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void> {
+  const { db, clock } = parts;
+  const { domainId, platform, externalAccountId, accountName: name, currency } = connection;
+  if (!externalAccountId) return;
+  await formerAccounts(db).create(
+    { domainId, platform, externalAccountId, name, currency, leftAt: clock.now() },
+    { transaction },
+  );
+  for (const table of ['campaigns', 'metric_days']) {
+    const sql = `delete from ${table} where domain_id = $domainId and platform = $platform`;
+    await execute(db, sql, { domainId, platform }, transaction);
+  }
+  if (platform === 'google') {
+    await execute(db, 'delete from keyword_days where domain_id = $domainId', { domainId }, transaction);
+  }
+  await repriceDays(parts, connection, transaction);
+}

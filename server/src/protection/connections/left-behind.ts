@@ -1,0 +1,67 @@
+import type { LeftBehind, Locale } from '@clickweir/contract';
+import { DataTypes, type Transaction } from 'sequelize';
+import { domains } from '../../accounts/domains/model';
+import { notify } from '../../accounts/notifications/notify';
+import { users } from '../../accounts/users/model';
+import { DAY, shift } from '../../core/clock';
+import { defineModel } from '../../core/db/model';
+import type { Parts } from '../../core/dependencies';
+import { enqueue, type Job } from '../../core/jobs/job';
+import { composeMail } from '../../core/mail/compose';
+import { leftBehindLetter } from './left-behind-letter';
+
+/** A mail that is still to be sent. It stands alone, since its domain and its user may be gone by then. */
+interface MailRow extends LeftBehind {
+  id: string;
+  email: string;
+  locale: Locale;
+  hostname: string;
+  createdAt: Date;
+}
+
+const leftBehindMails = defineModel<MailRow, 'id'>('left_behind_mails', {
+  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+  email: DataTypes.TEXT,
+  locale: DataTypes.TEXT,
+  hostname: DataTypes.TEXT,
+  platform: DataTypes.TEXT,
+  externalAccountId: DataTypes.TEXT,
+  entries: DataTypes.ARRAY(DataTypes.TEXT),
+  createdAt: DataTypes.DATE,
+});
+
+const GIVE_UP_AFTER = DAY;
+const NAMED_IN_THE_APP = 10;
+
+export const sendLeftBehindMail: Job<{ id: string }> = {
+  name: 'sendLeftBehindMail',
+  lane: 'mail',
+  async run({ db, clock, mailer }, { id }) {
+    const mail = await leftBehindMails(db).findByPk(id);
+    if (!mail) return;
+    await mailer.send(composeMail(mail.email, leftBehindLetter(mail.get()))).catch((error: unknown) => {
+      if (shift(mail.createdAt, GIVE_UP_AFTER) > clock.now()) throw error;
+    });
+    await mail.destroy();
+  },
+};
+
+/** Tells the domain's owner what stays on an ad account that we have left: by mail, and in the app while the domain exists. */
+export async function reportLeftBehind(
+  parts: Parts,
+  domainId: string,
+  leftBehind: LeftBehind,
+  transaction: Transaction,
+): Promise<void> {
+  const { db, clock } = parts;
+  const { platform, externalAccountId: account, entries } = leftBehind;
+  if (entries.length === 0) return;
+  const { userId, hostname } = await domains(db).findByPk(domainId, { rejectOnEmpty: true, transaction });
+  const { email, locale } = await users(db).findByPk(userId, { rejectOnEmpty: true, transaction });
+  const mail = { ...leftBehind, email, locale, hostname, createdAt: clock.now() };
+  const { id } = await leftBehindMails(db).create(mail, { transaction });
+  await enqueue(parts, sendLeftBehindMail, { id }, { transaction });
+
+  const details = { platform, account, value: entries.slice(0, NAMED_IN_THE_APP).join(', '), count: entries.length };
+  await notify(parts, { domainId, kind: 'leftBehind', targetId: domainId, ...details }, transaction);
+}

@@ -1,0 +1,68 @@
+import type { AccountRefusal, AdAccount, ConnectionFault, ConnectionWarning } from '@clickweir/contract';
+import type { Transaction } from 'sequelize';
+import type { Parts } from '../../core/dependencies';
+import type { ConnectionRow } from './model';
+
+export interface ConsentRequest {
+  state: string;
+  redirectUri: string;
+  /** The PKCE code verifier, for a platform that takes one. */
+  verifier: string;
+}
+
+/** What a person's consent yields. */
+export interface Grant {
+  providerUserId: string;
+  token: string;
+  tokenExpiresAt: Date | null;
+  declinedPermissions: string[];
+}
+
+export const isChoosable = (state: AdAccount['state']): boolean => state === 'active' || state === 'test';
+
+/** An ad account that the token was just seen to reach. */
+export interface ReachedAccount {
+  /** In the form in which it is stored, whichever way it was typed. */
+  externalAccountId: string;
+  accountName: string;
+  currency: string | null;
+  timeZone: string | null;
+  managerId?: string | null;
+  warnings?: ConnectionWarning[];
+  /** Something that stops protection for now, yet is no reason to refuse the account. */
+  fault?: ConnectionFault;
+}
+
+/**
+ * What an ad platform supplies for connecting, choosing an account and disconnecting.
+ * `listAccounts`, `inspectAccount` and `leaveAccount` run while a user waits. They throw an `ApiError`:
+ * `connection_expired`, `platform_refused` or `platform_unavailable`.
+ */
+export interface PlatformAdapter {
+  consentUrl(parts: Parts, request: ConsentRequest): string;
+  /** Gives `scope_missing` when the person withheld a permission without which nothing works. May throw anything. */
+  exchangeCode(parts: Parts, code: string, request: ConsentRequest): Promise<Grant | 'scope_missing'>;
+  /** Every ad account that the token shows, in any order. */
+  listAccounts(parts: Parts, connection: ConnectionRow): Promise<AdAccount[]>;
+  /** Asks the platform itself. The id is the user's text. */
+  inspectAccount(parts: Parts, connection: ConnectionRow, id: string): Promise<ReachedAccount | AccountRefusal>;
+  /** Runs before another account takes the place of the connection's. */
+  leaveAccount?(parts: Parts, connection: ConnectionRow): Promise<void>;
+  /** Queues the platform's work. Runs under the domain's lock after every claim and every choice of account. */
+  activate(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** How many of these addresses and ranges get no slot, on a platform that keeps a list of them. */
+  countWaiting?(parts: Parts, domainId: string, values: string[], transaction?: Transaction): Promise<number>;
+  /** What `release` could not take off the platform if it ran now. */
+  findLeftBehind(parts: Parts, connection: ConnectionRow): Promise<string[]>;
+  /** Hears that the user disconnects whatever stays behind. */
+  acceptLeftBehind?(parts: Parts, connection: ConnectionRow): Promise<void>;
+  /**
+   * Takes our entries off the platform, once `disconnectingSince` is set. It is called again until it gives true:
+   * done, or never possible. The connection is then deleted.
+   */
+  release(parts: Parts, connection: ConnectionRow): Promise<boolean>;
+  /** Clears what does not cascade from the connection, under the domain's lock, as the connection is deleted. */
+  forget?(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** Ends the person's grant. Runs only after their last connection is deleted, and may throw. */
+  revoke(parts: Parts, connection: ConnectionRow): Promise<void>;
+}

@@ -1,0 +1,18 @@
+import { forgetAnswersAbout } from '../../accounts/api/idempotency';
+import { notifications } from '../../accounts/notifications/model';
+import type { Parts } from '../../core/dependencies';
+import { erasedLeads, leads } from './model';
+
+/** Deletes a lead and every copy of its answers. */
+export function eraseLead(parts: Parts, id: string): Promise<void> {
+  const { db, clock } = parts;
+  return db.transaction(async (transaction) => {
+    const lead = await leads(db).findByPk(id, { lock: true, transaction });
+    if (!lead) return;
+    const { domainId, externalId } = lead;
+    await erasedLeads(db).upsert({ domainId, externalId, erasedAt: clock.now() }, { transaction });
+    await lead.destroy({ transaction });
+    await notifications(db).destroy({ where: { domainId, kind: 'lead', targetId: id }, transaction });
+    await forgetAnswersAbout(parts, domainId, id, transaction);
+  });
+}

@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import { DataTypes, type Sequelize } from 'sequelize';
+import { defineModel } from '../../../core/db/model';
+import { execute, select } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
+import type { Source } from './sources';
+
+interface Extent {
+  entries: number;
+  ipv4Addresses: number;
+}
+
+export interface StoredFile extends Extent {
+  name: string;
+  digest: string;
+  size: number;
+  updatedAt: Date;
+}
+
+export const networkFiles = defineModel<StoredFile>('network_files', {
+  name: { type: DataTypes.TEXT, primaryKey: true },
+  digest: DataTypes.TEXT,
+  size: DataTypes.INTEGER,
+  entries: DataTypes.INTEGER,
+  ipv4Addresses: { type: DataTypes.BIGINT, field: 'ipv4_addresses' },
+  updatedAt: DataTypes.DATE,
+});
+
+const PIECE_BYTES = 2 ** 20;
+const USUAL_SWING = 2;
+
+const digestOf = (file: Buffer): string => createHash('sha256').update(file).digest('hex');
+
+function measure(source: Source, file: Buffer): Extent {
+  const dataset = source.read(file);
+  if (dataset.entries === 0) throw new Error('it holds no addresses');
+  return { entries: dataset.entries, ipv4Addresses: 'ipv4Addresses' in dataset ? dataset.ipv4Addresses : 0 };
+}
+
+function checkSwing({ swing = USUAL_SWING }: Source, before: number, after: number, what: string): void {
+  if (after > before * swing || after < before / swing) {
+    throw new Error(`it has ${after} ${what} where the last good copy has ${before}`);
+  }
+}
+
+/** Makes a file the copy that every process uses. One that is unreadable, empty or implausible throws instead. */
+export async function storeFile({ db, clock }: Parts, source: Source, file: Buffer, force = false): Promise<Extent> {
+  const { name } = source;
+  const extent = measure(source, file);
+  const digest = digestOf(file);
+  await db.transaction(async (transaction) => {
+    await select(db, 'select pg_advisory_xact_lock(hashtext($name))', { name }, transaction);
+    const last = await networkFiles(db).findByPk(name, { transaction });
+    if (last && !force) {
+      checkSwing(source, last.entries, extent.entries, 'entries');
+      checkSwing(source, last.ipv4Addresses, extent.ipv4Addresses, 'IPv4 addresses');
+    }
+    const row = { name, digest, size: file.length, ...extent, updatedAt: clock.now() };
+    await networkFiles(db).upsert(row, { transaction });
+    if (last?.digest === digest) return;
+    await execute(db, 'delete from network_file_pieces where name = $name', { name }, transaction);
+    for (let start = 0; start < file.length; start += PIECE_BYTES) {
+      const bind = { name, start, bytes: file.subarray(start, start + PIECE_BYTES) };
+      await execute(db, 'insert into network_file_pieces values ($name, $start, $bytes)', bind, transaction);
+    }
+  });
+  return extent;
+}
+
+/** Null when the file was replaced while it was being read. */
+export async function readStoredFile(db: Sequelize, { name, size, digest }: StoredFile): Promise<Buffer | null> {
+  const file = Buffer.alloc(size);
+  const sql = 'select bytes from network_file_pieces where name = $name and start = $start';
+  for (let start = 0; start < size; start += PIECE_BYTES) {
+    const [piece] = await select<{ bytes: Buffer }>(db, sql, { name, start });
+    piece?.bytes.copy(file, start);
+  }
+  return digestOf(file) === digest ? file : null;
+}

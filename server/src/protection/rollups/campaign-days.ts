@@ -1,0 +1,63 @@
+import type { DaySpan, Platform } from '@clickweir/contract';
+import type { Bind } from '../../core/db/sql';
+import { CHOSEN_METRICS, CLICK_PRICE, IS_CHOSEN } from '../connections/prices';
+import { CAMPAIGN_OF_VALUE, TENURE_OF_VALUE } from './campaign-values';
+import { SITE_COUNTS } from './days';
+import { eachMeasure } from './dimensions';
+
+/** One ad account's share of a domain's clicks. */
+export interface AccountScope {
+  domainId: string;
+  platform: Platform;
+  tenures: number[];
+}
+
+const IN_SCOPE = 'domain_id = $domainId and day between $from and $to';
+
+const SEEN = `
+  select day, campaign_id, ${SITE_COUNTS}
+    from (select day, ${CAMPAIGN_OF_VALUE} as campaign_id, ${eachMeasure((name) => `sum(${name}) as ${name}`)}
+            from daily_totals
+           where ${IN_SCOPE} and dimension = $dimension and ${TENURE_OF_VALUE} = any($tenures::integer[]::text[])
+           group by 1, 2) counted
+   where ${IS_CHOSEN}`;
+
+const EXPECTED = `
+  select day, campaign_id, sum(clicks) as "expectedClicks" from expected_days
+   where ${IN_SCOPE} and $platform = 'google' and tenure = any($tenures::integer[]) and ${IS_CHOSEN}
+   group by 1, 2`;
+
+/** Each day of an account's chosen campaigns: the platform's figures, the site's, and a click's price. */
+export const CAMPAIGN_DAYS = `
+  select *, ${CLICK_PRICE} as price
+    from (${CHOSEN_METRICS}) metrics
+    full join (${SEEN}) seen using (day, campaign_id)
+    full join (${EXPECTED}) expected using (day, campaign_id)`;
+
+export const bindCampaignDays = (scope: AccountScope, { from, to }: DaySpan): Bind => ({
+  ...scope,
+  from,
+  to,
+  dimension: `${scope.platform}Campaign`,
+});
+
+const SAVED = '(coalesce("savedClicks", 0) + coalesce("expectedClicks", 0))';
+const SPENT = 'greatest("fakeClicks" - "savedClicks", 0)';
+
+/** What a campaign day adds to the money. A fake click is either saved or spent. */
+export const MONEY = {
+  savingsClicks: SAVED,
+  savingsMicros: `${SAVED} * price`,
+  expectedClicks: '"expectedClicks"',
+  expectedMicros: '"expectedClicks" * price',
+  fakeSpendClicks: SPENT,
+  fakeSpendMicros: `${SPENT} * price`,
+  deniedClicks: '"deniedClicks"',
+  deniedMicros: '"deniedClicks" * price',
+};
+
+export function sumEach(amounts: Record<string, string>): string {
+  return Object.entries(amounts)
+    .map(([name, amount]) => `coalesce(sum(${amount}), 0)::float8 as "${name}"`)
+    .join(', ');
+}

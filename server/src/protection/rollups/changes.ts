@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { DataTypes, type Transaction } from 'sequelize';
+import { DomainMap } from '../../accounts/domains/domain-map';
+import { MINUTE } from '../../core/clock';
+import { defineModel } from '../../core/db/model';
+import type { Parts } from '../../core/dependencies';
+import type { SessionWithClick } from '../traffic/clicks';
+import { entryOf } from './entries';
+
+/** `before` is null for a new session, and `after` for one that should no longer count. */
+export interface SessionChange {
+  before: SessionWithClick | null;
+  after: SessionWithClick | null;
+}
+
+interface QueueRow {
+  domainId: string;
+  quarter: Date;
+  id: string;
+  recordedAt: Date;
+  size: number;
+  /** Sessions, as entries. */
+  added: unknown[][];
+  removed: unknown[][];
+}
+
+export const totalChanges = defineModel<QueueRow>('total_changes', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  quarter: { type: DataTypes.DATE, primaryKey: true },
+  id: { type: DataTypes.UUID, primaryKey: true },
+  recordedAt: DataTypes.DATE,
+  size: DataTypes.INTEGER,
+  added: DataTypes.JSON,
+  removed: DataTypes.JSON,
+});
+
+const QUARTER = 15 * MINUTE;
+
+/** Days begin on a quarter-hour in every zone, so a quarter belongs to one day whichever zone is in force later. */
+export function quarterOf(instant: Date): number {
+  return Math.floor(instant.getTime() / QUARTER) * QUARTER;
+}
+
+/** Changes to sessions as rows of the totals' queue, to be written in the transaction that makes them. */
+export function changesToCount({ clock }: Parts, changes: readonly SessionChange[]): QueueRow[] {
+  const recordedAt = clock.now();
+  const rows = new DomainMap<number, QueueRow>();
+  const rowFor = ({ domainId, startedAt }: SessionWithClick): QueueRow => {
+    const quarter = quarterOf(startedAt);
+    const row =
+      rows.get(domainId, quarter) ??
+      rows.set(domainId, quarter, {
+        domainId,
+        quarter: new Date(quarter),
+        id: randomUUID(),
+        recordedAt,
+        size: 0,
+        added: [],
+        removed: [],
+      });
+    row.size += 1;
+    return row;
+  };
+  for (const { before, after } of changes) {
+    const was = before ? entryOf(before) : [];
+    const is = after ? entryOf(after) : [];
+    if (before && after && was.every((value, index) => value === is[index])) continue;
+    if (before) rowFor(before).removed.push(was);
+    if (after) rowFor(after).added.push(is);
+  }
+  return rows.values();
+}
+
+export async function queueChanges(parts: Parts, changes: SessionChange[], transaction: Transaction): Promise<void> {
+  await totalChanges(parts.db).bulkCreate(changesToCount(parts, changes), { transaction });
+}

@@ -1,0 +1,114 @@
+/** The clicks that excluded offenders are expected to have been kept from, by day and campaign. */
+import {
+  addDays,
+  boundsOfSpan,
+  dayOf,
+  listDays,
+  NO_VALUE,
+  startOfDay,
+  type DaySpan,
+  type Period,
+} from '@clickweir/contract';
+import { map, max, min, xorBy } from 'lodash-es';
+import { DataTypes } from 'sequelize';
+import { defineModel } from '../../core/db/model';
+import { select, type Bind } from '../../core/db/sql';
+import { measuredRate, readHoldoutSample } from '../blocks/auto/holdout';
+import { tenureAt } from '../connections/former-accounts';
+import { LOOK_BACK_DAYS } from './offender-clicks';
+import type { HeldTotals } from './state';
+
+interface ExpectedDayRow {
+  domainId: string;
+  day: string;
+  tenure: number;
+  campaignId: string;
+  clicks: number;
+}
+
+const expectedDays = defineModel<ExpectedDayRow>('expected_days', {
+  domainId: { type: DataTypes.UUID, primaryKey: true },
+  day: { type: DataTypes.DATEONLY, primaryKey: true },
+  tenure: { type: DataTypes.INTEGER, primaryKey: true },
+  campaignId: { type: DataTypes.TEXT, primaryKey: true },
+  clicks: DataTypes.INTEGER,
+});
+
+/** The longest range and the one before it. Older days stay as they are. */
+const REVISED_DAYS = 62;
+/** An offender's earlier clicks lie on this many days at most, and so do its expected ones. */
+const LONGEST_RUN = LOOK_BACK_DAYS + 1;
+const LEAD_DAYS = 2 * LONGEST_RUN;
+
+/** Counted from the period's first day, which is 0. */
+const dayNumberOf = (instant: string): string =>
+  `(width_bucket(${instant}, $dayStarts::timestamptz[]) - ${LEAD_DAYS + 1})`;
+
+/**
+ * The offenders who were on Google's list in a period. A day counts when it began with them there. Those are the days
+ * from `first_day` to `last_day`, where 1 is the day after the block.
+ */
+export const EXCLUDED_OFFENDERS = `
+  select network, listed_at, ended_at, blocked_at, blocked_on, clicks_before, rotating, arrived,
+         coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${tenureAt('listed_at', 'google')} as tenure,
+         blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
+         greatest(${dayNumberOf('listed_at')} + 1, 0) - blocked_on as first_day,
+         ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day,
+         ${dayNumberOf("coalesce(ended_at, 'infinity')")} > ${dayNumberOf('listed_at')} as stayed_overnight
+    from exclusion_periods, lateral (select ${dayNumberOf('blocked_at')} as blocked_on) block
+   where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
+     and (ended_at is null or ended_at >= $start::timestamptz)`;
+
+export function bindPeriod(period: Period): Bind {
+  const days = listDays({ from: addDays(period.from, -LEAD_DAYS), to: period.to });
+  return {
+    ...period,
+    ...boundsOfSpan(period, period.timeZone),
+    dayStarts: days.map((day) => startOfDay(day, period.timeZone)),
+  };
+}
+
+/** An offender's expected clicks through that day. `$rate` is the holdout's measured one, or null. */
+const expectedThrough = (day: string): string => `
+  case when $rate::float8 is not null then greatest($rate * least(${day}, ${LONGEST_RUN}) - arrived, 0)
+       when rotating then 0
+       else least((${day}) * clicks_before / days_before, greatest(clicks_before - arrived, 0)) end`;
+
+export const expectedBetween = (first: string, last: string): string =>
+  `(${expectedThrough(last)} - ${expectedThrough(`${first} - 1`)})`;
+
+const BY_DAY = `
+  select $domainId::uuid as "domainId", $from::date + blocked_on + nth as day, tenure, campaign_id as "campaignId",
+         round(sum(${expectedBetween('nth', 'nth')}))::integer as clicks
+    from (${EXCLUDED_OFFENDERS}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
+   where stayed_overnight group by 2, 3, 4`;
+
+/**
+ * Works the recent days out again, and gives those that changed. The coming days are written too, as if the list stayed
+ * as it is, so that a new day needs no job.
+ */
+export async function reviseExpectedClicks(totals: HeldTotals): Promise<DaySpan | undefined> {
+  const { db, transaction, domainId, now, timeZone, holdout, accounts } = totals;
+  const today = dayOf(now, timeZone);
+  const earliest = addDays(today, 1 - REVISED_DAYS);
+  const period = { from: max([earliest, totals.firstKeptDay]) ?? earliest, to: addDays(today, LONGEST_RUN), timeZone };
+  const rate = holdout ? measuredRate(await readHoldoutSample(db, domainId, now, transaction)) : null;
+  const bind = { domainId, rate, ...accounts.ends, ...bindPeriod(period) };
+
+  const outdated = await select<ExpectedDayRow>(
+    db,
+    `delete from expected_days where domain_id = $domainId and day >= $from
+     returning day, tenure, campaign_id as "campaignId", clicks`,
+    bind,
+    transaction,
+  );
+  const revised = (await select<ExpectedDayRow>(db, BY_DAY, bind, transaction)).filter(({ clicks }) => clicks > 0);
+  await expectedDays(db).bulkCreate(revised, { returning: false, transaction });
+
+  const changed = map(
+    xorBy(outdated, revised, ({ day, tenure, campaignId, clicks }) => [day, tenure, campaignId, clicks].join()),
+    'day',
+  );
+  const [from, to] = [min(changed), max(changed)];
+  return from && to ? { from, to } : undefined;
+}

@@ -1,0 +1,50 @@
+import type { DomainRules, PointerReport, Reason, ReasonCode } from '@clickweir/contract';
+import type { NetworkFacts } from '../network/facts';
+import type { BrowserFinding } from './browser';
+import type { Norm } from './history/baseline';
+import type { Mark, Trail } from './history/click-history';
+import type { Trails } from './history/keys';
+
+/** What the domain's history says around one visit. */
+export interface Recollection {
+  /** This visit. */
+  own: Mark;
+  /** Their marks are those of other clicks only, and there are none when this visit is no ad click. */
+  trails: Trails<Trail>;
+  norm: Norm;
+}
+
+/** All that a score is made from. */
+export interface Evidence extends Recollection {
+  adClick: boolean;
+  ip: string;
+  network: NetworkFacts;
+  /** The address is shared by its nature, whatever its traffic has shown. */
+  sharedNetwork: boolean;
+  allowed: boolean;
+  findings: BrowserFinding[];
+  timeZone?: string;
+  pointer?: PointerReport;
+  rules: DomainRules;
+}
+
+export type Signal = (evidence: Evidence) => Reason | null;
+
+export function reason(code: ReasonCode, points: number, params: Reason['params'] = {}): Reason {
+  return { code, points: Math.round(points), params };
+}
+
+/** Less than this says nothing, and would only clutter an honest visitor's page. */
+const WORTH_TELLING = 5;
+
+/** A reason whose points grow with the evidence, up to `most`. Its params are worked out only if it is told. */
+export function graded(code: ReasonCode, points: number, most: number, params: () => Reason['params']): Reason | null {
+  return points >= WORTH_TELLING ? reason(code, Math.min(points, most), params()) : null;
+}
+
+/** For signals that look at the same clicks from different sides, and so must not add up. */
+export function strongest(reasons: (Reason | null | undefined)[]): Reason | null {
+  let best: Reason | null = null;
+  for (const candidate of reasons) if (candidate && candidate.points > (best?.points ?? 0)) best = candidate;
+  return best;
+}

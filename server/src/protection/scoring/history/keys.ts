@@ -1,0 +1,48 @@
+import { rangeAround } from '@clickweir/contract';
+import { hashOf } from '../../../core/hash';
+import { hidesOrigin, lineOf, neighbourhoodOf } from '../address';
+import { hasForeignClock } from '../foreign-clock';
+import type { Caller } from '../visit';
+
+/** The trails that one click joins. */
+export interface Trails<Item> {
+  /** Its IPv4 address, or its IPv6 /64. */
+  address: Item;
+  device?: Item;
+  /** The range around an address that hides where its visitor is. */
+  range?: Item;
+  /** Its kind of device, from any address. */
+  traits?: Item;
+  /** Its kind of device and its time zone, among clicks that hide where they come from. */
+  disguise?: Item;
+  /** Its time zone, among clicks whose clock is foreign. */
+  clock?: Item;
+}
+export const TRAIL_KINDS = ['address', 'device', 'range', 'traits', 'disguise', 'clock'] as const;
+export type TrailKind = (typeof TRAIL_KINDS)[number];
+
+/** The key under which a domain's norm is stored beside its trails. */
+export const NORM_KEY = 0;
+
+export function trailKey(domainId: string, kind: TrailKind, value: string): number {
+  return hashOf(domainId, kind, value);
+}
+
+/** What one renter of servers can easily spread over. */
+export function rentedRangeOf(ip: string): string {
+  return ip.includes(':') ? rangeAround(ip, 48) : neighbourhoodOf(ip);
+}
+
+export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Trails<number> {
+  const { hasDeviceId, traits, timeZone, addressStandIn } = evidence;
+  const foreignClock = hasForeignClock(timeZone, network);
+  const hidden = foreignClock || hidesOrigin(network);
+  return {
+    address: trailKey(domain.id, 'address', addressStandIn?.toString() ?? lineOf(ip)),
+    device: hasDeviceId ? trailKey(domain.id, 'device', deviceFingerprint) : undefined,
+    range: hidden ? trailKey(domain.id, 'range', rentedRangeOf(ip)) : undefined,
+    traits: traits ? trailKey(domain.id, 'traits', traits) : undefined,
+    disguise: traits && hidden ? trailKey(domain.id, 'disguise', `${traits} ${timeZone}`) : undefined,
+    clock: timeZone && foreignClock ? trailKey(domain.id, 'clock', timeZone) : undefined,
+  };
+}

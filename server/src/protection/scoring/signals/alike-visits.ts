@@ -1,0 +1,61 @@
+import type { Reason } from '@clickweir/contract';
+import { shareOfClicks } from '../crowd';
+import { graded, strongest, type Evidence, type Signal } from '../evidence';
+import { lengthBand, usualLengthShare } from '../history/baseline';
+import type { Mark, Trail } from '../history/click-history';
+import { hasInput } from '../outcome';
+import { isForgiven } from './goodwill';
+import { surprise } from './statistics';
+
+const FEWEST_VISITS = 5;
+const BAND_WIDTHS = [1, 2, 3, 4, 5, 6];
+/** Lengths that this many of all visits have are not a likeness. */
+const WIDEST_SHARE = 0.5;
+const POINTS_PER_SURPRISE = 15;
+/** A kind of device with this many honest readers is a popular model, and moves with the domain's own fashions. */
+const POPULAR_READERS = 40;
+/** Travellers from one far time zone never make this share of a site's clicks. */
+const FLOOD_SHARE = 0.02;
+
+function likeness({ own, norm }: Evidence, trail: Trail | undefined, doubt: number): Reason | null {
+  if (!trail || trail.marks.length < FEWEST_VISITS - 1) return null;
+  const visits = [...trail.marks, own].filter(({ outcome }) => outcome !== 'unknown');
+  if (visits.length < FEWEST_VISITS || visits.some(({ outcome }) => outcome === 'converted')) return null;
+  // Nothing but bounces is for the signals of repetition to judge.
+  if (!visits.some(({ outcome }) => outcome === 'read')) return null;
+  // A visit whose end is unknown is taken for one more like the last, unless any of the others stands out.
+  const model = visits.at(-1) as Mark;
+  if (model !== own && !visits.every(({ outcome }) => hasInput(outcome))) return null;
+  // A visit that began moments ago is only as long as it has had time to be.
+  const settled = visits.filter((mark) => mark === own || Math.abs(own.at - mark.at) > own.seconds);
+  const bands = settled.filter(({ outcome }) => hasInput(outcome)).map(({ seconds }) => lengthBand(seconds));
+  const ownBand = lengthBand(model.seconds);
+
+  let best = { weight: 0, alike: 0 };
+  for (const width of BAND_WIDTHS) {
+    for (let first = Math.max(0, ownBand - width + 1); first <= ownBand; first++) {
+      const usual = usualLengthShare(norm, first, width);
+      const alike = bands.filter((band) => band >= first && band < first + width).length;
+      const weight = usual > WIDEST_SHARE || alike < FEWEST_VISITS ? 0 : surprise(alike, settled.length, usual);
+      if (weight > best.weight) best = { weight, alike };
+    }
+  }
+  const points = (best.weight - doubt) * POINTS_PER_SURPRISE;
+  return graded('alike_visits', points, 90, () => ({ visits: best.alike, seconds: model.seconds }));
+}
+
+/** A script that acts out reading stays about as long each time. People bounce, skim and linger. */
+export const alikeVisits: Signal = (evidence) => {
+  const { outcome, returning } = evidence.own;
+  if (!hasInput(outcome) && outcome !== 'unknown') return null;
+  const { device, address, range, traits, disguise, clock } = evidence.trails;
+  // Travellers share a far time zone with whoever else is there, so it needs a return or a flood to speak.
+  const isZoneTelling = returning || (hasInput(outcome) && shareOfClicks(evidence, clock) >= FLOOD_SHARE);
+  const cohorts = isForgiven(evidence) ? [] : [range, traits, disguise, isZoneTelling ? clock : undefined];
+  return strongest([
+    // One person has habits, so more is asked of a single device.
+    likeness(evidence, device, 8),
+    likeness(evidence, address, 8),
+    ...cohorts.map((trail) => ((trail?.readers ?? 0) < POPULAR_READERS ? likeness(evidence, trail, 7) : null)),
+  ]);
+};

@@ -1,0 +1,41 @@
+import type { Reason } from '@clickweir/contract';
+import { graded, strongest, type Signal } from '../evidence';
+import { HOUR_SECONDS, type Mark, type Trail } from '../history/click-history';
+import { isForgiven } from './goodwill';
+
+const FEWEST_GAPS = 4;
+/** Times are whole seconds, and a busy cohort is thinned to an even pace, so shorter gaps prove nothing. */
+const SHORTEST_GAP = 30;
+/** A habit brings someone back at about the same hour each day, and only a timer within minutes of it. */
+const HABIT = { from: 20 * HOUR_SECONDS, leeway: HOUR_SECONDS };
+/** Gaps that differ by more than a third are no beat, and those within a twentieth are as even as can be. */
+const SPREAD = { widest: 1 / 3, narrowest: 1 / 20 };
+const POINTS_PER_SURPRISE = 10;
+
+/** The latest gaps that are most surprisingly even. The looser a timer, the more of them it takes. */
+function beatOf(trail: Trail | undefined, own: Mark, doubt: number): Reason | null {
+  if (!trail || trail.marks.length < FEWEST_GAPS) return null;
+  const { marks } = trail;
+  const last = marks.findLastIndex(({ at }) => at <= own.at);
+  let [shortest, longest, since] = [Infinity, 0, own.at];
+  let best = { weight: 0, clicks: 0, seconds: 0 };
+  for (let gaps = 1; gaps <= last + 1; gaps++) {
+    const { at } = marks[last + 1 - gaps] as Mark;
+    [shortest, longest, since] = [Math.min(shortest, since - at), Math.max(longest, since - at), at];
+    const spread = (longest - shortest) / (longest < HABIT.from ? longest : HABIT.leeway);
+    if (shortest < SHORTEST_GAP || spread > SPREAD.widest) break;
+    const weight = (1 - gaps) * Math.log(Math.max(spread, SPREAD.narrowest));
+    if (gaps >= FEWEST_GAPS && weight > best.weight) {
+      best = { weight, clicks: gaps + 1, seconds: Math.round((own.at - at) / gaps) };
+    }
+  }
+  const { weight, clicks, seconds } = best;
+  return graded('clockwork', (weight - doubt) * POINTS_PER_SURPRISE, 90, () => ({ clicks, seconds }));
+}
+
+export const clockwork: Signal = (evidence) => {
+  const { own, trails } = evidence;
+  const ofOne = [trails.device, trails.address].map((trail) => beatOf(trail, own, 6));
+  const wider = isForgiven(evidence) ? [] : [trails.range, trails.traits, trails.disguise, trails.clock];
+  return strongest([...ofOne, ...wider.map((trail) => beatOf(trail, own, 8))]);
+};

@@ -1,0 +1,15 @@
+import type { NotificationKind, Trouble } from '@clickweir/contract';
+import type { DomainRow } from '../../accounts/domains/model';
+import type { Notice } from '../../accounts/notifications/notify';
+import type { Parts } from '../../core/dependencies';
+
+export type AlertFacts = Pick<Notice, 'count' | 'day' | 'rate' | 'usualRate'>;
+
+/** A failure that nobody would notice by themselves. */
+export interface Alert {
+  kind: NotificationKind & Trouble;
+  /** An episode ends once the condition has not held for this long, so that one which flickers is told of once. */
+  calm: number;
+  /** The facts for the notification while the condition holds, and otherwise null. */
+  check(parts: Parts, domain: DomainRow): Promise<AlertFacts | null>;
+}

@@ -1,0 +1,76 @@
+import { addDays, dayOf, pathOf } from '@clickweir/contract';
+import { Op } from 'sequelize';
+import { users } from '../../../accounts/users/model';
+import { HOUR, shift } from '../../../core/clock';
+import { inBatches } from '../../../core/db/batches';
+import { select } from '../../../core/db/sql';
+import type { Parts } from '../../../core/dependencies';
+import { enqueue, type Job } from '../../../core/jobs/job';
+import { composeMail } from '../../../core/mail/compose';
+import { hashToken, randomToken } from '../../../core/secrets';
+import { writeDigest } from './letter';
+import { digests } from './model';
+
+const USERS_PER_BATCH = 100;
+const DAYS_A_LINK_WORKS = 371;
+
+/** The Monday of the last week that is over in every zone, which it is from noon UTC on the Monday after. */
+function lastWholeWeek(now: Date): string {
+  const farthestWest = shift(now, -12 * HOUR);
+  return addDays(dayOf(farthestWest, 'UTC'), -7 - ((farthestWest.getUTCDay() + 6) % 7));
+}
+
+export const sendDigest: Job<{ userId: string; week: string }> = {
+  name: 'sendDigest',
+  // Thousands go out at once, and must not hold up sign-in mail.
+  lane: 'bulk',
+  maxAttempts: 11,
+  async run(parts, { userId, week }) {
+    const { db, mailer, settings } = parts;
+    const digest = await digests(db).findOne({ where: { userId, week, sent: false } });
+    const user = await users(db).findOne({ where: { id: userId, weeklyDigest: true, deletingSince: null }, raw: true });
+    if (!digest || !user) return;
+
+    const token = randomToken();
+    await digest.update({ tokenHash: hashToken(token) });
+    const url = `${settings.PUBLIC_URL}/api${pathOf('unsubscribe', { query: { token } })}`;
+    await mailer.send({
+      ...composeMail(user.email, await writeDigest(parts, user, week, url)),
+      headers: { 'List-Unsubscribe': `<${url}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    });
+    await digest.update({ sent: true });
+  },
+};
+
+function queueBatch(parts: Parts, week: string): Promise<boolean> {
+  return parts.db.transaction(async (transaction) => {
+    const due = await select<{ userId: string }>(
+      parts.db,
+      `insert into digests (user_id, week)
+       select id, $week::date from users
+        where weekly_digest and deleting_since is null
+          and exists (select from domains
+                       where user_id = users.id and verified and deleting_since is null and created_at < $weekEnd)
+          and not exists (select from digests where user_id = users.id and week = $week)
+        limit ${USERS_PER_BATCH}
+           on conflict do nothing
+       returning user_id as "userId"`,
+      { week, weekEnd: new Date(addDays(week, 7)) },
+      transaction,
+    );
+    for (const { userId } of due) await enqueue(parts, sendDigest, { userId, week }, { transaction });
+    return due.length === USERS_PER_BATCH;
+  });
+}
+
+/** Runs again through Tuesday for a server that was down on Monday. Nobody gets one week twice. */
+export const queueDigests: Job = {
+  name: 'queueDigests',
+  lane: 'bulk',
+  cron: '7 12-23 * * 1,2',
+  async run(parts) {
+    const week = lastWholeWeek(parts.clock.now());
+    if (!(await inBatches(() => queueBatch(parts, week)))) return enqueue(parts, queueDigests, {}, { key: week });
+    await digests(parts.db).destroy({ where: { week: { [Op.lt]: addDays(week, -DAYS_A_LINK_WORKS) } } });
+  },
+};

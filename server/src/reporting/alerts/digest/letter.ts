@@ -1,0 +1,50 @@
+import { domainToUnicode } from 'node:url';
+import { addDays, previousSpan, type DomainOverview, type Locale } from '@clickweir/contract';
+import { keyBy } from 'lodash-es';
+import type { UserRow } from '../../../accounts/users/model';
+import type { Parts } from '../../../core/dependencies';
+import type { Letter } from '../../../core/mail/compose';
+import { formatIn } from '../../figures/format';
+import { readOverview } from '../../figures/overview';
+import { digestTexts } from './texts';
+
+const MAX_DOMAINS_LISTED = 25;
+
+function describeDomain(week: DomainOverview, rateBefore: number | null, locale: Locale): string {
+  const [texts, { count, fraudRate, money }] = [digestTexts[locale], formatIn(locale)];
+  const comparison = rateBefore === null ? '' : `; ${fraudRate(rateBefore)} ${texts.weekBefore}`;
+  const rate = week.fraudRate === null ? '' : ` (${fraudRate(week.fraudRate)}${comparison})`;
+  const lines = [
+    `${week.displayName} (${domainToUnicode(week.hostname)})`,
+    `${texts.adClicks}: ${count(week.adClicks)}`,
+    `${texts.fakeClicks}: ${count(week.fakeClicks)}${rate}`,
+    week.currency && `${texts.fakeSpend}: ${money(week.fakeSpendMicros, week.currency)}`,
+    week.currency && `${texts.savings}: ${money(week.savingsMicros, week.currency)}`,
+    ...week.troubles.map((trouble) => `⚠ ${texts.troubles[trouble]}`),
+  ];
+  return lines.filter(Boolean).join('\n');
+}
+
+/** Monday to Sunday in each domain's own zone, trouble first. */
+export async function writeDigest(
+  parts: Parts,
+  user: UserRow,
+  monday: string,
+  unsubscribeUrl: string,
+): Promise<Letter> {
+  const span = { from: monday, to: addDays(monday, 6) };
+  const week = await readOverview(parts, user, () => span);
+  const before = keyBy(await readOverview(parts, user, () => previousSpan(span)), 'domainId');
+  const [texts, format] = [digestTexts[user.locale], formatIn(user.locale)];
+  const paragraphs = week
+    .slice(0, MAX_DOMAINS_LISTED)
+    .map((domain) => describeDomain(domain, before[domain.domainId]?.fraudRate ?? null, user.locale));
+  if (week.length > MAX_DOMAINS_LISTED) paragraphs.push(texts.more(format.count(week.length - MAX_DOMAINS_LISTED)));
+  return {
+    subject: texts.subject(format.shortDay(span.from), format.shortDay(span.to)),
+    paragraphs,
+    action: { label: texts.open, url: `${parts.settings.APP_URL}/domains` },
+    footer: texts.footer,
+    footerLink: { label: texts.unsubscribe, url: unsubscribeUrl },
+  };
+}

@@ -1,0 +1,47 @@
+import { listDays, networkName, reasonTitle } from '@clickweir/contract';
+import { readInPieces } from '../../core/db/chunks';
+import type { Parts } from '../../core/dependencies';
+import { readClicks, type Click, type ClickFilter } from '../ledger/ledger';
+import type { Columns } from './csv';
+import { say } from './words';
+
+type DatedClick = Click & { day: string };
+
+export const CLICK_COLUMNS: Columns<DatedClick> = {
+  time: ({ at }) => at,
+  day: ({ day }) => day,
+  platform: ({ platform }, locale) => platform && say(platform, locale),
+  clickId: ({ clickId }) => clickId,
+  ip: ({ ip }) => ip,
+  campaignId: ({ campaignId }) => campaignId,
+  campaign: ({ campaignName }) => campaignName,
+  keyword: ({ keyword }) => keyword,
+  verdict: ({ verdict }, locale) => say(verdict, locale),
+  riskScore: ({ riskScore }) => riskScore,
+  reasons: ({ reasons }, locale) =>
+    reasons.map(({ code, points }) => `${reasonTitle(code, locale)} (${points > 0 ? '+' : ''}${points})`).join(' | '),
+  confirmed: ({ platform, confirmed }, locale) =>
+    platform === 'google' ? (confirmed ?? say('unknown', locale)) : null,
+  underBlock: ({ underBlock }) => underBlock,
+  network: ({ network }, locale) => network && networkName(network, locale),
+  placement: ({ placement }) => placement,
+  country: ({ country }) => country,
+  device: ({ deviceType }, locale) => say(deviceType, locale),
+  landingPage: ({ landingPath }) => landingPath,
+  referrer: ({ referrer }) => referrer,
+  userAgent: ({ userAgent }) => userAgent,
+  denied: ({ denied }) => denied,
+  adGroupId: ({ adGroupId }) => adGroupId,
+  gbraid: ({ gbraid }) => gbraid,
+  wbraid: ({ wbraid }) => wbraid,
+};
+
+/** The ledger's clicks in the ledger's order. */
+export async function* clickPieces(parts: Parts, filter: ClickFilter): AsyncGenerator<DatedClick[]> {
+  for (const day of listDays(filter.period).reverse()) {
+    const ofDay = { ...filter, period: { ...filter.period, from: day, to: day } };
+    for await (const clicks of readInPieces<Click>((limit, last) => readClicks(parts, ofDay, limit, last))) {
+      yield clicks.map((click) => Object.assign(click, { day }));
+    }
+  }
+}

@@ -1,0 +1,134 @@
+import {
+  costPerClick,
+  NO_VALUE,
+  percentage,
+  type DaySpan,
+  type Figures,
+  type Platform,
+  type PricedClicks,
+  type SavedClicks,
+} from '@clickweir/contract';
+import { mapValues } from 'lodash-es';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { loadAccountHistory } from '../../protection/connections/former-accounts';
+import { OVER_THE_DAY } from '../../protection/connections/prices';
+import {
+  bindCampaignDays,
+  CAMPAIGN_DAYS,
+  MONEY,
+  sumEach,
+  type AccountScope,
+} from '../../protection/rollups/campaign-days';
+import type { SiteCounts } from '../../protection/rollups/days';
+
+const ARRIVED = 'coalesce("adClicks" + "deniedClicks", 0)';
+const UNSEEN = `greatest(clicks - ${ARRIVED}, 0)::float8`;
+/** A click that names no campaign did arrive, so those are shared out among the campaigns that lack some that day. */
+const MISSING = `round(${UNSEEN} * greatest(0,
+  1 - coalesce(sum(${ARRIVED}) filter (where campaign_id = '${NO_VALUE}') ${OVER_THE_DAY}, 0)
+      / nullif(sum(${UNSEEN}) ${OVER_THE_DAY}, 0)))`;
+const whileTracked = (amount: string): string => `case when day > $trackedSince::date then ${amount} end`;
+
+const SUMS = {
+  clicks: 'clicks',
+  impressions: 'impressions',
+  conversions: 'conversions',
+  costMicros: 'cost_micros',
+  invalidClicks: 'invalid_clicks',
+  adClicks: '"adClicks"',
+  fakeClicks: '"fakeClicks"',
+  blockedClicks: '"blockedClicks"',
+  blockedVisitors: '"blockedVisitors"',
+  ...MONEY,
+  unguardedMicros: '"unguardedClicks" * price',
+  trackedClicks: whileTracked('clicks'),
+  missingClicks: whileTracked('missing'),
+};
+export type AccountSums = Record<keyof typeof SUMS, number>;
+export const NO_SUMS: AccountSums = mapValues(SUMS, () => 0);
+
+export async function findAccountScope({ db }: Parts, domainId: string, platform: Platform): Promise<AccountScope> {
+  return { domainId, platform, tenures: (await loadAccountHistory(db, domainId)).tenuresOf(platform) };
+}
+
+function readSums<Key extends string>(
+  { db }: Parts,
+  scope: AccountScope,
+  span: DaySpan,
+  [column, key]: [string, Key],
+  trackedSince: string | null = null,
+): Promise<(AccountSums & Record<Key, string>)[]> {
+  return select(
+    db,
+    `select ${column} as "${key}", ${sumEach(SUMS)}
+       from (select *, ${MISSING} as missing from (${CAMPAIGN_DAYS}) days) compared group by 1`,
+    { ...bindCampaignDays(scope, span), trackedSince },
+  );
+}
+
+export type AccountDay = AccountSums & { day: string };
+
+export function readDaySums(parts: Parts, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
+  return readSums(parts, scope, span, ['day', 'day']);
+}
+
+/** `trackedSince` is the day of the first visit. Only the clicks of later days can be missing. */
+export function readCampaignSums(
+  parts: Parts,
+  scope: AccountScope,
+  span: DaySpan,
+  trackedSince?: string,
+): Promise<(AccountSums & { campaignId: string })[]> {
+  return readSums(parts, scope, span, ['campaign_id', 'campaignId'], trackedSince);
+}
+
+export function fraudFiguresOf({
+  adClicks,
+  fakeClicks,
+}: Pick<SiteCounts, 'adClicks' | 'fakeClicks'>): Pick<Figures, 'adClicks' | 'fakeClicks' | 'fraudRate'> {
+  return { adClicks, fakeClicks, fraudRate: percentage(fakeClicks, adClicks) };
+}
+
+/** Clicks have no known price until the platform has delivered its figures. */
+export function pricedClicks(clicks: number, micros: number, isDelivered: boolean): PricedClicks {
+  return { clicks, micros: isDelivered || clicks === 0 ? micros : null };
+}
+
+export type MoneySums = Record<keyof typeof MONEY, number>;
+
+export function moneyOf(sums: MoneySums, isDelivered: boolean): { savings: SavedClicks; fakeSpend: PricedClicks } {
+  const { savingsClicks, savingsMicros, expectedClicks, fakeSpendClicks, fakeSpendMicros } = sums;
+  return {
+    savings: { ...pricedClicks(savingsClicks, savingsMicros, isDelivered), expectedClicks },
+    fakeSpend: pricedClicks(fakeSpendClicks, fakeSpendMicros, isDelivered),
+  };
+}
+
+/** `seen` gives the site's counts when they are not to be limited to this account's clicks. */
+export function figuresOf(
+  { platform, isDelivered }: { platform: Platform; isDelivered: boolean },
+  sums: AccountSums,
+  seen: Pick<SiteCounts, 'adClicks' | 'fakeClicks' | 'blockedClicks' | 'deniedClicks'> = sums,
+): Figures {
+  const { clicks, impressions, conversions, costMicros } = sums;
+  const reported = (figure: number): number | null => (isDelivered ? figure : null);
+  const invalidClicks = platform === 'meta' ? null : reported(sums.invalidClicks);
+  const { savings, fakeSpend } = moneyOf(sums, isDelivered);
+  return {
+    clicks: reported(clicks),
+    impressions: reported(impressions),
+    // Sums of fractions pick up binary noise, as in 0.1 + 0.2.
+    conversions: reported(Number(conversions.toFixed(6))),
+    costMicros: reported(costMicros),
+    ctr: percentage(clicks, impressions),
+    cpcMicros: costPerClick(costMicros, clicks),
+    invalidClicks,
+    invalidRate: percentage(invalidClicks, clicks),
+    ...fraudFiguresOf(seen),
+    blockedClicks: seen.blockedClicks,
+    deniedClicks: seen.deniedClicks,
+    savingsMicros: savings.micros,
+    fakeSpendMicros: fakeSpend.micros,
+  };
+}

@@ -1,0 +1,27 @@
+import type { BreakdownRow, DaySpan, KeywordRow, KeywordStat } from '@clickweir/contract';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+
+export function asKeywordRow({ value, visits, ...figures }: BreakdownRow): KeywordRow {
+  return { keyword: value, ...figures };
+}
+
+/** Adds what Google says that each keyword cost in the domain's campaigns. */
+export async function withKeywordCosts(
+  { db }: Parts,
+  domainId: string,
+  { from, to }: DaySpan,
+  rows: BreakdownRow[],
+): Promise<KeywordStat[]> {
+  const costs = await select<{ keyword: string; micros: number }>(
+    db,
+    `select keyword, sum(cost_micros)::bigint as micros from keyword_days
+      where domain_id = $domainId and keyword = any($keywords::text[]) and day between $from and $to
+        and campaign_id not in (select external_id from campaigns
+                                 where domain_id = $domainId and platform = 'google' and not chosen)
+      group by 1`,
+    { domainId, from, to, keywords: rows.map(({ value }) => value) },
+  );
+  const costOf = new Map(costs.map(({ keyword, micros }) => [keyword, micros]));
+  return rows.map((row) => ({ ...asKeywordRow(row), costMicros: costOf.get(row.value) ?? null }));
+}

@@ -1,0 +1,50 @@
+import { boundsOfSpan, listDays, startOfDay, type Period, type Series } from '@clickweir/contract';
+import { keyBy, memoize, range } from 'lodash-es';
+import { HOUR } from '../../core/clock';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
+
+interface Slot {
+  start: Date;
+  date: string;
+  hour: number | null;
+}
+
+const hourFormat = memoize(
+  (timeZone: string) => new Intl.DateTimeFormat('en', { timeZone, hour: 'numeric', hourCycle: 'h23' }),
+);
+
+function hoursOf(period: Period, now: Date): Slot[] {
+  const { start, end } = boundsOfSpan(period, period.timeZone);
+  return range(start.getTime(), Math.min(end.getTime(), now.getTime() + 1), HOUR).map((time) => ({
+    start: new Date(time),
+    date: period.from,
+    hour: Number(hourFormat(period.timeZone).format(time)),
+  }));
+}
+
+function daysOf(period: Period): Slot[] {
+  return listDays(period).map((date) => ({ start: startOfDay(date, period.timeZone), date, hour: null }));
+}
+
+export async function readSeries(parts: Parts, domainId: string, period: Period): Promise<Series> {
+  const hourly = period.from === period.to;
+  const slots = hourly ? hoursOf(period, parts.clock.now()) : daysOf(period);
+  const [traffic, blocks] = await Promise.all([
+    readSiteDays(parts, [domainId], period, hourly ? 'hour' : 'site'),
+    select<{ slot: number; blocks: number }>(
+      parts.db,
+      `select width_bucket(quarter, $starts::timestamptz[]) - 1 as slot, greatest(sum(blocks), 0) as blocks
+         from block_totals where domain_id = $domainId and quarter >= $start and quarter < $end group by 1`,
+      { domainId, starts: slots.map(({ start }) => start), ...boundsOfSpan(period, period.timeZone) },
+    ),
+  ]);
+  const trafficOf = keyBy(traffic, hourly ? 'value' : 'day');
+  const blocksOf = keyBy(blocks, 'slot');
+  const points = slots.map(({ date, hour }, slot) => {
+    const { visits, adClicks, fakeClicks } = trafficOf[hourly ? slot : date] ?? NO_COUNTS;
+    return { date, hour, visits, adClicks, fakeClicks, blockedIps: blocksOf[slot]?.blocks ?? 0 };
+  });
+  return { interval: hourly ? 'hour' : 'day', points };
+}

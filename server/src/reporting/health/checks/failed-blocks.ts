@@ -1,0 +1,11 @@
+import { map } from 'lodash-es';
+import { select } from '../../../core/db/sql';
+import type { Finding, HealthCheck } from '../check';
+
+export const checkFailedBlocks: HealthCheck = ({ db }, { domains }) =>
+  select<Finding>(
+    db,
+    `select distinct domain_id as "domainId", 'syncFailed' as trouble from blocks
+      where domain_id = any($domainIds::uuid[]) and sync_state = 'failed'`,
+    { domainIds: map(domains, 'id') },
+  );

@@ -1,0 +1,48 @@
+import { severityOf, TROUBLES, type DomainHealth, type Plan } from '@clickweir/contract';
+import { groupBy, map } from 'lodash-es';
+import { Op } from 'sequelize';
+import type { DomainRow } from '../../accounts/domains/model';
+import type { Parts } from '../../core/dependencies';
+import { isInPlan } from '../../protection/connections/ad-accounts';
+import { connections } from '../../protection/connections/model';
+import type { HealthCheck } from './check';
+import { checkRunningAlerts } from './checks/alerts';
+import { checkConnections } from './checks/connections';
+import { checkFailedBlocks } from './checks/failed-blocks';
+import { checkFigures } from './checks/figures';
+import { checkGoogleObstacles } from './checks/google-obstacles';
+import { checkMeta } from './checks/meta';
+import { checkSetup } from './checks/setup';
+import { checkWorker } from './checks/worker';
+
+const CHECKS: HealthCheck[] = [
+  checkSetup,
+  checkConnections,
+  checkRunningAlerts,
+  checkGoogleObstacles,
+  checkFailedBlocks,
+  checkWorker,
+  checkMeta,
+  checkFigures,
+];
+
+/** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */
+export async function readHealth(
+  parts: Parts,
+  { plan }: { plan: Plan },
+  domains: DomainRow[],
+): Promise<(domainId: string) => DomainHealth> {
+  const inUse = await connections(parts.db).findAll({
+    where: { domainId: map(domains, 'id'), externalAccountId: { [Op.ne]: null }, disconnectingSince: null },
+    raw: true,
+  });
+  const scope = { domains, connections: inUse.filter((connection) => isInPlan(connection, plan)) };
+  const findings = await Promise.all(CHECKS.map(async (check) => check(parts, scope)));
+  const byDomain = groupBy(findings.flat(), 'domainId');
+
+  return (domainId) => {
+    const found = map(byDomain[domainId], 'trouble');
+    const troubles = TROUBLES.filter((trouble) => found.includes(trouble));
+    return { health: troubles[0] ? severityOf(troubles[0]) : 'good', troubles };
+  };
+}

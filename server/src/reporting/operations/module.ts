@@ -1,0 +1,31 @@
+import type { Subject } from '../../core/module';
+import { examine } from './doctor';
+import { housekeeping } from './housekeeping';
+import { processMetrics } from './process-metrics';
+import { resealTokens } from './rotate-key';
+
+export const operationsSubject: Subject = {
+  jobs: [housekeeping],
+  services: [processMetrics],
+  commands(program, withParts) {
+    program
+      .command('doctor')
+      .description('check the database, mail, proxy and provider settings, and the age of the network data')
+      .action(() =>
+        withParts(async (parts) => {
+          const findings = await examine(parts);
+          for (const { level, name, text } of findings) console.log(`${level.padEnd(6)}${name}: ${text}`);
+          if (findings.some(({ level }) => level === 'fault')) process.exitCode = 1;
+        }),
+      );
+
+    program
+      .command('key:rotate')
+      .description('encrypt the stored tokens with SECRET_KEY, after which PREVIOUS_SECRET_KEY can go')
+      .action(() =>
+        withParts(async (parts) =>
+          console.log(`Encrypted ${await resealTokens(parts)} stored tokens with SECRET_KEY.`),
+        ),
+      );
+  },
+};

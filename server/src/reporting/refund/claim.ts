@@ -1,0 +1,69 @@
+import { addDays, dayOf, REFUND_DAYS, type DaySpan, type Period, type RefundPack } from '@clickweir/contract';
+import { compact, filter, find, uniqBy } from 'lodash-es';
+import type { DomainRow } from '../../accounts/domains/model';
+import type { Parts } from '../../core/dependencies';
+import { invalidField } from '../../core/http/problem';
+import { findAccount, type AdAccount } from '../../protection/connections/ad-accounts';
+import { loadAccountHistory, tenureAt } from '../../protection/connections/former-accounts';
+import { IS_CHOSEN } from '../../protection/connections/prices';
+import type { AccountScope } from '../../protection/rollups/campaign-days';
+import { firstKeptDay } from '../../protection/rollups/kept-days';
+import type { ClickCondition } from '../ledger/ledger';
+
+/** The dates and the Google account that a refund pack covers. */
+export interface Claim {
+  period: Period;
+  scope: AccountScope;
+  /** Every Google account that the domain has had, the latest first, and the one that is claimed for. */
+  accounts: RefundPack['accounts'];
+  owner?: Pick<AdAccount, 'externalAccountId' | 'currency'>;
+  /** That account while it is connected. Its prices and its campaigns' names go with the connection. */
+  connected?: AdAccount;
+  /** Its fake clicks and its clicks from blocked devices. */
+  clicks: ClickCondition;
+}
+
+const IS_CLAIMED = `platform = $platform and (fake or denied) and (campaign_id is null or ${IS_CHOSEN})
+  and ${tenureAt('started_at', 'google')} = any($tenures::integer[])`;
+
+/** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */
+function refundPeriod(parts: Parts, { reportTimeZone: timeZone }: DomainRow, chosen: Partial<DaySpan>): Period {
+  const [earliest, today] = [firstKeptDay(parts, timeZone), dayOf(parts.clock.now(), timeZone)];
+  for (const field of ['from', 'to'] as const) {
+    const day = chosen[field] ?? today;
+    if (day > today) throw invalidField(field, 'in_future');
+    if (day < earliest) throw invalidField(field, 'no_longer_kept');
+  }
+  const to = chosen.to ?? today;
+  const usualStart = addDays(to, 1 - REFUND_DAYS);
+  const from = chosen.from ?? (usualStart < earliest ? earliest : usualStart);
+  if (to < from) throw invalidField('to', 'before_start');
+  return { from, to, timeZone };
+}
+
+export async function findClaim(
+  parts: Parts,
+  domain: DomainRow,
+  { customerId, ...dates }: Partial<DaySpan> & { customerId?: string },
+): Promise<Claim> {
+  const period = refundPeriod(parts, domain, dates);
+  const [current, history] = await Promise.all([
+    findAccount(parts, domain.id, 'google'),
+    loadAccountHistory(parts.db, domain.id),
+  ]);
+  const former = filter(history.former, { platform: 'google' }).reverse();
+  const all = uniqBy(compact([current, ...former]), 'externalAccountId');
+  const owner = customerId ? find(all, { externalAccountId: customerId }) : all[0];
+  if (customerId && !owner) throw invalidField('customerId');
+
+  const tenures = history.tenuresOf('google', owner?.externalAccountId);
+  const scope = { domainId: domain.id, platform: 'google' as const, tenures };
+  return {
+    period,
+    scope,
+    accounts: all.map(({ externalAccountId, name }) => ({ customerId: externalAccountId, name })),
+    owner,
+    connected: owner === current ? current : undefined,
+    clicks: { sql: IS_CLAIMED, bind: { ...scope, ...history.ends } },
+  };
+}

@@ -1,0 +1,40 @@
+import { boundsOfSpan } from '@clickweir/contract';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
+import type { Claim } from './claim';
+
+/** A summary that can be read through names the worst; the CSV has every click. */
+const ROWS_PER_LIST = 15;
+
+export interface Finding {
+  value: string;
+  clicks: number;
+  /** How many of them Google's click report lists. */
+  confirmed: number;
+  /** How many values the whole list has. */
+  outOf: number;
+}
+
+export type Findings = Record<'addresses' | 'keywords' | 'placements' | 'reasons', Finding[]>;
+
+/** What the claimed clicks have in common. The totals know neither addresses nor reasons. */
+export async function readFindings({ db }: Parts, { period, clicks }: Claim): Promise<Findings> {
+  const mostCommon = (value: string, alsoFrom = '', condition = `${value} is not null`): Promise<Finding[]> =>
+    select(
+      db,
+      `select ${value} collate "C" as value, count(*) as clicks, count(*) filter (where confirmed) as confirmed,
+              count(*) over () as "outOf"
+         from ${CLICKS_WITH_SESSIONS} ${alsoFrom}
+        where domain_id = $domainId and started_at >= $start and started_at < $end
+          and ${clicks.sql} and ${condition}
+        group by 1 order by 2 desc, 1 limit ${ROWS_PER_LIST}`,
+      { ...clicks.bind, ...boundsOfSpan(period, period.timeZone) },
+    );
+  return {
+    addresses: await mostCommon('host(ip)'),
+    keywords: await mostCommon('keyword'),
+    placements: await mostCommon('placement'),
+    reasons: await mostCommon('code', ', json_to_recordset(reasons) as r(code text, points integer)', 'points > 0'),
+  };
+}

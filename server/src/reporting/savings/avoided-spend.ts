@@ -1,0 +1,109 @@
+import { costPerClick, type AvoidedSpend, type Between, type ExcludedOffender, type Period } from '@clickweir/contract';
+import { round } from 'lodash-es';
+import type { DomainRow } from '../../accounts/domains/model';
+import { handle } from '../../accounts/handler';
+import { select, type Bind } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import { FEWEST_OFFENDERS, measuredRate, readHoldoutSample } from '../../protection/blocks/auto/holdout';
+import { findAccount } from '../../protection/connections/ad-accounts';
+import { loadAccountHistory } from '../../protection/connections/former-accounts';
+import { IS_CHOSEN } from '../../protection/connections/prices';
+import { addUp } from '../../protection/rollups/days';
+import { bindPeriod, EXCLUDED_OFFENDERS, expectedBetween } from '../../protection/rollups/expected-clicks';
+import { NO_SUMS, readDaySums, type AccountSums } from '../figures/account-figures';
+import { settledPeriod } from '../figures/period';
+import { rangeOfReturns } from './count-range';
+
+const OFFENDERS_LISTED = 50;
+
+const OFFENDERS = `
+  select *, ${expectedBetween('first_day', 'last_day')} as expected,
+         date_part('epoch', least(ended_at, $now::timestamptz, $end) - greatest(listed_at, $start)) / 86400 as days
+    from (${EXCLUDED_OFFENDERS}) offenders
+   where tenure = any($tenures::integer[]) and ${IS_CHOSEN}`;
+
+const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / days_before::float8 end';
+
+/** With the clicks that they are assumed to have been kept from, at least and at most. */
+type Excluded = Between & { offenders: number; days: number };
+
+async function sumOffenders({ db }: Parts, bind: Bind): Promise<Excluded> {
+  const [sums] = await select(
+    db,
+    `select count(distinct network) as offenders, coalesce(sum(days), 0) as days,
+            floor(coalesce(sum(expected) filter (where clicks_before > 1 and stayed_overnight), 0) / 2) as low,
+            round(coalesce(sum(days * greatest(${REPEATS_A_DAY}, 1 / 7::float8)), 0)) as high
+       from (${OFFENDERS}) offenders`,
+    bind,
+  );
+  return sums as Excluded;
+}
+
+async function listOffenders({ db }: Parts, bind: Bind): Promise<ExcludedOffender[]> {
+  const rows = await select<Omit<ExcludedOffender, 'blockedAt'> & { blockedAt: Date }>(
+    db,
+    `select abbrev(network::inet) as value, blocked_at as "blockedAt", max(clicks_before) as "clicksBefore",
+            max(days_before) as "daysBefore", max(arrived) as arrived, sum(expected) as "expectedClicks"
+       from (${OFFENDERS}) offenders
+      where stayed_overnight and expected > 0
+      group by network, blocked_at order by "expectedClicks" desc, network limit ${OFFENDERS_LISTED}`,
+    bind,
+  );
+  return rows.map((row) => ({ ...row, blockedAt: row.blockedAt.toISOString() }));
+}
+
+const around = (estimate: number, { low, high }: Between): Between => ({
+  low: Math.min(low, estimate),
+  high: Math.max(high, estimate),
+});
+
+/** At the mean price of the expected clicks, or at the account's while there are none. */
+function priceRange(clicks: Between | null, sums: AccountSums): Pick<AvoidedSpend, 'spendMicros' | 'cpcMicros'> {
+  const cpcMicros =
+    costPerClick(sums.expectedMicros, sums.expectedClicks) || costPerClick(sums.costMicros, sums.clicks);
+  if (!clicks || cpcMicros === null) return { cpcMicros, spendMicros: null };
+  return {
+    cpcMicros,
+    spendMicros: around(sums.expectedMicros, { low: clicks.low * cpcMicros, high: clicks.high * cpcMicros }),
+  };
+}
+
+/** The range around Savings' expected clicks. Only Google excludes addresses, so its account and its prices apply. */
+export async function estimateAvoidedSpend(parts: Parts, domain: DomainRow, period: Period): Promise<AvoidedSpend> {
+  const now = parts.clock.now();
+  const [account, history, sample] = await Promise.all([
+    findAccount(parts, domain.id, 'google'),
+    loadAccountHistory(parts.db, domain.id),
+    readHoldoutSample(parts.db, domain.id, now),
+  ]);
+  const scope = { domainId: domain.id, platform: 'google' as const, tenures: history.tenuresOf('google') };
+  const rate = domain.holdout ? measuredRate(sample) : null;
+  const bind = { ...scope, ...history.ends, ...bindPeriod(period), rate, now };
+  const [days, excluded, offenders] = await Promise.all([
+    readDaySums(parts, scope, period),
+    sumOffenders(parts, bind),
+    rate === null ? listOffenders(parts, bind) : [],
+  ]);
+
+  const sums = addUp(NO_SUMS, days);
+  const isEstimable = sums.expectedClicks > 0 || excluded.offenders >= FEWEST_OFFENDERS;
+  const likely = rate === null ? excluded : rangeOfReturns(sample, excluded.days / sample.days);
+  const clicks = isEstimable ? around(sums.expectedClicks, likely) : null;
+  return {
+    basis: !clicks ? 'too_little_data' : rate === null ? 'assumed' : 'measured',
+    expectedClicks: sums.expectedClicks,
+    clicks,
+    ...priceRange(clicks, sums),
+    currency: account?.currency ?? null,
+    offenders,
+    blockedOffenders: excluded.offenders,
+    blockedDays: round(excluded.days, 1),
+    heldOutOffenders: sample.offenders,
+    heldOutReturns: sample.returns,
+    returnsPerDay: rate,
+  };
+}
+
+export const avoidedSpendHandler = handle('getAvoidedSpend', async (parts, { domain, query }) =>
+  estimateAvoidedSpend(parts, domain, await settledPeriod(parts, domain, query.range)),
+);

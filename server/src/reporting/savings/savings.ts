@@ -1,0 +1,106 @@
+import {
+  costPerClick,
+  type Period,
+  type Platform,
+  type Savings,
+  type SavingsDay,
+  type SavingsLine,
+} from '@clickweir/contract';
+import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
+import { handle } from '../../accounts/handler';
+import { select } from '../../core/db/sql';
+import type { Parts } from '../../core/dependencies';
+import {
+  hasDelivered,
+  isInPlan,
+  listAccounts,
+  presentAccount,
+  type AdAccount,
+} from '../../protection/connections/ad-accounts';
+import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
+import { bindCampaignDays, CAMPAIGN_DAYS, MONEY, sumEach } from '../../protection/rollups/campaign-days';
+import { addUp } from '../../protection/rollups/days';
+import { findAccountScope, moneyOf, pricedClicks, type MoneySums } from '../figures/account-figures';
+import { listChosenCampaigns } from '../figures/campaigns';
+import { settledPeriod } from '../figures/period';
+
+/** The unknown campaigns of a day share one row, as they share the account's CPC. */
+type MoneyRow = MoneySums & { campaignId: string | null; day: string; price: number | null };
+
+const NO_MONEY: MoneySums = mapValues(MONEY, () => 0);
+
+async function readMoneyRows(parts: Parts, domainId: string, platform: Platform, period: Period): Promise<MoneyRow[]> {
+  return select(
+    parts.db,
+    `select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(MONEY)}
+       from (${CAMPAIGN_DAYS}) days
+      where "fakeClicks" > 0 or "expectedClicks" > 0 or "deniedClicks" > 0
+      group by 1, 2, 3 order by day desc`,
+    bindCampaignDays(await findAccountScope(parts, domainId, platform), period),
+  );
+}
+
+const countClicks = ({ fakeSpendClicks, savingsClicks }: MoneySums): number => fakeSpendClicks + savingsClicks;
+const countUnpriced = (rows: MoneyRow[]): number => sumBy(rows, (row) => (row.price === null ? countClicks(row) : 0));
+
+function presentDay({ day, price, fakeSpendClicks, savingsClicks, expectedClicks }: MoneyRow): SavingsDay {
+  return {
+    date: day,
+    cpcMicros: price,
+    spentClicks: fakeSpendClicks,
+    seenClicks: savingsClicks - expectedClicks,
+    expectedClicks,
+  };
+}
+
+function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, isDelivered: boolean): SavingsLine[] {
+  const lines = Object.values(groupBy(rows.filter(countClicks), 'campaignId')).map((days): SavingsLine => {
+    const externalId = days[0]?.campaignId ?? null;
+    const sums = addUp(NO_MONEY, days);
+    const priced = countClicks(sums) - countUnpriced(days);
+    return {
+      externalId,
+      name: names.get(externalId) ?? null,
+      cpcMicros: costPerClick(sums.fakeSpendMicros + sums.savingsMicros, priced),
+      ...moneyOf(sums, isDelivered),
+      days: days.map(presentDay),
+    };
+  });
+  return orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']);
+}
+
+async function readOtherSpend(
+  parts: Parts,
+  account: AdAccount,
+  period: Period,
+): Promise<Savings['otherSpend'][number]> {
+  const { domainId, platform, currency } = account;
+  const sums = addUp(NO_MONEY, await readMoneyRows(parts, domainId, platform, period));
+  return { platform, currency, ...moneyOf(sums, hasDelivered(account, period)).fakeSpend };
+}
+
+export const savingsHandler = handle('getSavings', async (parts, { user, domain, query }) => {
+  const [period, accounts] = await Promise.all([
+    settledPeriod(parts, domain, query.range),
+    listAccounts(parts, [domain.id]),
+  ]);
+  const [account, ...others] = accounts.filter((each) => isInPlan(each, user.plan));
+  const platform = account?.platform ?? 'google';
+  const [rows, campaigns, otherSpend] = await Promise.all([
+    readMoneyRows(parts, domain.id, platform, period),
+    listChosenCampaigns(parts, domain.id, platform),
+    Promise.all(others.map((other) => readOtherSpend(parts, other, period))),
+  ]);
+  const isDelivered = hasDelivered(account, period);
+  const total = addUp(NO_MONEY, rows);
+  return {
+    period,
+    ...presentAccount(account),
+    ...moneyOf(total, isDelivered),
+    unpricedClicks: countUnpriced(rows),
+    deniedClicks: total.deniedClicks,
+    deniedMicros: pricedClicks(total.deniedClicks, total.deniedMicros, isDelivered).micros,
+    otherSpend,
+    working: workingOf(rows, new Map(campaigns.map(({ externalId, name }) => [externalId, name])), isDelivered),
+  };
+});

@@ -1,0 +1,102 @@
+import type { Sequelize } from 'sequelize';
+import { select, type Bind } from '../../core/db/sql';
+import { IS_BLOCKED, STANDING_BLOCKS } from '../../protection/traffic/coverage';
+import { PLACE_KINDS } from '../../protection/traffic/places';
+import { addressSpans } from './address-spans';
+
+/** Something that narrows the list of visitors and that the index by time cannot answer. */
+export interface Narrowing {
+  condition: string;
+  /** A query for at least the first page of matches that also meet `others`, through indexes of their own. */
+  lookUp(others: string): string;
+  /** Common matches can make that query slow, so this many looks at the latest visitors come first. */
+  glances: 0 | 1 | 2;
+}
+
+export const PAST_CURSOR =
+  'from visitors where domain_id = $domainId and (last_seen, id) < ($at::timestamptz, $id::uuid)';
+export const NEWEST_FIRST = 'order by last_seen desc, id desc';
+const FEW_PLACES = 50;
+
+export const firstPage = (condition: string): string =>
+  `(select id, last_seen ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit $limit)`;
+
+/** The same for a `costly` test: sorting comes first, so that testing stops once the page is full, or after `most`. */
+export const firstPageThatPasses = (condition: string, costly: string, most: number | 'all' = 'all'): string =>
+  `(select id, last_seen from (select * ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit ${most} offset 0) visitors
+     where ${costly} ${NEWEST_FIRST} limit $limit)`;
+
+const COVERED = [
+  ["kind = 'device'", 'device_fingerprint = block.value'],
+  ["kind <> 'device'", 'ip between host(block.network)::inet and host(broadcast(block.network))::inet'],
+];
+
+/**
+ * A blocked visitor has either met a block, or was last seen before it was made. So once the first kind fills a page,
+ * only the blocks made since then can add to it. The hour allows for hits in flight, and for clocks that differ.
+ */
+export function blockedOnes(glance: number, isFirstPage: boolean): Narrowing {
+  const since =
+    "select case when count(*) = $limit then min(last_seen) - interval '1 hour' else '-infinity' end from met";
+  return {
+    condition: IS_BLOCKED,
+    glances: isFirstPage ? 1 : 2,
+    lookUp: (others) =>
+      [
+        `with met as ${firstPageThatPasses('met_block', `(${IS_BLOCKED}) and ${others}`, glance)} select * from met`,
+        // "offset 0" keeps the planner starting from the blocks.
+        ...COVERED.map(
+          ([kind, covered]) => `select found.*
+            from (select value, network ${STANDING_BLOCKS} and ${kind} and created_at > (${since})) block,
+                 lateral (select id, last_seen ${PAST_CURSOR} and ${covered} and ${others} offset 0) found`,
+        ),
+      ].join(' union '),
+  };
+}
+
+const placesNamed = (kind: string): string =>
+  `from visitor_places where domain_id = $domainId and kind = '${kind}' and strpos(folded, $text) > 0`;
+
+/** Visitors whose address, device, ISP or city matches a folded text. */
+export async function searchFor(
+  db: Sequelize,
+  { domainId, text, amongBlocked }: { domainId: string; text: string; amongBlocked: boolean },
+): Promise<Narrowing & { bind: Bind }> {
+  const bind: Bind = { domainId, text };
+  const addresses = addressSpans(text).map(([first, last], index) => {
+    Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });
+    return `ip between $first${index}::inet and $last${index}::inet`;
+  });
+  const devices = /^[0-9a-f]{6,16}$/.test(text) ? ["device_fingerprint between $text and $text || 'g'"] : [];
+  const exact = [...addresses, ...devices];
+
+  // Going through a domain's places takes longer than all the rest, so a short list of them is made only once.
+  async function placesOf(kind: string): Promise<{ kind: string; names: string; areFew: boolean }> {
+    const sql = `select (array_agg(name))[:${FEW_PLACES + 1}] as names ${placesNamed(kind)}`;
+    const some = (await select<{ names: string[] | null }>(db, sql, bind))[0]?.names ?? [];
+    const areFew = some.length <= FEW_PLACES;
+    bind[kind] = some;
+    return {
+      kind,
+      areFew,
+      names: areFew ? `(select unnest($${kind}::text[]) as name)` : `(select name ${placesNamed(kind)})`,
+    };
+  }
+  const places = addresses.length > 0 && /[.:]/.test(text) ? [] : await Promise.all(PLACE_KINDS.map(placesOf));
+
+  return {
+    bind,
+    condition: [...exact, ...places.map(({ kind, names }) => `${kind} in ${names}`)].join(' or '),
+    glances: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew) ? 0 : 2,
+    lookUp: (others) =>
+      [
+        ...exact.map((condition) =>
+          amongBlocked ? firstPageThatPasses(condition, others) : firstPage(`${condition} and ${others}`),
+        ),
+        ...places.map(
+          ({ kind, names }) =>
+            `select found.* from ${names} place, lateral ${firstPage(`${kind} = place.name and ${others}`)} found`,
+        ),
+      ].join(' union '),
+  };
+}

@@ -1,0 +1,25 @@
+import { handle } from '../../accounts/handler';
+import { toPage } from '../../core/http/paging';
+import { eraseVisitor } from '../../protection/erasure/erase-visitor';
+import { describeVisitor, pageSessions, requireVisitor } from './detail';
+import { presentVisitor } from './present';
+import { findVisitors } from './search';
+import { withBlocks } from './with-blocks';
+
+export const visitorHandlers = [
+  handle('listVisitors', async ({ db }, { domain, query }) => {
+    const visitors = await findVisitors(db, domain, query);
+    const listed = await withBlocks(db, domain.id, visitors.map(presentVisitor));
+    return toPage(listed, query.limit, ({ lastSeen, id }) => ({ at: lastSeen, id }));
+  }),
+
+  handle('getVisitor', (parts, { domain, params }) => describeVisitor(parts, domain, params.id)),
+
+  handle('listVisitorSessions', async ({ db }, { domain, params, query }) =>
+    pageSessions(db, await requireVisitor(db, domain.id, params.id), query),
+  ),
+
+  handle('eraseVisitor', async (parts, { domain, params }) =>
+    eraseVisitor(parts, await requireVisitor(parts.db, domain.id, params.id)),
+  ),
+];
