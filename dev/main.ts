@@ -40,7 +40,7 @@ const starting = startStack({
     APP_RETURN_URLS: 'clickweir://,exp://',
     GOOGLE_DAILY_OPERATIONS: '15000',
   },
-  parts: { log: createLog('warn') },
+  deps: { log: createLog('warn') },
 });
 if (temporary) cleanUp = once(async () => (await starting).stop());
 const stack = await starting;
@@ -54,7 +54,7 @@ const ads = (shop.simulation.campaigns ?? []).flatMap(({ id, keywords }) =>
   keywords.slice(0, 2).map((keyword) => ({ keyword, campaignId: id })),
 );
 const { port: shopPort } = await listen(demoShop(shop.domain.snippet, ads, disguise), 4100);
-startTrickle(stack.url, stack.parts.log, shop);
+startTrickle(stack.url, stack.deps.log, shop);
 
 console.log(`
 Clickweir is running. Ctrl-C ends it.

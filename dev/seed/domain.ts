@@ -2,7 +2,7 @@ import { GOOGLE_URL_SUFFIX, type Domain } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { notifications } from '../../server/src/accounts/notifications/model';
 import { DAY, HOUR, shift } from '../../server/src/core/clock';
-import type { Parts } from '../../server/src/core/dependencies';
+import type { Dependencies } from '../../server/src/core/dependencies';
 import { blocks } from '../../server/src/protection/blocks/model';
 import type { Account, GoogleStandIn, Person } from '../stand-ins/google';
 import { connectGoogle, type GoogleConnection } from '../support/connect-google';
@@ -28,22 +28,22 @@ export interface SeededDomain extends GoogleConnection {
 }
 
 /** Takes past visits through the real pipeline, and gives those that no exclusion prevented. */
-async function relive(parts: Parts, domain: Domain, visits: SimulatedVisit[]): Promise<SimulatedVisit[]> {
-  const now = parts.clock.now();
-  const verdicts = await replay(parts, new HandClock(), domain, visits, {
+async function relive(deps: Dependencies, domain: Domain, visits: SimulatedVisit[]): Promise<SimulatedVisit[]> {
+  const now = deps.clock.now();
+  const verdicts = await replay(deps, new HandClock(), domain, visits, {
     longestBatch: 8 * HOUR,
     until: now.getTime(),
   });
   // The stand-in has heard of none of the blocks yet.
-  await blocks(parts.db).update({ syncState: 'pending' }, { where: { domainId: domain.id, syncState: 'synced' } });
+  await blocks(deps.db).update({ syncState: 'pending' }, { where: { domainId: domain.id, syncState: 'synced' } });
   const longAgo = { domainId: domain.id, createdAt: { [Op.lt]: shift(now, -DAY) } };
-  await notifications(parts.db).update({ read: true }, { where: longAgo });
+  await notifications(deps.db).update({ read: true }, { where: longAgo });
   return visits.filter((_, index) => !verdicts[index]?.excluded);
 }
 
 /** A domain with simulated traffic up to now, connected to a Google account whose reports match that traffic. */
 export async function seedDomain(
-  { parts, google }: { parts: Parts; google: GoogleStandIn },
+  { deps, google }: { deps: Dependencies; google: GoogleStandIn },
   user: SignedInUser,
   {
     displayName = 'Shop',
@@ -53,7 +53,7 @@ export async function seedDomain(
     ...traffic
   }: SeedChoices = {},
 ): Promise<SeededDomain> {
-  const to = parts.clock.now();
+  const to = deps.clock.now();
   const from = shift(to, -days * DAY);
   const defaults = { seed: 1, hostname: 'shop.example', visitsPerDay: 150, campaigns: DEFAULT_CAMPAIGNS };
   const simulation = { ...defaults, ...traffic, from, to };
@@ -69,10 +69,10 @@ export async function seedDomain(
   });
 
   const domain = await user.addDomain({ hostname: simulation.hostname, displayName, timeZone: account.timeZone });
-  const visits = await relive(parts, domain, simulateVisits(simulation));
+  const visits = await relive(deps, domain, simulateVisits(simulation));
   const dice = new Dice(simulation.seed);
   for (const visit of [...earlier, ...visits]) bill(account, visit, dice);
-  await runJob(parts, 'expireBlocks');
+  await runJob(deps, 'expireBlocks');
   const connected = await connectGoogle(user, google, domain.id, { account, person });
   return { ...connected, domain, simulation, visits };
 }

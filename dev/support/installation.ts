@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Domain, Locale, Plan, RouteBody, SignIn } from '@clickweir/contract';
 import { createUser } from '../../server/src/accounts/users/commands';
-import type { Parts } from '../../server/src/core/dependencies';
+import type { Dependencies } from '../../server/src/core/dependencies';
 import { randomToken } from '../../server/src/core/secrets';
 import type { StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
@@ -34,9 +34,9 @@ export interface UserChoices {
 }
 
 /** Makes a user as the admin command does, and signs them in through the API. */
-export async function addUser(parts: Parts, serverUrl: string, choices: UserChoices = {}): Promise<SignedInUser> {
+export async function addUser(deps: Dependencies, serverUrl: string, choices: UserChoices = {}): Promise<SignedInUser> {
   const { email = `${randomUUID()}@clickweir.example`, plan = 'pro', locale = 'en' } = choices;
-  await createUser(parts, email, { plan, locale, password: TEST_PASSWORD });
+  await createUser(deps, email, { plan, locale, password: TEST_PASSWORD });
   const signIn = await apiClient(serverUrl).call('login', { body: { email, password: TEST_PASSWORD } });
   const api = apiClient(serverUrl, signIn.token);
   return {

@@ -1,7 +1,8 @@
 import { migrate } from '../../server/src/core/db/migrate';
-import { createParts, type Parts } from '../../server/src/core/dependencies';
+import { type Dependencies } from '../../server/src/core/dependencies';
 import { createLog } from '../../server/src/core/log';
 import { readSettings } from '../../server/src/core/settings';
+import { createDependencies, type Replacements } from '../../server/src/modules';
 import { createServer } from '../../server/src/server';
 import { startStandIns, type StandInPorts, type StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
@@ -14,14 +15,14 @@ export interface StackOptions {
   ports?: StandInPorts;
   settings?: Record<string, string>;
   /** With a clock among them no worker runs, and jobs wait for `runDueJobs`. */
-  parts?: Partial<Parts>;
+  deps?: Replacements;
 }
 
 export interface Stack extends Omit<StandIns, 'settings'> {
   url: string;
   /** What another process needs to join this installation. */
   environment: Record<string, string>;
-  parts: Parts;
+  deps: Dependencies;
   logLines: string[];
   anonymous: ApiClient;
   addUser(choices?: UserChoices): Promise<SignedInUser>;
@@ -34,7 +35,7 @@ export async function startStack({
   purpose = 'test',
   ports,
   settings,
-  parts: given,
+  deps: given,
 }: StackOptions = {}): Promise<Stack> {
   const database = await createScratchDatabase(purpose);
   const [standIns] = await Promise.all([startStandIns(ports), migrate(database.url)]);
@@ -50,26 +51,26 @@ export async function startStack({
       if (line.startsWith('{"level":50')) console.error(line);
     },
   });
-  const parts = createParts(readSettings(environment), { log, ...given });
-  const server = await createServer(parts);
+  const deps = createDependencies(readSettings(environment), { log, ...given });
+  const server = await createServer(deps);
   const url = `http://localhost:${server.port}`;
   // The system chose the port, so the server learns its own address only now.
   environment.PUBLIC_URL = settings?.PUBLIC_URL ?? url;
-  Object.assign(parts.settings, readSettings(environment));
+  Object.assign(deps.settings, readSettings(environment));
   standIns.meta.webhookUrl = `${url}/api/webhooks/meta`;
   return {
     ...standIns,
     url,
     environment,
-    parts,
+    deps,
     logLines,
     anonymous: apiClient(url),
-    addUser: (choices) => addUser(parts, url, choices),
-    runJob: (name, payload) => runJob(parts, name, payload),
-    runDueJobs: () => runDueJobs(parts),
+    addUser: (choices) => addUser(deps, url, choices),
+    runJob: (name, payload) => runJob(deps, name, payload),
+    runDueJobs: () => runDueJobs(deps),
     async stop() {
       await server.stop();
-      await Promise.all([standIns.stop(), parts.db.close()]);
+      await Promise.all([standIns.stop(), deps.db.close()]);
       await database.drop();
     },
   };

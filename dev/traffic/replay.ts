@@ -1,7 +1,7 @@
 import type { Domain } from '@clickweir/contract';
 import { MINUTE } from '../../server/src/core/clock';
 import { execute, select } from '../../server/src/core/db/sql';
-import type { Parts } from '../../server/src/core/dependencies';
+import type { Dependencies } from '../../server/src/core/dependencies';
 import { recordExclusionPeriods } from '../../server/src/protection/blocks/exclusion-periods';
 import type { Arrival } from '../../server/src/protection/collect/arrival';
 import { ingest } from '../../server/src/protection/collect/ingest';
@@ -41,20 +41,20 @@ function googleClickId({ url }: RecordedVisit): string | null {
   return searchParams.get('gclid') ?? searchParams.get('gbraid') ?? searchParams.get('wbraid');
 }
 
-async function isExcluded({ db }: Parts, domainId: string, { ip, at }: Arrival): Promise<boolean> {
+async function isExcluded({ db }: Dependencies, domainId: string, { ip, at }: Arrival): Promise<boolean> {
   const sql = `select from (${ON_THE_LIST}) listed where network >>= $ip::inet`;
   return (await select(db, sql, { domainId, ip, at })).length > 0;
 }
 
 /** Stands in for the sync with Google, and records the list as the sync does. */
-async function markListed(parts: Parts, domainId: string): Promise<void> {
+async function markListed(deps: Dependencies, domainId: string): Promise<void> {
   await execute(
-    parts.db,
+    deps.db,
     `update blocks set sync_state = case sync_state when 'synced' then 'pending' else 'synced' end
       where domain_id = $domainId and (sync_state = 'synced') <> (id in (select id from (${ON_THE_LIST}) listed))`,
-    { domainId, at: parts.clock.now() },
+    { domainId, at: deps.clock.now() },
   );
-  await recordExclusionPeriods(parts, [domainId]);
+  await deps.db.transaction((transaction) => recordExclusionPeriods(deps, [domainId], transaction));
 }
 
 /**
@@ -62,13 +62,13 @@ async function markListed(parts: Parts, domainId: string): Promise<void> {
  * clock follows them. Longer batches are quicker, and date the changes of the list less exactly.
  */
 export async function replay(
-  liveParts: Parts,
+  liveDeps: Dependencies,
   clock: HandClock,
   domain: Domain,
   visits: RecordedVisit[],
   { longestBatch = 20 * MINUTE, until = Infinity } = {},
 ): Promise<ReplayVerdict[]> {
-  const parts = { ...liveParts, clock };
+  const deps = { ...liveDeps, clock };
   const verdicts: ReplayVerdict[] = [];
   const events = visits.flatMap((visit): Event[] => {
     const verdict = { id: visit.id, excluded: false, adClick: false, fake: false };
@@ -91,7 +91,7 @@ export async function replay(
     if (!last) return;
     clock.set(last.arrival.at);
     const results = await ingest(
-      parts,
+      deps,
       waiting.map(({ arrival }) => arrival),
     );
     for (const [index, { verdict, arrival, isFirst }] of waiting.entries()) {
@@ -100,7 +100,7 @@ export async function replay(
       if (verdict.adClick && session?.click) verdict.fake = session.click.fake;
       if (session?.click?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
     }
-    await markListed(parts, domain.id);
+    await markListed(deps, domain.id);
     waiting = [];
     waitingFrom.clear();
   };
@@ -113,7 +113,7 @@ export async function replay(
     const clickId = isFirst ? googleClickId(visit) : null;
     if (clickId && !excludedByClickId.has(clickId)) {
       if (waitingFrom.has(neighbourhood)) await flush();
-      excludedByClickId.set(clickId, everFakeFrom.has(neighbourhood) && (await isExcluded(parts, domain.id, arrival)));
+      excludedByClickId.set(clickId, everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, arrival)));
     }
     if (clickId && excludedByClickId.get(clickId)) verdict.excluded = true;
     if (verdict.excluded) continue;
@@ -123,6 +123,6 @@ export async function replay(
     waitingFrom.add(neighbourhood);
   }
   await flush();
-  await runJob(parts, 'updateSavings', { domainId: domain.id });
+  await runJob(deps, 'updateSavings', { domainId: domain.id });
   return verdicts;
 }

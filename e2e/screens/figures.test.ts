@@ -91,7 +91,7 @@ test('acceptance check 11: expired Google token', async ({ page, stack, shop }) 
 
 test('figures that Google has not sent show as missing', async ({ page, stack, shop }) => {
   await shop.connect();
-  await connections(stack.parts.db).update({ lastSyncAt: null }, { where: { domainId: shop.domainId } });
+  await connections(stack.deps.db).update({ lastSyncAt: null }, { where: { domainId: shop.domainId } });
   await shop.fakeClick({});
   await openApp(page, shop.user, '/dashboard');
   await expectTiles(page, { Clicks: '—', Impressions: '—', 'Fraud rate': '100.0%' });

@@ -9,7 +9,7 @@ test('a country that drops onto the next page is listed once, and is gone from a
 }) => {
   const click = (country: string, fake: boolean) => session(shop.domainId, new Date(), { country, fake });
   await addSessions(
-    stack.parts,
+    stack.deps,
     ['DE', 'DE', 'FR', 'IT', 'ES', 'PT', 'BR', 'JP'].map((country) => click(country, true)),
   );
   await openApp(page, shop.user, '/countries');
@@ -20,7 +20,7 @@ test('a country that drops onto the next page is listed once, and is gone from a
   const germany = page.getByRole('listitem').filter({ hasText: 'Germany' });
   await expect(germany).toContainText('100.0%');
 
-  await addSessions(stack.parts, [click('DE', false), click('DE', false)]);
+  await addSessions(stack.deps, [click('DE', false), click('DE', false)]);
   await button(page, 'Show more').click();
   await expect(germany).toHaveText([/50\.0%/]);
   await chip(page, 'Yesterday').click();

@@ -13,8 +13,8 @@ test('a quiet tracker leads to its last visit and likely causes, and can be chec
 }) => {
   await shop.connect();
   const lastSeen = shift(new Date(), -4 * DAY);
-  await visitors(stack.parts.db).update({ lastSeen }, { where: { domainId: shop.domainId } });
-  await enqueue(stack.parts, checkAlerts, {});
+  await visitors(stack.deps.db).update({ lastSeen }, { where: { domainId: shop.domainId } });
+  await enqueue(stack.deps, checkAlerts, {});
   await expect.poll(() => shop.user.call('getUnreadCount')).toEqual({ unread: 1 });
   await openApp(page, shop.user, '/dashboard');
 

@@ -42,7 +42,7 @@ test('a visitor is found, explained, unblocked, blocked by device, allowed and e
 test('Visitors scrolls through 10,000 rows with a bounded number mounted', async ({ page, stack, shop }) => {
   // Copies of the shop's one visitor, each at an address of its own and a second older than the last.
   await execute(
-    stack.parts.db,
+    stack.deps.db,
     `insert into visitors (domain_id, id, ip, device_fingerprint, device_type, flags, risk_score, first_seen, last_seen)
      select domain_id, gen_random_uuid(), '2001:db8::'::inet + n, device_fingerprint, device_type, flags, n % 100,
             first_seen - n * interval '1 second', last_seen - n * interval '1 second'

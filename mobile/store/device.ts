@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { createSlice, type Action, type PayloadAction } from '@reduxjs/toolkit';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { call, fork, put, takeLatest, type SagaGenerator } from 'typed-redux-saga';
-import { dispatchFrom } from './effects';
+import { dispatchFrom } from './dispatch-from';
 
 export const deviceSlice = createSlice({
   name: 'device',

@@ -1,6 +1,4 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
-import { buffers, eventChannel } from 'redux-saga';
-import { put, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { select, take, type SagaGenerator } from 'typed-redux-saga';
 import type { RootState } from './state';
 
 export function* read<Value>(selector: (state: RootState) => Value): SagaGenerator<Value> {
@@ -21,17 +19,5 @@ export function* onChange<Value>(
     yield* waitUntil((state) => selector(state) !== seen);
     seen = yield* read(selector);
     yield* react(seen);
-  }
-}
-
-/** Turns a subscription to the outside into actions, until the saga is cancelled. */
-export function* dispatchFrom(
-  subscribe: (dispatch: (action: UnknownAction) => void) => () => void,
-): SagaGenerator<void> {
-  const actions = eventChannel<UnknownAction>(subscribe, buffers.expanding());
-  try {
-    while (true) yield* put(yield* take(actions));
-  } finally {
-    actions.close();
   }
 }

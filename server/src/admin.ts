@@ -1,23 +1,22 @@
 import { Command } from 'commander';
 import { migrate } from './core/db/migrate';
-import { createParts } from './core/dependencies';
 import { loadEnvironment } from './core/environment';
 import { exitWithFault } from './core/exit';
 import { createLog } from './core/log';
-import type { WithParts } from './core/module';
+import type { WithDependencies } from './core/module';
 import { readSettings } from './core/settings';
-import { subjects } from './modules';
+import { createDependencies, modules } from './modules';
 
-const withParts: WithParts = async (work) => {
-  const parts = createParts(readSettings(loadEnvironment()), { log: createLog('warn', process.stderr) });
+const withDependencies: WithDependencies = async (work) => {
+  const deps = createDependencies(readSettings(loadEnvironment()), { log: createLog('warn', process.stderr) });
   try {
-    await migrate(parts.settings.DATABASE_URL);
-    await work(parts);
+    await migrate(deps.settings.DATABASE_URL);
+    await work(deps);
   } finally {
-    await parts.db.close();
+    await deps.db.close();
   }
 };
 
 const program = new Command('admin').description('Operate this Clickweir installation.');
-for (const subject of subjects) subject.commands?.(program, withParts);
+for (const module of modules) module.commands?.(program, withDependencies);
 await program.parseAsync().catch(exitWithFault);

@@ -1,44 +1,99 @@
-import { domainsSubject } from './accounts/domains/module';
-import { createNotificationsSubject } from './accounts/notifications/module';
-import { accountsSubject } from './accounts/users/module';
-import { databaseSubject } from './core/db/module';
-import type { Subject } from './core/module';
-import { googleSubject } from './platforms/google/module';
-import { metaSubject } from './platforms/meta/module';
-import { blocksSubject } from './protection/blocks/module';
+import { domainCleanupOf } from './accounts/domains/deletion';
+import { domainsModule } from './accounts/domains/module';
+import { createNotificationsModule } from './accounts/notifications/module';
+import { createPushClient, pushClientOf } from './accounts/notifications/push-client';
+import { proxyCheckOf } from './accounts/users/limits';
+import { accountsModule } from './accounts/users/module';
+import { systemClock } from './core/clock';
+import { connect } from './core/db/connect';
+import { databaseModule } from './core/db/module';
+import type { Dependencies } from './core/dependencies';
+import { subscriptionsOf } from './core/events';
+import { createLog } from './core/log';
+import { createSmtpMailer } from './core/mail/mailer';
+import type { Module } from './core/module';
+import { createSecrets } from './core/secrets';
+import type { Settings } from './core/settings';
+import { googleAdapter } from './platforms/google/adapter';
+import { createGoogleClient, googleClientOf } from './platforms/google/client';
+import { googleModule } from './platforms/google/module';
+import { metaAdapter } from './platforms/meta/adapter';
+import { createMetaClient, metaClientOf } from './platforms/meta/client';
+import { metaModule } from './platforms/meta/module';
+import { blocksModule } from './protection/blocks/module';
 import { readBlockStates } from './protection/blocks/notification-states';
-import { collectSubject } from './protection/collect/module';
-import { connectionsSubject } from './protection/connections/module';
-import { visitorsSubject } from './protection/erasure/module';
-import { leadsSubject } from './protection/leads/module';
+import { collectModule } from './protection/collect/module';
+import { adaptersOf } from './protection/connections/adapters';
+import { connectionsModule } from './protection/connections/module';
+import { findLeftBehind, releaseDomain } from './protection/connections/release';
+import { erasureModule } from './protection/erasure/module';
+import { leadsModule } from './protection/leads/module';
 import { readLeadStates } from './protection/leads/notification-states';
-import { networkSubject } from './protection/network/module';
-import { totalsSubject } from './protection/rollups/module';
-import { scoringSubject } from './protection/scoring/module';
-import { alertsSubject } from './reporting/alerts/module';
-import { reportsSubject } from './reporting/figures/module';
-import { healthSubject } from './reporting/health/module';
-import { evidenceSubject } from './reporting/module';
-import { operationsSubject } from './reporting/operations/module';
+import { createNetworkDirectory, addressDataOf, type NetworkDirectory } from './protection/network/directory';
+import { networkModule } from './protection/network/module';
+import { isProxyAddress } from './protection/network/proxies';
+import { totalsModule } from './protection/rollups/module';
+import { closeTotals } from './protection/rollups/state';
+import { scoringModule } from './protection/scoring/module';
+import { alertsModule } from './reporting/alerts/module';
+import { reportsModule } from './reporting/figures/module';
+import { healthModule } from './reporting/health/module';
+import { reportingModule } from './reporting/module';
+import { operationsModule } from './reporting/operations/module';
 
-export const subjects: Subject[] = [
-  accountsSubject,
-  alertsSubject,
-  blocksSubject,
-  collectSubject,
-  connectionsSubject,
-  databaseSubject,
-  domainsSubject,
-  evidenceSubject,
-  healthSubject,
-  leadsSubject,
-  networkSubject,
-  createNotificationsSubject([readBlockStates, readLeadStates]),
-  operationsSubject,
-  googleSubject,
-  metaSubject,
-  reportsSubject,
-  scoringSubject,
-  totalsSubject,
-  visitorsSubject,
+export const modules: Module[] = [
+  accountsModule,
+  alertsModule,
+  blocksModule,
+  collectModule,
+  connectionsModule,
+  databaseModule,
+  domainsModule,
+  reportingModule,
+  healthModule,
+  leadsModule,
+  networkModule,
+  createNotificationsModule([readBlockStates, readLeadStates]),
+  operationsModule,
+  googleModule,
+  metaModule,
+  reportsModule,
+  scoringModule,
+  totalsModule,
+  erasureModule,
 ];
+
+/** What a caller may hand in, in place of the real thing. */
+export type Replacements = Partial<Pick<Dependencies, 'clock' | 'log'> & { network: NetworkDirectory }>;
+
+export function createDependencies(settings: Settings, given: Replacements = {}): Dependencies {
+  const deps: Dependencies = {
+    settings,
+    db: connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    clock: given.clock ?? systemClock,
+    log: given.log ?? createLog(settings.LOG_LEVEL),
+    secrets: createSecrets(settings.SECRET_KEY, settings.PREVIOUS_SECRET_KEY),
+    mailer: createSmtpMailer(settings),
+    handedIn: new Map(),
+  };
+  addressDataOf.handIn(deps, given.network ?? createNetworkDirectory());
+  pushClientOf.handIn(deps, createPushClient(settings));
+  googleClientOf.handIn(deps, createGoogleClient(settings));
+  metaClientOf.handIn(deps, createMetaClient(settings));
+
+  subscriptionsOf.handIn(
+    deps,
+    modules.flatMap((module) => module.subscriptions ?? []),
+  );
+  adaptersOf.handIn(deps, { google: googleAdapter, meta: metaAdapter });
+  proxyCheckOf.handIn(deps, (ip) => isProxyAddress(deps, ip, addressDataOf(deps).lookup(ip)));
+  domainCleanupOf.handIn(deps, {
+    findLeftBehind,
+    async release(deps, domainId) {
+      const isReleased = await releaseDomain(deps, domainId);
+      if (isReleased) await closeTotals(deps, domainId);
+      return isReleased;
+    },
+  });
+  return deps;
+}

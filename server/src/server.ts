@@ -1,14 +1,15 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { apiRouter } from './accounts/api/router';
 import { SECOND } from './core/clock';
-import type { Parts } from './core/dependencies';
+import type { Dependencies } from './core/dependencies';
 import { createApp } from './core/http/app';
 import { messageClassesOf } from './core/http/message-classes';
 import { startWorker } from './core/jobs/worker';
 import type { Running } from './core/module';
 import { hasRole } from './core/settings';
-import { subjects } from './modules';
+import { modules } from './modules';
 
 export interface Server {
   port: number;
@@ -19,15 +20,15 @@ export interface Server {
 const SHUTDOWN_GRACE = 10 * SECOND;
 
 /** Starts the roles that the settings name, on a migrated database. */
-export async function createServer(parts: Parts): Promise<Server> {
-  const { settings } = parts;
-  const services = subjects
-    .flatMap((subject) => subject.services ?? [])
+export async function createServer(deps: Dependencies): Promise<Server> {
+  const { settings } = deps;
+  const services = modules
+    .flatMap((module) => module.services ?? [])
     .filter(({ roles }) => roles.some((role) => hasRole(settings, role)));
-  const running: Running[] = await Promise.all(services.map(async (service) => service.start(parts)));
+  const running: Running[] = await Promise.all(services.map(async (service) => service.start(deps)));
 
-  const handlers = subjects.flatMap((subject) => subject.handlers ?? []);
-  const app = createApp(parts, handlers, running);
+  const handlers = modules.flatMap((module) => module.handlers ?? []);
+  const app = createApp(deps, apiRouter(deps, handlers), running);
   // Idle connections outlast a reverse proxy's usual 60 seconds, so it never reuses one that is closing.
   const http = createHttpServer(
     { requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND, ...messageClassesOf(app) },
@@ -35,8 +36,8 @@ export async function createServer(parts: Parts): Promise<Server> {
   );
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
 
-  const jobs = subjects.flatMap((subject) => subject.jobs ?? []);
-  if (hasRole(settings, 'worker')) running.push(startWorker(parts, jobs));
+  const jobs = modules.flatMap((module) => module.jobs ?? []);
+  if (hasRole(settings, 'worker')) running.push(startWorker(deps, jobs));
 
   return {
     port: (http.address() as AddressInfo).port,

@@ -1,6 +1,7 @@
 import type { RouteBody, RouteName, RouteParams, RouteQuery, RouteResponse, Routes } from '@clickweir/contract';
 import type { Request, Response } from 'express';
-import type { Parts } from '../core/dependencies';
+import type { Dependencies } from '../core/dependencies';
+import type { Handler } from '../core/module';
 import type { DomainRow } from './domains/model';
 import type { UserRow } from './users/model';
 
@@ -22,15 +23,10 @@ type Answer<Name extends RouteName> =
     ? Promise<void> | undefined
     : Promise<RouteResponse<Name>> | RouteResponse<Name>;
 
-export interface Handler {
-  name: RouteName;
-  run(parts: Parts, call: never): unknown;
-}
-
 /** Implements one route of the contract. */
 export function handle<Name extends RouteName>(
   name: Name,
-  run: (parts: Parts, call: Call<Name>) => Answer<Name>,
+  run: (deps: Dependencies, call: Call<Name>) => Answer<Name>,
 ): Handler {
   return { name, run };
 }

@@ -1,10 +1,20 @@
-import type { Subject } from '../core/module';
+import type { Module } from '../core/module';
+import { backtestHandlers } from './backtests/routes';
 import { exportHandlers } from './exports/routes';
 import { ledgerHandler } from './ledger/ledger';
 import { refundHandlers } from './refund/routes';
 import { avoidedSpendHandler } from './savings/avoided-spend';
 import { savingsHandler } from './savings/savings';
+import { visitorHandlers } from './visitors/routes';
 
-export const evidenceSubject: Subject = {
-  handlers: [savingsHandler, avoidedSpendHandler, ledgerHandler, ...refundHandlers, ...exportHandlers],
+export const reportingModule: Module = {
+  handlers: [
+    savingsHandler,
+    avoidedSpendHandler,
+    ledgerHandler,
+    ...refundHandlers,
+    ...exportHandlers,
+    ...backtestHandlers,
+    ...visitorHandlers,
+  ],
 };

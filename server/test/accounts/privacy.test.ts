@@ -6,7 +6,7 @@ import { furnishedUser, LEAD_ANSWERS } from '../support/furnished-user';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();
-const { db } = stack.parts;
+const { db } = stack.deps;
 
 /** The tables, the job queue's among them, in which some row holds one of these texts. */
 async function tablesHolding(texts) {

@@ -170,7 +170,7 @@ describe('tokens', () => {
 describe('a request that is under way', () => {
   /** Commits the change to the user only once the request is waiting for it. */
   async function overtake({ id }, change, send) {
-    const { db } = stack.parts;
+    const { db } = stack.deps;
     const waiting = `select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
     const { answer } = await db.transaction(async (transaction) => {
       await execute(db, `update users set ${change} where id = $id`, { id }, transaction);

@@ -74,10 +74,10 @@ describe('an alert fires once for an episode', () => {
     const [{ user, connect }, unconnected] = [await openShop(stack), await openShop(stack)];
     await connect();
     expect(await toldAfter(0, user, 'quotaSpent')).toEqual([]);
-    await pause(stack.parts, HOUR);
+    await pause(stack.deps, HOUR);
     expect(await toldAfter(0, user, 'quotaSpent')).toHaveLength(1);
     expect(await toldAfter(2 * HOUR, unconnected.user, 'quotaSpent')).toEqual([]);
-    await pause(stack.parts, HOUR);
+    await pause(stack.deps, HOUR);
     expect(await toldAfter(0, user, 'quotaSpent')).toHaveLength(1);
   });
 });
@@ -90,9 +90,9 @@ it.each([
   ['what chance explains', [45, 10], [500, 50], false],
   ['a first attack', [60, 12], [500, 0], true],
   ['a bad norm turning worse', [200, 180], [5000, 3000], true],
-] as const)('judges %s', (_name, today, norm, isSpike) => {
+] as const)('judges %s', (_name, today, baseline, isSpike) => {
   const clicks = ([adClicks, fakeClicks]: readonly [number, number]) => ({ adClicks, fakeClicks });
-  expect(findSpike(clicks(today), clicks(norm)) !== null).toBe(isSpike);
+  expect(findSpike(clicks(today), clicks(baseline)) !== null).toBe(isSpike);
 });
 
 describe('the weekly digest', () => {

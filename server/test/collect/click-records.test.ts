@@ -48,7 +48,7 @@ test('a click keeps its shared ids and its ad group, and each conversion is one 
   for (const id of [first, first, second]) await site.send({ id, type: 'conversion' });
   const [click] = await site.clicks();
   expect(click).toMatchObject({ gbraid: 'G', wbraid: 'W', campaignId: '7', adGroupId: '8' });
-  expect(await conversions(stack.parts.db).count({ where: { domainId: site.domain.id, sessionId: click.id } })).toBe(2);
+  expect(await conversions(stack.deps.db).count({ where: { domainId: site.domain.id, sessionId: click.id } })).toBe(2);
 });
 
 test('an old record is judged without the clicks and blocks that came after it', async () => {
@@ -59,6 +59,6 @@ test('an old record is judged without the clicks and blocks that came after it',
   }
   const origin = `https://${site.domain.hostname}`;
   const hit = { site: site.domain.siteKey, id: randomUUID(), type: 'view' as const, url: `${origin}/?gclid=old` };
-  await ingest(stack.parts, [{ ...BARE, hit, headers: { origin }, at: shift(stack.clock.now(), -DAY) }]);
+  await ingest(stack.deps, [{ ...BARE, hit, headers: { origin }, at: shift(stack.clock.now(), -DAY) }]);
   expect((await site.clicks())[0]).toMatchObject({ gclid: 'old', riskScore: 0, underBlock: false });
 });

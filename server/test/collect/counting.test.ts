@@ -211,8 +211,8 @@ describe('visitors and sessions', () => {
           headers: { origin, 'user-agent': CHROME },
           at: clock.now(),
         }));
-        await ingest(stack.parts, arrivals.slice(0, cut));
-        const [result] = await ingest(stack.parts, arrivals.slice(cut));
+        await ingest(stack.deps, arrivals.slice(0, cut));
+        const [result] = await ingest(stack.deps, arrivals.slice(cut));
         const visitor = await site.visitor(result!.session!.visitorId);
         expect(visitor).toMatchObject({ adClicks: 1, pageViews: 2, durationSec: 27 });
         expect(sumBy(visitor.sessions, 'durationSec')).toBe(27);

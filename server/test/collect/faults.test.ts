@@ -14,9 +14,9 @@ import { startTcpProxy } from './tcp-proxy';
 const PATIENTLY = { interval: 300, timeout: 60_000 };
 
 const stack = await useLiveStack({ settings: { ROLES: 'api' } });
-const { db } = stack.parts;
+const { db } = stack.deps;
 const user = await stack.addUser();
-const proxy = await startTcpProxy(stack.parts.settings.DATABASE_URL);
+const proxy = await startTcpProxy(stack.deps.settings.DATABASE_URL);
 const startServer = () =>
   startServerProcess({ ...stack.environment, DATABASE_URL: proxy.url, ROLES: 'collector,worker', LOG_LEVEL: 'silent' });
 let server = await startServer();
@@ -105,7 +105,7 @@ test('when the connection to PostgreSQL stalls the collector answers 503, and re
 
 test('a job whose fetch was committed, but never reached the worker, is run all the same', async () => {
   await db.transaction(async (transaction) => {
-    await enqueue(stack.parts, expireTraffic, {}, { key: 'lost', transaction });
+    await enqueue(stack.deps, expireTraffic, {}, { key: 'lost', transaction });
     await db.query(
       `update graphile_worker._private_jobs
           set locked_at = now(), locked_by = (select pool_id from worker_heartbeats order by seen_at desc limit 1)

@@ -10,7 +10,7 @@ import { useStack } from '../support/use-stack';
 import { addSite } from './site';
 
 const stack = await useStack({ settings: { SITE_HITS_PER_SECOND: '10' } });
-const { parts } = stack;
+const { deps } = stack;
 const user = await stack.addUser();
 
 const twoSites = () => Promise.all([addSite(stack, user), addSite(stack, user)]);
@@ -33,7 +33,7 @@ test('past its rate a site gets 429, and the others are served', async () => {
 
 test("a flood holds a bounded share of the queue, and another site's hit goes ahead of it", async () => {
   const [flooded, other] = await twoSites();
-  const writer = new BatchWriter(parts);
+  const writer = new BatchWriter(deps);
   const store = (site) => writer.store(viewOf(site));
 
   const flood = Promise.all(times(3 * MAX_WAITING_PER_SITE, () => store(flooded)));
@@ -45,15 +45,15 @@ test("a flood holds a bounded share of the queue, and another site's hit goes ah
 
 function untilSomeoneWaits() {
   const waiters = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
-  return expect.poll(() => select(parts.db, waiters), { interval: 2 }).not.toHaveLength(0);
+  return expect.poll(() => select(deps.db, waiters), { interval: 2 }).not.toHaveLength(0);
 }
 
 test('a hit counts though its sender hangs up while a batch is under way', async () => {
   const site = await addSite(stack, user);
   const body = JSON.stringify(viewOf(site).hit);
   const headers = `Host: any\r\nOrigin: https://${site.domain.hostname}\r\nX-Forwarded-For: 198.51.100.7`;
-  const { held } = await parts.db.transaction(async (transaction) => {
-    await parts.db.query('lock table trails', { transaction });
+  const { held } = await deps.db.transaction(async (transaction) => {
+    await deps.db.query('lock table click_histories', { transaction });
     const held = site.send();
     await untilSomeoneWaits();
     const { hostname, port } = new URL(stack.url);
@@ -67,8 +67,8 @@ test('a hit counts though its sender hangs up while a batch is under way', async
 
 test('the hits of a locked domain wait for it, and hold up no other', async () => {
   const [locked, other] = await twoSites();
-  const { waiting } = await parts.db.transaction(async (transaction) => {
-    await lockDomain(parts.db, locked.domain.id, transaction);
+  const { waiting } = await deps.db.transaction(async (transaction) => {
+    await lockDomain(deps.db, locked.domain.id, transaction);
     const waiting = locked.post();
     await untilSomeoneWaits();
     expect((await other.post()).status).toBe(204);
@@ -80,14 +80,14 @@ test('the hits of a locked domain wait for it, and hold up no other', async () =
 test('a domain that is locked briefly does not wait for one that stays locked', async () => {
   const [long, brief] = await twoSites();
   const postWhileLocked = async (site, transaction) => {
-    await lockDomain(parts.db, site.domain.id, transaction);
+    await lockDomain(deps.db, site.domain.id, transaction);
     const response = site.post();
     await untilSomeoneWaits();
     return { response };
   };
-  const held = await parts.db.transaction(async (outer) => {
+  const held = await deps.db.transaction(async (outer) => {
     const held = await postWhileLocked(long, outer);
-    const { response } = await parts.db.transaction((inner) => postWhileLocked(brief, inner));
+    const { response } = await deps.db.transaction((inner) => postWhileLocked(brief, inner));
     expect((await response).status).toBe(204);
     return held;
   });
@@ -98,7 +98,7 @@ test('a column that is added under a running server changes nothing', async () =
   const site = await addSite(stack, user);
   await site.fakeClick({ ip: '198.51.100.1' });
   for (const table of ['sessions', 'visitors', 'views', 'blocks', 'domains']) {
-    await parts.db.query(`alter table ${table} add later integer not null default 7`);
+    await deps.db.query(`alter table ${table} add later integer not null default 7`);
   }
   for (const last of [2, 3, 1]) await site.fakeClick({ ip: `198.51.100.${last}` });
   expect(await site.totals()).toMatchObject({ fakeClicks: 4 });
@@ -106,7 +106,7 @@ test('a column that is added under a running server changes nothing', async () =
 
 /** Senders who each go on for as long as their hits are stored. Gives the outcomes at which they stopped. */
 function startFlood(site) {
-  const writer = new BatchWriter(parts);
+  const writer = new BatchWriter(deps);
   let answered = 0;
   const sendOn = async () => {
     const outcome = await writer.store(viewOf(site));
@@ -130,13 +130,13 @@ test('the hits of a flood go by their domain as it is now', async () => {
 test('a flood that has once met a lock does not stay among the hits that wait for one', async () => {
   const [flooded, other] = await twoSites();
   const flood = startFlood(flooded);
-  await parts.db.transaction(async (transaction) => {
-    await lockDomain(parts.db, flooded.domain.id, transaction);
+  await deps.db.transaction(async (transaction) => {
+    await lockDomain(deps.db, flooded.domain.id, transaction);
     await untilSomeoneWaits();
   });
   await flood.goesOn();
-  const { waiting } = await parts.db.transaction(async (transaction) => {
-    await lockDomain(parts.db, other.domain.id, transaction);
+  const { waiting } = await deps.db.transaction(async (transaction) => {
+    await lockDomain(deps.db, other.domain.id, transaction);
     const waiting = flood.store(viewOf(other));
     await untilSomeoneWaits();
     await flood.goesOn();

@@ -65,6 +65,6 @@ test('each job runs once, whichever process queued it', async () => {
   await Promise.all(emails.map((email, n) => apiClient(apis[n % 2]!.url).call('requestLink', { body: { email } })));
   await Promise.all(emails.map((email) => stack.mail.next(email)));
   const due = 'select task_identifier from graphile_worker.jobs where run_at <= now()';
-  await expect.poll(() => select(stack.parts.db, due)).toEqual([]);
+  await expect.poll(() => select(stack.deps.db, due)).toEqual([]);
   expect(stack.mail.mails.map(({ to }) => to).sort()).toEqual(emails.sort());
 });

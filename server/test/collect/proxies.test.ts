@@ -45,7 +45,7 @@ test.each<[string, number, (n: number) => HitChoices]>([
 test('doctor names the domain and the proxy to trust', async () => {
   const site = await newSite();
   await site.crowd(range(3), (n) => ({ ip: `${home(n)}, 172.70.111.5` }));
-  const finding = (await examine(stack.parts)).find(({ name }) => name === 'proxy');
+  const finding = (await examine(stack.deps)).find(({ name }) => name === 'proxy');
   expect(finding).toMatchObject({ level: 'fault', text: expect.stringContaining('TRUST_PROXY') });
   expect(finding?.text).toContain(`${site.domain.hostname} (through 172.70.111.5, Cloudflare`);
 });

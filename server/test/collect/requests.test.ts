@@ -44,7 +44,7 @@ describe('a hit', () => {
 
   test('counts once under the same id, and each outcome is counted', async () => {
     const site = await newSite();
-    const counter = hitCounterOf(stack.parts);
+    const counter = hitCounterOf(stack.deps);
     counter.reset();
     const id = randomUUID();
     await Promise.all(times(5, () => site.send({ id })));
@@ -132,7 +132,7 @@ describe('a hit', () => {
         headers: { origin },
         at: stack.clock.now(),
       }));
-      const results = await ingest({ ...stack.parts, log: createLog('silent') }, arrivals);
+      const results = await ingest({ ...stack.deps, log: createLog('silent') }, arrivals);
       expect(results.map(({ outcome }) => outcome)).toEqual(times(7, (n) => (n === 2 ? 'internal_error' : 'stored')));
       expect(await site.sessions()).toHaveLength(6);
     },

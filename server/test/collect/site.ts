@@ -7,7 +7,7 @@ import { readSessions } from '../totals/store-sessions';
 export async function addSite(stack: Stack, user: SignedInUser) {
   const domain = await user.addDomain({ hostname: `${crypto.randomUUID()}.example` });
   const domainId = domain.id;
-  const sessions = () => readSessions(stack.parts, domainId);
+  const sessions = () => readSessions(stack.deps, domainId);
   return {
     domain,
     post: (choices?: HitChoices) => postHit(stack.url, domain, choices),

@@ -5,7 +5,7 @@ import { connect } from '../../src/core/db/connect';
 import { migrate } from '../../src/core/db/migrate';
 import { migrations } from '../../src/core/db/migrations';
 import { select } from '../../src/core/db/sql';
-import { unpackTrail, type PackedTrail } from '../../src/protection/scoring/history/packed-history';
+import { unpackHistory, type PackedHistory } from '../../src/protection/scoring/history/packed-history';
 
 const domainId = randomUUID();
 
@@ -31,14 +31,14 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
       insert into total_changes values ('${domainId}', now(), '${domainId}', now(), 1, '[[1, "São Paulo", null]]', '[]')`);
     await upgrade();
 
-    const [norm, ...trails] = await select<PackedTrail>(db, 'select state, marks from trails order by key');
-    expect(norm.state).toEqual({ clicks: 7 });
-    const [clicked, forgiven] = trails.map((packed) => unpackTrail(packed, 1799490000));
-    expect(clicked.marks.map(Object.values)).toEqual([
+    const [baseline, ...histories] = await select<PackedHistory>(db, 'select state, records from click_histories order by key');
+    expect(baseline.state).toEqual({ clicks: 7 });
+    const [clicked, forgiven] = histories.map((packed) => unpackHistory(packed));
+    expect(clicked.records.map(Object.values)).toEqual([
       [1799481787, 638507753, 93538, 15396, 43997, 6, 'unknown', 0, false, true, true],
       [1799481790, 1, 2, 3, 4, 7, 'read', 45, true, false, false],
     ]);
-    expect(forgiven).toEqual({ marks: [], readers: 3, forgivenAt: 1799481000 });
+    expect(forgiven).toEqual({ records: [], readers: 3, forgivenAt: 1799481000 });
     expect(await select(db, 'select added from total_changes')).toEqual([{ added: [[1, 'São Paulo', null]] }]);
   });
 

@@ -6,7 +6,7 @@ import { select } from '../../src/core/db/sql';
 import { withStore } from '../../src/core/db/store';
 import { useStack } from '../support/use-stack';
 
-const { db } = (await useStack()).parts;
+const { db } = (await useStack()).deps;
 // Its columns are in another order than the model's fields.
 await db.query(`create table samples (bytes bytea, id integer, note text, seen_at timestamptz, amount bigint,
   liked boolean, plain json, parsed jsonb, ip inet, score smallint, domain_id uuid, primary key (domain_id, id))`);

@@ -75,7 +75,7 @@ describe('domains', () => {
   it('stay verified through an edit, unless the hostname changes', async () => {
     const user = await stack.addUser();
     const params = { id: (await user.addDomain()).id };
-    await stack.parts.db.query('update domains set verified = true where id = $id', { bind: params });
+    await stack.deps.db.query('update domains set verified = true where id = $id', { bind: params });
     const edit = (body) => user.call('updateDomain', { params, body });
     expect(await edit({})).toMatchObject({ verified: true });
     expect(await edit({ hostname: 'SHOP.example', fraudThreshold: 80 })).toMatchObject({

@@ -30,7 +30,7 @@ describe('the ledger', () => {
     const { user, domain, visits, during } = await openShop(stack, { timeZone: 'Asia/Kolkata' });
     const kinds = [{}, { fake: true }, ORGANIC, { adClick: false, denied: true }, { platform: 'meta', keyword: null }];
     const spread = range(260).map((n) => session(domain.id, shift(new Date(NOW), -n * 3 * HOUR), kinds[n % 5]));
-    await addSessions(stack.parts, spread);
+    await addSessions(stack.deps, spread);
     await visits(ROWS_PER_READ + 1);
 
     for (const name of RANGES) {
@@ -148,7 +148,7 @@ describe('the exports', () => {
       { key: 'size', label: 'Tamanho', kind: 'other', values: ['38', '39'] },
     ];
     await execute(
-      stack.parts.db,
+      stack.deps.db,
       `insert into leads (id, domain_id, connection_id, external_id, form_name, organic, answers, fraud_score, reasons,
                           label, notified, received_at)
        values ($id, $domainId, $id, '1', 'Quote', false, $answers, 80, '[]', 'fake', true, $now)`,

@@ -8,10 +8,11 @@ import {
   signInToGoogle,
 } from '../../../dev/support/connect-google';
 import { HOUR, MINUTE } from '../../src/core/clock';
+import { googleClientOf } from '../../src/platforms/google/client';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();
-const { google, owner, clock, parts, addSite, addConnectedSite, wait } = stack;
+const { google, owner, clock, deps, addSite, addConnectedSite, wait } = stack;
 
 async function startConsent(returnUrl?: string) {
   const site = await addSite();
@@ -64,7 +65,7 @@ describe('consent', () => {
     clock.advance(11 * MINUTE);
     expect(await owner.refusal('claimConnection', { body: { claim } })).toMatchObject({ status: 404 });
     await stack.runJob('deleteOldConsents');
-    expect((await parts.db.query('select from consents where grant_sealed is not null'))[0]).toEqual([]);
+    expect((await deps.db.query('select from consents where grant_sealed is not null'))[0]).toEqual([]);
   });
 
   test('a refusal, a withheld scope and a failed exchange each come back to the app by name', async () => {
@@ -99,11 +100,11 @@ describe('consent', () => {
 
   test('a server without Google credentials says so', async () => {
     const { domainId } = await addSite();
-    const client = parts.google;
-    parts.google = null;
+    const client = googleClientOf(deps);
+    googleClientOf.handIn(deps, null);
     const { platformsSetUp } = await owner.call('listConnections', { query: { domainId } });
     const problem = await owner.refusal('startGoogleConnection', { body: { domainId } });
-    parts.google = client;
+    googleClientOf.handIn(deps, client);
     expect([platformsSetUp.includes('google'), problem.code]).toEqual([false, 'platform_not_set_up']);
   });
 
@@ -112,7 +113,7 @@ describe('consent', () => {
     const tokens = [...google.refreshTokens.keys(), ...google.accessTokens.keys()];
     google.revoke(site.person);
     await site.refresh();
-    const stored = JSON.stringify((await parts.db.query('select * from connections'))[0]);
+    const stored = JSON.stringify((await deps.db.query('select * from connections'))[0]);
     expect(stack.logLines.join()).toContain('invalid_grant');
     expect(tokens.filter((token) => (stored + stack.logLines.join()).includes(token))).toEqual([]);
   });

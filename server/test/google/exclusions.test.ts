@@ -3,23 +3,23 @@ import { CONTRARY_BEHAVIOURS, LIKELY_BEHAVIOURS } from '../../../dev/stand-ins/g
 import { sendFakeClick } from '../../../dev/support/hits';
 import { HOUR, MINUTE, SECOND } from '../../src/core/clock';
 import { checkAccount } from '../../src/platforms/google/check';
-import { createGoogleClient } from '../../src/platforms/google/client';
+import { createGoogleClient, googleClientOf } from '../../src/platforms/google/client';
 import { addresses, statesOf, useGoogleStack } from './support';
 
 const stack = await useGoogleStack({ settings: { GOOGLE_DAILY_OPERATIONS: '15000' } });
-const { google, owner, clock, parts, addConnectedSite, wait, callsTo } = stack;
+const { google, owner, clock, deps, addConnectedSite, wait, callsTo } = stack;
 
 /** Does something in Google Ads between our next read and the change that follows it. */
 function beforeNextMutate(meddle: () => void) {
-  const client = parts.google!;
-  parts.google = {
+  const client = googleClientOf(deps)!;
+  googleClientOf.handIn(deps, {
     ...client,
     mutateExclusions(...request) {
-      parts.google = client;
+      googleClientOf.handIn(deps, client);
       meddle();
       return client.mutateExclusions(...request);
     },
-  };
+  });
 }
 
 test("a fake click's address is excluded, and leaves the list when its block ends", async () => {
@@ -100,7 +100,7 @@ describe.each([
     const { account } = await addSite();
     account.exclude('203.0.113.9');
     const lines: string[] = [];
-    await checkAccount(parts, account.id, (line) => lines.push(line));
+    await checkAccount(deps, account.id, (line) => lines.push(line));
     const lineOn = (what: string) => lines.find((line) => line.includes(what));
     expect(lineOn('IPv4 /28')).toMatch(behaviours.takesNarrowRanges ? 'accepted' : behaviours.badValueError);
     expect(lineOn('wildcard')).toMatch(behaviours.takesLooseRanges ? 'accepted' : behaviours.badValueError);
@@ -108,7 +108,7 @@ describe.each([
     expect(account.excluded()).toEqual(['203.0.113.9']);
 
     account.exclude('192.0.2.200');
-    await expect(checkAccount(parts, account.id, () => undefined)).rejects.toThrow('already holds 192.0.2.200');
+    await expect(checkAccount(deps, account.id, () => undefined)).rejects.toThrow('already holds 192.0.2.200');
   });
 });
 
@@ -167,7 +167,7 @@ describe('failures', () => {
     const { person } = await addConnectedSite();
     const [token] = [...google.refreshTokens].find(([, holder]) => holder === person);
     google.faults = [{ answer: 'hang' }];
-    await expect(createGoogleClient(parts.settings, 20).listCustomers(token)).rejects.toMatchObject({
+    await expect(createGoogleClient(deps.settings, 20).listCustomers(token)).rejects.toMatchObject({
       meaning: { kind: 'uncertain' },
     });
   });

@@ -7,7 +7,7 @@ import { select } from '../../src/core/db/sql';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();
-const { google, owner, clock, parts, addConnectedSite, wait } = stack;
+const { google, owner, clock, deps, addConnectedSite, wait } = stack;
 
 async function addProtectedSite(given = {}, value = '203.0.113.9') {
   const site = await addConnectedSite(given);
@@ -19,7 +19,7 @@ async function addProtectedSite(given = {}, value = '203.0.113.9') {
 const isSignedIn = (person) => [...google.refreshTokens.values()].includes(person);
 const mailsTo = ({ user }) => stack.mail.mails.filter(({ to }) => to === user.email);
 const hasRow = async (table: string, column: string, value: string) =>
-  (await select(parts.db, `select 1 from ${table} where ${column} = $value`, { value })).length > 0;
+  (await select(deps.db, `select 1 from ${table} where ${column} = $value`, { value })).length > 0;
 
 describe.each([
   ['as expected', LIKELY_BEHAVIOURS],
@@ -53,7 +53,7 @@ describe.each([
 
   test("disconnecting clears our entries, and revokes only with the person's last connection", async () => {
     google.behaviours = behaviours;
-    await parts.db.query("update connections set provider_user_id = 'someone else'");
+    await deps.db.query("update connections set provider_user_id = 'someone else'");
     const [account, other] = [google.addAccount({ campaigns: [{ id: '9', name: 'Shoes' }] }), google.addAccount()];
     const person = google.addPerson({ accounts: [account, other] });
     account.exclude('198.51.100.1');
@@ -230,7 +230,7 @@ test('account deletion completes even when Google never answers', async () => {
   const user = await stack.addUser();
   const site = await addProtectedSite({ user });
   google.faults.push({ answer: 'drop' });
-  await beginAccountDeletion(parts, user.user);
+  await beginAccountDeletion(deps, user.user);
   for (let days = 0; days < 3; days += 1) await wait(DAY);
   expect(await hasRow('users', 'id', user.user.id)).toBe(false);
   expect(await hasRow('google_lists', 'customer_id', site.account.id)).toBe(false);

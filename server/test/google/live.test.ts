@@ -6,27 +6,27 @@ import { startServerProcess } from '../../../dev/support/server-process';
 import { HOUR } from '../../src/core/clock';
 import { select } from '../../src/core/db/sql';
 import { startWorker } from '../../src/core/jobs/worker';
-import { subjects } from '../../src/modules';
-import { createGoogleClient } from '../../src/platforms/google/client';
+import { modules } from '../../src/modules';
+import { createGoogleClient, googleClientOf } from '../../src/platforms/google/client';
 import { useLiveStack } from '../support/use-stack';
 import { addresses } from './support';
 
 const stack = await useLiveStack({ settings: { ROLES: 'collector,api' } });
-const { google, parts } = stack;
+const { google, deps } = stack;
 const user = await stack.addUser();
 
 // A call hangs until the test cuts it off.
-parts.google = createGoogleClient(parts.settings, HOUR);
+googleClientOf.handIn(deps, createGoogleClient(deps.settings, HOUR));
 
 function runWorkerHere() {
-  const jobs = subjects.flatMap((subject) => subject.jobs ?? []);
-  const worker = startWorker(parts, jobs);
+  const jobs = modules.flatMap((module) => module.jobs ?? []);
+  const worker = startWorker(deps, jobs);
   onTestFinished(() => worker.stop());
 }
 
 async function takeOverFromTheDead() {
   // Spares the test the twenty seconds after which a silent worker's jobs are freed.
-  await parts.db.query(`update worker_heartbeats set seen_at = seen_at - interval '1 minute';
+  await deps.db.query(`update worker_heartbeats set seen_at = seen_at - interval '1 minute';
     update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute'`);
   runWorkerHere();
 }
@@ -83,13 +83,13 @@ test('a deletion whose worker is killed half way through the records is finished
   const { domain, account } = await addSite();
   const params = { id: domain.id };
   const rowsIn = async (table, column = 'domain_id') =>
-    (await select(parts.db, `select 1 from ${table} where ${column} = $id`, params)).length;
+    (await select(deps.db, `select 1 from ${table} where ${column} = $id`, params)).length;
   await sendFakeClick(stack.url, domain);
   await expect.poll(() => account.excluded()).toEqual(['203.0.113.9']);
 
   // A locked visitor holds the deletion up once the sessions have gone.
-  await parts.db.transaction(async (transaction) => {
-    await select(parts.db, 'select 1 from visitors where domain_id = $id for update', params, transaction);
+  await deps.db.transaction(async (transaction) => {
+    await select(deps.db, 'select 1 from visitors where domain_id = $id for update', params, transaction);
     await user.call('deleteDomain', { params });
     await expect.poll(() => rowsIn('sessions')).toBe(0);
     await doomed.stop('SIGKILL');

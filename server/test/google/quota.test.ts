@@ -9,7 +9,7 @@ import { addresses, useGoogleStack } from './support';
 
 const METRICS_TOKEN = 'a-token-for-prometheus';
 const stack = await useGoogleStack({ settings: { METRICS_TOKEN } });
-const { google, clock, parts, addConnectedSite, wait } = stack;
+const { google, clock, deps, addConnectedSite, wait } = stack;
 const QUOTA = 2880;
 const spent = () => sumBy(google.calls, 'operations');
 
@@ -24,7 +24,7 @@ test('twenty accounts with 15 new and 15 ending blocks each get through a day on
   const start = shift(clock.now(), MINUTE);
   for (const site of sites) await site.autoBlock(addresses(15));
   for (const [index, value] of addresses(15).entries()) {
-    await blocks(parts.db).update({ expiresAt: shift(start, (4 * index + 2) * STEP) }, { where: { value } });
+    await blocks(deps.db).update({ expiresAt: shift(start, (4 * index + 2) * STEP) }, { where: { value } });
   }
   await wait(MINUTE);
   await stack.reset();
@@ -32,7 +32,7 @@ test('twenty accounts with 15 new and 15 ending blocks each get through a day on
   let stalest = 0;
   for (let step = 1; step <= DAY / STEP; step += 1) {
     clock.advance(STEP);
-    stalest = Math.max(stalest, clock.now() - (await connections(parts.db).min('lastSyncAt')));
+    stalest = Math.max(stalest, clock.now() - (await connections(deps.db).min('lastSyncAt')));
     const offenders = step % 4 === 0 ? addresses(1, 100 + step) : [];
     // Clicks that Google never confirms keep the click report in every refresh.
     if (step % 8 === 1)
@@ -47,17 +47,17 @@ test('twenty accounts with 15 new and 15 ending blocks each get through a day on
 
   expect(accounts.map((account) => account.excluded().length)).toEqual(Array(20).fill(15));
   expect(spent()).toBeLessThan(QUOTA);
-  expect((await readUsage(parts)).left).toBe(QUOTA - spent());
-  expect(await isQuotaSpent(parts)).toBe(false);
+  expect((await readUsage(deps)).left).toBe(QUOTA - spent());
+  expect(await isQuotaSpent(deps)).toBe(false);
   expect(stalest).toBeLessThanOrEqual(3 * HOUR);
 }, 400_000);
 
 test('reports stop first, and blocks go on from the reserve', async () => {
   const site = await addConnectedSite();
-  await spend(parts, {}, 'reports', QUOTA * 0.9 - spent());
+  await spend(deps, {}, 'reports', QUOTA * 0.9 - spent());
   google.calls = [];
   await site.refresh(HOUR);
-  expect([google.calls, await isQuotaSpent(parts)]).toEqual([[], true]);
+  expect([google.calls, await isQuotaSpent(deps)]).toEqual([[], true]);
 
   await site.autoBlock(['203.0.113.9']);
   await wait();
@@ -70,10 +70,10 @@ test('reports stop first, and blocks go on from the reserve', async () => {
 });
 
 test('calls that race for the last operations never overspend', async () => {
-  const tries = await Promise.allSettled(Array.from({ length: 8 }, () => spend(parts, {}, 'reports', 1000)));
+  const tries = await Promise.allSettled(Array.from({ length: 8 }, () => spend(deps, {}, 'reports', 1000)));
   const granted = tries.filter(({ status }) => status === 'fulfilled').length;
   expect(granted).toBeLessThanOrEqual(2);
-  expect((await readUsage(parts)).left).toBe(QUOTA - 1000 * granted);
+  expect((await readUsage(deps)).left).toBe(QUOTA - 1000 * granted);
 });
 
 test('a flooded site spends at most half the quota, and its newest offenders follow as it frees up', async () => {
@@ -110,7 +110,7 @@ test("one user's imports into seven accounts leave quota for new auto blocks, an
   for (const site of [...sites, other]) await site.autoBlock(['203.0.113.9']);
   await wait();
   for (const site of [...sites, other]) expect(site.account.excluded()).toContain('203.0.113.9');
-  expect([other.account.exclusions.length, await isQuotaSpent(parts)]).toEqual([301, false]);
+  expect([other.account.exclusions.length, await isQuotaSpent(deps)]).toEqual([301, false]);
 
   for (let days = 0; days < 2; days += 1) await wait(DAY + HOUR);
   expect(sites.map(({ account }) => account.exclusions.length)).toEqual(Array(7).fill(401));
@@ -118,7 +118,7 @@ test("one user's imports into seven accounts leave quota for new auto blocks, an
 
 test('a list that keeps failing stops at half the quota, however many offenders ask for it', async () => {
   const site = await addConnectedSite();
-  await spend(parts, site, 'requested', QUOTA / 2 - 10 - spent());
+  await spend(deps, site, 'requested', QUOTA / 2 - 10 - spent());
   Object.assign(google, { calls: [], faults: [{ answer: 'internalError.INTERNAL_ERROR' }] });
   for (const offender of addresses(12)) {
     await site.autoBlock([offender]);

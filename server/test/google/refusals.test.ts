@@ -9,7 +9,7 @@ import { tokenKeysService } from '../../src/protection/connections/token-keys';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();
-const { google, owner, parts, addConnectedSite, wait } = stack;
+const { google, owner, deps, addConnectedSite, wait } = stack;
 
 async function expectToWaitForAPerson(site, fault: string, mend: () => void) {
   await site.block('203.0.113.9');
@@ -124,8 +124,8 @@ test('tokens under a lost SECRET_KEY expire, return with it, and hold up no disc
   await wait();
   const [kept, deleted] = sites;
   const listed = async () => (await user.call('listConnections', { query: { domainId: kept.domainId } })).items;
-  const [original, another] = [{ ...parts.secrets }, createSecrets('another key, of at least 32 characters')];
-  const restartWith = (secrets) => Object.assign(parts.secrets, secrets) && tokenKeysService.start(parts);
+  const [original, another] = [{ ...deps.secrets }, createSecrets('another key, of at least 32 characters')];
+  const restartWith = (secrets) => Object.assign(deps.secrets, secrets) && tokenKeysService.start(deps);
 
   await restartWith(another);
   expect(await listed()).toMatchObject(Array(2).fill({ status: 'expired', fault: 'key_changed' }));
@@ -144,7 +144,7 @@ test('tokens under a lost SECRET_KEY expire, return with it, and hold up no disc
   await wait(MINUTE);
   await wait(MINUTE);
   const where = { domainId: sites.map(({ domainId }) => domainId) };
-  expect([await connections(parts.db).count({ where }), await domains(parts.db).findByPk(deleted.domainId)]).toEqual([
+  expect([await connections(deps.db).count({ where }), await domains(deps.db).findByPk(deleted.domainId)]).toEqual([
     0,
     null,
   ]);

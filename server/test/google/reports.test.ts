@@ -8,14 +8,14 @@ import { CLICKS_WITH_SESSIONS } from '../../src/protection/traffic/clicks';
 import { useGoogleStack } from './support';
 
 const stack = await useGoogleStack();
-const { google, owner, clock, parts, addConnectedSite, wait, callsTo } = stack;
+const { google, owner, clock, deps, addConnectedSite, wait, callsTo } = stack;
 const TODAY = '2027-03-10';
 beforeEach(() => clock.set(`${TODAY}T15:00:00Z`));
 
 const totalsOf = async ({ domainId }, range = '30d') =>
   (await owner.call('getDashboard', { query: { domainId, range } })).totals;
 const rowsOf = (table: string, { domainId }, order = 'day') =>
-  select(parts.db, `select * from ${table} where domain_id = $domainId order by ${order}`, { domainId });
+  select(deps.db, `select * from ${table} where domain_id = $domainId order by ${order}`, { domainId });
 const clicksOn = (daysAgo: number, clicks: number, campaignId = '9') => ({
   campaignId,
   date: addDays(TODAY, -daysAgo),

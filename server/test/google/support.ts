@@ -15,31 +15,31 @@ export const statesOf = async (site) =>
   (await site.blocks()).map(({ syncState, syncReason }) => syncReason ?? syncState);
 
 /** Auto blocks as the collector leaves them, each a millisecond newer than the one before. */
-export async function addAutoBlocks(parts, domainId: string, values: string[], facts = {}) {
-  const now = parts.clock.now();
+export async function addAutoBlocks(deps, domainId: string, values: string[], facts = {}) {
+  const now = deps.clock.now();
   const rows = values.map((value, index) => {
     const at = shift(now, index - values.length);
     const block = { domainId, kind: 'ip', value, network: value, source: 'auto', syncState: 'pending' };
     return { ...block, createdAt: at, lastOffenceAt: at, expiresAt: shift(now, 30 * DAY), ...facts };
   });
-  await blocks(parts.db).bulkCreate(rows, { ignoreDuplicates: true, returning: false });
-  await requestSync(parts, [domainId]);
+  await blocks(deps.db).bulkCreate(rows, { ignoreDuplicates: true, returning: false });
+  await requestSync(deps, [domainId]);
 }
 
 /** An installation on a hand clock, where each test starts with a well-behaved Google and a full quota. */
 export async function useGoogleStack(options?) {
   const stack = await useStack(options);
-  const { google, clock, parts } = stack;
+  const { google, clock, deps } = stack;
   google.clock = clock;
   // These tests commit many thousands of times, and need not wait for the disk.
   const skipDisk = 'set synchronous_commit = off';
-  await parts.db.query(`alter database ${parts.db.getDatabaseName()} ${skipDisk}; ${skipDisk}`);
+  await deps.db.query(`alter database ${deps.db.getDatabaseName()} ${skipDisk}; ${skipDisk}`);
   const owner = await stack.addUser();
 
   async function reset() {
     Object.assign(google, { faults: [], calls: [], pageSize: 10_000, behaviours: { ...LIKELY_BEHAVIOURS } });
     Object.assign(google, { isInTesting: false, isRetired: false });
-    await parts.db.query(
+    await deps.db.query(
       'delete from google_operations; delete from google_pauses; delete from graphile_worker._private_jobs',
     );
   }
@@ -64,8 +64,8 @@ export async function useGoogleStack(options?) {
       import: (values: string[]) => user.call('importBlocks', { query: { domainId }, body: values.join('\n') }),
       troubles: async () => (await user.call('getDashboard', { query: { domainId, range: '7d' } })).troubles,
       unblock: ({ id }) => user.call('deleteBlock', { params: { id } }),
-      autoBlock: (values: string[], facts?) => addAutoBlocks(parts, domainId, values, facts),
-      blocks: () => blocks(parts.db).findAll({ where: { domainId }, order: ['value'], raw: true }),
+      autoBlock: (values: string[], facts?) => addAutoBlocks(deps, domainId, values, facts),
+      blocks: () => blocks(deps.db).findAll({ where: { domainId }, order: ['value'], raw: true }),
       slots: () => user.call('getSlots', { query: { domainId } }),
       connectionNow: async () => (await user.call('listConnections', { query: { domainId } })).items[0],
       async notices(kind: string) {

@@ -3,7 +3,7 @@ import { HOUR } from '../../src/core/clock';
 import { addresses, statesOf, useGoogleStack } from './support';
 
 const stack = await useGoogleStack();
-const { google, owner, parts, addConnectedSite, wait } = stack;
+const { google, owner, deps, addConnectedSite, wait } = stack;
 
 const listOf = ({ user, domainId }, query = {}) => user.call('listExclusions', { query: { domainId, ...query } });
 const valuesOf = async (site, query?) => (await listOf(site, query)).items.map(({ value }) => value);
@@ -97,8 +97,8 @@ test('after a restored backup, removing the foreign entries frees every slot tha
   const { domainId } = site;
   await site.autoBlock(addresses(480));
   await wait();
-  await parts.db.query('delete from google_entries');
-  await parts.db.query('delete from blocks where value <> all($1)', { bind: [addresses(7)] });
+  await deps.db.query('delete from google_entries');
+  await deps.db.query('delete from blocks where value <> all($1)', { bind: [addresses(7)] });
 
   expect(await owner.call('removeForeignExclusions', { body: { domainId } })).toEqual({
     removed: 473,

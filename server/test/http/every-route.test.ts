@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { mapValues, omit, pick } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { CHROME } from '../../../dev/support/hits';
-import { subjects } from '../../src/modules';
+import { modules } from '../../src/modules';
 import { furnishedUser } from '../support/furnished-user';
 import { oddText, oddValueFor } from '../support/odd-values';
 import { sampleInput } from '../support/sample-input';
@@ -25,11 +25,11 @@ const statusOf = async (client, name, input) => {
   return response.status;
 };
 const setPlan = (plan) =>
-  stack.parts.db.query('update users set plan = $1 where id = $2', { bind: [plan, owner.user.user.id] });
+  stack.deps.db.query('update users set plan = $1 where id = $2', { bind: [plan, owner.user.user.id] });
 
 it('implements and describes exactly the routes of the contract', async () => {
   const names = Object.keys(routes).sort();
-  expect(subjects.flatMap(({ handlers = [] }) => handlers.map(({ name }) => name)).sort()).toEqual(names);
+  expect(modules.flatMap(({ handlers = [] }) => handlers.map(({ name }) => name)).sort()).toEqual(names);
   const { paths } = await (await fetch(`${stack.url}/api/openapi.json`)).json();
   const operations = Object.values(paths).flatMap((methods) => Object.values(methods));
   expect(operations.map(({ operationId }) => operationId).sort()).toEqual(names);

@@ -32,7 +32,7 @@ test(
     const [stuck, healthy] = await Promise.all([connect(), connect()]);
     meta.webhookUrl = `${doomed.url}/api/webhooks/meta`;
 
-    // More webhooks than the lane has workers.
+    // More webhooks than the job queue has workers.
     const sent = range(30).map(() => meta.addLead(stuck.form, ANA));
     meta.faults.push({ on: map(sent, 'id').join('|'), answer: 'hang' });
     for (const lead of sent) await meta.announce(stuck, [lead]);
@@ -44,7 +44,7 @@ test(
     meta.faults = [];
     // As if the twenty seconds had passed after which a silent worker's jobs are freed.
     await execute(
-      stack.parts.db,
+      stack.deps.db,
       `update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute'; delete from worker_heartbeats`,
     );
     meta.webhookUrl = `${(await startProcess()).url}/api/webhooks/meta`;

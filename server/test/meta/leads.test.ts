@@ -9,7 +9,7 @@ import { ANA, useMetaStack } from './support';
 
 const stack = await useMetaStack();
 const { meta, clock, connect, after } = stack;
-const waitingDeliveries = () => select(stack.parts.db, 'select * from lead_deliveries');
+const waitingDeliveries = () => select(stack.deps.db, 'select * from lead_deliveries');
 
 /** Gives the lead as the API then lists it. */
 async function submit(shop, answers, facts) {
@@ -265,7 +265,7 @@ describe('a lead', () => {
     const kept = await submit(shop, { full_name: 'Kauã Vaz' });
     await shop.user.call('labelLead', { params, body: { label: 'real' }, headers: { 'Idempotency-Key': 'one' } });
     const copies = () =>
-      select(stack.parts.db, `select key from idempotency_keys where answer::text like '%${ANA.email}%'`);
+      select(stack.deps.db, `select key from idempotency_keys where answer::text like '%${ANA.email}%'`);
     expect(await copies()).toHaveLength(1);
     expect((await stranger.user.refusal('eraseLead', { params })).status).toBe(404);
 
@@ -297,7 +297,7 @@ test('no token, secret or lead field reaches a log or a job', async () => {
   meta.endTokens(shop.person, 460);
   await submit(shop, ANA);
   await stack.runJob('scheduleMetaSync');
-  const jobs = await select(stack.parts.db, 'select * from graphile_worker._private_jobs');
+  const jobs = await select(stack.deps.db, 'select * from graphile_worker._private_jobs');
   await after(0, 'scheduleLeadPolling');
 
   const written = JSON.stringify([stack.logLines, jobs, await shop.status()]);

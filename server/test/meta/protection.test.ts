@@ -219,7 +219,7 @@ describe('older ad sets', () => {
     const adSets = [makeAdSet({ targeting: older() })];
     const { account, page } = await connect({ account: makeAccount({ adSets }) });
     const lines = [];
-    const check = () => checkAccount(stack.parts, account.id.slice(4), (line) => lines.push(line));
+    const check = () => checkAccount(stack.deps, account.id.slice(4), (line) => lines.push(line));
     await check();
     expect(lines).toContain('A dry-run edit of "Broad": accepted');
     expect([adSets[0].edits, adSets[0].targeting, account.audiences]).toEqual([0, older(), []]);

@@ -23,7 +23,7 @@ export async function addAdvertiser(stack: Stack) {
     notices: async (kind) => (await user.call('listNotifications')).items.filter((item) => item.kind === kind),
     troubles: async () => (await user.call('getDashboard', { query: { ...query, range: 'today' } })).troubles,
     pushes: () => stack.push.messages.filter(({ to }) => to === pushToken),
-    downgrade: () => execute(stack.parts.db, `update users set plan = 'pro' where id = $id`, { id: user.user.id }),
+    downgrade: () => execute(stack.deps.db, `update users set plan = 'pro' where id = $id`, { id: user.user.id }),
   };
 }
 
@@ -39,7 +39,7 @@ export async function useMetaStack() {
       dataLimits: { rows: Infinity, days: Infinity },
     });
     // Schedules visit every connection, so none is left for the next test.
-    await execute(stack.parts.db, 'delete from connections');
+    await execute(stack.deps.db, 'delete from connections');
   });
   return {
     ...stack,

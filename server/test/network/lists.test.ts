@@ -7,8 +7,8 @@ import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { listen } from '../../../dev/support/listen';
 import { HOUR, MINUTE } from '../../src/core/clock';
 import { select } from '../../src/core/db/sql';
-import type { Parts } from '../../src/core/dependencies';
-import { createNetworkDirectory } from '../../src/protection/network/directory';
+import type { Dependencies } from '../../src/core/dependencies';
+import { addressDataOf, createNetworkDirectory } from '../../src/protection/network/directory';
 import { networkCommands } from '../../src/protection/network/lists/command';
 import { refreshLists, refreshService } from '../../src/protection/network/lists/refresh';
 import { sourceNamed } from '../../src/protection/network/lists/sources';
@@ -18,8 +18,8 @@ import { useStack } from '../support/use-stack';
 
 const TOR = 'tor_exits.ipset';
 const stack = await useStack();
-const { parts, clock } = stack;
-const refreshing: Parts = { ...parts, settings: { ...parts.settings, NETWORK_LISTS_REFRESH: 'on' } };
+const { deps, clock } = stack;
+const refreshing: Dependencies = { ...deps, settings: { ...deps.settings, NETWORK_LISTS_REFRESH: 'on' } };
 
 let published: { status?: number; body: string; isCutOff?: boolean };
 let downloads = 0;
@@ -34,27 +34,27 @@ const sources = [{ ...sourceNamed(TOR)!, url: publisher.url }];
 const exits = (count: number, network = '198.51.100') => times(count, (n) => `${network}.${n * 2}\n`).join('');
 
 async function isTorInNewProcess(ip: string) {
-  const other = { ...parts, network: createNetworkDirectory() };
+  const other = { ...deps, network: createNetworkDirectory() };
   await (await takeUpService.start(other)).stop();
   return other.network.lookup(ip).flags.tor;
 }
 
 beforeEach(async () => {
-  await networkFiles(parts.db).destroy({ where: {} });
+  await networkFiles(deps.db).destroy({ where: {} });
   published = { body: exits(10) };
   downloads = 0;
 });
 
 test('nothing is downloaded until the operator switches it on', async () => {
-  await refreshLists(parts, sources);
+  await refreshLists(deps, sources);
   expect(downloads).toBe(0);
   expect(await isTorInNewProcess('198.51.100.2')).toBeNull();
 });
 
 test('a list is downloaded when it is due, and a running process takes up each new copy', async () => {
   await refreshLists(refreshing, sources);
-  await takeUpLists(parts);
-  expect(parts.network.lookup('198.51.100.2').flags.tor).toBe(true);
+  await takeUpLists(deps);
+  expect(addressDataOf(deps).lookup('198.51.100.2').flags.tor).toBe(true);
 
   published = { body: exits(12, '192.0.2') };
   clock.advance(10 * MINUTE);
@@ -63,18 +63,18 @@ test('a list is downloaded when it is due, and a running process takes up each n
 
   clock.advance(49 * MINUTE);
   await refreshLists(refreshing, sources);
-  await expect.poll(() => parts.network.lookup('192.0.2.2').flags.tor).toBe(true);
-  expect(parts.network.lookup('198.51.100.2').flags.tor).toBe(false);
+  await expect.poll(() => addressDataOf(deps).lookup('192.0.2.2').flags.tor).toBe(true);
+  expect(addressDataOf(deps).lookup('198.51.100.2').flags.tor).toBe(false);
 });
 
 test('a starting worker queues a refresh, and a stopping one gives up a stalled download', async () => {
   const sql = "select id from graphile_worker.jobs where task_identifier = 'refreshNetworkLists'";
-  await refreshService.start({ ...parts });
-  expect(await select(parts.db, sql)).toEqual([]);
+  await refreshService.start({ ...deps });
+  expect(await select(deps.db, sql)).toEqual([]);
 
   const worker = { ...refreshing };
   const running = await refreshService.start(worker);
-  expect(await select(parts.db, sql)).toHaveLength(1);
+  expect(await select(deps.db, sql)).toHaveLength(1);
 
   const stalled = await listen(() => void running.stop());
   onTestFinished(() => stalled.stop());
@@ -101,7 +101,7 @@ test.each([
 
   expect(stack.logLines.join()).toContain(cause);
   expect([await isTorInNewProcess('198.51.100.2'), await isTorInNewProcess('192.0.2.2')]).toEqual([true, false]);
-  expect((await networkFiles(parts.db).findByPk(TOR))?.updatedAt).toEqual(goodAt);
+  expect((await networkFiles(deps.db).findByPk(TOR))?.updatedAt).toEqual(goodAt);
 });
 
 test.each([
@@ -110,12 +110,12 @@ test.each([
   ['origin-asn-ipv4-num.csv', '1.0.0.0,1.0.0.255,13335,Cloudflare', 'holds no addresses'],
   ['dbip-city-ipv4.mmdb', 'Not Found', /./],
 ])('%s is refused as %s', async (name, text, cause) => {
-  await expect(storeFile(parts, sourceNamed(name)!, Buffer.from(text))).rejects.toThrow(cause);
-  expect(await networkFiles(parts.db).count()).toBe(0);
+  await expect(storeFile(deps, sourceNamed(name)!, Buffer.from(text))).rejects.toThrow(cause);
+  expect(await networkFiles(deps.db).count()).toBe(0);
 });
 
 test('a file of several megabytes comes back whole', async () => {
-  await storeFile(parts, sourceNamed(TOR)!, Buffer.from(`#${'é'.repeat(1_200_000)}\n198.51.100.2`));
+  await storeFile(deps, sourceNamed(TOR)!, Buffer.from(`#${'é'.repeat(1_200_000)}\n198.51.100.2`));
   expect(await isTorInNewProcess('198.51.100.2')).toBe(true);
 });
 
@@ -127,7 +127,7 @@ test('the app is told the age of the oldest list', async () => {
   const first = clock.now().toISOString();
   await refreshLists(refreshing, sources);
   clock.advance(HOUR);
-  await storeFile(parts, sourceNamed('x4b-vpn-ipv4.txt')!, Buffer.from('192.0.2.0/24'));
+  await storeFile(deps, sourceNamed('x4b-vpn-ipv4.txt')!, Buffer.from('192.0.2.0/24'));
   expect(await user.call('getNetworkData')).toEqual({
     ...builtIn,
     listsUpdatedAt: first,
@@ -149,7 +149,7 @@ test('network:load takes folders and files, and an implausible file only by forc
   });
   const load = (...args: string[]) => {
     const program = new Command();
-    networkCommands(program, (work) => work(parts));
+    networkCommands(program, (work) => work(deps));
     return program.parseAsync(['network:load', ...args], { from: 'user' });
   };
 

@@ -25,7 +25,7 @@ async function userWithPhone() {
     notice,
     pushes: () => stack.push.messages.filter(({ to }) => to === pushToken),
     async tell(changes?) {
-      await notify(stack.parts, { ...notice, ...changes });
+      await notify(stack.deps, { ...notice, ...changes });
       await stack.runDueJobs();
     },
   };
@@ -131,7 +131,7 @@ describe('pushes', () => {
 
   it.each(['throttle', 'down', 'nonsense'])('arrive once when the first try meets %s', async (fault) => {
     const { user, notice, pushes } = await userWithPhone();
-    await notify(stack.parts, notice);
+    await notify(stack.deps, notice);
     const payload = { notificationId: (await user.call('listNotifications')).items[0].id };
     stack.push.fault = fault;
     await expect(stack.runJob('sendPush', payload)).rejects.toThrow('push service');

@@ -14,7 +14,7 @@ const stack = await useLiveStack({ settings: { ROLES: 'collector,api' } });
 const user = await stack.addUser();
 const domain = await user.addDomain();
 const { account } = await connectGoogle(user, stack.google, domain.id);
-const proxy = await startTcpProxy(stack.parts.settings.DATABASE_URL);
+const proxy = await startTcpProxy(stack.deps.settings.DATABASE_URL);
 const PGAPPNAME = randomUUID();
 const server = await startServerProcess({
   ...stack.environment,

@@ -2,7 +2,7 @@ import { range } from 'lodash-es';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { notify } from '../../src/accounts/notifications/notify';
-import { createPushClient } from '../../src/accounts/notifications/push-client';
+import { createPushClient, pushClientOf } from '../../src/accounts/notifications/push-client';
 import { requestChallenge } from '../../src/accounts/users/challenge-mail';
 import { HOUR } from '../../src/core/clock';
 import { createSmtpMailer } from '../../src/core/mail/mailer';
@@ -10,12 +10,12 @@ import { startTcpProxy } from '../collect/tcp-proxy';
 import { useLiveStack } from '../support/use-stack';
 
 const stack = await useLiveStack();
-const { parts, mail, push } = stack;
+const { deps, mail, push } = stack;
 const WORKERS_OF_A_LANE = 24;
 
 function clientsOf(smtpUrl, pushUrl, timeout) {
   const SMTP_URL = `${smtpUrl}?connectionTimeout=${HOUR}&greetingTimeout=${timeout}&socketTimeout=${HOUR}`;
-  const settings = { ...parts.settings, SMTP_URL, PUSH_URL: pushUrl };
+  const settings = { ...deps.settings, SMTP_URL, PUSH_URL: pushUrl };
   return { mailer: createSmtpMailer(settings), push: createPushClient(settings, timeout) };
 }
 
@@ -34,8 +34,8 @@ it('syncs a block while mails and pushes hang, and delivers each of them afterwa
     onTestFinished(proxy.stop);
   }
   // No timeout frees a worker, so the block can only have gone past them.
-  Object.assign(parts, clientsOf(proxies[0].url, proxies[1].url, HOUR));
-  const sends = [vi.spyOn(parts.mailer, 'send'), vi.spyOn(parts.push, 'send')];
+  Object.assign(deps, clientsOf(proxies[0].url, proxies[1].url, HOUR));
+  const sends = [vi.spyOn(deps.mailer, 'send'), vi.spyOn(pushClientOf(deps), 'send')];
 
   const user = await stack.addUser();
   const { id: domainId } = await user.addDomain();
@@ -43,8 +43,8 @@ it('syncs a block while mails and pushes hang, and delivers each of them afterwa
   await user.call('registerPushToken', { body: { pushToken: 'ExponentPushToken[waiting]' } });
   const emails = range(WORKERS_OF_A_LANE + 1).map((index) => `person${index}@clickweir.example`);
   for (const email of emails) {
-    await requestChallenge(parts, { purpose: 'signUp', email });
-    await notify(parts, { domainId, kind: 'quotaSpent', targetId: domainId });
+    await requestChallenge(deps, { purpose: 'signUp', email });
+    await notify(deps, { domainId, kind: 'quotaSpent', targetId: domainId });
   }
   for (const send of sends) await expect.poll(() => send.mock.calls.length).toBe(WORKERS_OF_A_LANE);
 

@@ -15,7 +15,7 @@ import { useStack } from '../support/use-stack';
 
 const METRICS_TOKEN = 'a-token-for-prometheus';
 const stack = await useStack({ settings: { METRICS_TOKEN } });
-const { db } = stack.parts;
+const { db } = stack.deps;
 
 describe('the admin command', () => {
   it('creates a user and changes the plan', async () => {

@@ -6,15 +6,15 @@ import { enqueueScheduled } from '../../src/core/jobs/schedule';
 import { examine } from '../../src/reporting/operations/doctor';
 import { useStack } from '../support/use-stack';
 
-const { parts } = await useStack();
-const { db } = parts;
-const yearly = { name: 'yearly', lane: 'bulk', cron: '0 0 1 1 *', run: async () => undefined } as const;
+const { deps } = await useStack();
+const { db } = deps;
+const yearly = { name: 'yearly', queue: 'bulk', cron: '0 0 1 1 *', run: async () => undefined } as const;
 const nextNewYear = new Date(Date.UTC(new Date().getUTCFullYear() + 1, 0));
 
-const tick = () => Promise.all([enqueueScheduled(parts, [yearly]), enqueueScheduled(parts, [yearly])]);
+const tick = () => Promise.all([enqueueScheduled(deps, [yearly]), enqueueScheduled(deps, [yearly])]);
 const queued = () => select(db, 'select revision, run_at <= now() as due from graphile_worker.jobs');
 const schedule = () => select(db, 'select due_at as "dueAt" from job_schedules');
-const worker = async () => (await examine(parts)).find(({ name }) => name === 'worker');
+const worker = async () => (await examine(deps)).find(({ name }) => name === 'worker');
 const moveJobs = (by: string) =>
   db.query(`update graphile_worker._private_jobs set run_at = run_at + '${by}', updated_at = updated_at + '${by}'`);
 
@@ -30,7 +30,7 @@ test('a job whose time has come is queued once, however many processes look', as
 
 test('what was planned while the clock ran fast does not wait for the clock to catch up', async () => {
   await db.query("update job_schedules set due_at = due_at + interval '1 year'");
-  await enqueue(parts, yearly, {});
+  await enqueue(deps, yearly, {});
   await moveJobs('3 hours');
   await Promise.all([tick(), rescheduleJobsFromTheFuture(db)]);
   expect(await schedule()).toEqual([{ dueAt: nextNewYear }]);

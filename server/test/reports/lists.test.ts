@@ -32,7 +32,7 @@ describe('the lists', () => {
         }),
       ),
     );
-    await addSessions(stack.parts, clicks);
+    await addSessions(stack.deps, clicks);
 
     for (const sort of KEYWORD_SORTS) {
       for (const order of ['asc', 'desc'] as const) {

@@ -7,7 +7,7 @@ import { openShop } from './shop';
 
 const [TODAY, YESTERDAY] = ['2027-03-10', '2027-03-09'];
 const stack = await useStack({ now: `${TODAY}T15:00:00Z` });
-const { db } = stack.parts;
+const { db } = stack.deps;
 
 test("the overview's money follows each thing that changes the Dashboard's", async () => {
   const { user, domain, connect, visits, during } = await openShop(stack);
@@ -43,7 +43,7 @@ test("the overview's money follows each thing that changes the Dashboard's", asy
   await expectMoney(1, 20);
 
   await execute(db, 'delete from sessions where under_block');
-  await beginRebuild(stack.parts, domain.id);
+  await beginRebuild(stack.deps, domain.id);
   await stack.runDueJobs();
   await expectMoney(0, 20);
 });

@@ -19,9 +19,9 @@ export async function openShop(stack: Stack, { timeZone, ...choices }: UserChoic
     during: <More extends object>(range: RangeName, more?: More) => ({
       query: { domainId: domain.id, range, ...(more as More) },
     }),
-    visits: (count: number, fields: Partial<FlatSession> = {}, at: Date | string = stack.parts.clock.now()) =>
+    visits: (count: number, fields: Partial<FlatSession> = {}, at: Date | string = stack.deps.clock.now()) =>
       addSessions(
-        stack.parts,
+        stack.deps,
         times(count, () => session(domain.id, at, fields)),
       ),
     async connect(facts: Partial<Account> = {}) {
@@ -41,7 +41,7 @@ export async function openShop(stack: Stack, { timeZone, ...choices }: UserChoic
         `insert into metric_days (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros)
          values ($domainId, 'meta', $day, '7', 10, 500, 0, 5000000)`,
       ]) {
-        await execute(stack.parts.db, statement, bind);
+        await execute(stack.deps.db, statement, bind);
       }
     },
   };

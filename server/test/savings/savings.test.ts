@@ -125,7 +125,7 @@ describe('an excluded offender', () => {
 test('the holdout puts the measured rate in place of the assumption', async () => {
   const site = await stack.openSite();
   const draw = { holdout: true, salt: 'fixed' };
-  await domains(stack.parts.db).update(draw, { where: { id: site.domainId } });
+  await domains(stack.deps.db).update(draw, { where: { id: site.domainId } });
   const addresses = range(1, 250).map((host) => `198.51.100.${host}`);
   const spared = addresses.filter((ip) => isHeldOut(draw, ip)).slice(0, 5);
   const blocked = addresses.filter((ip) => !isHeldOut(draw, ip)).slice(0, 10);

@@ -10,7 +10,7 @@ const stack = await useMoneyStack();
 
 const addFakes = ({ domainId }, campaignIds: (string | null)[], facts = {}) =>
   addSessions(
-    stack.parts,
+    stack.deps,
     campaignIds.map((campaignId) => session(domainId, stack.clock.now(), { fake: true, campaignId, ...facts })),
   );
 
@@ -135,7 +135,7 @@ test('every fake click is saved or spent, and the working adds up to what each s
   const holds = fc.asyncProperty(fc.array(click, { minLength: 30, maxLength: 60 }), async (clicks) => {
     const site = await stack.openSite();
     const rows = clicks.map(({ age, ...facts }) => session(site.domainId, shift(stack.clock.now(), -age * DAY), facts));
-    await addSessions(stack.parts, rows);
+    await addSessions(stack.deps, rows);
 
     const { savings, fakeSpend, working, period } = await site.read('getSavings', '7d');
     const fakes = clicks.filter(({ fake, age }) => fake && addDays(period.to, -age) >= period.from);

@@ -154,12 +154,12 @@ test('a blocked device adds no click but gets its address blocked, and an allowe
 test('old clicks and offences are forgotten, and recent ones kept', async () => {
   const site = await newSite();
   const count = async (table) =>
-    (await select(stack.parts.db, `select from ${table} where domain_id = $domainId`, site.query)).length;
+    (await select(stack.deps.db, `select from ${table} where domain_id = $domainId`, site.query)).length;
   await site.botClick(HOME);
   stack.clock.advance(125 * DAY);
   await site.botClick('198.51.100.1');
-  expect([await count('trails'), await count('block_spells')]).toEqual([3, 2]);
+  expect([await count('click_histories'), await count('block_periods')]).toEqual([3, 2]);
   await stack.runJob('expireHistory');
   await stack.runDueJobs();
-  expect([await count('trails'), await count('block_spells')]).toEqual([2, 1]);
+  expect([await count('click_histories'), await count('block_periods')]).toEqual([2, 1]);
 });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { Dice } from '../../../dev/traffic/dice';
 import { DAY, HOUR, MINUTE } from '../../src/core/clock';
-import { isHeldOut, offenceOf, territoryOf } from '../../src/protection/blocks/auto/block-duration';
+import { isHeldOut, offenceOf, blockScopeOf } from '../../src/protection/blocks/auto/block-duration';
 import { rangeOfReturns } from '../../src/reporting/savings/count-range';
 import { BOUNCES, CARRIER, createScene, HOSTING, IDLES, networkWith, VPN } from './scene';
 
@@ -56,9 +56,9 @@ describe('a block lasts', () => {
 });
 
 test('blocks can merge in an IPv6 /64 and in a data-centre /24 only', () => {
-  const territories = [HOSTING, VPN, networkWith()].map(({ network }) => territoryOf(HOME.ip, network));
-  expect(territories).toEqual(['203.0.113.0/24', HOME.ip, HOME.ip]);
-  expect(territoryOf('2001:db8:1:2::9', networkWith().network)).toBe('2001:db8:1:2::/64');
+  const scopes = [HOSTING, VPN, networkWith()].map(({ network }) => blockScopeOf(HOME.ip, network));
+  expect(scopes).toEqual(['203.0.113.0/24', HOME.ip, HOME.ip]);
+  expect(blockScopeOf('2001:db8:1:2::9', networkWith().network)).toBe('2001:db8:1:2::/64');
 });
 
 test('the holdout draws a tenth of offenders, and none while it is off', () => {

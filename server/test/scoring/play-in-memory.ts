@@ -1,12 +1,12 @@
 import { memoize } from 'lodash-es';
 import type { SimulatedVisit } from '../../../dev/traffic';
 import { NO_RULES } from '../../src/accounts/domains/model';
-import { territoryOf } from '../../src/protection/blocks/auto/block-duration';
-import { Territory } from '../../src/protection/blocks/auto/block-scope';
+import { blockScopeOf } from '../../src/protection/blocks/auto/block-duration';
+import { BlockScope } from '../../src/protection/blocks/auto/block-scope';
 import { enforce } from '../../src/protection/blocks/auto/enforce';
 import { createNetworkDirectory } from '../../src/protection/network/directory';
 import { assess } from '../../src/protection/scoring/assess';
-import { History } from '../../src/protection/scoring/history/domain-history';
+import { DomainHistory } from '../../src/protection/scoring/history/domain-history';
 import { keysOf } from '../../src/protection/scoring/history/keys';
 
 const domain = { id: 'domain', salt: 'salt', autoBlock: true, blockDays: 30, rules: NO_RULES, holdout: false };
@@ -14,8 +14,8 @@ const WEBDRIVER = [{ code: 'webdriver', strength: 'proof', params: {} }];
 
 /** The scorer and the block rules without the collector or a database, for weeks of traffic in a second. */
 export function playInMemory(visits: SimulatedVisit[], directory = createNetworkDirectory()) {
-  const history = new History();
-  const territoryAt = memoize((value: string) => new Territory(domain.id, value));
+  const history = new DomainHistory();
+  const scopeAt = memoize((value: string) => new BlockScope(domain.id, value));
   const rows = visits
     .filter(({ billed }) => billed)
     .map((visit) => ({ ...visit, adClick: true, excluded: false, fake: false, causedBlock: false, reasons: [] }));
@@ -27,9 +27,9 @@ export function playInMemory(visits: SimulatedVisit[], directory = createNetwork
   for (const { row, ended, time } of events.sort((a, b) => a.time - b.time)) {
     const { id, ip, userAgent, traits, timeZone, fake, causedBlock } = row;
     const network = directory.lookup(ip, userAgent);
-    const territory = territoryAt(territoryOf(ip, network));
-    territory.advanceTo(new Date(time));
-    if (!ended) row.excluded = !row.url.includes('fbclid') && territory.isBlocked(ip);
+    const scope = scopeAt(blockScopeOf(ip, network));
+    scope.advanceTo(new Date(time));
+    if (!ended) row.excluded = !row.url.includes('fbclid') && scope.isBlocked(ip);
     if (row.excluded) continue;
 
     const visit = {
@@ -52,7 +52,7 @@ export function playInMemory(visits: SimulatedVisit[], directory = createNetwork
     };
     const assessment = assess(history, visit, { keys: keysOf(visit), allowed: false, unroutable: false });
     Object.assign(row, assessment.verdict, {
-      causedBlock: enforce(territory, visit, assessment, { fake, causedBlock }),
+      causedBlock: enforce(scope, visit, assessment, { fake, causedBlock }),
     });
   }
   return rows;

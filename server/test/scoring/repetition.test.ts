@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { IPHONE } from '../../../dev/support/hits';
 import { Dice } from '../../../dev/traffic/dice';
-import { MAX_MARKS } from '../../src/protection/scoring/history/click-history';
+import { MAX_RECORDS } from '../../src/protection/scoring/history/click-history';
 import { BOUNCES, BUYS, CARRIER, createScene, firstFake, HOSTING, IDLES, READS, SILENT, VPN } from './scene';
 
 const HOME = { ip: '203.0.113.9' };
@@ -196,8 +196,8 @@ describe('many addresses', () => {
   });
 });
 
-test('a trail stays small however often its address clicks', () => {
+test('a click history stays small however often its address clicks', () => {
   const scene = createScene();
   scene.clicks(200, HOME, ONE_DEVICE);
-  expect(Math.max(...[...scene.history.trails.values()].map(({ marks }) => marks.length))).toBe(MAX_MARKS);
+  expect(Math.max(...[...scene.history.histories.values()].map(({ records }) => records.length))).toBe(MAX_RECORDS);
 });

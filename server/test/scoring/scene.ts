@@ -2,7 +2,7 @@ import { NO_RULES } from '../../src/accounts/domains/model';
 import { MINUTE } from '../../src/core/clock';
 import { UNKNOWN_NETWORK } from '../../src/protection/network/facts';
 import { assess } from '../../src/protection/scoring/assess';
-import { History } from '../../src/protection/scoring/history/domain-history';
+import { DomainHistory } from '../../src/protection/scoring/history/domain-history';
 import { keysOf } from '../../src/protection/scoring/history/keys';
 
 export const BOUNCES = { durationSec: 4, interactions: 2 };
@@ -20,7 +20,7 @@ export const CARRIER = networkWith({}, { shared: 'carrier' });
 
 /** One domain's history, in memory. Each click is a new person's on a new address, unless it says otherwise. */
 export function createScene(rules = {}) {
-  const history = new History();
+  const history = new DomainHistory();
   const domain = { id: 'domain', salt: 'salt', autoBlock: true, blockDays: 30, rules: { ...NO_RULES, ...rules } };
   let [count, time] = [0, Date.parse('2027-03-01')];
 

@@ -41,6 +41,6 @@ export async function createSite(stack, user, settings?) {
         .filter(({ syncState }) => syncState !== 'removing')
         .map(({ value }) => value)
         .sort(),
-    sessions: () => readSessions(stack.parts, domain.id),
+    sessions: () => readSessions(stack.deps, domain.id),
   };
 }

@@ -21,7 +21,7 @@ async function pricedSite(settings?) {
     `insert into metric_days (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros)
      select $domainId::uuid, 'google', date '2027-03-10' + n, '77', 10, 100, 0, ${10 * CPC} from generate_series(0, 20) n`,
   ]) {
-    await execute(stack.parts.db, sql, bind);
+    await execute(stack.deps.db, sql, bind);
   }
   return site;
 }

@@ -12,5 +12,5 @@ export async function useLiveStack(options?: StackOptions) {
 /** An installation for this test file whose clock and jobs move only when the test says so. */
 export async function useStack({ now = '2027-03-10T15:00:00Z', ...options }: StackOptions & { now?: string } = {}) {
   const clock = new HandClock(now);
-  return { ...(await useLiveStack({ ...options, parts: { ...options.parts, clock } })), clock };
+  return { ...(await useLiveStack({ ...options, deps: { ...options.deps, clock } })), clock };
 }

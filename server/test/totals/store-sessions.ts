@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { withStore } from '../../src/core/db/store';
-import type { Parts } from '../../src/core/dependencies';
+import type { Dependencies } from '../../src/core/dependencies';
 import { queueChanges } from '../../src/protection/rollups/changes';
 import {
   clicks,
@@ -20,7 +20,7 @@ function flatten({ click, ...session }: SessionWithClick) {
   return { ...noClick, ...click, ...session, adClick: isAdClick({ ...session, click }) } as FlatSession;
 }
 
-export async function readSessions({ db }: Parts, domainId: string) {
+export async function readSessions({ db }: Dependencies, domainId: string) {
   const rows = await sessions(db).findAll({ where: { domainId }, order: ['startedAt', 'id'], raw: true });
   return (await withClicks(db, rows)).map(flatten);
 }
@@ -77,23 +77,26 @@ export function session(domainId: string, at: Date | string, fields: Partial<Fla
 export const ORGANIC = { adClick: false, platform: null, gclid: null, keyword: null };
 
 /** Writes sessions and queues their changes in one transaction, as the collector does. */
-export function changeSessions(parts: Parts, changes: { before: FlatSession | null; after: FlatSession | null }[]) {
-  return withStore(parts.db, async ({ insert, transaction }) => {
+export function changeSessions(
+  deps: Dependencies,
+  changes: { before: FlatSession | null; after: FlatSession | null }[],
+) {
+  return withStore(deps.db, async ({ insert, transaction }) => {
     const stored = changes.map(({ before, after }) => ({ before: unflatten(before), after: unflatten(after) }));
-    for (const { before } of stored) if (before) await deleteSessions(parts.db, before.domainId, [before], transaction);
+    for (const { before } of stored) if (before) await deleteSessions(deps.db, before.domainId, [before], transaction);
     const kept = stored.flatMap(({ after }) => after ?? []);
     insert(sessions, kept);
     insert(
       clicks,
       kept.flatMap(({ click }) => click ?? []),
     );
-    await queueChanges(parts, stored, transaction);
+    await queueChanges(deps, stored, transaction);
   });
 }
 
-export function addSessions(parts: Parts, sessions: FlatSession[]) {
+export function addSessions(deps: Dependencies, sessions: FlatSession[]) {
   return changeSessions(
-    parts,
+    deps,
     sessions.map((after) => ({ before: null, after })),
   );
 }

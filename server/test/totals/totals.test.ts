@@ -16,7 +16,7 @@ import { addSessions, changeSessions, session, type FlatSession } from './store-
 
 const NOW = '2027-03-31T15:00:00Z';
 const stack = await useStack({ now: NOW });
-const { parts, clock } = stack;
+const { deps, clock } = stack;
 const user = await stack.addUser();
 let domainCount = 0;
 const newDomain = async (timeZone = 'UTC') =>
@@ -25,12 +25,12 @@ const newDomain = async (timeZone = 'UTC') =>
 beforeEach(() => clock.set(NOW));
 
 async function finishRebuild(domainId: string, rows?: number) {
-  while (await continueRebuild(parts, domainId, rows));
+  while (await continueRebuild(deps, domainId, rows));
 }
 
 async function storedTotals(domainId: string) {
   const rows = await select<{ key: string; counts: number[] }>(
-    parts.db,
+    deps.db,
     `select concat_ws(' ', day, dimension, value) as key,
             array[visits, ad_clicks, fake_clicks, blocked_clicks, denied_clicks, blocked_visitors] as counts
        from daily_totals where domain_id = $domainId and dimension in ('site', 'keyword', 'page', 'googleCampaign')`,
@@ -66,7 +66,7 @@ function expectedTotals(sessions: FlatSession[], timeZone: string) {
 async function listed(domainId: string, dimension: 'keyword' | 'network', name: RangeName, timeZone = 'UTC') {
   const span = spanOfRange(name, clock.now(), timeZone);
   const order = { having: 'adClicks', sort: 'value', descending: false, limit: Infinity } as const;
-  const rows = await readList(parts, { domainId, dimension, span, ...order });
+  const rows = await readList(deps, { domainId, dimension, span, ...order });
   return Object.fromEntries(rows.map(({ row }) => [row.value, [row.visits, row.adClicks, row.fakeClicks]]));
 }
 
@@ -106,18 +106,18 @@ describe('the totals', () => {
           if ('add' in next) {
             const added = next.add.map((fields) => session(domainId, NOW, fields));
             sessions.push(...added);
-            await addSessions(parts, added);
+            await addSessions(deps, added);
           } else if ('change' in next && sessions.length > 0) {
             const before = sessions.splice(next.change % sessions.length, 1)[0]!;
             const after = next.to && { ...before, ...next.to };
             if (after) sessions.push(after);
-            await changeSessions(parts, [{ before, after }]);
+            await changeSessions(deps, [{ before, after }]);
           } else if ('zone' in next) {
             timeZone = next.zone;
             await user.call('updateDomain', { params: { id: domainId }, body: { timeZone } });
           } else if ('steps' in next) {
-            for (let step = 0; step < next.steps; step += 1) await continueRebuild(parts, domainId, 20);
-          } else await ('rebuild' in next ? beginRebuild(parts, domainId) : foldAll(parts, domainId));
+            for (let step = 0; step < next.steps; step += 1) await continueRebuild(deps, domainId, 20);
+          } else await ('rebuild' in next ? beginRebuild(deps, domainId) : foldAll(deps, domainId));
         }
         await finishRebuild(domainId);
 
@@ -142,8 +142,8 @@ describe('the totals', () => {
     const domainId = await newDomain();
     const minutesAgo = (minutes: number) => session(domainId, shift(clock.now(), -minutes * MINUTE));
     const sessions = range(60).map(minutesAgo);
-    await addSessions(parts, sessions);
-    await beginRebuild(parts, domainId);
+    await addSessions(deps, sessions);
+    await beginRebuild(deps, domainId);
 
     let rebuilding = true;
     const write = async (half: number) => {
@@ -153,9 +153,9 @@ describe('the totals', () => {
         const changes = [{ before, after: (sessions[index] = { ...before, fake: !before.fake }) }];
         const added = turn < 20 ? [minutesAgo(index)] : [];
         sessions.push(...added);
-        await changeSessions(parts, [...changes, ...added.map((after) => ({ before: null, after }))]);
+        await changeSessions(deps, [...changes, ...added.map((after) => ({ before: null, after }))]);
         clock.advance(1);
-        await foldAll(parts, domainId);
+        await foldAll(deps, domainId);
       }
     };
     await Promise.all([write(0), write(1), finishRebuild(domainId, 8).then(() => (rebuilding = false))]);
@@ -165,9 +165,9 @@ describe('the totals', () => {
   it('keep their lists right at every step of a rebuild whose days fit a step', async () => {
     const domainId = await newDomain();
     const sessions = range(3).map((days) => session(domainId, shift(clock.now(), -days * DAY)));
-    await addSessions(parts, sessions);
-    await beginRebuild(parts, domainId);
-    while (await continueRebuild(parts, domainId)) {
+    await addSessions(deps, sessions);
+    await beginRebuild(deps, domainId);
+    while (await continueRebuild(deps, domainId)) {
       expect(await listed(domainId, 'keyword', 'yesterday')).toEqual({ shoes: [1, 1, 0] });
     }
   });
@@ -175,23 +175,23 @@ describe('the totals', () => {
   it('lose nothing and count nothing twice when a fold fails halfway', async () => {
     const domainId = await newDomain();
     const sessions = [session(domainId, NOW, { keyword: 'unlucky' })];
-    await addSessions(parts, sessions);
-    await execute(parts.db, "alter table daily_totals add constraint fails check (value <> 'unlucky')");
-    await expect(foldAll(parts, domainId)).rejects.toThrow('fails');
-    await execute(parts.db, 'alter table daily_totals drop constraint fails');
-    await foldAll(parts, domainId);
+    await addSessions(deps, sessions);
+    await execute(deps.db, "alter table daily_totals add constraint fails check (value <> 'unlucky')");
+    await expect(foldAll(deps, domainId)).rejects.toThrow('fails');
+    await execute(deps.db, 'alter table daily_totals drop constraint fails');
+    await foldAll(deps, domainId);
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
   });
 
   it('are folded by the worker, behind which a read trails a burst by three seconds at most', async () => {
     const domainId = await newDomain();
     const sessions = range(150).map(() => session(domainId, NOW));
-    await addSessions(parts, sessions);
-    const sweep = await totalsSweep.start(parts);
+    await addSessions(deps, sessions);
+    const sweep = await totalsSweep.start(deps);
     await expect.poll(() => storedTotals(domainId), { timeout: 20_000 }).toEqual(expectedTotals(sessions, 'UTC'));
     await sweep.stop();
 
-    await addSessions(parts, [session(domainId, NOW)]);
+    await addSessions(deps, [session(domainId, NOW)]);
     const visits = async () => (await user.call('getReports', { query: { domainId, range: 'today' } })).totals.visits;
     expect(await visits()).toBe(150);
     clock.advance(3000);
@@ -201,20 +201,20 @@ describe('the totals', () => {
   it('are repaired by a rebuild, which leaves the days past retention as they are', async () => {
     const domainId = await newDomain();
     const sessions = [0, 89, 90, 120].map((days) => session(domainId, shift(clock.now(), -days * DAY - HOUR)));
-    await addSessions(parts, sessions);
-    await foldAll(parts, domainId);
+    await addSessions(deps, sessions);
+    await foldAll(deps, domainId);
     const bind = { domainId, cutoff: shift(clock.now(), -90 * DAY) };
-    await execute(parts.db, 'delete from sessions where domain_id = $domainId and started_at < $cutoff', bind);
+    await execute(deps.db, 'delete from sessions where domain_id = $domainId and started_at < $cutoff', bind);
     await execute(
-      parts.db,
+      deps.db,
       "update daily_totals set ad_clicks = 9 where domain_id = $domainId and day > '2026-12-31'",
       bind,
     );
 
-    await execute(parts.db, "update running_totals set sums = '' where domain_id = $domainId", bind);
+    await execute(deps.db, "update running_totals set sums = '' where domain_id = $domainId", bind);
 
     const admin = new Command();
-    totalsCommands(admin, (work) => work(parts));
+    totalsCommands(admin, (work) => work(deps));
     await expect(admin.parseAsync(['totals:rebuild', 'nowhere.example'], { from: 'user' })).rejects.toThrow(
       'No domain',
     );
@@ -228,12 +228,12 @@ describe('the totals', () => {
   it('keep the days that a shorter retention has emptied, when it is made longer', async () => {
     const domainId = await newDomain();
     const sessions = [session(domainId, shift(clock.now(), -20 * DAY))];
-    await addSessions(parts, sessions);
-    await foldAll(parts, domainId);
-    await execute(parts.db, 'delete from sessions where domain_id = $domainId', { domainId });
-    await pruneLists({ ...parts, settings: { ...parts.settings, RETENTION_DAYS: 10 } }, domainId);
+    await addSessions(deps, sessions);
+    await foldAll(deps, domainId);
+    await execute(deps.db, 'delete from sessions where domain_id = $domainId', { domainId });
+    await pruneLists({ ...deps, settings: { ...deps.settings, RETENTION_DAYS: 10 } }, domainId);
 
-    await beginRebuild(parts, domainId);
+    await beginRebuild(deps, domainId);
     await finishRebuild(domainId);
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
     expect(await listed(domainId, 'keyword', '30d')).toEqual({ shoes: [1, 1, 0] });
@@ -243,11 +243,11 @@ describe('the totals', () => {
 describe('a deleted domain', () => {
   it('gets no totals from changes that were still queued', async () => {
     const domainId = await newDomain();
-    await addSessions(parts, [session(domainId, NOW)]);
+    await addSessions(deps, [session(domainId, NOW)]);
     await user.call('deleteDomain', { params: { id: domainId } });
-    await foldAll(parts, domainId);
+    await foldAll(deps, domainId);
     for (const table of ['daily_totals', 'total_changes', 'total_states']) {
-      expect(await select(parts.db, `select 1 from ${table} where domain_id = $domainId`, { domainId })).toEqual([]);
+      expect(await select(deps.db, `select 1 from ${table} where domain_id = $domainId`, { domainId })).toEqual([]);
     }
   });
 });
@@ -259,8 +259,8 @@ describe('made-up values', () => {
     const domainId = await newDomain();
     const add = async (names: string[]) => {
       const added = names.map((adNetwork) => session(domainId, clock.now(), { adNetwork }));
-      await addSessions(parts, added);
-      await foldAll(parts, domainId);
+      await addSessions(deps, added);
+      await foldAll(deps, domainId);
     };
     await add(['g']);
     await add(range(limit + 49).map((index) => `made-up ${index}`));
@@ -281,13 +281,13 @@ describe('made-up values', () => {
   it('leave the row that they were added to', async () => {
     const domainId = await newDomain();
     const flood = range(limit + 20).map((index) => session(domainId, NOW, { adNetwork: `made-up ${index}` }));
-    await addSessions(parts, flood);
-    await foldAll(parts, domainId);
+    await addSessions(deps, flood);
+    await foldAll(deps, domainId);
     await changeSessions(
-      parts,
+      deps,
       flood.map((before) => ({ before, after: { ...before, adNetwork: null } })),
     );
-    await foldAll(parts, domainId);
+    await foldAll(deps, domainId);
     expect(await listed(domainId, 'network', 'today')).toEqual({ [NO_VALUE]: [limit + 20, limit + 20, 0] });
   });
 });

@@ -19,8 +19,8 @@ const PLACES = {
 };
 const placeOf = (ip) => PLACES[ip] ?? (ip.startsWith('3fff') && { city: `Town ${parseInt(ip.slice(6), 16)}` });
 const network = { lookup: (ip) => ({ ...UNKNOWN_NETWORK, ...placeOf(ip) }), use() {} };
-const stack = await useStack({ parts: { network } });
-const { clock, parts } = stack;
+const stack = await useStack({ deps: { network } });
+const { clock, deps } = stack;
 const user = await stack.addUser();
 const newSite = () => addSite(stack, user);
 
@@ -28,7 +28,7 @@ const newSite = () => addSite(stack, user);
 function visitOften({ domain }, count: number, ipOf: (visit: number) => string) {
   const origin = `https://${domain.hostname}`;
   return ingest(
-    parts,
+    deps,
     times(count, (visit) => ({
       hit: { site: domain.siteKey, id: randomUUID(), type: 'view', url: origin },
       ip: ipOf(visit),
@@ -203,9 +203,9 @@ test('erasing a visitor leaves nothing of it, however many sessions it had, and 
   expect(await site.visitors()).toMatchObject([{ ip: '198.51.100.7' }]);
   expect(await site.totals()).toMatchObject({ adClicks: 1, fakeClicks: 0 });
   const traces = [visitor.id, visitor.ip, visitor.deviceFingerprint].join('|');
-  for (const table of await listShardedTables(parts.db)) {
+  for (const table of await listShardedTables(deps.db)) {
     const sql = `select from ${table} row where domain_id = $domainId and row::text ~ $traces`;
-    expect(await select(parts.db, sql, { domainId: site.domain.id, traces }), table).toEqual([]);
+    expect(await select(deps.db, sql, { domainId: site.domain.id, traces }), table).toEqual([]);
   }
 });
 
@@ -225,7 +225,7 @@ test('retention deletes what is over 90 days old, and keeps the totals', async (
 
   expect(await site.sessions()).toMatchObject([{ adClick: false }]);
   expect(await site.visitors()).toMatchObject([{ ip: '203.0.113.9' }]);
-  const views = await select(parts.db, 'select id from views where domain_id = $id', { id: site.domain.id });
+  const views = await select(deps.db, 'select id from views where domain_id = $id', { id: site.domain.id });
   expect(views).toEqual([{ id: view }]);
   expect(await site.totals()).toEqual(totals);
 });

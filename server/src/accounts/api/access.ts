@@ -1,7 +1,7 @@
 import type { DomainSource, RouteDefinition } from '@clickweir/contract';
 import type { Request } from 'express';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
 import { ApiError } from '../../core/http/problem';
 import { domains, type DomainRow } from '../domains/model';
@@ -21,9 +21,13 @@ const TABLE_OF_RECORD = {
   lead: 'leads',
 } as const;
 
-export async function authenticate(parts: Parts, { access }: RouteDefinition, request: Request): Promise<UserRow> {
+export async function authenticate(
+  deps: Dependencies,
+  { access }: RouteDefinition,
+  request: Request,
+): Promise<UserRow> {
   const token = bearerToken(request);
-  const user = token && (await findSignedInUser(parts, token));
+  const user = token && (await findSignedInUser(deps, token));
   if (!user) throw new ApiError('unauthorized');
   if (access === 'enterprise') requireEnterprise(user);
   return user;
@@ -33,7 +37,7 @@ export function requireEnterprise(user: UserRow): void {
   if (user.plan !== 'enterprise') throw new ApiError('plan_required');
 }
 
-async function domainIdOf({ db }: Parts, source: DomainSource, input: NamedIds): Promise<string | undefined> {
+async function domainIdOf({ db }: Dependencies, source: DomainSource, input: NamedIds): Promise<string | undefined> {
   if (source === 'query' || source === 'body') return input[source]?.domainId;
   const id = input.params?.id;
   if (source === 'domain') return id;
@@ -44,14 +48,14 @@ async function domainIdOf({ db }: Parts, source: DomainSource, input: NamedIds):
 
 /** The one access check. Another user's domain looks exactly like one that does not exist. */
 export async function authorizeDomain(
-  parts: Parts,
+  deps: Dependencies,
   user: UserRow,
   source: DomainSource,
   input: NamedIds,
 ): Promise<DomainRow> {
-  const id = await domainIdOf(parts, source, input);
+  const id = await domainIdOf(deps, source, input);
   const domain =
-    id && (await domains(parts.db).findOne({ where: { id, userId: user.id, deletingSince: null }, raw: true }));
+    id && (await domains(deps.db).findOne({ where: { id, userId: user.id, deletingSince: null }, raw: true }));
   if (!domain) throw new ApiError('not_found');
   return domain;
 }

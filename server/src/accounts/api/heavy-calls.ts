@@ -1,4 +1,4 @@
-import { perServer, type Parts } from '../../core/dependencies';
+import { perServer, type Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 
 export const MAX_HEAVY_CALLS = 3;
@@ -8,11 +8,11 @@ const runningByUser = perServer(() => new Map<string, number>());
 
 /** Does the work of a heavy route, or refuses it while the user has too many under way. */
 export async function limitHeavyCalls<Result>(
-  parts: Parts,
+  deps: Dependencies,
   userId: string,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const running = runningByUser(parts);
+  const running = runningByUser(deps);
   const count = (): number => running.get(userId) ?? 0;
   if (count() >= MAX_HEAVY_CALLS) {
     const detail = `A user may run ${MAX_HEAVY_CALLS} exports, imports or rehearsals at once.`;

@@ -4,7 +4,7 @@ import { DataTypes, type Transaction } from 'sequelize';
 import { SECOND, shift } from '../../core/clock';
 import { defineModel } from '../../core/db/model';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
 
@@ -39,13 +39,13 @@ export function idempotencyKeyOf(request: Request, body: unknown): string | unde
 }
 
 /** Asked before the access check, because a resent deletion names a record that is gone. */
-export async function findFirstAnswer({ db }: Parts, userId: string, key: string): Promise<KeyRow['answer']> {
+export async function findFirstAnswer({ db }: Dependencies, userId: string, key: string): Promise<KeyRow['answer']> {
   return (await idempotencyKeys(db).findOne({ where: { userId, key }, raw: true }))?.answer ?? null;
 }
 
 /** Does the work and keeps its answer for resends. A refusal changed nothing, so it is not kept. */
 export async function answerOnce(
-  { db, clock }: Parts,
+  { db, clock }: Dependencies,
   call: KeyedCall,
   work: () => unknown,
   domainInAnswer?: string,
@@ -74,7 +74,7 @@ export async function answerOnce(
 
 /** Drops the kept answers that are a copy of a record which is being erased. */
 export async function forgetAnswersAbout(
-  { db }: Parts,
+  { db }: Dependencies,
   domainId: string,
   id: string,
   transaction: Transaction,

@@ -4,11 +4,11 @@ import cors from 'cors';
 import express, { Router, type Request, type RequestHandler, type Response } from 'express';
 import { once, sortBy } from 'lodash-es';
 import { promisify } from 'node:util';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { describeApi } from '../../core/http/openapi';
 import { ApiError } from '../../core/http/problem';
 import { validator } from '../../core/http/validate';
-import type { Handler } from '../handler';
+import type { Handler } from '../../core/module';
 import type { UserRow } from '../users/model';
 import { authenticate, authorizeDomain, type NamedIds } from './access';
 import { limitHeavyCalls } from './heavy-calls';
@@ -39,22 +39,22 @@ function inputReader(route: RouteDefinition): (request: Request, response: Respo
   };
 }
 
-function serve(parts: Parts, handler: Handler): RequestHandler {
+function serve(deps: Dependencies, handler: Handler): RequestHandler {
   const route: RouteDefinition = routes[handler.name];
   const readInput = inputReader(route);
 
   async function answer(request: Request, response: Response, user?: UserRow): Promise<unknown> {
     const input = await readInput(request, response);
     const call = { ...input, user, request, response };
-    if (!user) return handler.run(parts, call as never);
+    if (!user) return handler.run(deps, call as never);
 
     const key = isResendable(route) && idempotencyKeyOf(request, input.body);
-    const first = key && (await findFirstAnswer(parts, user.id, key));
+    const first = key && (await findFirstAnswer(deps, user.id, key));
     if (first) return first.body;
-    const domain = route.domainFrom && (await authorizeDomain(parts, user, route.domainFrom, input));
-    const work = (): unknown => handler.run(parts, { ...call, domain } as never);
+    const domain = route.domainFrom && (await authorizeDomain(deps, user, route.domainFrom, input));
+    const work = (): unknown => handler.run(deps, { ...call, domain } as never);
     if (!key) return work();
-    return answerOnce(parts, { userId: user.id, key, domainId: domain?.id ?? null }, work, route.domainInAnswer);
+    return answerOnce(deps, { userId: user.id, key, domainId: domain?.id ?? null }, work, route.domainInAnswer);
   }
 
   return async (request, response) => {
@@ -62,11 +62,11 @@ function serve(parts: Parts, handler: Handler): RequestHandler {
     // The route's name stands in for the address, whose query can hold codes and search terms.
     response.on('close', () => {
       const milliseconds = Math.round(performance.now() - started);
-      parts.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
+      deps.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
     });
-    const user = route.access === 'public' ? undefined : await authenticate(parts, route, request);
+    const user = route.access === 'public' ? undefined : await authenticate(deps, route, request);
     const work = (): Promise<unknown> => answer(request, response, user);
-    const body = await (user && route.heavy ? limitHeavyCalls(parts, user.id, work) : work());
+    const body = await (user && route.heavy ? limitHeavyCalls(deps, user.id, work) : work());
     if (response.headersSent) return;
     response.status(successStatus(route));
     if (route.response) response.json(body);
@@ -74,7 +74,7 @@ function serve(parts: Parts, handler: Handler): RequestHandler {
   };
 }
 
-export function apiRouter(parts: Parts, handlers: Handler[]): Router {
+export function apiRouter(deps: Dependencies, handlers: Handler[]): Router {
   // Any origin may call: the only credential is a bearer token, which a browser never adds by itself.
   const router = Router().use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
   router.use((_request, response, next) => {
@@ -82,12 +82,12 @@ export function apiRouter(parts: Parts, handlers: Handler[]): Router {
     next();
   });
   router.get('/openapi.json', (_request, response) => {
-    response.json(describeApi(parts.settings.PUBLIC_URL));
+    response.json(describeApi(deps.settings.PUBLIC_URL));
   });
   // Fixed paths go first, so that `/blocks/import` is never taken for `/blocks/:id`.
   for (const handler of sortBy(handlers, ({ name }) => routes[name].path.includes(':'))) {
     const { method, path } = routes[handler.name];
-    router[method](path, serve(parts, handler));
+    router[method](path, serve(deps, handler));
   }
   return router.use(() => {
     throw new ApiError('not_found');

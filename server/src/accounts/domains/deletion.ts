@@ -1,13 +1,21 @@
+import type { LeftBehind } from '@clickweir/contract';
 import type { Sequelize, Transaction } from 'sequelize';
 import { SECOND, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import { listShardedTables } from '../../core/db/sharded-tables';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import { declareDependency, type Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
-import { releaseDomain } from '../../protection/connections/release';
-import { closeTotals } from '../../protection/rollups/state';
 import { domains } from './model';
+
+/** What has to happen elsewhere before a domain's records can go. */
+interface DomainCleanup {
+  /** What would stay on the ad platforms if the domain were deleted now. */
+  findLeftBehind(deps: Dependencies, domainId: string): Promise<LeftBehind[]>;
+  /** Called again until it gives true. After that, nothing writes the domain's records. */
+  release(deps: Dependencies, domainId: string): Promise<boolean>;
+}
+export const domainCleanupOf = declareDependency<DomainCleanup>('the clean-up of domains');
 
 const ROWS_PER_BATCH = 5000;
 
@@ -29,7 +37,7 @@ async function purgeRecords(db: Sequelize, domainId: string): Promise<boolean> {
 }
 
 /** Removes a closed account when it has no domain left. The lock keeps two last domains from each leaving it to the other. */
-export async function removeUserOnceEmpty(db: Sequelize, userId: string, transaction: Transaction): Promise<void> {
+async function removeUserOnceEmpty(db: Sequelize, userId: string, transaction: Transaction): Promise<void> {
   const closed = 'from users where id = $userId and deleting_since is not null';
   await select(db, `select 1 ${closed} for update`, { userId }, transaction);
   await execute(
@@ -43,23 +51,22 @@ export async function removeUserOnceEmpty(db: Sequelize, userId: string, transac
 /** Each run takes up where the last one stopped, so a crash loses nothing. */
 export const deleteDomain: Job<{ domainId: string }> = {
   name: 'deleteDomain',
-  lane: 'bulk',
-  async run(parts, { domainId }) {
-    const { db, clock } = parts;
+  queue: 'bulk',
+  async run(deps, { domainId }) {
+    const { db, clock } = deps;
     const domain = await domains(db).findByPk(domainId);
     if (!domain?.deletingSince) return;
 
-    if (!(await releaseDomain(parts, domainId))) {
+    if (!(await domainCleanupOf(deps).release(deps, domainId))) {
       const waited = clock.now().getTime() - domain.deletingSince.getTime();
       return enqueue(
-        parts,
+        deps,
         deleteDomain,
         { domainId },
         { key: domainId, runAt: shift(clock.now(), SECOND + waited / 10) },
       );
     }
-    await closeTotals(parts, domainId);
-    if (!(await purgeRecords(db, domainId))) return enqueue(parts, deleteDomain, { domainId }, { key: domainId });
+    if (!(await purgeRecords(db, domainId))) return enqueue(deps, deleteDomain, { domainId }, { key: domainId });
 
     await db.transaction(async (transaction) => {
       await domain.destroy({ transaction });
@@ -69,8 +76,23 @@ export const deleteDomain: Job<{ domainId: string }> = {
 };
 
 /** Hides the domain and stops its hits at once. The platforms are cleared, and then the records, in the background. */
-export async function beginDomainDeletion(parts: Parts, domainId: string, transaction: Transaction): Promise<void> {
+export async function beginDomainDeletion(
+  deps: Dependencies,
+  domainId: string,
+  transaction: Transaction,
+): Promise<void> {
   const where = { id: domainId, deletingSince: null };
-  await domains(parts.db).update({ deletingSince: parts.clock.now() }, { where, transaction });
-  await enqueue(parts, deleteDomain, { domainId }, { key: domainId, transaction });
+  await domains(deps.db).update({ deletingSince: deps.clock.now() }, { where, transaction });
+  await enqueue(deps, deleteDomain, { domainId }, { key: domainId, transaction });
+}
+
+export async function deleteDomainsOf(
+  deps: Dependencies,
+  { id: userId }: { id: string },
+  transaction: Transaction,
+): Promise<void> {
+  for (const domain of await domains(deps.db).findAll({ where: { userId }, order: ['id'], transaction })) {
+    await beginDomainDeletion(deps, domain.id, transaction);
+  }
+  await removeUserOnceEmpty(deps.db, userId, transaction);
 }

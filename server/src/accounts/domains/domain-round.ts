@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { inBatches } from '../../core/db/batches';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { domains, type DomainRow } from './model';
 
@@ -10,25 +10,25 @@ const DOMAINS_PER_BATCH = 20;
 export function domainRound(
   name: string,
   cron: string,
-  visit: (parts: Parts, domain: DomainRow) => Promise<void>,
+  visit: (deps: Dependencies, domain: DomainRow) => Promise<void>,
 ): Job<{ after?: string }> {
   const job: Job<{ after?: string }> = {
     name,
-    lane: 'bulk',
+    queue: 'bulk',
     cron,
-    async run(parts, { after }) {
+    async run(deps, { after }) {
       const finished = await inBatches(async () => {
         const where = { deletingSince: null, ...(after && { id: { [Op.gt]: after } }) };
-        const batch = await domains(parts.db).findAll({ where, order: ['id'], limit: DOMAINS_PER_BATCH, raw: true });
+        const batch = await domains(deps.db).findAll({ where, order: ['id'], limit: DOMAINS_PER_BATCH, raw: true });
         for (const domain of batch) {
-          await visit(parts, domain).catch((error: unknown) => {
-            parts.log.error({ err: error, domainId: domain.id }, `${name} failed`);
+          await visit(deps, domain).catch((error: unknown) => {
+            deps.log.error({ err: error, domainId: domain.id }, `${name} failed`);
           });
           after = domain.id;
         }
         return batch.length === DOMAINS_PER_BATCH;
       });
-      if (!finished) await enqueue(parts, job, { after }, { key: after });
+      if (!finished) await enqueue(deps, job, { after }, { key: after });
     },
   };
   return job;

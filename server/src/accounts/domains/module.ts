@@ -1,5 +1,10 @@
-import type { Subject } from '../../core/module';
-import { deleteDomain } from './deletion';
+import type { Module } from '../../core/module';
+import { accountClosed } from '../users/deletion';
+import { deleteDomain, deleteDomainsOf } from './deletion';
 import { domainHandlers } from './routes';
 
-export const domainsSubject: Subject = { handlers: domainHandlers, jobs: [deleteDomain] };
+export const domainsModule: Module = {
+  handlers: domainHandlers,
+  jobs: [deleteDomain],
+  subscriptions: [accountClosed.subscribe(deleteDomainsOf)],
+};

@@ -2,13 +2,10 @@ import { canonicalTimeZone, MAX_DOMAINS, type RouteBody } from '@clickweir/contr
 import { Transaction, UniqueConstraintError } from 'sequelize';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
-import { requestSync } from '../../protection/blocks/request-sync';
-import { findLeftBehind } from '../../protection/connections/release';
-import { requestSavingsUpdate } from '../../protection/rollups/money-days';
-import { refreshReportTimeZone } from '../../protection/rollups/time-zone';
 import { handle } from '../handler';
 import { users } from '../users/model';
-import { beginDomainDeletion } from './deletion';
+import { beginDomainDeletion, domainCleanupOf } from './deletion';
+import { domainChanged } from './events';
 import { bareHostname } from './hostname';
 import { domains } from './model';
 import { presentDomain } from './present';
@@ -59,30 +56,27 @@ export const domainHandlers = [
 
   handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
 
-  handle('updateDomain', (parts, { domain, body }) => {
+  handle('updateDomain', (deps, { domain, body }) => {
     const { rules, ...changes } = cleaned(body);
-    return parts.db.transaction(async (transaction) => {
+    return deps.db.transaction(async (transaction) => {
       const thisDomain = { where: { id: domain.id }, transaction };
       const lock = Transaction.LOCK.NO_KEY_UPDATE;
-      const saved = await domains(parts.db).findOne({ ...thisDomain, lock, raw: true, rejectOnEmpty: true });
+      const saved = await domains(deps.db).findOne({ ...thisDomain, lock, raw: true, rejectOnEmpty: true });
       const moved = changes.hostname !== undefined && changes.hostname !== saved.hostname;
-      await domains(parts.db)
+      await domains(deps.db)
         .update({ ...changes, rules: { ...saved.rules, ...rules }, ...(moved && { verified: false }) }, thisDomain)
         .catch(refuseDuplicate);
-      if (changes.timeZone) await refreshReportTimeZone(parts, domain.id, transaction);
-      if (changes.holdout !== undefined) await requestSavingsUpdate(parts, domain.id, transaction);
-      // Imports that wait may now take the slots that were kept for auto blocks.
-      if (changes.autoBlock === false) await requestSync(parts, [domain.id], transaction);
-      const changed = await domains(parts.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
-      return presentDomain(parts.settings, changed);
+      await domainChanged.publish(deps, { ...changes, id: domain.id }, transaction);
+      const changed = await domains(deps.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
+      return presentDomain(deps.settings, changed);
     });
   }),
 
-  handle('deleteDomain', async (parts, { domain, query }) => {
-    const leftBehind = query.force ? [] : await findLeftBehind(parts, domain.id);
+  handle('deleteDomain', async (deps, { domain, query }) => {
+    const leftBehind = query.force ? [] : await domainCleanupOf(deps).findLeftBehind(deps, domain.id);
     if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
-    await parts.db.transaction((transaction) => beginDomainDeletion(parts, domain.id, transaction));
+    await deps.db.transaction((transaction) => beginDomainDeletion(deps, domain.id, transaction));
   }),
 
-  handle('verifyDomain', (_parts, { domain }) => ({ verified: domain.verified })),
+  handle('verifyDomain', (_deps, { domain }) => ({ verified: domain.verified })),
 ];

@@ -1,6 +1,7 @@
 import type { Locale, Notification } from '@clickweir/contract';
 import { pageByCreation } from '../../core/http/paging';
-import { handle, type Handler } from '../handler';
+import type { Handler } from '../../core/module';
+import { handle } from '../handler';
 import { countUnread, notifications, type NotificationRow } from './model';
 import type { TargetState, TargetStateReader } from './target-state';
 import { wordNotification } from './texts';
@@ -11,16 +12,16 @@ function presentNotification(row: NotificationRow, locale: Locale, state?: Targe
 }
 
 export function createListHandler(stateReaders: TargetStateReader[]): Handler {
-  return handle('listNotifications', async (parts, { user, query }) => {
+  return handle('listNotifications', async (deps, { user, query }) => {
     const mine = { userId: user.id, ...(query.filter === 'unread' && { read: false }) };
     const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
-      notifications(parts.db).findAll({ where: { ...after, ...mine }, ...slice, raw: true }),
+      notifications(deps.db).findAll({ where: { ...after, ...mine }, ...slice, raw: true }),
     );
-    const states = new Map((await Promise.all(stateReaders.map((read) => read(parts, items)))).flat());
+    const states = new Map((await Promise.all(stateReaders.map((read) => read(deps, items)))).flat());
     return {
       items: items.map((row) => presentNotification(row, user.locale, states.get(row.id))),
       nextCursor,
-      unread: await countUnread(parts.db, user.id),
+      unread: await countUnread(deps.db, user.id),
     };
   });
 }

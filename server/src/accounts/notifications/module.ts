@@ -1,4 +1,4 @@
-import type { Subject } from '../../core/module';
+import type { Module } from '../../core/module';
 import { createListHandler } from './list-route';
 import { sendPush } from './push';
 import { checkPushReceipts } from './push-receipts';
@@ -6,7 +6,7 @@ import { pushHandlers } from './push-routes';
 import { notificationHandlers } from './routes';
 import type { TargetStateReader } from './target-state';
 
-export function createNotificationsSubject(stateReaders: TargetStateReader[]): Subject {
+export function createNotificationsModule(stateReaders: TargetStateReader[]): Module {
   return {
     handlers: [createListHandler(stateReaders), ...notificationHandlers, ...pushHandlers],
     jobs: [sendPush, checkPushReceipts],

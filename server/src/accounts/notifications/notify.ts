@@ -2,7 +2,7 @@ import type { NotificationKind } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { DAY, HOUR, shift } from '../../core/clock';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue } from '../../core/jobs/job';
 import { domains } from '../domains/model';
 import { notifications, type NotificationDetails } from './model';
@@ -26,9 +26,9 @@ const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
 };
 
 /** Tells the domain's owner, in the app and by push. */
-export async function notify(parts: Parts, notice: Notice, transaction?: Transaction): Promise<void> {
-  const { db, clock } = parts;
-  if (!transaction) return db.transaction((own) => notify(parts, notice, own));
+export async function notify(deps: Dependencies, notice: Notice, transaction?: Transaction): Promise<void> {
+  const { db, clock } = deps;
+  if (!transaction) return db.transaction((own) => notify(deps, notice, own));
   const { domainId, kind, targetId, count = 1, ...details } = notice;
 
   const gatheredFor = GATHERED_FOR[kind];
@@ -51,5 +51,5 @@ export async function notify(parts: Parts, notice: Notice, transaction?: Transac
     { userId, domainId, kind, targetId, count, details: { ...details, hostname }, createdAt: clock.now() },
     { transaction },
   );
-  await enqueue(parts, sendPush, { notificationId: id }, { transaction });
+  await enqueue(deps, sendPush, { notificationId: id }, { transaction });
 }

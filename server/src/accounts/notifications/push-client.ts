@@ -2,6 +2,7 @@ import type { PushData } from '@clickweir/contract';
 import { chunk } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { SECOND } from '../../core/clock';
+import { declareDependency } from '../../core/dependencies';
 import { matches } from '../../core/http/validate';
 import type { Settings } from '../../core/settings';
 
@@ -93,3 +94,5 @@ export function createPushClient({ PUSH_URL, PUSH_ACCESS_TOKEN }: Settings, time
     },
   };
 }
+
+export const pushClientOf = declareDependency<PushClient>('the push client');

@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import { DAY, MINUTE, shift } from '../../core/clock';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { sendPush } from './push';
+import { pushClientOf } from './push-client';
 import { isThrottled, recordRefusal, refusals, tickets } from './push-records';
 
 const RECEIPT_READY_AFTER = 15 * MINUTE;
@@ -11,10 +12,10 @@ const RECEIPT_KEPT_FOR = DAY;
 /** A ticket says only that Expo queued the push. Whether Apple or Google took it comes later, in a receipt. */
 export const checkPushReceipts: Job = {
   name: 'checkPushReceipts',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '*/15 * * * *',
-  async run(parts) {
-    const { db, clock } = parts;
+  async run(deps) {
+    const { db, clock } = deps;
     const sentBefore = (age: number): object => ({ sentAt: { [Op.lte]: shift(clock.now(), -age) } });
     await tickets(db).destroy({ where: { ...sentBefore(RECEIPT_KEPT_FOR) } });
     const due = await tickets(db).findAll({
@@ -23,7 +24,7 @@ export const checkPushReceipts: Job = {
       order: ['sentAt'],
       raw: true,
     });
-    const receipts = await parts.push.receipts(map(due, 'id'));
+    const receipts = await pushClientOf(deps).receipts(map(due, 'id'));
 
     for (const ticket of due) {
       const { id, notificationId, tokenHash } = ticket;
@@ -31,8 +32,8 @@ export const checkPushReceipts: Job = {
       if (!receipt) continue;
       await tickets(db).destroy({ where: { id } });
       if (receipt.status === 'ok') await refusals(db).destroy({ where: { tokenHash } });
-      else if (isThrottled(receipt) && notificationId) await enqueue(parts, sendPush, { notificationId, tokenHash });
-      else await recordRefusal(parts, ticket, receipt);
+      else if (isThrottled(receipt) && notificationId) await enqueue(deps, sendPush, { notificationId, tokenHash });
+      else await recordRefusal(deps, ticket, receipt);
     }
   },
 };

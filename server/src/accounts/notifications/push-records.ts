@@ -1,7 +1,7 @@
 import type { PushRefusal } from '@clickweir/contract';
 import { DataTypes } from 'sequelize';
 import { defineModel } from '../../core/db/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { signIns } from '../users/sign-ins';
 import type { PushOutcome } from './push-client';
 
@@ -39,7 +39,7 @@ export function isThrottled({ details }: PushOutcome): boolean {
 
 /** Takes a ticket or a receipt that reports an error. */
 export async function recordRefusal(
-  { db, log }: Parts,
+  { db, log }: Dependencies,
   { tokenHash, pushToken }: Phone,
   { details, message = '' }: PushOutcome,
 ): Promise<void> {

@@ -1,6 +1,6 @@
 import type { PushStatus } from '@clickweir/contract';
 import { MINUTE, SECOND, shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { rateLimit } from '../../core/http/rate-limit';
 import { enqueue } from '../../core/jobs/job';
 import { handle } from '../handler';
@@ -15,7 +15,7 @@ import { notificationTexts } from './texts';
 const TEST_RECEIPT_AFTER = 15 * SECOND;
 const testPushes = rateLimit('test-push', 10, 10 * MINUTE);
 
-async function readPushStatus({ db }: Parts, tokenHash: string): Promise<PushStatus> {
+async function readPushStatus({ db }: Dependencies, tokenHash: string): Promise<PushStatus> {
   const [signIn, refusal] = await Promise.all([
     signIns(db).findByPk(tokenHash),
     refusals(db).findByPk(tokenHash, { attributes: ['code', 'message'], raw: true }),
@@ -24,7 +24,7 @@ async function readPushStatus({ db }: Parts, tokenHash: string): Promise<PushSta
 }
 
 export const pushHandlers = [
-  handle('getPushStatus', (parts, { request }) => readPushStatus(parts, thisSignIn(request).tokenHash)),
+  handle('getPushStatus', (deps, { request }) => readPushStatus(deps, thisSignIn(request).tokenHash)),
 
   handle('registerPushToken', ({ db }, { body: { pushToken }, request }) =>
     db.transaction(async (transaction) => {
@@ -39,22 +39,22 @@ export const pushHandlers = [
     await refusals(db).destroy({ where: thisSignIn(request) });
   }),
 
-  handle('sendTestPush', async (parts, { user, request }) => {
-    const { db, clock } = parts;
+  handle('sendTestPush', async (deps, { user, request }) => {
+    const { db, clock } = deps;
     const { tokenHash } = thisSignIn(request);
     const pushToken = (await signIns(db).findByPk(tokenHash))?.pushToken;
-    if (!pushToken) return readPushStatus(parts, tokenHash);
-    await testPushes.spend(parts, user.id);
+    if (!pushToken) return readPushStatus(deps, tokenHash);
+    await testPushes.spend(deps, user.id);
     await refusals(db).destroy({ where: { tokenHash } });
 
     const [title, body] = notificationTexts[user.locale].testPush;
     try {
-      await pushTo(parts, { tokenHash, pushToken }, { title, body, badge: await countUnread(db, user.id) });
-      await enqueue(parts, checkPushReceipts, {}, { key: user.id, runAt: shift(clock.now(), TEST_RECEIPT_AFTER) });
+      await pushTo(deps, { tokenHash, pushToken }, { title, body, badge: await countUnread(db, user.id) });
+      await enqueue(deps, checkPushReceipts, {}, { key: user.id, runAt: shift(clock.now(), TEST_RECEIPT_AFTER) });
     } catch (error) {
       if (!(error instanceof PushUnavailable)) throw error;
       await refusals(db).upsert({ tokenHash, code: 'Unavailable', message: error.message });
     }
-    return readPushStatus(parts, tokenHash);
+    return readPushStatus(deps, tokenHash);
   }),
 ];

@@ -1,34 +1,34 @@
 import { PUSH_CHANNEL, type PushData } from '@clickweir/contract';
 import { map } from 'lodash-es';
 import { Op } from 'sequelize';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Job } from '../../core/jobs/job';
 import { users } from '../users/model';
 import { signIns } from '../users/sign-ins';
 import { countUnread, notifications } from './model';
-import { PushUnavailable, type PushMessage } from './push-client';
+import { pushClientOf, PushUnavailable, type PushMessage } from './push-client';
 import { isThrottled, recordRefusal, tickets, type Phone } from './push-records';
 import { wordNotification } from './texts';
 
 type PushContent = Pick<PushMessage, 'title' | 'body' | 'badge' | 'data'>;
 
 /** Throws `PushUnavailable` when a later try may work. */
-export async function pushTo(parts: Parts, phone: Phone, content: PushContent): Promise<void> {
+export async function pushTo(deps: Dependencies, phone: Phone, content: PushContent): Promise<void> {
   const delivery = { to: phone.pushToken, sound: 'default', priority: 'high', channelId: PUSH_CHANNEL } as const;
-  const ticket = await parts.push.send({ ...content, ...delivery });
+  const ticket = await pushClientOf(deps).send({ ...content, ...delivery });
   if (isThrottled(ticket)) throw new PushUnavailable('The push service answered MessageRateExceeded.');
-  if (ticket.status !== 'ok' || !ticket.id) return recordRefusal(parts, phone, ticket);
+  if (ticket.status !== 'ok' || !ticket.id) return recordRefusal(deps, phone, ticket);
   const notificationId = content.data?.notificationId ?? null;
-  await tickets(parts.db).create({ ...phone, id: ticket.id, notificationId, sentAt: parts.clock.now() });
+  await tickets(deps.db).create({ ...phone, id: ticket.id, notificationId, sentAt: deps.clock.now() });
 }
 
 /** Goes to all the user's phones, or to the one sign-in that `tokenHash` names. */
 export const sendPush: Job<{ notificationId: string; tokenHash?: string }> = {
   name: 'sendPush',
-  lane: 'push',
+  queue: 'push',
   maxAttempts: 8,
-  async run(parts, { notificationId, ...oneSignIn }) {
-    const { db, clock } = parts;
+  async run(deps, { notificationId, ...oneSignIn }) {
+    const { db, clock } = deps;
     const notification = await notifications(db).findByPk(notificationId);
     const user = notification && (await users(db).findByPk(notification.userId));
     if (!notification || notification.read || !user?.pushEnabled) return;
@@ -40,7 +40,7 @@ export const sendPush: Job<{ notificationId: string; tokenHash?: string }> = {
     const reached = map(await tickets(db).findAll({ where: { notificationId } }), 'tokenHash');
     const where = { ...oneSignIn, userId: user.id, expiresAt: { [Op.gt]: clock.now() } };
     for (const { tokenHash, pushToken } of await signIns(db).findAll({ where })) {
-      if (pushToken && !reached.includes(tokenHash)) await pushTo(parts, { tokenHash, pushToken }, content);
+      if (pushToken && !reached.includes(tokenHash)) await pushTo(deps, { tokenHash, pushToken }, content);
     }
   },
 };

@@ -1,5 +1,5 @@
 import type { Block, Lead } from '@clickweir/contract';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { NotificationRow } from './model';
 
 /** How a notification's subject stands when it is read, so that its text does not go out of date. */
@@ -9,4 +9,4 @@ export interface TargetState {
 }
 
 /** Gives states by notification id, for the kinds that it knows. */
-export type TargetStateReader = (parts: Parts, rows: NotificationRow[]) => Promise<[string, TargetState][]>;
+export type TargetStateReader = (deps: Dependencies, rows: NotificationRow[]) => Promise<[string, TargetState][]>;

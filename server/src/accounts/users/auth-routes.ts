@@ -1,6 +1,6 @@
 import type { SignIn } from '@clickweir/contract';
 import { Transaction } from 'sequelize';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { handle } from '../handler';
 import { requestChallenge } from './challenge-mail';
@@ -12,7 +12,10 @@ import { hashPassword, isPassword } from './passwords';
 import { signIns, startSignIn, thisSignIn } from './sign-ins';
 
 /** The user whose mail answered the challenge. A sign-up creates them, unless the address has an account by now. */
-async function ownerOf({ db, clock }: Parts, { purpose, email, locale, passwordHash }: ChallengeRow): Promise<UserRow> {
+async function ownerOf(
+  { db, clock }: Dependencies,
+  { purpose, email, locale, passwordHash }: ChallengeRow,
+): Promise<UserRow> {
   if (purpose === 'signUp') {
     const newUser = { email, locale: locale ?? 'en', passwordHash, createdAt: clock.now() };
     await users(db).bulkCreate([newUser], { ignoreDuplicates: true });
@@ -22,8 +25,8 @@ async function ownerOf({ db, clock }: Parts, { purpose, email, locale, passwordH
   return user;
 }
 
-async function signInByPassword(parts: Parts, email: string, password: string): Promise<SignIn> {
-  const { db } = parts;
+async function signInByPassword(deps: Dependencies, email: string, password: string): Promise<SignIn> {
+  const { db } = deps;
   const user = await findUserByEmail(db, email);
   if (!(await isPassword(user?.passwordHash, password)) || !user) throw new ApiError('invalid_credentials');
   // Under the lock, a change of password either has been made, or waits and then ends this token too.
@@ -31,51 +34,51 @@ async function signInByPassword(parts: Parts, email: string, password: string): 
     const where = { id: user.id, passwordHash: user.passwordHash };
     const unchanged = await users(db).findOne({ where, lock: Transaction.LOCK.SHARE, transaction });
     if (!unchanged) throw new ApiError('invalid_credentials');
-    return startSignIn(parts, user, transaction);
+    return startSignIn(deps, user, transaction);
   });
 }
 
 export const authHandlers = [
   handle('getSignInOptions', ({ settings }) => ({ signUpOpen: settings.SIGN_UP === 'open' })),
 
-  handle('signUp', async (parts, { body: { email, password, locale }, request }) => {
-    if (parts.settings.SIGN_UP !== 'open') throw new ApiError('sign_up_closed');
-    await limitMails(parts, request, email, 'signUp');
-    return requestChallenge(parts, { purpose: 'signUp', email, locale, passwordHash: await hashPassword(password) });
+  handle('signUp', async (deps, { body: { email, password, locale }, request }) => {
+    if (deps.settings.SIGN_UP !== 'open') throw new ApiError('sign_up_closed');
+    await limitMails(deps, request, email, 'signUp');
+    return requestChallenge(deps, { purpose: 'signUp', email, locale, passwordHash: await hashPassword(password) });
   }),
 
-  handle('login', (parts, { body: { email, password }, request }) => {
-    const guarded = passwordGuard(parts, request, email);
-    return guarded(() => signInByPassword(parts, email, password));
+  handle('login', (deps, { body: { email, password }, request }) => {
+    const guarded = passwordGuard(deps, request, email);
+    return guarded(() => signInByPassword(deps, email, password));
   }),
 
-  handle('requestLink', async (parts, { body, request }) => {
-    await limitMails(parts, request, body.email, 'signIn');
-    return requestChallenge(parts, { ...body, purpose: 'signIn' });
+  handle('requestLink', async (deps, { body, request }) => {
+    await limitMails(deps, request, body.email, 'signIn');
+    return requestChallenge(deps, { ...body, purpose: 'signIn' });
   }),
 
-  handle('getLinkOwner', async (parts, { body, request }) => {
-    const guarded = mailProofGuard(parts, request, body);
-    const { email } = await guarded(() => requireChallenge(parts, body, ['signUp', 'signIn', 'reset']));
+  handle('getLinkOwner', async (deps, { body, request }) => {
+    const guarded = mailProofGuard(deps, request, body);
+    const { email } = await guarded(() => requireChallenge(deps, body, ['signUp', 'signIn', 'reset']));
     return { email };
   }),
 
-  handle('redeemLink', async (parts, { body, request }) => {
-    const guarded = mailProofGuard(parts, request, body);
-    const challenge = await guarded(() => redeemChallenge(parts, body, ['signUp', 'signIn']));
-    return startSignIn(parts, await ownerOf(parts, challenge));
+  handle('redeemLink', async (deps, { body, request }) => {
+    const guarded = mailProofGuard(deps, request, body);
+    const challenge = await guarded(() => redeemChallenge(deps, body, ['signUp', 'signIn']));
+    return startSignIn(deps, await ownerOf(deps, challenge));
   }),
 
-  handle('requestPasswordReset', async (parts, { body, request }) => {
-    await limitMails(parts, request, body.email, 'reset');
-    return requestChallenge(parts, { ...body, purpose: 'reset' });
+  handle('requestPasswordReset', async (deps, { body, request }) => {
+    await limitMails(deps, request, body.email, 'reset');
+    return requestChallenge(deps, { ...body, purpose: 'reset' });
   }),
 
-  handle('resetPassword', async (parts, { body, request }) => {
-    const guarded = mailProofGuard(parts, request, body);
-    const challenge = await guarded(() => redeemChallenge(parts, body, ['reset']));
-    await forgiveWrongPasswords(parts, request, challenge.email);
-    return changePassword(parts, await ownerOf(parts, challenge), body.password);
+  handle('resetPassword', async (deps, { body, request }) => {
+    const guarded = mailProofGuard(deps, request, body);
+    const challenge = await guarded(() => redeemChallenge(deps, body, ['reset']));
+    await forgiveWrongPasswords(deps, request, challenge.email);
+    return changePassword(deps, await ownerOf(deps, challenge), body.password);
   }),
 
   handle('logout', async ({ db }, { request }) => {

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { MailRequested } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { composeMail } from '../../core/mail/compose';
 import { hashToken, randomToken } from '../../core/secrets';
@@ -16,7 +16,7 @@ const MAX_LIVE_CHALLENGES = 5;
 /** Whether the address has an account is looked up only here, so that the request's timing cannot tell. */
 export const sendChallengeMail: Job<{ challengeId: string }> = {
   name: 'sendChallengeMail',
-  lane: 'mail',
+  queue: 'mail',
   maxAttempts: 7,
   async run({ db, clock, secrets, settings, mailer }, { challengeId }) {
     const challenge = await challenges(db).findByPk(challengeId);
@@ -47,8 +47,8 @@ export const sendChallengeMail: Job<{ challengeId: string }> = {
 type ChallengeRequest = Pick<ChallengeRow, 'email' | 'purpose'> &
   Partial<Pick<ChallengeRow, 'locale' | 'passwordHash'>>;
 
-export async function requestChallenge(parts: Parts, request: ChallengeRequest): Promise<MailRequested> {
-  const { db, clock } = parts;
+export async function requestChallenge(deps: Dependencies, request: ChallengeRequest): Promise<MailRequested> {
+  const { db, clock } = deps;
   const email = canonicalEmail(request.email);
   const where = { email, purpose: request.purpose, expiresAt: { [Op.gt]: clock.now() } };
   if ((await challenges(db).count({ where })) >= MAX_LIVE_CHALLENGES) {
@@ -59,7 +59,7 @@ export async function requestChallenge(parts: Parts, request: ChallengeRequest):
   await db.transaction(async (transaction) => {
     const expiresAt = shift(clock.now(), CHALLENGE_LIFETIME);
     const { id } = await challenges(db).create({ ...request, email, expiresAt }, { transaction });
-    await enqueue(parts, sendChallengeMail, { challengeId: id }, { transaction });
+    await enqueue(deps, sendChallengeMail, { challengeId: id }, { transaction });
   });
   return { limitReached: false };
 }

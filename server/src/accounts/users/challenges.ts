@@ -2,7 +2,7 @@ import type { Locale, MailProof } from '@clickweir/contract';
 import { DataTypes, literal, Op } from 'sequelize';
 import { MINUTE } from '../../core/clock';
 import { defineModel } from '../../core/db/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
 import { canonicalEmail } from './model';
@@ -39,8 +39,8 @@ export const challenges = defineModel<ChallengeRow, 'id' | 'tries'>('mail_challe
   expiresAt: DataTypes.DATE,
 });
 
-async function findChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow | null> {
-  const { db, clock, secrets } = parts;
+async function findChallenge(deps: Dependencies, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow | null> {
+  const { db, clock, secrets } = deps;
   const live = { purpose: purposes, expiresAt: { [Op.gt]: clock.now() } };
   // Wrong codes never spoil the link, or a stranger could keep the owner out by guessing.
   if (proof.token) return challenges(db).findOne({ where: { ...live, tokenHash: hashToken(proof.token) } });
@@ -56,16 +56,24 @@ async function findChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]
 }
 
 /** The challenge that the proof answers. */
-export async function requireChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
-  const challenge = await findChallenge(parts, proof, purposes);
+export async function requireChallenge(
+  deps: Dependencies,
+  proof: MailProof,
+  purposes: Purpose[],
+): Promise<ChallengeRow> {
+  const challenge = await findChallenge(deps, proof, purposes);
   if (!challenge) throw new ApiError('invalid_link');
   return challenge;
 }
 
 /** Uses up the challenge that the proof answers. */
-export async function redeemChallenge(parts: Parts, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
-  const challenge = await requireChallenge(parts, proof, purposes);
-  const wasFirst = (await challenges(parts.db).destroy({ where: { id: challenge.id } })) === 1;
+export async function redeemChallenge(
+  deps: Dependencies,
+  proof: MailProof,
+  purposes: Purpose[],
+): Promise<ChallengeRow> {
+  const challenge = await requireChallenge(deps, proof, purposes);
+  const wasFirst = (await challenges(deps.db).destroy({ where: { id: challenge.id } })) === 1;
   if (!wasFirst) throw new ApiError('invalid_link');
   return challenge;
 }

@@ -1,9 +1,9 @@
 import { text } from 'node:stream/consumers';
 import { Email, LOCALES, MIN_PASSWORD_LENGTH, NewPassword, PLANS, type Locale, type Plan } from '@clickweir/contract';
 import { Argument, Option, type Command } from 'commander';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { matches } from '../../core/http/validate';
-import type { WithParts } from '../../core/module';
+import type { WithDependencies } from '../../core/module';
 import { requestChallenge } from './challenge-mail';
 import { canonicalEmail, findUserByEmail, users } from './model';
 import { hashPassword } from './passwords';
@@ -15,7 +15,7 @@ interface NewUser {
 }
 
 export async function createUser(
-  { db, clock }: Parts,
+  { db, clock }: Dependencies,
   email: string,
   { password, ...choices }: NewUser,
 ): Promise<void> {
@@ -28,7 +28,7 @@ export async function createUser(
   await users(db).create({ ...choices, email: canonicalEmail(email), passwordHash, createdAt: clock.now() });
 }
 
-export function accountCommands(program: Command, withParts: WithParts): void {
+export function accountCommands(program: Command, withDependencies: WithDependencies): void {
   const newUserCommand = (name: string): Command =>
     program
       .command(`${name} <email>`)
@@ -38,10 +38,10 @@ export function accountCommands(program: Command, withParts: WithParts): void {
   newUserCommand('user:create')
     .description('make a confirmed user; the password comes on standard input')
     .action((email: string, choices: NewUser) =>
-      withParts(async (parts) => {
+      withDependencies(async (deps) => {
         if (process.stdin.isTTY) console.error('Type the password, then Enter and Ctrl-D.');
         const password = (await text(process.stdin)).replace(/\r?\n$/, '');
-        await createUser(parts, email, { ...choices, password });
+        await createUser(deps, email, { ...choices, password });
         console.log(`Created ${email} on the ${choices.plan} plan.`);
       }),
     );
@@ -49,9 +49,9 @@ export function accountCommands(program: Command, withParts: WithParts): void {
   newUserCommand('user:invite')
     .description('make a user, and have the running server mail them a link to choose a password')
     .action((email: string, choices: NewUser) =>
-      withParts(async (parts) => {
-        await createUser(parts, email, choices);
-        await requestChallenge(parts, { purpose: 'reset', email });
+      withDependencies(async (deps) => {
+        await createUser(deps, email, choices);
+        await requestChallenge(deps, { purpose: 'reset', email });
         console.log(`Invited ${email}. After 15 minutes they need "Forgot password" for a new link.`);
       }),
     );
@@ -61,7 +61,7 @@ export function accountCommands(program: Command, withParts: WithParts): void {
     .addArgument(new Argument('<plan>').choices(PLANS))
     .description("set a user's plan")
     .action((email: string, plan: Plan) =>
-      withParts(async ({ db }) => {
+      withDependencies(async ({ db }) => {
         const user = await findUserByEmail(db, email);
         if (!user) throw new Error(`${email} has no account.`);
         await users(db).update({ plan }, { where: { id: user.id } });

@@ -1,10 +1,10 @@
-import type { Subject } from '../../core/module';
+import type { Module } from '../../core/module';
 import { authHandlers } from './auth-routes';
 import { sendChallengeMail } from './challenge-mail';
 import { accountCommands } from './commands';
 import { profileHandlers } from './profile-routes';
 
-export const accountsSubject: Subject = {
+export const accountsModule: Module = {
   handlers: [...authHandlers, ...profileHandlers],
   jobs: [sendChallengeMail],
   commands: accountCommands,

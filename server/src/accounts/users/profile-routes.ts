@@ -7,21 +7,21 @@ import { presentUser, users } from './model';
 import { isPassword } from './passwords';
 
 export const profileHandlers = [
-  handle('getMe', (_parts, { user }) => presentUser(user)),
+  handle('getMe', (_deps, { user }) => presentUser(user)),
 
   handle('updateMe', async ({ db }, { user, body }) => {
     await users(db).update(body, { where: { id: user.id } });
     return presentUser({ ...user, ...body });
   }),
 
-  handle('changePassword', async (parts, { user, body }) => {
-    const guarded = signedInPasswordGuard(parts, user.id);
+  handle('changePassword', async (deps, { user, body }) => {
+    const guarded = signedInPasswordGuard(deps, user.id);
     await guarded(async () => {
       const isRight = await isPassword(user.passwordHash, body.currentPassword);
       if (!isRight) throw invalidField('currentPassword', 'wrong_password');
     });
-    return changePassword(parts, user, body.newPassword);
+    return changePassword(deps, user, body.newPassword);
   }),
 
-  handle('deleteMe', (parts, { user }) => beginAccountDeletion(parts, user)),
+  handle('deleteMe', (deps, { user }) => beginAccountDeletion(deps, user)),
 ];

@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import { DataTypes, type Transaction } from 'sequelize';
 import { DAY, shift } from '../../core/clock';
 import { defineModel } from '../../core/db/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
 import { hashToken, randomToken } from '../../core/secrets';
 import { presentUser, users, type UserRow } from './model';
@@ -30,14 +30,18 @@ export function thisSignIn(request: Request): { tokenHash: string } {
   return { tokenHash: hashToken(bearerToken(request) ?? '') };
 }
 
-export async function startSignIn({ db, clock }: Parts, user: UserRow, transaction?: Transaction): Promise<SignIn> {
+export async function startSignIn(
+  { db, clock }: Dependencies,
+  user: UserRow,
+  transaction?: Transaction,
+): Promise<SignIn> {
   const token = randomToken();
   const expiresAt = shift(clock.now(), IDLE_LIFETIME);
   await signIns(db).create({ tokenHash: hashToken(token), userId: user.id, expiresAt }, { transaction });
   return { token, user: presentUser(user) };
 }
 
-export async function findSignedInUser({ db, clock }: Parts, token: string): Promise<UserRow | null> {
+export async function findSignedInUser({ db, clock }: Dependencies, token: string): Promise<UserRow | null> {
   const signIn = await signIns(db).findByPk(hashToken(token));
   if (!signIn || signIn.expiresAt <= clock.now()) return null;
   const renewed = shift(clock.now(), IDLE_LIFETIME);

@@ -5,7 +5,7 @@ import type { Bind } from './sql';
 export const ROWS_PER_READ = 200;
 
 /** Reads a list piece by piece, so that a slow download holds neither memory nor a database connection. */
-export async function* readInPieces<Row>(read: (limit: number, last?: Row) => Promise<Row[]>): AsyncGenerator<Row[]> {
+export async function* readInChunks<Row>(read: (limit: number, last?: Row) => Promise<Row[]>): AsyncGenerator<Row[]> {
   let rows: Row[] = [];
   do {
     rows = await read(ROWS_PER_READ, rows.at(-1));
@@ -14,7 +14,7 @@ export async function* readInPieces<Row>(read: (limit: number, last?: Row) => Pr
 }
 
 /** Like `select`, but takes the rows out of the driver's result, which otherwise holds them until a full collection. */
-export async function selectPiece<Row>(db: Sequelize, sql: string, bind: Bind): Promise<Row[]> {
+export async function selectChunk<Row>(db: Sequelize, sql: string, bind: Bind): Promise<Row[]> {
   const [rows] = await db.query(sql, { bind });
   return rows.splice(0) as Row[];
 }

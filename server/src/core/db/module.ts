@@ -1,14 +1,14 @@
-import type { Subject } from '../module';
+import type { Module } from '../module';
 import { withMaintenanceConnection } from './connect';
 import { distribute } from './distribute';
 
-export const databaseSubject: Subject = {
-  commands(program, withParts) {
+export const databaseModule: Module = {
+  commands(program, withDependencies) {
     program
       .command('db:distribute')
       .description('shard the traffic tables by domain, on a Citus coordinator')
       .action(() =>
-        withParts(({ settings }) =>
+        withDependencies(({ settings }) =>
           withMaintenanceConnection(settings.DATABASE_URL, (db) => distribute(db, console.log)),
         ),
       );

@@ -1,9 +1,7 @@
 import compression from 'compression';
-import express, { type Express } from 'express';
+import express, { type Express, type Router } from 'express';
 import helmet from 'helmet';
-import { apiRouter } from '../../accounts/api/router';
-import type { Handler } from '../../accounts/handler';
-import type { Parts } from '../dependencies';
+import type { Dependencies } from '../dependencies';
 import type { Running } from '../module';
 import { hasRole } from '../settings';
 import { probes } from './probes';
@@ -28,14 +26,14 @@ const securityHeaders = helmet({
   crossOriginOpenerPolicy: false,
 });
 
-export function createApp(parts: Parts, handlers: Handler[], services: Running[]): Express {
+export function createApp(deps: Dependencies, api: Router, services: Running[]): Express {
   const middleware = services.flatMap((service) => service.middleware ?? []);
   const app = express().disable('x-powered-by').disable('etag');
   // The collector comes first, so that a hit passes through nothing else.
-  app.use(...middleware, securityHeaders, probes(parts, services));
-  if (hasRole(parts.settings, 'api')) app.use(compression()).use('/api', apiRouter(parts, handlers)).use(webApp());
+  app.use(...middleware, securityHeaders, probes(deps, services));
+  if (hasRole(deps.settings, 'api')) app.use(compression()).use('/api', api).use(webApp());
   app.use(() => {
     throw new ApiError('not_found');
   });
-  return app.use(answerErrors(parts.log));
+  return app.use(answerErrors(deps.log));
 }

@@ -1,9 +1,7 @@
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import { isIP } from 'node:net';
-import { isPublicAddress } from '@clickweir/contract';
-import type { NetworkFacts } from '../../protection/network/facts';
 import { addressOf } from '../address';
-import { perServer, type Parts } from '../dependencies';
+import { perServer, type Dependencies } from '../dependencies';
 import { remember } from '../remember';
 import { splitList } from '../settings';
 import { trustProxies } from './trusted-proxies';
@@ -44,8 +42,8 @@ function readClaims(headers: IncomingHttpHeaders, hops: string[]): string[] {
  * Walks `X-Forwarded-For` from the socket outwards, and stops at the first hop that is not a trusted proxy.
  * Express's `request.ip` does the same, but takes a hop with a port for a stranger and returns text that is no address.
  */
-export function clientAddress(parts: Parts, request: IncomingMessage): ClientAddress {
-  const isTrusted = trustOf(parts);
+export function clientAddress(deps: Dependencies, request: IncomingMessage): ClientAddress {
+  const isTrusted = trustOf(deps);
   const header = request.headers['x-forwarded-for'];
   const hops = header ? String(header).split(',') : [];
   let ip = readHop(request.socket.remoteAddress ?? '') ?? '0.0.0.0';
@@ -58,11 +56,6 @@ export function clientAddress(parts: Parts, request: IncomingMessage): ClientAdd
   return { ip, forwardedByOthers: hops.length > 0, claimedClients };
 }
 
-export function isOwnProxy(parts: Parts, ip: string): boolean {
-  return trustOf(parts)(ip);
-}
-
-/** A private address, one of our own proxies or a CDN's edge. It is no visitor's, and is never blocked. */
-export function isProxyAddress(parts: Parts, ip: string, network: NetworkFacts): boolean {
-  return network.cdnEdge || (network.asn === null && !isPublicAddress(ip)) || isOwnProxy(parts, ip);
+export function isOwnProxy(deps: Dependencies, ip: string): boolean {
+  return trustOf(deps)(ip);
 }

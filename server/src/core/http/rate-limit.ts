@@ -1,13 +1,13 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { SECOND } from '../clock';
-import { perServer, type Parts } from '../dependencies';
+import { perServer, type Dependencies } from '../dependencies';
 import { ApiError } from './problem';
 
 export interface RateLimit {
   /** Counts one use, and throws a 429 past the limit. */
-  spend(parts: Parts, key: string): Promise<void>;
-  refund(parts: Parts, key: string): Promise<void>;
-  clear(parts: Parts, key: string): Promise<void>;
+  spend(deps: Dependencies, key: string): Promise<void>;
+  refund(deps: Dependencies, key: string): Promise<void>;
+  clear(deps: Dependencies, key: string): Promise<void>;
 }
 
 /** At most `uses` for one key in `period` milliseconds, counted in PostgreSQL and so across processes. */
@@ -27,19 +27,19 @@ export function rateLimit(name: string, uses: number, period: number): RateLimit
   );
   // Keys hold mail and network addresses, so only their digests are stored.
   return {
-    async spend(parts, key) {
+    async spend(deps, key) {
       try {
-        await limiterOf(parts).consume(parts.secrets.digest(key));
+        await limiterOf(deps).consume(deps.secrets.digest(key));
       } catch (refusal) {
         if (!(refusal instanceof RateLimiterRes)) throw refusal;
         throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(refusal.msBeforeNext / SECOND) });
       }
     },
-    async refund(parts, key) {
-      await limiterOf(parts).reward(parts.secrets.digest(key));
+    async refund(deps, key) {
+      await limiterOf(deps).reward(deps.secrets.digest(key));
     },
-    async clear(parts, key) {
-      await limiterOf(parts).delete(parts.secrets.digest(key));
+    async clear(deps, key) {
+      await limiterOf(deps).delete(deps.secrets.digest(key));
     },
   };
 }

@@ -1,20 +1,20 @@
 import type { Transaction } from 'sequelize';
 import { select } from '../db/sql';
-import type { Parts } from '../dependencies';
+import type { Dependencies } from '../dependencies';
 
-/** Each lane has workers of its own, so that slow reports or a hanging mail server never hold up a block. */
-export const LANES = ['blocks', 'prompt', 'push', 'mail', 'bulk'] as const;
-export type Lane = (typeof LANES)[number];
+/** Each job queue has workers of its own, so that slow reports or a hanging mail server never hold up a block. */
+export const JOB_QUEUES = ['blocks', 'prompt', 'push', 'mail', 'bulk'] as const;
+export type JobQueue = (typeof JOB_QUEUES)[number];
 
 /** A job may run twice, as after a crash. Its payload holds ids, and never personal data or secrets. */
 export interface Job<Payload extends object = Record<string, never>> {
   name: string;
-  lane: Lane;
+  queue: JobQueue;
   /** A crontab pattern in UTC, for a job without a payload. */
   cron?: string;
   /** How often a run that throws is tried, with growing pauses. */
   maxAttempts?: number;
-  run(parts: Parts, payload: Payload): Promise<void>;
+  run(deps: Dependencies, payload: Payload): Promise<void>;
 }
 export type AnyJob = Job<never>;
 
@@ -22,27 +22,27 @@ export interface EnqueueOptions {
   transaction?: Transaction;
   /** Waiting runs with one key merge. Delayed ones merge only with each other, and the newest time wins. */
   key?: string;
-  /** Jobs of one queue run one at a time, across all processes. */
-  queue?: string;
+  /** Jobs with the same name here run one at a time, across all processes. */
+  serial?: string;
   runAt?: Date;
 }
 
 export async function enqueue<Payload extends object>(
-  { db }: Parts,
+  { db }: Dependencies,
   job: Pick<Job<Payload>, 'name' | 'maxAttempts' | 'run'>,
   payload: NoInfer<Payload>,
-  { transaction, key, queue, runAt }: EnqueueOptions = {},
+  { transaction, key, serial, runAt }: EnqueueOptions = {},
 ): Promise<void> {
   const bind = {
     name: job.name,
     payload: JSON.stringify(payload),
-    queue: queue ?? null,
+    serial: serial ?? null,
     runAt: runAt ?? null,
     maxAttempts: job.maxAttempts ?? null,
     key: key === undefined ? null : `${job.name}:${key}${runAt ? ':later' : ''}`,
   };
-  // Queue names outlive their jobs, so only a hash of them is stored.
-  const sql = `select id from graphile_worker.add_job($name, $payload::json, md5($queue), $runAt::timestamptz,
+  // A serial name outlives its jobs, so only a hash of it is stored.
+  const sql = `select id from graphile_worker.add_job($name, $payload::json, md5($serial), $runAt::timestamptz,
     $maxAttempts::integer, $key)`;
   // add_job adds nothing when a worker takes the job with this key in the same instant.
   for (let added = false; !added;) {

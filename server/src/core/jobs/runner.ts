@@ -2,8 +2,8 @@ import { EventEmitter } from 'node:events';
 import { Logger, run, type WorkerEvents } from 'graphile-worker';
 import type pg from 'pg';
 import { SECOND } from '../clock';
-import type { Parts } from '../dependencies';
-import type { AnyJob, Lane } from './job';
+import type { Dependencies } from '../dependencies';
+import type { AnyJob, JobQueue } from './job';
 
 // Jobs mostly wait on other services, so many run at once.
 const JOBS_AT_ONCE = 24;
@@ -20,8 +20,13 @@ export interface QueueRunner {
   hasLost(jobId: string): boolean;
 }
 
-export async function startRunner(parts: Parts, pgPool: pg.Pool, queue: Lane, jobs: AnyJob[]): Promise<QueueRunner> {
-  const { log } = parts;
+export async function startRunner(
+  deps: Dependencies,
+  pgPool: pg.Pool,
+  queue: JobQueue,
+  jobs: AnyJob[],
+): Promise<QueueRunner> {
+  const { log } = deps;
   const running = new Set<string>();
   let poolId = '';
   let lastActive = performance.now();
@@ -39,7 +44,7 @@ export async function startRunner(parts: Parts, pgPool: pg.Pool, queue: Lane, jo
     events,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => (level === 'error' ? log.warn(message) : log.debug(message))),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload) => job.run(parts, payload as never)])),
+    taskList: Object.fromEntries(jobs.map((job) => [job.name, (payload) => job.run(deps, payload as never)])),
     parsedCronItems: [],
     preset: {
       worker: {

@@ -2,7 +2,7 @@ import { Cron } from 'croner';
 import { DataTypes } from 'sequelize';
 import { defineModel } from '../db/model';
 import { databaseTime } from '../db/sql';
-import type { Parts } from '../dependencies';
+import type { Dependencies } from '../dependencies';
 import { enqueue, type AnyJob } from './job';
 
 const DEFAULT_ATTEMPTS = 3;
@@ -16,8 +16,8 @@ export const jobSchedules = defineModel<{ name: string; dueAt: Date }>('job_sche
  * Queues each scheduled job whose time has come, once across all processes. Its next time is always worked out from the
  * present, so a clock that is put back delays nothing. graphile-worker's own cron would wait for the clock to catch up.
  */
-export async function enqueueScheduled(parts: Parts, jobs: AnyJob[]): Promise<void> {
-  const { db } = parts;
+export async function enqueueScheduled(deps: Dependencies, jobs: AnyJob[]): Promise<void> {
+  const { db } = deps;
   const stored = await jobSchedules(db).findAll({ raw: true });
   const now = await databaseTime(db);
   for (const job of jobs) {
@@ -30,7 +30,7 @@ export async function enqueueScheduled(parts: Parts, jobs: AnyJob[]): Promise<vo
       const { name, dueAt } = schedule;
       const [moved] = await jobSchedules(db).update({ dueAt: next }, { where: { name, dueAt }, transaction });
       if (moved === 0 || dueAt > now) return;
-      await enqueue(parts, { maxAttempts: DEFAULT_ATTEMPTS, ...job }, {} as never, { key: 'scheduled', transaction });
+      await enqueue(deps, { maxAttempts: DEFAULT_ATTEMPTS, ...job }, {} as never, { key: 'scheduled', transaction });
     });
   }
   const gone = stored.map(({ name }) => name).filter((name) => !jobs.some((job) => job.name === name && job.cron));

@@ -1,28 +1,28 @@
 import { SECOND } from '../clock';
 import { connectPool } from '../db/connect';
-import type { Parts } from '../dependencies';
+import type { Dependencies } from '../dependencies';
 import type { Running } from '../module';
 import { repeat } from '../repeat';
 import { findLongHeld, freeJobsOfDeadWorkers, markAlive, rescheduleJobsFromTheFuture } from './heartbeat';
-import { LANES, type AnyJob, type Lane } from './job';
+import { JOB_QUEUES, type AnyJob, type JobQueue } from './job';
 import { startRunner, type QueueRunner } from './runner';
 import { enqueueScheduled } from './schedule';
 
 const TICK = 5 * SECOND;
 
 /** Runs the jobs and their schedules until stopped. A queue's runner that dies or stalls is replaced. */
-export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
-  const { db, log, settings } = parts;
+export function startWorker(deps: Dependencies, jobs: AnyJob[]): Running {
+  const { db, log, settings } = deps;
   const warn = (error: Error): void => log.warn({ err: error }, 'job connection lost');
   // Each runner listens on one connection, and all fetch through the last. A fetch locks every free serial queue, so
   // runners that fetched at once would pass over each other's jobs.
-  const pgPool = connectPool(settings.DATABASE_URL, LANES.length + 1);
+  const pgPool = connectPool(settings.DATABASE_URL, JOB_QUEUES.length + 1);
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
   const runners = new Map<string, QueueRunner>();
 
-  async function runQueue(queue: Lane, stopping: AbortSignal): Promise<void> {
-    const itsJobs = jobs.filter((job) => job.lane === queue);
-    const runner = await startRunner(parts, pgPool, queue, itsJobs);
+  async function runQueue(queue: JobQueue, stopping: AbortSignal): Promise<void> {
+    const itsJobs = jobs.filter((job) => job.queue === queue);
+    const runner = await startRunner(deps, pgPool, queue, itsJobs);
     runners.set(runner.poolId, runner);
     void markAlive(db, [runner.poolId]).catch(warn);
     if (stopping.aborted) runner.stop();
@@ -46,8 +46,8 @@ export function startWorker(parts: Parts, jobs: AnyJob[]): Running {
   }
 
   const loops = [
-    ...LANES.map((queue) => repeat(log, `the ${queue} queue`, SECOND, (stopping) => runQueue(queue, stopping))),
-    repeat(log, 'the schedule', TICK, () => enqueueScheduled(parts, jobs)),
+    ...JOB_QUEUES.map((queue) => repeat(log, `the ${queue} queue`, SECOND, (stopping) => runQueue(queue, stopping))),
+    repeat(log, 'the schedule', TICK, () => enqueueScheduled(deps, jobs)),
   ];
   const heartbeat = repeat(log, 'the heartbeat', TICK, beat);
 

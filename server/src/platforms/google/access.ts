@@ -1,10 +1,10 @@
 import type { ConnectionFault } from '@clickweir/contract';
 import type { Static, TSchema } from 'typebox';
 import { DAY, HOUR } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
-import type { AccountPath, GoogleClient, Query } from './client';
+import { googleClientOf, type AccountPath, type GoogleClient, type Query } from './client';
 import { asGoogleFailure, GoogleFailure } from './failure';
 import type { Operation, Outcome } from './mutate-outcomes';
 import { pause, spend, type Purpose } from './quota';
@@ -16,20 +16,21 @@ export interface AccountAccess extends AccountPath {
   validate(operation: Operation): Promise<void>;
 }
 
-export function clientOf({ google }: Parts): GoogleClient {
+export function clientOf(deps: Dependencies): GoogleClient {
+  const google = googleClientOf(deps);
   if (!google) throw new GoogleFailure('GOOGLE_CLIENT_ID is not set', { kind: 'fault', fault: 'server_not_approved' });
   return google;
 }
 
-export function refreshTokenOf({ secrets }: Parts, { tokenSealed }: ConnectionRow): string {
+export function refreshTokenOf({ secrets }: Dependencies, { tokenSealed }: ConnectionRow): string {
   if (secrets.canDecrypt(tokenSealed)) return secrets.decrypt(tokenSealed);
   throw new GoogleFailure('The token was encrypted with another SECRET_KEY', { kind: 'token_dead' });
 }
 
-async function obeyThrottle(parts: Parts, { meaning }: GoogleFailure, customerId?: string): Promise<void> {
+async function obeyThrottle(deps: Dependencies, { meaning }: GoogleFailure, customerId?: string): Promise<void> {
   if (meaning.kind !== 'quota') return;
-  if (meaning.pauses === 'project') await pause(parts, meaning.wait);
-  else if (meaning.pauses && customerId) await pause(parts, meaning.wait, customerId);
+  if (meaning.pauses === 'project') await pause(deps, meaning.wait);
+  else if (meaning.pauses && customerId) await pause(deps, meaning.wait, customerId);
 }
 
 interface Booking {
@@ -39,21 +40,21 @@ interface Booking {
 }
 
 export async function callGoogle<Result>(
-  parts: Parts,
+  deps: Dependencies,
   connection: ConnectionRow,
   { purpose, customerId, operations = 1 }: Booking,
   call: (client: GoogleClient, refreshToken: string) => Promise<Result>,
 ): Promise<Result> {
-  const [client, refreshToken] = [clientOf(parts), refreshTokenOf(parts, connection)];
-  await spend(parts, { domainId: connection.domainId, customerId }, purpose, operations);
+  const [client, refreshToken] = [clientOf(deps), refreshTokenOf(deps, connection)];
+  await spend(deps, { domainId: connection.domainId, customerId }, purpose, operations);
   return call(client, refreshToken).catch(async (error: unknown) => {
-    await obeyThrottle(parts, asGoogleFailure(error), customerId);
+    await obeyThrottle(deps, asGoogleFailure(error), customerId);
     throw error;
   });
 }
 
 export function accessAccount(
-  parts: Parts,
+  deps: Dependencies,
   connection: ConnectionRow,
   path: AccountPath,
   purpose: Purpose,
@@ -63,19 +64,19 @@ export function accessAccount(
   return {
     customerId,
     managerId,
-    search: (query) => callGoogle(parts, connection, booking, (client, token) => client.search(token, path, query)),
+    search: (query) => callGoogle(deps, connection, booking, (client, token) => client.search(token, path, query)),
     validate: (operation) =>
-      callGoogle(parts, connection, booking, (client, token) => client.validateExclusion(token, path, operation)),
+      callGoogle(deps, connection, booking, (client, token) => client.validateExclusion(token, path, operation)),
     async mutate(operations) {
       if (operations.length === 0) return [];
       const outcomes = await callGoogle(
-        parts,
+        deps,
         connection,
         { ...booking, operations: operations.length },
         (client, token) => client.mutateExclusions(token, path, operations),
       );
       const throttled = outcomes.find((outcome) => typeof outcome !== 'string' && outcome.meaning.kind === 'quota');
-      if (throttled) await obeyThrottle(parts, asGoogleFailure(throttled), customerId);
+      if (throttled) await obeyThrottle(deps, asGoogleFailure(throttled), customerId);
       return outcomes;
     },
   };
@@ -84,7 +85,7 @@ export function accessAccount(
 // Google ends a token this long after the consent while the consent screen is in Testing.
 const TOKEN_LIFE_IN_TESTING = 7 * DAY;
 
-function causeOfDeadToken({ clock, secrets }: Parts, connection: ConnectionRow): ConnectionFault | null {
+function causeOfDeadToken({ clock, secrets }: Dependencies, connection: ConnectionRow): ConnectionFault | null {
   const { tokenSealed, grantedAt, connectedAt, lastSyncAt } = connection;
   if (!secrets.canDecrypt(tokenSealed)) return 'key_changed';
   const endInTesting = (grantedAt ?? connectedAt).getTime() + TOKEN_LIFE_IN_TESTING;
@@ -94,11 +95,15 @@ function causeOfDeadToken({ clock, secrets }: Parts, connection: ConnectionRow):
 }
 
 /** Marks the connection when the failure is one that only a person can put right, and says whether it was. */
-export async function markIfBroken(parts: Parts, connection: ConnectionRow, failure: GoogleFailure): Promise<boolean> {
+export async function markIfBroken(
+  deps: Dependencies,
+  connection: ConnectionRow,
+  failure: GoogleFailure,
+): Promise<boolean> {
   const { meaning } = failure;
   if (meaning.kind !== 'token_dead' && meaning.kind !== 'fault') return false;
-  parts.log.warn({ err: failure, connectionId: connection.id }, 'a Google Ads connection needs attention');
-  if (meaning.kind === 'fault') await markBroken(parts, connection, 'error', meaning.fault);
-  else await markBroken(parts, connection, 'expired', causeOfDeadToken(parts, connection));
+  deps.log.warn({ err: failure, connectionId: connection.id }, 'a Google Ads connection needs attention');
+  if (meaning.kind === 'fault') await markBroken(deps, connection, 'error', meaning.fault);
+  else await markBroken(deps, connection, 'expired', causeOfDeadToken(deps, connection));
   return true;
 }

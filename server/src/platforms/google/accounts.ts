@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Static } from 'typebox';
 import { MINUTE } from '../../core/clock';
-import { perServer, type Parts } from '../../core/dependencies';
+import { perServer, type Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { isChoosable, type ReachedAccount } from '../../protection/connections/platform';
 import { accessAccount, callGoogle, type AccountAccess } from './access';
@@ -66,16 +66,16 @@ async function explore(access: AccountAccess): Promise<Found[]> {
   );
 }
 
-function listDirectIds(parts: Parts, connection: ConnectionRow): Promise<string[]> {
-  return callGoogle(parts, connection, { purpose: 'requested' }, (client, token) => client.listCustomers(token));
+function listDirectIds(deps: Dependencies, connection: ConnectionRow): Promise<string[]> {
+  return callGoogle(deps, connection, { purpose: 'requested' }, (client, token) => client.listCustomers(token));
 }
 
 /** An account that cannot be read hides no other. Its failure is thrown only when there is nothing else to offer. */
-async function discover(parts: Parts, connection: ConnectionRow): Promise<Found[]> {
+async function discover(deps: Dependencies, connection: ConnectionRow): Promise<Found[]> {
   const failures: GoogleFailure[] = [];
-  const all = await pLimit(8).map(await listDirectIds(parts, connection), (customerId) => {
+  const all = await pLimit(8).map(await listDirectIds(deps, connection), (customerId) => {
     const path = { customerId, managerId: null };
-    return explore(accessAccount(parts, connection, path, 'requested')).catch((error: unknown) => {
+    return explore(accessAccount(deps, connection, path, 'requested')).catch((error: unknown) => {
       const failure = asGoogleFailure(error);
       const refusal = refusalOf(failure);
       if (!refusal) failures.push(failure);
@@ -93,30 +93,34 @@ async function discover(parts: Parts, connection: ConnectionRow): Promise<Found[
 
 // A listing costs an operation for each account, and the picker asks again with every search and page.
 const recentListings = perServer(
-  (parts) =>
+  (deps) =>
     new LRUCache<string, Found[], ConnectionRow>({
       max: 200,
       ttl: 2 * MINUTE,
       ttlAutopurge: true,
       async fetchMethod(_token, _stale, { context, options }) {
-        const listing = await discover(parts, context);
+        const listing = await discover(deps, context);
         if (listing.some(({ account }) => account.state === 'unreachable')) options.ttl = MINUTE / 6;
         return listing;
       },
     }),
 );
 
-function listing(parts: Parts, connection: ConnectionRow): Promise<Found[]> {
-  return recentListings(parts).forceFetch(connection.tokenSealed, { context: connection });
+function listing(deps: Dependencies, connection: ConnectionRow): Promise<Found[]> {
+  return recentListings(deps).forceFetch(connection.tokenSealed, { context: connection });
 }
 
-export async function listAccounts(parts: Parts, connection: ConnectionRow): Promise<AdAccount[]> {
-  return (await listing(parts, connection)).map(({ account }) => account);
+export async function listAccounts(deps: Dependencies, connection: ConnectionRow): Promise<AdAccount[]> {
+  return (await listing(deps, connection)).map(({ account }) => account);
 }
 
-async function findPath(parts: Parts, connection: ConnectionRow, customerId: string): Promise<AccountPath | undefined> {
-  if ((await listDirectIds(parts, connection)).includes(customerId)) return { customerId, managerId: null };
-  return (await listing(parts, connection)).find(({ path }) => path.customerId === customerId)?.path;
+async function findPath(
+  deps: Dependencies,
+  connection: ConnectionRow,
+  customerId: string,
+): Promise<AccountPath | undefined> {
+  if ((await listDirectIds(deps, connection)).includes(customerId)) return { customerId, managerId: null };
+  return (await listing(deps, connection)).find(({ path }) => path.customerId === customerId)?.path;
 }
 
 /** Fails when the account serves no ads. */
@@ -154,15 +158,15 @@ export async function checkWriteAccess(access: AccountAccess): Promise<void> {
 }
 
 export async function inspectAccount(
-  parts: Parts,
+  deps: Dependencies,
   connection: ConnectionRow,
   typedId: string,
 ): Promise<ReachedAccount | AccountRefusal> {
   const customerId = typedId.replace(/[\s-]/g, '');
-  const path = /^\d+$/.test(customerId) && (await findPath(parts, connection, customerId));
+  const path = /^\d+$/.test(customerId) && (await findPath(deps, connection, customerId));
   if (!path) return 'account_unreachable';
 
-  const access = accessAccount(parts, connection, path, 'requested');
+  const access = accessAccount(deps, connection, path, 'requested');
   let account: ReachedAccount | undefined;
   try {
     account = await describeAccount(access);

@@ -1,46 +1,49 @@
 import type { Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { PlatformAdapter } from '../../protection/connections/platform';
 import { clientOf, refreshTokenOf } from './access';
 import { inspectAccount, listAccounts } from './accounts';
+import { googleClientOf } from './client';
 import { findStrandedEntries, forgetConnection, resetBlocks } from './exclusions/leaving';
 import { countWaiting } from './exclusions/slots';
-import { requestLinkSync } from './exclusions/sync';
+import { requestDomainSync, requestLinkSync } from './exclusions/sync';
 import { explained } from './explained';
 import { links, renewLink } from './links';
 import { REFRESH_LEASE, requestRefresh } from './reports/refresh';
 
 /** Gives the number of accounts that the connection still has entries or business on. */
-async function syncEveryLink(parts: Parts, connectionId: string, transaction?: Transaction): Promise<number> {
-  const rows = await links(parts.db).findAll({
+async function syncEveryLink(deps: Dependencies, connectionId: string, transaction?: Transaction): Promise<number> {
+  const rows = await links(deps.db).findAll({
     where: { connectionId },
     order: ['customerId'],
     raw: true,
     transaction,
   });
-  for (const link of rows) await requestLinkSync(parts, link, { transaction });
+  for (const link of rows) await requestLinkSync(deps, link, { transaction });
   return rows.length;
 }
 
 export const googleAdapter: PlatformAdapter = {
-  consentUrl: (parts, request) => clientOf(parts).consentUrl(request),
-  exchangeCode: async (parts, code, request) => clientOf(parts).exchangeCode(code, request),
-  listAccounts: (parts, connection) => explained(parts, connection, listAccounts(parts, connection)),
-  inspectAccount: (parts, connection, id) => explained(parts, connection, inspectAccount(parts, connection, id)),
+  isSetUp: (deps) => googleClientOf(deps) !== null,
+  syncBlocks: requestDomainSync,
+  consentUrl: (deps, request) => clientOf(deps).consentUrl(request),
+  exchangeCode: async (deps, code, request) => clientOf(deps).exchangeCode(code, request),
+  listAccounts: (deps, connection) => explained(deps, connection, listAccounts(deps, connection)),
+  inspectAccount: (deps, connection, id) => explained(deps, connection, inspectAccount(deps, connection, id)),
 
-  async activate(parts, { id: connectionId, domainId, externalAccountId: customerId, managerId }, transaction) {
+  async activate(deps, { id: connectionId, domainId, externalAccountId: customerId, managerId }, transaction) {
     if (!customerId) return;
-    const link = { connectionId, customerId, managerId, nextReportAt: shift(parts.clock.now(), REFRESH_LEASE) };
-    await renewLink(parts, link, transaction);
-    await resetBlocks(parts, domainId, customerId, transaction);
-    await syncEveryLink(parts, connectionId, transaction);
-    await requestRefresh(parts, link, transaction);
+    const link = { connectionId, customerId, managerId, nextReportAt: shift(deps.clock.now(), REFRESH_LEASE) };
+    await renewLink(deps, link, transaction);
+    await resetBlocks(deps, domainId, customerId, transaction);
+    await syncEveryLink(deps, connectionId, transaction);
+    await requestRefresh(deps, link, transaction);
   },
 
   countWaiting,
-  findLeftBehind: (parts, connection) => findStrandedEntries(parts, connection),
-  release: async (parts, { id }) => (await syncEveryLink(parts, id)) === 0,
-  forget: (parts, connection, transaction) => forgetConnection(parts, connection, transaction),
-  revoke: async (parts, connection) => clientOf(parts).revoke(refreshTokenOf(parts, connection)),
+  findLeftBehind: (deps, connection) => findStrandedEntries(deps, connection),
+  release: async (deps, { id }) => (await syncEveryLink(deps, id)) === 0,
+  forget: (deps, connection, transaction) => forgetConnection(deps, connection, transaction),
+  revoke: async (deps, connection) => clientOf(deps).revoke(refreshTokenOf(deps, connection)),
 };

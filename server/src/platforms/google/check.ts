@@ -1,8 +1,8 @@
 import { networkHolds } from '@clickweir/contract';
 import type { Command } from 'commander';
 import ipaddr from 'ipaddr.js';
-import type { Parts } from '../../core/dependencies';
-import type { WithParts } from '../../core/module';
+import type { Dependencies } from '../../core/dependencies';
+import type { WithDependencies } from '../../core/module';
 import { connections } from '../../protection/connections/model';
 import { accessAccount, type AccountAccess } from './access';
 import { valueOfEntry } from './exclusions/notation';
@@ -59,14 +59,14 @@ async function cleanUp(access: AccountAccess, print: Print): Promise<void> {
 }
 
 /** Tries what Google's documentation leaves open about exclusions, with the token of a connection to that account. */
-export async function checkAccount(parts: Parts, typedId: string, print: Print): Promise<void> {
+export async function checkAccount(deps: Dependencies, typedId: string, print: Print): Promise<void> {
   const customerId = typedId.replaceAll('-', '');
-  const connection = await connections(parts.db).findOne({
+  const connection = await connections(deps.db).findOne({
     where: { platform: 'google', externalAccountId: customerId, status: 'connected' },
     raw: true,
   });
   if (!connection) throw new Error(`No domain has a working connection to ${typedId}. Connect it in the app first.`);
-  const access = accessAccount(parts, connection, { customerId, managerId: connection.managerId }, 'requested');
+  const access = accessAccount(deps, connection, { customerId, managerId: connection.managerId }, 'requested');
 
   const [inTheWay] = await readTrialEntries(access);
   if (inTheWay)
@@ -80,9 +80,9 @@ export async function checkAccount(parts: Parts, typedId: string, print: Print):
   }
 }
 
-export function googleCommands(program: Command, withParts: WithParts): void {
+export function googleCommands(program: Command, withDependencies: WithDependencies): void {
   program
     .command('google:check <customer-id>')
     .description('add and remove documentation addresses on a connected account, and print what Google did')
-    .action((customerId: string) => withParts((parts) => checkAccount(parts, customerId, console.log)));
+    .action((customerId: string) => withDependencies((deps) => checkAccount(deps, customerId, console.log)));
 }

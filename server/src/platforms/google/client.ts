@@ -1,6 +1,7 @@
 import { isEmpty } from 'lodash-es';
 import { Type, type Static, type TObject, type TSchema } from 'typebox';
 import { SECOND } from '../../core/clock';
+import { declareDependency } from '../../core/dependencies';
 import { matches } from '../../core/http/validate';
 import type { Settings } from '../../core/settings';
 import { createGoogleAuth, type GoogleAuth } from './auth';
@@ -137,3 +138,6 @@ export function createGoogleClient(settings: Settings, timeout = 10 * SECOND): G
     },
   };
 }
+
+/** Null when Google is not set up on this server. */
+export const googleClientOf = declareDependency<GoogleClient | null>('the Google client');

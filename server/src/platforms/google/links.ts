@@ -2,7 +2,7 @@ import { map } from 'lodash-es';
 import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
 import { defineModel } from '../../core/db/model';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
 import type { AccountPath } from './client';
 
@@ -89,7 +89,7 @@ export async function domainsOnAccount(
 
 /** Makes the link, or gives it a fresh start. */
 export async function renewLink(
-  { db }: Parts,
+  { db }: Dependencies,
   link: LinkKey & Pick<LinkRow, 'managerId' | 'nextReportAt'>,
   transaction: Transaction,
 ): Promise<void> {

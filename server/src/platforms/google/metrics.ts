@@ -4,8 +4,8 @@ import { metricsOf } from '../../core/metrics';
 import type { Service } from '../../core/module';
 import { readUsage } from './quota';
 
-export const googleMetricsOf = perServer((parts) => {
-  const registers = [metricsOf(parts)];
+export const googleMetricsOf = perServer((deps) => {
+  const registers = [metricsOf(deps)];
   return {
     syncDelay: new Histogram({
       name: 'clickweir_sync_delay_seconds',
@@ -18,7 +18,7 @@ export const googleMetricsOf = perServer((parts) => {
       help: "Google Ads operations left of the installation's 24-hour quota.",
       registers,
       async collect() {
-        const usage = await readUsage(parts).catch(() => null);
+        const usage = await readUsage(deps).catch(() => null);
         this.set(usage?.left ?? NaN);
       },
     }),
@@ -28,8 +28,8 @@ export const googleMetricsOf = perServer((parts) => {
 /** Shows the metrics from the start, and not only after the first block. */
 export const googleMetricsService: Service = {
   roles: ['api', 'worker'],
-  start(parts) {
-    googleMetricsOf(parts);
+  start(deps) {
+    googleMetricsOf(deps);
     return { stop: () => Promise.resolve() };
   },
 };

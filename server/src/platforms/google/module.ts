@@ -1,5 +1,4 @@
-import type { Subject } from '../../core/module';
-import { expireBlocks } from '../../protection/blocks/expiry';
+import type { Module } from '../../core/module';
 import { googleCommands } from './check';
 import { slotsHandler } from './exclusions/slots';
 import { syncExclusions } from './exclusions/sync';
@@ -8,9 +7,9 @@ import { deleteOldGoogleUsage } from './quota';
 import { refreshGoogleReports, scheduleGoogleReports } from './reports/refresh';
 import { wholeListHandlers } from './whole-list/routes';
 
-export const googleSubject: Subject = {
+export const googleModule: Module = {
   handlers: [slotsHandler, ...wholeListHandlers],
-  jobs: [syncExclusions, expireBlocks, scheduleGoogleReports, refreshGoogleReports, deleteOldGoogleUsage],
+  jobs: [syncExclusions, scheduleGoogleReports, refreshGoogleReports, deleteOldGoogleUsage],
   services: [googleMetricsService],
   commands: googleCommands,
 };

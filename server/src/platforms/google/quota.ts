@@ -1,6 +1,6 @@
 import { DAY, MINUTE, shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Job } from '../../core/jobs/job';
 import { quarterOf } from '../../protection/rollups/changes';
 import { GoogleFailure } from './failure';
@@ -40,14 +40,14 @@ export const QUOTA_RECHECK = 5 * MINUTE;
 const WHOLE_PROJECT = 'project';
 
 const windowStart = (now: Date): Date => new Date(quarterOf(shift(now, -DAY)));
-const scopeOf = ({ secrets }: Parts, customerId?: string): string =>
+const scopeOf = ({ secrets }: Dependencies, customerId?: string): string =>
   customerId ? secrets.digest(customerId) : WHOLE_PROJECT;
 
 /** One for each spender, in their order. */
-export function readUsages(parts: Parts, spenders: Spender[]): Promise<Usage[]> {
-  const now = parts.clock.now();
+export function readUsages(deps: Dependencies, spenders: Spender[]): Promise<Usage[]> {
+  const now = deps.clock.now();
   return select<Usage>(
-    parts.db,
+    deps.db,
     `with spent as (select domain_id, for_reports, sum(operations) as operations
                       from google_operations where quarter >= $since group by 1, 2),
           by_user as (select user_id, sum(operations) as operations
@@ -65,21 +65,21 @@ export function readUsages(parts: Parts, spenders: Spender[]): Promise<Usage[]> 
       order by place`,
     {
       domainIds: spenders.map(({ domainId }) => domainId ?? null),
-      scopes: spenders.map(({ customerId }) => scopeOf(parts, customerId)),
+      scopes: spenders.map(({ customerId }) => scopeOf(deps, customerId)),
       project: WHOLE_PROJECT,
-      limit: parts.settings.GOOGLE_DAILY_OPERATIONS,
+      limit: deps.settings.GOOGLE_DAILY_OPERATIONS,
       now,
       since: windowStart(now),
     },
   );
 }
 
-export async function readUsage(parts: Parts, spender: Spender = {}): Promise<Usage> {
-  const [usage] = await readUsages(parts, [spender]);
+export async function readUsage(deps: Dependencies, spender: Spender = {}): Promise<Usage> {
+  const [usage] = await readUsages(deps, [spender]);
   return usage as Usage;
 }
 
-function headroom({ settings }: Parts, { left, byDomain, byUser }: Usage, purpose: Purpose): number {
+function headroom({ settings }: Dependencies, { left, byDomain, byUser }: Usage, purpose: Purpose): number {
   const { ofDomain, ofUser, reserve } = LIMITS[purpose];
   return Math.floor(
     Math.min(
@@ -91,64 +91,64 @@ function headroom({ settings }: Parts, { left, byDomain, byUser }: Usage, purpos
 }
 
 /** How many operations may go on that purpose now. */
-export function allowance(parts: Parts, usage: Usage, purpose: Purpose): number {
-  return usage.pausedUntil ? 0 : Math.max(0, headroom(parts, usage, purpose));
+export function allowance(deps: Dependencies, usage: Usage, purpose: Purpose): number {
+  return usage.pausedUntil ? 0 : Math.max(0, headroom(deps, usage, purpose));
 }
 
-function quotaFailure({ clock }: Parts, { pausedUntil }: Usage): GoogleFailure {
+function quotaFailure({ clock }: Dependencies, { pausedUntil }: Usage): GoogleFailure {
   const wait = pausedUntil ? pausedUntil.getTime() - clock.now().getTime() : QUOTA_RECHECK;
   return new GoogleFailure('The Google Ads quota allows no more for now', { kind: 'quota', wait });
 }
 
-export function requireAllowance(parts: Parts, usage: Usage, purpose: Purpose, operations: number): void {
-  if (allowance(parts, usage, purpose) < operations) throw quotaFailure(parts, usage);
+export function requireAllowance(deps: Dependencies, usage: Usage, purpose: Purpose, operations: number): void {
+  if (allowance(deps, usage, purpose) < operations) throw quotaFailure(deps, usage);
 }
 
 /**
  * Books operations before they are sent, since Google also counts those that it refuses. Booking first and checking
  * second needs no lock: of two processes that race for the last operations, at least one sees the other's.
  */
-export async function spend(parts: Parts, spender: Spender, purpose: Purpose, operations: number): Promise<void> {
+export async function spend(deps: Dependencies, spender: Spender, purpose: Purpose, operations: number): Promise<void> {
   const row = {
-    quarter: new Date(quarterOf(parts.clock.now())),
+    quarter: new Date(quarterOf(deps.clock.now())),
     domainId: spender.domainId ?? null,
     forReports: purpose === 'reports',
   };
   const book = (count: number): Promise<number> =>
     execute(
-      parts.db,
+      deps.db,
       `insert into google_operations as booked values ($quarter, $domainId, $forReports, $count)
        on conflict (quarter, domain_id, for_reports) do update set operations = booked.operations + $count`,
       { ...row, count },
     );
 
   await book(operations);
-  const usage = await readUsage(parts, spender);
-  if (!usage.pausedUntil && headroom(parts, usage, purpose) >= 0) return;
+  const usage = await readUsage(deps, spender);
+  if (!usage.pausedUntil && headroom(deps, usage, purpose) >= 0) return;
   await book(-operations);
-  throw quotaFailure(parts, usage);
+  throw quotaFailure(deps, usage);
 }
 
 /** Holds every process back from one account or, without one, from Google altogether. */
-export async function pause(parts: Parts, wait: number, customerId?: string): Promise<void> {
+export async function pause(deps: Dependencies, wait: number, customerId?: string): Promise<void> {
   await execute(
-    parts.db,
+    deps.db,
     `insert into google_pauses as held values ($scope, $endsAt)
      on conflict (scope) do update set ends_at = greatest(held.ends_at, $endsAt)`,
-    { scope: scopeOf(parts, customerId), endsAt: shift(parts.clock.now(), wait) },
+    { scope: scopeOf(deps, customerId), endsAt: shift(deps.clock.now(), wait) },
   );
 }
 
 /** True when only the reserve for blocks is left, or Google has stopped the whole project for more than a moment. */
-export async function isQuotaSpent(parts: Parts): Promise<boolean> {
-  const usage = await readUsage(parts);
-  const isLongPause = usage.pausedUntil !== null && usage.pausedUntil > shift(parts.clock.now(), QUOTA_RECHECK);
-  return isLongPause || headroom(parts, usage, 'reports') <= 0;
+export async function isQuotaSpent(deps: Dependencies): Promise<boolean> {
+  const usage = await readUsage(deps);
+  const isLongPause = usage.pausedUntil !== null && usage.pausedUntil > shift(deps.clock.now(), QUOTA_RECHECK);
+  return isLongPause || headroom(deps, usage, 'reports') <= 0;
 }
 
 export const deleteOldGoogleUsage: Job = {
   name: 'deleteOldGoogleUsage',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '29 * * * *',
   async run({ db, clock }) {
     await execute(db, 'delete from google_operations where quarter < $since', { since: windowStart(clock.now()) });

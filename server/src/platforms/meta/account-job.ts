@@ -1,6 +1,6 @@
 import type { Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import type { ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
@@ -20,36 +20,36 @@ export interface AccountLink extends Link {
 
 /** An ad account's jobs run one at a time, so two domains never edit one ad set at once, and a slow account takes one worker. */
 export async function enqueueForAccount(
-  parts: Parts,
+  deps: Dependencies,
   job: AccountJob,
   { id, externalAccountId }: Pick<ConnectionRow, 'id' | 'externalAccountId'>,
   options: { transaction?: Transaction; runAt?: Date } = {},
 ): Promise<void> {
   if (!externalAccountId) return;
-  await enqueue(parts, job, { connectionId: id }, { ...options, key: id, queue: `meta:${externalAccountId}` });
+  await enqueue(deps, job, { connectionId: id }, { ...options, key: id, serial: `meta:${externalAccountId}` });
 }
 
 /** Work on an ad account. Throttling puts it off without using up an attempt, and a dead token ends it. */
 export function accountJob(
   name: string,
   purpose: Purpose,
-  work: (parts: Parts, link: AccountLink) => Promise<void>,
+  work: (deps: Dependencies, link: AccountLink) => Promise<void>,
 ): AccountJob {
   const job: AccountJob = {
     name,
-    lane: 'bulk',
+    queue: 'bulk',
     maxAttempts: MAX_ATTEMPTS,
-    async run(parts, { connectionId }) {
-      const link = await findLink(parts, { connectionId });
+    async run(deps, { connectionId }) {
+      const link = await findLink(deps, { connectionId });
       const accountId = link?.connection.externalAccountId;
       if (!link || !accountId || !hasLiveToken(link.connection)) return;
       try {
-        await work(parts, { ...link, accountId, graph: accountGraph(parts, link.connection, accountId, purpose) });
+        await work(deps, { ...link, accountId, graph: accountGraph(deps, link.connection, accountId, purpose) });
       } catch (error) {
         if (isFailure(error, 'throttled')) {
-          const runAt = shift(parts.clock.now(), Math.max(error.wait, POINT_LIFETIME));
-          await updateSetup(parts, link, { pausedUntil: runAt });
-          await enqueueForAccount(parts, job, link.connection, { runAt });
+          const runAt = shift(deps.clock.now(), Math.max(error.wait, POINT_LIFETIME));
+          await updateSetup(deps, link, { pausedUntil: runAt });
+          await enqueueForAccount(deps, job, link.connection, { runAt });
         } else if (!isFailure(error, ...DEAD_TOKEN)) throw error;
       }
     },

@@ -2,7 +2,7 @@ import type { AdSetState } from '@clickweir/contract';
 import { compact, keyBy, sortBy, uniq, uniqBy, without } from 'lodash-es';
 import { Transaction } from 'sequelize';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { AccountLink } from './account-job';
 import {
   changeExclusions,
@@ -40,7 +40,7 @@ function nextState({ add, remove, holds }: Plan, before?: AdSetState): AdSetStat
 
 /** The names of the ad sets that exclude one of our audiences. */
 export async function findAdSetsWithAudience(
-  { db }: Parts,
+  { db }: Dependencies,
   { connectionId, protecting }: SetupRow,
   transaction?: Transaction,
 ): Promise<string[]> {
@@ -50,15 +50,18 @@ export async function findAdSetsWithAudience(
 }
 
 /** Retry needs the token, so a disconnection waits on the ad sets that refused, while its user can still decide. */
-export async function findAdSetsHoldingUp(parts: Parts, { connection, setup, entitled }: Link): Promise<string[]> {
+export async function findAdSetsHoldingUp(
+  deps: Dependencies,
+  { connection, setup, entitled }: Link,
+): Promise<string[]> {
   return connection.disconnectingSince && entitled && !setup.leftBehindAccepted
-    ? findAdSetsWithAudience(parts, setup)
+    ? findAdSetsWithAudience(deps, setup)
     : [];
 }
 
 /** Writes only while the switch stands as it did when the job began. Whoever flipped it has queued the next run. */
 export function unlessSwitched(
-  { db }: Parts,
+  { db }: Dependencies,
   { setup: { connectionId, protecting } }: AccountLink,
   write: (transaction: Transaction) => Promise<unknown>,
 ): Promise<boolean> {
@@ -70,7 +73,10 @@ export function unlessSwitched(
   });
 }
 
-async function wantedAdSets({ db }: Parts, { connection, setup }: AccountLink): Promise<(adSet: AdSet) => boolean> {
+async function wantedAdSets(
+  { db }: Dependencies,
+  { connection, setup }: AccountLink,
+): Promise<(adSet: AdSet) => boolean> {
   if (!setup.protecting || connection.allCampaigns) return () => setup.protecting;
   const sql = `select external_id as id from campaigns where domain_id = $domainId and platform = 'meta' and chosen`;
   const chosen = keyBy(await select<{ id: string }>(db, sql, { domainId: connection.domainId }), 'id');
@@ -78,9 +84,9 @@ async function wantedAdSets({ db }: Parts, { connection, setup }: AccountLink): 
 }
 
 /** A plan for each of the account's editable ad sets, those that are running first. */
-async function planAdSets(parts: Parts, link: AccountLink, { current, unwanted }: OurAudiences): Promise<Plan[]> {
+async function planAdSets(deps: Dependencies, link: AccountLink, { current, unwanted }: OurAudiences): Promise<Plan[]> {
   const listed = uniqBy(await listAdSets(link.graph, link.accountId), 'id').filter(isEditable);
-  const isWanted = await wantedAdSets(parts, link);
+  const isWanted = await wantedAdSets(deps, link);
 
   return sortBy(listed, (adSet) => adSet.effective_status !== 'ACTIVE').map((adSet) => {
     const { id, name = id } = adSet;
@@ -92,7 +98,7 @@ async function planAdSets(parts: Parts, link: AccountLink, { current, unwanted }
 
 /** Stores each ad set's state, and gives the plans that call for an edit. */
 async function storeStates(
-  { db }: Parts,
+  { db }: Dependencies,
   connectionId: string,
   plans: Plan[],
   transaction: Transaction,
@@ -116,16 +122,16 @@ async function storeStates(
  * some ad set would not let go of, or null when the switch was flipped meanwhile.
  */
 export async function reconcileAdSets(
-  parts: Parts,
+  deps: Dependencies,
   link: AccountLink,
   audiences: OurAudiences,
 ): Promise<string[] | null> {
-  const table = adSets(parts.db);
+  const table = adSets(deps.db);
   const { connectionId } = link.setup;
-  const unfinished = new Set(await planAdSets(parts, link, audiences));
+  const unfinished = new Set(await planAdSets(deps, link, audiences));
   let edits: Plan[] = [];
-  let isCurrent = await unlessSwitched(parts, link, async (transaction) => {
-    edits = await storeStates(parts, connectionId, [...unfinished], transaction);
+  let isCurrent = await unlessSwitched(deps, link, async (transaction) => {
+    edits = await storeStates(deps, connectionId, [...unfinished], transaction);
   });
 
   let putOff: GraphError | undefined;
@@ -140,7 +146,7 @@ export async function reconcileAdSets(
       continue;
     }
     if (!refusal) unfinished.delete(plan);
-    isCurrent = await unlessSwitched(parts, link, (transaction) => {
+    isCurrent = await unlessSwitched(deps, link, (transaction) => {
       const row = { where: { connectionId, id: plan.id }, transaction };
       if (refusal) return table.update({ state: 'refused', message: refusal.words }, row);
       return plan.add ? table.update({ state: 'protected' }, row) : table.destroy(row);

@@ -1,12 +1,13 @@
 import { canonicalTimeZone, type AdAccount } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { enqueue } from '../../core/jobs/job';
 import { reportLeftBehind } from '../../protection/connections/left-behind';
 import type { PlatformAdapter } from '../../protection/connections/platform';
 import { enqueueForAccount, MAX_ATTEMPTS } from './account-job';
 import { findAdSetsHoldingUp, findAdSetsWithAudience } from './ad-sets';
+import { metaClientOf } from './client';
 import { accountIdOf, listAccounts, type Account } from './graph/ads';
 import { change } from './graph/calls';
 import { dialogUrl, redeemCode } from './graph/login';
@@ -33,39 +34,40 @@ function stateOf({ account_status: status }: Account): AdAccount['state'] {
   return status === '2' ? 'suspended' : status === '100' || status === '101' ? 'closed' : 'active';
 }
 
-async function reportAdSetsLeft(parts: Parts, setup: SetupRow, transaction: Transaction): Promise<void> {
-  const entries = await findAdSetsWithAudience(parts, setup, transaction);
+async function reportAdSetsLeft(deps: Dependencies, setup: SetupRow, transaction: Transaction): Promise<void> {
+  const entries = await findAdSetsWithAudience(deps, setup, transaction);
   const leftBehind = { platform: 'meta', externalAccountId: setup.accountId ?? '', entries } as const;
-  await reportLeftBehind(parts, setup.domainId, leftBehind, transaction);
+  await reportLeftBehind(deps, setup.domainId, leftBehind, transaction);
 }
 
-async function isWithdrawn(parts: Parts, link: Link): Promise<boolean> {
+async function isWithdrawn(deps: Dependencies, link: Link): Promise<boolean> {
   const { connection, setup } = link;
   if (!hasLiveToken(connection)) return true;
   if (setup.protectionState !== 'off')
     return setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS;
-  return (await findAdSetsHoldingUp(parts, link)).length === 0;
+  return (await findAdSetsHoldingUp(deps, link)).length === 0;
 }
 
 export const metaAdapter: PlatformAdapter = {
-  consentUrl: (parts, request) => dialogUrl(parts.settings, clientOf(parts), request),
+  isSetUp: (deps) => metaClientOf(deps) !== null,
+  consentUrl: (deps, request) => dialogUrl(deps.settings, clientOf(deps), request),
 
-  async exchangeCode(parts, code, { redirectUri }) {
-    const grant = await redeemCode(clientOf(parts), code, redirectUri, parts.clock.now());
+  async exchangeCode(deps, code, { redirectUri }) {
+    const grant = await redeemCode(clientOf(deps), code, redirectUri, deps.clock.now());
     const seesNoAds = ['ads_read', 'ads_management'].every((needed) => grant.declinedPermissions.includes(needed));
     return seesNoAds ? 'scope_missing' : grant;
   },
 
-  async listAccounts(parts, connection) {
-    const accounts = await whileUserWaits(listAccounts(personGraph(parts, connection)));
+  async listAccounts(deps, connection) {
+    const accounts = await whileUserWaits(listAccounts(personGraph(deps, connection)));
     return accounts.map((account) => {
       const { id, name = id, currency = null } = account;
       return { externalAccountId: id, name, currency, managerName: null, state: stateOf(account) };
     });
   },
 
-  async inspectAccount(parts, connection, typed) {
-    const accounts = await whileUserWaits(listAccounts(personGraph(parts, connection)));
+  async inspectAccount(deps, connection, typed) {
+    const accounts = await whileUserWaits(listAccounts(personGraph(deps, connection)));
     const account = accounts.find(({ id }) => id === accountIdOf(typed));
     if (!account) return 'account_unreachable';
     if (stateOf(account) !== 'active') return 'account_inactive';
@@ -73,55 +75,55 @@ export const metaAdapter: PlatformAdapter = {
     return { externalAccountId: id, accountName: name, currency, timeZone: canonicalTimeZone(timezone_name) };
   },
 
-  async leaveAccount(parts, { id: connectionId }) {
-    const setup = await setups(parts.db).findByPk(connectionId);
+  async leaveAccount(deps, { id: connectionId }) {
+    const setup = await setups(deps.db).findByPk(connectionId);
     if (setup && setup.protectionState !== 'off') throw new ApiError('meta_protection_on');
   },
 
-  async activate(parts, connection, transaction) {
-    const { db } = parts;
+  async activate(deps, connection, transaction) {
+    const { db } = deps;
     const { id: connectionId, domainId, externalAccountId: accountId } = connection;
     const setup =
       (await setups(db).findByPk(connectionId, { transaction })) ??
       (await setups(db).create({ connectionId, domainId, accountId }, { transaction }));
     await setup.update({ leftBehindAccepted: false }, { transaction });
     if (setup.accountId !== accountId) {
-      await reportAdSetsLeft(parts, setup, transaction);
+      await reportAdSetsLeft(deps, setup, transaction);
       await setups(db).update({ ...NEW_ACCOUNT, accountId }, { where: { connectionId }, transaction });
       await adSets(db).destroy({ where: { connectionId }, transaction });
     }
-    await enqueue(parts, refreshMetaPages, { connectionId }, { key: connectionId, transaction });
-    await enqueueForAccount(parts, syncMetaInsights, connection, { transaction });
-    await enqueueForAccount(parts, syncMetaProtection, connection, { transaction });
+    await enqueue(deps, refreshMetaPages, { connectionId }, { key: connectionId, transaction });
+    await enqueueForAccount(deps, syncMetaInsights, connection, { transaction });
+    await enqueueForAccount(deps, syncMetaProtection, connection, { transaction });
   },
 
-  async findLeftBehind(parts, { id, status }) {
-    if (parts.meta && status === 'connected') return [];
-    const setup = await setups(parts.db).findByPk(id);
-    return setup ? findAdSetsWithAudience(parts, setup) : [];
+  async findLeftBehind(deps, { id, status }) {
+    if (metaClientOf(deps) && status === 'connected') return [];
+    const setup = await setups(deps.db).findByPk(id);
+    return setup ? findAdSetsWithAudience(deps, setup) : [];
   },
 
   async acceptLeftBehind({ db }, { id: connectionId }) {
     await setups(db).update({ leftBehindAccepted: true }, { where: { connectionId } });
   },
 
-  async release(parts, { id: connectionId }) {
-    const link = await findLink(parts, { connectionId });
+  async release(deps, { id: connectionId }) {
+    const link = await findLink(deps, { connectionId });
     if (!link) return true;
     const { connection, setup } = link;
 
-    if (setup.protecting) await switchProtection(parts, connection, false);
-    else if (setup.protectionState !== 'off') await enqueueForAccount(parts, syncMetaProtection, connection);
+    if (setup.protecting) await switchProtection(deps, connection, false);
+    else if (setup.protectionState !== 'off') await enqueueForAccount(deps, syncMetaProtection, connection);
     // A Page's token outlives the person's, so Pages are unsubscribed even when the ad sets are out of reach.
-    await choosePages(parts, connectionId, () => [], []);
-    return (await isWithdrawn(parts, link)) && (await pages(parts.db).count({ where: { connectionId } })) === 0;
+    await choosePages(deps, connectionId, () => [], []);
+    return (await isWithdrawn(deps, link)) && (await pages(deps.db).count({ where: { connectionId } })) === 0;
   },
 
-  async forget(parts, { id }, transaction) {
-    const setup = await setups(parts.db).findByPk(id, { transaction });
-    if (setup) await reportAdSetsLeft(parts, setup, transaction);
+  async forget(deps, { id }, transaction) {
+    const setup = await setups(deps.db).findByPk(id, { transaction });
+    if (setup) await reportAdSetsLeft(deps, setup, transaction);
   },
 
-  revoke: async (parts, { tokenSealed }) =>
-    change(clientOf(parts).graph(parts.secrets.decrypt(tokenSealed)), 'DELETE', 'me/permissions'),
+  revoke: async (deps, { tokenSealed }) =>
+    change(clientOf(deps).graph(deps.secrets.decrypt(tokenSealed)), 'DELETE', 'me/permissions'),
 };

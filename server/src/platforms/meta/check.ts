@@ -2,8 +2,8 @@ import { addDays, dayOf } from '@clickweir/contract';
 import type { Command } from 'commander';
 import { sortBy } from 'lodash-es';
 import { DAY, shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
-import type { WithParts } from '../../core/module';
+import type { Dependencies } from '../../core/dependencies';
+import type { WithDependencies } from '../../core/module';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
 import { accountIdOf, listCampaigns, listInsights } from './graph/ads';
@@ -43,11 +43,16 @@ async function checkAdSets(graph: Graph, accountId: string, step: Step): Promise
   return `${editable.length} read, ${oldest.length} tried`;
 }
 
-async function checkAdAccount(parts: Parts, connection: ConnectionRow, accountId: string, step: Step): Promise<void> {
-  const graph = accountGraph(parts, connection, accountId, 'user');
-  const today = dayOf(parts.clock.now(), connection.timeZone ?? 'UTC');
+async function checkAdAccount(
+  deps: Dependencies,
+  connection: ConnectionRow,
+  accountId: string,
+  step: Step,
+): Promise<void> {
+  const graph = accountGraph(deps, connection, accountId, 'user');
+  const today = dayOf(deps.clock.now(), connection.timeZone ?? 'UTC');
   await step('Permissions', async () => {
-    const declined = await listDeclinedPermissions(personGraph(parts, connection));
+    const declined = await listDeclinedPermissions(personGraph(deps, connection));
     return declined.length === 0 ? 'all granted' : fail(`Not granted: ${declined.join(', ')}.`);
   });
   await step('Campaigns', () => count(listCampaigns(graph, accountId)));
@@ -62,24 +67,24 @@ async function checkAdAccount(parts: Parts, connection: ConnectionRow, accountId
   await step('Ad sets', () => checkAdSets(graph, accountId, step));
 }
 
-async function checkPage(parts: Parts, { id, name, tokenSealed }: PageRow, step: Step): Promise<void> {
-  const graph = graphOf(parts, tokenSealed);
+async function checkPage(deps: Dependencies, { id, name, tokenSealed }: PageRow, step: Step): Promise<void> {
+  const graph = graphOf(deps, tokenSealed);
   await step(`The webhook of "${name}"`, async () =>
-    (await isSubscribed(graph, id, clientOf(parts).appId)) ? 'subscribed' : fail('The Page is not subscribed.'),
+    (await isSubscribed(graph, id, clientOf(deps).appId)) ? 'subscribed' : fail('The Page is not subscribed.'),
   );
   await step(`The leads of "${name}"`, async () => {
     const [form] = await listForms(graph, id);
     if (!form) return 'no form to try';
-    await leadsSince(graph, form.id, shift(parts.clock.now(), -DAY)).next();
+    await leadsSince(graph, form.id, shift(deps.clock.now(), -DAY)).next();
     return 'readable';
   });
 }
 
 /** Tries each kind of read, and an edit as a dry run, with the tokens of a connection to that ad account. */
-export async function checkAccount(parts: Parts, typedId: string, print: (line: string) => void): Promise<void> {
+export async function checkAccount(deps: Dependencies, typedId: string, print: (line: string) => void): Promise<void> {
   const accountId = accountIdOf(typedId);
   const where = { platform: 'meta', externalAccountId: accountId, status: 'connected' };
-  const connection = await connections(parts.db).findOne({ where, raw: true });
+  const connection = await connections(deps.db).findOne({ where, raw: true });
   if (!connection) fail(`No domain has a working connection to ${typedId}. Connect it in the app first.`);
 
   let failures = 0;
@@ -90,16 +95,16 @@ export async function checkAccount(parts: Parts, typedId: string, print: (line: 
     });
     print(`${what}: ${outcome}`);
   };
-  await checkAdAccount(parts, connection, accountId, step);
-  for (const page of await pages(parts.db).findAll({ where: { connectionId: connection.id }, raw: true }))
-    await checkPage(parts, page, step);
+  await checkAdAccount(deps, connection, accountId, step);
+  for (const page of await pages(deps.db).findAll({ where: { connectionId: connection.id }, raw: true }))
+    await checkPage(deps, page, step);
   print('Nothing was changed at Meta.');
   if (failures > 0) fail(`${failures} of the checks failed.`);
 }
 
-export function metaCommands(program: Command, withParts: WithParts): void {
+export function metaCommands(program: Command, withDependencies: WithDependencies): void {
   program
     .command('meta:check <ad-account-id>')
     .description('read a connected ad account and its Pages, and validate an edit without making it')
-    .action((accountId: string) => withParts((parts) => checkAccount(parts, accountId, console.log)));
+    .action((accountId: string) => withDependencies((deps) => checkAccount(deps, accountId, console.log)));
 }

@@ -2,6 +2,7 @@ import { createHmac } from 'node:crypto';
 import { stringify } from 'lossless-json';
 import type { Static, TSchema } from 'typebox';
 import { SECOND } from '../../core/clock';
+import { declareDependency } from '../../core/dependencies';
 import type { Settings } from '../../core/settings';
 import { ErrorEnvelope, errorOf, GraphError } from './graph/errors';
 import { fits, readJson } from './graph/json';
@@ -72,3 +73,6 @@ export function createMetaClient(settings: Settings, timeout = 10 * SECOND): Met
     },
   };
 }
+
+/** Null when Meta is not set up on this server. */
+export const metaClientOf = declareDependency<MetaClient | null>('the Meta client');

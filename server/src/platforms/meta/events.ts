@@ -1,7 +1,7 @@
 import { difference, keyBy, map } from 'lodash-es';
 import { DAY, HOUR, MINUTE, SECOND, shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
 import { accountJob, enqueueForAccount, type AccountJob } from './account-job';
 import { EVENTS_PER_CALL, EXCLUSION_EVENT, sendEvents } from './graph/audiences';
@@ -34,7 +34,11 @@ interface Offence {
  * The visits that still deserve it. Sharing a carrier's address with an offender for an hour is no reason to lose a
  * month of ads, so a visit that is not itself fake needs a block that lasts.
  */
-function findOffences({ db, clock }: Parts, { setup: { domainId } }: Link, waiting: Waiting[]): Promise<Offence[]> {
+function findOffences(
+  { db, clock }: Dependencies,
+  { setup: { domainId } }: Link,
+  waiting: Waiting[],
+): Promise<Offence[]> {
   const covers = (table: string): string =>
     `select from ${table} e where e.domain_id = $domainId
         and (e.value in (host(s.ip), s.device_fingerprint) or (e.kind = 'range' and e.network >>= s.ip))`;
@@ -76,8 +80,8 @@ function eventOf(hostname: string, visit: Offence & Partial<Waiting>): { event_i
 }
 
 /** Sends the queued visits to the pixel, whose event puts them in the audience. */
-export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protection', async (parts, link) => {
-  const { db, clock } = parts;
+export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protection', async (deps, link) => {
+  const { db, clock } = deps;
   const { connectionId, protecting, pixelId, audienceId } = link.setup;
   if (!link.inService || !protecting || !pixelId || !audienceId) return;
   const waiting = await select<Waiting>(
@@ -95,16 +99,16 @@ export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protecti
     );
 
   // Events have a limit of their own, and spend none of the ad account's points.
-  const graph = personGraph(parts, link.connection);
+  const graph = personGraph(deps, link.connection);
   let refusedCalls = 0;
   const send = async (events: { event_id: string }[]): Promise<void> => {
     try {
       await sendEvents(graph, pixelId, events);
       await finish(map(events, 'event_id'), clock.now());
-      await updateSetup(parts, link, { eventsMessage: null });
+      await updateSetup(deps, link, { eventsMessage: null });
     } catch (error) {
       if (!isFailure(error, ...REFUSALS)) throw error;
-      if (refusedCalls++ === 0) await updateSetup(parts, link, { eventsMessage: error.words });
+      if (refusedCalls++ === 0) await updateSetup(deps, link, { eventsMessage: error.words });
       if (error.kind !== 'refused' || refusedCalls > MAX_REFUSED_CALLS) return;
       if (events.length === 1) return void (await finish(map(events, 'event_id'), null));
       const half = Math.ceil(events.length / 2);
@@ -112,11 +116,11 @@ export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protecti
     }
   };
 
-  const offences = await findOffences(parts, link, waiting);
+  const offences = await findOffences(deps, link, waiting);
   await finish(difference(map(waiting, 'sessionId'), map(offences, 'sessionId')), null);
   const cookies = keyBy(waiting, 'sessionId');
   const events = offences.map((offence) => eventOf(link.hostname, { ...cookies[offence.sessionId], ...offence }));
   if (events.length > 0) await send(events);
   if (waiting.length === EVENTS_PER_CALL && refusedCalls === 0)
-    await enqueueForAccount(parts, sendMetaEvents, link.connection);
+    await enqueueForAccount(deps, sendMetaEvents, link.connection);
 });

@@ -1,27 +1,23 @@
 import { keyBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
-
-export interface ExcludedVisit {
-  domainId: string;
-  visitorId: string;
-  sessionId: string;
-  /** The pixel's cookies, when the hit carried them. */
-  fbp?: string | null;
-  fbc?: string | null;
-}
+import type { Dependencies } from '../../core/dependencies';
+import type { UnwantedVisit } from '../../protection/traffic/events';
 
 /**
  * Queues fake or blocked visits for the exclusion audience of those domains that have protection on. A visitor holds
  * one place in the queue, so a flood cannot grow it, and each visit is sent once.
  */
-export async function noteExclusions(parts: Parts, visits: ExcludedVisit[], transaction: Transaction): Promise<void> {
+export async function noteExclusions(
+  deps: Dependencies,
+  visits: UnwantedVisit[],
+  transaction: Transaction,
+): Promise<void> {
   if (visits.length === 0) return;
   const latest = Object.values(keyBy(visits, ({ domainId, visitorId }) => domainId + visitorId));
   // "skip locked" passes over a connection that is being deleted, which would otherwise hold up or fail the batch.
   await execute(
-    parts.db,
+    deps.db,
     `insert into meta_exclusions as held (connection_id, visitor_id, session_id, fbp, fbc, noted_at, waiting)
      select setup.connection_id, visit."visitorId", visit."sessionId", visit.fbp, visit.fbc, $now, true
        from json_to_recordset($visits) as visit("domainId" uuid, "visitorId" uuid, "sessionId" uuid, fbp text, fbc text)
@@ -34,14 +30,14 @@ export async function noteExclusions(parts: Parts, visits: ExcludedVisit[], tran
             fbp = coalesce(excluded.fbp, held.fbp), fbc = coalesce(excluded.fbc, held.fbc),
             noted_at = case when held.waiting then held.noted_at else excluded.noted_at end
       where held.waiting or held.session_id <> excluded.session_id`,
-    { visits: JSON.stringify(latest, ['domainId', 'visitorId', 'sessionId', 'fbp', 'fbc']), now: parts.clock.now() },
+    { visits: JSON.stringify(latest, ['domainId', 'visitorId', 'sessionId', 'fbp', 'fbc']), now: deps.clock.now() },
     transaction,
   );
 }
 
 /** Drops what is held of visitors whose data is being erased. */
 export async function forgetExclusions(
-  { db }: Parts,
+  { db }: Dependencies,
   domainId: string,
   visitorIds: string[],
   transaction: Transaction,

@@ -1,7 +1,7 @@
 import { addDays, countDays, dayOf, type DaySpan } from '@clickweir/contract';
 import { uniqBy } from 'lodash-es';
 import { DAY, shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { storeFigures, type CampaignDay, type PlatformCampaign } from '../../protection/connections/figures';
 import { connections } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
@@ -63,7 +63,7 @@ function daysDue({ connection, setup }: AccountLink, now: Date): { span: DaySpan
 }
 
 /** Reads newest days first and notes what is left, so that a large account gets further with every turn. */
-async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
+async function readFigures(deps: Dependencies, link: AccountLink): Promise<void> {
   const { connection, setup, graph, accountId } = link;
   const listed = await listCampaigns(graph, accountId);
   let pageSize = PAGE_SIZE.largest;
@@ -71,8 +71,8 @@ async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
 
   let unread = setup.unreadDays;
   if (!unread) {
-    const { span, isHistory } = daysDue(link, parts.clock.now());
-    if (isHistory) await updateSetup(parts, link, { unreadDays: span, historyReadAt: parts.clock.now() });
+    const { span, isHistory } = daysDue(link, deps.clock.now());
+    if (isHistory) await updateSetup(deps, link, { unreadDays: span, historyReadAt: deps.clock.now() });
     unread = span;
   }
   while (unread) {
@@ -90,21 +90,21 @@ async function readFigures(parts: Parts, link: AccountLink): Promise<void> {
     }
     const rows = uniqBy(listedRows, (row) => row.date_start + row.campaign_id);
     const figures = { span, campaigns: campaignsOf(listed, rows), campaignDays: rows.map(campaignDayOf) };
-    if (!(await storeFigures(parts, connection, figures))) return;
+    if (!(await storeFigures(deps, connection, figures))) return;
     unread = span === unread ? null : { from: unread.from, to: addDays(from, -1) };
-    await updateSetup(parts, link, { unreadDays: unread });
+    await updateSetup(deps, link, { unreadDays: unread });
   }
 }
 
-export const syncMetaInsights = accountJob('syncMetaInsights', 'figures', async (parts, link) => {
+export const syncMetaInsights = accountJob('syncMetaInsights', 'figures', async (deps, link) => {
   const { connection } = link;
   if (!link.inService) return;
   try {
-    await readFigures(parts, link);
+    await readFigures(deps, link);
     const where = { id: connection.id, status: 'error' };
-    await connections(parts.db).update({ status: 'connected', fault: null }, { where });
+    await connections(deps.db).update({ status: 'connected', fault: null }, { where });
   } catch (error) {
     if (!isFailure(error, 'denied', 'gone')) throw error;
-    await markBroken(parts, connection, 'error', 'account_unreachable');
+    await markBroken(deps, connection, 'error', 'account_unreachable');
   }
 });

@@ -1,9 +1,9 @@
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
-import type { Graph, MetaClient, UsageListener } from './client';
+import { metaClientOf, type Graph, type MetaClient, type UsageListener } from './client';
 import { DEAD_TOKEN, GraphError, isFailure, REFUSALS } from './graph/errors';
 import { setups, type SetupRow } from './model';
 
@@ -18,17 +18,19 @@ export interface Link {
   inService: boolean;
 }
 
-export function clientOf({ meta }: Parts): MetaClient {
+export function clientOf(deps: Dependencies): MetaClient {
+  const meta = metaClientOf(deps);
   if (!meta) throw new ApiError('platform_not_set_up');
   return meta;
 }
 
 /** Every job starts here, so a downgrade or a deletion stops work that was queued before it. */
 export async function findLink(
-  { db, meta }: Parts,
+  deps: Dependencies,
   where: { connectionId: string } | { domainId: string },
 ): Promise<Link | null> {
-  const setup = meta && (await setups(db).findOne({ where, raw: true }));
+  const { db } = deps;
+  const setup = metaClientOf(deps) && (await setups(db).findOne({ where, raw: true }));
   const connection = setup && (await connections(db).findByPk(setup.connectionId, { raw: true }));
   if (!setup || !connection) return null;
   const [owner] = await select<{ hostname: string; entitled: boolean }>(
@@ -46,25 +48,25 @@ export function hasLiveToken({ status }: ConnectionRow): boolean {
 }
 
 /** Changes nothing when another ad account has been chosen since the link was read. */
-export async function updateSetup({ db }: Parts, { setup }: Link, values: Partial<SetupRow>): Promise<void> {
+export async function updateSetup({ db }: Dependencies, { setup }: Link, values: Partial<SetupRow>): Promise<void> {
   await setups(db).update(values, { where: { connectionId: setup.connectionId, accountId: setup.accountId } });
 }
 
 /** Calls under a stored token. One that no configured key opens fails as an expired one does. */
-export function graphOf(parts: Parts, tokenSealed: string, onUsage?: UsageListener): Graph {
-  if (parts.secrets.canDecrypt(tokenSealed)) return clientOf(parts).graph(parts.secrets.decrypt(tokenSealed), onUsage);
+export function graphOf(deps: Dependencies, tokenSealed: string, onUsage?: UsageListener): Graph {
+  if (deps.secrets.canDecrypt(tokenSealed)) return clientOf(deps).graph(deps.secrets.decrypt(tokenSealed), onUsage);
   return () => Promise.reject(new GraphError('expired', 'The token was encrypted with another SECRET_KEY.'));
 }
 
 /** Calls under the person's token. When Meta says that it is dead, the connection is marked before the error is thrown. */
-export function personGraph(parts: Parts, connection: ConnectionRow, onUsage?: UsageListener): Graph {
-  const graph = graphOf(parts, connection.tokenSealed, onUsage);
+export function personGraph(deps: Dependencies, connection: ConnectionRow, onUsage?: UsageListener): Graph {
+  const graph = graphOf(deps, connection.tokenSealed, onUsage);
   return async (request) => {
     try {
       return await graph(request);
     } catch (error) {
       if (isFailure(error, ...DEAD_TOKEN))
-        await markBroken(parts, connection, error.kind === 'revoked' ? 'revoked' : 'expired');
+        await markBroken(deps, connection, error.kind === 'revoked' ? 'revoked' : 'expired');
       throw error;
     }
   };

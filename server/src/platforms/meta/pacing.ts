@@ -1,6 +1,6 @@
 import { MINUTE, shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
 import { GraphError, isFailure } from './graph/errors';
@@ -16,7 +16,7 @@ export type Purpose = keyof typeof LEFT_FOR_OTHERS;
 
 /** Books the points unless the account's would then pass `ceiling`. Every process and connection shares the count. */
 function book(
-  { db, clock }: Parts,
+  { db, clock }: Dependencies,
   call: { connectionId: string; accountId: string; points: number; lifetime: number; ceiling: number },
 ): Promise<number> {
   const bind = { ...call, now: clock.now(), until: shift(clock.now(), call.lifetime) };
@@ -40,21 +40,26 @@ function book(
 }
 
 /** Calls on an ad account. One that would pass its limit is not made, and fails as `throttled`. */
-export function accountGraph(parts: Parts, connection: ConnectionRow, accountId: string, purpose: Purpose): Graph {
-  const limit = POINTS_BY_TIER[parts.settings.META_ACCESS_TIER];
+export function accountGraph(
+  deps: Dependencies,
+  connection: ConnectionRow,
+  accountId: string,
+  purpose: Purpose,
+): Graph {
+  const limit = POINTS_BY_TIER[deps.settings.META_ACCESS_TIER];
   const account = { connectionId: connection.id, accountId };
   // Resting is booked as a call that takes every point.
   const rest = async (lifetime: number): Promise<void> => {
-    await book(parts, { ...account, points: limit, lifetime, ceiling: Number.MAX_SAFE_INTEGER });
+    await book(deps, { ...account, points: limit, lifetime, ceiling: Number.MAX_SAFE_INTEGER });
   };
-  const graph = personGraph(parts, connection, async (usage) => {
+  const graph = personGraph(deps, connection, async (usage) => {
     if (usage.rest > 0) await rest(usage.rest);
   });
 
   return async (request) => {
     const points = (request.method ?? 'GET') === 'GET' ? 1 : 3;
     const ceiling = limit - LEFT_FOR_OTHERS[purpose];
-    if (!(await book(parts, { ...account, points, lifetime: POINT_LIFETIME, ceiling })))
+    if (!(await book(deps, { ...account, points, lifetime: POINT_LIFETIME, ceiling })))
       throw new GraphError('throttled', "The ad account's points are spent.");
     try {
       return await graph(request);

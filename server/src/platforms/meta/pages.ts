@@ -1,5 +1,5 @@
 import { Op, Transaction } from 'sequelize';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Job } from '../../core/jobs/job';
 import { DEAD_TOKEN, isFailure, REFUSALS } from './graph/errors';
 import { listPages, type Page } from './graph/lead-ads';
@@ -15,8 +15,13 @@ export type PageChoice = (taken: string[] | null) => string[] | null;
  * Changes the connection's Pages. The choice is made under a lock, so that two at once lose nothing. A Page that is
  * among those `offered` takes its token from there. Subscribing, importing and unsubscribing follow in the background.
  */
-export function choosePages(parts: Parts, connectionId: string, choose: PageChoice, offered: Page[]): Promise<void> {
-  const { db, secrets } = parts;
+export function choosePages(
+  deps: Dependencies,
+  connectionId: string,
+  choose: PageChoice,
+  offered: Page[],
+): Promise<void> {
+  const { db, secrets } = deps;
   const where = { connectionId };
   return db.transaction(async (transaction) => {
     const setup = await setups(db).findByPk(connectionId, { lock: Transaction.LOCK.NO_KEY_UPDATE, transaction });
@@ -39,23 +44,23 @@ export function choosePages(parts: Parts, connectionId: string, choose: PageChoi
       if (!updated) await pages(db).create({ ...values, ...where, id }, { transaction });
     }
     for (const { id } of await pages(db).findAll({ where, transaction }))
-      await enqueueForPage(parts, pollLeads, { connectionId, pageId: id }, { transaction });
+      await enqueueForPage(deps, pollLeads, { connectionId, pageId: id }, { transaction });
   });
 }
 
 /** After each consent: takes fresh tokens for the chosen Pages, or chooses the person's only Page. */
 export const refreshMetaPages: Job<{ connectionId: string }> = {
   name: 'refreshMetaPages',
-  lane: 'prompt',
+  queue: 'prompt',
   maxAttempts: 10,
-  async run(parts, { connectionId }) {
-    const link = await findLink(parts, { connectionId });
+  async run(deps, { connectionId }) {
+    const link = await findLink(deps, { connectionId });
     if (!link?.inService || !hasLiveToken(link.connection)) return;
-    const offered = await listPages(personGraph(parts, link.connection)).catch((error: unknown) => {
+    const offered = await listPages(personGraph(deps, link.connection)).catch((error: unknown) => {
       if (isFailure(error, ...DEAD_TOKEN, ...REFUSALS)) return [];
       throw error;
     });
     const onlyPage = offered.length === 1 ? offered.map(({ id }) => id) : null;
-    await choosePages(parts, connectionId, (taken) => taken ?? onlyPage, offered);
+    await choosePages(deps, connectionId, (taken) => taken ?? onlyPage, offered);
   },
 };

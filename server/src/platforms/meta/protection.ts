@@ -3,7 +3,7 @@ import { compact, difference, intersection, union, without } from 'lodash-es';
 import { Transaction, type UpdateOptions } from 'sequelize';
 import { notify } from '../../accounts/notifications/notify';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { accountJob, enqueueForAccount, type AccountLink } from './account-job';
 import { findAdSetsHoldingUp, reconcileAdSets, unlessSwitched, type OurAudiences } from './ad-sets';
@@ -16,11 +16,11 @@ import { adSets, setups, type AdSetRow } from './model';
 const NAMED_IN_A_NOTIFICATION = 3;
 
 /** The chosen pixel. An account's only one needs no choosing. */
-async function pixelOf(parts: Parts, link: AccountLink): Promise<string | null> {
+async function pixelOf(deps: Dependencies, link: AccountLink): Promise<string | null> {
   if (link.setup.pixelId) return link.setup.pixelId;
   const [pixel, another] = await listPixels(link.graph, link.accountId);
   if (!pixel || another) return null;
-  await updateSetup(parts, link, { pixelId: pixel.id, pixelName: pixel.name });
+  await updateSetup(deps, link, { pixelId: pixel.id, pixelName: pixel.name });
   return pixel.id;
 }
 
@@ -35,49 +35,52 @@ async function findAudience(link: AccountLink, pixelId: string): Promise<string 
 }
 
 /** Updates the ad sets, then deletes the unwanted audiences. One that an ad set still names stays, or that ad set could stop. */
-async function applyAudiences(parts: Parts, link: AccountLink, audiences: OurAudiences): Promise<void> {
-  const stuck = await reconcileAdSets(parts, link, audiences);
+async function applyAudiences(deps: Dependencies, link: AccountLink, audiences: OurAudiences): Promise<void> {
+  const stuck = await reconcileAdSets(deps, link, audiences);
   if (!stuck) return;
   for (const audienceId of difference(audiences.unwanted, stuck)) {
     await change(link.graph, 'DELETE', audienceId).catch((error: unknown) => {
       if (!isFailure(error, 'gone')) throw error;
     });
   }
-  await updateSetup(parts, link, {
+  await updateSetup(deps, link, {
     audienceId: audiences.current ?? null,
     formerAudienceIds: intersection(audiences.unwanted, stuck),
   });
 }
 
-async function protect(parts: Parts, link: AccountLink): Promise<ProtectionState> {
+async function protect(deps: Dependencies, link: AccountLink): Promise<ProtectionState> {
   const { graph, accountId, hostname } = link;
-  const pixelId = await pixelOf(parts, link);
+  const pixelId = await pixelOf(deps, link);
   if (!pixelId) return 'needs_pixel';
   const audienceId =
     (await findAudience(link, pixelId)) ??
     (await createAudience(graph, accountId, `Clickweir exclusions: ${hostname} ${tagOf(link, pixelId)}`, pixelId));
-  await updateSetup(parts, link, { audienceId });
-  await applyAudiences(parts, link, {
+  await updateSetup(deps, link, { audienceId });
+  await applyAudiences(deps, link, {
     current: audienceId,
     unwanted: without(link.setup.formerAudienceIds, audienceId),
   });
   return 'on';
 }
 
-async function withdraw(parts: Parts, link: AccountLink): Promise<ProtectionState> {
+async function withdraw(deps: Dependencies, link: AccountLink): Promise<ProtectionState> {
   const { pixelId, formerAudienceIds } = link.setup;
   const audienceId = link.setup.audienceId ?? (pixelId && (await findAudience(link, pixelId)));
   const unwanted = union(compact([audienceId]), formerAudienceIds);
-  if (unwanted.length > 0) await applyAudiences(parts, link, { unwanted });
+  if (unwanted.length > 0) await applyAudiences(deps, link, { unwanted });
   return 'off';
 }
 
-async function follow(parts: Parts, link: AccountLink): Promise<[state: ProtectionState, message: string | null]> {
+async function follow(
+  deps: Dependencies,
+  link: AccountLink,
+): Promise<[state: ProtectionState, message: string | null]> {
   const { protecting, protectionState } = link.setup;
   try {
-    if (protecting) return [await protect(parts, link), null];
-    if (protectionState === 'stopping') return [await withdraw(parts, link), null];
-    await pixelOf(parts, link);
+    if (protecting) return [await protect(deps, link), null];
+    if (protectionState === 'stopping') return [await withdraw(deps, link), null];
+    await pixelOf(deps, link);
     return ['off', null];
   } catch (error) {
     if (!isFailure(error, ...REFUSALS)) throw error;
@@ -86,44 +89,44 @@ async function follow(parts: Parts, link: AccountLink): Promise<[state: Protecti
   }
 }
 
-async function tellOfHeldDisconnection(parts: Parts, link: AccountLink): Promise<void> {
-  const names = await findAdSetsHoldingUp(parts, link);
+async function tellOfHeldDisconnection(deps: Dependencies, link: AccountLink): Promise<void> {
+  const names = await findAdSetsHoldingUp(deps, link);
   if (names.length === 0) return;
   const { domainId, connectionId: targetId } = link.setup;
   const value = names.slice(0, NAMED_IN_A_NOTIFICATION).join(', ');
-  await notify(parts, { domainId, kind: 'disconnectHeld', targetId, value, count: names.length });
+  await notify(deps, { domainId, kind: 'disconnectHeld', targetId, value, count: names.length });
 }
 
 /** Brings the audience and the ad sets in line with the switch. It also runs on a schedule, to pick up new ad sets. */
-export const syncMetaProtection = accountJob('syncMetaProtection', 'protection', async (parts, link) => {
+export const syncMetaProtection = accountJob('syncMetaProtection', 'protection', async (deps, link) => {
   const { connectionId } = link.setup;
   if (!link.inService && link.setup.protectionState !== 'stopping') return;
-  const [protectionState, message] = await follow(parts, link).catch(async (error: unknown) => {
-    if (!isFailure(error, 'throttled')) await setups(parts.db).increment('failedSyncs', { where: { connectionId } });
+  const [protectionState, message] = await follow(deps, link).catch(async (error: unknown) => {
+    if (!isFailure(error, 'throttled')) await setups(deps.db).increment('failedSyncs', { where: { connectionId } });
     throw error;
   });
-  await unlessSwitched(parts, link, async (transaction) => {
+  await unlessSwitched(deps, link, async (transaction) => {
     const where = { connectionId };
-    await setups(parts.db).update(
+    await setups(deps.db).update(
       { protectionState, protectionMessage: message, failedSyncs: 0 },
       { where, transaction },
     );
-    await adSets(parts.db).update(
+    await adSets(deps.db).update(
       { state: 'refused', message },
       { where: { ...where, state: 'removing' }, transaction },
     );
   });
-  if (link.setup.protectionState === 'stopping') await tellOfHeldDisconnection(parts, link);
+  if (link.setup.protectionState === 'stopping') await tellOfHeldDisconnection(deps, link);
 });
 
 /** Sets the switch and tries again what Meta refused, so that setting it as it was is a retry. */
 export function switchProtection(
-  parts: Parts,
+  deps: Dependencies,
   connection: ConnectionRow,
   protecting: boolean,
   restore: AdSetsToRestore = [],
 ): Promise<void> {
-  const { db } = parts;
+  const { db } = deps;
   const where = { connectionId: connection.id };
   return db.transaction(async (transaction) => {
     const lock = Transaction.LOCK.NO_KEY_UPDATE;
@@ -145,6 +148,6 @@ export function switchProtection(
       await adSets(db).update({ state: 'removing', message: null }, among('refused', 'protected'));
       await execute(db, 'delete from meta_exclusions where connection_id = $connectionId', where, transaction);
     }
-    await enqueueForAccount(parts, syncMetaProtection, connection, { transaction });
+    await enqueueForAccount(deps, syncMetaProtection, connection, { transaction });
   });
 }

@@ -13,7 +13,7 @@ import { Type } from 'typebox';
 import { handle } from '../../accounts/handler';
 import { plainText } from '../../core/db/migrations/22-plain-values';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { finishDisconnect } from '../../protection/connections/release';
@@ -28,37 +28,42 @@ import { requireLink, statusOf } from './status';
 
 const AdSetPosition = Type.Object({ rank: Type.Integer({ minimum: 0, maximum: 9 }), name: Type.String(), id: MetaId });
 
-async function requireAccount(parts: Parts, domainId: string): Promise<AccountLink> {
-  const link = await requireLink(parts, domainId);
+async function requireAccount(deps: Dependencies, domainId: string): Promise<AccountLink> {
+  const link = await requireLink(deps, domainId);
   const accountId = link.connection.externalAccountId;
   if (!accountId) throw new ApiError('meta_not_connected');
-  return { ...link, accountId, graph: accountGraph(parts, link.connection, accountId, 'user') };
+  return { ...link, accountId, graph: accountGraph(deps, link.connection, accountId, 'user') };
 }
 
-async function offeredPages(parts: Parts, { connection }: Link): Promise<Page[]> {
-  return (await whileUserWaits(listPages(personGraph(parts, connection)))).filter((page) => page.access_token);
+async function offeredPages(deps: Dependencies, { connection }: Link): Promise<Page[]> {
+  return (await whileUserWaits(listPages(personGraph(deps, connection)))).filter((page) => page.access_token);
 }
 
 /** `wanted` are the Pages that the choice may add. Dropping one needs no call, so it works after the token has ended. */
-async function changePages(parts: Parts, domainId: string, wanted: string[], choose: PageChoice): Promise<MetaStatus> {
-  const link = await requireLink(parts, domainId);
-  const { pages: chosen } = await statusOf(parts, domainId);
+async function changePages(
+  deps: Dependencies,
+  domainId: string,
+  wanted: string[],
+  choose: PageChoice,
+): Promise<MetaStatus> {
+  const link = await requireLink(deps, domainId);
+  const { pages: chosen } = await statusOf(deps, domainId);
   const added = wanted.filter((id) => !chosen.some((page) => page.id === id));
-  const offered = added.length > 0 ? (await offeredPages(parts, link)).filter(({ id }) => added.includes(id)) : [];
+  const offered = added.length > 0 ? (await offeredPages(deps, link)).filter(({ id }) => added.includes(id)) : [];
   if (offered.length < added.length) throw invalidField('pageIds');
-  await choosePages(parts, link.connection.id, choose, offered);
-  return statusOf(parts, domainId);
+  await choosePages(deps, link.connection.id, choose, offered);
+  return statusOf(deps, domainId);
 }
 
 const offeredPixels = ({ graph, accountId }: AccountLink): Promise<MetaPixel[]> =>
   whileUserWaits(listPixels(graph, accountId));
 
-async function choosePixel(parts: Parts, link: AccountLink, pixelId: string): Promise<void> {
+async function choosePixel(deps: Dependencies, link: AccountLink, pixelId: string): Promise<void> {
   const { audienceId, formerAudienceIds, protectionState } = link.setup;
   if (audienceId && protectionState !== 'off') throw new ApiError('meta_protection_on');
   const pixel = (await offeredPixels(link)).find(({ id }) => id === pixelId);
   if (!pixel) throw invalidField('pixelId');
-  await updateSetup(parts, link, {
+  await updateSetup(deps, link, {
     pixelId,
     pixelName: pixel.name,
     audienceId: null,
@@ -67,56 +72,56 @@ async function choosePixel(parts: Parts, link: AccountLink, pixelId: string): Pr
 }
 
 export const metaHandlers = [
-  handle('getMetaStatus', (parts, { domain }) => statusOf(parts, domain.id)),
+  handle('getMetaStatus', (deps, { domain }) => statusOf(deps, domain.id)),
 
-  handle('listMetaPages', async (parts, { domain }) => {
-    const offered = await offeredPages(parts, await requireLink(parts, domain.id));
+  handle('listMetaPages', async (deps, { domain }) => {
+    const offered = await offeredPages(deps, await requireLink(deps, domain.id));
     const unchosen = offered.map(({ id, name = id }): MetaPage => ({ id, name, state: 'off', message: null }));
-    const { pages } = await statusOf(parts, domain.id);
+    const { pages } = await statusOf(deps, domain.id);
     return { items: sortByName(unionBy(pages, unchosen, 'id')), nextCursor: null };
   }),
 
-  handle('chooseMetaPages', (parts, { domain, body: { pageIds } }) =>
-    changePages(parts, domain.id, pageIds, () => pageIds),
+  handle('chooseMetaPages', (deps, { domain, body: { pageIds } }) =>
+    changePages(deps, domain.id, pageIds, () => pageIds),
   ),
 
-  handle('switchMetaPage', (parts, { domain, params: { id }, body: { enabled } }) =>
-    changePages(parts, domain.id, enabled ? [id] : [], (taken) => {
+  handle('switchMetaPage', (deps, { domain, params: { id }, body: { enabled } }) =>
+    changePages(deps, domain.id, enabled ? [id] : [], (taken) => {
       const pageIds = enabled ? union(taken, [id]) : without(taken, id);
       if (pageIds.length > MAX_META_PAGES) throw new ApiError('too_many_pages');
       return pageIds;
     }),
   ),
 
-  handle('listMetaPixels', async (parts, { domain }) => ({
-    items: sortByName(await offeredPixels(await requireAccount(parts, domain.id))),
+  handle('listMetaPixels', async (deps, { domain }) => ({
+    items: sortByName(await offeredPixels(await requireAccount(deps, domain.id))),
     nextCursor: null,
   })),
 
-  handle('updateMetaProtection', async (parts, { domain, body }) => {
-    const link = await requireAccount(parts, domain.id);
+  handle('updateMetaProtection', async (deps, { domain, body }) => {
+    const link = await requireAccount(deps, domain.id);
     const { protecting } = link.setup;
     const { enabled = protecting, pixelId } = body;
     const isNewPixel = pixelId !== undefined && pixelId !== link.setup.pixelId;
-    if (isNewPixel) await choosePixel(parts, link, pixelId);
-    if (enabled !== protecting || (enabled && isNewPixel)) await switchProtection(parts, link.connection, enabled);
-    return statusOf(parts, domain.id);
+    if (isNewPixel) await choosePixel(deps, link, pixelId);
+    if (enabled !== protecting || (enabled && isNewPixel)) await switchProtection(deps, link.connection, enabled);
+    return statusOf(deps, domain.id);
   }),
 
-  handle('retryMetaProtection', async (parts, { domain, body }) => {
-    const { connection, setup } = await requireLink(parts, domain.id, 'entitled');
+  handle('retryMetaProtection', async (deps, { domain, body }) => {
+    const { connection, setup } = await requireLink(deps, domain.id, 'entitled');
     if (!connection.externalAccountId) throw new ApiError('meta_not_connected');
-    await switchProtection(parts, connection, setup.protecting, body.restore);
+    await switchProtection(deps, connection, setup.protecting, body.restore);
     // In the account's queue it runs right after the retry.
-    if (connection.disconnectingSince) await enqueueForAccount(parts, finishDisconnect, connection);
-    return statusOf(parts, domain.id);
+    if (connection.disconnectingSince) await enqueueForAccount(deps, finishDisconnect, connection);
+    return statusOf(deps, domain.id);
   }),
 
-  handle('listMetaAdSets', async (parts, { domain, query: { cursor, limit } }) => {
-    const { connection } = await requireLink(parts, domain.id, 'entitled');
+  handle('listMetaAdSets', async (deps, { domain, query: { cursor, limit } }) => {
+    const { connection } = await requireLink(deps, domain.id, 'entitled');
     const after = readCursor(AdSetPosition, cursor) ?? { rank: 0, name: '', id: '' };
     const rows = await select<MetaAdSet & { rank: number; sortName: string }>(
-      parts.db,
+      deps.db,
       `select id, name, state, message, rank, "sortName"
          from meta_ad_sets, array_position($states::text[], state) as rank,
               left(${plainText('name')}, 100) as "sortName"

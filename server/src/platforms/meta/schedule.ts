@@ -2,7 +2,7 @@ import { META_AUDIENCE_DAYS } from '@clickweir/contract';
 import { notify } from '../../accounts/notifications/notify';
 import { DAY, shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Job } from '../../core/jobs/job';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
@@ -15,7 +15,10 @@ import { syncMetaProtection } from './protection';
 
 const WARN_AHEAD = 7 * DAY;
 
-function findLive({ db, clock }: Parts, condition: string): Promise<Pick<ConnectionRow, 'id' | 'externalAccountId'>[]> {
+function findLive(
+  { db, clock }: Dependencies,
+  condition: string,
+): Promise<Pick<ConnectionRow, 'id' | 'externalAccountId'>[]> {
   return select(
     db,
     `select id, external_account_id as "externalAccountId" from connections join meta_setups setup on connection_id = id
@@ -24,30 +27,30 @@ function findLive({ db, clock }: Parts, condition: string): Promise<Pick<Connect
   );
 }
 
-async function enqueueWhere(parts: Parts, job: AccountJob, condition: string): Promise<void> {
-  for (const connection of await findLive(parts, condition)) await enqueueForAccount(parts, job, connection);
+async function enqueueWhere(deps: Dependencies, job: AccountJob, condition: string): Promise<void> {
+  for (const connection of await findLive(deps, condition)) await enqueueForAccount(deps, job, connection);
 }
 
 /** Meta refreshes its figures every 15 minutes. */
 export const scheduleMetaSync: Job = {
   name: 'scheduleMetaSync',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '*/15 * * * *',
-  async run(parts) {
-    await enqueueWhere(parts, syncMetaInsights, 'true');
-    await enqueueWhere(parts, syncMetaProtection, `protection_state <> 'off'`);
-    const left = shift(parts.clock.now(), -META_AUDIENCE_DAYS * DAY);
-    await execute(parts.db, 'delete from meta_exclusions where noted_at < $left', { left });
+  async run(deps) {
+    await enqueueWhere(deps, syncMetaInsights, 'true');
+    await enqueueWhere(deps, syncMetaProtection, `protection_state <> 'off'`);
+    const left = shift(deps.clock.now(), -META_AUDIENCE_DAYS * DAY);
+    await execute(deps.db, 'delete from meta_exclusions where noted_at < $left', { left });
   },
 };
 
 export const scheduleMetaEvents: Job = {
   name: 'scheduleMetaEvents',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '*/5 * * * *',
-  run: (parts) =>
+  run: (deps) =>
     enqueueWhere(
-      parts,
+      deps,
       sendMetaEvents,
       'exists (select from meta_exclusions e where e.connection_id = setup.connection_id and waiting)',
     ),
@@ -56,24 +59,24 @@ export const scheduleMetaEvents: Job = {
 /** Meta has no refresh token, so the user is told a week before theirs ends, once, and again when it has. */
 export const watchMetaTokens: Job = {
   name: 'watchMetaTokens',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '7 * * * *',
-  async run(parts) {
-    const { db, clock } = parts;
+  async run(deps) {
+    const { db, clock } = deps;
     const unwarned = 'token_expires_at <= $soon and warned_of_expiry is distinct from token_expires_at';
-    for (const { id: connectionId } of await findLive(parts, `token_expires_at <= $now or ${unwarned}`)) {
-      const link = await findLink(parts, { connectionId });
+    for (const { id: connectionId } of await findLive(deps, `token_expires_at <= $now or ${unwarned}`)) {
+      const link = await findLink(deps, { connectionId });
       if (!link?.inService) continue;
       const { domainId, tokenExpiresAt } = link.connection;
       const count = Math.ceil((Number(tokenExpiresAt) - clock.now().getTime()) / DAY);
       if (count <= 0) {
-        await markBroken(parts, link.connection, 'expired');
+        await markBroken(deps, link.connection, 'expired');
         continue;
       }
       await db.transaction(async (transaction) => {
         await setups(db).update({ warnedOfExpiry: tokenExpiresAt }, { where: { connectionId }, transaction });
         const notice = { domainId, targetId: connectionId, count };
-        await notify(parts, { ...notice, kind: 'connectionExpiring', platform: 'meta' }, transaction);
+        await notify(deps, { ...notice, kind: 'connectionExpiring', platform: 'meta' }, transaction);
       });
     }
   },

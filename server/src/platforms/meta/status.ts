@@ -7,7 +7,7 @@ import {
 } from '@clickweir/contract';
 import { Op, type Sequelize } from 'sequelize';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { MAX_ATTEMPTS } from './account-job';
@@ -20,11 +20,11 @@ type AdSetCounts = MetaProtection['adSets'];
 
 /** `entitled` lets a connection through that is being disconnected. */
 export async function requireLink(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   need: 'inService' | 'entitled' = 'inService',
 ): Promise<Link> {
-  const link = await findLink(parts, { domainId });
+  const link = await findLink(deps, { domainId });
   if (!link?.[need]) throw new ApiError('meta_not_connected');
   return link;
 }
@@ -51,7 +51,7 @@ export function protectionStateOf(setup: SetupRow, connection: ConnectionRow, co
   return counts.protected === 0 && counts.refused + counts.removed > 0 ? 'unprotected' : 'on';
 }
 
-async function protectionOf({ db, clock }: Parts, { setup, connection }: Link): Promise<MetaProtection> {
+async function protectionOf({ db, clock }: Dependencies, { setup, connection }: Link): Promise<MetaProtection> {
   const { connectionId, pixelId, pixelName, eventsMessage, pausedUntil } = setup;
   const counts = (await countAdSets(db, [connectionId]))(connectionId);
   const sql = 'select count(sent_at) from meta_exclusions where connection_id = $connectionId';
@@ -69,12 +69,12 @@ async function protectionOf({ db, clock }: Parts, { setup, connection }: Link): 
   };
 }
 
-export async function statusOf(parts: Parts, domainId: string): Promise<MetaStatus> {
-  const link = await requireLink(parts, domainId, 'entitled');
-  const chosen = await pages(parts.db).findAll({
+export async function statusOf(deps: Dependencies, domainId: string): Promise<MetaStatus> {
+  const link = await requireLink(deps, domainId, 'entitled');
+  const chosen = await pages(deps.db).findAll({
     attributes: ['id', 'name', 'state', 'message'],
     where: { connectionId: link.connection.id, state: { [Op.ne]: 'off' } },
     raw: true,
   });
-  return { pages: sortByName(chosen), protection: await protectionOf(parts, link) };
+  return { pages: sortByName(chosen), protection: await protectionOf(deps, link) };
 }

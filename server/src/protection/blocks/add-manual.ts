@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
 import { Op, type Transaction } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
-import { isProxyAddress } from '../../core/http/client-address';
-import { recordBlocksAdded } from '../rollups/blocks-added';
+import type { Dependencies } from '../../core/dependencies';
+import { addressDataOf } from '../network/directory';
+import { isProxyAddress } from '../network/proxies';
 import { allowlistEntries, type AllowlistRow } from './allowlist-model';
 import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
+import { blocksAdded } from './events';
 import { flatMapInTurns } from './in-turns';
 import { blocks, type BlockRow } from './model';
 import { ValueIndex } from './value-index';
@@ -42,12 +43,12 @@ function manualBlock(domainId: string, value: BlockValue, createdAt: Date): Bloc
 
 /** Says what blocking each value by hand would do. With `adoptAuto`, an equal auto block is made permanent. */
 export async function planManualBlocks(
-  parts: Parts,
+  deps: Dependencies,
   { domain, transaction }: { domain: DomainRow; transaction?: Transaction },
   values: BlockValue[],
   { adoptAuto, importId = null }: { adoptAuto: boolean; importId?: string | null },
 ): Promise<Outcome[]> {
-  const { db, clock } = parts;
+  const { db, clock } = deps;
   const domainId = domain.id;
   const relevant = { domainId, [Op.or]: [{ source: 'manual' }, { value: values.map(({ value }) => value) }] };
   const stored: BlockRow[] = await blocks(db).findAll({ where: relevant, raw: true, transaction });
@@ -66,7 +67,7 @@ export async function planManualBlocks(
     if (range) return { result: 'duplicate', block: range };
     const entry = allowed.overlapping(value);
     if (entry) return { result: 'allowlisted', entry };
-    if (value.kind === 'ip' && isProxyAddress(parts, value.value, parts.network.lookup(value.value)))
+    if (value.kind === 'ip' && isProxyAddress(deps, value.value, addressDataOf(deps).lookup(value.value)))
       return { result: 'private_address' };
 
     // A block on its way out is taken back, since its entry may still be on the platform.
@@ -89,9 +90,9 @@ export function blocksMadeBy(outcomes: Outcome[]): BlockRow[] {
 }
 
 /** Carries out what `planManualBlocks` gave under the same lock. */
-export async function saveManualBlocks(parts: Parts, locked: LockedDomain, outcomes: Outcome[]): Promise<void> {
+export async function saveManualBlocks(deps: Dependencies, locked: LockedDomain, outcomes: Outcome[]): Promise<void> {
   const { domain, transaction } = locked;
-  await saveBlocks(parts, locked, blocksMadeBy(outcomes));
+  await saveBlocks(deps, locked, blocksMadeBy(outcomes));
   const count = outcomes.filter((outcome) => outcome.result === 'added' && outcome.block.kind !== 'device').length;
-  if (count > 0) await recordBlocksAdded(parts, [{ domainId: domain.id, at: parts.clock.now(), count }], transaction);
+  if (count > 0) await blocksAdded.publish(deps, [{ domainId: domain.id, at: deps.clock.now(), count }], transaction);
 }

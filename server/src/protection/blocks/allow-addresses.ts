@@ -1,7 +1,7 @@
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
 import { partition } from 'lodash-es';
 import { col, fn, Op, where } from 'sequelize';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { findLiveBlocks, type LockedDomain } from './change-blocks';
 import { countWaiting } from './count-waiting';
@@ -13,7 +13,7 @@ import { holds } from './values';
 // What one address leaves of a /24. Of a /64 it leaves 64, an eighth of Google's list.
 const MOST_BLOCKS_UNASKED = 8;
 
-function countManualBlocks({ db }: Parts, { domain, transaction }: LockedDomain): Promise<number> {
+function countManualBlocks({ db }: Dependencies, { domain, transaction }: LockedDomain): Promise<number> {
   const manual = { domainId: domain.id, source: 'manual', syncState: { [Op.ne]: 'removing' } };
   return blocks(db).count({ where: manual, transaction });
 }
@@ -23,24 +23,24 @@ function countManualBlocks({ db }: Parts, { domain, transaction }: LockedDomain)
  * many slots, this throws, which rolls the change back.
  */
 export async function makeWayForAddresses(
-  parts: Parts,
+  deps: Dependencies,
   locked: LockedDomain,
   allowed: BlockValue,
   { splitAtAnyCost }: { splitAtAnyCost: boolean },
 ): Promise<void> {
   const inTheWay = await findLiveBlocks(
-    parts,
+    deps,
     locked,
     where(fn('network_overlap', col('network'), allowed.value), true),
   );
   const [inside, wider] = partition(inTheWay, (block) => holds(allowed, block));
-  await unblock(parts, locked, inside);
+  await unblock(deps, locked, inside);
   const range = wider[0]?.value;
   if (!range) return;
 
-  const rest = await splitRanges(parts, locked, wider, [allowed.value]);
+  const rest = await splitRanges(deps, locked, wider, [allowed.value]);
   const cost = `Keeping the rest of ${range} blocked takes ${rest.length} blocks`;
-  if ((await countManualBlocks(parts, locked)) > MAX_MANUAL_BLOCKS) {
+  if ((await countManualBlocks(deps, locked)) > MAX_MANUAL_BLOCKS) {
     const detail = `${cost}, and a domain holds at most ${MAX_MANUAL_BLOCKS} manual ones. Remove some first.`;
     throw new ApiError('no_room_to_split', { detail });
   }
@@ -50,7 +50,7 @@ export async function makeWayForAddresses(
   const mustFit = wider.some(({ syncState }) => syncState === 'synced')
     ? rest.filter(({ source }) => source === 'manual')
     : [];
-  const waiting = await countWaiting(parts, locked.domain.id, mustFit, locked.transaction);
+  const waiting = await countWaiting(deps, locked.domain.id, mustFit, locked.transaction);
   if (rest.length > MOST_BLOCKS_UNASKED || waiting > 0) {
     const detail = `${cost}, of which ${waiting} would get no slot. Send split: true to go ahead.`;
     throw new ApiError('costly_split', { detail, split: { range, blocks: rest.length, waiting } });

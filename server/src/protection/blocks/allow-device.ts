@@ -1,18 +1,18 @@
 import { networkHolds } from '@clickweir/contract';
 import { difference, map, uniq } from 'lodash-es';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Offence } from './auto/offences';
 import { findLiveBlocks, type LockedDomain } from './change-blocks';
 import { splitRanges } from './split-range';
 import { unblock } from './unblock';
 
 /** The addresses near these whose blocks rest on the clicks of a device that is not allowed. */
-async function findOtherOffenders({ db, clock }: Parts, locked: LockedDomain, ips: string[]): Promise<string[]> {
+async function findOtherOffenders({ db, clock }: Dependencies, locked: LockedDomain, ips: string[]): Promise<string[]> {
   const { domain, transaction } = locked;
   const records = await select<{ offences: Offence[] }>(
     db,
-    'select offences from block_spells where domain_id = $domainId and territory >>= any($ips::inet[]) and ends_at > $now',
+    'select offences from block_periods where domain_id = $domainId and scope >>= any($ips::inet[]) and ends_at > $now',
     { domainId: domain.id, ips, now: clock.now() },
     transaction,
   );
@@ -29,9 +29,9 @@ async function findOtherOffenders({ db, clock }: Parts, locked: LockedDomain, ip
 }
 
 /** Lifts the auto blocks that a newly allowed device's clicks caused. What other devices earned too stays blocked. */
-export async function liftBlocksCausedBy(parts: Parts, locked: LockedDomain, device: string): Promise<void> {
+export async function liftBlocksCausedBy(deps: Dependencies, locked: LockedDomain, device: string): Promise<void> {
   const blocked = await select<{ id: string; ip: string }>(
-    parts.db,
+    deps.db,
     `select blocks.id, host(ip) as ip from visitors join blocks using (domain_id)
       where domain_id = $domainId and device_fingerprint = $device and fake_clicks > 0
         and source = 'auto' and network >>= ip`,
@@ -39,13 +39,13 @@ export async function liftBlocksCausedBy(parts: Parts, locked: LockedDomain, dev
     locked.transaction,
   );
   const ips = uniq(map(blocked, 'ip'));
-  const others = await findOtherOffenders(parts, locked, ips);
+  const others = await findOtherOffenders(deps, locked, ips);
 
-  for (const block of await findLiveBlocks(parts, locked, { id: map(blocked, 'id') })) {
+  for (const block of await findLiveBlocks(deps, locked, { id: map(blocked, 'id') })) {
     const isInside = (ip: string): boolean => networkHolds(block.value, ip);
     // An IPv6 address changes daily, so it is not worth the 64 slots that cutting it out would take.
     const itsAlone = difference(ips, others).filter((ip) => isInside(ip) && !ip.includes(':'));
-    if (!others.some(isInside)) await unblock(parts, locked, [block]);
-    else if (itsAlone.length > 0) await splitRanges(parts, locked, [block], itsAlone);
+    if (!others.some(isInside)) await unblock(deps, locked, [block]);
+    else if (itsAlone.length > 0) await splitRanges(deps, locked, [block], itsAlone);
   }
 }

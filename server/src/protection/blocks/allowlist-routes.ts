@@ -17,10 +17,10 @@ export const allowlistHandlers = [
     return { ...page, items: page.items.map(presentAllowlistEntry) };
   }),
 
-  handle('createAllowlistEntry', (parts, { domain: { id: domainId }, body }) => {
+  handle('createAllowlistEntry', (deps, { domain: { id: domainId }, body }) => {
     const allowed = readValue(body);
-    const entries = allowlistEntries(parts.db);
-    return changeBlocks(parts, domainId, async (locked) => {
+    const entries = allowlistEntries(deps.db);
+    return changeBlocks(deps, domainId, async (locked) => {
       const { transaction } = locked;
       const note = body.note?.trim() || null;
       const existing = await entries.findOne({ where: { domainId, value: allowed.value }, transaction });
@@ -28,23 +28,21 @@ export const allowlistHandlers = [
       if ((await entries.count({ where: { domainId }, transaction })) >= MAX_ALLOWLIST_ENTRIES) {
         throw new ApiError('allowlist_full');
       }
-      const row = { ...allowed, domainId, network: networkOf(allowed), note, createdAt: parts.clock.now() };
+      const row = { ...allowed, domainId, network: networkOf(allowed), note, createdAt: deps.clock.now() };
       const entry = await entries.create(row, { transaction });
-      if (allowed.kind === 'device') await liftBlocksCausedBy(parts, locked, allowed.value);
-      else await makeWayForAddresses(parts, locked, allowed, { splitAtAnyCost: body.split ?? false });
+      if (allowed.kind === 'device') await liftBlocksCausedBy(deps, locked, allowed.value);
+      else await makeWayForAddresses(deps, locked, allowed, { splitAtAnyCost: body.split ?? false });
       return presentAllowlistEntry(entry);
     });
   }),
 
-  handle('deleteAllowlistEntry', async (parts, { domain, params }) => {
+  handle('deleteAllowlistEntry', async (deps, { domain, params }) => {
     const where = { domainId: domain.id, id: params.id };
-    await changeBlocks(parts, domain.id, ({ transaction }) =>
-      allowlistEntries(parts.db).destroy({ where, transaction }),
-    );
+    await changeBlocks(deps, domain.id, ({ transaction }) => allowlistEntries(deps.db).destroy({ where, transaction }));
   }),
 
-  handle('getMyAddress', (parts, { request }) => {
-    const { ip } = clientAddress(parts, request);
+  handle('getMyAddress', (deps, { request }) => {
+    const { ip } = clientAddress(deps, request);
     // A device changes its IPv6 address daily, but stays inside its /64.
     const address: BlockValue = ip.includes(':')
       ? { kind: 'range', value: rangeAround(ip, 64) }

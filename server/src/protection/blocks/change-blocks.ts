@@ -1,7 +1,7 @@
 import { chunk } from 'lodash-es';
 import { Op, type Transaction, type WhereOptions } from 'sequelize';
 import { lockDomain, type DomainRow } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { blocks, type BlockRow } from './model';
 import { requestSync } from './request-sync';
@@ -18,13 +18,17 @@ const ROWS_PER_STATEMENT = 500;
 export const FRESH_TRIES = { syncReason: null, syncAttempts: 0, nextAttemptAt: null } as const;
 
 /** The domain's blocks that meet the condition and are not on their way out. */
-export function findLiveBlocks({ db }: Parts, locked: LockedDomain, condition: WhereOptions): Promise<BlockRow[]> {
+export function findLiveBlocks(
+  { db }: Dependencies,
+  locked: LockedDomain,
+  condition: WhereOptions,
+): Promise<BlockRow[]> {
   const where = { domainId: locked.domain.id, syncState: { [Op.ne]: 'removing' }, [Op.and]: [condition] };
   return blocks(db).findAll({ where, raw: true, transaction: locked.transaction });
 }
 
 /** Writes whole rows, new or changed. */
-export async function saveBlocks({ db }: Parts, { transaction }: LockedDomain, rows: BlockRow[]): Promise<void> {
+export async function saveBlocks({ db }: Dependencies, { transaction }: LockedDomain, rows: BlockRow[]): Promise<void> {
   const updateOnDuplicate = Object.keys(blocks(db).getAttributes()) as (keyof BlockRow)[];
   // Building one statement of thousands of rows would hold up the process.
   for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
@@ -34,15 +38,15 @@ export async function saveBlocks({ db }: Parts, { transaction }: LockedDomain, r
 
 /** Changes a domain's blocks under its lock, and has the platforms follow. */
 export function changeBlocks<Result>(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   change: (locked: LockedDomain) => Promise<Result>,
 ): Promise<Result> {
-  return parts.db.transaction(async (transaction) => {
-    const domain = await lockDomain(parts.db, domainId, transaction);
+  return deps.db.transaction(async (transaction) => {
+    const domain = await lockDomain(deps.db, domainId, transaction);
     if (!domain) throw new ApiError('not_found');
     const result = await change({ domain, transaction });
-    await requestSync(parts, [domainId], transaction);
+    await requestSync(deps, [domainId], transaction);
     return result;
   });
 }

@@ -1,8 +1,8 @@
 import { DataTypes, type Transaction } from 'sequelize';
 import { defineModel } from '../../core/db/model';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
-import { requestSavingsUpdate } from '../rollups/money-days';
+import type { Dependencies } from '../../core/dependencies';
+import { exclusionsChanged } from './events';
 
 /** A stretch of time for which a block was on Google's list, with what its offender had done. Savings rests on these. */
 interface ExclusionPeriodRow {
@@ -46,14 +46,14 @@ const BEGIN_PERIODS = `
 
 /** Must follow each change to which of these domains' blocks are `synced`. */
 export async function recordExclusionPeriods(
-  parts: Parts,
+  deps: Dependencies,
   domainIds: string[],
-  transaction?: Transaction,
+  transaction: Transaction,
 ): Promise<void> {
   for (const domainId of domainIds) {
-    const bind = { domainId, now: parts.clock.now() };
-    const ended = await execute(parts.db, END_PERIODS, bind, transaction);
-    const begun = await execute(parts.db, BEGIN_PERIODS, bind, transaction);
-    if (ended + begun > 0) await requestSavingsUpdate(parts, domainId, transaction);
+    const bind = { domainId, now: deps.clock.now() };
+    const ended = await execute(deps.db, END_PERIODS, bind, transaction);
+    const begun = await execute(deps.db, BEGIN_PERIODS, bind, transaction);
+    if (ended + begun > 0) await exclusionsChanged.publish(deps, { domainId }, transaction);
   }
 }

@@ -1,15 +1,15 @@
 import { lockDomain } from '../../accounts/domains/model';
 import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { requestSync } from './request-sync';
 
 const BLOCKS_PER_BATCH = 1000;
 const HAS_ENDED = "expires_at <= $now and sync_state <> 'removing'";
 
-function expireBatch(parts: Parts, domainId: string, now: Date): Promise<number> {
-  const { db } = parts;
+function expireBatch(deps: Dependencies, domainId: string, now: Date): Promise<number> {
+  const { db } = deps;
   return db.transaction(async (transaction) => {
     if (!(await lockDomain(db, domainId, transaction))) return 0;
     const expired = await execute(
@@ -20,26 +20,26 @@ function expireBatch(parts: Parts, domainId: string, now: Date): Promise<number>
       { domainId, now },
       transaction,
     );
-    await requestSync(parts, [domainId], transaction);
+    await requestSync(deps, [domainId], transaction);
     return expired;
   });
 }
 
 export const expireBlocks: Job = {
   name: 'expireBlocks',
-  lane: 'blocks',
+  queue: 'blocks',
   cron: '* * * * *',
-  async run(parts) {
-    const now = parts.clock.now();
+  async run(deps) {
+    const now = deps.clock.now();
     const waiting = await select<{ id: string }>(
-      parts.db,
+      deps.db,
       `select distinct domain_id as id from blocks where ${HAS_ENDED}`,
       { now },
     );
     const isDone = await inBatches(async () => {
-      if (waiting[0] && (await expireBatch(parts, waiting[0].id, now)) < BLOCKS_PER_BATCH) waiting.shift();
+      if (waiting[0] && (await expireBatch(deps, waiting[0].id, now)) < BLOCKS_PER_BATCH) waiting.shift();
       return waiting.length > 0;
     });
-    if (!isDone) await enqueue(parts, expireBlocks, {}, { key: 'rest' });
+    if (!isDone) await enqueue(deps, expireBlocks, {}, { key: 'rest' });
   },
 };

@@ -1,6 +1,18 @@
-import type { Subject } from '../../core/module';
+import { domainChanged } from '../../accounts/domains/events';
+import type { Module } from '../../core/module';
 import { allowlistHandlers } from './allowlist-routes';
+import { expireBlocks } from './expiry';
 import { importHandlers } from './import/routes';
+import { requestSync } from './request-sync';
 import { blockHandlers } from './routes';
 
-export const blocksSubject: Subject = { handlers: [...blockHandlers, ...importHandlers, ...allowlistHandlers] };
+export const blocksModule: Module = {
+  handlers: [...blockHandlers, ...importHandlers, ...allowlistHandlers],
+  jobs: [expireBlocks],
+  subscriptions: [
+    // Imports that wait may now take the slots that were kept for auto blocks.
+    domainChanged.subscribe(
+      async (deps, { id, autoBlock }, transaction) => autoBlock === false && requestSync(deps, [id], transaction),
+    ),
+  ],
+};

@@ -1,9 +1,10 @@
 import type { BlockValue } from '@clickweir/contract';
 import { Op, type Transaction } from 'sequelize';
-import { handle, type Handler } from '../../accounts/handler';
-import type { Parts } from '../../core/dependencies';
+import { handle } from '../../accounts/handler';
+import type { Dependencies } from '../../core/dependencies';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
+import type { Handler } from '../../core/module';
 import { planManualBlocks, saveManualBlocks } from './add-manual';
 import { presentAllowlistEntry } from './allowlist-model';
 import { changeBlocks, findLiveBlocks, FRESH_TRIES, type LockedDomain } from './change-blocks';
@@ -13,16 +14,16 @@ import { LEAVING, unblock } from './unblock';
 import { readValue } from './values';
 
 async function blockByHand(
-  parts: Parts,
+  deps: Dependencies,
   locked: LockedDomain,
   value: BlockValue,
   options: { adoptAuto: boolean },
 ): Promise<BlockRow> {
-  const [outcome] = await planManualBlocks(parts, locked, [value], options);
+  const [outcome] = await planManualBlocks(deps, locked, [value], options);
   switch (outcome?.result) {
     case 'added':
     case 'madePermanent':
-      await saveManualBlocks(parts, locked, [outcome]);
+      await saveManualBlocks(deps, locked, [outcome]);
       return outcome.block;
     case 'duplicate': {
       const { source, value } = outcome.block;
@@ -41,7 +42,12 @@ async function blockByHand(
   }
 }
 
-async function requireBlock({ db }: Parts, domainId: string, id: string, transaction?: Transaction): Promise<BlockRow> {
+async function requireBlock(
+  { db }: Dependencies,
+  domainId: string,
+  id: string,
+  transaction?: Transaction,
+): Promise<BlockRow> {
   const block = await blocks(db).findOne({ where: { domainId, id }, raw: true, transaction });
   if (!block) throw new ApiError('not_found');
   return block;
@@ -49,12 +55,12 @@ async function requireBlock({ db }: Parts, domainId: string, id: string, transac
 
 function handleBlock(
   name: 'makeBlockPermanent' | 'retryBlock' | 'deleteBlock',
-  change: (parts: Parts, locked: LockedDomain, block: BlockRow) => Promise<BlockRow>,
+  change: (deps: Dependencies, locked: LockedDomain, block: BlockRow) => Promise<BlockRow>,
 ): Handler {
-  return handle(name, (parts, { domain, params: { id } }) =>
-    changeBlocks(parts, domain.id, async (locked) => {
-      const block = await requireBlock(parts, domain.id, id, locked.transaction);
-      return presentBlock(await change(parts, locked, block));
+  return handle(name, (deps, { domain, params: { id } }) =>
+    changeBlocks(deps, domain.id, async (locked) => {
+      const block = await requireBlock(deps, domain.id, id, locked.transaction);
+      return presentBlock(await change(deps, locked, block));
     }),
   );
 }
@@ -67,21 +73,19 @@ export const blockHandlers = [
     return { ...page, items: page.items.map(presentBlock) };
   }),
 
-  handle('getBlock', async (parts, { domain, params }) =>
-    presentBlock(await requireBlock(parts, domain.id, params.id)),
-  ),
+  handle('getBlock', async (deps, { domain, params }) => presentBlock(await requireBlock(deps, domain.id, params.id))),
 
-  handle('createBlock', (parts, { domain, body }) => {
+  handle('createBlock', (deps, { domain, body }) => {
     const value = readValue(body);
-    return changeBlocks(parts, domain.id, async (locked) =>
-      presentBlock(await blockByHand(parts, locked, value, { adoptAuto: false })),
+    return changeBlocks(deps, domain.id, async (locked) =>
+      presentBlock(await blockByHand(deps, locked, value, { adoptAuto: false })),
     );
   }),
 
-  handleBlock('makeBlockPermanent', async (parts, locked, block) => {
+  handleBlock('makeBlockPermanent', async (deps, locked, block) => {
     if (block.source === 'manual') return block;
     const { kind, value } = block;
-    return blockByHand(parts, locked, { kind, value }, { adoptAuto: true });
+    return blockByHand(deps, locked, { kind, value }, { adoptAuto: true });
   }),
 
   handleBlock('retryBlock', async ({ db }, { transaction }, block) => {
@@ -90,15 +94,15 @@ export const blockHandlers = [
     return { ...block, ...again };
   }),
 
-  handleBlock('deleteBlock', async (parts, locked, block) => {
-    await unblock(parts, locked, [block]);
+  handleBlock('deleteBlock', async (deps, locked, block) => {
+    await unblock(deps, locked, [block]);
     return { ...block, ...LEAVING };
   }),
 
-  handle('removeBlocks', (parts, { domain, body }) =>
-    changeBlocks(parts, domain.id, async (locked) => {
-      const chosen = await findLiveBlocks(parts, locked, { id: body.ids });
-      await unblock(parts, locked, chosen);
+  handle('removeBlocks', (deps, { domain, body }) =>
+    changeBlocks(deps, domain.id, async (locked) => {
+      const chosen = await findLiveBlocks(deps, locked, { id: body.ids });
+      await unblock(deps, locked, chosen);
       return { removing: chosen.length };
     }),
   ),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { keyBy, map, orderBy, uniqBy } from 'lodash-es';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { PERMANENT } from './add-manual';
 import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
 import { blocks, type BlockRow } from './model';
@@ -12,7 +12,7 @@ import { rangeWithout } from './values';
  * reason and end. Nobody in them is forgiven.
  */
 export async function splitRanges(
-  parts: Parts,
+  deps: Dependencies,
   locked: LockedDomain,
   ranges: BlockRow[],
   holes: string[],
@@ -29,7 +29,7 @@ export async function splitRanges(
     })),
   );
   const where = { domainId: locked.domain.id, value: map(rest, 'value') };
-  const stored: BlockRow[] = await blocks(parts.db).findAll({ where, raw: true, transaction: locked.transaction });
+  const stored: BlockRow[] = await blocks(deps.db).findAll({ where, raw: true, transaction: locked.transaction });
   const byValue = keyBy(stored, 'value');
 
   const written = uniqBy(rest, 'value').flatMap((part): BlockRow[] => {
@@ -38,7 +38,7 @@ export async function splitRanges(
     if (equal.syncState === 'removing') return [{ ...part, id: equal.id, platformRef: equal.platformRef }];
     return equal.source === 'auto' && part.source === 'manual' ? [{ ...equal, ...PERMANENT }] : [];
   });
-  await startRemoval(parts, locked, ranges);
-  await saveBlocks(parts, locked, written);
+  await startRemoval(deps, locked, ranges);
+  await saveBlocks(deps, locked, written);
   return written;
 }

@@ -1,5 +1,5 @@
 import { map, partition } from 'lodash-es';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { forgive } from './auto/forgive';
 import { FRESH_TRIES, type LockedDomain } from './change-blocks';
 import { blocks, type BlockRow } from './model';
@@ -7,7 +7,7 @@ import { blocks, type BlockRow } from './model';
 export const LEAVING = { ...FRESH_TRIES, syncState: 'removing' } as const;
 
 /** Starts the blocks' way out. The sync deletes each once the platform has let go. */
-export async function startRemoval({ db }: Parts, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
+export async function startRemoval({ db }: Dependencies, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
   const { domain, transaction } = locked;
   const [devices, others] = partition(leaving, { kind: 'device' });
   await blocks(db).destroy({ where: { domainId: domain.id, id: map(devices, 'id') }, transaction });
@@ -15,9 +15,9 @@ export async function startRemoval({ db }: Parts, locked: LockedDomain, leaving:
 }
 
 /** Removes blocks that the user holds to be wrong, and forgives the clicks behind them. */
-export async function unblock(parts: Parts, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
-  await startRemoval(parts, locked, leaving);
+export async function unblock(deps: Dependencies, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
+  await startRemoval(deps, locked, leaving);
   // Also when one was made permanent since, or the old evidence would bring it straight back.
   const offenders = leaving.filter(({ lastOffenceAt }) => lastOffenceAt);
-  if (offenders.length > 0) await forgive(parts, locked, offenders);
+  if (offenders.length > 0) await forgive(deps, locked, offenders);
 }

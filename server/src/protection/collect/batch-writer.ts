@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 import { findLockedSites } from '../../accounts/domains/model';
 import { SECOND } from '../../core/clock';
 import { isLockTimeout } from '../../core/db/availability';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Arrival } from './arrival';
 import { FairQueue } from './fair-queue';
 import { MAX_BATCH, writeBatch } from './ingest';
@@ -32,7 +32,7 @@ export class BatchWriter {
   private readonly unanswered = new Set<Promise<Outcome>>();
   private isDraining = false;
 
-  constructor(private readonly parts: Parts) {}
+  constructor(private readonly deps: Dependencies) {}
 
   /** Resolves once the hit is committed or refused. Never rejects. */
   async store(arrival: Arrival): Promise<Outcome> {
@@ -73,13 +73,13 @@ export class BatchWriter {
     for (const { answer } of overdue) answer('unavailable');
     try {
       const arrivals = batch.map(({ arrival }) => arrival);
-      const results = await pTimeout(writeBatch(this.parts, arrivals, onSent), { milliseconds: LONGEST_WAIT });
+      const results = await pTimeout(writeBatch(this.deps, arrivals, onSent), { milliseconds: LONGEST_WAIT });
       results.forEach(({ outcome }, index) => batch[index]?.answer(outcome));
     } catch (error) {
       // The lock may have been the previous batch's own.
       if (isLockTimeout(error)) return previousWritten.then(() => this.retry(batch));
       // The batch may have been committed all the same. Its resends then count as duplicates.
-      this.parts.log.warn({ err: error }, 'hits turned away: database unavailable');
+      this.deps.log.warn({ err: error }, 'hits turned away: database unavailable');
       for (const { answer } of batch) answer('unavailable');
     }
   }
@@ -103,6 +103,6 @@ export class BatchWriter {
 
   /** Should this fail, so will the next batch, whose hits are then answered. */
   private lockedAmong(sites: string[]): Promise<string[]> {
-    return findLockedSites(this.parts.db, sites).catch(() => []);
+    return findLockedSites(this.deps.db, sites).catch(() => []);
   }
 }

@@ -1,7 +1,7 @@
 import { hashOf } from '../../core/hash';
 import { UNKNOWN_NETWORK, type NetworkFacts } from '../network/facts';
 import { isDataCentre, lineOf } from '../scoring/address';
-import type { Norm } from '../scoring/history/baseline';
+import type { Baseline } from '../scoring/history/baseline';
 import { toSeconds, type Sighting } from '../scoring/history/click-history';
 import {
   hasDirectVisitors,
@@ -31,12 +31,12 @@ function sightingOf({ sender, ip, claimedClient, deviceFingerprint, device, hit,
   return { at: toSeconds(at), device: hashOf(who), traits: hashOf(hit.traits ?? device.userAgent ?? '') };
 }
 
-/** Adds to the domain's norm how this hit reached it, and tells what follows from that. */
-export function noteForwarding(norm: Norm, hit: IdentifiedHit): Forwarding {
+/** Adds to the domain's baseline how this hit reached it, and tells what follows from that. */
+export function noteForwarding(baseline: Baseline, hit: IdentifiedHit): Forwarding {
   const { sender, site } = hit;
-  const before = norm.arrivals ?? NO_ARRIVALS;
+  const before = baseline.arrivals ?? NO_ARRIVALS;
   const arrivals = hit.hit.type === 'view' && mayBePerson(hit) ? noteArrival(before, sender, sightingOf(hit)) : before;
-  norm.arrivals = arrivals;
+  baseline.arrivals = arrivals;
 
   const isHidden = sender === 'proxy' || (sender === 'forwarder' && !hasDirectVisitors(arrivals));
   return {

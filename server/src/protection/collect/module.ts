@@ -1,8 +1,6 @@
-import type { Subject } from '../../core/module';
-import { expireTraffic } from '../erasure/retention';
+import type { Module } from '../../core/module';
 import { startCollector } from './service';
 
-export const collectSubject: Subject = {
+export const collectModule: Module = {
   services: [{ roles: ['collector'], start: startCollector }],
-  jobs: [expireTraffic],
 };

@@ -68,11 +68,11 @@ export class Results {
 }
 
 export const hitCounterOf = perServer(
-  (parts) =>
+  (deps) =>
     new Counter({
       name: 'clickweir_hits_total',
       help: 'Hits by what became of them',
       labelNames: ['outcome'],
-      registers: [metricsOf(parts)],
+      registers: [metricsOf(deps)],
     }),
 );

@@ -1,5 +1,5 @@
 import { withStore } from '../../core/db/store';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Arrival } from './arrival';
 import { Results, type HitResult } from './outcomes';
 import { admit } from './steps/admit';
@@ -17,23 +17,23 @@ import { sessionize } from './steps/sessionize';
  * Every step of a batch of hits, whatever their source and however many domains they are for. A step that drops a hit
  * gives the reason in its place. `onSent` is called when nothing is left to do but wait for the commit.
  */
-export async function runPipeline(parts: Parts, arrivals: Arrival[], onSent?: () => void): Promise<HitResult[]> {
+export async function runPipeline(deps: Dependencies, arrivals: Arrival[], onSent?: () => void): Promise<HitResult[]> {
   const results = new Results(arrivals.length);
-  const sites = await findSites(parts, arrivals);
+  const sites = await findSites(deps, arrivals);
 
   const parsed = results.keep(arrivals, parse);
-  const enriched = results.keep(parsed, (hit) => enrich(parts, hit));
+  const enriched = results.keep(parsed, (hit) => enrich(deps, hit));
   const identified = results.keep(enriched, (hit) => identify(sites, hit));
   if (identified.length === 0) return results.finish([]);
 
-  return withStore(parts.db, async (store) => {
+  return withStore(deps.db, async (store) => {
     const loaded = await load(store, identified);
     const admitted = results.keep(identified, (hit) => admit(loaded, hit));
-    const placed = admitted.map((hit) => sessionize(parts, loaded.traffic, hit));
+    const placed = admitted.map((hit) => sessionize(deps, loaded.traffic, hit));
     const { visits, histories } = await recall(store, loaded, placed);
-    const scored = visits.flatMap((visit) => score(parts, visit) ?? []);
+    const scored = visits.flatMap((visit) => score(deps, visit) ?? []);
     const decided = scored.map(decide);
-    await save(parts, store, { ...loaded, histories, hits: admitted, visits: decided });
+    await save(deps, store, { ...loaded, histories, hits: admitted, visits: decided });
     onSent?.();
     return results.finish(placed);
   });

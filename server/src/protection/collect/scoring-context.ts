@@ -1,22 +1,22 @@
 import type { Store } from '../../core/db/store';
-import { territoryOf } from '../blocks/auto/block-duration';
+import { blockScopeOf } from '../blocks/auto/block-duration';
 import { findBlockRows, type BlockKeys, type BlockRows } from '../blocks/auto/block-lookup';
-import { keysOf, type Trails } from '../scoring/history/keys';
-import { findHistoryRows, type TrailRow } from '../scoring/history/store';
+import { keysOf, type Histories } from '../scoring/history/keys';
+import { findHistoryRows, type ClickHistoryRow } from '../scoring/history/store';
 import type { Caller } from '../scoring/visit';
 
 /** The keys under which a visitor's earlier clicks, blocks and allowlist entries are stored. */
 export interface ContextKeys extends BlockKeys {
-  historyKeys: Trails<number>;
+  historyKeys: Histories<number>;
 }
 
 export interface ContextRows extends BlockRows {
-  histories: TrailRow[];
+  histories: ClickHistoryRow[];
 }
 
 export function contextKeysOf(caller: Caller, at: Date): ContextKeys {
   const { domain, ip, deviceFingerprint, network } = caller;
-  const scope = territoryOf(ip, network);
+  const scope = blockScopeOf(ip, network);
   return { domainId: domain.id, ip, deviceFingerprint, scope, at, historyKeys: keysOf(caller) };
 }
 

@@ -3,7 +3,7 @@ import { Router, type Request, type Response } from 'express';
 import { Gauge } from 'prom-client';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { DAY, SECOND } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { clientAddress } from '../../core/http/client-address';
 import { ApiError, invalidField, sendProblem } from '../../core/http/problem';
 import { metricsOf } from '../../core/metrics';
@@ -24,24 +24,24 @@ function refusalOf(outcome: Refused): ApiError {
   return new ApiError(outcome, outcome === 'internal_error' ? {} : { retryAfterSeconds: 2 });
 }
 
-async function readArrival(parts: Parts, request: Request): Promise<Arrival> {
+async function readArrival(deps: Dependencies, request: Request): Promise<Arrival> {
   const { headers } = request;
   // This comes before the body, because a socket that has closed no longer tells its address.
-  const { ip, claimedClients, forwardedByOthers } = clientAddress(parts, request);
+  const { ip, claimedClients, forwardedByOthers } = clientAddress(deps, request);
   // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
   const proxied = headers['x-forwarded-for'] ? forwardedByOthers : Boolean(headers.via ?? headers.forwarded);
-  return { hit: await readHit(request), ip, headers, at: parts.clock.now(), claimedClients, proxied };
+  return { hit: await readHit(request), ip, headers, at: deps.clock.now(), claimedClients, proxied };
 }
 
 /** Serves `GET /t.js` and `POST /t`. */
-export function startCollector(parts: Parts): Running {
-  const writer = new BatchWriter(parts);
-  const siteLimit = new RateLimiterMemory({ points: parts.settings.SITE_HITS_PER_SECOND, duration: 1 });
-  const counter = hitCounterOf(parts);
+export function startCollector(deps: Dependencies): Running {
+  const writer = new BatchWriter(deps);
+  const siteLimit = new RateLimiterMemory({ points: deps.settings.SITE_HITS_PER_SECOND, duration: 1 });
+  const counter = hitCounterOf(deps);
   new Gauge({
     name: 'clickweir_hits_waiting',
     help: 'Hits that wait for a batch',
-    registers: [metricsOf(parts)],
+    registers: [metricsOf(deps)],
     collect() {
       this.set(writer.queue.size);
     },
@@ -55,7 +55,7 @@ export function startCollector(parts: Parts): Running {
 
   async function answerHit(request: Request, response: Response): Promise<void> {
     try {
-      const outcome = await collect(await readArrival(parts, request));
+      const outcome = await collect(await readArrival(deps, request));
       if (isRefusal(outcome)) throw refusalOf(outcome);
       counter.inc({ outcome });
       response.status(204).end();
@@ -70,7 +70,7 @@ export function startCollector(parts: Parts): Running {
     middleware: Router()
       .post('/t', anyOrigin, answerHit)
       .options('/t', anyOrigin)
-      .get('/t.js', anyOrigin, (request, response) => sendTrackerScript(parts, request, response)),
+      .get('/t.js', anyOrigin, (request, response) => sendTrackerScript(deps, request, response)),
     stop: () => writer.finish(),
   };
 }

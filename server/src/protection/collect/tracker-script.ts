@@ -4,7 +4,7 @@ import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 import type { Request, Response } from 'express';
 import { buildFolderOf } from '../../core/built-files';
-import { perServer, type Parts } from '../../core/dependencies';
+import { perServer, type Dependencies } from '../../core/dependencies';
 
 const ENCODINGS = ['br', 'gzip'] as const;
 
@@ -21,8 +21,8 @@ const scriptOf = perServer(({ settings }): Script => {
   return { plain, br: brotliCompressSync(plain), gzip: gzipSync(plain, { level: 9 }), etag: hash('sha1', plain) };
 });
 
-export function sendTrackerScript(parts: Parts, request: Request, response: Response): void {
-  const script = scriptOf(parts);
+export function sendTrackerScript(deps: Dependencies, request: Request, response: Response): void {
+  const script = scriptOf(deps);
   const encoding = ENCODINGS.find((offered) => request.acceptsEncodings(offered));
   response.set({
     'Content-Type': 'text/javascript; charset=utf-8',

@@ -2,11 +2,11 @@ import type { AdAccount, RouteQuery, RouteResponse } from '@clickweir/contract';
 import { deburr, partition, sortBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { lockDomain } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { pageOfList } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
-import { refreshReportTimeZone } from '../rollups/time-zone';
-import { adapterOf } from './adapters';
+import { adaptersOf } from './adapters';
+import { accountChanged } from './events';
 import { deleteFigures } from './figures';
 import { connections, lockConnection, type ConnectionRow } from './model';
 import { isChoosable, type ReachedAccount } from './platform';
@@ -41,25 +41,29 @@ export function columnsOfAccount({
 
 /** Saves the changes and sets the platform's work going. The caller holds the domain's lock. */
 export async function updateAndActivate(
-  parts: Parts,
+  deps: Dependencies,
   connection: ConnectionRow,
   changes: Partial<ConnectionRow>,
   transaction: Transaction,
 ): Promise<ConnectionRow> {
   const changed = { ...connection, ...changes };
-  await connections(parts.db).update(changes, { where: { id: connection.id }, transaction });
-  await refreshReportTimeZone(parts, connection.domainId, transaction);
-  await adapterOf(connection.platform).activate(parts, changed, transaction);
+  await connections(deps.db).update(changes, { where: { id: connection.id }, transaction });
+  await accountChanged.publish(deps, connection, transaction);
+  await adaptersOf(deps)[connection.platform].activate(deps, changed, transaction);
   return changed;
 }
 
-export async function chooseAccount(parts: Parts, connection: ConnectionRow, typedId: string): Promise<ConnectionRow> {
-  const { db, clock } = parts;
-  const adapter = adapterOf(connection.platform);
-  const account = await adapter.inspectAccount(parts, connection, typedId);
+export async function chooseAccount(
+  deps: Dependencies,
+  connection: ConnectionRow,
+  typedId: string,
+): Promise<ConnectionRow> {
+  const { db, clock } = deps;
+  const adapter = adaptersOf(deps)[connection.platform];
+  const account = await adapter.inspectAccount(deps, connection, typedId);
   if (typeof account === 'string') throw invalidField('externalAccountId', account);
   if (connection.externalAccountId && connection.externalAccountId !== account.externalAccountId) {
-    await adapter.leaveAccount?.(parts, connection);
+    await adapter.leaveAccount?.(deps, connection);
   }
 
   return db.transaction(async (transaction) => {
@@ -67,8 +71,8 @@ export async function chooseAccount(parts: Parts, connection: ConnectionRow, typ
     const current = domain && (await lockConnection(db, connection.id, transaction));
     if (!current || current.disconnectingSince) throw new ApiError('not_found');
     const isAnother = current.externalAccountId !== account.externalAccountId;
-    if (isAnother) await deleteFigures(parts, current, transaction);
+    if (isAnother) await deleteFigures(deps, current, transaction);
     const freshStart = isAnother && { allCampaigns: true, lastSyncAt: null, connectedAt: clock.now() };
-    return updateAndActivate(parts, current, { ...columnsOfAccount(account), ...freshStart }, transaction);
+    return updateAndActivate(deps, current, { ...columnsOfAccount(account), ...freshStart }, transaction);
   });
 }

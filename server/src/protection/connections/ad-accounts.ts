@@ -8,7 +8,7 @@ import {
 } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 
 /** A connection whose ad account has been chosen. */
 export interface AdAccount extends Omit<ReportAccount, 'lastSyncAt'> {
@@ -19,7 +19,11 @@ export interface AdAccount extends Omit<ReportAccount, 'lastSyncAt'> {
 }
 
 /** Google's accounts come before Meta's. */
-export function listAccounts({ db }: Parts, domainIds: string[], transaction?: Transaction): Promise<AdAccount[]> {
+export function listAccounts(
+  { db }: Dependencies,
+  domainIds: string[],
+  transaction?: Transaction,
+): Promise<AdAccount[]> {
   return select(
     db,
     `select id as "connectionId", domain_id as "domainId", platform, status, external_account_id as "externalAccountId",
@@ -32,8 +36,12 @@ export function listAccounts({ db }: Parts, domainIds: string[], transaction?: T
   );
 }
 
-export async function findAccount(parts: Parts, domainId: string, platform: Platform): Promise<AdAccount | undefined> {
-  return (await listAccounts(parts, [domainId])).find((account) => account.platform === platform);
+export async function findAccount(
+  deps: Dependencies,
+  domainId: string,
+  platform: Platform,
+): Promise<AdAccount | undefined> {
+  return (await listAccounts(deps, [domainId])).find((account) => account.platform === platform);
 }
 
 export function isInPlan({ platform }: { platform: Platform }, plan: Plan): boolean {
@@ -42,11 +50,11 @@ export function isInPlan({ platform }: { platform: Platform }, plan: Plan): bool
 
 /** The account whose figures and currency the Dashboard shows: Google's, or Meta's when it is alone. */
 export async function findShownAccount(
-  parts: Parts,
+  deps: Dependencies,
   { plan }: { plan: Plan },
   domainId: string,
 ): Promise<AdAccount | undefined> {
-  return (await listAccounts(parts, [domainId])).find((account) => isInPlan(account, plan));
+  return (await listAccounts(deps, [domainId])).find((account) => isInPlan(account, plan));
 }
 
 /** Where the account's days begin: in its own zone, or else in the domain's. */

@@ -1,9 +1,9 @@
 import { sortByName, type CampaignChoice } from '@clickweir/contract';
 import type { Sequelize } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
-import { repriceDays } from '../rollups/money-days';
+import { figuresChanged } from './events';
 import { connections, type ConnectionRow } from './model';
 
 export async function findCampaignChoice(db: Sequelize, connection: ConnectionRow): Promise<CampaignChoice> {
@@ -19,11 +19,11 @@ export async function findCampaignChoice(db: Sequelize, connection: ConnectionRo
 
 /** Figures are kept for every campaign, so a new choice shows at once and asks nothing of the platform. */
 export async function chooseCampaigns(
-  parts: Parts,
+  deps: Dependencies,
   connection: ConnectionRow,
   ids: string[] | null,
 ): Promise<CampaignChoice> {
-  const { db } = parts;
+  const { db } = deps;
   const { id, domainId, platform } = connection;
   const known = new Set((await findCampaignChoice(db, connection)).campaigns.map(({ externalId }) => externalId));
   if (ids?.some((campaignId) => !known.has(campaignId))) throw invalidField('campaignIds');
@@ -38,7 +38,7 @@ export async function chooseCampaigns(
       { domainId, platform, allCampaigns, ids: ids ?? [] },
       transaction,
     );
-    await repriceDays(parts, connection, transaction);
+    await figuresChanged.publish(deps, connection, transaction);
   });
   return findCampaignChoice(db, { ...connection, allCampaigns });
 }

@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 import { authorizeDomain } from '../../accounts/api/access';
 import { lockDomain } from '../../accounts/domains/model';
 import type { UserRow } from '../../accounts/users/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
 import { columnsOfAccount, updateAndActivate } from './account-choice';
@@ -14,7 +14,7 @@ import type { Grant, PlatformAdapter } from './platform';
 type Renewal = Omit<Grant, 'token'> &
   Pick<ConnectionRow, 'tokenSealed' | 'grantedAt' | 'status' | 'fault' | 'disconnectingSince'>;
 
-function columnsOfGrant({ secrets, clock }: Parts, grantSealed: string): Renewal {
+function columnsOfGrant({ secrets, clock }: Dependencies, grantSealed: string): Renewal {
   const { token, tokenExpiresAt, ...grant } = JSON.parse(secrets.decrypt(grantSealed)) as Grant;
   return {
     ...grant,
@@ -29,13 +29,13 @@ function columnsOfGrant({ secrets, clock }: Parts, grantSealed: string): Renewal
 
 /** A reconnection may come from another person, who need not reach the account that was chosen before. */
 async function recheckAccount(
-  parts: Parts,
+  deps: Dependencies,
   adapter: PlatformAdapter,
   renewed: ConnectionRow,
 ): Promise<Partial<ConnectionRow>> {
   if (!renewed.externalAccountId) return {};
   try {
-    const account = await adapter.inspectAccount(parts, renewed, renewed.externalAccountId);
+    const account = await adapter.inspectAccount(deps, renewed, renewed.externalAccountId);
     return typeof account === 'string' ? { status: 'error', fault: account } : columnsOfAccount(account);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
@@ -46,20 +46,20 @@ async function recheckAccount(
 }
 
 /** Makes the connection, or gives the existing one a new token and keeps all else. */
-export async function redeemClaim(parts: Parts, user: UserRow, claim: string): Promise<ConnectionRow> {
-  const { db, clock } = parts;
+export async function redeemClaim(deps: Dependencies, user: UserRow, claim: string): Promise<ConnectionRow> {
+  const { db, clock } = deps;
   const consent = await consents(db).findOne({
     where: { claimHash: hashToken(claim), expiresAt: { [Op.gt]: clock.now() } },
   });
-  if (!consent?.grantSealed || !parts.secrets.canDecrypt(consent.grantSealed)) throw new ApiError('not_found');
+  if (!consent?.grantSealed || !deps.secrets.canDecrypt(consent.grantSealed)) throw new ApiError('not_found');
   const { domainId, platform } = consent;
-  await authorizeDomain(parts, user, 'domain', { params: { id: domainId } });
-  const adapter = adapterFor(parts, user, platform);
+  await authorizeDomain(deps, user, 'domain', { params: { id: domainId } });
+  const adapter = adapterFor(deps, user, platform);
 
   const where = { domainId, platform };
-  const renewal = columnsOfGrant(parts, consent.grantSealed);
+  const renewal = columnsOfGrant(deps, consent.grantSealed);
   const before = await connections(db).findOne({ where, raw: true });
-  const accountChanges = before && (await recheckAccount(parts, adapter, { ...before, ...renewal }));
+  const accountChanges = before && (await recheckAccount(deps, adapter, { ...before, ...renewal }));
 
   return db.transaction(async (transaction) => {
     const domain = await lockDomain(db, domainId, transaction);
@@ -69,6 +69,6 @@ export async function redeemClaim(parts: Parts, user: UserRow, claim: string): P
       (await connections(db).findOne({ where, raw: true, transaction })) ??
       (await connections(db).create({ ...where, ...renewal, connectedAt: clock.now() }, { transaction })).get();
     const isSameAccount = current.externalAccountId === before?.externalAccountId;
-    return updateAndActivate(parts, current, { ...renewal, ...(isSameAccount && accountChanges) }, transaction);
+    return updateAndActivate(deps, current, { ...renewal, ...(isSameAccount && accountChanges) }, transaction);
   });
 }

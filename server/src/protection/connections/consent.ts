@@ -3,12 +3,12 @@ import { DataTypes, Op } from 'sequelize';
 import type { Call } from '../../accounts/handler';
 import { MINUTE, shift } from '../../core/clock';
 import { defineModel } from '../../core/db/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
 import { rateLimit } from '../../core/http/rate-limit';
 import type { Job } from '../../core/jobs/job';
 import { hashToken, randomToken } from '../../core/secrets';
-import { adapterFor, adapterOf } from './adapters';
+import { adapterFor, adaptersOf } from './adapters';
 import type { ConsentRequest } from './platform';
 import { isAllowedReturnAddress } from './return-address';
 
@@ -44,36 +44,40 @@ const startsByDomain = rateLimit('consent', 60, 15 * MINUTE);
 type Callback = RouteQuery<'googleCallback'>;
 type Outcome = { claim: string } | { error: ConsentError };
 
-function requestOf({ settings, secrets }: Parts, platform: Platform, state: string): ConsentRequest {
+function requestOf({ settings, secrets }: Dependencies, platform: Platform, state: string): ConsentRequest {
   const redirectUri = `${settings.PUBLIC_URL}/api/connections/${platform}/callback`;
   return { state, redirectUri, verifier: secrets.digest(`verifier ${state}`) };
 }
 
 export async function startConsent(
-  parts: Parts,
+  deps: Dependencies,
   platform: Platform,
   { user, domain, body }: Pick<Call<'startGoogleConnection'>, 'user' | 'domain' | 'body'>,
 ): Promise<{ url: string }> {
-  const { db, clock, settings } = parts;
-  const adapter = adapterFor(parts, user, platform);
+  const { db, clock, settings } = deps;
+  const adapter = adapterFor(deps, user, platform);
   const returnUrl = body.returnUrl ?? settings.APP_URL + CONSENT_RETURN_PATH;
   if (!isAllowedReturnAddress(settings, returnUrl)) throw invalidField('returnUrl');
-  await startsByDomain.spend(parts, domain.id);
+  await startsByDomain.spend(deps, domain.id);
 
   const state = randomToken();
   const expiresAt = shift(clock.now(), STATE_LASTS);
   await consents(db).create({ domainId: domain.id, platform, returnUrl, stateHash: hashToken(state), expiresAt });
-  return { url: adapter.consentUrl(parts, requestOf(parts, platform, state)) };
+  return { url: adapter.consentUrl(deps, requestOf(deps, platform, state)) };
 }
 
-async function redeemCode(parts: Parts, consent: ConsentRow, { state = '', code, error }: Callback): Promise<Outcome> {
-  const { db, clock, secrets, log } = parts;
+async function redeemCode(
+  deps: Dependencies,
+  consent: ConsentRow,
+  { state = '', code, error }: Callback,
+): Promise<Outcome> {
+  const { db, clock, secrets, log } = deps;
   const { id, platform } = consent;
   if (consent.expiresAt <= clock.now()) return { error: 'expired' };
   if (error || !code) return { error: error === 'access_denied' ? 'denied' : 'failed' };
 
-  const grant = await adapterOf(platform)
-    .exchangeCode(parts, code, requestOf(parts, platform, state))
+  const grant = await adaptersOf(deps)
+    [platform].exchangeCode(deps, code, requestOf(deps, platform, state))
     .catch((failure: unknown) => {
       log.warn({ err: failure, platform }, 'a consent could not be completed');
       return 'failed' as const;
@@ -97,19 +101,19 @@ async function redeemCode(parts: Parts, consent: ConsentRow, { state = '', code,
  * Uses up the state, and gives the address to send the browser on to. Nothing is connected yet: whoever followed a
  * forwarded consent link receives a claim that only its sender could redeem, and the sender never sees it.
  */
-export async function finishConsent(parts: Parts, platform: Platform, callback: Callback): Promise<string> {
+export async function finishConsent(deps: Dependencies, platform: Platform, callback: Callback): Promise<string> {
   const where = { platform, stateHash: hashToken(callback.state ?? '') };
-  const [, [consent]] = await consents(parts.db).update({ stateHash: null }, { where, returning: true });
-  const outcome: Outcome = consent ? await redeemCode(parts, consent, callback) : { error: 'expired' };
+  const [, [consent]] = await consents(deps.db).update({ stateHash: null }, { where, returning: true });
+  const outcome: Outcome = consent ? await redeemCode(deps, consent, callback) : { error: 'expired' };
 
-  const address = new URL(consent?.returnUrl ?? parts.settings.APP_URL + CONSENT_RETURN_PATH);
+  const address = new URL(consent?.returnUrl ?? deps.settings.APP_URL + CONSENT_RETURN_PATH);
   for (const [name, value] of Object.entries(outcome)) address.searchParams.set(name, value);
   return address.href;
 }
 
 export const deleteOldConsents: Job = {
   name: 'deleteOldConsents',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '23 * * * *',
   async run({ db, clock }) {
     await consents(db).destroy({ where: { expiresAt: { [Op.lt]: clock.now() } } });

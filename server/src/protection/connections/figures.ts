@@ -3,9 +3,8 @@ import type { DaySpan } from '@clickweir/contract';
 import { chunk, map, uniqBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
-import { repriceDays } from '../rollups/money-days';
-import { recountCrowdedCampaigns } from '../rollups/rebuild';
+import type { Dependencies } from '../../core/dependencies';
+import { campaignsDiscovered, figuresChanged } from './events';
 import { formerAccounts } from './former-accounts';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
@@ -70,8 +69,8 @@ const ADD_KEYWORD_DAYS = `
  * Puts the figures in place of those stored for their days, and sets `lastSyncAt`.
  * Gives false, and stores nothing, when the connection has left that account since they were asked for.
  */
-export function storeFigures(parts: Parts, connection: ConnectionRow, figures: Figures): Promise<boolean> {
-  const { db, clock } = parts;
+export function storeFigures(deps: Dependencies, connection: ConnectionRow, figures: Figures): Promise<boolean> {
+  const { db, clock } = deps;
   const { id, domainId, platform, externalAccountId } = connection;
   const { span, campaignDays, keywordDays } = figures;
   const inSpan = ({ day }: { day: string }): boolean => day >= span.from && day <= span.to;
@@ -90,7 +89,7 @@ export function storeFigures(parts: Parts, connection: ConnectionRow, figures: F
 
     const [newCampaign] = await select(db, NEW_CAMPAIGN, { ...bind, ids: map(campaigns, 'externalId') }, transaction);
     await write(SAVE_CAMPAIGNS, campaigns);
-    if (newCampaign) await recountCrowdedCampaigns(parts, connection, transaction);
+    if (newCampaign) await campaignsDiscovered.publish(deps, connection, transaction);
     // Google leaves out a day that was restated to nothing. Meta leaves out the real days of archived campaigns.
     if (platform === 'google') {
       await execute(db, `delete from metric_days where ${theseDays} and platform = $platform`, bind, transaction);
@@ -101,14 +100,18 @@ export function storeFigures(parts: Parts, connection: ConnectionRow, figures: F
       await write(ADD_KEYWORD_DAYS, keywordDays.filter(inSpan));
     }
     await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
-    await repriceDays(parts, connection, transaction, span);
+    await figuresChanged.publish(deps, { ...connection, span }, transaction);
     return true;
   });
 }
 
 /** For a domain that leaves its ad account. The clicks so far stay that account's. */
-export async function deleteFigures(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void> {
-  const { db, clock } = parts;
+export async function deleteFigures(
+  deps: Dependencies,
+  connection: ConnectionRow,
+  transaction: Transaction,
+): Promise<void> {
+  const { db, clock } = deps;
   const { domainId, platform, externalAccountId, accountName: name, currency } = connection;
   if (!externalAccountId) return;
   await formerAccounts(db).create(
@@ -122,5 +125,5 @@ export async function deleteFigures(parts: Parts, connection: ConnectionRow, tra
   if (platform === 'google') {
     await execute(db, 'delete from keyword_days where domain_id = $domainId', { domainId }, transaction);
   }
-  await repriceDays(parts, connection, transaction);
+  await figuresChanged.publish(deps, connection, transaction);
 }

@@ -5,7 +5,7 @@ import { notify } from '../../accounts/notifications/notify';
 import { users } from '../../accounts/users/model';
 import { DAY, shift } from '../../core/clock';
 import { defineModel } from '../../core/db/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { composeMail } from '../../core/mail/compose';
 import { leftBehindLetter } from './left-behind-letter';
@@ -35,7 +35,7 @@ const NAMED_IN_THE_APP = 10;
 
 export const sendLeftBehindMail: Job<{ id: string }> = {
   name: 'sendLeftBehindMail',
-  lane: 'mail',
+  queue: 'mail',
   async run({ db, clock, mailer }, { id }) {
     const mail = await leftBehindMails(db).findByPk(id);
     if (!mail) return;
@@ -48,20 +48,20 @@ export const sendLeftBehindMail: Job<{ id: string }> = {
 
 /** Tells the domain's owner what stays on an ad account that we have left: by mail, and in the app while the domain exists. */
 export async function reportLeftBehind(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   leftBehind: LeftBehind,
   transaction: Transaction,
 ): Promise<void> {
-  const { db, clock } = parts;
+  const { db, clock } = deps;
   const { platform, externalAccountId: account, entries } = leftBehind;
   if (entries.length === 0) return;
   const { userId, hostname } = await domains(db).findByPk(domainId, { rejectOnEmpty: true, transaction });
   const { email, locale } = await users(db).findByPk(userId, { rejectOnEmpty: true, transaction });
   const mail = { ...leftBehind, email, locale, hostname, createdAt: clock.now() };
   const { id } = await leftBehindMails(db).create(mail, { transaction });
-  await enqueue(parts, sendLeftBehindMail, { id }, { transaction });
+  await enqueue(deps, sendLeftBehindMail, { id }, { transaction });
 
   const details = { platform, account, value: entries.slice(0, NAMED_IN_THE_APP).join(', '), count: entries.length };
-  await notify(parts, { domainId, kind: 'leftBehind', targetId: domainId, ...details }, transaction);
+  await notify(deps, { domainId, kind: 'leftBehind', targetId: domainId, ...details }, transaction);
 }

@@ -1,11 +1,11 @@
-import type { Subject } from '../../core/module';
+import type { Module } from '../../core/module';
 import { deleteOldConsents } from './consent';
 import { sendLeftBehindMail } from './left-behind';
 import { finishDisconnect } from './release';
 import { connectionHandlers } from './routes';
 import { checkTokenKeys, tokenKeysService } from './token-keys';
 
-export const connectionsSubject: Subject = {
+export const connectionsModule: Module = {
   handlers: connectionHandlers,
   jobs: [finishDisconnect, deleteOldConsents, checkTokenKeys, sendLeftBehindMail],
   services: [tokenKeysService],

@@ -1,6 +1,6 @@
 import type { AccountRefusal, AdAccount, ConnectionFault, ConnectionWarning } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from './model';
 
 export interface ConsentRequest {
@@ -39,30 +39,34 @@ export interface ReachedAccount {
  * `connection_expired`, `platform_refused` or `platform_unavailable`.
  */
 export interface PlatformAdapter {
-  consentUrl(parts: Parts, request: ConsentRequest): string;
+  /** Whether this server has the platform's keys. */
+  isSetUp(deps: Dependencies): boolean;
+  consentUrl(deps: Dependencies, request: ConsentRequest): string;
   /** Gives `scope_missing` when the person withheld a permission without which nothing works. May throw anything. */
-  exchangeCode(parts: Parts, code: string, request: ConsentRequest): Promise<Grant | 'scope_missing'>;
+  exchangeCode(deps: Dependencies, code: string, request: ConsentRequest): Promise<Grant | 'scope_missing'>;
   /** Every ad account that the token shows, in any order. */
-  listAccounts(parts: Parts, connection: ConnectionRow): Promise<AdAccount[]>;
+  listAccounts(deps: Dependencies, connection: ConnectionRow): Promise<AdAccount[]>;
   /** Asks the platform itself. The id is the user's text. */
-  inspectAccount(parts: Parts, connection: ConnectionRow, id: string): Promise<ReachedAccount | AccountRefusal>;
+  inspectAccount(deps: Dependencies, connection: ConnectionRow, id: string): Promise<ReachedAccount | AccountRefusal>;
   /** Runs before another account takes the place of the connection's. */
-  leaveAccount?(parts: Parts, connection: ConnectionRow): Promise<void>;
+  leaveAccount?(deps: Dependencies, connection: ConnectionRow): Promise<void>;
   /** Queues the platform's work. Runs under the domain's lock after every claim and every choice of account. */
-  activate(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  activate(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** Queues bringing the platform's list in line with these domains' blocks. Gives the domains that have such a list. */
+  syncBlocks?(deps: Dependencies, domainIds: string[], transaction?: Transaction): Promise<string[]>;
   /** How many of these addresses and ranges get no slot, on a platform that keeps a list of them. */
-  countWaiting?(parts: Parts, domainId: string, values: string[], transaction?: Transaction): Promise<number>;
+  countWaiting?(deps: Dependencies, domainId: string, values: string[], transaction?: Transaction): Promise<number>;
   /** What `release` could not take off the platform if it ran now. */
-  findLeftBehind(parts: Parts, connection: ConnectionRow): Promise<string[]>;
+  findLeftBehind(deps: Dependencies, connection: ConnectionRow): Promise<string[]>;
   /** Hears that the user disconnects whatever stays behind. */
-  acceptLeftBehind?(parts: Parts, connection: ConnectionRow): Promise<void>;
+  acceptLeftBehind?(deps: Dependencies, connection: ConnectionRow): Promise<void>;
   /**
    * Takes our entries off the platform, once `disconnectingSince` is set. It is called again until it gives true:
    * done, or never possible. The connection is then deleted.
    */
-  release(parts: Parts, connection: ConnectionRow): Promise<boolean>;
+  release(deps: Dependencies, connection: ConnectionRow): Promise<boolean>;
   /** Clears what does not cascade from the connection, under the domain's lock, as the connection is deleted. */
-  forget?(parts: Parts, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  forget?(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
   /** Ends the person's grant. Runs only after their last connection is deleted, and may throw. */
-  revoke(parts: Parts, connection: ConnectionRow): Promise<void>;
+  revoke(deps: Dependencies, connection: ConnectionRow): Promise<void>;
 }

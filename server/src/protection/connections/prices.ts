@@ -1,6 +1,6 @@
 import type { DaySpan, Platform } from '@clickweir/contract';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 
 export const CAMPAIGN_IDS =
   'select external_id as id from campaigns where domain_id = $domainId and platform = $platform';
@@ -27,7 +27,7 @@ export const CLICK_PRICE = `case when ${IS_UNKNOWN_CAMPAIGN} then ${ACCOUNT_CPC}
 export type PriceOf = (day: string, campaignId: string | null) => number | null;
 
 export async function loadPrices(
-  { db }: Parts,
+  { db }: Dependencies,
   domainId: string,
   platform: Platform,
   { from, to }: DaySpan,

@@ -2,11 +2,11 @@ import type { LeftBehind, Platform } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { lockDomain } from '../../accounts/domains/model';
 import { DAY, SECOND, shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
-import { refreshReportTimeZone } from '../rollups/time-zone';
-import { adapterOf } from './adapters';
+import { adaptersOf } from './adapters';
 import { consents } from './consent';
+import { accountChanged } from './events';
 import { deleteFigures } from './figures';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
@@ -14,83 +14,89 @@ import { connections, lockConnection, type ConnectionRow } from './model';
 const GIVE_UP_AFTER = 2 * DAY;
 
 /** What would stay on the platforms if the domain were deleted now, because a token is dead. */
-export async function findLeftBehind(parts: Parts, domainId: string, only?: Platform): Promise<LeftBehind[]> {
-  const rows = await connections(parts.db).findAll({ where: { domainId, ...(only && { platform: only }) }, raw: true });
+export async function findLeftBehind(deps: Dependencies, domainId: string, only?: Platform): Promise<LeftBehind[]> {
+  const rows = await connections(deps.db).findAll({ where: { domainId, ...(only && { platform: only }) }, raw: true });
   const found = await Promise.all(
     rows.map(async (connection) => ({
       platform: connection.platform,
       externalAccountId: connection.externalAccountId ?? '',
-      entries: await adapterOf(connection.platform).findLeftBehind(parts, connection),
+      entries: await adaptersOf(deps)[connection.platform].findLeftBehind(deps, connection),
     })),
   );
   return found.filter(({ entries }) => entries.length > 0);
 }
 
 /** False when the user has reconnected meanwhile. */
-function deleteConnection(parts: Parts, { id, domainId }: ConnectionRow): Promise<boolean> {
-  const { db } = parts;
+function deleteConnection(deps: Dependencies, { id, domainId }: ConnectionRow): Promise<boolean> {
+  const { db } = deps;
   return db.transaction(async (transaction) => {
     const domain = await lockDomain(db, domainId, transaction);
     const connection = await lockConnection(db, id, transaction);
     if (!connection?.disconnectingSince) return false;
-    await adapterOf(connection.platform).forget?.(parts, connection, transaction);
+    await adaptersOf(deps)[connection.platform].forget?.(deps, connection, transaction);
     await connections(db).destroy({ where: { id }, transaction });
     if (domain) {
-      await deleteFigures(parts, connection, transaction);
-      await refreshReportTimeZone(parts, domainId, transaction);
+      await deleteFigures(deps, connection, transaction);
+      await accountChanged.publish(deps, connection, transaction);
     }
     return true;
   });
 }
 
 /** Revoking ends every token that the person gave this installation, so it waits for the last of them. */
-async function revokeIfLast(parts: Parts, connection: ConnectionRow): Promise<void> {
-  const { db, clock, log } = parts;
+async function revokeIfLast(deps: Dependencies, connection: ConnectionRow): Promise<void> {
+  const { db, clock, log } = deps;
   const { platform, providerUserId } = connection;
   const where = { platform, providerUserId };
   const unclaimed = await consents(db).count({ where: { ...where, expiresAt: { [Op.gt]: clock.now() } } });
-  if (!parts[platform] || unclaimed > 0 || (await connections(db).count({ where })) > 0) return;
-  await adapterOf(platform)
-    .revoke(parts, connection)
+  if (!adaptersOf(deps)[platform].isSetUp(deps) || unclaimed > 0 || (await connections(db).count({ where })) > 0)
+    return;
+  await adaptersOf(deps)
+    [platform].revoke(deps, connection)
     .catch((error: unknown) => log.info({ err: error, platform }, 'a deleted token could not be revoked'));
 }
 
-async function releaseConnection(parts: Parts, connection: ConnectionRow): Promise<boolean> {
+async function releaseConnection(deps: Dependencies, connection: ConnectionRow): Promise<boolean> {
   const { disconnectingSince, platform } = connection;
   if (!disconnectingSince) return true;
-  const isOverdue = shift(disconnectingSince, GIVE_UP_AFTER) <= parts.clock.now();
-  if (parts[platform] && !isOverdue && !(await adapterOf(platform).release(parts, connection))) return false;
-  if (await deleteConnection(parts, connection)) await revokeIfLast(parts, connection);
+  const isOverdue = shift(disconnectingSince, GIVE_UP_AFTER) <= deps.clock.now();
+  if (
+    adaptersOf(deps)[platform].isSetUp(deps) &&
+    !isOverdue &&
+    !(await adaptersOf(deps)[platform].release(deps, connection))
+  )
+    return false;
+  if (await deleteConnection(deps, connection)) await revokeIfLast(deps, connection);
   return true;
 }
 
 /** Takes the domain's entries off the platforms. True once that is done, or can never be. Safe to call again. */
-export async function releaseDomain(parts: Parts, domainId: string): Promise<boolean> {
-  const { db, clock } = parts;
+export async function releaseDomain(deps: Dependencies, domainId: string): Promise<boolean> {
+  const { db, clock } = deps;
   await connections(db).update({ disconnectingSince: clock.now() }, { where: { domainId, disconnectingSince: null } });
   const rows = await connections(db).findAll({ where: { domainId }, raw: true });
-  const released = await Promise.all(rows.map((connection) => releaseConnection(parts, connection)));
+  const released = await Promise.all(rows.map((connection) => releaseConnection(deps, connection)));
   return released.every(Boolean);
 }
 
 export const finishDisconnect: Job<{ connectionId: string }> = {
   name: 'finishDisconnect',
-  lane: 'bulk',
-  async run(parts, { connectionId }) {
-    const { db, clock } = parts;
+  queue: 'bulk',
+  async run(deps, { connectionId }) {
+    const { db, clock } = deps;
     const connection = await connections(db).findByPk(connectionId, { raw: true });
-    if (!connection?.disconnectingSince || (await releaseConnection(parts, connection))) return;
+    if (!connection?.disconnectingSince || (await releaseConnection(deps, connection))) return;
     const waited = clock.now().getTime() - connection.disconnectingSince.getTime();
     const runAt = shift(clock.now(), SECOND + waited / 10);
-    await enqueue(parts, finishDisconnect, { connectionId }, { key: connectionId, runAt });
+    await enqueue(deps, finishDisconnect, { connectionId }, { key: connectionId, runAt });
   },
 };
 
-export function beginDisconnect(parts: Parts, connectionId: string): Promise<void> {
-  const { db, clock } = parts;
+export function beginDisconnect(deps: Dependencies, connectionId: string): Promise<void> {
+  const { db, clock } = deps;
   return db.transaction(async (transaction) => {
     const where = { id: connectionId, disconnectingSince: null };
     await connections(db).update({ disconnectingSince: clock.now() }, { where, transaction });
-    await enqueue(parts, finishDisconnect, { connectionId }, { key: connectionId, transaction });
+    await enqueue(deps, finishDisconnect, { connectionId }, { key: connectionId, transaction });
   });
 }

@@ -1,7 +1,7 @@
 import type { ConnectionFault, ConnectionStatus } from '@clickweir/contract';
 import { lockDomain } from '../../accounts/domains/model';
 import { notify } from '../../accounts/notifications/notify';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
 /** Reconnecting mends a dead token, but not an account that refuses. */
@@ -9,12 +9,12 @@ const NOTICE_OF = { expired: 'connectionExpired', revoked: 'connectionExpired', 
 
 /** Records that a connection has stopped working, and tells its owner once. A token renewed meanwhile is left alone. */
 export async function markBroken(
-  parts: Parts,
+  deps: Dependencies,
   { id, domainId, platform, tokenSealed }: ConnectionRow,
   status: Exclude<ConnectionStatus, 'connected'>,
   fault: ConnectionFault | null = null,
 ): Promise<void> {
-  const { db } = parts;
+  const { db } = deps;
   await db.transaction(async (transaction) => {
     await lockDomain(db, domainId, transaction);
     const current = await lockConnection(db, id, transaction);
@@ -22,6 +22,6 @@ export async function markBroken(
     await connections(db).update({ status, fault }, { where: { id }, transaction });
     const kind = NOTICE_OF[status];
     if (current.disconnectingSince || (current.status !== 'connected' && NOTICE_OF[current.status] === kind)) return;
-    await notify(parts, { domainId, kind, targetId: id, platform, fault }, transaction);
+    await notify(deps, { domainId, kind, targetId: id, platform, fault }, transaction);
   });
 }

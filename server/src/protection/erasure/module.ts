@@ -1,5 +1,5 @@
-import type { Subject } from '../../core/module';
-import { visitorHandlers } from '../../reporting/visitors/routes';
+import type { Module } from '../../core/module';
 import { eraseRemainingSessions } from './erase-visitor';
+import { expireTraffic } from './retention';
 
-export const visitorsSubject: Subject = { handlers: visitorHandlers, jobs: [eraseRemainingSessions] };
+export const erasureModule: Module = { jobs: [eraseRemainingSessions, expireTraffic] };

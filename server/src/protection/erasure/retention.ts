@@ -1,12 +1,12 @@
+import { NIL } from 'uuid';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { domains, lockDomain } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { deleteSessions } from '../traffic/delete-sessions';
-import { FIRST_ID } from '../traffic/ids';
 import { sessions } from '../traffic/model';
 
 const ROWS_PER_BATCH = 2000;
@@ -62,12 +62,12 @@ interface Progress {
 }
 
 /** Yields after each batch, with the place from which another run could go on. */
-async function* expireInSteps({ db, clock, settings }: Parts, from: Progress): AsyncGenerator<Progress> {
+async function* expireInSteps({ db, clock, settings }: Dependencies, from: Progress): AsyncGenerator<Progress> {
   const keptSince = shift(clock.now(), -settings.RETENTION_DAYS * DAY);
   const viewsSince = shift(clock.now(), -VIEWS_KEPT_FOR);
-  const where = { id: { [Op.gte]: from.domainId ?? FIRST_ID } };
+  const where = { id: { [Op.gte]: from.domainId ?? NIL } };
   for (const { id: domainId } of await domains(db).findAll({ attributes: ['id'], where, order: ['id'], raw: true })) {
-    let afterView: string | undefined = (domainId === from.domainId && from.afterView) || FIRST_ID;
+    let afterView: string | undefined = (domainId === from.domainId && from.afterView) || NIL;
     while (await deleteOldest(db, domainId, expireSessions, keptSince)) yield { domainId, afterView };
     while (await deleteOldest(db, domainId, expireVisitors, keptSince)) yield { domainId, afterView };
     while (afterView) {
@@ -80,16 +80,16 @@ async function* expireInSteps({ db, clock, settings }: Parts, from: Progress): A
 /** Deletes the sessions and visitors that are past `RETENTION_DAYS`. The daily totals stay. */
 export const expireTraffic: Job<Progress> = {
   name: 'expireTraffic',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '20 3 * * *',
-  async run(parts, from) {
-    const steps = expireInSteps(parts, from);
+  async run(deps, from) {
+    const steps = expireInSteps(deps, from);
     let reached = from;
     const isDone = await inBatches(async () => {
       const step = await steps.next();
       if (!step.done) reached = step.value;
       return !step.done;
     });
-    if (!isDone) await enqueue(parts, expireTraffic, reached, { key: 'rest' });
+    if (!isDone) await enqueue(deps, expireTraffic, reached, { key: 'rest' });
   },
 };

@@ -1,7 +1,18 @@
 import type { AnswerKind, LeadAnswer } from '@clickweir/contract';
 import { castArray, sortBy, upperFirst } from 'lodash-es';
-import type { Field, Question } from '../../platforms/meta/graph/lead-ads';
 import { wordsOf } from './score/text';
+
+interface Question {
+  key?: string;
+  label?: string;
+  type?: string;
+  options?: { key?: string; value?: string }[];
+}
+
+interface Field {
+  name?: string;
+  values?: unknown;
+}
 
 const KIND_OF_TYPE = new Map<string | undefined, AnswerKind>([
   ['FULL_NAME', 'name'],

@@ -1,11 +1,11 @@
 import { forgetAnswersAbout } from '../../accounts/api/idempotency';
 import { notifications } from '../../accounts/notifications/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { erasedLeads, leads } from './model';
 
 /** Deletes a lead and every copy of its answers. */
-export function eraseLead(parts: Parts, id: string): Promise<void> {
-  const { db, clock } = parts;
+export function eraseLead(deps: Dependencies, id: string): Promise<void> {
+  const { db, clock } = deps;
   return db.transaction(async (transaction) => {
     const lead = await leads(db).findByPk(id, { lock: true, transaction });
     if (!lead) return;
@@ -13,6 +13,6 @@ export function eraseLead(parts: Parts, id: string): Promise<void> {
     await erasedLeads(db).upsert({ domainId, externalId, erasedAt: clock.now() }, { transaction });
     await lead.destroy({ transaction });
     await notifications(db).destroy({ where: { domainId, kind: 'lead', targetId: id }, transaction });
-    await forgetAnswersAbout(parts, domainId, id, transaction);
+    await forgetAnswersAbout(deps, domainId, id, transaction);
   });
 }

@@ -3,6 +3,8 @@ import { DataTypes } from 'sequelize';
 import { defineModel } from '../../core/db/model';
 import type { ContactKeys } from './score/score-lead';
 
+export const DAYS_META_KEEPS_LEADS = 90;
+
 /** A lead outlives its connection, so that disconnecting loses neither it nor its label. */
 export interface LeadRow extends Omit<Lead, 'name' | 'fields' | 'receivedAt' | 'unreadNotificationId'>, ContactKeys {
   campaignId: string | null;

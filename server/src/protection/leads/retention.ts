@@ -3,21 +3,20 @@ import { DAY, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import { select } from '../../core/db/sql';
 import { enqueue, type Job } from '../../core/jobs/job';
-import { DAYS_META_KEEPS_LEADS } from '../../platforms/meta/graph/lead-ads';
-import { erasedLeads } from './model';
+import { DAYS_META_KEEPS_LEADS, erasedLeads } from './model';
 
 const LEADS_PER_BATCH = 1000;
 
 /** Deletes leads past `RETENTION_DAYS`, and the notifications that would open them. */
 export const expireLeads: Job = {
   name: 'expireLeads',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '23 * * * *',
-  async run(parts) {
-    const oldest = shift(parts.clock.now(), -parts.settings.RETENTION_DAYS * DAY);
+  async run(deps) {
+    const oldest = shift(deps.clock.now(), -deps.settings.RETENTION_DAYS * DAY);
     const isDone = await inBatches(async () => {
       const deleted = await select(
-        parts.db,
+        deps.db,
         `with expired as (
            delete from leads where id in (select id from leads where received_at < $oldest limit ${LEADS_PER_BATCH})
            returning id, domain_id
@@ -30,8 +29,8 @@ export const expireLeads: Job = {
       );
       return deleted.length === LEADS_PER_BATCH;
     });
-    const unfetchable = shift(parts.clock.now(), -DAYS_META_KEEPS_LEADS * DAY);
-    await erasedLeads(parts.db).destroy({ where: { erasedAt: { [Op.lt]: unfetchable } } });
-    if (!isDone) await enqueue(parts, expireLeads, {}, { key: 'rest' });
+    const unfetchable = shift(deps.clock.now(), -DAYS_META_KEEPS_LEADS * DAY);
+    await erasedLeads(deps.db).destroy({ where: { erasedAt: { [Op.lt]: unfetchable } } });
+    if (!isDone) await enqueue(deps, expireLeads, {}, { key: 'rest' });
   },
 };

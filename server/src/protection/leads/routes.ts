@@ -55,5 +55,5 @@ export const leadHandlers = [
     return presentLead(lead.get(), await findUnread(db, user.id, [lead]));
   }),
 
-  handle('eraseLead', (parts, { params: { id } }) => eraseLead(parts, id)),
+  handle('eraseLead', (deps, { params: { id } }) => eraseLead(deps, id)),
 ];

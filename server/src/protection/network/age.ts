@@ -1,11 +1,11 @@
 import type { NetworkData } from '@clickweir/contract';
 import { min, partition } from 'lodash-es';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { builtInDate } from './data';
 import { isLocationData, SOURCES, type Source } from './lists/sources';
 import { networkFiles } from './lists/store';
 
-export async function describeNetworkData({ db, settings }: Parts): Promise<NetworkData> {
+export async function describeNetworkData({ db, settings }: Dependencies): Promise<NetworkData> {
   const files = await networkFiles(db).findAll({ order: ['name'] });
   const dateOf = (source: Source): Date | undefined => files.find(({ name }) => name === source.name)?.updatedAt;
   const [locationSources, listSources] = partition(SOURCES, isLocationData);

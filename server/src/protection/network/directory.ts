@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { declareDependency } from '../../core/dependencies';
 import { builtInOperators, builtInPlaces, type Datasets, type Family } from './data';
 import { describeAddress } from './describe';
 import { UNKNOWN_NETWORK, type NetworkFacts } from './facts';
@@ -33,3 +34,5 @@ export function createNetworkDirectory(): NetworkDirectory {
     },
   };
 }
+
+export const addressDataOf = declareDependency<NetworkDirectory>('the address data');

@@ -1,18 +1,12 @@
 import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
+import type { BlocksAdded } from '../blocks/events';
 import { quarterOf } from './changes';
-
-export interface BlocksAdded {
-  domainId: string;
-  at: Date;
-  /** One unless given. A withdrawn block is -1 at the time when it was made. */
-  count?: number;
-}
 
 /** Counts new IP and range blocks for the chart, which outlives them. */
 export async function recordBlocksAdded(
-  { db }: Parts,
+  { db }: Dependencies,
   added: readonly BlocksAdded[],
   transaction: Transaction,
 ): Promise<void> {

@@ -3,7 +3,7 @@ import { DataTypes, type Transaction } from 'sequelize';
 import { DomainMap } from '../../accounts/domains/domain-map';
 import { MINUTE } from '../../core/clock';
 import { defineModel } from '../../core/db/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { SessionWithClick } from '../traffic/clicks';
 import { entryOf } from './entries';
 
@@ -42,7 +42,7 @@ export function quarterOf(instant: Date): number {
 }
 
 /** Changes to sessions as rows of the totals' queue, to be written in the transaction that makes them. */
-export function changesToCount({ clock }: Parts, changes: readonly SessionChange[]): QueueRow[] {
+export function changesToCount({ clock }: Dependencies, changes: readonly SessionChange[]): QueueRow[] {
   const recordedAt = clock.now();
   const rows = new DomainMap<number, QueueRow>();
   const rowFor = ({ domainId, startedAt }: SessionWithClick): QueueRow => {
@@ -71,6 +71,10 @@ export function changesToCount({ clock }: Parts, changes: readonly SessionChange
   return rows.values();
 }
 
-export async function queueChanges(parts: Parts, changes: SessionChange[], transaction: Transaction): Promise<void> {
-  await totalChanges(parts.db).bulkCreate(changesToCount(parts, changes), { transaction });
+export async function queueChanges(
+  deps: Dependencies,
+  changes: SessionChange[],
+  transaction: Transaction,
+): Promise<void> {
+  await totalChanges(deps.db).bulkCreate(changesToCount(deps, changes), { transaction });
 }

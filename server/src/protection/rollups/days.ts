@@ -1,7 +1,7 @@
 import type { DaySpan } from '@clickweir/contract';
 import { camelCase, sumBy } from 'lodash-es';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { eachMeasure } from './dimensions';
 
 export interface SiteCounts {
@@ -38,7 +38,7 @@ export interface SiteDay extends SiteCounts {
 
 /** Whole-site totals by day, or by day and hour. Days without visits have no row. */
 export function readSiteDays(
-  { db }: Parts,
+  { db }: Dependencies,
   domainIds: string[],
   { from, to }: DaySpan,
   dimension: 'site' | 'hour' = 'site',
@@ -52,7 +52,7 @@ export function readSiteDays(
 }
 
 /** The day of the domain's first visit. The tracker was not there for the whole of it. */
-export async function readFirstDay({ db }: Parts, domainId: string): Promise<string | undefined> {
+export async function readFirstDay({ db }: Dependencies, domainId: string): Promise<string | undefined> {
   const sql = "select day from daily_totals where domain_id = $domainId and dimension = 'site' order by day limit 1";
   const [first] = await select<{ day: string }>(db, sql, { domainId });
   return first?.day;

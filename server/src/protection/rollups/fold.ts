@@ -1,7 +1,7 @@
 import { boundsOfSpan, dayOf } from '@clickweir/contract';
 import { sumBy } from 'lodash-es';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { addToTotals } from './add';
 import { countEntries } from './dimensions';
 import { ENTRY_COLUMNS } from './entries';
@@ -56,12 +56,16 @@ export interface Backlog {
 }
 
 /** Moves queued changes into the totals. Each leaves the queue in the transaction that adds it, so it counts once. */
-export async function fold(parts: Parts, { domainId, size, newest }: Backlog, sweeping?: AbortSignal): Promise<void> {
+export async function fold(
+  deps: Dependencies,
+  { domainId, size, newest }: Backlog,
+  sweeping?: AbortSignal,
+): Promise<void> {
   let more: boolean | undefined = true;
   while (more && !sweeping?.aborted) {
-    more = await withTotals(parts, domainId, async (totals) => {
+    more = await withTotals(deps, domainId, async (totals) => {
       const left = await foldBatch(totals, newest);
-      if (sweeping) Object.assign(totals.state, { sweptAt: parts.clock.now(), sweptSize: size });
+      if (sweeping) Object.assign(totals.state, { sweptAt: deps.clock.now(), sweptSize: size });
       return left;
     });
   }

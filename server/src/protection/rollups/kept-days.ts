@@ -1,13 +1,13 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import { DAY, shift } from '../../core/clock';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 
-export function retentionCutoff({ clock, settings }: Parts): Date {
+export function retentionCutoff({ clock, settings }: Dependencies): Date {
   return shift(clock.now(), -settings.RETENTION_DAYS * DAY);
 }
 
 /** The first day of which retention has taken no session. `keptSince` is noted nightly, so it can be a day behind. */
-export function firstKeptDay(parts: Parts, timeZone: string, keptSince?: Date | null): string {
-  const cutoff = retentionCutoff(parts);
+export function firstKeptDay(deps: Dependencies, timeZone: string, keptSince?: Date | null): string {
+  const cutoff = retentionCutoff(deps);
   return addDays(dayOf(keptSince && keptSince > cutoff ? shift(keptSince, DAY) : cutoff, timeZone), 1);
 }

@@ -3,7 +3,7 @@ import { filter, max } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { plainText } from '../../core/db/migrations/22-plain-values';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { Dimension } from './dimensions';
 import { firstInOrder } from './first-in-order';
 import { readSlotTotals } from './running-sums';
@@ -37,14 +37,14 @@ function comparing({ adClicks }: SlotTotals, key: SlotKey, sign: number): (a: nu
   return (a, b) => sign * (key(a) - key(b) || adClicks(a) - adClicks(b)) || a - b;
 }
 
-async function chooseSlots({ db }: Parts, list: ListRequest, totals: SlotTotals): Promise<number[]> {
+async function chooseSlots({ db }: Dependencies, list: ListRequest, totals: SlotTotals): Promise<number[]> {
   if (!list.containing) return totals.slotsHaving(list.having);
   const sql = `select json_agg(slot) as slots ${VALUES} and strpos(plain_value, ${plainText('$containing::text')}) > 0`;
   const [found] = await select<{ slots: number[] | null }>(db, sql, { ...list });
   return found?.slots?.filter(totals[list.having]) ?? [];
 }
 
-function pageByName({ db }: Parts, list: ListRequest, slots: number[]): Promise<Named[]> {
+function pageByName({ db }: Dependencies, list: ListRequest, slots: number[]): Promise<Named[]> {
   const pastLastSlot = (max(slots) ?? 0) + 1;
   const wanted = Buffer.alloc(pastLastSlot + 1);
   for (const slot of slots) wanted[slot] = 1;
@@ -60,7 +60,7 @@ function pageByName({ db }: Parts, list: ListRequest, slots: number[]): Promise<
 }
 
 async function pageByKey(
-  { db }: Parts,
+  { db }: Dependencies,
   list: ListRequest,
   slots: number[],
   totals: SlotTotals,
@@ -78,14 +78,14 @@ async function pageByKey(
 
 /** One dimension's values with their totals over a span, in order. */
 export async function readList(
-  parts: Parts,
+  deps: Dependencies,
   list: ListRequest,
 ): Promise<{ row: BreakdownRow; position: ListPosition }[]> {
   const { dimension, sort } = list;
-  const totals = (await readSlotTotals(parts.db, { ...list, dimensions: [dimension] }))(dimension);
-  const slots = await chooseSlots(parts, list, totals);
+  const totals = (await readSlotTotals(deps.db, { ...list, dimensions: [dimension] }))(dimension);
+  const slots = await chooseSlots(deps, list, totals);
   const key = sort === 'value' ? undefined : totals[sort];
-  const page = await (key ? pageByKey(parts, list, slots, totals, key) : pageByName(parts, list, slots));
+  const page = await (key ? pageByKey(deps, list, slots, totals, key) : pageByName(deps, list, slots));
   return page.map((named) => ({
     row: totals.rowOf(named),
     position: [key?.(named.slot) ?? 0, totals.adClicks(named.slot), named.slot],
@@ -94,7 +94,7 @@ export async function readList(
 
 /** The values with the most fake clicks in each of several lists, in two statements for all of them. */
 export async function readMostFaked(
-  { db }: Parts,
+  { db }: Dependencies,
   lists: { domainId: string; dimensions: Dimension[]; span: DaySpan },
   limit: number,
 ): Promise<BreakdownRow[][]> {

@@ -2,7 +2,7 @@
 import type { DaySpan, Platform } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { bindCampaignDays, CAMPAIGN_DAYS, MONEY } from './campaign-days';
 import { reviseExpectedClicks } from './expected-clicks';
@@ -44,7 +44,7 @@ export async function reviseSavings(totals: HeldTotals): Promise<void> {
 
 /** Must follow each change to an account's figures or to its chosen campaigns, in the same transaction. */
 export async function repriceDays(
-  parts: Parts,
+  deps: Dependencies,
   { domainId, platform }: AccountKey,
   transaction?: Transaction,
   span?: DaySpan,
@@ -53,28 +53,28 @@ export async function repriceDays(
     if (platform === 'google') await reviseSavings(totals);
     await priceDays(totals, platform, span);
   };
-  await withTotals(parts, domainId, reprice, transaction);
+  await withTotals(deps, domainId, reprice, transaction);
 }
 
 /** For a migration that changes how money is counted. */
 export const repriceAccount: Job<AccountKey> = {
   name: 'repriceAccount',
-  lane: 'bulk',
-  run: (parts, account) => repriceDays(parts, account),
+  queue: 'bulk',
+  run: (deps, account) => repriceDays(deps, account),
 };
 
 export const updateSavings: Job<{ domainId: string }> = {
   name: 'updateSavings',
-  lane: 'bulk',
-  run: (parts, { domainId }) => withTotals(parts, domainId, reviseSavings),
+  queue: 'bulk',
+  run: (deps, { domainId }) => withTotals(deps, domainId, reviseSavings),
 };
 
 /** Must follow each change to the domain's exclusion periods or to its holdout switch. */
-export function requestSavingsUpdate(parts: Parts, domainId: string, transaction?: Transaction): Promise<void> {
-  return enqueue(parts, updateSavings, { domainId }, { key: domainId, transaction });
+export function requestSavingsUpdate(deps: Dependencies, domainId: string, transaction?: Transaction): Promise<void> {
+  return enqueue(deps, updateSavings, { domainId }, { key: domainId, transaction });
 }
 
-export function readMoneyDays({ db }: Parts, domainIds: string[], span: DaySpan): Promise<MoneyDay[]> {
+export function readMoneyDays({ db }: Dependencies, domainIds: string[], span: DaySpan): Promise<MoneyDay[]> {
   return select(
     db,
     `select domain_id as "domainId", platform, day, savings_micros as "savingsMicros", fake_spend_micros as "fakeSpendMicros"

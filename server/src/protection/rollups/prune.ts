@@ -2,7 +2,7 @@ import { max, range } from 'lodash-es';
 import { Op } from 'sequelize';
 import { domainRound } from '../../accounts/domains/domain-round';
 import { execute } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { exclusionPeriods } from '../blocks/exclusion-periods';
 import { DIMENSION_NAMES, type Dimension } from './dimensions';
 import { retentionCutoff } from './kept-days';
@@ -53,15 +53,15 @@ async function dropOldSums({ db, transaction, domainId, firstSummedDay }: HeldTo
   );
 }
 
-export async function pruneLists(parts: Parts, domainId: string): Promise<void> {
-  while (await withTotals(parts, domainId, freeIdleSlots));
-  await withTotals(parts, domainId, (totals) => {
-    totals.state.keptSince = max([totals.state.keptSince, retentionCutoff(parts)]) ?? null;
+export async function pruneLists(deps: Dependencies, domainId: string): Promise<void> {
+  while (await withTotals(deps, domainId, freeIdleSlots));
+  await withTotals(deps, domainId, (totals) => {
+    totals.state.keptSince = max([totals.state.keptSince, retentionCutoff(deps)]) ?? null;
     return dropOldSums(totals);
   });
 }
 
-export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', async (parts, { id: domainId }) => {
-  await pruneLists(parts, domainId);
-  await exclusionPeriods(parts.db).destroy({ where: { domainId, endedAt: { [Op.lt]: retentionCutoff(parts) } } });
+export const pruneTotals = domainRound('pruneTotals', '41 3 * * *', async (deps, { id: domainId }) => {
+  await pruneLists(deps, domainId);
+  await exclusionPeriods(deps.db).destroy({ where: { domainId, endedAt: { [Op.lt]: retentionCutoff(deps) } } });
 });

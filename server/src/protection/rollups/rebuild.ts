@@ -4,7 +4,7 @@ import type { Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { addToTotals } from './add';
 import { countEntries, DIMENSION_NAMES } from './dimensions';
@@ -89,12 +89,12 @@ const count: Step = async (totals, { day, countedUntil }, rows) => {
 const STEPS = { seek, clear, count };
 
 /** Takes the domain's rebuild one step further, and tells whether more is left. */
-export async function continueRebuild(parts: Parts, domainId: string, rows = ROWS_PER_STEP): Promise<boolean> {
-  await foldAll(parts, domainId);
-  const next = await withTotals(parts, domainId, async (totals) => {
+export async function continueRebuild(deps: Dependencies, domainId: string, rows = ROWS_PER_STEP): Promise<boolean> {
+  await foldAll(deps, domainId);
+  const next = await withTotals(deps, domainId, async (totals) => {
     const at = totals.state.rebuild;
     // Retention moves on while a rebuild waits for a worker.
-    if (at?.step === 'seek') at.day = max([at.day, firstKeptDay(parts, totals.timeZone)]) ?? at.day;
+    if (at?.step === 'seek') at.day = max([at.day, firstKeptDay(deps, totals.timeZone)]) ?? at.day;
     totals.state.rebuild = at && (await STEPS[at.step](totals, at, rows));
     if (at && !totals.state.rebuild) await reviseSavings(totals);
     return totals.state.rebuild;
@@ -104,30 +104,30 @@ export async function continueRebuild(parts: Parts, domainId: string, rows = ROW
 
 export const rebuildTotals: Job<{ domainId: string }> = {
   name: 'rebuildTotals',
-  lane: 'bulk',
-  async run(parts, { domainId }) {
-    const finished = await inBatches(() => continueRebuild(parts, domainId));
+  queue: 'bulk',
+  async run(deps, { domainId }) {
+    const finished = await inBatches(() => continueRebuild(deps, domainId));
     // The values of old days have taken up slots again.
-    await (finished ? pruneLists(parts, domainId) : enqueue(parts, rebuildTotals, { domainId }, { key: domainId }));
+    await (finished ? pruneLists(deps, domainId) : enqueue(deps, rebuildTotals, { domainId }, { key: domainId }));
   },
 };
 
 /** Has the worker count again each day whose sessions are all still kept. Older days stay as they are. */
-export async function beginRebuild(parts: Parts, domainId: string, transaction?: Transaction): Promise<void> {
+export async function beginRebuild(deps: Dependencies, domainId: string, transaction?: Transaction): Promise<void> {
   const begin = async (totals: HeldTotals): Promise<void> => {
     totals.state.rebuild = { day: totals.firstKeptDay, step: 'seek' };
-    await enqueue(parts, rebuildTotals, { domainId }, { key: domainId, transaction: totals.transaction });
+    await enqueue(deps, rebuildTotals, { domainId }, { key: domainId, transaction: totals.transaction });
   };
-  await withTotals(parts, domainId, begin, transaction);
+  await withTotals(deps, domainId, begin, transaction);
 }
 
 /** For an account with new campaigns, whose clicks may have found no room while nobody knew them to be its own. */
 export async function recountCrowdedCampaigns(
-  parts: Parts,
+  deps: Dependencies,
   { domainId, platform }: { domainId: string; platform: Platform },
   transaction: Transaction,
 ): Promise<void> {
   const wasFull = ({ state, firstKeptDay }: HeldTotals): Promise<boolean> =>
     Promise.resolve((state.lists[`${platform}Campaign`]?.fullOn ?? '') >= firstKeptDay);
-  if (await withTotals(parts, domainId, wasFull, transaction)) await beginRebuild(parts, domainId, transaction);
+  if (await withTotals(deps, domainId, wasFull, transaction)) await beginRebuild(deps, domainId, transaction);
 }

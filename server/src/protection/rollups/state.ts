@@ -1,7 +1,7 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import type { Sequelize, Transaction } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory, type AccountHistory } from '../connections/former-accounts';
 import type { Dimension } from './dimensions';
 import { firstKeptDay } from './kept-days';
@@ -54,13 +54,13 @@ export interface HeldTotals {
  * without running it, when the domain is gone or going.
  */
 export async function withTotals<Result>(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   work: (totals: HeldTotals) => Promise<Result>,
   transaction?: Transaction,
 ): Promise<Result | undefined> {
-  const { db } = parts;
-  if (!transaction) return db.transaction((own) => withTotals(parts, domainId, work, own));
+  const { db } = deps;
+  if (!transaction) return db.transaction((own) => withTotals(deps, domainId, work, own));
 
   const [state] = await select<TotalsState>(
     db,
@@ -85,7 +85,7 @@ export async function withTotals<Result>(
 
   const before = JSON.stringify(state);
   const { timeZone } = domain;
-  const now = parts.clock.now();
+  const now = deps.clock.now();
   const result = await work({
     ...domain,
     db,
@@ -93,7 +93,7 @@ export async function withTotals<Result>(
     domainId,
     accounts: await loadAccountHistory(db, domainId, transaction),
     now,
-    firstKeptDay: firstKeptDay(parts, timeZone, state.keptSince),
+    firstKeptDay: firstKeptDay(deps, timeZone, state.keptSince),
     firstSummedDay: addDays(dayOf(now, timeZone), 1 - SUMMED_DAYS),
     state,
   });
@@ -111,6 +111,6 @@ export async function withTotals<Result>(
 }
 
 /** For a domain that is being deleted: waits for the writer in progress, after which none writes again. */
-export async function closeTotals(parts: Parts, domainId: string): Promise<void> {
-  await withTotals(parts, domainId, () => Promise.resolve());
+export async function closeTotals(deps: Dependencies, domainId: string): Promise<void> {
+  await withTotals(deps, domainId, () => Promise.resolve());
 }

@@ -1,15 +1,15 @@
 import type { Reason } from '@clickweir/contract';
 import { isDataCentre, isSharedByNature } from './address';
 import type { Evidence, Recollection } from './evidence';
-import type { History } from './history/domain-history';
-import type { TrailKind, Trails } from './history/keys';
+import type { DomainHistory } from './history/domain-history';
+import type { HistoryKind, Histories } from './history/keys';
 import { isSilent } from './outcome';
 import { scoreVisit } from './score';
 import { isProvenAutomated } from './signals/browser';
 import type { AddressKind, Verdict, Visit } from './visit';
 
 export interface Circumstances {
-  keys: Trails<number>;
+  keys: Histories<number>;
   allowed: boolean;
   /** The address is a proxy's, so every visitor may appear under it. */
   unroutable: boolean;
@@ -32,37 +32,39 @@ function kindOfAddress({ allowed, network, sharedNetwork }: Evidence): AddressKi
 const READERS_TO_COMPARE = 30;
 
 /** Identical phones share their traits, so these join strangers' clicks only once they can be known to be rare. */
-function tellingTrails({ userAgent }: Visit, { trails, norm }: Recollection): Evidence['trails'] {
-  const otherReaders = norm.readers - (trails.traits?.readers ?? 0);
-  return otherReaders < READERS_TO_COMPARE && userAgent?.includes('Mobi') ? { ...trails, traits: undefined } : trails;
+function tellingHistories({ userAgent }: Visit, { histories, baseline }: Recollection): Evidence['histories'] {
+  const otherReaders = baseline.readers - (histories.traits?.readers ?? 0);
+  return otherReaders < READERS_TO_COMPARE && userAgent?.includes('Mobi')
+    ? { ...histories, traits: undefined }
+    : histories;
 }
 
 const OWN_REPEATS = new Set(['repeat_address', 'repeat_range']);
 
 /** A click that has an explanation of its own is not held against strangers who happen to have the same device. */
-function sparedTrails(evidence: Evidence, reasons: Reason[]): TrailKind[] {
+function sparedHistories(evidence: Evidence, reasons: Reason[]): HistoryKind[] {
   const { own, network } = evidence;
   const isExplained =
     isProvenAutomated(evidence) ||
     (isDataCentre(network) && isSilent(own.outcome)) ||
     reasons.some(({ code }) => OWN_REPEATS.has(code));
-  // A returning device stays in its time zone's trail, since that is where click farms show.
+  // A returning device stays in its time zone's click history, since that is where click farms show.
   if (own.returning) return ['traits', 'disguise'];
   return isExplained ? ['traits', 'disguise', 'clock'] : [];
 }
 
 /** Scores a visit against its domain's history, and then adds it to that history. */
-export function assess(history: History, visit: Visit, { keys, allowed, unroutable }: Circumstances): Assessment {
+export function assess(history: DomainHistory, visit: Visit, { keys, allowed, unroutable }: Circumstances): Assessment {
   const { adClick, ip, network } = visit;
   const { findings = [], timeZone, pointer } = visit.evidence;
   const recalled = history.recall(visit, keys);
-  const { own, norm } = recalled;
+  const { own, baseline } = recalled;
   const sharedNetwork = unroutable || isSharedByNature(ip, network);
   const { rules } = visit.domain;
   const evidence = {
     own,
-    trails: tellingTrails(visit, recalled),
-    norm,
+    histories: tellingHistories(visit, recalled),
+    baseline,
     adClick,
     ip,
     network,
@@ -87,6 +89,6 @@ export function assess(history: History, visit: Visit, { keys, allowed, unroutab
   return {
     evidence,
     verdict,
-    isNewClick: adClick && history.recordClick(own, keys, verdict, sparedTrails(evidence, reasons)),
+    isNewClick: adClick && history.recordClick(own, keys, verdict, sparedHistories(evidence, reasons)),
   };
 }

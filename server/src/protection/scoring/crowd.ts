@@ -1,21 +1,21 @@
 import { differenceBy } from 'lodash-es';
 import { isDataCentre } from './address';
 import type { Evidence } from './evidence';
-import type { Sighting, Trail } from './history/click-history';
+import type { Sighting, ClickHistory } from './history/click-history';
 import { isEngaged, isShallow } from './outcome';
 import { countDistinct } from './signals/statistics';
 
 /** So many people read the site from this address that its clicks cannot be laid at one visitor's door. */
-export function isCrowded({ sharedNetwork, network, trails }: Evidence): boolean {
+export function isCrowded({ sharedNetwork, network, histories }: Evidence): boolean {
   if (sharedNetwork) return true;
-  const people = trails.address.people ?? [];
+  const people = histories.address.people ?? [];
   return people.length >= 4 && countDistinct(people, 'traits') > 1 && !isDataCentre(network);
 }
 
-function peopleAt({ own, trails: { address } }: Evidence): Sighting[] {
+function peopleAt({ own, histories: { address } }: Evidence): Sighting[] {
   // A device that has come back to bounce again may be the offender's other one.
-  const suspects = address.marks.filter((mark) => mark.returning && isShallow(mark.outcome));
-  const touched = differenceBy(address.marks, suspects, 'device').filter(({ outcome }) => outcome === 'brief');
+  const suspects = address.records.filter((record) => record.returning && isShallow(record.outcome));
+  const touched = differenceBy(address.records, suspects, 'device').filter(({ outcome }) => outcome === 'brief');
   return [...(address.people ?? []), ...touched].filter(({ device }) => device !== own.device);
 }
 
@@ -31,17 +31,17 @@ export function hasCompany(evidence: Evidence): boolean {
 }
 
 /** Identical office computers look like one person's private windows, but they mostly read. */
-export function looksLikeOffice({ own, trails: { address } }: Evidence): boolean {
+export function looksLikeOffice({ own, histories: { address } }: Evidence): boolean {
   const readers = (address.people ?? []).filter(({ device }) => device !== own.device).length;
-  const others = address.marks.filter(({ device }) => device !== own.device);
+  const others = address.records.filter(({ device }) => device !== own.device);
   const reads = Math.max(readers, others.filter(({ outcome }) => isEngaged(outcome)).length);
   return readers >= 3 && 2 * reads >= others.filter(({ outcome }) => isShallow(outcome)).length;
 }
 
-/** A trail's part in all the domain's ad clicks since its oldest. */
-export function shareOfClicks({ norm }: Evidence, trail: Trail | undefined): number {
-  const first = trail?.marks[0];
-  return first ? trail.marks.length / (norm.clicks - first.serial) : 0;
+/** A click history's part in all the domain's ad clicks since its oldest. */
+export function shareOfClicks({ baseline }: Evidence, clickHistory: ClickHistory | undefined): number {
+  const first = clickHistory?.records[0];
+  return first ? clickHistory.records.length / (baseline.clicks - first.serial) : 0;
 }
 
 const COMMON_SHARE = 0.03;
@@ -49,11 +49,11 @@ const COMMON_SHARE = 0.03;
 const SETTLING_READERS = 100;
 
 /** The share of the domain's readers who have this kind of device. */
-export function shareOfTraits({ trails: { traits }, norm }: Evidence): number {
+export function shareOfTraits({ histories: { traits }, baseline }: Evidence): number {
   // Without traits the user agent stands in for them, and that says little.
   if (!traits) return COMMON_SHARE;
   const { readers = 0, readersBefore = 0 } = traits;
-  return readers / (norm.readers - readersBefore + SETTLING_READERS);
+  return readers / (baseline.readers - readersBefore + SETTLING_READERS);
 }
 
 /** Two clicks with this kind of device are easily two people. */

@@ -1,17 +1,17 @@
 import type { DomainRules, PointerReport, Reason, ReasonCode } from '@clickweir/contract';
 import type { NetworkFacts } from '../network/facts';
 import type { BrowserFinding } from './browser';
-import type { Norm } from './history/baseline';
-import type { Mark, Trail } from './history/click-history';
-import type { Trails } from './history/keys';
+import type { Baseline } from './history/baseline';
+import type { ClickRecord, ClickHistory } from './history/click-history';
+import type { Histories } from './history/keys';
 
 /** What the domain's history says around one visit. */
 export interface Recollection {
   /** This visit. */
-  own: Mark;
-  /** Their marks are those of other clicks only, and there are none when this visit is no ad click. */
-  trails: Trails<Trail>;
-  norm: Norm;
+  own: ClickRecord;
+  /** Their records are those of other clicks only, and there are none when this visit is no ad click. */
+  histories: Histories<ClickHistory>;
+  baseline: Baseline;
 }
 
 /** All that a score is made from. */

@@ -1,5 +1,4 @@
-import type { Subject } from '../../core/module';
-import { scoringHandlers } from '../../reporting/backtests/routes';
+import type { Module } from '../../core/module';
 import { expireHistory } from './upkeep';
 
-export const scoringSubject: Subject = { handlers: scoringHandlers, jobs: [expireHistory] };
+export const scoringModule: Module = { jobs: [expireHistory] };

@@ -1,15 +1,15 @@
+import { NIL } from 'uuid';
 import { Op, type Transaction } from 'sequelize';
 import { domains, lockDomain, type DomainRow } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
-import { FIRST_ID } from '../traffic/ids';
 import { MEMORY_DAYS } from './history/click-history';
-import { NORM_KEY } from './history/keys';
+import { BASELINE_KEY } from './history/keys';
 
-const TRAILS_PER_BATCH = 2000;
+const HISTORIES_PER_BATCH = 2000;
 
 interface Progress {
   /** Domains are taken in order of id, from this one on. */
@@ -17,34 +17,43 @@ interface Progress {
   afterKey?: number;
 }
 
-/** Deletes old spells, and ends those whose block has gone or whose holdout is off, so that no estimate counts them. */
-async function tidySpells({ db, clock, settings }: Parts, domain: DomainRow, transaction: Transaction): Promise<void> {
+/** Deletes old block periods, and ends those whose block has gone or whose holdout is off, so that no estimate counts them. */
+async function tidyBlockPeriods(
+  { db, clock, settings }: Dependencies,
+  domain: DomainRow,
+  transaction: Transaction,
+): Promise<void> {
   const { id: domainId, holdout } = domain;
   const now = clock.now();
   const bind = { domainId, holdout, now, keptSince: shift(now, -settings.RETENTION_DAYS * DAY) };
-  await execute(db, 'delete from block_spells where domain_id = $domainId and ends_at < $keptSince', bind, transaction);
   await execute(
     db,
-    `update block_spells s set ends_at = $now, offences = '[]'
+    'delete from block_periods where domain_id = $domainId and ends_at < $keptSince',
+    bind,
+    transaction,
+  );
+  await execute(
+    db,
+    `update block_periods s set ends_at = $now, offences = '[]'
       where domain_id = $domainId and ends_at > $now and not (held_out and $holdout)
         and not exists (select from blocks b
-                         where b.domain_id = $domainId and b.value in (text(s.territory), s.offences -> -1 ->> 'ip'))`,
+                         where b.domain_id = $domainId and b.value in (text(s.scope), s.offences -> -1 ->> 'ip'))`,
     bind,
     transaction,
   );
 }
 
-/** Trails have no index by time, so they are walked by key. Gives the last key seen, or null at the end. */
-async function forgetTrails(
-  parts: Parts,
+/** Click histories have no index by time, so they are walked by key. Gives the last key seen, or null at the end. */
+async function forgetHistories(
+  deps: Dependencies,
   domainId: string,
   after: number,
   transaction: Transaction,
 ): Promise<number | null> {
-  const { db, clock, settings } = parts;
+  const { db, clock, settings } = deps;
   const before = shift(clock.now(), -Math.min(MEMORY_DAYS, settings.RETENTION_DAYS) * DAY);
-  const onward = 'from trails where domain_id = $domainId and key > $after';
-  const sql = `select max(key) as last from (select key ${onward} order by key limit ${TRAILS_PER_BATCH}) batch`;
+  const onward = 'from click_histories where domain_id = $domainId and key > $after';
+  const sql = `select max(key) as last from (select key ${onward} order by key limit ${HISTORIES_PER_BATCH}) batch`;
   const [{ last } = { last: null }] = await select<{ last: number | null }>(db, sql, { domainId, after }, transaction);
   await execute(
     db,
@@ -58,10 +67,10 @@ async function forgetTrails(
 /** Forgets the clicks and offences that are too old to matter. */
 export const expireHistory: Job<Progress> = {
   name: 'expireHistory',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '50 3 * * *',
-  async run(parts, { domainId: first = FIRST_ID, afterKey = NORM_KEY }) {
-    const { db } = parts;
+  async run(deps, { domainId: first = NIL, afterKey = BASELINE_KEY }) {
+    const { db } = deps;
     const left = await domains(db).findAll({ attributes: ['id'], where: { id: { [Op.gte]: first } }, order: ['id'] });
     const isDone = await inBatches(async () => {
       const domainId = left[0]?.id;
@@ -69,13 +78,13 @@ export const expireHistory: Job<Progress> = {
       const lastKey = await db.transaction(async (transaction) => {
         const domain = await lockDomain(db, domainId, transaction);
         if (!domain) return null;
-        if (afterKey === NORM_KEY) await tidySpells(parts, domain, transaction);
-        return forgetTrails(parts, domainId, afterKey, transaction);
+        if (afterKey === BASELINE_KEY) await tidyBlockPeriods(deps, domain, transaction);
+        return forgetHistories(deps, domainId, afterKey, transaction);
       });
       if (lastKey === null) left.shift();
-      afterKey = lastKey ?? NORM_KEY;
+      afterKey = lastKey ?? BASELINE_KEY;
       return left.length > 0;
     });
-    if (!isDone) await enqueue(parts, expireHistory, { domainId: left[0]?.id, afterKey }, { key: 'rest' });
+    if (!isDone) await enqueue(deps, expireHistory, { domainId: left[0]?.id, afterKey }, { key: 'rest' });
   },
 };

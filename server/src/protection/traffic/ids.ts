@@ -1,6 +1,4 @@
-import { NIL, v7 } from 'uuid';
-
-export const FIRST_ID: string = NIL;
+import { v7 } from 'uuid';
 
 export const timeOrderedId = (at: Date): string => v7({ msecs: at.getTime() });
 

@@ -1,7 +1,7 @@
 import type { NotificationKind, Trouble } from '@clickweir/contract';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Notice } from '../../accounts/notifications/notify';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 
 export type AlertFacts = Pick<Notice, 'count' | 'day' | 'rate' | 'usualRate'>;
 
@@ -11,5 +11,5 @@ export interface Alert {
   /** An episode ends once the condition has not held for this long, so that one which flickers is told of once. */
   calm: number;
   /** The facts for the notification while the condition holds, and otherwise null. */
-  check(parts: Parts, domain: DomainRow): Promise<AlertFacts | null>;
+  check(deps: Dependencies, domain: DomainRow): Promise<AlertFacts | null>;
 }

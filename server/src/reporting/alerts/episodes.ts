@@ -3,7 +3,7 @@ import type { DomainRow } from '../../accounts/domains/model';
 import { notify } from '../../accounts/notifications/notify';
 import { shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { settleTotals } from '../../protection/rollups/settle';
 import type { Alert } from './alert';
 import { fraudSpike } from './fraud-spike';
@@ -14,11 +14,11 @@ const ALERTS = [trackerQuiet, fraudSpike, quotaSpent];
 
 const THIS_EPISODE = 'where kind = $kind and domain_id = $domainId';
 
-async function follow(parts: Parts, domain: DomainRow, alert: Alert, lastHeldAt?: Date): Promise<void> {
-  const { db } = parts;
-  const facts = await alert.check(parts, domain);
+async function follow(deps: Dependencies, domain: DomainRow, alert: Alert, lastHeldAt?: Date): Promise<void> {
+  const { db } = deps;
+  const facts = await alert.check(deps, domain);
   const episode = { kind: alert.kind, domainId: domain.id };
-  const bind = { ...episode, now: parts.clock.now() };
+  const bind = { ...episode, now: deps.clock.now() };
   if (facts && lastHeldAt) {
     await execute(db, `update alert_episodes set holds = true, last_held_at = $now ${THIS_EPISODE}`, bind);
   } else if (facts) {
@@ -26,7 +26,7 @@ async function follow(parts: Parts, domain: DomainRow, alert: Alert, lastHeldAt?
       const begin = `insert into alert_episodes (kind, domain_id, holds, last_held_at)
                      values ($kind, $domainId, true, $now) on conflict do nothing`;
       const began = await execute(db, begin, bind, transaction);
-      if (began) await notify(parts, { ...episode, ...facts, targetId: domain.id }, transaction);
+      if (began) await notify(deps, { ...episode, ...facts, targetId: domain.id }, transaction);
     });
   } else if (lastHeldAt) {
     const ended = shift(lastHeldAt, alert.calm) < bind.now;
@@ -35,14 +35,14 @@ async function follow(parts: Parts, domain: DomainRow, alert: Alert, lastHeldAt?
   }
 }
 
-export const checkAlerts = domainRound('checkAlerts', '*/10 * * * *', async (parts, domain) => {
-  await settleTotals(parts, [domain.id]);
+export const checkAlerts = domainRound('checkAlerts', '*/10 * * * *', async (deps, domain) => {
+  await settleTotals(deps, [domain.id]);
   const episodes = await select<{ kind: string; lastHeldAt: Date }>(
-    parts.db,
+    deps.db,
     'select kind, last_held_at as "lastHeldAt" from alert_episodes where domain_id = $id',
     { id: domain.id },
   );
   for (const alert of ALERTS) {
-    await follow(parts, domain, alert, episodes.find(({ kind }) => kind === alert.kind)?.lastHeldAt);
+    await follow(deps, domain, alert, episodes.find(({ kind }) => kind === alert.kind)?.lastHeldAt);
   }
 });

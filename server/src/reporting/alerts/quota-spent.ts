@@ -7,8 +7,8 @@ export const quotaSpent: Alert = {
   kind: 'quotaSpent',
   // The quota frees up a little at a time, and is then at once spent again.
   calm: 12 * HOUR,
-  async check(parts, { id }) {
-    const account = await findAccount(parts, id, 'google');
-    return account?.status === 'connected' && (await isQuotaSpent(parts)) ? {} : null;
+  async check(deps, { id }) {
+    const account = await findAccount(deps, id, 'google');
+    return account?.status === 'connected' && (await isQuotaSpent(deps)) ? {} : null;
   },
 };

@@ -16,22 +16,22 @@ export const trackerQuiet: Alert = {
   kind: 'trackerQuiet',
   // A stray hit from a cached page ends no episode, and an outage's clicks stay unexplained for the rest of its day.
   calm: 24 * HOUR,
-  async check(parts, { id, verified, createdAt, reportTimeZone }) {
+  async check(deps, { id, verified, createdAt, reportTimeZone }) {
     if (!verified) return null;
-    const now = parts.clock.now();
-    const lastHit = (await readLastVisit(parts, id)) ?? createdAt;
-    if (isRecent(parts, lastHit)) return null;
+    const now = deps.clock.now();
+    const lastHit = (await readLastVisit(deps, id)) ?? createdAt;
+    if (isRecent(deps, lastHit)) return null;
 
     const span = { from: dayOf(lastHit, reportTimeZone), to: dayOf(now, reportTimeZone) };
-    const days = await readDaySums(parts, await findAccountScope(parts, id, 'google'), span);
+    const days = await readDaySums(deps, await findAccountScope(deps, id, 'google'), span);
     // The first day's clicks may all be from before the tracker was installed.
-    const firstDay = (await readFirstDay(parts, id)) ?? span.from;
+    const firstDay = (await readFirstDay(deps, id)) ?? span.from;
     const tracked = days.filter(({ day }) => day > firstDay);
     const since = addUp(NO_SUMS, tracked);
     const arrived = since.adClicks + since.deniedClicks;
     const unexplained = since.clicks - CLICKS_PER_ARRIVAL * arrived;
     if (unexplained >= MIN_UNEXPLAINED_CLICKS) return { count: since.clicks - arrived };
-    const isLongSilent = lastHit < shift(now, -LONG_SILENCE) && (await listAccounts(parts, [id])).length > 0;
+    const isLongSilent = lastHit < shift(now, -LONG_SILENCE) && (await listAccounts(deps, [id])).length > 0;
     return isLongSilent ? { count: 0 } : null;
   },
 };

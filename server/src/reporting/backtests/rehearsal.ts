@@ -11,7 +11,7 @@ import type { DomainRow } from '../../accounts/domains/model';
 import type { UserRow } from '../../accounts/users/model';
 import { HOUR, shift } from '../../core/clock';
 import { select, type Bind } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import { loadAccountHistory, TENURE_OF_CLICK, type TenureEnds } from '../../protection/connections/former-accounts';
 import { loadPrices } from '../../protection/connections/prices';
@@ -52,7 +52,7 @@ function flaggedBy(name: PolicyName, { fraudThreshold, rules }: Policy): { sql: 
 }
 
 function tallyClicks(
-  { db }: Parts,
+  { db }: Dependencies,
   domain: DomainRow,
   proposal: Policy,
   dayStarts: Date[],
@@ -88,18 +88,23 @@ function tallyClicks(
 }
 
 /** Judges the last 30 days' clicks by the saved policy and by a proposed one, from their stored scores. */
-export async function rehearse(parts: Parts, user: UserRow, domain: DomainRow, proposal: Policy): Promise<Rehearsal> {
-  const span = spanOfRange('30d', parts.clock.now(), domain.reportTimeZone);
+export async function rehearse(
+  deps: Dependencies,
+  user: UserRow,
+  domain: DomainRow,
+  proposal: Policy,
+): Promise<Rehearsal> {
+  const span = spanOfRange('30d', deps.clock.now(), domain.reportTimeZone);
   const days = listDays(span);
   const dayStarts = days.map((day) => startOfDay(day, domain.reportTimeZone));
-  const history = await loadAccountHistory(parts.db, domain.id);
-  const tallies = await tallyClicks(parts, domain, proposal, dayStarts, history.ends);
+  const history = await loadAccountHistory(deps.db, domain.id);
+  const tallies = await tallyClicks(deps, domain, proposal, dayStarts, history.ends);
   const countPeople = (buyers: Buyers): number => new Set(tallies.flatMap((tally) => tally[buyers] ?? [])).size;
-  const accounts = (await listAccounts(parts, [domain.id])).filter((account) => isInPlan(account, user.plan));
+  const accounts = (await listAccounts(deps, [domain.id])).filter((account) => isInPlan(account, user.plan));
   const priceLists = await Promise.all(
     accounts.map(async (account) => ({
       ...account,
-      priceOf: await loadPrices(parts, domain.id, account.platform, span),
+      priceOf: await loadPrices(deps, domain.id, account.platform, span),
     })),
   );
 

@@ -1,6 +1,6 @@
 import { listDays, networkName, reasonTitle } from '@clickweir/contract';
-import { readInPieces } from '../../core/db/chunks';
-import type { Parts } from '../../core/dependencies';
+import { readInChunks } from '../../core/db/chunks';
+import type { Dependencies } from '../../core/dependencies';
 import { readClicks, type Click, type ClickFilter } from '../ledger/ledger';
 import type { Columns } from './csv';
 import { say } from './words';
@@ -37,10 +37,10 @@ export const CLICK_COLUMNS: Columns<DatedClick> = {
 };
 
 /** The ledger's clicks in the ledger's order. */
-export async function* clickPieces(parts: Parts, filter: ClickFilter): AsyncGenerator<DatedClick[]> {
+export async function* clickChunks(deps: Dependencies, filter: ClickFilter): AsyncGenerator<DatedClick[]> {
   for (const day of listDays(filter.period).reverse()) {
     const ofDay = { ...filter, period: { ...filter.period, from: day, to: day } };
-    for await (const clicks of readInPieces<Click>((limit, last) => readClicks(parts, ofDay, limit, last))) {
+    for await (const clicks of readInChunks<Click>((limit, last) => readClicks(deps, ofDay, limit, last))) {
       yield clicks.map((click) => Object.assign(click, { day }));
     }
   }

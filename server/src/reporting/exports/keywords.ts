@@ -1,7 +1,7 @@
 import { NO_KEYWORD, OTHER_VALUES, type DaySpan, type KeywordStat } from '@clickweir/contract';
 import { chunk, round } from 'lodash-es';
 import { ROWS_PER_READ } from '../../core/db/chunks';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { findAccount } from '../../protection/connections/ad-accounts';
 import { readList } from '../../protection/rollups/lists';
 import { withKeywordCosts } from '../figures/keywords';
@@ -21,12 +21,16 @@ export const KEYWORD_COLUMNS: Columns<PricedKeyword> = {
 };
 
 /** The list is bounded, and is read at once: its order shifts as clicks arrive, so pages could repeat a keyword. */
-export async function* keywordPieces(parts: Parts, domainId: string, span: DaySpan): AsyncGenerator<PricedKeyword[]> {
+export async function* keywordChunks(
+  deps: Dependencies,
+  domainId: string,
+  span: DaySpan,
+): AsyncGenerator<PricedKeyword[]> {
   const order = { having: 'adClicks', sort: 'fakeClicks', descending: true, limit: Infinity } as const;
-  const listed = await readList(parts, { domainId, dimension: 'keyword', span, ...order });
-  const currency = (await findAccount(parts, domainId, 'google'))?.currency ?? null;
+  const listed = await readList(deps, { domainId, dimension: 'keyword', span, ...order });
+  const currency = (await findAccount(deps, domainId, 'google'))?.currency ?? null;
   for (const piece of chunk(listed, ROWS_PER_READ)) {
     const rows = piece.map(({ row }) => row);
-    yield (await withKeywordCosts(parts, domainId, span, rows)).map((stat) => ({ ...stat, currency }));
+    yield (await withKeywordCosts(deps, domainId, span, rows)).map((stat) => ({ ...stat, currency }));
   }
 }

@@ -8,8 +8,8 @@ import {
   type Period,
 } from '@clickweir/contract';
 import { Op } from 'sequelize';
-import { readInPieces, selectPiece } from '../../core/db/chunks';
-import type { Parts } from '../../core/dependencies';
+import { readInChunks, selectChunk } from '../../core/db/chunks';
+import type { Dependencies } from '../../core/dependencies';
 import { blocks, type BlockRow } from '../../protection/blocks/model';
 import { IS_AD_CLICK, SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
 import type { VisitorRow } from '../../protection/traffic/model';
@@ -59,10 +59,14 @@ const IN_PERIOD = `${VISITORS}, visits.*
  * By id, which never changes, so that a visitor who returns during the download is neither repeated nor missed. With a
  * period, the figures are those of its visits.
  */
-export function visitorPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<ExportedVisitor[]> {
+export function visitorChunks(
+  { db }: Dependencies,
+  domainId: string,
+  period?: Period,
+): AsyncGenerator<ExportedVisitor[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
-  return readInPieces<ExportedVisitor>((limit, last) =>
-    selectPiece(db, `${bounds ? IN_PERIOD : ALL_TIME} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
+  return readInChunks<ExportedVisitor>((limit, last) =>
+    selectChunk(db, `${bounds ? IN_PERIOD : ALL_TIME} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
       domainId,
       limit,
       after: last?.id,
@@ -81,8 +85,8 @@ export const BLOCK_COLUMNS: Columns<BlockRow> = {
   ends: ({ expiresAt }) => expiresAt,
 };
 
-export function blockPieces({ db }: Parts, domainId: string): AsyncGenerator<BlockRow[]> {
-  return readInPieces<BlockRow>((limit, last) => {
+export function blockChunks({ db }: Dependencies, domainId: string): AsyncGenerator<BlockRow[]> {
+  return readInChunks<BlockRow>((limit, last) => {
     const where = { domainId, ...(last && { value: { [Op.gt]: last.value } }) };
     return blocks(db).findAll({ where, order: ['value'], limit, raw: true });
   });
@@ -111,10 +115,10 @@ export const LEAD_COLUMNS: Columns<ExportedLead> = {
       .join('\n'),
 };
 
-export function leadPieces({ db }: Parts, domainId: string, period?: Period): AsyncGenerator<ExportedLead[]> {
+export function leadChunks({ db }: Dependencies, domainId: string, period?: Period): AsyncGenerator<ExportedLead[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
-  return readInPieces<ExportedLead>((limit, last) =>
-    selectPiece(
+  return readInChunks<ExportedLead>((limit, last) =>
+    selectChunk(
       db,
       `select id, form_name as "formName", answers, fraud_score as "fraudScore", label, received_at as "receivedAt"
          from leads

@@ -1,41 +1,41 @@
 import { handle } from '../../accounts/handler';
 import { periodOf, settledPeriod } from '../figures/period';
-import { CLICK_COLUMNS, clickPieces } from './clicks';
+import { CLICK_COLUMNS, clickChunks } from './clicks';
 import { sendCsv } from './csv';
 import { fileName } from './file-name';
-import { KEYWORD_COLUMNS, keywordPieces } from './keywords';
-import { BLOCK_COLUMNS, blockPieces, LEAD_COLUMNS, leadPieces, VISITOR_COLUMNS, visitorPieces } from './records';
+import { KEYWORD_COLUMNS, keywordChunks } from './keywords';
+import { BLOCK_COLUMNS, blockChunks, LEAD_COLUMNS, leadChunks, VISITOR_COLUMNS, visitorChunks } from './records';
 
 export const exportHandlers = [
-  handle('exportClicks', (parts, { user: { locale }, domain, query, response }) => {
-    const period = periodOf(parts, query.range, domain.reportTimeZone);
+  handle('exportClicks', (deps, { user: { locale }, domain, query, response }) => {
+    const period = periodOf(deps, query.range, domain.reportTimeZone);
     const name = fileName(domain, period, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
-    const pieces = clickPieces(parts, { domainId: domain.id, period, verdict: query.verdict });
+    const pieces = clickChunks(deps, { domainId: domain.id, period, verdict: query.verdict });
     return sendCsv(response, { name, locale, columns: CLICK_COLUMNS, pieces });
   }),
 
-  handle('exportKeywords', async (parts, { user: { locale }, domain, query, response }) => {
-    const period = await settledPeriod(parts, domain, query.range);
+  handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {
+    const period = await settledPeriod(deps, domain, query.range);
     const name = fileName(domain, period, 'keywords.csv');
-    const pieces = keywordPieces(parts, domain.id, period);
+    const pieces = keywordChunks(deps, domain.id, period);
     await sendCsv(response, { name, locale, columns: KEYWORD_COLUMNS, pieces });
   }),
 
-  handle('exportVisitors', (parts, { user: { locale }, domain, query: { range }, response }) => {
-    const period = range && periodOf(parts, range, domain.reportTimeZone);
+  handle('exportVisitors', (deps, { user: { locale }, domain, query: { range }, response }) => {
+    const period = range && periodOf(deps, range, domain.reportTimeZone);
     const name = fileName(domain, period, 'visitors.csv');
-    const pieces = visitorPieces(parts, domain.id, period);
+    const pieces = visitorChunks(deps, domain.id, period);
     return sendCsv(response, { name, locale, columns: VISITOR_COLUMNS, pieces });
   }),
 
-  handle('exportBlocks', (parts, { user: { locale }, domain, response }) => {
+  handle('exportBlocks', (deps, { user: { locale }, domain, response }) => {
     const name = fileName(domain, undefined, 'blocks.csv');
-    return sendCsv(response, { name, locale, columns: BLOCK_COLUMNS, pieces: blockPieces(parts, domain.id) });
+    return sendCsv(response, { name, locale, columns: BLOCK_COLUMNS, pieces: blockChunks(deps, domain.id) });
   }),
 
-  handle('exportLeads', (parts, { user: { locale }, domain, query: { range }, response }) => {
-    const period = range && periodOf(parts, range, domain.reportTimeZone);
+  handle('exportLeads', (deps, { user: { locale }, domain, query: { range }, response }) => {
+    const period = range && periodOf(deps, range, domain.reportTimeZone);
     const name = fileName(domain, period, 'leads.csv');
-    return sendCsv(response, { name, locale, columns: LEAD_COLUMNS, pieces: leadPieces(parts, domain.id, period) });
+    return sendCsv(response, { name, locale, columns: LEAD_COLUMNS, pieces: leadChunks(deps, domain.id, period) });
   }),
 ];

@@ -10,7 +10,7 @@ import {
 } from '@clickweir/contract';
 import { mapValues } from 'lodash-es';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
 import { OVER_THE_DAY } from '../../protection/connections/prices';
 import {
@@ -48,12 +48,16 @@ const SUMS = {
 export type AccountSums = Record<keyof typeof SUMS, number>;
 export const NO_SUMS: AccountSums = mapValues(SUMS, () => 0);
 
-export async function findAccountScope({ db }: Parts, domainId: string, platform: Platform): Promise<AccountScope> {
+export async function findAccountScope(
+  { db }: Dependencies,
+  domainId: string,
+  platform: Platform,
+): Promise<AccountScope> {
   return { domainId, platform, tenures: (await loadAccountHistory(db, domainId)).tenuresOf(platform) };
 }
 
 function readSums<Key extends string>(
-  { db }: Parts,
+  { db }: Dependencies,
   scope: AccountScope,
   span: DaySpan,
   [column, key]: [string, Key],
@@ -69,18 +73,18 @@ function readSums<Key extends string>(
 
 export type AccountDay = AccountSums & { day: string };
 
-export function readDaySums(parts: Parts, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
-  return readSums(parts, scope, span, ['day', 'day']);
+export function readDaySums(deps: Dependencies, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
+  return readSums(deps, scope, span, ['day', 'day']);
 }
 
 /** `trackedSince` is the day of the first visit. Only the clicks of later days can be missing. */
 export function readCampaignSums(
-  parts: Parts,
+  deps: Dependencies,
   scope: AccountScope,
   span: DaySpan,
   trackedSince?: string,
 ): Promise<(AccountSums & { campaignId: string })[]> {
-  return readSums(parts, scope, span, ['campaign_id', 'campaignId'], trackedSince);
+  return readSums(deps, scope, span, ['campaign_id', 'campaignId'], trackedSince);
 }
 
 export function fraudFiguresOf({

@@ -3,7 +3,7 @@ import { groupBy, orderBy } from 'lodash-es';
 import { requireEnterprise } from '../../accounts/api/access';
 import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { findAccount, hasDelivered, presentAccount, zoneOf } from '../../protection/connections/ad-accounts';
 import type { AccountScope } from '../../protection/rollups/campaign-days';
@@ -22,7 +22,7 @@ export interface CampaignSums {
 const NO_CAMPAIGN: Campaign = { id: null, externalId: null, name: null, status: null };
 const GONE = /^(removed|deleted|archived)$/i;
 
-export function listChosenCampaigns({ db }: Parts, domainId: string, platform: Platform): Promise<Campaign[]> {
+export function listChosenCampaigns({ db }: Dependencies, domainId: string, platform: Platform): Promise<Campaign[]> {
   return select(
     db,
     `select id, external_id as "externalId", name, status from campaigns
@@ -32,12 +32,12 @@ export function listChosenCampaigns({ db }: Parts, domainId: string, platform: P
 }
 
 /** The domain's campaigns with their sums, and a last row for the clicks that name none of the account's. */
-export async function readCampaigns(parts: Parts, scope: AccountScope, span: DaySpan): Promise<CampaignSums[]> {
+export async function readCampaigns(deps: Dependencies, scope: AccountScope, span: DaySpan): Promise<CampaignSums[]> {
   const [campaigns, trackedSince] = await Promise.all([
-    listChosenCampaigns(parts, scope.domainId, scope.platform),
-    readFirstDay(parts, scope.domainId),
+    listChosenCampaigns(deps, scope.domainId, scope.platform),
+    readFirstDay(deps, scope.domainId),
   ]);
-  const rows = await readCampaignSums(parts, scope, span, trackedSince);
+  const rows = await readCampaignSums(deps, scope, span, trackedSince);
   const known = new Set(campaigns.map(({ externalId }) => externalId));
   const rowsOf = groupBy(rows, ({ campaignId }) => (known.has(campaignId) ? campaignId : ''));
   return [...campaigns, NO_CAMPAIGN]
@@ -45,13 +45,13 @@ export async function readCampaigns(parts: Parts, scope: AccountScope, span: Day
     .filter(({ campaign: { status }, sums }) => (status && !GONE.test(status)) || Object.values(sums).some(Boolean));
 }
 
-export const campaignsHandler = handle('listCampaigns', async (parts, { user, domain, query }) => {
+export const campaignsHandler = handle('listCampaigns', async (deps, { user, domain, query }) => {
   const { platform = 'google', sort = 'fakeClicks', order = sort === 'name' ? 'asc' : 'desc' } = query;
   if (platform === 'meta') requireEnterprise(user);
   const offset = readCursor(Count, query.cursor) ?? 0;
-  const [account] = await Promise.all([findAccount(parts, domain.id, platform), settleTotals(parts, [domain.id])]);
-  const period = periodOf(parts, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);
-  const campaigns = await readCampaigns(parts, await findAccountScope(parts, domain.id, platform), period);
+  const [account] = await Promise.all([findAccount(deps, domain.id, platform), settleTotals(deps, [domain.id])]);
+  const period = periodOf(deps, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);
+  const campaigns = await readCampaigns(deps, await findAccountScope(deps, domain.id, platform), period);
   const source = { platform, isDelivered: hasDelivered(account, period) };
 
   const present = (sums: AccountSums): Omit<CampaignRow, keyof Campaign | 'platform'> => ({

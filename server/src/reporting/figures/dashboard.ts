@@ -11,21 +11,21 @@ import { asKeywordRow } from './keywords';
 import { settledPeriod } from './period';
 import { readSeries } from './series';
 
-export const dashboardHandler = handle('getDashboard', async (parts, { user, domain, query }) => {
+export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
   const [period, account, healthOf] = await Promise.all([
-    settledPeriod(parts, domain, query.range),
-    findShownAccount(parts, user, domain.id),
-    readHealth(parts, user, [domain]),
+    settledPeriod(deps, domain, query.range),
+    findShownAccount(deps, user, domain.id),
+    readHealth(deps, user, [domain]),
   ]);
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
-  const scope = await findAccountScope(parts, domain.id, platform);
+  const scope = await findAccountScope(deps, domain.id, platform);
   const [accountDays, [topKeywords = [], topCountries = [], topDevices = []], siteDays, series] = await Promise.all([
     // This is the slowest part, so each period has a connection of its own.
-    Promise.all([period, before].map((span) => readDaySums(parts, scope, span))).then((days) => days.flat()),
-    readMostFaked(parts, { domainId: domain.id, dimensions: ['keyword', 'country', 'device'], span: period }, 5),
-    readSiteDays(parts, [domain.id], { from: before.from, to: period.to }),
-    readSeries(parts, domain.id, period),
+    Promise.all([period, before].map((span) => readDaySums(deps, scope, span))).then((days) => days.flat()),
+    readMostFaked(deps, { domainId: domain.id, dimensions: ['keyword', 'country', 'device'], span: period }, 5),
+    readSiteDays(deps, [domain.id], { from: before.from, to: period.to }),
+    readSeries(deps, domain.id, period),
   ]);
 
   const figuresOver = (span: DaySpan): Figures =>
@@ -34,7 +34,7 @@ export const dashboardHandler = handle('getDashboard', async (parts, { user, dom
       addUp(NO_SUMS, within(accountDays, span)),
       addUp(NO_COUNTS, within(siteDays, span)),
     );
-  const compared = comparableDays(period, account ? account.lastSyncAt : parts.clock.now());
+  const compared = comparableDays(period, account ? account.lastSyncAt : deps.clock.now());
   const isDelivered = hasDelivered(account, period);
   const sums = addUp(NO_SUMS, within(accountDays, period));
   const { unguardedClicks } = addUp(NO_COUNTS, within(siteDays, period));

@@ -1,6 +1,6 @@
 import type { BreakdownRow, DaySpan, KeywordRow, KeywordStat } from '@clickweir/contract';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 
 export function asKeywordRow({ value, visits, ...figures }: BreakdownRow): KeywordRow {
   return { keyword: value, ...figures };
@@ -8,7 +8,7 @@ export function asKeywordRow({ value, visits, ...figures }: BreakdownRow): Keywo
 
 /** Adds what Google says that each keyword cost in the domain's campaigns. */
 export async function withKeywordCosts(
-  { db }: Parts,
+  { db }: Dependencies,
   domainId: string,
   { from, to }: DaySpan,
   rows: BreakdownRow[],

@@ -1,7 +1,7 @@
 import type { BreakdownRow, Period, RangeName } from '@clickweir/contract';
 import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { findAccount } from '../../protection/connections/ad-accounts';
 import { addUp } from '../../protection/rollups/days';
@@ -18,45 +18,45 @@ interface ListQuery {
 }
 
 async function readPage(
-  parts: Parts,
+  deps: Dependencies,
   domain: DomainRow,
   { range, order, cursor, limit }: ListQuery,
   list: Pick<ListRequest, 'dimension' | 'having' | 'sort' | 'containing'>,
 ): Promise<{ period: Period; page: { items: BreakdownRow[]; nextCursor: string | null } }> {
   const after = readCursor(ListPosition, cursor);
-  const period = await settledPeriod(parts, domain, range);
+  const period = await settledPeriod(deps, domain, range);
   const descending = order ? order === 'desc' : list.sort !== 'value';
   const request = { ...list, domainId: domain.id, span: period, descending, after, limit: fetchLimit(limit) };
-  const { items, nextCursor } = toPage(await readList(parts, request), limit, ({ position }) => position);
+  const { items, nextCursor } = toPage(await readList(deps, request), limit, ({ position }) => position);
   return { period, page: { items: items.map(({ row }) => row), nextCursor } };
 }
 
 export const listHandlers = [
-  handle('listKeywords', async (parts, { domain, query: { sort = 'fakeClicks', q, ...query } }) => {
-    const { period, page } = await readPage(parts, domain, query, {
+  handle('listKeywords', async (deps, { domain, query: { sort = 'fakeClicks', q, ...query } }) => {
+    const { period, page } = await readPage(deps, domain, query, {
       dimension: 'keyword',
       having: 'adClicks',
       sort: sort === 'keyword' ? 'value' : sort,
       containing: q?.trim().replace(/\s+/g, ' ').toLowerCase(),
     });
     const [items, account] = await Promise.all([
-      withKeywordCosts(parts, domain.id, period, page.items),
-      findAccount(parts, domain.id, 'google'),
+      withKeywordCosts(deps, domain.id, period, page.items),
+      findAccount(deps, domain.id, 'google'),
     ]);
     return { ...page, items, currency: account?.currency ?? null };
   }),
 
-  handle('listBreakdown', async (parts, { domain, query: { by, sort = 'fakeClicks', ...query } }) => {
-    return (await readPage(parts, domain, query, { dimension: by, having: 'adClicks', sort })).page;
+  handle('listBreakdown', async (deps, { domain, query: { by, sort = 'fakeClicks', ...query } }) => {
+    return (await readPage(deps, domain, query, { dimension: by, having: 'adClicks', sort })).page;
   }),
 
-  handle('listUtm', async (parts, { domain, query: { by = 'source', sort = 'visits', ...query } }) => {
-    return (await readPage(parts, domain, query, { dimension: by, having: 'visits', sort })).page;
+  handle('listUtm', async (deps, { domain, query: { by = 'source', sort = 'visits', ...query } }) => {
+    return (await readPage(deps, domain, query, { dimension: by, having: 'visits', sort })).page;
   }),
 
-  handle('getReports', async (parts, { domain, query }) => {
-    const period = await settledPeriod(parts, domain, query.range);
-    const series = await readSeries(parts, domain.id, period);
+  handle('getReports', async (deps, { domain, query }) => {
+    const period = await settledPeriod(deps, domain, query.range);
+    const series = await readSeries(deps, domain.id, period);
     return { period, series, totals: addUp({ visits: 0, adClicks: 0, fakeClicks: 0, blockedIps: 0 }, series.points) };
   }),
 ];

@@ -1,9 +1,9 @@
-import type { Subject } from '../../core/module';
+import type { Module } from '../../core/module';
 import { campaignsHandler } from './campaigns';
 import { dashboardHandler } from './dashboard';
 import { listHandlers } from './list-routes';
 import { overviewHandler } from './overview';
 
-export const reportsSubject: Subject = {
+export const reportsModule: Module = {
   handlers: [dashboardHandler, campaignsHandler, overviewHandler, ...listHandlers],
 };

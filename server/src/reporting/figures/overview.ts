@@ -3,7 +3,7 @@ import { groupBy, max, memoize, min, orderBy } from 'lodash-es';
 import { domains } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import type { UserRow } from '../../accounts/users/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
 import { NO_MONEY, readMoneyDays } from '../../protection/rollups/money-days';
@@ -13,24 +13,24 @@ import { fraudFiguresOf } from './account-figures';
 
 /** All of a user's domains, trouble first, in a number of statements that does not grow with them. */
 export async function readOverview(
-  parts: Parts,
+  deps: Dependencies,
   user: UserRow,
   spanIn: (timeZone: string) => DaySpan,
 ): Promise<DomainOverview[]> {
-  const owned = await domains(parts.db).findAll({ where: { userId: user.id, deletingSince: null }, raw: true });
+  const owned = await domains(deps.db).findAll({ where: { userId: user.id, deletingSince: null }, raw: true });
   const spans = owned.map((domain) => ({ domain, ...spanIn(domain.reportTimeZone) }));
   const [from, to] = [min(spans.map((span) => span.from)), max(spans.map((span) => span.to))];
   if (!from || !to) return [];
 
   const domainIds = owned.map(({ id }) => id);
-  const [allAccounts] = await Promise.all([listAccounts(parts, domainIds), settleTotals(parts, domainIds)]);
+  const [allAccounts] = await Promise.all([listAccounts(deps, domainIds), settleTotals(deps, domainIds)]);
   const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
   const accounts = groupBy(inPlan, 'domainId');
   const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');
   const [healthOf, siteDays, moneyDays] = await Promise.all([
-    readHealth(parts, user, owned),
-    readSiteDays(parts, domainIds, { from, to }).then(byDomain),
-    readMoneyDays(parts, domainIds, { from, to }).then(byDomain),
+    readHealth(deps, user, owned),
+    readSiteDays(deps, domainIds, { from, to }).then(byDomain),
+    readMoneyDays(deps, domainIds, { from, to }).then(byDomain),
   ]);
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
@@ -55,10 +55,10 @@ export async function readOverview(
   return orderBy(items, [gravity, ({ fraudRate }) => fraudRate ?? -1, 'hostname'], ['asc', 'desc', 'asc']);
 }
 
-export const overviewHandler = handle('getOverview', async (parts, { user, query: { range = '7d' } }) => ({
+export const overviewHandler = handle('getOverview', async (deps, { user, query: { range = '7d' } }) => ({
   items: await readOverview(
-    parts,
+    deps,
     user,
-    memoize((timeZone: string) => spanOfRange(range, parts.clock.now(), timeZone)),
+    memoize((timeZone: string) => spanOfRange(range, deps.clock.now(), timeZone)),
   ),
 }));

@@ -2,7 +2,7 @@ import { boundsOfSpan, listDays, startOfDay, type Period, type Series } from '@c
 import { keyBy, memoize, range } from 'lodash-es';
 import { HOUR } from '../../core/clock';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
 
 interface Slot {
@@ -28,13 +28,13 @@ function daysOf(period: Period): Slot[] {
   return listDays(period).map((date) => ({ start: startOfDay(date, period.timeZone), date, hour: null }));
 }
 
-export async function readSeries(parts: Parts, domainId: string, period: Period): Promise<Series> {
+export async function readSeries(deps: Dependencies, domainId: string, period: Period): Promise<Series> {
   const hourly = period.from === period.to;
-  const slots = hourly ? hoursOf(period, parts.clock.now()) : daysOf(period);
+  const slots = hourly ? hoursOf(period, deps.clock.now()) : daysOf(period);
   const [traffic, blocks] = await Promise.all([
-    readSiteDays(parts, [domainId], period, hourly ? 'hour' : 'site'),
+    readSiteDays(deps, [domainId], period, hourly ? 'hour' : 'site'),
     select<{ slot: number; blocks: number }>(
-      parts.db,
+      deps.db,
       `select width_bucket(quarter, $starts::timestamptz[]) - 1 as slot, greatest(sum(blocks), 0) as blocks
          from block_totals where domain_id = $domainId and quarter >= $start and quarter < $end group by 1`,
       { domainId, starts: slots.map(({ start }) => start), ...boundsOfSpan(period, period.timeZone) },

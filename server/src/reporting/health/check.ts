@@ -1,6 +1,6 @@
 import type { Trouble } from '@clickweir/contract';
 import type { DomainRow } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 
 export interface HealthScope {
@@ -15,7 +15,7 @@ export interface Finding {
 }
 
 /** Looks at many domains at once, in a number of statements that does not grow with them. */
-export type HealthCheck = (parts: Parts, scope: HealthScope) => Finding[] | Promise<Finding[]>;
+export type HealthCheck = (deps: Dependencies, scope: HealthScope) => Finding[] | Promise<Finding[]>;
 
 export function findingsOf(trouble: Trouble, affected: { domainId: string }[]): Finding[] {
   return affected.map(({ domainId }) => ({ domainId, trouble }));

@@ -2,7 +2,7 @@ import { severityOf, TROUBLES, type DomainHealth, type Plan } from '@clickweir/c
 import { groupBy, map } from 'lodash-es';
 import { Op } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { isInPlan } from '../../protection/connections/ad-accounts';
 import { connections } from '../../protection/connections/model';
 import type { HealthCheck } from './check';
@@ -28,16 +28,16 @@ const CHECKS: HealthCheck[] = [
 
 /** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */
 export async function readHealth(
-  parts: Parts,
+  deps: Dependencies,
   { plan }: { plan: Plan },
   domains: DomainRow[],
 ): Promise<(domainId: string) => DomainHealth> {
-  const inUse = await connections(parts.db).findAll({
+  const inUse = await connections(deps.db).findAll({
     where: { domainId: map(domains, 'id'), externalAccountId: { [Op.ne]: null }, disconnectingSince: null },
     raw: true,
   });
   const scope = { domains, connections: inUse.filter((connection) => isInPlan(connection, plan)) };
-  const findings = await Promise.all(CHECKS.map(async (check) => check(parts, scope)));
+  const findings = await Promise.all(CHECKS.map(async (check) => check(deps, scope)));
   const byDomain = groupBy(findings.flat(), 'domainId');
 
   return (domainId) => {

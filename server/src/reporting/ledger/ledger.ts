@@ -2,9 +2,9 @@ import { boundsOfSpan, Id, type LedgerClick, type Period, type Verdict } from '@
 import { compact } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { handle } from '../../accounts/handler';
-import { selectPiece } from '../../core/db/chunks';
+import { selectChunk } from '../../core/db/chunks';
 import type { Bind } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { CursorTime, fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { IN_CLICK_REPORT } from '../../platforms/google/reports/click-lookups';
 import { addUp, NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
@@ -39,7 +39,7 @@ export interface ClickFilter {
 
 /** Every click that a platform bills, newest first. */
 export async function readClicks(
-  { db }: Parts,
+  { db }: Dependencies,
   { domainId, period, verdict, only }: ClickFilter,
   limit: number,
   after?: Static<typeof ClickPosition>,
@@ -50,7 +50,7 @@ export async function readClicks(
     only?.sql,
     after && 'started_at <= $at and (started_at, id) < ($at, $id)',
   ];
-  const rows = await selectPiece<Omit<Click, 'at'> & { at: Date }>(
+  const rows = await selectChunk<Omit<Click, 'at'> & { at: Date }>(
     db,
     `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, msclkid, fbclid) as "clickId",
             host(ip) as ip, country, device_type as "deviceType", campaign_id as "campaignId",
@@ -70,12 +70,12 @@ export async function readClicks(
   return rows.map((row) => Object.assign(row, { at: row.at.toISOString() }));
 }
 
-export const ledgerHandler = handle('listClicks', async (parts, { domain, query }) => {
+export const ledgerHandler = handle('listClicks', async (deps, { domain, query }) => {
   const after = readCursor(ClickPosition, query.cursor);
-  const period = await settledPeriod(parts, domain, query.range);
+  const period = await settledPeriod(deps, domain, query.range);
   const [clicks, days] = await Promise.all([
-    readClicks(parts, { domainId: domain.id, period, verdict: query.verdict }, fetchLimit(query.limit), after),
-    readSiteDays(parts, [domain.id], period),
+    readClicks(deps, { domainId: domain.id, period, verdict: query.verdict }, fetchLimit(query.limit), after),
+    readSiteDays(deps, [domain.id], period),
   ]);
   const lines = clicks.map(({ userAgent, referrer, landingPath, ...line }) => line);
   const page = toPage(lines, query.limit, ({ at, id }) => ({ at, id }));

@@ -4,7 +4,7 @@ import { buildFolderOf } from '../../core/built-files';
 import { DAY, SECOND } from '../../core/clock';
 import { checkWritable } from '../../core/db/availability';
 import { databaseTime, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { readBacklog } from '../../core/jobs/backlog';
 import { isAnyWorkerAlive } from '../../core/jobs/heartbeat';
 import { describeNetworkData } from '../../protection/network/age';
@@ -23,14 +23,14 @@ const OVERDUE_SECONDS = 60;
 const STALE_LIST_DAYS = 7;
 const STALE_LOCATION_DAYS = 180;
 
-function checkPlatform({ settings }: Parts, platform: 'google' | 'meta', appId: string | undefined): Finding {
+function checkPlatform({ settings }: Dependencies, platform: 'google' | 'meta', appId: string | undefined): Finding {
   if (!appId) return note('not set up on this server');
   const callback = new URL(`${settings.PUBLIC_URL}/api/connections/${platform}/callback`);
   if (callback.protocol !== 'https:' && callback.hostname !== 'localhost') return fault('it needs an https PUBLIC_URL');
   return ok(`set up; its redirect address must be registered as ${callback.href}`);
 }
 
-const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
+const CHECKS: Record<string, (deps: Dependencies) => Finding | Promise<Finding>> = {
   async database({ db }) {
     await checkWritable(db);
     const [server] = await select<{ version: string; durable: boolean }>(
@@ -73,9 +73,9 @@ const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
     return causes.length > 0 ? note(`the last push failed with ${causes.join(', ')}`) : ok('no refusal is on record');
   },
 
-  async proxy(parts) {
-    const { settings } = parts;
-    const affected = await describeProxiedDomains(parts);
+  async proxy(deps) {
+    const { settings } = deps;
+    const affected = await describeProxiedDomains(deps);
     const remedy = 'set TRUST_PROXY to your proxies and your CDN, and have them send X-Forwarded-For';
     if (affected) return fault(`a proxy hides the addresses of the visitors to ${affected}: ${remedy}`);
     if (settings.TRUST_PROXY) return ok(`trusting ${settings.TRUST_PROXY}`);
@@ -89,12 +89,12 @@ const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
     return ok(`all ${tokens.length} can be read`);
   },
 
-  google: (parts) => checkPlatform(parts, 'google', parts.settings.GOOGLE_CLIENT_ID),
-  meta: (parts) => checkPlatform(parts, 'meta', parts.settings.META_APP_ID),
+  google: (deps) => checkPlatform(deps, 'google', deps.settings.GOOGLE_CLIENT_ID),
+  meta: (deps) => checkPlatform(deps, 'meta', deps.settings.META_APP_ID),
 
-  async 'network data'(parts) {
-    const { builtInAt, listsUpdatedAt } = await describeNetworkData(parts);
-    const daysSince = (time: string): number => Math.floor((parts.clock.now().getTime() - Date.parse(time)) / DAY);
+  async 'network data'(deps) {
+    const { builtInAt, listsUpdatedAt } = await describeNetworkData(deps);
+    const daysSince = (time: string): number => Math.floor((deps.clock.now().getTime() - Date.parse(time)) / DAY);
     const lists = listsUpdatedAt ? `the oldest list is ${daysSince(listsUpdatedAt)} days old` : 'no lists are loaded';
     const ages = `locations are ${daysSince(builtInAt)} days old, and ${lists}`;
     const isFresh =
@@ -104,11 +104,11 @@ const CHECKS: Record<string, (parts: Parts) => Finding | Promise<Finding>> = {
 };
 
 /** Runs every check. One that throws is a fault, and does not stop the others. */
-export function examine(parts: Parts): Promise<(Finding & { name: string })[]> {
+export function examine(deps: Dependencies): Promise<(Finding & { name: string })[]> {
   return Promise.all(
     Object.entries(CHECKS).map(async ([name, check]) => {
       try {
-        return { name, ...(await check(parts)) };
+        return { name, ...(await check(deps)) };
       } catch (error) {
         return { name, ...fault(error instanceof Error ? error.message : String(error)) };
       }

@@ -8,7 +8,7 @@ const ANSWERS_KEPT_FOR = 14 * DAY;
 /** Deletes the small records that have had their time. */
 export const housekeeping: Job = {
   name: 'housekeeping',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '7,22,37,52 * * * *',
   async run({ db, clock, settings }) {
     const now = clock.now();

@@ -1,19 +1,19 @@
-import type { Subject } from '../../core/module';
+import type { Module } from '../../core/module';
 import { examine } from './doctor';
 import { housekeeping } from './housekeeping';
 import { processMetrics } from './process-metrics';
 import { resealTokens } from './rotate-key';
 
-export const operationsSubject: Subject = {
+export const operationsModule: Module = {
   jobs: [housekeeping],
   services: [processMetrics],
-  commands(program, withParts) {
+  commands(program, withDependencies) {
     program
       .command('doctor')
       .description('check the database, mail, proxy and provider settings, and the age of the network data')
       .action(() =>
-        withParts(async (parts) => {
-          const findings = await examine(parts);
+        withDependencies(async (deps) => {
+          const findings = await examine(deps);
           for (const { level, name, text } of findings) console.log(`${level.padEnd(6)}${name}: ${text}`);
           if (findings.some(({ level }) => level === 'fault')) process.exitCode = 1;
         }),
@@ -23,8 +23,8 @@ export const operationsSubject: Subject = {
       .command('key:rotate')
       .description('encrypt the stored tokens with SECRET_KEY, after which PREVIOUS_SECRET_KEY can go')
       .action(() =>
-        withParts(async (parts) =>
-          console.log(`Encrypted ${await resealTokens(parts)} stored tokens with SECRET_KEY.`),
+        withDependencies(async (deps) =>
+          console.log(`Encrypted ${await resealTokens(deps)} stored tokens with SECRET_KEY.`),
         ),
       );
   },

@@ -6,12 +6,12 @@ import type { Service } from '../../core/module';
 /** Gauges that are read when Prometheus asks. */
 export const processMetrics: Service = {
   roles: ['collector', 'api', 'worker'],
-  start(parts) {
+  start(deps) {
     const gauge = (name: string, help: string, read: () => number | Promise<number>): Gauge =>
       new Gauge({
         name,
         help,
-        registers: [metricsOf(parts)],
+        registers: [metricsOf(deps)],
         async collect() {
           this.set(await read());
         },
@@ -20,11 +20,11 @@ export const processMetrics: Service = {
     gauge('process_resident_memory_bytes', 'Memory that this process holds', () => process.memoryUsage.rss());
     gauge('clickweir_job_queue_age_seconds', 'How long the oldest due job has waited', () =>
       // The other metrics matter most while the database is away.
-      readBacklog(parts.db).then(
+      readBacklog(deps.db).then(
         ({ jobSeconds }) => jobSeconds,
         () => NaN,
       ),
     );
-    return { stop: async () => metricsOf(parts).clear() };
+    return { stop: async () => metricsOf(deps).clear() };
   },
 };

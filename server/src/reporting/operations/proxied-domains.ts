@@ -1,12 +1,13 @@
 import { compact } from 'lodash-es';
 import { domains } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
+import { addressDataOf } from '../../protection/network/directory';
 
 const MOST_NAMED = 10;
 const LATEST_VISITORS = 20;
 
-async function commonestAddress({ db }: Parts, domainId: string): Promise<string | null> {
+async function commonestAddress({ db }: Dependencies, domainId: string): Promise<string | null> {
   const [found] = await select<{ ip: string | null }>(
     db,
     `select host(mode() within group (order by ip)) as ip
@@ -17,16 +18,16 @@ async function commonestAddress({ db }: Parts, domainId: string): Promise<string
 }
 
 /** Names the domains whose visitors are hidden by an unlisted proxy, each with that proxy. Empty when there are none. */
-export async function describeProxiedDomains(parts: Parts): Promise<string> {
-  const { rows, count } = await domains(parts.db).findAndCountAll({
+export async function describeProxiedDomains(deps: Dependencies): Promise<string> {
+  const { rows, count } = await domains(deps.db).findAndCountAll({
     where: { proxyMisconfigured: true, deletingSince: null },
     order: ['hostname'],
     limit: MOST_NAMED,
   });
   const names: string[] = [];
   for (const { id, hostname } of rows) {
-    const ip = await commonestAddress(parts, id);
-    names.push(ip ? `${hostname} (through ${compact([ip, parts.network.lookup(ip).isp]).join(', ')})` : hostname);
+    const ip = await commonestAddress(deps, id);
+    names.push(ip ? `${hostname} (through ${compact([ip, addressDataOf(deps).lookup(ip).isp]).join(', ')})` : hostname);
   }
   if (count > rows.length) names.push(`${count - rows.length} more`);
   return names.join(', ');

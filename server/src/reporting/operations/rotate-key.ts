@@ -1,8 +1,8 @@
 import { execute, select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 
 /** Encrypts every stored token again with the current key, and gives their number. Such columns end in `_sealed`. */
-export async function resealTokens({ db, secrets }: Parts): Promise<number> {
+export async function resealTokens({ db, secrets }: Dependencies): Promise<number> {
   const columns = await select<{ owner: string; name: string }>(
     db,
     `select quote_ident(table_name) as owner, quote_ident(column_name) as name

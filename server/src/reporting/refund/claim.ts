@@ -1,7 +1,7 @@
 import { addDays, dayOf, REFUND_DAYS, type DaySpan, type Period, type RefundPack } from '@clickweir/contract';
 import { compact, filter, find, uniqBy } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
 import { findAccount, type AdAccount } from '../../protection/connections/ad-accounts';
 import { loadAccountHistory, tenureAt } from '../../protection/connections/former-accounts';
@@ -27,8 +27,8 @@ const IS_CLAIMED = `platform = $platform and (fake or denied) and (campaign_id i
   and ${tenureAt('started_at', 'google')} = any($tenures::integer[])`;
 
 /** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */
-function refundPeriod(parts: Parts, { reportTimeZone: timeZone }: DomainRow, chosen: Partial<DaySpan>): Period {
-  const [earliest, today] = [firstKeptDay(parts, timeZone), dayOf(parts.clock.now(), timeZone)];
+function refundPeriod(deps: Dependencies, { reportTimeZone: timeZone }: DomainRow, chosen: Partial<DaySpan>): Period {
+  const [earliest, today] = [firstKeptDay(deps, timeZone), dayOf(deps.clock.now(), timeZone)];
   for (const field of ['from', 'to'] as const) {
     const day = chosen[field] ?? today;
     if (day > today) throw invalidField(field, 'in_future');
@@ -42,14 +42,14 @@ function refundPeriod(parts: Parts, { reportTimeZone: timeZone }: DomainRow, cho
 }
 
 export async function findClaim(
-  parts: Parts,
+  deps: Dependencies,
   domain: DomainRow,
   { customerId, ...dates }: Partial<DaySpan> & { customerId?: string },
 ): Promise<Claim> {
-  const period = refundPeriod(parts, domain, dates);
+  const period = refundPeriod(deps, domain, dates);
   const [current, history] = await Promise.all([
-    findAccount(parts, domain.id, 'google'),
-    loadAccountHistory(parts.db, domain.id),
+    findAccount(deps, domain.id, 'google'),
+    loadAccountHistory(deps.db, domain.id),
   ]);
   const former = filter(history.former, { platform: 'google' }).reverse();
   const all = uniqBy(compact([current, ...former]), 'externalAccountId');

@@ -1,6 +1,6 @@
 import { boundsOfSpan } from '@clickweir/contract';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
 import type { Claim } from './claim';
 
@@ -19,7 +19,7 @@ export interface Finding {
 export type Findings = Record<'addresses' | 'keywords' | 'placements' | 'reasons', Finding[]>;
 
 /** What the claimed clicks have in common. The totals know neither addresses nor reasons. */
-export async function readFindings({ db }: Parts, { period, clicks }: Claim): Promise<Findings> {
+export async function readFindings({ db }: Dependencies, { period, clicks }: Claim): Promise<Findings> {
   const mostCommon = (value: string, alsoFrom = '', condition = `${value} is not null`): Promise<Finding[]> =>
     select(
       db,

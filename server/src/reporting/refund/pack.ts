@@ -1,6 +1,6 @@
 import { listDays, NO_VALUE, OTHER_VALUES, type RefundPack } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, presentAccount } from '../../protection/connections/ad-accounts';
 import { addUp } from '../../protection/rollups/days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
@@ -26,10 +26,13 @@ export const claimedClicks = (sums: Pick<AccountSums, 'fakeClicks' | 'deniedClic
   sums.fakeClicks + sums.deniedClicks;
 
 /** Without a connection, all that is known of a campaign is the id that its clicks carried. */
-async function readAffectedCampaigns(parts: Parts, { connected, scope, period }: Claim): Promise<AffectedCampaign[]> {
+async function readAffectedCampaigns(
+  deps: Dependencies,
+  { connected, scope, period }: Claim,
+): Promise<AffectedCampaign[]> {
   const campaigns = connected
-    ? (await readCampaigns(parts, scope, period)).map(({ campaign, sums }) => ({ ...campaign, sums }))
-    : (await readCampaignSums(parts, scope, period)).map(({ campaignId, ...sums }) => ({
+    ? (await readCampaigns(deps, scope, period)).map(({ campaign, sums }) => ({ ...campaign, sums }))
+    : (await readCampaignSums(deps, scope, period)).map(({ campaignId, ...sums }) => ({
         externalId: campaignId === NO_VALUE || campaignId === OTHER_VALUES ? null : campaignId,
         name: null,
         sums,
@@ -38,14 +41,14 @@ async function readAffectedCampaigns(parts: Parts, { connected, scope, period }:
 }
 
 export async function readRefundPack(
-  parts: Parts,
+  deps: Dependencies,
   claim: Claim,
 ): Promise<{ pack: RefundPack; campaigns: AffectedCampaign[] }> {
   const { period, scope, accounts, owner, connected } = claim;
-  await settleTotals(parts, [scope.domainId]);
+  await settleTotals(deps, [scope.domainId]);
   const [accountDays, campaigns] = await Promise.all([
-    readDaySums(parts, scope, period),
-    readAffectedCampaigns(parts, claim),
+    readDaySums(deps, scope, period),
+    readAffectedCampaigns(deps, claim),
   ]);
   const isDelivered = connected !== undefined && hasDelivered(connected, period);
   const total = addUp(NO_SUMS, accountDays);
@@ -56,7 +59,7 @@ export async function readRefundPack(
     currency: owner?.currency ?? null,
     customerId: owner?.externalAccountId ?? null,
     accounts,
-    earliestDay: firstKeptDay(parts, period.timeZone),
+    earliestDay: firstKeptDay(deps, period.timeZone),
     ...fraudFiguresOf(total),
     fakeSpendMicros: pricedClicks(total.fakeSpendClicks, total.fakeSpendMicros, isDelivered).micros,
     deniedClicks: total.deniedClicks,

@@ -2,7 +2,7 @@ import { domainToUnicode } from 'node:url';
 import { dayOf, reasonTitle, type Locale, type RefundPack } from '@clickweir/contract';
 import { compact, orderBy } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { formatIn } from '../figures/format';
 import { layOutChart } from './chart';
 import type { Claim } from './claim';
@@ -71,15 +71,15 @@ function explain(site: string, pack: RefundPack, findings: Findings, locale: Loc
 }
 
 export async function writeRefundSummary(
-  parts: Parts,
+  deps: Dependencies,
   domain: DomainRow,
   claim: Claim,
   { email, locale }: { email: string; locale: Locale },
 ): Promise<string> {
   const { period } = claim;
   const site = domainToUnicode(domain.hostname);
-  const { pack, campaigns } = await readRefundPack(parts, claim);
-  const findings = await readFindings(parts, claim);
+  const { pack, campaigns } = await readRefundPack(deps, claim);
+  const findings = await readFindings(deps, claim);
   const [texts, format] = [refundTexts[locale], formatIn(locale)];
   const customerId = pack.customerId?.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1-$2-$3');
   const tables = [campaignTable(campaigns, pack, locale), ...findingTables(findings, locale)];
@@ -104,6 +104,6 @@ export async function writeRefundSummary(
     ],
     chart: layOutChart(pack.days, format),
     tables: tables.filter(({ rows }) => rows.length > 0),
-    footer: texts.madeBy(format.day(dayOf(parts.clock.now(), period.timeZone))),
+    footer: texts.madeBy(format.day(dayOf(deps.clock.now(), period.timeZone))),
   });
 }

@@ -3,7 +3,7 @@ import { round } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import { select, type Bind } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { FEWEST_OFFENDERS, measuredRate, readHoldoutSample } from '../../protection/blocks/auto/holdout';
 import { findAccount } from '../../protection/connections/ad-accounts';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
@@ -27,7 +27,7 @@ const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / da
 /** With the clicks that they are assumed to have been kept from, at least and at most. */
 type Excluded = Between & { offenders: number; days: number };
 
-async function sumOffenders({ db }: Parts, bind: Bind): Promise<Excluded> {
+async function sumOffenders({ db }: Dependencies, bind: Bind): Promise<Excluded> {
   const [sums] = await select(
     db,
     `select count(distinct network) as offenders, coalesce(sum(days), 0) as days,
@@ -39,7 +39,7 @@ async function sumOffenders({ db }: Parts, bind: Bind): Promise<Excluded> {
   return sums as Excluded;
 }
 
-async function listOffenders({ db }: Parts, bind: Bind): Promise<ExcludedOffender[]> {
+async function listOffenders({ db }: Dependencies, bind: Bind): Promise<ExcludedOffender[]> {
   const rows = await select<Omit<ExcludedOffender, 'blockedAt'> & { blockedAt: Date }>(
     db,
     `select abbrev(network::inet) as value, blocked_at as "blockedAt", max(clicks_before) as "clicksBefore",
@@ -69,20 +69,24 @@ function priceRange(clicks: Between | null, sums: AccountSums): Pick<AvoidedSpen
 }
 
 /** The range around Savings' expected clicks. Only Google excludes addresses, so its account and its prices apply. */
-export async function estimateAvoidedSpend(parts: Parts, domain: DomainRow, period: Period): Promise<AvoidedSpend> {
-  const now = parts.clock.now();
+export async function estimateAvoidedSpend(
+  deps: Dependencies,
+  domain: DomainRow,
+  period: Period,
+): Promise<AvoidedSpend> {
+  const now = deps.clock.now();
   const [account, history, sample] = await Promise.all([
-    findAccount(parts, domain.id, 'google'),
-    loadAccountHistory(parts.db, domain.id),
-    readHoldoutSample(parts.db, domain.id, now),
+    findAccount(deps, domain.id, 'google'),
+    loadAccountHistory(deps.db, domain.id),
+    readHoldoutSample(deps.db, domain.id, now),
   ]);
   const scope = { domainId: domain.id, platform: 'google' as const, tenures: history.tenuresOf('google') };
   const rate = domain.holdout ? measuredRate(sample) : null;
   const bind = { ...scope, ...history.ends, ...bindPeriod(period), rate, now };
   const [days, excluded, offenders] = await Promise.all([
-    readDaySums(parts, scope, period),
-    sumOffenders(parts, bind),
-    rate === null ? listOffenders(parts, bind) : [],
+    readDaySums(deps, scope, period),
+    sumOffenders(deps, bind),
+    rate === null ? listOffenders(deps, bind) : [],
   ]);
 
   const sums = addUp(NO_SUMS, days);
@@ -104,6 +108,6 @@ export async function estimateAvoidedSpend(parts: Parts, domain: DomainRow, peri
   };
 }
 
-export const avoidedSpendHandler = handle('getAvoidedSpend', async (parts, { domain, query }) =>
-  estimateAvoidedSpend(parts, domain, await settledPeriod(parts, domain, query.range)),
+export const avoidedSpendHandler = handle('getAvoidedSpend', async (deps, { domain, query }) =>
+  estimateAvoidedSpend(deps, domain, await settledPeriod(deps, domain, query.range)),
 );

@@ -9,7 +9,7 @@ import {
 import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import {
   hasDelivered,
   isInPlan,
@@ -29,14 +29,19 @@ type MoneyRow = MoneySums & { campaignId: string | null; day: string; price: num
 
 const NO_MONEY: MoneySums = mapValues(MONEY, () => 0);
 
-async function readMoneyRows(parts: Parts, domainId: string, platform: Platform, period: Period): Promise<MoneyRow[]> {
+async function readMoneyRows(
+  deps: Dependencies,
+  domainId: string,
+  platform: Platform,
+  period: Period,
+): Promise<MoneyRow[]> {
   return select(
-    parts.db,
+    deps.db,
     `select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(MONEY)}
        from (${CAMPAIGN_DAYS}) days
       where "fakeClicks" > 0 or "expectedClicks" > 0 or "deniedClicks" > 0
       group by 1, 2, 3 order by day desc`,
-    bindCampaignDays(await findAccountScope(parts, domainId, platform), period),
+    bindCampaignDays(await findAccountScope(deps, domainId, platform), period),
   );
 }
 
@@ -70,26 +75,26 @@ function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, i
 }
 
 async function readOtherSpend(
-  parts: Parts,
+  deps: Dependencies,
   account: AdAccount,
   period: Period,
 ): Promise<Savings['otherSpend'][number]> {
   const { domainId, platform, currency } = account;
-  const sums = addUp(NO_MONEY, await readMoneyRows(parts, domainId, platform, period));
+  const sums = addUp(NO_MONEY, await readMoneyRows(deps, domainId, platform, period));
   return { platform, currency, ...moneyOf(sums, hasDelivered(account, period)).fakeSpend };
 }
 
-export const savingsHandler = handle('getSavings', async (parts, { user, domain, query }) => {
+export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) => {
   const [period, accounts] = await Promise.all([
-    settledPeriod(parts, domain, query.range),
-    listAccounts(parts, [domain.id]),
+    settledPeriod(deps, domain, query.range),
+    listAccounts(deps, [domain.id]),
   ]);
   const [account, ...others] = accounts.filter((each) => isInPlan(each, user.plan));
   const platform = account?.platform ?? 'google';
   const [rows, campaigns, otherSpend] = await Promise.all([
-    readMoneyRows(parts, domain.id, platform, period),
-    listChosenCampaigns(parts, domain.id, platform),
-    Promise.all(others.map((other) => readOtherSpend(parts, other, period))),
+    readMoneyRows(deps, domain.id, platform, period),
+    listChosenCampaigns(deps, domain.id, platform),
+    Promise.all(others.map((other) => readOtherSpend(deps, other, period))),
   ]);
   const isDelivered = hasDelivered(account, period);
   const total = addUp(NO_MONEY, rows);

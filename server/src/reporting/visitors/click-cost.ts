@@ -2,7 +2,7 @@ import { dayOf, type VisitorDetail } from '@clickweir/contract';
 import { compact, map, sum, uniq } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory, TENURE_OF_CLICK } from '../../protection/connections/former-accounts';
 import { connections } from '../../protection/connections/model';
 import { loadPrices } from '../../protection/connections/prices';
@@ -14,11 +14,11 @@ const PRICED_CLICKS = 200;
 
 /** Currencies are never added, so a visitor who came through several platforms has no one cost. */
 export async function clickCostOf(
-  parts: Parts,
+  deps: Dependencies,
   { id: domainId, reportTimeZone }: DomainRow,
   { id, adClicks }: VisitorRow,
 ): Promise<VisitorDetail['clickCost']> {
-  const { db, clock } = parts;
+  const { db, clock } = deps;
   const history = await loadAccountHistory(db, domainId);
   const clicks = await select<Pick<ClickRow, 'startedAt' | 'platform' | 'campaignId'> & { tenure: number }>(
     db,
@@ -33,7 +33,7 @@ export async function clickCostOf(
 
   const span = { from: dayOf(first.startedAt, reportTimeZone), to: dayOf(clock.now(), reportTimeZone) };
   const [priceOf, connection] = await Promise.all([
-    loadPrices(parts, domainId, platform, span),
+    loadPrices(deps, domainId, platform, span),
     connections(db).findOne({ where: { domainId, platform }, raw: true }),
   ]);
   const tenures = history.tenuresOf(platform);

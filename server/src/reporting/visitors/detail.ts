@@ -2,7 +2,7 @@ import type { RouteResponse, VisitorDetail } from '@clickweir/contract';
 import type { Sequelize } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
-import type { Parts } from '../../core/dependencies';
+import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
 import { allowlistEntries, presentAllowlistEntry } from '../../protection/blocks/allowlist-model';
@@ -60,8 +60,8 @@ async function covering(
   return { domainId, id: rows.map(({ id }) => id) };
 }
 
-export async function describeVisitor(parts: Parts, domain: DomainRow, id: string): Promise<VisitorDetail> {
-  const { db } = parts;
+export async function describeVisitor(deps: Dependencies, domain: DomainRow, id: string): Promise<VisitorDetail> {
+  const { db } = deps;
   const visitor = await requireVisitor(db, domain.id, id);
   const [sessions, reasons, coveringBlocks, allowed] = await Promise.all([
     pageSessions(db, visitor),
@@ -72,7 +72,7 @@ export async function describeVisitor(parts: Parts, domain: DomainRow, id: strin
   return {
     ...presentVisitor(visitor),
     reasons,
-    clickCost: await clickCostOf(parts, domain, visitor),
+    clickCost: await clickCostOf(deps, domain, visitor),
     blocks: coveringBlocks.map(presentBlock),
     allowlistEntry: allowed && presentAllowlistEntry(allowed),
     sessions: sessions.items,

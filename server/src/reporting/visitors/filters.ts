@@ -5,7 +5,7 @@ import { PLACE_KINDS } from '../../protection/traffic/places';
 import { addressSpans } from './address-spans';
 
 /** Something that narrows the list of visitors and that the index by time cannot answer. */
-export interface Narrowing {
+export interface Filter {
   condition: string;
   /** A query for at least the first page of matches that also meet `others`, through indexes of their own. */
   lookUp(others: string): string;
@@ -35,7 +35,7 @@ const COVERED = [
  * A blocked visitor has either met a block, or was last seen before it was made. So once the first kind fills a page,
  * only the blocks made since then can add to it. The hour allows for hits in flight, and for clocks that differ.
  */
-export function blockedOnes(glance: number, isFirstPage: boolean): Narrowing {
+export function blockedOnes(glance: number, isFirstPage: boolean): Filter {
   const since =
     "select case when count(*) = $limit then min(last_seen) - interval '1 hour' else '-infinity' end from met";
   return {
@@ -61,7 +61,7 @@ const placesNamed = (kind: string): string =>
 export async function searchFor(
   db: Sequelize,
   { domainId, text, amongBlocked }: { domainId: string; text: string; amongBlocked: boolean },
-): Promise<Narrowing & { bind: Bind }> {
+): Promise<Filter & { bind: Bind }> {
   const bind: Bind = { domainId, text };
   const addresses = addressSpans(text).map(([first, last], index) => {
     Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });

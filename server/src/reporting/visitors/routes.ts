@@ -13,13 +13,13 @@ export const visitorHandlers = [
     return toPage(listed, query.limit, ({ lastSeen, id }) => ({ at: lastSeen, id }));
   }),
 
-  handle('getVisitor', (parts, { domain, params }) => describeVisitor(parts, domain, params.id)),
+  handle('getVisitor', (deps, { domain, params }) => describeVisitor(deps, domain, params.id)),
 
   handle('listVisitorSessions', async ({ db }, { domain, params, query }) =>
     pageSessions(db, await requireVisitor(db, domain.id, params.id), query),
   ),
 
-  handle('eraseVisitor', async (parts, { domain, params }) =>
-    eraseVisitor(parts, await requireVisitor(parts.db, domain.id, params.id)),
+  handle('eraseVisitor', async (deps, { domain, params }) =>
+    eraseVisitor(deps, await requireVisitor(deps.db, domain.id, params.id)),
   ),
 ];

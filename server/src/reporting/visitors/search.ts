@@ -1,3 +1,4 @@
+import { NIL } from 'uuid';
 import { Id, type RouteQuery } from '@clickweir/contract';
 import { compact, without } from 'lodash-es';
 import type { Sequelize } from 'sequelize';
@@ -6,7 +7,6 @@ import type { DomainRow } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
 import { CursorTime, fetchLimit, readCursor } from '../../core/http/paging';
 import { IS_BLOCKED, STANDING_BLOCKS } from '../../protection/traffic/coverage';
-import { FIRST_ID } from '../../protection/traffic/ids';
 import { visitors, type VisitorRow } from '../../protection/traffic/model';
 import { fold } from '../../protection/traffic/places';
 import {
@@ -16,7 +16,7 @@ import {
   NEWEST_FIRST,
   PAST_CURSOR,
   searchFor,
-  type Narrowing,
+  type Filter,
 } from './filters';
 
 export type ListedVisitor = VisitorRow & { blocked: boolean };
@@ -28,7 +28,7 @@ export const LISTED_VISITORS = `select ${visitors.columns}, ${IS_BLOCKED} as blo
 const PAGES_IN_A_GLANCE = 50;
 const GLANCES_IN_A_SCAN = 40;
 const MANY_BLOCKS = 3000;
-export const START = { at: 'infinity', id: FIRST_ID };
+export const START = { at: 'infinity', id: NIL };
 
 /**
  * What is common fills a page from the latest visitors at once, and what is rare has few rows in its own index. The
@@ -63,11 +63,10 @@ export async function findVisitors(
 
   const flagged = filter === 'flagged' ? 'risk_score >= $threshold' : 'true';
   const narrowings = compact([search, amongBlocked && blocked]);
-  const allOf = (some: Narrowing[]): string =>
-    [flagged, ...some.map(({ condition }) => `(${condition})`)].join(' and ');
+  const allOf = (some: Filter[]): string => [flagged, ...some.map(({ condition }) => `(${condition})`)].join(' and ');
   if (narrowings.length === 0) return pageOf(firstPage(flagged));
 
-  const amongLatest = (count: number, some: Narrowing[]): Promise<ListedVisitor[]> =>
+  const amongLatest = (count: number, some: Filter[]): Promise<ListedVisitor[]> =>
     pageOf(firstPageThatPasses(flagged, allOf(some), count));
   const glances = Math.max(...narrowings.map((narrowing) => narrowing.glances));
   for (const count of [glance, glance * GLANCES_IN_A_SCAN].slice(0, glances)) {

@@ -21,6 +21,7 @@ import { metaRecoverySchema } from './20-meta-recovery';
 import { optionalDomainAndLocaleSchema } from './21-optional-domain-and-locale';
 import { plainValuesSchema } from './22-plain-values';
 import { clicksSchema } from './23-clicks';
+import { plainNames } from './24-plain-names';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -47,4 +48,5 @@ export const migrations: Record<string, string> = {
   '21-optional-domain-and-locale': optionalDomainAndLocaleSchema,
   '22-plain-values': plainValuesSchema,
   '23-clicks': clicksSchema,
+  '24-plain-names': plainNames,
 };

@@ -4,7 +4,7 @@ import type { Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { MINUTE, SECOND, shift } from '../../../core/clock';
 import { select, type Bind } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-periods';
 import { requestSync } from '../../../protection/blocks/request-sync';
 import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
@@ -35,7 +35,7 @@ const NEXT_ATTEMPT = `case least(sync_attempts, ${RETRIES})
 /** Moves the blocks of one account's domains from one sync state to the next, on behalf of one link. */
 export class BlockStates {
   constructor(
-    private readonly parts: Parts,
+    private readonly deps: Dependencies,
     private readonly link: Link,
   ) {}
 
@@ -90,7 +90,7 @@ export class BlockStates {
       { values },
       async (changed, transaction) => {
         for (const [domainId, count] of Object.entries(countBy(changed, 'domainId'))) {
-          await notify(this.parts, { domainId, kind: 'blocksRotated', targetId: domainId, count }, transaction);
+          await notify(this.deps, { domainId, kind: 'blocksRotated', targetId: domainId, count }, transaction);
         }
       },
     );
@@ -112,7 +112,7 @@ export class BlockStates {
   /** The user is told when a block's retries are used up, or at once when Google refuses the value itself. */
   countFailure(reason: SyncReason, values: string[]): Promise<void> {
     const isFinal = reason === 'value_refused';
-    const now = this.parts.clock.now();
+    const now = this.deps.clock.now();
     const retryTimes = range(RETRIES + 1).map(
       (failures) => [`after${failures}`, isFinal ? null : shift(now, retryPause(failures))] as const,
     );
@@ -143,7 +143,7 @@ export class BlockStates {
   private async tell(kind: NotificationKind, blocks: Changed[], transaction: Transaction): Promise<void> {
     if (!blocks[0]) return;
     const { domainId, id, value } = blocks[0];
-    await notify(this.parts, { domainId, kind, targetId: id, value, count: blocks.length }, transaction);
+    await notify(this.deps, { domainId, kind, targetId: id, value, count: blocks.length }, transaction);
   }
 
   private resume(condition: string, bind: Bind): Promise<void> {
@@ -154,7 +154,7 @@ export class BlockStates {
 
   private wake(changed: Changed[], transaction: Transaction): Promise<void> {
     return requestSync(
-      this.parts,
+      this.deps,
       changed.map(({ domainId }) => domainId),
       transaction,
     );
@@ -167,7 +167,7 @@ export class BlockStates {
     then?: (changed: Changed[], transaction: Transaction) => Promise<void>,
   ): Promise<void> {
     if (bind.values?.length === 0) return;
-    const { db } = this.parts;
+    const { db } = this.deps;
     const { customerId, connection } = this.link;
     await db.transaction(async (transaction) => {
       await select(
@@ -186,7 +186,7 @@ export class BlockStates {
         transaction,
       );
       await then?.(changed, transaction);
-      await recordExclusionPeriods(this.parts, domains.domainIds, transaction);
+      await recordExclusionPeriods(this.deps, domains.domainIds, transaction);
     });
   }
 }

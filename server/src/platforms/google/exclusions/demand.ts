@@ -3,7 +3,7 @@ import { map, partition } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { domains } from '../../../accounts/domains/model';
 import { select } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { BlockRow } from '../../../protection/blocks/model';
 import { domainsOnAccount, type Link } from '../links';
 import { AccountAllowlist } from './allowlist';
@@ -71,8 +71,8 @@ export function blocksWith(blocks: DemandingBlock[], entryValues: string[]): str
   return map(found, 'value');
 }
 
-export async function loadDemand(parts: Parts, link: Link, transaction?: Transaction): Promise<Demand> {
-  const { db, clock } = parts;
+export async function loadDemand(deps: Dependencies, link: Link, transaction?: Transaction): Promise<Demand> {
+  const { db, clock } = deps;
   const { customerId, connection, isLeaving } = link;
   const records = await findEntries(db, customerId, transaction);
   const lastSeen = await findList(db, customerId, transaction);
@@ -107,7 +107,7 @@ export async function loadDemand(parts: Parts, link: Link, transaction?: Transac
   return {
     records,
     lastSeen,
-    capacity: capacityOf(parts, lastSeen),
+    capacity: capacityOf(deps, lastSeen),
     keptForAuto: autoBlocking > 0 ? EXCLUSION_SLOTS.keptForAuto : 0,
     wanted,
     released,

@@ -2,7 +2,7 @@ import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
 import { HOUR, shift } from '../../../core/clock';
 import { defineModel } from '../../../core/db/model';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 
 /** An entry that Clickweir made. Google keeps no author, so this is all that tells ours from other people's. */
 export interface EntryRow {
@@ -71,7 +71,7 @@ export function findList(db: Sequelize, customerId: string, transaction?: Transa
 }
 
 export async function saveForeignList(
-  { db, clock }: Parts,
+  { db, clock }: Dependencies,
   customerId: string,
   foreignList: ListedEntry[],
 ): Promise<void> {
@@ -79,7 +79,7 @@ export async function saveForeignList(
   await lists(db).update(seen, { where: { customerId } });
 }
 
-export function capacityOf({ clock }: Parts, { fullWith, fullAt }: ListRow): number {
+export function capacityOf({ clock }: Dependencies, { fullWith, fullAt }: ListRow): number {
   const isBelieved = fullAt && shift(fullAt, LOWER_CAP_BELIEVED_FOR) > clock.now();
   return Math.min(EXCLUSION_SLOTS.limit, (isBelieved ? fullWith : null) ?? Infinity);
 }

@@ -1,6 +1,6 @@
 import { difference, map, without } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { enqueue } from '../../../core/jobs/job';
 import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-periods';
 import { blocks } from '../../../protection/blocks/model';
@@ -15,8 +15,8 @@ import { deleteLink, domainsOnAccount, findLink, findLinkOfDomain, links, type L
 import { loadDemand } from './demand';
 
 /** Our entries on the account that no other domain's block wants. */
-async function entriesLeavingWith(parts: Parts, link: Link, transaction?: Transaction): Promise<string[]> {
-  const { records, wanted } = await loadDemand(parts, link, transaction);
+async function entriesLeavingWith(deps: Dependencies, link: Link, transaction?: Transaction): Promise<string[]> {
+  const { records, wanted } = await loadDemand(deps, link, transaction);
   const staying = wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? [] : entries));
   return difference(
     map(
@@ -28,16 +28,16 @@ async function entriesLeavingWith(parts: Parts, link: Link, transaction?: Transa
 }
 
 /** Deletes the link, and tells the owner of the entries that no other link is going to remove. */
-async function endLink(parts: Parts, link: Link, transaction: Transaction): Promise<void> {
-  const { db } = parts;
+async function endLink(deps: Dependencies, link: Link, transaction: Transaction): Promise<void> {
+  const { db } = deps;
   const { customerId, connection } = link;
-  const entries = await entriesLeavingWith(parts, link, transaction);
+  const entries = await entriesLeavingWith(deps, link, transaction);
   await deleteLink(db, link, transaction);
   const { domainIds, workingIds } = await domainsOnAccount(db, customerId, transaction);
   const stillLeaving = (await links(db).count({ where: { customerId }, transaction })) - domainIds.length;
   if (workingIds.length > 0 || stillLeaving > 0) return;
   await reportLeftBehind(
-    parts,
+    deps,
     connection.domainId,
     { platform: 'google', externalAccountId: customerId, entries },
     transaction,
@@ -45,50 +45,50 @@ async function endLink(parts: Parts, link: Link, transaction: Transaction): Prom
 }
 
 /** Ends a link that has taken our entries off its account, or never can. Another domain there takes up what is left. */
-export async function finishLeaving(parts: Parts, key: LinkKey): Promise<void> {
-  const { db } = parts;
+export async function finishLeaving(deps: Dependencies, key: LinkKey): Promise<void> {
+  const { db } = deps;
   const { connectionId, customerId } = key;
-  await requestSync(parts, (await domainsOnAccount(db, customerId)).domainIds);
+  await requestSync(deps, (await domainsOnAccount(db, customerId)).domainIds);
   await db.transaction(async (transaction) => {
     await lockConnection(db, connectionId, transaction);
     const link = await findLink(db, key, transaction);
     if (!link?.isLeaving) return;
-    await endLink(parts, link, transaction);
-    await enqueue(parts, finishDisconnect, { connectionId }, { key: connectionId, transaction });
+    await endLink(deps, link, transaction);
+    await enqueue(deps, finishDisconnect, { connectionId }, { key: connectionId, transaction });
   });
 }
 
 /** Finds a token that has died, or a login that has lost its rights, since the last call. */
-async function mayEdit(parts: Parts, link: Link): Promise<boolean> {
+async function mayEdit(deps: Dependencies, link: Link): Promise<boolean> {
   const { connection } = link;
   if (connection.status !== 'connected') return false;
   try {
     // This costs no quota, so it answers even when the second check cannot.
-    await clientOf(parts).accessToken(refreshTokenOf(parts, connection), { renew: true });
-    await checkWriteAccess(accessAccount(parts, connection, link, 'requested'));
+    await clientOf(deps).accessToken(refreshTokenOf(deps, connection), { renew: true });
+    await checkWriteAccess(accessAccount(deps, connection, link, 'requested'));
     return true;
   } catch (error) {
-    return !(await markIfBroken(parts, connection, asGoogleFailure(error)));
+    return !(await markIfBroken(deps, connection, asGoogleFailure(error)));
   }
 }
 
 /** The domain's entries that no working connection could take off its account. */
-export async function findStrandedEntries(parts: Parts, { domainId }: ConnectionRow): Promise<string[]> {
-  const { db } = parts;
+export async function findStrandedEntries(deps: Dependencies, { domainId }: ConnectionRow): Promise<string[]> {
+  const { db } = deps;
   const own = await findLinkOfDomain(db, domainId);
-  const entries = own ? await entriesLeavingWith(parts, own) : [];
+  const entries = own ? await entriesLeavingWith(deps, own) : [];
   if (!own || entries.length === 0) return [];
   const { workingIds } = await domainsOnAccount(db, own.customerId);
   for (const id of [domainId, ...without(workingIds, domainId)]) {
     const link = await findLinkOfDomain(db, id);
-    if (link && (await mayEdit(parts, link))) return [];
+    if (link && (await mayEdit(deps, link))) return [];
   }
   return entries;
 }
 
 /** Gives a fresh start to every block that is not on that account's list. The caller holds the domain's lock. */
 export async function resetBlocks(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   customerId: string | null,
   transaction: Transaction,
@@ -97,7 +97,7 @@ export async function resetBlocks(
     { syncState: 'synced', platformRef: { [Op.notLike]: `customers/${customerId}/%` } },
     { syncState: ['pending', 'failed'], syncReason: { [Op.ne]: null } },
   ];
-  await blocks(parts.db).update(
+  await blocks(deps.db).update(
     {
       syncState: 'pending',
       syncReason: customerId ? null : 'not_connected',
@@ -107,19 +107,19 @@ export async function resetBlocks(
     },
     { where: { domainId, [Op.or]: notOnThisList }, transaction },
   );
-  await recordExclusionPeriods(parts, [domainId], transaction);
+  await recordExclusionPeriods(deps, [domainId], transaction);
 }
 
 export async function forgetConnection(
-  parts: Parts,
+  deps: Dependencies,
   { id, domainId }: ConnectionRow,
   transaction: Transaction,
 ): Promise<void> {
-  const keys = await links(parts.db).findAll({ where: { connectionId: id }, order: ['customerId'], transaction });
+  const keys = await links(deps.db).findAll({ where: { connectionId: id }, order: ['customerId'], transaction });
   for (const key of keys) {
-    const link = await findLink(parts.db, key, transaction);
-    if (link) await endLink(parts, link, transaction);
+    const link = await findLink(deps.db, key, transaction);
+    if (link) await endLink(deps, link, transaction);
   }
-  await resetBlocks(parts, domainId, null, transaction);
-  await requestSync(parts, [domainId], transaction);
+  await resetBlocks(deps, domainId, null, transaction);
+  await requestSync(deps, [domainId], transaction);
 }

@@ -1,6 +1,6 @@
 import { isEqual } from 'lodash-es';
 import { SECOND, shift } from '../../../core/clock';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { AccountAccess } from '../access';
 import { readCustomer } from '../accounts';
 import { asGoogleFailure, GoogleFailure } from '../failure';
@@ -44,7 +44,7 @@ export class ExclusionList {
   private listed = new Map<string, string>();
 
   constructor(
-    private readonly parts: Parts,
+    private readonly deps: Dependencies,
     private readonly access: AccountAccess,
     records: EntryRow[],
     private readonly isRetry: boolean,
@@ -82,7 +82,7 @@ export class ExclusionList {
   }
 
   async read(lastSeen: ListRow, isWanted: (value: string) => boolean): Promise<void> {
-    const { clock } = this.parts;
+    const { clock } = this.deps;
     const fetched = await fetchEntries(this.access, lastSeen, [...this.records.values()]);
     this.listed = new Map(fetched.map(({ resourceName, value }) => [resourceName, value]));
 
@@ -101,7 +101,7 @@ export class ExclusionList {
       };
     });
     await this.record(checked);
-    await saveForeignList(this.parts, this.access.customerId, this.foreign());
+    await saveForeignList(this.deps, this.access.customerId, this.foreign());
   }
 
   /** The values must be among `ours()`. */
@@ -124,7 +124,7 @@ export class ExclusionList {
   async create(values: string[]): Promise<Failures> {
     const blank = { customerId: this.access.customerId, resourceName: null, listed: false, sentAt: null };
     const before = values.map((value) => this.records.get(value) ?? { ...blank, value });
-    await this.record(before.map((record) => ({ ...record, sentAt: this.parts.clock.now() })));
+    await this.record(before.map((record) => ({ ...record, sentAt: this.deps.clock.now() })));
 
     const failures: Failures = new Map();
     const settled: EntryRow[] = [];
@@ -165,7 +165,7 @@ export class ExclusionList {
 
   private async record(rows: EntryRow[]): Promise<void> {
     const changed = rows.filter((row) => !isEqual(row, this.records.get(row.value)));
-    await saveEntries(this.parts.db, this.access.customerId, changed);
+    await saveEntries(this.deps.db, this.access.customerId, changed);
     for (const row of changed) {
       if (isVoid(row)) this.records.delete(row.value);
       else this.records.set(row.value, row);

@@ -1,7 +1,7 @@
 import type { SyncReason } from '@clickweir/contract';
 import { difference, intersection, take } from 'lodash-es';
 import { SECOND } from '../../../core/clock';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { accessAccount, type AccountAccess } from '../access';
 import { rehearseChange } from '../accounts';
 import { GoogleFailure, type Meaning } from '../failure';
@@ -18,7 +18,7 @@ import { recordListFull } from './obstacles';
 import { planChanges, type Plan } from './plan';
 
 interface Pass {
-  parts: Parts;
+  deps: Dependencies;
   link: Link;
   demand: Demand;
   list: ExclusionList;
@@ -101,24 +101,24 @@ async function makeRoom({ demand, list, states }: Pass, { remove, evict, passOve
 }
 
 /** Google has been seen to call a list full just after room was made, so only a third refusal is believed. */
-async function learnCapacity({ parts, link, demand, list }: Pass, failures: Failures): Promise<void> {
+async function learnCapacity({ deps, link, demand, list }: Pass, failures: Failures): Promise<void> {
   const isRefusedAgain = ({ value, syncReason, syncAttempts }: DemandingBlock): boolean =>
     failures.get(value)?.meaning.kind === 'list_full' && syncReason === 'no_slots' && syncAttempts >= 2;
   if (!demand.wanted.some(isRefusedAgain)) return;
-  await lists(parts.db).update(
-    { fullWith: list.size, fullAt: parts.clock.now() },
+  await lists(deps.db).update(
+    { fullWith: list.size, fullAt: deps.clock.now() },
     { where: { customerId: link.customerId } },
   );
 }
 
 async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
-  const { parts, demand, list, states } = pass;
+  const { deps, demand, list, states } = pass;
   const failures = await list.create(values);
   const created = new Set(values.filter((value) => !failures.has(value)));
   const sent = demand.wanted.filter(({ entries }) => entries.some((entry) => created.has(entry)));
   await markListed(pass, sent);
   for (const { createdAt } of sent.filter(({ isDue }) => isDue)) {
-    googleMetricsOf(parts).syncDelay.observe((parts.clock.now().getTime() - createdAt.getTime()) / SECOND);
+    googleMetricsOf(deps).syncDelay.observe((deps.clock.now().getTime() - createdAt.getTime()) / SECOND);
   }
 
   stopOnAccountFailure(failures);
@@ -139,22 +139,22 @@ async function findLastingFailure({ demand, list }: Pass, access: AccountAccess)
 }
 
 /** Reads the list, removes, then creates. Throws a failure that concerns the whole account. */
-export async function reconcile(parts: Parts, link: Link, demand: Demand, usage: Usage): Promise<PassResult> {
+export async function reconcile(deps: Dependencies, link: Link, demand: Demand, usage: Usage): Promise<PassResult> {
   const isRetry = link.listFailures > 0 || demand.wanted.some(({ isDue, syncAttempts }) => isDue && syncAttempts > 0);
-  const access = accessAccount(parts, link.connection, link, 'requested');
-  const list = new ExclusionList(parts, access, demand.records, isRetry);
-  const states = new BlockStates(parts, link);
-  const pass = { parts, link, demand, list, states };
+  const access = accessAccount(deps, link.connection, link, 'requested');
+  const list = new ExclusionList(deps, access, demand.records, isRetry);
+  const states = new BlockStates(deps, link);
+  const pass = { deps, link, demand, list, states };
   await compareWithList(pass);
 
   // Less the read that was just made.
-  const budgetFor = (purpose: Purpose): number => allowance(parts, usage, purpose) - 1;
+  const budgetFor = (purpose: Purpose): number => allowance(deps, usage, purpose) - 1;
   const plan = planChanges({
     ...claimsOn(link, demand, list.ours(), list.foreign()),
     unwanted: intersection(demand.orphans, list.ours()),
     budget: { requested: budgetFor('requested'), autoBlocks: budgetFor('autoBlocks'), imports: budgetFor('imports') },
   });
-  await recordListFull(parts, link.customerId, !plan.hasRoom);
+  await recordListFull(deps, link.customerId, !plan.hasRoom);
   await states.explainWait('no_slots', blocksWith(demand.wanted, plan.withoutSlot));
   await states.explainWait('quota', blocksWith([...demand.wanted, ...demand.released], plan.withoutQuota));
 
@@ -179,7 +179,7 @@ export async function reconcile(parts: Parts, link: Link, demand: Demand, usage:
     ...([...demand.orphans, ...own].some((value) => list.isInDoubt(value)) ? [IN_DOUBT_FOR] : []),
   ];
   if (createFailures[0] && !failure) {
-    parts.log.warn({ err: createFailures[0], connectionId: link.connectionId }, 'an exclusion was not made');
+    deps.log.warn({ err: createFailures[0], connectionId: link.connectionId }, 'an exclusion was not made');
   }
   return { pauses, failure };
 }

@@ -2,7 +2,7 @@ import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { difference, intersection, map } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { handle } from '../../../accounts/handler';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { blocks } from '../../../protection/blocks/model';
 import { connections } from '../../../protection/connections/model';
 import { findLinkOfDomain } from '../links';
@@ -13,14 +13,14 @@ import { capacityOf, entries, lists } from './entries';
 
 /** How many of an import's addresses and ranges get no slot, whether they are saved yet or not. */
 export async function countWaiting(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   values: string[],
   transaction?: Transaction,
 ): Promise<number> {
-  const link = await findLinkOfDomain(parts.db, domainId, transaction);
+  const link = await findLinkOfDomain(deps.db, domainId, transaction);
   if (!link) return 0;
-  const demand = await loadDemand(parts, link, transaction);
+  const demand = await loadDemand(deps, link, transaction);
   const claims = storedClaims(link, demand);
   const unsaved = difference(values, map(claims.wants, 'value'), map(demand.lastSeen.foreignList, 'value')).map(
     (value): Want => ({ value, origin: 'imported', isPlaced: false, isConfirmed: false, at: Infinity }),
@@ -45,8 +45,8 @@ const NO_SLOTS = {
   checkedAt: null,
 };
 
-export const slotsHandler = handle('getSlots', async (parts, { domain }) => {
-  const { db } = parts;
+export const slotsHandler = handle('getSlots', async (deps, { domain }) => {
+  const { db } = deps;
   const connection = await connections(db).findOne({ where: { domainId: domain.id, platform: 'google' }, raw: true });
   const list = connection?.externalAccountId && (await lists(db).findByPk(connection.externalAccountId, { raw: true }));
   if (!list || connection.fault === 'account_unreachable') return NO_SLOTS;
@@ -59,7 +59,7 @@ export const slotsHandler = handle('getSlots', async (parts, { domain }) => {
     raw: true,
   });
   const manual = own.filter(({ source }) => source === 'manual').length;
-  const limit = capacityOf(parts, list);
+  const limit = capacityOf(deps, list);
   return {
     connected: true,
     limit,

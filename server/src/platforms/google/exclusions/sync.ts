@@ -2,13 +2,14 @@ import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
 import { map } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { shift } from '../../../core/clock';
-import type { Parts } from '../../../core/dependencies';
+import { select } from '../../../core/db/sql';
+import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job } from '../../../core/jobs/job';
 import { blocks } from '../../../protection/blocks/model';
 import { requestSync } from '../../../protection/blocks/request-sync';
 import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
-import { domainsOnAccount, findLink, keyOf, updateLink, type Link, type LinkKey } from '../links';
+import { domainsOnAccount, findLink, keyOf, STAYING_LINKS, updateLink, type Link, type LinkKey } from '../links';
 import { COST_OF_A_BLOCK, readUsage, requireAllowance, type Purpose } from '../quota';
 import { allotSlots, type Want } from './allot';
 import { BlockStates, RETRIES, retryPause } from './block-states';
@@ -25,9 +26,14 @@ const STUCK: PassResult = { pauses: [] };
 const waitingFor = (status: ConnectionStatus): SyncReason =>
   status === 'error' ? 'account_problem' : 'connection_expired';
 
-async function handleFailure(parts: Parts, link: Link, demand: Demand, failure: GoogleFailure): Promise<PassResult> {
+async function handleFailure(
+  deps: Dependencies,
+  link: Link,
+  demand: Demand,
+  failure: GoogleFailure,
+): Promise<PassResult> {
   const { meaning } = failure;
-  const states = new BlockStates(parts, link);
+  const states = new BlockStates(deps, link);
   if (meaning.kind === 'quota') {
     await states.explainWait('quota');
     return { pauses: [meaning.wait] };
@@ -38,7 +44,7 @@ async function handleFailure(parts: Parts, link: Link, demand: Demand, failure: 
     return { pauses: [retryPause(link.listFailures)], failure };
   }
   // The fault of an account that the connection has left says nothing of the one that it has now.
-  if (!link.isLeaving) await markIfBroken(parts, link.connection, failure);
+  if (!link.isLeaving) await markIfBroken(deps, link.connection, failure);
   await states.explainWait(waitingFor(meaning.kind === 'fault' ? 'error' : 'expired'));
   return STUCK;
 }
@@ -51,22 +57,22 @@ function purposeOf(link: Link, origins: Want['origin'][], needsUpkeep: boolean):
 }
 
 /** The changes of state for which Google need not be asked. */
-async function settleWithoutGoogle(parts: Parts, link: Link, demand: Demand): Promise<void> {
+async function settleWithoutGoogle(deps: Dependencies, link: Link, demand: Demand): Promise<void> {
   const { wanted, released, orphans, hasMore } = demand;
-  const states = new BlockStates(parts, link);
+  const states = new BlockStates(deps, link);
   await settleUnlisted(states, demand, orphans);
   const freed = wanted.filter(({ syncReason, entries }) => syncReason === 'allowlisted' && entries.length > 0);
   await states.resumeAllowlisted(map(freed, 'value'));
-  if (hasMore && blocksWith(released, orphans).length < released.length) await requestLinkSync(parts, link);
+  if (hasMore && blocksWith(released, orphans).length < released.length) await requestLinkSync(deps, link);
 }
 
-async function runPass(parts: Parts, link: Link, demand: Demand): Promise<PassResult> {
+async function runPass(deps: Dependencies, link: Link, demand: Demand): Promise<PassResult> {
   const { connection, customerId } = link;
-  await settleWithoutGoogle(parts, link, demand);
+  await settleWithoutGoogle(deps, link, demand);
   if (connection.status !== 'connected' && !link.isLeaving) {
-    await new BlockStates(parts, link).explainWait(waitingFor(connection.status));
+    await new BlockStates(deps, link).explainWait(waitingFor(connection.status));
     // Another domain's token can still remove what this one has unblocked or allowed.
-    if (demand.orphans.length > 0) await requestSync(parts, (await domainsOnAccount(parts.db, customerId)).workingIds);
+    if (demand.orphans.length > 0) await requestSync(deps, (await domainsOnAccount(deps.db, customerId)).workingIds);
     return STUCK;
   }
 
@@ -75,23 +81,23 @@ async function runPass(parts: Parts, link: Link, demand: Demand): Promise<PassRe
   const needsUpkeep = (link.auditDue && !link.isLeaving) || demand.orphans.length > 0;
   const isInDoubt = !link.isLeaving && demand.records.some(({ sentAt }) => sentAt);
   if (!needsUpkeep && !isInDoubt && origins.length === 0) {
-    await recordListFull(parts, customerId, !hasRoom);
+    await recordListFull(deps, customerId, !hasRoom);
     return { pauses: [] };
   }
   try {
-    const usage = await readUsage(parts, { domainId: connection.domainId, customerId });
-    requireAllowance(parts, usage, purposeOf(link, origins, needsUpkeep), COST_OF_A_BLOCK);
+    const usage = await readUsage(deps, { domainId: connection.domainId, customerId });
+    requireAllowance(deps, usage, purposeOf(link, origins, needsUpkeep), COST_OF_A_BLOCK);
     // Until the pass has ended well, the list is not known to be right.
-    await updateLink(parts.db, link, { auditDue: true });
-    const result = await reconcile(parts, link, demand, usage);
-    if (!result.failure) await updateLink(parts.db, link, { auditDue: link.isLeaving, listFailures: 0 });
+    await updateLink(deps.db, link, { auditDue: true });
+    const result = await reconcile(deps, link, demand, usage);
+    if (!result.failure) await updateLink(deps.db, link, { auditDue: link.isLeaving, listFailures: 0 });
     return result;
   } catch (error) {
-    return handleFailure(parts, link, demand, asGoogleFailure(error));
+    return handleFailure(deps, link, demand, asGoogleFailure(error));
   }
 }
 
-async function nextRetryTime({ db }: Parts, { connection }: Link, after: Date): Promise<Date[]> {
+async function nextRetryTime({ db }: Dependencies, { connection }: Link, after: Date): Promise<Date[]> {
   const where = { domainId: connection.domainId, syncState: 'failed', nextAttemptAt: { [Op.gt]: after } };
   const time: Date | null = await blocks(db).min('nextAttemptAt', { where });
   return time ? [time] : [];
@@ -103,15 +109,15 @@ async function nextRetryTime({ db }: Parts, { connection }: Link, after: Date): 
  */
 export const syncExclusions: Job<LinkKey> = {
   name: 'syncExclusions',
-  lane: 'blocks',
-  async run(parts, key) {
-    const { db, clock, log } = parts;
-    await paceBurst(parts, key);
+  queue: 'blocks',
+  async run(deps, key) {
+    const { db, clock, log } = deps;
+    await paceBurst(deps, key);
     const link = await findLink(db, key);
     if (!link) return;
 
     const startedAt = clock.now();
-    const result = await runPass(parts, link, await loadDemand(parts, link));
+    const result = await runPass(deps, link, await loadDemand(deps, link));
     if (result.failure) {
       log.warn(
         { err: result.failure, connectionId: key.connectionId },
@@ -119,31 +125,47 @@ export const syncExclusions: Job<LinkKey> = {
       );
       await updateLink(db, link, { listFailures: link.listFailures + 1 });
     }
-    if (link.isLeaving && result.pauses.length === 0) return finishLeaving(parts, link);
+    if (link.isLeaving && result.pauses.length === 0) return finishLeaving(deps, link);
     if (result === STUCK) return;
 
     const times = [
       ...result.pauses.map((pause) => shift(clock.now(), pause)),
-      ...(await nextRetryTime(parts, link, startedAt)),
+      ...(await nextRetryTime(deps, link, startedAt)),
     ];
-    if (times.length > 0) await requestLinkSync(parts, link, { runAt: new Date(Math.min(...times.map(Number))) });
+    if (times.length > 0) await requestLinkSync(deps, link, { runAt: new Date(Math.min(...times.map(Number))) });
   },
 };
 
 /** Has the list read, although no block asks for it. */
-export function requestAudit(parts: Parts, link: LinkKey): Promise<void> {
-  return parts.db.transaction(async (transaction) => {
-    await updateLink(parts.db, link, { auditDue: true }, transaction);
-    await requestLinkSync(parts, link, { transaction });
+export function requestAudit(deps: Dependencies, link: LinkKey): Promise<void> {
+  return deps.db.transaction(async (transaction) => {
+    await updateLink(deps.db, link, { auditDue: true }, transaction);
+    await requestLinkSync(deps, link, { transaction });
   });
 }
 
 /** The queue gives each ad account one writer, across all processes. */
 export function requestLinkSync(
-  parts: Parts,
+  deps: Dependencies,
   link: LinkKey,
   options: { transaction?: Transaction; runAt?: Date } = {},
 ): Promise<void> {
   const key = `${link.connectionId}:${link.customerId}`;
-  return enqueue(parts, syncExclusions, keyOf(link), { ...options, key, queue: `exclusions:${link.customerId}` });
+  return enqueue(deps, syncExclusions, keyOf(link), { ...options, key, serial: `exclusions:${link.customerId}` });
+}
+
+export async function requestDomainSync(
+  deps: Dependencies,
+  domainIds: string[],
+  transaction?: Transaction,
+): Promise<string[]> {
+  const linked = await select<LinkKey & { domainId: string }>(
+    deps.db,
+    `select connection_id as "connectionId", customer_id as "customerId", domain_id as "domainId"
+       from ${STAYING_LINKS} where domain_id = any($domainIds) order by domain_id`,
+    { domainIds: [...new Set(domainIds)] },
+    transaction,
+  );
+  for (const link of linked) await requestLinkSync(deps, link, { transaction });
+  return linked.map(({ domainId }) => domainId);
 }

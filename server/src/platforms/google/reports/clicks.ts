@@ -3,7 +3,7 @@ import { chunk, max, min } from 'lodash-es';
 import { lockDomain } from '../../../accounts/domains/model';
 import { MINUTE, shift } from '../../../core/clock';
 import { execute, select } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { loadAccountHistory } from '../../../protection/connections/former-accounts';
 import { queueChanges } from '../../../protection/rollups/changes';
 import { clicks, withClicks, type ClickRow } from '../../../protection/traffic/clicks';
@@ -38,8 +38,8 @@ async function fetchClickReport(access: AccountAccess, day: string): Promise<Cli
   return report;
 }
 
-function confirmSessions(parts: Parts, domainId: string, ids: string[], report: ClickReport): Promise<void> {
-  const { db } = parts;
+function confirmSessions(deps: Dependencies, domainId: string, ids: string[], report: ClickReport): Promise<void> {
+  const { db } = deps;
   return db.transaction(async (transaction) => {
     if (!(await lockDomain(db, domainId, transaction))) return;
     const found = await sessions(db).findAll({ where: { domainId, id: ids }, raw: true, transaction });
@@ -55,7 +55,7 @@ function confirmSessions(parts: Parts, domainId: string, ids: string[], report: 
       updateOnDuplicate: ['confirmed', 'campaignId', 'adGroupId', 'keyword'],
       transaction,
     });
-    await queueChanges(parts, changes, transaction);
+    await queueChanges(deps, changes, transaction);
 
     const offenders = changes.flatMap(({ after }) => (after.click?.fake ? after.ip : []));
     await execute(
@@ -74,11 +74,11 @@ function confirmSessions(parts: Parts, domainId: string, ids: string[], report: 
  * nothing when filtered by gclid, so each day with an unconfirmed click is fetched whole.
  */
 export async function confirmClicks(
-  parts: Parts,
+  deps: Dependencies,
   access: AccountAccess,
   { domainId, timeZone, since }: { domainId: string; timeZone: string; since: Date },
 ): Promise<void> {
-  const { db, clock } = parts;
+  const { db, clock } = deps;
   // Earlier clicks are another account's, and this one's report says nothing of them.
   const ownSince = (await loadAccountHistory(db, domainId)).ends.googleLeftAt.at(-1);
   for (const day of listDays({
@@ -101,7 +101,7 @@ export async function confirmClicks(
         found.map(({ id }) => id),
         SESSIONS_PER_LOCK,
       )) {
-        await confirmSessions(parts, domainId, ids, report);
+        await confirmSessions(deps, domainId, ids, report);
       }
     }
     if (lookup.since <= lookup.through) await clickLookups(db).upsert(lookup);

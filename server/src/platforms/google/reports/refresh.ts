@@ -1,7 +1,7 @@
 import type { Transaction } from 'sequelize';
 import { HOUR, MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job } from '../../../core/jobs/job';
 import { storeFigures } from '../../../protection/connections/figures';
 import { connections } from '../../../protection/connections/model';
@@ -23,62 +23,62 @@ const LEAST_WORTH_STARTING = 5;
 const REFRESHED_LINKS = `${STAYING_LINKS} and connection.status in ('connected', 'error')`;
 
 /** Takes up a new name and mended warnings, finds a login that may no longer edit, and ends a mended `error`. */
-async function recheckAccount(parts: Parts, link: Link, access: AccountAccess): Promise<void> {
+async function recheckAccount(deps: Dependencies, link: Link, access: AccountAccess): Promise<void> {
   const { id, tokenSealed, status } = link.connection;
   const where = { id, tokenSealed, externalAccountId: link.customerId };
   const { accountName, warnings } = await describeAccount(access);
-  await connections(parts.db).update({ accountName, warnings }, { where });
+  await connections(deps.db).update({ accountName, warnings }, { where });
 
   const failure = await checkWriteAccess(access).catch(asGoogleFailure);
   if (!failure) {
     if (status !== 'error') return;
-    await connections(parts.db).update({ status: 'connected', fault: null }, { where });
-    return requestAudit(parts, link);
+    await connections(deps.db).update({ status: 'connected', fault: null }, { where });
+    return requestAudit(deps, link);
   }
   if (failure.meaning.kind !== 'fault' || !STOPS_ONLY_CHANGES.includes(failure.meaning.fault)) throw failure;
-  await markIfBroken(parts, link.connection, failure);
+  await markIfBroken(deps, link.connection, failure);
 }
 
-async function refresh(parts: Parts, link: Link): Promise<void> {
-  const { db, clock } = parts;
+async function refresh(deps: Dependencies, link: Link): Promise<void> {
+  const { db, clock } = deps;
   const { connection, customerId } = link;
   const { domainId, lastSyncAt, status } = connection;
   const timeZone = connection.timeZone ?? 'UTC';
   // Someone who has just connected is waiting for these.
   const purpose = lastSyncAt ? 'reports' : 'requested';
-  requireAllowance(parts, await readUsage(parts, { domainId, customerId }), purpose, LEAST_WORTH_STARTING);
+  requireAllowance(deps, await readUsage(deps, { domainId, customerId }), purpose, LEAST_WORTH_STARTING);
 
   // Only a read shows an entry that was removed by hand.
   const { readAt } = await findList(db, customerId);
-  if (readAt && shift(readAt, AUDIT_AFTER) <= clock.now()) await requestAudit(parts, link);
+  if (readAt && shift(readAt, AUDIT_AFTER) <= clock.now()) await requestAudit(deps, link);
 
-  const access = accessAccount(parts, connection, link, purpose);
+  const access = accessAccount(deps, connection, link, purpose);
   const { span, clicksSince, longReportDay } = scopeOfRefresh(clock.now(), timeZone, { ...link, syncAt: lastSyncAt });
-  if (status === 'error' || (longReportDay && link.longReportDay)) await recheckAccount(parts, link, access);
-  if (!(await storeFigures(parts, connection, await fetchFigures(access, span, longReportDay !== null)))) return;
+  if (status === 'error' || (longReportDay && link.longReportDay)) await recheckAccount(deps, link, access);
+  if (!(await storeFigures(deps, connection, await fetchFigures(access, span, longReportDay !== null)))) return;
   if (longReportDay) await updateLink(db, link, { longReportDay });
-  await confirmClicks(parts, access, { domainId, timeZone, since: clicksSince });
+  await confirmClicks(deps, access, { domainId, timeZone, since: clicksSince });
 }
 
-async function usualInterval(parts: Parts): Promise<number> {
-  const [links] = await select<{ count: number }>(parts.db, `select count(*) from ${REFRESHED_LINKS}`);
-  return refreshInterval(parts.settings.GOOGLE_DAILY_OPERATIONS, (await readUsage(parts)).onLists, links?.count ?? 1);
+async function usualInterval(deps: Dependencies): Promise<number> {
+  const [links] = await select<{ count: number }>(deps.db, `select count(*) from ${REFRESHED_LINKS}`);
+  return refreshInterval(deps.settings.GOOGLE_DAILY_OPERATIONS, (await readUsage(deps)).onLists, links?.count ?? 1);
 }
 
 export const refreshGoogleReports: Job<LinkKey> = {
   name: 'refreshGoogleReports',
-  lane: 'bulk',
+  queue: 'bulk',
   maxAttempts: 3,
-  async run(parts, key) {
-    const { db, clock, log } = parts;
+  async run(deps, key) {
+    const { db, clock, log } = deps;
     const link = await findLink(db, key);
     if (!link || link.isLeaving || link.connection.status === 'expired') return;
 
-    const failure = await refresh(parts, link).catch(asGoogleFailure);
-    let pause = await usualInterval(parts);
+    const failure = await refresh(deps, link).catch(asGoogleFailure);
+    let pause = await usualInterval(deps);
     if (failure?.meaning.kind === 'quota') {
       pause = failure.meaning.wait;
-    } else if (failure && !(await markIfBroken(parts, link.connection, failure))) {
+    } else if (failure && !(await markIfBroken(deps, link.connection, failure))) {
       log.warn({ err: failure, connectionId: key.connectionId }, 'Google Ads figures could not be fetched');
       pause = Math.min(pause, (MINUTE / 2) * 3 ** link.reportFailures);
     }
@@ -89,16 +89,16 @@ export const refreshGoogleReports: Job<LinkKey> = {
   },
 };
 
-export function requestRefresh(parts: Parts, link: LinkKey, transaction: Transaction): Promise<void> {
-  return enqueue(parts, refreshGoogleReports, keyOf(link), { key: link.connectionId, transaction });
+export function requestRefresh(deps: Dependencies, link: LinkKey, transaction: Transaction): Promise<void> {
+  return enqueue(deps, refreshGoogleReports, keyOf(link), { key: link.connectionId, transaction });
 }
 
 export const scheduleGoogleReports: Job = {
   name: 'scheduleGoogleReports',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '* * * * *',
-  async run(parts) {
-    const { db, clock } = parts;
+  async run(deps) {
+    const { db, clock } = deps;
     const due = await select<LinkKey>(
       db,
       `select connection_id as "connectionId", customer_id as "customerId" from ${REFRESHED_LINKS}
@@ -108,7 +108,7 @@ export const scheduleGoogleReports: Job = {
     for (const link of due) {
       await db.transaction(async (transaction) => {
         await updateLink(db, link, { nextReportAt: shift(clock.now(), REFRESH_LEASE) }, transaction);
-        await requestRefresh(parts, link, transaction);
+        await requestRefresh(deps, link, transaction);
       });
     }
   },

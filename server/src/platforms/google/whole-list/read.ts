@@ -1,6 +1,6 @@
 import type { Exclusion } from '@clickweir/contract';
 import { groupBy, map, partition, xorBy } from 'lodash-es';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { AccountAccess } from '../access';
 import { loadDemand } from '../exclusions/demand';
 import { findEntries, findList, saveForeignList, type ListedEntry } from '../exclusions/entries';
@@ -13,7 +13,7 @@ export interface Entry extends Exclusion, ListedEntry {
   blockIds: string[];
 }
 
-async function readStored({ db }: Parts, { customerId }: Link): Promise<ListedEntry[]> {
+async function readStored({ db }: Dependencies, { customerId }: Link): Promise<ListedEntry[]> {
   const ours = (await findEntries(db, customerId)).flatMap(({ listed, resourceName, value }) =>
     listed && resourceName ? { resourceName, value } : [],
   );
@@ -21,26 +21,26 @@ async function readStored({ db }: Parts, { customerId }: Link): Promise<ListedEn
 }
 
 /** Runs beside the account's one writer, so it changes no record of ours, and leaves any surprise to that writer. */
-async function readFromGoogle(parts: Parts, link: Link, access: AccountAccess): Promise<ListedEntry[]> {
-  const { db } = parts;
+async function readFromGoogle(deps: Dependencies, link: Link, access: AccountAccess): Promise<ListedEntry[]> {
+  const { db } = deps;
   const { customerId } = link;
-  const [stored, recordsBefore] = [await readStored(parts, link), await findEntries(db, customerId)];
+  const [stored, recordsBefore] = [await readStored(deps, link), await findEntries(db, customerId)];
   const listed = await fetchEntries(access, await findList(db, customerId), recordsBefore);
   const records = [...recordsBefore, ...(await findEntries(db, customerId))];
   const names = new Set(map(records, 'resourceName'));
   const beingSent = new Set(records.flatMap(({ sentAt, value }) => (sentAt ? value : [])));
   const foreign = listed.filter(({ resourceName, value }) => !names.has(resourceName) && !beingSent.has(value));
-  await saveForeignList(parts, customerId, foreign);
-  if (xorBy(stored, listed, 'resourceName').length > 0) await requestAudit(parts, link);
+  await saveForeignList(deps, customerId, foreign);
+  if (xorBy(stored, listed, 'resourceName').length > 0) await requestAudit(deps, link);
   return listed;
 }
 
 const byAddress = new Intl.Collator('en', { numeric: true });
 
 /** The account's whole list, entries made elsewhere first: from Google when given access, otherwise as last read. */
-export async function readWholeList(parts: Parts, link: Link, access?: AccountAccess): Promise<Entry[]> {
-  const listed = await (access ? readFromGoogle(parts, link, access) : readStored(parts, link));
-  const { wanted, lastSeen } = await loadDemand(parts, link);
+export async function readWholeList(deps: Dependencies, link: Link, access?: AccountAccess): Promise<Entry[]> {
+  const listed = await (access ? readFromGoogle(deps, link, access) : readStored(deps, link));
+  const { wanted, lastSeen } = await loadDemand(deps, link);
   const foreign = new Set(map(lastSeen.foreignList, 'resourceName'));
   const needs = groupBy(
     wanted.flatMap(({ id, domainId, entries }) => entries.map((value) => ({ id, domainId, value }))),

@@ -1,6 +1,6 @@
 import type { RouteResponse } from '@clickweir/contract';
 import { differenceBy, partition, uniqBy } from 'lodash-es';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { ApiError } from '../../../core/http/problem';
 import { changeBlocks } from '../../../protection/blocks/change-blocks';
 import { blocks } from '../../../protection/blocks/model';
@@ -15,8 +15,8 @@ import { isRemoved } from '../mutate-outcomes';
 import { readWholeList, type Entry } from './read';
 
 /** Gives those that Google removed. They go with the domain's own token, so Google decides whether its login may. */
-async function removeAtGoogle(parts: Parts, link: Link, entries: Entry[]): Promise<Entry[]> {
-  const access = accessAccount(parts, link.connection, link, 'requested');
+async function removeAtGoogle(deps: Dependencies, link: Link, entries: Entry[]): Promise<Entry[]> {
+  const access = accessAccount(deps, link.connection, link, 'requested');
   const outcomes = await access.mutate(entries.map(({ resourceName }) => ({ remove: resourceName })));
   const isGone = outcomes.map(isRemoved);
   if (outcomes[0] && !isGone.includes(true)) throw asGoogleFailure(outcomes[0]);
@@ -24,41 +24,41 @@ async function removeAtGoogle(parts: Parts, link: Link, entries: Entry[]): Promi
 }
 
 /** Takes entries off the stored list of foreign ones, and offers the freed slots to blocks that wait. */
-async function forgetForeign(parts: Parts, link: Link, entries: Entry[]): Promise<void> {
-  const { foreignList } = await findList(parts.db, link.customerId);
-  await saveForeignList(parts, link.customerId, differenceBy(foreignList, entries, 'resourceName'));
-  await requestAudit(parts, link);
+async function forgetForeign(deps: Dependencies, link: Link, entries: Entry[]): Promise<void> {
+  const { foreignList } = await findList(deps.db, link.customerId);
+  await saveForeignList(deps, link.customerId, differenceBy(foreignList, entries, 'resourceName'));
+  await requestAudit(deps, link);
 }
 
-export async function removeEntry(parts: Parts, link: Link, id: string): Promise<void> {
+export async function removeEntry(deps: Dependencies, link: Link, id: string): Promise<void> {
   const { domainId } = link.connection;
-  const entry = (await readWholeList(parts, link)).find((listed) => listed.id === id);
+  const entry = (await readWholeList(deps, link)).find((listed) => listed.id === id);
   if (!entry) throw new ApiError('not_found');
   if (entry.neededBy === 'otherDomain') {
     throw new ApiError('exclusion_needed', { detail: `Another domain on this ad account blocks ${entry.value}.` });
   }
 
-  await removeAtGoogle(parts, link, [entry]);
-  await changeBlocks(parts, domainId, async (locked) => {
+  await removeAtGoogle(deps, link, [entry]);
+  await changeBlocks(deps, domainId, async (locked) => {
     const { transaction } = locked;
-    const resting = await blocks(parts.db).findAll({ where: { domainId, id: entry.blockIds }, raw: true, transaction });
-    await unblock(parts, locked, resting);
+    const resting = await blocks(deps.db).findAll({ where: { domainId, id: entry.blockIds }, raw: true, transaction });
+    await unblock(deps, locked, resting);
   });
-  await forgetForeign(parts, link, [entry]);
+  await forgetForeign(deps, link, [entry]);
 }
 
 export async function removeForeignEntries(
-  parts: Parts,
+  deps: Dependencies,
   link: Link,
 ): Promise<RouteResponse<'removeForeignExclusions'>> {
   const { customerId } = link;
-  const access = accessAccount(parts, link.connection, link, 'requested');
+  const access = accessAccount(deps, link.connection, link, 'requested');
   // Google bills each operation of a request that it refuses, so one goes ahead.
   await checkWriteAccess(access);
-  const [ours, foreign] = partition(await readWholeList(parts, link, access), 'ours');
+  const [ours, foreign] = partition(await readWholeList(deps, link, access), 'ours');
   const kept = uniqBy(differenceBy(foreign, ours, 'value'), 'value').filter(({ neededBy }) => neededBy);
   const unneeded = differenceBy(foreign, kept, 'id');
-  const removed = await removeAtGoogle(parts, link, unneeded);
+  const removed = await removeAtGoogle(deps, link, unneeded);
 
   const adopted = kept.map(({ value, resourceName }) => ({
     customerId,
@@ -67,7 +67,7 @@ export async function removeForeignEntries(
     listed: true,
     sentAt: null,
   }));
-  await saveEntries(parts.db, customerId, adopted);
-  await forgetForeign(parts, link, [...removed, ...kept]);
+  await saveEntries(deps.db, customerId, adopted);
+  await forgetForeign(deps, link, [...removed, ...kept]);
   return { removed: removed.length, kept: kept.length, failed: unneeded.length - removed.length };
 }

@@ -1,7 +1,7 @@
 import { parseBlockValue, type RouteQuery } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import { handle } from '../../../accounts/handler';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { pageOfList } from '../../../core/http/paging';
 import { ApiError } from '../../../core/http/problem';
 import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
@@ -24,26 +24,26 @@ function requireReadAccess({ connection: { status, fault } }: Link): void {
 }
 
 async function changeList<Result>(
-  parts: Parts,
+  deps: Dependencies,
   domainId: string,
   change: (link: Link) => Promise<Result>,
 ): Promise<Result> {
-  const link = await findLinkOfDomain(parts.db, domainId);
+  const link = await findLinkOfDomain(deps.db, domainId);
   if (!link) throw new ApiError('not_found');
   requireReadAccess(link);
   const marked = change(link).catch(async (error: unknown) => {
-    await markIfBroken(parts, link.connection, asGoogleFailure(error));
+    await markIfBroken(deps, link.connection, asGoogleFailure(error));
     throw error;
   });
-  return explained(parts, link.connection, marked);
+  return explained(deps, link.connection, marked);
 }
 
 /** Null when Google is away. Looking is booked with imports, so that it never takes the quota of a block. */
-async function tryGoogle(parts: Parts, link: Link): Promise<Entry[] | null> {
+async function tryGoogle(deps: Dependencies, link: Link): Promise<Entry[] | null> {
   try {
-    return await readWholeList(parts, link, accessAccount(parts, link.connection, link, 'imports'));
+    return await readWholeList(deps, link, accessAccount(deps, link.connection, link, 'imports'));
   } catch (error) {
-    if (await markIfBroken(parts, link.connection, asGoogleFailure(error))) throw error;
+    if (await markIfBroken(deps, link.connection, asGoogleFailure(error))) throw error;
     return null;
   }
 }
@@ -61,7 +61,7 @@ function search(all: Entry[], { q = '', value }: RouteQuery<'listExclusions'>): 
 }
 
 async function applyFilter(
-  { db }: Parts,
+  { db }: Dependencies,
   entries: Entry[],
   { domainId, filter }: RouteQuery<'listExclusions'>,
 ): Promise<Entry[]> {
@@ -72,28 +72,28 @@ async function applyFilter(
 }
 
 export const wholeListHandlers = [
-  handle('listExclusions', async (parts, { domain, query }) => {
-    const link = await findLinkOfDomain(parts.db, domain.id);
+  handle('listExclusions', async (deps, { domain, query }) => {
+    const link = await findLinkOfDomain(deps.db, domain.id);
     if (!link) return NO_LIST;
     requireReadAccess(link);
     const asksGoogle = !query.stored && !query.cursor;
-    const current = asksGoogle ? await explained(parts, link.connection, tryGoogle(parts, link)) : null;
-    const entries = current ?? (await readWholeList(parts, link));
-    const { items, nextCursor } = pageOfList(search(await applyFilter(parts, entries, query), query), query);
+    const current = asksGoogle ? await explained(deps, link.connection, tryGoogle(deps, link)) : null;
+    const entries = current ?? (await readWholeList(deps, link));
+    const { items, nextCursor } = pageOfList(search(await applyFilter(deps, entries, query), query), query);
     return {
       items: items.map((entry) => pick(entry, 'id', 'value', 'ours', 'neededBy')),
       nextCursor,
       foreign: entries.filter(({ ours }) => !ours).length,
-      checkedAt: (await findList(parts.db, link.customerId)).readAt?.toISOString() ?? null,
+      checkedAt: (await findList(deps.db, link.customerId)).readAt?.toISOString() ?? null,
       outdated: asksGoogle && !current,
     };
   }),
 
-  handle('deleteExclusion', (parts, { domain, params }) =>
-    changeList(parts, domain.id, (link) => removeEntry(parts, link, params.id)),
+  handle('deleteExclusion', (deps, { domain, params }) =>
+    changeList(deps, domain.id, (link) => removeEntry(deps, link, params.id)),
   ),
 
-  handle('removeForeignExclusions', (parts, { domain }) =>
-    changeList(parts, domain.id, (link) => removeForeignEntries(parts, link)),
+  handle('removeForeignExclusions', (deps, { domain }) =>
+    changeList(deps, domain.id, (link) => removeForeignEntries(deps, link)),
   ),
 ];

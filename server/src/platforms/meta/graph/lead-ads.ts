@@ -4,8 +4,6 @@ import { SECOND } from '../../../core/clock';
 import type { Graph } from '../client';
 import { fieldsOf, listAll, OptionalText, pagesOf } from './calls';
 
-export const DAYS_META_KEEPS_LEADS = 90;
-
 const Page = Type.Object({ id: MetaId, name: OptionalText, access_token: OptionalText });
 export type Page = Static<typeof Page>;
 

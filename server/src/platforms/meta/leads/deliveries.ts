@@ -1,7 +1,7 @@
 import { DataTypes, Op } from 'sequelize';
 import { HOUR, MINUTE, SECOND, shift } from '../../../core/clock';
 import { defineModel, type Stored } from '../../../core/db/model';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { Job } from '../../../core/jobs/job';
 import { GraphError, isFailure } from '../graph/errors';
 import { getLead } from '../graph/lead-ads';
@@ -38,7 +38,7 @@ const TRIES_FOR_A_FORM = 3;
 
 const isOutage = (error: unknown): boolean => isFailure(error, 'temporary', 'too_large', 'throttled');
 
-async function putOff({ clock, log }: Parts, delivery: Delivery, error: GraphError): Promise<void> {
+async function putOff({ clock, log }: Dependencies, delivery: Delivery, error: GraphError): Promise<void> {
   log.warn({ err: error, connectionId: delivery.connectionId }, 'a lead could not be fetched');
   const now = clock.now();
   if (shift(delivery.announcedAt, KEEP_TRYING[isOutage(error) ? 'outage' : 'refusal']) < now) return delivery.destroy();
@@ -47,22 +47,22 @@ async function putOff({ clock, log }: Parts, delivery: Delivery, error: GraphErr
 }
 
 /** A refused lead may mean that the Page has shut us out, which polling its form finds out at once. */
-async function checkAccess(parts: Parts, { connectionId, pageId, formId }: Delivery): Promise<void> {
-  if (formId) await noteSubmission(parts, { connectionId, id: formId }, parts.clock.now());
-  await enqueueForPage(parts, pollLeads, { connectionId, pageId });
+async function checkAccess(deps: Dependencies, { connectionId, pageId, formId }: Delivery): Promise<void> {
+  if (formId) await noteSubmission(deps, { connectionId, id: formId }, deps.clock.now());
+  await enqueueForPage(deps, pollLeads, { connectionId, pageId });
 }
 
 /** Finds a lead's form, and asks Meta at most once a run for forms that are new. A lead never waits long for its form. */
 function formFinder(
-  parts: Parts,
+  deps: Dependencies,
   link: PageLink,
 ): (id: string | null, attempts: number) => Promise<FormRow | undefined> {
   let refreshed: Promise<FormRow[]> | undefined;
   return async (id, attempts) => {
     if (!id) return undefined;
-    const known = await forms(parts.db).findOne({ where: { connectionId: link.connection.id, id }, raw: true });
+    const known = await forms(deps.db).findOne({ where: { connectionId: link.connection.id, id }, raw: true });
     try {
-      return known ?? (await (refreshed ??= refreshForms(parts, link))).find((form) => form.id === id);
+      return known ?? (await (refreshed ??= refreshForms(deps, link))).find((form) => form.id === id);
     } catch (error) {
       if (!(error instanceof GraphError) || (isOutage(error) && attempts < TRIES_FOR_A_FORM)) throw error;
       return undefined;
@@ -71,11 +71,11 @@ function formFinder(
 }
 
 /** Gives false when Meta failed every call, so that the rest of a large delivery does not hammer it. */
-async function fetchTogether(parts: Parts, link: PageLink, due: Delivery[]): Promise<boolean> {
+async function fetchTogether(deps: Dependencies, link: PageLink, due: Delivery[]): Promise<boolean> {
   const { domainId } = link.setup;
-  const formOf = formFinder(parts, link);
+  const formOf = formFinder(deps, link);
   const known = await findKnownIds(
-    parts,
+    deps,
     domainId,
     due.map(({ externalId }) => externalId),
   );
@@ -91,18 +91,18 @@ async function fetchTogether(parts: Parts, link: PageLink, due: Delivery[]): Pro
       const lead = fetched?.value;
       if (lead) {
         const form = await formOf(lead.form_id ?? delivery.formId, delivery.attempts);
-        await takeLead(parts, link, { lead, form, by: 'webhook', isNews: true });
+        await takeLead(deps, link, { lead, form, by: 'webhook', isNews: true });
       } else {
         // The silent first import may have overtaken the webhook of a new lead.
         const isNew = { createdAt: { [Op.gt]: shift(delivery.announcedAt, -HOUR) } };
         const match = { domainId, externalId: delivery.externalId, ...isNew };
-        await parts.db.transaction((transaction) => announceLeads(parts, match, transaction));
+        await deps.db.transaction((transaction) => announceLeads(deps, match, transaction));
       }
       await delivery.destroy();
     } catch (error) {
       if (!(error instanceof GraphError)) throw error;
-      if (!isOutage(error) && delivery.attempts === 0) await checkAccess(parts, delivery);
-      await putOff(parts, delivery, error);
+      if (!isOutage(error) && delivery.attempts === 0) await checkAccess(deps, delivery);
+      await putOff(deps, delivery, error);
     }
   }
   return !fetches.every((fetched) => fetched.status === 'rejected' && isOutage(fetched.reason));
@@ -110,11 +110,11 @@ async function fetchTogether(parts: Parts, link: PageLink, due: Delivery[]): Pro
 
 export const fetchLeads: Job<PageKey> = {
   name: 'fetchLeads',
-  lane: 'prompt',
+  queue: 'prompt',
   maxAttempts: 10,
-  async run(parts, key) {
-    const { db, clock } = parts;
-    const link = await findPageLink(parts, key);
+  async run(deps, key) {
+    const { db, clock } = deps;
+    const link = await findPageLink(deps, key);
     if (!link?.inService) return void (await deliveries(db).destroy({ where: key }));
 
     for (let isWorking = true; isWorking;) {
@@ -123,11 +123,11 @@ export const fetchLeads: Job<PageKey> = {
         order: ['dueAt', 'externalId'],
         limit: FETCHED_TOGETHER,
       });
-      isWorking = due.length > 0 && (await fetchTogether(parts, link, due));
+      isWorking = due.length > 0 && (await fetchTogether(deps, link, due));
     }
     const next = await deliveries(db).findOne({ where: key, order: ['dueAt'] });
     if (!next) return;
     const soonest = shift(clock.now(), SECOND);
-    await enqueueForPage(parts, fetchLeads, key, { runAt: next.dueAt > soonest ? next.dueAt : soonest });
+    await enqueueForPage(deps, fetchLeads, key, { runAt: next.dueAt > soonest ? next.dueAt : soonest });
   },
 };

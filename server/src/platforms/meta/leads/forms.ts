@@ -1,7 +1,7 @@
 import { uniqBy } from 'lodash-es';
 import { col, DataTypes, fn } from 'sequelize';
 import { defineModel } from '../../../core/db/model';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { listForms, type Question } from '../graph/lead-ads';
 import type { PageKey, PageLink } from './page-job';
 
@@ -31,7 +31,7 @@ export const forms = defineModel<FormRow>('lead_forms', {
 });
 
 /** The Page's forms as Meta lists them now. */
-export async function refreshForms({ db }: Parts, { page, graph }: PageLink): Promise<FormRow[]> {
+export async function refreshForms({ db }: Dependencies, { page, graph }: PageLink): Promise<FormRow[]> {
   const ofPage = { connectionId: page.connectionId, pageId: page.id };
   const listed = uniqBy(await listForms(graph, page.id), 'id');
   await forms(db).bulkCreate(
@@ -50,7 +50,7 @@ export async function refreshForms({ db }: Parts, { page, graph }: PageLink): Pr
 
 /** Notes that someone sent the form, so that it is polled often again. */
 export async function noteSubmission(
-  { db }: Parts,
+  { db }: Dependencies,
   form: Pick<FormRow, 'connectionId' | 'id'>,
   sentAt: Date,
 ): Promise<void> {

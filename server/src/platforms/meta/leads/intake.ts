@@ -3,7 +3,7 @@ import moment from 'moment-timezone';
 import { Counter } from 'prom-client';
 import { Op, type Transaction, type WhereOptions } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
-import { perServer, type Parts } from '../../../core/dependencies';
+import { perServer, type Dependencies } from '../../../core/dependencies';
 import { metricsOf } from '../../../core/metrics';
 import { answersOf } from '../../../protection/leads/answers';
 import { historyOf } from '../../../protection/leads/history';
@@ -22,12 +22,12 @@ export interface Arrival {
 }
 
 const arrivalsOf = perServer(
-  (parts) =>
+  (deps) =>
     new Counter({
       name: 'clickweir_leads_total',
       help: 'Leads fetched from Meta. Many by polling, after the first import, mean that the webhook is failing.',
       labelNames: ['by'],
-      registers: [metricsOf(parts)],
+      registers: [metricsOf(deps)],
     }),
 );
 
@@ -46,8 +46,8 @@ function fieldsOf({ field_data = [], custom_disclaimer_responses = [] }: Submitt
 }
 
 /** Scores and stores a lead. However often and by whichever way it comes, it is stored once and announced once. */
-export async function takeLead(parts: Parts, link: Link, { lead, form, by, isNews }: Arrival): Promise<void> {
-  const { db, clock } = parts;
+export async function takeLead(deps: Dependencies, link: Link, { lead, form, by, isNews }: Arrival): Promise<void> {
+  const { db, clock } = deps;
   const { domainId, connectionId } = link.setup;
   const sentAt = new Date(lead.created_time ?? NaN);
   const evidence = { answers: answersOf(fieldsOf(lead), form?.questions ?? []), countries: countriesOf(link, form) };
@@ -71,25 +71,25 @@ export async function takeLead(parts: Parts, link: Link, { lead, form, by, isNew
 
   await db.transaction(async (transaction) => {
     await leads(db).bulkCreate([row], { ignoreDuplicates: true, returning: false, transaction });
-    if (isNews) await announceLeads(parts, { domainId, externalId: lead.id }, transaction);
+    if (isNews) await announceLeads(deps, { domainId, externalId: lead.id }, transaction);
   });
-  if (form) await noteSubmission(parts, form, traits.createdAt);
-  arrivalsOf(parts).inc({ by });
+  if (form) await noteSubmission(deps, form, traits.createdAt);
+  arrivalsOf(deps).inc({ by });
 }
 
 /** Tells the user of the stored leads that match, unless they have been told. */
 export async function announceLeads(
-  parts: Parts,
+  deps: Dependencies,
   match: WhereOptions<LeadRow>,
   transaction: Transaction,
 ): Promise<void> {
   const where = { [Op.and]: [match, { notified: false }] };
-  const [, untold] = await leads(parts.db).update({ notified: true }, { where, returning: true, transaction });
-  for (const { id, domainId } of untold) await notify(parts, { domainId, kind: 'lead', targetId: id }, transaction);
+  const [, untold] = await leads(deps.db).update({ notified: true }, { where, returning: true, transaction });
+  for (const { id, domainId } of untold) await notify(deps, { domainId, kind: 'lead', targetId: id }, transaction);
 }
 
 /** Which of these leads need no fetching, because they are stored or were erased. */
-export async function findKnownIds({ db }: Parts, domainId: string, externalId: string[]): Promise<Set<string>> {
+export async function findKnownIds({ db }: Dependencies, domainId: string, externalId: string[]): Promise<Set<string>> {
   const wanted = { attributes: ['externalId'], where: { domainId, externalId }, raw: true };
   // In this order, a lead that is being erased is found in one of the two.
   const known = [...(await leads(db).findAll(wanted)), ...(await erasedLeads(db).findAll(wanted))];

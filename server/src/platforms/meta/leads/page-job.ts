@@ -1,5 +1,5 @@
 import type { Transaction } from 'sequelize';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job } from '../../../core/jobs/job';
 import type { Graph } from '../client';
 import type { Usage } from '../graph/usage';
@@ -18,24 +18,24 @@ export interface PageLink extends Link {
 
 /** Each job runs once at a time for a Page, so a Page for which Meta hangs holds one worker and delays no other. */
 export function enqueueForPage(
-  parts: Parts,
+  deps: Dependencies,
   job: Job<PageKey>,
   { connectionId, pageId }: PageKey,
   options: { transaction?: Transaction; runAt?: Date } = {},
 ): Promise<void> {
   const key = `${connectionId}:${pageId}`;
-  return enqueue(parts, job, { connectionId, pageId }, { ...options, key, queue: `${job.name}:${key}` });
+  return enqueue(deps, job, { connectionId, pageId }, { ...options, key, serial: `${job.name}:${key}` });
 }
 
-export async function findPageLink(parts: Parts, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
-  const page = await pages(parts.db).findOne({ where: { connectionId, id: pageId }, raw: true });
-  const link = page && (await findLink(parts, { connectionId }));
+export async function findPageLink(deps: Dependencies, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
+  const page = await pages(deps.db).findOne({ where: { connectionId, id: pageId }, raw: true });
+  const link = page && (await findLink(deps, { connectionId }));
   if (!page || !link) return null;
   const usage = { percent: 0, rest: 0 };
   return {
     ...link,
     page,
     usage,
-    graph: graphOf(parts, page.tokenSealed, (latest) => void Object.assign(usage, latest)),
+    graph: graphOf(deps, page.tokenSealed, (latest) => void Object.assign(usage, latest)),
   };
 }

@@ -2,11 +2,12 @@ import { sortBy } from 'lodash-es';
 import { col, fn, Op } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { DAY, HOUR, shift } from '../../../core/clock';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { Job } from '../../../core/jobs/job';
+import { DAYS_META_KEEPS_LEADS } from '../../../protection/leads/model';
 import { change } from '../graph/calls';
 import { DEAD_TOKEN, isFailure, isPutOff, REFUSALS } from '../graph/errors';
-import { DAYS_META_KEEPS_LEADS, leadsSince } from '../graph/lead-ads';
+import { leadsSince } from '../graph/lead-ads';
 import { pages, type PageRow } from '../model';
 import { forms, refreshForms, type FormRow } from './forms';
 import { findKnownIds, takeLead } from './intake';
@@ -30,39 +31,39 @@ async function refusalOf(work: Promise<void>): Promise<string | null> {
   }
 }
 
-async function readForm(parts: Parts, link: PageLink, form: FormRow): Promise<void> {
+async function readForm(deps: Dependencies, link: PageLink, form: FormRow): Promise<void> {
   const { connectionId, pageId, id, readUntil } = form;
-  const now = parts.clock.now();
-  const oldest = shift(now, -Math.min(DAYS_META_KEEPS_LEADS, parts.settings.RETENTION_DAYS) * DAY);
+  const now = deps.clock.now();
+  const oldest = shift(now, -Math.min(DAYS_META_KEEPS_LEADS, deps.settings.RETENTION_DAYS) * DAY);
   const unread = readUntil && shift(readUntil, -OVERLAP);
   // A Page's import stays unfinished for as long as one of its forms cannot be read.
   const isImported = link.page.imported || readUntil !== null;
 
   for await (const found of leadsSince(link.graph, id, unread && unread > oldest ? unread : oldest)) {
     const known = await findKnownIds(
-      parts,
+      deps,
       link.setup.domainId,
       found.map((lead) => lead.id),
     );
     for (const lead of sortBy(found, 'created_time', 'id')) {
       const isNews = isImported && new Date(lead.created_time ?? now) > shift(now, -NEWS_FOR);
-      if (!known.has(lead.id)) await takeLead(parts, link, { lead, form, by: 'polling', isNews });
+      if (!known.has(lead.id)) await takeLead(deps, link, { lead, form, by: 'polling', isNews });
     }
   }
-  await forms(parts.db).update(
+  await forms(deps.db).update(
     { readUntil: now, quietSince: fn('coalesce', col('quiet_since'), now) },
     { where: { connectionId, pageId, id } },
   );
 }
 
 /** The active forms whose turn it is, and each other one once, the longest unread first. */
-async function findDueForms(parts: Parts, link: PageLink): Promise<FormRow[]> {
+async function findDueForms(deps: Dependencies, link: PageLink): Promise<FormRow[]> {
   const { page } = link;
   const where = { connectionId: page.connectionId, pageId: page.id, active: false };
-  const wasClosed = new Set((await forms(parts.db).findAll({ attributes: ['id'], where })).map(({ id }) => id));
-  const listed = sortBy(await refreshForms(parts, link), ({ readUntil }) => Number(readUntil));
+  const wasClosed = new Set((await forms(deps.db).findAll({ attributes: ['id'], where })).map(({ id }) => id));
+  const listed = sortBy(await refreshForms(deps, link), ({ readUntil }) => Number(readUntil));
   const due = listed.filter((form) =>
-    form.active ? isDue(form, page, parts.clock.now()) : !form.readUntil || !wasClosed.has(form.id),
+    form.active ? isDue(form, page, deps.clock.now()) : !form.readUntil || !wasClosed.has(form.id),
   );
   // Only reading a form shows whether Meta gives out the Page's leads.
   const needsProof = page.state === 'starting' || page.state === 'no_access';
@@ -70,10 +71,10 @@ async function findDueForms(parts: Parts, link: PageLink): Promise<FormRow[]> {
 }
 
 /** One form's refusal keeps none of the rest from being read. */
-async function readForms(parts: Parts, link: PageLink): Promise<void> {
+async function readForms(deps: Dependencies, link: PageLink): Promise<void> {
   let refusal: unknown;
-  for (const form of await findDueForms(parts, link)) {
-    await readForm(parts, link, form).catch((error: unknown) => {
+  for (const form of await findDueForms(deps, link)) {
+    await readForm(deps, link, form).catch((error: unknown) => {
       if (!isFailure(error, ...REFUSALS) && !isPutOff(error)) throw error;
       if (error.kind !== 'gone') refusal = error;
     });
@@ -82,15 +83,15 @@ async function readForms(parts: Parts, link: PageLink): Promise<void> {
   if (refusal) throw refusal;
 }
 
-async function follow(parts: Parts, link: PageLink): Promise<Partial<PageRow>> {
+async function follow(deps: Dependencies, link: PageLink): Promise<Partial<PageRow>> {
   const { page, graph } = link;
-  const now = parts.clock.now();
+  const now = deps.clock.now();
   // A subscription ends unannounced when another person who manages the Page removes the app, so it is renewed.
   const holds = page.state === 'receiving' && Number(page.subscribedAt) > now.getTime() - RENEWED_AFTER;
   const unsubscribed = holds
     ? null
     : await refusalOf(change(graph, 'POST', `${page.id}/subscribed_apps`, { subscribed_fields: 'leadgen' }));
-  const unreadable = await refusalOf(readForms(parts, link));
+  const unreadable = await refusalOf(readForms(deps, link));
   if (unreadable !== null) return { state: 'no_access', message: unreadable };
   const imported = page.imported || !mustStop(link.usage);
   if (unsubscribed !== null) return { state: 'polling', message: unsubscribed, imported };
@@ -98,23 +99,28 @@ async function follow(parts: Parts, link: PageLink): Promise<Partial<PageRow>> {
 }
 
 /** The subscription belongs to the app, so it stays while any other connection takes the Page. */
-async function leave({ db }: Parts, { page: { connectionId, id }, graph }: PageLink): Promise<void> {
+async function leave({ db }: Dependencies, { page: { connectionId, id }, graph }: PageLink): Promise<void> {
   const takers = await pages(db).count({ where: { id, state: { [Op.ne]: 'off' } } });
   if (takers === 0) await refusalOf(change(graph, 'DELETE', `${id}/subscribed_apps`));
   await pages(db).destroy({ where: { connectionId, id, state: 'off' } });
 }
 
 /** Stores how a round went, and tells the user when the Page's leads have just stopped. */
-function saveOutcome(parts: Parts, { page, setup }: PageLink, outcome: Partial<PageRow>, pause: number): Promise<void> {
+function saveOutcome(
+  deps: Dependencies,
+  { page, setup }: PageLink,
+  outcome: Partial<PageRow>,
+  pause: number,
+): Promise<void> {
   const { connectionId, id, name, state, tokenSealed } = page;
-  const pausedUntil = pause > 0 ? shift(parts.clock.now(), pause) : null;
-  return parts.db.transaction(async (transaction) => {
+  const pausedUntil = pause > 0 ? shift(deps.clock.now(), pause) : null;
+  return deps.db.transaction(async (transaction) => {
     // A choice or a consent made meanwhile wins, and has queued the next run.
     const where = { connectionId, id, state, tokenSealed };
-    const [saved] = await pages(parts.db).update({ ...outcome, pausedUntil }, { where, transaction });
+    const [saved] = await pages(deps.db).update({ ...outcome, pausedUntil }, { where, transaction });
     if (saved && outcome.state === 'no_access' && state !== 'no_access')
       await notify(
-        parts,
+        deps,
         { domainId: setup.domainId, kind: 'leadsStopped', targetId: connectionId, value: name },
         transaction,
       );
@@ -124,30 +130,30 @@ function saveOutcome(parts: Parts, { page, setup }: PageLink, outcome: Partial<P
 /** Keeps a Page subscribed and reads the leads that no webhook brought. The first time, that is the import. */
 export const pollLeads: Job<PageKey> = {
   name: 'pollLeads',
-  lane: 'bulk',
+  queue: 'bulk',
   maxAttempts: 4,
-  async run(parts, key) {
-    const link = await findPageLink(parts, key);
+  async run(deps, key) {
+    const link = await findPageLink(deps, key);
     if (!link) return;
     try {
-      if (link.page.state === 'off') return await leave(parts, link);
-      if (!link.inService || Number(link.page.pausedUntil) > parts.clock.now().getTime()) return;
-      const outcome = await follow(parts, link);
-      await saveOutcome(parts, link, outcome, pauseAfter(link.usage));
+      if (link.page.state === 'off') return await leave(deps, link);
+      if (!link.inService || Number(link.page.pausedUntil) > deps.clock.now().getTime()) return;
+      const outcome = await follow(deps, link);
+      await saveOutcome(deps, link, outcome, pauseAfter(link.usage));
     } catch (error) {
       if (!isFailure(error, 'throttled')) throw error;
-      await saveOutcome(parts, link, {}, pauseWhenThrottled(error.wait));
-      parts.log.warn({ err: error, connectionId: key.connectionId }, 'polling for leads waits for its next turn');
+      await saveOutcome(deps, link, {}, pauseWhenThrottled(error.wait));
+      deps.log.warn({ err: error, connectionId: key.connectionId }, 'polling for leads waits for its next turn');
     }
   },
 };
 
 export const scheduleLeadPolling: Job = {
   name: 'scheduleLeadPolling',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '*/5 * * * *',
-  async run(parts) {
-    for (const { connectionId, id } of await pages(parts.db).findAll({ attributes: ['connectionId', 'id'], raw: true }))
-      await enqueueForPage(parts, pollLeads, { connectionId, pageId: id });
+  async run(deps) {
+    for (const { connectionId, id } of await pages(deps.db).findAll({ attributes: ['connectionId', 'id'], raw: true }))
+      await enqueueForPage(deps, pollLeads, { connectionId, pageId: id });
   },
 };

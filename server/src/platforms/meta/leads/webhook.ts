@@ -6,9 +6,10 @@ import { groupBy, sortBy } from 'lodash-es';
 import { Op } from 'sequelize';
 import { Type } from 'typebox';
 import { handle } from '../../../accounts/handler';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { ApiError } from '../../../core/http/problem';
 import { hashToken } from '../../../core/secrets';
+import { metaClientOf } from '../client';
 import { fits, readJson } from '../graph/json';
 import { pages } from '../model';
 import { deliveries, fetchLeads } from './deliveries';
@@ -49,8 +50,8 @@ function leadsIn(update: unknown): Announced[] {
 }
 
 /** Notes each lead for every connection that takes its Page. Rows go in one order, so two deliveries cannot deadlock. */
-function storeAnnounced(parts: Parts, announced: Announced[]): Promise<void> {
-  const { db, clock } = parts;
+function storeAnnounced(deps: Dependencies, announced: Announced[]): Promise<void> {
+  const { db, clock } = deps;
   const byPage = groupBy(sortBy(announced, 'externalId'), 'pageId');
   const times = { attempts: 0, announcedAt: clock.now(), dueAt: clock.now() };
   return db.transaction(async (transaction) => {
@@ -59,7 +60,7 @@ function storeAnnounced(parts: Parts, announced: Announced[]): Promise<void> {
     for (const { connectionId, id: pageId } of takers) {
       const rows = (byPage[pageId] ?? []).map((lead) => ({ ...lead, ...times, connectionId }));
       await deliveries(db).bulkCreate(rows, { ignoreDuplicates: true, returning: false, transaction });
-      await enqueueForPage(parts, fetchLeads, { connectionId, pageId }, { transaction });
+      await enqueueForPage(deps, fetchLeads, { connectionId, pageId }, { transaction });
     }
   });
 }
@@ -71,17 +72,18 @@ export const webhookHandlers = [
     return void response.type('text').send(query['hub.challenge']);
   }),
 
-  handle('receiveMetaWebhook', async (parts, { request, response }) => {
+  handle('receiveMetaWebhook', async (deps, { request, response }) => {
     const signature = request.get('X-Hub-Signature-256');
-    if (!parts.meta || !signature) throw new ApiError('bad_signature');
+    const meta = metaClientOf(deps);
+    if (!meta || !signature) throw new ApiError('bad_signature');
     await readBytes(request, response);
     const bytes = (request.body as Buffer | undefined) ?? Buffer.alloc(0);
-    const expected = createHmac('sha256', parts.meta.appSecret).update(bytes).digest('hex');
+    const expected = createHmac('sha256', meta.appSecret).update(bytes).digest('hex');
     if (!isSame(signature, `sha256=${expected}`)) throw new ApiError('bad_signature');
 
     const update = readJson(bytes.toString());
     if (update === undefined) throw new ApiError('malformed_request');
-    await storeAnnounced(parts, leadsIn(update));
+    await storeAnnounced(deps, leadsIn(update));
     response.type('text').send('OK');
   }),
 ];

@@ -12,13 +12,13 @@ import { isSharedAddress, sharedBlockLength } from './sharing';
 const HOLDOUT_ONE_IN = 10;
 
 /** The addresses that one offender is taken to command, and within which blocks merge. Home IPv4 ranges never do. */
-export function territoryOf(ip: string, network: NetworkFacts): string {
+export function blockScopeOf(ip: string, network: NetworkFacts): string {
   return ip.includes(':') || isDataCentre(network) ? neighbourhoodOf(ip) : ip;
 }
 
 /** The draw depends on the domain's secret salt, so an offender can neither foresee it nor draw again. */
-export function isHeldOut({ holdout, salt }: ProtectedDomain, territory: string): boolean {
-  return holdout && hash('sha256', `${salt} holdout ${territory}`, 'buffer').readUInt32BE() % HOLDOUT_ONE_IN === 0;
+export function isHeldOut({ holdout, salt }: ProtectedDomain, scope: string): boolean {
+  return holdout && hash('sha256', `${salt} holdout ${scope}`, 'buffer').readUInt32BE() % HOLDOUT_ONE_IN === 0;
 }
 
 export function offenceOf(visit: Visit, assessment: Assessment): Offence {
@@ -35,12 +35,12 @@ export function offenceOf(visit: Visit, assessment: Assessment): Offence {
   };
 }
 
-/** How often, and over how many days, the offender had already clicked from this territory. */
+/** How often, and over how many days, the offender had already clicked from this scope. */
 export function paceOf(
-  { own, trails, network }: Evidence,
+  { own, histories, network }: Evidence,
   { shared }: Offence,
 ): { repeats: number; repeatDays: number } {
-  const { marks } = (isDataCentre(network) && trails.range) || trails.address;
-  const its = shared ? marks.filter(({ device }) => device === own.device) : marks;
+  const { records } = (isDataCentre(network) && histories.range) || histories.address;
+  const its = shared ? records.filter(({ device }) => device === own.device) : records;
   return { repeats: its.length, repeatDays: Math.max(0, own.at - (its[0] ?? own).at) / DAY_SECONDS };
 }

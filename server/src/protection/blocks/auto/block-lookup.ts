@@ -4,8 +4,8 @@ import type { Store } from '../../../core/db/store';
 import { neighbourhoodOf } from '../../scoring/address';
 import { allowlistEntries } from '../allowlist-model';
 import { blocks, type BlockRow, type ListedValue } from '../model';
-import { blockSpells, type SpellRow } from './block-periods';
-import { covers, Territory } from './block-scope';
+import { blockPeriods, type BlockPeriodRow } from './block-periods';
+import { covers, BlockScope } from './block-scope';
 
 /** One device at one address, at the time of one hit. */
 export interface BlockKeys {
@@ -20,12 +20,12 @@ export interface BlockKeys {
 export interface BlockRows {
   blocks: BlockRow[];
   allowlist: ListedValue[];
-  periods: SpellRow[];
+  periods: BlockPeriodRow[];
 }
 
 /** How a visitor stands with the blocks and the allowlist. */
 export interface Blocking {
-  scope: Territory;
+  scope: BlockScope;
   /** Its address or its device is on the allowlist. */
   allowed: boolean;
   deviceBlocked: boolean;
@@ -36,7 +36,7 @@ const NEIGHBOURHOOD = `set_masklen(wanted.network, case family(wanted.network) w
 const OVERLAPPING_RANGE = `kind = 'range' and blocks.network && wanted.network
   and blocks.network between ${NEIGHBOURHOOD} and host(broadcast(${NEIGHBOURHOOD}))::inet`;
 const ALLOWS = 'allowlist_entries.value = wanted.value or allowlist_entries.network && wanted.network';
-const UNDER_WAY = 'block_spells.territory = wanted.territory and block_spells.ends_at > wanted.ends_at';
+const UNDER_WAY = 'block_periods.scope = wanted.scope and block_periods.ends_at > wanted.ends_at';
 
 export async function findBlockRows(store: Store, keys: BlockKeys[]): Promise<BlockRows> {
   const values = keys.flatMap(({ domainId, ip, deviceFingerprint }) => [
@@ -49,12 +49,12 @@ export async function findBlockRows(store: Store, keys: BlockKeys[]): Promise<Bl
     network: scope,
     value: deviceFingerprint,
   }));
-  const scopes = keys.map(({ domainId, scope, at }) => ({ domainId, territory: scope, endsAt: at }));
+  const scopes = keys.map(({ domainId, scope, at }) => ({ domainId, scope: scope, endsAt: at }));
   const [exact, ranges, allowlist, periods] = await Promise.all([
     store.find(blocks, values),
     store.find(blocks, networks, OVERLAPPING_RANGE),
     store.find(allowlistEntries, entries, ALLOWS),
-    store.find(blockSpells, scopes, UNDER_WAY),
+    store.find(blockPeriods, scopes, UNDER_WAY),
   ]);
   return { blocks: [...exact, ...ranges].filter(({ syncState }) => syncState !== 'removing'), allowlist, periods };
 }
@@ -70,15 +70,15 @@ function byNeighbourhood<Row extends ListedValue>(rows: Row[]): Map<string, Row[
 export class BlockLookup {
   private readonly blocks: Map<string, BlockRow[]>;
   private readonly allowlist: Map<string, ListedValue[]>;
-  private readonly periods: DomainMap<string, SpellRow>;
-  private readonly scopes = new DomainMap<string, Territory>();
+  private readonly periods: DomainMap<string, BlockPeriodRow>;
+  private readonly scopes = new DomainMap<string, BlockScope>();
 
   constructor(found: BlockRows[]) {
     this.blocks = byNeighbourhood(found.flatMap((rows) => rows.blocks));
     this.allowlist = byNeighbourhood(found.flatMap((rows) => rows.allowlist));
     const periods = found.flatMap((rows) => rows.periods);
     // PostgreSQL writes a single IPv4 address as a /32. An IPv6 scope is always a /64.
-    this.periods = DomainMap.of(sortBy(periods, 'startedAt'), ({ territory }) => territory.replace('/32', ''));
+    this.periods = DomainMap.of(sortBy(periods, 'startedAt'), ({ scope }) => scope.replace('/32', ''));
   }
 
   /** Visitors in one scope get the same object, so each sees the blocks that the ones before it caused. */
@@ -89,12 +89,12 @@ export class BlockLookup {
     return { scope, allowed: this.allowlist.has(device) || scope.allows(ip), deviceBlocked: this.blocks.has(device) };
   }
 
-  private openScope({ domainId, ip, scope }: BlockKeys): Territory {
+  private openScope({ domainId, ip, scope }: BlockKeys): BlockScope {
     const overlapping = <Row extends ListedValue>(rows: Map<string, Row[]>): Row[] => {
       const near = rows.size > 0 ? rows.get(domainId + neighbourhoodOf(ip)) : undefined;
       return near?.filter(({ value }) => covers(value, scope) || covers(scope, value)) ?? [];
     };
-    return new Territory(domainId, scope, {
+    return new BlockScope(domainId, scope, {
       blocks: overlapping(this.blocks),
       allowed: overlapping(this.allowlist).map(({ value }) => value),
       period: this.periods.get(domainId, scope),

@@ -3,9 +3,9 @@ import { defineModel } from '../../../core/db/model';
 import type { Offence } from './offences';
 
 /** A stretch of time for which an offender is blocked, or would be but for the holdout. */
-export interface SpellRow {
+export interface BlockPeriodRow {
   domainId: string;
-  territory: string;
+  scope: string;
   startedAt: Date;
   endsAt: Date;
   heldOut: boolean;
@@ -17,9 +17,9 @@ export interface SpellRow {
   offences: Offence[];
 }
 
-export const blockSpells = defineModel<SpellRow>('block_spells', {
+export const blockPeriods = defineModel<BlockPeriodRow>('block_periods', {
   domainId: { type: DataTypes.UUID, primaryKey: true },
-  territory: { type: DataTypes.CIDR, primaryKey: true },
+  scope: { type: DataTypes.CIDR, primaryKey: true },
   startedAt: { type: DataTypes.DATE, primaryKey: true },
   endsAt: DataTypes.DATE,
   heldOut: DataTypes.BOOLEAN,

@@ -2,7 +2,7 @@ import { networkHolds, type BlockSource } from '@clickweir/contract';
 import { CLOCK_SLACK } from '../../../core/clock';
 import { lineOf } from '../../scoring/address';
 import type { BlockRow } from '../model';
-import type { SpellRow } from './block-periods';
+import type { BlockPeriodRow } from './block-periods';
 import { blocksFor, trimOffences, type Offence } from './offences';
 import { SHARED_BLOCK } from './sharing';
 
@@ -22,7 +22,7 @@ interface Stored {
   blocks: BlockRow[];
   /** The values of the allowlist entries that overlap it. */
   allowed: string[];
-  period?: SpellRow;
+  period?: BlockPeriodRow;
 }
 
 function liveBlockOf(block: BlockRow): LiveBlock {
@@ -44,11 +44,11 @@ export type BlockChange =
   | { action: 'merge' | 'withdraw' };
 
 /** One address, or one range in which blocks merge, with its blocks and its offences. Changes stay in memory. */
-export class Territory {
+export class BlockScope {
   private readonly blocks: Map<string, LiveBlock>;
   private readonly allowed: string[];
-  spell: SpellRow | null;
-  readonly changedPeriods = new Set<SpellRow>();
+  period: BlockPeriodRow | null;
+  readonly changedPeriods = new Set<BlockPeriodRow>();
   readonly changes = new Map<string, BlockChange>();
 
   constructor(
@@ -58,15 +58,15 @@ export class Territory {
   ) {
     this.blocks = new Map(blocks.map((block) => [block.value, liveBlockOf(block)]));
     this.allowed = allowed;
-    this.spell = period ?? null;
+    this.period = period ?? null;
   }
 
   /** Lets go of the blocks and offences that have run out by then. */
   advanceTo(at: Date): void {
     const isLive = ({ until }: { until: number }): boolean => until > at.getTime();
     for (const [value, block] of this.blocks) if (!isLive(block)) this.blocks.delete(value);
-    if (this.spell && this.spell.endsAt <= at) this.spell = null;
-    if (this.spell) this.spell.offences = this.spell.offences.filter(isLive);
+    if (this.period && this.period.endsAt <= at) this.period = null;
+    if (this.period) this.period.offences = this.period.offences.filter(isLive);
   }
 
   allows(ip: string): boolean {
@@ -84,33 +84,33 @@ export class Territory {
 
   /** Whether only the holdout keeps this address from being blocked. */
   wouldBlock(ip: string): boolean {
-    return Boolean(this.spell?.heldOut) && [...this.wanted().keys()].some((value) => covers(value, ip));
+    return Boolean(this.period?.heldOut) && [...this.wanted().keys()].some((value) => covers(value, ip));
   }
 
   countReturn(): void {
-    if (!this.spell) return;
-    this.spell.returns += 1;
-    this.changedPeriods.add(this.spell);
+    if (!this.period) return;
+    this.period.returns += 1;
+    this.changedPeriods.add(this.period);
   }
 
-  convict(offence: Offence, opening: Pick<SpellRow, 'heldOut' | 'repeats' | 'repeatDays'>): void {
-    if (this.spell?.heldOut !== opening.heldOut) {
-      const { domainId, value: territory } = this;
+  convict(offence: Offence, opening: Pick<BlockPeriodRow, 'heldOut' | 'repeats' | 'repeatDays'>): void {
+    if (this.period?.heldOut !== opening.heldOut) {
+      const { domainId, value: scope } = this;
       const startedAt = new Date(offence.at);
-      this.spell = { domainId, territory, startedAt, endsAt: startedAt, returns: 0, offences: [], ...opening };
+      this.period = { domainId, scope, startedAt, endsAt: startedAt, returns: 0, offences: [], ...opening };
     }
-    this.revise([...this.spell.offences, offence], offence.ip, 'merge');
+    this.revise([...this.period.offences, offence], offence.ip, 'merge');
   }
 
   /** Gives a click the full block after all, when the rest of its visit has removed the doubt behind a short one. */
   reconsider(sessionId: string, judge: () => Offence): void {
-    const short = this.spell?.offences.find((offence) => offence.shared && offence.sessionId === sessionId);
+    const short = this.period?.offences.find((offence) => offence.shared && offence.sessionId === sessionId);
     const offence = short && judge();
     if (offence && !offence.shared) this.replace(short, offence);
   }
 
   withdraw(sessionId: string, ip: string): void {
-    const offences = this.spell?.offences ?? [];
+    const offences = this.period?.offences ?? [];
     const standing = offences.filter((offence) => offence.sessionId !== sessionId);
     if (standing.length < offences.length) this.revise(standing, ip, 'withdraw');
   }
@@ -127,30 +127,30 @@ export class Territory {
   }
 
   private replace(old: Offence, offence: Offence): void {
-    this.revise(this.spell?.offences.map((each) => (each === old ? offence : each)) ?? [], old.ip, 'merge');
+    this.revise(this.period?.offences.map((each) => (each === old ? offence : each)) ?? [], old.ip, 'merge');
   }
 
   private longOffences(ip: string): Offence[] {
-    return this.spell?.offences.filter((offence) => !offence.shared && lineOf(offence.ip) === lineOf(ip)) ?? [];
+    return this.period?.offences.filter((offence) => !offence.shared && lineOf(offence.ip) === lineOf(ip)) ?? [];
   }
 
   private wanted(): Map<string, Offence> {
     const mayMerge = this.value.includes('/') && this.allowed.length === 0;
-    const offences = this.spell?.offences.filter(({ ip }) => !this.allows(ip)) ?? [];
+    const offences = this.period?.offences.filter(({ ip }) => !this.allows(ip)) ?? [];
     return blocksFor(offences, mayMerge ? this.value : null);
   }
 
   /** Brings the blocks in line with the offences, after those of `ip` changed. */
   private revise(offences: Offence[], ip: string, leaving: 'merge' | 'withdraw'): void {
-    const { spell } = this;
-    if (!spell) return;
+    const { period } = this;
+    if (!period) return;
     const before = this.wanted();
-    spell.offences = offences;
+    period.offences = offences;
     const after = this.wanted();
-    spell.offences = trimOffences(offences);
-    spell.endsAt = new Date(Math.max(spell.startedAt.getTime(), ...spell.offences.map(({ until }) => until)));
-    this.changedPeriods.add(spell);
-    if (spell.heldOut) return;
+    period.offences = trimOffences(offences);
+    period.endsAt = new Date(Math.max(period.startedAt.getTime(), ...period.offences.map(({ until }) => until)));
+    this.changedPeriods.add(period);
+    if (period.heldOut) return;
 
     for (const value of before.keys()) if (!after.has(value)) this.lift(value, leaving);
     for (const [value, offence] of after) if (covers(value, ip) || !before.has(value)) this.impose(value, offence);

@@ -2,12 +2,12 @@ import type { Assessment } from '../../scoring/assess';
 import { isEngaged } from '../../scoring/outcome';
 import type { Visit } from '../../scoring/visit';
 import { isHeldOut, offenceOf, paceOf } from './block-duration';
-import type { Territory } from './block-scope';
+import type { BlockScope } from './block-scope';
 import { provesShared } from './sharing';
 
 /** Acts on a new verdict, and tells whether this click is the one that got its address blocked. */
 export function enforce(
-  territory: Territory,
+  scope: BlockScope,
   visit: Visit,
   assessment: Assessment,
   before: { fake: boolean; causedBlock: boolean },
@@ -15,27 +15,27 @@ export function enforce(
   const { domain, ip } = visit;
   const { evidence, verdict, isNewClick } = assessment;
   const isBystander = isEngaged(evidence.own.outcome) && verdict.riskScore < visit.threshold;
-  if (isBystander && territory.spell && provesShared(evidence)) territory.shorten(ip, visit.lastHitAt.getTime());
+  if (isBystander && scope.period && provesShared(evidence)) scope.shorten(ip, visit.lastHitAt.getTime());
 
-  const heldOut = isHeldOut(domain, territory.value);
-  const wouldBeExcluded = heldOut && territory.wouldBlock(ip);
+  const heldOut = isHeldOut(domain, scope.value);
+  const wouldBeExcluded = heldOut && scope.wouldBlock(ip);
   // Exclusions are Google's alone, so they would have prevented no other platform's click.
-  if (wouldBeExcluded && isNewClick && visit.platform === 'google') territory.countReturn();
+  if (wouldBeExcluded && isNewClick && visit.platform === 'google') scope.countReturn();
 
   if (!verdict.fake) {
-    if (before.fake) territory.withdraw(visit.id, ip);
+    if (before.fake) scope.withdraw(visit.id, ip);
     return false;
   }
   if (before.fake) {
-    territory.reconsider(visit.id, () => offenceOf(visit, assessment));
+    scope.reconsider(visit.id, () => offenceOf(visit, assessment));
     return before.causedBlock;
   }
-  if (!domain.autoBlock || wouldBeExcluded || territory.isBlocked(ip, 'manual')) return false;
+  if (!domain.autoBlock || wouldBeExcluded || scope.isBlocked(ip, 'manual')) return false;
 
-  const wasBlocked = territory.isBlocked(ip);
+  const wasBlocked = scope.isBlocked(ip);
   const offence = offenceOf(visit, assessment);
   // An offender who was blocked before the holdout began stays blocked.
-  const opening = { heldOut: heldOut && (territory.spell?.heldOut ?? !wasBlocked), ...paceOf(evidence, offence) };
-  territory.convict(offence, opening);
+  const opening = { heldOut: heldOut && (scope.period?.heldOut ?? !wasBlocked), ...paceOf(evidence, offence) };
+  scope.convict(offence, opening);
   return !wasBlocked && !opening.heldOut;
 }

@@ -1,9 +1,9 @@
 import type { BlockValue } from '@clickweir/contract';
 import { map, uniq } from 'lodash-es';
 import { execute, select } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { lineOf } from '../../scoring/address';
-import { rentedRangeOf, trailKey } from '../../scoring/history/keys';
+import { rentedRangeOf, historyKey } from '../../scoring/history/keys';
 import { forgiveClicks } from '../../scoring/history/store';
 import type { LockedDomain } from '../change-blocks';
 
@@ -13,13 +13,13 @@ const OTHER_OFFENCES = `from json_array_elements(offences) offence
 
 /** Clears the clicks behind blocks that the user lifts, so that the next ordinary one does not bring them back. */
 export async function forgive(
-  parts: Parts,
+  deps: Dependencies,
   { domain, transaction }: LockedDomain,
   lifted: BlockValue[],
 ): Promise<void> {
-  const [domainId, values, now] = [domain.id, map(lifted, 'value'), parts.clock.now()];
+  const [domainId, values, now] = [domain.id, map(lifted, 'value'), deps.clock.now()];
   const offenders = await select<{ ip: string; device: string }>(
-    parts.db,
+    deps.db,
     `select host(ip) as ip, device_fingerprint as device from unnest($values::inet[]) area
        join visitors on domain_id = $domainId and ip between host(area)::inet and host(broadcast(area))::inet
       where fake_clicks > 0 order by last_seen desc limit ${MOST_VISITORS}`,
@@ -29,20 +29,22 @@ export async function forgive(
   const firstAddressOf = ({ value }: BlockValue): string => value.replace(/\/.*/, '');
   const ranges = lifted.filter(({ kind }) => kind === 'range');
   const keys = uniq([
-    ...[...map(offenders, 'ip'), ...lifted.map(firstAddressOf)].map((ip) => trailKey(domainId, 'address', lineOf(ip))),
-    ...offenders.map(({ device }) => trailKey(domainId, 'device', device)),
-    ...ranges.map((range) => trailKey(domainId, 'range', rentedRangeOf(firstAddressOf(range)))),
+    ...[...map(offenders, 'ip'), ...lifted.map(firstAddressOf)].map((ip) =>
+      historyKey(domainId, 'address', lineOf(ip)),
+    ),
+    ...offenders.map(({ device }) => historyKey(domainId, 'device', device)),
+    ...ranges.map((range) => historyKey(domainId, 'range', rentedRangeOf(firstAddressOf(range)))),
   ]);
 
-  await forgiveClicks(parts, domainId, keys, transaction);
+  await forgiveClicks(deps, domainId, keys, transaction);
 
   // A neighbour in the same range keeps its own offences.
   await execute(
-    parts.db,
-    `update block_spells
+    deps.db,
+    `update block_periods
         set offences = coalesce((select json_agg(offence) ${OTHER_OFFENCES}), '[]'),
             ends_at = case when exists (select ${OTHER_OFFENCES}) then ends_at else $now end
-      where domain_id = $domainId and territory && any($values::inet[]) and ends_at > $now`,
+      where domain_id = $domainId and scope && any($values::inet[]) and ends_at > $now`,
     { domainId, values, now },
     transaction,
   );

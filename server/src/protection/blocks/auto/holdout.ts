@@ -31,9 +31,9 @@ export async function readHoldoutSample(
     `select count(*) as offenders, coalesce(sum(days), 0) as days, coalesce(sum(returns), 0)::float8 as returns,
             coalesce(sum(returns::float8 ^ 2), 0) as squares, coalesce(max(returns), 0) as most
        from (select sum(least(end_day, $now) - start_day) as days, sum(returns) as returns
-               from block_spells
+               from block_periods
               where domain_id = $domainId and held_out and least(end_day, $now) > greatest(start_day, $since)
-              group by territory) offenders`,
+              group by scope) offenders`,
     { domainId, now: dayNumber(now), since: dayNumber(shift(now, -WINDOW)) },
     transaction,
   );

@@ -4,11 +4,11 @@ import type { Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { execute, select } from '../../../core/db/sql';
 import type { Store } from '../../../core/db/store';
-import type { Parts } from '../../../core/dependencies';
-import { recordBlocksAdded, type BlocksAdded } from '../../rollups/blocks-added';
+import type { Dependencies } from '../../../core/dependencies';
+import { blocksAdded, type BlocksAdded } from '../events';
 import { requestSync } from '../request-sync';
-import { blockSpells } from './block-periods';
-import type { Territory } from './block-scope';
+import { blockPeriods } from './block-periods';
+import type { BlockScope } from './block-scope';
 import type { Offence } from './offences';
 
 interface Imposed {
@@ -24,7 +24,7 @@ interface Lifted {
   withdrawn: boolean;
 }
 
-async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Transaction): Promise<void> {
+async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transaction: Transaction): Promise<void> {
   if (imposed.length === 0) return;
   const rows = imposed.map(({ domainId, value, offence }) => ({
     domain_id: domainId,
@@ -63,7 +63,7 @@ async function imposeBlocks({ db }: Parts, imposed: Imposed[], transaction: Tran
 }
 
 /** Starts the blocks' way out, and gives those that no longer count as having been added. */
-async function liftBlocks({ db }: Parts, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
+async function liftBlocks({ db }: Dependencies, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
   const uncounted: BlocksAdded[] = [];
   for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
     const rows = await select<{ value: string; at: Date }>(
@@ -81,11 +81,11 @@ async function liftBlocks({ db }: Parts, lifted: Lifted[], transaction: Transact
 }
 
 /** Writes what a batch decided. An offender who is already blocked costs two statements, and no offender none. */
-export async function saveTerritories(parts: Parts, store: Store, territories: Territory[]): Promise<void> {
+export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: BlockScope[]): Promise<void> {
   const { transaction } = store;
   const imposed: Imposed[] = [];
   const lifted: Lifted[] = [];
-  for (const { domainId, changes } of territories) {
+  for (const { domainId, changes } of scopes) {
     for (const [value, change] of changes) {
       if ('offence' in change)
         imposed.push({ domainId, value, offence: change.offence, isNew: change.action === 'add' });
@@ -93,21 +93,21 @@ export async function saveTerritories(parts: Parts, store: Store, territories: T
     }
   }
   // A period that was withdrawn gives way to one that began in the same instant.
-  const periods = territories.flatMap(({ changedPeriods }) =>
+  const periods = scopes.flatMap(({ changedPeriods }) =>
     uniqBy([...changedPeriods].reverse(), ({ startedAt }) => startedAt.getTime()),
   );
-  store.insert(blockSpells, periods, 'overwrite');
-  await imposeBlocks(parts, imposed, transaction);
-  const uncounted = await liftBlocks(parts, lifted, transaction);
+  store.insert(blockPeriods, periods, 'overwrite');
+  await imposeBlocks(deps, imposed, transaction);
+  const uncounted = await liftBlocks(deps, lifted, transaction);
 
   const added = imposed.filter(({ isNew }) => isNew);
   const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.at) }));
-  await recordBlocksAdded(parts, [...counted, ...uncounted], transaction);
+  await blocksAdded.publish(deps, [...counted, ...uncounted], transaction);
   for (const [domainId, blocks] of Object.entries(groupBy(added, 'domainId'))) {
     const latest = blocks.at(-1);
     const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: blocks.length };
-    await notify(parts, { domainId, kind: 'blockAdded', ...about }, transaction);
+    await notify(deps, { domainId, kind: 'blockAdded', ...about }, transaction);
   }
   const changedDomains = new Set([...added, ...lifted].map(({ domainId }) => domainId));
-  if (changedDomains.size > 0) await requestSync(parts, [...changedDomains], transaction);
+  if (changedDomains.size > 0) await requestSync(deps, [...changedDomains], transaction);
 }

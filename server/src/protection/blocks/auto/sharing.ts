@@ -17,9 +17,10 @@ const ACTED = new Set(['alike_visits', 'clockwork', 'mechanical_pointer']);
 const ROAMING = new Set(['repeat_hidden', 'rotating_addresses']);
 
 /** A person who came by hand from other hidden addresses is on a VPN now too, even if the address data misses it. */
-function isHoppingVpns({ own, trails: { disguise, traits } }: Evidence): boolean {
-  return [...(disguise?.marks ?? []), ...(traits?.marks ?? [])].some(
-    (mark) => mark.hidden && mark.outcome === 'brief' && mark.traits === own.traits && mark.address !== own.address,
+function isHoppingVpns({ own, histories: { disguise, traits } }: Evidence): boolean {
+  return [...(disguise?.records ?? []), ...(traits?.records ?? [])].some(
+    (record) =>
+      record.hidden && record.outcome === 'brief' && record.traits === own.traits && record.address !== own.address,
   );
 }
 
@@ -45,8 +46,8 @@ export function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Ass
 }
 
 /** The busier a shared address, the shorter its block: it should seldom cost even one other person's click. */
-export function sharedBlockLength({ own, trails: { address } }: Evidence): number {
-  const others = address.marks.filter(({ traits, returning }) => traits !== own.traits && !returning);
+export function sharedBlockLength({ own, histories: { address } }: Evidence): number {
+  const others = address.records.filter(({ traits, returning }) => traits !== own.traits && !returning);
   const [first] = others;
   if (!first || others.length < BUSY_CLICKS) return SHARED_BLOCK;
   const usualGap = ((own.at - first.at) * SECOND) / others.length;

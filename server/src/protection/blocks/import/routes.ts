@@ -3,7 +3,7 @@ import type { BlockValue, ImportResult } from '@clickweir/contract';
 import { map, partition, truncate } from 'lodash-es';
 import { col } from 'sequelize';
 import { handle } from '../../../accounts/handler';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { blocksMadeBy, planManualBlocks, saveManualBlocks, type Outcome } from '../add-manual';
 import { allowlistEntries } from '../allowlist-model';
 import { changeBlocks, findLiveBlocks } from '../change-blocks';
@@ -16,7 +16,7 @@ import { rangeWithout } from '../values';
 import { readList, type Listed } from './read-list';
 
 /** Replaces each range that holds allowed addresses with the rest of it, and reports those addresses. */
-async function leaveOutAllowed({ db }: Parts, domainId: string, list: Listed[]): Promise<Listed[]> {
+async function leaveOutAllowed({ db }: Dependencies, domainId: string, list: Listed[]): Promise<Listed[]> {
   const allowed = new ValueIndex(await allowlistEntries(db).findAll({ where: { domainId }, raw: true }));
   const split = new Set<string>();
   return flatMapInTurns(list, (listed): Listed[] => {
@@ -50,33 +50,33 @@ function reportOn(list: Listed[], outcomes: Outcome[]): Omit<ImportResult, 'impo
 }
 
 export const importHandlers = [
-  handle('importBlocks', async (parts, { domain, query, body }) => {
-    const list = await leaveOutAllowed(parts, domain.id, await readList(body, query));
+  handle('importBlocks', async (deps, { domain, query, body }) => {
+    const list = await leaveOutAllowed(deps, domain.id, await readList(body, query));
     const values = map(list, 'found').filter((found): found is BlockValue => typeof found !== 'string');
     if (query.dryRun) {
-      const outcomes = await planManualBlocks(parts, { domain }, values, { adoptAuto: true });
-      const waiting = await countWaiting(parts, domain.id, blocksMadeBy(outcomes));
+      const outcomes = await planManualBlocks(deps, { domain }, values, { adoptAuto: true });
+      const waiting = await countWaiting(deps, domain.id, blocksMadeBy(outcomes));
       return { ...reportOn(list, outcomes), importId: null, waiting };
     }
 
     const importId = randomUUID();
-    return changeBlocks(parts, domain.id, async (locked) => {
-      const outcomes = await planManualBlocks(parts, locked, values, { adoptAuto: true, importId });
+    return changeBlocks(deps, domain.id, async (locked) => {
+      const outcomes = await planManualBlocks(deps, locked, values, { adoptAuto: true, importId });
       const report = reportOn(list, outcomes);
-      const waiting = await countWaiting(parts, domain.id, blocksMadeBy(outcomes), locked.transaction);
-      await saveManualBlocks(parts, locked, outcomes);
+      const waiting = await countWaiting(deps, domain.id, blocksMadeBy(outcomes), locked.transaction);
+      await saveManualBlocks(deps, locked, outcomes);
       return { ...report, importId: report.added > 0 ? importId : null, waiting };
     });
   }),
 
-  handle('undoImport', (parts, { domain, body: { importId } }) =>
-    changeBlocks(parts, domain.id, async (locked) => {
-      const [wereAuto, added] = partition(await findLiveBlocks(parts, locked, { importId }), 'autoExpiresAt');
-      await blocks(parts.db).update(
+  handle('undoImport', (deps, { domain, body: { importId } }) =>
+    changeBlocks(deps, domain.id, async (locked) => {
+      const [wereAuto, added] = partition(await findLiveBlocks(deps, locked, { importId }), 'autoExpiresAt');
+      await blocks(deps.db).update(
         { source: 'auto', expiresAt: col('auto_expires_at'), importId: null, autoExpiresAt: null },
         { where: { domainId: domain.id, id: map(wereAuto, 'id') }, transaction: locked.transaction },
       );
-      await startRemoval(parts, locked, added);
+      await startRemoval(deps, locked, added);
       return { removing: added.length };
     }),
   ),

@@ -1,6 +1,7 @@
-import type { Parts } from '../../../core/dependencies';
-import { isProxyAddress } from '../../../core/http/client-address';
+import type { Dependencies } from '../../../core/dependencies';
+import { addressDataOf } from '../../network/directory';
 import { behindProxy, type NetworkFacts } from '../../network/facts';
+import { isProxyAddress } from '../../network/proxies';
 import { judgeBrowser, type BrowserFinding } from '../../scoring/browser';
 import type { Sender } from '../../scoring/unlisted-proxy';
 import type { Outcome } from '../outcomes';
@@ -15,12 +16,12 @@ export interface EnrichedHit extends ParsedHit {
 }
 
 /** Adds what the address data and the browser checks say. Drops a verified crawler. */
-export function enrich(parts: Parts, parsed: ParsedHit): EnrichedHit | Outcome {
+export function enrich(deps: Dependencies, parsed: ParsedHit): EnrichedHit | Outcome {
   const { hit, ip, headers, claimedClients, proxied } = parsed;
-  const factsOf = (address: string): NetworkFacts => parts.network.lookup(address, headers['user-agent']);
+  const factsOf = (address: string): NetworkFacts => addressDataOf(deps).lookup(address, headers['user-agent']);
   const network = factsOf(ip);
-  const claimedClient = claimedClients?.find((client) => !isProxyAddress(parts, client, factsOf(client)));
-  const sender = isProxyAddress(parts, ip, network) ? 'proxy' : claimedClient ? 'forwarder' : 'visitor';
+  const claimedClient = claimedClients?.find((client) => !isProxyAddress(deps, client, factsOf(client)));
+  const sender = isProxyAddress(deps, ip, network) ? 'proxy' : claimedClient ? 'forwarder' : 'visitor';
   if ((sender === 'proxy' && claimedClient ? factsOf(claimedClient) : network).crawler) return 'crawler';
 
   return {

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { domains, type DomainRow } from '../../../accounts/domains/model';
 import { DAY, MINUTE, shift } from '../../../core/clock';
-import { perServer, type Parts } from '../../../core/dependencies';
+import { perServer, type Dependencies } from '../../../core/dependencies';
 import type { Caller } from '../../scoring/visit';
 import type { Arrival } from '../arrival';
 import type { Outcome } from '../outcomes';
@@ -42,11 +42,11 @@ export interface IdentifiedHit extends EnrichedHit {
 const sitesOf = perServer((): Sites => new LRUCache({ max: 10_000 }));
 
 /** By site key. */
-export async function findSites(parts: Parts, arrivals: Arrival[]): Promise<Sites> {
-  const sites = sitesOf(parts);
+export async function findSites(deps: Dependencies, arrivals: Arrival[]): Promise<Sites> {
+  const sites = sitesOf(deps);
   const siteKey = arrivals.map(({ hit }) => hit.site).filter((key) => !sites.get(key));
   if (siteKey.length === 0) return sites;
-  const found = await domains(parts.db).findAll({
+  const found = await domains(deps.db).findAll({
     attributes: ['id', 'siteKey', 'salt'],
     where: { siteKey },
     raw: true,

@@ -1,7 +1,7 @@
 import type { Store } from '../../../core/db/store';
 import { BlockLookup, type Blocking } from '../../blocks/auto/block-lookup';
-import type { History } from '../../scoring/history/domain-history';
-import type { Trails } from '../../scoring/history/keys';
+import type { DomainHistory } from '../../scoring/history/domain-history';
+import type { Histories } from '../../scoring/history/keys';
 import { historiesIn } from '../../scoring/history/store';
 import { isSameCaller } from '../../scoring/visit';
 import { contextKeysOf, findContext } from '../scoring-context';
@@ -9,14 +9,14 @@ import type { Loaded } from './load';
 import type { ChangedVisit, PlacedHit } from './sessionize';
 
 export interface RecalledVisit extends ChangedVisit {
-  history: History;
-  historyKeys: Trails<number>;
+  history: DomainHistory;
+  historyKeys: Histories<number>;
   blocking: Blocking;
 }
 
 export interface Recalled {
   visits: RecalledVisit[];
-  histories: Map<string, History>;
+  histories: Map<string, DomainHistory>;
 }
 
 /** Gives each visit its domain's earlier clicks, and the blocks and allowlist entries around its visitor. */
@@ -36,7 +36,7 @@ export async function recall(store: Store, loaded: Loaded, hits: PlacedHit[]): P
   const histories = historiesIn([...loaded.domains.keys()], loaded.baselines, historyRows);
   const blocks = new BlockLookup(context);
   const visits = keyed.map(({ changed, keys }) => ({
-    history: histories.get(keys.domainId) as History,
+    history: histories.get(keys.domainId) as DomainHistory,
     historyKeys: keys.historyKeys,
     blocking: blocks.around(keys),
     ...changed,

@@ -2,14 +2,14 @@ import { partition, uniq } from 'lodash-es';
 import { domains } from '../../../accounts/domains/model';
 import type { Table } from '../../../core/db/model';
 import type { Store } from '../../../core/db/store';
-import type { Parts } from '../../../core/dependencies';
-import { noteExclusions, type ExcludedVisit } from '../../../platforms/meta/exclusions';
-import { saveTerritories } from '../../blocks/auto/save';
+import type { Dependencies } from '../../../core/dependencies';
+import { saveAutoBlocks } from '../../blocks/auto/save';
 import { changesToCount, totalChanges } from '../../rollups/changes';
-import type { History } from '../../scoring/history/domain-history';
+import type { DomainHistory } from '../../scoring/history/domain-history';
 import { saveHistories } from '../../scoring/history/store';
 import { clicks, type SessionWithClick } from '../../traffic/clicks';
 import { conversions } from '../../traffic/conversions';
+import { unwantedVisitsSeen, type UnwantedVisit } from '../../traffic/events';
 import { sessions, views, visitors } from '../../traffic/model';
 import { places, placesOf } from '../../traffic/places';
 import { tally } from '../../traffic/tally';
@@ -23,7 +23,7 @@ import type { Loaded } from './load';
 interface Batch extends Loaded {
   hits: AdmittedHit[];
   visits: DecidedVisit[];
-  histories: Map<string, History>;
+  histories: Map<string, DomainHistory>;
 }
 
 const rowsAfter = <Row>(changes: Change<Row>[]): Row[] => changes.map(({ after }) => after);
@@ -50,7 +50,7 @@ function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): v
   }
 }
 
-async function saveTraffic(parts: Parts, store: Store, { traffic, visits }: Batch): Promise<void> {
+async function saveTraffic(deps: Dependencies, store: Store, { traffic, visits }: Batch): Promise<void> {
   const changedSessions = traffic.sessions.changes();
   const changedClicks = changedSessions.flatMap(({ before, after: { click } }) =>
     click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
@@ -73,17 +73,17 @@ async function saveTraffic(parts: Parts, store: Store, { traffic, visits }: Batc
   const changedVisitors = traffic.visitors.changes();
   saveChanges(store, visitors, changedVisitors);
   store.insert(places, placesOf(rowsAfter(changedVisitors.filter(({ before }) => !before))), 'ignore');
-  store.insert(totalChanges, changesToCount(parts, changedSessions));
+  store.insert(totalChanges, changesToCount(deps, changedSessions));
 
   // A returning visitor who consents leaves an anonymous twin behind, without a session.
   for (const { domainId, id, sessionCount, recentSessions } of rowsAfter(changedVisitors)) {
     if (sessionCount > 0 || recentSessions.length > 0) continue;
-    await visitors(parts.db).destroy({ where: { domainId, id }, transaction: store.transaction });
+    await visitors(deps.db).destroy({ where: { domainId, id }, transaction: store.transaction });
   }
 }
 
 /** A hit from its own pages verifies a domain, and the latest tells whether a proxy hides its visitors. */
-async function saveDomains({ db }: Parts, { transaction }: Store, hits: AdmittedHit[]): Promise<void> {
+async function saveDomains({ db }: Dependencies, { transaction }: Store, hits: AdmittedHit[]): Promise<void> {
   const latest = new Map(
     hits.filter(({ originHost }) => originHost).map((hit) => [hit.domain, hit.proxyMisconfigured]),
   );
@@ -93,7 +93,7 @@ async function saveDomains({ db }: Parts, { transaction }: Store, hits: Admitted
   }
 }
 
-function unwantedAmong(visits: DecidedVisit[]): ExcludedVisit[] {
+function unwantedAmong(visits: DecidedVisit[]): UnwantedVisit[] {
   return visits
     .filter(
       ({ effect, session }) => effect !== 'credited' && (session.click?.fake || session.underBlock || session.denied),
@@ -108,11 +108,11 @@ function unwantedAmong(visits: DecidedVisit[]): ExcludedVisit[] {
 }
 
 /** Writes all that the batch changed. The number of statements does not grow with its hits. */
-export async function save(parts: Parts, store: Store, batch: Batch): Promise<void> {
+export async function save(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
   const { hits, visits, baselines, histories } = batch;
-  saveHistories(store, baselines, histories, parts.clock.now());
-  await saveTraffic(parts, store, batch);
-  await noteExclusions(parts, unwantedAmong(visits), store.transaction);
-  await saveTerritories(parts, store, uniq(visits.map(({ blocking }) => blocking.scope)));
-  await saveDomains(parts, store, hits);
+  saveHistories(store, baselines, histories, deps.clock.now());
+  await saveTraffic(deps, store, batch);
+  await unwantedVisitsSeen.publish(deps, unwantedAmong(visits), store.transaction);
+  await saveAutoBlocks(deps, store, uniq(visits.map(({ blocking }) => blocking.scope)));
+  await saveDomains(deps, store, hits);
 }

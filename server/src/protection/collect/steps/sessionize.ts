@@ -1,4 +1,5 @@
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
+import { addressDataOf } from '../../network/directory';
 import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
 import type { Visit } from '../../scoring/visit';
 import type { SessionWithClick } from '../../traffic/clicks';
@@ -19,16 +20,16 @@ export interface PlacedHit extends HitResult {
   changed: ChangedVisit[];
 }
 
-function networkOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): NetworkFacts {
+function networkOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick): NetworkFacts {
   if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
   const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
-  return isAsLookedUp ? hit.network : parts.network.lookup(session.ip, session.userAgent);
+  return isAsLookedUp ? hit.network : addressDataOf(deps).lookup(session.ip, session.userAgent);
 }
 
-function visitOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): Visit {
+function visitOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick): Visit {
   const { id, visitorId, ip, deviceFingerprint, userAgent, startedAt, lastHitAt, threshold, evidence, click } = session;
   const { durationSec, interactions, pageViews, converted } = session;
-  const network = networkOf(parts, hit, session);
+  const network = networkOf(deps, hit, session);
   return {
     domain: hit.domain,
     id,
@@ -51,7 +52,7 @@ function visitOf(parts: Parts, hit: AdmittedHit, session: SessionWithClick): Vis
 }
 
 /** Merges the hit into its view, session and visitor, and opens those that do not exist yet. */
-export function sessionize(parts: Parts, traffic: Traffic, hit: AdmittedHit): PlacedHit {
+export function sessionize(deps: Dependencies, traffic: Traffic, hit: AdmittedHit): PlacedHit {
   const own = hit.originHost === null ? null : placeHit(traffic, hit);
   const credited = creditConversion(traffic, hit, own?.session);
   const converted = hit.hit.type === 'conversion' && (credited ?? own)?.session;
@@ -65,7 +66,7 @@ export function sessionize(parts: Parts, traffic: Traffic, hit: AdmittedHit): Pl
   const changed = [own, credited].flatMap((placed) => {
     // A verdict is final once its visit has ended.
     if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];
-    return { cause: hit, visit: visitOf(parts, hit, placed.session), ...placed };
+    return { cause: hit, visit: visitOf(deps, hit, placed.session), ...placed };
   });
   const { session, effect = 'none' } = own ?? credited ?? {};
   return { outcome: effect === 'none' ? 'duplicate' : 'stored', session, opened: effect === 'opened', changed };

@@ -1,8 +1,8 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Option, type Command } from 'commander';
-import type { Parts } from '../../../core/dependencies';
-import type { WithParts } from '../../../core/module';
+import type { Dependencies } from '../../../core/dependencies';
+import type { WithDependencies } from '../../../core/module';
 import { sourceNamed, SOURCES, type Source } from './sources';
 import { storeFile } from './store';
 
@@ -27,13 +27,13 @@ export async function findLists(location: string, as?: string): Promise<{ source
   return sources.map((source) => ({ source, file: path.join(location, source.name) }));
 }
 
-async function loadLists(parts: Parts, locations: string[], { as, force }: LoadOptions): Promise<void> {
+async function loadLists(deps: Dependencies, locations: string[], { as, force }: LoadOptions): Promise<void> {
   const lists = (await Promise.all(locations.map((location) => findLists(location, as)))).flat();
   if (as && lists.length > 1) throw new Error('--as takes one file.');
   let refused = 0;
   for (const { source, file } of lists) {
     try {
-      const { entries } = await storeFile(parts, source, await readFile(file), force);
+      const { entries } = await storeFile(deps, source, await readFile(file), force);
       console.log(`Loaded ${source.name}: ${entries} entries.`);
     } catch (error) {
       refused += 1;
@@ -43,11 +43,13 @@ async function loadLists(parts: Parts, locations: string[], { as, force }: LoadO
   if (refused > 0) throw new Error(`${refused} of ${lists.length} files were refused. Their last good copies stay.`);
 }
 
-export function networkCommands(program: Command, withParts: WithParts): void {
+export function networkCommands(program: Command, withDependencies: WithDependencies): void {
   program
     .command('network:load <paths...>')
     .description('load network lists from files or folders; running servers take them up within seconds')
     .addOption(new Option('--as <list>', 'the list that a file with another name is').choices(NAMES))
     .option('--force', 'take a list even if it is much smaller or larger than the last')
-    .action((locations: string[], options: LoadOptions) => withParts((parts) => loadLists(parts, locations, options)));
+    .action((locations: string[], options: LoadOptions) =>
+      withDependencies((deps) => loadLists(deps, locations, options)),
+    );
 }

@@ -1,5 +1,5 @@
 import { MINUTE } from '../../../core/clock';
-import { perServer, type Parts } from '../../../core/dependencies';
+import { perServer, type Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job } from '../../../core/jobs/job';
 import type { Service } from '../../../core/module';
 import { isLocationData, SOURCES, type Source } from './sources';
@@ -31,10 +31,10 @@ async function download(source: Source, signal: AbortSignal): Promise<Buffer> {
 }
 
 /** Downloads each source that is due. One that fails keeps its last good copy, and is tried again on the next run. */
-export async function refreshLists(parts: Parts, sources: Source[]): Promise<void> {
-  const { db, clock, log, settings } = parts;
+export async function refreshLists(deps: Dependencies, sources: Source[]): Promise<void> {
+  const { db, clock, log, settings } = deps;
   if (settings.NETWORK_LISTS_REFRESH === 'off') return;
-  const stopping = stoppingOf(parts).signal;
+  const stopping = stoppingOf(deps).signal;
   for (const source of sources) {
     if (stopping.aborted) return;
     const last = await networkFiles(db).findByPk(source.name);
@@ -44,7 +44,7 @@ export async function refreshLists(parts: Parts, sources: Source[]): Promise<voi
     const timer = setTimeout(() => timeout.abort(new Error('its download took too long')), DOWNLOAD_TIMEOUT);
     try {
       const file = await download(source, AbortSignal.any([stopping, timeout.signal]));
-      const { entries } = await storeFile(parts, source, file);
+      const { entries } = await storeFile(deps, source, file);
       log.info({ list: source.name, entries }, 'network list refreshed');
     } catch (error) {
       log.warn({ list: source.name, err: error }, 'network list not refreshed');
@@ -55,16 +55,16 @@ export async function refreshLists(parts: Parts, sources: Source[]): Promise<voi
 
 export const refreshJob: Job = {
   name: 'refreshNetworkLists',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '17 * * * *',
-  run: (parts) => refreshLists(parts, SOURCES),
+  run: (deps) => refreshLists(deps, SOURCES),
 };
 
 /** An operator who has just switched the refresh on need not wait for the hour. */
 export const refreshService: Service = {
   roles: ['worker'],
-  async start(parts) {
-    if (parts.settings.NETWORK_LISTS_REFRESH === 'on') await enqueue(parts, refreshJob, {}, { key: 'start' });
-    return { stop: async () => stoppingOf(parts).abort() };
+  async start(deps) {
+    if (deps.settings.NETWORK_LISTS_REFRESH === 'on') await enqueue(deps, refreshJob, {}, { key: 'start' });
+    return { stop: async () => stoppingOf(deps).abort() };
   },
 };

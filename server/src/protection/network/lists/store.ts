@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { DataTypes, type Sequelize } from 'sequelize';
 import { defineModel } from '../../../core/db/model';
 import { execute, select } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { Source } from './sources';
 
 interface Extent {
@@ -26,7 +26,7 @@ export const networkFiles = defineModel<StoredFile>('network_files', {
   updatedAt: DataTypes.DATE,
 });
 
-const PIECE_BYTES = 2 ** 20;
+const CHUNK_BYTES = 2 ** 20;
 const USUAL_SWING = 2;
 
 const digestOf = (file: Buffer): string => createHash('sha256').update(file).digest('hex');
@@ -44,7 +44,12 @@ function checkSwing({ swing = USUAL_SWING }: Source, before: number, after: numb
 }
 
 /** Makes a file the copy that every process uses. One that is unreadable, empty or implausible throws instead. */
-export async function storeFile({ db, clock }: Parts, source: Source, file: Buffer, force = false): Promise<Extent> {
+export async function storeFile(
+  { db, clock }: Dependencies,
+  source: Source,
+  file: Buffer,
+  force = false,
+): Promise<Extent> {
   const { name } = source;
   const extent = measure(source, file);
   const digest = digestOf(file);
@@ -59,8 +64,8 @@ export async function storeFile({ db, clock }: Parts, source: Source, file: Buff
     await networkFiles(db).upsert(row, { transaction });
     if (last?.digest === digest) return;
     await execute(db, 'delete from network_file_pieces where name = $name', { name }, transaction);
-    for (let start = 0; start < file.length; start += PIECE_BYTES) {
-      const bind = { name, start, bytes: file.subarray(start, start + PIECE_BYTES) };
+    for (let start = 0; start < file.length; start += CHUNK_BYTES) {
+      const bind = { name, start, bytes: file.subarray(start, start + CHUNK_BYTES) };
       await execute(db, 'insert into network_file_pieces values ($name, $start, $bytes)', bind, transaction);
     }
   });
@@ -71,7 +76,7 @@ export async function storeFile({ db, clock }: Parts, source: Source, file: Buff
 export async function readStoredFile(db: Sequelize, { name, size, digest }: StoredFile): Promise<Buffer | null> {
   const file = Buffer.alloc(size);
   const sql = 'select bytes from network_file_pieces where name = $name and start = $start';
-  for (let start = 0; start < size; start += PIECE_BYTES) {
+  for (let start = 0; start < size; start += CHUNK_BYTES) {
     const [piece] = await select<{ bytes: Buffer }>(db, sql, { name, start });
     piece?.bytes.copy(file, start);
   }

@@ -1,11 +1,11 @@
 import type { Outcome } from '../outcome';
 import type { Arrivals } from '../unlisted-proxy';
-import type { Mark } from './click-history';
+import type { ClickRecord } from './click-history';
 
 type KnownOutcome = Exclude<Outcome, 'unknown'>;
 
 /** How the domain's ordinary ad visitors behave. Signals measure against this, so that no site's habits look like fraud. */
-export interface Norm {
+export interface Baseline {
   /** All ad clicks so far, and those that went on to read. */
   clicks: number;
   readers: number;
@@ -19,7 +19,7 @@ export interface Norm {
 }
 
 const LAST_BAND = 23;
-/** At this size the sample is halved, so that the norm follows a new campaign or page. */
+/** At this size the sample is halved, so that the baseline follows a new campaign or page. */
 const FULL_SAMPLE = 1000;
 /** A new domain starts as if it had seen this many visits of a typical site. */
 const PRIOR_VISITS = 30;
@@ -28,7 +28,7 @@ const TYPICAL_BAND_SHARE = 0.07;
 /** However rare something has been, it is never taken as rarer than this. */
 const LEAST_SHARE = 0.01;
 
-export function emptyNorm(): Norm {
+export function emptyBaseline(): Baseline {
   const outcomes = { blank: 0, idle: 0, brief: 0, read: 0, converted: 0 };
   return { clicks: 0, readers: 0, sample: 0, outcomes, lengths: Array<number>(LAST_BAND + 1).fill(0) };
 }
@@ -39,41 +39,45 @@ export function lengthBand(seconds: number): number {
 }
 
 /** Puts a visit into the sample, or takes an earlier state of it out again. */
-export function tally(norm: Norm, { outcome, seconds }: Pick<Mark, 'outcome' | 'seconds'>, change: 1 | -1): void {
+export function tally(
+  baseline: Baseline,
+  { outcome, seconds }: Pick<ClickRecord, 'outcome' | 'seconds'>,
+  change: 1 | -1,
+): void {
   if (outcome === 'unknown') return;
   const changed = (count = 0): number => Math.max(0, count + change);
-  norm.sample = changed(norm.sample);
-  norm.outcomes[outcome] = changed(norm.outcomes[outcome]);
+  baseline.sample = changed(baseline.sample);
+  baseline.outcomes[outcome] = changed(baseline.outcomes[outcome]);
   if (outcome === 'read' || outcome === 'brief')
-    norm.lengths[lengthBand(seconds)] = changed(norm.lengths[lengthBand(seconds)]);
-  if (norm.sample < FULL_SAMPLE) return;
+    baseline.lengths[lengthBand(seconds)] = changed(baseline.lengths[lengthBand(seconds)]);
+  if (baseline.sample < FULL_SAMPLE) return;
 
   const half = (count: number): number => Math.round(count / 2);
-  norm.sample = half(norm.sample);
-  norm.lengths = norm.lengths.map(half);
-  for (const name of Object.keys(TYPICAL) as KnownOutcome[]) norm.outcomes[name] = half(norm.outcomes[name]);
+  baseline.sample = half(baseline.sample);
+  baseline.lengths = baseline.lengths.map(half);
+  for (const name of Object.keys(TYPICAL) as KnownOutcome[]) baseline.outcomes[name] = half(baseline.outcomes[name]);
 }
 
-function shareOf(norm: Norm, count: number, typical: number): number {
-  return Math.max(LEAST_SHARE, (count + typical * PRIOR_VISITS) / (norm.sample + PRIOR_VISITS));
+function shareOf(baseline: Baseline, count: number, typical: number): number {
+  return Math.max(LEAST_SHARE, (count + typical * PRIOR_VISITS) / (baseline.sample + PRIOR_VISITS));
 }
 
 /** The share of ordinary visits that end in one of these ways. */
-export function usualShare(norm: Norm, ...outcomes: KnownOutcome[]): number {
+export function usualShare(baseline: Baseline, ...outcomes: KnownOutcome[]): number {
   let [count, typical] = [0, 0];
   for (const outcome of outcomes) {
-    count += norm.outcomes[outcome];
+    count += baseline.outcomes[outcome];
     typical += TYPICAL[outcome];
   }
-  return Math.min(1 - LEAST_SHARE, shareOf(norm, count, typical));
+  return Math.min(1 - LEAST_SHARE, shareOf(baseline, count, typical));
 }
 
-export function usualBounceShare(norm: Norm): number {
-  return usualShare(norm, 'blank', 'idle', 'brief');
+export function usualBounceShare(baseline: Baseline): number {
+  return usualShare(baseline, 'blank', 'idle', 'brief');
 }
 
 /** The share of ordinary visits that had input and lasted for a time in `width` bands from `first` on. */
-export function usualLengthShare(norm: Norm, first: number, width: number): number {
-  const count = norm.lengths.slice(first, first + width).reduce((sum, visits) => sum + visits, 0);
-  return shareOf(norm, count, TYPICAL_BAND_SHARE * width);
+export function usualLengthShare(baseline: Baseline, first: number, width: number): number {
+  const count = baseline.lengths.slice(first, first + width).reduce((sum, visits) => sum + visits, 0);
+  return shareOf(baseline, count, TYPICAL_BAND_SHARE * width);
 }

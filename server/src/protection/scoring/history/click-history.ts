@@ -1,11 +1,11 @@
 import type { Outcome } from '../outcome';
 
-/** Times in a trail are whole seconds since 1970. */
+/** Times in a click history are whole seconds since 1970. */
 export const HOUR_SECONDS = 3600;
 export const DAY_SECONDS = 24 * HOUR_SECONDS;
 export const MEMORY_DAYS = 30;
-/** However often an address clicks, its trail costs no more than this. It is above the highest click limit. */
-export const MAX_MARKS = 24;
+/** However often an address clicks, its click history costs no more than this. It is above the highest click limit. */
+export const MAX_RECORDS = 24;
 
 /** A person, as far as one can be told from another. Each number is a short hash, good only for comparing. */
 export interface Sighting {
@@ -16,7 +16,7 @@ export interface Sighting {
 }
 
 /** One ad click. */
-export interface Mark extends Sighting {
+export interface ClickRecord extends Sighting {
   click: number;
   address: number;
   /** How many ad clicks the domain had had before it. */
@@ -27,14 +27,14 @@ export interface Mark extends Sighting {
   returning: boolean;
   /** It came through a VPN, a proxy, Tor or a server, or its clock is foreign. */
   hidden: boolean;
-  /** It counts towards the domain's norm. */
+  /** It counts towards the domain's baseline. */
   sampled: boolean;
 }
 
 /** The latest ad clicks that have one thing in common, such as their device or their address. */
-export interface Trail {
+export interface ClickHistory {
   /** Oldest first. */
-  marks: Mark[];
+  records: ClickRecord[];
   /** Of an address: the last few devices that read the site from it, with or without an ad. */
   people?: Sighting[];
   /** Of a kind of device: its clicks that went on to read, and the domain's count of those when it first came. */
@@ -50,8 +50,8 @@ export function toSeconds(instant: Date): number {
 }
 
 /** It has every field, because code that meets objects of one shape runs faster. */
-export const emptyTrail = (): Trail => ({
-  marks: [],
+export const emptyHistory = (): ClickHistory => ({
+  records: [],
   people: undefined,
   readers: undefined,
   readersBefore: undefined,
@@ -59,19 +59,19 @@ export const emptyTrail = (): Trail => ({
   forgivenAt: undefined,
 });
 
-/** Adds a mark in the order of time, or replaces the one of the same click. */
-export function putMark({ marks }: Trail, mark: Mark): void {
-  const index = marks.findLastIndex(({ click }) => click === mark.click);
-  if (index >= 0) marks[index] = mark;
-  else marks.splice(marks.findLastIndex(({ at }) => at <= mark.at) + 1, 0, mark);
-  if (marks.length > MAX_MARKS) marks.shift();
+/** Adds a record in the order of time, or replaces the one of the same click. */
+export function putRecord({ records }: ClickHistory, record: ClickRecord): void {
+  const index = records.findLastIndex(({ click }) => click === record.click);
+  if (index >= 0) records[index] = record;
+  else records.splice(records.findLastIndex(({ at }) => at <= record.at) + 1, 0, record);
+  if (records.length > MAX_RECORDS) records.shift();
 }
 
 /** Drops what is too old to remember at `now`. */
-export function forgetOld(trail: Trail, now: number): void {
+export function forgetOld(clickHistory: ClickHistory, now: number): void {
   const isRecent = ({ at }: { at: number }): boolean => at > now - MEMORY_DAYS * DAY_SECONDS;
-  trail.marks = trail.marks.filter(isRecent);
-  trail.people &&= trail.people.filter(isRecent);
-  if (trail.purchase && !isRecent(trail.purchase)) trail.purchase = undefined;
-  if (trail.forgivenAt && !isRecent({ at: trail.forgivenAt })) trail.forgivenAt = undefined;
+  clickHistory.records = clickHistory.records.filter(isRecent);
+  clickHistory.people &&= clickHistory.people.filter(isRecent);
+  if (clickHistory.purchase && !isRecent(clickHistory.purchase)) clickHistory.purchase = undefined;
+  if (clickHistory.forgivenAt && !isRecent({ at: clickHistory.forgivenAt })) clickHistory.forgivenAt = undefined;
 }

@@ -4,56 +4,64 @@ import { hashOf } from '../../../core/hash';
 import type { Recollection } from '../evidence';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
-import { emptyNorm, tally, type Norm } from './baseline';
-import { emptyTrail, forgetOld, MAX_MARKS, putMark, toSeconds, type Mark, type Trail } from './click-history';
-import { TRAIL_KINDS, type TrailKind, type Trails } from './keys';
+import { emptyBaseline, tally, type Baseline } from './baseline';
+import {
+  emptyHistory,
+  forgetOld,
+  MAX_RECORDS,
+  putRecord,
+  toSeconds,
+  type ClickRecord,
+  type ClickHistory,
+} from './click-history';
+import { HISTORY_KINDS, type HistoryKind, type Histories } from './keys';
 
 const TAG_VALUES = 100_000;
 const CLICK_TAG_VALUES = 1_000_000_000;
 const MAX_PEOPLE = 6;
-const NO_TRAIL = emptyTrail();
-/** Trails that unrelated people share. */
-const COHORTS: ReadonlySet<TrailKind> = new Set(['traits', 'disguise', 'clock']);
-/** A full cohort takes one click in this many seconds, so that on a busy site its marks live to see their visits end. */
+const NO_HISTORY = emptyHistory();
+/** Click histories that unrelated people share. */
+const COHORTS: ReadonlySet<HistoryKind> = new Set(['traits', 'disguise', 'clock']);
+/** A full cohort takes one click in this many seconds, so that on a busy site its records live to see their visits end. */
 const COHORT_SPACING = 10;
 const ORDINARY_POINTS = 30;
 
-/** The norm's sample is chosen without a look at behaviour, or it would only ever confirm itself. */
+/** The baseline's sample is chosen without a look at behaviour, or it would only ever confirm itself. */
 function looksOrdinary(reasons: Reason[]): boolean {
   return reasons.every(({ code, points }) => points < ORDINARY_POINTS || reasonGroup(code) === 'behaviour');
 }
 
-function isTooSoon({ marks }: Trail, mark: Mark): boolean {
-  const isCrowded = marks.length >= MAX_MARKS && mark.at - (marks.at(-1)?.at ?? 0) < COHORT_SPACING;
-  return isCrowded && !marks.some(({ click }) => click === mark.click);
+function isTooSoon({ records }: ClickHistory, record: ClickRecord): boolean {
+  const isCrowded = records.length >= MAX_RECORDS && record.at - (records.at(-1)?.at ?? 0) < COHORT_SPACING;
+  return isCrowded && !records.some(({ click }) => click === record.click);
 }
 
 /** The part of one domain's history that a batch of hits needs, changed in memory hit by hit. */
-export class History {
+export class DomainHistory {
   readonly storedKeys: ReadonlySet<number>;
   readonly changed = new Set<number>();
 
   constructor(
-    readonly norm: Norm = emptyNorm(),
-    readonly trails = new Map<number, Trail>(),
+    readonly baseline: Baseline = emptyBaseline(),
+    readonly histories = new Map<number, ClickHistory>(),
   ) {
-    this.storedKeys = new Set(trails.keys());
+    this.storedKeys = new Set(histories.keys());
   }
 
   /** What was known around this visit at the time of its latest hit. */
-  recall(visit: Visit, keys: Trails<number>): Recollection {
+  recall(visit: Visit, keys: Histories<number>): Recollection {
     const click = hashOf(visit.id) % CLICK_TAG_VALUES;
     const now = toSeconds(visit.lastHitAt);
-    const isOther = (mark: Mark): boolean => mark.click !== click && mark.at <= now + CLOCK_SLACK / SECOND;
-    const others = (key: number | undefined): Trail | undefined => {
+    const isOther = (record: ClickRecord): boolean => record.click !== click && record.at <= now + CLOCK_SLACK / SECOND;
+    const others = (key: number | undefined): ClickHistory | undefined => {
       if (key === undefined) return undefined;
-      const trail = this.trails.get(key);
-      if (!trail) return NO_TRAIL;
-      forgetOld(trail, now);
-      return { ...trail, marks: visit.adClick ? trail.marks.filter(isOther) : [] };
+      const clickHistory = this.histories.get(key);
+      if (!clickHistory) return NO_HISTORY;
+      forgetOld(clickHistory, now);
+      return { ...clickHistory, records: visit.adClick ? clickHistory.records.filter(isOther) : [] };
     };
-    const trails = {
-      address: others(keys.address) ?? NO_TRAIL,
+    const histories = {
+      address: others(keys.address) ?? NO_HISTORY,
       device: others(keys.device),
       range: others(keys.range),
       traits: others(keys.traits),
@@ -61,9 +69,9 @@ export class History {
       clock: others(keys.clock),
     };
 
-    const before = this.markOf(click, keys);
-    const serial = before?.serial ?? this.norm.clicks;
-    const own: Mark = {
+    const before = this.recordOf(click, keys);
+    const serial = before?.serial ?? this.baseline.clicks;
+    const own: ClickRecord = {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
       device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
@@ -73,46 +81,46 @@ export class History {
       serial,
       outcome: outcomeOf(visit),
       seconds: visit.durationSec ?? 0,
-      returning: trails.device?.marks.some((mark) => mark.serial < serial) ?? false,
+      returning: histories.device?.records.some((record) => record.serial < serial) ?? false,
       hidden: keys.range !== undefined,
       sampled: before?.sampled ?? false,
     };
-    return { own, trails, norm: this.norm };
+    return { own, histories, baseline: this.baseline };
   }
 
-  /** Notes an ad click, or how it has gone on, in all its trails but the `spared`. Tells whether it is new. */
+  /** Notes an ad click, or how it has gone on, in all its click histories but the `spared`. Tells whether it is new. */
   recordClick(
-    own: Mark,
-    keys: Trails<number>,
+    own: ClickRecord,
+    keys: Histories<number>,
     verdict: { reasons: Reason[]; fake: boolean },
-    spared: TrailKind[],
+    spared: HistoryKind[],
   ): boolean {
-    const before = this.markOf(own.click, keys);
-    const { marks } = this.trail(keys.address);
-    const wasPushedOut = !before && marks.length >= MAX_MARKS && own.at < (marks[0]?.at ?? 0);
+    const before = this.recordOf(own.click, keys);
+    const { records } = this.clickHistory(keys.address);
+    const wasPushedOut = !before && records.length >= MAX_RECORDS && own.at < (records[0]?.at ?? 0);
     const isNew = !before && !wasPushedOut;
     if (isNew) {
-      this.norm.clicks += 1;
+      this.baseline.clicks += 1;
       own.sampled = !own.returning && looksOrdinary(verdict.reasons);
     }
-    if (before?.sampled) tally(this.norm, before, -1);
-    if (own.sampled) tally(this.norm, own, 1);
+    if (before?.sampled) tally(this.baseline, before, -1);
+    if (own.sampled) tally(this.baseline, own, 1);
     const beganReading = isEngaged(own.outcome) && !wasPushedOut && !(before && isEngaged(before.outcome));
     if (beganReading && !verdict.fake) this.countReader(keys);
 
-    for (const kind of TRAIL_KINDS) {
+    for (const kind of HISTORY_KINDS) {
       const key = keys[kind];
       if (key === undefined) continue;
-      if (spared.includes(kind)) this.dropMark(key, own);
-      else if (!(COHORTS.has(kind) && isTooSoon(this.trail(key), own))) putMark(this.edit(key), own);
+      if (spared.includes(kind)) this.dropRecord(key, own);
+      else if (!(COHORTS.has(kind) && isTooSoon(this.clickHistory(key), own))) putRecord(this.edit(key), own);
     }
     return isNew;
   }
 
   /** Notes that someone read or bought, in any visit. */
-  recordPerson({ at, click, device, traits, outcome }: Mark, keys: Trails<number>): void {
+  recordPerson({ at, click, device, traits, outcome }: ClickRecord, keys: Histories<number>): void {
     if (!isEngaged(outcome)) return;
-    const people = this.trail(keys.address).people ?? [];
+    const people = this.clickHistory(keys.address).people ?? [];
     if (!people.some((person) => person.device === device && person.at === at)) {
       const others = people.filter((person) => person.device !== device);
       this.edit(keys.address).people = [...others, { at, device, traits }].slice(-MAX_PEOPLE);
@@ -120,36 +128,37 @@ export class History {
     if (outcome === 'converted' && keys.device) this.edit(keys.device).purchase = { at, click };
   }
 
-  /** A trail to change, which is then saved. */
-  edit(key: number): Trail {
+  /** A click history to change, which is then saved. */
+  edit(key: number): ClickHistory {
     this.changed.add(key);
-    return this.trail(key);
+    return this.clickHistory(key);
   }
 
-  private trail(key: number): Trail {
-    let trail = this.trails.get(key);
-    if (!trail) this.trails.set(key, (trail = emptyTrail()));
-    return trail;
+  private clickHistory(key: number): ClickHistory {
+    let clickHistory = this.histories.get(key);
+    if (!clickHistory) this.histories.set(key, (clickHistory = emptyHistory()));
+    return clickHistory;
   }
 
-  private dropMark(key: number, own: Mark): void {
-    const index = this.trail(key).marks.findLastIndex(({ click }) => click === own.click);
-    if (index >= 0) this.edit(key).marks.splice(index, 1);
+  private dropRecord(key: number, own: ClickRecord): void {
+    const index = this.clickHistory(key).records.findLastIndex(({ click }) => click === own.click);
+    if (index >= 0) this.edit(key).records.splice(index, 1);
   }
 
-  private markOf(click: number, { address, device }: Trails<number>): Mark | undefined {
-    const find = (key: number): Mark | undefined => this.trails.get(key)?.marks.find((mark) => mark.click === click);
+  private recordOf(click: number, { address, device }: Histories<number>): ClickRecord | undefined {
+    const find = (key: number): ClickRecord | undefined =>
+      this.histories.get(key)?.records.find((record) => record.click === click);
     return find(address) ?? (device ? find(device) : undefined);
   }
 
-  private countReader(keys: Trails<number>): void {
+  private countReader(keys: Histories<number>): void {
     for (const kind of COHORTS) {
       const key = keys[kind];
       if (!key) continue;
-      const trail = this.edit(key);
-      trail.readersBefore ??= this.norm.readers;
-      trail.readers = (trail.readers ?? 0) + 1;
+      const clickHistory = this.edit(key);
+      clickHistory.readersBefore ??= this.baseline.readers;
+      clickHistory.readers = (clickHistory.readers ?? 0) + 1;
     }
-    this.norm.readers += 1;
+    this.baseline.readers += 1;
   }
 }

@@ -1,8 +1,8 @@
 import type { Transaction } from 'sequelize';
 import { execute } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { lineOf } from '../address';
-import { trailKey } from './keys';
+import { historyKey } from './keys';
 
 interface Erased {
   domainId: string;
@@ -10,14 +10,14 @@ interface Erased {
   deviceFingerprint: string;
 }
 
-/** Removes what can be traced to a visitor. Marks in wider trails stay: their tags are too short to name anyone. */
-export async function eraseHistory({ db }: Parts, visitor: Erased, transaction: Transaction): Promise<void> {
+/** Removes what can be traced to a visitor. Records in wider click histories stay: their tags are too short to name anyone. */
+export async function eraseHistory({ db }: Dependencies, visitor: Erased, transaction: Transaction): Promise<void> {
   const { domainId, ip, deviceFingerprint } = visitor;
-  const keys = [trailKey(domainId, 'address', lineOf(ip)), trailKey(domainId, 'device', deviceFingerprint)];
-  const trails = 'delete from trails where domain_id = $domainId and key = any($keys::bigint[])';
-  await execute(db, trails, { domainId, keys }, transaction);
-  const spells = 'delete from block_spells where domain_id = $domainId and territory >>= $ip::inet';
-  await execute(db, spells, { domainId, ip }, transaction);
+  const keys = [historyKey(domainId, 'address', lineOf(ip)), historyKey(domainId, 'device', deviceFingerprint)];
+  const histories = 'delete from click_histories where domain_id = $domainId and key = any($keys::bigint[])';
+  await execute(db, histories, { domainId, keys }, transaction);
+  const blockPeriods = 'delete from block_periods where domain_id = $domainId and scope >>= $ip::inet';
+  await execute(db, blockPeriods, { domainId, ip }, transaction);
   const periods =
     'delete from exclusion_periods where domain_id = $domainId and network = $ip::cidr and ended_at is not null';
   await execute(db, periods, { domainId, ip }, transaction);

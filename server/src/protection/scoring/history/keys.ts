@@ -4,8 +4,8 @@ import { hidesOrigin, lineOf, neighbourhoodOf } from '../address';
 import { hasForeignClock } from '../foreign-clock';
 import type { Caller } from '../visit';
 
-/** The trails that one click joins. */
-export interface Trails<Item> {
+/** The click histories that one click joins. */
+export interface Histories<Item> {
   /** Its IPv4 address, or its IPv6 /64. */
   address: Item;
   device?: Item;
@@ -18,13 +18,13 @@ export interface Trails<Item> {
   /** Its time zone, among clicks whose clock is foreign. */
   clock?: Item;
 }
-export const TRAIL_KINDS = ['address', 'device', 'range', 'traits', 'disguise', 'clock'] as const;
-export type TrailKind = (typeof TRAIL_KINDS)[number];
+export const HISTORY_KINDS = ['address', 'device', 'range', 'traits', 'disguise', 'clock'] as const;
+export type HistoryKind = (typeof HISTORY_KINDS)[number];
 
-/** The key under which a domain's norm is stored beside its trails. */
-export const NORM_KEY = 0;
+/** The key under which a domain's baseline is stored beside its click histories. */
+export const BASELINE_KEY = 0;
 
-export function trailKey(domainId: string, kind: TrailKind, value: string): number {
+export function historyKey(domainId: string, kind: HistoryKind, value: string): number {
   return hashOf(domainId, kind, value);
 }
 
@@ -33,16 +33,16 @@ export function rentedRangeOf(ip: string): string {
   return ip.includes(':') ? rangeAround(ip, 48) : neighbourhoodOf(ip);
 }
 
-export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Trails<number> {
+export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Histories<number> {
   const { hasDeviceId, traits, timeZone, addressStandIn } = evidence;
   const foreignClock = hasForeignClock(timeZone, network);
   const hidden = foreignClock || hidesOrigin(network);
   return {
-    address: trailKey(domain.id, 'address', addressStandIn?.toString() ?? lineOf(ip)),
-    device: hasDeviceId ? trailKey(domain.id, 'device', deviceFingerprint) : undefined,
-    range: hidden ? trailKey(domain.id, 'range', rentedRangeOf(ip)) : undefined,
-    traits: traits ? trailKey(domain.id, 'traits', traits) : undefined,
-    disguise: traits && hidden ? trailKey(domain.id, 'disguise', `${traits} ${timeZone}`) : undefined,
-    clock: timeZone && foreignClock ? trailKey(domain.id, 'clock', timeZone) : undefined,
+    address: historyKey(domain.id, 'address', addressStandIn?.toString() ?? lineOf(ip)),
+    device: hasDeviceId ? historyKey(domain.id, 'device', deviceFingerprint) : undefined,
+    range: hidden ? historyKey(domain.id, 'range', rentedRangeOf(ip)) : undefined,
+    traits: traits ? historyKey(domain.id, 'traits', traits) : undefined,
+    disguise: traits && hidden ? historyKey(domain.id, 'disguise', `${traits} ${timeZone}`) : undefined,
+    clock: timeZone && foreignClock ? historyKey(domain.id, 'clock', timeZone) : undefined,
   };
 }

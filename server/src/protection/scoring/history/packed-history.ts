@@ -1,24 +1,24 @@
 import { OUTCOMES } from '../outcome';
-import { emptyTrail, type Mark, type Trail } from './click-history';
+import { emptyHistory, type ClickRecord, type ClickHistory } from './click-history';
 
-/** A trail as it is stored. Most have nothing but marks, and then no `state`. */
-export interface PackedTrail {
+/** A click history as it is stored. Most have nothing but records, and then no `state`. */
+export interface PackedHistory {
   /** Nine unsigned 32-bit numbers for each, big-endian. As JSON they took ten times as long, under the domain's lock. */
-  marks: Buffer;
-  state: Omit<Trail, 'marks'> | null;
+  records: Buffer;
+  state: Omit<ClickHistory, 'records'> | null;
 }
 
 const [RETURNING, HIDDEN, SAMPLED] = [1, 2, 4];
 const NUMBER_BYTES = 4;
-const MARK_BYTES = 9 * NUMBER_BYTES;
+const RECORD_BYTES = 9 * NUMBER_BYTES;
 
-function numbersOf(mark: Mark): number[] {
-  const { at, click, device, traits, address, serial, outcome, seconds } = mark;
-  const flags = (mark.returning ? RETURNING : 0) | (mark.hidden ? HIDDEN : 0) | (mark.sampled ? SAMPLED : 0);
+function numbersOf(record: ClickRecord): number[] {
+  const { at, click, device, traits, address, serial, outcome, seconds } = record;
+  const flags = (record.returning ? RETURNING : 0) | (record.hidden ? HIDDEN : 0) | (record.sampled ? SAMPLED : 0);
   return [at, click, device, traits, address, serial, OUTCOMES.indexOf(outcome), seconds, flags];
 }
 
-function readMark(bytes: Buffer, start: number): Mark {
+function readRecord(bytes: Buffer, start: number): ClickRecord {
   const number = (index: number): number => bytes.readUInt32BE(start + index * NUMBER_BYTES);
   const flags = number(8);
   return {
@@ -36,16 +36,23 @@ function readMark(bytes: Buffer, start: number): Mark {
   };
 }
 
-export function packTrail({ marks, people, readers, readersBefore, purchase, forgivenAt }: Trail): PackedTrail {
-  const bytes = Buffer.allocUnsafe(marks.length * MARK_BYTES);
+export function packHistory({
+  records,
+  people,
+  readers,
+  readersBefore,
+  purchase,
+  forgivenAt,
+}: ClickHistory): PackedHistory {
+  const bytes = Buffer.allocUnsafe(records.length * RECORD_BYTES);
   let end = 0;
-  for (const mark of marks) for (const number of numbersOf(mark)) end = bytes.writeUInt32BE(number >>> 0, end);
+  for (const record of records) for (const number of numbersOf(record)) end = bytes.writeUInt32BE(number >>> 0, end);
   const state = { people, readers, readersBefore, purchase, forgivenAt };
-  return { marks: bytes, state: Object.values(state).some((value) => value !== undefined) ? state : null };
+  return { records: bytes, state: Object.values(state).some((value) => value !== undefined) ? state : null };
 }
 
-export function unpackTrail({ state, marks: bytes }: PackedTrail): Trail {
-  const trail = Object.assign(emptyTrail(), state);
-  for (let start = 0; start < bytes.length; start += MARK_BYTES) trail.marks.push(readMark(bytes, start));
-  return trail;
+export function unpackHistory({ state, records: bytes }: PackedHistory): ClickHistory {
+  const clickHistory = Object.assign(emptyHistory(), state);
+  for (let start = 0; start < bytes.length; start += RECORD_BYTES) clickHistory.records.push(readRecord(bytes, start));
+  return clickHistory;
 }

@@ -3,113 +3,117 @@ import { DataTypes, type Transaction } from 'sequelize';
 import { DomainMap } from '../../../accounts/domains/domain-map';
 import { defineModel } from '../../../core/db/model';
 import type { Store } from '../../../core/db/store';
-import type { Parts } from '../../../core/dependencies';
-import { emptyNorm, type Norm } from './baseline';
+import type { Dependencies } from '../../../core/dependencies';
+import { emptyBaseline, type Baseline } from './baseline';
 import { toSeconds } from './click-history';
-import { History } from './domain-history';
-import { NORM_KEY, TRAIL_KINDS, type Trails } from './keys';
-import { packTrail, unpackTrail, type PackedTrail } from './packed-history';
+import { DomainHistory } from './domain-history';
+import { BASELINE_KEY, HISTORY_KINDS, type Histories } from './keys';
+import { packHistory, unpackHistory, type PackedHistory } from './packed-history';
 
-/** A domain's norm is stored as one more trail, under `NORM_KEY`. */
-export interface TrailRow {
+/** A domain's baseline is stored as one more click history, under `BASELINE_KEY`. */
+export interface ClickHistoryRow {
   domainId: string;
   key: number;
   touchedAt: Date;
-  state: PackedTrail['state'] | Norm;
-  marks: Buffer;
+  state: PackedHistory['state'] | Baseline;
+  records: Buffer;
 }
 
-export const trailRows = defineModel<TrailRow>('trails', {
+export const clickHistories = defineModel<ClickHistoryRow>('click_histories', {
   domainId: { type: DataTypes.UUID, primaryKey: true },
   key: { type: DataTypes.BIGINT, primaryKey: true },
   touchedAt: DataTypes.DATE,
   state: DataTypes.JSON,
-  marks: DataTypes.BLOB,
+  records: DataTypes.BLOB,
 });
 
-const NO_MARKS = Buffer.alloc(0);
+const NO_RECORDS = Buffer.alloc(0);
 
 export function findHistoryRows(
   store: Store,
-  visitors: { domainId: string; historyKeys: Trails<number> }[],
-): Promise<TrailRow[]> {
-  const wanted = new DomainMap<number, Pick<TrailRow, 'domainId' | 'key'>>();
+  visitors: { domainId: string; historyKeys: Histories<number> }[],
+): Promise<ClickHistoryRow[]> {
+  const wanted = new DomainMap<number, Pick<ClickHistoryRow, 'domainId' | 'key'>>();
   for (const { domainId, historyKeys } of visitors) {
-    wanted.set(domainId, NORM_KEY, { domainId, key: NORM_KEY });
-    for (const kind of TRAIL_KINDS) {
+    wanted.set(domainId, BASELINE_KEY, { domainId, key: BASELINE_KEY });
+    for (const kind of HISTORY_KINDS) {
       const key = historyKeys[kind];
       if (key !== undefined) wanted.set(domainId, key, { domainId, key });
     }
   }
-  return store.find(trailRows, wanted.values());
+  return store.find(clickHistories, wanted.values());
 }
 
-/** The norms of a batch's domains, which its hits change in place. */
+/** The baselines of a batch's domains, which its hits change in place. */
 export class Baselines {
-  private readonly norms = new Map<string, { norm: Norm; asLoaded: string }>();
+  private readonly baselines = new Map<string, { baseline: Baseline; asLoaded: string }>();
 
-  constructor(domainIds: string[], rows: TrailRow[]) {
+  constructor(domainIds: string[], rows: ClickHistoryRow[]) {
     const stored = DomainMap.of(rows, ({ key }) => key);
     for (const id of domainIds) {
-      const norm = (stored.get(id, NORM_KEY)?.state as Norm | undefined) ?? emptyNorm();
-      this.norms.set(id, { norm, asLoaded: JSON.stringify(norm) });
+      const baseline = (stored.get(id, BASELINE_KEY)?.state as Baseline | undefined) ?? emptyBaseline();
+      this.baselines.set(id, { baseline, asLoaded: JSON.stringify(baseline) });
     }
   }
 
-  of(domainId: string): Norm {
-    return this.norms.get(domainId)?.norm ?? emptyNorm();
+  of(domainId: string): Baseline {
+    return this.baselines.get(domainId)?.baseline ?? emptyBaseline();
   }
 
-  changed(): { domainId: string; norm: Norm }[] {
-    return [...this.norms].flatMap(([domainId, { norm, asLoaded }]) =>
-      JSON.stringify(norm) === asLoaded ? [] : { domainId, norm },
+  changed(): { domainId: string; baseline: Baseline }[] {
+    return [...this.baselines].flatMap(([domainId, { baseline, asLoaded }]) =>
+      JSON.stringify(baseline) === asLoaded ? [] : { domainId, baseline },
     );
   }
 }
 
-export function historiesIn(domainIds: string[], baselines: Baselines, rows: TrailRow[]): Map<string, History> {
+export function historiesIn(
+  domainIds: string[],
+  baselines: Baselines,
+  rows: ClickHistoryRow[],
+): Map<string, DomainHistory> {
   const byDomain = groupBy(
-    rows.filter(({ key }) => key !== NORM_KEY),
+    rows.filter(({ key }) => key !== BASELINE_KEY),
     'domainId',
   );
-  const historyOf = (id: string): History =>
-    new History(baselines.of(id), new Map(byDomain[id]?.map((row) => [row.key, unpackTrail(row)])));
+  const historyOf = (id: string): DomainHistory =>
+    new DomainHistory(baselines.of(id), new Map(byDomain[id]?.map((row) => [row.key, unpackHistory(row)])));
   return new Map(domainIds.map((id) => [id, historyOf(id)]));
 }
 
 export function saveHistories(
   store: Store,
   baselines: Baselines,
-  histories: Map<string, History>,
+  histories: Map<string, DomainHistory>,
   touchedAt: Date,
 ): void {
-  const [added, stored]: [TrailRow[], TrailRow[]] = [[], []];
-  for (const { domainId, norm } of baselines.changed()) {
-    stored.push({ domainId, key: NORM_KEY, touchedAt, marks: NO_MARKS, state: norm });
+  const [added, stored]: [ClickHistoryRow[], ClickHistoryRow[]] = [[], []];
+  for (const { domainId, baseline } of baselines.changed()) {
+    stored.push({ domainId, key: BASELINE_KEY, touchedAt, records: NO_RECORDS, state: baseline });
   }
   for (const [domainId, history] of histories) {
     for (const key of history.changed) {
-      const row = { domainId, key, touchedAt, ...packTrail(history.edit(key)) };
+      const row = { domainId, key, touchedAt, ...packHistory(history.edit(key)) };
       (history.storedKeys.has(key) ? stored : added).push(row);
     }
   }
-  store.insert(trailRows, added);
-  store.insert(trailRows, stored, 'overwrite');
+  store.insert(clickHistories, added);
+  store.insert(clickHistories, stored, 'overwrite');
 }
 
-/** Clears the clicks in these trails, and notes when. The caller holds the domain's lock. */
+/** Clears the clicks in these click histories, and notes when. The caller holds the domain's lock. */
 export async function forgiveClicks(
-  { db, clock }: Parts,
+  { db, clock }: Dependencies,
   domainId: string,
   keys: number[],
   transaction: Transaction,
 ): Promise<void> {
   const touchedAt = clock.now();
-  const stored = await trailRows(db).findAll({ where: { domainId, key: keys }, raw: true, transaction });
+  const stored = await clickHistories(db).findAll({ where: { domainId, key: keys }, raw: true, transaction });
   const states = new Map(stored.map(({ key, state }) => [key, state]));
   const forgiven = keys.map((key) => {
     const state = { ...states.get(key), forgivenAt: toSeconds(touchedAt) };
-    return { domainId, key, touchedAt, state, marks: NO_MARKS };
+    return { domainId, key, touchedAt, state, records: NO_RECORDS };
   });
-  await trailRows(db).bulkCreate(forgiven, { updateOnDuplicate: ['touchedAt', 'state', 'marks'], transaction });
+  await clickHistories(db).bulkCreate(forgiven, { updateOnDuplicate: ['touchedAt', 'state', 'records'], transaction });
 }

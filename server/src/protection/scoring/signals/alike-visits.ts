@@ -2,7 +2,7 @@ import type { Reason } from '@clickweir/contract';
 import { shareOfClicks } from '../crowd';
 import { graded, strongest, type Evidence, type Signal } from '../evidence';
 import { lengthBand, usualLengthShare } from '../history/baseline';
-import type { Mark, Trail } from '../history/click-history';
+import type { ClickRecord, ClickHistory } from '../history/click-history';
 import { hasInput } from '../outcome';
 import { isForgiven } from './goodwill';
 import { surprise } from './statistics';
@@ -17,24 +17,24 @@ const POPULAR_READERS = 40;
 /** Travellers from one far time zone never make this share of a site's clicks. */
 const FLOOD_SHARE = 0.02;
 
-function likeness({ own, norm }: Evidence, trail: Trail | undefined, doubt: number): Reason | null {
-  if (!trail || trail.marks.length < FEWEST_VISITS - 1) return null;
-  const visits = [...trail.marks, own].filter(({ outcome }) => outcome !== 'unknown');
+function likeness({ own, baseline }: Evidence, clickHistory: ClickHistory | undefined, doubt: number): Reason | null {
+  if (!clickHistory || clickHistory.records.length < FEWEST_VISITS - 1) return null;
+  const visits = [...clickHistory.records, own].filter(({ outcome }) => outcome !== 'unknown');
   if (visits.length < FEWEST_VISITS || visits.some(({ outcome }) => outcome === 'converted')) return null;
   // Nothing but bounces is for the signals of repetition to judge.
   if (!visits.some(({ outcome }) => outcome === 'read')) return null;
   // A visit whose end is unknown is taken for one more like the last, unless any of the others stands out.
-  const model = visits.at(-1) as Mark;
+  const model = visits.at(-1) as ClickRecord;
   if (model !== own && !visits.every(({ outcome }) => hasInput(outcome))) return null;
   // A visit that began moments ago is only as long as it has had time to be.
-  const settled = visits.filter((mark) => mark === own || Math.abs(own.at - mark.at) > own.seconds);
+  const settled = visits.filter((record) => record === own || Math.abs(own.at - record.at) > own.seconds);
   const bands = settled.filter(({ outcome }) => hasInput(outcome)).map(({ seconds }) => lengthBand(seconds));
   const ownBand = lengthBand(model.seconds);
 
   let best = { weight: 0, alike: 0 };
   for (const width of BAND_WIDTHS) {
     for (let first = Math.max(0, ownBand - width + 1); first <= ownBand; first++) {
-      const usual = usualLengthShare(norm, first, width);
+      const usual = usualLengthShare(baseline, first, width);
       const alike = bands.filter((band) => band >= first && band < first + width).length;
       const weight = usual > WIDEST_SHARE || alike < FEWEST_VISITS ? 0 : surprise(alike, settled.length, usual);
       if (weight > best.weight) best = { weight, alike };
@@ -48,7 +48,7 @@ function likeness({ own, norm }: Evidence, trail: Trail | undefined, doubt: numb
 export const alikeVisits: Signal = (evidence) => {
   const { outcome, returning } = evidence.own;
   if (!hasInput(outcome) && outcome !== 'unknown') return null;
-  const { device, address, range, traits, disguise, clock } = evidence.trails;
+  const { device, address, range, traits, disguise, clock } = evidence.histories;
   // Travellers share a far time zone with whoever else is there, so it needs a return or a flood to speak.
   const isZoneTelling = returning || (hasInput(outcome) && shareOfClicks(evidence, clock) >= FLOOD_SHARE);
   const cohorts = isForgiven(evidence) ? [] : [range, traits, disguise, isZoneTelling ? clock : undefined];
@@ -56,6 +56,8 @@ export const alikeVisits: Signal = (evidence) => {
     // One person has habits, so more is asked of a single device.
     likeness(evidence, device, 8),
     likeness(evidence, address, 8),
-    ...cohorts.map((trail) => ((trail?.readers ?? 0) < POPULAR_READERS ? likeness(evidence, trail, 7) : null)),
+    ...cohorts.map((clickHistory) =>
+      (clickHistory?.readers ?? 0) < POPULAR_READERS ? likeness(evidence, clickHistory, 7) : null,
+    ),
   ]);
 };

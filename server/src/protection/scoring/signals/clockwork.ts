@@ -1,6 +1,6 @@
 import type { Reason } from '@clickweir/contract';
 import { graded, strongest, type Signal } from '../evidence';
-import { HOUR_SECONDS, type Mark, type Trail } from '../history/click-history';
+import { HOUR_SECONDS, type ClickRecord, type ClickHistory } from '../history/click-history';
 import { isForgiven } from './goodwill';
 
 const FEWEST_GAPS = 4;
@@ -13,14 +13,14 @@ const SPREAD = { widest: 1 / 3, narrowest: 1 / 20 };
 const POINTS_PER_SURPRISE = 10;
 
 /** The latest gaps that are most surprisingly even. The looser a timer, the more of them it takes. */
-function beatOf(trail: Trail | undefined, own: Mark, doubt: number): Reason | null {
-  if (!trail || trail.marks.length < FEWEST_GAPS) return null;
-  const { marks } = trail;
-  const last = marks.findLastIndex(({ at }) => at <= own.at);
+function beatOf(clickHistory: ClickHistory | undefined, own: ClickRecord, doubt: number): Reason | null {
+  if (!clickHistory || clickHistory.records.length < FEWEST_GAPS) return null;
+  const { records } = clickHistory;
+  const last = records.findLastIndex(({ at }) => at <= own.at);
   let [shortest, longest, since] = [Infinity, 0, own.at];
   let best = { weight: 0, clicks: 0, seconds: 0 };
   for (let gaps = 1; gaps <= last + 1; gaps++) {
-    const { at } = marks[last + 1 - gaps] as Mark;
+    const { at } = records[last + 1 - gaps] as ClickRecord;
     [shortest, longest, since] = [Math.min(shortest, since - at), Math.max(longest, since - at), at];
     const spread = (longest - shortest) / (longest < HABIT.from ? longest : HABIT.leeway);
     if (shortest < SHORTEST_GAP || spread > SPREAD.widest) break;
@@ -34,8 +34,8 @@ function beatOf(trail: Trail | undefined, own: Mark, doubt: number): Reason | nu
 }
 
 export const clockwork: Signal = (evidence) => {
-  const { own, trails } = evidence;
-  const ofOne = [trails.device, trails.address].map((trail) => beatOf(trail, own, 6));
-  const wider = isForgiven(evidence) ? [] : [trails.range, trails.traits, trails.disguise, trails.clock];
-  return strongest([...ofOne, ...wider.map((trail) => beatOf(trail, own, 8))]);
+  const { own, histories } = evidence;
+  const ofOne = [histories.device, histories.address].map((clickHistory) => beatOf(clickHistory, own, 6));
+  const wider = isForgiven(evidence) ? [] : [histories.range, histories.traits, histories.disguise, histories.clock];
+  return strongest([...ofOne, ...wider.map((clickHistory) => beatOf(clickHistory, own, 8))]);
 };

@@ -6,11 +6,11 @@ import { usualShare } from '../history/baseline';
 const MISTAP_SECONDS = 3;
 
 /** What this visit did. A visit whose end is unknown gets nothing either way. */
-export const conduct: Signal = ({ own: { outcome, seconds }, norm }) => {
+export const conduct: Signal = ({ own: { outcome, seconds }, baseline }) => {
   switch (outcome) {
     case 'idle':
       // On a page that shows a phone number or a video, many people need touch nothing.
-      return reason('no_input', clamp(-10 * Math.log(usualShare(norm, 'idle')), 15, 45), { seconds });
+      return reason('no_input', clamp(-10 * Math.log(usualShare(baseline, 'idle')), 15, 45), { seconds });
     case 'blank':
       return reason('no_input', seconds < MISTAP_SECONDS ? 22 : 25, { seconds });
     case 'brief':

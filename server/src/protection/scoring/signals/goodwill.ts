@@ -1,10 +1,10 @@
 import { reason, type Evidence, type Signal } from '../evidence';
 
-export function isCustomer({ trails: { device }, own }: Evidence): boolean {
+export function isCustomer({ histories: { device }, own }: Evidence): boolean {
   return device?.purchase !== undefined && device.purchase.click !== own.click;
 }
 
-export function isForgiven({ trails: { address, device } }: Evidence): boolean {
+export function isForgiven({ histories: { address, device } }: Evidence): boolean {
   return Boolean(address.forgivenAt ?? device?.forgivenAt);
 }
 

@@ -7,7 +7,7 @@ import { isDataCentre, lineOf } from '../address';
 import { hasCommonTraits, isCrowded, shareOfTraits } from '../crowd';
 import { graded, type Evidence, type Signal } from '../evidence';
 import { usualBounceShare } from '../history/baseline';
-import { DAY_SECONDS, HOUR_SECONDS, type Mark } from '../history/click-history';
+import { DAY_SECONDS, HOUR_SECONDS, type ClickRecord } from '../history/click-history';
 import { rentedRangeOf } from '../history/keys';
 import { isEngaged, isShallow, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
@@ -37,31 +37,31 @@ const FUMBLE = { seconds: 20, taps: 3 };
 const TYPICAL_BOUNCE_SHARE = 0.4;
 
 /** Two or three taps within seconds are one attempt to open the page, and only the last of them counts. */
-function withoutFumbles(marks: Mark[], own: Mark): Mark[] {
-  const bursts: Mark[][] = [];
-  for (const mark of [...marks, own].sort((a, b) => a.at - b.at)) {
+function withoutFumbles(records: ClickRecord[], own: ClickRecord): ClickRecord[] {
+  const bursts: ClickRecord[][] = [];
+  for (const record of [...records, own].sort((a, b) => a.at - b.at)) {
     const last = bursts.at(-1)?.at(-1);
-    if (last && last.device === mark.device && mark.at - last.at <= FUMBLE.seconds) bursts.at(-1)?.push(mark);
-    else bursts.push([mark]);
+    if (last && last.device === record.device && record.at - last.at <= FUMBLE.seconds) bursts.at(-1)?.push(record);
+    else bursts.push([record]);
   }
   const counted = bursts.flatMap((taps) =>
     taps.length > FUMBLE.taps ? taps : taps.includes(own) ? [] : taps.slice(-1),
   );
-  return counted.filter((mark) => mark !== own);
+  return counted.filter((record) => record !== own);
 }
 
-function addUp({ own, norm, network }: Evidence, marks: Mark[], strangers: Weights): number {
-  const bounceWorth = clamp(Math.log(usualBounceShare(norm)) / Math.log(TYPICAL_BOUNCE_SHARE), 0.25, 1);
+function addUp({ own, baseline, network }: Evidence, records: ClickRecord[], strangers: Weights): number {
+  const bounceWorth = clamp(Math.log(usualBounceShare(baseline)) / Math.log(TYPICAL_BOUNCE_SHARE), 0.25, 1);
   let [points, forOthersLostEnds, lost, bounces] = [0, 0, 0, 0];
-  const counted = withoutFumbles(marks, own);
-  for (const mark of counted) {
-    const weights = mark.device === own.device ? SAME_DEVICE : mark.traits === own.traits ? SAME_TRAITS : strangers;
-    const worth = (isShallow(mark.outcome) ? bounceWorth : 1) * (own.at - mark.at > FADES_AFTER ? 0.5 : 1);
-    const isOthersLostEnd = mark.outcome === 'unknown' && mark.device !== own.device && !isDataCentre(network);
+  const counted = withoutFumbles(records, own);
+  for (const record of counted) {
+    const weights = record.device === own.device ? SAME_DEVICE : record.traits === own.traits ? SAME_TRAITS : strangers;
+    const worth = (isShallow(record.outcome) ? bounceWorth : 1) * (own.at - record.at > FADES_AFTER ? 0.5 : 1);
+    const isOthersLostEnd = record.outcome === 'unknown' && record.device !== own.device && !isDataCentre(network);
     if (isOthersLostEnd) forOthersLostEnds += weights.unknown * worth;
-    else points += weights[mark.outcome] * worth;
-    if (mark.outcome === 'unknown') lost += 1;
-    if (isShallow(mark.outcome)) bounces += 1;
+    else points += weights[record.outcome] * worth;
+    if (record.outcome === 'unknown') lost += 1;
+    if (isShallow(record.outcome)) bounces += 1;
   }
   points += Math.min(forOthersLostEnds, MOST_FOR_OTHERS_LOST_ENDS);
   const onlyEverBounces = isShallow(own.outcome) && bounces > 0 && bounces + lost === counted.length;
@@ -69,14 +69,14 @@ function addUp({ own, norm, network }: Evidence, marks: Mark[], strangers: Weigh
 }
 
 /** Whether look-alike bounces under other device ids are one person in private windows, or several people. */
-function sameHandPoints(evidence: Evidence, marks: Mark[]): number {
+function sameHandPoints(evidence: Evidence, records: ClickRecord[]): number {
   const { own } = evidence;
-  const twins = marks.filter(
+  const twins = records.filter(
     ({ traits, device, outcome }) => traits === own.traits && device !== own.device && isShallow(outcome),
   );
   if (twins.length === 0) return 0;
   const cameSoonAfter = twins.some(({ at }, index) => Math.abs((twins[index + 1] ?? own).at - at) <= HOUR_SECONDS);
-  const isAlone = countDistinct(marks, 'traits') <= 2;
+  const isAlone = countDistinct(records, 'traits') <= 2;
   return (
     (cameSoonAfter && isAlone ? SOON_AFTER_POINTS : 0) -
     COMMON_TRAITS_POINTS * Math.log2(Math.max(1, shareOfTraits(evidence) / RARE_SHARE))
@@ -84,29 +84,29 @@ function sameHandPoints(evidence: Evidence, marks: Mark[]): number {
 }
 
 export const repeatsByDevice: Signal = (evidence) => {
-  const marks = evidence.trails.device?.marks ?? [];
-  if (marks.length === 0) return null;
-  return graded('repeat_device', addUp(evidence, marks, SAME_DEVICE), 100, () => ({ clicks: marks.length + 1 }));
+  const records = evidence.histories.device?.records ?? [];
+  if (records.length === 0) return null;
+  return graded('repeat_device', addUp(evidence, records, SAME_DEVICE), 100, () => ({ clicks: records.length + 1 }));
 };
 
 export const repeatsByAddress: Signal = (evidence) => {
-  const { marks } = evidence.trails.address;
-  if (marks.length === 0 || isCrowded(evidence)) return null;
-  const points = addUp(evidence, marks, STRANGER) + sameHandPoints(evidence, marks);
-  const clicks = marks.length + 1;
-  const addresses = countDistinct([...marks, evidence.own], 'address');
+  const { records } = evidence.histories.address;
+  if (records.length === 0 || isCrowded(evidence)) return null;
+  const points = addUp(evidence, records, STRANGER) + sameHandPoints(evidence, records);
+  const clicks = records.length + 1;
+  const addresses = countDistinct([...records, evidence.own], 'address');
   return addresses > 1
     ? graded('repeat_range', points, 100, () => ({ clicks, addresses, range: lineOf(evidence.ip) }))
     : graded('repeat_address', points, 100, () => ({ clicks }));
 };
 
 export const repeatsByRange: Signal = (evidence) => {
-  const marks = evidence.trails.range?.marks ?? [];
-  if (marks.length === 0 || !isDataCentre(evidence.network) || isForgiven(evidence)) return null;
-  const addresses = countDistinct([...marks, evidence.own], 'address');
+  const records = evidence.histories.range?.records ?? [];
+  if (records.length === 0 || !isDataCentre(evidence.network) || isForgiven(evidence)) return null;
+  const addresses = countDistinct([...records, evidence.own], 'address');
   if (addresses === 1) return null;
-  return graded('repeat_range', addUp(evidence, marks, NEIGHBOUR), 60, () => ({
-    clicks: marks.length + 1,
+  return graded('repeat_range', addUp(evidence, records, NEIGHBOUR), 60, () => ({
+    clicks: records.length + 1,
     addresses,
     range: rentedRangeOf(evidence.ip),
   }));
@@ -116,26 +116,26 @@ export const repeatsByRange: Signal = (evidence) => {
 const CHANCE_POINTS = -28;
 
 /** The address data misses some VPN exits, so a rare device's plain-looking clicks count if they came with the others. */
-function disguisedClicks(evidence: Evidence): Mark[] {
-  const { own, trails } = evidence;
-  const known = trails.disguise?.marks ?? [];
-  if (!trails.traits || shareOfTraits(evidence) >= RARE_SHARE) return known;
-  const twins = trails.traits.marks.filter(({ traits }) => traits === own.traits);
-  if (!trails.disguise && (isEngaged(own.outcome) || !twins.some(({ hidden }) => hidden))) return [];
+function disguisedClicks(evidence: Evidence): ClickRecord[] {
+  const { own, histories } = evidence;
+  const known = histories.disguise?.records ?? [];
+  if (!histories.traits || shareOfTraits(evidence) >= RARE_SHARE) return known;
+  const twins = histories.traits.records.filter(({ traits }) => traits === own.traits);
+  if (!histories.disguise && (isEngaged(own.outcome) || !twins.some(({ hidden }) => hidden))) return [];
 
   const bounces = [...twins.filter(({ outcome }) => isShallow(outcome)), own];
-  const hasNeighbour = (mark: Mark): boolean => within(bounces, mark, 1).some((other) => other !== mark);
-  if (!trails.disguise && !hasNeighbour(own)) return [];
-  const related = twins.filter((mark) => mark.hidden || hasNeighbour(mark));
+  const hasNeighbour = (record: ClickRecord): boolean => within(bounces, record, 1).some((other) => other !== record);
+  if (!histories.disguise && !hasNeighbour(own)) return [];
+  const related = twins.filter((record) => record.hidden || hasNeighbour(record));
   return sortBy(unionBy(known, related, 'click'), 'at');
 }
 
 export const repeatsInDisguise: Signal = (evidence) => {
-  const marks = disguisedClicks(evidence);
-  if (marks.length === 0 || isForgiven(evidence) || haveStopped(marks, evidence.own)) return null;
-  const points = addUp(evidence, marks, SAME_TRAITS) + sameHandPoints(evidence, marks) + CHANCE_POINTS;
+  const records = disguisedClicks(evidence);
+  if (records.length === 0 || isForgiven(evidence) || haveStopped(records, evidence.own)) return null;
+  const points = addUp(evidence, records, SAME_TRAITS) + sameHandPoints(evidence, records) + CHANCE_POINTS;
   // Someone who reads, or who has a common device, may well be a stranger unless they came on a bounce's heels.
-  const followsBounce = within(marks, evidence.own, 1).some(({ outcome }) => isShallow(outcome));
+  const followsBounce = within(records, evidence.own, 1).some(({ outcome }) => isShallow(outcome));
   const doubts = [isEngaged(evidence.own.outcome), hasCommonTraits(evidence), !followsBounce].filter(Boolean).length;
-  return graded('repeat_hidden', points, doubts > 1 ? 35 : 75, () => ({ clicks: marks.length + 1 }));
+  return graded('repeat_hidden', points, doubts > 1 ? 35 : 75, () => ({ clicks: records.length + 1 }));
 };

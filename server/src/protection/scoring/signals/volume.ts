@@ -2,7 +2,7 @@ import type { Reason } from '@clickweir/contract';
 import { isDataCentre } from '../address';
 import { isCrowded, shareOfClicks } from '../crowd';
 import { graded, strongest, type Evidence, type Signal } from '../evidence';
-import type { Mark } from '../history/click-history';
+import type { ClickRecord } from '../history/click-history';
 import { isEngaged } from '../outcome';
 import { isCustomer, isForgiven } from './goodwill';
 import { within } from './timing';
@@ -15,11 +15,11 @@ const ALLOWANCES = [
 ] as const;
 const POINTS_PER_EXTRA_CLICK = 30;
 
-function excess(marks: Mark[], own: Mark, leeway: number): Reason | null {
-  if (marks.length < ALLOWANCES[0].clicks) return null;
+function excess(records: ClickRecord[], own: ClickRecord, leeway: number): Reason | null {
+  if (records.length < ALLOWANCES[0].clicks) return null;
   return strongest(
     ALLOWANCES.map(({ hours, clicks: allowed }) => {
-      const clicks = within(marks, own, hours).length + 1;
+      const clicks = within(records, own, hours).length + 1;
       return graded('click_volume', (clicks - allowed * leeway) * POINTS_PER_EXTRA_CLICK, 100, () => ({
         clicks,
         hours,
@@ -29,23 +29,23 @@ function excess(marks: Mark[], own: Mark, leeway: number): Reason | null {
 }
 
 function ofVisitor(evidence: Evidence): Reason | null {
-  const { own, trails } = evidence;
-  if (trails.device) return excess(trails.device.marks, own, isCustomer(evidence) ? 2 : 1);
-  const sameBrowser = trails.address.marks.filter(({ device }) => device === own.device);
+  const { own, histories } = evidence;
+  if (histories.device) return excess(histories.device.records, own, isCustomer(evidence) ? 2 : 1);
+  const sameBrowser = histories.address.records.filter(({ device }) => device === own.device);
   // Without a device id they may be several people with one kind of browser, so those who read are left out.
   const unread = sameBrowser.filter(({ outcome }) => !isEngaged(outcome));
   if (!isCrowded(evidence)) return excess(unread, own, 1);
-  return unread.length >= 0.8 * trails.address.marks.length ? excess(unread, own, 2) : null;
+  return unread.length >= 0.8 * histories.address.records.length ? excess(unread, own, 2) : null;
 }
 
 /** A company's way out through a data centre brings a busy site many clicks, but never such a share of them all. */
 const OUTSIZED_SHARE = 0.01;
 
 function ofDataCentre(evidence: Evidence): Reason | null {
-  const { range } = evidence.trails;
+  const { range } = evidence.histories;
   if (!range || !isDataCentre(evidence.network) || isForgiven(evidence)) return null;
-  const hasBought = range.marks.some(({ outcome }) => outcome === 'converted');
-  return hasBought || shareOfClicks(evidence, range) < OUTSIZED_SHARE ? null : excess(range.marks, evidence.own, 1);
+  const hasBought = range.records.some(({ outcome }) => outcome === 'converted');
+  return hasBought || shareOfClicks(evidence, range) < OUTSIZED_SHARE ? null : excess(range.records, evidence.own, 1);
 }
 
 /** More clicks than a customer makes, however well each visit imitates one. */

@@ -4,7 +4,7 @@ import { users } from '../../../accounts/users/model';
 import { HOUR, shift } from '../../../core/clock';
 import { inBatches } from '../../../core/db/batches';
 import { select } from '../../../core/db/sql';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job } from '../../../core/jobs/job';
 import { composeMail } from '../../../core/mail/compose';
 import { hashToken, randomToken } from '../../../core/secrets';
@@ -23,10 +23,10 @@ function lastWholeWeek(now: Date): string {
 export const sendDigest: Job<{ userId: string; week: string }> = {
   name: 'sendDigest',
   // Thousands go out at once, and must not hold up sign-in mail.
-  lane: 'bulk',
+  queue: 'bulk',
   maxAttempts: 11,
-  async run(parts, { userId, week }) {
-    const { db, mailer, settings } = parts;
+  async run(deps, { userId, week }) {
+    const { db, mailer, settings } = deps;
     const digest = await digests(db).findOne({ where: { userId, week, sent: false } });
     const user = await users(db).findOne({ where: { id: userId, weeklyDigest: true, deletingSince: null }, raw: true });
     if (!digest || !user) return;
@@ -35,17 +35,17 @@ export const sendDigest: Job<{ userId: string; week: string }> = {
     await digest.update({ tokenHash: hashToken(token) });
     const url = `${settings.PUBLIC_URL}/api${pathOf('unsubscribe', { query: { token } })}`;
     await mailer.send({
-      ...composeMail(user.email, await writeDigest(parts, user, week, url)),
+      ...composeMail(user.email, await writeDigest(deps, user, week, url)),
       headers: { 'List-Unsubscribe': `<${url}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
     });
     await digest.update({ sent: true });
   },
 };
 
-function queueBatch(parts: Parts, week: string): Promise<boolean> {
-  return parts.db.transaction(async (transaction) => {
+function queueBatch(deps: Dependencies, week: string): Promise<boolean> {
+  return deps.db.transaction(async (transaction) => {
     const due = await select<{ userId: string }>(
-      parts.db,
+      deps.db,
       `insert into digests (user_id, week)
        select id, $week::date from users
         where weekly_digest and deleting_since is null
@@ -58,7 +58,7 @@ function queueBatch(parts: Parts, week: string): Promise<boolean> {
       { week, weekEnd: new Date(addDays(week, 7)) },
       transaction,
     );
-    for (const { userId } of due) await enqueue(parts, sendDigest, { userId, week }, { transaction });
+    for (const { userId } of due) await enqueue(deps, sendDigest, { userId, week }, { transaction });
     return due.length === USERS_PER_BATCH;
   });
 }
@@ -66,11 +66,11 @@ function queueBatch(parts: Parts, week: string): Promise<boolean> {
 /** Runs again through Tuesday for a server that was down on Monday. Nobody gets one week twice. */
 export const queueDigests: Job = {
   name: 'queueDigests',
-  lane: 'bulk',
+  queue: 'bulk',
   cron: '7 12-23 * * 1,2',
-  async run(parts) {
-    const week = lastWholeWeek(parts.clock.now());
-    if (!(await inBatches(() => queueBatch(parts, week)))) return enqueue(parts, queueDigests, {}, { key: week });
-    await digests(parts.db).destroy({ where: { week: { [Op.lt]: addDays(week, -DAYS_A_LINK_WORKS) } } });
+  async run(deps) {
+    const week = lastWholeWeek(deps.clock.now());
+    if (!(await inBatches(() => queueBatch(deps, week)))) return enqueue(deps, queueDigests, {}, { key: week });
+    await digests(deps.db).destroy({ where: { week: { [Op.lt]: addDays(week, -DAYS_A_LINK_WORKS) } } });
   },
 };

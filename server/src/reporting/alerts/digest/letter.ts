@@ -2,7 +2,7 @@ import { domainToUnicode } from 'node:url';
 import { addDays, previousSpan, type DomainOverview, type Locale } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
 import type { UserRow } from '../../../accounts/users/model';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import type { Letter } from '../../../core/mail/compose';
 import { formatIn } from '../../figures/format';
 import { readOverview } from '../../figures/overview';
@@ -27,14 +27,14 @@ function describeDomain(week: DomainOverview, rateBefore: number | null, locale:
 
 /** Monday to Sunday in each domain's own zone, trouble first. */
 export async function writeDigest(
-  parts: Parts,
+  deps: Dependencies,
   user: UserRow,
   monday: string,
   unsubscribeUrl: string,
 ): Promise<Letter> {
   const span = { from: monday, to: addDays(monday, 6) };
-  const week = await readOverview(parts, user, () => span);
-  const before = keyBy(await readOverview(parts, user, () => previousSpan(span)), 'domainId');
+  const week = await readOverview(deps, user, () => span);
+  const before = keyBy(await readOverview(deps, user, () => previousSpan(span)), 'domainId');
   const [texts, format] = [digestTexts[user.locale], formatIn(user.locale)];
   const paragraphs = week
     .slice(0, MAX_DOMAINS_LISTED)
@@ -43,7 +43,7 @@ export async function writeDigest(
   return {
     subject: texts.subject(format.shortDay(span.from), format.shortDay(span.to)),
     paragraphs,
-    action: { label: texts.open, url: `${parts.settings.APP_URL}/domains` },
+    action: { label: texts.open, url: `${deps.settings.APP_URL}/domains` },
     footer: texts.footer,
     footerLink: { label: texts.unsubscribe, url: unsubscribeUrl },
   };

@@ -1,6 +1,6 @@
 import { handle } from '../../../accounts/handler';
 import { users, type UserRow } from '../../../accounts/users/model';
-import type { Parts } from '../../../core/dependencies';
+import type { Dependencies } from '../../../core/dependencies';
 import { noticePage } from '../../../core/http/notice-page';
 import { ApiError } from '../../../core/http/problem';
 import { hashToken } from '../../../core/secrets';
@@ -13,7 +13,7 @@ function pageFor({ locale, weeklyDigest }: UserRow): string {
   return noticePage({ locale, text: texts.canResume, ...state });
 }
 
-async function findRecipient({ db }: Parts, token: string): Promise<UserRow> {
+async function findRecipient({ db }: Dependencies, token: string): Promise<UserRow> {
   const digest = await digests(db).findOne({ where: { tokenHash: hashToken(token) } });
   const user = digest && (await users(db).findByPk(digest.userId, { raw: true }));
   if (!user) throw new ApiError('not_found', { detail: 'This link no longer works. Use Settings in the app.' });
@@ -22,13 +22,13 @@ async function findRecipient({ db }: Parts, token: string): Promise<UserRow> {
 
 export const unsubscribeHandlers = [
   // Mail scanners open links, so only a POST unsubscribes.
-  handle('showUnsubscribe', async (parts, { query, response }) => {
-    response.send(pageFor(await findRecipient(parts, query.token)));
+  handle('showUnsubscribe', async (deps, { query, response }) => {
+    response.send(pageFor(await findRecipient(deps, query.token)));
   }),
 
-  handle('unsubscribe', async (parts, { query, response }) => {
-    const user = await findRecipient(parts, query.token);
-    await users(parts.db).update({ weeklyDigest: false }, { where: { id: user.id } });
+  handle('unsubscribe', async (deps, { query, response }) => {
+    const user = await findRecipient(deps, query.token);
+    await users(deps.db).update({ weeklyDigest: false }, { where: { id: user.id } });
     response.send(pageFor({ ...user, weeklyDigest: false }));
   }),
 ];

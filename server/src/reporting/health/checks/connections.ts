@@ -1,7 +1,7 @@
 import { difference, filter, map } from 'lodash-es';
 import { findingsOf, type Finding, type HealthCheck } from '../check';
 
-export const checkConnections: HealthCheck = (_parts, { domains, connections }) => {
+export const checkConnections: HealthCheck = (_deps, { domains, connections }) => {
   const lapsed = connections.filter(({ status }) => status === 'expired' || status === 'revoked');
   // Only Google excludes addresses, so a Meta account alone leaves every block waiting.
   const withoutGoogle = difference(map(domains, 'id'), map(filter(connections, { platform: 'google' }), 'domainId'));

@@ -1,7 +1,7 @@
 import { compact } from 'lodash-es';
 import type { Finding, HealthCheck } from '../check';
 
-export const checkSetup: HealthCheck = (_parts, { domains }) =>
+export const checkSetup: HealthCheck = (_deps, { domains }) =>
   domains.flatMap(({ id: domainId, verified, autoBlock, proxyMisconfigured }) =>
     compact<Finding>([
       !verified && { domainId, trouble: 'unverified' },

@@ -1,0 +1,6 @@
+export const plainNames = `
+alter table trails rename to click_histories;
+alter table click_histories rename marks to records;
+alter table block_spells rename to block_periods;
+alter table block_periods rename territory to scope;
+`;
