@@ -22,6 +22,7 @@ import { optionalDomainAndLocaleSchema } from './21-optional-domain-and-locale';
 import { plainValuesSchema } from './22-plain-values';
 import { clicksSchema } from './23-clicks';
 import { plainNames } from './24-plain-names';
+import { personalTextSchema } from './25-personal-text';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -49,4 +50,5 @@ export const migrations: Record<string, string> = {
   '22-plain-values': plainValuesSchema,
   '23-clicks': clicksSchema,
   '24-plain-names': plainNames,
+  '25-personal-text': personalTextSchema,
 };
