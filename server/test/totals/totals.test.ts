@@ -10,7 +10,7 @@ import { DIMENSIONS } from '../../src/protection/rollups/dimensions';
 import { readList } from '../../src/protection/rollups/lists';
 import { pruneLists } from '../../src/protection/rollups/prune';
 import { beginRebuild, continueRebuild } from '../../src/protection/rollups/rebuild';
-import { foldAll, totalsSweep } from '../../src/protection/rollups/settle';
+import { flushTotals, totalsSweep } from '../../src/protection/rollups/flush';
 import { useStack } from '../support/use-stack';
 import { addSessions, changeSessions, session, type FlatSession } from './store-sessions';
 
@@ -117,7 +117,7 @@ describe('the totals', () => {
             await user.call('updateDomain', { params: { id: domainId }, body: { timeZone } });
           } else if ('steps' in next) {
             for (let step = 0; step < next.steps; step += 1) await continueRebuild(deps, domainId, 20);
-          } else await ('rebuild' in next ? beginRebuild(deps, domainId) : foldAll(deps, domainId));
+          } else await ('rebuild' in next ? beginRebuild(deps, domainId) : flushTotals(deps, domainId));
         }
         await finishRebuild(domainId);
 
@@ -155,7 +155,7 @@ describe('the totals', () => {
         sessions.push(...added);
         await changeSessions(deps, [...changes, ...added.map((after) => ({ before: null, after }))]);
         clock.advance(1);
-        await foldAll(deps, domainId);
+        await flushTotals(deps, domainId);
       }
     };
     await Promise.all([write(0), write(1), finishRebuild(domainId, 8).then(() => (rebuilding = false))]);
@@ -177,9 +177,9 @@ describe('the totals', () => {
     const sessions = [session(domainId, NOW, { keyword: 'unlucky' })];
     await addSessions(deps, sessions);
     await execute(deps.db, "alter table daily_totals add constraint fails check (value <> 'unlucky')");
-    await expect(foldAll(deps, domainId)).rejects.toThrow('fails');
+    await expect(flushTotals(deps, domainId)).rejects.toThrow('fails');
     await execute(deps.db, 'alter table daily_totals drop constraint fails');
-    await foldAll(deps, domainId);
+    await flushTotals(deps, domainId);
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
   });
 
@@ -202,7 +202,7 @@ describe('the totals', () => {
     const domainId = await newDomain();
     const sessions = [0, 89, 90, 120].map((days) => session(domainId, shift(clock.now(), -days * DAY - HOUR)));
     await addSessions(deps, sessions);
-    await foldAll(deps, domainId);
+    await flushTotals(deps, domainId);
     const bind = { domainId, cutoff: shift(clock.now(), -90 * DAY) };
     await execute(deps.db, 'delete from sessions where domain_id = $domainId and started_at < $cutoff', bind);
     await execute(
@@ -229,7 +229,7 @@ describe('the totals', () => {
     const domainId = await newDomain();
     const sessions = [session(domainId, shift(clock.now(), -20 * DAY))];
     await addSessions(deps, sessions);
-    await foldAll(deps, domainId);
+    await flushTotals(deps, domainId);
     await execute(deps.db, 'delete from sessions where domain_id = $domainId', { domainId });
     await pruneLists({ ...deps, settings: { ...deps.settings, RETENTION_DAYS: 10 } }, domainId);
 
@@ -245,7 +245,7 @@ describe('a deleted domain', () => {
     const domainId = await newDomain();
     await addSessions(deps, [session(domainId, NOW)]);
     await user.call('deleteDomain', { params: { id: domainId } });
-    await foldAll(deps, domainId);
+    await flushTotals(deps, domainId);
     for (const table of ['daily_totals', 'total_changes', 'total_states']) {
       expect(await select(deps.db, `select 1 from ${table} where domain_id = $domainId`, { domainId })).toEqual([]);
     }
@@ -260,7 +260,7 @@ describe('made-up values', () => {
     const add = async (names: string[]) => {
       const added = names.map((adNetwork) => session(domainId, clock.now(), { adNetwork }));
       await addSessions(deps, added);
-      await foldAll(deps, domainId);
+      await flushTotals(deps, domainId);
     };
     await add(['g']);
     await add(range(limit + 49).map((index) => `made-up ${index}`));
@@ -282,12 +282,12 @@ describe('made-up values', () => {
     const domainId = await newDomain();
     const flood = range(limit + 20).map((index) => session(domainId, NOW, { adNetwork: `made-up ${index}` }));
     await addSessions(deps, flood);
-    await foldAll(deps, domainId);
+    await flushTotals(deps, domainId);
     await changeSessions(
       deps,
       flood.map((before) => ({ before, after: { ...before, adNetwork: null } })),
     );
-    await foldAll(deps, domainId);
+    await flushTotals(deps, domainId);
     expect(await listed(domainId, 'network', 'today')).toEqual({ [NO_VALUE]: [limit + 20, limit + 20, 0] });
   });
 });

@@ -1,5 +1,5 @@
 /**
- * A click belongs to the ad account that was connected when it came, or to the next one. Its tenure says which that is:
+ * A click belongs to the ad account that was connected when it came, or to the next one. Its account index says which:
  * how often the domain had left an account of that platform by then.
  */
 import { PLATFORMS, type Platform } from '@clickweir/contract';
@@ -28,21 +28,21 @@ export const formerAccounts = defineModel<FormerAccountRow, 'id'>('former_accoun
   leftAt: DataTypes.DATE,
 });
 
-/** The values that `tenureAt` needs. */
-export type TenureEnds = Record<`${Platform}LeftAt`, Date[]>;
+/** The values that `accountIndexAt` needs. */
+export type AccountEnds = Record<`${Platform}LeftAt`, Date[]>;
 
-export const tenureAt = (instant: string, platform: Platform): string =>
+export const accountIndexAt = (instant: string, platform: Platform): string =>
   `width_bucket(${instant}, $${platform}LeftAt::timestamptz[])`;
 
-export const TENURE_OF_CLICK = `case platform
-  ${PLATFORMS.map((platform) => `when '${platform}' then ${tenureAt('started_at', platform)}`).join(' ')} end`;
+export const ACCOUNT_INDEX_OF_CLICK = `case platform
+  ${PLATFORMS.map((platform) => `when '${platform}' then ${accountIndexAt('started_at', platform)}`).join(' ')} end`;
 
 export interface AccountHistory {
   /** Oldest first. */
   former: FormerAccountRow[];
-  ends: TenureEnds;
+  ends: AccountEnds;
   /** By default those of the connected account or, while there is none, of the last one. */
-  tenuresOf(platform: Platform, accountId?: string): number[];
+  indexesOf(platform: Platform, accountId?: string): number[];
 }
 
 export async function loadAccountHistory(
@@ -57,11 +57,11 @@ export async function loadAccountHistory(
   return {
     former,
     ends: { googleLeftAt: map(leftOn('google'), 'leftAt'), metaLeftAt: map(leftOn('meta'), 'leftAt') },
-    tenuresOf(platform, accountId) {
+    indexesOf(platform, accountId) {
       const earlier = map(leftOn(platform), 'externalAccountId');
       if (earlier.length === 0) return [0];
       const latest = find(connected, { platform })?.externalAccountId ?? earlier.at(-1);
-      return [...earlier, latest].flatMap((owner, tenure) => (owner === (accountId ?? latest) ? tenure : []));
+      return [...earlier, latest].flatMap((owner, index) => (owner === (accountId ?? latest) ? index : []));
     },
   };
 }

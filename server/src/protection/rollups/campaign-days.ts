@@ -1,7 +1,7 @@
 import type { DaySpan, Platform } from '@clickweir/contract';
 import type { Bind } from '../../core/db/sql';
 import { CHOSEN_METRICS, CLICK_PRICE, IS_CHOSEN } from '../connections/prices';
-import { CAMPAIGN_OF_VALUE, TENURE_OF_VALUE } from './campaign-values';
+import { CAMPAIGN_OF_VALUE, ACCOUNT_INDEX_OF_VALUE } from './campaign-values';
 import { SITE_COUNTS } from './days';
 import { eachMeasure } from './dimensions';
 
@@ -9,7 +9,7 @@ import { eachMeasure } from './dimensions';
 export interface AccountScope {
   domainId: string;
   platform: Platform;
-  tenures: number[];
+  accountIndexes: number[];
 }
 
 const IN_SCOPE = 'domain_id = $domainId and day between $from and $to';
@@ -18,13 +18,13 @@ const SEEN = `
   select day, campaign_id, ${SITE_COUNTS}
     from (select day, ${CAMPAIGN_OF_VALUE} as campaign_id, ${eachMeasure((name) => `sum(${name}) as ${name}`)}
             from daily_totals
-           where ${IN_SCOPE} and dimension = $dimension and ${TENURE_OF_VALUE} = any($tenures::integer[]::text[])
+           where ${IN_SCOPE} and dimension = $dimension and ${ACCOUNT_INDEX_OF_VALUE} = any($accountIndexes::integer[]::text[])
            group by 1, 2) counted
    where ${IS_CHOSEN}`;
 
 const EXPECTED = `
   select day, campaign_id, sum(clicks) as "expectedClicks" from expected_days
-   where ${IN_SCOPE} and $platform = 'google' and tenure = any($tenures::integer[]) and ${IS_CHOSEN}
+   where ${IN_SCOPE} and $platform = 'google' and account_index = any($accountIndexes::integer[]) and ${IS_CHOSEN}
    group by 1, 2`;
 
 /** Each day of an account's chosen campaigns: the platform's figures, the site's, and a click's price. */

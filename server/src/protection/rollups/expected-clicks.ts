@@ -14,14 +14,14 @@ import { DataTypes } from 'sequelize';
 import { defineModel } from '../../core/db/model';
 import { select, type Bind } from '../../core/db/sql';
 import { measuredRate, readHoldoutSample } from '../blocks/auto/holdout';
-import { tenureAt } from '../connections/former-accounts';
+import { accountIndexAt } from '../connections/former-accounts';
 import { LOOK_BACK_DAYS } from './offender-clicks';
 import type { HeldTotals } from './state';
 
 interface ExpectedDayRow {
   domainId: string;
   day: string;
-  tenure: number;
+  accountIndex: number;
   campaignId: string;
   clicks: number;
 }
@@ -29,7 +29,7 @@ interface ExpectedDayRow {
 const expectedDays = defineModel<ExpectedDayRow>('expected_days', {
   domainId: { type: DataTypes.UUID, primaryKey: true },
   day: { type: DataTypes.DATEONLY, primaryKey: true },
-  tenure: { type: DataTypes.INTEGER, primaryKey: true },
+  accountIndex: { type: DataTypes.INTEGER, primaryKey: true },
   campaignId: { type: DataTypes.TEXT, primaryKey: true },
   clicks: DataTypes.INTEGER,
 });
@@ -50,7 +50,7 @@ const dayNumberOf = (instant: string): string =>
  */
 export const EXCLUDED_OFFENDERS = `
   select network, listed_at, ended_at, blocked_at, blocked_on, clicks_before, rotating, arrived,
-         coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${tenureAt('listed_at', 'google')} as tenure,
+         coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${accountIndexAt('listed_at', 'google')} as account_index,
          blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
          greatest(${dayNumberOf('listed_at')} + 1, 0) - blocked_on as first_day,
          ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day,
@@ -78,7 +78,7 @@ export const expectedBetween = (first: string, last: string): string =>
   `(${expectedThrough(last)} - ${expectedThrough(`${first} - 1`)})`;
 
 const BY_DAY = `
-  select $domainId::uuid as "domainId", $from::date + blocked_on + nth as day, tenure, campaign_id as "campaignId",
+  select $domainId::uuid as "domainId", $from::date + blocked_on + nth as day, account_index as "accountIndex", campaign_id as "campaignId",
          round(sum(${expectedBetween('nth', 'nth')}))::integer as clicks
     from (${EXCLUDED_OFFENDERS}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
    where stayed_overnight group by 2, 3, 4`;
@@ -98,7 +98,7 @@ export async function reviseExpectedClicks(totals: HeldTotals): Promise<DaySpan 
   const outdated = await select<ExpectedDayRow>(
     db,
     `delete from expected_days where domain_id = $domainId and day >= $from
-     returning day, tenure, campaign_id as "campaignId", clicks`,
+     returning day, account_index as "accountIndex", campaign_id as "campaignId", clicks`,
     bind,
     transaction,
   );
@@ -106,7 +106,9 @@ export async function reviseExpectedClicks(totals: HeldTotals): Promise<DaySpan 
   await expectedDays(db).bulkCreate(revised, { returning: false, transaction });
 
   const changed = map(
-    xorBy(outdated, revised, ({ day, tenure, campaignId, clicks }) => [day, tenure, campaignId, clicks].join()),
+    xorBy(outdated, revised, ({ day, accountIndex, campaignId, clicks }) =>
+      [day, accountIndex, campaignId, clicks].join(),
+    ),
     'day',
   );
   const [from, to] = [min(changed), max(changed)];

@@ -7,7 +7,7 @@ import { totalsCommands } from './commands';
 import { repriceAccount, repriceDays, requestSavingsUpdate, updateSavings } from './money-days';
 import { pruneTotals } from './prune';
 import { rebuildTotals, recountCrowdedCampaigns } from './rebuild';
-import { totalsSweep } from './settle';
+import { totalsSweep } from './flush';
 import { refreshReportTimeZone } from './time-zone';
 
 export const totalsModule: Module = {

@@ -21,7 +21,7 @@ export async function priceDays(
   platform: Platform,
   span = ALL_DAYS,
 ): Promise<void> {
-  const bind = bindCampaignDays({ domainId, platform, tenures: accounts.tenuresOf(platform) }, span);
+  const bind = bindCampaignDays({ domainId, platform, accountIndexes: accounts.indexesOf(platform) }, span);
   const outdated =
     'delete from money_days where domain_id = $domainId and platform = $platform and day between $from and $to';
   await execute(db, outdated, bind, transaction);

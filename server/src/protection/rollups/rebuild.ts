@@ -9,11 +9,11 @@ import { enqueue, type Job } from '../../core/jobs/job';
 import { addToTotals } from './add';
 import { countEntries, DIMENSION_NAMES } from './dimensions';
 import { SESSION_ENTRIES } from './entries';
-import { TAKEN_ENTRIES } from './fold';
+import { TAKEN_ENTRIES } from './roll-up';
 import { firstKeptDay } from './kept-days';
 import { priceDays, reviseSavings } from './money-days';
 import { pruneLists } from './prune';
-import { foldAll } from './settle';
+import { flushTotals } from './flush';
 import { withTotals, type HeldTotals, type RebuildState } from './state';
 
 const ROWS_PER_STEP = 4000;
@@ -90,7 +90,7 @@ const STEPS = { seek, clear, count };
 
 /** Takes the domain's rebuild one step further, and tells whether more is left. */
 export async function continueRebuild(deps: Dependencies, domainId: string, rows = ROWS_PER_STEP): Promise<boolean> {
-  await foldAll(deps, domainId);
+  await flushTotals(deps, domainId);
   const next = await withTotals(deps, domainId, async (totals) => {
     const at = totals.state.rebuild;
     // Retention moves on while a rebuild waits for a worker.

@@ -4,7 +4,7 @@ import { notify } from '../../accounts/notifications/notify';
 import { shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { settleTotals } from '../../protection/rollups/settle';
+import { flushBeforeRead } from '../../protection/rollups/flush';
 import type { Alert } from './alert';
 import { fraudSpike } from './fraud-spike';
 import { quotaSpent } from './quota-spent';
@@ -36,7 +36,7 @@ async function follow(deps: Dependencies, domain: DomainRow, alert: Alert, lastH
 }
 
 export const checkAlerts = domainRound('checkAlerts', '*/10 * * * *', async (deps, domain) => {
-  await settleTotals(deps, [domain.id]);
+  await flushBeforeRead(deps, [domain.id]);
   const episodes = await select<{ kind: string; lastHeldAt: Date }>(
     deps.db,
     'select kind, last_held_at as "lastHeldAt" from alert_episodes where domain_id = $id',

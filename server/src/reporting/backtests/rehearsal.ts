@@ -13,7 +13,11 @@ import { HOUR, shift } from '../../core/clock';
 import { select, type Bind } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
-import { loadAccountHistory, TENURE_OF_CLICK, type TenureEnds } from '../../protection/connections/former-accounts';
+import {
+  loadAccountHistory,
+  ACCOUNT_INDEX_OF_CLICK,
+  type AccountEnds,
+} from '../../protection/connections/former-accounts';
 import { loadPrices } from '../../protection/connections/prices';
 import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
 
@@ -26,7 +30,7 @@ type Buyers = 'buyers' | `${PolicyName}Buyers`;
 interface Tally extends Record<PolicyName | 'adClicks', number>, Record<Buyers, string[] | null> {
   day: number;
   platform: Platform;
-  tenure: number;
+  accountIndex: number;
   campaignId: string | null;
 }
 
@@ -56,19 +60,19 @@ function tallyClicks(
   domain: DomainRow,
   proposal: Policy,
   dayStarts: Date[],
-  ends: TenureEnds,
+  ends: AccountEnds,
 ): Promise<Tally[]> {
   const [current, proposed] = [flaggedBy('current', domain), flaggedBy('proposed', proposal)];
   // A click early in the period may be over a limit because of clicks before it.
   const hoursBefore = Math.max(domain.rules.clickLimit?.hours ?? 0, proposal.rules.clickLimit?.hours ?? 0);
   const since = shift(dayStarts[0] as Date, -hoursBefore * HOUR);
   const sql = `
-     select day, platform, tenure, campaign_id as "campaignId",
+     select day, platform, account_index as "accountIndex", campaign_id as "campaignId",
             count(*) as "adClicks", json_agg(device) filter (where bought) as buyers,
             count(*) filter (where now) as current, json_agg(device) filter (where now and bought) as "currentBuyers",
             count(*) filter (where next) as proposed, json_agg(device) filter (where next and bought) as "proposedBuyers"
        from (select width_bucket(started_at, $dayStarts::timestamptz[]) as day, platform, campaign_id,
-                    ${TENURE_OF_CLICK} as tenure, device_fingerprint as device,
+                    ${ACCOUNT_INDEX_OF_CLICK} as account_index, device_fingerprint as device,
                     device_fingerprint in (select device_fingerprint from sessions
                                             where domain_id = $domainId and started_at >= $since and converted) as bought,
                     ${current.sql} as now, ${proposed.sql} as next
@@ -111,9 +115,9 @@ export async function rehearse(
   const outcomeOf = (name: PolicyName): RehearsalOutcome => {
     const costs = new Map<string, number>();
     for (const { platform, currency, priceOf } of priceLists) {
-      const tenures = history.tenuresOf(platform);
+      const accountIndexes = history.indexesOf(platform);
       const costOf = (tally: Tally): number =>
-        tally.platform === platform && tenures.includes(tally.tenure)
+        tally.platform === platform && accountIndexes.includes(tally.accountIndex)
           ? tally[name] * (priceOf(days[tally.day - 1] ?? '', tally.campaignId) ?? 0)
           : 0;
       if (currency) costs.set(currency, (costs.get(currency) ?? 0) + sumBy(tallies, costOf));

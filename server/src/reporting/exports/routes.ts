@@ -1,5 +1,5 @@
 import { handle } from '../../accounts/handler';
-import { periodOf, settledPeriod } from '../figures/period';
+import { periodOf, flushedPeriod } from '../figures/period';
 import { CLICK_COLUMNS, clickChunks } from './clicks';
 import { sendCsv } from './csv';
 import { fileName } from './file-name';
@@ -15,7 +15,7 @@ export const exportHandlers = [
   }),
 
   handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {
-    const period = await settledPeriod(deps, domain, query.range);
+    const period = await flushedPeriod(deps, domain, query.range);
     const name = fileName(domain, period, 'keywords.csv');
     const pieces = keywordChunks(deps, domain.id, period);
     await sendCsv(response, { name, locale, columns: KEYWORD_COLUMNS, pieces });

@@ -53,7 +53,7 @@ export async function findAccountScope(
   domainId: string,
   platform: Platform,
 ): Promise<AccountScope> {
-  return { domainId, platform, tenures: (await loadAccountHistory(db, domainId)).tenuresOf(platform) };
+  return { domainId, platform, accountIndexes: (await loadAccountHistory(db, domainId)).indexesOf(platform) };
 }
 
 function readSums<Key extends string>(

@@ -8,7 +8,7 @@ import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { findAccount, hasDelivered, presentAccount, zoneOf } from '../../protection/connections/ad-accounts';
 import type { AccountScope } from '../../protection/rollups/campaign-days';
 import { addUp, readFirstDay } from '../../protection/rollups/days';
-import { settleTotals } from '../../protection/rollups/settle';
+import { flushBeforeRead } from '../../protection/rollups/flush';
 import { figuresOf, findAccountScope, NO_SUMS, readCampaignSums, type AccountSums } from './account-figures';
 import { periodOf } from './period';
 
@@ -49,7 +49,7 @@ export const campaignsHandler = handle('listCampaigns', async (deps, { user, dom
   const { platform = 'google', sort = 'fakeClicks', order = sort === 'name' ? 'asc' : 'desc' } = query;
   if (platform === 'meta') requireEnterprise(user);
   const offset = readCursor(Count, query.cursor) ?? 0;
-  const [account] = await Promise.all([findAccount(deps, domain.id, platform), settleTotals(deps, [domain.id])]);
+  const [account] = await Promise.all([findAccount(deps, domain.id, platform), flushBeforeRead(deps, [domain.id])]);
   const period = periodOf(deps, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);
   const campaigns = await readCampaigns(deps, await findAccountScope(deps, domain.id, platform), period);
   const source = { platform, isDelivered: hasDelivered(account, period) };

@@ -8,12 +8,12 @@ import { readHealth } from '../health/read-health';
 import { figuresOf, findAccountScope, moneyOf, NO_SUMS, pricedClicks, readDaySums } from './account-figures';
 import { comparableDays } from './comparison';
 import { asKeywordRow } from './keywords';
-import { settledPeriod } from './period';
+import { flushedPeriod } from './period';
 import { readSeries } from './series';
 
 export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
   const [period, account, healthOf] = await Promise.all([
-    settledPeriod(deps, domain, query.range),
+    flushedPeriod(deps, domain, query.range),
     findShownAccount(deps, user, domain.id),
     readHealth(deps, user, [domain]),
   ]);

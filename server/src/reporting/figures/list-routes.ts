@@ -7,7 +7,7 @@ import { findAccount } from '../../protection/connections/ad-accounts';
 import { addUp } from '../../protection/rollups/days';
 import { ListPosition, readList, type ListRequest } from '../../protection/rollups/lists';
 import { withKeywordCosts } from './keywords';
-import { settledPeriod } from './period';
+import { flushedPeriod } from './period';
 import { readSeries } from './series';
 
 interface ListQuery {
@@ -24,7 +24,7 @@ async function readPage(
   list: Pick<ListRequest, 'dimension' | 'having' | 'sort' | 'containing'>,
 ): Promise<{ period: Period; page: { items: BreakdownRow[]; nextCursor: string | null } }> {
   const after = readCursor(ListPosition, cursor);
-  const period = await settledPeriod(deps, domain, range);
+  const period = await flushedPeriod(deps, domain, range);
   const descending = order ? order === 'desc' : list.sort !== 'value';
   const request = { ...list, domainId: domain.id, span: period, descending, after, limit: fetchLimit(limit) };
   const { items, nextCursor } = toPage(await readList(deps, request), limit, ({ position }) => position);
@@ -55,7 +55,7 @@ export const listHandlers = [
   }),
 
   handle('getReports', async (deps, { domain, query }) => {
-    const period = await settledPeriod(deps, domain, query.range);
+    const period = await flushedPeriod(deps, domain, query.range);
     const series = await readSeries(deps, domain.id, period);
     return { period, series, totals: addUp({ visits: 0, adClicks: 0, fakeClicks: 0, blockedIps: 0 }, series.points) };
   }),

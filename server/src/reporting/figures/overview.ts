@@ -7,7 +7,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
 import { NO_MONEY, readMoneyDays } from '../../protection/rollups/money-days';
-import { settleTotals } from '../../protection/rollups/settle';
+import { flushBeforeRead } from '../../protection/rollups/flush';
 import { readHealth } from '../health/read-health';
 import { fraudFiguresOf } from './account-figures';
 
@@ -23,7 +23,7 @@ export async function readOverview(
   if (!from || !to) return [];
 
   const domainIds = owned.map(({ id }) => id);
-  const [allAccounts] = await Promise.all([listAccounts(deps, domainIds), settleTotals(deps, domainIds)]);
+  const [allAccounts] = await Promise.all([listAccounts(deps, domainIds), flushBeforeRead(deps, domainIds)]);
   const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
   const accounts = groupBy(inPlan, 'domainId');
   const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');

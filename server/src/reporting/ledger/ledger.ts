@@ -10,7 +10,7 @@ import { IN_CLICK_REPORT } from '../../platforms/google/reports/click-lookups';
 import { addUp, NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
 import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
 import { fraudFiguresOf } from '../figures/account-figures';
-import { settledPeriod } from '../figures/period';
+import { flushedPeriod } from '../figures/period';
 
 const ClickPosition = Type.Object({ at: CursorTime, id: Id });
 
@@ -72,7 +72,7 @@ export async function readClicks(
 
 export const ledgerHandler = handle('listClicks', async (deps, { domain, query }) => {
   const after = readCursor(ClickPosition, query.cursor);
-  const period = await settledPeriod(deps, domain, query.range);
+  const period = await flushedPeriod(deps, domain, query.range);
   const [clicks, days] = await Promise.all([
     readClicks(deps, { domainId: domain.id, period, verdict: query.verdict }, fetchLimit(query.limit), after),
     readSiteDays(deps, [domain.id], period),

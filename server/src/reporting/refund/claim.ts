@@ -4,7 +4,7 @@ import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
 import { findAccount, type AdAccount } from '../../protection/connections/ad-accounts';
-import { loadAccountHistory, tenureAt } from '../../protection/connections/former-accounts';
+import { loadAccountHistory, accountIndexAt } from '../../protection/connections/former-accounts';
 import { IS_CHOSEN } from '../../protection/connections/prices';
 import type { AccountScope } from '../../protection/rollups/campaign-days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
@@ -24,7 +24,7 @@ export interface Claim {
 }
 
 const IS_CLAIMED = `platform = $platform and (fake or denied) and (campaign_id is null or ${IS_CHOSEN})
-  and ${tenureAt('started_at', 'google')} = any($tenures::integer[])`;
+  and ${accountIndexAt('started_at', 'google')} = any($accountIndexes::integer[])`;
 
 /** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */
 function refundPeriod(deps: Dependencies, { reportTimeZone: timeZone }: DomainRow, chosen: Partial<DaySpan>): Period {
@@ -56,8 +56,8 @@ export async function findClaim(
   const owner = customerId ? find(all, { externalAccountId: customerId }) : all[0];
   if (customerId && !owner) throw invalidField('customerId');
 
-  const tenures = history.tenuresOf('google', owner?.externalAccountId);
-  const scope = { domainId: domain.id, platform: 'google' as const, tenures };
+  const accountIndexes = history.indexesOf('google', owner?.externalAccountId);
+  const scope = { domainId: domain.id, platform: 'google' as const, accountIndexes };
   return {
     period,
     scope,

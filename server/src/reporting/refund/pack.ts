@@ -4,7 +4,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, presentAccount } from '../../protection/connections/ad-accounts';
 import { addUp } from '../../protection/rollups/days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
-import { settleTotals } from '../../protection/rollups/settle';
+import { flushBeforeRead } from '../../protection/rollups/flush';
 import {
   fraudFiguresOf,
   NO_SUMS,
@@ -45,7 +45,7 @@ export async function readRefundPack(
   claim: Claim,
 ): Promise<{ pack: RefundPack; campaigns: AffectedCampaign[] }> {
   const { period, scope, accounts, owner, connected } = claim;
-  await settleTotals(deps, [scope.domainId]);
+  await flushBeforeRead(deps, [scope.domainId]);
   const [accountDays, campaigns] = await Promise.all([
     readDaySums(deps, scope, period),
     readAffectedCampaigns(deps, claim),

@@ -11,7 +11,7 @@ import { IS_CHOSEN } from '../../protection/connections/prices';
 import { addUp } from '../../protection/rollups/days';
 import { bindPeriod, EXCLUDED_OFFENDERS, expectedBetween } from '../../protection/rollups/expected-clicks';
 import { NO_SUMS, readDaySums, type AccountSums } from '../figures/account-figures';
-import { settledPeriod } from '../figures/period';
+import { flushedPeriod } from '../figures/period';
 import { rangeOfReturns } from './count-range';
 
 const OFFENDERS_LISTED = 50;
@@ -20,7 +20,7 @@ const OFFENDERS = `
   select *, ${expectedBetween('first_day', 'last_day')} as expected,
          date_part('epoch', least(ended_at, $now::timestamptz, $end) - greatest(listed_at, $start)) / 86400 as days
     from (${EXCLUDED_OFFENDERS}) offenders
-   where tenure = any($tenures::integer[]) and ${IS_CHOSEN}`;
+   where account_index = any($accountIndexes::integer[]) and ${IS_CHOSEN}`;
 
 const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / days_before::float8 end';
 
@@ -80,7 +80,7 @@ export async function estimateAvoidedSpend(
     loadAccountHistory(deps.db, domain.id),
     readHoldoutSample(deps.db, domain.id, now),
   ]);
-  const scope = { domainId: domain.id, platform: 'google' as const, tenures: history.tenuresOf('google') };
+  const scope = { domainId: domain.id, platform: 'google' as const, accountIndexes: history.indexesOf('google') };
   const rate = domain.holdout ? measuredRate(sample) : null;
   const bind = { ...scope, ...history.ends, ...bindPeriod(period), rate, now };
   const [days, excluded, offenders] = await Promise.all([
@@ -109,5 +109,5 @@ export async function estimateAvoidedSpend(
 }
 
 export const avoidedSpendHandler = handle('getAvoidedSpend', async (deps, { domain, query }) =>
-  estimateAvoidedSpend(deps, domain, await settledPeriod(deps, domain, query.range)),
+  estimateAvoidedSpend(deps, domain, await flushedPeriod(deps, domain, query.range)),
 );

@@ -22,7 +22,7 @@ import { bindCampaignDays, CAMPAIGN_DAYS, MONEY, sumEach } from '../../protectio
 import { addUp } from '../../protection/rollups/days';
 import { findAccountScope, moneyOf, pricedClicks, type MoneySums } from '../figures/account-figures';
 import { listChosenCampaigns } from '../figures/campaigns';
-import { settledPeriod } from '../figures/period';
+import { flushedPeriod } from '../figures/period';
 
 /** The unknown campaigns of a day share one row, as they share the account's CPC. */
 type MoneyRow = MoneySums & { campaignId: string | null; day: string; price: number | null };
@@ -86,7 +86,7 @@ async function readOtherSpend(
 
 export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) => {
   const [period, accounts] = await Promise.all([
-    settledPeriod(deps, domain, query.range),
+    flushedPeriod(deps, domain, query.range),
     listAccounts(deps, [domain.id]),
   ]);
   const [account, ...others] = accounts.filter((each) => isInPlan(each, user.plan));

@@ -3,7 +3,7 @@ import { compact, map, sum, uniq } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { loadAccountHistory, TENURE_OF_CLICK } from '../../protection/connections/former-accounts';
+import { loadAccountHistory, ACCOUNT_INDEX_OF_CLICK } from '../../protection/connections/former-accounts';
 import { connections } from '../../protection/connections/model';
 import { loadPrices } from '../../protection/connections/prices';
 import { CLICKS_WITH_SESSIONS, type ClickRow } from '../../protection/traffic/clicks';
@@ -20,9 +20,10 @@ export async function clickCostOf(
 ): Promise<VisitorDetail['clickCost']> {
   const { db, clock } = deps;
   const history = await loadAccountHistory(db, domainId);
-  const clicks = await select<Pick<ClickRow, 'startedAt' | 'platform' | 'campaignId'> & { tenure: number }>(
+  const clicks = await select<Pick<ClickRow, 'startedAt' | 'platform' | 'campaignId'> & { accountIndex: number }>(
     db,
-    `select started_at as "startedAt", platform, campaign_id as "campaignId", ${TENURE_OF_CLICK} as tenure
+    `select started_at as "startedAt", platform, campaign_id as "campaignId",
+            ${ACCOUNT_INDEX_OF_CLICK} as "accountIndex"
        from ${CLICKS_WITH_SESSIONS}
       where domain_id = $domainId and visitor_id = $id and not denied order by started_at desc limit $limit`,
     { domainId, id, limit: Math.min(adClicks, PRICED_CLICKS), ...history.ends },
@@ -36,8 +37,8 @@ export async function clickCostOf(
     loadPrices(deps, domainId, platform, span),
     connections(db).findOne({ where: { domainId, platform }, raw: true }),
   ]);
-  const tenures = history.tenuresOf(platform);
-  const own = clicks.filter(({ tenure }) => tenures.includes(tenure));
+  const accountIndexes = history.indexesOf(platform);
+  const own = clicks.filter(({ accountIndex }) => accountIndexes.includes(accountIndex));
   const prices = compact(own.map(({ startedAt, campaignId }) => priceOf(dayOf(startedAt, reportTimeZone), campaignId)));
   if (prices.length === 0 || !connection?.currency) return null;
   return { micros: Math.round((sum(prices) * adClicks) / clicks.length), currency: connection.currency };

@@ -28,10 +28,10 @@ create table click_lookups (
 create table expected_days (
   domain_id uuid not null,
   day date not null,
-  tenure integer not null,
+  account_index integer not null,
   campaign_id text not null,
   clicks integer not null,
-  primary key (domain_id, day, tenure, campaign_id)
+  primary key (domain_id, day, account_index, campaign_id)
 );
 
 create table exclusion_periods (

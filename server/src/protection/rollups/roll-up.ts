@@ -7,7 +7,7 @@ import { countEntries } from './dimensions';
 import { ENTRY_COLUMNS } from './entries';
 import { withTotals, type HeldTotals } from './state';
 
-const ENTRIES_PER_FOLD = 5000;
+const ENTRIES_PER_BATCH = 5000;
 
 /** The entries in the rows of `taken`, less those of sessions from `$since` on, which a rebuild has yet to count. */
 export const TAKEN_ENTRIES = `
@@ -23,12 +23,12 @@ const TAKE_OLDEST = `
        and id = any(array(
              select id from (select id, sum(size) over (order by recorded_at, id) - size as ahead from total_changes
                               where domain_id = $domainId and quarter >= $start and quarter < $end) queue
-              where ahead < ${ENTRIES_PER_FOLD}))
+              where ahead < ${ENTRIES_PER_BATCH}))
     returning added, removed
   ), counted as (${countEntries(TAKEN_ENTRIES)})`;
 
 /** Folds one batch of one day's changes, and tells whether any recorded by `recordedBy` may be left. */
-async function foldBatch(totals: HeldTotals, recordedBy: Date): Promise<boolean> {
+async function rollUpBatch(totals: HeldTotals, recordedBy: Date): Promise<boolean> {
   const { db, transaction, domainId, timeZone, state } = totals;
   const quarters = await select<{ quarter: Date; size: number }>(
     db,
@@ -44,7 +44,7 @@ async function foldBatch(totals: HeldTotals, recordedBy: Date): Promise<boolean>
   const { rebuild } = state;
   const since = rebuild?.day === day && rebuild.step !== 'seek' ? (rebuild.countedUntil ?? start) : end;
   await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
-  return quarters.some(({ quarter }) => quarter >= end) || sumBy(quarters, 'size') > ENTRIES_PER_FOLD;
+  return quarters.some(({ quarter }) => quarter >= end) || sumBy(quarters, 'size') > ENTRIES_PER_BATCH;
 }
 
 /** A domain's queued changes. */
@@ -56,7 +56,7 @@ export interface Backlog {
 }
 
 /** Moves queued changes into the totals. Each leaves the queue in the transaction that adds it, so it counts once. */
-export async function fold(
+export async function rollUp(
   deps: Dependencies,
   { domainId, size, newest }: Backlog,
   sweeping?: AbortSignal,
@@ -64,7 +64,7 @@ export async function fold(
   let more: boolean | undefined = true;
   while (more && !sweeping?.aborted) {
     more = await withTotals(deps, domainId, async (totals) => {
-      const left = await foldBatch(totals, newest);
+      const left = await rollUpBatch(totals, newest);
       if (sweeping) Object.assign(totals.state, { sweptAt: deps.clock.now(), sweptSize: size });
       return left;
     });

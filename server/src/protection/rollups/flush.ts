@@ -4,7 +4,7 @@ import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { Service } from '../../core/module';
 import { repeat } from '../../core/repeat';
-import { fold, type Backlog } from './fold';
+import { rollUp, type Backlog } from './roll-up';
 
 const SWEEP_PAUSE = SECOND;
 /** Keeps the sweep's cost level however many domains are busy. The others wait for their turn, or for a read. */
@@ -31,23 +31,23 @@ function findBacklogs({ db }: Dependencies, domainIds: string[]): Promise<SweptB
 }
 
 /** Brings the domain's totals level with every hit committed so far. */
-export async function foldAll(deps: Dependencies, domainId: string): Promise<void> {
+export async function flushTotals(deps: Dependencies, domainId: string): Promise<void> {
   const [backlog] = await findBacklogs(deps, [domainId]);
-  if (backlog) await fold(deps, backlog);
+  if (backlog) await rollUp(deps, backlog);
 }
 
 /**
  * Comes before each read of the totals, which then sees all that was committed before it. The one exception is a
  * burst that the sweep is keeping up with: there the read click histories by a moment rather than wait.
  */
-export async function settleTotals(deps: Dependencies, domainIds: string[]): Promise<void> {
+export async function flushBeforeRead(deps: Dependencies, domainIds: string[]): Promise<void> {
   const backlogs = await findBacklogs(deps, domainIds);
   const isRecent = (instant: Date | null): boolean =>
     instant !== null && deps.clock.now().getTime() - instant.getTime() < MAX_HISTORY;
   const due = backlogs.filter(
     ({ flow, oldest, sweptAt }) => flow * backlogs.length <= SMALL_BACKLOG || !isRecent(oldest) || !isRecent(sweptAt),
   );
-  await pLimit(3).map(due, (backlog) => fold(deps, backlog));
+  await pLimit(3).map(due, (backlog) => rollUp(deps, backlog));
 }
 
 async function sweep(deps: Dependencies, stopping: AbortSignal): Promise<void> {
@@ -57,7 +57,7 @@ async function sweep(deps: Dependencies, stopping: AbortSignal): Promise<void> {
     `${BACKLOGS} group by 1 order by sum(size) - date_part('epoch', min(recorded_at)) desc limit ${DOMAINS_PER_SWEEP}`,
   );
   for (const backlog of backlogs) {
-    await fold(deps, backlog, stopping).catch((error: unknown) => {
+    await rollUp(deps, backlog, stopping).catch((error: unknown) => {
       deps.log.warn({ err: error, domainId: backlog.domainId }, 'folding totals failed');
     });
   }
