@@ -23,6 +23,7 @@ import { plainValuesSchema } from './22-plain-values';
 import { clicksSchema } from './23-clicks';
 import { plainNames } from './24-plain-names';
 import { personalTextSchema } from './25-personal-text';
+import { listSumsSchema } from './26-list-sums';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -51,4 +52,5 @@ export const migrations: Record<string, string> = {
   '23-clicks': clicksSchema,
   '24-plain-names': plainNames,
   '25-personal-text': personalTextSchema,
+  '26-list-sums': listSumsSchema,
 };
