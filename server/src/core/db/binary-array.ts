@@ -6,6 +6,7 @@ const TYPE_IDS = { boolean: 16, bytea: 17, text: 25, float8: 701, timestamptz: 1
 type ElementType = keyof typeof TYPE_IDS;
 
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
+const BUFFER_BYTES = 256 * 1024;
 const HEADER_BYTES = 20;
 const NULL_LENGTH = -1;
 
@@ -16,34 +17,43 @@ export function elementTypeOf(columnType: string): ElementType {
   return /^(smallint|integer|bigint|real|double precision)$/.test(columnType) ? 'float8' : 'text';
 }
 
-/** Gives the offset after the value. */
-function writeElement(bytes: Buffer, type: ElementType, value: unknown, at: number): number {
-  switch (type) {
-    case 'text':
-      return at + bytes.write(value as string, at);
-    case 'float8':
-      return bytes.writeDoubleBE(value as number, at);
-    case 'boolean':
-      return bytes.writeUInt8(Number(value), at);
-    case 'timestamptz':
-      return bytes.writeBigInt64BE(BigInt((value as Date).getTime() - POSTGRES_EPOCH) * 1000n, at);
-    case 'bytea':
-      return at + (value as Buffer).copy(bytes, at);
-  }
+// Arrays are written one after another into a large buffer, which is far cheaper than allocating each.
+let bytes = Buffer.alloc(0);
+let view = new DataView(bytes.buffer);
+let end = 0;
+
+function makeRoom(size: number): void {
+  if (end + size <= bytes.length) return;
+  bytes = Buffer.allocUnsafeSlow(Math.max(size, BUFFER_BYTES));
+  view = new DataView(bytes.buffer);
+  end = 0;
+}
+
+/** Gives the number of bytes written. */
+function writeElement(type: ElementType, value: unknown, at: number): number {
+  if (type === 'text') return bytes.write(value as string, at);
+  if (type === 'bytea') return (value as Buffer).copy(bytes, at);
+  if (type === 'boolean') view.setUint8(at, Number(value));
+  else if (type === 'float8') view.setFloat64(at, value as number);
+  else view.setBigInt64(at, BigInt(((value as Date).getTime() - POSTGRES_EPOCH) * 1000));
+  return type === 'boolean' ? 1 : 8;
 }
 
 export function binaryArray(type: ElementType, values: unknown[]): Buffer {
-  // A character takes up to three bytes, and every other element up to eight. Each has its length before it.
-  let room = HEADER_BYTES;
-  for (const value of values) room += 12 + 3 * ((value as { length?: number } | null)?.length ?? 0);
-  const bytes = Buffer.allocUnsafe(room);
-  let at = 0;
+  // Each element has its length before it. A character takes up to three bytes, and a number or a time eight.
+  let size = HEADER_BYTES + 12 * values.length;
+  if (type === 'text' || type === 'bytea')
+    for (const value of values) size += 3 * ((value as string | null)?.length ?? 0);
+  makeRoom(size);
+
+  const start = end;
   // The header: one dimension, nulls allowed, the elements' type, their number, and the first index.
-  for (const word of [1, 1, TYPE_IDS[type], values.length, 1]) at = bytes.writeInt32BE(word, at);
+  [1, 1, TYPE_IDS[type], values.length, 1].forEach((word, index) => view.setInt32(start + 4 * index, word));
+  end += HEADER_BYTES;
   for (const value of values) {
-    const end = value == null ? at + 4 : writeElement(bytes, type, value, at + 4);
-    bytes.writeInt32BE(value == null ? NULL_LENGTH : end - at - 4, at);
-    at = end;
+    const length = value == null ? NULL_LENGTH : writeElement(type, value, end + 4);
+    view.setInt32(end, length);
+    end += 4 + Math.max(length, 0);
   }
-  return bytes.subarray(0, at);
+  return bytes.subarray(start, end);
 }

@@ -23,8 +23,10 @@ async function startSession(client: pg.ClientBase): Promise<void> {
 
 /** Gives pg the options that Sequelize does not pass on, and closes itself when PostgreSQL stops answering. */
 class Client extends pg.Client {
-  constructor(config: pg.ClientConfig = {}) {
-    const socket = new Socket();
+  constructor(
+    config: pg.ClientConfig = {},
+    readonly socket = new Socket(),
+  ) {
     super({ ...config, ...CLIENT_OPTIONS, pipeline: true, stream: () => socket });
     // A connection can fail before its pool listens to it, and an error without a listener ends the process.
     this.on('error', () => undefined);
@@ -33,10 +35,10 @@ class Client extends pg.Client {
   }
 }
 
-const clients = new WeakMap<Transaction, pg.Client>();
+const clients = new WeakMap<Transaction, Client>();
 
 /** The connection that a transaction runs on. */
-export const clientOf = (transaction: Transaction): pg.Client => clients.get(transaction) as pg.Client;
+export const clientOf = (transaction: Transaction): Client => clients.get(transaction) as Client;
 
 export function connect(url: string, poolSize: number): Sequelize {
   return new Sequelize(url, {
@@ -45,7 +47,7 @@ export function connect(url: string, poolSize: number): Sequelize {
     pool: { max: poolSize, acquire: 10 * SECOND, idle: 60 * SECOND },
     hooks: {
       beforeQuery({ transaction }, { connection }) {
-        if (transaction) clients.set(transaction, connection as pg.Client);
+        if (transaction) clients.set(transaction, connection as Client);
       },
       afterConnect: (client) =>
         startSession(client as pg.Client).catch((error: Error) => {

@@ -44,6 +44,9 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
   function openStore(transaction: Transaction): Store {
     const client = clientOf(transaction);
     function send<Row>(query: pg.QueryConfig): Promise<Row[]> {
+      // Statements that are begun together leave in one packet.
+      client.socket.cork();
+      process.nextTick(() => client.socket.uncork());
       const answer = client.query(query).then(
         ({ rows }) => rows as Row[],
         (error: Error) => Promise.reject(new DatabaseError(Object.assign(error, { sql: query.text }))),
