@@ -1,8 +1,9 @@
 import type { Request } from 'express';
 import { get } from 'lodash-es';
-import { DataTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { SECOND, shift } from '../../core/clock';
-import { defineModel } from '../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
@@ -18,19 +19,15 @@ interface KeyedCall {
   domainId: string | null;
 }
 
-interface KeyRow extends KeyedCall {
+const idempotencyKeys = defineModel('idempotency_keys', {
+  userId: column.uuid.key(),
+  key: column.text.key(),
+  domainId: column.uuid.nullable(),
   /** Null while the call is running. */
-  answer: { body?: unknown } | null;
-  createdAt: Date;
-}
-
-const idempotencyKeys = defineModel<KeyRow>('idempotency_keys', {
-  userId: { type: DataTypes.UUID, primaryKey: true },
-  key: { type: DataTypes.TEXT, primaryKey: true },
-  domainId: DataTypes.UUID,
-  answer: DataTypes.JSONB,
-  createdAt: DataTypes.DATE,
+  answer: column.jsonb.of<{ body?: unknown }>().nullable(),
+  createdAt: column.timer,
 });
+type KeyRow = RowOf<typeof idempotencyKeys>;
 
 /** Names this request's `Idempotency-Key` together with what it asks, so a reused key cannot replay another call. */
 export function idempotencyKeyOf(request: Request, body: unknown): string | undefined {

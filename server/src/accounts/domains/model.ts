@@ -1,54 +1,34 @@
 import { THRESHOLD, type DomainRules } from '@clickweir/contract';
 import { differenceBy, map } from 'lodash-es';
-import { DataTypes, Transaction, type Sequelize } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import { Transaction, type Sequelize } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import { randomToken } from '../../core/secrets';
-
-export interface DomainRow {
-  id: string;
-  userId: string;
-  hostname: string;
-  displayName: string;
-  siteKey: string;
-  /** Salts device fingerprints, so that a device cannot be followed from one domain to another. */
-  salt: string;
-  verified: boolean;
-  autoBlock: boolean;
-  fraudThreshold: number;
-  blockDays: number;
-  rules: DomainRules;
-  holdout: boolean;
-  timeZone: string;
-  /** The zone of the daily totals: the ad account's, or `timeZone` until one is connected. */
-  reportTimeZone: string;
-  proxyMisconfigured: boolean;
-  createdAt: Date;
-  deletingSince: Date | null;
-}
-
-type Chosen = 'userId' | 'hostname' | 'displayName' | 'timeZone' | 'reportTimeZone' | 'createdAt';
 
 export const NO_RULES: DomainRules = { clickLimit: null, countries: null, vpnIsFake: false };
 
-export const domains = defineModel<DomainRow, Exclude<keyof DomainRow, Chosen>>('domains', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  userId: DataTypes.UUID,
-  hostname: DataTypes.TEXT,
-  displayName: DataTypes.TEXT,
-  siteKey: { type: DataTypes.TEXT, defaultValue: () => randomToken(12) },
-  salt: { type: DataTypes.TEXT, defaultValue: () => randomToken(16) },
-  verified: { type: DataTypes.BOOLEAN, defaultValue: false },
-  autoBlock: { type: DataTypes.BOOLEAN, defaultValue: true },
-  fraudThreshold: { type: DataTypes.SMALLINT, defaultValue: THRESHOLD.default },
-  blockDays: { type: DataTypes.SMALLINT, defaultValue: 30 },
-  rules: { type: DataTypes.JSONB, defaultValue: NO_RULES },
-  holdout: { type: DataTypes.BOOLEAN, defaultValue: false },
-  timeZone: DataTypes.TEXT,
-  reportTimeZone: DataTypes.TEXT,
-  proxyMisconfigured: { type: DataTypes.BOOLEAN, defaultValue: false },
-  createdAt: DataTypes.DATE,
-  deletingSince: DataTypes.DATE,
+export const domains = defineModel('domains', {
+  id: column.randomId,
+  userId: column.uuid,
+  hostname: column.text,
+  displayName: column.text,
+  siteKey: column.text.default(() => randomToken(12)),
+  /** Salts device fingerprints, so that a device cannot be followed from one domain to another. */
+  salt: column.text.default(() => randomToken(16)),
+  verified: column.boolean.default(false),
+  autoBlock: column.boolean.default(true),
+  fraudThreshold: column.smallint.default(THRESHOLD.default),
+  blockDays: column.smallint.default(30),
+  rules: column.jsonb.of<DomainRules>().default(NO_RULES),
+  holdout: column.boolean.default(false),
+  timeZone: column.text,
+  /** The zone of the daily totals: the ad account's, or `timeZone` until one is connected. */
+  reportTimeZone: column.text,
+  proxyMisconfigured: column.boolean.default(false),
+  createdAt: column.timestamp,
+  deletingSince: column.timer.nullable(),
 });
+export type DomainRow = RowOf<typeof domains>;
 
 /**
  * Takes the lock that every writer of a domain's sessions and blocks holds until it commits, and gives the domain as

@@ -1,6 +1,7 @@
 import type { ConnectionFault, NotificationKind, Platform } from '@clickweir/contract';
-import { DataTypes, type Sequelize } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import type { Sequelize } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 
 /** The facts that a notification's text is written from, in whatever language the user has when it is read. */
 export interface NotificationDetails {
@@ -17,30 +18,19 @@ export interface NotificationDetails {
   usualRate?: number;
 }
 
-export interface NotificationRow {
-  id: string;
-  userId: string;
-  domainId: string;
-  kind: NotificationKind;
-  targetId: string;
+export const notifications = defineModel('notifications', {
+  id: column.randomId,
+  userId: column.uuid,
+  domainId: column.uuid,
+  kind: column.text.of<NotificationKind>(),
+  targetId: column.text,
   /** Blocks added, rotated or failed; days left for `connectionExpiring`; clicks for `trackerQuiet`. */
-  count: number;
-  details: NotificationDetails;
-  read: boolean;
-  createdAt: Date;
-}
-
-export const notifications = defineModel<NotificationRow, 'id' | 'read'>('notifications', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  userId: DataTypes.UUID,
-  domainId: DataTypes.UUID,
-  kind: DataTypes.TEXT,
-  targetId: DataTypes.TEXT,
-  count: DataTypes.INTEGER,
-  details: DataTypes.JSONB,
-  read: { type: DataTypes.BOOLEAN, defaultValue: false },
-  createdAt: DataTypes.DATE,
+  count: column.integer,
+  details: column.jsonb.of<NotificationDetails>(),
+  read: column.boolean.default(false),
+  createdAt: column.timestamp,
 });
+export type NotificationRow = RowOf<typeof notifications>;
 
 export function countUnread(db: Sequelize, userId: string): Promise<number> {
   return notifications(db).count({ where: { userId, read: false } });

@@ -1,5 +1,4 @@
-import type { PushRefusal } from '@clickweir/contract';
-import { DataTypes } from 'sequelize';
+import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { signIns } from '../users/sign-ins';
@@ -11,26 +10,20 @@ export interface Phone {
   pushToken: string;
 }
 
-interface TicketRow extends Phone {
-  id: string;
+export const tickets = defineModel('push_tickets', {
+  id: column.text.key(),
   /** Null for a test push. */
-  notificationId: string | null;
-  sentAt: Date;
-}
-
-export const tickets = defineModel<TicketRow>('push_tickets', {
-  id: { type: DataTypes.TEXT, primaryKey: true },
-  notificationId: DataTypes.UUID,
-  tokenHash: DataTypes.TEXT,
-  pushToken: DataTypes.TEXT,
-  sentAt: DataTypes.DATE,
+  notificationId: column.uuid.nullable(),
+  tokenHash: column.text,
+  pushToken: column.text,
+  sentAt: column.timer,
 });
 
 /** Why a phone's last push failed. It stays until a later one is delivered. */
-export const refusals = defineModel<PushRefusal & { tokenHash: string }>('push_refusals', {
-  tokenHash: { type: DataTypes.TEXT, primaryKey: true },
-  code: DataTypes.TEXT,
-  message: DataTypes.TEXT,
+export const refusals = defineModel('push_refusals', {
+  tokenHash: column.text.key(),
+  code: column.text,
+  message: column.text,
 });
 
 export function isThrottled({ details }: PushOutcome): boolean {

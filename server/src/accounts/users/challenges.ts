@@ -1,7 +1,8 @@
 import type { Locale, MailProof } from '@clickweir/contract';
-import { DataTypes, literal, Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import { MINUTE } from '../../core/clock';
-import { defineModel } from '../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
@@ -13,31 +14,20 @@ const MAX_CODE_TRIES = 5;
 export type Purpose = 'signUp' | 'signIn' | 'reset';
 
 /** A link and code sent by mail. Their hashes are null until the mail goes out. */
-export interface ChallengeRow {
-  id: string;
-  email: string;
-  purpose: Purpose;
+export const challenges = defineModel('mail_challenges', {
+  id: column.randomId,
+  email: column.text,
+  purpose: column.text.of<Purpose>(),
   /** The language that the mail was asked for in. Null means the account's. */
-  locale: Locale | null;
+  locale: column.text.of<Locale>().nullable(),
   /** The password chosen at sign-up. It works only once this very challenge is redeemed. */
-  passwordHash: string | null;
-  tokenHash: string | null;
-  codeHash: string | null;
-  tries: number;
-  expiresAt: Date;
-}
-
-export const challenges = defineModel<ChallengeRow, 'id' | 'tries'>('mail_challenges', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  email: DataTypes.TEXT,
-  purpose: DataTypes.TEXT,
-  locale: DataTypes.TEXT,
-  passwordHash: DataTypes.TEXT,
-  tokenHash: DataTypes.TEXT,
-  codeHash: DataTypes.TEXT,
-  tries: { type: DataTypes.INTEGER, defaultValue: 0 },
-  expiresAt: DataTypes.DATE,
+  passwordHash: column.text.nullable(),
+  tokenHash: column.text.nullable(),
+  codeHash: column.text.nullable(),
+  tries: column.integer.default(0),
+  expiresAt: column.timestamp,
 });
+export type ChallengeRow = RowOf<typeof challenges>;
 
 async function findChallenge(deps: Dependencies, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow | null> {
   const { db, clock, secrets } = deps;

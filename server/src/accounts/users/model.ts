@@ -1,31 +1,21 @@
 import type { Locale, Plan, User } from '@clickweir/contract';
-import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import type { Sequelize, Transaction } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 
-export interface UserRow {
-  id: string;
-  email: string;
+export const users = defineModel('users', {
+  id: column.randomId,
+  email: column.text,
   /** Null until an invited user chooses a password. */
-  passwordHash: string | null;
-  plan: Plan;
-  locale: Locale;
-  pushEnabled: boolean;
-  weeklyDigest: boolean;
-  createdAt: Date;
-  deletingSince: Date | null;
-}
-
-export const users = defineModel<UserRow, 'id' | 'plan' | 'locale' | 'pushEnabled' | 'weeklyDigest'>('users', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  email: DataTypes.TEXT,
-  passwordHash: DataTypes.TEXT,
-  plan: { type: DataTypes.TEXT, defaultValue: 'free' },
-  locale: { type: DataTypes.TEXT, defaultValue: 'en' },
-  pushEnabled: { type: DataTypes.BOOLEAN, defaultValue: true },
-  weeklyDigest: { type: DataTypes.BOOLEAN, defaultValue: true },
-  createdAt: DataTypes.DATE,
-  deletingSince: DataTypes.DATE,
+  passwordHash: column.text.nullable(),
+  plan: column.text.of<Plan>().default('free'),
+  locale: column.text.of<Locale>().default('en'),
+  pushEnabled: column.boolean.default(true),
+  weeklyDigest: column.boolean.default(true),
+  createdAt: column.timestamp,
+  deletingSince: column.timestamp.nullable(),
 });
+export type UserRow = RowOf<typeof users>;
 
 export function canonicalEmail(email: string): string {
   return email.trim().toLowerCase();

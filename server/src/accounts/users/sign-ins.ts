@@ -1,7 +1,8 @@
 import type { SignIn } from '@clickweir/contract';
 import type { Request } from 'express';
-import { DataTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { DAY, shift } from '../../core/clock';
+import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
@@ -11,18 +12,11 @@ import { presentUser, users, type UserRow } from './model';
 const IDLE_LIFETIME = 30 * DAY;
 
 /** One signed-in device. Its push token lives here, so that pushes end with the sign-in. */
-interface SignInRow {
-  tokenHash: string;
-  userId: string;
-  pushToken: string | null;
-  expiresAt: Date;
-}
-
-export const signIns = defineModel<SignInRow>('sign_ins', {
-  tokenHash: { type: DataTypes.TEXT, primaryKey: true },
-  userId: DataTypes.UUID,
-  pushToken: DataTypes.TEXT,
-  expiresAt: DataTypes.DATE,
+export const signIns = defineModel('sign_ins', {
+  tokenHash: column.text.key(),
+  userId: column.uuid,
+  pushToken: column.text.nullable(),
+  expiresAt: column.timestamp,
 });
 
 /** Selects the sign-in that made this request. */

@@ -1,10 +1,11 @@
-import { DataTypes, fn, type Sequelize } from 'sequelize';
+import type { Sequelize } from 'sequelize';
+import { column } from '../db/column';
 import { defineModel } from '../db/model';
-import { execute, select } from '../db/sql';
+import { databaseTime, execute, select } from '../db/sql';
 
-const workerHeartbeats = defineModel<{ poolId: string; seenAt: Date | ReturnType<typeof fn> }>('worker_heartbeats', {
-  poolId: { type: DataTypes.TEXT, primaryKey: true },
-  seenAt: DataTypes.DATE,
+const workerHeartbeats = defineModel('worker_heartbeats', {
+  poolId: column.text.key(),
+  seenAt: column.timestamp,
 });
 
 /** A time in the future was written before the clock was put back, so it is not recent either. */
@@ -12,7 +13,8 @@ const isRecent = (column: string): string =>
   `${column} between now() - interval '20 seconds' and now() + interval '20 seconds'`;
 
 export async function markAlive(db: Sequelize, poolIds: string[]): Promise<void> {
-  const beats = poolIds.map((poolId) => ({ poolId, seenAt: fn('now') }));
+  const seenAt = await databaseTime(db);
+  const beats = poolIds.map((poolId) => ({ poolId, seenAt }));
   await workerHeartbeats(db).bulkCreate(beats, { updateOnDuplicate: ['seenAt'] });
 }
 

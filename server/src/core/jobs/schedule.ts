@@ -1,5 +1,5 @@
 import { Cron } from 'croner';
-import { DataTypes } from 'sequelize';
+import { column } from '../db/column';
 import { defineModel } from '../db/model';
 import { databaseTime } from '../db/sql';
 import type { Dependencies } from '../dependencies';
@@ -7,9 +7,9 @@ import { enqueue, type AnyJob } from './job';
 
 const DEFAULT_ATTEMPTS = 3;
 
-export const jobSchedules = defineModel<{ name: string; dueAt: Date }>('job_schedules', {
-  name: { type: DataTypes.TEXT, primaryKey: true },
-  dueAt: DataTypes.DATE,
+export const jobSchedules = defineModel('job_schedules', {
+  name: column.text.key(),
+  dueAt: column.timestamp,
 });
 
 /**

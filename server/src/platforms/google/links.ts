@@ -1,43 +1,34 @@
 import { map } from 'lodash-es';
-import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import type { Sequelize, Transaction } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
-import type { AccountPath } from './client';
 
 /** A connection's tie to an ad account. It outlasts a disconnection or a change of account until our entries are gone. */
-export interface LinkRow extends AccountPath {
-  connectionId: string;
+export const links = defineModel('google_links', {
+  connectionId: column.uuid.key(),
+  customerId: column.text.key(),
+  managerId: column.text.nullable(),
   /** The list is to be read although no block asks for it. */
-  auditDue: boolean;
+  auditDue: column.boolean,
   /** Manual blocks and entries made elsewhere hold every slot, and the domain's owner has been told. */
-  listFull: boolean;
+  listFull: column.boolean.default(false),
   /** Failures in a row, which lengthen the pause before the next try. */
-  listFailures: number;
-  reportFailures: number;
-  nextReportAt: Date;
+  listFailures: column.integer,
+  reportFailures: column.integer,
+  nextReportAt: column.timer,
   /** The account's day on which the last month was last fetched. */
-  longReportDay: string | null;
-}
+  longReportDay: column.day.nullable(),
+});
+export type LinkRow = RowOf<typeof links>;
 export type LinkKey = Pick<LinkRow, 'connectionId' | 'customerId'>;
 
 export interface Link extends LinkRow {
   connection: ConnectionRow;
   isLeaving: boolean;
 }
-
-export const links = defineModel<LinkRow, 'listFull'>('google_links', {
-  connectionId: { type: DataTypes.UUID, primaryKey: true },
-  customerId: { type: DataTypes.TEXT, primaryKey: true },
-  managerId: DataTypes.TEXT,
-  auditDue: DataTypes.BOOLEAN,
-  listFull: DataTypes.BOOLEAN,
-  listFailures: DataTypes.INTEGER,
-  reportFailures: DataTypes.INTEGER,
-  nextReportAt: DataTypes.DATE,
-  longReportDay: DataTypes.DATEONLY,
-});
 
 /** The links that are not leaving, as `link`, each with its `connection`. */
 export const STAYING_LINKS = `google_links link join connections connection

@@ -1,16 +1,13 @@
 import type { AllowlistEntry } from '@clickweir/contract';
-import { DataTypes } from 'sequelize';
-import { defineModel } from '../../core/db/model';
-import { listedValueColumns, type ListedValue } from './model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
+import { listedValueColumns } from './model';
 
-export interface AllowlistRow extends ListedValue {
-  note: string | null;
-}
-
-export const allowlistEntries = defineModel<AllowlistRow, 'id'>('allowlist_entries', {
+export const allowlistEntries = defineModel('allowlist_entries', {
   ...listedValueColumns,
-  note: DataTypes.TEXT,
+  note: column.text.nullable(),
 });
+export type AllowlistRow = RowOf<typeof allowlistEntries>;
 
 export function presentAllowlistEntry({ id, domainId, kind, value, note, createdAt }: AllowlistRow): AllowlistEntry {
   return { id, domainId, kind, value, note, createdAt: createdAt.toISOString() };

@@ -1,37 +1,25 @@
-import { DataTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
+import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { exclusionsChanged } from './events';
 
 /** A stretch of time for which a block was on Google's list, with what its offender had done. Savings rests on these. */
-interface ExclusionPeriodRow {
-  domainId: string;
-  network: string;
-  listedAt: Date;
-  endedAt: Date | null;
-  blockedAt: Date;
+export const exclusionPeriods = defineModel('exclusion_periods', {
+  domainId: column.uuid.key(),
+  network: column.cidr.key(),
+  listedAt: column.timestamp.key(),
+  endedAt: column.timestamp.nullable(),
+  blockedAt: column.timestamp,
   /** Its Google clicks before the block, null until they are counted, and the campaign that had most of them. */
-  clicksBefore: number | null;
-  firstClickAt: Date | null;
-  campaignId: string | null;
+  clicksBefore: column.integer.nullable(),
+  firstClickAt: column.timestamp.nullable(),
+  campaignId: column.text.nullable(),
   /** An attacker who changes addresses used this one once. */
-  rotating: boolean;
+  rotating: column.boolean,
   /** Its fake clicks that came all the same. */
-  arrived: number;
-}
-
-export const exclusionPeriods = defineModel<ExclusionPeriodRow>('exclusion_periods', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  network: { type: DataTypes.CIDR, primaryKey: true },
-  listedAt: { type: DataTypes.DATE, primaryKey: true },
-  endedAt: DataTypes.DATE,
-  blockedAt: DataTypes.DATE,
-  clicksBefore: DataTypes.INTEGER,
-  firstClickAt: DataTypes.DATE,
-  campaignId: DataTypes.TEXT,
-  rotating: DataTypes.BOOLEAN,
-  arrived: DataTypes.INTEGER,
+  arrived: column.integer,
 });
 
 const LISTED = `from blocks where domain_id = $domainId and sync_state = 'synced' and network is not null`;

@@ -1,8 +1,9 @@
 import { CONSENT_RETURN_PATH, type ConsentError, type Platform, type RouteQuery } from '@clickweir/contract';
-import { DataTypes, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import type { Call } from '../../accounts/handler';
 import { MINUTE, shift } from '../../core/clock';
-import { defineModel } from '../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
 import { rateLimit } from '../../core/http/rate-limit';
@@ -13,29 +14,18 @@ import type { ConsentRequest } from './platform';
 import { isAllowedReturnAddress } from './return-address';
 
 /** One trip to a platform's consent page. It has a state on the way there, and a claim on the way back. */
-export interface ConsentRow {
-  id: string;
-  domainId: string;
-  platform: Platform;
-  returnUrl: string;
-  stateHash: string | null;
-  claimHash: string | null;
-  providerUserId: string | null;
-  grantSealed: string | null;
-  expiresAt: Date;
-}
-
-export const consents = defineModel<ConsentRow, 'id'>('consents', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  domainId: DataTypes.UUID,
-  platform: DataTypes.TEXT,
-  returnUrl: DataTypes.TEXT,
-  stateHash: DataTypes.TEXT,
-  claimHash: DataTypes.TEXT,
-  providerUserId: DataTypes.TEXT,
-  grantSealed: DataTypes.TEXT,
-  expiresAt: DataTypes.DATE,
+export const consents = defineModel('consents', {
+  id: column.randomId,
+  domainId: column.uuid,
+  platform: column.text.of<Platform>(),
+  returnUrl: column.text,
+  stateHash: column.text.nullable(),
+  claimHash: column.text.nullable(),
+  providerUserId: column.text.nullable(),
+  grantSealed: column.text.nullable(),
+  expiresAt: column.timestamp,
 });
+type ConsentRow = RowOf<typeof consents>;
 
 const STATE_LASTS = 30 * MINUTE;
 const CLAIM_LASTS = 10 * MINUTE;
@@ -76,12 +66,11 @@ async function redeemCode(
   if (consent.expiresAt <= clock.now()) return { error: 'expired' };
   if (error || !code) return { error: error === 'access_denied' ? 'denied' : 'failed' };
 
-  const grant = await adaptersOf(deps)
-    [platform].exchangeCode(deps, code, requestOf(deps, platform, state))
-    .catch((failure: unknown) => {
-      log.warn({ err: failure, platform }, 'a consent could not be completed');
-      return 'failed' as const;
-    });
+  const adapter = adaptersOf(deps)[platform];
+  const grant = await adapter.exchangeCode(deps, code, requestOf(deps, platform, state)).catch((failure: unknown) => {
+    log.warn({ err: failure, platform }, 'a consent could not be completed');
+    return 'failed' as const;
+  });
   if (typeof grant === 'string') return { error: grant };
 
   const claim = randomToken();

@@ -4,29 +4,21 @@
  */
 import { PLATFORMS, type Platform } from '@clickweir/contract';
 import { filter, find, map } from 'lodash-es';
-import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import type { Sequelize, Transaction } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import { connections } from './model';
 
-export interface FormerAccountRow {
-  id: number;
-  domainId: string;
-  platform: Platform;
-  externalAccountId: string;
-  name: string | null;
-  currency: string | null;
-  leftAt: Date;
-}
-
-export const formerAccounts = defineModel<FormerAccountRow, 'id'>('former_accounts', {
-  id: { type: DataTypes.BIGINT, primaryKey: true, autoIncrement: true },
-  domainId: DataTypes.UUID,
-  platform: DataTypes.TEXT,
-  externalAccountId: DataTypes.TEXT,
-  name: DataTypes.TEXT,
-  currency: DataTypes.TEXT,
-  leftAt: DataTypes.DATE,
+export const formerAccounts = defineModel('former_accounts', {
+  id: column.serialId,
+  domainId: column.uuid,
+  platform: column.text.of<Platform>(),
+  externalAccountId: column.text,
+  name: column.text.nullable(),
+  currency: column.text.nullable(),
+  leftAt: column.timestamp,
 });
+type FormerAccountRow = RowOf<typeof formerAccounts>;
 
 /** The values that `accountIndexAt` needs. */
 export type AccountEnds = Record<`${Platform}LeftAt`, Date[]>;

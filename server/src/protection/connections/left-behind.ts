@@ -1,9 +1,10 @@
 import type { LeftBehind, Locale } from '@clickweir/contract';
-import { DataTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { domains } from '../../accounts/domains/model';
 import { notify } from '../../accounts/notifications/notify';
 import { users } from '../../accounts/users/model';
 import { DAY, shift } from '../../core/clock';
+import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
@@ -11,23 +12,15 @@ import { composeMail } from '../../core/mail/compose';
 import { leftBehindLetter } from './left-behind-letter';
 
 /** A mail that is still to be sent. It stands alone, since its domain and its user may be gone by then. */
-interface MailRow extends LeftBehind {
-  id: string;
-  email: string;
-  locale: Locale;
-  hostname: string;
-  createdAt: Date;
-}
-
-const leftBehindMails = defineModel<MailRow, 'id'>('left_behind_mails', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  email: DataTypes.TEXT,
-  locale: DataTypes.TEXT,
-  hostname: DataTypes.TEXT,
-  platform: DataTypes.TEXT,
-  externalAccountId: DataTypes.TEXT,
-  entries: DataTypes.ARRAY(DataTypes.TEXT),
-  createdAt: DataTypes.DATE,
+const leftBehindMails = defineModel('left_behind_mails', {
+  id: column.randomId,
+  email: column.text,
+  locale: column.text.of<Locale>(),
+  hostname: column.text,
+  platform: column.text.of<LeftBehind['platform']>(),
+  externalAccountId: column.text,
+  entries: column.texts,
+  createdAt: column.timestamp,
 });
 
 const GIVE_UP_AFTER = DAY;

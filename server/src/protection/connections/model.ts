@@ -1,61 +1,38 @@
 import type { AdConnection, ConnectionFault, ConnectionStatus, ConnectionWarning, Platform } from '@clickweir/contract';
 import { pick } from 'lodash-es';
-import { DataTypes, Transaction, type Sequelize } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import { Transaction, type Sequelize } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 
-export interface ConnectionRow {
-  id: string;
-  domainId: string;
-  platform: Platform;
-  status: ConnectionStatus;
-  fault: ConnectionFault | null;
+export const connections = defineModel('connections', {
+  id: column.randomId,
+  domainId: column.uuid,
+  platform: column.text.of<Platform>(),
+  status: column.text.of<ConnectionStatus>(),
+  fault: column.text.of<ConnectionFault>().nullable(),
   /** Who consented, in the platform's terms. Revoking one of their tokens ends them all. */
-  providerUserId: string;
-  tokenSealed: string;
-  tokenExpiresAt: Date | null;
+  providerUserId: column.text,
+  tokenSealed: column.text,
+  tokenExpiresAt: column.timestamp.nullable(),
   /** When the token was given, if that is known. */
-  grantedAt: Date | null;
-  declinedPermissions: string[];
+  grantedAt: column.timestamp.nullable(),
+  declinedPermissions: column.texts.default([]),
   /** This and the account's other facts are null until one is chosen. */
-  externalAccountId: string | null;
-  accountName: string | null;
-  currency: string | null;
-  timeZone: string | null;
+  externalAccountId: column.text.nullable(),
+  accountName: column.text.nullable(),
+  currency: column.text.nullable(),
+  timeZone: column.text.nullable(),
   /** The manager account through which the ad account is reached. */
-  managerId: string | null;
-  warnings: ConnectionWarning[];
-  allCampaigns: boolean;
+  managerId: column.text.nullable(),
+  warnings: column.texts.of<ConnectionWarning[]>().default([]),
+  allCampaigns: column.boolean.default(true),
   /** Since when the domain has had this ad account. A new token leaves it as it is. */
-  connectedAt: Date;
+  connectedAt: column.timestamp,
   /** When the figures were last fetched. */
-  lastSyncAt: Date | null;
-  disconnectingSince: Date | null;
-}
-
-type Defaulted = 'id' | 'declinedPermissions' | 'warnings' | 'allCampaigns';
-
-export const connections = defineModel<ConnectionRow, Defaulted>('connections', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  domainId: DataTypes.UUID,
-  platform: DataTypes.TEXT,
-  status: DataTypes.TEXT,
-  fault: DataTypes.TEXT,
-  providerUserId: DataTypes.TEXT,
-  tokenSealed: DataTypes.TEXT,
-  tokenExpiresAt: DataTypes.DATE,
-  grantedAt: DataTypes.DATE,
-  declinedPermissions: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
-  externalAccountId: DataTypes.TEXT,
-  accountName: DataTypes.TEXT,
-  currency: DataTypes.TEXT,
-  timeZone: DataTypes.TEXT,
-  managerId: DataTypes.TEXT,
-  warnings: { type: DataTypes.ARRAY(DataTypes.TEXT), defaultValue: [] },
-  allCampaigns: { type: DataTypes.BOOLEAN, defaultValue: true },
-  connectedAt: DataTypes.DATE,
-  lastSyncAt: DataTypes.DATE,
-  disconnectingSince: DataTypes.DATE,
+  lastSyncAt: column.timer.nullable(),
+  disconnectingSince: column.timer.nullable(),
 });
+export type ConnectionRow = RowOf<typeof connections>;
 
 /** The connection as it now is, held until the commit. Whoever also locks its domain does that first. */
 export function lockConnection(db: Sequelize, id: string, transaction: Transaction): Promise<ConnectionRow | null> {

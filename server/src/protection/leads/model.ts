@@ -1,42 +1,36 @@
 import type { Lead } from '@clickweir/contract';
-import { DataTypes } from 'sequelize';
-import { defineModel } from '../../core/db/model';
-import type { ContactKeys } from './score/score-lead';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 
 export const DAYS_META_KEEPS_LEADS = 90;
 
 /** A lead outlives its connection, so that disconnecting loses neither it nor its label. */
-export interface LeadRow extends Omit<Lead, 'name' | 'fields' | 'receivedAt' | 'unreadNotificationId'>, ContactKeys {
-  campaignId: string | null;
-  notified: boolean;
+export const leads = defineModel('leads', {
+  id: column.randomId,
+  domainId: column.uuid,
+  connectionId: column.uuid,
+  externalId: column.text,
+  formId: column.text.nullable(),
+  formName: column.text,
+  campaignId: column.text.nullable(),
+  source: column.text.nullable(),
+  organic: column.boolean,
+  answers: column.jsonb.of<Lead['answers']>(),
+  nameKey: column.text.nullable(),
+  emailKey: column.text.nullable(),
+  phoneKey: column.text.nullable(),
+  fraudScore: column.smallint,
+  reasons: column.jsonb.of<Lead['reasons']>(),
+  label: column.text.of<Lead['label']>().default('unreviewed'),
+  notified: column.boolean.default(false),
   /** When the form was sent. */
-  createdAt: Date;
-}
-
-export const leads = defineModel<LeadRow, 'id' | 'label' | 'notified'>('leads', {
-  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
-  domainId: DataTypes.UUID,
-  connectionId: DataTypes.UUID,
-  externalId: DataTypes.TEXT,
-  formId: DataTypes.TEXT,
-  formName: DataTypes.TEXT,
-  campaignId: DataTypes.TEXT,
-  source: DataTypes.TEXT,
-  organic: DataTypes.BOOLEAN,
-  answers: DataTypes.JSONB,
-  nameKey: DataTypes.TEXT,
-  emailKey: DataTypes.TEXT,
-  phoneKey: DataTypes.TEXT,
-  fraudScore: DataTypes.SMALLINT,
-  reasons: DataTypes.JSONB,
-  label: { type: DataTypes.TEXT, defaultValue: 'unreviewed' },
-  notified: { type: DataTypes.BOOLEAN, defaultValue: false },
-  createdAt: { type: DataTypes.DATE, field: 'received_at' },
+  createdAt: column.timestamp.named('received_at'),
 });
+export type LeadRow = RowOf<typeof leads>;
 
 /** Only the id of an erased lead is kept, so that polling does not bring it back. */
-export const erasedLeads = defineModel<{ externalId: string; domainId: string; erasedAt: Date }>('erased_leads', {
-  externalId: { type: DataTypes.TEXT, primaryKey: true },
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  erasedAt: DataTypes.DATE,
+export const erasedLeads = defineModel('erased_leads', {
+  externalId: column.text.key(),
+  domainId: column.uuid.key(),
+  erasedAt: column.timestamp,
 });

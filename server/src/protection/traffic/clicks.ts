@@ -1,60 +1,40 @@
 import type { ClickPlatform } from '@clickweir/contract';
 import { keyBy, map } from 'lodash-es';
-import { and, cast, col, DataTypes, Op, where, type Sequelize, type Transaction, type WhereOptions } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import { and, cast, col, Op, where, type Sequelize, type Transaction, type WhereOptions } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import type { SessionRow } from './model';
 
 /** A click that a platform bills. Each begins one session, whose id and start it shares. */
-export interface ClickRow {
-  domainId: string;
+export const clicks = defineModel('clicks', {
+  domainId: column.uuid.key(),
   /** A hash of its click id or, without one, of its device and landing address. */
-  key: number;
-  id: string;
-  startedAt: Date;
-  platform: ClickPlatform;
-  gclid: string | null;
+  key: column.bigint.key(),
+  id: column.uuid.key(),
+  startedAt: column.timestamp,
+  platform: column.text.of<ClickPlatform>(),
+  gclid: column.text.nullable(),
   /** Many clicks share one `gbraid` or `wbraid`. */
-  gbraid: string | null;
-  wbraid: string | null;
-  msclkid: string | null;
+  gbraid: column.text.nullable(),
+  wbraid: column.text.nullable(),
+  msclkid: column.text.nullable(),
   /** These two are the platform's own ids. */
-  campaignId: string | null;
-  adGroupId: string | null;
-  keyword: string | null;
-  adNetwork: string | null;
-  placement: string | null;
-  fake: boolean;
+  campaignId: column.text.nullable(),
+  adGroupId: column.text.nullable(),
+  keyword: column.text.nullable(),
+  adNetwork: column.text.nullable(),
+  placement: column.text.nullable(),
+  fake: column.boolean,
   /** This click got its address blocked. */
-  causedBlock: boolean;
+  causedBlock: column.boolean,
   /** A block that was on Google's list covered the address on arrival. */
-  excluded: boolean;
+  excluded: column.boolean,
   /** Auto-block was on when it arrived. */
-  guarded: boolean;
+  guarded: column.boolean,
   /** Google's click report holds the click. */
-  confirmed: boolean;
-}
-
-export const clicks = defineModel<ClickRow>('clicks', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  key: { type: DataTypes.BIGINT, primaryKey: true },
-  id: { type: DataTypes.UUID, primaryKey: true },
-  startedAt: DataTypes.DATE,
-  platform: DataTypes.TEXT,
-  gclid: DataTypes.TEXT,
-  gbraid: DataTypes.TEXT,
-  wbraid: DataTypes.TEXT,
-  msclkid: DataTypes.TEXT,
-  campaignId: DataTypes.TEXT,
-  adGroupId: DataTypes.TEXT,
-  keyword: DataTypes.TEXT,
-  adNetwork: DataTypes.TEXT,
-  placement: DataTypes.TEXT,
-  fake: DataTypes.BOOLEAN,
-  causedBlock: DataTypes.BOOLEAN,
-  excluded: DataTypes.BOOLEAN,
-  guarded: DataTypes.BOOLEAN,
-  confirmed: DataTypes.BOOLEAN,
+  confirmed: column.boolean,
 });
+export type ClickRow = RowOf<typeof clicks>;
 
 export interface SessionWithClick extends SessionRow {
   click: ClickRow | null;

@@ -1,18 +1,12 @@
-import { DataTypes } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 
-export interface ConversionRow {
-  domainId: string;
+export const conversions = defineModel('conversions', {
+  domainId: column.uuid.key(),
   /** The visit that it is credited to. */
-  sessionId: string;
+  sessionId: column.uuid.key(),
   /** That of the hit which reported it. */
-  id: string;
-  convertedAt: Date;
-}
-
-export const conversions = defineModel<ConversionRow>('conversions', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  sessionId: { type: DataTypes.UUID, primaryKey: true },
-  id: { type: DataTypes.UUID, primaryKey: true },
-  convertedAt: DataTypes.DATE,
+  id: column.uuid.key(),
+  convertedAt: column.timestamp,
 });
+export type ConversionRow = RowOf<typeof conversions>;

@@ -1,52 +1,38 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
-import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
+import type { Sequelize, Transaction } from 'sequelize';
 import { HOUR, shift } from '../../../core/clock';
-import { defineModel } from '../../../core/db/model';
+import { column } from '../../../core/db/column';
+import { defineModel, type RowOf } from '../../../core/db/model';
 import type { Dependencies } from '../../../core/dependencies';
 
 /** An entry that Clickweir made. Google keeps no author, so this is all that tells ours from other people's. */
-export interface EntryRow {
-  customerId: string;
-  value: string;
-  resourceName: string | null;
+export const entries = defineModel('google_entries', {
+  customerId: column.text.key(),
+  value: column.text.key(),
+  resourceName: column.text.nullable(),
   /** It was on the list when that was last seen. */
-  listed: boolean;
+  listed: column.boolean,
   /** Set before a create is sent, and until its outcome is known: an entry that turns up meanwhile is ours. */
-  sentAt: Date | null;
-}
-
-export const entries = defineModel<EntryRow>('google_entries', {
-  customerId: { type: DataTypes.TEXT, primaryKey: true },
-  value: { type: DataTypes.TEXT, primaryKey: true },
-  resourceName: DataTypes.TEXT,
-  listed: DataTypes.BOOLEAN,
-  sentAt: DataTypes.DATE,
+  sentAt: column.timer.nullable(),
 });
+export type EntryRow = RowOf<typeof entries>;
 
 export interface ListedEntry {
   resourceName: string;
   value: string;
 }
 
-export interface ListRow {
-  customerId: string;
+export const lists = defineModel('google_lists', {
+  customerId: column.text.key(),
   /** How many entries were made elsewhere, and which, as of `readAt`. */
-  foreignEntries: number;
-  foreignList: ListedEntry[];
-  readAt: Date | null;
+  foreignEntries: column.integer,
+  foreignList: column.jsonb.of<ListedEntry[]>(),
+  readAt: column.timer.nullable(),
   /** How many entries the list held when Google kept saying that it was full. */
-  fullWith: number | null;
-  fullAt: Date | null;
-}
-
-export const lists = defineModel<ListRow>('google_lists', {
-  customerId: { type: DataTypes.TEXT, primaryKey: true },
-  foreignEntries: DataTypes.INTEGER,
-  foreignList: DataTypes.JSONB,
-  readAt: DataTypes.DATE,
-  fullWith: DataTypes.INTEGER,
-  fullAt: DataTypes.DATE,
+  fullWith: column.integer.nullable(),
+  fullAt: column.timer.nullable(),
 });
+export type ListRow = RowOf<typeof lists>;
 
 const LOWER_CAP_BELIEVED_FOR = HOUR;
 

@@ -1,17 +1,11 @@
-import { DataTypes } from 'sequelize';
+import { column } from '../../../core/db/column';
 import { defineModel } from '../../../core/db/model';
 
 /** The clicks that arrived in this time, at most a day, have been looked for in Google's click report. */
-interface ClickLookupRow {
-  domainId: string;
-  since: Date;
-  through: Date;
-}
-
-export const clickLookups = defineModel<ClickLookupRow>('click_lookups', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  since: { type: DataTypes.DATE, primaryKey: true },
-  through: DataTypes.DATE,
+export const clickLookups = defineModel('click_lookups', {
+  domainId: column.uuid.key(),
+  since: column.timestamp.key(),
+  through: column.timestamp,
 });
 
 /** SQL for whether the report lists the session `s` of `$domainId`. Null when it was never looked for. */

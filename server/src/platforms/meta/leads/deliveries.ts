@@ -1,6 +1,7 @@
-import { DataTypes, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import { HOUR, MINUTE, SECOND, shift } from '../../../core/clock';
-import { defineModel, type Stored } from '../../../core/db/model';
+import { column } from '../../../core/db/column';
+import { defineModel, type RowOf, type Stored } from '../../../core/db/model';
 import type { Dependencies } from '../../../core/dependencies';
 import type { Job } from '../../../core/jobs/job';
 import { GraphError, isFailure } from '../graph/errors';
@@ -10,25 +11,19 @@ import { announceLeads, findKnownIds, takeLead } from './intake';
 import { enqueueForPage, findPageLink, type PageKey, type PageLink } from './page-job';
 import { pollLeads } from './polling';
 
-/** A lead that the webhook announced and that is still to be fetched. */
-interface DeliveryRow extends PageKey {
-  externalId: string;
-  formId: string | null;
-  attempts: number;
-  announcedAt: Date;
-  dueAt: Date;
-}
 type Delivery = Stored<DeliveryRow>;
 
-export const deliveries = defineModel<DeliveryRow>('lead_deliveries', {
-  connectionId: { type: DataTypes.UUID, primaryKey: true },
-  pageId: { type: DataTypes.TEXT, primaryKey: true },
-  externalId: { type: DataTypes.TEXT, primaryKey: true },
-  formId: DataTypes.TEXT,
-  attempts: DataTypes.SMALLINT,
-  announcedAt: DataTypes.DATE,
-  dueAt: DataTypes.DATE,
+/** A lead that the webhook announced and that is still to be fetched. */
+export const deliveries = defineModel('lead_deliveries', {
+  connectionId: column.uuid.key(),
+  pageId: column.text.key(),
+  externalId: column.text.key(),
+  formId: column.text.nullable(),
+  attempts: column.smallint,
+  announcedAt: column.timer,
+  dueAt: column.timer,
 });
+type DeliveryRow = RowOf<typeof deliveries>;
 
 const FETCHED_TOGETHER = 10;
 const LONGEST_PAUSE = 10 * MINUTE;

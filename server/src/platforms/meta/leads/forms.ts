@@ -1,34 +1,26 @@
 import { uniqBy } from 'lodash-es';
-import { col, DataTypes, fn } from 'sequelize';
-import { defineModel } from '../../../core/db/model';
+import { col, fn } from 'sequelize';
+import { column } from '../../../core/db/column';
+import { defineModel, type RowOf } from '../../../core/db/model';
 import type { Dependencies } from '../../../core/dependencies';
 import { listForms, type Question } from '../graph/lead-ads';
-import type { PageKey, PageLink } from './page-job';
+import type { PageLink } from './page-job';
 
-export interface FormRow extends PageKey {
-  id: string;
-  name: string;
-  active: boolean;
+export const forms = defineModel('lead_forms', {
+  connectionId: column.uuid.key(),
+  pageId: column.text.key(),
+  id: column.text.key(),
+  name: column.text,
+  active: column.boolean,
   /** Such as `pt_BR`. */
-  locale: string | null;
-  questions: Question[];
+  locale: column.text.nullable(),
+  questions: column.jsonb.of<Question[]>(),
   /** Polling has seen its leads up to here. */
-  readUntil: Date | null;
+  readUntil: column.timer.nullable(),
   /** Its latest lead, or its first reading if it has had none. */
-  quietSince: Date | null;
-}
-
-export const forms = defineModel<FormRow>('lead_forms', {
-  connectionId: { type: DataTypes.UUID, primaryKey: true },
-  pageId: { type: DataTypes.TEXT, primaryKey: true },
-  id: { type: DataTypes.TEXT, primaryKey: true },
-  name: DataTypes.TEXT,
-  active: DataTypes.BOOLEAN,
-  locale: DataTypes.TEXT,
-  questions: DataTypes.JSONB,
-  readUntil: DataTypes.DATE,
-  quietSince: DataTypes.DATE,
+  quietSince: column.timer.nullable(),
 });
+export type FormRow = RowOf<typeof forms>;
 
 /** The Page's forms as Meta lists them now. */
 export async function refreshForms({ db }: Dependencies, { page, graph }: PageLink): Promise<FormRow[]> {

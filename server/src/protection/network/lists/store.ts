@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
-import { DataTypes, type Sequelize } from 'sequelize';
-import { defineModel } from '../../../core/db/model';
+import type { Sequelize } from 'sequelize';
+import { column } from '../../../core/db/column';
+import { defineModel, type RowOf } from '../../../core/db/model';
 import { execute, select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import type { Source } from './sources';
@@ -10,21 +11,15 @@ interface Extent {
   ipv4Addresses: number;
 }
 
-export interface StoredFile extends Extent {
-  name: string;
-  digest: string;
-  size: number;
-  updatedAt: Date;
-}
-
-export const networkFiles = defineModel<StoredFile>('network_files', {
-  name: { type: DataTypes.TEXT, primaryKey: true },
-  digest: DataTypes.TEXT,
-  size: DataTypes.INTEGER,
-  entries: DataTypes.INTEGER,
-  ipv4Addresses: { type: DataTypes.BIGINT, field: 'ipv4_addresses' },
-  updatedAt: DataTypes.DATE,
+export const networkFiles = defineModel('network_files', {
+  name: column.text.key(),
+  digest: column.text,
+  size: column.integer,
+  entries: column.integer,
+  ipv4Addresses: column.bigint.named('ipv4_addresses'),
+  updatedAt: column.timer,
 });
+type StoredFile = RowOf<typeof networkFiles>;
 
 const CHUNK_BYTES = 2 ** 20;
 const USUAL_SWING = 2;

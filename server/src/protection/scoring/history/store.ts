@@ -1,7 +1,8 @@
 import { groupBy } from 'lodash-es';
-import { DataTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { DomainMap } from '../../../accounts/domains/domain-map';
-import { defineModel } from '../../../core/db/model';
+import { column } from '../../../core/db/column';
+import { defineModel, type RowOf } from '../../../core/db/model';
 import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
 import { emptyBaseline, type Baseline } from './baseline';
@@ -11,21 +12,14 @@ import { BASELINE_KEY, HISTORY_KINDS, type Histories } from './keys';
 import { packHistory, unpackHistory, type PackedHistory } from './packed-history';
 
 /** A domain's baseline is stored as one more click history, under `BASELINE_KEY`. */
-export interface ClickHistoryRow {
-  domainId: string;
-  key: number;
-  touchedAt: Date;
-  state: PackedHistory['state'] | Baseline;
-  records: Buffer;
-}
-
-export const clickHistories = defineModel<ClickHistoryRow>('click_histories', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  key: { type: DataTypes.BIGINT, primaryKey: true },
-  touchedAt: DataTypes.DATE,
-  state: DataTypes.JSON,
-  records: DataTypes.BLOB,
+export const clickHistories = defineModel('click_histories', {
+  domainId: column.uuid.key(),
+  key: column.bigint.key(),
+  touchedAt: column.timestamp,
+  state: column.json.of<PackedHistory['state'] | Baseline>().nullable(),
+  records: column.bytes,
 });
+export type ClickHistoryRow = RowOf<typeof clickHistories>;
 
 const NO_RECORDS = Buffer.alloc(0);
 

@@ -1,18 +1,11 @@
-import { DataTypes } from 'sequelize';
+import { column } from '../../../core/db/column';
 import { defineModel } from '../../../core/db/model';
 
-export interface DigestRow {
-  userId: string;
+export const digests = defineModel('digests', {
+  userId: column.uuid.key(),
   /** The Monday on which the week that it tells of began. */
-  week: string;
+  week: column.day.key(),
   /** Of the token in its unsubscribe link. */
-  tokenHash: string | null;
-  sent: boolean;
-}
-
-export const digests = defineModel<DigestRow>('digests', {
-  userId: { type: DataTypes.UUID, primaryKey: true },
-  week: { type: DataTypes.DATEONLY, primaryKey: true },
-  tokenHash: DataTypes.TEXT,
-  sent: DataTypes.BOOLEAN,
+  tokenHash: column.text.nullable(),
+  sent: column.boolean,
 });
