@@ -2,7 +2,8 @@ import type { CampaignParameter, ClickPlatform } from '@clickweir/contract';
 
 export type CampaignParameters = Partial<Record<CampaignParameter, string>>;
 
-const PAID_MEDIUM = /^(cp[acmv]|ppc|sem|paid.*|.*[ _-]paid|ads?|display|banner|re(marketing|targeting)|pmax|.*pago)$/;
+const PAID_MEDIUM =
+  /^(cp[acmv]|ppc|sem|paid.*|(?!no[nt]?[ _-]).*[ _-]paid|ads?|display|banner|re(marketing|targeting)|pmax|.*pago)$/;
 const PAID_WORD = /^(cp[acmv]|ppc|sem|paid(social|search|media)?|g?ads|ad|adwords|gdn|pmax|pago)$/;
 const UNPAID = /\b(non?|not)[ _-]paid/;
 const GOOGLE_SOURCE = /^(google|adwords|gads$|gdn$|youtube)/;

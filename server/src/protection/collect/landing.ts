@@ -39,7 +39,7 @@ const CLICK_ID = /(clid|clkid|braid)$/;
 /** What a template or a mail program joined to the end of a click id. */
 const AFTER_CLICK_ID = /[?&#,;"'<>)].*|[/.]$/;
 const PLAIN = /^[!-~]*$/;
-const UNFILLED_PLACEHOLDER = /^\{.*\}$/;
+const UNFILLED_PLACEHOLDER = /^(\{.*\}|undefined|null)$/;
 // Control characters, bytes that were no UTF-8, a pair cut in half, and marks that reverse the text around them.
 const UNREADABLE = /[\p{Cc}\p{Cs}\uFFFD\u202A-\u202E\u2066-\u2069]/gu;
 
