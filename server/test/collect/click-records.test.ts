@@ -41,6 +41,26 @@ test("a stranger who opens a click's link adds nothing to that click", async () 
   expect(await site.blocks()).toEqual([]);
 });
 
+test("a colleague who leaves a click's link open is a visitor of their own, and adds no points to it", async () => {
+  const site = await addSite(stack, user);
+  const atWork = { ip: '3.80.0.10', url: '/?gclid=A' };
+  await site.send({ ...atWork, device: 'buyer' });
+  const [click] = await site.clicks();
+  const view = await site.send({ ...atWork, device: 'colleague' });
+  await site.send({ ...atWork, device: 'colleague', type: 'engagement', view, seconds: 30, interactions: 0 });
+  expect(await site.clicks()).toEqual([click]);
+  expect(await site.visitors()).toHaveLength(2);
+  expect(await site.blocks()).toEqual([]);
+});
+
+test("a click that began before consent does not swallow another device's click on the same link", async () => {
+  const site = await addSite(stack, user);
+  const url = '/?gbraid=shared';
+  await site.send({ url, type: 'engagement', device: 'first', view: await site.send({ url }) });
+  for (const device of ['first', 'second']) await site.send({ url, device });
+  expect(await site.clicks()).toHaveLength(2);
+});
+
 test('a click keeps its shared ids and its ad group, and each conversion is one record', async () => {
   const site = await addSite(stack, user);
   await site.send({ url: '/?gbraid=G&wbraid=W&gad_campaignid=7&adgroupid=8' });

@@ -33,26 +33,33 @@ function visitorOf(traffic: Traffic, hit: AdmittedHit): VisitorRow {
   return traffic.visitorsByDevice.set(hit.domain.id, key, traffic.visitors.add(newVisitor(hit)));
 }
 
+const isOtherDevice = ({ hit, deviceFingerprint }: AdmittedHit, session: SessionWithClick): boolean =>
+  Boolean(hit.device && session.evidence.hasDeviceId) && deviceFingerprint !== session.deviceFingerprint;
+
 /** The session that began with this hit's click, if the click has been counted. */
 function sessionOfClick({ sessionsByClick, sessions, views }: Traffic, hit: AdmittedHit): SessionWithClick | undefined {
   const { click, domain, viewBegan } = hit;
   if (!click) return undefined;
   const anonymous = hit.hit.device ? undefined : views.get(domain.id, click.anonymousId);
-  return [
-    ...click.keys.map((key) => sessionsByClick.get(domain.id, key)),
-    sessions.get(domain.id, anonymous?.sessionId),
-  ].find((session) => session && (click.hasId || Math.abs(+viewBegan - +session.startedAt) < VISIT_TIMEOUT));
+  const found = click.keys.map((key) => sessionsByClick.get(domain.id, key));
+  if (click.hasId) return found[0];
+  return [...found, sessions.get(domain.id, anonymous?.sessionId)].find(
+    (session) => session && !isOtherDevice(hit, session) && Math.abs(+viewBegan - +session.startedAt) < VISIT_TIMEOUT,
+  );
 }
 
-function mayBeNewClick({ views }: Traffic, hit: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
+function mayBeNewClick(traffic: Traffic, hit: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
   const { click, domain } = hit;
   if (!click || (underWay && namesNoView(hit))) return false;
   if (click.hasId) return true;
-  return !isCarriedOn(hit, underWay) && !(views.get(domain.id, click.linkId) && mayBeMailScanner(hit));
+  const isReturning = hit.hit.device && !underWay && traffic.visitorsByDevice.get(domain.id, visitorKey(hit));
+  const isScanned = !isReturning && traffic.views.get(domain.id, click.linkId) && mayBeMailScanner(hit);
+  return !isScanned && !isCarriedOn(hit, underWay);
 }
 
-/** Whoever else opens a click's link, from another address and device, adds nothing to that click. */
+/** A stranger who opens a click's link adds nothing to it, and a colleague's device only if it is automated. */
 function isWitness(hit: AdmittedHit, clicked: SessionWithClick): boolean {
+  if (isOtherDevice(hit, clicked) && hit.findings.every(({ strength }) => strength === 'weak')) return false;
   const isSameAddress = hit.ip === clicked.ip && hit.addressStandIn === clicked.evidence.addressStandIn;
   return (isSameAddress || hit.deviceFingerprint === clicked.deviceFingerprint) && isOpen(clicked, hit.at);
 }

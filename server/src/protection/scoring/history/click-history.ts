@@ -35,6 +35,8 @@ export interface ClickRecord extends Sighting {
 export interface ClickHistory {
   /** Oldest first. */
   records: ClickRecord[];
+  /** How many clicks in a row before the oldest had its kind of device, and never told how they went. */
+  unreported?: number;
   /** Of an address: the last few devices that read the site from it, with or without an ad. */
   people?: Sighting[];
   /** Of a kind of device: its clicks that went on to read, and the domain's count of those when it first came. */
@@ -52,6 +54,7 @@ export function toSeconds(instant: Date): number {
 /** It has every field, because code that meets objects of one shape runs faster. */
 export const emptyHistory = (): ClickHistory => ({
   records: [],
+  unreported: undefined,
   people: undefined,
   readers: undefined,
   readersBefore: undefined,
@@ -59,18 +62,25 @@ export const emptyHistory = (): ClickHistory => ({
   forgivenAt: undefined,
 });
 
+export const areUnreportedTwins = (records: ClickRecord[]): boolean =>
+  records.every(({ traits, outcome }) => traits === records[0]?.traits && outcome === 'unknown');
+
 /** Adds a record in the order of time, or replaces the one of the same click. */
-export function putRecord({ records }: ClickHistory, record: ClickRecord): void {
+export function putRecord(clickHistory: ClickHistory, record: ClickRecord): void {
+  const { records, unreported = 0 } = clickHistory;
   const index = records.findLastIndex(({ click }) => click === record.click);
   if (index >= 0) records[index] = record;
   else records.splice(records.findLastIndex(({ at }) => at <= record.at) + 1, 0, record);
-  if (records.length > MAX_RECORDS) records.shift();
+  if (records.length <= MAX_RECORDS) return;
+  clickHistory.unreported = areUnreportedTwins(records) ? unreported + 1 : undefined;
+  records.shift();
 }
 
 /** Drops what is too old to remember at `now`. */
 export function forgetOld(clickHistory: ClickHistory, now: number): void {
   const isRecent = ({ at }: { at: number }): boolean => at > now - MEMORY_DAYS * DAY_SECONDS;
   clickHistory.records = clickHistory.records.filter(isRecent);
+  if (clickHistory.records.length < MAX_RECORDS) clickHistory.unreported = undefined;
   clickHistory.people &&= clickHistory.people.filter(isRecent);
   if (clickHistory.purchase && !isRecent(clickHistory.purchase)) clickHistory.purchase = undefined;
   if (clickHistory.forgivenAt && !isRecent({ at: clickHistory.forgivenAt })) clickHistory.forgivenAt = undefined;

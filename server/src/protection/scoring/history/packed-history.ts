@@ -36,18 +36,10 @@ function readRecord(bytes: Buffer, start: number): ClickRecord {
   };
 }
 
-export function packHistory({
-  records,
-  people,
-  readers,
-  readersBefore,
-  purchase,
-  forgivenAt,
-}: ClickHistory): PackedHistory {
+export function packHistory({ records, ...state }: ClickHistory): PackedHistory {
   const bytes = Buffer.allocUnsafe(records.length * RECORD_BYTES);
   let end = 0;
   for (const record of records) for (const number of numbersOf(record)) end = bytes.writeUInt32BE(number >>> 0, end);
-  const state = { people, readers, readersBefore, purchase, forgivenAt };
   return { records: bytes, state: Object.values(state).some((value) => value !== undefined) ? state : null };
 }
 

@@ -7,7 +7,7 @@ import { isDataCentre, lineOf } from '../address';
 import { hasCommonTraits, isCrowded, shareOfTraits } from '../crowd';
 import { graded, type Evidence, type Signal } from '../evidence';
 import { usualBounceShare } from '../history/baseline';
-import { DAY_SECONDS, HOUR_SECONDS, type ClickRecord } from '../history/click-history';
+import { areUnreportedTwins, DAY_SECONDS, HOUR_SECONDS, type ClickRecord } from '../history/click-history';
 import { rentedRangeOf } from '../history/keys';
 import { isEngaged, isShallow, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
@@ -90,11 +90,13 @@ export const repeatsByDevice: Signal = (evidence) => {
 };
 
 export const repeatsByAddress: Signal = (evidence) => {
-  const { records } = evidence.histories.address;
+  const { records, unreported = 0 } = evidence.histories.address;
   if (records.length === 0 || isCrowded(evidence)) return null;
-  const points = addUp(evidence, records, STRANGER) + sameHandPoints(evidence, records);
-  const clicks = records.length + 1;
-  const addresses = countDistinct([...records, evidence.own], 'address');
+  const all = [...records, evidence.own];
+  // Of more identical devices than fill a classroom, some would have reported.
+  const extra = evidence.histories.traits && areUnreportedTwins(all) ? unreported : 0;
+  const points = addUp(evidence, records, STRANGER) + sameHandPoints(evidence, records) + extra * SAME_TRAITS.unknown;
+  const [clicks, addresses] = [all.length + extra, countDistinct(all, 'address')];
   return addresses > 1
     ? graded('repeat_range', points, 100, () => ({ clicks, addresses, range: lineOf(evidence.ip) }))
     : graded('repeat_address', points, 100, () => ({ clicks }));
