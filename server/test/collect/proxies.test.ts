@@ -19,7 +19,8 @@ async function newSite() {
     ...site,
     bounce,
     crowd: (people: number[], who: (n: number) => HitChoices) => Promise.all(people.map((n) => bounce(who(n)))),
-    blocked: async () => (await site.blocks()).map(({ value }) => value),
+    blocked: async () =>
+      (await site.blocks()).flatMap(({ value, syncState }) => (syncState === 'removing' ? [] : value)),
     isMisconfigured: async () => (await site.reload()).proxyMisconfigured,
   };
 }
@@ -99,4 +100,51 @@ test('a domain that moves behind an unknown proxy is recognised by the variety o
   await site.crowd(range(20, 40), through);
   expect(await site.totals()).toMatchObject({ fakeClicks: 0 });
   expect(await site.isMisconfigured()).toBe(true);
+});
+
+test('readers show such a move within the hour, and the block that the proxy got meanwhile is withdrawn', async () => {
+  const site = await newSite();
+  await site.crowd(range(3), (n) => ({ ip: home(n) }));
+  const through = (n: number) => ({ ip: `${home(n)}, ${RENTED_SERVER}`, device: `device ${n}`, traits: `model ${n}` });
+  await site.crowd(range(2), through);
+  expect(await site.blocked()).toEqual([RENTED_SERVER]);
+  for (const who of range(2, 20).map(through)) {
+    await site.send({ ...who, type: 'engagement', seconds: 30, interactions: 9, view: await site.send(who) });
+  }
+  await site.crowd(range(20, 40), through);
+  expect(await site.totals()).toMatchObject({ fakeClicks: 2 });
+  expect(await site.blocked()).toEqual([]);
+});
+
+test("a proxy that a new domain's first bot got blocked is released once people come through it", async () => {
+  const site = await newSite();
+  const through = (n: number) => ({ ip: `${home(n)}, ${RENTED_SERVER}` });
+  await site.fakeClick(through(0));
+  await site.crowd(range(1, 4), through);
+  expect(await site.totals()).toMatchObject({ adClicks: 4, fakeClicks: 1 });
+  expect(await site.blocked()).toEqual([]);
+});
+
+test.each(['172.70.111.5', RENTED_SERVER])(
+  'a bot that goes around %s gains nothing by its own header',
+  async (proxy) => {
+    const site = await newSite();
+    await site.crowd(range(5), (n) => ({ ip: `${home(n)}, ${proxy}` }));
+    await site.fakeClick({ ip: `${home(9)}, 198.51.100.7` });
+    expect(await site.blocked()).toEqual(['198.51.100.7']);
+  },
+);
+
+test('a bot that goes around a CDN cannot pass for a second proxy', async () => {
+  const site = await newSite();
+  await site.crowd(range(5), (n) => ({ ip: `${home(n)}, 172.70.111.5` }));
+  for (const n of range(25)) await site.bounce({ ip: `${home(n)}, ${RENTED_SERVER}`, device: `profile ${n}` });
+  expect(await site.totals()).toMatchObject({ fakeClicks: 25 });
+  expect(await site.blocked()).toEqual([RENTED_SERVER]);
+});
+
+test('behind a CDN, people with one browser and no stored id keep their own clicks', async () => {
+  const site = await newSite();
+  for (const n of range(5)) await site.send({ ip: `${home(n)}, 172.70.111.5`, url: '/?gbraid=shared' });
+  expect(await site.totals()).toMatchObject({ adClicks: 5 });
 });

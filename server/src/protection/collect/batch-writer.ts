@@ -88,6 +88,7 @@ export class BatchWriter {
   private async retry(batch: Waiting[]): Promise<void> {
     for (const site of await this.lockedAmong(uniq(batch.map(siteOf)))) void this.pauseWhileLocked(site);
     this.queue.putBack(batch);
+    void this.drain();
   }
 
   /** The site also tries again now and then, because another busy collector would never be seen to let go. */

@@ -10,7 +10,7 @@ export const OUTCOMES = ['unknown', 'blank', 'idle', 'brief', 'read', 'converted
 export type Outcome = (typeof OUTCOMES)[number];
 
 const IDLE_SECONDS = 10;
-const READING_SECONDS = 15;
+export const READING_SECONDS = 15;
 
 export interface Conduct {
   durationSec: number | null;

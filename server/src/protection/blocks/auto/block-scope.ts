@@ -1,4 +1,5 @@
 import { networkHolds, type BlockSource } from '@clickweir/contract';
+import { partition } from 'lodash-es';
 import { CLOCK_SLACK } from '../../../core/clock';
 import { lineOf } from '../../scoring/address';
 import type { BlockRow } from '../model';
@@ -109,10 +110,10 @@ export class BlockScope {
     if (offence && !offence.shared) this.replace(short, offence);
   }
 
-  withdraw(sessionId: string, ip: string): void {
-    const offences = this.period?.offences ?? [];
-    const standing = offences.filter((offence) => offence.sessionId !== sessionId);
-    if (standing.length < offences.length) this.revise(standing, ip, 'withdraw');
+  /** Takes back one click's offence, or all of an address's. */
+  withdraw(which: { ip: string; sessionId?: string }): void {
+    const [withdrawn, others] = partition(this.period?.offences ?? [], which);
+    if (withdrawn.length > 0) this.revise(others, which.ip, 'withdraw');
   }
 
   /** Cuts short the blocks of an IPv4 address, or of a /64, that has turned out to be shared. */

@@ -23,7 +23,7 @@ export function enforce(
   if (wouldBeExcluded && isNewClick && visit.platform === 'google') scope.countReturn();
 
   if (!verdict.fake) {
-    if (before.fake) scope.withdraw(visit.id, ip);
+    if (before.fake) scope.withdraw({ ip, sessionId: visit.id });
     return false;
   }
   if (before.fake) {

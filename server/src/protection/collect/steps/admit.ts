@@ -1,7 +1,7 @@
 import { coversHost } from '../../../accounts/domains/hostname';
 import type { DomainRow } from '../../../accounts/domains/model';
-import { noteForwarding, type Forwarding } from '../forwarded-hits';
 import type { Outcome } from '../outcomes';
+import { noteForwarding, type Forwarding } from '../unlisted-proxy';
 import type { IdentifiedHit } from './identify';
 import type { Loaded } from './load';
 
@@ -13,7 +13,6 @@ export interface AdmittedHit extends IdentifiedHit, Forwarding {
 export function admit({ domains, baselines }: Loaded, hit: IdentifiedHit): AdmittedHit | Outcome {
   const domain = domains.get(hit.site.id);
   if (!domain) return 'unknown_site';
-  if (hit.originHost === null) return { ...hit, domain };
-  if (!coversHost(domain.hostname, hit.originHost)) return 'wrong_origin';
+  if (hit.originHost !== null && !coversHost(domain.hostname, hit.originHost)) return 'wrong_origin';
   return { domain, ...hit, ...noteForwarding(baselines.of(domain.id), hit) };
 }

@@ -11,6 +11,7 @@ export function decide(scored: ScoredVisit): DecidedVisit {
   const { cause, session, visit, effect, assessment, wasFake, mayBlock, blocking } = scored;
   const { scope, allowed, deviceBlocked } = blocking;
   scope.advanceTo(cause.at);
+  if (cause.fromProxy) scope.withdraw({ ip: cause.ip });
 
   if (effect === 'opened' && !allowed && cause.addressStandIn === undefined) {
     const covering = scope.blocksAt(session.ip, cause.at);

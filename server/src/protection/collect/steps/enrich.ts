@@ -3,9 +3,15 @@ import { addressDataOf } from '../../network/directory';
 import { behindProxy, type NetworkFacts } from '../../network/facts';
 import { isProxyAddress } from '../../network/proxies';
 import { judgeBrowser, type BrowserFinding } from '../../scoring/browser';
-import type { Sender } from '../../scoring/unlisted-proxy';
 import type { Outcome } from '../outcomes';
 import type { ParsedHit } from './parse';
+
+/**
+ * - `visitor`: a public address that names no other client.
+ * - `proxy`: a private address, one of our own proxies, or a CDN's edge.
+ * - `forwarder`: any other address that claims to forward for a client.
+ */
+export type Sender = 'visitor' | 'proxy' | 'forwarder';
 
 export interface EnrichedHit extends ParsedHit {
   sender: Sender;

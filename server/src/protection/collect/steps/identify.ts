@@ -60,7 +60,8 @@ function fingerprintOf(salt: string, identity: string, traits = ''): string {
 }
 
 /** Identical phones share their traits, so without a stored id only the address tells them apart. */
-const anonymousIdentity = ({ ip, device }: EnrichedHit): string => `${ip} ${device.userAgent}`;
+const anonymousIdentity = ({ ip, sender, claimedClient = ip, device }: EnrichedHit): string =>
+  `${sender === 'proxy' ? claimedClient : ip} ${device.userAgent}`;
 
 const FORWARDING = '00000000-0000-0000-';
 

@@ -26,7 +26,10 @@ export async function recall(store: Store, loaded: Loaded, hits: PlacedHit[]): P
     .map((changed) => {
       const { cause, visit } = changed;
       const isLoaded = isSameCaller(cause.caller, visit);
-      return { changed, isLoaded, keys: isLoaded ? cause.contextKeys : contextKeysOf(visit, cause.at) };
+      const keys = isLoaded ? cause.contextKeys : contextKeysOf(visit, cause.at);
+      // A proxy's network is hidden from the score, and its blocks lie in that network's scope all the same.
+      if (cause.ip === visit.ip) keys.scope = cause.contextKeys.scope;
+      return { changed, isLoaded, keys };
     });
   // `load` went by each hit alone. Now and then its session has another address or knows more of the device.
   const missing = keyed.flatMap(({ isLoaded, keys }) => (isLoaded ? [] : keys));

@@ -1,8 +1,6 @@
 import type { Dependencies } from '../../../core/dependencies';
-import { addressDataOf } from '../../network/directory';
 import { isProxyAddress } from '../../network/proxies';
 import { assess, type Assessment } from '../../scoring/assess';
-import { isBehindProxy, NO_ARRIVALS } from '../../scoring/unlisted-proxy';
 import type { RecalledVisit } from './recall';
 
 export interface ScoredVisit extends RecalledVisit {
@@ -13,12 +11,9 @@ export interface ScoredVisit extends RecalledVisit {
   mayBlock: boolean;
 }
 
-/** Until several visitors have shown a forwarder to be the domain's proxy, its fake clicks are its own. */
-function isProxy(deps: Dependencies, { visit: { ip, network, evidence }, history }: RecalledVisit): boolean {
-  if (evidence.addressStandIn === undefined) return isProxyAddress(deps, ip, network);
-  return (
-    isProxyAddress(deps, ip, addressDataOf(deps).lookup(ip)) || isBehindProxy(history.baseline.arrivals ?? NO_ARRIVALS)
-  );
+function isProxy(deps: Dependencies, { cause, visit: { ip, network, evidence } }: RecalledVisit): boolean {
+  if (cause.ip === ip) return cause.fromProxy;
+  return evidence.addressStandIn !== undefined || isProxyAddress(deps, ip, network);
 }
 
 /** Gives the session its score and reasons. Null when the verdict stays as it was. */

@@ -55,14 +55,9 @@ function visitOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick
 export function sessionize(deps: Dependencies, traffic: Traffic, hit: AdmittedHit): PlacedHit {
   const own = hit.originHost === null ? null : placeHit(traffic, hit);
   const credited = creditConversion(traffic, hit, own?.session);
-  const converted = hit.hit.type === 'conversion' && (credited ?? own)?.session;
-  if (converted)
-    traffic.conversions.push({
-      domainId: converted.domainId,
-      sessionId: converted.id,
-      id: hit.hit.id,
-      convertedAt: hit.at,
-    });
+  const { id, type } = hit.hit;
+  const sessionId = type === 'conversion' && (credited ?? own)?.session.id;
+  if (sessionId) traffic.conversions.push({ domainId: hit.domain.id, sessionId, id, convertedAt: hit.at });
   const changed = [own, credited].flatMap((placed) => {
     // A verdict is final once its visit has ended.
     if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];

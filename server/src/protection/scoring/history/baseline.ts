@@ -1,6 +1,14 @@
 import type { Outcome } from '../outcome';
-import type { Arrivals } from '../unlisted-proxy';
-import type { ClickRecord } from './click-history';
+import type { ClickRecord, Sighting } from './click-history';
+
+export interface SeenVisitor extends Sighting {
+  /** Its kind of sender or, for a forwarder, that one's network. */
+  via: number | string;
+  hasRead: boolean;
+}
+
+/** The domain's latest visitors by how they came, oldest first. */
+export type Arrivals = Record<'direct' | 'forwarded', SeenVisitor[]>;
 
 type KnownOutcome = Exclude<Outcome, 'unknown'>;
 
