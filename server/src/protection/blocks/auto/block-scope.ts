@@ -1,5 +1,5 @@
 import { networkHolds, type BlockSource } from '@clickweir/contract';
-import { partition } from 'lodash-es';
+import { isMatch, partition } from 'lodash-es';
 import { CLOCK_SLACK } from '../../../core/clock';
 import { lineOf } from '../../scoring/address';
 import type { BlockRow } from '../model';
@@ -112,7 +112,7 @@ export class BlockScope {
 
   /** Takes back one click's offence, or all of an address's. */
   withdraw(which: { ip: string; sessionId?: string }): void {
-    const [withdrawn, others] = partition(this.period?.offences ?? [], which);
+    const [withdrawn, others] = partition(this.period?.offences, (offence) => isMatch(offence, which));
     if (withdrawn.length > 0) this.revise(others, which.ip, 'withdraw');
   }
 
