@@ -24,6 +24,7 @@ import { clicksSchema } from './23-clicks';
 import { plainNames } from './24-plain-names';
 import { personalTextSchema } from './25-personal-text';
 import { listSumsSchema } from './26-list-sums';
+import { heartbeatClockSchema } from './27-heartbeat-clock';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -53,4 +54,5 @@ export const migrations: Record<string, string> = {
   '24-plain-names': plainNames,
   '25-personal-text': personalTextSchema,
   '26-list-sums': listSumsSchema,
+  '27-heartbeat-clock': heartbeatClockSchema,
 };
