@@ -25,6 +25,7 @@ import { plainNames } from './24-plain-names';
 import { personalTextSchema } from './25-personal-text';
 import { listSumsSchema } from './26-list-sums';
 import { heartbeatClockSchema } from './27-heartbeat-clock';
+import { unusedPaceSchema } from './28-unused-pace';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -55,4 +56,5 @@ export const migrations: Record<string, string> = {
   '25-personal-text': personalTextSchema,
   '26-list-sums': listSumsSchema,
   '27-heartbeat-clock': heartbeatClockSchema,
+  '28-unused-pace': unusedPaceSchema,
 };
