@@ -22,6 +22,7 @@ export * from './route';
 export * from './routes';
 export * from './rules/block-values';
 export * from './rules/campaign-parameters';
+export * from './rules/choices';
 export * from './rules/days';
 export * from './rules/embedded-ipv4';
 export * from './rules/health';

@@ -133,6 +133,7 @@ export const connectionProblemDetails = {
 };
 
 const PlatformId = Type.String({ minLength: 1, maxLength: 40 });
+const MAX_CHOSEN_CAMPAIGNS = 2000;
 const ofConnection = { access: 'user', domainFrom: 'connection', params: IdParams } as const;
 
 const consentStart = {
@@ -220,7 +221,13 @@ export const connectionRoutes = {
     method: 'put',
     path: '/connections/:id/campaigns',
     summary: 'Choose the campaigns that count for this domain. Null means all, new ones included',
-    body: Type.Object({ campaignIds: Nullable(Type.Array(PlatformId, { minItems: 1, maxItems: 2000 })) }, closed),
+    body: Type.Object(
+      {
+        campaignIds: Nullable(Type.Array(PlatformId, { minItems: 1, maxItems: MAX_CHOSEN_CAMPAIGNS })),
+        previousCampaignIds: Type.Optional(Nullable(Type.Array(PlatformId, { maxItems: MAX_CHOSEN_CAMPAIGNS }))),
+      },
+      closed,
+    ),
     response: CampaignChoice,
   }),
   getSlots: route({

@@ -14,6 +14,9 @@ const BlockDays = Type.Integer({
   maximum: 365,
   description: 'An auto block ends this long after the last offence',
 });
+const Countries = Nullable(
+  Type.Array(Type.String({ pattern: '^[A-Z]{2}$' }), { minItems: 1, maxItems: 250, uniqueItems: true }),
+);
 
 /** The advertiser's own rules. Null or false switches one off. */
 export const DomainRules = Type.Object(
@@ -27,9 +30,7 @@ export const DomainRules = Type.Object(
         closed,
       ),
     ),
-    countries: Nullable(
-      Type.Array(Type.String({ pattern: '^[A-Z]{2}$' }), { minItems: 1, maxItems: 250, uniqueItems: true }),
-    ),
+    countries: Countries,
     vpnIsFake: Type.Boolean(),
   },
   closed,
@@ -107,6 +108,7 @@ export const domainRoutes = {
         fraudThreshold: Type.Optional(FraudThreshold),
         blockDays: Type.Optional(BlockDays),
         rules: Type.Optional(Type.Partial(DomainRules, closed)),
+        previousCountries: Type.Optional(Countries),
         holdout: Type.Optional(Type.Boolean()),
       },
       closed,

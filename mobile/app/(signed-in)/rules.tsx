@@ -1,5 +1,6 @@
-import type { DomainRules } from '@clickweir/contract';
+import { mergeChoice, type Choice, type DomainRules } from '@clickweir/contract';
 import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ClickLimitRule } from '@/components/settings/ClickLimitRule';
@@ -13,16 +14,34 @@ import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useTranslation } from '@/hooks/useTranslation';
 
+interface Draft {
+  /** Only those that differ from the saved ones. */
+  rules: Partial<DomainRules>;
+  previousCountries: Choice;
+}
+
+function draftOf(saved: DomainRules, wanted: DomainRules): Draft {
+  const rules = omitBy(wanted, (rule, name) => isEqual(rule, saved[name as keyof DomainRules]));
+  return { rules, previousCountries: saved.countries };
+}
+
+/** The rules as saving the draft would leave them. Another device may have changed them since it was begun. */
+function withDraft(saved: DomainRules, draft?: Draft): DomainRules {
+  const rules = { ...saved, ...draft?.rules };
+  const countries = mergeChoice(saved.countries, { wanted: rules.countries, previous: draft?.previousCountries });
+  return { ...rules, countries };
+}
+
 export default function RulesScreen(): ReactNode {
   const { t } = useTranslation();
   const domain = useActiveDomain();
   // By domain, because a tapped push can switch the domain while this screen is open.
-  const [drafts, setDrafts] = useState<Record<string, Partial<DomainRules>>>({});
+  const [drafts, setDrafts] = useState<Record<string, Draft>>({});
   const [isRehearsing, setIsRehearsing] = useState(false);
-  const edited = drafts[domain.id];
-  const rules = { ...domain.rules, ...edited };
+  const rules = withDraft(domain.rules, drafts[domain.id]);
   const hasChanges = !isEqual(rules, domain.rules);
-  const change = (changed: Partial<DomainRules>): void => setDrafts({ [domain.id]: { ...edited, ...changed } });
+  const change = (changed: Partial<DomainRules>): void =>
+    setDrafts({ [domain.id]: draftOf(domain.rules, { ...rules, ...changed }) });
   useLeaveGuard(hasChanges);
 
   return (
@@ -48,7 +67,7 @@ export default function RulesScreen(): ReactNode {
       {isRehearsing && (
         <RehearsalSheet
           domain={domain}
-          edits={{ rules: edited }}
+          edits={draftOf(domain.rules, rules)}
           onSaved={() => setDrafts({})}
           onClose={() => setIsRehearsing(false)}
         />

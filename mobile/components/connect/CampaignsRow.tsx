@@ -1,5 +1,4 @@
-import type { AdConnection } from '@clickweir/contract';
-import without from 'lodash/without';
+import { chosenCampaignIds, type AdConnection, type Choice } from '@clickweir/contract';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
@@ -17,27 +16,26 @@ export function CampaignsRow({ connection: { id, lastSyncAt } }: { connection: A
   const format = useFormat();
   const { data } = useQuery('getCampaignChoice', lastSyncAt ? { params: { id } } : null);
   const { run, isPending } = useAnnouncedMutation('chooseCampaigns');
-  const [draft, setDraft] = useState<string[] | null>(null);
+  const [draft, setDraft] = useState<{ campaignIds: Choice; previousCampaignIds: Choice } | null>(null);
 
   const { campaigns = [], allCampaigns = true } = data ?? {};
-  const saved = allCampaigns ? [ALL] : campaigns.filter(({ chosen }) => chosen).map(({ externalId }) => externalId);
+  const saved = chosenCampaignIds({ campaigns, allCampaigns });
   const options = [
     { value: ALL, label: t('connect.campaigns.every') },
     ...campaigns.map(({ externalId, name }) => ({ value: externalId, label: name })),
   ];
 
+  const open = (): void => setDraft({ campaignIds: saved, previousCampaignIds: saved });
+
   function pick(value: string): void {
-    const some = value === ALL ? [] : xor(without(draft, ALL), [value]);
-    setDraft(some.length > 0 ? some : [ALL]);
+    const some = value === ALL ? [] : xor(draft?.campaignIds, [value]);
+    setDraft(draft && { ...draft, campaignIds: some.length > 0 ? some : null });
   }
 
   async function save(): Promise<void> {
     setDraft(null);
-    if (xor(draft, saved).length === 0) return;
-    await run(
-      { params: { id }, body: { campaignIds: draft?.includes(ALL) ? null : draft } },
-      t('connect.campaigns.saved'),
-    );
+    if (!draft || xor(draft.campaignIds ?? [ALL], draft.previousCampaignIds ?? [ALL]).length === 0) return;
+    await run({ params: { id }, body: draft }, t('connect.campaigns.saved'));
   }
 
   return (
@@ -46,9 +44,9 @@ export function CampaignsRow({ connection: { id, lastSyncAt } }: { connection: A
         icon="megaphone"
         label={t('connect.campaigns.label')}
         value={
-          allCampaigns
-            ? t('connect.campaigns.all')
-            : t('connect.campaigns.some', { chosen: saved.length, total: campaigns.length })
+          saved
+            ? t('connect.campaigns.some', { chosen: saved.length, total: campaigns.length })
+            : t('connect.campaigns.all')
         }
         hint={
           lastSyncAt
@@ -56,14 +54,14 @@ export function CampaignsRow({ connection: { id, lastSyncAt } }: { connection: A
             : t('connect.campaigns.fetching')
         }
         loading={isPending}
-        onPress={campaigns.length > 0 ? () => setDraft(saved) : undefined}
+        onPress={campaigns.length > 0 ? open : undefined}
       />
       {draft && (
         <PickerSheet
           multiple
           title={t('connect.campaigns.title')}
           options={options}
-          chosen={draft}
+          chosen={draft.campaignIds ?? [ALL]}
           onPick={pick}
           onDone={save}
           onClose={() => setDraft(null)}

@@ -14,7 +14,7 @@ import { RehearsalResult } from './RehearsalResult';
 
 interface RehearsalSheetProps {
   domain: Domain;
-  edits: Pick<RouteBody<'updateDomain'>, 'fraudThreshold' | 'rules'>;
+  edits: Pick<RouteBody<'updateDomain'>, 'fraudThreshold' | 'rules' | 'previousCountries'>;
   onSaved: () => void;
   onClose: () => void;
 }
@@ -23,7 +23,11 @@ interface RehearsalSheetProps {
 export function RehearsalSheet({ domain, edits, onSaved, onClose }: RehearsalSheetProps): ReactNode {
   const { t, errorText } = useTranslation();
   const toast = useToast();
-  const proposal = { domainId: domain.id, ...edits, rules: { ...domain.rules, ...edits.rules } };
+  const proposal = {
+    domainId: domain.id,
+    fraudThreshold: edits.fraudThreshold,
+    rules: { ...domain.rules, ...edits.rules },
+  };
   const rehearsal = useQuery('rehearse', { body: proposal }, { everyMs: null });
   const { run, isPending, error } = useMutation('updateDomain');
 

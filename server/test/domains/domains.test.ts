@@ -102,3 +102,13 @@ it('keeps both rules that two devices change at once', async () => {
   await Promise.all(changes.map((rules) => user.call('updateDomain', { params, body: { rules } })));
   expect((await user.call('getDomain', { params })).rules).toMatchObject({ vpnIsFake: true, countries: ['BR'] });
 });
+
+it('keeps the countries that two devices add and remove at once', async () => {
+  const user = await stack.addUser();
+  const params = { id: (await user.addDomain()).id };
+  const previousCountries = ['BR', 'US'];
+  await user.call('updateDomain', { params, body: { rules: { countries: previousCountries } } });
+  const edit = (countries) => user.call('updateDomain', { params, body: { rules: { countries }, previousCountries } });
+  await Promise.all([edit(['BR', 'PT']), edit(['BR', 'CA', 'US'])]);
+  expect((await user.call('getDomain', { params })).rules.countries.sort()).toEqual(['BR', 'CA', 'PT']);
+});

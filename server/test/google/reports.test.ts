@@ -132,6 +132,18 @@ test('domains that share an account each count the campaigns chosen for them', a
   expect((await totalsOf(shoes)).clicks).toBe(321);
 });
 
+test('the campaigns that two devices choose at once are all kept', async () => {
+  const campaignDays = [clicksOn(0, 1, '1'), clicksOn(0, 20, '2'), clicksOn(0, 300, '3')];
+  const site = await addConnectedSite({ account: google.addAccount({ campaignDays }) });
+  const choose = (id: string) =>
+    owner.call('chooseCampaigns', {
+      params: { id: site.connection.id },
+      body: { campaignIds: [id], previousCampaignIds: null },
+    });
+  await Promise.all(['1', '3'].map(choose));
+  expect((await totalsOf(site)).clicks).toBe(301);
+});
+
 test("the click report fills in a click's campaign and keyword, and confirms it and its block", async () => {
   const site = await addConnectedSite();
   for (const [gclid, ip] of [

@@ -1,4 +1,4 @@
-import { canonicalTimeZone, MAX_DOMAINS, type RouteBody } from '@clickweir/contract';
+import { canonicalTimeZone, MAX_DOMAINS, mergeChoice, type RouteBody } from '@clickweir/contract';
 import { Transaction, UniqueConstraintError } from 'sequelize';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
@@ -57,14 +57,16 @@ export const domainHandlers = [
   handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
 
   handle('updateDomain', (deps, { domain, body }) => {
-    const { rules, ...changes } = cleaned(body);
+    const { rules, previousCountries: previous, ...changes } = cleaned(body);
     return deps.db.transaction(async (transaction) => {
       const thisDomain = { where: { id: domain.id }, transaction };
       const lock = Transaction.LOCK.NO_KEY_UPDATE;
       const saved = await domains(deps.db).findOne({ ...thisDomain, lock, raw: true, rejectOnEmpty: true });
       const moved = changes.hostname !== undefined && changes.hostname !== saved.hostname;
+      const newRules = { ...saved.rules, ...rules };
+      newRules.countries = mergeChoice(saved.rules.countries, { wanted: newRules.countries, previous });
       await domains(deps.db)
-        .update({ ...changes, rules: { ...saved.rules, ...rules }, ...(moved && { verified: false }) }, thisDomain)
+        .update({ ...changes, rules: newRules, ...(moved && { verified: false }) }, thisDomain)
         .catch(refuseDuplicate);
       await domainChanged.publish(deps, { ...changes, id: domain.id }, transaction);
       const changed = await domains(deps.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });

@@ -1,18 +1,23 @@
-import { sortByName, type CampaignChoice } from '@clickweir/contract';
-import type { Sequelize } from 'sequelize';
+import { chosenCampaignIds, mergeChoice, sortByName, type CampaignChoice, type RouteBody } from '@clickweir/contract';
+import { Transaction, type Sequelize } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { invalidField } from '../../core/http/problem';
+import { ApiError, invalidField } from '../../core/http/problem';
 import { figuresChanged } from './events';
 import { connections, type ConnectionRow } from './model';
 
-export async function findCampaignChoice(db: Sequelize, connection: ConnectionRow): Promise<CampaignChoice> {
+export async function findCampaignChoice(
+  db: Sequelize,
+  connection: ConnectionRow,
+  transaction?: Transaction,
+): Promise<CampaignChoice> {
   const { domainId, platform, allCampaigns } = connection;
   const campaigns = await select<CampaignChoice['campaigns'][number]>(
     db,
     `select external_id as "externalId", name, status, chosen from campaigns
       where domain_id = $domainId and platform = $platform order by external_id`,
     { domainId, platform },
+    transaction,
   );
   return { allCampaigns, campaigns: sortByName(campaigns) };
 }
@@ -21,15 +26,23 @@ export async function findCampaignChoice(db: Sequelize, connection: ConnectionRo
 export async function chooseCampaigns(
   deps: Dependencies,
   connection: ConnectionRow,
-  ids: string[] | null,
+  { campaignIds: wanted, previousCampaignIds: previous }: RouteBody<'chooseCampaigns'>,
 ): Promise<CampaignChoice> {
   const { db } = deps;
   const { id, domainId, platform } = connection;
-  const known = new Set((await findCampaignChoice(db, connection)).campaigns.map(({ externalId }) => externalId));
-  if (ids?.some((campaignId) => !known.has(campaignId))) throw invalidField('campaignIds');
+  return db.transaction(async (transaction) => {
+    const current = await connections(db).findByPk(id, {
+      lock: Transaction.LOCK.NO_KEY_UPDATE,
+      raw: true,
+      transaction,
+    });
+    if (!current) throw new ApiError('not_found');
+    const saved = await findCampaignChoice(db, current, transaction);
+    const known = new Set(saved.campaigns.map(({ externalId }) => externalId));
+    if (wanted?.some((campaignId) => !known.has(campaignId))) throw invalidField('campaignIds');
 
-  const allCampaigns = ids === null;
-  await db.transaction(async (transaction) => {
+    const ids = mergeChoice(chosenCampaignIds(saved), { wanted, previous });
+    const allCampaigns = ids === null;
     await connections(db).update({ allCampaigns }, { where: { id }, transaction });
     await execute(
       db,
@@ -39,6 +52,6 @@ export async function chooseCampaigns(
       transaction,
     );
     await figuresChanged.publish(deps, connection, transaction);
+    return findCampaignChoice(db, { ...current, allCampaigns }, transaction);
   });
-  return findCampaignChoice(db, { ...connection, allCampaigns });
 }

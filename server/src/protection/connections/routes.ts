@@ -73,6 +73,6 @@ export const connectionHandlers = [
   ),
 
   handle('chooseCampaigns', async (deps, { user, params, body }) =>
-    chooseCampaigns(deps, await findUsableConnection(deps, user, params.id), body.campaignIds),
+    chooseCampaigns(deps, await findUsableConnection(deps, user, params.id), body),
   ),
 ];
