@@ -1,4 +1,4 @@
-import { Visitor } from '@clickweir/contract';
+import { VisitorListItem } from '@clickweir/contract';
 import { AppState } from 'react-native';
 import { CACHE_LIMITS, cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
 import { createStore } from '@/store';
@@ -131,16 +131,16 @@ test('a 403 takes the data away, from the cache too', async () => {
 });
 
 test('a list grows by pages, and a refresh keeps its length', async () => {
-  app.records.visitors = Array.from({ length: 500 }, () => sample(Visitor));
+  app.records.visitors = Array.from({ length: 500 }, () => sample(VisitorListItem));
   const visitors = await app.watch('listVisitors');
   for (let page = 0; page < 3; page += 1) await visitors.ask('more');
   expect(visitors.shown().items).toHaveLength(400);
 
-  app.records.visitors.unshift(sample(Visitor));
+  app.records.visitors.unshift(sample(VisitorListItem));
   await visitors.ask();
   expect(visitors.shown().items).toEqual(app.records.visitors.slice(0, 400));
 
-  app.records.visitors.unshift(sample(Visitor));
+  app.records.visitors.unshift(sample(VisitorListItem));
   await visitors.ask('more');
   expect(visitors.shown()).toEqual({ items: app.records.visitors.slice(1), nextCursor: null });
 });

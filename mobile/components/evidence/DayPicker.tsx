@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { palette } from '@/constants/colors';
-import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { formatFor } from '@/i18n/format';
 
 /** Days are `YYYY-MM-DD`. */
 export interface DayPickerProps {
@@ -19,7 +19,7 @@ export interface DayPickerProps {
 /** The phone's own date picker. */
 export function DayPicker({ label, value, min, max, onChange }: DayPickerProps): ReactNode {
   const { locale } = useTranslation();
-  const shown = useFormat().dayWithYear(value);
+  const shown = formatFor(locale).dayWithYear(value);
   const picker = {
     value: moment(value).toDate(),
     minimumDate: moment(min).toDate(),

@@ -4,7 +4,7 @@ import { call, cancel, delay, fork, put, race, take, type SagaGenerator } from '
 import { afterPaint } from '@/services/after-paint';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
-import { isUnreachable, type ApiRequest, type Failure } from '@/services/api';
+import { isAnswerLost, type ApiRequest, type Failure } from '@/services/api';
 import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
 import { callsToRefresh, extend, isPage, refetch } from './pages';
@@ -29,11 +29,7 @@ const SLOW_AFTER_MS = { recentData: 2500, oldData: 1000 };
 const OLD_AFTER_MS = 3 * REFRESH_EVERY_MS;
 
 /** The server or the way to it is down, as opposed to a refusal of this one request. */
-function isOutage(failure: Failure | null | undefined): boolean {
-  return (
-    !!failure && (isUnreachable(failure) || ['unavailable', 'internal_error', 'bad_answer'].includes(failure.code))
-  );
-}
+const isOutage = (failure: Failure | null | undefined): boolean => !!failure && isAnswerLost(failure);
 
 const hasData = (key: string): SagaGenerator<boolean> => read(({ reads }) => reads[key]?.data !== undefined);
 
