@@ -77,6 +77,20 @@ test('sign-up is offered after a 502, and says so when no more mail is sent', as
   await expect(page.getByText('Sent again')).toBeHidden();
 });
 
+test('a double tap on Send it again sends one mail', async ({ page, stack }) => {
+  const { user } = await stack.addUser();
+  await page.goto('/email-link');
+  await field(page, 'Email').fill(user.email);
+  await button(page, 'Send link').click();
+  await button(page, 'Send it again').waitFor();
+
+  let resent = 0;
+  page.on('request', (request) => (resent += Number(request.method() === 'POST')));
+  await button(page, 'Send it again').dblclick({ delay: 60 });
+  await expect(page.getByText('Sent again')).toBeVisible();
+  expect(resent).toBe(1);
+});
+
 test('a language picked on Sign in words the mail, and stays with the account', async ({ page, stack }) => {
   const owner = await stack.addUser();
   await page.goto('/');
