@@ -34,9 +34,10 @@ const sources = [{ ...sourceNamed(TOR)!, url: publisher.url }];
 const exits = (count: number, network = '198.51.100') => times(count, (n) => `${network}.${n * 2}\n`).join('');
 
 async function isTorInNewProcess(ip: string) {
-  const other = { ...deps, network: createNetworkDirectory() };
+  const other = { ...deps, handedIn: new Map(deps.handedIn) };
+  addressDataOf.handIn(other, createNetworkDirectory());
   await (await takeUpService.start(other)).stop();
-  return other.network.lookup(ip).flags.tor;
+  return addressDataOf(other).lookup(ip).flags.tor;
 }
 
 beforeEach(async () => {
