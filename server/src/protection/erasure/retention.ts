@@ -7,7 +7,8 @@ import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { deleteSessions } from '../traffic/delete-sessions';
-import { sessions } from '../traffic/model';
+import { sessions, type VisitorRow } from '../traffic/model';
+import { deleteUnusedPlaces } from '../traffic/places';
 
 const ROWS_PER_BATCH = 2000;
 /** Far longer than the tracker goes on resending a hit. */
@@ -28,10 +29,13 @@ const expireSessions: Expiry = async (db, domainId, before, transaction) => {
   return oldest.length;
 };
 
-const expireVisitors: Expiry = (db, domainId, before, transaction) => {
+const expireVisitors: Expiry = async (db, domainId, before, transaction) => {
   const sql = `delete from visitors where domain_id = $domainId and id = any(array(
-    select id from visitors where domain_id = $domainId and last_seen < $before order by last_seen limit ${ROWS_PER_BATCH}))`;
-  return execute(db, sql, { domainId, before }, transaction);
+    select id from visitors where domain_id = $domainId and last_seen < $before order by last_seen limit ${ROWS_PER_BATCH}))
+    returning isp, city`;
+  const deleted = await select<Pick<VisitorRow, 'isp' | 'city'>>(db, sql, { domainId, before }, transaction);
+  await deleteUnusedPlaces(db, domainId, deleted, transaction);
+  return deleted.length;
 };
 
 /** True when more may be left. */
@@ -64,7 +68,7 @@ interface Progress {
 /** Yields after each batch, with the place from which another run could go on. */
 async function* expireInSteps({ db, clock, settings }: Dependencies, from: Progress): AsyncGenerator<Progress> {
   const keptSince = shift(clock.now(), -settings.RETENTION_DAYS * DAY);
-  const viewsSince = shift(clock.now(), -VIEWS_KEPT_FOR);
+  const viewsSince = shift(clock.now(), -Math.min(VIEWS_KEPT_FOR, settings.RETENTION_DAYS * DAY));
   const where = { id: { [Op.gte]: from.domainId ?? NIL } };
   for (const { id: domainId } of await domains(db).findAll({ attributes: ['id'], where, order: ['id'], raw: true })) {
     let afterView: string | undefined = (domainId === from.domainId && from.afterView) || NIL;

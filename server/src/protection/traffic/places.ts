@@ -1,5 +1,7 @@
-import { DataTypes } from 'sequelize';
+import { map } from 'lodash-es';
+import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
 import { defineModel } from '../../core/db/model';
+import { execute } from '../../core/db/sql';
 import { remember } from '../../core/remember';
 import type { VisitorRow } from './model';
 
@@ -35,4 +37,19 @@ export function placesOf(visitors: VisitorRow[]): PlaceRow[] {
       return name ? { domainId, kind, name, folded: foldName(name) } : [];
     }),
   );
+}
+
+/** Deletes those places of deleted visitors that no other visitor has. The caller holds the domain's lock. */
+export async function deleteUnusedPlaces(
+  db: Sequelize,
+  domainId: string,
+  deleted: Pick<VisitorRow, PlaceRow['kind']>[],
+  transaction: Transaction,
+): Promise<void> {
+  for (const kind of PLACE_KINDS) {
+    // The offset makes it one look in the index for each name, never a scan of the visitors.
+    const sql = `delete from visitor_places where domain_id = $domainId and kind = $kind and name = any($names::text[])
+                    and not exists (select from visitors where domain_id = $domainId and ${kind} = name offset 0)`;
+    await execute(db, sql, { domainId, kind, names: map(deleted, kind) }, transaction);
+  }
 }

@@ -26,6 +26,10 @@ const COHORTS: ReadonlySet<HistoryKind> = new Set(['traits', 'disguise', 'clock'
 const COHORT_SPACING = 10;
 const ORDINARY_POINTS = 30;
 
+export const clickTagOf = (sessionId: string): number => hashOf(sessionId) % CLICK_TAG_VALUES;
+export const deviceTagOf = (fingerprint: string, keys: Histories<number>): number =>
+  (keys.device ?? hashOf(fingerprint)) % TAG_VALUES;
+
 /** The baseline's sample is chosen without a look at behaviour, or it would only ever confirm itself. */
 function looksOrdinary(reasons: Reason[]): boolean {
   return reasons.every(({ code, points }) => points < ORDINARY_POINTS || reasonGroup(code) === 'behaviour');
@@ -50,7 +54,7 @@ export class DomainHistory {
 
   /** What was known around this visit at the time of its latest hit. */
   recall(visit: Visit, keys: Histories<number>): Recollection {
-    const click = hashOf(visit.id) % CLICK_TAG_VALUES;
+    const click = clickTagOf(visit.id);
     const now = toSeconds(visit.lastHitAt);
     const isOther = (record: ClickRecord): boolean => record.click !== click && record.at <= now + CLOCK_SLACK / SECOND;
     const others = (key: number | undefined): ClickHistory | undefined => {
@@ -74,7 +78,7 @@ export class DomainHistory {
     const own: ClickRecord = {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
-      device: (keys.device ?? hashOf(visit.deviceFingerprint)) % TAG_VALUES,
+      device: deviceTagOf(visit.deviceFingerprint, keys),
       traits: hashOf(String(visit.evidence.traits ?? visit.userAgent), String(visit.evidence.timeZone)) % TAG_VALUES,
       address:
         (visit.ip.includes(':') && !visit.evidence.addressStandIn ? hashOf(visit.ip) : keys.address) % TAG_VALUES,

@@ -33,10 +33,16 @@ export function rentedRangeOf(ip: string): string {
   return ip.includes(':') ? rangeAround(ip, 48) : neighbourhoodOf(ip);
 }
 
-export function keysOf({ domain, ip, deviceFingerprint, network, evidence }: Caller): Histories<number> {
+export function keysOf(caller: Caller): Histories<number> {
+  const foreignClock = hasForeignClock(caller.evidence.timeZone, caller.network);
+  return keysWhen(caller, { foreignClock, hidden: foreignClock || hidesOrigin(caller.network) });
+}
+
+export function keysWhen(
+  { domain, ip, deviceFingerprint, evidence }: Omit<Caller, 'network'>,
+  { foreignClock, hidden }: { foreignClock: boolean; hidden: boolean },
+): Histories<number> {
   const { hasDeviceId, traits, timeZone, addressStandIn } = evidence;
-  const foreignClock = hasForeignClock(timeZone, network);
-  const hidden = foreignClock || hidesOrigin(network);
   return {
     address: historyKey(domain.id, 'address', addressStandIn?.toString() ?? lineOf(ip)),
     device: hasDeviceId ? historyKey(domain.id, 'device', deviceFingerprint) : undefined,
