@@ -51,7 +51,7 @@ function onWorkers(url: string): URL[] {
 }
 
 /** Does for a new database what a Citus operator would. */
-async function joinCluster(url: string): Promise<void> {
+async function joinCluster(url: string, lastMigration?: string): Promise<void> {
   const node = ({ hostname, port }: URL): string => `${pg.escapeLiteral(hostname)}, ${Number(port || 5432)}`;
   for (const worker of onWorkers(url)) await administer(worker.href, 'create extension citus');
   await administer(url, 'create extension citus', `select citus_set_coordinator_host(${node(new URL(url))})`);
@@ -60,14 +60,17 @@ async function joinCluster(url: string): Promise<void> {
     await turn.query("select pg_advisory_lock(hashtext('citus_add_node'))");
     await administer(url, ...onWorkers(url).map((worker) => `select citus_add_node(${node(worker)})`));
   });
-  await migrate(url);
+  await migrate(url, lastMigration);
   await withMaintenanceConnection(url, (db) => distribute(db, () => undefined));
 }
 
 export type Purpose = 'dev' | 'test' | 'bench';
 
-/** Makes a new database. Development's always has the same name, and replaces the last. */
-export async function createScratchDatabase(purpose: Purpose): Promise<OwnDatabase> {
+/**
+ * Makes a new database, with an earlier schema if `lastMigration` is given. Development's always has the same name, and
+ * replaces the last.
+ */
+export async function createScratchDatabase(purpose: Purpose, lastMigration?: string): Promise<OwnDatabase> {
   const name = purpose === 'dev' ? 'clickweir_dev' : `clickweir_${purpose}_${randomBytes(6).toString('hex')}`;
   const servers = [databaseUrl(), ...onWorkers(databaseUrl()).map(String)];
   const onEach = async (statement: string): Promise<void> => {
@@ -76,6 +79,7 @@ export async function createScratchDatabase(purpose: Purpose): Promise<OwnDataba
   const drop = (): Promise<void> => onEach(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
   await drop();
   await onEach(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
-  if (servers.length > 1) await joinCluster(databaseUrl(name));
+  if (servers.length > 1) await joinCluster(databaseUrl(name), lastMigration);
+  else if (lastMigration) await migrate(databaseUrl(name), lastMigration);
   return { url: databaseUrl(name), drop };
 }

@@ -6,12 +6,14 @@ import { createDependencies, type Replacements } from '../../server/src/modules'
 import { createServer } from '../../server/src/server';
 import { startStandIns, type StandInPorts, type StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
-import { createScratchDatabase, type Purpose } from './database';
+import { createScratchDatabase, type OwnDatabase, type Purpose } from './database';
 import { addUser, localEnvironment, type SignedInUser, type UserChoices } from './installation';
 import { runDueJobs, runJob } from './run-jobs';
 
 export interface StackOptions {
   purpose?: Purpose;
+  /** A new one, unless given. It is dropped with the stack. */
+  database?: OwnDatabase;
   ports?: StandInPorts;
   settings?: Record<string, string>;
   /** With a clock among them no worker runs, and jobs wait for `runDueJobs`. */
@@ -33,11 +35,12 @@ export interface Stack extends Omit<StandIns, 'settings'> {
 /** A whole installation in this process: a database of its own, the stand-ins, and the real server. */
 export async function startStack({
   purpose = 'test',
+  database: existing,
   ports,
   settings,
   deps: given,
 }: StackOptions = {}): Promise<Stack> {
-  const database = await createScratchDatabase(purpose);
+  const database = existing ?? (await createScratchDatabase(purpose));
   const [standIns] = await Promise.all([startStandIns(ports), migrate(database.url)]);
   const environment: Record<string, string> = {
     ...localEnvironment(database.url, standIns),

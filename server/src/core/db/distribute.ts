@@ -1,4 +1,5 @@
-import type { Sequelize } from 'sequelize';
+import { difference, map } from 'lodash-es';
+import type { Sequelize, Transaction } from 'sequelize';
 import { listShardedTables } from './sharded-tables';
 import { select } from './sql';
 
@@ -23,7 +24,19 @@ export async function findShardingObstacles(db: Sequelize): Promise<string[]> {
   return rows.map(({ obstacle }) => obstacle).sort();
 }
 
-/** Has Citus shard every table of traffic by domain, side by side. Run again, it takes up only new tables. */
+async function listDistributedTables(db: Sequelize, transaction?: Transaction): Promise<string[]> {
+  const [citus] = await select(db, "select from pg_extension where extname = 'citus'", undefined, transaction);
+  const sql = "select logicalrelid::text as name from pg_dist_partition where partmethod = 'h'";
+  return citus ? map(await select<{ name: string }>(db, sql, undefined, transaction), 'name') : [];
+}
+
+async function distributeTable(db: Sequelize, table: string, transaction?: Transaction): Promise<void> {
+  await select(db, "select create_distributed_table($table::regclass, 'domain_id')", { table }, transaction);
+  // Citus leaves a copy of the rows on the coordinator, where neither erasure nor retention would reach them.
+  await select(db, 'select truncate_local_data_after_distributing_table($table::regclass)', { table }, transaction);
+}
+
+/** Has Citus shard every table of traffic by domain, side by side. */
 export async function distribute(db: Sequelize, report: (line: string) => void): Promise<void> {
   const [available] = await select(db, "select 1 from pg_available_extensions where name = 'citus'");
   if (!available) throw new Error('This PostgreSQL server does not have the Citus extension.');
@@ -31,10 +44,18 @@ export async function distribute(db: Sequelize, report: (line: string) => void):
   if (obstacles.length > 0) throw new Error(`The database cannot be distributed: ${obstacles.join('; ')}.`);
 
   await db.query('create extension if not exists citus');
-  const distributed = await select<{ name: string }>(db, 'select logicalrelid::text as name from pg_dist_partition');
+  const distributed = await listDistributedTables(db);
   for (const table of await listShardedTables(db)) {
-    const isDone = distributed.some(({ name }) => name === table);
-    if (!isDone) await select(db, "select create_distributed_table($table::regclass, 'domain_id')", { table });
+    const isDone = distributed.includes(table);
+    if (!isDone) await distributeTable(db, table);
     report(`${table}: ${isDone ? 'already distributed' : 'distributed'}`);
   }
+}
+
+/** In a database that has been distributed, takes up the tables that a migration added. Elsewhere it does nothing. */
+export async function distributeNewTables(db: Sequelize, transaction: Transaction): Promise<void> {
+  const distributed = await listDistributedTables(db, transaction);
+  if (!distributed.includes('sessions')) return;
+  for (const table of difference(await listShardedTables(db, transaction), distributed))
+    await distributeTable(db, table, transaction);
 }

@@ -2,6 +2,7 @@ import { Logger, runMigrations } from 'graphile-worker';
 import type { Sequelize, Transaction } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 import { withMaintenanceConnection } from './connect';
+import { distributeNewTables } from './distribute';
 import { migrations } from './migrations';
 import { execute, select } from './sql';
 
@@ -24,8 +25,8 @@ function storageIn(db: Sequelize, transaction: Transaction): UmzugStorage {
   };
 }
 
-/** Brings the schema up to date, all or nothing. Processes that start together take turns. */
-export function migrate(url: string): Promise<void> {
+/** Brings the schema up to date, or up to the `last` migration, all or nothing. Processes that start together take turns. */
+export function migrate(url: string, last?: string): Promise<void> {
   return withMaintenanceConnection(url, (db) =>
     db.transaction(async (transaction) => {
       await db.query("select pg_advisory_xact_lock(hashtext('clickweir migrations'))", { transaction });
@@ -37,11 +38,12 @@ export function migrate(url: string): Promise<void> {
           async up() {
             // Citus passes a change of schema on to its workers only when it is sent by itself.
             for (const statement of sql.trim().split(/;\n/)) await db.query(statement, { transaction });
+            await distributeNewTables(db, transaction);
           },
         })),
         storage: storageIn(db, transaction),
         logger: undefined,
-      }).up();
+      }).up(last ? { to: last } : {});
     }),
   );
 }

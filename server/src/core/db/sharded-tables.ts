@@ -1,11 +1,11 @@
-import type { Sequelize } from 'sequelize';
+import type { Sequelize, Transaction } from 'sequelize';
 import { select } from './sql';
 
 /**
  * The tables whose primary key begins with `domain_id`. They have no foreign keys, so that Citus can distribute them,
  * and a deleted domain's rows leave them in batches.
  */
-export async function listShardedTables(db: Sequelize): Promise<string[]> {
+export async function listShardedTables(db: Sequelize, transaction?: Transaction): Promise<string[]> {
   const rows = await select<{ name: string }>(
     db,
     `select quote_ident(c.relname) as name
@@ -14,6 +14,8 @@ export async function listShardedTables(db: Sequelize): Promise<string[]> {
        join pg_attribute a on a.attrelid = c.oid and a.attnum = i.indkey[0]
       where i.indisprimary and a.attname = 'domain_id'
       order by 1`,
+    undefined,
+    transaction,
   );
   return rows.map(({ name }) => name);
 }
