@@ -18,6 +18,7 @@ const MISTYPED_PROVIDER = phrases(`
   outook, outluk, yaho, yahooo, yhoo, yahou, yaoo, iclod, icoud, iclould, icluod
 `);
 const MISTYPED_SUFFIX = /\.(con|cmo|ocm|vom|xom|comm|coom|cpm|clm|combr|com\.b|com\.brr|nte|ogr)$/;
+const USUAL_SUFFIX = /\.(com|net|org|[a-z]{2})$/;
 
 /** One spelling for every address that reaches the same inbox. */
 export function emailKey(text: string): string | null {
@@ -54,20 +55,19 @@ function judgeMalformed(text: string): Finding {
   return { code: 'email_malformed', points: wasAttempted ? POINTS.slip : POINTS.odd };
 }
 
-/** Nada Haddad may write from nada@, and Noor Ali from na@. */
+/** Nada Haddad may write from nada@, Al Green from al@, and João Batista from jb@. */
 function isOwnMailbox(mailbox: string, name: string): boolean {
   const [letters, names] = [wordsOf(mailbox).join(''), wordsOf(name)];
   const initials = names.map((word) => word.charAt(0)).join('');
-  return (
-    ALSO_COMMON_NAMES.has(letters) && names.some((word) => !FILLER.has(word)) && [...names, initials].includes(letters)
-  );
+  const mayBeName = letters.length === 2 || ALSO_COMMON_NAMES.has(letters);
+  return mayBeName && names.some((word) => word.length > 2 && !FILLER.has(word)) && [...names, initials].includes(letters);
 }
 
 function isPlaceholder(mailbox: string, mailHost: MailHost, name: string): boolean {
   const { site } = mailHost;
   const isBlank = isScrap(mailbox) || FILLER.has(mailbox);
-  if (isBlank && (BIG_PROVIDER.test(site) || site === mailbox || isScrap(mailbox + site))) return true;
-  if (saysNothing(mailbox) && !isOwnMailbox(mailbox, name)) return true;
+  if (isBlank && (site === mailbox || isScrap(mailbox + site))) return true;
+  if ((saysNothing(mailbox) || (isBlank && BIG_PROVIDER.test(site))) && !isOwnMailbox(mailbox, name)) return true;
   return !isInstitutional(mailHost) && (saysNothing(site) || (isScrap(mailbox) && isKeyRun(site)));
 }
 
@@ -90,8 +90,8 @@ export function judgeEmail(typed: string, name: string): Finding | undefined {
   if (isInstitutional(mailHost)) return undefined;
 
   const isOddHost = isRandom(site) || isShady(host);
-  if (mayBeThrowaway(mailHost))
-    return { code: 'email_disposable', points: isOddHost || isRandom(mailbox) ? deliberate : odd };
+  const looksReal = USUAL_SUFFIX.test(host) && !isOddHost && !isRandom(mailbox);
+  if (mayBeThrowaway(mailHost)) return { code: 'email_disposable', points: looksReal ? odd : deliberate };
   if (FICTIONAL_MAIL_DOMAINS.spelledBy(wordsOf(site)) || BORROWED_NAMES.spelledBy(wordsOf(mailbox)))
     return { code: 'email_placeholder', points: odd };
 

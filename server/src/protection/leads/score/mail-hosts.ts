@@ -11,13 +11,13 @@ const LASTING_HOSTS = phrases(`
   appleid.com, icloud.com, duck.com, mozmail.com, firefox.com, simplelogin.com, simplelogin.co, slmail.me, aleeas.com,
   passmail.net, passmail.com, passinbox.com, anonaddy.com, anonaddy.me, addy.io, 33mail.com, forwardemail.net, improvmx.com,
   sneakemail.com, snkmail.com, fastmail.com, nospammail.net, hush.com, hush.ai, keemail.me, lavabit.com, vfemail.net,
-  safe-mail.net, mail2world.com, sdf.org, tom.com, sibmail.com
+  safe-mail.net, mail2world.com, sdf.org, tom.com, sibmail.com, neomailbox.com, spamarrest.com, dr.com, myself.com
 `);
 const INSTITUTIONAL = /\.(edu|gov|mil)$|\.(edu|ac|gov|gob|mil|sch)\.[a-z]{2}$|\.k12\.[a-z]{2}\.us$/;
 
 const PURPOSE = '(temp|tmp|temporary|temporario|trash|throwaway|burner|disposable|descartavel|fake|spam|junk|minutes?)';
 // New throwaway services appear faster than any list grows, and most say what they are.
-const CALLED_THROWAWAY = new RegExp(`${PURPOSE}-?(e?mail|inbox|box)|(mail|inbox)-?${PURPOSE}$`);
+const CALLED_THROWAWAY = new RegExp(`${PURPOSE}-?(e?mail|inbox)|(mail|inbox)-?${PURPOSE}$`);
 
 export interface MailHost {
   host: string;

@@ -35,7 +35,8 @@ describe('real people', () => {
     list(`x7k2p9qd4m@privaterelay.appleid.com | k3j4h5g6f@mozmail.com | ana+lojas@uol.com.br | jb@bol.com.br.example
       contato@padaria.com.br | 839201746@qq.com | me@rivera.dev | mtesta@kpmg.com | joão@ação.com.br | jo@email.unc.edu
       e0123456@u.nus.edu | wei@nus.edu.sg | ana@cccc.edu | ana@na.edu | ana@pjwstk.edu.pl | ana@tulsa.gov | harsha@gmail.com
-      ana@hush.com | ana@keemail.me | ana@nospammail.net | ana@mailbox.org`),
+      ana@hush.com | ana@keemail.me | ana@nospammail.net | ana@mailbox.org | ana@neomailbox.com | ana@spamarrest.com
+      ana@junkboxrentals.com | ana@contempbox.com`),
   )('the address %s costs nothing', (email) => {
     expect(score({ email }).reasons).toEqual([]);
   });
@@ -73,6 +74,10 @@ describe('real people', () => {
     { message: 'Cliquei errado, o carro é um Gol 2015' },
     { full_name: 'Nada' },
     { full_name: 'Nada Haddad', email: 'nada1985@hotmail.com' },
+    { full_name: 'João Batista', email: 'jb@uol.com.br' },
+    { full_name: 'Al Green', email: 'al@aol.com' },
+    { message: 'Please stop calling, text me instead' },
+    { message: 'Parem de me ligar, prefiro WhatsApp' },
     { email: 'sales@aver.com' },
     { phone: '+225 07 48 29 61' },
   ])('%j leaves the lead under 50', (fields) => expect(score(fields).fraudScore).toBeLessThan(50));
@@ -116,7 +121,7 @@ describe('one deliberate sign is enough', () => {
     name_not_a_name: ['full_name', '... | 12345 | www.promo.example'],
     email_disposable: [
       'email',
-      'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io | ana@mikfarm.com | ana@webxio.pro | ana@imail.edu.vn',
+      'ana@mailinator.com | ana@x.yopmail.com | ana@my-tempmail.io | ana@mikfarm.com | ana@webxio.pro | ana@imail.edu.vn | ana@azwag.site',
     ],
     email_placeholder: ['email', 'naotenho@gmail.com | a@a.com | email@email.com | ana@teste.com.br | asdf1@gmail.com'],
     email_malformed: ['email', '@ | 123 | sdfjkhsdf | no@no'],
@@ -127,7 +132,8 @@ describe('one deliberate sign is enough', () => {
     answer_disowned: [
       'message',
       `cliquei sem querer | Not interested. | Go away! | Sorry, I clicked by mistake | I just want the free gift
- Please take me off your list | fuck you, scammers | Foi sem querer, desculpa | Cliquei errado, não quero nada`,
+ Please take me off your list | fuck you, scammers | Foi sem querer, desculpa | Cliquei errado, não quero nada
+ Didn't mean to submit this`,
     ],
     answer_code: ['message', "<script>alert(1)</script> | {{first_name}} | x' OR 1=1"],
     test_lead: ['email', 'test@meta.com'],
@@ -140,6 +146,11 @@ describe('one deliberate sign is enough', () => {
     expect(reasons[0]?.code).toBe(code);
     expect(fraudScore).toBeGreaterThanOrEqual(LIKELY_FAKE_LEAD);
   });
+});
+
+test('a two-letter mailbox at a big provider is made up when it is not from a real name', () => {
+  expect(score({ full_name: 'Ana Lima', email: 'jb@gmail.com' }).reasons[0].code).toBe('email_placeholder');
+  expect(score({ full_name: 'J B', email: 'jb@gmail.com' }).reasons[0].code).toBe('email_placeholder');
 });
 
 test('a second submission or a shared phone is no verdict, but a habit is', () => {

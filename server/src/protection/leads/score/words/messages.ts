@@ -25,7 +25,7 @@ export const RUDE_IN_A_NAME = phrases(`
 
 /** The sender says that the form itself was a mistake or a test. */
 export const DISOWNING = phrases(`
-  clicked by accident, clicked this by accident, clicked this by mistake, clicked on accident,
+  clicked by accident, clicked this by accident, clicked this by mistake, clicked on accident, didnt mean to submit,
   accidentally clicked, accidental click, submitted by mistake, didnt mean to click, did not mean to click, stop calling,
   stop contacting, stop emailing, stop texting, remove me from, take me off, unsubscribe me, just testing, this is a test,
   test lead, test submission, just here for the, just for the giveaway, not a real person,
@@ -95,9 +95,9 @@ export const SPAM_GOODS = phrases(`
 /** How a buyer talks. */
 export const ENQUIRY = phrases(`
   i need, we need, i want, we want, id like, i would like, looking for, interested in, quote, estimate, how much, can you,
-  could you, can i, can someone, appointment, need help, please help, call me,
+  could you, can i, can someone, appointment, need help, please help, call me, instead, i prefer,
   preciso, precisamos, quero, queremos, queria, gostaria, procuro, tenho interesse, orcamento, cotacao, quanto custa, voces,
-  agendar, me ajuda, me ajudem, me liga, me liguem
+  agendar, me ajuda, me ajudem, me liga, me liguem, prefiro
 `);
 
 /** These hold a buyer's words, and mean the opposite. */
