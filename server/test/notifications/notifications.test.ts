@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, it } from 'vitest';
 import { notify } from '../../src/accounts/notifications/notify';
 import { HOUR, MINUTE } from '../../src/core/clock';
+import { examine } from '../../src/reporting/operations/doctor';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();
@@ -158,6 +159,17 @@ describe('a test push', () => {
     const { user } = await userWithPhone();
     Object.assign(stack.push, service);
     expect(await user.call('sendTestPush')).toMatchObject({ refusal });
+  });
+
+  it('that is refused shows in doctor, until one is taken', async () => {
+    const { user, pushToken } = await userWithPhone();
+    const finding = async () => (await examine(stack.deps)).find(({ name }) => name === 'push');
+    stack.push.refusals.set(pushToken, { error: 'DeveloperError', by: 'ticket' });
+    await user.call('sendTestPush');
+    expect(await finding()).toMatchObject({ level: 'note', text: expect.stringContaining('DeveloperError for 1 ') });
+    stack.push.refusals.delete(pushToken);
+    await user.call('sendTestPush');
+    expect((await finding()).text).not.toContain('DeveloperError');
   });
 
   it('has its receipt read within a minute', async () => {
