@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AdSetRow } from './AdSetRow';
 import { RetryButton } from './RetryButton';
@@ -19,14 +20,16 @@ interface HeldDisconnectionProps {
 export function HeldDisconnection({ connection: { id, domainId }, children }: HeldDisconnectionProps): ReactNode {
   const { t } = useTranslation();
   const adSets = usePagedQuery('listMetaAdSets', { query: { domainId } }, WHILE_META_WORKS);
+  const status = useQuery('getMetaStatus', { query: { domainId } }, WHILE_META_WORKS);
   const { run, isPending } = useAnnouncedMutation('disconnect');
   const [isForced, setForced] = useState(false);
-  const refused = adSets.items.filter(({ state }) => state === 'refused');
-  if (refused.length === 0 || isForced) return children;
+  const hasFailed = status.data?.protection.state === 'failed';
+  const stuck = adSets.items.filter(({ state }) => hasFailed || state === 'refused');
+  if ((stuck.length === 0 && !hasFailed) || isForced) return children;
   return (
     <>
-      <Notice tone="waiting" title={t('meta.leaving.title')} message={t('meta.leaving.message')} />
-      {refused.map((adSet) => (
+      <Notice tone="waiting" title={t('meta.leaving.title')} message={t(stuck.length > 0 ? 'meta.leaving.message' : 'meta.leaving.failing')} />
+      {stuck.map((adSet) => (
         <AdSetRow key={adSet.id} adSet={adSet} />
       ))}
       <RetryButton label={t('meta.protection.retry')} />

@@ -337,9 +337,26 @@ describe('on a bad day', () => {
       expect(await shop.notices('leftBehind')).toMatchObject([{ body: expect.stringContaining('Stuck') }]);
   });
 
-  test('deleting the domain waits for no ad set, and mails what stays', async () => {
-    const { user, domain, person } = await protectWithStuckAdSet();
-    await user.call('deleteDomain', { params: { id: domain.id } });
+  test('a disconnection on which Meta keeps failing says so, and can be forced', async () => {
+    const shop = await protectWithStuckAdSet();
+    meta.faults.push({ on: /./, answer: { code: 2 } });
+    const failing = (work) => work.catch((error) => expect(error.message).toContain('error 2/0'));
+    await failing(disconnect(shop));
+    for (let run = 0; run < 15; run += 1) await failing(after(MINUTE));
+    expect((await shop.status()).protection.state).toBe('failed');
+    expect(await shop.notices('disconnectHeld')).toMatchObject([{ body: expect.stringContaining('Stuck') }]);
+
+    await failing(disconnect(shop, true));
+    for (let run = 0; run < 3; run += 1) await failing(after(0));
+    expect(await shop.connectionNow()).toBeUndefined();
+    expect(await shop.notices('leftBehind')).toMatchObject([{ body: expect.stringContaining('Stuck') }]);
+  });
+
+  test.each(['deleteDomain', 'deleteMe'])('%s waits for no ad set, and mails what stays', async (name) => {
+    const shop = await protectWithStuckAdSet();
+    const { user, domain, person } = shop;
+    if (name === 'deleteMe') await disconnect(shop);
+    await user.call(name, { params: { id: domain.id } });
     await after(0);
     await after(2 * SECOND);
     expect(person.permissions.size).toBe(0);

@@ -12,7 +12,7 @@ import { accountIdOf, listAccounts, type Account } from './graph/ads';
 import { change } from './graph/calls';
 import { dialogUrl, redeemCode } from './graph/login';
 import { syncMetaInsights } from './insights';
-import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits, type Link } from './link';
+import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits } from './link';
 import { adSets, pages, setups, type SetupRow } from './model';
 import { choosePages, refreshMetaPages } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
@@ -38,14 +38,6 @@ async function reportAdSetsLeft(deps: Dependencies, setup: SetupRow, transaction
   const entries = await findAdSetsWithAudience(deps, setup, transaction);
   const leftBehind = { platform: 'meta', externalAccountId: setup.accountId ?? '', entries } as const;
   await reportLeftBehind(deps, setup.domainId, leftBehind, transaction);
-}
-
-async function isWithdrawn(deps: Dependencies, link: Link): Promise<boolean> {
-  const { connection, setup } = link;
-  if (!hasLiveToken(connection)) return true;
-  if (setup.protectionState !== 'off')
-    return setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS;
-  return (await findAdSetsHoldingUp(deps, link)).length === 0;
 }
 
 export const metaAdapter: PlatformAdapter = {
@@ -116,7 +108,10 @@ export const metaAdapter: PlatformAdapter = {
     else if (setup.protectionState !== 'off') await enqueueForAccount(deps, syncMetaProtection, connection);
     // A Page's token outlives the person's, so Pages are unsubscribed even when the ad sets are out of reach.
     await choosePages(deps, connectionId, () => [], []);
-    return (await isWithdrawn(deps, link)) && (await pages(deps.db).count({ where: { connectionId } })) === 0;
+    // Whoever chose to leave anyway is not kept waiting while Meta fails, not even for the Pages.
+    if (setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS) return true;
+    const isWithdrawn = setup.protectionState === 'off' && (await findAdSetsHoldingUp(deps, link)).length === 0;
+    return (isWithdrawn || !hasLiveToken(connection)) && (await pages(deps.db).count({ where: { connectionId } })) === 0;
   },
 
   async forget(deps, { id }, transaction) {

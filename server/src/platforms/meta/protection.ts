@@ -5,7 +5,7 @@ import { notify } from '../../accounts/notifications/notify';
 import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
-import { accountJob, enqueueForAccount, type AccountLink } from './account-job';
+import { accountJob, enqueueForAccount, MAX_ATTEMPTS, type AccountLink } from './account-job';
 import { findAdSetsHoldingUp, reconcileAdSets, unlessSwitched, type OurAudiences } from './ad-sets';
 import { createAudience, listAudiences, listPixels } from './graph/audiences';
 import { change } from './graph/calls';
@@ -102,7 +102,9 @@ export const syncMetaProtection = accountJob('syncMetaProtection', 'protection',
   const { connectionId } = link.setup;
   if (!link.inService && link.setup.protectionState !== 'stopping') return;
   const [protectionState, message] = await follow(deps, link).catch(async (error: unknown) => {
-    if (!isFailure(error, 'throttled')) await setups(deps.db).increment('failedSyncs', { where: { connectionId } });
+    if (isFailure(error, 'throttled')) throw error;
+    await setups(deps.db).increment('failedSyncs', { where: { connectionId } });
+    if (link.setup.failedSyncs + 1 === MAX_ATTEMPTS) await tellOfHeldDisconnection(deps, link);
     throw error;
   });
   await unlessSwitched(deps, link, async (transaction) => {
