@@ -132,6 +132,17 @@ describe('polling', () => {
     expect(await shop.troubles()).not.toContain('leadsStopped');
   });
 
+  test('an archived form gets its last reading even when the first try fails, and no more', async () => {
+    const form = makeForm();
+    const shop = await connect({ form });
+    meta.addLead(form, ANA);
+    form.status = 'ARCHIVED';
+    meta.faults = [{ on: `${form.id}/leads`, answer: { code: 32 }, times: 1 }];
+    for (let turn = 0; turn < 4; turn += 1) await after(180 * MINUTE, 'scheduleLeadPolling');
+    expect(await shop.leads()).toHaveLength(1);
+    expect(meta.calls.filter((call) => call === `GET ${form.id}/leads`)).toHaveLength(3);
+  });
+
   test('a quiet form is read every two hours, and often again after a lead', async () => {
     const form = makeForm();
     meta.addLead(form, ANA, { createdAt: shift(clock.now(), -30 * DAY) });
