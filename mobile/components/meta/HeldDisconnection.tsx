@@ -28,7 +28,11 @@ export function HeldDisconnection({ connection: { id, domainId }, children }: He
   if ((stuck.length === 0 && !hasFailed) || isForced) return children;
   return (
     <>
-      <Notice tone="waiting" title={t('meta.leaving.title')} message={t(stuck.length > 0 ? 'meta.leaving.message' : 'meta.leaving.failing')} />
+      <Notice
+        tone="waiting"
+        title={t('meta.leaving.title')}
+        message={t(stuck.length > 0 ? 'meta.leaving.message' : 'meta.leaving.failing')}
+      />
       {stuck.map((adSet) => (
         <AdSetRow key={adSet.id} adSet={adSet} />
       ))}

@@ -111,7 +111,9 @@ export const metaAdapter: PlatformAdapter = {
     // Whoever chose to leave anyway is not kept waiting while Meta fails, not even for the Pages.
     if (setup.leftBehindAccepted && !setup.protecting && setup.failedSyncs >= MAX_ATTEMPTS) return true;
     const isWithdrawn = setup.protectionState === 'off' && (await findAdSetsHoldingUp(deps, link)).length === 0;
-    return (isWithdrawn || !hasLiveToken(connection)) && (await pages(deps.db).count({ where: { connectionId } })) === 0;
+    return (
+      (isWithdrawn || !hasLiveToken(connection)) && (await pages(deps.db).count({ where: { connectionId } })) === 0
+    );
   },
 
   async forget(deps, { id }, transaction) {

@@ -26,6 +26,9 @@ export type FormRow = RowOf<typeof forms>;
 export async function refreshForms({ db }: Dependencies, { page, graph }: PageLink): Promise<FormRow[]> {
   const ofPage = { connectionId: page.connectionId, pageId: page.id };
   const listed = uniqBy(await listForms(graph, page.id), 'id');
+  // A form that has just closed is marked unread, which gets it one last reading.
+  const closed = listed.filter(({ status = 'ACTIVE' }) => status !== 'ACTIVE').map(({ id }) => id);
+  await forms(db).update({ readUntil: null }, { where: { ...ofPage, id: closed, active: true } });
   await forms(db).bulkCreate(
     listed.map(({ id, name = '', status = 'ACTIVE', locale = null, questions = [] }) => ({
       ...ofPage,

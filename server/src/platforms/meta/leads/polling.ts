@@ -59,12 +59,8 @@ async function readForm(deps: Dependencies, link: PageLink, form: FormRow): Prom
 /** The active forms whose turn it is, and each other one once, the longest unread first. */
 async function findDueForms(deps: Dependencies, link: PageLink): Promise<FormRow[]> {
   const { page } = link;
-  const where = { connectionId: page.connectionId, pageId: page.id, active: false };
-  const wasClosed = new Set((await forms(deps.db).findAll({ attributes: ['id'], where })).map(({ id }) => id));
   const listed = sortBy(await refreshForms(deps, link), ({ readUntil }) => Number(readUntil));
-  const due = listed.filter((form) =>
-    form.active ? isDue(form, page, deps.clock.now()) : !form.readUntil || !wasClosed.has(form.id),
-  );
+  const due = listed.filter((form) => (form.active ? isDue(form, page, deps.clock.now()) : !form.readUntil));
   // Only reading a form shows whether Meta gives out the Page's leads.
   const needsProof = page.state === 'starting' || page.state === 'no_access';
   return due.length === 0 && needsProof ? listed.slice(0, 1) : due;

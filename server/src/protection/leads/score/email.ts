@@ -60,7 +60,9 @@ function isOwnMailbox(mailbox: string, name: string): boolean {
   const [letters, names] = [wordsOf(mailbox).join(''), wordsOf(name)];
   const initials = names.map((word) => word.charAt(0)).join('');
   const mayBeName = letters.length === 2 || ALSO_COMMON_NAMES.has(letters);
-  return mayBeName && names.some((word) => word.length > 2 && !FILLER.has(word)) && [...names, initials].includes(letters);
+  return (
+    mayBeName && names.some((word) => word.length > 2 && !FILLER.has(word)) && [...names, initials].includes(letters)
+  );
 }
 
 function isPlaceholder(mailbox: string, mailHost: MailHost, name: string): boolean {
