@@ -23,16 +23,19 @@ export const COMMENT = /^\s*(?:#(?!\d+\t)|\/\/|\/\*|--\s|<!--|rem\s)/i;
 const COMMENT_BEGINS = /#(?!\d+\s)[^\t]*$|\s\/\/[^\t]*$/;
 const BETWEEN_ADDRESSES = /^(?:[\s,;:.|"'`^$()[\]=&]|\b(?:and|or|e|ou)\b)*$/;
 
-const ALLOW = String.raw`(?<![a-z]|not |não )(?:allow(?:ed|list\w*)?|white-?list\w*|permit|accept|unbann?(?:ed)?|unblock(?:ed)?|permiti(?:r|d[oa]s?)|(?:liber|desbloque)ad[oa]s?)(?![a-z])`;
+const ALLOW = String.raw`(?<![a-z]|not |não )(?:allow(?:ed|list\w*)?|white-?list\w*|permit|accept|unbann?(?:ed)?|unblock(?:ed)?|permiti(?:r|d[oa]s?)|(?:liber|desbloque)ad[oa]s?)(?![a-z]|\W{1,3}false)`;
 const ALLOWED_BEFORE = [
-  new RegExp(String.raw`(?:${ALLOW}|\b(?:except|ignoreip|set_real_ip_from|require\s+ip)\b)[^\t]*$`, 'i'),
+  new RegExp(
+    String.raw`(?:${ALLOW}|\b(?:allow\s+from|except|ignoreip|set_real_ip_from|require\s+ip)\b\t*)[^\t]*$`,
+    'i',
+  ),
   // A negation, pf's `pass`, and the commands that delete an iptables rule or an ipset member.
   /!\s*(?:-s\s+|--source\s+|[=^(]{1,3}\s?)?$|^\s*(?:pass|(?:ipset\s+)?del)\s|tables\s+-D\s/,
 ];
-// iptables, nftables, Postfix, and the zero of nginx's `geo`.
+// iptables, nftables, Postfix, the zero of nginx's `geo`, and IIS.
 const ALLOWED_AFTER = [
   /^[^#]*(?:-j\s+(?:ACCEPT|RETURN)|\saccept\W*$)|^\s+(?:OK\s*$|0;)/,
-  new RegExp(String.raw`^[^\w#]+${ALLOW}\W*\t$`, 'i'),
+  new RegExp(String.raw`^[^\w#]+${ALLOW}\W*\t$|^[^#}>]*${ALLOW}\W{1,3}true`, 'i'),
 ];
 const ALLOWED_IN_CELL = new RegExp(String.raw`[\t:][^\w\t]*${ALLOW}[^\w\t]*\t`, 'i');
 // In eMule's format, a range with a level above 127 is let through.

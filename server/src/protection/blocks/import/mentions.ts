@@ -19,9 +19,9 @@ const ADDRESS = `(?:${IPV6}|${IPV4})`;
 const MASK = String.raw`(?:255|0{1,3})(?:\.\d{1,3}){3}(?![\w/])`;
 // The last of these is a product's version, as in `Chrome/141.0.0.0`.
 const NOT_INSIDE_A_WORD = String.raw`(?<![\dA-Za-z]|\d\.|\b[A-Z]\w{0,30}/)`;
-const THROUGH = String.raw`(?:\s{0,40}(?:[-\u2010-\u2015\u2212~]|\.{2,3})\s{0,40}| (?:to|até|a) )`;
+const THROUGH = String.raw`(?:\s{0,40}(?:[-\u2010-\u2015\u2212~]{1,2}|\.{2,3})\s{0,40}| (?:to|thru|through|até|a) |"\W{1,3}(?:end|last)\w{0,9}\W{1,4})`;
 const SUFFIXES = [
-  String.raw`(?:\s{0,9}/\s{0,9}|\s{1,40}(?:(?:net)?mask\s{1,9})?)(?<mask>${MASK})`,
+  String.raw`(?:\s{0,9}/\s{0,9}|\s{1,40}|\W{1,40}\w{0,7}[mM]ask\W{1,9})(?<mask>${MASK})`,
   String.raw`\]? ?/ ?(?<length>\d\w{0,9}(?:\.\w{1,9}){0,3})(?:\s{1,40}${MASK})?`,
   String.raw`${THROUGH}(?=\w{0,9}:|(?:\d{1,9}\.){3})(?<last>${ADDRESS})`,
   String.raw`[-\u2013](?<lastGroup>\d{1,3}|(?<=:\w{0,4}.)[\da-fA-F]{1,4})(?![\w-])`,

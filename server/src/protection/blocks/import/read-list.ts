@@ -5,17 +5,18 @@ import { flatMapInTurns } from '../in-turns';
 import { spanOf, valuesOf } from '../spans';
 import { layoutOf, type ColumnChoice, type ListRow } from './columns';
 import { COMMENT, opensAllowedSection, readEntries, type Entry } from './meaning';
-import { MAX_ROWS, readRows, type Row } from './rows';
+import { MAX_ROWS, readRows, textOf, type Row } from './rows';
 
 /** Something that a line asks to block, or why it blocks nothing. `text` is as the file has it. */
 export interface Listed extends Row {
   found: BlockValue | ImportSkipCode;
 }
 
-// A mistyped address, one that a spreadsheet took for a number, or a fingerprint. No title or header looks like these.
-const LOOKS_LIKE_ENTRY = /(?<![\d.,])\d{1,3}([.,]\w{1,3}){2}(?!\w)|^\s*[\d.,]+(E\+\d+)?$|::\d|\d::|^\s*[\da-f]{16}\b/i;
+// A mistyped address, one that a spreadsheet took for a number, a fingerprint or a hostname. No header looks like these.
+const LOOKS_LIKE_ENTRY =
+  /(?<![\d.,])\d{1,3}([.,]\w{1,3}){2}(?!\w)|^\s*[\d.,]+(E\+\d+)?$|::\d|\d::|^\s*[\da-f]{16}\b|^[\w.-]+\.(com|net|org)(\.\w\w)?$/i;
 const NAMES_ADDRESSES =
-  /^(?!not?\b).{0,60}?((?<![a-z])(ip|cidr|net|host|range|value|valor|faixa|rede|start|in[ií]cio)|ips?\b|add?ress|endere[cç]o|block|bloque|list)/i;
+  /^(?!not?\b|invalid).{0,60}?((?<![a-z])(ip|cidr|net|host|range|value|valor|faixa|rede|start|in[ií]cio)|ips?\b|add?ress|endere[cç]o|block|bloque|list)/i;
 
 function parse(text: string): BlockValue | ImportSkipCode {
   // No visitor has such an address. It is a mask that has lost its network.
@@ -35,8 +36,10 @@ function valuesIn({ value, last, skip }: Entry): Listed['found'][] {
 }
 
 function readListRows(file: string): Promise<ListRow[]> {
-  let isInAllowedSection = false;
-  return flatMapInTurns(readRows(file), ({ line, text }) => {
+  let [isInAllowedSection, isInComment] = [false, false];
+  return flatMapInTurns(readRows(file), ({ line, cells }) => {
+    const text = (isInComment ? '# ' : '') + textOf(cells);
+    isInComment = (isInComment || /^\s*(\/\*|<!--)/.test(text)) && !/\*\/|-->/.test(text);
     const entries = readEntries(text);
     if (entries.length === 0) isInAllowedSection = opensAllowedSection(text) ?? isInAllowedSection;
     if (isInAllowedSection) for (const entry of entries) entry.skip ??= 'allow_rule';
@@ -55,7 +58,7 @@ function headerAmong(above: Row[], first: Row, column: number): Row | undefined 
   );
   return (
     candidates.findLast((row) => NAMES_ADDRESSES.test(cellOf(row)) && width(row) >= Math.min(2, width(first))) ??
-    candidates.findLast((row) => width(row) > 1 || NAMES_ADDRESSES.test(cellOf(row)))
+    candidates.findLast((row) => Math.min(width(row), width(first)) > 1 || NAMES_ADDRESSES.test(cellOf(row)))
   );
 }
 

@@ -9,6 +9,10 @@ export interface Row {
   text: string;
 }
 
+interface ParsedRow extends Pick<Row, 'line'> {
+  cells: string[];
+}
+
 // More than a megabyte of addresses can fill.
 export const MAX_ROWS = 150_000;
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -18,6 +22,11 @@ const LONGEST_QUOTED_LINE = 100_000;
 function bare(cell: string): string {
   const text = cell.trim();
   return text.startsWith('"') && text.indexOf('"', 1) === text.length - 1 ? text.slice(1, -1).trim() : text;
+}
+
+export function textOf(cells: string[]): string {
+  const texts = cells.map((cell) => bare(cell).replace(/[\t\n]/g, ' '));
+  return texts.join('\t').trimEnd();
 }
 
 const isAddress = (cell: string): boolean => findMentions(bare(cell))[0]?.text === bare(cell);
@@ -40,8 +49,8 @@ function isSetInColumns(sample: string[]): boolean {
   );
 }
 
-function parseRows(lines: string[], delimiter: string, ignoreQuotes: boolean): Row[] {
-  const rows: Row[] = [];
+function parseRows(lines: string[], delimiter: string, ignoreQuotes = false): ParsedRow[] {
+  const rows: ParsedRow[] = [];
   let line = 1;
   let hasStrayQuote = false;
   // After each quoted cell, Papa Parse searches for the next separator and the next line end, so both must be near.
@@ -49,14 +58,13 @@ function parseRows(lines: string[], delimiter: string, ignoreQuotes: boolean): R
     delimiter,
     newline: '\n',
     fastMode: ignoreQuotes || lines.some(({ length }) => length > LONGEST_QUOTED_LINE),
-    step({ data, errors }, parser) {
+    step({ data: cells, errors }, parser) {
       hasStrayQuote ||= errors.length > 0;
       if (hasStrayQuote) return parser.abort();
-      const cells = data.map((cell) => bare(cell).replace(/[\t\n]/g, ' '));
-      if (cells.some(Boolean) && rows.push({ line, text: cells.join('\t').trimEnd() }) > MAX_ROWS) {
+      if (cells.some(bare) && rows.push({ line, cells }) > MAX_ROWS) {
         throw new ApiError('too_large', { detail: `The file has more than ${MAX_ROWS} rows that are not empty.` });
       }
-      line += data.join('').split('\n').length;
+      line += 1 + sumBy(cells, (cell) => cell.match(/\n/g)?.length ?? 0);
     },
   });
   // One stray quote would otherwise swallow every line after it.
@@ -64,20 +72,16 @@ function parseRows(lines: string[], delimiter: string, ignoreQuotes: boolean): R
 }
 
 /** The rows of a list or a table that are not empty. The separator is found by the addresses. */
-export function readRows(file: string): Row[] {
+export function readRows(file: string): ParsedRow[] {
   const lines = undisguise(file).split(/\r\n|[\r\n\u0085\u2028]/);
   const likely = lines.filter(
     (line) => /\d\.\d{1,3}\.[\d*]{1,3}\.|::|:\w{4}:/.test(line) && !/^\s*(#\D|; )/.test(line),
   );
   const sample = likely.slice(0, SAMPLE.lines).map((line) => line.slice(0, SAMPLE.length));
-  if (isSetInColumns(sample))
-    return parseRows(
-      lines.map((line) => line.trim().replace(/\s+/g, '\t')),
-      '\t',
-      false,
-    );
+  const withTabs = (line: string): string => line.trim().replace(/\s+/g, '\t');
+  if (isSetInColumns(sample)) return parseRows(lines.map(withTabs), '\t');
   const separator = separatorOf(sample);
   // A semicolon begins a comment, unless it may be the end of an empty first cell.
   const hasComments = separator !== ';' || sample.some((line) => isAddress(line.replace(/;.*/, '')));
-  return parseRows(hasComments ? lines.map((line) => line.replace(/^\s*;/, '# ')) : lines, separator, false);
+  return parseRows(hasComments ? lines.map((line) => line.replace(/^\s*;/, '# ')) : lines, separator);
 }
