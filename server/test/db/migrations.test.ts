@@ -31,7 +31,10 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
       insert into total_changes values ('${domainId}', now(), '${domainId}', now(), 1, '[[1, "São Paulo", null]]', '[]')`);
     await upgrade();
 
-    const [baseline, ...histories] = await select<PackedHistory>(db, 'select state, records from click_histories order by key');
+    const [baseline, ...histories] = await select<PackedHistory>(
+      db,
+      'select state, records from click_histories order by key',
+    );
     expect(baseline.state).toEqual({ clicks: 7 });
     const [clicked, forgiven] = histories.map((packed) => unpackHistory(packed));
     expect(clicked.records.map(Object.values)).toEqual([
@@ -66,6 +69,25 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
     expect(await select(db, 'select task_identifier as job from graphile_worker.jobs')).toContainEqual({
       job: 'repriceAccount',
     });
+  });
+
+  test('a large import apart from blocks made by hand, so that it can be undone', async () => {
+    const { db, upgrade } = await databaseBefore('16');
+    await db.query(`insert into blocks (domain_id, id, kind, value, network, source, sync_state, created_at)
+      select '${domainId}', gen_random_uuid(), 'ip', host(first + n), first + n, 'manual', 'pending', began + n / 3 * pace + n * pause
+        from (values (inet '45.1.0.0', 600, timestamptz '2027-01-01 10:00:59.9Z', interval '1 ms', interval '0'),
+                     ('45.2.0.0', 150, '2027-01-01 10:01:05Z', '1 ms', '0'),
+                     ('45.3.0.0', 64, '2027-01-01 10:01:09Z', '0', '0'),
+                     ('45.4.0.0', 200, '2027-01-01 10:01:30Z', '0', '20 ms')) made (first, size, began, pace, pause),
+             generate_series(1, size) n`);
+    await upgrade();
+
+    const sizes = 'select count(*)::int, import_id is not null as imported from blocks group by import_id order by 1';
+    expect(await select(db, sizes)).toEqual([
+      { count: 150, imported: true },
+      { count: 264, imported: false },
+      { count: 600, imported: true },
+    ]);
   });
 
   test("a fraud spike, dated in its domain's zone", async () => {
