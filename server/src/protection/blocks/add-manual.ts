@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
-import { Op, type Transaction } from 'sequelize';
+import { literal, Op, type Transaction } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { addressDataOf } from '../network/directory';
@@ -50,8 +50,10 @@ export async function planManualBlocks(
 ): Promise<Outcome[]> {
   const { db, clock } = deps;
   const domainId = domain.id;
-  const relevant = { domainId, [Op.or]: [{ source: 'manual' }, { value: values.map(({ value }) => value) }] };
-  const stored: BlockRow[] = await blocks(db).findAll({ where: relevant, raw: true, transaction });
+  // Bound as one text, since escaping a long list's values one by one would hold up the process.
+  const bind = { values: values.map(({ value }) => value).join() };
+  const where = { domainId, [Op.or]: [{ source: 'manual' }, literal("value = any(string_to_array($values, ','))")] };
+  const stored: BlockRow[] = await blocks(db).findAll({ where, bind, raw: true, transaction });
   const manual = stored.filter(({ source, syncState }) => source === 'manual' && syncState !== 'removing');
   const byValue = new Map(stored.map((block) => [block.value, block]));
   const ranges = new ValueIndex(manual.filter(({ kind }) => kind === 'range'));
@@ -86,7 +88,8 @@ export async function planManualBlocks(
 }
 
 export function blocksMadeBy(outcomes: Outcome[]): BlockRow[] {
-  return outcomes.flatMap((outcome) => ('block' in outcome && outcome.result !== 'duplicate' ? outcome.block : []));
+  const withBlock = outcomes.filter((outcome) => 'block' in outcome);
+  return withBlock.filter(({ result }) => result !== 'duplicate').map(({ block }) => block);
 }
 
 /** Carries out what `planManualBlocks` gave under the same lock. */

@@ -12,7 +12,7 @@ export interface LockedDomain {
   transaction: Transaction;
 }
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 100;
 
 /** The sync columns of a block that gets all its tries again. */
 export const FRESH_TRIES = { syncReason: null, syncAttempts: 0, nextAttemptAt: null } as const;

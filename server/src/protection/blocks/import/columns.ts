@@ -23,6 +23,12 @@ const NAMES_MASK = /mask|m[aá]scara|prefix|cidr|\bbits\b/i;
 const listedIn = ({ entries }: ListRow): Entry[] => entries.filter(({ skip }) => !skip);
 const isPlain = (entry?: Entry): entry is Entry => entry !== undefined && !entry.last && isIP(entry.value) > 0;
 
+function columnsIn(rows: ListRow[]): number[] {
+  const columns = new Set<number>();
+  for (const row of rows) for (const { column } of listedIn(row)) columns.add(column);
+  return sortBy([...columns]);
+}
+
 function pairIn(row: ListRow): [Entry, Entry] | undefined {
   const [first, last] = listedIn(row);
   // DShield follows the last address with a mask.
@@ -83,8 +89,7 @@ function looksLikeTable(rows: ListRow[]): boolean {
 /** Decides what several addresses in a row are: a list, the ends of a range, or columns to choose among. */
 export function layoutOf(rows: ListRow[], header: string[], choice: ColumnChoice): Layout {
   const listing = rows.filter((row) => row.entries.some(({ skip }) => !skip));
-  const columnsIn = (row: ListRow): number[] => listedIn(row).map(({ column }) => column);
-  const columns = sortBy(uniq(listing.flatMap(columnsIn)));
+  const columns = columnsIn(listing);
   if (choice.column) {
     const chosen = choice.column - 1;
     if (!columns.includes(chosen)) throw invalidField('column');
@@ -104,8 +109,8 @@ export function layoutOf(rows: ListRow[], header: string[], choice: ColumnChoice
   const maskColumn = header.findIndex((name, column) => NAMES_MASK.test(name) && column !== columns[0]);
   // A row that is wider than the header has a stray separator, or belongs to a list.
   const aligned = listing.filter(({ text }) => header.length < 2 || text.split('\t').length <= header.length);
-  const rivals = sortBy(uniq(aligned.flatMap(columnsIn))).filter((column) => column !== maskColumn);
-  const allHaveSeveral = sample.length > 1 && sample.every((row) => uniq(columnsIn(row)).length > 1);
+  const rivals = columnsIn(aligned).filter((column) => column !== maskColumn);
+  const allHaveSeveral = sample.length > 1 && sample.every((row) => columnsIn([row]).length > 1);
   const mayBeRanges = mostAre('round', 'near') && sample.every((row) => listedIn(row).length === 2);
   if (rivals.filter((column) => header[column]).length > 1) refuseAmbiguous(rivals, header);
   if (rivals.length > 1 && allHaveSeveral && (mayBeRanges || looksLikeTable(sample))) refuseAmbiguous(rivals, header);

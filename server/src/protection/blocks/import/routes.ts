@@ -6,7 +6,7 @@ import { handle } from '../../../accounts/handler';
 import type { Dependencies } from '../../../core/dependencies';
 import { blocksMadeBy, planManualBlocks, saveManualBlocks, type Outcome } from '../add-manual';
 import { allowlistEntries } from '../allowlist-model';
-import { changeBlocks, findLiveBlocks } from '../change-blocks';
+import { changeBlocks, findLiveBlocks, type LockedDomain } from '../change-blocks';
 import { countWaiting } from '../count-waiting';
 import { flatMapInTurns } from '../in-turns';
 import { blocks } from '../model';
@@ -33,19 +33,16 @@ async function leaveOutAllowed({ db }: Dependencies, domainId: string, list: Lis
   });
 }
 
-function reportOn(list: Listed[], outcomes: Outcome[]): Omit<ImportResult, 'importId' | 'waiting'> {
-  const values: string[] = [];
-  const skipped: ImportResult['skipped'] = [];
-  const results = map(outcomes, 'result');
-  const nextResults = results.values();
-  for (const { line, text, found } of list) {
-    const code = typeof found === 'string' ? found : nextResults.next().value;
-    const shown =
-      typeof found === 'string' ? truncate(text.replaceAll('\t', ' '), { length: 60, omission: '…' }) : found.value;
-    if (code === 'added' || code === 'madePermanent') values.push(shown);
-    else if (code) skipped.push({ line, code, text: shown });
-  }
-  const madePermanent = results.filter((result) => result === 'madePermanent').length;
+async function reportOn(list: Listed[], outcomes: Outcome[]): Promise<Omit<ImportResult, 'importId' | 'waiting'>> {
+  const nextOutcomes = outcomes.values();
+  const skipped = await flatMapInTurns(list, ({ line, text, found }): ImportResult['skipped'] => {
+    const code = typeof found === 'string' ? found : nextOutcomes.next().value?.result;
+    if (!code || code === 'added' || code === 'madePermanent') return [];
+    if (typeof found !== 'string') return [{ line, code, text: found.value }];
+    return [{ line, code, text: truncate(text.replaceAll('\t', ' '), { length: 60, omission: '…' }) }];
+  });
+  const values = map(blocksMadeBy(outcomes), 'value');
+  const madePermanent = outcomes.filter(({ result }) => result === 'madePermanent').length;
   return { added: values.length, madePermanent, values, skipped };
 }
 
@@ -53,20 +50,17 @@ export const importHandlers = [
   handle('importBlocks', async (deps, { domain, query, body }) => {
     const list = await leaveOutAllowed(deps, domain.id, await readList(body, query));
     const values = map(list, 'found').filter((found): found is BlockValue => typeof found !== 'string');
-    if (query.dryRun) {
-      const outcomes = await planManualBlocks(deps, { domain }, values, { adoptAuto: true });
-      const waiting = await countWaiting(deps, domain.id, blocksMadeBy(outcomes));
-      return { ...reportOn(list, outcomes), importId: null, waiting };
-    }
+    const importId = query.dryRun ? null : randomUUID();
 
-    const importId = randomUUID();
-    return changeBlocks(deps, domain.id, async (locked) => {
-      const outcomes = await planManualBlocks(deps, locked, values, { adoptAuto: true, importId });
-      const report = reportOn(list, outcomes);
-      const waiting = await countWaiting(deps, domain.id, blocksMadeBy(outcomes), locked.transaction);
-      await saveManualBlocks(deps, locked, outcomes);
-      return { ...report, importId: report.added > 0 ? importId : null, waiting };
-    });
+    async function addValues(locked?: LockedDomain): Promise<{ outcomes: Outcome[]; waiting: number }> {
+      const outcomes = await planManualBlocks(deps, locked ?? { domain }, values, { adoptAuto: true, importId });
+      const waiting = await countWaiting(deps, domain.id, blocksMadeBy(outcomes), locked?.transaction);
+      if (locked) await saveManualBlocks(deps, locked, outcomes);
+      return { outcomes, waiting };
+    }
+    const { outcomes, waiting } = await (query.dryRun ? addValues() : changeBlocks(deps, domain.id, addValues));
+    const report = await reportOn(list, outcomes);
+    return { ...report, importId: report.added > 0 ? importId : null, waiting };
   }),
 
   handle('undoImport', (deps, { domain, body: { importId } }) =>
