@@ -31,3 +31,29 @@ test("a search in Blocked leads to an entry made elsewhere, which goes from Goog
   }
   expect(account.excluded()).toEqual([]);
 });
+
+test('a block, its visitor and the allowlist each say what keeps an address excluded', async ({
+  page,
+  stack,
+  shop,
+}) => {
+  const { account } = await shop.connect();
+  account.exclude('203.0.113.0/24');
+  await shop.fakeClick({ ip: '203.0.113.9' });
+  await expect.poll(() => account.excluded()).toHaveLength(2);
+  const outside = page.getByText('203.0.113.0/24 was excluded outside Clickweir').filter({ visible: true });
+
+  await openApp(page, shop.user, '/blocked');
+  await page.getByTestId('block').click();
+  await expect(outside).toHaveCount(1);
+  await page.getByText('See the visitor').click();
+  await expect(page.getByText('Why this score')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(outside).toHaveCount(1);
+
+  stack.google.faults.push({ answer: 'internalError.INTERNAL_ERROR', on: 'mutate', account });
+  await shop.user.call('createAllowlistEntry', { body: { domainId: shop.domainId, kind: 'ip', value: '203.0.113.9' } });
+  await page.goto('/allowlist');
+  await expect(page.getByText('203.0.113.9 stays excluded until Google Ads confirms its removal.')).toBeVisible();
+  await expect(outside).toHaveCount(1);
+});
