@@ -41,12 +41,9 @@ export const allowlistHandlers = [
     await changeBlocks(deps, domain.id, ({ transaction }) => allowlistEntries(deps.db).destroy({ where, transaction }));
   }),
 
-  handle('getMyAddress', (deps, { request }) => {
+  handle('getMyAddress', (deps, { request }): BlockValue => {
     const { ip } = clientAddress(deps, request);
     // A device changes its IPv6 address daily, but stays inside its /64.
-    const address: BlockValue = ip.includes(':')
-      ? { kind: 'range', value: rangeAround(ip, 64) }
-      : { kind: 'ip', value: ip };
-    return address;
+    return ip.includes(':') ? { kind: 'range', value: rangeAround(ip, 64) } : { kind: 'ip', value: ip };
   }),
 ];

@@ -84,8 +84,7 @@ export const blockHandlers = [
 
   handleBlock('makeBlockPermanent', async (deps, locked, block) => {
     if (block.source === 'manual') return block;
-    const { kind, value } = block;
-    return blockByHand(deps, locked, { kind, value }, { adoptAuto: true });
+    return blockByHand(deps, locked, { kind: block.kind, value: block.value }, { adoptAuto: true });
   }),
 
   handleBlock('retryBlock', async ({ db }, { transaction }, block) => {

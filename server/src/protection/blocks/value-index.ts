@@ -32,9 +32,7 @@ export class ValueIndex<Item extends BlockValue> {
 
   /** The item that holds the value, or else one that lies inside it. */
   overlapping(value: BlockValue): Item | undefined {
-    const { bits, place, around } = this.locate(value);
-    const next = this.sorted[place];
-    return around ?? (next?.bits.startsWith(bits) ? next.item : undefined);
+    return this.holding(value) ?? this.inside(value)[0];
   }
 
   /** The items that equal the value or lie inside it. */

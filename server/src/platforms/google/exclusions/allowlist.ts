@@ -1,4 +1,5 @@
 import type { BlockValue } from '@clickweir/contract';
+import { map } from 'lodash-es';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
 import { ValueIndex } from '../../../protection/blocks/value-index';
@@ -28,13 +29,9 @@ export class AccountAllowlist {
 
   /** The entries that a block may have: its own value, what is left of it around allowed addresses, or none. */
   entriesFor(block: BlockValue): string[] {
-    const entries = this.allowed.length > 0 ? this.leftOf(block) : [block.value];
-    return entries.length > MAX_ENTRIES_OF_A_BLOCK ? [] : entries;
-  }
-
-  private leftOf(block: BlockValue): string[] {
+    if (this.allowed.length === 0 || !this.index.overlapping(block)) return [block.value];
     if (this.index.holding(block)) return [];
-    const hole = this.index.overlapping(block);
-    return hole ? rangeWithout(block.value, hole.value).flatMap((rest) => this.leftOf(rest)) : [block.value];
+    const rest = rangeWithout(block.value, ...map(this.index.inside(block), 'value'));
+    return rest.length > MAX_ENTRIES_OF_A_BLOCK ? [] : map(rest, 'value');
   }
 }

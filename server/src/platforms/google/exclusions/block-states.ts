@@ -1,5 +1,5 @@
 import { SYNC_REASONS, type NotificationKind, type SyncReason } from '@clickweir/contract';
-import { countBy, filter, groupBy, range, without } from 'lodash-es';
+import { countBy, filter, groupBy, map, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { MINUTE, SECOND, shift } from '../../../core/clock';
@@ -153,11 +153,7 @@ export class BlockStates {
   }
 
   private wake(changed: Changed[], transaction: Transaction): Promise<void> {
-    return requestSync(
-      this.deps,
-      changed.map(({ domainId }) => domainId),
-      transaction,
-    );
+    return requestSync(this.deps, map(changed, 'domainId'), transaction);
   }
 
   /** Runs a statement under the domains' locks. A domain that has left the account meanwhile is not touched. */

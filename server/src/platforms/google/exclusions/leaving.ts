@@ -1,4 +1,4 @@
-import { difference, map, without } from 'lodash-es';
+import { difference, filter, map, without } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue } from '../../../core/jobs/job';
@@ -18,13 +18,7 @@ import { loadDemand } from './demand';
 async function entriesLeavingWith(deps: Dependencies, link: Link, transaction?: Transaction): Promise<string[]> {
   const { records, wanted } = await loadDemand(deps, link, transaction);
   const staying = wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? [] : entries));
-  return difference(
-    map(
-      records.filter(({ listed }) => listed),
-      'value',
-    ),
-    staying,
-  );
+  return difference(map(filter(records, 'listed'), 'value'), staying);
 }
 
 /** Deletes the link, and tells the owner of the entries that no other link is going to remove. */

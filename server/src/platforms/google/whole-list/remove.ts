@@ -2,8 +2,7 @@ import type { RouteResponse } from '@clickweir/contract';
 import { differenceBy, partition, uniqBy } from 'lodash-es';
 import type { Dependencies } from '../../../core/dependencies';
 import { ApiError } from '../../../core/http/problem';
-import { changeBlocks } from '../../../protection/blocks/change-blocks';
-import { blocks } from '../../../protection/blocks/model';
+import { changeBlocks, findLiveBlocks } from '../../../protection/blocks/change-blocks';
 import { unblock } from '../../../protection/blocks/unblock';
 import { accessAccount } from '../access';
 import { checkWriteAccess } from '../accounts';
@@ -31,7 +30,6 @@ async function forgetForeign(deps: Dependencies, link: Link, entries: Entry[]): 
 }
 
 export async function removeEntry(deps: Dependencies, link: Link, id: string): Promise<void> {
-  const { domainId } = link.connection;
   const entry = (await readWholeList(deps, link)).find((listed) => listed.id === id);
   if (!entry) throw new ApiError('not_found');
   if (entry.neededBy === 'otherDomain') {
@@ -39,10 +37,8 @@ export async function removeEntry(deps: Dependencies, link: Link, id: string): P
   }
 
   await removeAtGoogle(deps, link, [entry]);
-  await changeBlocks(deps, domainId, async (locked) => {
-    const { transaction } = locked;
-    const resting = await blocks(deps.db).findAll({ where: { domainId, id: entry.blockIds }, raw: true, transaction });
-    await unblock(deps, locked, resting);
+  await changeBlocks(deps, link.connection.domainId, async (locked) => {
+    await unblock(deps, locked, await findLiveBlocks(deps, locked, { id: entry.blockIds }));
   });
   await forgetForeign(deps, link, [entry]);
 }
