@@ -1,8 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 import { select } from '../../src/core/db/sql';
-import { markAlive, rescheduleJobsFromTheFuture } from '../../src/core/jobs/heartbeat';
+import { markAlive } from '../../src/core/jobs/heartbeat';
 import { enqueue } from '../../src/core/jobs/job';
 import { enqueueScheduled } from '../../src/core/jobs/schedule';
+import { rescheduleJobsFromTheFuture } from '../../src/core/jobs/timers';
 import { examine } from '../../src/reporting/operations/doctor';
 import { useStack } from '../support/use-stack';
 
@@ -38,7 +39,7 @@ test('what was planned while the clock ran fast does not wait for the clock to c
 });
 
 test('the doctor reports a worker that is alive and gets nothing done', async () => {
-  await markAlive(db, ['pool']);
+  await markAlive(deps, ['pool']);
   expect(await worker()).toMatchObject({ level: 'ok' });
   await db.query("update job_schedules set due_at = date_trunc('minute', now()) - interval '5 minutes'");
   expect(await worker()).toMatchObject({ level: 'fault', text: expect.stringContaining('not being queued') });

@@ -3,10 +3,11 @@ import { connectPool } from '../db/connect';
 import type { Dependencies } from '../dependencies';
 import type { Running } from '../module';
 import { repeat } from '../repeat';
-import { findLongHeld, freeJobsOfDeadWorkers, markAlive, rescheduleJobsFromTheFuture } from './heartbeat';
+import { findLongHeld, freeJobsOfDeadWorkers, markAlive } from './heartbeat';
 import { JOB_QUEUES, type AnyJob, type JobQueue } from './job';
 import { startRunner, type QueueRunner } from './runner';
 import { enqueueScheduled } from './schedule';
+import { rescheduleJobsFromTheFuture } from './timers';
 
 const TICK = 5 * SECOND;
 
@@ -24,7 +25,7 @@ export function startWorker(deps: Dependencies, jobs: AnyJob[]): Running {
     const itsJobs = jobs.filter((job) => job.queue === queue);
     const runner = await startRunner(deps, pgPool, queue, itsJobs);
     runners.set(runner.poolId, runner);
-    void markAlive(db, [runner.poolId]).catch(warn);
+    void markAlive(deps, [runner.poolId]).catch(warn);
     if (stopping.aborted) runner.stop();
     stopping.addEventListener('abort', runner.stop);
     await runner.ended.finally(() => {
@@ -34,7 +35,7 @@ export function startWorker(deps: Dependencies, jobs: AnyJob[]): Running {
   }
 
   async function beat(): Promise<void> {
-    await markAlive(db, [...runners.keys()]);
+    await markAlive(deps, [...runners.keys()]);
     await freeJobsOfDeadWorkers(db);
     await rescheduleJobsFromTheFuture(db);
     // When the answer to a fetch is lost, a live runner holds a job that it never got. Ending the runner frees the job.

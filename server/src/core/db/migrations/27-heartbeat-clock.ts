@@ -1,3 +1,3 @@
 export const heartbeatClockSchema = `
-select;
+alter table worker_heartbeats add clock_at timestamptz;
 `;
