@@ -1,28 +1,20 @@
 import { isIP } from 'node:net';
-import { addressOf, type Address } from '../address';
+import proxyAddr from 'proxy-addr';
+import { addressOf } from '../address';
 
-const NAMED_RANGES = new Map([
-  ['loopback', ['127.0.0.0/8', '::1']],
-  ['linklocal', ['169.254.0.0/16', 'fe80::/10']],
-  ['uniquelocal', ['10.0.0.0/8', '172.16.0.0/12', '192.168.0.0/16', 'fc00::/7']],
-]);
+const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
-function readRange(text: string): [Address, number] {
-  const [, ip = '', length] = /^([\da-f:.]+)(?:\/(\d+))?$/i.exec(text) ?? [];
-  const bitsOf = (isIpv4: boolean): number => (isIpv4 ? 32 : 128);
-  const hostBits = length ? bitsOf(isIP(ip) === 4) - Number(length) : 0;
-  const address = isIP(ip) ? addressOf(ip) : null;
-  const prefix = bitsOf(address?.kind() === 'ipv4') - hostBits;
-  // A range of all addresses would let any visitor choose their own.
-  if (!address || hostBits < 0 || prefix <= 0) throw new Error(`${text} is not an address or a range of proxies.`);
-  return [address, prefix];
+/** Stricter than proxy-addr, which reads the hop count `1` as an address and lets `::ffff:0:0/96` trust all of IPv4. */
+function checkEntry(entry: string): string {
+  const [, ip = '', length = 128] = /^([\da-f:.]+)(?:\/(\d+))?$/i.exec(entry) ?? [];
+  const ipv4Length = isIP(ip) === 6 && addressOf(ip).kind() === 'ipv4' ? Number(length) - 96 : null;
+  if (ipv4Length === null && (isIP(ip) || NAMED_RANGES.includes(entry))) return entry;
+  if (ipv4Length !== null && ipv4Length > 0) return `${addressOf(ip)}/${ipv4Length}`;
+  throw new Error(`${entry} is not an address or a range of proxies.`);
 }
 
-/** Gives a test of whether a valid address is among those of `TRUST_PROXY`. Throws for an entry that it cannot read. */
+/** Gives a test of whether an address is among those of `TRUST_PROXY`. Throws for an entry that it cannot read. */
 export function trustProxies(entries: string[]): (ip: string) => boolean {
-  const ranges = entries.flatMap((entry) => NAMED_RANGES.get(entry) ?? entry).map(readRange);
-  return (ip) => {
-    const address = addressOf(ip);
-    return ranges.some(([first, prefix]) => first.kind() === address.kind() && address.match(first, prefix));
-  };
+  const isTrusted = proxyAddr.compile(entries.map(checkEntry));
+  return (ip) => isTrusted(ip, 0);
 }
