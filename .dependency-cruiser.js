@@ -38,6 +38,7 @@ const rules = [
   { name: 'no-circle-of-files', from: {}, to: { circular: true } },
   { name: 'no-circle-of-folders', scope: 'folder', from: { path: '^server/src/' }, to: { circular: true } },
   { name: 'no-import-of-the-top', from: { path: '^server/src/[^/]+/' }, to: { path: '^server/src/[^/]+$' } },
+  { name: 'platforms-only-by-their-interface', from: { path: '/reporting/' }, to: { path: '/src/platforms/' } },
   ...inOrder('server/src', Object.keys(FLOORS)),
   ...Object.entries(FLOORS).flatMap(([floor, folders]) => inOrder(`server/src/${floor}`, folders)),
 ];

@@ -81,3 +81,8 @@ export function networkHolds(outer: string, inner: string): boolean {
   const isComparable = outerAddress.kind() === innerAddress.kind() && outerLength <= innerLength;
   return isComparable && innerAddress.match(outerAddress, outerLength);
 }
+
+/** Whether the value of a block or an allowlist entry covers a canonical address, range or device fingerprint. */
+export function covers(value: string, target: string): boolean {
+  return value === target || (value.includes('/') && /[.:]/.test(target) && networkHolds(value, target));
+}

@@ -1,3 +1,4 @@
+import { planIncludes } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { FileRow } from '@/components/evidence/FileRow';
 import { Screen } from '@/components/layout/Screen';
@@ -12,7 +13,7 @@ type Table = 'clicks' | 'keywords' | 'visitors' | 'blocks' | 'leads';
 export default function ExportsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useReportScope();
-  const hasLeads = useUser().plan === 'enterprise';
+  const hasLeads = planIncludes(useUser().plan, 'meta');
 
   function rowOf(table: Table): { label: string; hint: string; fileName: string } {
     const fileName = table === 'blocks' ? 'blocks.csv' : `${table}-${query.range}.csv`;

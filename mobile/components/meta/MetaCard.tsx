@@ -1,4 +1,4 @@
-import type { MetaPage } from '@clickweir/contract';
+import { planIncludes, type MetaPage } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CardHeading } from '@/components/connect/CardHeading';
@@ -80,5 +80,5 @@ function LockedCard({ domainId }: MetaCardProps): ReactNode {
 
 /** The domain's Meta connection with its Pages, pixel and protection, or the lock below the Enterprise plan. */
 export function MetaCard(props: MetaCardProps): ReactNode {
-  return useUser().plan === 'enterprise' ? <OpenCard {...props} /> : <LockedCard {...props} />;
+  return planIncludes(useUser().plan, 'meta') ? <OpenCard {...props} /> : <LockedCard {...props} />;
 }

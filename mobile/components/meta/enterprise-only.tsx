@@ -1,3 +1,4 @@
+import { planIncludes } from '@clickweir/contract';
 import type { ComponentType, ReactNode } from 'react';
 import { MetaLocked } from '@/components/layout/MetaLocked';
 import { Screen } from '@/components/layout/Screen';
@@ -8,7 +9,7 @@ import { useUser } from '@/hooks/useUser';
 export function enterpriseOnly(MetaScreen: ComponentType): ComponentType {
   return function EnterpriseOnly(): ReactNode {
     const { t } = useTranslation();
-    if (useUser().plan === 'enterprise') return <MetaScreen />;
+    if (planIncludes(useUser().plan, 'meta')) return <MetaScreen />;
     return (
       <Screen title={t('ads.meta')} back="/ads">
         <MetaLocked />

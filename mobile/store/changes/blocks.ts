@@ -1,5 +1,5 @@
 import {
-  networkHolds,
+  covers,
   parseBlockValue,
   type Block,
   type RouteName,
@@ -39,9 +39,9 @@ function including<Shown extends BriefBlock>(blocks: Shown[], added: Shown): Sho
   return isThere ? blocks : [added, ...blocks.filter(({ value }) => value !== added.value)];
 }
 
-function covers({ domainId, kind, value }: Block, visitor: Visitor): boolean {
+function appliesTo({ domainId, kind, value }: Block, visitor: Visitor): boolean {
   if (domainId !== visitor.domainId || 'fault' in parseBlockValue(kind, value)) return false;
-  return kind === 'device' ? value === visitor.deviceFingerprint : networkHolds(value, visitor.ip);
+  return covers(value, visitor.ip) || covers(value, visitor.deviceFingerprint);
 }
 
 function withBlocks<Shown extends VisitorListItem>(visitor: Shown, blocks: Shown['blocks']): Shown {
@@ -49,7 +49,7 @@ function withBlocks<Shown extends VisitorListItem>(visitor: Shown, blocks: Shown
 }
 
 function withAdded<Shown extends VisitorListItem>(visitor: Shown, added: Block): Shown {
-  return covers(added, visitor) ? withBlocks(visitor, including(visitor.blocks, added)) : visitor;
+  return appliesTo(added, visitor) ? withBlocks(visitor, including(visitor.blocks, added)) : visitor;
 }
 
 /** How every answer looks once a change has started these blocks' way out. */

@@ -9,7 +9,7 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-/** Processes' clocks and queues differ by less than this, so only what is later by more is surely later. */
+/** The most by which two processes may disagree about the time, through clock drift and queueing. */
 export const CLOCK_SLACK = MINUTE;
 
 /** The instant so many milliseconds later, or earlier when negative. */

@@ -1,7 +1,7 @@
 const SEPARATOR = ' '.charCodeAt(0);
 const scramble = (bits: number): number => Math.imul(bits ^ (bits >>> 15), 0x85ebca6b);
 
-/** 48 bits: narrow in an index, and exact in a number. A hit needs a dozen, which is too many for node:crypto. */
+/** A 48-bit hash, which a number holds exactly. node:crypto is too slow for the dozen that each hit needs. */
 export function hashOf(...texts: string[]): number {
   let [high, low] = [1, 2];
   for (let nth = 0; nth < texts.length; nth += 1) {

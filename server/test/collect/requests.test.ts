@@ -85,7 +85,7 @@ describe('a hit', () => {
     expect(await site.reload()).toMatchObject({ verified: false });
   });
 
-  test('that arrives in pieces is read whole', async () => {
+  test('that arrives in chunks is read whole', async () => {
     const site = await newSite();
     const Origin = `https://${site.domain.hostname}`;
     const text = JSON.stringify({

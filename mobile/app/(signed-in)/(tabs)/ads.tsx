@@ -1,4 +1,4 @@
-import type { Platform } from '@clickweir/contract';
+import { planIncludes, type Platform } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { CampaignList } from '@/components/ads/CampaignList';
 import { MetaLocked } from '@/components/layout/MetaLocked';
@@ -9,7 +9,7 @@ import { useUser } from '@/hooks/useUser';
 
 export default function AdsScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasMeta = useUser().plan === 'enterprise';
+  const hasMeta = planIncludes(useUser().plan, 'meta');
   const [platform, setPlatform] = useState<Platform>('google');
   const isLocked = platform === 'meta' && !hasMeta;
   const switcher = (

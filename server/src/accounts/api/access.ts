@@ -1,4 +1,4 @@
-import type { DomainSource, RouteDefinition } from '@clickweir/contract';
+import { planIncludes, type DomainSource, type Platform, type RouteDefinition } from '@clickweir/contract';
 import type { Request } from 'express';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
@@ -29,12 +29,12 @@ export async function authenticate(
   const token = bearerToken(request);
   const user = token && (await findSignedInUser(deps, token));
   if (!user) throw new ApiError('unauthorized');
-  if (access === 'enterprise') requireEnterprise(user);
+  if (access === 'enterprise') requirePlatform(user, 'meta');
   return user;
 }
 
-export function requireEnterprise(user: UserRow): void {
-  if (user.plan !== 'enterprise') throw new ApiError('plan_required');
+export function requirePlatform({ plan }: UserRow, platform: Platform): void {
+  if (!planIncludes(plan, platform)) throw new ApiError('plan_required');
 }
 
 async function domainIdOf({ db }: Dependencies, source: DomainSource, input: NamedIds): Promise<string | undefined> {

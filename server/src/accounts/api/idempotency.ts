@@ -15,7 +15,7 @@ const ABANDONED_AFTER = 45 * SECOND;
 interface KeyedCall {
   userId: string;
   key: string;
-  /** The answer is deleted with this domain. Null until the answer, if only that names it. */
+  /** The answer is deleted with this domain. A call that creates the domain sets it with the answer. */
   domainId: string | null;
 }
 
@@ -29,7 +29,7 @@ const idempotencyKeys = defineModel('idempotency_keys', {
 });
 type KeyRow = RowOf<typeof idempotencyKeys>;
 
-/** Names this request's `Idempotency-Key` together with what it asks, so a reused key cannot replay another call. */
+/** Hashes the `Idempotency-Key` with the request's method, address and body, so a reused key cannot replay another call. */
 export function idempotencyKeyOf(request: Request, body: unknown): string | undefined {
   const key = request.get('Idempotency-Key');
   return key && hashToken(JSON.stringify([key, request.method, request.originalUrl, body]));

@@ -36,7 +36,7 @@ async function purgeRecords(db: Sequelize, domainId: string): Promise<boolean> {
   });
 }
 
-/** Removes a closed account when it has no domain left. The lock keeps two last domains from each leaving it to the other. */
+/** Removes a closed account when it has no domain left. Without the lock, two deletions at once would both skip this. */
 async function removeUserOnceEmpty(db: Sequelize, userId: string, transaction: Transaction): Promise<void> {
   const closed = 'from users where id = $userId and deleting_since is not null';
   await select(db, `select 1 ${closed} for update`, { userId }, transaction);

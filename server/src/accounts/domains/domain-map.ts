@@ -1,4 +1,4 @@
-/** Values by domain and key. One text made of the two would be copied and hashed anew at every use. */
+/** Values by domain and key. Nested maps are faster than joining the two into one string at every use. */
 export class DomainMap<Key, Value> {
   private readonly domains = new Map<string, Map<Key, Value>>();
 

@@ -2,7 +2,7 @@ import type { Block, Lead } from '@clickweir/contract';
 import type { Dependencies } from '../../core/dependencies';
 import type { NotificationRow } from './model';
 
-/** How a notification's subject stands when it is read, so that its text does not go out of date. */
+/** The current state of the block or lead that a notification is about, so that its text stays true. */
 export interface TargetState {
   lead?: { form: string; score: number; label: Lead['label'] };
   syncState?: Block['syncState'];

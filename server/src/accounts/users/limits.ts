@@ -32,7 +32,7 @@ function networkOf(deps: Dependencies, request: Request): string {
 
 const accountKey = (network: string, email = ''): string => `${network} ${canonicalEmail(email)}`;
 
-/** Counts each attempt ahead, so that parallel ones cannot pass a limit, and takes back those that succeed. */
+/** Counts each attempt before it runs, so that parallel ones cannot pass a limit. A success is refunded. */
 function countFailures(deps: Dependencies, ...counts: [RateLimit, string][]): Guard {
   return async (attempt) => {
     for (const [limit, key] of counts) await limit.spend(deps, key);

@@ -4,9 +4,8 @@ import { SECOND } from '../clock';
 const TURN = 10 * SECOND;
 
 /**
- * Repeats `batch` while it answers that more is left, resting as long as each took so that the collector keeps its
- * share of the database. Gives false when the turn ended first: the job then queues itself again, and so never holds
- * up a shutdown.
+ * Repeats `batch` while it returns true, with pauses that leave the collector its share of the database.
+ * Gives false when time ran out first. The caller then queues the rest, so that no job holds up a shutdown.
  */
 export async function inBatches(batch: () => Promise<boolean>): Promise<boolean> {
   const turnEnds = performance.now() + TURN;

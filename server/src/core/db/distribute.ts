@@ -1,7 +1,7 @@
 import { difference, map } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
 import { listShardedTables } from './sharded-tables';
-import { select } from './sql';
+import { execute, select } from './sql';
 
 /** What keeps Citus from distributing the sharded tables, in words. Works on plain PostgreSQL. */
 export async function findShardingObstacles(db: Sequelize): Promise<string[]> {
@@ -43,7 +43,7 @@ export async function distribute(db: Sequelize, report: (line: string) => void):
   const obstacles = await findShardingObstacles(db);
   if (obstacles.length > 0) throw new Error(`The database cannot be distributed: ${obstacles.join('; ')}.`);
 
-  await db.query('create extension if not exists citus');
+  await execute(db, 'create extension if not exists citus');
   const distributed = await listDistributedTables(db);
   for (const table of await listShardedTables(db)) {
     const isDone = distributed.includes(table);

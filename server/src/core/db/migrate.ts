@@ -29,15 +29,15 @@ function storageIn(db: Sequelize, transaction: Transaction): UmzugStorage {
 export function migrate(url: string, last?: string): Promise<void> {
   return withMaintenanceConnection(url, (db) =>
     db.transaction(async (transaction) => {
-      await db.query("select pg_advisory_xact_lock(hashtext('clickweir migrations'))", { transaction });
+      await execute(db, "select pg_advisory_xact_lock(hashtext('clickweir migrations'))", undefined, transaction);
       await runMigrations({ connectionString: url, logger: new Logger(() => () => undefined) });
-      await db.query('create table if not exists migrations (name text primary key)', { transaction });
+      await execute(db, 'create table if not exists migrations (name text primary key)', undefined, transaction);
       await new Umzug({
         migrations: Object.entries(migrations).map(([name, sql]) => ({
           name,
           async up() {
             // Citus passes a change of schema on to its workers only when it is sent by itself.
-            for (const statement of sql.trim().split(/;\n/)) await db.query(statement, { transaction });
+            for (const statement of sql.trim().split(/;\n/)) await execute(db, statement, undefined, transaction);
             await distributeNewTables(db, transaction);
           },
         })),

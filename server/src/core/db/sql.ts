@@ -4,13 +4,15 @@ import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
 export type Bind = Record<string, unknown>;
 
 /** The rows of any statement that returns some. `bigint` arrives as a number, and `date` as `YYYY-MM-DD`. */
-export function select<Row extends object>(
+export async function select<Row extends object>(
   db: Sequelize,
   sql: string,
   bind?: Bind,
   transaction?: Transaction,
 ): Promise<Row[]> {
-  return db.query<Row>(sql, { type: QueryTypes.SELECT, bind, transaction });
+  const [rows] = await db.query(sql, { bind, transaction });
+  // Left in the driver's result, the rows of a long export would pile up until a full garbage collection.
+  return rows.splice(0) as Row[];
 }
 
 /** Runs a statement, and gives the number of rows that it changed. */

@@ -11,7 +11,7 @@ export interface ClientAddress {
   ip: string;
   /** `X-Forwarded-For` has entries that our own proxies did not add. */
   forwardedByOthers: boolean;
-  /** For whom the sender says that it forwards, nearest first. Anyone can make these up. */
+  /** The client addresses that the sender's own headers name, nearest first. Anyone can make these up. */
   claimedClients: string[];
 }
 

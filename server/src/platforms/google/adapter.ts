@@ -10,7 +10,9 @@ import { countWaiting } from './exclusions/slots';
 import { requestDomainSync, requestLinkSync } from './exclusions/sync';
 import { explained } from './explained';
 import { links, renewLink } from './links';
+import { isQuotaSpent } from './quota';
 import { REFRESH_LEASE, requestRefresh } from './reports/refresh';
+import { findTroubles } from './troubles';
 
 /** Gives the number of accounts that the connection still has entries or business on. */
 async function syncEveryLink(deps: Dependencies, connectionId: string, transaction?: Transaction): Promise<number> {
@@ -38,12 +40,18 @@ export const googleAdapter: PlatformAdapter = {
     await renewLink(deps, link, transaction);
     await resetBlocks(deps, domainId, customerId, transaction);
     await syncEveryLink(deps, connectionId, transaction);
-    await requestRefresh(deps, link, transaction);
   },
 
+  async requestFigures(deps, { id: connectionId, externalAccountId: customerId }, transaction) {
+    if (customerId) await requestRefresh(deps, { connectionId, customerId }, transaction);
+  },
+  omitsOnlyEmptyDays: true,
+  findTroubles,
+  isQuotaSpent,
+
   countWaiting,
-  findLeftBehind: (deps, connection) => findStrandedEntries(deps, connection),
+  findLeftBehind: findStrandedEntries,
   release: async (deps, { id }) => (await syncEveryLink(deps, id)) === 0,
-  forget: (deps, connection, transaction) => forgetConnection(deps, connection, transaction),
+  forget: forgetConnection,
   revoke: async (deps, connection) => clientOf(deps).revoke(refreshTokenOf(deps, connection)),
 };

@@ -1,9 +1,22 @@
+import { Op } from 'sequelize';
 import { DAY, MINUTE, shift } from '../../core/clock';
+import { column } from '../../core/db/column';
+import { defineModel } from '../../core/db/model';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { Job } from '../../core/jobs/job';
 import { quarterOf } from '../../protection/rollups/changes';
 import { GoogleFailure } from './failure';
+
+/** Operations by quarter of an hour. They stay when their domain is deleted, as Google still counts them. */
+const bookings = defineModel('google_operations', {
+  quarter: column.timestamp.key(),
+  domainId: column.uuid.nullable(),
+  forReports: column.boolean.key(),
+  operations: column.bigint,
+});
+
+const pauses = defineModel('google_pauses', { scope: column.text.key(), endsAt: column.timer });
 
 /** `requested` is whatever a user sets off: connecting, blocking by hand, and also every removal. */
 export type Purpose = 'requested' | 'autoBlocks' | 'imports' | 'reports';
@@ -151,7 +164,7 @@ export const deleteOldGoogleUsage: Job = {
   queue: 'bulk',
   cron: '29 * * * *',
   async run({ db, clock }) {
-    await execute(db, 'delete from google_operations where quarter < $since', { since: windowStart(clock.now()) });
-    await execute(db, 'delete from google_pauses where ends_at < $now', { now: clock.now() });
+    await bookings(db).destroy({ where: { quarter: { [Op.lt]: windowStart(clock.now()) } } });
+    await pauses(db).destroy({ where: { endsAt: { [Op.lt]: clock.now() } } });
   },
 };

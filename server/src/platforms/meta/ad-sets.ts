@@ -1,8 +1,8 @@
 import type { AdSetState } from '@clickweir/contract';
 import { compact, keyBy, sortBy, uniq, uniqBy, without } from 'lodash-es';
 import { Transaction } from 'sequelize';
-import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
+import { campaigns } from '../../protection/connections/figure-models';
 import type { AccountLink } from './account-job';
 import {
   changeExclusions,
@@ -78,8 +78,8 @@ async function wantedAdSets(
   { connection, setup }: AccountLink,
 ): Promise<(adSet: AdSet) => boolean> {
   if (!setup.protecting || connection.allCampaigns) return () => setup.protecting;
-  const sql = `select external_id as id from campaigns where domain_id = $domainId and platform = 'meta' and chosen`;
-  const chosen = keyBy(await select<{ id: string }>(db, sql, { domainId: connection.domainId }), 'id');
+  const where = { domainId: connection.domainId, platform: 'meta', chosen: true };
+  const chosen = keyBy(await campaigns(db).findAll({ where, raw: true }), 'externalId');
   return ({ campaign_id = '' }) => campaign_id in chosen;
 }
 

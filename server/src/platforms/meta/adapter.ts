@@ -16,6 +16,7 @@ import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits } from '.
 import { adSets, pages, setups, type SetupRow } from './model';
 import { choosePages, refreshMetaPages } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
+import { findTroubles } from './troubles';
 
 const NEW_ACCOUNT: Partial<SetupRow> = {
   pixelId: null,
@@ -85,9 +86,14 @@ export const metaAdapter: PlatformAdapter = {
       await adSets(db).destroy({ where: { connectionId }, transaction });
     }
     await enqueue(deps, refreshMetaPages, { connectionId }, { key: connectionId, transaction });
-    await enqueueForAccount(deps, syncMetaInsights, connection, { transaction });
     await enqueueForAccount(deps, syncMetaProtection, connection, { transaction });
   },
+
+  requestFigures: (deps, connection, transaction) =>
+    enqueueForAccount(deps, syncMetaInsights, connection, { transaction }),
+  // Meta also leaves out the real days of archived campaigns.
+  omitsOnlyEmptyDays: false,
+  findTroubles,
 
   async findLeftBehind(deps, { id, status }) {
     if (metaClientOf(deps) && status === 'connected') return [];

@@ -1,26 +1,23 @@
 import { difference, keyBy, map } from 'lodash-es';
+import { Op } from 'sequelize';
 import { DAY, HOUR, MINUTE, SECOND, shift } from '../../core/clock';
-import { execute, select } from '../../core/db/sql';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
+import { ACTIVE_BLOCKS, coveredBy } from '../../protection/traffic/coverage';
 import { accountJob, enqueueForAccount, type AccountJob } from './account-job';
 import { EVENTS_PER_CALL, EXCLUSION_EVENT, sendEvents } from './graph/audiences';
 import { isFailure, REFUSALS } from './graph/errors';
 import { personGraph, updateSetup, type Link } from './link';
+import { exclusions, type ExclusionRow } from './model';
 
 /** Nobody can be taken out of an audience, so a verdict gets this long to be withdrawn before it is sent. */
-export const SETTLING_TIME = 5 * MINUTE;
+const SETTLING_TIME = 5 * MINUTE;
 // One event older than seven days fails its whole call.
 const OLDEST_EVENT = 6 * DAY;
 // Enough to corner two bad events among a thousand by halving.
 const MAX_REFUSED_CALLS = 22;
 const PIXEL_COOKIE = /^fb\.\d\.\d{13}\.[\w.-]+$/;
-
-interface Waiting {
-  sessionId: string;
-  fbp: string | null;
-  fbc: string | null;
-}
 
 interface Offence {
   sessionId: string;
@@ -37,19 +34,16 @@ interface Offence {
 function findOffences(
   { db, clock }: Dependencies,
   { setup: { domainId } }: Link,
-  waiting: Waiting[],
+  waiting: ExclusionRow[],
 ): Promise<Offence[]> {
-  const covers = (table: string): string =>
-    `select from ${table} e where e.domain_id = $domainId
-        and (e.value in (host(s.ip), s.device_fingerprint) or (e.kind = 'range' and e.network >>= s.ip))`;
+  const lastingBlocks = `${ACTIVE_BLOCKS} and (fake or expires_at is null or expires_at > $lasting)`;
   return select<Offence>(
     db,
     `select id as "sessionId", host(ip) as ip, user_agent as "userAgent", fbclid, started_at as "startedAt"
-       from (${SESSIONS_WITH_CLICKS}) s
+       from (${SESSIONS_WITH_CLICKS}) visitors
       where domain_id = $domainId and id = any($ids::uuid[]) and user_agent <> '' and started_at > $oldest
-        and not exists (${covers('allowlist_entries')})
-        and (fake and not caused_block and not under_block or exists (${covers('blocks')}
-             and e.sync_state <> 'removing' and (s.fake or e.expires_at is null or e.expires_at > $lasting)))`,
+        and not ${coveredBy('from allowlist_entries where domain_id = $domainId')}
+        and (fake and not caused_block and not under_block or ${coveredBy(lastingBlocks)})`,
     {
       domainId,
       ids: map(waiting, 'sessionId'),
@@ -59,7 +53,10 @@ function findOffences(
   );
 }
 
-function eventOf(hostname: string, visit: Offence & Partial<Waiting>): { event_id: string } & Record<string, unknown> {
+function eventOf(
+  hostname: string,
+  visit: Offence & Partial<ExclusionRow>,
+): { event_id: string } & Record<string, unknown> {
   const { sessionId, ip, userAgent, fbclid, startedAt, fbp, fbc } = visit;
   const firstValid = (...cookies: unknown[]): unknown => cookies.find((cookie) => PIXEL_COOKIE.test(String(cookie)));
   // The cookie can be left from an earlier click.
@@ -84,19 +81,15 @@ export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protecti
   const { db, clock } = deps;
   const { connectionId, protecting, pixelId, audienceId } = link.setup;
   if (!link.inService || !protecting || !pixelId || !audienceId) return;
-  const waiting = await select<Waiting>(
-    db,
-    `select session_id as "sessionId", fbp, fbc from meta_exclusions
-      where connection_id = $connectionId and waiting and noted_at <= $settled order by noted_at limit ${EVENTS_PER_CALL}`,
-    { connectionId, settled: shift(clock.now(), -SETTLING_TIME) },
-  );
-  const finish = (ids: string[], sentAt: Date | null): Promise<number> =>
-    execute(
-      db,
-      `update meta_exclusions set waiting = false, fbp = null, fbc = null, sent_at = coalesce($sentAt, sent_at)
-        where connection_id = $connectionId and waiting and session_id = any($ids::uuid[])`,
-      { connectionId, ids, sentAt },
-    );
+  const queued = { connectionId, waiting: true };
+  const waiting = await exclusions(db).findAll({
+    where: { ...queued, notedAt: { [Op.lte]: shift(clock.now(), -SETTLING_TIME) } },
+    order: ['notedAt'],
+    limit: EVENTS_PER_CALL,
+    raw: true,
+  });
+  const finish = (sessionId: string[], sentAt?: Date): Promise<unknown> =>
+    exclusions(db).update({ waiting: false, fbp: null, fbc: null, sentAt }, { where: { ...queued, sessionId } });
 
   // Events have a limit of their own, and spend none of the ad account's points.
   const graph = personGraph(deps, link.connection);
@@ -110,14 +103,14 @@ export const sendMetaEvents: AccountJob = accountJob('sendMetaEvents', 'protecti
       if (!isFailure(error, ...REFUSALS)) throw error;
       if (refusedCalls++ === 0) await updateSetup(deps, link, { eventsMessage: error.words });
       if (error.kind !== 'refused' || refusedCalls > MAX_REFUSED_CALLS) return;
-      if (events.length === 1) return void (await finish(map(events, 'event_id'), null));
+      if (events.length === 1) return void (await finish(map(events, 'event_id')));
       const half = Math.ceil(events.length / 2);
       for (const part of [events.slice(0, half), events.slice(half)]) await send(part);
     }
   };
 
   const offences = await findOffences(deps, link, waiting);
-  await finish(difference(map(waiting, 'sessionId'), map(offences, 'sessionId')), null);
+  await finish(difference(map(waiting, 'sessionId'), map(offences, 'sessionId')));
   const cookies = keyBy(waiting, 'sessionId');
   const events = offences.map((offence) => eventOf(link.hostname, { ...cookies[offence.sessionId], ...offence }));
   if (events.length > 0) await send(events);

@@ -1,8 +1,12 @@
+import { planIncludes, PLANS } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { UnwantedVisit } from '../../protection/traffic/events';
+
+const FIELDS = ['domainId', 'visitorId', 'sessionId', 'fbp', 'fbc'];
+const PLANS_WITH_META = PLANS.filter((plan) => planIncludes(plan, 'meta'));
 
 /**
  * Queues fake or blocked visits for the exclusion audience of those domains that have protection on. A visitor holds
@@ -23,14 +27,14 @@ export async function noteExclusions(
        from json_to_recordset($visits) as visit("domainId" uuid, "visitorId" uuid, "sessionId" uuid, fbp text, fbc text)
        join meta_setups setup on setup.domain_id = visit."domainId" and setup.protecting
        join domains on domains.id = setup.domain_id
-       join users on users.id = domains.user_id and users.plan = 'enterprise'
+       join users on users.id = domains.user_id and users.plan = any($plans)
         for key share of setup skip locked
      on conflict (connection_id, visitor_id) do update
         set session_id = excluded.session_id, waiting = true,
             fbp = coalesce(excluded.fbp, held.fbp), fbc = coalesce(excluded.fbc, held.fbc),
             noted_at = case when held.waiting then held.noted_at else excluded.noted_at end
       where held.waiting or held.session_id <> excluded.session_id`,
-    { visits: JSON.stringify(latest, ['domainId', 'visitorId', 'sessionId', 'fbp', 'fbc']), now: deps.clock.now() },
+    { visits: JSON.stringify(latest, FIELDS), now: deps.clock.now(), plans: PLANS_WITH_META },
     transaction,
   );
 }

@@ -1,4 +1,6 @@
-import { select } from '../../core/db/sql';
+import { planIncludes } from '@clickweir/contract';
+import { domains } from '../../accounts/domains/model';
+import { users } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
@@ -33,14 +35,12 @@ export async function findLink(
   const setup = metaClientOf(deps) && (await setups(db).findOne({ where, raw: true }));
   const connection = setup && (await connections(db).findByPk(setup.connectionId, { raw: true }));
   if (!setup || !connection) return null;
-  const [owner] = await select<{ hostname: string; entitled: boolean }>(
-    db,
-    `select hostname, plan = 'enterprise' and domains.deleting_since is null as entitled
-       from domains join users on users.id = user_id where domains.id = $domainId`,
-    { domainId: setup.domainId },
-  );
-  if (!owner) return null;
-  return { connection, setup, ...owner, inService: owner.entitled && !connection.disconnectingSince };
+  const domain = await domains(db).findByPk(setup.domainId, { raw: true });
+  const owner = domain && (await users(db).findByPk(domain.userId, { raw: true }));
+  if (!domain || !owner) return null;
+  const entitled = planIncludes(owner.plan, 'meta') && !domain.deletingSince;
+  const inService = entitled && !connection.disconnectingSince;
+  return { connection, setup, hostname: domain.hostname, entitled, inService };
 }
 
 export function hasLiveToken({ status }: ConnectionRow): boolean {

@@ -58,3 +58,16 @@ export const pages = defineModel('meta_pages', {
   pausedUntil: column.timer.nullable(),
 });
 export type PageRow = RowOf<typeof pages>;
+
+/** The visitors for the exclusion audience, each with the visit that is sent, or is waiting to be. */
+export const exclusions = defineModel('meta_exclusions', {
+  connectionId: column.uuid.key(),
+  visitorId: column.uuid.key(),
+  sessionId: column.uuid,
+  fbp: column.text.nullable(),
+  fbc: column.text.nullable(),
+  notedAt: column.timer,
+  waiting: column.boolean,
+  sentAt: column.timestamp.nullable(),
+});
+export type ExclusionRow = RowOf<typeof exclusions>;

@@ -1,5 +1,8 @@
+import { Op } from 'sequelize';
 import { MINUTE, shift } from '../../core/clock';
-import { execute, select } from '../../core/db/sql';
+import { column } from '../../core/db/column';
+import { defineModel } from '../../core/db/model';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
@@ -14,28 +17,25 @@ export const POINT_LIFETIME = 5 * MINUTE;
 const LEFT_FOR_OTHERS = { user: 0, figures: 4, protection: 10 } as const;
 export type Purpose = keyof typeof LEFT_FOR_OTHERS;
 
+const calls = defineModel('meta_calls', {
+  connectionId: column.uuid.key(),
+  accountId: column.text,
+  points: column.smallint,
+  countsUntil: column.timer,
+});
+
 /** Books the points unless the account's would then pass `ceiling`. Every process and connection shares the count. */
 function book(
   { db, clock }: Dependencies,
   call: { connectionId: string; accountId: string; points: number; lifetime: number; ceiling: number },
-): Promise<number> {
-  const bind = { ...call, now: clock.now(), until: shift(clock.now(), call.lifetime) };
+): Promise<boolean> {
+  const where = { accountId: call.accountId };
   return db.transaction(async (transaction) => {
-    await select(db, 'select pg_advisory_xact_lock(hashtextextended($accountId, 0))', bind, transaction);
-    await execute(
-      db,
-      'delete from meta_calls where account_id = $accountId and counts_until <= $now',
-      bind,
-      transaction,
-    );
-    return execute(
-      db,
-      `insert into meta_calls (connection_id, account_id, points, counts_until)
-       select $connectionId::uuid, $accountId::text, $points::integer, $until::timestamptz from meta_calls
-        where account_id = $accountId having coalesce(sum(points), 0) + $points <= $ceiling`,
-      bind,
-      transaction,
-    );
+    await select(db, 'select pg_advisory_xact_lock(hashtextextended($accountId, 0))', where, transaction);
+    await calls(db).destroy({ where: { ...where, countsUntil: { [Op.lte]: clock.now() } }, transaction });
+    const fits = (await calls(db).sum('points', { where, transaction })) + call.points <= call.ceiling;
+    if (fits) await calls(db).create({ ...call, countsUntil: shift(clock.now(), call.lifetime) }, { transaction });
+    return fits;
   });
 }
 

@@ -2,7 +2,6 @@ import type { AdSetState, AdSetsToRestore, ProtectionState } from '@clickweir/co
 import { compact, difference, intersection, union, without } from 'lodash-es';
 import { Transaction, type UpdateOptions } from 'sequelize';
 import { notify } from '../../accounts/notifications/notify';
-import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { accountJob, enqueueForAccount, MAX_ATTEMPTS, type AccountLink } from './account-job';
@@ -11,7 +10,7 @@ import { createAudience, listAudiences, listPixels } from './graph/audiences';
 import { change } from './graph/calls';
 import { isFailure, REFUSALS } from './graph/errors';
 import { updateSetup } from './link';
-import { adSets, setups, type AdSetRow } from './model';
+import { adSets, exclusions, setups, type AdSetRow } from './model';
 
 const NAMED_IN_A_NOTIFICATION = 3;
 
@@ -148,7 +147,7 @@ export function switchProtection(
       await adSets(db).update({ state: 'pending' }, { where: restored, transaction });
     } else {
       await adSets(db).update({ state: 'removing', message: null }, among('refused', 'protected'));
-      await execute(db, 'delete from meta_exclusions where connection_id = $connectionId', where, transaction);
+      await exclusions(db).destroy({ where, transaction });
     }
     await enqueueForAccount(deps, syncMetaProtection, connection, { transaction });
   });

@@ -1,7 +1,8 @@
 import { META_AUDIENCE_DAYS } from '@clickweir/contract';
+import { Op } from 'sequelize';
 import { notify } from '../../accounts/notifications/notify';
 import { DAY, shift } from '../../core/clock';
-import { execute, select } from '../../core/db/sql';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { Job } from '../../core/jobs/job';
 import type { ConnectionRow } from '../../protection/connections/model';
@@ -10,7 +11,7 @@ import { enqueueForAccount, type AccountJob } from './account-job';
 import { sendMetaEvents } from './events';
 import { syncMetaInsights } from './insights';
 import { findLink } from './link';
-import { setups } from './model';
+import { exclusions, setups } from './model';
 import { syncMetaProtection } from './protection';
 
 const WARN_AHEAD = 7 * DAY;
@@ -40,7 +41,7 @@ export const scheduleMetaSync: Job = {
     await enqueueWhere(deps, syncMetaInsights, 'true');
     await enqueueWhere(deps, syncMetaProtection, `protection_state <> 'off'`);
     const left = shift(deps.clock.now(), -META_AUDIENCE_DAYS * DAY);
-    await execute(deps.db, 'delete from meta_exclusions where noted_at < $left', { left });
+    await exclusions(deps.db).destroy({ where: { notedAt: { [Op.lt]: left } } });
   },
 };
 

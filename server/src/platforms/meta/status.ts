@@ -6,13 +6,12 @@ import {
   type ProtectionState,
 } from '@clickweir/contract';
 import { Op, type Sequelize } from 'sequelize';
-import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { MAX_ATTEMPTS } from './account-job';
 import { findLink, hasLiveToken, type Link } from './link';
-import { adSets, pages, type SetupRow } from './model';
+import { adSets, exclusions, pages, type SetupRow } from './model';
 
 const TERMS_PAGE = 'https://www.facebook.com/customaudiences/app/tos/?act=';
 
@@ -54,8 +53,6 @@ export function protectionStateOf(setup: SetupRow, connection: ConnectionRow, co
 async function protectionOf({ db, clock }: Dependencies, { setup, connection }: Link): Promise<MetaProtection> {
   const { connectionId, pixelId, pixelName, eventsMessage, pausedUntil } = setup;
   const counts = (await countAdSets(db, [connectionId]))(connectionId);
-  const sql = 'select count(sent_at) from meta_exclusions where connection_id = $connectionId';
-  const [sent] = await select<{ count: number }>(db, sql, { connectionId });
   const state = protectionStateOf(setup, connection, counts);
   return {
     enabled: setup.protecting,
@@ -64,7 +61,7 @@ async function protectionOf({ db, clock }: Dependencies, { setup, connection }: 
     termsUrl: state === 'needs_terms' ? `${TERMS_PAGE}${connection.externalAccountId?.replace('act_', '')}` : null,
     pixel: pixelId ? { id: pixelId, name: pixelName ?? pixelId } : null,
     adSets: counts,
-    visitorsSent: sent?.count ?? 0,
+    visitorsSent: await exclusions(db).count({ where: { connectionId, sentAt: { [Op.ne]: null } } }),
     pausedUntil: pausedUntil && pausedUntil > clock.now() ? pausedUntil.toISOString() : null,
   };
 }

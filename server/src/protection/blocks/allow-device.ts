@@ -1,7 +1,8 @@
-import { networkHolds } from '@clickweir/contract';
+import { covers } from '@clickweir/contract';
 import { difference, map, uniq } from 'lodash-es';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
+import { coveringBlocks } from '../traffic/coverage';
 import type { Offence } from './auto/offences';
 import { findLiveBlocks, type LockedDomain } from './change-blocks';
 import { splitRanges } from './split-range';
@@ -32,9 +33,7 @@ async function findOtherOffenders({ db, clock }: Dependencies, locked: LockedDom
 export async function liftBlocksCausedBy(deps: Dependencies, locked: LockedDomain, device: string): Promise<void> {
   const blocked = await select<{ id: string; ip: string }>(
     deps.db,
-    `select blocks.id, host(ip) as ip from visitors join blocks using (domain_id)
-      where domain_id = $domainId and device_fingerprint = $device and fake_clicks > 0
-        and source = 'auto' and network >>= ip`,
+    coveringBlocks('blocks.id, host(ip) as ip', "device_fingerprint = $device and fake_clicks > 0 and source = 'auto'"),
     { domainId: locked.domain.id, device },
     locked.transaction,
   );
@@ -42,7 +41,7 @@ export async function liftBlocksCausedBy(deps: Dependencies, locked: LockedDomai
   const others = await findOtherOffenders(deps, locked, ips);
 
   for (const block of await findLiveBlocks(deps, locked, { id: map(blocked, 'id') })) {
-    const isInside = (ip: string): boolean => networkHolds(block.value, ip);
+    const isInside = (ip: string): boolean => covers(block.value, ip);
     // An IPv6 address changes daily, so it is not worth the 64 slots that cutting it out would take.
     const itsAlone = difference(ips, others).filter((ip) => isInside(ip) && !ip.includes(':'));
     if (!others.some(isInside)) await unblock(deps, locked, [block]);

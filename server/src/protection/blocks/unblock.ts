@@ -6,7 +6,7 @@ import { blocks, type BlockRow } from './model';
 
 export const LEAVING = { ...FRESH_TRIES, syncState: 'removing' } as const;
 
-/** Starts the blocks' way out. The sync deletes each once the platform has let go. */
+/** Marks the blocks as `removing`. The sync deletes each once it is off the platform. */
 export async function startRemoval({ db }: Dependencies, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
   const { domain, transaction } = locked;
   const [devices, others] = partition(leaving, { kind: 'device' });
@@ -17,7 +17,7 @@ export async function startRemoval({ db }: Dependencies, locked: LockedDomain, l
 /** Removes blocks that the user holds to be wrong, and forgives the clicks behind them. */
 export async function unblock(deps: Dependencies, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
   await startRemoval(deps, locked, leaving);
-  // Also when one was made permanent since, or the old evidence would bring it straight back.
+  // Manual blocks are forgiven too: one may have begun as an auto block, whose clicks would bring it back.
   const offenders = leaving.filter(({ lastOffenceAt }) => lastOffenceAt);
   if (offenders.length > 0) await forgive(deps, locked, offenders);
 }

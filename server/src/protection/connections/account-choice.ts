@@ -14,17 +14,17 @@ import { isChoosable, type ReachedAccount } from './platform';
 const MAX_UNAVAILABLE_LISTED = 50;
 
 // Google writes ids as 123-456-7890.
-const fold = (text: string): string => deburr(text).toLowerCase().replaceAll('-', '').trim();
+const normalize = (text: string): string => deburr(text).toLowerCase().replaceAll('-', '').trim();
 
 export function pageOfAccounts(
   accounts: AdAccount[],
   { q = '', cursor, limit }: RouteQuery<'listAdAccounts'>,
 ): RouteResponse<'listAdAccounts'> {
   const found = accounts.filter(({ name, externalAccountId, managerName }) =>
-    [name, externalAccountId, managerName ?? ''].some((text) => fold(text).includes(fold(q))),
+    [name, externalAccountId, managerName ?? ''].some((text) => normalize(text).includes(normalize(q))),
   );
   const [usable, unavailable] = partition(
-    sortBy(found, ({ name }) => fold(name), 'externalAccountId'),
+    sortBy(found, ({ name }) => normalize(name), 'externalAccountId'),
     ({ state }) => isChoosable(state),
   );
   return { ...pageOfList(usable, { cursor, limit }), unavailable: unavailable.slice(0, MAX_UNAVAILABLE_LISTED) };
@@ -49,7 +49,9 @@ export async function updateAndActivate(
   const changed = { ...connection, ...changes };
   await connections(deps.db).update(changes, { where: { id: connection.id }, transaction });
   await accountChanged.publish(deps, connection, transaction);
-  await adaptersOf(deps)[connection.platform].activate(deps, changed, transaction);
+  const adapter = adaptersOf(deps)[connection.platform];
+  await adapter.requestFigures(deps, changed, transaction);
+  await adapter.activate(deps, changed, transaction);
   return changed;
 }
 

@@ -1,6 +1,7 @@
 import {
   canonicalTimeZone,
   dayOf,
+  planIncludes,
   type Period,
   type Plan,
   type Platform,
@@ -44,9 +45,7 @@ export async function findAccount(
   return (await listAccounts(deps, [domainId])).find((account) => account.platform === platform);
 }
 
-export function isInPlan({ platform }: { platform: Platform }, plan: Plan): boolean {
-  return platform === 'google' || plan === 'enterprise';
-}
+export const isInPlan = ({ platform }: { platform: Platform }, plan: Plan): boolean => planIncludes(plan, platform);
 
 /** The account whose figures and currency the Dashboard shows: Google's, or Meta's when it is alone. */
 export async function findShownAccount(

@@ -1,5 +1,5 @@
 import type { Platform } from '@clickweir/contract';
-import { requireEnterprise } from '../../accounts/api/access';
+import { requirePlatform } from '../../accounts/api/access';
 import type { UserRow } from '../../accounts/users/model';
 import { declareDependency, type Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
@@ -9,7 +9,7 @@ export const adaptersOf = declareDependency<Record<Platform, PlatformAdapter>>('
 
 /** The adapter of a platform that this user's plan includes, and that this server is set up for. */
 export function adapterFor(deps: Dependencies, user: UserRow, platform: Platform): PlatformAdapter {
-  if (platform === 'meta') requireEnterprise(user);
+  requirePlatform(user, platform);
   if (!adaptersOf(deps)[platform].isSetUp(deps)) throw new ApiError('platform_not_set_up');
   return adaptersOf(deps)[platform];
 }

@@ -1,10 +1,11 @@
 import { chosenCampaignIds, mergeChoice, sortByName, type CampaignChoice, type RouteBody } from '@clickweir/contract';
-import { Transaction, type Sequelize } from 'sequelize';
-import { execute, select } from '../../core/db/sql';
+import type { Sequelize, Transaction } from 'sequelize';
+import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { figuresChanged } from './events';
-import { connections, type ConnectionRow } from './model';
+import { campaigns } from './figure-models';
+import { connections, lockConnection, type ConnectionRow } from './model';
 
 export async function findCampaignChoice(
   db: Sequelize,
@@ -12,14 +13,14 @@ export async function findCampaignChoice(
   transaction?: Transaction,
 ): Promise<CampaignChoice> {
   const { domainId, platform, allCampaigns } = connection;
-  const campaigns = await select<CampaignChoice['campaigns'][number]>(
-    db,
-    `select external_id as "externalId", name, status, chosen from campaigns
-      where domain_id = $domainId and platform = $platform order by external_id`,
-    { domainId, platform },
+  const rows = await campaigns(db).findAll({
+    attributes: ['externalId', 'name', 'status', 'chosen'],
+    where: { domainId, platform },
+    order: ['externalId'],
+    raw: true,
     transaction,
-  );
-  return { allCampaigns, campaigns: sortByName(campaigns) };
+  });
+  return { allCampaigns, campaigns: sortByName(rows) };
 }
 
 /** Figures are kept for every campaign, so a new choice shows at once and asks nothing of the platform. */
@@ -31,11 +32,7 @@ export async function chooseCampaigns(
   const { db } = deps;
   const { id, domainId, platform } = connection;
   return db.transaction(async (transaction) => {
-    const current = await connections(db).findByPk(id, {
-      lock: Transaction.LOCK.NO_KEY_UPDATE,
-      raw: true,
-      transaction,
-    });
+    const current = await lockConnection(db, id, transaction);
     if (!current) throw new ApiError('not_found');
     const saved = await findCampaignChoice(db, current, transaction);
     const known = new Set(saved.campaigns.map(({ externalId }) => externalId));

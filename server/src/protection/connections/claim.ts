@@ -39,7 +39,7 @@ async function recheckAccount(
     return typeof account === 'string' ? { status: 'error', fault: account } : columnsOfAccount(account);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    // With the platform away, its answer to the first call made with this token settles the matter.
+    // If the platform is down, the first later call with this token finds any fault.
     const { fault } = error.problem;
     return fault ? { status: 'error', fault } : {};
   }

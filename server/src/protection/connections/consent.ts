@@ -13,7 +13,7 @@ import { adapterFor, adaptersOf } from './adapters';
 import type { ConsentRequest } from './platform';
 import { isAllowedReturnAddress } from './return-address';
 
-/** One trip to a platform's consent page. It has a state on the way there, and a claim on the way back. */
+/** One OAuth flow. `state` identifies it at the platform, and the app redeems `claim` afterwards. */
 export const consents = defineModel('consents', {
   id: column.randomId,
   domainId: column.uuid,

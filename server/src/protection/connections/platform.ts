@@ -1,6 +1,7 @@
 import type { AccountRefusal, AdAccount, ConnectionFault, ConnectionWarning } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
+import type { Finding } from './findings';
 import type { ConnectionRow } from './model';
 
 export interface ConsentRequest {
@@ -34,11 +35,11 @@ export interface ReachedAccount {
 }
 
 /**
- * What an ad platform supplies for connecting, choosing an account and disconnecting.
+ * Connecting, choosing an account and disconnecting.
  * `listAccounts`, `inspectAccount` and `leaveAccount` run while a user waits. They throw an `ApiError`:
  * `connection_expired`, `platform_refused` or `platform_unavailable`.
  */
-export interface PlatformAdapter {
+interface Connecting {
   /** Whether this server has the platform's keys. */
   isSetUp(deps: Dependencies): boolean;
   consentUrl(deps: Dependencies, request: ConsentRequest): string;
@@ -52,21 +53,40 @@ export interface PlatformAdapter {
   leaveAccount?(deps: Dependencies, connection: ConnectionRow): Promise<void>;
   /** Queues the platform's work. Runs under the domain's lock after every claim and every choice of account. */
   activate(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
-  /** Queues bringing the platform's list in line with these domains' blocks. Gives the domains that have such a list. */
+  /** Clears what does not cascade from the connection, under the domain's lock, as the connection is deleted. */
+  forget?(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** Ends the person's grant. Runs only after their last connection is deleted, and may throw. */
+  revoke(deps: Dependencies, connection: ConnectionRow): Promise<void>;
+}
+
+/** Keeping offenders from seeing the ads, and undoing that. */
+interface Excluding {
+  /** Queues a sync of these domains' blocks to the platform's list. Gives the domains that have such a list. */
   syncBlocks?(deps: Dependencies, domainIds: string[], transaction?: Transaction): Promise<string[]>;
   /** How many of these addresses and ranges get no slot, on a platform that keeps a list of them. */
   countWaiting?(deps: Dependencies, domainId: string, values: string[], transaction?: Transaction): Promise<number>;
   /** What `release` could not take off the platform if it ran now. */
   findLeftBehind(deps: Dependencies, connection: ConnectionRow): Promise<string[]>;
-  /** Hears that the user disconnects whatever stays behind. */
+  /** Records that the user wants to disconnect even if some exclusions cannot be removed. */
   acceptLeftBehind?(deps: Dependencies, connection: ConnectionRow): Promise<void>;
   /**
    * Takes our entries off the platform, once `disconnectingSince` is set. It is called again until it gives true:
    * done, or never possible. The connection is then deleted.
    */
   release(deps: Dependencies, connection: ConnectionRow): Promise<boolean>;
-  /** Clears what does not cascade from the connection, under the domain's lock, as the connection is deleted. */
-  forget?(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
-  /** Ends the person's grant. Runs only after their last connection is deleted, and may throw. */
-  revoke(deps: Dependencies, connection: ConnectionRow): Promise<void>;
 }
+
+/** Fetching the account's figures for `storeFigures`, and saying how the platform's work is going. */
+interface Reporting {
+  /** Queues a fetch. The platform schedules the later ones, at the pace that its limits allow. */
+  requestFigures(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** Whether a campaign's day that is missing from the figures had none. Otherwise what is stored for it stays. */
+  omitsOnlyEmptyDays: boolean;
+  /** What is wrong with these connections besides their status, in a number of statements that does not grow with them. */
+  findTroubles(deps: Dependencies, connections: ConnectionRow[]): Promise<Finding[]>;
+  /** Whether the quota that all accounts share is used up, on a platform that has one. */
+  isQuotaSpent?(deps: Dependencies): Promise<boolean>;
+}
+
+/** All that the rest of the server knows of an ad platform. */
+export type PlatformAdapter = Connecting & Excluding & Reporting;

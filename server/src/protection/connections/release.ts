@@ -49,10 +49,10 @@ async function revokeIfLast(deps: Dependencies, connection: ConnectionRow): Prom
   const { platform, providerUserId } = connection;
   const where = { platform, providerUserId };
   const unclaimed = await consents(db).count({ where: { ...where, expiresAt: { [Op.gt]: clock.now() } } });
-  if (!adaptersOf(deps)[platform].isSetUp(deps) || unclaimed > 0 || (await connections(db).count({ where })) > 0)
-    return;
-  await adaptersOf(deps)
-    [platform].revoke(deps, connection)
+  const adapter = adaptersOf(deps)[platform];
+  if (!adapter.isSetUp(deps) || unclaimed > 0 || (await connections(db).count({ where })) > 0) return;
+  await adapter
+    .revoke(deps, connection)
     .catch((error: unknown) => log.info({ err: error, platform }, 'a deleted token could not be revoked'));
 }
 
@@ -60,12 +60,8 @@ async function releaseConnection(deps: Dependencies, connection: ConnectionRow):
   const { disconnectingSince, platform } = connection;
   if (!disconnectingSince) return true;
   const isOverdue = shift(disconnectingSince, GIVE_UP_AFTER) <= deps.clock.now();
-  if (
-    adaptersOf(deps)[platform].isSetUp(deps) &&
-    !isOverdue &&
-    !(await adaptersOf(deps)[platform].release(deps, connection))
-  )
-    return false;
+  const adapter = adaptersOf(deps)[platform];
+  if (adapter.isSetUp(deps) && !isOverdue && !(await adapter.release(deps, connection))) return false;
   if (await deleteConnection(deps, connection)) await revokeIfLast(deps, connection);
   return true;
 }

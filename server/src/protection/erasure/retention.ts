@@ -1,11 +1,9 @@
 import { NIL } from 'uuid';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
-import { domains, lockDomain } from '../../accounts/domains/model';
+import { domainRound } from '../../accounts/domains/domain-round';
+import { lockDomain } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
-import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
-import type { Dependencies } from '../../core/dependencies';
-import { enqueue, type Job } from '../../core/jobs/job';
 import { deleteSessions } from '../traffic/delete-sessions';
 import { sessions, type VisitorRow } from '../traffic/model';
 import { deleteUnusedPlaces } from '../traffic/places';
@@ -59,41 +57,10 @@ async function forgetViews(db: Sequelize, domainId: string, after: string, befor
   return last?.id;
 }
 
-interface Progress {
-  /** Domains are taken in order of id, from this one on. */
-  domainId?: string;
-  afterView?: string;
-}
-
-/** Yields after each batch, with the place from which another run could go on. */
-async function* expireInSteps({ db, clock, settings }: Dependencies, from: Progress): AsyncGenerator<Progress> {
-  const keptSince = shift(clock.now(), -settings.RETENTION_DAYS * DAY);
-  const viewsSince = shift(clock.now(), -Math.min(VIEWS_KEPT_FOR, settings.RETENTION_DAYS * DAY));
-  const where = { id: { [Op.gte]: from.domainId ?? NIL } };
-  for (const { id: domainId } of await domains(db).findAll({ attributes: ['id'], where, order: ['id'], raw: true })) {
-    let afterView: string | undefined = (domainId === from.domainId && from.afterView) || NIL;
-    while (await deleteOldest(db, domainId, expireSessions, keptSince)) yield { domainId, afterView };
-    while (await deleteOldest(db, domainId, expireVisitors, keptSince)) yield { domainId, afterView };
-    while (afterView) {
-      yield { domainId, afterView };
-      afterView = await forgetViews(db, domainId, afterView, viewsSince);
-    }
-  }
-}
-
 /** Deletes the sessions and visitors that are past `RETENTION_DAYS`. The daily totals stay. */
-export const expireTraffic: Job<Progress> = {
-  name: 'expireTraffic',
-  queue: 'bulk',
-  cron: '20 3 * * *',
-  async run(deps, from) {
-    const steps = expireInSteps(deps, from);
-    let reached = from;
-    const isDone = await inBatches(async () => {
-      const step = await steps.next();
-      if (!step.done) reached = step.value;
-      return !step.done;
-    });
-    if (!isDone) await enqueue(deps, expireTraffic, reached, { key: 'rest' });
-  },
-};
+export const expireTraffic = domainRound<string>('expireTraffic', '20 3 * * *', async (deps, { id }, view = NIL) => {
+  const { db, clock, settings } = deps;
+  const keptSince = shift(clock.now(), -settings.RETENTION_DAYS * DAY);
+  for (const expire of [expireSessions, expireVisitors]) if (await deleteOldest(db, id, expire, keptSince)) return view;
+  return forgetViews(db, id, view, shift(clock.now(), -Math.min(VIEWS_KEPT_FOR, settings.RETENTION_DAYS * DAY)));
+});

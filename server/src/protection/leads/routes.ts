@@ -4,6 +4,7 @@ import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
+import { campaigns } from '../connections/figure-models';
 import { eraseLead } from './erase';
 import { leads } from './model';
 import { findUnread, presentLead } from './present';
@@ -41,11 +42,8 @@ export const leadHandlers = [
   handle('getLead', async ({ db }, { user, params: { id } }) => {
     const lead = await leads(db).findByPk(id, { raw: true });
     if (!lead) throw new ApiError('not_found');
-    const [campaign] = await select<{ name: string }>(
-      db,
-      `select name from campaigns where domain_id = $domainId and platform = 'meta' and external_id = $campaignId`,
-      pick(lead, 'domainId', 'campaignId'),
-    );
+    const where = { domainId: lead.domainId, platform: 'meta', externalId: lead.campaignId ?? '' };
+    const campaign = await campaigns(db).findOne({ where });
     return { ...presentLead(lead, await findUnread(db, user.id, [lead])), campaignName: campaign?.name ?? null };
   }),
 

@@ -30,7 +30,7 @@ export function describeAddress(
   const operator = (loaded.operators ?? builtInOperators(family)).find(key);
   const kind = operator?.kind;
   const listed = (list?: RangeTable<unknown>): boolean | null => (list ? list.find(key) !== undefined : null);
-  // The built-in tables cover hosting, VPNs and satellites well enough to say no of an operator that they do not hold.
+  // A known operator that is in none of the built-in tables is taken to be no host, VPN or satellite service.
   const otherwise = operator ? false : null;
 
   const crawler = verifyCrawler({ key, asn: operator?.asn, listed: loaded.crawlers?.find(key) }, userAgent);

@@ -87,7 +87,7 @@ export class RangeTable<Value> {
   }
 }
 
-/** A table of CIDR ranges that are written in the source, apart by white space. */
+/** A table of CIDR ranges that are written in the source, separated by white space. */
 export function rangeSet(cidrs: string): RangeTable<true> {
   return RangeTable.of(cidrs.split(/\s+/).flatMap((cidr) => parseRange(cidr, true as const) ?? []));
 }

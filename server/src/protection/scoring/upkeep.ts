@@ -1,21 +1,13 @@
-import { NIL } from 'uuid';
-import { Op, type Transaction } from 'sequelize';
-import { domains, lockDomain, type DomainRow } from '../../accounts/domains/model';
+import type { Transaction } from 'sequelize';
+import { domainRound } from '../../accounts/domains/domain-round';
+import { lockDomain, type DomainRow } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
-import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { enqueue, type Job } from '../../core/jobs/job';
 import { MEMORY_DAYS } from './history/click-history';
 import { BASELINE_KEY } from './history/keys';
 
 const HISTORIES_PER_BATCH = 2000;
-
-interface Progress {
-  /** Domains are taken in order of id, from this one on. */
-  domainId?: string;
-  afterKey?: number;
-}
 
 /** Deletes old block periods, and ends those whose block has gone or whose holdout is off, so that no estimate counts them. */
 async function tidyBlockPeriods(
@@ -65,26 +57,11 @@ async function forgetHistories(
 }
 
 /** Forgets the clicks and offences that are too old to matter. */
-export const expireHistory: Job<Progress> = {
-  name: 'expireHistory',
-  queue: 'bulk',
-  cron: '50 3 * * *',
-  async run(deps, { domainId: first = NIL, afterKey = BASELINE_KEY }) {
-    const { db } = deps;
-    const left = await domains(db).findAll({ attributes: ['id'], where: { id: { [Op.gte]: first } }, order: ['id'] });
-    const isDone = await inBatches(async () => {
-      const domainId = left[0]?.id;
-      if (!domainId) return false;
-      const lastKey = await db.transaction(async (transaction) => {
-        const domain = await lockDomain(db, domainId, transaction);
-        if (!domain) return null;
-        if (afterKey === BASELINE_KEY) await tidyBlockPeriods(deps, domain, transaction);
-        return forgetHistories(deps, domainId, afterKey, transaction);
-      });
-      if (lastKey === null) left.shift();
-      afterKey = lastKey ?? BASELINE_KEY;
-      return left.length > 0;
-    });
-    if (!isDone) await enqueue(deps, expireHistory, { domainId: left[0]?.id, afterKey }, { key: 'rest' });
-  },
-};
+export const expireHistory = domainRound<number>('expireHistory', '50 3 * * *', (deps, { id }, after = BASELINE_KEY) =>
+  deps.db.transaction(async (transaction) => {
+    const domain = await lockDomain(deps.db, id, transaction);
+    if (!domain) return undefined;
+    if (after === BASELINE_KEY) await tidyBlockPeriods(deps, domain, transaction);
+    return (await forgetHistories(deps, id, after, transaction)) ?? undefined;
+  }),
+);

@@ -5,7 +5,7 @@ import type { Observations } from './observations';
 
 export type ProtectedDomain = Pick<DomainRow, 'id' | 'salt' | 'autoBlock' | 'blockDays' | 'rules' | 'holdout'>;
 
-/** Who is visiting: enough to find their history and their standing. */
+/** Who is visiting: enough to find their click history and their blocks. */
 export interface Caller {
   domain: Pick<DomainRow, 'id'>;
   ip: string;

@@ -8,8 +8,17 @@ export const COVERS_VISITOR = [
      and network >= network(set_masklen(visitors.ip, case family(visitors.ip) when 4 then 24 else 64 end))`,
 ];
 
-export const STANDING_BLOCKS = "from blocks where domain_id = $domainId and sync_state <> 'removing'";
+export const ACTIVE_BLOCKS = "from blocks where domain_id = $domainId and sync_state <> 'removing'";
 
-export const IS_BLOCKED = COVERS_VISITOR.map((covers) => `exists (select ${STANDING_BLOCKS} and ${covers})`).join(
-  ' or ',
-);
+/** SQL for whether any of `rows`, which is a `from … where …`, covers the visitor. */
+export const coveredBy = (rows: string): string =>
+  `(${COVERS_VISITOR.map((covers) => `exists (select ${rows} and ${covers})`).join(' or ')})`;
+
+export const IS_BLOCKED = coveredBy(ACTIVE_BLOCKS);
+
+/** SQL that pairs a domain's visitors, or its sessions under that name, with the blocks that cover them. */
+export const coveringBlocks = (columns: string, condition: string, table = 'visitors'): string =>
+  COVERS_VISITOR.map(
+    (covers) => `select ${columns} from ${table} visitors join blocks using (domain_id)
+                  where domain_id = $domainId and ${condition} and ${covers}`,
+  ).join(' union all ');

@@ -1,6 +1,7 @@
 import { map } from 'lodash-es';
-import { DataTypes, type Sequelize, type Transaction } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import type { Sequelize, Transaction } from 'sequelize';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import { execute } from '../../core/db/sql';
 import { remember } from '../../core/remember';
 import type { VisitorRow } from './model';
@@ -8,19 +9,13 @@ import type { VisitorRow } from './model';
 export const PLACE_KINDS = ['isp', 'city'] as const;
 
 /** An ISP or city that a domain has seen. Searching this short list spares each new visitor a text index. */
-export interface PlaceRow {
-  domainId: string;
-  kind: (typeof PLACE_KINDS)[number];
-  name: string;
-  folded: string;
-}
-
-export const places = defineModel<PlaceRow>('visitor_places', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  kind: { type: DataTypes.TEXT, primaryKey: true },
-  name: { type: DataTypes.TEXT, primaryKey: true },
-  folded: DataTypes.TEXT,
+export const places = defineModel('visitor_places', {
+  domainId: column.uuid.key(),
+  kind: column.text.of<(typeof PLACE_KINDS)[number]>().key(),
+  name: column.text.key(),
+  folded: column.text,
 });
+type PlaceRow = RowOf<typeof places>;
 
 /** Without case or accents, so that `sao paulo` finds São Paulo. */
 export function fold(text: string): string {

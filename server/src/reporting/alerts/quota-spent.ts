@@ -1,6 +1,6 @@
 import { HOUR } from '../../core/clock';
-import { isQuotaSpent } from '../../platforms/google/quota';
 import { findAccount } from '../../protection/connections/ad-accounts';
+import { adaptersOf } from '../../protection/connections/adapters';
 import type { Alert } from './alert';
 
 export const quotaSpent: Alert = {
@@ -9,6 +9,6 @@ export const quotaSpent: Alert = {
   calm: 12 * HOUR,
   async check(deps, { id }) {
     const account = await findAccount(deps, id, 'google');
-    return account?.status === 'connected' && (await isQuotaSpent(deps)) ? {} : null;
+    return account?.status === 'connected' && (await adaptersOf(deps).google.isQuotaSpent?.(deps)) ? {} : null;
   },
 };

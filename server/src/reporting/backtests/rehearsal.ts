@@ -10,7 +10,7 @@ import { sumBy } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { UserRow } from '../../accounts/users/model';
 import { HOUR, shift } from '../../core/clock';
-import { select, type Bind } from '../../core/db/sql';
+import { execute, select, type Bind } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import {
@@ -86,7 +86,7 @@ function tallyClicks(
   const bind = { domainId: domain.id, since, dayStarts, ...ends, ...current.bind, ...proposed.bind };
   return db.transaction(async (transaction) => {
     // A click limit sorts the clicks twice, and with the default memory both sorts go to disk.
-    await db.query(`set local work_mem = '32MB'`, { transaction });
+    await execute(db, `set local work_mem = '32MB'`, {}, transaction);
     return select<Tally>(db, sql, bind, transaction);
   });
 }

@@ -8,7 +8,8 @@ import {
   type Period,
 } from '@clickweir/contract';
 import { Op } from 'sequelize';
-import { readInChunks, selectChunk } from '../../core/db/chunks';
+import { readInChunks } from '../../core/db/chunks';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { blocks, type BlockRow } from '../../protection/blocks/model';
 import { IS_AD_CLICK, SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
@@ -66,7 +67,7 @@ export function visitorChunks(
 ): AsyncGenerator<ExportedVisitor[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
   return readInChunks<ExportedVisitor>((limit, last) =>
-    selectChunk(db, `${bounds ? IN_PERIOD : ALL_TIME} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
+    select(db, `${bounds ? IN_PERIOD : ALL_TIME} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
       domainId,
       limit,
       after: last?.id,
@@ -118,7 +119,7 @@ export const LEAD_COLUMNS: Columns<ExportedLead> = {
 export function leadChunks({ db }: Dependencies, domainId: string, period?: Period): AsyncGenerator<ExportedLead[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
   return readInChunks<ExportedLead>((limit, last) =>
-    selectChunk(
+    select(
       db,
       `select id, form_name as "formName", answers, fraud_score as "fraudScore", label, received_at as "receivedAt"
          from leads

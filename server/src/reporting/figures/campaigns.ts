@@ -1,6 +1,6 @@
 import { Count, sortByName, type CampaignRow, type DaySpan, type Platform } from '@clickweir/contract';
 import { groupBy, orderBy } from 'lodash-es';
-import { requireEnterprise } from '../../accounts/api/access';
+import { requirePlatform } from '../../accounts/api/access';
 import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
@@ -47,7 +47,7 @@ export async function readCampaigns(deps: Dependencies, scope: AccountScope, spa
 
 export const campaignsHandler = handle('listCampaigns', async (deps, { user, domain, query }) => {
   const { platform = 'google', sort = 'fakeClicks', order = sort === 'name' ? 'asc' : 'desc' } = query;
-  if (platform === 'meta') requireEnterprise(user);
+  requirePlatform(user, platform);
   const offset = readCursor(Count, query.cursor) ?? 0;
   const [account] = await Promise.all([findAccount(deps, domain.id, platform), flushBeforeRead(deps, [domain.id])]);
   const period = periodOf(deps, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);

@@ -9,9 +9,7 @@ import type { HealthCheck } from './check';
 import { checkRunningAlerts } from './checks/alerts';
 import { checkConnections } from './checks/connections';
 import { checkFailedBlocks } from './checks/failed-blocks';
-import { checkFigures } from './checks/figures';
-import { checkGoogleObstacles } from './checks/google-obstacles';
-import { checkMeta } from './checks/meta';
+import { platformChecks } from './checks/platforms';
 import { checkSetup } from './checks/setup';
 import { checkWorker } from './checks/worker';
 
@@ -19,11 +17,9 @@ const CHECKS: HealthCheck[] = [
   checkSetup,
   checkConnections,
   checkRunningAlerts,
-  checkGoogleObstacles,
   checkFailedBlocks,
   checkWorker,
-  checkMeta,
-  checkFigures,
+  ...platformChecks,
 ];
 
 /** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */

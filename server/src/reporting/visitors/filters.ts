@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import { select, type Bind } from '../../core/db/sql';
-import { IS_BLOCKED, STANDING_BLOCKS } from '../../protection/traffic/coverage';
+import { ACTIVE_BLOCKS, IS_BLOCKED } from '../../protection/traffic/coverage';
 import { PLACE_KINDS } from '../../protection/traffic/places';
 import { addressSpans } from './address-spans';
 
@@ -26,6 +26,7 @@ export const firstPageThatPasses = (condition: string, costly: string, most: num
   `(select id, last_seen from (select * ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit ${most} offset 0) visitors
      where ${costly} ${NEWEST_FIRST} limit $limit)`;
 
+/** `COVERS_VISITOR` turned round, so that the visitors' indexes answer it for a given block. */
 const COVERED = [
   ["kind = 'device'", 'device_fingerprint = block.value'],
   ["kind <> 'device'", 'ip between host(block.network)::inet and host(broadcast(block.network))::inet'],
@@ -47,7 +48,7 @@ export function blockedOnes(glance: number, isFirstPage: boolean): Filter {
         // "offset 0" keeps the planner starting from the blocks.
         ...COVERED.map(
           ([kind, covered]) => `select found.*
-            from (select value, network ${STANDING_BLOCKS} and ${kind} and created_at > (${since})) block,
+            from (select value, network ${ACTIVE_BLOCKS} and ${kind} and created_at > (${since})) block,
                  lateral (select id, last_seen ${PAST_CURSOR} and ${covered} and ${others} offset 0) found`,
         ),
       ].join(' union '),

@@ -6,7 +6,7 @@ import { Type } from 'typebox';
 import type { DomainRow } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
 import { CursorTime, fetchLimit, readCursor } from '../../core/http/paging';
-import { IS_BLOCKED, STANDING_BLOCKS } from '../../protection/traffic/coverage';
+import { ACTIVE_BLOCKS, IS_BLOCKED } from '../../protection/traffic/coverage';
 import { visitors, type VisitorRow } from '../../protection/traffic/model';
 import { fold } from '../../protection/traffic/places';
 import {
@@ -62,15 +62,15 @@ export async function findVisitors(
     );
 
   const flagged = filter === 'flagged' ? 'risk_score >= $threshold' : 'true';
-  const narrowings = compact([search, amongBlocked && blocked]);
+  const filters = compact([search, amongBlocked && blocked]);
   const allOf = (some: Filter[]): string => [flagged, ...some.map(({ condition }) => `(${condition})`)].join(' and ');
-  if (narrowings.length === 0) return pageOf(firstPage(flagged));
+  if (filters.length === 0) return pageOf(firstPage(flagged));
 
   const amongLatest = (count: number, some: Filter[]): Promise<ListedVisitor[]> =>
     pageOf(firstPageThatPasses(flagged, allOf(some), count));
-  const glances = Math.max(...narrowings.map((narrowing) => narrowing.glances));
+  const glances = Math.max(...filters.map((each) => each.glances));
   for (const count of [glance, glance * GLANCES_IN_A_SCAN].slice(0, glances)) {
-    const found = await amongLatest(count, narrowings);
+    const found = await amongLatest(count, filters);
     if (found.length === limit || !(await hasMoreThan(count, `${PAST_CURSOR} and ${flagged} ${NEWEST_FIRST}`)))
       return found;
     // The longer scan pays only where, at this pace, it fills the page well before its end.
@@ -79,9 +79,7 @@ export async function findVisitors(
 
   const searchLeads =
     !amongBlocked ||
-    (search &&
-      (await hasMoreThan(MANY_BLOCKS, STANDING_BLOCKS)) &&
-      (await amongLatest(glance, [search])).length < limit);
+    (search && (await hasMoreThan(MANY_BLOCKS, ACTIVE_BLOCKS)) && (await amongLatest(glance, [search])).length < limit);
   const leading = search && searchLeads ? search : blocked;
-  return pageOf(leading.lookUp(allOf(without(narrowings, leading))));
+  return pageOf(leading.lookUp(allOf(without(filters, leading))));
 }

@@ -2,12 +2,12 @@ import type { Visitor, VisitorListItem } from '@clickweir/contract';
 import { map } from 'lodash-es';
 import type { Sequelize } from 'sequelize';
 import { select } from '../../core/db/sql';
-import { COVERS_VISITOR } from '../../protection/traffic/coverage';
+import { coveringBlocks } from '../../protection/traffic/coverage';
 
-const BLOCKS_OF_VISITORS = COVERS_VISITOR.map(
-  (covers) => `select visitors.id as "visitorId", blocks.id, value, sync_state as "syncState"
-    from visitors join blocks using (domain_id) where domain_id = $domainId and visitors.id = any($ids::uuid[]) and ${covers}`,
-).join(' union all ');
+const BLOCKS_OF_VISITORS = coveringBlocks(
+  'visitors.id as "visitorId", blocks.id, value, sync_state as "syncState"',
+  'visitors.id = any($ids::uuid[])',
+);
 
 /** Adds to each visitor the blocks that cover it. */
 export async function withBlocks(db: Sequelize, domainId: string, visitors: Visitor[]): Promise<VisitorListItem[]> {

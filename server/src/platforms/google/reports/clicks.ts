@@ -1,12 +1,14 @@
 import { boundsOfSpan, dayOf, listDays } from '@clickweir/contract';
-import { chunk, max, min } from 'lodash-es';
+import { chunk, map, max, min } from 'lodash-es';
 import { lockDomain } from '../../../accounts/domains/model';
 import { MINUTE, shift } from '../../../core/clock';
-import { execute, select } from '../../../core/db/sql';
+import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
+import { blocks } from '../../../protection/blocks/model';
 import { loadAccountHistory } from '../../../protection/connections/former-accounts';
 import { queueChanges } from '../../../protection/rollups/changes';
 import { clicks, withClicks, type ClickRow } from '../../../protection/traffic/clicks';
+import { coveringBlocks } from '../../../protection/traffic/coverage';
 import { sessions } from '../../../protection/traffic/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
@@ -23,6 +25,12 @@ const LANDING_DELAY = 5 * MINUTE;
 
 const UNCONFIRMED = `from clicks where domain_id = $domainId and started_at >= $start and started_at < $end
   and gclid is not null and not confirmed`;
+
+const UNCONFIRMED_BLOCKS = coveringBlocks(
+  'blocks.id',
+  "visitors.id = any($fakeIds::uuid[]) and kind <> 'device' and not confirmed",
+  'sessions',
+);
 
 async function fetchClickReport(access: AccountAccess, day: string): Promise<ClickReport> {
   const report: ClickReport = new Map();
@@ -57,15 +65,9 @@ function confirmSessions(deps: Dependencies, domainId: string, ids: string[], re
     });
     await queueChanges(deps, changes, transaction);
 
-    const offenders = changes.flatMap(({ after }) => (after.click?.fake ? after.ip : []));
-    await execute(
-      db,
-      `update blocks set confirmed = true
-        where domain_id = $domainId and not confirmed
-          and (value = any($values) or (kind = 'range' and network >>= any($addresses::inet[])))`,
-      { domainId, values: offenders, addresses: offenders },
-      transaction,
-    );
+    const fakeIds = changes.flatMap(({ after }) => (after.click?.fake ? after.id : []));
+    const id = map(await select<{ id: string }>(db, UNCONFIRMED_BLOCKS, { domainId, fakeIds }, transaction), 'id');
+    await blocks(db).update({ confirmed: true }, { where: { domainId, id }, transaction });
   });
 }
 
@@ -97,10 +99,7 @@ export async function confirmClicks(
         ...window,
         gclids,
       });
-      for (const ids of chunk(
-        found.map(({ id }) => id),
-        SESSIONS_PER_LOCK,
-      )) {
+      for (const ids of chunk(map(found, 'id'), SESSIONS_PER_LOCK)) {
         await confirmSessions(deps, domainId, ids, report);
       }
     }

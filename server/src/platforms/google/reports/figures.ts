@@ -1,7 +1,8 @@
 import type { DaySpan } from '@clickweir/contract';
 import type { Static } from 'typebox';
 import { cleanText } from '../../../protection/collect/landing';
-import type { CampaignDay, Figures, KeywordDay, PlatformCampaign } from '../../../protection/connections/figures';
+import type { CampaignDay, KeywordDay, PlatformCampaign } from '../../../protection/connections/figure-models';
+import type { Figures } from '../../../protection/connections/figures';
 import type { AccountAccess } from '../access';
 import { campaignDaysQuery, campaignsQuery, keywordDaysQuery, type Campaign } from '../queries';
 

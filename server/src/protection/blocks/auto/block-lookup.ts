@@ -1,3 +1,4 @@
+import { covers } from '@clickweir/contract';
 import { groupBy, sortBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../../accounts/domains/domain-map';
 import type { Store } from '../../../core/db/store';
@@ -5,7 +6,7 @@ import { neighbourhoodOf } from '../../scoring/address';
 import { allowlistEntries } from '../allowlist-model';
 import { blocks, type BlockRow, type ListedValue } from '../model';
 import { blockPeriods, type BlockPeriodRow } from './block-periods';
-import { covers, BlockScope } from './block-scope';
+import { BlockScope } from './block-scope';
 
 /** One device at one address, at the time of one hit. */
 export interface BlockKeys {
@@ -23,7 +24,7 @@ export interface BlockRows {
   periods: BlockPeriodRow[];
 }
 
-/** How a visitor stands with the blocks and the allowlist. */
+/** The blocks and allowlist entries that apply to one visitor. */
 export interface Blocking {
   scope: BlockScope;
   /** Its address or its device is on the allowlist. */

@@ -62,7 +62,7 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
   );
 }
 
-/** Starts the blocks' way out, and gives those that no longer count as having been added. */
+/** Marks the blocks as `removing`, and gives those that no longer count as having been added. */
 async function liftBlocks({ db }: Dependencies, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
   const uncounted: BlocksAdded[] = [];
   for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {

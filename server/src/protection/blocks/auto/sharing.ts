@@ -12,7 +12,7 @@ const SHORTEST_BLOCK = 10 * MINUTE;
 const BUSY_CLICKS = 5;
 const BEYOND_DOUBT = 100;
 
-/** A script that acts out reading leaves the traces of a crowd, so these reasons discredit them. */
+/** A bot can imitate many readers, so with these reasons an address's traffic does not count as a crowd. */
 const ACTED = new Set(['alike_visits', 'clockwork', 'mechanical_pointer']);
 const ROAMING = new Set(['repeat_hidden', 'rotating_addresses']);
 

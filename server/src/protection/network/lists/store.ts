@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Sequelize } from 'sequelize';
 import { column } from '../../../core/db/column';
 import { defineModel, type RowOf } from '../../../core/db/model';
-import { execute, select } from '../../../core/db/sql';
+import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import type { Source } from './sources';
 
@@ -20,6 +20,12 @@ export const networkFiles = defineModel('network_files', {
   updatedAt: column.timer,
 });
 type StoredFile = RowOf<typeof networkFiles>;
+
+const fileChunks = defineModel('network_file_chunks', {
+  name: column.text.key(),
+  start: column.integer.key(),
+  bytes: column.bytes,
+});
 
 const CHUNK_BYTES = 2 ** 20;
 const USUAL_SWING = 2;
@@ -58,10 +64,10 @@ export async function storeFile(
     const row = { name, digest, size: file.length, ...extent, updatedAt: clock.now() };
     await networkFiles(db).upsert(row, { transaction });
     if (last?.digest === digest) return;
-    await execute(db, 'delete from network_file_pieces where name = $name', { name }, transaction);
+    await fileChunks(db).destroy({ where: { name }, transaction });
     for (let start = 0; start < file.length; start += CHUNK_BYTES) {
-      const bind = { name, start, bytes: file.subarray(start, start + CHUNK_BYTES) };
-      await execute(db, 'insert into network_file_pieces values ($name, $start, $bytes)', bind, transaction);
+      const chunk = { name, start, bytes: file.subarray(start, start + CHUNK_BYTES) };
+      await fileChunks(db).create(chunk, { returning: false, transaction });
     }
   });
   return extent;
@@ -70,10 +76,9 @@ export async function storeFile(
 /** Null when the file was replaced while it was being read. */
 export async function readStoredFile(db: Sequelize, { name, size, digest }: StoredFile): Promise<Buffer | null> {
   const file = Buffer.alloc(size);
-  const sql = 'select bytes from network_file_pieces where name = $name and start = $start';
   for (let start = 0; start < size; start += CHUNK_BYTES) {
-    const [piece] = await select<{ bytes: Buffer }>(db, sql, { name, start });
-    piece?.bytes.copy(file, start);
+    const chunk = await fileChunks(db).findOne({ where: { name, start }, raw: true });
+    chunk?.bytes.copy(file, start);
   }
   return digestOf(file) === digest ? file : null;
 }

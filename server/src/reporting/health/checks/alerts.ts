@@ -1,7 +1,8 @@
 import { map } from 'lodash-es';
-import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
-import type { Finding, HealthCheck } from '../check';
+import type { Finding } from '../../../protection/connections/findings';
+import { alertEpisodes } from '../alert-episodes';
+import type { HealthCheck } from '../check';
 import { isRecent, readLastVisit } from '../last-visit';
 
 /** Alerts are checked every ten minutes, but someone who has just mended the snippet wants to know now. */
@@ -10,12 +11,8 @@ async function isMended(deps: Dependencies, { domainId, trouble }: Finding): Pro
 }
 
 export const checkRunningAlerts: HealthCheck = async (deps, { domains }) => {
-  const running = await select<Finding>(
-    deps.db,
-    `select domain_id as "domainId", kind as trouble from alert_episodes
-      where domain_id = any($domainIds::uuid[]) and holds`,
-    { domainIds: map(domains, 'id') },
-  );
+  const episodes = await alertEpisodes(deps.db).findAll({ where: { domainId: map(domains, 'id'), holds: true } });
+  const running = episodes.map(({ domainId, kind }) => ({ domainId, trouble: kind }));
   const mended = await Promise.all(running.map((finding) => isMended(deps, finding)));
   return running.filter((_finding, index) => !mended[index]);
 };

@@ -1,5 +1,6 @@
 import { difference, filter, map } from 'lodash-es';
-import { findingsOf, type Finding, type HealthCheck } from '../check';
+import { findingsOf, type Finding } from '../../../protection/connections/findings';
+import type { HealthCheck } from '../check';
 
 export const checkConnections: HealthCheck = (_deps, { domains, connections }) => {
   const lapsed = connections.filter(({ status }) => status === 'expired' || status === 'revoked');

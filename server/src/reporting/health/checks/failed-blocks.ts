@@ -1,6 +1,7 @@
 import { map } from 'lodash-es';
 import { select } from '../../../core/db/sql';
-import type { Finding, HealthCheck } from '../check';
+import type { Finding } from '../../../protection/connections/findings';
+import type { HealthCheck } from '../check';
 
 export const checkFailedBlocks: HealthCheck = ({ db }, { domains }) =>
   select<Finding>(

@@ -1,5 +1,6 @@
 import { compact } from 'lodash-es';
-import type { Finding, HealthCheck } from '../check';
+import type { Finding } from '../../../protection/connections/findings';
+import type { HealthCheck } from '../check';
 
 export const checkSetup: HealthCheck = (_deps, { domains }) =>
   domains.flatMap(({ id: domainId, verified, autoBlock, proxyMisconfigured }) =>

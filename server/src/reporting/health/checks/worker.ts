@@ -2,7 +2,8 @@ import { filter, map } from 'lodash-es';
 import { MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import { isAnyWorkerAlive } from '../../../core/jobs/heartbeat';
-import type { Finding, HealthCheck } from '../check';
+import type { Finding } from '../../../protection/connections/findings';
+import type { HealthCheck } from '../check';
 
 /** A restart of the worker takes less than this, and is no trouble. */
 const OVERDUE_AFTER = MINUTE;

@@ -1,15 +1,15 @@
 import type { ProtectionState } from '@clickweir/contract';
-import { filter, keyBy, map } from 'lodash-es';
-import { pages, setups } from '../../../platforms/meta/model';
-import { countAdSets, protectionStateOf } from '../../../platforms/meta/status';
-import { findingsOf, type HealthCheck } from '../check';
+import { keyBy, map } from 'lodash-es';
+import type { Dependencies } from '../../core/dependencies';
+import { findingsOf, hasStaleFigures, type Finding } from '../../protection/connections/findings';
+import type { ConnectionRow } from '../../protection/connections/model';
+import { pages, setups } from './model';
+import { countAdSets, protectionStateOf } from './status';
 
 // A dead token is a trouble of its own.
 const NOT_IN_EFFECT: ProtectionState[] = ['needs_pixel', 'needs_terms', 'refused', 'unprotected', 'failed'];
 
-export const checkMeta: HealthCheck = async ({ db }, scope) => {
-  const connections = filter(scope.connections, { platform: 'meta' });
-  if (connections.length === 0) return [];
+export async function findTroubles({ db, clock }: Dependencies, connections: ConnectionRow[]): Promise<Finding[]> {
   const connectionId = map(connections, 'id');
   const [closedPages, switchedOn, countsOf] = await Promise.all([
     pages(db).findAll({ attributes: ['connectionId'], where: { connectionId, state: 'no_access' }, raw: true }),
@@ -23,5 +23,10 @@ export const checkMeta: HealthCheck = async ({ db }, scope) => {
     const setup = setupOf[connection.id];
     return setup && NOT_IN_EFFECT.includes(protectionStateOf(setup, connection, countsOf(connection.id)));
   });
-  return [...findingsOf('leadsStopped', withoutLeads), ...findingsOf('metaUnprotected', unprotected)];
-};
+  const stale = connections.filter((connection) => hasStaleFigures(connection, clock.now()));
+  return [
+    ...findingsOf('leadsStopped', withoutLeads),
+    ...findingsOf('metaUnprotected', unprotected),
+    ...findingsOf('figuresStale', stale),
+  ];
+}
