@@ -18,6 +18,10 @@ export interface Job<Payload extends object = Record<string, never>> {
 }
 export type AnyJob = Job<never>;
 
+export function scheduledJob(name: string, cron: string, run: Job['run']): Job {
+  return { name, queue: 'bulk', cron, run };
+}
+
 export interface EnqueueOptions {
   transaction?: Transaction;
   /** Waiting runs with one key merge. Delayed ones merge only with each other, and the newest time wins. */
@@ -26,6 +30,8 @@ export interface EnqueueOptions {
   serial?: string;
   runAt?: Date;
 }
+
+export type Timing = Pick<EnqueueOptions, 'transaction' | 'runAt'>;
 
 export async function enqueue<Payload extends object>(
   { db }: Dependencies,

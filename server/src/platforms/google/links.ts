@@ -5,6 +5,7 @@ import { defineModel, type RowOf } from '../../core/db/model';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
+import { lists } from './exclusions/entries';
 
 /** A connection's tie to an ad account. It outlasts a disconnection or a change of account until our entries are gone. */
 export const links = defineModel('google_links', {
@@ -99,13 +100,8 @@ export async function renewLink(
 
 /** What is known of the account's list goes with its last link. */
 export async function deleteLink(db: Sequelize, key: LinkKey, transaction: Transaction): Promise<void> {
-  const thisList = 'from google_lists where customer_id = $customerId';
-  await select(db, `select 1 ${thisList} for update`, keyOf(key), transaction);
+  const where = { customerId: key.customerId };
+  await lists(db).findOne({ where, lock: true, transaction });
   await links(db).destroy({ where: keyOf(key), transaction });
-  await execute(
-    db,
-    `delete ${thisList} and not exists (select from google_links where customer_id = $customerId)`,
-    keyOf(key),
-    transaction,
-  );
+  if ((await links(db).count({ where, transaction })) === 0) await lists(db).destroy({ where, transaction });
 }

@@ -4,7 +4,7 @@ import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import type { Job } from '../../core/jobs/job';
+import { scheduledJob } from '../../core/jobs/job';
 import { quarterOf } from '../../protection/rollups/changes';
 import { GoogleFailure } from './failure';
 
@@ -159,12 +159,7 @@ export async function isQuotaSpent(deps: Dependencies): Promise<boolean> {
   return isLongPause || headroom(deps, usage, 'reports') <= 0;
 }
 
-export const deleteOldGoogleUsage: Job = {
-  name: 'deleteOldGoogleUsage',
-  queue: 'bulk',
-  cron: '29 * * * *',
-  async run({ db, clock }) {
-    await bookings(db).destroy({ where: { quarter: { [Op.lt]: windowStart(clock.now()) } } });
-    await pauses(db).destroy({ where: { endsAt: { [Op.lt]: clock.now() } } });
-  },
-};
+export const deleteOldGoogleUsage = scheduledJob('deleteOldGoogleUsage', '29 * * * *', async ({ db, clock }) => {
+  await bookings(db).destroy({ where: { quarter: { [Op.lt]: windowStart(clock.now()) } } });
+  await pauses(db).destroy({ where: { endsAt: { [Op.lt]: clock.now() } } });
+});

@@ -1,7 +1,6 @@
-import type { Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { enqueue, type Job } from '../../core/jobs/job';
+import { enqueue, type Job, type Timing } from '../../core/jobs/job';
 import type { ConnectionRow } from '../../protection/connections/model';
 import type { Graph } from './client';
 import { DEAD_TOKEN, isFailure } from './graph/errors';
@@ -23,7 +22,7 @@ export async function enqueueForAccount(
   deps: Dependencies,
   job: AccountJob,
   { id, externalAccountId }: Pick<ConnectionRow, 'id' | 'externalAccountId'>,
-  options: { transaction?: Transaction; runAt?: Date } = {},
+  options: Timing = {},
 ): Promise<void> {
   if (!externalAccountId) return;
   await enqueue(deps, job, { connectionId: id }, { ...options, key: id, serial: `meta:${externalAccountId}` });

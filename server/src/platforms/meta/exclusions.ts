@@ -4,6 +4,7 @@ import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { UnwantedVisit } from '../../protection/traffic/events';
+import { exclusions, setups } from './model';
 
 const FIELDS = ['domainId', 'visitorId', 'sessionId', 'fbp', 'fbc'];
 const PLANS_WITH_META = PLANS.filter((plan) => planIncludes(plan, 'meta'));
@@ -39,18 +40,12 @@ export async function noteExclusions(
   );
 }
 
-/** Drops what is held of visitors whose data is being erased. */
-export async function forgetExclusions(
+/** Drops what is held of a visitor whose data is being erased. */
+export async function forgetExclusion(
   { db }: Dependencies,
-  domainId: string,
-  visitorIds: string[],
+  { domainId, id: visitorId }: { domainId: string; id: string },
   transaction: Transaction,
 ): Promise<void> {
-  await execute(
-    db,
-    `delete from meta_exclusions where visitor_id = any($visitorIds::uuid[])
-        and connection_id = (select connection_id from meta_setups where domain_id = $domainId)`,
-    { domainId, visitorIds },
-    transaction,
-  );
+  const setup = await setups(db).findOne({ where: { domainId }, transaction });
+  if (setup) await exclusions(db).destroy({ where: { connectionId: setup.connectionId, visitorId }, transaction });
 }

@@ -2,7 +2,7 @@ import type { Module } from '../../core/module';
 import { unwantedVisitsSeen, visitorErased } from '../../protection/traffic/events';
 import { metaCommands } from './check';
 import { sendMetaEvents } from './events';
-import { forgetExclusions, noteExclusions } from './exclusions';
+import { forgetExclusion, noteExclusions } from './exclusions';
 import { syncMetaInsights } from './insights';
 import { fetchLeads } from './leads/deliveries';
 import { pollLeads, scheduleLeadPolling } from './leads/polling';
@@ -27,10 +27,5 @@ export const metaModule: Module = {
     pollLeads,
     scheduleLeadPolling,
   ],
-  subscriptions: [
-    unwantedVisitsSeen.subscribe(noteExclusions),
-    visitorErased.subscribe((deps, { domainId, id }, transaction) =>
-      forgetExclusions(deps, domainId, [id], transaction),
-    ),
-  ],
+  subscriptions: [unwantedVisitsSeen.subscribe(noteExclusions), visitorErased.subscribe(forgetExclusion)],
 };

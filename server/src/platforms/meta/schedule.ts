@@ -4,7 +4,7 @@ import { notify } from '../../accounts/notifications/notify';
 import { DAY, shift } from '../../core/clock';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import type { Job } from '../../core/jobs/job';
+import { scheduledJob } from '../../core/jobs/job';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
 import { enqueueForAccount, type AccountJob } from './account-job';
@@ -33,52 +33,38 @@ async function enqueueWhere(deps: Dependencies, job: AccountJob, condition: stri
 }
 
 /** Meta refreshes its figures every 15 minutes. */
-export const scheduleMetaSync: Job = {
-  name: 'scheduleMetaSync',
-  queue: 'bulk',
-  cron: '*/15 * * * *',
-  async run(deps) {
-    await enqueueWhere(deps, syncMetaInsights, 'true');
-    await enqueueWhere(deps, syncMetaProtection, `protection_state <> 'off'`);
-    const left = shift(deps.clock.now(), -META_AUDIENCE_DAYS * DAY);
-    await exclusions(deps.db).destroy({ where: { notedAt: { [Op.lt]: left } } });
-  },
-};
+export const scheduleMetaSync = scheduledJob('scheduleMetaSync', '*/15 * * * *', async (deps) => {
+  await enqueueWhere(deps, syncMetaInsights, 'true');
+  await enqueueWhere(deps, syncMetaProtection, `protection_state <> 'off'`);
+  const left = shift(deps.clock.now(), -META_AUDIENCE_DAYS * DAY);
+  await exclusions(deps.db).destroy({ where: { notedAt: { [Op.lt]: left } } });
+});
 
-export const scheduleMetaEvents: Job = {
-  name: 'scheduleMetaEvents',
-  queue: 'bulk',
-  cron: '*/5 * * * *',
-  run: (deps) =>
-    enqueueWhere(
-      deps,
-      sendMetaEvents,
-      'exists (select from meta_exclusions e where e.connection_id = setup.connection_id and waiting)',
-    ),
-};
+export const scheduleMetaEvents = scheduledJob('scheduleMetaEvents', '*/5 * * * *', (deps) =>
+  enqueueWhere(
+    deps,
+    sendMetaEvents,
+    'exists (select from meta_exclusions e where e.connection_id = setup.connection_id and waiting)',
+  ),
+);
 
 /** Meta has no refresh token, so the user is told a week before theirs ends, once, and again when it has. */
-export const watchMetaTokens: Job = {
-  name: 'watchMetaTokens',
-  queue: 'bulk',
-  cron: '7 * * * *',
-  async run(deps) {
-    const { db, clock } = deps;
-    const unwarned = 'token_expires_at <= $soon and warned_of_expiry is distinct from token_expires_at';
-    for (const { id: connectionId } of await findLive(deps, `token_expires_at <= $now or ${unwarned}`)) {
-      const link = await findLink(deps, { connectionId });
-      if (!link?.inService) continue;
-      const { domainId, tokenExpiresAt } = link.connection;
-      const count = Math.ceil((Number(tokenExpiresAt) - clock.now().getTime()) / DAY);
-      if (count <= 0) {
-        await markBroken(deps, link.connection, 'expired');
-        continue;
-      }
-      await db.transaction(async (transaction) => {
-        await setups(db).update({ warnedOfExpiry: tokenExpiresAt }, { where: { connectionId }, transaction });
-        const notice = { domainId, targetId: connectionId, count };
-        await notify(deps, { ...notice, kind: 'connectionExpiring', platform: 'meta' }, transaction);
-      });
+export const watchMetaTokens = scheduledJob('watchMetaTokens', '7 * * * *', async (deps) => {
+  const { db, clock } = deps;
+  const unwarned = 'token_expires_at <= $soon and warned_of_expiry is distinct from token_expires_at';
+  for (const { id: connectionId } of await findLive(deps, `token_expires_at <= $now or ${unwarned}`)) {
+    const link = await findLink(deps, { connectionId });
+    if (!link?.inService) continue;
+    const { domainId, tokenExpiresAt } = link.connection;
+    const count = Math.ceil((Number(tokenExpiresAt) - clock.now().getTime()) / DAY);
+    if (count <= 0) {
+      await markBroken(deps, link.connection, 'expired');
+      continue;
     }
-  },
-};
+    await db.transaction(async (transaction) => {
+      await setups(db).update({ warnedOfExpiry: tokenExpiresAt }, { where: { connectionId }, transaction });
+      const notice = { domainId, targetId: connectionId, count };
+      await notify(deps, { ...notice, kind: 'connectionExpiring', platform: 'meta' }, transaction);
+    });
+  }
+});

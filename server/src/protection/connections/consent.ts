@@ -7,7 +7,7 @@ import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
 import { rateLimit } from '../../core/http/rate-limit';
-import type { Job } from '../../core/jobs/job';
+import { scheduledJob } from '../../core/jobs/job';
 import { hashToken, randomToken } from '../../core/secrets';
 import { adapterFor, adaptersOf } from './adapters';
 import type { ConsentRequest } from './platform';
@@ -100,11 +100,6 @@ export async function finishConsent(deps: Dependencies, platform: Platform, call
   return address.href;
 }
 
-export const deleteOldConsents: Job = {
-  name: 'deleteOldConsents',
-  queue: 'bulk',
-  cron: '23 * * * *',
-  async run({ db, clock }) {
-    await consents(db).destroy({ where: { expiresAt: { [Op.lt]: clock.now() } } });
-  },
-};
+export const deleteOldConsents = scheduledJob('deleteOldConsents', '23 * * * *', async ({ db, clock }) => {
+  await consents(db).destroy({ where: { expiresAt: { [Op.lt]: clock.now() } } });
+});

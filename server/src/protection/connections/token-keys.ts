@@ -1,6 +1,6 @@
 import { lockDomain } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
-import type { Job } from '../../core/jobs/job';
+import { scheduledJob } from '../../core/jobs/job';
 import type { Service } from '../../core/module';
 import { updateAndActivate } from './account-choice';
 import { connections, lockConnection, type ConnectionRow } from './model';
@@ -16,19 +16,14 @@ function restore(deps: Dependencies, { id, domainId }: ConnectionRow): Promise<v
 }
 
 /** Expires the connections whose token no configured key opens, and restores them if that key comes back. */
-export const checkTokenKeys: Job = {
-  name: 'checkTokenKeys',
-  queue: 'bulk',
-  cron: '*/10 * * * *',
-  async run(deps) {
-    for (const connection of await connections(deps.db).findAll({ raw: true })) {
-      const isReadable = deps.secrets.canDecrypt(connection.tokenSealed);
-      const isMarked = connection.fault === 'key_changed';
-      if (isReadable && isMarked) await restore(deps, connection);
-      if (!isReadable && !isMarked) await markBroken(deps, connection, 'expired', 'key_changed');
-    }
-  },
-};
+export const checkTokenKeys = scheduledJob('checkTokenKeys', '*/10 * * * *', async (deps) => {
+  for (const connection of await connections(deps.db).findAll({ raw: true })) {
+    const isReadable = deps.secrets.canDecrypt(connection.tokenSealed);
+    const isMarked = connection.fault === 'key_changed';
+    if (isReadable && isMarked) await restore(deps, connection);
+    if (!isReadable && !isMarked) await markBroken(deps, connection, 'expired', 'key_changed');
+  }
+});
 
 /** The key changes with a restart, so the first answer after one already tells of it. */
 export const tokenKeysService: Service = {

@@ -4,7 +4,7 @@ import { Op, type Transaction } from 'sequelize';
 import { shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
-import { enqueue, type Job } from '../../../core/jobs/job';
+import { enqueue, type Job, type Timing } from '../../../core/jobs/job';
 import { blocks } from '../../../protection/blocks/model';
 import { requestSync } from '../../../protection/blocks/request-sync';
 import { markIfBroken } from '../access';
@@ -145,11 +145,7 @@ export function requestAudit(deps: Dependencies, link: LinkKey): Promise<void> {
 }
 
 /** The queue gives each ad account one writer, across all processes. */
-export function requestLinkSync(
-  deps: Dependencies,
-  link: LinkKey,
-  options: { transaction?: Transaction; runAt?: Date } = {},
-): Promise<void> {
+export function requestLinkSync(deps: Dependencies, link: LinkKey, options: Timing = {}): Promise<void> {
   const key = `${link.connectionId}:${link.customerId}`;
   return enqueue(deps, syncExclusions, keyOf(link), { ...options, key, serial: `exclusions:${link.customerId}` });
 }

@@ -2,7 +2,7 @@ import type { Transaction } from 'sequelize';
 import { HOUR, MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
-import { enqueue, type Job } from '../../../core/jobs/job';
+import { enqueue, scheduledJob, type Job } from '../../../core/jobs/job';
 import { storeFigures } from '../../../protection/connections/figures';
 import { connections } from '../../../protection/connections/model';
 import { accessAccount, markIfBroken, type AccountAccess } from '../access';
@@ -93,23 +93,18 @@ export function requestRefresh(deps: Dependencies, link: LinkKey, transaction: T
   return enqueue(deps, refreshGoogleReports, keyOf(link), { key: link.connectionId, transaction });
 }
 
-export const scheduleGoogleReports: Job = {
-  name: 'scheduleGoogleReports',
-  queue: 'bulk',
-  cron: '* * * * *',
-  async run(deps) {
-    const { db, clock } = deps;
-    const due = await select<LinkKey>(
-      db,
-      `select connection_id as "connectionId", customer_id as "customerId" from ${REFRESHED_LINKS}
+export const scheduleGoogleReports = scheduledJob('scheduleGoogleReports', '* * * * *', async (deps) => {
+  const { db, clock } = deps;
+  const due = await select<LinkKey>(
+    db,
+    `select connection_id as "connectionId", customer_id as "customerId" from ${REFRESHED_LINKS}
         where next_report_at <= $now order by last_sync_at nulls first`,
-      { now: clock.now() },
-    );
-    for (const link of due) {
-      await db.transaction(async (transaction) => {
-        await updateLink(db, link, { nextReportAt: shift(clock.now(), REFRESH_LEASE) }, transaction);
-        await requestRefresh(deps, link, transaction);
-      });
-    }
-  },
-};
+    { now: clock.now() },
+  );
+  for (const link of due) {
+    await db.transaction(async (transaction) => {
+      await updateLink(db, link, { nextReportAt: shift(clock.now(), REFRESH_LEASE) }, transaction);
+      await requestRefresh(deps, link, transaction);
+    });
+  }
+});

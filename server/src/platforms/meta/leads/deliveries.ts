@@ -1,3 +1,4 @@
+import { map } from 'lodash-es';
 import { Op } from 'sequelize';
 import { HOUR, MINUTE, SECOND, shift } from '../../../core/clock';
 import { column } from '../../../core/db/column';
@@ -69,11 +70,7 @@ function formFinder(
 async function fetchTogether(deps: Dependencies, link: PageLink, due: Delivery[]): Promise<boolean> {
   const { domainId } = link.setup;
   const formOf = formFinder(deps, link);
-  const known = await findKnownIds(
-    deps,
-    domainId,
-    due.map(({ externalId }) => externalId),
-  );
+  const known = await findKnownIds(deps, domainId, map(due, 'externalId'));
   const fetches = await Promise.allSettled(
     due.map(async ({ externalId }) => (known.has(externalId) ? null : getLead(link.graph, externalId))),
   );

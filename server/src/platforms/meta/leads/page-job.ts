@@ -1,6 +1,5 @@
-import type { Transaction } from 'sequelize';
 import type { Dependencies } from '../../../core/dependencies';
-import { enqueue, type Job } from '../../../core/jobs/job';
+import { enqueue, type Job, type Timing } from '../../../core/jobs/job';
 import type { Graph } from '../client';
 import type { Usage } from '../graph/usage';
 import { findLink, graphOf, type Link } from '../link';
@@ -21,7 +20,7 @@ export function enqueueForPage(
   deps: Dependencies,
   job: Job<PageKey>,
   { connectionId, pageId }: PageKey,
-  options: { transaction?: Transaction; runAt?: Date } = {},
+  options: Timing = {},
 ): Promise<void> {
   const key = `${connectionId}:${pageId}`;
   return enqueue(deps, job, { connectionId, pageId }, { ...options, key, serial: `${job.name}:${key}` });

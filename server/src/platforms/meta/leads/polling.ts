@@ -1,9 +1,9 @@
-import { sortBy } from 'lodash-es';
+import { map, sortBy } from 'lodash-es';
 import { col, fn, Op } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { DAY, HOUR, shift } from '../../../core/clock';
 import type { Dependencies } from '../../../core/dependencies';
-import type { Job } from '../../../core/jobs/job';
+import { scheduledJob, type Job } from '../../../core/jobs/job';
 import { DAYS_META_KEEPS_LEADS } from '../../../protection/leads/model';
 import { change } from '../graph/calls';
 import { DEAD_TOKEN, isFailure, isPutOff, REFUSALS } from '../graph/errors';
@@ -40,11 +40,7 @@ async function readForm(deps: Dependencies, link: PageLink, form: FormRow): Prom
   const isImported = link.page.imported || readUntil !== null;
 
   for await (const found of leadsSince(link.graph, id, unread && unread > oldest ? unread : oldest)) {
-    const known = await findKnownIds(
-      deps,
-      link.setup.domainId,
-      found.map((lead) => lead.id),
-    );
+    const known = await findKnownIds(deps, link.setup.domainId, map(found, 'id'));
     for (const lead of sortBy(found, 'created_time', 'id')) {
       const isNews = isImported && new Date(lead.created_time ?? now) > shift(now, -NEWS_FOR);
       if (!known.has(lead.id)) await takeLead(deps, link, { lead, form, by: 'polling', isNews });
@@ -144,12 +140,7 @@ export const pollLeads: Job<PageKey> = {
   },
 };
 
-export const scheduleLeadPolling: Job = {
-  name: 'scheduleLeadPolling',
-  queue: 'bulk',
-  cron: '*/5 * * * *',
-  async run(deps) {
-    for (const { connectionId, id } of await pages(deps.db).findAll({ attributes: ['connectionId', 'id'], raw: true }))
-      await enqueueForPage(deps, pollLeads, { connectionId, pageId: id });
-  },
-};
+export const scheduleLeadPolling = scheduledJob('scheduleLeadPolling', '*/5 * * * *', async (deps) => {
+  for (const { connectionId, id } of await pages(deps.db).findAll({ attributes: ['connectionId', 'id'], raw: true }))
+    await enqueueForPage(deps, pollLeads, { connectionId, pageId: id });
+});

@@ -1,6 +1,6 @@
 import { MINUTE } from '../../../core/clock';
 import { perServer, type Dependencies } from '../../../core/dependencies';
-import { enqueue, type Job } from '../../../core/jobs/job';
+import { enqueue, scheduledJob } from '../../../core/jobs/job';
 import type { Service } from '../../../core/module';
 import { isLocationData, SOURCES, type Source } from './sources';
 import { networkFiles, storeFile } from './store';
@@ -53,12 +53,7 @@ export async function refreshLists(deps: Dependencies, sources: Source[]): Promi
   }
 }
 
-export const refreshJob: Job = {
-  name: 'refreshNetworkLists',
-  queue: 'bulk',
-  cron: '17 * * * *',
-  run: (deps) => refreshLists(deps, SOURCES),
-};
+export const refreshJob = scheduledJob('refreshNetworkLists', '17 * * * *', (deps) => refreshLists(deps, SOURCES));
 
 /** An operator who has just switched the refresh on need not wait for the hour. */
 export const refreshService: Service = {

@@ -5,7 +5,7 @@ import { HOUR, shift } from '../../../core/clock';
 import { inBatches } from '../../../core/db/batches';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
-import { enqueue, type Job } from '../../../core/jobs/job';
+import { enqueue, scheduledJob, type Job } from '../../../core/jobs/job';
 import { composeMail } from '../../../core/mail/compose';
 import { hashToken, randomToken } from '../../../core/secrets';
 import { writeDigest } from './letter';
@@ -64,13 +64,8 @@ function queueBatch(deps: Dependencies, week: string): Promise<boolean> {
 }
 
 /** Runs again through Tuesday for a server that was down on Monday. Nobody gets one week twice. */
-export const queueDigests: Job = {
-  name: 'queueDigests',
-  queue: 'bulk',
-  cron: '7 12-23 * * 1,2',
-  async run(deps) {
-    const week = lastWholeWeek(deps.clock.now());
-    if (!(await inBatches(() => queueBatch(deps, week)))) return enqueue(deps, queueDigests, {}, { key: week });
-    await digests(deps.db).destroy({ where: { week: { [Op.lt]: addDays(week, -DAYS_A_LINK_WORKS) } } });
-  },
-};
+export const queueDigests: Job = scheduledJob('queueDigests', '7 12-23 * * 1,2', async (deps) => {
+  const week = lastWholeWeek(deps.clock.now());
+  if (!(await inBatches(() => queueBatch(deps, week)))) return enqueue(deps, queueDigests, {}, { key: week });
+  await digests(deps.db).destroy({ where: { week: { [Op.lt]: addDays(week, -DAYS_A_LINK_WORKS) } } });
+});
