@@ -35,6 +35,7 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
   const ids = {
     domains: domainId,
     connections: google.connection.id,
+    meta: meta.page.id,
     allowlist: allowed.id,
     blocks: await firstOf('listBlocks'),
     exclusions: await firstOf('listExclusions'),
