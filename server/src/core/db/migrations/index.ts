@@ -26,6 +26,7 @@ import { personalTextSchema } from './25-personal-text';
 import { listSumsSchema } from './26-list-sums';
 import { heartbeatClockSchema } from './27-heartbeat-clock';
 import { unusedPaceSchema } from './28-unused-pace';
+import { serverLogsSchema } from './29-server-logs';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -57,4 +58,5 @@ export const migrations: Record<string, string> = {
   '26-list-sums': listSumsSchema,
   '27-heartbeat-clock': heartbeatClockSchema,
   '28-unused-pace': unusedPaceSchema,
+  '29-server-logs': serverLogsSchema,
 };
