@@ -20,27 +20,34 @@ function isExcluded({ exclusions }: Account, { ad, ip }: SimulatedVisit): boolea
   return ad?.campaign.platform === 'google' && exclusions.some(({ cidr }) => networkHolds(cidr, ip));
 }
 
-/** Keeps simulated visitors coming to a seeded domain, over HTTP and in real time. */
-export function startTrickle(serverUrl: string, log: Log, { domain, account, simulation }: SeededDomain): Running {
-  return repeat(log, 'the trickle of visits', SECOND, async (signal) => {
+/** Sends visits over HTTP, each hit at its time, and books their clicks in the account. */
+export async function sendVisits(
+  serverUrl: string,
+  { domain, account }: Pick<SeededDomain, 'domain' | 'account'>,
+  visits: SimulatedVisit[],
+  signal?: AbortSignal,
+): Promise<void> {
+  const dice = new Dice(visits.length);
+  const prevented = new Set<SimulatedVisit>();
+  const hits = visits.flatMap((visit) =>
+    hitsOfVisit(visit, domain.siteKey).map((arrival, index) => ({ ...arrival, visit, index })),
+  );
+  for (const { hit, ip, at, visit, index } of sortBy(hits, 'at')) {
+    await sleep(Math.max(0, at.getTime() - Date.now()), undefined, { signal }).catch(() => undefined);
+    if (signal?.aborted) return;
+    if (index === 0 && isExcluded(account, visit)) prevented.add(visit);
+    if (prevented.has(visit)) continue;
+    if (index === 0) bill(account, visit, dice);
+    await postHit(serverUrl, domain, { ...hit, ip, userAgent: visit.userAgent });
+  }
+}
+
+/** Keeps simulated visitors coming to a seeded domain, an hour's worth at a time. */
+export function startTrickle(serverUrl: string, log: Log, seeded: SeededDomain): Running {
+  return repeat(log, 'the trickle of visits', SECOND, (signal) => {
     const from = new Date();
-    const seed = Math.floor(from.getTime() / SECOND);
-    const dice = new Dice(seed);
-    const prevented = new Set<SimulatedVisit>();
-    const hits = simulateVisits({
-      ...simulation,
-      seed,
-      from,
-      to: shift(from, HOUR),
-      visitsPerDay: VISITS_PER_DAY,
-    }).flatMap((visit) => hitsOfVisit(visit, domain.siteKey).map((arrival, index) => ({ ...arrival, visit, index })));
-    for (const { hit, ip, at, visit, index } of sortBy(hits, 'at')) {
-      await sleep(Math.max(0, at.getTime() - Date.now()), undefined, { signal }).catch(() => undefined);
-      if (signal.aborted) return;
-      if (index === 0 && isExcluded(account, visit)) prevented.add(visit);
-      if (prevented.has(visit)) continue;
-      if (index === 0) bill(account, visit, dice);
-      await postHit(serverUrl, domain, { ...hit, ip, userAgent: visit.userAgent });
-    }
+    const hour = { from, to: shift(from, HOUR), seed: Math.floor(from.getTime() / SECOND) };
+    const visits = simulateVisits({ ...seeded.simulation, ...hour, visitsPerDay: VISITS_PER_DAY });
+    return sendVisits(serverUrl, seeded, visits, signal);
   });
 }
