@@ -36,17 +36,17 @@ export interface CsvFile<Row> {
   name: string;
   locale: Locale;
   columns: Columns<Row>;
-  pieces: AsyncIterable<Row[]>;
+  chunks: AsyncIterable<Row[]>;
 }
 
-export async function sendCsv<Row>(response: Response, { name, locale, columns, pieces }: CsvFile<Row>): Promise<void> {
+export async function sendCsv<Row>(response: Response, { name, locale, columns, chunks }: CsvFile<Row>): Promise<void> {
   const dialect = dialectOf(locale);
   const headings = Object.keys(columns).map((word) => say(word as Word, locale));
   const cells = Object.values(columns);
   async function* lines(): AsyncGenerator<string> {
     // Without the byte-order mark Excel garbles accents.
     yield stringify([headings], { ...dialect, bom: true });
-    for await (const rows of pieces) {
+    for await (const rows of chunks) {
       const records = rows.map((row) => cells.map((cell) => cell(row, locale)));
       yield stringify(records, dialect);
     }

@@ -29,8 +29,8 @@ export async function* keywordChunks(
   const order = { having: 'adClicks', sort: 'fakeClicks', descending: true, limit: Infinity } as const;
   const listed = await readList(deps, { domainId, dimension: 'keyword', span, ...order });
   const currency = (await findAccount(deps, domainId, 'google'))?.currency ?? null;
-  for (const piece of chunk(listed, ROWS_PER_READ)) {
-    const rows = piece.map(({ row }) => row);
+  for (const some of chunk(listed, ROWS_PER_READ)) {
+    const rows = some.map(({ row }) => row);
     yield (await withKeywordCosts(deps, domainId, span, rows)).map((stat) => ({ ...stat, currency }));
   }
 }

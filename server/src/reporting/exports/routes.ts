@@ -10,32 +10,32 @@ export const exportHandlers = [
   handle('exportClicks', (deps, { user: { locale }, domain, query, response }) => {
     const period = periodOf(deps, query.range, domain.reportTimeZone);
     const name = fileName(domain, period, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
-    const pieces = clickChunks(deps, { domainId: domain.id, period, verdict: query.verdict });
-    return sendCsv(response, { name, locale, columns: CLICK_COLUMNS, pieces });
+    const chunks = clickChunks(deps, { domainId: domain.id, period, verdict: query.verdict });
+    return sendCsv(response, { name, locale, columns: CLICK_COLUMNS, chunks });
   }),
 
   handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {
     const period = await flushedPeriod(deps, domain, query.range);
     const name = fileName(domain, period, 'keywords.csv');
-    const pieces = keywordChunks(deps, domain.id, period);
-    await sendCsv(response, { name, locale, columns: KEYWORD_COLUMNS, pieces });
+    const chunks = keywordChunks(deps, domain.id, period);
+    await sendCsv(response, { name, locale, columns: KEYWORD_COLUMNS, chunks });
   }),
 
   handle('exportVisitors', (deps, { user: { locale }, domain, query: { range }, response }) => {
     const period = range && periodOf(deps, range, domain.reportTimeZone);
     const name = fileName(domain, period, 'visitors.csv');
-    const pieces = visitorChunks(deps, domain.id, period);
-    return sendCsv(response, { name, locale, columns: VISITOR_COLUMNS, pieces });
+    const chunks = visitorChunks(deps, domain.id, period);
+    return sendCsv(response, { name, locale, columns: VISITOR_COLUMNS, chunks });
   }),
 
   handle('exportBlocks', (deps, { user: { locale }, domain, response }) => {
     const name = fileName(domain, undefined, 'blocks.csv');
-    return sendCsv(response, { name, locale, columns: BLOCK_COLUMNS, pieces: blockChunks(deps, domain.id) });
+    return sendCsv(response, { name, locale, columns: BLOCK_COLUMNS, chunks: blockChunks(deps, domain.id) });
   }),
 
   handle('exportLeads', (deps, { user: { locale }, domain, query: { range }, response }) => {
     const period = range && periodOf(deps, range, domain.reportTimeZone);
     const name = fileName(domain, period, 'leads.csv');
-    return sendCsv(response, { name, locale, columns: LEAD_COLUMNS, pieces: leadChunks(deps, domain.id, period) });
+    return sendCsv(response, { name, locale, columns: LEAD_COLUMNS, chunks: leadChunks(deps, domain.id, period) });
   }),
 ];

@@ -8,7 +8,6 @@ import type { Dependencies } from '../../core/dependencies';
 import { CursorTime, fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { IN_CLICK_REPORT } from '../../platforms/google/reports/click-lookups';
 import { addUp, NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
-import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
 import { fraudFiguresOf } from '../figures/account-figures';
 import { flushedPeriod } from '../figures/period';
 
@@ -37,6 +36,11 @@ export interface ClickFilter {
   only?: ClickCondition;
 }
 
+/** PostgreSQL expects one row of a plain join, and would sort all of a domain's clicks for each page. */
+const CLICK_BY_CLICK = `clicks left join lateral (
+  select * from sessions where domain_id = $domainId and started_at = clicks.started_at and id = clicks.id limit 1
+) session using (domain_id, started_at, id)`;
+
 /** Every click that a platform bills, newest first. */
 export async function readClicks(
   { db }: Dependencies,
@@ -61,7 +65,7 @@ export async function readClicks(
             ${IN_CLICK_REPORT} as confirmed,
             user_agent as "userAgent", referrer, landing_path as "landingPath",
             gbraid, wbraid, ad_group_id as "adGroupId"
-       from (${CLICKS_WITH_SESSIONS}) s
+       from (${CLICK_BY_CLICK}) s
       where ${compact(conditions).join(' and ')}
       order by started_at desc, id desc limit $limit`,
     { ...only?.bind, domainId, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
@@ -77,7 +81,7 @@ export const ledgerHandler = handle('listClicks', async (deps, { domain, query }
     readClicks(deps, { domainId: domain.id, period, verdict: query.verdict }, fetchLimit(query.limit), after),
     readSiteDays(deps, [domain.id], period),
   ]);
-  const lines = clicks.map(({ userAgent, referrer, landingPath, ...line }) => line);
+  const lines = clicks.map(({ userAgent, referrer, landingPath, gbraid, wbraid, adGroupId, ...line }) => line);
   const page = toPage(lines, query.limit, ({ at, id }) => ({ at, id }));
   const counts = addUp(NO_COUNTS, days);
   return { ...page, period, totals: { ...fraudFiguresOf(counts), deniedClicks: counts.deniedClicks } };
