@@ -53,9 +53,10 @@ export const AvoidedSpend = Type.Object({
   offenders: Type.Array(ExcludedOffender),
   blockedOffenders: Type.Integer({ description: "Offenders on Google's list at some time in the range" }),
   blockedDays: Type.Number({ description: 'The days that they spent there in the range, added up' }),
+  countedDays: Type.Integer({ description: 'Those that began with them there, within a month of the block' }),
   heldOutOffenders: Type.Integer({ description: 'Offenders left unblocked by the holdout in the last 30 days' }),
   heldOutReturns: Type.Integer({ description: 'Their clicks that a block would have prevented' }),
-  returnsPerDay: Nullable(Type.Number({ description: "One offender's measured clicks a day" })),
+  returnsPerDay: Nullable(Type.Number({ description: "The low end of one offender's measured clicks a day" })),
 });
 export type AvoidedSpend = Static<typeof AvoidedSpend>;
 

@@ -41,18 +41,20 @@ export function ExpectedCard({ avoided }: { avoided: AvoidedSpend }): ReactNode 
   const { number, money } = useFormat();
   const title = t('savings.expected.title');
   const unlisted = expectedClicks - sumBy(offenders, 'expectedClicks');
+  const isMeasured = returnsPerDay !== null;
   const hasHoldout = avoided.heldOutOffenders > 0;
   return (
     <Card role="group" aria-label={title} title={title} action={<Pill quiet label={t('savings.estimate')} />}>
       <Figure variant="hero" value={number(expectedClicks)} />
       <Text variant="small">
-        {t(returnsPerDay === null ? 'savings.expected.assumed' : 'savings.expected.measured')}
+        {t(isMeasured ? 'savings.expected.measured' : 'savings.expected.assumed')}
       </Text>
       <WorkingLines>
         <FactRow label={t('savings.expected.offenders')} value={number(avoided.blockedOffenders)} />
         {hasHoldout && <FactRow label={t('savings.expected.heldOut')} value={number(avoided.heldOutOffenders)} />}
         {hasHoldout && <FactRow label={t('savings.expected.returns')} value={number(avoided.heldOutReturns)} />}
-        {returnsPerDay !== null && <FactRow label={t('savings.expected.perDay')} value={number(returnsPerDay, 2)} />}
+        {isMeasured && <FactRow label={t('savings.expected.perDay')} value={number(returnsPerDay, 3)} />}
+        {isMeasured && <FactRow label={t('savings.expected.countedDays')} value={number(avoided.countedDays)} />}
         {clicks && <FactRow label={t('savings.expected.range')} value={wordRange(clicks, number)} />}
         {spendMicros && (
           <FactRow

@@ -122,29 +122,51 @@ describe('an excluded offender', () => {
   });
 });
 
-test('the holdout puts the measured rate in place of the assumption', async () => {
-  const site = await stack.openSite();
-  const draw = { holdout: true, salt: 'fixed' };
-  await domains(stack.deps.db).update(draw, { where: { id: site.domainId } });
-  const addresses = range(1, 250).map((host) => `198.51.100.${host}`);
-  const spared = addresses.filter((ip) => isHeldOut(draw, ip)).slice(0, 5);
-  const blocked = addresses.filter((ip) => !isHeldOut(draw, ip)).slice(0, 10);
-  for (const ip of [...blocked, ...spared]) await site.fakeClicks(1, ip);
-  await stack.wait();
-  for (let day = 0; day < 3; day++) {
-    stack.clock.advance(DAY);
-    for (const ip of spared) await site.fakeClicks(1, ip);
+describe('with the holdout', () => {
+  /** Five spared offenders come back once a day for three days, while the others are on Google's list. */
+  async function siteWithHoldout(blockedCount: number) {
+    const site = await stack.openSite();
+    const draw = { holdout: true, salt: 'fixed' };
+    await domains(stack.deps.db).update(draw, { where: { id: site.domainId } });
+    const addresses = range(1, 250).map((host) => `198.51.100.${host}`);
+    const spared = addresses.filter((ip) => isHeldOut(draw, ip)).slice(0, 5);
+    const blocked = addresses.filter((ip) => !isHeldOut(draw, ip)).slice(0, blockedCount);
+    for (const ip of [...blocked, ...spared]) await site.fakeClicks(1, ip);
+    await stack.wait();
+    for (let day = 0; day < 3; day++) {
+      stack.clock.advance(DAY);
+      for (const ip of spared) await site.fakeClicks(1, ip);
+    }
+    await site.refresh();
+    expect(site.account.excluded().sort()).toEqual(blocked.sort());
+    return { ...site, spared };
   }
-  await site.refresh();
 
-  // Each spared offender came back once a day, and so would the ten blocked ones.
-  expect(site.account.excluded().sort()).toEqual(blocked.sort());
-  expect(await savingsOf(site)).toEqual({ clicks: 30, expectedClicks: 30, micros: dollars(300) });
-  const { clicks, ...working } = await site.read('getAvoidedSpend');
-  expect(working).toMatchObject({ basis: 'measured', blockedOffenders: 10, heldOutOffenders: 5, heldOutReturns: 15 });
-  expect(clicks).toEqual({ low: 9, high: 87 });
+  test("the measured rate's low end takes the place of the assumption", async () => {
+    const site = await siteWithHoldout(20);
+    expect(await site.read('getAvoidedSpend')).toMatchObject({
+      basis: 'measured',
+      heldOutOffenders: 5,
+      heldOutReturns: 15,
+      returnsPerDay: expect.closeTo(0.32),
+      countedDays: 60,
+      clicks: { low: 19, high: 173 },
+    });
+    expect(await savingsOf(site)).toEqual({ clicks: 19, expectedClicks: 19, micros: dollars(190) });
 
-  await site.change({ holdout: false });
-  await stack.wait();
-  expect(await savingsOf(site)).toMatchObject({ expectedClicks: 10 });
+    await site.change({ holdout: false });
+    await stack.wait();
+    expect(await savingsOf(site)).toMatchObject({ expectedClicks: 20 });
+  });
+
+  test('one busy offender in the sample does not raise Savings', async () => {
+    const site = await siteWithHoldout(3);
+    await site.fakeClicks(20, site.spared[0]);
+    await site.refresh();
+    expect((await savingsOf(site)).clicks).toBeLessThanOrEqual(3);
+  });
+
+  test('a third of a click a day adds up', async () => {
+    expect(await savingsOf(await siteWithHoldout(1))).toMatchObject({ expectedClicks: 1 });
+  });
 });

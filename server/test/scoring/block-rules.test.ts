@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { Dice } from '../../../dev/traffic/dice';
 import { DAY, HOUR, MINUTE } from '../../src/core/clock';
 import { isHeldOut, offenceOf, blockScopeOf } from '../../src/protection/blocks/auto/block-duration';
-import { rangeOfReturns } from '../../src/reporting/savings/count-range';
+import { rangeOfReturns } from '../../src/protection/blocks/auto/return-rate';
 import { BOUNCES, CARRIER, createScene, HOSTING, IDLES, networkWith, VPN } from './scene';
 
 const HOME = { ip: '203.0.113.9' };

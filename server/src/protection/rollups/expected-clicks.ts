@@ -13,7 +13,8 @@ import { map, max, min, xorBy } from 'lodash-es';
 import { DataTypes } from 'sequelize';
 import { defineModel } from '../../core/db/model';
 import { select, type Bind } from '../../core/db/sql';
-import { measuredRate, readHoldoutSample } from '../blocks/auto/holdout';
+import { readHoldoutSample } from '../blocks/auto/holdout';
+import { measuredRate } from '../blocks/auto/return-rate';
 import { accountIndexAt } from '../connections/former-accounts';
 import { LOOK_BACK_DAYS } from './offender-clicks';
 import type { HeldTotals } from './state';
@@ -37,7 +38,7 @@ const expectedDays = defineModel<ExpectedDayRow>('expected_days', {
 /** The longest range and the one before it. Older days stay as they are. */
 const REVISED_DAYS = 62;
 /** An offender's earlier clicks lie on this many days at most, and so do its expected ones. */
-const LONGEST_RUN = LOOK_BACK_DAYS + 1;
+export const LONGEST_RUN = LOOK_BACK_DAYS + 1;
 const LEAD_DAYS = 2 * LONGEST_RUN;
 
 /** Counted from the period's first day, which is 0. */
@@ -53,8 +54,7 @@ export const EXCLUDED_OFFENDERS = `
          coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${accountIndexAt('listed_at', 'google')} as account_index,
          blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
          greatest(${dayNumberOf('listed_at')} + 1, 0) - blocked_on as first_day,
-         ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day,
-         ${dayNumberOf("coalesce(ended_at, 'infinity')")} > ${dayNumberOf('listed_at')} as stayed_overnight
+         ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day
     from exclusion_periods, lateral (select ${dayNumberOf('blocked_at')} as blocked_on) block
    where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
      and (ended_at is null or ended_at >= $start::timestamptz)`;
@@ -77,11 +77,15 @@ const expectedThrough = (day: string): string => `
 export const expectedBetween = (first: string, last: string): string =>
   `(${expectedThrough(last)} - ${expectedThrough(`${first} - 1`)})`;
 
+// Rounding the running sum carries a day's fraction of a click over to the next.
 const BY_DAY = `
-  select $domainId::uuid as "domainId", $from::date + blocked_on + nth as day, account_index as "accountIndex", campaign_id as "campaignId",
-         round(sum(${expectedBetween('nth', 'nth')}))::integer as clicks
-    from (${EXCLUDED_OFFENDERS}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
-   where stayed_overnight group by 2, 3, 4`;
+  select $domainId::uuid as "domainId", day, account_index as "accountIndex", campaign_id as "campaignId",
+         (round(sum(clicks) over so_far) - round(sum(clicks) over so_far - clicks))::integer as clicks
+    from (select $from::date + blocked_on + nth as day, account_index, campaign_id,
+                 sum(${expectedBetween('nth', 'nth')}) as clicks
+            from (${EXCLUDED_OFFENDERS}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
+           group by 1, 2, 3) days
+  window so_far as (partition by account_index, campaign_id order by day)`;
 
 /**
  * Works the recent days out again, and gives those that changed. The coming days are written too, as if the list stayed

@@ -48,7 +48,7 @@ const en = {
     'Google investigates the last 60 days, and pays what it finds as credit.',
     'Google does not bill the clicks that it has already found invalid. Those overlap with the fake clicks here, so the two are never added.',
     "The cost is an estimate: each fake click at its campaign's average cost per click that day.",
-    'The form also asks for ad groups. Look them up in Google Ads from the campaigns and keywords above.',
+    'The form also asks for ad groups. The CSV gives each click\'s ad group ID where it is known.',
   ],
   madeBy: (day: string): string => `Made by Clickweir on ${day}.`,
 };
@@ -95,7 +95,7 @@ const ptBR: RefundTexts = {
     'O Google investiga os últimos 60 dias e devolve o que encontra na forma de crédito.',
     'O Google não cobra os cliques que já considerou inválidos. Eles coincidem em parte com os cliques falsos daqui, por isso os dois nunca são somados.',
     'O custo é uma estimativa: cada clique falso vale o custo médio por clique da campanha naquele dia.',
-    'O formulário também pede os grupos de anúncios. Consulte-os no Google Ads a partir das campanhas e palavras-chave acima.',
+    'O formulário também pede os grupos de anúncios. O CSV traz o ID do grupo de cada clique, quando ele é conhecido.',
   ],
   madeBy: (day) => `Gerado pelo Clickweir em ${day}.`,
 };

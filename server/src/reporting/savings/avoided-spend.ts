@@ -4,15 +4,15 @@ import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import { select, type Bind } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { FEWEST_OFFENDERS, measuredRate, readHoldoutSample } from '../../protection/blocks/auto/holdout';
+import { readHoldoutSample } from '../../protection/blocks/auto/holdout';
+import { FEWEST_OFFENDERS, measuredRate, rangeOfReturns } from '../../protection/blocks/auto/return-rate';
 import { findAccount } from '../../protection/connections/ad-accounts';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
 import { IS_CHOSEN } from '../../protection/connections/prices';
 import { addUp } from '../../protection/rollups/days';
-import { bindPeriod, EXCLUDED_OFFENDERS, expectedBetween } from '../../protection/rollups/expected-clicks';
+import { bindPeriod, EXCLUDED_OFFENDERS, expectedBetween, LONGEST_RUN } from '../../protection/rollups/expected-clicks';
 import { NO_SUMS, readDaySums, type AccountSums } from '../figures/account-figures';
 import { flushedPeriod } from '../figures/period';
-import { rangeOfReturns } from './count-range';
 
 const OFFENDERS_LISTED = 50;
 
@@ -25,13 +25,14 @@ const OFFENDERS = `
 const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / days_before::float8 end';
 
 /** With the clicks that they are assumed to have been kept from, at least and at most. */
-type Excluded = Between & { offenders: number; days: number };
+type Excluded = Between & { offenders: number; days: number; countedDays: number };
 
 async function sumOffenders({ db }: Dependencies, bind: Bind): Promise<Excluded> {
   const [sums] = await select(
     db,
     `select count(distinct network) as offenders, coalesce(sum(days), 0) as days,
-            floor(coalesce(sum(expected) filter (where clicks_before > 1 and stayed_overnight), 0) / 2) as low,
+            coalesce(sum(greatest(least(last_day, ${LONGEST_RUN}) - first_day + 1, 0)), 0) as "countedDays",
+            floor(coalesce(sum(expected) filter (where clicks_before > 1), 0) / 2) as low,
             round(coalesce(sum(days * greatest(${REPEATS_A_DAY}, 1 / 7::float8)), 0)) as high
        from (${OFFENDERS}) offenders`,
     bind,
@@ -45,7 +46,7 @@ async function listOffenders({ db }: Dependencies, bind: Bind): Promise<Excluded
     `select abbrev(network::inet) as value, blocked_at as "blockedAt", max(clicks_before) as "clicksBefore",
             max(days_before) as "daysBefore", max(arrived) as arrived, sum(expected) as "expectedClicks"
        from (${OFFENDERS}) offenders
-      where stayed_overnight and expected > 0
+      where expected > 0
       group by network, blocked_at order by "expectedClicks" desc, network limit ${OFFENDERS_LISTED}`,
     bind,
   );
@@ -102,6 +103,7 @@ export async function estimateAvoidedSpend(
     offenders,
     blockedOffenders: excluded.offenders,
     blockedDays: round(excluded.days, 1),
+    countedDays: excluded.countedDays,
     heldOutOffenders: sample.offenders,
     heldOutReturns: sample.returns,
     returnsPerDay: rate,

@@ -1,5 +1,5 @@
 import type { Sequelize, Transaction } from 'sequelize';
-import { DAY, SECOND, shift } from '../../../core/clock';
+import { DAY, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 
 /** What the offenders whom the holdout left unblocked did in the last 30 days. */
@@ -13,11 +13,10 @@ export interface HoldoutSample {
   most: number;
 }
 
-export const FEWEST_OFFENDERS = 5;
 const WINDOW = 30 * DAY;
 
 /** As `start_day` and `end_day` have it. */
-const dayNumber = (instant: Date): number => instant.getTime() / SECOND / (DAY / SECOND);
+const dayNumber = (instant: Date): number => instant.getTime() / DAY;
 
 /** An offender's returns are one count, so all its days go with them, also those before the window. */
 export async function readHoldoutSample(
@@ -38,9 +37,4 @@ export async function readHoldoutSample(
     transaction,
   );
   return sample as HoldoutSample;
-}
-
-/** An unblocked offender's clicks a day. Null until five have been watched, for five days in all. */
-export function measuredRate({ offenders, days, returns }: HoldoutSample): number | null {
-  return offenders >= FEWEST_OFFENDERS && days >= FEWEST_OFFENDERS ? returns / days : null;
 }

@@ -1,6 +1,7 @@
 import type { Between } from '@clickweir/contract';
-import type { HoldoutSample } from '../../protection/blocks/auto/holdout';
+import type { HoldoutSample } from './holdout';
 
+export const FEWEST_OFFENDERS = 5;
 /** The normal deviate that leaves 2.5% on each side. */
 const DEVIATE = 1.96;
 /** One sample in twenty has none of a kind of offender of which it should have this many. */
@@ -23,4 +24,13 @@ export function rangeOfReturns({ returns, squares, most }: HoldoutSample, scale:
     low: Math.floor(scale * gammaQuantile(returns, squares, -DEVIATE)),
     high: Math.ceil(scale * gammaQuantile(returns + UNSEEN * missed, squares + UNSEEN * missed ** 2, DEVIATE)),
   };
+}
+
+/**
+ * An unblocked offender's clicks a day, at the low end of that range: a sample that holds one busy offender would
+ * overstate Savings. Null until five have been watched, for five days in all.
+ */
+export function measuredRate(sample: HoldoutSample): number | null {
+  if (Math.min(sample.offenders, sample.days) < FEWEST_OFFENDERS) return null;
+  return gammaQuantile(sample.returns, sample.squares, -DEVIATE) / sample.days;
 }
