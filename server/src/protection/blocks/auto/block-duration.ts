@@ -3,8 +3,6 @@ import { DAY } from '../../../core/clock';
 import type { NetworkFacts } from '../../network/facts';
 import { isDataCentre, neighbourhoodOf } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
-import type { Evidence } from '../../scoring/evidence';
-import { DAY_SECONDS } from '../../scoring/history/click-history';
 import type { ProtectedDomain, Visit } from '../../scoring/visit';
 import type { Offence } from './offences';
 import { isSharedAddress, sharedBlockLength } from './sharing';
@@ -33,14 +31,4 @@ export function offenceOf(visit: Visit, assessment: Assessment): Offence {
     until: at + (shared ? sharedBlockLength(assessment.evidence) : visit.domain.blockDays * DAY),
     shared,
   };
-}
-
-/** How often, and over how many days, the offender had already clicked from this scope. */
-export function paceOf(
-  { own, histories, network }: Evidence,
-  { shared }: Offence,
-): { repeats: number; repeatDays: number } {
-  const { records } = (isDataCentre(network) && histories.range) || histories.address;
-  const its = shared ? records.filter(({ device }) => device === own.device) : records;
-  return { repeats: its.length, repeatDays: Math.max(0, own.at - (its[0] ?? own).at) / DAY_SECONDS };
 }

@@ -9,9 +9,6 @@ export interface BlockPeriodRow {
   startedAt: Date;
   endsAt: Date;
   heldOut: boolean;
-  /** Its clicks before the one that began the period, and the days that they took. */
-  repeats: number;
-  repeatDays: number;
   /** A held-out offender's clicks that its blocks would have prevented. */
   returns: number;
   offences: Offence[];
@@ -23,8 +20,6 @@ export const blockPeriods = defineModel<BlockPeriodRow>('block_periods', {
   startedAt: { type: DataTypes.DATE, primaryKey: true },
   endsAt: DataTypes.DATE,
   heldOut: DataTypes.BOOLEAN,
-  repeats: DataTypes.INTEGER,
-  repeatDays: DataTypes.REAL,
   returns: DataTypes.INTEGER,
   offences: DataTypes.JSON,
 });

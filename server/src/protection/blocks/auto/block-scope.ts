@@ -94,11 +94,11 @@ export class BlockScope {
     this.changedPeriods.add(this.period);
   }
 
-  convict(offence: Offence, opening: Pick<BlockPeriodRow, 'heldOut' | 'repeats' | 'repeatDays'>): void {
-    if (this.period?.heldOut !== opening.heldOut) {
+  convict(offence: Offence, heldOut: boolean): void {
+    if (this.period?.heldOut !== heldOut) {
       const { domainId, value: scope } = this;
       const startedAt = new Date(offence.at);
-      this.period = { domainId, scope, startedAt, endsAt: startedAt, returns: 0, offences: [], ...opening };
+      this.period = { domainId, scope, startedAt, endsAt: startedAt, returns: 0, offences: [], heldOut };
     }
     this.revise([...this.period.offences, offence], offence.ip, 'merge');
   }

@@ -1,7 +1,7 @@
 import type { Assessment } from '../../scoring/assess';
 import { isEngaged } from '../../scoring/outcome';
 import type { Visit } from '../../scoring/visit';
-import { isHeldOut, offenceOf, paceOf } from './block-duration';
+import { isHeldOut, offenceOf } from './block-duration';
 import type { BlockScope } from './block-scope';
 import { provesShared } from './sharing';
 
@@ -35,7 +35,7 @@ export function enforce(
   const wasBlocked = scope.isBlocked(ip);
   const offence = offenceOf(visit, assessment);
   // An offender who was blocked before the holdout began stays blocked.
-  const opening = { heldOut: heldOut && (scope.period?.heldOut ?? !wasBlocked), ...paceOf(evidence, offence) };
-  scope.convict(offence, opening);
-  return !wasBlocked && !opening.heldOut;
+  const isSpared = heldOut && (scope.period?.heldOut ?? !wasBlocked);
+  scope.convict(offence, isSpared);
+  return !wasBlocked && !isSpared;
 }
