@@ -35,6 +35,7 @@ test('a visitor is found, explained, unblocked, blocked by device, allowed and e
   await expect(page.getByText('203.0.113.9 is on your allowlist.')).toBeVisible();
 
   await page.getByRole('button', { name: "Erase this visitor's data" }).click();
+  await expect(page.getByRole('dialog')).toContainText('Its clicks leave your totals, the ledger and the refund pack.');
   await button(page, 'Erase').click();
   await expect(page.getByText('No one is flagged')).toBeVisible();
 });
