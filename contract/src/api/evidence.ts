@@ -96,7 +96,7 @@ export type LedgerClick = Static<typeof LedgerClick>;
 /** How far back Google investigates. */
 export const REFUND_DAYS = 60;
 
-/** Covers one Google account's chosen campaigns. A former account has no `account`, and no figures from Google. */
+/** Covers one Google account's chosen campaigns. A former account has no `account`, and its figures are as it was left. */
 export const RefundPack = Type.Object({
   ...reportHeading,
   customerId: Nullable(Type.String()),

@@ -51,7 +51,7 @@ export function RefundContents({ pack, query }: { pack: RefundPack; query: Route
       <AdTrafficCard points={pack.days} caption={t('refundPack.seenOnSite')} />
       <Facts
         title={t('refundPack.forTheForm')}
-        footer={pack.customerId && !pack.account ? t('refundPack.former') : undefined}
+        footer={pack.customerId && !pack.account && pack.invalidClicks === null ? t('refundPack.former') : undefined}
         facts={[
           [t('refundPack.customerId'), pack.customerId],
           [t('refundPack.dates'), `${format.dayWithYear(from)} – ${format.dayWithYear(to)}`],
@@ -62,7 +62,7 @@ export function RefundContents({ pack, query }: { pack: RefundPack; query: Route
             pack.deniedClicks > 0 &&
               joinFacts(format.number(pack.deniedClicks), format.money(pack.deniedMicros, pack.currency)),
           ],
-          [t('refundPack.alreadyInvalid'), pack.account && format.number(pack.invalidClicks)],
+          [t('refundPack.alreadyInvalid'), pack.invalidClicks !== null && format.number(pack.invalidClicks)],
         ]}
       />
     </>

@@ -19,8 +19,9 @@ const spendOf = async (site) => (await site.read('getSavings')).fakeSpend;
 async function refundPackOf({ user, domainId }, more = {}) {
   const input = { query: { domainId, ...more } };
   const file = async (route) => (await user.send(route, input)).text();
-  const rows = (await file('exportRefundClicks')).trim().split('\n').length - 1;
-  return { ...(await user.call('getRefundPack', input)), rows, page: await file('exportRefundSummary') };
+  const csv = await file('exportRefundClicks');
+  const rows = csv.trim().split('\n').length - 1;
+  return { ...(await user.call('getRefundPack', input)), csv, rows, page: await file('exportRefundSummary') };
 }
 
 test('only the chosen campaigns count, each at its own price', async () => {
@@ -58,17 +59,20 @@ test("a visitor's clicks cost their own campaign's price", async () => {
 
 test('clicks stay with the account that they came under', async () => {
   const [usd, jpy] = ['USD', 'JPY'].map((currency) => stack.google.addAccount({ ...pricedAccount(), currency }));
+  jpy.campaigns[0].name = 'Tokyo';
+  jpy.campaignDays.forEach((day) => (day.costMicros *= 100));
   const site = await stack.openSite({ account: usd, person: stack.google.addPerson({ accounts: [usd, jpy] }) });
   async function switchTo({ id }) {
     await stack.wait();
     await site.user.call('chooseAdAccount', { params: { id: site.connection.id }, body: { externalAccountId: id } });
     await stack.wait();
   }
-  await addFakes(site, Array(15).fill('1'));
+  await addFakes(site, [...Array(15).fill('1'), '2']);
+  await site.user.call('chooseCampaigns', { params: { id: site.connection.id }, body: { campaignIds: ['1'] } });
   await switchTo(jpy);
   await addFakes(site, ['1', null]);
 
-  expect(await spendOf(site)).toEqual({ clicks: 2, micros: dollars(15.05) });
+  expect(await spendOf(site)).toEqual({ clicks: 2, micros: dollars(1505) });
   expect(await refundPackOf(site)).toMatchObject({ customerId: jpy.id, currency: 'JPY', fakeClicks: 2, rows: 2 });
   const former = await refundPackOf(site, { customerId: usd.id });
   expect(former).toMatchObject({
@@ -76,14 +80,19 @@ test('clicks stay with the account that they came under', async () => {
     currency: 'USD',
     fakeClicks: 15,
     rows: 15,
-    fakeSpendMicros: null,
+    fakeSpendMicros: dollars(150),
   });
   expect(former.page).toContain(`${usd.id.slice(3, 6)}-${usd.id.slice(6)}`);
-  expect(former.page).not.toMatch(/[¥$]\d/);
+  expect(former.page).toContain('<td>Dear (1)</td><td>15</td><td>$150.00</td>');
+  expect(former.csv).toContain(',Dear,');
 
   await switchTo(usd);
-  expect(await refundPackOf(site)).toMatchObject({ fakeClicks: 15, rows: 15, fakeSpendMicros: dollars(150) });
-  expect((await site.user.call('getOverview')).items).toMatchObject([{ fakeSpendMicros: dollars(150) }]);
+  expect(await refundPackOf(site)).toMatchObject({ fakeClicks: 16, rows: 16, fakeSpendMicros: dollars(150.1) });
+  expect((await site.user.call('getOverview')).items).toMatchObject([{ fakeSpendMicros: dollars(150.1) }]);
+
+  await site.user.call('disconnect', { params: { id: site.connection.id } });
+  await stack.wait();
+  expect(await refundPackOf(site, { customerId: jpy.id })).toMatchObject({ rows: 2, fakeSpendMicros: null });
 });
 
 test("made-up campaign ids crowd out none of the account's own, even one that is known only later", async () => {

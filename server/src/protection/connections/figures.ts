@@ -5,7 +5,7 @@ import type { Transaction } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { campaignsDiscovered, figuresChanged } from './events';
-import { formerAccounts } from './former-accounts';
+import { archiveKeyOf, formerAccounts } from './former-accounts';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
 export interface PlatformCampaign {
@@ -105,7 +105,7 @@ export function storeFigures(deps: Dependencies, connection: ConnectionRow, figu
   });
 }
 
-/** For a domain that leaves its ad account. The clicks so far stay that account's. */
+/** The clicks so far stay with the account that is left, and so do Google's prices until it is disconnected. */
 export async function deleteFigures(
   deps: Dependencies,
   connection: ConnectionRow,
@@ -114,13 +114,16 @@ export async function deleteFigures(
   const { db, clock } = deps;
   const { domainId, platform, externalAccountId, accountName: name, currency } = connection;
   if (!externalAccountId) return;
-  await formerAccounts(db).create(
+  const former = await formerAccounts(db).create(
     { domainId, platform, externalAccountId, name, currency, leftAt: clock.now() },
     { transaction },
   );
+  const keepsPrices = platform === 'google' && !connection.disconnectingSince;
   for (const table of ['campaigns', 'metric_days']) {
-    const sql = `delete from ${table} where domain_id = $domainId and platform = $platform`;
-    await execute(db, sql, { domainId, platform }, transaction);
+    const sql = keepsPrices
+      ? `update ${table} set platform = $archiveKey where domain_id = $domainId and platform = $platform`
+      : `delete from ${table} where domain_id = $domainId and starts_with(platform, $platform)`;
+    await execute(db, sql, { domainId, platform, archiveKey: archiveKeyOf(former) }, transaction);
   }
   if (platform === 'google') {
     await execute(db, 'delete from keyword_days where domain_id = $domainId', { domainId }, transaction);

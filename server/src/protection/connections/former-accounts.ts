@@ -29,6 +29,9 @@ export const accountIndexAt = (instant: string, platform: Platform): string =>
 export const ACCOUNT_INDEX_OF_CLICK = `case platform
   ${PLATFORMS.map((platform) => `when '${platform}' then ${accountIndexAt('started_at', platform)}`).join(' ')} end`;
 
+/** Takes the place of `platform` in a former Google account's campaigns and figures, which its refund pack needs. */
+export const archiveKeyOf = ({ id }: { id: number }): string => `google:${id}`;
+
 export interface AccountHistory {
   /** Oldest first. */
   former: FormerAccountRow[];

@@ -10,6 +10,8 @@ export interface AccountScope {
   domainId: string;
   platform: Platform;
   accountIndexes: number[];
+  /** Only for an account that the domain has left. */
+  archiveKey?: string | null;
 }
 
 const IN_SCOPE = 'domain_id = $domainId and day between $from and $to';
@@ -36,6 +38,7 @@ export const CAMPAIGN_DAYS = `
 
 export const bindCampaignDays = (scope: AccountScope, { from, to }: DaySpan): Bind => ({
   ...scope,
+  platform: scope.archiveKey ?? scope.platform,
   from,
   to,
   dimension: `${scope.platform}Campaign`,

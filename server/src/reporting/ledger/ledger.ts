@@ -58,8 +58,8 @@ export async function readClicks(
     db,
     `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, msclkid, fbclid) as "clickId",
             host(ip) as ip, country, device_type as "deviceType", campaign_id as "campaignId",
-            (select name from campaigns c where c.domain_id = $domainId and c.platform = s.platform
-                and c.external_id = s.campaign_id) as "campaignName",
+            (select name from campaigns c where c.domain_id = $domainId and c.external_id = s.campaign_id
+                and c.platform = coalesce($archiveKey::text, s.platform)) as "campaignName",
             keyword, ad_network as network, placement, case when fake then 'fake' else 'valid' end as verdict,
             risk_score as "riskScore", reasons, under_block as "underBlock", denied,
             ${IN_CLICK_REPORT} as confirmed,
@@ -68,7 +68,7 @@ export async function readClicks(
        from (${CLICK_BY_CLICK}) s
       where ${compact(conditions).join(' and ')}
       order by started_at desc, id desc limit $limit`,
-    { ...only?.bind, domainId, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
+    { archiveKey: null, ...only?.bind, domainId, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
   );
   // In place: spread copies pile up in the old heap during a long export.
   return rows.map((row) => Object.assign(row, { at: row.at.toISOString() }));

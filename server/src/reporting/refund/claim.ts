@@ -4,9 +4,9 @@ import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
 import { findAccount, type AdAccount } from '../../protection/connections/ad-accounts';
-import { loadAccountHistory, accountIndexAt } from '../../protection/connections/former-accounts';
+import { accountIndexAt, archiveKeyOf, loadAccountHistory } from '../../protection/connections/former-accounts';
 import { IS_CHOSEN } from '../../protection/connections/prices';
-import type { AccountScope } from '../../protection/rollups/campaign-days';
+import { bindCampaignDays, type AccountScope } from '../../protection/rollups/campaign-days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
 import type { ClickCondition } from '../ledger/ledger';
 
@@ -17,13 +17,13 @@ export interface Claim {
   /** Every Google account that the domain has had, the latest first, and the one that is claimed for. */
   accounts: RefundPack['accounts'];
   owner?: Pick<AdAccount, 'externalAccountId' | 'currency'>;
-  /** That account while it is connected. Its prices and its campaigns' names go with the connection. */
+  /** That account while it is connected. */
   connected?: AdAccount;
   /** Its fake clicks and its clicks from blocked devices. */
   clicks: ClickCondition;
 }
 
-const IS_CLAIMED = `platform = $platform and (fake or denied) and (campaign_id is null or ${IS_CHOSEN})
+const IS_CLAIMED = `platform = 'google' and (fake or denied) and (campaign_id is null or ${IS_CHOSEN})
   and ${accountIndexAt('started_at', 'google')} = any($accountIndexes::integer[])`;
 
 /** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */
@@ -57,13 +57,14 @@ export async function findClaim(
   if (customerId && !owner) throw invalidField('customerId');
 
   const accountIndexes = history.indexesOf('google', owner?.externalAccountId);
-  const scope = { domainId: domain.id, platform: 'google' as const, accountIndexes };
+  const archiveKey = owner && 'leftAt' in owner ? archiveKeyOf(owner) : null;
+  const scope = { domainId: domain.id, platform: 'google' as const, accountIndexes, archiveKey };
   return {
     period,
     scope,
     accounts: all.map(({ externalAccountId, name }) => ({ customerId: externalAccountId, name })),
     owner,
     connected: owner === current ? current : undefined,
-    clicks: { sql: IS_CLAIMED, bind: { ...scope, ...history.ends } },
+    clicks: { sql: IS_CLAIMED, bind: { ...bindCampaignDays(scope, period), ...history.ends } },
   };
 }

@@ -1,5 +1,6 @@
 import { listDays, NO_VALUE, OTHER_VALUES, type RefundPack } from '@clickweir/contract';
-import { keyBy } from 'lodash-es';
+import { groupBy, keyBy, map } from 'lodash-es';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, presentAccount } from '../../protection/connections/ad-accounts';
 import { addUp } from '../../protection/rollups/days';
@@ -13,7 +14,6 @@ import {
   readCampaignSums,
   type AccountSums,
 } from '../figures/account-figures';
-import { readCampaigns } from '../figures/campaigns';
 import type { Claim } from './claim';
 
 export interface AffectedCampaign {
@@ -25,19 +25,16 @@ export interface AffectedCampaign {
 export const claimedClicks = (sums: Pick<AccountSums, 'fakeClicks' | 'deniedClicks'>): number =>
   sums.fakeClicks + sums.deniedClicks;
 
-/** Without a connection, all that is known of a campaign is the id that its clicks carried. */
-async function readAffectedCampaigns(
-  deps: Dependencies,
-  { connected, scope, period }: Claim,
-): Promise<AffectedCampaign[]> {
-  const campaigns = connected
-    ? (await readCampaigns(deps, scope, period)).map(({ campaign, sums }) => ({ ...campaign, sums }))
-    : (await readCampaignSums(deps, scope, period)).map(({ campaignId, ...sums }) => ({
-        externalId: campaignId === NO_VALUE || campaignId === OTHER_VALUES ? null : campaignId,
-        name: null,
-        sums,
-      }));
-  return campaigns.filter(({ sums }) => claimedClicks(sums) > 0);
+const NAMES = 'select external_id as id, name from campaigns where domain_id = $domainId and platform = $platform';
+
+/** Ids that are none of the account's share a row. Without its campaigns, the clicks' own ids are all that is known. */
+async function readAffectedCampaigns(deps: Dependencies, { scope, period, clicks }: Claim): Promise<AffectedCampaign[]> {
+  const known = await select<{ id: string; name: string }>(deps.db, NAMES, clicks.bind);
+  const names = new Map(known.map(({ id, name }) => [id, name]));
+  const hasRow = (id: string): boolean => (names.size > 0 ? names.has(id) : id !== NO_VALUE && id !== OTHER_VALUES);
+  const affected = (await readCampaignSums(deps, scope, period)).filter(claimedClicks);
+  const rows = groupBy(affected, ({ campaignId }) => (hasRow(campaignId) ? campaignId : ''));
+  return map(rows, (sums, id) => ({ externalId: id || null, name: names.get(id) ?? null, sums: addUp(NO_SUMS, sums) }));
 }
 
 export async function readRefundPack(
@@ -50,8 +47,8 @@ export async function readRefundPack(
     readDaySums(deps, scope, period),
     readAffectedCampaigns(deps, claim),
   ]);
-  const isDelivered = connected !== undefined && hasDelivered(connected, period);
   const total = addUp(NO_SUMS, accountDays);
+  const isDelivered = connected ? hasDelivered(connected, period) : total.clicks > 0;
   const sumsOf = keyBy(accountDays, 'day');
   const pack = {
     period,
