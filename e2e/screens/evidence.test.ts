@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { addDays } from '@clickweir/contract';
+import { addDays, dayOf } from '@clickweir/contract';
 import type { Locator, Page } from '@playwright/test';
 import { sumBy } from 'lodash-es';
 import Papa from 'papaparse';
+import { connectGoogle } from '../../dev/support/connect-google';
 import { sendFakeClick } from '../../dev/support/hits';
 import { openApp } from '../support/app';
 import { button, chip, expect, expectTiles, tile } from './fixtures';
@@ -102,6 +103,26 @@ test('the refund pack downloads its summary and clicks, for 60 days or chosen da
   await page.getByLabel('From').fill(from);
   await expectTiles(page, { 'Fake clicks': String(recent.length) });
   expect(rowsOf(await download(row(page, 'Fake clicks (CSV)')))).toHaveLength(recent.length);
+});
+
+test('the refund pack of an account that the domain has left keeps its cost', async ({ page, stack }) => {
+  const user = await stack.addUser();
+  const domain = await user.addDomain();
+  const campaignDays = [{ campaignId: '1', date: dayOf(new Date(), 'UTC'), clicks: 1, costMicros: 7e6 }];
+  const campaigns = [{ id: '1', name: 'Shoes' }];
+  const account = stack.google.addAccount({ name: 'Old shop', timeZone: 'UTC', campaigns, campaignDays });
+  const next = stack.google.addAccount({ name: 'New shop', timeZone: 'UTC', currency: 'JPY' });
+  const person = stack.google.addPerson({ accounts: [account, next] });
+  const { connection } = await connectGoogle(user, stack.google, domain.id, { account, person });
+  await sendFakeClick(stack.url, domain, { ip: '192.0.2.70' });
+  const readPack = () => user.call('getRefundPack', { query: { domainId: domain.id } });
+  await expect.poll(readPack).toMatchObject({ fakeSpendMicros: 7e6 });
+  await user.call('chooseAdAccount', { params: { id: connection.id }, body: { externalAccountId: next.id } });
+
+  await openApp(page, user, '/refund-pack', 'en');
+  await expect(page.getByText('Nothing to claim')).toBeVisible();
+  await chip(page, 'Old shop').click();
+  await expect(page.getByText('$7.00')).toBeVisible();
 });
 
 test('with auto-block off, the Dashboard shows what would have been blocked', async ({ page, stack, seeded }) => {
