@@ -1,3 +1,3 @@
 export const unusedPaceSchema = `
-select;
+alter table block_periods drop repeats, drop repeat_days, drop offender;
 `;
