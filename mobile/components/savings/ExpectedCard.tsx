@@ -46,9 +46,7 @@ export function ExpectedCard({ avoided }: { avoided: AvoidedSpend }): ReactNode 
   return (
     <Card role="group" aria-label={title} title={title} action={<Pill quiet label={t('savings.estimate')} />}>
       <Figure variant="hero" value={number(expectedClicks)} />
-      <Text variant="small">
-        {t(isMeasured ? 'savings.expected.measured' : 'savings.expected.assumed')}
-      </Text>
+      <Text variant="small">{t(isMeasured ? 'savings.expected.measured' : 'savings.expected.assumed')}</Text>
       <WorkingLines>
         <FactRow label={t('savings.expected.offenders')} value={number(avoided.blockedOffenders)} />
         {hasHoldout && <FactRow label={t('savings.expected.heldOut')} value={number(avoided.heldOutOffenders)} />}

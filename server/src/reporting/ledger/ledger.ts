@@ -68,7 +68,15 @@ export async function readClicks(
        from (${CLICK_BY_CLICK}) s
       where ${compact(conditions).join(' and ')}
       order by started_at desc, id desc limit $limit`,
-    { archiveKey: null, ...only?.bind, domainId, limit, at: after?.at, id: after?.id, ...boundsOfSpan(period, period.timeZone) },
+    {
+      archiveKey: null,
+      ...only?.bind,
+      domainId,
+      limit,
+      at: after?.at,
+      id: after?.id,
+      ...boundsOfSpan(period, period.timeZone),
+    },
   );
   // In place: spread copies pile up in the old heap during a long export.
   return rows.map((row) => Object.assign(row, { at: row.at.toISOString() }));

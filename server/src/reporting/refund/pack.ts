@@ -28,7 +28,10 @@ export const claimedClicks = (sums: Pick<AccountSums, 'fakeClicks' | 'deniedClic
 const NAMES = 'select external_id as id, name from campaigns where domain_id = $domainId and platform = $platform';
 
 /** Ids that are none of the account's share a row. Without its campaigns, the clicks' own ids are all that is known. */
-async function readAffectedCampaigns(deps: Dependencies, { scope, period, clicks }: Claim): Promise<AffectedCampaign[]> {
+async function readAffectedCampaigns(
+  deps: Dependencies,
+  { scope, period, clicks }: Claim,
+): Promise<AffectedCampaign[]> {
   const known = await select<{ id: string; name: string }>(deps.db, NAMES, clicks.bind);
   const names = new Map(known.map(({ id, name }) => [id, name]));
   const hasRow = (id: string): boolean => (names.size > 0 ? names.has(id) : id !== NO_VALUE && id !== OTHER_VALUES);

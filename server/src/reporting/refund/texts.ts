@@ -48,7 +48,7 @@ const en = {
     'Google investigates the last 60 days, and pays what it finds as credit.',
     'Google does not bill the clicks that it has already found invalid. Those overlap with the fake clicks here, so the two are never added.',
     "The cost is an estimate: each fake click at its campaign's average cost per click that day.",
-    'The form also asks for ad groups. The CSV gives each click\'s ad group ID where it is known.',
+    "The form also asks for ad groups. The CSV gives each click's ad group ID where it is known.",
   ],
   madeBy: (day: string): string => `Made by Clickweir on ${day}.`,
 };
