@@ -2,7 +2,7 @@ export * from './api/accounts';
 export * from './api/blocks';
 export * from './api/connections';
 export * from './api/domains';
-export * from './api/evidence';
+export * from './api/exports';
 export * from './api/health';
 export * from './api/exclusions';
 export * from './api/leads';

@@ -3,7 +3,7 @@ import { accountRoutes } from './api/accounts';
 import { blockRoutes } from './api/blocks';
 import { connectionRoutes } from './api/connections';
 import { domainRoutes } from './api/domains';
-import { evidenceRoutes } from './api/evidence';
+import { exportRoutes } from './api/exports';
 import { healthRoutes } from './api/health';
 import { exclusionRoutes } from './api/exclusions';
 import { leadRoutes } from './api/leads';
@@ -22,7 +22,7 @@ export const routes = {
   ...healthRoutes,
   ...reportRoutes,
   ...visitorRoutes,
-  ...evidenceRoutes,
+  ...exportRoutes,
   ...scoringRoutes,
   ...blockRoutes,
   ...connectionRoutes,

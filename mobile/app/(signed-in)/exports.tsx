@@ -1,6 +1,6 @@
 import { planIncludes } from '@clickweir/contract';
 import type { ReactNode } from 'react';
-import { FileRow } from '@/components/evidence/FileRow';
+import { FileRow } from '@/components/exports/FileRow';
 import { Screen } from '@/components/layout/Screen';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { RowGroup } from '@/components/ui/RowGroup';

@@ -1,8 +1,8 @@
 import type { Verdict } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { ClickList } from '@/components/evidence/ClickList';
-import { SAVE_ICON } from '@/components/evidence/FileRow';
-import { MissingClicks } from '@/components/evidence/MissingClicks';
+import { ClickList } from '@/components/exports/ClickList';
+import { SAVE_ICON } from '@/components/exports/FileRow';
+import { MissingClicks } from '@/components/exports/MissingClicks';
 import { Screen } from '@/components/layout/Screen';
 import { BreakdownCards } from '@/components/reports/BreakdownCards';
 import { RangeChips } from '@/components/reports/RangeChips';

@@ -1,7 +1,7 @@
 import { REFUND_DAYS, type DaySpan } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { DaySpanFields } from '@/components/evidence/DaySpanFields';
-import { RefundContents } from '@/components/evidence/RefundContents';
+import { DaySpanFields } from '@/components/exports/DaySpanFields';
+import { RefundContents } from '@/components/exports/RefundContents';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { ZoneNote } from '@/components/reports/ZoneNote';

@@ -40,14 +40,14 @@ it('refuses a user more heavy calls while a few are under way, and nobody else',
 
 it('stops reading for a download that stalls, and then cuts it off', async () => {
   let [megabytes, hasEnded] = [0, false];
-  async function* pieces() {
+  async function* chunks() {
     for (; megabytes < 200; megabytes += 1) yield ['a'.repeat(1e6)];
   }
   const server = await listen(
     express().use(async (_request, response) => {
       const setTimeout = response.setTimeout.bind(response);
       response.setTimeout = (milliseconds) => setTimeout(milliseconds / 100);
-      await sendCsv(response, { name: 'big.csv', locale: 'en', columns: { value: (row) => row }, pieces: pieces() });
+      await sendCsv(response, { name: 'big.csv', locale: 'en', columns: { value: (row) => row }, chunks: chunks() });
       hasEnded = true;
     }),
   );

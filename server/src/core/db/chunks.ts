@@ -9,5 +9,3 @@ export async function* readInChunks<Row>(read: (limit: number, last?: Row) => Pr
     yield rows;
   } while (rows.length === ROWS_PER_READ);
 }
-
-export { select as selectChunk } from './sql';

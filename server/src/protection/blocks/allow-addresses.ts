@@ -10,7 +10,7 @@ import { splitRanges } from './split-range';
 import { unblock } from './unblock';
 import { holds } from './values';
 
-// What one address leaves of a /24. Of a /64 it leaves 64, an eighth of Google's list.
+// A /24 less one address takes this many entries. A /64 less one takes 64, an eighth of Google's list.
 const MOST_BLOCKS_UNASKED = 8;
 
 function countManualBlocks({ db }: Dependencies, { domain, transaction }: LockedDomain): Promise<number> {

@@ -1,10 +1,9 @@
-import type { Platform } from '@clickweir/contract';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 
 export const campaigns = defineModel('campaigns', {
   domainId: column.uuid.key(),
-  platform: column.text.of<Platform>().key(),
+  platform: column.text.key(),
   externalId: column.text.key(),
   id: column.uuid.key(),
   connectionId: column.uuid,
@@ -16,7 +15,7 @@ export type PlatformCampaign = Pick<RowOf<typeof campaigns>, 'externalId' | 'nam
 
 export const campaignDays = defineModel('metric_days', {
   domainId: column.uuid.key(),
-  platform: column.text.of<Platform>().key(),
+  platform: column.text.key(),
   day: column.day.key(),
   campaignId: column.text.key(),
   clicks: column.bigint,

@@ -1,33 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { DaySpan } from '@clickweir/contract';
 import { chunk, map, uniqBy } from 'lodash-es';
-import type { Transaction } from 'sequelize';
+import { Op, type Transaction } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
+import { adaptersOf } from './adapters';
 import { campaignsDiscovered, figuresChanged } from './events';
+import { campaignDays, keywordDays, type CampaignDay, type KeywordDay, type PlatformCampaign } from './figure-models';
 import { archiveKeyOf, formerAccounts } from './former-accounts';
 import { connections, lockConnection, type ConnectionRow } from './model';
-
-export interface PlatformCampaign {
-  externalId: string;
-  name: string;
-  status: string;
-}
-
-export interface CampaignDay {
-  campaignId: string;
-  day: string;
-  clicks: number;
-  impressions: number;
-  conversions: number;
-  costMicros: number;
-  /** Null on a platform that does not report them. */
-  invalidClicks: number | null;
-}
-
-export interface KeywordDay extends Pick<CampaignDay, 'campaignId' | 'day' | 'clicks' | 'costMicros'> {
-  keyword: string;
-}
 
 /** All that a platform reports for the days of `span`, with one row for each key. */
 export interface Figures {
@@ -72,9 +53,9 @@ const ADD_KEYWORD_DAYS = `
 export function storeFigures(deps: Dependencies, connection: ConnectionRow, figures: Figures): Promise<boolean> {
   const { db, clock } = deps;
   const { id, domainId, platform, externalAccountId } = connection;
-  const { span, campaignDays, keywordDays } = figures;
+  const { span } = figures;
   const inSpan = ({ day }: { day: string }): boolean => day >= span.from && day <= span.to;
-  const campaigns = uniqBy(figures.campaigns, 'externalId').map((campaign) => ({ ...campaign, id: randomUUID() }));
+  const listed = uniqBy(figures.campaigns, 'externalId').map((campaign) => ({ ...campaign, id: randomUUID() }));
 
   return db.transaction(async (transaction) => {
     const current = await lockConnection(db, id, transaction);
@@ -85,19 +66,18 @@ export function storeFigures(deps: Dependencies, connection: ConnectionRow, figu
         await execute(db, sql, { ...bind, rows: JSON.stringify(rows) }, transaction);
       }
     };
-    const theseDays = 'domain_id = $domainId and day between $from and $to';
+    const theseDays = { domainId, day: { [Op.between]: [span.from, span.to] } };
 
-    const [newCampaign] = await select(db, NEW_CAMPAIGN, { ...bind, ids: map(campaigns, 'externalId') }, transaction);
-    await write(SAVE_CAMPAIGNS, campaigns);
+    const [newCampaign] = await select(db, NEW_CAMPAIGN, { ...bind, ids: map(listed, 'externalId') }, transaction);
+    await write(SAVE_CAMPAIGNS, listed);
     if (newCampaign) await campaignsDiscovered.publish(deps, connection, transaction);
-    // Google leaves out a day that was restated to nothing. Meta leaves out the real days of archived campaigns.
-    if (platform === 'google') {
-      await execute(db, `delete from metric_days where ${theseDays} and platform = $platform`, bind, transaction);
+    if (adaptersOf(deps)[platform].omitsOnlyEmptyDays) {
+      await campaignDays(db).destroy({ where: { ...theseDays, platform }, transaction });
     }
-    await write(ADD_CAMPAIGN_DAYS, campaignDays.filter(inSpan));
-    if (keywordDays) {
-      await execute(db, `delete from keyword_days where ${theseDays}`, bind, transaction);
-      await write(ADD_KEYWORD_DAYS, keywordDays.filter(inSpan));
+    await write(ADD_CAMPAIGN_DAYS, figures.campaignDays.filter(inSpan));
+    if (figures.keywordDays) {
+      await keywordDays(db).destroy({ where: theseDays, transaction });
+      await write(ADD_KEYWORD_DAYS, figures.keywordDays.filter(inSpan));
     }
     await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
     await figuresChanged.publish(deps, { ...connection, span }, transaction);
@@ -125,8 +105,6 @@ export async function deleteFigures(
       : `delete from ${table} where domain_id = $domainId and starts_with(platform, $platform)`;
     await execute(db, sql, { domainId, platform, archiveKey: archiveKeyOf(former) }, transaction);
   }
-  if (platform === 'google') {
-    await execute(db, 'delete from keyword_days where domain_id = $domainId', { domainId }, transaction);
-  }
+  if (platform === 'google') await keywordDays(db).destroy({ where: { domainId }, transaction });
   await figuresChanged.publish(deps, connection, transaction);
 }

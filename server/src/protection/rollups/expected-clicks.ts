@@ -10,8 +10,8 @@ import {
   type Period,
 } from '@clickweir/contract';
 import { map, max, min, xorBy } from 'lodash-es';
-import { DataTypes } from 'sequelize';
-import { defineModel } from '../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import { select, type Bind } from '../../core/db/sql';
 import { readHoldoutSample } from '../blocks/auto/holdout';
 import { measuredRate } from '../blocks/auto/return-rate';
@@ -19,21 +19,14 @@ import { accountIndexAt } from '../connections/former-accounts';
 import { LOOK_BACK_DAYS } from './offender-clicks';
 import type { HeldTotals } from './state';
 
-interface ExpectedDayRow {
-  domainId: string;
-  day: string;
-  accountIndex: number;
-  campaignId: string;
-  clicks: number;
-}
-
-const expectedDays = defineModel<ExpectedDayRow>('expected_days', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  day: { type: DataTypes.DATEONLY, primaryKey: true },
-  accountIndex: { type: DataTypes.INTEGER, primaryKey: true },
-  campaignId: { type: DataTypes.TEXT, primaryKey: true },
-  clicks: DataTypes.INTEGER,
+const expectedDays = defineModel('expected_days', {
+  domainId: column.uuid.key(),
+  day: column.day.key(),
+  accountIndex: column.integer.key(),
+  campaignId: column.text.key(),
+  clicks: column.integer,
 });
+type ExpectedDayRow = RowOf<typeof expectedDays>;
 
 /** The longest range and the one before it. Older days stay as they are. */
 const REVISED_DAYS = 62;

@@ -2,8 +2,7 @@ import { boundsOfSpan, Id, type LedgerClick, type Period, type Verdict } from '@
 import { compact } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { handle } from '../../accounts/handler';
-import { selectChunk } from '../../core/db/chunks';
-import type { Bind } from '../../core/db/sql';
+import { select, type Bind } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { CursorTime, fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { IN_CLICK_REPORT } from '../../platforms/google/reports/click-lookups';
@@ -54,7 +53,7 @@ export async function readClicks(
     only?.sql,
     after && 'started_at <= $at and (started_at, id) < ($at, $id)',
   ];
-  const rows = await selectChunk<Omit<Click, 'at'> & { at: Date }>(
+  const rows = await select<Omit<Click, 'at'> & { at: Date }>(
     db,
     `select id, visitor_id as "visitorId", started_at as at, platform, coalesce(gclid, msclkid, fbclid) as "clickId",
             host(ip) as ip, country, device_type as "deviceType", campaign_id as "campaignId",

@@ -9,7 +9,7 @@ import { isSharedAddress, sharedBlockLength } from './sharing';
 
 const HOLDOUT_ONE_IN = 10;
 
-/** The addresses that one offender is taken to command, and within which blocks merge. Home IPv4 ranges never do. */
+/** The addresses that one offender is assumed to control, and within which blocks merge. Home IPv4 ranges never do. */
 export function blockScopeOf(ip: string, network: NetworkFacts): string {
   return ip.includes(':') || isDataCentre(network) ? neighbourhoodOf(ip) : ip;
 }

@@ -1,25 +1,16 @@
-import { DataTypes } from 'sequelize';
-import { defineModel } from '../../../core/db/model';
+import { column } from '../../../core/db/column';
+import { defineModel, type RowOf } from '../../../core/db/model';
 import type { Offence } from './offences';
 
 /** A stretch of time for which an offender is blocked, or would be but for the holdout. */
-export interface BlockPeriodRow {
-  domainId: string;
-  scope: string;
-  startedAt: Date;
-  endsAt: Date;
-  heldOut: boolean;
+export const blockPeriods = defineModel('block_periods', {
+  domainId: column.uuid.key(),
+  scope: column.cidr.key(),
+  startedAt: column.timestamp.key(),
+  endsAt: column.timestamp,
+  heldOut: column.boolean,
   /** A held-out offender's clicks that its blocks would have prevented. */
-  returns: number;
-  offences: Offence[];
-}
-
-export const blockPeriods = defineModel<BlockPeriodRow>('block_periods', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  scope: { type: DataTypes.CIDR, primaryKey: true },
-  startedAt: { type: DataTypes.DATE, primaryKey: true },
-  endsAt: DataTypes.DATE,
-  heldOut: DataTypes.BOOLEAN,
-  returns: DataTypes.INTEGER,
-  offences: DataTypes.JSON,
+  returns: column.integer,
+  offences: column.json.of<Offence[]>(),
 });
+export type BlockPeriodRow = RowOf<typeof blockPeriods>;

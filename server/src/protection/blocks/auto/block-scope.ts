@@ -1,4 +1,4 @@
-import { networkHolds, type BlockSource } from '@clickweir/contract';
+import { covers, type BlockSource } from '@clickweir/contract';
 import { isMatch, partition } from 'lodash-es';
 import { CLOCK_SLACK } from '../../../core/clock';
 import { lineOf } from '../../scoring/address';
@@ -14,7 +14,7 @@ interface LiveBlock {
   until: number;
   /** It is on Google's list. */
   listed: boolean;
-  /** It was imported and got no slot. A first offence is judged as if it were not there, and earns it one. */
+  /** An imported block without a slot. Its first offence counts as a new auto block, which gets it a slot. */
   awaitsOffence: boolean;
 }
 
@@ -103,7 +103,7 @@ export class BlockScope {
     this.revise([...this.period.offences, offence], offence.ip, 'merge');
   }
 
-  /** Gives a click the full block after all, when the rest of its visit has removed the doubt behind a short one. */
+  /** Lengthens a short block when the rest of the visit shows that the address is not shared after all. */
   reconsider(sessionId: string, judge: () => Offence): void {
     const short = this.period?.offences.find((offence) => offence.shared && offence.sessionId === sessionId);
     const offence = short && judge();
@@ -179,8 +179,4 @@ export class BlockScope {
     if (this.changes.get(value)?.action === 'add') this.changes.delete(value);
     else this.changes.set(value, { action });
   }
-}
-
-export function covers(value: string, ip: string): boolean {
-  return value === ip || (value.includes('/') && networkHolds(value, ip));
 }

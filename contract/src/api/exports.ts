@@ -127,7 +127,7 @@ const OptionalRangeQuery = Type.Object({ domainId: Id, range: Type.Optional(Rang
 const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as const;
 const csvExport = { ...domainRead, produces: 'text/csv', heavy: true } as const;
 
-export const evidenceRoutes = {
+export const exportRoutes = {
   getSavings: route({
     ...domainRead,
     path: '/savings',
