@@ -27,6 +27,7 @@ import { listSumsSchema } from './26-list-sums';
 import { heartbeatClockSchema } from './27-heartbeat-clock';
 import { unusedPaceSchema } from './28-unused-pace';
 import { serverLogsSchema } from './29-server-logs';
+import { sourcesSchema } from './30-sources';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -59,4 +60,5 @@ export const migrations: Record<string, string> = {
   '27-heartbeat-clock': heartbeatClockSchema,
   '28-unused-pace': unusedPaceSchema,
   '29-server-logs': serverLogsSchema,
+  '30-sources': sourcesSchema,
 };
