@@ -94,3 +94,20 @@ test('any bytes in an address give short, printable text', () => {
     }),
   );
 });
+
+test.each([
+  ['/unsubscribe/first.last+shop@mail.example.com.br/done', '/unsubscribe/[email]/done'],
+  ['/u/jo%C3%A3o%40mail.example', '/u/[email]'],
+  ['/u/reader%2540mail.example', '/u/[email]'],
+  ["/to=o'reader@mail.example;step=2", '/to=[email];step=2'],
+  ...['/@shop.example', '/logo@2x.png', '/docs/kit@1.2.3', '/map/@-23.5,-46.6'].map((path) => [path, path]),
+])('the path %s is kept as %s', (path, kept) => {
+  expect(readLanding(new URL(`https://shop.example${path}`)).path).toBe(kept);
+});
+
+test('no campaign value keeps an e-mail address, even one that its length would cut', () => {
+  const names = ['utm_source', 'utm_medium', 'utm_campaign', 'utm_term', 'network', 'placement'];
+  const landing = landingOf(`gclid=A&${names.map((name) => `${name}=${'x'.repeat(190)}+reader%40mail.example`).join('&')}`);
+  expect(landing.utmCampaign).toMatch(/ \[email]$/);
+  expect(JSON.stringify(landing)).not.toContain('reader');
+});

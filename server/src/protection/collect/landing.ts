@@ -42,6 +42,11 @@ const PLAIN = /^[!-~]*$/;
 const UNFILLED_PLACEHOLDER = /^(\{.*\}|undefined|null)$/;
 // Control characters, bytes that were no UTF-8, a pair cut in half, and marks that reverse the text around them.
 const UNREADABLE = /[\p{Cc}\p{Cs}\uFFFD\u202A-\u202E\u2066-\u2069]/gu;
+// Also one that is still encoded, but not an image such as logo@2x.png.
+const MAIL_ADDRESS = /[^[\]\s/?&=#:;,()<>"\\|@]{1,64}(@|%40)(?!\dx\.)([\p{L}\p{N}-]+\.)+\p{L}{2,}/gu;
+
+/** Mailing tools put their reader's address into links, and the totals would keep it for good. */
+const maskMailAddresses = (text: string): string => (/@|%40/.test(text) ? text.replace(MAIL_ADDRESS, '[email]') : text);
 
 export function cleanText(text: string, maxLength = MAX_TEXT): string {
   const cut = text.slice(0, maxLength);
@@ -53,7 +58,7 @@ function readParameters(pairs: string[]): CampaignParameters {
   const parameters: Record<string, string> = {};
   new URLSearchParams(pairs.join('&')).forEach((text, typedName) => {
     const name = typedName.toLowerCase();
-    const value = CLICK_ID.test(name) ? cleanText(text, MAX_CLICK_ID).replace(AFTER_CLICK_ID, '') : cleanText(text);
+    const value = CLICK_ID.test(name) ? cleanText(text, MAX_CLICK_ID).replace(AFTER_CLICK_ID, '') : cleanText(maskMailAddresses(text));
     if (value && !UNFILLED_PLACEHOLDER.test(value)) parameters[name] ??= value;
   });
   return parameters;
@@ -66,7 +71,7 @@ function firstId(...candidates: (string | undefined)[]): string | null {
 export function readLanding(url: URL): Landing {
   const { path: encodedPath, pairs } = splitCampaign(url);
   const given = readParameters(pairs);
-  const path = cleanText(unescape(encodedPath), MAX_PATH);
+  const path = cleanText(maskMailAddresses(unescape(encodedPath)), MAX_PATH);
   const utmSource = given.utm_source?.toLowerCase() ?? null;
   const utmMedium = given.utm_medium?.toLowerCase() ?? null;
   const platform = platformOf(given);
