@@ -107,7 +107,9 @@ test.each([
 
 test('no campaign value keeps an e-mail address, even one that its length would cut', () => {
   const names = ['utm_source', 'utm_medium', 'utm_campaign', 'utm_term', 'network', 'placement'];
-  const landing = landingOf(`gclid=A&${names.map((name) => `${name}=${'x'.repeat(190)}+reader%40mail.example`).join('&')}`);
+  const landing = landingOf(
+    `gclid=A&${names.map((name) => `${name}=${'x'.repeat(190)}+reader%40mail.example`).join('&')}`,
+  );
   expect(landing.utmCampaign).toMatch(/ \[email]$/);
   expect(JSON.stringify(landing)).not.toContain('reader');
 });

@@ -58,7 +58,9 @@ function readParameters(pairs: string[]): CampaignParameters {
   const parameters: Record<string, string> = {};
   new URLSearchParams(pairs.join('&')).forEach((text, typedName) => {
     const name = typedName.toLowerCase();
-    const value = CLICK_ID.test(name) ? cleanText(text, MAX_CLICK_ID).replace(AFTER_CLICK_ID, '') : cleanText(maskMailAddresses(text));
+    const value = CLICK_ID.test(name)
+      ? cleanText(text, MAX_CLICK_ID).replace(AFTER_CLICK_ID, '')
+      : cleanText(maskMailAddresses(text));
     if (value && !UNFILLED_PLACEHOLDER.test(value)) parameters[name] ??= value;
   });
   return parameters;
