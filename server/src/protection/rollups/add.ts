@@ -1,28 +1,31 @@
 import { boundsOfSpan, PLATFORMS } from '@clickweir/contract';
+import { filter } from 'lodash-es';
 import { execute, select, type Bind } from '../../core/db/sql';
-import { changesAny, eachMeasure } from './dimensions';
+import { DAILY_DIMENSIONS, DIMENSION_NAMES, eachMeasure, NO_COUNTS } from './dimensions';
+import { dailyTotals } from './model';
 import { priceDays, reviseSavings } from './money-days';
 import { countArrivals } from './offender-clicks';
-import { addToSums } from './running-sums';
-import { placeValues, type Amounts, type LookedUp } from './slots';
+import { addToRunningTotals } from './running-totals';
 import type { HeldTotals } from './state';
+import { applyLimit, assignIds, deleteEmptyValues, type IdentifiedCounts, type ValueCounts } from './value-ids';
 
-// One JSON document is far cheaper to receive than thousands of rows.
+// The most visited values come first, and so get the last room in a list.
 const LOOK_UP = `
-  select json_agg(looked_up) as "values"
-    from (select dimension, value, array[${eachMeasure()}] as counts, slot, named_after as "namedAfter"
-            from counted c
-            left join lateral (select slot, named_after from list_values v
-                                where v.domain_id = $domainId and v.dimension = c.dimension and v.value = c.value
-                                limit 1) listed on true
-           where (${eachMeasure()}) <> (${eachMeasure(() => '0')})) looked_up`;
+  select dimension, value, value_id as "valueId", named_after as "namedAfter",
+         ${eachMeasure((column, name) => `${column} as "${name}"`)}
+    from counted c
+    left join lateral (select value_id, named_after from list_values v
+                        where v.domain_id = $domainId and v.dimension = c.dimension and v.value = c.value
+                        limit 1) listed on true
+   where (${eachMeasure()}) <> (${eachMeasure(() => '0')})
+   order by visits desc, value collate "C"`;
 
 const ADD_TO_DAY = `
   insert into daily_totals as d (domain_id, day, dimension, value, ${eachMeasure()})
-  select $domainId::uuid, $day::date, dimension, value, ${eachMeasure((_, index) => `counts[${index + 1}]`)}
-    from jsonb_to_recordset($placed::jsonb) as placed(dimension text, value text, counts integer[])
+  select $domainId::uuid, $day::date, *
+    from jsonb_to_recordset($rows::jsonb) as added(dimension text, value text, ${eachMeasure((_, name) => `"${name}" integer`)})
       on conflict (domain_id, dimension, day, value)
-      do update set ${eachMeasure((name) => `${name} = d.${name} + excluded.${name}`)}`;
+      do update set ${eachMeasure((column) => `${column} = d.${column} + excluded.${column}`)}`;
 
 export interface Addition {
   day: string;
@@ -32,37 +35,47 @@ export interface Addition {
    */
   queries: string;
   bind: Bind;
-  /** A rebuild comes to the later days by itself, and would otherwise rewrite all of their sums at every step. */
-  leavesLaterDays?: boolean;
+  /** For a rebuild, which will replace the later days' running totals anyway. */
+  skipsLaterDays?: boolean;
 }
 
-async function updateMoney(totals: HeldTotals, day: string, added: Amounts[]): Promise<void> {
+async function updateMoney(totals: HeldTotals, day: string, added: ValueCounts[]): Promise<void> {
   for (const platform of PLATFORMS) {
-    const changes = added.filter(({ dimension }) => dimension === `${platform}Campaign`);
-    if (changes.some(({ counts }) => changesAny(counts, 'fake_clicks', 'saved_clicks'))) {
-      await priceDays(totals, platform, { from: day, to: day });
-    }
+    const changed = added.some((row) => row.dimension === `${platform}Campaign` && (row.fakeClicks || row.savedClicks));
+    if (changed) await priceDays(totals, platform, { from: day, to: day });
   }
   const cameUnderBlock = added.some(
-    ({ dimension, counts }) => dimension === 'googleCampaign' && changesAny(counts, 'blocked_clicks', 'denied_clicks'),
+    (row) => row.dimension === 'googleCampaign' && (row.blockedClicks || row.deniedClicks),
   );
   if (cameUnderBlock && (await countArrivals(totals))) await reviseSavings(totals);
 }
 
-export async function addToTotals(
-  totals: HeldTotals,
-  { day, queries, bind, leavesLaterDays }: Addition,
-): Promise<void> {
-  const { db, transaction, domainId, timeZone, firstSummedDay } = totals;
-  const [found] = await select<{ values: LookedUp[] | null }>(
+async function deleteEmptied(totals: HeldTotals, day: string, added: ValueCounts[]): Promise<void> {
+  const { db, transaction, domainId, state } = totals;
+  for (const dimension of new Set(added.filter(({ visits }) => visits < 0).map((row) => row.dimension))) {
+    await dailyTotals(db).destroy({ where: { domainId, dimension, day, ...NO_COUNTS }, transaction });
+    // During a rebuild a value in use can look empty. The prune that follows it deletes these.
+    if (!state.rebuild) await deleteEmptyValues(totals, dimension);
+  }
+}
+
+export async function addToTotals(totals: HeldTotals, { day, queries, bind, skipsLaterDays }: Addition): Promise<void> {
+  const { db, transaction, domainId, timeZone } = totals;
+  const counted = await select<ValueCounts>(
     db,
     `with ${queries} ${LOOK_UP}`,
     { ...bind, ...totals.accounts.ends, ...boundsOfSpan({ from: day, to: day }, timeZone), domainId },
     transaction,
   );
-  if (!found?.values) return;
-  const placed = await placeValues(totals, day, found.values);
-  await execute(db, ADD_TO_DAY, { domainId, day, placed: JSON.stringify(placed) }, transaction);
-  if (day >= firstSummedDay) await addToSums(totals, day, leavesLaterDays ? day : 'infinity', placed);
-  await updateMoney(totals, day, placed);
+  if (counted.length === 0) return;
+  const added: IdentifiedCounts[] = [];
+  for (const dimension of DIMENSION_NAMES) {
+    const limited = await applyLimit(totals, dimension, day, filter(counted, { dimension }));
+    added.push(...(await assignIds(totals, dimension, limited)));
+  }
+  const daily = added.filter(({ dimension }) => DAILY_DIMENSIONS.includes(dimension));
+  await execute(db, ADD_TO_DAY, { domainId, day, rows: JSON.stringify(daily) }, transaction);
+  await addToRunningTotals(totals, day, skipsLaterDays ? day : 'infinity', added);
+  await deleteEmptied(totals, day, added);
+  await updateMoney(totals, day, daily);
 }

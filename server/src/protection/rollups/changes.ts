@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DataTypes, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
 import { DomainMap } from '../../accounts/domains/domain-map';
 import { MINUTE } from '../../core/clock';
-import { defineModel } from '../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import type { SessionWithClick } from '../traffic/clicks';
 import { entryOf } from './entries';
@@ -13,26 +14,17 @@ export interface SessionChange {
   after: SessionWithClick | null;
 }
 
-interface QueueRow {
-  domainId: string;
-  quarter: Date;
-  id: string;
-  recordedAt: Date;
-  size: number;
-  /** Sessions, as entries. */
-  added: unknown[][];
-  removed: unknown[][];
-}
-
-export const totalChanges = defineModel<QueueRow>('total_changes', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  quarter: { type: DataTypes.DATE, primaryKey: true },
-  id: { type: DataTypes.UUID, primaryKey: true },
-  recordedAt: DataTypes.DATE,
-  size: DataTypes.INTEGER,
-  added: DataTypes.JSON,
-  removed: DataTypes.JSON,
+export const totalChanges = defineModel('total_changes', {
+  domainId: column.uuid.key(),
+  quarter: column.timestamp.key(),
+  id: column.uuid.key(),
+  recordedAt: column.timestamp,
+  size: column.integer,
+  /** Sessions, as `entryOf` gives them. */
+  added: column.json.of<unknown[][]>(),
+  removed: column.json.of<unknown[][]>(),
 });
+type QueueRow = RowOf<typeof totalChanges>;
 
 const QUARTER = 15 * MINUTE;
 

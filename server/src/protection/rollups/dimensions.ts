@@ -1,4 +1,5 @@
 import { NO_KEYWORD, NO_VALUE, type Platform } from '@clickweir/contract';
+import { map, mapValues, snakeCase } from 'lodash-es';
 import { campaignValueOn } from './campaign-values';
 
 interface DimensionRule {
@@ -34,36 +35,36 @@ export const DIMENSIONS = {
 } satisfies Record<string, DimensionRule>;
 export type Dimension = keyof typeof DIMENSIONS;
 export const DIMENSION_NAMES = Object.keys(DIMENSIONS) as Dimension[];
+/** These are read day by day, from `daily_totals`. The others are lists, read from `running_totals`. */
+export const DAILY_DIMENSIONS: Dimension[] = ['site', 'hour', 'googleCampaign', 'metaCampaign'];
 
-/** Each column of `daily_totals`, and which sessions it counts. The running sums take the first three. */
+/** Each measure, and which sessions it counts. */
 const MEASURES = {
   visits: 'true',
-  ad_clicks: 'ad_click',
-  fake_clicks: 'ad_click and fake',
-  blocked_clicks: 'ad_click and fake and under_block',
-  denied_clicks: 'denied and platform is not null',
-  blocked_visitors: 'caused_block',
+  adClicks: 'ad_click',
+  fakeClicks: 'ad_click and fake',
+  blockedClicks: 'ad_click and fake and under_block',
+  deniedClicks: 'denied and platform is not null',
+  blockedVisitors: 'caused_block',
   // A click that is in Google's click report got through its exclusion.
-  saved_clicks: "ad_click and fake and platform = 'google' and excluded and not confirmed",
-  unguarded_clicks: 'ad_click and fake and not (guarded or under_block or caused_block)',
+  savedClicks: "ad_click and fake and platform = 'google' and excluded and not confirmed",
+  unguardedClicks: 'ad_click and fake and not (guarded or under_block or caused_block)',
 };
+export type SiteCounts = Record<keyof typeof MEASURES, number>;
+export const NO_COUNTS: SiteCounts = mapValues(MEASURES, () => 0);
 
-const MEASURE_NAMES = Object.keys(MEASURES);
-export const changesAny = (counts: number[], ...measures: (keyof typeof MEASURES)[]): boolean =>
-  measures.some((name) => counts[MEASURE_NAMES.indexOf(name)] !== 0);
-
-/** A piece of SQL for each measure, joined by commas. */
-export function eachMeasure(write: (column: string, index: number) => string = String): string {
-  return Object.keys(MEASURES).map(write).join(', ');
+/** SQL for each measure, joined by commas. By default, its column. */
+export function eachMeasure(write: (column: string, name: keyof SiteCounts) => string = String): string {
+  return map(MEASURES, (_, name) => write(snakeCase(name), name as keyof SiteCounts)).join(', ');
 }
 
 /** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */
 export function countEntries(entries: string): string {
   const values = Object.entries(DIMENSIONS).map(([name, { value }]) => `('${name}', ${value})`);
-  const amounts = Object.entries(MEASURES).map(([name, counts]) => `sign * ((${counts}) is true)::integer as ${name}`);
+  const amounts = eachMeasure((column, name) => `sign * ((${MEASURES[name]}) is true)::integer as ${column}`);
   return `
     select dimension, left(value, ${MAX_VALUE_LENGTH}) as value, ${eachMeasure((name) => `sum(${name}) as ${name}`)}
-      from (select *, ${amounts.join(', ')} from (${entries}) entries offset 0) amounts,
+      from (select *, ${amounts} from (${entries}) entries offset 0) amounts,
            lateral (values ${values.join(', ')}) counted_under (dimension, value)
      where value is not null
      group by 1, 2`;

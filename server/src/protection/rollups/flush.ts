@@ -7,11 +7,11 @@ import { repeat } from '../../core/repeat';
 import { rollUp, type Backlog } from './roll-up';
 
 const SWEEP_PAUSE = SECOND;
-/** Keeps the sweep's cost level however many domains are busy. The others wait for their turn, or for a read. */
+/** Limits a sweep's cost, however many domains are busy. The others wait for their turn, or for a read. */
 const DOMAINS_PER_SWEEP = 10;
-/** A read folds this many changes without being noticeably slower. */
+/** A read can roll up this many changes without being noticeably slower. */
 const SMALL_BACKLOG = 100;
-const MAX_HISTORY = 3 * SECOND;
+const MAX_LAG = 3 * SECOND;
 
 const BACKLOGS = `
   select domain_id as "domainId", sum(size) as size, min(recorded_at) as oldest, max(recorded_at) as newest
@@ -30,20 +30,20 @@ function findBacklogs({ db }: Dependencies, domainIds: string[]): Promise<SweptB
   );
 }
 
-/** Brings the domain's totals level with every hit committed so far. */
+/** Rolls up all of the domain's queued changes. */
 export async function flushTotals(deps: Dependencies, domainId: string): Promise<void> {
   const [backlog] = await findBacklogs(deps, [domainId]);
   if (backlog) await rollUp(deps, backlog);
 }
 
 /**
- * Comes before each read of the totals, which then sees all that was committed before it. The one exception is a
- * burst that the sweep is keeping up with: there the read click histories by a moment rather than wait.
+ * Call before reading the totals, so that they include every committed hit. During a burst that the worker is keeping
+ * up with, the read does not wait, and its figures are up to MAX_LAG old.
  */
 export async function flushBeforeRead(deps: Dependencies, domainIds: string[]): Promise<void> {
   const backlogs = await findBacklogs(deps, domainIds);
   const isRecent = (instant: Date | null): boolean =>
-    instant !== null && deps.clock.now().getTime() - instant.getTime() < MAX_HISTORY;
+    instant !== null && deps.clock.now().getTime() - instant.getTime() < MAX_LAG;
   const due = backlogs.filter(
     ({ flow, oldest, sweptAt }) => flow * backlogs.length <= SMALL_BACKLOG || !isRecent(oldest) || !isRecent(sweptAt),
   );
@@ -58,7 +58,7 @@ async function sweep(deps: Dependencies, stopping: AbortSignal): Promise<void> {
   );
   for (const backlog of backlogs) {
     await rollUp(deps, backlog, stopping).catch((error: unknown) => {
-      deps.log.warn({ err: error, domainId: backlog.domainId }, 'folding totals failed');
+      deps.log.warn({ err: error, domainId: backlog.domainId }, 'rolling up totals failed');
     });
   }
 }

@@ -27,7 +27,7 @@ const TAKE_OLDEST = `
     returning added, removed
   ), counted as (${countEntries(TAKEN_ENTRIES)})`;
 
-/** Folds one batch of one day's changes, and tells whether any recorded by `recordedBy` may be left. */
+/** Rolls up one batch of one day's changes, and tells whether any recorded by `recordedBy` may be left. */
 async function rollUpBatch(totals: HeldTotals, recordedBy: Date): Promise<boolean> {
   const { db, transaction, domainId, timeZone, state } = totals;
   const quarters = await select<{ quarter: Date; size: number }>(
@@ -40,9 +40,8 @@ async function rollUpBatch(totals: HeldTotals, recordedBy: Date): Promise<boolea
   if (!quarters[0]) return false;
 
   const day = dayOf(quarters[0].quarter, timeZone);
-  const { start, end } = boundsOfSpan({ from: day, to: day }, timeZone);
-  const { rebuild } = state;
-  const since = rebuild?.day === day && rebuild.step !== 'seek' ? (rebuild.countedUntil ?? start) : end;
+  const { end } = boundsOfSpan({ from: day, to: day }, timeZone);
+  const since = (state.rebuild?.day === day && state.rebuild.countedUntil) || end;
   await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
   return quarters.some(({ quarter }) => quarter >= end) || sumBy(quarters, 'size') > ENTRIES_PER_BATCH;
 }

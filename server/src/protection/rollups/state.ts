@@ -1,38 +1,12 @@
-import { addDays, dayOf } from '@clickweir/contract';
+import { omit } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
-import { execute, select } from '../../core/db/sql';
+import { domains } from '../../accounts/domains/model';
+import type { RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory, type AccountHistory } from '../connections/former-accounts';
-import type { Dimension } from './dimensions';
+import { totalChanges } from './changes';
 import { firstKeptDay } from './kept-days';
-
-/** A 31-day month, and two days by which a change of zone can set today back. */
-export const SUMMED_DAYS = 33;
-
-export interface ListState {
-  slots: number;
-  /** How many of them wait in `free_slots` for a new value. */
-  free: number;
-  /** The last day on which a new value found no room. */
-  fullOn: string | null;
-}
-
-export interface RebuildState {
-  day: string;
-  step: 'seek' | 'clear' | 'count';
-  /** While counting: the day's sessions that started before this instant are in the totals, and no others. */
-  countedUntil?: string;
-}
-
-export interface TotalsState {
-  lists: Partial<Record<Dimension, ListState>>;
-  /** When the worker last folded, and how many changes it found. */
-  sweptAt: Date | null;
-  sweptSize: number;
-  /** How far retention had come by last night. A longer setting brings no session back. */
-  keptSince: Date | null;
-  rebuild: RebuildState | null;
-}
+import { totalStates } from './model';
 
 /** One domain's totals while their lock is held. Changes to `state` are saved. */
 export interface HeldTotals {
@@ -44,9 +18,7 @@ export interface HeldTotals {
   accounts: AccountHistory;
   now: Date;
   firstKeptDay: string;
-  /** No list reaches further back, so earlier days need no running sums. */
-  firstSummedDay: string;
-  state: TotalsState;
+  state: RowOf<typeof totalStates>;
 }
 
 /**
@@ -62,51 +34,30 @@ export async function withTotals<Result>(
   const { db } = deps;
   if (!transaction) return db.transaction((own) => withTotals(deps, domainId, work, own));
 
-  const [state] = await select<TotalsState>(
-    db,
-    `insert into total_states (domain_id) values ($domainId)
-         on conflict (domain_id) do update set swept_at = total_states.swept_at
-     returning lists, swept_at as "sweptAt", swept_size as "sweptSize", kept_since as "keptSince", rebuild`,
-    { domainId },
-    transaction,
-  );
+  const ofDomain = { where: { domainId }, transaction };
+  await totalStates(db).bulkCreate([{ domainId }], { ignoreDuplicates: true, transaction });
+  const state = await totalStates(db).findOne({ ...ofDomain, lock: true, raw: true });
   // Read after the lock, which a change of zone or of ad account takes too.
-  const [domain] = await select<{ timeZone: string; holdout: boolean }>(
-    db,
-    'select report_time_zone as "timeZone", holdout from domains where id = $domainId and deleting_since is null',
-    { domainId },
-    transaction,
-  );
+  const domain = await domains(db).findOne({ where: { id: domainId, deletingSince: null }, raw: true, transaction });
   if (!domain || !state) {
-    await execute(db, 'delete from total_changes where domain_id = $domainId', { domainId }, transaction);
-    await execute(db, 'delete from total_states where domain_id = $domainId', { domainId }, transaction);
+    await totalChanges(db).destroy(ofDomain);
+    await totalStates(db).destroy(ofDomain);
     return undefined;
   }
 
   const before = JSON.stringify(state);
-  const { timeZone } = domain;
-  const now = deps.clock.now();
   const result = await work({
-    ...domain,
     db,
     transaction,
     domainId,
+    timeZone: domain.reportTimeZone,
+    holdout: domain.holdout,
     accounts: await loadAccountHistory(db, domainId, transaction),
-    now,
-    firstKeptDay: firstKeptDay(deps, timeZone, state.keptSince),
-    firstSummedDay: addDays(dayOf(now, timeZone), 1 - SUMMED_DAYS),
+    now: deps.clock.now(),
+    firstKeptDay: firstKeptDay(deps, domain.reportTimeZone, state.keptSince),
     state,
   });
-  if (JSON.stringify(state) === before) return result;
-  const { lists, rebuild } = state;
-  await execute(
-    db,
-    `update total_states
-        set lists = $lists, swept_at = $sweptAt, swept_size = $sweptSize, kept_since = $keptSince, rebuild = $rebuild
-      where domain_id = $domainId`,
-    { ...state, domainId, lists: JSON.stringify(lists), rebuild: rebuild && JSON.stringify(rebuild) },
-    transaction,
-  );
+  if (JSON.stringify(state) !== before) await totalStates(db).update(omit(state, 'domainId'), ofDomain);
   return result;
 }
 

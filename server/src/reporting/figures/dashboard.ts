@@ -1,15 +1,18 @@
-import { listDays, previousSpan, type DaySpan, type Figures } from '@clickweir/contract';
-import { mapValues } from 'lodash-es';
+import { listDays, previousSpan, type BreakdownRow, type DaySpan, type Figures } from '@clickweir/contract';
+import { map, mapValues } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import { findShownAccount, hasDelivered, presentAccount } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
-import { readMostFaked } from '../../protection/rollups/lists';
+import type { Dimension } from '../../protection/rollups/dimensions';
+import { readList } from '../../protection/rollups/lists';
 import { readHealth } from '../health/read-health';
 import { figuresOf, findAccountScope, moneyOf, NO_SUMS, pricedClicks, readDaySums } from './account-figures';
 import { comparableDays } from './comparison';
 import { asKeywordRow } from './keywords';
 import { flushedPeriod } from './period';
 import { readSeries } from './series';
+
+const TOP_FIVE = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
 
 export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
   const [period, account, healthOf] = await Promise.all([
@@ -20,10 +23,12 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
   const scope = await findAccountScope(deps, domain.id, platform);
-  const [accountDays, [topKeywords = [], topCountries = [], topDevices = []], siteDays, series] = await Promise.all([
+  const mostFaked = async (dimension: Dimension): Promise<BreakdownRow[]> =>
+    map(await readList(deps, { domainId: domain.id, dimension, span: period, ...TOP_FIVE }), 'row');
+  const [accountDays, [topKeywords, topCountries, topDevices], siteDays, series] = await Promise.all([
     // This is the slowest part, so each period has a connection of its own.
     Promise.all([period, before].map((span) => readDaySums(deps, scope, span))).then((days) => days.flat()),
-    readMostFaked(deps, { domainId: domain.id, dimensions: ['keyword', 'country', 'device'], span: period }, 5),
+    Promise.all([mostFaked('keyword'), mostFaked('country'), mostFaked('device')]),
     readSiteDays(deps, [domain.id], { from: before.from, to: period.to }),
     readSeries(deps, domain.id, period),
   ]);

@@ -5,7 +5,7 @@ import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
 
-interface Slot {
+interface Bucket {
   start: Date;
   date: string;
   hour: number | null;
@@ -15,7 +15,7 @@ const hourFormat = memoize(
   (timeZone: string) => new Intl.DateTimeFormat('en', { timeZone, hour: 'numeric', hourCycle: 'h23' }),
 );
 
-function hoursOf(period: Period, now: Date): Slot[] {
+function hoursOf(period: Period, now: Date): Bucket[] {
   const { start, end } = boundsOfSpan(period, period.timeZone);
   return range(start.getTime(), Math.min(end.getTime(), now.getTime() + 1), HOUR).map((time) => ({
     start: new Date(time),
@@ -24,27 +24,27 @@ function hoursOf(period: Period, now: Date): Slot[] {
   }));
 }
 
-function daysOf(period: Period): Slot[] {
+function daysOf(period: Period): Bucket[] {
   return listDays(period).map((date) => ({ start: startOfDay(date, period.timeZone), date, hour: null }));
 }
 
 export async function readSeries(deps: Dependencies, domainId: string, period: Period): Promise<Series> {
   const hourly = period.from === period.to;
-  const slots = hourly ? hoursOf(period, deps.clock.now()) : daysOf(period);
+  const buckets = hourly ? hoursOf(period, deps.clock.now()) : daysOf(period);
   const [traffic, blocks] = await Promise.all([
     readSiteDays(deps, [domainId], period, hourly ? 'hour' : 'site'),
-    select<{ slot: number; blocks: number }>(
+    select<{ bucket: number; blocks: number }>(
       deps.db,
-      `select width_bucket(quarter, $starts::timestamptz[]) - 1 as slot, greatest(sum(blocks), 0) as blocks
+      `select width_bucket(quarter, $starts::timestamptz[]) - 1 as bucket, greatest(sum(blocks), 0) as blocks
          from block_totals where domain_id = $domainId and quarter >= $start and quarter < $end group by 1`,
-      { domainId, starts: slots.map(({ start }) => start), ...boundsOfSpan(period, period.timeZone) },
+      { domainId, starts: buckets.map(({ start }) => start), ...boundsOfSpan(period, period.timeZone) },
     ),
   ]);
   const trafficOf = keyBy(traffic, hourly ? 'value' : 'day');
-  const blocksOf = keyBy(blocks, 'slot');
-  const points = slots.map(({ date, hour }, slot) => {
-    const { visits, adClicks, fakeClicks } = trafficOf[hourly ? slot : date] ?? NO_COUNTS;
-    return { date, hour, visits, adClicks, fakeClicks, blockedIps: blocksOf[slot]?.blocks ?? 0 };
+  const blocksOf = keyBy(blocks, 'bucket');
+  const points = buckets.map(({ date, hour }, bucket) => {
+    const { visits, adClicks, fakeClicks } = trafficOf[hourly ? bucket : date] ?? NO_COUNTS;
+    return { date, hour, visits, adClicks, fakeClicks, blockedIps: blocksOf[bucket]?.blocks ?? 0 };
   });
   return { interval: hourly ? 'hour' : 'day', points };
 }

@@ -1,0 +1,66 @@
+import { mapValues } from 'lodash-es';
+import { DataTypes } from 'sequelize';
+import { column, Column } from '../../core/db/column';
+import { defineModel } from '../../core/db/model';
+import { NO_COUNTS, type Dimension } from './dimensions';
+
+export interface ListState {
+  /** How many values count against the list's limit. */
+  inUse: number;
+  /** The last day on which a new value found no room. */
+  fullOn: string | null;
+}
+
+export interface RebuildState {
+  day: string;
+  /** Set once the day is begun: its sessions that started before this instant are in the totals, and no others. */
+  countedUntil?: string;
+}
+
+const domainId = column.uuid.key();
+const dimension = column.text.of<Dimension>().key();
+const integers = new Column<number[]>({ type: DataTypes.ARRAY(DataTypes.INTEGER) });
+
+export const totalStates = defineModel('total_states', {
+  domainId,
+  lists: column.jsonb.of<Partial<Record<Dimension, ListState>>>().default({}),
+  /** When the worker last rolled changes up, and how many it found. */
+  sweptAt: column.timestamp.nullable().default(null),
+  sweptSize: column.integer.default(0),
+  /** Retention's latest cutoff. Lengthening the retention brings no session back. */
+  keptSince: column.timestamp.nullable().default(null),
+  rebuild: column.jsonb.of<RebuildState>().nullable().default(null),
+});
+
+export const dailyTotals = defineModel('daily_totals', {
+  domainId,
+  dimension,
+  day: column.day.key(),
+  value: column.text.key(),
+  ...mapValues(NO_COUNTS, () => column.integer),
+});
+
+export const listValues = defineModel('list_values', {
+  domainId,
+  dimension,
+  value: column.text.key(),
+  valueId: column.integer,
+  /** The list was full through this day, so the value has its own counts only after it. */
+  namedAfter: column.day.nullable(),
+});
+
+export const runningTotals = defineModel('running_totals', {
+  domainId,
+  dimension,
+  chunk: column.integer.key(),
+  day: column.day.key(),
+  visits: integers,
+  adClicks: integers,
+  fakeClicks: integers,
+});
+
+export const blockTotals = defineModel('block_totals', {
+  domainId,
+  quarter: column.timestamp.key(),
+  blocks: column.integer,
+});

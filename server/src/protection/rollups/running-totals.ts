@@ -1,0 +1,67 @@
+/**
+ * A list over any span is one subtraction: its totals through the last day, less those before the first. A row holds
+ * a chunk of consecutive value ids as arrays, and a chunk has a row only for the days on which it changed.
+ */
+import { execute } from '../../core/db/sql';
+import type { Dimension } from './dimensions';
+import type { HeldTotals } from './state';
+import type { IdentifiedCounts } from './value-ids';
+
+/** Stored rows depend on it. Larger chunks are read faster, and written more slowly. */
+const CHUNK_SIZE = 128;
+const COUNTS = ['visits', 'adClicks', 'fakeClicks'] as const;
+const COLUMNS = ['visits', 'ad_clicks', 'fake_clicks'];
+export type ListCount = (typeof COUNTS)[number];
+
+const eachCount = (write: (column: string, name: string) => string): string =>
+  COLUMNS.map((column, index) => write(column, `"${COUNTS[index]}"`)).join(', ');
+
+const rowsOfChunk = (dimension: string): string => `
+  select day, ${COLUMNS.join()} from running_totals r
+   where r.domain_id = $domainId and r.dimension = ${dimension} and r.chunk = chunks.chunk`;
+const LATEST = 'order by day desc limit 1';
+
+/**
+ * Each value id of `$dimension` with its counts from `$from` to `$to`. Chunks that did not change in those days are
+ * left out. A difference can be negative between a change of zone and its rebuild.
+ */
+export const TOTALS_OVER_SPAN = `
+  select value_id, ${eachCount((column, name) => `greatest(${column} - coalesce(${column}_before, 0), 0) as ${name}`)}
+    from (select generate_series(chunk * ${CHUNK_SIZE}, (chunk + 1) * ${CHUNK_SIZE} - 1) as value_id,
+                 ${eachCount((column) => `unnest(through.${column}) as ${column}`)},
+                 ${eachCount((column) => `unnest(before.${column}) as ${column}_before`)}
+            from (select generate_series(0, max(chunk)) as chunk from running_totals
+                   where domain_id = $domainId and dimension = $dimension) chunks
+            join lateral (${rowsOfChunk('$dimension')} and day between $from and $to ${LATEST}) through on true
+            left join lateral (${rowsOfChunk('$dimension')} and day < $from ${LATEST}) before on true) ends`;
+
+const sumOfArrays = (a: string, b: string): string =>
+  `array(select coalesce(a, 0) + coalesce(b, 0) from (select unnest(${a}) as a, unnest(${b}) as b) pairs)`;
+
+const ADD = `
+  insert into running_totals (domain_id, dimension, chunk, day, ${COLUMNS.join()})
+  select $domainId::uuid, dimension, chunk, greatest(day, $day::date),
+         ${eachCount((column, name) => sumOfArrays(`stored.${column}`, `chunks.${name}`))}
+    from jsonb_to_recordset($chunks::jsonb)
+           as chunks(dimension text, chunk integer, ${eachCount((_, name) => `${name} integer[]`)}),
+         lateral (select latest.* from (values (1)) always
+                    left join (${rowsOfChunk('chunks.dimension')} and day <= $day ${LATEST}) latest on true
+                  union all ${rowsOfChunk('chunks.dimension')} and day > $day and day <= $lastDay) stored
+      on conflict (domain_id, dimension, chunk, day) do update set ${eachCount((column) => `${column} = excluded.${column}`)}`;
+
+/** Adds one day's counts to the running totals of the days from that one through `lastDay`. */
+export async function addToRunningTotals(
+  { db, transaction, domainId }: HeldTotals,
+  day: string,
+  lastDay: string,
+  added: IdentifiedCounts[],
+): Promise<void> {
+  const chunks: Record<string, { dimension: Dimension; chunk: number } & Record<ListCount, number[]>> = {};
+  for (const row of added) {
+    const { dimension, valueId } = row;
+    const chunk = Math.floor(valueId / CHUNK_SIZE);
+    const arrays = (chunks[dimension + chunk] ??= { dimension, chunk, visits: [], adClicks: [], fakeClicks: [] });
+    for (const count of COUNTS) arrays[count][valueId % CHUNK_SIZE] = row[count];
+  }
+  await execute(db, ADD, { domainId, day, lastDay, chunks: JSON.stringify(Object.values(chunks)) }, transaction);
+}
