@@ -26,15 +26,21 @@ function accountRow(prefix: string, account: Account): Row {
   };
 }
 
-function campaignRow(account: Account, campaignId: string, date?: string): Row {
-  const campaign = account.campaigns.find(({ id }) => id === campaignId);
-  return {
-    name: `customers/${account.id}/campaigns/${campaignId}`,
-    'campaign.id': campaignId,
-    'campaign.name': campaign?.name ?? `Campaign ${campaignId}`,
-    'campaign.status': campaign?.status ?? 'ENABLED',
-    'segments.date': date,
-  };
+/** A row for each item: its campaign's fields, and its own. */
+function campaignRows<Item extends { campaignId: string; date?: string }>(
+  account: Account,
+  items: Item[],
+  ownFields?: (item: Item, index: number) => Row,
+): Row[] {
+  const campaigns = new Map(account.campaigns.map((campaign) => [campaign.id, campaign]));
+  return items.map((item, index) => ({
+    name: `customers/${account.id}/campaigns/${item.campaignId}`,
+    'campaign.id': item.campaignId,
+    'campaign.name': campaigns.get(item.campaignId)?.name ?? `Campaign ${item.campaignId}`,
+    'campaign.status': campaigns.get(item.campaignId)?.status ?? 'ENABLED',
+    'segments.date': item.date,
+    ...ownFields?.(item, index),
+  }));
 }
 
 // 64-bit integers travel as strings, and doubles as numbers.
@@ -92,14 +98,16 @@ export const RESOURCES: Record<string, Resource> = {
     fields: [...CAMPAIGN_FIELDS, ...named('metrics', 'clicks impressions conversions cost_micros invalid_clicks')],
     rows: (account, { byDate }) =>
       byDate
-        ? account.campaignDays.map((day) => ({ ...campaignRow(account, day.campaignId, day.date), ...metricsRow(day) }))
-        : account.campaigns.map(({ id }) => campaignRow(account, id)),
+        ? campaignRows(account, account.campaignDays, metricsRow)
+        : campaignRows(
+            account,
+            account.campaigns.map(({ id }) => ({ campaignId: id })),
+          ),
   },
   keyword_view: {
     fields: [...CAMPAIGN_FIELDS, 'ad_group_criterion.keyword.text', ...named('metrics', 'clicks cost_micros')],
     rows: (account) =>
-      account.keywordDays.map((day, index) => ({
-        ...campaignRow(account, day.campaignId, day.date),
+      campaignRows(account, account.keywordDays, (day, index) => ({
         ...metricsRow(day),
         name: `customers/${account.id}/keywordViews/${day.campaignId}~${index}`,
         'ad_group_criterion.keyword.text': day.keyword,
@@ -108,8 +116,7 @@ export const RESOURCES: Record<string, Resource> = {
   click_view: {
     fields: [...CAMPAIGN_FIELDS, ...named('click_view', 'gclid keyword_info.text'), 'ad_group.id', 'metrics.clicks'],
     rows: (account) =>
-      account.clicks.map(({ gclid, keyword, campaignId, adGroupId, date }) => ({
-        ...campaignRow(account, campaignId, date),
+      campaignRows(account, account.clicks, ({ gclid, keyword, adGroupId, date }) => ({
         name: `customers/${account.id}/clickViews/${date}~${gclid}`,
         'click_view.gclid': gclid,
         'click_view.keyword_info.text': keyword,

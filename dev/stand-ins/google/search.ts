@@ -1,5 +1,5 @@
 import { addDays, dayOf } from '@clickweir/contract';
-import { camelCase, set } from 'lodash-es';
+import { camelCase, memoize, set } from 'lodash-es';
 import { hashToken } from '../../../server/src/core/secrets';
 import type { Account } from './account';
 import { AdsError } from './errors';
@@ -20,7 +20,10 @@ interface Condition {
 }
 
 const isMetric = (field: string): boolean => field.startsWith('metrics.');
-const jsonPath = (field: string): string => field.split('.').map(camelCase).join('.');
+const jsonPath = memoize((field: string): string => field.split('.').map(camelCase).join('.'));
+
+/** Each account's latest result. Like Google, the stand-in serves later pages without running the query again. */
+const latestResults = new WeakMap<Account, { query: string; rows: Row[] }>();
 
 function parseCondition(text: string): Condition {
   const [, field, from, to = from] =
@@ -69,12 +72,16 @@ export function search(world: World, account: Account, { query = '', pageToken, 
   if (byDate && !dates) throw new AdsError('queryError.EXPECTED_FILTERS_ON_DATE_RANGE');
 
   const isZero = (row: Row, field: string): boolean => isMetric(field) && Number(row[field]) === 0;
-  const rows = resource
-    .rows(account, { byDate, behaviours })
-    .filter((row) =>
-      conditions.every((range) => String(row[range.field]) >= range.from && String(row[range.field]) <= range.to),
-    )
-    .filter((row) => !byDate || metrics.length === 0 || !metrics.every((metric) => isZero(row, metric)));
+  const findRows = (): Row[] =>
+    resource
+      .rows(account, { byDate, behaviours })
+      .filter((row) =>
+        conditions.every((range) => String(row[range.field]) >= range.from && String(row[range.field]) <= range.to),
+      )
+      .filter((row) => !byDate || metrics.length === 0 || !metrics.every((metric) => isZero(row, metric)));
+  const latest = latestResults.get(account);
+  const rows = pageToken && latest?.query === query ? latest.rows : findRows();
+  latestResults.set(account, { query, rows });
 
   const end = Number(offset) + world.pageSize;
   const results = rows.slice(Number(offset), end).map((row) => {
