@@ -39,17 +39,10 @@ export function changesToCount({ clock }: Dependencies, changes: readonly Sessio
   const rows = new DomainMap<number, QueueRow>();
   const rowFor = ({ domainId, startedAt }: SessionWithClick): QueueRow => {
     const quarter = quarterOf(startedAt);
+    const key = { domainId, quarter: new Date(quarter), recordedAt };
     const row =
       rows.get(domainId, quarter) ??
-      rows.set(domainId, quarter, {
-        domainId,
-        quarter: new Date(quarter),
-        id: randomUUID(),
-        recordedAt,
-        size: 0,
-        added: [],
-        removed: [],
-      });
+      rows.set(domainId, quarter, { ...key, id: randomUUID(), size: 0, added: [], removed: [] });
     row.size += 1;
     return row;
   };

@@ -29,35 +29,30 @@ const OF_THE_LIST = 'from list_values v where domain_id = $domainId and dimensio
 /** With `is true`, PostgreSQL hashes the ids. As a join, this is a nested loop until a new domain has statistics. */
 const idIsIn = (query: string): string => `(value_id in (select value_id ${query})) is true`;
 
-/** The page's value ids, in order of name. */
+const HAS_TEXT = idIsIn(`${OF_THE_LIST} and strpos(plain_value, ${plainText('$containing::text')}) > 0`);
+/** The conditions on `value_id >= 0` and on `plain_value` always hold, and pick the partial index to use. */
+const valueWithId = (id: string): string => `${OF_THE_LIST} and value_id >= 0 and value_id = ${id}`;
+
 function pageByName({ descending, after }: ListRequest): string {
   const [direction, past] = descending ? ['desc', '<'] : ['asc', '>'];
-  const cursor = `select plain_value, value_id ${OF_THE_LIST} and value_id >= 0 and value_id = $afterId`;
+  const order = `order by plain_value ${direction}, value_id ${direction}`;
+  const pastCursor = `and (plain_value, value_id) ${past} (select plain_value, value_id ${valueWithId('$id')})`;
   return `
-    select value_id ${OF_THE_LIST} and plain_value is not null and ${idIsIn('from totals')}
-       ${after ? `and (plain_value, value_id) ${past} (${cursor})` : ''}
-     order by plain_value ${direction}, value_id ${direction} limit $limit`;
+    , page as (select value, plain_value, value_id ${OF_THE_LIST} and plain_value is not null
+                  and ${idIsIn('from totals')} ${after ? pastCursor : ''} ${order} limit $limit),
+      counts as materialized (select * from totals where ${idIsIn('from page')})
+    select value, 0 as key, counts.* from page join counts using (value_id) ${order}`;
 }
 
-function listQuery(list: ListRequest): string {
-  const { having, sort, descending, after, containing } = list;
+/** Ties go by ad clicks, and then the older value comes first. */
+function pageByCount({ sort, descending, after }: ListRequest): string {
   const [direction, past, minus] = descending ? ['desc', '<', '-'] : ['asc', '>', ''];
-  const key =
-    { value: '0', fraudRate: '"fakeClicks"::float8 / greatest("adClicks", 1)' }[sort as string] ?? `"${sort}"`;
-  const found = idIsIn(`${OF_THE_LIST} and strpos(plain_value, ${plainText('$containing::text')}) > 0`);
-  const pastCursor = `(key, "adClicks", ${minus}value_id) ${past} ($afterKey::float8, $afterClicks, ${minus}$afterId::integer)`;
-  const byKey = `key ${direction}, "adClicks" ${direction}, value_id`;
-  const [page, order] =
-    sort === 'value'
-      ? [`where ${idIsIn(`from (${pageByName(list)}) named`)}`, `plain_value ${direction}, value_id ${direction}`]
-      : [`${after ? `where ${pastCursor}` : ''} order by ${byKey} limit $limit`, byKey];
+  const key = sort === 'fraudRate' ? '"fakeClicks"::float8 / greatest("adClicks", 1)' : `"${sort}"`;
+  const order = `order by key ${direction}, "adClicks" ${direction}, value_id`;
+  const pastCursor = `where (${key}, "adClicks", ${minus}value_id) ${past} ($key::float8, $clicks, ${minus}$id::integer)`;
   return `
-    with totals as (
-      select *, ${key} as key from (${TOTALS_OVER_SPAN}) totals where "${having}" > 0 ${containing ? `and ${found}` : ''})
-    select value, value_id as "valueId", key, visits, "adClicks", "fakeClicks"
-      from (select * from totals ${page}) page,
-           lateral (select value, plain_value ${OF_THE_LIST} and value_id >= 0 and value_id = page.value_id limit 1) v
-     order by ${order}`;
+    select * from (select *, ${key} as key from totals ${after ? pastCursor : ''} ${order} limit $limit) page,
+                  lateral (select value ${valueWithId('page.value_id')} limit 1) named ${order}`;
 }
 
 /** One dimension's values with their totals over any span, in order. */
@@ -65,21 +60,14 @@ export async function readList(
   { db }: Dependencies,
   list: ListRequest,
 ): Promise<{ row: BreakdownRow; position: ListPosition }[]> {
-  const [afterKey, afterClicks, afterId] = list.after ?? [];
-  const bind = {
-    ...list,
-    ...list.span,
-    limit: Math.min(list.limit, Number.MAX_SAFE_INTEGER),
-    afterKey,
-    afterClicks,
-    afterId,
-  };
-  const rows = await select<Omit<BreakdownRow, 'fraudRate'> & { key: number; valueId: number }>(
+  const { span, having, sort, containing, after: [key, clicks, id] = [] } = list;
+  const rows = await select<Omit<BreakdownRow, 'fraudRate'> & { key: number; value_id: number }>(
     db,
-    listQuery(list),
-    bind,
+    `with totals as (select * from (${TOTALS_OVER_SPAN}) totals where "${having}" > 0 ${containing ? `and ${HAS_TEXT}` : ''})
+     ${sort === 'value' ? pageByName(list) : pageByCount(list)}`,
+    { ...list, ...span, limit: Math.min(list.limit, Number.MAX_SAFE_INTEGER), key, clicks, id },
   );
-  return rows.map(({ key, valueId, ...row }) => ({
+  return rows.map(({ key, value_id: valueId, ...row }) => ({
     row: { ...row, fraudRate: percentage(row.fakeClicks, row.adClicks) },
     position: [key, row.adClicks, valueId],
   }));

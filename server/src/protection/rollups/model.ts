@@ -59,6 +59,15 @@ export const runningTotals = defineModel('running_totals', {
   fakeClicks: integers,
 });
 
+/** Each day's savings and fake spend, for the overview. Pricing all campaigns of all domains at each read is slow. */
+export const moneyDays = defineModel('money_days', {
+  domainId,
+  day: column.day.key(),
+  platform: column.text.key(),
+  savingsMicros: column.double,
+  fakeSpendMicros: column.double,
+});
+
 export const blockTotals = defineModel('block_totals', {
   domainId,
   quarter: column.timestamp.key(),

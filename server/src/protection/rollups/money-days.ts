@@ -1,19 +1,17 @@
-/** Each day's savings and fake spend, kept for the overview. Pricing all campaigns of all domains at each read is slow. */
 import type { DaySpan, Platform } from '@clickweir/contract';
-import type { Transaction } from 'sequelize';
-import { execute, select } from '../../core/db/sql';
+import { Op, type Transaction } from 'sequelize';
+import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { bindCampaignDays, CAMPAIGN_DAYS, MONEY } from './campaign-days';
 import { reviseExpectedClicks } from './expected-clicks';
+import { moneyDays } from './model';
 import { countEarlierClicks } from './offender-clicks';
 import { withTotals, type HeldTotals } from './state';
 
-export const NO_MONEY = { savingsMicros: 0, fakeSpendMicros: 0 };
-type MoneyDay = typeof NO_MONEY & { domainId: string; platform: Platform; day: string };
-type AccountKey = Pick<MoneyDay, 'domainId' | 'platform'>;
+type AccountKey = { domainId: string; platform: Platform };
 
-const ALL_DAYS: DaySpan = { from: '-infinity', to: 'infinity' };
+const ALL_DAYS: DaySpan = { from: '1970-01-01', to: '9999-12-31' };
 
 /** Must follow each change to these days' fake or expected clicks. */
 export async function priceDays(
@@ -22,9 +20,8 @@ export async function priceDays(
   span = ALL_DAYS,
 ): Promise<void> {
   const bind = bindCampaignDays({ domainId, platform, accountIndexes: accounts.indexesOf(platform) }, span);
-  const outdated =
-    'delete from money_days where domain_id = $domainId and platform = $platform and day between $from and $to';
-  await execute(db, outdated, bind, transaction);
+  const day = { [Op.gte]: span.from, [Op.lte]: span.to };
+  await moneyDays(db).destroy({ where: { domainId, platform, day }, transaction });
   await execute(
     db,
     `insert into money_days (domain_id, day, platform, savings_micros, fake_spend_micros)
@@ -72,13 +69,4 @@ export const updateSavings: Job<{ domainId: string }> = {
 /** Must follow each change to the domain's exclusion periods or to its holdout switch. */
 export function requestSavingsUpdate(deps: Dependencies, domainId: string, transaction?: Transaction): Promise<void> {
   return enqueue(deps, updateSavings, { domainId }, { key: domainId, transaction });
-}
-
-export function readMoneyDays({ db }: Dependencies, domainIds: string[], span: DaySpan): Promise<MoneyDay[]> {
-  return select(
-    db,
-    `select domain_id as "domainId", platform, day, savings_micros as "savingsMicros", fake_spend_micros as "fakeSpendMicros"
-       from money_days where domain_id = any($domainIds::uuid[]) and day between $from and $to`,
-    { domainIds, ...span },
-  );
 }

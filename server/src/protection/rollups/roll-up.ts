@@ -1,11 +1,11 @@
-import { boundsOfSpan, dayOf } from '@clickweir/contract';
-import { sumBy } from 'lodash-es';
-import { select } from '../../core/db/sql';
+import { dayOf } from '@clickweir/contract';
+import { Op } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { addToTotals } from './add';
+import { totalChanges } from './changes';
 import { countEntries } from './dimensions';
 import { ENTRY_COLUMNS } from './entries';
-import { withTotals, type HeldTotals } from './state';
+import { withTotals } from './state';
 
 const ENTRIES_PER_BATCH = 5000;
 
@@ -27,25 +27,6 @@ const TAKE_OLDEST = `
     returning added, removed
   ), counted as (${countEntries(TAKEN_ENTRIES)})`;
 
-/** Rolls up one batch of one day's changes, and tells whether any recorded by `recordedBy` may be left. */
-async function rollUpBatch(totals: HeldTotals, recordedBy: Date): Promise<boolean> {
-  const { db, transaction, domainId, timeZone, state } = totals;
-  const quarters = await select<{ quarter: Date; size: number }>(
-    db,
-    `select quarter, sum(size) as size from total_changes
-      where domain_id = $domainId and recorded_at <= $recordedBy group by 1 order by 1`,
-    { domainId, recordedBy },
-    transaction,
-  );
-  if (!quarters[0]) return false;
-
-  const day = dayOf(quarters[0].quarter, timeZone);
-  const { end } = boundsOfSpan({ from: day, to: day }, timeZone);
-  const since = (state.rebuild?.day === day && state.rebuild.countedUntil) || end;
-  await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
-  return quarters.some(({ quarter }) => quarter >= end) || sumBy(quarters, 'size') > ENTRIES_PER_BATCH;
-}
-
 /** A domain's queued changes. */
 export interface Backlog {
   domainId: string;
@@ -60,12 +41,16 @@ export async function rollUp(
   { domainId, size, newest }: Backlog,
   sweeping?: AbortSignal,
 ): Promise<void> {
-  let more: boolean | undefined = true;
-  while (more && !sweeping?.aborted) {
-    more = await withTotals(deps, domainId, async (totals) => {
-      const left = await rollUpBatch(totals, newest);
-      if (sweeping) Object.assign(totals.state, { sweptAt: deps.clock.now(), sweptSize: size });
-      return left;
+  const queued = { where: { domainId, recordedAt: { [Op.lte]: newest } } };
+  while (!sweeping?.aborted) {
+    const quarter: Date | null = await totalChanges(deps.db).min('quarter', queued);
+    if (!quarter) return;
+    await withTotals(deps, domainId, async (totals) => {
+      const { state, timeZone } = totals;
+      const day = dayOf(quarter, timeZone);
+      const since = (state.rebuild?.day === day && state.rebuild.countedUntil) || 'infinity';
+      await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
+      if (sweeping) Object.assign(state, { sweptAt: deps.clock.now(), sweptSize: size });
     });
   }
 }

@@ -56,41 +56,28 @@ export async function findAccountScope(
   return { domainId, platform, accountIndexes: (await loadAccountHistory(db, domainId)).indexesOf(platform) };
 }
 
-function readSums<Key extends string>(
-  { db }: Dependencies,
-  scope: AccountScope,
-  span: DaySpan,
-  [column, key]: [string, Key],
-  trackedSince: string | null = null,
-): Promise<(AccountSums & Record<Key, string>)[]> {
-  return select(
-    db,
-    `select ${column} as "${key}", ${sumEach(SUMS)}
-       from (select *, ${MISSING} as missing from (${CAMPAIGN_DAYS}) days) compared group by 1`,
-    { ...bindCampaignDays(scope, span), trackedSince },
-  );
-}
+const sumsBy = (key: string): string =>
+  `select ${key}, ${sumEach(SUMS)} from (select *, ${MISSING} as missing from (${CAMPAIGN_DAYS}) days) compared group by 1`;
 
 export type AccountDay = AccountSums & { day: string };
 
-export function readDaySums(deps: Dependencies, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
-  return readSums(deps, scope, span, ['day', 'day']);
+export function readDaySums({ db }: Dependencies, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
+  return select(db, sumsBy('day'), { ...bindCampaignDays(scope, span), trackedSince: null });
 }
 
 /** `trackedSince` is the day of the first visit. Only the clicks of later days can be missing. */
 export function readCampaignSums(
-  deps: Dependencies,
+  { db }: Dependencies,
   scope: AccountScope,
   span: DaySpan,
-  trackedSince?: string,
+  trackedSince: string | null = null,
 ): Promise<(AccountSums & { campaignId: string })[]> {
-  return readSums(deps, scope, span, ['campaign_id', 'campaignId'], trackedSince);
+  return select(db, sumsBy('campaign_id as "campaignId"'), { ...bindCampaignDays(scope, span), trackedSince });
 }
 
-export function fraudFiguresOf({
-  adClicks,
-  fakeClicks,
-}: Pick<SiteCounts, 'adClicks' | 'fakeClicks'>): Pick<Figures, 'adClicks' | 'fakeClicks' | 'fraudRate'> {
+type FraudFigures = Pick<Figures, 'adClicks' | 'fakeClicks' | 'fraudRate'>;
+
+export function fraudFiguresOf({ adClicks, fakeClicks }: Omit<FraudFigures, 'fraudRate'>): FraudFigures {
   return { adClicks, fakeClicks, fraudRate: percentage(fakeClicks, adClicks) };
 }
 

@@ -1,12 +1,13 @@
 import { spanOfRange, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
 import { groupBy, max, memoize, min, orderBy } from 'lodash-es';
+import { Op } from 'sequelize';
 import { domains } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
-import { NO_MONEY, readMoneyDays } from '../../protection/rollups/money-days';
+import { moneyDays } from '../../protection/rollups/model';
 import { flushBeforeRead } from '../../protection/rollups/flush';
 import { readHealth } from '../health/read-health';
 import { fraudFiguresOf } from './account-figures';
@@ -26,26 +27,26 @@ export async function readOverview(
   const [allAccounts] = await Promise.all([listAccounts(deps, domainIds), flushBeforeRead(deps, domainIds)]);
   const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
   const accounts = groupBy(inPlan, 'domainId');
-  const byDomain = <Row extends { domainId: string }>(rows: Row[]): Record<string, Row[]> => groupBy(rows, 'domainId');
-  const [healthOf, siteDays, moneyDays] = await Promise.all([
+  const [healthOf, siteDays, money] = await Promise.all([
     readHealth(deps, user, owned),
-    readSiteDays(deps, domainIds, { from, to }).then(byDomain),
-    readMoneyDays(deps, domainIds, { from, to }).then(byDomain),
+    readSiteDays(deps, domainIds, { from, to }),
+    moneyDays(deps.db).findAll({ where: { domainId: domainIds, day: { [Op.between]: [from, to] } }, raw: true }),
   ]);
+  const [siteDaysOf, moneyOf] = [groupBy(siteDays, 'domainId'), groupBy(money, 'domainId')];
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
     const { id, hostname, displayName } = domain;
     const shown = accounts[id]?.[0];
-    const itsDays = moneyDays[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
+    const itsDays = moneyOf[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
     const { savingsMicros, fakeSpendMicros } = hasDelivered(shown, { ...span, timeZone: domain.reportTimeZone })
-      ? addUp(NO_MONEY, within(itsDays, span))
+      ? addUp({ savingsMicros: 0, fakeSpendMicros: 0 }, within(itsDays, span))
       : { savingsMicros: null, fakeSpendMicros: null };
     return {
       domainId: id,
       hostname,
       displayName,
       currency: shown?.currency ?? null,
-      ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDays[id] ?? [], span))),
+      ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDaysOf[id] ?? [], span))),
       savingsMicros,
       fakeSpendMicros,
       ...healthOf(id),
@@ -55,10 +56,7 @@ export async function readOverview(
   return orderBy(items, [gravity, ({ fraudRate }) => fraudRate ?? -1, 'hostname'], ['asc', 'desc', 'asc']);
 }
 
-export const overviewHandler = handle('getOverview', async (deps, { user, query: { range = '7d' } }) => ({
-  items: await readOverview(
-    deps,
-    user,
-    memoize((timeZone: string) => spanOfRange(range, deps.clock.now(), timeZone)),
-  ),
-}));
+export const overviewHandler = handle('getOverview', async (deps, { user, query: { range = '7d' } }) => {
+  const spanIn = memoize((timeZone: string) => spanOfRange(range, deps.clock.now(), timeZone));
+  return { items: await readOverview(deps, user, spanIn) };
+});
