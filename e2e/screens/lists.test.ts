@@ -1,4 +1,4 @@
-import { addSessions, session } from '../../server/test/totals/store-sessions';
+import { addSessions, session } from '../../server/test/rollups/store-sessions';
 import { openApp } from '../support/app';
 import { button, chip, expect, test } from './fixtures';
 

@@ -5,7 +5,7 @@ import type { SignedInUser } from '../../../dev/support/installation';
 import { DAY, HOUR } from '../../src/core/clock';
 import { pause } from '../../src/platforms/google/quota';
 import { findSpike } from '../../src/reporting/alerts/fraud-spike';
-import { openShop } from '../reports/shop';
+import { openShop } from '../figures/shop';
 import { useStack } from '../support/use-stack';
 
 const NOW = '2027-03-10T15:00:00Z';

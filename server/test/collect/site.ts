@@ -1,7 +1,7 @@
 import { postHit, sendClick, sendFakeClick, sendHit, type HitChoices } from '../../../dev/support/hits';
 import type { SignedInUser } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
-import { readSessions } from '../totals/store-sessions';
+import { readSessions } from '../rollups/store-sessions';
 
 /** A new domain of the user's, with ways to send it hits and to read what became of them. */
 export async function addSite(stack: Stack, user: SignedInUser) {

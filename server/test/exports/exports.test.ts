@@ -7,9 +7,9 @@ import { sendClick, sendFakeClick } from '../../../dev/support/hits';
 import { DAY, HOUR, shift } from '../../src/core/clock';
 import { ROWS_PER_READ } from '../../src/core/db/chunks';
 import { execute } from '../../src/core/db/sql';
-import { openShop } from '../reports/shop';
+import { openShop } from '../figures/shop';
+import { addSessions, ORGANIC, session } from '../rollups/store-sessions';
 import { useStack } from '../support/use-stack';
-import { addSessions, ORGANIC, session } from '../totals/store-sessions';
 
 const NOW = '2027-03-10T15:00:00Z';
 const stack = await useStack({ now: NOW });

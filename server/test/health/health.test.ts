@@ -4,7 +4,7 @@ import { connectGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
 import { DAY, HOUR, MINUTE } from '../../src/core/clock';
-import { openShop } from '../reports/shop';
+import { openShop } from '../figures/shop';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();

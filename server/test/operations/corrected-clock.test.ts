@@ -6,7 +6,7 @@ import { enqueue } from '../../src/core/jobs/job';
 import { links } from '../../src/platforms/google/links';
 import { pause, readUsage } from '../../src/platforms/google/quota';
 import { connections } from '../../src/protection/connections/model';
-import { openShop } from '../reports/shop';
+import { openShop } from '../figures/shop';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack();

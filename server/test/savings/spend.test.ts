@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { range, sumBy } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { DAY, shift } from '../../src/core/clock';
-import { addSessions, session } from '../totals/store-sessions';
+import { addSessions, session } from '../rollups/store-sessions';
 import { dollars, FIRST_DAY, pricedAccount, useMoneyStack } from './site';
 
 const stack = await useMoneyStack();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendClick, sendFakeClick, sendHit } from '../../../dev/support/hits';
 import { MINUTE, SECOND } from '../../src/core/clock';
-import { readSessions } from '../totals/store-sessions';
+import { readSessions } from '../rollups/store-sessions';
 
 export const BOUNCE = { seconds: 4, interactions: 1 };
 export const READING = { seconds: 45, interactions: 20 };

@@ -38,6 +38,7 @@ export const column = {
   boolean: new Column<boolean>({ type: DataTypes.BOOLEAN }),
   smallint: new Column<number>({ type: DataTypes.SMALLINT }),
   integer: new Column<number>({ type: DataTypes.INTEGER }),
+  integers: new Column<number[]>({ type: DataTypes.ARRAY(DataTypes.INTEGER) }),
   bigint: new Column<number>({ type: DataTypes.BIGINT }),
   real: new Column<number>({ type: DataTypes.REAL }),
   double: new Column<number>({ type: DataTypes.DOUBLE }),

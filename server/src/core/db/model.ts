@@ -1,6 +1,6 @@
-import { mapValues, snakeCase } from 'lodash-es';
+import { map, mapValues, snakeCase } from 'lodash-es';
 import type { Attributes, Model, ModelAttributes, ModelStatic, Optional, Sequelize } from 'sequelize';
-import { Column } from './column';
+import type { Column } from './column';
 
 /** A row together with Sequelize's instance methods. `Defaulted` names what may be left out on creation. */
 export type Stored<Row extends object, Defaulted extends keyof Row = never> = Model<Row, Optional<Row, Defaulted>> &
@@ -21,19 +21,20 @@ type DefaultedOf<Of extends Columns> = {
   [Field in keyof Of]: Of[Field]['types']['hasDefault'] extends true ? Field : never;
 }[keyof Of];
 
+/** Every model that has been defined, for work that concerns all tables. */
 export const ALL_MODELS: ((db: Sequelize) => ModelStatic<Model>)[] = [];
 
-export function defineModel<Of extends Columns>(tableName: string, columns: Of): Table<ValuesOf<Of>, DefaultedOf<Of>>;
-export function defineModel<Row extends object, Defaulted extends keyof Row = never>(
-  tableName: string,
-  columns: ModelAttributes<Stored<Row, Defaulted>, Row>,
-): Table<Row, Defaulted>;
-export function defineModel(tableName: string, columns: object): unknown {
-  const attributes = (): ModelAttributes =>
-    mapValues(columns, (each: unknown) => (each instanceof Column ? { ...each.attribute } : each)) as ModelAttributes;
-  const modelOn = (db: Sequelize): ModelStatic<Model> =>
-    db.models[tableName] ?? db.define(tableName, attributes(), { tableName, underscored: true, timestamps: false });
+export function defineModel<Of extends Columns>(tableName: string, columns: Of): Table<ValuesOf<Of>, DefaultedOf<Of>> {
+  type Defined = ModelStatic<Stored<ValuesOf<Of>, DefaultedOf<Of>>>;
+  // Sequelize writes to the attributes that it is given, so each database gets copies.
+  const attributes = (): ModelAttributes => mapValues(columns, ({ attribute }) => ({ ...attribute }));
+  const options = { tableName, underscored: true, timestamps: false };
+  const modelOn = (db: Sequelize): Defined =>
+    (db.models[tableName] ?? db.define(tableName, attributes(), { ...options })) as Defined;
   ALL_MODELS.push(modelOn);
-  const named = Object.keys(columns).map((field) => `${tableName}.${snakeCase(field)} as "${field}"`);
+  const named = map(
+    columns,
+    ({ attribute }, field) => `${tableName}.${attribute.field ?? snakeCase(field)} as "${field}"`,
+  );
   return Object.assign(modelOn, { columns: named.join() });
 }

@@ -11,7 +11,7 @@ import {
 import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
 import { handle } from '../../accounts/handler';
-import { plainText } from '../../core/db/migrations/22-plain-values';
+import { plainText } from '../../core/db/plain-text';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';

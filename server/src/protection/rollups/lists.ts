@@ -1,6 +1,6 @@
 import { percentage, type BreakdownRow, type BreakdownSort, type DaySpan } from '@clickweir/contract';
 import { Type, type Static } from 'typebox';
-import { plainText } from '../../core/db/migrations/22-plain-values';
+import { plainText } from '../../core/db/plain-text';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { Dimension } from './dimensions';

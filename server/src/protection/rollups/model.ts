@@ -1,6 +1,5 @@
 import { mapValues } from 'lodash-es';
-import { DataTypes } from 'sequelize';
-import { column, Column } from '../../core/db/column';
+import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 import { NO_COUNTS, type Dimension } from './dimensions';
 
@@ -19,7 +18,6 @@ export interface RebuildState {
 
 const domainId = column.uuid.key();
 const dimension = column.text.of<Dimension>().key();
-const integers = new Column<number[]>({ type: DataTypes.ARRAY(DataTypes.INTEGER) });
 
 export const totalStates = defineModel('total_states', {
   domainId,
@@ -54,9 +52,9 @@ export const runningTotals = defineModel('running_totals', {
   dimension,
   chunk: column.integer.key(),
   day: column.day.key(),
-  visits: integers,
-  adClicks: integers,
-  fakeClicks: integers,
+  visits: column.integers,
+  adClicks: column.integers,
+  fakeClicks: column.integers,
 });
 
 /** Each day's savings and fake spend, for the overview. Pricing all campaigns of all domains at each read is slow. */

@@ -1,10 +1,4 @@
-/**
- * SQL for a text without case or accents, which sorts as a dictionary does. The column below stores its result, so it
- * never changes. The length keeps a value within what an index can hold.
- */
-export const plainText = (text: string): string =>
-  `left(normalize(replace(translate(lower(regexp_replace(normalize(${text} collate "default", NFD), '[\\u0300-\\u036f]', '', 'g')),
-                                    'øłđı', 'oldi'), 'ß', 'ss'), NFC), 300) collate "C"`;
+import { plainText } from '../plain-text';
 
 export const plainValuesSchema = `
 alter table list_values add column plain_value text collate "C" generated always as (${plainText('value')}) stored;

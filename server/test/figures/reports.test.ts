@@ -1,8 +1,8 @@
 import { map } from 'lodash-es';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
+import { ORGANIC } from '../rollups/store-sessions';
 import { useStack } from '../support/use-stack';
-import { ORGANIC } from '../totals/store-sessions';
 import { openShop } from './shop';
 
 const [TODAY, YESTERDAY] = ['2027-03-10', '2027-03-09'];

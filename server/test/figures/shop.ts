@@ -6,8 +6,8 @@ import { connectGoogle } from '../../../dev/support/connect-google';
 import type { UserChoices } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
 import { execute } from '../../src/core/db/sql';
-import type { FlatSession } from '../totals/store-sessions';
-import { addSessions, session } from '../totals/store-sessions';
+import type { FlatSession } from '../rollups/store-sessions';
+import { addSessions, session } from '../rollups/store-sessions';
 
 /** A new user with one domain, and ways to give it figures. */
 export async function openShop(stack: Stack, { timeZone, ...choices }: UserChoices & { timeZone?: string } = {}) {

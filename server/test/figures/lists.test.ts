@@ -2,8 +2,8 @@ import { KEYWORD_SORTS, NO_KEYWORD, NO_VALUE, type KeywordStat } from '@clickwei
 import { map, orderBy, range, sumBy } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { sendClick } from '../../../dev/support/hits';
+import { addSessions, ORGANIC, session } from '../rollups/store-sessions';
 import { useStack } from '../support/use-stack';
-import { addSessions, ORGANIC, session } from '../totals/store-sessions';
 import { openShop } from './shop';
 
 const [TODAY, YESTERDAY] = ['2027-03-10', '2027-03-09'];
