@@ -10,7 +10,7 @@ const MOST_CLICKS = 1000;
 /** For this long, the click report may still name a campaign, or the device turn up at another address. */
 const RECOUNTED_FOR = 2 * DAY;
 
-// A new domain has no statistics, and all its indexes then look alike. Each step's order is one that only the right index gives.
+// Without statistics, PostgreSQL may pick any index. Each `order by` makes it pick the right one.
 const clicksWhere = (condition: string): string => `
   select s.*, c.campaign_id
     from (select id, fake_clicks from visitors

@@ -1,11 +1,11 @@
-import { Count, sortByName, type CampaignRow, type DaySpan, type Platform } from '@clickweir/contract';
-import { groupBy, orderBy } from 'lodash-es';
+import { sortByName, type CampaignRow, type DaySpan, type Platform } from '@clickweir/contract';
+import { groupBy, map, orderBy } from 'lodash-es';
 import { requirePlatform } from '../../accounts/api/access';
 import { handle } from '../../accounts/handler';
-import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
+import { pageOfList } from '../../core/http/paging';
 import { findAccount, hasDelivered, presentAccount, zoneOf } from '../../protection/connections/ad-accounts';
+import { campaigns } from '../../protection/connections/figure-models';
 import type { AccountScope } from '../../protection/rollups/campaign-days';
 import { addUp, readFirstDay } from '../../protection/rollups/days';
 import { flushBeforeRead } from '../../protection/rollups/flush';
@@ -23,24 +23,21 @@ const NO_CAMPAIGN: Campaign = { id: null, externalId: null, name: null, status: 
 const GONE = /^(removed|deleted|archived)$/i;
 
 export function listChosenCampaigns({ db }: Dependencies, domainId: string, platform: Platform): Promise<Campaign[]> {
-  return select(
-    db,
-    `select id, external_id as "externalId", name, status from campaigns
-      where domain_id = $domainId and platform = $platform and chosen order by external_id`,
-    { domainId, platform },
-  );
+  const attributes = ['id', 'externalId', 'name', 'status'];
+  const where = { domainId, platform, chosen: true };
+  return campaigns(db).findAll({ attributes, where, order: ['externalId'], raw: true });
 }
 
 /** The domain's campaigns with their sums, and a last row for the clicks that name none of the account's. */
 export async function readCampaigns(deps: Dependencies, scope: AccountScope, span: DaySpan): Promise<CampaignSums[]> {
-  const [campaigns, trackedSince] = await Promise.all([
+  const [chosen, trackedSince] = await Promise.all([
     listChosenCampaigns(deps, scope.domainId, scope.platform),
     readFirstDay(deps, scope.domainId),
   ]);
   const rows = await readCampaignSums(deps, scope, span, trackedSince);
-  const known = new Set(campaigns.map(({ externalId }) => externalId));
+  const known = new Set(map(chosen, 'externalId'));
   const rowsOf = groupBy(rows, ({ campaignId }) => (known.has(campaignId) ? campaignId : ''));
-  return [...campaigns, NO_CAMPAIGN]
+  return [...chosen, NO_CAMPAIGN]
     .map((campaign) => ({ campaign, sums: addUp(NO_SUMS, rowsOf[campaign.externalId ?? ''] ?? []) }))
     .filter(({ campaign: { status }, sums }) => (status && !GONE.test(status)) || Object.values(sums).some(Boolean));
 }
@@ -48,10 +45,9 @@ export async function readCampaigns(deps: Dependencies, scope: AccountScope, spa
 export const campaignsHandler = handle('listCampaigns', async (deps, { user, domain, query }) => {
   const { platform = 'google', sort = 'fakeClicks', order = sort === 'name' ? 'asc' : 'desc' } = query;
   requirePlatform(user, platform);
-  const offset = readCursor(Count, query.cursor) ?? 0;
   const [account] = await Promise.all([findAccount(deps, domain.id, platform), flushBeforeRead(deps, [domain.id])]);
   const period = periodOf(deps, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);
-  const campaigns = await readCampaigns(deps, await findAccountScope(deps, domain.id, platform), period);
+  const summed = await readCampaigns(deps, await findAccountScope(deps, domain.id, platform), period);
   const source = { platform, isDelivered: hasDelivered(account, period) };
 
   const present = (sums: AccountSums): Omit<CampaignRow, keyof Campaign | 'platform'> => ({
@@ -60,15 +56,13 @@ export const campaignsHandler = handle('listCampaigns', async (deps, { user, dom
     missingClicks: source.isDelivered ? sums.missingClicks : null,
     trackedClicks: source.isDelivered ? sums.trackedClicks : null,
   });
-  const byName = sortByName(campaigns.map(({ campaign, sums }) => ({ ...campaign, platform, ...present(sums) })));
+  const byName = sortByName(summed.map(({ campaign, sums }) => ({ ...campaign, platform, ...present(sums) })));
   if (sort === 'name' && order === 'desc') byName.reverse();
   const rows = sort === 'name' ? byName : orderBy(byName, [(row) => row[sort] ?? -1, 'clicks'], [order, 'desc']);
-  const slice = rows.slice(offset, offset + fetchLimit(query.limit));
-  const all = campaigns.map(({ sums }) => sums);
   return {
-    ...toPage(slice, query.limit, (last) => rows.indexOf(last) + 1),
+    ...pageOfList(rows, query),
     period,
     ...presentAccount(account),
-    totals: present(addUp(NO_SUMS, all)),
+    totals: present(addUp(NO_SUMS, map(summed, 'sums'))),
   };
 });
