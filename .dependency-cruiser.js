@@ -2,7 +2,18 @@
 const FLOORS = {
   core: ['db', 'mail', 'jobs', 'http'],
   accounts: ['users', 'domains', 'notifications', 'api'],
-  protection: ['network', 'scoring', 'traffic', 'connections', 'blocks', 'leads', 'rollups', 'erasure', 'collect'],
+  protection: [
+    'network',
+    'scoring',
+    'traffic',
+    'connections',
+    'blocks',
+    'leads',
+    'rollups',
+    'erasure',
+    'collect',
+    'logs',
+  ],
   platforms: ['google', 'meta'],
   reporting: [
     'health',

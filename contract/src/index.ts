@@ -6,6 +6,7 @@ export * from './api/exports';
 export * from './api/health';
 export * from './api/exclusions';
 export * from './api/leads';
+export * from './api/logs';
 export * from './api/meta';
 export * from './api/network';
 export * from './api/notifications';

@@ -3,6 +3,7 @@ import { accountProblems } from './api/accounts';
 import { blockProblemDetails, blockProblems } from './api/blocks';
 import { connectionProblemDetails, connectionProblems } from './api/connections';
 import { domainProblems } from './api/domains';
+import { logProblems } from './api/logs';
 import { metaProblems } from './api/meta';
 import { FIELD_ERROR_CODES } from './field-errors';
 
@@ -26,6 +27,7 @@ export const PROBLEM_STATUS = {
   ...blockProblems,
   ...connectionProblems,
   ...metaProblems,
+  ...logProblems,
 } as const;
 export type ProblemCode = keyof typeof PROBLEM_STATUS;
 

@@ -13,6 +13,8 @@ export interface RouteDefinition {
   summary: string;
   /** `user` needs a bearer token, and `enterprise` that plan as well. */
   access: 'public' | 'user' | 'enterprise';
+  /** The server key of the domain that it names may call it too. */
+  serverKey?: true;
   domainFrom?: DomainSource;
   /** For a change whose request names no domain: the field of its answer that does. */
   domainInAnswer?: 'id' | 'domainId';
@@ -23,6 +25,10 @@ export interface RouteDefinition {
   body?: TSchema;
   /** The body is text of this type instead of JSON. */
   consumes?: 'text/csv';
+  /** The body is a file of one of these types, which the handler reads as it arrives. */
+  streams?: readonly string[];
+  /** The answer holds a secret, and so is never kept for a resend. */
+  secretAnswer?: true;
   /** Defaults to 200 with a response, and to 204 without. */
   status?: 201 | 202 | 302;
   response?: TSchema;
@@ -39,8 +45,8 @@ export function successStatus({ status, response, produces }: RouteDefinition): 
 }
 
 /** Whether a resend with the same `Idempotency-Key` gets the first answer. */
-export function isResendable({ method, domainFrom, domainInAnswer }: RouteDefinition): boolean {
-  return method !== 'get' && Boolean(domainFrom ?? domainInAnswer);
+export function isResendable({ method, domainFrom, domainInAnswer, streams, secretAnswer }: RouteDefinition): boolean {
+  return method !== 'get' && Boolean(domainFrom ?? domainInAnswer) && !streams && !secretAnswer;
 }
 
 export function fillPath(pattern: string, input: { params?: object; query?: object }): string {

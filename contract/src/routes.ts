@@ -7,6 +7,7 @@ import { exportRoutes } from './api/exports';
 import { healthRoutes } from './api/health';
 import { exclusionRoutes } from './api/exclusions';
 import { leadRoutes } from './api/leads';
+import { logRoutes } from './api/logs';
 import { metaRoutes } from './api/meta';
 import { networkRoutes } from './api/network';
 import { notificationRoutes } from './api/notifications';
@@ -31,6 +32,7 @@ export const routes = {
   ...leadRoutes,
   ...notificationRoutes,
   ...networkRoutes,
+  ...logRoutes,
 };
 export type Routes = typeof routes;
 export type RouteName = keyof Routes;

@@ -29,6 +29,7 @@ import { findLeftBehind, releaseDomain } from './protection/connections/release'
 import { erasureModule } from './protection/erasure/module';
 import { leadsModule } from './protection/leads/module';
 import { readLeadStates } from './protection/leads/notification-states';
+import { logsModule } from './protection/logs/module';
 import { createNetworkDirectory, addressDataOf, type NetworkDirectory } from './protection/network/directory';
 import { networkModule } from './protection/network/module';
 import { isProxyAddress } from './protection/network/proxies';
@@ -52,6 +53,7 @@ export const modules: Module[] = [
   reportingModule,
   healthModule,
   leadsModule,
+  logsModule,
   networkModule,
   createNotificationsModule([readBlockStates, readLeadStates]),
   operationsModule,

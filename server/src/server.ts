@@ -2,9 +2,10 @@ import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { apiRouter } from './accounts/api/router';
-import { SECOND } from './core/clock';
+import { HOUR, SECOND } from './core/clock';
 import type { Dependencies } from './core/dependencies';
 import { createApp } from './core/http/app';
+import { limitBodyTime } from './core/http/body-timeout';
 import { messageClassesOf } from './core/http/message-classes';
 import { startWorker } from './core/jobs/worker';
 import type { Running } from './core/module';
@@ -18,6 +19,8 @@ export interface Server {
 }
 
 const SHUTDOWN_GRACE = 10 * SECOND;
+const REQUEST_TIMEOUT = 30 * SECOND;
+const UPLOAD_TIMEOUT = 2 * HOUR;
 
 /** Starts the roles that the settings name, on a migrated database. */
 export async function createServer(deps: Dependencies): Promise<Server> {
@@ -31,9 +34,15 @@ export async function createServer(deps: Dependencies): Promise<Server> {
   const app = createApp(deps, apiRouter(deps, handlers), running);
   // Idle connections outlast a reverse proxy's usual 60 seconds, so it never reuses one that is closing.
   const http = createHttpServer(
-    { requestTimeout: 30 * SECOND, keepAliveTimeout: 65 * SECOND, ...messageClassesOf(app) },
+    {
+      headersTimeout: REQUEST_TIMEOUT,
+      requestTimeout: UPLOAD_TIMEOUT,
+      keepAliveTimeout: 65 * SECOND,
+      ...messageClassesOf(app),
+    },
     app,
   );
+  limitBodyTime(http, REQUEST_TIMEOUT);
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
 
   const jobs = modules.flatMap((module) => module.jobs ?? []);

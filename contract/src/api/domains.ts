@@ -5,6 +5,14 @@ import { route } from '../route';
 export const THRESHOLD = { min: 50, max: 95, default: 70 } as const;
 export const MAX_DOMAINS = 200;
 
+/** Proxies whose addresses we know. `private` is any on the site's own network. */
+export const NAMED_PROXIES = ['cloudflare', 'cloudfront', 'private'] as const;
+export type NamedProxy = (typeof NAMED_PROXIES)[number];
+
+const Proxies = Type.Array(Type.String({ minLength: 1, maxLength: 60 }), {
+  maxItems: 200,
+  description: `What stands before the site's web server: addresses, ranges, or any of ${NAMED_PROXIES.join(', ')}`,
+});
 const Hostname = Type.String({ minLength: 1, maxLength: 2000 });
 const DisplayName = Type.String({ minLength: 1, maxLength: 80, pattern: '\\S' });
 const TimeZone = Type.String({ minLength: 1, maxLength: 64, description: 'An IANA name' });
@@ -53,6 +61,9 @@ export const Domain = Type.Object({
   siteKey: Type.String(),
   snippet: Type.String(),
   proxyMisconfigured: Type.Boolean({ description: "An unlisted proxy or CDN hides the visitors' addresses" }),
+  proxies: Proxies,
+  lastLogAt: Nullable(Timestamp),
+  serverKeyCreatedAt: Nullable(Timestamp),
   createdAt: Timestamp,
 });
 export type Domain = Static<typeof Domain>;
@@ -110,6 +121,7 @@ export const domainRoutes = {
         rules: Type.Optional(Type.Partial(DomainRules, closed)),
         previousCountries: Type.Optional(Countries),
         holdout: Type.Optional(Type.Boolean()),
+        proxies: Type.Optional(Proxies),
       },
       closed,
     ),
@@ -124,6 +136,17 @@ export const domainRoutes = {
     params: IdParams,
     query: Type.Object({ force: Type.Optional(Type.Boolean()) }),
     status: 202,
+  }),
+  renewServerKey: route({
+    method: 'post',
+    path: '/domains/:id/server-key',
+    summary: "Make the domain's server key, which is shown this once. The one before it stops working",
+    access: 'user',
+    domainFrom: 'domain',
+    params: IdParams,
+    status: 201,
+    secretAnswer: true,
+    response: Type.Object({ serverKey: Type.String() }),
   }),
   verifyDomain: route({
     method: 'post',

@@ -5,13 +5,21 @@ import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
 import { ApiError } from '../../core/http/problem';
 import { domains, type DomainRow } from '../domains/model';
-import type { UserRow } from '../users/model';
+import { findDomainOfServerKey, isServerKey } from '../domains/server-key';
+import { users, type UserRow } from '../users/model';
 import { findSignedInUser } from '../users/sign-ins';
 
 export interface NamedIds {
   params?: { id?: string };
   query?: { domainId?: string };
   body?: { domainId?: string };
+}
+
+export interface Caller {
+  /** With a server key, the owner of its domain. */
+  user: UserRow;
+  /** The one domain that a server key opens. */
+  keyDomainId?: string;
 }
 
 const TABLE_OF_RECORD = {
@@ -21,16 +29,22 @@ const TABLE_OF_RECORD = {
   lead: 'leads',
 } as const;
 
-export async function authenticate(
-  deps: Dependencies,
-  { access }: RouteDefinition,
-  request: Request,
-): Promise<UserRow> {
+async function findCaller(deps: Dependencies, route: RouteDefinition, token: string): Promise<Caller | null> {
+  if (!isServerKey(token)) {
+    const user = await findSignedInUser(deps, token);
+    return user ? { user } : null;
+  }
+  const domain = route.serverKey && (await findDomainOfServerKey(deps, token));
+  const user = domain && (await users(deps.db).findByPk(domain.userId, { raw: true }));
+  return user ? { user, keyDomainId: domain.id } : null;
+}
+
+export async function authenticate(deps: Dependencies, route: RouteDefinition, request: Request): Promise<Caller> {
   const token = bearerToken(request);
-  const user = token && (await findSignedInUser(deps, token));
-  if (!user) throw new ApiError('unauthorized');
-  if (access === 'enterprise') requirePlatform(user, 'meta');
-  return user;
+  const caller = token && (await findCaller(deps, route, token));
+  if (!caller) throw new ApiError('unauthorized');
+  if (route.access === 'enterprise') requirePlatform(caller.user, 'meta');
+  return caller;
 }
 
 export function requirePlatform({ plan }: UserRow, platform: Platform): void {
@@ -49,13 +63,13 @@ async function domainIdOf({ db }: Dependencies, source: DomainSource, input: Nam
 /** The one access check. Another user's domain looks exactly like one that does not exist. */
 export async function authorizeDomain(
   deps: Dependencies,
-  user: UserRow,
+  { user, keyDomainId }: Caller,
   source: DomainSource,
   input: NamedIds,
 ): Promise<DomainRow> {
   const id = await domainIdOf(deps, source, input);
   const domain =
     id && (await domains(deps.db).findOne({ where: { id, userId: user.id, deletingSince: null }, raw: true }));
-  if (!domain) throw new ApiError('not_found');
+  if (!domain || (keyDomainId && domain.id !== keyDomainId)) throw new ApiError('not_found');
   return domain;
 }

@@ -1,28 +1,31 @@
 import { perServer, type Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
+import type { Caller } from './access';
 
 export const MAX_HEAVY_CALLS = 3;
 
 // Counted in each process, as it is this process's memory and connections that they use up.
-const runningByUser = perServer(() => new Map<string, number>());
+const runningByCaller = perServer(() => new Map<string, number>());
 
-/** Does the work of a heavy route, or refuses it while the user has too many under way. */
+/** Does the work of a heavy route, or refuses it while the caller has too many under way. */
 export async function limitHeavyCalls<Result>(
   deps: Dependencies,
-  userId: string,
+  { user, keyDomainId }: Caller,
   work: () => Promise<Result>,
 ): Promise<Result> {
-  const running = runningByUser(deps);
-  const count = (): number => running.get(userId) ?? 0;
+  // A site that ships its log takes no turns from its owner, or from the owner's other sites.
+  const callerId = keyDomainId ?? user.id;
+  const running = runningByCaller(deps);
+  const count = (): number => running.get(callerId) ?? 0;
   if (count() >= MAX_HEAVY_CALLS) {
     const detail = `A user may run ${MAX_HEAVY_CALLS} exports, imports or rehearsals at once.`;
     throw new ApiError('too_many_at_once', { detail, retryAfterSeconds: 5 });
   }
-  running.set(userId, count() + 1);
+  running.set(callerId, count() + 1);
   try {
     return await work();
   } finally {
-    if (count() > 1) running.set(userId, count() - 1);
-    else running.delete(userId);
+    if (count() > 1) running.set(callerId, count() - 1);
+    else running.delete(callerId);
   }
 }

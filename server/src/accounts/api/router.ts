@@ -9,8 +9,7 @@ import { describeApi } from '../../core/http/openapi';
 import { ApiError } from '../../core/http/problem';
 import { validator } from '../../core/http/validate';
 import type { Handler } from '../../core/module';
-import type { UserRow } from '../users/model';
-import { authenticate, authorizeDomain, type NamedIds } from './access';
+import { authenticate, authorizeDomain, type Caller, type NamedIds } from './access';
 import { limitHeavyCalls } from './heavy-calls';
 import { answerOnce, findFirstAnswer, idempotencyKeyOf } from './idempotency';
 
@@ -43,15 +42,16 @@ function serve(deps: Dependencies, handler: Handler): RequestHandler {
   const route: RouteDefinition = routes[handler.name];
   const readInput = inputReader(route);
 
-  async function answer(request: Request, response: Response, user?: UserRow): Promise<unknown> {
+  async function answer(request: Request, response: Response, caller?: Caller): Promise<unknown> {
     const input = await readInput(request, response);
-    const call = { ...input, user, request, response };
-    if (!user) return handler.run(deps, call as never);
+    const call = { ...input, user: caller?.user, request, response };
+    if (!caller) return handler.run(deps, call as never);
 
+    const { user } = caller;
     const key = isResendable(route) && idempotencyKeyOf(request, input.body);
     const first = key && (await findFirstAnswer(deps, user.id, key));
     if (first) return first.body;
-    const domain = route.domainFrom && (await authorizeDomain(deps, user, route.domainFrom, input));
+    const domain = route.domainFrom && (await authorizeDomain(deps, caller, route.domainFrom, input));
     const work = (): unknown => handler.run(deps, { ...call, domain } as never);
     if (!key) return work();
     return answerOnce(deps, { userId: user.id, key, domainId: domain?.id ?? null }, work, route.domainInAnswer);
@@ -64,9 +64,9 @@ function serve(deps: Dependencies, handler: Handler): RequestHandler {
       const milliseconds = Math.round(performance.now() - started);
       deps.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
     });
-    const user = route.access === 'public' ? undefined : await authenticate(deps, route, request);
-    const work = (): Promise<unknown> => answer(request, response, user);
-    const body = await (user && route.heavy ? limitHeavyCalls(deps, user.id, work) : work());
+    const caller = route.access === 'public' ? undefined : await authenticate(deps, route, request);
+    const work = (): Promise<unknown> => answer(request, response, caller);
+    const body = await (caller && route.heavy ? limitHeavyCalls(deps, caller, work) : work());
     if (response.headersSent) return;
     response.status(successStatus(route));
     if (route.response) response.json(body);

@@ -25,6 +25,11 @@ export const domains = defineModel('domains', {
   /** The zone of the daily totals: the ad account's, or `timeZone` until one is connected. */
   reportTimeZone: column.text,
   proxyMisconfigured: column.boolean.default(false),
+  /** Whose forwarded addresses count in the site's log. */
+  proxies: column.texts.default(() => []),
+  lastLogAt: column.timestamp.nullable(),
+  serverKeyHash: column.text.nullable(),
+  serverKeyCreatedAt: column.timestamp.nullable(),
   createdAt: column.timestamp,
   deletingSince: column.timer.nullable(),
 });

@@ -4,7 +4,13 @@ import type { DomainRow } from './model';
 import { snippetFor } from './snippet';
 
 export function presentDomain({ PUBLIC_URL }: Settings, row: DomainRow): Domain {
-  const { salt, deletingSince, createdAt, ...shown } = row;
+  const { salt, serverKeyHash, deletingSince, ...shown } = row;
   const snippet = snippetFor(PUBLIC_URL, row.siteKey);
-  return { ...shown, snippet, createdAt: createdAt.toISOString() };
+  return {
+    ...shown,
+    snippet,
+    lastLogAt: row.lastLogAt?.toISOString() ?? null,
+    serverKeyCreatedAt: row.serverKeyCreatedAt?.toISOString() ?? null,
+    createdAt: row.createdAt.toISOString(),
+  };
 }

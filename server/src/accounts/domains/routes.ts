@@ -9,6 +9,8 @@ import { domainChanged } from './events';
 import { bareHostname } from './hostname';
 import { domains } from './model';
 import { presentDomain } from './present';
+import { cleanProxies } from './proxies';
+import { renewServerKey } from './server-key';
 
 /** The typed fields in the form in which they are stored. */
 function cleaned<Typed extends RouteBody<'updateDomain'>>(typed: Typed): Typed {
@@ -22,6 +24,7 @@ function cleaned<Typed extends RouteBody<'updateDomain'>>(typed: Typed): Typed {
     ...(hostname && { hostname }),
     ...(timeZone && { timeZone }),
     ...(displayName && { displayName }),
+    ...(typed.proxies && { proxies: cleanProxies(typed.proxies) }),
   };
 }
 
@@ -79,6 +82,8 @@ export const domainHandlers = [
     if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
     await deps.db.transaction((transaction) => beginDomainDeletion(deps, domain.id, transaction));
   }),
+
+  handle('renewServerKey', async (deps, { domain }) => ({ serverKey: await renewServerKey(deps, domain) })),
 
   handle('verifyDomain', (_deps, { domain }) => ({ verified: domain.verified })),
 ];

@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
-import { isIP } from 'node:net';
+import { isIP, isIPv4 } from 'node:net';
 import { addressOf } from '../address';
 import { perServer, type Dependencies } from '../dependencies';
 import { remember } from '../remember';
@@ -19,7 +19,8 @@ export interface ClientAddress {
 const trustOf = perServer(({ settings }) => remember(200, trustProxies(splitList(settings.TRUST_PROXY))));
 
 /** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
-function readHop(text: string): string | null {
+export function readHop(text: string): string | null {
+  if (isIPv4(text)) return text;
   const hop = text.trim();
   const bare = /^\[(.+)\](?::\d+)?$/.exec(hop)?.[1] ?? /^([\d.]+):\d+$/.exec(hop)?.[1] ?? hop;
   const family = isIP(bare);
@@ -27,7 +28,10 @@ function readHop(text: string): string | null {
   return family === 6 ? addressOf(bare.replace(/%.*/, '')).toString() : null;
 }
 
-const CLIENT_HEADERS = ['cf-connecting-ip', 'true-client-ip', 'fastly-client-ip', 'x-real-ip'];
+/** In this a site's own proxy names the visitor. Without the domain's server key it is a claim like the others. */
+export const VISITOR_HEADER = 'clickweir-visitor-ip';
+
+const CLIENT_HEADERS = [VISITOR_HEADER, 'cf-connecting-ip', 'true-client-ip', 'fastly-client-ip', 'x-real-ip'];
 const MOST_CLAIMED_HOPS = 5;
 
 /** A proxy of ours that overwrites `X-Forwarded-For` still passes on the other headers of a proxy before it. */

@@ -12,6 +12,11 @@ function parametersOf(schema: TObject | undefined, place: 'path' | 'query'): obj
   }));
 }
 
+const securitySchemes = {
+  bearer: { type: 'http', scheme: 'bearer' },
+  serverKey: { type: 'http', scheme: 'bearer', description: "A domain's server key" },
+};
+
 const idempotencyKey = {
   name: 'Idempotency-Key',
   in: 'header',
@@ -19,8 +24,13 @@ const idempotencyKey = {
   schema: { type: 'string' },
 };
 
+function describeBody({ body, consumes, streams }: RouteDefinition): object | undefined {
+  if (streams) return { required: true, content: Object.fromEntries(streams.map((type) => [type, {}])) };
+  return body && { required: true, content: { [consumes ?? 'application/json']: { schema: body } } };
+}
+
 function describeOperation(operationId: string, route: RouteDefinition): object {
-  const { summary, access, body, consumes, response, produces } = route;
+  const { summary, access, serverKey, response, produces } = route;
   const content = produces
     ? { [produces]: { schema: { type: 'string' } } }
     : response && { 'application/json': { schema: response } };
@@ -29,13 +39,13 @@ function describeOperation(operationId: string, route: RouteDefinition): object 
     summary,
     description: access === 'enterprise' ? 'Needs the Enterprise plan.' : undefined,
     tags: [route.path.split('/')[1]],
-    security: access === 'public' ? [] : [{ bearer: [] }],
+    security: access === 'public' ? [] : [{ bearer: [] }, ...(serverKey ? [{ serverKey: [] }] : [])],
     parameters: [
       ...parametersOf(route.params, 'path'),
       ...parametersOf(route.query, 'query'),
       ...(isResendable(route) ? [idempotencyKey] : []),
     ],
-    requestBody: body && { required: true, content: { [consumes ?? 'application/json']: { schema: body } } },
+    requestBody: describeBody(route),
     responses: {
       [successStatus(route)]: { description: 'Success', content },
       default: {
@@ -56,7 +66,7 @@ export function describeApi(publicUrl: string): object {
     openapi: '3.1.0',
     info: { title: 'Clickweir', version: manifest.version },
     servers: [{ url: `${publicUrl}/api` }],
-    components: { schemas: { Problem }, securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    components: { schemas: { Problem }, securitySchemes },
     paths,
   };
 }

@@ -10,6 +10,7 @@ import { metricsOf } from '../../core/metrics';
 import type { Running } from '../../core/module';
 import type { Arrival } from './arrival';
 import { BatchWriter } from './batch-writer';
+import { carriesServerKey, withNamedVisitor } from './named-visitor';
 import { hitCounterOf, isRefusal, type Outcome, type Refused } from './outcomes';
 import { readHit } from './read-hit';
 import { sendTrackerScript } from './tracker-script';
@@ -30,7 +31,8 @@ async function readArrival(deps: Dependencies, request: Request): Promise<Arriva
   const { ip, claimedClients, forwardedByOthers } = clientAddress(deps, request);
   // Our own proxies may add `Via` and `Forwarded` too, so those tell only of a request that came straight to us.
   const proxied = headers['x-forwarded-for'] ? forwardedByOthers : Boolean(headers.via ?? headers.forwarded);
-  return { hit: await readHit(request), ip, headers, at: deps.clock.now(), claimedClients, proxied };
+  const arrival = { hit: await readHit(request), ip, headers, at: deps.clock.now(), claimedClients, proxied };
+  return carriesServerKey(headers) ? withNamedVisitor(deps, arrival) : arrival;
 }
 
 /** Serves `GET /t.js` and `POST /t`. */

@@ -53,7 +53,7 @@ export async function redeemClaim(deps: Dependencies, user: UserRow, claim: stri
   });
   if (!consent?.grantSealed || !deps.secrets.canDecrypt(consent.grantSealed)) throw new ApiError('not_found');
   const { domainId, platform } = consent;
-  await authorizeDomain(deps, user, 'domain', { params: { id: domainId } });
+  await authorizeDomain(deps, { user }, 'domain', { params: { id: domainId } });
   const adapter = adapterFor(deps, user, platform);
 
   const where = { domainId, platform };

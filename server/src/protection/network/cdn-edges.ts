@@ -1,5 +1,5 @@
 import { numbersIn } from './operators/numbers';
-import { rangeSet, type AddressKey } from './ranges';
+import { keyOf, rangeSet, type AddressKey } from './ranges';
 
 /** Networks that rent out no servers. The relays that run in some of them are no edges. */
 const CDNS = numbersIn(`Cloudflare 13335, Fastly 54113, Akamai 20940 16625, Imperva 19551, Sucuri 30148, Bunny 200325`);
@@ -15,6 +15,10 @@ const AZURE_FRONT_DOOR = '147.243.0.0/16';
 const GOOGLE_LOAD_BALANCERS = '35.191.0.0/16 130.211.0.0/22';
 
 const EDGES = rangeSet(`${CLOUDFLARE} ${CLOUDFRONT} ${AZURE_FRONT_DOOR} ${GOOGLE_LOAD_BALANCERS}`);
+
+const EDGES_OF = { cloudflare: rangeSet(CLOUDFLARE), cloudfront: rangeSet(CLOUDFRONT) };
+
+export const isEdgeOf = (cdn: keyof typeof EDGES_OF, ip: string): boolean => EDGES_OF[cdn].find(keyOf(ip)) === true;
 
 /** Whether a CDN or a cloud's load balancer passes other people's requests on from this address. */
 export function isCdnEdge(key: AddressKey, asn: number | undefined): boolean {
