@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../dev/support/installation';
 import { button, expect, expectTiles, test } from '../screens/fixtures';
@@ -40,6 +41,38 @@ test('saving one rule keeps the rule that another device set', async ({ page, sh
   await button(page, 'Save').click();
   const rules = { countries: ['BR'], vpnIsFake: true };
   await expect.poll(() => shop.user.call('getDomain', { params })).toMatchObject({ rules });
+});
+
+test('adding a country keeps the one that another device added', async ({ page, shop }) => {
+  const params = { id: shop.domainId };
+  const serve = (countries: string[]) => shop.user.call('updateDomain', { params, body: { rules: { countries } } });
+  await serve(['BR']);
+  await openApp(page, shop.user, '/rules');
+  await page.getByRole('button', { name: /Brazil/ }).click();
+  await page.getByRole('checkbox', { name: 'Argentina' }).click();
+  await button(page, 'Done').click();
+  await button(page, 'Review and save').click();
+  await serve(['BR', 'PT']);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await shop.user.call('getDomain', { params })).rules.countries).toEqual(['AR', 'BR', 'PT']);
+  await expect(page.getByText('Argentina, Brazil, Portugal')).toBeVisible();
+});
+
+test('a switch that is flipped and flipped back ends as it was, though the first call is slow', async ({
+  page,
+  shop,
+}) => {
+  await openApp(page, shop.user, '/settings');
+  let answered = 0;
+  await page.route(`**/api/domains/${shop.domainId}`, async (route) => {
+    if (!route.request().postDataJSON().autoBlock) await sleep(800);
+    await route.fulfill({ response: await route.fetch() });
+    answered += 1;
+  });
+  await page.getByRole('switch', { name: 'Auto-block' }).dblclick({ delay: 60 });
+  await expect.poll(() => answered).toBe(2);
+  expect(await shop.user.call('getDomain', { params: { id: shop.domainId } })).toMatchObject({ autoBlock: true });
 });
 
 test('Add domain goes on after a lost answer', async ({ page, stack }) => {

@@ -24,6 +24,7 @@ export function useMutation<Name extends RouteName>(name: Name): Mutation<Name> 
   const [pending, setPending] = useState(0);
   const [error, setError] = useState<Failure | null>(null);
   const unanswered = useRef<{ input: RouteInput<Name>; key: string }>(null);
+  const lastCall = useRef<Promise<unknown>>(null);
 
   const run = useCallback(
     async (input: RouteInput<Name>) => {
@@ -31,8 +32,13 @@ export function useMutation<Name extends RouteName>(name: Name): Mutation<Name> 
       setPending((count) => count + 1);
       const last = unanswered.current;
       const key = last && isEqual(last.input, input) ? last.key : nanoid();
-      const isKeyed = !SETS_VALUES.includes(routes[name].method);
-      const outcome = await store.run(() => mutate({ name, input }, isKeyed ? key : undefined));
+      const setsValues = SETS_VALUES.includes(routes[name].method);
+      const send = (): Promise<Outcome<RouteResponse<Name>>> =>
+        store.run(() => mutate({ name, input }, setsValues ? undefined : key));
+      // Values go out in turn, or an earlier one could arrive last and stay.
+      const call = setsValues && lastCall.current ? lastCall.current.then(send) : send();
+      lastCall.current = call;
+      const outcome = await call;
       unanswered.current = !outcome.ok && isAnswerLost(outcome.error) ? { input, key } : null;
       setPending((count) => count - 1);
       if (!outcome.ok) setError(outcome.error);
