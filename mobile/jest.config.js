@@ -25,7 +25,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
-    resolver: 'react-native-worklets/jest/resolver.js',
+    resolver: '<rootDir>/jest.resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     // Without the engine Babel targets an older one, and writes calls that typebox's own `Object` intercepts.
     transform: {
