@@ -12,7 +12,9 @@ import { TEST_PASSWORD } from './support/installation';
 import { listen } from './support/listen';
 import { startStack } from './support/stack';
 
-const { temporary } = parseArgs({ options: { temporary: { type: 'boolean' } } }).values;
+const options = { temporary: { type: 'boolean' }, quick: { type: 'boolean' } } as const;
+const { temporary, quick } = parseArgs({ options }).values;
+const days = quick ? 2 : 30;
 
 await checkPostgres().catch((error: Error) => {
   console.error(error.message);
@@ -48,8 +50,8 @@ const stack = await starting;
 const disguise = { ip: documentationAddress() };
 front.use(visitorProxy(stack.url, disguise));
 
-console.log('Seeding 30 days of traffic and bundling the app…');
-const [shop] = await Promise.all([seedAccounts(stack), warmUp(expo)]);
+console.log(`Seeding ${days} days of traffic and bundling the app…`);
+const [shop] = await Promise.all([seedAccounts(stack, days), warmUp(expo)]);
 const ads = (shop.simulation.campaigns ?? []).flatMap(({ id, keywords }) =>
   keywords.slice(0, 2).map((keyword) => ({ keyword, campaignId: id })),
 );

@@ -11,7 +11,7 @@ const START_TIMEOUT = 480_000;
 
 function startDevCommand() {
   // In a process group of its own, so that a signal reaches all of it, as Ctrl-C does.
-  const child = spawn('npm', ['run', 'dev', '--', '--temporary'], { detached: true });
+  const child = spawn('npm', ['run', 'dev', '--', '--temporary', '--quick'], { detached: true });
   const closed = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

@@ -24,7 +24,7 @@ const LOCKSMITH: SimulatedCampaign[] = [
 ];
 
 /** One login for each plan: a newcomer, an owner with the demo shop, and an agency. Gives the demo shop's domain. */
-export async function seedAccounts(stack: Stack): Promise<SeededDomain> {
+export async function seedAccounts(stack: Stack, days?: number): Promise<SeededDomain> {
   const { google, meta } = stack;
   const userOn = (plan: Plan): Promise<SignedInUser> => stack.addUser({ email: loginOf(plan), plan });
   const [, owner, agency] = await Promise.all([userOn('free'), userOn('pro'), userOn('enterprise')]);
@@ -40,8 +40,9 @@ export async function seedAccounts(stack: Stack): Promise<SeededDomain> {
   for (const address of ['198.51.100.201', '198.51.100.202']) outfitter.exclude(address);
 
   const [shop, withMeta] = await Promise.all([
-    seedDomain(stack, owner, { hostname: SHOP_HOSTNAME, displayName: 'Demo shop' }),
+    seedDomain(stack, owner, { days, hostname: SHOP_HOSTNAME, displayName: 'Demo shop' }),
     seedDomain(stack, agency, {
+      days,
       seed: 2,
       hostname: 'outfitter.example',
       displayName: 'Outfitter',
@@ -53,6 +54,7 @@ export async function seedAccounts(stack: Stack): Promise<SeededDomain> {
   const brazil = { market: 'BR', campaigns: LOCKSMITH, visitsPerDay: 60, fraudLevel: 2 } as const;
   await seedDomain(stack, agency, {
     ...brazil,
+    days,
     seed: 3,
     hostname: 'chaveiro.example',
     displayName: 'Chaveiro',
