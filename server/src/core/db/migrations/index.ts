@@ -28,6 +28,7 @@ import { heartbeatClockSchema } from './27-heartbeat-clock';
 import { unusedPaceSchema } from './28-unused-pace';
 import { serverLogsSchema } from './29-server-logs';
 import { sourcesSchema } from './30-sources';
+import { placementsSchema } from './31-placements';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -61,4 +62,5 @@ export const migrations: Record<string, string> = {
   '28-unused-pace': unusedPaceSchema,
   '29-server-logs': serverLogsSchema,
   '30-sources': sourcesSchema,
+  '31-placements': placementsSchema,
 };
