@@ -11,12 +11,8 @@ import { claimedClicks, readRefundPack, type AffectedCampaign } from './pack';
 import { summaryPage, type SummaryTable } from './page';
 import { refundTexts } from './texts';
 
-function costOf({
-  fakeSpendMicros,
-  deniedMicros,
-}: Pick<RefundPack, 'fakeSpendMicros' | 'deniedMicros'>): number | null {
-  return fakeSpendMicros === null || deniedMicros === null ? null : fakeSpendMicros + deniedMicros;
-}
+const costOf = ({ fakeSpendMicros, deniedMicros }: RefundPack | AffectedCampaign['sums']): number | null =>
+  fakeSpendMicros === null || deniedMicros === null ? null : fakeSpendMicros + deniedMicros;
 
 function campaignTable(campaigns: AffectedCampaign[], pack: RefundPack, locale: Locale): SummaryTable {
   const [texts, format] = [refundTexts[locale], formatIn(locale)];

@@ -1,22 +1,9 @@
-import {
-  costPerClick,
-  type Period,
-  type Platform,
-  type Savings,
-  type SavingsDay,
-  type SavingsLine,
-} from '@clickweir/contract';
+import { costPerClick, type Period, type Platform, type SavingsDay, type SavingsLine } from '@clickweir/contract';
 import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import {
-  hasDelivered,
-  isInPlan,
-  listAccounts,
-  presentAccount,
-  type AdAccount,
-} from '../../protection/connections/ad-accounts';
+import { hasDelivered, isInPlan, listAccounts, presentAccount } from '../../protection/connections/ad-accounts';
 import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
 import { bindCampaignDays, CAMPAIGN_DAYS, MONEY, sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
@@ -29,12 +16,7 @@ type MoneyRow = MoneySums & { campaignId: string | null; day: string; price: num
 
 const NO_MONEY: MoneySums = mapValues(MONEY, () => 0);
 
-async function readMoneyRows(
-  deps: Dependencies,
-  domainId: string,
-  platform: Platform,
-  period: Period,
-): Promise<MoneyRow[]> {
+async function readRows(deps: Dependencies, domainId: string, platform: Platform, period: Period): Promise<MoneyRow[]> {
   return select(
     deps.db,
     `select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(MONEY)}
@@ -74,16 +56,6 @@ function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, i
   return orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']);
 }
 
-async function readOtherSpend(
-  deps: Dependencies,
-  account: AdAccount,
-  period: Period,
-): Promise<Savings['otherSpend'][number]> {
-  const { domainId, platform, currency } = account;
-  const sums = addUp(NO_MONEY, await readMoneyRows(deps, domainId, platform, period));
-  return { platform, currency, ...moneyOf(sums, hasDelivered(account, period)).fakeSpend };
-}
-
 export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) => {
   const [period, accounts] = await Promise.all([
     flushedPeriod(deps, domain, query.range),
@@ -91,10 +63,10 @@ export const savingsHandler = handle('getSavings', async (deps, { user, domain, 
   ]);
   const [account, ...others] = accounts.filter((each) => isInPlan(each, user.plan));
   const platform = account?.platform ?? 'google';
-  const [rows, campaigns, otherSpend] = await Promise.all([
-    readMoneyRows(deps, domain.id, platform, period),
+  const [campaigns, rows, ...rowsOfOthers] = await Promise.all([
     listChosenCampaigns(deps, domain.id, platform),
-    Promise.all(others.map((other) => readOtherSpend(deps, other, period))),
+    readRows(deps, domain.id, platform, period),
+    ...others.map((other) => readRows(deps, domain.id, other.platform, period)),
   ]);
   const isDelivered = hasDelivered(account, period);
   const total = addUp(NO_MONEY, rows);
@@ -105,7 +77,10 @@ export const savingsHandler = handle('getSavings', async (deps, { user, domain, 
     unpricedClicks: countUnpriced(rows),
     deniedClicks: total.deniedClicks,
     deniedMicros: pricedClicks(total.deniedClicks, total.deniedMicros, isDelivered).micros,
-    otherSpend,
+    otherSpend: others.map((other, index) => {
+      const { fakeSpend } = moneyOf(addUp(NO_MONEY, rowsOfOthers[index] ?? []), hasDelivered(other, period));
+      return { platform: other.platform, currency: other.currency, ...fakeSpend };
+    }),
     working: workingOf(rows, new Map(campaigns.map(({ externalId, name }) => [externalId, name])), isDelivered),
   };
 });
