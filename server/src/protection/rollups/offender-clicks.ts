@@ -25,7 +25,7 @@ const clicksWhere = (condition: string): string => `
 
 /** Unblocking and blocking again must not count the same clicks twice. A period within one day counted for nothing. */
 const COUNTED_BEFORE = `
-  select from unnest(array[p.network, s.ip::cidr, set_masklen(s.ip::cidr, case family(s.ip) when 4 then 24 else 64 end)]) cover,
+  select from unnest(array[p.network, s.ip::cidr, set_masklen(s.ip::cidr, case when family(s.ip) = 4 then 24 else 64 end)]) cover,
          lateral (select * from exclusion_periods where domain_id = $domainId and network between cover and cover
                    order by network offset 0) earlier
    where earlier.blocked_at >= s.started_at and earlier.blocked_at < p.blocked_at
