@@ -23,7 +23,7 @@ export const totalStates = defineModel('total_states', {
   domainId,
   lists: column.jsonb.of<Partial<Record<Dimension, ListState>>>().default({}),
   /** When the worker last rolled changes up, and how many it found. */
-  sweptAt: column.timestamp.nullable().default(null),
+  sweptAt: column.timer.nullable().default(null),
   sweptSize: column.integer.default(0),
   /** Retention's latest cutoff. Lengthening the retention brings no session back. */
   keptSince: column.timestamp.nullable().default(null),

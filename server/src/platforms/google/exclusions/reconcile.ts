@@ -13,8 +13,8 @@ import { claimsOn } from './claims';
 import { blocksWith, isParked, type Demand, type DemandingBlock } from './demand';
 import { lists } from './entries';
 import { ExclusionList, IN_DOUBT_FOR, type Failures } from './list';
+import { recordListFull } from './list-full';
 import { valuesHeldBy } from './notation';
-import { recordListFull } from './obstacles';
 import { planChanges, type Plan } from './plan';
 
 interface Pass {

@@ -16,7 +16,7 @@ import { BlockStates, RETRIES, retryPause } from './block-states';
 import { originOf, storedClaims } from './claims';
 import { blocksWith, isToBeSent, loadDemand, type Demand } from './demand';
 import { finishLeaving } from './leaving';
-import { recordListFull } from './obstacles';
+import { recordListFull } from './list-full';
 import { paceBurst } from './pacing';
 import { reconcile, settleUnlisted, type PassResult } from './reconcile';
 
