@@ -8,6 +8,7 @@ export const MAX_DOMAINS = 200;
 /** Proxies whose addresses we know. `private` is any on the site's own network. */
 export const NAMED_PROXIES = ['cloudflare', 'cloudfront', 'private'] as const;
 export type NamedProxy = (typeof NAMED_PROXIES)[number];
+export const isNamedProxy = (entry: string): entry is NamedProxy => NAMED_PROXIES.some((name) => name === entry);
 
 const Proxies = Type.Array(Type.String({ minLength: 1, maxLength: 60 }), {
   maxItems: 200,

@@ -1,9 +1,7 @@
-import { NAMED_PROXIES, type NamedProxy } from '@clickweir/contract';
+import { isNamedProxy } from '@clickweir/contract';
 import { uniq } from 'lodash-es';
 import { invalidField } from '../../core/http/problem';
 import { trustProxies } from '../../core/http/trusted-proxies';
-
-export const isNamedProxy = (entry: string): entry is NamedProxy => NAMED_PROXIES.some((name) => name === entry);
 
 /** Gives a test of whether an address is in one of the ranges among a domain's proxies. */
 export const inProxyRanges = (proxies: string[]): ((ip: string) => boolean) =>

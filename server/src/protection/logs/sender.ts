@@ -1,5 +1,5 @@
-import { isPublicAddress, type NamedProxy } from '@clickweir/contract';
-import { inProxyRanges, isNamedProxy } from '../../accounts/domains/proxies';
+import { isNamedProxy, isPublicAddress, type NamedProxy } from '@clickweir/contract';
+import { inProxyRanges } from '../../accounts/domains/proxies';
 import { readHop } from '../../core/http/client-address';
 import { remember } from '../../core/remember';
 import { isEdgeOf } from '../network/cdn-edges';
@@ -10,8 +10,8 @@ export interface Sender {
   ip: string | null;
   /** The address is that of one of the domain's own proxies, which named no visitor. */
   isOwnProxy: boolean;
-  /** For whom the sender says that it forwards. Anyone can make this up. */
-  claimedClient: string | undefined;
+  /** For whom the server's own peer says that it forwards. Anyone can make this up. */
+  claimedClient: string | null;
 }
 
 function readAddress(text: string): string | null {
@@ -22,7 +22,7 @@ function readAddress(text: string): string | null {
 export function senderReader(proxies: string[]): (request: LoggedRequest) => Sender {
   const isInRanges = inProxyRanges(proxies);
   const names = proxies.filter(isNamedProxy);
-  const proxyAt = remember(10_000, (ip: string): NamedProxy | 'range' | undefined => {
+  const proxyAt = remember(1000, (ip: string): NamedProxy | 'range' | undefined => {
     if (isInRanges(ip)) return 'range';
     return names.find((name) => (name === 'private' ? !isPublicAddress(ip) : isEdgeOf(name, ip)));
   });
@@ -31,12 +31,17 @@ export function senderReader(proxies: string[]): (request: LoggedRequest) => Sen
     const hops = forwardedFor ? forwardedFor.split(',') : [];
     const passedCdns: string[] = [];
     let ip = readAddress(peer);
-    for (;;) {
+    for (let isBehindProxy = false; ; isBehindProxy = true) {
       const proxy = ip && proxies.length > 0 && proxyAt(ip);
-      if (!proxy) return { ip, isOwnProxy: false, claimedClient: hops.at(-1)?.trim() };
+      if (!proxy)
+        return {
+          ip,
+          isOwnProxy: false,
+          claimedClient: hops.length > 0 && !isBehindProxy ? readHop(hops.at(-1) ?? '') : null,
+        };
       // Anyone can send a request through a CDN with an account of their own, so its word counts only once.
       const next = !passedCdns.includes(proxy) && readHop(hops.pop() ?? '');
-      if (!next) return { ip, isOwnProxy: true, claimedClient: undefined };
+      if (!next) return { ip, isOwnProxy: true, claimedClient: null };
       if (proxy !== 'range' && proxy !== 'private') passedCdns.push(proxy);
       ip = next;
     }

@@ -1,0 +1,46 @@
+import { EventEmitter, once } from 'node:events';
+import { createServer, request } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { expect, it, onTestFinished, vi } from 'vitest';
+import { limitBodyTime, readUpload } from '../../src/core/http/body-timeout';
+
+const LIMIT = 30_000;
+
+/** Sends a byte before each pause, and gives the answer or the fault. */
+async function sendSlowly(read, pauses: number[]) {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const chunks = new EventEmitter();
+  const server = createServer(async (incoming, response) => {
+    try {
+      for await (const chunk of read(incoming)) setImmediate(() => chunks.emit('read', chunk));
+      response.end('whole');
+    } catch {
+      response.destroy();
+    }
+  });
+  limitBodyTime(server, LIMIT);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => {
+    server.close().closeAllConnections();
+    vi.useRealTimers();
+  });
+
+  const outgoing = request({ host: '127.0.0.1', port: server.address().port, method: 'POST' });
+  for (const pause of pauses) {
+    outgoing.write('a');
+    await once(chunks, 'read');
+    vi.advanceTimersByTime(pause);
+  }
+  return once(outgoing.end(), 'response').then(
+    ([response]) => text(response),
+    () => 'cut off',
+  );
+}
+
+it.each([
+  ['an ordinary body that trickles in', (incoming) => incoming, [20_000, 20_000], 'cut off'],
+  ['an upload that keeps coming', readUpload, [20_000, 20_000, 20_000], 'whole'],
+  ['an upload that stalls', readUpload, [20_000, LIMIT], 'cut off'],
+])('times %s', async (_name, read, pauses, outcome) => {
+  expect(await sendSlowly(read, pauses)).toBe(outcome);
+});
