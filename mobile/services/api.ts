@@ -1,4 +1,5 @@
 import type { Problem, ProblemCode, RouteInput, RouteName } from '@clickweir/contract';
+import type { DocumentPickerAsset } from 'expo-document-picker';
 
 export interface Failure {
   code: ProblemCode | 'offline' | 'timeout' | 'bad_answer' | 'not_saved';
@@ -13,10 +14,25 @@ export interface ApiRequest<Name extends RouteName = RouteName> {
   input: RouteInput<Name>;
 }
 
+/** A file that is sent as the body, without being read into memory. */
+export interface Upload {
+  file: DocumentPickerAsset;
+  /** Gets the share that has been sent, from 0 to 1. */
+  onProgress: (share: number) => void;
+}
+
+/** Rejects when no answer comes. */
+export type PostFile = (
+  url: string,
+  upload: Upload,
+  options: { headers: Record<string, string>; signal: AbortSignal },
+) => Promise<{ status: number; body: string }>;
+
 export interface CallOptions {
   token: string | null;
   signal: AbortSignal;
   idempotencyKey?: string;
+  upload?: Upload;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
 export interface PickedFile {
@@ -6,14 +6,27 @@ export interface PickedFile {
   bytes: ArrayBuffer;
 }
 
-export async function pickFile(maxBytes: number): Promise<PickedFile | 'cancelled' | 'tooLarge' | 'unreadable'> {
+type NoFile = 'cancelled' | 'tooLarge' | 'unreadable';
+
+const contentOf = ({ file, uri }: DocumentPickerAsset): Blob => file ?? new File(uri);
+
+/** Lets the user choose a file, and leaves it unread. */
+export async function chooseFile(maxBytes: number): Promise<DocumentPickerAsset | NoFile> {
   try {
-    // No filter by type: phones disagree on that of a CSV file.
+    // No filter by type: phones disagree on that of a CSV file or a log.
     const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
     if (!asset) return 'cancelled';
-    const file = asset.file ?? new File(asset.uri);
-    if (file.size > maxBytes) return 'tooLarge';
-    return { name: asset.name, bytes: await file.arrayBuffer() };
+    return contentOf(asset).size > maxBytes ? 'tooLarge' : asset;
+  } catch {
+    return 'unreadable';
+  }
+}
+
+export async function pickFile(maxBytes: number): Promise<PickedFile | NoFile> {
+  const asset = await chooseFile(maxBytes);
+  if (typeof asset === 'string') return asset;
+  try {
+    return { name: asset.name, bytes: await contentOf(asset).arrayBuffer() };
   } catch {
     return 'unreadable';
   }

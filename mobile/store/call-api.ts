@@ -1,12 +1,22 @@
 import type { RouteName, RouteResponse } from '@clickweir/contract';
 import { call, delay, getContext, put, race, type SagaGenerator } from 'typed-redux-saga';
 import { isAnswerTo } from '@/services/answer-checks';
-import { failed, isUnreachable, type Api, type ApiRequest, type CallOptions, type Outcome } from '@/services/api';
+import {
+  failed,
+  isUnreachable,
+  type Api,
+  type ApiRequest,
+  type CallOptions,
+  type Outcome,
+  type Upload,
+} from '@/services/api';
 import { reachChanged } from './device';
 import { read } from './effects';
 import { tokenRefused } from './session/slice';
 
 export const CALL_TIMEOUT_MS = 15_000;
+/** As long as the server allows. */
+const UPLOAD_TIMEOUT_MS = 2 * 3_600_000;
 
 export function* callInTime(
   request: ApiRequest,
@@ -18,7 +28,7 @@ export function* callInTime(
   try {
     ({ answer } = yield* race({
       answer: call(() => api.call(request, { ...options, signal: aborter.signal })),
-      late: delay(CALL_TIMEOUT_MS),
+      late: delay(options.upload ? UPLOAD_TIMEOUT_MS : CALL_TIMEOUT_MS),
     }));
     return answer ?? failed('timeout');
   } finally {
@@ -30,9 +40,10 @@ export function* callInTime(
 export function* callApi<Name extends RouteName>(
   request: ApiRequest<Name>,
   idempotencyKey?: string,
+  upload?: Upload,
 ): SagaGenerator<Outcome<RouteResponse<Name>>> {
   const token = yield* read(({ session }) => session.token);
-  const outcome = yield* callInTime(request, { token, idempotencyKey });
+  const outcome = yield* callInTime(request, { token, idempotencyKey, upload });
 
   const isOffline = !outcome.ok && isUnreachable(outcome.error);
   if (isOffline !== (yield* read(({ device }) => device.isOffline))) yield* put(reachChanged(!isOffline));

@@ -1,4 +1,5 @@
-import type { Verdict } from '@clickweir/contract';
+import { VERDICTS } from '@clickweir/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ClickList } from '@/components/exports/ClickList';
 import { SAVE_ICON } from '@/components/exports/FileRow';
@@ -18,7 +19,8 @@ export default function LedgerScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useReportScope();
   const [view, setView] = useState<(typeof VIEWS)[number]>('clicks');
-  const [verdict, setVerdict] = useState<Verdict>();
+  const params = useLocalSearchParams<{ verdict?: string }>();
+  const [verdict, setVerdict] = useState(VERDICTS.find((known) => known === params.verdict));
   const fileName = `${verdict ? `${verdict}-` : ''}clicks-${query.range}.csv`;
   const csv = useSaveFile({ route: 'exportClicks', input: { query: { ...query, verdict } }, fileName });
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));

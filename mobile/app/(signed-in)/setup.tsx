@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { GoogleCard } from '@/components/connect/GoogleCard';
 import { openDashboard } from '@/components/frame/navigation';
+import { StartFromLog } from '@/components/logs/StartFromLog';
 import { DomainStep } from '@/components/setup/DomainStep';
 import { InstallGuides } from '@/components/setup/InstallGuides';
 import { SetupStep, type Step } from '@/components/setup/SetupStep';
@@ -81,6 +82,7 @@ export default function SetupScreen(): ReactNode {
       footer={<Button label={t('setup.verify.start')} onPress={goTo('verify')} />}
     >
       <SnippetCard domain={domain} />
+      <StartFromLog domainId={domain.id} />
       <InstallGuides domain={domain} />
     </SetupStep>
   );

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { DeleteDomain } from '@/components/domains/DeleteDomain';
 import { EditDomainForm } from '@/components/domains/EditDomainForm';
 import { Screen } from '@/components/layout/Screen';
+import { Sources } from '@/components/logs/Sources';
 import { InstallInstructions } from '@/components/setup/InstallInstructions';
 import { QuietTracker } from '@/components/setup/QuietTracker';
 import { Notice } from '@/components/ui/Notice';
@@ -25,6 +26,7 @@ export default function EditDomainScreen(): ReactNode {
       {domain.proxyMisconfigured && <Notice tone="bad" message={t('domains.edit.proxy')} />}
       <QuietTracker domain={domain} />
       <EditDomainForm domain={domain} />
+      <Sources domain={domain} />
       <InstallInstructions domain={domain} />
       <DeleteDomain domain={domain} />
     </Screen>

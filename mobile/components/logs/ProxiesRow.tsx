@@ -1,0 +1,74 @@
+import { isNamedProxy, NAMED_PROXIES, type Domain } from '@clickweir/contract';
+import xor from 'lodash/xor';
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useMutation } from '@/hooks/useMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Names the proxies whose forwarded addresses count in the domain's log. */
+export function ProxiesRow({ domain: { id, proxies } }: { domain: Domain }): ReactNode {
+  const { t, errorText } = useTranslation();
+  const { run, reset, isPending, error } = useMutation('updateDomain');
+  const [isOpen, setIsOpen] = useState(false);
+  const [names, setNames] = useState<string[]>([]);
+  const [ranges, setRanges] = useState('');
+  const labelOf = (entry: string): string => (isNamedProxy(entry) ? t(`logs.proxies.names.${entry}`) : entry);
+
+  function open(): void {
+    reset();
+    setNames(proxies.filter(isNamedProxy));
+    setRanges(proxies.filter((entry) => !isNamedProxy(entry)).join('\n'));
+    setIsOpen(true);
+  }
+
+  async function save(): Promise<void> {
+    const outcome = await run({ params: { id }, body: { proxies: [...names, ...(ranges.match(/[^\s,;]+/g) ?? [])] } });
+    if (outcome.ok) setIsOpen(false);
+  }
+
+  const refusal = error && (error.code === 'invalid_input' ? t('logs.proxies.invalid') : errorText(error));
+  return (
+    <>
+      <SettingsRow
+        icon="network"
+        label={t('logs.proxies.title')}
+        hint={proxies.map(labelOf).join(', ') || t('logs.proxies.none')}
+        onPress={open}
+      />
+      <Sheet
+        visible={isOpen}
+        title={t('logs.proxies.title')}
+        onClose={() => setIsOpen(false)}
+        footer={<Button label={t('common.save')} loading={isPending} onPress={save} />}
+      >
+        <Text color="secondary">{t('logs.proxies.intro')}</Text>
+        <RowGroup>
+          {NAMED_PROXIES.map((name) => (
+            <SettingsRow
+              key={name}
+              multiple
+              label={labelOf(name)}
+              selected={names.includes(name)}
+              onPress={() => setNames(xor(names, [name]))}
+            />
+          ))}
+        </RowGroup>
+        <TextField
+          multiline
+          label={t('logs.proxies.others')}
+          placeholder="203.0.113.0/24"
+          value={ranges}
+          onChangeText={setRanges}
+          error={refusal ?? undefined}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Sheet>
+    </>
+  );
+}
