@@ -6,6 +6,7 @@ import { startExpo, warmUp } from './expo';
 import { loginOf, seedAccounts } from './seed/accounts';
 import { startTrickle } from './seed/trickle';
 import { demoShop, SHOP_HOSTNAME } from './shop/shop';
+import { followedAccessLog } from './shop/shop-log';
 import { documentationAddress, visitorProxy } from './shop/visitor-proxy';
 import { checkPostgres } from './support/database';
 import { TEST_PASSWORD } from './support/installation';
@@ -55,7 +56,8 @@ const [shop] = await Promise.all([seedAccounts(stack, days), warmUp(expo)]);
 const ads = (shop.simulation.campaigns ?? []).flatMap(({ id, keywords }) =>
   keywords.slice(0, 2).map((keyword) => ({ keyword, campaignId: id })),
 );
-const { port: shopPort } = await listen(demoShop(shop.domain.snippet, ads, disguise), 4100);
+const accessLog = followedAccessLog(stack.deps, shop.domain.id, disguise);
+const { port: shopPort } = await listen(express().use(accessLog, demoShop(shop.domain.snippet, ads, disguise)), 4100);
 startTrickle(stack.url, stack.deps.log, shop);
 
 console.log(`
@@ -63,6 +65,7 @@ Clickweir is running. Ctrl-C ends it.
 
   App                   ${expo.url}
   Demo shop's ads       http://${SHOP_HOSTNAME}:${shopPort}/ads
+  Click one as a bot    curl -L http://127.0.0.1:${shopPort}/ads/0
   API                   ${serverUrl}/api/openapi.json
   Caught mail           ${stack.mail.url}
   Google's exclusions   ${stack.google.url}

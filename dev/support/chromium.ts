@@ -1,6 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { loadEnvironment } from '../../server/src/core/environment';
+import { findProgram } from './find-program';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
@@ -16,9 +15,7 @@ export const QUIET_BROWSER_ARGS = [
 
 /** The browser named by `CHROMIUM_PATH`, or else the first on `PATH`. */
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = loadEnvironment();
-  const candidates = NAMES.flatMap((name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name)));
-  const found = CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
+  const found = loadEnvironment().CHROMIUM_PATH || NAMES.map(findProgram).find(Boolean);
   if (!found) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   return found;
 }
