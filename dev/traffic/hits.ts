@@ -16,6 +16,7 @@ function partOf(whole: number, page: number, pages: number): number {
 
 /** The hits that the tracker sends in one visit, in order of time, as `ingest` takes them. */
 export function hitsOfVisit(visit: RecordedVisit, siteKey: string): Arrival[] {
+  if (visit.script === false) return [];
   const { ip, userAgent, seconds, interactions, language, timeZone, traits } = visit;
   const pages = Math.max(1, visit.pages);
   const { origin } = new URL(visit.url);

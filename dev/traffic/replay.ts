@@ -9,6 +9,7 @@ import { neighbourhoodOf } from '../../server/src/protection/scoring/address';
 import type { HandClock } from '../support/hand-clock';
 import { runJob } from '../support/run-jobs';
 import { hitsOfVisit } from './hits';
+import { loggedArrivalsOf } from './log-lines';
 import type { RecordedVisit } from './visit';
 
 export interface ReplayVerdict {
@@ -24,8 +25,9 @@ export interface ReplayVerdict {
 interface Event {
   visit: RecordedVisit;
   verdict: ReplayVerdict;
-  arrival: Arrival;
-  isFirst: boolean;
+  at: Date;
+  /** Absent at the moment of the click, when Google shows the ad or does not. */
+  arrival?: Arrival;
 }
 
 const GOOGLE_SLOTS = 500;
@@ -41,7 +43,7 @@ function googleClickId({ url }: RecordedVisit): string | null {
   return searchParams.get('gclid') ?? searchParams.get('gbraid') ?? searchParams.get('wbraid');
 }
 
-async function isExcluded({ db }: Dependencies, domainId: string, { ip, at }: Arrival): Promise<boolean> {
+async function isExcluded({ db }: Dependencies, domainId: string, ip: string, at: Date): Promise<boolean> {
   const sql = `select from (${ON_THE_LIST}) listed where network >>= $ip::inet`;
   return (await select(db, sql, { domainId, ip, at })).length > 0;
 }
@@ -73,30 +75,29 @@ export async function replay(
   const events = visits.flatMap((visit): Event[] => {
     const verdict = { id: visit.id, excluded: false, adClick: false, fake: false };
     verdicts.push(verdict);
-    return hitsOfVisit(visit, domain.siteKey).map((arrival, index) => ({
-      visit,
-      verdict,
-      arrival,
-      isFirst: index === 0,
-    }));
+    const arrivals = [...hitsOfVisit(visit, domain.siteKey), ...loggedArrivalsOf(visit, domain)];
+    return [
+      { visit, verdict, at: new Date(visit.at) },
+      ...arrivals.map((arrival) => ({ visit, verdict, arrival, at: arrival.logged?.readAt ?? arrival.at })),
+    ];
   });
-  events.sort((a, b) => a.arrival.at.getTime() - b.arrival.at.getTime());
+  events.sort((a, b) => a.at.getTime() - b.at.getTime());
 
   // A hit changes blocks only in its own /24 or /64, so hits can wait in a batch until a new click comes from there.
-  let waiting: Event[] = [];
+  let waiting: Required<Event>[] = [];
   const waitingFrom = new Set<string>();
   const everFakeFrom = new Set<string>();
   const flush = async (): Promise<void> => {
     const last = waiting.at(-1);
     if (!last) return;
-    clock.set(last.arrival.at);
+    clock.set(last.at);
     const results = await ingest(
       deps,
       waiting.map(({ arrival }) => arrival),
     );
-    for (const [index, { verdict, arrival, isFirst }] of waiting.entries()) {
+    for (const [index, { verdict, arrival }] of waiting.entries()) {
       const { session, opened } = results[index] ?? {};
-      if (isFirst) verdict.adClick = Boolean(opened && session?.click);
+      if (opened && session?.click) verdict.adClick = true;
       if (verdict.adClick && session?.click) verdict.fake = session.click.fake;
       if (session?.click?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
     }
@@ -107,19 +108,19 @@ export async function replay(
 
   const excludedByClickId = new Map<string, boolean>();
   for (const event of events) {
-    const { visit, verdict, arrival, isFirst } = event;
-    if (arrival.at.getTime() > until) break;
-    const neighbourhood = neighbourhoodOf(arrival.ip);
-    const clickId = isFirst ? googleClickId(visit) : null;
+    const { visit, verdict, arrival, at } = event;
+    if (at.getTime() > until) break;
+    const neighbourhood = neighbourhoodOf(visit.ip);
+    const clickId = arrival ? null : googleClickId(visit);
     if (clickId && !excludedByClickId.has(clickId)) {
       if (waitingFrom.has(neighbourhood)) await flush();
-      excludedByClickId.set(clickId, everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, arrival)));
+      excludedByClickId.set(clickId, everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, visit.ip, at)));
     }
     if (clickId && excludedByClickId.get(clickId)) verdict.excluded = true;
-    if (verdict.excluded) continue;
+    if (verdict.excluded || !arrival) continue;
 
-    if (arrival.at.getTime() - (waiting[0] ?? event).arrival.at.getTime() > longestBatch) await flush();
-    waiting.push(event);
+    if (at.getTime() - (waiting[0] ?? event).at.getTime() > longestBatch) await flush();
+    waiting.push({ ...event, arrival });
     waitingFrom.add(neighbourhood);
   }
   await flush();

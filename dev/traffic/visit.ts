@@ -20,6 +20,10 @@ export interface RecordedVisit {
   interactions: number | null;
   pages: number;
   converted: boolean;
+  /** Set when the site's log is read too. False when the tracker never ran, so that only the log shows the visit. */
+  script?: boolean;
+  /** The page's styles and images were fetched. */
+  assets?: boolean;
 }
 
 /** The truth about a visit, which detection never sees. */

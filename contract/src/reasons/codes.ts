@@ -7,6 +7,7 @@ export const GROUP_OF_REASON = {
   headless: 'browser',
   automation_traces: 'browser',
   declared_bot: 'browser',
+  http_library: 'browser',
   system_mismatch: 'browser',
   engine_mismatch: 'browser',
   worker_mismatch: 'browser',
@@ -27,6 +28,7 @@ export const GROUP_OF_REASON = {
   repeat_address: 'repetition',
   repeat_range: 'repetition',
   repeat_hidden: 'repetition',
+  same_ad_again: 'repetition',
   click_volume: 'repetition',
   rotating_addresses: 'repetition',
   click_farm: 'repetition',
@@ -34,6 +36,8 @@ export const GROUP_OF_REASON = {
 
   no_input: 'behaviour',
   quick_exit: 'behaviour',
+  no_script: 'behaviour',
+  no_assets: 'behaviour',
   alike_visits: 'behaviour',
   mechanical_pointer: 'behaviour',
 
@@ -42,6 +46,7 @@ export const GROUP_OF_REASON = {
   rule_vpn: 'rule',
 
   read: 'favour',
+  browsed: 'favour',
   converted: 'favour',
   customer: 'favour',
   forgiven: 'favour',

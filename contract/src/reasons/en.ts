@@ -11,6 +11,7 @@ export const en: ReasonTexts = {
     'Declared bot',
     'The visitor said that it is a bot, and it is not one that a search engine or ad platform runs.',
   ],
+  http_library: ['A program, not a browser', 'The page was fetched by {tool}, a tool for programmers.'],
   system_mismatch: ['Disguised system', 'The browser claimed to run on {claimed}, but runs on {actual}.'],
   engine_mismatch: ['Disguised browser', 'The browser claimed to be {claimed}, but works like another one.'],
   worker_mismatch: ['Two identities', 'Asked twice what it is, the browser gave two different answers.'],
@@ -52,6 +53,7 @@ export const en: ReasonTexts = {
     'Returns in disguise',
     'The same kind of device clicked your ads {clicks} times while hiding where it is.',
   ],
+  same_ad_again: ['The same ad again and again', 'This visitor clicked the same ad {clicks} times in a row, often minutes apart, and never opened a second page.'],
   click_volume: ['More clicks than a customer makes', 'There were {clicks} clicks within {hours}.'],
   rotating_addresses: [
     'One device, many addresses',
@@ -62,6 +64,8 @@ export const en: ReasonTexts = {
 
   no_input: ['No activity', 'The page was open for {seconds} with no touch, scroll, key or mouse movement.'],
   quick_exit: ['Left quickly', 'The visitor left after {seconds}.'],
+  no_script: ['Ran no script', 'Only your server log shows this visit. That also happens to people with an ad blocker.'],
+  no_assets: ['Loaded no pictures or styles', 'The visitor fetched the page and nothing that is on it. Most of your visitors load the rest too.'],
   alike_visits: [
     'Visits all alike',
     '{visits} related visits each lasted about {seconds}. Your other visitors vary far more.',
@@ -76,6 +80,7 @@ export const en: ReasonTexts = {
   rule_vpn: ['Your VPN rule', 'You chose to treat every click through a VPN as fake.'],
 
   read: ['Read the site', 'The visitor used the site for {seconds}.'],
+  browsed: ['Opened more pages', 'Your server log shows that the visitor went on to other pages.'],
   converted: ['Converted', 'Your site reported a sale or sign-up in this visit.'],
   customer: ['Known customer', 'This device bought or signed up in another recent visit.'],
   forgiven: ['Unblocked by you', 'You unblocked this address, so its earlier clicks no longer count.'],

@@ -1,5 +1,16 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Hit } from '@clickweir/contract';
+import type { Fetched } from '../scoring/observations';
+
+/** What a web server's log adds to a landing. */
+export interface Logged extends Fetched {
+  /** When we learnt of it, which may be weeks after it happened. */
+  readAt: Date;
+  /** Set when the landing is known to be stored. */
+  sessionId?: string;
+  /** The address is a proxy's, or was anonymised. */
+  addressHidden?: boolean;
+}
 
 /** A hit as a source hands it to the pipeline. */
 export interface Arrival {
@@ -13,4 +24,6 @@ export interface Arrival {
   claimedClients?: string[];
   /** The request had proxy headers that our own proxies did not add. */
   proxied?: boolean;
+  /** Set when a log is the source, and not the tracker. */
+  logged?: Logged;
 }

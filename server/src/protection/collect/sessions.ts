@@ -1,5 +1,5 @@
 import { isEqual } from 'lodash-es';
-import { shift } from '../../core/clock';
+import { CLOCK_SLACK, shift } from '../../core/clock';
 import { isDataCentre } from '../scoring/address';
 import { observe, type Observations } from '../scoring/observations';
 import type { SessionWithClick } from '../traffic/clicks';
@@ -15,9 +15,9 @@ export interface Placed {
   session: SessionWithClick;
   /**
    * `identified` is the device arriving once the visitor has consented, `credited` a conversion that came from outside
-   * the visit, and `late` news of a visit that has ended.
+   * the visit, `confirmed` Google's word that a logged click is real, and `late` news that changes no verdict.
    */
-  effect: 'opened' | 'identified' | 'continued' | 'credited' | 'late' | 'none';
+  effect: 'opened' | 'identified' | 'continued' | 'credited' | 'confirmed' | 'late' | 'none';
 }
 
 const LARGEST_INTEGER = 2 ** 31 - 1;
@@ -48,13 +48,19 @@ function sessionOfClick({ sessionsByClick, sessions, views }: Traffic, hit: Admi
   );
 }
 
-function mayBeNewClick(traffic: Traffic, hit: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
+export function mayBeNewClick(traffic: Traffic, hit: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
   const { click, domain } = hit;
   if (!click || (underWay && namesNoView(hit))) return false;
   if (click.hasId) return true;
   const isReturning = hit.hit.device && !underWay && traffic.visitorsByDevice.get(domain.id, visitorKey(hit));
   const isScanned = !isReturning && traffic.views.get(domain.id, click.linkId) && mayBeMailScanner(hit);
   return !isScanned && !isCarriedOn(hit, underWay);
+}
+
+/** Whether a log and the tracker mean one visitor. It may have reached one over IPv4 and the other over IPv6. */
+export function isSameVisitor({ ip, device, at, viewBegan }: AdmittedHit, clicked: SessionWithClick): boolean {
+  if (ip === clicked.ip) return isOpen(clicked, at);
+  return device.userAgent === clicked.userAgent && Math.abs(+viewBegan - +clicked.startedAt) < CLOCK_SLACK;
 }
 
 /** A stranger who opens a click's link adds nothing to it, and a colleague's device only if it is automated. */
@@ -64,7 +70,7 @@ function isWitness(hit: AdmittedHit, clicked: SessionWithClick): boolean {
   return (isSameAddress || hit.deviceFingerprint === clicked.deviceFingerprint) && isOpen(clicked, hit.at);
 }
 
-function sessionUnderWay(
+export function sessionUnderWay(
   { views, sessions, visitorsByDevice }: Traffic,
   hit: AdmittedHit,
 ): SessionWithClick | undefined {
@@ -88,10 +94,13 @@ function pointToSession(
   Object.assign(views.get(domainId, id) ?? views.add(pointer), pointer);
 }
 
-function openSession(traffic: Traffic, hit: AdmittedHit, isClick: boolean): SessionWithClick {
+export function openSession(traffic: Traffic, hit: AdmittedHit, isClick: boolean): SessionWithClick {
   const visitor = visitorOf(traffic, hit);
   const session = traffic.sessions.add(newSession(hit, visitor.id, isClick));
-  visitor.lastSessionId = session.id;
+  // A log may bring a visit from before the visitor's latest.
+  if (!hit.logged || visitor.lastSeen <= hit.viewBegan) visitor.lastSessionId = session.id;
+  if (visitor.lastSeen < hit.viewBegan) visitor.lastSeen = hit.viewBegan;
+  if (visitor.firstSeen > hit.viewBegan) visitor.firstSeen = hit.viewBegan;
   if (!session.click) return session;
   traffic.sessionsByClick.set(session.domainId, session.click.key, session);
   const { linkId, anonymousId } = hit.click ?? {};
@@ -153,6 +162,7 @@ function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionWithCli
     // A visitor with this session alone keeps its id, to which a block or a notification may point by now.
     if (
       !visitorsByDevice.get(domainId, key) &&
+      anonymous.ip === hit.ip &&
       anonymous.firstSeen >= session.startedAt &&
       anonymous.sessionCount <= 1
     ) {
@@ -166,6 +176,17 @@ function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionWithCli
   Object.assign(session, { visitorId: visitor.id, deviceFingerprint: hit.deviceFingerprint });
 }
 
+/** From its first hit on, the tracker speaks for a visit that only a log had shown. */
+function takeOverFromLog(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): Placed {
+  const { ip, network, device, addressStandIn } = hit;
+  if (visitorKey(hit) !== visitorKey(session)) adoptDevice(traffic, hit, session);
+  const evidence = { ...session.evidence, logOnly: undefined, addressStandIn };
+  Object.assign(session, { ip, country: network.country, deviceType: device.type, pageViews: 0, evidence });
+  mergeFigures(openView(traffic, hit, session, true), session, hit);
+  if (session.lastHitAt < hit.at) session.lastHitAt = hit.at;
+  return { session, effect: 'identified' };
+}
+
 /** Finds or opens the hit's view, session and visitor, and merges in what it reports. Null if they were erased. */
 export function placeHit(traffic: Traffic, hit: AdmittedHit): Placed | null {
   const knownView = traffic.views.get(hit.domain.id, hit.viewId);
@@ -173,6 +194,7 @@ export function placeHit(traffic: Traffic, hit: AdmittedHit): Placed | null {
   if (knownView && !underWay) return null;
 
   const clicked = knownView ? undefined : sessionOfClick(traffic, hit);
+  if (clicked?.evidence.logOnly && isSameVisitor(hit, clicked)) return takeOverFromLog(traffic, hit, clicked);
   const joinsClick = clicked && clicked.visitorId !== underWay?.visitorId && isWitness(hit, clicked);
   const session = joinsClick ? clicked : underWay;
   const isClick = !knownView && !clicked && mayBeNewClick(traffic, hit, underWay);
@@ -181,6 +203,7 @@ export function placeHit(traffic: Traffic, hit: AdmittedHit): Placed | null {
     mergeFigures(openView(traffic, hit, opened, true), opened, hit);
     return { session: opened, effect: 'opened' };
   }
+  if (session.evidence.logOnly) return takeOverFromLog(traffic, hit, session);
 
   const wasAnonymous = !session.evidence.hasDeviceId && !session.evidence.traits;
   const isNews = mergeFigures(

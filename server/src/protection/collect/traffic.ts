@@ -1,4 +1,4 @@
-import { keyBy, uniqBy } from 'lodash-es';
+import { groupBy, keyBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../accounts/domains/domain-map';
 import { HOUR, shift } from '../../core/clock';
 import type { Store } from '../../core/db/store';
@@ -7,7 +7,7 @@ import type { ConversionRow } from '../traffic/conversions';
 import { timeOfId } from '../traffic/ids';
 import { sessions, views, visitors, type ViewRow, type VisitorRow } from '../traffic/model';
 import { Rows } from './rows';
-import type { IdentifiedHit } from './steps/identify';
+import { VISIT_TIMEOUT, type IdentifiedHit } from './steps/identify';
 
 /** The stored traffic that a batch's hits refer to, and what they add to it. */
 export interface Traffic {
@@ -61,6 +61,24 @@ async function findConverters(store: Store, hits: IdentifiedHit[]): Promise<Visi
   return (await Promise.all(found)).flat();
 }
 
+const AROUND = `interval '${VISIT_TIMEOUT} milliseconds'`;
+const WAS_AT_ADDRESS = `visitors.ip = wanted.ip and visitors.first_seen - wanted.last_seen < ${AROUND}
+  and wanted.last_seen - visitors.last_seen < ${AROUND}`;
+const BEGAN_AROUND = `sessions.visitor_id = wanted.visitor_id
+  and sessions.started_at between wanted.started_at - ${AROUND} and wanted.started_at + ${AROUND}`;
+
+/** A logged landing without a click id has no key in common with the tracker's. Its address and time have to do. */
+async function findSessionsAround(store: Store, hits: IdentifiedHit[]): Promise<RowKey[]> {
+  const landings = hits
+    .filter(({ logged, click }) => logged && click && !click.hasId)
+    .map(({ site, ip, at }) => ({ domainId: site.id, ip, lastSeen: at }));
+  const byAddress = groupBy(uniqBy(await store.find(visitors, landings, WAS_AT_ADDRESS), 'id'), 'ip');
+  const keys = landings.flatMap(
+    ({ domainId, ip, lastSeen }) => byAddress[ip]?.map(({ id }) => ({ domainId, visitorId: id, startedAt: lastSeen })) ?? [],
+  );
+  return (await store.find(sessions, keys, BEGAN_AROUND)).map(({ domainId, id }) => ({ domainId, id }));
+}
+
 async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWithClick[]> {
   const keys = uniqBy(wanted, 'id');
   const clickKeys = keys.map((key) => ({ ...key, startedAt: new Date(timeOfId(key.id)) }));
@@ -76,14 +94,17 @@ export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<
   );
   const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
   const clickKeys = hits.flatMap(({ site, click }) => click?.keys.map((key) => ({ domainId: site.id, key })) ?? []);
-  const [knownViews, knownVisitors, knownClicks, converters] = await Promise.all([
+  const [knownViews, knownVisitors, knownClicks, converters, around] = await Promise.all([
     store.find(views, viewKeys),
     store.find(visitors, visitorKeys),
     store.find(clicks, clickKeys),
     findConverters(store, hits),
+    findSessionsAround(store, hits),
   ]);
 
   const knownSessions = await findSessions(store, [
+    ...around,
+    ...hits.flatMap(({ site, logged }) => rowKeys(site.id, logged?.sessionId)),
     ...knownViews.flatMap(({ domainId, sessionId }) => rowKeys(domainId, sessionId)),
     ...knownClicks.flatMap(({ domainId, id }) => rowKeys(domainId, id)),
     ...[...knownVisitors, ...converters].flatMap(({ domainId, lastSessionId }) => rowKeys(domainId, lastSessionId)),

@@ -1,6 +1,7 @@
 import type { Reason } from '@clickweir/contract';
 import { isDataCentre, isSharedByNature } from './address';
 import type { Evidence, Recollection } from './evidence';
+import { tallySources } from './history/baseline';
 import type { DomainHistory } from './history/domain-history';
 import type { HistoryKind, Histories } from './history/keys';
 import { isSilent } from './outcome';
@@ -66,6 +67,7 @@ export function assess(history: DomainHistory, visit: Visit, { keys, allowed, un
     histories: tellingHistories(visit, recalled),
     baseline,
     adClick,
+    logOnly: adClick && visit.evidence.logOnly !== undefined,
     ip,
     network,
     sharedNetwork,
@@ -86,9 +88,9 @@ export function assess(history: DomainHistory, visit: Visit, { keys, allowed, un
   };
   if (allowed) return { evidence, verdict, isNewClick: false };
   if (baseScore < visit.threshold) history.recordPerson(own, keys);
-  return {
-    evidence,
-    verdict,
-    isNewClick: adClick && history.recordClick(own, keys, verdict, sparedHistories(evidence, reasons)),
-  };
+  const isNewClick = adClick && history.recordClick(own, keys, verdict, sparedHistories(evidence, reasons));
+  // One click from each address, so that no single bot can make its own ways look usual.
+  if (isNewClick && own.sampled && recalled.histories.address.records.length === 0)
+    tallySources(baseline, visit.evidence.logOnly);
+  return { evidence, verdict, isNewClick };
 }

@@ -17,6 +17,8 @@ export interface Recollection {
 /** All that a score is made from. */
 export interface Evidence extends Recollection {
   adClick: boolean;
+  /** The wait for the tracker is over, and only the site's log shows the click. */
+  logOnly: boolean;
   ip: string;
   network: NetworkFacts;
   /** The address is shared by its nature, whatever its traffic has shown. */

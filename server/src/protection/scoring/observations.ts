@@ -2,6 +2,15 @@ import type { Hit, PointerReport } from '@clickweir/contract';
 import { sortBy, uniqBy } from 'lodash-es';
 import type { BrowserFinding } from './browser';
 
+export const MOST_LOGGED_PAGES = 20;
+
+/** What a browser fetched after an ad's landing page, by the site's log. */
+export interface Fetched {
+  assets: boolean;
+  /** A short hash of each further page, so that a log which is read again adds none. */
+  pages: number[];
+}
+
 /** What a session remembers of its hits so that it can be scored again. Absent is unknown. */
 export interface Observations {
   /** The browser sent its stored id, so the device fingerprint names one device. */
@@ -16,6 +25,12 @@ export interface Observations {
   unseenInput?: boolean;
   /** Set when the address is taken for a proxy's. The visit's history is then kept under this number. */
   addressStandIn?: number;
+  /** The site's log shows the click. */
+  logged?: boolean;
+  /** Set for as long as the tracker has not reported the visit. While it still may, the click is `waiting`. */
+  logOnly?: Fetched & { waiting: boolean };
+  /** The click is fake, and has blocked nobody because its visitor may have been framed. */
+  blockWithheld?: boolean;
 }
 
 const STRENGTHS = ['proof', 'strong', 'weak'];
@@ -37,5 +52,7 @@ export function observe(known: Observations, hit: Hit, findings: BrowserFinding[
     left: known.left || hit.closing,
     unseenInput: known.unseenInput || hit.unseenInput,
     addressStandIn: known.addressStandIn,
+    logged: known.logged,
+    blockWithheld: known.blockWithheld,
   };
 }

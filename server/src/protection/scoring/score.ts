@@ -7,6 +7,8 @@ import { clickFarm } from './signals/click-farm';
 import { clockwork } from './signals/clockwork';
 import { conduct, mechanicalPointer } from './signals/conduct';
 import { customer, forgiven } from './signals/goodwill';
+import { lingering } from './signals/lingering';
+import { browsed, noAssets, noScript, repeatsWithoutAssets } from './signals/log-only';
 import { foreignClock, hiddenNetwork } from './signals/network';
 import { repeatsByAddress, repeatsByDevice, repeatsByRange, repeatsInDisguise } from './signals/repeats';
 import { RULES } from './signals/rules';
@@ -29,6 +31,8 @@ const REPETITION = [
   repeatsByAddress,
   repeatsByRange,
   repeatsInDisguise,
+  repeatsWithoutAssets,
+  lingering,
   runAtAddress,
   runInDisguise,
   rotatingAddresses,
@@ -45,6 +49,9 @@ const SIGNALS = [
   clickVolume,
   clockwork,
   conduct,
+  noScript,
+  noAssets,
+  browsed,
   alikeVisits,
   mechanicalPointer,
   customer,

@@ -35,10 +35,14 @@ export interface Visit extends Caller {
   evidence: Observations;
   startedAt: Date;
   lastHitAt: Date;
+  /** When a log told us of it, which may be long after. */
+  readAt?: Date;
   userAgent: string | null;
-  /** A blocked device's clicks are scored as ad clicks too. */
+  /** A blocked device's clicks are scored as ad clicks too. One that waits for the tracker is not, yet. */
   adClick: boolean;
   platform: ClickPlatform | null;
+  keyword: string | null;
+  referrer: string | null;
   /** The domain's threshold when the session began. */
   threshold: number;
   durationSec: number | null;

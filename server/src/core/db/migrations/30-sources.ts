@@ -1,3 +1,7 @@
 export const sourcesSchema = `
-select;
+create table tracker_reports (
+  domain_id uuid primary key,
+  last_at timestamptz not null
+);
+insert into tracker_reports select domain_id, max(last_seen) from visitors group by domain_id;
 `;

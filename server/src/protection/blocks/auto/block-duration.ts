@@ -28,6 +28,7 @@ export function offenceOf(visit: Visit, assessment: Assessment): Offence {
     ip: visit.ip,
     reason: assessment.verdict.reasons[0]?.code ?? null,
     at,
+    readAt: visit.readAt?.getTime(),
     until: at + (shared ? sharedBlockLength(assessment.evidence) : visit.domain.blockDays * DAY),
     shared,
   };

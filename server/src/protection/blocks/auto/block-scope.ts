@@ -1,5 +1,5 @@
 import { covers, type BlockSource } from '@clickweir/contract';
-import { isMatch, partition } from 'lodash-es';
+import { isMatch, partition, sortBy } from 'lodash-es';
 import { CLOCK_SLACK } from '../../../core/clock';
 import { lineOf } from '../../scoring/address';
 import type { BlockRow } from '../model';
@@ -88,8 +88,9 @@ export class BlockScope {
     return Boolean(this.period?.heldOut) && [...this.wanted().keys()].some((value) => covers(value, ip));
   }
 
-  countReturn(): void {
-    if (!this.period) return;
+  /** A click from before the period, which a log may bring, is no return. */
+  countReturn(at: Date): void {
+    if (!this.period || at < this.period.startedAt) return;
     this.period.returns += 1;
     this.changedPeriods.add(this.period);
   }
@@ -97,10 +98,10 @@ export class BlockScope {
   convict(offence: Offence, heldOut: boolean): void {
     if (this.period?.heldOut !== heldOut) {
       const { domainId, value: scope } = this;
-      const startedAt = new Date(offence.at);
+      const startedAt = new Date(offence.readAt ?? offence.at);
       this.period = { domainId, scope, startedAt, endsAt: startedAt, returns: 0, offences: [], heldOut };
     }
-    this.revise([...this.period.offences, offence], offence.ip, 'merge');
+    this.revise(sortBy([...this.period.offences, offence], 'at'), offence.ip, 'merge');
   }
 
   /** Lengthens a short block when the rest of the visit shows that the address is not shared after all. */
@@ -165,7 +166,7 @@ export class BlockScope {
     this.changes.set(value, { action: isNew ? 'add' : 'extend', offence });
     this.blocks.set(value, {
       source: 'auto',
-      since: offence.at,
+      since: offence.readAt ?? offence.at,
       listed: false,
       ...known,
       until: offence.until,

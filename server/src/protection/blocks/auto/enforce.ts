@@ -20,7 +20,7 @@ export function enforce(
   const heldOut = isHeldOut(domain, scope.value);
   const wouldBeExcluded = heldOut && scope.wouldBlock(ip);
   // Exclusions are Google's alone, so they would have prevented no other platform's click.
-  if (wouldBeExcluded && isNewClick && visit.platform === 'google') scope.countReturn();
+  if (wouldBeExcluded && isNewClick && visit.platform === 'google') scope.countReturn(visit.lastHitAt);
 
   if (!verdict.fake) {
     if (before.fake) scope.withdraw({ ip, sessionId: visit.id });
@@ -34,6 +34,7 @@ export function enforce(
 
   const wasBlocked = scope.isBlocked(ip);
   const offence = offenceOf(visit, assessment);
+  if (offence.readAt && offence.until <= offence.readAt) return false;
   // An offender who was blocked before the holdout began stays blocked.
   const isSpared = heldOut && (scope.period?.heldOut ?? !wasBlocked);
   scope.convict(offence, isSpared);

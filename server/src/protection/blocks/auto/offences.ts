@@ -5,6 +5,8 @@ export interface Offence {
   ip: string;
   reason: string | null;
   at: number;
+  /** When a log told us of it. Its block begins only then. */
+  readAt?: number;
   until: number;
   /** Other people use the address too. */
   shared: boolean;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { groupBy, uniqBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
+import { MINUTE } from '../../../core/clock';
 import { execute, select } from '../../../core/db/sql';
 import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
@@ -10,6 +11,9 @@ import { requestSync } from '../request-sync';
 import { blockPeriods } from './block-periods';
 import type { BlockScope } from './block-scope';
 import type { Offence } from './offences';
+
+/** Nobody is notified of a block for a logged click that is older than this. */
+const STILL_NEWS = 15 * MINUTE;
 
 interface Imposed {
   domainId: string;
@@ -34,6 +38,7 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
     reason: offence.reason,
     visitor_id: offence.visitorId,
     at: new Date(offence.at),
+    since: new Date(offence.readAt ?? offence.at),
     until: new Date(offence.until),
   }));
   // A block that is on its way out starts afresh. One that has only just expired is new too, but still synced.
@@ -46,9 +51,9 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
     db,
     `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
                          expires_at, created_at)
-     select domain_id, id, kind, value, value::cidr, 'auto', 'pending', reason, visitor_id, at, until, at
+     select domain_id, id, kind, value, value::cidr, 'auto', 'pending', reason, visitor_id, at, until, since
        from json_to_recordset($rows::json) as r(domain_id uuid, id uuid, kind text, value text, reason text,
-                                                visitor_id uuid, at timestamptz, until timestamptz)
+                                                visitor_id uuid, at timestamptz, since timestamptz, until timestamptz)
          on conflict (domain_id, value) do update
         set reason = excluded.reason, visitor_id = excluded.visitor_id, last_offence_at = excluded.last_offence_at,
             expires_at = case when ${isWaitingImport} then null else excluded.expires_at end,
@@ -101,9 +106,10 @@ export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: B
   const uncounted = await liftBlocks(deps, lifted, transaction);
 
   const added = imposed.filter(({ isNew }) => isNew);
-  const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.at) }));
+  const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.readAt ?? offence.at) }));
   await blocksAdded.publish(deps, [...counted, ...uncounted], transaction);
-  for (const [domainId, blocks] of Object.entries(groupBy(added, 'domainId'))) {
+  const news = added.filter(({ offence: { at, readAt = at } }) => readAt - at < STILL_NEWS);
+  for (const [domainId, blocks] of Object.entries(groupBy(news, 'domainId'))) {
     const latest = blocks.at(-1);
     const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: blocks.length };
     await notify(deps, { domainId, kind: 'blockAdded', ...about }, transaction);

@@ -1,20 +1,37 @@
+import { noop } from 'lodash-es';
+import { and, literal, Op } from 'sequelize';
 import type { DomainRow } from '../../../accounts/domains/model';
+import { DAY, SECOND } from '../../../core/clock';
 import type { Dependencies } from '../../../core/dependencies';
-import { v5 } from 'uuid';
-import { ingest } from '../ingest';
-import { readLanding } from '../landing';
+import { sessions } from '../../traffic/model';
+import { VISIT_TIMEOUT } from '../steps/identify';
+import { loggedVisitOf } from './arrivals';
+import { ClickFinder } from './click-finder';
 import type { LogLine } from './log-line';
+import { TRACKER_WAIT } from './place';
+import { VISITS_PER_BATCH, VisitWriter, type ClickCounts } from './visit-writer';
 
-export interface LogCounts {
-  /** The ad clicks that the lines show, whether or not they were known before. */
-  adClicks: number;
-  /** Those of them that no source had reported yet. */
-  newClicks: number;
-  fakeClicks: number;
+export interface LogCounts extends ClickCounts {
   /** Lines that were skipped because they are older than the retention period. */
   tooOld: number;
-  firstClickAt: Date | null;
-  lastClickAt: Date | null;
+}
+
+/** How often the visits of a log that comes slowly are stored. */
+const STORE_EVERY = SECOND / 2;
+/** In a flood, this many are stored without waiting for their assets. */
+const MOST_WAITING = 10 * VISITS_PER_BATCH;
+const MOST_RESUMED = 2000;
+
+/** A site may post its lines a few at a time, so a visit's assets and pages can come apart from its landing. */
+async function resumeVisits({ db }: Dependencies, domainId: string, finder: ClickFinder, at: number): Promise<void> {
+  const startedAt = { [Op.between]: [new Date(at - VISIT_TIMEOUT), new Date(at)] };
+  const latest = await sessions(db).findAll({
+    where: and({ domainId, startedAt }, literal("evidence -> 'logOnly' is not null")),
+    order: [['startedAt', 'desc']],
+    limit: MOST_RESUMED,
+    raw: true,
+  });
+  for (const session of latest.reverse()) finder.resume(loggedVisitOf(session));
 }
 
 /** Stores the ad clicks among a domain's log lines, which come in groups of any size. Resolves once all are stored. */
@@ -23,38 +40,41 @@ export async function ingestLog(
   domain: DomainRow,
   groups: AsyncIterable<LogLine[]> | Iterable<LogLine[]>,
 ): Promise<LogCounts> {
-  const counts: LogCounts = {
-    adClicks: 0,
-    newClicks: 0,
-    fakeClicks: 0,
-    tooOld: 0,
-    firstClickAt: null,
-    lastClickAt: null,
-  };
-  const origin = `https://${domain.hostname}`;
-  for await (const lines of groups) {
-    const arrivals = lines
-      .filter(({ target }) => readLanding(new URL(origin + target)).ad)
-      .map(({ at, ip, target, referrer, userAgent }) => ({
-        hit: {
-          site: domain.siteKey,
-          id: v5(`${at} ${ip} ${target}`, domain.id),
-          type: 'view' as const,
-          url: origin + target,
-          referrer,
-        },
-        ip,
-        headers: { origin, 'user-agent': userAgent },
-        at: new Date(at),
-      }));
-    for (const { session, opened } of await ingest(deps, arrivals)) {
-      if (!session?.click) continue;
-      counts.adClicks += 1;
-      if (opened) counts.newClicks += 1;
-      if (session.click.fake) counts.fakeClicks += 1;
-      counts.firstClickAt ??= session.startedAt;
-      counts.lastClickAt = session.startedAt;
-    }
+  const [finder, writer] = [new ClickFinder(), new VisitWriter(deps, domain)];
+  let [tooOld, hasResumed, isCatchingUp, hasFailed] = [0, false, false, false];
+
+  // One write is under way while the next lines are read.
+  let written = Promise.resolve();
+  function store(margin: number): void {
+    const visits = finder.take(margin);
+    written = written.then(() => writer.write(visits));
+    written.catch(() => (hasFailed = true));
   }
-  return counts;
+  // An old click is judged at once, so it stays until the lines with its assets have been read.
+  const timer = setInterval(() => {
+    store(isCatchingUp ? TRACKER_WAIT : 0);
+    isCatchingUp = false;
+  }, STORE_EVERY);
+
+  try {
+    for await (const group of groups) {
+      const now = deps.clock.now().getTime();
+      const lines = group.filter(({ at }) => now - at < deps.settings.RETENTION_DAYS * DAY);
+      tooOld += group.length - lines.length;
+      if (!lines[0]) continue;
+      if (!hasResumed) await resumeVisits(deps, domain.id, finder, lines[0].at);
+      [hasResumed, isCatchingUp] = [true, now - lines[0].at >= TRACKER_WAIT];
+
+      for (const line of lines) finder.add(line);
+      if (finder.waiting < VISITS_PER_BATCH && !hasFailed) continue;
+      await written;
+      store(finder.waiting < MOST_WAITING ? TRACKER_WAIT : 0);
+    }
+    store(0);
+    await written;
+  } finally {
+    clearInterval(timer);
+    await written.catch(noop);
+  }
+  return { ...writer.counts, tooOld };
 }

@@ -23,7 +23,7 @@ export interface EnrichedHit extends ParsedHit {
 
 /** Adds what the address data and the browser checks say. Drops a verified crawler. */
 export function enrich(deps: Dependencies, parsed: ParsedHit): EnrichedHit | Outcome {
-  const { hit, ip, headers, claimedClients, proxied } = parsed;
+  const { hit, ip, headers, claimedClients, proxied, logged } = parsed;
   const factsOf = (address: string): NetworkFacts => addressDataOf(deps).lookup(address, headers['user-agent']);
   const network = factsOf(ip);
   const claimedClient = claimedClients?.find((client) => !isProxyAddress(deps, client, factsOf(client)));
@@ -33,7 +33,7 @@ export function enrich(deps: Dependencies, parsed: ParsedHit): EnrichedHit | Out
   return {
     sender,
     claimedClient,
-    findings: judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers }),
+    findings: judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers, isLogged: Boolean(logged) }),
     network: proxied && sender !== 'proxy' ? behindProxy(network) : network,
     ...parsed,
   };

@@ -5,6 +5,7 @@ import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
 import { saveAutoBlocks } from '../../blocks/auto/save';
 import { changesToCount, totalChanges } from '../../rollups/changes';
+import { mayBeFramed } from '../../scoring/framing';
 import type { DomainHistory } from '../../scoring/history/domain-history';
 import { saveHistories } from '../../scoring/history/store';
 import { clicks, type SessionWithClick } from '../../traffic/clicks';
@@ -12,6 +13,7 @@ import { conversions } from '../../traffic/conversions';
 import { unwantedVisitsSeen, type UnwantedVisit } from '../../traffic/events';
 import { sessions, views, visitors } from '../../traffic/model';
 import { places, placesOf } from '../../traffic/places';
+import { trackerReports } from '../../traffic/sources';
 import { tally } from '../../traffic/tally';
 import type { Change } from '../rows';
 import type { Traffic } from '../traffic';
@@ -82,12 +84,13 @@ async function saveTraffic(deps: Dependencies, store: Store, { traffic, visits }
   }
 }
 
-/** A hit from its own pages verifies a domain, and the latest tells whether a proxy hides its visitors. */
-async function saveDomains({ db }: Dependencies, { transaction }: Store, hits: AdmittedHit[]): Promise<void> {
-  const latest = new Map(
-    hits.filter(({ originHost }) => originHost).map((hit) => [hit.domain, hit.proxyMisconfigured]),
-  );
-  for (const [domain, proxyMisconfigured] of latest) {
+/** The tracker's hit from its own pages verifies a domain, and the latest tells whether a proxy hides its visitors. */
+async function saveDomains({ db }: Dependencies, store: Store, hits: AdmittedHit[]): Promise<void> {
+  const { transaction } = store;
+  const latest = new Map(hits.filter((hit) => hit.originHost && !hit.logged).map((hit) => [hit.domain, hit]));
+  const reports = [...latest].map(([{ id }, { at }]) => ({ domainId: id, lastAt: at }));
+  store.insert(trackerReports, reports, 'overwrite');
+  for (const [domain, { proxyMisconfigured }] of latest) {
     if (domain.verified && domain.proxyMisconfigured === proxyMisconfigured) continue;
     await domains(db).update({ verified: true, proxyMisconfigured }, { where: { id: domain.id }, transaction });
   }
@@ -95,6 +98,7 @@ async function saveDomains({ db }: Dependencies, { transaction }: Store, hits: A
 
 function unwantedAmong(visits: DecidedVisit[]): UnwantedVisit[] {
   return visits
+    .filter(({ visit }) => !mayBeFramed(visit))
     .filter(
       ({ effect, session }) => effect !== 'credited' && (session.click?.fake || session.underBlock || session.denied),
     )

@@ -1,3 +1,4 @@
+import { pick } from 'lodash-es';
 import type { Dependencies } from '../../../core/dependencies';
 import { isProxyAddress } from '../../network/proxies';
 import { assess, type Assessment } from '../../scoring/assess';
@@ -24,8 +25,11 @@ export function score(deps: Dependencies, recalled: RecalledVisit): ScoredVisit 
   const assessment = assess(history, visit, { keys: historyKeys, allowed, unroutable });
   // A conversion from outside the visit may be a stranger's doing, so it never adds points.
   if (effect === 'credited' && assessment.verdict.riskScore > session.riskScore) return null;
-  const { fake, ...scores } = assessment.verdict;
   const wasFake = session.click?.fake ?? false;
+  // Google's word comes hours later, and is no reason to judge the click again.
+  if (effect === 'confirmed')
+    assessment.verdict = { ...pick(session, 'riskScore', 'reasons', 'baseScore', 'addressKind'), fake: wasFake };
+  const { fake, ...scores } = assessment.verdict;
   Object.assign(session, scores);
   if (session.click && fake !== wasFake) session.click = { ...session.click, fake };
   return { assessment, wasFake, mayBlock: !allowed && !unroutable, ...recalled };

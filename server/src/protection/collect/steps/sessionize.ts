@@ -4,6 +4,7 @@ import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
 import type { Visit } from '../../scoring/visit';
 import type { SessionWithClick } from '../../traffic/clicks';
 import { creditConversion } from '../conversions';
+import { placeLogged } from '../log/place';
 import type { HitResult } from '../outcomes';
 import { placeHit, type Placed } from '../sessions';
 import type { Traffic } from '../traffic';
@@ -40,10 +41,13 @@ function visitOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick
     network,
     startedAt,
     lastHitAt,
+    readAt: hit.logged?.readAt,
     threshold,
     evidence,
-    adClick: click !== null,
+    adClick: click !== null && !evidence.logOnly?.waiting,
     platform: click?.platform ?? null,
+    keyword: click?.keyword ?? null,
+    referrer: session.referrer,
     durationSec,
     interactions,
     pageViews,
@@ -51,9 +55,14 @@ function visitOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick
   };
 }
 
+function place(traffic: Traffic, hit: AdmittedHit): Placed | null {
+  if (hit.logged) return placeLogged(traffic, hit, hit.logged);
+  return hit.originHost === null ? null : placeHit(traffic, hit);
+}
+
 /** Merges the hit into its view, session and visitor, and opens those that do not exist yet. */
 export function sessionize(deps: Dependencies, traffic: Traffic, hit: AdmittedHit): PlacedHit {
-  const own = hit.originHost === null ? null : placeHit(traffic, hit);
+  const own = place(traffic, hit);
   const credited = creditConversion(traffic, hit, own?.session);
   const { id, type } = hit.hit;
   const sessionId = type === 'conversion' && (credited ?? own)?.session.id;

@@ -6,6 +6,7 @@ export const BROWSER_CODES = [
   'headless',
   'automation_traces',
   'declared_bot',
+  'http_library',
   'system_mismatch',
   'engine_mismatch',
   'worker_mismatch',
@@ -23,6 +24,8 @@ export interface BrowserEvidence {
   /** The request's `User-Agent`. */
   userAgent?: string | null;
   headers?: IncomingHttpHeaders;
+  /** The request went to the site, and is known from its log. */
+  isLogged?: boolean;
 }
 
 export interface BrowserFinding {
@@ -42,6 +45,7 @@ export interface Observed {
   userAgent: string;
   /** The request's `Sec-CH-UA`, which only Chromium sends. */
   brandsHeader: string;
+  isLogged: boolean;
 }
 
 export type BrowserSignal = (observed: Observed) => BrowserFinding | null;

@@ -7,6 +7,7 @@ import { emulatedScreen } from './signals/emulated-screen';
 import { emulatedTouch } from './signals/emulated-touch';
 import { engineMismatch } from './signals/engine-mismatch';
 import { headless } from './signals/headless';
+import { httpLibrary } from './signals/http-library';
 import { noPointer } from './signals/no-pointer';
 import { softwareGraphics } from './signals/software-graphics';
 import { systemMismatch } from './signals/system-mismatch';
@@ -25,16 +26,17 @@ function findDisguises(observed: Observed): (BrowserFinding | null)[] {
 }
 
 /** What the tracker's report and the request's headers say against a browser. Missing evidence says nothing. */
-export function judgeBrowser({ report, userAgent, headers }: BrowserEvidence): BrowserFinding[] {
+export function judgeBrowser({ report, userAgent, headers, isLogged = false }: BrowserEvidence): BrowserFinding[] {
   const observed: Observed = {
     report: report ?? {},
     userAgent: userAgent ?? '',
     brandsHeader: String(headers?.['sec-ch-ua'] ?? ''),
+    isLogged,
   };
   const disguises = findDisguises(observed);
   return [
     webdriver(observed),
-    headless(observed) ?? declaredBot(observed),
+    headless(observed) ?? httpLibrary(observed) ?? declaredBot(observed),
     automationTraces(observed),
     ...disguises,
     attachedDebugger(observed, disguises.some(Boolean)),

@@ -1,3 +1,4 @@
+import type { Fetched } from '../observations';
 import type { Outcome } from '../outcome';
 import type { ClickRecord, Sighting } from './click-history';
 
@@ -12,6 +13,12 @@ export type Arrivals = Record<'direct' | 'forwarded', SeenVisitor[]>;
 
 type KnownOutcome = Exclude<Outcome, 'unknown'>;
 
+/** A moving average over about `count` clicks. */
+interface Share {
+  share: number;
+  count: number;
+}
+
 /** How the domain's ordinary ad visitors behave. Signals measure against this, so that no site's habits look like fraud. */
 export interface Baseline {
   /** All ad clicks so far, and those that went on to read. */
@@ -24,6 +31,10 @@ export interface Baseline {
   lengths: number[];
   /** Whether its visitors come directly or through a proxy. Absent before the first. */
   arrivals?: Arrivals;
+  /** The ordinary clicks that the tracker reported. */
+  ranScript?: Share;
+  /** Of the others, those that fetched the page's assets. */
+  fetchedAssets?: Share;
 }
 
 const LAST_BAND = 23;
@@ -64,6 +75,20 @@ export function tally(
   baseline.sample = half(baseline.sample);
   baseline.lengths = baseline.lengths.map(half);
   for (const name of Object.keys(TYPICAL) as KnownOutcome[]) baseline.outcomes[name] = half(baseline.outcomes[name]);
+}
+
+/** A share starts at nothing, so that a site has to show that its visitors run the script or fetch its assets. */
+const NO_SHARE: Share = { share: 0, count: 3 };
+const SHARE_CLICKS = 100;
+
+function withClick({ share, count }: Share, counts: boolean): Share {
+  return { share: share + (Number(counts) - share) / (count + 1), count: Math.min(count + 1, SHARE_CLICKS) };
+}
+
+/** Notes an ordinary click that the tracker reported or, with `logOnly`, that it did not. */
+export function tallySources(baseline: Baseline, logOnly: Fetched | undefined): void {
+  baseline.ranScript = withClick(baseline.ranScript ?? NO_SHARE, !logOnly);
+  if (logOnly) baseline.fetchedAssets = withClick(baseline.fetchedAssets ?? NO_SHARE, logOnly.assets);
 }
 
 function shareOf(baseline: Baseline, count: number, typical: number): number {

@@ -29,6 +29,13 @@ export interface ClickRecord extends Sighting {
   hidden: boolean;
   /** It counts towards the domain's baseline. */
   sampled: boolean;
+  /** A hash of 16 bits. */
+  keyword: number;
+  onePage: boolean;
+  /** These three are only true of a click that the tracker never reported. */
+  noAssets: boolean;
+  browsed: boolean;
+  mayBeFramed: boolean;
 }
 
 /** The latest ad clicks that have one thing in common, such as their device or their address. */

@@ -2,6 +2,7 @@ import { reasonGroup, type Reason } from '@clickweir/contract';
 import { CLOCK_SLACK, SECOND } from '../../../core/clock';
 import { hashOf } from '../../../core/hash';
 import type { Recollection } from '../evidence';
+import { mayBeFramed } from '../framing';
 import { isEngaged, outcomeOf } from '../outcome';
 import type { Visit } from '../visit';
 import { emptyBaseline, tally, type Baseline } from './baseline';
@@ -18,6 +19,7 @@ import { HISTORY_KINDS, type HistoryKind, type Histories } from './keys';
 
 const TAG_VALUES = 100_000;
 const CLICK_TAG_VALUES = 1_000_000_000;
+const KEYWORD_TAG_VALUES = 2 ** 16;
 const MAX_PEOPLE = 6;
 const NO_HISTORY = emptyHistory();
 /** Click histories that unrelated people share. */
@@ -56,7 +58,9 @@ export class DomainHistory {
   recall(visit: Visit, keys: Histories<number>): Recollection {
     const click = clickTagOf(visit.id);
     const now = toSeconds(visit.lastHitAt);
-    const isOther = (record: ClickRecord): boolean => record.click !== click && record.at <= now + CLOCK_SLACK / SECOND;
+    const isDoubtful = mayBeFramed(visit);
+    // Requests that a stranger may have caused are never held against a click that the visitor surely made.
+    const isOther = (record: ClickRecord): boolean => record.click !== click && record.at <= now + CLOCK_SLACK / SECOND && (isDoubtful || !record.mayBeFramed);
     const others = (key: number | undefined): ClickHistory | undefined => {
       if (key === undefined) return undefined;
       const clickHistory = this.histories.get(key);
@@ -75,6 +79,7 @@ export class DomainHistory {
 
     const before = this.recordOf(click, keys);
     const serial = before?.serial ?? this.baseline.clicks;
+    const logOnly = visit.adClick ? visit.evidence.logOnly : undefined;
     const own: ClickRecord = {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
@@ -88,6 +93,11 @@ export class DomainHistory {
       returning: histories.device?.records.some((record) => record.serial < serial) ?? false,
       hidden: keys.range !== undefined,
       sampled: before?.sampled ?? false,
+      keyword: hashOf(visit.keyword ?? '') % KEYWORD_TAG_VALUES,
+      onePage: visit.pageViews <= 1,
+      noAssets: logOnly?.assets === false,
+      browsed: logOnly !== undefined && visit.pageViews > 1,
+      mayBeFramed: isDoubtful,
     };
     return { own, histories, baseline: this.baseline };
   }

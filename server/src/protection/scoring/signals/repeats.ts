@@ -12,7 +12,7 @@ import { rentedRangeOf } from '../history/keys';
 import { isEngaged, isShallow, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
 import { countDistinct } from './statistics';
-import { haveStopped, within } from './timing';
+import { haveStopped, within, withoutFumbles } from './timing';
 
 type Weights = Record<Outcome, number>;
 
@@ -32,23 +32,8 @@ const RARE_SHARE = 0.01;
 /** A lost closing hit is no bounce, however many people at one address lose theirs. */
 const MOST_FOR_OTHERS_LOST_ENDS = 18;
 const FADES_AFTER = 14 * DAY_SECONDS;
-const FUMBLE = { seconds: 20, taps: 3 };
 /** Where more visitors than this bounce, a bounce says less. */
 const TYPICAL_BOUNCE_SHARE = 0.4;
-
-/** Two or three taps within seconds are one attempt to open the page, and only the last of them counts. */
-function withoutFumbles(records: ClickRecord[], own: ClickRecord): ClickRecord[] {
-  const bursts: ClickRecord[][] = [];
-  for (const record of [...records, own].sort((a, b) => a.at - b.at)) {
-    const last = bursts.at(-1)?.at(-1);
-    if (last && last.device === record.device && record.at - last.at <= FUMBLE.seconds) bursts.at(-1)?.push(record);
-    else bursts.push([record]);
-  }
-  const counted = bursts.flatMap((taps) =>
-    taps.length > FUMBLE.taps ? taps : taps.includes(own) ? [] : taps.slice(-1),
-  );
-  return counted.filter((record) => record !== own);
-}
 
 function addUp({ own, baseline, network }: Evidence, records: ClickRecord[], strangers: Weights): number {
   const bounceWorth = clamp(Math.log(usualBounceShare(baseline)) / Math.log(TYPICAL_BOUNCE_SHARE), 0.25, 1);
@@ -56,12 +41,13 @@ function addUp({ own, baseline, network }: Evidence, records: ClickRecord[], str
   const counted = withoutFumbles(records, own);
   for (const record of counted) {
     const weights = record.device === own.device ? SAME_DEVICE : record.traits === own.traits ? SAME_TRAITS : strangers;
-    const worth = (isShallow(record.outcome) ? bounceWorth : 1) * (own.at - record.at > FADES_AFTER ? 0.5 : 1);
-    const isOthersLostEnd = record.outcome === 'unknown' && record.device !== own.device && !isDataCentre(network);
+    const outcome = record.browsed ? 'read' : record.outcome;
+    const worth = (isShallow(outcome) ? bounceWorth : 1) * (own.at - record.at > FADES_AFTER ? 0.5 : 1);
+    const isOthersLostEnd = outcome === 'unknown' && record.device !== own.device && !isDataCentre(network);
     if (isOthersLostEnd) forOthersLostEnds += weights.unknown * worth;
-    else points += weights[record.outcome] * worth;
-    if (record.outcome === 'unknown') lost += 1;
-    if (isShallow(record.outcome)) bounces += 1;
+    else points += weights[outcome] * worth;
+    if (outcome === 'unknown') lost += 1;
+    if (isShallow(outcome)) bounces += 1;
   }
   points += Math.min(forOthersLostEnds, MOST_FOR_OTHERS_LOST_ENDS);
   const onlyEverBounces = isShallow(own.outcome) && bounces > 0 && bounces + lost === counted.length;

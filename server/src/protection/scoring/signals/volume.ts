@@ -34,8 +34,10 @@ function ofVisitor(evidence: Evidence): Reason | null {
   const sameBrowser = histories.address.records.filter(({ device }) => device === own.device);
   // Without a device id they may be several people with one kind of browser, so those who read are left out.
   const unread = sameBrowser.filter(({ outcome }) => !isEngaged(outcome));
-  if (!isCrowded(evidence)) return excess(unread, own, 1);
-  return unread.length >= 0.8 * histories.address.records.length ? excess(unread, own, 2) : null;
+  const unbrowsed = unread.filter(({ browsed }) => !browsed);
+  // A further page in a log is easily acted out, so it only doubles the allowance.
+  if (!isCrowded(evidence)) return strongest([excess(unbrowsed, own, 1), excess(unread, own, 2)]);
+  return unbrowsed.length >= 0.8 * histories.address.records.length ? excess(unbrowsed, own, 2) : null;
 }
 
 /** A company's way out through a data centre brings a busy site many clicks, but never such a share of them all. */

@@ -1,0 +1,76 @@
+import { isEqual, isMatch, pick, union } from 'lodash-es';
+import { CLOCK_SLACK, SECOND } from '../../../core/clock';
+import { isFromPlatform } from '../../scoring/framing';
+import { MOST_LOGGED_PAGES, observe } from '../../scoring/observations';
+import type { SessionWithClick } from '../../traffic/clicks';
+import type { Logged } from '../arrival';
+import { isSameVisitor, mayBeNewClick, openSession, sessionUnderWay, type Placed } from '../sessions';
+import type { AdmittedHit } from '../steps/admit';
+import { VISIT_TIMEOUT } from '../steps/identify';
+import type { Traffic } from '../traffic';
+
+/** A click that the tracker has not reported by then is judged on the log alone. */
+export const TRACKER_WAIT = 10 * SECOND;
+
+/** These fetch a link that someone has pasted into a message. */
+const LINK_PREVIEW =
+  /facebookexternalhit|WhatsApp\/|Slackbot|Twitterbot|TelegramBot|Discordbot|LinkedInBot|SkypeUriPreview|GoogleMessages/;
+const AD_FIELDS = ['platform', 'gclid', 'gbraid', 'wbraid', 'msclkid', 'campaignId', 'keyword', 'placement'] as const;
+
+/** Without a click id, the same browser on the same ad is one click. A redirect may have changed the path. */
+function isSameClick(session: SessionWithClick, { domain, ip, device, landing, at }: AdmittedHit): boolean {
+  const { click, landingPath, startedAt } = session;
+  if (!click || !landing.ad || session.ip !== ip) return false;
+  return (
+    Math.abs(+at - +startedAt) < (landingPath === landing.path ? VISIT_TIMEOUT : CLOCK_SLACK) &&
+    isMatch(session, { domainId: domain.id, userAgent: device.userAgent, ...pick(landing, 'utmCampaign', 'fbclid') }) &&
+    isMatch(click, pick(landing.ad, AD_FIELDS))
+  );
+}
+
+function knownSession(traffic: Traffic, hit: AdmittedHit, { sessionId }: Logged): SessionWithClick | undefined {
+  if (sessionId) return traffic.sessions.get(hit.domain.id, sessionId);
+  if (hit.click?.hasId) return traffic.sessionsByClick.get(hit.domain.id, hit.click.keys[0]);
+  return traffic.sessions.values().find((session) => isSameClick(session, hit));
+}
+
+/** Adds what the log shows to a visit that the tracker has not reported. False when nothing was new. */
+function mergeFetched(session: SessionWithClick, logged: Logged): boolean {
+  const { logOnly: known, findings = [] } = session.evidence;
+  const isProven = findings.some(({ strength }) => strength === 'proof');
+  const logOnly = {
+    assets: logged.assets || (known?.assets ?? false),
+    pages: union(known?.pages, logged.pages).slice(0, MOST_LOGGED_PAGES),
+    waiting: (known?.waiting ?? !isProven) && +logged.readAt - +session.startedAt < TRACKER_WAIT,
+  };
+  if (isEqual(logOnly, known)) return false;
+  session.evidence = { ...session.evidence, logged: true, logOnly };
+  session.pageViews = 1 + logOnly.pages.length;
+  return true;
+}
+
+function openClick(traffic: Traffic, hit: AdmittedHit, logged: Logged): Placed | null {
+  const isPreview = LINK_PREVIEW.test(hit.device.userAgent ?? '');
+  if (isPreview && !isFromPlatform(hit.landing.ad?.platform, hit.referrer)) return null;
+  if (!mayBeNewClick(traffic, hit, sessionUnderWay(traffic, hit))) return null;
+  const session = openSession(traffic, hit, true);
+  session.evidence = observe(session.evidence, hit.hit, hit.findings);
+  mergeFetched(session, logged);
+  return { session, effect: 'opened' };
+}
+
+/** Finds or opens the click that a log shows. Null if it is none, as when a stranger opens a click's link. */
+export function placeLogged(traffic: Traffic, hit: AdmittedHit, logged: Logged): Placed | null {
+  const session = knownSession(traffic, hit, logged);
+  if (!session) return openClick(traffic, hit, logged);
+  if (!isSameVisitor(hit, session)) return null;
+
+  const { evidence, click, userAgent } = session;
+  if (!evidence.logOnly) {
+    // The tracker has seen more than a log can add to the verdict.
+    if (!evidence.logged) session.evidence = { ...evidence, logged: true };
+    return { session, effect: evidence.logged ? 'none' : 'late' };
+  }
+  if (userAgent === hit.device.userAgent && mergeFetched(session, logged)) return { session, effect: 'continued' };
+  return { session, effect: evidence.blockWithheld && click?.confirmed ? 'confirmed' : 'none' };
+}
