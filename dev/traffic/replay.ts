@@ -114,7 +114,10 @@ export async function replay(
     const clickId = arrival ? null : googleClickId(visit);
     if (clickId && !excludedByClickId.has(clickId)) {
       if (waitingFrom.has(neighbourhood)) await flush();
-      excludedByClickId.set(clickId, everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, visit.ip, at)));
+      excludedByClickId.set(
+        clickId,
+        everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, visit.ip, at)),
+      );
     }
     if (clickId && excludedByClickId.get(clickId)) verdict.excluded = true;
     if (verdict.excluded || !arrival) continue;

@@ -83,6 +83,7 @@ export const LedgerClick = Type.Object({
   verdict: Type.Enum(VERDICTS),
   riskScore: Score,
   reasons: Type.Array(Reason),
+  sources: Type.Array(Type.Enum(['tracker', 'log']), { description: 'Who saw the click' }),
   underBlock: Type.Boolean(),
   denied: Type.Boolean({ description: 'From a blocked device: billed, but not among the ad clicks' }),
   confirmed: Nullable(

@@ -53,7 +53,10 @@ export const en: ReasonTexts = {
     'Returns in disguise',
     'The same kind of device clicked your ads {clicks} times while hiding where it is.',
   ],
-  same_ad_again: ['The same ad again and again', 'This visitor clicked the same ad {clicks} times in a row, often minutes apart, and never opened a second page.'],
+  same_ad_again: [
+    'The same ad again and again',
+    'This visitor clicked the same ad {clicks} times in a row, often minutes apart, and never opened a second page.',
+  ],
   click_volume: ['More clicks than a customer makes', 'There were {clicks} clicks within {hours}.'],
   rotating_addresses: [
     'One device, many addresses',
@@ -64,8 +67,14 @@ export const en: ReasonTexts = {
 
   no_input: ['No activity', 'The page was open for {seconds} with no touch, scroll, key or mouse movement.'],
   quick_exit: ['Left quickly', 'The visitor left after {seconds}.'],
-  no_script: ['Ran no script', 'Only your server log shows this visit. That also happens to people with an ad blocker.'],
-  no_assets: ['Loaded no pictures or styles', 'The visitor fetched the page and nothing that is on it. Most of your visitors load the rest too.'],
+  no_script: [
+    'Ran no script',
+    'Only your server log shows this visit. That also happens to people with an ad blocker.',
+  ],
+  no_assets: [
+    'Loaded no pictures or styles',
+    'The visitor fetched the page and nothing that is on it. Most of your visitors load the rest too.',
+  ],
   alike_visits: [
     'Visits all alike',
     '{visits} related visits each lasted about {seconds}. Your other visitors vary far more.',

@@ -11,7 +11,10 @@ export const ptBR: ReasonTexts = {
     'Robô declarado',
     'O visitante se identificou como robô e não é de nenhum buscador ou plataforma de anúncios.',
   ],
-  http_library: ['Um programa, não um navegador', 'A página foi acessada pelo {tool}, uma ferramenta de programadores.'],
+  http_library: [
+    'Um programa, não um navegador',
+    'A página foi acessada pelo {tool}, uma ferramenta de programadores.',
+  ],
   system_mismatch: ['Sistema disfarçado', 'O navegador disse rodar em {claimed}, mas roda em {actual}.'],
   engine_mismatch: ['Navegador disfarçado', 'O navegador disse ser o {claimed}, mas funciona como outro.'],
   worker_mismatch: ['Duas identidades', 'Consultado duas vezes, o navegador se identificou de duas formas diferentes.'],
@@ -56,7 +59,10 @@ export const ptBR: ReasonTexts = {
     'Volta disfarçado',
     'O mesmo tipo de dispositivo clicou {clicks} vezes nos seus anúncios, escondendo onde está.',
   ],
-  same_ad_again: ['Sempre o mesmo anúncio', 'Este visitante clicou {clicks} vezes seguidas no mesmo anúncio, várias com minutos de intervalo, e nunca abriu uma segunda página.'],
+  same_ad_again: [
+    'Sempre o mesmo anúncio',
+    'Este visitante clicou {clicks} vezes seguidas no mesmo anúncio, várias com minutos de intervalo, e nunca abriu uma segunda página.',
+  ],
   click_volume: ['Mais cliques do que um cliente faria', 'Foram {clicks} cliques em até {hours}.'],
   rotating_addresses: [
     'Um dispositivo, muitos endereços',
@@ -73,8 +79,14 @@ export const ptBR: ReasonTexts = {
     'A página ficou aberta por {seconds} sem toque, rolagem, tecla ou movimento do mouse.',
   ],
   quick_exit: ['Saiu rápido', 'O visitante saiu depois de {seconds}.'],
-  no_script: ['Não executou o script', 'Só o log do seu servidor mostra esta visita. Isso também acontece com quem usa bloqueador de anúncios.'],
-  no_assets: ['Não carregou imagens nem estilos', 'O visitante baixou a página e nada do que há nela. A maioria dos seus visitantes carrega o resto também.'],
+  no_script: [
+    'Não executou o script',
+    'Só o log do seu servidor mostra esta visita. Isso também acontece com quem usa bloqueador de anúncios.',
+  ],
+  no_assets: [
+    'Não carregou imagens nem estilos',
+    'O visitante baixou a página e nada do que há nela. A maioria dos seus visitantes carrega o resto também.',
+  ],
   alike_visits: [
     'Visitas todas iguais',
     '{visits} visitas relacionadas duraram cerca de {seconds} cada. Seus outros visitantes variam muito mais.',

@@ -19,12 +19,16 @@ import { ClickSheet } from './ClickSheet';
 import { FraudTiles } from './FraudTiles';
 
 function pillsOf(
-  { verdict, reasons: [weightiest], platform, denied, confirmed }: LedgerClick,
+  { verdict, reasons: [weightiest], platform, denied, confirmed, sources }: LedgerClick,
   { t, locale }: Translation,
 ): PillProps[] {
   const isFake = verdict === 'fake';
   const label = joinFacts(t(`ledger.verdict.${verdict}`), isFake && weightiest && reasonTitle(weightiest.code, locale));
-  const notes = [denied && t('ledger.denied'), confirmed ? t('ledger.confirmed') : platform && t(`ads.${platform}`)];
+  const notes = [
+    denied && t('ledger.denied'),
+    confirmed ? t('ledger.confirmed') : platform && t(`ads.${platform}`),
+    !sources.includes('tracker') && t('ledger.sources.log'),
+  ];
   return [
     { label, tone: isFake ? 'bad' : 'good' },
     ...notes.flatMap((note) => (note ? { label: note, quiet: true } : [])),

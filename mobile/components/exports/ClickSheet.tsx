@@ -53,6 +53,7 @@ export function ClickSheet({ click, onClose }: ClickSheetProps): ReactNode {
               click.placement && placementOf(click.placement).name,
             ),
           ],
+          [t('ledger.seenBy'), joinFacts(...click.sources.map((source) => t(`ledger.sources.${source}`)))],
           [t('ledger.clickId'), click.clickId],
           [t('ledger.underBlock'), click.underBlock && t('common.yes')],
           [t('ledger.denied'), click.denied && t('common.yes')],

@@ -105,7 +105,9 @@ test('no script and no assets count only on a site whose visitors run the one an
     return map((await site.clicks()).find((click) => click.ip === ip).reasons, 'code').sort();
   };
   expect(await codesOfBareClick('73.1.1.1')).toEqual([]);
-  await site.log(...times(12, (n) => [newAd(), '/app.css'].map((url) => line(url, HOUR, { ip: `73.2.${n}.1` }))).flat());
+  await site.log(
+    ...times(12, (n) => [newAd(), '/app.css'].map((url) => line(url, HOUR, { ip: `73.2.${n}.1` }))).flat(),
+  );
   expect(await codesOfBareClick('73.1.2.1')).toEqual(['no_assets']);
   await Promise.all(times(60, (n) => site.hit(newAd(), { ip: `73.3.${n}.1` })));
   expect(await codesOfBareClick('73.1.3.1')).toEqual(['no_assets', 'no_script']);
@@ -114,7 +116,9 @@ test('no script and no assets count only on a site whose visitors run the one an
 
 test('a customer with a content blocker and a warm cache may come back often', async () => {
   const site = await open();
-  await site.log(...times(12, (n) => [newAd(), '/a.css'].map((url) => line(url, 20 * DAY, { ip: `73.2.${n}.1` }))).flat());
+  await site.log(
+    ...times(12, (n) => [newAd(), '/a.css'].map((url) => line(url, 20 * DAY, { ip: `73.2.${n}.1` }))).flat(),
+  );
   const hours = [300, 281, 230, 199, 150, 121, 70, 55, 9];
   const visits = hours.flatMap((ago) => [line(newAd(), ago * HOUR), line('/shoes', ago * HOUR - MINUTE)]);
   const lines = sortBy([...visits, line('/a.css', 300 * HOUR)], 'at');

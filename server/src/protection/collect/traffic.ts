@@ -74,7 +74,8 @@ async function findSessionsAround(store: Store, hits: IdentifiedHit[]): Promise<
     .map(({ site, ip, at }) => ({ domainId: site.id, ip, lastSeen: at }));
   const byAddress = groupBy(uniqBy(await store.find(visitors, landings, WAS_AT_ADDRESS), 'id'), 'ip');
   const keys = landings.flatMap(
-    ({ domainId, ip, lastSeen }) => byAddress[ip]?.map(({ id }) => ({ domainId, visitorId: id, startedAt: lastSeen })) ?? [],
+    ({ domainId, ip, lastSeen }) =>
+      byAddress[ip]?.map(({ id }) => ({ domainId, visitorId: id, startedAt: lastSeen })) ?? [],
   );
   return (await store.find(sessions, keys, BEGAN_AROUND)).map(({ domainId, id }) => ({ domainId, id }));
 }

@@ -7,6 +7,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { CursorTime, fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { IN_CLICK_REPORT } from '../../platforms/google/reports/click-lookups';
 import { addUp, NO_COUNTS, readSiteDays } from '../../protection/rollups/days';
+import { SOURCES } from '../../protection/traffic/sources';
 import { fraudFiguresOf } from '../figures/account-figures';
 import { flushedPeriod } from '../figures/period';
 
@@ -61,7 +62,7 @@ export async function readClicks(
                 and c.platform = coalesce($archiveKey::text, s.platform)) as "campaignName",
             keyword, ad_network as network, placement, case when fake then 'fake' else 'valid' end as verdict,
             risk_score as "riskScore", reasons, under_block as "underBlock", denied,
-            ${IN_CLICK_REPORT} as confirmed,
+            ${IN_CLICK_REPORT} as confirmed, ${SOURCES} as sources,
             user_agent as "userAgent", referrer, landing_path as "landingPath",
             gbraid, wbraid, ad_group_id as "adGroupId"
        from (${CLICK_BY_CLICK}) s

@@ -4,7 +4,9 @@ import { lockDomain } from '../../../accounts/domains/model';
 import { MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
+import { enqueue } from '../../../core/jobs/job';
 import { blocks } from '../../../protection/blocks/model';
+import { reviewLoggedClicks } from '../../../protection/collect/log/review';
 import { loadAccountHistory } from '../../../protection/connections/former-accounts';
 import { queueChanges } from '../../../protection/rollups/changes';
 import { clicks, withClicks, type ClickRow } from '../../../protection/traffic/clicks';
@@ -68,6 +70,9 @@ function confirmSessions(deps: Dependencies, domainId: string, ids: string[], re
     const fakeIds = changes.flatMap(({ after }) => (after.click?.fake ? after.id : []));
     const id = map(await select<{ id: string }>(db, UNCONFIRMED_BLOCKS, { domainId, fakeIds }, transaction), 'id');
     await blocks(db).update({ confirmed: true }, { where: { domainId, id }, transaction });
+
+    const sessionIds = found.flatMap((session) => (session.evidence.blockWithheld ? session.id : []));
+    if (sessionIds.length > 0) await enqueue(deps, reviewLoggedClicks, { domainId, sessionIds }, { transaction });
   });
 }
 

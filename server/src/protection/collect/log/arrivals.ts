@@ -25,5 +25,10 @@ export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readA
 export function loggedVisitOf({ id, startedAt, ip, userAgent, landingPath, evidence }: SessionRow): LoggedVisit {
   const addressHidden = evidence.addressStandIn !== undefined;
   const request = { target: encodeURI(landingPath), referrer: '', userAgent: userAgent ?? '' };
-  return { sessionId: id, landing: { at: startedAt.getTime(), ip, addressHidden, ...request }, assets: false, pages: [] };
+  return {
+    sessionId: id,
+    landing: { at: startedAt.getTime(), ip, addressHidden, ...request },
+    assets: false,
+    pages: [],
+  };
 }

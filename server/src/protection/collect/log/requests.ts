@@ -7,7 +7,8 @@ const MAY_NAME_AD = /clid|clkid|braid|gad_campaignid|utm_/i;
 const ASSET = /\.(css|m?js|png|jpe?g|gif|webp|avif|svg|woff2?|ttf|otf|mp4|webm)$|^\/_next\/image/i;
 /** Browsers ask the site itself for these, even when it serves its assets from elsewhere. */
 const SITE_ICON = /favicon|apple-touch-icon/i;
-const DATA = /\.(ico|json|xml|txt|map|webmanifest)$|\/(api|graphql|wp-json|cdn-cgi|\.well-known)(\/|$)|ajax|\/collect$/i;
+const DATA =
+  /\.(ico|json|xml|txt|map|webmanifest)$|\/(api|graphql|wp-json|cdn-cgi|\.well-known)(\/|$)|ajax|\/collect$/i;
 
 export const pathOf = ({ target }: LogLine): string => target.replace(/\?.*/s, '');
 

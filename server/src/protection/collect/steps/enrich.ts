@@ -33,7 +33,12 @@ export function enrich(deps: Dependencies, parsed: ParsedHit): EnrichedHit | Out
   return {
     sender,
     claimedClient,
-    findings: judgeBrowser({ report: hit.browser, userAgent: headers['user-agent'], headers, isLogged: Boolean(logged) }),
+    findings: judgeBrowser({
+      report: hit.browser,
+      userAgent: headers['user-agent'],
+      headers,
+      isLogged: Boolean(logged),
+    }),
     network: proxied && sender !== 'proxy' ? behindProxy(network) : network,
     ...parsed,
   };

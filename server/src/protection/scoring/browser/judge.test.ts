@@ -36,6 +36,7 @@ describe('each signal alone', () => {
     ['declared_bot proof', { userAgent: `${LINUX} PriceBot`, report: ON_ARM }],
     ['declared_bot proof', browser(`${ANDROID} (compatible; Bytespider; spider@crawler.example)`, ON_ARM)],
     ['declared_bot proof', { userAgent: `${ANDROID} https://crawler.example/bot` }],
+    ['http_library proof python-requests', { userAgent: 'python-requests/2.32.3', isLogged: true }],
     ['declared_bot strong', browser(`${LINUX} Chrome-Lighthouse`, ON_ARM)],
     ['system_mismatch strong Windows Linux', browser(LINUX, { ...ON_ARM, userAgent: CHROME })],
     ['declared_bot strong', browser(`${CHROME} Chrome-Lighthouse`)],

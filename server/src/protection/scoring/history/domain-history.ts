@@ -60,7 +60,8 @@ export class DomainHistory {
     const now = toSeconds(visit.lastHitAt);
     const isDoubtful = mayBeFramed(visit);
     // Requests that a stranger may have caused are never held against a click that the visitor surely made.
-    const isOther = (record: ClickRecord): boolean => record.click !== click && record.at <= now + CLOCK_SLACK / SECOND && (isDoubtful || !record.mayBeFramed);
+    const isOther = (record: ClickRecord): boolean =>
+      record.click !== click && record.at <= now + CLOCK_SLACK / SECOND && (isDoubtful || !record.mayBeFramed);
     const others = (key: number | undefined): ClickHistory | undefined => {
       if (key === undefined) return undefined;
       const clickHistory = this.histories.get(key);

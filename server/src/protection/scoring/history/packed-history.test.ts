@@ -17,7 +17,11 @@ const record = fc.record({
   returning: fc.boolean(),
   hidden: fc.boolean(),
   sampled: fc.boolean(),
- keyword: fc.nat(2 ** 16 - 1), onePage: fc.boolean(), noAssets: fc.boolean(), browsed: fc.boolean(), mayBeFramed: fc.boolean(),
+  keyword: fc.nat(2 ** 16 - 1),
+  onePage: fc.boolean(),
+  noAssets: fc.boolean(),
+  browsed: fc.boolean(),
+  mayBeFramed: fc.boolean(),
 });
 const clickHistory = fc.record(
   {

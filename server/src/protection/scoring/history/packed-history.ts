@@ -16,7 +16,15 @@ const RECORD_BYTES = 9 * NUMBER_BYTES;
 
 function numbersOf(record: ClickRecord): number[] {
   const { at, click, device, traits, address, serial, outcome, seconds } = record;
-  const flags = (record.returning ? RETURNING : 0) | (record.hidden ? HIDDEN : 0) | (record.sampled ? SAMPLED : 0) | (record.onePage ? ONE_PAGE : 0) | (record.noAssets ? NO_ASSETS : 0) | (record.browsed ? BROWSED : 0) | (record.mayBeFramed ? MAY_BE_FRAMED : 0) | (record.keyword << KEYWORD_SHIFT);
+  const flags =
+    (record.returning ? RETURNING : 0) |
+    (record.hidden ? HIDDEN : 0) |
+    (record.sampled ? SAMPLED : 0) |
+    (record.onePage ? ONE_PAGE : 0) |
+    (record.noAssets ? NO_ASSETS : 0) |
+    (record.browsed ? BROWSED : 0) |
+    (record.mayBeFramed ? MAY_BE_FRAMED : 0) |
+    (record.keyword << KEYWORD_SHIFT);
   return [at, click, device, traits, address, serial, OUTCOMES.indexOf(outcome), seconds, flags];
 }
 
@@ -35,7 +43,11 @@ function readRecord(bytes: Buffer, start: number): ClickRecord {
     returning: Boolean(flags & RETURNING),
     hidden: Boolean(flags & HIDDEN),
     sampled: Boolean(flags & SAMPLED),
- keyword: flags >>> KEYWORD_SHIFT, onePage: Boolean(flags & ONE_PAGE), noAssets: Boolean(flags & NO_ASSETS), browsed: Boolean(flags & BROWSED), mayBeFramed: Boolean(flags & MAY_BE_FRAMED),
+    keyword: flags >>> KEYWORD_SHIFT,
+    onePage: Boolean(flags & ONE_PAGE),
+    noAssets: Boolean(flags & NO_ASSETS),
+    browsed: Boolean(flags & BROWSED),
+    mayBeFramed: Boolean(flags & MAY_BE_FRAMED),
   };
 }
 

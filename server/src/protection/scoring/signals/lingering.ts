@@ -1,39 +1,28 @@
 import { takeRightWhile } from 'lodash-es';
-import { isCrowded } from '../crowd';
-import { graded, strongest, type Evidence, type Signal } from '../evidence';
+import { graded, type Signal } from '../evidence';
 import { HOUR_SECONDS, type ClickRecord } from '../history/click-history';
 import { withoutFumbles } from './timing';
 
 /** Within this many seconds a click is back from the same page of results. */
 const STRAIGHT_BACK = 15 * 60;
 const BETWEEN_OCCASIONS = 4 * HOUR_SECONDS;
-/** A shopper may go back and forth on one occasion, so that alone never makes a click fake. */
-const ONCE = { perReturn: 15, most: 45 };
-const HABIT = { fewestReturns: 3, perReturn: 30, most: 100 };
+const FEWEST_RETURNS = 3;
+const POINTS_PER_RETURN = 30;
 
-function sameAdAgain({ own }: Evidence, records: ClickRecord[]): ReturnType<Signal> {
-  if (records.length < 2 || records.some(({ outcome }) => outcome === 'converted')) return null;
-  const isAlike = ({ keyword, onePage }: ClickRecord): boolean => onePage && keyword === own.keyword;
-  const earlier = withoutFumbles(records, own).filter(({ at }) => at <= own.at);
-  const clicks = [...takeRightWhile(earlier, isAlike), own];
-  const returns = clicks.filter(({ at }, index) => at - (clicks[index - 1]?.at ?? -Infinity) <= STRAIGHT_BACK);
-  const occasions = returns.filter(({ at }, index) => at - (returns[index - 1]?.at ?? -Infinity) > BETWEEN_OCCASIONS);
-  if (returns.length < 2) return null;
-  const { perReturn, most } = occasions.length > 1 && returns.length >= HABIT.fewestReturns ? HABIT : ONCE;
-  return graded('same_ad_again', returns.length * perReturn, most, () => ({ clicks: clicks.length }));
-}
+const gapBefore = (clicks: ClickRecord[], index: number): number =>
+  (clicks[index]?.at ?? 0) - (clicks[index - 1]?.at ?? -Infinity);
 
 /**
- * A competitor who knows that bounces are noticed stays a while each time. A shopper tries other words, and sooner or
- * later looks at a second page.
+ * A competitor who knows that bounces are noticed stays a while each time. A shopper may go back and forth on one
+ * occasion, but by the next has tried other words or looked at a second page.
  */
-export const lingering: Signal = (evidence) => {
-  const { own, histories, logOnly } = evidence;
-  if (!own.onePage || own.outcome === 'converted' || logOnly) return null;
-  const privateWindows = histories.address.records.filter(({ traits }) => traits === own.traits);
-  const isAlone = privateWindows.length > 1 && !isCrowded(evidence);
-  return strongest([
-    sameAdAgain(evidence, histories.device?.records ?? []),
-    isAlone ? sameAdAgain(evidence, privateWindows) : null,
-  ]);
+export const lingering: Signal = ({ own, histories: { device } }) => {
+  if (!device || device.records.length <= FEWEST_RETURNS || !own.onePage) return null;
+  if ([...device.records, own].some(({ outcome }) => outcome === 'converted')) return null;
+  const earlier = withoutFumbles(device.records, own).filter(({ at }) => at <= own.at);
+  const clicks = [...takeRightWhile(earlier, { onePage: true, keyword: own.keyword }), own];
+  const returns = clicks.filter((_, index) => gapBefore(clicks, index) <= STRAIGHT_BACK);
+  const occasions = returns.filter((_, index) => gapBefore(returns, index) > BETWEEN_OCCASIONS);
+  if (returns.length < FEWEST_RETURNS || occasions.length < 2) return null;
+  return graded('same_ad_again', returns.length * POINTS_PER_RETURN, 100, () => ({ clicks: clicks.length }));
 };

@@ -28,4 +28,3 @@ export function withoutFumbles(records: ClickRecord[], own: ClickRecord): ClickR
   );
   return counted.filter((record) => record !== own);
 }
-
