@@ -1,8 +1,8 @@
-import { spanOfRange, type NotificationKind, type PushData, type RangeName } from '@clickweir/contract';
-import { RANGES } from '@clickweir/contract/light';
+import type { NotificationKind, PushData } from '@clickweir/contract';
 import { router, type Href } from 'expo-router';
 import { REMEDIES } from '@/components/dashboard/remedies';
 import { openDashboard } from '@/components/frame/navigation';
+import { rangeOfDay } from '@/store/dates';
 import { useAppStore } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferences';
 import { selectActiveDomain } from '@/store/selectors';
@@ -23,11 +23,6 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   connectionExpiring: () => '/connect',
 };
 
-/** The shortest range that holds the day. */
-function rangeWith(day: string, timeZone: string): RangeName {
-  return RANGES.find((range) => spanOfRange(range, new Date(), timeZone).from <= day) ?? '30d';
-}
-
 /** Opens what a notification is about, on its domain, and marks it read. */
 export function useOpenNotification(): (notification: PushData & { read?: boolean }) => void {
   const store = useAppStore();
@@ -39,7 +34,7 @@ export function useOpenNotification(): (notification: PushData & { read?: boolea
     if (kind !== 'fraudSpike') return router.push(TARGETS[kind](targetId));
 
     const timeZone = selectActiveDomain(store.getState())?.reportTimeZone ?? 'UTC';
-    store.dispatch(preferencesChanged({ range: day ? rangeWith(day, timeZone) : 'today' }));
+    store.dispatch(preferencesChanged({ range: day ? rangeOfDay(day, timeZone) : 'today' }));
     openDashboard();
   };
 }

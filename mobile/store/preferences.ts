@@ -1,6 +1,7 @@
-import type { Locale, RangeName } from '@clickweir/contract';
+import type { Locale } from '@clickweir/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { deviceLocale } from '@/i18n';
+import type { RangeChoice } from './dates';
 
 /** Choices that belong to this device. They outlive a restart. */
 export interface Preferences {
@@ -8,7 +9,7 @@ export interface Preferences {
   locale: Locale;
   /** Picked on Sign in, for the account that signs in next. */
   pickedLocale: Locale | null;
-  range: RangeName;
+  range: RangeChoice;
   activeDomainId: string | null;
   lockEnabled: boolean;
   /** Android cannot tell a refusal from a question that was never put. */

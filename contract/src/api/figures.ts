@@ -8,7 +8,15 @@ export const NO_VALUE = '(none)';
 /** The row that gathers new values once a list is at its limit. */
 export const OTHER_VALUES = '(other)';
 
-export const rangeQuery = { domainId: Id, range: RangeName };
+/** A report's days: a `range`, or `from` and `to` in its place. */
+export const Dates = Type.Object({
+  range: Type.Optional(RangeName),
+  from: Type.Optional(Type.String({ format: 'date', description: 'The first day, with `to`, in place of `range`' })),
+  to: Type.Optional(Type.String({ format: 'date', description: 'The last day, included. At most 13 months in all' })),
+});
+export type Dates = Static<typeof Dates>;
+
+export const rangeQuery = { domainId: Id, ...Dates.properties };
 
 export const Period = Type.Object({ from: Day, to: Day, timeZone: Type.String() });
 export type Period = Static<typeof Period>;

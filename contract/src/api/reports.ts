@@ -1,12 +1,28 @@
 import { Type, type Static } from 'typebox';
-import { Count, Day, Id, Micros, Nullable, Page, paging, Platform, RangeName } from '../common';
+import { Count, Day, Id, Micros, Nullable, Page, paging, Platform } from '../common';
 import { route } from '../route';
-import { Figures, fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, SavedClicks, Series } from './figures';
+import {
+  Dates,
+  Figures,
+  fraudFigures,
+  Period,
+  PricedClicks,
+  rangeQuery,
+  reportHeading,
+  SavedClicks,
+  Series,
+} from './figures';
 import { DomainHealth } from './health';
 
 export * from './figures';
 
-export const reportFieldErrors = ['before_start', 'in_future', 'no_longer_kept'] as const;
+export const reportFieldErrors = [
+  'before_start',
+  'in_future',
+  'no_longer_kept',
+  'too_many_days',
+  'range_and_days',
+] as const;
 
 export const KeywordRow = Type.Object({ keyword: Type.String(), ...fraudFigures });
 export type KeywordRow = Static<typeof KeywordRow>;
@@ -168,7 +184,7 @@ export const reportRoutes = {
     path: '/overview',
     summary: "Fraud rate, money and health of all the user's domains, trouble first. The range defaults to 7 days",
     access: 'user',
-    query: Type.Object({ range: Type.Optional(RangeName) }),
+    query: Dates,
     response: Type.Object({ items: Type.Array(DomainOverview) }),
   }),
 };

@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
-import { closed, Count, Id, Micros, Nullable, RangeName, Timestamp } from '../common';
+import { closed, Count, Id, Micros, Nullable, Timestamp } from '../common';
 import { route } from '../route';
+import { rangeQuery } from './figures';
 import { DomainRules, FraudThreshold } from './domains';
 
 const RehearsalOutcome = Type.Object({
@@ -80,7 +81,7 @@ export const scoringRoutes = {
     summary: "The range around Savings' expected clicks, and what they rest on",
     access: 'user',
     domainFrom: 'query',
-    query: Type.Object({ domainId: Id, range: RangeName }),
+    query: Type.Object(rangeQuery),
     response: AvoidedSpend,
   }),
 };

@@ -1,6 +1,6 @@
 const DAY_MS = 86_400_000;
 
-export const RANGES = ['today', 'yesterday', '7d', '14d', '30d', 'month'] as const;
+export const RANGES = ['today', 'yesterday', '7d', '14d', '30d', 'month', 'last_month'] as const;
 
 /** Calendar days as `YYYY-MM-DD`, both ends included. */
 export interface DaySpan {
@@ -10,4 +10,23 @@ export interface DaySpan {
 
 export function countDays({ from, to }: DaySpan): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
+}
+
+/** Any 13 months fit. */
+export const MAX_SPAN_DAYS = 397;
+/** Long before any stored figure. It keeps out a year that was typed with a digit missing. */
+export const EARLIEST_DAY = '2000-01-01';
+
+export interface SpanError {
+  field: keyof DaySpan;
+  code: 'in_future' | 'before_start' | 'too_many_days' | 'no_longer_kept';
+}
+
+/** Why no report can cover these days, or null when one can. */
+export function spanError({ from, to }: DaySpan, today: string): SpanError | null {
+  if (from > today) return { field: 'from', code: 'in_future' };
+  if (to > today) return { field: 'to', code: 'in_future' };
+  if (to < from) return { field: 'to', code: 'before_start' };
+  if (countDays({ from, to }) > MAX_SPAN_DAYS) return { field: 'from', code: 'too_many_days' };
+  return from < EARLIEST_DAY ? { field: 'from', code: 'no_longer_kept' } : null;
 }

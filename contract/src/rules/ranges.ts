@@ -32,10 +32,13 @@ export function listDays(span: DaySpan): string[] {
   return Array.from({ length: countDays(span) }, (_, index) => addDays(span.from, index));
 }
 
+const monthUpTo = (day: string): DaySpan => ({ from: `${day.slice(0, 8)}01`, to: day });
+
 export function spanOfRange(range: RangeName, now: Date, timeZone: string): DaySpan {
   const today = dayOf(now, timeZone);
   if (range === 'yesterday') return { from: addDays(today, -1), to: addDays(today, -1) };
-  if (range === 'month') return { from: `${today.slice(0, 8)}01`, to: today };
+  if (range === 'month') return monthUpTo(today);
+  if (range === 'last_month') return monthUpTo(addDays(monthUpTo(today).from, -1));
   return { from: addDays(today, 1 - DAYS_IN_RANGE[range]), to: today };
 }
 

@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useUser } from '@/hooks/useUser';
+import { datesInFileName } from '@/store/dates';
 
 type Table = 'clicks' | 'keywords' | 'visitors' | 'blocks' | 'leads';
 
@@ -16,7 +17,7 @@ export default function ExportsScreen(): ReactNode {
   const hasLeads = planIncludes(useUser().plan, 'meta');
 
   function rowOf(table: Table): { label: string; hint: string; fileName: string } {
-    const fileName = table === 'blocks' ? 'blocks.csv' : `${table}-${query.range}.csv`;
+    const fileName = table === 'blocks' ? 'blocks.csv' : `${table}-${datesInFileName(query)}.csv`;
     return { label: t(`exports.${table}.label`), hint: t(`exports.${table}.hint`), fileName };
   }
 

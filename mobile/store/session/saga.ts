@@ -6,6 +6,7 @@ import { clearSharedFiles } from '@/services/files';
 import { stopPushes } from '@/services/push';
 import { readStored, removeStored, writeStored } from '@/services/storage';
 import { tokenStore } from '@/services/token-store';
+import { datesOf } from '../dates';
 import { watchDevice } from '../device';
 import { onChange, read, waitUntil } from '../effects';
 import { preferencesChanged, type Preferences } from '../preferences';
@@ -72,7 +73,9 @@ function* restoreFirstScreen(userId: string): SagaGenerator<void> {
   yield* all([DOMAINS_READ, UNREAD_READ].map((request) => restoreRead(userId, request)));
   const domain = yield* read(selectActiveDomain);
   const range = yield* read(({ preferences }) => preferences.range);
-  if (domain) yield* restoreRead(userId, { name: 'getDashboard', input: { query: { domainId: domain.id, range } } });
+  if (!domain) return;
+  const query = { domainId: domain.id, ...datesOf(range, domain.reportTimeZone) };
+  yield* restoreRead(userId, { name: 'getDashboard', input: { query } });
 }
 
 /** The root saga. All that runs for a user starts with the session and is cancelled when it ends. */

@@ -18,7 +18,7 @@ function sampleOf(schema, known = {}) {
   if (schema.type !== 'object')
     return [...PLAUSIBLE_TEXTS, schema.minimum ?? 1, true].find((value) => matches(schema, value));
   return mapValues(
-    pick(schema.properties, schema.required ?? []),
+    pick(schema.properties, [...(schema.required ?? []), 'range']),
     (property, name) => known[name] ?? sampleOf(property),
   );
 }

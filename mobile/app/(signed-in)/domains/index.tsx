@@ -48,8 +48,8 @@ function NoDomains(): ReactNode {
 export default function DomainsScreen(): ReactNode {
   const { t, errorText } = useTranslation();
   const { domains } = useDomains();
-  const { range } = useRange();
-  const overview = useQuery('getOverview', domains.length > 0 ? { query: { range } } : null);
+  const { dates } = useRange();
+  const overview = useQuery('getOverview', domains.length > 0 ? { query: dates } : null);
   const [search, setSearch] = useState('');
   if (domains.length === 0) return <NoDomains />;
 

@@ -1,5 +1,6 @@
 import { handle } from '../../accounts/handler';
-import { periodOf, flushedPeriod } from '../figures/period';
+import { optionalPeriodOf, periodOf } from '../../core/http/period';
+import { flushedPeriod } from '../figures/period';
 import { CLICK_COLUMNS, clickChunks } from './clicks';
 import { sendCsv } from './csv';
 import { fileName } from './file-name';
@@ -8,21 +9,21 @@ import { BLOCK_COLUMNS, blockChunks, LEAD_COLUMNS, leadChunks, VISITOR_COLUMNS, 
 
 export const exportHandlers = [
   handle('exportClicks', (deps, { user: { locale }, domain, query, response }) => {
-    const period = periodOf(deps, query.range, domain.reportTimeZone);
+    const period = periodOf(deps, query, domain.reportTimeZone);
     const name = fileName(domain, period, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
     const chunks = clickChunks(deps, { domainId: domain.id, period, verdict: query.verdict });
     return sendCsv(response, { name, locale, columns: CLICK_COLUMNS, chunks });
   }),
 
   handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {
-    const period = await flushedPeriod(deps, domain, query.range);
+    const period = await flushedPeriod(deps, domain, query);
     const name = fileName(domain, period, 'keywords.csv');
     const chunks = keywordChunks(deps, domain.id, period);
     await sendCsv(response, { name, locale, columns: KEYWORD_COLUMNS, chunks });
   }),
 
-  handle('exportVisitors', (deps, { user: { locale }, domain, query: { range }, response }) => {
-    const period = range && periodOf(deps, range, domain.reportTimeZone);
+  handle('exportVisitors', (deps, { user: { locale }, domain, query, response }) => {
+    const period = optionalPeriodOf(deps, query, domain.reportTimeZone);
     const name = fileName(domain, period, 'visitors.csv');
     const chunks = visitorChunks(deps, domain.id, period);
     return sendCsv(response, { name, locale, columns: VISITOR_COLUMNS, chunks });
@@ -33,8 +34,8 @@ export const exportHandlers = [
     return sendCsv(response, { name, locale, columns: BLOCK_COLUMNS, chunks: blockChunks(deps, domain.id) });
   }),
 
-  handle('exportLeads', (deps, { user: { locale }, domain, query: { range }, response }) => {
-    const period = range && periodOf(deps, range, domain.reportTimeZone);
+  handle('exportLeads', (deps, { user: { locale }, domain, query, response }) => {
+    const period = optionalPeriodOf(deps, query, domain.reportTimeZone);
     const name = fileName(domain, period, 'leads.csv');
     return sendCsv(response, { name, locale, columns: LEAD_COLUMNS, chunks: leadChunks(deps, domain.id, period) });
   }),

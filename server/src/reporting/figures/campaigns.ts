@@ -4,13 +4,13 @@ import { requirePlatform } from '../../accounts/api/access';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
 import { pageOfList } from '../../core/http/paging';
+import { readDates } from '../../core/http/period';
 import { findAccount, hasDelivered, presentAccount, zoneOf } from '../../protection/connections/ad-accounts';
 import { campaigns } from '../../protection/connections/figure-models';
 import type { AccountScope } from '../../protection/rollups/campaign-days';
 import { addUp, readFirstDay } from '../../protection/rollups/days';
 import { flushBeforeRead } from '../../protection/rollups/flush';
 import { figuresOf, findAccountScope, NO_SUMS, readCampaignSums, type AccountSums } from './account-figures';
-import { periodOf } from './period';
 
 type Campaign = Pick<CampaignRow, 'id' | 'externalId' | 'name' | 'status'>;
 
@@ -46,7 +46,8 @@ export const campaignsHandler = handle('listCampaigns', async (deps, { user, dom
   const { platform = 'google', sort = 'fakeClicks', order = sort === 'name' ? 'asc' : 'desc' } = query;
   requirePlatform(user, platform);
   const [account] = await Promise.all([findAccount(deps, domain.id, platform), flushBeforeRead(deps, [domain.id])]);
-  const period = periodOf(deps, query.range, account ? zoneOf(account, domain) : domain.reportTimeZone);
+  const timeZone = account ? zoneOf(account, domain) : domain.reportTimeZone;
+  const period = { ...readDates(deps, query, [timeZone, domain.reportTimeZone])(timeZone), timeZone };
   const summed = await readCampaigns(deps, await findAccountScope(deps, domain.id, platform), period);
   const source = { platform, isDelivered: hasDelivered(account, period) };
 

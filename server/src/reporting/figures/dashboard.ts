@@ -16,7 +16,7 @@ const TOP_FIVE = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, l
 
 export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
   const [period, account, healthOf] = await Promise.all([
-    flushedPeriod(deps, domain, query.range),
+    flushedPeriod(deps, domain, query),
     findShownAccount(deps, user, domain.id),
     readHealth(deps, user, [domain]),
   ]);

@@ -1,4 +1,4 @@
-import type { BreakdownRow, Period, RangeName } from '@clickweir/contract';
+import type { BreakdownRow, Dates, Period } from '@clickweir/contract';
 import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
@@ -10,8 +10,7 @@ import { withKeywordCosts } from './keywords';
 import { flushedPeriod } from './period';
 import { readSeries } from './series';
 
-interface ListQuery {
-  range: RangeName;
+interface ListQuery extends Dates {
   order?: 'asc' | 'desc';
   cursor?: string;
   limit?: number;
@@ -20,11 +19,11 @@ interface ListQuery {
 async function readPage(
   deps: Dependencies,
   domain: DomainRow,
-  { range, order, cursor, limit }: ListQuery,
+  { order, cursor, limit, ...dates }: ListQuery,
   list: Pick<ListRequest, 'dimension' | 'having' | 'sort' | 'containing'>,
 ): Promise<{ period: Period; page: { items: BreakdownRow[]; nextCursor: string | null } }> {
   const after = readCursor(ListPosition, cursor);
-  const period = await flushedPeriod(deps, domain, range);
+  const period = await flushedPeriod(deps, domain, dates);
   const descending = order ? order === 'desc' : list.sort !== 'value';
   const request = { ...list, domainId: domain.id, span: period, descending, after, limit: fetchLimit(limit) };
   const { items, nextCursor } = toPage(await readList(deps, request), limit, ({ position }) => position);
@@ -55,7 +54,7 @@ export const listHandlers = [
   }),
 
   handle('getReports', async (deps, { domain, query }) => {
-    const period = await flushedPeriod(deps, domain, query.range);
+    const period = await flushedPeriod(deps, domain, query);
     const series = await readSeries(deps, domain.id, period);
     return { period, series, totals: addUp({ visits: 0, adClicks: 0, fakeClicks: 0, blockedIps: 0 }, series.points) };
   }),

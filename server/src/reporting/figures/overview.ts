@@ -1,10 +1,11 @@
-import { spanOfRange, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
-import { groupBy, max, memoize, min, orderBy } from 'lodash-es';
+import { TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
+import { groupBy, map, max, memoize, min, orderBy, uniq } from 'lodash-es';
 import { Op } from 'sequelize';
-import { domains } from '../../accounts/domains/model';
+import { domains, type DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
+import { namesDates, readDates } from '../../core/http/period';
 import { hasDelivered, isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
 import { moneyDays } from '../../protection/rollups/model';
@@ -12,13 +13,17 @@ import { flushBeforeRead } from '../../protection/rollups/flush';
 import { readHealth } from '../health/read-health';
 import { fraudFiguresOf } from './account-figures';
 
-/** All of a user's domains, trouble first, in a number of statements that does not grow with them. */
+export function listOwnDomains({ db }: Dependencies, user: UserRow): Promise<DomainRow[]> {
+  return domains(db).findAll({ where: { userId: user.id, deletingSince: null }, raw: true });
+}
+
+/** The user's domains, trouble first, in a number of statements that does not grow with them. */
 export async function readOverview(
   deps: Dependencies,
   user: UserRow,
+  owned: DomainRow[],
   spanIn: (timeZone: string) => DaySpan,
 ): Promise<DomainOverview[]> {
-  const owned = await domains(deps.db).findAll({ where: { userId: user.id, deletingSince: null }, raw: true });
   const spans = owned.map((domain) => ({ domain, ...spanIn(domain.reportTimeZone) }));
   const [from, to] = [min(spans.map((span) => span.from)), max(spans.map((span) => span.to))];
   if (!from || !to) return [];
@@ -56,7 +61,8 @@ export async function readOverview(
   return orderBy(items, [gravity, ({ fraudRate }) => fraudRate ?? -1, 'hostname'], ['asc', 'desc', 'asc']);
 }
 
-export const overviewHandler = handle('getOverview', async (deps, { user, query: { range = '7d' } }) => {
-  const spanIn = memoize((timeZone: string) => spanOfRange(range, deps.clock.now(), timeZone));
-  return { items: await readOverview(deps, user, spanIn) };
+export const overviewHandler = handle('getOverview', async (deps, { user, query }) => {
+  const owned = await listOwnDomains(deps, user);
+  const spanIn = readDates(deps, namesDates(query) ? query : { range: '7d' }, uniq(map(owned, 'reportTimeZone')));
+  return { items: await readOverview(deps, user, owned, memoize(spanIn)) };
 });

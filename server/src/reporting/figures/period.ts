@@ -1,14 +1,16 @@
-import { spanOfRange, type Period, type RangeName } from '@clickweir/contract';
+import type { Dates, Period } from '@clickweir/contract';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
+import { periodOf } from '../../core/http/period';
 import { flushBeforeRead } from '../../protection/rollups/flush';
 
-export function periodOf({ clock }: Dependencies, range: RangeName, timeZone: string): Period {
-  return { ...spanOfRange(range, clock.now(), timeZone), timeZone };
-}
-
-/** The range's days in the domain's zone, once the totals are ready to be read. */
-export async function flushedPeriod(deps: Dependencies, domain: DomainRow, range: RangeName): Promise<Period> {
+/** The request's days in the domain's zone, once the totals are ready to be read. */
+export async function flushedPeriod(
+  deps: Dependencies,
+  domain: DomainRow,
+  dates: Dates | Dates['range'],
+): Promise<Period> {
+  const period = periodOf(deps, typeof dates === 'object' ? dates : { range: dates }, domain.reportTimeZone);
   await flushBeforeRead(deps, [domain.id]);
-  return periodOf(deps, range, domain.reportTimeZone);
+  return period;
 }

@@ -111,5 +111,5 @@ export async function estimateAvoidedSpend(
 }
 
 export const avoidedSpendHandler = handle('getAvoidedSpend', async (deps, { domain, query }) =>
-  estimateAvoidedSpend(deps, domain, await flushedPeriod(deps, domain, query.range)),
+  estimateAvoidedSpend(deps, domain, await flushedPeriod(deps, domain, query)),
 );

@@ -57,10 +57,7 @@ function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, i
 }
 
 export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) => {
-  const [period, accounts] = await Promise.all([
-    flushedPeriod(deps, domain, query.range),
-    listAccounts(deps, [domain.id]),
-  ]);
+  const [period, accounts] = await Promise.all([flushedPeriod(deps, domain, query), listAccounts(deps, [domain.id])]);
   const [account, ...others] = accounts.filter((each) => isInPlan(each, user.plan));
   const platform = account?.platform ?? 'google';
   const [campaigns, rows, ...rowsOfOthers] = await Promise.all([

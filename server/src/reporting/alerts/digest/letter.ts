@@ -5,7 +5,7 @@ import type { UserRow } from '../../../accounts/users/model';
 import type { Dependencies } from '../../../core/dependencies';
 import type { Letter } from '../../../core/mail/compose';
 import { formatIn } from '../../figures/format';
-import { readOverview } from '../../figures/overview';
+import { listOwnDomains, readOverview } from '../../figures/overview';
 import { digestTexts } from './texts';
 
 const MAX_DOMAINS_LISTED = 25;
@@ -33,8 +33,9 @@ export async function writeDigest(
   unsubscribeUrl: string,
 ): Promise<Letter> {
   const span = { from: monday, to: addDays(monday, 6) };
-  const week = await readOverview(deps, user, () => span);
-  const before = keyBy(await readOverview(deps, user, () => previousSpan(span)), 'domainId');
+  const owned = await listOwnDomains(deps, user);
+  const week = await readOverview(deps, user, owned, () => span);
+  const before = keyBy(await readOverview(deps, user, owned, () => previousSpan(span)), 'domainId');
   const [texts, format] = [digestTexts[user.locale], formatIn(user.locale)];
   const paragraphs = week
     .slice(0, MAX_DOMAINS_LISTED)
