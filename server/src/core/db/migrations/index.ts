@@ -29,6 +29,7 @@ import { unusedPaceSchema } from './28-unused-pace';
 import { serverLogsSchema } from './29-server-logs';
 import { sourcesSchema } from './30-sources';
 import { placementsSchema } from './31-placements';
+import { conversionsSchema } from './32-conversions';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -63,4 +64,5 @@ export const migrations: Record<string, string> = {
   '29-server-logs': serverLogsSchema,
   '30-sources': sourcesSchema,
   '31-placements': placementsSchema,
+  '32-conversions': conversionsSchema,
 };
