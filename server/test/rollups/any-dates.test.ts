@@ -93,3 +93,18 @@ it('a value is deleted with its last session', async () => {
   await flushTotals(deps, domainId);
   expect(await listValues(deps.db).count({ where: { value: landingPath } })).toBe(0);
 });
+
+it('a long list is pruned and read by name without reaching the time limit of a statement', async () => {
+  await deps.db.query(`
+    insert into list_values (domain_id, dimension, value, value_id)
+    select '${domainId}', 'referrer', 'site-' || id, id from generate_series(128, 50000) id;
+    insert into running_totals (domain_id, dimension, chunk, day, visits, ad_clicks, fake_clicks)
+    select '${domainId}', 'referrer', chunk, '${TODAY}', array_fill(1, '{128}'), '{}', '{}' from generate_series(1, 389) chunk`);
+  await stack.runJob('pruneTotals');
+
+  const order = { having: 'visits', sort: 'value', descending: false, limit: 5000 } as const;
+  const span = { from: '2020-01-01', to: TODAY };
+  const rows = await readList(deps, { domainId, dimension: 'referrer', span, ...order });
+  expect(rows).toHaveLength(5000);
+  expect(await listValues(deps.db).count({ where: { dimension: 'referrer' } })).toBe(389 * 128 + 1);
+});

@@ -4,7 +4,7 @@ import { plainText } from '../../core/db/plain-text';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { Dimension } from './dimensions';
-import { TOTALS_OVER_SPAN, type ListCount } from './running-totals';
+import { idIsIn, TOTALS_OVER_SPAN, type ListCount } from './running-totals';
 
 const Integer = Type.Integer({ minimum: 0, maximum: 2 ** 31 - 1 });
 /** A row's sort key, its ad clicks and its value id. The value itself could be too long for a cursor. */
@@ -25,10 +25,6 @@ export interface ListRequest {
 }
 
 const OF_THE_LIST = 'from list_values v where domain_id = $domainId and dimension = $dimension';
-
-/** With `is true`, PostgreSQL hashes the ids. As a join, this is a nested loop until a new domain has statistics. */
-const idIsIn = (query: string): string => `(value_id in (select value_id ${query})) is true`;
-
 const HAS_TEXT = idIsIn(`${OF_THE_LIST} and strpos(plain_value, ${plainText('$containing::text')}) > 0`);
 /** The conditions on `value_id >= 0` and on `plain_value` always hold, and pick the partial index to use. */
 const valueWithId = (id: string): string => `${OF_THE_LIST} and value_id >= 0 and value_id = ${id}`;

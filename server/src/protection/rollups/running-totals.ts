@@ -35,6 +35,9 @@ export const TOTALS_OVER_SPAN = `
             join lateral (${rowsOfChunk('$dimension')} and day between $from and $to ${LATEST}) through on true
             left join lateral (${rowsOfChunk('$dimension')} and day < $from ${LATEST}) before on true) ends`;
 
+/** Written so that PostgreSQL always hashes the ids. With a plain IN, a wrong estimate has it scan them for each row. */
+export const idIsIn = (from: string): string => `(value_id in (select unnest(array(select value_id ${from})))) is true`;
+
 const sumOfArrays = (a: string, b: string): string =>
   `array(select coalesce(a, 0) + coalesce(b, 0) from (select unnest(${a}) as a, unnest(${b}) as b) pairs)`;
 

@@ -7,7 +7,7 @@ import { campaignOfValue, otherCampaignsOf } from './campaign-values';
 import { addUp } from './days';
 import { DIMENSIONS, NO_COUNTS, type Dimension, type SiteCounts } from './dimensions';
 import { listValues } from './model';
-import { TOTALS_OVER_SPAN } from './running-totals';
+import { idIsIn, TOTALS_OVER_SPAN } from './running-totals';
 import type { HeldTotals } from './state';
 
 /** What to add to one value on one day. `valueId` is null for a value that is new to its list. */
@@ -84,7 +84,7 @@ export async function deleteEmptyValues(
   await execute(
     db,
     `delete from list_values where domain_id = $domainId and dimension = $dimension
-        and value_id not in (select value_id from (${TOTALS_OVER_SPAN}) totals where visits > 0)`,
+        and not ${idIsIn(`from (${TOTALS_OVER_SPAN}) totals where visits > 0`)}`,
     { domainId, dimension, from: '-infinity', to: 'infinity' },
     transaction,
   );
