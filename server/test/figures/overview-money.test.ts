@@ -48,7 +48,7 @@ test("the overview's money follows each thing that changes the Dashboard's", asy
   await expectMoney(0, 20);
 });
 
-test('a fold while an account is disconnected does not keep its money', async () => {
+test('a roll-up while an account is disconnected does not keep its money', async () => {
   const { user, domain, connect, visits } = await openShop(stack);
   const { connection } = await connect({
     timeZone: 'UTC',
