@@ -5,7 +5,6 @@
 import { execute } from '../../core/db/sql';
 import type { Dimension } from './dimensions';
 import type { HeldTotals } from './state';
-import type { IdentifiedCounts } from './value-ids';
 
 /** Stored rows depend on it. Larger chunks are read faster, and written more slowly. */
 const CHUNK_SIZE = 128;
@@ -57,7 +56,7 @@ export async function addToRunningTotals(
   { db, transaction, domainId }: HeldTotals,
   day: string,
   lastDay: string,
-  added: IdentifiedCounts[],
+  added: (Record<ListCount, number> & { dimension: Dimension; valueId: number })[],
 ): Promise<void> {
   const chunks: Record<string, { dimension: Dimension; chunk: number } & Record<ListCount, number[]>> = {};
   for (const row of added) {
