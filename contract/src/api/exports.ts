@@ -12,7 +12,6 @@ import {
   Page,
   paging,
   Platform,
-  RangeName,
   Score,
   Timestamp,
 } from '../common';
@@ -122,8 +121,7 @@ const RefundQuery = Type.Object({
   locale: Type.Optional(Locale),
 });
 const ledgerQuery = { ...rangeQuery, verdict: Type.Optional(Type.Enum(VERDICTS)) };
-const UnsubscribeQuery = Type.Object({ token: Type.String({ maxLength: 200 }) });
-const OptionalRangeQuery = Type.Object({ domainId: Id, range: Type.Optional(RangeName) });
+export const MailLinkQuery = Type.Object({ token: Type.String({ maxLength: 200 }) });
 
 const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as const;
 const csvExport = { ...domainRead, produces: 'text/csv', heavy: true } as const;
@@ -184,7 +182,7 @@ export const exportRoutes = {
     ...csvExport,
     path: '/exports/visitors.csv',
     summary: "One row for each visitor, or for each with a visit in the range, with that range's figures",
-    query: OptionalRangeQuery,
+    query: Type.Object(rangeQuery),
   }),
   exportBlocks: route({
     ...csvExport,
@@ -197,14 +195,14 @@ export const exportRoutes = {
     access: 'enterprise',
     path: '/exports/leads.csv',
     summary: 'One row for each lead, or for those received in the range',
-    query: OptionalRangeQuery,
+    query: Type.Object(rangeQuery),
   }),
   showUnsubscribe: route({
     method: 'get',
     path: '/digest/unsubscribe',
     summary: 'The page behind the link in the weekly digest. Opening it changes nothing',
     access: 'public',
-    query: UnsubscribeQuery,
+    query: MailLinkQuery,
     produces: 'text/html',
   }),
   unsubscribe: route({
@@ -212,7 +210,7 @@ export const exportRoutes = {
     path: '/digest/unsubscribe',
     summary: 'Stop the weekly digest (RFC 8058 one-click)',
     access: 'public',
-    query: UnsubscribeQuery,
+    query: MailLinkQuery,
     produces: 'text/html',
   }),
 };

@@ -12,6 +12,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSaveFile } from '@/hooks/useSaveFile';
 import { useTranslation } from '@/hooks/useTranslation';
+import { datesInFileName } from '@/store/dates';
 
 const VIEWS = ['clicks', 'missing', 'networks'] as const;
 
@@ -21,7 +22,7 @@ export default function LedgerScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('clicks');
   const params = useLocalSearchParams<{ verdict?: string }>();
   const [verdict, setVerdict] = useState(VERDICTS.find((known) => known === params.verdict));
-  const fileName = `${verdict ? `${verdict}-` : ''}clicks-${query.range}.csv`;
+  const fileName = `${verdict ? `${verdict}-` : ''}clicks-${datesInFileName(query)}.csv`;
   const csv = useSaveFile({ route: 'exportClicks', input: { query: { ...query, verdict } }, fileName });
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
   const controls = (

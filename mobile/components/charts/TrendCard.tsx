@@ -14,6 +14,7 @@ import type { Format } from '@/i18n/format';
 import { TrendChart, type TrendLine } from './TrendChart';
 
 const WEEK = 7;
+const YEAR = 365;
 
 interface Moment {
   date: string;
@@ -27,8 +28,9 @@ interface TrendCardProps<Key extends string> {
   lines: TrendLine<Key>[];
 }
 
-function wordMoment({ date, hour }: Moment, format: Format): string {
-  return hour == null ? format.day(date) : format.hour(hour);
+function wordMoments(points: Moment[], format: Format): string[] {
+  const wordDay = points.length > YEAR ? format.dayWithYear : format.day;
+  return points.map(({ date, hour }) => (hour == null ? wordDay(date) : format.hour(hour)));
 }
 
 /** A chart whose legend holds the totals, or the values of the point that was touched. */
@@ -37,7 +39,7 @@ export function TrendCard<Key extends string>({ title, caption, points, lines }:
   const format = useFormat();
   // Kept by name, so that the selection stays on its day when the range moves.
   const [touched, setTouched] = useState<string>();
-  const moments = points.map((point) => wordMoment(point, format));
+  const moments = wordMoments(points, format);
   const index = moments.findIndex((moment) => moment === touched);
   const point = points[index];
   const isWeek = points.length <= WEEK && points[0]?.hour == null;

@@ -84,7 +84,7 @@ export async function readClicks(
 
 export const ledgerHandler = handle('listClicks', async (deps, { domain, query }) => {
   const after = readCursor(ClickPosition, query.cursor);
-  const period = await flushedPeriod(deps, domain, query.range);
+  const period = await flushedPeriod(deps, domain, query);
   const [clicks, days] = await Promise.all([
     readClicks(deps, { domainId: domain.id, period, verdict: query.verdict }, fetchLimit(query.limit), after),
     readSiteDays(deps, [domain.id], period),
