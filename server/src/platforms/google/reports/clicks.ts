@@ -9,12 +9,12 @@ import { blocks } from '../../../protection/blocks/model';
 import { reviewLoggedClicks } from '../../../protection/collect/log/review';
 import { loadAccountHistory } from '../../../protection/connections/former-accounts';
 import { queueChanges } from '../../../protection/rollups/changes';
+import { clickLookups } from '../../../protection/traffic/click-lookups';
 import { clicks, withClicks, type ClickRow } from '../../../protection/traffic/clicks';
 import { coveringBlocks } from '../../../protection/traffic/coverage';
 import { sessions } from '../../../protection/traffic/model';
 import type { AccountAccess } from '../access';
 import { clicksQuery } from '../queries';
-import { clickLookups } from './click-lookups';
 import { keywordOf } from './figures';
 
 /** What Google knows of each click, by its gclid. */

@@ -1,5 +1,5 @@
-import { column } from '../../../core/db/column';
-import { defineModel } from '../../../core/db/model';
+import { column } from '../../core/db/column';
+import { defineModel } from '../../core/db/model';
 
 /** The clicks that arrived in this time, at most a day, have been looked for in Google's click report. */
 export const clickLookups = defineModel('click_lookups', {
