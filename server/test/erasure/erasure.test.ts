@@ -71,12 +71,12 @@ async function leaveMarks(number: number) {
 }
 
 test('an erased visitor is in no table, but for the block of its address', async () => {
-  const { user, query, id, ip, marks, totals, othersHistories } = await leaveMarks(201);
+  const { user, query, id, ip, marks, values, totals, othersHistories } = await leaveMarks(201);
   await user.call('eraseVisitor', { params: { id }, query });
   await stack.runDueJobs();
 
   expect(await totals()).toMatchObject({ adClicks: 2, fakeClicks: 1 });
-  expect(await holding(marks)).toEqual([]);
+  expect(await holding([...marks, ...values])).toEqual([]);
   expect(await historiesOf(query.domainId)).toEqual(othersHistories);
   expect(await holding([ip])).toEqual(['blocks', 'exclusion_periods', 'google_entries']);
 });

@@ -5,7 +5,7 @@
 export const COVERS_VISITOR = [
   'value in (host(visitors.ip), visitors.device_fingerprint)',
   `kind = 'range' and network >>= visitors.ip and network <= visitors.ip
-     and network >= network(set_masklen(visitors.ip, case family(visitors.ip) when 4 then 24 else 64 end))`,
+     and network >= network(set_masklen(visitors.ip, case when family(visitors.ip) = 4 then 24 else 64 end))`,
 ];
 
 export const ACTIVE_BLOCKS = "from blocks where domain_id = $domainId and sync_state <> 'removing'";
