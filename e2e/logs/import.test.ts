@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 import { combinedLine } from '../../dev/support/access-log';
 import { apiClient } from '../../dev/support/api-client';
-import { button, expect, test } from '../screens/fixtures';
+import { button, expect, expectTiles, test } from '../screens/fixtures';
 import { field, openApp } from '../support/app';
 
 const click = (ip: string, userAgent?: string) =>
@@ -28,6 +28,10 @@ test('a newcomer starts from a server log, and opens its fake clicks', async ({ 
   await button(page, 'See the fake clicks').click();
   await expect(page.getByText('203.0.113.9')).toBeVisible();
   await expect(page.getByText('198.51.100.7')).toBeHidden();
+
+  await page.goto('/dashboard');
+  await expect(page.getByText('These figures come from the server log.')).toBeVisible();
+  await expectTiles(page, { 'Fraud rate': '50.0%' });
 });
 
 test("a domain's page names a CDN, makes a server key, and shows when the log was heard", async ({

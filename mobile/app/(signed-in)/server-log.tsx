@@ -1,4 +1,4 @@
-import { MAX_LOG_BYTES, type LogImport } from '@clickweir/contract';
+import { dayOf, MAX_LOG_BYTES, type LogImport } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/Screen';
@@ -14,12 +14,19 @@ import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
+import { rangeOfDay } from '@/store/dates';
 
-function OpenClicksButton({ result: { fakeClicks } }: { result: LogImport }): ReactNode {
+function OpenClicksButton({ result: { fakeClicks, firstClickAt, lastClickAt } }: { result: LogImport }): ReactNode {
   const { t } = useTranslation();
   const { setRange } = useRange();
+  const { reportTimeZone } = useActiveDomain();
+  if (!firstClickAt || !lastClickAt) return null;
+  const days = {
+    from: dayOf(new Date(firstClickAt), reportTimeZone),
+    to: dayOf(new Date(lastClickAt), reportTimeZone),
+  };
   function open(): void {
-    setRange('30d');
+    setRange(days.from === days.to ? rangeOfDay(days.to, reportTimeZone) : days);
     router.push(fakeClicks > 0 ? '/ledger?verdict=fake' : '/ledger');
   }
   return <Button label={t(fakeClicks > 0 ? 'logs.result.openFake' : 'logs.result.openAll')} onPress={open} />;
@@ -33,7 +40,7 @@ export default function ServerLogScreen(): ReactNode {
     <>
       {state.stage === 'choosing' && <Button icon="upload" label={t('logs.import.pick')} onPress={start} />}
       {state.stage === 'sending' && <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />}
-      {state.stage === 'done' && state.result.adClicks > 0 && <OpenClicksButton result={state.result} />}
+      {state.stage === 'done' && <OpenClicksButton result={state.result} />}
       {state.stage === 'done' && <Button variant="secondary" label={t('logs.import.another')} onPress={start} />}
     </>
   );

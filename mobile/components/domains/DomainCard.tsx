@@ -21,6 +21,7 @@ import { useDomains } from '@/hooks/useDomains';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { hasTraffic } from './has-traffic';
 import { HEALTH_LOOKS, toneOfTrouble } from './health-look';
 
 export interface DomainCardProps {
@@ -70,8 +71,8 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
           />
           {health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
         </Inline>
-        {verified && <FigureGrid figures={figures} />}
-        {verified && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
+        {hasTraffic(domain) && <FigureGrid figures={figures} />}
+        {hasTraffic(domain) && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
       </Touchable>
       <Inline gap="md" style={styles.controls}>
         <Toggle label={t('domains.protectionOf', { hostname })} {...protection} />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { hasTraffic } from '@/components/domains/has-traffic';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -7,8 +8,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 /** An empty list of traffic. While the tracker is not installed, that is the cause, and it says so instead. */
 export function NothingYet(props: EmptyStateProps): ReactNode {
   const { t } = useTranslation();
-  const { id, hostname, verified } = useActiveDomain();
-  if (verified) return <EmptyState {...props} />;
+  const domain = useActiveDomain();
+  const { id, hostname } = domain;
+  if (hasTraffic(domain)) return <EmptyState {...props} />;
   return (
     <EmptyState
       icon="code"

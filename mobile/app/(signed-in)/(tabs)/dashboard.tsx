@@ -1,4 +1,5 @@
 import type { Dashboard } from '@clickweir/contract';
+import { router } from 'expo-router';
 import { memo, useDeferredValue, type ReactNode } from 'react';
 import { AdTrafficCard } from '@/components/charts/AdTrafficCard';
 import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
@@ -6,8 +7,10 @@ import { MetricTiles } from '@/components/dashboard/MetricTiles';
 import { ProtectionStatus } from '@/components/dashboard/ProtectionStatus';
 import { TopFive } from '@/components/dashboard/TopFive';
 import { WouldHaveBlocked } from '@/components/dashboard/WouldHaveBlocked';
+import { hasTraffic } from '@/components/domains/has-traffic';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
+import { StartFromLog } from '@/components/logs/StartFromLog';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { InstallInstructions } from '@/components/setup/InstallInstructions';
@@ -48,10 +51,10 @@ export default function DashboardScreen(): ReactNode {
   const domain = useActiveDomain();
   const query = useQuery('getDashboard', { query: useReportScope() });
   // An ad account has figures to show even before the tracker is installed.
-  const hasFigures = domain.verified || !!query.data?.account;
+  const hasFigures = hasTraffic(domain) || !!query.data?.account;
   return (
     <Screen title={t('tabs.dashboard')} domainSwitcher bell>
-      {!domain.verified && (
+      {!hasTraffic(domain) && (
         <>
           <Notice
             tone="waiting"
@@ -60,7 +63,15 @@ export default function DashboardScreen(): ReactNode {
             message={t('dashboard.install.message', { hostname: domain.hostname })}
           />
           <InstallInstructions domain={domain} />
+          <StartFromLog domainId={domain.id} />
         </>
+      )}
+      {hasTraffic(domain) && !domain.verified && (
+        <Notice
+          icon="code"
+          message={t('dashboard.logOnly')}
+          action={{ label: t('dashboard.install.action'), onPress: () => router.push(`/domains/${domain.id}`) }}
+        />
       )}
       {hasFigures && (
         <>

@@ -50,7 +50,8 @@ function queueBatch(deps: Dependencies, week: string): Promise<boolean> {
        select id, $week::date from users
         where weekly_digest and deleting_since is null
           and exists (select from domains
-                       where user_id = users.id and verified and deleting_since is null and created_at < $weekEnd)
+                       where user_id = users.id and deleting_since is null and created_at < $weekEnd
+                         and (verified or last_log_at is not null))
           and not exists (select from digests where user_id = users.id and week = $week)
         limit ${USERS_PER_BATCH}
            on conflict do nothing
