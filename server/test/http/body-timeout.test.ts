@@ -1,19 +1,18 @@
 import { EventEmitter, once } from 'node:events';
 import { createServer, request } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { limitBodyTime, readUpload } from '../../src/core/http/body-timeout';
 
 const LIMIT = 30_000;
 
-/** Sends a byte before each pause, and gives the answer or the fault. */
-async function sendSlowly(read, pauses: number[]) {
+/** Sends a byte before each pause, and gives the answer's status. */
+async function sendSlowly(read, pauses: number[], isFinished: boolean) {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   const chunks = new EventEmitter();
   const server = createServer(async (incoming, response) => {
     try {
       for await (const chunk of read(incoming)) setImmediate(() => chunks.emit('read', chunk));
-      response.end('whole');
+      response.end();
     } catch {
       response.destroy();
     }
@@ -31,16 +30,15 @@ async function sendSlowly(read, pauses: number[]) {
     await once(chunks, 'read');
     vi.advanceTimersByTime(pause);
   }
-  return once(outgoing.end(), 'response').then(
-    ([response]) => text(response),
-    () => 'cut off',
-  );
+  if (isFinished) outgoing.end();
+  const [response] = await once(outgoing, 'response');
+  return response.statusCode;
 }
 
 it.each([
-  ['an ordinary body that trickles in', (incoming) => incoming, [20_000, 20_000], 'cut off'],
-  ['an upload that keeps coming', readUpload, [20_000, 20_000, 20_000], 'whole'],
-  ['an upload that stalls', readUpload, [20_000, LIMIT], 'cut off'],
-])('times %s', async (_name, read, pauses, outcome) => {
-  expect(await sendSlowly(read, pauses)).toBe(outcome);
+  ['an ordinary body that trickles in', (incoming) => incoming, [20_000, 20_000], 408],
+  ['an upload that keeps coming', readUpload, [20_000, 20_000, 20_000], 200],
+  ['an upload that stalls', readUpload, [20_000, LIMIT], 408],
+])('times %s', async (_name, read, pauses, status) => {
+  expect(await sendSlowly(read, pauses, status === 200)).toBe(status);
 });
