@@ -30,6 +30,7 @@ import { serverLogsSchema } from './29-server-logs';
 import { sourcesSchema } from './30-sources';
 import { placementsSchema } from './31-placements';
 import { conversionsSchema } from './32-conversions';
+import { clientReportSchema } from './33-client-report';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -65,4 +66,5 @@ export const migrations: Record<string, string> = {
   '30-sources': sourcesSchema,
   '31-placements': placementsSchema,
   '32-conversions': conversionsSchema,
+  '33-client-report': clientReportSchema,
 };

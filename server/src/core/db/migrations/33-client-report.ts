@@ -1,0 +1,3 @@
+export const clientReportSchema = `
+select;
+`;
