@@ -36,8 +36,11 @@ const UNPAID = [
   { query: '?utm_source=partner-blog&utm_medium=referral', referrer: 'https://blog.example/best-shops' },
 ];
 
-export function adLanding(dice: Dice, hostname: string, campaigns: SimulatedCampaign[]): Landing {
-  const campaign = dice.favour(campaigns);
+const isDisplay = ({ platform, keywords }: SimulatedCampaign): boolean =>
+  platform === 'google' && keywords.length === 0;
+
+export function adLanding(dice: Dice, hostname: string, campaigns: SimulatedCampaign[], shownOn?: string): Landing {
+  const campaign = (shownOn && campaigns.find(isDisplay)) || dice.favour(campaigns);
   const keyword = campaign.keywords.length > 0 ? dice.favour(campaign.keywords) : null;
   const clickId = dice.hex(32);
   const landing = (referrer: string, parameters: Record<string, string>): Landing => {
@@ -54,8 +57,14 @@ export function adLanding(dice: Dice, hostname: string, campaigns: SimulatedCamp
   const tags = { gclid: clickId, gad_campaignid: campaign.id, utm_source: 'google', utm_medium: 'cpc' };
   if (keyword)
     return landing('https://www.google.com/', { ...tags, utm_term: keyword, cw_net: dice.chance(0.85) ? 'g' : 's' });
-  const site = dice.favour(SITES);
+  const site = shownOn ?? dice.favour(SITES);
   return landing(`https://${site}/`, { ...tags, cw_net: 'd', cw_plc: site });
+}
+
+/** A new click on the same ad. */
+export function clickedAgain(dice: Dice, { ad, url, ...landing }: Landing): Landing {
+  const clickId = dice.hex(32);
+  return { ...landing, url: ad ? url.replace(ad.clickId, clickId) : url, ad: ad && { ...ad, clickId } };
 }
 
 export function unpaidLanding(dice: Dice, hostname: string): Landing {

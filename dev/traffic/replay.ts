@@ -36,7 +36,7 @@ const ON_THE_LIST = `
   select id, network from blocks
    where domain_id = $domainId and kind <> 'device' and sync_state <> 'removing'
      and (expires_at is null or expires_at > $at)
-   order by last_offence_at desc limit ${GOOGLE_SLOTS}`;
+   order by used_once, last_offence_at desc limit ${GOOGLE_SLOTS}`;
 
 function googleClickId({ url }: RecordedVisit): string | null {
   const { searchParams } = new URL(url);

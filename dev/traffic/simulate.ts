@@ -5,6 +5,7 @@ import { HONEST } from './honest';
 import { DEFAULT_CAMPAIGNS } from './landings';
 import { MARKETS } from './markets';
 import type { SimulatedCampaign, SimulatedVisit } from './visit';
+import { WIDE_FRAUD, WIDE_HONEST } from './wide';
 import { World } from './world';
 
 export interface Simulation {
@@ -22,9 +23,12 @@ export interface Simulation {
   bounceShare?: number;
   /** 1 makes about a sixth of the ad clicks fraudulent. */
   fraudLevel?: number;
+  /** Adds the site's log, and the scenarios of `wide.ts`. */
+  wide?: boolean;
 }
 
 const LOST_CLOSING_SHARE = 0.07;
+const WARM_CACHE_SHARE = 0.15;
 const BUSIEST_HOUR_UTC = 19;
 
 /** More stories begin in the Americas' afternoon than in their night. */
@@ -37,18 +41,19 @@ function startOfStory(dice: Dice, from: Date, to: Date): number {
 
 /** Labelled honest and fraudulent visits, in order of time. The same simulation always gives the same ones. */
 export function simulateVisits(simulation: Simulation): SimulatedVisit[] {
-  const { seed, hostname, from, to, visitsPerDay } = simulation;
+  const { seed, hostname, from, to, visitsPerDay, wide } = simulation;
   const { campaigns = DEFAULT_CAMPAIGNS, market = 'US', bounceShare = 0.38, fraudLevel = 1 } = simulation;
   const world = new World({ seed, hostname, campaigns, market: MARKETS[market], bounceShare });
   const { dice } = world;
   const thousands = (visitsPerDay * (to.getTime() - from.getTime())) / DAY / 1000;
 
   const visits: SimulatedVisit[] = [];
-  for (const scenario of [...HONEST, ...FRAUD]) {
-    const fraud = FRAUD.includes(scenario);
+  for (const scenario of [...HONEST, ...FRAUD, ...(wide ? [...WIDE_HONEST, ...WIDE_FRAUD] : [])]) {
+    const fraud = [...FRAUD, ...WIDE_FRAUD].includes(scenario);
     for (let left = dice.round(scenario.perThousand * thousands * (fraud ? fraudLevel : 1)); left > 0; left--) {
       let time = startOfStory(dice, from, to);
-      for (const [index, { wait, ip, device, conduct, landing, loss }] of scenario.story(world).entries()) {
+      for (const [index, step] of scenario.story(world).entries()) {
+        const { wait, ip, device, conduct, landing, loss, script = true, assets } = step;
         if (index > 0) time += wait;
         if (time >= to.getTime()) break;
         visits.push({
@@ -59,6 +64,8 @@ export function simulateVisits(simulation: Simulation): SimulatedVisit[] {
           ...(landing ?? world.ad()),
           ...conduct,
           ...(dice.chance(loss ?? LOST_CLOSING_SHARE) && { seconds: null, interactions: null }),
+          ...(wide && { script, assets: assets ?? !dice.chance(WARM_CACHE_SHARE) }),
+          ...(!script && { seconds: null, interactions: null, converted: false }),
           scenario: scenario.name,
           fraud,
         });

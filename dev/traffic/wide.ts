@@ -16,7 +16,11 @@ const sendsForm = ({ dice }: World): Conduct => ({
 function fetcher(name: string, perThousand: number, differences: (world: World) => Partial<Step>): Scenario {
   const story = (world: World): Step[] => {
     const bot = { ip: world.home(), device: world.computer(), ...PAGE_ONLY, ...differences(world) };
-    return world.repeat(8, 40, () => ({ ...bot, wait: world.dice.spread(MINUTE, 3 * HOUR), conduct: world.stays(0, 0) }));
+    return world.repeat(8, 40, () => ({
+      ...bot,
+      wait: world.dice.spread(MINUTE, 3 * HOUR),
+      conduct: world.stays(0, 0),
+    }));
   };
   return { name, perThousand, story };
 }

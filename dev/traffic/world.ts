@@ -1,5 +1,5 @@
 import { Dice } from './dice';
-import { adLanding, unpaidLanding, type Landing } from './landings';
+import { adLanding, clickedAgain, unpaidLanding, type Landing } from './landings';
 import { COMPUTERS, PHONES, type AddressBlock, type Market } from './markets';
 import type { RecordedVisit, SimulatedCampaign } from './visit';
 
@@ -7,7 +7,7 @@ export type Device = Pick<RecordedVisit, 'userAgent' | 'language' | 'timeZone' |
 export type Conduct = Pick<RecordedVisit, 'seconds' | 'interactions' | 'pages' | 'converted'>;
 
 /** One visit of a story. It is an ad click unless it has another landing. */
-export interface Step {
+export interface Step extends Pick<RecordedVisit, 'script' | 'assets'> {
   /** Milliseconds since the step before. */
   wait: number;
   ip: string;
@@ -89,8 +89,13 @@ export class World {
     return { ...device, browser: this.dice.hex(16) };
   }
 
-  ad(): Landing {
-    return adLanding(this.dice, this.settings.hostname, this.settings.campaigns);
+  /** With a `site`, a Display ad shown there. */
+  ad(site?: string): Landing {
+    return adLanding(this.dice, this.settings.hostname, this.settings.campaigns, site);
+  }
+
+  again(landing: Landing): Landing {
+    return clickedAgain(this.dice, landing);
   }
 
   unpaid(): Landing {

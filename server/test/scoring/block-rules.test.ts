@@ -50,6 +50,16 @@ describe('a block lasts', () => {
     expect([lengthOfBlock(verdicts.slice(0, 2)), lengthOfBlock(verdicts)]).toEqual([HOUR, 30 * DAY]);
   });
 
+  test.each([
+    ['device', { device: 'one', ...BOUNCES }],
+    ['bot', { traits: 'rare', ...IDLES }],
+  ])('12 hours where a %s that keeps changing addresses came once, and 30 days when it returns', (_name, attacker) => {
+    const scene = createScene();
+    scene.clicks(10, attacker);
+    const verdicts = scene.clicks(2, attacker, HOME);
+    expect([lengthOfBlock(verdicts.slice(0, 1)), lengthOfBlock(verdicts)]).toEqual([12 * HOUR, 30 * DAY]);
+  });
+
   test('30 days for a bot that makes up a crowd of devices', () => {
     expect(lengthOfBlock(createScene().clicks(8, HOME, IDLES))).toBe(30 * DAY);
   });

@@ -31,6 +31,15 @@ describe('one device', () => {
     expect(firstFake(settledScene().clicks(6, ONE_DEVICE, HOME, (index) => conduct[index]))).toBe(0);
   });
 
+  test.each([
+    ['is caught on the second day when it lingers on one page of one ad', () => ({}), 5],
+    ['may linger when it tries other words', (index) => ({ keyword: `words ${index >> 1}` }), 0],
+    ['may linger when it now and then opens a second page', (index) => ({ pageViews: index === 2 ? 2 : 1 }), 0],
+  ])('%s', (_name, habit, caughtAt) => {
+    const threeADay = (index) => ({ minutesLater: index % 3 === 0 ? 1500 : 2 + index });
+    expect(firstFake(settledScene().clicks(6, ONE_DEVICE, HOME, threeADay, variedReading, habit))).toBe(caughtAt);
+  });
+
   test('may fumble three taps, but not keep tapping', () => {
     expect(firstFake(settledScene().clicks(5, ONE_DEVICE, HOME, SILENT, { minutesLater: 0.05 }))).toBe(4);
   });

@@ -28,6 +28,8 @@ export const blocks = defineModel('blocks', {
   visitorId: column.uuid.nullable(),
   /** Google's click report holds one of the clicks behind this block. */
   confirmed: column.boolean.default(false),
+  /** An attacker who keeps changing addresses has used this one once, so it comes last for a slot. */
+  usedOnce: column.boolean.default(false),
   lastOffenceAt: column.timestamp.nullable(),
   expiresAt: column.timestamp.nullable(),
   /** The import that added it, or made it permanent. */

@@ -10,6 +10,8 @@ export interface Want {
   isConfirmed: boolean;
   /** A fake click came from it. */
   hasOffended?: boolean;
+  /** An attacker who keeps changing addresses used it once, and will hardly return to it. */
+  isUsedOnce?: boolean;
   /** Its last offence, or when it was blocked by hand. */
   at: number;
   /** It has an entry of ours on the list. */
@@ -55,15 +57,16 @@ function roomForImports(taken: number, autoBlocks: number, { capacity, keptForAu
 
 /**
  * The newest stay. Anyone can invent click ids, so half the room is first given to offenders whose clicks Google
- * confirmed: a flood can then push out no more than half of those.
+ * confirmed: a flood can then push out no more than half of those. Addresses that were used once get what is left.
  */
 function chooseAuto(auto: Want[], room: number): Want[] {
   const newestFirst = orderBy(auto, ['at', 'isPlaced', 'value'], ['desc', 'asc', 'desc']);
+  const [usedOnce, mayReturn] = partition(newestFirst, 'isUsedOnce');
   const reserved = take(
-    newestFirst.filter(({ isConfirmed }) => isConfirmed),
+    mayReturn.filter(({ isConfirmed }) => isConfirmed),
     Math.floor(room / 2),
   );
-  return take(union(reserved, newestFirst), room);
+  return take(union(reserved, mayReturn, usedOnce), room);
 }
 
 /** An imported address that offends while it waits changes places with one that never did. */

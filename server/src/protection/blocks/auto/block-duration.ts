@@ -5,6 +5,7 @@ import { isDataCentre, neighbourhoodOf } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
 import type { ProtectedDomain, Visit } from '../../scoring/visit';
 import type { Offence } from './offences';
+import { isUsedOnce, USED_ONCE_BLOCK } from './rotation';
 import { isSharedAddress, sharedBlockLength } from './sharing';
 
 const HOLDOUT_ONE_IN = 10;
@@ -22,6 +23,8 @@ export function isHeldOut({ holdout, salt }: ProtectedDomain, scope: string): bo
 export function offenceOf(visit: Visit, assessment: Assessment): Offence {
   const at = visit.lastHitAt.getTime();
   const shared = isSharedAddress(visit, assessment);
+  const usedOnce = !shared && isUsedOnce(assessment);
+  const length = usedOnce ? USED_ONCE_BLOCK : visit.domain.blockDays * DAY;
   return {
     sessionId: visit.id,
     visitorId: visit.visitorId,
@@ -29,7 +32,8 @@ export function offenceOf(visit: Visit, assessment: Assessment): Offence {
     reason: assessment.verdict.reasons[0]?.code ?? null,
     at,
     readAt: visit.readAt?.getTime(),
-    until: at + (shared ? sharedBlockLength(assessment.evidence) : visit.domain.blockDays * DAY),
+    until: at + (shared ? sharedBlockLength(assessment.evidence) : length),
     shared,
+    usedOnce,
   };
 }

@@ -10,6 +10,8 @@ export interface Offence {
   until: number;
   /** Other people use the address too. */
   shared: boolean;
+  /** An attacker who keeps changing addresses has used this one once. */
+  usedOnce?: boolean;
 }
 
 const KEPT_FOR_ADDRESS = 4;

@@ -37,6 +37,7 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
     value,
     reason: offence.reason,
     visitor_id: offence.visitorId,
+    used_once: offence.usedOnce ?? false,
     at: new Date(offence.at),
     since: new Date(offence.readAt ?? offence.at),
     until: new Date(offence.until),
@@ -50,12 +51,14 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
   await execute(
     db,
     `insert into blocks (domain_id, id, kind, value, network, source, sync_state, reason, visitor_id, last_offence_at,
-                         expires_at, created_at)
-     select domain_id, id, kind, value, value::cidr, 'auto', 'pending', reason, visitor_id, at, until, since
+                         expires_at, created_at, used_once)
+     select domain_id, id, kind, value, value::cidr, 'auto', 'pending', reason, visitor_id, at, until, since, used_once
        from json_to_recordset($rows::json) as r(domain_id uuid, id uuid, kind text, value text, reason text,
-                                                visitor_id uuid, at timestamptz, since timestamptz, until timestamptz)
+                                                visitor_id uuid, at timestamptz, since timestamptz, until timestamptz,
+                                                used_once boolean)
          on conflict (domain_id, value) do update
         set reason = excluded.reason, visitor_id = excluded.visitor_id, last_offence_at = excluded.last_offence_at,
+            used_once = excluded.used_once,
             expires_at = case when ${isWaitingImport} then null else excluded.expires_at end,
             auto_expires_at = case when ${isWaitingImport} then excluded.expires_at end, ${afresh},
             sync_reason = case when blocks.source = 'auto' and blocks.sync_state <> 'removing' then blocks.sync_reason end,
