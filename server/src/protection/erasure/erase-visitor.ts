@@ -8,18 +8,18 @@ import { inBatches } from '../../core/db/batches';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { blocks } from '../blocks/model';
-import { forwardingId } from '../collect/steps/identify';
 import { queueChanges } from '../rollups/changes';
 import { withClicks } from '../traffic/clicks';
 import { deleteSessions } from '../traffic/delete-sessions';
 import { visitorErased } from '../traffic/events';
+import { FORWARDING_PREFIX } from '../traffic/ids';
 import { sessions, views, visitors, type VisitorRow } from '../traffic/model';
 import { deleteUnusedPlaces } from '../traffic/places';
 import { eraseClickRecords } from './click-records';
 import { eraseFromSharedRecords } from './shared-records';
 
 const SESSIONS_PER_BATCH = 1000;
-const LAST_FORWARDING_ID = forwardingId('f'.repeat(16));
+const LAST_FORWARDING_ID = `${FORWARDING_PREFIX}ffff-ffffffffffff`;
 
 type VisitorKey = Pick<VisitorRow, 'domainId' | 'id'>;
 

@@ -4,6 +4,7 @@ import { domains, type DomainRow } from '../../../accounts/domains/model';
 import { DAY, MINUTE, shift } from '../../../core/clock';
 import { perServer, type Dependencies } from '../../../core/dependencies';
 import type { Caller } from '../../scoring/visit';
+import { FORWARDING_PREFIX } from '../../traffic/ids';
 import type { Arrival } from '../arrival';
 import type { Outcome } from '../outcomes';
 import { contextKeysOf, type ContextKeys } from '../scoring-context';
@@ -63,17 +64,15 @@ function fingerprintOf(salt: string, identity: string, traits = ''): string {
 const anonymousIdentity = ({ ip, sender, claimedClient = ip, device }: EnrichedHit): string =>
   `${sender === 'proxy' ? claimedClient : ip} ${device.userAgent}`;
 
-const FORWARDING = '00000000-0000-0000-';
-
 /**
  * In consent mode every page begins without its device. A view under this id leads such a hit to the session that has
  * since moved to the device.
  */
 export function forwardingId(anonymousFingerprint: string): string {
-  return `${FORWARDING}${anonymousFingerprint.slice(0, 4)}-${anonymousFingerprint.slice(4)}`;
+  return `${FORWARDING_PREFIX}${anonymousFingerprint.slice(0, 4)}-${anonymousFingerprint.slice(4)}`;
 }
 
-export const isForwardingId = (id: string): boolean => id.startsWith(FORWARDING);
+export const isForwardingId = (id: string): boolean => id.startsWith(FORWARDING_PREFIX);
 
 function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
   const { navigation = 'navigate', age = 0 } = enriched.hit;
