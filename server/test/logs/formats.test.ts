@@ -65,6 +65,7 @@ const SAMPLES = {
     { referrer: '', userAgent: 'curl/8.5.0' },
   ],
   'IIS without its header': [iis, { host: '' }],
+  'IIS with a value in quotes': [iis.replace(/Mozilla\S+/, `"${userAgent}"`), { host: '' }],
   CloudFront: [cloudFront.replaceAll(' ', '\t'), {}],
   'an Application Load Balancer': [`h2 ${balanced}`, { host: 'shop.example:443', referrer: '' }],
   'a Classic Load Balancer': [balanced, { host: 'shop.example:443', referrer: '' }],
@@ -83,6 +84,7 @@ it.each(Object.entries(SAMPLES))('reads %s', async (_name, [text, differences]) 
 
 it.each([
   ['with Windows line ends and a byte-order mark', `\ufeff${line}\r\n\r\n${line}\r\n`],
+  ['with returns as line ends', `${line}\r${line}\r`],
   ['as PowerShell saves it', Buffer.from(`\ufeff${line}\r\n${line}\r\n`, 'utf16le')],
   ['as two gzipped files in one', Buffer.concat([gzipSync(`${line}\n`), gzipSync(line)])],
 ])('reads a log %s, one byte at a time', async (_name, content) => {

@@ -16,6 +16,7 @@ export class LogReader {
   private readonly parse = anyFormatParser();
   private decoder?: InstanceType<typeof TextDecoder>;
   private unfinishedLine = '';
+  private endedInReturn = false;
   private lineNumber = 0;
   private characters = 0;
   private requests: LoggedRequest[] = [];
@@ -38,14 +39,22 @@ export class LogReader {
     for await (const chunk of chunks) {
       this.decoder ??= new TextDecoder(getBOMEncoding(chunk) ?? 'utf-8');
       const text = this.decoder.decode(chunk, { stream: true });
-      const lines = text.split('\n');
-      lines[0] = this.unfinishedLine + lines[0];
-      this.unfinishedLine = lines.pop()?.slice(0, MAX_LINE_LENGTH + 1) ?? '';
-      for (const line of lines) this.readLine(line);
+      for (const line of this.splitLines(text)) this.readLine(line);
       this.characters += text.length;
       if (this.counts.lines >= PATIENCE.lines || this.characters >= PATIENCE.characters) this.requireKnownFormat();
       if (this.requests.length >= GROUP_SIZE) yield this.requests.splice(0);
     }
+  }
+
+  /** Unlike `readline`, it keeps no more of a line than the limit. */
+  private splitLines(chunk: string): string[] {
+    if (chunk === '') return [];
+    const text = this.endedInReturn ? chunk.replace(/^\n/, '') : chunk;
+    this.endedInReturn = text.endsWith('\r');
+    const lines = text.split(text.includes('\r') ? /\r\n?|\n/ : '\n');
+    lines[0] = this.unfinishedLine + lines[0];
+    this.unfinishedLine = lines.pop()?.slice(0, MAX_LINE_LENGTH + 1) ?? '';
+    return lines;
   }
 
   private readLine(text: string): void {

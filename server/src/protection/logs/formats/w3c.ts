@@ -22,6 +22,14 @@ const NEEDED = ['date', 'time', 'c-ip', 'cs-uri-stem', 'cs-uri-query', 'sc-statu
 /** CloudFront encodes the percent sign of what was encoded already. */
 const decodePercent = (text: string): string => text.replace(/%25(?=[\da-f]{2})/gi, '%');
 
+/** IIS writes a space as a plus, but its add-ons put such a value in quotes. */
+function splitAtSpaces(line: string, expected: number): string[] {
+  const values = line.split(' ');
+  if (!line.includes('"')) return values;
+  const whole = values.length === expected ? values : (line.match(/"[^"]*"|\S+/g) ?? []);
+  return whole.map((value) => value.replace(/^"(.*)"$/, '$1'));
+}
+
 export function w3cParser(): LineParser {
   let declared: Columns | null | undefined;
   return (line) => {
@@ -31,8 +39,8 @@ export function w3cParser(): LineParser {
     }
     if (line.startsWith('#') || declared === null) return null;
     const hasTabs = line.includes('\t');
-    const values = line.split(hasTabs ? '\t' : ' ');
     const columns = declared ?? (hasTabs ? CLOUDFRONT_DEFAULT : IIS_DEFAULT);
+    const values = hasTabs ? line.split('\t') : splitAtSpaces(line, columns.size);
     const isCloudFront = hasTabs || columns.has('x-edge-location');
     const read = (name: string): string => textOf(values[columns.get(name) ?? values.length]);
     // CloudFront has added columns at the end over the years.
