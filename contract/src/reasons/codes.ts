@@ -33,6 +33,7 @@ export const GROUP_OF_REASON = {
   rotating_addresses: 'repetition',
   click_farm: 'repetition',
   clockwork: 'repetition',
+  repeat_conversions: 'repetition',
 
   no_input: 'behaviour',
   quick_exit: 'behaviour',
@@ -40,10 +41,13 @@ export const GROUP_OF_REASON = {
   no_assets: 'behaviour',
   alike_visits: 'behaviour',
   mechanical_pointer: 'behaviour',
+  instant_conversion: 'behaviour',
+  junk_answers: 'behaviour',
 
   rule_click_limit: 'rule',
   rule_country: 'rule',
   rule_vpn: 'rule',
+  marked_fake: 'rule',
 
   read: 'favour',
   browsed: 'favour',
@@ -51,6 +55,7 @@ export const GROUP_OF_REASON = {
   customer: 'favour',
   forgiven: 'favour',
   allowlisted: 'favour',
+  marked_real: 'favour',
 } as const satisfies Record<string, ReasonGroup>;
 export type ReasonCode = keyof typeof GROUP_OF_REASON;
 

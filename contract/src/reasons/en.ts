@@ -64,6 +64,10 @@ export const en: ReasonTexts = {
   ],
   click_farm: ['Devices working together', '{devices} related devices keep clicking your ads, and none of them buys.'],
   clockwork: ['Clockwork timing', 'The last {clicks} clicks came at even intervals of about {seconds}.'],
+  repeat_conversions: [
+    'More conversions than a customer makes',
+    'This device converted {conversions} times within {hours}.',
+  ],
 
   no_input: ['No activity', 'The page was open for {seconds} with no touch, scroll, key or mouse movement.'],
   quick_exit: ['Left quickly', 'The visitor left after {seconds}.'],
@@ -83,10 +87,13 @@ export const en: ReasonTexts = {
     'Mechanical mouse',
     'The mouse moved in straight lines at an even speed. No hand moves that way.',
   ],
+  instant_conversion: ['Converted too quickly', 'The conversion came from a server, {seconds} after landing.'],
+  junk_answers: ['Junk in the form', 'The answers in the form look made up, or like spam.'],
 
   rule_click_limit: ['Over your click limit', 'This was click {clicks} within {hours}, and your limit is {limit}.'],
   rule_country: ['Outside your countries', 'The click came from a country that you do not serve ({country}).'],
   rule_vpn: ['Your VPN rule', 'You chose to treat every click through a VPN as fake.'],
+  marked_fake: ['Marked Fake by you', 'You marked a conversion of this visit as fake.'],
 
   read: ['Read the site', 'The visitor used the site for {seconds}.'],
   browsed: ['Opened more pages', 'Your server log shows that the visitor went on to other pages.'],
@@ -94,4 +101,5 @@ export const en: ReasonTexts = {
   customer: ['Known customer', 'This device bought or signed up in another recent visit.'],
   forgiven: ['Unblocked by you', 'You unblocked this address, so its earlier clicks no longer count.'],
   allowlisted: ['Always allowed', 'This visitor is on your allowlist.'],
+  marked_real: ['Marked Real by you', 'You marked a conversion of this visit as real.'],
 };

@@ -73,6 +73,10 @@ export const ptBR: ReasonTexts = {
     '{devices} dispositivos relacionados não param de clicar nos seus anúncios, e nenhum deles compra.',
   ],
   clockwork: ['Ritmo de relógio', 'Os últimos {clicks} cliques vieram em intervalos regulares de cerca de {seconds}.'],
+  repeat_conversions: [
+    'Mais conversões do que um cliente faz',
+    'Este dispositivo converteu {conversions} vezes em {hours}.',
+  ],
 
   no_input: [
     'Nenhuma atividade',
@@ -95,6 +99,8 @@ export const ptBR: ReasonTexts = {
     'Mouse mecânico',
     'O mouse se moveu em linhas retas e com velocidade constante, o que uma mão não faz.',
   ],
+  instant_conversion: ['Converteu rápido demais', 'A conversão veio de um servidor, {seconds} depois da chegada.'],
+  junk_answers: ['Lixo no formulário', 'As respostas do formulário parecem inventadas ou spam.'],
 
   rule_click_limit: [
     'Acima do seu limite de cliques',
@@ -102,6 +108,7 @@ export const ptBR: ReasonTexts = {
   ],
   rule_country: ['Fora dos seus países', 'O clique veio de um país que você não atende ({country}).'],
   rule_vpn: ['Sua regra de VPN', 'Você escolheu tratar como falso todo clique feito por VPN.'],
+  marked_fake: ['Marcada como falsa por você', 'Você marcou uma conversão desta visita como falsa.'],
 
   read: ['Leu o site', 'O visitante usou o site por {seconds}.'],
   browsed: ['Abriu outras páginas', 'O log do seu servidor mostra que o visitante seguiu para outras páginas.'],
@@ -112,4 +119,5 @@ export const ptBR: ReasonTexts = {
     'Você desbloqueou este endereço, então os cliques anteriores dele não contam mais.',
   ],
   allowlisted: ['Sempre permitido', 'Este visitante está na sua lista de permitidos.'],
+  marked_real: ['Marcada como real por você', 'Você marcou uma conversão desta visita como real.'],
 };

@@ -48,7 +48,14 @@ export function playInMemory(visits: SimulatedVisit[], directory = createNetwork
       converted: ended && row.converted,
       durationSec: ended ? row.seconds : null,
       interactions: ended ? row.interactions : null,
-      evidence: { hasDeviceId: true, traits, timeZone, left: ended, findings: row.automated ? WEBDRIVER : [] },
+      evidence: {
+        hasDeviceId: true,
+        traits,
+        timeZone,
+        left: ended,
+        conversion: ended && row.converted ? { count: 1, seconds: row.seconds ?? 0 } : undefined,
+        findings: row.automated ? WEBDRIVER : [],
+      },
     };
     const assessment = assess(history, visit, { keys: keysOf(visit), allowed: false, unroutable: false });
     Object.assign(row, assessment.verdict, {

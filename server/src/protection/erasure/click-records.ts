@@ -28,8 +28,9 @@ export async function eraseClickRecords(
     history.people &&= history.people.filter(({ device }) => !devices.has(device));
     history.readers &&= Math.max(0, history.readers - removed.filter(({ outcome }) => isEngaged(outcome)).length);
     if (history.purchase && clicks.has(history.purchase.click)) history.purchase = undefined;
-    const { records, people, readers, purchase, forgivenAt } = history;
-    const isInUse = records.length || people?.length || readers || purchase || forgivenAt;
+    history.conversions &&= history.conversions.filter(({ click }) => !clicks.has(click));
+    const { records, people, readers, purchase, conversions, forgivenAt } = history;
+    const isInUse = records.length || people?.length || readers || purchase || conversions?.length || forgivenAt;
     await (isInUse ? row.update(packHistory(history), { transaction }) : row.destroy({ transaction }));
   }
 }

@@ -59,19 +59,21 @@ export function assess(history: DomainHistory, visit: Visit, { keys, allowed, un
   const { adClick, ip, network } = visit;
   const { findings = [], timeZone, pointer } = visit.evidence;
   const recalled = history.recall(visit, keys);
-  const { own, baseline } = recalled;
+  const { own, baseline, conversionDoubts } = recalled;
   const sharedNetwork = unroutable || isSharedByNature(ip, network);
   const { rules } = visit.domain;
   const evidence = {
     own,
     histories: tellingHistories(visit, recalled),
     baseline,
+    conversionDoubts,
     adClick,
     logOnly: adClick && visit.evidence.logOnly !== undefined,
     ip,
     network,
     sharedNetwork,
     allowed,
+    markedReal: visit.evidence.conversion?.label === 'real',
     findings,
     timeZone,
     pointer,
@@ -87,6 +89,7 @@ export function assess(history: DomainHistory, visit: Visit, { keys, allowed, un
     addressKind: kindOfAddress(evidence),
   };
   if (allowed) return { evidence, verdict, isNewClick: false };
+  history.recordConversions(visit, recalled, keys);
   if (baseScore < visit.threshold) history.recordPerson(own, keys);
   const isNewClick = adClick && history.recordClick(own, keys, verdict, sparedHistories(evidence, reasons));
   // One click from each address, so that no single bot can make its own ways look usual.

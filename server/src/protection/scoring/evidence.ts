@@ -12,6 +12,8 @@ export interface Recollection {
   /** Their records are those of other clicks only, and there are none when this visit is no ad click. */
   histories: Histories<ClickHistory>;
   baseline: Baseline;
+  /** Why its conversion is not believed. */
+  conversionDoubts: Reason[];
 }
 
 /** All that a score is made from. */
@@ -24,6 +26,8 @@ export interface Evidence extends Recollection {
   /** The address is shared by its nature, whatever its traffic has shown. */
   sharedNetwork: boolean;
   allowed: boolean;
+  /** The user has marked its conversion as real. */
+  markedReal: boolean;
   findings: BrowserFinding[];
   timeZone?: string;
   pointer?: PointerReport;

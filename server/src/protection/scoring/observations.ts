@@ -11,6 +11,17 @@ export interface Fetched {
   pages: number[];
 }
 
+/** A visit's conversions, taken together. */
+export interface Converting {
+  count: number;
+  /** From the landing to the first. */
+  seconds: number;
+  /** The highest score of their forms' answers. Absent when the site passed none on. */
+  answersScore?: number;
+  /** What the user has said of them. */
+  label?: 'real' | 'fake';
+}
+
 /** What a session remembers of its hits so that it can be scored again. Absent is unknown. */
 export interface Observations {
   /** The browser sent its stored id, so the device fingerprint names one device. */
@@ -25,6 +36,7 @@ export interface Observations {
   unseenInput?: boolean;
   /** Set when the address is taken for a proxy's. The visit's history is then kept under this number. */
   addressStandIn?: number;
+  conversion?: Converting;
   /** The site's log shows the click. */
   logged?: boolean;
   /** Set for as long as the tracker has not reported the visit. While it still may, the click is `waiting`. */
@@ -52,6 +64,7 @@ export function observe(known: Observations, hit: Hit, findings: BrowserFinding[
     left: known.left || hit.closing,
     unseenInput: known.unseenInput || hit.unseenInput,
     addressStandIn: known.addressStandIn,
+    conversion: known.conversion,
     logged: known.logged,
     blockWithheld: known.blockWithheld,
   };

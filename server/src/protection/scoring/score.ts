@@ -76,7 +76,7 @@ function shrink(reasons: Reason[], most: number): Reason[] {
 }
 
 /** Makes the points add up to a score from 0 to 100. */
-function balance(reasons: Reason[]): Reason[] {
+export function balance(reasons: Reason[]): Reason[] {
   if (reasons.length === 0) return reasons;
   const against = reasons.filter(({ points }) => points > 0);
   const inFavour = shrink(
@@ -88,16 +88,18 @@ function balance(reasons: Reason[]): Reason[] {
     .sort((a, b) => b.points - a.points);
 }
 
-/** Nothing in a visitor's favour outweighs proof of automation, or a rule that the advertiser set. */
+/** Nothing in a visitor's favour outweighs proof of automation, or the advertiser's own rule or label. */
 function withoutFavour(reasons: Reason[]): Reason[] {
   return reasons.filter(({ points }) => points > 0);
 }
 
 export function scoreVisit(evidence: Evidence): Scored {
-  const found = [...browserReasons(evidence), ...gather(SIGNALS, evidence)];
-  const reasons = balance(isProvenAutomated(evidence) ? withoutFavour(found) : found);
+  const found = [...browserReasons(evidence), ...gather(SIGNALS, evidence), ...evidence.conversionDoubts];
+  const isProven = isProvenAutomated(evidence) || evidence.conversionDoubts.some(({ code }) => code === 'marked_fake');
+  const reasons = balance(isProven ? withoutFavour(found) : found);
   const baseScore = sumBy(reasons, 'points');
-  if (evidence.allowed) return { score: 0, baseScore: 0, reasons: [...reasons, reason('allowlisted', 0 - baseScore)] };
+  const cleared = evidence.allowed ? 'allowlisted' : evidence.markedReal && 'marked_real';
+  if (cleared) return { score: 0, baseScore: 0, reasons: [...reasons, reason(cleared, 0 - baseScore)] };
 
   const broken = evidence.adClick ? gather(RULES, evidence) : [];
   if (broken.length === 0) return { score: baseScore, baseScore, reasons };

@@ -38,6 +38,15 @@ export interface ClickRecord extends Sighting {
   mayBeFramed: boolean;
 }
 
+/** A visit with conversions, believable or not. It need not be an ad click. */
+export interface ConvertedVisit {
+  at: number;
+  click: number;
+  count: number;
+  /** The first came within seconds of the landing. */
+  hasty: boolean;
+}
+
 /** The latest ad clicks that have one thing in common, such as their device or their address. */
 export interface ClickHistory {
   /** Oldest first. */
@@ -49,8 +58,10 @@ export interface ClickHistory {
   /** Of a kind of device: its clicks that went on to read, and the domain's count of those when it first came. */
   readers?: number;
   readersBefore?: number;
-  /** Of a device: its last conversion, and the click tag of that visit. */
+  /** Of a device: its last believable conversion, and the click tag of that visit. */
   purchase?: { at: number; click: number };
+  /** Of a device, oldest first. */
+  conversions?: ConvertedVisit[];
   forgivenAt?: number;
 }
 
@@ -66,6 +77,7 @@ export const emptyHistory = (): ClickHistory => ({
   readers: undefined,
   readersBefore: undefined,
   purchase: undefined,
+  conversions: undefined,
   forgivenAt: undefined,
 });
 
@@ -89,6 +101,7 @@ export function forgetOld(clickHistory: ClickHistory, now: number): void {
   clickHistory.records = clickHistory.records.filter(isRecent);
   if (clickHistory.records.length < MAX_RECORDS) clickHistory.unreported = undefined;
   clickHistory.people &&= clickHistory.people.filter(isRecent);
+  clickHistory.conversions &&= clickHistory.conversions.filter(isRecent);
   if (clickHistory.purchase && !isRecent(clickHistory.purchase)) clickHistory.purchase = undefined;
   if (clickHistory.forgivenAt && !isRecent({ at: clickHistory.forgivenAt })) clickHistory.forgivenAt = undefined;
 }

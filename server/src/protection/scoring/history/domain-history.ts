@@ -1,6 +1,7 @@
 import { reasonGroup, type Reason } from '@clickweir/contract';
 import { CLOCK_SLACK, SECOND } from '../../../core/clock';
 import { hashOf } from '../../../core/hash';
+import { doubtsAbout, HASTY_SECONDS } from '../conversion-doubts';
 import type { Recollection } from '../evidence';
 import { mayBeFramed } from '../framing';
 import { isEngaged, outcomeOf } from '../outcome';
@@ -14,6 +15,7 @@ import {
   toSeconds,
   type ClickRecord,
   type ClickHistory,
+  type ConvertedVisit,
 } from './click-history';
 import { HISTORY_KINDS, type HistoryKind, type Histories } from './keys';
 
@@ -40,6 +42,17 @@ function looksOrdinary(reasons: Reason[]): boolean {
 function isTooSoon({ records }: ClickHistory, record: ClickRecord): boolean {
   const isCrowded = records.length >= MAX_RECORDS && record.at - (records.at(-1)?.at ?? 0) < COHORT_SPACING;
   return isCrowded && !records.some(({ click }) => click === record.click);
+}
+
+function convertedVisitOf({ evidence: { conversion }, startedAt }: Visit, click: number): ConvertedVisit | undefined {
+  return (
+    conversion && {
+      at: toSeconds(startedAt),
+      click,
+      count: conversion.count,
+      hasty: conversion.seconds < HASTY_SECONDS,
+    }
+  );
 }
 
 /** The part of one domain's history that a batch of hits needs, changed in memory hit by hit. */
@@ -81,6 +94,8 @@ export class DomainHistory {
     const before = this.recordOf(click, keys);
     const serial = before?.serial ?? this.baseline.clicks;
     const logOnly = visit.adClick ? visit.evidence.logOnly : undefined;
+    const converted = convertedVisitOf(visit, click);
+    const conversionDoubts = converted ? doubtsAbout(visit, converted, histories.device) : [];
     const own: ClickRecord = {
       at: before?.at ?? toSeconds(visit.startedAt),
       click,
@@ -89,7 +104,7 @@ export class DomainHistory {
       address:
         (visit.ip.includes(':') && !visit.evidence.addressStandIn ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
       serial,
-      outcome: outcomeOf(visit),
+      outcome: outcomeOf(conversionDoubts.length > 0 ? { ...visit, converted: false } : visit),
       seconds: visit.durationSec ?? 0,
       returning: histories.device?.records.some((record) => record.serial < serial) ?? false,
       hidden: keys.range !== undefined,
@@ -100,7 +115,7 @@ export class DomainHistory {
       browsed: logOnly !== undefined && visit.pageViews > 1,
       mayBeFramed: isDoubtful,
     };
-    return { own, histories, baseline: this.baseline };
+    return { own, histories, baseline: this.baseline, conversionDoubts };
   }
 
   /** Notes an ad click, or how it has gone on, in all its click histories but the `spared`. Tells whether it is new. */
@@ -141,6 +156,16 @@ export class DomainHistory {
       this.edit(keys.address).people = [...others, { at, device, traits }].slice(-MAX_PEOPLE);
     }
     if (outcome === 'converted' && keys.device) this.edit(keys.device).purchase = { at, click };
+  }
+
+  /** Notes a visit's conversions for its device. One that is not believed ends the device's goodwill. */
+  recordConversions(visit: Visit, { own, conversionDoubts }: Recollection, keys: Histories<number>): void {
+    const converted = convertedVisitOf(visit, own.click);
+    if (!converted || !keys.device) return;
+    const device = this.edit(keys.device);
+    const others = device.conversions?.filter(({ click }) => click !== own.click) ?? [];
+    device.conversions = [...others, converted].slice(-MAX_RECORDS);
+    if (conversionDoubts.length > 0) device.purchase = undefined;
   }
 
   /** A click history to change, which is then saved. */

@@ -1,7 +1,7 @@
 import { reason, type Evidence, type Signal } from '../evidence';
 
-export function isCustomer({ histories: { device }, own }: Evidence): boolean {
-  return device?.purchase !== undefined && device.purchase.click !== own.click;
+export function isCustomer({ histories: { device }, own, conversionDoubts }: Evidence): boolean {
+  return device?.purchase !== undefined && device.purchase.click !== own.click && conversionDoubts.length === 0;
 }
 
 export function isForgiven({ histories: { address, device } }: Evidence): boolean {
