@@ -5,8 +5,9 @@ interface Notice {
   locale: Locale;
   title: string;
   text: string;
-  /** The label of a button that posts to the page's own address. */
+  /** The label of a button that posts to `postTo`, or else to the page's own address. */
   button?: string;
+  postTo?: string;
   /** The label of a link to the app. */
   appLink?: string;
 }
@@ -21,8 +22,8 @@ export const noticePage = Handlebars.compile<Notice>(`<!doctype html>
 <main style="max-width:420px;margin:12vh auto;padding:24px;border:1px solid #1e3a5f;border-radius:14px;background:#0d1e3a">
 <p style="margin:0;font-weight:700;color:#60a5fa">Clickweir</p>
 <h1 style="font-size:22px">{{title}}</h1>
-<p style="color:#94a3b8">{{text}}</p>
-{{#if button}}<form method="post"><button style="width:100%;height:50px;border:0;border-radius:10px;background:#1a56db;color:#fff;font:inherit;font-weight:700">{{button}}</button></form>{{/if}}
+<p style="color:#94a3b8;overflow-wrap:anywhere">{{text}}</p>
+{{#if button}}<form method="post"{{#if postTo}} action="{{postTo}}"{{/if}}><button style="width:100%;height:50px;border:0;border-radius:10px;background:#1a56db;color:#fff;font:inherit;font-weight:700">{{button}}</button></form>{{/if}}
 {{#if appLink}}<a href="/" style="display:block;border-radius:10px;background:#1a56db;color:#fff;font-weight:700;line-height:50px;text-align:center;text-decoration:none">{{appLink}}</a>{{/if}}
 </main>
 </html>`);

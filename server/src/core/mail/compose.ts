@@ -7,6 +7,9 @@ interface Link {
 }
 
 export interface Letter {
+  /** Heads the letter in place of our own name. */
+  brand?: string;
+  replyTo?: string;
   subject: string;
   paragraphs: string[];
   action: Link;
@@ -18,7 +21,7 @@ export interface Letter {
 const page = Handlebars.compile<Letter>(`<!doctype html>
 <body style="margin:0;padding:24px;background:#f1f5f9;font:16px/1.5 system-ui,sans-serif;color:#0d1e3a">
 <div style="max-width:480px;margin:auto;padding:32px;border-radius:14px;background:#fff">
-<p style="margin:0;font-weight:700;color:#1a56db">Clickweir</p>
+<p style="margin:0;font-weight:700;color:#1a56db">{{#if brand}}{{brand}}{{else}}Clickweir{{/if}}</p>
 <h1 style="font-size:22px">{{subject}}</h1>
 {{#each paragraphs}}<p style="white-space:pre-line">{{this}}</p>{{/each}}
 <p><a href="{{action.url}}" style="display:inline-block;padding:12px 24px;border-radius:10px;background:#1a56db;color:#fff;font-weight:700;text-decoration:none">{{action.label}}</a></p>
@@ -29,8 +32,8 @@ const page = Handlebars.compile<Letter>(`<!doctype html>
 
 /** One letter as both plain text and HTML. */
 export function composeMail(to: string, letter: Letter): Mail {
-  const { subject, paragraphs, action, code, footer, footerLink } = letter;
+  const { replyTo, subject, paragraphs, action, code, footer, footerLink } = letter;
   const spell = (link?: Link): string | undefined => link && `${link.label}: ${link.url}`;
   const text = [...paragraphs, spell(action), code && `${code.label} ${code.value}`, footer, spell(footerLink)];
-  return { to, subject, text: text.filter(Boolean).join('\n\n'), html: page(letter) };
+  return { to, replyTo, subject, text: text.filter(Boolean).join('\n\n'), html: page(letter) };
 }

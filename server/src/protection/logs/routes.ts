@@ -1,32 +1,17 @@
 import { MAX_LOG_BYTES } from '@clickweir/contract';
-import type { Request } from 'express';
 import { handle } from '../../accounts/handler';
-import { readUpload } from '../../core/http/body-timeout';
-import { ApiError } from '../../core/http/problem';
+import { readUploadUpTo } from '../../core/http/upload';
 import { importRequests } from './import-requests';
 import { LogReader } from './log-reader';
 import { unpack } from './unpack';
 
-function checkSize(bytes: number): void {
-  if (bytes <= MAX_LOG_BYTES) return;
-  throw new ApiError('too_large', {
-    detail: `A log may have ${MAX_LOG_BYTES / 2 ** 30} GB. Gzip it, or send it in parts.`,
-  });
-}
-
-async function* readBody(request: Request): AsyncGenerator<Buffer> {
-  checkSize(Number(request.get('Content-Length') ?? 0));
-  let size = 0;
-  for await (const chunk of readUpload(request)) {
-    checkSize((size += chunk.length));
-    yield chunk;
-  }
-}
+const TOO_LARGE = `A log may have ${MAX_LOG_BYTES / 2 ** 30} GB. Gzip it, or send it in parts.`;
 
 export const logHandlers = [
   handle('importLog', async (deps, { domain, request }) => {
+    const body = readUploadUpTo(request, MAX_LOG_BYTES, TOO_LARGE);
     const reader = new LogReader();
-    const imported = await importRequests(deps, domain, reader.readAll(unpack(readBody(request))));
+    const imported = await importRequests(deps, domain, reader.readAll(unpack(body)));
     return { ...reader.counts, ...imported };
   }),
 ];

@@ -3,18 +3,19 @@ import { dayOf, reasonTitle, type Locale, type RefundPack } from '@clickweir/con
 import { compact, orderBy } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
+import { layOutChart } from '../documents/chart';
+import type { Table } from '../documents/page';
 import { formatIn } from '../figures/format';
-import { layOutChart } from './chart';
 import type { Claim } from './claim';
 import { readFindings, type Findings } from './findings';
 import { claimedClicks, readRefundPack, type AffectedCampaign } from './pack';
-import { summaryPage, type SummaryTable } from './page';
+import { summaryPage } from './page';
 import { refundTexts } from './texts';
 
 const costOf = ({ fakeSpendMicros, deniedMicros }: RefundPack | AffectedCampaign['sums']): number | null =>
   fakeSpendMicros === null || deniedMicros === null ? null : fakeSpendMicros + deniedMicros;
 
-function campaignTable(campaigns: AffectedCampaign[], pack: RefundPack, locale: Locale): SummaryTable {
+function campaignTable(campaigns: AffectedCampaign[], pack: RefundPack, locale: Locale): Table {
   const [texts, format] = [refundTexts[locale], formatIn(locale)];
   const isPriced = costOf(pack) !== null;
   return {
@@ -27,7 +28,7 @@ function campaignTable(campaigns: AffectedCampaign[], pack: RefundPack, locale: 
   };
 }
 
-function findingTables(findings: Findings, locale: Locale): SummaryTable[] {
+function findingTables(findings: Findings, locale: Locale): Table[] {
   const [texts, { count }] = [refundTexts[locale], formatIn(locale)];
   return (['keywords', 'placements', 'addresses', 'reasons'] as const).map((list) => {
     const found = findings[list];

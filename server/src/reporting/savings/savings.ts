@@ -1,4 +1,12 @@
-import { costPerClick, type Period, type Platform, type SavingsDay, type SavingsLine } from '@clickweir/contract';
+import {
+  costPerClick,
+  type Period,
+  type Plan,
+  type Platform,
+  type Savings,
+  type SavingsDay,
+  type SavingsLine,
+} from '@clickweir/contract';
 import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
@@ -56,14 +64,19 @@ function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, i
   return orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']);
 }
 
-export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) => {
-  const [period, accounts] = await Promise.all([flushedPeriod(deps, domain, query), listAccounts(deps, [domain.id])]);
-  const [account, ...others] = accounts.filter((each) => isInPlan(each, user.plan));
+export async function readSavings(
+  deps: Dependencies,
+  { plan }: { plan: Plan },
+  domainId: string,
+  period: Period,
+): Promise<Savings> {
+  const accounts = await listAccounts(deps, [domainId]);
+  const [account, ...others] = accounts.filter((each) => isInPlan(each, plan));
   const platform = account?.platform ?? 'google';
   const [campaigns, rows, ...rowsOfOthers] = await Promise.all([
-    listChosenCampaigns(deps, domain.id, platform),
-    readRows(deps, domain.id, platform, period),
-    ...others.map((other) => readRows(deps, domain.id, other.platform, period)),
+    listChosenCampaigns(deps, domainId, platform),
+    readRows(deps, domainId, platform, period),
+    ...others.map((other) => readRows(deps, domainId, other.platform, period)),
   ]);
   const isDelivered = hasDelivered(account, period);
   const total = addUp(NO_MONEY, rows);
@@ -80,4 +93,8 @@ export const savingsHandler = handle('getSavings', async (deps, { user, domain, 
     }),
     working: workingOf(rows, new Map(campaigns.map(({ externalId, name }) => [externalId, name])), isDelivered),
   };
-});
+}
+
+export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) =>
+  readSavings(deps, user, domain.id, await flushedPeriod(deps, domain, query)),
+);

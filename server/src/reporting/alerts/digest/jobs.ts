@@ -1,4 +1,4 @@
-import { addDays, dayOf, pathOf } from '@clickweir/contract';
+import { addDays, dayOf } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { users } from '../../../accounts/users/model';
 import { HOUR, shift } from '../../../core/clock';
@@ -6,13 +6,11 @@ import { inBatches } from '../../../core/db/batches';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, scheduledJob, type Job } from '../../../core/jobs/job';
-import { composeMail } from '../../../core/mail/compose';
-import { hashToken, randomToken } from '../../../core/secrets';
+import { DAYS_A_LINK_WORKS, sendMailing } from '../../mailings/send';
 import { writeDigest } from './letter';
 import { digests } from './model';
 
 const USERS_PER_BATCH = 100;
-const DAYS_A_LINK_WORKS = 371;
 
 /** The Monday of the last week that is over in every zone, which it is from noon UTC on the Monday after. */
 function lastWholeWeek(now: Date): string {
@@ -26,19 +24,16 @@ export const sendDigest: Job<{ userId: string; week: string }> = {
   queue: 'bulk',
   maxAttempts: 11,
   async run(deps, { userId, week }) {
-    const { db, mailer, settings } = deps;
+    const { db } = deps;
     const digest = await digests(db).findOne({ where: { userId, week, sent: false } });
     const user = await users(db).findOne({ where: { id: userId, weeklyDigest: true, deletingSince: null }, raw: true });
     if (!digest || !user) return;
 
-    const token = randomToken();
-    await digest.update({ tokenHash: hashToken(token) });
-    const url = `${settings.PUBLIC_URL}/api${pathOf('unsubscribe', { query: { token } })}`;
-    await mailer.send({
-      ...composeMail(user.email, await writeDigest(deps, user, week, url)),
-      headers: { 'List-Unsubscribe': `<${url}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    await sendMailing(deps, digest, {
+      to: user,
+      unsubscribeRoute: 'unsubscribe',
+      write: () => writeDigest(deps, user, week),
     });
-    await digest.update({ sent: true });
   },
 };
 

@@ -26,12 +26,7 @@ function describeDomain(week: DomainOverview, rateBefore: number | null, locale:
 }
 
 /** Monday to Sunday in each domain's own zone, trouble first. */
-export async function writeDigest(
-  deps: Dependencies,
-  user: UserRow,
-  monday: string,
-  unsubscribeUrl: string,
-): Promise<Letter> {
+export async function writeDigest(deps: Dependencies, user: UserRow, monday: string): Promise<Letter> {
   const span = { from: monday, to: addDays(monday, 6) };
   const owned = await listOwnDomains(deps, user);
   const week = await readOverview(deps, user, owned, () => span);
@@ -46,6 +41,5 @@ export async function writeDigest(
     paragraphs,
     action: { label: texts.open, url: `${deps.settings.APP_URL}/domains` },
     footer: texts.footer,
-    footerLink: { label: texts.unsubscribe, url: unsubscribeUrl },
   };
 }

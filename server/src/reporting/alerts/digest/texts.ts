@@ -10,9 +10,7 @@ const en = {
   more: (count: string): string => `More domains in the app: ${count}.`,
   open: 'Open Clickweir',
   footer: 'You get this summary once a week.',
-  unsubscribe: 'Unsubscribe',
   askToStop: 'Stop the weekly digest?',
-  stopped: 'You are unsubscribed',
   canResume: 'You can switch the weekly digest on again in Settings. Alerts in the app are not affected.',
   troubles: {
     connectionExpired: 'An ad account no longer lets us in. Reconnect it.',
@@ -46,9 +44,7 @@ export const digestTexts: Record<Locale, typeof en> = {
     more: (count) => `Outros domínios no app: ${count}.`,
     open: 'Abrir o Clickweir',
     footer: 'Você recebe este resumo uma vez por semana.',
-    unsubscribe: 'Cancelar inscrição',
     askToStop: 'Parar de receber o resumo semanal?',
-    stopped: 'Inscrição cancelada',
     canResume: 'Você pode reativar o resumo semanal nas configurações. Os alertas do app não mudam.',
     troubles: {
       connectionExpired: 'Perdemos o acesso a uma conta de anúncios. Reconecte-a.',

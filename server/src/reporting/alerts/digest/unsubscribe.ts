@@ -4,11 +4,12 @@ import type { Dependencies } from '../../../core/dependencies';
 import { noticePage } from '../../../core/http/notice-page';
 import { ApiError } from '../../../core/http/problem';
 import { hashToken } from '../../../core/secrets';
+import { subscriptionTexts } from '../../mailings/texts';
 import { digests } from './model';
 import { digestTexts } from './texts';
 
 function pageFor({ locale, weeklyDigest }: UserRow): string {
-  const texts = digestTexts[locale];
+  const texts = { ...digestTexts[locale], ...subscriptionTexts[locale] };
   const state = weeklyDigest ? { title: texts.askToStop, button: texts.unsubscribe } : { title: texts.stopped };
   return noticePage({ locale, text: texts.canResume, ...state });
 }
