@@ -18,11 +18,10 @@ export interface FileRequest<Name extends FileRoute> {
 }
 
 /** Hands one of the active domain's files to the user, and says so when that fails. */
-export function useSaveFile<Name extends FileRoute>({
-  route,
-  input,
-  fileName,
-}: FileRequest<Name>): { save: () => void; isPending: boolean } {
+export function useSaveFile<Name extends FileRoute>(
+  { route, input, fileName }: FileRequest<Name>,
+  handOver = handOverFile,
+): { save: () => void; isPending: boolean } {
   const { errorText } = useTranslation();
   const store = useAppStore();
   const toast = useToast();
@@ -33,7 +32,7 @@ export function useSaveFile<Name extends FileRoute>({
     setIsPending(true);
     const outcome: Outcome<unknown> = await store.run(() => callApi({ name: route, input }));
     try {
-      if (outcome.ok) await handOverFile(outcome.data as Response, `${hostname}-${fileName}`);
+      if (outcome.ok) await handOver(outcome.data as Response, `${hostname}-${fileName}`);
       else toast(errorText(outcome.error), 'bad');
     } catch {
       toast(errorText({ code: 'not_saved' }), 'bad');

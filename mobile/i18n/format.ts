@@ -1,4 +1,4 @@
-import { wallClock, type Locale } from '@clickweir/contract';
+import { wallClock, type DaySpan, type Locale } from '@clickweir/contract';
 import memoize from 'lodash/memoize';
 import countryNames from '@/generated/countries.json';
 import { translationFor } from '.';
@@ -30,6 +30,7 @@ export interface Format {
   day: (day: Maybe<string>) => string;
   weekday: (day: Maybe<string>) => string;
   dayWithYear: (day: Maybe<string>) => string;
+  span: (span: DaySpan) => string;
   /** A full hour, from 0 to 23. */
   hour: (hour: number) => string;
   /** Of an instant, in the format's zone. The zone is named wherever the device would say something else. */
@@ -78,6 +79,14 @@ function createFormat(locale: Locale, timeZone?: string): Format {
       return inZone === onDevice ? inZone : `${inZone} ${offsetName(timeZone, instant)}`;
     });
   const date = instantAs({ ...dayAndMonth, year: 'numeric' });
+  const [day, dayWithYear] = [dayAs(dayAndMonth), dayAs({ ...dayAndMonth, year: 'numeric' })];
+
+  function span({ from, to }: DaySpan): string {
+    const [fromYear, toYear] = [from, to].map((each) => new Date(each).getUTCFullYear());
+    if (fromYear !== toYear) return `${dayWithYear(from)} – ${dayWithYear(to)}`;
+    const last = toYear === new Date().getFullYear() ? day(to) : dayWithYear(to);
+    return from === to ? last : `${day(from)} – ${last}`;
+  }
 
   function compact(value: number): string {
     // 999,960 would round to "1,000K".
@@ -123,9 +132,10 @@ function createFormat(locale: Locale, timeZone?: string): Format {
       (value: number, digits: number = 1) =>
         `${numbers({ minimumFractionDigits: digits, maximumFractionDigits: digits }).format(value)}%`,
     ),
-    day: dayAs(dayAndMonth),
+    day,
     weekday: dayAs({ weekday: 'short' }),
-    dayWithYear: dayAs({ ...dayAndMonth, year: 'numeric' }),
+    dayWithYear,
+    span,
     hour: (hour) => inUtc(clock, hour * HOUR * 1000),
     date,
     time: instantAs(clock),

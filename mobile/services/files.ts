@@ -12,6 +12,11 @@ async function download(response: Response, fileName: string): Promise<void> {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
 }
 
+/** In a browser. The address stays valid, so that the tab can be reloaded. A blocked tab becomes a download. */
+export async function openInTab(response: Response, fileName: string): Promise<void> {
+  if (!window.open(URL.createObjectURL(await response.clone().blob()))) await download(response, fileName);
+}
+
 async function share(response: Response, fileName: string): Promise<void> {
   const file = new File(exportsFolder(), fileName);
   file.create({ intermediates: true, overwrite: true });

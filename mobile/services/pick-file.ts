@@ -10,11 +10,10 @@ type NoFile = 'cancelled' | 'tooLarge' | 'unreadable';
 
 const contentOf = ({ file, uri }: DocumentPickerAsset): Blob => file ?? new File(uri);
 
-/** Lets the user choose a file, and leaves it unread. */
-export async function chooseFile(maxBytes: number): Promise<DocumentPickerAsset | NoFile> {
+/** Lets the user choose a file, and leaves it unread. Phones disagree on the type of a CSV file or a log. */
+export async function chooseFile(maxBytes: number, type = ['*/*']): Promise<DocumentPickerAsset | NoFile> {
   try {
-    // No filter by type: phones disagree on that of a CSV file or a log.
-    const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    const [asset] = (await getDocumentAsync({ type, base64: false })).assets ?? [];
     if (!asset) return 'cancelled';
     return contentOf(asset).size > maxBytes ? 'tooLarge' : asset;
   } catch {

@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DayPicker } from '@/components/exports/DayPicker';
+import { DayPicker } from '@/components/forms/DayPicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

@@ -48,7 +48,7 @@ describe('a tapped push', () => {
   test.each([
     [0, 'Today'],
     [1, 'Yesterday'],
-    [9, '14 Days'],
+    [9, /^\w{3} \d+(, \d{4})?$/],
   ])("of a spike %d days ago in the domain's zone opens %s", async (age, name) => {
     const zone = (app.records.domains[0].reportTimeZone = 'Pacific/Kiritimati');
     await app.open();

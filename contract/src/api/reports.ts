@@ -86,6 +86,19 @@ export const DomainOverview = Type.Object({
 });
 export type DomainOverview = Static<typeof DomainOverview>;
 
+export const ReportDays = Type.Object({
+  period: Period,
+  firstDay: Nullable(Type.String({ format: 'date', description: "The day of the domain's first visit" })),
+  clicksSince: Type.String({ format: 'date', description: 'The first day whose single clicks are all still kept' }),
+  accounts: Type.Array(
+    Type.Object({
+      platform: Platform,
+      figuresSince: Nullable(Type.String({ format: 'date', description: 'The first day that has been fetched' })),
+    }),
+  ),
+});
+export type ReportDays = Static<typeof ReportDays>;
+
 export const KEYWORD_SORTS = ['fakeClicks', 'fraudRate', 'adClicks', 'keyword'] as const;
 export type KeywordSort = (typeof KEYWORD_SORTS)[number];
 export const BREAKDOWN_SORTS = ['fakeClicks', 'fraudRate', 'adClicks', 'visits', 'value'] as const;
@@ -178,6 +191,15 @@ export const reportRoutes = {
       sort: Type.Optional(Type.Enum(BREAKDOWN_SORTS)),
     }),
     response: Page(BreakdownRow),
+  }),
+  getReportDays: route({
+    method: 'get',
+    path: '/report-days',
+    summary: "The range's days, and how far back the figures, the single clicks and each platform's figures reach",
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object(rangeQuery),
+    response: ReportDays,
   }),
   getOverview: route({
     method: 'get',

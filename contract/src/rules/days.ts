@@ -23,10 +23,10 @@ export interface SpanError {
 }
 
 /** Why no report can cover these days, or null when one can. */
-export function spanError({ from, to }: DaySpan, today: string): SpanError | null {
+export function spanError({ from, to }: DaySpan, today: string, earliest = EARLIEST_DAY): SpanError | null {
   if (from > today) return { field: 'from', code: 'in_future' };
   if (to > today) return { field: 'to', code: 'in_future' };
   if (to < from) return { field: 'to', code: 'before_start' };
   if (countDays({ from, to }) > MAX_SPAN_DAYS) return { field: 'from', code: 'too_many_days' };
-  return from < EARLIEST_DAY ? { field: 'from', code: 'no_longer_kept' } : null;
+  return from < earliest ? { field: 'from', code: 'no_longer_kept' } : null;
 }

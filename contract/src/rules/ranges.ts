@@ -32,7 +32,7 @@ export function listDays(span: DaySpan): string[] {
   return Array.from({ length: countDays(span) }, (_, index) => addDays(span.from, index));
 }
 
-const monthUpTo = (day: string): DaySpan => ({ from: `${day.slice(0, 8)}01`, to: day });
+export const monthUpTo = (day: string): DaySpan => ({ from: `${day.slice(0, 8)}01`, to: day });
 
 export function spanOfRange(range: RangeName, now: Date, timeZone: string): DaySpan {
   const today = dayOf(now, timeZone);

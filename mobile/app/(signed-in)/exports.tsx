@@ -23,7 +23,7 @@ export default function ExportsScreen(): ReactNode {
 
   return (
     <Screen title={t('exports.title')} back="/reports" domainSwitcher>
-      <RangeChips />
+      <RangeChips singleClicks />
       <RowGroup footer={t('exports.footer')}>
         <FileRow {...rowOf('clicks')} route="exportClicks" input={{ query }} icon="mouse-pointer-click" />
         <FileRow {...rowOf('keywords')} route="exportKeywords" input={{ query }} icon="tag" tone="waiting" />

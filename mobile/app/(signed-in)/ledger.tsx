@@ -28,7 +28,7 @@ export default function LedgerScreen(): ReactNode {
   const controls = (
     <>
       <Segmented label={t('ledger.title')} options={options} value={view} onChange={setView} />
-      <RangeChips />
+      <RangeChips singleClicks />
     </>
   );
   return (

@@ -1,7 +1,7 @@
-import { REFUND_DAYS, type DaySpan } from '@clickweir/contract';
+import { REFUND_DAYS, spanError, type DaySpan } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { DaySpanFields } from '@/components/exports/DaySpanFields';
 import { RefundContents } from '@/components/exports/RefundContents';
+import { DaySpanFields } from '@/components/forms/DaySpanFields';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { ZoneNote } from '@/components/reports/ZoneNote';
@@ -24,7 +24,8 @@ export default function RefundPackScreen(): ReactNode {
   // The pick may be an account of the domain that was shown before.
   const customerId = accounts.find(({ value }) => value === pickedId)?.value;
   const query = { domainId, ...(customerId && { customerId }), ...(isCustom && chosen) };
-  const pack = useQuery('getRefundPack', { query });
+  const hasWrongDates = isCustom && chosen && usual && spanError(chosen, usual.period.to, usual.earliestDay);
+  const pack = useQuery('getRefundPack', hasWrongDates ? null : { query });
   const options = [
     { value: false, label: t('refundPack.lastDays', { days: REFUND_DAYS }) },
     { value: true, label: t('refundPack.chooseDates') },
@@ -49,9 +50,11 @@ export default function RefundPackScreen(): ReactNode {
         />
       )}
       <ZoneNote timeZone={pack.data?.period.timeZone} />
-      <QueryView query={pack} skeleton={<SkeletonCards />}>
-        {(data) => <RefundContents pack={data} query={query} />}
-      </QueryView>
+      {!hasWrongDates && (
+        <QueryView query={pack} skeleton={<SkeletonCards />}>
+          {(data) => <RefundContents pack={data} query={query} />}
+        </QueryView>
+      )}
     </Screen>
   );
 }

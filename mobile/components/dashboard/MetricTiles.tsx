@@ -1,4 +1,4 @@
-import type { Dashboard, DaySpan } from '@clickweir/contract';
+import type { Dashboard } from '@clickweir/contract';
 import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { AccountLine } from '@/components/reports/AccountLine';
@@ -26,9 +26,6 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }): ReactNode 
   const words = metricWords(format, t, currency);
   const [explained, setExplained] = useState<ExplainedMetric>();
   const working = explained && words.working(explained, totals);
-
-  const daysOf = ({ from, to }: DaySpan): string =>
-    from === to ? format.day(from) : `${format.day(from)} – ${format.day(to)}`;
 
   function tileOf(name: MetricName): ComponentProps<typeof Tile> {
     return {
@@ -66,7 +63,10 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }): ReactNode 
       )}
       {comparison && (
         <Text variant="caption">
-          {t('dashboard.compared', { current: daysOf(comparison.current), earlier: daysOf(comparison.earlier) })}
+          {t('dashboard.compared', {
+            current: format.span(comparison.current),
+            earlier: format.span(comparison.earlier),
+          })}
         </Text>
       )}
       {explained && (
@@ -75,7 +75,7 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }): ReactNode 
           <RowGroup>
             <FactRow label={t('dashboard.thisPeriod')} value={working ?? words.value(explained, totals)} />
             {Object.values(comparison ?? {}).map((days) => (
-              <FactRow key={days.from} label={daysOf(days)} value={words.value(explained, days)} />
+              <FactRow key={days.from} label={format.span(days)} value={words.value(explained, days)} />
             ))}
           </RowGroup>
         </Sheet>

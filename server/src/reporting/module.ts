@@ -1,6 +1,7 @@
 import type { Module } from '../core/module';
 import { backtestHandlers } from './backtests/routes';
 import { exportHandlers } from './exports/routes';
+import { reportDaysHandler } from './figures/report-days';
 import { ledgerHandler } from './ledger/ledger';
 import { refundHandlers } from './refund/routes';
 import { avoidedSpendHandler } from './savings/avoided-spend';
@@ -9,6 +10,7 @@ import { visitorHandlers } from './visitors/routes';
 
 export const reportingModule: Module = {
   handlers: [
+    reportDaysHandler,
     savingsHandler,
     avoidedSpendHandler,
     ledgerHandler,

@@ -2,6 +2,7 @@ import { addDays, countDays, dayOf, type DaySpan } from '@clickweir/contract';
 import { uniqBy } from 'lodash-es';
 import { DAY, shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
+import { DAYS_PER_FETCH, earlierDaysDue } from '../../protection/connections/fetched-days';
 import type { CampaignDay, PlatformCampaign } from '../../protection/connections/figure-models';
 import { storeFigures } from '../../protection/connections/figures';
 import { connections } from '../../protection/connections/model';
@@ -11,8 +12,6 @@ import { listCampaigns, listInsights, type Campaign, type InsightRow } from './g
 import { isFailure, TOO_MANY_DAYS } from './graph/errors';
 import { updateSetup } from './link';
 
-// The longest range, and as many days again to compare it with.
-const FIRST_READ_DAYS = 62;
 const DAYS_META_MAY_REVISE = 28;
 // Meta may give smaller pages than were asked for, so a read that was cut short goes on in smaller steps.
 const ROWS_PER_READ = { first: 5000, resumed: 500 };
@@ -56,7 +55,7 @@ function campaignsOf(listed: Campaign[], rows: InsightRow[]): PlatformCampaign[]
 function daysDue({ connection, setup }: AccountLink, now: Date): { span: DaySpan; isHistory: boolean } {
   const zone = connection.timeZone ?? 'UTC';
   const to = dayOf(now, zone);
-  const earliest = addDays(to, 1 - FIRST_READ_DAYS);
+  const earliest = addDays(to, 1 - DAYS_PER_FETCH);
   if (!setup.historyReadAt) return { span: { from: earliest, to }, isHistory: true };
   if (setup.historyReadAt > shift(now, -DAY)) return { span: { from: addDays(to, -1), to }, isHistory: false };
   const from = addDays(dayOf(setup.historyReadAt, zone), -DAYS_META_MAY_REVISE);
@@ -70,12 +69,13 @@ async function readFigures(deps: Dependencies, link: AccountLink): Promise<void>
   let pageSize = PAGE_SIZE.largest;
   let daysPerRead = Math.ceil(ROWS_PER_READ[setup.unreadDays ? 'resumed' : 'first'] / (listed.length + 1));
 
-  let unread = setup.unreadDays;
-  if (!unread) {
-    const { span, isHistory } = daysDue(link, deps.clock.now());
-    if (isHistory) await updateSetup(deps, link, { unreadDays: span, historyReadAt: deps.clock.now() });
-    unread = span;
-  }
+  const now = deps.clock.now();
+  const due = setup.unreadDays ? { span: setup.unreadDays, isHistory: true } : daysDue(link, now);
+  if (due.isHistory && !setup.unreadDays) await updateSetup(deps, link, { unreadDays: due.span, historyReadAt: now });
+  // The daily reading of revised days is followed by one step further back.
+  const isRevision = due.isHistory && due.span.from >= (connection.figuresSince ?? due.span.to);
+  const afterwards = isRevision ? [earlierDaysDue(connection, now)] : [];
+  let unread: DaySpan | null = due.span;
   while (unread) {
     const from = addDays(unread.to, 1 - daysPerRead);
     const span: DaySpan = from > unread.from ? { from, to: unread.to } : unread;
@@ -92,7 +92,7 @@ async function readFigures(deps: Dependencies, link: AccountLink): Promise<void>
     const rows = uniqBy(listedRows, (row) => row.date_start + row.campaign_id);
     const figures = { span, campaigns: campaignsOf(listed, rows), campaignDays: rows.map(campaignDayOf) };
     if (!(await storeFigures(deps, connection, figures))) return;
-    unread = span === unread ? null : { from: unread.from, to: addDays(from, -1) };
+    unread = span === unread ? (afterwards.pop() ?? null) : { from: unread.from, to: addDays(from, -1) };
     await updateSetup(deps, link, { unreadDays: unread });
   }
 }

@@ -17,6 +17,7 @@ export interface AdAccount extends Omit<ReportAccount, 'lastSyncAt'> {
   currency: string | null;
   timeZone: string | null;
   lastSyncAt: Date | null;
+  figuresSince: string | null;
 }
 
 /** Google's accounts come before Meta's. */
@@ -28,7 +29,8 @@ export function listAccounts(
   return select(
     db,
     `select id as "connectionId", domain_id as "domainId", platform, status, external_account_id as "externalAccountId",
-            account_name as name, currency, time_zone as "timeZone", last_sync_at as "lastSyncAt"
+            account_name as name, currency, time_zone as "timeZone", last_sync_at as "lastSyncAt",
+            case when last_sync_at is not null then figures_since end as "figuresSince"
        from connections
       where domain_id = any($domainIds::uuid[]) and external_account_id is not null and disconnecting_since is null
       order by platform`,
@@ -61,13 +63,15 @@ export function zoneOf(account: AdAccount | undefined, domain: { timeZone: strin
   return canonicalTimeZone(account?.timeZone ?? '') ?? domain.timeZone;
 }
 
-/** False when the account's figures were last fetched before these days, or never. They are then unknown, not zero. */
-export function hasDelivered(account: AdAccount | undefined, { from, timeZone }: Omit<Period, 'to'>): boolean {
-  return !account || (account.lastSyncAt !== null && dayOf(account.lastSyncAt, timeZone) >= from);
+/** False when none of these days' figures has been fetched. They are then unknown, not zero. */
+export function hasDelivered(account: AdAccount | undefined, { from, to, timeZone }: Period): boolean {
+  if (!account) return true;
+  const { lastSyncAt, figuresSince } = account;
+  return lastSyncAt !== null && dayOf(lastSyncAt, timeZone) >= from && (figuresSince ?? to) <= to;
 }
 
 export function presentAccount(account?: AdAccount): { account: ReportAccount | null; currency: string | null } {
   if (!account) return { account: null, currency: null };
-  const { domainId, timeZone, currency, lastSyncAt, ...shown } = account;
+  const { domainId, timeZone, currency, lastSyncAt, figuresSince, ...shown } = account;
   return { account: { ...shown, lastSyncAt: lastSyncAt?.toISOString() ?? null }, currency };
 }

@@ -30,6 +30,8 @@ export const connections = defineModel('connections', {
   connectedAt: column.timestamp,
   /** When the figures were last fetched. */
   lastSyncAt: column.timer.nullable(),
+  /** Every day from this one to `lastSyncAt` has been fetched. */
+  figuresSince: column.day.nullable().default(null),
   disconnectingSince: column.timer.nullable(),
 });
 export type ConnectionRow = RowOf<typeof connections>;

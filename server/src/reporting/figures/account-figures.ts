@@ -103,7 +103,7 @@ export function figuresOf(
   seen: Pick<SiteCounts, 'adClicks' | 'fakeClicks' | 'blockedClicks' | 'deniedClicks'> = sums,
 ): Figures {
   const { clicks, impressions, conversions, costMicros } = sums;
-  const reported = (figure: number): number | null => (isDelivered ? figure : null);
+  const reported = (figure: number | null): number | null => (isDelivered ? figure : null);
   const invalidClicks = platform === 'meta' ? null : reported(sums.invalidClicks);
   const { savings, fakeSpend } = moneyOf(sums, isDelivered);
   return {
@@ -112,8 +112,8 @@ export function figuresOf(
     // Sums of fractions pick up binary noise, as in 0.1 + 0.2.
     conversions: reported(Number(conversions.toFixed(6))),
     costMicros: reported(costMicros),
-    ctr: percentage(clicks, impressions),
-    cpcMicros: costPerClick(costMicros, clicks),
+    ctr: reported(percentage(clicks, impressions)),
+    cpcMicros: reported(costPerClick(costMicros, clicks)),
     invalidClicks,
     invalidRate: percentage(invalidClicks, clicks),
     ...fraudFiguresOf(seen),

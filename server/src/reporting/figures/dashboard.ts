@@ -33,13 +33,15 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
     readSeries(deps, domain.id, period),
   ]);
 
-  const figuresOver = (span: DaySpan): Figures =>
+  const figuresOver = (span: DaySpan, isKnown = true): Figures =>
     figuresOf(
-      { platform, isDelivered: hasDelivered(account, { ...period, ...span }) },
+      { platform, isDelivered: isKnown && hasDelivered(account, { ...period, ...span }) },
       addUp(NO_SUMS, within(accountDays, span)),
       addUp(NO_COUNTS, within(siteDays, span)),
     );
-  const compared = comparableDays(period, account ? account.lastSyncAt : deps.clock.now());
+  // Beside a period that is only partly fetched, every figure would seem to have risen.
+  const isComparable = (account?.figuresSince ?? before.from) <= before.from;
+  const compared = isComparable ? comparableDays(period, account ? account.lastSyncAt : deps.clock.now()) : null;
   const isDelivered = hasDelivered(account, period);
   const sums = addUp(NO_SUMS, within(accountDays, period));
   const { unguardedClicks } = addUp(NO_COUNTS, within(siteDays, period));
@@ -48,7 +50,7 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
     ...presentAccount(account),
     ...healthOf(domain.id),
     totals: figuresOver(period),
-    previous: figuresOver(before),
+    previous: figuresOver(before, isComparable),
     comparison: compared && mapValues(compared, (span) => ({ ...span, ...figuresOver(span) })),
     days: listDays(period).map((date) => ({ date, ...figuresOver({ from: date, to: date }) })),
     series,

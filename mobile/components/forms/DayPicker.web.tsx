@@ -3,7 +3,7 @@ import { palette } from '@/constants/colors';
 import { radius, size, space, typography, WEB_FONT } from '@/constants/theme';
 import type { DayPickerProps } from './DayPicker';
 
-/** The browser's own date picker. A half-typed or impossible day is not passed on, and is undone on leaving. */
+/** The browser's own date picker. A half-typed day is undone on leaving. One typed past the limits is passed on. */
 export function DayPicker({ label, value, min, max, onChange }: DayPickerProps): ReactNode {
   return (
     <input
@@ -13,7 +13,7 @@ export function DayPicker({ label, value, min, max, onChange }: DayPickerProps):
       defaultValue={value}
       min={min}
       max={max}
-      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+      onChange={({ target }) => target.value && onChange(target.value)}
       onBlur={({ target }) => (target.value = value)}
       style={style}
     />
