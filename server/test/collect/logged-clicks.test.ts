@@ -7,7 +7,7 @@ import { domains } from '../../src/accounts/domains/model';
 import { DAY, HOUR, MINUTE, SECOND, shift } from '../../src/core/clock';
 import { ingestLog } from '../../src/protection/collect/log/ingest-log';
 import { useGoogleStack } from '../google/support';
-import { readSessions } from '../totals/store-sessions';
+import { readSessions } from '../rollups/store-sessions';
 
 const stack = await useGoogleStack();
 const { clock, deps, owner } = stack;
@@ -137,7 +137,10 @@ test.each(['', 'https://stranger.example/', 'https://sites.google.com/', 'https:
 
 test("such an address is blocked once Google's click report lists a fake click of it", async () => {
   const site = await open(stack.addConnectedSite());
+  await site.hit(newAd(), { ip: NEIGHBOUR, age: 5 * MINUTE });
+  await site.refresh();
   await site.log(...flood({ referrer: '', userAgent: IPHONE }));
+  expect((await site.clicks())[0]).toMatchObject({ verdict: 'fake', confirmed: null });
   await site.refresh(HOUR);
   expect(await site.blocks()).toEqual([]);
   const [{ clickId, at }] = await site.clicks();

@@ -1,3 +1,5 @@
+import { Op, type Sequelize } from 'sequelize';
+import { shift } from '../../core/clock';
 import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
 
@@ -15,3 +17,9 @@ export const IN_CLICK_REPORT = `
         and s.started_at <= (select through from click_lookups
                               where domain_id = $domainId and since <= s.started_at order by since desc limit 1)
        then false end`;
+
+/** A log has added clicks to this time, and those were never looked for. */
+export async function forgetLookups(db: Sequelize, domainId: string, first: Date, last: Date): Promise<void> {
+  const where = { domainId, since: { [Op.lte]: last }, through: { [Op.gte]: first } };
+  await clickLookups(db).update({ through: shift(first, -1) }, { where });
+}

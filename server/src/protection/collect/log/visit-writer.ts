@@ -4,6 +4,7 @@ import type { DomainRow } from '../../../accounts/domains/model';
 import { SECOND, shift } from '../../../core/clock';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue } from '../../../core/jobs/job';
+import { forgetLookups } from '../../traffic/click-lookups';
 import type { ClickRow } from '../../traffic/clicks';
 import { ingest } from '../ingest';
 import { arrivalOf } from './arrivals';
@@ -41,10 +42,14 @@ export class VisitWriter {
       const now = deps.clock.now();
       const arrivals = batch.map((visit) => arrivalOf(domain, visit, now));
       const sessionIds: string[] = [];
+      const added: Date[] = [];
       for (const { session, opened } of await ingest(deps, arrivals)) {
         if (session?.click) this.count(session.click, opened);
         if (session?.evidence.logOnly?.waiting) sessionIds.push(session.id);
+        if (session && opened) added.push(session.startedAt);
       }
+      const [first, last] = [min(added), max(added)];
+      if (first && last) await forgetLookups(deps.db, domain.id, first, last);
       if (sessionIds.length === 0) continue;
       const runAt = shift(now, TRACKER_WAIT + SECOND);
       await enqueue(deps, reviewLoggedClicks, { domainId: domain.id, sessionIds }, { runAt });
