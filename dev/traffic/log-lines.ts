@@ -5,7 +5,7 @@ import type { Arrival } from '../../server/src/protection/collect/arrival';
 import { arrivalOf } from '../../server/src/protection/collect/log/arrivals';
 import { ClickFinder } from '../../server/src/protection/collect/log/click-finder';
 import type { LogLine } from '../../server/src/protection/collect/log/log-line';
-import { TRACKER_WAIT } from '../../server/src/protection/collect/log/place';
+import { TRACKER_WAIT } from '../../server/src/protection/collect/logged-clicks';
 import type { RecordedVisit } from './visit';
 
 const ASSETS = ['/styles.css', '/hero.jpg'];

@@ -4,8 +4,10 @@ import { NO_RULES } from '../../src/accounts/domains/model';
 import { blockScopeOf } from '../../src/protection/blocks/auto/block-duration';
 import { BlockScope } from '../../src/protection/blocks/auto/block-scope';
 import { enforce } from '../../src/protection/blocks/auto/enforce';
+import { referrerHost } from '../../src/protection/collect/landing';
 import { createNetworkDirectory } from '../../src/protection/network/directory';
 import { assess } from '../../src/protection/scoring/assess';
+import { judgeBrowser } from '../../src/protection/scoring/browser';
 import { DomainHistory } from '../../src/protection/scoring/history/domain-history';
 import { keysOf } from '../../src/protection/scoring/history/keys';
 
@@ -41,6 +43,9 @@ export function playInMemory(visits: SimulatedVisit[], directory = createNetwork
       network,
       deviceFingerprint: row.browser,
       adClick: true,
+      platform: row.url.includes('fbclid') ? 'meta' : 'google',
+      keyword: new URL(row.url).searchParams.get('utm_term'),
+      referrer: referrerHost(row.referrer),
       threshold: 70,
       startedAt: new Date(row.at),
       lastHitAt: new Date(time),
@@ -56,6 +61,10 @@ export function playInMemory(visits: SimulatedVisit[], directory = createNetwork
         conversion: ended && row.converted ? { count: 1, seconds: row.seconds ?? 0 } : undefined,
         findings: row.automated ? WEBDRIVER : [],
       },
+      ...(row.script === false && {
+        deviceFingerprint: ip + userAgent,
+        evidence: { logOnly: { assets: row.assets }, findings: judgeBrowser({ userAgent, isLogged: true }) },
+      }),
     };
     const assessment = assess(history, visit, { keys: keysOf(visit), allowed: false, unroutable: false });
     Object.assign(row, assessment.verdict, {

@@ -23,3 +23,12 @@ test.each([
   expect(missed).toBeLessThan(0.2);
   expect(harmed).toBeLessThan(0.006);
 });
+
+test('bots that run no script and competitors who linger are stopped, and their honest twins are not', () => {
+  const rows = playInMemory(simulate(14, { visitsPerDay: 600, wide: true }));
+  const among = (scenarios) => measure(rows.filter(({ scenario }) => scenarios.test(scenario)));
+  expect(among(/^no script/).missed).toBeLessThan(0.15);
+  expect(among(/^content blocker/).harmed).toBeLessThan(0.003);
+  expect(among(/who lingers/).missed).toBeLessThan(0.4);
+  expect(among(/back and forth/).harmed).toBe(0);
+});

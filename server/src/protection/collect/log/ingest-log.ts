@@ -8,7 +8,7 @@ import { VISIT_TIMEOUT } from '../steps/identify';
 import { loggedVisitOf } from './arrivals';
 import { ClickFinder } from './click-finder';
 import type { LogLine } from './log-line';
-import { TRACKER_WAIT } from './place';
+import { TRACKER_WAIT } from '../logged-clicks';
 import { VISITS_PER_BATCH, VisitWriter, type ClickCounts } from './visit-writer';
 
 export interface LogCounts extends ClickCounts {

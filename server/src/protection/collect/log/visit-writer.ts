@@ -9,7 +9,7 @@ import type { ClickRow } from '../../traffic/clicks';
 import { ingest } from '../ingest';
 import { arrivalOf } from './arrivals';
 import { MOST_OPEN_VISITS, type LoggedVisit } from './click-finder';
-import { TRACKER_WAIT } from './place';
+import { TRACKER_WAIT } from '../logged-clicks';
 import { reviewLoggedClicks } from './review';
 
 export interface ClickCounts {

@@ -4,7 +4,7 @@ import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
 import type { Visit } from '../../scoring/visit';
 import type { SessionWithClick } from '../../traffic/clicks';
 import { creditConversion } from '../conversions';
-import { placeLogged } from '../log/place';
+import { placeLogged } from '../logged-clicks';
 import type { HitResult } from '../outcomes';
 import { placeHit, type Placed } from '../sessions';
 import type { Traffic } from '../traffic';

@@ -1,13 +1,13 @@
 import { isEqual, isMatch, pick, union } from 'lodash-es';
-import { CLOCK_SLACK, SECOND } from '../../../core/clock';
-import { isFromPlatform } from '../../scoring/framing';
-import { MOST_LOGGED_PAGES, observe } from '../../scoring/observations';
-import type { SessionWithClick } from '../../traffic/clicks';
-import type { Logged } from '../arrival';
-import { isSameVisitor, mayBeNewClick, openSession, sessionUnderWay, type Placed } from '../sessions';
-import type { AdmittedHit } from '../steps/admit';
-import { VISIT_TIMEOUT } from '../steps/identify';
-import type { Traffic } from '../traffic';
+import { CLOCK_SLACK, SECOND } from '../../core/clock';
+import { isFromPlatform } from '../scoring/framing';
+import { MOST_LOGGED_PAGES, observe } from '../scoring/observations';
+import type { SessionWithClick } from '../traffic/clicks';
+import type { Logged } from './arrival';
+import { isSameVisitor, mayBeNewClick, openSession, sessionUnderWay, type Placed } from './sessions';
+import type { AdmittedHit } from './steps/admit';
+import { VISIT_TIMEOUT } from './steps/identify';
+import type { Traffic } from './traffic';
 
 /** A click that the tracker has not reported by then is judged on the log alone. */
 export const TRACKER_WAIT = 10 * SECOND;
