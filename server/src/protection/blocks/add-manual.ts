@@ -34,6 +34,7 @@ function manualBlock(domainId: string, value: BlockValue, createdAt: Date): Bloc
     reason: null,
     visitorId: null,
     confirmed: false,
+    usedOnce: false,
     lastOffenceAt: null,
     importId: null,
     autoExpiresAt: null,
