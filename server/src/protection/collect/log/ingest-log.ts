@@ -9,7 +9,7 @@ import { loggedVisitOf } from './arrivals';
 import { ClickFinder } from './click-finder';
 import type { LogLine } from './log-line';
 import { TRACKER_WAIT } from '../logged-clicks';
-import { VISITS_PER_BATCH, VisitWriter, type ClickCounts } from './visit-writer';
+import { VisitWriter, type ClickCounts } from './visit-writer';
 
 export interface LogCounts extends ClickCounts {
   /** Lines that were skipped because they are older than the retention period. */
@@ -18,8 +18,9 @@ export interface LogCounts extends ClickCounts {
 
 /** How often the visits of a log that comes slowly are stored. */
 const STORE_EVERY = SECOND / 2;
+const VISITS_PER_WRITE = 150;
 /** In a flood, this many are stored without waiting for their assets. */
-const MOST_WAITING = 10 * VISITS_PER_BATCH;
+const MOST_WAITING = 10 * VISITS_PER_WRITE;
 const MOST_RESUMED = 2000;
 
 /** A site may post its lines a few at a time, so a visit's assets and pages can come apart from its landing. */
@@ -45,8 +46,10 @@ export async function ingestLog(
 
   // One write is under way while the next lines are read.
   let written = Promise.resolve();
+  let heldBack = 0;
   function store(margin: number): void {
     const visits = finder.take(margin);
+    heldBack = finder.waiting;
     written = written.then(() => writer.write(visits));
     written.catch(() => (hasFailed = true));
   }
@@ -66,7 +69,7 @@ export async function ingestLog(
       [hasResumed, isCatchingUp] = [true, now - lines[0].at >= TRACKER_WAIT];
 
       for (const line of lines) finder.add(line);
-      if (finder.waiting < VISITS_PER_BATCH && !hasFailed) continue;
+      if (finder.waiting < heldBack + VISITS_PER_WRITE && !hasFailed) continue;
       await written;
       store(finder.waiting < MOST_WAITING ? TRACKER_WAIT : 0);
     }
