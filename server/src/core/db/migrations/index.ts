@@ -31,6 +31,7 @@ import { sourcesSchema } from './30-sources';
 import { placementsSchema } from './31-placements';
 import { conversionsSchema } from './32-conversions';
 import { clientReportSchema } from './33-client-report';
+import { investigationSchema } from './34-investigation';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -67,4 +68,5 @@ export const migrations: Record<string, string> = {
   '31-placements': placementsSchema,
   '32-conversions': conversionsSchema,
   '33-client-report': clientReportSchema,
+  '34-investigation': investigationSchema,
 };
