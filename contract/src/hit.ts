@@ -75,6 +75,23 @@ export type HitType = (typeof HIT_TYPES)[number];
 export const NAVIGATIONS = ['navigate', 'reload', 'back_forward', 'route'] as const;
 export type Navigation = (typeof NAVIGATIONS)[number];
 
+/** What a site may say of a conversion. */
+export const ConversionDetails = Type.Partial(
+  Type.Object({
+    /** The transaction id that the site gave Google's conversion tag. */
+    orderId: Type.Union([Text(100), Type.Integer()]),
+    value: Type.Number({ minimum: 0, maximum: 1e9 }),
+    currency: Type.String({ pattern: '^[A-Za-z]{3}$' }),
+    lead: Type.Partial(
+      Type.Object({ name: Type.String(), email: Type.String(), phone: Type.String(), message: Type.String() }),
+    ),
+  }),
+);
+export type ConversionDetails = Static<typeof ConversionDetails>;
+
+/** With the domain's `shareVerdict` on, a hit is answered with 201 and one of these words, in place of 204. */
+export type SharedVerdict = 'real' | 'fake';
+
 const Details = Type.Partial(
   Type.Object({
     /** The `id` of the `view` hit that this one follows. Without it, a later hit belongs to the visitor's last view. */
@@ -97,6 +114,9 @@ const Details = Type.Partial(
     unseenInput: Type.Boolean(),
     /** The page was hidden or left, and not by one of its links or forms. The visit is over unless they come back. */
     closing: Type.Boolean(),
+
+    /** Read only from a hit of that type. In consent mode it has no `lead` until the site allows it. */
+    conversion: ConversionDetails,
 
     /** In consent mode it holds only `webdriver` and `traces` at first, which are the same for all people. */
     browser: BrowserReport,

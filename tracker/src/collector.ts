@@ -8,9 +8,9 @@ const ORIGINAL_PATH = /^(?!.*(cache|wp-content)).*\/t\.js$/;
 /** Beside the script, so that a site can forward both from any path of its own host. */
 let collector = source && ORIGINAL_PATH.test(source.pathname) ? new URL('t', source).href : SERVER;
 
-async function postTo(address: string, body: string): Promise<number> {
+function postTo(address: string, body: string): Promise<Response> {
   // Unlike sendBeacon, fetch tells whether the hit arrived. A text body needs no preflight.
-  const { status } = await fetch(address, {
+  return fetch(address, {
     method: 'POST',
     body,
     keepalive: true,
@@ -18,17 +18,16 @@ async function postTo(address: string, body: string): Promise<number> {
     // Under a site's "no-referrer", a post to its own host would have a null Origin.
     referrerPolicy: 'origin',
   });
-  return status;
 }
 
-/** Posts a hit, and gives the status of the collector's answer. */
-export async function send(body: string): Promise<number> {
+/** Posts a hit, and gives the collector's answer. */
+export async function send(body: string): Promise<Response> {
   if (collector !== SERVER) {
     // Beside a copy of the script there is only a web server, whose answer cannot be read if it is a CDN's.
-    const status = await postTo(collector, body).catch(() => 404);
-    if (![200, 403, 404, 405].includes(status)) return status;
+    const answer = await postTo(collector, body).catch(() => undefined);
+    if (answer && ![200, 403, 404, 405].includes(answer.status)) return answer;
   }
-  const status = await postTo(SERVER, body);
+  const answer = await postTo(SERVER, body);
   collector = SERVER;
-  return status;
+  return answer;
 }

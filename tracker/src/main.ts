@@ -1,8 +1,11 @@
 import { isAllowed, setConsent } from './consent';
+import { readConversion } from './conversion';
 import { attempt } from './guard';
+import { newId } from './ids';
 import { resendLeftovers, stopResending } from './outbox';
 import { whenFirstShown } from './page';
 import { setting } from './settings';
+import { askVerdict } from './verdict';
 import { examineLanding, sendUpdate, trackViews } from './views';
 
 type Call = [command?: unknown, value?: unknown];
@@ -17,6 +20,8 @@ interface Clickweir {
 
 const page = window as { clickweir?: Clickweir };
 let wasShown = false;
+/** Each sends a conversion again, this time with its lead. */
+const awaitingConsent: (() => void)[] = [];
 
 function changeConsent(isGiven: boolean): void {
   const isNews = isGiven !== isAllowed;
@@ -26,13 +31,23 @@ function changeConsent(isGiven: boolean): void {
   resendLeftovers();
   sendUpdate();
   examineLanding();
+  awaitingConsent.splice(0).forEach((resend) => resend());
+}
+
+function convert(given: unknown): void {
+  const [id, conversion] = [newId(), readConversion(given)];
+  const send = (): void =>
+    sendUpdate('conversion', { id, conversion: isAllowed ? conversion : { ...conversion, lead: undefined } });
+  if (!isAllowed && conversion.lead) awaitingConsent.push(send);
+  send();
 }
 
 function obey(...[command, value = true]: Call): void {
   if (command === 'consent') changeConsent(value === true);
-  if (command !== 'conversion') return;
-  if (wasShown) sendUpdate('conversion');
-  else whenFirstShown(() => sendUpdate('conversion'));
+  const act = command === 'conversion' ? convert : command === 'verdict' && askVerdict;
+  if (!act) return;
+  if (wasShown) act(value);
+  else whenFirstShown(() => act(value));
 }
 
 function start(): void {
@@ -49,7 +64,7 @@ function start(): void {
   const queued = earlier?.q ?? [];
   page.clickweir = Object.assign(clickweir, { q: queued, sites: [...sites, site] });
 
-  // Consent comes before the first hit, and conversions after it.
+  // Consent comes before the first hit, conversions after it, and the verdict last.
   const replay = (command: string): void => queued.forEach((call) => call[0] === command && obey(...call));
   replay('consent');
   resendLeftovers();
@@ -58,6 +73,7 @@ function start(): void {
     trackViews(site);
   });
   replay('conversion');
+  replay('verdict');
 }
 
 attempt(start);

@@ -26,7 +26,7 @@ let view: View | undefined;
 export function sendUpdate(type: HitType = 'engagement', figures?: Partial<Hit>): void {
   if (!view) return;
   const news = { ...gatherEvidence(), ...figures, unseenInput: hadUnseenInput() || undefined };
-  post({ ...view.facts, ...news, type, id: newId(), view: view.facts.id }, view.startedAt);
+  post({ ...view.facts, id: newId(), ...news, type, view: view.facts.id }, view.startedAt);
 }
 
 /** Only landings ask the worker: it costs the visitor a WebGL context, and the session keeps its answer. */
