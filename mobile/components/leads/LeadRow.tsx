@@ -1,5 +1,5 @@
-import { LIKELY_FAKE_LEAD, type Lead } from '@clickweir/contract';
-import { router } from 'expo-router';
+import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { joinFacts } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
@@ -7,10 +7,10 @@ import { Pill } from '@/components/ui/Pill';
 import { ScoreBadge } from '@/components/ui/ScoreBadge';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
-import { labelPill } from './lead-look';
+import { labelPill, type Triaged } from './lead-look';
 
-/** Who sent which form and when, with its label and its score. */
-export function LeadRow({ lead }: { lead: Lead }): ReactNode {
+/** Who sent what and when, with its label and its score. */
+export function LeadRow({ lead, about, href }: { lead: Triaged; about: string; href: Href }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -18,9 +18,9 @@ export function LeadRow({ lead }: { lead: Lead }): ReactNode {
       testID="lead"
       leading={<ScoreBadge score={lead.fraudScore} threshold={LIKELY_FAKE_LEAD} />}
       title={lead.name ?? t('leads.unnamed')}
-      subtitle={joinFacts(lead.formName, format.relative(lead.receivedAt))}
+      subtitle={joinFacts(about, format.relative(lead.receivedAt))}
       trailing={<Pill {...labelPill(lead, t)} />}
-      onPress={() => router.push(`/leads/${lead.id}`)}
+      onPress={() => router.push(href)}
     />
   );
 }

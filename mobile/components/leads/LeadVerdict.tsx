@@ -1,4 +1,4 @@
-import { LIKELY_FAKE_LEAD, type Lead } from '@clickweir/contract';
+import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -8,10 +8,10 @@ import { RISK_TONES, riskOf } from '@/components/ui/ScoreBadge';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/hooks/useTranslation';
-import { labelPill } from './lead-look';
+import { labelPill, type Triaged } from './lead-look';
 
 /** Who it is, what the score says, and what the user has said. */
-export function LeadVerdict({ lead }: { lead: Lead }): ReactNode {
+export function LeadVerdict({ lead }: { lead: Triaged }): ReactNode {
   const { t } = useTranslation();
   const score = { score: lead.fraudScore, threshold: LIKELY_FAKE_LEAD };
   const risk = riskOf(score);

@@ -1,4 +1,4 @@
-import type { Lead, LeadLabel } from '@clickweir/contract';
+import type { LeadLabel } from '@clickweir/contract';
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -8,21 +8,19 @@ import { IconBubble } from '@/components/ui/IconBubble';
 import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
-import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
-import { labelPill } from './lead-look';
+import { labelPill, type Triaged } from './lead-look';
 
 const ICONS = { real: 'user-check', fake: 'user-x' } as const;
 
 /** Real or Fake in one tap, and then the way back. */
-export function TriageButtons({ lead }: { lead: Lead }): ReactNode {
+export function TriageButtons({ lead, onLabel }: { lead: Triaged; onLabel: (label: LeadLabel) => void }): ReactNode {
   const { t } = useTranslation();
-  const { labelLead } = useQueue();
   const { isGuarding, guard } = useDoubleTapGuard();
 
   function mark(label: LeadLabel): void {
     guard();
-    labelLead(lead.id, label);
+    onLabel(label);
     void selectionAsync();
     AccessibilityInfo.announceForAccessibility(t(`lead.marked.${label}`));
   }

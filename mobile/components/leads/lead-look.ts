@@ -5,6 +5,9 @@ import type { WordedReason } from '@/components/ui/ReasonList';
 import type { Tone } from '@/constants/colors';
 import type { Translate } from '@/i18n';
 
+/** What a lead from Meta and a conversion on the website have in common. */
+export type Triaged = Pick<Lead, 'name' | 'fraudScore' | 'label' | 'receivedAt'>;
+
 const LABEL_TONES: Record<LeadLabel, Tone> = { unreviewed: 'waiting', real: 'good', fake: 'bad' };
 
 /** By the first word of a reason's code. */
@@ -17,7 +20,7 @@ const REASON_ICONS: Record<string, IconName> = {
   form: 'zap',
 };
 
-export function labelPill({ label }: Lead, t: Translate): PillProps {
+export function labelPill({ label }: Triaged, t: Translate): PillProps {
   return { label: t(`leads.labels.${label}`), tone: LABEL_TONES[label] };
 }
 

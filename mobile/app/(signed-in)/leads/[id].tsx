@@ -15,13 +15,21 @@ import { ReasonList } from '@/components/ui/ReasonList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 
 function LeadScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useLead(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLead(id);
+  const { labelLead } = useQueue();
   return (
-    <Screen title={t('lead.title')} back="/leads" bell footer={query.data && <TriageButtons lead={query.data} />}>
+    <Screen
+      title={t('lead.title')}
+      back="/leads"
+      bell
+      footer={query.data && <TriageButtons lead={query.data} onLabel={(label) => labelLead(id, label)} />}
+    >
       {query.error?.code === 'not_found' ? (
         <EmptyState icon="inbox" tone="neutral" title={t('lead.gone.title')} message={t('lead.gone.message')} />
       ) : (

@@ -39,7 +39,7 @@ function LeadsScreen(): ReactNode {
     >
       <PagedList
         query={leads}
-        renderItem={(lead) => <LeadRow lead={lead} />}
+        renderItem={(lead) => <LeadRow lead={lead} about={lead.formName} href={`/leads/${lead.id}`} />}
         header={
           <>
             <PageTrouble pages={pages} />

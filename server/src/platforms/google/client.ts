@@ -4,6 +4,7 @@ import { SECOND } from '../../core/clock';
 import { declareDependency } from '../../core/dependencies';
 import { matches } from '../../core/http/validate';
 import type { Settings } from '../../core/settings';
+import { AdjustmentsAnswer, failuresOfAdjustments, type Retraction } from './adjustments';
 import { createGoogleAuth, type GoogleAuth } from './auth';
 import { asGoogleFailure, failureOfAnswer, GoogleFailure, Sparse } from './failure';
 import { MutateAnswer, outcomesOf, type Operation, type Outcome } from './mutate-outcomes';
@@ -30,6 +31,8 @@ export interface GoogleClient extends GoogleAuth {
   mutateExclusions(refreshToken: string, path: AccountPath, operations: Operation[]): Promise<Outcome[]>;
   /** Fails as the operation would, and changes nothing. */
   validateExclusion(refreshToken: string, path: AccountPath, operation: Operation): Promise<void>;
+  /** For each, why it failed, or null. */
+  retractConversions(refreshToken: string, path: AccountPath, rows: Retraction[]): Promise<(GoogleFailure | null)[]>;
 }
 
 interface Request<Answer extends TObject> {
@@ -135,6 +138,15 @@ export function createGoogleClient(settings: Settings, timeout = 10 * SECOND): G
 
     async validateExclusion(refreshToken, path, operation) {
       await mutate(refreshToken, path, { operations: [operation], validateOnly: true });
+    },
+
+    async retractConversions(refreshToken, { customerId, managerId }, rows) {
+      const path = `customers/${customerId}:uploadConversionAdjustments`;
+      const body = { conversionAdjustments: rows, partialFailure: true };
+      return failuresOfAdjustments(
+        rows,
+        await call(refreshToken, { path, managerId, body, answer: AdjustmentsAnswer }),
+      );
     },
   };
 }

@@ -24,6 +24,8 @@ export class GoogleFailure extends Error {
   constructor(
     message: string,
     readonly meaning: Meaning = { kind: 'uncertain' },
+    /** Google's own, as `family.VALUE`. */
+    readonly code?: string,
   ) {
     super(message);
   }
@@ -92,6 +94,8 @@ function meaningOf(code: string, details?: AdsError['details']): Meaning | undef
   return { kind: 'quota', wait, pauses: rateScope === 'DEVELOPER' ? 'project' : 'account' };
 }
 
+const LISTS_OF_ROWS = ['operations', 'conversion_adjustments'];
+
 /** Each error of a refusal or a partial failure, with the index of its operation where Google gives one. */
 export function failuresIn(
   { details = [] }: Status,
@@ -103,8 +107,11 @@ export function failuresIn(
       const failure = new GoogleFailure(
         requestId ? `${code} (request ${requestId})` : code,
         meaningOf(code, error.details) ?? ifUnlisted,
+        code,
       );
-      const operation = error.location?.fieldPathElements?.find(({ fieldName }) => fieldName === 'operations');
+      const operation = error.location?.fieldPathElements?.find(({ fieldName = '' }) =>
+        LISTS_OF_ROWS.includes(fieldName),
+      );
       return { failure, index: operation?.index };
     }),
   );

@@ -31,12 +31,13 @@ export class Rows<Row extends Keyed> {
     return this.entries.values().map(({ after }) => after);
   }
 
-  changes(): Change<Row>[] {
+  changes(isWanted: (row: Row) => boolean = () => true): Change<Row>[] {
     return this.entries
       .values()
       .filter(
         ({ before, after }) =>
-          !before || (Object.keys(after) as (keyof Row)[]).some((key) => before[key] !== after[key]),
+          isWanted(after) &&
+          (!before || (Object.keys(after) as (keyof Row)[]).some((key) => before[key] !== after[key])),
       );
   }
 }

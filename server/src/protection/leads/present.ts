@@ -6,7 +6,7 @@ import type { LeadRow } from './model';
 
 const NAME_LENGTH = 120;
 
-function nameOf({ answers }: LeadRow): string | null {
+export function nameOf({ answers }: Pick<LeadRow, 'answers'>): string | null {
   const [name] = ['name', 'email', 'phone']
     .map((wanted) => answers.flatMap(({ kind, values }) => (kind === wanted ? values.slice(0, 1) : [])))
     .map((parts) => parts.join(' ').trim())

@@ -39,17 +39,28 @@ export interface CsvFile<Row> {
   chunks: AsyncIterable<Row[]>;
 }
 
-export async function sendCsv<Row>(response: Response, { name, locale, columns, chunks }: CsvFile<Row>): Promise<void> {
-  const dialect = dialectOf(locale);
-  const headings = Object.keys(columns).map((word) => say(word as Word, locale));
+export function sendCsv<Row>(response: Response, { columns, ...file }: CsvFile<Row>): Promise<void> {
+  const headings = [Object.keys(columns).map((word) => say(word as Word, file.locale))];
   const cells = Object.values(columns);
+  return sendRecords(response, { ...file, headings, recordOf: (row) => cells.map((cell) => cell(row, file.locale)) });
+}
+
+/** For a file whose layout someone else has set. */
+export async function sendRecords<Row>(
+  response: Response,
+  {
+    name,
+    locale,
+    chunks,
+    headings,
+    recordOf,
+  }: Omit<CsvFile<Row>, 'columns'> & { headings: string[][]; recordOf: (row: Row) => Cell[] },
+): Promise<void> {
+  const dialect = dialectOf(locale);
   async function* lines(): AsyncGenerator<string> {
     // Without the byte-order mark Excel garbles accents.
-    yield stringify([headings], { ...dialect, bom: true });
-    for await (const rows of chunks) {
-      const records = rows.map((row) => cells.map((cell) => cell(row, locale)));
-      yield stringify(records, dialect);
-    }
+    yield stringify(headings, { ...dialect, bom: true });
+    for await (const rows of chunks) yield stringify(rows.map(recordOf), dialect);
   }
   response.attachment(name).setTimeout(STALL_TIMEOUT);
   const signal = AbortSignal.timeout(DOWNLOAD_TIMEOUT);
