@@ -42,7 +42,7 @@ test("a domain's page names a CDN, makes a server key, and shows when the log wa
   await openApp(page, shop.user, `/domains/${shop.domainId}`);
   await expect(row(page, 'Server log')).toContainText('Not heard from yet');
   await row(page, 'Proxy or CDN').click();
-  await page.getByRole('checkbox', { name: 'Cloudflare' }).click();
+  await page.getByRole('switch', { name: 'Cloudflare' }).click();
   await field(page, "Other proxies' addresses").fill('my proxy');
   await button(page, 'Save').click();
   await expect(page.getByText('Enter one address or range on each line')).toBeVisible();

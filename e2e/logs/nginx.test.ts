@@ -27,6 +27,7 @@ const configuration = (port: number, serverUrl: string, serverKey: string) => `
     server {
       listen 127.0.0.1:${port};
       root .;
+      log_not_found off;
       location ~ ^/t(\\.js)?$ {
         proxy_pass ${serverUrl.replace('localhost', '127.0.0.1')};
         proxy_set_header X-Forwarded-For "";

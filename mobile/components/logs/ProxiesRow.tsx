@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useMutation } from '@/hooks/useMutation';
@@ -49,12 +50,11 @@ export function ProxiesRow({ domain: { id, proxies } }: { domain: Domain }): Rea
         <Text color="secondary">{t('logs.proxies.intro')}</Text>
         <RowGroup>
           {NAMED_PROXIES.map((name) => (
-            <SettingsRow
+            <SwitchRow
               key={name}
-              multiple
               label={labelOf(name)}
-              selected={names.includes(name)}
-              onPress={() => setNames(xor(names, [name]))}
+              value={names.includes(name)}
+              onChange={() => setNames(xor(names, [name]))}
             />
           ))}
         </RowGroup>
