@@ -40,6 +40,12 @@ test('npm run dev gets past taken ports, and connects both platforms through the
   try {
     others.push(await takePort(Number(await dev.printed(/Starting Expo on port (\d+)/))));
     await page.goto(await dev.printed(/App +(http\S+)/));
+    const [ad, google] = [await dev.printed(/curl -L (\S+)/), await dev.printed(/exclusions +(http\S+)/)];
+    const read = async (url: string) => (await fetch(url, { headers: { 'User-Agent': 'curl/8.5.0' } })).text();
+    const [address] = /203\.0\.113\.\d+/.exec(await read(new URL('/ads', ad).href))!;
+    await read(ad);
+    await expect.poll(() => read(google), { timeout: 60_000 }).toMatch(new RegExp(`${address}\\b`));
+
     await field(page, 'Email').fill(loginOf('enterprise'));
     await field(page, 'Password').fill(TEST_PASSWORD);
     await press('Sign in');
