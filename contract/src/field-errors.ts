@@ -1,5 +1,6 @@
 import { blockFieldErrors } from './api/blocks';
 import { connectionFieldErrors } from './api/connections';
+import { placementFieldErrors } from './api/placements';
 import { reportFieldErrors } from './api/reports';
 
 export const FIELD_ERROR_CODES = [
@@ -15,6 +16,7 @@ export const FIELD_ERROR_CODES = [
   'invalid_time_zone',
   ...blockFieldErrors,
   ...connectionFieldErrors,
+  ...placementFieldErrors,
   ...reportFieldErrors,
 ] as const;
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];

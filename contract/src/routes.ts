@@ -11,6 +11,7 @@ import { logRoutes } from './api/logs';
 import { metaRoutes } from './api/meta';
 import { networkRoutes } from './api/network';
 import { notificationRoutes } from './api/notifications';
+import { placementRoutes } from './api/placements';
 import { reportRoutes } from './api/reports';
 import { scoringRoutes } from './api/scoring';
 import { visitorRoutes } from './api/visitors';
@@ -28,6 +29,7 @@ export const routes = {
   ...blockRoutes,
   ...connectionRoutes,
   ...exclusionRoutes,
+  ...placementRoutes,
   ...metaRoutes,
   ...leadRoutes,
   ...notificationRoutes,

@@ -5,6 +5,7 @@ import type { Stack } from '../support/stack';
 import type { SimulatedCampaign } from '../traffic';
 import { seedDomain, type SeededDomain } from './domain';
 import { seedMeta } from './meta';
+import { DEMO_PLACEMENTS } from './placements';
 
 export const loginOf = (plan: Plan): string => `${plan}@clickweir.example`;
 
@@ -40,7 +41,7 @@ export async function seedAccounts(stack: Stack, days?: number): Promise<SeededD
   for (const address of ['198.51.100.201', '198.51.100.202']) outfitter.exclude(address);
 
   const [shop, withMeta] = await Promise.all([
-    seedDomain(stack, owner, { days, hostname: SHOP_HOSTNAME, displayName: 'Demo shop' }),
+    seedDomain(stack, owner, { days, hostname: SHOP_HOSTNAME, displayName: 'Demo shop', placements: DEMO_PLACEMENTS }),
     seedDomain(stack, agency, {
       days,
       seed: 2,

@@ -1,9 +1,10 @@
-import { dayOf } from '@clickweir/contract';
+import { dayOf, parsePlacement, type ParsedPlacement, type PlacementKind } from '@clickweir/contract';
 import { findLast, isMatch, mergeWith } from 'lodash-es';
 import type { Account } from '../stand-ins/google';
-import type { Metrics } from '../stand-ins/google/account';
+import type { Metrics, PlacementType } from '../stand-ins/google/account';
 import type { SimulatedVisit } from '../traffic';
 import type { Dice } from '../traffic/dice';
+import { PLACEMENT_NAMES } from './placements';
 
 const LOST_ON_THE_WAY = 0.05;
 const FRAUD_THAT_GOOGLE_SPOTS = 0.3;
@@ -14,8 +15,18 @@ function addTo<Key extends object>(rows: (Key & Metrics)[], key: Key, metrics: M
   else rows.push({ ...key, ...metrics });
 }
 
+const TYPES: Record<PlacementKind, PlacementType> = {
+  site: 'WEBSITE',
+  app: 'MOBILE_APPLICATION',
+  channel: 'YOUTUBE_CHANNEL',
+  video: 'YOUTUBE_VIDEO',
+};
+
+export const placementIn = (url: string): ParsedPlacement | null =>
+  parsePlacement(new URL(url).searchParams.get('cw_plc') ?? '');
+
 /** Books a visit's ad click in the account's reports, as Google would. */
-export function bill(account: Account, { ad, at, converted, fraud }: SimulatedVisit, dice: Dice): void {
+export function bill(account: Account, { ad, at, url, converted, fraud }: SimulatedVisit, dice: Dice): void {
   if (ad?.campaign.platform !== 'google') return;
   const day = { campaignId: ad.campaign.id, date: dayOf(new Date(at), account.timeZone) };
   const clicks = dice.chance(LOST_ON_THE_WAY) ? 2 : 1;
@@ -24,6 +35,12 @@ export function bill(account: Account, { ad, at, converted, fraud }: SimulatedVi
 
   account.clicks.push({ ...day, gclid: ad.clickId, keyword: ad.keyword });
   if (ad.keyword) addTo(account.keywordDays, { ...day, keyword: ad.keyword }, paid);
+  const shownOn = placementIn(url);
+  if (shownOn) {
+    const { kind, id, value } = shownOn;
+    const row = { placement: kind === 'app' ? value : id, type: TYPES[kind], name: PLACEMENT_NAMES[value] ?? id };
+    addTo(account.placementDays, { ...day, ...row }, paid);
+  }
   addTo(account.campaignDays, day, {
     ...paid,
     impressions: dice.between(15, 45),

@@ -13,12 +13,15 @@ import { DEFAULT_CAMPAIGNS, simulateVisits, type SimulatedVisit, type Simulation
 import { Dice } from '../traffic/dice';
 import { replay } from '../traffic/replay';
 import { bill } from './billing';
+import { placementVisits, type PlacementTraffic } from './placements';
 
 export interface SeedChoices extends Partial<Omit<Simulation, 'from' | 'to'>> {
   displayName?: string;
   days?: number;
   account?: Account;
   person?: Person;
+  /** Display clicks of the last day and a half, on top of the simulation's. */
+  placements?: PlacementTraffic[];
 }
 
 export interface SeededDomain extends GoogleConnection {
@@ -50,6 +53,7 @@ export async function seedDomain(
     days = 30,
     account = google.addAccount({ name: displayName }),
     person,
+    placements = [],
     ...traffic
   }: SeedChoices = {},
 ): Promise<SeededDomain> {
@@ -69,7 +73,12 @@ export async function seedDomain(
   });
 
   const domain = await user.addDomain({ hostname: simulation.hostname, displayName, timeZone: account.timeZone });
-  const visits = await relive(deps, domain, simulateVisits(simulation));
+  const display = placementVisits(simulation.hostname, placements, {
+    until: to,
+    minutes: 36 * 60,
+    seed: -simulation.seed,
+  });
+  const visits = await relive(deps, domain, [...simulateVisits(simulation), ...display]);
   const dice = new Dice(simulation.seed);
   for (const visit of [...earlier, ...visits]) bill(account, visit, dice);
   await runJob(deps, 'expireBlocks');

@@ -9,15 +9,17 @@ import type { Account } from '../stand-ins/google';
 import { postHit } from '../support/hits';
 import { hitsOfVisit, simulateVisits, type SimulatedVisit } from '../traffic';
 import { Dice } from '../traffic/dice';
-import { bill } from './billing';
+import { bill, placementIn } from './billing';
 import type { SeededDomain } from './domain';
 
 // About two a minute, so that a screen left open has something to show.
 const VISITS_PER_DAY = 3000;
 
-/** Google shows no ad to an excluded address. */
-function isExcluded({ exclusions }: Account, { ad, ip }: SimulatedVisit): boolean {
-  return ad?.campaign.platform === 'google' && exclusions.some(({ cidr }) => networkHolds(cidr, ip));
+/** Google shows no ad to an excluded address, or on an excluded placement. */
+function isExcluded(account: Account, { ad, ip, url }: SimulatedVisit): boolean {
+  if (ad?.campaign.platform !== 'google') return false;
+  const isOnExcluded = account.excludedPlacements().includes(placementIn(url)?.id ?? '');
+  return isOnExcluded || account.exclusions.some(({ cidr }) => networkHolds(cidr, ip));
 }
 
 /** Sends visits over HTTP, each hit at its time, and books their clicks in the account. */

@@ -54,6 +54,7 @@ import Network from 'lucide-react-native/icons/network';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import Pin from 'lucide-react-native/icons/pin';
+import Play from 'lucide-react-native/icons/play';
 import Plug from 'lucide-react-native/icons/plug';
 import Plus from 'lucide-react-native/icons/plus';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -76,6 +77,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Tv from 'lucide-react-native/icons/tv';
 import Unplug from 'lucide-react-native/icons/unplug';
 import Upload from 'lucide-react-native/icons/upload';
 import User from 'lucide-react-native/icons/user';
@@ -142,6 +144,7 @@ export const icons = {
   pencil: Pencil,
   phone: Phone,
   pin: Pin,
+  play: Play,
   plug: Plug,
   plus: Plus,
   'receipt-text': ReceiptText,
@@ -164,6 +167,7 @@ export const icons = {
   trash: Trash,
   'trending-up': TrendingUp,
   'triangle-alert': TriangleAlert,
+  tv: Tv,
   unplug: Unplug,
   upload: Upload,
   user: User,

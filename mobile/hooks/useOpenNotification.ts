@@ -21,6 +21,9 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   disconnectHeld: () => '/connect',
   leftBehind: () => '/connect',
   connectionExpiring: () => '/connect',
+  suspectPlacement: () => '/placements',
+  placementSyncFailed: () => '/placements?filter=excluded',
+  placementStillExcluded: () => '/placements',
 };
 
 /** Opens what a notification is about, on its domain, and marks it read. */

@@ -33,6 +33,7 @@ import { logsModule } from './protection/logs/module';
 import { createNetworkDirectory, addressDataOf, type NetworkDirectory } from './protection/network/directory';
 import { networkModule } from './protection/network/module';
 import { isProxyAddress } from './protection/network/proxies';
+import { placementsModule } from './protection/placements/module';
 import { totalsModule } from './protection/rollups/module';
 import { closeTotals } from './protection/rollups/state';
 import { scoringModule } from './protection/scoring/module';
@@ -57,6 +58,7 @@ export const modules: Module[] = [
   networkModule,
   createNotificationsModule([readBlockStates, readLeadStates]),
   operationsModule,
+  placementsModule,
   googleModule,
   metaModule,
   reportsModule,

@@ -19,6 +19,9 @@ export const NOTIFICATION_KINDS = [
   'disconnectHeld',
   'accountProblem',
   'leadsStopped',
+  'suspectPlacement',
+  'placementSyncFailed',
+  'placementStillExcluded',
 ] as const;
 export const NotificationKind = Type.Enum(NOTIFICATION_KINDS);
 export type NotificationKind = Static<typeof NotificationKind>;

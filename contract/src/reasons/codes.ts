@@ -41,6 +41,7 @@ export const GROUP_OF_REASON = {
   no_assets: 'behaviour',
   alike_visits: 'behaviour',
   mechanical_pointer: 'behaviour',
+  suspect_placement: 'behaviour',
   instant_conversion: 'behaviour',
   junk_answers: 'behaviour',
 

@@ -83,6 +83,10 @@ export const en: ReasonTexts = {
     'Visits all alike',
     '{visits} related visits each lasted about {seconds}. Your other visitors vary far more.',
   ],
+  suspect_placement: [
+    'Suspect placement',
+    'The ad was shown on {placement}. Hardly any of its {clicks} visitors read the page, while elsewhere {percent}% do.',
+  ],
   mechanical_pointer: [
     'Mechanical mouse',
     'The mouse moved in straight lines at an even speed. No hand moves that way.',

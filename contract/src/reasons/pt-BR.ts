@@ -95,6 +95,10 @@ export const ptBR: ReasonTexts = {
     'Visitas todas iguais',
     '{visits} visitas relacionadas duraram cerca de {seconds} cada. Seus outros visitantes variam muito mais.',
   ],
+  suspect_placement: [
+    'Posicionamento suspeito',
+    'O anúncio apareceu em {placement}. Quase nenhum dos {clicks} visitantes vindos de lá leu a página, enquanto nos outros {percent}% leem.',
+  ],
   mechanical_pointer: [
     'Mouse mecânico',
     'O mouse se moveu em linhas retas e com velocidade constante, o que uma mão não faz.',

@@ -23,6 +23,17 @@ export type CampaignDay = OfCampaignDay & Metrics;
 export type KeywordDay = OfCampaignDay & Pick<Metrics, 'clicks' | 'costMicros'> & { keyword: string };
 export type Click = OfCampaignDay & { gclid: string; adGroupId?: string; keyword?: string | null };
 
+export type PlacementType = 'WEBSITE' | 'MOBILE_APPLICATION' | 'YOUTUBE_CHANNEL' | 'YOUTUBE_VIDEO';
+/** `placement` is a domain, `mobileapp::` and an app id, or a YouTube id. Without a type it is a site. */
+export type PlacementDay = OfCampaignDay & Metrics & { placement: string; type?: PlacementType; name?: string };
+
+export interface PlacementExclusion {
+  id: string;
+  type: PlacementType;
+  /** An address, an app id or a YouTube id. */
+  target: string;
+}
+
 export interface Exclusion {
   id: string;
   /** Always with a prefix length. */
@@ -55,8 +66,10 @@ export class Account {
   campaigns: Campaign[] = [];
   campaignDays: CampaignDay[] = [];
   keywordDays: KeywordDay[] = [];
+  placementDays: PlacementDay[] = [];
   clicks: Click[] = [];
   exclusions: Exclusion[] = [];
+  placementExclusions: PlacementExclusion[] = [];
   /** How many entries were refused because the list was full. */
   refusedOverCap = 0;
 
@@ -74,6 +87,16 @@ export class Account {
 
   removeExclusion(value: string): void {
     this.exclusions = this.exclusions.filter(({ cidr }) => cidr !== withPrefixLength(value));
+  }
+
+  excludedPlacements(): string[] {
+    return this.placementExclusions.map(({ target }) => target);
+  }
+
+  excludePlacement(target: string, type: PlacementType = 'WEBSITE'): PlacementExclusion {
+    const exclusion = { id: newId(), type, target };
+    this.placementExclusions.push(exclusion);
+    return exclusion;
   }
 
   /** Itself and every account below it. */

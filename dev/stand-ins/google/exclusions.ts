@@ -1,12 +1,14 @@
 import ipaddr from 'ipaddr.js';
 import { withPrefixLength, type Account } from './account';
 import { AdsError, failureDetails } from './errors';
+import { readPlacement, type PlacementCriterion } from './placements';
 import type { Behaviours } from './world';
 
 const CAP = 500;
+const PLACEMENT_CAP = 65_000;
 
 interface Operation {
-  create?: { ipBlock?: { ipAddress?: string } };
+  create?: PlacementCriterion & { ipBlock?: { ipAddress?: string } };
   remove?: string;
 }
 
@@ -33,13 +35,27 @@ function readCidr(text: string, { takesLooseRanges, takesNarrowRanges }: Behavio
   return isNarrow && !takesNarrowRanges ? null : `${network}/${length}`;
 }
 
+function excludePlacement(account: Account, criterion: PlacementCriterion, behaviours: Behaviours): string | AdsError {
+  const read = readPlacement(criterion, behaviours);
+  if (read instanceof AdsError) return read;
+  const [type, target] = read;
+  const existing = account.placementExclusions.find((entry) => entry.type === type && entry.target === target);
+  if (existing && behaviours.duplicateError) return new AdsError(behaviours.duplicateError);
+  if (!existing && account.placementExclusions.length >= PLACEMENT_CAP) return new AdsError(behaviours.overCapError);
+  return exclusionName(account, (existing ?? account.excludePlacement(target, type)).id);
+}
+
 function apply(account: Account, { create, remove }: Operation, behaviours: Behaviours): string | AdsError {
   if (remove) {
-    const exclusion = account.exclusions.find(({ id }) => exclusionName(account, id) === remove);
-    if (exclusion) account.removeExclusion(exclusion.cidr);
-    return exclusion ? remove : new AdsError(behaviours.missingError);
+    const stays = ({ id }: { id: string }): boolean => exclusionName(account, id) !== remove;
+    if ([...account.exclusions, ...account.placementExclusions].every(stays))
+      return new AdsError(behaviours.missingError);
+    account.exclusions = account.exclusions.filter(stays);
+    account.placementExclusions = account.placementExclusions.filter(stays);
+    return remove;
   }
   if (!create) return new AdsError('requestError.OPERATION_REQUIRED');
+  if (!create.ipBlock) return excludePlacement(account, create, behaviours);
 
   const cidr = readCidr(create.ipBlock?.ipAddress ?? '', behaviours);
   if (!cidr) return new AdsError(behaviours.badValueError);
@@ -57,6 +73,8 @@ function apply(account: Account, { create, remove }: Operation, behaviours: Beha
 function checkRequest(account: Account, operations: Operation[], behaviours: Behaviours): void {
   const removals = operations.flatMap(({ remove }) => remove ?? []);
   if (operations.length === 0) throw new AdsError('fieldError.REQUIRED');
+  if (operations.some(({ create = {} }) => Object.keys(create).length > 1))
+    throw new AdsError('fieldError.INVALID_VALUE');
   if (operations.length > 10_000) throw new AdsError('requestError.TOO_MANY_MUTATE_OPERATIONS');
   if (new Set(removals).size < removals.length) throw new AdsError('mutateError.ID_EXISTS_IN_MULTIPLE_MUTATES');
   if (account.status === 'SUSPENDED')
@@ -76,7 +94,7 @@ export function mutateExclusions(
   const { operations = [], partialFailure, validateOnly } = request;
   checkRequest(account, operations, behaviours);
 
-  const before = [...account.exclusions];
+  const before = { exclusions: [...account.exclusions], placementExclusions: [...account.placementExclusions] };
   const outcomes = operations.map(
     (operation, index) => (index === 0 && firstError) || apply(account, operation, behaviours),
   );
@@ -89,7 +107,7 @@ export function mutateExclusions(
 
   if (!validateOnly) account.refusedOverCap += errors.filter(({ code }) => code === behaviours.overCapError).length;
   const refusal = partialFailure ? undefined : errors[0];
-  if (validateOnly || refusal) account.exclusions = before;
+  if (validateOnly || refusal) Object.assign(account, before);
   if (refusal) throw refusal;
 
   const results = outcomes.flatMap((outcome) => {

@@ -1,4 +1,5 @@
-import { withoutFullLength, type Account, type Metrics } from './account';
+import { camelCase, map } from 'lodash-es';
+import { withoutFullLength, type Account, type Metrics, type PlacementType } from './account';
 import { exclusionName } from './exclusions';
 import type { Behaviours } from './world';
 
@@ -54,6 +55,38 @@ function metricsRow({ clicks = 0, impressions = 0, conversions = 0, costMicros =
   };
 }
 
+/** For each type: the field of an exclusion that names such a placement, and how its address in a report begins. */
+const PLACEMENT_TYPES: Record<PlacementType, { field: string; urlStart: string }> = {
+  WEBSITE: { field: 'placement.url', urlStart: '' },
+  MOBILE_APPLICATION: { field: 'mobile_application.app_id', urlStart: 'https://store.example/' },
+  YOUTUBE_CHANNEL: { field: 'youtube_channel.channel_id', urlStart: 'youtube.com/channel/' },
+  YOUTUBE_VIDEO: { field: 'youtube_video.video_id', urlStart: 'youtube.com/video/' },
+};
+
+/** The group view has a video's channel in its place, and the detail view has no channels. */
+function placementView(view: string, without: PlacementType): Resource {
+  return {
+    fields: [
+      ...CAMPAIGN_FIELDS,
+      ...named(view, 'placement placement_type display_name target_url'),
+      ...named('metrics', 'clicks impressions conversions cost_micros'),
+    ],
+    rows: (account) =>
+      campaignRows(
+        account,
+        account.placementDays.filter(({ type }) => type !== without),
+        ({ placement, type = 'WEBSITE', name = placement, ...day }, index) => ({
+          ...metricsRow(day),
+          name: `customers/${account.id}/${camelCase(view)}s/${day.campaignId}~${index}`,
+          [`${view}.placement`]: placement,
+          [`${view}.placement_type`]: type,
+          [`${view}.display_name`]: name,
+          [`${view}.target_url`]: PLACEMENT_TYPES[type].urlStart + placement,
+        }),
+      ),
+  };
+}
+
 export const RESOURCES: Record<string, Resource> = {
   customer: {
     fields: named('customer', `${ACCOUNT_FIELDS} auto_tagging_enabled final_url_suffix tracking_url_template`),
@@ -76,14 +109,23 @@ export const RESOURCES: Record<string, Resource> = {
       })),
   },
   customer_negative_criterion: {
-    fields: named('customer_negative_criterion', 'id type ip_block.ip_address'),
+    fields: named(
+      'customer_negative_criterion',
+      `id type ip_block.ip_address ${map(PLACEMENT_TYPES, 'field').join(' ')}`,
+    ),
     rows: (account, { behaviours }) => [
-      // An account's list also holds excluded placements and labels, which a query must filter out.
+      // An account's list also holds excluded content labels, which a query must filter out.
       {
         name: exclusionName(account, '1'),
         'customer_negative_criterion.id': '1',
-        'customer_negative_criterion.type': 'PLACEMENT',
+        'customer_negative_criterion.type': 'CONTENT_LABEL',
       },
+      ...account.placementExclusions.map(({ id, type, target }) => ({
+        name: exclusionName(account, id),
+        'customer_negative_criterion.id': id,
+        'customer_negative_criterion.type': type === 'WEBSITE' ? 'PLACEMENT' : type,
+        [`customer_negative_criterion.${PLACEMENT_TYPES[type].field}`]: target,
+      })),
       ...account.exclusions.map(({ id, cidr }) => ({
         name: exclusionName(account, id),
         'customer_negative_criterion.id': id,
@@ -113,6 +155,8 @@ export const RESOURCES: Record<string, Resource> = {
         'ad_group_criterion.keyword.text': day.keyword,
       })),
   },
+  group_placement_view: placementView('group_placement_view', 'YOUTUBE_VIDEO'),
+  detail_placement_view: placementView('detail_placement_view', 'YOUTUBE_CHANNEL'),
   click_view: {
     fields: [...CAMPAIGN_FIELDS, ...named('click_view', 'gclid keyword_info.text'), 'ad_group.id', 'metrics.clicks'],
     rows: (account) =>

@@ -12,11 +12,11 @@ export interface SearchRequest {
   pageSize?: number;
 }
 
-/** An equality has the same value at both ends. */
 interface Condition {
   field: string;
-  from: string;
-  to: string;
+  /** The one value that it allows, if there is but one. */
+  only?: string;
+  holds(value: string): boolean;
 }
 
 const isMetric = (field: string): boolean => field.startsWith('metrics.');
@@ -26,13 +26,18 @@ const jsonPath = memoize((field: string): string => field.split('.').map(camelCa
 const latestResults = new WeakMap<Account, { query: string; rows: Row[] }>();
 
 function parseCondition(text: string): Condition {
+  const [, listed, list] = /^(\S+) IN \(('\w+'(?:, ?'\w+')*)\)$/.exec(text) ?? [];
+  if (listed && list) return { field: listed, holds: (value) => list.includes(`'${value}'`) };
+  const [, metric, floor] = /^(metrics\.\S+) > (\d+)$/.exec(text) ?? [];
+  if (metric) return { field: metric, holds: (value) => Number(value) > Number(floor) };
+
   const [, field, from, to = from] =
     /^(\S+) = '([^']*)'$/.exec(text) ?? /^(\S+) BETWEEN '([^']*)' AND '([^']*)'$/.exec(text) ?? [];
   if (!field || !from || !to) throw new AdsError('queryError.UNEXPECTED_INPUT');
   if (field === 'segments.date' && ![from, to].every((day) => /^\d{4}-\d\d-\d\d$/.test(day))) {
     throw new AdsError('queryError.INVALID_DATE_FORMAT');
   }
-  return { field, from, to };
+  return { field, only: from === to ? from : undefined, holds: (value) => value >= from && value <= to };
 }
 
 function parseQuery(query: string): { fields: string[]; from: string; conditions: Condition[] } {
@@ -43,8 +48,8 @@ function parseQuery(query: string): { fields: string[]; from: string; conditions
 }
 
 function checkClickDay({ clock }: World, account: Account, dates?: Condition): void {
-  if (!dates || dates.from !== dates.to) throw new AdsError('clickViewError.EXPECTED_FILTER_ON_A_SINGLE_DAY');
-  if (clock && dates.from < addDays(dayOf(clock.now(), account.timeZone), -90)) {
+  if (!dates?.only) throw new AdsError('clickViewError.EXPECTED_FILTER_ON_A_SINGLE_DAY');
+  if (clock && dates.only < addDays(dayOf(clock.now(), account.timeZone), -90)) {
     throw new AdsError('clickViewError.DATE_TOO_OLD');
   }
 }
@@ -75,9 +80,7 @@ export function search(world: World, account: Account, { query = '', pageToken, 
   const findRows = (): Row[] =>
     resource
       .rows(account, { byDate, behaviours })
-      .filter((row) =>
-        conditions.every((range) => String(row[range.field]) >= range.from && String(row[range.field]) <= range.to),
-      )
+      .filter((row) => conditions.every((condition) => condition.holds(String(row[condition.field]))))
       .filter((row) => !byDate || metrics.length === 0 || !metrics.every((metric) => isZero(row, metric)));
   const latest = latestResults.get(account);
   const rows = pageToken && latest?.query === query ? latest.rows : findRows();

@@ -22,6 +22,8 @@ export const LIKELY_BEHAVIOURS = {
   /** A range with host bits set, and `a.b.c.*`, are taken as the range that they mean. */
   takesLooseRanges: false,
   slotsPerRange: 1,
+  /** An excluded site is read back in lower case, with `http://` before it. */
+  rewritesPlacementUrls: false,
   badValueError: 'criterionError.INVALID_IP_ADDRESS' as ErrorCode,
   overCapError: 'resourceCountLimitExceededError.ACCOUNT_LIMIT' as ErrorCode,
   /** Null succeeds with the existing entry's name. */
@@ -49,6 +51,7 @@ export const CONTRARY_BEHAVIOURS: Behaviours = {
   takesNarrowRanges: false,
   takesLooseRanges: true,
   slotsPerRange: 30,
+  rewritesPlacementUrls: true,
   badValueError: 'criterionError.INVALID_IP_FORMAT',
   overCapError: 'resourceCountLimitExceededError.RESOURCE_LIMIT',
   duplicateError: 'mutateError.RESOURCE_ALREADY_EXISTS',

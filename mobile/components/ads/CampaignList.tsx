@@ -16,6 +16,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
 import { CampaignCard } from './CampaignCard';
+import { GoogleShortcuts } from './GoogleShortcuts';
 
 const SORTS = ['fakeClicks', 'fraudRate', 'clicks', 'costMicros', 'name'] as const;
 
@@ -42,7 +43,7 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
           <Tile label={t('metrics.blockedVisitors')} value={format.number(totals.blockedVisitors)} />
         </Grid>
       )}
-      {platform === 'meta' && <MetaShortcuts />}
+      {platform === 'meta' ? <MetaShortcuts /> : <GoogleShortcuts />}
       {isSortable && <SortBar keys={SORTS} value={sorting} onChange={setSorting} />}
     </>
   );

@@ -1,4 +1,4 @@
-import { reasonTitle, type Block, type SyncReason } from '@clickweir/contract';
+import { reasonTitle, type Block } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
@@ -13,10 +13,8 @@ import { useMutation } from '@/hooks/useMutation';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n';
-import { SYNC_TONES } from './block-look';
+import { MENDED_BY_CONNECTING, SYNC_TONES } from './block-look';
 import { useUndoImport } from './useUndoImport';
-
-const MENDED_BY_CONNECTING: (SyncReason | null)[] = ['not_connected', 'connection_expired', 'account_problem'];
 
 function explanationOf({ kind, syncState, syncReason, importId }: Block): TextKey {
   if (importId && syncReason === 'no_slots') return 'blocks.importWaits';

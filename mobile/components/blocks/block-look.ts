@@ -1,4 +1,4 @@
-import type { BlockKind, SyncState } from '@clickweir/contract';
+import type { BlockKind, SyncReason, SyncState } from '@clickweir/contract';
 import type { IconName } from '@/components/ui/Icon';
 import type { Tone } from '@/constants/colors';
 
@@ -10,3 +10,5 @@ export const SYNC_TONES: Record<SyncState, Tone> = {
   failed: 'bad',
   removing: 'info',
 };
+
+export const MENDED_BY_CONNECTING: (SyncReason | null)[] = ['not_connected', 'connection_expired', 'account_problem'];

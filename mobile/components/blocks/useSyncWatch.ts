@@ -3,14 +3,16 @@ import { useQuery } from '@/hooks/useQuery';
 
 const WHILE_SYNCING_MS = 2000;
 
-const isOnItsWay = ({ syncState, syncReason }: Block): boolean =>
+type Synced = Pick<Block, 'syncState' | 'syncReason'>;
+
+const isOnItsWay = ({ syncState, syncReason }: Synced): boolean =>
   (syncState === 'pending' || syncState === 'removing') && syncReason === null;
 
-/** Reads again more often while one of these blocks is on its way to or from the platform, which takes seconds. */
-export function useSyncWatch<Name extends 'listBlocks' | 'getBlock' | 'getVisitor'>(
+/** Reads again more often while one of these is on its way to or from the platform, which takes seconds. */
+export function useSyncWatch<Name extends 'listBlocks' | 'getBlock' | 'getVisitor' | 'listPlacements'>(
   name: Name,
   input: RouteInput<Name>,
-  blocks: Block[] = [],
+  watched: Synced[] = [],
 ): void {
-  useQuery(name, blocks.some(isOnItsWay) ? input : null, { everyMs: WHILE_SYNCING_MS });
+  useQuery(name, watched.some(isOnItsWay) ? input : null, { everyMs: WHILE_SYNCING_MS });
 }

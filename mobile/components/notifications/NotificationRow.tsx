@@ -27,6 +27,9 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   leftBehind: ['unplug', 'waiting'],
   accountProblem: ['circle-alert', 'bad'],
   leadsStopped: ['inbox', 'bad'],
+  suspectPlacement: ['shield-alert', 'bad'],
+  placementSyncFailed: ['circle-alert', 'bad'],
+  placementStillExcluded: ['ban', 'waiting'],
 };
 
 /** One notification. A tap opens what it is about and marks it read. */

@@ -6,6 +6,7 @@ import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
 import { MetricTiles } from '@/components/dashboard/MetricTiles';
 import { ProtectionStatus } from '@/components/dashboard/ProtectionStatus';
 import { TopFive } from '@/components/dashboard/TopFive';
+import { WorstPlacements } from '@/components/dashboard/WorstPlacements';
 import { WouldHaveBlocked } from '@/components/dashboard/WouldHaveBlocked';
 import { hasTraffic } from '@/components/domains/has-traffic';
 import { QueryView } from '@/components/layout/QueryView';
@@ -35,6 +36,7 @@ const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): 
         <>
           {!account && <ConnectPrompt />}
           <AdTrafficCard points={series.points} />
+          <WorstPlacements />
           <Grid minCell={size.panel} gap="md">
             <TopFive list="keyword" rows={topKeywords.map((row) => ({ ...row, value: row.keyword }))} />
             <TopFive list="country" rows={topCountries} />

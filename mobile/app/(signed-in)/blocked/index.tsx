@@ -5,13 +5,13 @@ import { useRef, useState, type ReactNode } from 'react';
 import { BlockRow } from '@/components/blocks/BlockRow';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
 import { LinkedBlock } from '@/components/blocks/LinkedBlock';
-import { SelectionButtons, SelectLink } from '@/components/blocks/SelectionControls';
+import { SelectionButtons } from '@/components/blocks/SelectionButtons';
 import { SlotMeter } from '@/components/blocks/SlotMeter';
-import { useBlockSelection } from '@/components/blocks/useBlockSelection';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { SelectLink } from '@/components/layout/SelectLink';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,6 +21,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSearch } from '@/hooks/useSearch';
+import { useSelection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const FILTERS = {
@@ -49,7 +50,7 @@ export default function BlockedScreen(): ReactNode {
   const input = { query: { domainId: useActiveDomain().id, ...FILTERS[filter], q } };
   const query = usePagedQuery('listBlocks', input);
   useSyncWatch('listBlocks', input, query.items);
-  const selection = useBlockSelection(query.items);
+  const selection = useSelection(query.items.filter(({ syncState }) => syncState !== 'removing'));
   const opened = query.items.find(({ id }) => id === openedId);
   if (openedId && !opened) setOpenedId(undefined);
   const filters = FILTER_NAMES.map((value) => ({ value, label: t(`blocks.filters.${value}`) }));

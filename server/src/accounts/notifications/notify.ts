@@ -21,6 +21,9 @@ const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   syncFailed: HOUR,
   removalFailed: HOUR,
   stillExcluded: HOUR,
+  suspectPlacement: HOUR,
+  placementSyncFailed: HOUR,
+  placementStillExcluded: HOUR,
   blocksRotated: DAY,
   listFull: DAY,
 };

@@ -2,7 +2,16 @@ import { partition } from 'lodash-es';
 import { Type, type Static } from 'typebox';
 import { failuresIn, GoogleFailure, Sparse, Status } from './failure';
 
-export type Operation = { create: { ipBlock: { ipAddress: string } } } | { remove: string };
+/** What an exclusion excludes. It has exactly one of these. */
+export interface Criterion {
+  ipBlock?: { ipAddress?: string };
+  placement?: { url?: string };
+  mobileApplication?: { appId?: string };
+  youtubeChannel?: { channelId?: string };
+  youtubeVideo?: { videoId?: string };
+}
+
+export type Operation = { create: Criterion } | { remove: string };
 
 /** The resource name of the entry that was made or removed, or why it was not. */
 export type Outcome = string | GoogleFailure;

@@ -46,6 +46,28 @@ export const exclusionsQuery = {
   }),
 };
 
+const placementColumns = [
+  'placement.url',
+  'mobile_application.app_id',
+  'youtube_channel.channel_id',
+  'youtube_video.video_id',
+]
+  .map((field) => `customer_negative_criterion.${field}`)
+  .join(', ');
+
+export const placementExclusionsQuery = {
+  text: `SELECT customer_negative_criterion.id, ${placementColumns} FROM customer_negative_criterion WHERE customer_negative_criterion.type IN ('PLACEMENT', 'MOBILE_APPLICATION', 'YOUTUBE_CHANNEL', 'YOUTUBE_VIDEO')`,
+  row: Type.Object({
+    customerNegativeCriterion: Type.Object({
+      resourceName: Text,
+      placement: Type.Optional(Sparse({ url: Text })),
+      mobileApplication: Type.Optional(Sparse({ appId: Text })),
+      youtubeChannel: Type.Optional(Sparse({ channelId: Text })),
+      youtubeVideo: Type.Optional(Sparse({ videoId: Text })),
+    }),
+  }),
+};
+
 export const Campaign = Type.Object({ id: Int64, ...Sparse({ name: Text, status: Text }).properties });
 
 export const campaignsQuery = {
@@ -76,6 +98,25 @@ export const keywordDaysQuery = (span: DaySpan): Query<typeof KeywordDayRow> => 
   row: KeywordDayRow,
   isReport: true,
 });
+
+export const PlacementView = Sparse({ placement: Text, placementType: Text, displayName: Text });
+const PlacementDayRow = Type.Object({
+  campaign: Identified,
+  groupPlacementView: Type.Optional(PlacementView),
+  detailPlacementView: Type.Optional(PlacementView),
+  segments,
+  metrics,
+});
+// Most placements show an ad that nobody clicks, and would multiply the rows.
+const placementQuery = (view: string, conditions: string): Query<typeof PlacementDayRow> => ({
+  text: `SELECT campaign.id, ${view}.placement, ${view}.placement_type, ${view}.display_name, segments.date, metrics.clicks, metrics.cost_micros FROM ${view} ${conditions} AND metrics.clicks > 0`,
+  row: PlacementDayRow,
+  isReport: true,
+});
+export const placementDaysQuery = (span: DaySpan): Query<typeof PlacementDayRow> =>
+  placementQuery('group_placement_view', during(span));
+export const videoDaysQuery = (span: DaySpan): Query<typeof PlacementDayRow> =>
+  placementQuery('detail_placement_view', `${during(span)} AND detail_placement_view.placement_type = 'YOUTUBE_VIDEO'`);
 
 const ClickRow = Sparse({
   clickView: Sparse({ gclid: Text, keywordInfo: Sparse({ text: Text }) }),

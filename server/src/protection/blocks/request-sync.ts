@@ -4,19 +4,24 @@ import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { adaptersOf } from '../connections/adapters';
 
+/** The tables whose rows have a sync state. */
+export const SYNCED_TABLES = ['blocks', 'placement_exclusions'] as const;
+
 /** With no ad account there is no platform to wait for: blocks say so, and those being removed go at once. */
 async function settleUnconnected({ db }: Dependencies, domainIds: string[], transaction?: Transaction): Promise<void> {
   const theirs = 'domain_id = any($domainIds)';
-  await execute(
-    db,
-    `update blocks set sync_reason = 'not_connected' where ${theirs} and sync_state = 'pending' and sync_reason is null`,
-    { domainIds },
-    transaction,
-  );
-  await execute(db, `delete from blocks where ${theirs} and sync_state = 'removing'`, { domainIds }, transaction);
+  for (const table of SYNCED_TABLES) {
+    await execute(
+      db,
+      `update ${table} set sync_reason = 'not_connected' where ${theirs} and sync_state = 'pending' and sync_reason is null`,
+      { domainIds },
+      transaction,
+    );
+    await execute(db, `delete from ${table} where ${theirs} and sync_state = 'removing'`, { domainIds }, transaction);
+  }
 }
 
-/** Says that these domains' blocks changed, so that the platforms are brought in line after the commit. */
+/** Says that these domains' blocks or excluded placements changed, so that the platforms are brought in line after the commit. */
 export async function requestSync(deps: Dependencies, domainIds: string[], transaction?: Transaction): Promise<void> {
   if (domainIds.length === 0) return;
   let unconnected = domainIds;

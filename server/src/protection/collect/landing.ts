@@ -1,5 +1,5 @@
 import { unescape } from 'node:querystring';
-import { splitCampaign, type ClickPlatform } from '@clickweir/contract';
+import { reportedPlacement, splitCampaign, type ClickPlatform } from '@clickweir/contract';
 import { platformOf, type CampaignParameters } from './ad-platform';
 import { siteHostOf } from './site-host';
 
@@ -79,6 +79,7 @@ export function readLanding(url: URL): Landing {
   const platform = platformOf(given);
   // Any gclid or campaign number on a Microsoft click was copied from Google, and would match Google's records.
   const isMicrosofts = platform === 'microsoft';
+  const placement = given.cw_plc ?? given.placement ?? null;
   const ad = platform && {
     platform,
     clickId: given.msclkid ?? given.gclid ?? given.fbclid ?? null,
@@ -90,7 +91,7 @@ export function readLanding(url: URL): Landing {
     campaignId: isMicrosofts ? null : firstId(given.gad_campaignid, given.campaignid, given.utm_id),
     adGroupId: isMicrosofts ? null : firstId(given.adgroupid),
     adNetwork: (given.cw_net ?? given.network)?.toLowerCase() ?? null,
-    placement: given.cw_plc ?? given.placement ?? null,
+    placement: placement && platform === 'google' ? reportedPlacement(placement) : placement,
     parameters: given,
   };
   return { path, utmSource, utmMedium, utmCampaign: given.utm_campaign ?? null, fbclid: given.fbclid ?? null, ad };

@@ -36,3 +36,14 @@ export const keywordDays = defineModel('keyword_days', {
   costMicros: column.bigint,
 });
 export type KeywordDay = Omit<RowOf<typeof keywordDays>, 'domainId'>;
+
+export const placementDays = defineModel('placement_days', {
+  domainId: column.uuid.key(),
+  value: column.text.key(),
+  day: column.day.key(),
+  campaignId: column.text.key(),
+  name: column.text.nullable(),
+  clicks: column.bigint,
+  costMicros: column.bigint,
+});
+export type PlacementDay = Omit<RowOf<typeof placementDays>, 'domainId'>;

@@ -6,7 +6,15 @@ import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { adaptersOf } from './adapters';
 import { campaignsDiscovered, figuresChanged } from './events';
-import { campaignDays, keywordDays, type CampaignDay, type KeywordDay, type PlatformCampaign } from './figure-models';
+import {
+  campaignDays,
+  keywordDays,
+  placementDays,
+  type CampaignDay,
+  type KeywordDay,
+  type PlacementDay,
+  type PlatformCampaign,
+} from './figure-models';
 import { archiveKeyOf, formerAccounts } from './former-accounts';
 import { connections, lockConnection, type ConnectionRow } from './model';
 
@@ -17,6 +25,7 @@ export interface Figures {
   campaigns: PlatformCampaign[];
   campaignDays: CampaignDay[];
   keywordDays?: KeywordDay[];
+  placementDays?: PlacementDay[];
 }
 
 const ROWS_PER_STATEMENT = 5000;
@@ -45,6 +54,12 @@ const ADD_KEYWORD_DAYS = `
   insert into keyword_days (domain_id, keyword, day, campaign_id, clicks, cost_micros)
   select $domainId, given.*
     from json_to_recordset($rows) as given (keyword text, day date, "campaignId" text, clicks bigint, "costMicros" bigint)`;
+
+const ADD_PLACEMENT_DAYS = `
+  insert into placement_days (domain_id, value, day, campaign_id, name, clicks, cost_micros)
+  select $domainId, given.*
+    from json_to_recordset($rows)
+           as given (value text, day date, "campaignId" text, name text, clicks bigint, "costMicros" bigint)`;
 
 /**
  * Puts the figures in place of those stored for their days, and sets `lastSyncAt`.
@@ -79,6 +94,10 @@ export function storeFigures(deps: Dependencies, connection: ConnectionRow, figu
       await keywordDays(db).destroy({ where: theseDays, transaction });
       await write(ADD_KEYWORD_DAYS, figures.keywordDays.filter(inSpan));
     }
+    if (figures.placementDays) {
+      await placementDays(db).destroy({ where: theseDays, transaction });
+      await write(ADD_PLACEMENT_DAYS, figures.placementDays.filter(inSpan));
+    }
     await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
     await figuresChanged.publish(deps, { ...connection, span }, transaction);
     return true;
@@ -105,6 +124,9 @@ export async function deleteFigures(
       : `delete from ${table} where domain_id = $domainId and starts_with(platform, $platform)`;
     await execute(db, sql, { domainId, platform, archiveKey: archiveKeyOf(former) }, transaction);
   }
-  if (platform === 'google') await keywordDays(db).destroy({ where: { domainId }, transaction });
+  if (platform === 'google') {
+    await keywordDays(db).destroy({ where: { domainId }, transaction });
+    await placementDays(db).destroy({ where: { domainId }, transaction });
+  }
   await figuresChanged.publish(deps, connection, transaction);
 }

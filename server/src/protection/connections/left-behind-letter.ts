@@ -18,7 +18,7 @@ const WORDINGS: Record<Locale, (facts: Facts) => Wording> = {
     subject: `Some exclusions stay in ${name}`,
     lead: `${site} is no longer connected to the ${name} account ${account}, and Clickweir could not undo its changes there.`,
     google:
-      'These addresses still cannot see your ads. You can remove them under IP exclusions in the account settings:',
+      'These are still excluded from your ads. You can remove an address under IP exclusions in the account settings, and a site, app or channel from the excluded placements:',
     meta: "These ad sets still exclude Clickweir's audience. You can remove it in each one's audience settings:",
     open: `Open ${name}`,
     footer: 'Keep this mail until you have removed them.',
@@ -27,7 +27,7 @@ const WORDINGS: Record<Locale, (facts: Facts) => Wording> = {
     subject: `Algumas exclusões continuam no ${name}`,
     lead: `${site} não está mais conectado à conta ${account} do ${name}, e o Clickweir não conseguiu desfazer suas alterações nela.`,
     google:
-      'Estes endereços continuam sem ver seus anúncios. Você pode removê-los em Exclusões de IP, nas configurações da conta:',
+      'Estes itens continuam excluídos dos seus anúncios. Você pode remover um endereço em Exclusões de IP, nas configurações da conta, e um site, app ou canal nos posicionamentos excluídos:',
     meta: 'Estes conjuntos de anúncios ainda excluem o público do Clickweir. Você pode removê-lo nas configurações de público de cada um:',
     open: `Abrir o ${name}`,
     footer: 'Guarde este e-mail até terminar a remoção.',

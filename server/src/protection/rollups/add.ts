@@ -59,7 +59,11 @@ async function deleteEmptied(totals: HeldTotals, day: string, added: ValueCounts
   }
 }
 
-export async function addToTotals(totals: HeldTotals, { day, queries, bind, skipsLaterDays }: Addition): Promise<void> {
+/** Gives what was added. */
+export async function addToTotals(
+  totals: HeldTotals,
+  { day, queries, bind, skipsLaterDays }: Addition,
+): Promise<ValueCounts[]> {
   const { db, transaction, domainId, timeZone } = totals;
   const counted = await select<ValueCounts>(
     db,
@@ -67,7 +71,7 @@ export async function addToTotals(totals: HeldTotals, { day, queries, bind, skip
     { ...bind, ...totals.accounts.ends, ...boundsOfSpan({ from: day, to: day }, timeZone), domainId },
     transaction,
   );
-  if (counted.length === 0) return;
+  if (counted.length === 0) return [];
   const added: IdentifiedCounts[] = [];
   for (const dimension of DIMENSION_NAMES) {
     const limited = await applyLimit(totals, dimension, day, filter(counted, { dimension }));
@@ -78,4 +82,5 @@ export async function addToTotals(totals: HeldTotals, { day, queries, bind, skip
   await addToRunningTotals(totals, day, skipsLaterDays ? day : 'infinity', added);
   await deleteEmptied(totals, day, added);
   await updateMoney(totals, day, daily);
+  return added;
 }

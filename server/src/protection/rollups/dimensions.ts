@@ -15,6 +15,7 @@ const orNone = (column: string, none = NO_VALUE): string => `coalesce(nullif(${c
 const when = (condition: string, value: string): string => `case when ${condition} then ${value} end`;
 const campaignOn = (platform: Platform): string =>
   when(`(ad_click or denied) and platform = '${platform}'`, campaignValueOn(platform));
+const FROM_GOOGLE_PLACEMENT = "ad_click and platform = 'google' and placement <> ''";
 
 export const DIMENSIONS = {
   site: { value: `'${NO_VALUE}'`, limit: 1 },
@@ -25,6 +26,7 @@ export const DIMENSIONS = {
   keyword: { value: when('ad_click', orNone('keyword', NO_KEYWORD)), limit: 50_000 },
   network: { value: when('ad_click', orNone('ad_network')), limit: 200 },
   placement: { value: when('ad_click', orNone('placement')), limit: 50_000 },
+  googlePlacement: { value: when(FROM_GOOGLE_PLACEMENT, 'placement'), limit: 50_000 },
   country: { value: orNone('country'), limit: 1_000 },
   device: { value: 'device_type', limit: 10 },
   source: { value: orNone('utm_source'), limit: 5_000 },
@@ -36,7 +38,7 @@ export const DIMENSIONS = {
 export type Dimension = keyof typeof DIMENSIONS;
 export const DIMENSION_NAMES = Object.keys(DIMENSIONS) as Dimension[];
 /** These are read day by day, from `daily_totals`. The others are lists, read from `running_totals`. */
-export const DAILY_DIMENSIONS: Dimension[] = ['site', 'hour', 'googleCampaign', 'metaCampaign'];
+export const DAILY_DIMENSIONS: Dimension[] = ['site', 'hour', 'googleCampaign', 'metaCampaign', 'googlePlacement'];
 
 /** Each measure, and which sessions it counts. */
 const MEASURES = {
@@ -49,6 +51,9 @@ const MEASURES = {
   // A click that is in Google's click report got through its exclusion.
   savedClicks: "ad_click and fake and platform = 'google' and excluded and not confirmed",
   unguardedClicks: 'ad_click and fake and not (guarded or under_block or caused_block)',
+  readers: `${FROM_GOOGLE_PLACEMENT} and did_read`,
+  nonReaders: `${FROM_GOOGLE_PLACEMENT} and not did_read`,
+  conversions: `${FROM_GOOGLE_PLACEMENT} and converted`,
 };
 export type SiteCounts = Record<keyof typeof MEASURES, number>;
 export const NO_COUNTS: SiteCounts = mapValues(MEASURES, () => 0);

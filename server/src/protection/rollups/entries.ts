@@ -1,5 +1,6 @@
 import { snakeCase } from 'lodash-es';
 import { IS_AD_CLICK, isAdClick, type ClickRow, type SessionWithClick } from '../traffic/clicks';
+import { DID_READ, didRead } from '../traffic/reading';
 
 interface Field {
   name: string;
@@ -44,6 +45,14 @@ const FIELDS: Field[] = [
   clickFlag('excluded'),
   clickFlag('guarded'),
   clickFlag('confirmed'),
+  ofSession('converted', 'boolean'),
+  {
+    name: 'didRead',
+    type: 'boolean',
+    // Only placements are judged by it. For any other visit, its change would be queued for nothing.
+    read: (session) => (session.click?.placement ? didRead(session) : null),
+    sql: `case when placement <> '' then ${DID_READ} end`,
+  },
 ];
 
 export function entryOf(session: SessionWithClick): unknown[] {

@@ -5,6 +5,7 @@ import { addToTotals } from './add';
 import { totalChanges } from './changes';
 import { countEntries } from './dimensions';
 import { ENTRY_COLUMNS } from './entries';
+import { placementsCounted } from './events';
 import { withTotals } from './state';
 
 const ENTRIES_PER_BATCH = 5000;
@@ -49,7 +50,11 @@ export async function rollUp(
       const { state, timeZone } = totals;
       const day = dayOf(quarter, timeZone);
       const since = (state.rebuild?.day === day && state.rebuild.countedUntil) || 'infinity';
-      await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
+      const added = await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
+      if (added.some(({ dimension }) => dimension === 'googlePlacement')) {
+        const placements = state.lists.googlePlacement?.inUse ?? 0;
+        await placementsCounted.publish(deps, { domainId, placements }, totals.transaction);
+      }
       if (sweeping) Object.assign(state, { sweptAt: deps.clock.now(), sweptSize: size });
     });
   }

@@ -14,6 +14,7 @@ export interface Circumstances {
   allowed: boolean;
   /** The address is a proxy's, so every visitor may appear under it. */
   unroutable: boolean;
+  suspect?: Evidence['suspect'];
 }
 
 export interface Assessment {
@@ -55,7 +56,11 @@ function sparedHistories(evidence: Evidence, reasons: Reason[]): HistoryKind[] {
 }
 
 /** Scores a visit against its domain's history, and then adds it to that history. */
-export function assess(history: DomainHistory, visit: Visit, { keys, allowed, unroutable }: Circumstances): Assessment {
+export function assess(
+  history: DomainHistory,
+  visit: Visit,
+  { keys, allowed, unroutable, suspect }: Circumstances,
+): Assessment {
   const { adClick, ip, network } = visit;
   const { findings = [], timeZone, pointer } = visit.evidence;
   const recalled = history.recall(visit, keys);
@@ -73,6 +78,7 @@ export function assess(history: DomainHistory, visit: Visit, { keys, allowed, un
     network,
     sharedNetwork,
     allowed,
+    suspect,
     markedReal: visit.evidence.conversion?.label === 'real',
     findings,
     timeZone,

@@ -1,4 +1,4 @@
-import type { DomainRules, PointerReport, Reason, ReasonCode } from '@clickweir/contract';
+import type { DomainRules, PointerReport, Reason, ReasonCode, Suspicion } from '@clickweir/contract';
 import type { NetworkFacts } from '../network/facts';
 import type { BrowserFinding } from './browser';
 import type { Baseline } from './history/baseline';
@@ -16,6 +16,8 @@ export interface Recollection {
   conversionDoubts: Reason[];
 }
 
+export type SuspectPlacement = Suspicion & { value: string };
+
 /** All that a score is made from. */
 export interface Evidence extends Recollection {
   adClick: boolean;
@@ -26,6 +28,8 @@ export interface Evidence extends Recollection {
   /** The address is shared by its nature, whatever its traffic has shown. */
   sharedNetwork: boolean;
   allowed: boolean;
+  /** The click's placement, if that is a suspect which Google's report bears out. */
+  suspect?: SuspectPlacement;
   /** The user has marked its conversion as real. */
   markedReal: boolean;
   findings: BrowserFinding[];

@@ -9,7 +9,7 @@ import type { Observations } from './observations';
 export const OUTCOMES = ['unknown', 'blank', 'idle', 'brief', 'read', 'converted'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-const IDLE_SECONDS = 10;
+export const IDLE_SECONDS = 10;
 export const READING_SECONDS = 15;
 
 export interface Conduct {

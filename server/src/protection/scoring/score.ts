@@ -10,6 +10,7 @@ import { customer, forgiven } from './signals/goodwill';
 import { lingering } from './signals/lingering';
 import { browsed, noAssets, noScript, repeatsWithoutAssets } from './signals/log-only';
 import { foreignClock, hiddenNetwork } from './signals/network';
+import { suspectPlacement } from './signals/placement';
 import { repeatsByAddress, repeatsByDevice, repeatsByRange, repeatsInDisguise } from './signals/repeats';
 import { RULES } from './signals/rules';
 import { rotatingAddresses, runAtAddress, runInDisguise, runInRange, runInTimeZone } from './signals/runs';
@@ -53,6 +54,7 @@ const SIGNALS = [
   noAssets,
   browsed,
   alikeVisits,
+  suspectPlacement,
   mechanicalPointer,
   customer,
   forgiven,

@@ -78,6 +78,20 @@ const wordings: NotificationTexts['wordings'] = {
     'Leads have stopped arriving',
     `Meta no longer lets us read the leads of ${value} for ${site}. Tap to see how to restore Leads Access.`,
   ],
+  suspectPlacement: ({ one, count, site, value }) => [
+    one ? 'A suspect placement' : `${count} suspect placements`,
+    `Ad clicks from ${value}${one ? '' : ' and others'} bring ${site} hardly any readers. Tap to see why.`,
+  ],
+  placementSyncFailed: ({ one, count, site, value }) => [
+    one
+      ? 'A change to a placement did not reach Google Ads'
+      : `Changes to ${count} placements did not reach Google Ads`,
+    `Tap to see whether ${value} can show the ads of ${site}.`,
+  ],
+  placementStillExcluded: ({ one, count, site, value }) => [
+    one ? 'A placement is still excluded' : `${count} placements are still excluded`,
+    `${value} was also excluded outside Clickweir. To show the ads of ${site} there, remove that exclusion in Google Ads.`,
+  ],
 };
 
 const causes: NotificationTexts['causes'] = {

@@ -83,6 +83,20 @@ const wordings: NotificationTexts['wordings'] = {
     'Os leads pararam de chegar',
     `A Meta não nos deixa mais ler os leads de ${value} para ${site}. Toque para ver como restaurar o Acesso a Leads.`,
   ],
+  suspectPlacement: ({ one, count, site, value }) => [
+    one ? 'Um posicionamento suspeito' : `${count} posicionamentos suspeitos`,
+    `Os cliques vindos de ${value}${one ? '' : ' e de outros'} quase não trazem leitores a ${site}. Toque para ver por quê.`,
+  ],
+  placementSyncFailed: ({ one, count, site, value }) => [
+    one
+      ? 'A mudança em um posicionamento não chegou ao Google Ads'
+      : `As mudanças em ${count} posicionamentos não chegaram ao Google Ads`,
+    `Toque para ver se ${value} pode exibir os anúncios de ${site}.`,
+  ],
+  placementStillExcluded: ({ one, count, site, value }) => [
+    one ? 'Um posicionamento continua excluído' : `${count} posicionamentos continuam excluídos`,
+    `${value} também foi excluído fora do Clickweir. Para exibir os anúncios de ${site} ali, remova essa exclusão no Google Ads.`,
+  ],
 };
 
 const causes: NotificationTexts['causes'] = {

@@ -1,4 +1,4 @@
-import { SYNC_REASONS, type NotificationKind, type SyncReason } from '@clickweir/contract';
+import { SYNC_REASONS, type SyncReason } from '@clickweir/contract';
 import { countBy, filter, groupBy, map, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
@@ -9,6 +9,7 @@ import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-per
 import { requestSync } from '../../../protection/blocks/request-sync';
 import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
 import { ALLOWLISTED, OF_WORKING, PARKED_ELSEWHERE } from './demand';
+import type { ListKind } from './list-kinds';
 
 export const RETRIES = 5;
 
@@ -32,17 +33,18 @@ const NEXT_ATTEMPT = `case least(sync_attempts, ${RETRIES})
     .map((failures) => `when ${failures} then $after${failures}::timestamptz`)
     .join(' ')} end`;
 
-/** Moves the blocks of one account's domains from one sync state to the next, on behalf of one link. */
+/** Moves an account's blocks, or its excluded placements, from one sync state to the next, on behalf of one link. */
 export class BlockStates {
   constructor(
     private readonly deps: Dependencies,
     private readonly link: Link,
+    private readonly kind: ListKind,
   ) {}
 
   /** Takes the resource name of each block's entry, by the block's value. */
   markSynced(names: Map<string, string>): Promise<void> {
     return this.change(
-      `update blocks set sync_state = 'synced', sync_reason = null, sync_attempts = 0, next_attempt_at = null,
+      `update ${this.kind.table} set sync_state = 'synced', sync_reason = null, sync_attempts = 0, next_attempt_at = null,
               platform_ref = $names::jsonb ->> value
         where ${OF_ACCOUNT} and value = any($values) and sync_state <> 'removing'
           and (${OF_WORKING} or sync_state = 'synced')`,
@@ -53,7 +55,7 @@ export class BlockStates {
   /** For blocks whose entry has left the list. Each domain sends its own again. */
   markMissing(values: string[]): Promise<void> {
     return this.change(
-      `update blocks set sync_state = 'pending', platform_ref = null
+      `update ${this.kind.table} set sync_state = 'pending', platform_ref = null
         where ${OF_ACCOUNT} and value = any($values) and sync_state = 'synced'`,
       { values },
       (changed, transaction) => this.wake(changed, transaction),
@@ -72,7 +74,7 @@ export class BlockStates {
   /** The user is told of those that an entry made elsewhere keeps excluded. */
   finishRemoving(values: string[], stillExcluded: string[]): Promise<void> {
     return this.change(
-      `delete from blocks where ${OF_ACCOUNT} and value = any($values) and sync_state = 'removing'`,
+      `delete from ${this.kind.table} where ${OF_ACCOUNT} and value = any($values) and sync_state = 'removing'`,
       { values },
       async (changed, transaction) => {
         const kept = changed.filter(({ value }) => stillExcluded.includes(value));
@@ -85,7 +87,7 @@ export class BlockStates {
   /** Another domain's block that is still to be sent may rest on a newer offence, so its own pass decides on it. */
   rotateOut(values: string[]): Promise<void> {
     return this.change(
-      `delete from blocks where ${OF_ACCOUNT} and value = any($values) and source = 'auto'
+      `delete from ${this.kind.table} where ${OF_ACCOUNT} and value = any($values) and source = 'auto'
           and (sync_state = 'synced' or domain_id = $ownDomainId)`,
       { values },
       async (changed, transaction) => {
@@ -100,7 +102,7 @@ export class BlockStates {
   explainWait(reason: SyncReason, values?: string[]): Promise<void> {
     const others = values ? without(SYNC_REASONS, reason) : without(SYNC_REASONS, reason, 'no_slots', 'allowlisted');
     return this.change(
-      `update blocks set sync_reason = $reason, next_attempt_at = null,
+      `update ${this.kind.table} set sync_reason = $reason, next_attempt_at = null,
               sync_state = case sync_state when 'failed' then 'pending' else sync_state end
         where ${OF_LINK} ${values ? 'and value = any($values)' : ''}
           and ((sync_state in ('pending', 'removing') and (sync_reason is null or sync_reason = any($others)))
@@ -117,7 +119,7 @@ export class BlockStates {
       (failures) => [`after${failures}`, isFinal ? null : shift(now, retryPause(failures))] as const,
     );
     return this.change(
-      `update blocks set sync_state = 'failed', sync_reason = $reason, sync_attempts = least(sync_attempts + 1, 1000),
+      `update ${this.kind.table} set sync_state = 'failed', sync_reason = $reason, sync_attempts = least(sync_attempts + 1, 1000),
               next_attempt_at = ${NEXT_ATTEMPT}
         where ${OF_LINK} and value = any($values) and sync_state in ('pending', 'failed')`,
       { reason, values, ...Object.fromEntries(retryTimes) },
@@ -133,22 +135,25 @@ export class BlockStates {
   /** A removal is tried for as long as it takes. The user is told once, when the quick tries have failed. */
   countFailedRemoval(values: string[]): Promise<void> {
     return this.change(
-      `update blocks set sync_reason = 'platform_error', sync_attempts = least(sync_attempts + 1, 1000)
+      `update ${this.kind.table} set sync_reason = 'platform_error', sync_attempts = least(sync_attempts + 1, 1000)
         where ${OF_LINK} and value = any($values) and sync_state = 'removing'`,
       { values },
       (changed, transaction) => this.tell('removalFailed', filter(changed, { syncAttempts: RETRIES }), transaction),
     );
   }
 
-  private async tell(kind: NotificationKind, blocks: Changed[], transaction: Transaction): Promise<void> {
+  private async tell(notice: keyof ListKind['notices'], blocks: Changed[], transaction: Transaction): Promise<void> {
     if (!blocks[0]) return;
     const { domainId, id, value } = blocks[0];
+    const kind = this.kind.notices[notice];
     await notify(this.deps, { domainId, kind, targetId: id, value, count: blocks.length }, transaction);
   }
 
   private resume(condition: string, bind: Bind): Promise<void> {
-    return this.change(`update blocks set sync_reason = null where ${condition}`, bind, (changed, transaction) =>
-      this.wake(changed, transaction),
+    return this.change(
+      `update ${this.kind.table} set sync_reason = null where ${condition}`,
+      bind,
+      (changed, transaction) => this.wake(changed, transaction),
     );
   }
 
@@ -174,7 +179,9 @@ export class BlockStates {
         transaction,
       );
       const domains = await domainsOnAccount(db, customerId, transaction);
-      const returning = then ? 'returning domain_id as "domainId", id, value, sync_attempts as "syncAttempts"' : '';
+      const returning = then
+        ? `returning domain_id as "domainId", ${this.kind.target} as id, value, sync_attempts as "syncAttempts"`
+        : '';
       const changed = await select<Changed>(
         db,
         `${statement} ${returning}`,
@@ -182,7 +189,7 @@ export class BlockStates {
         transaction,
       );
       await then?.(changed, transaction);
-      await recordExclusionPeriods(this.deps, domains.domainIds, transaction);
+      if (this.kind.table === 'blocks') await recordExclusionPeriods(this.deps, domains.domainIds, transaction);
     });
   }
 }

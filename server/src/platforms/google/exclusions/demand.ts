@@ -7,10 +7,12 @@ import type { Dependencies } from '../../../core/dependencies';
 import type { BlockRow } from '../../../protection/blocks/model';
 import { domainsOnAccount, type Link } from '../links';
 import { AccountAllowlist } from './allowlist';
-import { capacityOf, findEntries, findList, type EntryRow, type ListRow } from './entries';
+import { capacityOf, findEntries, findList, type EntryRow, type LastSeen } from './entries';
+import { ADDRESSES, type ListKind } from './list-kinds';
 
-type Loaded = 'domainId' | 'id' | 'kind' | 'value' | 'source' | 'syncState' | 'syncReason' | 'syncAttempts';
+type Loaded = 'domainId' | 'id' | 'value' | 'source' | 'syncState' | 'syncReason' | 'syncAttempts';
 
+/** A block, or an excluded placement. */
 export interface DemandingBlock extends Pick<
   BlockRow,
   Loaded | 'platformRef' | 'confirmed' | 'lastOffenceAt' | 'createdAt'
@@ -23,10 +25,11 @@ export interface DemandingBlock extends Pick<
   entries: string[];
 }
 
-/** What the domains on an account ask of its list, as far as one link can act on it. */
+/** What the domains on an account ask of one of its lists, as far as one link can act on it. */
 export interface Demand {
+  kind: ListKind;
   records: EntryRow[];
-  lastSeen: ListRow;
+  lastSeen: LastSeen;
   capacity: number;
   /** The slots that imports leave to auto blocks. */
   keptForAuto: number;
@@ -80,7 +83,7 @@ export async function loadDemand(deps: Dependencies, link: Link, transaction?: T
   const onAccount = await domainsOnAccount(db, customerId, transaction);
   const autoBlocking = await domains(db).count({ where: { id: onAccount.domainIds, autoBlock: true }, transaction });
   const recorded = map(records, 'value');
-  const rows = await select<Omit<DemandingBlock, 'entries'>>(
+  const rows = await select<Omit<DemandingBlock, 'entries'> & Pick<BlockRow, 'kind'>>(
     db,
     `(${SELECT} and sync_state = 'synced' and kind <> 'device')
      union (${SELECT} and ${OF_WORKING} and value = any($recorded))
@@ -105,6 +108,7 @@ export async function loadDemand(deps: Dependencies, link: Link, transaction?: T
   const wantedEntries = new Set(wanted.flatMap(({ entries }) => entries));
   const dueAuto = wanted.filter((block) => block.source === 'auto' && isToBeSent(block));
   return {
+    kind: ADDRESSES,
     records,
     lastSeen,
     capacity: capacityOf(deps, lastSeen),

@@ -8,6 +8,7 @@ import type { Dependencies } from '../../../core/dependencies';
 /** An entry that Clickweir made. Google keeps no author, so this is all that tells ours from other people's. */
 export const entries = defineModel('google_entries', {
   customerId: column.text.key(),
+  list: column.text.of<'addresses' | 'placements'>().key(),
   value: column.text.key(),
   resourceName: column.text.nullable(),
   /** It was on the list when that was last seen. */
@@ -33,23 +34,32 @@ export const lists = defineModel('google_lists', {
   fullAt: column.timer.nullable(),
 });
 export type ListRow = RowOf<typeof lists>;
+export type LastSeen = Pick<ListRow, 'foreignEntries' | 'foreignList'>;
 
 const LOWER_CAP_BELIEVED_FOR = HOUR;
 
 /** A row with neither a name nor an open create stands for nothing, and is deleted. */
 export const isVoid = ({ resourceName, sentAt }: EntryRow): boolean => !resourceName && !sentAt;
 
-export async function saveEntries(db: Sequelize, customerId: string, rows: EntryRow[]): Promise<void> {
+/** The rows are all of one list. */
+export async function saveEntries(db: Sequelize, rows: EntryRow[]): Promise<void> {
+  if (!rows[0]) return;
+  const { customerId, list } = rows[0];
   const value = rows.filter(isVoid).map((row) => row.value);
-  if (value.length > 0) await entries(db).destroy({ where: { customerId, value } });
+  if (value.length > 0) await entries(db).destroy({ where: { customerId, list, value } });
   await entries(db).bulkCreate(
     rows.filter((row) => !isVoid(row)),
     { updateOnDuplicate: ['resourceName', 'listed', 'sentAt'], returning: false },
   );
 }
 
-export function findEntries(db: Sequelize, customerId: string, transaction?: Transaction): Promise<EntryRow[]> {
-  return entries(db).findAll({ where: { customerId }, order: ['value'], raw: true, transaction });
+export function findEntries(
+  db: Sequelize,
+  customerId: string,
+  transaction?: Transaction,
+  list: EntryRow['list'] = 'addresses',
+): Promise<EntryRow[]> {
+  return entries(db).findAll({ where: { customerId, list }, order: ['value'], raw: true, transaction });
 }
 
 export function findList(db: Sequelize, customerId: string, transaction?: Transaction): Promise<ListRow> {

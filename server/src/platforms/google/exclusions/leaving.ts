@@ -1,10 +1,10 @@
 import { difference, filter, map, without } from 'lodash-es';
-import { Op, type Transaction } from 'sequelize';
+import type { Transaction } from 'sequelize';
+import { execute } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue } from '../../../core/jobs/job';
 import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-periods';
-import { blocks } from '../../../protection/blocks/model';
-import { requestSync } from '../../../protection/blocks/request-sync';
+import { requestSync, SYNCED_TABLES } from '../../../protection/blocks/request-sync';
 import { reportLeftBehind } from '../../../protection/connections/left-behind';
 import { lockConnection, type ConnectionRow } from '../../../protection/connections/model';
 import { finishDisconnect } from '../../../protection/connections/release';
@@ -12,13 +12,17 @@ import { accessAccount, clientOf, markIfBroken, refreshTokenOf } from '../access
 import { checkWriteAccess } from '../accounts';
 import { asGoogleFailure } from '../failure';
 import { deleteLink, domainsOnAccount, findLink, findLinkOfDomain, links, type Link, type LinkKey } from '../links';
-import { loadDemand } from './demand';
+import { DEMAND_LOADERS } from './placement-demand';
 
-/** Our entries on the account that no other domain's block wants. */
+/** Our entries on the account that no other domain wants. */
 async function entriesLeavingWith(deps: Dependencies, link: Link, transaction?: Transaction): Promise<string[]> {
-  const { records, wanted } = await loadDemand(deps, link, transaction);
-  const staying = wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? [] : entries));
-  return difference(map(filter(records, 'listed'), 'value'), staying);
+  const leaving: string[] = [];
+  for (const loadDemand of DEMAND_LOADERS) {
+    const { records, wanted } = await loadDemand(deps, link, transaction);
+    const staying = wanted.flatMap(({ domainId, entries }) => (domainId === link.connection.domainId ? [] : entries));
+    leaving.push(...difference(map(filter(records, 'listed'), 'value'), staying));
+  }
+  return leaving;
 }
 
 /** Deletes the link, and tells the owner of the entries that no other link is going to remove. */
@@ -80,27 +84,25 @@ export async function findStrandedEntries(deps: Dependencies, { domainId }: Conn
   return entries;
 }
 
-/** Gives a fresh start to every block that is not on that account's list. The caller holds the domain's lock. */
+/** Gives a fresh start to all that is wanted and not on that account's lists. The caller holds the domain's lock. */
 export async function resetBlocks(
   deps: Dependencies,
   domainId: string,
   customerId: string | null,
   transaction: Transaction,
 ): Promise<void> {
-  const notOnThisList = [
-    { syncState: 'synced', platformRef: { [Op.notLike]: `customers/${customerId}/%` } },
-    { syncState: ['pending', 'failed'], syncReason: { [Op.ne]: null } },
-  ];
-  await blocks(deps.db).update(
-    {
-      syncState: 'pending',
-      syncReason: customerId ? null : 'not_connected',
-      syncAttempts: 0,
-      nextAttemptAt: null,
-      platformRef: null,
-    },
-    { where: { domainId, [Op.or]: notOnThisList }, transaction },
-  );
+  const bind = { domainId, reason: customerId ? null : 'not_connected', names: `customers/${customerId}/%` };
+  for (const table of SYNCED_TABLES) {
+    await execute(
+      deps.db,
+      `update ${table}
+          set sync_state = 'pending', sync_reason = $reason, sync_attempts = 0, next_attempt_at = null, platform_ref = null
+        where domain_id = $domainId and ((sync_state = 'synced' and platform_ref not like $names)
+                                         or (sync_state in ('pending', 'failed') and sync_reason is not null))`,
+      bind,
+      transaction,
+    );
+  }
   await recordExclusionPeriods(deps, [domainId], transaction);
 }
 

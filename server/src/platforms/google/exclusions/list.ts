@@ -5,9 +5,8 @@ import type { AccountAccess } from '../access';
 import { readCustomer } from '../accounts';
 import { asGoogleFailure, GoogleFailure } from '../failure';
 import { isRemoved, type Operation, type Outcome } from '../mutate-outcomes';
-import { exclusionsQuery } from '../queries';
-import { isVoid, saveEntries, saveForeignList, type EntryRow, type ListedEntry, type ListRow } from './entries';
-import { createOperation, valueOfEntry } from './notation';
+import type { Demand } from './demand';
+import { isVoid, saveEntries, saveForeignList, type EntryRow, type ListedEntry } from './entries';
 
 /** A create whose answer never came may still land for this long. */
 export const IN_DOUBT_FOR = 45 * SECOND;
@@ -16,25 +15,17 @@ const TRIAL_SIZE = 5;
 /** The values whose operation failed. */
 export type Failures = Map<string, GoogleFailure>;
 
-async function searchEntries(access: AccountAccess): Promise<ListedEntry[]> {
-  const criteria = (await access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
-  return criteria.flatMap(({ resourceName, ipBlock }) =>
-    ipBlock?.ipAddress ? { resourceName, value: valueOfEntry(ipBlock.ipAddress) } : [],
-  );
-}
-
-/** Every IP exclusion that the account has now. */
+/** Every entry that the account's list has now. */
 export async function fetchEntries(
   access: AccountAccess,
-  lastSeen: ListRow,
-  records: EntryRow[],
+  { kind, lastSeen, records }: Pick<Demand, 'kind' | 'lastSeen' | 'records'>,
 ): Promise<ListedEntry[]> {
-  const found = await searchEntries(access);
+  const found = await kind.search(access);
   const expectsSome = lastSeen.foreignEntries > 0 || records.some(({ listed, sentAt }) => listed || sentAt);
   if (found.length > 0 || !expectsSome) return found;
   // An empty list looks just like a senseless answer, so Google first has to give a row that it must have.
   await readCustomer(access);
-  return searchEntries(access);
+  return kind.search(access);
 }
 
 /** An account's exclusion list as Google has it, kept in step with our record of which entries are ours. */
@@ -46,10 +37,10 @@ export class ExclusionList {
   constructor(
     private readonly deps: Dependencies,
     private readonly access: AccountAccess,
-    records: EntryRow[],
+    private readonly demand: Demand,
     private readonly isRetry: boolean,
   ) {
-    this.records = new Map(records.map((record) => [record.value, record]));
+    this.records = new Map(demand.records.map((record) => [record.value, record]));
   }
 
   get size(): number {
@@ -81,10 +72,12 @@ export class ExclusionList {
       .map(([resourceName, value]) => ({ resourceName, value }));
   }
 
-  async read(lastSeen: ListRow, isWanted: (value: string) => boolean): Promise<void> {
+  async read(isWanted: (value: string) => boolean): Promise<void> {
     const { clock } = this.deps;
-    const fetched = await fetchEntries(this.access, lastSeen, [...this.records.values()]);
-    this.listed = new Map(fetched.map(({ resourceName, value }) => [resourceName, value]));
+    const fetched = await fetchEntries(this.access, this.demand);
+    // An entry of ours stands for what was sent, however Google has rewritten it.
+    const sent = new Map(this.demand.records.map(({ resourceName, value }) => [resourceName, value]));
+    this.listed = new Map(fetched.map(({ resourceName, value }) => [resourceName, sent.get(resourceName) ?? value]));
 
     const names = this.names();
     const checked = [...this.records.values()].map((record): EntryRow => {
@@ -101,7 +94,7 @@ export class ExclusionList {
       };
     });
     await this.record(checked);
-    await saveForeignList(this.deps, this.access.customerId, this.foreign());
+    if (this.demand.kind.isScarce) await saveForeignList(this.deps, this.access.customerId, this.foreign());
   }
 
   /** The values must be among `ours()`. */
@@ -122,16 +115,25 @@ export class ExclusionList {
   }
 
   async create(values: string[]): Promise<Failures> {
-    const blank = { customerId: this.access.customerId, resourceName: null, listed: false, sentAt: null };
+    const { kind } = this.demand;
+    const blank = {
+      customerId: this.access.customerId,
+      list: kind.name,
+      resourceName: null,
+      listed: false,
+      sentAt: null,
+    };
     const before = values.map((value) => this.records.get(value) ?? { ...blank, value });
     await this.record(before.map((record) => ({ ...record, sentAt: this.deps.clock.now() })));
 
     const failures: Failures = new Map();
     const settled: EntryRow[] = [];
-    for (const [record, outcome] of await this.send(before, ({ value }) => createOperation(value))) {
+    for (const [record, outcome] of await this.send(before, ({ value }) => kind.createOperation(value))) {
       if (typeof outcome === 'string') {
+        // Google may answer with an entry that was there before, in a notation that we took for another. It is not ours.
+        const isNew = !this.listed.has(outcome);
         this.listed.set(outcome, record.value);
-        settled.push({ ...record, resourceName: outcome, listed: true, sentAt: null });
+        settled.push(isNew ? { ...record, resourceName: outcome, listed: true, sentAt: null } : record);
       } else {
         failures.set(record.value, outcome);
         if (outcome.meaning.kind !== 'uncertain') settled.push(record);
@@ -165,7 +167,7 @@ export class ExclusionList {
 
   private async record(rows: EntryRow[]): Promise<void> {
     const changed = rows.filter((row) => !isEqual(row, this.records.get(row.value)));
-    await saveEntries(this.deps.db, this.access.customerId, changed);
+    await saveEntries(this.deps.db, changed);
     for (const row of changed) {
       if (isVoid(row)) this.records.delete(row.value);
       else this.records.set(row.value, row);

@@ -16,7 +16,7 @@ export function valueOfEntry(ipAddress: string): string {
 }
 
 /** None for an entry in a notation that we cannot read. */
-function rangesOf({ value }: ListedEntry): BlockValue[] {
+export function rangesOf({ value }: { value: string }): BlockValue[] {
   return ipaddr.isValid(value) || ipaddr.isValidCIDR(value) ? [{ kind: 'range', value }] : [];
 }
 

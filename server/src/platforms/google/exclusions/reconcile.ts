@@ -14,7 +14,6 @@ import { blocksWith, isParked, type Demand, type DemandingBlock } from './demand
 import { lists } from './entries';
 import { ExclusionList, IN_DOUBT_FOR, type Failures } from './list';
 import { recordListFull } from './list-full';
-import { valuesHeldBy } from './notation';
 import { planChanges, type Plan } from './plan';
 
 interface Pass {
@@ -29,6 +28,8 @@ export interface PassResult {
   /** Reasons to come back, as pauses. Blocks that await a retry carry their own time. */
   pauses: number[];
   failure?: GoogleFailure;
+  /** The list was read, and no change to it failed. */
+  isChecked?: boolean;
 }
 
 /** The failures that concern one block. Any other concerns the account, and ends the pass. */
@@ -40,7 +41,7 @@ const REASON_OF_FAILURE: Partial<Record<Meaning['kind'], SyncReason>> = {
   list_full: 'no_slots',
 };
 
-const valuesOf = (blocks: DemandingBlock[]): string[] => blocks.map(({ value }) => value);
+const valuesOf = (blocks: { value: string }[]): string[] => blocks.map(({ value }) => value);
 
 function stopOnAccountFailure(failures: Failures): void {
   for (const failure of failures.values()) if (!REASON_OF_FAILURE[failure.meaning.kind]) throw failure;
@@ -64,7 +65,8 @@ function markListed({ list, states }: Pass, blocks: DemandingBlock[]): Promise<v
 export async function settleUnlisted(states: BlockStates, demand: Demand, stillListed: string[]): Promise<void> {
   const gone = (blocks: DemandingBlock[]): string[] => difference(valuesOf(blocks), blocksWith(blocks, stillListed));
   const unblocked = demand.released.filter(({ hasEnded }) => !hasEnded);
-  await states.finishRemoving(gone(demand.released), valuesOf(valuesHeldBy(demand.lastSeen.foreignList, unblocked)));
+  const stillExcluded = demand.kind.heldBy(demand.lastSeen.foreignList, valuesOf(unblocked));
+  await states.finishRemoving(gone(demand.released), valuesOf(stillExcluded));
   const allowed = gone(
     demand.wanted.filter(({ entries, syncReason }) => entries.length === 0 && syncReason !== 'allowlisted'),
   );
@@ -75,7 +77,7 @@ export async function settleUnlisted(states: BlockStates, demand: Demand, stillL
 async function compareWithList(pass: Pass): Promise<void> {
   const { demand, list, states } = pass;
   const wanted = new Set(demand.wanted.flatMap(({ entries }) => entries));
-  await list.read(demand.lastSeen, (value) => wanted.has(value));
+  await list.read((value) => wanted.has(value));
   const names = list.names();
   const outdated = demand.wanted.filter(
     (block) => block.entries.length > 0 && (block.syncState !== 'synced' || block.platformRef !== nameOf(block, names)),
@@ -104,7 +106,7 @@ async function makeRoom({ demand, list, states }: Pass, { remove, evict, passOve
 async function learnCapacity({ deps, link, demand, list }: Pass, failures: Failures): Promise<void> {
   const isRefusedAgain = ({ value, syncReason, syncAttempts }: DemandingBlock): boolean =>
     failures.get(value)?.meaning.kind === 'list_full' && syncReason === 'no_slots' && syncAttempts >= 2;
-  if (!demand.wanted.some(isRefusedAgain)) return;
+  if (!demand.kind.isScarce || !demand.wanted.some(isRefusedAgain)) return;
   await lists(deps.db).update(
     { fullWith: list.size, fullAt: deps.clock.now() },
     { where: { customerId: link.customerId } },
@@ -142,8 +144,8 @@ async function findLastingFailure({ demand, list }: Pass, access: AccountAccess)
 export async function reconcile(deps: Dependencies, link: Link, demand: Demand, usage: Usage): Promise<PassResult> {
   const isRetry = link.listFailures > 0 || demand.wanted.some(({ isDue, syncAttempts }) => isDue && syncAttempts > 0);
   const access = accessAccount(deps, link.connection, link, 'requested');
-  const list = new ExclusionList(deps, access, demand.records, isRetry);
-  const states = new BlockStates(deps, link);
+  const list = new ExclusionList(deps, access, demand, isRetry);
+  const states = new BlockStates(deps, link, demand.kind);
   const pass = { deps, link, demand, list, states };
   await compareWithList(pass);
 
@@ -154,7 +156,7 @@ export async function reconcile(deps: Dependencies, link: Link, demand: Demand, 
     unwanted: intersection(demand.orphans, list.ours()),
     budget: { requested: budgetFor('requested'), autoBlocks: budgetFor('autoBlocks'), imports: budgetFor('imports') },
   });
-  await recordListFull(deps, link.customerId, !plan.hasRoom);
+  if (demand.kind.isScarce) await recordListFull(deps, link.customerId, !plan.hasRoom);
   await states.explainWait('no_slots', blocksWith(demand.wanted, plan.withoutSlot));
   await states.explainWait('quota', blocksWith([...demand.wanted, ...demand.released], plan.withoutQuota));
 
@@ -162,7 +164,7 @@ export async function reconcile(deps: Dependencies, link: Link, demand: Demand, 
   const fitting = take(plan.create, demand.capacity - list.size);
   await states.countFailure('platform_error', blocksWith(demand.wanted, plan.create.slice(fitting.length)));
   const createFailures = [...(await createEntries(pass, fitting)).values()];
-  if (plan.hasRoom && demand.wanted.some(isParked)) {
+  if (demand.kind.isScarce && plan.hasRoom && demand.wanted.some(isParked)) {
     await states.offerFreedSlots({ alsoToImports: plan.hasRoomForImports });
   }
 
@@ -181,5 +183,5 @@ export async function reconcile(deps: Dependencies, link: Link, demand: Demand, 
   if (createFailures[0] && !failure) {
     deps.log.warn({ err: createFailures[0], connectionId: link.connectionId }, 'an exclusion was not made');
   }
-  return { pauses, failure };
+  return { pauses, failure, isChecked: !failure };
 }

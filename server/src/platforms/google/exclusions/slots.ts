@@ -9,7 +9,7 @@ import { findLinkOfDomain } from '../links';
 import { allotSlots, type Want } from './allot';
 import { storedClaims } from './claims';
 import { loadDemand } from './demand';
-import { capacityOf, entries, lists } from './entries';
+import { capacityOf, findEntries, lists } from './entries';
 
 /** How many of an import's addresses and ranges get no slot, whether they are saved yet or not. */
 export async function countWaiting(
@@ -52,7 +52,7 @@ export const slotsHandler = handle('getSlots', async (deps, { domain }) => {
   if (!list || connection.fault === 'account_unreachable') return NO_SLOTS;
 
   const { customerId, foreignEntries, readAt } = list;
-  const ours = await entries(db).findAll({ attributes: ['value'], where: { customerId, listed: true }, raw: true });
+  const ours = (await findEntries(db, customerId)).filter(({ listed }) => listed);
   const own = await blocks(db).findAll({
     attributes: ['source'],
     where: { domainId: domain.id, value: ours.map(({ value }) => value) },

@@ -1,11 +1,10 @@
 import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
-import { map } from 'lodash-es';
-import { Op, type Transaction } from 'sequelize';
+import { isEmpty, map } from 'lodash-es';
+import type { Transaction } from 'sequelize';
 import { shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job, type Timing } from '../../../core/jobs/job';
-import { blocks } from '../../../protection/blocks/model';
 import { requestSync } from '../../../protection/blocks/request-sync';
 import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
@@ -14,14 +13,17 @@ import { COST_OF_A_BLOCK, readUsage, requireAllowance, type Purpose } from '../q
 import { allotSlots, type Want } from './allot';
 import { BlockStates, RETRIES, retryPause } from './block-states';
 import { originOf, storedClaims } from './claims';
-import { blocksWith, isToBeSent, loadDemand, type Demand } from './demand';
+import { blocksWith, isToBeSent, type Demand } from './demand';
 import { finishLeaving } from './leaving';
 import { recordListFull } from './list-full';
 import { paceBurst } from './pacing';
+import { DEMAND_LOADERS } from './placement-demand';
 import { reconcile, settleUnlisted, type PassResult } from './reconcile';
 
 /** Nothing can be done until a person has mended the connection. */
 const STUCK: PassResult = { pauses: [] };
+/** There was no reason to ask Google. */
+const IN_LINE: PassResult = { pauses: [] };
 
 const waitingFor = (status: ConnectionStatus): SyncReason =>
   status === 'error' ? 'account_problem' : 'connection_expired';
@@ -33,7 +35,7 @@ async function handleFailure(
   failure: GoogleFailure,
 ): Promise<PassResult> {
   const { meaning } = failure;
-  const states = new BlockStates(deps, link);
+  const states = new BlockStates(deps, link, demand.kind);
   if (meaning.kind === 'quota') {
     await states.explainWait('quota');
     return { pauses: [meaning.wait] };
@@ -59,7 +61,7 @@ function purposeOf(link: Link, origins: Want['origin'][], needsUpkeep: boolean):
 /** The changes of state for which Google need not be asked. */
 async function settleWithoutGoogle(deps: Dependencies, link: Link, demand: Demand): Promise<void> {
   const { wanted, released, orphans, hasMore } = demand;
-  const states = new BlockStates(deps, link);
+  const states = new BlockStates(deps, link, demand.kind);
   await settleUnlisted(states, demand, orphans);
   const freed = wanted.filter(({ syncReason, entries }) => syncReason === 'allowlisted' && entries.length > 0);
   await states.resumeAllowlisted(map(freed, 'value'));
@@ -68,9 +70,11 @@ async function settleWithoutGoogle(deps: Dependencies, link: Link, demand: Deman
 
 async function runPass(deps: Dependencies, link: Link, demand: Demand): Promise<PassResult> {
   const { connection, customerId } = link;
+  // A scarce list is read even with nothing of ours on it, to count its free slots.
+  if (!demand.kind.isScarce && [demand.wanted, demand.released, demand.records].every(isEmpty)) return IN_LINE;
   await settleWithoutGoogle(deps, link, demand);
   if (connection.status !== 'connected' && !link.isLeaving) {
-    await new BlockStates(deps, link).explainWait(waitingFor(connection.status));
+    await new BlockStates(deps, link, demand.kind).explainWait(waitingFor(connection.status));
     // Another domain's token can still remove what this one has unblocked or allowed.
     if (demand.orphans.length > 0) await requestSync(deps, (await domainsOnAccount(deps.db, customerId)).workingIds);
     return STUCK;
@@ -81,31 +85,35 @@ async function runPass(deps: Dependencies, link: Link, demand: Demand): Promise<
   const needsUpkeep = (link.auditDue && !link.isLeaving) || demand.orphans.length > 0;
   const isInDoubt = !link.isLeaving && demand.records.some(({ sentAt }) => sentAt);
   if (!needsUpkeep && !isInDoubt && origins.length === 0) {
-    await recordListFull(deps, customerId, !hasRoom);
-    return { pauses: [] };
+    if (demand.kind.isScarce) await recordListFull(deps, customerId, !hasRoom);
+    return IN_LINE;
   }
   try {
     const usage = await readUsage(deps, { domainId: connection.domainId, customerId });
     requireAllowance(deps, usage, purposeOf(link, origins, needsUpkeep), COST_OF_A_BLOCK);
     // Until the pass has ended well, the list is not known to be right.
     await updateLink(deps.db, link, { auditDue: true });
-    const result = await reconcile(deps, link, demand, usage);
-    if (!result.failure) await updateLink(deps.db, link, { auditDue: link.isLeaving, listFailures: 0 });
-    return result;
+    return await reconcile(deps, link, demand, usage);
   } catch (error) {
     return handleFailure(deps, link, demand, asGoogleFailure(error));
   }
 }
 
-async function nextRetryTime({ db }: Dependencies, { connection }: Link, after: Date): Promise<Date[]> {
-  const where = { domainId: connection.domainId, syncState: 'failed', nextAttemptAt: { [Op.gt]: after } };
-  const time: Date | null = await blocks(db).min('nextAttemptAt', { where });
-  return time ? [time] : [];
+async function nextRetryTime(
+  { db }: Dependencies,
+  { connection }: Link,
+  { kind }: Demand,
+  after: Date,
+): Promise<Date[]> {
+  const sql = `select min(next_attempt_at) as time from ${kind.table}
+    where domain_id = $domainId and sync_state = 'failed' and next_attempt_at > $after`;
+  const [next] = await select<{ time: Date | null }>(db, sql, { domainId: connection.domainId, after });
+  return next?.time ? [next.time] : [];
 }
 
 /**
- * Brings an account's list in line with one domain's blocks, using that domain's own token: its blocks reach the
- * account only for as long as the token does.
+ * Brings an account's lists in line with one domain's blocks and excluded placements, using that domain's own token:
+ * they reach the account only for as long as the token does.
  */
 export const syncExclusions: Job<LinkKey> = {
   name: 'syncExclusions',
@@ -117,21 +125,26 @@ export const syncExclusions: Job<LinkKey> = {
     if (!link) return;
 
     const startedAt = clock.now();
-    const result = await runPass(deps, link, await loadDemand(deps, link));
-    if (result.failure) {
-      log.warn(
-        { err: result.failure, connectionId: key.connectionId },
-        'an exclusion list could not be brought in line',
-      );
-      await updateLink(db, link, { listFailures: link.listFailures + 1 });
+    const results: PassResult[] = [];
+    const retryTimes: Date[] = [];
+    for (const loadDemand of DEMAND_LOADERS) {
+      const demand = await loadDemand(deps, link);
+      const result = await runPass(deps, link, demand);
+      if (result !== IN_LINE) results.push(result);
+      if (result !== STUCK) retryTimes.push(...(await nextRetryTime(deps, link, demand, startedAt)));
     }
-    if (link.isLeaving && result.pauses.length === 0) return finishLeaving(deps, link);
-    if (result === STUCK) return;
 
-    const times = [
-      ...result.pauses.map((pause) => shift(clock.now(), pause)),
-      ...(await nextRetryTime(deps, link, startedAt)),
-    ];
+    const failure = results.find((result) => result.failure)?.failure;
+    if (failure) {
+      log.warn({ err: failure, connectionId: key.connectionId }, 'an exclusion list could not be brought in line');
+      await updateLink(db, link, { listFailures: link.listFailures + 1 });
+    } else if (results.length > 0 && results.every(({ isChecked }) => isChecked)) {
+      await updateLink(db, link, { auditDue: link.isLeaving, listFailures: 0 });
+    }
+    const pauses = results.flatMap((result) => result.pauses);
+    if (link.isLeaving && pauses.length === 0) return finishLeaving(deps, link);
+
+    const times = [...pauses.map((pause) => shift(clock.now(), pause)), ...retryTimes];
     if (times.length > 0) await requestLinkSync(deps, link, { runAt: new Date(Math.min(...times.map(Number))) });
   },
 };

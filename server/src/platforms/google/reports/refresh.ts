@@ -14,6 +14,7 @@ import { findLink, keyOf, STAYING_LINKS, updateLink, type Link, type LinkKey } f
 import { readUsage, requireAllowance } from '../quota';
 import { confirmClicks } from './clicks';
 import { fetchFigures } from './figures';
+import { fetchPlacementDays } from './placements';
 import { refreshInterval, scopeOfRefresh } from './timing';
 
 /** A queued refresh that has set no new time after this long is queued again. */
@@ -55,7 +56,10 @@ async function refresh(deps: Dependencies, link: Link): Promise<void> {
   const access = accessAccount(deps, connection, link, purpose);
   const { span, clicksSince, longReportDay } = scopeOfRefresh(clock.now(), timeZone, { ...link, syncAt: lastSyncAt });
   if (status === 'error' || (longReportDay && link.longReportDay)) await recheckAccount(deps, link, access);
-  if (!(await storeFigures(deps, connection, await fetchFigures(access, span, longReportDay !== null)))) return;
+  const isLong = longReportDay !== null;
+  const figures = await fetchFigures(access, span, isLong);
+  const placementDays = await fetchPlacementDays(deps, access, { domainId, span, isLong });
+  if (!(await storeFigures(deps, connection, { ...figures, placementDays }))) return;
   if (longReportDay) await updateLink(db, link, { longReportDay });
   await confirmClicks(deps, access, { domainId, timeZone, since: clicksSince });
 }

@@ -36,8 +36,8 @@ export function scopeOfRefresh(
   return { span: { from, to: today }, clicksSince, longReportDay: isLong ? night : null };
 }
 
-// Campaign days, keyword days, one or two days of clicks and now and then the list; and what the long refresh adds.
-const COST = { refresh: 4, daily: 5 };
+// Campaigns, keywords, placements, one or two days of clicks and now and then the lists; and what the long refresh adds.
+const COST = { refresh: 5, daily: 5 };
 /** Reports aim below the point at which they are stopped, and leave blocks at least `forBlocks`. */
 const SHARE = { planned: 0.85, forBlocks: 0.35 };
 

@@ -5,6 +5,7 @@ import type { AccountAccess } from '../access';
 import { loadDemand } from '../exclusions/demand';
 import { findEntries, findList, saveForeignList, type ListedEntry } from '../exclusions/entries';
 import { fetchEntries } from '../exclusions/list';
+import { ADDRESSES } from '../exclusions/list-kinds';
 import { requestAudit } from '../exclusions/sync';
 import type { Link } from '../links';
 
@@ -25,7 +26,8 @@ async function readFromGoogle(deps: Dependencies, link: Link, access: AccountAcc
   const { db } = deps;
   const { customerId } = link;
   const [stored, recordsBefore] = [await readStored(deps, link), await findEntries(db, customerId)];
-  const listed = await fetchEntries(access, await findList(db, customerId), recordsBefore);
+  const lastSeen = await findList(db, customerId);
+  const listed = await fetchEntries(access, { kind: ADDRESSES, lastSeen, records: recordsBefore });
   const records = [...recordsBefore, ...(await findEntries(db, customerId))];
   const names = new Set(map(records, 'resourceName'));
   const beingSent = new Set(records.flatMap(({ sentAt, value }) => (sentAt ? value : [])));

@@ -58,12 +58,13 @@ export async function removeForeignEntries(
 
   const adopted = kept.map(({ value, resourceName }) => ({
     customerId,
+    list: 'addresses' as const,
     value,
     resourceName,
     listed: true,
     sentAt: null,
   }));
-  await saveEntries(deps.db, customerId, adopted);
+  await saveEntries(deps.db, adopted);
   await forgetForeign(deps, link, [...removed, ...kept]);
   return { removed: removed.length, kept: kept.length, failed: unneeded.length - removed.length };
 }

@@ -1,5 +1,7 @@
 import type { Store } from '../../../core/db/store';
 import { BlockLookup, type Blocking } from '../../blocks/auto/block-lookup';
+import { lookUpSuspects } from '../../placements/lookup';
+import type { SuspectPlacement } from '../../scoring/evidence';
 import type { DomainHistory } from '../../scoring/history/domain-history';
 import type { Histories } from '../../scoring/history/keys';
 import { historiesIn } from '../../scoring/history/store';
@@ -12,6 +14,7 @@ export interface RecalledVisit extends ChangedVisit {
   history: DomainHistory;
   historyKeys: Histories<number>;
   blocking: Blocking;
+  suspect: SuspectPlacement | undefined;
 }
 
 export interface Recalled {
@@ -19,7 +22,7 @@ export interface Recalled {
   histories: Map<string, DomainHistory>;
 }
 
-/** Gives each visit its domain's earlier clicks, and the blocks and allowlist entries around its visitor. */
+/** Gives each visit its domain's earlier clicks, its placement's verdict, and the blocks and allowlist entries around it. */
 export async function recall(store: Store, loaded: Loaded, hits: PlacedHit[]): Promise<Recalled> {
   const keyed = hits
     .flatMap(({ changed }) => changed)
@@ -33,7 +36,9 @@ export async function recall(store: Store, loaded: Loaded, hits: PlacedHit[]): P
     });
   // `load` went by each hit alone. Now and then its session has another address or knows more of the device.
   const missing = keyed.flatMap(({ isLoaded, keys }) => (isLoaded ? [] : keys));
-  const context = [loaded.context, await findContext(store, missing)];
+  const clicks = keyed.map(({ changed }) => changed.session.click);
+  const [missed, suspectOf] = await Promise.all([findContext(store, missing), lookUpSuspects(store, clicks)]);
+  const context = [loaded.context, missed];
 
   const historyRows = context.flatMap((rows) => rows.histories);
   const histories = historiesIn([...loaded.domains.keys()], loaded.baselines, historyRows);
@@ -42,6 +47,7 @@ export async function recall(store: Store, loaded: Loaded, hits: PlacedHit[]): P
     history: histories.get(keys.domainId) as DomainHistory,
     historyKeys: keys.historyKeys,
     blocking: blocks.around(keys),
+    suspect: suspectOf(changed.session.click),
     ...changed,
   }));
   return { visits, histories };

@@ -19,10 +19,10 @@ function isProxy(deps: Dependencies, { cause, visit: { ip, network, evidence } }
 
 /** Gives the session its score and reasons. Null when the verdict stays as it was. */
 export function score(deps: Dependencies, recalled: RecalledVisit): ScoredVisit | null {
-  const { session, visit, effect, history, historyKeys, blocking } = recalled;
+  const { session, visit, effect, history, historyKeys, blocking, suspect } = recalled;
   const { allowed } = blocking;
   const unroutable = isProxy(deps, recalled);
-  const assessment = assess(history, visit, { keys: historyKeys, allowed, unroutable });
+  const assessment = assess(history, visit, { keys: historyKeys, allowed, unroutable, suspect });
   // A conversion from outside the visit may be a stranger's doing, so it never adds points.
   if (effect === 'credited' && assessment.verdict.riskScore > session.riskScore) return null;
   const wasFake = session.click?.fake ?? false;

@@ -1,0 +1,134 @@
+import {
+  isExcludable,
+  MAX_PLACEMENTS_AT_ONCE,
+  parsePlacement,
+  percentage,
+  type DaySpan,
+  type Placement,
+  type PlacementFilter,
+} from '@clickweir/contract';
+import { map, maxBy, pick, sumBy } from 'lodash-es';
+import { Type } from 'typebox';
+import { handle } from '../../accounts/handler';
+import { select } from '../../core/db/sql';
+import type { Dependencies } from '../../core/dependencies';
+import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
+import { findAccount } from '../../protection/connections/ad-accounts';
+import { readReportedDays, readSeenPlacements, REPORTED_DAYS } from '../../protection/placements/counts';
+import { reviewBeforeRead } from '../../protection/placements/jobs';
+import {
+  placementExclusions,
+  presentExclusion,
+  suspectPlacements,
+  SUSPICION_FIELDS,
+} from '../../protection/placements/model';
+import { NO_COUNTS } from '../../protection/rollups/days';
+import { TOTALS_OVER_SPAN } from '../../protection/rollups/running-totals';
+import { flushedPeriod } from './period';
+
+const SUSPECTS = 'suspect_placements where domain_id = $domainId and cleared_at is null';
+const EXCLUSIONS = 'placement_exclusions where domain_id = $domainId';
+
+const FILTERS: Record<PlacementFilter, string> = {
+  all: 'true',
+  suspects: `value in (select value from ${SUSPECTS})`,
+  excluded: `value in (select value from ${EXCLUSIONS})`,
+};
+
+// Grouping joins ids to names without a nested loop, which a new domain's missing statistics would bring about.
+const SEEN = `
+  select max(value) as value, sum(fake) as fake, sum(seen) as seen
+    from (select value_id, null as value, "fakeClicks" as fake, "adClicks" as seen from (${TOTALS_OVER_SPAN}) totals
+          union all
+          select value_id, value, 0, 0 from list_values where domain_id = $domainId and dimension = $dimension) parts
+   group by value_id having sum(seen) > 0`;
+
+const Negated = Type.Integer({ minimum: Number.MIN_SAFE_INTEGER, maximum: 0 });
+const Position = Type.Tuple([Negated, Negated, Negated, Negated, Type.String({ maxLength: 300 })]);
+
+/** Suspects and exclusions are listed even without a click in the span. The counts are negated so that all ascend. */
+const ranked = (filter: PlacementFilter, hasCursor: boolean): string => `
+  select value, json_build_array(suspect, fake, seen, reported, value) as position
+    from (select value, -sum(suspect) as suspect, -sum(fake) as fake, -sum(seen) as seen, -sum(reported) as reported
+            from (select value collate "C", 0 as suspect, fake, seen, 0 as reported from (${SEEN}) seen
+                  union all select value, 0, 0, 0, clicks from ${REPORTED_DAYS}
+                  union all select value, 1, 0, 0, 0 from ${SUSPECTS}
+                  union all select value, 0, 0, 0, 0 from ${EXCLUSIONS}) parts
+           where (${FILTERS[filter]}) is true group by value) placements
+   ${hasCursor ? 'where (suspect, fake, seen, reported, value) > ($suspect, $fake, $seen, $reported, $value)' : ''}
+   order by suspect, fake, seen, reported, value limit $limit`;
+
+async function describe(deps: Dependencies, domainId: string, span: DaySpan, values: string[]): Promise<Placement[]> {
+  const where = { domainId, value: values };
+  const [seen, reported, suspects, exclusions] = await Promise.all([
+    readSeenPlacements(deps, domainId, span, values).then((rows) => new Map(rows.map((row) => [row.value, row]))),
+    readReportedDays(deps, domainId, span, values),
+    suspectPlacements(deps.db).findAll({ where: { ...where, clearedAt: null }, raw: true }),
+    placementExclusions(deps.db).findAll({ where, raw: true }),
+  ]);
+  return values.map((value) => {
+    const parsed = parsePlacement(value);
+    const counts = pick(seen.get(value) ?? NO_COUNTS, 'adClicks', 'fakeClicks', 'readers', 'conversions');
+    const isItsOwn = (row: { value: string }): boolean => row.value === value;
+    const [days, suspect, exclusion] = [reported.filter(isItsOwn), suspects.find(isItsOwn), exclusions.find(isItsOwn)];
+    return {
+      value,
+      kind: parsed?.kind ?? null,
+      name: maxBy(days, 'day')?.name ?? null,
+      ...counts,
+      fraudRate: percentage(counts.fakeClicks, counts.adClicks),
+      reportedClicks: days.length > 0 ? sumBy(days, 'clicks') : null,
+      costMicros: days.length > 0 ? sumBy(days, 'costMicros') : null,
+      suspect: Boolean(suspect),
+      suspicion: suspect ? pick(suspect, SUSPICION_FIELDS) : null,
+      excludable: isExcludable(parsed),
+      excluded: exclusion !== undefined && exclusion.syncState !== 'removing',
+      exclusion: exclusion ? presentExclusion(exclusion) : null,
+    };
+  });
+}
+
+async function findOpenSuspects(
+  { db }: Dependencies,
+  domainId: string,
+): Promise<{ value: string; confirmed: boolean }[]> {
+  const rows = await select<{ value: string; confirmed: boolean }>(
+    db,
+    `select value, confirmed from ${SUSPECTS} and value not in (select value from ${EXCLUSIONS} and sync_state <> 'removing')
+      order by confirmed desc, clicks desc, value limit ${MAX_PLACEMENTS_AT_ONCE}`,
+    { domainId },
+  );
+  return rows.filter(({ value }) => isExcludable(parsePlacement(value)));
+}
+
+export const placementsHandler = handle('listPlacements', async (deps, { domain, query }) => {
+  const domainId = domain.id;
+  const after = readCursor(Position, query.cursor);
+  const [suspect, fake, seen, reported, value] = after ?? [];
+  const period = await flushedPeriod(deps, domain, query);
+  if (!after) await reviewBeforeRead(deps, domainId);
+
+  const bind = {
+    domainId,
+    platform: 'google',
+    dimension: 'googlePlacement',
+    ...period,
+    limit: fetchLimit(query.limit),
+  };
+  const [rows, openSuspects, account] = await Promise.all([
+    select<{ value: string; position: unknown }>(deps.db, ranked(query.filter ?? 'all', Boolean(after)), {
+      ...bind,
+      ...{ suspect, fake, seen, reported, value },
+    }),
+    findOpenSuspects(deps, domainId),
+    findAccount(deps, domainId, 'google'),
+  ]);
+  const { items, nextCursor } = toPage(rows, query.limit, ({ position }) => position);
+  return {
+    items: await describe(deps, domainId, period, map(items, 'value')),
+    nextCursor,
+    currency: account?.currency ?? null,
+    openSuspects: map(openSuspects, 'value'),
+    unconfirmedSuspects: openSuspects.filter(({ confirmed }) => !confirmed).length,
+  };
+});
