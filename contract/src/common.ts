@@ -24,7 +24,8 @@ export function Page<Item extends TSchema>(
 /** Schema options for request bodies: a misspelt field is refused, not ignored. */
 export const closed = { additionalProperties: false } as const;
 
-export const Id = Type.String({ pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$' });
+export const UUID = '[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
+export const Id = Type.String({ pattern: `^${UUID}$` });
 export const Timestamp = Type.String({ format: 'date-time' });
 export const Day = Type.String({ format: 'date' });
 export const Count = Type.Integer({ minimum: 0 });

@@ -1,14 +1,24 @@
-import { MAX_BLOCKS_REMOVED, parseBlockValue, type Block, type LeadLabel, type RouteBody } from '@clickweir/contract';
+import {
+  MAX_ADDRESSES_ADDED,
+  MAX_BLOCKS_REMOVED,
+  parseBlockValue,
+  type Block,
+  type LeadLabel,
+  type RouteBody,
+} from '@clickweir/contract';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import { useMemo } from 'react';
 import type { AppStore } from '@/store';
 import { useAppStore } from '@/store/hooks';
 import { queueAndWait, queueChange, type QueueResult } from '@/store/queue/saga';
+import type { BulkRoute } from '@/store/queue/slice';
 
 export interface QueuedActions {
   /** A refusal that comes while the caller waits is the caller's to show. */
   block: (block: RouteBody<'createBlock'>) => Promise<QueueResult>;
+  /** Blocks or allows many addresses. It gives the result of each call that this takes. */
+  addAddresses: (name: BulkRoute, body: RouteBody<BulkRoute>) => Promise<QueueResult[]>;
   unblock: (block: Pick<Block, 'id' | 'value'>) => void;
   /** The blocks are one domain's. */
   unblockMany: (blocks: Block[]) => void;
@@ -26,6 +36,11 @@ function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
       const parsed = parseBlockValue(typed.kind, typed.value);
       const body = 'fault' in parsed ? typed : { ...typed, ...parsed };
       return run(() => queueAndWait({ name: 'createBlock', input: { body } }, body.value));
+    },
+    addAddresses(name, body) {
+      const send = (addresses: string[]): Promise<QueueResult> =>
+        run(() => queueAndWait({ name, input: { body: { ...body, addresses } } }, addresses.join(', ')));
+      return Promise.all(chunk(body.addresses, MAX_ADDRESSES_ADDED).map(send));
     },
     unblock,
     unblockMany(blocks) {

@@ -17,6 +17,7 @@ export type SyncState = Static<typeof SyncState>;
 export const MAX_MANUAL_BLOCKS = 5000;
 export const MAX_ALLOWLIST_ENTRIES = 500;
 export const MAX_BLOCKS_REMOVED = 1000;
+export const MAX_ADDRESSES_ADDED = 200;
 export const MAX_IMPORT_BYTES = 1024 * 1024;
 
 const TypedValue = Type.String({ minLength: 1, maxLength: 100 });
@@ -112,6 +113,30 @@ export const blockProblemDetails = {
 
 const Removal = Type.Object({ removing: Type.Integer({ description: 'How many blocks began their way out' }) });
 
+const Addresses = Type.Object(
+  { domainId: Id, addresses: Type.Array(TypedValue, { minItems: 1, maxItems: MAX_ADDRESSES_ADDED }) },
+  closed,
+);
+
+/** What became of several addresses. One that was there already is neither added nor refused. */
+export const AddedAddresses = Type.Object({
+  added: Count,
+  refused: Type.Array(
+    Type.Object({
+      address: Type.String(),
+      code: Type.Enum([
+        'not_public',
+        'allowlisted',
+        'too_many_blocks',
+        'allowlist_full',
+        'costly_split',
+        'no_room_to_split',
+      ]),
+    }),
+  ),
+});
+export type AddedAddresses = Static<typeof AddedAddresses>;
+
 const ofBlock = { access: 'user', domainFrom: 'block', params: IdParams } as const;
 
 export const blockRoutes = {
@@ -141,6 +166,15 @@ export const blockRoutes = {
     body: Type.Object({ domainId: Id, kind: BlockKind, value: TypedValue }, closed),
     status: 201,
     response: Block,
+  }),
+  blockAddresses: route({
+    method: 'post',
+    path: '/blocks/add',
+    summary: 'Block several addresses at once. Their auto blocks become permanent',
+    access: 'user',
+    domainFrom: 'body',
+    body: Addresses,
+    response: Type.Object({ ...AddedAddresses.properties, waiting: ImportResult.properties.waiting }),
   }),
   makeBlockPermanent: route({
     ...ofBlock,
@@ -230,6 +264,15 @@ export const blockRoutes = {
     ),
     status: 201,
     response: AllowlistEntry,
+  }),
+  allowAddresses: route({
+    method: 'post',
+    path: '/allowlist/add',
+    summary: 'Allow several addresses at once, except those that would take a costly split of a blocked range',
+    access: 'user',
+    domainFrom: 'body',
+    body: Addresses,
+    response: AddedAddresses,
   }),
   deleteAllowlistEntry: route({
     method: 'delete',

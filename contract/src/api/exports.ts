@@ -1,23 +1,10 @@
 import { Type, type Static } from 'typebox';
-import {
-  ClickPlatform,
-  Count,
-  Day,
-  DeviceType,
-  DomainQuery,
-  Id,
-  Locale,
-  Micros,
-  Nullable,
-  Page,
-  paging,
-  Platform,
-  Score,
-  Timestamp,
-} from '../common';
-import { Reason } from '../reasons';
+import { Count, Day, DomainQuery, Id, Locale, Micros, Nullable, Platform } from '../common';
 import { route } from '../route';
-import { fraudFigures, Period, PricedClicks, rangeQuery, reportHeading, SavedClicks } from './figures';
+import { fraudFigures, PricedClicks, rangeQuery, reportHeading, SavedClicks } from './figures';
+import { ledgerRoutes } from './ledger';
+
+export * from './ledger';
 
 /** One campaign's clicks on one day. Each counts at `cpcMicros`, or for nothing without one. */
 export const SavingsDay = Type.Object({
@@ -62,37 +49,6 @@ export const Savings = Type.Object({
 });
 export type Savings = Static<typeof Savings>;
 
-export const VERDICTS = ['fake', 'valid'] as const;
-export type Verdict = (typeof VERDICTS)[number];
-
-export const LedgerClick = Type.Object({
-  id: Id,
-  visitorId: Id,
-  at: Timestamp,
-  platform: Nullable(ClickPlatform),
-  clickId: Nullable(Type.String({ description: 'The gclid or fbclid' })),
-  ip: Type.String(),
-  country: Nullable(Type.String()),
-  deviceType: DeviceType,
-  campaignId: Nullable(Type.String()),
-  campaignName: Nullable(Type.String()),
-  keyword: Nullable(Type.String()),
-  network: Nullable(Type.String()),
-  placement: Nullable(Type.String()),
-  verdict: Type.Enum(VERDICTS),
-  riskScore: Score,
-  reasons: Type.Array(Reason),
-  sources: Type.Array(Type.Enum(['tracker', 'log']), { description: 'Who saw the click' }),
-  underBlock: Type.Boolean(),
-  denied: Type.Boolean({ description: 'From a blocked device: billed, but not among the ad clicks' }),
-  confirmed: Nullable(
-    Type.Boolean({
-      description: "Whether Google's click report lists it, which is no verdict. Null when it was never looked up",
-    }),
-  ),
-});
-export type LedgerClick = Static<typeof LedgerClick>;
-
 /** How far back Google investigates. */
 export const REFUND_DAYS = 60;
 
@@ -120,30 +76,19 @@ const RefundQuery = Type.Object({
   customerId: Type.Optional(Type.String({ maxLength: 20, description: 'One of `accounts`; by default the first' })),
   locale: Type.Optional(Locale),
 });
-const ledgerQuery = { ...rangeQuery, verdict: Type.Optional(Type.Enum(VERDICTS)) };
 export const MailLinkQuery = Type.Object({ token: Type.String({ maxLength: 200 }) });
 
 const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as const;
 const csvExport = { ...domainRead, produces: 'text/csv', heavy: true } as const;
 
 export const exportRoutes = {
+  ...ledgerRoutes,
   getSavings: route({
     ...domainRead,
     path: '/savings',
     summary: 'Savings and the spend on fake clicks, with their working',
     query: Type.Object(rangeQuery),
     response: Savings,
-  }),
-  listClicks: route({
-    ...domainRead,
-    path: '/clicks',
-    summary: 'The ledger: every ad click and every click from a blocked device, newest first',
-    query: Type.Object({ ...ledgerQuery, ...paging }),
-    response: Type.Object({
-      ...Page(LedgerClick).properties,
-      period: Period,
-      totals: Type.Object({ ...fraudFigures, deniedClicks: Count }),
-    }),
   }),
   getRefundPack: route({
     ...domainRead,
@@ -165,12 +110,6 @@ export const exportRoutes = {
     path: '/refund-pack/clicks.csv',
     summary: "The clicks behind the refund pack's summary",
     query: RefundQuery,
-  }),
-  exportClicks: route({
-    ...csvExport,
-    path: '/exports/clicks.csv',
-    summary: 'One row for each click of the ledger',
-    query: Type.Object(ledgerQuery),
   }),
   exportKeywords: route({
     ...csvExport,

@@ -5,7 +5,6 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
-import { Tick } from '@/components/ui/Tick';
 import { useFormat } from '@/hooks/useFormat';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -26,10 +25,6 @@ export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode
   const { id, kind, value, source, reason, syncState, syncReason, createdAt, expiresAt } = block;
   const when = unbroken(format.relative(expiresAt ?? createdAt));
   const subtitle = joinFacts(t(`blocks.source.${source}`), expiresAt ? t('blocks.ends', { when }) : when);
-  const look =
-    selected === undefined
-      ? { icon: KIND_ICONS[kind] }
-      : ({ role: 'checkbox', 'aria-checked': selected, leading: <Tick checked={selected} /> } as const);
   return (
     <SwipeRow
       itemId={id}
@@ -42,7 +37,8 @@ export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode
       {(press) => (
         <ListRow
           testID="block"
-          {...look}
+          icon={KIND_ICONS[kind]}
+          selected={selected}
           title={value}
           subtitle={subtitle}
           trailing={<Pill label={t(`blocks.state.${syncState}`)} tone={SYNC_TONES[syncState]} />}

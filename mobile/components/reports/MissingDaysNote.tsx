@@ -1,3 +1,4 @@
+import type { Dates } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -6,10 +7,11 @@ import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Says where the figures, the single clicks and the platforms' figures end, when the range goes further back. */
-export function MissingDaysNote(): ReactNode {
+export function MissingDaysNote({ dates }: { dates?: Dates }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data } = useQuery('getReportDays', { query: useReportScope() }, { everyMs: null });
+  const { domainId, ...chosen } = useReportScope();
+  const { data } = useQuery('getReportDays', { query: { domainId, ...(dates ?? chosen) } }, { everyMs: null });
   if (!data) return null;
 
   const { period, firstDay, clicksSince, accounts } = data;

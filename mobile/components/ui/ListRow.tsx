@@ -8,6 +8,7 @@ import { Inline } from './Inline';
 import { Pill, type PillProps } from './Pill';
 import { RowContent } from './RowContent';
 import { Text } from './Text';
+import { Tick } from './Tick';
 import { Touchable } from './Touchable';
 
 interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'testID' | 'children'> {
@@ -22,11 +23,17 @@ interface ListRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'aria-che
   trailing?: ReactNode;
   /** A score, a switch or a glyph, which always stays at the side. */
   accessory?: ReactNode;
+  /** Given while rows are being selected. It makes the row a checkbox. */
+  selected?: boolean;
   onPress?: () => void;
 }
 
 /** One item of a list, on a bordered surface of its own. */
-export function ListRow(props: ListRowProps): ReactNode {
+export function ListRow({ selected, ...given }: ListRowProps): ReactNode {
+  const props: ListRowProps =
+    selected === undefined
+      ? given
+      : { ...given, role: 'checkbox', 'aria-checked': selected, leading: <Tick checked={selected} /> };
   const { title, subtitle, leading, icon, tone, pills = [], trailing, accessory, onPress, children, ...rest } = props;
   const content = (
     <RowContent

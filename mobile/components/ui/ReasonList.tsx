@@ -12,6 +12,7 @@ export interface WordedReason {
   title: string;
   detail?: string;
   points: number;
+  onPress?: () => void;
 }
 
 interface ReasonListProps {
@@ -35,13 +36,14 @@ export function ReasonList({ title, reasons, empty }: ReasonListProps): ReactNod
   return (
     <RowGroup title={title}>
       {reasons.length === 0 && <SettingsRow icon="shield-check" tone="good" label={empty} />}
-      {reasons.map(({ icon, title: label, detail, points }) => (
+      {reasons.map(({ icon, title: label, detail, points, onPress }) => (
         <SettingsRow
           key={`${label} ${detail}`}
           icon={icon}
           tone={toneOf(points)}
           label={label}
           hint={detail}
+          onPress={onPress}
           control={
             <Text variant="strong" color={toneOf(points)}>
               {signed(points)}

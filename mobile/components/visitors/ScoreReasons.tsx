@@ -14,14 +14,21 @@ const ICONS: Record<ReasonGroup, IconName> = {
   favour: 'user-check',
 };
 
+interface ScoreReasonsProps {
+  reasons: Reason[];
+  /** Shows the clicks that share a reason. */
+  onFilter?: (filter: { reason: string }) => void;
+}
+
 /** The evidence behind a visit's score, in the user's language. */
-export function ScoreReasons({ reasons }: { reasons: Reason[] }): ReactNode {
+export function ScoreReasons({ reasons, onFilter }: ScoreReasonsProps): ReactNode {
   const { t, locale } = useTranslation();
   const format = useFormat();
   const worded = reasons.map((reason) => ({
     ...wordReason(reason, locale, format),
     icon: ICONS[reasonGroup(reason.code)],
     points: reason.points,
+    onPress: onFilter && reasonGroup(reason.code) !== 'favour' ? () => onFilter({ reason: reason.code }) : undefined,
   }));
   return <ReasonList title={t('visitor.why')} reasons={worded} empty={t('visitor.noReasons')} />;
 }

@@ -33,7 +33,7 @@ const WORTH_RETRYING: Failure['code'][] = [
   ...SERVER_FAULTS,
 ];
 
-export type QueueResult = { status: 'sent' | 'queued' } | { status: 'refused'; error: Failure };
+export type QueueResult = { status: 'sent' | 'queued'; answer?: unknown } | { status: 'refused'; error: Failure };
 
 const selectFirst = ({ queue }: RootState): QueuedChange | undefined => queue.waiting[0];
 
@@ -119,7 +119,12 @@ export function queueChange(request: QueuedRequest, subject?: string): ReturnTyp
 export function* queueAndWait(request: QueuedRequest, subject: string): SagaGenerator<QueueResult> {
   const { id } = (yield* put(queueChange(request, subject))).payload;
   const isWaiting = ({ queue }: RootState): boolean => queue.waiting.some((change) => change.id === id);
-  yield* waitUntil((state) => state.device.isOffline || state.queue.isStalled || !isWaiting(state));
+  const isAcceptance = (action: unknown): boolean => changeAccepted.match(action) && action.payload.id === id;
+  const { accepted } = yield* race({
+    accepted: take<ReturnType<typeof changeAccepted>>(isAcceptance),
+    ended: waitUntil((state) => state.device.isOffline || state.queue.isStalled || !isWaiting(state)),
+  });
+  if (accepted) return { status: 'sent', answer: accepted.payload.answer };
   if (yield* read((state) => isWaiting(state) || !state.session.user)) return { status: 'queued' };
 
   const refusal = yield* read(({ queue }) => queue.refusals.find(({ change }) => change.id === id));

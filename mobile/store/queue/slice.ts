@@ -1,11 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { isAnswerTo } from '@/services/answer-checks';
 import type { ApiRequest, Failure } from '@/services/api';
 import { changeAccepted } from '../reads/slice';
 import { sessionEnded } from '../session/slice';
 
-type QueuedRoute = 'createBlock' | 'deleteBlock' | 'removeBlocks' | 'labelLead' | 'readNotification' | 'updateMe';
+export type BulkRoute = 'blockAddresses' | 'allowAddresses';
+type QueuedRoute =
+  BulkRoute | 'createBlock' | 'deleteBlock' | 'removeBlocks' | 'labelLead' | 'readNotification' | 'updateMe';
 export type QueuedRequest = { [Name in QueuedRoute]: ApiRequest<Name> }[QueuedRoute];
 
 type NewChange = QueuedRequest & {
@@ -39,6 +42,16 @@ const initialState: QueueState = { waiting: [], isStalled: false, refusals: [] }
 /** Unblocking a block that was itself still waiting names it by the id of that change. */
 function undoes(change: QueuedChange, id: string | undefined): change is QueuedChange & ApiRequest<'deleteBlock'> {
   return change.name === 'deleteBlock' && change.input.params.id === id;
+}
+
+/** A change of many addresses is accepted even though some of them are refused. */
+function refusalsWithin(change: QueuedChange | undefined, answer: unknown): Refusal[] {
+  if (change?.name !== 'blockAddresses' && change?.name !== 'allowAddresses') return [];
+  if (!isAnswerTo(change.name, answer)) return [];
+  return Object.entries(groupBy(answer.refused, 'code')).map(([code, refused]) => ({
+    change: { ...change, id: `${change.id}-${code}`, subject: refused.map(({ address }) => address).join(', ') },
+    error: { code: code as Failure['code'] },
+  }));
 }
 
 export const queueSlice = createSlice({
@@ -80,6 +93,8 @@ export const queueSlice = createSlice({
       .addCase(sessionEnded, () => initialState)
       .addCase(changeAccepted, (state, { payload: { id, answer } }) => {
         if (!id) return;
+        const accepted = state.waiting.find((change) => change.id === id);
+        state.refusals.push(...refusalsWithin(accepted, answer));
         for (const change of state.waiting) {
           if (undoes(change, id) && isAnswerTo('createBlock', answer)) change.input.params.id = answer.id;
         }

@@ -2,7 +2,7 @@ import type { Module } from '../core/module';
 import { backtestHandlers } from './backtests/routes';
 import { exportHandlers } from './exports/routes';
 import { reportDaysHandler } from './figures/report-days';
-import { ledgerHandler } from './ledger/ledger';
+import { ledgerHandlers } from './ledger/routes';
 import { refundHandlers } from './refund/routes';
 import { avoidedSpendHandler } from './savings/avoided-spend';
 import { savingsHandler } from './savings/savings';
@@ -13,7 +13,7 @@ export const reportingModule: Module = {
     reportDaysHandler,
     savingsHandler,
     avoidedSpendHandler,
-    ledgerHandler,
+    ...ledgerHandlers,
     ...refundHandlers,
     ...exportHandlers,
     ...backtestHandlers,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { withStore } from '../../src/core/db/store';
 import type { Dependencies } from '../../src/core/dependencies';
 import { queueChanges } from '../../src/protection/rollups/changes';
+import { copiesFor } from '../../src/protection/traffic/click-copies';
 import {
   clicks,
   isAdClick,
@@ -25,8 +26,9 @@ export async function readSessions({ db }: Dependencies, domainId: string) {
   return (await withClicks(db, rows)).map(flatten);
 }
 
+const clickOf = (flat: FlatSession) => ({ ...flat, ...copiesFor(flat, flat.visitorIsp ?? null) });
 const unflatten = (flat: FlatSession | null) =>
-  flat && { ...flat, click: flat.platform && (flat.adClick || flat.denied) ? flat : null };
+  flat && { ...flat, click: flat.platform && (flat.adClick || flat.denied) ? clickOf(flat) : null };
 
 /** An honest Google ad click, unless `fields` say otherwise. */
 export function session(domainId: string, at: Date | string, fields: Partial<FlatSession> = {}): FlatSession {

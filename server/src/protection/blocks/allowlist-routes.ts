@@ -1,13 +1,11 @@
-import { MAX_ALLOWLIST_ENTRIES, rangeAround, type BlockValue } from '@clickweir/contract';
+import { rangeAround, type BlockValue } from '@clickweir/contract';
 import { handle } from '../../accounts/handler';
 import { clientAddress } from '../../core/http/client-address';
 import { pageByCreation } from '../../core/http/paging';
-import { ApiError } from '../../core/http/problem';
-import { makeWayForAddresses } from './allow-addresses';
-import { liftBlocksCausedBy } from './allow-device';
+import { allow } from './allow';
 import { allowlistEntries, presentAllowlistEntry } from './allowlist-model';
 import { changeBlocks } from './change-blocks';
-import { networkOf, readValue } from './values';
+import { readValue } from './values';
 
 export const allowlistHandlers = [
   handle('listAllowlist', async ({ db }, { domain, query }) => {
@@ -17,24 +15,9 @@ export const allowlistHandlers = [
     return { ...page, items: page.items.map(presentAllowlistEntry) };
   }),
 
-  handle('createAllowlistEntry', (deps, { domain: { id: domainId }, body }) => {
-    const allowed = readValue(body);
-    const entries = allowlistEntries(deps.db);
-    return changeBlocks(deps, domainId, async (locked) => {
-      const { transaction } = locked;
-      const note = body.note?.trim() || null;
-      const existing = await entries.findOne({ where: { domainId, value: allowed.value }, transaction });
-      if (existing) return presentAllowlistEntry(note ? await existing.update({ note }, { transaction }) : existing);
-      if ((await entries.count({ where: { domainId }, transaction })) >= MAX_ALLOWLIST_ENTRIES) {
-        throw new ApiError('allowlist_full');
-      }
-      const row = { ...allowed, domainId, network: networkOf(allowed), note, createdAt: deps.clock.now() };
-      const entry = await entries.create(row, { transaction });
-      if (allowed.kind === 'device') await liftBlocksCausedBy(deps, locked, allowed.value);
-      else await makeWayForAddresses(deps, locked, allowed, { splitAtAnyCost: body.split ?? false });
-      return presentAllowlistEntry(entry);
-    });
-  }),
+  handle('createAllowlistEntry', async (deps, { domain, body }) =>
+    presentAllowlistEntry((await allow(deps, domain.id, readValue(body), body)).entry),
+  ),
 
   handle('deleteAllowlistEntry', async (deps, { domain, params }) => {
     const where = { domainId: domain.id, id: params.id };

@@ -32,7 +32,8 @@ export function newVisitor({ domain, ip, deviceFingerprint, network, device, vie
   };
 }
 
-function newClick({ domain, landing, click, viewBegan }: AdmittedHit, id: string): ClickRow | null {
+function newClick(hit: AdmittedHit, id: string): ClickRow | null {
+  const { domain, landing, click, viewBegan, network } = hit;
   if (!landing.ad || !click) return null;
   const { clickId, parameters, ...ad } = landing.ad;
   const verdict = { fake: false, causedBlock: false, excluded: false, confirmed: false };
@@ -42,6 +43,12 @@ function newClick({ domain, landing, click, viewBegan }: AdmittedHit, id: string
     id,
     startedAt: viewBegan,
     guarded: domain.autoBlock,
+    visitorIp: hit.ip,
+    visitorCountry: network.country,
+    visitorDevice: hit.device.type,
+    visitorIsp: network.isp,
+    visitorDenied: false,
+    reasonCodes: null,
     ...verdict,
     ...ad,
   };

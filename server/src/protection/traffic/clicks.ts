@@ -1,4 +1,5 @@
-import type { ClickPlatform } from '@clickweir/contract';
+import { hash } from 'node:crypto';
+import type { ClickPlatform, DeviceType } from '@clickweir/contract';
 import { keyBy, map } from 'lodash-es';
 import { and, cast, col, Op, where, type Sequelize, type Transaction, type WhereOptions } from 'sequelize';
 import { column } from '../../core/db/column';
@@ -33,8 +34,19 @@ export const clicks = defineModel('clicks', {
   guarded: column.boolean,
   /** Google's click report holds the click. */
   confirmed: column.boolean,
+  // The rest is copied from its session and its visitor, so that the ledger's filters read this table alone.
+  visitorIp: column.inet,
+  visitorCountry: column.text.nullable(),
+  visitorDevice: column.text.of<DeviceType>(),
+  visitorIsp: column.text.nullable(),
+  visitorDenied: column.boolean,
+  /** Those that count against it, with spaces between them. */
+  reasonCodes: column.text.nullable(),
 });
 export type ClickRow = RowOf<typeof clicks>;
+
+export const clickKey = (salt: string, text: string): number =>
+  parseInt(hash('sha256', `${salt}\n${text}`).slice(0, 13), 16);
 
 export interface SessionWithClick extends SessionRow {
   click: ClickRow | null;

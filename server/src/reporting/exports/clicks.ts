@@ -1,7 +1,8 @@
 import { listDays, networkName, reasonTitle } from '@clickweir/contract';
 import { readInChunks } from '../../core/db/chunks';
 import type { Dependencies } from '../../core/dependencies';
-import { readClicks, type Click, type ClickFilter } from '../ledger/ledger';
+import { readClicks, type Click } from '../ledger/clicks';
+import type { ClickScope } from '../ledger/scope';
 import type { Columns } from './csv';
 import { say } from './words';
 
@@ -34,13 +35,15 @@ export const CLICK_COLUMNS: Columns<DatedClick> = {
   adGroupId: ({ adGroupId }) => adGroupId,
   gbraid: ({ gbraid }) => gbraid,
   wbraid: ({ wbraid }) => wbraid,
+  isp: ({ isp }) => isp,
 };
 
 /** The ledger's clicks in the ledger's order. */
-export async function* clickChunks(deps: Dependencies, filter: ClickFilter): AsyncGenerator<DatedClick[]> {
-  for (const day of listDays(filter.period).reverse()) {
-    const ofDay = { ...filter, period: { ...filter.period, from: day, to: day } };
-    for await (const clicks of readInChunks<Click>((limit, last) => readClicks(deps, ofDay, limit, last))) {
+export async function* clickChunks(deps: Dependencies, scope: ClickScope): AsyncGenerator<DatedClick[]> {
+  for (const day of listDays(scope.period).reverse()) {
+    const ofDay = { ...scope, period: { ...scope.period, from: day, to: day } };
+    const chunks = readInChunks<Click>((limit, after) => readClicks(deps, ofDay, { limit, after, order: 'desc' }));
+    for await (const clicks of chunks) {
       yield clicks.map((click) => Object.assign(click, { day }));
     }
   }

@@ -1,6 +1,7 @@
 import { handle } from '../../accounts/handler';
-import { optionalPeriodOf, periodOf } from '../../core/http/period';
+import { optionalPeriodOf } from '../../core/http/period';
 import { flushedPeriod } from '../figures/period';
+import { scopeOf } from '../ledger/filters';
 import { CLICK_COLUMNS, clickChunks } from './clicks';
 import { sendCsv } from './csv';
 import { fileName } from './file-name';
@@ -8,11 +9,11 @@ import { KEYWORD_COLUMNS, keywordChunks } from './keywords';
 import { BLOCK_COLUMNS, blockChunks, LEAD_COLUMNS, leadChunks, VISITOR_COLUMNS, visitorChunks } from './records';
 
 export const exportHandlers = [
-  handle('exportClicks', (deps, { user: { locale }, domain, query, response }) => {
-    const period = periodOf(deps, query, domain.reportTimeZone);
+  handle('exportClicks', async (deps, { user: { locale }, domain, query, response }) => {
+    const period = await flushedPeriod(deps, domain, query);
     const name = fileName(domain, period, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
-    const chunks = clickChunks(deps, { domainId: domain.id, period, verdict: query.verdict });
-    return sendCsv(response, { name, locale, columns: CLICK_COLUMNS, chunks });
+    const chunks = clickChunks(deps, await scopeOf(deps, domain, period, query));
+    await sendCsv(response, { name, locale, columns: CLICK_COLUMNS, chunks });
   }),
 
   handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {

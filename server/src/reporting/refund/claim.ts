@@ -8,7 +8,7 @@ import { accountIndexAt, archiveKeyOf, loadAccountHistory } from '../../protecti
 import { IS_CHOSEN } from '../../protection/connections/prices';
 import { bindCampaignDays, type AccountScope } from '../../protection/rollups/campaign-days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
-import type { ClickCondition } from '../ledger/ledger';
+import type { ClickCondition } from '../ledger/scope';
 
 /** The dates and the Google account that a refund pack covers. */
 export interface Claim {
@@ -23,7 +23,7 @@ export interface Claim {
   clicks: ClickCondition;
 }
 
-const IS_CLAIMED = `platform = 'google' and (fake or denied) and (campaign_id is null or ${IS_CHOSEN})
+const IS_CLAIMED = `platform = 'google' and (fake or visitor_denied) and (campaign_id is null or ${IS_CHOSEN})
   and ${accountIndexAt('started_at', 'google')} = any($accountIndexes::integer[])`;
 
 /** The chosen dates, or the last 60 days. They lie within retention, so that the summary and the clicks agree. */

@@ -24,7 +24,7 @@ export const refundHandlers = [
       name: fileName(domain, period, 'refund-clicks.csv'),
       locale: query.locale ?? user.locale,
       columns: CLICK_COLUMNS,
-      chunks: clickChunks(deps, { domainId: domain.id, period, only: clicks }),
+      chunks: clickChunks(deps, { domainId: domain.id, period, conditions: [clicks] }),
     });
   }),
 ];

@@ -1,3 +1,6 @@
+const IN_FAVOUR = ['read', 'browsed', 'converted', 'customer', 'forgiven', 'allowlisted'];
+const COUNTS_AGAINST = IN_FAVOUR.map((code) => `@ != "${code}"`).join(' && ');
+
 export const clicksSchema = `
 create table clicks (
   domain_id uuid not null,
@@ -9,22 +12,33 @@ create table clicks (
   excluded boolean not null,
   guarded boolean not null,
   confirmed boolean not null,
+  visitor_denied boolean not null,
+  -- A row is read from its start, so what the ledger filters on comes before the long click ids.
   platform text not null,
+  visitor_country text,
+  visitor_device text not null,
+  campaign_id text,
+  ad_network text,
+  placement text,
+  reason_codes text,
+  visitor_isp text,
+  keyword text,
+  visitor_ip inet not null,
   gclid text,
+  msclkid text,
   gbraid text,
   wbraid text,
-  msclkid text,
-  campaign_id text,
-  ad_group_id text,
-  keyword text,
-  ad_network text,
-  placement text
+  ad_group_id text
 ) with (fillfactor = 90);
 insert into clicks (domain_id, key, id, started_at, fake, caused_block, excluded, guarded, confirmed, platform, gclid,
-                    campaign_id, keyword, ad_network, placement)
-select domain_id, coalesce(click_key, 0), id, started_at, fake, caused_block, excluded, guarded, confirmed, platform, gclid,
-       campaign_id, keyword, ad_network, placement
-  from sessions where platform is not null;
+                    campaign_id, keyword, ad_network, placement,
+                    visitor_denied, visitor_ip, visitor_country, visitor_device, visitor_isp, reason_codes)
+select s.domain_id, coalesce(click_key, 0), s.id, started_at, fake, caused_block, excluded, guarded, confirmed, platform,
+       gclid, campaign_id, keyword, ad_network, placement, denied, s.ip, s.country, s.device_type, v.isp,
+       nullif(translate(jsonb_path_query_array(reasons::jsonb, '$[*].code ? (${COUNTS_AGAINST})')::text, '[]",', ''), '')
+  from sessions s left join visitors v on v.domain_id = s.domain_id and v.id = s.visitor_id
+ where platform is not null
+ order by s.domain_id, started_at;
 alter table clicks add primary key (domain_id, key, id);
 create index clicks_by_time on clicks (domain_id, started_at, id);
 create index clicks_fake on clicks (domain_id, started_at, id) where fake;

@@ -5,6 +5,7 @@ import { DAY, MINUTE, shift } from '../../../core/clock';
 import { perServer, type Dependencies } from '../../../core/dependencies';
 import type { Caller } from '../../scoring/visit';
 import { FORWARDING_PREFIX } from '../../traffic/ids';
+import { clickKey } from '../../traffic/clicks';
 import type { Arrival } from '../arrival';
 import type { Outcome } from '../outcomes';
 import { contextKeysOf, type ContextKeys } from '../scoring-context';
@@ -78,7 +79,7 @@ function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string)
   const { navigation = 'navigate', age = 0 } = enriched.hit;
   const { ad, path } = enriched.landing;
   if (!ad) return null;
-  const keyOf = (text: string): number => parseInt(hash('sha256', `${salt}\n${text}`).slice(0, 13), 16);
+  const keyOf = (text: string): number => clickKey(salt, text);
   if (ad.clickId) return { keys: [keyOf(ad.clickId)], hasId: true };
   // A tab that was left open for days outlives the record of its view, and must not land a second time.
   if (navigation !== 'navigate' || age >= DAY) return null;

@@ -8,6 +8,7 @@ import { changesToCount, totalChanges } from '../../rollups/changes';
 import { mayBeFramed } from '../../scoring/framing';
 import type { DomainHistory } from '../../scoring/history/domain-history';
 import { saveHistories } from '../../scoring/history/store';
+import { refreshCopies } from '../../traffic/click-copies';
 import { clicks, type SessionWithClick } from '../../traffic/clicks';
 import { conversions } from '../../traffic/conversions';
 import { unwantedVisitsSeen, type UnwantedVisit } from '../../traffic/events';
@@ -54,6 +55,7 @@ function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): v
 
 async function saveTraffic(deps: Dependencies, store: Store, { traffic, visits }: Batch): Promise<void> {
   const changedSessions = traffic.sessions.changes();
+  for (const { after } of changedSessions) refreshCopies(after, traffic.visitors.get(after.domainId, after.visitorId));
   const changedClicks = changedSessions.flatMap(({ before, after: { click } }) =>
     click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
   );
