@@ -26,7 +26,12 @@ export const size = {
   meter: 8,
   row: 64,
   swipeAction: 104,
+  tableRow: 52,
   chart: 150,
+  chartTall: 240,
+  rail: 224,
+  railSlim: 104,
+  search: 280,
   /** The narrowest a cell of a grid may be, by what it holds. */
   tileSmall: 80,
   tile: 136,
@@ -34,7 +39,17 @@ export const size = {
   /** The widest that forms and dialogs, and then whole screens, may grow. */
   form: 480,
   column: 760,
+  /** The widest that a screen of grids or tables may grow. */
+  page: 1680,
 } as const;
+
+/** Window widths from which the wide layout applies, and from which its rail has its full width. */
+export const breakpoint = { wide: 1024, fullRail: 1280 } as const;
+
+export const railWidth = (window: number): number => (window >= breakpoint.fullRail ? size.rail : size.railSlim);
+
+/** A table's columns, by what they hold. */
+export const cellWidth = { figure: 92, amount: 108, short: 116, time: 144, words: 200 } as const;
 
 export const motion = { steady: 250, slow: 400 } as const;
 
@@ -64,4 +79,7 @@ export const surfaces = {
   row: { ...bordered, borderRadius: radius.control },
   /** Centres content, and keeps it readable in a wide window. */
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', paddingHorizontal: space.lg },
+  page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.xxl },
+  /** Leaves its children to the layout around it, and keeps them mounted for when it has one of its own. */
+  none: { display: 'contents' },
 } as const satisfies Record<string, ViewStyle>;

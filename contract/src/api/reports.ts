@@ -82,6 +82,10 @@ export const DomainOverview = Type.Object({
   ...fraudFigures,
   savingsMicros: Nullable(Micros),
   fakeSpendMicros: Nullable(Micros),
+  trend: Type.Object(
+    { from: Day, adClicks: Type.Array(Count), fakeClicks: Type.Array(Count) },
+    { description: 'A count for each day of the range. A range of under a week gives the 7 days that end with it' },
+  ),
   ...DomainHealth.properties,
 });
 export type DomainOverview = Static<typeof DomainOverview>;

@@ -4,6 +4,7 @@ import { AppLock } from '@/components/frame/AppLock';
 import { behindDomainGate } from '@/components/frame/DomainGate';
 import { useStackOptions } from '@/components/frame/navigation';
 import { PushTaps } from '@/components/frame/PushTaps';
+import { RailFrame } from '@/components/frame/RailFrame';
 import { Refusals } from '@/components/frame/Refusals';
 import { SharedReads } from '@/components/frame/SharedReads';
 import { useToast } from '@/components/ui/OverlayProvider';
@@ -21,7 +22,9 @@ export default function SignedInLayout(): ReactNode {
   return (
     <Fragment key={userId}>
       <SharedReads />
-      <Stack screenOptions={options} screenLayout={behindDomainGate} />
+      <RailFrame>
+        <Stack screenOptions={options} screenLayout={behindDomainGate} />
+      </RailFrame>
       <PushTaps />
       <Refusals />
       <AppLock />

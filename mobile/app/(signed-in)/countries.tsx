@@ -7,7 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 export default function CountriesScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('countries.title')} back="/dashboard" domainSwitcher>
+    <Screen fill title={t('countries.title')} back="/dashboard" domainSwitcher>
       <RangeChips />
       <BreakdownCards lists={['country', 'device']} />
     </Screen>

@@ -1,4 +1,5 @@
-import { KEYWORD_SORTS, type KeywordSort } from '@clickweir/contract';
+import { KEYWORD_SORTS, type KeywordStat, type KeywordSort } from '@clickweir/contract';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
@@ -7,12 +8,16 @@ import { fraudBar } from '@/components/reports/fraud-facts';
 import { NothingYet } from '@/components/reports/NothingYet';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { RankedBar } from '@/components/reports/RankedBar';
-import { SortBar, WORST_FIRST, type Sorting } from '@/components/reports/SortBar';
+import { SortBar, WORST_FIRST } from '@/components/reports/SortBar';
+import { useFraudColumns } from '@/components/reports/useFraudColumns';
 import { useRowNames } from '@/components/reports/useRowNames';
+import type { Sorting, TableColumn } from '@/components/table/columns';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { SearchField } from '@/components/ui/SearchField';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { space, surfaces } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSearch } from '@/hooks/useSearch';
@@ -25,15 +30,27 @@ export default function KeywordsScreen(): ReactNode {
   const { q, field } = useSearch();
   const [sorting, setSorting] = useState<Sorting<KeywordSort>>(WORST_FIRST);
   const query = usePagedQuery('listKeywords', { query: { ...useReportScope(), ...sorting, q } });
+  const isWide = useIsWide();
+  const columns: TableColumn<KeywordStat, KeywordSort>[] = [
+    { title: t('metrics.keyword'), kind: 'words', sort: 'keyword', cell: ({ keyword }) => nameOf(keyword).name },
+    {
+      title: t('metrics.costMicros'),
+      kind: 'amount',
+      cell: (row) => format.money(row.costMicros, query.data?.currency),
+    },
+    ...useFraudColumns((row: KeywordStat) => row),
+  ];
   return (
-    <Screen title={t('keywords.title')} back="/dashboard" domainSwitcher scroll={false}>
+    <Screen fill title={t('keywords.title')} back="/dashboard" domainSwitcher scroll={false}>
       <PagedList
         query={query}
         header={
           <>
-            <RangeChips />
-            <SearchField label={t('keywords.search')} {...field} />
-            <SortBar keys={KEYWORD_SORTS} value={sorting} onChange={setSorting} />
+            <Toolbar>
+              <RangeChips />
+              <SearchField label={t('keywords.search')} {...field} />
+            </Toolbar>
+            {!isWide && <SortBar keys={KEYWORD_SORTS} value={sorting} onChange={setSorting} />}
           </>
         }
         renderItem={(row) => (
@@ -41,6 +58,14 @@ export default function KeywordsScreen(): ReactNode {
             <RankedBar {...nameOf(row.keyword)} {...fraudBar(row, t, format)} />
           </View>
         )}
+        table={{
+          label: t('keywords.title'),
+          columns,
+          sorting,
+          onSort: setSorting,
+          rowTestID: 'keyword',
+          onOpen: ({ keyword }) => router.push({ pathname: '/ledger', params: { keyword } }),
+        }}
         empty={
           q ? (
             <NoMatch />

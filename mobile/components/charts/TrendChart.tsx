@@ -5,6 +5,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { palette, tones, type Tone } from '@/constants/colors';
 import { size, space, typography, WEB_FONT } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsWide } from '@/hooks/useIsWide';
 
 /** With a lower top, the axis would count clicks in halves. */
 const LOWEST_TOP = 4;
@@ -60,6 +61,7 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
   const { label, points, lines, ticks, selected, reading, onSelect } = props;
   const format = useFormat();
   const [width, setWidth] = useState(0);
+  const height = useIsWide() ? size.chartTall : size.chart;
   const last = points.length - 1;
   const top = roundTop(points.flatMap((point) => lines.map(({ key }) => point[key])));
   const select = (index: number): void => onSelect(clamp(index, 0, last));
@@ -89,7 +91,7 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
       onStartShouldSetResponder={() => true}
       onResponderMove={touch}
       onResponderRelease={touch}
-      style={styles.chart}
+      style={[styles.chart, { height }]}
       {...Platform.select({ web: { tabIndex: 0 as const, onKeyDown: ({ key }: KeyboardEvent) => step(key) } })}
     >
       {width > 0 && (
@@ -104,7 +106,7 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
               area: index === 0,
             }))}
             width={width}
-            height={size.chart}
+            height={height}
             theme={theme}
             curve="monotone"
             yDomain={[0, top]}
@@ -127,6 +129,6 @@ export function TrendChart<Key extends string>(props: TrendChartProps<Key>): Rea
 }
 
 const styles = StyleSheet.create({
-  chart: { height: size.chart, marginLeft: -space.lg, marginRight: -space.sm, marginVertical: -space.sm },
+  chart: { marginLeft: -space.lg, marginRight: -space.sm, marginVertical: -space.sm },
   drawing: { position: 'absolute', pointerEvents: 'none' },
 });

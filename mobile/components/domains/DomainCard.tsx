@@ -1,43 +1,34 @@
-import type { Domain, DomainOverview } from '@clickweir/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { openDashboard } from '@/components/frame/navigation';
 import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { IconBubble } from '@/components/ui/IconBubble';
-import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
 import { Pill } from '@/components/ui/Pill';
 import { RowContent } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
-import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette } from '@/constants/colors';
 import { size, space } from '@/constants/theme';
 import { useDomains } from '@/hooks/useDomains';
-import { useDomainSwitch } from '@/hooks/useDomainSwitch';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import { healthOf, type DomainRow } from './domain-rows';
+import { DomainControls } from './DomainControls';
 import { hasTraffic } from './has-traffic';
 import { HEALTH_LOOKS, toneOfTrouble } from './health-look';
-
-export interface DomainCardProps {
-  domain: Domain;
-  overview?: DomainOverview;
-}
+import { useOpenDomain } from './useOpenDomain';
 
 /** One domain at a glance: its health, fraud rate and money. A tap makes it the active one. */
-export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
+export function DomainCard({ domain, overview }: DomainRow): ReactNode {
   const { id, hostname, displayName, verified } = domain;
   const { t } = useTranslation();
   const { rate, money } = useFormat();
-  const { active, activate } = useDomains();
-  const protection = useDomainSwitch(domain, 'autoBlock');
-  // The overview may be older than the domain, whose new hostname is not verified yet.
-  const health = !verified && overview?.health === 'good' ? 'attention' : overview?.health;
+  const { active } = useDomains();
+  const open = useOpenDomain();
+  const health = healthOf({ domain, overview });
   const troubles = overview?.troubles.filter((trouble) => trouble !== 'unverified') ?? [];
   const figures = [
     [t('metrics.fraudRate'), rate(overview?.fraudRate)],
@@ -45,17 +36,12 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
     [t('metrics.savingsMicros'), money(overview?.savingsMicros, overview?.currency)],
   ] as const;
 
-  function open(): void {
-    activate(id);
-    openDashboard();
-  }
-
   return (
     <Card role="group" aria-label={hostname} style={styles.card}>
-      <Touchable onPress={open} style={styles.summary}>
+      <Touchable onPress={() => open(id)} style={styles.summary}>
         <RowContent
           pinned
-          leading={<IconBubble {...HEALTH_LOOKS[health ?? 'unknown']} />}
+          leading={<IconBubble {...HEALTH_LOOKS[health]} />}
           trailing={id === active?.id && <Pill tone="accent" label={t('domains.viewing')} />}
         >
           <Text variant="heading">{displayName}</Text>
@@ -75,16 +61,11 @@ export function DomainCard({ domain, overview }: DomainCardProps): ReactNode {
         {hasTraffic(domain) && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
       </Touchable>
       <Inline gap="md" style={styles.controls}>
-        <Toggle label={t('domains.protectionOf', { hostname })} {...protection} />
-        <Column grow>
-          <Text>{t('settings.protection.title')}</Text>
-        </Column>
-        <IconButton
-          bare
-          icon="pencil"
-          label={t('domains.editNamed', { hostname })}
-          onPress={() => router.push({ pathname: '/domains/[id]', params: { id } })}
-        />
+        <DomainControls domain={domain}>
+          <Column grow>
+            <Text>{t('settings.protection.title')}</Text>
+          </Column>
+        </DomainControls>
       </Inline>
     </Card>
   );

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette } from '@/constants/colors';
 import { size, space, surfaces } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export const TABS = [
@@ -19,6 +20,8 @@ export const TABS = [
 /** The five tabs. Like the system's own bars it keeps its text size, and iOS enlarges a tab on a long press. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  // The side rail has the tabs then.
+  if (useIsWide()) return null;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

@@ -1,9 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Table, type TableSpec } from '@/components/table/Table';
 import { Column } from '@/components/ui/Column';
+import { ContentWidth } from '@/components/ui/grid-context';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { useHeldUnderModals } from '@/components/ui/StackedModal';
 import { TextLink } from '@/components/ui/TextLink';
 import { space, surfaces } from '@/constants/theme';
 import { useDomains } from '@/hooks/useDomains';
@@ -20,7 +23,7 @@ interface Pages<Item> extends Pick<Query<unknown>, 'data' | 'error' | 'refresh'>
   loadMore: () => void;
 }
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item, Key extends string> {
   query: Pages<Item>;
   renderItem: (item: Item) => ReactNode;
   /** Needed only for items that are not a route's own rows. */
@@ -29,46 +32,68 @@ interface PagedListProps<Item> {
   header?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
+  /** What the list is in a wide window. Its Screen needs `fill`. */
+  table?: TableSpec<Item, Key>;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** A list that mounts only the rows in view and loads pages as it scrolls. Its Screen needs `scroll={false}`. */
-export function PagedList<Item extends object>({
+export function PagedList<Item extends object, Key extends string>({
   query,
   renderItem,
-  keyOf,
+  keyOf = (item) => keyOfRow(item as Row),
   header,
   empty,
   skeleton,
+  table,
   ref,
-}: PagedListProps<Item>): ReactNode {
+}: PagedListProps<Item, Key>): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { active } = useDomains();
+  const isOnPage = useHeldUnderModals(use(ContentWidth) !== undefined);
+  const column = isOnPage ? surfaces.page : surfaces.column;
   const more = query.isLoadingMore ? (
     <SkeletonRows count={1} />
   ) : (
     <TextLink role="button" label={t('ui.showMore')} onPress={query.loadMore} />
   );
+  const above = header ? <Column style={[column, styles.header]}>{header}</Column> : null;
+  const insteadOfRows = (
+    <View style={column}>
+      <QueryView query={query} skeleton={skeleton}>
+        {() => empty}
+      </QueryView>
+    </View>
+  );
+  const end = <View style={[column, { paddingBottom: bottom + space.lg }]}>{query.hasMore && more}</View>;
+
+  // By the keys, another domain's list starts at its top.
+  if (table && isOnPage) {
+    return (
+      <Table
+        key={active?.id}
+        {...table}
+        items={query.items}
+        keyOf={keyOf}
+        hasMore={query.hasMore}
+        onEndReached={query.loadMore}
+        above={above}
+        below={query.items.length > 0 ? end : insteadOfRows}
+        refreshControl={<PullToRefresh />}
+      />
+    );
+  }
   return (
     <FlashList
-      // Another domain's list starts at its top.
       key={active?.id}
       ref={ref}
       data={query.items}
-      keyExtractor={keyOf ?? ((item) => keyOfRow(item as Row))}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
-      ListEmptyComponent={
-        <View style={surfaces.column}>
-          <QueryView query={query} skeleton={skeleton}>
-            {() => empty}
-          </QueryView>
-        </View>
-      }
-      ListFooterComponent={
-        <View style={[surfaces.column, { paddingBottom: bottom + space.lg }]}>{query.hasMore && more}</View>
-      }
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
+      ListHeaderComponent={above}
+      ListEmptyComponent={insteadOfRows}
+      ListFooterComponent={end}
       onEndReached={query.loadMore}
       onEndReachedThreshold={2}
       // A new sort or filter must not follow the old first row down the list.
@@ -81,6 +106,6 @@ export function PagedList<Item extends object>({
 }
 
 const styles = StyleSheet.create({
-  header: { ...surfaces.column, paddingTop: space.xs, paddingBottom: space.md },
-  row: { ...surfaces.column, paddingBottom: space.sm },
+  header: { paddingTop: space.xs, paddingBottom: space.md },
+  row: { paddingBottom: space.sm },
 });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/Column';
+import { ContentWidth } from '@/components/ui/grid-context';
 import { palette } from '@/constants/colors';
-import { size, space, surfaces } from '@/constants/theme';
+import { railWidth, size, space, surfaces } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { Header, type HeaderProps } from './Header';
 import { OfflineStrip } from './OfflineStrip';
 import { PullToRefresh } from './PullToRefresh';
@@ -16,6 +18,8 @@ export interface ScreenProps extends Partial<HeaderProps> {
   scroll?: boolean;
   /** For a form: it stays narrow in a wide window, and is not pulled to refresh. */
   narrow?: boolean;
+  /** For grids and tables: it takes all the room beside the rail of a wide window. */
+  fill?: boolean;
   /** In the middle of the height, like signing in. */
   centered?: boolean;
   children: ReactNode;
@@ -23,9 +27,13 @@ export interface ScreenProps extends Partial<HeaderProps> {
 
 /** The frame of every screen: safe areas, the keyboard, the header, the strips and a readable column. */
 export function Screen(props: ScreenProps): ReactNode {
-  const { title, footer, scroll = true, narrow, centered, children, ...header } = props;
+  const { title, footer, scroll = true, narrow, fill, centered, children, ...header } = props;
   const insets = useSafeAreaInsets();
-  const column = [surfaces.column, narrow && styles.narrow];
+  const { width } = useWindowDimensions();
+  const isPage = useIsWide() && fill;
+  const pageWidth = Math.min(width - railWidth(width), size.page) - 2 * surfaces.page.paddingHorizontal;
+  const content = <ContentWidth value={isPage ? pageWidth : undefined}>{children}</ContentWidth>;
+  const column = [isPage ? surfaces.page : surfaces.column, narrow && styles.narrow];
   const safeSides = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const paddingBottom = space.xxl + (footer ? 0 : insets.bottom);
   return (
@@ -41,14 +49,14 @@ export function Screen(props: ScreenProps): ReactNode {
           refreshControl={narrow ? undefined : <PullToRefresh />}
           contentContainerStyle={[column, styles.content, centered && styles.centered, { paddingBottom }]}
         >
-          {children}
+          {content}
         </ScrollView>
       ) : (
-        <View style={styles.list}>{children}</View>
+        <View style={styles.list}>{content}</View>
       )}
       {!!footer && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
-          <Column gap="sm" style={column}>
+          <Column gap="sm" style={[column, isPage && styles.buttonLine]}>
             {footer}
           </Column>
         </View>
@@ -64,6 +72,7 @@ const styles = StyleSheet.create({
   narrow: { maxWidth: size.form },
   centered: { flexGrow: 1, justifyContent: 'center' },
   list: { flex: 1 },
+  buttonLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   footer: {
     paddingTop: space.md,
     borderTopWidth: size.border,

@@ -1,6 +1,7 @@
 import type { BreakdownSort, CampaignSort, KeywordSort } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Sorting } from '@/components/table/columns';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -13,10 +14,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 type SortKey = KeywordSort | CampaignSort | Exclude<BreakdownSort, 'value'>;
 
-export interface Sorting<Key extends SortKey> {
-  sort: Key;
-  order: 'asc' | 'desc';
-}
+export type { Sorting };
 
 export const WORST_FIRST = { sort: 'fakeClicks', order: 'desc' } as const;
 

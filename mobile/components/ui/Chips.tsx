@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { palette } from '@/constants/colors';
 import { radius, size, space, surfaces } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,7 +17,7 @@ export interface ChoiceProps<Value> {
 }
 
 interface ChipsProps<Value> extends ChoiceProps<Value> {
-  /** Several lines instead of one that scrolls. */
+  /** Several lines instead of one that scrolls, as always in a wide window. */
   wrap?: boolean;
 }
 
@@ -24,6 +25,7 @@ interface ChipsProps<Value> extends ChoiceProps<Value> {
 export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsProps<Value>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
+  const isWide = useIsWide();
   const [lineWidth, setLineWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const scrolled = useRef(0);
@@ -38,7 +40,7 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
   }, [chosenLayout, width, lineWidth]);
 
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, wrap ? styles.wrap : styles.line]}>
+    <View role="radiogroup" aria-label={label} style={[styles.chips, wrap || isWide ? styles.wrap : styles.line]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -62,7 +64,7 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
       })}
     </View>
   );
-  if (wrap) return chips;
+  if (wrap || isWide) return chips;
   return (
     <View style={styles.scroller}>
       <ScrollView

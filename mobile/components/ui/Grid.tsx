@@ -1,8 +1,8 @@
 import clamp from 'lodash/clamp';
-import { Children, useState, type ReactNode } from 'react';
+import { Children, use, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { size, space } from '@/constants/theme';
-import { WidenCell } from './grid-context';
+import { ContentWidth, WidenCell } from './grid-context';
 
 interface GridProps {
   /** The narrowest a cell may be at normal text size. Larger text makes fewer columns. */
@@ -20,28 +20,32 @@ export function Grid({ minCell = size.tile, gap = 'sm', inset = 0, aligned, chil
   const { width, fontScale } = useWindowDimensions();
   const [askedWidth, setAskedWidth] = useState(0);
   const cells: ReactNode[] = Children.toArray(children);
-  const room = Math.min(width, size.column) - 2 * (space.lg + inset);
+  const given = use(ContentWidth);
+  const room = (given ?? Math.min(width, size.column) - 2 * space.lg) - 2 * inset;
   const narrowest = Math.max(minCell * fontScale, askedWidth);
   const fitting = clamp(Math.floor((room + space[gap]) / (narrowest + space[gap])), 1, cells.length);
   const rowCount = Math.ceil(cells.length / fitting);
   while (aligned && cells.length < rowCount * fitting) cells.push(null);
   const startOf = (row: number): number => Math.floor((row * cells.length) / rowCount);
   const rows = Array.from({ length: rowCount }, (_, row) => cells.slice(startOf(row), startOf(row + 1)));
+  const placed = rows.flatMap((row) => row.map((cell) => ({ cell, columns: row.length })));
+  const widthOf = (columns: number): number => (room + space[gap]) / columns - space[gap];
 
   function widen(columns: number, points: number): void {
-    const cellWidth = (room + space[gap]) / columns - space[gap];
-    setAskedWidth((asked) => Math.max(asked, cellWidth + points));
+    setAskedWidth((asked) => Math.max(asked, widthOf(columns) + points));
   }
 
+  // One wrapping line, so that a cell keeps its state when it moves to another row.
   return (
-    <View style={{ gap: space[gap] }}>
-      {rows.map((row, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, { gap: space[gap] }]}>
-          {row.map((cell, index) => (
-            <View key={index} style={styles.cell}>
-              <WidenCell value={(points) => widen(row.length, points)}>{cell}</WidenCell>
-            </View>
-          ))}
+    <View style={[styles.grid, { rowGap: space[gap], marginHorizontal: -space[gap] / 2 }]}>
+      {placed.map(({ cell, columns }, index) => (
+        <View
+          key={index}
+          style={[styles.cell, { width: `${Math.floor(100 / columns)}%`, paddingHorizontal: space[gap] / 2 }]}
+        >
+          <ContentWidth value={given && widthOf(columns)}>
+            <WidenCell value={(points) => widen(columns, points)}>{cell}</WidenCell>
+          </ContentWidth>
         </View>
       ))}
     </View>
@@ -49,6 +53,6 @@ export function Grid({ minCell = size.tile, gap = 'sm', inset = 0, aligned, chil
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  cell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '@/constants/colors';
 import { radius, size, space, surfaces } from '@/constants/theme';
+import { useIsWide } from '@/hooks/useIsWide';
 import type { ChoiceProps } from './Chips';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,8 +14,9 @@ interface SegmentedProps<Value> extends ChoiceProps<Value> {
 
 /** Switches between two or three views of one screen. */
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
+  const isWide = useIsWide();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View role="tablist" aria-label={label} style={[styles.track, isWide && styles.short]}>
       {options.map((option) => {
         const chosen = option.value === value;
         const color = chosen ? 'main' : 'secondary';
@@ -44,6 +46,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 
 const styles = StyleSheet.create({
   track: { ...surfaces.row, flexDirection: 'row', padding: space.hair },
+  short: { width: size.form, maxWidth: '100%' },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Column } from './Column';
+import { ContentWidth } from './grid-context';
 import { IconButton } from './IconButton';
 import { Inline } from './Inline';
 import { Rise } from './Rise';
@@ -40,7 +41,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             <IconButton bare icon="x" label={t('common.close')} onPress={onClose} />
           </Inline>
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
+            <ContentWidth value={undefined}>{children}</ContentWidth>
           </ScrollView>
           {!!footer && (
             <Column gap="sm" style={styles.footer}>

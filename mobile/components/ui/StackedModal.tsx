@@ -19,6 +19,13 @@ function subscribe(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
+/** Follows `value`, but not while a modal is open: for a change that would unmount it, with what was typed there. */
+export function useHeldUnderModals<Value>(value: Value): Value {
+  const [held, setHeld] = useState(value);
+  if (useSyncExternalStore(subscribe, () => held !== value && openModals.length === 0)) setHeld(value);
+  return held;
+}
+
 const EnclosingModal = createContext<Host | undefined>(undefined);
 
 /**

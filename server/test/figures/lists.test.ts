@@ -158,4 +158,22 @@ describe('the overview', () => {
     ]);
     expect(await (await stack.addUser()).call('getOverview')).toEqual({ items: [] });
   });
+
+  it('gives a trend with a count for every day, of a week at least', async () => {
+    const { user, visits } = await openShop(stack);
+    await visits(2, FAKE, '2027-03-04');
+    await visits(3, {}, '2027-03-04');
+    await visits(1, FAKE, '2027-03-01');
+    await visits(4, {});
+
+    expect((await user.call('getOverview', { query: { range: 'today' } })).items).toMatchObject([
+      {
+        adClicks: 4,
+        trend: { from: '2027-03-04', adClicks: [5, 0, 0, 0, 0, 0, 4], fakeClicks: [2, 0, 0, 0, 0, 0, 0] },
+      },
+    ]);
+    expect((await user.call('getOverview', { query: { range: 'month' } })).items).toMatchObject([
+      { adClicks: 10, trend: { from: '2027-03-01', adClicks: [1, 0, 0, 5, 0, 0, 0, 0, 0, 4] } },
+    ]);
+  });
 });

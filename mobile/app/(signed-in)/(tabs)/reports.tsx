@@ -14,7 +14,7 @@ export default function ReportsScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('trends');
   const options = VIEWS.map((value) => ({ value, label: t(`reports.views.${value}`) }));
   return (
-    <Screen title={t('tabs.reports')} domainSwitcher bell>
+    <Screen fill title={t('tabs.reports')} domainSwitcher bell>
       <Segmented label={t('tabs.reports')} options={options} value={view} onChange={setView} />
       {view !== 'evidence' && <RangeChips />}
       {view === 'trends' && <TrendCards />}

@@ -1,8 +1,9 @@
-import type { Domain, DomainOverview } from '@clickweir/contract';
 import { router } from 'expo-router';
-import sortBy from 'lodash/sortBy';
 import { useState, type ReactNode } from 'react';
-import { DomainCard, type DomainCardProps } from '@/components/domains/DomainCard';
+import { sortedRows, TROUBLE_FIRST } from '@/components/domains/domain-rows';
+import { DomainCard } from '@/components/domains/DomainCard';
+import { useDomainColumns } from '@/components/domains/useDomainColumns';
+import { useOpenDomain } from '@/components/domains/useOpenDomain';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { RangeChips } from '@/components/reports/RangeChips';
@@ -13,7 +14,9 @@ import { joinFacts } from '@/components/ui/join-facts';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { useDomains } from '@/hooks/useDomains';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useQuery } from '@/hooks/useQuery';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -23,12 +26,6 @@ const SEARCHABLE_FROM = 6;
 const ONE_PAGE = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
 
 const addDomain = (): void => router.push('/setup');
-
-/** In the overview's order, which is trouble first. A domain too new to be in it leads. */
-function cardsOf(domains: Domain[], overviews: DomainOverview[] = []): DomainCardProps[] {
-  const placeOf = ({ id }: Domain): number => overviews.findIndex(({ domainId }) => domainId === id);
-  return sortBy(domains, placeOf).map((domain) => ({ domain, overview: overviews[placeOf(domain)] }));
-}
 
 function NoDomains(): ReactNode {
   const { t } = useTranslation();
@@ -51,18 +48,26 @@ export default function DomainsScreen(): ReactNode {
   const { dates } = useRange();
   const overview = useQuery('getOverview', domains.length > 0 ? { query: dates } : null);
   const [search, setSearch] = useState('');
+  const [sorting, setSorting] = useState(TROUBLE_FIRST);
+  const columns = useDomainColumns(overview.data?.items[0]?.trend.adClicks.length);
+  const open = useOpenDomain();
+  const isWide = useIsWide();
   if (domains.length === 0) return <NoDomains />;
 
   const found = domains.filter(({ displayName, hostname }) => matchesSearch(`${displayName} ${hostname}`, search));
+  const rows = sortedRows(found, overview.data?.items ?? [], isWide ? sorting : TROUBLE_FIRST);
   // Without their figures the domains can still be opened and edited.
-  const cards = overview.isLoading ? undefined : cardsOf(found, overview.data?.items);
+  const cards = overview.isLoading ? undefined : rows;
   const unwell = overview.data?.items.filter(({ health }) => health !== 'good').length ?? 0;
+  const add = <Button compact={isWide} icon="plus" label={t('domains.add')} onPress={addDomain} />;
   const header = (
     <>
-      <RangeChips allDomains />
-      {domains.length >= SEARCHABLE_FROM && (
-        <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
-      )}
+      <Toolbar>
+        <RangeChips allDomains />
+        {domains.length >= SEARCHABLE_FROM && (
+          <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
+        )}
+      </Toolbar>
       {overview.error && !overview.data && (
         <Notice
           tone="bad"
@@ -76,19 +81,28 @@ export default function DomainsScreen(): ReactNode {
   return (
     <Screen
       back
+      fill
       scroll={false}
       title={t('domains.title')}
       subtitle={joinFacts(
         t('domains.count', { count: domains.length }),
         unwell > 0 && t('domains.needAttention', { count: unwell }),
       )}
-      footer={<Button icon="plus" label={t('domains.add')} onPress={addDomain} />}
+      actions={isWide && add}
+      footer={!isWide && add}
     >
       <PagedList
         query={{ ...overview, ...ONE_PAGE, data: cards, items: cards ?? [] }}
         header={header}
         keyOf={({ domain }) => domain.id}
         renderItem={(card) => <DomainCard {...card} />}
+        table={{
+          label: t('domains.title'),
+          columns,
+          sorting,
+          onSort: setSorting,
+          onOpen: ({ domain }) => open(domain.id),
+        }}
         empty={
           <Text color="secondary" align="center">
             {t('ui.noMatch')}

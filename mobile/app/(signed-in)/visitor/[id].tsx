@@ -6,6 +6,7 @@ import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { flagOf } from '@/components/ui/Flag';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { BlockButton } from '@/components/visitors/BlockButton';
 import { BlockChoices } from '@/components/visitors/BlockChoices';
@@ -37,6 +38,7 @@ export default function VisitorScreen(): ReactNode {
         country ? `${flagOf(country)} ${[city, format.country(country)].filter(Boolean).join(', ')}` : undefined
       }
       back="/visitors"
+      fill
       footer={
         query.data &&
         (query.data.blocked || !query.data.allowlistEntry) && <BlockButton visitor={query.data} onBlock={choose} />
@@ -48,12 +50,22 @@ export default function VisitorScreen(): ReactNode {
         <QueryView query={query} skeleton={<SkeletonCards />}>
           {(visitor) => (
             <>
-              <VisitorVerdict visitor={visitor} />
-              <OutsideNotice value={visitor.ip} />
-              <ScoreReasons reasons={visitor.reasons} />
-              <VisitorProfile visitor={visitor} />
-              <SessionList visitor={visitor} />
-              <VisitorActions visitor={visitor} onBlock={choose} />
+              <SideBySide
+                left={
+                  <>
+                    <VisitorVerdict visitor={visitor} />
+                    <OutsideNotice value={visitor.ip} />
+                    <ScoreReasons reasons={visitor.reasons} />
+                    <VisitorProfile visitor={visitor} />
+                  </>
+                }
+                right={
+                  <>
+                    <SessionList visitor={visitor} />
+                    <VisitorActions visitor={visitor} onBlock={choose} />
+                  </>
+                }
+              />
               {choosing && <BlockChoices visitor={visitor} onClose={() => setChoosing(false)} />}
             </>
           )}

@@ -1,5 +1,5 @@
-import { TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
-import { groupBy, map, max, memoize, min, orderBy, uniq } from 'lodash-es';
+import { addDays, listDays, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
+import { groupBy, keyBy, map, max, memoize, min, orderBy, uniq } from 'lodash-es';
 import { Op } from 'sequelize';
 import { domains, type DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
@@ -7,7 +7,7 @@ import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { namesDates, readDates } from '../../core/http/period';
 import { hasDelivered, isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
-import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
+import { addUp, NO_COUNTS, readSiteDays, within, type SiteCounts } from '../../protection/rollups/days';
 import { moneyDays } from '../../protection/rollups/model';
 import { flushBeforeRead } from '../../protection/rollups/flush';
 import { readHealth } from '../health/read-health';
@@ -15,6 +15,22 @@ import { fraudFiguresOf } from './account-figures';
 
 export function listOwnDomains({ db }: Dependencies, user: UserRow): Promise<DomainRow[]> {
   return domains(db).findAll({ where: { userId: user.id, deletingSince: null }, raw: true });
+}
+
+/** One or two days would draw no line worth reading. */
+const SHORTEST_TREND_DAYS = 7;
+
+function trendStart({ from, to }: DaySpan): string {
+  const weekStart = addDays(to, 1 - SHORTEST_TREND_DAYS);
+  return from < weekStart ? from : weekStart;
+}
+
+function countsOn(days: string[], rows: (SiteCounts & { day: string })[]): Omit<DomainOverview['trend'], 'from'> {
+  const byDay = keyBy(rows, 'day');
+  return {
+    adClicks: days.map((day) => byDay[day]?.adClicks ?? 0),
+    fakeClicks: days.map((day) => byDay[day]?.fakeClicks ?? 0),
+  };
 }
 
 /** The user's domains, trouble first, in a number of statements that does not grow with them. */
@@ -25,7 +41,7 @@ export async function readOverview(
   spanIn: (timeZone: string) => DaySpan,
 ): Promise<DomainOverview[]> {
   const spans = owned.map((domain) => ({ domain, ...spanIn(domain.reportTimeZone) }));
-  const [from, to] = [min(spans.map((span) => span.from)), max(spans.map((span) => span.to))];
+  const [from, to] = [min(spans.map(trendStart)), max(spans.map((span) => span.to))];
   if (!from || !to) return [];
 
   const domainIds = owned.map(({ id }) => id);
@@ -38,9 +54,12 @@ export async function readOverview(
     moneyDays(deps.db).findAll({ where: { domainId: domainIds, day: { [Op.between]: [from, to] } }, raw: true }),
   ]);
   const [siteDaysOf, moneyOf] = [groupBy(siteDays, 'domainId'), groupBy(money, 'domainId')];
+  // Most domains share their days, and listing a year of them is slow.
+  const daysOf = memoize(listDays, (span) => span.from + span.to);
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
     const { id, hostname, displayName } = domain;
+    const trendSpan = { from: trendStart(span), to: span.to };
     const shown = accounts[id]?.[0];
     const itsDays = moneyOf[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
     const { savingsMicros, fakeSpendMicros } = hasDelivered(shown, { ...span, timeZone: domain.reportTimeZone })
@@ -54,6 +73,7 @@ export async function readOverview(
       ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDaysOf[id] ?? [], span))),
       savingsMicros,
       fakeSpendMicros,
+      trend: { from: trendSpan.from, ...countsOn(daysOf(trendSpan), siteDaysOf[id] ?? []) },
       ...healthOf(id),
     };
   });

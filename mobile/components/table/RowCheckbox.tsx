@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import type { Action } from '@/components/ui/Button';
+import { Tick } from '@/components/ui/Tick';
+import { Touchable } from '@/components/ui/Touchable';
+
+interface RowCheckboxProps extends Action {
+  checked: boolean;
+  tabIndex?: 0 | -1;
+}
+
+/** Selects one row of a table, or all of them. */
+export function RowCheckbox({ label, checked, tabIndex, onPress }: RowCheckboxProps): ReactNode {
+  // React Native for Web lets Space press only a button.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      tabIndex={tabIndex}
+      onPress={() => onPress()}
+      style={styles.box}
+      {...Platform.select({ web: { onKeyDown } })}
+    >
+      <Tick checked={checked} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { alignItems: 'center', justifyContent: 'center' },
+});

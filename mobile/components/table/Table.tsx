@@ -1,0 +1,144 @@
+import { use, type ReactNode, type Ref } from 'react';
+import {
+  FlatList,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { ContentWidth } from '@/components/ui/grid-context';
+import { size, space, surfaces } from '@/constants/theme';
+import { useTranslation } from '@/hooks/useTranslation';
+import { columnsThatFit, type TableColumn } from './columns';
+import { RowCheckbox } from './RowCheckbox';
+import { TableHead, type SortProps } from './TableHead';
+import { TableRow } from './TableRow';
+import { useRowFocus } from './useRowFocus';
+
+const FIRST_ROWS = 20;
+/** How many heights of the window are kept mounted. */
+const MOUNTED_WINDOWS = 5;
+/** What `aria-rowcount` says of a list whose end is not known yet. */
+const UNKNOWN_COUNT = -1;
+
+interface RowSelection<Item> {
+  selectable: Item[];
+  chosen: Item[];
+  set: (items: Item[]) => void;
+  toggle: (item: Item) => void;
+  end: () => void;
+  nameOf: (item: Item) => string;
+}
+
+/** What a screen says about its table. */
+export interface TableSpec<Item, Key extends string> extends SortProps<Key> {
+  label: string;
+  /** The first one names the row. */
+  columns: readonly TableColumn<Item, Key>[];
+  onOpen: (item: Item) => void;
+  selection?: RowSelection<Item>;
+  rowTestID?: string;
+}
+
+interface Surroundings {
+  above: ReactNode;
+  below: ReactNode;
+}
+
+interface TableProps<Item, Key extends string>
+  extends TableSpec<Item, Key>, Surroundings, Pick<ScrollViewProps, 'refreshControl'> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  hasMore: boolean;
+  onEndReached: () => void;
+}
+
+interface PageProps extends ScrollViewProps, Surroundings {
+  label: string;
+  rowCount: number;
+  head: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
+/** The list's scroll view. What is above and below scrolls with the rows, yet stays outside the element that is the table. */
+function Page({ above, below, label, rowCount, head, children, ...scrolling }: PageProps): ReactNode {
+  return (
+    <ScrollView {...scrolling}>
+      {above}
+      <View style={surfaces.page}>
+        <View role="table" aria-label={label} aria-rowcount={rowCount} style={styles.table}>
+          {head}
+          <View role="rowgroup">{children}</View>
+        </View>
+      </View>
+      {below}
+    </ScrollView>
+  );
+}
+
+/**
+ * A sortable table that mounts only the rows near the view. It is a FlatList, since FlashList recycles rows: their order
+ * in the page would not be the one on the screen, and the focus would pass to another row.
+ */
+export function Table<Item, Key extends string>(props: TableProps<Item, Key>): ReactNode {
+  const { items, keyOf, hasMore, onEndReached, refreshControl, above, below } = props;
+  const { label, sorting, onSort, onOpen, selection, rowTestID } = props;
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const room = (use(ContentWidth) ?? size.column) - space.xl - (selection ? size.touch : 0);
+  const columns = columnsThatFit(props.columns, room / fontScale);
+  const focusOf = useRowFocus(items.length);
+  const [selectable, chosen] = [new Set(selection?.selectable), new Set(selection?.chosen)];
+  const hasAll = chosen.size > 0 && chosen.size === selectable.size;
+
+  function renderRow(item: Item, index: number): ReactNode {
+    const focus = focusOf(index);
+    const checkbox =
+      selection &&
+      (selectable.has(item) ? (
+        <RowCheckbox
+          label={t('table.select', { name: selection.nameOf(item) })}
+          checked={chosen.has(item)}
+          tabIndex={focus.tabIndex}
+          onPress={() => selection.toggle(item)}
+        />
+      ) : null);
+    return (
+      <TableRow {...{ item, index, columns, checkbox }} {...focus} testID={rowTestID} onOpen={() => onOpen(item)} />
+    );
+  }
+
+  const selectAll = selection && (
+    <RowCheckbox
+      label={t('table.selectAll')}
+      checked={hasAll}
+      onPress={() => (hasAll ? selection.end() : selection.set(selection.selectable))}
+    />
+  );
+  const head = <TableHead columns={columns} sorting={sorting} onSort={onSort} checkbox={selectAll} />;
+  const rowCount = hasMore ? UNKNOWN_COUNT : items.length + 1;
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => <>{renderRow(item, index)}</>}
+      renderScrollComponent={(scrolling) => <Page {...scrolling} {...{ above, below, label, rowCount, head }} />}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={MOUNTED_WINDOWS}
+      removeClippedSubviews={false}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // A row that takes the focus is scrolled clear of the titles.
+  list: { flex: 1, ...Platform.select({ web: { scrollPaddingTop: size.tableRow } }) },
+  table: { ...surfaces.card, paddingBottom: space.sm, marginBottom: space.sm },
+});

@@ -1,0 +1,109 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { palette } from '@/constants/colors';
+import { radius, size, space } from '@/constants/theme';
+import { cellStyle, isNumeric, type TableColumn } from './columns';
+
+/** A row's part in moving through the table by keyboard. */
+export interface RowFocus {
+  attach: Ref<View>;
+  tabIndex: 0 | -1;
+  onFocus: () => void;
+  onKeyDown: (event: KeyboardEvent) => void;
+}
+
+interface TableRowProps<Item> extends RowFocus {
+  item: Item;
+  index: number;
+  columns: readonly TableColumn<Item>[];
+  onOpen: () => void;
+  /** Null leaves the place of a checkbox empty. */
+  checkbox?: ReactNode;
+  testID?: string;
+}
+
+/** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
+export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
+  const { item, index, columns, onOpen, checkbox, testID, attach, tabIndex, onFocus, onKeyDown } = props;
+  const [isHovered, setIsHovered] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
+
+  function takeFocus(): void {
+    setHasFocus(true);
+    onFocus();
+  }
+
+  function contentOf({ cell, kind }: TableColumn<Item>, isName: boolean): ReactNode {
+    const content = cell(item);
+    if (typeof content !== 'string') return content;
+    return (
+      <Text variant={isName ? 'strong' : 'small'} color="main" align={isNumeric(kind) ? 'right' : undefined}>
+        {content}
+      </Text>
+    );
+  }
+
+  return (
+    <Pressable
+      role="row"
+      aria-rowindex={index + 2}
+      accessible={false}
+      tabIndex={-1}
+      testID={testID}
+      onPress={onOpen}
+      onPointerEnter={() => setIsHovered(true)}
+      onPointerLeave={() => setIsHovered(false)}
+      style={[styles.row, (isHovered || hasFocus) && styles.lit]}
+      {...Platform.select({ web: { onKeyDown } })}
+    >
+      {checkbox !== undefined && (
+        <View role="cell" style={styles.checkbox}>
+          {checkbox}
+        </View>
+      )}
+      {columns.map((column, place) => (
+        <View key={column.title} role="cell" style={cellStyle(column.kind)}>
+          {place === 0 ? (
+            <Pressable
+              ref={attach}
+              role="button"
+              tabIndex={tabIndex}
+              onFocus={takeFocus}
+              onBlur={() => setHasFocus(false)}
+              onPress={onOpen}
+              style={styles.name}
+            >
+              {contentOf(column, true)}
+            </Pressable>
+          ) : (
+            contentOf(column, false)
+          )}
+        </View>
+      ))}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.hair,
+    minHeight: size.tableRow,
+    borderTopWidth: size.border,
+    borderTopColor: palette.divider,
+  },
+  lit: { backgroundColor: palette.screen },
+  checkbox: { width: size.touch, justifyContent: 'center' },
+  name: {
+    flex: 1,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.small,
+  },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Inline } from '@/components/ui/Inline';
+import { Pill, type PillProps } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+
+interface NameCellProps {
+  leading?: ReactNode;
+  name: string;
+  detail?: string;
+}
+
+/** A row's flag or glyph, its name, and a line below that. */
+export function NameCell({ leading, name, detail }: NameCellProps): ReactNode {
+  return (
+    <>
+      {leading}
+      <View style={styles.fill}>
+        <Text variant="strong">{name}</Text>
+        {!!detail && <Text variant="caption">{detail}</Text>}
+      </View>
+    </>
+  );
+}
+
+export function PillsCell({ pills }: { pills: PillProps[] }): ReactNode {
+  return (
+    <Inline wrap gap="hair" style={styles.fill}>
+      {pills.map((pill) => (
+        <Pill key={pill.label} {...pill} />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

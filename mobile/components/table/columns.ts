@@ -1,0 +1,46 @@
+import sumBy from 'lodash/sumBy';
+import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
+import { cellWidth, space } from '@/constants/theme';
+
+export interface Sorting<Key extends string> {
+  sort: Key;
+  order: 'asc' | 'desc';
+}
+
+export interface TableColumn<Item, Key extends string = string> {
+  title: string;
+  /** Gives the width and the alignment. Columns of words share the room that the others leave. */
+  kind: keyof typeof cellWidth;
+  /** A string is set in the table's own type. */
+  cell: (item: Item) => ReactNode;
+  /** Given where the whole list, and not only the loaded rows, can be sorted by this column. */
+  sort?: Key;
+  /** Left out where the table has no room for it, the last one first. */
+  optional?: boolean;
+}
+
+export function columnsThatFit<Column extends Pick<TableColumn<never>, 'kind' | 'optional'>>(
+  columns: readonly Column[],
+  room: number,
+): readonly Column[] {
+  const spare = columns.filter(({ optional }) => optional).at(-1);
+  if (!spare || sumBy(columns, ({ kind }) => cellWidth[kind]) <= room) return columns;
+  const rest = columns.filter((column) => column !== spare);
+  return columnsThatFit(rest, room);
+}
+
+export const isNumeric = (kind: keyof typeof cellWidth): boolean => kind === 'figure' || kind === 'amount';
+
+export function cellStyle(kind: keyof typeof cellWidth): ViewStyle {
+  return {
+    flexBasis: cellWidth[kind],
+    flexGrow: kind === 'words' ? 1 : 0,
+    flexShrink: kind === 'words' ? 1 : 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: isNumeric(kind) ? 'flex-end' : 'flex-start',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  };
+}

@@ -1,0 +1,23 @@
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, surfaces } from '@/constants/theme';
+import { ContentWidth } from './grid-context';
+
+/** Two columns of cards on a screen that fills a wide window. Elsewhere the right one follows the left. */
+export function SideBySide({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode {
+  const width = use(ContentWidth);
+  const half = width ? styles.half : surfaces.none;
+  return (
+    <View style={width ? styles.pair : surfaces.none}>
+      <ContentWidth value={width && (width - space.xxl) / 2}>
+        <View style={half}>{left}</View>
+        <View style={half}>{right}</View>
+      </ContentWidth>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: space.xxl },
+  half: { flex: 1, gap: space.md },
+});
