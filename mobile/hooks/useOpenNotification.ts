@@ -1,11 +1,9 @@
 import type { NotificationKind, PushData } from '@clickweir/contract';
 import { router, type Href } from 'expo-router';
 import { REMEDIES } from '@/components/dashboard/remedies';
-import { openDashboard } from '@/components/frame/navigation';
-import { rangeOfDay } from '@/store/dates';
+import { openSpike } from '@/components/ledger/address';
 import { useAppStore } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferences';
-import { selectActiveDomain } from '@/store/selectors';
 import { useQueue } from './useQueue';
 
 const blockSheet = (blockId: string): Href => ({ pathname: '/blocked', params: { blockId } });
@@ -34,10 +32,7 @@ export function useOpenNotification(): (notification: PushData & { read?: boolea
   return ({ notificationId, kind, domainId, targetId, day, read }) => {
     if (!read) readNotification(notificationId);
     store.dispatch(preferencesChanged({ activeDomainId: domainId }));
-    if (kind !== 'fraudSpike') return router.push(TARGETS[kind](targetId));
-
-    const timeZone = selectActiveDomain(store.getState())?.reportTimeZone ?? 'UTC';
-    store.dispatch(preferencesChanged({ range: day ? rangeOfDay(day, timeZone) : 'today' }));
-    openDashboard();
+    if (kind === 'fraudSpike') openSpike(day);
+    else router.push(TARGETS[kind](targetId));
   };
 }

@@ -49,6 +49,24 @@ test('changes made offline show at once, survive a restart, and go out in order'
   expect(app.state().queue.waiting).toEqual([]);
 });
 
+test('many addresses blocked offline go out later, and those that the server passes over are named', async () => {
+  const blockAll = (...addresses) => {
+    const body = { domainId: app.records.domains[0].id, addresses };
+    return app.store.run(() => queueAndWait({ name: 'blockAddresses', input: { body } }, ''));
+  };
+  await setOnline(false);
+  expect(await blockAll('192.0.2.1', '10.0.0.1', '10.0.0.2')).toEqual({ status: 'queued' });
+  await setOnline(true);
+  expect(app.records.blocks[0].value).toBe('192.0.2.1');
+  expect(app.state().queue.refusals).toMatchObject([
+    { change: { subject: '10.0.0.1, 10.0.0.2' }, error: { code: 'not_public' } },
+  ]);
+
+  const online = blockAll('192.0.2.2');
+  await pass();
+  expect(await online).toMatchObject({ status: 'sent', answer: { added: 1 } });
+});
+
 test('a waiting change goes out as soon as a read finds the server back', async () => {
   app.api.faults.all = 'offline';
   await app.watch('listKeywords');

@@ -1,34 +1,35 @@
-import { VERDICTS } from '@clickweir/contract';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { ClickList } from '@/components/exports/ClickList';
 import { SAVE_ICON } from '@/components/exports/FileRow';
-import { MissingClicks } from '@/components/exports/MissingClicks';
 import { Screen } from '@/components/layout/Screen';
+import { ChosenClicks } from '@/components/ledger/ChosenClicks';
+import { ClickList } from '@/components/ledger/ClickList';
+import { MissingClicks } from '@/components/ledger/MissingClicks';
+import { useClicksFile } from '@/components/ledger/useClicksFile';
+import { useLedgerFilter } from '@/components/ledger/useLedgerFilter';
 import { BreakdownCards } from '@/components/reports/BreakdownCards';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
-import { useReportScope } from '@/hooks/useReportScope';
-import { useSaveFile } from '@/hooks/useSaveFile';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useSelection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
-import { datesInFileName } from '@/store/dates';
 
 const VIEWS = ['clicks', 'missing', 'networks'] as const;
 
 export default function LedgerScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useReportScope();
   const [view, setView] = useState<(typeof VIEWS)[number]>('clicks');
-  const params = useLocalSearchParams<{ verdict?: string }>();
-  const [verdict, setVerdict] = useState(VERDICTS.find((known) => known === params.verdict));
-  const fileName = `${verdict ? `${verdict}-` : ''}clicks-${datesInFileName(query)}.csv`;
-  const csv = useSaveFile({ route: 'exportClicks', input: { query: { ...query, verdict } }, fileName });
+  const showsClicks = view === 'clicks';
+  const filtering = useLedgerFilter();
+  const query = usePagedQuery('listClicks', showsClicks ? { query: filtering.query } : null);
+  const selection = useSelection(query.items);
+  const csv = useClicksFile(filtering.query);
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
+  const switcher = <Segmented label={t('ledger.title')} options={options} value={view} onChange={setView} />;
   const controls = (
     <>
-      <Segmented label={t('ledger.title')} options={options} value={view} onChange={setView} />
-      <RangeChips singleClicks />
+      {switcher}
+      <RangeChips />
     </>
   );
   return (
@@ -38,12 +39,13 @@ export default function LedgerScreen(): ReactNode {
       domainSwitcher
       scroll={view === 'networks'}
       actions={
-        view === 'clicks' && (
+        showsClicks && (
           <IconButton icon={SAVE_ICON} label={t('ledger.export')} disabled={csv.isPending} onPress={csv.save} />
         )
       }
+      footer={showsClicks && selection.isOn && <ChosenClicks selection={selection} query={filtering.query} />}
     >
-      {view === 'clicks' && <ClickList controls={controls} verdict={verdict} onFilter={setVerdict} />}
+      {showsClicks && <ClickList switcher={switcher} filtering={filtering} query={query} selection={selection} />}
       {view === 'missing' && <MissingClicks controls={controls} />}
       {view === 'networks' && (
         <>

@@ -1,15 +1,18 @@
-import type { CampaignRow } from '@clickweir/contract';
+import { OTHER_VALUES, type CampaignRow } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { metricWords, PLATFORM_METRICS } from '@/components/dashboard/metrics';
+import { openLedger } from '@/components/ledger/address';
 import { fraudFacts } from '@/components/reports/fraud-facts';
 import { Card } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Column';
 import { FigureGrid } from '@/components/ui/FigureGrid';
 import { Inline } from '@/components/ui/Inline';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Meter } from '@/components/ui/Meter';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -26,7 +29,7 @@ interface CampaignCardProps {
   currency: string | null;
 }
 
-/** One campaign: its fraud first, then the platform's own figures. */
+/** One campaign: its fraud, which opens its clicks, and then the platform's own figures. */
 export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNode {
   const { t } = useTranslation();
   const words = metricWords(useFormat(), t, currency);
@@ -39,7 +42,11 @@ export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNo
       title={name}
       action={status && <Pill label={t(`ads.status.${status}`)} tone={STATUS_TONES[status]} />}
     >
-      <Column gap="xs">
+      <Touchable
+        role="link"
+        onPress={() => openLedger({ platform: campaign.platform, campaignId: campaign.externalId ?? OTHER_VALUES })}
+        style={styles.fraud}
+      >
         <Inline spread wrap gap="hair">
           <Text variant="label">{t('metrics.fraudRate')}</Text>
           <Text variant="strong">{words.value('fraudRate', campaign)}</Text>
@@ -48,7 +55,10 @@ export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNo
         <Text variant="caption">
           {joinFacts(fraudFacts(campaign, t), t('ads.blockedVisitors', { count: campaign.blockedVisitors }))}
         </Text>
-      </Column>
+        <Text variant="label" color="accent">
+          {t('ledger.open')}
+        </Text>
+      </Touchable>
       {campaign.externalId === null ? (
         <Text variant="small">{t('ads.noCampaignHint')}</Text>
       ) : (
@@ -60,3 +70,7 @@ export function CampaignCard({ campaign, currency }: CampaignCardProps): ReactNo
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  fraud: { gap: space.xs },
+});

@@ -1,11 +1,13 @@
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { Action } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { TextLink } from '@/components/ui/TextLink';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
@@ -26,6 +28,8 @@ interface TrendCardProps<Key extends string> {
   caption?: string;
   points: (Moment & Record<NoInfer<Key>, number>)[];
   lines: TrendLine<Key>[];
+  /** Where the touched point leads. */
+  linkOf?: (index: number) => Action;
 }
 
 function wordMoments(points: Moment[], format: Format): string[] {
@@ -34,7 +38,13 @@ function wordMoments(points: Moment[], format: Format): string[] {
 }
 
 /** A chart whose legend holds the totals, or the values of the point that was touched. */
-export function TrendCard<Key extends string>({ title, caption, points, lines }: TrendCardProps<Key>): ReactNode {
+export function TrendCard<Key extends string>({
+  title,
+  caption,
+  points,
+  lines,
+  linkOf,
+}: TrendCardProps<Key>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   // Kept by name, so that the selection stays on its day when the range moves.
@@ -78,11 +88,13 @@ export function TrendCard<Key extends string>({ title, caption, points, lines }:
         reading={[moments[index] ?? t('reports.total'), ...legend.map(({ label }) => label)].join(', ')}
         onSelect={(chosen) => setTouched(moments[chosen])}
       />
+      {point && linkOf && <TextLink {...linkOf(index)} style={styles.link} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.sm },
+  link: { alignSelf: 'flex-end', marginBottom: -space.md },
   selection: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginVertical: -space.md },
 });

@@ -1,12 +1,12 @@
-import type { ConnectionStatus, Dashboard, Trouble } from '@clickweir/contract';
+import { dayOf, type ConnectionStatus, type Dashboard, type Trouble } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toneOfTrouble } from '@/components/domains/health-look';
+import { openSpike } from '@/components/ledger/address';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
 import { useQuery } from '@/hooks/useQuery';
-import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
 import { REMEDIES } from './remedies';
 
@@ -14,8 +14,7 @@ import { REMEDIES } from './remedies';
 export function ProtectionStatus({ dashboard: { health, troubles, account } }: { dashboard: Dashboard }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { setRange } = useRange();
-  const { id: domainId } = useActiveDomain();
+  const { id: domainId, reportTimeZone } = useActiveDomain();
   const connections = useQuery('listConnections', { query: { domainId } }).data?.items ?? [];
 
   function causeOf(status: ConnectionStatus): string | undefined {
@@ -37,8 +36,8 @@ export function ProtectionStatus({ dashboard: { health, troubles, account } }: {
   }
 
   function openRemedy(trouble: Trouble): void {
-    if (trouble === 'fraudSpike') setRange('today');
-    router.push(REMEDIES[trouble](domainId));
+    if (trouble === 'fraudSpike') openSpike(dayOf(new Date(), reportTimeZone));
+    else router.push(REMEDIES[trouble](domainId));
   }
 
   if (health === 'good') return <Notice tone="good" icon="shield-check" message={t('dashboard.protected')} />;

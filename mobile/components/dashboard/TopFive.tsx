@@ -2,6 +2,7 @@ import type { BreakdownRow } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { filterOfRow, openLedger } from '@/components/ledger/address';
 import { fraudFacts } from '@/components/reports/fraud-facts';
 import { largest, RankedBar } from '@/components/reports/RankedBar';
 import { useRowNames } from '@/components/reports/useRowNames';
@@ -20,13 +21,14 @@ interface TopFiveProps {
   rows: Omit<BreakdownRow, 'visits'>[];
 }
 
-/** Where most fake clicks come from. It opens the screen with the whole list. */
+/** Where most fake clicks come from. A keyword opens the whole list, and a country or a device its clicks. */
 export function TopFive({ list, rows }: TopFiveProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useRowNames(list);
   const max = Math.max(FULL_BAR_RATE, largest(rows, 'fraudRate'));
   const open = (): void => router.push(list === 'keyword' ? '/keywords' : '/countries');
+  const openRow = (value: string): void => (list === 'keyword' ? open() : openLedger(filterOfRow(list, value)));
   return (
     <Card
       fill
@@ -37,7 +39,7 @@ export function TopFive({ list, rows }: TopFiveProps): ReactNode {
       <View>
         {rows.length === 0 && <Text variant="small">{t('dashboard.noFakeClicks')}</Text>}
         {rows.map(({ value, ...row }) => (
-          <Touchable key={value} role="link" onPress={open} style={styles.row}>
+          <Touchable key={value} role="link" onPress={() => openRow(value)} style={styles.row}>
             <RankedBar
               {...nameOf(value)}
               detail={fraudFacts(row, t)}

@@ -4,7 +4,7 @@ import type { Href } from 'expo-router';
 const domainScreen = (id: string): Href => ({ pathname: '/domains/[id]', params: { id } });
 
 /** Where each of a domain's troubles is put right. */
-export const REMEDIES: Record<Trouble, (domainId: string) => Href> = {
+export const REMEDIES: Record<Exclude<Trouble, 'fraudSpike'>, (domainId: string) => Href> = {
   connectionExpired: () => '/connect',
   accountProblem: () => '/connect',
   workerDown: () => '/blocked?state=pending',
@@ -16,7 +16,6 @@ export const REMEDIES: Record<Trouble, (domainId: string) => Href> = {
   quotaSpent: () => '/blocked',
   leadsStopped: () => '/meta/pages',
   metaUnprotected: () => '/meta/protection',
-  fraudSpike: () => '/ledger',
   unverified: domainScreen,
   notConnected: () => '/connect',
   autoBlockOff: () => '/settings',

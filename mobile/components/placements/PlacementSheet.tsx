@@ -2,6 +2,7 @@ import type { Placement, PlacementExclusion } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MENDED_BY_CONNECTING, SYNC_TONES } from '@/components/blocks/block-look';
+import { openLedger } from '@/components/ledger/address';
 import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
 import { joinFacts } from '@/components/ui/join-facts';
@@ -84,6 +85,13 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
             })}
           </Text>
         </>
+      )}
+      {placement.adClicks > 0 && (
+        <Button
+          variant="secondary"
+          label={t('ledger.open')}
+          onPress={closeAnd(() => openLedger({ platform: 'google', placement: value }))}
+        />
       )}
       <Facts
         footer={t('placements.readersHint')}

@@ -1,12 +1,14 @@
-import type { BreakdownRow, RouteResponse } from '@clickweir/contract';
+import { BREAKDOWNS, type BreakdownRow, type RouteResponse } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryView } from '@/components/layout/QueryView';
+import { filterOfRow, openLedger } from '@/components/ledger/address';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { Loading, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { size } from '@/constants/theme';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -34,13 +36,24 @@ export function RankingCard({ list, query, figuresOf, empty }: RankingCardProps)
       <Skeleton height={size.bubble} width="40%" />
     </Loading>
   );
+  // The other lists count visits, which the ledger does not hold.
+  const ofClicks = BREAKDOWNS.find((name) => name === list);
   const rows = (
     <Column role="list" aria-label={title}>
-      {query.items.map((row) => (
-        <View key={row.value} accessible role="listitem">
-          <RankedBar {...nameOf(row.value)} {...figuresOf(row)} />
-        </View>
-      ))}
+      {query.items.map((row) => {
+        const bar = <RankedBar {...nameOf(row.value)} {...figuresOf(row)} />;
+        return (
+          <View key={row.value} accessible={!ofClicks} role="listitem">
+            {ofClicks ? (
+              <Touchable role="link" onPress={() => openLedger(filterOfRow(ofClicks, row.value))}>
+                {bar}
+              </Touchable>
+            ) : (
+              bar
+            )}
+          </View>
+        );
+      })}
     </Column>
   );
   return (

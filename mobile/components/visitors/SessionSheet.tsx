@@ -1,5 +1,6 @@
 import { networkName, type Session } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { openLedger, type LedgerFilter } from '@/components/ledger/address';
 import { Facts } from '@/components/ui/Facts';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,6 +14,12 @@ export function SessionSheet({ session, onClose }: { session: Session; onClose: 
   const { t, locale } = useTranslation();
   const format = useFormat();
   const source = session.utmSource && networkName(session.utmSource, locale);
+
+  function open(filter: LedgerFilter): void {
+    onClose();
+    openLedger(filter);
+  }
+
   return (
     <Sheet visible title={format.dateTime(session.startedAt)} onClose={onClose}>
       <Facts
@@ -20,7 +27,7 @@ export function SessionSheet({ session, onClose }: { session: Session; onClose: 
           [t('visitor.score'), format.number(session.riskScore)],
           [t('ads.platform'), session.platform && t(`ads.${session.platform}`)],
           [t('visitor.session.landingPage'), session.landingPath],
-          [t('metrics.keyword'), session.keyword],
+          [t('metrics.keyword'), session.keyword, () => open({ keyword: session.keyword ?? undefined })],
           [t('reports.views.utm'), joinFacts(source, session.utmMedium, session.utmCampaign)],
           [t('visitor.session.referrer'), session.referrer && readableHostname(session.referrer)],
           [t('ledger.clickId'), session.gclid ?? session.fbclid],
@@ -28,7 +35,7 @@ export function SessionSheet({ session, onClose }: { session: Session; onClose: 
           [t('visitor.timeOnSite'), format.duration(session.durationSec)],
         ]}
       />
-      <ScoreReasons reasons={session.reasons} />
+      <ScoreReasons reasons={session.reasons} onFilter={open} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
-import type { Visitor } from '@clickweir/contract';
+import { NO_VALUE, type Visitor } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { openLedger } from '@/components/ledger/address';
 import { Facts } from '@/components/ui/Facts';
 import { Inline } from '@/components/ui/Inline';
 import { joinFacts } from '@/components/ui/join-facts';
@@ -25,7 +26,11 @@ export function VisitorProfile({ visitor }: { visitor: Visitor }): ReactNode {
       <Facts
         title={t('visitor.profile')}
         facts={[
-          [t('visitor.isp'), joinFacts(visitor.isp, visitor.asn !== null && `AS${visitor.asn}`) || t('common.unknown')],
+          [
+            t('visitor.isp'),
+            joinFacts(visitor.isp, visitor.asn !== null && `AS${visitor.asn}`) || t('common.unknown'),
+            () => openLedger({ isp: visitor.isp ?? NO_VALUE }),
+          ],
           [t('visitor.device'), joinFacts(t(`deviceTypes.${visitor.deviceType}`), visitor.browser, visitor.os)],
           [t('visitor.pages'), format.number(visitor.pageViews)],
           [t('visitor.timeOnSite'), format.duration(visitor.durationSec)],

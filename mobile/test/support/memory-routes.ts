@@ -1,4 +1,5 @@
 import { Block, DEFAULT_PAGE_SIZE, KeywordStat, routes } from '@clickweir/contract';
+import partition from 'lodash/partition';
 import remove from 'lodash/remove';
 import { sample } from './records';
 
@@ -43,6 +44,11 @@ export const memoryRoutes = {
     if (blocks.some(({ value }) => value === body.value)) return 'duplicate_block';
     blocks.unshift(sample(Block, { ...body, source: 'manual' }));
     return blocks[0];
+  },
+  blockAddresses({ blocks }, { body: { domainId, addresses } }) {
+    const [hidden, added] = partition(addresses, (address) => address.startsWith('10.'));
+    blocks.unshift(...added.map((value) => sample(Block, { domainId, value, source: 'manual' })));
+    return { added: added.length, waiting: 0, refused: hidden.map((address) => ({ address, code: 'not_public' })) };
   },
   deleteBlock: ({ blocks }, input) =>
     one(blocks, input, ({ id }) => ({ ...remove(blocks, { id })[0], syncState: 'removing' })),

@@ -3,6 +3,12 @@ import type { Sequelize } from 'sequelize';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 
+/** Something that most of a fraud spike's extra fake clicks share. A campaign goes by its name where that is known. */
+export interface SpikeDriver {
+  kind: 'placement' | 'keyword' | 'campaignId' | 'isp' | 'country' | 'reason';
+  value: string;
+}
+
 /** The facts that a notification's text is written from, in whatever language the user has when it is read. */
 export interface NotificationDetails {
   hostname: string;
@@ -16,6 +22,7 @@ export interface NotificationDetails {
   day?: string;
   rate?: number;
   usualRate?: number;
+  drivers?: SpikeDriver[];
 }
 
 export const notifications = defineModel('notifications', {

@@ -3,7 +3,7 @@ import type { DomainRow } from '../../accounts/domains/model';
 import type { Notice } from '../../accounts/notifications/notify';
 import type { Dependencies } from '../../core/dependencies';
 
-export type AlertFacts = Pick<Notice, 'count' | 'day' | 'rate' | 'usualRate'>;
+export type AlertFacts = Pick<Notice, 'count' | 'day' | 'rate' | 'usualRate' | 'drivers'>;
 
 /** A failure that nobody would notice by themselves. */
 export interface Alert {
@@ -12,4 +12,6 @@ export interface Alert {
   calm: number;
   /** The facts for the notification while the condition holds, and otherwise null. */
   check(deps: Dependencies, domain: DomainRow): Promise<AlertFacts | null>;
+  /** Facts that take longer to find, and so are looked for only when an episode begins. */
+  explain?(deps: Dependencies, domain: DomainRow, facts: AlertFacts): Promise<AlertFacts>;
 }

@@ -21,11 +21,12 @@ async function follow(deps: Dependencies, domain: DomainRow, alert: Alert, lastH
   if (facts && lastHeldAt) {
     await alertEpisodes(db).update({ holds: true, lastHeldAt: now }, { where });
   } else if (facts) {
+    const explanation = await alert.explain?.(deps, domain, facts);
     await db.transaction(async (transaction) => {
       const begin = `insert into alert_episodes (kind, domain_id, holds, last_held_at)
                      values ($kind, $domainId, true, $now) on conflict do nothing`;
       const began = await execute(db, begin, { ...where, now }, transaction);
-      if (began) await notify(deps, { ...where, ...facts, targetId: domain.id }, transaction);
+      if (began) await notify(deps, { ...where, ...facts, ...explanation, targetId: domain.id }, transaction);
     });
   } else if (lastHeldAt) {
     if (shift(lastHeldAt, alert.calm) < now) await alertEpisodes(db).destroy({ where });

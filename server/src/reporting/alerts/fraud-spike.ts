@@ -3,6 +3,7 @@ import { partition } from 'lodash-es';
 import { HOUR } from '../../core/clock';
 import { addUp, NO_COUNTS, readSiteDays, type SiteCounts } from '../../protection/rollups/days';
 import type { Alert, AlertFacts } from './alert';
+import { findDrivers } from './spike-drivers';
 
 const BASELINE_DAYS = 28;
 const MIN_NORM_CLICKS = 50;
@@ -33,4 +34,7 @@ export const fraudSpike: Alert = {
     const spike = findSpike(addUp(NO_COUNTS, today), addUp(NO_COUNTS, before));
     return spike && { ...spike, day: to };
   },
+  explain: async (deps, domain, { day }) => ({
+    drivers: day ? await findDrivers(deps, domain, day, BASELINE_DAYS) : [],
+  }),
 };

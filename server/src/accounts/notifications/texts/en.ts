@@ -42,9 +42,11 @@ const wordings: NotificationTexts['wordings'] = {
       ? `No visit has arrived from ${site} for days. Check that the snippet is still on the site.`
       : `Google reports ${count} clicks, but none arrived from ${site}. Check that the snippet is still on the site.`,
   ],
-  fraudSpike: ({ site, day, rate, usualRate }) => [
+  fraudSpike: ({ site, day, rate, usualRate, sources, reason }) => [
     'Fraud spike',
-    `${rate} of the ad clicks on ${site} were fake on ${day}. The usual rate is ${usualRate}.`,
+    `${rate} of the ad clicks on ${site} were fake on ${day}. The usual rate is ${usualRate}.` +
+      (sources && ` Most of the rise came from ${sources}.`) +
+      (reason && ` Main sign: ${reason}.`),
   ],
   quotaSpent: ({ site }) => [
     'The Google Ads quota is spent',
@@ -111,4 +113,15 @@ const causes: NotificationTexts['causes'] = {
     'Google ends access after seven days while the consent screen is in “Testing”. Ask whoever runs this server to publish it.',
 };
 
-export const en: NotificationTexts = { wordings, causes, testPush: ['Test push', 'Pushes reach this phone.'] };
+export const en: NotificationTexts = {
+  wordings,
+  causes,
+  sourceKinds: {
+    placement: 'the placement',
+    keyword: 'the keyword',
+    campaignId: 'the campaign',
+    isp: 'the ISP',
+    country: 'the country',
+  },
+  testPush: ['Test push', 'Pushes reach this phone.'],
+};

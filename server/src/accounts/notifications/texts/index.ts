@@ -1,12 +1,29 @@
 import { domainToUnicode } from 'node:url';
-import type { Locale } from '@clickweir/contract';
-import type { NotificationRow } from '../model';
+import { reasonTitle, type Locale } from '@clickweir/contract';
+import { truncate } from 'lodash-es';
+import type { NotificationRow, SpikeDriver } from '../model';
 import type { TargetState } from '../target-state';
 import { en } from './en';
 import { ptBR } from './pt-BR';
-import type { NotificationTexts } from './wording';
+import type { Facts, NotificationTexts } from './wording';
 
 export const notificationTexts: Record<Locale, NotificationTexts> = { en, 'pt-BR': ptBR };
+
+function wordDrivers(drivers: SpikeDriver[], locale: Locale): Pick<Facts, 'sources' | 'reason'> {
+  const sources = drivers.flatMap(({ kind, value }) => {
+    if (kind === 'reason') return [];
+    const name =
+      kind === 'country'
+        ? new Intl.DisplayNames(locale, { type: 'region' }).of(value)
+        : `“${truncate(value, { length: 60, omission: '…' })}”`;
+    return `${notificationTexts[locale].sourceKinds[kind]} ${name}`;
+  });
+  const reason = drivers.find(({ kind }) => kind === 'reason');
+  return {
+    sources: new Intl.ListFormat(locale).format(sources),
+    reason: reason ? reasonTitle(reason.value, locale) : '',
+  };
+}
 
 /** A push is worded without its target's state, and so carries no lead's details. */
 export function wordNotification(
@@ -33,6 +50,7 @@ export function wordNotification(
     day: day ? new Date(day).toLocaleDateString(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' }) : '',
     rate: percent(details.rate),
     usualRate: percent(details.usualRate),
+    ...wordDrivers(details.drivers ?? [], locale),
   });
   return { title, body: body.trim() };
 }

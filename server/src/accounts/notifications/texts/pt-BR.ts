@@ -47,9 +47,11 @@ const wordings: NotificationTexts['wordings'] = {
       ? `Há dias não chega nenhuma visita de ${site}. Confira se o código continua no site.`
       : `O Google registrou ${count} cliques, mas nenhum chegou de ${site}. Confira se o código continua no site.`,
   ],
-  fraudSpike: ({ site, day, rate, usualRate }) => [
+  fraudSpike: ({ site, day, rate, usualRate, sources, reason }) => [
     'Pico de fraude',
-    `${rate} dos cliques de ${day} em ${site} foram falsos. A taxa habitual é ${usualRate}.`,
+    `${rate} dos cliques de ${day} em ${site} foram falsos. A taxa habitual é ${usualRate}.` +
+      (sources && ` A maior parte da alta veio ${sources}.`) +
+      (reason && ` Principal sinal: ${reason}.`),
   ],
   quotaSpent: ({ site }) => [
     'A cota do Google Ads acabou',
@@ -121,5 +123,12 @@ const causes: NotificationTexts['causes'] = {
 export const ptBR: NotificationTexts = {
   wordings,
   causes,
+  sourceKinds: {
+    placement: 'do posicionamento',
+    keyword: 'da palavra-chave',
+    campaignId: 'da campanha',
+    isp: 'do provedor',
+    country: 'do país',
+  },
   testPush: ['Notificação de teste', 'As notificações chegam a este celular.'],
 };

@@ -1,4 +1,5 @@
 import type { ConnectionFault, NotificationKind } from '@clickweir/contract';
+import type { SpikeDriver } from '../model';
 import type { TargetState } from '../target-state';
 
 /** A notification's details, written out in the reader's language. */
@@ -17,6 +18,9 @@ export interface Facts extends Pick<TargetState, 'lead'> {
   day: string;
   rate: string;
   usualRate: string;
+  /** Where most of a spike came from, as one list, and the reason that most of it shares. Either can be empty. */
+  sources: string;
+  reason: string;
 }
 
 type Message = [title: string, body: string];
@@ -25,5 +29,7 @@ export interface NotificationTexts {
   wordings: Record<NotificationKind, (facts: Facts) => Message>;
   /** What is wrong with a connection, and its remedy. */
   causes: Record<ConnectionFault, string>;
+  /** What goes before a source's name. */
+  sourceKinds: Record<Exclude<SpikeDriver['kind'], 'reason'>, string>;
   testPush: Message;
 }
