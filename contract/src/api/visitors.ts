@@ -23,6 +23,9 @@ const OptionalText = Nullable(Type.String());
 export const VISITOR_FILTERS = ['all', 'flagged', 'blocked'] as const;
 export type VisitorFilter = (typeof VISITOR_FILTERS)[number];
 
+export const VISITOR_SORTS = ['lastSeen', 'adClicks'] as const;
+export type VisitorSort = (typeof VISITOR_SORTS)[number];
+
 /** One address with one device. */
 export const Visitor = Type.Object({
   id: Id,
@@ -98,7 +101,7 @@ export const visitorRoutes = {
   listVisitors: route({
     method: 'get',
     path: '/visitors',
-    summary: 'Visitors, the last seen first',
+    summary: 'Visitors, the last seen first, or those with the most ad clicks',
     access: 'user',
     domainFrom: 'query',
     query: Type.Object({
@@ -112,6 +115,7 @@ export const visitorRoutes = {
       filter: Type.Optional(
         Type.Enum(VISITOR_FILTERS, { description: "`flagged` is a score at the domain's threshold or above" }),
       ),
+      sort: Type.Optional(Type.Enum(VISITOR_SORTS, { description: 'Highest first, and among equals the last seen' })),
       ...paging,
     }),
     response: Page(VisitorListItem),

@@ -6,17 +6,18 @@ import { Flag } from '@/components/ui/Flag';
 import { joinFacts, unbroken } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScoreBadge } from '@/components/ui/ScoreBadge';
+import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { raisedFlags } from './flags';
 
 const FURTHEST_FIRST = ['synced', 'pending', 'failed', 'removing'] as const;
 
-/** An address, where it is, what stands out about it, and its score. */
+/** An address, where it is, its ad clicks, what stands out about it, and its score. */
 export function VisitorRow({ visitor, threshold }: { visitor: VisitorListItem; threshold: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, ip, country, city, isp, lastSeen, flags, blocks, riskScore } = visitor;
+  const { id, ip, country, city, isp, lastSeen, flags, blocks, riskScore, adClicks, fakeClicks } = visitor;
   const pills = raisedFlags(flags, t);
   const state = FURTHEST_FIRST.find((candidate) => blocks.some(({ syncState }) => syncState === candidate));
   if (state === 'synced') pills.push({ label: t('visitors.blocked'), tone: 'bad' });
@@ -30,6 +31,15 @@ export function VisitorRow({ visitor, threshold }: { visitor: VisitorListItem; t
       pills={pills}
       accessory={<ScoreBadge score={riskScore} threshold={threshold} />}
       onPress={() => router.push(`/visitor/${id}`)}
-    />
+    >
+      {adClicks > 0 && (
+        <Text variant="caption" color="main">
+          {joinFacts(
+            t('visitors.adClicks', { count: adClicks }),
+            fakeClicks > 0 && unbroken(t('visitors.fakeClicks', { count: fakeClicks })),
+          )}
+        </Text>
+      )}
+    </ListRow>
   );
 }

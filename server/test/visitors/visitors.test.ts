@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { VisitorListItem } from '@clickweir/contract';
 import fc from 'fast-check';
-import { sumBy, times } from 'lodash-es';
+import { map, orderBy, sortBy, sumBy, times, uniq } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CHROME } from '../../../dev/support/hits';
 import { DAY, HOUR, SECOND, shift } from '../../src/core/clock';
@@ -108,6 +109,57 @@ test('pages hold each visitor once, also when they were seen in the same instant
   } while (cursor);
   expect(seen).toHaveLength(7);
   expect(seen).toEqual(await site.visitors());
+});
+
+test('sorted by ad clicks, every search and filter pages through the same visitors, the most clicks first', async () => {
+  const site = await newSite();
+  const domainId = site.domain.id;
+  const origin = `https://${site.domain.hostname}`;
+  const crowd = times(330, (n) => `3fff:${(n + 1).toString(16)}::1`);
+  const hits = [...Object.keys(PLACES), ...crowd].flatMap((ip, n) =>
+    times(Math.max(1, (n + 2) % 4), (visit) => ({
+      hit: {
+        site: site.domain.siteKey,
+        id: randomUUID(),
+        type: 'view' as const,
+        url: (n + 2) % 4 ? `${origin}/?gclid=${randomUUID()}` : origin,
+      },
+      ip,
+      headers: { origin, 'user-agent': CHROME },
+      at: shift(clock.now(), (visit - 4) * 2 * DAY + Math.floor(n / 8) * SECOND),
+    })),
+  );
+  await ingest(deps, sortBy(hits, 'at'));
+  await site.fakeClick({ ip: '203.0.113.200', device: 'bot' });
+  await user.call('createBlock', { body: { domainId, kind: 'range', value: '203.0.113.0/25' } });
+
+  async function walk(query: object) {
+    const visitors: VisitorListItem[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await user.call('listVisitors', { query: { domainId, ...query, cursor } });
+      visitors.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return visitors;
+  }
+  const rare = [
+    { q: 'são' },
+    { q: '203.0.' },
+    { filter: 'flagged' },
+    { filter: 'blocked' },
+    { filter: 'blocked', q: 'a' },
+  ];
+  for (const query of [{ limit: 37 }, { q: '3fff:', limit: 90 }, ...rare.map((each) => ({ ...each, limit: 1 }))]) {
+    const expected = orderBy(await walk({ ...query, limit: 200 }), 'adClicks', 'desc');
+    expect(expected).not.toEqual([]);
+    expect(map(await walk({ ...query, sort: 'adClicks' }), 'id'), JSON.stringify(query)).toEqual(map(expected, 'id'));
+  }
+  expect(uniq(map(await walk({ sort: 'adClicks', limit: 200 }), 'adClicks'))).toEqual([3, 2, 1, 0]);
+
+  const { nextCursor } = await user.call('listVisitors', { query: { domainId } });
+  const mixed = await user.send('listVisitors', { query: { domainId, sort: 'adClicks', cursor: nextCursor! } });
+  expect(mixed.status).toBe(422);
 });
 
 test('the blocked visitors are those of the whole list, whether they came before their block or after it', async () => {

@@ -1,4 +1,4 @@
-import { VISITOR_FILTERS, type VisitorFilter } from '@clickweir/contract';
+import { VISITOR_FILTERS, VISITOR_SORTS, type VisitorFilter, type VisitorSort } from '@clickweir/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PagedList } from '@/components/layout/PagedList';
@@ -8,6 +8,7 @@ import { Chips } from '@/components/ui/Chips';
 import { IconButton } from '@/components/ui/IconButton';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { SearchField } from '@/components/ui/SearchField';
+import { Segmented } from '@/components/ui/Segmented';
 import { VisitorRow } from '@/components/visitors/VisitorRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -19,7 +20,9 @@ export default function VisitorsScreen(): ReactNode {
   const { id: domainId, fraudThreshold } = useActiveDomain();
   const { q, field } = useSearch();
   const [filter, setFilter] = useState<VisitorFilter>('all');
-  const query = usePagedQuery('listVisitors', { query: { domainId, filter, q } });
+  const [sort, setSort] = useState<VisitorSort>('lastSeen');
+  const query = usePagedQuery('listVisitors', { query: { domainId, filter, sort, q } });
+  const sorts = VISITOR_SORTS.map((value) => ({ value, label: t(`visitors.sorts.${value}`) }));
   const filters = VISITOR_FILTERS.map((value) => ({ value, label: t(`visitors.filters.${value}`) }));
   const blockedList = (
     <IconButton icon="ban" label={t('settings.manage.blocked')} onPress={() => router.push('/blocked')} />
@@ -32,6 +35,7 @@ export default function VisitorsScreen(): ReactNode {
           <>
             <SearchField label={t('visitors.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
+            <Segmented label={t('ui.sortBy')} options={sorts} value={sort} onChange={setSort} />
           </>
         }
         renderItem={(visitor) => <VisitorRow visitor={visitor} threshold={fraudThreshold} />}

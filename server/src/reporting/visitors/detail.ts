@@ -11,8 +11,9 @@ import { withClicks } from '../../protection/traffic/clicks';
 import { COVERS_VISITOR } from '../../protection/traffic/coverage';
 import { sessions, type SessionRow, type VisitorRow } from '../../protection/traffic/model';
 import { clickCostOf } from './click-cost';
+import { START, TimePosition } from './orders';
 import { presentSession, presentVisitor } from './present';
-import { LISTED_VISITORS, START, TimePosition, type ListedVisitor } from './search';
+import { LISTED_VISITORS, type ListedVisitor } from './search';
 
 export async function requireVisitor(db: Sequelize, domainId: string, id: string): Promise<ListedVisitor> {
   const [visitor] = await select<ListedVisitor>(db, `${LISTED_VISITORS} and id = $id`, { domainId, id });

@@ -3,28 +3,31 @@ import { select, type Bind } from '../../core/db/sql';
 import { ACTIVE_BLOCKS, IS_BLOCKED } from '../../protection/traffic/coverage';
 import { PLACE_KINDS } from '../../protection/traffic/places';
 import { addressSpans } from './address-spans';
+import type { Order } from './orders';
 
-/** Something that narrows the list of visitors and that the index by time cannot answer. */
+/** Something that narrows the list of visitors and that the order's index cannot answer. */
 export interface Filter {
   condition: string;
   /** A query for at least the first page of matches that also meet `others`, through indexes of their own. */
-  lookUp(others: string): string;
-  /** Common matches can make that query slow, so this many looks at the latest visitors come first. */
+  lookUp(order: Order, others: string): string;
+  /** Common matches can make that query slow, so this many looks at the order's first visitors come before it. */
   glances: 0 | 1 | 2;
 }
 
-export const PAST_CURSOR =
-  'from visitors where domain_id = $domainId and (last_seen, id) < ($at::timestamptz, $id::uuid)';
-export const NEWEST_FIRST = 'order by last_seen desc, id desc';
 const FEW_PLACES = 50;
 
-export const firstPage = (condition: string): string =>
-  `(select id, last_seen ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit $limit)`;
+export const firstPage = ({ keys, rows, orderBy }: Order, condition: string): string =>
+  `(select ${keys} ${rows} and ${condition} ${orderBy} limit $limit)`;
 
 /** The same for a `costly` test: sorting comes first, so that testing stops once the page is full, or after `most`. */
-export const firstPageThatPasses = (condition: string, costly: string, most: number | 'all' = 'all'): string =>
-  `(select id, last_seen from (select * ${PAST_CURSOR} and ${condition} ${NEWEST_FIRST} limit ${most} offset 0) visitors
-     where ${costly} ${NEWEST_FIRST} limit $limit)`;
+export const firstPageThatPasses = (
+  { keys, rows, orderBy }: Order,
+  condition: string,
+  costly: string,
+  most: number | 'all' = 'all',
+): string =>
+  `(select ${keys} from (select * ${rows} and ${condition} ${orderBy} limit ${most} offset 0) visitors
+     where ${costly} ${orderBy} limit $limit)`;
 
 /** `COVERS_VISITOR` turned round, so that the visitors' indexes answer it for a given block. */
 const COVERED = [
@@ -33,23 +36,23 @@ const COVERED = [
 ];
 
 /**
- * A blocked visitor has either met a block, or was last seen before it was made. So once the first kind fills a page,
- * only the blocks made since then can add to it. The hour allows for hits in flight, and for clocks that differ.
+ * A blocked visitor has either met a block, or was last seen before it was made. So once the first kind fills a page
+ * by time, only the blocks made since then can add to it. The hour allows for hits in flight, and for clocks that differ.
  */
 export function blockedOnes(glance: number, isFirstPage: boolean): Filter {
-  const since =
-    "select case when count(*) = $limit then min(last_seen) - interval '1 hour' else '-infinity' end from met";
+  const since = ({ isByTime }: Order): string =>
+    `select case when ${isByTime} and count(*) = $limit then min(last_seen) - interval '1 hour' else '-infinity' end from met`;
   return {
     condition: IS_BLOCKED,
     glances: isFirstPage ? 1 : 2,
-    lookUp: (others) =>
+    lookUp: (order, others) =>
       [
-        `with met as ${firstPageThatPasses('met_block', `(${IS_BLOCKED}) and ${others}`, glance)} select * from met`,
+        `with met as ${firstPageThatPasses(order, 'met_block', `(${IS_BLOCKED}) and ${others}`, glance)} select * from met`,
         // "offset 0" keeps the planner starting from the blocks.
         ...COVERED.map(
           ([kind, covered]) => `select found.*
-            from (select value, network ${ACTIVE_BLOCKS} and ${kind} and created_at > (${since})) block,
-                 lateral (select id, last_seen ${PAST_CURSOR} and ${covered} and ${others} offset 0) found`,
+            from (select value, network ${ACTIVE_BLOCKS} and ${kind} and created_at > (${since(order)})) block,
+                 lateral (select ${order.keys} ${order.rows} and ${covered} and ${others} offset 0) found`,
         ),
       ].join(' union '),
   };
@@ -89,14 +92,14 @@ export async function searchFor(
     bind,
     condition: [...exact, ...places.map(({ kind, names }) => `${kind} in ${names}`)].join(' or '),
     glances: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew) ? 0 : 2,
-    lookUp: (others) =>
+    lookUp: (order, others) =>
       [
         ...exact.map((condition) =>
-          amongBlocked ? firstPageThatPasses(condition, others) : firstPage(`${condition} and ${others}`),
+          amongBlocked ? firstPageThatPasses(order, condition, others) : firstPage(order, `${condition} and ${others}`),
         ),
         ...places.map(
           ({ kind, names }) =>
-            `select found.* from ${names} place, lateral ${firstPage(`${kind} = place.name and ${others}`)} found`,
+            `select found.* from ${names} place, lateral ${firstPage(order, `${kind} = place.name and ${others}`)} found`,
         ),
       ].join(' union '),
   };

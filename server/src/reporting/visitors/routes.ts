@@ -10,7 +10,11 @@ export const visitorHandlers = [
   handle('listVisitors', async ({ db }, { domain, query }) => {
     const visitors = await findVisitors(db, domain, query);
     const listed = await withBlocks(db, domain.id, visitors.map(presentVisitor));
-    return toPage(listed, query.limit, ({ lastSeen, id }) => ({ at: lastSeen, id }));
+    return toPage(listed, query.limit, ({ lastSeen, id, adClicks }) => ({
+      at: lastSeen,
+      id,
+      ...(query.sort === 'adClicks' && { adClicks }),
+    }));
   }),
 
   handle('getVisitor', (deps, { domain, params }) => describeVisitor(deps, domain, params.id)),
