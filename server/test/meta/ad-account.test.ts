@@ -182,6 +182,22 @@ describe('insights', () => {
     expect((await totalsOf(shop)).clicks).toBe(600);
   });
 
+  test('older days are missing until the daily reading has gone back to them', async () => {
+    const account = accountWith(1, 140);
+    const { user, query } = await connect({ account });
+    const days = [100, 130].map((ago) => account.deliveries[ago].day);
+    const clicksOn = async (day) =>
+      (await user.call('listCampaigns', { query: { ...query, from: day, to: day, platform: 'meta' } })).totals.clicks;
+    for (const expected of [
+      [null, null],
+      [25, null],
+      [25, 25],
+    ]) {
+      expect(await Promise.all(days.map(clicksOn))).toEqual(expected);
+      await after(DAY, 'scheduleMetaSync');
+    }
+  });
+
   test('a history too long for one window of points arrives over several, never throttled', async () => {
     meta.largestPage = 25;
     const account = accountWith(50, 30);

@@ -5,9 +5,13 @@ import type { ConnectionRow } from './model';
 export const DAYS_PER_FETCH = 62;
 
 /** `figuresSince` once `span` is stored too. Days that were missed in between begin the run anew. */
-export function figuresSinceAfter({ figuresSince, lastSyncAt, timeZone }: ConnectionRow, { from }: DaySpan): string {
-  const isUnbroken = lastSyncAt && from <= dayOf(lastSyncAt, timeZone ?? 'UTC');
-  return isUnbroken && figuresSince && figuresSince < from ? figuresSince : from;
+export function figuresSinceAfter(
+  { figuresSince, lastSyncAt, timeZone }: ConnectionRow,
+  { from, to }: DaySpan,
+): string {
+  if (!figuresSince || !lastSyncAt || from > dayOf(lastSyncAt, timeZone ?? 'UTC')) return from;
+  const reachesFurtherBack = from < figuresSince && addDays(to, 1) >= figuresSince;
+  return reachesFurtherBack ? from : figuresSince;
 }
 
 /** The next days to fetch on the way back to 13 months. One such step a day spares the platforms' quotas. */

@@ -6,6 +6,7 @@ import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { adaptersOf } from './adapters';
 import { campaignsDiscovered, figuresChanged } from './events';
+import { figuresSinceAfter } from './fetched-days';
 import {
   campaignDays,
   keywordDays,
@@ -62,7 +63,7 @@ const ADD_PLACEMENT_DAYS = `
            as given (value text, day date, "campaignId" text, name text, clicks bigint, "costMicros" bigint)`;
 
 /**
- * Puts the figures in place of those stored for their days, and sets `lastSyncAt`.
+ * Puts the figures in place of those stored for their days, and notes which days have been fetched.
  * Gives false, and stores nothing, when the connection has left that account since they were asked for.
  */
 export function storeFigures(deps: Dependencies, connection: ConnectionRow, figures: Figures): Promise<boolean> {
@@ -98,7 +99,8 @@ export function storeFigures(deps: Dependencies, connection: ConnectionRow, figu
       await placementDays(db).destroy({ where: theseDays, transaction });
       await write(ADD_PLACEMENT_DAYS, figures.placementDays.filter(inSpan));
     }
-    await connections(db).update({ lastSyncAt: clock.now() }, { where: { id }, transaction });
+    const fetched = { lastSyncAt: clock.now(), figuresSince: figuresSinceAfter(current, span) };
+    await connections(db).update(fetched, { where: { id }, transaction });
     await figuresChanged.publish(deps, { ...connection, span }, transaction);
     return true;
   });

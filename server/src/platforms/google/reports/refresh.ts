@@ -3,6 +3,7 @@ import { HOUR, MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, scheduledJob, type Job } from '../../../core/jobs/job';
+import { earlierDaysDue } from '../../../protection/connections/fetched-days';
 import { storeFigures } from '../../../protection/connections/figures';
 import { connections } from '../../../protection/connections/model';
 import { accessAccount, markIfBroken, type AccountAccess } from '../access';
@@ -62,6 +63,9 @@ async function refresh(deps: Dependencies, link: Link): Promise<void> {
   if (!(await storeFigures(deps, connection, { ...figures, placementDays }))) return;
   if (longReportDay) await updateLink(db, link, { longReportDay });
   await confirmClicks(deps, access, { domainId, timeZone, since: clicksSince });
+
+  const earlier = isLong && earlierDaysDue(connection, clock.now());
+  if (earlier) await storeFigures(deps, connection, await fetchFigures(access, earlier, false));
 }
 
 async function usualInterval(deps: Dependencies): Promise<number> {

@@ -1,6 +1,7 @@
 import { addDays, dayOf, type DaySpan } from '@clickweir/contract';
 import { clamp, max, min } from 'lodash-es';
 import { DAY, HOUR, shift } from '../../../core/clock';
+import { DAYS_PER_FETCH } from '../../../protection/connections/fetched-days';
 
 export interface RefreshScope {
   span: DaySpan;
@@ -10,8 +11,6 @@ export interface RefreshScope {
   longReportDay: string | null;
 }
 
-// Twice the longest range, so that each has a previous period.
-const FIRST_DAYS = 62;
 const NIGHTLY_DAYS = 31;
 const RECENT_DAYS = 2;
 // Most figures lag by under three hours, so yesterday's are whole by then.
@@ -30,7 +29,7 @@ export function scopeOfRefresh(
 
   const usual = startOfLast(isLong ? NIGHTLY_DAYS : RECENT_DAYS);
   const needed = last.syncAt ? min([usual, dayOf(shift(last.syncAt, -NIGHT_ENDS), timeZone)]) : undefined;
-  const from = max([needed, startOfLast(FIRST_DAYS)]) ?? usual;
+  const from = max([needed, startOfLast(DAYS_PER_FETCH)]) ?? usual;
   const gap = now.getTime() - (last.syncAt ?? now).getTime();
   const clicksSince = shift(now, -clamp(gap + 4 * HOUR, isLong ? 3 * DAY : 0, NIGHTLY_DAYS * DAY));
   return { span: { from, to: today }, clicksSince, longReportDay: isLong ? night : null };
