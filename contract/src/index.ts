@@ -1,5 +1,6 @@
 export * from './api/accounts';
 export * from './api/blocks';
+export * from './api/client-report';
 export * from './api/connections';
 export * from './api/domains';
 export * from './api/exports';

@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { accountProblems } from './api/accounts';
 import { blockProblemDetails, blockProblems } from './api/blocks';
+import { clientReportProblems } from './api/client-report';
 import { connectionProblemDetails, connectionProblems } from './api/connections';
 import { domainProblems } from './api/domains';
 import { logProblems } from './api/logs';
@@ -28,6 +29,7 @@ export const PROBLEM_STATUS = {
   ...connectionProblems,
   ...metaProblems,
   ...logProblems,
+  ...clientReportProblems,
 } as const;
 export type ProblemCode = keyof typeof PROBLEM_STATUS;
 

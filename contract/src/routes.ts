@@ -1,6 +1,7 @@
 import type { Static, TSchema } from 'typebox';
 import { accountRoutes } from './api/accounts';
 import { blockRoutes } from './api/blocks';
+import { clientReportRoutes } from './api/client-report';
 import { connectionRoutes } from './api/connections';
 import { domainRoutes } from './api/domains';
 import { exportRoutes } from './api/exports';
@@ -25,6 +26,7 @@ export const routes = {
   ...reportRoutes,
   ...visitorRoutes,
   ...exportRoutes,
+  ...clientReportRoutes,
   ...scoringRoutes,
   ...blockRoutes,
   ...connectionRoutes,

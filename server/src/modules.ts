@@ -38,6 +38,7 @@ import { totalsModule } from './protection/rollups/module';
 import { closeTotals } from './protection/rollups/state';
 import { scoringModule } from './protection/scoring/module';
 import { alertsModule } from './reporting/alerts/module';
+import { clientReportModule } from './reporting/client-report/module';
 import { reportsModule } from './reporting/figures/module';
 import { healthModule } from './reporting/health/module';
 import { reportingModule } from './reporting/module';
@@ -47,6 +48,7 @@ export const modules: Module[] = [
   accountsModule,
   alertsModule,
   blocksModule,
+  clientReportModule,
   collectModule,
   connectionsModule,
   databaseModule,

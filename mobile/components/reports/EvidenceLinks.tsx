@@ -8,6 +8,7 @@ const LINKS = [
   { screen: 'savings', href: '/savings', icon: 'wallet', tone: 'good' },
   { screen: 'ledger', href: '/ledger', icon: 'list-checks', tone: 'accent' },
   { screen: 'refundPack', href: '/refund-pack', icon: 'receipt-text', tone: 'waiting' },
+  { screen: 'clientReport', href: '/client-report', icon: 'file-text', tone: 'manual' },
   { screen: 'exports', href: '/exports', icon: 'download', tone: 'info' },
 ] as const;
 

@@ -41,8 +41,12 @@ it('is public only for signing in, and for what providers and mail call', () => 
     'googleCallback',
     'metaCallback',
     'receiveMetaWebhook',
+    'resubscribeToReport',
+    'showMailedReport',
+    'showReportSubscription',
     'showUnsubscribe',
     'unsubscribe',
+    'unsubscribeFromReport',
     'verifyMetaWebhook',
   ]);
 });

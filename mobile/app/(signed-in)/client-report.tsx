@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { BrandForm } from '@/components/client-report/BrandForm';
+import { Recipients } from '@/components/client-report/Recipients';
+import { ReportFiles } from '@/components/client-report/ReportFiles';
+import { QueryView } from '@/components/layout/QueryView';
+import { Screen } from '@/components/layout/Screen';
+import { RangeChips } from '@/components/reports/RangeChips';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useQuery } from '@/hooks/useQuery';
+import { useTranslation } from '@/hooks/useTranslation';
+
+export default function ClientReportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const brand = useQuery('getReportBrand', {}, { everyMs: null });
+  return (
+    <Screen title={t('clientReport.title')} back="/reports" domainSwitcher>
+      <Text variant="small">{t('clientReport.intro')}</Text>
+      <RangeChips />
+      <ReportFiles />
+      <Section title={t('clientReport.brand.title')}>
+        <QueryView query={brand}>{(data) => <BrandForm {...data} />}</QueryView>
+      </Section>
+      <Recipients />
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import { LOCALES, type Locale } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { Chips, type ChoiceProps } from '@/components/ui/Chips';
+import { useTranslation } from '@/hooks/useTranslation';
+import { LANGUAGE_NAMES } from '@/i18n';
+
+/** The client's language, which need not be the user's. */
+export function LanguageChips(choice: Pick<ChoiceProps<Locale>, 'value' | 'onChange'>): ReactNode {
+  const { t } = useTranslation();
+  const options = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+  return <Chips wrap label={t('clientReport.language')} options={options} {...choice} />;
+}

@@ -1,0 +1,93 @@
+import {
+  boundsOfSpan,
+  NO_KEYWORD,
+  NO_VALUE,
+  OTHER_VALUES,
+  type BreakdownRow,
+  type Period,
+  type ReportBrand,
+  type ReportDays,
+  type Savings,
+  type Series,
+} from '@clickweir/contract';
+import { map, orderBy } from 'lodash-es';
+import { Op } from 'sequelize';
+import type { DomainRow } from '../../accounts/domains/model';
+import { users, type UserRow } from '../../accounts/users/model';
+import type { Dependencies } from '../../core/dependencies';
+import { placementExclusions } from '../../protection/placements/model';
+import { addUp } from '../../protection/rollups/days';
+import type { Dimension } from '../../protection/rollups/dimensions';
+import { flushBeforeRead } from '../../protection/rollups/flush';
+import { readList } from '../../protection/rollups/lists';
+import { findAccountScope, fraudFiguresOf } from '../figures/account-figures';
+import { readCampaigns } from '../figures/campaigns';
+import { readReportDays } from '../figures/report-days';
+import { readSeries } from '../figures/series';
+import { readSavings } from '../savings/savings';
+import { readBrand } from './brand';
+
+/** With more, four lists no longer fit on the page. */
+const ROWS_PER_LIST = 4;
+const UNNAMED = [NO_KEYWORD, NO_VALUE, OTHER_VALUES];
+
+export type Source = Omit<BreakdownRow, 'visits'>;
+
+/** All that the report tells. It comes from the totals alone, which know no visitor. */
+export interface ClientFigures {
+  domain: DomainRow;
+  owner: UserRow;
+  brand: ReportBrand;
+  days: ReportDays;
+  totals: Record<'adClicks' | 'fakeClicks' | 'blockedIps' | 'excludedPlacements', number>;
+  series: Series;
+  money: Savings;
+  worst: Record<'campaigns' | 'keywords' | 'placements' | 'countries', Source[]>;
+}
+
+async function readWorstCampaigns(deps: Dependencies, domainId: string, days: ReportDays): Promise<Source[]> {
+  const ofAccounts = await Promise.all(
+    days.accounts.map(async ({ platform }) =>
+      readCampaigns(deps, await findAccountScope(deps, domainId, platform), days.period),
+    ),
+  );
+  const faked = ofAccounts
+    .flat()
+    .flatMap(({ campaign: { name }, sums }) =>
+      name && sums.fakeClicks > 0 ? { value: name, ...fraudFiguresOf(sums) } : [],
+    );
+  return orderBy(faked, ['fakeClicks', 'value'], ['desc', 'asc']).slice(0, ROWS_PER_LIST);
+}
+
+/** Those of the period that are on Google's list now. */
+function countExcludedPlacements({ db }: Dependencies, domainId: string, period: Period): Promise<number> {
+  const { start, end } = boundsOfSpan(period, period.timeZone);
+  return placementExclusions(db).count({
+    where: { domainId, syncState: 'synced', createdAt: { [Op.gte]: start, [Op.lt]: end } },
+  });
+}
+
+export async function readClientFigures(deps: Dependencies, domain: DomainRow, period: Period): Promise<ClientFigures> {
+  const domainId = domain.id;
+  const owner = await users(deps.db).findByPk(domain.userId, { raw: true, rejectOnEmpty: true });
+  await flushBeforeRead(deps, [domainId]);
+  const days = await readReportDays(deps, owner, domainId, period);
+  const worstOf = async (dimension: Dimension): Promise<Source[]> => {
+    const mostFaked = { having: 'fakeClicks', sort: 'fakeClicks', descending: true } as const;
+    const limit = ROWS_PER_LIST + UNNAMED.length;
+    const rows = map(await readList(deps, { ...mostFaked, domainId, dimension, span: period, limit }), 'row');
+    return rows.filter(({ value }) => !UNNAMED.includes(value)).slice(0, ROWS_PER_LIST);
+  };
+  const [brand, series, money, excludedPlacements, campaigns, keywords, placements, countries] = await Promise.all([
+    readBrand(deps, owner.id),
+    readSeries(deps, domainId, period),
+    readSavings(deps, owner, domainId, period),
+    countExcludedPlacements(deps, domainId, period),
+    readWorstCampaigns(deps, domainId, days),
+    worstOf('keyword'),
+    worstOf('placement'),
+    worstOf('country'),
+  ]);
+  const totals = { ...addUp({ adClicks: 0, fakeClicks: 0, blockedIps: 0 }, series.points), excludedPlacements };
+  return { domain, owner, brand, days, totals, series, money, worst: { campaigns, keywords, placements, countries } };
+}
