@@ -48,6 +48,8 @@ export type Placement = Static<typeof Placement>;
 
 export const PLACEMENT_FILTERS = ['all', 'suspects', 'excluded'] as const;
 export type PlacementFilter = (typeof PLACEMENT_FILTERS)[number];
+export const PLACEMENT_SORTS = ['suspect', 'adClicks', 'fakeClicks', 'fraudRate', 'costMicros'] as const;
+export type PlacementSort = (typeof PLACEMENT_SORTS)[number];
 
 export const placementFieldErrors = ['invalid_placement', 'too_many_placements'] as const;
 
@@ -66,10 +68,18 @@ export const placementRoutes = {
   listPlacements: route({
     method: 'get',
     path: '/placements',
-    summary: "The sites, apps, channels and videos that showed the domain's Google ads, suspects first",
+    summary: "The sites, apps, channels and videos that showed the domain's Google ads, by default suspects first",
     access: 'user',
     domainFrom: 'query',
-    query: Type.Object({ ...rangeQuery, filter: Type.Optional(Type.Enum(PLACEMENT_FILTERS)), ...paging }),
+    query: Type.Object({
+      ...rangeQuery,
+      filter: Type.Optional(Type.Enum(PLACEMENT_FILTERS)),
+      sort: Type.Optional(Type.Enum(PLACEMENT_SORTS)),
+      order: Type.Optional(
+        Type.Enum(['asc', 'desc'], { description: 'Descending by default. An unknown figure comes last either way' }),
+      ),
+      ...paging,
+    }),
     response: Type.Object({
       ...Page(Placement).properties,
       currency: reportHeading.currency,

@@ -1,9 +1,9 @@
-import { KEYWORD_SORTS, type KeywordStat, type KeywordSort } from '@clickweir/contract';
-import { router } from 'expo-router';
+import { KEYWORD_SORTS, OTHER_VALUES, type KeywordSort, type KeywordStat } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { openLedger } from '@/components/ledger/address';
 import { fraudBar } from '@/components/reports/fraud-facts';
 import { NothingYet } from '@/components/reports/NothingYet';
 import { RangeChips } from '@/components/reports/RangeChips';
@@ -15,6 +15,7 @@ import type { Sorting, TableColumn } from '@/components/table/columns';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { SearchField } from '@/components/ui/SearchField';
 import { Toolbar } from '@/components/ui/Toolbar';
+import { Touchable } from '@/components/ui/Touchable';
 import { space, surfaces } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -22,6 +23,11 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSearch } from '@/hooks/useSearch';
 import { useTranslation } from '@/hooks/useTranslation';
+
+/** No click carries the name of the row that sums up all other keywords. */
+function openClicks({ keyword }: KeywordStat): void {
+  if (keyword !== OTHER_VALUES) openLedger({ keyword });
+}
 
 export default function KeywordsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -54,9 +60,9 @@ export default function KeywordsScreen(): ReactNode {
           </>
         }
         renderItem={(row) => (
-          <View accessible testID="keyword" style={styles.row}>
+          <Touchable testID="keyword" onPress={() => openClicks(row)} style={styles.row}>
             <RankedBar {...nameOf(row.keyword)} {...fraudBar(row, t, format)} />
-          </View>
+          </Touchable>
         )}
         table={{
           label: t('keywords.title'),
@@ -64,7 +70,7 @@ export default function KeywordsScreen(): ReactNode {
           sorting,
           onSort: setSorting,
           rowTestID: 'keyword',
-          onOpen: ({ keyword }) => router.push({ pathname: '/ledger', params: { keyword } }),
+          onOpen: openClicks,
         }}
         empty={
           q ? (

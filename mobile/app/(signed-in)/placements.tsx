@@ -1,4 +1,4 @@
-import { PLACEMENT_FILTERS } from '@clickweir/contract';
+import { PLACEMENT_FILTERS, type PlacementSort } from '@clickweir/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
@@ -6,16 +6,20 @@ import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SelectLink } from '@/components/layout/SelectLink';
 import { ExcludeButtons } from '@/components/placements/ExcludeButtons';
+import { usePlacementName } from '@/components/placements/placement-words';
 import { PlacementRow } from '@/components/placements/PlacementRow';
 import { PlacementSheet } from '@/components/placements/PlacementSheet';
 import { useExclusions } from '@/components/placements/useExclusions';
+import { usePlacementColumns } from '@/components/placements/usePlacementColumns';
 import { NothingYet } from '@/components/reports/NothingYet';
 import { RangeChips } from '@/components/reports/RangeChips';
+import type { Sorting } from '@/components/table/columns';
 import { Chips } from '@/components/ui/Chips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSelection } from '@/hooks/useSelection';
@@ -25,7 +29,9 @@ export default function PlacementsScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ filter?: string }>();
   const filter = PLACEMENT_FILTERS.find((name) => name === params.filter) ?? 'all';
-  const input = { query: { ...useReportScope(), filter } };
+  const [sorting, setSorting] = useState<Sorting<PlacementSort>>({ sort: 'suspect', order: 'desc' });
+  const isWide = useIsWide();
+  const input = { query: { ...useReportScope(), filter, ...sorting } };
   const query = usePagedQuery('listPlacements', input);
   useSyncWatch(
     'listPlacements',
@@ -39,6 +45,8 @@ export default function PlacementsScreen(): ReactNode {
   const opened = query.items.find(({ value }) => value === openedValue);
   if (openedValue && !opened) setOpenedValue(undefined);
   const { currency = null, openSuspects = [], unconfirmedSuspects = 0 } = query.data ?? {};
+  const columns = usePlacementColumns(currency);
+  const nameOf = usePlacementName();
   const hasButtons = selection.isOn || exclusions.latest.length > 0 || openSuspects.length > 0;
 
   const header = (
@@ -53,7 +61,7 @@ export default function PlacementsScreen(): ReactNode {
         value={filter}
         onChange={(chosen) => router.setParams({ filter: chosen })}
       />
-      <SelectLink selection={selection} hasMore={query.hasMore} />
+      {!isWide && <SelectLink selection={selection} hasMore={query.hasMore} />}
     </>
   );
   return (
@@ -61,6 +69,7 @@ export default function PlacementsScreen(): ReactNode {
       title={t('placements.title')}
       back="/ads"
       domainSwitcher
+      fill
       scroll={false}
       footer={hasButtons && <ExcludeButtons {...{ openSuspects, unconfirmedSuspects, selection, exclusions }} />}
     >
@@ -77,6 +86,15 @@ export default function PlacementsScreen(): ReactNode {
               onPress={() => (isSelectable ? selection.toggle(placement) : setOpenedValue(placement.value))}
             />
           );
+        }}
+        table={{
+          label: t('placements.title'),
+          columns,
+          sorting,
+          onSort: setSorting,
+          onOpen: ({ value }) => setOpenedValue(value),
+          selection: { ...selection, nameOf },
+          rowTestID: 'placement',
         }}
         empty={
           <NothingYet

@@ -16,6 +16,7 @@ const SHORTCUTS = [
   { path: '/domains', title: 'domains.title', icon: 'globe' },
   { path: '/ledger', title: 'ledger.title', icon: 'list-checks' },
   { path: '/keywords', title: 'keywords.title', icon: 'tag' },
+  { path: '/placements', title: 'placements.title', icon: 'tv' },
   { path: '/blocked', title: 'settings.manage.blocked', icon: 'ban' },
 ] as const;
 

@@ -1,4 +1,4 @@
-import type { Placement, PlacementKind } from '@clickweir/contract';
+import type { Placement, PlacementKind, Suspicion } from '@clickweir/contract';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { SYNC_TONES } from '@/components/blocks/block-look';
@@ -8,11 +8,38 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { PillProps } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Tick } from '@/components/ui/Tick';
+import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { Translate } from '@/i18n';
 import { placementFacts, usePlacementName, whySuspect } from './placement-words';
 
 const ICONS: Record<PlacementKind, IconName> = { site: 'globe', app: 'smartphone', channel: 'tv', video: 'play' };
+
+export function placementLook({ kind, suspicion }: Placement): { icon: IconName; tone: Tone } {
+  return { icon: ICONS[kind ?? 'site'], tone: suspicion ? 'bad' : 'accent' };
+}
+
+export function placementPills({ suspicion, exclusion }: Placement, t: Translate): PillProps[] {
+  return compact<PillProps>([
+    suspicion && { label: t('placements.suspect'), tone: 'bad' },
+    exclusion && { label: t(`placements.state.${exclusion.syncState}`), tone: SYNC_TONES[exclusion.syncState] },
+  ]);
+}
+
+export function SuspicionLines(suspicion: Suspicion): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text variant="small">{whySuspect(suspicion, t)}</Text>
+      {!suspicion.confirmed && (
+        <Text variant="caption" color="waiting">
+          {t('placements.report.short')}
+        </Text>
+      )}
+    </>
+  );
+}
 
 interface PlacementRowProps {
   placement: Placement;
@@ -27,30 +54,21 @@ export function PlacementRow({ placement, currency, selected, onPress }: Placeme
   const { t } = useTranslation();
   const { money } = useFormat();
   const nameOf = usePlacementName();
-  const { kind, costMicros, suspicion, exclusion } = placement;
+  const { costMicros, suspicion } = placement;
   const look =
     selected === undefined
-      ? ({ icon: ICONS[kind ?? 'site'], tone: suspicion ? 'bad' : 'accent' } as const)
+      ? placementLook(placement)
       : ({ role: 'checkbox', 'aria-checked': selected, leading: <Tick checked={selected} /> } as const);
-  const pills = compact<PillProps>([
-    suspicion && { label: t('placements.suspect'), tone: 'bad' },
-    exclusion && { label: t(`placements.state.${exclusion.syncState}`), tone: SYNC_TONES[exclusion.syncState] },
-  ]);
   return (
     <ListRow
       testID="placement"
       {...look}
       title={nameOf(placement)}
       subtitle={joinFacts(costMicros !== null && money(costMicros, currency), placementFacts(placement, t))}
-      pills={pills}
+      pills={placementPills(placement, t)}
       onPress={onPress}
     >
-      {suspicion && <Text variant="small">{whySuspect(suspicion, t)}</Text>}
-      {suspicion?.confirmed === false && (
-        <Text variant="caption" color="waiting">
-          {t('placements.report.short')}
-        </Text>
-      )}
+      {suspicion && <SuspicionLines {...suspicion} />}
     </ListRow>
   );
 }

@@ -3,14 +3,14 @@ import { Platform, StyleSheet } from 'react-native';
 import type { Action } from '@/components/ui/Button';
 import { Tick } from '@/components/ui/Tick';
 import { Touchable } from '@/components/ui/Touchable';
+import type { FocusStop } from './useRowFocus';
 
-interface RowCheckboxProps extends Action {
+interface RowCheckboxProps extends Action, Partial<FocusStop> {
   checked: boolean;
-  tabIndex?: 0 | -1;
 }
 
 /** Selects one row of a table, or all of them. */
-export function RowCheckbox({ label, checked, tabIndex, onPress }: RowCheckboxProps): ReactNode {
+export function RowCheckbox({ label, checked, onPress, ...stop }: RowCheckboxProps): ReactNode {
   // React Native for Web lets Space press only a button.
   function onKeyDown(event: KeyboardEvent): void {
     if (event.key !== ' ') return;
@@ -23,7 +23,7 @@ export function RowCheckbox({ label, checked, tabIndex, onPress }: RowCheckboxPr
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      tabIndex={tabIndex}
+      {...stop}
       onPress={() => onPress()}
       style={styles.box}
       {...Platform.select({ web: { onKeyDown } })}

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { ContentWidth } from '@/components/ui/grid-context';
 import { size, space, surfaces } from '@/constants/theme';
+import type { Selection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { columnsThatFit, type TableColumn } from './columns';
 import { RowCheckbox } from './RowCheckbox';
@@ -23,22 +24,13 @@ const MOUNTED_WINDOWS = 5;
 /** What `aria-rowcount` says of a list whose end is not known yet. */
 const UNKNOWN_COUNT = -1;
 
-interface RowSelection<Item> {
-  selectable: Item[];
-  chosen: Item[];
-  set: (items: Item[]) => void;
-  toggle: (item: Item) => void;
-  end: () => void;
-  nameOf: (item: Item) => string;
-}
-
 /** What a screen says about its table. */
 export interface TableSpec<Item, Key extends string> extends SortProps<Key> {
   label: string;
   /** The first one names the row. */
   columns: readonly TableColumn<Item, Key>[];
   onOpen: (item: Item) => void;
-  selection?: RowSelection<Item>;
+  selection?: Selection<Item> & { nameOf: (item: Item) => string };
   rowTestID?: string;
 }
 
@@ -101,13 +93,11 @@ export function Table<Item, Key extends string>(props: TableProps<Item, Key>): R
         <RowCheckbox
           label={t('table.select', { name: selection.nameOf(item) })}
           checked={chosen.has(item)}
-          tabIndex={focus.tabIndex}
-          onPress={() => selection.toggle(item)}
+          {...focus.checkbox}
+          onPress={() => (chosen.size === 1 && chosen.has(item) ? selection.end() : selection.toggle(item))}
         />
       ) : null);
-    return (
-      <TableRow {...{ item, index, columns, checkbox }} {...focus} testID={rowTestID} onOpen={() => onOpen(item)} />
-    );
+    return <TableRow {...{ item, index, columns, checkbox, focus }} testID={rowTestID} onOpen={() => onOpen(item)} />;
   }
 
   const selectAll = selection && (

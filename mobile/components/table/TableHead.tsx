@@ -28,7 +28,7 @@ export function TableHead<Item, Key extends string>(props: TableHeadProps<Item, 
   return (
     <View role="row" aria-rowindex={1} style={styles.head}>
       {!!checkbox && <View role="columnheader">{checkbox}</View>}
-      {columns.map(({ title, kind, sort }) => {
+      {columns.map(({ title, kind, sort, firstOrder = kind === 'words' ? 'asc' : 'desc' }) => {
         const order = sorting && sorting.sort === sort ? ORDERS[sorting.order] : undefined;
         const label = (
           <Text variant="label" color={order ? 'main' : 'secondary'} align={isNumeric(kind) ? 'right' : undefined}>
@@ -39,11 +39,11 @@ export function TableHead<Item, Key extends string>(props: TableHeadProps<Item, 
           <View key={title} role="columnheader" aria-sort={order?.name} style={cellStyle(kind)}>
             {sort && onSort ? (
               <Touchable
-                onPress={() => onSort({ sort, order: order?.reversed ?? (kind === 'words' ? 'asc' : 'desc') })}
+                onPress={() => onSort({ sort, order: order?.reversed ?? firstOrder })}
                 style={[styles.button, isNumeric(kind) && styles.numeric]}
               >
                 {label}
-                <Icon name={order?.icon ?? 'chevron-down'} color={order ? 'accent' : 'faint'} size={space.md} />
+                <Icon name={order?.icon ?? 'chevrons-up-down'} color={order ? 'accent' : 'faint'} size={space.md} />
               </Touchable>
             ) : (
               label

@@ -1,22 +1,16 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
 import { cellStyle, isNumeric, type TableColumn } from './columns';
+import type { RowFocus } from './useRowFocus';
 
-/** A row's part in moving through the table by keyboard. */
-export interface RowFocus {
-  attach: Ref<View>;
-  tabIndex: 0 | -1;
-  onFocus: () => void;
-  onKeyDown: (event: KeyboardEvent) => void;
-}
-
-interface TableRowProps<Item> extends RowFocus {
+interface TableRowProps<Item> {
   item: Item;
   index: number;
   columns: readonly TableColumn<Item>[];
+  focus: RowFocus;
   onOpen: () => void;
   /** Null leaves the place of a checkbox empty. */
   checkbox?: ReactNode;
@@ -25,13 +19,13 @@ interface TableRowProps<Item> extends RowFocus {
 
 /** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
 export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
-  const { item, index, columns, onOpen, checkbox, testID, attach, tabIndex, onFocus, onKeyDown } = props;
+  const { item, index, columns, onOpen, checkbox, testID, focus } = props;
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
 
   function takeFocus(): void {
     setHasFocus(true);
-    onFocus();
+    focus.name.onFocus();
   }
 
   function contentOf({ cell, kind }: TableColumn<Item>, isName: boolean): ReactNode {
@@ -55,7 +49,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       onPointerEnter={() => setIsHovered(true)}
       onPointerLeave={() => setIsHovered(false)}
       style={[styles.row, (isHovered || hasFocus) && styles.lit]}
-      {...Platform.select({ web: { onKeyDown } })}
+      {...Platform.select({ web: { onKeyDown: focus.onKeyDown } })}
     >
       {checkbox !== undefined && (
         <View role="cell" style={styles.checkbox}>
@@ -66,9 +60,8 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
         <View key={column.title} role="cell" style={cellStyle(column.kind)}>
           {place === 0 ? (
             <Pressable
-              ref={attach}
+              {...focus.name}
               role="button"
-              tabIndex={tabIndex}
               onFocus={takeFocus}
               onBlur={() => setHasFocus(false)}
               onPress={onOpen}

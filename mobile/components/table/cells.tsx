@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/components/ui/Inline';
 import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
 
 interface NameCellProps {
   leading?: ReactNode;
@@ -23,16 +24,20 @@ export function NameCell({ leading, name, detail }: NameCellProps): ReactNode {
   );
 }
 
-export function PillsCell({ pills }: { pills: PillProps[] }): ReactNode {
+export function PillsCell({ pills, children }: { pills: PillProps[]; children?: ReactNode }): ReactNode {
   return (
-    <Inline wrap gap="hair" style={styles.fill}>
-      {pills.map((pill) => (
-        <Pill key={pill.label} {...pill} />
-      ))}
-    </Inline>
+    <View style={[styles.fill, !!children && styles.tall]}>
+      <Inline wrap gap="hair">
+        {pills.map((pill) => (
+          <Pill key={pill.label} {...pill} />
+        ))}
+      </Inline>
+      {children}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  tall: { gap: space.hair, paddingVertical: space.sm },
 });

@@ -16,6 +16,8 @@ export interface TableColumn<Item, Key extends string = string> {
   cell: (item: Item) => ReactNode;
   /** Given where the whole list, and not only the loaded rows, can be sorted by this column. */
   sort?: Key;
+  /** By default words ascend and figures descend. */
+  firstOrder?: Sorting<Key>['order'];
   /** Left out where the table has no room for it, the last one first. */
   optional?: boolean;
 }

@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
+import { useState, type RefCallback } from 'react';
 import type { View } from 'react-native';
-import type { RowFocus } from './TableRow';
 
 const STEPS: Record<string, number> = {
   ArrowDown: 1,
@@ -12,25 +11,47 @@ const STEPS: Record<string, number> = {
   Home: -Infinity,
 };
 
-/** Makes the rows one stop of the Tab key, so that it can get past an endless list, and lets the arrows move within. */
+/** The props of a row's control that the arrow keys can reach. */
+export interface FocusStop {
+  ref: RefCallback<View>;
+  tabIndex: 0 | -1;
+  onFocus: () => void;
+}
+
+export interface RowFocus {
+  name: FocusStop;
+  checkbox: FocusStop;
+  onKeyDown: (event: KeyboardEvent) => void;
+}
+
+/** Lets the Tab key stop in one row only, so that it can get past an endless list. The arrows move between rows. */
 export function useRowFocus(rowCount: number): (index: number) => RowFocus {
-  const [mounted] = useState(() => new Map<number, View>());
-  const [current, setCurrent] = useState(0);
+  const [names] = useState(() => new Map<number, View>());
+  const [checkboxes] = useState(() => new Map<number, View>());
+  const [current, setCurrent] = useState({ index: 0, column: names });
+
+  function stopAt(index: number, column: Map<number, View>): FocusStop {
+    return {
+      ref: (view) => {
+        if (view) column.set(index, view);
+        else column.delete(index);
+      },
+      tabIndex: index === (current.index < rowCount ? current.index : 0) ? 0 : -1,
+      onFocus: () => setCurrent({ index, column }),
+    };
+  }
 
   function move(from: number, event: KeyboardEvent): void {
     const step = STEPS[event.key];
     if (!step) return;
     event.preventDefault();
-    mounted.get(clamp(from + step, 0, Math.max(...mounted.keys())))?.focus();
+    const to = clamp(from + step, 0, Math.max(...names.keys()));
+    (current.column.get(to) ?? names.get(to))?.focus();
   }
 
   return (index) => ({
-    attach: (view) => {
-      if (view) mounted.set(index, view);
-      else mounted.delete(index);
-    },
-    tabIndex: index === (current < rowCount ? current : 0) ? 0 : -1,
-    onFocus: () => setCurrent(index),
+    name: stopAt(index, names),
+    checkbox: stopAt(index, checkboxes),
     onKeyDown: (event) => move(index, event),
   });
 }

@@ -55,7 +55,7 @@ export default function DashboardScreen(): ReactNode {
   // An ad account has figures to show even before the tracker is installed.
   const hasFigures = hasTraffic(domain) || !!query.data?.account;
   return (
-    <Screen title={t('tabs.dashboard')} domainSwitcher bell>
+    <Screen fill title={t('tabs.dashboard')} domainSwitcher bell>
       {!hasTraffic(domain) && (
         <>
           <Notice

@@ -55,7 +55,7 @@ export default function DomainsScreen(): ReactNode {
   if (domains.length === 0) return <NoDomains />;
 
   const found = domains.filter(({ displayName, hostname }) => matchesSearch(`${displayName} ${hostname}`, search));
-  const rows = sortedRows(found, overview.data?.items ?? [], isWide ? sorting : TROUBLE_FIRST);
+  const rows = sortedRows(found, overview.data?.items ?? [], sorting);
   // Without their figures the domains can still be opened and edited.
   const cards = overview.isLoading ? undefined : rows;
   const unwell = overview.data?.items.filter(({ health }) => health !== 'good').length ?? 0;

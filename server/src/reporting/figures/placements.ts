@@ -6,6 +6,7 @@ import {
   type DaySpan,
   type Placement,
   type PlacementFilter,
+  type PlacementSort,
 } from '@clickweir/contract';
 import { map, maxBy, pick, sumBy } from 'lodash-es';
 import { Type } from 'typebox';
@@ -44,19 +45,36 @@ const SEEN = `
    group by value_id having sum(seen) > 0`;
 
 const Negated = Type.Integer({ minimum: Number.MIN_SAFE_INTEGER, maximum: 0 });
-const Position = Type.Tuple([Negated, Negated, Negated, Negated, Type.String({ maxLength: 300 })]);
+const SortKey = Type.Integer({ minimum: Number.MIN_SAFE_INTEGER, maximum: Number.MAX_SAFE_INTEGER });
+const Position = Type.Tuple([SortKey, Negated, Negated, Negated, Type.String({ maxLength: 300 })]);
+
+/** Whole numbers, so that a cursor holds them exactly. */
+const SORT_KEYS: Record<PlacementSort, string> = {
+  suspect: 'sum(suspect)',
+  adClicks: 'sum(seen)',
+  fakeClicks: 'sum(fake)',
+  fraudRate: 'round(1e9 * sum(fake) / nullif(sum(seen), 0))',
+  costMicros: 'sum(cost)',
+};
+
+interface Ranking {
+  filter?: PlacementFilter;
+  sort?: PlacementSort;
+  order?: 'asc' | 'desc';
+}
 
 /** Suspects and exclusions are listed even without a click in the span. The counts are negated so that all ascend. */
-const ranked = (filter: PlacementFilter, hasCursor: boolean): string => `
-  select value, json_build_array(suspect, fake, seen, reported, value) as position
-    from (select value, -sum(suspect) as suspect, -sum(fake) as fake, -sum(seen) as seen, -sum(reported) as reported
-            from (select value collate "C", 0 as suspect, fake, seen, 0 as reported from (${SEEN}) seen
-                  union all select value, 0, 0, 0, clicks from ${REPORTED_DAYS}
-                  union all select value, 1, 0, 0, 0 from ${SUSPECTS}
-                  union all select value, 0, 0, 0, 0 from ${EXCLUSIONS}) parts
+const ranked = ({ filter = 'all', sort = 'suspect', order = 'desc' }: Ranking, hasCursor: boolean): string => `
+  select value, json_build_array(key, fake, seen, reported, value) as position
+    from (select value, coalesce(${order === 'desc' ? '-' : ''}${SORT_KEYS[sort]}, ${Number.MAX_SAFE_INTEGER}) as key,
+                 -sum(fake) as fake, -sum(seen) as seen, -sum(reported) as reported
+            from (select value collate "C", 0 as suspect, fake, seen, 0 as reported, null::bigint as cost from (${SEEN}) seen
+                  union all select value, 0, 0, 0, clicks, cost_micros from ${REPORTED_DAYS}
+                  union all select value, 1, 0, 0, 0, null from ${SUSPECTS}
+                  union all select value, 0, 0, 0, 0, null from ${EXCLUSIONS}) parts
            where (${FILTERS[filter]}) is true group by value) placements
-   ${hasCursor ? 'where (suspect, fake, seen, reported, value) > ($suspect, $fake, $seen, $reported, $value)' : ''}
-   order by suspect, fake, seen, reported, value limit $limit`;
+   ${hasCursor ? 'where (key, fake, seen, reported, value) > ($key, $fake, $seen, $reported, $value)' : ''}
+   order by key, fake, seen, reported, value limit $limit`;
 
 async function describe(deps: Dependencies, domainId: string, span: DaySpan, values: string[]): Promise<Placement[]> {
   const where = { domainId, value: values };
@@ -104,7 +122,7 @@ async function findOpenSuspects(
 export const placementsHandler = handle('listPlacements', async (deps, { domain, query }) => {
   const domainId = domain.id;
   const after = readCursor(Position, query.cursor);
-  const [suspect, fake, seen, reported, value] = after ?? [];
+  const [key, fake, seen, reported, value] = after ?? [];
   const period = await flushedPeriod(deps, domain, query);
   if (!after) await reviewBeforeRead(deps, domainId);
 
@@ -116,9 +134,9 @@ export const placementsHandler = handle('listPlacements', async (deps, { domain,
     limit: fetchLimit(query.limit),
   };
   const [rows, openSuspects, account] = await Promise.all([
-    select<{ value: string; position: unknown }>(deps.db, ranked(query.filter ?? 'all', Boolean(after)), {
+    select<{ value: string; position: unknown }>(deps.db, ranked(query, Boolean(after)), {
       ...bind,
-      ...{ suspect, fake, seen, reported, value },
+      ...{ key, fake, seen, reported, value },
     }),
     findOpenSuspects(deps, domainId),
     findAccount(deps, domainId, 'google'),
