@@ -22,7 +22,7 @@ const PREFIXES: Record<PlacementKind, string> = {
 /** Each captures the id. App and YouTube ids are case-sensitive. */
 const NOTATIONS: [PlacementKind, RegExp][] = [
   ['app', /^mobileapp::(?:1000)?(1-\d+|2-[a-z]\w*(?:\.\w+)+)$/i],
-  ['app', /^(1-\d+|2-(?:com|net|org)(?:\.\w+)+)$/],
+  ['app', /^(1-\d+|2-(?:com|net|org)(?:\.\w+)+)\.?(?:[/?#].*)?$/i],
   ['channel', /^(?:(?:m\.)?youtube\.com(?:\/channel\/|::))?(UC[\w-]{22})(?:[/?#].*)?$/],
   ['video', /^(?:(?:m\.)?youtube\.com(?:\/video\/|\/shorts\/|\/watch\?v=|::)|youtu\.be\/)([\w-]{11})(?:[/?&#].*)?$/],
 ];

@@ -3,6 +3,7 @@ import { map, sortBy } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 import { sendHit } from '../../../dev/support/hits';
 import { DAY } from '../../src/core/clock';
+import { flushTotals } from '../../src/protection/rollups/flush';
 import { beginRebuild } from '../../src/protection/rollups/rebuild';
 import { readSeenPlacements } from '../../src/protection/placements/counts';
 import { useGoogleStack } from '../google/support';
@@ -46,6 +47,7 @@ test("the list joins our clicks with Google's report on sites, apps, channels an
     click({ platform: 'meta', placement: 'Instagram_Feed' }),
     click({ adNetwork: 'x', placement: null }),
   ]);
+  await flushTotals(deps, site.domainId);
   await site.refresh();
 
   const { items } = await placementsOf(site);

@@ -2,8 +2,8 @@ import type { DaySpan, Platform } from '@clickweir/contract';
 import type { Bind } from '../../core/db/sql';
 import { CHOSEN_METRICS, CLICK_PRICE, IS_CHOSEN } from '../connections/prices';
 import { CAMPAIGN_OF_VALUE, ACCOUNT_INDEX_OF_VALUE } from './campaign-values';
-import { SITE_COUNTS } from './days';
-import { eachMeasure } from './dimensions';
+import { asCount } from './days';
+import { CAMPAIGN_MEASURES, eachMeasure } from './dimensions';
 
 /** One ad account's share of a domain's clicks. */
 export interface AccountScope {
@@ -17,8 +17,8 @@ export interface AccountScope {
 const IN_SCOPE = 'domain_id = $domainId and day between $from and $to';
 
 const SEEN = `
-  select day, campaign_id, ${SITE_COUNTS}
-    from (select day, ${CAMPAIGN_OF_VALUE} as campaign_id, ${eachMeasure((name) => `sum(${name}) as ${name}`)}
+  select day, campaign_id, ${eachMeasure(asCount, CAMPAIGN_MEASURES)}
+    from (select day, ${CAMPAIGN_OF_VALUE} as campaign_id, ${eachMeasure((name) => `sum(${name}) as ${name}`, CAMPAIGN_MEASURES)}
             from daily_totals
            where ${IN_SCOPE} and dimension = $dimension and ${ACCOUNT_INDEX_OF_VALUE} = any($accountIndexes::integer[]::text[])
            group by 1, 2) counted

@@ -7,8 +7,8 @@ import { dailyTotals } from './model';
 
 export { NO_COUNTS, type SiteCounts } from './dimensions';
 
-/** The measures of `daily_totals` as SiteCounts. One can be negative between a change of zone and its rebuild. */
-export const SITE_COUNTS = eachMeasure((column, name) => `greatest(${column}, 0) as "${name}"`);
+/** A measure of `daily_totals` under its name in SiteCounts. It can be negative between a change of zone and its rebuild. */
+export const asCount = (column: string, name: string): string => `greatest(${column}, 0) as "${name}"`;
 
 /** Whole-site totals by day, or by hour, where `value` is the hours since the day began. Days without visits have no row. */
 export function readSiteDays(
@@ -19,7 +19,7 @@ export function readSiteDays(
 ): Promise<(SiteCounts & { domainId: string; day: string; value: string })[]> {
   return select(
     db,
-    `select domain_id as "domainId", day, value, ${SITE_COUNTS} from daily_totals
+    `select domain_id as "domainId", day, value, ${eachMeasure(asCount)} from daily_totals
       where domain_id = any($domainIds::uuid[]) and dimension = $dimension and day between $from and $to`,
     { domainIds, dimension, from, to },
   );

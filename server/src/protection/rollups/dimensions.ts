@@ -1,5 +1,5 @@
 import { NO_KEYWORD, NO_VALUE, type Platform } from '@clickweir/contract';
-import { map, mapValues, snakeCase } from 'lodash-es';
+import { mapValues, snakeCase, without } from 'lodash-es';
 import { campaignValueOn } from './campaign-values';
 
 interface DimensionRule {
@@ -57,10 +57,16 @@ const MEASURES = {
 };
 export type SiteCounts = Record<keyof typeof MEASURES, number>;
 export const NO_COUNTS: SiteCounts = mapValues(MEASURES, () => 0);
+const ALL_MEASURES = Object.keys(MEASURES) as (keyof SiteCounts)[];
+/** The others count only clicks from placements. A campaign's conversions are those that its platform reports. */
+export const CAMPAIGN_MEASURES = without(ALL_MEASURES, 'readers', 'nonReaders', 'conversions');
 
 /** SQL for each measure, joined by commas. By default, its column. */
-export function eachMeasure(write: (column: string, name: keyof SiteCounts) => string = String): string {
-  return map(MEASURES, (_, name) => write(snakeCase(name), name as keyof SiteCounts)).join(', ');
+export function eachMeasure(
+  write: (column: string, name: keyof SiteCounts) => string = String,
+  names = ALL_MEASURES,
+): string {
+  return names.map((name) => write(snakeCase(name), name)).join(', ');
 }
 
 /** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */
