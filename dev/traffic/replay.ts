@@ -1,4 +1,5 @@
 import type { Domain } from '@clickweir/contract';
+import { domains } from '../../server/src/accounts/domains/model';
 import { MINUTE } from '../../server/src/core/clock';
 import { execute, select } from '../../server/src/core/db/sql';
 import type { Dependencies } from '../../server/src/core/dependencies';
@@ -10,6 +11,7 @@ import type { HandClock } from '../support/hand-clock';
 import { runJob } from '../support/run-jobs';
 import { hitsOfVisit } from './hits';
 import { loggedArrivalsOf } from './log-lines';
+import { PlacementReport } from './placement-report';
 import type { RecordedVisit } from './visit';
 
 export interface ReplayVerdict {
@@ -83,6 +85,10 @@ export async function replay(
   });
   events.sort((a, b) => a.at.getTime() - b.at.getTime());
 
+  const isWide = visits.some(({ script }) => script !== undefined);
+  if (isWide) await domains(deps.db).update({ autoExcludePlacements: true }, { where: { id: domain.id } });
+  const placements = new PlacementReport(deps, domain);
+
   // A hit changes blocks only in its own /24 or /64, so hits can wait in a batch until a new click comes from there.
   let waiting: Required<Event>[] = [];
   const waitingFrom = new Set<string>();
@@ -97,11 +103,15 @@ export async function replay(
     );
     for (const [index, { verdict, arrival }] of waiting.entries()) {
       const { session, opened } = results[index] ?? {};
-      if (opened && session?.click) verdict.adClick = true;
+      if (opened && session?.click) {
+        verdict.adClick = true;
+        placements.bill(session.click);
+      }
       if (verdict.adClick && session?.click) verdict.fake = session.click.fake;
       if (session?.click?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
     }
     await markListed(deps, domain.id);
+    if (isWide) await placements.refreshWhenDue();
     waiting = [];
     waitingFrom.clear();
   };
@@ -114,10 +124,8 @@ export async function replay(
     const clickId = arrival ? null : googleClickId(visit);
     if (clickId && !excludedByClickId.has(clickId)) {
       if (waitingFrom.has(neighbourhood)) await flush();
-      excludedByClickId.set(
-        clickId,
-        everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, visit.ip, at)),
-      );
+      const isBlocked = everFakeFrom.has(neighbourhood) && (await isExcluded(deps, domain.id, visit.ip, at));
+      excludedByClickId.set(clickId, isBlocked || placements.excludes(visit.url));
     }
     if (clickId && excludedByClickId.get(clickId)) verdict.excluded = true;
     if (verdict.excluded || !arrival) continue;

@@ -26,6 +26,16 @@ describe('slots', () => {
     expect(first.account.excluded()).toEqual(['203.0.113.1']);
   });
 
+  test('a flood of addresses that were used once pushes no repeat offender off the list', async () => {
+    const site = await addConnectedSite();
+    for (const value of addresses(470, 1000)) site.account.exclude(value);
+    await site.autoBlock(addresses(8));
+    await wait(HOUR);
+    await site.autoBlock(addresses(30, 100), { usedOnce: true, confirmed: true });
+    await wait(HOUR);
+    expect(site.account.excluded().slice(470).sort()).toEqual([...addresses(8), ...addresses(2, 128)].sort());
+  });
+
   test('from 480 on, the auto blocks with the oldest offence rotate out, whichever domain has them', async () => {
     const first = await addConnectedSite();
     const second = await addConnectedSite({ account: first.account });

@@ -1,7 +1,8 @@
 /** Counts each excluded offender's clicks from the sessions, so that no read has to. */
-import { dayOf, startOfDay, type ReasonCode } from '@clickweir/contract';
+import { dayOf, startOfDay } from '@clickweir/contract';
 import { DAY, shift } from '../../core/clock';
 import { execute } from '../../core/db/sql';
+import { SIGNS_OF_ROTATION } from '../scoring/rotation';
 import type { HeldTotals } from './state';
 
 /** How far back an offender's clicks count, and how many of them at most. */
@@ -39,8 +40,6 @@ const BEFORE_THE_BLOCK = clicksWhere(`
 const ARRIVED = `(select count(*) from (${clicksWhere(`
   s.started_at between p.blocked_at and coalesce(p.ended_at, 'infinity') and s.under_block and c.fake`)}) clicks)`;
 
-/** On an address's only click, these tie it to clicks from other addresses. */
-const SIGNS_OF_ROTATION: ReasonCode[] = ['rotating_addresses', 'repeat_hidden', 'alike_visits', 'clockwork'];
 const ROTATES = `
   exists (select from json_to_recordset(clicks.reasons) as reason(code text) where code = any($signs::text[]))
   or exists (select from (select ip, ad_clicks from visitors

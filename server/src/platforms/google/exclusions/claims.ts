@@ -25,6 +25,7 @@ export function claimsOn(link: Link, demand: Demand, ourValues: string[], foreig
     isPlaced: ours.has(value),
     hasOffended: blocks.some(({ lastOffenceAt }) => lastOffenceAt),
     isConfirmed: blocks.some(({ confirmed }) => confirmed),
+    isUsedOnce: blocks.every(({ usedOnce }) => usedOnce),
     at: Math.max(...blocks.map(({ lastOffenceAt, createdAt }) => (lastOffenceAt ?? createdAt).getTime())),
   }));
   return { wants, foreignEntries: foreign.length, capacity: demand.capacity, keptForAuto: demand.keptForAuto };

@@ -15,7 +15,7 @@ type Loaded = 'domainId' | 'id' | 'value' | 'source' | 'syncState' | 'syncReason
 /** A block, or an excluded placement. */
 export interface DemandingBlock extends Pick<
   BlockRow,
-  Loaded | 'platformRef' | 'confirmed' | 'lastOffenceAt' | 'createdAt'
+  Loaded | 'platformRef' | 'confirmed' | 'usedOnce' | 'lastOffenceAt' | 'createdAt'
 > {
   imported: boolean;
   hasEnded: boolean;
@@ -57,7 +57,7 @@ export const ALLOWLISTED = "sync_state = 'pending' and sync_reason = 'allowliste
 const SELECT = `select domain_id as "domainId", id, kind, value, source, import_id is not null as imported,
     sync_state as "syncState", sync_reason as "syncReason", sync_attempts as "syncAttempts",
     platform_ref as "platformRef", confirmed, last_offence_at as "lastOffenceAt", created_at as "createdAt",
-    (expires_at <= $now) is true as "hasEnded", (${DUE}) is true as "isDue"
+    used_once as "usedOnce", (expires_at <= $now) is true as "hasEnded", (${DUE}) is true as "isDue"
   from blocks where domain_id = any($domainIds)`;
 
 /** It waits for a slot, and is tried again when one comes free. */

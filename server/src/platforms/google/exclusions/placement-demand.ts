@@ -34,7 +34,14 @@ async function loadPlacementDemand(
       (recorded.has(row.value) && workingIds.includes(row.domainId)),
   );
   const imported = rows.filter(isDue).length > MOST_SENT_AT_ONCE;
-  const asManual = { source: 'manual', imported, hasEnded: false, confirmed: false, lastOffenceAt: null } as const;
+  const asManual = {
+    source: 'manual',
+    imported,
+    hasEnded: false,
+    confirmed: false,
+    usedOnce: false,
+    lastOffenceAt: null,
+  } as const;
   const [released, wanted] = partition(
     rows.map((row): DemandingBlock => ({
       ...row,

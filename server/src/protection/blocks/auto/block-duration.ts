@@ -1,14 +1,15 @@
 import { hash } from 'node:crypto';
-import { DAY } from '../../../core/clock';
+import { DAY, HOUR } from '../../../core/clock';
 import type { NetworkFacts } from '../../network/facts';
 import { isDataCentre, neighbourhoodOf } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
+import { isUsedOnce } from '../../scoring/rotation';
 import type { ProtectedDomain, Visit } from '../../scoring/visit';
 import type { Offence } from './offences';
-import { isUsedOnce, USED_ONCE_BLOCK } from './rotation';
 import { isSharedAddress, sharedBlockLength } from './sharing';
 
 const HOLDOUT_ONE_IN = 10;
+const USED_ONCE_BLOCK = 12 * HOUR;
 
 /** The addresses that one offender is assumed to control, and within which blocks merge. Home IPv4 ranges never do. */
 export function blockScopeOf(ip: string, network: NetworkFacts): string {
