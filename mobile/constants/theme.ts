@@ -36,6 +36,7 @@ export const size = {
   tileSmall: 80,
   tile: 136,
   panel: 320,
+  card: 380,
   /** The widest that forms and dialogs, and then whole screens, may grow. */
   form: 480,
   column: 760,
@@ -49,7 +50,7 @@ export const breakpoint = { wide: 1024, fullRail: 1280 } as const;
 export const railWidth = (window: number): number => (window >= breakpoint.fullRail ? size.rail : size.railSlim);
 
 /** A table's columns, by what they hold. */
-export const cellWidth = { figure: 92, amount: 108, short: 116, time: 144, words: 200 } as const;
+export const cellWidth = { badge: 60, figure: 92, amount: 108, short: 116, time: 144, words: 200 } as const;
 
 export const motion = { steady: 250, slow: 400 } as const;
 

@@ -1,4 +1,4 @@
-import { KEYWORD_SORTS, OTHER_VALUES, type KeywordSort, type KeywordStat } from '@clickweir/contract';
+import { KEYWORD_SORTS, type KeywordSort, type KeywordStat } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
@@ -24,10 +24,7 @@ import { useReportScope } from '@/hooks/useReportScope';
 import { useSearch } from '@/hooks/useSearch';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** No click carries the name of the row that sums up all other keywords. */
-function openClicks({ keyword }: KeywordStat): void {
-  if (keyword !== OTHER_VALUES) openLedger({ keyword });
-}
+const openClicks = ({ keyword }: KeywordStat): void => openLedger({ keyword });
 
 export default function KeywordsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { useClicksFile } from '@/components/ledger/useClicksFile';
 import { useLedgerFilter } from '@/components/ledger/useLedgerFilter';
 import { BreakdownCards } from '@/components/reports/BreakdownCards';
 import { RangeChips } from '@/components/reports/RangeChips';
+import type { Sorting } from '@/components/table/columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -21,7 +22,11 @@ export default function LedgerScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]>('clicks');
   const showsClicks = view === 'clicks';
   const filtering = useLedgerFilter();
-  const query = usePagedQuery('listClicks', showsClicks ? { query: filtering.query } : null);
+  const [sorting, setSorting] = useState<Sorting<'at'>>({ sort: 'at', order: 'desc' });
+  const query = usePagedQuery(
+    'listClicks',
+    showsClicks ? { query: { ...filtering.query, order: sorting.order } } : null,
+  );
   const selection = useSelection(query.items);
   const csv = useClicksFile(filtering.query);
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
@@ -37,6 +42,7 @@ export default function LedgerScreen(): ReactNode {
       title={t('ledger.title')}
       back="/reports"
       domainSwitcher
+      fill
       scroll={view === 'networks'}
       actions={
         showsClicks && (
@@ -45,7 +51,7 @@ export default function LedgerScreen(): ReactNode {
       }
       footer={showsClicks && selection.isOn && <ChosenClicks selection={selection} query={filtering.query} />}
     >
-      {showsClicks && <ClickList switcher={switcher} filtering={filtering} query={query} selection={selection} />}
+      {showsClicks && <ClickList {...{ switcher, filtering, query, selection, sorting }} onSort={setSorting} />}
       {view === 'missing' && <MissingClicks controls={controls} />}
       {view === 'networks' && (
         <>

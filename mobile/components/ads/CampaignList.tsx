@@ -5,7 +5,8 @@ import { MetaShortcuts } from '@/components/meta/MetaShortcuts';
 import { AccountLine } from '@/components/reports/AccountLine';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RangeChips } from '@/components/reports/RangeChips';
-import { SortBar, WORST_FIRST, type Sorting } from '@/components/reports/SortBar';
+import { SortBar, WORST_FIRST } from '@/components/reports/SortBar';
+import type { Sorting } from '@/components/table/columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Grid } from '@/components/ui/Grid';
 import { SkeletonCards } from '@/components/ui/Skeleton';
@@ -52,6 +53,7 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
     <PagedList
       query={query}
       header={header}
+      minCard={size.card}
       skeleton={<SkeletonCards />}
       renderItem={(campaign) => <CampaignCard campaign={campaign} currency={currency} />}
       empty={account && <EmptyState icon="megaphone" title={t('ads.empty.title')} message={t('ads.empty.message')} />}

@@ -34,6 +34,8 @@ interface PagedListProps<Item, Key extends string> {
   skeleton?: ReactNode;
   /** What the list is in a wide window. Its Screen needs `fill`. */
   table?: TableSpec<Item, Key>;
+  /** Or it is a grid of cards there, each at least this wide. */
+  minCard?: number;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -46,13 +48,15 @@ export function PagedList<Item extends object, Key extends string>({
   empty,
   skeleton,
   table,
+  minCard = Infinity,
   ref,
 }: PagedListProps<Item, Key>): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { active } = useDomains();
-  const isOnPage = useHeldUnderModals(use(ContentWidth) !== undefined);
-  const column = isOnPage ? surfaces.page : surfaces.column;
+  const pageWidth = use(ContentWidth);
+  const isOnPage = useHeldUnderModals(pageWidth !== undefined);
+  const column = isOnPage ? styles.onPage : surfaces.column;
   const more = query.isLoadingMore ? (
     <SkeletonRows count={1} />
   ) : (
@@ -78,8 +82,8 @@ export function PagedList<Item extends object, Key extends string>({
         keyOf={keyOf}
         hasMore={query.hasMore}
         onEndReached={query.loadMore}
-        above={above}
-        below={query.items.length > 0 ? end : insteadOfRows}
+        above={<View style={styles.page}>{above}</View>}
+        below={<View style={styles.page}>{query.items.length > 0 ? end : insteadOfRows}</View>}
         refreshControl={<PullToRefresh />}
       />
     );
@@ -89,8 +93,10 @@ export function PagedList<Item extends object, Key extends string>({
       key={active?.id}
       ref={ref}
       data={query.items}
+      numColumns={Math.max(1, Math.floor((pageWidth ?? 0) / minCard))}
+      contentContainerStyle={isOnPage ? styles.page : undefined}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={[column, styles.row]}>{renderItem(item)}</View>}
+      renderItem={({ item }) => <View style={[column, styles.row, isOnPage && styles.card]}>{renderItem(item)}</View>}
       ListHeaderComponent={above}
       ListEmptyComponent={insteadOfRows}
       ListFooterComponent={end}
@@ -106,6 +112,10 @@ export function PagedList<Item extends object, Key extends string>({
 }
 
 const styles = StyleSheet.create({
+  // Half of the gap between cards is each card's own, so the page gives up as much at its sides.
+  page: { ...surfaces.page, paddingHorizontal: surfaces.page.paddingHorizontal - space.md / 2 },
+  onPage: { paddingHorizontal: space.md / 2 },
+  card: { paddingBottom: space.md },
   header: { paddingTop: space.xs, paddingBottom: space.md },
   row: { paddingBottom: space.sm },
 });

@@ -7,10 +7,12 @@ import { NothingYet } from '@/components/reports/NothingYet';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { MissingDaysNote } from '@/components/reports/MissingDaysNote';
 import { ZoneNote } from '@/components/reports/ZoneNote';
+import type { SortProps } from '@/components/table/TableHead';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { Toolbar } from '@/components/ui/Toolbar';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { Selection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -18,9 +20,10 @@ import { ClickRow } from './ClickRow';
 import { ClickSheet } from './ClickSheet';
 import { FilterChips } from './FilterChips';
 import { InCommon } from './InCommon';
+import { useClickColumns } from './useClickColumns';
 import type { Filtering } from './useLedgerFilter';
 
-interface ClickListProps {
+interface ClickListProps extends SortProps<'at'> {
   switcher: ReactNode;
   filtering: Filtering;
   query: PagedQuery<RouteResponse<'listClicks'>>;
@@ -28,10 +31,11 @@ interface ClickListProps {
 }
 
 /** The clicks that pass the filters, below their totals and what they have in common. */
-export function ClickList({ switcher, filtering, query, selection }: ClickListProps): ReactNode {
+export function ClickList({ switcher, filtering, query, selection, ...sortable }: ClickListProps): ReactNode {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<LedgerClick>();
   const { filter, searchField, change, clear } = filtering;
+  const columns = useClickColumns();
   const totals = query.data?.totals;
   const verdicts = [undefined, ...VERDICTS].map((value) => ({ value, label: t(`ledger.filters.${value ?? 'all'}`) }));
 
@@ -39,14 +43,16 @@ export function ClickList({ switcher, filtering, query, selection }: ClickListPr
     <>
       {switcher}
       {!filter.day && <RangeChips singleClicks />}
-      <SearchField label={t('ledger.search')} {...searchField} />
-      <Chips
-        label={t('ui.filter')}
-        options={verdicts}
-        value={filter.verdict}
-        onChange={(verdict) => change({ verdict })}
-      />
-      <FilterChips filtering={filtering} example={query.items[0]} />
+      <Toolbar>
+        <SearchField label={t('ledger.search')} {...searchField} />
+        <Chips
+          label={t('ui.filter')}
+          options={verdicts}
+          value={filter.verdict}
+          onChange={(verdict) => change({ verdict })}
+        />
+        <FilterChips filtering={filtering} example={query.items[0]} />
+      </Toolbar>
       {!!filter.day && (
         <>
           <ZoneNote />
@@ -86,6 +92,14 @@ export function ClickList({ switcher, filtering, query, selection }: ClickListPr
             <ClickRow click={click} onPress={() => setOpened(click)} />
           )
         }
+        table={{
+          label: t('ledger.title'),
+          columns,
+          ...sortable,
+          onOpen: setOpened,
+          selection: { ...selection, nameOf: ({ ip }) => ip },
+          rowTestID: 'click',
+        }}
         empty={empty}
       />
       {opened && <ClickSheet click={opened} onFilter={change} onClose={() => setOpened(undefined)} />}

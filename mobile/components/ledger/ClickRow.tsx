@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Translation } from '@/i18n';
 
-function pillsOf(
+export function clickPills(
   { verdict, reasons: [weightiest], platform, denied, blocked, confirmed, sources }: LedgerClick,
   { t, locale }: Translation,
 ): PillProps[] {
@@ -44,7 +44,7 @@ export function ClickRow({ click, ...press }: ClickRowProps): ReactNode {
       leading={<Flag country={click.country} />}
       title={click.ip}
       subtitle={joinFacts(format.dateTime(click.at), click.keyword ?? click.campaignName)}
-      pills={pillsOf(click, translation)}
+      pills={clickPills(click, translation)}
       accessory={<ScoreBadge score={click.riskScore} threshold={fraudThreshold} />}
       {...press}
     />

@@ -1,5 +1,6 @@
 import type { Breakdown } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
+import type { Sorting } from '@/components/table/columns';
 import { Grid } from '@/components/ui/Grid';
 import { size } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
@@ -8,7 +9,7 @@ import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
 import { fraudBar } from './fraud-facts';
 import { RANKING_PAGE_SIZE, RankingCard } from './RankingCard';
-import { SortBar, WORST_FIRST, type Sorting } from './SortBar';
+import { SortBar, WORST_FIRST } from './SortBar';
 
 const SORTS = ['fakeClicks', 'fraudRate', 'adClicks'] as const;
 type FraudSorting = Sorting<(typeof SORTS)[number]>;

@@ -14,8 +14,6 @@ import { useTranslation } from '@/hooks/useTranslation';
 
 type SortKey = KeywordSort | CampaignSort | Exclude<BreakdownSort, 'value'>;
 
-export type { Sorting };
-
 export const WORST_FIRST = { sort: 'fakeClicks', order: 'desc' } as const;
 
 interface SortBarProps<Key extends SortKey> {

@@ -24,6 +24,19 @@ export function NameCell({ leading, name, detail }: NameCellProps): ReactNode {
   );
 }
 
+export function TwoLines({ first, second }: Record<'first' | 'second', string | null>): ReactNode {
+  return (
+    <View style={styles.fill}>
+      {!!first && (
+        <Text variant="small" color="main">
+          {first}
+        </Text>
+      )}
+      {!!second && <Text variant="caption">{second}</Text>}
+    </View>
+  );
+}
+
 export function PillsCell({ pills, children }: { pills: PillProps[]; children?: ReactNode }): ReactNode {
   return (
     <View style={[styles.fill, !!children && styles.tall]}>

@@ -24,7 +24,7 @@ export default function AdsScreen(): ReactNode {
     />
   );
   return (
-    <Screen title={t('tabs.ads')} domainSwitcher bell scroll={isLocked}>
+    <Screen fill title={t('tabs.ads')} domainSwitcher bell scroll={isLocked}>
       {isLocked ? (
         <>
           {switcher}
