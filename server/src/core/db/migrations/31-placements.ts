@@ -46,6 +46,6 @@ create table placement_exclusions (
 
 -- Domains that have had placements are counted again, from the first day whose sessions are kept.
 update total_states set rebuild = '{"day": "2000-01-01"}'
- where domain_id in (select domain_id from list_values where dimension = 'placement' and value like '%.%');
+ where domain_id in (select domain_id from list_values where dimension = 'placement' and value ~ '[.:]');
 select graphile_worker.add_job('rebuildTotals', json_build_object('domainId', id)) from domains;
 `;

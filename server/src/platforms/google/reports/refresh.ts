@@ -1,3 +1,4 @@
+import type { DaySpan } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { HOUR, MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
@@ -41,6 +42,18 @@ async function recheckAccount(deps: Dependencies, link: Link, access: AccountAcc
   await markIfBroken(deps, link.connection, failure);
 }
 
+/** False when the connection has left the account meanwhile. */
+async function refreshDays(
+  deps: Dependencies,
+  { connection }: Link,
+  access: AccountAccess,
+  scope: { span: DaySpan; isLong: boolean },
+): Promise<boolean> {
+  const figures = await fetchFigures(access, scope.span, scope.isLong);
+  const placementDays = await fetchPlacementDays(deps, access, { ...scope, domainId: connection.domainId });
+  return storeFigures(deps, connection, { ...figures, placementDays });
+}
+
 async function refresh(deps: Dependencies, link: Link): Promise<void> {
   const { db, clock } = deps;
   const { connection, customerId } = link;
@@ -58,14 +71,12 @@ async function refresh(deps: Dependencies, link: Link): Promise<void> {
   const { span, clicksSince, longReportDay } = scopeOfRefresh(clock.now(), timeZone, { ...link, syncAt: lastSyncAt });
   if (status === 'error' || (longReportDay && link.longReportDay)) await recheckAccount(deps, link, access);
   const isLong = longReportDay !== null;
-  const figures = await fetchFigures(access, span, isLong);
-  const placementDays = await fetchPlacementDays(deps, access, { domainId, span, isLong });
-  if (!(await storeFigures(deps, connection, { ...figures, placementDays }))) return;
+  if (!(await refreshDays(deps, link, access, { span, isLong }))) return;
   if (longReportDay) await updateLink(db, link, { longReportDay });
   await confirmClicks(deps, access, { domainId, timeZone, since: clicksSince });
 
   const earlier = isLong && earlierDaysDue(connection, clock.now());
-  if (earlier) await storeFigures(deps, connection, await fetchFigures(access, earlier, false));
+  if (earlier) await refreshDays(deps, link, access, { span: earlier, isLong: false });
 }
 
 async function usualInterval(deps: Dependencies): Promise<number> {
