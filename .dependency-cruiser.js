@@ -13,6 +13,7 @@ const FLOORS = {
     'placements',
     'erasure',
     'collect',
+    'conversions',
     'logs',
   ],
   platforms: ['google', 'meta'],

@@ -2,6 +2,7 @@ export * from './api/accounts';
 export * from './api/blocks';
 export * from './api/client-report';
 export * from './api/connections';
+export * from './api/conversions';
 export * from './api/domains';
 export * from './api/exports';
 export * from './api/health';

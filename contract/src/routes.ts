@@ -3,6 +3,7 @@ import { accountRoutes } from './api/accounts';
 import { blockRoutes } from './api/blocks';
 import { clientReportRoutes } from './api/client-report';
 import { connectionRoutes } from './api/connections';
+import { conversionRoutes } from './api/conversions';
 import { domainRoutes } from './api/domains';
 import { exportRoutes } from './api/exports';
 import { healthRoutes } from './api/health';
@@ -34,6 +35,7 @@ export const routes = {
   ...placementRoutes,
   ...metaRoutes,
   ...leadRoutes,
+  ...conversionRoutes,
   ...notificationRoutes,
   ...networkRoutes,
   ...logRoutes,

@@ -26,6 +26,7 @@ import { collectModule } from './protection/collect/module';
 import { adaptersOf } from './protection/connections/adapters';
 import { connectionsModule } from './protection/connections/module';
 import { findLeftBehind, releaseDomain } from './protection/connections/release';
+import { conversionsModule } from './protection/conversions/module';
 import { erasureModule } from './protection/erasure/module';
 import { leadsModule } from './protection/leads/module';
 import { readLeadStates } from './protection/leads/notification-states';
@@ -51,6 +52,7 @@ export const modules: Module[] = [
   clientReportModule,
   collectModule,
   connectionsModule,
+  conversionsModule,
   databaseModule,
   domainsModule,
   reportingModule,

@@ -34,6 +34,15 @@ export interface PlacementExclusion {
   target: string;
 }
 
+export interface ConversionAction {
+  id: string;
+  name: string;
+  type: 'WEBPAGE' | 'GOOGLE_ANALYTICS_4_PURCHASE';
+  createdAt?: Date;
+  /** What Google's tag has reported with a transaction id. */
+  conversions: { orderId: string; at: Date; retracted?: boolean }[];
+}
+
 export interface Exclusion {
   id: string;
   /** Always with a prefix length. */
@@ -62,12 +71,15 @@ export class Account {
   autoTagging = true;
   finalUrlSuffix = '';
   lacksEuDeclaration = false;
+  /** Whether a new Cloud project may still send conversion adjustments is not documented. */
+  takesAdjustments = true;
 
   campaigns: Campaign[] = [];
   campaignDays: CampaignDay[] = [];
   keywordDays: KeywordDay[] = [];
   placementDays: PlacementDay[] = [];
   clicks: Click[] = [];
+  conversionActions: ConversionAction[] = [{ id: newId(), name: 'Contact form', type: 'WEBPAGE', conversions: [] }];
   exclusions: Exclusion[] = [];
   placementExclusions: PlacementExclusion[] = [];
   /** How many entries were refused because the list was full. */
@@ -97,6 +109,11 @@ export class Account {
     const exclusion = { id: newId(), type, target };
     this.placementExclusions.push(exclusion);
     return exclusion;
+  }
+
+  /** Counts a conversion of the first action, as Google's tag on the site would. */
+  convert(orderId: string, at: Date): void {
+    this.conversionActions[0]?.conversions.push({ orderId, at });
   }
 
   /** Itself and every account below it. */

@@ -1,12 +1,13 @@
 import express, { Router, type Request, type RequestHandler } from 'express';
 import type { Account } from './account';
+import { uploadAdjustments, type AdjustmentsRequest } from './adjustments';
 import { AdsError, VERSION } from './errors';
 import { mutateExclusions, type MutateRequest } from './exclusions';
 import { errorOfFault, sendError, sendFault, takeFault } from './faults';
 import { search, type SearchRequest } from './search';
 import type { CallKind, Person, World } from './world';
 
-type AdsRequest = Request<{ id?: string }, unknown, (SearchRequest & MutateRequest) | undefined>;
+type AdsRequest = Request<{ id?: string }, unknown, (SearchRequest & MutateRequest & AdjustmentsRequest) | undefined>;
 
 function authenticate({ accessTokens, behaviours }: World, request: AdsRequest): Person {
   const grant = accessTokens.get(request.get('Authorization')?.replace(/^Bearer /, '') ?? '');
@@ -31,7 +32,14 @@ function reachAccount(person: Person, request: AdsRequest): Account {
   return account;
 }
 
-/** The three calls of the Google Ads REST API that Clickweir makes. */
+function reachForChange(person: Person, request: AdsRequest): Account {
+  const account = reachAccount(person, request);
+  if (person.readOnly) throw new AdsError('authorizationError.ACTION_NOT_PERMITTED');
+  if (person.refusal) throw new AdsError(person.refusal);
+  return account;
+}
+
+/** The calls of the Google Ads REST API that Clickweir makes. */
 export function adsApi(world: World): Router {
   type Answer = (person: Person, request: AdsRequest, firstError?: AdsError) => object;
   const serve =
@@ -59,18 +67,17 @@ export function adsApi(world: World): Router {
     return listed.length > 0 ? { resourceNames: listed.map(({ id }) => `customers/${id}`) } : {};
   };
   const runQuery: Answer = (person, request) => search(world, reachAccount(person, request), request.body ?? {});
-  const mutate: Answer = (person, request, firstError) => {
-    const account = reachAccount(person, request);
-    if (person.readOnly) throw new AdsError('authorizationError.ACTION_NOT_PERMITTED');
-    if (person.refusal) throw new AdsError(person.refusal);
-    return mutateExclusions(account, request.body ?? {}, world.behaviours, firstError);
-  };
+  const mutate: Answer = (person, request, firstError) =>
+    mutateExclusions(reachForChange(person, request), request.body ?? {}, world.behaviours, firstError);
+  const adjust: Answer = (person, request) =>
+    uploadAdjustments(reachForChange(person, request), request.body ?? {}, world.clock?.now() ?? new Date());
 
   return Router()
     .use(express.json({ limit: '10mb' }))
     .get(`/${VERSION}/customers\\:listAccessibleCustomers`, serve('list', listAccounts))
     .post(`/${VERSION}/customers/:id/googleAds\\:search`, serve('search', runQuery))
     .post(`/${VERSION}/customers/:id/customerNegativeCriteria\\:mutate`, serve('mutate', mutate))
+    .post(`/${VERSION}/customers/:id\\:uploadConversionAdjustments`, serve('adjust', adjust))
     .all(new RegExp(`^/(?!${VERSION}/)v\\d+/`), (_request, response) => {
       sendError(world, new AdsError('requestError.UNSUPPORTED_VERSION'), response);
     });

@@ -157,6 +157,18 @@ export const RESOURCES: Record<string, Resource> = {
   },
   group_placement_view: placementView('group_placement_view', 'YOUTUBE_VIDEO'),
   detail_placement_view: placementView('detail_placement_view', 'YOUTUBE_CHANNEL'),
+  conversion_action: {
+    fields: named('conversion_action', 'id name type status owner_customer'),
+    rows: (account) =>
+      account.conversionActions.map(({ id, name, type }) => ({
+        name: `customers/${account.id}/conversionActions/${id}`,
+        'conversion_action.id': id,
+        'conversion_action.name': name,
+        'conversion_action.type': type,
+        'conversion_action.status': 'ENABLED',
+        'conversion_action.owner_customer': `customers/${account.id}`,
+      })),
+  },
   click_view: {
     fields: [...CAMPAIGN_FIELDS, ...named('click_view', 'gclid keyword_info.text'), 'ad_group.id', 'metrics.clicks'],
     rows: (account) =>

@@ -68,7 +68,7 @@ export const CONTRARY_BEHAVIOURS: Behaviours = {
   refusesDeveloperToken: true,
 };
 
-export type CallKind = 'token' | 'list' | 'search' | 'mutate';
+export type CallKind = 'token' | 'list' | 'search' | 'mutate' | 'adjust';
 
 export interface Fault {
   /** Never answer, cut the connection, answer with this body (and 200), or refuse with that error. */

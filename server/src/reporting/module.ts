@@ -1,5 +1,6 @@
 import type { Module } from '../core/module';
 import { backtestHandlers } from './backtests/routes';
+import { conversionExportHandlers } from './exports/conversions';
 import { exportHandlers } from './exports/routes';
 import { reportDaysHandler } from './figures/report-days';
 import { ledgerHandlers } from './ledger/routes';
@@ -16,6 +17,7 @@ export const reportingModule: Module = {
     ...ledgerHandlers,
     ...refundHandlers,
     ...exportHandlers,
+    ...conversionExportHandlers,
     ...backtestHandlers,
     ...visitorHandlers,
   ],

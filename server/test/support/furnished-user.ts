@@ -19,9 +19,11 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
   const google = await connectGoogle(user, stack.google, domainId);
   const meta = await connectMeta(user, stack.meta, domainId);
   await stack.runDueJobs();
+  await user.call('updateRetractionSetting', { body: { domainId, enabled: true } });
+  await user.call('createReportRecipient', { body: { domainId, email: 'reader@client.example' } });
   await user.call('updateMetaProtection', { body: { domainId, enabled: true } });
 
-  await sendClick(stack.url, domain, { ip: '198.51.100.41' });
+  await sendClick(stack.url, domain, { ip: '198.51.100.41', type: 'conversion' });
   await sendFakeClick(stack.url, domain, { ip: '198.51.100.42' });
   await stack.meta.submitLead(meta, LEAD_ANSWERS);
   const allowed = await user.call('createAllowlistEntry', {
@@ -40,6 +42,8 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
     blocks: await firstOf('listBlocks'),
     exclusions: await firstOf('listExclusions'),
     visitors: await firstOf('listVisitors'),
+    conversions: await firstOf('listConversions'),
+    'report-recipients': await firstOf('listReportRecipients'),
     leads: await firstOf('listLeads'),
     notifications: await firstOf('listNotifications'),
   };

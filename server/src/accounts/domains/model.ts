@@ -21,6 +21,7 @@ export const domains = defineModel('domains', {
   blockDays: column.smallint.default(30),
   rules: column.jsonb.of<DomainRules>().default(NO_RULES),
   holdout: column.boolean.default(false),
+  shareVerdict: column.boolean.default(false),
   autoExcludePlacements: column.boolean.default(false),
   timeZone: column.text,
   /** The zone of the daily totals: the ad account's, or `timeZone` until one is connected. */

@@ -5,11 +5,14 @@ import { syncExclusions } from './exclusions/sync';
 import { googleMetricsService } from './metrics';
 import { deleteOldGoogleUsage } from './quota';
 import { refreshGoogleReports, scheduleGoogleReports } from './reports/refresh';
+import { retractConversions, retractWhenLabelled } from './retractions/retract';
+import { retractionHandlers } from './retractions/routes';
 import { wholeListHandlers } from './whole-list/routes';
 
 export const googleModule: Module = {
-  handlers: [slotsHandler, ...wholeListHandlers],
-  jobs: [syncExclusions, scheduleGoogleReports, refreshGoogleReports, deleteOldGoogleUsage],
+  handlers: [slotsHandler, ...wholeListHandlers, ...retractionHandlers],
+  jobs: [syncExclusions, scheduleGoogleReports, refreshGoogleReports, retractConversions, deleteOldGoogleUsage],
+  subscriptions: [retractWhenLabelled],
   services: [googleMetricsService],
   commands: googleCommands,
 };

@@ -3,6 +3,7 @@ import { Counter } from 'prom-client';
 import { perServer } from '../../core/dependencies';
 import { metricsOf } from '../../core/metrics';
 import type { SessionWithClick } from '../traffic/clicks';
+import type { ConversionRow } from '../traffic/conversions';
 
 /** The hit is committed. A `duplicate` was so before. */
 export type Kept = 'stored' | 'duplicate';
@@ -34,6 +35,9 @@ export interface HitResult {
   session?: SessionWithClick;
   /** This hit began the session. */
   opened?: boolean;
+  conversion?: ConversionRow;
+  /** Its domain lets pages know the verdict. */
+  sharesVerdict?: boolean;
 }
 
 /** Follows a batch's hits from step to step, and notes what became of each. */
@@ -60,8 +64,8 @@ export class Results {
 
   /** Takes the results of the remaining hits, and gives those of the whole batch. */
   finish(remaining: HitResult[]): HitResult[] {
-    remaining.forEach(({ outcome, session, opened }, index) => {
-      this.results[this.places[index] as number] = { outcome, session, opened };
+    remaining.forEach(({ outcome, session, opened, conversion, sharesVerdict }, index) => {
+      this.results[this.places[index] as number] = { outcome, session, opened, conversion, sharesVerdict };
     });
     return this.results;
   }

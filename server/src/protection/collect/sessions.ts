@@ -1,5 +1,5 @@
 import { isEqual } from 'lodash-es';
-import { CLOCK_SLACK, SECOND, shift } from '../../core/clock';
+import { CLOCK_SLACK, shift } from '../../core/clock';
 import { isDataCentre } from '../scoring/address';
 import { observe, type Observations } from '../scoring/observations';
 import type { SessionWithClick } from '../traffic/clicks';
@@ -129,7 +129,7 @@ function openView(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick,
 }
 
 /** A view's figures only grow, so the session takes what exceeds the last report. False when nothing was new. */
-function mergeFigures(view: ViewRow, session: SessionWithClick, { hit, findings, at }: AdmittedHit): boolean {
+function mergeFigures(view: ViewRow, session: SessionWithClick, { hit, findings }: AdmittedHit): boolean {
   let isNews = false;
   for (const [figure, total] of [
     ['seconds', 'durationSec'],
@@ -141,11 +141,7 @@ function mergeFigures(view: ViewRow, session: SessionWithClick, { hit, findings,
     view[figure] = reported;
     isNews = true;
   }
-  if (hit.type === 'conversion' && !session.converted) {
-    const seconds = Math.max(session.durationSec ?? 0, Math.floor((+at - +session.startedAt) / SECOND));
-    session.evidence = { ...session.evidence, conversion: { count: 1, seconds } };
-    session.converted = isNews = true;
-  }
+  if (hit.type === 'conversion' && !session.converted) session.converted = isNews = true;
   const evidence = observe(session.evidence, hit, findings);
   const names = Object.keys(evidence) as (keyof Observations)[];
   if (names.every((name) => isEqual(evidence[name], session.evidence[name]))) return isNews;

@@ -24,9 +24,9 @@ export interface Traffic {
 export const visitorKey = (who: Pick<VisitorRow, 'ip' | 'deviceFingerprint'>): string => who.deviceFingerprint + who.ip;
 
 /** A conversion's device or address may have thousands of visits, of which only the latest are loaded. */
-const MOST_RECENT_VISITS = 20;
+export const MOST_RECENT_VISITS = 20;
 /** A visitor is last seen when a page opens, and its visit goes on for as long as that page reports. */
-const LONGEST_PAGE = 2 * HOUR;
+export const LONGEST_PAGE = 2 * HOUR;
 
 interface RowKey {
   domainId: string;
@@ -116,6 +116,12 @@ export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<
     knownSessions.flatMap(({ domainId, visitorId }) => (visitorIds.has(visitorId) ? [] : rowKeys(domainId, visitorId))),
   );
   return trafficOf(knownViews, knownSessions, [...knownVisitors, ...otherVisitors]);
+}
+
+/** One session and its visitor, if it is stored. */
+export async function loadSession(store: Store, domainId: string, id: string | null): Promise<Traffic> {
+  const found = await findSessions(store, rowKeys(domainId, id));
+  return trafficOf([], found, await store.find(visitors, rowKeys(domainId, found[0]?.visitorId)));
 }
 
 function trafficOf(viewRows: ViewRow[], sessionRows: SessionWithClick[], visitorRows: VisitorRow[]): Traffic {

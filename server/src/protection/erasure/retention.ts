@@ -4,6 +4,7 @@ import { domainRound } from '../../accounts/domains/domain-round';
 import { lockDomain } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
+import { conversions } from '../traffic/conversions';
 import { deleteSessions } from '../traffic/delete-sessions';
 import { sessions, type VisitorRow } from '../traffic/model';
 import { deleteUnusedPlaces } from '../traffic/places';
@@ -25,6 +26,13 @@ const expireSessions: Expiry = async (db, domainId, before, transaction) => {
   });
   await deleteSessions(db, domainId, oldest, transaction);
   return oldest.length;
+};
+
+/** Most go with their sessions. These have none. */
+const expireConversions: Expiry = async (db, domainId, before, transaction) => {
+  const where = { domainId, createdAt: { [Op.lt]: before } };
+  const oldest = await conversions(db).findAll({ attributes: ['id'], where, limit: ROWS_PER_BATCH, transaction });
+  return conversions(db).destroy({ where: { domainId, id: oldest.map(({ id }) => id) }, transaction });
 };
 
 const expireVisitors: Expiry = async (db, domainId, before, transaction) => {
@@ -57,10 +65,11 @@ async function forgetViews(db: Sequelize, domainId: string, after: string, befor
   return last?.id;
 }
 
-/** Deletes the sessions and visitors that are past `RETENTION_DAYS`. The daily totals stay. */
+/** Deletes the sessions, conversions and visitors that are past `RETENTION_DAYS`. The daily totals stay. */
 export const expireTraffic = domainRound<string>('expireTraffic', '20 3 * * *', async (deps, { id }, view = NIL) => {
   const { db, clock, settings } = deps;
   const keptSince = shift(clock.now(), -settings.RETENTION_DAYS * DAY);
-  for (const expire of [expireSessions, expireVisitors]) if (await deleteOldest(db, id, expire, keptSince)) return view;
+  for (const expire of [expireSessions, expireConversions, expireVisitors])
+    if (await deleteOldest(db, id, expire, keptSince)) return view;
   return forgetViews(db, id, view, shift(clock.now(), -Math.min(VIEWS_KEPT_FOR, settings.RETENTION_DAYS * DAY)));
 });

@@ -1,18 +1,28 @@
+import type { Hit } from '@clickweir/contract';
 import type { Dependencies } from '../../../core/dependencies';
 import { addressDataOf } from '../../network/directory';
 import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
 import type { Visit } from '../../scoring/visit';
 import type { SessionWithClick } from '../../traffic/clicks';
 import { creditConversion } from '../conversions';
+import { noteConversion } from '../conversions/note';
+import { readReport } from '../conversions/report';
 import { placeLogged } from '../logged-clicks';
 import type { HitResult } from '../outcomes';
 import { placeHit, type Placed } from '../sessions';
 import type { Traffic } from '../traffic';
 import type { AdmittedHit } from './admit';
 
+type Sender = Pick<AdmittedHit, 'domain' | 'ip' | 'network' | 'addressStandIn' | 'logged'>;
+
+/** What the later steps read of a hit, so that evidence which came with none can take them too. */
+interface Cause extends Sender, Pick<AdmittedHit, 'at' | 'caller' | 'contextKeys' | 'fromProxy'> {
+  hit: Pick<Hit, 'fbp' | 'fbc'>;
+}
+
 /** A session that a hit has changed. Scoring after each hit makes verdicts the same however hits fall into batches. */
 export interface ChangedVisit extends Placed {
-  cause: AdmittedHit;
+  cause: Cause;
   /** The session as it stood after that hit. */
   visit: Visit;
 }
@@ -21,13 +31,13 @@ export interface PlacedHit extends HitResult {
   changed: ChangedVisit[];
 }
 
-function networkOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick): NetworkFacts {
+function networkOf(deps: Dependencies, hit: Sender, session: SessionWithClick): NetworkFacts {
   if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
   const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
   return isAsLookedUp ? hit.network : addressDataOf(deps).lookup(session.ip, session.userAgent);
 }
 
-function visitOf(deps: Dependencies, hit: AdmittedHit, session: SessionWithClick): Visit {
+export function visitOf(deps: Dependencies, hit: Sender, session: SessionWithClick): Visit {
   const { id, visitorId, ip, deviceFingerprint, userAgent, startedAt, lastHitAt, threshold, evidence, click } = session;
   const { durationSec, interactions, pageViews, converted } = session;
   const network = networkOf(deps, hit, session);
@@ -66,7 +76,11 @@ export function sessionize(deps: Dependencies, traffic: Traffic, hit: AdmittedHi
   const credited = creditConversion(traffic, hit, own?.session);
   const { id, type } = hit.hit;
   const sessionId = type === 'conversion' && (credited ?? own)?.session.id;
-  if (sessionId) traffic.conversions.push({ domainId: hit.domain.id, sessionId, id, convertedAt: hit.at });
+  if (sessionId) {
+    if (own) noteConversion(own.session, { at: hit.at, isNew: false });
+    const { row } = readReport(hit.domain, {}, { id, source: 'tracker', createdAt: hit.at });
+    traffic.conversions.push({ ...row, sessionId });
+  }
   const changed = [own, credited].flatMap((placed) => {
     // A verdict is final once its visit has ended.
     if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];

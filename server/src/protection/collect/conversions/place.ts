@@ -1,0 +1,55 @@
+import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
+import type { Store } from '../../../core/db/store';
+import type { Dependencies } from '../../../core/dependencies';
+import type { ConversionRow } from '../../traffic/conversions';
+import { isOpen, type Placed } from '../sessions';
+import type { AdmittedHit } from '../steps/admit';
+import type { Traffic } from '../traffic';
+import { ConversionBatch } from './batch';
+import { findCreditedVisit } from './credit';
+import { noteConversion } from './note';
+import { readReport, type Report } from './report';
+
+/** Further ones still count against the visit, and are not kept. */
+const MOST_KEPT_OF_VISIT = 100;
+
+export interface HitConversions {
+  reports: Map<AdmittedHit, Report>;
+  batch: ConversionBatch;
+}
+
+export async function loadConversions(deps: Dependencies, store: Store, hits: AdmittedHit[]): Promise<HitConversions> {
+  const reports = new Map<AdmittedHit, Report>();
+  for (const admitted of hits) {
+    const { hit, domain, at } = admitted;
+    if (hit.type !== 'conversion') continue;
+    reports.set(admitted, readReport(domain, hit.conversion ?? {}, { id: hit.id, source: 'tracker', createdAt: at }));
+  }
+  return { reports, batch: await ConversionBatch.load(deps, store, [...reports.values()]) };
+}
+
+/**
+ * Gives a hit's conversion to its visit. `own` is where the hit itself was placed, and `credited` another visit that
+ * has converted by it.
+ */
+export function placeConversion(
+  { reports, batch }: HitConversions,
+  traffic: Traffic,
+  hit: AdmittedHit,
+  own: Placed | null,
+): { credited?: Placed; conversion?: ConversionRow } | undefined {
+  const report = reports.get(hit);
+  if (!report) return undefined;
+  const answersScore = batch.judgeAnswers(report);
+  const isNews = own && noteConversion(own.session, { at: hit.at, isNew: !batch.storedAs(report), answersScore });
+  if (isNews && own.effect === 'none') own.effect = isOpen(own.session, hit.at) ? 'continued' : 'late';
+
+  const other = findCreditedVisit(traffic, hit, own?.session);
+  const session = other ?? own?.session;
+  if (!session || (own?.session.evidence.conversion?.count ?? 0) > MOST_KEPT_OF_VISIT) return undefined;
+  const conversion = batch.take(report, session.id);
+  if (!other) return { conversion };
+  const earnsGoodwill = !other.converted && (answersScore ?? 0) < LIKELY_FAKE_LEAD;
+  if (earnsGoodwill) other.converted = true;
+  return { conversion, credited: { session: other, effect: earnsGoodwill ? 'credited' : 'none' } };
+}

@@ -1,0 +1,72 @@
+import {
+  boundsOfSpan,
+  type Conversion,
+  type ConversionDetail,
+  type ConversionVerdict,
+  type Period,
+} from '@clickweir/contract';
+import { pick } from 'lodash-es';
+import { and, Op, type Sequelize, type WhereOptions } from 'sequelize';
+import { forgetAnswersAbout } from '../../accounts/api/idempotency';
+import { handle } from '../../accounts/handler';
+import { pageByCreation } from '../../core/http/paging';
+import { optionalPeriodOf } from '../../core/http/period';
+import { ApiError } from '../../core/http/problem';
+import { nameOf } from '../leads/present';
+import { withClicks } from '../traffic/clicks';
+import { conversions, type ConversionRow } from '../traffic/conversions';
+import { sessions } from '../traffic/model';
+import { takeFromServer } from './from-server';
+import { labelConversion } from './label';
+import { withLockedDomain } from './revise-visit';
+
+const verdictOf = (row: ConversionRow): ConversionVerdict =>
+  pick(row, 'id', 'orderId', 'fraudScore', 'reasons', 'label', 'retraction');
+
+function present(row: ConversionRow): Conversion {
+  const details = pick(row, 'domainId', 'answers', 'valueMicros', 'currency', 'source');
+  return { ...verdictOf(row), ...details, name: nameOf(row), receivedAt: row.createdAt.toISOString() };
+}
+
+async function findVisit(db: Sequelize, { domainId, sessionId }: ConversionRow): Promise<ConversionDetail['visit']> {
+  const found = sessionId ? await sessions(db).findAll({ where: { domainId, id: sessionId }, raw: true }) : [];
+  const [session] = await withClicks(db, found);
+  if (!session) return null;
+  const { visitorId, ip, click } = session;
+  return { visitorId, ip, adClick: click !== null, keyword: click?.keyword ?? null };
+}
+
+export function conversionsIn(domainId: string, period?: Period): WhereOptions<ConversionRow> {
+  const bounds = period && boundsOfSpan(period, period.timeZone);
+  return { domainId, ...(bounds && { createdAt: { [Op.gte]: bounds.start, [Op.lt]: bounds.end } }) };
+}
+
+export const conversionHandlers = [
+  handle('listConversions', async (deps, { domain, query }) => {
+    const wanted = conversionsIn(domain.id, optionalPeriodOf(deps, query, domain.reportTimeZone));
+    const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
+      conversions(deps.db).findAll({ where: and(wanted, after, pick(query, 'label')), ...slice, raw: true }),
+    );
+    return { items: items.map(present), nextCursor };
+  }),
+
+  handle('reportConversion', async (deps, { domain, body }) => verdictOf(await takeFromServer(deps, domain, body))),
+
+  handle('getConversion', async ({ db }, { domain, params: { id } }) => {
+    const row = await conversions(db).findOne({ where: { domainId: domain.id, id }, raw: true });
+    if (!row) throw new ApiError('not_found');
+    return { ...present(row), visit: await findVisit(db, row) };
+  }),
+
+  handle('labelConversion', async (deps, { domain, params: { id }, body }) =>
+    verdictOf(await labelConversion(deps, { domainId: domain.id, id }, body.label)),
+  ),
+
+  handle('eraseConversion', (deps, { domain: { id: domainId }, params: { id } }) =>
+    withLockedDomain(deps, domainId, async ({ store: { transaction } }) => {
+      const erased = await conversions(deps.db).destroy({ where: { domainId, id }, transaction });
+      if (erased === 0) throw new ApiError('not_found');
+      await forgetAnswersAbout(deps, domainId, id, transaction);
+    }),
+  ),
+];
