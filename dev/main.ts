@@ -56,8 +56,12 @@ const [shop] = await Promise.all([seedAccounts(stack, days), warmUp(expo)]);
 const ads = (shop.simulation.campaigns ?? []).flatMap(({ id, keywords }) =>
   keywords.slice(0, 2).map((keyword) => ({ keyword, campaignId: id })),
 );
+const googleTag = (orderId: string): void => shop.account.convert(orderId, new Date());
 const accessLog = followedAccessLog(stack.deps, shop.domain.id, disguise);
-const { port: shopPort } = await listen(express().use(accessLog, demoShop(shop.domain.snippet, ads, disguise)), 4100);
+const { port: shopPort } = await listen(
+  express().use(accessLog, demoShop(shop.domain.snippet, ads, disguise, googleTag)),
+  4100,
+);
 startTrickle(stack.url, stack.deps.log, shop);
 
 console.log(`

@@ -16,6 +16,15 @@ templates.registerPartial(
 {{> @partial-block}}`,
 );
 
+templates.registerPartial(
+  'shop',
+  `{{#> page}}
+<nav><a href="/">Home</a><a href="/prices">Prices</a><a href="/contact">Contact</a></nav>
+{{> @partial-block}}
+<p><a href="/ads">Back to the ads</a></p>
+{{/page}}`,
+);
+
 export const adsPage = templates.compile<{ ip: string; ads: { keyword: string; href: string }[] }>(
   `{{#> page title="Search results"}}
 <form method="post" action="/new-visitor">
@@ -27,10 +36,31 @@ export const adsPage = templates.compile<{ ip: string; ads: { keyword: string; h
 );
 
 export const shopPage = templates.compile<{ title: string; text: string; snippet: string }>(
-  `{{#> page}}
-<nav><a href="/">Home</a><a href="/prices">Prices</a><a href="/contact">Contact</a></nav>
+  `{{#> shop}}
 <p>{{text}}</p>
 <button onclick="clickweir('conversion'); this.textContent = 'Thank you'">Place an order</button>
-<p><a href="/ads">Back to the ads</a></p>
-{{/page}}`,
+{{/shop}}`,
+);
+
+export const contactPage = templates.compile<{ snippet: string }>(
+  `{{#> shop title="Contact"}}
+<p>Write as a customer would, or as a spammer: try the name "test test" and an address at mailinator.com.</p>
+<form method="post" action="/contact">
+  <p><label>Name<br><input name="name"></label></p>
+  <p><label>E-mail<br><input name="email"></label></p>
+  <p><label>Phone<br><input name="phone" type="tel"></label></p>
+  <p><label>Message<br><textarea name="message"></textarea></label></p>
+  <button>Send</button>
+</form>
+{{/shop}}`,
+);
+
+export const thanksPage = templates.compile<{ snippet: string; conversion: string }>(
+  `{{#> shop title="Thank you"}}
+<p>Find your message in the app, under Ads and then Conversions.</p>
+<script data-conversion="{{conversion}}">
+  window.clickweir = window.clickweir || function () { (clickweir.q = clickweir.q || []).push(arguments); };
+  clickweir('conversion', JSON.parse(document.currentScript.dataset.conversion));
+</script>
+{{/shop}}`,
 );

@@ -1,6 +1,6 @@
 import express, { type Express } from 'express';
 import { randomToken } from '../../server/src/core/secrets';
-import { adsPage, shopPage } from './pages';
+import { adsPage, contactPage, shopPage, thanksPage } from './pages';
 import { documentationAddress, type Disguise } from './visitor-proxy';
 
 export const SHOP_HOSTNAME = 'shop.localhost';
@@ -13,11 +13,15 @@ export interface ShopAd {
 const PAGES = {
   '/': { title: 'Demo shop', text: 'This page carries the real Clickweir snippet.' },
   '/prices': { title: 'Prices', text: 'Each page that you open adds to your visit.' },
-  '/contact': { title: 'Contact', text: 'An order is a conversion, and counts in your favour.' },
 };
 
 /** A small site with the snippet on it, and at `/ads` a page of ads that lead there as Google's do. */
-export function demoShop(snippet: string, ads: ShopAd[], disguise: Disguise): Express {
+export function demoShop(
+  snippet: string,
+  ads: ShopAd[],
+  disguise: Disguise,
+  googleTag: (orderId: string) => void,
+): Express {
   const app = express()
     .get('/ads', (_request, response) => {
       const links = ads.map(({ keyword }, index) => ({ keyword, href: `/ads/${index}` }));
@@ -34,6 +38,12 @@ export function demoShop(snippet: string, ads: ShopAd[], disguise: Disguise): Ex
         cw_net: 'g',
       };
       response.redirect(`/?${new URLSearchParams({ gclid: randomToken(), ...tags })}`);
+    })
+    .get('/contact', (_request, response) => void response.send(contactPage({ snippet })))
+    .post('/contact', express.urlencoded(), (request, response) => {
+      const orderId = `WEB-${Date.now()}`;
+      googleTag(orderId);
+      response.send(thanksPage({ snippet, conversion: JSON.stringify({ orderId, lead: request.body as unknown }) }));
     })
     .post('/new-visitor', (_request, response) => {
       disguise.ip = documentationAddress();

@@ -14,6 +14,11 @@ function partOf(whole: number, page: number, pages: number): number {
   return Math.floor((whole * (page + 1)) / pages) - Math.floor((whole * page) / pages);
 }
 
+export const orderIdOf = ({ id, at }: Pick<RecordedVisit, 'id' | 'at'>): string =>
+  hash('md5', id + at)
+    .slice(0, 10)
+    .toUpperCase();
+
 /** The hits that the tracker sends in one visit, in order of time, as `ingest` takes them. */
 export function hitsOfVisit(visit: RecordedVisit, siteKey: string): Arrival[] {
   if (visit.script === false) return [];
@@ -46,7 +51,12 @@ export function hitsOfVisit(visit: RecordedVisit, siteKey: string): Arrival[] {
       interactions: interactions === null ? undefined : partOf(interactions, page, pages),
     };
     if (visit.converted && page === pages - 1)
-      send(pageTime, { id: idOf('conversion'), type: 'conversion', ...figures });
+      send(pageTime, {
+        id: idOf('conversion'),
+        type: 'conversion',
+        conversion: { orderId: orderIdOf(visit) },
+        ...figures,
+      });
     if (seconds !== null)
       send(pageTime, { id: idOf(`closing ${page}`), type: 'engagement', closing: true, ...figures });
   }
