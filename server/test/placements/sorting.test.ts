@@ -1,5 +1,6 @@
 import { map, times } from 'lodash-es';
 import { expect, test } from 'vitest';
+import { flushTotals } from '../../src/protection/rollups/flush';
 import { useGoogleStack } from '../google/support';
 import { addSessions, session } from '../rollups/store-sessions';
 import { placementsOf } from './support';
@@ -17,6 +18,7 @@ test('each sort holds across pages, with unknown figures last', async () => {
   const clicks = (placement, count, fakes) =>
     times(count, (index) => session(site.domainId, clock.now(), { placement, fake: index < fakes }));
   await addSessions(deps, [...clicks('a.example', 9, 3), ...clicks('b.example', 2, 2), ...clicks('c.example', 5, 1)]);
+  await flushTotals(deps, site.domainId);
   await site.refresh();
 
   async function walk(sort, order) {
