@@ -24,8 +24,14 @@ export function Page<Item extends TSchema>(
 /** Schema options for request bodies: a misspelt field is refused, not ignored. */
 export const closed = { additionalProperties: false } as const;
 
-export const UUID = '[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
+const UUID = '[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}';
 export const Id = Type.String({ pattern: `^${UUID}$` });
+/** So many ids still fit the address that a proxy lets through. */
+export const MAX_CHOSEN_IDS = 200;
+export const ChosenIds = Type.String({
+  pattern: `^${UUID}(,${UUID}){0,${MAX_CHOSEN_IDS - 1}}$`,
+  description: `Up to ${MAX_CHOSEN_IDS} ids, with commas between them`,
+});
 export const Timestamp = Type.String({ format: 'date-time' });
 export const Day = Type.String({ format: 'date' });
 export const Count = Type.Integer({ minimum: 0 });

@@ -14,6 +14,7 @@ export const FIELD_ERROR_CODES = [
   'wrong_password',
   'invalid_hostname',
   'invalid_time_zone',
+  'several_addresses',
   ...blockFieldErrors,
   ...connectionFieldErrors,
   ...placementFieldErrors,

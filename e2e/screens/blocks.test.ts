@@ -134,7 +134,7 @@ test('an import is previewed, names what does not fit, and can be undone', async
 test('several blocks are selected and removed at once, also offline', async ({ page, context, shop }) => {
   await importList(shop, ['203.0.113.1', '203.0.113.2', '203.0.113.3', '198.51.100.7']);
   await openApp(page, shop.user, '/blocked');
-  await page.getByLabel('Search for an address').fill('203.0.113.*');
+  await page.getByLabel('Search addresses and notes').fill('203.0.113.*');
   await expect(page.getByTestId('block')).toHaveCount(3);
   await context.setOffline(true);
   await button(page, 'Select').click();

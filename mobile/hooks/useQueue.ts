@@ -20,6 +20,7 @@ export interface QueuedActions {
   /** Blocks or allows many addresses. It gives the result of each call that this takes. */
   addAddresses: (name: BulkRoute, body: RouteBody<BulkRoute>) => Promise<QueueResult[]>;
   unblock: (block: Pick<Block, 'id' | 'value'>) => void;
+  writeNote: (block: Pick<Block, 'id' | 'value'>, note: string) => void;
   /** The blocks are one domain's. */
   unblockMany: (blocks: Block[]) => void;
   labelLead: (id: string, label: LeadLabel) => void;
@@ -43,6 +44,9 @@ function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
       return Promise.all(chunk(body.addresses, MAX_ADDRESSES_ADDED).map(send));
     },
     unblock,
+    writeNote({ id, value }, note) {
+      dispatch(queueChange({ name: 'updateBlock', input: { params: { id }, body: { note } } }, value));
+    },
     unblockMany(blocks) {
       // A block that is still in the queue has no id on the server yet, which only a single unblock waits for.
       const [unsent, stored] = partition(blocks, (block) => getState().queue.waiting.some(({ id }) => id === block.id));

@@ -119,6 +119,20 @@ test('a block that is added and removed again offline leaves nothing', async () 
   expect(app.state().queue).toMatchObject({ waiting: [], refusals: [] });
 });
 
+test('notes written offline show at once and reach their blocks, also one that was still waiting', async () => {
+  const blocks = await app.watch('listBlocks');
+  await setOnline(false);
+  await block('192.0.2.1');
+  for (const { id, value } of blocks.shown().items) {
+    app.store.dispatch(queueChange({ name: 'updateBlock', input: { params: { id }, body: { note: `On ${value}` } } }));
+  }
+  const noted = [{ note: 'On 192.0.2.1' }, { note: 'On 203.0.113.9' }];
+  expect(blocks.shown().items).toMatchObject(noted);
+  await setOnline(true);
+  expect(app.records.blocks).toMatchObject(noted);
+  expect(app.state().queue).toMatchObject({ waiting: [], refusals: [] });
+});
+
 describe('with a second tab, which alone can reach the server', () => {
   let blocks;
   let closeTab;

@@ -18,9 +18,11 @@ export const MAX_MANUAL_BLOCKS = 5000;
 export const MAX_ALLOWLIST_ENTRIES = 500;
 export const MAX_BLOCKS_REMOVED = 1000;
 export const MAX_ADDRESSES_ADDED = 200;
+export const MAX_BLOCK_NOTE = 200;
 export const MAX_IMPORT_BYTES = 1024 * 1024;
 
 const TypedValue = Type.String({ minLength: 1, maxLength: 100 });
+const Note = Type.String({ maxLength: MAX_BLOCK_NOTE, description: 'Why it is blocked. A blank note is none' });
 
 export const Block = Type.Object({
   id: Id,
@@ -32,6 +34,7 @@ export const Block = Type.Object({
   syncReason: Nullable(SyncReason),
   platformRef: Nullable(Type.String()),
   reason: Nullable(Type.String({ description: "An auto block's weightiest reason code" })),
+  note: Nullable(Type.String()),
   visitorId: Nullable(Id),
   importId: Nullable(Id),
   expiresAt: Nullable(Timestamp),
@@ -151,7 +154,9 @@ export const blockRoutes = {
       kind: Type.Optional(BlockKind),
       source: Type.Optional(BlockSource),
       syncState: Type.Optional(SyncState),
-      q: Type.Optional(Type.String({ maxLength: 100, description: 'The start of a value, or an address or range' })),
+      q: Type.Optional(
+        Type.String({ maxLength: 100, description: 'The start of a value, an address or range, or part of a note' }),
+      ),
       ...paging,
     }),
     response: Page(Block),
@@ -163,7 +168,7 @@ export const blockRoutes = {
     summary: 'Block an address, a range or a device',
     access: 'user',
     domainFrom: 'body',
-    body: Type.Object({ domainId: Id, kind: BlockKind, value: TypedValue }, closed),
+    body: Type.Object({ domainId: Id, kind: BlockKind, value: TypedValue, note: Type.Optional(Note) }, closed),
     status: 201,
     response: Block,
   }),
@@ -173,8 +178,16 @@ export const blockRoutes = {
     summary: 'Block several addresses at once. Their auto blocks become permanent',
     access: 'user',
     domainFrom: 'body',
-    body: Addresses,
+    body: Type.Object({ ...Addresses.properties, note: Type.Optional(Note) }, closed),
     response: Type.Object({ ...AddedAddresses.properties, waiting: ImportResult.properties.waiting }),
+  }),
+  updateBlock: route({
+    ...ofBlock,
+    method: 'patch',
+    path: '/blocks/:id',
+    summary: "Write, change or remove a block's note",
+    body: Type.Object({ note: Nullable(Note) }, closed),
+    response: Block,
   }),
   makeBlockPermanent: route({
     ...ofBlock,

@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
 import { closed, Count, DomainQuery, Id, Nullable, Page, paging, Timestamp } from '../common';
 import { route } from '../route';
+import { AllowlistEntry, Block, BlockKind } from './blocks';
 
 const ExclusionId = Type.String({ minLength: 1, maxLength: 40, description: "Google's id of the entry" });
 
@@ -14,6 +15,36 @@ export const Exclusion = Type.Object({
   ),
 });
 export type Exclusion = Static<typeof Exclusion>;
+
+const Stored = Type.Optional(Type.Boolean({ description: 'Answer from the last reading, and spend no quota' }));
+
+/** An entry that keeps a checked address from the ads, with since when and why. */
+export const CoveringExclusion = Type.Object({
+  ...Exclusion.properties,
+  since: Nullable(
+    Type.String({ format: 'date-time', description: 'For an entry made elsewhere, when Clickweir first saw it' }),
+  ),
+  cause: Nullable(Type.Pick(Block, ['source', 'reason'], { description: 'Of the oldest block that rests on it' })),
+});
+export type CoveringExclusion = Static<typeof CoveringExclusion>;
+
+export const AddressCheck = Type.Object({
+  kind: BlockKind,
+  value: Type.String({ description: 'The address or range as it was understood' }),
+  verdict: Type.Enum(['excluded', 'partlyExcluded', 'waiting', 'clear', 'unknown'], {
+    description: '`waiting`: a block has not reached the list. `unknown`: the list could not be read',
+  }),
+  exclusions: Type.Array(CoveringExclusion),
+  blocks: Type.Array(Block, { description: "This domain's blocks that overlap it, in any state" }),
+  allowlistEntry: Nullable(AllowlistEntry),
+  checkedAt: Nullable(Timestamp),
+  listProblem: Nullable(
+    Type.Enum(['not_connected', 'no_access', 'unreachable'], {
+      description: 'Why the list was not read. With `unreachable`, `exclusions` are as of `checkedAt`',
+    }),
+  ),
+});
+export type AddressCheck = Static<typeof AddressCheck>;
 
 export const exclusionRoutes = {
   listExclusions: route({
@@ -35,7 +66,7 @@ export const exclusionRoutes = {
           description: "Entries made outside Clickweir, or those of them that overlap the domain's allowlist",
         }),
       ),
-      stored: Type.Optional(Type.Boolean({ description: 'Answer from the last reading, and spend no quota' })),
+      stored: Stored,
       ...paging,
     }),
     response: Type.Object({
@@ -44,6 +75,19 @@ export const exclusionRoutes = {
       checkedAt: Nullable(Timestamp),
       outdated: Type.Boolean({ description: 'Google could not be asked, so this is the list as of `checkedAt`' }),
     }),
+  }),
+  checkAddress: route({
+    method: 'get',
+    path: '/exclusions/check',
+    summary: "Whether anything on Google's list covers an address or range, since when and why",
+    access: 'user',
+    domainFrom: 'query',
+    query: Type.Object({
+      domainId: Id,
+      address: Type.String({ minLength: 1, maxLength: 1000, description: 'A text with one address or range in it' }),
+      stored: Stored,
+    }),
+    response: AddressCheck,
   }),
   deleteExclusion: route({
     method: 'delete',

@@ -1,5 +1,5 @@
 import { Type, type Static } from 'typebox';
-import { Count, Day, DomainQuery, Id, Locale, Micros, Nullable, Platform } from '../common';
+import { ChosenIds, Count, Day, DomainQuery, Id, Locale, Micros, Nullable, Platform } from '../common';
 import { route } from '../route';
 import { fraudFigures, PricedClicks, rangeQuery, reportHeading, SavedClicks } from './figures';
 import { ledgerRoutes } from './ledger';
@@ -121,7 +121,7 @@ export const exportRoutes = {
     ...csvExport,
     path: '/exports/visitors.csv',
     summary: "One row for each visitor, or for each with a visit in the range, with that range's figures",
-    query: Type.Object(rangeQuery),
+    query: Type.Object({ ...rangeQuery, ids: Type.Optional(ChosenIds) }),
   }),
   exportBlocks: route({
     ...csvExport,

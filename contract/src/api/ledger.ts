@@ -1,5 +1,5 @@
 import { Type, type Static, type TOptional, type TString } from 'typebox';
-import { ClickPlatform, Count, DeviceType, Id, Nullable, Page, paging, Score, Timestamp, UUID } from '../common';
+import { ChosenIds, ClickPlatform, Count, DeviceType, Id, Nullable, Page, paging, Score, Timestamp } from '../common';
 import { Reason } from '../reasons';
 import { route } from '../route';
 import { fraudFigures, NO_KEYWORD, NO_VALUE, OTHER_VALUES, Period, rangeQuery } from './figures';
@@ -37,9 +37,6 @@ export const LedgerClick = Type.Object({
 });
 export type LedgerClick = Static<typeof LedgerClick>;
 
-/** So many ids still fit the address that a proxy lets through. */
-export const MAX_CHOSEN_CLICKS = 200;
-
 const text = (description: string): TOptional<TString> => Type.Optional(Type.String({ maxLength: 500, description }));
 const rowValue = (none = NO_VALUE): TOptional<TString> => text(`A list row's value, also ${none} or ${OTHER_VALUES}`);
 
@@ -63,12 +60,7 @@ export const ClickFilter = Type.Object({
     }),
   ),
   visitorId: Type.Optional(Id),
-  ids: Type.Optional(
-    Type.String({
-      pattern: `^${UUID}(,${UUID}){0,${MAX_CHOSEN_CLICKS - 1}}$`,
-      description: `The ids of up to ${MAX_CHOSEN_CLICKS} clicks, with commas between them`,
-    }),
-  ),
+  ids: Type.Optional(ChosenIds),
   q: text("A range, the start of an address or click id, or part of a keyword, placement, ISP or campaign's name"),
 });
 export type ClickFilter = Static<typeof ClickFilter>;

@@ -6,6 +6,7 @@ import {
   Flags,
   Id,
   IdParams,
+  Locale,
   Micros,
   Nullable,
   Page,
@@ -96,6 +97,12 @@ export const VisitorDetail = Type.Object({
 export type VisitorDetail = Static<typeof VisitorDetail>;
 
 const ofVisitor = { access: 'user', domainFrom: 'query', params: IdParams } as const;
+const visitorFile = {
+  ...ofVisitor,
+  method: 'get',
+  query: Type.Object({ domainId: Id, locale: Type.Optional(Locale) }),
+  heavy: true,
+} as const;
 
 export const visitorRoutes = {
   listVisitors: route({
@@ -135,6 +142,18 @@ export const visitorRoutes = {
     summary: "A visitor's sessions, newest first",
     query: Type.Object({ domainId: Id, ...paging }),
     response: Page(Session),
+  }),
+  exportVisitorEvidence: route({
+    ...visitorFile,
+    path: '/visitors/:id/evidence.html',
+    summary: "A printable sheet of a visitor's ad clicks, and why they count as fake or not",
+    produces: 'text/html',
+  }),
+  exportVisitorClicks: route({
+    ...visitorFile,
+    path: '/visitors/:id/clicks.csv',
+    summary: "One row for each of a visitor's clicks that is still kept",
+    produces: 'text/csv',
   }),
   eraseVisitor: route({
     ...ofVisitor,

@@ -22,7 +22,7 @@ export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode
   const { t, locale } = useTranslation();
   const format = useFormat();
   const queue = useQueue();
-  const { id, kind, value, source, reason, syncState, syncReason, createdAt, expiresAt } = block;
+  const { id, kind, value, source, reason, note, syncState, syncReason, createdAt, expiresAt } = block;
   const when = unbroken(format.relative(expiresAt ?? createdAt));
   const subtitle = joinFacts(t(`blocks.source.${source}`), expiresAt ? t('blocks.ends', { when }) : when);
   return (
@@ -44,6 +44,11 @@ export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode
           trailing={<Pill label={t(`blocks.state.${syncState}`)} tone={SYNC_TONES[syncState]} />}
           onPress={press}
         >
+          {!!note && (
+            <Text variant="caption" color="main">
+              {note}
+            </Text>
+          )}
           {!!reason && <Text variant="caption">{reasonTitle(reason, locale)}</Text>}
           {syncReason && (
             <Text variant="caption" color={SYNC_TONES[syncState]}>

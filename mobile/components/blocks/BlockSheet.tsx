@@ -14,6 +14,8 @@ import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n';
 import { MENDED_BY_CONNECTING, SYNC_TONES } from './block-look';
+import { NoteField } from './NoteField';
+import { useNoteDraft } from './useNoteDraft';
 import { useUndoImport } from './useUndoImport';
 
 function explanationOf({ kind, syncState, syncReason, importId }: Block): TextKey {
@@ -30,14 +32,19 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
   const retry = useMutation('retryBlock');
   const keep = useMutation('makeBlockPermanent');
   const undo = useUndoImport(onClose);
+  const note = useNoteDraft(block);
   const { id, domainId, source, syncState, syncReason, visitorId, importId } = block;
   const failure = retry.error ?? keep.error;
   const stands = syncState !== 'removing';
   const canKeep = stands && source === 'auto';
   const canUndoImport = stands && importId !== null;
 
-  const closeAnd = (then: () => void) => (): void => {
+  function close(): void {
+    note.save();
     onClose();
+  }
+  const closeAnd = (then: () => void) => (): void => {
+    close();
     then();
   };
 
@@ -50,10 +57,10 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
     />
   );
   return (
-    <Sheet visible title={block.value} footer={stands && unblock} onClose={onClose}>
+    <Sheet visible title={block.value} footer={stands && unblock} onClose={close}>
       {failure && <Notice tone="bad" message={errorText(failure)} />}
       <Notice tone={SYNC_TONES[syncState]} title={t(`blocks.state.${syncState}`)} message={t(explanationOf(block))} />
-      {block.kind !== 'device' && <OutsideNotice value={block.value} onLeave={onClose} />}
+      {block.kind !== 'device' && <OutsideNotice value={block.value} onLeave={close} />}
       {MENDED_BY_CONNECTING.includes(block.syncReason) && (
         <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
       )}
@@ -74,6 +81,10 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
           [t('blocks.endsAt'), block.expiresAt ? format.dateTime(block.expiresAt) : t('blocks.never')],
         ]}
       />
+      {stands && <NoteField {...note.field} onSubmitEditing={note.save} />}
+      {stands && note.isChanged && (
+        <Button compact variant="secondary" label={t('blocks.note.save')} onPress={note.save} />
+      )}
       {(canKeep || canUndoImport || visitorId !== null) && (
         <RowGroup>
           {visitorId !== null && (

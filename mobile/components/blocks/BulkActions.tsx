@@ -1,20 +1,22 @@
-import type { RouteResponse } from '@clickweir/contract';
+import { MAX_CHOSEN_IDS, type RouteResponse } from '@clickweir/contract';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Inline';
 import { joinFacts } from '@/components/ui/join-facts';
-import { useConfirm, useToast } from '@/components/ui/OverlayProvider';
+import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { space } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
-import type { Translation } from '@/i18n';
+import type { TextKey, Translation } from '@/i18n';
 import type { QueueResult } from '@/store/queue/saga';
 import type { BulkRoute } from '@/store/queue/slice';
+import { NoteField } from './NoteField';
 
 type Answer = Partial<RouteResponse<'blockAddresses'>> | undefined;
 
@@ -42,34 +44,36 @@ interface BulkActionsProps {
   warning?: string;
   /** The chosen rows as a file. */
   file: { save: () => void; isPending: boolean };
+  /** What to do instead, when more are chosen than a file can be asked for. */
+  tooMany: TextKey;
 }
 
 /** The foot of a list while clicks or visitors are being selected. Blocking and allowing can wait for the network. */
-export function BulkActions({ selection: { chosen, end }, warning = '', file }: BulkActionsProps): ReactNode {
+export function BulkActions({ selection: { chosen, end }, warning = '', file, tooMany }: BulkActionsProps): ReactNode {
   const translation = useTranslation();
   const { t } = translation;
-  const confirm = useConfirm();
   const toast = useToast();
   const queue = useQueue();
   const { id: domainId } = useActiveDomain();
+  const [asked, setAsked] = useState<BulkRoute>();
+  const [note, setNote] = useState('');
   const [pending, setPending] = useState<BulkRoute>();
+  const asksToBlock = asked === 'blockAddresses';
   const addresses = [...new Set(chosen.map(({ ip }) => ip))];
   const counted = t('bulk.addresses', { count: addresses.length });
   const button = { compact: true, disabled: chosen.length === 0 || pending !== undefined, style: styles.button };
 
   async function add(name: BulkRoute): Promise<void> {
-    const destructive = name === 'blockAddresses';
-    const agreed = await confirm({
-      title: t(`bulk.${name}.title`, { addresses: counted }),
-      message: `${destructive ? warning : ''} ${t(`bulk.${name}.message`)}`.trim(),
-      confirmLabel: t(`bulk.${name}.label`),
-      destructive,
-    });
-    if (!agreed) return;
+    const body = { domainId, addresses, ...(name === 'blockAddresses' && { note }) };
     setPending(name);
-    toast(...wordResults(name, await queue.addAddresses(name, { domainId, addresses }), translation));
+    toast(...wordResults(name, await queue.addAddresses(name, body), translation));
     setPending(undefined);
     end();
+  }
+
+  function save(): void {
+    if (chosen.length > MAX_CHOSEN_IDS) toast(t(tooMany, { count: MAX_CHOSEN_IDS }), 'bad');
+    else file.save();
   }
 
   return (
@@ -88,11 +92,25 @@ export function BulkActions({ selection: { chosen, end }, warning = '', file }: 
             variant={name === 'blockAddresses' ? 'danger' : 'secondary'}
             label={t(`bulk.${name}.label`)}
             loading={pending === name}
-            onPress={() => void add(name)}
+            onPress={() => setAsked(name)}
           />
         ))}
-        <Button {...button} variant="secondary" label={t('bulk.export')} loading={file.isPending} onPress={file.save} />
+        <Button {...button} variant="secondary" label={t('bulk.export')} loading={file.isPending} onPress={save} />
       </Inline>
+      {asked && (
+        <ConfirmSheet
+          title={t(`bulk.${asked}.title`, { addresses: counted })}
+          message={`${asksToBlock ? warning : ''} ${t(`bulk.${asked}.message`)}`.trim()}
+          confirmLabel={t(`bulk.${asked}.label`)}
+          destructive={asksToBlock}
+          onAnswer={(agreed) => {
+            setAsked(undefined);
+            if (agreed) void add(asked);
+          }}
+        >
+          {asksToBlock && <NoteField value={note} onChangeText={setNote} />}
+        </ConfirmSheet>
+      )}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import type { Block, RouteInput } from '@clickweir/contract';
 import { useQuery } from '@/hooks/useQuery';
 
-const WHILE_SYNCING_MS = 2000;
+export const WHILE_SYNCING_MS = 2000;
 
 type Synced = Pick<Block, 'syncState' | 'syncReason'>;
 
-const isOnItsWay = ({ syncState, syncReason }: Synced): boolean =>
+export const isOnItsWay = ({ syncState, syncReason }: Synced): boolean =>
   (syncState === 'pending' || syncState === 'removing') && syncReason === null;
 
 /** Reads again more often while one of these is on its way to or from the platform, which takes seconds. */

@@ -9,8 +9,14 @@ import { palette } from '@/constants/colors';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
+interface ExclusionRowProps {
+  domainId: string;
+  exclusion: Exclusion;
+  children?: ReactNode;
+}
+
 /** One entry of Google's list. It can be removed unless another domain's block rests on it. */
-export function ExclusionRow({ domainId, exclusion }: { domainId: string; exclusion: Exclusion }): ReactNode {
+export function ExclusionRow({ domainId, exclusion, children }: ExclusionRowProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const removal = useAnnouncedMutation('deleteExclusion');
@@ -40,6 +46,8 @@ export function ExclusionRow({ domainId, exclusion }: { domainId: string; exclus
       subtitle={t(ours ? 'exclusions.byUs' : 'exclusions.byOthers')}
       pills={neededBy ? [{ label: t(`exclusions.neededBy.${neededBy}`), tone: 'info' }] : []}
       accessory={neededBy === 'otherDomain' ? undefined : control}
-    />
+    >
+      {children}
+    </ListRow>
   );
 }

@@ -9,9 +9,10 @@ const PLACES = [
   { name: 'accounts', icon: 'plug', path: '/connect' },
   { name: 'blocked', icon: 'ban', path: '/blocked' },
   { name: 'allowlist', icon: 'user-check', path: '/allowlist' },
+  { name: 'check', icon: 'search', path: '/check' },
 ] as const;
 
-/** The ways to the domains, the ad accounts and the two lists. */
+/** The ways to the domains, the ad accounts, the two lists and the check of an address. */
 export function ManageGroup(): ReactNode {
   const { t } = useTranslation();
   const count = useDomains().domains.length;

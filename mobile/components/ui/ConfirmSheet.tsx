@@ -14,11 +14,12 @@ export interface Question {
 
 interface ConfirmSheetProps extends Question {
   onAnswer: (confirmed: boolean) => void;
+  children?: ReactNode;
 }
 
-/** A question with two answers. Screens ask it through `useConfirm`. */
+/** A question with two answers. Screens ask it through `useConfirm`, unless it holds a field. */
 export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
-  const { title, message, confirmLabel, cancelLabel, destructive, onAnswer } = props;
+  const { title, message, confirmLabel, cancelLabel, destructive, onAnswer, children } = props;
   const { t } = useTranslation();
   const buttons = (
     <>
@@ -29,6 +30,7 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactNode {
   return (
     <Sheet visible title={title} footer={buttons} onClose={() => onAnswer(false)}>
       <Text color="secondary">{message}</Text>
+      {children}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { BLOCK_KINDS, rangeAround, type BlockKind, type VisitorDetail } from '@c
 import { useState, type ReactNode } from 'react';
 import { KIND_ICONS } from '@/components/blocks/block-look';
 import { BlockRefusal } from '@/components/blocks/BlockRefusal';
+import { NoteField } from '@/components/blocks/NoteField';
 import { useAddBlock } from '@/components/blocks/useAddBlock';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
@@ -13,6 +14,7 @@ import type { Failure } from '@/services/api';
 export function BlockChoices({ visitor, onClose }: { visitor: VisitorDetail; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const addBlock = useAddBlock();
+  const [note, setNote] = useState('');
   const [sending, setSending] = useState<BlockKind>();
   const [refusal, setRefusal] = useState<Failure>();
   const { domainId, ip, deviceFingerprint } = visitor;
@@ -20,7 +22,7 @@ export function BlockChoices({ visitor, onClose }: { visitor: VisitorDetail; onC
 
   async function block(kind: BlockKind): Promise<void> {
     setSending(kind);
-    const failure = await addBlock({ domainId, kind, value: values[kind] });
+    const failure = await addBlock({ domainId, kind, value: values[kind], note });
     setSending(undefined);
     setRefusal(failure);
     if (!failure) onClose();
@@ -29,6 +31,7 @@ export function BlockChoices({ visitor, onClose }: { visitor: VisitorDetail; onC
   return (
     <Sheet visible title={t('visitor.blockHow')} onClose={onClose}>
       {refusal && <BlockRefusal failure={refusal} onResolved={onClose} />}
+      <NoteField value={note} onChangeText={setNote} />
       <RowGroup>
         {BLOCK_KINDS.map((kind) => (
           <SettingsRow

@@ -1,5 +1,4 @@
 import type { VisitorListItem } from '@clickweir/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SYNC_TONES } from '@/components/blocks/block-look';
 import { Flag } from '@/components/ui/Flag';
@@ -13,11 +12,19 @@ import { raisedFlags } from './flags';
 
 const FURTHEST_FIRST = ['synced', 'pending', 'failed', 'removing'] as const;
 
+interface VisitorRowProps {
+  visitor: VisitorListItem;
+  threshold: number;
+  /** Given while visitors are being selected. */
+  selected?: boolean;
+  onPress: () => void;
+}
+
 /** An address, where it is, its ad clicks, what stands out about it, and its score. */
-export function VisitorRow({ visitor, threshold }: { visitor: VisitorListItem; threshold: number }): ReactNode {
+export function VisitorRow({ visitor, threshold, ...press }: VisitorRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { id, ip, country, city, isp, lastSeen, flags, blocks, riskScore, adClicks, fakeClicks } = visitor;
+  const { ip, country, city, isp, lastSeen, flags, blocks, riskScore, adClicks, fakeClicks } = visitor;
   const pills = raisedFlags(flags, t);
   const state = FURTHEST_FIRST.find((candidate) => blocks.some(({ syncState }) => syncState === candidate));
   if (state === 'synced') pills.push({ label: t('visitors.blocked'), tone: 'bad' });
@@ -30,7 +37,7 @@ export function VisitorRow({ visitor, threshold }: { visitor: VisitorListItem; t
       subtitle={joinFacts(city ?? (country && format.country(country)), isp, unbroken(format.relative(lastSeen)))}
       pills={pills}
       accessory={<ScoreBadge score={riskScore} threshold={threshold} />}
-      onPress={() => router.push(`/visitor/${id}`)}
+      {...press}
     >
       {adClicks > 0 && (
         <Text variant="caption" color="main">

@@ -11,6 +11,8 @@ import type { Change, Overlays, OverlaysOf } from './overlay';
 
 type BriefBlock = VisitorListItem['blocks'][number];
 
+const noteOf = ({ note }: { note?: string | null }): Pick<Block, 'note'> => ({ note: note?.trim() || null });
+
 function blockOf({ input: { body }, answer, id = '', createdAt = '' }: Change<'createBlock'>): Block {
   const unknownYet = {
     syncReason: null,
@@ -20,7 +22,7 @@ function blockOf({ input: { body }, answer, id = '', createdAt = '' }: Change<'c
     importId: null,
     expiresAt: null,
   };
-  return answer ?? { ...body, ...unknownYet, id, createdAt, source: 'manual', syncState: 'pending' };
+  return answer ?? { ...body, ...unknownYet, ...noteOf(body), id, createdAt, source: 'manual', syncState: 'pending' };
 }
 
 function belongsIn(block: Block, { domainId, kind, source, syncState, q = '' }: RouteQuery<'listBlocks'>): boolean {
@@ -29,7 +31,7 @@ function belongsIn(block: Block, { domainId, kind, source, syncState, q = '' }: 
     block.kind === (kind ?? block.kind) &&
     block.source === (source ?? block.source) &&
     block.syncState === (syncState ?? block.syncState) &&
-    block.value.startsWith(q)
+    (block.value.startsWith(q) || !!block.note?.toLowerCase().includes(q.toLowerCase()))
   );
 }
 
@@ -64,6 +66,7 @@ function removing<Name extends RouteName>(idsOf: (change: Change<Name>) => strin
   return {
     getBlock: mark,
     listBlocks: (list, change) => ({ ...list, items: list.items.map((block) => mark(block, change)) }),
+    checkAddress: (check, change) => ({ ...check, blocks: check.blocks.map((block) => mark(block, change)) }),
     getVisitor: markIn,
     listVisitors: (list, change, { query }) => ({
       ...list,
@@ -74,6 +77,9 @@ function removing<Name extends RouteName>(idsOf: (change: Change<Name>) => strin
   };
 }
 
+const withNote = (block: Block, { input }: Change<'updateBlock'>): Block =>
+  block.id === input.params.id ? { ...block, ...noteOf(input.body) } : block;
+
 export const blockOverlays: Overlays = {
   createBlock: {
     listBlocks: (list, change, { query }) =>
@@ -83,6 +89,11 @@ export const blockOverlays: Overlays = {
       ...list,
       items: list.items.map((visitor) => withAdded(visitor, blockOf(change))),
     }),
+  },
+  updateBlock: {
+    getBlock: withNote,
+    listBlocks: (list, change) => ({ ...list, items: list.items.map((block) => withNote(block, change)) }),
+    checkAddress: (check, change) => ({ ...check, blocks: check.blocks.map((block) => withNote(block, change)) }),
   },
   deleteBlock: removing<'deleteBlock'>(({ input }) => [input.params.id]),
   removeBlocks: removing<'removeBlocks'>(({ input }) => input.body.ids),

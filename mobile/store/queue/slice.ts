@@ -8,7 +8,14 @@ import { sessionEnded } from '../session/slice';
 
 export type BulkRoute = 'blockAddresses' | 'allowAddresses';
 type QueuedRoute =
-  BulkRoute | 'createBlock' | 'deleteBlock' | 'removeBlocks' | 'labelLead' | 'readNotification' | 'updateMe';
+  | BulkRoute
+  | 'createBlock'
+  | 'updateBlock'
+  | 'deleteBlock'
+  | 'removeBlocks'
+  | 'labelLead'
+  | 'readNotification'
+  | 'updateMe';
 export type QueuedRequest = { [Name in QueuedRoute]: ApiRequest<Name> }[QueuedRoute];
 
 type NewChange = QueuedRequest & {
@@ -39,9 +46,12 @@ interface QueueState {
 
 const initialState: QueueState = { waiting: [], isStalled: false, refusals: [] };
 
-/** Unblocking a block that was itself still waiting names it by the id of that change. */
-function undoes(change: QueuedChange, id: string | undefined): change is QueuedChange & ApiRequest<'deleteBlock'> {
-  return change.name === 'deleteBlock' && change.input.params.id === id;
+/** A change to a block that was itself still waiting names it by the id of the change that adds it. */
+function isOfBlock(
+  change: QueuedChange,
+  id: string | undefined,
+): change is QueuedChange & { name: 'deleteBlock' | 'updateBlock' } {
+  return (change.name === 'deleteBlock' || change.name === 'updateBlock') && change.input.params.id === id;
 }
 
 /** A change of many addresses is accepted even though some of them are refused. */
@@ -80,7 +90,7 @@ export const queueSlice = createSlice({
     },
     changeRefused(state, { payload }: PayloadAction<Refusal>) {
       const { id } = payload.change;
-      state.waiting = state.waiting.filter((change) => change.id !== id && !undoes(change, id));
+      state.waiting = state.waiting.filter((change) => change.id !== id && !isOfBlock(change, id));
       state.refusals.push(payload);
       state.isStalled = false;
     },
@@ -96,7 +106,7 @@ export const queueSlice = createSlice({
         const accepted = state.waiting.find((change) => change.id === id);
         state.refusals.push(...refusalsWithin(accepted, answer));
         for (const change of state.waiting) {
-          if (undoes(change, id) && isAnswerTo('createBlock', answer)) change.input.params.id = answer.id;
+          if (isOfBlock(change, id) && isAnswerTo('createBlock', answer)) change.input.params.id = answer.id;
         }
         state.waiting = state.waiting.filter((change) => change.id !== id);
         state.isStalled = false;

@@ -50,6 +50,7 @@ export const memoryRoutes = {
     blocks.unshift(...added.map((value) => sample(Block, { domainId, value, source: 'manual' })));
     return { added: added.length, waiting: 0, refused: hidden.map((address) => ({ address, code: 'not_public' })) };
   },
+  updateBlock: ({ blocks }, input) => one(blocks, input, (block) => Object.assign(block, input.body)),
   deleteBlock: ({ blocks }, input) =>
     one(blocks, input, ({ id }) => ({ ...remove(blocks, { id })[0], syncState: 'removing' })),
 

@@ -1,6 +1,7 @@
 import { VISITOR_FILTERS, VISITOR_SORTS, type VisitorFilter, type VisitorSort } from '@clickweir/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { ListLinks } from '@/components/check/ListLinks';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { NothingYet } from '@/components/reports/NothingYet';
@@ -9,10 +10,12 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segmented } from '@/components/ui/Segmented';
+import { ChosenVisitors } from '@/components/visitors/ChosenVisitors';
 import { VisitorRow } from '@/components/visitors/VisitorRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSearch } from '@/hooks/useSearch';
+import { useSelection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export default function VisitorsScreen(): ReactNode {
@@ -22,13 +25,21 @@ export default function VisitorsScreen(): ReactNode {
   const [filter, setFilter] = useState<VisitorFilter>('all');
   const [sort, setSort] = useState<VisitorSort>('lastSeen');
   const query = usePagedQuery('listVisitors', { query: { domainId, filter, sort, q } });
+  const selection = useSelection(query.items);
   const sorts = VISITOR_SORTS.map((value) => ({ value, label: t(`visitors.sorts.${value}`) }));
   const filters = VISITOR_FILTERS.map((value) => ({ value, label: t(`visitors.filters.${value}`) }));
   const blockedList = (
     <IconButton icon="ban" label={t('settings.manage.blocked')} onPress={() => router.push('/blocked')} />
   );
   return (
-    <Screen title={t('tabs.visitors')} domainSwitcher bell actions={blockedList} scroll={false}>
+    <Screen
+      title={t('tabs.visitors')}
+      domainSwitcher
+      bell
+      actions={blockedList}
+      scroll={false}
+      footer={selection.isOn && <ChosenVisitors selection={selection} />}
+    >
       <PagedList
         query={query}
         header={
@@ -36,9 +47,17 @@ export default function VisitorsScreen(): ReactNode {
             <SearchField label={t('visitors.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
             <Segmented label={t('ui.sortBy')} options={sorts} value={sort} onChange={setSort} />
+            <ListLinks search={q} selection={selection} hasMore={query.hasMore} />
           </>
         }
-        renderItem={(visitor) => <VisitorRow visitor={visitor} threshold={fraudThreshold} />}
+        renderItem={(visitor) => (
+          <VisitorRow
+            visitor={visitor}
+            threshold={fraudThreshold}
+            selected={selection.isOn ? selection.chosen.includes(visitor) : undefined}
+            onPress={() => (selection.isOn ? selection.toggle(visitor) : router.push(`/visitor/${visitor.id}`))}
+          />
+        )}
         empty={
           q ? (
             <NoMatch />

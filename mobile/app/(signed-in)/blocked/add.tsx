@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { BlockRefusal } from '@/components/blocks/BlockRefusal';
+import { NoteField } from '@/components/blocks/NoteField';
 import { useAddBlock } from '@/components/blocks/useAddBlock';
 import { checkValue, ValueFields } from '@/components/blocks/ValueFields';
 import { goBack } from '@/components/layout/go-back';
@@ -20,10 +21,11 @@ export default function AddBlockScreen(): ReactNode {
   const addBlock = useAddBlock();
   const form = useRouteForm('createBlock', { domainId, kind: 'ip', value: '' }, checkValue);
   const [kind, value] = useWatch({ control: form.control, name: ['kind', 'value'] });
+  const [note, setNote] = useState('');
   const [refused, setRefused] = useState<{ value: string; failure: Failure }>();
 
   const submit = form.handleSubmit(async (block) => {
-    const failure = await addBlock({ ...block, domainId });
+    const failure = await addBlock({ ...block, domainId, note });
     if (!failure) leave();
     else if (failure.code === 'invalid_input') form.showFailure(failure);
     else setRefused({ value: block.value, failure });
@@ -40,6 +42,7 @@ export default function AddBlockScreen(): ReactNode {
       <FormProvider {...form}>
         <ValueFields onSubmit={submit} />
       </FormProvider>
+      <NoteField value={note} onChangeText={setNote} onSubmitEditing={submit} />
       {refused?.value === value ? (
         <BlockRefusal failure={refused.failure} onResolved={leave} />
       ) : (

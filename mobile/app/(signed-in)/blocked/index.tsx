@@ -8,10 +8,10 @@ import { LinkedBlock } from '@/components/blocks/LinkedBlock';
 import { SelectionButtons } from '@/components/blocks/SelectionButtons';
 import { SlotMeter } from '@/components/blocks/SlotMeter';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
+import { ListLinks } from '@/components/check/ListLinks';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
-import { SelectLink } from '@/components/layout/SelectLink';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -94,7 +94,7 @@ export default function BlockedScreen(): ReactNode {
             <SearchField label={t('blocks.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
             {outside && query.items.length > 0 && <OutsideNotice {...outside} />}
-            <SelectLink selection={selection} hasMore={query.hasMore} />
+            <ListLinks search={q} selection={selection} hasMore={query.hasMore} />
           </>
         }
         renderItem={(block) =>

@@ -13,6 +13,7 @@ import { BlockChoices } from '@/components/visitors/BlockChoices';
 import { ScoreReasons } from '@/components/visitors/ScoreReasons';
 import { SessionList } from '@/components/visitors/SessionList';
 import { VisitorActions } from '@/components/visitors/VisitorActions';
+import { VisitorEvidence } from '@/components/visitors/VisitorEvidence';
 import { VisitorProfile } from '@/components/visitors/VisitorProfile';
 import { VisitorVerdict } from '@/components/visitors/VisitorVerdict';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
@@ -62,6 +63,7 @@ export default function VisitorScreen(): ReactNode {
                 right={
                   <>
                     <SessionList visitor={visitor} />
+                    <VisitorEvidence visitor={visitor} />
                     <VisitorActions visitor={visitor} onBlock={choose} />
                   </>
                 }

@@ -18,6 +18,12 @@ export type Outcome =
   | { result: 'allowlisted'; entry: AllowlistRow }
   | { result: 'too_many_blocks' | 'private_address' };
 
+export interface ManualOptions {
+  adoptAuto: boolean;
+  importId?: string | null;
+  note?: string;
+}
+
 export const PERMANENT = { source: 'manual', expiresAt: null } as const;
 
 function manualBlock(domainId: string, value: BlockValue, createdAt: Date): BlockRow {
@@ -31,6 +37,7 @@ function manualBlock(domainId: string, value: BlockValue, createdAt: Date): Bloc
     // A device block is applied by the collector alone, so there is nothing to wait for.
     syncState: value.kind === 'device' ? 'synced' : 'pending',
     platformRef: null,
+    note: null,
     reason: null,
     visitorId: null,
     confirmed: false,
@@ -47,7 +54,7 @@ export async function planManualBlocks(
   deps: Dependencies,
   { domain, transaction }: { domain: DomainRow; transaction?: Transaction },
   values: BlockValue[],
-  { adoptAuto, importId = null }: { adoptAuto: boolean; importId?: string | null },
+  { adoptAuto, importId = null, note: typedNote }: ManualOptions,
 ): Promise<Outcome[]> {
   const { db, clock } = deps;
   const domainId = domain.id;
@@ -77,9 +84,10 @@ export async function planManualBlocks(
     const takenBack = equal && { id: equal.id, platformRef: equal.platformRef };
     // One that has run out begins anew, since visitors may have come in between without meeting it.
     const anew = live?.expiresAt && live.expiresAt <= clock.now() && { createdAt: clock.now() };
+    const note = typedNote?.trim() || (live?.note ?? null);
     const block = live
-      ? { ...live, ...PERMANENT, ...anew, importId, autoExpiresAt: live.expiresAt }
-      : { ...manualBlock(domainId, value, clock.now()), ...takenBack, importId };
+      ? { ...live, ...PERMANENT, ...anew, importId, note, autoExpiresAt: live.expiresAt }
+      : { ...manualBlock(domainId, value, clock.now()), ...takenBack, importId, note };
     manualCount += 1;
     byValue.set(block.value, block);
     if (block.kind === 'range') ranges.add(block);

@@ -26,7 +26,7 @@ export const bulkHandlers = [
   handle('blockAddresses', (deps, { domain, body }) => {
     const { values, refused } = readAddresses(body.addresses);
     return changeBlocks(deps, domain.id, async (locked) => {
-      const outcomes = await planManualBlocks(deps, locked, values, { adoptAuto: true });
+      const outcomes = await planManualBlocks(deps, locked, values, { adoptAuto: true, note: body.note });
       const made = blocksMadeBy(outcomes);
       const waiting = await countWaiting(deps, domain.id, made, locked.transaction);
       await saveManualBlocks(deps, locked, outcomes);

@@ -23,6 +23,7 @@ export const blocks = defineModel('blocks', {
   syncAttempts: column.smallint.default(0),
   nextAttemptAt: column.timer.nullable(),
   platformRef: column.text.nullable(),
+  note: column.text.nullable(),
   /** The weightiest reason code of the latest offence, and who committed it. */
   reason: column.text.nullable(),
   visitorId: column.uuid.nullable(),
@@ -41,7 +42,7 @@ export type BlockRow = RowOf<typeof blocks>;
 
 export function presentBlock(row: BlockRow): Block {
   return {
-    ...pick(row, 'id', 'domainId', 'kind', 'value', 'source', 'reason', 'visitorId', 'importId'),
+    ...pick(row, 'id', 'domainId', 'kind', 'value', 'source', 'reason', 'note', 'visitorId', 'importId'),
     ...pick(row, 'syncState', 'syncReason', 'platformRef'),
     expiresAt: row.expiresAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
 import type { Handler } from '../../core/module';
-import { planManualBlocks, saveManualBlocks } from './add-manual';
+import { planManualBlocks, saveManualBlocks, type ManualOptions } from './add-manual';
 import { presentAllowlistEntry } from './allowlist-model';
 import { changeBlocks, findLiveBlocks, FRESH_TRIES, type LockedDomain } from './change-blocks';
 import { blocks, presentBlock, type BlockRow } from './model';
@@ -17,7 +17,7 @@ async function blockByHand(
   deps: Dependencies,
   locked: LockedDomain,
   value: BlockValue,
-  options: { adoptAuto: boolean },
+  options: ManualOptions,
 ): Promise<BlockRow> {
   const [outcome] = await planManualBlocks(deps, locked, [value], options);
   switch (outcome?.result) {
@@ -68,7 +68,7 @@ function handleBlock(
 export const blockHandlers = [
   handle('listBlocks', async ({ db }, { query: { cursor, limit, q, ...filters } }) => {
     const page = await pageByCreation({ cursor, limit }, 'DESC', ({ after, ...slice }) =>
-      blocks(db).findAll({ where: { [Op.and]: [filters, after, q ? matching(q) : {}] }, ...slice, raw: true }),
+      blocks(db).findAll({ where: { [Op.and]: [filters, after, q ? matching(db, q) : {}] }, ...slice, raw: true }),
     );
     return { ...page, items: page.items.map(presentBlock) };
   }),
@@ -78,9 +78,16 @@ export const blockHandlers = [
   handle('createBlock', (deps, { domain, body }) => {
     const value = readValue(body);
     return changeBlocks(deps, domain.id, async (locked) =>
-      presentBlock(await blockByHand(deps, locked, value, { adoptAuto: false })),
+      presentBlock(await blockByHand(deps, locked, value, { adoptAuto: false, note: body.note })),
     );
   }),
+
+  handle('updateBlock', (deps, { domain: { id: domainId }, params: { id }, body }) =>
+    changeBlocks(deps, domainId, async ({ transaction }) => {
+      await blocks(deps.db).update({ note: body.note?.trim() || null }, { where: { domainId, id }, transaction });
+      return presentBlock(await requireBlock(deps, domainId, id, transaction));
+    }),
+  ),
 
   handleBlock('makeBlockPermanent', async (deps, locked, block) => {
     if (block.source === 'manual') return block;

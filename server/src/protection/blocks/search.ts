@@ -1,6 +1,6 @@
 import { parseBlockValue, rangeAround } from '@clickweir/contract';
 import { takeWhile } from 'lodash-es';
-import { col, fn, Op, where, type WhereOptions } from 'sequelize';
+import { col, fn, literal, Op, where, type Sequelize, type Utils, type WhereOptions } from 'sequelize';
 import { findMentions, undisguise } from './import/mentions';
 import { addressOf, spanOf } from './spans';
 
@@ -15,7 +15,7 @@ function canonical(text: string): string | undefined {
 }
 
 /** Blocks that share an address with the smallest range around these two values. */
-function overlapping(from: string, to: string): WhereOptions {
+export function overlapping(from: string, to: string): WhereOptions {
   const { bits, first } = spanOf(from);
   const [lowest = [], highest = []] = [first, spanOf(to).last].map(
     (end) => addressOf(end, bits).match(/\w*[.:]/g) ?? [],
@@ -27,10 +27,25 @@ function overlapping(from: string, to: string): WhereOptions {
 }
 
 /** Blocks that begin with the text, or touch the address or range that it names in any notation of an import. */
-export function matching(search: string): WhereOptions {
+function matchingByValue(search: string): WhereOptions {
   const text = undisguise(search).trim().toLowerCase();
   const start = beginningWith(text.replace(/(\.[*x]+)+$/, '.').replace(/\*+$/, ''));
   const { value = '', last = value } = findMentions(text)[0] ?? {};
   const [from, to] = [value, last].map(canonical);
   return from && to && from.includes(':') === to.includes(':') ? { [Op.or]: [start, overlapping(from, to)] } : start;
+}
+
+const withoutCaseOrAccents = (text: Utils.Col | Utils.Literal): Utils.Fn =>
+  fn('lower', fn('regexp_replace', fn('normalize', text, literal('nfkd')), '[\u0300-\u036f]', '', 'g'));
+
+/** Blocks whose value or note matches. */
+export function matching(db: Sequelize, search: string): WhereOptions {
+  // As a plain argument of `fn`, each "$" in the text would be doubled.
+  const place = fn(
+    'strpos',
+    withoutCaseOrAccents(col('note')),
+    withoutCaseOrAccents(literal(db.escape(search.trim()))),
+  );
+  const byNote = { [Op.and]: [{ note: { [Op.not]: null } }, where(place, Op.gt, 0)] };
+  return { [Op.or]: [matchingByValue(search), byNote] };
 }

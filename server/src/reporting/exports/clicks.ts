@@ -1,4 +1,4 @@
-import { listDays, networkName, reasonTitle } from '@clickweir/contract';
+import { listDays, networkName, reasonTitle, type Locale, type Reason } from '@clickweir/contract';
 import { readInChunks } from '../../core/db/chunks';
 import type { Dependencies } from '../../core/dependencies';
 import { readClicks, type Click } from '../ledger/clicks';
@@ -7,6 +7,9 @@ import type { Columns } from './csv';
 import { say } from './words';
 
 type DatedClick = Click & { day: string };
+
+export const wordReasons = (reasons: Reason[], locale: Locale): string =>
+  reasons.map(({ code, points }) => `${reasonTitle(code, locale)} (${points > 0 ? '+' : ''}${points})`).join(' | ');
 
 export const CLICK_COLUMNS: Columns<DatedClick> = {
   time: ({ at }) => at,
@@ -19,8 +22,7 @@ export const CLICK_COLUMNS: Columns<DatedClick> = {
   keyword: ({ keyword }) => keyword,
   verdict: ({ verdict }, locale) => say(verdict, locale),
   riskScore: ({ riskScore }) => riskScore,
-  reasons: ({ reasons }, locale) =>
-    reasons.map(({ code, points }) => `${reasonTitle(code, locale)} (${points > 0 ? '+' : ''}${points})`).join(' | '),
+  reasons: ({ reasons }, locale) => wordReasons(reasons, locale),
   confirmed: ({ platform, confirmed }, locale) =>
     platform === 'google' ? (confirmed ?? say('unknown', locale)) : null,
   underBlock: ({ underBlock }) => underBlock,

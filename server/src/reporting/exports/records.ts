@@ -63,12 +63,14 @@ const IN_PERIOD = `${VISITORS}, visits.*
 export function visitorChunks(
   { db }: Dependencies,
   domainId: string,
-  period?: Period,
+  { period, ids }: { period?: Period; ids?: string[] },
 ): AsyncGenerator<ExportedVisitor[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
+  const wanted = `${bounds ? IN_PERIOD : ALL_TIME} ${ids ? 'and id = any($ids::uuid[])' : ''}`;
   return readInChunks<ExportedVisitor>((limit, last) =>
-    select(db, `${bounds ? IN_PERIOD : ALL_TIME} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
+    select(db, `${wanted} ${last ? 'and id > $after' : ''} order by id limit $limit`, {
       domainId,
+      ids,
       limit,
       after: last?.id,
       ...bounds,
@@ -84,6 +86,7 @@ export const BLOCK_COLUMNS: Columns<BlockRow> = {
   reason: ({ reason }, locale) => reason && reasonTitle(reason, locale),
   created: ({ createdAt }) => createdAt,
   ends: ({ expiresAt }) => expiresAt,
+  note: ({ note }) => note,
 };
 
 export function blockChunks({ db }: Dependencies, domainId: string): AsyncGenerator<BlockRow[]> {

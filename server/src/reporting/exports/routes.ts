@@ -26,7 +26,7 @@ export const exportHandlers = [
   handle('exportVisitors', (deps, { user: { locale }, domain, query, response }) => {
     const period = optionalPeriodOf(deps, query, domain.reportTimeZone);
     const name = fileName(domain, period, 'visitors.csv');
-    const chunks = visitorChunks(deps, domain.id, period);
+    const chunks = visitorChunks(deps, domain.id, { period, ids: query.ids?.split(',') });
     return sendCsv(response, { name, locale, columns: VISITOR_COLUMNS, chunks });
   }),
 

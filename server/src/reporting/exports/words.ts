@@ -52,6 +52,7 @@ const WORDS = {
   source: ['Source', 'Origem'],
   syncState: ['Sync state', 'Sincronização'],
   reason: ['Reason', 'Motivo'],
+  note: ['Note', 'Observação'],
   created: ['Created (UTC)', 'Criado em (UTC)'],
   ends: ['Ends (UTC)', 'Termina em (UTC)'],
 

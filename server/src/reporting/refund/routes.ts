@@ -5,6 +5,7 @@ import { fileName } from '../exports/file-name';
 import { findClaim } from './claim';
 import { readRefundPack } from './pack';
 import { writeRefundSummary } from './summary';
+import { visitorEvidenceHandlers } from './visitor/routes';
 
 export const refundHandlers = [
   handle('getRefundPack', async (deps, { domain, query }) => {
@@ -27,4 +28,6 @@ export const refundHandlers = [
       chunks: clickChunks(deps, { domainId: domain.id, period, conditions: [clicks] }),
     });
   }),
+
+  ...visitorEvidenceHandlers,
 ];

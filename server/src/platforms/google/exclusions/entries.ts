@@ -1,4 +1,5 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
+import { keyBy } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
 import { HOUR, shift } from '../../../core/clock';
 import { column } from '../../../core/db/column';
@@ -21,6 +22,8 @@ export type EntryRow = RowOf<typeof entries>;
 export interface ListedEntry {
   resourceName: string;
   value: string;
+  /** When an entry made elsewhere was first seen, as Google gives no dates. */
+  seenAt?: string;
 }
 
 export const lists = defineModel('google_lists', {
@@ -69,8 +72,13 @@ export function findList(db: Sequelize, customerId: string, transaction?: Transa
 export async function saveForeignList(
   { db, clock }: Dependencies,
   customerId: string,
-  foreignList: ListedEntry[],
+  foreign: ListedEntry[],
 ): Promise<void> {
+  const before = keyBy((await lists(db).findByPk(customerId, { raw: true }))?.foreignList, 'resourceName');
+  const foreignList = foreign.map((entry) => ({
+    ...entry,
+    seenAt: before[entry.resourceName]?.seenAt ?? clock.now().toISOString(),
+  }));
   const seen = { foreignList, foreignEntries: foreignList.length, readAt: clock.now() };
   await lists(db).update(seen, { where: { customerId } });
 }

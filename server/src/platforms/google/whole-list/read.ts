@@ -1,8 +1,8 @@
 import type { Exclusion } from '@clickweir/contract';
-import { groupBy, map, partition, xorBy } from 'lodash-es';
+import { groupBy, map, minBy, partition, xorBy } from 'lodash-es';
 import type { Dependencies } from '../../../core/dependencies';
 import type { AccountAccess } from '../access';
-import { loadDemand } from '../exclusions/demand';
+import { loadDemand, type DemandingBlock } from '../exclusions/demand';
 import { findEntries, findList, saveForeignList, type ListedEntry } from '../exclusions/entries';
 import { fetchEntries } from '../exclusions/list';
 import { ADDRESSES } from '../exclusions/list-kinds';
@@ -12,6 +12,8 @@ import type { Link } from '../links';
 export interface Entry extends Exclusion, ListedEntry {
   /** The domain's own blocks that rest on it. */
   blockIds: string[];
+  /** Of all the domains' blocks that do. */
+  oldestBlock?: DemandingBlock;
 }
 
 async function readStored({ db }: Dependencies, { customerId }: Link): Promise<ListedEntry[]> {
@@ -43,10 +45,10 @@ const byAddress = new Intl.Collator('en', { numeric: true });
 export async function readWholeList(deps: Dependencies, link: Link, access?: AccountAccess): Promise<Entry[]> {
   const listed = await (access ? readFromGoogle(deps, link, access) : readStored(deps, link));
   const { wanted, lastSeen } = await loadDemand(deps, link);
-  const foreign = new Set(map(lastSeen.foreignList, 'resourceName'));
+  const foreign = new Map(lastSeen.foreignList.map(({ resourceName, seenAt }) => [resourceName, seenAt]));
   const needs = groupBy(
-    wanted.flatMap(({ id, domainId, entries }) => entries.map((value) => ({ id, domainId, value }))),
-    'value',
+    wanted.flatMap((block) => block.entries.map((entry) => ({ ...block, entry }))),
+    'entry',
   );
 
   const entries = listed.map(({ resourceName, value }): Entry => {
@@ -58,6 +60,8 @@ export async function readWholeList(deps: Dependencies, link: Link, access?: Acc
       ours: !foreign.has(resourceName),
       neededBy: others.length > 0 ? 'otherDomain' : own.length > 0 ? 'thisDomain' : null,
       blockIds: map(own, 'id'),
+      oldestBlock: minBy(needs[value], 'createdAt'),
+      seenAt: foreign.get(resourceName),
     };
   });
   return entries.sort((a, b) => Number(a.ours) - Number(b.ours) || byAddress.compare(a.value, b.value));

@@ -5,23 +5,17 @@ import type { Dependencies } from '../../../core/dependencies';
 import { pageOfList } from '../../../core/http/paging';
 import { ApiError } from '../../../core/http/problem';
 import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
-import { accessAccount, markIfBroken } from '../access';
-import { findList } from '../exclusions/entries';
+import { markIfBroken } from '../access';
 import { entriesOverlapping } from '../exclusions/notation';
 import { explained } from '../explained';
-import { asGoogleFailure, STOPS_ONLY_CHANGES } from '../failure';
+import { asGoogleFailure } from '../failure';
 import { findLinkOfDomain, type Link } from '../links';
-import { readWholeList, type Entry } from './read';
+import { checkAddress } from './check';
+import { lookAtList, requireReadAccess } from './look';
+import type { Entry } from './read';
 import { removeEntry, removeForeignEntries } from './remove';
 
 const NO_LIST = { items: [], nextCursor: null, foreign: 0, checkedAt: null, outdated: false };
-
-/** Other domains keep the stored list current, so a login that can no longer read the account is not shown it. */
-function requireReadAccess({ connection: { status, fault } }: Link): void {
-  if (status === 'expired' || status === 'revoked') throw new ApiError('connection_expired');
-  if (fault && !STOPS_ONLY_CHANGES.includes(fault))
-    throw new ApiError('platform_refused', { platform: 'google', fault });
-}
 
 async function changeList<Result>(
   deps: Dependencies,
@@ -36,16 +30,6 @@ async function changeList<Result>(
     throw error;
   });
   return explained(deps, link.connection, marked);
-}
-
-/** Null when Google is away. Looking is booked with imports, so that it never takes the quota of a block. */
-async function tryGoogle(deps: Dependencies, link: Link): Promise<Entry[] | null> {
-  try {
-    return await readWholeList(deps, link, accessAccount(deps, link.connection, link, 'imports'));
-  } catch (error) {
-    if (await markIfBroken(deps, link.connection, asGoogleFailure(error))) throw error;
-    return null;
-  }
 }
 
 function overlapping(entries: Entry[], typed: string): Entry[] {
@@ -75,19 +59,17 @@ export const wholeListHandlers = [
   handle('listExclusions', async (deps, { domain, query }) => {
     const link = await findLinkOfDomain(deps.db, domain.id);
     if (!link) return NO_LIST;
-    requireReadAccess(link);
-    const asksGoogle = !query.stored && !query.cursor;
-    const current = asksGoogle ? await explained(deps, link.connection, tryGoogle(deps, link)) : null;
-    const entries = current ?? (await readWholeList(deps, link));
+    const { entries, ...reading } = await lookAtList(deps, link, { asksGoogle: !query.stored && !query.cursor });
     const { items, nextCursor } = pageOfList(search(await applyFilter(deps, entries, query), query), query);
     return {
       items: items.map((entry) => pick(entry, 'id', 'value', 'ours', 'neededBy')),
       nextCursor,
       foreign: entries.filter(({ ours }) => !ours).length,
-      checkedAt: (await findList(deps.db, link.customerId)).readAt?.toISOString() ?? null,
-      outdated: asksGoogle && !current,
+      ...reading,
     };
   }),
+
+  handle('checkAddress', (deps, { domain, query }) => checkAddress(deps, domain.id, query)),
 
   handle('deleteExclusion', (deps, { domain, params }) =>
     changeList(deps, domain.id, (link) => removeEntry(deps, link, params.id)),

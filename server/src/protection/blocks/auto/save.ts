@@ -43,7 +43,7 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
     until: new Date(offence.until),
   }));
   // A block that is on its way out starts afresh. One that has only just expired is new too, but still synced.
-  const afresh = ['source', 'import_id', 'sync_state', 'sync_attempts', 'next_attempt_at']
+  const afresh = ['source', 'import_id', 'note', 'sync_state', 'sync_attempts', 'next_attempt_at']
     .map((name) => `${name} = case when blocks.sync_state = 'removing' then excluded.${name} else blocks.${name} end`)
     .join(', ');
   // An imported block that waits for a slot stays permanent, and asks again.

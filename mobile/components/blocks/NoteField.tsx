@@ -1,0 +1,18 @@
+import { MAX_BLOCK_NOTE } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { useTranslation } from '@/hooks/useTranslation';
+
+/** Why something is blocked, in the user's own words. */
+export function NoteField(props: Omit<TextFieldProps, 'label'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      label={t('allowlist.note')}
+      placeholder={t('blocks.note.example')}
+      maxLength={MAX_BLOCK_NOTE}
+      enterKeyHint="done"
+      {...props}
+    />
+  );
+}
