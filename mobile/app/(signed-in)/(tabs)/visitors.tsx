@@ -10,13 +10,18 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segmented } from '@/components/ui/Segmented';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { ChosenVisitors } from '@/components/visitors/ChosenVisitors';
+import { useVisitorColumns } from '@/components/visitors/useVisitorColumns';
 import { VisitorRow } from '@/components/visitors/VisitorRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useIsWide } from '@/hooks/useIsWide';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSearch } from '@/hooks/useSearch';
 import { useSelection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
+
+const openVisitor = ({ id }: { id: string }): void => router.push(`/visitor/${id}`);
 
 export default function VisitorsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +31,8 @@ export default function VisitorsScreen(): ReactNode {
   const [sort, setSort] = useState<VisitorSort>('lastSeen');
   const query = usePagedQuery('listVisitors', { query: { domainId, filter, sort, q } });
   const selection = useSelection(query.items);
+  const columns = useVisitorColumns();
+  const isWide = useIsWide();
   const sorts = VISITOR_SORTS.map((value) => ({ value, label: t(`visitors.sorts.${value}`) }));
   const filters = VISITOR_FILTERS.map((value) => ({ value, label: t(`visitors.filters.${value}`) }));
   const blockedList = (
@@ -36,6 +43,7 @@ export default function VisitorsScreen(): ReactNode {
       title={t('tabs.visitors')}
       domainSwitcher
       bell
+      fill
       actions={blockedList}
       scroll={false}
       footer={selection.isOn && <ChosenVisitors selection={selection} />}
@@ -44,9 +52,11 @@ export default function VisitorsScreen(): ReactNode {
         query={query}
         header={
           <>
-            <SearchField label={t('visitors.search')} {...field} />
-            <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
-            <Segmented label={t('ui.sortBy')} options={sorts} value={sort} onChange={setSort} />
+            <Toolbar>
+              <SearchField label={t('visitors.search')} {...field} />
+              <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
+            </Toolbar>
+            {!isWide && <Segmented label={t('ui.sortBy')} options={sorts} value={sort} onChange={setSort} />}
             <ListLinks search={q} selection={selection} hasMore={query.hasMore} />
           </>
         }
@@ -55,9 +65,19 @@ export default function VisitorsScreen(): ReactNode {
             visitor={visitor}
             threshold={fraudThreshold}
             selected={selection.isOn ? selection.chosen.includes(visitor) : undefined}
-            onPress={() => (selection.isOn ? selection.toggle(visitor) : router.push(`/visitor/${visitor.id}`))}
+            onPress={() => (selection.isOn ? selection.toggle(visitor) : openVisitor(visitor))}
           />
         )}
+        table={{
+          label: t('tabs.visitors'),
+          columns,
+          // The server's indexes give only the highest first.
+          sorting: { sort, order: 'desc' },
+          onSort: (sorting) => setSort(sorting.sort),
+          onOpen: openVisitor,
+          selection: { ...selection, nameOf: ({ ip }) => ip },
+          rowTestID: 'visitor',
+        }}
         empty={
           q ? (
             <NoMatch />
