@@ -60,6 +60,7 @@ test('every full screen holds in Portuguese at 320 px and on a desktop', async (
   const ids: Record<string, string> = {
     domains: query.domainId,
     visitor: (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items[0].id,
+    conversions: (await user.call('listConversions', { query })).items[0].id,
     leads: (await user.call('listLeads', { query })).items[0].id,
   };
   const paths = SIGNED_IN.map((path) => path.replace(/(\w+)\/\[id\]/, (_, folder) => `${folder}/${ids[folder]}`));

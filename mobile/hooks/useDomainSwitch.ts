@@ -5,7 +5,7 @@ import { useAnnouncedMutation } from './useAnnouncedMutation';
 /** A switch for one of a domain's settings. It moves at once, and moves back with the reason if the save fails. */
 export function useDomainSwitch(
   domain: Domain,
-  setting: 'autoBlock' | 'autoExcludePlacements' | 'holdout',
+  setting: 'autoBlock' | 'autoExcludePlacements' | 'holdout' | 'shareVerdict',
 ): { value: boolean; onChange: (value: boolean) => void } {
   const { run } = useAnnouncedMutation('updateDomain');
   // With its domain, because a list reuses this row for another one as it scrolls.

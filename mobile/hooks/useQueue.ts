@@ -4,6 +4,7 @@ import {
   parseBlockValue,
   type Block,
   type LeadLabel,
+  type RouteInput,
   type RouteBody,
 } from '@clickweir/contract';
 import chunk from 'lodash/chunk';
@@ -24,6 +25,7 @@ export interface QueuedActions {
   /** The blocks are one domain's. */
   unblockMany: (blocks: Block[]) => void;
   labelLead: (id: string, label: LeadLabel) => void;
+  labelConversion: (input: RouteInput<'labelConversion'>) => void;
   readNotification: (id: string) => void;
   updateProfile: (changes: RouteBody<'updateMe'>) => void;
 }
@@ -61,6 +63,9 @@ function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
     },
     labelLead(id, label) {
       dispatch(queueChange({ name: 'labelLead', input: { params: { id }, body: { label } } }));
+    },
+    labelConversion(input) {
+      dispatch(queueChange({ name: 'labelConversion', input }));
     },
     readNotification(id) {
       // Each waiting one lowers the badge, so the same one must not wait twice.

@@ -9,7 +9,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useUser } from '@/hooks/useUser';
 import { datesInFileName } from '@/store/dates';
 
-type Table = 'clicks' | 'keywords' | 'visitors' | 'blocks' | 'leads';
+type Table = 'clicks' | 'keywords' | 'visitors' | 'blocks' | 'conversions' | 'leads';
 
 export default function ExportsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +34,13 @@ export default function ExportsScreen(): ReactNode {
           input={{ query: { domainId: query.domainId } }}
           icon="ban"
           tone="bad"
+        />
+        <FileRow
+          {...rowOf('conversions')}
+          route="exportConversions"
+          input={{ query }}
+          icon="shopping-cart"
+          tone="good"
         />
         {hasLeads && <FileRow {...rowOf('leads')} route="exportLeads" input={{ query }} icon="inbox" tone="manual" />}
       </RowGroup>

@@ -15,6 +15,12 @@ export function GoogleShortcuts(): ReactNode {
         hint={t('placements.hint')}
         onPress={() => router.push('/placements')}
       />
+      <SettingsRow
+        icon="shopping-cart"
+        label={t('conversions.title')}
+        hint={t('conversions.hint')}
+        onPress={() => router.push('/conversions')}
+      />
     </RowGroup>
   );
 }

@@ -17,6 +17,7 @@ const SHORTCUTS = [
   { path: '/ledger', title: 'ledger.title', icon: 'list-checks' },
   { path: '/keywords', title: 'keywords.title', icon: 'tag' },
   { path: '/placements', title: 'placements.title', icon: 'tv' },
+  { path: '/conversions', title: 'conversions.title', icon: 'shopping-cart' },
   { path: '/blocked', title: 'settings.manage.blocked', icon: 'ban' },
 ] as const;
 

@@ -3,11 +3,11 @@ import { useEffect, useMemo } from 'react';
 import { useQuery, type Query } from '@/hooks/useQuery';
 import { useQueue } from '@/hooks/useQueue';
 import { useAppSelector } from '@/store/hooks';
-import { leadSelector } from './known-leads';
+import { knownLeads } from './known-leads';
 
 /** A list holds each of its leads whole, so one opens at once, and offline too. */
 function useListedLead(id: string): LeadDetail | undefined {
-  const listed = useAppSelector(useMemo(() => leadSelector(id), [id]));
+  const listed = useAppSelector(useMemo(() => knownLeads.selectorOf(id), [id]));
   return listed && { ...listed, campaignName: null };
 }
 

@@ -4,7 +4,7 @@ import sumBy from 'lodash/sumBy';
 import unionBy from 'lodash/unionBy';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useAppSelector } from '@/store/hooks';
-import { selectRelabelled } from './known-leads';
+import { knownLeads } from './known-leads';
 
 const isUnreviewed = ({ label }: Lead): boolean => label === 'unreviewed';
 const isFake = (lead: Lead): boolean =>
@@ -12,7 +12,7 @@ const isFake = (lead: Lead): boolean =>
 
 /** The domain's forms, with counts that follow the labels which still wait to be sent. */
 export function useLeadForms(domainId: string): LeadForm[] {
-  const relabelled = useAppSelector(selectRelabelled);
+  const relabelled = useAppSelector(knownLeads.selectRelabelled);
   return usePagedQuery('listLeadForms', { query: { domainId } }).items.map((form) => {
     const own = relabelled.filter(({ saved }) => saved.domainId === domainId && saved.formId === form.id);
     const recount = (count: number, counts: (lead: Lead) => boolean): number =>
@@ -28,7 +28,7 @@ export function useLeads(query: {
   formId?: string;
 }): PagedQuery<RouteResponse<'listLeads'>> {
   const list = usePagedQuery('listLeads', { query });
-  const relabelled = useAppSelector(selectRelabelled).map(({ shown }) => shown);
+  const relabelled = useAppSelector(knownLeads.selectRelabelled).map(({ shown }) => shown);
   if (list.isPrevious) return list;
   const { domainId, label, formId } = query;
   const items = unionBy(list.items, relabelled, 'id').filter(

@@ -1,7 +1,7 @@
 import { reasonGroup, wordReason, type Reason, type ReasonGroup } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/Icon';
-import { ReasonList } from '@/components/ui/ReasonList';
+import { ReasonList, type WordedReason } from '@/components/ui/ReasonList';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -14,6 +14,16 @@ const ICONS: Record<ReasonGroup, IconName> = {
   favour: 'user-check',
 };
 
+export function useReasonWords(): (reason: Reason) => WordedReason {
+  const { locale } = useTranslation();
+  const format = useFormat();
+  return (reason) => ({
+    ...wordReason(reason, locale, format),
+    icon: ICONS[reasonGroup(reason.code)],
+    points: reason.points,
+  });
+}
+
 interface ScoreReasonsProps {
   reasons: Reason[];
   /** Shows the clicks that share a reason. */
@@ -22,12 +32,10 @@ interface ScoreReasonsProps {
 
 /** The evidence behind a visit's score, in the user's language. */
 export function ScoreReasons({ reasons, onFilter }: ScoreReasonsProps): ReactNode {
-  const { t, locale } = useTranslation();
-  const format = useFormat();
+  const { t } = useTranslation();
+  const wordsOf = useReasonWords();
   const worded = reasons.map((reason) => ({
-    ...wordReason(reason, locale, format),
-    icon: ICONS[reasonGroup(reason.code)],
-    points: reason.points,
+    ...wordsOf(reason),
     onPress: onFilter && reasonGroup(reason.code) !== 'favour' ? () => onFilter({ reason: reason.code }) : undefined,
   }));
   return <ReasonList title={t('visitor.why')} reasons={worded} empty={t('visitor.noReasons')} />;

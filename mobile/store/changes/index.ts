@@ -1,6 +1,7 @@
 import type { ApiRequest } from '@/services/api';
 import { blockOverlays } from './blocks';
 import { connectionOverlays } from './connections';
+import { conversionOverlays } from './conversions';
 import { domainOverlays } from './domains';
 import { leadOverlays } from './leads';
 import { notificationOverlays } from './notifications';
@@ -13,6 +14,7 @@ type AnyOverlay = (answer: unknown, change: Change, asked: unknown) => unknown;
 const overlays: Overlays = {
   ...blockOverlays,
   ...connectionOverlays,
+  ...conversionOverlays,
   ...domainOverlays,
   ...leadOverlays,
   ...notificationOverlays,

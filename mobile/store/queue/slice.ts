@@ -14,6 +14,7 @@ type QueuedRoute =
   | 'deleteBlock'
   | 'removeBlocks'
   | 'labelLead'
+  | 'labelConversion'
   | 'readNotification'
   | 'updateMe';
 export type QueuedRequest = { [Name in QueuedRoute]: ApiRequest<Name> }[QueuedRoute];

@@ -49,7 +49,7 @@ function LeadScreen(): ReactNode {
                 empty={t('lead.noReasons')}
               />
               <LeadFacts lead={lead} />
-              <EraseLead id={lead.id} />
+              <EraseLead route="eraseLead" input={{ params: { id } }} />
             </>
           )}
         </QueryView>

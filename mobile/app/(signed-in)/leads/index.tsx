@@ -1,7 +1,8 @@
-import { LEAD_LABELS, type LeadLabel } from '@clickweir/contract';
+import type { LeadLabel } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { LabelFilter } from '@/components/leads/LabelFilter';
 import { LeadForms } from '@/components/leads/LeadForms';
 import { LeadRow } from '@/components/leads/LeadRow';
 import { NoLeads } from '@/components/leads/NoLeads';
@@ -9,7 +10,6 @@ import { useLeadForms, useLeads } from '@/components/leads/useLeadLists';
 import { enterpriseOnly } from '@/components/meta/enterprise-only';
 import { PageTrouble } from '@/components/meta/PageTrouble';
 import { useMetaStatus } from '@/components/meta/useMetaStatus';
-import { Chips } from '@/components/ui/Chips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
@@ -44,15 +44,7 @@ function LeadsScreen(): ReactNode {
           <>
             <PageTrouble pages={pages} />
             {forms.length > 0 && <LeadForms forms={forms} chosen={form} onChoose={setFormId} />}
-            <Chips
-              label={t('leads.filter')}
-              options={[undefined, ...LEAD_LABELS].map((value) => ({
-                value,
-                label: t(`leads.filters.${value ?? 'all'}`),
-              }))}
-              value={label}
-              onChange={setLabel}
-            />
+            <LabelFilter value={label} onChange={setLabel} />
           </>
         }
         empty={

@@ -1,0 +1,58 @@
+import { pathOf, type Domain } from '@clickweir/contract';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Code } from '@/components/ui/Code';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Text } from '@/components/ui/Text';
+import { useCopy } from '@/hooks/useCopy';
+import { useTranslation } from '@/hooks/useTranslation';
+import { REPORT_RECIPE, serverRecipe, VERDICT_RECIPE } from './recipes';
+
+function Recipe({ children }: { children: string }): ReactNode {
+  const { t } = useTranslation();
+  const copy = useCopy();
+  return (
+    <>
+      <Code>{children}</Code>
+      <Button
+        compact
+        variant="secondary"
+        icon="copy"
+        label={t('conversions.setup.copy')}
+        onPress={() => copy(children)}
+      />
+    </>
+  );
+}
+
+/** How a site reports its conversions. */
+export function ReportingGuide({ domain }: { domain: Domain }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('conversions.report.title')}>
+      <Text>{t('conversions.report.page')}</Text>
+      <Recipe>{REPORT_RECIPE}</Recipe>
+      <Disclosure summary={<Text variant="strong">{t('conversions.report.fromServer')}</Text>}>
+        <Text>{t('conversions.report.server')}</Text>
+        <Recipe>{serverRecipe(`/api${pathOf('reportConversion', { query: { domainId: domain.id } })}`)}</Recipe>
+      </Disclosure>
+    </Card>
+  );
+}
+
+/** How a tag manager holds back the conversions of fakes. */
+export function VerdictGuide(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Disclosure summary={<Text variant="strong">{t('conversions.share.recipe')}</Text>}>
+        <Text>{t('conversions.share.ask')}</Text>
+        <Recipe>{VERDICT_RECIPE}</Recipe>
+        <Text>{t('conversions.share.variable')}</Text>
+        <Text>{t('conversions.share.trigger')}</Text>
+        <Text>{t('conversions.share.audience')}</Text>
+      </Disclosure>
+    </Card>
+  );
+}
