@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { clamp, partition, uniq } from 'lodash-es';
+import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import { findLockedSites } from '../../accounts/domains/model';
 import { SECOND } from '../../core/clock';
@@ -9,6 +10,7 @@ import type { Arrival } from './arrival';
 import { FairQueue } from './fair-queue';
 import { MAX_BATCH, writeBatch } from './ingest';
 import type { Outcome } from './outcomes';
+import type { BatchOptions } from './pipeline';
 
 const MAX_WAITING = 5000;
 export const MAX_WAITING_PER_SITE = 1000;
@@ -16,7 +18,7 @@ const LONGEST_WAIT = 8 * SECOND;
 /** Below this many hits a batch's statements cost more than its hits, so it waits a moment for more. */
 const SMALL_BATCH = 16;
 const GATHER_TIME = 3;
-const LOCK_POLL = { every: 50, times: 20 };
+const LOCK_WAIT = { together: 100, apart: SECOND };
 
 interface Waiting {
   arrival: Arrival;
@@ -30,6 +32,8 @@ const siteOf = ({ arrival }: Waiting): string => arrival.hit.site;
 export class BatchWriter {
   readonly queue = new FairQueue(siteOf, MAX_WAITING, MAX_WAITING_PER_SITE);
   private readonly unanswered = new Set<Promise<Outcome>>();
+  /** The sites that wait for a lock take turns on two connections. */
+  private readonly apart = pLimit(2);
   private isDraining = false;
 
   constructor(private readonly deps: Dependencies) {}
@@ -58,7 +62,7 @@ export class BatchWriter {
       // writes the other.
       const batch = this.queue.take(clamp(Math.ceil((this.queue.ready + previous.size) / 2), SMALL_BATCH, MAX_BATCH));
       await new Promise<void>((onSent) => {
-        previous = { size: batch.length, written: this.write(batch, previous.written, onSent).then(onSent) };
+        previous = { size: batch.length, written: this.writeTogether(batch, previous.written, onSent).then(onSent) };
       });
       await nextTurn();
       if (this.queue.ready < SMALL_BATCH) await previous.written;
@@ -67,43 +71,42 @@ export class BatchWriter {
     this.isDraining = false;
   }
 
-  private async write(taken: Waiting[], previousWritten: Promise<void>, onSent: () => void): Promise<void> {
+  /** A site whose domain turns out to be locked is set apart, so that it holds up no other. */
+  private async writeTogether(batch: Waiting[], previousWritten: Promise<void>, onSent: () => void): Promise<void> {
+    if (await this.write(batch, { lockWait: LOCK_WAIT.together, onSent })) return;
+    // The lock may have been the previous batch's own.
+    await previousWritten;
+    // Should this fail, so will the next batch, whose hits are then answered.
+    const locked = await findLockedSites(this.deps.db, uniq(batch.map(siteOf))).catch(() => []);
+    for (const site of locked) if (!this.queue.paused.has(site)) void this.writeApart(site);
+    void this.drain();
+  }
+
+  private async writeApart(site: string): Promise<void> {
+    this.queue.paused.add(site);
+    while (!(await this.apart(() => this.write(this.queue.takeLine(site), { lockWait: LOCK_WAIT.apart }))));
+    this.queue.paused.delete(site);
+    await this.drain();
+  }
+
+  /** Answers the hits. If a lock is taken, it puts them back in the queue and gives false. */
+  private async write(taken: Waiting[], options: BatchOptions): Promise<boolean> {
     const now = performance.now();
     const [batch, overdue] = partition(taken, ({ deadline }) => deadline > now);
     for (const { answer } of overdue) answer('unavailable');
     try {
       const arrivals = batch.map(({ arrival }) => arrival);
-      const results = await pTimeout(writeBatch(this.deps, arrivals, onSent), { milliseconds: LONGEST_WAIT });
+      const results = await pTimeout(writeBatch(this.deps, arrivals, options), { milliseconds: LONGEST_WAIT });
       results.forEach(({ outcome }, index) => batch[index]?.answer(outcome));
     } catch (error) {
-      // The lock may have been the previous batch's own.
-      if (isLockTimeout(error)) return previousWritten.then(() => this.retry(batch));
+      if (isLockTimeout(error)) {
+        this.queue.putBack(batch);
+        return false;
+      }
       // The batch may have been committed all the same. Its resends then count as duplicates.
       this.deps.log.warn({ err: error }, 'hits turned away: database unavailable');
       for (const { answer } of batch) answer('unavailable');
     }
-  }
-
-  /** The sites whose domain is locked stand aside, so that they hold up no other. */
-  private async retry(batch: Waiting[]): Promise<void> {
-    for (const site of await this.lockedAmong(uniq(batch.map(siteOf)))) void this.pauseWhileLocked(site);
-    this.queue.putBack(batch);
-    void this.drain();
-  }
-
-  /** The site also tries again now and then, because another busy collector would never be seen to let go. */
-  private async pauseWhileLocked(site: string): Promise<void> {
-    this.queue.pause(site);
-    for (let polls = 0; polls < LOCK_POLL.times; polls += 1) {
-      await sleep(LOCK_POLL.every);
-      if ((await this.lockedAmong([site])).length === 0) break;
-    }
-    this.queue.resume(site);
-    await this.drain();
-  }
-
-  /** Should this fail, so will the next batch, whose hits are then answered. */
-  private lockedAmong(sites: string[]): Promise<string[]> {
-    return findLockedSites(this.deps.db, sites).catch(() => []);
+    return true;
   }
 }

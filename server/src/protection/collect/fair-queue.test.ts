@@ -16,8 +16,8 @@ test('a paused site keeps its items in order, and the others pass it', () => {
   const queue = new FairQueue<string>(([site]) => site, 6, 4);
   for (const item of ['a0', 'a1', 'b0', 'a2']) queue.add(item);
   queue.putBack(queue.take(3));
-  queue.pause('a');
+  queue.paused.add('a');
   expect([queue.ready, queue.take(9)]).toEqual([1, ['b0']]);
-  queue.resume('a');
+  queue.paused.delete('a');
   expect(queue.take(9)).toEqual(['a0', 'a1', 'a2']);
 });

@@ -3,7 +3,8 @@ import { sumBy } from 'lodash-es';
 /** A bounded queue with a line for each site, so that a flood on one takes neither the room nor the turn of another. */
 export class FairQueue<Item> {
   private readonly lines = new Map<string, Item[]>();
-  private readonly paused = new Set<string>();
+  /** `take` passes over these sites. */
+  readonly paused = new Set<string>();
   size = 0;
 
   constructor(
@@ -40,18 +41,17 @@ export class FairQueue<Item> {
     return taken;
   }
 
+  takeLine(site: string): Item[] {
+    const line = this.lines.get(site) ?? [];
+    this.lines.delete(site);
+    this.size -= line.length;
+    return line;
+  }
+
   /** Returns items that were taken to the heads of their lines. */
   putBack(items: Item[]): void {
     for (const item of [...items].reverse()) this.lineOf(item).unshift(item);
     this.size += items.length;
-  }
-
-  pause(site: string): void {
-    this.paused.add(site);
-  }
-
-  resume(site: string): void {
-    this.paused.delete(site);
   }
 
   private lineOf(item: Item): Item[] {

@@ -13,11 +13,21 @@ import { save } from './steps/save';
 import { score } from './steps/score';
 import { sessionize } from './steps/sessionize';
 
+export interface BatchOptions {
+  lockWait: number;
+  /** Called when nothing is left to do but wait for the commit. */
+  onSent?(): void;
+}
+
 /**
  * Every step of a batch of hits, whatever their source and however many domains they are for. A step that drops a hit
- * gives the reason in its place. `onSent` is called when nothing is left to do but wait for the commit.
+ * gives the reason in its place.
  */
-export async function runPipeline(deps: Dependencies, arrivals: Arrival[], onSent?: () => void): Promise<HitResult[]> {
+export async function runPipeline(
+  deps: Dependencies,
+  arrivals: Arrival[],
+  options: BatchOptions,
+): Promise<HitResult[]> {
   const results = new Results(arrivals.length);
   const sites = await findSites(deps, arrivals);
 
@@ -27,14 +37,14 @@ export async function runPipeline(deps: Dependencies, arrivals: Arrival[], onSen
   if (identified.length === 0) return results.finish([]);
 
   return withStore(deps.db, async (store) => {
-    const loaded = await load(store, identified);
+    const loaded = await load(store, identified, options.lockWait);
     const admitted = results.keep(identified, (hit) => admit(loaded, hit));
     const placed = admitted.map((hit) => sessionize(deps, loaded.traffic, hit));
     const { visits, histories } = await recall(store, loaded, placed);
     const scored = visits.flatMap((visit) => score(deps, visit) ?? []);
     const decided = scored.map(decide);
     await save(deps, store, { ...loaded, histories, hits: admitted, visits: decided });
-    onSent?.();
+    options.onSent?.();
     return results.finish(placed);
   });
 }

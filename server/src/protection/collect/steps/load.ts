@@ -15,12 +15,12 @@ export interface Loaded {
 }
 
 /** Takes the lock of each domain in the batch, and reads all that is stored about its hits. */
-export async function load(store: Store, hits: IdentifiedHit[]): Promise<Loaded> {
+export async function load(store: Store, hits: IdentifiedHit[], lockWait: number): Promise<Loaded> {
   const domainIds = uniq(hits.map(({ site }) => site.id));
   const contextKeys = hits.map((hit) => hit.contextKeys);
   // The lock is sent first, so the lookups behind it see what its last holder wrote.
   const [locked, traffic, context] = await Promise.all([
-    store.lock(domains, domainIds),
+    store.lock(domains, domainIds, lockWait),
     loadTraffic(store, hits),
     findContext(store, contextKeys),
   ]);
