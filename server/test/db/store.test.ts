@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { DataTypes } from 'sequelize';
 import { expect, test } from 'vitest';
+import { column } from '../../src/core/db/column';
 import { defineModel } from '../../src/core/db/model';
 import { select } from '../../src/core/db/sql';
 import { withStore } from '../../src/core/db/store';
@@ -11,17 +11,17 @@ const { db } = (await useStack()).deps;
 await db.query(`create table samples (bytes bytea, id integer, note text, seen_at timestamptz, amount bigint,
   liked boolean, plain json, parsed jsonb, ip inet, score smallint, domain_id uuid, primary key (domain_id, id))`);
 const samples = defineModel('samples', {
-  domainId: { type: DataTypes.UUID, primaryKey: true },
-  id: { type: DataTypes.INTEGER, primaryKey: true },
-  note: DataTypes.TEXT,
-  seenAt: DataTypes.DATE,
-  amount: DataTypes.BIGINT,
-  liked: DataTypes.BOOLEAN,
-  plain: DataTypes.JSON,
-  parsed: DataTypes.JSONB,
-  ip: DataTypes.INET,
-  score: DataTypes.SMALLINT,
-  bytes: DataTypes.BLOB,
+  domainId: column.uuid.key(),
+  id: column.integer.key(),
+  note: column.text,
+  seenAt: column.timestamp,
+  amount: column.bigint,
+  liked: column.boolean,
+  plain: column.json,
+  parsed: column.jsonb,
+  ip: column.inet,
+  score: column.smallint,
+  bytes: column.bytes,
 });
 
 const text = fc
