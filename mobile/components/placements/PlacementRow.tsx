@@ -7,7 +7,6 @@ import { joinFacts } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
 import type { PillProps } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { Tick } from '@/components/ui/Tick';
 import type { Tone } from '@/constants/colors';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -55,14 +54,11 @@ export function PlacementRow({ placement, currency, selected, onPress }: Placeme
   const { money } = useFormat();
   const nameOf = usePlacementName();
   const { costMicros, suspicion } = placement;
-  const look =
-    selected === undefined
-      ? placementLook(placement)
-      : ({ role: 'checkbox', 'aria-checked': selected, leading: <Tick checked={selected} /> } as const);
   return (
     <ListRow
       testID="placement"
-      {...look}
+      {...placementLook(placement)}
+      selected={selected}
       title={nameOf(placement)}
       subtitle={joinFacts(costMicros !== null && money(costMicros, currency), placementFacts(placement, t))}
       pills={placementPills(placement, t)}

@@ -1,12 +1,13 @@
 import type { Placement, Suspicion } from '@clickweir/contract';
 import { fraudFacts } from '@/components/reports/fraud-facts';
 import { useRowNames } from '@/components/reports/useRowNames';
-import { joinFacts } from '@/components/ui/join-facts';
+import { joinFacts, unbroken } from '@/components/ui/join-facts';
 import type { Translate } from '@/i18n';
 
 export function usePlacementName(): (placement: Placement) => string {
   const nameOf = useRowNames('placement');
-  return ({ name, value }) => name ?? nameOf(value).name;
+  return ({ name, value, kind }) =>
+    name ?? (kind === 'app' ? value.replace(/^mobileapp::\d-/, '') : nameOf(value).name);
 }
 
 /** "38 clicks, and nobody read the page; elsewhere 3 in 10 do." */
@@ -25,7 +26,7 @@ export function placementFacts(placement: Placement, t: Translate): string {
   }
   return joinFacts(
     fraudFacts(placement, t),
-    t('placements.readerCount', { count: readers }),
-    t('placements.conversionCount', { count: conversions }),
+    unbroken(t('placements.readerCount', { count: readers })),
+    unbroken(t('placements.conversionCount', { count: conversions })),
   );
 }
