@@ -8,6 +8,7 @@ export * from './api/exports';
 export * from './api/health';
 export * from './api/exclusions';
 export * from './api/leads';
+export * from './api/ledger';
 export * from './api/logs';
 export * from './api/meta';
 export * from './api/network';

@@ -9,6 +9,7 @@ import { exportRoutes } from './api/exports';
 import { healthRoutes } from './api/health';
 import { exclusionRoutes } from './api/exclusions';
 import { leadRoutes } from './api/leads';
+import { ledgerRoutes } from './api/ledger';
 import { logRoutes } from './api/logs';
 import { metaRoutes } from './api/meta';
 import { networkRoutes } from './api/network';
@@ -26,6 +27,7 @@ export const routes = {
   ...healthRoutes,
   ...reportRoutes,
   ...visitorRoutes,
+  ...ledgerRoutes,
   ...exportRoutes,
   ...clientReportRoutes,
   ...scoringRoutes,

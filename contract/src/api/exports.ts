@@ -2,9 +2,6 @@ import { Type, type Static } from 'typebox';
 import { ChosenIds, Count, Day, DomainQuery, Id, Locale, Micros, Nullable, Platform } from '../common';
 import { route } from '../route';
 import { fraudFigures, PricedClicks, rangeQuery, reportHeading, SavedClicks } from './figures';
-import { ledgerRoutes } from './ledger';
-
-export * from './ledger';
 
 /** One campaign's clicks on one day. Each counts at `cpcMicros`, or for nothing without one. */
 export const SavingsDay = Type.Object({
@@ -82,7 +79,6 @@ const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as con
 const csvExport = { ...domainRead, produces: 'text/csv', heavy: true } as const;
 
 export const exportRoutes = {
-  ...ledgerRoutes,
   getSavings: route({
     ...domainRead,
     path: '/savings',

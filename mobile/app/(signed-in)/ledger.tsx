@@ -23,11 +23,15 @@ export default function LedgerScreen(): ReactNode {
   const showsClicks = view === 'clicks';
   const filtering = useLedgerFilter();
   const [sorting, setSorting] = useState<Sorting<'at'>>({ sort: 'at', order: 'desc' });
+  // New clicks would push selected ones off the end of the list, so it stands still meanwhile.
+  const [isStill, setIsStill] = useState(false);
   const query = usePagedQuery(
     'listClicks',
     showsClicks ? { query: { ...filtering.query, order: sorting.order } } : null,
+    { everyMs: isStill ? null : undefined },
   );
   const selection = useSelection(query.items);
+  if (isStill !== selection.isOn) setIsStill(selection.isOn);
   const csv = useClicksFile(filtering.query);
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
   const switcher = <Segmented label={t('ledger.title')} options={options} value={view} onChange={setView} />;

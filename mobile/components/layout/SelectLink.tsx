@@ -22,7 +22,7 @@ export function SelectLink<Item>({ selection, hasMore, offersAll }: SelectLinkPr
   const all = hasMore ? t('blocks.select.loaded', { count }) : t('blocks.select.all');
   const hasAll = chosen.length === count;
   return (
-    <Inline wrap style={styles.links}>
+    <Inline wrap gap="xl" style={styles.links}>
       {!isOn && <TextLink role="button" label={t('blocks.select.start')} onPress={() => set([])} />}
       {(isOn || offersAll) && (
         <TextLink
@@ -36,5 +36,5 @@ export function SelectLink<Item>({ selection, hasMore, offersAll }: SelectLinkPr
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'flex-end', columnGap: space.xl, rowGap: 0, marginVertical: -space.sm },
+  links: { justifyContent: 'flex-end', marginVertical: -space.sm },
 });

@@ -1,6 +1,6 @@
 import type { LedgerClick } from '@clickweir/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
@@ -31,7 +31,7 @@ export function FilterChips({ filtering: { filter, change }, example }: FilterCh
 
   if (inUse.length === 0) return null;
   return (
-    <Inline wrap role="group" aria-label={t('ledger.activeFilters')} style={styles.chips}>
+    <View role="group" aria-label={t('ledger.activeFilters')} style={styles.chips}>
       {inUse.map((name) => {
         const label = `${t(`ledger.filter.${name}`)}: ${wordValue(name)}`;
         return (
@@ -51,12 +51,12 @@ export function FilterChips({ filtering: { filter, change }, example }: FilterCh
           </Touchable>
         );
       })}
-    </Inline>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0, marginVertical: -space.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, maxWidth: '100%', marginVertical: -space.xs },
   target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.xs },
   chip: {
     minHeight: size.chip,

@@ -17,6 +17,8 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useFilterWords } from './useFilterWords';
 import type { Filtering } from './useLedgerFilter';
 
+/** Less often than the list, as the server goes through every click of the period for it. */
+const REFRESH_EVERY_MS = 30_000;
 const ROWS_AT_FIRST = { narrow: 1, wide: 3 };
 
 /** The top campaigns, placements, networks, ISPs and reasons of the listed clicks. Each narrows the list further. */
@@ -24,7 +26,7 @@ export function InCommon({ filtering, adClicks }: { filtering: Filtering; adClic
   const { t } = useTranslation();
   const format = useFormat();
   const words = useFilterWords();
-  const query = useQuery('summarizeClicks', { query: filtering.query });
+  const query = useQuery('summarizeClicks', { query: filtering.query }, { everyMs: REFRESH_EVERY_MS });
   const [showsAll, setShowsAll] = useState(false);
   const atFirst = ROWS_AT_FIRST[useWindowDimensions().width > size.column ? 'wide' : 'narrow'];
   const lists = SUMMARY_LISTS.map((list) => ({ list, rows: query.data?.[list] ?? [] })).filter(
