@@ -29,7 +29,10 @@ export function addDays(day: string, count: number): string {
 }
 
 export function listDays(span: DaySpan): string[] {
-  return Array.from({ length: countDays(span) }, (_, index) => addDays(span.from, index));
+  const first = moment.utc(span.from, DAY_FORMAT);
+  return Array.from({ length: countDays(span) }, (_, index) =>
+    first.clone().add(index, 'days').toISOString().slice(0, 10),
+  );
 }
 
 export const monthUpTo = (day: string): DaySpan => ({ from: `${day.slice(0, 8)}01`, to: day });

@@ -8,6 +8,8 @@ import { withMaintenanceConnection } from '../../src/core/db/connect';
 import { migrate } from '../../src/core/db/migrate';
 import { listShardedTables } from '../../src/core/db/sharded-tables';
 import { select } from '../../src/core/db/sql';
+import { copiesFor } from '../../src/protection/traffic/click-copies';
+import { readSessions } from '../rollups/store-sessions';
 import { listTables, tablesHolding } from '../support/tables';
 import { useStack } from '../support/use-stack';
 import { createReleasedDatabase, released, restoreAdAccounts } from './released-database';
@@ -84,6 +86,13 @@ test.each(Object.entries(groupBy(released.answers, 'route')))('%s answers as it 
       now.items = reject(now.items, 'denied').map((click) => ({ ...click, confirmed: click.confirmed ?? false }));
     expect(now, JSON.stringify(input)).toMatchObject(withDocumentedChanges(route, answer));
   }
+});
+
+test("each click has what the ledger's filters ask of its session and its visitor", async () => {
+  const clicks = (await readSessions(stack.deps, query.domainId)).filter(({ platform }) => platform);
+  const ispOf = new Map<string, string>(released.tables.visitors.map(({ id, isp }) => [id, isp]));
+  expect(clicks.some(({ reasonCodes, visitorIsp }) => reasonCodes?.includes(' ') && visitorIsp)).toBe(true);
+  expect(clicks).toMatchObject(clicks.map((click) => copiesFor(click, ispOf.get(click.visitorId) ?? null)));
 });
 
 test('a click that was counted before is not counted again', async () => {

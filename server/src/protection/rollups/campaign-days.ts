@@ -1,5 +1,7 @@
-import type { DaySpan, Platform } from '@clickweir/contract';
-import type { Bind } from '../../core/db/sql';
+import { listDays, type DaySpan, type Platform } from '@clickweir/contract';
+import { chunk } from 'lodash-es';
+import type { Sequelize } from 'sequelize';
+import { select, type Bind } from '../../core/db/sql';
 import { CHOSEN_METRICS, CLICK_PRICE, IS_CHOSEN } from '../connections/prices';
 import { CAMPAIGN_OF_VALUE, ACCOUNT_INDEX_OF_VALUE } from './campaign-values';
 import { asCount } from './days';
@@ -43,6 +45,26 @@ export const bindCampaignDays = (scope: AccountScope, { from, to }: DaySpan): Bi
   to,
   dimension: `${scope.platform}Campaign`,
 });
+
+const DAYS_PER_STATEMENT = 100;
+
+/**
+ * Runs a query over CAMPAIGN_DAYS. No day's figures depend on another's, so the parts of a long span are read side by
+ * side. The latest part's rows come first, and a group that spans several days has a row from each part.
+ */
+export async function selectCampaignDays<Row extends object>(
+  db: Sequelize,
+  sql: string,
+  scope: AccountScope,
+  span: DaySpan,
+  bind?: Bind,
+): Promise<Row[]> {
+  const parts = chunk(listDays(span), DAYS_PER_STATEMENT).map(
+    (days) => ({ from: days[0], to: days.at(-1) }) as DaySpan,
+  );
+  const reads = parts.reverse().map((part) => select<Row>(db, sql, { ...bindCampaignDays(scope, part), ...bind }));
+  return (await Promise.all(reads)).flat();
+}
 
 const SAVED = '(coalesce("savedClicks", 0) + coalesce("expectedClicks", 0))';
 const SPENT = 'greatest("fakeClicks" - "savedClicks", 0)';

@@ -8,19 +8,18 @@ import {
   type PricedClicks,
   type SavedClicks,
 } from '@clickweir/contract';
-import { mapValues } from 'lodash-es';
-import { select } from '../../core/db/sql';
+import { groupBy, map, mapValues } from 'lodash-es';
 import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
 import { OVER_THE_DAY } from '../../protection/connections/prices';
 import {
-  bindCampaignDays,
   CAMPAIGN_DAYS,
   MONEY,
+  selectCampaignDays,
   sumEach,
   type AccountScope,
 } from '../../protection/rollups/campaign-days';
-import type { SiteCounts } from '../../protection/rollups/days';
+import { addUp, type SiteCounts } from '../../protection/rollups/days';
 
 const ARRIVED = 'coalesce("adClicks" + "deniedClicks", 0)';
 const UNSEEN = `greatest(clicks - ${ARRIVED}, 0)::float8`;
@@ -62,17 +61,19 @@ const sumsBy = (key: string): string =>
 export type AccountDay = AccountSums & { day: string };
 
 export function readDaySums({ db }: Dependencies, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
-  return select(db, sumsBy('day'), { ...bindCampaignDays(scope, span), trackedSince: null });
+  return selectCampaignDays(db, sumsBy('day'), scope, span, { trackedSince: null });
 }
 
 /** `trackedSince` is the day of the first visit. Only the clicks of later days can be missing. */
-export function readCampaignSums(
+export async function readCampaignSums(
   { db }: Dependencies,
   scope: AccountScope,
   span: DaySpan,
   trackedSince: string | null = null,
 ): Promise<(AccountSums & { campaignId: string })[]> {
-  return select(db, sumsBy('campaign_id as "campaignId"'), { ...bindCampaignDays(scope, span), trackedSince });
+  const sql = sumsBy('campaign_id');
+  const rows = await selectCampaignDays<AccountSums>(db, sql, scope, span, { trackedSince });
+  return map(groupBy(rows, 'campaign_id'), (parts, campaignId) => ({ campaignId, ...addUp(NO_SUMS, parts) }));
 }
 
 type FraudFigures = Pick<Figures, 'adClicks' | 'fakeClicks' | 'fraudRate'>;

@@ -1,5 +1,5 @@
 import { listDays, previousSpan, type BreakdownRow, type DaySpan, type Figures } from '@clickweir/contract';
-import { map, mapValues } from 'lodash-es';
+import { keyBy, map, mapValues } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import { findShownAccount, hasDelivered, presentAccount } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
@@ -45,6 +45,13 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
   const isDelivered = hasDelivered(account, period);
   const sums = addUp(NO_SUMS, within(accountDays, period));
   const { unguardedClicks } = addUp(NO_COUNTS, within(siteDays, period));
+  const [accountDayOf, siteDayOf] = [keyBy(accountDays, 'day'), keyBy(siteDays, 'day')];
+  const figuresOn = (day: string): Figures =>
+    figuresOf(
+      { platform, isDelivered: hasDelivered(account, { ...period, from: day, to: day }) },
+      accountDayOf[day] ?? NO_SUMS,
+      siteDayOf[day] ?? NO_COUNTS,
+    );
   return {
     period,
     ...presentAccount(account),
@@ -52,7 +59,7 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
     totals: figuresOver(period),
     previous: figuresOver(before, isComparable),
     comparison: compared && mapValues(compared, (span) => ({ ...span, ...figuresOver(span) })),
-    days: listDays(period).map((date) => ({ date, ...figuresOver({ from: date, to: date }) })),
+    days: listDays(period).map((date) => ({ date, ...figuresOn(date) })),
     series,
     savings: moneyOf(sums, isDelivered).savings,
     wouldHaveBlocked: domain.autoBlock ? null : pricedClicks(unguardedClicks, sums.unguardedMicros, isDelivered),

@@ -35,10 +35,12 @@ async function byName({ db }: Dependencies, domainId: string, text: string): Pro
   }));
 }
 
+const MAY_BE_CLICK_ID = /^[\w-]+$/;
+
 /** A click's key finds any whole click id, which for Meta's is stored on the session alone. */
 const byClickId = (salt: string, typed: string): ClickCondition => ({
   sql: 'key = $clickKey or coalesce(gclid, msclkid) like $clickIdStart',
-  bind: { clickKey: clickKey(salt, typed), clickIdStart: `${typed.replace(/[\\%_]/g, '\\$&')}%` },
+  bind: { clickKey: clickKey(salt, typed), clickIdStart: `${typed.replaceAll('_', '\\_')}%` },
 });
 
 /** The clicks that someone means by what they typed. Case and accents matter only in a click id. */
@@ -48,5 +50,6 @@ export async function searchFor(deps: Dependencies, domain: DomainRow, typed: st
     sql: `visitor_ip between $first${index}::inet and $last${index}::inet`,
     bind: { [`first${index}`]: first, [`last${index}`]: last },
   }));
-  return joined('or', [...(await byName(deps, domain.id, text)), ...byAddress, byClickId(domain.salt, typed)]);
+  const byId = MAY_BE_CLICK_ID.test(typed) ? byClickId(domain.salt, typed) : { sql: 'false' };
+  return joined('or', [...(await byName(deps, domain.id, text)), ...byAddress, byId]);
 }

@@ -9,11 +9,10 @@ import {
 } from '@clickweir/contract';
 import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
-import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, isInPlan, listAccounts, presentAccount } from '../../protection/connections/ad-accounts';
 import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
-import { bindCampaignDays, CAMPAIGN_DAYS, MONEY, sumEach } from '../../protection/rollups/campaign-days';
+import { CAMPAIGN_DAYS, MONEY, selectCampaignDays, sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
 import { findAccountScope, moneyOf, pricedClicks, type MoneySums } from '../figures/account-figures';
 import { listChosenCampaigns } from '../figures/campaigns';
@@ -25,13 +24,14 @@ type MoneyRow = MoneySums & { campaignId: string | null; day: string; price: num
 const NO_MONEY: MoneySums = mapValues(MONEY, () => 0);
 
 async function readRows(deps: Dependencies, domainId: string, platform: Platform, period: Period): Promise<MoneyRow[]> {
-  return select(
+  return selectCampaignDays(
     deps.db,
     `select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(MONEY)}
        from (${CAMPAIGN_DAYS}) days
       where "fakeClicks" > 0 or "expectedClicks" > 0 or "deniedClicks" > 0
       group by 1, 2, 3 order by day desc`,
-    bindCampaignDays(await findAccountScope(deps, domainId, platform), period),
+    await findAccountScope(deps, domainId, platform),
+    period,
   );
 }
 
