@@ -65,6 +65,16 @@ describe('the page', () => {
     expect(wordsOf(await reportOf(shop))).toMatch(/What they cost — not known.*Google Ads is not connected/);
   });
 
+  it("words the platforms' codes for placements", async () => {
+    const shop = await openShop(stack);
+    for (const placement of ['an', 'Instagram_Feed', 'mobileapp::2-com.example.game']) {
+      await shop.visits(1, { fake: true, placement }, '2026-12-10T12:00:00Z');
+    }
+    const words = wordsOf(await reportOf(shop));
+    for (const name of ['Meta Audience Network', 'Instagram Feed', 'App com.example.game'])
+      expect(words).toContain(name);
+  });
+
   it("carries the agency's name and logo, and keeps all text as text", async () => {
     const [shop, other] = [await openShop(stack), await openShop(stack)];
     await shop.visits(1, { fake: true, keyword: MARKUP }, '2026-12-10T12:00:00Z');

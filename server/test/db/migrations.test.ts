@@ -104,6 +104,22 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
     ]);
   });
 
+  test("the first day of an account's figures", async () => {
+    const { db, upgrade } = await databaseBefore('16');
+    await db.query(`
+      insert into users values ('${domainId}', 'owner@shop.example', null, 'pro', 'en', true, true, now());
+      insert into domains values ('${domainId}', '${domainId}', 'shop.example', 'Shop', 'key', 'salt', true, true, 70, 30,
+                                  '{}', false, 'UTC', 'UTC', false, now());
+      insert into connections (id, domain_id, platform, status, provider_user_id, token_sealed, connected_at, last_sync_at)
+      select gen_random_uuid(), '${domainId}', platform, 'expired', '1', '', '2026-12-31T12:00:00Z', synced
+        from (values ('google', now()), ('meta', null)) made (platform, synced)`);
+    await upgrade();
+    expect(await select(db, 'select figures_since as day from connections order by platform')).toEqual([
+      { day: '2026-11-01' },
+      { day: null },
+    ]);
+  });
+
   test('blocked visitors findable', async () => {
     const { db, upgrade } = await databaseBefore('14');
     await db.query(`

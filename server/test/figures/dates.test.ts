@@ -73,7 +73,7 @@ describe('every route that takes a range', async () => {
 
 it("the overview takes a day that has begun in one domain's zone only", async () => {
   const { user } = await openShop(stack, { timeZone: 'UTC' });
-  await user.addDomain({ timeZone: 'Pacific/Auckland' });
+  await user.addDomain({ hostname: 'far.example', timeZone: 'Pacific/Auckland' });
   expect((await user.call('getOverview', { query: { from: '2027-01-10', to: '2027-01-10' } })).items).toHaveLength(2);
 });
 
@@ -116,7 +116,12 @@ describe("Google's figures", () => {
   it('of days that a long outage skipped are missing, and then fetched', async () => {
     const { read } = await connectedShop();
     const skipped = { from: '2027-01-12', to: '2027-01-13' };
-    await refreshAfter(135);
+    // A sign-in lapses after 30 days without use.
+    for (let step = 0; step < 5; step++) {
+      stack.clock.advance(27 * DAY);
+      await read('getReportDays', { range: 'today' });
+    }
+    await refreshAfter(0);
     expect((await read('listCampaigns', skipped)).totals.clicks).toBeNull();
     await refreshAfter(1);
     expect((await read('listCampaigns', skipped)).totals.clicks).toBe(2);

@@ -3,6 +3,7 @@ import {
   NO_KEYWORD,
   NO_VALUE,
   OTHER_VALUES,
+  parsePlacement,
   type BreakdownRow,
   type Period,
   type ReportBrand,
@@ -15,6 +16,7 @@ import { Op } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
 import { users, type UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
+import { readReportedDays } from '../../protection/placements/counts';
 import { placementExclusions } from '../../protection/placements/model';
 import { addUp } from '../../protection/rollups/days';
 import type { Dimension } from '../../protection/rollups/dimensions';
@@ -59,6 +61,18 @@ async function readWorstCampaigns(deps: Dependencies, domainId: string, days: Re
   return orderBy(faked, ['fakeClicks', 'value'], ['desc', 'asc']).slice(0, ROWS_PER_LIST);
 }
 
+/** An app or a video is known by its title, and a place on Meta by words rather than its code. */
+async function namePlacements(deps: Dependencies, domainId: string, period: Period, rows: Source[]): Promise<Source[]> {
+  const reported = await readReportedDays(deps, domainId, period, map(rows, 'value'));
+  const nameOf = (value: string): string => {
+    const placement = parsePlacement(value);
+    if (!placement) return value.replaceAll('_', ' ');
+    const title = placement.kind !== 'site' && reported.find((day) => day.value === value && day.name)?.name;
+    return title || value.replace(/^mobileapp::\d-/, 'App ');
+  };
+  return rows.map((row) => ({ ...row, value: nameOf(row.value) }));
+}
+
 /** Those of the period that are on Google's list now. */
 function countExcludedPlacements({ db }: Dependencies, domainId: string, period: Period): Promise<number> {
   const { start, end } = boundsOfSpan(period, period.timeZone);
@@ -85,7 +99,7 @@ export async function readClientFigures(deps: Dependencies, domain: DomainRow, p
     countExcludedPlacements(deps, domainId, period),
     readWorstCampaigns(deps, domainId, days),
     worstOf('keyword'),
-    worstOf('placement'),
+    worstOf('placement').then((rows) => namePlacements(deps, domainId, period, rows)),
     worstOf('country'),
   ]);
   const totals = { ...addUp({ adClicks: 0, fakeClicks: 0, blockedIps: 0 }, series.points), excludedPlacements };

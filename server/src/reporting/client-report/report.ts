@@ -1,5 +1,5 @@
 import { domainToUnicode } from 'node:url';
-import { dayOf, percentage, type Locale, type Platform } from '@clickweir/contract';
+import { dayOf, networkName, percentage, type Locale, type Platform } from '@clickweir/contract';
 import { compact, some, uniq } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Letter } from '../../core/mail/compose';
@@ -33,12 +33,16 @@ function tilesOf({ totals: { adClicks, fakeClicks }, money }: ClientFigures, loc
 
 function tablesOf({ worst }: ClientFigures, locale: Locale): Table[] {
   const [texts, format] = [clientTexts[locale], formatIn(locale)];
+  const wordingOf: Record<string, (value: string) => string> = {
+    placements: (value) => networkName(value, locale),
+    countries: format.country,
+  };
   return (['campaigns', 'keywords', 'placements', 'countries'] as const)
     .filter((list) => worst[list].length > 0)
     .map((list) => ({
       headings: [texts[list], texts.fakeColumn, texts.shareColumn],
       rows: worst[list].map(({ value, fakeClicks, fraudRate }) => [
-        list === 'countries' ? format.country(value) : value,
+        wordingOf[list]?.(value) ?? value,
         format.count(fakeClicks),
         format.fraudRate(fraudRate),
       ]),

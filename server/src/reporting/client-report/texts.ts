@@ -1,6 +1,6 @@
 import type { Locale, Platform } from '@clickweir/contract';
 
-export const PLATFORM_NAMES: Record<Platform, string> = { google: 'Google Ads', meta: 'Meta' };
+export const PLATFORM_NAMES: Record<Platform, string> = { google: 'Google Ads', meta: 'Meta Ads' };
 
 const en = {
   title: 'Fake clicks on your ads',

@@ -43,7 +43,7 @@ dl { margin: 0 } dd { margin: 0; overflow-wrap: anywhere }
 .tiles div { flex: 1 1 90px; display: flex; flex-direction: column; justify-content: space-between; padding: 10px; border: 1px solid #cbd5e1; border-radius: 10px }
 .tiles dt, .tiles .quiet { font-size: 12px } .figure { font-size: 18px; font-weight: 700; white-space: nowrap }
 svg { font-size: 12px; fill: #475569 } line { stroke: #cbd5e1 }
-.adClicks { fill: #93c5fd } .fakeClicks { fill: #b91c1c }
+.adClicks { fill: #93c5fd } .fakeClicks { fill: #b91c1c } .legend { display: flex; flex-wrap: wrap; gap: 0 16px }
 section { break-inside: avoid }
 table { width: 100%; margin-top: 28px; border-collapse: collapse; font-variant-numeric: tabular-nums }
 th, td { padding: 3px 0 3px 10px; border-bottom: 1px solid #e2e8f0; text-align: right }
@@ -63,8 +63,8 @@ footer { margin-top: 28px; font-size: 12px }
 {{#each bars}}<rect class="{{kind}}" x="{{x}}" y="{{y}}" width="{{width}}" height="{{height}}"/>{{/each}}
 {{#each ticks}}<text x="{{x}}" y="{{../plot.bottom}}" dy="18" text-anchor="middle">{{label}}</text>{{/each}}
 </svg>{{/with}}
-<p class="quiet"><svg width="10" height="10" aria-hidden="true"><rect class="adClicks" width="10" height="10"/></svg> {{texts.adClicks}}
-&emsp;<svg width="10" height="10" aria-hidden="true"><rect class="fakeClicks" width="10" height="10"/></svg> {{texts.fakeClicks}}</p>
+<p class="quiet legend"><span><svg width="10" height="10" aria-hidden="true"><rect class="adClicks" width="10" height="10"/></svg> {{texts.adClicks}}</span>
+<span><svg width="10" height="10" aria-hidden="true"><rect class="fakeClicks" width="10" height="10"/></svg> {{texts.fakeClicks}}</span></p>
 </section>`,
   table: `<section><table>
 <thead><tr>{{#each headings}}<th scope="col">{{this}}</th>{{/each}}</tr></thead>
