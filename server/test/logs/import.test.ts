@@ -80,6 +80,18 @@ describe('forwarded addresses', () => {
     expect(await site.blocked()).toEqual([BOT]);
   });
 
+  it('replace the proxy in clicks that were imported before it was named', async () => {
+    const site = await addLoggedSite();
+    const click = botClick(EDGE, { userAgent: CHROME });
+    const lines = [`${botClick(EDGE)} "${BOT}"`, `${click} "${BYSTANDER}"`];
+    await site.import(lines);
+    await site.change({ proxies: ['cloudflare'] });
+    expect(await site.import(lines)).toMatchObject({ adClicks: 2, newClicks: 0, fakeClicks: 1 });
+    expect((await site.clicks()).map(({ ip }) => ip).sort()).toEqual([BOT, BYSTANDER]);
+    expect(await site.blocked()).toEqual([BOT]);
+    expect(await site.totals()).toMatchObject({ adClicks: 2, fakeClicks: 1 });
+  });
+
   it('do not hide a bot that forges them', async () => {
     const site = await addLoggedSite();
     const forged = times(5, (n) => `${botClick(BOT)} "98.10.20.${n + 1}"`);

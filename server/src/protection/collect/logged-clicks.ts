@@ -4,7 +4,7 @@ import { isFromPlatform } from '../scoring/framing';
 import { MOST_LOGGED_PAGES, observe } from '../scoring/observations';
 import type { SessionWithClick } from '../traffic/clicks';
 import type { Logged } from './arrival';
-import { isSameVisitor, mayBeNewClick, openSession, sessionUnderWay, type Placed } from './sessions';
+import { isSameVisitor, mayBeNewClick, moveToSender, openSession, sessionUnderWay, type Placed } from './sessions';
 import type { AdmittedHit } from './steps/admit';
 import { VISIT_TIMEOUT } from './steps/identify';
 import type { Traffic } from './traffic';
@@ -70,6 +70,13 @@ export function placeLogged(traffic: Traffic, hit: AdmittedHit, logged: Logged):
     // The tracker has seen more than a log can add to the verdict.
     if (!evidence.logged) session.evidence = { ...evidence, logged: true };
     return { session, effect: evidence.logged ? 'none' : 'late' };
+  }
+  // The line was first read before its proxy had been named.
+  if (evidence.addressStandIn !== undefined && hit.addressStandIn === undefined && hit.ip !== session.ip) {
+    moveToSender(traffic, hit, session);
+    if (click?.fake) session.evidence = { ...session.evidence, blockWithheld: true };
+    mergeFetched(session, logged);
+    return { session, effect: 'identified' };
   }
   if (userAgent === hit.device.userAgent && mergeFetched(session, logged)) return { session, effect: 'continued' };
   return { session, effect: evidence.blockWithheld && click?.confirmed ? 'confirmed' : 'none' };

@@ -176,12 +176,18 @@ function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionWithCli
   Object.assign(session, { visitorId: visitor.id, deviceFingerprint: hit.deviceFingerprint });
 }
 
-/** From its first hit on, the tracker speaks for a visit that only a log had shown. */
-function takeOverFromLog(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): Placed {
+/** Hands a visit that only a log has shown to the hit's sender, of whom more is known. */
+export function moveToSender(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): void {
   const { ip, network, device, addressStandIn } = hit;
   if (visitorKey(hit) !== visitorKey(session)) adoptDevice(traffic, hit, session);
-  const evidence = { ...session.evidence, logOnly: undefined, addressStandIn };
-  Object.assign(session, { ip, country: network.country, deviceType: device.type, pageViews: 0, evidence });
+  const evidence = { ...session.evidence, addressStandIn };
+  Object.assign(session, { ip, country: network.country, deviceType: device.type, evidence });
+}
+
+/** From its first hit on, the tracker speaks for a visit that only a log had shown. */
+function takeOverFromLog(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): Placed {
+  moveToSender(traffic, hit, session);
+  Object.assign(session, { pageViews: 0, evidence: { ...session.evidence, logOnly: undefined } });
   mergeFigures(openView(traffic, hit, session, true), session, hit);
   if (session.lastHitAt < hit.at) session.lastHitAt = hit.at;
   return { session, effect: 'identified' };
