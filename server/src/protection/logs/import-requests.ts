@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { LogImport, LogWarning } from '@clickweir/contract';
 import { coversHost } from '../../accounts/domains/hostname';
 import { domains, type DomainRow } from '../../accounts/domains/model';
@@ -9,6 +8,7 @@ import { ingestLog } from '../collect/log/ingest-log';
 import type { LogLine } from '../collect/log/log-line';
 import { takeUpLists } from '../network/lists/take-up';
 import type { LoggedRequest } from './formats/request';
+import { givingWayToHits } from './give-way';
 import { hiddenAddressFinder, type HiddenAs } from './hidden-addresses';
 import type { LogReader } from './log-reader';
 import { senderReader } from './sender';
@@ -60,6 +60,7 @@ export async function importRequests(
   }
 
   async function* ownLines(): AsyncGenerator<LogLine[]> {
+    const giveWay = givingWayToHits(deps);
     let notedAt = -Infinity;
     for await (const group of groups) {
       const requests = group.filter(({ target }) => target !== '');
@@ -74,7 +75,7 @@ export async function importRequests(
         await takeUpLists(deps);
       }
       if (own.length > 0) yield linesOf(own);
-      await letOthersRun();
+      await giveWay();
     }
   }
 
