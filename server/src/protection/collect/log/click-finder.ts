@@ -37,6 +37,8 @@ function isSameLanding(visit: OpenVisit, line: LogLine, ad: Ad): boolean {
 /** Picks the ad clicks out of a log, and what followed them. Its memory does not grow with the log. */
 export class ClickFinder {
   private readonly open = new LRUCache<string, OpenVisit>({ maxSize: MOST_OPEN_VISITS, sizeCalculation: () => 1 });
+  /** Spares most lines the longer key, which has their user agent in it. */
+  private readonly addresses = new LRUCache<string, true>({ maxSize: MOST_OPEN_VISITS, sizeCalculation: () => 1 });
   private readonly changed = new Set<OpenVisit>();
   /** The time of the last line. */
   private time = 0;
@@ -48,7 +50,7 @@ export class ClickFinder {
 
   /** Lets the coming lines add to a visit that an earlier import began. */
   resume(visit: LoggedVisit): void {
-    this.open.set(browserOf(visit.landing), { ...visit, path: visit.landing.target });
+    this.keepOpen({ ...visit, path: visit.landing.target });
   }
 
   add(line: LogLine): void {
@@ -67,7 +69,13 @@ export class ClickFinder {
     return sortBy(due, ({ landing }) => landing.at);
   }
 
+  private keepOpen(visit: OpenVisit): void {
+    this.open.set(browserOf(visit.landing), visit);
+    this.addresses.set(visit.landing.ip, true);
+  }
+
   private visitUnderWay(line: LogLine): OpenVisit | undefined {
+    if (!this.addresses.has(line.ip)) return undefined;
     const visit = this.open.peek(browserOf(line));
     const age = line.at - (visit?.landing.at ?? NaN);
     return age > -CLOCK_SLACK && age < VISIT_TIMEOUT ? visit : undefined;
@@ -77,7 +85,7 @@ export class ClickFinder {
     // A line's texts are slices of the chunk that was read, and would keep all of it in memory.
     const kept = structuredClone({ landing: line, ad, path: pathOf(line) });
     const visit = { ...kept, isRedirected: isRedirect(line), assets: false, pages: [] };
-    this.open.set(browserOf(visit.landing), visit);
+    this.keepOpen(visit);
     this.changed.add(visit);
   }
 

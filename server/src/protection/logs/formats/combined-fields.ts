@@ -1,6 +1,7 @@
 /** Sites put the virtual host and `X-Forwarded-For` before or after the combined format's own fields, with no names. */
 import { isPublicAddress } from '@clickweir/contract';
 import { readHop } from '../../../core/http/client-address';
+import { rememberLast } from './remember-last';
 
 interface AddedFields {
   host?: string;
@@ -67,9 +68,7 @@ export function readLeadingFields(text: string): LeadingFields {
 export function trailingFieldsReader(): (text: string) => AddedFields {
   // A host is never empty. Without this, a bot could pass for another site's visitor by putting a name in its header.
   const seenEmpty = new Set<number>();
-  let latest: [text: string, fields: AddedFields] = ['', {}];
-
-  function read(text: string): AddedFields {
+  return rememberLast((text) => {
     const found: AddedFields = {};
     for (const [place, [, label, field = '']] of [...text.matchAll(TRAILING_FIELD)].entries()) {
       const value = bare(field);
@@ -79,10 +78,5 @@ export function trailingFieldsReader(): (text: string) => AddedFields {
       else if (mayBe(/host|^sn$/i) && isHostname(value) && !seenEmpty.has(place)) found.host = value;
     }
     return found;
-  }
-
-  return (text) => {
-    if (text !== latest[0]) latest = [text, read(text)];
-    return latest[1];
-  };
+  });
 }

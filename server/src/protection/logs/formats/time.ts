@@ -1,26 +1,30 @@
 import moment from 'moment-timezone';
-import { SECOND } from '../../../core/clock';
-import { remember } from '../../../core/remember';
+import { HOUR, MINUTE, SECOND } from '../../../core/clock';
+import { rememberLast } from './remember-last';
 
-/** A log's lines share their minute, so the library reads each minute once and the seconds are added to it. */
-function timeReader(minuteFormat: moment.MomentFormatSpecification): (minute: string, seconds?: string) => number {
-  const startOf = remember(100, (minute: string) => moment.utc(minute, minuteFormat, 'en', true).valueOf());
-  return (minute, seconds) => (Number(seconds) < 61 ? startOf(minute) + Math.round(Number(seconds) * SECOND) : NaN);
+const CLOCK = String.raw`([01]\d|2[0-3]):([0-5]\d):([0-6]\d(?:\.\d+)?)`;
+
+/**
+ * The pattern captures the day, the clock's three parts and the zone. A date library is too slow for every line, so it
+ * reads only the day, when that changes.
+ */
+function timeReader(pattern: RegExp, dayFormat: string): (text: string) => number {
+  let latest = { day: '', zone: '', midnight: NaN };
+  return rememberLast((text) => {
+    const [, day, hours, minutes, seconds, zone = 'Z'] = pattern.exec(text) ?? [];
+    if (!day) return NaN;
+    if (day !== latest.day || zone !== latest.zone) {
+      latest = { day, zone, midnight: moment.utc(`${day} ${zone}`, `${dayFormat} Z`, 'en', true).valueOf() };
+    }
+    return latest.midnight + Number(hours) * HOUR + Number(minutes) * MINUTE + Math.round(Number(seconds) * SECOND);
+  });
 }
-
-const fromCommonMinute = timeReader('DD/MMM/YYYY:HH:mm ZZ');
-const fromIsoMinute = timeReader(moment.ISO_8601);
 
 /** Reads `10/Mar/2027:15:04:05 -0300`. */
-export function readCommonTime(text: string): number {
-  return fromCommonMinute(text.slice(0, 17) + text.slice(-6), text.slice(18, -6));
-}
+export const readCommonTime = timeReader(new RegExp(`^(.{11}):${CLOCK} (.{5})$`), 'DD/MMM/YYYY');
 
 /** Reads `2027-03-10T15:04:05.123Z`. A time without a zone is in UTC, as the W3C format prescribes. */
-export function readIsoTime(text: string): number {
-  const [, minute, seconds, zone = ''] = /^(\d{4}-\d\d-\d\d[T ]\d\d:\d\d):([\d.]+)(Z|[+-][\d:]+)?$/.exec(text) ?? [];
-  return minute ? fromIsoMinute(minute + zone, seconds) : NaN;
-}
+export const readIsoTime = timeReader(new RegExp(`^(.{10})[T ]${CLOCK}([Z+-].{0,5})?$`), 'YYYY-MM-DD');
 
 /** JSON logs have a setting for their times: text, or seconds, milliseconds or nanoseconds since 1970. */
 export function readJsonTime(value: unknown): number {
