@@ -7,11 +7,19 @@ const placement = (value: string, adClicks: number, readers: number, unknown = 0
   adClicks,
   readers,
   nonReaders: adClicks - readers - unknown,
+  unattended: 0,
 });
 const HONEST = times(10, (index) => placement(`honest ${index}`, 10, 3));
 
 test('nobody reading, where others do, makes a suspect', () => {
   expect(findSuspects([...HONEST, placement('junk', 38, 0)])).toMatchObject([{ value: 'junk', readersElsewhere: 30 }]);
+});
+
+test('visits that look like programs make a suspect sooner, unless those of other placements look the same', () => {
+  const bots = { ...placement('bots', 17, 0), unattended: 12 };
+  expect(map(findSuspects([...HONEST, bots]), 'value')).toEqual(['bots']);
+  expect(findSuspects([...HONEST.map((row) => ({ ...row, unattended: 5 })), bots])).toEqual([]);
+  expect(findSuspects([...HONEST, { ...placement('read', 60, 6), unattended: 54 }])).toEqual([]);
 });
 
 test('a stray reader does not clear a junk placement, and neither does a crowd of others like it', () => {

@@ -8,14 +8,19 @@ export interface Readership {
   adClicks: number;
   readers: number;
   nonReaders: number;
+  /** The non-readers who ran no script, sat on the page without touching it, or converted all the same. */
+  unattended: number;
 }
 
 /** Fewer visits than this say nothing, of one placement or of all the others. */
-export const FEWEST_VISITS = 20;
+const FEWEST_VISITS = { own: 15, others: 20 };
 /** Honest publishers differ severalfold in how many of their visitors read. A suspect has under a tenth of the usual. */
 const FAR_BELOW = 0.1;
 /** Bad luck is this unlikely to explain it, since a domain can have thousands of placements. */
 const CHANCE = 1 / 10_000;
+/** This is enough when its non-readers also behave like programs, far more often than other placements' do. */
+const CHANCE_WHEN_UNATTENDED = 1 / 100;
+const LEAST_UNATTENDED = 0.1;
 /** Display visitors mostly bounce, so bots that pretend to read cannot raise what is asked of the others past this. */
 const MOST_EXPECTED = 0.5;
 
@@ -28,18 +33,25 @@ function expectedShare(placements: Readership[]): number {
   return Math.min(share - Math.sqrt((share * (1 - share)) / sumBy(placements, visitsOf)), MOST_EXPECTED);
 }
 
+function isBeyondBadLuck(row: Readership, usual: { readers: number; unattended: number }): boolean {
+  const unread = surprise(row.nonReaders, visitsOf(row), 1 - usual.readers);
+  const unattended = surprise(row.unattended, row.nonReaders, usual.unattended);
+  return unread >= -Math.log(CHANCE_WHEN_UNATTENDED) && unread + unattended >= -Math.log(CHANCE);
+}
+
 /** The placements whose visitors hardly ever read, on a domain where those of other placements do. */
 export function findSuspects<Row extends Readership>(placements: Row[]): (Row & Pick<Suspicion, 'readersElsewhere'>)[] {
   // Those that could be suspects are left out of the comparison, or junk placements would cover for each other.
   const isFarBelow = (row: Row, usual: number): boolean =>
-    visitsOf(row) >= FEWEST_VISITS && shareOf([row]) < FAR_BELOW * usual;
+    visitsOf(row) >= FEWEST_VISITS.own && shareOf([row]) < FAR_BELOW * usual;
   const [unread, others] = partition(placements, (row) => isFarBelow(row, MOST_EXPECTED));
-  if (sumBy(others, visitsOf) < FEWEST_VISITS) return [];
-  const expected = expectedShare(others);
+  if (sumBy(others, visitsOf) < FEWEST_VISITS.others) return [];
+  const unattended = sumBy(others, 'unattended') / Math.max(1, sumBy(others, 'nonReaders'));
+  const usual = { readers: expectedShare(others), unattended: Math.max(unattended, LEAST_UNATTENDED) };
   const readersElsewhere = Math.max(1, Math.round(100 * shareOf(others)));
   return unread
     .filter((row) => isFarBelow(row, shareOf(others)))
-    .filter((row) => surprise(row.nonReaders, visitsOf(row), 1 - expected) >= -Math.log(CHANCE))
+    .filter((row) => isBeyondBadLuck(row, usual))
     .map((row) => ({ ...row, readersElsewhere }));
 }
 

@@ -53,13 +53,14 @@ const MEASURES = {
   unguardedClicks: 'ad_click and fake and not (guarded or under_block or caused_block)',
   readers: `${FROM_GOOGLE_PLACEMENT} and did_read`,
   nonReaders: `${FROM_GOOGLE_PLACEMENT} and not did_read`,
+  unattended: `${FROM_GOOGLE_PLACEMENT} and not did_read and (looks_unattended or converted)`,
   conversions: `${FROM_GOOGLE_PLACEMENT} and converted`,
 };
 export type SiteCounts = Record<keyof typeof MEASURES, number>;
 export const NO_COUNTS: SiteCounts = mapValues(MEASURES, () => 0);
 const ALL_MEASURES = Object.keys(MEASURES) as (keyof SiteCounts)[];
 /** The others count only clicks from placements. A campaign's conversions are those that its platform reports. */
-export const CAMPAIGN_MEASURES = without(ALL_MEASURES, 'readers', 'nonReaders', 'conversions');
+export const CAMPAIGN_MEASURES = without(ALL_MEASURES, 'readers', 'nonReaders', 'unattended', 'conversions');
 
 /** SQL for each measure, joined by commas. By default, its column. */
 export function eachMeasure(

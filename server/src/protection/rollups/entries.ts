@@ -1,6 +1,6 @@
 import { snakeCase } from 'lodash-es';
 import { IS_AD_CLICK, isAdClick, type ClickRow, type SessionWithClick } from '../traffic/clicks';
-import { DID_READ, didRead } from '../traffic/reading';
+import { DID_READ, didRead, LOOKS_UNATTENDED, looksUnattended } from '../traffic/reading';
 
 interface Field {
   name: string;
@@ -52,6 +52,12 @@ const FIELDS: Field[] = [
     // Only placements are judged by it. For any other visit, its change would be queued for nothing.
     read: (session) => (session.click?.placement ? didRead(session) : null),
     sql: `case when placement <> '' then ${DID_READ} end`,
+  },
+  {
+    name: 'looksUnattended',
+    type: 'boolean',
+    read: (session) => (session.click?.placement ? looksUnattended(session) : null),
+    sql: `case when placement <> '' then ${LOOKS_UNATTENDED} end`,
   },
 ];
 

@@ -24,3 +24,11 @@ export const DID_READ = `case
   when interactions = 0 and duration_sec >= ${IDLE_SECONDS} then false
   when duration_sec >= ${READING_SECONDS} then case when interactions is not null then not fake end
   when ${observed('left')} and page_views <= 1 then false end`;
+
+/** A person who bounces runs the script and is gone in seconds. A program may run none, or sit on the untouched page. */
+export function looksUnattended({ evidence, interactions, durationSec }: SessionWithClick): boolean {
+  return evidence.logOnly !== undefined || (interactions === 0 && (durationSec ?? 0) >= IDLE_SECONDS);
+}
+
+export const LOOKS_UNATTENDED = `(evidence -> 'logOnly' is not null
+  or (interactions = 0 and duration_sec >= ${IDLE_SECONDS}) is true)`;

@@ -1,7 +1,7 @@
 export const placementsSchema = `
 alter table domains add auto_exclude_placements boolean not null default false;
 alter table daily_totals add readers integer not null default 0, add non_readers integer not null default 0,
-  add conversions integer not null default 0;
+  add unattended integer not null default 0, add conversions integer not null default 0;
 
 alter table google_entries add list text not null default 'addresses';
 alter table google_entries drop constraint google_entries_pkey, add primary key (customer_id, list, value);
