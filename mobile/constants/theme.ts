@@ -14,6 +14,7 @@ export const size = {
   tabBar: 64,
   dot: 6,
   badge: 18,
+  iconTiny: 12,
   iconSmall: 16,
   icon: 20,
   iconLarge: 28,
@@ -50,7 +51,7 @@ export const breakpoint = { wide: 1024, fullRail: 1280 } as const;
 export const railWidth = (window: number): number => (window >= breakpoint.fullRail ? size.rail : size.railSlim);
 
 /** A table's columns, by what they hold. */
-export const cellWidth = { badge: 60, figure: 92, amount: 108, short: 116, time: 144, words: 200 } as const;
+export const cellWidth = { badge: 60, figure: 92, short: 112, amount: 124, time: 144, words: 200 } as const;
 
 export const motion = { steady: 250, slow: 400 } as const;
 

@@ -11,6 +11,7 @@ import { RangeChips } from '@/components/reports/RangeChips';
 import type { Sorting } from '@/components/table/columns';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segmented } from '@/components/ui/Segmented';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSelection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -36,10 +37,10 @@ export default function LedgerScreen(): ReactNode {
   const options = VIEWS.map((value) => ({ value, label: t(`ledger.views.${value}`) }));
   const switcher = <Segmented label={t('ledger.title')} options={options} value={view} onChange={setView} />;
   const controls = (
-    <>
+    <Toolbar>
       {switcher}
       <RangeChips />
-    </>
+    </Toolbar>
   );
   return (
     <Screen

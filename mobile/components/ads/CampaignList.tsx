@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Grid } from '@/components/ui/Grid';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Tile } from '@/components/ui/Tile';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { size } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -33,8 +34,10 @@ export function CampaignList({ platform, switcher }: { platform: Platform; switc
 
   const header = (
     <>
-      {switcher}
-      <RangeChips timeZone={period?.timeZone} />
+      <Toolbar>
+        {switcher}
+        <RangeChips timeZone={period?.timeZone} />
+      </Toolbar>
       {account === null && <ConnectPrompt platform={platform} />}
       {account && <AccountLine {...account} />}
       {account && totals && (

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PlacementRow } from '@/components/placements/PlacementRow';
+import { Grid } from '@/components/ui/Grid';
 import { Section } from '@/components/ui/Section';
+import { size } from '@/constants/theme';
 import { useQuery } from '@/hooks/useQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -16,9 +18,11 @@ export function WorstPlacements(): ReactNode {
   if (!data || !worst?.length) return null;
   return (
     <Section title={t('placements.worst')} action={{ label: t('ui.viewAll'), onPress: open }}>
-      {worst.map((placement) => (
-        <PlacementRow key={placement.value} placement={placement} currency={data.currency} onPress={open} />
-      ))}
+      <Grid minCell={size.card}>
+        {worst.map((placement) => (
+          <PlacementRow key={placement.value} placement={placement} currency={data.currency} onPress={open} />
+        ))}
+      </Grid>
     </Section>
   );
 }

@@ -31,7 +31,7 @@ function Trend({ from, adClicks, fakeClicks }: DomainOverview['trend']): ReactNo
       label={t('domains.trendReading', facts)}
       lines={[
         { values: adClicks, tone: 'accent' },
-        { values: fakeClicks, tone: 'bad' },
+        ...(fakeClicks.some(Boolean) ? [{ values: fakeClicks, tone: 'bad' } as const] : []),
       ]}
     />
   );

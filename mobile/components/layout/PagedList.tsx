@@ -57,6 +57,8 @@ export function PagedList<Item extends object, Key extends string>({
   const pageWidth = use(ContentWidth);
   const isOnPage = useHeldUnderModals(pageWidth !== undefined);
   const column = isOnPage ? styles.onPage : surfaces.column;
+  const cardsInLine = Math.max(1, Math.floor((pageWidth ?? 0) / minCard));
+  const cardWidth = pageWidth && (pageWidth + space.md) / cardsInLine - space.md;
   const more = query.isLoadingMore ? (
     <SkeletonRows count={1} />
   ) : (
@@ -93,10 +95,14 @@ export function PagedList<Item extends object, Key extends string>({
       key={active?.id}
       ref={ref}
       data={query.items}
-      numColumns={Math.max(1, Math.floor((pageWidth ?? 0) / minCard))}
+      numColumns={cardsInLine}
       contentContainerStyle={isOnPage ? styles.page : undefined}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={[column, styles.row, isOnPage && styles.card]}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={[column, styles.row, isOnPage && styles.card]}>
+          <ContentWidth value={cardWidth}>{renderItem(item)}</ContentWidth>
+        </View>
+      )}
       ListHeaderComponent={above}
       ListEmptyComponent={insteadOfRows}
       ListFooterComponent={end}

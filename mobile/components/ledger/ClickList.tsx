@@ -41,8 +41,10 @@ export function ClickList({ switcher, filtering, query, selection, ...sortable }
 
   const header = (
     <>
-      {switcher}
-      {!filter.day && <RangeChips singleClicks />}
+      <Toolbar>
+        {switcher}
+        {!filter.day && <RangeChips singleClicks />}
+      </Toolbar>
       <Toolbar>
         <SearchField label={t('ledger.search')} {...searchField} />
         <Chips

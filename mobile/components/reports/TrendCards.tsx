@@ -19,8 +19,8 @@ export function TrendCards(): ReactNode {
       {({ series: { points }, totals }) => (
         <>
           {totals.visits === 0 && <Notice message={t('reports.noVisits')} />}
+          <AdTrafficCard points={points} />
           <Grid minCell={size.panel} gap="md">
-            <AdTrafficCard points={points} />
             <TrendCard
               title={t('reports.siteVisits')}
               points={points}

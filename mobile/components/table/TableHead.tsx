@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
-import { cellStyle, isNumeric, type Sorting, type TableColumn } from './columns';
+import { ARROW_ROOM, cellStyle, isNumeric, type Sorting, type TableColumn } from './columns';
 
 const ORDERS = {
   asc: { name: 'ascending', icon: 'arrow-up', reversed: 'desc' },
@@ -43,7 +43,11 @@ export function TableHead<Item, Key extends string>(props: TableHeadProps<Item, 
                 style={[styles.button, isNumeric(kind) && styles.numeric]}
               >
                 {label}
-                <Icon name={order?.icon ?? 'chevrons-up-down'} color={order ? 'accent' : 'faint'} size={space.md} />
+                <Icon
+                  name={order?.icon ?? 'chevrons-up-down'}
+                  color={order ? 'accent' : 'faint'}
+                  size={size.iconTiny}
+                />
               </Touchable>
             ) : (
               label
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
     ...Platform.select({ web: { position: 'sticky', top: 0 } }),
   },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, borderRadius: radius.small },
-  numeric: { flexDirection: 'row-reverse' },
+  numeric: { justifyContent: 'flex-end', marginRight: -ARROW_ROOM },
 });

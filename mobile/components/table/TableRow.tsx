@@ -22,11 +22,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
   const { item, index, columns, onOpen, checkbox, testID, focus } = props;
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
-
-  function takeFocus(): void {
-    setHasFocus(true);
-    focus.name.onFocus();
-  }
+  const focusWithin = { onFocus: () => setHasFocus(true), onBlur: () => setHasFocus(false) };
 
   function contentOf({ cell, kind }: TableColumn<Item>, isName: boolean): ReactNode {
     const content = cell(item);
@@ -52,21 +48,14 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       {...Platform.select({ web: { onKeyDown: focus.onKeyDown } })}
     >
       {checkbox !== undefined && (
-        <View role="cell" style={styles.checkbox}>
+        <View role="cell" style={styles.checkbox} {...focusWithin}>
           {checkbox}
         </View>
       )}
       {columns.map((column, place) => (
-        <View key={column.title} role="cell" style={cellStyle(column.kind)}>
+        <View key={column.title} role="cell" style={cellStyle(column.kind)} {...focusWithin}>
           {place === 0 ? (
-            <Pressable
-              {...focus.name}
-              role="button"
-              onFocus={takeFocus}
-              onBlur={() => setHasFocus(false)}
-              onPress={onOpen}
-              style={styles.name}
-            >
+            <Pressable {...focus.name} role="button" onPress={onOpen} style={styles.name}>
               {contentOf(column, true)}
             </Pressable>
           ) : (

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import { cellWidth, space } from '@/constants/theme';
+import { cellWidth, size, space } from '@/constants/theme';
 
 export interface Sorting<Key extends string> {
   sort: Key;
@@ -34,6 +34,9 @@ export function columnsThatFit<Column extends Pick<TableColumn<never>, 'kind' | 
 
 export const isNumeric = (kind: keyof typeof cellWidth): boolean => kind === 'figure' || kind === 'amount';
 
+/** Kept free beside figures, so that they end where their title does, before its arrow. */
+export const ARROW_ROOM = space.xs + size.iconTiny;
+
 export function cellStyle(kind: keyof typeof cellWidth): ViewStyle {
   return {
     flexBasis: cellWidth[kind],
@@ -43,6 +46,7 @@ export function cellStyle(kind: keyof typeof cellWidth): ViewStyle {
     alignItems: 'center',
     justifyContent: isNumeric(kind) ? 'flex-end' : 'flex-start',
     gap: space.sm,
-    paddingHorizontal: space.sm,
+    paddingLeft: isNumeric(kind) ? 0 : space.sm,
+    paddingRight: space.sm + (isNumeric(kind) ? ARROW_ROOM : 0),
   };
 }

@@ -40,7 +40,11 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
   }, [chosenLayout, width, lineWidth]);
 
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, wrap || isWide ? styles.wrap : styles.line]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, wrap || isWide ? styles.wrap : styles.line, isWide && styles.close]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -104,6 +108,7 @@ const styles = StyleSheet.create({
   chips: { flexDirection: 'row', columnGap: space.sm },
   line: { paddingHorizontal: space.lg },
   wrap: { flexWrap: 'wrap' },
+  close: { columnGap: space.xs },
   target: { justifyContent: 'center' },
   chip: {
     ...surfaces.card,

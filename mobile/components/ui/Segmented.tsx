@@ -46,7 +46,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 
 const styles = StyleSheet.create({
   track: { ...surfaces.row, flexDirection: 'row', padding: space.hair },
-  short: { width: size.form, maxWidth: '100%' },
+  short: { width: size.card, maxWidth: '100%' },
   segment: {
     flex: 1,
     flexDirection: 'row',

@@ -9,7 +9,7 @@ export function SideBySide({ left, right }: { left: ReactNode; right: ReactNode 
   const half = width ? styles.half : surfaces.none;
   return (
     <View style={width ? styles.pair : surfaces.none}>
-      <ContentWidth value={width && (width - space.xxl) / 2}>
+      <ContentWidth value={width && (width - space.md) / 2}>
         <View style={half}>{left}</View>
         <View style={half}>{right}</View>
       </ContentWidth>
@@ -18,6 +18,6 @@ export function SideBySide({ left, right }: { left: ReactNode; right: ReactNode 
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.xxl },
+  pair: { flexDirection: 'row', gap: space.md },
   half: { flex: 1, gap: space.md },
 });

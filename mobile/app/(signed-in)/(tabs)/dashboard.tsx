@@ -17,6 +17,7 @@ import { RangeChips } from '@/components/reports/RangeChips';
 import { InstallInstructions } from '@/components/setup/InstallInstructions';
 import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { size } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery } from '@/hooks/useQuery';
@@ -31,11 +32,17 @@ const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): 
     <>
       <ProtectionStatus dashboard={dashboard} />
       {wouldHaveBlocked && <WouldHaveBlocked {...wouldHaveBlocked} account={account} currency={currency} />}
-      <MetricTiles dashboard={dashboard} />
+      <SideBySide
+        left={
+          <>
+            <MetricTiles dashboard={dashboard} />
+            {hasDrawnTiles && !account && <ConnectPrompt />}
+          </>
+        }
+        right={hasDrawnTiles && <AdTrafficCard points={series.points} />}
+      />
       {hasDrawnTiles && (
         <>
-          {!account && <ConnectPrompt />}
-          <AdTrafficCard points={series.points} />
           <WorstPlacements />
           <Grid minCell={size.panel} gap="md">
             <TopFive list="keyword" rows={topKeywords.map((row) => ({ ...row, value: row.keyword }))} />

@@ -5,6 +5,7 @@ import { RangeChips } from '@/components/reports/RangeChips';
 import { TrendCards } from '@/components/reports/TrendCards';
 import { UtmCards } from '@/components/reports/UtmCards';
 import { Segmented } from '@/components/ui/Segmented';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const VIEWS = ['trends', 'utm', 'evidence'] as const;
@@ -15,8 +16,10 @@ export default function ReportsScreen(): ReactNode {
   const options = VIEWS.map((value) => ({ value, label: t(`reports.views.${value}`) }));
   return (
     <Screen fill title={t('tabs.reports')} domainSwitcher bell>
-      <Segmented label={t('tabs.reports')} options={options} value={view} onChange={setView} />
-      {view !== 'evidence' && <RangeChips />}
+      <Toolbar>
+        <Segmented label={t('tabs.reports')} options={options} value={view} onChange={setView} />
+        {view !== 'evidence' && <RangeChips />}
+      </Toolbar>
       {view === 'trends' && <TrendCards />}
       {view === 'utm' && <UtmCards />}
       {view === 'evidence' && <EvidenceLinks />}

@@ -5,6 +5,7 @@ import { LateFigures } from '@/components/connect/LateFigures';
 import { Screen } from '@/components/layout/Screen';
 import { MetaCard } from '@/components/meta/MetaCard';
 import { Column } from '@/components/ui/Column';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { space } from '@/constants/theme';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -13,11 +14,10 @@ export default function ConnectAccountsScreen(): ReactNode {
   const { t } = useTranslation();
   const domainId = useActiveDomain().id;
   return (
-    <Screen title={t('connect.title')} back="/settings" domainSwitcher>
+    <Screen fill title={t('connect.title')} back="/settings" domainSwitcher>
       <LateFigures domainId={domainId} />
       <Column key={domainId} gap="xxl" style={styles.cards}>
-        <GoogleCard domainId={domainId} />
-        <MetaCard domainId={domainId} />
+        <SideBySide left={<GoogleCard domainId={domainId} />} right={<MetaCard domainId={domainId} />} />
       </Column>
     </Screen>
   );
