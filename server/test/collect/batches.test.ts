@@ -77,5 +77,5 @@ test('a hit that meets a locked row while later batches pass it is stored withou
   // Outlasts the batch's lock timeout.
   await db.query('select pg_sleep(0.2)', { transaction });
   await transaction.commit();
-  expect(await answer).toBe('stored');
+  expect((await answer).outcome).toBe('stored');
 });

@@ -9,7 +9,7 @@ import type { Dependencies } from '../../core/dependencies';
 import type { Arrival } from './arrival';
 import { FairQueue } from './fair-queue';
 import { MAX_BATCH, writeBatch } from './ingest';
-import type { Outcome } from './outcomes';
+import type { HitResult } from './outcomes';
 import type { BatchOptions } from './pipeline';
 
 const MAX_WAITING = 5000;
@@ -19,11 +19,12 @@ const LONGEST_WAIT = 8 * SECOND;
 const SMALL_BATCH = 16;
 const GATHER_TIME = 3;
 const LOCK_WAIT = { together: 100, apart: SECOND };
+const UNAVAILABLE: HitResult = { outcome: 'unavailable' };
 
 interface Waiting {
   arrival: Arrival;
   deadline: number;
-  answer(outcome: Outcome): void;
+  answer(result: HitResult): void;
 }
 
 const siteOf = ({ arrival }: Waiting): string => arrival.hit.site;
@@ -31,7 +32,7 @@ const siteOf = ({ arrival }: Waiting): string => arrival.hit.site;
 /** Group commit: the hits that arrive while one batch is being written make up the next. */
 export class BatchWriter {
   readonly queue = new FairQueue(siteOf, MAX_WAITING, MAX_WAITING_PER_SITE);
-  private readonly unanswered = new Set<Promise<Outcome>>();
+  private readonly unanswered = new Set<Promise<HitResult>>();
   /** The sites that wait for a lock take turns on two connections. */
   private readonly apart = pLimit(2);
   private isDraining = false;
@@ -39,13 +40,13 @@ export class BatchWriter {
   constructor(private readonly deps: Dependencies) {}
 
   /** Resolves once the hit is committed or refused. Never rejects. */
-  async store(arrival: Arrival): Promise<Outcome> {
-    const outcome = new Promise<Outcome>((answer) => {
+  async store(arrival: Arrival): Promise<HitResult> {
+    const result = new Promise<HitResult>((answer) => {
       if (this.queue.add({ arrival, answer, deadline: performance.now() + LONGEST_WAIT })) void this.drain();
-      else answer('unavailable');
+      else answer(UNAVAILABLE);
     });
-    this.unanswered.add(outcome);
-    return outcome.finally(() => this.unanswered.delete(outcome));
+    this.unanswered.add(result);
+    return result.finally(() => this.unanswered.delete(result));
   }
 
   async finish(): Promise<void> {
@@ -93,11 +94,11 @@ export class BatchWriter {
   private async write(taken: Waiting[], options: BatchOptions): Promise<boolean> {
     const now = performance.now();
     const [batch, overdue] = partition(taken, ({ deadline }) => deadline > now);
-    for (const { answer } of overdue) answer('unavailable');
+    for (const { answer } of overdue) answer(UNAVAILABLE);
     try {
       const arrivals = batch.map(({ arrival }) => arrival);
       const results = await pTimeout(writeBatch(this.deps, arrivals, options), { milliseconds: LONGEST_WAIT });
-      results.forEach(({ outcome }, index) => batch[index]?.answer(outcome));
+      results.forEach((result, index) => batch[index]?.answer(result));
     } catch (error) {
       if (isLockTimeout(error)) {
         this.queue.putBack(batch);
@@ -105,7 +106,7 @@ export class BatchWriter {
       }
       // The batch may have been committed all the same. Its resends then count as duplicates.
       this.deps.log.warn({ err: error }, 'hits turned away: database unavailable');
-      for (const { answer } of batch) answer('unavailable');
+      for (const { answer } of batch) answer(UNAVAILABLE);
     }
     return true;
   }

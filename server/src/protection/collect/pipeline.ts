@@ -1,6 +1,7 @@
 import { withStore } from '../../core/db/store';
 import type { Dependencies } from '../../core/dependencies';
 import type { Arrival } from './arrival';
+import { loadConversions } from './place-conversion';
 import { Results, type HitResult } from './outcomes';
 import { admit } from './steps/admit';
 import { decide } from './steps/decide';
@@ -39,11 +40,13 @@ export async function runPipeline(
   return withStore(deps.db, async (store) => {
     const loaded = await load(store, identified, options.lockWait);
     const admitted = results.keep(identified, (hit) => admit(loaded, hit));
-    const placed = admitted.map((hit) => sessionize(deps, loaded.traffic, hit));
+    const conversions = await loadConversions(deps, store, admitted);
+    const placed = admitted.map((hit) => sessionize(deps, loaded.traffic, conversions, hit));
     const { visits, histories } = await recall(store, loaded, placed);
     const scored = visits.flatMap((visit) => score(deps, visit) ?? []);
     const decided = scored.map(decide);
     await save(deps, store, { ...loaded, histories, hits: admitted, visits: decided });
+    await conversions.batch.save(deps, store, loaded.traffic.sessions);
     options.onSent?.();
     return results.finish(placed);
   });

@@ -11,8 +11,9 @@ import type { Running } from '../../core/module';
 import type { Arrival } from './arrival';
 import { BatchWriter } from './batch-writer';
 import { carriesServerKey, withNamedVisitor } from './named-visitor';
-import { hitCounterOf, isRefusal, type Outcome, type Refused } from './outcomes';
+import { hitCounterOf, isRefusal, type HitResult, type Refused } from './outcomes';
 import { readHit } from './read-hit';
+import { sharedVerdictOf } from './shared-verdict';
 import { sendTrackerScript } from './tracker-script';
 
 const anyOrigin = cors({ methods: 'POST', allowedHeaders: 'Content-Type', maxAge: DAY / SECOND });
@@ -49,18 +50,22 @@ export function startCollector(deps: Dependencies): Running {
     },
   });
 
-  const collect = (arrival: Arrival): Promise<Outcome> =>
+  const collect = (arrival: Arrival): Promise<HitResult> =>
     siteLimit.consume(arrival.hit.site).then(
       () => writer.store(arrival),
-      () => 'rate_limited',
+      () => ({ outcome: 'rate_limited' }),
     );
 
   async function answerHit(request: Request, response: Response): Promise<void> {
     try {
-      const outcome = await collect(await readArrival(deps, request));
+      const result = await collect(await readArrival(deps, request));
+      const { outcome } = result;
       if (isRefusal(outcome)) throw refusalOf(outcome);
       counter.inc({ outcome });
-      response.status(204).end();
+      const verdict = sharedVerdictOf(result);
+      // The tracker takes a 200 for a web server's page in the collector's place.
+      if (verdict) response.status(201).type('text').end(verdict);
+      else response.status(204).end();
     } catch (error) {
       counter.inc({ outcome: error instanceof ApiError ? error.problem.code : 'internal_error' });
       if (!(error instanceof ApiError)) throw error;

@@ -3,7 +3,6 @@ import { DomainMap } from '../../accounts/domains/domain-map';
 import { HOUR, shift } from '../../core/clock';
 import type { Store } from '../../core/db/store';
 import { clicks, type SessionWithClick } from '../traffic/clicks';
-import type { ConversionRow } from '../traffic/conversions';
 import { timeOfId } from '../traffic/ids';
 import { sessions, views, visitors, type ViewRow, type VisitorRow } from '../traffic/model';
 import { Rows } from './rows';
@@ -18,7 +17,6 @@ export interface Traffic {
   visitorsByDevice: DomainMap<string, VisitorRow>;
   /** The latest session that each click began. */
   sessionsByClick: DomainMap<number, SessionWithClick>;
-  conversions: ConversionRow[];
 }
 
 export const visitorKey = (who: Pick<VisitorRow, 'ip' | 'deviceFingerprint'>): string => who.deviceFingerprint + who.ip;
@@ -129,7 +127,6 @@ function trafficOf(viewRows: ViewRow[], sessionRows: SessionWithClick[], visitor
   const oldestFirst = rows.sessions.values().sort((a, b) => +a.startedAt - +b.startedAt);
   return {
     ...rows,
-    conversions: [],
     visitorsByDevice: DomainMap.of(rows.visitors.values(), visitorKey),
     sessionsByClick: DomainMap.of(oldestFirst, ({ click }) => click?.key ?? NaN),
   };

@@ -1,5 +1,4 @@
 import { lockDomain, type DomainRow } from '../../accounts/domains/model';
-import { execute } from '../../core/db/sql';
 import { withStore, type Store } from '../../core/db/store';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
@@ -28,7 +27,6 @@ export function withLockedDomain<Result>(
   work: (locked: Locked) => Promise<Result>,
 ): Promise<Result> {
   return withStore(db, async (store) => {
-    await execute(db, 'set local lock_timeout to default', {}, store.transaction);
     const domain = await lockDomain(db, domainId, store.transaction);
     if (!domain) throw new ApiError('not_found');
     return work({ store, domain });

@@ -1,15 +1,8 @@
-import {
-  boundsOfSpan,
-  type Conversion,
-  type ConversionDetail,
-  type ConversionVerdict,
-  type Period,
-} from '@clickweir/contract';
+import type { Conversion, ConversionDetail, ConversionVerdict } from '@clickweir/contract';
 import { pick } from 'lodash-es';
-import { and, Op, type Sequelize, type WhereOptions } from 'sequelize';
+import type { Sequelize } from 'sequelize';
 import { forgetAnswersAbout } from '../../accounts/api/idempotency';
 import { handle } from '../../accounts/handler';
-import { pageByCreation } from '../../core/http/paging';
 import { optionalPeriodOf } from '../../core/http/period';
 import { ApiError } from '../../core/http/problem';
 import { nameOf } from '../leads/present';
@@ -18,6 +11,7 @@ import { conversions, type ConversionRow } from '../traffic/conversions';
 import { sessions } from '../traffic/model';
 import { takeFromServer } from './from-server';
 import { labelConversion } from './label';
+import { conversionsIn, pageOfConversions } from './read';
 import { withLockedDomain } from './revise-visit';
 
 const verdictOf = (row: ConversionRow): ConversionVerdict =>
@@ -36,17 +30,10 @@ async function findVisit(db: Sequelize, { domainId, sessionId }: ConversionRow):
   return { visitorId, ip, adClick: click !== null, keyword: click?.keyword ?? null };
 }
 
-export function conversionsIn(domainId: string, period?: Period): WhereOptions<ConversionRow> {
-  const bounds = period && boundsOfSpan(period, period.timeZone);
-  return { domainId, ...(bounds && { createdAt: { [Op.gte]: bounds.start, [Op.lt]: bounds.end } }) };
-}
-
 export const conversionHandlers = [
   handle('listConversions', async (deps, { domain, query }) => {
     const wanted = conversionsIn(domain.id, optionalPeriodOf(deps, query, domain.reportTimeZone));
-    const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
-      conversions(deps.db).findAll({ where: and(wanted, after, pick(query, 'label')), ...slice, raw: true }),
-    );
+    const { items, nextCursor } = await pageOfConversions(deps.db, { ...wanted, ...pick(query, 'label') }, query);
     return { items: items.map(present), nextCursor };
   }),
 

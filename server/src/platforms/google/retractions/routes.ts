@@ -8,6 +8,7 @@ import { ApiError, invalidField } from '../../../core/http/problem';
 import { accessAccount } from '../access';
 import { explained } from '../explained';
 import { keyOf, type Link } from '../links';
+import { adjustmentFileHandler } from './file';
 import { requestRetractions } from './retract';
 import { findRetractionSetting, retractionSettings, type RetractionSettingRow } from './setting';
 
@@ -50,6 +51,8 @@ async function readSetting({ db }: Dependencies, domainId: string): Promise<Retr
 }
 
 export const retractionHandlers = [
+  adjustmentFileHandler,
+
   handle('listConversionActions', async (deps, { domain }) => {
     const { link } = await findRetractionSetting(deps.db, domain.id);
     const actions = link ? await readActions(deps, link) : [];

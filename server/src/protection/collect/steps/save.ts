@@ -10,7 +10,6 @@ import type { DomainHistory } from '../../scoring/history/domain-history';
 import { saveHistories } from '../../scoring/history/store';
 import { refreshCopies } from '../../traffic/click-copies';
 import { clicks, type SessionWithClick } from '../../traffic/clicks';
-import { conversions } from '../../traffic/conversions';
 import { unwantedVisitsSeen, type UnwantedVisit } from '../../traffic/events';
 import { sessions, views, visitors } from '../../traffic/model';
 import { places, placesOf } from '../../traffic/places';
@@ -61,7 +60,6 @@ async function saveTraffic(deps: Dependencies, store: Store, { traffic, visits }
   );
   saveChanges(store, sessions, changedSessions);
   saveChanges(store, clicks, changedClicks);
-  store.insert(conversions, traffic.conversions, 'ignore');
   // A forwarding view is written without having been loaded.
   saveChanges(
     store,

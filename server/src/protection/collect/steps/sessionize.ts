@@ -4,9 +4,7 @@ import { addressDataOf } from '../../network/directory';
 import { UNKNOWN_NETWORK, type NetworkFacts } from '../../network/facts';
 import type { Visit } from '../../scoring/visit';
 import type { SessionWithClick } from '../../traffic/clicks';
-import { creditConversion } from '../conversions';
-import { noteConversion } from '../conversions/note';
-import { readReport } from '../conversions/report';
+import { placeConversion, type HitConversions } from '../place-conversion';
 import { placeLogged } from '../logged-clicks';
 import type { HitResult } from '../outcomes';
 import { placeHit, type Placed } from '../sessions';
@@ -71,21 +69,26 @@ function place(traffic: Traffic, hit: AdmittedHit): Placed | null {
 }
 
 /** Merges the hit into its view, session and visitor, and opens those that do not exist yet. */
-export function sessionize(deps: Dependencies, traffic: Traffic, hit: AdmittedHit): PlacedHit {
+export function sessionize(
+  deps: Dependencies,
+  traffic: Traffic,
+  conversions: HitConversions,
+  hit: AdmittedHit,
+): PlacedHit {
   const own = place(traffic, hit);
-  const credited = creditConversion(traffic, hit, own?.session);
-  const { id, type } = hit.hit;
-  const sessionId = type === 'conversion' && (credited ?? own)?.session.id;
-  if (sessionId) {
-    if (own) noteConversion(own.session, { at: hit.at, isNew: false });
-    const { row } = readReport(hit.domain, {}, { id, source: 'tracker', createdAt: hit.at });
-    traffic.conversions.push({ ...row, sessionId });
-  }
+  const { credited, conversion } = placeConversion(conversions, traffic, hit, own) ?? {};
   const changed = [own, credited].flatMap((placed) => {
     // A verdict is final once its visit has ended.
     if (!placed || placed.effect === 'none' || placed.effect === 'late') return [];
     return { cause: hit, visit: visitOf(deps, hit, placed.session), ...placed };
   });
   const { session, effect = 'none' } = own ?? credited ?? {};
-  return { outcome: effect === 'none' ? 'duplicate' : 'stored', session, opened: effect === 'opened', changed };
+  return {
+    outcome: effect === 'none' ? 'duplicate' : 'stored',
+    session,
+    opened: effect === 'opened',
+    conversion,
+    sharesVerdict: hit.domain.shareVerdict,
+    changed,
+  };
 }

@@ -1,6 +1,6 @@
 import { maxBy } from 'lodash-es';
 import type { SessionWithClick } from '../traffic/clicks';
-import { isOpen, type Placed } from './sessions';
+import { isOpen } from './sessions';
 import type { AdmittedHit } from './steps/admit';
 import type { Traffic } from './traffic';
 
@@ -16,15 +16,15 @@ function isSameDevice(
 }
 
 /**
- * Marks the visit that a conversion belongs to, when the conversion came by another way: from a sandboxed frame, or
- * from another network than the ad click. `own` is the session that the hit itself was placed in. Null if there is none.
+ * The visit that a conversion belongs to, when the conversion came by another way: from a sandboxed frame, or
+ * from another network than the ad click. `own` is the session that the hit itself was placed in.
  */
-export function creditConversion(
+export function findCreditedVisit(
   { sessions, views }: Traffic,
   hit: AdmittedHit,
   own?: SessionWithClick,
-): Placed | null {
-  if (hit.hit.type !== 'conversion' || own?.click) return null;
+): SessionWithClick | undefined {
+  if (own?.click) return undefined;
   const domainId = hit.domain.id;
   const named = views.get(domainId, hit.viewId)?.sessionId;
   const underWay = sessions
@@ -32,10 +32,5 @@ export function creditConversion(
     .filter((session) => session.domainId === domainId && isOpen(session, hit.at))
     .filter((session) => session.id === named || isSameDevice(session, hit));
   const clicks = underWay.filter(({ click }) => click);
-  const session =
-    clicks.find(({ id }) => id === named) ?? maxBy(own || clicks.length > 0 ? clicks : underWay, 'startedAt');
-  if (!session) return null;
-  if (session.converted) return { session, effect: 'none' };
-  session.converted = true;
-  return { session, effect: 'credited' };
+  return clicks.find(({ id }) => id === named) ?? maxBy(own || clicks.length > 0 ? clicks : underWay, 'startedAt');
 }

@@ -1,14 +1,14 @@
 import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
-import type { Store } from '../../../core/db/store';
-import type { Dependencies } from '../../../core/dependencies';
-import type { ConversionRow } from '../../traffic/conversions';
-import { isOpen, type Placed } from '../sessions';
-import type { AdmittedHit } from '../steps/admit';
-import type { Traffic } from '../traffic';
-import { ConversionBatch } from './batch';
-import { findCreditedVisit } from './credit';
-import { noteConversion } from './note';
-import { readReport, type Report } from './report';
+import type { Store } from '../../core/db/store';
+import type { Dependencies } from '../../core/dependencies';
+import type { ConversionRow } from '../traffic/conversions';
+import { isOpen, type Placed } from './sessions';
+import type { AdmittedHit } from './steps/admit';
+import type { Traffic } from './traffic';
+import { ConversionBatch } from './conversions/batch';
+import { findCreditedVisit } from './credited-visit';
+import { noteConversion } from './conversions/note';
+import { readReport, type Report } from './conversions/report';
 
 /** Further ones still count against the visit, and are not kept. */
 const MOST_KEPT_OF_VISIT = 100;
