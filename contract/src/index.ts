@@ -35,3 +35,4 @@ export * from './rules/names';
 export * from './rules/placements';
 export * from './rules/ranges';
 export * from './rules/rates';
+export * from './rules/recipes';

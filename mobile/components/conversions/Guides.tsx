@@ -1,4 +1,4 @@
-import { pathOf, type Domain } from '@clickweir/contract';
+import { pathOf, REPORT_RECIPE, serverRecipe, VERDICT_RECIPE, type Domain } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,7 +7,6 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/useCopy';
 import { useTranslation } from '@/hooks/useTranslation';
-import { REPORT_RECIPE, serverRecipe, VERDICT_RECIPE } from './recipes';
 
 function Recipe({ children }: { children: string }): ReactNode {
   const { t } = useTranslation();

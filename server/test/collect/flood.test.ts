@@ -34,7 +34,7 @@ test('past its rate a site gets 429, and the others are served', async () => {
 test("a flood holds a bounded share of the queue, and another site's hit goes ahead of it", async () => {
   const [flooded, other] = await twoSites();
   const writer = new BatchWriter(deps);
-  const store = (site) => writer.store(viewOf(site));
+  const store = async (site) => (await writer.store(viewOf(site))).outcome;
 
   const flood = Promise.all(times(3 * MAX_WAITING_PER_SITE, () => store(flooded)));
   expect(writer.queue.size).toBe(MAX_WAITING_PER_SITE);
@@ -109,11 +109,11 @@ function startFlood(site) {
   const writer = new BatchWriter(deps);
   let answered = 0;
   const sendOn = async () => {
-    const outcome = await writer.store(viewOf(site));
+    const { outcome } = await writer.store(viewOf(site));
     return outcome === 'stored' && ++answered < 50_000 ? sendOn() : outcome;
   };
   return {
-    store: (arrival) => writer.store(arrival),
+    store: async (arrival) => (await writer.store(arrival)).outcome,
     ended: Promise.all(times(200, sendOn)).then((outcomes) => [...new Set(outcomes)]),
     goesOn: () => expect.poll(() => answered).toBeGreaterThan(answered + 1000),
   };

@@ -72,13 +72,15 @@ describe('a rehearsal', async () => {
     },
   );
 
-  test('counts a buyer once, also one who came back directly to buy', async () => {
+  test('counts a buyer once, also one who came back directly to buy, and no spammer', async () => {
     const site = await pricedSite();
     const shopper = { ip: '73.4.5.6', device: 'shopper', traits: 'a' };
     for (let click = 0; click < 5; click++) await site.click(shopper, READING);
     stack.clock.advance(48 * HOUR);
     await sendHit(stack.url, site.domain, shopper);
     await sendHit(stack.url, site.domain, { ...shopper, type: 'conversion' });
+    const conversion = { lead: { name: 'test test', email: 'promo@mailinator.com' } };
+    await site.click({ ip: '73.9.9.9', device: 'spammer' }, { ...BUYING, conversion });
 
     expect(await rehearse(site, { rules: { ...NO_RULES, clickLimit: { clicks: 3, hours: 24 } } })).toMatchObject({
       buyers: 1,

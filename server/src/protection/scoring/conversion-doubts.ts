@@ -17,6 +17,10 @@ const ALLOWANCES = [
   { hours: 7 * 24, allowed: 8, points: 20, most: 45, countOf: ({ count }: ConvertedVisit) => count },
 ];
 
+/** In SQL, of a session. */
+export const HAS_BELIEVED_CONVERSION = `(converted
+  and reasons::text !~ '"(marked_fake|instant_conversion|junk_answers|repeat_conversions)"')`;
+
 function mayBeCall({ userAgent, interactions, evidence }: Visit): boolean {
   const isForm = evidence.conversion?.answersScore !== undefined;
   return !isForm && Boolean(userAgent?.includes('Mobi')) && (interactions ?? 0) <= MOST_TAPS_TO_CALL;

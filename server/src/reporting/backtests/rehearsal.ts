@@ -19,6 +19,7 @@ import {
   type AccountEnds,
 } from '../../protection/connections/former-accounts';
 import { loadPrices } from '../../protection/connections/prices';
+import { HAS_BELIEVED_CONVERSION } from '../../protection/scoring/conversion-doubts';
 import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
 
 export type Policy = Pick<DomainRow, 'fraudThreshold' | 'rules'>;
@@ -74,7 +75,7 @@ function tallyClicks(
        from (select width_bucket(started_at, $dayStarts::timestamptz[]) as day, platform, campaign_id,
                     ${ACCOUNT_INDEX_OF_CLICK} as account_index, device_fingerprint as device,
                     device_fingerprint in (select device_fingerprint from sessions
-                                            where domain_id = $domainId and started_at >= $since and converted) as bought,
+                                            where domain_id = $domainId and started_at >= $since and ${HAS_BELIEVED_CONVERSION}) as bought,
                     ${current.sql} as now, ${proposed.sql} as next
                from ${CLICKS_WITH_SESSIONS}
               where domain_id = $domainId and started_at >= $since and sessions.started_at >= $since and not denied
