@@ -3,6 +3,7 @@ import { inProxyRanges } from '../../accounts/domains/proxies';
 import { readHop } from '../../core/http/client-address';
 import { remember } from '../../core/remember';
 import { isEdgeOf } from '../network/cdn-edges';
+import { rememberLast } from './formats/remember-last';
 import type { LoggedRequest } from './formats/request';
 
 export interface Sender {
@@ -14,9 +15,7 @@ export interface Sender {
   claimedClient: string | null;
 }
 
-function readAddress(text: string): string | null {
-  return text === 'unix:' || text === 'localhost' ? '127.0.0.1' : readHop(text);
-}
+const readAddress = rememberLast((text) => (text === 'unix:' || text === 'localhost' ? '127.0.0.1' : readHop(text)));
 
 /** Gives the reader of a request's sender: the first address from the right that is not one of the domain's proxies. */
 export function senderReader(proxies: string[]): (request: LoggedRequest) => Sender {
