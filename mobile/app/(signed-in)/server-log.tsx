@@ -1,7 +1,7 @@
 import { dayOf, MAX_LOG_BYTES, type LogImport } from '@clickweir/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/Screen';
+import { openLedger } from '@/components/ledger/address';
 import { LogProgress } from '@/components/logs/LogProgress';
 import { LogResult } from '@/components/logs/LogResult';
 import { ProxiesRow } from '@/components/logs/ProxiesRow';
@@ -27,7 +27,7 @@ function OpenClicksButton({ result: { fakeClicks, firstClickAt, lastClickAt } }:
   };
   function open(): void {
     setRange(days.from === days.to ? rangeOfDay(days.to, reportTimeZone) : days);
-    router.push(fakeClicks > 0 ? '/ledger?verdict=fake' : '/ledger');
+    openLedger({ verdict: fakeClicks > 0 ? 'fake' : undefined });
   }
   return <Button label={t(fakeClicks > 0 ? 'logs.result.openFake' : 'logs.result.openAll')} onPress={open} />;
 }
