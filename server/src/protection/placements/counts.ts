@@ -15,7 +15,16 @@ export async function countPlacements(
   return (await totalStates(db).findByPk(domainId, { transaction }))?.lists.googlePlacement?.inUse ?? 0;
 }
 
-export interface SeenPlacement extends SiteCounts {
+const MEASURES = [
+  'adClicks',
+  'fakeClicks',
+  'readers',
+  'nonReaders',
+  'unattended',
+  'conversions',
+] satisfies (keyof SiteCounts)[];
+
+export interface SeenPlacement extends Pick<SiteCounts, (typeof MEASURES)[number]> {
   value: string;
   firstDay: string;
 }
@@ -29,7 +38,7 @@ export function readSeenPlacements(
 ): Promise<SeenPlacement[]> {
   return select(
     db,
-    `select value, min(day) as "firstDay", ${eachMeasure((column, name) => `greatest(sum(${column}), 0) as "${name}"`)}
+    `select value, min(day) as "firstDay", ${eachMeasure((column, name) => `greatest(sum(${column}), 0) as "${name}"`, MEASURES)}
        from daily_totals
       where domain_id = $domainId and dimension = 'googlePlacement' and day = any($days::date[])
             ${values ? 'and value = any($values::text[])' : ''}

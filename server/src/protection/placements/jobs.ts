@@ -10,6 +10,8 @@ import { reviewPlacements } from './review';
 
 /** A review reads a month of every placement. With up to so many it is quick enough to follow each change. */
 const FEW_PLACEMENTS = 500;
+/** With up to so many, a screen can wait for it. */
+const VERY_FEW_PLACEMENTS = 100;
 const PAUSE_WITH_MANY = 5 * MINUTE;
 
 export const reviewDomainPlacements: Job<{ domainId: string }> = {
@@ -33,9 +35,9 @@ export async function reviewAfterClicks(
   await enqueue(deps, reviewDomainPlacements, { domainId }, { key: domainId, runAt, transaction });
 }
 
-/** So that the verdicts match the figures that are about to be shown, where that costs no noticeable time. */
+/** So that the verdicts match the figures that are about to be shown. */
 export async function reviewBeforeRead(deps: Dependencies, domainId: string): Promise<void> {
-  if ((await countPlacements(deps, domainId)) <= FEW_PLACEMENTS) await reviewPlacements(deps, domainId);
+  if ((await countPlacements(deps, domainId)) <= VERY_FEW_PLACEMENTS) await reviewPlacements(deps, domainId);
 }
 
 /** Clears the suspects whose clicks have grown old, and in the end forgets them. */
