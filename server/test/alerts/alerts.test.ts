@@ -23,6 +23,35 @@ async function toldAfter(milliseconds: number, user: SignedInUser, wanted: Notif
 
 const troublesOf = async (user: SignedInUser) => (await user.call('getOverview')).items[0]!.troubles;
 
+describe("a spike's alert", () => {
+  const bot = { fake: true, reasons: [{ code: 'headless' as const, points: 75, params: {} }] };
+
+  it('names what drove it, and not what is always there', async () => {
+    const { user, visits, connect } = await openShop(stack);
+    await connect({ campaigns: [{ id: '2', name: 'Display' }] });
+    const always = { fake: true, placement: 'always-bad.example' };
+    await Promise.all([visits(400, {}, '2027-03-01'), visits(100, always, '2027-03-01')]);
+    await Promise.all([visits(40), visits(10, always)]);
+    await visits(40, { ...bot, placement: 'games.example', campaignId: '2', country: 'VN' });
+
+    const [told] = await toldAfter(0, user, 'fraudSpike');
+    expect(told).toMatch(
+      /from the placement “games.example”, the campaign “Display”, and the country Vietnam. Main sign: \w/,
+    );
+    await user.call('updateMe', { body: { locale: 'pt-BR' } });
+    expect(await toldAfter(0, user, 'fraudSpike')).toEqual([
+      expect.stringContaining('da campanha “Display” e do país Vietnã'),
+    ]);
+  });
+
+  it('names no source when none stands out', async () => {
+    const { user, visits } = await openShop(stack);
+    await visits(100, {}, '2027-03-01');
+    for (const placement of ['a.example', 'b.example', 'c.example']) await visits(10, { ...bot, placement });
+    expect(await toldAfter(0, user, 'fraudSpike')).toEqual([expect.stringMatching(/is 0\.0%\. Main sign/)]);
+  });
+});
+
 describe('an alert fires once for an episode', () => {
   it('of a tracker gone quiet while Google reports clicks', async () => {
     const trackedFor = async (milliseconds: number, clicks: number) => {
@@ -79,35 +108,6 @@ describe('an alert fires once for an episode', () => {
     expect(await toldAfter(2 * HOUR, unconnected.user, 'quotaSpent')).toEqual([]);
     await pause(stack.deps, HOUR);
     expect(await toldAfter(0, user, 'quotaSpent')).toHaveLength(1);
-  });
-});
-
-describe("a spike's alert", () => {
-  const bot = { fake: true, reasons: [{ code: 'headless' as const, points: 75, params: {} }] };
-
-  it('names what drove it, and not what is always there', async () => {
-    const { user, visits, connect } = await openShop(stack);
-    await connect({ campaigns: [{ id: '2', name: 'Display' }] });
-    const always = { fake: true, placement: 'always-bad.example' };
-    await Promise.all([visits(400, {}, '2027-03-01'), visits(100, always, '2027-03-01')]);
-    await Promise.all([visits(40), visits(10, always)]);
-    await visits(40, { ...bot, placement: 'games.example', campaignId: '2', country: 'VN' });
-
-    const [told] = await toldAfter(0, user, 'fraudSpike');
-    expect(told).toMatch(
-      /from the placement “games.example”, the campaign “Display”, and the country Vietnam. Main sign: \w/,
-    );
-    await user.call('updateMe', { body: { locale: 'pt-BR' } });
-    expect(await toldAfter(0, user, 'fraudSpike')).toEqual([
-      expect.stringContaining('da campanha “Display” e do país Vietnã'),
-    ]);
-  });
-
-  it('names no source when none stands out', async () => {
-    const { user, visits } = await openShop(stack);
-    await visits(100, {}, '2027-03-01');
-    for (const placement of ['a.example', 'b.example', 'c.example']) await visits(10, { ...bot, placement });
-    expect(await toldAfter(0, user, 'fraudSpike')).toEqual([expect.stringMatching(/is 0\.0%\. Main sign/)]);
   });
 });
 
