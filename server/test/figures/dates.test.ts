@@ -123,7 +123,7 @@ describe("Google's figures", () => {
     }
     await refreshAfter(0);
     expect((await read('listCampaigns', skipped)).totals.clicks).toBeNull();
-    await refreshAfter(1);
+    for (let night = 0; night < 2; night++) await refreshAfter(1);
     expect((await read('listCampaigns', skipped)).totals.clicks).toBe(2);
   });
 });
