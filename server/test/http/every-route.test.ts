@@ -1,4 +1,4 @@
-import { Hit, routes } from '@clickweir/contract';
+import { Hit, ledgerRoutes, routes } from '@clickweir/contract';
 import fc from 'fast-check';
 import { mapValues, omit, pick } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
@@ -72,7 +72,10 @@ describe('access', () => {
   );
 
   it('locks everything of Meta after a downgrade', async () => {
-    const ofMeta = guarded.filter(([, { path, query }]) => /meta|lead/.test(path) || query?.properties.platform);
+    // The ledger lists all of the site's own clicks on any plan, and its `platform` only narrows them.
+    const ofMeta = guarded.filter(
+      ([name, { path, query }]) => /meta|lead/.test(path) || (query?.properties.platform && !(name in ledgerRoutes)),
+    );
     const calls = ofMeta.map(([name, route]) => {
       const input = sampleInput(route, owner.ids);
       return [name, { ...input, query: { ...input.query, platform: 'meta' } }];
