@@ -2,7 +2,7 @@ import { range } from 'lodash-es';
 import { sendClick } from '../../dev/support/hits';
 import { button, expect, test } from '../screens/fixtures';
 import { accessibilityFaults } from '../screens/inspect';
-import { heading, openApp } from '../support/app';
+import { field, heading, openApp } from '../support/app';
 
 const DESKTOP = { width: 1440, height: 900 };
 
@@ -33,7 +33,10 @@ test('twelve clients fit a desktop, and are sorted and opened by keyboard', asyn
   await expect(adClicks).toHaveAttribute('aria-sort', 'ascending');
 
   await page.getByRole('searchbox').fill('client');
+  await page.getByRole('radio', { name: 'Custom' }).click();
   await page.setViewportSize({ width: 1023, height: 900 });
+  await expect(page.getByLabel('Shortcuts')).toHaveCount(0);
+  await button(page.getByRole('dialog'), 'Close').click();
   await expect(page.getByRole('table')).toHaveCount(0);
   await page.setViewportSize(DESKTOP);
   await expect(page.getByRole('searchbox')).toHaveValue('client');
@@ -63,6 +66,9 @@ test('a long table sorts all its rows and mounts few, beside the rail', async ({
   await expect(page).toHaveURL('/visitors');
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('link', { name: 'Domains' }).click();
+  await button(page, 'Edit shop.example').click();
+  await field(page, 'Display name').fill('Not saved');
   await page.getByRole('tab', { name: 'Reports' }).click();
+  await button(page, 'Discard').click();
   await expect(heading(page, 'Reports')).toBeVisible();
 });
