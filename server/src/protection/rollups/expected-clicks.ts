@@ -40,7 +40,8 @@ const dayNumberOf = (instant: string): string =>
 
 /**
  * The offenders who were on Google's list in a period. A day counts when it began with them there. Those are the days
- * from `first_day` to `last_day`, where 1 is the day after the block.
+ * from `first_day` to `last_day`, where 1 is the day after the block. The offset has PostgreSQL work these out once for
+ * each row, and not at each use.
  */
 export const EXCLUDED_OFFENDERS = `
   select network, listed_at, ended_at, blocked_at, blocked_on, clicks_before, rotating, arrived,
@@ -50,7 +51,8 @@ export const EXCLUDED_OFFENDERS = `
          ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day
     from exclusion_periods, lateral (select ${dayNumberOf('blocked_at')} as blocked_on) block
    where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
-     and (ended_at is null or ended_at >= $start::timestamptz)`;
+     and (ended_at is null or ended_at >= $start::timestamptz)
+  offset 0`;
 
 export function bindPeriod(period: Period): Bind {
   const days = listDays({ from: addDays(period.from, -LEAD_DAYS), to: period.to });
