@@ -23,7 +23,8 @@ import { useOpenDomain } from './useOpenDomain';
 
 /** One domain at a glance: its health, fraud rate and money. A tap makes it the active one. */
 export function DomainCard({ domain, overview }: DomainRow): ReactNode {
-  const { id, hostname, displayName, verified } = domain;
+  const { id, hostname, displayName } = domain;
+  const isHeardFrom = hasTraffic(domain);
   const { t } = useTranslation();
   const { rate, money } = useFormat();
   const { active } = useDomains();
@@ -52,13 +53,13 @@ export function DomainCard({ domain, overview }: DomainRow): ReactNode {
             <Pill key={trouble} tone={toneOfTrouble(trouble)} label={t(`domains.troubles.${trouble}`)} />
           ))}
           <Pill
-            tone={verified ? 'good' : 'waiting'}
-            label={t(verified ? 'domains.verified' : 'domains.troubles.unverified')}
+            tone={isHeardFrom ? 'good' : 'waiting'}
+            label={t(isHeardFrom ? 'domains.verified' : 'domains.troubles.unverified')}
           />
           {health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
         </Inline>
-        {hasTraffic(domain) && <FigureGrid figures={figures} />}
-        {hasTraffic(domain) && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
+        {isHeardFrom && <FigureGrid figures={figures} />}
+        {isHeardFrom && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}
       </Touchable>
       <Inline gap="md" style={styles.controls}>
         <DomainControls domain={domain}>

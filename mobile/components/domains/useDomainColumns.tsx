@@ -13,6 +13,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { healthOf, type DomainRow, type DomainSort } from './domain-rows';
 import { DomainControls } from './DomainControls';
 import { HEALTH_LOOKS, toneOfTrouble } from './health-look';
+import { hasTraffic } from './has-traffic';
 
 /** More would make the row taller. The domain's Dashboard has them all. */
 const REASONS_SHOWN = 2;
@@ -47,7 +48,7 @@ export function useDomainColumns(trendDays: number | undefined): TableColumn<Dom
   function reasonsOf(row: DomainRow): PillProps[] {
     if (healthOf(row) === 'good') return [{ tone: 'good', label: t('domains.healthy') }];
     const troubles = new Set(row.overview?.troubles);
-    if (row.domain.verified) troubles.delete('unverified');
+    if (hasTraffic(row.domain)) troubles.delete('unverified');
     else troubles.add('unverified');
     const hidden = troubles.size - REASONS_SHOWN;
     return [...troubles].slice(0, REASONS_SHOWN).map((trouble, index) => ({
