@@ -46,6 +46,15 @@ export function lockDomain(db: Sequelize, id: string, transaction: Transaction):
   return domains(db).findOne({ where: { id, deletingSince: null }, lock, raw: true, transaction });
 }
 
+/** Does the work in a transaction under the domain's lock. Gives null, without it, when the domain is gone or going. */
+export function withDomainLock<Result>(
+  db: Sequelize,
+  id: string,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result | null> {
+  return db.transaction(async (transaction) => (await lockDomain(db, id, transaction)) && work(transaction));
+}
+
 /** The site keys, among these, of the domains whose lock someone holds right now. */
 export async function findLockedSites(db: Sequelize, siteKey: string[]): Promise<string[]> {
   const search = { attributes: ['siteKey'], where: { siteKey }, raw: true };

@@ -1,28 +1,19 @@
-import { Gauge, Histogram } from 'prom-client';
+import { Histogram } from 'prom-client';
 import { perServer } from '../../core/dependencies';
-import { metricsOf } from '../../core/metrics';
+import { addGauge, metricsOf } from '../../core/metrics';
 import type { Service } from '../../core/module';
 import { readUsage } from './quota';
 
 export const googleMetricsOf = perServer((deps) => {
-  const registers = [metricsOf(deps)];
-  return {
-    syncDelay: new Histogram({
-      name: 'clickweir_sync_delay_seconds',
-      help: 'Time from a block being made to Google Ads accepting its exclusion.',
-      buckets: [0.25, 0.5, 1, 2, 5, 15, 60, 600, 3600],
-      registers,
-    }),
-    quotaLeft: new Gauge({
-      name: 'clickweir_google_quota_left',
-      help: "Google Ads operations left of the installation's 24-hour quota.",
-      registers,
-      async collect() {
-        const usage = await readUsage(deps).catch(() => null);
-        this.set(usage?.left ?? NaN);
-      },
-    }),
-  };
+  const quotaLeft = async (): Promise<number> => (await readUsage(deps)).left;
+  const help = "Google Ads operations left of the installation's 24-hour quota.";
+  const syncDelay = new Histogram({
+    name: 'clickweir_sync_delay_seconds',
+    help: 'Time from a block being made to Google Ads accepting its exclusion.',
+    buckets: [0.25, 0.5, 1, 2, 5, 15, 60, 600, 3600],
+    registers: [metricsOf(deps)],
+  });
+  return { syncDelay, quotaLeft: addGauge(deps, 'clickweir_google_quota_left', help, quotaLeft) };
 });
 
 /** Shows the metrics from the start, and not only after the first block. */

@@ -87,11 +87,11 @@ export const campaignDaysQuery = (span: DaySpan): Query<typeof CampaignDayRow> =
   isReport: true,
 });
 
+export const DayRow = Type.Object({ campaign: Identified, segments, metrics });
+
 const KeywordDayRow = Type.Object({
-  campaign: Identified,
+  ...DayRow.properties,
   adGroupCriterion: Type.Optional(Sparse({ keyword: Sparse({ text: Text }) })),
-  segments,
-  metrics,
 });
 export const keywordDaysQuery = (span: DaySpan): Query<typeof KeywordDayRow> => ({
   text: `SELECT campaign.id, ad_group_criterion.keyword.text, segments.date, metrics.clicks, metrics.cost_micros FROM keyword_view ${during(span)}`,
@@ -101,11 +101,9 @@ export const keywordDaysQuery = (span: DaySpan): Query<typeof KeywordDayRow> => 
 
 export const PlacementView = Sparse({ placement: Text, placementType: Text, displayName: Text });
 const PlacementDayRow = Type.Object({
-  campaign: Identified,
+  ...DayRow.properties,
   groupPlacementView: Type.Optional(PlacementView),
   detailPlacementView: Type.Optional(PlacementView),
-  segments,
-  metrics,
 });
 // Most placements show an ad that nobody clicks, and would multiply the rows.
 const placementQuery = (view: string, conditions: string): Query<typeof PlacementDayRow> => ({

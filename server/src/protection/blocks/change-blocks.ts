@@ -16,6 +16,7 @@ const ROWS_PER_STATEMENT = 100;
 
 /** The sync columns of a block that gets all its tries again. */
 export const FRESH_TRIES = { syncReason: null, syncAttempts: 0, nextAttemptAt: null } as const;
+export const LEAVING = { ...FRESH_TRIES, syncState: 'removing' } as const;
 
 /** The domain's blocks that meet the condition and are not on their way out. */
 export function findLiveBlocks(

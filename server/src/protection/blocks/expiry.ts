@@ -1,4 +1,4 @@
-import { lockDomain } from '../../accounts/domains/model';
+import { withDomainLock } from '../../accounts/domains/model';
 import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
@@ -7,21 +7,16 @@ import { requestSync } from './request-sync';
 
 const BLOCKS_PER_BATCH = 1000;
 const HAS_ENDED = "expires_at <= $now and sync_state <> 'removing'";
+const EXPIRE = `update blocks set sync_state = 'removing', sync_reason = null where domain_id = $domainId
+  and id in (select id from blocks where domain_id = $domainId and ${HAS_ENDED} limit ${BLOCKS_PER_BATCH})`;
+const DOMAINS_WAITING = `select distinct domain_id as id from blocks where ${HAS_ENDED}`;
 
-function expireBatch(deps: Dependencies, domainId: string, now: Date): Promise<number> {
-  const { db } = deps;
-  return db.transaction(async (transaction) => {
-    if (!(await lockDomain(db, domainId, transaction))) return 0;
-    const expired = await execute(
-      db,
-      `update blocks set sync_state = 'removing', sync_reason = null
-        where domain_id = $domainId
-          and id in (select id from blocks where domain_id = $domainId and ${HAS_ENDED} limit ${BLOCKS_PER_BATCH})`,
-      { domainId, now },
-      transaction,
-    );
+/** True when more may be left. */
+function expireBatch(deps: Dependencies, domainId: string, now: Date): Promise<boolean | null> {
+  return withDomainLock(deps.db, domainId, async (transaction) => {
+    const expired = await execute(deps.db, EXPIRE, { domainId, now }, transaction);
     await requestSync(deps, [domainId], transaction);
-    return expired;
+    return expired === BLOCKS_PER_BATCH;
   });
 }
 
@@ -31,13 +26,9 @@ export const expireBlocks: Job = {
   cron: '* * * * *',
   async run(deps) {
     const now = deps.clock.now();
-    const waiting = await select<{ id: string }>(
-      deps.db,
-      `select distinct domain_id as id from blocks where ${HAS_ENDED}`,
-      { now },
-    );
+    const waiting = await select<{ id: string }>(deps.db, DOMAINS_WAITING, { now });
     const isDone = await inBatches(async () => {
-      if (waiting[0] && (await expireBatch(deps, waiting[0].id, now)) < BLOCKS_PER_BATCH) waiting.shift();
+      if (waiting[0] && !(await expireBatch(deps, waiting[0].id, now))) waiting.shift();
       return waiting.length > 0;
     });
     if (!isDone) await enqueue(deps, expireBlocks, {}, { key: 'rest' });

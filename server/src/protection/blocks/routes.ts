@@ -7,10 +7,10 @@ import { ApiError, invalidField } from '../../core/http/problem';
 import type { Handler } from '../../core/module';
 import { planManualBlocks, saveManualBlocks, type ManualOptions } from './add-manual';
 import { presentAllowlistEntry } from './allowlist-model';
-import { changeBlocks, findLiveBlocks, FRESH_TRIES, type LockedDomain } from './change-blocks';
+import { changeBlocks, findLiveBlocks, FRESH_TRIES, LEAVING, type LockedDomain } from './change-blocks';
 import { blocks, presentBlock, type BlockRow } from './model';
 import { matching } from './search';
-import { LEAVING, unblock } from './unblock';
+import { unblock } from './unblock';
 import { readValue } from './values';
 
 async function blockByHand(

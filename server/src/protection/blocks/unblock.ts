@@ -1,10 +1,8 @@
 import { map, partition } from 'lodash-es';
 import type { Dependencies } from '../../core/dependencies';
 import { forgive } from './auto/forgive';
-import { FRESH_TRIES, type LockedDomain } from './change-blocks';
+import { LEAVING, type LockedDomain } from './change-blocks';
 import { blocks, type BlockRow } from './model';
-
-export const LEAVING = { ...FRESH_TRIES, syncState: 'removing' } as const;
 
 /** Marks the blocks as `removing`. The sync deletes each once it is off the platform. */
 export async function startRemoval({ db }: Dependencies, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {

@@ -1,5 +1,6 @@
+import { type DaySpan } from '@clickweir/contract';
 import { column } from '../../core/db/column';
-import { defineModel, type RowOf } from '../../core/db/model';
+import { defineModel, type RowOf, type ValuesOf } from '../../core/db/model';
 
 export const campaigns = defineModel('campaigns', {
   domainId: column.uuid.key(),
@@ -27,23 +28,31 @@ export const campaignDays = defineModel('metric_days', {
 });
 export type CampaignDay = Omit<RowOf<typeof campaignDays>, 'domainId' | 'platform'>;
 
-export const keywordDays = defineModel('keyword_days', {
+const clickCostColumns = {
   domainId: column.uuid.key(),
-  keyword: column.text.key(),
   day: column.day.key(),
   campaignId: column.text.key(),
   clicks: column.bigint,
   costMicros: column.bigint,
-});
+};
+export type ClickCost = Omit<ValuesOf<typeof clickCostColumns>, 'domainId'>;
+
+export const keywordDays = defineModel('keyword_days', { ...clickCostColumns, keyword: column.text.key() });
 export type KeywordDay = Omit<RowOf<typeof keywordDays>, 'domainId'>;
 
 export const placementDays = defineModel('placement_days', {
-  domainId: column.uuid.key(),
+  ...clickCostColumns,
   value: column.text.key(),
-  day: column.day.key(),
-  campaignId: column.text.key(),
   name: column.text.nullable(),
-  clicks: column.bigint,
-  costMicros: column.bigint,
 });
 export type PlacementDay = Omit<RowOf<typeof placementDays>, 'domainId'>;
+
+/** All that a platform reports for the days of `span`, with one row for each key. */
+export interface Figures {
+  span: DaySpan;
+  /** Added or updated. A stored campaign that is not among them stays. */
+  campaigns: PlatformCampaign[];
+  campaignDays: CampaignDay[];
+  keywordDays?: KeywordDay[];
+  placementDays?: PlacementDay[];
+}

@@ -1,33 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import type { DaySpan } from '@clickweir/contract';
 import { chunk, map, uniqBy } from 'lodash-es';
+import { randomUUID } from 'node:crypto';
 import { Op, type Transaction } from 'sequelize';
 import { execute, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { adaptersOf } from './adapters';
 import { campaignsDiscovered, figuresChanged } from './events';
 import { figuresSinceAfter } from './fetched-days';
-import {
-  campaignDays,
-  keywordDays,
-  placementDays,
-  type CampaignDay,
-  type KeywordDay,
-  type PlacementDay,
-  type PlatformCampaign,
-} from './figure-models';
+import { campaignDays, keywordDays, placementDays, type Figures } from './figure-models';
 import { archiveKeyOf, formerAccounts } from './former-accounts';
 import { connections, lockConnection, type ConnectionRow } from './model';
-
-/** All that a platform reports for the days of `span`, with one row for each key. */
-export interface Figures {
-  span: DaySpan;
-  /** Added or updated. A stored campaign that is not among them stays. */
-  campaigns: PlatformCampaign[];
-  campaignDays: CampaignDay[];
-  keywordDays?: KeywordDay[];
-  placementDays?: PlacementDay[];
-}
 
 const ROWS_PER_STATEMENT = 5000;
 
@@ -51,16 +32,10 @@ const ADD_CAMPAIGN_DAYS = `
      set clicks = excluded.clicks, impressions = excluded.impressions, conversions = excluded.conversions,
          cost_micros = excluded.cost_micros, invalid_clicks = excluded.invalid_clicks`;
 
-const ADD_KEYWORD_DAYS = `
-  insert into keyword_days (domain_id, keyword, day, campaign_id, clicks, cost_micros)
-  select $domainId, given.*
-    from json_to_recordset($rows) as given (keyword text, day date, "campaignId" text, clicks bigint, "costMicros" bigint)`;
-
-const ADD_PLACEMENT_DAYS = `
-  insert into placement_days (domain_id, value, day, campaign_id, name, clicks, cost_micros)
-  select $domainId, given.*
-    from json_to_recordset($rows)
-           as given (value text, day date, "campaignId" text, name text, clicks bigint, "costMicros" bigint)`;
+const addClickCosts = (table: string, ...texts: string[]): string => `
+  insert into ${table} (domain_id, day, campaign_id, clicks, cost_micros, ${texts.join()})
+  select $domainId, given.* from json_to_recordset($rows)
+      as given (day date, "campaignId" text, clicks bigint, "costMicros" bigint, ${texts.map((name) => `${name} text`)})`;
 
 /**
  * Puts the figures in place of those stored for their days, and notes which days have been fetched.
@@ -93,11 +68,11 @@ export function storeFigures(deps: Dependencies, connection: ConnectionRow, figu
     await write(ADD_CAMPAIGN_DAYS, figures.campaignDays.filter(inSpan));
     if (figures.keywordDays) {
       await keywordDays(db).destroy({ where: theseDays, transaction });
-      await write(ADD_KEYWORD_DAYS, figures.keywordDays.filter(inSpan));
+      await write(addClickCosts('keyword_days', 'keyword'), figures.keywordDays.filter(inSpan));
     }
     if (figures.placementDays) {
       await placementDays(db).destroy({ where: theseDays, transaction });
-      await write(ADD_PLACEMENT_DAYS, figures.placementDays.filter(inSpan));
+      await write(addClickCosts('placement_days', 'value', 'name'), figures.placementDays.filter(inSpan));
     }
     const fetched = { lastSyncAt: clock.now(), figuresSince: figuresSinceAfter(current, span) };
     await connections(db).update(fetched, { where: { id }, transaction });

@@ -1,7 +1,7 @@
 import { map } from 'lodash-es';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { NIL } from 'uuid';
-import { lockDomain } from '../../accounts/domains/model';
+import { withDomainLock } from '../../accounts/domains/model';
 import { notifications } from '../../accounts/notifications/model';
 import { HOUR, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
@@ -57,12 +57,8 @@ export const eraseRemainingSessions: Job<VisitorKey> = {
   name: 'eraseRemainingSessions',
   queue: 'bulk',
   async run(deps, visitor) {
-    const isDone = await inBatches(() =>
-      deps.db.transaction(async (transaction) => {
-        const domain = await lockDomain(deps.db, visitor.domainId, transaction);
-        return domain !== null && eraseSomeSessions(deps, visitor, transaction);
-      }),
-    );
+    const erase = (transaction: Transaction): Promise<boolean> => eraseSomeSessions(deps, visitor, transaction);
+    const isDone = await inBatches(() => withDomainLock(deps.db, visitor.domainId, erase));
     if (!isDone) await enqueue(deps, eraseRemainingSessions, visitor);
   },
 };
@@ -85,11 +81,10 @@ async function eraseFromNotifications(
   }
 }
 
-export function eraseVisitor(deps: Dependencies, visitor: VisitorRow): Promise<void> {
+export async function eraseVisitor(deps: Dependencies, visitor: VisitorRow): Promise<void> {
   const { db } = deps;
   const { domainId, id } = visitor;
-  return db.transaction(async (transaction) => {
-    if (!(await lockDomain(db, domainId, transaction))) return;
+  await withDomainLock(db, domainId, async (transaction) => {
     await visitors(db).destroy({ where: { domainId, id }, transaction });
     await deleteUnusedPlaces(db, domainId, [visitor], transaction);
     await eraseFromSharedRecords(db, visitor, transaction);

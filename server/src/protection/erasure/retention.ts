@@ -1,9 +1,10 @@
-import { NIL } from 'uuid';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
+import { NIL } from 'uuid';
 import { domainRound } from '../../accounts/domains/domain-round';
-import { lockDomain } from '../../accounts/domains/model';
+import { withDomainLock } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
 import { execute, select } from '../../core/db/sql';
+import { retentionCutoff } from '../rollups/kept-days';
 import { conversions } from '../traffic/conversions';
 import { deleteSessions } from '../traffic/delete-sessions';
 import { sessions, type VisitorRow } from '../traffic/model';
@@ -44,14 +45,6 @@ const expireVisitors: Expiry = async (db, domainId, before, transaction) => {
   return deleted.length;
 };
 
-/** True when more may be left. */
-function deleteOldest(db: Sequelize, domainId: string, expire: Expiry, before: Date): Promise<boolean> {
-  return db.transaction(async (transaction) => {
-    if (!(await lockDomain(db, domainId, transaction))) return false;
-    return (await expire(db, domainId, before, transaction)) === ROWS_PER_BATCH;
-  });
-}
-
 /** Views have no index by time, so they are walked by id. Gives the last id seen, if there were any. */
 async function forgetViews(db: Sequelize, domainId: string, after: string, before: Date): Promise<string | undefined> {
   const onward = 'from views where domain_id = $domainId and id > $after';
@@ -68,8 +61,10 @@ async function forgetViews(db: Sequelize, domainId: string, after: string, befor
 /** Deletes the sessions, conversions and visitors that are past `RETENTION_DAYS`. The daily totals stay. */
 export const expireTraffic = domainRound<string>('expireTraffic', '20 3 * * *', async (deps, { id }, view = NIL) => {
   const { db, clock, settings } = deps;
-  const keptSince = shift(clock.now(), -settings.RETENTION_DAYS * DAY);
-  for (const expire of [expireSessions, expireConversions, expireVisitors])
-    if (await deleteOldest(db, id, expire, keptSince)) return view;
+  const keptSince = retentionCutoff(deps);
+  for (const expire of [expireSessions, expireConversions, expireVisitors]) {
+    const deleted = await withDomainLock(db, id, (transaction) => expire(db, id, keptSince, transaction));
+    if (deleted === ROWS_PER_BATCH) return view;
+  }
   return forgetViews(db, id, view, shift(clock.now(), -Math.min(VIEWS_KEPT_FOR, settings.RETENTION_DAYS * DAY)));
 });

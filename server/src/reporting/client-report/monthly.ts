@@ -2,16 +2,13 @@ import { addDays, monthUpTo, spanOfRange } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { domains, type DomainRow } from '../../accounts/domains/model';
 import { HOUR, shift } from '../../core/clock';
-import { inBatches } from '../../core/db/batches';
-import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, scheduledJob, type Job } from '../../core/jobs/job';
-import { DAYS_A_LINK_WORKS, sendMailing } from '../mailings/send';
+import { DAYS_A_LINK_WORKS, MAILS_PER_BATCH, queueMailings, sendMailing } from '../mailings/send';
 import { readClientFigures, type ClientFigures } from './figures';
 import { reportMailings, reportRecipients, type RecipientRow } from './model';
 import { writeReportLetter } from './report';
 
-const RECIPIENTS_PER_BATCH = 100;
 /** By 18:00 UTC on the first, the month is over in every zone, and its last day's prices have been fetched. */
 const SETTLING_TIME = 18 * HOUR;
 
@@ -48,30 +45,21 @@ export const sendClientReport: Job<{ recipientId: string; lastDay: string }> = {
   },
 };
 
-function queueBatch(deps: Dependencies, lastDay: string): Promise<boolean> {
-  return deps.db.transaction(async (transaction) => {
-    const due = await select<{ recipientId: string }>(
-      deps.db,
-      `insert into report_mailings (recipient_id, last_day)
-       select id, $lastDay::date from report_recipients recipient
-        where not unsubscribed and created_at < $dueAt
-          and exists (select from domains where id = recipient.domain_id and verified and deleting_since is null)
-          and not exists (select from report_mailings where recipient_id = recipient.id and last_day = $lastDay)
-        limit ${RECIPIENTS_PER_BATCH}
-           on conflict do nothing
-       returning recipient_id as "recipientId"`,
-      { lastDay, dueAt: shift(new Date(addDays(lastDay, 1)), SETTLING_TIME) },
-      transaction,
-    );
-    for (const { recipientId } of due) await enqueue(deps, sendClientReport, { recipientId, lastDay }, { transaction });
-    return due.length === RECIPIENTS_PER_BATCH;
-  });
-}
+const RECORD_MAILINGS = `
+  insert into report_mailings (recipient_id, last_day)
+  select id, $lastDay::date from report_recipients recipient
+   where not unsubscribed and created_at < $dueAt
+     and exists (select from domains where id = recipient.domain_id and verified and deleting_since is null)
+     and not exists (select from report_mailings where recipient_id = recipient.id and last_day = $lastDay)
+   limit ${MAILS_PER_BATCH}
+      on conflict do nothing
+  returning recipient_id as "recipientId", last_day as "lastDay"`;
 
 /** Runs all month, for a server that was down on the first. Nobody gets one month twice. */
 export const queueClientReports: Job = scheduledJob('queueClientReports', '17 * * * *', async (deps) => {
   const lastDay = spanOfRange('last_month', shift(deps.clock.now(), -SETTLING_TIME), 'UTC').to;
-  if (!(await inBatches(() => queueBatch(deps, lastDay))))
-    return enqueue(deps, queueClientReports, {}, { key: lastDay });
+  const dueAt = shift(new Date(addDays(lastDay, 1)), SETTLING_TIME);
+  const isDone = await queueMailings(deps, sendClientReport, RECORD_MAILINGS, { lastDay, dueAt });
+  if (!isDone) return enqueue(deps, queueClientReports, {}, { key: lastDay });
   await reportMailings(deps.db).destroy({ where: { lastDay: { [Op.lt]: addDays(lastDay, -DAYS_A_LINK_WORKS) } } });
 });

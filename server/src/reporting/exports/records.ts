@@ -1,27 +1,18 @@
-import {
-  boundsOfSpan,
-  FLAGS,
-  reasonTitle,
-  type AnswerKind,
-  type Lead,
-  type LeadAnswer,
-  type Period,
-} from '@clickweir/contract';
+import { boundsOfSpan, FLAGS, reasonTitle, type AnswerKind, type LeadAnswer, type Period } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { readInChunks } from '../../core/db/chunks';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { blocks, type BlockRow } from '../../protection/blocks/model';
+import { leads, type LeadRow } from '../../protection/leads/model';
 import { IS_AD_CLICK, SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
 import type { VisitorRow } from '../../protection/traffic/model';
 import type { Columns } from './csv';
 import { say } from './words';
 
-type ExportedVisitor = Pick<
-  VisitorRow,
-  'id' | 'ip' | 'country' | 'city' | 'isp' | 'deviceType' | 'deviceFingerprint' | 'flags'
-> &
-  Pick<VisitorRow, 'riskScore' | 'sessionCount' | 'adClicks' | 'fakeClicks' | 'firstSeen' | 'lastSeen'>;
+type VisitorFact = 'id' | 'ip' | 'country' | 'city' | 'isp' | 'deviceType' | 'deviceFingerprint' | 'flags';
+type VisitorFigure = 'riskScore' | 'sessionCount' | 'adClicks' | 'fakeClicks' | 'firstSeen' | 'lastSeen';
+type ExportedVisitor = Pick<VisitorRow, VisitorFact | VisitorFigure>;
 
 export const VISITOR_COLUMNS: Columns<ExportedVisitor> = {
   ip: ({ ip }) => ip,
@@ -96,16 +87,14 @@ export function blockChunks({ db }: Dependencies, domainId: string): AsyncGenera
   });
 }
 
-type ExportedLead = Pick<Lead, 'id' | 'formName' | 'answers' | 'fraudScore' | 'label'> & { receivedAt: Date };
-
 const CONTACT_KINDS: AnswerKind[] = ['name', 'email', 'phone'];
 
 function valuesOf(answers: LeadAnswer[], wanted: AnswerKind): string[] {
   return answers.flatMap(({ kind, values }) => (kind === wanted ? values : []));
 }
 
-export const LEAD_COLUMNS: Columns<ExportedLead> = {
-  received: ({ receivedAt }) => receivedAt,
+export const LEAD_COLUMNS: Columns<LeadRow> = {
+  received: ({ createdAt }) => createdAt,
   form: ({ formName }) => formName,
   name: ({ answers }) => valuesOf(answers, 'name').join(' '),
   email: ({ answers }) => valuesOf(answers, 'email').join(' | '),
@@ -119,17 +108,16 @@ export const LEAD_COLUMNS: Columns<ExportedLead> = {
       .join('\n'),
 };
 
-export function leadChunks({ db }: Dependencies, domainId: string, period?: Period): AsyncGenerator<ExportedLead[]> {
+export function leadChunks({ db }: Dependencies, domainId: string, period?: Period): AsyncGenerator<LeadRow[]> {
   const bounds = period && boundsOfSpan(period, period.timeZone);
-  return readInChunks<ExportedLead>((limit, last) =>
+  return readInChunks<LeadRow>((limit, last) =>
     select(
       db,
-      `select id, form_name as "formName", answers, fraud_score as "fraudScore", label, received_at as "receivedAt"
-         from leads
+      `select ${leads.columns} from leads
         where domain_id = $domainId ${bounds ? 'and received_at >= $start and received_at < $end' : ''}
               ${last ? 'and (received_at, id) < ($at, $id)' : ''}
         order by received_at desc, id desc limit $limit`,
-      { domainId, limit, at: last?.receivedAt, id: last?.id, ...bounds },
+      { domainId, limit, at: last?.createdAt, id: last?.id, ...bounds },
     ),
   );
 }

@@ -1,6 +1,7 @@
 import type { BreakdownRow, DaySpan, KeywordRow, KeywordStat } from '@clickweir/contract';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
+import { IS_CHOSEN } from '../../protection/connections/prices';
 
 export function asKeywordRow({ value, visits, ...figures }: BreakdownRow): KeywordRow {
   return { keyword: value, ...figures };
@@ -17,10 +18,8 @@ export async function withKeywordCosts(
     db,
     `select keyword, sum(cost_micros)::bigint as micros from keyword_days
       where domain_id = $domainId and keyword = any($keywords::text[]) and day between $from and $to
-        and campaign_id not in (select external_id from campaigns
-                                 where domain_id = $domainId and platform = 'google' and not chosen)
-      group by 1`,
-    { domainId, from, to, keywords: rows.map(({ value }) => value) },
+        and ${IS_CHOSEN} group by 1`,
+    { domainId, platform: 'google', from, to, keywords: rows.map(({ value }) => value) },
   );
   const costOf = new Map(costs.map(({ keyword, micros }) => [keyword, micros]));
   return rows.map((row) => ({ ...asKeywordRow(row), costMicros: costOf.get(row.value) ?? null }));

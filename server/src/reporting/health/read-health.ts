@@ -5,22 +5,7 @@ import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { isInPlan } from '../../protection/connections/ad-accounts';
 import { connections } from '../../protection/connections/model';
-import type { HealthCheck } from './check';
-import { checkRunningAlerts } from './checks/alerts';
-import { checkConnections } from './checks/connections';
-import { checkFailedBlocks } from './checks/failed-blocks';
-import { platformChecks } from './checks/platforms';
-import { checkSetup } from './checks/setup';
-import { checkWorker } from './checks/worker';
-
-const CHECKS: HealthCheck[] = [
-  checkSetup,
-  checkConnections,
-  checkRunningAlerts,
-  checkFailedBlocks,
-  checkWorker,
-  ...platformChecks,
-];
+import { CHECKS } from './checks';
 
 /** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */
 export async function readHealth(

@@ -1,6 +1,6 @@
 import { boundsOfSpan, dayOf, listDays } from '@clickweir/contract';
 import { chunk, map, max, min } from 'lodash-es';
-import { lockDomain } from '../../../accounts/domains/model';
+import { withDomainLock } from '../../../accounts/domains/model';
 import { MINUTE, shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
@@ -27,6 +27,7 @@ const LANDING_DELAY = 5 * MINUTE;
 
 const UNCONFIRMED = `from clicks where domain_id = $domainId and started_at >= $start and started_at < $end
   and gclid is not null and not confirmed`;
+const WITH_GCLIDS = `select id ${UNCONFIRMED} and gclid = any($gclids)`;
 
 const UNCONFIRMED_BLOCKS = coveringBlocks(
   'blocks.id',
@@ -48,10 +49,9 @@ async function fetchClickReport(access: AccountAccess, day: string): Promise<Cli
   return report;
 }
 
-function confirmSessions(deps: Dependencies, domainId: string, ids: string[], report: ClickReport): Promise<void> {
+function confirmSessions(deps: Dependencies, domainId: string, ids: string[], report: ClickReport): Promise<unknown> {
   const { db } = deps;
-  return db.transaction(async (transaction) => {
-    if (!(await lockDomain(db, domainId, transaction))) return;
+  return withDomainLock(db, domainId, async (transaction) => {
     const found = await sessions(db).findAll({ where: { domainId, id: ids }, raw: true, transaction });
     const changes = (await withClicks(db, found, transaction)).map((before) => ({
       before,
@@ -88,10 +88,8 @@ export async function confirmClicks(
   const { db, clock } = deps;
   // Earlier clicks are another account's, and this one's report says nothing of them.
   const ownSince = (await loadAccountHistory(db, domainId)).ends.googleLeftAt.at(-1);
-  for (const day of listDays({
-    from: dayOf(shift(since, -LANDING_DELAY), timeZone),
-    to: dayOf(clock.now(), timeZone),
-  })) {
+  const span = { from: dayOf(shift(since, -LANDING_DELAY), timeZone), to: dayOf(clock.now(), timeZone) };
+  for (const day of listDays(span)) {
     const { start, end } = boundsOfSpan({ from: day, to: day }, timeZone);
     const window = { domainId, start, end: shift(end, LANDING_DELAY) };
     const [recent] = await select(db, `select 1 ${UNCONFIRMED} and started_at >= $since limit 1`, { ...window, since });
@@ -100,10 +98,7 @@ export async function confirmClicks(
     const lookup = { domainId, since: max([start, ownSince]) ?? start, through: min([clock.now(), end]) ?? end };
     const report = await fetchClickReport(access, day);
     for (const gclids of chunk([...report.keys()], CLICKS_PER_LOOKUP)) {
-      const found = await select<{ id: string }>(db, `select id ${UNCONFIRMED} and gclid = any($gclids)`, {
-        ...window,
-        gclids,
-      });
+      const found = await select<{ id: string }>(db, WITH_GCLIDS, { ...window, gclids });
       for (const ids of chunk(map(found, 'id'), SESSIONS_PER_LOCK)) {
         await confirmSessions(deps, domainId, ids, report);
       }

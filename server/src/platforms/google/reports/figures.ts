@@ -1,10 +1,16 @@
 import type { DaySpan } from '@clickweir/contract';
+import { groupBy, map, sumBy } from 'lodash-es';
 import type { Static } from 'typebox';
 import { cleanText } from '../../../protection/collect/landing';
-import type { CampaignDay, KeywordDay, PlatformCampaign } from '../../../protection/connections/figure-models';
-import type { Figures } from '../../../protection/connections/figures';
+import type {
+  CampaignDay,
+  ClickCost,
+  Figures,
+  KeywordDay,
+  PlatformCampaign,
+} from '../../../protection/connections/figure-models';
 import type { AccountAccess } from '../access';
-import { campaignDaysQuery, campaignsQuery, keywordDaysQuery, type Campaign } from '../queries';
+import { campaignDaysQuery, campaignsQuery, keywordDaysQuery, type Campaign, type DayRow } from '../queries';
 
 /** A keyword as the collector stores it, so that both sides meet on the same text. */
 export const keywordOf = (text = ''): string => cleanText(text).toLowerCase();
@@ -15,25 +21,28 @@ function campaignOf({ id, name, status = 'UNKNOWN' }: Static<typeof Campaign>): 
   return { externalId: String(id), name: name || String(id), status };
 }
 
-/** Google has a row for each ad group and match type, which add up to the keyword's. */
-async function fetchKeywordDays(access: AccountAccess, span: DaySpan): Promise<KeywordDay[]> {
-  const sums = new Map<string, KeywordDay>();
-  for (const { campaign, adGroupCriterion, segments, metrics } of await access.search(keywordDaysQuery(span))) {
-    const keyword = keywordOf(adGroupCriterion?.keyword?.text);
-    if (!keyword) continue;
-    const key = `${campaign.id} ${segments.date} ${keyword}`;
-    const sum = sums.get(key) ?? {
-      keyword,
-      campaignId: String(campaign.id),
-      day: segments.date,
-      clicks: 0,
-      costMicros: 0,
+/** Google has a row for each ad group and match type. Those of one campaign, day and value are added up. */
+export function sumByValue<Row extends Static<typeof DayRow>>(
+  rows: Row[],
+  valueOf: (row: Row) => string | undefined,
+): { value: string; first: Row; cost: ClickCost }[] {
+  const groups = groupBy(rows.filter(valueOf), (row) => `${row.campaign.id} ${row.segments.date} ${valueOf(row)}`);
+  return map(groups, (group) => {
+    const first = group[0] as Row;
+    const sum = (name: 'clicks' | 'costMicros'): number => sumBy(group, ({ metrics }) => amount(metrics?.[name]));
+    const key = { campaignId: String(first.campaign.id), day: first.segments.date };
+    return {
+      value: valueOf(first) ?? '',
+      first,
+      cost: { ...key, clicks: sum('clicks'), costMicros: sum('costMicros') },
     };
-    sum.clicks += amount(metrics?.clicks);
-    sum.costMicros += amount(metrics?.costMicros);
-    sums.set(key, sum);
-  }
-  return [...sums.values()];
+  });
+}
+
+async function fetchKeywordDays(access: AccountAccess, span: DaySpan): Promise<KeywordDay[]> {
+  const rows = await access.search(keywordDaysQuery(span));
+  const sums = sumByValue(rows, (row) => keywordOf(row.adGroupCriterion?.keyword?.text));
+  return sums.map(({ value, cost }) => ({ keyword: value, ...cost }));
 }
 
 /** A campaign without any delivery has no rows, and is found only with `listsCampaigns`. */

@@ -7,6 +7,7 @@ import { countPlacements } from '../../../protection/placements/counts';
 import type { AccountAccess } from '../access';
 import { asGoogleFailure } from '../failure';
 import { placementDaysQuery, videoDaysQuery, type PlacementView } from '../queries';
+import { sumByValue } from './figures';
 
 /** Undefined for a row that is no single placement, such as the one in which Google gathers the small ones. */
 function valueOf({ placementType, placement = '' }: Static<typeof PlacementView>): string | undefined {
@@ -22,32 +23,19 @@ function valueOf({ placementType, placement = '' }: Static<typeof PlacementView>
   }
 }
 
-/** Google has a row for each ad group, which add up to the placement's. */
 async function fetchRows(access: AccountAccess, span: DaySpan): Promise<PlacementDay[]> {
   const groups = await access.search(placementDaysQuery(span));
   const hasVideos = groups.some((row) => row.groupPlacementView?.placementType === 'YOUTUBE_CHANNEL');
   const videos = hasVideos ? await access.search(videoDaysQuery(span)) : [];
 
-  const sums = new Map<string, PlacementDay>();
-  for (const { campaign, segments, metrics, groupPlacementView, detailPlacementView } of [...groups, ...videos]) {
-    const view = groupPlacementView ?? detailPlacementView ?? {};
-    const value = valueOf(view);
-    if (!value) continue;
-    const name = (view.placementType !== 'WEBSITE' && cleanText(view.displayName ?? '')) || null;
-    const key = `${campaign.id} ${segments.date} ${value}`;
-    const sum = sums.get(key) ?? {
-      value,
-      name,
-      campaignId: String(campaign.id),
-      day: segments.date,
-      clicks: 0,
-      costMicros: 0,
-    };
-    sum.clicks += Number(metrics?.clicks ?? 0);
-    sum.costMicros += Number(metrics?.costMicros ?? 0);
-    sums.set(key, sum);
-  }
-  return [...sums.values()];
+  const rows = [...groups, ...videos].map((row) => ({
+    ...row,
+    ...(row.groupPlacementView ?? row.detailPlacementView),
+  }));
+  return sumByValue(rows, valueOf).map(({ value, first, cost }) => {
+    const name = (first.placementType !== 'WEBSITE' && cleanText(first.displayName ?? '')) || null;
+    return { value, name, ...cost };
+  });
 }
 
 async function hasPlacements(deps: Dependencies, domainId: string): Promise<boolean> {

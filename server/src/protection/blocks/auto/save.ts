@@ -1,12 +1,14 @@
+import { groupBy, map, uniqBy } from 'lodash-es';
 import { randomUUID } from 'node:crypto';
-import { groupBy, uniqBy } from 'lodash-es';
-import type { Transaction } from 'sequelize';
+import { Op, type Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { MINUTE } from '../../../core/clock';
-import { execute, select } from '../../../core/db/sql';
+import { execute } from '../../../core/db/sql';
 import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
+import { LEAVING } from '../change-blocks';
 import { blocksAdded, type BlocksAdded } from '../events';
+import { blocks } from '../model';
 import { requestSync } from '../request-sync';
 import { blockPeriods } from './block-periods';
 import type { BlockScope } from './block-scope';
@@ -74,16 +76,10 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
 async function liftBlocks({ db }: Dependencies, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
   const uncounted: BlocksAdded[] = [];
   for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
-    const rows = await select<{ value: string; at: Date }>(
-      db,
-      `update blocks set sync_state = 'removing', sync_reason = null, sync_attempts = 0, next_attempt_at = null
-        where domain_id = $domainId and value = any($values::text[]) and source = 'auto' and sync_state <> 'removing'
-    returning value, created_at as at`,
-      { domainId, values: ofDomain.map(({ value }) => value) },
-      transaction,
-    );
+    const where = { domainId, value: map(ofDomain, 'value'), source: 'auto', syncState: { [Op.ne]: 'removing' } };
+    const [, rows] = await blocks(db).update(LEAVING, { where, returning: true, transaction });
     const withdrawn = new Set(ofDomain.filter((block) => block.withdrawn).map(({ value }) => value));
-    for (const { value, at } of rows) if (withdrawn.has(value)) uncounted.push({ domainId, at, count: -1 });
+    for (const { value, createdAt: at } of rows) if (withdrawn.has(value)) uncounted.push({ domainId, at, count: -1 });
   }
   return uncounted;
 }
@@ -112,9 +108,9 @@ export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: B
   const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.readAt ?? offence.at) }));
   await blocksAdded.publish(deps, [...counted, ...uncounted], transaction);
   const news = added.filter(({ offence: { at, readAt = at } }) => readAt - at < STILL_NEWS);
-  for (const [domainId, blocks] of Object.entries(groupBy(news, 'domainId'))) {
-    const latest = blocks.at(-1);
-    const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: blocks.length };
+  for (const [domainId, ofDomain] of Object.entries(groupBy(news, 'domainId'))) {
+    const latest = ofDomain.at(-1);
+    const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: ofDomain.length };
     await notify(deps, { domainId, kind: 'blockAdded', ...about }, transaction);
   }
   const changedDomains = new Set([...added, ...lifted].map(({ domainId }) => domainId));

@@ -1,0 +1,79 @@
+import { PLATFORMS, type Trouble } from '@clickweir/contract';
+import { compact, difference, filter, map } from 'lodash-es';
+import { Op, type WhereOptions } from 'sequelize';
+import type { DomainRow } from '../../accounts/domains/model';
+import { MINUTE, shift } from '../../core/clock';
+import type { Dependencies } from '../../core/dependencies';
+import { isAnyWorkerAlive } from '../../core/jobs/heartbeat';
+import { blocks, type BlockRow } from '../../protection/blocks/model';
+import { adaptersOf } from '../../protection/connections/adapters';
+import { findingsOf, type Finding } from '../../protection/connections/findings';
+import type { ConnectionRow } from '../../protection/connections/model';
+import { alertEpisodes } from './alert-episodes';
+import { isRecent, readLastVisit } from './last-visit';
+
+interface HealthScope {
+  domains: DomainRow[];
+  /** Their connections that have an ad account, are in the owner's plan, and are not being disconnected. */
+  connections: ConnectionRow[];
+}
+
+/** Looks at many domains at once, in a number of statements that does not grow with them. */
+export type HealthCheck = (deps: Dependencies, scope: HealthScope) => Finding[] | Promise<Finding[]>;
+
+const checkSetup: HealthCheck = (_deps, { domains }) =>
+  domains.flatMap(({ id: domainId, verified, autoBlock, proxyMisconfigured }) =>
+    compact<Finding>([
+      !verified && { domainId, trouble: 'unverified' },
+      !autoBlock && { domainId, trouble: 'autoBlockOff' },
+      proxyMisconfigured && { domainId, trouble: 'proxyMisconfigured' },
+    ]),
+  );
+
+const checkConnections: HealthCheck = (_deps, { domains, connections }) => {
+  const lapsed = connections.filter(({ status }) => status === 'expired' || status === 'revoked');
+  // Only Google excludes addresses, so a Meta account alone leaves every block waiting.
+  const withoutGoogle = difference(map(domains, 'id'), map(filter(connections, { platform: 'google' }), 'domainId'));
+  return [
+    ...findingsOf('connectionExpired', lapsed),
+    ...findingsOf('accountProblem', filter(connections, { status: 'error' })),
+    ...withoutGoogle.map((domainId): Finding => ({ domainId, trouble: 'notConnected' })),
+  ];
+};
+
+/** Alerts are checked every ten minutes, but someone who has just mended the snippet wants to know now. */
+async function isMended(deps: Dependencies, { domainId, trouble }: Finding): Promise<boolean> {
+  return trouble === 'trackerQuiet' && isRecent(deps, await readLastVisit(deps, domainId));
+}
+
+const checkAlerts: HealthCheck = async (deps, { domains }) => {
+  const episodes = await alertEpisodes(deps.db).findAll({ where: { domainId: map(domains, 'id'), holds: true } });
+  const running = episodes.map(({ domainId, kind }) => ({ domainId, trouble: kind }));
+  const mended = await Promise.all(running.map((finding) => isMended(deps, finding)));
+  return running.filter((_finding, index) => !mended[index]);
+};
+
+/** Gives the trouble to each domain that has such a block. */
+async function findByBlocks({ db }: Dependencies, trouble: Trouble, where: WhereOptions<BlockRow>): Promise<Finding[]> {
+  return findingsOf(trouble, await blocks(db).findAll({ attributes: ['domainId'], where, group: 'domainId' }));
+}
+
+const checkFailedBlocks: HealthCheck = (deps, { domains }) =>
+  findByBlocks(deps, 'syncFailed', { domainId: map(domains, 'id'), syncState: 'failed' });
+
+/** A restart of the worker takes less than this, and is no trouble. */
+const OVERDUE_AFTER = MINUTE;
+
+const checkWorker: HealthCheck = async (deps, { connections }) => {
+  const domainIds = map(filter(connections, { platform: 'google', status: 'connected' }), 'domainId');
+  if (domainIds.length === 0 || (await isAnyWorkerAlive(deps.db))) return [];
+  const createdAt = { [Op.lt]: shift(deps.clock.now(), -OVERDUE_AFTER) };
+  return findByBlocks(deps, 'workerDown', { domainId: domainIds, syncState: 'pending', syncReason: null, createdAt });
+};
+
+const platformChecks = PLATFORMS.map((platform): HealthCheck => (deps, scope) => {
+  const connections = filter(scope.connections, { platform });
+  return connections.length > 0 ? adaptersOf(deps)[platform].findTroubles(deps, connections) : [];
+});
+
+export const CHECKS = [checkSetup, checkConnections, checkAlerts, checkFailedBlocks, checkWorker, ...platformChecks];
