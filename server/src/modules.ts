@@ -1,12 +1,10 @@
 import { domainCleanupOf } from './accounts/domains/deletion';
-import { domainsModule } from './accounts/domains/module';
-import { createNotificationsModule } from './accounts/notifications/module';
+import { accountsModule } from './accounts/module';
+import { stateReadersOf } from './accounts/notifications/model';
 import { createPushClient, pushClientOf } from './accounts/notifications/push-client';
 import { proxyCheckOf } from './accounts/users/limits';
-import { accountsModule } from './accounts/users/module';
 import { systemClock } from './core/clock';
 import { connect } from './core/db/connect';
-import { databaseModule } from './core/db/module';
 import type { Dependencies } from './core/dependencies';
 import { subscriptionsOf } from './core/events';
 import { createLog } from './core/log';
@@ -31,43 +29,34 @@ import { erasureModule } from './protection/erasure/module';
 import { leadsModule } from './protection/leads/module';
 import { readLeadStates } from './protection/leads/notification-states';
 import { logsModule } from './protection/logs/module';
-import { createNetworkDirectory, addressDataOf, type NetworkDirectory } from './protection/network/directory';
+import { addressDataOf, createNetworkDirectory, type NetworkDirectory } from './protection/network/directory';
 import { networkModule } from './protection/network/module';
 import { isProxyAddress } from './protection/network/proxies';
 import { placementsModule } from './protection/placements/module';
-import { totalsModule } from './protection/rollups/module';
+import { rollupsModule } from './protection/rollups/module';
 import { closeTotals } from './protection/rollups/state';
 import { scoringModule } from './protection/scoring/module';
-import { alertsModule } from './reporting/alerts/module';
 import { clientReportModule } from './reporting/client-report/module';
-import { reportsModule } from './reporting/figures/module';
-import { healthModule } from './reporting/health/module';
 import { reportingModule } from './reporting/module';
 import { operationsModule } from './reporting/operations/module';
 
 export const modules: Module[] = [
   accountsModule,
-  alertsModule,
   blocksModule,
   clientReportModule,
   collectModule,
   connectionsModule,
   conversionsModule,
-  databaseModule,
-  domainsModule,
   reportingModule,
-  healthModule,
   leadsModule,
   logsModule,
   networkModule,
-  createNotificationsModule([readBlockStates, readLeadStates]),
   operationsModule,
   placementsModule,
   googleModule,
   metaModule,
-  reportsModule,
   scoringModule,
-  totalsModule,
+  rollupsModule,
   erasureModule,
 ];
 
@@ -89,11 +78,10 @@ export function createDependencies(settings: Settings, given: Replacements = {})
   googleClientOf.handIn(deps, createGoogleClient(settings));
   metaClientOf.handIn(deps, createMetaClient(settings));
 
-  subscriptionsOf.handIn(
-    deps,
-    modules.flatMap((module) => module.subscriptions ?? []),
-  );
+  const subscriptions = modules.flatMap((module) => module.subscriptions ?? []);
+  subscriptionsOf.handIn(deps, subscriptions);
   adaptersOf.handIn(deps, { google: googleAdapter, meta: metaAdapter });
+  stateReadersOf.handIn(deps, [readBlockStates, readLeadStates]);
   proxyCheckOf.handIn(deps, (ip) => isProxyAddress(deps, ip, addressDataOf(deps).lookup(ip)));
   domainCleanupOf.handIn(deps, {
     findLeftBehind,

@@ -66,8 +66,6 @@ const Environment = Type.Object({
 type Environment = Static<typeof Environment>;
 export type Settings = Environment & { APP_URL: string };
 
-export class SettingsError extends Error {}
-
 export function splitList(list: string): string[] {
   return list.split(/\s*,\s*/).filter(Boolean);
 }
@@ -114,7 +112,7 @@ export function readSettings(environment: Record<string, string | undefined>): S
       const name = instancePath.slice(1);
       return name ? `${name} must be ${expectation(name)}` : `${String(params.missingProperty)} is missing`;
     });
-    throw new SettingsError(`Clickweir cannot start: ${[...new Set(faults)].join('; ')}.`);
+    throw new Error(`Clickweir cannot start: ${[...new Set(faults)].join('; ')}.`);
   }
   const bare = (url: string): string => url.replace(/\/+$/, '');
   return {

@@ -1,8 +1,17 @@
 import type { Module } from '../core/module';
-import { backtestHandlers } from './backtests/routes';
+import { queueDigests, sendDigest } from './alerts/digest/jobs';
+import { unsubscribeHandlers } from './alerts/digest/unsubscribe';
+import { checkAlerts } from './alerts/episodes';
+import { rehearsalHandler } from './backtests/rehearsal';
 import { conversionExportHandlers } from './exports/conversions';
 import { exportHandlers } from './exports/routes';
+import { campaignsHandler } from './figures/campaigns';
+import { dashboardHandler } from './figures/dashboard';
+import { listHandlers } from './figures/list-routes';
+import { overviewHandler } from './figures/overview';
+import { placementsHandler } from './figures/placements';
 import { reportDaysHandler } from './figures/report-days';
+import { healthHandler } from './health/read-health';
 import { ledgerHandlers } from './ledger/routes';
 import { refundHandlers } from './refund/routes';
 import { avoidedSpendHandler } from './savings/avoided-spend';
@@ -11,14 +20,22 @@ import { visitorHandlers } from './visitors/routes';
 
 export const reportingModule: Module = {
   handlers: [
+    healthHandler,
+    dashboardHandler,
+    campaignsHandler,
+    overviewHandler,
+    placementsHandler,
     reportDaysHandler,
     savingsHandler,
     avoidedSpendHandler,
+    rehearsalHandler,
+    ...listHandlers,
     ...ledgerHandlers,
     ...refundHandlers,
     ...exportHandlers,
     ...conversionExportHandlers,
-    ...backtestHandlers,
     ...visitorHandlers,
+    ...unsubscribeHandlers,
   ],
+  jobs: [checkAlerts, queueDigests, sendDigest],
 };

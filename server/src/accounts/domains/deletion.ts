@@ -6,6 +6,7 @@ import { listShardedTables } from '../../core/db/sharded-tables';
 import { execute, select } from '../../core/db/sql';
 import { declareDependency, type Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
+import { accountClosed } from '../users/deletion';
 import { domains } from './model';
 
 /** What has to happen elsewhere before a domain's records can go. */
@@ -59,12 +60,8 @@ export const deleteDomain: Job<{ domainId: string }> = {
 
     if (!(await domainCleanupOf(deps).release(deps, domainId))) {
       const waited = clock.now().getTime() - domain.deletingSince.getTime();
-      return enqueue(
-        deps,
-        deleteDomain,
-        { domainId },
-        { key: domainId, runAt: shift(clock.now(), SECOND + waited / 10) },
-      );
+      const runAt = shift(clock.now(), SECOND + waited / 10);
+      return enqueue(deps, deleteDomain, { domainId }, { key: domainId, runAt });
     }
     if (!(await purgeRecords(db, domainId))) return enqueue(deps, deleteDomain, { domainId }, { key: domainId });
 
@@ -86,13 +83,9 @@ export async function beginDomainDeletion(
   await enqueue(deps, deleteDomain, { domainId }, { key: domainId, transaction });
 }
 
-export async function deleteDomainsOf(
-  deps: Dependencies,
-  { id: userId }: { id: string },
-  transaction: Transaction,
-): Promise<void> {
+export const deleteDomainsOfClosedAccount = accountClosed.subscribe(async (deps, { id: userId }, transaction) => {
   for (const domain of await domains(deps.db).findAll({ where: { userId }, order: ['id'], transaction })) {
     await beginDomainDeletion(deps, domain.id, transaction);
   }
   await removeUserOnceEmpty(deps.db, userId, transaction);
-}
+});

@@ -1,7 +1,8 @@
-import type { ConnectionFault, NotificationKind, Platform } from '@clickweir/contract';
+import type { Block, ConnectionFault, Lead, NotificationKind, Platform } from '@clickweir/contract';
 import type { Sequelize } from 'sequelize';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
+import { declareDependency, type Dependencies } from '../../core/dependencies';
 
 /** Something that most of a fraud spike's extra fake clicks share. A campaign goes by its name where that is known. */
 export interface SpikeDriver {
@@ -42,3 +43,13 @@ export type NotificationRow = RowOf<typeof notifications>;
 export function countUnread(db: Sequelize, userId: string): Promise<number> {
   return notifications(db).count({ where: { userId, read: false } });
 }
+
+/** The current state of the block or lead that a notification is about, so that its text stays true. */
+export interface TargetState {
+  lead?: { form: string; score: number; label: Lead['label'] };
+  syncState?: Block['syncState'];
+}
+
+/** Gives states by notification id, for the kinds that it knows. */
+export type TargetStateReader = (deps: Dependencies, rows: NotificationRow[]) => Promise<[string, TargetState][]>;
+export const stateReadersOf = declareDependency<TargetStateReader[]>("the states of notifications' targets");

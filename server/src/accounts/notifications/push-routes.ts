@@ -1,19 +1,18 @@
 import type { PushStatus } from '@clickweir/contract';
 import { MINUTE, SECOND, shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { rateLimit } from '../../core/http/rate-limit';
+import { RateLimit } from '../../core/http/rate-limit';
 import { enqueue } from '../../core/jobs/job';
 import { handle } from '../handler';
 import { signIns, thisSignIn } from '../users/sign-ins';
 import { countUnread } from './model';
-import { pushTo } from './push';
+import { checkPushReceipts, pushTo } from './push';
 import { PushUnavailable } from './push-client';
-import { checkPushReceipts } from './push-receipts';
 import { refusals } from './push-records';
 import { notificationTexts } from './texts';
 
 const TEST_RECEIPT_AFTER = 15 * SECOND;
-const testPushes = rateLimit('test-push', 10, 10 * MINUTE);
+const testPushes = new RateLimit('test-push', 10, 10 * MINUTE);
 
 async function readPushStatus({ db }: Dependencies, tokenHash: string): Promise<PushStatus> {
   const [signIn, refusal] = await Promise.all([

@@ -5,21 +5,21 @@ import { MINUTE } from '../../core/clock';
 import { declareDependency, type Dependencies } from '../../core/dependencies';
 import { clientAddress } from '../../core/http/client-address';
 import { ApiError } from '../../core/http/problem';
-import { rateLimit, type RateLimit } from '../../core/http/rate-limit';
+import { RateLimit } from '../../core/http/rate-limit';
 import type { Purpose } from './challenges';
 import { canonicalEmail } from './model';
 
 // Passwords, codes and links are counted apart, so that running out of one leaves the others.
 // A stranger's tries are counted under the stranger's network, so that they use up none of the owner's.
 const PERIOD = 15 * MINUTE;
-const passwordsFromNetwork = rateLimit('guess', 100, PERIOD);
-const passwordsAtAccount = rateLimit('guess-account', 10, PERIOD);
-const passwordsWhileSignedIn = rateLimit('guess-signed-in', 10, PERIOD);
-const codesFromNetwork = rateLimit('code', 100, PERIOD);
-const codesAtAccount = rateLimit('code-account', 10, PERIOD);
-const badLinksFromNetwork = rateLimit('link', 10, PERIOD);
-const mailsFromNetwork = rateLimit('mail', 30, PERIOD);
-const mailsToAddress = rateLimit('mail-address', 5, PERIOD);
+const passwordsFromNetwork = new RateLimit('guess', 100, PERIOD);
+const passwordsAtAccount = new RateLimit('guess-account', 10, PERIOD);
+const passwordsWhileSignedIn = new RateLimit('guess-signed-in', 10, PERIOD);
+const codesFromNetwork = new RateLimit('code', 100, PERIOD);
+const codesAtAccount = new RateLimit('code-account', 10, PERIOD);
+const badLinksFromNetwork = new RateLimit('link', 10, PERIOD);
+const mailsFromNetwork = new RateLimit('mail', 30, PERIOD);
+const mailsToAddress = new RateLimit('mail-address', 5, PERIOD);
 
 /** Runs an attempt at a secret under its limits. */
 type Guard = <Result>(attempt: () => Promise<Result>) => Promise<Result>;

@@ -3,30 +3,21 @@ import type { Request } from 'express';
 import { noticePage } from './notice-page';
 
 const en = {
-  badLink: {
-    title: 'This link does not work',
-    text: 'It may be old, or cut off. Check that you have the whole address.',
-  },
-  badUnsubscribeLink: {
-    title: 'This link does not work',
-    text: 'It may be old, or cut off. To stop the weekly digest, switch it off in Settings.',
-  },
-  serverFault: { title: 'Something went wrong', text: 'The fault is ours. Reload this page in a moment.' },
+  titles: { badLink: 'This link does not work', serverFault: 'Something went wrong' },
+  badLink: 'It may be old, or cut off. Check that you have the whole address.',
+  badUnsubscribeLink: 'It may be old, or cut off. To stop the weekly digest, switch it off in Settings.',
+  serverFault: 'The fault is ours. Reload this page in a moment.',
   appLink: 'Open Clickweir',
 };
 
 const texts: Record<Locale, typeof en> = {
   en,
   'pt-BR': {
-    badLink: {
-      title: 'Este link não funciona',
-      text: 'Ele pode ser antigo ou estar cortado. Confira se o endereço está completo.',
-    },
-    badUnsubscribeLink: {
-      title: 'Este link não funciona',
-      text: 'Ele pode ser antigo ou estar cortado. Para não receber mais o resumo semanal, desative-o em Ajustes.',
-    },
-    serverFault: { title: 'Algo deu errado', text: 'A falha é nossa. Recarregue esta página em instantes.' },
+    titles: { badLink: 'Este link não funciona', serverFault: 'Algo deu errado' },
+    badLink: 'Ele pode ser antigo ou estar cortado. Confira se o endereço está completo.',
+    badUnsubscribeLink:
+      'Ele pode ser antigo ou estar cortado. Para não receber mais o resumo semanal, desative-o em Ajustes.',
+    serverFault: 'A falha é nossa. Recarregue esta página em instantes.',
     appLink: 'Abrir o Clickweir',
   },
 };
@@ -38,6 +29,8 @@ export function errorPageFor(request: Request, { status }: Problem): string | nu
   if (!isUnsubscribing && !(isBrowsing && request.method === 'GET')) return null;
 
   const locale = request.acceptsLanguages('en', 'pt') === 'pt' ? 'pt-BR' : 'en';
-  const cause = status >= 500 ? 'serverFault' : isUnsubscribing ? 'badUnsubscribeLink' : 'badLink';
-  return noticePage({ locale, ...texts[locale][cause], appLink: texts[locale].appLink });
+  const { titles, appLink, ...causes } = texts[locale];
+  const fault = status >= 500 ? 'serverFault' : 'badLink';
+  const text = causes[fault === 'badLink' && isUnsubscribing ? 'badUnsubscribeLink' : fault];
+  return noticePage({ locale, title: titles[fault], text, appLink });
 }

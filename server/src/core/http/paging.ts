@@ -4,6 +4,9 @@ import { Type, type Static, type TSchema } from 'typebox';
 import { invalidField } from './problem';
 import { matches } from './validate';
 
+export type Page<Row> = { items: Row[]; nextCursor: string | null };
+export type PageQuery = { cursor?: string; limit?: number };
+
 /** An instant inside a cursor, exactly as `toISOString` writes it. */
 export const CursorTime = Type.String({ format: 'date-time', pattern: '^2\\d{3}-.{5}T.{6}[0-5]\\d\\.\\d{3}Z$' });
 
@@ -26,11 +29,7 @@ export function fetchLimit(limit = DEFAULT_PAGE_SIZE): number {
 }
 
 /** Cuts rows fetched with `fetchLimit` into a page, whose cursor holds the position of its last row. */
-export function toPage<Row>(
-  rows: Row[],
-  limit: number | undefined,
-  positionOf: (last: Row) => unknown,
-): { items: Row[]; nextCursor: string | null } {
+export function toPage<Row>(rows: Row[], limit: number | undefined, positionOf: (last: Row) => unknown): Page<Row> {
   const items = rows.slice(0, limit ?? DEFAULT_PAGE_SIZE);
   const last = items.at(-1);
   const hasMore = last !== undefined && rows.length > items.length;
@@ -40,10 +39,7 @@ export function toPage<Row>(
 const Offset = Type.Integer({ minimum: 0 });
 
 /** One page of a list that is held whole. */
-export function pageOfList<Row>(
-  rows: Row[],
-  { cursor, limit }: { cursor?: string; limit?: number },
-): { items: Row[]; nextCursor: string | null } {
+export function pageOfList<Row>(rows: Row[], { cursor, limit }: PageQuery): Page<Row> {
   const start = readCursor(Offset, cursor) ?? 0;
   return toPage(rows.slice(start, start + fetchLimit(limit)), limit, (last) => rows.indexOf(last) + 1);
 }
@@ -59,10 +55,10 @@ interface CreationQuery {
 
 /** One page of a model's rows in order of creation. */
 export async function pageByCreation<Row extends { id: string; createdAt: Date }>(
-  { cursor, limit }: { cursor?: string; limit?: number },
+  { cursor, limit }: PageQuery,
   direction: 'ASC' | 'DESC',
   find: (query: CreationQuery) => Promise<Row[]>,
-): Promise<{ items: Row[]; nextCursor: string | null }> {
+): Promise<Page<Row>> {
   const position = readCursor(CreationPosition, cursor);
   const [past, from] = direction === 'ASC' ? [Op.gt, Op.gte] : [Op.lt, Op.lte];
   const after = position && {

@@ -6,7 +6,7 @@ import type { Static } from 'typebox';
 import { MINUTE } from '../../core/clock';
 import { perServer, type Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
-import { isChoosable, type ReachedAccount } from '../../protection/connections/platform';
+import { isChoosable, type PlatformAdapter, type ReachedAccount } from '../../protection/connections/platform';
 import { accessAccount, callGoogle, type AccountAccess } from './access';
 import type { AccountPath } from './client';
 import { createOperation } from './exclusions/notation';
@@ -157,11 +157,7 @@ export async function checkWriteAccess(access: AccountAccess): Promise<void> {
   await rehearseChange(access);
 }
 
-export async function inspectAccount(
-  deps: Dependencies,
-  connection: ConnectionRow,
-  typedId: string,
-): Promise<ReachedAccount | AccountRefusal> {
+export const inspectAccount: PlatformAdapter['inspectAccount'] = async (deps, connection, typedId) => {
   const customerId = typedId.replace(/[\s-]/g, '');
   const path = /^\d+$/.test(customerId) && (await findPath(deps, connection, customerId));
   if (!path) return 'account_unreachable';
@@ -179,4 +175,4 @@ export async function inspectAccount(
     if (account && failure.meaning.kind === 'fault') return { ...account, fault: failure.meaning.fault };
     throw failure;
   }
-}
+};

@@ -3,13 +3,14 @@ import { Type, type Static } from 'typebox';
 import { failuresIn, GoogleFailure, Sparse, Status } from './failure';
 
 /** What an exclusion excludes. It has exactly one of these. */
-export interface Criterion {
-  ipBlock?: { ipAddress?: string };
-  placement?: { url?: string };
-  mobileApplication?: { appId?: string };
-  youtubeChannel?: { channelId?: string };
-  youtubeVideo?: { videoId?: string };
-}
+export const Criterion = Sparse({
+  ipBlock: Sparse({ ipAddress: Type.String() }),
+  placement: Sparse({ url: Type.String() }),
+  mobileApplication: Sparse({ appId: Type.String() }),
+  youtubeChannel: Sparse({ channelId: Type.String() }),
+  youtubeVideo: Sparse({ videoId: Type.String() }),
+});
+export type Criterion = Static<typeof Criterion>;
 
 export type Operation = { create: Criterion } | { remove: string };
 

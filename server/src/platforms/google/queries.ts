@@ -2,6 +2,7 @@ import type { DaySpan } from '@clickweir/contract';
 import { Type } from 'typebox';
 import type { Query } from './client';
 import { Sparse } from './failure';
+import { Criterion } from './mutate-outcomes';
 
 // Protobuf's JSON writes a 64-bit integer as text, and allows a number.
 const Int64 = Type.Union([Type.String({ pattern: '^-?\\d{1,18}$' }), Type.Integer({ minimum: -1e15, maximum: 1e15 })]);
@@ -39,34 +40,21 @@ export const clientsQuery = {
   row: Type.Object({ customerClient: Type.Object({ id: Int64, ...Sparse(accountFields).properties }) }),
 };
 
-export const exclusionsQuery = {
-  text: "SELECT customer_negative_criterion.id, customer_negative_criterion.ip_block.ip_address FROM customer_negative_criterion WHERE customer_negative_criterion.type = 'IP_BLOCK'",
-  row: Type.Object({
-    customerNegativeCriterion: Type.Object({ resourceName: Text, ipBlock: Type.Optional(Sparse({ ipAddress: Text })) }),
-  }),
-};
+const ExclusionRow = Type.Object({
+  customerNegativeCriterion: Type.Object({ resourceName: Text, ...Criterion.properties }),
+});
+export type ExclusionQuery = Query<typeof ExclusionRow>;
 
-const placementColumns = [
-  'placement.url',
-  'mobile_application.app_id',
-  'youtube_channel.channel_id',
-  'youtube_video.video_id',
-]
-  .map((field) => `customer_negative_criterion.${field}`)
-  .join(', ');
-
-export const placementExclusionsQuery = {
-  text: `SELECT customer_negative_criterion.id, ${placementColumns} FROM customer_negative_criterion WHERE customer_negative_criterion.type IN ('PLACEMENT', 'MOBILE_APPLICATION', 'YOUTUBE_CHANNEL', 'YOUTUBE_VIDEO')`,
-  row: Type.Object({
-    customerNegativeCriterion: Type.Object({
-      resourceName: Text,
-      placement: Type.Optional(Sparse({ url: Text })),
-      mobileApplication: Type.Optional(Sparse({ appId: Text })),
-      youtubeChannel: Type.Optional(Sparse({ channelId: Text })),
-      youtubeVideo: Type.Optional(Sparse({ videoId: Text })),
-    }),
-  }),
-};
+function criteriaQuery(fields: string[], types: string): ExclusionQuery {
+  const table = 'customer_negative_criterion';
+  const columns = ['id', ...fields].map((field) => `${table}.${field}`).join(', ');
+  return { text: `SELECT ${columns} FROM ${table} WHERE ${table}.type ${types}`, row: ExclusionRow };
+}
+export const exclusionsQuery = criteriaQuery(['ip_block.ip_address'], "= 'IP_BLOCK'");
+export const placementExclusionsQuery = criteriaQuery(
+  ['placement.url', 'mobile_application.app_id', 'youtube_channel.channel_id', 'youtube_video.video_id'],
+  "IN ('PLACEMENT', 'MOBILE_APPLICATION', 'YOUTUBE_CHANNEL', 'YOUTUBE_VIDEO')",
+);
 
 export const Campaign = Type.Object({ id: Int64, ...Sparse({ name: Text, status: Text }).properties });
 

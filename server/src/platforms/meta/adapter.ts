@@ -16,7 +16,7 @@ import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits } from '.
 import { adSets, pages, setups, type SetupRow } from './model';
 import { choosePages, refreshMetaPages } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
-import { findTroubles } from './troubles';
+import { findTroubles } from './status';
 
 const NEW_ACCOUNT: Partial<SetupRow> = {
   pixelId: null,

@@ -1,9 +1,7 @@
 import { planIncludes, PLANS } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
-import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
-import type { Dependencies } from '../../core/dependencies';
-import type { UnwantedVisit } from '../../protection/traffic/events';
+import { unwantedVisitsSeen, visitorErased } from '../../protection/traffic/events';
 import { exclusions, setups } from './model';
 
 const FIELDS = ['domainId', 'visitorId', 'sessionId', 'fbp', 'fbc'];
@@ -13,11 +11,7 @@ const PLANS_WITH_META = PLANS.filter((plan) => planIncludes(plan, 'meta'));
  * Queues fake or blocked visits for the exclusion audience of those domains that have protection on. A visitor holds
  * one place in the queue, so a flood cannot grow it, and each visit is sent once.
  */
-export async function noteExclusions(
-  deps: Dependencies,
-  visits: UnwantedVisit[],
-  transaction: Transaction,
-): Promise<void> {
+export const noteExclusions = unwantedVisitsSeen.subscribe(async (deps, visits, transaction) => {
   if (visits.length === 0) return;
   const latest = Object.values(keyBy(visits, ({ domainId, visitorId }) => domainId + visitorId));
   // "skip locked" passes over a connection that is being deleted, which would otherwise hold up or fail the batch.
@@ -38,14 +32,10 @@ export async function noteExclusions(
     { visits: JSON.stringify(latest, FIELDS), now: deps.clock.now(), plans: PLANS_WITH_META },
     transaction,
   );
-}
+});
 
 /** Drops what is held of a visitor whose data is being erased. */
-export async function forgetExclusion(
-  { db }: Dependencies,
-  { domainId, id: visitorId }: { domainId: string; id: string },
-  transaction: Transaction,
-): Promise<void> {
+export const forgetExclusion = visitorErased.subscribe(async ({ db }, { domainId, id: visitorId }, transaction) => {
   const setup = await setups(db).findOne({ where: { domainId }, transaction });
   if (setup) await exclusions(db).destroy({ where: { connectionId: setup.connectionId, visitorId }, transaction });
-}
+});

@@ -1,10 +1,10 @@
 import type { Module } from '../../core/module';
-import { unwantedVisitsSeen, visitorErased } from '../../protection/traffic/events';
 import { metaCommands } from './check';
 import { sendMetaEvents } from './events';
 import { forgetExclusion, noteExclusions } from './exclusions';
 import { syncMetaInsights } from './insights';
 import { fetchLeads } from './leads/deliveries';
+import { formsHandler } from './leads/forms';
 import { pollLeads, scheduleLeadPolling } from './leads/polling';
 import { webhookHandlers } from './leads/webhook';
 import { refreshMetaPages } from './pages';
@@ -13,7 +13,7 @@ import { metaHandlers } from './routes';
 import { scheduleMetaEvents, scheduleMetaSync, watchMetaTokens } from './schedule';
 
 export const metaModule: Module = {
-  handlers: [...metaHandlers, ...webhookHandlers],
+  handlers: [...metaHandlers, ...webhookHandlers, formsHandler],
   commands: metaCommands,
   jobs: [
     refreshMetaPages,
@@ -27,5 +27,5 @@ export const metaModule: Module = {
     pollLeads,
     scheduleLeadPolling,
   ],
-  subscriptions: [unwantedVisitsSeen.subscribe(noteExclusions), visitorErased.subscribe(forgetExclusion)],
+  subscriptions: [noteExclusions, forgetExclusion],
 };

@@ -5,13 +5,15 @@ import {
   type MetaStatus,
   type ProtectionState,
 } from '@clickweir/contract';
+import { keyBy, map } from 'lodash-es';
 import { Op, type Sequelize } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
+import { findingsOf, hasStaleFigures, type Finding } from '../../protection/connections/findings';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { MAX_ATTEMPTS } from './account-job';
 import { findLink, hasLiveToken, type Link } from './link';
-import { adSets, exclusions, pages, type SetupRow } from './model';
+import { adSets, exclusions, pages, setups, type SetupRow } from './model';
 
 const TERMS_PAGE = 'https://www.facebook.com/customaudiences/app/tos/?act=';
 
@@ -29,7 +31,7 @@ export async function requireLink(
 }
 
 /** Counts these connections' ad sets by state, and gives a look-up by connection. */
-export async function countAdSets(db: Sequelize, connectionIds: string[]): Promise<(id: string) => AdSetCounts> {
+async function countAdSets(db: Sequelize, connectionIds: string[]): Promise<(id: string) => AdSetCounts> {
   const groups = await adSets(db).count({ where: { connectionId: connectionIds }, group: ['connectionId', 'state'] });
   return (id) => {
     const counts = { refused: 0, removed: 0, removing: 0, pending: 0, protected: 0 };
@@ -39,7 +41,7 @@ export async function countAdSets(db: Sequelize, connectionIds: string[]): Promi
 }
 
 /** The stored state is how far the last run got. This is what is in effect. */
-export function protectionStateOf(setup: SetupRow, connection: ConnectionRow, counts: AdSetCounts): ProtectionState {
+function protectionStateOf(setup: SetupRow, connection: ConnectionRow, counts: AdSetCounts): ProtectionState {
   const { protectionState: stored, failedSyncs, eventsMessage } = setup;
   if (stored === 'off') return stored;
   if (!hasLiveToken(connection)) return 'needs_reconnect';
@@ -74,4 +76,29 @@ export async function statusOf(deps: Dependencies, domainId: string): Promise<Me
     raw: true,
   });
   return { pages: sortByName(chosen), protection: await protectionOf(deps, link) };
+}
+
+// A dead token is a trouble of its own.
+const NOT_IN_EFFECT: ProtectionState[] = ['needs_pixel', 'needs_terms', 'refused', 'unprotected', 'failed'];
+
+export async function findTroubles({ db, clock }: Dependencies, connections: ConnectionRow[]): Promise<Finding[]> {
+  const connectionId = map(connections, 'id');
+  const [closedPages, switchedOn, countsOf] = await Promise.all([
+    pages(db).findAll({ attributes: ['connectionId'], where: { connectionId, state: 'no_access' }, raw: true }),
+    setups(db).findAll({ where: { connectionId, protecting: true }, raw: true }),
+    countAdSets(db, connectionId),
+  ]);
+  const [closedPageOf, setupOf] = [keyBy(closedPages, 'connectionId'), keyBy(switchedOn, 'connectionId')];
+
+  const withoutLeads = connections.filter(({ id }) => id in closedPageOf);
+  const unprotected = connections.filter((connection) => {
+    const setup = setupOf[connection.id];
+    return setup && NOT_IN_EFFECT.includes(protectionStateOf(setup, connection, countsOf(connection.id)));
+  });
+  const stale = connections.filter((connection) => hasStaleFigures(connection, clock.now()));
+  return [
+    ...findingsOf('leadsStopped', withoutLeads),
+    ...findingsOf('metaUnprotected', unprotected),
+    ...findingsOf('figuresStale', stale),
+  ];
 }

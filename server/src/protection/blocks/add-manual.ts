@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
+import { randomUUID } from 'node:crypto';
 import { literal, Op, type Transaction } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { addressDataOf } from '../network/directory';
 import { isProxyAddress } from '../network/proxies';
-import { allowlistEntries, type AllowlistRow } from './allowlist-model';
 import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
 import { blocksAdded } from './events';
 import { flatMapInTurns } from './in-turns';
-import { blocks, type BlockRow } from './model';
+import { allowlistEntries, blocks, type AllowlistRow, type BlockRow } from './model';
 import { ValueIndex } from './value-index';
 import { networkOf } from './values';
 

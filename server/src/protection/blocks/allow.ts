@@ -3,8 +3,8 @@ import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { makeWayForAddresses } from './allow-addresses';
 import { liftBlocksCausedBy } from './allow-device';
-import { allowlistEntries, type AllowlistRow } from './allowlist-model';
 import { changeBlocks } from './change-blocks';
+import { allowlistEntries, type AllowlistRow } from './model';
 import { networkOf } from './values';
 
 /** Puts a value on the allowlist, and has the blocks make way for it. A refusal is thrown, and changes nothing. */

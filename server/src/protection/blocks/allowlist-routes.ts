@@ -3,8 +3,8 @@ import { handle } from '../../accounts/handler';
 import { clientAddress } from '../../core/http/client-address';
 import { pageByCreation } from '../../core/http/paging';
 import { allow } from './allow';
-import { allowlistEntries, presentAllowlistEntry } from './allowlist-model';
 import { changeBlocks } from './change-blocks';
+import { allowlistEntries, presentAllowlistEntry } from './model';
 import { readValue } from './values';
 
 export const allowlistHandlers = [

@@ -5,7 +5,7 @@ import { ApiError, invalidField } from '../../core/http/problem';
 import { blocksMadeBy, planManualBlocks, saveManualBlocks } from './add-manual';
 import { allow } from './allow';
 import { changeBlocks } from './change-blocks';
-import { countWaiting } from './count-waiting';
+import { countWaiting } from './request-sync';
 
 const ALLOWLIST_REFUSALS = ['allowlist_full', 'costly_split', 'no_room_to_split'] as const;
 

@@ -1,10 +1,10 @@
-import type { Block, BlockKind, BlockSource, SyncReason, SyncState } from '@clickweir/contract';
+import type { AllowlistEntry, Block, BlockKind, BlockSource, SyncReason, SyncState } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf, type ValuesOf } from '../../core/db/model';
 
 /** What a block and an allowlist entry have in common. */
-export const listedValueColumns = {
+const listedValueColumns = {
   domainId: column.uuid.key(),
   id: column.randomId,
   kind: column.text.of<BlockKind>(),
@@ -47,4 +47,14 @@ export function presentBlock(row: BlockRow): Block {
     expiresAt: row.expiresAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
   };
+}
+
+export const allowlistEntries = defineModel('allowlist_entries', {
+  ...listedValueColumns,
+  note: column.text.nullable(),
+});
+export type AllowlistRow = RowOf<typeof allowlistEntries>;
+
+export function presentAllowlistEntry({ id, domainId, kind, value, note, createdAt }: AllowlistRow): AllowlistEntry {
+  return { id, domainId, kind, value, note, createdAt: createdAt.toISOString() };
 }

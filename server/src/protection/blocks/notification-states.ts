@@ -1,5 +1,5 @@
 import { compact, find, map } from 'lodash-es';
-import type { TargetStateReader } from '../../accounts/notifications/target-state';
+import type { TargetStateReader } from '../../accounts/notifications/model';
 import { blocks } from './model';
 
 export const readBlockStates: TargetStateReader = async ({ db }, rows) => {

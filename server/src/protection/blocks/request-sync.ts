@@ -1,3 +1,4 @@
+import type { BlockValue } from '@clickweir/contract';
 import { difference } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
@@ -29,4 +30,15 @@ export async function requestSync(deps: Dependencies, domainIds: string[], trans
     unconnected = difference(unconnected, (await adapter.syncBlocks?.(deps, domainIds, transaction)) ?? []);
   }
   if (unconnected.length > 0) await settleUnconnected(deps, unconnected, transaction);
+}
+
+/** How many of these blocks get no slot on Google's list. One that is not saved yet counts as imported. */
+export async function countWaiting(
+  deps: Dependencies,
+  domainId: string,
+  blocks: BlockValue[],
+  transaction?: Transaction,
+): Promise<number> {
+  const values = blocks.filter(({ kind }) => kind !== 'device').map(({ value }) => value);
+  return (await adaptersOf(deps).google.countWaiting?.(deps, domainId, values, transaction)) ?? 0;
 }

@@ -6,7 +6,7 @@ import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
-import { rateLimit } from '../../core/http/rate-limit';
+import { RateLimit } from '../../core/http/rate-limit';
 import { scheduledJob } from '../../core/jobs/job';
 import { hashToken, randomToken } from '../../core/secrets';
 import { adapterFor, adaptersOf } from './adapters';
@@ -29,7 +29,7 @@ type ConsentRow = RowOf<typeof consents>;
 
 const STATE_LASTS = 30 * MINUTE;
 const CLAIM_LASTS = 10 * MINUTE;
-const startsByDomain = rateLimit('consent', 60, 15 * MINUTE);
+const startsByDomain = new RateLimit('consent', 60, 15 * MINUTE);
 
 type Callback = RouteQuery<'googleCallback'>;
 type Outcome = { claim: string } | { error: ConsentError };

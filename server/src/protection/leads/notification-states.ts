@@ -1,5 +1,5 @@
 import { filter, keyBy, map } from 'lodash-es';
-import type { TargetStateReader } from '../../accounts/notifications/target-state';
+import type { TargetStateReader } from '../../accounts/notifications/model';
 import { leads } from './model';
 
 export const readLeadStates: TargetStateReader = async ({ db }, rows) => {

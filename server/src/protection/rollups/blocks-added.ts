@@ -1,15 +1,9 @@
-import type { Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
-import type { Dependencies } from '../../core/dependencies';
-import type { BlocksAdded } from '../blocks/events';
+import { blocksAdded } from '../blocks/events';
 import { quarterOf } from './changes';
 
 /** Counts new IP and range blocks for the chart, which outlives them. */
-export async function recordBlocksAdded(
-  { db }: Dependencies,
-  added: readonly BlocksAdded[],
-  transaction: Transaction,
-): Promise<void> {
+export const recordBlocksAdded = blocksAdded.subscribe(async ({ db }, added, transaction) => {
   if (added.length === 0) return;
   const rows = added.map(({ domainId, at, count = 1 }) => ({ domainId, quarter: new Date(quarterOf(at)), count }));
   await execute(
@@ -22,4 +16,4 @@ export async function recordBlocksAdded(
     { rows: JSON.stringify(rows) },
     transaction,
   );
-}
+});

@@ -1,7 +1,7 @@
 import { domainChanged } from '../../accounts/domains/events';
 import type { Module } from '../../core/module';
-import { blocksAdded, exclusionsChanged } from '../blocks/events';
-import { accountChanged, campaignsDiscovered, figuresChanged } from '../connections/events';
+import { exclusionsChanged } from '../blocks/events';
+import { accountChanged, figuresChanged } from '../connections/events';
 import { recordBlocksAdded } from './blocks-added';
 import { totalsCommands } from './commands';
 import { repriceAccount, repriceDays, requestSavingsUpdate, updateSavings } from './money-days';
@@ -10,7 +10,7 @@ import { rebuildTotals, recountCrowdedCampaigns } from './rebuild';
 import { totalsSweep } from './flush';
 import { refreshReportTimeZone } from './time-zone';
 
-export const totalsModule: Module = {
+export const rollupsModule: Module = {
   jobs: [rebuildTotals, pruneTotals, repriceAccount, updateSavings],
   services: [totalsSweep],
   commands: totalsCommands,
@@ -20,9 +20,9 @@ export const totalsModule: Module = {
       if (holdout !== undefined) await requestSavingsUpdate(deps, id, transaction);
     }),
     accountChanged.subscribe((deps, { domainId }, transaction) => refreshReportTimeZone(deps, domainId, transaction)),
-    campaignsDiscovered.subscribe(recountCrowdedCampaigns),
+    recountCrowdedCampaigns,
     figuresChanged.subscribe((deps, account, transaction) => repriceDays(deps, account, transaction, account.span)),
-    blocksAdded.subscribe(recordBlocksAdded),
+    recordBlocksAdded,
     exclusionsChanged.subscribe((deps, { domainId }, transaction) => requestSavingsUpdate(deps, domainId, transaction)),
   ],
 };

@@ -1,19 +1,20 @@
-import { addDays, boundsOfSpan, dayOf, PLATFORMS, startOfDay, type Platform } from '@clickweir/contract';
+import { addDays, boundsOfSpan, dayOf, PLATFORMS, startOfDay } from '@clickweir/contract';
 import { max, min } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
+import { campaignsDiscovered } from '../connections/events';
 import { sessions } from '../traffic/model';
 import { addToTotals } from './add';
 import { countEntries, DAILY_DIMENSIONS } from './dimensions';
 import { SESSION_ENTRIES } from './entries';
-import { TAKEN_ENTRIES } from './roll-up';
+import { flushTotals } from './flush';
 import { dailyTotals, runningTotals, type RebuildState } from './model';
 import { priceDays, reviseSavings } from './money-days';
 import { pruneLists } from './prune';
-import { flushTotals } from './flush';
+import { TAKEN_ENTRIES } from './roll-up';
 import { withTotals, type HeldTotals } from './state';
 
 const ROWS_PER_STEP = 4000;
@@ -96,12 +97,9 @@ export async function beginRebuild(deps: Dependencies, domainId: string, transac
 }
 
 /** If the list of campaigns was full, the clicks of a newly discovered campaign may have been counted as OTHER_VALUES. */
-export async function recountCrowdedCampaigns(
-  deps: Dependencies,
-  { domainId, platform }: { domainId: string; platform: Platform },
-  transaction: Transaction,
-): Promise<void> {
+export const recountCrowdedCampaigns = campaignsDiscovered.subscribe(async (deps, account, transaction) => {
+  const { domainId, platform } = account;
   const wasFull = ({ state, firstKeptDay }: HeldTotals): Promise<boolean> =>
     Promise.resolve((state.lists[`${platform}Campaign`]?.fullOn ?? '') >= firstKeptDay);
   if (await withTotals(deps, domainId, wasFull, transaction)) await beginRebuild(deps, domainId, transaction);
-}
+});

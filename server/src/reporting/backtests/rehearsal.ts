@@ -1,28 +1,21 @@
-import {
-  listDays,
-  spanOfRange,
-  startOfDay,
-  type Platform,
-  type Rehearsal,
-  type RehearsalOutcome,
-} from '@clickweir/contract';
+import { listDays, spanOfRange, startOfDay, type Platform, type RehearsalOutcome } from '@clickweir/contract';
 import { sumBy } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
-import type { UserRow } from '../../accounts/users/model';
+import { handle } from '../../accounts/handler';
 import { HOUR, shift } from '../../core/clock';
 import { execute, select, type Bind } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
 import {
-  loadAccountHistory,
   ACCOUNT_INDEX_OF_CLICK,
+  loadAccountHistory,
   type AccountEnds,
 } from '../../protection/connections/former-accounts';
 import { loadPrices } from '../../protection/connections/prices';
 import { HAS_BELIEVED_CONVERSION } from '../../protection/scoring/conversion-doubts';
 import { CLICKS_WITH_SESSIONS } from '../../protection/traffic/clicks';
 
-export type Policy = Pick<DomainRow, 'fraudThreshold' | 'rules'>;
+type Policy = Pick<DomainRow, 'fraudThreshold' | 'rules'>;
 type PolicyName = 'current' | 'proposed';
 /** The devices behind the clicks, or behind the flagged ones, that converted in any visit. */
 type Buyers = 'buyers' | `${PolicyName}Buyers`;
@@ -93,17 +86,13 @@ function tallyClicks(
 }
 
 /** Judges the last 30 days' clicks by the saved policy and by a proposed one, from their stored scores. */
-export async function rehearse(
-  deps: Dependencies,
-  user: UserRow,
-  domain: DomainRow,
-  proposal: Policy,
-): Promise<Rehearsal> {
+export const rehearsalHandler = handle('rehearse', async (deps, { user, domain, body }) => {
+  const { fraudThreshold = domain.fraudThreshold, rules = domain.rules } = body;
   const span = spanOfRange('30d', deps.clock.now(), domain.reportTimeZone);
   const days = listDays(span);
   const dayStarts = days.map((day) => startOfDay(day, domain.reportTimeZone));
   const history = await loadAccountHistory(deps.db, domain.id);
-  const tallies = await tallyClicks(deps, domain, proposal, dayStarts, history.ends);
+  const tallies = await tallyClicks(deps, domain, { fraudThreshold, rules }, dayStarts, history.ends);
   const countPeople = (buyers: Buyers): number => new Set(tallies.flatMap((tally) => tally[buyers] ?? [])).size;
   const accounts = (await listAccounts(deps, [domain.id])).filter((account) => isInPlan(account, user.plan));
   const priceLists = await Promise.all(
@@ -135,4 +124,4 @@ export async function rehearse(
     current: outcomeOf('current'),
     proposed: outcomeOf('proposed'),
   };
-}
+});

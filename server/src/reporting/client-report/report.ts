@@ -1,11 +1,11 @@
-import { domainToUnicode } from 'node:url';
 import { dayOf, networkName, percentage, type Locale, type Platform } from '@clickweir/contract';
 import { compact, some, uniq } from 'lodash-es';
+import { domainToUnicode } from 'node:url';
 import type { DomainRow } from '../../accounts/domains/model';
+import { Format } from '../../core/format';
 import type { Letter } from '../../core/mail/compose';
 import { layOutChart } from '../documents/chart';
 import type { PrintablePage, Table } from '../documents/page';
-import { formatIn } from '../figures/format';
 import type { ClientFigures } from './figures';
 import { clientPage } from './page';
 import { clientTexts, PLATFORM_NAMES } from './texts';
@@ -15,7 +15,7 @@ type Tile = PrintablePage['tiles'][number];
 export const siteOf = ({ hostname }: DomainRow): string => domainToUnicode(hostname);
 
 function tilesOf({ totals: { adClicks, fakeClicks }, money }: ClientFigures, locale: Locale): Tile[] {
-  const [texts, format] = [clientTexts[locale], formatIn(locale)];
+  const [texts, format] = [clientTexts[locale], new Format(locale)];
   const amount = (label: string, micros: number | null, currency: string | null, platform?: Platform): Tile => ({
     label,
     value: format.money(micros, currency),
@@ -32,7 +32,7 @@ function tilesOf({ totals: { adClicks, fakeClicks }, money }: ClientFigures, loc
 }
 
 function tablesOf({ worst }: ClientFigures, locale: Locale): Table[] {
-  const [texts, format] = [clientTexts[locale], formatIn(locale)];
+  const [texts, format] = [clientTexts[locale], new Format(locale)];
   const wordingOf: Record<string, (value: string) => string> = {
     placements: (value) => networkName(value, locale),
     countries: format.country,
@@ -50,7 +50,7 @@ function tablesOf({ worst }: ClientFigures, locale: Locale): Table[] {
 }
 
 function actionsOf({ domain, days, totals, money: { savings } }: ClientFigures, locale: Locale): string[] {
-  const [texts, { count }] = [clientTexts[locale], formatIn(locale)];
+  const [texts, { count }] = [clientTexts[locale], new Format(locale)];
   const blocking = domain.autoBlock ? texts.automatic : texts.manual;
   return compact([
     totals.blockedIps > 0 ? texts.blocked(count(totals.blockedIps)) : texts.noneBlocked,
@@ -62,7 +62,7 @@ function actionsOf({ domain, days, totals, money: { savings } }: ClientFigures, 
 
 /** How the amounts came about, and what they leave out. */
 function smallPrintOf({ days: { period, firstDay }, money }: ClientFigures, locale: Locale): string[] {
-  const [texts, format] = [clientTexts[locale], formatIn(locale)];
+  const [texts, format] = [clientTexts[locale], new Format(locale)];
   return compact([
     money.account ? texts.method : texts.noPrices,
     money.account && money.unpricedClicks > 0 && texts.unpriced(format.count(money.unpricedClicks)),
@@ -72,7 +72,7 @@ function smallPrintOf({ days: { period, firstDay }, money }: ClientFigures, loca
 
 export function writeClientReport(figures: ClientFigures, locale: Locale, now: Date): string {
   const { domain, brand, days, totals, series } = figures;
-  const [texts, format] = [clientTexts[locale], formatIn(locale)];
+  const [texts, format] = [clientTexts[locale], new Format(locale)];
   const madeOn = texts.madeOn(format.day(dayOf(now, days.period.timeZone)));
   return clientPage({
     locale,
@@ -99,7 +99,7 @@ export function writeReportLetter(figures: ClientFigures, locale: Locale, url: s
   return {
     brand: brand.name,
     replyTo: owner.email,
-    subject: texts.subject(siteOf(domain), formatIn(locale).month(days.period.from)),
+    subject: texts.subject(siteOf(domain), new Format(locale).month(days.period.from)),
     paragraphs: [lines.join('\n'), actionsOf(figures, locale).join(' '), smallPrintOf(figures, locale).join(' ')],
     action: { label: texts.open, url },
     footer: texts.sentBy(brand.name ? `${brand.name} (${owner.email})` : owner.email),

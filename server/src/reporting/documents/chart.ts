@@ -1,5 +1,5 @@
 import { ceil, max, round } from 'lodash-es';
-import type { Format } from '../figures/format';
+import type { Format } from '../../core/format';
 
 /** The plotting area, inside a view box of 720 by 220. */
 const PLOT = { left: 60, right: 690, top: 10, bottom: 192 };

@@ -1,9 +1,10 @@
 import { listDays, networkName, reasonTitle, type Locale, type Reason } from '@clickweir/contract';
+import type { Call } from '../../accounts/handler';
 import { readInChunks } from '../../core/db/chunks';
 import type { Dependencies } from '../../core/dependencies';
 import { readClicks, type Click } from '../ledger/clicks';
 import type { ClickScope } from '../ledger/scope';
-import type { Columns } from './csv';
+import { fileName, sendCsv, type Columns } from './csv';
 import { say } from './words';
 
 type DatedClick = Click & { day: string };
@@ -11,7 +12,7 @@ type DatedClick = Click & { day: string };
 export const wordReasons = (reasons: Reason[], locale: Locale): string =>
   reasons.map(({ code, points }) => `${reasonTitle(code, locale)} (${points > 0 ? '+' : ''}${points})`).join(' | ');
 
-export const CLICK_COLUMNS: Columns<DatedClick> = {
+const CLICK_COLUMNS: Columns<DatedClick> = {
   time: ({ at }) => at,
   day: ({ day }) => day,
   platform: ({ platform }, locale) => platform && say(platform, locale),
@@ -49,4 +50,11 @@ export async function* clickChunks(deps: Dependencies, scope: ClickScope): Async
       yield clicks.map((click) => Object.assign(click, { day }));
     }
   }
+}
+
+type Download = Pick<Call<'exportClicks'>, 'user' | 'domain' | 'response'> & { query?: { locale?: Locale } };
+
+export function sendClicks(deps: Dependencies, call: Download, scope: ClickScope, ending: string): Promise<void> {
+  const [name, locale] = [fileName(call.domain, scope.period, ending), call.query?.locale ?? call.user.locale];
+  return sendCsv(call.response, { name, locale, columns: CLICK_COLUMNS, chunks: clickChunks(deps, scope) });
 }

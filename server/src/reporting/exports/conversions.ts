@@ -2,8 +2,7 @@ import { handle } from '../../accounts/handler';
 import { optionalPeriodOf } from '../../core/http/period';
 import { conversionChunks, conversionsIn } from '../../protection/conversions/read';
 import type { ConversionRow } from '../../protection/traffic/conversions';
-import { sendCsv, type Columns } from './csv';
-import { fileName } from './file-name';
+import { fileName, sendCsv, type Columns } from './csv';
 import { say } from './words';
 
 const answerTo =

@@ -1,6 +1,7 @@
-import type { Locale } from '@clickweir/contract';
+import type { DaySpan, Locale } from '@clickweir/contract';
 import type { Options } from 'csv-stringify/sync';
 import type { Response } from 'express';
+import { uniq } from 'lodash-es';
 import { sendRecords, type Cell } from '../../core/http/csv';
 import { say, type Word } from './words';
 
@@ -35,4 +36,9 @@ export function sendCsv<Row>(response: Response, { columns, locale, ...file }: C
     recordOf: (row) => cells.map((cell) => cell(row, locale)),
     dialect: dialectOf(locale),
   });
+}
+
+/** Such as `shop.example-2027-03-04-2027-03-10-clicks.csv`. */
+export function fileName({ hostname }: { hostname: string }, span: DaySpan | undefined, ending: string): string {
+  return [hostname, ...uniq(span && [span.from, span.to]), ending].join('-');
 }

@@ -2,18 +2,15 @@ import { handle } from '../../accounts/handler';
 import { optionalPeriodOf } from '../../core/http/period';
 import { flushedPeriod } from '../figures/period';
 import { scopeOf } from '../ledger/filters';
-import { CLICK_COLUMNS, clickChunks } from './clicks';
-import { sendCsv } from './csv';
-import { fileName } from './file-name';
+import { sendClicks } from './clicks';
+import { fileName, sendCsv } from './csv';
 import { KEYWORD_COLUMNS, keywordChunks } from './keywords';
 import { BLOCK_COLUMNS, blockChunks, LEAD_COLUMNS, leadChunks, VISITOR_COLUMNS, visitorChunks } from './records';
 
 export const exportHandlers = [
-  handle('exportClicks', async (deps, { user: { locale }, domain, query, response }) => {
-    const period = await flushedPeriod(deps, domain, query);
-    const name = fileName(domain, period, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
-    const chunks = clickChunks(deps, await scopeOf(deps, domain, period, query));
-    await sendCsv(response, { name, locale, columns: CLICK_COLUMNS, chunks });
+  handle('exportClicks', async (deps, { query, ...call }) => {
+    const scope = await scopeOf(deps, call.domain, await flushedPeriod(deps, call.domain, query), query);
+    await sendClicks(deps, call, scope, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
   }),
 
   handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {

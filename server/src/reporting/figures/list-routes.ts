@@ -2,7 +2,7 @@ import type { BreakdownRow, Dates, Period } from '@clickweir/contract';
 import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
-import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
+import { fetchLimit, readCursor, toPage, type Page, type PageQuery } from '../../core/http/paging';
 import { findAccount } from '../../protection/connections/ad-accounts';
 import { addUp } from '../../protection/rollups/days';
 import { ListPosition, readList, type ListRequest } from '../../protection/rollups/lists';
@@ -10,18 +10,14 @@ import { withKeywordCosts } from './keywords';
 import { flushedPeriod } from './period';
 import { readSeries } from './series';
 
-interface ListQuery extends Dates {
-  order?: 'asc' | 'desc';
-  cursor?: string;
-  limit?: number;
-}
+type ListQuery = Dates & PageQuery & { order?: 'asc' | 'desc' };
 
 async function readPage(
   deps: Dependencies,
   domain: DomainRow,
   { order, cursor, limit, ...dates }: ListQuery,
   list: Pick<ListRequest, 'dimension' | 'having' | 'sort' | 'containing'>,
-): Promise<{ period: Period; page: { items: BreakdownRow[]; nextCursor: string | null } }> {
+): Promise<{ period: Period; page: Page<BreakdownRow> }> {
   const after = readCursor(ListPosition, cursor);
   const period = await flushedPeriod(deps, domain, dates);
   const descending = order ? order === 'desc' : list.sort !== 'value';

@@ -19,7 +19,7 @@ interface HealthScope {
 }
 
 /** Looks at many domains at once, in a number of statements that does not grow with them. */
-export type HealthCheck = (deps: Dependencies, scope: HealthScope) => Finding[] | Promise<Finding[]>;
+type HealthCheck = (deps: Dependencies, scope: HealthScope) => Finding[] | Promise<Finding[]>;
 
 const checkSetup: HealthCheck = (_deps, { domains }) =>
   domains.flatMap(({ id: domainId, verified, autoBlock, proxyMisconfigured }) =>
@@ -46,7 +46,7 @@ async function isMended(deps: Dependencies, { domainId, trouble }: Finding): Pro
   return trouble === 'trackerQuiet' && isRecent(deps, await readLastVisit(deps, domainId));
 }
 
-const checkAlerts: HealthCheck = async (deps, { domains }) => {
+const checkEpisodes: HealthCheck = async (deps, { domains }) => {
   const episodes = await alertEpisodes(deps.db).findAll({ where: { domainId: map(domains, 'id'), holds: true } });
   const running = episodes.map(({ domainId, kind }) => ({ domainId, trouble: kind }));
   const mended = await Promise.all(running.map((finding) => isMended(deps, finding)));
@@ -76,4 +76,4 @@ const platformChecks = PLATFORMS.map((platform): HealthCheck => (deps, scope) =>
   return connections.length > 0 ? adaptersOf(deps)[platform].findTroubles(deps, connections) : [];
 });
 
-export const CHECKS = [checkSetup, checkConnections, checkAlerts, checkFailedBlocks, checkWorker, ...platformChecks];
+export const CHECKS = [checkSetup, checkConnections, checkEpisodes, checkFailedBlocks, checkWorker, ...platformChecks];

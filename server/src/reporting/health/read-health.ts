@@ -2,10 +2,12 @@ import { severityOf, TROUBLES, type DomainHealth, type Plan } from '@clickweir/c
 import { groupBy, map } from 'lodash-es';
 import { Op } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
+import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
 import { isInPlan } from '../../protection/connections/ad-accounts';
 import { connections } from '../../protection/connections/model';
 import { CHECKS } from './checks';
+import { readLastVisit } from './last-visit';
 
 /** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */
 export async function readHealth(
@@ -27,3 +29,8 @@ export async function readHealth(
     return { health: troubles[0] ? severityOf(troubles[0]) : 'good', troubles };
   };
 }
+
+export const healthHandler = handle('getDomainHealth', async (deps, { user, domain }) => {
+  const [healthOf, lastVisit] = await Promise.all([readHealth(deps, user, [domain]), readLastVisit(deps, domain.id)]);
+  return { ...healthOf(domain.id), lastVisitAt: lastVisit?.toISOString() ?? null };
+});

@@ -1,3 +1,5 @@
+import { withMaintenanceConnection } from '../../core/db/connect';
+import { distribute } from '../../core/db/distribute';
 import type { Module } from '../../core/module';
 import { examine } from './doctor';
 import { housekeeping } from './housekeeping';
@@ -25,6 +27,15 @@ export const operationsModule: Module = {
       .action(() =>
         withDependencies(async (deps) =>
           console.log(`Encrypted ${await resealTokens(deps)} stored tokens with SECRET_KEY.`),
+        ),
+      );
+
+    program
+      .command('db:distribute')
+      .description('shard the traffic tables by domain, on a Citus coordinator')
+      .action(() =>
+        withDependencies(({ settings }) =>
+          withMaintenanceConnection(settings.DATABASE_URL, (db) => distribute(db, console.log)),
         ),
       );
   },

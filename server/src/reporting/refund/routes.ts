@@ -1,11 +1,12 @@
 import { handle } from '../../accounts/handler';
-import { CLICK_COLUMNS, clickChunks } from '../exports/clicks';
-import { sendCsv } from '../exports/csv';
-import { fileName } from '../exports/file-name';
+import { sendClicks } from '../exports/clicks';
+import { fileName } from '../exports/csv';
+import { requireVisitor } from '../visitors/detail';
 import { findClaim } from './claim';
 import { readRefundPack } from './pack';
 import { writeRefundSummary } from './summary';
-import { visitorEvidenceHandlers } from './visitor/routes';
+import { scopeOfVisitor } from './visitor/clicks';
+import { writeEvidenceSheet } from './visitor/sheet';
 
 export const refundHandlers = [
   handle('getRefundPack', async (deps, { domain, query }) => {
@@ -19,15 +20,20 @@ export const refundHandlers = [
     response.attachment(fileName(domain, claim.period, 'refund-summary.html')).send(page);
   }),
 
-  handle('exportRefundClicks', async (deps, { user, domain, query, response }) => {
-    const { period, clicks } = await findClaim(deps, domain, query);
-    await sendCsv(response, {
-      name: fileName(domain, period, 'refund-clicks.csv'),
-      locale: query.locale ?? user.locale,
-      columns: CLICK_COLUMNS,
-      chunks: clickChunks(deps, { domainId: domain.id, period, conditions: [clicks] }),
-    });
+  handle('exportRefundClicks', async (deps, call) => {
+    const { period, clicks } = await findClaim(deps, call.domain, call.query);
+    await sendClicks(deps, call, { domainId: call.domain.id, period, conditions: [clicks] }, 'refund-clicks.csv');
   }),
 
-  ...visitorEvidenceHandlers,
+  handle('exportVisitorEvidence', async (deps, { user, domain, params, query, response }) => {
+    const visitor = await requireVisitor(deps.db, domain.id, params.id);
+    const scope = await scopeOfVisitor(deps, domain, visitor);
+    const page = await writeEvidenceSheet(deps, { domain, visitor, scope, locale: query.locale ?? user.locale });
+    response.attachment(fileName(domain, scope.period, 'visitor-evidence.html')).send(page);
+  }),
+
+  handle('exportVisitorClicks', async (deps, call) => {
+    const visitor = await requireVisitor(deps.db, call.domain.id, call.params.id);
+    await sendClicks(deps, call, await scopeOfVisitor(deps, call.domain, visitor), 'visitor-clicks.csv');
+  }),
 ];

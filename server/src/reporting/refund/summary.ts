@@ -1,11 +1,11 @@
-import { domainToUnicode } from 'node:url';
 import { dayOf, reasonTitle, type Locale, type RefundPack } from '@clickweir/contract';
 import { compact, orderBy } from 'lodash-es';
+import { domainToUnicode } from 'node:url';
 import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
+import { Format } from '../../core/format';
 import { layOutChart } from '../documents/chart';
 import type { Table } from '../documents/page';
-import { formatIn } from '../figures/format';
 import type { Claim } from './claim';
 import { readFindings, type Findings } from './findings';
 import { claimedClicks, readRefundPack, type AffectedCampaign } from './pack';
@@ -16,7 +16,7 @@ const costOf = ({ fakeSpendMicros, deniedMicros }: RefundPack | AffectedCampaign
   fakeSpendMicros === null || deniedMicros === null ? null : fakeSpendMicros + deniedMicros;
 
 function campaignTable(campaigns: AffectedCampaign[], pack: RefundPack, locale: Locale): Table {
-  const [texts, format] = [refundTexts[locale], formatIn(locale)];
+  const [texts, format] = [refundTexts[locale], new Format(locale)];
   const isPriced = costOf(pack) !== null;
   return {
     headings: [texts.campaigns, texts.claimedClicks, texts.cost],
@@ -29,7 +29,7 @@ function campaignTable(campaigns: AffectedCampaign[], pack: RefundPack, locale: 
 }
 
 function findingTables(findings: Findings, locale: Locale): Table[] {
-  const [texts, { count }] = [refundTexts[locale], formatIn(locale)];
+  const [texts, { count }] = [refundTexts[locale], new Format(locale)];
   return (['keywords', 'placements', 'addresses', 'reasons'] as const).map((list) => {
     const found = findings[list];
     const outOf = found[0]?.outOf ?? 0;
@@ -47,7 +47,7 @@ function findingTables(findings: Findings, locale: Locale): Table[] {
 
 /** The paragraph for the user to paste into Google's form. */
 function explain(site: string, pack: RefundPack, findings: Findings, locale: Locale): string {
-  const [texts, format] = [refundTexts[locale], formatIn(locale)];
+  const [texts, format] = [refundTexts[locale], new Format(locale)];
   if (claimedClicks(pack) === 0) return texts.nothingFound;
   const signs = findings.reasons.slice(0, 3).map(({ value }) => reasonTitle(value, locale));
   const sentences = [
@@ -77,7 +77,7 @@ export async function writeRefundSummary(
   const site = domainToUnicode(domain.hostname);
   const { pack, campaigns } = await readRefundPack(deps, claim);
   const findings = await readFindings(deps, claim);
-  const [texts, format] = [refundTexts[locale], formatIn(locale)];
+  const [texts, format] = [refundTexts[locale], new Format(locale)];
   const customerId = pack.customerId?.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1-$2-$3');
   const tables = [campaignTable(campaigns, pack, locale), ...findingTables(findings, locale)];
   return summaryPage({

@@ -3,10 +3,9 @@ import type { Sequelize } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
+import { fetchLimit, readCursor, toPage, type PageQuery } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
-import { allowlistEntries, presentAllowlistEntry } from '../../protection/blocks/allowlist-model';
-import { blocks, presentBlock } from '../../protection/blocks/model';
+import { allowlistEntries, blocks, presentAllowlistEntry, presentBlock } from '../../protection/blocks/model';
 import { withClicks } from '../../protection/traffic/clicks';
 import { COVERS_VISITOR } from '../../protection/traffic/coverage';
 import { sessions, type SessionRow, type VisitorRow } from '../../protection/traffic/model';
@@ -24,7 +23,7 @@ export async function requireVisitor(db: Sequelize, domainId: string, id: string
 export async function pageSessions(
   db: Sequelize,
   { domainId, id: visitorId }: VisitorRow,
-  { cursor, limit }: { cursor?: string; limit?: number } = {},
+  { cursor, limit }: PageQuery = {},
 ): Promise<RouteResponse<'listVisitorSessions'>> {
   const rows = await select<SessionRow>(
     db,

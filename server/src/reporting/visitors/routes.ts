@@ -2,9 +2,8 @@ import { handle } from '../../accounts/handler';
 import { toPage } from '../../core/http/paging';
 import { eraseVisitor } from '../../protection/erasure/erase-visitor';
 import { describeVisitor, pageSessions, requireVisitor } from './detail';
-import { presentVisitor } from './present';
+import { presentVisitor, withBlocks } from './present';
 import { findVisitors } from './search';
-import { withBlocks } from './with-blocks';
 
 export const visitorHandlers = [
   handle('listVisitors', async ({ db }, { domain, query }) => {

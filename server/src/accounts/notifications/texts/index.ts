@@ -1,8 +1,8 @@
-import { domainToUnicode } from 'node:url';
 import { reasonTitle, type Locale } from '@clickweir/contract';
 import { truncate } from 'lodash-es';
-import type { NotificationRow, SpikeDriver } from '../model';
-import type { TargetState } from '../target-state';
+import { domainToUnicode } from 'node:url';
+import { Format } from '../../../core/format';
+import type { NotificationRow, SpikeDriver, TargetState } from '../model';
 import { en } from './en';
 import { ptBR } from './pt-BR';
 import type { Facts, NotificationTexts } from './wording';
@@ -13,9 +13,7 @@ function wordDrivers(drivers: SpikeDriver[], locale: Locale): Pick<Facts, 'sourc
   const sources = drivers.flatMap(({ kind, value }) => {
     if (kind === 'reason') return [];
     const name =
-      kind === 'country'
-        ? new Intl.DisplayNames(locale, { type: 'region' }).of(value)
-        : `“${truncate(value, { length: 60, omission: '…' })}”`;
+      kind === 'country' ? new Format(locale).country(value) : `“${truncate(value, { length: 60, omission: '…' })}”`;
     return `${notificationTexts[locale].sourceKinds[kind]} ${name}`;
   });
   const reason = drivers.find(({ kind }) => kind === 'reason');
@@ -33,8 +31,8 @@ export function wordNotification(
 ): { title: string; body: string } {
   const { wordings, causes } = notificationTexts[locale];
   const { day, fault } = details;
-  const percent = (rate?: number): string =>
-    rate === undefined ? '' : (rate / 100).toLocaleString(locale, { style: 'percent', minimumFractionDigits: 1 });
+  const { fraudRate, shortDay } = new Format(locale);
+  const percent = (rate?: number): string => (rate === undefined ? '' : fraudRate(rate));
   const [title, body] = wordings[kind]({
     lead,
     none: count === 0,
@@ -47,7 +45,7 @@ export function wordNotification(
     platform: details.platform === 'meta' ? 'Meta Ads' : 'Google Ads',
     account: details.account ?? '',
     cause: (fault && causes[fault]) ?? '',
-    day: day ? new Date(day).toLocaleDateString(locale, { day: 'numeric', month: 'short', timeZone: 'UTC' }) : '',
+    day: day ? shortDay(day) : '',
     rate: percent(details.rate),
     usualRate: percent(details.usualRate),
     ...wordDrivers(details.drivers ?? [], locale),

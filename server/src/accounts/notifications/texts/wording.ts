@@ -1,6 +1,5 @@
 import type { ConnectionFault, NotificationKind } from '@clickweir/contract';
-import type { SpikeDriver } from '../model';
-import type { TargetState } from '../target-state';
+import type { SpikeDriver, TargetState } from '../model';
 
 /** A notification's details, written out in the reader's language. */
 export interface Facts extends Pick<TargetState, 'lead'> {

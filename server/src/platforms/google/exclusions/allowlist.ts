@@ -1,7 +1,7 @@
 import type { BlockValue } from '@clickweir/contract';
 import { map } from 'lodash-es';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
-import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
+import { allowlistEntries } from '../../../protection/blocks/model';
 import { ValueIndex } from '../../../protection/blocks/value-index';
 import { rangeWithout } from '../../../protection/blocks/values';
 import { connections } from '../../../protection/connections/model';

@@ -7,6 +7,7 @@ import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-per
 import { requestSync, SYNCED_TABLES } from '../../../protection/blocks/request-sync';
 import { reportLeftBehind } from '../../../protection/connections/left-behind';
 import { lockConnection, type ConnectionRow } from '../../../protection/connections/model';
+import type { PlatformAdapter } from '../../../protection/connections/platform';
 import { finishDisconnect } from '../../../protection/connections/release';
 import { accessAccount, clientOf, markIfBroken, refreshTokenOf } from '../access';
 import { checkWriteAccess } from '../accounts';
@@ -34,12 +35,8 @@ async function endLink(deps: Dependencies, link: Link, transaction: Transaction)
   const { domainIds, workingIds } = await domainsOnAccount(db, customerId, transaction);
   const stillLeaving = (await links(db).count({ where: { customerId }, transaction })) - domainIds.length;
   if (workingIds.length > 0 || stillLeaving > 0) return;
-  await reportLeftBehind(
-    deps,
-    connection.domainId,
-    { platform: 'google', externalAccountId: customerId, entries },
-    transaction,
-  );
+  const leftBehind = { platform: 'google', externalAccountId: customerId, entries } as const;
+  await reportLeftBehind(deps, connection.domainId, leftBehind, transaction);
 }
 
 /** Ends a link that has taken our entries off its account, or never can. Another domain there takes up what is left. */
@@ -106,11 +103,7 @@ export async function resetBlocks(
   await recordExclusionPeriods(deps, [domainId], transaction);
 }
 
-export async function forgetConnection(
-  deps: Dependencies,
-  { id, domainId }: ConnectionRow,
-  transaction: Transaction,
-): Promise<void> {
+export const forgetConnection: PlatformAdapter['forget'] = async (deps, { id, domainId }, transaction) => {
   const keys = await links(deps.db).findAll({ where: { connectionId: id }, order: ['customerId'], transaction });
   for (const key of keys) {
     const link = await findLink(deps.db, key, transaction);
@@ -118,4 +111,4 @@ export async function forgetConnection(
   }
   await resetBlocks(deps, domainId, null, transaction);
   await requestSync(deps, [domainId], transaction);
-}
+};

@@ -1,8 +1,7 @@
 import { parsePlacement, placementOf, type NotificationKind, type PlacementKind } from '@clickweir/contract';
 import type { SYNCED_TABLES } from '../../../protection/blocks/request-sync';
-import type { AccountAccess } from '../access';
 import type { Criterion, Operation } from '../mutate-outcomes';
-import { exclusionsQuery, placementExclusionsQuery } from '../queries';
+import { exclusionsQuery, placementExclusionsQuery, type ExclusionQuery } from '../queries';
 import type { EntryRow, ListedEntry } from './entries';
 import { createOperation, rangesOf, valueOfEntry, valuesHeldBy } from './notation';
 
@@ -16,7 +15,8 @@ export interface ListKind {
   notices: Record<'syncFailed' | 'removalFailed' | 'stillExcluded', NotificationKind>;
   /** Its slots are so few that the user is shown who holds them, and is told when they run out. */
   isScarce: boolean;
-  search(access: AccountAccess): Promise<ListedEntry[]>;
+  query: ExclusionQuery;
+  readValue(criterion: Criterion): string | undefined;
   createOperation(value: string): Operation;
   /** Those of the values that these entries keep excluded. */
   heldBy(entries: ListedEntry[], values: string[]): { value: string }[];
@@ -28,18 +28,10 @@ export const ADDRESSES: ListKind = {
   target: 'id',
   notices: { syncFailed: 'syncFailed', removalFailed: 'removalFailed', stillExcluded: 'stillExcluded' },
   isScarce: true,
-  async search(access) {
-    const criteria = (await access.search(exclusionsQuery)).map((row) => row.customerNegativeCriterion);
-    return criteria.flatMap(({ resourceName, ipBlock }) =>
-      ipBlock?.ipAddress ? { resourceName, value: valueOfEntry(ipBlock.ipAddress) } : [],
-    );
-  },
+  query: exclusionsQuery,
+  readValue: ({ ipBlock }) => ipBlock?.ipAddress && valueOfEntry(ipBlock.ipAddress),
   createOperation,
-  heldBy: (entries, values) =>
-    valuesHeldBy(
-      entries,
-      values.flatMap((value) => rangesOf({ value })),
-    ),
+  heldBy: (entries, values) => valuesHeldBy(entries, values.flatMap(rangesOf)),
 };
 
 const CRITERIA: Record<PlacementKind, (id: string) => Criterion> = {
@@ -48,19 +40,6 @@ const CRITERIA: Record<PlacementKind, (id: string) => Criterion> = {
   channel: (channelId) => ({ youtubeChannel: { channelId } }),
   video: (videoId) => ({ youtubeVideo: { videoId } }),
 };
-
-function valueOfCriterion({
-  placement,
-  mobileApplication,
-  youtubeChannel,
-  youtubeVideo,
-}: Criterion): string | undefined {
-  if (mobileApplication?.appId) return placementOf('app', mobileApplication.appId).value;
-  if (youtubeChannel?.channelId) return placementOf('channel', youtubeChannel.channelId).value;
-  if (youtubeVideo?.videoId) return placementOf('video', youtubeVideo.videoId).value;
-  // Google may have rewritten the address.
-  return placement?.url && (parsePlacement(placement.url)?.value ?? placement.url);
-}
 
 export const PLACEMENTS: ListKind = {
   name: 'placements',
@@ -72,11 +51,13 @@ export const PLACEMENTS: ListKind = {
     stillExcluded: 'placementStillExcluded',
   },
   isScarce: false,
-  async search(access) {
-    return (await access.search(placementExclusionsQuery)).flatMap(({ customerNegativeCriterion: criterion }) => {
-      const value = valueOfCriterion(criterion);
-      return value ? { resourceName: criterion.resourceName, value } : [];
-    });
+  query: placementExclusionsQuery,
+  readValue({ placement, mobileApplication, youtubeChannel, youtubeVideo }) {
+    if (mobileApplication?.appId) return placementOf('app', mobileApplication.appId).value;
+    if (youtubeChannel?.channelId) return placementOf('channel', youtubeChannel.channelId).value;
+    if (youtubeVideo?.videoId) return placementOf('video', youtubeVideo.videoId).value;
+    // Google may have rewritten the address.
+    return placement?.url && (parsePlacement(placement.url)?.value ?? placement.url);
   },
   createOperation(value) {
     const { kind, id } = parsePlacement(value) ?? placementOf('site', value);

@@ -20,12 +20,17 @@ export async function fetchEntries(
   access: AccountAccess,
   { kind, lastSeen, records }: Pick<Demand, 'kind' | 'lastSeen' | 'records'>,
 ): Promise<ListedEntry[]> {
-  const found = await kind.search(access);
+  const search = async (): Promise<ListedEntry[]> =>
+    (await access.search(kind.query)).flatMap(({ customerNegativeCriterion: criterion }) => {
+      const value = kind.readValue(criterion);
+      return value ? { resourceName: criterion.resourceName, value } : [];
+    });
+  const found = await search();
   const expectsSome = lastSeen.foreignEntries > 0 || records.some(({ listed, sentAt }) => listed || sentAt);
   if (found.length > 0 || !expectsSome) return found;
   // An empty list looks just like a senseless answer, so Google first has to give a row that it must have.
   await readCustomer(access);
-  return kind.search(access);
+  return search();
 }
 
 /** An account's exclusion list as Google has it, kept in step with our record of which entries are ours. */
@@ -116,13 +121,8 @@ export class ExclusionList {
 
   async create(values: string[]): Promise<Failures> {
     const { kind } = this.demand;
-    const blank = {
-      customerId: this.access.customerId,
-      list: kind.name,
-      resourceName: null,
-      listed: false,
-      sentAt: null,
-    };
+    const { customerId } = this.access;
+    const blank = { customerId, list: kind.name, resourceName: null, listed: false, sentAt: null };
     const before = values.map((value) => this.records.get(value) ?? { ...blank, value });
     await this.record(before.map((record) => ({ ...record, sentAt: this.deps.clock.now() })));
 

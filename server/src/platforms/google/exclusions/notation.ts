@@ -16,17 +16,17 @@ export function valueOfEntry(ipAddress: string): string {
 }
 
 /** None for an entry in a notation that we cannot read. */
-export function rangesOf({ value }: { value: string }): BlockValue[] {
+export function rangesOf(value: string): BlockValue[] {
   return ipaddr.isValid(value) || ipaddr.isValidCIDR(value) ? [{ kind: 'range', value }] : [];
 }
 
 export function entriesOverlapping<Entry extends ListedEntry>(entries: Entry[], values: BlockValue[]): Entry[] {
   const index = new ValueIndex(values);
-  return entries.filter((entry) => rangesOf(entry).some((range) => index.overlapping(range)));
+  return entries.filter((entry) => rangesOf(entry.value).some((range) => index.overlapping(range)));
 }
 
 export function valuesHeldBy<Value extends BlockValue>(entries: ListedEntry[], values: Value[]): Value[] {
   if (values.length === 0) return [];
-  const index = new ValueIndex(entries.flatMap(rangesOf));
+  const index = new ValueIndex(entries.flatMap(({ value }) => rangesOf(value)));
   return values.filter((value) => index.holding(value));
 }

@@ -1,10 +1,9 @@
 import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { difference, intersection, map } from 'lodash-es';
-import type { Transaction } from 'sequelize';
 import { handle } from '../../../accounts/handler';
-import type { Dependencies } from '../../../core/dependencies';
 import { blocks } from '../../../protection/blocks/model';
 import { connections } from '../../../protection/connections/model';
+import type { PlatformAdapter } from '../../../protection/connections/platform';
 import { findLinkOfDomain } from '../links';
 import { allotSlots, type Want } from './allot';
 import { storedClaims } from './claims';
@@ -12,12 +11,7 @@ import { loadDemand } from './demand';
 import { capacityOf, findEntries, lists } from './entries';
 
 /** How many of an import's addresses and ranges get no slot, whether they are saved yet or not. */
-export async function countWaiting(
-  deps: Dependencies,
-  domainId: string,
-  values: string[],
-  transaction?: Transaction,
-): Promise<number> {
+export const countWaiting: PlatformAdapter['countWaiting'] = async (deps, domainId, values, transaction) => {
   const link = await findLinkOfDomain(deps.db, domainId, transaction);
   if (!link) return 0;
   const demand = await loadDemand(deps, link, transaction);
@@ -32,7 +26,7 @@ export async function countWaiting(
   );
   const { withoutSlot } = allotSlots({ ...claims, wants: [...saved, ...unsaved] });
   return intersection(values, map(withoutSlot, 'value')).length;
-}
+};
 
 const NO_SLOTS = {
   ...EXCLUSION_SLOTS,

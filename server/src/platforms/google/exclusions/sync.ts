@@ -1,11 +1,11 @@
 import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
 import { isEmpty, map } from 'lodash-es';
-import type { Transaction } from 'sequelize';
 import { shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job, type Timing } from '../../../core/jobs/job';
 import { requestSync } from '../../../protection/blocks/request-sync';
+import type { PlatformAdapter } from '../../../protection/connections/platform';
 import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
 import { domainsOnAccount, findLink, keyOf, STAYING_LINKS, updateLink, type Link, type LinkKey } from '../links';
@@ -163,11 +163,7 @@ export function requestLinkSync(deps: Dependencies, link: LinkKey, options: Timi
   return enqueue(deps, syncExclusions, keyOf(link), { ...options, key, serial: `exclusions:${link.customerId}` });
 }
 
-export async function requestDomainSync(
-  deps: Dependencies,
-  domainIds: string[],
-  transaction?: Transaction,
-): Promise<string[]> {
+export const requestDomainSync: PlatformAdapter['syncBlocks'] = async (deps, domainIds, transaction) => {
   const linked = await select<LinkKey & { domainId: string }>(
     deps.db,
     `select connection_id as "connectionId", customer_id as "customerId", domain_id as "domainId"
@@ -177,4 +173,4 @@ export async function requestDomainSync(
   );
   for (const link of linked) await requestLinkSync(deps, link, { transaction });
   return linked.map(({ domainId }) => domainId);
-}
+};

@@ -1,17 +1,16 @@
-import type { AddressCheck, BlockValue, CoveringExclusion, RouteQuery } from '@clickweir/contract';
+import type { AddressCheck, BlockValue, CoveringExclusion } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import { col, fn, Op, where } from 'sequelize';
+import { handle } from '../../../accounts/handler';
 import type { Dependencies } from '../../../core/dependencies';
 import { ApiError } from '../../../core/http/problem';
-import { allowlistEntries, presentAllowlistEntry } from '../../../protection/blocks/allowlist-model';
 import { exclusionPeriods } from '../../../protection/blocks/exclusion-periods';
-import { blocks, presentBlock } from '../../../protection/blocks/model';
+import { allowlistEntries, blocks, presentAllowlistEntry, presentBlock } from '../../../protection/blocks/model';
 import { readPastedValue } from '../../../protection/blocks/pasted-value';
 import { overlapping } from '../../../protection/blocks/search';
 import { entriesOverlapping, valuesHeldBy } from '../exclusions/notation';
 import { findLinkOfDomain } from '../links';
-import { lookAtList } from './look';
-import type { Entry } from './read';
+import { lookAtList, type Entry } from './read';
 
 /** More than a /24 has addresses. Only an IPv6 range can hold more blocks. */
 const MOST_BLOCKS = 300;
@@ -54,15 +53,11 @@ function verdictOn(
   return isBlocked ? 'waiting' : 'clear';
 }
 
-export async function checkAddress(
-  deps: Dependencies,
-  domainId: string,
-  { address, stored }: RouteQuery<'checkAddress'>,
-): Promise<AddressCheck> {
+export const checkAddressHandler = handle('checkAddress', async (deps, { domain: { id: domainId }, query }) => {
   const { db } = deps;
-  const checked = readPastedValue('address', address);
+  const checked = readPastedValue('address', query.address);
   const { value } = checked;
-  const { entries, ...reading } = await readList(deps, domainId, !stored);
+  const { entries, ...reading } = await readList(deps, domainId, !query.stored);
   const covering = entriesOverlapping(entries, [checked]);
   const own = await blocks(db).findAll({
     where: { [Op.and]: [{ domainId }, overlapping(value, value)] },
@@ -84,4 +79,4 @@ export async function checkAddress(
     blocks: own.map(presentBlock),
     allowlistEntry: allowed && presentAllowlistEntry(allowed),
   };
-}
+});

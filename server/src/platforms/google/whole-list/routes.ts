@@ -4,15 +4,14 @@ import { handle } from '../../../accounts/handler';
 import type { Dependencies } from '../../../core/dependencies';
 import { pageOfList } from '../../../core/http/paging';
 import { ApiError } from '../../../core/http/problem';
-import { allowlistEntries } from '../../../protection/blocks/allowlist-model';
+import { allowlistEntries } from '../../../protection/blocks/model';
 import { markIfBroken } from '../access';
 import { entriesOverlapping } from '../exclusions/notation';
 import { explained } from '../explained';
 import { asGoogleFailure } from '../failure';
 import { findLinkOfDomain, type Link } from '../links';
-import { checkAddress } from './check';
-import { lookAtList, requireReadAccess } from './look';
-import type { Entry } from './read';
+import { checkAddressHandler } from './check';
+import { lookAtList, requireReadAccess, type Entry } from './read';
 import { removeEntry, removeForeignEntries } from './remove';
 
 const NO_LIST = { items: [], nextCursor: null, foreign: 0, checkedAt: null, outdated: false };
@@ -69,7 +68,7 @@ export const wholeListHandlers = [
     };
   }),
 
-  handle('checkAddress', (deps, { domain, query }) => checkAddress(deps, domain.id, query)),
+  checkAddressHandler,
 
   handle('deleteExclusion', (deps, { domain, params }) =>
     changeList(deps, domain.id, (link) => removeEntry(deps, link, params.id)),

@@ -1,7 +1,10 @@
+import { LIKELY_FAKE_LEAD, type LeadForm } from '@clickweir/contract';
 import { uniqBy } from 'lodash-es';
 import { col, fn } from 'sequelize';
+import { handle } from '../../../accounts/handler';
 import { column } from '../../../core/db/column';
 import { defineModel, type RowOf } from '../../../core/db/model';
+import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { listForms, type Question } from '../graph/lead-ads';
 import type { PageLink } from './page-job';
@@ -52,3 +55,23 @@ export async function noteSubmission(
   const where = { connectionId: form.connectionId, id: form.id };
   await forms(db).update({ quietSince: fn('greatest', col('quiet_since'), sentAt) }, { where });
 }
+
+// Forms that are open but empty are listed too, and so are forms of a Page that was dropped, while their leads last.
+const FORMS = `
+  with counted as (
+    select form_id as id, count(*) as leads, count(*) filter (where label = 'unreviewed') as unreviewed,
+           count(*) filter (where label = 'fake' or (label = 'unreviewed' and fraud_score >= ${LIKELY_FAKE_LEAD})) as fake
+      from leads where domain_id = $domainId and form_id is not null group by form_id
+  ), open as (
+    select distinct id, name from lead_forms join meta_setups using (connection_id) where domain_id = $domainId and active
+  )
+  select id, coalesce(leads, 0) as leads, coalesce(unreviewed, 0) as unreviewed, coalesce(fake, 0) as fake,
+         coalesce(name, (select form_name from leads where domain_id = $domainId and form_id = counted.id
+                          order by received_at desc limit 1)) as name
+    from counted full join open using (id)
+   order by leads desc, name`;
+
+export const formsHandler = handle('listLeadForms', async ({ db }, { domain }) => ({
+  items: await select<LeadForm>(db, FORMS, { domainId: domain.id }),
+  nextCursor: null,
+}));

@@ -3,8 +3,7 @@ import { groupBy, sortBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../../accounts/domains/domain-map';
 import type { Store } from '../../../core/db/store';
 import { neighbourhoodOf } from '../../scoring/address';
-import { allowlistEntries } from '../allowlist-model';
-import { blocks, type BlockRow, type ListedValue } from '../model';
+import { allowlistEntries, blocks, type BlockRow, type ListedValue } from '../model';
 import { blockPeriods, type BlockPeriodRow } from './block-periods';
 import { BlockScope } from './block-scope';
 

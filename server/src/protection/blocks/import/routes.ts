@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import type { BlockValue, ImportResult } from '@clickweir/contract';
 import { map, partition, truncate } from 'lodash-es';
+import { randomUUID } from 'node:crypto';
 import { col } from 'sequelize';
 import { handle } from '../../../accounts/handler';
 import type { Dependencies } from '../../../core/dependencies';
 import { blocksMadeBy, planManualBlocks, saveManualBlocks, type Outcome } from '../add-manual';
-import { allowlistEntries } from '../allowlist-model';
 import { changeBlocks, findLiveBlocks, type LockedDomain } from '../change-blocks';
-import { countWaiting } from '../count-waiting';
 import { flatMapInTurns } from '../in-turns';
-import { blocks } from '../model';
+import { allowlistEntries, blocks } from '../model';
+import { countWaiting } from '../request-sync';
 import { startRemoval } from '../unblock';
 import { ValueIndex } from '../value-index';
 import { rangeWithout } from '../values';

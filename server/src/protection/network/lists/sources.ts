@@ -23,23 +23,18 @@ const GITHUB = 'https://raw.githubusercontent.com';
 const LOCATION_RELEASES = 'https://github.com/sapics/ip-location-db/releases/download/latest';
 const BOTH: Family[] = [4, 6];
 
+const x4bList = (list: string, dataset: 'hosting' | 'vpn', family: Family): Source => ({
+  name: `x4b-${list}-ipv${family}.txt`,
+  url: `${GITHUB}/X4BNet/lists_vpn/main/output/${list}/ipv${family}.txt`,
+  dataset,
+  families: [family],
+  read: readRangeLines,
+  every: DAY,
+});
+
 const forFamily = (family: Family): Source[] => [
-  {
-    name: `x4b-datacenter-ipv${family}.txt`,
-    url: `${GITHUB}/X4BNet/lists_vpn/main/output/datacenter/ipv${family}.txt`,
-    dataset: 'hosting',
-    families: [family],
-    read: readRangeLines,
-    every: DAY,
-  },
-  {
-    name: `x4b-vpn-ipv${family}.txt`,
-    url: `${GITHUB}/X4BNet/lists_vpn/main/output/vpn/ipv${family}.txt`,
-    dataset: 'vpn',
-    families: [family],
-    read: readRangeLines,
-    every: DAY,
-  },
+  x4bList('datacenter', 'hosting', family),
+  x4bList('vpn', 'vpn', family),
   {
     name: `origin-asn-ipv${family}-num.csv`,
     url: `${LOCATION_RELEASES}/origin-asn-ipv${family}-num.csv`,

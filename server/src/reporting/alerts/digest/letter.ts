@@ -1,17 +1,17 @@
-import { domainToUnicode } from 'node:url';
 import { addDays, previousSpan, type DomainOverview, type Locale } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
+import { domainToUnicode } from 'node:url';
 import type { UserRow } from '../../../accounts/users/model';
 import type { Dependencies } from '../../../core/dependencies';
+import { Format } from '../../../core/format';
 import type { Letter } from '../../../core/mail/compose';
-import { formatIn } from '../../figures/format';
 import { listOwnDomains, readOverview } from '../../figures/overview';
 import { digestTexts } from './texts';
 
 const MAX_DOMAINS_LISTED = 25;
 
 function describeDomain(week: DomainOverview, rateBefore: number | null, locale: Locale): string {
-  const [texts, { count, fraudRate, money }] = [digestTexts[locale], formatIn(locale)];
+  const [texts, { count, fraudRate, money }] = [digestTexts[locale], new Format(locale)];
   const comparison = rateBefore === null ? '' : `; ${fraudRate(rateBefore)} ${texts.weekBefore}`;
   const rate = week.fraudRate === null ? '' : ` (${fraudRate(week.fraudRate)}${comparison})`;
   const lines = [
@@ -31,7 +31,7 @@ export async function writeDigest(deps: Dependencies, user: UserRow, monday: str
   const owned = await listOwnDomains(deps, user);
   const week = await readOverview(deps, user, owned, () => span);
   const before = keyBy(await readOverview(deps, user, owned, () => previousSpan(span)), 'domainId');
-  const [texts, format] = [digestTexts[user.locale], formatIn(user.locale)];
+  const [texts, format] = [digestTexts[user.locale], new Format(user.locale)];
   const paragraphs = week
     .slice(0, MAX_DOMAINS_LISTED)
     .map((domain) => describeDomain(domain, before[domain.domainId]?.fraudRate ?? null, user.locale));

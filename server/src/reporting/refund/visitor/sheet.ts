@@ -1,14 +1,14 @@
-import { domainToUnicode } from 'node:url';
 import { dayOf, FLAGS, reasonTitle, type Locale } from '@clickweir/contract';
 import { compact, orderBy, sumBy } from 'lodash-es';
+import { domainToUnicode } from 'node:url';
 import type { DomainRow } from '../../../accounts/domains/model';
 import type { Dependencies } from '../../../core/dependencies';
+import { Format } from '../../../core/format';
 import type { VisitorRow } from '../../../protection/traffic/model';
 import { layOutChart } from '../../documents/chart';
 import type { Labelled } from '../../documents/page';
 import { wordReasons } from '../../exports/clicks';
 import { say } from '../../exports/words';
-import { formatIn } from '../../figures/format';
 import type { Click } from '../../ledger/clicks';
 import type { ClickScope } from '../../ledger/scope';
 import { refundTexts } from '../texts';
@@ -23,7 +23,7 @@ function factsOf(visitor: VisitorRow, userAgent: string, locale: Locale): Labell
   return [
     { label: say('ip', locale), value: ip },
     { label: say('isp', locale), value: joined(' · ', isp, asn !== null && `AS${asn}`) },
-    { label: evidenceTexts[locale].place, value: joined(', ', city, country && formatIn(locale).country(country)) },
+    { label: evidenceTexts[locale].place, value: joined(', ', city, country && new Format(locale).country(country)) },
     { label: say('flags', locale), value: joined(', ', ...FLAGS.map((flag) => flags[flag] && say(flag, locale))) },
     { label: say('device', locale), value: joined(' · ', say(deviceType, locale), browser, os) },
     { label: say('fingerprint', locale), value: deviceFingerprint },
@@ -50,7 +50,7 @@ export async function writeEvidenceSheet(
   deps: Dependencies,
   { domain, visitor, scope, locale }: { domain: DomainRow; visitor: VisitorRow; scope: ClickScope; locale: Locale },
 ): Promise<string> {
-  const [texts, format] = [evidenceTexts[locale], formatIn(locale)];
+  const [texts, format] = [evidenceTexts[locale], new Format(locale)];
   const { listed, days, deniedClicks, confirmedClicks, reasons } = await countClicks(deps, scope);
   const adClicks = sumBy(days, 'adClicks');
   const all = adClicks + deniedClicks;

@@ -1,0 +1,17 @@
+import type { Module } from '../core/module';
+import { deleteDomain, deleteDomainsOfClosedAccount } from './domains/deletion';
+import { domainHandlers } from './domains/routes';
+import { checkPushReceipts, sendPush } from './notifications/push';
+import { pushHandlers } from './notifications/push-routes';
+import { notificationHandlers } from './notifications/routes';
+import { authHandlers } from './users/auth-routes';
+import { sendChallengeMail } from './users/challenge-mail';
+import { accountCommands } from './users/commands';
+import { profileHandlers } from './users/profile-routes';
+
+export const accountsModule: Module = {
+  handlers: [...authHandlers, ...profileHandlers, ...domainHandlers, ...notificationHandlers, ...pushHandlers],
+  jobs: [sendChallengeMail, deleteDomain, sendPush, checkPushReceipts],
+  subscriptions: [deleteDomainsOfClosedAccount],
+  commands: accountCommands,
+};
