@@ -32,6 +32,8 @@ export const domains = defineModel('domains', {
   lastLogAt: column.timestamp.nullable(),
   serverKeyHash: column.text.nullable(),
   serverKeyCreatedAt: column.timestamp.nullable(),
+  /** Grows when places are deleted, so that collectors forget which ones are stored. */
+  placesVersion: column.integer.default(0),
   createdAt: column.timestamp,
   deletingSince: column.timer.nullable(),
 });

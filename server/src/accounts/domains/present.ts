@@ -4,7 +4,7 @@ import type { DomainRow } from './model';
 import { snippetFor } from './snippet';
 
 export function presentDomain({ PUBLIC_URL }: Settings, row: DomainRow): Domain {
-  const { salt, serverKeyHash, deletingSince, ...shown } = row;
+  const { salt, placesVersion, serverKeyHash, deletingSince, ...shown } = row;
   const snippet = snippetFor(PUBLIC_URL, row.siteKey);
   return {
     ...shown,

@@ -6,7 +6,11 @@ import { binaryArray, elementTypeOf } from './binary-array';
 
 /** Without one the rows must be new, which is the cheapest. */
 export type OnConflict = 'overwrite' | 'ignore';
-export type Statement = (rows: object[]) => pg.QueryConfig;
+
+export interface Statement {
+  queryFor(rows: object[]): pg.QueryConfig;
+  rowsOf(result: pg.QueryResult<{ found: unknown[] }>): object[];
+}
 
 type AnyModel = ModelStatic<Model>;
 
@@ -28,8 +32,19 @@ function columnsOf(model: AnyModel): Column[] {
 
 const namesOf = (columns: Column[]): string => columns.map(({ name }) => name).join();
 
+// One JSON value for each row is cheaper to receive than its columns, above all when no row is found.
 const selectAll = (model: AnyModel): string =>
-  `select ${columnsOf(model).map(({ name, field }) => `${model.tableName}.${name} as "${field}"`)} from ${model.tableName}`;
+  `select json_build_array(${columnsOf(model).map(({ name }) => `${model.tableName}.${name}`)}) as found from ${model.tableName}`;
+
+function rowOf(columns: Column[], values: unknown[]): object {
+  const row: Record<string, unknown> = {};
+  columns.forEach(({ field, type }, index) => {
+    const value = values[index] as string | null;
+    if (value && type === 'bytea') row[field] = Buffer.from(value.slice(2), 'hex');
+    else row[field] = value && type.startsWith('timestamp') ? new Date(value) : value;
+  });
+  return row;
+}
 
 function valuesOf({ field, type }: Column, rows: object[]): unknown[] {
   const values = rows.map((row) => (row as Record<string, unknown>)[field]);
@@ -37,17 +52,21 @@ function valuesOf({ field, type }: Column, rows: object[]): unknown[] {
 }
 
 /** `write` gets a query that gives the rows. */
-function prepare(columns: Column[], write: (rows: string) => string): Statement {
+function prepare(model: AnyModel, columns: Column[], write: (rows: string) => string): Statement {
   const sent = columns.map((column) => ({ ...column, elementType: elementTypeOf(column.type) }));
   const arrays = sent.map(({ elementType }, index) => `$${index + 1}::${elementType}[]`);
   const casts = sent.map(({ name, type }) => `${name}::${type}`);
   const text = write(`select ${casts} from unnest(${arrays}) as sent (${namesOf(sent)})`);
   const name = uniqueId('store');
-  return (rows) => ({
-    name,
-    text,
-    values: sent.map((column) => binaryArray(column.elementType, valuesOf(column, rows))),
-  });
+  const all = columnsOf(model);
+  return {
+    queryFor: (rows) => ({
+      name,
+      text,
+      values: sent.map((column) => binaryArray(column.elementType, valuesOf(column, rows))),
+    }),
+    rowsOf: ({ rows }) => rows.map(({ found }) => rowOf(all, found)),
+  };
 }
 
 export const findStatement = memoize(
@@ -55,7 +74,7 @@ export const findStatement = memoize(
     const key = columnsOf(model).filter(({ field }) => fields.includes(field));
     const isEqual = (name: string): string => `${model.tableName}.${name} = wanted.${name}`;
     const conditions = condition ? [isEqual('domain_id'), `(${condition})`] : key.map(({ name }) => isEqual(name));
-    return prepare(key, (keys) => `${selectAll(model)} join (${keys}) wanted on ${conditions.join(' and ')}`);
+    return prepare(model, key, (keys) => `${selectAll(model)} join (${keys}) wanted on ${conditions.join(' and ')}`);
   },
   (model, fields, condition) => `${model.tableName} ${fields} ${condition}`,
 );
@@ -63,6 +82,7 @@ export const findStatement = memoize(
 export const lockStatement = memoize(
   (model: AnyModel): Statement =>
     prepare(
+      model,
       columnsOf(model).filter(({ name }) => name === 'id'),
       (ids) =>
         `select locked.* from (${ids}) wanted, lateral (${selectAll(model)} where id = wanted.id for no key update) locked`,
@@ -77,7 +97,7 @@ export const insertStatement = memoize(
     const changes = columns.filter(({ isKey }) => !isKey).map(({ name }) => `${name} = excluded.${name}`);
     const action = onConflict === 'overwrite' ? `update set ${changes}` : 'nothing';
     const ending = onConflict ? `on conflict (${key}) do ${action}` : '';
-    return prepare(columns, (rows) => `insert into ${model.tableName} (${namesOf(columns)}) ${rows} ${ending}`);
+    return prepare(model, columns, (rows) => `insert into ${model.tableName} (${namesOf(columns)}) ${rows} ${ending}`);
   },
   (model, onConflict) => `${model.tableName} ${onConflict}`,
 );

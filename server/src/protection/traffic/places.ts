@@ -1,9 +1,13 @@
 import { map } from 'lodash-es';
+import { LRUCache } from 'lru-cache';
 import type { Sequelize, Transaction } from 'sequelize';
+import { domains, type DomainRow } from '../../accounts/domains/model';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 import { execute } from '../../core/db/sql';
-import { remember } from '../../core/remember';
+import type { Store } from '../../core/db/store';
+import { perServer, type Dependencies } from '../../core/dependencies';
+import { hashOf } from '../../core/hash';
 import type { VisitorRow } from './model';
 
 export const PLACE_KINDS = ['isp', 'city'] as const;
@@ -22,16 +26,25 @@ export function fold(text: string): string {
   return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
 }
 
-// Each domain meets the same names anew.
-const foldName = remember(10_000, fold);
+const storedOf = perServer(() => new LRUCache<number, true>({ max: 200_000 }));
 
-export function placesOf(visitors: VisitorRow[]): PlaceRow[] {
-  return visitors.flatMap((visitor) =>
-    PLACE_KINDS.flatMap((kind) => {
-      const { domainId, [kind]: name } = visitor;
-      return name ? { domainId, kind, name, folded: foldName(name) } : [];
-    }),
-  );
+/** Stores the places of new visitors, except those that this process knows to be stored. */
+export function savePlaces(
+  deps: Dependencies,
+  store: Store,
+  owners: Map<string, DomainRow>,
+  added: VisitorRow[],
+): void {
+  const stored = storedOf(deps);
+  const unstored = new Map<number, PlaceRow>();
+  for (const kind of PLACE_KINDS) {
+    for (const { domainId, [kind]: name } of added) {
+      const key = hashOf(domainId, String(owners.get(domainId)?.placesVersion), kind, name ?? '');
+      if (name && !stored.get(key)) unstored.set(key, { domainId, kind, name, folded: fold(name) });
+    }
+  }
+  store.insert(places, [...unstored.values()], 'ignore');
+  store.afterCommit(() => unstored.forEach((_, key) => stored.set(key, true)));
 }
 
 /** Deletes those places of deleted visitors that no other visitor has. The caller holds the domain's lock. */
@@ -41,6 +54,7 @@ export async function deleteUnusedPlaces(
   deleted: Pick<VisitorRow, PlaceRow['kind']>[],
   transaction: Transaction,
 ): Promise<void> {
+  if (deleted.length > 0) await domains(db).increment('placesVersion', { where: { id: domainId }, transaction });
   for (const kind of PLACE_KINDS) {
     // The offset makes it one look in the index for each name, never a scan of the visitors.
     const sql = `delete from visitor_places where domain_id = $domainId and kind = $kind and name = any($names::text[])

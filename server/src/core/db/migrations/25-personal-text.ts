@@ -26,4 +26,5 @@ delete from daily_totals where ${holdsAddress('value')} or visits = 0;
 delete from visitor_places p
  where not exists (select from visitors v where v.domain_id = p.domain_id and kind = 'isp' and isp = name)
    and not exists (select from visitors v where v.domain_id = p.domain_id and kind = 'city' and city = name);
+alter table domains add places_version integer not null default 0;
 `;

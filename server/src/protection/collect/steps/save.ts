@@ -12,7 +12,7 @@ import { refreshCopies } from '../../traffic/click-copies';
 import { clicks, type SessionWithClick } from '../../traffic/clicks';
 import { unwantedVisitsSeen, type UnwantedVisit } from '../../traffic/events';
 import { sessions, views, visitors } from '../../traffic/model';
-import { places, placesOf } from '../../traffic/places';
+import { savePlaces } from '../../traffic/places';
 import { trackerReports } from '../../traffic/sources';
 import { tally } from '../../traffic/tally';
 import type { Change } from '../rows';
@@ -52,8 +52,17 @@ function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): v
   }
 }
 
-async function saveTraffic(deps: Dependencies, store: Store, { traffic, visits }: Batch): Promise<void> {
+async function saveTraffic(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
+  const { traffic, visits } = batch;
   const changedSessions = traffic.sessions.changes();
+  tallyVisitors(traffic, changedSessions);
+  for (const { session, isCovered } of visits) {
+    const visitor = isCovered && traffic.visitors.get(session.domainId, session.visitorId);
+    if (visitor) visitor.metBlock = true;
+  }
+  const changedVisitors = traffic.visitors.changes();
+  // These take PostgreSQL the longest, so it writes them while the rest is put together.
+  saveChanges(store, visitors, changedVisitors);
   for (const { after } of changedSessions) refreshCopies(after, traffic.visitors.get(after.domainId, after.visitorId));
   const changedClicks = changedSessions.flatMap(({ before, after: { click } }) =>
     click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
@@ -67,14 +76,7 @@ async function saveTraffic(deps: Dependencies, store: Store, { traffic, visits }
     traffic.views.changes(),
     ({ before, after }) => before !== null || isForwardingId(after.id),
   );
-  tallyVisitors(traffic, changedSessions);
-  for (const { session, isCovered } of visits) {
-    const visitor = isCovered && traffic.visitors.get(session.domainId, session.visitorId);
-    if (visitor) visitor.metBlock = true;
-  }
-  const changedVisitors = traffic.visitors.changes();
-  saveChanges(store, visitors, changedVisitors);
-  store.insert(places, placesOf(rowsAfter(changedVisitors.filter(({ before }) => !before))), 'ignore');
+  savePlaces(deps, store, batch.domains, rowsAfter(changedVisitors.filter(({ before }) => !before)));
   store.insert(totalChanges, changesToCount(deps, changedSessions));
 
   // A returning visitor who consents leaves an anonymous twin behind, without a session.
@@ -114,8 +116,8 @@ function unwantedAmong(visits: DecidedVisit[]): UnwantedVisit[] {
 /** Writes all that the batch changed. The number of statements does not grow with its hits. */
 export async function save(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
   const { hits, visits, baselines, histories } = batch;
-  saveHistories(store, baselines, histories, deps.clock.now());
   await saveTraffic(deps, store, batch);
+  saveHistories(store, baselines, histories, deps.clock.now());
   await unwantedVisitsSeen.publish(deps, unwantedAmong(visits), store.transaction);
   await saveAutoBlocks(deps, store, uniq(visits.map(({ blocking }) => blocking.scope)));
   await saveDomains(deps, store, hits);
