@@ -56,6 +56,14 @@ describe('a domain is good', () => {
     expect(await health()).toEqual({ health: 'attention', troubles: ['unverified', 'notConnected', 'autoBlockOff'] });
   });
 
+  it('with a log and no tracker', async () => {
+    const { user, domain, connect } = await openShop(stack);
+    await connect();
+    const body = '73.162.10.20 - - [10/Mar/2027:14:00:00 +0000] "GET /?gclid=One HTTP/1.1" 200 512 "-" "Mozilla/5.0"';
+    await user.call('importLog', { query: { domainId: domain.id }, body });
+    expect(await user.call('getDomainHealth', { params: { id: domain.id } })).toMatchObject(GOOD);
+  });
+
   it('no longer when Google refuses changes, and the notification gives the cause', async () => {
     const { domain, connect, health, notices } = await trackedShop();
     const { account } = await connect();

@@ -22,9 +22,9 @@ interface HealthScope {
 type HealthCheck = (deps: Dependencies, scope: HealthScope) => Finding[] | Promise<Finding[]>;
 
 const checkSetup: HealthCheck = (_deps, { domains }) =>
-  domains.flatMap(({ id: domainId, verified, autoBlock, proxyMisconfigured }) =>
+  domains.flatMap(({ id: domainId, verified, lastLogAt, autoBlock, proxyMisconfigured }) =>
     compact<Finding>([
-      !verified && { domainId, trouble: 'unverified' },
+      !verified && !lastLogAt && { domainId, trouble: 'unverified' },
       !autoBlock && { domainId, trouble: 'autoBlockOff' },
       proxyMisconfigured && { domainId, trouble: 'proxyMisconfigured' },
     ]),
