@@ -69,7 +69,7 @@ export const domainHandlers = [
       const newRules = { ...saved.rules, ...rules };
       newRules.countries = mergeChoice(saved.rules.countries, { wanted: newRules.countries, previous });
       await domains(deps.db)
-        .update({ ...changes, rules: newRules, ...(moved && { verified: false }) }, thisDomain)
+        .update({ ...changes, rules: newRules, ...(moved && { verified: false, lastLogAt: null }) }, thisDomain)
         .catch(refuseDuplicate);
       await domainChanged.publish(deps, { ...changes, id: domain.id }, transaction);
       const changed = await domains(deps.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
