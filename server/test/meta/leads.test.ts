@@ -181,6 +181,12 @@ describe('polling', () => {
     await Promise.all([flip(page, false), ...added.map((other) => flip(other, true))]);
     expect(map((await status()).pages, 'id').sort()).toEqual(map(added, 'id').sort());
   });
+
+  test('a Page that Meta does not offer is not found', async () => {
+    const { user, query } = await connect();
+    const input = { params: { id: makePage().id }, body: { ...query, enabled: true } };
+    expect(await user.refusal('switchMetaPage', input)).toMatchObject({ status: 404 });
+  });
 });
 
 describe('a lead', () => {

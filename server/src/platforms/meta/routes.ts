@@ -6,7 +6,6 @@ import {
   type MetaAdSet,
   type MetaPage,
   type MetaPixel,
-  type MetaStatus,
 } from '@clickweir/contract';
 import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
@@ -20,7 +19,7 @@ import { finishDisconnect } from '../../protection/connections/release';
 import { enqueueForAccount, type AccountLink } from './account-job';
 import { listPixels } from './graph/audiences';
 import { listPages, type Page } from './graph/lead-ads';
-import { personGraph, updateSetup, whileUserWaits, type Link } from './link';
+import { findLink, personGraph, updateSetup, whileUserWaits, type Link } from './link';
 import { accountGraph } from './pacing';
 import { choosePages, type PageChoice } from './pages';
 import { switchProtection } from './protection';
@@ -39,20 +38,15 @@ async function offeredPages(deps: Dependencies, { connection }: Link): Promise<P
   return (await whileUserWaits(listPages(personGraph(deps, connection)))).filter((page) => page.access_token);
 }
 
-/** `wanted` are the Pages that the choice may add. Dropping one needs no call, so it works after the token has ended. */
-async function changePages(
-  deps: Dependencies,
-  domainId: string,
-  wanted: string[],
-  choose: PageChoice,
-): Promise<MetaStatus> {
-  const link = await requireLink(deps, domainId);
-  const { pages: chosen } = await statusOf(deps, domainId);
+/**
+ * Those of the wanted Pages that are not chosen yet, or null when Meta does not offer one of them. Meta is asked only
+ * when there are some, so a Page can be dropped after the token has ended.
+ */
+async function findPagesToAdd(deps: Dependencies, link: Link, wanted: string[]): Promise<Page[] | null> {
+  const { pages: chosen } = await statusOf(deps, link.connection.domainId);
   const added = wanted.filter((id) => !chosen.some((page) => page.id === id));
   const offered = added.length > 0 ? (await offeredPages(deps, link)).filter(({ id }) => added.includes(id)) : [];
-  if (offered.length < added.length) throw invalidField('pageIds');
-  await choosePages(deps, link.connection.id, choose, offered);
-  return statusOf(deps, domainId);
+  return offered.length < added.length ? null : offered;
 }
 
 const offeredPixels = ({ graph, accountId }: AccountLink): Promise<MetaPixel[]> =>
@@ -81,17 +75,26 @@ export const metaHandlers = [
     return { items: sortByName(unionBy(pages, unchosen, 'id')), nextCursor: null };
   }),
 
-  handle('chooseMetaPages', (deps, { domain, body: { pageIds } }) =>
-    changePages(deps, domain.id, pageIds, () => pageIds),
-  ),
+  handle('chooseMetaPages', async (deps, { domain, body: { pageIds } }) => {
+    const link = await requireLink(deps, domain.id);
+    const added = await findPagesToAdd(deps, link, pageIds);
+    if (!added) throw invalidField('pageIds');
+    await choosePages(deps, link.connection.id, () => pageIds, added);
+    return statusOf(deps, domain.id);
+  }),
 
-  handle('switchMetaPage', (deps, { domain, params: { id }, body: { enabled } }) =>
-    changePages(deps, domain.id, enabled ? [id] : [], (taken) => {
+  handle('switchMetaPage', async (deps, { domain, params: { id }, body: { enabled } }) => {
+    const link = await findLink(deps, { domainId: domain.id });
+    const added = link?.inService && (await findPagesToAdd(deps, link, enabled ? [id] : []));
+    if (!added) throw new ApiError('not_found');
+    const choose: PageChoice = (taken) => {
       const pageIds = enabled ? union(taken, [id]) : without(taken, id);
       if (pageIds.length > MAX_META_PAGES) throw new ApiError('too_many_pages');
       return pageIds;
-    }),
-  ),
+    };
+    await choosePages(deps, link.connection.id, choose, added);
+    return statusOf(deps, domain.id);
+  }),
 
   handle('listMetaPixels', async (deps, { domain }) => ({
     items: sortByName(await offeredPixels(await requireAccount(deps, domain.id))),
