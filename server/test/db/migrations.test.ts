@@ -37,9 +37,10 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
     );
     expect(baseline.state).toEqual({ clicks: 7 });
     const [clicked, forgiven] = histories.map((packed) => unpackHistory(packed));
+    const laterFields = [0, false, false, false, false];
     expect(clicked.records.map(Object.values)).toEqual([
-      [1799481787, 638507753, 93538, 15396, 43997, 6, 'unknown', 0, false, true, true],
-      [1799481790, 1, 2, 3, 4, 7, 'read', 45, true, false, false],
+      [1799481787, 638507753, 93538, 15396, 43997, 6, 'unknown', 0, false, true, true, ...laterFields],
+      [1799481790, 1, 2, 3, 4, 7, 'read', 45, true, false, false, ...laterFields],
     ]);
     expect(forgiven).toEqual({ records: [], readers: 3, forgivenAt: 1799481000 });
     expect(await select(db, 'select added from total_changes')).toEqual([{ added: [[1, 'São Paulo', null]] }]);
