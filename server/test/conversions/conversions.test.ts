@@ -108,6 +108,17 @@ test('the page is told the verdict only where the domain shares it', async () =>
   expect(await told({}, { ip: '198.51.100.3', userAgent: HEADLESS_CHROME })).toBe('fake');
 });
 
+test("a spammer who guesses an order id does not spoil the customer's verdict or score", async () => {
+  const shop = await newShop({ shareVerdict: true });
+  const [orderId, ip] = ['1002', '198.51.100.1'];
+  await shop.convert({ orderId, lead: JUNK }, { ip: A_SERVER, seconds: 4, device: 'spammer' });
+  expect(await (await shop.convert({ orderId }, { ip, device: 'customer' })).text()).toBe('real');
+
+  const report = await serverOf(shop);
+  expect(await (await report({ orderId, ip, lead: CUSTOMER })).json()).toMatchObject({ fraudScore: 0 });
+  expect(await shop.blocked()).toEqual([A_SERVER]);
+});
+
 describe("from the site's server", () => {
   test('a conversion finds its visit by click id, or by address and browser when only one fits', async () => {
     const shop = await newShop();

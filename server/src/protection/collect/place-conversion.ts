@@ -47,7 +47,9 @@ export function placeConversion(
   const other = findCreditedVisit(traffic, hit, own?.session);
   const session = other ?? own?.session;
   if (!session || (own?.session.evidence.conversion?.count ?? 0) > MOST_KEPT_OF_VISIT) return undefined;
-  const conversion = batch.take(report, session.id);
+  const taken = batch.take(report, session.id);
+  // Order ids can be guessed, so what a stranger sent under the same one says nothing of this visitor.
+  const conversion = taken.sessionId === session.id ? taken : undefined;
   if (!other) return { conversion };
   const earnsGoodwill = !other.converted && (answersScore ?? 0) < LIKELY_FAKE_LEAD;
   if (earnsGoodwill) other.converted = true;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RouteBody } from '@clickweir/contract';
-import { compact, map } from 'lodash-es';
+import { compact, map, uniqBy } from 'lodash-es';
 import { Op } from 'sequelize';
 import type { DomainRow } from '../../accounts/domains/model';
 import { shift } from '../../core/clock';
@@ -16,7 +16,7 @@ import { hiddenNetwork } from '../scoring/signals/network';
 import { clickKey, clicks } from '../traffic/clicks';
 import type { ConversionRow } from '../traffic/conversions';
 import { sessions, visitors } from '../traffic/model';
-import { reviseVisit, withLockedDomain } from './revise-visit';
+import { reviseVisit, withLockedDomain, type Locked } from './revise-visit';
 
 type Body = RouteBody<'reportConversion'>;
 
@@ -39,6 +39,19 @@ async function findVisit(
   return fitting.length === 1 ? fitting[0]?.id : undefined;
 }
 
+/** Order ids can be guessed, so the visit that the server names replaces one that another device made. */
+async function chooseVisit(
+  { db }: Dependencies,
+  { domain, store: { transaction } }: Locked,
+  stored: string | null = null,
+  named: string | null = null,
+): Promise<string | null> {
+  if (!stored || !named) return stored ?? named;
+  const where = { domainId: domain.id, id: [stored, named] };
+  const visits = await sessions(db).findAll({ where, raw: true, transaction });
+  return uniqBy(visits, 'deviceFingerprint').length > 1 ? named : stored;
+}
+
 /** Stores a conversion that the site's server reports. Without a visit, only its address and its answers are judged. */
 export async function takeFromServer(deps: Dependencies, domain: DomainRow, body: Body): Promise<ConversionRow> {
   const ip = body.ip && readHop(body.ip);
@@ -52,7 +65,7 @@ export async function takeFromServer(deps: Dependencies, domain: DomainRow, body
     const batch = await ConversionBatch.load(deps, locked.store, [report]);
     const stored = batch.storedAs(report);
     const news = { at, isNew: !stored, answersScore: batch.judgeAnswers(report) };
-    const sessionId = stored?.sessionId ?? found ?? null;
+    const sessionId = await chooseVisit(deps, locked, stored?.sessionId, found);
     const visits = await reviseVisit(deps, locked, sessionId, (session) => noteConversion(session, news));
     const conversion = batch.take(report, visits.get(domain.id, sessionId)?.id ?? null);
     await batch.save(deps, locked.store, visits);

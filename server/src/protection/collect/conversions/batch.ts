@@ -23,7 +23,7 @@ function amend(stored: ConversionRow, row: ConversionRow): void {
   const wasHeldBack = stored.answers.length === 0 && stored.sessionId === row.sessionId;
   if (row.answers.length > 0 && (isTrusted || wasHeldBack))
     Object.assign(stored, pick(row, 'answers', 'answerReasons', 'nameKey', 'emailKey', 'phoneKey'));
-  if (isTrusted) Object.assign(stored, omitBy(pick(row, 'valueMicros', 'currency'), isNull));
+  if (isTrusted) Object.assign(stored, omitBy(pick(row, 'valueMicros', 'currency', 'sessionId'), isNull));
   stored.sessionId ??= row.sessionId;
 }
 
