@@ -31,11 +31,17 @@ export interface SeededDomain extends GoogleConnection {
 }
 
 /** Takes past visits through the real pipeline, and gives those that no exclusion prevented. */
-async function relive(deps: Dependencies, domain: Domain, visits: SimulatedVisit[]): Promise<SimulatedVisit[]> {
+async function relive(
+  deps: Dependencies,
+  domain: Domain,
+  visits: SimulatedVisit[],
+  reportPlacements: boolean,
+): Promise<SimulatedVisit[]> {
   const now = deps.clock.now();
   const verdicts = await replay(deps, new HandClock(), domain, visits, {
     longestBatch: 8 * HOUR,
     until: now.getTime(),
+    reportPlacements,
   });
   // The stand-in has heard of none of the blocks yet.
   await blocks(deps.db).update({ syncState: 'pending' }, { where: { domainId: domain.id, syncState: 'synced' } });
@@ -78,7 +84,7 @@ export async function seedDomain(
     minutes: 36 * 60,
     seed: -simulation.seed,
   });
-  const visits = await relive(deps, domain, [...simulateVisits(simulation), ...display]);
+  const visits = await relive(deps, domain, [...simulateVisits(simulation), ...display], display.length > 0);
   const dice = new Dice(simulation.seed);
   for (const visit of [...earlier, ...visits]) bill(account, visit, dice);
   await runJob(deps, 'expireBlocks');

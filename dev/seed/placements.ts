@@ -16,12 +16,12 @@ const [APP, CHANNEL] = ['mobileapp::2-com.example.steps', 'youtube.com/channel/U
 /** As Google's report names them. */
 export const PLACEMENT_NAMES: Record<string, string> = { [APP]: 'Step Counter', [CHANNEL]: 'Trail Running Weekly' };
 
-/** A junk site, and honest placements to compare it with. */
+/** Honest placements, and a junk site that is found out early enough for its later clicks to count as fake. */
 export const DEMO_PLACEMENTS: PlacementTraffic[] = [
-  { placement: 'news.example', clicks: 30, readers: 9 },
+  { placement: 'news.example', clicks: 60, readers: 18 },
   { placement: APP, clicks: 14, readers: 3 },
   { placement: CHANNEL, clicks: 9, readers: 4 },
-  { placement: 'prize-wheel.example', clicks: 48, readers: 0 },
+  { placement: 'prize-wheel.example', clicks: 90, readers: 0 },
 ];
 
 /** Display clicks by strangers, spread over the `minutes` before `until`. Those who do not read bounce. */

@@ -70,7 +70,7 @@ export async function replay(
   clock: HandClock,
   domain: Domain,
   visits: RecordedVisit[],
-  { longestBatch = 20 * MINUTE, until = Infinity } = {},
+  { longestBatch = 20 * MINUTE, until = Infinity, reportPlacements = false } = {},
 ): Promise<ReplayVerdict[]> {
   const deps = { ...liveDeps, clock };
   const verdicts: ReplayVerdict[] = [];
@@ -111,7 +111,7 @@ export async function replay(
       if (session?.click?.fake) everFakeFrom.add(neighbourhoodOf(arrival.ip));
     }
     await markListed(deps, domain.id);
-    if (isWide) await placements.refreshWhenDue();
+    if (isWide || reportPlacements) await placements.refreshWhenDue();
     waiting = [];
     waitingFrom.clear();
   };

@@ -59,7 +59,12 @@ export async function startGoogleStandIn(port = 0): Promise<GoogleStandIn> {
   };
   app.use(oauth(standIn), adsApi(standIn)).get('/', (_request, response) => {
     response.json(
-      standIn.accounts.map((account) => ({ id: account.id, name: account.name, excluded: account.excluded() })),
+      standIn.accounts.map((account) => ({
+        id: account.id,
+        name: account.name,
+        excluded: account.excluded(),
+        excludedPlacements: account.excludedPlacements(),
+      })),
     );
   });
   return standIn;
