@@ -14,7 +14,7 @@ export const Suspicion = Type.Object(
     clicks: Count,
     readers: Count,
     readersElsewhere: Type.Integer({ description: "The percentage who read on the domain's other placements" }),
-    reportedClicks: Type.Integer({ description: "Its clicks in Google's placement report over the same days" }),
+    reportedClicks: Type.Integer({ description: "Its clicks to this domain in Google's report, over the same days" }),
     confirmed: Type.Boolean({ description: 'The two counts agree, so the placement counts against its clicks' }),
   },
   { description: 'Why a placement is a suspect. The figures are those of the last 30 days, whatever the range' },

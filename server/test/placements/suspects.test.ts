@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { map, sortBy } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 import { sendHit } from '../../../dev/support/hits';
+import { lockDomain } from '../../src/accounts/domains/model';
 import { DAY } from '../../src/core/clock';
 import { flushTotals } from '../../src/protection/rollups/flush';
 import { beginRebuild } from '../../src/protection/rollups/rebuild';
@@ -112,6 +113,30 @@ test("clicks that Google's report does not show neither count against a placemen
   });
   expect(await clickOnJunk(site, '203.0.113.1', 2)).toEqual({ fake: false, codes: ['quick_exit'] });
   expect(site.account.excludedPlacements()).toEqual([]);
+});
+
+test("two domains in one campaign share Google's report, and readers on one clear the placement for both", async () => {
+  const account = google.addAccount();
+  const [site, other] = [await addConnectedSite({ account }), await addConnectedSite({ account })];
+  const publisher = { placement: 'good.example', clicks: 40, readers: 15 };
+  await switchOn(site);
+  await sendDisplayClicks(deps, other, [publisher, { ...JUNK, clicks: 60 }]);
+  await sendDisplayClicks(deps, site, [HONEST, JUNK]);
+  await sendDisplayClicks(deps, { domain: site.domain }, [{ ...publisher, readers: 0 }]);
+  await other.refresh();
+  await site.refresh();
+  expect(account.excludedPlacements()).toEqual(['junk.example']);
+});
+
+test("the list has the newest clicks' verdicts, and does not wait for the collector once they are stored", async () => {
+  const site = await addSite();
+  await sendDisplayClicks(deps, { domain: site.domain }, [HONEST, JUNK]);
+  expect(await placementsOf(site)).toMatchObject({ openSuspects: ['junk.example'] });
+  await wait();
+  await deps.db.transaction(async (transaction) => {
+    await lockDomain(deps.db, site.domainId, transaction);
+    expect(await placementsOf(site)).toMatchObject({ openSuspects: ['junk.example'] });
+  });
 });
 
 test('the switch excludes a confirmed suspect, and not again once the user has undone that', async () => {

@@ -33,6 +33,8 @@ export interface EnqueueOptions {
 
 export type Timing = Pick<EnqueueOptions, 'transaction' | 'runAt'>;
 
+const storedKey = (name: string, key: string, runAt?: Date): string => `${name}:${key}${runAt ? ':later' : ''}`;
+
 export async function enqueue<Payload extends object>(
   { db }: Dependencies,
   job: Pick<Job<Payload>, 'name' | 'maxAttempts' | 'run'>,
@@ -45,7 +47,7 @@ export async function enqueue<Payload extends object>(
     serial: serial ?? null,
     runAt: runAt ?? null,
     maxAttempts: job.maxAttempts ?? null,
-    key: key === undefined ? null : `${job.name}:${key}${runAt ? ':later' : ''}`,
+    key: key === undefined ? null : storedKey(job.name, key, runAt),
   };
   // A serial name outlives its jobs, so only a hash of it is stored.
   const sql = `select id from graphile_worker.add_job($name, $payload::json, md5($serial), $runAt::timestamptz,
@@ -55,4 +57,10 @@ export async function enqueue<Payload extends object>(
     const [row] = await select<{ id: number | null }>(db, sql, bind, transaction);
     added = row?.id != null;
   }
+}
+
+/** Whether a run that was queued with this key, and without a delay, is waiting or under way. */
+export async function isUnfinished({ db }: Dependencies, job: Pick<AnyJob, 'name'>, key: string): Promise<boolean> {
+  const bind = { key: storedKey(job.name, key) };
+  return (await select(db, 'select from graphile_worker.jobs where key = $key', bind)).length > 0;
 }

@@ -2,6 +2,7 @@ import { listDays, type DaySpan } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
+import type { PlacementDay } from '../connections/figure-models';
 import { IS_CHOSEN } from '../connections/prices';
 import { eachMeasure, type SiteCounts } from '../rollups/dimensions';
 import { totalStates } from '../rollups/model';
@@ -51,13 +52,7 @@ export function readSeenPlacements(
 export const REPORTED_DAYS = `placement_days
   where domain_id = $domainId and day between $from::date and $to::date and ${IS_CHOSEN}`;
 
-export interface ReportedDay {
-  value: string;
-  day: string;
-  name: string | null;
-  clicks: number;
-  costMicros: number;
-}
+export type ReportedDay = Omit<PlacementDay, 'costMicros'>;
 
 export function readReportedDays(
   { db }: Dependencies,
@@ -67,8 +62,23 @@ export function readReportedDays(
 ): Promise<ReportedDay[]> {
   return select(
     db,
-    `select value, day, max(name) as name, sum(clicks)::bigint as clicks, sum(cost_micros)::bigint as "costMicros"
-       from ${REPORTED_DAYS} and value = any($values::text[]) group by value, day`,
+    `select value, day, campaign_id as "campaignId", name, clicks
+       from ${REPORTED_DAYS} and value = any($values::text[])`,
+    { domainId, platform: 'google', from, to, values },
+  );
+}
+
+export function readReportedPlacements(
+  { db }: Dependencies,
+  domainId: string,
+  { from, to }: DaySpan,
+  values: string[],
+): Promise<Omit<PlacementDay, 'day' | 'campaignId'>[]> {
+  return select(
+    db,
+    `select value, (array_agg(name order by day desc) filter (where name is not null))[1] as name,
+            sum(clicks)::bigint as clicks, sum(cost_micros)::bigint as "costMicros"
+       from ${REPORTED_DAYS} and value = any($values::text[]) group by value`,
     { domainId, platform: 'google', from, to, values },
   );
 }

@@ -2,7 +2,7 @@ import { Op, type Transaction } from 'sequelize';
 import { domainRound } from '../../accounts/domains/domain-round';
 import { MINUTE } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import { enqueue, type Job } from '../../core/jobs/job';
+import { enqueue, isUnfinished, type Job } from '../../core/jobs/job';
 import { retentionCutoff } from '../rollups/kept-days';
 import { countPlacements } from './counts';
 import { suspectPlacements } from './model';
@@ -35,8 +35,9 @@ export async function reviewAfterClicks(
   await enqueue(deps, reviewDomainPlacements, { domainId }, { key: domainId, runAt, transaction });
 }
 
-/** So that the verdicts match the figures that are about to be shown. */
+/** Does a queued review now, so that the verdicts match the figures that are about to be shown. */
 export async function reviewBeforeRead(deps: Dependencies, domainId: string): Promise<void> {
+  if (!(await isUnfinished(deps, reviewDomainPlacements, domainId))) return;
   if ((await countPlacements(deps, domainId)) <= VERY_FEW_PLACEMENTS) await reviewPlacements(deps, domainId);
 }
 

@@ -1,14 +1,15 @@
 import { isExcludable, parsePlacement, spanOfRange } from '@clickweir/contract';
-import { differenceBy, groupBy, isMatch, keyBy, map, sumBy } from 'lodash-es';
+import { differenceBy, isMatch, keyBy, map } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { domains, lockDomain, type DomainRow } from '../../accounts/domains/model';
 import { notify } from '../../accounts/notifications/notify';
 import type { Dependencies } from '../../core/dependencies';
 import { flushTotals } from '../rollups/flush';
 import type { SuspectPlacement } from '../scoring/evidence';
-import { readReportedDays, readSeenPlacements } from './counts';
+import { readSeenPlacements } from './counts';
 import { addExclusions } from './exclusions';
 import { suspectPlacements, SUSPICION_FIELDS } from './model';
+import { loadReportedClicks } from './reported-clicks';
 import { agreesWithReport, findSuspects } from './suspicion';
 
 async function judge(deps: Dependencies, { id, reportTimeZone }: DomainRow): Promise<SuspectPlacement[]> {
@@ -16,10 +17,10 @@ async function judge(deps: Dependencies, { id, reportTimeZone }: DomainRow): Pro
   const seen = await readSeenPlacements(deps, id, span);
   const suspects = findSuspects(seen).filter(({ value }) => parsePlacement(value));
   if (suspects.length === 0) return [];
-  const reported = groupBy(await readReportedDays(deps, id, span, map(suspects, 'value')), 'value');
-  return suspects.map(({ value, firstDay, adClicks: clicks, readers, readersElsewhere }) => {
-    // Google's report goes back to before the tracker and the URL suffix were there.
-    const reportedClicks = sumBy(reported[value], (day) => (day.day >= firstDay ? day.clicks : 0));
+  const reportedClicksOf = await loadReportedClicks(deps, id, span, map(suspects, 'value'));
+  return suspects.map((suspect) => {
+    const { value, adClicks: clicks, readers, readersElsewhere } = suspect;
+    const reportedClicks = reportedClicksOf(suspect);
     const confirmed = agreesWithReport(clicks, reportedClicks);
     return { value, clicks, readers, readersElsewhere, reportedClicks, confirmed };
   });

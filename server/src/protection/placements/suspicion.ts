@@ -55,6 +55,15 @@ export function findSuspects<Row extends Readership>(placements: Row[]): (Row & 
     .map((row) => ({ ...row, readersElsewhere }));
 }
 
+/**
+ * Google's report does not tell apart the domains that share a campaign. If the placement's visitors do read on the
+ * other domains, the reported clicks are taken for those visitors', and bear out none of the suspect's.
+ */
+export function ownShareOfReport(suspect: Readership, onOtherDomains: Readership[]): number {
+  const all = [suspect, ...onOtherDomains];
+  return shareOf(all) < FAR_BELOW * MOST_EXPECTED ? suspect.adClicks / sumBy(all, 'adClicks') : 0;
+}
+
 /** Google's report lags and leaves out the clicks that it refunds. Many of the clicks in it never reach the site. */
 const REPORTED_PER_SEEN = { least: 0.7, most: 2 };
 

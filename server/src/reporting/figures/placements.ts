@@ -8,14 +8,14 @@ import {
   type PlacementFilter,
   type PlacementSort,
 } from '@clickweir/contract';
-import { map, maxBy, pick, sumBy } from 'lodash-es';
-import { Type } from 'typebox';
+import { map, pick } from 'lodash-es';
+import { Type, type Static } from 'typebox';
 import { handle } from '../../accounts/handler';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { findAccount } from '../../protection/connections/ad-accounts';
-import { readReportedDays, readSeenPlacements, REPORTED_DAYS } from '../../protection/placements/counts';
+import { readReportedPlacements, readSeenPlacements, REPORTED_DAYS } from '../../protection/placements/counts';
 import { reviewBeforeRead } from '../../protection/placements/jobs';
 import {
   placementExclusions,
@@ -58,45 +58,73 @@ const SORT_KEYS: Record<PlacementSort, string> = {
 };
 
 interface Ranking {
-  filter?: PlacementFilter;
-  sort?: PlacementSort;
-  order?: 'asc' | 'desc';
+  filter: PlacementFilter;
+  sort: PlacementSort;
+  order: 'asc' | 'desc';
+  after: Static<typeof Position> | undefined;
+  limit: number;
 }
 
-/** Suspects and exclusions are listed even without a click in the span. The counts are negated so that all ascend. */
-const ranked = ({ filter = 'all', sort = 'suspect', order = 'desc' }: Ranking, hasCursor: boolean): string => `
-  select value, json_build_array(key, fake, seen, reported, value) as position
+interface Ranked {
+  value: string;
+  wasSeen: boolean;
+  position: unknown;
+}
+
+const REPORTED = `union all select value, 0, 0, 0, clicks, cost_micros from ${REPORTED_DAYS}`;
+
+/**
+ * Suspects and exclusions are listed even without a click in the span. Google's count orders only the placements that
+ * were never seen. The counts are negated so that all ascend.
+ */
+const ranked = ({ filter, sort, order, after }: Ranking, withReport: boolean): string => `
+  select value, seen < 0 as "wasSeen", json_build_array(key, fake, seen, reported, value) as position
     from (select value, coalesce(${order === 'desc' ? '-' : ''}${SORT_KEYS[sort]}, ${Number.MAX_SAFE_INTEGER}) as key,
-                 -sum(fake) as fake, -sum(seen) as seen, -sum(reported) as reported
+                 -sum(fake) as fake, -sum(seen) as seen,
+                 case when sum(seen) + sum(suspect) > 0 then 0 else -sum(reported) end as reported
             from (select value collate "C", 0 as suspect, fake, seen, 0 as reported, null::bigint as cost from (${SEEN}) seen
-                  union all select value, 0, 0, 0, clicks, cost_micros from ${REPORTED_DAYS}
+                  ${withReport ? REPORTED : ''}
                   union all select value, 1, 0, 0, 0, null from ${SUSPECTS}
                   union all select value, 0, 0, 0, 0, null from ${EXCLUSIONS}) parts
            where (${FILTERS[filter]}) is true group by value) placements
-   ${hasCursor ? 'where (key, fake, seen, reported, value) > ($key, $fake, $seen, $reported, $value)' : ''}
+   ${after ? 'where (key, fake, seen, reported, value) > ($key, $fake, $seen, $reported, $value)' : ''}
    order by key, fake, seen, reported, value limit $limit`;
+
+async function rank({ db }: Dependencies, domainId: string, span: DaySpan, ranking: Ranking): Promise<Ranked[]> {
+  const { filter, sort, order, after, limit } = ranking;
+  const [key, fake, seen, reported, value] = after ?? [];
+  const cursor = { key, fake, seen, reported, value };
+  const bind = { domainId, platform: 'google', dimension: 'googlePlacement', ...span, ...cursor, limit };
+  // Adding up Google's whole report is the slow part. A page needs none of it while placements that were seen fill it.
+  const seenComeFirst = order === 'desc' && sort !== 'costMicros';
+  if (seenComeFirst && filter === 'all') {
+    const rows = await select<Ranked>(db, ranked(ranking, false), bind);
+    if (rows[limit - 1]?.wasSeen) return rows;
+  }
+  return select(db, ranked(ranking, true), bind);
+}
 
 async function describe(deps: Dependencies, domainId: string, span: DaySpan, values: string[]): Promise<Placement[]> {
   const where = { domainId, value: values };
   const [seen, reported, suspects, exclusions] = await Promise.all([
-    readSeenPlacements(deps, domainId, span, values).then((rows) => new Map(rows.map((row) => [row.value, row]))),
-    readReportedDays(deps, domainId, span, values),
+    readSeenPlacements(deps, domainId, span, values),
+    readReportedPlacements(deps, domainId, span, values),
     suspectPlacements(deps.db).findAll({ where: { ...where, clearedAt: null }, raw: true }),
     placementExclusions(deps.db).findAll({ where, raw: true }),
   ]);
   return values.map((value) => {
     const parsed = parsePlacement(value);
-    const counts = pick(seen.get(value) ?? NO_COUNTS, 'adClicks', 'fakeClicks', 'readers', 'conversions');
     const isItsOwn = (row: { value: string }): boolean => row.value === value;
-    const [days, suspect, exclusion] = [reported.filter(isItsOwn), suspects.find(isItsOwn), exclusions.find(isItsOwn)];
+    const counts = pick(seen.find(isItsOwn) ?? NO_COUNTS, 'adClicks', 'fakeClicks', 'readers', 'conversions');
+    const [report, suspect, exclusion] = [reported.find(isItsOwn), suspects.find(isItsOwn), exclusions.find(isItsOwn)];
     return {
       value,
       kind: parsed?.kind ?? null,
-      name: maxBy(days, 'day')?.name ?? null,
+      name: report?.name ?? null,
       ...counts,
       fraudRate: percentage(counts.fakeClicks, counts.adClicks),
-      reportedClicks: days.length > 0 ? sumBy(days, 'clicks') : null,
-      costMicros: days.length > 0 ? sumBy(days, 'costMicros') : null,
+      reportedClicks: report?.clicks ?? null,
+      costMicros: report?.costMicros ?? null,
       suspect: Boolean(suspect),
       suspicion: suspect ? pick(suspect, SUSPICION_FIELDS) : null,
       excludable: isExcludable(parsed),
@@ -122,22 +150,12 @@ async function findOpenSuspects(
 export const placementsHandler = handle('listPlacements', async (deps, { domain, query }) => {
   const domainId = domain.id;
   const after = readCursor(Position, query.cursor);
-  const [key, fake, seen, reported, value] = after ?? [];
+  const { filter = 'all', sort = 'suspect', order = 'desc' } = query;
   const period = await flushedPeriod(deps, domain, query);
   if (!after) await reviewBeforeRead(deps, domainId);
 
-  const bind = {
-    domainId,
-    platform: 'google',
-    dimension: 'googlePlacement',
-    ...period,
-    limit: fetchLimit(query.limit),
-  };
   const [rows, openSuspects, account] = await Promise.all([
-    select<{ value: string; position: unknown }>(deps.db, ranked(query, Boolean(after)), {
-      ...bind,
-      ...{ key, fake, seen, reported, value },
-    }),
+    rank(deps, domainId, period, { filter, sort, order, after, limit: fetchLimit(query.limit) }),
     findOpenSuspects(deps, domainId),
     findAccount(deps, domainId, 'google'),
   ]);
