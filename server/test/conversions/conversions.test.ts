@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sumBy } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { CHROME, HEADLESS_CHROME, IPHONE } from '../../../dev/support/hits';
-import { DAY, SECOND } from '../../src/core/clock';
+import { DAY, HOUR, SECOND } from '../../src/core/clock';
 import { subscriptionsOf } from '../../src/core/events';
 import { enqueue } from '../../src/core/jobs/job';
 import { expireTraffic } from '../../src/protection/erasure/retention';
@@ -68,6 +68,16 @@ describe('from the tracker', () => {
     const send = await shop.land({ device: 'one' });
     await Promise.all(Array.from({ length: 9 }, () => send({})));
     expect((await shop.list()).map(codesOf)).toEqual(Array(9).fill(['repeat_conversions']));
+  });
+
+  test('a customer who keeps reopening the thank-you page is not taken for a form spammer', async () => {
+    const shop = await newShop({ shareVerdict: true });
+    await shop.convert({ orderId: 'A' }, { device: 'one' });
+    for (let reopened = 0; reopened < 6; reopened += 1) {
+      stack.clock.advance(3 * HOUR);
+      const answer = await shop.convert({ orderId: 'A' }, { device: 'one', url: '/thanks', seconds: 0 });
+      expect(await answer.text()).toBe('real');
+    }
   });
 
   test('a lead that waited for consent joins its conversion, and the score follows the visit', async () => {

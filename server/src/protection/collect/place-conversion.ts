@@ -40,18 +40,23 @@ export function placeConversion(
 ): { credited?: Placed; conversion?: ConversionRow } | undefined {
   const report = reports.get(hit);
   if (!report) return undefined;
-  const answersScore = batch.judgeAnswers(report);
-  const isNews = own && noteConversion(own.session, { at: hit.at, isNew: !batch.storedAs(report), answersScore });
-  if (isNews && own.effect === 'none') own.effect = isOpen(own.session, hit.at) ? 'continued' : 'late';
-
   const other = findCreditedVisit(traffic, hit, own?.session);
   const session = other ?? own?.session;
-  if (!session || (own?.session.evidence.conversion?.count ?? 0) > MOST_KEPT_OF_VISIT) return undefined;
+  if (!session) return undefined;
+  const answersScore = batch.judgeAnswers(report);
+  const isJunk = (answersScore ?? 0) >= LIKELY_FAKE_LEAD;
+  const stored = batch.storedAs(report);
+  // A thank-you page that is opened again, in a later visit, reports its order again.
+  if (stored?.sessionId && stored.sessionId !== session.id && !session.click && !isJunk) return undefined;
+
+  const isNews = own && noteConversion(own.session, { at: hit.at, isNew: !stored, answersScore });
+  if (isNews && own.effect === 'none') own.effect = isOpen(own.session, hit.at) ? 'continued' : 'late';
+  if ((own?.session.evidence.conversion?.count ?? 0) > MOST_KEPT_OF_VISIT) return undefined;
   const taken = batch.take(report, session.id);
   // Order ids can be guessed, so what a stranger sent under the same one says nothing of this visitor.
   const conversion = taken.sessionId === session.id ? taken : undefined;
   if (!other) return { conversion };
-  const earnsGoodwill = !other.converted && (answersScore ?? 0) < LIKELY_FAKE_LEAD;
+  const earnsGoodwill = !other.converted && !isJunk;
   if (earnsGoodwill) other.converted = true;
   return { conversion, credited: { session: other, effect: earnsGoodwill ? 'credited' : 'none' } };
 }
