@@ -12,22 +12,17 @@ import { hashToken } from '../../core/secrets';
 // A first try that has given no answer for this long died with its process.
 const ABANDONED_AFTER = 45 * SECOND;
 
-interface KeyedCall {
-  userId: string;
-  key: string;
-  /** The answer is deleted with this domain. A call that creates the domain sets it with the answer. */
-  domainId: string | null;
-}
-
 const idempotencyKeys = defineModel('idempotency_keys', {
   userId: column.uuid.key(),
   key: column.text.key(),
+  /** The answer is deleted with this domain. A call that creates the domain sets it with the answer. */
   domainId: column.uuid.nullable(),
   /** Null while the call is running. */
   answer: column.jsonb.of<{ body?: unknown }>().nullable(),
   createdAt: column.timer,
 });
 type KeyRow = RowOf<typeof idempotencyKeys>;
+type KeyedCall = Pick<KeyRow, 'userId' | 'key' | 'domainId'>;
 
 /** Hashes the `Idempotency-Key` with the request's method, address and body, so a reused key cannot replay another call. */
 export function idempotencyKeyOf(request: Request, body: unknown): string | undefined {

@@ -1,12 +1,13 @@
 import type { LeftBehind } from '@clickweir/contract';
-import type { Sequelize, Transaction } from 'sequelize';
+import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { SECOND, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import { listShardedTables } from '../../core/db/sharded-tables';
-import { execute, select } from '../../core/db/sql';
+import { execute } from '../../core/db/sql';
 import { declareDependency, type Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { accountClosed } from '../users/deletion';
+import { users } from '../users/model';
 import { domains } from './model';
 
 /** What has to happen elsewhere before a domain's records can go. */
@@ -39,14 +40,9 @@ async function purgeRecords(db: Sequelize, domainId: string): Promise<boolean> {
 
 /** Removes a closed account when it has no domain left. Without the lock, two deletions at once would both skip this. */
 async function removeUserOnceEmpty(db: Sequelize, userId: string, transaction: Transaction): Promise<void> {
-  const closed = 'from users where id = $userId and deleting_since is not null';
-  await select(db, `select 1 ${closed} for update`, { userId }, transaction);
-  await execute(
-    db,
-    `delete ${closed} and not exists (select from domains where user_id = $userId)`,
-    { userId },
-    transaction,
-  );
+  const where = { id: userId, deletingSince: { [Op.ne]: null } };
+  const user = await users(db).findOne({ where, lock: true, transaction });
+  if (user && (await domains(db).count({ where: { userId }, transaction })) === 0) await user.destroy({ transaction });
 }
 
 /** Each run takes up where the last one stopped, so a crash loses nothing. */

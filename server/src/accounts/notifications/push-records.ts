@@ -1,14 +1,11 @@
 import { column } from '../../core/db/column';
-import { defineModel } from '../../core/db/model';
+import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { signIns } from '../users/sign-ins';
 import type { PushOutcome } from './push-client';
 
 /** A sign-in that takes pushes. */
-export interface Phone {
-  tokenHash: string;
-  pushToken: string;
-}
+export type Phone = Pick<RowOf<typeof tickets>, 'tokenHash' | 'pushToken'>;
 
 export const tickets = defineModel('push_tickets', {
   id: column.text.key(),

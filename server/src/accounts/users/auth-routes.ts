@@ -4,12 +4,11 @@ import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { handle } from '../handler';
 import { requestChallenge } from './challenge-mail';
-import { redeemChallenge, requireChallenge, type ChallengeRow } from './challenges';
-import { changePassword } from './change-password';
+import { redeemProof, checkProof, type ChallengeRow } from './challenges';
 import { forgiveWrongPasswords, limitMails, mailProofGuard, passwordGuard } from './limits';
 import { findUserByEmail, users, type UserRow } from './model';
 import { hashPassword, isPassword } from './passwords';
-import { signIns, startSignIn, thisSignIn } from './sign-ins';
+import { changePassword, signIns, startSignIn, thisSignIn } from './sign-ins';
 
 /** The user whose mail answered the challenge. A sign-up creates them, unless the address has an account by now. */
 async function ownerOf(
@@ -59,13 +58,13 @@ export const authHandlers = [
 
   handle('getLinkOwner', async (deps, { body, request }) => {
     const guarded = mailProofGuard(deps, request, body);
-    const { email } = await guarded(() => requireChallenge(deps, body, ['signUp', 'signIn', 'reset']));
+    const { email } = await guarded(() => checkProof(deps, body, ['signUp', 'signIn', 'reset']));
     return { email };
   }),
 
   handle('redeemLink', async (deps, { body, request }) => {
     const guarded = mailProofGuard(deps, request, body);
-    const challenge = await guarded(() => redeemChallenge(deps, body, ['signUp', 'signIn']));
+    const challenge = await guarded(() => redeemProof(deps, body, ['signUp', 'signIn']));
     return startSignIn(deps, await ownerOf(deps, challenge));
   }),
 
@@ -76,7 +75,7 @@ export const authHandlers = [
 
   handle('resetPassword', async (deps, { body, request }) => {
     const guarded = mailProofGuard(deps, request, body);
-    const challenge = await guarded(() => redeemChallenge(deps, body, ['reset']));
+    const challenge = await guarded(() => redeemProof(deps, body, ['reset']));
     await forgiveWrongPasswords(deps, request, challenge.email);
     return changePassword(deps, await ownerOf(deps, challenge), body.password);
   }),

@@ -29,11 +29,17 @@ export const challenges = defineModel('mail_challenges', {
 });
 export type ChallengeRow = RowOf<typeof challenges>;
 
-async function findChallenge(deps: Dependencies, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow | null> {
+function refuse(): never {
+  throw new ApiError('invalid_link');
+}
+
+/** The challenge that the proof answers. Any other proof is refused. */
+export async function checkProof(deps: Dependencies, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
   const { db, clock, secrets } = deps;
   const live = { purpose: purposes, expiresAt: { [Op.gt]: clock.now() } };
   // Wrong codes never spoil the link, or a stranger could keep the owner out by guessing.
-  if (proof.token) return challenges(db).findOne({ where: { ...live, tokenHash: hashToken(proof.token) } });
+  const tokenHash = proof.token && hashToken(proof.token);
+  if (tokenHash) return (await challenges(db).findOne({ where: { ...live, tokenHash } })) ?? refuse();
   if (!proof.email) throw invalidField('email', 'required');
   if (!proof.code) throw invalidField('code', 'required');
 
@@ -42,28 +48,12 @@ async function findChallenge(deps: Dependencies, proof: MailProof, purposes: Pur
     { where: { ...live, email: canonicalEmail(proof.email), tries: { [Op.lt]: MAX_CODE_TRIES } }, returning: true },
   );
   const codeHash = secrets.digest(proof.code.replace(/\D/g, ''));
-  return tried.find((challenge) => challenge.codeHash === codeHash) ?? null;
-}
-
-/** The challenge that the proof answers. */
-export async function requireChallenge(
-  deps: Dependencies,
-  proof: MailProof,
-  purposes: Purpose[],
-): Promise<ChallengeRow> {
-  const challenge = await findChallenge(deps, proof, purposes);
-  if (!challenge) throw new ApiError('invalid_link');
-  return challenge;
+  return tried.find((challenge) => challenge.codeHash === codeHash) ?? refuse();
 }
 
 /** Uses up the challenge that the proof answers. */
-export async function redeemChallenge(
-  deps: Dependencies,
-  proof: MailProof,
-  purposes: Purpose[],
-): Promise<ChallengeRow> {
-  const challenge = await requireChallenge(deps, proof, purposes);
+export async function redeemProof(deps: Dependencies, proof: MailProof, purposes: Purpose[]): Promise<ChallengeRow> {
+  const challenge = await checkProof(deps, proof, purposes);
   const wasFirst = (await challenges(deps.db).destroy({ where: { id: challenge.id } })) === 1;
-  if (!wasFirst) throw new ApiError('invalid_link');
-  return challenge;
+  return wasFirst ? challenge : refuse();
 }

@@ -1,18 +1,14 @@
-import { text } from 'node:stream/consumers';
-import { Email, LOCALES, MIN_PASSWORD_LENGTH, NewPassword, PLANS, type Locale, type Plan } from '@clickweir/contract';
+import { Email, LOCALES, MIN_PASSWORD_LENGTH, NewPassword, PLANS, type Plan } from '@clickweir/contract';
 import { Argument, Option, type Command } from 'commander';
+import { text } from 'node:stream/consumers';
 import type { Dependencies } from '../../core/dependencies';
 import { matches } from '../../core/http/validate';
 import type { WithDependencies } from '../../core/module';
 import { requestChallenge } from './challenge-mail';
-import { canonicalEmail, findUserByEmail, users } from './model';
+import { canonicalEmail, findUserByEmail, users, type UserRow } from './model';
 import { hashPassword } from './passwords';
 
-interface NewUser {
-  plan: Plan;
-  locale: Locale;
-  password?: string;
-}
+type NewUser = Pick<UserRow, 'plan' | 'locale'> & { password?: string };
 
 export async function createUser(
   { db, clock }: Dependencies,

@@ -1,8 +1,7 @@
 import type { Dependencies } from '../../core/dependencies';
 import { defineEvent } from '../../core/events';
-import { challenges } from './challenges';
 import { users, type UserRow } from './model';
-import { signIns } from './sign-ins';
+import { signOutEverywhere } from './sign-ins';
 
 export const accountClosed = defineEvent<UserRow>();
 
@@ -11,8 +10,7 @@ export async function beginAccountDeletion(deps: Dependencies, user: UserRow): P
   const { db, clock } = deps;
   await db.transaction(async (transaction) => {
     await users(db).update({ deletingSince: clock.now(), passwordHash: null }, { where: { id: user.id }, transaction });
-    await signIns(db).destroy({ where: { userId: user.id }, transaction });
-    await challenges(db).destroy({ where: { email: user.email }, transaction });
+    await signOutEverywhere(deps, user, transaction);
     await accountClosed.publish(deps, user, transaction);
   });
 }

@@ -1,10 +1,10 @@
 import { invalidField } from '../../core/http/problem';
 import { handle } from '../handler';
-import { changePassword } from './change-password';
 import { beginAccountDeletion } from './deletion';
 import { signedInPasswordGuard } from './limits';
 import { presentUser, users } from './model';
 import { isPassword } from './passwords';
+import { changePassword } from './sign-ins';
 
 export const profileHandlers = [
   handle('getMe', (_deps, { user }) => presentUser(user)),

@@ -7,7 +7,9 @@ import { defineModel } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
 import { hashToken, randomToken } from '../../core/secrets';
+import { challenges } from './challenges';
 import { presentUser, users, type UserRow } from './model';
+import { hashPassword } from './passwords';
 
 const IDLE_LIFETIME = 30 * DAY;
 
@@ -41,4 +43,20 @@ export async function findSignedInUser({ db, clock }: Dependencies, token: strin
   const renewed = shift(clock.now(), IDLE_LIFETIME);
   if (signIn.expiresAt < shift(renewed, -DAY)) await signIn.update({ expiresAt: renewed });
   return users(db).findOne({ where: { id: signIn.userId, deletingSince: null }, raw: true });
+}
+
+/** Ends every token and mailed link. */
+export async function signOutEverywhere({ db }: Dependencies, user: UserRow, transaction: Transaction): Promise<void> {
+  await signIns(db).destroy({ where: { userId: user.id }, transaction });
+  await challenges(db).destroy({ where: { email: user.email }, transaction });
+}
+
+export async function changePassword(deps: Dependencies, user: UserRow, password: string): Promise<SignIn> {
+  const { db } = deps;
+  const passwordHash = await hashPassword(password);
+  return db.transaction(async (transaction) => {
+    await users(db).update({ passwordHash }, { where: { id: user.id }, transaction });
+    await signOutEverywhere(deps, user, transaction);
+    return startSignIn(deps, user, transaction);
+  });
 }

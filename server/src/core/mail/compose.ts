@@ -33,7 +33,7 @@ const page = Handlebars.compile<Letter>(`<!doctype html>
 /** One letter as both plain text and HTML. */
 export function composeMail(to: string, letter: Letter): Mail {
   const { replyTo, subject, paragraphs, action, code, footer, footerLink } = letter;
-  const spell = (link?: Link): string | undefined => link && `${link.label}: ${link.url}`;
-  const text = [...paragraphs, spell(action), code && `${code.label} ${code.value}`, footer, spell(footerLink)];
+  const asText = (link?: Link): string | undefined => link && `${link.label}: ${link.url}`;
+  const text = [...paragraphs, asText(action), code && `${code.label} ${code.value}`, footer, asText(footerLink)];
   return { to, replyTo, subject, text: text.filter(Boolean).join('\n\n'), html: page(letter) };
 }

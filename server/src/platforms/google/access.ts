@@ -33,6 +33,8 @@ async function obeyThrottle(deps: Dependencies, { meaning }: GoogleFailure, cust
   else if (meaning.pauses && customerId) await pause(deps, meaning.wait, customerId);
 }
 
+type Send<Result> = (client: GoogleClient, refreshToken: string) => Promise<Result>;
+
 interface Booking {
   purpose: Purpose;
   customerId?: string;
@@ -43,7 +45,7 @@ export async function callGoogle<Result>(
   deps: Dependencies,
   connection: ConnectionRow,
   { purpose, customerId, operations = 1 }: Booking,
-  call: (client: GoogleClient, refreshToken: string) => Promise<Result>,
+  call: Send<Result>,
 ): Promise<Result> {
   const [client, refreshToken] = [clientOf(deps), refreshTokenOf(deps, connection)];
   await spend(deps, { domainId: connection.domainId, customerId }, purpose, operations);
@@ -60,20 +62,17 @@ export function accessAccount(
   purpose: Purpose,
 ): AccountAccess {
   const { customerId, managerId } = path;
-  const booking = { purpose, customerId };
+  const call = <Result>(operations: number, send: Send<Result>): Promise<Result> =>
+    callGoogle(deps, connection, { purpose, customerId, operations }, send);
   return {
     customerId,
     managerId,
-    search: (query) => callGoogle(deps, connection, booking, (client, token) => client.search(token, path, query)),
-    validate: (operation) =>
-      callGoogle(deps, connection, booking, (client, token) => client.validateExclusion(token, path, operation)),
+    search: (query) => call(1, (client, token) => client.search(token, path, query)),
+    validate: (operation) => call(1, (client, token) => client.validateExclusion(token, path, operation)),
     async mutate(operations) {
       if (operations.length === 0) return [];
-      const outcomes = await callGoogle(
-        deps,
-        connection,
-        { ...booking, operations: operations.length },
-        (client, token) => client.mutateExclusions(token, path, operations),
+      const outcomes = await call(operations.length, (client, token) =>
+        client.mutateExclusions(token, path, operations),
       );
       const throttled = outcomes.find((outcome) => typeof outcome !== 'string' && outcome.meaning.kind === 'quota');
       if (throttled) await obeyThrottle(deps, asGoogleFailure(throttled), customerId);

@@ -106,12 +106,8 @@ const recentListings = perServer(
     }),
 );
 
-function listing(deps: Dependencies, connection: ConnectionRow): Promise<Found[]> {
+export function listAccounts(deps: Dependencies, connection: ConnectionRow): Promise<Found[]> {
   return recentListings(deps).forceFetch(connection.tokenSealed, { context: connection });
-}
-
-export async function listAccounts(deps: Dependencies, connection: ConnectionRow): Promise<AdAccount[]> {
-  return (await listing(deps, connection)).map(({ account }) => account);
 }
 
 async function findPath(
@@ -120,7 +116,7 @@ async function findPath(
   customerId: string,
 ): Promise<AccountPath | undefined> {
   if ((await listDirectIds(deps, connection)).includes(customerId)) return { customerId, managerId: null };
-  return (await listing(deps, connection)).find(({ path }) => path.customerId === customerId)?.path;
+  return (await listAccounts(deps, connection)).find(({ path }) => path.customerId === customerId)?.path;
 }
 
 /** Fails when the account serves no ads. */

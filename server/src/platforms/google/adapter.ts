@@ -1,3 +1,4 @@
+import { map } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
@@ -31,7 +32,8 @@ export const googleAdapter: PlatformAdapter = {
   syncBlocks: requestDomainSync,
   consentUrl: (deps, request) => clientOf(deps).consentUrl(request),
   exchangeCode: async (deps, code, request) => clientOf(deps).exchangeCode(code, request),
-  listAccounts: (deps, connection) => explained(deps, connection, listAccounts(deps, connection)),
+  listAccounts: async (deps, connection) =>
+    map(await explained(deps, connection, listAccounts(deps, connection)), 'account'),
   inspectAccount: (deps, connection, id) => explained(deps, connection, inspectAccount(deps, connection, id)),
 
   async activate(deps, { id: connectionId, domainId, externalAccountId: customerId, managerId }, transaction) {

@@ -52,7 +52,7 @@ export function createGoogleAuth(settings: Settings): GoogleAuth {
       },
       transporterOptions: { timeout: TIMEOUT, retryConfig: { retry: 1, noResponseRetries: 0 } },
     });
-  // Each goes when its access token would, so that no process keeps the token of a deleted connection.
+  // A client is dropped when its access token ends, so that no process keeps the token of a deleted connection.
   const clients = new LRUCache<string, OAuth2Client>({
     max: 2000,
     ttl: HOUR,

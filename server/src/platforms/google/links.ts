@@ -85,7 +85,7 @@ export async function renewLink(
   link: LinkKey & Pick<LinkRow, 'managerId' | 'nextReportAt'>,
   transaction: Transaction,
 ): Promise<void> {
-  // The update changes nothing, but it locks the row against the last other link taking it along.
+  // The update changes nothing, but locks the row, so that a link which is leaving cannot delete it now.
   await execute(
     db,
     'insert into google_lists values ($customerId) on conflict (customer_id) do update set customer_id = $customerId',

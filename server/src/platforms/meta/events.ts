@@ -5,6 +5,7 @@ import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
 import { ACTIVE_BLOCKS, coveredBy } from '../../protection/traffic/coverage';
+import type { SessionRow } from '../../protection/traffic/model';
 import { accountJob, enqueueForAccount, type AccountJob } from './account-job';
 import { EVENTS_PER_CALL, EXCLUSION_EVENT, sendEvents } from './graph/audiences';
 import { isFailure, REFUSALS } from './graph/errors';
@@ -19,13 +20,7 @@ const OLDEST_EVENT = 6 * DAY;
 const MAX_REFUSED_CALLS = 22;
 const PIXEL_COOKIE = /^fb\.\d\.\d{13}\.[\w.-]+$/;
 
-interface Offence {
-  sessionId: string;
-  ip: string;
-  userAgent: string;
-  fbclid: string | null;
-  startedAt: Date;
-}
+type Offence = Pick<SessionRow, 'ip' | 'userAgent' | 'fbclid' | 'startedAt'> & { sessionId: string };
 
 /**
  * The visits that still deserve it. Sharing a carrier's address with an offender for an hour is no reason to lose a

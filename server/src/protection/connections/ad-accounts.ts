@@ -49,13 +49,9 @@ export async function findAccount(
 
 export const isInPlan = ({ platform }: { platform: Platform }, plan: Plan): boolean => planIncludes(plan, platform);
 
-/** The account whose figures and currency the Dashboard shows: Google's, or Meta's when it is alone. */
-export async function findShownAccount(
-  deps: Dependencies,
-  { plan }: { plan: Plan },
-  domainId: string,
-): Promise<AdAccount | undefined> {
-  return (await listAccounts(deps, [domainId])).find((account) => isInPlan(account, plan));
+/** The Dashboard shows the first one's figures and currency: Google's, or Meta's when it is alone. */
+export async function listAccountsInPlan(deps: Dependencies, plan: Plan, domainIds: string[]): Promise<AdAccount[]> {
+  return (await listAccounts(deps, domainIds)).filter((account) => isInPlan(account, plan));
 }
 
 /** Where the account's days begin: in its own zone, or else in the domain's. */

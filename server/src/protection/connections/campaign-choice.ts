@@ -1,6 +1,5 @@
 import { chosenCampaignIds, mergeChoice, sortByName, type CampaignChoice, type RouteBody } from '@clickweir/contract';
 import type { Sequelize, Transaction } from 'sequelize';
-import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { figuresChanged } from './events';
@@ -41,13 +40,9 @@ export async function chooseCampaigns(
     const ids = mergeChoice(chosenCampaignIds(saved), { wanted, previous });
     const allCampaigns = ids === null;
     await connections(db).update({ allCampaigns }, { where: { id }, transaction });
-    await execute(
-      db,
-      `update campaigns set chosen = ($allCampaigns or external_id = any($ids::text[]))
-        where domain_id = $domainId and platform = $platform`,
-      { domainId, platform, allCampaigns, ids: ids ?? [] },
-      transaction,
-    );
+    await campaigns(db).update({ chosen: allCampaigns }, { where: { domainId, platform }, transaction });
+    if (ids)
+      await campaigns(db).update({ chosen: true }, { where: { domainId, platform, externalId: ids }, transaction });
     await figuresChanged.publish(deps, connection, transaction);
     return findCampaignChoice(db, { ...current, allCampaigns }, transaction);
   });

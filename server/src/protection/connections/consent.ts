@@ -32,6 +32,7 @@ const CLAIM_LASTS = 10 * MINUTE;
 const startsByDomain = new RateLimit('consent', 60, 15 * MINUTE);
 
 type Callback = RouteQuery<'googleCallback'>;
+type Return = Pick<Call<'googleCallback'>, 'query' | 'response'>;
 type Outcome = { claim: string } | { error: ConsentError };
 
 function requestOf({ settings, secrets }: Dependencies, platform: Platform, state: string): ConsentRequest {
@@ -87,17 +88,21 @@ async function redeemCode(
 }
 
 /**
- * Uses up the state, and gives the address to send the browser on to. Nothing is connected yet: whoever followed a
+ * Uses up the state, and sends the browser on to the app. Nothing is connected yet: whoever followed a
  * forwarded consent link receives a claim that only its sender could redeem, and the sender never sees it.
  */
-export async function finishConsent(deps: Dependencies, platform: Platform, callback: Callback): Promise<string> {
-  const where = { platform, stateHash: hashToken(callback.state ?? '') };
+export async function finishConsent(
+  deps: Dependencies,
+  platform: Platform,
+  { query, response }: Return,
+): Promise<void> {
+  const where = { platform, stateHash: hashToken(query.state ?? '') };
   const [, [consent]] = await consents(deps.db).update({ stateHash: null }, { where, returning: true });
-  const outcome: Outcome = consent ? await redeemCode(deps, consent, callback) : { error: 'expired' };
+  const outcome: Outcome = consent ? await redeemCode(deps, consent, query) : { error: 'expired' };
 
   const address = new URL(consent?.returnUrl ?? deps.settings.APP_URL + CONSENT_RETURN_PATH);
   for (const [name, value] of Object.entries(outcome)) address.searchParams.set(name, value);
-  return address.href;
+  response.redirect(address.href);
 }
 
 export const deleteOldConsents = scheduledJob('deleteOldConsents', '23 * * * *', async ({ db, clock }) => {

@@ -12,12 +12,9 @@ export interface ConsentRequest {
 }
 
 /** What a person's consent yields. */
-export interface Grant {
-  providerUserId: string;
+export type Grant = Pick<ConnectionRow, 'providerUserId' | 'tokenExpiresAt' | 'declinedPermissions'> & {
   token: string;
-  tokenExpiresAt: Date | null;
-  declinedPermissions: string[];
-}
+};
 
 export const isChoosable = (state: AdAccount['state']): boolean => state === 'active' || state === 'test';
 

@@ -27,12 +27,8 @@ export const connectionHandlers = [
   handle('startGoogleConnection', (deps, call) => startConsent(deps, 'google', call)),
   handle('startMetaConnection', (deps, call) => startConsent(deps, 'meta', call)),
 
-  handle('googleCallback', async (deps, { query, response }) => {
-    response.redirect(await finishConsent(deps, 'google', query));
-  }),
-  handle('metaCallback', async (deps, { query, response }) => {
-    response.redirect(await finishConsent(deps, 'meta', query));
-  }),
+  handle('googleCallback', (deps, call) => finishConsent(deps, 'google', call)),
+  handle('metaCallback', (deps, call) => finishConsent(deps, 'meta', call)),
 
   handle('claimConnection', async (deps, { user, body }) =>
     presentConnection(await redeemClaim(deps, user, body.claim)),

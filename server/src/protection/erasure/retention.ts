@@ -29,7 +29,7 @@ const expireSessions: Expiry = async (db, domainId, before, transaction) => {
   return oldest.length;
 };
 
-/** Most go with their sessions. These have none. */
+/** For conversions without a session. The others are deleted with theirs. */
 const expireConversions: Expiry = async (db, domainId, before, transaction) => {
   const where = { domainId, createdAt: { [Op.lt]: before } };
   const oldest = await conversions(db).findAll({ attributes: ['id'], where, limit: ROWS_PER_BATCH, transaction });

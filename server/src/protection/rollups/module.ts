@@ -21,7 +21,7 @@ export const rollupsModule: Module = {
     }),
     accountChanged.subscribe((deps, { domainId }, transaction) => refreshReportTimeZone(deps, domainId, transaction)),
     recountCrowdedCampaigns,
-    figuresChanged.subscribe((deps, account, transaction) => repriceDays(deps, account, transaction, account.span)),
+    figuresChanged.subscribe(repriceDays),
     recordBlocksAdded,
     exclusionsChanged.subscribe((deps, { domainId }, transaction) => requestSavingsUpdate(deps, domainId, transaction)),
   ],

@@ -9,7 +9,7 @@ import { moneyDays } from './model';
 import { countEarlierClicks } from './offender-clicks';
 import { withTotals, type HeldTotals } from './state';
 
-type AccountKey = { domainId: string; platform: Platform };
+type AccountDays = { domainId: string; platform: Platform; span?: DaySpan };
 
 const ALL_DAYS: DaySpan = { from: '1970-01-01', to: '9999-12-31' };
 
@@ -40,12 +40,8 @@ export async function reviseSavings(totals: HeldTotals): Promise<void> {
 }
 
 /** Must follow each change to an account's figures or to its chosen campaigns, in the same transaction. */
-export async function repriceDays(
-  deps: Dependencies,
-  { domainId, platform }: AccountKey,
-  transaction?: Transaction,
-  span?: DaySpan,
-): Promise<void> {
+export async function repriceDays(deps: Dependencies, days: AccountDays, transaction?: Transaction): Promise<void> {
+  const { domainId, platform, span } = days;
   const reprice = async (totals: HeldTotals): Promise<void> => {
     if (platform === 'google') await reviseSavings(totals);
     await priceDays(totals, platform, span);
@@ -54,11 +50,7 @@ export async function repriceDays(
 }
 
 /** For a migration that changes how money is counted. */
-export const repriceAccount: Job<AccountKey> = {
-  name: 'repriceAccount',
-  queue: 'bulk',
-  run: (deps, account) => repriceDays(deps, account),
-};
+export const repriceAccount: Job<AccountDays> = { name: 'repriceAccount', queue: 'bulk', run: repriceDays };
 
 export const updateSavings: Job<{ domainId: string }> = {
   name: 'updateSavings',

@@ -6,7 +6,7 @@ import type { Alert, AlertFacts } from './alert';
 import { findDrivers } from './spike-drivers';
 
 const BASELINE_DAYS = 28;
-const MIN_NORM_CLICKS = 50;
+const MIN_BASELINE_CLICKS = 50;
 const MIN_FAKE_CLICKS = 10;
 const MIN_DEVIATIONS = 4;
 
@@ -14,7 +14,7 @@ type Clicks = Pick<SiteCounts, 'adClicks' | 'fakeClicks'>;
 
 /** A spike is large (double the usual rate, by 5 to 25 points) and too unlikely to be chance. */
 export function findSpike(today: Clicks, baseline: Clicks): AlertFacts | null {
-  if (baseline.adClicks < MIN_NORM_CLICKS || today.fakeClicks < MIN_FAKE_CLICKS) return null;
+  if (baseline.adClicks < MIN_BASELINE_CLICKS || today.fakeClicks < MIN_FAKE_CLICKS) return null;
   const [rate, usual] = [today.fakeClicks / today.adClicks, baseline.fakeClicks / baseline.adClicks];
   const pooled = (today.fakeClicks + baseline.fakeClicks) / (today.adClicks + baseline.adClicks);
   const deviation = Math.sqrt(pooled * (1 - pooled) * (1 / today.adClicks + 1 / baseline.adClicks));

@@ -5,7 +5,7 @@ import { handle } from '../../accounts/handler';
 import { HOUR, shift } from '../../core/clock';
 import { execute, select, type Bind } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
+import { listAccountsInPlan } from '../../protection/connections/ad-accounts';
 import {
   ACCOUNT_INDEX_OF_CLICK,
   loadAccountHistory,
@@ -94,7 +94,7 @@ export const rehearsalHandler = handle('rehearse', async (deps, { user, domain, 
   const history = await loadAccountHistory(deps.db, domain.id);
   const tallies = await tallyClicks(deps, domain, { fraudThreshold, rules }, dayStarts, history.ends);
   const countPeople = (buyers: Buyers): number => new Set(tallies.flatMap((tally) => tally[buyers] ?? [])).size;
-  const accounts = (await listAccounts(deps, [domain.id])).filter((account) => isInPlan(account, user.plan));
+  const accounts = await listAccountsInPlan(deps, user.plan, [domain.id]);
   const priceLists = await Promise.all(
     accounts.map(async (account) => ({
       ...account,

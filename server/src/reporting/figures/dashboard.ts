@@ -1,7 +1,7 @@
 import { listDays, previousSpan, type BreakdownRow, type DaySpan, type Figures } from '@clickweir/contract';
 import { keyBy, map, mapValues } from 'lodash-es';
 import { handle } from '../../accounts/handler';
-import { findShownAccount, hasDelivered, presentAccount } from '../../protection/connections/ad-accounts';
+import { hasDelivered, listAccountsInPlan, presentAccount } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups/days';
 import type { Dimension } from '../../protection/rollups/dimensions';
 import { readList } from '../../protection/rollups/lists';
@@ -15,9 +15,9 @@ import { readSeries } from './series';
 const TOP_FIVE = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
 
 export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
-  const [period, account, healthOf] = await Promise.all([
+  const [period, [account], healthOf] = await Promise.all([
     flushedPeriod(deps, domain, query),
-    findShownAccount(deps, user, domain.id),
+    listAccountsInPlan(deps, user.plan, [domain.id]),
     readHealth(deps, user, [domain]),
   ]);
   const platform = account?.platform ?? 'google';

@@ -6,10 +6,10 @@ import { handle } from '../../accounts/handler';
 import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { namesDates, readDates } from '../../core/http/period';
-import { hasDelivered, isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
+import { hasDelivered, listAccountsInPlan } from '../../protection/connections/ad-accounts';
 import { addUp, NO_COUNTS, readSiteDays, within, type SiteCounts } from '../../protection/rollups/days';
-import { moneyDays } from '../../protection/rollups/model';
 import { flushBeforeRead } from '../../protection/rollups/flush';
+import { moneyDays } from '../../protection/rollups/model';
 import { readHealth } from '../health/read-health';
 import { fraudFiguresOf } from './account-figures';
 
@@ -45,8 +45,10 @@ export async function readOverview(
   if (!from || !to) return [];
 
   const domainIds = owned.map(({ id }) => id);
-  const [allAccounts] = await Promise.all([listAccounts(deps, domainIds), flushBeforeRead(deps, domainIds)]);
-  const inPlan = allAccounts.filter((account) => isInPlan(account, user.plan));
+  const [inPlan] = await Promise.all([
+    listAccountsInPlan(deps, user.plan, domainIds),
+    flushBeforeRead(deps, domainIds),
+  ]);
   const accounts = groupBy(inPlan, 'domainId');
   const [healthOf, siteDays, money] = await Promise.all([
     readHealth(deps, user, owned),

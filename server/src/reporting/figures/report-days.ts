@@ -1,7 +1,7 @@
 import type { Period, Plan, ReportDays } from '@clickweir/contract';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
-import { isInPlan, listAccounts } from '../../protection/connections/ad-accounts';
+import { listAccountsInPlan } from '../../protection/connections/ad-accounts';
 import { readFirstDay } from '../../protection/rollups/days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
 import { totalStates } from '../../protection/rollups/model';
@@ -16,15 +16,13 @@ export async function readReportDays(
   const [firstDay, state, accounts] = await Promise.all([
     readFirstDay(deps, domainId),
     totalStates(deps.db).findByPk(domainId, { attributes: ['keptSince'] }),
-    listAccounts(deps, [domainId]),
+    listAccountsInPlan(deps, plan, [domainId]),
   ]);
   return {
     period,
     firstDay: firstDay ?? null,
     clicksSince: firstKeptDay(deps, period.timeZone, state?.keptSince),
-    accounts: accounts
-      .filter((account) => isInPlan(account, plan))
-      .map(({ platform, figuresSince }) => ({ platform, figuresSince })),
+    accounts: accounts.map(({ platform, figuresSince }) => ({ platform, figuresSince })),
   };
 }
 

@@ -1,13 +1,6 @@
 import type { Locale } from '@clickweir/contract';
 
-export interface RefundFacts {
-  site: string;
-  from: string;
-  to: string;
-  adClicks: string;
-  fakeClicks: string;
-  rate: string;
-}
+export type RefundFacts = Record<'site' | 'from' | 'to' | 'adClicks' | 'fakeClicks' | 'rate', string>;
 
 const en = {
   title: 'Evidence for an invalid-click investigation',

@@ -24,7 +24,7 @@ const OFFENDERS = `
 
 const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / days_before::float8 end';
 
-/** With the clicks that they are assumed to have been kept from, at least and at most. */
+/** `low` and `high` bound the clicks that the offenders' exclusion is assumed to have prevented. */
 type Excluded = Between & { offenders: number; days: number; countedDays: number };
 
 async function sumOffenders({ db }: Dependencies, bind: Bind): Promise<Excluded> {

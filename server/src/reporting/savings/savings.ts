@@ -10,7 +10,7 @@ import {
 import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
-import { hasDelivered, isInPlan, listAccounts, presentAccount } from '../../protection/connections/ad-accounts';
+import { hasDelivered, listAccountsInPlan, presentAccount } from '../../protection/connections/ad-accounts';
 import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
 import { CAMPAIGN_DAYS, MONEY, selectCampaignDays, sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
@@ -70,8 +70,7 @@ export async function readSavings(
   domainId: string,
   period: Period,
 ): Promise<Savings> {
-  const accounts = await listAccounts(deps, [domainId]);
-  const [account, ...others] = accounts.filter((each) => isInPlan(each, plan));
+  const [account, ...others] = await listAccountsInPlan(deps, plan, [domainId]);
   const platform = account?.platform ?? 'google';
   const [campaigns, rows, ...rowsOfOthers] = await Promise.all([
     listChosenCampaigns(deps, domainId, platform),

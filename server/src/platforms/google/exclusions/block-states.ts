@@ -6,6 +6,7 @@ import { MINUTE, SECOND, shift } from '../../../core/clock';
 import { select, type Bind } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-periods';
+import type { BlockRow } from '../../../protection/blocks/model';
 import { requestSync } from '../../../protection/blocks/request-sync';
 import { domainsOnAccount, STAYING_LINKS, type Link } from '../links';
 import { ALLOWLISTED, OF_WORKING, PARKED_ELSEWHERE } from './demand';
@@ -18,12 +19,7 @@ export function retryPause(earlierFailures: number): number {
   return earlierFailures < RETRIES ? 2 * SECOND * 2 ** earlierFailures : 15 * MINUTE;
 }
 
-interface Changed {
-  domainId: string;
-  id: string;
-  value: string;
-  syncAttempts: number;
-}
+type Changed = Pick<BlockRow, 'domainId' | 'id' | 'value' | 'syncAttempts'>;
 
 const OF_ACCOUNT = 'domain_id = any($domainIds)';
 const OF_LINK = `${OF_ACCOUNT} and domain_id = $ownDomainId`;
@@ -58,7 +54,7 @@ export class BlockStates {
       `update ${this.kind.table} set sync_state = 'pending', platform_ref = null
         where ${OF_ACCOUNT} and value = any($values) and sync_state = 'synced'`,
       { values },
-      (changed, transaction) => this.wake(changed, transaction),
+      this.wake,
     );
   }
 
@@ -150,16 +146,11 @@ export class BlockStates {
   }
 
   private resume(condition: string, bind: Bind): Promise<void> {
-    return this.change(
-      `update ${this.kind.table} set sync_reason = null where ${condition}`,
-      bind,
-      (changed, transaction) => this.wake(changed, transaction),
-    );
+    return this.change(`update ${this.kind.table} set sync_reason = null where ${condition}`, bind, this.wake);
   }
 
-  private wake(changed: Changed[], transaction: Transaction): Promise<void> {
-    return requestSync(this.deps, map(changed, 'domainId'), transaction);
-  }
+  private readonly wake = (changed: Changed[], transaction: Transaction): Promise<void> =>
+    requestSync(this.deps, map(changed, 'domainId'), transaction);
 
   /** Runs a statement under the domains' locks. A domain that has left the account meanwhile is not touched. */
   private async change(

@@ -8,7 +8,7 @@ import { GoogleFailure, type Meaning } from '../failure';
 import type { Link } from '../links';
 import { googleMetricsOf } from '../metrics';
 import { allowance, QUOTA_RECHECK, type Purpose, type Usage } from '../quota';
-import { BlockStates, retryPause } from './block-states';
+import { retryPause, type BlockStates } from './block-states';
 import { claimsOn } from './claims';
 import { blocksWith, isParked, type Demand, type DemandingBlock } from './demand';
 import { lists } from './entries';
@@ -16,13 +16,14 @@ import { ExclusionList, IN_DOUBT_FOR, type Failures } from './list';
 import { recordListFull } from './list-full';
 import { planChanges, type Plan } from './plan';
 
-interface Pass {
+/** One link's turn at one of its account's lists. */
+export interface Pass {
   deps: Dependencies;
   link: Link;
   demand: Demand;
-  list: ExclusionList;
   states: BlockStates;
 }
+type PassWithList = Pass & { list: ExclusionList };
 
 export interface PassResult {
   /** Reasons to come back, as pauses. Blocks that await a retry carry their own time. */
@@ -52,7 +53,7 @@ function nameOf({ entries }: DemandingBlock, names: Map<string, string>): string
   return entries.every((entry) => names.has(entry)) ? names.get(entries[0] ?? '') : undefined;
 }
 
-function markListed({ list, states }: Pass, blocks: DemandingBlock[]): Promise<void> {
+function markListed({ list, states }: PassWithList, blocks: DemandingBlock[]): Promise<void> {
   const names = list.names();
   const listed = blocks.flatMap((block) => {
     const name = nameOf(block, names);
@@ -62,7 +63,7 @@ function markListed({ list, states }: Pass, blocks: DemandingBlock[]): Promise<v
 }
 
 /** Settles the blocks that are to have no entry, unless one of `stillListed` is theirs. */
-export async function settleUnlisted(states: BlockStates, demand: Demand, stillListed: string[]): Promise<void> {
+export async function settleUnlisted({ demand, states }: Pass, stillListed: string[]): Promise<void> {
   const gone = (blocks: DemandingBlock[]): string[] => difference(valuesOf(blocks), blocksWith(blocks, stillListed));
   const unblocked = demand.released.filter(({ hasEnded }) => !hasEnded);
   const stillExcluded = demand.kind.heldBy(demand.lastSeen.foreignList, valuesOf(unblocked));
@@ -74,7 +75,7 @@ export async function settleUnlisted(states: BlockStates, demand: Demand, stillL
   await states.explainWait('allowlisted', allowed);
 }
 
-async function compareWithList(pass: Pass): Promise<void> {
+async function compareWithList(pass: PassWithList): Promise<void> {
   const { demand, list, states } = pass;
   const wanted = new Set(demand.wanted.flatMap(({ entries }) => entries));
   await list.read((value) => wanted.has(value));
@@ -86,16 +87,14 @@ async function compareWithList(pass: Pass): Promise<void> {
   await states.markMissing(valuesOf(outdated.filter((block) => block.syncState === 'synced' && !nameOf(block, names))));
 }
 
-async function makeRoom({ demand, list, states }: Pass, { remove, evict, passOver }: Plan): Promise<Failures> {
+async function makeRoom(pass: PassWithList, { remove, evict, passOver }: Plan): Promise<Failures> {
+  const { demand, list, states } = pass;
   const failures = await list.remove([...remove, ...evict]);
   const evicted = evict.filter((value) => !failures.has(value));
-  await settleUnlisted(
-    states,
-    demand,
-    demand.orphans.filter((value) => list.mayHold(value)),
-  );
+  const stillListed = demand.orphans.filter((value) => list.mayHold(value));
+  await settleUnlisted(pass, stillListed);
   await states.rotateOut(blocksWith(demand.wanted, [...evicted, ...passOver]));
-  // Still there are only blocks that were made permanent while their entry was on its way out.
+  // A block that was made permanent during its eviction is not rotated out, and needs its entry again.
   await states.markMissing(blocksWith(demand.wanted, evicted));
   stopOnAccountFailure(failures);
   await states.countFailedRemoval(blocksWith(demand.released, [...failures.keys()]));
@@ -103,7 +102,7 @@ async function makeRoom({ demand, list, states }: Pass, { remove, evict, passOve
 }
 
 /** Google has been seen to call a list full just after room was made, so only a third refusal is believed. */
-async function learnCapacity({ deps, link, demand, list }: Pass, failures: Failures): Promise<void> {
+async function learnCapacity({ deps, link, demand, list }: PassWithList, failures: Failures): Promise<void> {
   const isRefusedAgain = ({ value, syncReason, syncAttempts }: DemandingBlock): boolean =>
     failures.get(value)?.meaning.kind === 'list_full' && syncReason === 'no_slots' && syncAttempts >= 2;
   if (!demand.kind.isScarce || !demand.wanted.some(isRefusedAgain)) return;
@@ -113,7 +112,7 @@ async function learnCapacity({ deps, link, demand, list }: Pass, failures: Failu
   );
 }
 
-async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
+async function createEntries(pass: PassWithList, values: string[]): Promise<Failures> {
   const { deps, demand, list, states } = pass;
   const failures = await list.create(values);
   const created = new Set(values.filter((value) => !failures.has(value)));
@@ -134,22 +133,24 @@ async function createEntries(pass: Pass, values: string[]): Promise<Failures> {
 }
 
 /** A list that can be read may still take no changes, so only a change ends a run of failures: a retry, or a rehearsal. */
-async function findLastingFailure({ demand, list }: Pass, access: AccountAccess): Promise<GoogleFailure | undefined> {
+async function findLastingFailure(
+  { demand, list }: PassWithList,
+  access: AccountAccess,
+): Promise<GoogleFailure | undefined> {
   const names = list.names();
   const awaitsRetry = demand.wanted.some((block) => block.syncReason === 'platform_error' && !nameOf(block, names));
   return awaitsRetry ? new GoogleFailure('A failed block awaits its retry') : rehearseChange(access);
 }
 
 /** Reads the list, removes, then creates. Throws a failure that concerns the whole account. */
-export async function reconcile(deps: Dependencies, link: Link, demand: Demand, usage: Usage): Promise<PassResult> {
+export async function reconcile({ deps, link, demand, states }: Pass, usage: Usage): Promise<PassResult> {
   const isRetry = link.listFailures > 0 || demand.wanted.some(({ isDue, syncAttempts }) => isDue && syncAttempts > 0);
   const access = accessAccount(deps, link.connection, link, 'requested');
   const list = new ExclusionList(deps, access, demand, isRetry);
-  const states = new BlockStates(deps, link, demand.kind);
   const pass = { deps, link, demand, list, states };
   await compareWithList(pass);
 
-  // Less the read that was just made.
+  // The read that was just made has cost one operation.
   const budgetFor = (purpose: Purpose): number => allowance(deps, usage, purpose) - 1;
   const plan = planChanges({
     ...claimsOn(link, demand, list.ours(), list.foreign()),

@@ -13,12 +13,12 @@ import { COST_OF_A_BLOCK, readUsage, requireAllowance, type Purpose } from '../q
 import { allotSlots, type Want } from './allot';
 import { BlockStates, RETRIES, retryPause } from './block-states';
 import { originOf, storedClaims } from './claims';
-import { blocksWith, isToBeSent, type Demand } from './demand';
+import { blocksWith, isToBeSent } from './demand';
 import { finishLeaving } from './leaving';
 import { recordListFull } from './list-full';
 import { paceBurst } from './pacing';
 import { DEMAND_LOADERS } from './placement-demand';
-import { reconcile, settleUnlisted, type PassResult } from './reconcile';
+import { reconcile, settleUnlisted, type Pass, type PassResult } from './reconcile';
 
 /** Nothing can be done until a person has mended the connection. */
 const STUCK: PassResult = { pauses: [] };
@@ -28,14 +28,8 @@ const IN_LINE: PassResult = { pauses: [] };
 const waitingFor = (status: ConnectionStatus): SyncReason =>
   status === 'error' ? 'account_problem' : 'connection_expired';
 
-async function handleFailure(
-  deps: Dependencies,
-  link: Link,
-  demand: Demand,
-  failure: GoogleFailure,
-): Promise<PassResult> {
+async function handleFailure({ deps, link, demand, states }: Pass, failure: GoogleFailure): Promise<PassResult> {
   const { meaning } = failure;
-  const states = new BlockStates(deps, link, demand.kind);
   if (meaning.kind === 'quota') {
     await states.explainWait('quota');
     return { pauses: [meaning.wait] };
@@ -59,22 +53,23 @@ function purposeOf(link: Link, origins: Want['origin'][], needsUpkeep: boolean):
 }
 
 /** The changes of state for which Google need not be asked. */
-async function settleWithoutGoogle(deps: Dependencies, link: Link, demand: Demand): Promise<void> {
+async function settleWithoutGoogle(pass: Pass): Promise<void> {
+  const { deps, link, demand, states } = pass;
   const { wanted, released, orphans, hasMore } = demand;
-  const states = new BlockStates(deps, link, demand.kind);
-  await settleUnlisted(states, demand, orphans);
+  await settleUnlisted(pass, orphans);
   const freed = wanted.filter(({ syncReason, entries }) => syncReason === 'allowlisted' && entries.length > 0);
   await states.resumeAllowlisted(map(freed, 'value'));
   if (hasMore && blocksWith(released, orphans).length < released.length) await requestLinkSync(deps, link);
 }
 
-async function runPass(deps: Dependencies, link: Link, demand: Demand): Promise<PassResult> {
+async function runPass(pass: Pass): Promise<PassResult> {
+  const { deps, link, demand, states } = pass;
   const { connection, customerId } = link;
   // A scarce list is read even with nothing of ours on it, to count its free slots.
   if (!demand.kind.isScarce && [demand.wanted, demand.released, demand.records].every(isEmpty)) return IN_LINE;
-  await settleWithoutGoogle(deps, link, demand);
+  await settleWithoutGoogle(pass);
   if (connection.status !== 'connected' && !link.isLeaving) {
-    await new BlockStates(deps, link, demand.kind).explainWait(waitingFor(connection.status));
+    await states.explainWait(waitingFor(connection.status));
     // Another domain's token can still remove what this one has unblocked or allowed.
     if (demand.orphans.length > 0) await requestSync(deps, (await domainsOnAccount(deps.db, customerId)).workingIds);
     return STUCK;
@@ -93,21 +88,16 @@ async function runPass(deps: Dependencies, link: Link, demand: Demand): Promise<
     requireAllowance(deps, usage, purposeOf(link, origins, needsUpkeep), COST_OF_A_BLOCK);
     // Until the pass has ended well, the list is not known to be right.
     await updateLink(deps.db, link, { auditDue: true });
-    return await reconcile(deps, link, demand, usage);
+    return await reconcile(pass, usage);
   } catch (error) {
-    return handleFailure(deps, link, demand, asGoogleFailure(error));
+    return handleFailure(pass, asGoogleFailure(error));
   }
 }
 
-async function nextRetryTime(
-  { db }: Dependencies,
-  { connection }: Link,
-  { kind }: Demand,
-  after: Date,
-): Promise<Date[]> {
-  const sql = `select min(next_attempt_at) as time from ${kind.table}
+async function nextRetryTime({ deps, link, demand }: Pass, after: Date): Promise<Date[]> {
+  const sql = `select min(next_attempt_at) as time from ${demand.kind.table}
     where domain_id = $domainId and sync_state = 'failed' and next_attempt_at > $after`;
-  const [next] = await select<{ time: Date | null }>(db, sql, { domainId: connection.domainId, after });
+  const [next] = await select<{ time: Date | null }>(deps.db, sql, { domainId: link.connection.domainId, after });
   return next?.time ? [next.time] : [];
 }
 
@@ -129,9 +119,10 @@ export const syncExclusions: Job<LinkKey> = {
     const retryTimes: Date[] = [];
     for (const loadDemand of DEMAND_LOADERS) {
       const demand = await loadDemand(deps, link);
-      const result = await runPass(deps, link, demand);
+      const pass = { deps, link, demand, states: new BlockStates(deps, link, demand.kind) };
+      const result = await runPass(pass);
       if (result !== IN_LINE) results.push(result);
-      if (result !== STUCK) retryTimes.push(...(await nextRetryTime(deps, link, demand, startedAt)));
+      if (result !== STUCK) retryTimes.push(...(await nextRetryTime(pass, startedAt)));
     }
 
     const failure = results.find((result) => result.failure)?.failure;

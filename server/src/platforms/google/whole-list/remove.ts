@@ -49,7 +49,7 @@ export async function removeForeignEntries(
 ): Promise<RouteResponse<'removeForeignExclusions'>> {
   const { customerId } = link;
   const access = accessAccount(deps, link.connection, link, 'requested');
-  // Google bills each operation of a request that it refuses, so one goes ahead.
+  // Google bills each operation of a request that it refuses, so write access is first tried with a single one.
   await checkWriteAccess(access);
   const [ours, foreign] = partition(await readWholeList(deps, link, access), 'ours');
   const kept = uniqBy(differenceBy(foreign, ours, 'value'), 'value').filter(({ neededBy }) => neededBy);

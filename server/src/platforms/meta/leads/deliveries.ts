@@ -24,7 +24,7 @@ export const deliveries = defineModel('lead_deliveries', {
   announcedAt: column.timer,
   dueAt: column.timer,
 });
-type DeliveryRow = RowOf<typeof deliveries>;
+export type DeliveryRow = RowOf<typeof deliveries>;
 
 const FETCHED_TOGETHER = 10;
 const LONGEST_PAUSE = 10 * MINUTE;

@@ -1,8 +1,8 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-import { promisify } from 'node:util';
 import { MetaId } from '@clickweir/contract';
 import express from 'express';
 import { groupBy, sortBy } from 'lodash-es';
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
 import { Op } from 'sequelize';
 import { Type } from 'typebox';
 import { handle } from '../../../accounts/handler';
@@ -12,14 +12,10 @@ import { hashToken } from '../../../core/secrets';
 import { metaClientOf } from '../client';
 import { fits, readJson } from '../graph/json';
 import { pages } from '../model';
-import { deliveries, fetchLeads } from './deliveries';
+import { deliveries, fetchLeads, type DeliveryRow } from './deliveries';
 import { enqueueForPage } from './page-job';
 
-interface Announced {
-  pageId: string;
-  externalId: string;
-  formId: string | null;
-}
+type Announced = Pick<DeliveryRow, 'pageId' | 'externalId' | 'formId'>;
 
 // Meta sends up to 1,000 updates at once, of about 300 bytes each.
 const readBytes = promisify(express.raw({ limit: '2mb', type: () => true, inflate: false }));

@@ -15,7 +15,7 @@ export interface HoldoutSample {
 
 const WINDOW = 30 * DAY;
 
-/** As `start_day` and `end_day` have it. */
+/** Days since 1970, the unit of `start_day` and `end_day`. */
 const dayNumber = (instant: Date): number => instant.getTime() / DAY;
 
 /** An offender's returns are one count, so all its days go with them, also those before the window. */

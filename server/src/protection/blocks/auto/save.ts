@@ -11,24 +11,14 @@ import { blocksAdded, type BlocksAdded } from '../events';
 import { blocks } from '../model';
 import { requestSync } from '../request-sync';
 import { blockPeriods } from './block-periods';
-import type { BlockScope } from './block-scope';
+import type { BlockChange, BlockScope } from './block-scope';
 import type { Offence } from './offences';
 
 /** Nobody is notified of a block for a logged click that is older than this. */
 const STILL_NEWS = 15 * MINUTE;
 
-interface Imposed {
-  domainId: string;
-  value: string;
-  offence: Offence;
-  isNew: boolean;
-}
-
-interface Lifted {
-  domainId: string;
-  value: string;
-  withdrawn: boolean;
-}
+type Change = BlockChange & { domainId: string; value: string };
+type Imposed = Extract<Change, { offence: Offence }>;
 
 async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transaction: Transaction): Promise<void> {
   if (imposed.length === 0) return;
@@ -73,12 +63,12 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
 }
 
 /** Marks the blocks as `removing`, and gives those that no longer count as having been added. */
-async function liftBlocks({ db }: Dependencies, lifted: Lifted[], transaction: Transaction): Promise<BlocksAdded[]> {
+async function liftBlocks({ db }: Dependencies, lifted: Change[], transaction: Transaction): Promise<BlocksAdded[]> {
   const uncounted: BlocksAdded[] = [];
   for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
     const where = { domainId, value: map(ofDomain, 'value'), source: 'auto', syncState: { [Op.ne]: 'removing' } };
     const [, rows] = await blocks(db).update(LEAVING, { where, returning: true, transaction });
-    const withdrawn = new Set(ofDomain.filter((block) => block.withdrawn).map(({ value }) => value));
+    const withdrawn = new Set(ofDomain.filter(({ action }) => action === 'withdraw').map(({ value }) => value));
     for (const { value, createdAt: at } of rows) if (withdrawn.has(value)) uncounted.push({ domainId, at, count: -1 });
   }
   return uncounted;
@@ -88,12 +78,11 @@ async function liftBlocks({ db }: Dependencies, lifted: Lifted[], transaction: T
 export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: BlockScope[]): Promise<void> {
   const { transaction } = store;
   const imposed: Imposed[] = [];
-  const lifted: Lifted[] = [];
+  const lifted: Change[] = [];
   for (const { domainId, changes } of scopes) {
     for (const [value, change] of changes) {
-      if ('offence' in change)
-        imposed.push({ domainId, value, offence: change.offence, isNew: change.action === 'add' });
-      else lifted.push({ domainId, value, withdrawn: change.action === 'withdraw' });
+      if ('offence' in change) imposed.push({ domainId, value, ...change });
+      else lifted.push({ domainId, value, ...change });
     }
   }
   // A period that was withdrawn gives way to one that began in the same instant.
@@ -104,7 +93,7 @@ export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: B
   await imposeBlocks(deps, imposed, transaction);
   const uncounted = await liftBlocks(deps, lifted, transaction);
 
-  const added = imposed.filter(({ isNew }) => isNew);
+  const added = imposed.filter(({ action }) => action === 'add');
   const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.readAt ?? offence.at) }));
   await blocksAdded.publish(deps, [...counted, ...uncounted], transaction);
   const news = added.filter(({ offence: { at, readAt = at } }) => readAt - at < STILL_NEWS);

@@ -6,11 +6,6 @@ import { select } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
 import type { Source } from './sources';
 
-interface Extent {
-  entries: number;
-  ipv4Addresses: number;
-}
-
 export const networkFiles = defineModel('network_files', {
   name: column.text.key(),
   digest: column.text,
@@ -20,6 +15,7 @@ export const networkFiles = defineModel('network_files', {
   updatedAt: column.timer,
 });
 type StoredFile = RowOf<typeof networkFiles>;
+type Extent = Pick<StoredFile, 'entries' | 'ipv4Addresses'>;
 
 const fileChunks = defineModel('network_file_chunks', {
   name: column.text.key(),
