@@ -92,7 +92,7 @@ it.each([
 });
 
 it("undoes nginx's and Apache's escapes", async () => {
-  const { requests } = await read(line.replace(userAgent, String.raw`a\x22b\"c\\ \xC3\xA9\x00`));
+  const { requests } = await read(line.replace(userAgent, String.raw`a\x22b\"c\\ \xC3\xA9`));
   expect(requests[0].userAgent).toBe('a"b"c\\ é');
 });
 

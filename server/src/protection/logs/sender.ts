@@ -2,8 +2,8 @@ import { isNamedProxy, isPublicAddress, type NamedProxy } from '@clickweir/contr
 import { inProxyRanges } from '../../accounts/domains/proxies';
 import { readHop } from '../../core/http/client-address';
 import { remember } from '../../core/remember';
+import { copyText } from '../collect/log/copy-text';
 import { isEdgeOf } from '../network/cdn-edges';
-import { rememberLast } from './formats/remember-last';
 import type { LoggedRequest } from './formats/request';
 
 export interface Sender {
@@ -15,10 +15,13 @@ export interface Sender {
   claimedClient: string | null;
 }
 
-const readAddress = rememberLast((text) => (text === 'unix:' || text === 'localhost' ? '127.0.0.1' : readHop(text)));
+export type SenderReader = (request: LoggedRequest) => Sender;
+
+/** The address is copied because caches keep it. */
+const readAddress = (text = ''): string | null => (text ? readHop(copyText(text)) : null);
 
 /** Gives the reader of a request's sender: the first address from the right that is not one of the domain's proxies. */
-export function senderReader(proxies: string[]): (request: LoggedRequest) => Sender {
+export function senderReader(proxies: string[]): SenderReader {
   const isInRanges = inProxyRanges(proxies);
   const names = proxies.filter(isNamedProxy);
   const proxyAt = remember(1000, (ip: string): NamedProxy | 'range' | undefined => {
@@ -26,23 +29,30 @@ export function senderReader(proxies: string[]): (request: LoggedRequest) => Sen
     return names.find((name) => (name === 'private' ? !isPublicAddress(ip) : isEdgeOf(name, ip)));
   });
 
-  return ({ peer, forwardedFor }) => {
-    const hops = forwardedFor ? forwardedFor.split(',') : [];
+  function readSender({ peer, forwardedFor }: LoggedRequest): Sender {
+    const hops = forwardedFor.split(',');
+    let ip = peer === 'unix:' || peer === 'localhost' ? '127.0.0.1' : readAddress(peer);
+    let proxy = ip && proxies.length > 0 ? proxyAt(ip) : undefined;
+    if (!proxy) return { ip, isOwnProxy: false, claimedClient: readAddress(hops.at(-1)) };
+
     const passedCdns: string[] = [];
-    let ip = readAddress(peer);
-    for (let isBehindProxy = false; ; isBehindProxy = true) {
-      const proxy = ip && proxies.length > 0 && proxyAt(ip);
-      if (!proxy)
-        return {
-          ip,
-          isOwnProxy: false,
-          claimedClient: hops.length > 0 && !isBehindProxy ? readHop(hops.at(-1) ?? '') : null,
-        };
+    while (proxy) {
       // Anyone can send a request through a CDN with an account of their own, so its word counts only once.
-      const next = !passedCdns.includes(proxy) && readHop(hops.pop() ?? '');
-      if (!next) return { ip, isOwnProxy: true, claimedClient: null };
+      const next: string | null = passedCdns.includes(proxy) ? null : readAddress(hops.pop());
+      if (!next) break;
       if (proxy !== 'range' && proxy !== 'private') passedCdns.push(proxy);
       ip = next;
+      proxy = proxyAt(next);
     }
+    return { ip, isOwnProxy: proxy !== undefined, claimedClient: null };
+  }
+
+  // A page and its assets make neighbouring lines with one sender.
+  let last: { request: LoggedRequest; sender: Sender } | undefined;
+  return (request) => {
+    if (last?.request.peer !== request.peer || last.request.forwardedFor !== request.forwardedFor) {
+      last = { request, sender: readSender(request) };
+    }
+    return last.sender;
   };
 }

@@ -7,14 +7,18 @@ import type { LoggedVisit } from './click-finder';
 
 type Site = Pick<DomainRow, 'siteKey' | 'hostname'>;
 
+/** A log may hold a NUL as an escape, and PostgreSQL stores none. */
+const withoutNuls = (text: string): string => text.replaceAll('\0', '');
+
 /** A logged visit in the form that the pipeline takes. */
 export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readAt: Date): Arrival {
   const { landing, assets, pages, sessionId } = visit;
   const origin = `https://${hostname}`;
+  const url = origin + withoutNuls(landing.target);
   return {
-    hit: { site: siteKey, id: randomUUID(), type: 'view', url: origin + landing.target, referrer: landing.referrer },
+    hit: { site: siteKey, id: randomUUID(), type: 'view', url, referrer: withoutNuls(landing.referrer) },
     ip: addressOf(landing.ip).toString(),
-    headers: { origin, 'user-agent': landing.userAgent },
+    headers: { origin, 'user-agent': withoutNuls(landing.userAgent) },
     // The web server's clock may run fast.
     at: new Date(Math.min(landing.at, readAt.getTime())),
     logged: { assets, pages, sessionId, addressHidden: landing.addressHidden, readAt },

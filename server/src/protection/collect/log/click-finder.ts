@@ -5,6 +5,7 @@ import { hashOf } from '../../../core/hash';
 import { MOST_LOGGED_PAGES, type Fetched } from '../../scoring/observations';
 import type { Ad } from '../landing';
 import { VISIT_TIMEOUT } from '../steps/identify';
+import { copyText } from './copy-text';
 import type { LogLine } from './log-line';
 import { adOf, isRedirect, kindOfPath, pathOf } from './requests';
 
@@ -82,9 +83,9 @@ export class ClickFinder {
   }
 
   private begin(line: LogLine, ad: Ad): void {
-    // A line's texts are slices of the chunk that was read, and would keep all of it in memory.
-    const kept = structuredClone({ landing: line, ad, path: pathOf(line) });
-    const visit = { ...kept, isRedirected: isRedirect(line), assets: false, pages: [] };
+    const { target, referrer, userAgent } = line;
+    const landing = { ...line, target: copyText(target), referrer: copyText(referrer), userAgent: copyText(userAgent) };
+    const visit = { landing, ad, path: pathOf(landing), isRedirected: isRedirect(line), assets: false, pages: [] };
     this.keepOpen(visit);
     this.changed.add(visit);
   }
@@ -97,8 +98,8 @@ export class ClickFinder {
       this.changed.add(visit);
     } else if (kind === 'page' && visit.isRedirected) {
       // The tracker will report the address at which the redirects end.
-      if (ad) visit.landing.target = structuredClone(line.target);
-      Object.assign(visit, { path: structuredClone(path), isRedirected: isRedirect(line) });
+      if (ad) visit.landing.target = copyText(line.target);
+      Object.assign(visit, { path: copyText(path), isRedirected: isRedirect(line) });
     } else if (kind === 'page' && path !== visit.path && line.status < 400 && !isRedirect(line)) {
       const pages = union(visit.pages, [hashOf(path) % PAGE_TAGS]).slice(0, MOST_LOGGED_PAGES);
       if (pages.length > visit.pages.length) this.changed.add(Object.assign(visit, { pages }));

@@ -1,4 +1,3 @@
-import { mapValues } from 'lodash-es';
 import { combinedParser } from './combined';
 import { parseJsonLine } from './json';
 import { parseLoadBalancerLine } from './load-balancer';
@@ -17,13 +16,6 @@ function withPathAsTarget(request: LoggedRequest): LoggedRequest {
   return { ...request, host: request.host || (host ?? ''), target: host ? `/${rest}` : '' };
 }
 
-/** A log may hold a NUL as an escape, and PostgreSQL stores none. */
-function withoutNuls(request: LoggedRequest): LoggedRequest {
-  const { target, referrer, userAgent } = request;
-  if (!target.includes('\0') && !referrer.includes('\0') && !userAgent.includes('\0')) return request;
-  return { ...request, ...mapValues({ target, referrer, userAgent }, (text) => text.replaceAll('\0', '')) };
-}
-
 /** Gives the parser of one file, which tries the format of the line before first. */
 export function anyFormatParser(): LineParser {
   let parsers = [w3cParser(), parseJsonLine, parseLoadBalancerLine, combinedParser()];
@@ -32,7 +24,7 @@ export function anyFormatParser(): LineParser {
       const request = parse(line);
       if (!request || !(request.at > 0 && request.at < LATEST_TIME)) continue;
       if (parse !== parsers[0]) parsers = [parse, ...parsers.filter((other) => other !== parse)];
-      return withPathAsTarget(withoutNuls(request));
+      return withPathAsTarget(request);
     }
     return null;
   };
