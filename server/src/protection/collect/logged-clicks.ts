@@ -1,4 +1,4 @@
-import { isEqual, isMatch, pick, union } from 'lodash-es';
+import { isEqual, isMatch, minBy, pick, union } from 'lodash-es';
 import { CLOCK_SLACK, SECOND } from '../../core/clock';
 import { isFromPlatform } from '../scoring/framing';
 import { MOST_LOGGED_PAGES, observe } from '../scoring/observations';
@@ -17,12 +17,21 @@ const LINK_PREVIEW =
   /facebookexternalhit|WhatsApp\/|Slackbot|Twitterbot|TelegramBot|Discordbot|LinkedInBot|SkypeUriPreview|GoogleMessages/;
 const AD_FIELDS = ['platform', 'gclid', 'gbraid', 'wbraid', 'msclkid', 'campaignId', 'keyword', 'placement'] as const;
 
-/** Without a click id, the same browser on the same ad is one click. A redirect may have changed the path. */
-function isSameClick(session: SessionWithClick, { domain, ip, device, landing, at }: AdmittedHit): boolean {
+/** Only a log has shown the visit, under a proxy's address or an anonymised one. */
+const isHiddenInLog = ({ evidence }: SessionWithClick): boolean =>
+  Boolean(evidence.logOnly) && evidence.addressStandIn !== undefined;
+
+/**
+ * Without a click id, the same browser on the same ad is one click. Within moments, a redirect may have changed the path,
+ * and one of the two witnesses may not have seen the visitor's own address.
+ */
+function isSameClick(session: SessionWithClick, hit: AdmittedHit): boolean {
   const { click, landingPath, startedAt } = session;
-  if (!click || !landing.ad || session.ip !== ip) return false;
+  const { domain, ip, device, landing, at } = hit;
+  if (!click || !landing.ad || (session.ip !== ip && !hit.fromProxy && !isHiddenInLog(session))) return false;
+  const isAlike = session.ip === ip && landingPath === landing.path;
   return (
-    Math.abs(+at - +startedAt) < (landingPath === landing.path ? VISIT_TIMEOUT : CLOCK_SLACK) &&
+    Math.abs(+at - +startedAt) < (isAlike ? VISIT_TIMEOUT : CLOCK_SLACK) &&
     isMatch(session, { domainId: domain.id, userAgent: device.userAgent, ...pick(landing, 'utmCampaign', 'fbclid') }) &&
     isMatch(click, pick(landing.ad, AD_FIELDS))
   );
@@ -31,7 +40,8 @@ function isSameClick(session: SessionWithClick, { domain, ip, device, landing, a
 function knownSession(traffic: Traffic, hit: AdmittedHit, { sessionId }: Logged): SessionWithClick | undefined {
   if (sessionId) return traffic.sessions.get(hit.domain.id, sessionId);
   if (hit.click?.hasId) return traffic.sessionsByClick.get(hit.domain.id, hit.click.keys[0]);
-  return traffic.sessions.values().find((session) => isSameClick(session, hit));
+  const same = traffic.sessions.values().filter((session) => isSameClick(session, hit));
+  return same.find(({ ip }) => ip === hit.ip) ?? minBy(same, ({ startedAt }) => Math.abs(+startedAt - +hit.at));
 }
 
 /** Adds what the log shows to a visit that the tracker has not reported. False when nothing was new. */
@@ -72,7 +82,7 @@ export function placeLogged(traffic: Traffic, hit: AdmittedHit, logged: Logged):
     return { session, effect: evidence.logged ? 'none' : 'late' };
   }
   // The line was first read before its proxy had been named.
-  if (evidence.addressStandIn !== undefined && hit.addressStandIn === undefined && hit.ip !== session.ip) {
+  if (isHiddenInLog(session) && !hit.fromProxy && hit.ip !== session.ip) {
     moveToSender(traffic, hit, session);
     if (click?.fake) session.evidence = { ...session.evidence, blockWithheld: true };
     mergeFetched(session, logged);

@@ -43,7 +43,9 @@ function sessionOfClick({ sessionsByClick, sessions, views }: Traffic, hit: Admi
   const anonymous = hit.hit.device ? undefined : views.get(domain.id, click.anonymousId);
   const found = click.keys.map((key) => sessionsByClick.get(domain.id, key));
   if (click.hasId) return found[0];
-  return [...found, sessions.get(domain.id, anonymous?.sessionId)].find(
+  const hidden = sessions.get(domain.id, views.get(domain.id, click.hiddenId)?.sessionId);
+  const isOwnHidden = hidden?.evidence.logOnly && isSameVisitor(hit, hidden);
+  return [...found, sessions.get(domain.id, anonymous?.sessionId), isOwnHidden ? hidden : undefined].find(
     (session) => session && !isOtherDevice(hit, session) && Math.abs(+viewBegan - +session.startedAt) < VISIT_TIMEOUT,
   );
 }
@@ -103,9 +105,10 @@ export function openSession(traffic: Traffic, hit: AdmittedHit, isClick: boolean
   if (visitor.firstSeen > hit.viewBegan) visitor.firstSeen = hit.viewBegan;
   if (!session.click) return session;
   traffic.sessionsByClick.set(session.domainId, session.click.key, session);
-  const { linkId, anonymousId } = hit.click ?? {};
+  const { linkId, anonymousId, hiddenId } = hit.click ?? {};
   if (linkId && !isDataCentre(hit.network)) pointToSession(traffic, linkId, session, hit.at);
   if (anonymousId && hit.hit.device) pointToSession(traffic, anonymousId, session, hit.at);
+  if (hiddenId && hit.logged && hit.fromProxy) pointToSession(traffic, hiddenId, session, hit.at);
   return session;
 }
 

@@ -1,6 +1,6 @@
 import { groupBy, keyBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../accounts/domains/domain-map';
-import { HOUR, shift } from '../../core/clock';
+import { CLOCK_SLACK, HOUR, shift } from '../../core/clock';
 import type { Store } from '../../core/db/store';
 import { clicks, type SessionWithClick } from '../traffic/clicks';
 import { timeOfId } from '../traffic/ids';
@@ -64,18 +64,34 @@ const WAS_AT_ADDRESS = `visitors.ip = wanted.ip and visitors.first_seen - wanted
   and wanted.last_seen - visitors.last_seen < ${AROUND}`;
 const BEGAN_AROUND = `sessions.visitor_id = wanted.visitor_id
   and sessions.started_at between wanted.started_at - ${AROUND} and wanted.started_at + ${AROUND}`;
+const SLACK = `interval '${CLOCK_SLACK} milliseconds'`;
+const SAME_BROWSER_AND_TIME = `sessions.user_agent = wanted.user_agent
+  and sessions.started_at between wanted.started_at - ${SLACK} and wanted.started_at + ${SLACK}`;
 
-/** A logged landing without a click id has no key in common with the tracker's. Its address and time have to do. */
+/**
+ * A logged landing without a click id has no key in common with the tracker's. Its time has to do, with its address or,
+ * as a log may have hidden that, its browser.
+ */
 async function findSessionsAround(store: Store, hits: IdentifiedHit[]): Promise<RowKey[]> {
-  const landings = hits
-    .filter(({ logged, click }) => logged && click && !click.hasId)
-    .map(({ site, ip, at }) => ({ domainId: site.id, ip, lastSeen: at }));
-  const byAddress = groupBy(uniqBy(await store.find(visitors, landings, WAS_AT_ADDRESS), 'id'), 'ip');
-  const keys = landings.flatMap(
+  const landings = hits.filter(({ logged, click }) => logged && click && !click.hasId);
+  if (landings.length === 0) return [];
+  const addresses = landings.map(({ site, ip, at }) => ({ domainId: site.id, ip, lastSeen: at }));
+  const browsers = landings.map(({ site, device, at }) => ({
+    domainId: site.id,
+    userAgent: device.userAgent,
+    startedAt: at,
+  }));
+  const [atAddress, ofBrowser] = await Promise.all([
+    store.find(visitors, addresses, WAS_AT_ADDRESS),
+    store.find(sessions, browsers, SAME_BROWSER_AND_TIME),
+  ]);
+  const byAddress = groupBy(uniqBy(atAddress, 'id'), 'ip');
+  const keys = addresses.flatMap(
     ({ domainId, ip, lastSeen }) =>
       byAddress[ip]?.map(({ id }) => ({ domainId, visitorId: id, startedAt: lastSeen })) ?? [],
   );
-  return (await store.find(sessions, keys, BEGAN_AROUND)).map(({ domainId, id }) => ({ domainId, id }));
+  const ofAddress = await store.find(sessions, keys, BEGAN_AROUND);
+  return [...ofAddress, ...ofBrowser].map(({ domainId, id }) => ({ domainId, id }));
 }
 
 async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWithClick[]> {
@@ -89,7 +105,7 @@ async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWith
 /** One round trip when every hit is a new visitor's, and up to three otherwise. */
 export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<Traffic> {
   const viewKeys = hits.flatMap(({ site, viewId, previousViewId, click }) =>
-    rowKeys(site.id, viewId, previousViewId, click?.linkId, click?.anonymousId),
+    rowKeys(site.id, viewId, previousViewId, click?.linkId, click?.anonymousId, click?.hiddenId),
   );
   const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
   const clickKeys = hits.flatMap(({ site, click }) => click?.keys.map((key) => ({ domainId: site.id, key })) ?? []);

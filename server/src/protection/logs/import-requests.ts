@@ -44,14 +44,15 @@ export async function importRequests(
   domain: DomainRow,
   groups: AsyncIterable<LoggedRequest[]>,
 ): Promise<ImportedRequests> {
-  const findHidden = hiddenAddressFinder(deps);
+  const findHidden = hiddenAddressFinder(deps, domain.id);
   const counts = { ownHosts: 0, otherHosts: 0, proxy_addresses: 0, anonymised_addresses: 0 };
   let readSender = senderReader(domain.proxies);
 
   function linesOf(requests: LoggedRequest[]): LogLine[] {
-    const sent = requests.map((request) => ({ request, sender: readSender(request) }));
-    const hiddenAs = findHidden(sent);
-    return sent.map(({ request: { at, method, target, status, referrer, userAgent }, sender }) => {
+    const hiddenAs = findHidden(requests, readSender);
+    return requests.map((request) => {
+      const { at, method, target, status, referrer, userAgent } = request;
+      const sender = readSender(request);
       const hidden = hiddenAs(sender);
       if (hidden) counts[hidden] += 1;
       const ip = sender.ip ?? NO_ADDRESS;
