@@ -48,7 +48,7 @@ export function RefundContents({ pack, query }: { pack: RefundPack; query: Route
           hint={t('refundPack.clicksHint')}
         />
       </RowGroup>
-      <AdTrafficCard points={pack.days} caption={t('refundPack.seenOnSite')} />
+      <AdTrafficCard points={pack.days} caption={t('refundPack.seenOnSite')} filter={{ platform: 'google' }} />
       <Facts
         title={t('refundPack.forTheForm')}
         footer={pack.customerId && !pack.account && pack.invalidClicks === null ? t('refundPack.former') : undefined}
