@@ -11,6 +11,8 @@ export interface DomainRow {
 export type DomainSort =
   'name' | 'status' | 'adClicks' | 'fakeClicks' | 'fraudRate' | 'fakeSpendMicros' | 'savingsMicros';
 
+const AMOUNTS: DomainSort[] = ['fakeSpendMicros', 'savingsMicros'];
+
 export const TROUBLE_FIRST: Sorting<DomainSort> = { sort: 'status', order: 'asc' };
 
 /** The overview's own order is trouble first, and a domain too new to be in it leads. Unknown figures come last. */
@@ -27,7 +29,9 @@ export function sortedRows(
     );
   if (sort === 'name' || sort === 'status') return order === 'asc' ? rows : rows.reverse();
   const figureOf = ({ overview }: DomainRow): number | null => overview?.[sort] ?? null;
-  return orderBy(rows, [(row) => figureOf(row) === null, figureOf], ['asc', order]);
+  // No exchange rate is known, so amounts are ranked within each currency.
+  const currencyOf = ({ overview }: DomainRow): string => (AMOUNTS.includes(sort) && overview?.currency) || '';
+  return orderBy(rows, [(row) => figureOf(row) === null, currencyOf, figureOf], ['asc', 'asc', order]);
 }
 
 /** The overview may be older than the domain, whose new hostname is not verified yet. */
