@@ -1,4 +1,5 @@
 import { range } from 'lodash-es';
+import { moveTo } from '../../dev/support/browse-app';
 import { sendClick } from '../../dev/support/hits';
 import { button, expect, test } from '../screens/fixtures';
 import { accessibilityFaults } from '../screens/inspect';
@@ -71,4 +72,14 @@ test('a long table sorts all its rows and mounts few, beside the rail', async ({
   await page.getByRole('tab', { name: 'Reports' }).click();
   await button(page, 'Discard').click();
   await expect(heading(page, 'Reports')).toBeVisible();
+});
+
+test('the rail marks where a screen belongs, however it was reached', async ({ page, shop }) => {
+  const marked = page.getByRole('navigation').locator('[aria-selected=true], [aria-current=page]');
+  await openApp(page, shop.user, '/client-report');
+  await expect(marked).toHaveText(['Reports']);
+  await page.getByRole('tab', { name: 'Ads' }).click();
+  await expect(marked).toHaveText(['Ads']);
+  await moveTo(page, '/exports');
+  await expect(marked).toHaveText(['Reports']);
 });

@@ -1,4 +1,5 @@
 import { router, usePathname } from 'expo-router';
+import findKey from 'lodash/findKey';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,6 @@ import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/colors';
 import { railWidth, size, space } from '@/constants/theme';
-import { useLastKnown } from '@/hooks/useLastKnown';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RailItem } from './RailItem';
 import { TABS } from './TabBar';
@@ -21,6 +21,22 @@ const SHORTCUTS = [
   { path: '/blocked', title: 'settings.manage.blocked', icon: 'ban' },
 ] as const;
 
+/** The screens without an item of their own, under the item that they mark. */
+const SCREENS_UNDER = {
+  '/dashboard': ['countries', 'savings'],
+  '/ads': ['leads', 'meta'],
+  '/visitors': ['visitor'],
+  '/reports': ['client-report', 'exports', 'refund-pack'],
+  '/settings': ['account', 'change-password', 'connect', 'credits', 'rules'],
+  '/domains': ['server-log', 'setup'],
+  '/blocked': ['allowlist', 'check', 'exclusions'],
+};
+
+function markedPath(pathname: string): string {
+  const [, screen = ''] = pathname.split('/');
+  return findKey(SCREENS_UNDER, (screens) => screens.includes(screen)) ?? `/${screen}`;
+}
+
 /** The five tabs of a wide window, and below them the lists that an agency opens most. */
 export function SideRail(): ReactNode {
   const { t } = useTranslation();
@@ -28,10 +44,8 @@ export function SideRail(): ReactNode {
   const width = railWidth(useWindowDimensions().width);
   const slim = width === size.railSlim;
   const pathname = usePathname();
-  const openTab = TABS.find(({ name }) => pathname === `/${name}`);
-  const openShortcut = SHORTCUTS.find(({ path }) => pathname.startsWith(path));
-  // A detail screen keeps the mark on the tab that it was opened from.
-  const lastTab = useLastKnown(openTab);
+  const isOnTab = TABS.some(({ name }) => pathname === `/${name}`);
+  const marked = markedPath(pathname);
 
   return (
     <View role="navigation" style={[styles.rail, { width, paddingTop: top }]}>
@@ -48,8 +62,8 @@ export function SideRail(): ReactNode {
               icon={icon}
               label={t(`tabs.${name}`)}
               slim={slim}
-              isOpen={!openShortcut && lastTab?.name === name}
-              onPress={() => (openTab ? router.navigate(`/${name}`) : router.dismissTo(`/${name}`))}
+              isOpen={marked === `/${name}`}
+              onPress={() => (isOnTab ? router.navigate(`/${name}`) : router.dismissTo(`/${name}`))}
             />
           ))}
         </View>
@@ -61,7 +75,7 @@ export function SideRail(): ReactNode {
               icon={icon}
               label={t(title)}
               slim={slim}
-              isOpen={openShortcut?.path === path}
+              isOpen={marked === path}
               onPress={() => router.navigate(path)}
             />
           ))}
