@@ -57,13 +57,15 @@ test.use({ viewport: SMALL_PHONE, locale: 'pt-BR' });
 test.slow();
 
 test('every full screen holds in Portuguese at 320 px and on a desktop', async ({ page, seeded: { user, query } }) => {
+  const [blocked] = (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items;
   const ids: Record<string, string> = {
     domains: query.domainId,
-    visitor: (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items[0].id,
+    visitor: blocked.id,
     conversions: (await user.call('listConversions', { query })).items[0].id,
     leads: (await user.call('listLeads', { query })).items[0].id,
   };
   const paths = SIGNED_IN.map((path) => path.replace(/(\w+)\/\[id\]/, (_, folder) => `${folder}/${ids[folder]}`));
+  paths.push(`/check?address=${blocked.ip}`, '/ledger?reason=no_input');
   await openApp(page, user, LAST, 'pt-BR');
   expect(await sweep(page, paths, atBothWidths)).toEqual([]);
 });

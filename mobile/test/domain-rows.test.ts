@@ -10,7 +10,12 @@ const domains = overviews.map(({ domainId }) => ({ id: domainId }));
 const sorted = (sort, order) => sortedRows(domains, overviews, { sort, order }).map(({ domain }) => domain.id);
 
 test('amounts are ranked within their currency, and unknown ones come last', () => {
-  expect(sorted('savingsMicros', 'desc')).toEqual(['in reais', 'large in dollars', 'small in dollars', 'not connected']);
+  expect(sorted('savingsMicros', 'desc')).toEqual([
+    'in reais',
+    'large in dollars',
+    'small in dollars',
+    'not connected',
+  ]);
   expect(sorted('savingsMicros', 'asc')).toEqual(['in reais', 'small in dollars', 'large in dollars', 'not connected']);
 });
 

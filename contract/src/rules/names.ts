@@ -22,6 +22,12 @@ export function networkName(code: string, locale: Locale): string {
   return typeof name === 'string' ? name : name[locale];
 }
 
+/** A placement in words, where the platform gives a code such as `Instagram_Feed` or `mobileapp::2-com.example`. */
+export function placementName(value: string, locale: Locale): string {
+  const isMetaCode = /^\w+$/.test(value);
+  return isMetaCode ? networkName(value, locale).replaceAll('_', ' ') : value.replace(/^mobileapp::\d-/, 'App ');
+}
+
 /** "New York" for America/New_York. The sign in a name like Etc/GMT+3 is the reverse of what people expect. */
 export function placeOfZone(zone: string): string {
   return zone

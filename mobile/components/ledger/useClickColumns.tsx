@@ -1,4 +1,5 @@
 import type { LedgerClick } from '@clickweir/contract';
+import { useRowNames } from '@/components/reports/useRowNames';
 import { PillsCell, TwoLines } from '@/components/table/cells';
 import type { TableColumn } from '@/components/table/columns';
 import { useAddressColumns } from '@/components/visitors/useAddressColumns';
@@ -11,6 +12,7 @@ export function useClickColumns(): TableColumn<LedgerClick, 'at'>[] {
   const { t } = translation;
   const { dateTime } = useFormat();
   const { address, risk } = useAddressColumns();
+  const nameOfPlacement = useRowNames('placement');
   return [
     address,
     { title: t('ledger.time'), kind: 'time', sort: 'at', cell: ({ at }) => dateTime(at) },
@@ -22,7 +24,9 @@ export function useClickColumns(): TableColumn<LedgerClick, 'at'>[] {
     {
       title: t('ledger.campaign'),
       kind: 'words',
-      cell: ({ campaignName, keyword, placement }) => <TwoLines first={campaignName} second={keyword ?? placement} />,
+      cell: ({ campaignName, keyword, placement }) => (
+        <TwoLines first={campaignName} second={keyword ?? (placement && nameOfPlacement(placement).name)} />
+      ),
     },
     { title: t('table.provider'), kind: 'words', optional: true, cell: ({ isp }) => isp },
     risk,

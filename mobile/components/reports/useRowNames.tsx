@@ -4,6 +4,7 @@ import {
   NO_KEYWORD,
   NO_VALUE,
   OTHER_VALUES,
+  placementName,
   type Breakdown,
   type DeviceType,
   type UtmList,
@@ -41,6 +42,7 @@ export function useRowNames(list: RankedList): (value: string) => Pick<RankedBar
     }
     if (value === NO_VALUE) return { name: t('reports.noValue') };
     if (list === 'network' || list === 'source') return { name: networkName(value, locale) };
-    return { name: list === 'referrer' || list === 'placement' ? readableHostname(value) : value };
+    if (list === 'placement') return { name: placementName(readableHostname(value), locale) };
+    return { name: list === 'referrer' ? readableHostname(value) : value };
   };
 }

@@ -5,6 +5,8 @@ import { Pill, type PillProps } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 
+const PILLS_IN_A_ROW_HEIGHT = 2;
+
 interface NameCellProps {
   leading?: ReactNode;
   name: string;
@@ -38,8 +40,9 @@ export function TwoLines({ first, second }: Record<'first' | 'second', string | 
 }
 
 export function PillsCell({ pills, children }: { pills: PillProps[]; children?: ReactNode }): ReactNode {
+  const isTall = !!children || pills.length > PILLS_IN_A_ROW_HEIGHT;
   return (
-    <View style={[styles.fill, !!children && styles.tall]}>
+    <View style={[styles.fill, isTall && styles.tall]}>
       <Inline wrap gap="hair">
         {pills.map((pill) => (
           <Pill key={pill.label} {...pill} />
