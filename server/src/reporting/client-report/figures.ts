@@ -61,14 +61,12 @@ async function readWorstCampaigns(deps: Dependencies, domainId: string, days: Re
   return orderBy(faked, ['fakeClicks', 'value'], ['desc', 'asc']).slice(0, ROWS_PER_LIST);
 }
 
-/** An app or a video is known by its title, and a place on Meta by words rather than its code. */
+/** An app or a video is known by its title. */
 async function namePlacements(deps: Dependencies, domainId: string, period: Period, rows: Source[]): Promise<Source[]> {
   const reported = await readReportedDays(deps, domainId, period, map(rows, 'value'));
   const nameOf = (value: string): string => {
-    const placement = parsePlacement(value);
-    if (!placement) return value.replaceAll('_', ' ');
-    const title = placement.kind !== 'site' && reported.find((day) => day.value === value && day.name)?.name;
-    return title || value.replace(/^mobileapp::\d-/, 'App ');
+    if (parsePlacement(value)?.kind === 'site') return value;
+    return reported.find((day) => day.value === value && day.name)?.name ?? value;
   };
   return rows.map((row) => ({ ...row, value: nameOf(row.value) }));
 }

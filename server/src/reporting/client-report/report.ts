@@ -1,4 +1,4 @@
-import { dayOf, networkName, percentage, type Locale, type Platform } from '@clickweir/contract';
+import { dayOf, percentage, placementName, type Locale, type Platform } from '@clickweir/contract';
 import { compact, some, uniq } from 'lodash-es';
 import { domainToUnicode } from 'node:url';
 import type { DomainRow } from '../../accounts/domains/model';
@@ -34,7 +34,7 @@ function tilesOf({ totals: { adClicks, fakeClicks }, money }: ClientFigures, loc
 function tablesOf({ worst }: ClientFigures, locale: Locale): Table[] {
   const [texts, format] = [clientTexts[locale], new Format(locale)];
   const wordingOf: Record<string, (value: string) => string> = {
-    placements: (value) => networkName(value, locale),
+    placements: (value) => placementName(value, locale),
     countries: format.country,
   };
   return (['campaigns', 'keywords', 'placements', 'countries'] as const)
