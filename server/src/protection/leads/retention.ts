@@ -16,7 +16,8 @@ export const expireLeads: Job = scheduledJob('expireLeads', '23 * * * *', async 
     const expired = await leads(db).findAll({ attributes: ['id', 'domainId'], where, limit: LEADS_PER_BATCH });
     const [id, domainId] = [map(expired, 'id'), uniq(map(expired, 'domainId'))];
     await notifications(db).destroy({ where: { domainId, kind: 'lead', targetId: id } });
-    return (await leads(db).destroy({ where: { id } })) === LEADS_PER_BATCH;
+    await leads(db).destroy({ where: { id } });
+    return expired.length === LEADS_PER_BATCH;
   });
   const unfetchable = shift(clock.now(), -DAYS_META_KEEPS_LEADS * DAY);
   await erasedLeads(db).destroy({ where: { erasedAt: { [Op.lt]: unfetchable } } });

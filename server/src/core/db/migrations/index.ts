@@ -13,25 +13,20 @@ import { scoringSchema } from './12-scoring';
 import { lighterWrites } from './13-lighter-writes';
 import { quickerReads } from './14-quicker-reads';
 import { moneyDaysSchema } from './15-money-days';
-import { jobSchedulesSchema } from './16-job-schedules';
+import { correctedClockSchema } from './16-corrected-clock';
 import { savingsSchema } from './17-savings';
-import { pushRefusalsSchema } from './18-push-refusals';
+import { accountChangesSchema } from './18-account-changes';
 import { googleListSchema } from './19-google-list';
 import { metaRecoverySchema } from './20-meta-recovery';
-import { optionalDomainAndLocaleSchema } from './21-optional-domain-and-locale';
-import { plainValuesSchema } from './22-plain-values';
-import { clicksSchema } from './23-clicks';
-import { plainNames } from './24-plain-names';
-import { personalTextSchema } from './25-personal-text';
-import { listSumsSchema } from './26-list-sums';
-import { heartbeatClockSchema } from './27-heartbeat-clock';
-import { unusedPaceSchema } from './28-unused-pace';
-import { serverLogsSchema } from './29-server-logs';
-import { sourcesSchema } from './30-sources';
-import { placementsSchema } from './31-placements';
-import { conversionsSchema } from './32-conversions';
-import { clientReportSchema } from './33-client-report';
-import { investigationSchema } from './34-investigation';
+import { clicksSchema } from './21-clicks';
+import { tidyTables } from './22-tidy-tables';
+import { personalTextSchema } from './23-personal-text';
+import { listSumsSchema } from './24-list-sums';
+import { serverLogsSchema } from './25-server-logs';
+import { placementsSchema } from './26-placements';
+import { conversionsSchema } from './27-conversions';
+import { clientReportSchema } from './28-client-report';
+import { investigationSchema } from './29-investigation';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -50,23 +45,18 @@ export const migrations: Record<string, string> = {
   '13-lighter-writes': lighterWrites,
   '14-quicker-reads': quickerReads,
   '15-money-days': moneyDaysSchema,
-  '16-job-schedules': jobSchedulesSchema,
+  '16-corrected-clock': correctedClockSchema,
   '17-savings': savingsSchema,
-  '18-push-refusals': pushRefusalsSchema,
+  '18-account-changes': accountChangesSchema,
   '19-google-list': googleListSchema,
   '20-meta-recovery': metaRecoverySchema,
-  '21-optional-domain-and-locale': optionalDomainAndLocaleSchema,
-  '22-plain-values': plainValuesSchema,
-  '23-clicks': clicksSchema,
-  '24-plain-names': plainNames,
-  '25-personal-text': personalTextSchema,
-  '26-list-sums': listSumsSchema,
-  '27-heartbeat-clock': heartbeatClockSchema,
-  '28-unused-pace': unusedPaceSchema,
-  '29-server-logs': serverLogsSchema,
-  '30-sources': sourcesSchema,
-  '31-placements': placementsSchema,
-  '32-conversions': conversionsSchema,
-  '33-client-report': clientReportSchema,
-  '34-investigation': investigationSchema,
+  '21-clicks': clicksSchema,
+  '22-tidy-tables': tidyTables,
+  '23-personal-text': personalTextSchema,
+  '24-list-sums': listSumsSchema,
+  '25-server-logs': serverLogsSchema,
+  '26-placements': placementsSchema,
+  '27-conversions': conversionsSchema,
+  '28-client-report': clientReportSchema,
+  '29-investigation': investigationSchema,
 };

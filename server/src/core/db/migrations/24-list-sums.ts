@@ -1,7 +1,12 @@
+import { plainText } from '../plain-text';
+
 export const listSumsSchema = `
 alter table list_values rename slot to value_id;
 alter index list_values_by_slot rename to list_values_by_id;
 drop table free_slots;
+alter table list_values add column plain_value text collate "C" generated always as (${plainText('value')}) stored;
+-- Its condition always holds. It keeps a planner without statistics from looking a value or an id up by this index.
+create index list_values_by_name on list_values (domain_id, dimension, plain_value, value_id) where plain_value is not null;
 -- The next night counts the values in use.
 update total_states set lists = regexp_replace(lists::text, '"free": \\d+, "slots": \\d+', '"inUse": 0', 'g')::jsonb;
 

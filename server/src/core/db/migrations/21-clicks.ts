@@ -43,15 +43,6 @@ alter table clicks add primary key (domain_id, key, id);
 create index clicks_by_time on clicks (domain_id, started_at, id);
 create index clicks_fake on clicks (domain_id, started_at, id) where fake;
 
-create table conversions (
-  domain_id uuid not null,
-  session_id uuid not null,
-  id uuid not null,
-  converted_at timestamptz not null,
-  primary key (domain_id, session_id, id)
-);
-insert into conversions select domain_id, id, id, last_hit_at from sessions where converted;
-
 drop index sessions_by_time;
 alter table sessions drop ad_click, drop click_key, drop fake, drop caused_block, drop excluded, drop guarded,
   drop confirmed, drop platform, drop gclid, drop campaign_id, drop keyword, drop ad_network, drop placement;

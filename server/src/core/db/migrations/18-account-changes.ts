@@ -1,5 +1,7 @@
-export const pushRefusalsSchema = `
+export const accountChangesSchema = `
 alter table push_tickets alter notification_id drop not null;
+alter table idempotency_keys alter domain_id drop not null;
+alter table mail_challenges alter locale drop not null;
 
 create table push_refusals (
   token_hash text primary key references sign_ins on delete cascade,

@@ -1,26 +1,29 @@
 export const conversionsSchema = `
 alter table domains add share_verdict boolean not null default false;
 
-alter table conversions drop constraint conversions_pkey;
-alter table conversions add constraint conversions_pkey primary key (domain_id, id);
-alter table conversions
-  alter session_id drop not null,
-  add source text not null default 'tracker',
-  add order_id text,
-  add value_micros bigint,
-  add currency text,
-  add answers json not null default '[]',
-  add name_key text,
-  add email_key text,
-  add phone_key text,
-  add answer_reasons json not null default '[]',
-  add fraud_score smallint not null default 0,
-  add reasons json not null default '[]',
-  add label text not null default 'unreviewed',
-  add retraction text,
-  add retract_at timestamptz;
-update conversions set fraud_score = risk_score, reasons = sessions.reasons
-  from sessions where sessions.domain_id = conversions.domain_id and sessions.id = session_id and converted;
+create table conversions (
+  domain_id uuid not null,
+  session_id uuid,
+  id uuid not null,
+  converted_at timestamptz not null,
+  source text not null default 'tracker',
+  order_id text,
+  value_micros bigint,
+  currency text,
+  answers json not null default '[]',
+  name_key text,
+  email_key text,
+  phone_key text,
+  answer_reasons json not null default '[]',
+  fraud_score smallint not null default 0,
+  reasons json not null default '[]',
+  label text not null default 'unreviewed',
+  retraction text,
+  retract_at timestamptz,
+  primary key (domain_id, id)
+);
+insert into conversions (domain_id, session_id, id, converted_at, fraud_score, reasons)
+select domain_id, id, id, last_hit_at, risk_score, reasons from sessions where converted;
 
 create index conversions_by_time on conversions (domain_id, converted_at, id);
 create index conversions_labelled on conversions (domain_id, label, converted_at, id) where label <> 'unreviewed';

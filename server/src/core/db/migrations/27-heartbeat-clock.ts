@@ -1,3 +1,0 @@
-export const heartbeatClockSchema = `
-alter table worker_heartbeats add clock_at timestamptz;
-`;
