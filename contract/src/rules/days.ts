@@ -12,6 +12,13 @@ export function countDays({ from, to }: DaySpan): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
 
+export function listDays(span: DaySpan): string[] {
+  const first = Date.parse(span.from);
+  return Array.from({ length: countDays(span) }, (_, index) =>
+    new Date(first + index * DAY_MS).toISOString().slice(0, 10),
+  );
+}
+
 /** Any 13 months fit. */
 export const MAX_SPAN_DAYS = 397;
 /** Long before any stored figure. It keeps out a year that was typed with a digit missing. */

@@ -21,18 +21,13 @@ export function wallClock(instant: Date, timeZone: string): Date {
 }
 
 export function startOfDay(day: string, timeZone: string): Date {
-  return moment.tz(day, DAY_FORMAT, timeZone).toDate();
+  // A long report asks for hundreds of days, and moment is slow to read text.
+  const [year, month, date] = day.split('-').map(Number) as [number, number, number];
+  return moment.tz([year, month - 1, date], timeZone).toDate();
 }
 
 export function addDays(day: string, count: number): string {
   return moment.utc(day, DAY_FORMAT).add(count, 'days').format(DAY_FORMAT);
-}
-
-export function listDays(span: DaySpan): string[] {
-  const first = moment.utc(span.from, DAY_FORMAT);
-  return Array.from({ length: countDays(span) }, (_, index) =>
-    first.clone().add(index, 'days').toISOString().slice(0, 10),
-  );
 }
 
 export const monthUpTo = (day: string): DaySpan => ({ from: `${day.slice(0, 8)}01`, to: day });

@@ -9,12 +9,14 @@ const [TODAY, YESTERDAY] = ['2027-03-10', '2027-03-09'];
 const stack = await useStack({ now: `${TODAY}T15:00:00Z` });
 const { db } = stack.deps;
 
-test("the overview's money follows each thing that changes the Dashboard's", async () => {
+test("the money of the overview and of the previous period follows each thing that changes the Dashboard's", async () => {
   const { user, domain, connect, visits, during } = await openShop(stack);
   async function expectMoney(savings: number, fakeSpend: number) {
     const money = { savingsMicros: savings * 1e6, fakeSpendMicros: fakeSpend * 1e6 };
     expect((await user.call('getOverview')).items).toMatchObject([money]);
     expect((await user.call('getDashboard', during('7d'))).totals).toMatchObject(money);
+    const { previous } = await user.call('getDashboard', during('today'));
+    expect(previous).toEqual((await user.call('getDashboard', during('yesterday'))).totals);
   }
 
   await visits(1, { fake: true, underBlock: true, excluded: true, campaignId: '1' }, YESTERDAY);

@@ -11,15 +11,16 @@ export { NO_COUNTS, type SiteCounts } from './dimensions';
 export const asCount = (column: string, name: string): string => `greatest(${column}, 0) as "${name}"`;
 
 /** Whole-site totals by day, or by hour, where `value` is the hours since the day began. Days without visits have no row. */
-export function readSiteDays(
+export function readSiteDays<Measure extends keyof SiteCounts = keyof SiteCounts>(
   { db }: Dependencies,
   domainIds: string[],
   { from, to }: DaySpan,
   dimension: 'site' | 'hour' = 'site',
-): Promise<(SiteCounts & { domainId: string; day: string; value: string })[]> {
+  measures?: Measure[],
+): Promise<(Pick<SiteCounts, NoInfer<Measure>> & { domainId: string; day: string; value: string })[]> {
   return select(
     db,
-    `select domain_id as "domainId", day, value, ${eachMeasure(asCount)} from daily_totals
+    `select domain_id as "domainId", day, value, ${eachMeasure(asCount, measures)} from daily_totals
       where domain_id = any($domainIds::uuid[]) and dimension = $dimension and day between $from and $to`,
     { domainIds, dimension, from, to },
   );

@@ -38,20 +38,24 @@ const LEAD_DAYS = 2 * LONGEST_RUN;
 const dayNumberOf = (instant: string): string =>
   `(width_bucket(${instant}, $dayStarts::timestamptz[]) - ${LEAD_DAYS + 1})`;
 
+/** The offenders who were on Google's list in a period. */
+export const LISTED_IN_PERIOD = `
+  select network, listed_at, ended_at, blocked_at, first_click_at, clicks_before, rotating, arrived,
+         coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${accountIndexAt('listed_at', 'google')} as account_index
+    from exclusion_periods
+   where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
+     and (ended_at is null or ended_at >= $start::timestamptz)`;
+
 /**
- * The offenders who were on Google's list in a period. A day counts when it began with them there. Those are the days
- * from `first_day` to `last_day`, where 1 is the day after the block. The offset has PostgreSQL work these out once for
- * each row, and not at each use.
+ * A day counts when it began with the offender on the list. Those are the days from `first_day` to `last_day`, where 1
+ * is the day after the block. The offsets have PostgreSQL work each number out once, and not at each use.
  */
 export const EXCLUDED_OFFENDERS = `
-  select network, listed_at, ended_at, blocked_at, blocked_on, clicks_before, rotating, arrived,
-         coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${accountIndexAt('listed_at', 'google')} as account_index,
-         blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
-         greatest(${dayNumberOf('listed_at')} + 1, 0) - blocked_on as first_day,
-         ${dayNumberOf("coalesce(ended_at, 'infinity')")} - blocked_on as last_day
-    from exclusion_periods, lateral (select ${dayNumberOf('blocked_at')} as blocked_on) block
-   where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
-     and (ended_at is null or ended_at >= $start::timestamptz)
+  select *, blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
+         greatest(listed_on + 1, 0) - blocked_on as first_day, ended_on - blocked_on as last_day
+    from (select *, ${dayNumberOf('blocked_at')} as blocked_on, ${dayNumberOf('listed_at')} as listed_on,
+                 ${dayNumberOf("coalesce(ended_at, 'infinity')")} as ended_on
+            from (${LISTED_IN_PERIOD}) listed offset 0) numbered
   offset 0`;
 
 export function bindPeriod(period: Period): Bind {

@@ -9,10 +9,12 @@ import {
   type SavedClicks,
 } from '@clickweir/contract';
 import { groupBy, map, mapValues } from 'lodash-es';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
-import { OVER_THE_DAY } from '../../protection/connections/prices';
+import { CHOSEN_METRICS, OVER_THE_DAY } from '../../protection/connections/prices';
 import {
+  bindCampaignDays,
   CAMPAIGN_DAYS,
   MONEY,
   selectCampaignDays,
@@ -29,12 +31,15 @@ const MISSING = `round(${UNSEEN} * greatest(0,
       / nullif(sum(${UNSEEN}) ${OVER_THE_DAY}, 0)))`;
 const whileTracked = (amount: string): string => `case when day > $trackedSince::date then ${amount} end`;
 
-const SUMS = {
+const REPORTED = {
   clicks: 'clicks',
   impressions: 'impressions',
   conversions: 'conversions',
   costMicros: 'cost_micros',
   invalidClicks: 'invalid_clicks',
+};
+const SUMS = {
+  ...REPORTED,
   adClicks: '"adClicks"',
   fakeClicks: '"fakeClicks"',
   blockedClicks: '"blockedClicks"',
@@ -62,6 +67,22 @@ export type AccountDay = AccountSums & { day: string };
 
 export function readDaySums({ db }: Dependencies, scope: AccountScope, span: DaySpan): Promise<AccountDay[]> {
   return selectCampaignDays(db, sumsBy('day'), scope, span, { trackedSince: null });
+}
+
+/** The platform's figures and the two amounts of `money_days`. It is far quicker, and leaves all other sums at zero. */
+export async function readStoredDaySums(
+  { db }: Dependencies,
+  scope: AccountScope,
+  span: DaySpan,
+): Promise<AccountDay[]> {
+  const days = await select<Partial<AccountSums> & { day: string }>(
+    db,
+    `select reported.*, coalesce(savings_micros, 0) as "savingsMicros", coalesce(fake_spend_micros, 0) as "fakeSpendMicros"
+       from (select day, ${sumEach(REPORTED)} from (${CHOSEN_METRICS}) metrics group by day) reported
+       left join money_days m on m.domain_id = $domainId and m.day = reported.day and m.platform = $platform`,
+    bindCampaignDays(scope, span),
+  );
+  return days.map((day) => ({ ...NO_SUMS, ...day }));
 }
 
 /** `trackedSince` is the day of the first visit. Only the clicks of later days can be missing. */

@@ -6,7 +6,15 @@ import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups
 import type { Dimension } from '../../protection/rollups/dimensions';
 import { readList } from '../../protection/rollups/lists';
 import { readHealth } from '../health/read-health';
-import { figuresOf, findAccountScope, moneyOf, NO_SUMS, pricedClicks, readDaySums } from './account-figures';
+import {
+  figuresOf,
+  findAccountScope,
+  moneyOf,
+  NO_SUMS,
+  pricedClicks,
+  readDaySums,
+  readStoredDaySums,
+} from './account-figures';
 import { comparableDays } from './comparison';
 import { asKeywordRow } from './keywords';
 import { flushedPeriod } from './period';
@@ -15,22 +23,26 @@ import { readSeries } from './series';
 const TOP_FIVE = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
 
 export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
-  const [period, [account], healthOf] = await Promise.all([
+  const [period, [account]] = await Promise.all([
     flushedPeriod(deps, domain, query),
     listAccountsInPlan(deps, user.plan, [domain.id]),
-    readHealth(deps, user, [domain]),
   ]);
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
+  // Beside a period that is only partly fetched, every figure would seem to have risen.
+  const isComparable = (account?.figuresSince ?? before.from) <= before.from;
+  // The earlier period's counts of clicks serve only to tell an unknown amount from none.
+  const readEarlierSums =
+    isComparable && hasDelivered(account, { ...period, ...before }) ? readStoredDaySums : readDaySums;
   const scope = await findAccountScope(deps, domain.id, platform);
   const mostFaked = async (dimension: Dimension): Promise<BreakdownRow[]> =>
     map(await readList(deps, { domainId: domain.id, dimension, span: period, ...TOP_FIVE }), 'row');
-  const [accountDays, [topKeywords, topCountries, topDevices], siteDays, series] = await Promise.all([
-    // This is the slowest part, so each period has a connection of its own.
-    Promise.all([period, before].map((span) => readDaySums(deps, scope, span))).then((days) => days.flat()),
+  const [accountDays, [topKeywords, topCountries, topDevices], siteDays, series, healthOf] = await Promise.all([
+    Promise.all([readDaySums(deps, scope, period), readEarlierSums(deps, scope, before)]).then((days) => days.flat()),
     Promise.all([mostFaked('keyword'), mostFaked('country'), mostFaked('device')]),
     readSiteDays(deps, [domain.id], { from: before.from, to: period.to }),
     readSeries(deps, domain.id, period),
+    readHealth(deps, user, [domain]),
   ]);
 
   const figuresOver = (span: DaySpan, isKnown = true): Figures =>
@@ -39,8 +51,6 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
       addUp(NO_SUMS, within(accountDays, span)),
       addUp(NO_COUNTS, within(siteDays, span)),
     );
-  // Beside a period that is only partly fetched, every figure would seem to have risen.
-  const isComparable = (account?.figuresSince ?? before.from) <= before.from;
   const compared = isComparable ? comparableDays(period, account ? account.lastSyncAt : deps.clock.now()) : null;
   const isDelivered = hasDelivered(account, period);
   const sums = addUp(NO_SUMS, within(accountDays, period));

@@ -7,7 +7,7 @@ import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { namesDates, readDates } from '../../core/http/period';
 import { hasDelivered, listAccountsInPlan } from '../../protection/connections/ad-accounts';
-import { addUp, NO_COUNTS, readSiteDays, within, type SiteCounts } from '../../protection/rollups/days';
+import { addUp, readSiteDays, within } from '../../protection/rollups/days';
 import { flushBeforeRead } from '../../protection/rollups/flush';
 import { moneyDays } from '../../protection/rollups/model';
 import { readHealth } from '../health/read-health';
@@ -25,7 +25,10 @@ function trendStart({ from, to }: DaySpan): string {
   return from < weekStart ? from : weekStart;
 }
 
-function countsOn(days: string[], rows: (SiteCounts & { day: string })[]): Omit<DomainOverview['trend'], 'from'> {
+function countsOn(
+  days: string[],
+  rows: { day: string; adClicks: number; fakeClicks: number }[],
+): Omit<DomainOverview['trend'], 'from'> {
   const byDay = keyBy(rows, 'day');
   return {
     adClicks: days.map((day) => byDay[day]?.adClicks ?? 0),
@@ -52,7 +55,7 @@ export async function readOverview(
   const accounts = groupBy(inPlan, 'domainId');
   const [healthOf, siteDays, money] = await Promise.all([
     readHealth(deps, user, owned),
-    readSiteDays(deps, domainIds, { from, to }),
+    readSiteDays(deps, domainIds, { from, to }, 'site', ['adClicks', 'fakeClicks']),
     moneyDays(deps.db).findAll({ where: { domainId: domainIds, day: { [Op.between]: [from, to] } }, raw: true }),
   ]);
   const [siteDaysOf, moneyOf] = [groupBy(siteDays, 'domainId'), groupBy(money, 'domainId')];
@@ -72,7 +75,7 @@ export async function readOverview(
       hostname,
       displayName,
       currency: shown?.currency ?? null,
-      ...fraudFiguresOf(addUp(NO_COUNTS, within(siteDaysOf[id] ?? [], span))),
+      ...fraudFiguresOf(addUp({ adClicks: 0, fakeClicks: 0 }, within(siteDaysOf[id] ?? [], span))),
       savingsMicros,
       fakeSpendMicros,
       trend: { from: trendSpan.from, ...countsOn(daysOf(trendSpan), siteDaysOf[id] ?? []) },

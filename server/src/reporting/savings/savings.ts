@@ -7,58 +7,56 @@ import {
   type SavingsDay,
   type SavingsLine,
 } from '@clickweir/contract';
-import { groupBy, mapValues, orderBy, sumBy } from 'lodash-es';
+import { filter, groupBy, mapValues, orderBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
 import { hasDelivered, listAccountsInPlan, presentAccount } from '../../protection/connections/ad-accounts';
 import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
 import { CAMPAIGN_DAYS, MONEY, selectCampaignDays, sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
-import { findAccountScope, moneyOf, pricedClicks, type MoneySums } from '../figures/account-figures';
+import { findAccountScope, moneyOf, pricedClicks } from '../figures/account-figures';
 import { listChosenCampaigns } from '../figures/campaigns';
 import { flushedPeriod } from '../figures/period';
 
-/** The unknown campaigns of a day share one row, as they share the account's CPC. */
-type MoneyRow = MoneySums & { campaignId: string | null; day: string; price: number | null };
+const COUNTED_CLICKS = `${MONEY.fakeSpendClicks} + ${MONEY.savingsClicks}`;
+const SUMS = { ...MONEY, unpricedClicks: `case when price is null then ${COUNTED_CLICKS} end` };
+type Sums = Record<keyof typeof SUMS, number>;
+const NO_MONEY: Sums = mapValues(SUMS, () => 0);
 
-const NO_MONEY: MoneySums = mapValues(MONEY, () => 0);
+/** The unknown campaigns of a day share one row, as they share the account's CPC. */
+const BY_DAY = `
+  select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(SUMS)}
+    from (${CAMPAIGN_DAYS}) days
+   where "fakeClicks" > 0 or "expectedClicks" > 0 or "deniedClicks" > 0
+   group by 1, 2, 3`;
+
+// Thousands of days are read many times faster as JSON than as rows.
+const BY_CAMPAIGN = `
+  select "campaignId", ${sumEach(mapValues(SUMS, (_amount, name) => `days."${name}"`))},
+         json_agg(shown order by day desc) filter (where "fakeSpendClicks" + "savingsClicks" > 0) as days
+    from (${BY_DAY}) days,
+         lateral (select day as date, price::bigint as "cpcMicros", "fakeSpendClicks"::integer as "spentClicks",
+                         ("savingsClicks" - "expectedClicks")::integer as "seenClicks",
+                         "expectedClicks"::integer as "expectedClicks") shown
+   group by 1`;
+
+type MoneyRow = Sums & { campaignId: string | null; days: SavingsDay[] | null };
 
 async function readRows(deps: Dependencies, domainId: string, platform: Platform, period: Period): Promise<MoneyRow[]> {
-  return selectCampaignDays(
-    deps.db,
-    `select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(MONEY)}
-       from (${CAMPAIGN_DAYS}) days
-      where "fakeClicks" > 0 or "expectedClicks" > 0 or "deniedClicks" > 0
-      group by 1, 2, 3 order by day desc`,
-    await findAccountScope(deps, domainId, platform),
-    period,
-  );
-}
-
-const countClicks = ({ fakeSpendClicks, savingsClicks }: MoneySums): number => fakeSpendClicks + savingsClicks;
-const countUnpriced = (rows: MoneyRow[]): number => sumBy(rows, (row) => (row.price === null ? countClicks(row) : 0));
-
-function presentDay({ day, price, fakeSpendClicks, savingsClicks, expectedClicks }: MoneyRow): SavingsDay {
-  return {
-    date: day,
-    cpcMicros: price,
-    spentClicks: fakeSpendClicks,
-    seenClicks: savingsClicks - expectedClicks,
-    expectedClicks,
-  };
+  return selectCampaignDays(deps.db, BY_CAMPAIGN, await findAccountScope(deps, domainId, platform), period);
 }
 
 function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, isDelivered: boolean): SavingsLine[] {
-  const lines = Object.values(groupBy(rows.filter(countClicks), 'campaignId')).map((days): SavingsLine => {
-    const externalId = days[0]?.campaignId ?? null;
-    const sums = addUp(NO_MONEY, days);
-    const priced = countClicks(sums) - countUnpriced(days);
+  const lines = Object.values(groupBy(filter(rows, 'days'), 'campaignId')).map((parts): SavingsLine => {
+    const externalId = parts[0]?.campaignId ?? null;
+    const sums = addUp(NO_MONEY, parts);
+    const priced = sums.fakeSpendClicks + sums.savingsClicks - sums.unpricedClicks;
     return {
       externalId,
       name: names.get(externalId) ?? null,
       cpcMicros: costPerClick(sums.fakeSpendMicros + sums.savingsMicros, priced),
       ...moneyOf(sums, isDelivered),
-      days: days.map(presentDay),
+      days: parts.flatMap(({ days }) => days ?? []),
     };
   });
   return orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']);
@@ -83,7 +81,7 @@ export async function readSavings(
     period,
     ...presentAccount(account),
     ...moneyOf(total, isDelivered),
-    unpricedClicks: countUnpriced(rows),
+    unpricedClicks: total.unpricedClicks,
     deniedClicks: total.deniedClicks,
     deniedMicros: pricedClicks(total.deniedClicks, total.deniedMicros, isDelivered).micros,
     otherSpend: others.map((other, index) => {
