@@ -3,7 +3,7 @@
  * and a bot can send a proxy's header. The lines around it can, so the latest are sampled.
  */
 import type { LogWarning } from '@clickweir/contract';
-import { memoize, range, uniqBy } from 'lodash-es';
+import { memoize, range, uniqBy, zipWith } from 'lodash-es';
 import { LRUCache } from 'lru-cache';
 import { HOUR } from '../../core/clock';
 import { perServer, type Dependencies } from '../../core/dependencies';
@@ -12,7 +12,7 @@ import { addressDataOf } from '../network/directory';
 import { isProxyAddress } from '../network/proxies';
 import { isDataCentre } from '../scoring/address';
 import type { LoggedRequest } from './formats/request';
-import type { Sender, SenderReader } from './sender';
+import type { Sender } from './sender';
 
 export type HiddenAs = Exclude<LogWarning, 'only_other_hosts'>;
 
@@ -22,7 +22,7 @@ interface Sampled extends Sender {
 }
 
 type SenderTest = (sender: Sender) => boolean;
-type HiddenAddressFinder = (group: LoggedRequest[], readSender: SenderReader) => (sender: Sender) => HiddenAs | null;
+type HiddenAddressFinder = (group: LoggedRequest[], senders: Sender[]) => (sender: Sender) => HiddenAs | null;
 
 const SAMPLE = { size: 200, ofEachGroup: 100, lookedUp: 10, nameLength: 200 };
 /** A proxy carries at least this share of a site's requests, and the proxies together most of them. */
@@ -35,6 +35,11 @@ const recentSamplesOf = perServer(() => new LRUCache<string, Sampled[]>({ max: 5
 
 const looksMasked: SenderTest = ({ ip }) => ip === null || ip.endsWith('.0') || ip.endsWith('::');
 const claimsToForward: SenderTest = ({ ip, claimedClient }) => claimedClient !== null && claimedClient !== ip;
+
+function sampleOf({ target, userAgent }: LoggedRequest, { ip, isOwnProxy, claimedClient }: Sender): Sampled {
+  const browser = target.includes('?') ? '' : copyText(userAgent.slice(0, SAMPLE.nameLength));
+  return { ip, isOwnProxy, claimedClient, browser };
+}
 
 /** At most `count` of the items, evenly spaced. */
 function spread<Item>(items: Item[], count: number): Item[] {
@@ -80,11 +85,9 @@ export function hiddenAddressFinder(deps: Dependencies, domainId: string): Hidde
   const isHosted = (ip: string): boolean => isDataCentre(addressDataOf(deps).lookup(ip));
   let ofLog: Sampled[] = [];
 
-  return (group, readSender) => {
-    const added = spread(group, Math.max(SAMPLE.ofEachGroup, SAMPLE.size - ofLog.length)).map((request) => ({
-      browser: request.target.includes('?') ? '' : copyText(request.userAgent.slice(0, SAMPLE.nameLength)),
-      ...readSender(request),
-    }));
+  return (group, senders) => {
+    const count = Math.max(SAMPLE.ofEachGroup, SAMPLE.size - ofLog.length);
+    const added = zipWith(spread(group, count), spread(senders, count), sampleOf);
     ofLog = [...ofLog, ...added].slice(-SAMPLE.size);
     const ofDomain = [...(recentSamples.get(domainId) ?? []), ...added].slice(-SAMPLE.size);
     recentSamples.set(domainId, ofDomain);

@@ -11,7 +11,7 @@ import type { LoggedRequest } from './formats/request';
 import { givingWayToHits } from './give-way';
 import { hiddenAddressFinder, type HiddenAs } from './hidden-addresses';
 import type { LogReader } from './log-reader';
-import { senderReader } from './sender';
+import { senderReader, type Sender } from './sender';
 
 export type ImportedRequests = Omit<LogImport, keyof LogReader['counts']>;
 
@@ -48,19 +48,21 @@ export async function importRequests(
   const counts = { ownHosts: 0, otherHosts: 0, proxy_addresses: 0, anonymised_addresses: 0 };
   let readSender = senderReader(domain.proxies);
 
-  function linesOf(requests: LoggedRequest[]): LogLine[] {
-    const hiddenAs = findHidden(requests, readSender);
-    return requests.map((request) => {
-      const { at, method, target, status, referrer, userAgent } = request;
-      const sender = readSender(request);
+  /** One at a time, since few of them are kept. */
+  function* linesOf(requests: LoggedRequest[]): Generator<LogLine> {
+    const senders = requests.map(readSender);
+    const hiddenAs = findHidden(requests, senders);
+    for (let index = 0; index < requests.length; index += 1) {
+      const { at, method, target, status, referrer, userAgent } = requests[index] as LoggedRequest;
+      const sender = senders[index] as Sender;
       const hidden = hiddenAs(sender);
       if (hidden) counts[hidden] += 1;
       const ip = sender.ip ?? NO_ADDRESS;
-      return { at, ip, addressHidden: hidden !== null, method, target, status, referrer, userAgent };
-    });
+      yield { at, ip, addressHidden: hidden !== null, method, target, status, referrer, userAgent };
+    }
   }
 
-  async function* ownLines(): AsyncGenerator<LogLine[]> {
+  async function* ownLines(): AsyncGenerator<Iterable<LogLine>> {
     const giveWay = givingWayToHits(deps);
     let notedAt = -Infinity;
     for await (const group of groups) {

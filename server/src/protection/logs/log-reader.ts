@@ -26,13 +26,13 @@ export class LogReader {
     yield* this.readFullGroups(chunks);
     this.readLine(this.unfinishedLine);
     if (this.counts.lines > 0) this.requireKnownFormat();
-    yield this.takeGroup();
+    yield this.requests.splice(0);
   }
 
   /** Reads the next part of a file that is still being written. */
   async *readMore(chunks: AsyncIterable<Buffer>): AsyncGenerator<LoggedRequest[]> {
     yield* this.readFullGroups(chunks);
-    if (this.requests.length > 0) yield this.takeGroup();
+    if (this.requests.length > 0) yield this.requests.splice(0);
   }
 
   private async *readFullGroups(chunks: AsyncIterable<Buffer>): AsyncGenerator<LoggedRequest[]> {
@@ -42,15 +42,8 @@ export class LogReader {
       for (const line of this.splitLines(text)) this.readLine(line);
       this.characters += text.length;
       if (this.counts.lines >= PATIENCE.lines || this.characters >= PATIENCE.characters) this.requireKnownFormat();
-      if (this.requests.length >= GROUP_SIZE) yield this.takeGroup();
+      if (this.requests.length >= GROUP_SIZE) yield this.requests.splice(0);
     }
-  }
-
-  /** With one array that is emptied and reused, V8 moves the lines to its old space, and reading takes twice as long. */
-  private takeGroup(): LoggedRequest[] {
-    const group = this.requests;
-    this.requests = [];
-    return group;
   }
 
   /** Unlike `readline`, it keeps no more of a line than the limit. */

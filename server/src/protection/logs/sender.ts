@@ -15,13 +15,11 @@ export interface Sender {
   claimedClient: string | null;
 }
 
-export type SenderReader = (request: LoggedRequest) => Sender;
-
 /** The address is copied because caches keep it. */
 const readAddress = (text = ''): string | null => (text ? readHop(copyText(text)) : null);
 
 /** Gives the reader of a request's sender: the first address from the right that is not one of the domain's proxies. */
-export function senderReader(proxies: string[]): SenderReader {
+export function senderReader(proxies: string[]): (request: LoggedRequest) => Sender {
   const isInRanges = inProxyRanges(proxies);
   const names = proxies.filter(isNamedProxy);
   const proxyAt = remember(1000, (ip: string): NamedProxy | 'range' | undefined => {

@@ -18,7 +18,7 @@ export interface LogCounts extends ClickCounts {
 
 /** How often the visits of a log that comes slowly are stored. */
 const STORE_EVERY = SECOND / 2;
-const VISITS_PER_WRITE = 150;
+const VISITS_PER_WRITE = 220;
 /** In a flood, this many are stored without waiting for their assets. */
 const MOST_WAITING = 10 * VISITS_PER_WRITE;
 const MOST_RESUMED = 2000;
@@ -39,7 +39,7 @@ async function resumeVisits({ db }: Dependencies, domainId: string, finder: Clic
 export async function ingestLog(
   deps: Dependencies,
   domain: DomainRow,
-  groups: AsyncIterable<LogLine[]> | Iterable<LogLine[]>,
+  groups: AsyncIterable<Iterable<LogLine>> | LogLine[][],
 ): Promise<LogCounts> {
   const [finder, writer] = [new ClickFinder(), new VisitWriter(deps, domain)];
   let [tooOld, hasResumed, isCatchingUp, hasFailed] = [0, false, false, false];
@@ -62,13 +62,17 @@ export async function ingestLog(
   try {
     for await (const group of groups) {
       const now = deps.clock.now().getTime();
-      const lines = group.filter(({ at }) => now - at < deps.settings.RETENTION_DAYS * DAY);
-      tooOld += group.length - lines.length;
-      if (!lines[0]) continue;
-      if (!hasResumed) await resumeVisits(deps, domain.id, finder, lines[0].at);
-      [hasResumed, isCatchingUp] = [true, now - lines[0].at >= TRACKER_WAIT];
-
-      for (const line of lines) finder.add(line);
+      const oldest = now - deps.settings.RETENTION_DAYS * DAY;
+      for (const line of group) {
+        if (line.at <= oldest) {
+          tooOld += 1;
+          continue;
+        }
+        if (!hasResumed) await resumeVisits(deps, domain.id, finder, line.at);
+        hasResumed = true;
+        isCatchingUp = now - line.at >= TRACKER_WAIT;
+        finder.add(line);
+      }
       if (finder.waiting < heldBack + VISITS_PER_WRITE && !hasFailed) continue;
       await written;
       store(finder.waiting < MOST_WAITING ? TRACKER_WAIT : 0);

@@ -1,6 +1,6 @@
 /** The combined format of nginx and Apache. One pattern for the whole line would take twice as long over the quoted fields. */
 import { readLeadingFields, trailingFieldsReader } from './combined-fields';
-import { readRequestLine, unquote, type LineParser } from './request';
+import { BLANK_REQUEST, readRequestLine, unquote, type LineParser } from './request';
 import { readCommonTime } from './time';
 
 // Some hosts add the time taken, after the date or after the size.
@@ -39,6 +39,7 @@ export function combinedParser(): LineParser {
     const leading = readLeadingFields(line.slice(0, time.index));
     const trailing = readTrailingFields(target ? line.slice(agentCloses + 1) : '');
     return {
+      ...BLANK_REQUEST,
       at: readCommonTime(time[1] ?? ''),
       peer: leading.peer,
       forwardedFor: trailing.forwardedFor ?? leading.forwardedFor ?? '',
