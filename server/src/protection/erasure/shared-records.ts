@@ -3,12 +3,12 @@ import type { Sequelize, Transaction } from 'sequelize';
 import { execute } from '../../core/db/sql';
 import { lineOf } from '../scoring/address';
 import { historyKey } from '../scoring/history/keys';
+import { liesIn } from '../traffic/coverage';
 import type { VisitorRow } from '../traffic/model';
 
 const noVisitor = (condition: string): string =>
   `not exists (select from visitors where domain_id = $domainId and ${condition})`;
-const nobodyIn = (network: string): string =>
-  noVisitor(`ip between host(${network})::inet and host(broadcast(${network}))::inet`);
+const nobodyIn = (network: string): string => noVisitor(liesIn(network));
 
 // An offence from before consent names the anonymous visitor, so its session has to tell whose it is.
 const OTHERS_OFFENCES = `

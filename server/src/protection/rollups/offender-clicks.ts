@@ -3,6 +3,7 @@ import { dayOf, startOfDay } from '@clickweir/contract';
 import { DAY, shift } from '../../core/clock';
 import { execute } from '../../core/db/sql';
 import { SIGNS_OF_ROTATION } from '../scoring/rotation';
+import { liesIn, widestAround } from '../traffic/coverage';
 import type { HeldTotals } from './state';
 
 /** How far back an offender's clicks count, and how many of them at most. */
@@ -15,7 +16,7 @@ const RECOUNTED_FOR = 2 * DAY;
 const clicksWhere = (condition: string): string => `
   select s.*, c.campaign_id
     from (select id, fake_clicks from visitors
-           where domain_id = $domainId and ip between host(p.network)::inet and host(broadcast(p.network))::inet
+           where domain_id = $domainId and ${liesIn('p.network')}
            order by ip offset 0) v,
          lateral (select * from sessions where domain_id = $domainId and visitor_id between v.id and v.id
                    order by visitor_id offset 0) s,
@@ -26,7 +27,7 @@ const clicksWhere = (condition: string): string => `
 
 /** Unblocking and blocking again must not count the same clicks twice. A period within one day counted for nothing. */
 const COUNTED_BEFORE = `
-  select from unnest(array[p.network, s.ip::cidr, set_masklen(s.ip::cidr, case when family(s.ip) = 4 then 24 else 64 end)]) cover,
+  select from unnest(array[p.network, s.ip::cidr, ${widestAround('s.ip::cidr')}]) cover,
          lateral (select * from exclusion_periods where domain_id = $domainId and network between cover and cover
                    order by network offset 0) earlier
    where earlier.blocked_at >= s.started_at and earlier.blocked_at < p.blocked_at

@@ -1,11 +1,26 @@
+/** SQL for the widest range that can cover an address or a range: its /24 or its /64. */
+export const widestAround = (network: string): string =>
+  `set_masklen(${network}, case family(${network}) when 4 then 24 else 64 end)`;
+
+export const lastAddressOf = (network: string): string => `host(broadcast(${network}))::inet`;
+
+/** SQL for whether a row's `ip` lies in a network, in a form that a plain index can answer. */
+export const liesIn = (network: string): string => `ip between host(${network})::inet and ${lastAddressOf(network)}`;
+
 /**
  * The two ways in which a row of `blocks` or `allowlist_entries` covers a row of `visitors`, as SQL conditions that an
- * index can each answer. No range is wider than a /24 or a /64.
+ * index can each answer.
  */
 export const COVERS_VISITOR = [
   'value in (host(visitors.ip), visitors.device_fingerprint)',
   `kind = 'range' and network >>= visitors.ip and network <= visitors.ip
-     and network >= network(set_masklen(visitors.ip, case when family(visitors.ip) = 4 then 24 else 64 end))`,
+     and network >= network(${widestAround('visitors.ip')})`,
+];
+
+/** `COVERS_VISITOR` turned round, so that the visitors' indexes answer it for a given `block`. */
+export const COVERED_BY_BLOCK = [
+  ["kind = 'device'", 'device_fingerprint = block.value'],
+  ["kind <> 'device'", liesIn('block.network')],
 ];
 
 export const ACTIVE_BLOCKS = "from blocks where domain_id = $domainId and sync_state <> 'removing'";

@@ -8,6 +8,7 @@ import { execute } from '../../core/db/sql';
 import type { Store } from '../../core/db/store';
 import { perServer, type Dependencies } from '../../core/dependencies';
 import { hashOf } from '../../core/hash';
+import { fold } from '../../core/text';
 import type { VisitorRow } from './model';
 
 export const PLACE_KINDS = ['isp', 'city'] as const;
@@ -21,10 +22,7 @@ export const places = defineModel('visitor_places', {
 });
 type PlaceRow = RowOf<typeof places>;
 
-/** Without case or accents, so that `sao paulo` finds São Paulo. */
-export function fold(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().replace(/\s+/g, ' ').trim();
-}
+export const foldPlace = (name: string): string => fold(name).replace(/\s+/g, ' ').trim();
 
 const storedOf = perServer(() => new LRUCache<number, true>({ max: 200_000 }));
 
@@ -40,7 +38,7 @@ export function savePlaces(
   for (const kind of PLACE_KINDS) {
     for (const { domainId, [kind]: name } of added) {
       const key = hashOf(domainId, String(owners.get(domainId)?.placesVersion), kind, name ?? '');
-      if (name && !stored.get(key)) unstored.set(key, { domainId, kind, name, folded: fold(name) });
+      if (name && !stored.get(key)) unstored.set(key, { domainId, kind, name, folded: foldPlace(name) });
     }
   }
   store.insert(places, [...unstored.values()], 'ignore');

@@ -3,7 +3,7 @@ import { plainText } from '../../core/db/plain-text';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { clickKey } from '../../protection/traffic/clicks';
-import { fold } from '../../protection/traffic/places';
+import { foldPlace } from '../../protection/traffic/places';
 import { addressSpans } from '../visitors/address-spans';
 import { COLUMNS } from './columns';
 import { joined, type ClickCondition } from './scope';
@@ -45,7 +45,7 @@ const byClickId = (salt: string, typed: string): ClickCondition => ({
 
 /** The clicks that someone means by what they typed. Case and accents matter only in a click id. */
 export async function searchFor(deps: Dependencies, domain: DomainRow, typed: string): Promise<ClickCondition> {
-  const text = fold(typed);
+  const text = foldPlace(typed);
   const byAddress = addressSpans(text).map(([first, last], index) => ({
     sql: `visitor_ip between $first${index}::inet and $last${index}::inet`,
     bind: { [`first${index}`]: first, [`last${index}`]: last },

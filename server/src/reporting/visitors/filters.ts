@@ -1,6 +1,6 @@
 import type { Sequelize } from 'sequelize';
 import { select, type Bind } from '../../core/db/sql';
-import { ACTIVE_BLOCKS, IS_BLOCKED } from '../../protection/traffic/coverage';
+import { ACTIVE_BLOCKS, COVERED_BY_BLOCK, IS_BLOCKED } from '../../protection/traffic/coverage';
 import { PLACE_KINDS } from '../../protection/traffic/places';
 import { addressSpans } from './address-spans';
 import type { Order } from './orders';
@@ -29,12 +29,6 @@ export const firstPageThatPasses = (
   `(select ${keys} from (select * ${rows} and ${condition} ${orderBy} limit ${most} offset 0) visitors
      where ${costly} ${orderBy} limit $limit)`;
 
-/** `COVERS_VISITOR` turned round, so that the visitors' indexes answer it for a given block. */
-const COVERED = [
-  ["kind = 'device'", 'device_fingerprint = block.value'],
-  ["kind <> 'device'", 'ip between host(block.network)::inet and host(broadcast(block.network))::inet'],
-];
-
 /**
  * A blocked visitor has either met a block, or was last seen before it was made. So once the first kind fills a page
  * by time, only the blocks made since then can add to it. The hour allows for hits in flight, and for clocks that differ.
@@ -49,7 +43,7 @@ export function blockedOnes(glance: number, isFirstPage: boolean): Filter {
       [
         `with met as ${firstPageThatPasses(order, 'met_block', `(${IS_BLOCKED}) and ${others}`, glance)} select * from met`,
         // "offset 0" keeps the planner starting from the blocks.
-        ...COVERED.map(
+        ...COVERED_BY_BLOCK.map(
           ([kind, covered]) => `select found.*
             from (select value, network ${ACTIVE_BLOCKS} and ${kind} and created_at > (${since(order)})) block,
                  lateral (select ${order.keys} ${order.rows} and ${covered} and ${others} offset 0) found`,

@@ -6,7 +6,7 @@ import { select, type Bind } from '../../core/db/sql';
 import { fetchLimit } from '../../core/http/paging';
 import { ACTIVE_BLOCKS, IS_BLOCKED } from '../../protection/traffic/coverage';
 import { visitors, type VisitorRow } from '../../protection/traffic/model';
-import { fold } from '../../protection/traffic/places';
+import { foldPlace } from '../../protection/traffic/places';
 import { blockedOnes, firstPage, firstPageThatPasses, searchFor, type Filter } from './filters';
 import { ordersOf, type Order } from './orders';
 
@@ -76,7 +76,7 @@ export async function findVisitors(
   domain: DomainRow,
   { q = '', filter, sort = 'lastSeen', cursor, limit: pageSize }: RouteQuery<'listVisitors'>,
 ): Promise<ListedVisitor[]> {
-  const [domainId, text, amongBlocked] = [domain.id, fold(q), filter === 'blocked'];
+  const [domainId, text, amongBlocked] = [domain.id, foldPlace(q), filter === 'blocked'];
   const limit = fetchLimit(pageSize);
   const search = text ? await searchFor(db, { domainId, text, amongBlocked }) : undefined;
   const wanted: Wanted = {

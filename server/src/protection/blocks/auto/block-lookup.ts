@@ -3,6 +3,7 @@ import { groupBy, sortBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../../accounts/domains/domain-map';
 import type { Store } from '../../../core/db/store';
 import { neighbourhoodOf } from '../../scoring/address';
+import { lastAddressOf, widestAround } from '../../traffic/coverage';
 import { allowlistEntries, blocks, type BlockRow, type ListedValue } from '../model';
 import { blockPeriods, type BlockPeriodRow } from './block-periods';
 import { BlockScope } from './block-scope';
@@ -32,9 +33,9 @@ export interface Blocking {
 }
 
 // No range is wider than this, so those around an address lie close together in their index.
-const NEIGHBOURHOOD = `set_masklen(wanted.network, case family(wanted.network) when 4 then 24 else 64 end)`;
+const NEIGHBOURHOOD = widestAround('wanted.network');
 const OVERLAPPING_RANGE = `kind = 'range' and blocks.network && wanted.network
-  and blocks.network between ${NEIGHBOURHOOD} and host(broadcast(${NEIGHBOURHOOD}))::inet`;
+  and blocks.network between ${NEIGHBOURHOOD} and ${lastAddressOf(NEIGHBOURHOOD)}`;
 const ALLOWS = 'allowlist_entries.value = wanted.value or allowlist_entries.network && wanted.network';
 const UNDER_WAY = 'block_periods.scope = wanted.scope and block_periods.ends_at > wanted.ends_at';
 

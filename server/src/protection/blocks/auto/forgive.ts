@@ -5,6 +5,7 @@ import type { Dependencies } from '../../../core/dependencies';
 import { lineOf } from '../../scoring/address';
 import { rentedRangeOf, historyKey } from '../../scoring/history/keys';
 import { forgiveClicks } from '../../scoring/history/store';
+import { liesIn } from '../../traffic/coverage';
 import type { LockedDomain } from '../change-blocks';
 
 const MOST_VISITORS = 10_000;
@@ -21,7 +22,7 @@ export async function forgive(
   const offenders = await select<{ ip: string; device: string }>(
     deps.db,
     `select host(ip) as ip, device_fingerprint as device from unnest($values::inet[]) area
-       join visitors on domain_id = $domainId and ip between host(area)::inet and host(broadcast(area))::inet
+       join visitors on domain_id = $domainId and ${liesIn('area')}
       where fake_clicks > 0 order by last_seen desc limit ${MOST_VISITORS}`,
     { domainId, values },
     transaction,

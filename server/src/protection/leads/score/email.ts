@@ -1,9 +1,10 @@
 import { parse } from 'tldts';
+import { fold } from '../../../core/text';
 import { POINTS, type Finding } from './finding';
 import { isShady } from './links';
 import { isInstitutional, isLasting, isThrowaway, mayBeThrowaway, type MailHost } from './mail-hosts';
 import { isKeyRun, isMashed, looksGenerated } from './mashing';
-import { fold, phrases, wordsOf } from './text';
+import { phrases, wordsOf } from './text';
 import { BORROWED_NAMES, FICTIONAL_MAIL_DOMAINS } from './words/characters';
 import { ABUSE, BRUSH_OFFS, DISOWNING, RUDE_IN_A_NAME } from './words/messages';
 import { ALSO_COMMON_NAMES, FILLER, NO_ADDRESS } from './words/placeholders';

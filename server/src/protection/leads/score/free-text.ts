@@ -1,10 +1,11 @@
 import type { AnswerKind } from '@clickweir/contract';
 import { compact, countBy } from 'lodash-es';
+import { fold } from '../../../core/text';
 import { disowns } from './disowning';
 import { POINTS, type Finding } from './finding';
 import { isShady, linksIn } from './links';
 import { isKeyRun, isMashed } from './mashing';
-import { fold, wordsOf } from './text';
+import { wordsOf } from './text';
 import { ENQUIRY, NO_ENQUIRY, SALES_PITCH, SELF_DESCRIPTION, SPAM_GOODS } from './words/messages';
 import { JUNK_ANSWERS } from './words/placeholders';
 

@@ -1,7 +1,4 @@
-/** Lower case and without accents, so that "NÃO" and "nao" are one word. */
-export function fold(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-}
+import { fold } from '../../../core/text';
 
 export function wordsOf(text: string): string[] {
   return (

@@ -1,0 +1,2 @@
+/** Without case or accents, so that `sao paulo` equals São Paulo. */
+export const fold = (text: string): string => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
