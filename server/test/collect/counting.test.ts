@@ -63,6 +63,25 @@ describe('ad clicks', () => {
     },
   );
 
+  test.each([{ traits: 'second screen' }, { device: 'made anew' }])(
+    'a reload with %j stays in its visit',
+    async (change) => {
+      const site = await newSite();
+      const landing = { url: '/?utm_source=google&utm_medium=cpc', device: 'laptop', traits: 'first screen' };
+      await site.send(landing);
+      await site.send({ ...landing, ...change, navigation: 'reload' });
+      expect(await site.sessions()).toMatchObject([{ adClick: true, pageViews: 2 }]);
+    },
+  );
+
+  test('identical phones at one address each keep their own reloads', async () => {
+    const site = await newSite();
+    const landing = { url: '/?utm_source=google&utm_medium=cpc', traits: 'model' };
+    for (const navigation of ['navigate', 'reload'] as const)
+      for (const device of ['one', 'other']) await site.send({ ...landing, device, navigation });
+    expect(await site.sessions()).toMatchObject([{ pageViews: 2 }, { pageViews: 2 }]);
+  });
+
   test('without a click id a device lands once in 30 minutes, and never by reload or Back', async () => {
     const site = await newSite();
     const landing = { url: '/?wbraid=x', device: 'phone' };

@@ -80,6 +80,8 @@ export function sessionUnderWay(
   return [
     views.get(domainId, hit.previousViewId)?.sessionId,
     visitorsByDevice.get(domainId, visitorKey(hit))?.lastSessionId,
+    // A reload stays in its tab, even if the window has moved to another screen or the stored id is gone.
+    views.get(domainId, hit.reloadedViewId)?.sessionId,
   ]
     .map((id) => sessions.get(domainId, id))
     .find((session) => session && isOpen(session, hit.at));

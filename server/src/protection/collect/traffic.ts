@@ -104,8 +104,8 @@ async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWith
 
 /** One round trip when every hit is a new visitor's, and up to three otherwise. */
 export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<Traffic> {
-  const viewKeys = hits.flatMap(({ site, viewId, previousViewId, click }) =>
-    rowKeys(site.id, viewId, previousViewId, click?.linkId, click?.anonymousId, click?.hiddenId),
+  const viewKeys = hits.flatMap(({ site, viewId, previousViewId, reloadedViewId, click }) =>
+    rowKeys(site.id, viewId, previousViewId, reloadedViewId, click?.linkId, click?.anonymousId, click?.hiddenId),
   );
   const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
   const clickKeys = hits.flatMap(({ site, click }) => click?.keys.map((key) => ({ domainId: site.id, key })) ?? []);

@@ -24,6 +24,8 @@ export interface IdentifiedHit extends EnrichedHit {
   deviceFingerprint: string;
   viewId: string;
   previousViewId: string | undefined;
+  /** On the reload of a landing without a click id: the `anonymousId` of its click. */
+  reloadedViewId: string | undefined;
   viewBegan: Date;
   /** Null when the hit cannot be an ad click. */
   click: {
@@ -77,23 +79,32 @@ export function forwardingId(anonymousFingerprint: string): string {
 
 export const isForwardingId = (id: string): boolean => id.startsWith(FORWARDING_PREFIX);
 
+const adAddressOf = ({ landing: { path, ad } }: EnrichedHit): string => path + JSON.stringify(ad?.parameters);
+
+const anonymousIdOf = (enriched: EnrichedHit, salt: string): string =>
+  forwardingId(fingerprintOf(salt, fingerprintOf(salt, anonymousIdentity(enriched)) + adAddressOf(enriched)));
+
+function reloadedViewIdOf(enriched: EnrichedHit, salt: string): string | undefined {
+  const { ad } = enriched.landing;
+  return enriched.hit.navigation === 'reload' && ad && !ad.clickId ? anonymousIdOf(enriched, salt) : undefined;
+}
+
 function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string): IdentifiedHit['click'] {
   const { navigation = 'navigate', age = 0 } = enriched.hit;
-  const { ad, path } = enriched.landing;
+  const { ad } = enriched.landing;
   if (!ad) return null;
   const keyOf = (text: string): number => clickKey(salt, text);
   if (ad.clickId) return { keys: [keyOf(ad.clickId)], hasId: true };
   // A tab that was left open for days outlives the record of its view, and must not land a second time.
   if (navigation !== 'navigate' || age >= DAY) return null;
   const beforeConsent = fingerprintOf(salt, anonymousIdentity(enriched));
-  const address = path + JSON.stringify(ad.parameters);
+  const address = adAddressOf(enriched);
   const linkId = forwardingId(fingerprintOf(salt, address));
-  const anonymousId = forwardingId(fingerprintOf(salt, beforeConsent + address));
   return {
     keys: [keyOf(deviceFingerprint + address), keyOf(beforeConsent + address)],
     hasId: false,
     linkId,
-    anonymousId,
+    anonymousId: anonymousIdOf(enriched, salt),
     hiddenId: forwardingId(fingerprintOf(salt, `${enriched.device.userAgent} ${address}`)),
   };
 }
@@ -112,6 +123,7 @@ export function identify(sites: Sites, enriched: EnrichedHit): IdentifiedHit | O
     viewId: (hit.view ?? hit.id).toLowerCase(),
     previousViewId:
       hit.previous?.toLowerCase() ?? (hit.device || hit.traits ? undefined : forwardingId(deviceFingerprint)),
+    reloadedViewId: reloadedViewIdOf(enriched, site.salt),
     viewBegan: shift(at, -Math.min(hit.age ?? 0, VISIT_TIMEOUT)),
     click: clickOf(enriched, site.salt, deviceFingerprint),
     caller,
