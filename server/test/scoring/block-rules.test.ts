@@ -3,7 +3,7 @@ import { Dice } from '../../../dev/traffic/dice';
 import { DAY, HOUR, MINUTE } from '../../src/core/clock';
 import { isHeldOut, offenceOf, blockScopeOf } from '../../src/protection/blocks/auto/block-duration';
 import { rangeOfReturns } from '../../src/protection/blocks/auto/return-rate';
-import { BOUNCES, CARRIER, createScene, HOSTING, IDLES, networkWith, VPN } from './scene';
+import { BOUNCES, CARRIER, createScene, HOSTING, IDLES, networkWith, READS, VPN } from './scene';
 
 const HOME = { ip: '203.0.113.9' };
 const COMPETITOR = { ...HOME, ...BOUNCES, device: 'one', traits: 'model' };
@@ -51,13 +51,24 @@ describe('a block lasts', () => {
   });
 
   test.each([
-    ['device', { device: 'one', ...BOUNCES }],
+    ['device', { device: 'one', traits: 'model', ...BOUNCES }],
     ['bot', { traits: 'rare', ...IDLES }],
   ])('12 hours where a %s that keeps changing addresses came once, and 30 days when it returns', (_name, attacker) => {
     const scene = createScene();
     scene.clicks(10, attacker);
     const verdicts = scene.clicks(2, attacker, HOME);
     expect([lengthOfBlock(verdicts.slice(0, 1)), lengthOfBlock(verdicts)]).toEqual([12 * HOUR, 30 * DAY]);
+  });
+
+  test.each([
+    ['12 hours', 'clicked', {}, 12 * HOUR],
+    ['an hour', 'read the site', READS, HOUR],
+  ])('%s where a rotating bot came once and a neighbour has %s', (_length, _name, neighbour, length) => {
+    const scene = createScene();
+    const bot = { traits: 'rare', ...IDLES };
+    scene.click(HOME, neighbour);
+    scene.clicks(10, bot);
+    expect(lengthOfBlock(scene.clicks(1, bot, HOME))).toBe(length);
   });
 
   test('30 days for a bot that makes up a crowd of devices', () => {

@@ -164,6 +164,19 @@ describe('many addresses', () => {
     expect(scene.click(VPN, BOUNCES, { traits: 'rare', minutesLater: 3000 }).codes).toEqual(['vpn', 'quick_exit']);
   });
 
+  test('two people at home who bounce are not in disguise because someone with their model once used a VPN', () => {
+    const scene = settledScene();
+    scene.click(VPN, BOUNCES, { traits: 'rare' });
+    scene.click(BOUNCES, { traits: 'rare', minutesLater: 600 });
+    expect(scene.click(BOUNCES, { traits: 'rare' }).fake).toBe(false);
+  });
+
+  test("a VPN user with a hopper's model, hours later, is not fake for a lost closing hit", () => {
+    const scene = settledScene();
+    scene.clicks(4, VPN, BOUNCES, { traits: 'rare' });
+    expect(scene.click(VPN, { traits: 'rare', minutesLater: 600 }).fake).toBe(false);
+  });
+
   test.each([
     ['bounce', BOUNCES],
     ['give no input', IDLES],
@@ -178,6 +191,13 @@ describe('many addresses', () => {
       .clicks(24, { observed: { timeZone: 'Asia/Dhaka' } }, skims)
       .at(-1);
     expect(last).toMatchObject({ fake: true, codes: expect.arrayContaining(['alike_visits']) });
+  });
+
+  test("a farm's returning phones are not held against a traveller who reads as long as they do", () => {
+    const scene = settledScene();
+    const inDhaka = { observed: { timeZone: 'Asia/Dhaka' } };
+    scene.clicks(30, inDhaka, READS, (index) => ({ device: `phone ${index % 7}` }));
+    expect(scene.click(inDhaka, READS).riskScore).toBe(0);
   });
 
   test('visits that all last the same are a script', () => {

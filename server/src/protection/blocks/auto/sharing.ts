@@ -4,6 +4,7 @@ import { isDataCentre } from '../../scoring/address';
 import type { Assessment } from '../../scoring/assess';
 import { hasBystanders, hasCompany, looksLikeOffice } from '../../scoring/crowd';
 import type { Evidence } from '../../scoring/evidence';
+import { isUsedOnce } from '../../scoring/rotation';
 import { isProvenAutomated } from '../../scoring/signals/browser';
 import type { Visit } from '../../scoring/visit';
 
@@ -39,7 +40,10 @@ export function isSharedAddress({ userAgent }: Visit, { evidence, verdict }: Ass
   if (network.flags.vpn) return !rules.vpnIsFake && (!isProvenAutomated(evidence) || hasBystanders(evidence));
   if (network.flags.tor) return false;
   if (cites(ROAMING) && isHoppingVpns(evidence) && !isProvenAutomated(evidence)) return true;
-  if (isDataCentre(network) || cites(ACTED)) return false;
+  if (isDataCentre(network)) return false;
+  // The attacker has moved on, and the people who live there have not.
+  if (isUsedOnce({ evidence, verdict }) && hasBystanders(evidence, 1)) return true;
+  if (cites(ACTED)) return false;
   if (provesShared(evidence)) return true;
   const mayBeOnCarrier = userAgent?.includes('Mobi') && hasBystanders(evidence, 1);
   return mayBeOnCarrier || (verdict.riskScore < BEYOND_DOUBT && !own.returning && hasCompany(evidence));

@@ -84,6 +84,11 @@ export const emptyHistory = (): ClickHistory => ({
 export const areUnreportedTwins = (records: ClickRecord[]): boolean =>
   records.every(({ traits, outcome }) => traits === records[0]?.traits && outcome === 'unknown');
 
+/** A device that keeps its id answers for its own repeats, and they are not held against those around it. */
+export function firstClicks(records: ClickRecord[]): ClickRecord[] {
+  return records.filter(({ returning }) => !returning);
+}
+
 /** Adds a record in the order of time, or replaces the one of the same click. */
 export function putRecord(clickHistory: ClickHistory, record: ClickRecord): void {
   const { records, unreported = 0 } = clickHistory;

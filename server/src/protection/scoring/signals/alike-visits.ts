@@ -2,7 +2,7 @@ import type { Reason } from '@clickweir/contract';
 import { shareOfClicks } from '../crowd';
 import { graded, strongest, type Evidence, type Signal } from '../evidence';
 import { lengthBand, usualLengthShare } from '../history/baseline';
-import type { ClickRecord, ClickHistory } from '../history/click-history';
+import { firstClicks, type ClickRecord, type ClickHistory } from '../history/click-history';
 import { hasInput } from '../outcome';
 import { isForgiven } from './goodwill';
 import { surprise } from './statistics';
@@ -44,14 +44,20 @@ function likeness({ own, baseline }: Evidence, clickHistory: ClickHistory | unde
   return graded('alike_visits', points, 90, () => ({ visits: best.alike, seconds: model.seconds }));
 }
 
+/** Travellers share a far time zone with whoever else is there, so only a flood of new devices counts against one. */
+function zoneCohort(evidence: Evidence): ClickHistory | undefined {
+  const { own, histories } = evidence;
+  if (!histories.clock || own.returning) return histories.clock;
+  const newcomers = { ...histories.clock, records: firstClicks(histories.clock.records) };
+  return hasInput(own.outcome) && shareOfClicks(evidence, newcomers) >= FLOOD_SHARE ? newcomers : undefined;
+}
+
 /** A script that acts out reading stays about as long each time. People bounce, skim and linger. */
 export const alikeVisits: Signal = (evidence) => {
-  const { outcome, returning } = evidence.own;
+  const { outcome } = evidence.own;
   if (!hasInput(outcome) && outcome !== 'unknown') return null;
-  const { device, address, range, traits, disguise, clock } = evidence.histories;
-  // Travellers share a far time zone with whoever else is there, so it needs a return or a flood to speak.
-  const isZoneTelling = returning || (hasInput(outcome) && shareOfClicks(evidence, clock) >= FLOOD_SHARE);
-  const cohorts = isForgiven(evidence) ? [] : [range, traits, disguise, isZoneTelling ? clock : undefined];
+  const { device, address, range, traits, disguise } = evidence.histories;
+  const cohorts = isForgiven(evidence) ? [] : [range, traits, disguise, zoneCohort(evidence)];
   return strongest([
     // One person has habits, so more is asked of a single device.
     likeness(evidence, device, 8),

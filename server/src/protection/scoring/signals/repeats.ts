@@ -113,7 +113,7 @@ function disguisedClicks(evidence: Evidence): ClickRecord[] {
 
   const bounces = [...twins.filter(({ outcome }) => isShallow(outcome)), own];
   const hasNeighbour = (record: ClickRecord): boolean => within(bounces, record, 1).some((other) => other !== record);
-  if (!histories.disguise && !hasNeighbour(own)) return [];
+  if (!histories.disguise && !within(bounces, own, 1).some(({ hidden }) => hidden)) return [];
   const related = twins.filter((record) => record.hidden || hasNeighbour(record));
   return sortBy(unionBy(known, related, 'click'), 'at');
 }
@@ -122,8 +122,8 @@ export const repeatsInDisguise: Signal = (evidence) => {
   const records = disguisedClicks(evidence);
   if (records.length === 0 || isForgiven(evidence) || haveStopped(records, evidence.own)) return null;
   const points = addUp(evidence, records, SAME_TRAITS) + sameHandPoints(evidence, records) + CHANCE_POINTS;
-  // Someone who reads, or who has a common device, may well be a stranger unless they came on a bounce's heels.
+  // Someone who has not bounced, or has a common device, may well be a stranger unless they came on a bounce's heels.
   const followsBounce = within(records, evidence.own, 1).some(({ outcome }) => isShallow(outcome));
-  const doubts = [isEngaged(evidence.own.outcome), hasCommonTraits(evidence), !followsBounce].filter(Boolean).length;
+  const doubts = [!isShallow(evidence.own.outcome), hasCommonTraits(evidence), !followsBounce].filter(Boolean).length;
   return graded('repeat_hidden', points, doubts > 1 ? 35 : 75, () => ({ clicks: records.length + 1 }));
 };

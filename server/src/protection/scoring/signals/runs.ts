@@ -7,7 +7,7 @@ import { uniqBy } from 'lodash-es';
 import { hasCommonTraits } from '../crowd';
 import { graded, strongest, type Evidence, type Signal } from '../evidence';
 import { usualBounceShare, usualShare, type Baseline } from '../history/baseline';
-import type { ClickRecord } from '../history/click-history';
+import { firstClicks, type ClickRecord } from '../history/click-history';
 import { rentedRangeOf } from '../history/keys';
 import { isEngaged, type Outcome } from '../outcome';
 import { isForgiven } from './goodwill';
@@ -61,11 +61,6 @@ function findRun(evidence: Evidence, records: ClickRecord[], doubt: number): Run
   const run = records.slice(best.start);
   if (best.start < 0 || haveStopped(run, own)) return null;
   return { records: [...run, own], points: (best.weight - doubt - FREE_WEIGHT) * POINTS_PER_WEIGHT };
-}
-
-/** A device that keeps its id answers for its own repeats, and they are not held against those around it. */
-function firstClicks(records: ClickRecord[]): ClickRecord[] {
-  return records.filter(({ returning }) => !returning);
 }
 
 /** The more readers a group has had, the more chances it has had of an innocent run. */
