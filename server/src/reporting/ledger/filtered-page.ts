@@ -6,13 +6,10 @@ import type { Dependencies } from '../../core/dependencies';
 import { addUp } from '../../protection/rollups/days';
 import { pastCursor, readClicks, type Click, type ClickPage } from './clicks';
 import { CLICK_COUNTS, countClicks, NO_CLICKS, type ClickCounts } from './counts';
-import { IN_PERIOD, inScope, narrowed, type ClickScope } from './scope';
+import { byTimeIndex, IN_PERIOD, inScope, narrowed, type ClickScope } from './scope';
 
 const NEAREST_CLICKS = 5000;
 const PARTS = 4;
-
-// The subqueries hide the times from the planner. Knowing them, it reads every domain's clicks to count a large one's.
-const IN_PART = 'started_at >= (select $partStart::timestamptz) and started_at < (select $partEnd::timestamptz)';
 
 /** Divides the time from the period's first click to its last, so that the parts can be counted side by side. */
 async function splitByTime({ db }: Dependencies, scope: ClickScope): Promise<ClickScope[]> {
@@ -25,7 +22,7 @@ async function splitByTime({ db }: Dependencies, scope: ClickScope): Promise<Cli
   const [first, last] = [clicked?.first ?? start, clicked?.last ?? end];
   const cuts = range(1, PARTS).map((nth) => shift(first, ((last.getTime() - first.getTime()) * nth) / PARTS));
   return [start, ...cuts].map((partStart, index) =>
-    narrowed(scope, { sql: IN_PART, bind: { partStart, partEnd: cuts[index] ?? end } }),
+    narrowed(scope, byTimeIndex({ start: partStart, end: cuts[index] ?? end })),
   );
 }
 

@@ -28,6 +28,15 @@ export function narrowed(scope: ClickScope, ...conditions: ClickCondition[]): Cl
 
 export const IN_PERIOD = 'domain_id = $domainId and started_at >= $start and started_at < $end';
 
+/**
+ * For a pass over all the clicks between two instants. The subqueries hide these from the planner, which would otherwise
+ * read every domain's clicks to count those of a large one.
+ */
+export const byTimeIndex = ({ start, end }: { start: Date; end: Date }): ClickCondition => ({
+  sql: 'started_at >= (select $passStart::timestamptz) and started_at < (select $passEnd::timestamptz)',
+  bind: { passStart: start, passEnd: end },
+});
+
 /** The whole WHERE clause. */
 export function inScope({ domainId, period, conditions }: ClickScope, ...more: ClickCondition[]): ClickCondition {
   const bind = { domainId, ...boundsOfSpan(period, period.timeZone) };

@@ -1,11 +1,11 @@
-import type { SummaryList, SummaryRow } from '@clickweir/contract';
+import { boundsOfSpan, type SummaryList, type SummaryRow } from '@clickweir/contract';
 import { filter, find, map } from 'lodash-es';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { campaigns } from '../../protection/connections/figure-models';
 import { fraudFiguresOf } from '../figures/account-figures';
 import { COLUMNS } from './columns';
-import { inScope, type ClickScope } from './scope';
+import { byTimeIndex, inScope, type ClickScope } from './scope';
 
 export type TopList = SummaryList | 'keyword' | 'country';
 
@@ -18,7 +18,8 @@ export async function readTopValues<List extends TopList>(
   scope: ClickScope,
   lists: readonly List[],
 ): Promise<Record<List, SummaryRow[]>> {
-  const { sql, bind } = inScope(scope, { sql: 'not visitor_denied' });
+  const wholePeriod = byTimeIndex(boundsOfSpan(scope.period, scope.period.timeZone));
+  const { sql, bind } = inScope(scope, wholePeriod, { sql: 'not visitor_denied' });
   const columns = lists.map((list) => GROUPED_BY[list]).join();
   const listOfGroup = lists.map((list) => `when ${GROUPED_BY[list]} <> '' then '${list}'`).join(' ');
   const rows = await select<{ list: TopList; value: string; adClicks: number; fakeClicks: number }>(
