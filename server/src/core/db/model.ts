@@ -1,5 +1,5 @@
 import { map, mapValues, snakeCase } from 'lodash-es';
-import type { Attributes, Model, ModelAttributes, ModelStatic, Optional, Sequelize } from 'sequelize';
+import type { Attributes, FindOptions, Model, ModelAttributes, ModelStatic, Optional, Sequelize } from 'sequelize';
 import type { Column } from './column';
 
 /** A row together with Sequelize's instance methods. `Defaulted` names what may be left out on creation. */
@@ -24,13 +24,19 @@ type DefaultedOf<Of extends Columns> = {
 /** Every model that has been defined, for work that concerns all tables. */
 export const ALL_MODELS: ((db: Sequelize) => ModelStatic<Model>)[] = [];
 
+/** Given a key's first column, `findOne` sets no limit. That column is mostly the domain, so it would load all its rows. */
+function limitToOne(options: FindOptions): void {
+  if (options.plain) options.limit ??= 1;
+}
+
 export function defineModel<Of extends Columns>(tableName: string, columns: Of): Table<ValuesOf<Of>, DefaultedOf<Of>> {
   type Defined = ModelStatic<Stored<ValuesOf<Of>, DefaultedOf<Of>>>;
   // Sequelize writes to the attributes that it is given, so each database gets copies.
   const attributes = (): ModelAttributes => mapValues(columns, ({ attribute }) => ({ ...attribute }));
   const options = { tableName, underscored: true, timestamps: false };
   const modelOn = (db: Sequelize): Defined =>
-    (db.models[tableName] ?? db.define(tableName, attributes(), { ...options })) as Defined;
+    (db.models[tableName] ??
+      db.define(tableName, attributes(), { ...options, hooks: { beforeFind: limitToOne } })) as Defined;
   ALL_MODELS.push(modelOn);
   const named = map(
     columns,
