@@ -23,7 +23,11 @@ test.each([
   memoryRoutes.listConnections = () => ({ items: connections, nextCursor: null, platformsSetUp: ['google'] });
   memoryRoutes.claimConnection = () => connections[connections.push(connection) - 1];
   const connections = [];
-  const connection = sample(AdConnection, { domainId: records.domains[0].id, platform: 'google', externalAccountId: null });
+  const connection = sample(AdConnection, {
+    domainId: records.domains[0].id,
+    platform: 'google',
+    externalAccountId: null,
+  });
   jest.mocked(openAuthSessionAsync).mockImplementation(async () => {
     if (comesAsLink) router.navigate(`/${RETURN}`);
     return result;

@@ -3,11 +3,6 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DayPicker } from '@/components/forms/DayPicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock('@/hooks/useTranslation', () => ({ useTranslation: () => ({ locale: 'en' }) }));
 
 function openPicker() {

@@ -19,7 +19,7 @@ test('figures that never came are called missing, and Review says what happens n
   await openDashboard('figuresStale', { status: 'connected' });
   expect(screen.getByText('The figures from Google Ads have not arrived yet.')).toBeVisible();
   await press('Review');
-  expect(screen.getByText(/the missing days are filled in/)).toBeVisible();
+  expect(screen.getByText(/will fill in the missing days/)).toBeVisible();
 });
 
 test.each([

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { pull } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { column } from '../../src/core/db/column';
-import { defineModel } from '../../src/core/db/model';
+import { ALL_MODELS, defineModel } from '../../src/core/db/model';
 import { select } from '../../src/core/db/sql';
 import { withStore } from '../../src/core/db/store';
 import { useStack } from '../support/use-stack';
@@ -23,6 +24,8 @@ const samples = defineModel('samples', {
   score: column.smallint,
   bytes: column.bytes,
 });
+// Other test files share this list, and their databases have no such table.
+pull(ALL_MODELS, samples);
 
 const text = fc
   .oneof(

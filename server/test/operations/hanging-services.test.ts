@@ -24,7 +24,9 @@ it('gives up on a mail server and a push service that never answer', async () =>
   onTestFinished(() => void (mail.fault = push.fault = null));
   const impatient = clientsOf(mail.smtpUrl, push.url, 50);
   await expect(impatient.mailer.send({ to: 'a@clickweir.example' })).rejects.toMatchObject({ code: 'ETIMEDOUT' });
-  await expect(impatient.push.send({ to: 'ExponentPushToken[a]' })).rejects.toMatchObject({ name: 'TimeoutError' });
+  await expect(impatient.push.send({ to: 'ExponentPushToken[a]' })).rejects.toMatchObject({
+    cause: { name: 'TimeoutError' },
+  });
 });
 
 it('syncs a block while mails and pushes hang, and delivers each of them afterwards', async () => {
@@ -34,8 +36,10 @@ it('syncs a block while mails and pushes hang, and delivers each of them afterwa
     onTestFinished(proxy.stop);
   }
   // No timeout frees a worker, so the block can only have gone past them.
-  Object.assign(deps, clientsOf(proxies[0].url, proxies[1].url, HOUR));
-  const sends = [vi.spyOn(deps.mailer, 'send'), vi.spyOn(pushClientOf(deps), 'send')];
+  const patient = clientsOf(proxies[0].url, proxies[1].url, HOUR);
+  deps.mailer = patient.mailer;
+  pushClientOf.handIn(deps, patient.push);
+  const sends = [vi.spyOn(patient.mailer, 'send'), vi.spyOn(patient.push, 'send')];
 
   const user = await stack.addUser();
   const { id: domainId } = await user.addDomain();
