@@ -32,8 +32,8 @@ test('a queued block survives a restart, and is undone with the reason when refu
   await openApp(page, shop.user, '/blocked');
   await button(page, 'Add block').first().click();
   await page.route('**/api/blocks', (route) => route.abort());
-  await page.getByRole('textbox').fill('203.0.113.50');
-  await page.getByRole('textbox').press('Enter');
+  await page.getByRole('textbox', { name: 'IP address' }).fill('203.0.113.50');
+  await page.getByRole('textbox', { name: 'IP address' }).press('Enter');
   await expect(page).toHaveURL('/blocked');
   await page.reload();
   await expect(page.getByText('203.0.113.50', { exact: true })).toBeVisible();

@@ -24,6 +24,7 @@ for (const [size, device] of Object.entries({
       const attackers = times(12, (number) => `73.${number}.8.9`);
       for (const ip of attackers) await shop.fakeClick({ ip, url: `/?gclid=${ip}&cw_net=d&cw_plc=games.example` });
       await stack.runJob('checkAlerts');
+      await expect.poll(() => shop.user.call('getUnreadCount')).toEqual({ unread: 2 });
 
       await openApp(page, shop.user, '/notifications');
       await page.getByText('Most of the rise came from the placement “games.example”').click();

@@ -1,7 +1,7 @@
 import { range } from 'lodash-es';
 import { DAY, shift } from '../../server/src/core/clock';
 import { enqueue } from '../../server/src/core/jobs/job';
-import { visitors } from '../../server/src/protection/traffic/model';
+import { trackerReports } from '../../server/src/protection/traffic/sources';
 import { checkAlerts } from '../../server/src/reporting/alerts/episodes';
 import { openApp } from '../support/app';
 import { button, expect, test } from './fixtures';
@@ -12,8 +12,8 @@ test('a quiet tracker leads to its last visit and likely causes, and can be chec
   stack,
 }) => {
   await shop.connect();
-  const lastSeen = shift(new Date(), -4 * DAY);
-  await visitors(stack.deps.db).update({ lastSeen }, { where: { domainId: shop.domainId } });
+  const lastAt = shift(new Date(), -4 * DAY);
+  await trackerReports(stack.deps.db).update({ lastAt }, { where: { domainId: shop.domainId } });
   await enqueue(stack.deps, checkAlerts, {});
   await expect.poll(() => shop.user.call('getUnreadCount')).toEqual({ unread: 1 });
   await openApp(page, shop.user, '/dashboard');
