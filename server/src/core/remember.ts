@@ -6,6 +6,12 @@ export function remember<Key extends string | number, Value>(
   answer: (key: Key) => Value,
 ): (key: Key) => Value {
   // An answer is wrapped because it may be null, which the cache does not take.
-  const answers = new LRUCache<Key, { value: Value }>({ max: most, memoMethod: (key) => ({ value: answer(key) }) });
-  return (key) => (answers.get(key) ?? answers.memo(key)).value;
+  const answers = new LRUCache<Key, { value: Value }>({ max: most });
+  return (key) => {
+    const known = answers.get(key);
+    if (known) return known.value;
+    const value = answer(key);
+    answers.set(key, { value });
+    return value;
+  };
 }

@@ -2,7 +2,6 @@ import type { IncomingHttpHeaders, IncomingMessage } from 'node:http';
 import { isIP, isIPv4 } from 'node:net';
 import { addressOf } from '../address';
 import { perServer, type Dependencies } from '../dependencies';
-import { remember } from '../remember';
 import { splitList } from '../settings';
 import { trustProxies } from './trusted-proxies';
 
@@ -15,8 +14,7 @@ export interface ClientAddress {
   claimedClients: string[];
 }
 
-// Each hit asks about its proxy's address, and twice about its visitor's.
-const trustOf = perServer(({ settings }) => remember(200, trustProxies(splitList(settings.TRUST_PROXY))));
+const trustOf = perServer(({ settings }) => trustProxies(splitList(settings.TRUST_PROXY)));
 
 /** An address as a socket or a proxy writes it, perhaps with a port, in canonical form. */
 export function readHop(text: string): string | null {

@@ -40,13 +40,14 @@ export class BatchWriter {
   constructor(private readonly deps: Dependencies) {}
 
   /** Resolves once the hit is committed or refused. Never rejects. */
-  async store(arrival: Arrival): Promise<HitResult> {
+  store(arrival: Arrival): Promise<HitResult> {
     const result = new Promise<HitResult>((answer) => {
       if (this.queue.add({ arrival, answer, deadline: performance.now() + LONGEST_WAIT })) void this.drain();
       else answer(UNAVAILABLE);
     });
     this.unanswered.add(result);
-    return result.finally(() => this.unanswered.delete(result));
+    void result.then(() => this.unanswered.delete(result));
+    return result;
   }
 
   async finish(): Promise<void> {
