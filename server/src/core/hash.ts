@@ -1,15 +1,34 @@
-const SEPARATOR = ' '.charCodeAt(0);
 const scramble = (bits: number): number => Math.imul(bits ^ (bits >>> 15), 0x85ebca6b);
 
-/** A 48-bit hash, which a number holds exactly. node:crypto is too slow for the dozen that each hit needs. */
-export function hashOf(...texts: string[]): number {
-  let [high, low] = [1, 2];
-  for (let nth = 0; nth < texts.length; nth += 1) {
-    const text = texts[nth] as string;
-    for (let index = nth > 0 ? -1 : 0; index < text.length; index += 1) {
-      low = scramble(low ^ (index < 0 ? SEPARATOR : text.charCodeAt(index)));
-      high = scramble((high + low) | 0);
-    }
+function absorb(state: Int32Array, text: string): void {
+  let high = state[0] as number;
+  let low = state[1] as number;
+  for (let index = 0; index < text.length; index += 1) {
+    low = scramble(low ^ text.charCodeAt(index));
+    high = scramble((high + low) | 0);
   }
-  return (scramble(high) >>> 8) * 2 ** 24 + (scramble(high ^ low) >>> 8);
+  state[0] = high;
+  state[1] = low;
+}
+
+const EMPTY = Int32Array.of(1, 2);
+const state = EMPTY.slice();
+/** Most keys begin with the same domain's id, which is longer than the rest of them. */
+const prefix = { text: '', state: EMPTY.slice() };
+
+/** A 48-bit hash, which a number holds exactly. node:crypto is too slow for the dozen that each hit needs. */
+export function hashOf(first: string, ...others: string[]): number {
+  if (others.length > 0 && first !== prefix.text) {
+    prefix.text = first;
+    prefix.state.set(EMPTY);
+    absorb(prefix.state, first);
+  }
+  state.set(others.length > 0 ? prefix.state : EMPTY);
+  if (others.length === 0) absorb(state, first);
+  for (const text of others) {
+    absorb(state, ' ');
+    absorb(state, text);
+  }
+  const high = state[0] as number;
+  return (scramble(high) >>> 8) * 2 ** 24 + (scramble(high ^ (state[1] as number)) >>> 8);
 }

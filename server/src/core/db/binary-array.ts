@@ -2,7 +2,7 @@
  * A column's values as one parameter, in PostgreSQL's binary format for arrays. Sending rows as JSON instead costs the
  * collector a quarter of its rate.
  */
-const TYPE_IDS = { boolean: 16, bytea: 17, text: 25, float8: 701, timestamptz: 1184 };
+const TYPE_IDS = { boolean: 16, bytea: 17, text: 25, float8: 701, timestamptz: 1184, uuid: 2950 };
 type ElementType = keyof typeof TYPE_IDS;
 
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
@@ -12,7 +12,7 @@ const NULL_LENGTH = -1;
 
 /** The type in which a column's values travel. The statement casts them to the column's own. */
 export function elementTypeOf(columnType: string): ElementType {
-  if (columnType === 'boolean' || columnType === 'bytea') return columnType;
+  if (columnType === 'boolean' || columnType === 'bytea' || columnType === 'uuid') return columnType;
   if (columnType.startsWith('timestamp')) return 'timestamptz';
   return /^(smallint|integer|bigint|real|double precision)$/.test(columnType) ? 'float8' : 'text';
 }
@@ -32,6 +32,7 @@ function makeRoom(size: number): void {
 /** Gives the number of bytes written. */
 function writeElement(type: ElementType, value: unknown, at: number): number {
   if (type === 'text') return bytes.write(value as string, at);
+  if (type === 'uuid') return bytes.write((value as string).replaceAll('-', ''), at, 'hex');
   if (type === 'bytea') return (value as Buffer).copy(bytes, at);
   if (type === 'boolean') view.setUint8(at, Number(value));
   else if (type === 'float8') view.setFloat64(at, value as number);
@@ -42,7 +43,7 @@ function writeElement(type: ElementType, value: unknown, at: number): number {
 export function binaryArray(type: ElementType, values: unknown[]): Buffer {
   // Each element has its length before it. A character takes up to three bytes, and a number or a time eight.
   let size = HEADER_BYTES + 12 * values.length;
-  if (type === 'text' || type === 'bytea')
+  if (type === 'text' || type === 'bytea' || type === 'uuid')
     for (const value of values) size += 3 * ((value as string | null)?.length ?? 0);
   makeRoom(size);
 
@@ -50,10 +51,16 @@ export function binaryArray(type: ElementType, values: unknown[]): Buffer {
   // The header: one dimension, nulls allowed, the elements' type, their number, and the first index.
   [1, 1, TYPE_IDS[type], values.length, 1].forEach((word, index) => view.setInt32(start + 4 * index, word));
   end += HEADER_BYTES;
+  let previous: unknown = null;
+  let length = NULL_LENGTH;
   for (const value of values) {
-    const length = value == null ? NULL_LENGTH : writeElement(type, value, end + 4);
+    if (value == null) length = NULL_LENGTH;
+    // Most rows share their domain, and copying its bytes is cheaper than encoding it again.
+    else if (value === previous && typeof value === 'string') bytes.copyWithin(end + 4, end - length, end);
+    else length = writeElement(type, value, end + 4);
     view.setInt32(end, length);
     end += 4 + Math.max(length, 0);
+    previous = value;
   }
   return bytes.subarray(start, end);
 }

@@ -9,10 +9,11 @@ export type OnConflict = 'overwrite' | 'ignore';
 
 export interface Statement {
   queryFor(rows: object[]): pg.QueryConfig;
-  rowsOf(result: pg.QueryResult<{ found: unknown[] }>): object[];
+  rowsOf(result: pg.QueryResult<Received>): object[];
 }
 
 type AnyModel = ModelStatic<Model>;
+type Received = { found: unknown[] } & Record<string, unknown>;
 
 interface Column {
   field: string;
@@ -32,16 +33,21 @@ function columnsOf(model: AnyModel): Column[] {
 
 const namesOf = (columns: Column[]): string => columns.map(({ name }) => name).join();
 
-// One JSON value for each row is cheaper to receive than its columns, above all when no row is found.
-const selectAll = (model: AnyModel): string =>
-  `select json_build_array(${columnsOf(model).map(({ name }) => `${model.tableName}.${name}`)}) as found from ${model.tableName}`;
+const isBytes = ({ type }: Column): boolean => type === 'bytea';
 
-function rowOf(columns: Column[], values: unknown[]): object {
+// One JSON value for each row is cheaper to receive than its columns. Bytes stand beside it, since JSON slows them.
+function selectAll(model: AnyModel): string {
+  const columns = columnsOf(model);
+  const qualified = ({ name }: Column): string => `${model.tableName}.${name}`;
+  const found = `json_build_array(${columns.map((column) => (isBytes(column) ? 'null' : qualified(column)))}) as found`;
+  return `select ${[found, ...columns.filter(isBytes).map(qualified)]} from ${model.tableName}`;
+}
+
+function rowOf(columns: Column[], received: Received): object {
   const row: Record<string, unknown> = {};
-  columns.forEach(({ field, type }, index) => {
-    const value = values[index] as string | null;
-    if (value && type === 'bytea') row[field] = Buffer.from(value.slice(2), 'hex');
-    else row[field] = value && type.startsWith('timestamp') ? new Date(value) : value;
+  columns.forEach((column, index) => {
+    const value = isBytes(column) ? received[column.name] : received.found[index];
+    row[column.field] = value && column.type.startsWith('timestamp') ? new Date(value as string) : value;
   });
   return row;
 }
@@ -65,7 +71,7 @@ function prepare(model: AnyModel, columns: Column[], write: (rows: string) => st
       text,
       values: sent.map((column) => binaryArray(column.elementType, valuesOf(column, rows))),
     }),
-    rowsOf: ({ rows }) => rows.map(({ found }) => rowOf(all, found)),
+    rowsOf: ({ rows }) => rows.map((received) => rowOf(all, received)),
   };
 }
 

@@ -55,8 +55,10 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
       answer.catch(() => undefined);
       answers.push(answer);
       // While PostgreSQL works on this statement, those that follow at once are gathered into one packet.
-      client.socket.cork();
-      process.nextTick(() => client.socket.uncork());
+      if (client.socket.writableCorked === 0) {
+        client.socket.cork();
+        process.nextTick(() => client.socket.uncork());
+      }
       return answer;
     }
     async function read<Row>(statement: Statement, keys: object[]): Promise<Row[]> {

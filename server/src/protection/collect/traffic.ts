@@ -1,4 +1,4 @@
-import { groupBy, keyBy, uniqBy } from 'lodash-es';
+import { compact, groupBy, keyBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../accounts/domains/domain-map';
 import { CLOCK_SLACK, HOUR, shift } from '../../core/clock';
 import type { Store } from '../../core/db/store';
@@ -32,7 +32,7 @@ interface RowKey {
 }
 
 const rowKeys = (domainId: string, ...ids: (string | null | undefined)[]): RowKey[] =>
-  ids.flatMap((id) => (id ? { domainId, id } : []));
+  compact(ids).map((id) => ({ domainId, id }));
 
 /** The visitors whose visit a conversion may belong to, when it comes from another network or a sandboxed frame. */
 async function findConverters(store: Store, hits: IdentifiedHit[]): Promise<VisitorRow[]> {
