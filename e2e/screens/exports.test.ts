@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { addDays, dayOf } from '@clickweir/contract';
+import { dayOf } from '@clickweir/contract';
 import type { Locator, Page } from '@playwright/test';
-import { sumBy } from 'lodash-es';
+import { map, max, sumBy } from 'lodash-es';
 import Papa from 'papaparse';
 import { connectGoogle } from '../../dev/support/connect-google';
 import { sendFakeClick } from '../../dev/support/hits';
@@ -87,7 +87,7 @@ test('the ledger, the exports and the Dashboard agree to the click', async ({ pa
 });
 
 test('the refund pack downloads its summary and clicks, for 60 days or chosen dates', async ({ page, seeded }) => {
-  const { fakeClicks, period } = await seeded.user.call('getRefundPack', { query: seeded.query });
+  const { fakeClicks } = await seeded.user.call('getRefundPack', { query: seeded.query });
   await openApp(page, seeded.user, '/refund-pack', 'en');
   await expect(page.getByText('not a promise of a refund')).toBeVisible();
   const summary = await download(row(page, 'Printable summary'));
@@ -96,7 +96,7 @@ test('the refund pack downloads its summary and clicks, for 60 days or chosen da
   const clicks = rowsOf(await download(row(page, 'Fake clicks (CSV)')));
   expect(clicks).toHaveLength(fakeClicks);
 
-  const from = addDays(period.to, -2);
+  const from = max(map(clicks, 'Account day'));
   const recent = clicks.filter((click) => click['Account day'] >= from);
   expect(recent.length).toBeLessThan(fakeClicks);
   await chip(page, 'Choose dates').click();
