@@ -71,3 +71,18 @@ test('a write that fails undoes the whole batch, and is reported as the cause', 
   await expect(batch).rejects.toThrow('duplicate key');
   expect(await samples(db).count({ where: { domainId: row.domainId } })).toBe(0);
 });
+
+test('calls that are sent together each get their own rows, and do not see what the others write', async () => {
+  const domainId = crypto.randomUUID();
+  const rowOf = (id) => ({ domainId, id, note: `note ${id}`, bytes: Buffer.from([id]) });
+  const found = await withStore(db, (store) => {
+    const find = (id) => store.find(samples, [{ domainId, id }]);
+    store.together(() => [1, 2].map((id) => store.insert(samples, [rowOf(id)])));
+    const together = store.together(() => {
+      store.insert(samples, [rowOf(3)]);
+      return [2, 3, 1].map(find);
+    });
+    return Promise.all([...together, find(3)]);
+  });
+  expect(found).toMatchObject([[rowOf(2)], [], [rowOf(1)], [rowOf(3)]]);
+});

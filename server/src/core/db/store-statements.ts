@@ -1,19 +1,28 @@
 /** The store's SQL, made from the models. Each column's values are one parameter, whatever the number of rows. */
-import { memoize, uniqueId } from 'lodash-es';
-import type pg from 'pg';
+import { map, memoize, sumBy, uniqueId } from 'lodash-es';
 import type { Model, ModelStatic } from 'sequelize';
 import { binaryArray, elementTypeOf } from './binary-array';
 
 /** Without one the rows must be new, which is the cheapest. */
 export type OnConflict = 'overwrite' | 'ignore';
 
+/** A row as it is sent back. `part` says which of the statements in a query found it. */
+export interface Received {
+  part?: number;
+  found: unknown[];
+  bytes: Buffer | null;
+}
+
 export interface Statement {
-  queryFor(rows: object[]): pg.QueryConfig;
-  rowsOf(result: pg.QueryResult<Received>): object[];
+  name: string;
+  parameterCount: number;
+  /** Its SQL, when so many parameters come before its own. */
+  textAfter(parameters: number): string;
+  valuesFor(rows: object[]): Buffer[];
+  rowOf(received: Received): object;
 }
 
 type AnyModel = ModelStatic<Model>;
-type Received = { found: unknown[] } & Record<string, unknown>;
 
 interface Column {
   field: string;
@@ -33,21 +42,22 @@ function columnsOf(model: AnyModel): Column[] {
 
 const namesOf = (columns: Column[]): string => columns.map(({ name }) => name).join();
 
-const isBytes = ({ type }: Column): boolean => type === 'bytea';
-
 // One JSON value for each row is cheaper to receive than its columns. Bytes stand beside it, since JSON slows them.
 function selectAll(model: AnyModel): string {
+  const { tableName } = model;
   const columns = columnsOf(model);
-  const qualified = ({ name }: Column): string => `${model.tableName}.${name}`;
-  const found = `json_build_array(${columns.map((column) => (isBytes(column) ? 'null' : qualified(column)))}) as found`;
-  return `select ${[found, ...columns.filter(isBytes).map(qualified)]} from ${model.tableName}`;
+  const [bytes, ...moreBytes] = columns.filter(({ type }) => type === 'bytea');
+  if (moreBytes.length > 0) throw new Error(`The store reads only one column of bytes, and ${tableName} has more.`);
+  const found = columns.map((column) => (column === bytes ? 'null' : `${tableName}.${column.name}`));
+  const beside = bytes ? `${tableName}.${bytes.name}` : 'null::bytea';
+  return `select json_build_array(${found}) as found, ${beside} as bytes from ${tableName}`;
 }
 
-function rowOf(columns: Column[], received: Received): object {
+function rowOf(columns: Column[], { found, bytes }: Received): object {
   const row: Record<string, unknown> = {};
-  columns.forEach((column, index) => {
-    const value = isBytes(column) ? received[column.name] : received.found[index];
-    row[column.field] = value && column.type.startsWith('timestamp') ? new Date(value as string) : value;
+  columns.forEach(({ field, type }, index) => {
+    const value = type === 'bytea' ? bytes : found[index];
+    row[field] = value && type.startsWith('timestamp') ? new Date(value as string) : value;
   });
   return row;
 }
@@ -60,20 +70,34 @@ function valuesOf({ field, type }: Column, rows: object[]): unknown[] {
 /** `write` gets a query that gives the rows. */
 function prepare(model: AnyModel, columns: Column[], write: (rows: string) => string): Statement {
   const sent = columns.map((column) => ({ ...column, elementType: elementTypeOf(column.type) }));
-  const arrays = sent.map(({ elementType }, index) => `$${index + 1}::${elementType}[]`);
   const casts = sent.map(({ name, type }) => `${name}::${type}`);
-  const text = write(`select ${casts} from unnest(${arrays}) as sent (${namesOf(sent)})`);
-  const name = uniqueId('store');
   const all = columnsOf(model);
   return {
-    queryFor: (rows) => ({
-      name,
-      text,
-      values: sent.map((column) => binaryArray(column.elementType, valuesOf(column, rows))),
-    }),
-    rowsOf: ({ rows }) => rows.map((received) => rowOf(all, received)),
+    name: uniqueId('store'),
+    parameterCount: sent.length,
+    textAfter(parameters) {
+      const arrays = sent.map(({ elementType }, index) => `$${parameters + index + 1}::${elementType}[]`);
+      return write(`select ${casts} from unnest(${arrays}) as sent (${namesOf(sent)})`);
+    },
+    valuesFor: (rows) => sent.map((column) => binaryArray(column.elementType, valuesOf(column, rows))),
+    rowOf: (received) => rowOf(all, received),
   };
 }
+
+/** The name and the text of one query that runs all these statements. */
+export const queryOf = memoize(
+  (statements: Statement[]): { name: string; text: string } => {
+    const name = uniqueId('store');
+    const texts = statements.map((each, part) => each.textAfter(sumBy(statements.slice(0, part), 'parameterCount')));
+    if (texts.length === 1) return { name, text: texts.join() };
+    const parts = texts.map((text, part) => `part${part} as (${text})`);
+    const found = texts.flatMap((text, part) =>
+      text.startsWith('select') ? `select ${part} as part, * from part${part}` : [],
+    );
+    return { name, text: `with ${parts} ${found.join(' union all ') || 'select where false'}` };
+  },
+  (statements) => map(statements, 'name').join(),
+);
 
 export const findStatement = memoize(
   (model: AnyModel, fields: string[], condition?: string): Statement => {

@@ -21,8 +21,7 @@ export async function load(store: Store, hits: IdentifiedHit[], lockWait: number
   // The lock is sent first, so the lookups behind it see what its last holder wrote.
   const [locked, traffic, context] = await Promise.all([
     store.lock(domains, domainIds, lockWait),
-    loadTraffic(store, hits),
-    findContext(store, contextKeys),
+    ...store.together(() => [loadTraffic(store, hits), findContext(store, contextKeys)] as const),
   ]);
   return {
     domains: new Map(locked.filter(({ deletingSince }) => !deletingSince).map((domain) => [domain.id, domain])),

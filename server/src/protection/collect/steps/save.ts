@@ -11,7 +11,7 @@ import { saveHistories } from '../../scoring/history/store';
 import { refreshCopies } from '../../traffic/click-copies';
 import { clicks, type SessionWithClick } from '../../traffic/clicks';
 import { unwantedVisitsSeen, type UnwantedVisit } from '../../traffic/events';
-import { sessions, views, visitors } from '../../traffic/model';
+import { sessions, views, visitors, type VisitorRow } from '../../traffic/model';
 import { savePlaces } from '../../traffic/places';
 import { trackerReports } from '../../traffic/sources';
 import { tally } from '../../traffic/tally';
@@ -52,47 +52,46 @@ function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): v
   }
 }
 
-async function saveTraffic(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
+/** Gives the visitors that changed. */
+function saveVisitors(store: Store, batch: Batch, changedSessions: Change<SessionWithClick>[]): Change<VisitorRow>[] {
   const { traffic, visits } = batch;
-  const changedSessions = traffic.sessions.changes();
   tallyVisitors(traffic, changedSessions);
   for (const { session, isCovered } of visits) {
     const visitor = isCovered && traffic.visitors.get(session.domainId, session.visitorId);
     if (visitor) visitor.metBlock = true;
   }
-  const changedVisitors = traffic.visitors.changes();
-  // These take PostgreSQL the longest, so it writes them while the rest is put together.
-  saveChanges(store, visitors, changedVisitors);
-  for (const { after } of changedSessions) refreshCopies(after, traffic.visitors.get(after.domainId, after.visitorId));
-  const changedClicks = changedSessions.flatMap(({ before, after: { click } }) =>
+  const changes = traffic.visitors.changes();
+  saveChanges(store, visitors, changes);
+  return changes;
+}
+
+function saveSessions(store: Store, traffic: Traffic, changes: Change<SessionWithClick>[]): void {
+  for (const { after } of changes) refreshCopies(after, traffic.visitors.get(after.domainId, after.visitorId));
+  const changedClicks = changes.flatMap(({ before, after: { click } }) =>
     click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
   );
-  saveChanges(store, sessions, changedSessions);
+  saveChanges(store, sessions, changes);
   saveChanges(store, clicks, changedClicks);
   // A forwarding view is written without having been loaded.
-  saveChanges(
-    store,
-    views,
-    traffic.views.changes(),
-    ({ before, after }) => before !== null || isForwardingId(after.id),
-  );
-  savePlaces(deps, store, batch.domains, rowsAfter(changedVisitors.filter(({ before }) => !before)));
-  store.insert(totalChanges, changesToCount(deps, changedSessions));
+  saveChanges(store, views, traffic.views.changes(), ({ before, after }) => !!before || isForwardingId(after.id));
+}
 
-  // A returning visitor who consents leaves an anonymous twin behind, without a session.
-  for (const { domainId, id, sessionCount, recentSessions } of rowsAfter(changedVisitors)) {
+/** A returning visitor who consents leaves an anonymous twin behind, without a session. */
+async function deleteTwins({ db }: Dependencies, { transaction }: Store, changed: VisitorRow[]): Promise<void> {
+  for (const { domainId, id, sessionCount, recentSessions } of changed) {
     if (sessionCount > 0 || recentSessions.length > 0) continue;
-    await visitors(deps.db).destroy({ where: { domainId, id }, transaction: store.transaction });
+    await visitors(db).destroy({ where: { domainId, id }, transaction });
   }
 }
 
-/** The tracker's hit from its own pages verifies a domain, and the latest tells whether a proxy hides its visitors. */
-async function saveDomains({ db }: Dependencies, store: Store, hits: AdmittedHit[]): Promise<void> {
-  const { transaction } = store;
-  const latest = new Map(hits.filter((hit) => hit.originHost && !hit.logged).map((hit) => [hit.domain, hit]));
-  const reports = [...latest].map(([{ id }, { at }]) => ({ domainId: id, lastAt: at }));
-  store.insert(trackerReports, reports, 'overwrite');
-  for (const [domain, { proxyMisconfigured }] of latest) {
+/** Each domain's latest hit from the tracker on its own pages. */
+const latestAmong = (hits: AdmittedHit[]): AdmittedHit[] => [
+  ...new Map(hits.filter((hit) => hit.originHost && !hit.logged).map((hit) => [hit.domain, hit])).values(),
+];
+
+/** Such a hit verifies its domain, and tells whether a proxy hides the domain's visitors. */
+async function saveDomains({ db }: Dependencies, { transaction }: Store, latest: AdmittedHit[]): Promise<void> {
+  for (const { domain, proxyMisconfigured } of latest) {
     if (domain.verified && domain.proxyMisconfigured === proxyMisconfigured) continue;
     await domains(db).update({ verified: true, proxyMisconfigured }, { where: { id: domain.id }, transaction });
   }
@@ -115,10 +114,21 @@ function unwantedAmong(visits: DecidedVisit[]): UnwantedVisit[] {
 
 /** Writes all that the batch changed. The number of statements does not grow with its hits. */
 export async function save(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
-  const { hits, visits, baselines, histories } = batch;
-  await saveTraffic(deps, store, batch);
-  saveHistories(store, baselines, histories, deps.clock.now());
+  const { traffic, visits, baselines, histories } = batch;
+  const changedSessions = traffic.sessions.changes();
+  // These take PostgreSQL the longest, so it writes them while the rest is put together.
+  const changedVisitors = saveVisitors(store, batch, changedSessions);
+  const latest = latestAmong(batch.hits);
+  const reports = latest.map(({ domain, at }) => ({ domainId: domain.id, lastAt: at }));
+  store.together(() => {
+    saveSessions(store, traffic, changedSessions);
+    savePlaces(deps, store, batch.domains, rowsAfter(changedVisitors.filter(({ before }) => !before)));
+    store.insert(totalChanges, changesToCount(deps, changedSessions));
+    saveHistories(store, baselines, histories, deps.clock.now());
+    store.insert(trackerReports, reports, 'overwrite');
+  });
+  await deleteTwins(deps, store, rowsAfter(changedVisitors));
   await unwantedVisitsSeen.publish(deps, unwantedAmong(visits), store.transaction);
   await saveAutoBlocks(deps, store, uniq(visits.map(({ blocking }) => blocking.scope)));
-  await saveDomains(deps, store, hits);
+  await saveDomains(deps, store, latest);
 }
