@@ -1,6 +1,6 @@
 /** SQL for the widest range that can cover an address or a range: its /24 or its /64. */
 export const widestAround = (network: string): string =>
-  `set_masklen(${network}, case family(${network}) when 4 then 24 else 64 end)`;
+  `set_masklen(${network}, case when family(${network}) = 4 then 24 else 64 end)`;
 
 export const lastAddressOf = (network: string): string => `host(broadcast(${network}))::inet`;
 

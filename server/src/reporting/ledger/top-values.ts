@@ -31,7 +31,7 @@ export async function readTopValues<List extends TopList>(
      ), ranked as (
        select list, value, sum(clicks)::bigint as "adClicks", sum(fakes)::bigint as "fakeClicks",
               row_number() over (partition by list order by sum(clicks) desc, value collate "C") as rank
-         from groups, unnest(case list when 'reason' then string_to_array(shared, ' ') else array[shared] end) value
+         from groups, unnest(case when list = 'reason' then string_to_array(shared, ' ') else array[shared] end) value
         where list is not null group by 1, 2
      )
      select * from ranked where rank <= ${TOP} order by rank`,

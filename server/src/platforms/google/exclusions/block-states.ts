@@ -99,7 +99,7 @@ export class BlockStates {
     const others = values ? without(SYNC_REASONS, reason) : without(SYNC_REASONS, reason, 'no_slots', 'allowlisted');
     return this.change(
       `update ${this.kind.table} set sync_reason = $reason, next_attempt_at = null,
-              sync_state = case sync_state when 'failed' then 'pending' else sync_state end
+              sync_state = case when sync_state = 'failed' then 'pending' else sync_state end
         where ${OF_LINK} ${values ? 'and value = any($values)' : ''}
           and ((sync_state in ('pending', 'removing') and (sync_reason is null or sync_reason = any($others)))
                or (sync_state = 'failed' and next_attempt_at is not null))`,
