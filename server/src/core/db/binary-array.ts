@@ -8,6 +8,7 @@ type ElementType = keyof typeof TYPE_IDS;
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
 const BUFFER_BYTES = 256 * 1024;
 const HEADER_BYTES = 20;
+const UUID_BYTES = 16;
 const NULL_LENGTH = -1;
 
 /** The type in which a column's values travel. The statement casts them to the column's own. */
@@ -29,10 +30,16 @@ function makeRoom(size: number): void {
   end = 0;
 }
 
+function writeUuid(text: string, at: number): number {
+  // PostgreSQL would report a short one as a fault of the connection.
+  if (bytes.write(text.replaceAll('-', ''), at, 'hex') !== UUID_BYTES) throw new TypeError(`${text} is not a UUID.`);
+  return UUID_BYTES;
+}
+
 /** Gives the number of bytes written. */
 function writeElement(type: ElementType, value: unknown, at: number): number {
   if (type === 'text') return bytes.write(value as string, at);
-  if (type === 'uuid') return bytes.write((value as string).replaceAll('-', ''), at, 'hex');
+  if (type === 'uuid') return writeUuid(value as string, at);
   if (type === 'bytea') return (value as Buffer).copy(bytes, at);
   if (type === 'boolean') view.setUint8(at, Number(value));
   else if (type === 'float8') view.setFloat64(at, value as number);
