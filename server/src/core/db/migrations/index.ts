@@ -27,6 +27,7 @@ import { placementsSchema } from './26-placements';
 import { conversionsSchema } from './27-conversions';
 import { clientReportSchema } from './28-client-report';
 import { investigationSchema } from './29-investigation';
+import { otherHostnamesSchema } from './30-other-hostnames';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -59,4 +60,5 @@ export const migrations: Record<string, string> = {
   '27-conversions': conversionsSchema,
   '28-client-report': clientReportSchema,
   '29-investigation': investigationSchema,
+  '30-other-hostnames': otherHostnamesSchema,
 };

@@ -1,0 +1,3 @@
+export const otherHostnamesSchema = `
+select 1;
+`;
