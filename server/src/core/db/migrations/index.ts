@@ -28,6 +28,7 @@ import { conversionsSchema } from './27-conversions';
 import { clientReportSchema } from './28-client-report';
 import { investigationSchema } from './29-investigation';
 import { otherHostnamesSchema } from './30-other-hostnames';
+import { activitySchema } from './31-activity';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -61,4 +62,5 @@ export const migrations: Record<string, string> = {
   '28-client-report': clientReportSchema,
   '29-investigation': investigationSchema,
   '30-other-hostnames': otherHostnamesSchema,
+  '31-activity': activitySchema,
 };

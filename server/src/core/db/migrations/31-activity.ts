@@ -1,0 +1,3 @@
+export const activitySchema = `
+select 1;
+`;
