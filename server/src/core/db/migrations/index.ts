@@ -29,6 +29,7 @@ import { clientReportSchema } from './28-client-report';
 import { investigationSchema } from './29-investigation';
 import { otherHostnamesSchema } from './30-other-hostnames';
 import { activitySchema } from './31-activity';
+import { teamSchema } from './32-team';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -63,4 +64,5 @@ export const migrations: Record<string, string> = {
   '29-investigation': investigationSchema,
   '30-other-hostnames': otherHostnamesSchema,
   '31-activity': activitySchema,
+  '32-team': teamSchema,
 };

@@ -1,0 +1,3 @@
+export const teamSchema = `
+select 1;
+`;
