@@ -30,8 +30,9 @@ describe('a hostname as typed', () => {
       fc.property(fc.webUrl(), (url) => {
         const host = bareHostname(url);
         fc.pre(host !== null);
-        expect(coversHost(host, new URL(url).hostname)).toBe(true);
-        expect(coversHost(host, `not${host}`)).toBe(false);
+        const domain = { hostname: host, otherHostnames: [] };
+        expect(coversHost(domain, new URL(url).hostname)).toBe(true);
+        expect(coversHost(domain, `not${host}`)).toBe(false);
       }),
     );
   });

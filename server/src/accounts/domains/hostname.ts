@@ -1,4 +1,5 @@
 import { parse } from 'tldts';
+import type { DomainRow } from './model';
 
 const LABEL = /^(?!-)[a-z0-9-]{1,63}(?<!-)$/;
 
@@ -16,8 +17,9 @@ export function bareHostname(typed: string): string | null {
   return isSite ? host : null;
 }
 
-/** Whether a page on `host` belongs to the domain, which covers its subdomains. */
-export function coversHost(hostname: string, host: string): boolean {
+/** Whether a page on `host` belongs to the domain. Each of its hostnames covers its subdomains. */
+export function coversHost(domain: Pick<DomainRow, 'hostname' | 'otherHostnames'>, host: string): boolean {
   const bare = host.endsWith('.') ? host.slice(0, -1) : host;
-  return bare === hostname || bare.endsWith(`.${hostname}`);
+  const covers = (hostname: string): boolean => bare === hostname || bare.endsWith(`.${hostname}`);
+  return covers(domain.hostname) || domain.otherHostnames.some(covers);
 }

@@ -11,6 +11,7 @@ export const domains = defineModel('domains', {
   id: column.randomId,
   userId: column.uuid,
   hostname: column.text,
+  otherHostnames: column.texts.default(() => []),
   displayName: column.text,
   siteKey: column.text.default(() => randomToken(12)),
   /** Salts device fingerprints, so that a device cannot be followed from one domain to another. */

@@ -13,5 +13,5 @@ export function mayBeMailScanner({ network, referrer, addressStandIn }: Admitted
 
 /** The site has carried the landing's parameters on to its next page, as a login's return address does. */
 export function isCarriedOn({ domain, referrer }: AdmittedHit, underWay: SessionWithClick | undefined): boolean {
-  return Boolean(underWay?.click && referrer && coversHost(domain.hostname, referrer));
+  return Boolean(underWay?.click && referrer && coversHost(domain, referrer));
 }

@@ -73,7 +73,7 @@ export function newSession(opening: AdmittedHit, visitorId: string, isClick: boo
     pageViews: 0,
     converted: false,
     landingPath: landing.path,
-    referrer: referrer && !coversHost(domain.hostname, referrer) ? referrer : null,
+    referrer: referrer && !coversHost(domain, referrer) ? referrer : null,
     utmSource: landing.utmSource,
     utmMedium: landing.utmMedium,
     utmCampaign: landing.utmCampaign,

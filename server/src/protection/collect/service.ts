@@ -13,6 +13,7 @@ import { BatchWriter } from './batch-writer';
 import { carriesServerKey, withNamedVisitor } from './named-visitor';
 import { hitCounterOf, isRefusal, type HitResult, type Refused } from './outcomes';
 import { readHit } from './read-hit';
+import { startRefusalRecorder } from './refused-origins/recorder';
 import { sharedVerdictOf } from './shared-verdict';
 import { sendTrackerScript } from './tracker-script';
 
@@ -40,6 +41,7 @@ async function readArrival(deps: Dependencies, request: Request): Promise<Arriva
 export function startCollector(deps: Dependencies): Running {
   const writer = new BatchWriter(deps);
   const siteLimit = new RateLimiterMemory({ points: deps.settings.SITE_HITS_PER_SECOND, duration: 1 });
+  const refusals = startRefusalRecorder(deps);
   const counter = hitCounterOf(deps);
   new Gauge({
     name: 'clickweir_hits_waiting',
@@ -58,8 +60,10 @@ export function startCollector(deps: Dependencies): Running {
 
   async function answerHit(request: Request, response: Response): Promise<void> {
     try {
-      const result = await collect(await readArrival(deps, request));
+      const arrival = await readArrival(deps, request);
+      const result = await collect(arrival);
       const { outcome } = result;
+      if (outcome === 'wrong_origin') refusals.note(arrival);
       if (isRefusal(outcome)) throw refusalOf(outcome);
       counter.inc({ outcome });
       const verdict = sharedVerdictOf(result);
@@ -78,6 +82,8 @@ export function startCollector(deps: Dependencies): Running {
       .post('/t', anyOrigin, answerHit)
       .options('/t', anyOrigin)
       .get('/t.js', anyOrigin, (request, response) => sendTrackerScript(deps, request, response)),
-    stop: () => writer.finish(),
+    async stop() {
+      await Promise.all([writer.finish(), refusals.stop()]);
+    },
   };
 }

@@ -27,8 +27,8 @@ const WARNINGS: Record<LogWarning, string> = {
 const NO_ADDRESS = '0.0.0.0';
 const NOTE_EVERY = 30 * SECOND;
 
-const isOwnHost = ({ hostname }: DomainRow, host: string): boolean =>
-  host === '' || host === hostname || coversHost(hostname, host.replace(/:\d+$/, '').toLowerCase());
+const isOwnHost = (domain: DomainRow, host: string): boolean =>
+  host === '' || host === domain.hostname || coversHost(domain, host.replace(/:\d+$/, '').toLowerCase());
 
 /** Records that the domain's log was heard from, and gives the domain as it is now. */
 async function noteHeard({ db, clock }: Dependencies, id: string): Promise<DomainRow> {

@@ -1,3 +1,9 @@
 export const otherHostnamesSchema = `
-select 1;
+alter table domains add other_hostnames text[] not null default '{}';
+
+create table refused_origins (
+  domain_id uuid primary key,
+  hosts jsonb not null,
+  dismissed text[] not null
+);
 `;

@@ -26,7 +26,7 @@ function forwardingInLog({ logged, sender, viewId, network }: IdentifiedHit, dom
 export function admit({ domains, baselines }: Loaded, hit: IdentifiedHit): AdmittedHit | Outcome {
   const domain = domains.get(hit.site.id);
   if (!domain) return 'unknown_site';
-  if (hit.originHost !== null && !coversHost(domain.hostname, hit.originHost)) return 'wrong_origin';
+  if (hit.originHost !== null && !coversHost(domain, hit.originHost)) return 'wrong_origin';
   const forwarding = hit.logged ? forwardingInLog(hit, domain) : noteForwarding(baselines.of(domain.id), hit);
   return { domain, ...hit, ...forwarding };
 }
