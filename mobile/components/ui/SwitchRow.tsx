@@ -8,10 +8,11 @@ type SwitchRowProps = ToggleProps & Pick<SettingsRowProps, 'icon' | 'tone' | 'hi
 
 /** A setting that is on or off. A tap on its words flips it too. */
 export function SwitchRow({ icon, tone, hint, ...toggle }: SwitchRowProps): ReactNode {
-  const flip = toggle.disabled ? undefined : (): void => toggle.onChange(!toggle.value);
+  const { value, disabled, onChange } = toggle;
+  const flip = onChange && !disabled ? (): void => onChange(!value) : undefined;
   return (
     <Inline gap="md">
-      <Pressable accessible={false} tabIndex={-1} onPress={flip} style={styles.words}>
+      <Pressable accessible={false} tabIndex={-1} disabled={!onChange} onPress={flip} style={styles.words}>
         <SettingsRow icon={icon} tone={tone} label={toggle.label} hint={hint} />
       </Pressable>
       <Toggle {...toggle} />
