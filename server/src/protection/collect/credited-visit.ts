@@ -4,20 +4,24 @@ import { isOpen } from './sessions';
 import type { AdmittedHit } from './steps/admit';
 import type { Traffic } from './traffic';
 
-/** A sandboxed frame cannot read the stored id, so there the address and the browser stand for the device. */
+/**
+ * Neither a sandboxed frame nor another of the domain's hostnames can read the stored id, so there the address and the
+ * browser stand for the device.
+ */
 function isSameDevice(
   session: SessionWithClick,
-  { deviceFingerprint, originHost, ip, device, hit }: AdmittedHit,
+  { domain, deviceFingerprint, originHost, ip, device, hit }: AdmittedHit,
 ): boolean {
   if (session.deviceFingerprint === deviceFingerprint) return true;
-  if (originHost !== null || (hit.device && session.evidence.hasDeviceId)) return false;
+  const isSandboxed = originHost === null && !(hit.device && session.evidence.hasDeviceId);
+  if (!isSandboxed && domain.otherHostnames.length === 0) return false;
   const { traits = hit.traits } = session.evidence;
   return session.ip === ip && session.userAgent === device.userAgent && traits === (hit.traits ?? traits);
 }
 
 /**
  * The visit that a conversion belongs to, when the conversion came by another way: from a sandboxed frame, or
- * from another network than the ad click. `own` is the session that the hit itself was placed in.
+ * from another network or hostname than the ad click. `own` is the session that the hit itself was placed in.
  */
 export function findCreditedVisit(
   { sessions, views }: Traffic,

@@ -34,7 +34,7 @@ interface RowKey {
 const rowKeys = (domainId: string, ...ids: (string | null | undefined)[]): RowKey[] =>
   compact(ids).map((id) => ({ domainId, id }));
 
-/** The visitors whose visit a conversion may belong to, when it comes from another network or a sandboxed frame. */
+/** The visitors whose visit a conversion may belong to, when it comes from outside that visit. */
 async function findConverters(store: Store, hits: IdentifiedHit[]): Promise<VisitorRow[]> {
   const conversions = hits.filter(({ hit }) => hit.type === 'conversion');
   async function findBy(
@@ -54,8 +54,7 @@ async function findConverters(store: Store, hits: IdentifiedHit[]): Promise<Visi
     );
   }
   const withDevice = conversions.filter(({ hit }) => hit.device);
-  const sandboxed = conversions.filter(({ originHost }) => originHost === null);
-  const found = [findBy('deviceFingerprint', 'device_fingerprint', withDevice), findBy('ip', 'ip', sandboxed)];
+  const found = [findBy('deviceFingerprint', 'device_fingerprint', withDevice), findBy('ip', 'ip', conversions)];
   return (await Promise.all(found)).flat();
 }
 
