@@ -30,6 +30,7 @@ import { investigationSchema } from './29-investigation';
 import { otherHostnamesSchema } from './30-other-hostnames';
 import { activitySchema } from './31-activity';
 import { teamSchema } from './32-team';
+import { storedSumsSchema } from './33-stored-sums';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -65,4 +66,5 @@ export const migrations: Record<string, string> = {
   '30-other-hostnames': otherHostnamesSchema,
   '31-activity': activitySchema,
   '32-team': teamSchema,
+  '33-stored-sums': storedSumsSchema,
 };

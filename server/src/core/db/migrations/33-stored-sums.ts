@@ -1,0 +1,3 @@
+export const storedSumsSchema = `
+select 1;
+`;
