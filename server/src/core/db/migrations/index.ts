@@ -31,6 +31,7 @@ import { otherHostnamesSchema } from './30-other-hostnames';
 import { activitySchema } from './31-activity';
 import { teamSchema } from './32-team';
 import { storedSumsSchema } from './33-stored-sums';
+import { webhooksAndAlertMailSchema } from './34-webhooks-and-alert-mail';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -67,4 +68,5 @@ export const migrations: Record<string, string> = {
   '31-activity': activitySchema,
   '32-team': teamSchema,
   '33-stored-sums': storedSumsSchema,
+  '34-webhooks-and-alert-mail': webhooksAndAlertMailSchema,
 };

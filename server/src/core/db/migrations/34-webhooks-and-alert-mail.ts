@@ -1,0 +1,3 @@
+export const webhooksAndAlertMailSchema = `
+select 1;
+`;
