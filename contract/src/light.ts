@@ -3,6 +3,7 @@ export { fillPath } from './route';
 export { countDays, RANGES } from './rules/days';
 export { severityOf } from './rules/health';
 export { placeOfZone } from './rules/names';
+export { allows, MEMBER_ROLES } from './rules/roles';
 
 /** The Android channel that the app creates and the server sends to. */
 export const PUSH_CHANNEL = 'alerts';

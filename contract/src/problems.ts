@@ -1,10 +1,12 @@
 import { Type, type Static } from 'typebox';
 import { accountProblems } from './api/accounts';
+import { apiKeyProblems } from './api/api-keys';
 import { blockProblemDetails, blockProblems } from './api/blocks';
 import { clientReportProblems } from './api/client-report';
 import { connectionProblemDetails, connectionProblems } from './api/connections';
 import { domainProblems } from './api/domains';
 import { logProblems } from './api/logs';
+import { memberProblems } from './api/members';
 import { metaProblems } from './api/meta';
 import { FIELD_ERROR_CODES } from './field-errors';
 
@@ -13,6 +15,8 @@ export const PROBLEM_STATUS = {
   malformed_request: 400,
   unauthorized: 401,
   plan_required: 403,
+  /** The caller's role is too low, or the route takes no API key. */
+  role_required: 403,
   wrong_origin: 403,
   not_found: 404,
   unknown_site: 404,
@@ -25,6 +29,8 @@ export const PROBLEM_STATUS = {
   unavailable: 503,
   ...accountProblems,
   ...domainProblems,
+  ...memberProblems,
+  ...apiKeyProblems,
   ...blockProblems,
   ...connectionProblems,
   ...metaProblems,

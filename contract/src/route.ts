@@ -1,4 +1,5 @@
 import type { TObject, TSchema } from 'typebox';
+import type { Need } from './rules/roles';
 
 /**
  * Where a route names its domain: a `domainId` in the query or the body, or the record that `:id` points to.
@@ -6,13 +7,26 @@ import type { TObject, TSchema } from 'typebox';
  */
 export type DomainSource = 'query' | 'body' | 'domain' | 'block' | 'allowlistEntry' | 'connection' | 'lead';
 
-export interface RouteDefinition {
+interface PublicAccess {
+  access: 'public';
+  needs?: never;
+}
+
+interface GuardedAccess {
+  /** Both need a bearer token. For `enterprise`, the domain's owner must also have that plan. */
+  access: 'user' | 'enterprise';
+  needs: Need;
+}
+
+export type RouteDefinition = Operation & (PublicAccess | GuardedAccess);
+
+interface Operation {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   /** Below `/api`, in Express's notation. */
   path: string;
   summary: string;
-  /** `user` needs a bearer token, and `enterprise` that plan as well. */
-  access: 'public' | 'user' | 'enterprise';
+  /** It rests on a person's own consent at an ad platform, so no API key may call it, whatever its role. */
+  noKeys?: true;
   /** The server key of the domain that it names may call it too. */
   serverKey?: true;
   domainFrom?: DomainSource;
@@ -42,6 +56,10 @@ export function route<const Definition extends RouteDefinition>(definition: Defi
 
 export function successStatus({ status, response, produces }: RouteDefinition): number {
   return status ?? (response || produces ? 200 : 204);
+}
+
+export function takesApiKeys({ needs, noKeys }: RouteDefinition): boolean {
+  return (needs === 'viewer' || needs === 'manager') && !noKeys;
 }
 
 /** Whether a resend with the same `Idempotency-Key` gets the first answer. */

@@ -1,5 +1,7 @@
 import type { Static, TSchema } from 'typebox';
 import { accountRoutes } from './api/accounts';
+import { allowlistRoutes } from './api/allowlist';
+import { apiKeyRoutes } from './api/api-keys';
 import { blockRoutes } from './api/blocks';
 import { clientReportRoutes } from './api/client-report';
 import { connectionRoutes } from './api/connections';
@@ -11,6 +13,7 @@ import { exclusionRoutes } from './api/exclusions';
 import { leadRoutes } from './api/leads';
 import { ledgerRoutes } from './api/ledger';
 import { logRoutes } from './api/logs';
+import { memberRoutes } from './api/members';
 import { metaRoutes } from './api/meta';
 import { networkRoutes } from './api/network';
 import { notificationRoutes } from './api/notifications';
@@ -24,6 +27,8 @@ import { fillPath } from './route';
 export const routes = {
   ...accountRoutes,
   ...domainRoutes,
+  ...memberRoutes,
+  ...apiKeyRoutes,
   ...healthRoutes,
   ...reportRoutes,
   ...visitorRoutes,
@@ -32,6 +37,7 @@ export const routes = {
   ...clientReportRoutes,
   ...scoringRoutes,
   ...blockRoutes,
+  ...allowlistRoutes,
   ...connectionRoutes,
   ...exclusionRoutes,
   ...placementRoutes,

@@ -21,6 +21,7 @@ export const User = Type.Object({
   locale: Locale,
   pushEnabled: Type.Boolean(),
   weeklyDigest: Type.Boolean(),
+  mayAddDomains: Type.Boolean({ description: 'False for someone who came by invitation, while sign-up is closed' }),
   createdAt: Timestamp,
 });
 export type User = Static<typeof User>;
@@ -28,7 +29,7 @@ export type User = Static<typeof User>;
 export const SignIn = Type.Object({ token: Type.String(), user: User });
 export type SignIn = Static<typeof SignIn>;
 
-const LinkToken = Type.String({ minLength: 1, maxLength: 200 });
+export const LinkToken = Type.String({ minLength: 1, maxLength: 200 });
 /** Proof that the caller reads the account's mail: the link's `token`, or `email` with `code`. */
 const mailProof = {
   token: Type.Optional(LinkToken),
@@ -120,13 +121,21 @@ export const accountRoutes = {
     body: Type.Object({ ...mailProof, password: NewPassword }, closed),
     response: SignIn,
   }),
-  logout: route({ method: 'post', path: '/auth/logout', summary: 'End this token', access: 'user' }),
-  getMe: route({ method: 'get', path: '/me', summary: 'The signed-in user', access: 'user', response: User }),
+  logout: route({ method: 'post', path: '/auth/logout', summary: 'End this token', access: 'user', needs: 'person' }),
+  getMe: route({
+    method: 'get',
+    path: '/me',
+    summary: 'The signed-in user',
+    access: 'user',
+    needs: 'person',
+    response: User,
+  }),
   updateMe: route({
     method: 'patch',
     path: '/me',
     summary: 'Change language and notification choices',
     access: 'user',
+    needs: 'person',
     body: Type.Object(
       {
         locale: Type.Optional(Locale),
@@ -142,6 +151,7 @@ export const accountRoutes = {
     path: '/me/password',
     summary: 'Change the password. Every token ends, and the answer holds a new one',
     access: 'user',
+    needs: 'person',
     body: Type.Object({ currentPassword: Password, newPassword: NewPassword }, closed),
     response: SignIn,
   }),
@@ -150,6 +160,7 @@ export const accountRoutes = {
     path: '/me',
     summary: 'Delete the account: the ad platforms are cleared first, then every record',
     access: 'user',
+    needs: 'person',
     status: 202,
   }),
 };

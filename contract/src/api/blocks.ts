@@ -1,11 +1,9 @@
 import { Type, type Static } from 'typebox';
-import { closed, Count, DomainQuery, Id, IdParams, Nullable, Page, paging, Timestamp } from '../common';
+import { closed, Count, Id, IdParams, Nullable, Page, paging, Timestamp } from '../common';
 import { route } from '../route';
+import { AllowlistEntry } from './allowlist';
+import { AddedAddresses, Addresses, BlockKind, TypedValue } from './block-values';
 import { SyncReason } from './connections';
-
-export const BLOCK_KINDS = ['ip', 'range', 'device'] as const;
-export const BlockKind = Type.Enum(BLOCK_KINDS);
-export type BlockKind = Static<typeof BlockKind>;
 
 export const BlockSource = Type.Enum(['auto', 'manual']);
 export type BlockSource = Static<typeof BlockSource>;
@@ -15,13 +13,10 @@ export const SyncState = Type.Enum(SYNC_STATES);
 export type SyncState = Static<typeof SyncState>;
 
 export const MAX_MANUAL_BLOCKS = 5000;
-export const MAX_ALLOWLIST_ENTRIES = 500;
 export const MAX_BLOCKS_REMOVED = 1000;
-export const MAX_ADDRESSES_ADDED = 200;
 export const MAX_BLOCK_NOTE = 200;
 export const MAX_IMPORT_BYTES = 1024 * 1024;
 
-const TypedValue = Type.String({ minLength: 1, maxLength: 100 });
 const Note = Type.String({ maxLength: MAX_BLOCK_NOTE, description: 'Why it is blocked. A blank note is none' });
 
 export const Block = Type.Object({
@@ -41,16 +36,6 @@ export const Block = Type.Object({
   createdAt: Timestamp,
 });
 export type Block = Static<typeof Block>;
-
-export const AllowlistEntry = Type.Object({
-  id: Id,
-  domainId: Id,
-  kind: BlockKind,
-  value: Type.String(),
-  note: Nullable(Type.String()),
-  createdAt: Timestamp,
-});
-export type AllowlistEntry = Static<typeof AllowlistEntry>;
 
 export const blockFieldErrors = [
   'invalid_ip',
@@ -116,30 +101,6 @@ export const blockProblemDetails = {
 
 const Removal = Type.Object({ removing: Type.Integer({ description: 'How many blocks began their way out' }) });
 
-const Addresses = Type.Object(
-  { domainId: Id, addresses: Type.Array(TypedValue, { minItems: 1, maxItems: MAX_ADDRESSES_ADDED }) },
-  closed,
-);
-
-/** What became of several addresses. One that was there already is neither added nor refused. */
-export const AddedAddresses = Type.Object({
-  added: Count,
-  refused: Type.Array(
-    Type.Object({
-      address: Type.String(),
-      code: Type.Enum([
-        'not_public',
-        'allowlisted',
-        'too_many_blocks',
-        'allowlist_full',
-        'costly_split',
-        'no_room_to_split',
-      ]),
-    }),
-  ),
-});
-export type AddedAddresses = Static<typeof AddedAddresses>;
-
 const ofBlock = { access: 'user', domainFrom: 'block', params: IdParams } as const;
 
 export const blockRoutes = {
@@ -148,6 +109,7 @@ export const blockRoutes = {
     path: '/blocks',
     summary: 'Blocks, newest first',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       domainId: Id,
@@ -161,12 +123,20 @@ export const blockRoutes = {
     }),
     response: Page(Block),
   }),
-  getBlock: route({ ...ofBlock, method: 'get', path: '/blocks/:id', summary: 'One block', response: Block }),
+  getBlock: route({
+    ...ofBlock,
+    method: 'get',
+    path: '/blocks/:id',
+    summary: 'One block',
+    needs: 'viewer',
+    response: Block,
+  }),
   createBlock: route({
     method: 'post',
     path: '/blocks',
     summary: 'Block an address, a range or a device',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: Type.Object({ domainId: Id, kind: BlockKind, value: TypedValue, note: Type.Optional(Note) }, closed),
     status: 201,
@@ -177,6 +147,7 @@ export const blockRoutes = {
     path: '/blocks/add',
     summary: 'Block several addresses at once. Their auto blocks become permanent',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: Type.Object({ ...Addresses.properties, note: Type.Optional(Note) }, closed),
     response: Type.Object({ ...AddedAddresses.properties, waiting: ImportResult.properties.waiting }),
@@ -186,6 +157,7 @@ export const blockRoutes = {
     method: 'patch',
     path: '/blocks/:id',
     summary: "Write, change or remove a block's note",
+    needs: 'manager',
     body: Type.Object({ note: Nullable(Note) }, closed),
     response: Block,
   }),
@@ -194,6 +166,7 @@ export const blockRoutes = {
     method: 'post',
     path: '/blocks/:id/permanent',
     summary: 'Turn an auto block into a manual one, which neither ends nor rotates out',
+    needs: 'manager',
     response: Block,
   }),
   retryBlock: route({
@@ -201,6 +174,7 @@ export const blockRoutes = {
     method: 'post',
     path: '/blocks/:id/retry',
     summary: 'Try a failed block again',
+    needs: 'manager',
     response: Block,
   }),
   deleteBlock: route({
@@ -208,6 +182,7 @@ export const blockRoutes = {
     method: 'delete',
     path: '/blocks/:id',
     summary: 'Unblock. The block is `removing` until the platform confirms, and then gone',
+    needs: 'manager',
     status: 202,
     response: Block,
   }),
@@ -216,6 +191,7 @@ export const blockRoutes = {
     path: '/blocks/remove',
     summary: 'Unblock several at once. Those that are gone already are passed over',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: Type.Object({ domainId: Id, ids: Type.Array(Id, { minItems: 1, maxItems: MAX_BLOCKS_REMOVED }) }, closed),
     status: 202,
@@ -226,6 +202,7 @@ export const blockRoutes = {
     path: '/blocks/import',
     summary: 'Block every address and range in a list or table of up to 1 MB',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'query',
     query: Type.Object({
       domainId: Id,
@@ -245,61 +222,10 @@ export const blockRoutes = {
     path: '/blocks/import/undo',
     summary: 'Remove the blocks that an import added, and let those that it made permanent end by themselves again',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: Type.Object({ domainId: Id, importId: Id }, closed),
     status: 202,
     response: Removal,
-  }),
-  listAllowlist: route({
-    method: 'get',
-    path: '/allowlist',
-    summary: 'What is never scored as fake or blocked, newest first',
-    access: 'user',
-    domainFrom: 'query',
-    query: Type.Object({ ...DomainQuery.properties, ...paging }),
-    response: Page(AllowlistEntry),
-  }),
-  createAllowlistEntry: route({
-    method: 'post',
-    path: '/allowlist',
-    summary: 'Always allow an address, a range or a device. Blocks make way for it',
-    access: 'user',
-    domainFrom: 'body',
-    body: Type.Object(
-      {
-        domainId: Id,
-        kind: BlockKind,
-        value: TypedValue,
-        note: Type.Optional(Type.String({ maxLength: 80 })),
-        split: Type.Optional(Type.Boolean({ description: 'Split a blocked range around it, whatever that takes' })),
-      },
-      closed,
-    ),
-    status: 201,
-    response: AllowlistEntry,
-  }),
-  allowAddresses: route({
-    method: 'post',
-    path: '/allowlist/add',
-    summary: 'Allow several addresses at once, except those that would take a costly split of a blocked range',
-    access: 'user',
-    domainFrom: 'body',
-    body: Addresses,
-    response: AddedAddresses,
-  }),
-  deleteAllowlistEntry: route({
-    method: 'delete',
-    path: '/allowlist/:id',
-    summary: 'Take an entry off the allowlist',
-    access: 'user',
-    domainFrom: 'allowlistEntry',
-    params: IdParams,
-  }),
-  getMyAddress: route({
-    method: 'get',
-    path: '/me/address',
-    summary: "The caller's own address as an allowlist value: an IPv4 address, or an IPv6 /64",
-    access: 'user',
-    response: Type.Object({ kind: BlockKind, value: Type.String() }),
   }),
 };

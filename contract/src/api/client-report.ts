@@ -28,7 +28,7 @@ export type ReportRecipient = Static<typeof ReportRecipient>;
 
 export const clientReportProblems = { bad_logo: 422, duplicate_recipient: 409, too_many_recipients: 409 } as const;
 
-const ofBrand = { access: 'user', response: ReportBrand } as const;
+const ofBrand = { access: 'user', needs: 'person', response: ReportBrand } as const;
 const mailLink = { access: 'public', query: MailLinkQuery, produces: 'text/html' } as const;
 
 export const clientReportRoutes = {
@@ -37,6 +37,7 @@ export const clientReportRoutes = {
     path: '/client-report.html',
     summary: "One printable page for the domain's client, by default in the user's language. It names no visitor",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({ ...rangeQuery, locale: Type.Optional(Locale) }),
     produces: 'text/html',
@@ -67,6 +68,7 @@ export const clientReportRoutes = {
     path: '/report-recipients',
     summary: "Who gets the domain's client report each month",
     access: 'user',
+    needs: 'manager',
     domainFrom: 'query',
     query: Type.Object({ domainId: Id, ...paging }),
     response: Page(ReportRecipient),
@@ -76,6 +78,7 @@ export const clientReportRoutes = {
     path: '/report-recipients',
     summary: `Mail the client report to an address after each month. A domain may have ${MAX_REPORT_RECIPIENTS}`,
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: Type.Object({ domainId: Id, email: Email, locale: Type.Optional(Locale) }, closed),
     status: 201,
@@ -86,6 +89,7 @@ export const clientReportRoutes = {
     path: '/report-recipients/:id',
     summary: 'Stop mailing an address. The links in its mails no longer open reports',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'query',
     params: IdParams,
     query: DomainQuery,

@@ -1,6 +1,7 @@
 import { Type, type Static } from 'typebox';
-import { closed, Id, IdParams, Nullable, Page, paging, Timestamp } from '../common';
+import { closed, Id, IdParams, Nullable, Page, paging, PLANS, Timestamp } from '../common';
 import { route } from '../route';
+import { ROLES } from '../rules/roles';
 
 export const THRESHOLD = { min: 50, max: 95, default: 70 } as const;
 export const MAX_DOMAINS = 200;
@@ -49,6 +50,9 @@ export type DomainRules = Static<typeof DomainRules>;
 export const Domain = Type.Object({
   id: Id,
   userId: Id,
+  ownerEmail: Type.String(),
+  plan: Type.Enum(PLANS, { description: "The owner's plan, which applies to everyone who works on the domain" }),
+  role: Type.Enum(ROLES, { description: "The caller's role" }),
   hostname: Type.String(),
   displayName: Type.String(),
   verified: Type.Boolean(),
@@ -72,6 +76,7 @@ export const Domain = Type.Object({
 export type Domain = Static<typeof Domain>;
 
 export const domainProblems = {
+  invited_only: 403,
   duplicate_domain: 409,
   too_many_domains: 409,
   /** Carries `leftBehind`. Repeat the call with `force=true` to go ahead anyway. */
@@ -82,8 +87,9 @@ export const domainRoutes = {
   listDomains: route({
     method: 'get',
     path: '/domains',
-    summary: "The user's domains, oldest first",
+    summary: "The caller's own and shared domains, oldest first. Without `limit`, all of them",
     access: 'user',
+    needs: 'viewer',
     query: Type.Object(paging),
     response: Page(Domain),
   }),
@@ -92,6 +98,7 @@ export const domainRoutes = {
     path: '/domains',
     summary: 'Add a domain',
     access: 'user',
+    needs: 'person',
     domainInAnswer: 'id',
     body: Type.Object({ hostname: Hostname, displayName: DisplayName, timeZone: Type.Optional(TimeZone) }, closed),
     status: 201,
@@ -102,6 +109,7 @@ export const domainRoutes = {
     path: '/domains/:id',
     summary: 'One domain',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'domain',
     params: IdParams,
     response: Domain,
@@ -111,6 +119,7 @@ export const domainRoutes = {
     path: '/domains/:id',
     summary: 'Change the given fields and rules of a domain. A new hostname must be verified again',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'domain',
     params: IdParams,
     body: Type.Object(
@@ -137,6 +146,7 @@ export const domainRoutes = {
     path: '/domains/:id',
     summary: 'Delete a domain: its entries leave the ad platforms first, then its records go',
     access: 'user',
+    needs: 'owner',
     domainFrom: 'domain',
     params: IdParams,
     query: Type.Object({ force: Type.Optional(Type.Boolean()) }),
@@ -147,6 +157,7 @@ export const domainRoutes = {
     path: '/domains/:id/server-key',
     summary: "Make the domain's server key, which is shown this once. The one before it stops working",
     access: 'user',
+    needs: 'owner',
     domainFrom: 'domain',
     params: IdParams,
     status: 201,
@@ -158,6 +169,7 @@ export const domainRoutes = {
     path: '/domains/:id/verify',
     summary: 'Whether the first hit has arrived',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'domain',
     params: IdParams,
     response: Type.Object({ verified: Type.Boolean() }),

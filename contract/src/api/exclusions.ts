@@ -1,7 +1,9 @@
 import { Type, type Static } from 'typebox';
 import { closed, Count, DomainQuery, Id, Nullable, Page, paging, Timestamp } from '../common';
 import { route } from '../route';
-import { AllowlistEntry, Block, BlockKind } from './blocks';
+import { AllowlistEntry } from './allowlist';
+import { BlockKind } from './block-values';
+import { Block } from './blocks';
 
 const ExclusionId = Type.String({ minLength: 1, maxLength: 40, description: "Google's id of the entry" });
 
@@ -52,6 +54,7 @@ export const exclusionRoutes = {
     path: '/exclusions',
     summary: "Google's whole IP exclusion list, entries made outside Clickweir first",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       domainId: Id,
@@ -81,6 +84,7 @@ export const exclusionRoutes = {
     path: '/exclusions/check',
     summary: "Whether anything on Google's list covers an address or range, since when and why",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       domainId: Id,
@@ -94,6 +98,7 @@ export const exclusionRoutes = {
     path: '/exclusions/:id',
     summary: "Take an entry off Google's list, and lift this domain's block that rests on it",
     access: 'user',
+    needs: 'manager',
     domainFrom: 'query',
     params: Type.Object({ id: ExclusionId }),
     query: DomainQuery,
@@ -103,6 +108,7 @@ export const exclusionRoutes = {
     path: '/exclusions/remove-foreign',
     summary: 'Remove every entry made outside Clickweir. One that a block needs becomes ours, and goes with that block',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: Type.Object({ domainId: Id }, closed),
     response: Type.Object({ removed: Count, kept: Count, failed: Count }),

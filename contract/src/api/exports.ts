@@ -75,7 +75,7 @@ const RefundQuery = Type.Object({
 });
 export const MailLinkQuery = Type.Object({ token: Type.String({ maxLength: 200 }) });
 
-const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as const;
+const domainRead = { method: 'get', access: 'user', needs: 'viewer', domainFrom: 'query' } as const;
 const csvExport = { ...domainRead, produces: 'text/csv', heavy: true } as const;
 
 export const exportRoutes = {
@@ -105,29 +105,34 @@ export const exportRoutes = {
     ...csvExport,
     path: '/refund-pack/clicks.csv',
     summary: "The clicks behind the refund pack's summary",
+    needs: 'viewer',
     query: RefundQuery,
   }),
   exportKeywords: route({
     ...csvExport,
     path: '/exports/keywords.csv',
     summary: 'One row for each keyword',
+    needs: 'viewer',
     query: Type.Object(rangeQuery),
   }),
   exportVisitors: route({
     ...csvExport,
     path: '/exports/visitors.csv',
     summary: "One row for each visitor, or for each with a visit in the range, with that range's figures",
+    needs: 'viewer',
     query: Type.Object({ ...rangeQuery, ids: Type.Optional(ChosenIds) }),
   }),
   exportBlocks: route({
     ...csvExport,
     path: '/exports/blocks.csv',
     summary: 'One row for each block',
+    needs: 'viewer',
     query: DomainQuery,
   }),
   exportLeads: route({
     ...csvExport,
     access: 'enterprise',
+    needs: 'viewer',
     path: '/exports/leads.csv',
     summary: 'One row for each lead, or for those received in the range',
     query: Type.Object(rangeQuery),

@@ -18,6 +18,7 @@ export const healthRoutes = {
     path: '/domains/:id/health',
     summary: "One domain's health, and the time of its last visit",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'domain',
     params: IdParams,
     response: Type.Object({ ...DomainHealth.properties, lastVisitAt: Nullable(Timestamp) }),

@@ -78,7 +78,7 @@ export const SummaryRow = Type.Object({
 export type SummaryRow = Static<typeof SummaryRow>;
 
 const ledgerQuery = { ...rangeQuery, ...ClickFilter.properties };
-const domainRead = { method: 'get', access: 'user', domainFrom: 'query' } as const;
+const domainRead = { method: 'get', access: 'user', needs: 'viewer', domainFrom: 'query' } as const;
 
 export const ledgerRoutes = {
   listClicks: route({

@@ -33,6 +33,7 @@ export const logRoutes = {
     path: '/logs/import',
     summary: "Store and judge the ad clicks in a web server's access log. The same lines twice add nothing",
     access: 'user',
+    needs: 'manager',
     serverKey: true,
     domainFrom: 'query',
     heavy: true,

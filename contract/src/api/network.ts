@@ -16,6 +16,7 @@ export const networkRoutes = {
     path: '/network-data',
     summary: 'The age of the data behind locations and network flags',
     access: 'user',
+    needs: 'viewer',
     response: NetworkData,
   }),
 };

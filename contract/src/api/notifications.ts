@@ -68,6 +68,7 @@ export const notificationRoutes = {
     path: '/notifications',
     summary: "Notifications, newest first, in the user's language",
     access: 'user',
+    needs: 'person',
     query: Type.Object({ filter: Type.Optional(Type.Enum(['all', 'unread'])), ...paging }),
     response: Type.Object({ ...Page(Notification).properties, ...Unread.properties }),
   }),
@@ -76,6 +77,7 @@ export const notificationRoutes = {
     path: '/notifications/unread',
     summary: 'How many notifications are unread',
     access: 'user',
+    needs: 'person',
     response: Unread,
   }),
   readAllNotifications: route({
@@ -83,6 +85,7 @@ export const notificationRoutes = {
     path: '/notifications/read',
     summary: 'Mark every notification read',
     access: 'user',
+    needs: 'person',
     response: Unread,
   }),
   readNotification: route({
@@ -90,6 +93,7 @@ export const notificationRoutes = {
     path: '/notifications/:id/read',
     summary: 'Mark one notification read',
     access: 'user',
+    needs: 'person',
     params: IdParams,
     response: Unread,
   }),
@@ -98,6 +102,7 @@ export const notificationRoutes = {
     path: '/push-token',
     summary: 'Whether this phone is registered for pushes, and why its last one failed',
     access: 'user',
+    needs: 'person',
     response: PushStatus,
   }),
   sendTestPush: route({
@@ -105,6 +110,7 @@ export const notificationRoutes = {
     path: '/push-token/test',
     summary: 'Send this phone a push, if it is registered. A refusal by Apple or Google shows in its status soon after',
     access: 'user',
+    needs: 'person',
     response: PushStatus,
   }),
   registerPushToken: route({
@@ -112,6 +118,7 @@ export const notificationRoutes = {
     path: '/push-token',
     summary: 'Send pushes to this phone for as long as this sign-in lasts',
     access: 'user',
+    needs: 'person',
     body: Type.Object(
       { pushToken: Type.String({ maxLength: 200, pattern: '^Expo(nent)?PushToken\\[[\\w.:-]+\\]$' }) },
       closed,
@@ -122,5 +129,6 @@ export const notificationRoutes = {
     path: '/push-token',
     summary: 'Stop pushes to this phone',
     access: 'user',
+    needs: 'person',
   }),
 };

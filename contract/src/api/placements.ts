@@ -70,6 +70,7 @@ export const placementRoutes = {
     path: '/placements',
     summary: "The sites, apps, channels and videos that showed the domain's Google ads, by default suspects first",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       ...rangeQuery,
@@ -94,6 +95,7 @@ export const placementRoutes = {
     path: '/placement-exclusions',
     summary: "Exclude placements in the domain's Google Ads account. Gives those that were not excluded before",
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: ChosenPlacements,
     status: 201,
@@ -104,6 +106,7 @@ export const placementRoutes = {
     path: '/placement-exclusions/remove',
     summary: 'Let placements show the ads again. They are not excluded automatically after that',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     body: ChosenPlacements,
   }),

@@ -127,6 +127,7 @@ export const reportRoutes = {
     path: '/dashboard',
     summary: "The ad account's figures beside the site's ad clicks, with the previous period and the top fives",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object(rangeQuery),
     response: Dashboard,
@@ -136,6 +137,7 @@ export const reportRoutes = {
     path: '/campaigns',
     summary: "One platform's campaigns, by default Google's with the most fake clicks first. Meta's need Enterprise",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       ...listQuery,
@@ -153,6 +155,7 @@ export const reportRoutes = {
     path: '/keywords',
     summary: 'Fraud by keyword, by default with the most fake clicks first',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       ...listQuery,
@@ -166,6 +169,7 @@ export const reportRoutes = {
     path: '/breakdown',
     summary: 'Fraud by country, device type, ad network or placement, by default with the most fake clicks first',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({ ...listQuery, by: Type.Enum(BREAKDOWNS), sort: Type.Optional(Type.Enum(BREAKDOWN_SORTS)) }),
     response: Page(BreakdownRow),
@@ -175,6 +179,7 @@ export const reportRoutes = {
     path: '/reports',
     summary: 'Blocked IPs, visits and ad traffic over time',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object(rangeQuery),
     response: Type.Object({
@@ -188,6 +193,7 @@ export const reportRoutes = {
     path: '/utm',
     summary: 'Visits by UTM source (the default), medium, campaign, referrer or landing page, the most visited first',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       ...listQuery,
@@ -201,6 +207,7 @@ export const reportRoutes = {
     path: '/report-days',
     summary: "The range's days, and how far back the figures, the single clicks and each platform's figures reach",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object(rangeQuery),
     response: ReportDays,
@@ -210,6 +217,7 @@ export const reportRoutes = {
     path: '/overview',
     summary: "Fraud rate, money and health of all the user's domains, trouble first. The range defaults to 7 days",
     access: 'user',
+    needs: 'viewer',
     query: Dates,
     response: Type.Object({ items: Type.Array(DomainOverview) }),
   }),

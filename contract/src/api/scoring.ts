@@ -67,6 +67,7 @@ export const scoringRoutes = {
     path: '/rehearsal',
     summary: 'What a threshold or rules would have done over the last 30 days. Saves nothing',
     access: 'user',
+    needs: 'manager',
     domainFrom: 'body',
     heavy: true,
     body: Type.Object(
@@ -80,6 +81,7 @@ export const scoringRoutes = {
     path: '/savings/avoided',
     summary: "The range around Savings' expected clicks, and what they rest on",
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object(rangeQuery),
     response: AvoidedSpend,

@@ -17,7 +17,8 @@ import {
 } from '../common';
 import { Reason } from '../reasons';
 import { route } from '../route';
-import { AllowlistEntry, Block } from './blocks';
+import { AllowlistEntry } from './allowlist';
+import { Block } from './blocks';
 
 const OptionalText = Nullable(Type.String());
 
@@ -110,6 +111,7 @@ export const visitorRoutes = {
     path: '/visitors',
     summary: 'Visitors, the last seen first, or those with the most ad clicks',
     access: 'user',
+    needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({
       domainId: Id,
@@ -132,6 +134,7 @@ export const visitorRoutes = {
     method: 'get',
     path: '/visitors/:id',
     summary: 'A visitor with its sessions and the reasons for its score',
+    needs: 'viewer',
     query: DomainQuery,
     response: VisitorDetail,
   }),
@@ -140,6 +143,7 @@ export const visitorRoutes = {
     method: 'get',
     path: '/visitors/:id/sessions',
     summary: "A visitor's sessions, newest first",
+    needs: 'viewer',
     query: Type.Object({ domainId: Id, ...paging }),
     response: Page(Session),
   }),
@@ -147,12 +151,14 @@ export const visitorRoutes = {
     ...visitorFile,
     path: '/visitors/:id/evidence.html',
     summary: "A printable sheet of a visitor's ad clicks, and why they count as fake or not",
+    needs: 'viewer',
     produces: 'text/html',
   }),
   exportVisitorClicks: route({
     ...visitorFile,
     path: '/visitors/:id/clicks.csv',
     summary: "One row for each of a visitor's clicks that is still kept",
+    needs: 'viewer',
     produces: 'text/csv',
   }),
   eraseVisitor: route({
@@ -160,6 +166,7 @@ export const visitorRoutes = {
     method: 'delete',
     path: '/visitors/:id',
     summary: 'Erase a visitor, its sessions and its history. Blocks stay until they are removed',
+    needs: 'manager',
     query: DomainQuery,
   }),
 };

@@ -1,5 +1,6 @@
 import ipaddr from 'ipaddr.js';
-import type { BlockKind, BlockValueFault } from '../api/blocks';
+import type { BlockKind } from '../api/block-values';
+import type { BlockValueFault } from '../api/blocks';
 import { unwrapIpv4 } from './embedded-ipv4';
 
 type Address = ipaddr.IPv4 | ipaddr.IPv6;

@@ -2,7 +2,8 @@ import type { RouteBody, RouteName, RouteParams, RouteQuery, RouteResponse, Rout
 import type { Request, Response } from 'express';
 import type { Dependencies } from '../core/dependencies';
 import type { Handler } from '../core/module';
-import type { DomainRow } from './domains/model';
+import type { DomainWithRole } from './domains/roles';
+import type { Actor } from './users/actor';
 import type { UserRow } from './users/model';
 
 /** A request that has passed validation and the access check. */
@@ -10,8 +11,10 @@ export interface Call<Name extends RouteName> {
   params: RouteParams<Name>;
   query: RouteQuery<Name>;
   body: RouteBody<Name>;
-  user: Routes[Name]['access'] extends 'public' ? undefined : UserRow;
-  domain: Routes[Name] extends { domainFrom: string } ? DomainRow : undefined;
+  actor: Routes[Name]['access'] extends 'public' ? undefined : Actor;
+  /** The signed-in person, on routes that no key may call. */
+  user: Routes[Name] extends { needs: 'person' | 'owner' } | { noKeys: true } ? UserRow : unknown;
+  domain: Routes[Name] extends { domainFrom: string } ? DomainWithRole : undefined;
   /** When the route declares no body, this stream is still unread. */
   request: Request;
   /** For routes that redirect or produce a document; all others return their answer. */

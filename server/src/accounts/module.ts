@@ -1,6 +1,7 @@
 import type { Module } from '../core/module';
 import { deleteDomain, deleteDomainsOfClosedAccount } from './domains/deletion';
 import { domainHandlers } from './domains/routes';
+import { apiKeyHandlers } from './keys/routes';
 import { checkPushReceipts, sendPush } from './notifications/push';
 import { pushHandlers } from './notifications/push-routes';
 import { notificationHandlers } from './notifications/routes';
@@ -10,7 +11,14 @@ import { accountCommands } from './users/commands';
 import { profileHandlers } from './users/profile-routes';
 
 export const accountsModule: Module = {
-  handlers: [...authHandlers, ...profileHandlers, ...domainHandlers, ...notificationHandlers, ...pushHandlers],
+  handlers: [
+    ...authHandlers,
+    ...profileHandlers,
+    ...domainHandlers,
+    ...apiKeyHandlers,
+    ...notificationHandlers,
+    ...pushHandlers,
+  ],
   jobs: [sendChallengeMail, deleteDomain, sendPush, checkPushReceipts],
   subscriptions: [deleteDomainsOfClosedAccount],
   commands: accountCommands,

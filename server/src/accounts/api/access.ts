@@ -1,25 +1,26 @@
-import { planIncludes, type DomainSource, type Platform, type RouteDefinition } from '@clickweir/contract';
+import {
+  planIncludes,
+  takesApiKeys,
+  type DomainSource,
+  type Platform,
+  type RouteDefinition,
+} from '@clickweir/contract';
 import type { Request } from 'express';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
 import { ApiError } from '../../core/http/problem';
-import { domains, type DomainRow } from '../domains/model';
+import { requireRole, type DomainWithRole } from '../domains/roles';
 import { findDomainOfServerKey, isServerKey } from '../domains/server-key';
-import { users, type UserRow } from '../users/model';
+import { findApiKeyActor, isApiKey } from '../keys/tokens';
+import { personActor, type Actor } from '../users/actor';
+import { findUserById } from '../users/model';
 import { findSignedInUser } from '../users/sign-ins';
 
 export interface NamedIds {
   params?: { id?: string };
   query?: { domainId?: string };
   body?: { domainId?: string };
-}
-
-export interface Caller {
-  /** With a server key, the owner of its domain. */
-  user: UserRow;
-  /** The one domain that a server key opens. */
-  keyDomainId?: string;
 }
 
 const TABLE_OF_RECORD = {
@@ -29,25 +30,33 @@ const TABLE_OF_RECORD = {
   lead: 'leads',
 } as const;
 
-async function findCaller(deps: Dependencies, route: RouteDefinition, token: string): Promise<Caller | null> {
-  if (!isServerKey(token)) {
-    const user = await findSignedInUser(deps, token);
-    return user ? { user } : null;
-  }
-  const domain = route.serverKey && (await findDomainOfServerKey(deps, token));
-  const user = domain && (await users(deps.db).findByPk(domain.userId, { raw: true }));
-  return user ? { user, keyDomainId: domain.id } : null;
+async function findServerKeyActor(deps: Dependencies, token: string): Promise<Actor | null> {
+  const domain = await findDomainOfServerKey(deps, token);
+  const account = domain && (await findUserById(deps.db, domain.userId));
+  if (!account) return null;
+  const { id, hostname } = domain;
+  return { kind: 'serverKey', id, name: hostname, account, permission: { role: 'manager', domainIds: [id] } };
 }
 
-export async function authenticate(deps: Dependencies, route: RouteDefinition, request: Request): Promise<Caller> {
+async function findActor(deps: Dependencies, route: RouteDefinition, token: string): Promise<Actor | null> {
+  if (isServerKey(token)) return route.serverKey ? findServerKeyActor(deps, token) : null;
+  if (isApiKey(token)) return findApiKeyActor(deps, token);
+  const user = await findSignedInUser(deps, token);
+  return user && personActor(user);
+}
+
+export async function authenticate(deps: Dependencies, route: RouteDefinition, request: Request): Promise<Actor> {
   const token = bearerToken(request);
-  const caller = token && (await findCaller(deps, route, token));
-  if (!caller) throw new ApiError('unauthorized');
-  if (route.access === 'enterprise') requirePlatform(caller.user, 'meta');
-  return caller;
+  const actor = token && (await findActor(deps, route, token));
+  if (!actor) throw new ApiError('unauthorized');
+  if (actor.kind !== 'person' && !takesApiKeys(route)) {
+    throw new ApiError('role_required', { detail: 'This needs a signed-in person, not a key.' });
+  }
+  return actor;
 }
 
-export function requirePlatform({ plan }: UserRow, platform: Platform): void {
+/** Takes a domain, since it is the plan of its owner that counts. */
+export function requirePlatform({ plan }: DomainWithRole, platform: Platform): void {
   if (!planIncludes(plan, platform)) throw new ApiError('plan_required');
 }
 
@@ -60,16 +69,17 @@ async function domainIdOf({ db }: Dependencies, source: DomainSource, input: Nam
   return record?.domainId;
 }
 
-/** The one access check. Another user's domain looks exactly like one that does not exist. */
-export async function authorizeDomain(
+/** The one access check. Gives the domain that the request names, if its route has one. */
+export async function authorize(
   deps: Dependencies,
-  { user, keyDomainId }: Caller,
-  source: DomainSource,
+  actor: Actor,
+  { domainFrom, needs, access }: RouteDefinition,
   input: NamedIds,
-): Promise<DomainRow> {
-  const id = await domainIdOf(deps, source, input);
-  const domain =
-    id && (await domains(deps.db).findOne({ where: { id, userId: user.id, deletingSince: null }, raw: true }));
-  if (!domain || (keyDomainId && domain.id !== keyDomainId)) throw new ApiError('not_found');
+): Promise<DomainWithRole | undefined> {
+  if (!domainFrom) return undefined;
+  const id = await domainIdOf(deps, domainFrom, input);
+  if (!id) throw new ApiError('not_found');
+  const domain = await requireRole(deps.db, actor, id, needs);
+  if (access === 'enterprise') requirePlatform(domain, 'meta');
   return domain;
 }

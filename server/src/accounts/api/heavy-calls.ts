@@ -1,6 +1,6 @@
 import { perServer, type Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
-import type { Caller } from './access';
+import type { Actor } from '../users/actor';
 
 export const MAX_HEAVY_CALLS = 3;
 
@@ -10,11 +10,12 @@ const runningByCaller = perServer(() => new Map<string, number>());
 /** Does the work of a heavy route, or refuses it while the caller has too many under way. */
 export async function limitHeavyCalls<Result>(
   deps: Dependencies,
-  { user, keyDomainId }: Caller,
+  { kind, id, account }: Actor,
   work: () => Promise<Result>,
 ): Promise<Result> {
   // A site that ships its log takes no turns from its owner, or from the owner's other sites.
-  const callerId = keyDomainId ?? user.id;
+  // An owner's API keys share their turns, or making more keys would lift the limit.
+  const callerId = `${kind} ${kind === 'apiKey' ? account.id : id}`;
   const running = runningByCaller(deps);
   const count = (): number => running.get(callerId) ?? 0;
   if (count() >= MAX_HEAVY_CALLS) {

@@ -1,3 +1,4 @@
+import type { RouteDefinition } from '@clickweir/contract';
 import type { Request } from 'express';
 import { get } from 'lodash-es';
 import type { Transaction } from 'sequelize';
@@ -8,6 +9,8 @@ import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
+import { requireRole } from '../domains/roles';
+import type { Actor } from '../users/actor';
 
 // A first try that has given no answer for this long died with its process.
 const ABANDONED_AFTER = 45 * SECOND;
@@ -25,14 +28,26 @@ type KeyRow = RowOf<typeof idempotencyKeys>;
 type KeyedCall = Pick<KeyRow, 'userId' | 'key' | 'domainId'>;
 
 /** Hashes the `Idempotency-Key` with the request's method, address and body, so a reused key cannot replay another call. */
-export function idempotencyKeyOf(request: Request, body: unknown): string | undefined {
+export function idempotencyKeyOf(actor: Actor, request: Request, body: unknown): string | undefined {
   const key = request.get('Idempotency-Key');
-  return key && hashToken(JSON.stringify([key, request.method, request.originalUrl, body]));
+  // A key's answers are filed under its owner, and must not mix with the owner's or another key's.
+  const sender = actor.kind === 'person' ? [] : [actor.id];
+  return key && hashToken(JSON.stringify([key, request.method, request.originalUrl, body, ...sender]));
 }
 
-/** Asked before the access check, because a resent deletion names a record that is gone. */
-export async function findFirstAnswer({ db }: Dependencies, userId: string, key: string): Promise<KeyRow['answer']> {
-  return (await idempotencyKeys(db).findOne({ where: { userId, key }, raw: true }))?.answer ?? null;
+/** Access is checked against the domain of the first call, because a resent deletion names a record that is gone. */
+export async function findFirstAnswer(
+  { db }: Dependencies,
+  actor: Actor,
+  { needs, response }: RouteDefinition,
+  key: string,
+): Promise<KeyRow['answer']> {
+  const first = await idempotencyKeys(db).findOne({ where: { userId: actor.account.id, key }, raw: true });
+  if (!first?.answer) return null;
+  // Deleting a domain or handing it over ends the very role that it takes, and its answer is empty.
+  const endedOwnership = needs === 'owner' && !response;
+  if (first.domainId && !endedOwnership) await requireRole(db, actor, first.domainId, needs);
+  return first.answer;
 }
 
 /** Does the work and keeps its answer for resends. A refusal changed nothing, so it is not kept. */

@@ -9,7 +9,8 @@ import { describeApi } from '../../core/http/openapi';
 import { ApiError } from '../../core/http/problem';
 import { validator } from '../../core/http/validate';
 import type { Handler } from '../../core/module';
-import { authenticate, authorizeDomain, type Caller, type NamedIds } from './access';
+import type { Actor } from '../users/actor';
+import { authenticate, authorize, type NamedIds } from './access';
 import { limitHeavyCalls } from './heavy-calls';
 import { answerOnce, findFirstAnswer, idempotencyKeyOf } from './idempotency';
 
@@ -42,19 +43,24 @@ function serve(deps: Dependencies, handler: Handler): RequestHandler {
   const route: RouteDefinition = routes[handler.name];
   const readInput = inputReader(route);
 
-  async function answer(request: Request, response: Response, caller?: Caller): Promise<unknown> {
+  async function answer(request: Request, response: Response, actor?: Actor): Promise<unknown> {
     const input = await readInput(request, response);
-    const call = { ...input, user: caller?.user, request, response };
-    if (!caller) return handler.run(deps, call as never);
+    const user = actor?.kind === 'person' ? actor.account : undefined;
+    const call = { ...input, actor, user, request, response };
+    if (!actor) return handler.run(deps, call as never);
 
-    const { user } = caller;
-    const key = isResendable(route) && idempotencyKeyOf(request, input.body);
-    const first = key && (await findFirstAnswer(deps, user.id, key));
+    const key = isResendable(route) && idempotencyKeyOf(actor, request, input.body);
+    const first = key && (await findFirstAnswer(deps, actor, route, key));
     if (first) return first.body;
-    const domain = route.domainFrom && (await authorizeDomain(deps, caller, route.domainFrom, input));
+    const domain = await authorize(deps, actor, route, input);
     const work = (): unknown => handler.run(deps, { ...call, domain } as never);
     if (!key) return work();
-    return answerOnce(deps, { userId: user.id, key, domainId: domain?.id ?? null }, work, route.domainInAnswer);
+    return answerOnce(
+      deps,
+      { userId: actor.account.id, key, domainId: domain?.id ?? null },
+      work,
+      route.domainInAnswer,
+    );
   }
 
   return async (request, response) => {
@@ -64,9 +70,9 @@ function serve(deps: Dependencies, handler: Handler): RequestHandler {
       const milliseconds = Math.round(performance.now() - started);
       deps.log.info({ route: handler.name, status: response.statusCode, milliseconds }, 'request');
     });
-    const caller = route.access === 'public' ? undefined : await authenticate(deps, route, request);
-    const work = (): Promise<unknown> => answer(request, response, caller);
-    const body = await (caller && route.heavy ? limitHeavyCalls(deps, caller, work) : work());
+    const actor = route.access === 'public' ? undefined : await authenticate(deps, route, request);
+    const work = (): Promise<unknown> => answer(request, response, actor);
+    const body = await (actor && route.heavy ? limitHeavyCalls(deps, actor, work) : work());
     if (response.headersSent) return;
     response.status(successStatus(route));
     if (route.response) response.json(body);

@@ -1,9 +1,9 @@
 import type { Domain } from '@clickweir/contract';
 import type { Settings } from '../../core/settings';
-import type { DomainRow } from './model';
+import type { DomainWithRole } from './roles';
 import { snippetFor } from './snippet';
 
-export function presentDomain({ PUBLIC_URL }: Settings, row: DomainRow): Domain {
+export function presentDomain({ PUBLIC_URL }: Settings, row: DomainWithRole): Domain {
   const { salt, placesVersion, serverKeyHash, deletingSince, ...shown } = row;
   const snippet = snippetFor(PUBLIC_URL, row.siteKey);
   return {

@@ -1,15 +1,16 @@
 import { canonicalTimeZone, MAX_DOMAINS, mergeChoice, type RouteBody } from '@clickweir/contract';
 import { Transaction, UniqueConstraintError } from 'sequelize';
-import { pageByCreation } from '../../core/http/paging';
+import { pageOfList } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { handle } from '../handler';
-import { users } from '../users/model';
+import { mayAddDomains, withAccountLock } from '../users/model';
 import { beginDomainDeletion, domainCleanupOf } from './deletion';
 import { domainChanged } from './events';
 import { bareHostname } from './hostname';
 import { domains } from './model';
 import { presentDomain } from './present';
 import { cleanProxies } from './proxies';
+import { listDomainsOf } from './roles';
 import { renewServerKey } from './server-key';
 
 /** The typed fields in the form in which they are stored. */
@@ -33,27 +34,24 @@ function refuseDuplicate(error: unknown): never {
 }
 
 export const domainHandlers = [
-  handle('listDomains', async ({ db, settings }, { user, query }) => {
-    const page = await pageByCreation({ limit: MAX_DOMAINS, ...query }, 'ASC', ({ after, ...slice }) =>
-      domains(db).findAll({ where: { ...after, userId: user.id, deletingSince: null }, ...slice, raw: true }),
-    );
+  handle('listDomains', async ({ db, settings }, { actor, query }) => {
+    const all = await listDomainsOf(db, actor);
+    const page = pageOfList(all, { limit: all.length, ...query });
     return { ...page, items: page.items.map((row) => presentDomain(settings, row)) };
   }),
 
-  handle('createDomain', ({ db, clock, settings }, { user: { id: userId }, body }) => {
+  handle('createDomain', ({ db, clock, settings }, { user, body }) => {
     const { timeZone = 'UTC', ...names } = cleaned(body);
-    return db.transaction(async (transaction) => {
-      // Without the lock, a domain added while the account closes would keep it from ever being removed.
-      const lock = Transaction.LOCK.NO_KEY_UPDATE;
-      const owner = await users(db).findOne({ where: { id: userId, deletingSince: null }, lock, transaction });
-      if (!owner) throw new ApiError('unauthorized');
+    if (!mayAddDomains(settings, user)) throw new ApiError('invited_only');
+    const { id: userId, email: ownerEmail, plan } = user;
+    return withAccountLock(db, userId, async (transaction) => {
       if ((await domains(db).count({ where: { userId, deletingSince: null }, transaction })) >= MAX_DOMAINS) {
         throw new ApiError('too_many_domains', { detail: `An account holds at most ${MAX_DOMAINS} domains.` });
       }
       const domain = await domains(db)
         .create({ ...names, userId, timeZone, reportTimeZone: timeZone, createdAt: clock.now() }, { transaction })
         .catch(refuseDuplicate);
-      return presentDomain(settings, domain.get());
+      return presentDomain(settings, { ...domain.get(), role: 'owner', plan, ownerEmail });
     });
   }),
 
@@ -73,7 +71,7 @@ export const domainHandlers = [
         .catch(refuseDuplicate);
       await domainChanged.publish(deps, { ...changes, id: domain.id }, transaction);
       const changed = await domains(deps.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
-      return presentDomain(deps.settings, changed);
+      return presentDomain(deps.settings, { ...domain, ...changed });
     });
   }),
 

@@ -5,6 +5,7 @@ import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue } from '../../core/jobs/job';
 import { domains } from '../domains/model';
+import { listPeopleOf } from '../domains/roles';
 import { notifications, type NotificationDetails } from './model';
 import { sendPush } from './push';
 
@@ -28,7 +29,7 @@ const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   listFull: DAY,
 };
 
-/** Tells the domain's owner, in the app and by push. */
+/** Tells the domain's owner and members, in the app and by push. */
 export async function notify(deps: Dependencies, notice: Notice, transaction?: Transaction): Promise<void> {
   const { db, clock } = deps;
   if (!transaction) return db.transaction((own) => notify(deps, notice, own));
@@ -49,10 +50,10 @@ export async function notify(deps: Dependencies, notice: Notice, transaction?: T
 
   const domain = await domains(db).findOne({ where: { id: domainId, deletingSince: null }, transaction });
   if (!domain) return;
-  const { userId, hostname } = domain;
-  const { id } = await notifications(db).create(
-    { userId, domainId, kind, targetId, count, details: { ...details, hostname }, createdAt: clock.now() },
-    { transaction },
-  );
-  await enqueue(deps, sendPush, { notificationId: id }, { transaction });
+  const { hostname } = domain;
+  const content = { domainId, kind, targetId, count, details: { ...details, hostname }, createdAt: clock.now() };
+  const copies = (await listPeopleOf(db, domainId, transaction)).map(({ id }) => ({ ...content, userId: id }));
+  for (const { id } of await notifications(db).bulkCreate(copies, { transaction })) {
+    await enqueue(deps, sendPush, { notificationId: id }, { transaction });
+  }
 }

@@ -1,7 +1,10 @@
 import type { Locale, Plan, User } from '@clickweir/contract';
-import type { Sequelize, Transaction } from 'sequelize';
+import { pick } from 'lodash-es';
+import { Transaction, type Sequelize } from 'sequelize';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
+import { ApiError } from '../../core/http/problem';
+import type { Settings } from '../../core/settings';
 
 export const users = defineModel('users', {
   id: column.randomId,
@@ -12,6 +15,8 @@ export const users = defineModel('users', {
   locale: column.text.of<Locale>().default('en'),
   pushEnabled: column.boolean.default(true),
   weeklyDigest: column.boolean.default(true),
+  /** The account was made through an invitation. The operator can clear this. */
+  cameByInvitation: column.boolean.default(false),
   createdAt: column.timestamp,
   deletingSince: column.timestamp.nullable(),
 });
@@ -25,6 +30,35 @@ export function findUserByEmail(db: Sequelize, email: string, transaction?: Tran
   return users(db).findOne({ where: { email: canonicalEmail(email), deletingSince: null }, raw: true, transaction });
 }
 
-export function presentUser({ id, email, plan, locale, pushEnabled, weeklyDigest, createdAt }: UserRow): User {
-  return { id, email, plan, locale, pushEnabled, weeklyDigest, createdAt: createdAt.toISOString() };
+export function findUserById(db: Sequelize, id: string, transaction?: Transaction): Promise<UserRow | null> {
+  return users(db).findOne({ where: { id, deletingSince: null }, raw: true, transaction });
+}
+
+/**
+ * Does the work in a transaction under the lock that guards an account's set of domains, members and keys. Closing
+ * the account takes it too, so nothing is added to a closed one. It is taken before any domain's lock.
+ */
+export function withAccountLock<Result>(
+  db: Sequelize,
+  userIds: string | string[],
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const where = { id: [userIds].flat(), deletingSince: null };
+  return db.transaction(async (transaction) => {
+    const open = await users(db).findAll({ where, order: ['id'], lock: Transaction.LOCK.NO_KEY_UPDATE, transaction });
+    if (open.length < where.id.length) throw new ApiError('not_found');
+    return work(transaction);
+  });
+}
+
+export function mayAddDomains({ SIGN_UP }: Settings, { cameByInvitation }: UserRow): boolean {
+  return SIGN_UP === 'open' || !cameByInvitation;
+}
+
+export function presentUser(settings: Settings, user: UserRow): User {
+  return {
+    ...pick(user, 'id', 'email', 'plan', 'locale', 'pushEnabled', 'weeklyDigest'),
+    mayAddDomains: mayAddDomains(settings, user),
+    createdAt: user.createdAt.toISOString(),
+  };
 }

@@ -7,11 +7,11 @@ import { isPassword } from './passwords';
 import { changePassword } from './sign-ins';
 
 export const profileHandlers = [
-  handle('getMe', (_deps, { user }) => presentUser(user)),
+  handle('getMe', ({ settings }, { user }) => presentUser(settings, user)),
 
-  handle('updateMe', async ({ db }, { user, body }) => {
+  handle('updateMe', async ({ db, settings }, { user, body }) => {
     await users(db).update(body, { where: { id: user.id } });
-    return presentUser({ ...user, ...body });
+    return presentUser(settings, { ...user, ...body });
   }),
 
   handle('changePassword', async (deps, { user, body }) => {

@@ -8,7 +8,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { bearerToken } from '../../core/http/bearer-token';
 import { hashToken, randomToken } from '../../core/secrets';
 import { challenges } from './challenges';
-import { presentUser, users, type UserRow } from './model';
+import { findUserById, presentUser, users, type UserRow } from './model';
 import { hashPassword } from './passwords';
 
 const IDLE_LIFETIME = 30 * DAY;
@@ -27,14 +27,14 @@ export function thisSignIn(request: Request): { tokenHash: string } {
 }
 
 export async function startSignIn(
-  { db, clock }: Dependencies,
+  { db, clock, settings }: Dependencies,
   user: UserRow,
   transaction?: Transaction,
 ): Promise<SignIn> {
   const token = randomToken();
   const expiresAt = shift(clock.now(), IDLE_LIFETIME);
   await signIns(db).create({ tokenHash: hashToken(token), userId: user.id, expiresAt }, { transaction });
-  return { token, user: presentUser(user) };
+  return { token, user: presentUser(settings, user) };
 }
 
 export async function findSignedInUser({ db, clock }: Dependencies, token: string): Promise<UserRow | null> {
@@ -42,7 +42,7 @@ export async function findSignedInUser({ db, clock }: Dependencies, token: strin
   if (!signIn || signIn.expiresAt <= clock.now()) return null;
   const renewed = shift(clock.now(), IDLE_LIFETIME);
   if (signIn.expiresAt < shift(renewed, -DAY)) await signIn.update({ expiresAt: renewed });
-  return users(db).findOne({ where: { id: signIn.userId, deletingSince: null }, raw: true });
+  return findUserById(db, signIn.userId);
 }
 
 /** Ends every token and mailed link. */

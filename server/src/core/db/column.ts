@@ -33,6 +33,7 @@ export const column = {
   randomId: new Column<string, true>({ type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 }),
   serialId: new Column<number, true>({ type: DataTypes.BIGINT, primaryKey: true, autoIncrement: true }),
   uuid: new Column<string>({ type: DataTypes.UUID }),
+  uuids: new Column<string[]>({ type: DataTypes.ARRAY(DataTypes.UUID) }),
   text: new Column<string>({ type: DataTypes.TEXT }),
   texts: new Column<string[]>({ type: DataTypes.ARRAY(DataTypes.TEXT) }),
   boolean: new Column<boolean>({ type: DataTypes.BOOLEAN }),

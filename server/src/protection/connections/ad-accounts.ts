@@ -7,6 +7,7 @@ import {
   type Platform,
   type ReportAccount,
 } from '@clickweir/contract';
+import { map } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
@@ -47,11 +48,24 @@ export async function findAccount(
   return (await listAccounts(deps, [domainId])).find((account) => account.platform === platform);
 }
 
-export const isInPlan = ({ platform }: { platform: Platform }, plan: Plan): boolean => planIncludes(plan, platform);
+/** A domain with its owner's plan. */
+export interface DomainPlan {
+  id: string;
+  plan: Plan;
+}
+
+/** Keeps the connections whose platform is in the plan of their domain. */
+export function withinPlans<Row extends { domainId: string; platform: Platform }>(
+  domains: DomainPlan[],
+  rows: Row[],
+): Row[] {
+  const plans = new Map(domains.map(({ id, plan }) => [id, plan]));
+  return rows.filter(({ domainId, platform }) => planIncludes(plans.get(domainId) ?? 'free', platform));
+}
 
 /** The Dashboard shows the first one's figures and currency: Google's, or Meta's when it is alone. */
-export async function listAccountsInPlan(deps: Dependencies, plan: Plan, domainIds: string[]): Promise<AdAccount[]> {
-  return (await listAccounts(deps, domainIds)).filter((account) => isInPlan(account, plan));
+export async function listAccountsInPlan(deps: Dependencies, domains: DomainPlan[]): Promise<AdAccount[]> {
+  return withinPlans(domains, await listAccounts(deps, map(domains, 'id')));
 }
 
 /** Where the account's days begin: in its own zone, or else in the domain's. */

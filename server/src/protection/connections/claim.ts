@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
-import { authorizeDomain } from '../../accounts/api/access';
 import { lockDomain } from '../../accounts/domains/model';
+import { requireRole } from '../../accounts/domains/roles';
+import { personActor } from '../../accounts/users/actor';
 import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
@@ -53,8 +54,7 @@ export async function redeemClaim(deps: Dependencies, user: UserRow, claim: stri
   });
   if (!consent?.grantSealed || !deps.secrets.canDecrypt(consent.grantSealed)) throw new ApiError('not_found');
   const { domainId, platform } = consent;
-  await authorizeDomain(deps, { user }, 'domain', { params: { id: domainId } });
-  const adapter = adapterFor(deps, user, platform);
+  const adapter = adapterFor(deps, await requireRole(db, personActor(user), domainId, 'manager'), platform);
 
   const where = { domainId, platform };
   const renewal = columnsOfGrant(deps, consent.grantSealed);

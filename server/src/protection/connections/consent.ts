@@ -43,10 +43,10 @@ function requestOf({ settings, secrets }: Dependencies, platform: Platform, stat
 export async function startConsent(
   deps: Dependencies,
   platform: Platform,
-  { user, domain, body }: Pick<Call<'startGoogleConnection'>, 'user' | 'domain' | 'body'>,
+  { domain, body }: Pick<Call<'startGoogleConnection'>, 'domain' | 'body'>,
 ): Promise<{ url: string }> {
   const { db, clock, settings } = deps;
-  const adapter = adapterFor(deps, user, platform);
+  const adapter = adapterFor(deps, domain, platform);
   const returnUrl = body.returnUrl ?? settings.APP_URL + CONSENT_RETURN_PATH;
   if (!isAllowedReturnAddress(settings, returnUrl)) throw invalidField('returnUrl');
   await startsByDomain.spend(deps, domain.id);

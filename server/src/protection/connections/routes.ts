@@ -1,6 +1,6 @@
 import { PLATFORMS } from '@clickweir/contract';
 import { handle } from '../../accounts/handler';
-import type { UserRow } from '../../accounts/users/model';
+import type { DomainWithRole } from '../../accounts/domains/roles';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { chooseAccount, pageOfAccounts } from './account-choice';
@@ -17,9 +17,9 @@ async function findConnection({ db }: Dependencies, id: string): Promise<Connect
   return connection;
 }
 
-async function findUsableConnection(deps: Dependencies, user: UserRow, id: string): Promise<ConnectionRow> {
+async function findUsableConnection(deps: Dependencies, domain: DomainWithRole, id: string): Promise<ConnectionRow> {
   const connection = await findConnection(deps, id);
-  adapterFor(deps, user, connection.platform);
+  adapterFor(deps, domain, connection.platform);
   return connection;
 }
 
@@ -44,13 +44,13 @@ export const connectionHandlers = [
     return { items: rows.map(presentConnection), nextCursor: null, platformsSetUp };
   }),
 
-  handle('listAdAccounts', async (deps, { user, params, query }) => {
-    const connection = await findUsableConnection(deps, user, params.id);
+  handle('listAdAccounts', async (deps, { domain, params, query }) => {
+    const connection = await findUsableConnection(deps, domain, params.id);
     return pageOfAccounts(await adaptersOf(deps)[connection.platform].listAccounts(deps, connection), query);
   }),
 
-  handle('chooseAdAccount', async (deps, { user, params, body }) => {
-    const connection = await findUsableConnection(deps, user, params.id);
+  handle('chooseAdAccount', async (deps, { domain, params, body }) => {
+    const connection = await findUsableConnection(deps, domain, params.id);
     return presentConnection(await chooseAccount(deps, connection, body.externalAccountId));
   }),
 
@@ -64,11 +64,11 @@ export const connectionHandlers = [
     await beginDisconnect(deps, id);
   }),
 
-  handle('getCampaignChoice', async (deps, { user, params }) =>
-    findCampaignChoice(deps.db, await findUsableConnection(deps, user, params.id)),
+  handle('getCampaignChoice', async (deps, { domain, params }) =>
+    findCampaignChoice(deps.db, await findUsableConnection(deps, domain, params.id)),
   ),
 
-  handle('chooseCampaigns', async (deps, { user, params, body }) =>
-    chooseCampaigns(deps, await findUsableConnection(deps, user, params.id), body),
+  handle('chooseCampaigns', async (deps, { domain, params, body }) =>
+    chooseCampaigns(deps, await findUsableConnection(deps, domain, params.id), body),
   ),
 ];

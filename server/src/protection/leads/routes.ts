@@ -8,27 +8,27 @@ import { leads } from './model';
 import { findUnread, presentLead } from './present';
 
 export const leadHandlers = [
-  handle('listLeads', async ({ db }, { domain, query }) => {
+  handle('listLeads', async ({ db }, { actor, domain, query }) => {
     const wanted = { domainId: domain.id, ...pick(query, 'label', 'formId') };
     const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
       leads(db).findAll({ where: { ...after, ...wanted }, ...slice, raw: true }),
     );
-    const unread = await findUnread(db, domain.userId, items);
+    const unread = await findUnread(db, actor.id, items);
     return { items: items.map((lead) => presentLead(lead, unread)), nextCursor };
   }),
 
-  handle('getLead', async ({ db }, { user, params: { id } }) => {
+  handle('getLead', async ({ db }, { actor, params: { id } }) => {
     const lead = await leads(db).findByPk(id, { raw: true });
     if (!lead) throw new ApiError('not_found');
     const where = { domainId: lead.domainId, platform: 'meta', externalId: lead.campaignId ?? '' };
     const campaign = await campaigns(db).findOne({ where });
-    return { ...presentLead(lead, await findUnread(db, user.id, [lead])), campaignName: campaign?.name ?? null };
+    return { ...presentLead(lead, await findUnread(db, actor.id, [lead])), campaignName: campaign?.name ?? null };
   }),
 
-  handle('labelLead', async ({ db }, { user, params: { id }, body }) => {
+  handle('labelLead', async ({ db }, { actor, params: { id }, body }) => {
     const [, [lead]] = await leads(db).update(body, { where: { id }, returning: true });
     if (!lead) throw new ApiError('not_found');
-    return presentLead(lead.get(), await findUnread(db, user.id, [lead]));
+    return presentLead(lead.get(), await findUnread(db, actor.id, [lead]));
   }),
 
   handle('eraseLead', (deps, { params: { id } }) => eraseLead(deps, id)),

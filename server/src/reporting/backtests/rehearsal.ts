@@ -86,7 +86,7 @@ function tallyClicks(
 }
 
 /** Judges the last 30 days' clicks by the saved policy and by a proposed one, from their stored scores. */
-export const rehearsalHandler = handle('rehearse', async (deps, { user, domain, body }) => {
+export const rehearsalHandler = handle('rehearse', async (deps, { domain, body }) => {
   const { fraudThreshold = domain.fraudThreshold, rules = domain.rules } = body;
   const span = spanOfRange('30d', deps.clock.now(), domain.reportTimeZone);
   const days = listDays(span);
@@ -94,7 +94,7 @@ export const rehearsalHandler = handle('rehearse', async (deps, { user, domain, 
   const history = await loadAccountHistory(deps.db, domain.id);
   const tallies = await tallyClicks(deps, domain, { fraudThreshold, rules }, dayStarts, history.ends);
   const countPeople = (buyers: Buyers): number => new Set(tallies.flatMap((tally) => tally[buyers] ?? [])).size;
-  const accounts = await listAccountsInPlan(deps, user.plan, [domain.id]);
+  const accounts = await listAccountsInPlan(deps, [domain]);
   const priceLists = await Promise.all(
     accounts.map(async (account) => ({
       ...account,

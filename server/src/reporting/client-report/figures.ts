@@ -82,8 +82,9 @@ function countExcludedPlacements({ db }: Dependencies, domainId: string, period:
 export async function readClientFigures(deps: Dependencies, domain: DomainRow, period: Period): Promise<ClientFigures> {
   const domainId = domain.id;
   const owner = await users(deps.db).findByPk(domain.userId, { raw: true, rejectOnEmpty: true });
+  const domainPlan = { id: domainId, plan: owner.plan };
   await flushBeforeRead(deps, [domainId]);
-  const days = await readReportDays(deps, owner, domainId, period);
+  const days = await readReportDays(deps, domainPlan, period);
   const worstOf = async (dimension: Dimension): Promise<Source[]> => {
     const mostFaked = { having: 'fakeClicks', sort: 'fakeClicks', descending: true } as const;
     const limit = ROWS_PER_LIST + UNNAMED.length;
@@ -93,7 +94,7 @@ export async function readClientFigures(deps: Dependencies, domain: DomainRow, p
   const [brand, series, money, excludedPlacements, campaigns, keywords, placements, countries] = await Promise.all([
     readBrand(deps, owner.id),
     readSeries(deps, domainId, period),
-    readSavings(deps, owner, domainId, period),
+    readSavings(deps, domainPlan, period),
     countExcludedPlacements(deps, domainId, period),
     readWorstCampaigns(deps, domainId, days),
     worstOf('keyword'),

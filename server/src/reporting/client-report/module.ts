@@ -8,9 +8,9 @@ import { queueClientReports, sendClientReport } from './monthly';
 import { recipientHandlers } from './recipients';
 import { writeClientReport } from './report';
 
-const reportHandler = handle('exportClientReport', async (deps, { user, domain, query, response }) => {
+const reportHandler = handle('exportClientReport', async (deps, { actor, domain, query, response }) => {
   const figures = await readClientFigures(deps, domain, periodOf(deps, query, domain.reportTimeZone));
-  response.send(writeClientReport(figures, query.locale ?? user.locale, deps.clock.now()));
+  response.send(writeClientReport(figures, query.locale ?? actor.account.locale, deps.clock.now()));
 });
 
 export const clientReportModule: Module = {

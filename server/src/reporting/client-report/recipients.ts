@@ -17,7 +17,7 @@ export const recipientHandlers = [
     return pageOfList(rows.map(present), query);
   }),
 
-  handle('createReportRecipient', ({ db, clock }, { user, domain, body }) =>
+  handle('createReportRecipient', ({ db, clock }, { actor, domain, body }) =>
     db.transaction(async (transaction) => {
       const [domainId, email] = [domain.id, canonicalEmail(body.email)];
       if (!(await lockDomain(db, domainId, transaction))) throw new ApiError('not_found');
@@ -26,7 +26,13 @@ export const recipientHandlers = [
       const listed = await reportRecipients(db).count({ where: { domainId, removed: false }, transaction });
       if (listed >= MAX_REPORT_RECIPIENTS) throw new ApiError('too_many_recipients');
 
-      const added = { domainId, email, locale: body.locale ?? user.locale, removed: false, createdAt: clock.now() };
+      const added = {
+        domainId,
+        email,
+        locale: body.locale ?? actor.account.locale,
+        removed: false,
+        createdAt: clock.now(),
+      };
       const recipient = known?.set(added) ?? reportRecipients(db).build(added);
       return present(await recipient.save({ transaction }));
     }),

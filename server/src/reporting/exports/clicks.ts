@@ -52,9 +52,9 @@ export async function* clickChunks(deps: Dependencies, scope: ClickScope): Async
   }
 }
 
-type Download = Pick<Call<'exportClicks'>, 'user' | 'domain' | 'response'> & { query?: { locale?: Locale } };
+type Download = Pick<Call<'exportClicks'>, 'actor' | 'domain' | 'response'> & { query?: { locale?: Locale } };
 
 export function sendClicks(deps: Dependencies, call: Download, scope: ClickScope, ending: string): Promise<void> {
-  const [name, locale] = [fileName(call.domain, scope.period, ending), call.query?.locale ?? call.user.locale];
+  const [name, locale] = [fileName(call.domain, scope.period, ending), call.query?.locale ?? call.actor.account.locale];
   return sendCsv(call.response, { name, locale, columns: CLICK_COLUMNS, chunks: clickChunks(deps, scope) });
 }

@@ -25,7 +25,8 @@ const COLUMNS: Columns<ConversionRow> = {
 };
 
 export const conversionExportHandlers = [
-  handle('exportConversions', (deps, { user: { locale }, domain, query, response }) => {
+  handle('exportConversions', (deps, { actor, domain, query, response }) => {
+    const { locale } = actor.account;
     const period = optionalPeriodOf(deps, query, domain.reportTimeZone);
     const chunks = conversionChunks(deps.db, conversionsIn(domain.id, period));
     return sendCsv(response, { name: fileName(domain, period, 'conversions.csv'), locale, columns: COLUMNS, chunks });

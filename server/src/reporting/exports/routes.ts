@@ -13,26 +13,30 @@ export const exportHandlers = [
     await sendClicks(deps, call, scope, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');
   }),
 
-  handle('exportKeywords', async (deps, { user: { locale }, domain, query, response }) => {
+  handle('exportKeywords', async (deps, { actor, domain, query, response }) => {
+    const { locale } = actor.account;
     const period = await flushedPeriod(deps, domain, query);
     const name = fileName(domain, period, 'keywords.csv');
     const chunks = keywordChunks(deps, domain.id, period);
     await sendCsv(response, { name, locale, columns: KEYWORD_COLUMNS, chunks });
   }),
 
-  handle('exportVisitors', (deps, { user: { locale }, domain, query, response }) => {
+  handle('exportVisitors', (deps, { actor, domain, query, response }) => {
+    const { locale } = actor.account;
     const period = optionalPeriodOf(deps, query, domain.reportTimeZone);
     const name = fileName(domain, period, 'visitors.csv');
     const chunks = visitorChunks(deps, domain.id, { period, ids: query.ids?.split(',') });
     return sendCsv(response, { name, locale, columns: VISITOR_COLUMNS, chunks });
   }),
 
-  handle('exportBlocks', (deps, { user: { locale }, domain, response }) => {
+  handle('exportBlocks', (deps, { actor, domain, response }) => {
+    const { locale } = actor.account;
     const name = fileName(domain, undefined, 'blocks.csv');
     return sendCsv(response, { name, locale, columns: BLOCK_COLUMNS, chunks: blockChunks(deps, domain.id) });
   }),
 
-  handle('exportLeads', (deps, { user: { locale }, domain, query, response }) => {
+  handle('exportLeads', (deps, { actor, domain, query, response }) => {
+    const { locale } = actor.account;
     const period = optionalPeriodOf(deps, query, domain.reportTimeZone);
     const name = fileName(domain, period, 'leads.csv');
     return sendCsv(response, { name, locale, columns: LEAD_COLUMNS, chunks: leadChunks(deps, domain.id, period) });

@@ -42,9 +42,9 @@ export async function readCampaigns(deps: Dependencies, scope: AccountScope, spa
     .filter(({ campaign: { status }, sums }) => (status && !GONE.test(status)) || Object.values(sums).some(Boolean));
 }
 
-export const campaignsHandler = handle('listCampaigns', async (deps, { user, domain, query }) => {
+export const campaignsHandler = handle('listCampaigns', async (deps, { domain, query }) => {
   const { platform = 'google', sort = 'fakeClicks', order = sort === 'name' ? 'asc' : 'desc' } = query;
-  requirePlatform(user, platform);
+  requirePlatform(domain, platform);
   const [account] = await Promise.all([findAccount(deps, domain.id, platform), flushBeforeRead(deps, [domain.id])]);
   const timeZone = account ? zoneOf(account, domain) : domain.reportTimeZone;
   const period = { ...readDates(deps, query, [timeZone, domain.reportTimeZone])(timeZone), timeZone };

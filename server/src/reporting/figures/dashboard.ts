@@ -22,10 +22,10 @@ import { readSeries } from './series';
 
 const TOP_FIVE = { having: 'fakeClicks', sort: 'fakeClicks', descending: true, limit: 5 } as const;
 
-export const dashboardHandler = handle('getDashboard', async (deps, { user, domain, query }) => {
+export const dashboardHandler = handle('getDashboard', async (deps, { domain, query }) => {
   const [period, [account]] = await Promise.all([
     flushedPeriod(deps, domain, query),
-    listAccountsInPlan(deps, user.plan, [domain.id]),
+    listAccountsInPlan(deps, [domain]),
   ]);
   const platform = account?.platform ?? 'google';
   const before = previousSpan(period);
@@ -42,7 +42,7 @@ export const dashboardHandler = handle('getDashboard', async (deps, { user, doma
     Promise.all([mostFaked('keyword'), mostFaked('country'), mostFaked('device')]),
     readSiteDays(deps, [domain.id], { from: before.from, to: period.to }),
     readSeries(deps, domain.id, period),
-    readHealth(deps, user, [domain]),
+    readHealth(deps, [domain]),
   ]);
 
   const figuresOver = (span: DaySpan, isKnown = true): Figures =>

@@ -1,9 +1,8 @@
 import { addDays, listDays, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
 import { groupBy, keyBy, map, max, memoize, min, orderBy, uniq } from 'lodash-es';
 import { Op } from 'sequelize';
-import { domains, type DomainRow } from '../../accounts/domains/model';
+import { listDomainsOf, type DomainWithRole } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
-import type { UserRow } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { namesDates, readDates } from '../../core/http/period';
 import { hasDelivered, listAccountsInPlan } from '../../protection/connections/ad-accounts';
@@ -12,10 +11,6 @@ import { flushBeforeRead } from '../../protection/rollups/flush';
 import { moneyDays } from '../../protection/rollups/model';
 import { readHealth } from '../health/read-health';
 import { fraudFiguresOf } from './account-figures';
-
-export function listOwnDomains({ db }: Dependencies, user: UserRow): Promise<DomainRow[]> {
-  return domains(db).findAll({ where: { userId: user.id, deletingSince: null }, raw: true });
-}
 
 /** One or two days would draw no line worth reading. */
 const SHORTEST_TREND_DAYS = 7;
@@ -36,25 +31,21 @@ function countsOn(
   };
 }
 
-/** The user's domains, trouble first, in a number of statements that does not grow with them. */
+/** These domains, trouble first, in a number of statements that does not grow with them. */
 export async function readOverview(
   deps: Dependencies,
-  user: UserRow,
-  owned: DomainRow[],
+  domains: DomainWithRole[],
   spanIn: (timeZone: string) => DaySpan,
 ): Promise<DomainOverview[]> {
-  const spans = owned.map((domain) => ({ domain, ...spanIn(domain.reportTimeZone) }));
+  const spans = domains.map((domain) => ({ domain, ...spanIn(domain.reportTimeZone) }));
   const [from, to] = [min(spans.map(trendStart)), max(spans.map((span) => span.to))];
   if (!from || !to) return [];
 
-  const domainIds = owned.map(({ id }) => id);
-  const [inPlan] = await Promise.all([
-    listAccountsInPlan(deps, user.plan, domainIds),
-    flushBeforeRead(deps, domainIds),
-  ]);
+  const domainIds = domains.map(({ id }) => id);
+  const [inPlan] = await Promise.all([listAccountsInPlan(deps, domains), flushBeforeRead(deps, domainIds)]);
   const accounts = groupBy(inPlan, 'domainId');
   const [healthOf, siteDays, money] = await Promise.all([
-    readHealth(deps, user, owned),
+    readHealth(deps, domains),
     readSiteDays(deps, domainIds, { from, to }, 'site', ['adClicks', 'fakeClicks']),
     moneyDays(deps.db).findAll({ where: { domainId: domainIds, day: { [Op.between]: [from, to] } }, raw: true }),
   ]);
@@ -86,8 +77,8 @@ export async function readOverview(
   return orderBy(items, [gravity, ({ fraudRate }) => fraudRate ?? -1, 'hostname'], ['asc', 'desc', 'asc']);
 }
 
-export const overviewHandler = handle('getOverview', async (deps, { user, query }) => {
-  const owned = await listOwnDomains(deps, user);
-  const spanIn = readDates(deps, namesDates(query) ? query : { range: '7d' }, uniq(map(owned, 'reportTimeZone')));
-  return { items: await readOverview(deps, user, owned, memoize(spanIn)) };
+export const overviewHandler = handle('getOverview', async (deps, { actor, query }) => {
+  const domains = await listDomainsOf(deps.db, actor);
+  const spanIn = readDates(deps, namesDates(query) ? query : { range: '7d' }, uniq(map(domains, 'reportTimeZone')));
+  return { items: await readOverview(deps, domains, memoize(spanIn)) };
 });

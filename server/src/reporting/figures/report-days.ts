@@ -1,22 +1,17 @@
-import type { Period, Plan, ReportDays } from '@clickweir/contract';
+import type { Period, ReportDays } from '@clickweir/contract';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
-import { listAccountsInPlan } from '../../protection/connections/ad-accounts';
+import { listAccountsInPlan, type DomainPlan } from '../../protection/connections/ad-accounts';
 import { readFirstDay } from '../../protection/rollups/days';
 import { firstKeptDay } from '../../protection/rollups/kept-days';
 import { totalStates } from '../../protection/rollups/model';
 import { flushedPeriod } from './period';
 
-export async function readReportDays(
-  deps: Dependencies,
-  { plan }: { plan: Plan },
-  domainId: string,
-  period: Period,
-): Promise<ReportDays> {
+export async function readReportDays(deps: Dependencies, domain: DomainPlan, period: Period): Promise<ReportDays> {
   const [firstDay, state, accounts] = await Promise.all([
-    readFirstDay(deps, domainId),
-    totalStates(deps.db).findByPk(domainId, { attributes: ['keptSince'] }),
-    listAccountsInPlan(deps, plan, [domainId]),
+    readFirstDay(deps, domain.id),
+    totalStates(deps.db).findByPk(domain.id, { attributes: ['keptSince'] }),
+    listAccountsInPlan(deps, [domain]),
   ]);
   return {
     period,
@@ -26,6 +21,6 @@ export async function readReportDays(
   };
 }
 
-export const reportDaysHandler = handle('getReportDays', async (deps, { user, domain, query }) =>
-  readReportDays(deps, user, domain.id, await flushedPeriod(deps, domain, query)),
+export const reportDaysHandler = handle('getReportDays', async (deps, { domain, query }) =>
+  readReportDays(deps, domain, await flushedPeriod(deps, domain, query)),
 );

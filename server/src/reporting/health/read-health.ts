@@ -1,25 +1,24 @@
-import { severityOf, TROUBLES, type DomainHealth, type Plan } from '@clickweir/contract';
+import { severityOf, TROUBLES, type DomainHealth } from '@clickweir/contract';
 import { groupBy, map } from 'lodash-es';
 import { Op } from 'sequelize';
-import type { DomainRow } from '../../accounts/domains/model';
+import type { DomainWithRole } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
-import { isInPlan } from '../../protection/connections/ad-accounts';
+import { withinPlans } from '../../protection/connections/ad-accounts';
 import { connections } from '../../protection/connections/model';
 import { CHECKS } from './checks';
 import { readLastVisit } from './last-visit';
 
-/** The one source of health for every screen, mail and route. Takes one owner's domains, and gives a look-up by id. */
+/** The one source of health for every screen, mail and route. Gives a look-up by domain id. */
 export async function readHealth(
   deps: Dependencies,
-  { plan }: { plan: Plan },
-  domains: DomainRow[],
+  domains: DomainWithRole[],
 ): Promise<(domainId: string) => DomainHealth> {
   const inUse = await connections(deps.db).findAll({
     where: { domainId: map(domains, 'id'), externalAccountId: { [Op.ne]: null }, disconnectingSince: null },
     raw: true,
   });
-  const scope = { domains, connections: inUse.filter((connection) => isInPlan(connection, plan)) };
+  const scope = { domains, connections: withinPlans(domains, inUse) };
   const findings = await Promise.all(CHECKS.map(async (check) => check(deps, scope)));
   const byDomain = groupBy(findings.flat(), 'domainId');
 
@@ -30,7 +29,7 @@ export async function readHealth(
   };
 }
 
-export const healthHandler = handle('getDomainHealth', async (deps, { user, domain }) => {
-  const [healthOf, lastVisit] = await Promise.all([readHealth(deps, user, [domain]), readLastVisit(deps, domain.id)]);
+export const healthHandler = handle('getDomainHealth', async (deps, { domain }) => {
+  const [healthOf, lastVisit] = await Promise.all([readHealth(deps, [domain]), readLastVisit(deps, domain.id)]);
   return { ...healthOf(domain.id), lastVisitAt: lastVisit?.toISOString() ?? null };
 });

@@ -14,9 +14,9 @@ export const refundHandlers = [
     return pack;
   }),
 
-  handle('exportRefundSummary', async (deps, { user, domain, query, response }) => {
+  handle('exportRefundSummary', async (deps, { actor: { account }, domain, query, response }) => {
     const claim = await findClaim(deps, domain, query);
-    const page = await writeRefundSummary(deps, domain, claim, { ...user, locale: query.locale ?? user.locale });
+    const page = await writeRefundSummary(deps, domain, claim, { ...account, locale: query.locale ?? account.locale });
     response.attachment(fileName(domain, claim.period, 'refund-summary.html')).send(page);
   }),
 
@@ -25,10 +25,10 @@ export const refundHandlers = [
     await sendClicks(deps, call, { domainId: call.domain.id, period, conditions: [clicks] }, 'refund-clicks.csv');
   }),
 
-  handle('exportVisitorEvidence', async (deps, { user, domain, params, query, response }) => {
+  handle('exportVisitorEvidence', async (deps, { actor: { account }, domain, params, query, response }) => {
     const visitor = await requireVisitor(deps.db, domain.id, params.id);
     const scope = await scopeOfVisitor(deps, domain, visitor);
-    const page = await writeEvidenceSheet(deps, { domain, visitor, scope, locale: query.locale ?? user.locale });
+    const page = await writeEvidenceSheet(deps, { domain, visitor, scope, locale: query.locale ?? account.locale });
     response.attachment(fileName(domain, scope.period, 'visitor-evidence.html')).send(page);
   }),
 

@@ -1,7 +1,6 @@
 import {
   costPerClick,
   type Period,
-  type Plan,
   type Platform,
   type Savings,
   type SavingsDay,
@@ -10,7 +9,12 @@ import {
 import { filter, groupBy, mapValues, orderBy } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
-import { hasDelivered, listAccountsInPlan, presentAccount } from '../../protection/connections/ad-accounts';
+import {
+  hasDelivered,
+  listAccountsInPlan,
+  presentAccount,
+  type DomainPlan,
+} from '../../protection/connections/ad-accounts';
 import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
 import { CAMPAIGN_DAYS, MONEY, selectCampaignDays, sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
@@ -62,13 +66,9 @@ function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, i
   return orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']);
 }
 
-export async function readSavings(
-  deps: Dependencies,
-  { plan }: { plan: Plan },
-  domainId: string,
-  period: Period,
-): Promise<Savings> {
-  const [account, ...others] = await listAccountsInPlan(deps, plan, [domainId]);
+export async function readSavings(deps: Dependencies, domain: DomainPlan, period: Period): Promise<Savings> {
+  const domainId = domain.id;
+  const [account, ...others] = await listAccountsInPlan(deps, [domain]);
   const platform = account?.platform ?? 'google';
   const [campaigns, rows, ...rowsOfOthers] = await Promise.all([
     listChosenCampaigns(deps, domainId, platform),
@@ -92,6 +92,6 @@ export async function readSavings(
   };
 }
 
-export const savingsHandler = handle('getSavings', async (deps, { user, domain, query }) =>
-  readSavings(deps, user, domain.id, await flushedPeriod(deps, domain, query)),
+export const savingsHandler = handle('getSavings', async (deps, { domain, query }) =>
+  readSavings(deps, domain, await flushedPeriod(deps, domain, query)),
 );

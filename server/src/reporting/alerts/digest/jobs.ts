@@ -1,5 +1,6 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import { Op } from 'sequelize';
+import { DOMAIN_ROLES } from '../../../accounts/domains/roles';
 import { users } from '../../../accounts/users/model';
 import { HOUR, shift } from '../../../core/clock';
 import { enqueue, scheduledJob, type Job } from '../../../core/jobs/job';
@@ -36,8 +37,8 @@ const RECORD_DIGESTS = `
   insert into digests (user_id, week)
   select id, $week::date from users
    where weekly_digest and deleting_since is null
-     and exists (select from domains
-                  where user_id = users.id and deleting_since is null and created_at < $weekEnd
+     and exists (select from ${DOMAIN_ROLES} roles join domains on domains.id = roles.domain_id
+                  where roles.user_id = users.id and created_at < $weekEnd
                     and (verified or last_log_at is not null))
      and not exists (select from digests where user_id = users.id and week = $week)
    limit ${MAILS_PER_BATCH}

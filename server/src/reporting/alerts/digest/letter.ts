@@ -1,11 +1,13 @@
 import { addDays, previousSpan, type DomainOverview, type Locale } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
 import { domainToUnicode } from 'node:url';
+import { listDomainsOf } from '../../../accounts/domains/roles';
+import { personActor } from '../../../accounts/users/actor';
 import type { UserRow } from '../../../accounts/users/model';
 import type { Dependencies } from '../../../core/dependencies';
 import { Format } from '../../../core/format';
 import type { Letter } from '../../../core/mail/compose';
-import { listOwnDomains, readOverview } from '../../figures/overview';
+import { readOverview } from '../../figures/overview';
 import { digestTexts } from './texts';
 
 const MAX_DOMAINS_LISTED = 25;
@@ -28,9 +30,9 @@ function describeDomain(week: DomainOverview, rateBefore: number | null, locale:
 /** Monday to Sunday in each domain's own zone, trouble first. */
 export async function writeDigest(deps: Dependencies, user: UserRow, monday: string): Promise<Letter> {
   const span = { from: monday, to: addDays(monday, 6) };
-  const owned = await listOwnDomains(deps, user);
-  const week = await readOverview(deps, user, owned, () => span);
-  const before = keyBy(await readOverview(deps, user, owned, () => previousSpan(span)), 'domainId');
+  const domains = await listDomainsOf(deps.db, personActor(user));
+  const week = await readOverview(deps, domains, () => span);
+  const before = keyBy(await readOverview(deps, domains, () => previousSpan(span)), 'domainId');
   const [texts, format] = [digestTexts[user.locale], new Format(user.locale)];
   const paragraphs = week
     .slice(0, MAX_DOMAINS_LISTED)
