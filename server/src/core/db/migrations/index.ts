@@ -32,6 +32,7 @@ import { activitySchema } from './31-activity';
 import { teamSchema } from './32-team';
 import { storedSumsSchema } from './33-stored-sums';
 import { webhooksAndAlertMailSchema } from './34-webhooks-and-alert-mail';
+import { smallerVisitorsSchema } from './35-smaller-visitors';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -69,4 +70,5 @@ export const migrations: Record<string, string> = {
   '32-team': teamSchema,
   '33-stored-sums': storedSumsSchema,
   '34-webhooks-and-alert-mail': webhooksAndAlertMailSchema,
+  '35-smaller-visitors': smallerVisitorsSchema,
 };

@@ -1,0 +1,3 @@
+export const smallerVisitorsSchema = `
+select 1;
+`;
