@@ -159,6 +159,42 @@ it.each([
   expect(await read(file)).toEqual(entries);
 });
 
+it.each([
+  `# Whitelist\n${A}\n# Blacklist\n${B}`,
+  `# Allow\n${A}\n\n# Competitors\n${B}`,
+  `### ALLOWED IPs (do not block) ###\n# Office\n${A}\n### end of allowlist ###\n${B}`,
+  `// Never block these:\n${A}\n// Bots\n${B}`,
+  `; Não bloquear\n${A}\n; Bloqueados\n${B}`,
+  `Whitelist\n${A}\nBlocklist\n${B}`,
+  `== Trusted ==\n${A}\n== Banned ==\n${B}`,
+  `# Allow the office\nallow ${A};\ndeny ${B};`,
+  `ip,blocked\n${A},false\n${B},true`,
+  `Is blocked?\tIP\nNo\t${A}\nYes\t${B}`,
+  `IP;Nota;Ativo\n${A};a;NÃO\n${B};b;SIM`,
+  `ip,isWhitelisted\n${A},1\n${B},0`,
+  `ip,status\n${A},Expired\n${B},Active`,
+  `Allowed IP,Note\n${A},a\n,,${B}`,
+  `${A} blocked=false\n${B} blocked=true`,
+  `[{"ip":"${A}","blocked":false},{"ip":"${B}","blocked":true}]`,
+  `[{"isBlocked":false,"ip":"${A}"},{"isBlocked":true,"ip":"${B}"}]`,
+  JSON.stringify([A, B].map((ip) => ({ ip, blocked: ip === B })), null, 2),
+  JSON.stringify([A, B].map((ip) => ({ allowed: ip === A, ip })), null, 2),
+  `- ip: ${A}\n  enabled: no\n- ip: ${B}\n  enabled: yes`,
+])('lets the first address through and blocks the second in %j', async (file) => {
+  expect(await found(file)).toEqual(['allow_rule', B]);
+});
+
+it.each([
+  `# Blocklist, less the whitelist\n${B}`,
+  `# Whitelisted: 12\n${B}`,
+  `# To be taken off this list or put on the allowlist, write to its keeper\n${B}`,
+  `Order allow,deny\nAllow from all\n${B}`,
+  `ip,blocked clicks,vpn\n${B},0,false`,
+  `${B} blocked: no reason given`,
+])('takes nothing for an allowance in %j', async (file) => {
+  expect(await found(file)).toContain(B);
+});
+
 it('names two columns that both hold addresses, and then reads them as it is told', async () => {
   const file = 'Report\nVisitor IP,Server IP\n192.0.2.3,192.0.2.5';
   await expect(read(file)).rejects.toThrow('Columns "Visitor IP" and "Server IP" each hold addresses');

@@ -23,8 +23,16 @@ export const COMMENT = /^\s*(?:#(?!\d+\t)|\/\/|\/\*|--\s|<!--|rem\s)/i;
 const COMMENT_BEGINS = /#(?!\d+\s)[^\t]*$|\s\/\/[^\t]*$/;
 const BETWEEN_ADDRESSES = /^(?:[\s,;:.|"'`^$()[\]=&]|\b(?:and|or|e|ou)\b)*$/;
 
-const ALLOW = String.raw`(?<![a-z]|not |não )(?:allow(?:ed|list\w*)?|white-?list\w*|permit|accept|unbann?(?:ed)?|unblock(?:ed)?|permiti(?:r|d[oa]s?)|(?:liber|desbloque)ad[oa]s?)(?![a-z]|\W{1,3}false)`;
+export const ALLOW = String.raw`(?<![a-z]|not |não )(?:allow(?:ed|list\w*)?|white-?list\w*|permit|accept|unbann?(?:ed)?|unblock(?:ed)?|permiti(?:r|d[oa]s?)|(?:liber|desbloque)ad[oa]s?)(?![a-z]|\W{1,3}false)`;
+export const YES = 'true|yes|y|1|on|sim|s|verdadeiro';
+export const NO = 'false|no|n|0|off|n[aã]o|falso';
+/** The names of a field that says whether a block is in force. */
+export const BLOCK_FLAG =
+  'block(?:ed|list(?:ed)?)?|blacklist(?:ed)?|ban(?:ned)?|den(?:y|ied)|excluded?|active|enabled|bloque(?:ado|ar)|excluído|ativo';
+/** Such as `blocked=false` or `"isAllowed": true`. */
+export const NOT_BLOCKED = String.raw`\b(?:is_?)?(?:(?:${BLOCK_FLAG})"? ?[:=] ?["']?(?:${NO})|(?:allowed|whitelisted)"? ?[:=] ?["']?(?:${YES}))(?![\w.]| [a-z]+\b(?![:=]))`;
 const ALLOWED_BEFORE = [
+  new RegExp(`${NOT_BLOCKED}[^{}<>]*$`, 'i'),
   new RegExp(
     String.raw`(?:${ALLOW}|\b(?:allow\s+from|except|ignoreip|set_real_ip_from|require\s+ip)\b\t*)[^\t]*$`,
     'i',
@@ -32,25 +40,19 @@ const ALLOWED_BEFORE = [
   // A negation, pf's `pass`, and the commands that delete an iptables rule or an ipset member.
   /!\s*(?:-s\s+|--source\s+|[=^(]{1,3}\s?)?$|^\s*(?:pass|(?:ipset\s+)?del)\s|tables\s+-D\s/,
 ];
-// iptables, nftables, Postfix, the zero of nginx's `geo`, and IIS.
+// A field, iptables, nftables, Postfix, the zero of nginx's `geo`, and IIS.
 const ALLOWED_AFTER = [
+  new RegExp(`^[^#{}<>]*${NOT_BLOCKED}`, 'i'),
   /^[^#]*(?:-j\s+(?:ACCEPT|RETURN)|\saccept\W*$)|^\s+(?:OK\s*$|0;)/,
   new RegExp(String.raw`^[^\w#]+${ALLOW}\W*\t$|^[^#}>]*${ALLOW}\W{1,3}true`, 'i'),
 ];
 const ALLOWED_IN_CELL = new RegExp(String.raw`[\t:][^\w\t]*${ALLOW}[^\w\t]*\t`, 'i');
 // In eMule's format, a range with a level above 127 is let through.
 const ALLOWING_LEVEL = /^\t(?:12[89]|1[3-9]\d|2[0-5]\d)\t\D/;
-const HEADING = /^[^\t]{1,80}[:[{]$|^\[[\w -]+\]$|^[\]}]/;
-const NAMES_ALLOWED = new RegExp(ALLOW, 'i');
 
 const NAMES_SOURCE = /(?:\s-s|--source|saddr|\b(?:src|source|client)(?:[._]?ip)?|"ip(?:_?address)?")\W*$/i;
 const DENIES = /\b(?:deny(?:\s+from)?|block(?:ed|list)?|blacklist)\W*$/i;
 const NEARBY = 200;
-
-/** Whether a line such as `whitelist:` puts the lines below it among the allowed, or undefined if it is no heading. */
-export function opensAllowedSection(text: string): boolean | undefined {
-  return HEADING.test(text.trim()) && !COMMENT.test(text) ? NAMES_ALLOWED.test(text) : undefined;
-}
 
 function groupsOf(text: string): Group[] {
   const groups: Group[] = [];

@@ -3,8 +3,9 @@ import { parseBlockValue, type BlockValue, type ImportSkipCode } from '@clickwei
 import { ApiError } from '../../../core/http/problem';
 import { flatMapInTurns } from '../in-turns';
 import { spanOf, valuesOf } from '../spans';
+import { allowingColumns, markAllowedSections, opensAllowedSection } from './allowed-rows';
 import { layoutOf, type ColumnChoice, type ListRow } from './columns';
-import { COMMENT, opensAllowedSection, readEntries, type Entry } from './meaning';
+import { COMMENT, readEntries, type Entry } from './meaning';
 import { MAX_ROWS, readRows, textOf, type Row } from './rows';
 
 /** Something that a line asks to block, or why it blocks nothing. `text` is as the file has it. */
@@ -36,14 +37,11 @@ function valuesIn({ value, last, skip }: Entry): Listed['found'][] {
 }
 
 function readListRows(file: string): Promise<ListRow[]> {
-  let [isInAllowedSection, isInComment] = [false, false];
+  let isInComment = false;
   return flatMapInTurns(readRows(file), ({ line, cells }) => {
     const text = (isInComment ? '# ' : '') + textOf(cells);
     isInComment = (isInComment || /^\s*(\/\*|<!--)/.test(text)) && !/\*\/|-->/.test(text);
-    const entries = readEntries(text);
-    if (entries.length === 0) isInAllowedSection = opensAllowedSection(text) ?? isInAllowedSection;
-    if (isInAllowedSection) for (const entry of entries) entry.skip ??= 'allow_rule';
-    return [{ line, text, entries }];
+    return [{ line, text, entries: readEntries(text) }];
   });
 }
 
@@ -65,13 +63,17 @@ function headerAmong(above: Row[], first: Row, column: number): Row | undefined 
 /** Everything that a list, a table or a server's rules ask to block, and every other address or bad line in them. */
 export async function readList(file: string, choice: ColumnChoice = {}): Promise<Listed[]> {
   const rows = await readListRows(file);
+  await markAllowedSections(rows);
   const isData = ({ skip }: Entry): boolean => !skip || skip === 'allow_rule';
   const first = rows.find(({ entries }) => entries.some(isData)) ?? rows.find(({ entries }) => entries.length > 0);
   if (!first) throw new ApiError('no_addresses', { detail: 'The file holds no IP address or range.' });
 
   const column = choice.column ? choice.column - 1 : (first.entries.find(isData)?.column ?? 0);
   const header = headerAmong(rows.slice(0, rows.indexOf(first)), first, column);
-  const layout = layoutOf(rows, header?.text.split('\t') ?? [], choice);
+  const names = header?.text.split('\t') ?? [];
+  const layout = layoutOf(rows, names, choice);
+  // A lone name is a section's heading, which a later one may end.
+  const markAllowed = allowingColumns(names.length > 1 ? names : []);
   // Among a server's rules, or in JSON, a line that begins with other words is some other setting.
   const directive = /^\W*[a-z]\D+/i.exec(first.text.split('\t')[column] ?? '')?.[0] ?? '';
 
@@ -88,7 +90,7 @@ export async function readList(file: string, choice: ColumnChoice = {}): Promise
 
   const unread: Listed[] = [];
   const entries = await flatMapInTurns(rows, (row) => {
-    const all = layout(row);
+    const all = markAllowed(row, layout(row));
     if (all.length === 0) unread.push(...readOtherRow(row));
     // A note often repeats its own row's address.
     const listed = new Set(all.filter(({ skip }) => !skip).map(({ value }) => value));
