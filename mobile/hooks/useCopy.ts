@@ -3,11 +3,13 @@ import { useToast } from '@/components/ui/OverlayProvider';
 import { useTranslation } from './useTranslation';
 
 /** Copies a text to the clipboard, and says whether that worked. */
-export function useCopy(): (text: string, doneMessage?: string) => Promise<void> {
+export function useCopy(): (text: string, doneMessage?: string) => Promise<boolean> {
   const { t } = useTranslation();
   const toast = useToast();
   return async (text, doneMessage = t('common.copied')) => {
-    if (await setStringAsync(text).catch(() => false)) toast(doneMessage);
+    const isCopied = await setStringAsync(text).catch(() => false);
+    if (isCopied) toast(doneMessage);
     else toast(t('common.copyFailed'), 'bad');
+    return isCopied;
   };
 }

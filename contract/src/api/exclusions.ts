@@ -48,7 +48,26 @@ export const AddressCheck = Type.Object({
 });
 export type AddressCheck = Static<typeof AddressCheck>;
 
+export const PasteListName = Type.Enum(['addresses', 'placements']);
+export type PasteListName = Static<typeof PasteListName>;
+
+export const PasteList = Type.Object({
+  lines: Type.Array(Type.String(), { description: 'The most important first' }),
+  leftOut: Type.Integer({ description: "How many more did not fit Google's limit" }),
+});
+export type PasteList = Static<typeof PasteList>;
+
 export const exclusionRoutes = {
+  getPasteList: route({
+    method: 'get',
+    path: '/exclusions/paste-list',
+    summary: "The blocked addresses or the excluded placements, as Google Ads' own form takes them. Changes nothing",
+    access: 'user',
+    needs: 'viewer',
+    domainFrom: 'query',
+    query: Type.Object({ domainId: Id, list: PasteListName }),
+    response: PasteList,
+  }),
   listExclusions: route({
     method: 'get',
     path: '/exclusions',

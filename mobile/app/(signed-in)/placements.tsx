@@ -2,6 +2,8 @@ import { PLACEMENT_FILTERS, type PlacementSort } from '@clickweir/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
+import { SuffixRow } from '@/components/connect/SuffixRow';
+import { CopyForGoogle } from '@/components/exclusions/CopyForGoogle';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { SelectLink } from '@/components/layout/SelectLink';
@@ -52,6 +54,9 @@ export default function PlacementsScreen(): ReactNode {
   const header = (
     <>
       <RangeChips />
+      <CopyForGoogle list="placements">
+        <SuffixRow hint={t('placements.suffixHint')} />
+      </CopyForGoogle>
       <RowGroup footer={t('placements.performanceMax')}>
         <SwitchRow label={t('placements.auto.label')} hint={t('placements.auto.hint')} {...autoExclude} />
       </RowGroup>

@@ -1,10 +1,10 @@
-import { GOOGLE_URL_SUFFIX, type AdConnection } from '@clickweir/contract';
+import type { AdConnection } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useTranslation } from '@/hooks/useTranslation';
 import { needsMending } from './connection-look';
 import { PlatformCard } from './PlatformCard';
-import { TagsRow } from './TagsRow';
+import { SuffixRow } from './SuffixRow';
 import { useAccountCheck } from './useAccountCheck';
 
 const lacksSuffix = ({ warnings }: AdConnection): boolean => warnings.includes('url_suffix_missing');
@@ -26,15 +26,10 @@ export function GoogleCard({ domainId }: { domainId: string }): ReactNode {
         // Any other trouble puts its own button at the top of the card.
         const isOnlyTrouble = isMissing && connection.status === 'connected' && !needsMending(connection);
         return [
-          <TagsRow
+          <SuffixRow
             key="suffix"
-            tags={GOOGLE_URL_SUFFIX}
             tone={isMissing ? 'waiting' : 'accent'}
-            label={t('connect.suffix.label')}
             hint={t(isMissing ? 'connect.suffix.missing' : 'connect.suffix.found')}
-            explanation={t('connect.suffix.explanation')}
-            caution={t('connect.suffix.caution')}
-            copyLabel={t('connect.suffix.copy')}
           />,
           isOnlyTrouble && <SuffixCheckRow key="check" connection={connection} />,
         ];

@@ -2,6 +2,7 @@ import type { Placement, PlacementExclusion } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MENDED_BY_CONNECTING, SYNC_TONES } from '@/components/blocks/block-look';
+import { useGoogleStage } from '@/components/connect/useGoogleStage';
 import { openLedger } from '@/components/ledger/address';
 import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
@@ -41,6 +42,8 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
   const { number, money } = useFormat();
   const nameOf = usePlacementName();
   const { value, kind, name, suspicion, exclusion, excluded, excludable } = placement;
+  const stage = useGoogleStage();
+  const whyUnconfirmed = stage === 'none' || stage === 'unfinished' ? 'notConnected' : 'unconfirmed';
 
   const closeAnd = (then: () => unknown) => (): void => {
     onClose();
@@ -79,7 +82,7 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
         <>
           <Notice tone="waiting" title={t('placements.why.title')} message={whySuspect(suspicion, t)} />
           <Text variant="small">
-            {t(suspicion.confirmed ? 'placements.report.confirmed' : 'placements.report.unconfirmed', {
+            {t(`placements.report.${suspicion.confirmed ? 'confirmed' : whyUnconfirmed}`, {
               clicks: suspicion.clicks,
               reported: suspicion.reportedClicks,
             })}

@@ -177,8 +177,16 @@ it.each([
   `${A} blocked=false\n${B} blocked=true`,
   `[{"ip":"${A}","blocked":false},{"ip":"${B}","blocked":true}]`,
   `[{"isBlocked":false,"ip":"${A}"},{"isBlocked":true,"ip":"${B}"}]`,
-  JSON.stringify([A, B].map((ip) => ({ ip, blocked: ip === B })), null, 2),
-  JSON.stringify([A, B].map((ip) => ({ allowed: ip === A, ip })), null, 2),
+  JSON.stringify(
+    [A, B].map((ip) => ({ ip, blocked: ip === B })),
+    null,
+    2,
+  ),
+  JSON.stringify(
+    [A, B].map((ip) => ({ allowed: ip === A, ip })),
+    null,
+    2,
+  ),
   `- ip: ${A}\n  enabled: no\n- ip: ${B}\n  enabled: yes`,
 ])('lets the first address through and blocks the second in %j', async (file) => {
   expect(await found(file)).toEqual(['allow_rule', B]);

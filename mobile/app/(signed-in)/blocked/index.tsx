@@ -9,6 +9,7 @@ import { SelectionButtons } from '@/components/blocks/SelectionButtons';
 import { SlotMeter } from '@/components/blocks/SlotMeter';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
 import { ListLinks } from '@/components/check/ListLinks';
+import { CopyForGoogle } from '@/components/exclusions/CopyForGoogle';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
@@ -91,6 +92,7 @@ export default function BlockedScreen(): ReactNode {
         header={
           <>
             <SlotMeter />
+            <CopyForGoogle list="addresses" />
             <SearchField label={t('blocks.search')} {...field} />
             <Chips label={t('ui.filter')} options={filters} value={filter} onChange={setFilter} />
             {outside && query.items.length > 0 && <OutsideNotice {...outside} />}

@@ -1,5 +1,6 @@
 import type { Module } from '../../core/module';
 import { googleCommands } from './check';
+import { pasteListHandler } from './exclusions/paste-list';
 import { slotsHandler } from './exclusions/slots';
 import { syncExclusions } from './exclusions/sync';
 import { googleMetricsService } from './metrics';
@@ -10,7 +11,7 @@ import { retractionHandlers } from './retractions/routes';
 import { wholeListHandlers } from './whole-list/routes';
 
 export const googleModule: Module = {
-  handlers: [slotsHandler, ...wholeListHandlers, ...retractionHandlers],
+  handlers: [slotsHandler, pasteListHandler, ...wholeListHandlers, ...retractionHandlers],
   jobs: [syncExclusions, scheduleGoogleReports, refreshGoogleReports, retractConversions, deleteOldGoogleUsage],
   subscriptions: [retractWhenLabelled],
   services: [googleMetricsService],

@@ -23,6 +23,10 @@ export class AccountAllowlist {
     const domainId = (await connections(db).findAll({ where: onAccount, raw: true, transaction }))
       .filter(({ fault }) => fault !== 'account_unreachable')
       .map((connection) => connection.domainId);
+    return AccountAllowlist.ofDomains(db, domainId, transaction);
+  }
+
+  static async ofDomains(db: Sequelize, domainId: string[], transaction?: Transaction): Promise<AccountAllowlist> {
     const where = { domainId, kind: { [Op.ne]: 'device' } };
     return new AccountAllowlist(await allowlistEntries(db).findAll({ where, raw: true, transaction }));
   }

@@ -54,6 +54,8 @@ export const PARKED_ELSEWHERE = `${OF_WORKING} and domain_id is distinct from $o
   and sync_state = 'pending' and sync_reason = 'no_slots'`;
 export const ALLOWLISTED = "sync_state = 'pending' and sync_reason = 'allowlisted'";
 
+type SelectedBlock = Omit<DemandingBlock, 'entries'> & Pick<BlockRow, 'kind'>;
+
 const SELECT = `select domain_id as "domainId", id, kind, value, source, import_id is not null as imported,
     sync_state as "syncState", sync_reason as "syncReason", sync_attempts as "syncAttempts",
     platform_ref as "platformRef", confirmed, last_offence_at as "lastOffenceAt", created_at as "createdAt",
@@ -83,7 +85,7 @@ export async function loadDemand(deps: Dependencies, link: Link, transaction?: T
   const onAccount = await domainsOnAccount(db, customerId, transaction);
   const autoBlocking = await domains(db).count({ where: { id: onAccount.domainIds, autoBlock: true }, transaction });
   const recorded = map(records, 'value');
-  const rows = await select<Omit<DemandingBlock, 'entries'> & Pick<BlockRow, 'kind'>>(
+  const rows = await select<SelectedBlock>(
     db,
     `(${SELECT} and sync_state = 'synced' and kind <> 'device')
      union (${SELECT} and ${OF_WORKING} and value = any($recorded))
@@ -117,5 +119,28 @@ export async function loadDemand(deps: Dependencies, link: Link, transaction?: T
     released,
     orphans: recorded.filter((value) => !wantedEntries.has(value)),
     hasMore: released.length >= PER_PASS || dueAuto.length >= PER_PASS,
+  };
+}
+
+/** The blocks in force that a domain would send to an account of its own, and how many more a flood has left behind them. */
+export async function loadOwnBlocks(
+  { db, clock }: Dependencies,
+  domainId: string,
+): Promise<{ blocks: DemandingBlock[]; notLoaded: number }> {
+  const inForce = "kind <> 'device' and sync_state <> 'removing' and (expires_at <= $now) is not true";
+  const newest = `order by created_at desc limit ${PER_PASS}`;
+  const bind = { domainIds: [domainId], ownDomainId: domainId, now: clock.now() };
+  const [allowlist, rows, [all]] = await Promise.all([
+    AccountAllowlist.ofDomains(db, [domainId]),
+    select<SelectedBlock>(
+      db,
+      `(${SELECT} and ${inForce} and source = 'manual') union all (${SELECT} and ${inForce} and source = 'auto' ${newest})`,
+      bind,
+    ),
+    select<{ count: number }>(db, `select count(*) from blocks where domain_id = $ownDomainId and ${inForce}`, bind),
+  ]);
+  return {
+    blocks: rows.map((row) => ({ ...row, entries: allowlist.entriesFor(row) })),
+    notLoaded: Math.max(0, (all?.count ?? 0) - rows.length),
   };
 }
