@@ -33,6 +33,7 @@ import { teamSchema } from './32-team';
 import { storedSumsSchema } from './33-stored-sums';
 import { webhooksAndAlertMailSchema } from './34-webhooks-and-alert-mail';
 import { smallerVisitorsSchema } from './35-smaller-visitors';
+import { setUpOnceSchema } from './36-set-up-once';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -71,4 +72,5 @@ export const migrations: Record<string, string> = {
   '33-stored-sums': storedSumsSchema,
   '34-webhooks-and-alert-mail': webhooksAndAlertMailSchema,
   '35-smaller-visitors': smallerVisitorsSchema,
+  '36-set-up-once': setUpOnceSchema,
 };

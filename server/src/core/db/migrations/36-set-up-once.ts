@@ -1,0 +1,3 @@
+export const setUpOnceSchema = `
+select 1;
+`;
