@@ -13,7 +13,15 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: NAVY,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSLocalNetworkUsageDescription: 'Clickweir needs this to reach a server on your own network.',
+    },
+  },
   android: {
     package: APP_ID,
     googleServicesFile: process.env.CLICKWEIR_GOOGLE_SERVICES_FILE,
@@ -30,11 +38,25 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', themeColor: NAVY, favicon: './assets/favicon.png' },
-  locales: { 'pt-BR': { ios: { NSFaceIDUsageDescription: 'O Clickweir usa o Face ID para desbloquear o app.' } } },
+  locales: {
+    'pt-BR': {
+      ios: {
+        NSFaceIDUsageDescription: 'O Clickweir usa o Face ID para desbloquear o app.',
+        NSLocalNetworkUsageDescription: 'O Clickweir precisa disto para acessar um servidor na sua rede.',
+      },
+    },
+  },
   plugins: [
     ['expo-router', { sitemap: false }],
-    // An app built with the iOS 27 SDK does not launch without the scene life cycle, which Expo SDK 57 leaves off.
-    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-build-properties',
+      {
+        // An app built with the iOS 27 SDK does not launch without the scene life cycle, which Expo SDK 57 leaves off.
+        ios: { enableSceneSupport: true },
+        // Android cannot allow plain HTTP for a local network alone, so `parseServerAddress` refuses it for any other.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
     'expo-web-browser',
     ['expo-localization', { supportedLocales: ['en', 'pt-BR'] }],
     ['expo-local-authentication', { faceIDPermission: 'Clickweir uses Face ID to unlock the app.' }],

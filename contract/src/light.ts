@@ -7,3 +7,8 @@ export { allows, MEMBER_ROLES } from './rules/roles';
 
 /** The Android channel that the app creates and the server sends to. */
 export const PUSH_CHANNEL = 'alerts';
+
+/** The app's screen on which a server is chosen. */
+export const SERVER_PAGE = '/server';
+/** Names the chosen server to the one that serves the web app, for the page's content policy. */
+export const SERVER_COOKIE = 'clickweir-server';

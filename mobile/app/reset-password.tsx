@@ -4,11 +4,11 @@ import { AuthScreen } from '@/components/auth/AuthScreen';
 import { NewPasswordField } from '@/components/auth/fields';
 import { LeaveLink } from '@/components/auth/LeaveLink';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { LinkOfServer } from '@/components/server/LinkOfServer';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Where a mailed reset link leads. */
-export default function ResetPasswordScreen(): ReactNode {
+function NewPasswordForm(): ReactNode {
   const { t } = useTranslation();
   const { token } = useLocalSearchParams<{ token?: string }>();
   const { control, submit } = useSignInForm('resetPassword', { token, password: '' }, () => router.replace('/'));
@@ -19,5 +19,14 @@ export default function ResetPasswordScreen(): ReactNode {
       <SubmitButton control={control} label={t('auth.reset.submit')} onPress={submit} />
       <LeaveLink askAgainAt="/forgot-password" />
     </AuthScreen>
+  );
+}
+
+/** Where a mailed reset link leads. */
+export default function ResetPasswordScreen(): ReactNode {
+  return (
+    <LinkOfServer>
+      <NewPasswordForm />
+    </LinkOfServer>
   );
 }

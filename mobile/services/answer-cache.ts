@@ -43,6 +43,10 @@ export function cacheAnswer(userId: string, readKey: string, answer: CachedAnswe
 }
 
 /** Does not go by the index, which can miss an answer when two tabs rewrite it at once. */
-export function clearAnswerCache(): Promise<void> {
-  return inTurn(() => removeStoredGroup(INDEX).then(() => removeStored(INDEX)));
+export function clearAnswerCache(userId: string): Promise<void> {
+  return inTurn(async () => {
+    await removeStoredGroup(`${INDEX}.${userId}`);
+    const ofOthers = (await readIndex()).filter(([key]) => !key.startsWith(keyOf(userId, '')));
+    await (ofOthers.length > 0 ? writeStored(INDEX, ofOthers) : removeStored(INDEX));
+  });
 }

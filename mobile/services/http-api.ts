@@ -39,6 +39,8 @@ export function httpApi(serverUrl: string): Api {
           headers,
           body: bodyType === 'application/json' ? JSON.stringify(body) : (body as string | ArrayBuffer | undefined),
           signal,
+          // A redirect could take a password to another host, or out of HTTPS.
+          redirect: 'error',
         });
         return response.ok && isFile ? { ok: true, data: response } : outcomeOf(response.status, await response.text());
       } catch {

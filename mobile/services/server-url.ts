@@ -1,8 +1,9 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { serverChoice } from './server-choice';
 
-/** The server's origin, from app config. */
-export function serverUrl(): string {
+/** The origin of the server in the app's configuration. */
+export function defaultServerUrl(): string {
   const { extra, hostUri } = Constants.expoConfig ?? {};
   const configured: unknown = extra?.apiUrl;
   if (typeof configured !== 'string' || !configured) {
@@ -16,3 +17,9 @@ export function serverUrl(): string {
   }
   return url.origin;
 }
+
+/** The origin of the server in use. */
+export const serverUrl = (): string => serverChoice.current() ?? defaultServerUrl();
+
+/** Plain HTTP stays in sight, and so does an encoded name, which could otherwise pass for another. */
+export const nameOfServer = (origin: string): string => origin.replace('https://', '');

@@ -5,14 +5,14 @@ import { Platform } from 'react-native';
 // A backup that is restored to another phone must not carry the sign-in with it.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-interface TokenStore {
+export interface TokenStore {
   read: () => Promise<string | null>;
   write: (token: string) => Promise<void>;
   remove: () => Promise<void>;
 }
 
 /** The keychain on a phone. A browser has none, so there it is the page's own storage. */
-function secureValue(key: string): TokenStore {
+export function tokenStore(key: string): TokenStore {
   if (Platform.OS === 'web') {
     return {
       read: () => AsyncStorage.getItem(key),
@@ -26,8 +26,3 @@ function secureValue(key: string): TokenStore {
     remove: () => SecureStore.deleteItemAsync(key, OPTIONS),
   };
 }
-
-export const tokenStore = secureValue('clickweir.token');
-
-/** Tokens that were signed out here and that the server has yet to end, separated by spaces. */
-export const signedOutTokenStore = secureValue('clickweir.signed-out-tokens');

@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import type { SagaGenerator } from 'typed-redux-saga';
 import type { Api } from '@/services/api';
+import { serverStorage, type ServerStorage } from '@/services/server-storage';
 import { runApp } from './session/saga';
 import { rootReducer, type RootState } from './state';
 
@@ -12,7 +13,8 @@ export interface AppStore extends Store<RootState> {
   start(): () => void;
 }
 
-export function createStore(api: Api): AppStore {
+/** A store lives for one server: it calls no other, and reads nothing that was stored for another. */
+export function createStore(api: Api, storage: ServerStorage = serverStorage(null)): AppStore {
   const sagas = createSagaMiddleware({ context: { api } });
   return {
     ...configureStore({
@@ -25,7 +27,7 @@ export function createStore(api: Api): AppStore {
     }),
     run: (saga) => sagas.run(saga).toPromise(),
     start() {
-      const task = sagas.run(runApp);
+      const task = sagas.run(runApp, storage);
       return () => task.cancel();
     },
   };

@@ -48,7 +48,7 @@ export const Notification = Type.Object({
 export type Notification = Static<typeof Notification>;
 
 /** The `data` of a push. */
-export const PushData = Type.Object({ notificationId: Id, ...target });
+export const PushData = Type.Object({ notificationId: Id, userId: Type.Optional(Id), ...target });
 export type PushData = Static<typeof PushData>;
 
 export const PushRefusal = Type.Object({

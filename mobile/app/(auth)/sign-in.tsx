@@ -13,6 +13,7 @@ import { useQuery } from '@/hooks/useQuery';
 import { useSignInForm } from '@/hooks/useSignInForm';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LANGUAGE_NAMES } from '@/i18n';
+import { serverChoice } from '@/services/server-choice';
 import { useAppSelector } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferences';
 
@@ -46,6 +47,7 @@ export default function SignInScreen(): ReactNode {
         />
       </Inline>
       {maySignUp && <TextLink label={t('auth.signIn.create')} onPress={goTo('/sign-up')} />}
+      <TextLink label={t('server.useAnother')} onPress={serverChoice.openScreen} />
     </AuthScreen>
   );
 }

@@ -11,7 +11,10 @@ export function PushTaps(): null {
   const open = useOpenNotification();
 
   const openOnce = useEffectEvent((push: PushData) => {
-    if (store.getState().preferences.lastOpenedPush === push.notificationId) return;
+    const { session, preferences } = store.getState();
+    // A server that could not be told of a sign-out, or of the move to another server, goes on sending.
+    const isAnothers = push.userId !== undefined && push.userId !== session.user?.id;
+    if (isAnothers || preferences.lastOpenedPush === push.notificationId) return;
     store.dispatch(preferencesChanged({ lastOpenedPush: push.notificationId }));
     open(push);
   });

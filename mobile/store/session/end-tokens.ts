@@ -1,6 +1,6 @@
 import { call, delay, fork, race, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 import { isAnswerLost } from '@/services/api';
-import { signedOutTokenStore } from '@/services/token-store';
+import type { TokenStore } from '@/services/token-store';
 import { callInTime } from '../call-api';
 import { isWakeUp } from '../device';
 import { signedIn, tokenSignedOut } from './slice';
@@ -16,7 +16,7 @@ function* logOut(token: string): SagaGenerator<void> {
 }
 
 /** Tells the server of each sign-out, across restarts if need be. Until it knows, the token works and pushes come. */
-export function* endSignedOutTokens(): SagaGenerator<void> {
+export function* endSignedOutTokens(signedOutTokenStore: TokenStore): SagaGenerator<void> {
   const stored = yield* call(() => signedOutTokenStore.read().catch(() => null));
   const tokens = new Set(stored?.split(' '));
 

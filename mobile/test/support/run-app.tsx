@@ -1,7 +1,7 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppRoot } from '@/components/frame/AppRoot';
-import { createStore } from '@/store';
+import { ServerRoot } from '@/components/frame/ServerRoot';
 import { MemoryApi, PASSWORD } from './memory-api';
 import { phone } from './phone';
 import { pass } from './run-store';
@@ -21,13 +21,15 @@ export const press = (name: string | RegExp, role = 'button') =>
 export function runApp() {
   const app = {
     api: null,
+    /** By origin. */
+    otherServers: {},
     records: null,
     path: null,
     close: null,
     async launch(initialUrl = '/') {
-      const store = createStore(app.api);
+      const apiAt = (origin) => app.otherServers[origin] ?? app.api;
       const running = renderRouter(
-        { appDir: './app', overrides: { _layout: () => <AppRoot store={store} /> } },
+        { appDir: './app', overrides: { _layout: () => <ServerRoot apiAt={apiAt} /> } },
         { initialUrl },
       );
       Object.assign(app, { path: () => running.getPathname(), close: running.unmount });
@@ -48,6 +50,8 @@ export function runApp() {
 
   beforeEach(async () => {
     await phone.reset();
+    Constants.expoConfig.extra = { apiUrl: 'https://clickweir.example' };
+    app.otherServers = {};
     app.api = new MemoryApi();
     app.records = app.api.addUser('owner@shop.example');
   });

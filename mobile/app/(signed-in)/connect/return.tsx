@@ -5,6 +5,7 @@ import { originOf } from '@/components/connect/origin';
 import { pickerAddress } from '@/components/connect/picker-address';
 import { goBack } from '@/components/layout/go-back';
 import { Screen } from '@/components/layout/Screen';
+import { LinkOfServer } from '@/components/server/LinkOfServer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useToast } from '@/components/ui/OverlayProvider';
@@ -14,8 +15,8 @@ import { useDomains } from '@/hooks/useDomains';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
-/** Where a consent ends. It redeems the claim, and goes on to the picker unless an account is chosen already. */
-export default function ConsentReturnScreen(): ReactNode {
+/** Redeems the claim, and goes on to the picker unless an account is chosen already. */
+function ClaimRedemption(): ReactNode {
   const { t, errorText } = useTranslation();
   const toast = useToast();
   const { activate } = useDomains();
@@ -60,5 +61,15 @@ export default function ConsentReturnScreen(): ReactNode {
     <Screen title={t('connect.title')} back={origin}>
       {content()}
     </Screen>
+  );
+}
+
+/** Where a consent ends. */
+export default function ConsentReturnScreen(): ReactNode {
+  const { server } = useLocalSearchParams();
+  return (
+    <LinkOfServer origin={server?.toString()}>
+      <ClaimRedemption />
+    </LinkOfServer>
   );
 }

@@ -35,7 +35,7 @@ export const sendPush: Job<{ notificationId: string; tokenHash?: string }> = {
     if (!notification || notification.read || !user?.pushEnabled) return;
 
     const { kind, domainId, targetId, details } = notification;
-    const data: PushData = { notificationId, kind, domainId, targetId, day: details.day };
+    const data: PushData = { notificationId, userId: user.id, kind, domainId, targetId, day: details.day };
     const content = { ...wordNotification(notification, user.locale), badge: await countUnread(db, user.id), data };
     // A repeated run leaves out the phones that an earlier one reached.
     const reached = map(await tickets(db).findAll({ where: { notificationId } }), 'tokenHash');

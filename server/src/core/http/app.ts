@@ -1,30 +1,12 @@
 import compression from 'compression';
 import express, { type Express, type Router } from 'express';
-import helmet from 'helmet';
 import type { Dependencies } from '../dependencies';
 import type { Running } from '../module';
 import { hasRole } from '../settings';
 import { probes } from './probes';
 import { answerErrors, ApiError } from './problem';
+import { securityHeaders } from './security-headers';
 import { webApp } from './web-app';
-
-const securityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: {
-      defaultSrc: ["'self'"],
-      // react-native-web writes its style sheets at run time.
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      imgSrc: ["'self'", 'data:'],
-      objectSrc: ["'none'"],
-      baseUri: ["'none'"],
-      formAction: ["'self'"],
-      frameAncestors: ["'none'"],
-    },
-  },
-  // Any opener policy cuts the consent pop-up off from the app when it comes back from the provider.
-  crossOriginOpenerPolicy: false,
-});
 
 export function createApp(deps: Dependencies, api: Router, services: Running[]): Express {
   const middleware = services.flatMap((service) => service.middleware ?? []);

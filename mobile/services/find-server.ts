@@ -1,0 +1,46 @@
+import { parseServerAddress, pathOf, type ServerAddressFault } from '@clickweir/contract';
+import { Platform } from 'react-native';
+import { isAnswerTo } from './answer-checks';
+import { parseJson } from './json';
+
+export interface FoundServer {
+  /** Where the server is, or the address that the fault is about. */
+  origin: string;
+  fault?: ServerAddressFault | 'noAnswer' | 'notClickweir' | 'redirected' | 'mixedContent';
+}
+
+const TIMEOUT_MS = 8000;
+
+const isMixedContent = (origin: string): boolean =>
+  Platform.OS === 'web' && window.location.protocol === 'https:' && origin.startsWith('http:');
+
+/** Asks the question that Sign in asks first. It carries no token. */
+async function ask(origin: string, signal: AbortSignal): Promise<FoundServer> {
+  try {
+    const response = await fetch(`${origin}/api${pathOf('getSignInOptions')}`, { signal, credentials: 'omit' });
+    if (!response.ok || !isAnswerTo('getSignInOptions', parseJson(await response.text()))) {
+      return { origin, fault: response.status >= 500 ? 'noAnswer' : 'notClickweir' };
+    }
+    // A redirect can lead to any host, or out of HTTPS, so the user has to name that address.
+    return response.redirected ? { origin: new URL(response.url).origin, fault: 'redirected' } : { origin };
+  } catch {
+    return { origin, fault: isMixedContent(origin) ? 'mixedContent' : 'noAnswer' };
+  }
+}
+
+/** Looks for a Clickweir server at an address as someone typed it. */
+export async function findServer(typed: string): Promise<FoundServer> {
+  const address = parseServerAddress(typed);
+  if ('fault' in address) return { origin: typed, ...address };
+
+  const aborter = new AbortController();
+  const timer = setTimeout(() => aborter.abort(), TIMEOUT_MS);
+  let found: FoundServer = { origin: typed, fault: 'noAnswer' };
+  for (const answer of address.origins.map((origin) => ask(origin, aborter.signal))) {
+    found = await answer;
+    if (!found.fault) break;
+  }
+  clearTimeout(timer);
+  aborter.abort();
+  return found;
+}

@@ -1,0 +1,33 @@
+import { SERVER_PAGE } from '@clickweir/contract/light';
+import { router } from 'expo-router';
+import type { ServerChoice } from './server-choice-type';
+import { readStored, writeStored } from './storage';
+
+const KEY = 'server';
+
+let chosen: string | null | undefined;
+let onChange: (() => void) | undefined;
+
+function takeUp(origin: string | null = null): void {
+  chosen = origin;
+  onChange?.();
+}
+
+export const serverChoice: ServerChoice = {
+  current: () => chosen,
+  subscribe(listener) {
+    onChange = listener;
+    void readStored<string | null>(KEY).then(takeUp);
+    return () => {
+      chosen = onChange = undefined;
+    };
+  },
+  async choose(origin, from) {
+    if (!(await writeStored(KEY, origin))) return false;
+    if (from === 'start') router.dismissTo('/');
+    takeUp(origin);
+    return true;
+  },
+  openScreen: () => router.push(SERVER_PAGE),
+  closeScreen: (parent) => router.dismissTo(parent),
+};
