@@ -1,7 +1,7 @@
 /** The server's floors, lowest first. Each lists its folders, which may import only those before them. */
 const FLOORS = {
   core: ['db', 'mail', 'jobs', 'http'],
-  accounts: ['users', 'domains', 'notifications', 'keys', 'team', 'api'],
+  accounts: ['users', 'activity', 'domains', 'notifications', 'keys', 'team', 'api'],
   protection: [
     'network',
     'scoring',

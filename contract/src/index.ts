@@ -1,4 +1,5 @@
 export * from './api/accounts';
+export * from './api/activity';
 export * from './api/allowlist';
 export * from './api/api-keys';
 export * from './api/block-values';

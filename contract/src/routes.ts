@@ -1,5 +1,6 @@
 import type { Static, TSchema } from 'typebox';
 import { accountRoutes } from './api/accounts';
+import { activityRoutes } from './api/activity';
 import { allowlistRoutes } from './api/allowlist';
 import { apiKeyRoutes } from './api/api-keys';
 import { blockRoutes } from './api/blocks';
@@ -27,6 +28,7 @@ import { fillPath } from './route';
 export const routes = {
   ...accountRoutes,
   ...domainRoutes,
+  ...activityRoutes,
   ...memberRoutes,
   ...apiKeyRoutes,
   ...healthRoutes,

@@ -12,7 +12,7 @@ const PLACES = [
   { name: 'check', icon: 'search', path: '/check' },
 ] as const;
 
-/** The ways to the domains, the ad accounts, the two lists and the check of an address. */
+/** The ways to the domains, the ad accounts, the two lists, the check of an address and the activity. */
 export function ManageGroup(): ReactNode {
   const { t } = useTranslation();
   const count = useDomains().domains.length;
@@ -33,6 +33,12 @@ export function ManageGroup(): ReactNode {
           onPress={() => router.push(path)}
         />
       ))}
+      <SettingsRow
+        icon="clock"
+        label={t('activity.title')}
+        hint={t('activity.hint')}
+        onPress={() => router.push('/activity')}
+      />
     </RowGroup>
   );
 }

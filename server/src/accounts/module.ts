@@ -1,4 +1,6 @@
 import type { Module } from '../core/module';
+import { forgetClosedAccount } from './activity/forget';
+import { activityHandler } from './activity/routes';
 import { deleteDomain, deleteDomainsOfClosedAccount } from './domains/deletion';
 import { domainHandlers } from './domains/routes';
 import { apiKeyHandlers } from './keys/routes';
@@ -15,11 +17,12 @@ export const accountsModule: Module = {
     ...authHandlers,
     ...profileHandlers,
     ...domainHandlers,
+    activityHandler,
     ...apiKeyHandlers,
     ...notificationHandlers,
     ...pushHandlers,
   ],
   jobs: [sendChallengeMail, deleteDomain, sendPush, checkPushReceipts],
-  subscriptions: [deleteDomainsOfClosedAccount],
+  subscriptions: [deleteDomainsOfClosedAccount, forgetClosedAccount],
   commands: accountCommands,
 };

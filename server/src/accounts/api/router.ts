@@ -9,6 +9,7 @@ import { describeApi } from '../../core/http/openapi';
 import { ApiError } from '../../core/http/problem';
 import { validator } from '../../core/http/validate';
 import type { Handler } from '../../core/module';
+import { recordingDownload } from '../activity/downloads';
 import type { Actor } from '../users/actor';
 import { authenticate, authorize, type NamedIds } from './access';
 import { limitHeavyCalls } from './heavy-calls';
@@ -54,7 +55,7 @@ function serve(deps: Dependencies, handler: Handler): RequestHandler {
     if (first) return first.body;
     const domain = await authorize(deps, actor, route, input);
     const work = (): unknown => handler.run(deps, { ...call, domain } as never);
-    if (!key) return work();
+    if (!key) return recordingDownload(deps, route, { ...call, actor, domain }, work);
     return answerOnce(
       deps,
       { userId: actor.account.id, key, domainId: domain?.id ?? null },

@@ -2,8 +2,10 @@ import { canonicalTimeZone, MAX_DOMAINS, mergeChoice, type RouteBody } from '@cl
 import { Transaction, UniqueConstraintError } from 'sequelize';
 import { pageOfList } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
+import { recordActivity } from '../activity/record';
 import { handle } from '../handler';
 import { mayAddDomains, withAccountLock } from '../users/model';
+import { changesToDomain } from './changed-settings';
 import { beginDomainDeletion, domainCleanupOf } from './deletion';
 import { domainChanged } from './events';
 import { bareHostname } from './hostname';
@@ -40,7 +42,8 @@ export const domainHandlers = [
     return { ...page, items: page.items.map((row) => presentDomain(settings, row)) };
   }),
 
-  handle('createDomain', ({ db, clock, settings }, { user, body }) => {
+  handle('createDomain', (deps, { actor, user, body }) => {
+    const { db, clock, settings } = deps;
     const { timeZone = 'UTC', ...names } = cleaned(body);
     if (!mayAddDomains(settings, user)) throw new ApiError('invited_only');
     const { id: userId, email: ownerEmail, plan } = user;
@@ -51,13 +54,19 @@ export const domainHandlers = [
       const domain = await domains(db)
         .create({ ...names, userId, timeZone, reportTimeZone: timeZone, createdAt: clock.now() }, { transaction })
         .catch(refuseDuplicate);
+      await recordActivity(
+        deps,
+        actor,
+        { domainId: domain.id, action: 'domain.created', target: domain.hostname },
+        transaction,
+      );
       return presentDomain(settings, { ...domain.get(), role: 'owner', plan, ownerEmail });
     });
   }),
 
   handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
 
-  handle('updateDomain', (deps, { domain, body }) => {
+  handle('updateDomain', (deps, { actor, domain, body }) => {
     const { rules, previousCountries: previous, ...changes } = cleaned(body);
     return deps.db.transaction(async (transaction) => {
       const thisDomain = { where: { id: domain.id }, transaction };
@@ -69,6 +78,7 @@ export const domainHandlers = [
       await domains(deps.db)
         .update({ ...changes, rules: newRules, ...(moved && { verified: false, lastLogAt: null }) }, thisDomain)
         .catch(refuseDuplicate);
+      await recordActivity(deps, actor, changesToDomain(saved, { ...changes, rules: newRules }), transaction);
       await domainChanged.publish(deps, { ...changes, id: domain.id }, transaction);
       const changed = await domains(deps.db).findOne({ ...thisDomain, raw: true, rejectOnEmpty: true });
       return presentDomain(deps.settings, { ...domain, ...changed });
@@ -81,7 +91,9 @@ export const domainHandlers = [
     await deps.db.transaction((transaction) => beginDomainDeletion(deps, domain.id, transaction));
   }),
 
-  handle('renewServerKey', async (deps, { domain }) => ({ serverKey: await renewServerKey(deps, domain) })),
+  handle('renewServerKey', async (deps, { actor, domain }) => ({
+    serverKey: await renewServerKey(deps, actor, domain),
+  })),
 
   handle('verifyDomain', (_deps, { domain }) => ({ verified: domain.verified })),
 ];

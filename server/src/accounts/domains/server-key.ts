@@ -2,6 +2,8 @@ import { LRUCache } from 'lru-cache';
 import { SECOND } from '../../core/clock';
 import { perServer, type Dependencies } from '../../core/dependencies';
 import { hashToken, randomToken } from '../../core/secrets';
+import { recordActivity } from '../activity/record';
+import type { Actor } from '../users/actor';
 import { domains, type DomainRow } from './model';
 
 const PREFIX = 'cw_server_';
@@ -31,10 +33,13 @@ export async function isServerKeyOfSite(deps: Dependencies, key: string, siteKey
 }
 
 /** Replaces the domain's key. Only its hash is stored, so nobody can read it again. */
-export async function renewServerKey(deps: Dependencies, { id, siteKey }: DomainRow): Promise<string> {
+export async function renewServerKey(deps: Dependencies, actor: Actor, { id, siteKey }: DomainRow): Promise<string> {
   const key = PREFIX + randomToken();
   const renewed = { serverKeyHash: hashToken(key), serverKeyCreatedAt: deps.clock.now() };
-  await domains(deps.db).update(renewed, { where: { id } });
+  await deps.db.transaction(async (transaction) => {
+    await domains(deps.db).update(renewed, { where: { id }, transaction });
+    await recordActivity(deps, actor, { domainId: id, action: 'serverKey.renewed' }, transaction);
+  });
   recentHashesOf(deps).delete(siteKey);
   return key;
 }

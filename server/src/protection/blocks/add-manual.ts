@@ -5,7 +5,7 @@ import type { DomainRow } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { addressDataOf } from '../network/directory';
 import { isProxyAddress } from '../network/proxies';
-import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
+import { FRESH_TRIES, recordDone, saveBlocks, type LockedDomain } from './change-blocks';
 import { blocksAdded } from './events';
 import { flatMapInTurns } from './in-turns';
 import { allowlistEntries, blocks, type AllowlistRow, type BlockRow } from './model';
@@ -100,10 +100,19 @@ export function blocksMadeBy(outcomes: Outcome[]): BlockRow[] {
   return withBlock.filter(({ result }) => result !== 'duplicate').map(({ block }) => block);
 }
 
+async function recordOutcomes(deps: Dependencies, locked: LockedDomain, outcomes: Outcome[]): Promise<void> {
+  const made = blocksMadeBy(outcomes);
+  if (made[0]?.importId) return recordDone(deps, locked, 'block.imported', made);
+  for (const result of ['added', 'madePermanent'] as const) {
+    await recordDone(deps, locked, `block.${result}`, blocksMadeBy(outcomes.filter((each) => each.result === result)));
+  }
+}
+
 /** Carries out what `planManualBlocks` gave under the same lock. */
 export async function saveManualBlocks(deps: Dependencies, locked: LockedDomain, outcomes: Outcome[]): Promise<void> {
   const { domain, transaction } = locked;
   await saveBlocks(deps, locked, blocksMadeBy(outcomes));
+  await recordOutcomes(deps, locked, outcomes);
   const count = outcomes.filter((outcome) => outcome.result === 'added' && outcome.block.kind !== 'device').length;
   if (count > 0) await blocksAdded.publish(deps, [{ domainId: domain.id, at: deps.clock.now(), count }], transaction);
 }

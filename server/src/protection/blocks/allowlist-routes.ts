@@ -3,7 +3,7 @@ import { handle } from '../../accounts/handler';
 import { clientAddress } from '../../core/http/client-address';
 import { pageByCreation } from '../../core/http/paging';
 import { allow } from './allow';
-import { changeBlocks } from './change-blocks';
+import { changeBlocks, recordDone } from './change-blocks';
 import { allowlistEntries, presentAllowlistEntry } from './model';
 import { readValue } from './values';
 
@@ -15,13 +15,22 @@ export const allowlistHandlers = [
     return { ...page, items: page.items.map(presentAllowlistEntry) };
   }),
 
-  handle('createAllowlistEntry', async (deps, { domain, body }) =>
-    presentAllowlistEntry((await allow(deps, domain.id, readValue(body), body)).entry),
+  handle('createAllowlistEntry', async (deps, { body, ...changer }) =>
+    presentAllowlistEntry((await allow(deps, changer, readValue(body), body)).entry),
   ),
 
-  handle('deleteAllowlistEntry', async (deps, { domain, params }) => {
+  handle('deleteAllowlistEntry', async (deps, { actor, domain, params }) => {
     const where = { domainId: domain.id, id: params.id };
-    await changeBlocks(deps, domain.id, ({ transaction }) => allowlistEntries(deps.db).destroy({ where, transaction }));
+    await changeBlocks(deps, { actor, domain }, async (locked) => {
+      const { transaction } = locked;
+      await recordDone(
+        deps,
+        locked,
+        'allowlist.removed',
+        await allowlistEntries(deps.db).findAll({ where, transaction }),
+      );
+      await allowlistEntries(deps.db).destroy({ where, transaction });
+    });
   }),
 
   handle('getMyAddress', (deps, { request }): BlockValue => {

@@ -23,9 +23,9 @@ function readAddresses(addresses: string[]): { values: BlockValue[]; refused: Ad
 }
 
 export const bulkHandlers = [
-  handle('blockAddresses', (deps, { domain, body }) => {
+  handle('blockAddresses', (deps, { actor, domain, body }) => {
     const { values, refused } = readAddresses(body.addresses);
-    return changeBlocks(deps, domain.id, async (locked) => {
+    return changeBlocks(deps, { actor, domain }, async (locked) => {
       const outcomes = await planManualBlocks(deps, locked, values, { adoptAuto: true, note: body.note });
       const made = blocksMadeBy(outcomes);
       const waiting = await countWaiting(deps, domain.id, made, locked.transaction);
@@ -39,13 +39,13 @@ export const bulkHandlers = [
     });
   }),
 
-  handle('allowAddresses', async (deps, { domain, body }) => {
+  handle('allowAddresses', async (deps, { actor, domain, body }) => {
     const { values, refused } = readAddresses(body.addresses);
     let added = 0;
     // One at a time, so that the domain's hits get the lock in between.
     for (const value of values) {
       try {
-        if ((await allow(deps, domain.id, value)).isNew) added += 1;
+        if ((await allow(deps, { actor, domain }, value)).isNew) added += 1;
       } catch (error) {
         const code = ALLOWLIST_REFUSALS.find((refusal) => error instanceof ApiError && error.problem.code === refusal);
         if (!code) throw error;

@@ -1,13 +1,23 @@
+import type { ActivityAction } from '@clickweir/contract';
 import { chunk } from 'lodash-es';
 import { Op, type Transaction, type WhereOptions } from 'sequelize';
+import { changeOfAll, changesOfEach, type Subject } from '../../accounts/activity/changes';
+import { recordActivity } from '../../accounts/activity/record';
 import { lockDomain, type DomainRow } from '../../accounts/domains/model';
+import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { blocks, type BlockRow } from './model';
 import { requestSync } from './request-sync';
 
+/** Who changes which domain. A route's call is one. */
+export interface Changer {
+  actor: Actor;
+  domain: { id: string };
+}
+
 /** A domain whose lock this transaction holds. */
-export interface LockedDomain {
+export interface LockedDomain extends Changer {
   domain: DomainRow;
   transaction: Transaction;
 }
@@ -37,16 +47,27 @@ export async function saveBlocks({ db }: Dependencies, { transaction }: LockedDo
   }
 }
 
+/** Puts into the domain's activity that this was done to these blocks or entries. */
+export async function recordDone(
+  deps: Dependencies,
+  { actor, domain, transaction }: LockedDomain,
+  action: ActivityAction,
+  values: Subject[],
+): Promise<void> {
+  const entriesOf = action === 'block.imported' || action === 'block.importUndone' ? changeOfAll : changesOfEach;
+  await recordActivity(deps, actor, entriesOf(domain.id, action, values), transaction);
+}
+
 /** Changes a domain's blocks under its lock, and has the platforms follow. */
 export function changeBlocks<Result>(
   deps: Dependencies,
-  domainId: string,
+  { actor, domain: { id: domainId } }: Changer,
   change: (locked: LockedDomain) => Promise<Result>,
 ): Promise<Result> {
   return deps.db.transaction(async (transaction) => {
     const domain = await lockDomain(deps.db, domainId, transaction);
     if (!domain) throw new ApiError('not_found');
-    const result = await change({ domain, transaction });
+    const result = await change({ actor, domain, transaction });
     await requestSync(deps, [domainId], transaction);
     return result;
   });

@@ -1,4 +1,5 @@
 import type { BlockValue } from '@clickweir/contract';
+import { isMatch } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
@@ -6,7 +7,7 @@ import { pageByCreation } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
 import type { Handler } from '../../core/module';
 import { planManualBlocks, saveManualBlocks, type ManualOptions } from './add-manual';
-import { changeBlocks, findLiveBlocks, FRESH_TRIES, LEAVING, type LockedDomain } from './change-blocks';
+import { changeBlocks, findLiveBlocks, FRESH_TRIES, LEAVING, recordDone, type LockedDomain } from './change-blocks';
 import { blocks, presentAllowlistEntry, presentBlock, type BlockRow } from './model';
 import { matching } from './search';
 import { unblock } from './unblock';
@@ -56,8 +57,8 @@ function handleBlock(
   name: 'makeBlockPermanent' | 'retryBlock' | 'deleteBlock',
   change: (deps: Dependencies, locked: LockedDomain, block: BlockRow) => Promise<BlockRow>,
 ): Handler {
-  return handle(name, (deps, { domain, params: { id } }) =>
-    changeBlocks(deps, domain.id, async (locked) => {
+  return handle(name, (deps, { actor, domain, params: { id } }) =>
+    changeBlocks(deps, { actor, domain }, async (locked) => {
       const block = await requireBlock(deps, domain.id, id, locked.transaction);
       return presentBlock(await change(deps, locked, block));
     }),
@@ -74,17 +75,21 @@ export const blockHandlers = [
 
   handle('getBlock', async (deps, { domain, params }) => presentBlock(await requireBlock(deps, domain.id, params.id))),
 
-  handle('createBlock', (deps, { domain, body }) => {
+  handle('createBlock', (deps, { actor, domain, body }) => {
     const value = readValue(body);
-    return changeBlocks(deps, domain.id, async (locked) =>
+    return changeBlocks(deps, { actor, domain }, async (locked) =>
       presentBlock(await blockByHand(deps, locked, value, { adoptAuto: false, note: body.note })),
     );
   }),
 
-  handle('updateBlock', (deps, { domain: { id: domainId }, params: { id }, body }) =>
-    changeBlocks(deps, domainId, async ({ transaction }) => {
-      await blocks(deps.db).update({ note: body.note?.trim() || null }, { where: { domainId, id }, transaction });
-      return presentBlock(await requireBlock(deps, domainId, id, transaction));
+  handle('updateBlock', (deps, { actor, domain, params: { id }, body }) =>
+    changeBlocks(deps, { actor, domain }, async (locked) => {
+      const { transaction } = locked;
+      const block = await requireBlock(deps, domain.id, id, transaction);
+      const note = body.note?.trim() || null;
+      await blocks(deps.db).update({ note }, { where: { domainId: domain.id, id }, transaction });
+      if (note !== block.note) await recordDone(deps, locked, 'block.noteChanged', [block]);
+      return presentBlock({ ...block, note });
     }),
   ),
 
@@ -93,9 +98,11 @@ export const blockHandlers = [
     return blockByHand(deps, locked, { kind: block.kind, value: block.value }, { adoptAuto: true });
   }),
 
-  handleBlock('retryBlock', async ({ db }, { transaction }, block) => {
+  handleBlock('retryBlock', async (deps, locked, block) => {
+    const { transaction } = locked;
     const again = { ...FRESH_TRIES, syncState: block.syncState === 'failed' ? 'pending' : block.syncState } as const;
-    await blocks(db).update(again, { where: { domainId: block.domainId, id: block.id }, transaction });
+    await blocks(deps.db).update(again, { where: { domainId: block.domainId, id: block.id }, transaction });
+    if (!isMatch(block, again)) await recordDone(deps, locked, 'block.retried', [block]);
     return { ...block, ...again };
   }),
 
@@ -104,8 +111,8 @@ export const blockHandlers = [
     return { ...block, ...LEAVING };
   }),
 
-  handle('removeBlocks', (deps, { domain, body }) =>
-    changeBlocks(deps, domain.id, async (locked) => {
+  handle('removeBlocks', (deps, { actor, domain, body }) =>
+    changeBlocks(deps, { actor, domain }, async (locked) => {
       const chosen = await findLiveBlocks(deps, locked, { id: body.ids });
       await unblock(deps, locked, chosen);
       return { removing: chosen.length };

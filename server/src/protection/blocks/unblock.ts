@@ -1,7 +1,7 @@
-import { map, partition } from 'lodash-es';
+import { map, partition, reject } from 'lodash-es';
 import type { Dependencies } from '../../core/dependencies';
 import { forgive } from './auto/forgive';
-import { LEAVING, type LockedDomain } from './change-blocks';
+import { LEAVING, recordDone, type LockedDomain } from './change-blocks';
 import { blocks, type BlockRow } from './model';
 
 /** Marks the blocks as `removing`. The sync deletes each once it is off the platform. */
@@ -15,6 +15,7 @@ export async function startRemoval({ db }: Dependencies, locked: LockedDomain, l
 /** Removes blocks that the user holds to be wrong, and forgives the clicks behind them. */
 export async function unblock(deps: Dependencies, locked: LockedDomain, leaving: BlockRow[]): Promise<void> {
   await startRemoval(deps, locked, leaving);
+  await recordDone(deps, locked, 'block.removed', reject(leaving, { syncState: 'removing' }));
   // Manual blocks are forgiven too: one may have begun as an auto block, whose clicks would bring it back.
   const offenders = leaving.filter(({ lastOffenceAt }) => lastOffenceAt);
   if (offenders.length > 0) await forgive(deps, locked, offenders);

@@ -1,5 +1,8 @@
-import type { RouteResponse } from '@clickweir/contract';
+import { parseBlockValue, type RouteResponse } from '@clickweir/contract';
 import { differenceBy, partition, uniqBy } from 'lodash-es';
+import { changesOfEach, type Change } from '../../../accounts/activity/changes';
+import { recordActivity } from '../../../accounts/activity/record';
+import type { Actor } from '../../../accounts/users/actor';
 import type { Dependencies } from '../../../core/dependencies';
 import { ApiError } from '../../../core/http/problem';
 import { changeBlocks, findLiveBlocks } from '../../../protection/blocks/change-blocks';
@@ -29,7 +32,15 @@ async function forgetForeign(deps: Dependencies, link: Link, entries: Entry[]): 
   await requestAudit(deps, link);
 }
 
-export async function removeEntry(deps: Dependencies, link: Link, id: string): Promise<void> {
+function removalOf({ connection }: Link, entries: Entry[]): Change[] {
+  const subjects = entries.map(({ value }) => {
+    const parsed = parseBlockValue('ip', value);
+    return { value, network: 'value' in parsed ? parsed.value : null };
+  });
+  return changesOfEach(connection.domainId, 'exclusion.removed', subjects);
+}
+
+export async function removeEntry(deps: Dependencies, actor: Actor, link: Link, id: string): Promise<void> {
   const entry = (await readWholeList(deps, link)).find((listed) => listed.id === id);
   if (!entry) throw new ApiError('not_found');
   if (entry.neededBy === 'otherDomain') {
@@ -37,14 +48,16 @@ export async function removeEntry(deps: Dependencies, link: Link, id: string): P
   }
 
   await removeAtGoogle(deps, link, [entry]);
-  await changeBlocks(deps, link.connection.domainId, async (locked) => {
+  await changeBlocks(deps, { actor, domain: { id: link.connection.domainId } }, async (locked) => {
     await unblock(deps, locked, await findLiveBlocks(deps, locked, { id: entry.blockIds }));
+    await recordActivity(deps, actor, removalOf(link, [entry]), locked.transaction);
   });
   await forgetForeign(deps, link, [entry]);
 }
 
 export async function removeForeignEntries(
   deps: Dependencies,
+  actor: Actor,
   link: Link,
 ): Promise<RouteResponse<'removeForeignExclusions'>> {
   const { customerId } = link;
@@ -55,6 +68,7 @@ export async function removeForeignEntries(
   const kept = uniqBy(differenceBy(foreign, ours, 'value'), 'value').filter(({ neededBy }) => neededBy);
   const unneeded = differenceBy(foreign, kept, 'id');
   const removed = await removeAtGoogle(deps, link, unneeded);
+  await deps.db.transaction((transaction) => recordActivity(deps, actor, removalOf(link, removed), transaction));
 
   const adopted = kept.map(({ value, resourceName }) => ({
     customerId,

@@ -70,11 +70,11 @@ export const wholeListHandlers = [
 
   checkAddressHandler,
 
-  handle('deleteExclusion', (deps, { domain, params }) =>
-    changeList(deps, domain.id, (link) => removeEntry(deps, link, params.id)),
+  handle('deleteExclusion', (deps, { actor, domain, params }) =>
+    changeList(deps, domain.id, (link) => removeEntry(deps, actor, link, params.id)),
   ),
 
-  handle('removeForeignExclusions', (deps, { domain }) =>
-    changeList(deps, domain.id, (link) => removeForeignEntries(deps, link)),
+  handle('removeForeignExclusions', (deps, { actor, domain }) =>
+    changeList(deps, domain.id, (link) => removeForeignEntries(deps, actor, link)),
   ),
 ];

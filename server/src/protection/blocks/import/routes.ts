@@ -5,7 +5,7 @@ import { col } from 'sequelize';
 import { handle } from '../../../accounts/handler';
 import type { Dependencies } from '../../../core/dependencies';
 import { blocksMadeBy, planManualBlocks, saveManualBlocks, type Outcome } from '../add-manual';
-import { changeBlocks, findLiveBlocks, type LockedDomain } from '../change-blocks';
+import { changeBlocks, findLiveBlocks, recordDone, type LockedDomain } from '../change-blocks';
 import { flatMapInTurns } from '../in-turns';
 import { allowlistEntries, blocks } from '../model';
 import { countWaiting } from '../request-sync';
@@ -46,7 +46,7 @@ async function reportOn(list: Listed[], outcomes: Outcome[]): Promise<Omit<Impor
 }
 
 export const importHandlers = [
-  handle('importBlocks', async (deps, { domain, query, body }) => {
+  handle('importBlocks', async (deps, { actor, domain, query, body }) => {
     const list = await leaveOutAllowed(deps, domain.id, await readList(body, query));
     const values = map(list, 'found').filter((found): found is BlockValue => typeof found !== 'string');
     const importId = query.dryRun ? null : randomUUID();
@@ -57,19 +57,20 @@ export const importHandlers = [
       if (locked) await saveManualBlocks(deps, locked, outcomes);
       return { outcomes, waiting };
     }
-    const { outcomes, waiting } = await (query.dryRun ? addValues() : changeBlocks(deps, domain.id, addValues));
+    const { outcomes, waiting } = await (query.dryRun ? addValues() : changeBlocks(deps, { actor, domain }, addValues));
     const report = await reportOn(list, outcomes);
     return { ...report, importId: report.added > 0 ? importId : null, waiting };
   }),
 
-  handle('undoImport', (deps, { domain, body: { importId } }) =>
-    changeBlocks(deps, domain.id, async (locked) => {
+  handle('undoImport', (deps, { actor, domain, body: { importId } }) =>
+    changeBlocks(deps, { actor, domain }, async (locked) => {
       const [wereAuto, added] = partition(await findLiveBlocks(deps, locked, { importId }), 'autoExpiresAt');
       await blocks(deps.db).update(
         { source: 'auto', expiresAt: col('auto_expires_at'), importId: null, autoExpiresAt: null },
         { where: { domainId: domain.id, id: map(wereAuto, 'id') }, transaction: locked.transaction },
       );
       await startRemoval(deps, locked, added);
+      await recordDone(deps, locked, 'block.importUndone', [...added, ...wereAuto]);
       return { removing: added.length };
     }),
   ),
