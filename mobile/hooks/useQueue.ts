@@ -3,9 +3,10 @@ import {
   MAX_BLOCKS_REMOVED,
   parseBlockValue,
   type Block,
+  type Lead,
   type LeadLabel,
-  type RouteInput,
   type RouteBody,
+  type RouteInput,
 } from '@clickweir/contract';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
@@ -15,39 +16,41 @@ import { useAppStore } from '@/store/hooks';
 import { queueAndWait, queueChange, type QueueResult } from '@/store/queue/saga';
 import type { BulkRoute } from '@/store/queue/slice';
 
+type NamedBlock = Pick<Block, 'id' | 'value' | 'domainId'>;
+
 export interface QueuedActions {
   /** A refusal that comes while the caller waits is the caller's to show. */
   block: (block: RouteBody<'createBlock'>) => Promise<QueueResult>;
   /** Blocks or allows many addresses. It gives the result of each call that this takes. */
   addAddresses: (name: BulkRoute, body: RouteBody<BulkRoute>) => Promise<QueueResult[]>;
-  unblock: (block: Pick<Block, 'id' | 'value'>) => void;
-  writeNote: (block: Pick<Block, 'id' | 'value'>, note: string) => void;
+  unblock: (block: NamedBlock) => void;
+  writeNote: (block: NamedBlock, note: string) => void;
   /** The blocks are one domain's. */
   unblockMany: (blocks: Block[]) => void;
-  labelLead: (id: string, label: LeadLabel) => void;
+  labelLead: (lead: Pick<Lead, 'id' | 'domainId'>, label: LeadLabel) => void;
   labelConversion: (input: RouteInput<'labelConversion'>) => void;
   readNotification: (id: string) => void;
   updateProfile: (changes: RouteBody<'updateMe'>) => void;
 }
 
 function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
-  const unblock: QueuedActions['unblock'] = ({ id, value }) => {
-    dispatch(queueChange({ name: 'deleteBlock', input: { params: { id } } }, value));
+  const unblock: QueuedActions['unblock'] = ({ id, value, domainId }) => {
+    dispatch(queueChange({ name: 'deleteBlock', input: { params: { id } } }, value, domainId));
   };
   return {
     block(typed) {
       const parsed = parseBlockValue(typed.kind, typed.value);
       const body = 'fault' in parsed ? typed : { ...typed, ...parsed };
-      return run(() => queueAndWait({ name: 'createBlock', input: { body } }, body.value));
+      return run(() => queueAndWait({ name: 'createBlock', input: { body } }, body.value, body.domainId));
     },
     addAddresses(name, body) {
       const send = (addresses: string[]): Promise<QueueResult> =>
-        run(() => queueAndWait({ name, input: { body: { ...body, addresses } } }, addresses.join(', ')));
+        run(() => queueAndWait({ name, input: { body: { ...body, addresses } } }, addresses.join(', '), body.domainId));
       return Promise.all(chunk(body.addresses, MAX_ADDRESSES_ADDED).map(send));
     },
     unblock,
-    writeNote({ id, value }, note) {
-      dispatch(queueChange({ name: 'updateBlock', input: { params: { id }, body: { note } } }, value));
+    writeNote({ id, value, domainId }, note) {
+      dispatch(queueChange({ name: 'updateBlock', input: { params: { id }, body: { note } } }, value, domainId));
     },
     unblockMany(blocks) {
       // A block that is still in the queue has no id on the server yet, which only a single unblock waits for.
@@ -58,14 +61,14 @@ function queuedActions({ run, dispatch, getState }: AppStore): QueuedActions {
         stored.map(({ id }) => id),
         MAX_BLOCKS_REMOVED,
       )) {
-        dispatch(queueChange({ name: 'removeBlocks', input: { body: { domainId, ids } } }));
+        dispatch(queueChange({ name: 'removeBlocks', input: { body: { domainId, ids } } }, undefined, domainId));
       }
     },
-    labelLead(id, label) {
-      dispatch(queueChange({ name: 'labelLead', input: { params: { id }, body: { label } } }));
+    labelLead({ id, domainId }, label) {
+      dispatch(queueChange({ name: 'labelLead', input: { params: { id }, body: { label } } }, undefined, domainId));
     },
     labelConversion(input) {
-      dispatch(queueChange({ name: 'labelConversion', input }));
+      dispatch(queueChange({ name: 'labelConversion', input }, undefined, input.query.domainId));
     },
     readNotification(id) {
       // Each waiting one lowers the badge, so the same one must not wait twice.

@@ -6,7 +6,7 @@ import { useConfirmAccountSwitch } from './useConfirmAccountSwitch';
 import { useRouteForm, type RouteForm, type ValuesOf } from './useRouteForm';
 
 /** A form whose answer is a session. */
-export function useSignInForm<Name extends 'login' | 'redeemLink' | 'resetPassword'>(
+export function useSignInForm<Name extends 'login' | 'redeemLink' | 'resetPassword' | 'joinByInvitation'>(
   name: Name,
   defaultValues: ValuesOf<Name>,
   onSignedIn?: () => void,

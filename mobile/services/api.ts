@@ -2,7 +2,7 @@ import type { Problem, ProblemCode, RouteInput, RouteName } from '@clickweir/con
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
 export interface Failure {
-  code: ProblemCode | 'offline' | 'timeout' | 'bad_answer' | 'not_saved' | 'not_public';
+  code: ProblemCode | 'offline' | 'timeout' | 'bad_answer' | 'not_saved' | 'not_public' | 'access_ended';
   /** The server's own account of a refusal. */
   problem?: Problem;
 }

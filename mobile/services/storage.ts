@@ -39,9 +39,10 @@ export async function readStoredGroup<Value>(group: string): Promise<Value[] | u
   }
 }
 
-export async function removeStoredGroup(group: string): Promise<void> {
-  const fullKeys = await fullKeysOf(group).catch(() => []);
-  await removeStored(...fullKeys.map((fullKey) => fullKey.slice(PREFIX.length)));
+/** `isKept` gets what follows the group's name in each key. */
+export async function removeStoredGroup(group: string, isKept?: (name: string) => boolean): Promise<void> {
+  const keys = (await fullKeysOf(group).catch(() => [])).map((fullKey) => fullKey.slice(PREFIX.length));
+  await removeStored(...keys.filter((key) => !isKept?.(key.slice(group.length + 1))));
 }
 
 /** Reports each time that another tab of the browser changes the group. */

@@ -10,6 +10,7 @@ import {
   type Outcome,
   type Upload,
 } from '@/services/api';
+import { domainsAsked, mayMeanLostAccess } from './access/refresh-domains';
 import { reachChanged } from './device';
 import { read } from './effects';
 import { tokenRefused } from './session/slice';
@@ -51,5 +52,6 @@ export function* callApi<Name extends RouteName>(
   if (outcome.ok)
     return isAnswerTo(request.name, outcome.data) ? { ok: true, data: outcome.data } : failed('bad_answer');
   if (outcome.error.code === 'unauthorized' && token) yield* put(tokenRefused(token));
+  if (mayMeanLostAccess(outcome.error) && request.name !== 'listDomains') yield* put(domainsAsked);
   return outcome;
 }

@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { accessSlice } from './access/slice';
 import { deviceSlice } from './device';
 import { preferencesSlice } from './preferences';
 import { pushSlice } from './push/slice';
@@ -7,6 +8,7 @@ import { readsSlice } from './reads/slice';
 import { sessionSlice } from './session/slice';
 
 export const rootReducer = combineSlices(
+  accessSlice,
   deviceSlice,
   preferencesSlice,
   pushSlice,

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 import { AppLock } from '@/components/frame/AppLock';
 import { behindDomainGate } from '@/components/frame/DomainGate';
+import { LostDomainExit } from '@/components/frame/LostDomainExit';
 import { useStackOptions } from '@/components/frame/navigation';
 import { PushTaps } from '@/components/frame/PushTaps';
 import { RailFrame } from '@/components/frame/RailFrame';
@@ -26,6 +27,7 @@ export default function SignedInLayout(): ReactNode {
         <Stack screenOptions={options} screenLayout={behindDomainGate} />
       </RailFrame>
       <PushTaps />
+      <LostDomainExit />
       <Refusals />
       <AppLock />
     </Fragment>

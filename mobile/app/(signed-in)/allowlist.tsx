@@ -7,6 +7,7 @@ import { StillRemoving } from '@/components/blocks/StillRemoving';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
+import { AskOwner } from '@/components/team/AskOwner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,6 +18,7 @@ import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -27,6 +29,7 @@ export default function AllowlistScreen(): ReactNode {
   const domainId = useActiveDomain().id;
   const query = usePagedQuery('listAllowlist', { query: { domainId } });
   const removal = useAnnouncedMutation('deleteAllowlistEntry');
+  const [mayAdd, mayRemove] = [useMay('createAllowlistEntry'), useMay('deleteAllowlistEntry')];
   const [adding, setAdding] = useState(false);
 
   async function remove({ id, value }: AllowlistEntry): Promise<void> {
@@ -44,7 +47,7 @@ export default function AllowlistScreen(): ReactNode {
       back="/blocked"
       domainSwitcher
       scroll={false}
-      footer={<Button label={t('allowlist.add')} onPress={() => setAdding(true)} />}
+      footer={mayAdd && <Button label={t('allowlist.add')} onPress={() => setAdding(true)} />}
     >
       <PagedList
         query={query}
@@ -53,7 +56,7 @@ export default function AllowlistScreen(): ReactNode {
             <Text color="secondary">{t('allowlist.intro')}</Text>
             <OutsideNotice filter="allowlisted" stored={false} />
             <StillRemoving domainId={domainId} entries={query.items} />
-            <AllowMyAddress domainId={domainId} entries={query.items} />
+            {mayAdd && <AllowMyAddress domainId={domainId} entries={query.items} />}
           </>
         }
         renderItem={(entry) => (
@@ -64,12 +67,14 @@ export default function AllowlistScreen(): ReactNode {
             title={entry.value}
             subtitle={joinFacts(entry.note, format.relative(entry.createdAt))}
             accessory={
-              <IconButton
-                bare
-                icon="trash"
-                label={t('allowlist.remove.label', { value: entry.value })}
-                onPress={() => void remove(entry)}
-              />
+              mayRemove && (
+                <IconButton
+                  bare
+                  icon="trash"
+                  label={t('allowlist.remove.label', { value: entry.value })}
+                  onPress={() => void remove(entry)}
+                />
+              )
             }
           />
         )}
@@ -79,7 +84,9 @@ export default function AllowlistScreen(): ReactNode {
             tone="good"
             title={t('allowlist.empty.title')}
             message={t('allowlist.empty.message')}
-          />
+          >
+            {!mayAdd && <AskOwner />}
+          </EmptyState>
         }
       />
       <AllowlistForm domainId={domainId} visible={adding} onClose={() => setAdding(false)} />

@@ -1,10 +1,12 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useConnectAction } from '@/components/connect/useConnectAction';
 import { ExclusionRow } from '@/components/exclusions/ExclusionRow';
 import { ForeignEntries } from '@/components/exclusions/ForeignEntries';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
+import { AskOwner } from '@/components/team/AskOwner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { Notice } from '@/components/ui/Notice';
@@ -25,6 +27,7 @@ export default function ExclusionsScreen(): ReactNode {
   const input = { query: { domainId, q, stored: q !== undefined } };
   const query = usePagedQuery('listExclusions', input, { everyMs: null });
   const { foreign = 0, checkedAt = null, outdated = false } = query.data ?? {};
+  const connect = useConnectAction(t('connect.title'));
   const when = format.relative(checkedAt);
 
   const header = (
@@ -50,8 +53,10 @@ export default function ExclusionsScreen(): ReactNode {
           tone="waiting"
           title={t('exclusions.unreadable')}
           message={errorText(query.error)}
-          action={{ label: t('connect.title'), onPress: () => router.push('/connect') }}
-        />
+          action={connect}
+        >
+          {!connect && <AskOwner />}
+        </EmptyState>
       ) : (
         <PagedList
           query={query}

@@ -4,9 +4,9 @@ import { FileRow } from '@/components/exports/FileRow';
 import { Screen } from '@/components/layout/Screen';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useUser } from '@/hooks/useUser';
 import { datesInFileName } from '@/store/dates';
 
 type Table = 'clicks' | 'keywords' | 'visitors' | 'blocks' | 'conversions' | 'leads';
@@ -14,7 +14,7 @@ type Table = 'clicks' | 'keywords' | 'visitors' | 'blocks' | 'conversions' | 'le
 export default function ExportsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useReportScope();
-  const hasLeads = planIncludes(useUser().plan, 'meta');
+  const hasLeads = planIncludes(useActiveDomain().plan, 'meta');
 
   function rowOf(table: Table): { label: string; hint: string; fileName: string } {
     const fileName = table === 'blocks' ? 'blocks.csv' : `${table}-${datesInFileName(query)}.csv`;

@@ -12,6 +12,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface Draft {
@@ -38,11 +39,15 @@ export default function RulesScreen(): ReactNode {
   // By domain, because a tapped push can switch the domain while this screen is open.
   const [drafts, setDrafts] = useState<Record<string, Draft>>({});
   const [isRehearsing, setIsRehearsing] = useState(false);
-  const rules = withDraft(domain.rules, drafts[domain.id]);
+  const mayChange = useMay('updateDomain');
+  const rules = withDraft(domain.rules, mayChange ? drafts[domain.id] : undefined);
   const hasChanges = !isEqual(rules, domain.rules);
-  const change = (changed: Partial<DomainRules>): void =>
-    setDrafts({ [domain.id]: draftOf(domain.rules, { ...rules, ...changed }) });
   useLeaveGuard(hasChanges);
+
+  function setterOf<Name extends keyof DomainRules>(name: Name): ((rule: DomainRules[Name]) => void) | undefined {
+    if (!mayChange) return undefined;
+    return (rule) => setDrafts({ [domain.id]: draftOf(domain.rules, { ...rules, [name]: rule }) });
+  }
 
   return (
     <Screen
@@ -50,18 +55,20 @@ export default function RulesScreen(): ReactNode {
       title={t('rules.title')}
       subtitle={domain.hostname}
       back="/settings"
-      footer={<Button label={t('rehearsal.open')} disabled={!hasChanges} onPress={() => setIsRehearsing(true)} />}
+      footer={
+        mayChange && <Button label={t('rehearsal.open')} disabled={!hasChanges} onPress={() => setIsRehearsing(true)} />
+      }
     >
       <Text color="secondary">{t('rules.lead')}</Text>
-      <ClickLimitRule limit={rules.clickLimit} onChange={(clickLimit) => change({ clickLimit })} />
-      <CountriesRule countries={rules.countries} onChange={(countries) => change({ countries })} />
+      <ClickLimitRule limit={rules.clickLimit} onChange={setterOf('clickLimit')} />
+      <CountriesRule countries={rules.countries} onChange={setterOf('countries')} />
       <RowGroup>
         <SwitchRow
           icon="eye-off"
           label={t('rules.vpn.label')}
           hint={t('rules.vpn.hint')}
           value={rules.vpnIsFake}
-          onChange={(vpnIsFake) => change({ vpnIsFake })}
+          onChange={setterOf('vpnIsFake')}
         />
       </RowGroup>
       {isRehearsing && (

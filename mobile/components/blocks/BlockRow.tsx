@@ -6,6 +6,7 @@ import { Pill } from '@/components/ui/Pill';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { KIND_ICONS, SYNC_TONES } from './block-look';
@@ -22,6 +23,7 @@ export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode
   const { t, locale } = useTranslation();
   const format = useFormat();
   const queue = useQueue();
+  const mayUnblock = useMay('deleteBlock', block.domainId);
   const { id, kind, value, source, reason, note, syncState, syncReason, createdAt, expiresAt } = block;
   const when = unbroken(format.relative(expiresAt ?? createdAt));
   const subtitle = joinFacts(t(`blocks.source.${source}`), expiresAt ? t('blocks.ends', { when }) : when);
@@ -30,7 +32,7 @@ export function BlockRow({ block, selected, onPress }: BlockRowProps): ReactNode
       itemId={id}
       icon="lock-open"
       label={t('blocks.unblock')}
-      enabled={syncState !== 'removing' && selected === undefined}
+      enabled={mayUnblock && syncState !== 'removing' && selected === undefined}
       onAction={() => queue.unblock(block)}
       onPress={onPress}
     >

@@ -2,6 +2,8 @@ import { reasonTitle, type Block } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
@@ -9,6 +11,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -35,9 +38,10 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
   const note = useNoteDraft(block);
   const { id, domainId, source, syncState, syncReason, visitorId, importId } = block;
   const failure = retry.error ?? keep.error;
-  const stands = syncState !== 'removing';
-  const canKeep = stands && source === 'auto';
-  const canUndoImport = stands && importId !== null;
+  const mayChange = useMay('updateBlock', domainId);
+  const canChange = mayChange && syncState !== 'removing';
+  const canKeep = canChange && source === 'auto';
+  const canUndoImport = canChange && importId !== null;
 
   function close(): void {
     note.save();
@@ -57,14 +61,16 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
     />
   );
   return (
-    <Sheet visible title={block.value} footer={stands && unblock} onClose={close}>
+    <Sheet visible title={block.value} footer={canChange && unblock} onClose={close}>
       {failure && <Notice tone="bad" message={errorText(failure)} />}
       <Notice tone={SYNC_TONES[syncState]} title={t(`blocks.state.${syncState}`)} message={t(explanationOf(block))} />
       {block.kind !== 'device' && <OutsideNotice value={block.value} onLeave={close} />}
       {MENDED_BY_CONNECTING.includes(block.syncReason) && (
-        <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
+        <May route="startGoogleConnection" otherwise={<AskOwner />}>
+          <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
+        </May>
       )}
-      {(syncState === 'failed' || syncReason === 'platform_error') && (
+      {mayChange && (syncState === 'failed' || syncReason === 'platform_error') && (
         <Button
           variant="secondary"
           icon="refresh-cw"
@@ -79,10 +85,11 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
           [t('blocks.reason'), block.reason && reasonTitle(block.reason, locale)],
           [t('blocks.addedAt'), format.dateTime(block.createdAt)],
           [t('blocks.endsAt'), block.expiresAt ? format.dateTime(block.expiresAt) : t('blocks.never')],
+          [t('blocks.note.label'), !mayChange && block.note],
         ]}
       />
-      {stands && <NoteField {...note.field} onSubmitEditing={note.save} />}
-      {stands && note.isChanged && (
+      {canChange && <NoteField {...note.field} onSubmitEditing={note.save} />}
+      {canChange && note.isChanged && (
         <Button compact variant="secondary" label={t('blocks.note.save')} onPress={note.save} />
       )}
       {(canKeep || canUndoImport || visitorId !== null) && (

@@ -2,6 +2,7 @@ import { MAX_CHOSEN_IDS, type RouteResponse } from '@clickweir/contract';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Inline } from '@/components/ui/Inline';
@@ -86,14 +87,15 @@ export function BulkActions({ selection: { chosen, end }, warning = '', file, to
       </Inline>
       <Inline wrap>
         {(['blockAddresses', 'allowAddresses'] as const).map((name) => (
-          <Button
-            key={name}
-            {...button}
-            variant={name === 'blockAddresses' ? 'danger' : 'secondary'}
-            label={t(`bulk.${name}.label`)}
-            loading={pending === name}
-            onPress={() => setAsked(name)}
-          />
+          <May key={name} route={name}>
+            <Button
+              {...button}
+              variant={name === 'blockAddresses' ? 'danger' : 'secondary'}
+              label={t(`bulk.${name}.label`)}
+              loading={pending === name}
+              onPress={() => setAsked(name)}
+            />
+          </May>
         ))}
         <Button {...button} variant="secondary" label={t('bulk.export')} loading={file.isPending} onPress={save} />
       </Inline>

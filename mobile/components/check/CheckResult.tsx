@@ -1,9 +1,10 @@
 import type { AddressCheck } from '@clickweir/contract';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { BlockRow } from '@/components/blocks/BlockRow';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
 import { useAllow } from '@/components/blocks/useAllow';
+import { useConnectAction } from '@/components/connect/useConnectAction';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
@@ -30,7 +31,7 @@ export function CheckResult({ domainId, check }: { domainId: string; check: Addr
   const { kind, value, verdict, exclusions, blocks, allowlistEntry, checkedAt, listProblem } = check;
   const opened = blocks.find(({ id }) => id === openedId);
   const when = format.relative(checkedAt);
-  const connect = { label: t('connect.title'), onPress: () => router.push('/connect') };
+  const connect = useConnectAction(t('connect.title'));
   return (
     <>
       <Notice
@@ -51,13 +52,15 @@ export function CheckResult({ domainId, check }: { domainId: string; check: Addr
           message={t('check.allowed', { value: allowlistEntry.value, when: format.dateTime(allowlistEntry.createdAt) })}
         />
       ) : (
-        <Button
-          variant={blocks.length > 0 || exclusions.some(({ neededBy }) => neededBy) ? 'primary' : 'secondary'}
-          icon="user-check"
-          label={t('check.allow')}
-          loading={allowing.isPending}
-          onPress={() => void allowing.run({ domainId, kind, value })}
-        />
+        <May route="createAllowlistEntry">
+          <Button
+            variant={blocks.length > 0 || exclusions.some(({ neededBy }) => neededBy) ? 'primary' : 'secondary'}
+            icon="user-check"
+            label={t('check.allow')}
+            loading={allowing.isPending}
+            onPress={() => void allowing.run({ domainId, kind, value })}
+          />
+        </May>
       )}
       {exclusions.length > 0 && (
         <Section title={t('check.onList')}>

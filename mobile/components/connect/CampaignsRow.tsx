@@ -5,21 +5,26 @@ import { PickerSheet } from '@/components/forms/PickerSheet';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const ALL = 'all';
 
 /** Which of the account's campaigns count for this domain, and how fresh their figures are. */
-export function CampaignsRow({ connection: { id, lastSyncAt } }: { connection: AdConnection }): ReactNode {
+export function CampaignsRow({ connection: { id, domainId, lastSyncAt } }: { connection: AdConnection }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data } = useQuery('getCampaignChoice', lastSyncAt ? { params: { id } } : null);
+  const mayChoose = useMay('chooseCampaigns', domainId);
+  const { data } = useQuery('getCampaignChoice', mayChoose && lastSyncAt ? { params: { id } } : null);
   const { run, isPending } = useAnnouncedMutation('chooseCampaigns');
   const [draft, setDraft] = useState<{ campaignIds: Choice; previousCampaignIds: Choice } | null>(null);
 
   const { campaigns = [], allCampaigns = true } = data ?? {};
   const saved = chosenCampaignIds({ campaigns, allCampaigns });
+  const chosen = saved
+    ? t('connect.campaigns.some', { chosen: saved.length, total: campaigns.length })
+    : t('connect.campaigns.all');
   const options = [
     { value: ALL, label: t('connect.campaigns.every') },
     ...campaigns.map(({ externalId, name }) => ({ value: externalId, label: name })),
@@ -43,11 +48,7 @@ export function CampaignsRow({ connection: { id, lastSyncAt } }: { connection: A
       <SettingsRow
         icon="megaphone"
         label={t('connect.campaigns.label')}
-        value={
-          saved
-            ? t('connect.campaigns.some', { chosen: saved.length, total: campaigns.length })
-            : t('connect.campaigns.all')
-        }
+        value={mayChoose ? chosen : undefined}
         hint={
           lastSyncAt
             ? t('connect.campaigns.updated', { when: format.relative(lastSyncAt) })

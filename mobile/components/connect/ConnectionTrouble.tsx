@@ -1,5 +1,7 @@
 import type { AdConnection } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useFormat } from '@/hooks/useFormat';
@@ -24,7 +26,9 @@ export function ConnectionTrouble({ connection, consent }: { connection: AdConne
           tone={stage === 'expired' ? 'bad' : 'waiting'}
           message={t(fault ? `connect.fault.${fault}` : `connect.${stage}`, { date: format.date(tokenExpiresAt) })}
         />
-        <Button label={t('connect.reconnect', named)} loading={consent.isPending} onPress={consent.ask} />
+        <May route="startGoogleConnection" otherwise={<AskOwner />}>
+          <Button label={t('connect.reconnect', named)} loading={consent.isPending} onPress={consent.ask} />
+        </May>
       </>
     );
   }
@@ -37,7 +41,9 @@ export function ConnectionTrouble({ connection, consent }: { connection: AdConne
         <Notice tone="waiting" title={t('connect.autoTagging.title')} message={t('connect.autoTagging.message')} />
       )}
       {needsMending(connection) && externalAccountId !== null && (
-        <Button compact variant="secondary" icon="refresh-cw" {...check} />
+        <May route="chooseAdAccount" otherwise={<AskOwner />}>
+          <Button compact variant="secondary" icon="refresh-cw" {...check} />
+        </May>
       )}
     </>
   );

@@ -1,5 +1,7 @@
 import type { Platform } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBubble } from '@/components/ui/IconBubble';
@@ -25,10 +27,10 @@ export function Invitation({ platform, isSetUp, consent }: InvitationProps): Rea
         <Text color="secondary">{t(`connect.${platform}.pitch`)}</Text>
       </RowContent>
       {isSetUp ? (
-        <>
+        <May route="startGoogleConnection" otherwise={<AskOwner />}>
           <Button label={t('ads.connect', named)} loading={consent.isPending} onPress={consent.ask} />
           <Text variant="small">{t(`connect.${platform}.signIn`)}</Text>
-        </>
+        </May>
       ) : (
         <Notice message={t('connect.notSetUp', named)} />
       )}

@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Loading, SkeletonCard } from '@/components/ui/Skeleton';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AccountRow } from './AccountRow';
@@ -34,6 +35,7 @@ interface PlatformCardProps {
 export function PlatformCard({ platform, domainId, notices, disconnecting, children }: PlatformCardProps): ReactNode {
   const { t } = useTranslation();
   const consent = useConsent(platform, domainId);
+  const [mayConnect, mayDisconnect] = [useMay('startGoogleConnection', domainId), useMay('disconnect', domainId)];
   const input = { query: { domainId } };
   const query = useQuery('listConnections', input);
   const connection = query.data?.items.find((item) => item.platform === platform);
@@ -56,7 +58,7 @@ export function PlatformCard({ platform, domainId, notices, disconnecting, child
           <AccountRow connection={connection} />
           {connection.externalAccountId !== null && <CampaignsRow connection={connection} />}
           {children?.(connection)}
-          {stage !== 'expired' && stage !== 'expiring' && (
+          {mayConnect && stage !== 'expired' && stage !== 'expiring' && (
             <SettingsRow
               icon="key-round"
               label={t('connect.signInAgain')}
@@ -65,7 +67,7 @@ export function PlatformCard({ platform, domainId, notices, disconnecting, child
               onPress={consent.ask}
             />
           )}
-          <DisconnectRow connection={connection} />
+          {mayDisconnect && <DisconnectRow connection={connection} />}
         </RowGroup>
       </>
     );

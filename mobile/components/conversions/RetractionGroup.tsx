@@ -8,6 +8,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AdjustmentFileRow } from './AdjustmentFileRow';
@@ -20,7 +21,12 @@ export function RetractionGroup({ domainId }: { domainId: string }): ReactNode {
   const { t, errorText } = useTranslation();
   const confirm = useConfirm();
   const setting = useQuery('getRetractionSetting', { query: { domainId } });
-  const listed = useQuery('listConversionActions', setting.data?.connected ? { query: { domainId } } : null, SELDOM);
+  const mayChange = useMay('updateRetractionSetting', domainId);
+  const listed = useQuery(
+    'listConversionActions',
+    mayChange && setting.data?.connected ? { query: { domainId } } : null,
+    SELDOM,
+  );
   const { run, isPending } = useAnnouncedMutation('updateRetractionSetting');
   const [isPicking, setPicking] = useState(false);
   const actions = listed.data?.items ?? [];
@@ -58,7 +64,7 @@ export function RetractionGroup({ domainId }: { domainId: string }): ReactNode {
               hint={t('conversions.retract.hint')}
               value={enabled}
               disabled={isPending || (!enabled && actions.length === 0)}
-              onChange={flip}
+              onChange={mayChange ? flip : undefined}
             />
             {enabled && (
               <SettingsRow
@@ -66,7 +72,7 @@ export function RetractionGroup({ domainId }: { domainId: string }): ReactNode {
                 label={t('conversions.retract.action')}
                 hint={action?.name}
                 disabled={actions.length === 0}
-                onPress={() => setPicking(true)}
+                onPress={mayChange ? () => setPicking(true) : undefined}
               />
             )}
             <AdjustmentFileRow domainId={domainId} />

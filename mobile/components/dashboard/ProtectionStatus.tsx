@@ -3,9 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toneOfTrouble } from '@/components/domains/health-look';
 import { openSpike } from '@/components/ledger/address';
+import { AskOwner } from '@/components/team/AskOwner';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { REMEDIES } from './remedies';
@@ -15,6 +17,7 @@ export function ProtectionStatus({ dashboard: { health, troubles, account } }: {
   const { t } = useTranslation();
   const format = useFormat();
   const { id: domainId, reportTimeZone } = useActiveDomain();
+  const mayMend = useMay('updateDomain');
   const connections = useQuery('listConnections', { query: { domainId } }).data?.items ?? [];
 
   function causeOf(status: ConnectionStatus): string | undefined {
@@ -41,9 +44,15 @@ export function ProtectionStatus({ dashboard: { health, troubles, account } }: {
   }
 
   if (health === 'good') return <Notice tone="good" icon="shield-check" message={t('dashboard.protected')} />;
-  return troubles.map((trouble) => {
+  const notices = troubles.map((trouble) => {
     const message = describe(trouble);
     const action = { label: t('dashboard.review'), onPress: () => openRemedy(trouble) };
     return !!message && <Notice key={trouble} tone={toneOfTrouble(trouble)} message={message} action={action} />;
   });
+  return (
+    <>
+      {notices}
+      {!mayMend && notices.some(Boolean) && <AskOwner text="access.askAbout" />}
+    </>
+  );
 }

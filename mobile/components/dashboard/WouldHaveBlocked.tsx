@@ -1,5 +1,7 @@
 import type { Dashboard, PricedClicks } from '@clickweir/contract';
 import type { ReactNode } from 'react';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBubble } from '@/components/ui/IconBubble';
@@ -33,7 +35,9 @@ export function WouldHaveBlocked({ clicks, micros, account, currency }: WouldHav
             ` ${t('dashboard.autoBlock.costOn', { cost: format.money(micros, currency), platform: t(`ads.${account.platform}`) })}`}
         </Text>
       </RowContent>
-      <Button compact label={t('dashboard.autoBlock.turnOn')} loading={update.isPending} onPress={turnOn} />
+      <May route="updateDomain" otherwise={<AskOwner />}>
+        <Button compact label={t('dashboard.autoBlock.turnOn')} loading={update.isPending} onPress={turnOn} />
+      </May>
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { fraudFacts } from '@/components/reports/fraud-facts';
+import { rolePill } from '@/components/team/team-words';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
 import { FigureGrid } from '@/components/ui/FigureGrid';
@@ -23,7 +24,7 @@ import { useOpenDomain } from './useOpenDomain';
 
 /** One domain at a glance: its health, fraud rate and money. A tap makes it the active one. */
 export function DomainCard({ domain, overview }: DomainRow): ReactNode {
-  const { id, hostname, displayName } = domain;
+  const { id, hostname, displayName, role, ownerEmail: owner } = domain;
   const isHeardFrom = hasTraffic(domain);
   const { t } = useTranslation();
   const { rate, money } = useFormat();
@@ -47,6 +48,7 @@ export function DomainCard({ domain, overview }: DomainRow): ReactNode {
         >
           <Text variant="heading">{displayName}</Text>
           <Text variant="small">{hostname}</Text>
+          {role !== 'owner' && <Text variant="caption">{t('domains.sharedBy', { owner })}</Text>}
         </RowContent>
         <Inline wrap gap="xs">
           {troubles.map((trouble) => (
@@ -57,6 +59,7 @@ export function DomainCard({ domain, overview }: DomainRow): ReactNode {
             label={t(isHeardFrom ? 'domains.verified' : 'domains.troubles.unverified')}
           />
           {health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
+          {role !== 'owner' && <Pill {...rolePill(role, t)} />}
         </Inline>
         {isHeardFrom && <FigureGrid figures={figures} />}
         {isHeardFrom && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}

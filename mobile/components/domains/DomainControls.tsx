@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { Toggle } from '@/components/ui/Toggle';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** A domain's protection switch and its Edit button, with the children between them. */
@@ -11,14 +12,15 @@ export function DomainControls({ domain, children }: { domain: Domain; children?
   const { id, hostname } = domain;
   const { t } = useTranslation();
   const protection = useDomainSwitch(domain, 'autoBlock');
+  const mayEdit = useMay('updateDomain', id);
   return (
     <>
       <Toggle label={t('domains.protectionOf', { hostname })} {...protection} />
       {children}
       <IconButton
         bare
-        icon="pencil"
-        label={t('domains.editNamed', { hostname })}
+        icon={mayEdit ? 'pencil' : 'info'}
+        label={t(mayEdit ? 'domains.editNamed' : 'domains.aboutNamed', { hostname })}
         onPress={() => router.push({ pathname: '/domains/[id]', params: { id } })}
       />
     </>

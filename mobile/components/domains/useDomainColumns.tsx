@@ -1,4 +1,4 @@
-import type { DomainOverview } from '@clickweir/contract';
+import type { Domain, DomainOverview } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { useFraudColumns } from '@/components/reports/useFraudColumns';
@@ -45,6 +45,11 @@ export function useDomainColumns(trendDays: number | undefined): TableColumn<Dom
   const fraudColumns = useFraudColumns(({ overview }: DomainRow) => overview);
   const { active } = useDomains();
 
+  function detailOf({ id, hostname, role, ownerEmail: owner }: Domain): string {
+    const sharing = role === 'owner' ? [] : [t('domains.sharedBy', { owner }), t(`roles.${role}`)];
+    return joinFacts(hostname, ...sharing, id === active?.id && t('domains.viewing'));
+  }
+
   function reasonsOf(row: DomainRow): PillProps[] {
     if (healthOf(row) === 'good') return [{ tone: 'good', label: t('domains.healthy') }];
     const troubles = new Set(row.overview?.troubles);
@@ -66,7 +71,7 @@ export function useDomainColumns(trendDays: number | undefined): TableColumn<Dom
         <NameCell
           leading={<IconBubble size="small" {...HEALTH_LOOKS[healthOf(row)]} />}
           name={row.domain.displayName}
-          detail={joinFacts(row.domain.hostname, row.domain.id === active?.id && t('domains.viewing'))}
+          detail={detailOf(row.domain)}
         />
       ),
     },

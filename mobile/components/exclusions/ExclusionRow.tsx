@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useConfirm } from '@/components/ui/OverlayProvider';
 import { palette } from '@/constants/colors';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 interface ExclusionRowProps {
@@ -20,6 +21,7 @@ export function ExclusionRow({ domainId, exclusion, children }: ExclusionRowProp
   const { t } = useTranslation();
   const confirm = useConfirm();
   const removal = useAnnouncedMutation('deleteExclusion');
+  const mayRemove = useMay('deleteExclusion', domainId);
   const { id, value, ours, neededBy } = exclusion;
 
   async function remove(): Promise<void> {
@@ -45,7 +47,7 @@ export function ExclusionRow({ domainId, exclusion, children }: ExclusionRowProp
       title={value}
       subtitle={t(ours ? 'exclusions.byUs' : 'exclusions.byOthers')}
       pills={neededBy ? [{ label: t(`exclusions.neededBy.${neededBy}`), tone: 'info' }] : []}
-      accessory={neededBy === 'otherDomain' ? undefined : control}
+      accessory={mayRemove && neededBy !== 'otherDomain' ? control : undefined}
     >
       {children}
     </ListRow>

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { joinFacts } from '@/components/ui/join-facts';
@@ -32,7 +34,9 @@ export function ForeignEntries({ domainId, count }: { domainId: string; count: n
   return (
     <Card title={t('exclusions.foreign.title', { count })}>
       <Text variant="small">{t('exclusions.foreign.message')}</Text>
-      <Button compact variant="secondary" icon="trash" label={label} loading={isPending} onPress={removeAll} />
+      <May route="removeForeignExclusions" otherwise={<AskOwner />}>
+        <Button compact variant="secondary" icon="trash" label={label} loading={isPending} onPress={removeAll} />
+      </May>
     </Card>
   );
 }

@@ -13,7 +13,8 @@ interface SliderRowProps extends Pick<SettingsRowProps, 'icon' | 'tone' | 'label
   min: number;
   max: number;
   value: number;
-  onChange: (value: number) => void;
+  /** Left out for someone who may not change it, who then sees only the value. */
+  onChange?: (value: number) => void;
   children?: ReactNode;
 }
 
@@ -23,10 +24,12 @@ export function SliderRow({ min, max, value, onChange, children, ...row }: Slide
   const { label } = row;
   // Fed back into the slider during a drag, the value would make the thumb stutter on Android.
   const [dragged, setDragged] = useState<number | null>(null);
+  const heading = <SettingsRow {...row} control={<Text variant="figure">{dragged ?? value}</Text>} />;
+  if (!onChange) return heading;
 
   return (
     <View style={styles.row}>
-      <SettingsRow {...row} control={<Text variant="figure">{dragged ?? value}</Text>} />
+      {heading}
       <Inline>
         <IconButton
           icon="minus"

@@ -8,6 +8,7 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppSelector } from '@/store/hooks';
 import { DOMAINS_READ, selectDomains } from '@/store/selectors';
+import { RoleGate } from './RoleGate';
 
 const NEED_NO_DOMAIN = ['domains/index', 'domains/[id]', 'setup', 'account', 'change-password'];
 
@@ -27,7 +28,8 @@ function LoadingDomains(): ReactNode {
 function DomainGate({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const count = useAppSelector((state) => selectDomains(state)?.length);
   if (count === undefined) return <LoadingDomains />;
-  return count > 0 || NEED_NO_DOMAIN.includes(route) ? children : <Redirect href="/domains" />;
+  if (NEED_NO_DOMAIN.includes(route)) return children;
+  return count > 0 ? <RoleGate screen={route}>{children}</RoleGate> : <Redirect href="/domains" />;
 }
 
 /** A navigator's `screenLayout`. The tabs gate their own screens: a navigator that mounts late loses its address. */

@@ -27,7 +27,7 @@ const SCREENS_UNDER = {
   '/ads': ['leads', 'meta'],
   '/visitors': ['visitor'],
   '/reports': ['client-report', 'exports', 'refund-pack'],
-  '/settings': ['account', 'change-password', 'connect', 'credits', 'rules'],
+  '/settings': ['account', 'change-password', 'connect', 'credits', 'rules', 'team'],
   '/domains': ['server-log', 'setup'],
   '/blocked': ['allowlist', 'check', 'exclusions'],
 };

@@ -1,5 +1,6 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useConnectAction } from '@/components/connect/useConnectAction';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Notice } from '@/components/ui/Notice';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
@@ -11,7 +12,9 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function ReconnectBanner(): ReactNode {
   const { t } = useTranslation();
   const wordAsOf = useAsOf();
-  const { data } = useQuery('listConnections', { query: { domainId: useActiveDomain().id } });
+  const { id: domainId, ownerEmail: owner } = useActiveDomain();
+  const reconnect = useConnectAction(t('ui.reconnect'));
+  const { data } = useQuery('listConnections', { query: { domainId } });
   // That screen's cards say the same, and have the button.
   if (usePathname() === '/connect') return null;
   const lapsed = data?.items.filter(({ status }) => status === 'expired' || status === 'revoked') ?? [];
@@ -23,8 +26,9 @@ export function ReconnectBanner(): ReactNode {
       message={joinFacts(
         t('ui.connectionExpired', { platform: t(`ads.${platform}`) }),
         lastSyncAt && wordAsOf(lastSyncAt),
+        !reconnect && t('access.ask', { owner }),
       )}
-      action={{ label: t('ui.reconnect'), onPress: () => router.push('/connect') }}
+      action={reconnect}
     />
   ));
 }

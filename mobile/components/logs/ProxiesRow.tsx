@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -15,6 +16,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 export function ProxiesRow({ domain: { id, proxies } }: { domain: Domain }): ReactNode {
   const { t, errorText } = useTranslation();
   const { run, reset, isPending, error } = useMutation('updateDomain');
+  const mayChange = useMay('updateDomain', id);
   const [isOpen, setIsOpen] = useState(false);
   const [names, setNames] = useState<string[]>([]);
   const [ranges, setRanges] = useState('');
@@ -39,7 +41,7 @@ export function ProxiesRow({ domain: { id, proxies } }: { domain: Domain }): Rea
         icon="network"
         label={t('logs.proxies.title')}
         hint={proxies.map(labelOf).join(', ') || t('logs.proxies.none')}
-        onPress={open}
+        onPress={mayChange ? open : undefined}
       />
       <Sheet
         visible={isOpen}

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/useCopy';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { serverUrl } from '@/services/server-url';
@@ -41,6 +42,7 @@ export function ServerKeyRow({ domain: { id, hostname, serverKeyCreatedAt } }: {
   const { t, errorText } = useTranslation();
   const { dateTime } = useFormat();
   const { run, reset, isPending, error } = useMutation('renewServerKey');
+  const mayRenew = useMay('renewServerKey', id);
   const [isOpen, setIsOpen] = useState(false);
   const [serverKey, setServerKey] = useState<string>();
 
@@ -64,7 +66,7 @@ export function ServerKeyRow({ domain: { id, hostname, serverKeyCreatedAt } }: {
   const action = t(serverKeyCreatedAt ? 'serverKey.renew' : 'serverKey.create');
   return (
     <>
-      <SettingsRow icon="key-round" label={t('serverKey.title')} hint={hint} onPress={open} />
+      <SettingsRow icon="key-round" label={t('serverKey.title')} hint={hint} onPress={mayRenew ? open : undefined} />
       <Sheet
         visible={isOpen}
         title={t('serverKey.title')}

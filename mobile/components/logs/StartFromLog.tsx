@@ -7,6 +7,7 @@ import { useOpenLogImport } from './useOpenLogImport';
 export function StartFromLog({ domainId }: { domainId: string }): ReactNode {
   const { t } = useTranslation();
   const open = useOpenLogImport(domainId);
+  if (!open) return null;
   return (
     <RowGroup>
       <SettingsRow icon="file-text" label={t('logs.start.title')} hint={t('logs.start.hint')} onPress={open} />

@@ -1,5 +1,7 @@
 import type { AdConnection } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
@@ -37,12 +39,14 @@ export function HeldDisconnection({ connection: { id, domainId }, children }: He
         <AdSetRow key={adSet.id} adSet={adSet} />
       ))}
       <RetryButton label={t('meta.protection.retry')} />
-      <Button
-        variant="danger"
-        label={t('connect.disconnect.force')}
-        loading={isPending}
-        onPress={async () => setForced(await run({ params: { id }, query: { force: true } }))}
-      />
+      <May route="disconnect" otherwise={<AskOwner />}>
+        <Button
+          variant="danger"
+          label={t('connect.disconnect.force')}
+          loading={isPending}
+          onPress={async () => setForced(await run({ params: { id }, query: { force: true } }))}
+        />
+      </May>
     </>
   );
 }

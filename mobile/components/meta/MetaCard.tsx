@@ -4,12 +4,14 @@ import type { ReactNode } from 'react';
 import { CardHeading } from '@/components/connect/CardHeading';
 import { DisconnectRow } from '@/components/connect/DisconnectRow';
 import { PlatformCard } from '@/components/connect/PlatformCard';
+import { useMetaLockWords } from '@/components/layout/MetaLocked';
 import { Column } from '@/components/ui/Column';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useUser } from '@/hooks/useUser';
 import { DeclinedPermissions } from './DeclinedPermissions';
 import { HeldDisconnection } from './HeldDisconnection';
 import { PageTrouble } from './PageTrouble';
@@ -64,6 +66,8 @@ function OpenCard({ domainId }: MetaCardProps): ReactNode {
 /** A connection that is left from before a downgrade can still be ended. */
 function LockedCard({ domainId }: MetaCardProps): ReactNode {
   const { t } = useTranslation();
+  const mayDisconnect = useMay('disconnect', domainId);
+  const { title, message } = useMetaLockWords();
   const left = useQuery('listConnections', { query: { domainId } }).data?.items.find(
     (item) => item.platform === 'meta',
   );
@@ -71,8 +75,8 @@ function LockedCard({ domainId }: MetaCardProps): ReactNode {
     <Column role="region" aria-label={t('ads.meta')}>
       <CardHeading platform="meta" />
       <RowGroup>
-        <SettingsRow icon="lock" tone="manual" label={t('ads.locked.title')} hint={t('ads.locked.message')} />
-        {left && !left.disconnecting && <DisconnectRow connection={left} />}
+        <SettingsRow icon="lock" tone="manual" label={title} hint={message} />
+        {mayDisconnect && left && !left.disconnecting && <DisconnectRow connection={left} />}
       </RowGroup>
     </Column>
   );
@@ -80,5 +84,5 @@ function LockedCard({ domainId }: MetaCardProps): ReactNode {
 
 /** The domain's Meta connection with its Pages, pixel and protection, or the lock below the Enterprise plan. */
 export function MetaCard(props: MetaCardProps): ReactNode {
-  return planIncludes(useUser().plan, 'meta') ? <OpenCard {...props} /> : <LockedCard {...props} />;
+  return planIncludes(useActiveDomain().plan, 'meta') ? <OpenCard {...props} /> : <LockedCard {...props} />;
 }

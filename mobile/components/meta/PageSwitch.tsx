@@ -5,6 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import type { Tone } from '@/constants/colors';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const TONES: Record<MetaPageState, Tone> = {
@@ -24,6 +25,7 @@ interface PageSwitchProps {
 export function PageSwitch({ domainId, page: { id, name, state, message } }: PageSwitchProps): ReactNode {
   const { t } = useTranslation();
   const { run } = useAnnouncedMutation('switchMetaPage');
+  const maySwitch = useMay('switchMetaPage', domainId);
   const [wanted, setWanted] = useState<boolean>();
 
   async function flip(enabled: boolean): Promise<void> {
@@ -39,7 +41,12 @@ export function PageSwitch({ domainId, page: { id, name, state, message } }: Pag
       title={name}
       pills={state === 'off' ? [] : [{ label: t(`meta.pages.states.${state}`), tone: TONES[state] }]}
       accessory={
-        <Toggle label={name} value={wanted ?? state !== 'off'} disabled={wanted !== undefined} onChange={flip} />
+        <Toggle
+          label={name}
+          value={wanted ?? state !== 'off'}
+          disabled={wanted !== undefined}
+          onChange={maySwitch ? flip : undefined}
+        />
       }
     >
       {(state === 'polling' || state === 'no_access') && <Text variant="small">{t(`meta.pages.advice.${state}`)}</Text>}

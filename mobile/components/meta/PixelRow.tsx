@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -56,13 +57,14 @@ function PixelSheet({ chosenId, onClose }: { chosenId?: string; onClose: () => v
 export function PixelRow({ protection: { pixel } }: { protection: MetaProtection }): ReactNode {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
+  const mayChoose = useMay('updateMetaProtection');
   return (
     <>
       <SettingsRow
         icon="code"
         label={t('meta.pixel.title')}
         hint={pixel?.name ?? t('meta.pixel.notChosen')}
-        onPress={() => setChoosing(true)}
+        onPress={mayChoose ? () => setChoosing(true) : undefined}
       />
       {isChoosing && <PixelSheet chosenId={pixel?.id} onClose={() => setChoosing(false)} />}
     </>

@@ -4,6 +4,7 @@ import { useConfirm } from '@/components/ui/OverlayProvider';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { protectionLook } from './protection-look';
 
@@ -13,6 +14,7 @@ export function ProtectionSwitch({ protection }: { protection: MetaProtection })
   const confirm = useConfirm();
   const domainId = useActiveDomain().id;
   const { run, isPending } = useAnnouncedMutation('updateMetaProtection');
+  const maySwitch = useMay('updateMetaProtection');
 
   async function flip(wanted: boolean): Promise<void> {
     const question = wanted ? 'meta.protection.askOn' : 'meta.protection.askOff';
@@ -31,7 +33,7 @@ export function ProtectionSwitch({ protection }: { protection: MetaProtection })
       label={t('meta.protection.switch')}
       value={protection.enabled}
       disabled={isPending}
-      onChange={flip}
+      onChange={maySwitch ? flip : undefined}
     />
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useMay } from '@/hooks/useMay';
 
 interface RetryButtonProps extends Pick<ButtonProps, 'label' | 'compact' | 'style'> {
   restore?: AdSetsToRestore;
@@ -12,6 +13,7 @@ interface RetryButtonProps extends Pick<ButtonProps, 'label' | 'compact' | 'styl
 export function RetryButton({ restore, ...button }: RetryButtonProps): ReactNode {
   const domainId = useActiveDomain().id;
   const { run, isPending } = useAnnouncedMutation('retryMetaProtection');
+  if (!useMay('retryMetaProtection')) return null;
   return (
     <Button
       variant="secondary"

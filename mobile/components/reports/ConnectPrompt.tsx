@@ -1,6 +1,8 @@
 import type { Platform } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconBubble } from '@/components/ui/IconBubble';
@@ -17,7 +19,9 @@ export function ConnectPrompt({ platform = 'google' }: { platform?: Platform }):
         <Text variant="heading">{t('ads.noAccount')}</Text>
         <Text variant="small">{t(`ads.connectHint.${platform}`)}</Text>
       </RowContent>
-      <Button label={t('ads.connect', { platform: t(`ads.${platform}`) })} onPress={() => router.push('/connect')} />
+      <May route="startGoogleConnection" otherwise={<AskOwner />}>
+        <Button label={t('ads.connect', { platform: t(`ads.${platform}`) })} onPress={() => router.push('/connect')} />
+      </May>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const USUAL_DAYS = [1, 7, 14, 30, 90, 365];
@@ -13,6 +14,7 @@ const USUAL_DAYS = [1, 7, 14, 30, 90, 365];
 /** How long an auto block lasts. */
 export function BlockLengthRow({ domain: { id, blockDays } }: { domain: Domain }): ReactNode {
   const { t } = useTranslation();
+  const mayChange = useMay('updateDomain', id);
   const { run, isPending } = useAnnouncedMutation('updateDomain');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('settings.protection.blockLength');
@@ -31,7 +33,7 @@ export function BlockLengthRow({ domain: { id, blockDays } }: { domain: Domain }
         hint={t('settings.protection.blockLengthHint')}
         value={t('units.days', { count: blockDays })}
         loading={isPending}
-        onPress={() => setIsOpen(true)}
+        onPress={mayChange ? () => setIsOpen(true) : undefined}
       />
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <RowGroup footer={t('settings.protection.blockLengthNote')}>

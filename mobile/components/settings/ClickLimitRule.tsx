@@ -7,6 +7,7 @@ import { SliderRow } from '@/components/forms/SliderRow';
 import { Chips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Column';
 import { RowGroup } from '@/components/ui/RowGroup';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
@@ -18,7 +19,7 @@ const USUAL_HOURS = [1, 6, 24, 7 * 24, 30 * 24];
 
 interface ClickLimitRuleProps {
   limit: DomainRules['clickLimit'];
-  onChange: (limit: DomainRules['clickLimit']) => void;
+  onChange?: (limit: DomainRules['clickLimit']) => void;
 }
 
 /** So many clicks in so long a time. */
@@ -35,7 +36,7 @@ export function ClickLimitRule({ limit, onChange }: ClickLimitRuleProps): ReactN
         label={t('rules.clickLimit.label')}
         hint={t('rules.clickLimit.hint')}
         value={limit !== null}
-        onChange={(isOn) => onChange(isOn ? SUGGESTED : null)}
+        onChange={onChange && ((isOn) => onChange(isOn ? SUGGESTED : null))}
       />
       {limit && (
         <SliderRow
@@ -43,10 +44,16 @@ export function ClickLimitRule({ limit, onChange }: ClickLimitRuleProps): ReactN
           min={1}
           max={MAX_CLICKS}
           value={limit.clicks}
-          onChange={(clicks) => onChange({ ...limit, clicks })}
+          onChange={onChange && ((clicks) => onChange({ ...limit, clicks }))}
         />
       )}
-      {limit && (
+      {limit && !onChange && (
+        <SettingsRow
+          label={t('rules.clickLimit.period')}
+          value={periods.find(({ value }) => value === limit.hours)?.label}
+        />
+      )}
+      {limit && onChange && (
         <Column gap="xs" style={styles.period}>
           <Text>{t('rules.clickLimit.period')}</Text>
           <Chips

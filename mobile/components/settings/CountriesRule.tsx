@@ -12,7 +12,7 @@ import { COUNTRY_CODES } from '@/i18n/format';
 
 interface CountriesRuleProps {
   countries: string[] | null;
-  onChange: (countries: string[] | null) => void;
+  onChange?: (countries: string[] | null) => void;
 }
 
 /** The countries that the advertiser serves. The rule is on for as long as one is chosen. */
@@ -33,7 +33,7 @@ export function CountriesRule({ countries, onChange }: CountriesRuleProps): Reac
 
   function toggle(code: string): void {
     const chosen = xor(countries, [code]).sort();
-    onChange(chosen.length > 0 ? chosen : null);
+    onChange?.(chosen.length > 0 ? chosen : null);
   }
 
   return (
@@ -44,13 +44,13 @@ export function CountriesRule({ countries, onChange }: CountriesRuleProps): Reac
           label={t('rules.countries.label')}
           hint={t('rules.countries.hint')}
           value={countries !== null || isPicking}
-          onChange={(isOn) => (isOn ? setIsPicking(true) : onChange(null))}
+          onChange={onChange && ((isOn) => (isOn ? setIsPicking(true) : onChange(null)))}
         />
         {countries && (
           <SettingsRow
             label={t('rules.countries.chosen', { count: countries.length })}
             hint={countries.map(country).join(', ')}
-            onPress={() => setIsPicking(true)}
+            onPress={onChange && (() => setIsPicking(true))}
           />
         )}
       </RowGroup>

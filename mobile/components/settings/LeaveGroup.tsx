@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { wordHostnames } from '@/components/team/team-words';
 import { useConfirm, useToast } from '@/components/ui/OverlayProvider';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTranslation } from '@/hooks/useTranslation';
+import type { Outcome } from '@/services/api';
+import { callApi } from '@/store/call-api';
 import { useAppStore } from '@/store/hooks';
 import { deleteAccount } from '@/store/session/actions';
 
@@ -16,11 +19,24 @@ export function LeaveGroup(): ReactNode {
   const toast = useToast();
   const [isDeleting, setIsDeleting] = useState(false);
 
+  /** Asks first, naming everyone who would lose access. */
+  async function askAndDelete(): Promise<Outcome<unknown>> {
+    const preview = await store.run(() => callApi({ name: 'previewAccountDeletion', input: {} }));
+    if (!preview.ok) return preview;
+    const people = preview.data.members.map(({ email, hostnames }) => `${email} (${wordHostnames(hostnames, t)})`);
+    const losses = [t('settings.remove.members', { count: people.length }), ...people].join('\n');
+    const paragraphs = [
+      t('settings.remove.message'),
+      ...(people.length > 0 ? [losses, t('settings.remove.handOver')] : []),
+    ];
+    const question = { title: t('settings.remove.title'), message: paragraphs.join('\n\n') };
+    const isSure = await confirm({ ...question, confirmLabel: t('settings.remove.confirm'), destructive: true });
+    return isSure ? store.run(deleteAccount) : preview;
+  }
+
   async function remove(): Promise<void> {
-    const question = { title: t('settings.remove.title'), message: t('settings.remove.message') };
-    if (!(await confirm({ ...question, confirmLabel: t('settings.remove.confirm'), destructive: true }))) return;
     setIsDeleting(true);
-    const outcome = await store.run(deleteAccount);
+    const outcome = await askAndDelete();
     setIsDeleting(false);
     if (!outcome.ok) toast(errorText(outcome.error), 'bad');
   }

@@ -6,12 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RehearsalSheet } from './RehearsalSheet';
 
 /** The fraud threshold. Moving it only proposes a value, which is rehearsed before it is saved. */
 export function ThresholdRow({ domain }: { domain: Domain }): ReactNode {
   const { t } = useTranslation();
+  const mayChange = useMay('updateDomain', domain.id);
   const [proposed, setProposed] = useState<number | null>(null);
   const [isRehearsing, setIsRehearsing] = useState(false);
   const value = proposed ?? domain.fraudThreshold;
@@ -25,7 +27,7 @@ export function ThresholdRow({ domain }: { domain: Domain }): ReactNode {
       min={THRESHOLD.min}
       max={THRESHOLD.max}
       value={value}
-      onChange={setProposed}
+      onChange={mayChange ? setProposed : undefined}
     >
       <Inline spread style={styles.ends}>
         <Text variant="caption">{t('settings.protection.strict')}</Text>

@@ -4,7 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { DomainFields } from '@/components/domains/DomainFields';
 import { SubmitButton } from '@/components/forms/SubmitButton';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useRouteForm } from '@/hooks/useRouteForm';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -16,6 +19,7 @@ const deviceTimeZone = (): string => canonicalTimeZone(getCalendars()[0].timeZon
 export function DomainStep({ onAdded }: { onAdded: (domain: Domain) => void }): ReactNode {
   const { t } = useTranslation();
   const { run } = useMutation('createDomain');
+  const mayAdd = useMay('createDomain');
   const [timeZone] = useState(deviceTimeZone);
   const { showFailure, ...form } = useRouteForm('createDomain', { hostname: '', displayName: '', timeZone });
   useLeaveGuard(form.formState.isDirty);
@@ -26,6 +30,18 @@ export function DomainStep({ onAdded }: { onAdded: (domain: Domain) => void }): 
     else showFailure(outcome.error);
   });
 
+  if (!mayAdd) {
+    return (
+      <Screen title={t('domains.title')} back="/domains">
+        <EmptyState
+          icon="lock"
+          tone="neutral"
+          title={t('access.cannotAdd.title')}
+          message={t('access.cannotAdd.message')}
+        />
+      </Screen>
+    );
+  }
   return (
     <SetupStep
       step="domain"

@@ -1,4 +1,4 @@
-import { patchItem, type Overlays } from './overlay';
+import { patchItem, withoutItem, type Overlays } from './overlay';
 
 export const conversionOverlays: Overlays = {
   labelConversion: {
@@ -7,7 +7,7 @@ export const conversionOverlays: Overlays = {
     listConversions: (list, { input, answer }) => patchItem(list, input.params.id, { ...input.body, ...answer }),
   },
   eraseConversion: {
-    listConversions: (list, { input }) => ({ ...list, items: list.items.filter(({ id }) => id !== input.params.id) }),
+    listConversions: withoutItem,
   },
   updateRetractionSetting: {
     getRetractionSetting: (setting, { input, answer }, { query }) =>

@@ -1,4 +1,4 @@
-import { patchItem, type Overlays } from './overlay';
+import { patchItem, withoutItem, type Overlays } from './overlay';
 
 export const domainOverlays: Overlays = {
   createDomain: {
@@ -9,6 +9,6 @@ export const domainOverlays: Overlays = {
     listDomains: (list, { input, answer }) => patchItem(list, input.params.id, answer ?? {}),
   },
   deleteDomain: {
-    listDomains: (list, { input }) => ({ ...list, items: list.items.filter(({ id }) => id !== input.params.id) }),
+    listDomains: withoutItem,
   },
 };

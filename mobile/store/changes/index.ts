@@ -4,6 +4,7 @@ import { connectionOverlays } from './connections';
 import { conversionOverlays } from './conversions';
 import { domainOverlays } from './domains';
 import { leadOverlays } from './leads';
+import { memberOverlays } from './members';
 import { notificationOverlays } from './notifications';
 import type { Change, Overlays } from './overlay';
 
@@ -17,6 +18,7 @@ const overlays: Overlays = {
   ...conversionOverlays,
   ...domainOverlays,
   ...leadOverlays,
+  ...memberOverlays,
   ...notificationOverlays,
 };
 

@@ -1,4 +1,4 @@
-import { patchItem, type Overlays } from './overlay';
+import { patchItem, withoutItem, type Overlays } from './overlay';
 
 export const leadOverlays: Overlays = {
   labelLead: {
@@ -6,6 +6,6 @@ export const leadOverlays: Overlays = {
     listLeads: (list, { input }) => patchItem(list, input.params.id, input.body),
   },
   eraseLead: {
-    listLeads: (list, { input }) => ({ ...list, items: list.items.filter(({ id }) => id !== input.params.id) }),
+    listLeads: withoutItem,
   },
 };

@@ -23,6 +23,14 @@ export type OverlaysOf<Changed extends RouteName> = {
   ) => RouteResponse<Asked>;
 };
 
+/** The list without the item that the change names. */
+export function withoutItem<List extends { items: { id: string }[] }>(
+  list: List,
+  { input }: { input: { params: { id: string } } },
+): List {
+  return { ...list, items: list.items.filter(({ id }) => id !== input.params.id) };
+}
+
 export function patchItem<List extends { items: { id: string }[] }>(
   list: List,
   id: string,

@@ -2,6 +2,7 @@ import { nanoid, type UnknownAction } from '@reduxjs/toolkit';
 import { call, delay, put, race, take, type SagaGenerator } from 'typed-redux-saga';
 import type { Failure } from '@/services/api';
 import { askForTurn } from '@/services/tab-turns';
+import { mayMeanLostAccess, refreshDomains } from '../access/refresh-domains';
 import { CALL_TIMEOUT_MS, callApi } from '../call-api';
 import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
@@ -78,6 +79,12 @@ function* send(userId: string, id: string, sync: SyncQueue): SagaGenerator<void>
     if (change?.id !== id) return null;
     const outcome = yield* callApi({ name: change.name, input: change.input }, id);
     if (outcome.ok) return yield* settle(changeAccepted({ ...change, answer: outcome.data }));
+    if (change.domainId && mayMeanLostAccess(outcome.error)) {
+      // If access was lost, this refuses every change of that domain, so the others are never sent.
+      yield* refreshDomains();
+      yield* sync();
+      if ((yield* read(selectFirst))?.id !== id) return null;
+    }
     const settlement = settlementOf(change, outcome.error);
     return settlement ? yield* settle(settlement) : outcome.error;
   }
@@ -111,13 +118,17 @@ export function* runQueue(userId: string): SagaGenerator<void> {
   }
 }
 
-export function queueChange(request: QueuedRequest, subject?: string): ReturnType<typeof changeQueued> {
-  return changeQueued({ ...request, subject, id: nanoid(), createdAt: new Date().toISOString() });
+export function queueChange(
+  request: QueuedRequest,
+  subject?: string,
+  domainId?: string,
+): ReturnType<typeof changeQueued> {
+  return changeQueued({ ...request, subject, domainId, id: nanoid(), createdAt: new Date().toISOString() });
 }
 
 /** Queues a change and waits for the server while there is hope of an answer. A refusal is the caller's to show. */
-export function* queueAndWait(request: QueuedRequest, subject: string): SagaGenerator<QueueResult> {
-  const { id } = (yield* put(queueChange(request, subject))).payload;
+export function* queueAndWait(request: QueuedRequest, subject: string, domainId: string): SagaGenerator<QueueResult> {
+  const { id } = (yield* put(queueChange(request, subject, domainId))).payload;
   const isWaiting = ({ queue }: RootState): boolean => queue.waiting.some((change) => change.id === id);
   const isAcceptance = (action: unknown): boolean => changeAccepted.match(action) && action.payload.id === id;
   const { accepted } = yield* race({

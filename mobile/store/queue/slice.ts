@@ -3,6 +3,8 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { isAnswerTo } from '@/services/answer-checks';
 import type { ApiRequest, Failure } from '@/services/api';
+import { mayCall } from '../access/may-call';
+import { accessChanged } from '../access/slice';
 import { changeAccepted } from '../reads/slice';
 import { sessionEnded } from '../session/slice';
 
@@ -24,6 +26,8 @@ type NewChange = QueuedRequest & {
   createdAt: string;
   /** What the change is about, for telling the user if it is refused. */
   subject?: string;
+  /** Left out for a change to the user's own account or notifications. */
+  domainId?: string;
 };
 
 /** `place` orders the queue: the time of the change, but always after those that were already waiting. */
@@ -65,6 +69,14 @@ function refusalsWithin(change: QueuedChange | undefined, answer: unknown): Refu
   }));
 }
 
+function refuse(state: QueueState, refusal: Refusal): void {
+  const { id } = refusal.change;
+  if (!state.waiting.some((change) => change.id === id)) return;
+  state.waiting = state.waiting.filter((change) => change.id !== id && !isOfBlock(change, id));
+  state.refusals.push(refusal);
+  state.isStalled = false;
+}
+
 export const queueSlice = createSlice({
   name: 'queue',
   initialState,
@@ -89,12 +101,7 @@ export const queueSlice = createSlice({
     queueStalled(state) {
       state.isStalled = state.waiting.length > 0;
     },
-    changeRefused(state, { payload }: PayloadAction<Refusal>) {
-      const { id } = payload.change;
-      state.waiting = state.waiting.filter((change) => change.id !== id && !isOfBlock(change, id));
-      state.refusals.push(payload);
-      state.isStalled = false;
-    },
+    changeRefused: (state, { payload }: PayloadAction<Refusal>) => refuse(state, payload),
     refusalsSeen(state, { payload: ids }: PayloadAction<string[]>) {
       state.refusals = state.refusals.filter(({ change }) => !ids.includes(change.id));
     },
@@ -102,6 +109,15 @@ export const queueSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionEnded, () => initialState)
+      .addCase(accessChanged, (state, { payload }) => {
+        for (const { domainId, after } of payload) {
+          const error: Failure = { code: after ? 'role_required' : 'access_ended' };
+          const barred = state.waiting.filter(
+            (change) => change.domainId === domainId && !(after && mayCall(change.name, after)),
+          );
+          for (const change of barred) refuse(state, { change, error });
+        }
+      })
       .addCase(changeAccepted, (state, { payload: { id, answer } }) => {
         if (!id) return;
         const accepted = state.waiting.find((change) => change.id === id);

@@ -5,6 +5,7 @@ import { afterPaint } from '@/services/after-paint';
 import { cacheAnswer, readCachedAnswer } from '@/services/answer-cache';
 import { isAnswerTo } from '@/services/answer-checks';
 import { isAnswerLost, type ApiRequest, type Failure } from '@/services/api';
+import { mayMeanLostAccess } from '../access/refresh-domains';
 import { isWakeUp } from '../device';
 import { read, waitUntil } from '../effects';
 import { callsToRefresh, extend, isPage, refetch } from './pages';
@@ -63,7 +64,7 @@ function* fetchOnce(userId: string, key: string): SagaGenerator<void> {
     if (isOutage(entry.error)) yield* put(serverRecovered());
     return;
   }
-  const isGone = outcome.error.code === 'plan_required' || outcome.error.code === 'not_found';
+  const isGone = mayMeanLostAccess(outcome.error);
   if (isGone && data !== undefined) void cacheAnswer(userId, key, { data: null, asOf });
   yield* put(readFailed({ key, error: outcome.error, isGone }));
 }

@@ -77,6 +77,9 @@ export const readsSlice = createSlice({
     screenPulled(reads) {
       for (const read of Object.values(reads)) markAwaited(read, 'refresh');
     },
+    readsForgotten(reads, { payload: keys }: PayloadAction<string[]>) {
+      for (const key of keys) Object.assign(reads[key] ?? {}, { data: undefined, asOf: null });
+    },
     readSlowed(reads, { payload: key }: PayloadAction<string>) {
       if (reads[key]) reads[key].isSlow = true;
     },
@@ -117,6 +120,7 @@ export const {
   readUnwatched,
   readAsked,
   screenPulled,
+  readsForgotten,
   readSlowed,
   readRestored,
   readAnswered,

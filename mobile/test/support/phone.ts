@@ -20,6 +20,8 @@ const newPhone = () => ({
   hasPushToken: true,
   isRegistered: false,
   badge: 0,
+  /** The data of the pushes in the notification centre, by their ids. */
+  shownPushes: new Map<string, object>(),
   lastTap: null as object | null,
   hasPasscode: true,
   isHeldByOwner: true,
@@ -90,6 +92,9 @@ export const notifications = {
   unregisterForNotificationsAsync: async () => void (phone.isRegistered = false),
   setBadgeCountAsync: async (count: number) => void (phone.badge = count),
   dismissAllNotificationsAsync: async () => undefined,
+  getPresentedNotificationsAsync: async () =>
+    [...phone.shownPushes].map(([identifier, data]) => ({ request: { identifier, content: { data } } })),
+  dismissNotificationAsync: async (id: string) => void phone.shownPushes.delete(id),
   setNotificationHandler: () => undefined,
   addNotificationReceivedListener: (listener: () => void) => subscribe('received', listener),
   addNotificationResponseReceivedListener: (listener: () => void) => subscribe('tapped', listener),

@@ -16,9 +16,10 @@ export function sample(schema, fields = {}) {
 
 /** One user's records: a verified domain with a block, a visitor, a lead and two unread notifications. */
 export function seedRecords(email: string, plan: Plan) {
-  const user = sample(User, { email, plan, pushEnabled: true });
+  const user = sample(User, { email, plan, pushEnabled: true, mayAddDomains: true });
   const site = { hostname: 'shop.example', displayName: 'Shop', timeZone: 'UTC', reportTimeZone: 'UTC' };
-  const domain = sample(Domain, { ...site, userId: user.id, verified: true, fraudThreshold: 70 });
+  const owned = { userId: user.id, ownerEmail: email, plan, role: 'owner' };
+  const domain = sample(Domain, { ...site, ...owned, verified: true, fraudThreshold: 70 });
   const domainId = domain.id;
   const visitor = sample(VisitorDetail, { domainId, ip: '198.51.100.7' });
   const lead = sample(LeadDetail, {

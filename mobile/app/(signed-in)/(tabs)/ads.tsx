@@ -4,12 +4,12 @@ import { CampaignList } from '@/components/ads/CampaignList';
 import { MetaLocked } from '@/components/layout/MetaLocked';
 import { Screen } from '@/components/layout/Screen';
 import { Segmented } from '@/components/ui/Segmented';
+import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useTranslation } from '@/hooks/useTranslation';
-import { useUser } from '@/hooks/useUser';
 
 export default function AdsScreen(): ReactNode {
   const { t } = useTranslation();
-  const hasMeta = planIncludes(useUser().plan, 'meta');
+  const hasMeta = planIncludes(useActiveDomain().plan, 'meta');
   const [platform, setPlatform] = useState<Platform>('google');
   const isLocked = platform === 'meta' && !hasMeta;
   const switcher = (

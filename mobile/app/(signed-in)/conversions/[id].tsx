@@ -10,9 +10,11 @@ import { Screen } from '@/components/layout/Screen';
 import { EraseLead } from '@/components/leads/EraseLead';
 import { LeadVerdict } from '@/components/leads/LeadVerdict';
 import { TriageButtons } from '@/components/leads/TriageButtons';
+import { May } from '@/components/team/May';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useMay } from '@/hooks/useMay';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -22,7 +24,8 @@ export default function ConversionScreen(): ReactNode {
   const input = { params: { id }, query: { domainId: useActiveDomain().id } };
   const query = useConversion(input);
   const { labelConversion } = useQueue();
-  const buttons = query.data && (
+  const mayLabel = useMay('labelConversion');
+  const buttons = mayLabel && query.data && (
     <TriageButtons lead={query.data} onLabel={(label) => labelConversion({ ...input, body: { label } })} />
   );
   return (
@@ -42,7 +45,9 @@ export default function ConversionScreen(): ReactNode {
               <RetractionNotice conversion={conversion} />
               <ConversionEvidence conversion={conversion} />
               <ConversionFacts conversion={conversion} />
-              <EraseLead route="eraseConversion" input={input} />
+              <May route="eraseConversion">
+                <EraseLead route="eraseConversion" input={input} />
+              </May>
             </>
           )}
         </QueryView>

@@ -1,19 +1,25 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { DeleteDomain } from '@/components/domains/DeleteDomain';
+import { DomainFacts } from '@/components/domains/DomainFacts';
 import { EditDomainForm } from '@/components/domains/EditDomainForm';
+import { HandOverDomain } from '@/components/domains/HandOverDomain';
 import { Screen } from '@/components/layout/Screen';
 import { Sources } from '@/components/logs/Sources';
 import { InstallInstructions } from '@/components/setup/InstallInstructions';
 import { QuietTracker } from '@/components/setup/QuietTracker';
+import { May } from '@/components/team/May';
+import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
 import { useDomains } from '@/hooks/useDomains';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 export default function EditDomainScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ id: string }>();
   const domain = useDomains().domains.find(({ id }) => id === params.id);
+  const mayEdit = useMay('updateDomain', params.id);
   const isGone = useIsFocused() && !domain;
 
   useEffect(() => {
@@ -22,13 +28,31 @@ export default function EditDomainScreen(): ReactNode {
 
   if (!domain) return null;
   return (
-    <Screen narrow title={t('domains.edit.title')} subtitle={domain.hostname} back="/domains">
+    <Screen
+      narrow
+      title={t(mayEdit ? 'domains.edit.title' : 'domains.domain')}
+      subtitle={domain.hostname}
+      back="/domains"
+    >
       {domain.proxyMisconfigured && <Notice tone="bad" message={t('domains.edit.proxy')} />}
       <QuietTracker domain={domain} />
-      <EditDomainForm domain={domain} />
+      {domain.role !== 'owner' && (
+        <Facts
+          facts={[
+            [t('roles.owner'), domain.ownerEmail],
+            [t('domains.yourRole'), t(`roles.${domain.role}`)],
+          ]}
+        />
+      )}
+      {mayEdit ? <EditDomainForm domain={domain} /> : <DomainFacts domain={domain} />}
       <Sources domain={domain} />
       <InstallInstructions domain={domain} />
-      <DeleteDomain domain={domain} />
+      <May route="handOverDomain" domainId={domain.id}>
+        <HandOverDomain domain={domain} />
+      </May>
+      <May route="deleteDomain" domainId={domain.id}>
+        <DeleteDomain domain={domain} />
+      </May>
     </Screen>
   );
 }

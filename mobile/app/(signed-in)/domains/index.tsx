@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { sortedRows, TROUBLE_FIRST } from '@/components/domains/domain-rows';
 import { DomainCard } from '@/components/domains/DomainCard';
+import { NoDomains } from '@/components/domains/NoDomains';
 import { useDomainColumns } from '@/components/domains/useDomainColumns';
 import { useOpenDomain } from '@/components/domains/useOpenDomain';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
@@ -17,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { Toolbar } from '@/components/ui/Toolbar';
 import { useDomains } from '@/hooks/useDomains';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -26,21 +26,6 @@ const SEARCHABLE_FROM = 6;
 const ONE_PAGE = { hasMore: false, isLoadingMore: false, loadMore: () => undefined };
 
 const addDomain = (): void => router.push('/setup');
-
-function NoDomains(): ReactNode {
-  const { t } = useTranslation();
-  const settings = <IconButton icon="settings" label={t('tabs.settings')} onPress={() => router.push('/account')} />;
-  return (
-    <Screen centered title={t('domains.title')} actions={settings}>
-      <EmptyState
-        icon="shield-check"
-        title={t('domains.empty.title')}
-        message={t('domains.empty.message')}
-        action={{ label: t('domains.empty.action'), onPress: addDomain }}
-      />
-    </Screen>
-  );
-}
 
 export default function DomainsScreen(): ReactNode {
   const { t, errorText } = useTranslation();
@@ -52,6 +37,7 @@ export default function DomainsScreen(): ReactNode {
   const columns = useDomainColumns(overview.data?.items[0]?.trend.adClicks.length);
   const open = useOpenDomain();
   const isWide = useIsWide();
+  const mayAdd = useMay('createDomain');
   if (domains.length === 0) return <NoDomains />;
 
   const found = domains.filter(({ displayName, hostname }) => matchesSearch(`${displayName} ${hostname}`, search));
@@ -59,7 +45,7 @@ export default function DomainsScreen(): ReactNode {
   // Without their figures the domains can still be opened and edited.
   const cards = overview.isLoading ? undefined : rows;
   const unwell = overview.data?.items.filter(({ health }) => health !== 'good').length ?? 0;
-  const add = <Button compact={isWide} icon="plus" label={t('domains.add')} onPress={addDomain} />;
+  const add = mayAdd && <Button compact={isWide} icon="plus" label={t('domains.add')} onPress={addDomain} />;
   const header = (
     <>
       <Toolbar>

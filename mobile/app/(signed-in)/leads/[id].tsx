@@ -10,11 +10,13 @@ import { LeadVerdict } from '@/components/leads/LeadVerdict';
 import { TriageButtons } from '@/components/leads/TriageButtons';
 import { useLead } from '@/components/leads/useLead';
 import { enterpriseOnly } from '@/components/meta/enterprise-only';
+import { May } from '@/components/team/May';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ReasonList } from '@/components/ui/ReasonList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useMay } from '@/hooks/useMay';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -22,13 +24,15 @@ function LeadScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useLead(id);
+  const shown = query.data;
   const { labelLead } = useQueue();
+  const mayLabel = useMay('labelLead', query.data?.domainId);
   return (
     <Screen
       title={t('lead.title')}
       back="/leads"
       bell
-      footer={query.data && <TriageButtons lead={query.data} onLabel={(label) => labelLead(id, label)} />}
+      footer={mayLabel && shown && <TriageButtons lead={shown} onLabel={(label) => labelLead(shown, label)} />}
     >
       {query.error?.code === 'not_found' ? (
         <EmptyState icon="inbox" tone="neutral" title={t('lead.gone.title')} message={t('lead.gone.message')} />
@@ -49,7 +53,9 @@ function LeadScreen(): ReactNode {
                 empty={t('lead.noReasons')}
               />
               <LeadFacts lead={lead} />
-              <EraseLead route="eraseLead" input={{ params: { id } }} />
+              <May route="eraseLead" domainId={lead.domainId}>
+                <EraseLead route="eraseLead" input={{ params: { id } }} />
+              </May>
             </>
           )}
         </QueryView>

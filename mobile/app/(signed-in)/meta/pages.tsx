@@ -8,11 +8,13 @@ import { enterpriseOnly } from '@/components/meta/enterprise-only';
 import { PageSwitch } from '@/components/meta/PageSwitch';
 import { useMetaStatus } from '@/components/meta/useMetaStatus';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
+import { AskOwner } from '@/components/team/AskOwner';
 import { Column } from '@/components/ui/Column';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useMay } from '@/hooks/useMay';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -20,8 +22,11 @@ function PagesScreen(): ReactNode {
   const { t } = useTranslation();
   const domainId = useActiveDomain().id;
   const status = useMetaStatus();
+  const mayChoose = useMay('switchMetaPage');
   // Each read is a call to Meta, so the states come from the status instead.
-  const offered = usePagedQuery('listMetaPages', status.data ? { query: { domainId } } : null, { everyMs: null });
+  const offered = usePagedQuery('listMetaPages', mayChoose && status.data ? { query: { domainId } } : null, {
+    everyMs: null,
+  });
   const chosen = status.data?.pages ?? [];
   const others = offered.items.map((page) => ({ ...page, state: 'off' as const, message: null }));
   const pages = sortByName(sortBy(unionBy(chosen, others, 'id'), 'id'));
@@ -34,11 +39,13 @@ function PagesScreen(): ReactNode {
           <PageSwitch key={page.id} page={page} domainId={domainId} />
         ))}
       </Column>
+      {!mayChoose && status.connection && <AskOwner />}
       {status.connection === null ? (
         <ConnectPrompt platform="meta" />
       ) : (
-        <QueryView<unknown> query={status.data ? offered : status} skeleton={<SkeletonRows count={2} />}>
+        <QueryView<unknown> query={mayChoose && status.data ? offered : status} skeleton={<SkeletonRows count={2} />}>
           {() =>
+            mayChoose &&
             pages.length === 0 && (
               <EmptyState icon="building" title={t('meta.pages.none.title')} message={t('meta.pages.none.message')} />
             )

@@ -18,6 +18,7 @@ import { VisitorProfile } from '@/components/visitors/VisitorProfile';
 import { VisitorVerdict } from '@/components/visitors/VisitorVerdict';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 
@@ -26,6 +27,7 @@ export default function VisitorScreen(): ReactNode {
   const format = useFormat();
   const { id } = useLocalSearchParams<{ id: string }>();
   const [choosing, setChoosing] = useState(false);
+  const mayBlock = useMay('createBlock');
   const input = { params: { id }, query: { domainId: useActiveDomain().id } };
   const query = useQuery('getVisitor', input);
   useSyncWatch('getVisitor', input, query.data?.blocks);
@@ -41,6 +43,7 @@ export default function VisitorScreen(): ReactNode {
       back="/visitors"
       fill
       footer={
+        mayBlock &&
         query.data &&
         (query.data.blocked || !query.data.allowlistEntry) && <BlockButton visitor={query.data} onBlock={choose} />
       }
@@ -64,7 +67,7 @@ export default function VisitorScreen(): ReactNode {
                   <>
                     <SessionList visitor={visitor} />
                     <VisitorEvidence visitor={visitor} />
-                    <VisitorActions visitor={visitor} onBlock={choose} />
+                    {mayBlock && <VisitorActions visitor={visitor} onBlock={choose} />}
                   </>
                 }
               />
