@@ -3,6 +3,7 @@ import pg from 'pg';
 import { withMaintenanceConnection } from '../../server/src/core/db/connect';
 import { distribute } from '../../server/src/core/db/distribute';
 import { migrate } from '../../server/src/core/db/migrate';
+import { connectionStringOf } from '../../server/src/core/db/ssl-mode';
 import { loadEnvironment } from '../../server/src/core/environment';
 import { splitList } from '../../server/src/core/settings';
 
@@ -21,7 +22,7 @@ export function databaseUrl(name?: string): string {
 }
 
 async function withClient(url: string, work: (client: pg.Client) => Promise<void>): Promise<void> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({ connectionString: connectionStringOf(url), connectionTimeoutMillis: 10_000 });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new Error(
       `Cannot use PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}): set DATABASE_URL, in the environment or in .env, to a server where you may create databases, such as ${DEFAULT_SERVER}.`,

@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { migrate } from './core/db/migrate';
+import { checkDatabase } from './core/db/preflight';
 import { loadEnvironment } from './core/environment';
 import { exitWithFault } from './core/exit';
 import { createLog } from './core/log';
@@ -7,10 +8,18 @@ import type { WithDependencies } from './core/module';
 import { readSettings } from './core/settings';
 import { createDependencies, modules } from './modules';
 
+// Beside a server's 16 connections, this still fits PgBouncer's default pool of 20.
+const DATABASE_POOL_SIZE = 4;
+
 const withDependencies: WithDependencies = async (work) => {
-  const deps = createDependencies(readSettings(loadEnvironment()), { log: createLog('warn', process.stderr) });
+  const settings = readSettings(loadEnvironment());
+  const DATABASE_URL = await checkDatabase(settings.DATABASE_URL);
+  const deps = createDependencies(
+    { ...settings, DATABASE_URL, DATABASE_POOL_SIZE },
+    { log: createLog('warn', process.stderr) },
+  );
   try {
-    await migrate(deps.settings.DATABASE_URL);
+    await migrate(DATABASE_URL);
     await work(deps);
   } finally {
     await deps.db.close();

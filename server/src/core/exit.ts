@@ -1,8 +1,8 @@
-import { ConnectionError } from 'sequelize';
+import { explainDatabaseFault } from './db/remedies';
 
 /** Ends a command with one line for the operator. */
 export function exitWithFault(error: unknown): never {
   const reason = error instanceof Error ? error.message || error.name : String(error);
-  console.error(error instanceof ConnectionError ? `Cannot use the PostgreSQL at DATABASE_URL: ${reason}` : reason);
+  console.error(explainDatabaseFault(error) ?? reason);
   process.exit(1);
 }

@@ -1,7 +1,9 @@
 import { Socket } from 'node:net';
+import pTimeout from 'p-timeout';
 import pg from 'pg';
 import { ConnectionError, Sequelize, type Transaction } from 'sequelize';
 import { SECOND } from '../clock';
+import { connectionStringOf } from './ssl-mode';
 
 // Counts and micros stay far below 2^53, and platform ids are stored as text.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -10,19 +12,26 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 const CLIENT_OPTIONS = { connectionTimeoutMillis: 10 * SECOND, query_timeout: 30 * SECOND };
 const TIMEOUTS = "set statement_timeout = '25s'; set idle_in_transaction_session_timeout = '30s'";
 const PING_AFTER = 5 * SECOND;
+const FIRST_ANSWER_WITHIN = 7 * SECOND;
 
 export const READ_ONLY = 'PostgreSQL is read-only';
+export const POOL_REMEDY =
+  "Raise PgBouncer's default_pool_size and max_client_conn to fit every process, or lower DATABASE_POOL_SIZE.";
+const UNANSWERED = `a new connection got no answer, as behind a pooler that is full or cannot reach PostgreSQL. ${POOL_REMEDY}`;
+
+export const isPoolerFull = ({ message }: Error): boolean =>
+  message === UNANSWERED || message.includes('no more connections allowed');
 
 /** Refuses a session that begins read-only, because it would stay so after the database has recovered. */
 async function startSession(client: pg.ClientBase): Promise<void> {
-  // Compiling a plan takes longer than any of our statements runs.
+  // PgBouncer refuses these as startup parameters. Compiling a plan takes longer than any of our statements runs.
   await client.query(`${TIMEOUTS}; set jit = off`);
   const { rows } = await client.query<{ transaction_read_only: string }>('show transaction_read_only');
   if (rows[0]?.transaction_read_only === 'on') throw new Error(READ_ONLY);
 }
 
 /** Gives pg the options that Sequelize does not pass on, and closes itself when PostgreSQL stops answering. */
-class Client extends pg.Client {
+export class Client extends pg.Client {
   constructor(
     config: pg.ClientConfig = {},
     readonly socket = new Socket(),
@@ -32,6 +41,11 @@ class Client extends pg.Client {
     this.on('error', () => undefined);
     // After a failover, open connections may never answer again. Pings find them all at once, not one use at a time.
     socket.setTimeout(PING_AFTER).on('timeout', () => void this.query('').catch(() => socket.destroy()));
+    // A full pooler lets a connection in, and then holds its first query for minutes.
+    this.once('connect', () => {
+      const fallback = (): unknown => socket.destroy(new ConnectionError(new Error(UNANSWERED)));
+      pTimeout(this.query(''), { milliseconds: FIRST_ANSWER_WITHIN, fallback }).catch(() => undefined);
+    });
   }
 }
 
@@ -41,7 +55,7 @@ const clients = new WeakMap<Transaction, Client>();
 export const clientOf = (transaction: Transaction): Client => clients.get(transaction) as Client;
 
 export function connect(url: string, poolSize: number): Sequelize {
-  return new Sequelize(url, {
+  return new Sequelize(connectionStringOf(url), {
     dialectModule: { ...pg, Client },
     logging: false,
     pool: { max: poolSize, acquire: 10 * SECOND, idle: 60 * SECOND },
@@ -61,12 +75,25 @@ export function connect(url: string, poolSize: number): Sequelize {
 /** A pool of the same kind of connections, for a library that needs pg itself. */
 export function connectPool(url: string, size: number): pg.Pool {
   return new pg.Pool({
-    connectionString: url,
+    connectionString: connectionStringOf(url),
     max: size,
     connectionTimeoutMillis: CLIENT_OPTIONS.connectionTimeoutMillis,
     Client,
     onConnect: startSession,
   });
+}
+
+/** One connection of the same kind, which the caller ends. */
+export async function openSession(url: string): Promise<Client> {
+  const client = new Client({ connectionString: connectionStringOf(url) });
+  try {
+    await client.connect();
+    await startSession(client);
+    return client;
+  } catch (error) {
+    client.socket.destroy();
+    throw error;
+  }
 }
 
 /** One connection without time limits, for changes to the schema. */
@@ -75,7 +102,7 @@ export async function withMaintenanceConnection<Result>(
   work: (db: Sequelize) => Promise<Result>,
 ): Promise<Result> {
   const { connectionTimeoutMillis } = CLIENT_OPTIONS;
-  const db = new Sequelize(url, {
+  const db = new Sequelize(connectionStringOf(url), {
     dialectModule: pg,
     dialectOptions: { connectionTimeoutMillis },
     logging: false,

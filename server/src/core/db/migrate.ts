@@ -5,6 +5,7 @@ import { withMaintenanceConnection } from './connect';
 import { distributeNewTables } from './distribute';
 import { migrations } from './migrations';
 import { execute, select } from './sql';
+import { connectionStringOf } from './ssl-mode';
 
 /** Records each migration in the transaction that runs it, which umzug's own storage cannot do. */
 function storageIn(db: Sequelize, transaction: Transaction): UmzugStorage {
@@ -30,7 +31,7 @@ export function migrate(url: string, last?: string): Promise<void> {
   return withMaintenanceConnection(url, (db) =>
     db.transaction(async (transaction) => {
       await execute(db, "select pg_advisory_xact_lock(hashtext('clickweir migrations'))", undefined, transaction);
-      await runMigrations({ connectionString: url, logger: new Logger(() => () => undefined) });
+      await runMigrations({ connectionString: connectionStringOf(url), logger: new Logger(() => () => undefined) });
       await execute(db, 'create table if not exists migrations (name text primary key)', undefined, transaction);
       await new Umzug({
         migrations: Object.entries(migrations).map(([name, sql]) => ({

@@ -3,6 +3,7 @@ import { connectPool } from '../db/connect';
 import type { Dependencies } from '../dependencies';
 import type { Running } from '../module';
 import { repeat } from '../repeat';
+import { hasRole, type Settings } from '../settings';
 import { findLongHeld, freeJobsOfDeadWorkers, markAlive } from './heartbeat';
 import { JOB_QUEUES, type AnyJob, type JobQueue } from './job';
 import { startRunner, type QueueRunner } from './runner';
@@ -10,14 +11,19 @@ import { enqueueScheduled } from './schedule';
 import { rescheduleJobsFromTheFuture } from './timers';
 
 const TICK = 5 * SECOND;
+// Each runner listens on one connection, and all fetch through the last. A fetch locks every free serial queue, so
+// runners that fetched at once would pass over each other's jobs.
+const WORKER_CONNECTIONS = JOB_QUEUES.length + 1;
+
+/** The most that a server with these settings holds at once. */
+export const connectionsOfServer = (settings: Settings): number =>
+  settings.DATABASE_POOL_SIZE + (hasRole(settings, 'worker') ? WORKER_CONNECTIONS : 0);
 
 /** Runs the jobs and their schedules until stopped. A queue's runner that dies or stalls is replaced. */
 export function startWorker(deps: Dependencies, jobs: AnyJob[]): Running {
   const { db, log, settings } = deps;
   const warn = (error: Error): void => log.warn({ err: error }, 'job connection lost');
-  // Each runner listens on one connection, and all fetch through the last. A fetch locks every free serial queue, so
-  // runners that fetched at once would pass over each other's jobs.
-  const pgPool = connectPool(settings.DATABASE_URL, JOB_QUEUES.length + 1);
+  const pgPool = connectPool(settings.DATABASE_URL, WORKER_CONNECTIONS);
   pgPool.on('error', warn).on('connect', (client) => client.on('error', warn));
   const runners = new Map<string, QueueRunner>();
 

@@ -3,10 +3,12 @@ import { refusals } from '../../accounts/notifications/push-records';
 import { buildFolderOf } from '../../core/built-files';
 import { DAY, SECOND } from '../../core/clock';
 import { checkWritable } from '../../core/db/availability';
+import { checkPoolerRoom } from '../../core/db/preflight';
 import { databaseTime, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { readBacklog } from '../../core/jobs/backlog';
 import { isAnyWorkerAlive } from '../../core/jobs/heartbeat';
+import { connectionsOfServer } from '../../core/jobs/worker';
 import { describeNetworkData } from '../../protection/network/age';
 import { describeProxiedDomains } from './proxied-domains';
 
@@ -40,6 +42,14 @@ const CHECKS: Record<string, (deps: Dependencies) => Finding | Promise<Finding>>
     );
     if (!server?.durable) return fault('fsync or synchronous_commit is off, so a crash can lose answered hits');
     return ok(`PostgreSQL ${server.version}, migrated`);
+  },
+
+  async connections({ db, settings }) {
+    // A running server has made this check as it started, and a second one would take the connections that it needs.
+    if (await isAnyWorkerAlive(db)) return ok('each keeps its session');
+    const needed = connectionsOfServer(settings);
+    await checkPoolerRoom(settings.DATABASE_URL, needed);
+    return ok(`each keeps its session, and no pooler holds back any of a server's ${needed}`);
   },
 
   async worker({ db }) {

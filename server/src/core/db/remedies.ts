@@ -1,0 +1,38 @@
+import pg from 'pg';
+import { ConnectionError, DatabaseError } from 'sequelize';
+import { READ_ONLY } from './connect';
+
+// These match Node's and PostgreSQL's error codes, and the words of pg, PgBouncer and pg_hba.conf, which have none.
+const LACKS_TLS = /does not support SSL/;
+const DEMANDS_TLS = /(SSL|TLS)\b.* required|no encryption|connection is insecure/;
+
+const REMEDIES: [RegExp, string][] = [
+  [LACKS_TLS, 'Switch TLS on at the server or, on a network that you trust, set sslmode=disable.'],
+  [DEMANDS_TLS, 'If the server demands TLS, set sslmode=verify-full or sslmode=require.'],
+  [
+    /SELF_SIGNED|UNABLE_TO_VERIFY|UNABLE_TO_GET_ISSUER|CERT_SIGNATURE/,
+    "The server's certificate is not trusted. Set sslrootcert to the certificate file of the authority that signed it.",
+  ],
+  [/CERT_ALTNAME/, "Use a hostname that the server's certificate names, or set sslmode=verify-ca."],
+  [/CERT_HAS_EXPIRED|CERT_NOT_YET/, "Renew the server's certificate and the one in sslrootcert, or correct the clock."],
+  [/client certificate|certificate required/, 'Set sslcert and sslkey to the files of a client certificate.'],
+  [/^E[A-Z]+ .*, open /, 'sslrootcert, sslcert and sslkey must name files that this process may read.'],
+  [/unsupported startup parameter/, "Take it out of the address, or list it in PgBouncer's ignore_startup_parameters."],
+  [new RegExp(READ_ONLY), "Use the primary's address and not a replica's, and keep default_transaction_read_only off."],
+  [
+    /^(42501|3F000) /,
+    'Its role must own the database, or have the rights CONNECT and CREATE on it and USAGE and CREATE on the schema public.',
+  ],
+];
+
+export const isTlsMismatch = ({ message }: Error): boolean => LACKS_TLS.test(message) || DEMANDS_TLS.test(message);
+
+/** Tells an operator why the database cannot be used, and what to change. Null for any other error. */
+export function explainDatabaseFault(error: unknown): string | null {
+  const isWrapped = error instanceof ConnectionError || error instanceof DatabaseError;
+  if (!isWrapped && !(error instanceof pg.DatabaseError)) return null;
+  const { code = '', message }: NodeJS.ErrnoException = isWrapped ? error.parent : error;
+  const remedy = REMEDIES.find(([sign]) => sign.test(`${code} ${message}`))?.[1];
+  if (!remedy && !(error instanceof ConnectionError)) return null;
+  return `Cannot use the PostgreSQL at DATABASE_URL: ${message || code}${remedy ? `. ${remedy}` : ''}`;
+}
