@@ -1,14 +1,18 @@
 import { map } from 'lodash-es';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { NIL } from 'uuid';
+import { eraseFromActivity } from '../../accounts/activity/forget';
+import { recordActivity } from '../../accounts/activity/record';
 import { withDomainLock } from '../../accounts/domains/model';
 import { notifications } from '../../accounts/notifications/model';
+import type { Actor } from '../../accounts/users/actor';
 import { HOUR, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { blocks } from '../blocks/model';
 import { queueChanges } from '../rollups/changes';
+import { lineOf } from '../scoring/address';
 import { withClicks } from '../traffic/clicks';
 import { deleteSessions } from '../traffic/delete-sessions';
 import { visitorErased } from '../traffic/events';
@@ -81,14 +85,17 @@ async function eraseFromNotifications(
   }
 }
 
-export async function eraseVisitor(deps: Dependencies, visitor: VisitorRow): Promise<void> {
+export async function eraseVisitor(deps: Dependencies, actor: Actor, visitor: VisitorRow): Promise<void> {
   const { db } = deps;
   const { domainId, id } = visitor;
   await withDomainLock(db, domainId, async (transaction) => {
-    await visitors(db).destroy({ where: { domainId, id }, transaction });
+    if ((await visitors(db).destroy({ where: { domainId, id }, transaction })) === 0) return;
     await deleteUnusedPlaces(db, domainId, [visitor], transaction);
     await eraseFromSharedRecords(db, visitor, transaction);
     await eraseFromNotifications(db, visitor, transaction);
+    const value = [id, visitor.ip, lineOf(visitor.ip), visitor.deviceFingerprint];
+    await eraseFromActivity(db, { domainId, value }, transaction);
+    await recordActivity(deps, actor, { domainId, action: 'visitor.erased' }, transaction);
     await visitorErased.publish(deps, visitor, transaction);
     if (await eraseSomeSessions(deps, visitor, transaction)) {
       await enqueue(deps, eraseRemainingSessions, { domainId, id }, { transaction });

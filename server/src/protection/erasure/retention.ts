@@ -1,5 +1,6 @@
 import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { NIL } from 'uuid';
+import { expireActivity } from '../../accounts/activity/forget';
 import { domainRound } from '../../accounts/domains/domain-round';
 import { withDomainLock } from '../../accounts/domains/model';
 import { DAY, shift } from '../../core/clock';
@@ -58,7 +59,7 @@ async function forgetViews(db: Sequelize, domainId: string, after: string, befor
   return last?.id;
 }
 
-/** Deletes the sessions, conversions and visitors that are past `RETENTION_DAYS`. The daily totals stay. */
+/** Deletes the sessions, conversions, visitors and activity that are past `RETENTION_DAYS`. The daily totals stay. */
 export const expireTraffic = domainRound<string>('expireTraffic', '20 3 * * *', async (deps, { id }, view = NIL) => {
   const { db, clock, settings } = deps;
   const keptSince = retentionCutoff(deps);
@@ -66,5 +67,6 @@ export const expireTraffic = domainRound<string>('expireTraffic', '20 3 * * *', 
     const deleted = await withDomainLock(db, id, (transaction) => expire(db, id, keptSince, transaction));
     if (deleted === ROWS_PER_BATCH) return view;
   }
+  if (await expireActivity(db, id, keptSince)) return view;
   return forgetViews(db, id, view, shift(clock.now(), -Math.min(VIEWS_KEPT_FOR, settings.RETENTION_DAYS * DAY)));
 });

@@ -4,6 +4,7 @@ import { pageByCreation } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
 import { campaigns } from '../connections/figure-models';
 import { eraseLead } from './erase';
+import { labelLead } from './label';
 import { leads } from './model';
 import { findUnread, presentLead } from './present';
 
@@ -25,10 +26,9 @@ export const leadHandlers = [
     return { ...presentLead(lead, await findUnread(db, actor.id, [lead])), campaignName: campaign?.name ?? null };
   }),
 
-  handle('labelLead', async ({ db }, { actor, params: { id }, body }) => {
-    const [, [lead]] = await leads(db).update(body, { where: { id }, returning: true });
-    if (!lead) throw new ApiError('not_found');
-    return presentLead(lead.get(), await findUnread(db, actor.id, [lead]));
+  handle('labelLead', async (deps, { actor, params: { id }, body }) => {
+    const lead = await labelLead(deps, actor, id, body.label);
+    return presentLead(lead, await findUnread(deps.db, actor.id, [lead]));
   }),
 
   handle('eraseLead', (deps, { params: { id } }) => eraseLead(deps, id)),

@@ -2,6 +2,7 @@ import { Id } from '@clickweir/contract';
 import progress from 'cli-progress';
 import type { Command } from 'commander';
 import { compact, sumBy } from 'lodash-es';
+import { OPERATOR } from '../../accounts/activity/record';
 import { bareHostname } from '../../accounts/domains/hostname';
 import { domains, type DomainRow } from '../../accounts/domains/model';
 import { users } from '../../accounts/users/model';
@@ -10,6 +11,7 @@ import { matches } from '../../core/http/validate';
 import type { WithDependencies } from '../../core/module';
 import { importRequests, type ImportedRequests } from './import-requests';
 import { findLogFiles, readLogFiles, type LogFile } from './log-files';
+import { recordImport } from './record-import';
 
 async function findDomain({ db }: Dependencies, named: string): Promise<DomainRow> {
   const hostname = bareHostname(named) ?? '';
@@ -57,7 +59,9 @@ async function importFiles(deps: Dependencies, named: string, paths: string[], f
     onBytes: (count) => bar.increment(count),
     onCaughtUp,
   });
-  console.log(describeImport(files, await importRequests(deps, domain, groups).finally(() => bar.stop())));
+  const imported = await importRequests(deps, domain, groups).finally(() => bar.stop());
+  await recordImport(deps, OPERATOR, domain.id, imported.newClicks);
+  console.log(describeImport(files, imported));
 }
 
 export function logCommands(program: Command, withDependencies: WithDependencies): void {

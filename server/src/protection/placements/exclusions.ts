@@ -1,5 +1,5 @@
 import { MAX_PLACEMENT_EXCLUSIONS, type BlockSource } from '@clickweir/contract';
-import { difference, map, uniq } from 'lodash-es';
+import { difference, filter, map, uniq } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { requestSync } from '../blocks/request-sync';
@@ -13,7 +13,7 @@ export async function addExclusions(
   deps: Dependencies,
   { domainId, values, source }: { domainId: string; values: string[]; source: BlockSource },
   transaction: Transaction,
-): Promise<{ added: string[]; withoutRoom: string[] }> {
+): Promise<Record<'added' | 'retried' | 'withoutRoom', string[]>> {
   const exclusions = placementExclusions(deps.db);
   const wanted = { domainId, ...IS_WANTED };
   const known = await exclusions.findAll({ where: { ...wanted, value: values }, raw: true, transaction });
@@ -21,25 +21,27 @@ export async function addExclusions(
   const withoutRoom = added.splice(MAX_PLACEMENT_EXCLUSIONS - (await exclusions.count({ where: wanted, transaction })));
 
   const pending = { ...UNTRIED, syncState: 'pending', source, platformRef: null, createdAt: deps.clock.now() } as const;
-  const retried = source === 'manual' ? known.filter(({ syncState }) => syncState === 'failed') : [];
-  const rows = [...added, ...map(retried, 'value')].map((value) => ({ ...pending, domainId, value }));
+  const retried = source === 'manual' ? map(filter(known, { syncState: 'failed' }), 'value') : [];
+  const rows = [...added, ...retried].map((value) => ({ ...pending, domainId, value }));
   if (rows.length > 0) {
     const updateOnDuplicate = Object.keys(pending) as (keyof typeof pending)[];
     await exclusions.bulkCreate(rows, { updateOnDuplicate, returning: false, transaction });
     await requestSync(deps, [domainId], transaction);
   }
-  return { added, withoutRoom };
+  return { added, retried, withoutRoom };
 }
 
-/** The caller holds the domain's lock. */
+/** Gives those that were excluded until now. The caller holds the domain's lock. */
 export async function removeExclusions(
   deps: Dependencies,
   domainId: string,
   values: string[],
   transaction: Transaction,
-): Promise<void> {
+): Promise<string[]> {
   const where = { domainId, value: values };
+  const removed = await placementExclusions(deps.db).findAll({ where: { ...where, ...IS_WANTED }, transaction });
   await suspectPlacements(deps.db).update({ spared: true }, { where, transaction });
   await placementExclusions(deps.db).update({ ...UNTRIED, syncState: 'removing' }, { where, transaction });
   await requestSync(deps, [domainId], transaction);
+  return map(removed, 'value');
 }

@@ -22,7 +22,7 @@ export const visitorHandlers = [
     pageSessions(db, await requireVisitor(db, domain.id, params.id), query),
   ),
 
-  handle('eraseVisitor', async (deps, { domain, params }) =>
-    eraseVisitor(deps, await requireVisitor(deps.db, domain.id, params.id)),
+  handle('eraseVisitor', async (deps, { actor, domain, params }) =>
+    eraseVisitor(deps, actor, await requireVisitor(deps.db, domain.id, params.id)),
   ),
 ];

@@ -1,6 +1,8 @@
 import type { RetractionSetting } from '@clickweir/contract';
 import { sortBy } from 'lodash-es';
 import { Type } from 'typebox';
+import { changedSettings } from '../../../accounts/activity/changes';
+import { recordActivity } from '../../../accounts/activity/record';
 import { lockDomain } from '../../../accounts/domains/model';
 import { handle } from '../../../accounts/handler';
 import type { Dependencies } from '../../../core/dependencies';
@@ -61,7 +63,7 @@ export const retractionHandlers = [
 
   handle('getRetractionSetting', (deps, { domain }) => readSetting(deps, domain.id)),
 
-  handle('updateRetractionSetting', async (deps, { body: { domainId, enabled, actionId } }) => {
+  handle('updateRetractionSetting', async (deps, { actor, body: { domainId, enabled, actionId } }) => {
     const { db } = deps;
     const { link, setting } = await findRetractionSetting(db, domainId);
     if (!setting && !enabled && !actionId) return readSetting(deps, domainId);
@@ -69,6 +71,10 @@ export const retractionHandlers = [
     const action = setting && !actionId ? setting : await chooseAction(deps, link, actionId);
     await db.transaction(async (transaction) => {
       await lockDomain(db, domainId, transaction);
+      const saved = await retractionSettings(db).findOne({ where: keyOf(link), transaction });
+      const before = { retraction: saved?.enabled ?? false, conversionAction: saved?.actionName };
+      const after = { retraction: enabled, conversionAction: action.actionName };
+      await recordActivity(deps, actor, changedSettings(domainId, before, after), transaction);
       await retractionSettings(db).upsert({ ...action, ...keyOf(link), enabled }, { transaction });
       await requestRetractions(deps, { domainId }, transaction);
     });
