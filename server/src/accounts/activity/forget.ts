@@ -1,4 +1,4 @@
-import { map } from 'lodash-es';
+import { filter, map, uniq } from 'lodash-es';
 import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { accountClosed } from '../users/deletion';
 import { activityEntries, activitySubjects } from './model';
@@ -11,9 +11,12 @@ export async function eraseFromActivity(
 ): Promise<void> {
   const found = await activitySubjects(db).findAll({ where: subjects, raw: true, transaction });
   if (found.length === 0) return;
-  const where = { domainId: map(found, 'domainId'), id: map(found, 'entryId') };
-  await activityEntries(db).update({ target: null }, { where, transaction });
+  const where = { domainId: uniq(map(found, 'domainId')), id: map(found, 'entryId') };
+  const [, entries] = await activityEntries(db).update({ target: null }, { where, returning: true, transaction });
   await activitySubjects(db).destroy({ where: subjects, transaction });
+  // An entry about one thing can know it by several names.
+  const entryId = map(filter(entries, { count: null }), 'id');
+  await activitySubjects(db).destroy({ where: { domainId: where.domainId, entryId }, transaction });
 }
 
 export async function deleteEntries(
