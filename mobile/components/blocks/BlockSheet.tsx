@@ -1,6 +1,7 @@
 import { reasonTitle, type Block } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { RelatedActivity } from '@/components/activity/RelatedActivity';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { AskOwner } from '@/components/team/AskOwner';
 import { May } from '@/components/team/May';
@@ -123,6 +124,7 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
           )}
         </RowGroup>
       )}
+      <RelatedActivity subjects={[block.value]} onLeave={close} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { AddressCheck } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
+import { RelatedActivity } from '@/components/activity/RelatedActivity';
 import { BlockRow } from '@/components/blocks/BlockRow';
 import { BlockSheet } from '@/components/blocks/BlockSheet';
 import { useAllow } from '@/components/blocks/useAllow';
@@ -77,6 +78,7 @@ export function CheckResult({ domainId, check }: { domainId: string; check: Addr
           ))}
         </Section>
       )}
+      <RelatedActivity subjects={[value]} />
       {!listProblem && <Text variant="small">{t('exclusions.checked', { when })}</Text>}
       {opened && <BlockSheet block={opened} onClose={() => setOpenedId(undefined)} />}
     </>

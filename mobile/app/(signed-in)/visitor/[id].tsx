@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { RelatedActivity } from '@/components/activity/RelatedActivity';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { QueryView } from '@/components/layout/QueryView';
@@ -65,6 +66,7 @@ export default function VisitorScreen(): ReactNode {
                 }
                 right={
                   <>
+                    <RelatedActivity subjects={[visitor.ip, visitor.deviceFingerprint, visitor.id]} />
                     <SessionList visitor={visitor} />
                     <VisitorEvidence visitor={visitor} />
                     {mayBlock && <VisitorActions visitor={visitor} onBlock={choose} />}
