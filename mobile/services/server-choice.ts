@@ -6,6 +6,7 @@ import { readStored, writeStored } from './storage';
 const KEY = 'server';
 
 let chosen: string | null | undefined;
+let nextPath: string | undefined;
 let onChange: (() => void) | undefined;
 
 function takeUp(origin: string | null = null): void {
@@ -22,11 +23,16 @@ export const serverChoice: ServerChoice = {
       chosen = onChange = undefined;
     };
   },
-  async choose(origin, from) {
+  async choose(origin, path) {
     if (!(await writeStored(KEY, origin))) return false;
-    if (from === 'start') router.dismissTo('/');
+    nextPath = path;
     takeUp(origin);
     return true;
+  },
+  takePath() {
+    const path = nextPath;
+    nextPath = undefined;
+    return path;
   },
   openScreen: () => router.push(SERVER_PAGE),
   closeScreen: (parent) => router.dismissTo(parent),

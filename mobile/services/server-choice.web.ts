@@ -43,12 +43,12 @@ function saveChoice(origin: string | null): boolean {
 export const serverChoice: ServerChoice = {
   current: readChoice,
   subscribe: () => () => undefined,
-  choose(origin, from) {
+  choose(origin, path = '/') {
     if (!saveChoice(origin)) return Promise.resolve(false);
-    if (from === 'start') window.location.replace('/');
-    else window.location.reload();
+    window.location.replace(path);
     return Promise.resolve(true);
   },
+  takePath: () => undefined,
   openScreen: () => window.location.assign(SERVER_PAGE),
   closeScreen: (parent) => window.location.replace(parent),
 };

@@ -110,6 +110,15 @@ test('a push from a server that could not be told of the move opens nothing', as
   expect(JSON.stringify(other.calls)).not.toContain(id);
 });
 
+test("a consent's claim goes only to the server that began it", async () => {
+  await app.open();
+  await moveToOther();
+  await app.signIn();
+  await happen(() => router.push('/connect/return?claim=once'));
+  await press('Switch server and continue');
+  expect([app.api, other].map((api) => api.callsTo('claimConnection').length)).toEqual([1, 0]);
+});
+
 test.each(['3405803785', '0xcb007109', '010.0.0.1', '[2001:db8::1]', 'evil。example', 'localhost@evil.example'])(
   "the phone's own URL parser lets no plain HTTP through to %s",
   (host) => expect(parseServerAddress(`http://${host}`)).toHaveProperty('fault'),

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { fillPath } from '@clickweir/contract/light';
+import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { Button } from '@/components/ui/Button';
@@ -16,7 +17,7 @@ interface LinkOfServerProps {
 /** Holds back a link's screen until the link's server is in use, so that no other server gets the secret in it. */
 export function LinkOfServer({ origin = defaultServerUrl(), children }: LinkOfServerProps): ReactNode {
   const { t } = useTranslation();
-  const { run, isPending, error } = useServerSwitch('here');
+  const { run, isPending, error } = useServerSwitch(fillPath(usePathname(), { query: useLocalSearchParams() }));
   if (origin === serverUrl()) return children;
   return (
     <AuthScreen

@@ -14,7 +14,7 @@ export function ServerForm({ linked }: { linked: string }): ReactNode {
   const { t } = useTranslation();
   const isSignedIn = useAppSelector(({ session }) => session.user !== null);
   const [typed, setTyped] = useState(linked);
-  const { run, isPending, error, clearError } = useServerSwitch('start');
+  const { run, isPending, error, clearError } = useServerSwitch();
   const submit = (): void => void (isPending || run(typed));
 
   function edit(text: string): void {

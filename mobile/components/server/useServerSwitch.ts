@@ -13,8 +13,8 @@ interface ServerSwitch {
   clearError: () => void;
 }
 
-/** Checks an address, and moves the app to the server there. */
-export function useServerSwitch(from: 'start' | 'here'): ServerSwitch {
+/** Checks an address, and moves the app to the server there, where it opens `path`. */
+export function useServerSwitch(path?: string): ServerSwitch {
   const { t } = useTranslation();
   const store = useAppStore();
   const [isPending, setIsPending] = useState(false);
@@ -38,8 +38,9 @@ export function useServerSwitch(from: 'start' | 'here'): ServerSwitch {
     // The user may have cancelled during a slow check.
     if (!isInView.current) return;
     if (fault) return fail(t(`server.fault.${fault}`, { name: nameOfServer(origin) }));
-    if (origin !== serverUrl()) await store.run(leaveServer);
-    if (!(await serverChoice.choose(origin === defaultServerUrl() ? null : origin, from))) fail(t('server.notStored'));
+    if (origin === serverUrl()) return serverChoice.closeScreen('/');
+    await store.run(leaveServer);
+    if (!(await serverChoice.choose(origin === defaultServerUrl() ? null : origin, path))) fail(t('server.notStored'));
   }
 
   return { run, isPending, error, clearError: () => setError(undefined) };
