@@ -1,9 +1,18 @@
-// What the app needs for its first screen. Unlike the index, this loads without building every schema.
+// The functions that the app uses. Unlike the index, this loads no schema, and nothing that it names may import one.
+export { isNamedProxy } from './api/domains';
+export { planIncludes } from './common';
+export { fieldErrorsOf } from './field-errors';
 export { fillPath } from './route';
-export { countDays, RANGES } from './rules/days';
+export { covers, networkHolds, parseBlockValue, rangeAround } from './rules/block-values';
+export { chosenCampaignIds, mergeChoice } from './rules/choices';
+export { countDays, spanError } from './rules/days';
 export { severityOf } from './rules/health';
-export { placeOfZone } from './rules/names';
-export { allows, MEMBER_ROLES } from './rules/roles';
+export { networkName, placementName, placeOfZone, sortByName } from './rules/names';
+export { canonicalTimeZone, dayOf, spanOfRange, startOfDay, wallClock } from './rules/ranges';
+export { percentage } from './rules/rates';
+export { serverRecipe } from './rules/recipes';
+export { allows } from './rules/roles';
+export { parseServerAddress } from './rules/server-address';
 
 /** The Android channel that the app creates and the server sends to. */
 export const PUSH_CHANNEL = 'alerts';

@@ -1,16 +1,9 @@
-import {
-  MAX_ADDRESSES_ADDED,
-  MAX_BLOCKS_REMOVED,
-  parseBlockValue,
-  type Block,
-  type Lead,
-  type LeadLabel,
-  type RouteBody,
-  type RouteInput,
-} from '@clickweir/contract';
+import type { Block, Lead, LeadLabel, RouteBody, RouteInput } from '@clickweir/contract';
+import { parseBlockValue } from '@clickweir/contract/light';
 import chunk from 'lodash/chunk';
 import partition from 'lodash/partition';
 import { useMemo } from 'react';
+import { MAX_ADDRESSES_ADDED, MAX_BLOCKS_REMOVED } from '@/generated/constants';
 import type { AppStore } from '@/store';
 import { useAppStore } from '@/store/hooks';
 import { queueAndWait, queueChange, type QueueResult } from '@/store/queue/saga';

@@ -1,4 +1,5 @@
-import { fieldErrorsOf, type FieldError, type RouteBody } from '@clickweir/contract';
+import type { FieldError, RouteBody } from '@clickweir/contract';
+import { fieldErrorsOf } from '@clickweir/contract/light';
 import pick from 'lodash/pick';
 import {
   get,

@@ -1,4 +1,5 @@
-import { wallClock, type DaySpan, type Locale } from '@clickweir/contract';
+import type { DaySpan, Locale } from '@clickweir/contract';
+import { wallClock } from '@clickweir/contract/light';
 import memoize from 'lodash/memoize';
 import countryNames from '@/generated/countries.json';
 import { translationFor } from '.';

@@ -1,5 +1,4 @@
-import { wallClock } from '@clickweir/contract';
-import { placeOfZone } from '@clickweir/contract/light';
+import { placeOfZone, wallClock } from '@clickweir/contract/light';
 
 function minutesAhead(zone: string, instant: Date): number {
   return Math.round((wallClock(instant, zone).getTime() - instant.getTime()) / 60_000);

@@ -1,14 +1,21 @@
 // Writes mobile/generated/: what the app needs but cannot work out on the phone, or not quickly.
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { constantFiles } from './constants';
 import { countryNames } from './country-names';
 import { routeTable } from './route-table';
 import { validatorFiles } from './validators';
 import { zoneNames } from './zone-names';
 
+const routeFiles = readdirSync('app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx'))
+  .map((file) => `./${file.replaceAll('\\', '/')}`);
+
 const files = {
   'countries.json': JSON.stringify(countryNames()),
   'zones.json': JSON.stringify(zoneNames()),
   'routes.json': JSON.stringify(routeTable()),
+  'route-files.json': JSON.stringify(routeFiles.sort()),
+  ...constantFiles(),
   ...validatorFiles(),
 };
 

@@ -1,6 +1,8 @@
-import { parseServerAddress, pathOf, type ServerAddressFault } from '@clickweir/contract';
+import type { ServerAddressFault } from '@clickweir/contract';
+import { parseServerAddress } from '@clickweir/contract/light';
 import { Platform } from 'react-native';
 import { isAnswerTo } from './answer-checks';
+import { apiPath } from './api-path';
 import { parseJson } from './json';
 
 export interface FoundServer {
@@ -17,7 +19,7 @@ const isMixedContent = (origin: string): boolean =>
 /** Asks the question that Sign in asks first. It carries no token. */
 async function ask(origin: string, signal: AbortSignal): Promise<FoundServer> {
   try {
-    const response = await fetch(`${origin}/api${pathOf('getSignInOptions')}`, { signal, credentials: 'omit' });
+    const response = await fetch(`${origin}${apiPath('getSignInOptions')}`, { signal, credentials: 'omit' });
     if (!response.ok || !isAnswerTo('getSignInOptions', parseJson(await response.text()))) {
       return { origin, fault: response.status >= 500 ? 'noAnswer' : 'notClickweir' };
     }

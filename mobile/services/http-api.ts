@@ -1,8 +1,9 @@
-import { PROBLEM_STATUS, type ProblemCode } from '@clickweir/contract';
-import { fillPath } from '@clickweir/contract/light';
+import type { ProblemCode } from '@clickweir/contract';
+import { PROBLEM_STATUS } from '@/generated/constants';
 import routes from '@/generated/routes.json';
 import { isProblem } from './answer-checks';
 import { failed, type Api, type Outcome } from './api';
+import { apiPath } from './api-path';
 import { parseJson } from './json';
 import { postFile } from './post-file';
 
@@ -21,9 +22,9 @@ function outcomeOf(status: number, text: string): Outcome<unknown> {
 export function httpApi(serverUrl: string): Api {
   return {
     async call({ name, input }, { token, signal, idempotencyKey, upload }) {
-      const { method, path, bodyType, isFile } = routes[name];
+      const { method, bodyType, isFile } = routes[name];
       const { body, ...address }: { params?: object; query?: object; body?: unknown } = input as object;
-      const url = `${serverUrl}/api${fillPath(path, address)}`;
+      const url = `${serverUrl}${apiPath(name, address)}`;
       const headers = {
         ...(bodyType && { 'Content-Type': `${bodyType}; charset=utf-8` }),
         ...(token && { Authorization: `Bearer ${token}` }),

@@ -1,8 +1,8 @@
-import { CONSENT_RETURN_PATH } from '@clickweir/contract';
 import { makeRedirectUri } from 'expo-auth-session';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
+import { CONSENT_RETURN_PATH } from '@/generated/constants';
 
 export function consentReturnUrl(): string {
   return makeRedirectUri({ path: CONSENT_RETURN_PATH.slice(1) });

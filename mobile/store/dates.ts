@@ -1,4 +1,5 @@
-import { dayOf, spanOfRange, type Dates, type DaySpan, type RangeName } from '@clickweir/contract';
+import type { Dates, DaySpan, RangeName } from '@clickweir/contract';
+import { dayOf, spanOfRange } from '@clickweir/contract/light';
 
 /** A named range, which moves with the calendar, or fixed days. */
 export type RangeChoice = RangeName | DaySpan;

@@ -64,6 +64,7 @@ export const ClickFilter = Type.Object({
   q: text("A range, the start of an address or click id, or part of a keyword, placement, ISP or campaign's name"),
 });
 export type ClickFilter = Static<typeof ClickFilter>;
+export const CLICK_FILTER_NAMES = Object.keys(ClickFilter.properties);
 
 /** The filters whose commonest values the summary gives. */
 export const SUMMARY_LISTS = ['campaignId', 'placement', 'network', 'isp', 'reason'] as const;

@@ -1,11 +1,7 @@
 import { Type, type Static } from 'typebox';
-import type { Locale } from '../common';
-import { placeOfZone } from '../rules/names';
-import { GROUP_OF_REASON, type ReasonCode, type ReasonGroup, type ReasonTexts, type ReasonWords } from './codes';
-import { en } from './en';
-import { ptBR } from './pt-BR';
 
 export * from './codes';
+export * from './words';
 
 export const Reason = Type.Object({
   // Any text, so that an installed app still reads the answers of a server with newer signals.
@@ -14,44 +10,3 @@ export const Reason = Type.Object({
   params: Type.Record(Type.String(), Type.Union([Type.String(), Type.Number()])),
 });
 export type Reason = Static<typeof Reason>;
-
-const TEXTS: Record<Locale, ReasonTexts> = { en, 'pt-BR': ptBR };
-
-export function isReasonCode(code: string): code is ReasonCode {
-  return Object.hasOwn(GROUP_OF_REASON, code);
-}
-
-export function reasonGroup(code: string): ReasonGroup {
-  return isReasonCode(code) ? GROUP_OF_REASON[code] : 'behaviour';
-}
-
-export function reasonTitle(code: string, locale: Locale): string {
-  return isReasonCode(code) ? TEXTS[locale][code][0] : code;
-}
-
-/** How a reason's values are written in the reader's language. */
-export interface ReasonFormat {
-  number: (value: number) => string;
-  duration: (seconds: number) => string;
-  country: (code: string) => string;
-}
-
-/** A value's name says what it is. `{hours}` and `{seconds}` bring their own unit, so that 720 hours are "30 days". */
-function wordValue(name: string, value: string | number, format: ReasonFormat): string {
-  if (typeof value === 'number') {
-    if (name === 'hours') return format.duration(value * 3600);
-    return name === 'seconds' ? format.duration(value) : format.number(value);
-  }
-  if (name === 'country') return format.country(value);
-  return name === 'timeZone' ? placeOfZone(value) : value;
-}
-
-export function wordReason(
-  { code, params }: Pick<Reason, 'code' | 'params'>,
-  locale: Locale,
-  format: ReasonFormat,
-): ReasonWords {
-  const sentence = isReasonCode(code) ? TEXTS[locale][code][1] : '';
-  const detail = sentence.replace(/\{(\w+)\}/g, (_, name: string) => wordValue(name, params[name] ?? '?', format));
-  return { title: reasonTitle(code, locale), detail };
-}

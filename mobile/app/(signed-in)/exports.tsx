@@ -1,4 +1,4 @@
-import { planIncludes } from '@clickweir/contract';
+import { planIncludes } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { FileRow } from '@/components/exports/FileRow';
 import { Screen } from '@/components/layout/Screen';

@@ -1,4 +1,4 @@
-import { KEYWORD_SORTS, type KeywordSort, type KeywordStat } from '@clickweir/contract';
+import type { KeywordSort, KeywordStat } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
@@ -17,6 +17,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { Toolbar } from '@/components/ui/Toolbar';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, surfaces } from '@/constants/theme';
+import { KEYWORD_SORTS } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePagedQuery } from '@/hooks/usePagedQuery';

@@ -1,4 +1,5 @@
-import { REFUND_DAYS, spanError, type DaySpan } from '@clickweir/contract';
+import type { DaySpan } from '@clickweir/contract';
+import { spanError } from '@clickweir/contract/light';
 import { useState, type ReactNode } from 'react';
 import { RefundContents } from '@/components/exports/RefundContents';
 import { DaySpanFields } from '@/components/forms/DaySpanFields';
@@ -8,6 +9,7 @@ import { ZoneNote } from '@/components/reports/ZoneNote';
 import { Chips } from '@/components/ui/Chips';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { REFUND_DAYS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';

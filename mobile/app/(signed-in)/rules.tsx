@@ -1,4 +1,5 @@
-import { mergeChoice, type Choice, type DomainRules } from '@clickweir/contract';
+import type { Choice, DomainRules } from '@clickweir/contract';
+import { mergeChoice } from '@clickweir/contract/light';
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import { useState, type ReactNode } from 'react';

@@ -1,4 +1,5 @@
-import { dayOf, MAX_LOG_BYTES, type LogImport } from '@clickweir/contract';
+import type { LogImport } from '@clickweir/contract';
+import { dayOf } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { openLedger } from '@/components/ledger/address';
@@ -11,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { MAX_LOG_BYTES } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';

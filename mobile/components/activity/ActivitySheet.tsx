@@ -1,4 +1,5 @@
-import { parseBlockValue, type ActivityEntry } from '@clickweir/contract';
+import type { ActivityEntry } from '@clickweir/contract';
+import { parseBlockValue } from '@clickweir/contract/light';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';

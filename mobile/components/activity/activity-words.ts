@@ -1,11 +1,5 @@
-import {
-  ACTIVITY_ACTIONS,
-  LEAD_LABELS,
-  PLATFORMS,
-  ROLES,
-  type ActivityAction,
-  type ActivityEntry,
-} from '@clickweir/contract';
+import type { ActivityAction, ActivityEntry } from '@clickweir/contract';
+import { ACTIVITY_ACTIONS, LEAD_LABELS, PLATFORMS, ROLES } from '@/generated/constants';
 import type { TextKey, Translate } from '@/i18n';
 import type { Format } from '@/i18n/format';
 import { readableHostname } from '@/i18n/hostname';

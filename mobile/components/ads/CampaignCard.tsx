@@ -1,4 +1,4 @@
-import { OTHER_VALUES, type CampaignRow } from '@clickweir/contract';
+import type { CampaignRow } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { metricWords, PLATFORM_METRICS } from '@/components/dashboard/metrics';
@@ -13,6 +13,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
+import { OTHER_VALUES } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 

@@ -1,7 +1,7 @@
-import { MIN_PASSWORD_LENGTH } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { FormField, type FormFieldProps } from '@/components/forms/FormField';
+import { MIN_PASSWORD_LENGTH } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 // The fields of the account forms, each with the keypad and the autofill that it needs.

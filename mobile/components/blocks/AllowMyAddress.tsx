@@ -1,4 +1,5 @@
-import { networkHolds, type AllowlistEntry } from '@clickweir/contract';
+import type { AllowlistEntry } from '@clickweir/contract';
+import { networkHolds } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { RowGroup } from '@/components/ui/RowGroup';

@@ -1,4 +1,5 @@
-import { reasonTitle, type Block } from '@clickweir/contract';
+import type { Block } from '@clickweir/contract';
+import { reasonTitle } from '@clickweir/contract/reasons';
 import type { ReactNode } from 'react';
 import { joinFacts, unbroken } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,4 +1,4 @@
-import { MAX_CHOSEN_IDS, type RouteResponse } from '@clickweir/contract';
+import type { RouteResponse } from '@clickweir/contract';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { space } from '@/constants/theme';
+import { MAX_CHOSEN_IDS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';

@@ -1,6 +1,6 @@
-import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
+import { EXCLUSION_SLOTS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';

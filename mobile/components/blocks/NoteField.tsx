@@ -1,6 +1,6 @@
-import { MAX_BLOCK_NOTE } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { MAX_BLOCK_NOTE } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Why something is blocked, in the user's own words. */

@@ -1,4 +1,5 @@
-import { networkHolds, type AllowlistEntry, type Block } from '@clickweir/contract';
+import type { AllowlistEntry, Block } from '@clickweir/contract';
+import { networkHolds } from '@clickweir/contract/light';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';

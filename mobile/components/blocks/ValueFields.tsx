@@ -1,8 +1,10 @@
-import { BLOCK_KINDS, parseBlockValue, type FieldError, type RouteBody } from '@clickweir/contract';
+import type { FieldError, RouteBody } from '@clickweir/contract';
+import { parseBlockValue } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { FormField } from '@/components/forms/FormField';
 import { Segmented } from '@/components/ui/Segmented';
+import { BLOCK_KINDS } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 type Values = RouteBody<'createBlock'>;

@@ -1,4 +1,5 @@
-import { reasonTitle, type CoveringExclusion } from '@clickweir/contract';
+import type { CoveringExclusion } from '@clickweir/contract';
+import { reasonTitle } from '@clickweir/contract/reasons';
 import type { ReactNode } from 'react';
 import { ExclusionRow } from '@/components/exclusions/ExclusionRow';
 import { joinFacts } from '@/components/ui/join-facts';

@@ -1,4 +1,4 @@
-import { parseBlockValue } from '@clickweir/contract';
+import { parseBlockValue } from '@clickweir/contract/light';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,7 @@
-import { LOCALES, type Locale } from '@clickweir/contract';
+import type { Locale } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Chips, type ChoiceProps } from '@/components/ui/Chips';
+import { LOCALES } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LANGUAGE_NAMES } from '@/i18n';
 

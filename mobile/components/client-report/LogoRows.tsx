@@ -1,4 +1,4 @@
-import { LOGO_TYPES, MAX_LOGO_BYTES, type ReportBrand } from '@clickweir/contract';
+import type { ReportBrand } from '@clickweir/contract';
 import noop from 'lodash/noop';
 import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
+import { LOGO_TYPES, MAX_LOGO_BYTES } from '@/generated/constants';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 import { chooseFile } from '@/services/pick-file';

@@ -1,4 +1,5 @@
-import { chosenCampaignIds, type AdConnection, type Choice } from '@clickweir/contract';
+import type { AdConnection, Choice } from '@clickweir/contract';
+import { chosenCampaignIds } from '@clickweir/contract/light';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';

@@ -1,6 +1,6 @@
-import { GOOGLE_URL_SUFFIX } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import type { SettingsRowProps } from '@/components/ui/SettingsRow';
+import { GOOGLE_URL_SUFFIX } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TagsRow } from './TagsRow';
 

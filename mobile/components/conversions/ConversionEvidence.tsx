@@ -1,16 +1,11 @@
-import {
-  LEAD_REASON_CODES,
-  type Conversion,
-  type ConversionDetails,
-  type LeadReason,
-  type Reason,
-} from '@clickweir/contract';
+import type { Conversion, ConversionDetails, LeadReason, Reason } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { AnswerRow } from '@/components/leads/AnswerRow';
 import { wordLeadReason } from '@/components/leads/lead-look';
 import { ReasonList } from '@/components/ui/ReasonList';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useReasonWords } from '@/components/visitors/ScoreReasons';
+import { LEAD_REASON_CODES } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 type Field = keyof NonNullable<ConversionDetails['lead']>;

@@ -1,12 +1,15 @@
-import { pathOf, REPORT_RECIPE, serverRecipe, VERDICT_RECIPE, type Domain } from '@clickweir/contract';
+import type { Domain } from '@clickweir/contract';
+import { serverRecipe } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Code } from '@/components/ui/Code';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
+import { REPORT_RECIPE, VERDICT_RECIPE } from '@/generated/constants';
 import { useCopy } from '@/hooks/useCopy';
 import { useTranslation } from '@/hooks/useTranslation';
+import { apiPath } from '@/services/api-path';
 
 function Recipe({ children }: { children: string }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +37,7 @@ export function ReportingGuide({ domain }: { domain: Domain }): ReactNode {
       <Recipe>{REPORT_RECIPE}</Recipe>
       <Disclosure summary={<Text variant="strong">{t('conversions.report.fromServer')}</Text>}>
         <Text>{t('conversions.report.server')}</Text>
-        <Recipe>{serverRecipe(`/api${pathOf('reportConversion', { query: { domainId: domain.id } })}`)}</Recipe>
+        <Recipe>{serverRecipe(apiPath('reportConversion', { query: { domainId: domain.id } }))}</Recipe>
       </Disclosure>
     </Card>
   );

@@ -1,4 +1,4 @@
-import { RETRACTION_DAYS, type ConversionAction } from '@clickweir/contract';
+import type { ConversionAction } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { PickerSheet } from '@/components/forms/PickerSheet';
 import { QueryView } from '@/components/layout/QueryView';
@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { RETRACTION_DAYS } from '@/generated/constants';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useMay } from '@/hooks/useMay';
 import { useQuery } from '@/hooks/useQuery';

@@ -1,9 +1,10 @@
-import { RETRACTION_DAYS, type Conversion, type RetractionState } from '@clickweir/contract';
+import type { Conversion, RetractionState } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Tone } from '@/constants/colors';
+import { RETRACTION_DAYS } from '@/generated/constants';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { AdjustmentFileRow } from './AdjustmentFileRow';

@@ -1,4 +1,5 @@
-import { dayOf, type ConnectionStatus, type Dashboard, type Trouble } from '@clickweir/contract';
+import type { ConnectionStatus, Dashboard, Trouble } from '@clickweir/contract';
+import { dayOf } from '@clickweir/contract/light';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toneOfTrouble } from '@/components/domains/health-look';

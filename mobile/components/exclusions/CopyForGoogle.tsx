@@ -1,4 +1,4 @@
-import { EXCLUSION_SLOTS, type PasteListName } from '@clickweir/contract';
+import type { PasteListName } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import type { Stage } from '@/components/connect/connection-look';
 import { useGoogleStage } from '@/components/connect/useGoogleStage';
@@ -11,6 +11,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { EXCLUSION_SLOTS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useCopy } from '@/hooks/useCopy';
 import { useQuery } from '@/hooks/useQuery';

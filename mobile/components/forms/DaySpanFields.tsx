@@ -1,4 +1,5 @@
-import { spanError, type DaySpan } from '@clickweir/contract';
+import type { DaySpan } from '@clickweir/contract';
+import { spanError } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '@/components/ui/RowGroup';

@@ -1,7 +1,7 @@
-import { ROLES } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { wordHostnames } from '@/components/team/team-words';
 import { Notice } from '@/components/ui/Notice';
+import { ROLES } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { AccessChange } from '@/store/access/slice';
 

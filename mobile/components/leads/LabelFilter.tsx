@@ -1,6 +1,7 @@
-import { LEAD_LABELS, type LeadLabel } from '@clickweir/contract';
+import type { LeadLabel } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Chips } from '@/components/ui/Chips';
+import { LEAD_LABELS } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** All, or those with one label. */

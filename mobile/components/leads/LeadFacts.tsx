@@ -1,4 +1,5 @@
-import { networkName, type LeadDetail } from '@clickweir/contract';
+import type { LeadDetail } from '@clickweir/contract';
+import { networkName } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { Facts } from '@/components/ui/Facts';
 import { joinFacts } from '@/components/ui/join-facts';

@@ -1,10 +1,10 @@
-import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { joinFacts } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { ScoreBadge } from '@/components/ui/ScoreBadge';
+import { LIKELY_FAKE_LEAD } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { labelPill, type Triaged } from './lead-look';

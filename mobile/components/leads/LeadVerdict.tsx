@@ -1,4 +1,3 @@
-import { LIKELY_FAKE_LEAD } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Column';
@@ -7,6 +6,7 @@ import { RowContent } from '@/components/ui/RowContent';
 import { RISK_TONES, riskOf } from '@/components/ui/ScoreBadge';
 import { ScoreRing } from '@/components/ui/ScoreRing';
 import { Text } from '@/components/ui/Text';
+import { LIKELY_FAKE_LEAD } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import { labelPill, type Triaged } from './lead-look';
 

@@ -1,7 +1,8 @@
-import { LIKELY_FAKE_LEAD, type Lead, type LeadForm, type LeadLabel, type RouteResponse } from '@clickweir/contract';
+import type { Lead, LeadForm, LeadLabel, RouteResponse } from '@clickweir/contract';
 import orderBy from 'lodash/orderBy';
 import sumBy from 'lodash/sumBy';
 import unionBy from 'lodash/unionBy';
+import { LIKELY_FAKE_LEAD } from '@/generated/constants';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useAppSelector } from '@/store/hooks';
 import { knownLeads } from './known-leads';

@@ -1,4 +1,4 @@
-import { VERDICTS, type LedgerClick, type RouteResponse } from '@clickweir/contract';
+import type { LedgerClick, RouteResponse } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { FraudTiles } from '@/components/exports/FraudTiles';
 import { PagedList } from '@/components/layout/PagedList';
@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import { Toolbar } from '@/components/ui/Toolbar';
+import { VERDICTS } from '@/generated/constants';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import type { Selection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';

@@ -1,4 +1,5 @@
-import { reasonTitle, type LedgerClick } from '@clickweir/contract';
+import type { LedgerClick } from '@clickweir/contract';
+import { reasonTitle } from '@clickweir/contract/reasons';
 import type { ReactNode } from 'react';
 import { Flag } from '@/components/ui/Flag';
 import { joinFacts } from '@/components/ui/join-facts';

@@ -1,4 +1,3 @@
-import { SUMMARY_LISTS } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { QueryView } from '@/components/layout/QueryView';
@@ -11,6 +10,7 @@ import { Loading, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size, space } from '@/constants/theme';
+import { SUMMARY_LISTS } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';

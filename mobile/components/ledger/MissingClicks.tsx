@@ -1,4 +1,4 @@
-import { percentage } from '@clickweir/contract';
+import { percentage } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { PagedList } from '@/components/layout/PagedList';
 import { AccountLine } from '@/components/reports/AccountLine';

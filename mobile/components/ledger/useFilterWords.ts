@@ -1,5 +1,8 @@
-import { OTHER_VALUES, reasonTitle, wallClock, type ClickPlatform } from '@clickweir/contract';
+import type { ClickPlatform } from '@clickweir/contract';
+import { wallClock } from '@clickweir/contract/light';
+import { reasonTitle } from '@clickweir/contract/reasons';
 import { useRowNames } from '@/components/reports/useRowNames';
+import { OTHER_VALUES } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';

@@ -1,8 +1,9 @@
-import { ClickFilter, VERDICTS, type RouteQuery } from '@clickweir/contract';
+import type { RouteQuery } from '@clickweir/contract';
 import { router, useRoute } from 'expo-router';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import { useEffect, useEffectEvent } from 'react';
+import { CLICK_FILTER_NAMES, VERDICTS } from '@/generated/constants';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSearch } from '@/hooks/useSearch';
 import type { LedgerFilter } from './address';
@@ -17,7 +18,7 @@ export interface Filtering {
   clear: () => void;
 }
 
-const isFilterName = (name: string): boolean => name === 'day' || (name !== 'ids' && name in ClickFilter.properties);
+const isFilterName = (name: string): boolean => name === 'day' || (name !== 'ids' && CLICK_FILTER_NAMES.includes(name));
 
 const change: Filtering['change'] = (changes) => router.setParams(changes);
 

@@ -1,4 +1,5 @@
-import { isNamedProxy, NAMED_PROXIES, type Domain } from '@clickweir/contract';
+import type { Domain } from '@clickweir/contract';
+import { isNamedProxy } from '@clickweir/contract/light';
 import xor from 'lodash/xor';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
@@ -8,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { NAMED_PROXIES } from '@/generated/constants';
 import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';

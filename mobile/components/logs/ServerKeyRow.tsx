@@ -1,4 +1,4 @@
-import { pathOf, type Domain } from '@clickweir/contract';
+import type { Domain } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Code } from '@/components/ui/Code';
@@ -11,12 +11,13 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMay } from '@/hooks/useMay';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
+import { apiPath } from '@/services/api-path';
 import { serverUrl } from '@/services/server-url';
 
 function NewKey({ domainId, serverKey }: { domainId: string; serverKey: string }): ReactNode {
   const { t } = useTranslation();
   const copy = useCopy();
-  const url = `${serverUrl()}/api${pathOf('importLog', { query: { domainId } })}`;
+  const url = `${serverUrl()}${apiPath('importLog', { query: { domainId } })}`;
   const post = `curl -sS --data-binary @- -H 'Authorization: Bearer ${serverKey}' '${url}'`;
   const command = `tail -n 20000 /var/log/nginx/access.log | gzip | ${post}`;
   return (

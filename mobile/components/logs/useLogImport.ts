@@ -1,6 +1,7 @@
-import { MAX_LOG_BYTES, type LogImport } from '@clickweir/contract';
+import type { LogImport } from '@clickweir/contract';
 import { useEffect, useRef, useState } from 'react';
 import { call, race } from 'typed-redux-saga';
+import { MAX_LOG_BYTES } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Failure } from '@/services/api';
 import { chooseFile } from '@/services/pick-file';

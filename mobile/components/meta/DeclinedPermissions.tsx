@@ -1,7 +1,8 @@
-import { META_PERMISSIONS, type MetaPermission } from '@clickweir/contract';
+import type { MetaPermission } from '@clickweir/contract';
 import uniq from 'lodash/uniq';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
+import { META_PERMISSIONS } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const LOST_WITHOUT = {

@@ -1,4 +1,5 @@
-import { planIncludes, type MetaPage } from '@clickweir/contract';
+import type { MetaPage } from '@clickweir/contract';
+import { planIncludes } from '@clickweir/contract/light';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CardHeading } from '@/components/connect/CardHeading';

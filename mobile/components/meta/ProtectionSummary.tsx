@@ -1,10 +1,11 @@
-import { META_AUDIENCE_DAYS, type MetaProtection } from '@clickweir/contract';
+import type { MetaProtection } from '@clickweir/contract';
 import sum from 'lodash/sum';
 import type { ReactNode } from 'react';
 import { Grid } from '@/components/ui/Grid';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Heading } from '@/components/ui/Section';
 import { Tile } from '@/components/ui/Tile';
+import { META_AUDIENCE_DAYS } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { PixelRow } from './PixelRow';

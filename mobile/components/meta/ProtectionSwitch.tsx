@@ -1,7 +1,8 @@
-import { META_AUDIENCE_DAYS, type MetaProtection } from '@clickweir/contract';
+import type { MetaProtection } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { useConfirm } from '@/components/ui/OverlayProvider';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { META_AUDIENCE_DAYS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useMay } from '@/hooks/useMay';

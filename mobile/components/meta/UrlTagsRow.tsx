@@ -1,6 +1,6 @@
-import { META_URL_TAGS } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { TagsRow } from '@/components/connect/TagsRow';
+import { META_URL_TAGS } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** The URL parameters that tie a visit to its campaign, to be copied into each ad. */

@@ -1,4 +1,4 @@
-import { planIncludes } from '@clickweir/contract';
+import { planIncludes } from '@clickweir/contract/light';
 import type { ComponentType, ReactNode } from 'react';
 import { MetaLocked } from '@/components/layout/MetaLocked';
 import { Screen } from '@/components/layout/Screen';

@@ -1,9 +1,10 @@
-import { dayOf, EARLIEST_DAY, spanError, spanOfRange } from '@clickweir/contract';
+import { dayOf, spanError, spanOfRange } from '@clickweir/contract/light';
 import { useState, type ReactNode } from 'react';
 import { DaySpanFields } from '@/components/forms/DaySpanFields';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { EARLIEST_DAY } from '@/generated/constants';
 import { useDomains } from '@/hooks/useDomains';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';

@@ -1,6 +1,6 @@
-import { RANGES } from '@clickweir/contract/light';
 import { useState, type ReactNode } from 'react';
 import { Chips } from '@/components/ui/Chips';
+import { RANGES } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useRange } from '@/hooks/useRange';
 import { useTranslation } from '@/hooks/useTranslation';

@@ -1,4 +1,4 @@
-import { BREAKDOWNS, type BreakdownRow, type RouteResponse } from '@clickweir/contract';
+import type { BreakdownRow, RouteResponse } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { QueryView } from '@/components/layout/QueryView';
@@ -10,6 +10,7 @@ import { Loading, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { size } from '@/constants/theme';
+import { BREAKDOWNS } from '@/generated/constants';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RankedBar, type RankedBarProps } from './RankedBar';

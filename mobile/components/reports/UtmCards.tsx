@@ -1,8 +1,9 @@
-import { UTM_LISTS, type UtmList } from '@clickweir/contract';
+import type { UtmList } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { Grid } from '@/components/ui/Grid';
 import { joinFacts } from '@/components/ui/join-facts';
 import { size } from '@/constants/theme';
+import { UTM_LISTS } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';

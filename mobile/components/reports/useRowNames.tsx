@@ -1,17 +1,9 @@
-import {
-  DEVICE_TYPES,
-  networkName,
-  NO_KEYWORD,
-  NO_VALUE,
-  OTHER_VALUES,
-  placementName,
-  type Breakdown,
-  type DeviceType,
-  type UtmList,
-} from '@clickweir/contract';
+import type { Breakdown, DeviceType, UtmList } from '@clickweir/contract';
+import { networkName, placementName } from '@clickweir/contract/light';
 import { Flag } from '@/components/ui/Flag';
 import type { IconName } from '@/components/ui/Icon';
 import { IconBubble } from '@/components/ui/IconBubble';
+import { DEVICE_TYPES, NO_KEYWORD, NO_VALUE, OTHER_VALUES } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { readableHostname } from '@/i18n/hostname';

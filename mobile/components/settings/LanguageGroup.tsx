@@ -1,7 +1,7 @@
-import { LOCALES } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { LOCALES } from '@/generated/constants';
 import { useQueue } from '@/hooks/useQueue';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LANGUAGE_NAMES } from '@/i18n';

@@ -1,4 +1,4 @@
-import { THRESHOLD, type Domain } from '@clickweir/contract';
+import type { Domain } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SliderRow } from '@/components/forms/SliderRow';
@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
+import { THRESHOLD } from '@/generated/constants';
 import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RehearsalSheet } from './RehearsalSheet';

@@ -1,4 +1,5 @@
-import { canonicalTimeZone, type Domain } from '@clickweir/contract';
+import type { Domain } from '@clickweir/contract';
+import { canonicalTimeZone } from '@clickweir/contract/light';
 import { getCalendars } from 'expo-localization';
 import { useState, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';

@@ -1,8 +1,8 @@
-import { THRESHOLD } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { tones, type Tone } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
+import { THRESHOLD } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import { Text } from './Text';
 

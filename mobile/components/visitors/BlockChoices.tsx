@@ -1,4 +1,5 @@
-import { BLOCK_KINDS, rangeAround, type BlockKind, type VisitorDetail } from '@clickweir/contract';
+import type { BlockKind, VisitorDetail } from '@clickweir/contract';
+import { rangeAround } from '@clickweir/contract/light';
 import { useState, type ReactNode } from 'react';
 import { KIND_ICONS } from '@/components/blocks/block-look';
 import { BlockRefusal } from '@/components/blocks/BlockRefusal';
@@ -7,6 +8,7 @@ import { useAddBlock } from '@/components/blocks/useAddBlock';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { BLOCK_KINDS } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Failure } from '@/services/api';
 

@@ -1,4 +1,5 @@
-import { reasonGroup, wordReason, type Reason, type ReasonGroup } from '@clickweir/contract';
+import type { Reason, ReasonGroup } from '@clickweir/contract';
+import { reasonGroup, wordReason } from '@clickweir/contract/reasons';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/components/ui/Icon';
 import { ReasonList, type WordedReason } from '@/components/ui/ReasonList';

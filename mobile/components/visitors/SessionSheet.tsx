@@ -1,4 +1,5 @@
-import { networkName, type Session } from '@clickweir/contract';
+import type { Session } from '@clickweir/contract';
+import { networkName } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
 import { openLedger, type LedgerFilter } from '@/components/ledger/address';
 import { Facts } from '@/components/ui/Facts';

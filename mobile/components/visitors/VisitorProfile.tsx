@@ -1,4 +1,4 @@
-import { NO_VALUE, type Visitor } from '@clickweir/contract';
+import type { Visitor } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { openLedger } from '@/components/ledger/address';
 import { Facts } from '@/components/ui/Facts';
@@ -6,6 +6,7 @@ import { Inline } from '@/components/ui/Inline';
 import { joinFacts } from '@/components/ui/join-facts';
 import { Pill } from '@/components/ui/Pill';
 import { Section } from '@/components/ui/Section';
+import { NO_VALUE } from '@/generated/constants';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { otherFlags, raisedFlags } from './flags';

@@ -1,5 +1,6 @@
-import { FLAGS, type Flag, type Flags } from '@clickweir/contract';
+import type { Flag, Flags } from '@clickweir/contract';
 import type { PillProps } from '@/components/ui/Pill';
+import { FLAGS } from '@/generated/constants';
 import type { Translate } from '@/i18n';
 
 /** Honest people use these every day, so they inform and do not warn. */

@@ -1,12 +1,5 @@
-import {
-  covers,
-  parseBlockValue,
-  type Block,
-  type RouteName,
-  type RouteQuery,
-  type Visitor,
-  type VisitorListItem,
-} from '@clickweir/contract';
+import type { Block, RouteName, RouteQuery, Visitor, VisitorListItem } from '@clickweir/contract';
+import { covers, parseBlockValue } from '@clickweir/contract/light';
 import type { Change, Overlays, OverlaysOf } from './overlay';
 
 type BriefBlock = VisitorListItem['blocks'][number];

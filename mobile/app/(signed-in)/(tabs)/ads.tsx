@@ -1,4 +1,5 @@
-import { planIncludes, type Platform } from '@clickweir/contract';
+import type { Platform } from '@clickweir/contract';
+import { planIncludes } from '@clickweir/contract/light';
 import { useState, type ReactNode } from 'react';
 import { CampaignList } from '@/components/ads/CampaignList';
 import { MetaLocked } from '@/components/layout/MetaLocked';

@@ -1,4 +1,4 @@
-import { VISITOR_FILTERS, VISITOR_SORTS, type VisitorFilter, type VisitorSort } from '@clickweir/contract';
+import type { VisitorFilter, VisitorSort } from '@clickweir/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ListLinks } from '@/components/check/ListLinks';
@@ -14,6 +14,7 @@ import { Toolbar } from '@/components/ui/Toolbar';
 import { ChosenVisitors } from '@/components/visitors/ChosenVisitors';
 import { useVisitorColumns } from '@/components/visitors/useVisitorColumns';
 import { VisitorRow } from '@/components/visitors/VisitorRow';
+import { VISITOR_FILTERS, VISITOR_SORTS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useIsWide } from '@/hooks/useIsWide';
 import { usePagedQuery } from '@/hooks/usePagedQuery';

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_BYTES, type ImportResult } from '@clickweir/contract';
+import type { ImportResult } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { ImportRefusal, type ColumnChoice } from '@/components/blocks/ImportRefusal';
 import { ImportReport } from '@/components/blocks/ImportReport';
@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { MAX_IMPORT_BYTES } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

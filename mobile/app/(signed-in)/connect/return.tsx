@@ -1,4 +1,3 @@
-import { CONSENT_ERRORS } from '@clickweir/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { originOf } from '@/components/connect/origin';
@@ -10,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { SkeletonRows } from '@/components/ui/Skeleton';
+import { CONSENT_ERRORS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useDomains } from '@/hooks/useDomains';
 import { useMutation } from '@/hooks/useMutation';

@@ -1,4 +1,4 @@
-import { sortByName } from '@clickweir/contract';
+import { sortByName } from '@clickweir/contract/light';
 import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 import type { ReactNode } from 'react';

@@ -1,4 +1,3 @@
-import { INVITATION_DAYS } from '@clickweir/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -12,6 +11,7 @@ import { useOwnDomains } from '@/components/team/useOwnDomains';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
+import { INVITATION_DAYS } from '@/generated/constants';
 import { useDomains } from '@/hooks/useDomains';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMutation } from '@/hooks/useMutation';
