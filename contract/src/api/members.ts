@@ -54,6 +54,12 @@ export const memberProblems = {
   /** The invited address has an account. Sign in, and then accept. */
   account_exists: 409,
   invitation_expired: 410,
+  /** A domain goes only to someone who has accepted an invitation to it. */
+  not_a_member: 409,
+  new_owner_has_domain: 409,
+  new_owner_is_full: 409,
+  /** The domain is connected to Meta, which the new owner's plan does not include. */
+  new_owner_lacks_plan: 409,
 } as const;
 
 const ofPerson = { access: 'user', needs: 'person' } as const;

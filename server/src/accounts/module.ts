@@ -7,6 +7,17 @@ import { apiKeyHandlers } from './keys/routes';
 import { checkPushReceipts, sendPush } from './notifications/push';
 import { pushHandlers } from './notifications/push-routes';
 import { notificationHandlers } from './notifications/routes';
+import {
+  deleteLostNotifications,
+  deleteOldInvitations,
+  dropDeletedDomain,
+  endTeamOfClosedAccount,
+} from './team/cleanup';
+import { handOverHandler } from './team/hand-over';
+import { sendInvitationMail } from './team/invitation-mail';
+import { invitationHandlers } from './team/invitation-routes';
+import { memberHandlers } from './team/member-routes';
+import { membershipHandlers } from './team/membership-routes';
 import { authHandlers } from './users/auth-routes';
 import { sendChallengeMail } from './users/challenge-mail';
 import { accountCommands } from './users/commands';
@@ -18,11 +29,22 @@ export const accountsModule: Module = {
     ...profileHandlers,
     ...domainHandlers,
     activityHandler,
+    ...memberHandlers,
+    ...invitationHandlers,
+    ...membershipHandlers,
+    handOverHandler,
     ...apiKeyHandlers,
     ...notificationHandlers,
     ...pushHandlers,
   ],
-  jobs: [sendChallengeMail, deleteDomain, sendPush, checkPushReceipts],
-  subscriptions: [deleteDomainsOfClosedAccount, forgetClosedAccount],
+  jobs: [sendChallengeMail, sendInvitationMail, deleteOldInvitations, deleteDomain, sendPush, checkPushReceipts],
+  // Those of a closed account run in this order: its memberships end while its row exists, and its name goes last.
+  subscriptions: [
+    dropDeletedDomain,
+    deleteLostNotifications,
+    endTeamOfClosedAccount,
+    deleteDomainsOfClosedAccount,
+    forgetClosedAccount,
+  ],
   commands: accountCommands,
 };

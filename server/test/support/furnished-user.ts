@@ -30,6 +30,9 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
     body: { domainId, kind: 'ip', value: '198.51.100.43' },
     headers: { 'Idempotency-Key': 'furnishing' },
   });
+  const permission = { role: 'viewer', domainIds: [domainId] };
+  const invited = await user.call('inviteMember', { body: { ...permission, email: 'invited@client.example' } });
+  const key = await user.call('createApiKey', { body: { ...permission, name: 'Reporting' } });
   await stack.runDueJobs();
 
   const firstOf = async (name) => (await user.call(name, { query })).items[0].id;
@@ -39,6 +42,10 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
     connections: google.connection.id,
     meta: meta.page.id,
     allowlist: allowed.id,
+    members: invited.id,
+    invitations: invited.id,
+    memberships: invited.id,
+    'api-keys': key.id,
     blocks: await firstOf('listBlocks'),
     exclusions: await firstOf('listExclusions'),
     visitors: await firstOf('listVisitors'),

@@ -16,3 +16,12 @@ export async function tablesHolding(db: Sequelize, marks: unknown[]): Promise<st
   }
   return holding;
 }
+
+/** By table, a text that changes whenever a row does. */
+export async function fingerprintTables(db: Sequelize): Promise<Record<string, string>> {
+  const prints = {};
+  for (const table of await listTables(db)) {
+    prints[table] = map(await select(db, `select md5(stored::text) from ${table} stored order by 1`), 'md5').join();
+  }
+  return prints;
+}

@@ -5,10 +5,14 @@ import { inBatches } from '../../core/db/batches';
 import { listShardedTables } from '../../core/db/sharded-tables';
 import { execute } from '../../core/db/sql';
 import { declareDependency, type Dependencies } from '../../core/dependencies';
+import { defineEvent } from '../../core/events';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { accountClosed } from '../users/deletion';
 import { users } from '../users/model';
-import { domains } from './model';
+import { domains, type DomainRow } from './model';
+
+/** The domain is hidden from now on. Its records go later. */
+export const domainDeleted = defineEvent<DomainRow>();
 
 /** What has to happen elsewhere before a domain's records can go. */
 interface DomainCleanup {
@@ -75,7 +79,9 @@ export async function beginDomainDeletion(
   transaction: Transaction,
 ): Promise<void> {
   const where = { id: domainId, deletingSince: null };
-  await domains(deps.db).update({ deletingSince: deps.clock.now() }, { where, transaction });
+  const change = { deletingSince: deps.clock.now() };
+  const [, [deleted]] = await domains(deps.db).update(change, { where, returning: true, transaction });
+  if (deleted) await domainDeleted.publish(deps, deleted.get(), transaction);
   await enqueue(deps, deleteDomain, { domainId }, { key: domainId, transaction });
 }
 

@@ -6,17 +6,17 @@ import { handle } from '../handler';
 import { requestChallenge } from './challenge-mail';
 import { redeemProof, checkProof, type ChallengeRow } from './challenges';
 import { forgiveWrongPasswords, limitMails, mailProofGuard, passwordGuard } from './limits';
+import { isInvited } from './members';
 import { findUserByEmail, users, type UserRow } from './model';
 import { hashPassword, isPassword } from './passwords';
 import { changePassword, signIns, startSignIn, thisSignIn } from './sign-ins';
 
-/** The user whose mail answered the challenge. A sign-up creates them, unless the address has an account by now. */
-async function ownerOf(
-  { db, clock }: Dependencies,
-  { purpose, email, locale, passwordHash }: ChallengeRow,
-): Promise<UserRow> {
-  if (purpose === 'signUp') {
-    const newUser = { email, locale: locale ?? 'en', passwordHash, createdAt: clock.now() };
+/** The user whose mail answered the challenge. A sign-up or an invitation creates them, if the address has no account. */
+async function ownerOf(deps: Dependencies, { purpose, email, locale, passwordHash }: ChallengeRow): Promise<UserRow> {
+  const { db, clock } = deps;
+  const cameByInvitation = purpose !== 'signUp' && (await isInvited(deps, email));
+  if (purpose === 'signUp' || cameByInvitation) {
+    const newUser = { email, locale: locale ?? 'en', passwordHash, cameByInvitation, createdAt: clock.now() };
     await users(db).bulkCreate([newUser], { ignoreDuplicates: true });
   }
   const user = await findUserByEmail(db, email);

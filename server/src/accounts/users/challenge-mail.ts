@@ -7,6 +7,7 @@ import { enqueue, type Job } from '../../core/jobs/job';
 import { composeMail } from '../../core/mail/compose';
 import { hashToken, randomToken } from '../../core/secrets';
 import { CHALLENGE_LIFETIME, challenges, type ChallengeRow } from './challenges';
+import { isInvited } from './members';
 import { canonicalEmail, findUserByEmail } from './model';
 import { accountTexts } from './texts';
 
@@ -18,11 +19,12 @@ export const sendChallengeMail: Job<{ challengeId: string }> = {
   name: 'sendChallengeMail',
   queue: 'mail',
   maxAttempts: 7,
-  async run({ db, clock, secrets, settings, mailer }, { challengeId }) {
+  async run(deps, { challengeId }) {
+    const { db, clock, secrets, settings, mailer } = deps;
     const challenge = await challenges(db).findByPk(challengeId);
     if (!challenge) return;
     const user = await findUserByEmail(db, challenge.email);
-    if (!user && challenge.purpose !== 'signUp') return;
+    if (!user && challenge.purpose !== 'signUp' && !(await isInvited(deps, challenge.email))) return;
 
     const token = randomToken();
     const code = String(randomInt(1e8)).padStart(8, '0');

@@ -24,6 +24,13 @@ export async function createUser(
   await users(db).create({ ...choices, email: canonicalEmail(email), passwordHash, createdAt: clock.now() });
 }
 
+async function changeUser({ db }: Dependencies, email: string, change: Partial<UserRow>): Promise<UserRow> {
+  const user = await findUserByEmail(db, email);
+  if (!user) throw new Error(`${email} has no account.`);
+  await users(db).update(change, { where: { id: user.id } });
+  return user;
+}
+
 export function accountCommands(program: Command, withDependencies: WithDependencies): void {
   const newUserCommand = (name: string): Command =>
     program
@@ -57,11 +64,19 @@ export function accountCommands(program: Command, withDependencies: WithDependen
     .addArgument(new Argument('<plan>').choices(PLANS))
     .description("set a user's plan")
     .action((email: string, plan: Plan) =>
-      withDependencies(async ({ db }) => {
-        const user = await findUserByEmail(db, email);
-        if (!user) throw new Error(`${email} has no account.`);
-        await users(db).update({ plan }, { where: { id: user.id } });
+      withDependencies(async (deps) => {
+        const user = await changeUser(deps, email, { plan });
         console.log(`${user.email} is on the ${plan} plan.`);
+      }),
+    );
+
+  program
+    .command('user:allow-domains <email>')
+    .description('let someone who came by invitation add domains while sign-up is closed')
+    .action((email: string) =>
+      withDependencies(async (deps) => {
+        const user = await changeUser(deps, email, { cameByInvitation: false });
+        console.log(`${user.email} may add domains.`);
       }),
     );
 }

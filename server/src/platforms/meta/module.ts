@@ -2,6 +2,7 @@ import type { Module } from '../../core/module';
 import { metaCommands } from './check';
 import { sendMetaEvents } from './events';
 import { forgetExclusion, noteExclusions } from './exclusions';
+import { refuseHandOverWithoutMeta } from './hand-over';
 import { syncMetaInsights } from './insights';
 import { fetchLeads } from './leads/deliveries';
 import { formsHandler } from './leads/forms';
@@ -27,5 +28,5 @@ export const metaModule: Module = {
     pollLeads,
     scheduleLeadPolling,
   ],
-  subscriptions: [noteExclusions, forgetExclusion],
+  subscriptions: [noteExclusions, forgetExclusion, refuseHandOverWithoutMeta],
 };

@@ -5,7 +5,7 @@ import { brandHandlers } from './brand';
 import { readClientFigures } from './figures';
 import { mailLinkHandlers } from './mail-links';
 import { queueClientReports, sendClientReport } from './monthly';
-import { recipientHandlers } from './recipients';
+import { recipientHandlers, stopReportsOfLostDomains } from './recipients';
 import { writeClientReport } from './report';
 
 const reportHandler = handle('exportClientReport', async (deps, { actor, domain, query, response }) => {
@@ -16,4 +16,5 @@ const reportHandler = handle('exportClientReport', async (deps, { actor, domain,
 export const clientReportModule: Module = {
   handlers: [reportHandler, ...brandHandlers, ...recipientHandlers, ...mailLinkHandlers],
   jobs: [queueClientReports, sendClientReport],
+  subscriptions: [stopReportsOfLostDomains],
 };

@@ -1,13 +1,27 @@
 import { MAX_REPORT_RECIPIENTS, type ReportRecipient } from '@clickweir/contract';
+import type { Sequelize, Transaction, WhereAttributeHash } from 'sequelize';
+import { accessLost } from '../../accounts/domains/events';
 import { lockDomain } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
-import { canonicalEmail } from '../../accounts/users/model';
+import { canonicalEmail, users } from '../../accounts/users/model';
 import { pageOfList } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
 import { reportRecipients, type RecipientRow } from './model';
 
 function present({ id, email, locale, unsubscribed, createdAt }: RecipientRow): ReportRecipient {
   return { id, email, locale, unsubscribed, createdAt: createdAt.toISOString() };
+}
+
+/** Gives how many there were. One who has unsubscribed is only hidden, so that adding them again sends nothing. */
+async function removeRecipients(
+  db: Sequelize,
+  which: WhereAttributeHash<RecipientRow>,
+  transaction?: Transaction,
+): Promise<number> {
+  const where = { ...which, removed: false };
+  const deleted = await reportRecipients(db).destroy({ where: { ...where, unsubscribed: false }, transaction });
+  const [hidden] = await reportRecipients(db).update({ removed: true }, { where, transaction });
+  return deleted + hidden;
 }
 
 export const recipientHandlers = [
@@ -39,9 +53,12 @@ export const recipientHandlers = [
   ),
 
   handle('deleteReportRecipient', async ({ db }, { domain, params }) => {
-    const where = { id: params.id, domainId: domain.id, removed: false };
-    const deleted = await reportRecipients(db).destroy({ where: { ...where, unsubscribed: false } });
-    const [hidden] = await reportRecipients(db).update({ removed: true }, { where });
-    if (deleted + hidden === 0) throw new ApiError('not_found');
+    if (!(await removeRecipients(db, { id: params.id, domainId: domain.id }))) throw new ApiError('not_found');
   }),
 ];
+
+/** Someone who has lost a domain gets its report no longer, and the links in their old mails stop working. */
+export const stopReportsOfLostDomains = accessLost.subscribe(async ({ db }, { userId, domainIds }, transaction) => {
+  const { email } = await users(db).findByPk(userId, { rejectOnEmpty: true, transaction });
+  await removeRecipients(db, { email, domainId: domainIds }, transaction);
+});

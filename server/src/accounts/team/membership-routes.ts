@@ -1,0 +1,24 @@
+import { pageByCreation } from '../../core/http/paging';
+import { handle } from '../handler';
+import { members, requireMember } from '../users/members';
+import { withAccountLock } from '../users/model';
+import { changeAccess } from './access-changes';
+import { addNames, presentMembership } from './present';
+
+/** What a member does. */
+export const membershipHandlers = [
+  handle('listMemberships', async ({ db }, { user, query }) => {
+    const page = await pageByCreation(query, 'ASC', ({ after, ...slice }) =>
+      members(db).findAll({ where: { ...after, userId: user.id }, ...slice, raw: true }),
+    );
+    return { ...page, items: (await addNames(db, page.items)).map(presentMembership) };
+  }),
+
+  handle('leaveMembership', async (deps, { user, params }) => {
+    const where = { id: params.id, userId: user.id };
+    const membership = await requireMember(deps.db, where);
+    await withAccountLock(deps.db, membership.ownerId, async (transaction) => {
+      await changeAccess(deps, [user.id], transaction, () => members(deps.db).destroy({ where, transaction }));
+    });
+  }),
+];

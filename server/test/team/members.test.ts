@@ -1,0 +1,146 @@
+import { map } from 'lodash-es';
+import { describe, expect, it } from 'vitest';
+import { addMember } from '../../../dev/support/team';
+import { accessLost, becameViewer } from '../../src/accounts/domains/events';
+import { notify } from '../../src/accounts/notifications/notify';
+import { subscriptionsOf } from '../../src/core/events';
+import { useStack } from '../support/use-stack';
+import { agencyOn, blockOn, rolesOf } from './support';
+
+const stack = await useStack();
+
+const news = [];
+for (const [name, event] of Object.entries({ accessLost, becameViewer })) {
+  subscriptionsOf(stack.deps).push(event.subscribe(async (_deps, payload) => news.push({ name, ...payload })));
+}
+const newsOf = ({ user }) => news.filter(({ userId }) => userId === user.id);
+const tell = (domain) => notify(stack.deps, { domainId: domain.id, kind: 'trackerQuiet', targetId: domain.id });
+
+it("applies the owner's plan, whatever the member's own", async () => {
+  const [large, small] = [await agencyOn(stack, { plan: 'enterprise' }), await agencyOn(stack, { plan: 'free' })];
+  await addMember(large.owner, small.owner);
+  await addMember(small.owner, large.owner);
+  expect(await small.owner.call('getDomain', { params: { id: large.bakery.id } })).toMatchObject({
+    role: 'manager',
+    plan: 'enterprise',
+    ownerEmail: large.owner.user.email,
+  });
+  expect((await small.owner.call('listLeads', { query: { domainId: large.bakery.id } })).items).toEqual([]);
+  expect((await large.owner.refusal('listLeads', { query: { domainId: small.bakery.id } })).code).toBe('plan_required');
+});
+
+it('lets nobody pass on a domain that is only shared with them', async () => {
+  const { bakery, garage, join } = await agencyOn(stack);
+  const manager = await join({ domainIds: [bakery.id] });
+  const statusOf = async (name, body) => (await manager.refusal(name, { body: { ...body, role: 'viewer' } })).status;
+  for (const [domainIds, status] of [
+    [[bakery.id], 403],
+    [null, 403],
+    [[garage.id], 404],
+  ]) {
+    expect(await statusOf('inviteMember', { email: 'friend@else.example', domainIds })).toBe(status);
+    expect(await statusOf('createApiKey', { name: 'Mine', domainIds })).toBe(status);
+  }
+  const ownEntry = { params: { id: manager.memberId }, body: { domainIds: null } };
+  expect((await manager.refusal('updateMember', ownEntry)).status).toBe(404);
+
+  await manager.addDomain({ hostname: 'own.example' });
+  expect(await rolesOf(await addMember(manager, await stack.addUser()))).toEqual({ 'own.example': 'manager' });
+});
+
+it("writes exports in the member's own language", async () => {
+  const { owner, bakery, join } = await agencyOn(stack);
+  const client = await join({ role: 'viewer' }, { locale: 'pt-BR' });
+  const fileOf = async (user) => (await user.send('exportBlocks', { query: { domainId: bakery.id } })).text();
+  expect(await fileOf(client)).toContain('Valor');
+  expect(await fileOf(owner)).toContain('Blocked value');
+});
+
+describe.each([
+  ['removal', ({ owner }, { memberId: id }) => owner.call('removeMember', { params: { id } })],
+  ['leaving', (_agency, member) => member.call('leaveMembership', { params: { id: member.memberId } })],
+  [
+    'a choice of other domains',
+    ({ owner, garage }, { memberId: id }) =>
+      owner.call('updateMember', { params: { id }, body: { domainIds: [garage.id] } }),
+  ],
+])('a member who loses a domain by %s', (_name, lose) => {
+  it('has nothing more of it: no figures, notification, waiting push, kept answer or monthly report', async () => {
+    const agency = await agencyOn(stack);
+    const { owner, bakery } = agency;
+    const member = await agency.join({ domainIds: [bakery.id] });
+    const pushToken = `ExponentPushToken[${member.memberId}]`;
+    await member.call('registerPushToken', { body: { pushToken } });
+    const keptBlock = { ...blockOn(bakery), headers: { 'Idempotency-Key': 'queued' } };
+    await member.call('createBlock', keptBlock);
+    for (const email of [member.user.email, 'client@bakery.example']) {
+      await member.call('createReportRecipient', { body: { domainId: bakery.id, email } });
+    }
+    await tell(bakery);
+    expect(await member.call('getUnreadCount')).toEqual({ unread: 1 });
+
+    await lose(agency, member);
+    await tell(bakery);
+    await stack.runDueJobs();
+
+    expect(newsOf(member)).toMatchObject([{ name: 'accessLost', domainIds: [bakery.id] }]);
+    expect(map((await member.call('getOverview')).items, 'domainId')).not.toContain(bakery.id);
+    expect(await member.call('listNotifications')).toMatchObject({ items: [], unread: 0 });
+    expect(map(stack.push.messages, 'to')).not.toContain(pushToken);
+    expect((await member.refusal('createBlock', keptBlock)).status).toBe(404);
+    const query = { domainId: bakery.id };
+    expect(map((await owner.call('listReportRecipients', { query })).items, 'email')).toEqual([
+      'client@bakery.example',
+    ]);
+    expect((await owner.call('listBlocks', { query })).items).toHaveLength(1);
+    expect(await owner.call('getUnreadCount')).toEqual({ unread: 2 });
+  });
+});
+
+it('keeps answers apart by person, and refuses a resend from a manager who has become a viewer', async () => {
+  const { owner, bakery, join } = await agencyOn(stack);
+  const member = await join({ domainIds: [bakery.id] });
+  const input = { ...blockOn(bakery), headers: { 'Idempotency-Key': 'same' } };
+  expect(await member.call('createBlock', input)).toEqual(await member.call('createBlock', input));
+  expect((await owner.refusal('createBlock', input)).code).toBe('duplicate_block');
+
+  await owner.call('updateMember', { params: { id: member.memberId }, body: { role: 'viewer' } });
+  expect((await member.refusal('createBlock', input)).code).toBe('role_required');
+  expect(newsOf(member)).toMatchObject([{ name: 'becameViewer', domainIds: [bakery.id] }]);
+});
+
+it('takes a deleted domain out of the choices, without widening any', async () => {
+  const { owner, bakery, garage, join } = await agencyOn(stack);
+  const [ofOne, ofBoth] = [await join({ domainIds: [bakery.id] }), await join({ domainIds: [bakery.id, garage.id] })];
+  await owner.call('deleteDomain', { params: { id: bakery.id } });
+  expect(await rolesOf(ofOne)).toEqual({});
+  expect((await owner.call('listMembers')).items).toMatchObject([{ id: ofBoth.memberId, domainIds: [garage.id] }]);
+});
+
+describe('deleting an account', () => {
+  it('first says who would lose which domains, and then takes them away', async () => {
+    const { owner, garage, join } = await agencyOn(stack);
+    const colleague = await join({}, { email: 'colleague@agency.example' });
+    await join({ role: 'viewer', domainIds: [garage.id] }, { email: 'office@garage.example' });
+    await owner.call('inviteMember', { body: { email: 'undecided@agency.example', role: 'viewer', domainIds: null } });
+    expect((await owner.call('previewAccountDeletion')).members).toEqual([
+      { email: 'colleague@agency.example', hostnames: ['bakery.example', 'garage.example'] },
+      { email: 'office@garage.example', hostnames: ['garage.example'] },
+    ]);
+
+    await owner.call('deleteMe');
+    expect(await rolesOf(colleague)).toEqual({});
+    expect((await colleague.call('listMemberships')).items).toEqual([]);
+  });
+
+  it("leaves the owner's domains alone when it is a member's, and a new account of that address is no member", async () => {
+    const { owner, bakery, garage, join } = await agencyOn(stack);
+    const member = await join();
+    await member.call('deleteMe');
+    await stack.runDueJobs();
+    expect(newsOf(member)).toMatchObject([{ name: 'accessLost', domainIds: [bakery.id, garage.id].sort() }]);
+    expect(await rolesOf(owner)).toEqual({ 'bakery.example': 'owner', 'garage.example': 'owner' });
+    expect((await owner.call('listMembers')).items).toEqual([]);
+    expect(await rolesOf(await stack.addUser({ email: member.user.email }))).toEqual({});
+  });
+});
