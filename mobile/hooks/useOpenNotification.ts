@@ -22,6 +22,8 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   suspectPlacement: () => '/placements',
   placementSyncFailed: () => '/placements?filter=excluded',
   placementStillExcluded: () => '/placements',
+  webhookGone: () => '/settings',
+  webhookFailing: () => '/settings',
 };
 
 /** Opens what a notification is about, on its domain, and marks it read. */

@@ -22,6 +22,12 @@ export const NOTIFICATION_KINDS = [
   'suspectPlacement',
   'placementSyncFailed',
   'placementStillExcluded',
+  'workerDown',
+  'googleFailing',
+  'proxyMisconfigured',
+  'metaUnprotected',
+  'webhookGone',
+  'webhookFailing',
 ] as const;
 export const NotificationKind = Type.Enum(NOTIFICATION_KINDS);
 export type NotificationKind = Static<typeof NotificationKind>;
@@ -31,7 +37,7 @@ const target = {
   domainId: Id,
   targetId: Type.String({
     description:
-      'The lead (lead), visitor (blockAdded), block (syncFailed, removalFailed, stillExcluded) or connection (connectionExpired, connectionExpiring, accountProblem); otherwise the domain',
+      'The lead (lead), visitor (blockAdded), block (syncFailed, removalFailed, stillExcluded), connection (connectionExpired, connectionExpiring, accountProblem) or webhook endpoint (webhookGone, webhookFailing); otherwise the domain',
   }),
   day: Type.Optional(Day),
 };

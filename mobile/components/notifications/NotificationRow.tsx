@@ -30,6 +30,12 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   suspectPlacement: ['shield-alert', 'bad'],
   placementSyncFailed: ['circle-alert', 'bad'],
   placementStillExcluded: ['ban', 'waiting'],
+  workerDown: ['cloud-off', 'bad'],
+  googleFailing: ['circle-alert', 'bad'],
+  proxyMisconfigured: ['network', 'bad'],
+  metaUnprotected: ['shield-off', 'bad'],
+  webhookGone: ['unplug', 'waiting'],
+  webhookFailing: ['unplug', 'waiting'],
 };
 
 /** One notification. A tap opens what it is about and marks it read. */

@@ -10,6 +10,11 @@ const webUrl = (fallback?: string): TString =>
 const wholeNumber = (minimum: number, maximum: number, fallback?: number): TInteger =>
   Type.Integer({ minimum, maximum, default: fallback, description: `a whole number from ${minimum} to ${maximum}` });
 const secretKey = Type.String({ minLength: 32, description: 'at least 32 random characters' });
+const networkList = Type.String({
+  default: '',
+  format: 'proxy-list',
+  description: 'a comma-separated list of addresses, ranges, loopback, linklocal or uniquelocal',
+});
 const optionalText = Type.Optional(Type.String());
 
 const Environment = Type.Object({
@@ -23,11 +28,7 @@ const Environment = Type.Object({
   HOST: optionalText,
   APP_URL: Type.Optional(webUrl()),
   APP_RETURN_URLS: Type.String({ default: 'clickweir://' }),
-  TRUST_PROXY: Type.String({
-    default: '',
-    format: 'proxy-list',
-    description: 'a comma-separated list of addresses, ranges, loopback, linklocal or uniquelocal',
-  }),
+  TRUST_PROXY: networkList,
   ROLES: Type.String({
     default: 'collector,api,worker',
     pattern: '^(collector|api|worker)(\\s*,\\s*(collector|api|worker))*$',
@@ -41,6 +42,8 @@ const Environment = Type.Object({
   LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], { default: 'info' }),
   METRICS_TOKEN: Type.Optional(Type.String({ minLength: 16, description: 'at least 16 random characters' })),
   NETWORK_LISTS_REFRESH: Type.Enum(['on', 'off'], { default: 'off' }),
+  WEBHOOK_ALLOWED_NETWORKS: networkList,
+  WEBHOOK_TIMEOUT_SECONDS: wholeNumber(1, 30, 10),
 
   GOOGLE_CLIENT_ID: optionalText,
   GOOGLE_CLIENT_SECRET: optionalText,

@@ -1,6 +1,8 @@
 import { defineEvent } from '../../core/events';
 import type { DomainRow } from './model';
 
+export const domainCreated = defineEvent<DomainRow>();
+
 /** The user has saved these of a domain's settings. */
 export const domainChanged = defineEvent<Partial<DomainRow> & { id: string }>();
 

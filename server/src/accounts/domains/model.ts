@@ -35,6 +35,8 @@ export const domains = defineModel('domains', {
   serverKeyCreatedAt: column.timestamp.nullable(),
   /** Grows when places are deleted, so that collectors forget which ones are stored. */
   placesVersion: column.integer.default(0),
+  /** Whether a webhook endpoint is for it. The collector looks for endpoints only then. */
+  hasWebhooks: column.boolean.default(false),
   createdAt: column.timestamp,
   deletingSince: column.timer.nullable(),
 });

@@ -4,7 +4,7 @@ import type { DomainWithRole } from './roles';
 import { snippetFor } from './snippet';
 
 export function presentDomain({ PUBLIC_URL }: Settings, row: DomainWithRole): Domain {
-  const { salt, placesVersion, serverKeyHash, deletingSince, ...shown } = row;
+  const { salt, placesVersion, hasWebhooks, serverKeyHash, deletingSince, ...shown } = row;
   const snippet = snippetFor(PUBLIC_URL, row.siteKey);
   return {
     ...shown,

@@ -17,14 +17,25 @@ export class RateLimit {
     this.limiterOf = perServer(({ db }) => new RateLimiterPostgres({ ...STORE, ...limit, storeClient: db }));
   }
 
-  /** Counts one use, and throws a 429 past the limit. */
-  async spend(deps: Dependencies, key: string): Promise<void> {
+  private async refusalOf(deps: Dependencies, key: string): Promise<RateLimiterRes | null> {
     try {
       await this.limiterOf(deps).consume(deps.secrets.digest(key));
+      return null;
     } catch (refusal) {
-      if (!(refusal instanceof RateLimiterRes)) throw refusal;
-      throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(refusal.msBeforeNext / SECOND) });
+      if (refusal instanceof RateLimiterRes) return refusal;
+      throw refusal;
     }
+  }
+
+  /** Counts one use, and throws a 429 past the limit. */
+  async spend(deps: Dependencies, key: string): Promise<void> {
+    const refusal = await this.refusalOf(deps, key);
+    if (refusal) throw new ApiError('rate_limited', { retryAfterSeconds: Math.ceil(refusal.msBeforeNext / SECOND) });
+  }
+
+  /** Counts one use, and says whether it was within the limit. */
+  async trySpend(deps: Dependencies, key: string): Promise<boolean> {
+    return !(await this.refusalOf(deps, key));
   }
 
   async refund(deps: Dependencies, key: string): Promise<void> {

@@ -3,7 +3,7 @@ import { select } from '../db/sql';
 import type { Dependencies } from '../dependencies';
 
 /** Each job queue has workers of its own, so that slow reports or a hanging mail server never hold up a block. */
-export const JOB_QUEUES = ['blocks', 'prompt', 'push', 'mail', 'bulk'] as const;
+export const JOB_QUEUES = ['blocks', 'prompt', 'push', 'mail', 'webhooks', 'bulk'] as const;
 export type JobQueue = (typeof JOB_QUEUES)[number];
 
 /** A job may run twice, as after a crash. Its payload holds ids, and never personal data or secrets. */

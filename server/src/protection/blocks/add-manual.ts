@@ -6,7 +6,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { addressDataOf } from '../network/directory';
 import { isProxyAddress } from '../network/proxies';
 import { FRESH_TRIES, recordDone, saveBlocks, type LockedDomain } from './change-blocks';
-import { blocksAdded } from './events';
+import { blockListChanged, blocksAdded } from './events';
 import { flatMapInTurns } from './in-turns';
 import { allowlistEntries, blocks, type AllowlistRow, type BlockRow } from './model';
 import { ValueIndex } from './value-index';
@@ -113,6 +113,9 @@ export async function saveManualBlocks(deps: Dependencies, locked: LockedDomain,
   const { domain, transaction } = locked;
   await saveBlocks(deps, locked, blocksMadeBy(outcomes));
   await recordOutcomes(deps, locked, outcomes);
-  const count = outcomes.filter((outcome) => outcome.result === 'added' && outcome.block.kind !== 'device').length;
+  const added = blocksMadeBy(outcomes.filter(({ result }) => result === 'added'));
+  const cause = added[0]?.importId ? 'import' : 'manual';
+  await blockListChanged.publish(deps, { domain, change: 'added', cause, blocks: added }, transaction);
+  const count = added.filter(({ kind }) => kind !== 'device').length;
   if (count > 0) await blocksAdded.publish(deps, [{ domainId: domain.id, at: deps.clock.now(), count }], transaction);
 }

@@ -1,4 +1,5 @@
 import { defineEvent } from '../../core/events';
+import type { BlockRow } from './model';
 
 export interface BlocksAdded {
   domainId: string;
@@ -12,3 +13,15 @@ export const blocksAdded = defineEvent<BlocksAdded[]>();
 
 /** Some of a domain's blocks have come onto Google's list, or have left it. */
 export const exclusionsChanged = defineEvent<{ domainId: string }>();
+
+export type BlockFacts = Pick<BlockRow, 'kind' | 'value' | 'source' | 'reason' | 'visitorId'>;
+export const BLOCK_FACTS_COLUMNS = 'kind, value, source, reason, visitor_id as "visitorId"';
+
+/** Values have come onto a domain's own block list, or have left it. The platforms follow later. */
+export const blockListChanged = defineEvent<{
+  /** The whole row where the publisher has it, which can spare a subscriber a query. */
+  domain: { id: string; hasWebhooks?: boolean };
+  change: 'added' | 'removed';
+  cause: 'offence' | 'manual' | 'import' | 'split' | 'expired' | 'rotated' | 'merged' | 'withdrawn';
+  blocks: BlockFacts[];
+}>();

@@ -3,6 +3,7 @@ import { keyBy, map, orderBy, uniqBy } from 'lodash-es';
 import type { Dependencies } from '../../core/dependencies';
 import { PERMANENT } from './add-manual';
 import { FRESH_TRIES, saveBlocks, type LockedDomain } from './change-blocks';
+import { blockListChanged } from './events';
 import { blocks, type BlockRow } from './model';
 import { startRemoval } from './unblock';
 import { rangeWithout } from './values';
@@ -38,7 +39,10 @@ export async function splitRanges(
     if (equal.syncState === 'removing') return [{ ...part, id: equal.id, platformRef: equal.platformRef }];
     return equal.source === 'auto' && part.source === 'manual' ? [{ ...equal, ...PERMANENT }] : [];
   });
-  await startRemoval(deps, locked, ranges);
+  await startRemoval(deps, locked, ranges, 'split');
   await saveBlocks(deps, locked, written);
+  const { domain, transaction } = locked;
+  const added = written.filter(({ value }) => !byValue[value] || byValue[value].syncState === 'removing');
+  await blockListChanged.publish(deps, { domain, change: 'added', cause: 'split', blocks: added }, transaction);
   return written;
 }

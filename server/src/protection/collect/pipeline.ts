@@ -46,7 +46,7 @@ export async function runPipeline(
     const scored = visits.flatMap((visit) => score(deps, visit) ?? []);
     const decided = scored.map(decide);
     await save(deps, store, { ...loaded, histories, hits: admitted, visits: decided });
-    await conversions.batch.save(deps, store, loaded.traffic.sessions);
+    await conversions.batch.save(deps, store, loaded.domains.values(), loaded.traffic.sessions);
     options.onSent?.();
     return results.finish(placed);
   });

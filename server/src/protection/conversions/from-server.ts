@@ -68,7 +68,7 @@ export async function takeFromServer(deps: Dependencies, domain: DomainRow, body
     const sessionId = await chooseVisit(deps, locked, stored?.sessionId, found);
     const visits = await reviseVisit(deps, locked, sessionId, (session) => noteConversion(session, news));
     const conversion = batch.take(report, visits.get(domain.id, sessionId)?.id ?? null);
-    await batch.save(deps, locked.store, visits);
+    await batch.save(deps, locked.store, [locked.domain], visits);
     return conversion;
   });
 }

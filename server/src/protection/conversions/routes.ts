@@ -1,26 +1,18 @@
-import type { Conversion, ConversionDetail, ConversionVerdict } from '@clickweir/contract';
+import type { ConversionDetail } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import type { Sequelize } from 'sequelize';
 import { forgetAnswersAbout } from '../../accounts/api/idempotency';
 import { handle } from '../../accounts/handler';
 import { optionalPeriodOf } from '../../core/http/period';
 import { ApiError } from '../../core/http/problem';
-import { nameOf } from '../leads/present';
 import { withClicks } from '../traffic/clicks';
-import { conversions, type ConversionRow } from '../traffic/conversions';
+import { conversionErased, conversions, type ConversionRow } from '../traffic/conversions';
 import { sessions } from '../traffic/model';
 import { takeFromServer } from './from-server';
 import { labelConversion } from './label';
+import { presentConversion, verdictOf } from './present';
 import { conversionsIn, pageOfConversions } from './read';
 import { withLockedDomain } from './revise-visit';
-
-const verdictOf = (row: ConversionRow): ConversionVerdict =>
-  pick(row, 'id', 'orderId', 'fraudScore', 'reasons', 'label', 'retraction');
-
-function present(row: ConversionRow): Conversion {
-  const details = pick(row, 'domainId', 'answers', 'valueMicros', 'currency', 'source');
-  return { ...verdictOf(row), ...details, name: nameOf(row), receivedAt: row.createdAt.toISOString() };
-}
 
 async function findVisit(db: Sequelize, { domainId, sessionId }: ConversionRow): Promise<ConversionDetail['visit']> {
   const found = sessionId ? await sessions(db).findAll({ where: { domainId, id: sessionId }, raw: true }) : [];
@@ -34,7 +26,7 @@ export const conversionHandlers = [
   handle('listConversions', async (deps, { domain, query }) => {
     const wanted = conversionsIn(domain.id, optionalPeriodOf(deps, query, domain.reportTimeZone));
     const { items, nextCursor } = await pageOfConversions(deps.db, { ...wanted, ...pick(query, 'label') }, query);
-    return { items: items.map(present), nextCursor };
+    return { items: items.map(presentConversion), nextCursor };
   }),
 
   handle('reportConversion', async (deps, { domain, body }) => verdictOf(await takeFromServer(deps, domain, body))),
@@ -42,7 +34,7 @@ export const conversionHandlers = [
   handle('getConversion', async ({ db }, { domain, params: { id } }) => {
     const row = await conversions(db).findOne({ where: { domainId: domain.id, id }, raw: true });
     if (!row) throw new ApiError('not_found');
-    return { ...present(row), visit: await findVisit(db, row) };
+    return { ...presentConversion(row), visit: await findVisit(db, row) };
   }),
 
   handle('labelConversion', async (deps, { domain, params: { id }, body }) =>
@@ -54,6 +46,7 @@ export const conversionHandlers = [
       const erased = await conversions(deps.db).destroy({ where: { domainId, id }, transaction });
       if (erased === 0) throw new ApiError('not_found');
       await forgetAnswersAbout(deps, domainId, id, transaction);
+      await conversionErased.publish(deps, { domainId, id }, transaction);
     }),
   ),
 ];

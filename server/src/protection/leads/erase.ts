@@ -1,6 +1,7 @@
 import { forgetAnswersAbout } from '../../accounts/api/idempotency';
 import { notifications } from '../../accounts/notifications/model';
 import type { Dependencies } from '../../core/dependencies';
+import { leadErased } from './events';
 import { erasedLeads, leads } from './model';
 
 /** Deletes a lead and every copy of its answers. */
@@ -14,5 +15,6 @@ export function eraseLead(deps: Dependencies, id: string): Promise<void> {
     await lead.destroy({ transaction });
     await notifications(db).destroy({ where: { domainId, kind: 'lead', targetId: id }, transaction });
     await forgetAnswersAbout(deps, domainId, id, transaction);
+    await leadErased.publish(deps, { domainId, id }, transaction);
   });
 }

@@ -1,4 +1,5 @@
 import type { Conversion, LeadReason, RetractionState } from '@clickweir/contract';
+import type { DomainRow } from '../../accounts/domains/model';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 import { defineEvent } from '../../core/events';
@@ -31,6 +32,8 @@ export const conversions = defineModel('conversions', {
 export type ConversionRow = RowOf<typeof conversions>;
 
 /** These are new, and have their first score. One that is reported again is not announced again. */
-export const conversionsStored = defineEvent<ConversionRow[]>();
+export const conversionsStored = defineEvent<{ domain: DomainRow; rows: ConversionRow[] }>();
 
 export const conversionLabelled = defineEvent<ConversionRow>();
+
+export const conversionErased = defineEvent<{ domainId: string; id: string }>();

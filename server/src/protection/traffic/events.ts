@@ -12,4 +12,5 @@ export interface UnwantedVisit {
 /** These visits are fake, or came under a block. */
 export const unwantedVisitsSeen = defineEvent<UnwantedVisit[]>();
 
-export const visitorErased = defineEvent<{ domainId: string; id: string }>();
+/** Its sessions are still stored at this point. */
+export const visitorErased = defineEvent<{ domainId: string; id: string; ip: string }>();

@@ -46,8 +46,12 @@ async function isMended(deps: Dependencies, { domainId, trouble }: Finding): Pro
   return trouble === 'trackerQuiet' && isRecent(deps, await readLastVisit(deps, domainId));
 }
 
+/** The other episodes only follow what a check here finds, and would outlast it. */
+const FOUND_BY_ALERTS: Trouble[] = ['trackerQuiet', 'fraudSpike', 'quotaSpent'];
+
 const checkEpisodes: HealthCheck = async (deps, { domains }) => {
-  const episodes = await alertEpisodes(deps.db).findAll({ where: { domainId: map(domains, 'id'), holds: true } });
+  const where = { kind: FOUND_BY_ALERTS, domainId: map(domains, 'id'), holds: true };
+  const episodes = await alertEpisodes(deps.db).findAll({ where });
   const running = episodes.map(({ domainId, kind }) => ({ domainId, trouble: kind }));
   const mended = await Promise.all(running.map((finding) => isMended(deps, finding)));
   return running.filter((_finding, index) => !mended[index]);
@@ -76,4 +80,6 @@ const platformChecks = PLATFORMS.map((platform): HealthCheck => (deps, scope) =>
   return connections.length > 0 ? adaptersOf(deps)[platform].findTroubles(deps, connections) : [];
 });
 
-export const CHECKS = [checkSetup, checkConnections, checkEpisodes, checkFailedBlocks, checkWorker, ...platformChecks];
+/** Those that alerts can rest on, as they do not rest on alerts. */
+export const DIRECT_CHECKS = [checkSetup, checkConnections, checkFailedBlocks, checkWorker, ...platformChecks];
+export const CHECKS = [...DIRECT_CHECKS, checkEpisodes];

@@ -1,7 +1,7 @@
-import { severityOf, TROUBLES, type DomainHealth } from '@clickweir/contract';
+import { severityOf, TROUBLES, type DomainHealth, type Plan } from '@clickweir/contract';
 import { groupBy, map } from 'lodash-es';
 import { Op } from 'sequelize';
-import type { DomainWithRole } from '../../accounts/domains/roles';
+import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
 import { withinPlans } from '../../protection/connections/ad-accounts';
@@ -12,14 +12,15 @@ import { readLastVisit } from './last-visit';
 /** The one source of health for every screen, mail and route. Gives a look-up by domain id. */
 export async function readHealth(
   deps: Dependencies,
-  domains: DomainWithRole[],
+  domains: (DomainRow & { plan: Plan })[],
+  checks = CHECKS,
 ): Promise<(domainId: string) => DomainHealth> {
   const inUse = await connections(deps.db).findAll({
     where: { domainId: map(domains, 'id'), externalAccountId: { [Op.ne]: null }, disconnectingSince: null },
     raw: true,
   });
   const scope = { domains, connections: withinPlans(domains, inUse) };
-  const findings = await Promise.all(CHECKS.map(async (check) => check(deps, scope)));
+  const findings = await Promise.all(checks.map(async (check) => check(deps, scope)));
   const byDomain = groupBy(findings.flat(), 'domainId');
 
   return (domainId) => {

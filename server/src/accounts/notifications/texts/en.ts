@@ -3,11 +3,12 @@ import type { NotificationTexts } from './wording';
 const LEAD_LABELS = { unreviewed: 'Waiting for your review.', real: 'Marked as real.', fake: 'Marked as fake.' };
 
 const wordings: NotificationTexts['wordings'] = {
-  lead: ({ site, lead }) => [
-    'New lead',
+  lead: ({ one, count, site, lead }) => [
+    one ? 'New lead' : `${count} new leads`,
     lead
       ? `${lead.form || 'A form'} on ${site}, fraud score ${lead.score}. ${LEAD_LABELS[lead.label]}`
-      : `A lead came in for ${site}. Tap to review it.`,
+      : `${one ? 'A lead' : `${count} leads`} came in for ${site}.`,
+    lead ? '' : 'Tap to review it.',
   ],
   blockAdded({ one, count, site, value, isExcluded, isWaiting }) {
     const offender = one ? value : `The latest, ${value},`;
@@ -26,7 +27,8 @@ const wordings: NotificationTexts['wordings'] = {
     one ? 'A block did not reach Google Ads' : `${count} blocks did not reach Google Ads`,
     isExcluded
       ? `${value} has since been excluded from the ads of ${site}.`
-      : `${value} can still see the ads of ${site}. Tap to see why and retry.`,
+      : `${value} can still see the ads of ${site}.`,
+    isExcluded ? '' : 'Tap to see why and retry.',
   ],
   connectionExpired: ({ site, platform, cause }) => [
     `Reconnect ${platform}`,
@@ -54,19 +56,23 @@ const wordings: NotificationTexts['wordings'] = {
   ],
   listFull: ({ site }) => [
     "Google's list is full",
-    `New offenders can still see the ads of ${site}. Tap to make room on the exclusion list.`,
+    `New offenders can still see the ads of ${site}.`,
+    'Tap to make room on the exclusion list.',
   ],
   removalFailed: ({ one, count, site, value }) => [
     one ? 'Google Ads did not remove a block' : `Google Ads did not remove ${count} blocks`,
-    `${value} still cannot see the ads of ${site}. Tap to see why.`,
+    `${value} still cannot see the ads of ${site}.`,
+    'Tap to see why.',
   ],
   stillExcluded: ({ one, count, site, value }) => [
     one ? 'An unblocked address is still excluded' : `${count} unblocked addresses are still excluded`,
-    `${value} was also excluded outside Clickweir, so it cannot see the ads of ${site}. Tap to open Google's list.`,
+    `${value} was also excluded outside Clickweir, so it cannot see the ads of ${site}.`,
+    "Tap to open Google's list.",
   ],
   disconnectHeld: ({ site, value }) => [
     'Disconnecting Meta Ads is on hold',
-    `Meta will not take the audience for ${site} out of ${value}. Tap to retry, or to disconnect anyway.`,
+    `Meta will not take the audience for ${site} out of ${value}.`,
+    'Tap to retry, or to disconnect anyway.',
   ],
   leftBehind: ({ one, count, value, platform, account }) => [
     one ? `An entry stays in ${platform}` : `${count} entries stay in ${platform}`,
@@ -78,21 +84,48 @@ const wordings: NotificationTexts['wordings'] = {
   ],
   leadsStopped: ({ site, value }) => [
     'Leads have stopped arriving',
-    `Meta no longer lets us read the leads of ${value} for ${site}. Tap to see how to restore Leads Access.`,
+    `Meta no longer lets us read the leads of ${value} for ${site}.`,
+    'Tap to see how to restore Leads Access.',
   ],
   suspectPlacement: ({ one, count, site, value }) => [
     one ? 'A suspect placement' : `${count} suspect placements`,
-    `Ad clicks from ${value}${one ? '' : ' and others'} bring ${site} hardly any readers. Tap to see why.`,
+    `Ad clicks from ${value}${one ? '' : ' and others'} bring ${site} hardly any readers.`,
+    'Tap to see why.',
   ],
   placementSyncFailed: ({ one, count, site, value }) => [
     one
       ? 'A change to a placement did not reach Google Ads'
       : `Changes to ${count} placements did not reach Google Ads`,
-    `Tap to see whether ${value} can show the ads of ${site}.`,
+    `Check whether ${value} can show the ads of ${site}.`,
   ],
   placementStillExcluded: ({ one, count, site, value }) => [
     one ? 'A placement is still excluded' : `${count} placements are still excluded`,
     `${value} was also excluded outside Clickweir. To show the ads of ${site} there, remove that exclusion in Google Ads.`,
+  ],
+  workerDown: ({ site }) => [
+    'Blocks are not being sent',
+    `New offenders can still see the ads of ${site}. Ask whoever runs this server to start its worker.`,
+  ],
+  googleFailing: ({ site }) => [
+    'Google Ads is not taking blocks',
+    `New offenders can still see the ads of ${site}. We keep trying.`,
+  ],
+  proxyMisconfigured: ({ site }) => [
+    "A proxy hides visitors' addresses",
+    `Offenders on ${site} cannot be told apart or blocked. Ask whoever runs this server to check TRUST_PROXY.`,
+  ],
+  metaUnprotected: ({ site }) => [
+    'Meta protection is not in effect',
+    `It is switched on for ${site}, but offenders can still see your Meta ads.`,
+    'Tap to see why and retry.',
+  ],
+  webhookGone: ({ value }) => [
+    'A webhook was switched off',
+    `${value} answered that the webhook's address no longer exists. Nothing is sent there until you switch it on again.`,
+  ],
+  webhookFailing: ({ value }) => [
+    'A webhook was switched off',
+    `${value} has taken no message for three days. Nothing is sent there until you switch it on again.`,
   ],
 };
 

@@ -5,7 +5,7 @@ import { Format } from '../../../core/format';
 import type { NotificationRow, SpikeDriver, TargetState } from '../model';
 import { en } from './en';
 import { ptBR } from './pt-BR';
-import type { Facts, NotificationTexts } from './wording';
+import type { Facts, Message, NotificationTexts } from './wording';
 
 export const notificationTexts: Record<Locale, NotificationTexts> = { en, 'pt-BR': ptBR };
 
@@ -23,17 +23,16 @@ function wordDrivers(drivers: SpikeDriver[], locale: Locale): Pick<Facts, 'sourc
   };
 }
 
-/** A push is worded without its target's state, and so carries no lead's details. */
-export function wordNotification(
+function messageOf(
   { kind, count, details }: NotificationRow,
   locale: Locale,
   { lead, syncState }: TargetState = {},
-): { title: string; body: string } {
+): Message {
   const { wordings, causes } = notificationTexts[locale];
   const { day, fault } = details;
   const { fraudRate, shortDay } = new Format(locale);
   const percent = (rate?: number): string => (rate === undefined ? '' : fraudRate(rate));
-  const [title, body] = wordings[kind]({
+  return wordings[kind]({
     lead,
     none: count === 0,
     one: count === 1,
@@ -50,5 +49,18 @@ export function wordNotification(
     usualRate: percent(details.usualRate),
     ...wordDrivers(details.drivers ?? [], locale),
   });
+}
+
+type Worded = { title: string; body: string };
+
+/** A push is worded without its target's state, and so carries no lead's details. */
+export function wordNotification(facts: NotificationRow, locale: Locale, state?: TargetState): Worded {
+  const [title, body, tap = ''] = messageOf(facts, locale, state);
+  return { title, body: `${body} ${tap}`.trim() };
+}
+
+/** For mail and webhooks, where there is nothing to tap. It carries no lead's details either. */
+export function wordAlert(facts: NotificationRow, locale: Locale): Worded {
+  const [title, body] = messageOf(facts, locale);
   return { title, body: body.trim() };
 }

@@ -3,11 +3,12 @@ import type { NotificationTexts } from './wording';
 const LEAD_LABELS = { unreviewed: 'Aguarda sua avaliação.', real: 'Marcado como real.', fake: 'Marcado como falso.' };
 
 const wordings: NotificationTexts['wordings'] = {
-  lead: ({ site, lead }) => [
-    'Novo lead',
+  lead: ({ one, count, site, lead }) => [
+    one ? 'Novo lead' : `${count} novos leads`,
     lead
       ? `${lead.form || 'Um formulário'} em ${site}, pontuação de fraude ${lead.score}. ${LEAD_LABELS[lead.label]}`
-      : `Chegou um lead de ${site}. Toque para avaliar.`,
+      : `${one ? 'Chegou um lead' : `Chegaram ${count} leads`} de ${site}.`,
+    lead ? '' : 'Toque para avaliar.',
   ],
   blockAdded({ one, count, site, value, isExcluded, isWaiting }) {
     const offender = one ? value : `O mais recente, ${value},`;
@@ -31,7 +32,8 @@ const wordings: NotificationTexts['wordings'] = {
     one ? 'Um bloqueio não chegou ao Google Ads' : `${count} bloqueios não chegaram ao Google Ads`,
     isExcluded
       ? `Depois disso, ${value} foi excluído dos anúncios de ${site}.`
-      : `${value} ainda pode ver os anúncios de ${site}. Toque para ver o motivo e tentar de novo.`,
+      : `${value} ainda pode ver os anúncios de ${site}.`,
+    isExcluded ? '' : 'Toque para ver o motivo e tentar de novo.',
   ],
   connectionExpired: ({ site, platform, cause }) => [
     `Reconecte o ${platform}`,
@@ -59,19 +61,23 @@ const wordings: NotificationTexts['wordings'] = {
   ],
   listFull: ({ site }) => [
     'A lista do Google está cheia',
-    `Novos fraudadores ainda podem ver os anúncios de ${site}. Toque para abrir espaço na lista de exclusões.`,
+    `Novos fraudadores ainda podem ver os anúncios de ${site}.`,
+    'Toque para abrir espaço na lista de exclusões.',
   ],
   removalFailed: ({ one, count, site, value }) => [
     one ? 'O Google Ads não removeu um bloqueio' : `O Google Ads não removeu ${count} bloqueios`,
-    `${value} continua sem ver os anúncios de ${site}. Toque para ver o motivo.`,
+    `${value} continua sem ver os anúncios de ${site}.`,
+    'Toque para ver o motivo.',
   ],
   stillExcluded: ({ one, count, site, value }) => [
     one ? 'Um endereço desbloqueado continua excluído' : `${count} endereços desbloqueados continuam excluídos`,
-    `${value} também foi excluído fora do Clickweir e não vê os anúncios de ${site}. Toque para abrir a lista do Google.`,
+    `${value} também foi excluído fora do Clickweir e não vê os anúncios de ${site}.`,
+    'Toque para abrir a lista do Google.',
   ],
   disconnectHeld: ({ site, value }) => [
     'A desconexão do Meta Ads está parada',
-    `A Meta não deixa retirar o público do site ${site} de ${value}. Toque para tentar de novo ou desconectar mesmo assim.`,
+    `A Meta não deixa retirar o público do site ${site} de ${value}.`,
+    'Toque para tentar de novo ou desconectar mesmo assim.',
   ],
   leftBehind: ({ one, count, value, platform, account }) => [
     one ? `Um item ficou no ${platform}` : `${count} itens ficaram no ${platform}`,
@@ -83,21 +89,48 @@ const wordings: NotificationTexts['wordings'] = {
   ],
   leadsStopped: ({ site, value }) => [
     'Os leads pararam de chegar',
-    `A Meta não nos deixa mais ler os leads de ${value} para ${site}. Toque para ver como restaurar o Acesso a Leads.`,
+    `A Meta não nos deixa mais ler os leads de ${value} para ${site}.`,
+    'Toque para ver como restaurar o Acesso a Leads.',
   ],
   suspectPlacement: ({ one, count, site, value }) => [
     one ? 'Um posicionamento suspeito' : `${count} posicionamentos suspeitos`,
-    `Os cliques vindos de ${value}${one ? '' : ' e de outros'} quase não trazem leitores a ${site}. Toque para ver por quê.`,
+    `Os cliques vindos de ${value}${one ? '' : ' e de outros'} quase não trazem leitores a ${site}.`,
+    'Toque para ver por quê.',
   ],
   placementSyncFailed: ({ one, count, site, value }) => [
     one
       ? 'A mudança em um posicionamento não chegou ao Google Ads'
       : `As mudanças em ${count} posicionamentos não chegaram ao Google Ads`,
-    `Toque para ver se ${value} pode exibir os anúncios de ${site}.`,
+    `Confira se ${value} pode exibir os anúncios de ${site}.`,
   ],
   placementStillExcluded: ({ one, count, site, value }) => [
     one ? 'Um posicionamento continua excluído' : `${count} posicionamentos continuam excluídos`,
     `${value} também foi excluído fora do Clickweir. Para exibir os anúncios de ${site} ali, remova essa exclusão no Google Ads.`,
+  ],
+  workerDown: ({ site }) => [
+    'Os bloqueios não estão sendo enviados',
+    `Novos fraudadores ainda podem ver os anúncios de ${site}. Peça a quem administra o servidor para iniciar o worker.`,
+  ],
+  googleFailing: ({ site }) => [
+    'O Google Ads não está aceitando bloqueios',
+    `Novos fraudadores ainda podem ver os anúncios de ${site}. Continuamos tentando.`,
+  ],
+  proxyMisconfigured: ({ site }) => [
+    'Um proxy esconde os endereços dos visitantes',
+    `Não é possível distinguir nem bloquear fraudadores em ${site}. Peça a quem administra o servidor para conferir TRUST_PROXY.`,
+  ],
+  metaUnprotected: ({ site }) => [
+    'A proteção na Meta está sem efeito',
+    `Ela está ligada para ${site}, mas os fraudadores ainda podem ver seus anúncios na Meta.`,
+    'Toque para ver o motivo e tentar de novo.',
+  ],
+  webhookGone: ({ value }) => [
+    'Um webhook foi desativado',
+    `${value} respondeu que o endereço do webhook não existe mais. Nada será enviado para lá até você reativá-lo.`,
+  ],
+  webhookFailing: ({ value }) => [
+    'Um webhook foi desativado',
+    `${value} não aceita nenhuma mensagem há três dias. Nada será enviado para lá até você reativá-lo.`,
   ],
 };
 

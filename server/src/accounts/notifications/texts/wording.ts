@@ -22,7 +22,8 @@ export interface Facts extends Pick<TargetState, 'lead'> {
   reason: string;
 }
 
-type Message = [title: string, body: string];
+/** `tap` says what a tap on it opens. Mail and webhooks leave that out. */
+export type Message = [title: string, body: string, tap?: string];
 
 export interface NotificationTexts {
   wordings: Record<NotificationKind, (facts: Facts) => Message>;

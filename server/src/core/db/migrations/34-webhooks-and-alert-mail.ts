@@ -1,3 +1,3 @@
 export const webhooksAndAlertMailSchema = `
-select 1;
+alter table domains add has_webhooks boolean not null default false;
 `;

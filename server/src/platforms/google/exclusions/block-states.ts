@@ -1,10 +1,11 @@
 import { SYNC_REASONS, type SyncReason } from '@clickweir/contract';
-import { countBy, filter, groupBy, map, range, without } from 'lodash-es';
+import { filter, groupBy, map, range, without } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { notify } from '../../../accounts/notifications/notify';
 import { MINUTE, SECOND, shift } from '../../../core/clock';
 import { select, type Bind } from '../../../core/db/sql';
 import type { Dependencies } from '../../../core/dependencies';
+import { BLOCK_FACTS_COLUMNS, blockListChanged, type BlockFacts } from '../../../protection/blocks/events';
 import { recordExclusionPeriods } from '../../../protection/blocks/exclusion-periods';
 import type { BlockRow } from '../../../protection/blocks/model';
 import { requestSync } from '../../../protection/blocks/request-sync';
@@ -82,15 +83,20 @@ export class BlockStates {
 
   /** Another domain's block that is still to be sent may rest on a newer offence, so its own pass decides on it. */
   rotateOut(values: string[]): Promise<void> {
-    return this.change(
+    const areBlocks = this.kind.table === 'blocks';
+    return this.change<Changed & BlockFacts>(
       `delete from ${this.kind.table} where ${OF_ACCOUNT} and value = any($values) and source = 'auto'
           and (sync_state = 'synced' or domain_id = $ownDomainId)`,
       { values },
       async (changed, transaction) => {
-        for (const [domainId, count] of Object.entries(countBy(changed, 'domainId'))) {
-          await notify(this.deps, { domainId, kind: 'blocksRotated', targetId: domainId, count }, transaction);
+        for (const [id, blocks] of Object.entries(groupBy(changed, 'domainId'))) {
+          const count = blocks.length;
+          await notify(this.deps, { domainId: id, kind: 'blocksRotated', targetId: id, count }, transaction);
+          const removal = { domain: { id }, change: 'removed', cause: 'rotated', blocks } as const;
+          if (areBlocks) await blockListChanged.publish(this.deps, removal, transaction);
         }
       },
+      areBlocks ? BLOCK_FACTS_COLUMNS : undefined,
     );
   }
 
@@ -153,10 +159,11 @@ export class BlockStates {
     requestSync(this.deps, map(changed, 'domainId'), transaction);
 
   /** Runs a statement under the domains' locks. A domain that has left the account meanwhile is not touched. */
-  private async change(
+  private async change<Row extends Changed = Changed>(
     statement: string,
     bind: Bind & { values?: string[] },
-    then?: (changed: Changed[], transaction: Transaction) => Promise<void>,
+    then?: (changed: Row[], transaction: Transaction) => Promise<void>,
+    columns = 'value',
   ): Promise<void> {
     if (bind.values?.length === 0) return;
     const { db } = this.deps;
@@ -171,9 +178,9 @@ export class BlockStates {
       );
       const domains = await domainsOnAccount(db, customerId, transaction);
       const returning = then
-        ? `returning domain_id as "domainId", ${this.kind.target} as id, value, sync_attempts as "syncAttempts"`
+        ? `returning domain_id as "domainId", ${this.kind.target} as id, ${columns}, sync_attempts as "syncAttempts"`
         : '';
-      const changed = await select<Changed>(
+      const changed = await select<Row>(
         db,
         `${statement} ${returning}`,
         { ...bind, ...domains, ownDomainId: connection.domainId },

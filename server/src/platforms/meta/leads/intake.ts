@@ -6,6 +6,7 @@ import { notify } from '../../../accounts/notifications/notify';
 import { perServer, type Dependencies } from '../../../core/dependencies';
 import { metricsOf } from '../../../core/metrics';
 import { answersOf } from '../../../protection/leads/answers';
+import { leadAnnounced } from '../../../protection/leads/events';
 import { historyOf } from '../../../protection/leads/history';
 import { erasedLeads, leads, type LeadRow } from '../../../protection/leads/model';
 import { contactKeysOf, scoreLead } from '../../../protection/leads/score/score-lead';
@@ -85,7 +86,10 @@ export async function announceLeads(
 ): Promise<void> {
   const where = { [Op.and]: [match, { notified: false }] };
   const [, untold] = await leads(deps.db).update({ notified: true }, { where, returning: true, transaction });
-  for (const { id, domainId } of untold) await notify(deps, { domainId, kind: 'lead', targetId: id }, transaction);
+  for (const lead of untold) {
+    await notify(deps, { domainId: lead.domainId, kind: 'lead', targetId: lead.id }, transaction);
+    await leadAnnounced.publish(deps, lead.get(), transaction);
+  }
 }
 
 /** Which of these leads need no fetching, because they are stored or were erased. */

@@ -1,13 +1,14 @@
-import { groupBy, map, uniqBy } from 'lodash-es';
+import { groupBy, map, partition, uniqBy } from 'lodash-es';
 import { randomUUID } from 'node:crypto';
 import { Op, type Transaction } from 'sequelize';
+import type { DomainRow } from '../../../accounts/domains/model';
 import { notify } from '../../../accounts/notifications/notify';
 import { MINUTE } from '../../../core/clock';
 import { execute } from '../../../core/db/sql';
 import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
 import { LEAVING } from '../change-blocks';
-import { blocksAdded, type BlocksAdded } from '../events';
+import { blockListChanged, blocksAdded, type BlockFacts, type BlocksAdded } from '../events';
 import { blocks } from '../model';
 import { requestSync } from '../request-sync';
 import { blockPeriods } from './block-periods';
@@ -20,12 +21,18 @@ const STILL_NEWS = 15 * MINUTE;
 type Change = BlockChange & { domainId: string; value: string };
 type Imposed = Extract<Change, { offence: Offence }>;
 
+const kindOf = (value: string): BlockFacts['kind'] => (value.includes('/') ? 'range' : 'ip');
+
+function factsOf({ value, offence: { reason, visitorId } }: Imposed): BlockFacts {
+  return { kind: kindOf(value), value, source: 'auto', reason, visitorId };
+}
+
 async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transaction: Transaction): Promise<void> {
   if (imposed.length === 0) return;
   const rows = imposed.map(({ domainId, value, offence }) => ({
     domain_id: domainId,
     id: randomUUID(),
-    kind: value.includes('/') ? 'range' : 'ip',
+    kind: kindOf(value),
     value,
     reason: offence.reason,
     visitor_id: offence.visitorId,
@@ -63,19 +70,33 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
 }
 
 /** Marks the blocks as `removing`, and gives those that no longer count as having been added. */
-async function liftBlocks({ db }: Dependencies, lifted: Change[], transaction: Transaction): Promise<BlocksAdded[]> {
+async function liftBlocks(
+  deps: Dependencies,
+  domains: Map<string, DomainRow>,
+  lifted: Change[],
+  transaction: Transaction,
+): Promise<BlocksAdded[]> {
   const uncounted: BlocksAdded[] = [];
   for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
     const where = { domainId, value: map(ofDomain, 'value'), source: 'auto', syncState: { [Op.ne]: 'removing' } };
-    const [, rows] = await blocks(db).update(LEAVING, { where, returning: true, transaction });
+    const [, rows] = await blocks(deps.db).update(LEAVING, { where, returning: true, transaction });
     const withdrawn = new Set(ofDomain.filter(({ action }) => action === 'withdraw').map(({ value }) => value));
-    for (const { value, createdAt: at } of rows) if (withdrawn.has(value)) uncounted.push({ domainId, at, count: -1 });
+    const [takenBack, merged] = partition(rows, ({ value }) => withdrawn.has(value));
+    for (const { createdAt: at } of takenBack) uncounted.push({ domainId, at, count: -1 });
+    const removal = { domain: domains.get(domainId) ?? { id: domainId }, change: 'removed' } as const;
+    await blockListChanged.publish(deps, { ...removal, cause: 'withdrawn', blocks: takenBack }, transaction);
+    await blockListChanged.publish(deps, { ...removal, cause: 'merged', blocks: merged }, transaction);
   }
   return uncounted;
 }
 
 /** Writes what a batch decided. An offender who is already blocked costs two statements, and no offender none. */
-export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: BlockScope[]): Promise<void> {
+export async function saveAutoBlocks(
+  deps: Dependencies,
+  store: Store,
+  domains: Map<string, DomainRow>,
+  scopes: BlockScope[],
+): Promise<void> {
   const { transaction } = store;
   const imposed: Imposed[] = [];
   const lifted: Change[] = [];
@@ -91,11 +112,15 @@ export async function saveAutoBlocks(deps: Dependencies, store: Store, scopes: B
   );
   store.insert(blockPeriods, periods, 'overwrite');
   await imposeBlocks(deps, imposed, transaction);
-  const uncounted = await liftBlocks(deps, lifted, transaction);
+  const uncounted = await liftBlocks(deps, domains, lifted, transaction);
 
   const added = imposed.filter(({ action }) => action === 'add');
   const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.readAt ?? offence.at) }));
   await blocksAdded.publish(deps, [...counted, ...uncounted], transaction);
+  for (const [id, ofDomain] of Object.entries(groupBy(added, 'domainId'))) {
+    const addition = { domain: domains.get(id) ?? { id }, change: 'added', cause: 'offence' } as const;
+    await blockListChanged.publish(deps, { ...addition, blocks: ofDomain.map(factsOf) }, transaction);
+  }
   const news = added.filter(({ offence: { at, readAt = at } }) => readAt - at < STILL_NEWS);
   for (const [domainId, ofDomain] of Object.entries(groupBy(news, 'domainId'))) {
     const latest = ofDomain.at(-1);

@@ -1,5 +1,6 @@
 import { isReasonCode, type Reason } from '@clickweir/contract';
-import { isEqual, isNull, map, omitBy, pick, sumBy, unionBy } from 'lodash-es';
+import { groupBy, isEqual, isNull, map, omitBy, pick, sumBy, unionBy } from 'lodash-es';
+import type { DomainRow } from '../../../accounts/domains/model';
 import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
 import { scoreLead } from '../../leads/score/score-lead';
@@ -68,7 +69,12 @@ export class ConversionBatch {
   }
 
   /** Also lets stored conversions follow their visit's score, until the user labels one of them. */
-  async save(deps: Dependencies, store: Store, sessions: Rows<SessionWithClick>): Promise<void> {
+  async save(
+    deps: Dependencies,
+    store: Store,
+    domains: Iterable<DomainRow>,
+    sessions: Rows<SessionWithClick>,
+  ): Promise<void> {
     const rescoredVisits = sessions
       .changes(({ converted, evidence }) => converted && !evidence.conversion?.label)
       .filter(({ before, after }) => before?.converted && !isEqual(before.reasons, after.reasons))
@@ -82,6 +88,11 @@ export class ConversionBatch {
     }
     store.insert(conversions, rows, 'overwrite');
     const added = changes.flatMap(({ before, after }) => (before ? [] : after));
-    if (added.length > 0) await conversionsStored.publish(deps, added, store.transaction);
+    if (added.length === 0) return;
+    const byDomain = groupBy(added, 'domainId');
+    for (const domain of domains) {
+      const ofDomain = byDomain[domain.id];
+      if (ofDomain) await conversionsStored.publish(deps, { domain, rows: ofDomain }, store.transaction);
+    }
   }
 }

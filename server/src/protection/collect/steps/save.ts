@@ -129,6 +129,6 @@ export async function save(deps: Dependencies, store: Store, batch: Batch): Prom
   });
   await deleteTwins(deps, store, rowsAfter(changedVisitors));
   await unwantedVisitsSeen.publish(deps, unwantedAmong(visits), store.transaction);
-  await saveAutoBlocks(deps, store, uniq(visits.map(({ blocking }) => blocking.scope)));
+  await saveAutoBlocks(deps, store, batch.domains, uniq(visits.map(({ blocking }) => blocking.scope)));
   await saveDomains(deps, store, latest);
 }
