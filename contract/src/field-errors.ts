@@ -13,6 +13,7 @@ export const FIELD_ERROR_CODES = [
   'too_large',
   'wrong_password',
   'invalid_hostname',
+  'too_many_hostnames',
   'invalid_time_zone',
   'several_addresses',
   ...blockFieldErrors,

@@ -11,6 +11,7 @@ export * from './api/domains';
 export * from './api/exports';
 export * from './api/health';
 export * from './api/exclusions';
+export * from './api/installation';
 export * from './api/leads';
 export * from './api/ledger';
 export * from './api/logs';

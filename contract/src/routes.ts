@@ -11,6 +11,7 @@ import { domainRoutes } from './api/domains';
 import { exportRoutes } from './api/exports';
 import { healthRoutes } from './api/health';
 import { exclusionRoutes } from './api/exclusions';
+import { installationRoutes } from './api/installation';
 import { leadRoutes } from './api/leads';
 import { ledgerRoutes } from './api/ledger';
 import { logRoutes } from './api/logs';
@@ -31,6 +32,7 @@ export const routes = {
   ...activityRoutes,
   ...memberRoutes,
   ...apiKeyRoutes,
+  ...installationRoutes,
   ...healthRoutes,
   ...reportRoutes,
   ...visitorRoutes,

@@ -21,6 +21,7 @@ export const ACTIVITY_ACTIONS = [
   'setting.changed',
   'domain.created',
   'domain.handedOver',
+  'hostname.dismissed',
   'serverKey.renewed',
   'connection.made',
   'connection.renewed',

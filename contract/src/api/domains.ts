@@ -1,10 +1,11 @@
-import { Type, type Static } from 'typebox';
+import { Type, type Static, type TArray } from 'typebox';
 import { closed, Id, IdParams, Nullable, Page, paging, PLANS, Timestamp } from '../common';
 import { route } from '../route';
 import { ROLES } from '../rules/roles';
 
 export const THRESHOLD = { min: 50, max: 95, default: 70 } as const;
 export const MAX_DOMAINS = 200;
+export const MAX_OTHER_HOSTNAMES = 20;
 
 /** Proxies whose addresses we know. `private` is any on the site's own network. */
 export const NAMED_PROXIES = ['cloudflare', 'cloudfront', 'private'] as const;
@@ -16,6 +17,8 @@ const Proxies = Type.Array(Type.String({ minLength: 1, maxLength: 60 }), {
   description: `What stands before the site's web server: addresses, ranges, or any of ${NAMED_PROXIES.join(', ')}`,
 });
 const Hostname = Type.String({ minLength: 1, maxLength: 2000 });
+const TypedHostnames = (description: string): TArray<typeof Hostname> =>
+  Type.Array(Hostname, { maxItems: 100, description });
 const DisplayName = Type.String({ minLength: 1, maxLength: 80, pattern: '\\S' });
 const TimeZone = Type.String({ minLength: 1, maxLength: 64, description: 'An IANA name' });
 export const FraudThreshold = Type.Integer({ minimum: THRESHOLD.min, maximum: THRESHOLD.max });
@@ -54,6 +57,7 @@ export const Domain = Type.Object({
   plan: Type.Enum(PLANS, { description: "The owner's plan, which applies to everyone who works on the domain" }),
   role: Type.Enum(ROLES, { description: "The caller's role" }),
   hostname: Type.String(),
+  otherHostnames: Type.Array(Type.String(), { description: 'Hits from these, and their subdomains, count too' }),
   displayName: Type.String(),
   verified: Type.Boolean(),
   autoBlock: Type.Boolean(),
@@ -125,6 +129,10 @@ export const domainRoutes = {
     body: Type.Object(
       {
         hostname: Type.Optional(Hostname),
+        otherHostnames: Type.Optional(TypedHostnames(`Up to ${MAX_OTHER_HOSTNAMES} different ones, as typed`)),
+        previousHostnames: Type.Optional(
+          TypedHostnames('The `otherHostnames` that you saw. With it, what others have changed since then stays'),
+        ),
         displayName: Type.Optional(DisplayName),
         timeZone: Type.Optional(TimeZone),
         autoBlock: Type.Optional(Type.Boolean()),

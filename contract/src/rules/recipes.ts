@@ -1,6 +1,9 @@
-export const REPORT_RECIPE = `window.clickweir = window.clickweir || function () {
+/** Lets a page call `clickweir` before the tracker has loaded. */
+export const CALL_QUEUE = `window.clickweir = window.clickweir || function () {
   (clickweir.q = clickweir.q || []).push(arguments);
-};
+};`;
+
+export const REPORT_RECIPE = `${CALL_QUEUE}
 clickweir('conversion', {
   orderId: orderId,
   value: total,

@@ -11,6 +11,7 @@ import { listHandlers } from './figures/list-routes';
 import { overviewHandler } from './figures/overview';
 import { placementsHandler } from './figures/placements';
 import { reportDaysHandler } from './figures/report-days';
+import { installationHandlers } from './health/installation';
 import { healthHandler } from './health/read-health';
 import { ledgerHandlers } from './ledger/routes';
 import { refundHandlers } from './refund/routes';
@@ -29,6 +30,7 @@ export const reportingModule: Module = {
     savingsHandler,
     avoidedSpendHandler,
     rehearsalHandler,
+    ...installationHandlers,
     ...listHandlers,
     ...ledgerHandlers,
     ...refundHandlers,

@@ -10,6 +10,7 @@ import { beginDomainDeletion, domainCleanupOf } from './deletion';
 import { domainChanged } from './events';
 import { bareHostname } from './hostname';
 import { domains } from './model';
+import { otherHostnamesAfter } from './other-hostnames';
 import { presentDomain } from './present';
 import { cleanProxies } from './proxies';
 import { listDomainsOf } from './roles';
@@ -67,12 +68,13 @@ export const domainHandlers = [
   handle('getDomain', ({ settings }, { domain }) => presentDomain(settings, domain)),
 
   handle('updateDomain', (deps, { actor, domain, body }) => {
-    const { rules, previousCountries: previous, ...changes } = cleaned(body);
+    const { rules, previousCountries: previous, previousHostnames, ...changes } = cleaned(body);
     return deps.db.transaction(async (transaction) => {
       const thisDomain = { where: { id: domain.id }, transaction };
       const lock = Transaction.LOCK.NO_KEY_UPDATE;
       const saved = await domains(deps.db).findOne({ ...thisDomain, lock, raw: true, rejectOnEmpty: true });
       const moved = changes.hostname !== undefined && changes.hostname !== saved.hostname;
+      changes.otherHostnames = otherHostnamesAfter(saved, { ...changes, previousHostnames });
       const newRules = { ...saved.rules, ...rules };
       newRules.countries = mergeChoice(saved.rules.countries, { wanted: newRules.countries, previous });
       await domains(deps.db)

@@ -1,7 +1,10 @@
-import { union } from 'lodash-es';
+import { intersection, map } from 'lodash-es';
 import type { Transaction } from 'sequelize';
+import { changeOfAll } from '../../../accounts/activity/changes';
+import { recordActivity } from '../../../accounts/activity/record';
 import { coversHost } from '../../../accounts/domains/hostname';
 import { withDomainLock, type DomainRow } from '../../../accounts/domains/model';
+import type { Actor } from '../../../accounts/users/actor';
 import { DAY } from '../../../core/clock';
 import { column } from '../../../core/db/column';
 import { defineModel, type RowOf } from '../../../core/db/model';
@@ -35,12 +38,36 @@ export async function readRefusedHosts(deps: Dependencies, domain: DomainRow): P
   return unanswered(deps, domain, await readRefusals(deps, domain));
 }
 
-/** Adds newly refused hosts, or newly dismissed hostnames, to the domain's one row. */
-export async function addRefusals(deps: Dependencies, domain: DomainRow, added: Partial<Refusals>): Promise<void> {
+async function saveRefusals(
+  deps: Dependencies,
+  domain: DomainRow,
+  refusals: Refusals,
+  transaction: Transaction,
+): Promise<void> {
+  const hosts = mostCredible(unanswered(deps, domain, refusals));
+  const dismissed = refusals.dismissed.slice(-MAX_DISMISSED);
+  await refusedOrigins(deps.db).upsert({ domainId: domain.id, hosts, dismissed }, { transaction });
+}
+
+export async function addRefusedHosts(deps: Dependencies, domain: DomainRow, added: RefusedHost[]): Promise<void> {
   await withDomainLock(deps.db, domain.id, async (transaction) => {
-    const stored = await readRefusals(deps, domain, transaction);
-    const dismissed = union(stored.dismissed, added.dismissed).slice(-MAX_DISMISSED);
-    const hosts = mostCredible(unanswered(deps, domain, { hosts: stored.hosts.concat(added.hosts ?? []), dismissed }));
-    await refusedOrigins(deps.db).upsert({ domainId: domain.id, hosts, dismissed }, { transaction });
+    const { hosts, dismissed } = await readRefusals(deps, domain, transaction);
+    await saveRefusals(deps, domain, { hosts: hosts.concat(added), dismissed }, transaction);
+  });
+}
+
+/** A hostname that is not listed is passed over. */
+export async function dismissHostnames(
+  deps: Dependencies,
+  actor: Actor,
+  domain: DomainRow,
+  hostnames: string[],
+): Promise<void> {
+  await withDomainLock(deps.db, domain.id, async (transaction) => {
+    const { hosts, dismissed } = await readRefusals(deps, domain, transaction);
+    const listed = intersection(hostnames, map(hosts, 'hostname'));
+    await saveRefusals(deps, domain, { hosts, dismissed: dismissed.concat(listed) }, transaction);
+    const subjects = listed.map((value) => ({ value }));
+    await recordActivity(deps, actor, changeOfAll(domain.id, 'hostname.dismissed', subjects), transaction);
   });
 }

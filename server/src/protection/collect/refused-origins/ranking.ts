@@ -1,3 +1,4 @@
+import { MAX_REFUSED_HOSTNAMES } from '@clickweir/contract';
 import { countBy, groupBy, map, max, orderBy, sumBy, union } from 'lodash-es';
 
 /** The hits that one hostname sent with a domain's site key, and that were refused for it. */
@@ -10,7 +11,6 @@ export interface RefusedHost {
   lastAt: number;
 }
 
-export const MAX_REFUSED_HOSTS = 20;
 const MAX_SENDERS = 10;
 
 /**
@@ -26,5 +26,5 @@ export function mostCredible(entries: RefusedHost[]): RefusedHost[] {
   }));
   const sentBy = countBy(hosts.flatMap(({ senders }) => senders));
   const votes = ({ senders }: RefusedHost): number => sumBy(senders, (sender) => 1 / (sentBy[sender] ?? 1));
-  return orderBy(hosts, [votes, 'hits'], ['desc', 'desc']).slice(0, MAX_REFUSED_HOSTS);
+  return orderBy(hosts, [votes, 'hits'], ['desc', 'desc']).slice(0, MAX_REFUSED_HOSTNAMES);
 }

@@ -1,3 +1,4 @@
+import { MAX_REFUSED_HOSTNAMES } from '@clickweir/contract';
 import { bareHostname } from '../../../accounts/domains/hostname';
 import { domains } from '../../../accounts/domains/model';
 import { addressOf } from '../../../core/address';
@@ -7,10 +8,10 @@ import { hashOf } from '../../../core/hash';
 import { repeat } from '../../../core/repeat';
 import type { Arrival } from '../arrival';
 import { siteHostOf } from '../site-host';
-import { addRefusals } from './model';
-import { MAX_REFUSED_HOSTS, mostCredible, type RefusedHost } from './ranking';
+import { addRefusedHosts } from './model';
+import { mostCredible, type RefusedHost } from './ranking';
 
-const MAX_UNSAVED_PER_SITE = 10 * MAX_REFUSED_HOSTS;
+const MAX_UNSAVED_PER_SITE = 10 * MAX_REFUSED_HOSTNAMES;
 
 export interface RefusalRecorder {
   note(arrival: Arrival): void;
@@ -32,7 +33,7 @@ export function startRefusalRecorder(deps: Dependencies): RefusalRecorder {
     const bySite = unsaved;
     unsaved = new Map();
     for (const domain of await domains(deps.db).findAll({ where: { siteKey: [...bySite.keys()] }, raw: true })) {
-      await addRefusals(deps, domain, { hosts: bySite.get(domain.siteKey) });
+      await addRefusedHosts(deps, domain, bySite.get(domain.siteKey) ?? []);
     }
   }
 
