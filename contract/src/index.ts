@@ -37,6 +37,7 @@ export * from './rules/choices';
 export * from './rules/days';
 export * from './rules/embedded-ipv4';
 export * from './rules/health';
+export * from './rules/install-steps';
 export * from './rules/names';
 export * from './rules/placements';
 export * from './rules/ranges';

@@ -1,7 +1,6 @@
-import type { Domain, Hit, Session } from '@clickweir/contract';
+import { snippetFor, type Domain, type Hit, type Session } from '@clickweir/contract';
 import express, { type Express } from 'express';
 import { createProxyMiddleware, fixRequestBody } from 'http-proxy-middleware';
-import { snippetFor } from '../../server/src/accounts/domains/snippet';
 import type { SignedInUser } from './installation';
 import { listen } from './listen';
 
@@ -38,7 +37,8 @@ export async function startTrackedSite(
     app,
     hits: [],
     intercept: () => undefined,
-    snippet: (attributes = '') => snippetFor(site.trackerOrigin, domain.siteKey).replace('>', ` ${attributes}>`),
+    snippet: (attributes = '') =>
+      snippetFor({ ...domain, trackerUrl: `${site.trackerOrigin}/t.js` }).replace('>', ` ${attributes}>`),
     page(path, html, headers = {}) {
       app.get(path, (_request, response) => response.set(headers).send(`<!doctype html><title>Shop</title>${html}`));
     },

@@ -70,6 +70,10 @@ export const Domain = Type.Object({
   timeZone: TimeZone,
   reportTimeZone: Type.String({ description: "Where days begin: the ad account's zone, or else the domain's" }),
   siteKey: Type.String(),
+  trackerUrl: Type.String(),
+  needsConsent: Nullable(
+    Type.Boolean({ description: 'Puts the snippet in consent mode. Null until the user has said' }),
+  ),
   snippet: Type.String(),
   proxyMisconfigured: Type.Boolean({ description: "An unlisted proxy or CDN hides the visitors' addresses" }),
   proxies: Proxies,
@@ -141,6 +145,7 @@ export const domainRoutes = {
         rules: Type.Optional(Type.Partial(DomainRules, closed)),
         previousCountries: Type.Optional(Countries),
         holdout: Type.Optional(Type.Boolean()),
+        needsConsent: Type.Optional(Type.Boolean()),
         shareVerdict: Type.Optional(Type.Boolean()),
         autoExcludePlacements: Type.Optional(Type.Boolean()),
         proxies: Type.Optional(Proxies),

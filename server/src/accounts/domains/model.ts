@@ -22,6 +22,7 @@ export const domains = defineModel('domains', {
   blockDays: column.smallint.default(30),
   rules: column.jsonb.of<DomainRules>().default(NO_RULES),
   holdout: column.boolean.default(false),
+  needsConsent: column.boolean.nullable().default(null),
   shareVerdict: column.boolean.default(false),
   autoExcludePlacements: column.boolean.default(false),
   timeZone: column.text,
