@@ -1,6 +1,7 @@
 import { seedDomain } from '../../dev/seed/domain';
 import { seedMeta } from '../../dev/seed/meta';
 import type { Stack } from '../../dev/support/stack';
+import { screensOf } from '../support/screens';
 import { test as base, expect } from './fixtures';
 
 async function seed(stack: Stack) {
@@ -14,7 +15,22 @@ async function seed(stack: Stack) {
   return { user, domain, account, query };
 }
 
+type Seeded = Awaited<ReturnType<typeof seed>>;
+
+/** The address of every signed-in screen, with the seeded domain's records in place of the ids. */
+export async function everyScreenOf({ user, query }: Seeded) {
+  const [blocked] = (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items;
+  const ids: Record<string, string> = {
+    domains: query.domainId,
+    visitor: blocked.id,
+    conversions: (await user.call('listConversions', { query })).items[0].id,
+    leads: (await user.call('listLeads', { query })).items[0].id,
+  };
+  const withId = (path: string) => path.replace(/(\w+)\/\[id\]/, (_, folder) => `${folder}/${ids[folder]}`);
+  return [...screensOf('(signed-in)').map(withId), `/check?address=${blocked.ip}`, '/ledger?reason=no_input'];
+}
+
 /** `seeded` is an Enterprise user's domain with simulated traffic, on Google and Meta. A worker's tests share it. */
-export const test = base.extend<object, { seeded: Awaited<ReturnType<typeof seed>> }>({
+export const test = base.extend<object, { seeded: Seeded }>({
   seeded: [async ({ stack }, provide) => provide(await seed(stack)), { scope: 'worker', timeout: 120_000 }],
 });

@@ -4,7 +4,7 @@ import { openApp } from '../support/app';
 import { screensOf } from '../support/screens';
 import { expect } from './fixtures';
 import { accessibilityFaults, layoutFaults } from './inspect';
-import { test } from './seeded';
+import { everyScreenOf, test } from './seeded';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 const DESKTOP = { width: 1280, height: 800 };
@@ -56,18 +56,9 @@ async function atBothWidths(page: Page) {
 test.use({ viewport: SMALL_PHONE, locale: 'pt-BR' });
 test.slow();
 
-test('every full screen holds in Portuguese at 320 px and on a desktop', async ({ page, seeded: { user, query } }) => {
-  const [blocked] = (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items;
-  const ids: Record<string, string> = {
-    domains: query.domainId,
-    visitor: blocked.id,
-    conversions: (await user.call('listConversions', { query })).items[0].id,
-    leads: (await user.call('listLeads', { query })).items[0].id,
-  };
-  const paths = SIGNED_IN.map((path) => path.replace(/(\w+)\/\[id\]/, (_, folder) => `${folder}/${ids[folder]}`));
-  paths.push(`/check?address=${blocked.ip}`, '/ledger?reason=no_input');
-  await openApp(page, user, LAST, 'pt-BR');
-  expect(await sweep(page, paths, atBothWidths)).toEqual([]);
+test('every full screen holds in Portuguese at 320 px and on a desktop', async ({ page, seeded }) => {
+  await openApp(page, seeded.user, LAST, 'pt-BR');
+  expect(await sweep(page, await everyScreenOf(seeded), atBothWidths)).toEqual([]);
 });
 
 test('so does every screen before signing in', async ({ page }) => {

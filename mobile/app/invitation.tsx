@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AuthScreen } from '@/components/auth/AuthScreen';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
+import { LinkOfServer } from '@/components/server/LinkOfServer';
 import { InvitationButtons } from '@/components/team/InvitationButtons';
 import { InvitationTerms } from '@/components/team/InvitationTerms';
 import { InvitedSignIn } from '@/components/team/InvitedSignIn';
@@ -78,6 +79,11 @@ function MailedInvitation({ token, current }: { token: string; current: string |
 export default function InvitationScreen(): ReactNode {
   const { token } = useLocalSearchParams<{ token?: string }>();
   const current = useAppSelector(({ session }) => session.user?.email);
+  if (!token) return <Redirect href="/" />;
   // Signing out ends every read, so the key starts this one again.
-  return token ? <MailedInvitation key={current} token={token} current={current} /> : <Redirect href="/" />;
+  return (
+    <LinkOfServer>
+      <MailedInvitation key={current} token={token} current={current} />
+    </LinkOfServer>
+  );
 }

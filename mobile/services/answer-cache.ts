@@ -43,10 +43,11 @@ export function cacheAnswer(userId: string, readKey: string, answer: CachedAnswe
 }
 
 /** Does not go by the index, which can miss an answer when two tabs rewrite it at once. */
-export function clearAnswerCache(userId: string): Promise<void> {
+export function clearAnswerCache(userId: string, isKept?: (readKey: string) => boolean): Promise<void> {
   return inTurn(async () => {
-    await removeStoredGroup(`${INDEX}.${userId}`);
-    const ofOthers = (await readIndex()).filter(([key]) => !key.startsWith(keyOf(userId, '')));
-    await (ofOthers.length > 0 ? writeStored(INDEX, ofOthers) : removeStored(INDEX));
+    await removeStoredGroup(`${INDEX}.${userId}`, isKept);
+    const prefix = keyOf(userId, '');
+    const left = (await readIndex()).filter(([key]) => !key.startsWith(prefix) || isKept?.(key.slice(prefix.length)));
+    await (left.length > 0 ? writeStored(INDEX, left) : removeStored(INDEX));
   });
 }

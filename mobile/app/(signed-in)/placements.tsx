@@ -1,4 +1,4 @@
-import { PLACEMENT_FILTERS, type PlacementSort } from '@clickweir/contract';
+import type { PlacementSort } from '@clickweir/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useSyncWatch } from '@/components/blocks/useSyncWatch';
@@ -19,9 +19,11 @@ import type { Sorting } from '@/components/table/columns';
 import { Chips } from '@/components/ui/Chips';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { PLACEMENT_FILTERS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
 import { useIsWide } from '@/hooks/useIsWide';
+import { useMay } from '@/hooks/useMay';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSelection } from '@/hooks/useSelection';
@@ -42,7 +44,10 @@ export default function PlacementsScreen(): ReactNode {
   );
   const autoExclude = useDomainSwitch(useActiveDomain(), 'autoExcludePlacements');
   const exclusions = useExclusions();
-  const selection = useSelection(query.items.filter(({ excludable, excluded }) => excludable && !excluded));
+  const mayExclude = useMay('excludePlacements');
+  const selection = useSelection(
+    mayExclude ? query.items.filter(({ excludable, excluded }) => excludable && !excluded) : [],
+  );
   const [openedValue, setOpenedValue] = useState<string>();
   const opened = query.items.find(({ value }) => value === openedValue);
   if (openedValue && !opened) setOpenedValue(undefined);
@@ -76,7 +81,9 @@ export default function PlacementsScreen(): ReactNode {
       domainSwitcher
       fill
       scroll={false}
-      footer={hasButtons && <ExcludeButtons {...{ openSuspects, unconfirmedSuspects, selection, exclusions }} />}
+      footer={
+        mayExclude && hasButtons && <ExcludeButtons {...{ openSuspects, unconfirmedSuspects, selection, exclusions }} />
+      }
     >
       <PagedList
         query={query}
@@ -98,7 +105,7 @@ export default function PlacementsScreen(): ReactNode {
           sorting,
           onSort: setSorting,
           onOpen: ({ value }) => setOpenedValue(value),
-          selection: { ...selection, nameOf },
+          selection: mayExclude ? { ...selection, nameOf } : undefined,
           rowTestID: 'placement',
         }}
         empty={

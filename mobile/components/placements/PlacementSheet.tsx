@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { MENDED_BY_CONNECTING, SYNC_TONES } from '@/components/blocks/block-look';
 import { useGoogleStage } from '@/components/connect/useGoogleStage';
 import { openLedger } from '@/components/ledger/address';
+import { AskOwner } from '@/components/team/AskOwner';
+import { May } from '@/components/team/May';
 import { Button } from '@/components/ui/Button';
 import { Facts } from '@/components/ui/Facts';
 import { joinFacts } from '@/components/ui/join-facts';
@@ -11,6 +13,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/hooks/useFormat';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { TextKey } from '@/i18n';
 import { usePlacementName, whySuspect } from './placement-words';
@@ -41,6 +44,7 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
   const { t } = useTranslation();
   const { number, money } = useFormat();
   const nameOf = usePlacementName();
+  const mayExclude = useMay('excludePlacements');
   const { value, kind, name, suspicion, exclusion, excluded, excludable } = placement;
   const stage = useGoogleStage();
   const whyUnconfirmed = stage === 'none' || stage === 'unfinished' ? 'notConnected' : 'unconfirmed';
@@ -60,7 +64,7 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
     excludable && <Button variant="danger" icon="ban" label={t('placements.exclude')} onPress={exclude} />
   );
   return (
-    <Sheet visible title={nameOf(placement)} footer={footer} onClose={onClose}>
+    <Sheet visible title={nameOf(placement)} footer={mayExclude && footer} onClose={onClose}>
       {kind && <Text variant="caption">{joinFacts(t(`placements.kinds.${kind}`), name && value)}</Text>}
       {exclusion && (
         <Notice
@@ -73,9 +77,11 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
         />
       )}
       {exclusion && MENDED_BY_CONNECTING.includes(exclusion.syncReason) && (
-        <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
+        <May route="startGoogleConnection" otherwise={<AskOwner />}>
+          <Button label={t('settings.manage.accounts')} onPress={closeAnd(() => router.push('/connect'))} />
+        </May>
       )}
-      {exclusion?.syncState === 'failed' && (
+      {mayExclude && exclusion?.syncState === 'failed' && (
         <Button variant="secondary" icon="refresh-cw" label={t('common.retry')} onPress={exclude} />
       )}
       {suspicion && (

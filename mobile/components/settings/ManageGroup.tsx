@@ -10,9 +10,10 @@ const PLACES = [
   { name: 'blocked', icon: 'ban', path: '/blocked' },
   { name: 'allowlist', icon: 'user-check', path: '/allowlist' },
   { name: 'check', icon: 'search', path: '/check' },
+  { name: 'team', icon: 'users', path: '/team' },
 ] as const;
 
-/** The ways to the domains, the ad accounts, the two lists, the check of an address and the activity. */
+/** The ways to the domains, the ad accounts, the two lists, the check of an address, the team and the activity. */
 export function ManageGroup(): ReactNode {
   const { t } = useTranslation();
   const count = useDomains().domains.length;

@@ -7,6 +7,7 @@ import { clearSharedFiles } from '@/services/files';
 import { stopPushes } from '@/services/push';
 import type { ServerStorage } from '@/services/server-storage';
 import { readStored, removeStored, writeStored } from '@/services/storage';
+import { followAccess } from '../access/saga';
 import { datesOf } from '../dates';
 import { watchDevice } from '../device';
 import { onChange, read, waitUntil } from '../effects';
@@ -61,6 +62,7 @@ function* runSession(storage: ServerStorage, userKey: string): SagaGenerator<voi
   yield* takeEvery([readAnswered, changeAccepted], noteUser);
   yield* takeLeading(tokenRefused, endIfCurrent);
   yield* fork(save);
+  yield* fork(followAccess, userKey);
   yield* all([onChange(({ session }) => session, save), runReads(userKey), runQueue(userKey), runPush()]);
 }
 

@@ -1,4 +1,5 @@
-import { parseBlockValue, type Block } from '@clickweir/contract';
+import type { Block } from '@clickweir/contract';
+import { parseBlockValue } from '@clickweir/contract/light';
 import type { FlashListRef } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
@@ -20,6 +21,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { NoMatch } from '@/components/ui/NoMatch';
 import { SearchField } from '@/components/ui/SearchField';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
+import { useMay } from '@/hooks/useMay';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSearch } from '@/hooks/useSearch';
 import { useSelection } from '@/hooks/useSelection';
@@ -51,7 +53,8 @@ export default function BlockedScreen(): ReactNode {
   const input = { query: { domainId: useActiveDomain().id, ...FILTERS[filter], q } };
   const query = usePagedQuery('listBlocks', input);
   useSyncWatch('listBlocks', input, query.items);
-  const selection = useSelection(query.items.filter(({ syncState }) => syncState !== 'removing'));
+  const [mayAdd, mayImport, mayRemove] = [useMay('createBlock'), useMay('importBlocks'), useMay('removeBlocks')];
+  const selection = useSelection(mayRemove ? query.items.filter(({ syncState }) => syncState !== 'removing') : []);
   const opened = query.items.find(({ id }) => id === openedId);
   if (openedId && !opened) setOpenedId(undefined);
   const filters = FILTER_NAMES.map((value) => ({ value, label: t(`blocks.filters.${value}`) }));
@@ -75,14 +78,16 @@ export default function BlockedScreen(): ReactNode {
       actions={
         <>
           <IconButton icon="user-check" label={t('allowlist.title')} onPress={() => router.push('/allowlist')} />
-          <IconButton icon="upload" label={t('blockImport.title')} onPress={() => addOn('/blocked/import')} />
+          {mayImport && (
+            <IconButton icon="upload" label={t('blockImport.title')} onPress={() => addOn('/blocked/import')} />
+          )}
         </>
       }
       footer={
         selection.isOn ? (
           <SelectionButtons selection={selection} />
         ) : (
-          <Button label={t('blocks.add')} onPress={() => addOn('/blocked/add')} />
+          mayAdd && <Button label={t('blocks.add')} onPress={() => addOn('/blocked/add')} />
         )
       }
     >
@@ -120,7 +125,7 @@ export default function BlockedScreen(): ReactNode {
               icon="shield-check"
               tone="good"
               title={t('blocks.empty.title')}
-              message={t('blocks.empty.message')}
+              message={t(mayAdd ? 'blocks.empty.message' : 'blocks.empty.viewing')}
             />
           )
         }
