@@ -52,7 +52,7 @@ const disguise = { ip: documentationAddress() };
 front.use(visitorProxy(stack.url, disguise));
 
 console.log(`Seeding ${days} days of traffic and bundling the app…`);
-const [shop] = await Promise.all([seedAccounts(stack, days), warmUp(expo)]);
+const [{ shop, seedOtherClients }] = await Promise.all([seedAccounts(stack, days), warmUp(expo)]);
 const ads = (shop.simulation.campaigns ?? []).flatMap(({ id, keywords }) =>
   keywords.slice(0, 2).map((keyword) => ({ keyword, campaignId: id })),
 );
@@ -78,6 +78,15 @@ Clickweir is running. Ctrl-C ends it.
 Test logins, each with the password ${TEST_PASSWORD}
 
   ${loginOf('pro').padEnd(31)}owns the demo shop
-  ${loginOf('enterprise').padEnd(31)}an agency: two domains, Meta and leads
+  ${loginOf('enterprise').padEnd(31)}an agency: a dozen clients, Meta and leads
+  ${loginOf('colleague').padEnd(31)}a manager of all the agency's domains
+  ${loginOf('client').padEnd(31)}a viewer of one of them
   ${loginOf('free').padEnd(31)}has no domain yet
 `);
+
+console.log("Seeding the traffic of the agency's other clients. You need not wait.");
+await seedOtherClients().then(
+  () => console.log('Every client is seeded.'),
+  // Such as when one is deleted in the app meanwhile.
+  (error: Error) => console.error(`The seeding stopped: ${error.message}`),
+);

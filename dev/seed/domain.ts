@@ -16,6 +16,8 @@ import { bill } from './billing';
 import { placementVisits, type PlacementTraffic } from './placements';
 
 export interface SeedChoices extends Partial<Omit<Simulation, 'from' | 'to'>> {
+  /** A domain that the user already has, in place of a new one. */
+  added?: Domain;
   displayName?: string;
   days?: number;
   account?: Account;
@@ -55,6 +57,7 @@ export async function seedDomain(
   { deps, google }: { deps: Dependencies; google: GoogleStandIn },
   user: SignedInUser,
   {
+    added,
     displayName = 'Shop',
     days = 30,
     account = google.addAccount({ name: displayName }),
@@ -78,7 +81,8 @@ export async function seedDomain(
     to: from,
   });
 
-  const domain = await user.addDomain({ hostname: simulation.hostname, displayName, timeZone: account.timeZone });
+  const domain =
+    added ?? (await user.addDomain({ hostname: simulation.hostname, displayName, timeZone: account.timeZone }));
   const display = placementVisits(simulation.hostname, placements, {
     until: to,
     minutes: 36 * 60,
