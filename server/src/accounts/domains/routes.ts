@@ -7,7 +7,7 @@ import { handle } from '../handler';
 import { mayAddDomains, withAccountLock } from '../users/model';
 import { changesToDomain } from './changed-settings';
 import { beginDomainDeletion, domainCleanupOf } from './deletion';
-import { domainChanged } from './events';
+import { domainChanged, domainCreated } from './events';
 import { bareHostname } from './hostname';
 import { domains } from './model';
 import { otherHostnamesAfter } from './other-hostnames';
@@ -61,6 +61,7 @@ export const domainHandlers = [
         { domainId: domain.id, action: 'domain.created', target: domain.hostname },
         transaction,
       );
+      await domainCreated.publish(deps, domain.get(), transaction);
       return presentDomain(settings, { ...domain.get(), role: 'owner', plan, ownerEmail });
     });
   }),
