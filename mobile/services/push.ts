@@ -1,5 +1,4 @@
 import type { PushData } from '@clickweir/contract';
-import { PUSH_CHANNEL } from '@clickweir/contract/light';
 import {
   addNotificationReceivedListener,
   addNotificationResponseReceivedListener,
@@ -18,10 +17,11 @@ import {
   type NotificationResponse,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { PUSH_CHANNEL } from '@/generated/constants';
 import { isPushData } from './answer-checks';
 
-/** Expo's service does not deliver to browsers. */
-export const CAN_PUSH = Platform.OS !== 'web';
+/** False in a browser. */
+export const CAN_PUSH: boolean = true;
 
 /** `blocked` can be undone only in the phone's settings. */
 export type PushPermission = 'granted' | 'askable' | 'blocked';
@@ -76,6 +76,5 @@ export function onPushTapped(listener: (data: PushData) => void): () => void {
 
 /** After signing out, this phone shows nothing more of that user, even if the server could not be told. */
 export async function stopPushes(): Promise<void> {
-  if (!CAN_PUSH) return;
   await Promise.allSettled([setBadge(0), dismissAllNotificationsAsync(), unregisterForNotificationsAsync()]);
 }

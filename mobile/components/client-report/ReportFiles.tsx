@@ -7,7 +7,7 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useReportScope } from '@/hooks/useReportScope';
 import { useSaveFile } from '@/hooks/useSaveFile';
 import { useTranslation } from '@/hooks/useTranslation';
-import { openInTab } from '@/services/files';
+import { openInTab } from '@/services/download';
 import { datesInFileName } from '@/store/dates';
 import { LanguageChips } from './LanguageChips';
 
