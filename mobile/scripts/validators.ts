@@ -2,12 +2,14 @@ import { Problem, PushData, routes, type RouteDefinition } from '@clickweir/cont
 import { Ajv, type Options } from 'ajv';
 import addFormats from 'ajv-formats';
 import standaloneCode from 'ajv/dist/standalone';
+import mapValues from 'lodash/mapValues';
 
 type Schemas = Record<string, object>;
 
 interface SchemaPart {
-  type?: unknown;
-  enum?: unknown;
+  description?: string;
+  properties?: Record<string, SchemaPart>;
+  items?: SchemaPart | SchemaPart[];
   anyOf?: SchemaPart[];
 }
 
@@ -16,21 +18,19 @@ function schemasOf(part: 'body' | 'response'): Schemas {
   return Object.fromEntries(definitions.flatMap(([name, route]) => (route[part] ? [[name, route[part]]] : [])));
 }
 
-/** ajv's own word for "or null", which compiles to a fraction of the code of a union. */
-function withNullable(schema: SchemaPart | null): unknown {
-  const [value, orNull, ...others] = schema?.anyOf ?? [];
-  const isNullable = value?.type && !value.enum && orNull?.type === 'null' && others.length === 0;
-  return isNullable ? { ...value, nullable: true } : schema;
-}
-
-/** A module with one validator for each schema. An object that many schemas hold is compiled once. */
+/** A module with one validator for each schema. A part that many schemas hold, down to a plain number, is compiled once. */
 function compile(schemas: Schemas, options: Options): string {
-  const ajv = new Ajv({ ...options, messages: false, inlineRefs: false, code: { source: true } });
+  const ajv = new Ajv({ ...options, messages: false, inlineRefs: false, loopRequired: 1, code: { source: true } });
   addFormats(ajv, { mode: 'fast' });
   const ids = new Map<string, string>();
 
-  function share(_key: string, schema: SchemaPart | null): unknown {
-    if (schema?.type !== 'object') return withNullable(schema);
+  function share({ description: _description, properties, items, anyOf, ...keywords }: SchemaPart): object {
+    const schema = {
+      ...keywords,
+      ...(properties && { properties: mapValues(properties, share) }),
+      ...(items && { items: Array.isArray(items) ? items.map(share) : share(items) }),
+      ...(anyOf && { anyOf: anyOf.map(share) }),
+    };
     const text = JSON.stringify(schema);
     const id = ids.get(text) ?? `shape${ids.size}`;
     if (!ids.has(text)) ajv.addSchema(schema, id);
@@ -38,7 +38,7 @@ function compile(schemas: Schemas, options: Options): string {
     return { $ref: id };
   }
 
-  for (const [name, schema] of Object.entries(schemas)) ajv.addSchema(JSON.parse(JSON.stringify(schema), share), name);
+  for (const [name, schema] of Object.entries(schemas)) ajv.addSchema(share(schema), name);
   return standaloneCode(ajv, Object.fromEntries(Object.keys(schemas).map((name) => [name, name])));
 }
 
