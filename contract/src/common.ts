@@ -51,9 +51,6 @@ export const PLATFORMS = ['google', 'meta'] as const;
 export const Platform = Type.Enum(PLATFORMS);
 export type Platform = Static<typeof Platform>;
 
-/** The one rule of entitlement: Meta, with its leads, needs the Enterprise plan. */
-export const planIncludes = (plan: Plan, platform: Platform): boolean => platform === 'google' || plan === 'enterprise';
-
 /** Whose ad was clicked. Microsoft's clicks are scored and listed, but no account there can be connected. */
 export const ClickPlatform = Type.Enum([...PLATFORMS, 'microsoft']);
 export type ClickPlatform = Static<typeof ClickPlatform>;

@@ -1,16 +1,12 @@
 import { Type, type Static, type TArray } from 'typebox';
 import { closed, Id, IdParams, Nullable, Page, paging, PLANS, Timestamp } from '../common';
 import { route } from '../route';
+import { NAMED_PROXIES } from '../rules/proxies';
 import { ROLES } from '../rules/roles';
 
 export const THRESHOLD = { min: 50, max: 95, default: 70 } as const;
 export const MAX_DOMAINS = 200;
 export const MAX_OTHER_HOSTNAMES = 20;
-
-/** Proxies whose addresses we know. `private` is any on the site's own network. */
-export const NAMED_PROXIES = ['cloudflare', 'cloudfront', 'private'] as const;
-export type NamedProxy = (typeof NAMED_PROXIES)[number];
-export const isNamedProxy = (entry: string): entry is NamedProxy => NAMED_PROXIES.some((name) => name === entry);
 
 const Proxies = Type.Array(Type.String({ minLength: 1, maxLength: 60 }), {
   maxItems: 200,
