@@ -12,6 +12,7 @@ import type { TableColumn } from '@/components/table/columns';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconBubble } from '@/components/ui/IconBubble';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -39,7 +40,13 @@ export default function ActivityScreen(): ReactNode {
     <Screen fill title={t('activity.title')} back="/settings" domainSwitcher scroll={false}>
       <PagedList
         query={query}
-        header={about && <Notice message={t('activity.only', { value: about.replace(/,.*/, '') })} action={showAll} />}
+        header={
+          about ? (
+            <Notice message={t('activity.only', { value: about.replace(/,.*/, '') })} action={showAll} />
+          ) : (
+            <Text variant="small">{t('activity.lead')}</Text>
+          )
+        }
         renderItem={(entry) => <ActivityRow entry={entry} onPress={() => setOpened(entry)} />}
         table={{ label: t('activity.title'), columns, rowTestID: 'activity', onOpen: setOpened }}
         empty={<EmptyState icon="clock" title={t('activity.empty.title')} message={t('activity.empty.message')} />}

@@ -39,7 +39,7 @@ export async function recordActivity(
     await execute(
       db,
       `insert into activity_subjects (domain_id, entry_id, value, network)
-       select distinct $domainId::uuid, $id::uuid, * from unnest($values::text[], $networks::cidr[])`,
+       select distinct $domainId::uuid, $id::uuid, * from unnest($values::text[], $networks::inet[])`,
       { domainId, id, values: map(subjects, 'value'), networks: map(subjects, 'network') },
       transaction,
     );

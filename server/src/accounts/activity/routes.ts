@@ -6,16 +6,20 @@ import { pageByCreation } from '../../core/http/paging';
 import { handle } from '../handler';
 import { activityEntries, type ActivityRow } from './model';
 
-// No range is wider than a /24 or a /64, so all that overlaps a network lies in one short stretch of the index.
+// The ranges around a network and those inside it are asked for apart, so that a plain index answers both.
 const IS_ABOUT = literal(`id = any(array(
   select entry_id from activity_subjects where domain_id = $domainId and value = any($values::text[])
   union all
-  select entry_id
-    from unnest($networks::cidr[]) asked,
-         set_masklen(asked, case when family(asked) = 4 then 24 else 64 end) widest,
-         lateral (select entry_id from activity_subjects
-                   where domain_id = $domainId and network between widest and host(broadcast(widest))::inet
-                     and network && asked offset 0) overlapping))`);
+  select entry_id from activity_subjects
+   where domain_id = $domainId and network = any(array(
+     select set_masklen(asked, bits) from unnest($networks::cidr[]) asked, generate_series(0, masklen(asked)) bits))
+  union all
+  select entry_id from unnest($networks::cidr[]) asked, lateral (
+    select entry_id from activity_subjects
+     where domain_id = $domainId and network between asked and host(broadcast(asked))::inet offset 0) inside))`);
+
+/** A viewer is not told who gets the monthly report. */
+const FOR_VIEWERS = { action: { [Op.notLike]: 'recipient.%' } };
 
 function about(domainId: string, typed: string): { condition: WhereOptions; bind: Bind } {
   const values = typed.split(',').map((value) => value.trim().toLowerCase());
@@ -33,9 +37,10 @@ function present(row: ActivityRow): ActivityEntry {
 
 export const activityHandler = handle('listActivity', async ({ db }, { domain, query }) => {
   const { condition = {}, bind } = query.about ? about(domain.id, query.about) : {};
+  const conditions = [{ domainId: domain.id }, condition, domain.role === 'viewer' ? FOR_VIEWERS : {}];
   const page = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
     activityEntries(db).findAll({
-      where: { [Op.and]: [{ domainId: domain.id }, after, condition] },
+      where: { [Op.and]: [...conditions, after] },
       bind,
       ...slice,
       raw: true,

@@ -1,6 +1,8 @@
 import type { ConversionDetail } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import type { Sequelize } from 'sequelize';
+import { eraseFromActivity } from '../../accounts/activity/forget';
+import { recordActivity } from '../../accounts/activity/record';
 import { forgetAnswersAbout } from '../../accounts/api/idempotency';
 import { handle } from '../../accounts/handler';
 import { optionalPeriodOf } from '../../core/http/period';
@@ -37,15 +39,17 @@ export const conversionHandlers = [
     return { ...presentConversion(row), visit: await findVisit(db, row) };
   }),
 
-  handle('labelConversion', async (deps, { domain, params: { id }, body }) =>
-    verdictOf(await labelConversion(deps, { domainId: domain.id, id }, body.label)),
+  handle('labelConversion', async (deps, { actor, domain, params: { id }, body }) =>
+    verdictOf(await labelConversion(deps, actor, { domainId: domain.id, id }, body.label)),
   ),
 
-  handle('eraseConversion', (deps, { domain: { id: domainId }, params: { id } }) =>
+  handle('eraseConversion', (deps, { actor, domain: { id: domainId }, params: { id } }) =>
     withLockedDomain(deps, domainId, async ({ store: { transaction } }) => {
       const erased = await conversions(deps.db).destroy({ where: { domainId, id }, transaction });
       if (erased === 0) throw new ApiError('not_found');
       await forgetAnswersAbout(deps, domainId, id, transaction);
+      await eraseFromActivity(deps.db, { domainId, value: id.toLowerCase() }, transaction);
+      await recordActivity(deps, actor, { domainId, action: 'conversion.erased' }, transaction);
       await conversionErased.publish(deps, { domainId, id }, transaction);
     }),
   ),

@@ -31,5 +31,5 @@ export const leadHandlers = [
     return presentLead(lead, await findUnread(deps.db, actor.id, [lead]));
   }),
 
-  handle('eraseLead', (deps, { params: { id } }) => eraseLead(deps, id)),
+  handle('eraseLead', (deps, { actor, params: { id } }) => eraseLead(deps, actor, id)),
 ];

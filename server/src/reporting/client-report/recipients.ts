@@ -1,5 +1,7 @@
 import { MAX_REPORT_RECIPIENTS, type ReportRecipient } from '@clickweir/contract';
 import type { Sequelize, Transaction, WhereAttributeHash } from 'sequelize';
+import { changesOfEach } from '../../accounts/activity/changes';
+import { recordActivity } from '../../accounts/activity/record';
 import { accessLost } from '../../accounts/domains/events';
 import { lockDomain } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
@@ -31,8 +33,9 @@ export const recipientHandlers = [
     return pageOfList(rows.map(present), query);
   }),
 
-  handle('createReportRecipient', ({ db, clock }, { actor, domain, body }) =>
-    db.transaction(async (transaction) => {
+  handle('createReportRecipient', (deps, { actor, domain, body }) =>
+    deps.db.transaction(async (transaction) => {
+      const { db, clock } = deps;
       const [domainId, email] = [domain.id, canonicalEmail(body.email)];
       if (!(await lockDomain(db, domainId, transaction))) throw new ApiError('not_found');
       const known = await reportRecipients(db).findOne({ where: { domainId, email }, transaction });
@@ -48,13 +51,20 @@ export const recipientHandlers = [
         createdAt: clock.now(),
       };
       const recipient = known?.set(added) ?? reportRecipients(db).build(added);
+      await recordActivity(deps, actor, changesOfEach(domainId, 'recipient.added', [{ value: email }]), transaction);
       return present(await recipient.save({ transaction }));
     }),
   ),
 
-  handle('deleteReportRecipient', async ({ db }, { domain, params }) => {
-    if (!(await removeRecipients(db, { id: params.id, domainId: domain.id }))) throw new ApiError('not_found');
-  }),
+  handle('deleteReportRecipient', (deps, { actor, domain: { id: domainId }, params: { id } }) =>
+    deps.db.transaction(async (transaction) => {
+      const where = { id, domainId };
+      const recipient = await reportRecipients(deps.db).findOne({ where, transaction });
+      if (!recipient || !(await removeRecipients(deps.db, where, transaction))) throw new ApiError('not_found');
+      const changes = changesOfEach(domainId, 'recipient.removed', [{ value: recipient.email }]);
+      await recordActivity(deps, actor, changes, transaction);
+    }),
+  ),
 ];
 
 /** Someone who has lost a domain gets its report no longer, and the links in their old mails stop working. */

@@ -1,4 +1,5 @@
-import { parseBlockValue, type RouteResponse } from '@clickweir/contract';
+import type { RouteResponse } from '@clickweir/contract';
+import ipaddr from 'ipaddr.js';
 import { differenceBy, partition, uniqBy } from 'lodash-es';
 import { changesOfEach, type Change } from '../../../accounts/activity/changes';
 import { recordActivity } from '../../../accounts/activity/record';
@@ -33,10 +34,10 @@ async function forgetForeign(deps: Dependencies, link: Link, entries: Entry[]): 
 }
 
 function removalOf({ connection }: Link, entries: Entry[]): Change[] {
-  const subjects = entries.map(({ value }) => {
-    const parsed = parseBlockValue('ip', value);
-    return { value, network: 'value' in parsed ? parsed.value : null };
-  });
+  const subjects = entries.map(({ value }) => ({
+    value,
+    network: ipaddr.isValid(value) || ipaddr.isValidCIDR(value) ? value : null,
+  }));
   return changesOfEach(connection.domainId, 'exclusion.removed', subjects);
 }
 
