@@ -45,6 +45,7 @@ export const ACTIVITY_ACTIONS = [
   'invitation.withdrawn',
   'invitation.declined',
   'key.created',
+  'key.changed',
   'key.deleted',
   'webhook.created',
   'webhook.changed',

@@ -138,7 +138,7 @@ describe.each([
     expect(mapValues(answers, 'status')).toEqual(mapValues(ofDomain, (...entry) => (mayRead(...entry) ? 200 : 403)));
     // Downloads are recorded, and calls to Google are counted.
     expect(without(Object.keys(changed), 'activity_entries', 'activity_subjects', 'google_operations')).toEqual([]);
-    const secret = new RegExp(`${serverKey}|"(\\w+(Hash|Sealed)|salt|secret|token)":`);
+    const secret = new RegExp(`${serverKey}|reader@client|"(\\w+(Hash|Sealed)|salt|secret|token)":`);
     expect(pickBy(answers, ({ text }) => secret.test(text))).toEqual({});
   });
 

@@ -1,9 +1,10 @@
 import { map } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
-import { addMember } from '../../../dev/support/team';
+import { addApiKey, addMember } from '../../../dev/support/team';
 import { accessLost, becameViewer } from '../../src/accounts/domains/events';
 import { notify } from '../../src/accounts/notifications/notify';
 import { subscriptionsOf } from '../../src/core/events';
+import { tablesHolding } from '../support/tables';
 import { useStack } from '../support/use-stack';
 import { agencyOn, blockOn, rolesOf } from './support';
 
@@ -141,6 +142,36 @@ describe('deleting an account', () => {
     expect(newsOf(member)).toMatchObject([{ name: 'accessLost', domainIds: [bakery.id, garage.id].sort() }]);
     expect(await rolesOf(owner)).toEqual({ 'bakery.example': 'owner', 'garage.example': 'owner' });
     expect((await owner.call('listMembers')).items).toEqual([]);
+    expect(await tablesHolding(stack.deps.db, [member.user.email, member.user.id])).toEqual([]);
     expect(await rolesOf(await stack.addUser({ email: member.user.email }))).toEqual({});
   });
+});
+
+it('records who was given or lost access, in the domains concerned and no others', async () => {
+  const { owner, bakery, garage, join } = await agencyOn(stack);
+  const member = await join({ domainIds: [bakery.id] });
+  await owner.call('updateMember', { params: { id: member.memberId }, body: { domainIds: null } });
+  await member.call('leaveMembership', { params: { id: member.memberId } });
+  const key = await addApiKey(owner, stack.url, { name: 'Sheets', domainIds: [garage.id] });
+  await owner.call('updateApiKey', { params: { id: key.keyId }, body: { role: 'viewer' } });
+  await owner.call('deleteApiKey', { params: { id: key.keyId } });
+
+  const activityOf = async ({ id }) =>
+    (await owner.call('listActivity', { query: { domainId: id } })).items
+      .filter(({ action }) => /^(member|key)\./.test(action))
+      .map(({ action, actor, target, before, after }) => [action, actor, target, before, after])
+      .reverse();
+  const [boss, colleague] = [owner.user.email, member.user.email];
+  expect(await activityOf(bakery)).toEqual([
+    ['member.invited', boss, colleague, null, 'manager'],
+    ['member.joined', colleague, colleague, null, 'manager'],
+    ['member.left', colleague, colleague, 'manager', null],
+  ]);
+  expect(await activityOf(garage)).toEqual([
+    ['member.changed', boss, colleague, null, 'manager'],
+    ['member.left', colleague, colleague, 'manager', null],
+    ['key.created', boss, 'Sheets', null, 'manager'],
+    ['key.changed', boss, 'Sheets', 'manager', 'viewer'],
+    ['key.deleted', boss, 'Sheets', 'viewer', null],
+  ]);
 });

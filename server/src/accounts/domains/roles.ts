@@ -1,4 +1,4 @@
-import { allows, type Need, type Plan, type Role } from '@clickweir/contract';
+import { allows, type Need, type Permission, type Plan, type Role } from '@clickweir/contract';
 import { map, uniq } from 'lodash-es';
 import type { Sequelize, Transaction } from 'sequelize';
 import { select } from '../../core/db/sql';
@@ -20,6 +20,11 @@ export const DOMAIN_ROLES = `(
     join domains on domains.user_id = members.owner_id and (domain_ids is null or domains.id = any(domain_ids))
    where members.user_id is not null and deleting_since is null)`;
 
+/** Whether a choice among an owner's domains takes in this one of them. */
+export function covers({ domainIds }: Pick<Permission, 'domainIds'>, domainId: string): boolean {
+  return domainIds?.includes(domainId) ?? true;
+}
+
 /** The domains that a person or key can open, oldest first: all of them, or those among `ids`. */
 export async function listDomainsOf(
   db: Sequelize,
@@ -40,7 +45,7 @@ export async function listDomainsOf(
   );
   if (!permission) return found;
   return found
-    .filter(({ id, role }) => role === 'owner' && (permission.domainIds?.includes(id) ?? true))
+    .filter(({ id, role }) => role === 'owner' && covers(permission, id))
     .map((domain) => ({ ...domain, role: permission.role }));
 }
 

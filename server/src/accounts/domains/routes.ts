@@ -13,7 +13,7 @@ import { domains } from './model';
 import { otherHostnamesAfter } from './other-hostnames';
 import { presentDomain } from './present';
 import { cleanProxies } from './proxies';
-import { listDomainsOf } from './roles';
+import { listDomainsOf, requireRole } from './roles';
 import { renewServerKey } from './server-key';
 
 /** The typed fields in the form in which they are stored. */
@@ -88,10 +88,14 @@ export const domainHandlers = [
     });
   }),
 
-  handle('deleteDomain', async (deps, { domain, query }) => {
+  handle('deleteDomain', async (deps, { actor, domain, query }) => {
     const leftBehind = query.force ? [] : await domainCleanupOf(deps).findLeftBehind(deps, domain.id);
     if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
-    await deps.db.transaction((transaction) => beginDomainDeletion(deps, domain.id, transaction));
+    await withAccountLock(deps.db, actor.id, async (transaction) => {
+      // It may have been handed over meanwhile.
+      await requireRole(deps.db, actor, domain.id, 'owner', transaction);
+      await beginDomainDeletion(deps, domain.id, transaction);
+    });
   }),
 
   handle('renewServerKey', async (deps, { actor, domain }) => ({

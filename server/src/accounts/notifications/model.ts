@@ -1,8 +1,9 @@
 import type { Block, ConnectionFault, Lead, NotificationKind, Platform } from '@clickweir/contract';
-import type { Sequelize } from 'sequelize';
+import { literal, Op, type Sequelize, type WhereAttributeHash } from 'sequelize';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 import { declareDependency, type Dependencies } from '../../core/dependencies';
+import { DOMAIN_ROLES } from '../domains/roles';
 
 /** Something that most of a fraud spike's extra fake clicks share. A campaign goes by its name where that is known. */
 export interface SpikeDriver {
@@ -40,8 +41,17 @@ export const notifications = defineModel('notifications', {
 });
 export type NotificationRow = RowOf<typeof notifications>;
 
+/** Selects a user's notifications. One that was written just as they lost its domain is left out. */
+export function visibleTo(db: Sequelize, userId: string): WhereAttributeHash<NotificationRow> {
+  const id = db.escape(userId);
+  // A domain that is being deleted gives no role, but its owner keeps its notifications until it is gone.
+  const theirDomains = literal(`(select domain_id from ${DOMAIN_ROLES} roles where user_id = ${id}
+                                 union all select id from domains where user_id = ${id})`);
+  return { userId, domainId: { [Op.in]: theirDomains } };
+}
+
 export function countUnread(db: Sequelize, userId: string): Promise<number> {
-  return notifications(db).count({ where: { userId, read: false } });
+  return notifications(db).count({ where: { ...visibleTo(db, userId), read: false } });
 }
 
 /** The current state of the block or lead that a notification is about, so that its text stays true. */

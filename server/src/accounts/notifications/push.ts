@@ -1,10 +1,10 @@
 import { PUSH_CHANNEL, type PushData } from '@clickweir/contract';
-import { map } from 'lodash-es';
+import { find, map } from 'lodash-es';
 import { Op } from 'sequelize';
 import { DAY, MINUTE, shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, scheduledJob, type Job } from '../../core/jobs/job';
-import { users } from '../users/model';
+import { listPeopleOf } from '../domains/roles';
 import { signIns } from '../users/sign-ins';
 import { countUnread, notifications } from './model';
 import { pushClientOf, PushUnavailable, type PushMessage } from './push-client';
@@ -31,7 +31,7 @@ export const sendPush: Job<{ notificationId: string; tokenHash?: string }> = {
   async run(deps, { notificationId, ...oneSignIn }) {
     const { db, clock } = deps;
     const notification = await notifications(db).findByPk(notificationId);
-    const user = notification && (await users(db).findByPk(notification.userId));
+    const user = notification && find(await listPeopleOf(db, notification.domainId), { id: notification.userId });
     if (!notification || notification.read || !user?.pushEnabled) return;
 
     const { kind, domainId, targetId, details } = notification;

@@ -2,7 +2,7 @@ import type { Locale, Notification } from '@clickweir/contract';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
 import { handle } from '../handler';
-import { countUnread, notifications, stateReadersOf, type NotificationRow, type TargetState } from './model';
+import { countUnread, notifications, stateReadersOf, visibleTo, type NotificationRow, type TargetState } from './model';
 import { wordNotification } from './texts';
 
 function presentNotification(row: NotificationRow, locale: Locale, state?: TargetState): Notification {
@@ -12,7 +12,7 @@ function presentNotification(row: NotificationRow, locale: Locale, state?: Targe
 
 export const notificationHandlers = [
   handle('listNotifications', async (deps, { user, query }) => {
-    const mine = { userId: user.id, ...(query.filter === 'unread' && { read: false }) };
+    const mine = { ...visibleTo(deps.db, user.id), ...(query.filter === 'unread' && { read: false }) };
     const { items, nextCursor } = await pageByCreation(query, 'DESC', ({ after, ...slice }) =>
       notifications(deps.db).findAll({ where: { ...after, ...mine }, ...slice, raw: true }),
     );

@@ -7,9 +7,10 @@ import { accessLost } from '../domains/events';
 import type { DomainRow } from '../domains/model';
 import { apiKeys } from '../keys/model';
 import { notifications } from '../notifications/model';
+import { personActor } from '../users/actor';
 import { accountClosed } from '../users/deletion';
 import { members } from '../users/members';
-import { changeAccess } from './access-changes';
+import { deleteMember } from './member-changes';
 
 /** So long the owner can see that an invitation has expired, and send it again. */
 const EXPIRED_KEPT_FOR = 30 * DAY;
@@ -33,10 +34,12 @@ export const deleteLostNotifications = accessLost.subscribe(({ db }, { userId, d
   notifications(db).destroy({ where: { userId, domainId: domainIds }, transaction }),
 );
 
-export const endTeamOfClosedAccount = accountClosed.subscribe(async (deps, { id }, transaction) => {
-  await changeAccess(deps, [id], transaction, () => members(deps.db).destroy({ where: { userId: id }, transaction }));
+export const endTeamOfClosedAccount = accountClosed.subscribe(async (deps, user, transaction) => {
+  for (const member of await members(deps.db).findAll({ where: { userId: user.id }, raw: true, transaction })) {
+    await deleteMember(deps, personActor(user), { member, action: 'member.left' }, transaction);
+  }
   // Without `accessLost`: the domains go too, and need their members' consents until the ad platforms are cleared.
-  await members(deps.db).destroy({ where: { ownerId: id }, transaction });
+  await members(deps.db).destroy({ where: { ownerId: user.id }, transaction });
 });
 
 export const deleteOldInvitations = scheduledJob('deleteOldInvitations', '41 3 * * *', async ({ db, clock }) => {

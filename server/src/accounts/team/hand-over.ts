@@ -3,9 +3,10 @@ import { map } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
+import { recordActivity } from '../activity/record';
 import { domainHandedOver } from '../domains/events';
 import { domains, lockDomain, type DomainRow } from '../domains/model';
-import { requireRole } from '../domains/roles';
+import { covers, requireRole } from '../domains/roles';
 import { handle } from '../handler';
 import { members, requireMember, type MemberRow } from '../users/members';
 import { withAccountLock, type UserRow } from '../users/model';
@@ -21,9 +22,9 @@ async function requireSuccessor(
   memberId: string,
   transaction?: Transaction,
 ): Promise<Pick<UserRow, 'id' | 'email'>> {
-  const { userId, email, domainIds } = await requireMember(db, { id: memberId, ownerId: domain.userId }, transaction);
-  if (!userId || domainIds?.includes(domain.id) === false) throw new ApiError('not_a_member');
-  return { id: userId, email };
+  const member = await requireMember(db, { id: memberId, ownerId: domain.userId }, transaction);
+  if (!member.userId || !covers(member, domain.id)) throw new ApiError('not_a_member');
+  return { id: member.userId, email: member.email };
 }
 
 async function requireRoom(
@@ -90,6 +91,8 @@ export const handOverHandler = handle('handOverDomain', async (deps, { actor, us
     const { hostname } = await requireRole(db, actor, domain.id, 'owner', transaction);
     await requireSuccessor(deps, domain, memberId, transaction);
     await requireRoom(deps, successor.id, hostname, transaction);
+    const named = { target: successor.email, subjects: [{ value: successor.email }] };
+    await recordActivity(deps, actor, { domainId: domain.id, action: 'domain.handedOver', ...named }, transaction);
     await moveDomain(deps, domain.id, user, successor.id, transaction);
   });
 });

@@ -4,13 +4,16 @@ import type { Dependencies } from '../../core/dependencies';
 import { pageByCreation } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
+import { recordPermissionChange } from '../domains/permission-changes';
 import { handle } from '../handler';
+import { personActor } from '../users/actor';
 import { mailProofGuard } from '../users/limits';
 import { members, openInvitations, requireMember, type MemberRow } from '../users/members';
 import { findUserByEmail, users, withAccountLock, type UserRow } from '../users/model';
 import { hashPassword } from '../users/passwords';
 import { startSignIn } from '../users/sign-ins';
 import { changeAccess } from './access-changes';
+import { about, deleteMember } from './member-changes';
 import { addNames, presentInvitation, presentMembership, type NamedMember } from './present';
 
 function refuseExpired({ clock }: Dependencies, { expiresAt }: MemberRow): void {
@@ -38,6 +41,8 @@ async function accept(deps: Dependencies, id: string, user: UserRow, transaction
   const theirs = { ownerId: invitation.ownerId, userId: user.id };
   if (!invitation.domainIds) await members(db).destroy({ where: theirs, transaction });
   await members(db).update({ userId: user.id, tokenHash: null }, { where: { id }, transaction });
+  const change = { ...about(invitation), action: 'member.joined', after: invitation } as const;
+  await recordPermissionChange(deps, personActor(user), change, transaction);
 }
 
 /** What an invited person does. */
@@ -61,11 +66,12 @@ export const invitationHandlers = [
     return presentMembership(membership);
   }),
 
-  handle('declineInvitation', async (deps, { user, params: { id } }) => {
+  handle('declineInvitation', async (deps, { actor, user, params: { id } }) => {
     const where = { id, email: user.email, userId: null };
-    const invitation = await requireMember(deps.db, where);
-    await withAccountLock(deps.db, invitation.ownerId, async (transaction) => {
-      await members(deps.db).destroy({ where, transaction });
+    const { ownerId } = await requireMember(deps.db, where);
+    await withAccountLock(deps.db, ownerId, async (transaction) => {
+      const member = await requireMember(deps.db, where, transaction);
+      await deleteMember(deps, actor, { member, action: 'invitation.declined' }, transaction);
     });
   }),
 

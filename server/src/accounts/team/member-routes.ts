@@ -7,12 +7,14 @@ import { pageByCreation } from '../../core/http/paging';
 import { ApiError } from '../../core/http/problem';
 import { RateLimit } from '../../core/http/rate-limit';
 import { enqueue } from '../../core/jobs/job';
+import { recordPermissionChange } from '../domains/permission-changes';
 import { requireOwnDomains } from '../domains/roles';
 import { handle } from '../handler';
 import { members, requireMember, type MemberRow } from '../users/members';
 import { canonicalEmail, withAccountLock } from '../users/model';
 import { changeAccess } from './access-changes';
 import { sendInvitationMail } from './invitation-mail';
+import { about, deleteMember } from './member-changes';
 import { addNames, presentMember } from './present';
 
 const invitationsByOwner = new RateLimit('invitation', 200, DAY);
@@ -54,7 +56,7 @@ export const memberHandlers = [
   }),
 
   // Only the mail's job looks for an account with the address, so neither the answer nor its timing can tell.
-  handle('inviteMember', async (deps, { user, body }) => {
+  handle('inviteMember', async (deps, { actor, user, body }) => {
     const email = canonicalEmail(body.email);
     await invitationsToAddress.spend(deps, `${user.id} ${email}`);
     await invitationsByOwner.spend(deps, user.id);
@@ -66,13 +68,15 @@ export const memberHandlers = [
         { ownerId: user.id, email, role: body.role, domainIds },
         transaction,
       );
+      const change = { ...about(invitation), action: 'member.invited', after: invitation } as const;
+      await recordPermissionChange(deps, actor, change, transaction);
       const mail = { memberId: invitation.id, locale: body.locale ?? user.locale };
       await enqueue(deps, sendInvitationMail, mail, { key: invitation.id, transaction });
       return presentMember(invitation, deps.clock.now());
     });
   }),
 
-  handle('updateMember', (deps, { user, params, body }) =>
+  handle('updateMember', (deps, { actor, user, params, body }) =>
     withAccountLock(deps.db, user.id, async (transaction) => {
       const where = { id: params.id, ownerId: user.id };
       const saved = await requireMember(deps.db, where, transaction);
@@ -85,15 +89,17 @@ export const memberHandlers = [
       await changeAccess(deps, [saved.userId], transaction, () =>
         members(deps.db).update(changed, { where, transaction }),
       );
+      const change = { ...about(saved), action: 'member.changed', before: saved, after: changed } as const;
+      await recordPermissionChange(deps, actor, change, transaction);
       return presentMember(changed, deps.clock.now());
     }),
   ),
 
-  handle('removeMember', (deps, { user, params }) =>
+  handle('removeMember', (deps, { actor, user, params }) =>
     withAccountLock(deps.db, user.id, async (transaction) => {
-      const where = { id: params.id, ownerId: user.id };
-      const member = await requireMember(deps.db, where, transaction);
-      await changeAccess(deps, [member.userId], transaction, () => members(deps.db).destroy({ where, transaction }));
+      const member = await requireMember(deps.db, { id: params.id, ownerId: user.id }, transaction);
+      const action = member.userId ? 'member.removed' : 'invitation.withdrawn';
+      await deleteMember(deps, actor, { member, action }, transaction);
     }),
   ),
 

@@ -2,7 +2,7 @@ import { pageByCreation } from '../../core/http/paging';
 import { handle } from '../handler';
 import { members, requireMember } from '../users/members';
 import { withAccountLock } from '../users/model';
-import { changeAccess } from './access-changes';
+import { deleteMember } from './member-changes';
 import { addNames, presentMembership } from './present';
 
 /** What a member does. */
@@ -14,11 +14,12 @@ export const membershipHandlers = [
     return { ...page, items: (await addNames(db, page.items)).map(presentMembership) };
   }),
 
-  handle('leaveMembership', async (deps, { user, params }) => {
+  handle('leaveMembership', async (deps, { actor, user, params }) => {
     const where = { id: params.id, userId: user.id };
-    const membership = await requireMember(deps.db, where);
-    await withAccountLock(deps.db, membership.ownerId, async (transaction) => {
-      await changeAccess(deps, [user.id], transaction, () => members(deps.db).destroy({ where, transaction }));
+    const { ownerId } = await requireMember(deps.db, where);
+    await withAccountLock(deps.db, ownerId, async (transaction) => {
+      const member = await requireMember(deps.db, where, transaction);
+      await deleteMember(deps, actor, { member, action: 'member.left' }, transaction);
     });
   }),
 ];

@@ -1,4 +1,4 @@
-import { isResendable, Problem, routes, successStatus, type RouteDefinition } from '@clickweir/contract';
+import { isResendable, Problem, routes, successStatus, takesApiKeys, type RouteDefinition } from '@clickweir/contract';
 import type { TObject } from 'typebox';
 import manifest from '../../../package.json' with { type: 'json' };
 
@@ -14,6 +14,7 @@ function parametersOf(schema: TObject | undefined, place: 'path' | 'query'): obj
 
 const securitySchemes = {
   bearer: { type: 'http', scheme: 'bearer' },
+  apiKey: { type: 'http', scheme: 'bearer', description: 'An API key' },
   serverKey: { type: 'http', scheme: 'bearer', description: "A domain's server key" },
 };
 
@@ -29,6 +30,11 @@ function describeBody({ body, consumes, streams }: RouteDefinition): object | un
   return body && { required: true, content: { [consumes ?? 'application/json']: { schema: body } } };
 }
 
+function describeNeeds({ needs, access }: RouteDefinition): string | undefined {
+  const caller = needs === 'person' ? 'a signed-in person' : `at least the role of ${needs}`;
+  return needs && `Needs ${caller}${access === 'enterprise' ? ', and an owner on the Enterprise plan' : ''}.`;
+}
+
 function describeOperation(operationId: string, route: RouteDefinition): object {
   const { summary, access, serverKey, response, produces } = route;
   const content = produces
@@ -37,9 +43,13 @@ function describeOperation(operationId: string, route: RouteDefinition): object 
   return {
     operationId,
     summary,
-    description: access === 'enterprise' ? 'Needs the Enterprise plan.' : undefined,
+    description: describeNeeds(route),
+    'x-needs': route.needs,
     tags: [route.path.split('/')[1]],
-    security: access === 'public' ? [] : [{ bearer: [] }, ...(serverKey ? [{ serverKey: [] }] : [])],
+    security:
+      access === 'public'
+        ? []
+        : [{ bearer: [] }, ...(takesApiKeys(route) ? [{ apiKey: [] }] : []), ...(serverKey ? [{ serverKey: [] }] : [])],
     parameters: [
       ...parametersOf(route.params, 'path'),
       ...parametersOf(route.query, 'query'),

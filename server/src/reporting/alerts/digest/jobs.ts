@@ -1,6 +1,7 @@
 import { addDays, dayOf } from '@clickweir/contract';
 import { Op } from 'sequelize';
-import { DOMAIN_ROLES } from '../../../accounts/domains/roles';
+import { DOMAIN_ROLES, listDomainsOf } from '../../../accounts/domains/roles';
+import { personActor } from '../../../accounts/users/actor';
 import { users } from '../../../accounts/users/model';
 import { HOUR, shift } from '../../../core/clock';
 import { enqueue, scheduledJob, type Job } from '../../../core/jobs/job';
@@ -24,11 +25,13 @@ export const sendDigest: Job<{ userId: string; week: string }> = {
     const digest = await digests(db).findOne({ where: { userId, week, sent: false } });
     const user = await users(db).findOne({ where: { id: userId, weeklyDigest: true, deletingSince: null }, raw: true });
     if (!digest || !user) return;
+    const domains = await listDomainsOf(db, personActor(user));
+    if (domains.length === 0) return;
 
     await sendMailing(deps, digest, {
       to: user,
       unsubscribeRoute: 'unsubscribe',
-      write: () => writeDigest(deps, user, week),
+      write: () => writeDigest(deps, user, domains, week),
     });
   },
 };

@@ -1,8 +1,7 @@
 import { addDays, previousSpan, type DomainOverview, type Locale } from '@clickweir/contract';
 import { keyBy } from 'lodash-es';
 import { domainToUnicode } from 'node:url';
-import { listDomainsOf } from '../../../accounts/domains/roles';
-import { personActor } from '../../../accounts/users/actor';
+import type { DomainWithRole } from '../../../accounts/domains/roles';
 import type { UserRow } from '../../../accounts/users/model';
 import type { Dependencies } from '../../../core/dependencies';
 import { Format } from '../../../core/format';
@@ -28,9 +27,13 @@ function describeDomain(week: DomainOverview, rateBefore: number | null, locale:
 }
 
 /** Monday to Sunday in each domain's own zone, trouble first. */
-export async function writeDigest(deps: Dependencies, user: UserRow, monday: string): Promise<Letter> {
+export async function writeDigest(
+  deps: Dependencies,
+  user: UserRow,
+  domains: DomainWithRole[],
+  monday: string,
+): Promise<Letter> {
   const span = { from: monday, to: addDays(monday, 6) };
-  const domains = await listDomainsOf(deps.db, personActor(user));
   const week = await readOverview(deps, domains, () => span);
   const before = keyBy(await readOverview(deps, domains, () => previousSpan(span)), 'domainId');
   const [texts, format] = [digestTexts[user.locale], new Format(user.locale)];
