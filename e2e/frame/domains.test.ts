@@ -19,7 +19,7 @@ test('acceptance check 1: first domain', async ({ page, context, stack }) => {
   const [domain] = (await user.call('listDomains')).items;
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(domain.snippet);
   await page.getByRole('radio', { name: 'Tag Manager' }).click();
-  await button(page, 'Copy for Tag Manager').click();
+  await button(page, 'Copy snippet').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain(`?site=${domain.siteKey}`);
   await button(page, 'Verify').click();
   await expect(page.getByText('Waiting for the first visit')).toBeVisible();

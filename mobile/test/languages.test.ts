@@ -39,8 +39,8 @@ describe('texts', () => {
   });
 
   test('a value that looks like a placeholder stays text', () => {
-    const text = translationFor('en').t('setup.snippet.message', { hostname: '{{snippet}} $&', snippet: 'code' });
-    expect(text).toMatch(/on \{\{snippet\}\} \$&\..*code$/s);
+    const text = translationFor('en').t('install.share.opening', { hostname: '{{kind}} $&', kind: 'code' });
+    expect(text).toMatch(/on \{\{kind\}\} \$&\..*code\.$/s);
   });
 });
 

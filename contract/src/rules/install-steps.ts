@@ -7,12 +7,8 @@ type Site = Pick<Domain, 'trackerUrl' | 'siteKey' | 'needsConsent'>;
 export const SITE_KINDS = ['html', 'tagManager', 'wordPress', 'shopify'] as const;
 export type SiteKind = (typeof SITE_KINDS)[number];
 
-export interface InstallStep {
-  name: 'tracker' | 'consent' | 'conversions' | 'publish';
-  code?: string;
-}
-
-type Code = Record<Exclude<InstallStep['name'], 'publish'>, string>;
+type Code = Record<'tracker' | 'consent' | 'conversions', string>;
+export type InstallStep = { name: keyof Code; code: string } | { name: 'publish'; code?: undefined };
 
 /** An optimiser that delays scripts until the first input would hide exactly the bots that give none. */
 const OPTIMISER_OPT_OUTS = [

@@ -5,8 +5,9 @@ import { openDashboard } from '@/components/frame/navigation';
 import { StartFromLog } from '@/components/logs/StartFromLog';
 import { DomainStep } from '@/components/setup/DomainStep';
 import { InstallGuides } from '@/components/setup/InstallGuides';
+import { OtherHostnames } from '@/components/setup/OtherHostnames';
+import { RefusedHostnames } from '@/components/setup/RefusedHostnames';
 import { SetupStep, type Step } from '@/components/setup/SetupStep';
-import { SnippetCard } from '@/components/setup/SnippetCard';
 import { Verification } from '@/components/setup/Verification';
 import { Button } from '@/components/ui/Button';
 import { useDomains } from '@/hooks/useDomains';
@@ -54,7 +55,9 @@ export default function SetupScreen(): ReactNode {
     );
     return (
       <SetupStep step={step} back={goTo('snippet')} footer={footer}>
+        <RefusedHostnames domain={domain} />
         <Verification domain={domain} />
+        <OtherHostnames domain={domain} />
       </SetupStep>
     );
   }
@@ -81,9 +84,8 @@ export default function SetupScreen(): ReactNode {
       back="/domains"
       footer={<Button label={t('setup.verify.start')} onPress={goTo('verify')} />}
     >
-      <SnippetCard domain={domain} />
-      <StartFromLog domainId={domain.id} />
       <InstallGuides domain={domain} />
+      <StartFromLog domainId={domain.id} />
     </SetupStep>
   );
 }

@@ -15,6 +15,7 @@ const OF_MANY: Partial<Record<ActivityAction, TextKey>> = {
   'placement.excluded': 'activity.didMany.placementsExcluded',
   'placement.restored': 'activity.didMany.placementsRestored',
   'placement.retried': 'activity.didMany.placementsRetried',
+  'hostname.dismissed': 'activity.didMany.hostnamesDismissed',
   'log.imported': 'activity.didMany.logImported',
 };
 
@@ -39,6 +40,7 @@ const SETTINGS: Partial<Record<string, TextKey>> = {
   displayName: 'activity.setting.displayName',
   timeZone: 'activity.setting.timeZone',
   otherHostnames: 'activity.setting.otherHostnames',
+  needsConsent: 'activity.setting.needsConsent',
   shareVerdict: 'activity.setting.shareVerdict',
   googleCampaigns: 'activity.setting.googleCampaigns',
   metaCampaigns: 'activity.setting.metaCampaigns',

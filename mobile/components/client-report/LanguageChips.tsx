@@ -5,8 +5,8 @@ import { LOCALES } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
 import { LANGUAGE_NAMES } from '@/i18n';
 
-/** The client's language, which need not be the user's. */
-export function LanguageChips(choice: Pick<ChoiceProps<Locale>, 'value' | 'onChange'>): ReactNode {
+/** A reader's language, which need not be the user's. */
+export function LanguageChips(choice: Pick<ChoiceProps<Locale>, 'value' | 'onChange'> & { label?: string }): ReactNode {
   const { t } = useTranslation();
   const options = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
   return <Chips wrap label={t('clientReport.language')} options={options} {...choice} />;

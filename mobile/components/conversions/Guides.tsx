@@ -1,31 +1,17 @@
 import type { Domain } from '@clickweir/contract';
 import { serverRecipe } from '@clickweir/contract/light';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Code } from '@/components/ui/Code';
+import { CodeToCopy } from '@/components/ui/CodeToCopy';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 import { REPORT_RECIPE, VERDICT_RECIPE } from '@/generated/constants';
-import { useCopy } from '@/hooks/useCopy';
 import { useTranslation } from '@/hooks/useTranslation';
 import { apiPath } from '@/services/api-path';
 
 function Recipe({ children }: { children: string }): ReactNode {
   const { t } = useTranslation();
-  const copy = useCopy();
-  return (
-    <>
-      <Code>{children}</Code>
-      <Button
-        compact
-        variant="secondary"
-        icon="copy"
-        label={t('conversions.setup.copy')}
-        onPress={() => copy(children)}
-      />
-    </>
-  );
+  return <CodeToCopy label={t('conversions.setup.copy')}>{children}</CodeToCopy>;
 }
 
 /** How a site reports its conversions. */

@@ -1,5 +1,6 @@
 import type { Trouble } from '@clickweir/contract';
 import type { Href } from 'expo-router';
+import { installScreen } from '@/components/setup/install-address';
 
 const domainScreen = (id: string): Href => ({ pathname: '/domains/[id]', params: { id } });
 
@@ -16,7 +17,7 @@ export const REMEDIES: Record<Exclude<Trouble, 'fraudSpike'>, (domainId: string)
   quotaSpent: () => '/blocked',
   leadsStopped: () => '/meta/pages',
   metaUnprotected: () => '/meta/protection',
-  unverified: domainScreen,
+  unverified: installScreen,
   notConnected: () => '/connect',
   autoBlockOff: () => '/settings',
   figuresStale: () => '/connect',

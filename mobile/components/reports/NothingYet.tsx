@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { hasTraffic } from '@/components/domains/has-traffic';
+import { installScreen } from '@/components/setup/install-address';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -16,7 +17,7 @@ export function NothingYet(props: EmptyStateProps): ReactNode {
       icon="code"
       title={t('dashboard.install.title')}
       message={t('dashboard.install.message', { hostname })}
-      action={{ label: t('dashboard.install.action'), onPress: () => router.push(`/domains/${id}`) }}
+      action={{ label: t('dashboard.install.action'), onPress: () => router.push(installScreen(id)) }}
     />
   );
 }

@@ -13,7 +13,7 @@ const PLACES = [
   { name: 'team', icon: 'users', path: '/team' },
 ] as const;
 
-/** The ways to the domains, the ad accounts, the two lists, the check of an address, the team and the activity. */
+/** The ways to the screens that manage a domain and who works on it. */
 export function ManageGroup(): ReactNode {
   const { t } = useTranslation();
   const count = useDomains().domains.length;
@@ -24,6 +24,12 @@ export function ManageGroup(): ReactNode {
         label={t('domains.title')}
         hint={t('domains.count', { count })}
         onPress={() => router.push('/domains')}
+      />
+      <SettingsRow
+        icon="code"
+        label={t('install.title')}
+        hint={t('install.hint')}
+        onPress={() => router.push('/install')}
       />
       {PLACES.map(({ name, icon, path }) => (
         <SettingsRow

@@ -1,51 +1,33 @@
-import type { Domain } from '@clickweir/contract';
+import type { Domain, SiteKind } from '@clickweir/contract';
+import { installSteps, SITE_KINDS } from '@clickweir/contract/install-steps';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
-import { Inline } from '@/components/ui/Inline';
+import { CodeToCopy } from '@/components/ui/CodeToCopy';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useCopy } from '@/hooks/useCopy';
 import { useTranslation } from '@/hooks/useTranslation';
+import { ConsentQuestion } from './ConsentQuestion';
+import { ShareSteps } from './ShareSteps';
 
-const GUIDES = ['html', 'tagManager', 'wordPress', 'shopify'] as const;
-const STEPS = ['first', 'second', 'third'] as const;
-
-/** Tag Manager can drop a script's data attributes, so there the key travels in the address. */
-const forTagManager = ({ snippet, siteKey }: Domain): string => snippet.replace('/t.js"', `/t.js?site=${siteKey}"`);
-
-/** Three steps that get the snippet onto a site, for each common way of running one. */
+/** The steps that put the tracker on a site, for each common way of building one. */
 export function InstallGuides({ domain }: { domain: Domain }): ReactNode {
   const { t } = useTranslation();
-  const copy = useCopy();
-  const [guide, setGuide] = useState<(typeof GUIDES)[number]>('html');
-  const options = GUIDES.map((value) => ({ value, label: t(`setup.guides.${value}.name`) }));
+  const [kind, setKind] = useState<SiteKind>('html');
+  const options = SITE_KINDS.map((value) => ({ value, label: t(`install.${value}.name`) }));
   return (
-    <Card title={t('setup.guides.heading')}>
-      <Chips wrap label={t('setup.guides.heading')} options={options} value={guide} onChange={setGuide} />
-      {STEPS.map((step, index) => (
-        <Inline key={step} gap="md" style={styles.step}>
-          <Text variant="strong" color="accent" style={styles.number}>
-            {index + 1}
-          </Text>
-          <Text>{t(`setup.guides.${guide}.${step}`)}</Text>
-        </Inline>
+    <>
+      <ConsentQuestion domain={domain} />
+      <Section title={t('install.kind')}>
+        <Chips wrap label={t('install.kind')} options={options} value={kind} onChange={setKind} />
+      </Section>
+      {installSteps(kind, domain).map(({ name, code }, index) => (
+        <Card key={name} title={`${index + 1}. ${t(`install.step.${name}`)}`}>
+          <Text>{t(`install.${kind}.${name}`)}</Text>
+          {name !== 'publish' && <CodeToCopy label={t(`install.copy.${name}`)}>{code}</CodeToCopy>}
+        </Card>
       ))}
-      {guide === 'tagManager' && (
-        <Button
-          compact
-          variant="secondary"
-          icon="copy"
-          label={t('setup.guides.tagManager.copy')}
-          onPress={() => copy(forTagManager(domain))}
-        />
-      )}
-    </Card>
+      <ShareSteps domain={domain} kind={kind} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  step: { alignItems: 'baseline' },
-  number: { flexShrink: 0 },
-});

@@ -1,25 +1,30 @@
 import type { Domain } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
-import { Column } from '@/components/ui/Column';
-import { useTranslation } from '@/hooks/useTranslation';
+import { SideBySide } from '@/components/ui/SideBySide';
 import { InstallGuides } from './InstallGuides';
-import { SnippetCard } from './SnippetCard';
-import { Verification } from './Verification';
+import { OtherHostnames } from './OtherHostnames';
+import { RefusedHostnames } from './RefusedHostnames';
+import { VerificationOnRequest } from './Verification';
 
-/** The snippet, where to put it, and the check that it works. */
+/** The steps, and the check that they worked. The check comes first for a site that was verified before. */
 export function InstallInstructions({ domain }: { domain: Domain }): ReactNode {
-  const { t } = useTranslation();
-  const [isVerifying, setIsVerifying] = useState(false);
+  const [checksFirst] = useState(domain.verified);
+  const steps = <InstallGuides domain={domain} />;
+  const checks = (
+    <>
+      <VerificationOnRequest domain={domain} />
+      <OtherHostnames domain={domain} />
+    </>
+  );
   return (
-    <Column>
-      <SnippetCard domain={domain} />
-      <InstallGuides domain={domain} />
-      {isVerifying || domain.verified ? (
-        <Verification domain={domain} />
-      ) : (
-        <Button label={t('setup.verify.start')} onPress={() => setIsVerifying(true)} />
-      )}
-    </Column>
+    <SideBySide
+      left={
+        <>
+          <RefusedHostnames domain={domain} />
+          {checksFirst ? checks : steps}
+        </>
+      }
+      right={checksFirst ? steps : checks}
+    />
   );
 }

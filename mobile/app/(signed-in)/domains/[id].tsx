@@ -6,8 +6,12 @@ import { EditDomainForm } from '@/components/domains/EditDomainForm';
 import { HandOverDomain } from '@/components/domains/HandOverDomain';
 import { Screen } from '@/components/layout/Screen';
 import { Sources } from '@/components/logs/Sources';
-import { InstallInstructions } from '@/components/setup/InstallInstructions';
+import { ConsentQuestion } from '@/components/setup/ConsentQuestion';
+import { OtherHostnames } from '@/components/setup/OtherHostnames';
 import { QuietTracker } from '@/components/setup/QuietTracker';
+import { RefusedHostnames } from '@/components/setup/RefusedHostnames';
+import { SnippetCard } from '@/components/setup/SnippetCard';
+import { VerificationOnRequest } from '@/components/setup/Verification';
 import { May } from '@/components/team/May';
 import { Facts } from '@/components/ui/Facts';
 import { Notice } from '@/components/ui/Notice';
@@ -35,6 +39,7 @@ export default function EditDomainScreen(): ReactNode {
       back="/domains"
     >
       {domain.proxyMisconfigured && <Notice tone="bad" message={t('domains.edit.proxy')} />}
+      <RefusedHostnames domain={domain} />
       <QuietTracker domain={domain} />
       {domain.role !== 'owner' && (
         <Facts
@@ -45,8 +50,11 @@ export default function EditDomainScreen(): ReactNode {
         />
       )}
       {mayEdit ? <EditDomainForm domain={domain} /> : <DomainFacts domain={domain} />}
+      <OtherHostnames domain={domain} />
       <Sources domain={domain} />
-      <InstallInstructions domain={domain} />
+      <ConsentQuestion domain={domain} />
+      <SnippetCard domain={domain} />
+      <VerificationOnRequest domain={domain} />
       <May route="handOverDomain" domainId={domain.id}>
         <HandOverDomain domain={domain} />
       </May>
