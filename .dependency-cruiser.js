@@ -30,6 +30,7 @@ const FLOORS = {
     'refund',
     'client-report',
     'alerts',
+    'webhooks',
     'operations',
   ],
 };

@@ -2,6 +2,7 @@ import { blockFieldErrors } from './api/blocks';
 import { connectionFieldErrors } from './api/connections';
 import { placementFieldErrors } from './api/placements';
 import { reportFieldErrors } from './api/reports';
+import { webhookFieldErrors } from './api/webhooks';
 
 export const FIELD_ERROR_CODES = [
   'required',
@@ -20,6 +21,7 @@ export const FIELD_ERROR_CODES = [
   ...connectionFieldErrors,
   ...placementFieldErrors,
   ...reportFieldErrors,
+  ...webhookFieldErrors,
 ] as const;
 export type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
 

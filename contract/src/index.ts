@@ -1,5 +1,6 @@
 export * from './api/accounts';
 export * from './api/activity';
+export * from './api/alert-mail';
 export * from './api/allowlist';
 export * from './api/api-keys';
 export * from './api/block-values';
@@ -23,6 +24,7 @@ export * from './api/placements';
 export * from './api/reports';
 export * from './api/scoring';
 export * from './api/visitors';
+export * from './api/webhooks';
 export * from './common';
 export * from './field-errors';
 export * from './hit';

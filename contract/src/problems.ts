@@ -8,6 +8,7 @@ import { domainProblems } from './api/domains';
 import { logProblems } from './api/logs';
 import { memberProblems } from './api/members';
 import { metaProblems } from './api/meta';
+import { webhookProblems } from './api/webhooks';
 import { FIELD_ERROR_CODES } from './field-errors';
 
 /** Every stable error code, with its HTTP status. */
@@ -35,6 +36,7 @@ export const PROBLEM_STATUS = {
   ...connectionProblems,
   ...metaProblems,
   ...logProblems,
+  ...webhookProblems,
   ...clientReportProblems,
 } as const;
 export type ProblemCode = keyof typeof PROBLEM_STATUS;

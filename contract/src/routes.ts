@@ -1,6 +1,7 @@
 import type { Static, TSchema } from 'typebox';
 import { accountRoutes } from './api/accounts';
 import { activityRoutes } from './api/activity';
+import { alertMailRoutes } from './api/alert-mail';
 import { allowlistRoutes } from './api/allowlist';
 import { apiKeyRoutes } from './api/api-keys';
 import { blockRoutes } from './api/blocks';
@@ -23,6 +24,7 @@ import { placementRoutes } from './api/placements';
 import { reportRoutes } from './api/reports';
 import { scoringRoutes } from './api/scoring';
 import { visitorRoutes } from './api/visitors';
+import { webhookRoutes } from './api/webhooks';
 import { fillPath } from './route';
 
 /** The whole API, by operation name. */
@@ -49,6 +51,8 @@ export const routes = {
   ...leadRoutes,
   ...conversionRoutes,
   ...notificationRoutes,
+  ...alertMailRoutes,
+  ...webhookRoutes,
   ...networkRoutes,
   ...logRoutes,
 };

@@ -54,7 +54,9 @@ export async function startStack({
       if (line.startsWith('{"level":50')) console.error(line);
     },
   });
-  const deps = createDependencies(readSettings(environment), { log, ...given });
+  // A developer may try a real chat tool. A test may reach only its own receiver.
+  const resolve = purpose === 'dev' ? undefined : standIns.receiver.resolve;
+  const deps = createDependencies(readSettings(environment), { log, resolve, ...given });
   const server = await createServer(deps);
   const url = `http://localhost:${server.port}`;
   // The system chose the port, so the server learns its own address only now.

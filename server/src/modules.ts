@@ -39,6 +39,9 @@ import { scoringModule } from './protection/scoring/module';
 import { clientReportModule } from './reporting/client-report/module';
 import { reportingModule } from './reporting/module';
 import { operationsModule } from './reporting/operations/module';
+import { createWebhookClient, webhookClientOf } from './reporting/webhooks/client';
+import { webhooksModule } from './reporting/webhooks/module';
+import { createResolver, type Resolve } from './reporting/webhooks/resolver';
 
 export const modules: Module[] = [
   accountsModule,
@@ -58,10 +61,13 @@ export const modules: Module[] = [
   scoringModule,
   rollupsModule,
   erasureModule,
+  webhooksModule,
 ];
 
 /** What a caller may hand in, in place of the real thing. */
-export type Replacements = Partial<Pick<Dependencies, 'clock' | 'log'> & { network: NetworkDirectory }>;
+export type Replacements = Partial<
+  Pick<Dependencies, 'clock' | 'log'> & { network: NetworkDirectory; resolve: Resolve }
+>;
 
 export function createDependencies(settings: Settings, given: Replacements = {}): Dependencies {
   const deps: Dependencies = {
@@ -77,6 +83,7 @@ export function createDependencies(settings: Settings, given: Replacements = {})
   pushClientOf.handIn(deps, createPushClient(settings));
   googleClientOf.handIn(deps, createGoogleClient(settings));
   metaClientOf.handIn(deps, createMetaClient(settings));
+  webhookClientOf.handIn(deps, createWebhookClient(settings, given.resolve ?? createResolver()));
 
   const subscriptions = modules.flatMap((module) => module.subscriptions ?? []);
   subscriptionsOf.handIn(deps, subscriptions);

@@ -2,6 +2,9 @@ import type { Module } from '../core/module';
 import { queueDigests, sendDigest } from './alerts/digest/jobs';
 import { unsubscribeHandlers } from './alerts/digest/unsubscribe';
 import { checkAlerts } from './alerts/episodes';
+import { alertMailSubscriptions, queueAlertMails, sendAlertMail } from './alerts/mail/jobs';
+import { alertMailHandlers } from './alerts/mail/routes';
+import { workerWatch } from './alerts/worker-watch';
 import { rehearsalHandler } from './backtests/rehearsal';
 import { conversionExportHandlers } from './exports/conversions';
 import { exportHandlers } from './exports/routes';
@@ -38,6 +41,9 @@ export const reportingModule: Module = {
     ...conversionExportHandlers,
     ...visitorHandlers,
     ...unsubscribeHandlers,
+    ...alertMailHandlers,
   ],
-  jobs: [checkAlerts, queueDigests, sendDigest],
+  jobs: [checkAlerts, queueDigests, sendDigest, queueAlertMails, sendAlertMail],
+  subscriptions: alertMailSubscriptions,
+  services: [workerWatch],
 };

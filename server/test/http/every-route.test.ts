@@ -39,10 +39,12 @@ it('is public only for signing in, and for what providers and mail call', () => 
     'metaCallback',
     'receiveMetaWebhook',
     'resubscribeToReport',
+    'showAlertSubscription',
     'showMailedReport',
     'showReportSubscription',
     'showUnsubscribe',
     'unsubscribe',
+    'unsubscribeFromAlerts',
     'unsubscribeFromReport',
     'verifyMetaWebhook',
   ]);

@@ -1,6 +1,7 @@
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
+import { addEndpoint } from '../webhooks/support';
 
 export const LEAD_ANSWERS = {
   full_name: 'Quillon Leadname',
@@ -22,6 +23,7 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
   await user.call('updateRetractionSetting', { body: { domainId, enabled: true } });
   await user.call('createReportRecipient', { body: { domainId, email: 'reader@client.example' } });
   await user.call('updateMetaProtection', { body: { domainId, enabled: true } });
+  const endpoint = await addEndpoint(stack, user);
 
   await sendClick(stack.url, domain, { ip: '198.51.100.41', type: 'conversion' });
   await sendFakeClick(stack.url, domain, { ip: '198.51.100.42' });
@@ -46,6 +48,8 @@ export async function furnishedUser(stack, hostname = 'furnished.example') {
     invitations: invited.id,
     memberships: invited.id,
     'api-keys': key.id,
+    'webhook-endpoints': endpoint.id,
+    'webhook-deliveries': (await endpoint.log())[0].id,
     blocks: await firstOf('listBlocks'),
     exclusions: await firstOf('listExclusions'),
     visitors: await firstOf('listVisitors'),

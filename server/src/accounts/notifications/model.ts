@@ -1,4 +1,4 @@
-import type { Block, ConnectionFault, Lead, NotificationKind, Platform } from '@clickweir/contract';
+import type { Block, ConnectionFault, Lead, NotificationKind, Platform, PushData } from '@clickweir/contract';
 import { literal, Op, type Sequelize, type WhereAttributeHash } from 'sequelize';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
@@ -14,7 +14,7 @@ export interface SpikeDriver {
 /** The facts that a notification's text is written from, in whatever language the user has when it is read. */
 export interface NotificationDetails {
   hostname: string;
-  /** A block's address or range, the Page's name for `leadsStopped`, or the first entries for `leftBehind`. */
+  /** A block's address or range, a webhook's host, the Page's name for `leadsStopped`, or the first entries for `leftBehind`. */
   value?: string;
   platform?: Platform;
   /** The ad account, for `leftBehind`. */
@@ -40,6 +40,13 @@ export const notifications = defineModel('notifications', {
   createdAt: column.timestamp,
 });
 export type NotificationRow = RowOf<typeof notifications>;
+/** All that a notification's text is written from. */
+export type NotificationFacts = Pick<NotificationRow, 'kind' | 'count' | 'details'>;
+
+/** What the app needs to open the notification's target. */
+export function pushDataOf({ id, userId, kind, domainId, targetId, details }: NotificationRow): PushData {
+  return { notificationId: id, userId, kind, domainId, targetId, day: details.day };
+}
 
 /** Selects a user's notifications. One that was written just as they lost its domain is left out. */
 export function visibleTo(db: Sequelize, userId: string): WhereAttributeHash<NotificationRow> {

@@ -1,11 +1,13 @@
 import type { NotificationKind } from '@clickweir/contract';
+import { map } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { DAY, HOUR, shift } from '../../core/clock';
-import { execute } from '../../core/db/sql';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue } from '../../core/jobs/job';
 import { domains } from '../domains/model';
 import { listPeopleOf } from '../domains/roles';
+import { notificationsJoined, notified } from './events';
 import { notifications, type NotificationDetails } from './model';
 import { sendPush } from './push';
 
@@ -29,6 +31,8 @@ const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   listFull: DAY,
 };
 
+const FOR_THE_OWNER_ALONE: NotificationKind[] = ['webhookGone', 'webhookFailing'];
+
 /** Tells the domain's owner and members, in the app and by push. */
 export async function notify(deps: Dependencies, notice: Notice, transaction?: Transaction): Promise<void> {
   const { db, clock } = deps;
@@ -37,23 +41,34 @@ export async function notify(deps: Dependencies, notice: Notice, transaction?: T
 
   const gatheredFor = GATHERED_FOR[kind];
   const joined =
-    gatheredFor &&
-    (await execute(
-      db,
-      `update notifications
+    gatheredFor === undefined
+      ? []
+      : await select<{ id: string }>(
+          db,
+          `update notifications
           set count = count + $count, target_id = $targetId, details = details || $details::jsonb, read = false
-        where domain_id = $domainId and kind = $kind and created_at > $since`,
-      { domainId, kind, targetId, count, details: JSON.stringify(details), since: shift(clock.now(), -gatheredFor) },
-      transaction,
-    ));
-  if (joined) return;
+        where domain_id = $domainId and kind = $kind and created_at > $since
+    returning id`,
+          {
+            domainId,
+            kind,
+            targetId,
+            count,
+            details: JSON.stringify(details),
+            since: shift(clock.now(), -gatheredFor),
+          },
+          transaction,
+        );
+  if (joined.length > 0)
+    return notificationsJoined.publish(deps, { kind, notificationIds: map(joined, 'id') }, transaction);
 
   const domain = await domains(db).findOne({ where: { id: domainId, deletingSince: null }, transaction });
   if (!domain) return;
-  const { hostname } = domain;
-  const content = { domainId, kind, targetId, count, details: { ...details, hostname }, createdAt: clock.now() };
-  const copies = (await listPeopleOf(db, domainId, transaction)).map(({ id }) => ({ ...content, userId: id }));
-  for (const { id } of await notifications(db).bulkCreate(copies, { transaction })) {
-    await enqueue(deps, sendPush, { notificationId: id }, { transaction });
-  }
+  const facts = { kind, count, details: { ...details, hostname: domain.hostname } };
+  const copies = (await listPeopleOf(db, domainId, transaction))
+    .filter(({ role }) => role === 'owner' || !FOR_THE_OWNER_ALONE.includes(kind))
+    .map(({ id }) => ({ ...facts, userId: id, domainId, targetId, createdAt: clock.now() }));
+  const notificationIds = map(await notifications(db).bulkCreate(copies, { transaction }), 'id');
+  for (const notificationId of notificationIds) await enqueue(deps, sendPush, { notificationId }, { transaction });
+  await notified.publish(deps, { domainId, facts, notificationIds }, transaction);
 }

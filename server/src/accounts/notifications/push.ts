@@ -1,4 +1,4 @@
-import { PUSH_CHANNEL, type PushData } from '@clickweir/contract';
+import { PUSH_CHANNEL } from '@clickweir/contract';
 import { find, map } from 'lodash-es';
 import { Op } from 'sequelize';
 import { DAY, MINUTE, shift } from '../../core/clock';
@@ -6,7 +6,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { enqueue, scheduledJob, type Job } from '../../core/jobs/job';
 import { listPeopleOf } from '../domains/roles';
 import { signIns } from '../users/sign-ins';
-import { countUnread, notifications } from './model';
+import { countUnread, notifications, pushDataOf } from './model';
 import { pushClientOf, PushUnavailable, type PushMessage } from './push-client';
 import { isThrottled, recordRefusal, refusals, tickets, type Phone } from './push-records';
 import { wordNotification } from './texts';
@@ -34,8 +34,7 @@ export const sendPush: Job<{ notificationId: string; tokenHash?: string }> = {
     const user = notification && find(await listPeopleOf(db, notification.domainId), { id: notification.userId });
     if (!notification || notification.read || !user?.pushEnabled) return;
 
-    const { kind, domainId, targetId, details } = notification;
-    const data: PushData = { notificationId, userId: user.id, kind, domainId, targetId, day: details.day };
+    const data = pushDataOf(notification);
     const content = { ...wordNotification(notification, user.locale), badge: await countUnread(db, user.id), data };
     // A repeated run leaves out the phones that an earlier one reached.
     const reached = map(await tickets(db).findAll({ where: { notificationId } }), 'tokenHash');

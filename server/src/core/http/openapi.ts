@@ -1,4 +1,13 @@
-import { isResendable, Problem, routes, successStatus, takesApiKeys, type RouteDefinition } from '@clickweir/contract';
+import {
+  isResendable,
+  Problem,
+  routes,
+  successStatus,
+  takesApiKeys,
+  webhookMessageOf,
+  WebhookType,
+  type RouteDefinition,
+} from '@clickweir/contract';
 import type { TObject } from 'typebox';
 import manifest from '../../../package.json' with { type: 'json' };
 
@@ -66,6 +75,20 @@ function describeOperation(operationId: string, route: RouteDefinition): object 
   };
 }
 
+function describeWebhook(type: WebhookType): object {
+  const header = (name: string): object => ({ name, in: 'header', required: true, schema: { type: 'string' } });
+  return {
+    summary: 'Signed by the Standard Webhooks scheme',
+    parameters: ['webhook-id', 'webhook-timestamp', 'webhook-signature'].map(header),
+    requestBody: { required: true, content: { 'application/json': { schema: webhookMessageOf(type) } } },
+    responses: {
+      '2XX': { description: 'Delivered' },
+      410: { description: 'Switches the endpoint off' },
+      default: { description: 'It is sent again later' },
+    },
+  };
+}
+
 /** The contract as an OpenAPI document. */
 export function describeApi(publicUrl: string): object {
   const paths: Record<string, Record<string, object>> = {};
@@ -78,5 +101,6 @@ export function describeApi(publicUrl: string): object {
     servers: [{ url: `${publicUrl}/api` }],
     components: { schemas: { Problem }, securitySchemes },
     paths,
+    webhooks: Object.fromEntries(WebhookType.enum.map((type) => [type, { post: describeWebhook(type) }])),
   };
 }

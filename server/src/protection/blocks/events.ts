@@ -1,3 +1,4 @@
+import type { WebhookItem } from '@clickweir/contract';
 import { defineEvent } from '../../core/events';
 import type { BlockRow } from './model';
 
@@ -22,6 +23,6 @@ export const blockListChanged = defineEvent<{
   /** The whole row where the publisher has it, which can spare a subscriber a query. */
   domain: { id: string; hasWebhooks?: boolean };
   change: 'added' | 'removed';
-  cause: 'offence' | 'manual' | 'import' | 'split' | 'expired' | 'rotated' | 'merged' | 'withdrawn';
+  cause: WebhookItem<'block.added'>['cause'];
   blocks: BlockFacts[];
 }>();

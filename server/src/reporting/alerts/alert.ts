@@ -10,8 +10,10 @@ export interface Alert {
   kind: NotificationKind & Trouble;
   /** An episode ends once the condition has not held for this long, so that one which flickers is told of once. */
   calm: number;
+  /** Nobody is told until the condition has held for this long. */
+  patience?: number;
   /** The facts for the notification while the condition holds, and otherwise null. */
-  check(deps: Dependencies, domain: DomainRow): Promise<AlertFacts | null>;
+  check(deps: Dependencies, domain: DomainRow, troubles: Trouble[]): Promise<AlertFacts | null>;
   /** Facts that take longer to find, and so are looked for only when an episode begins. */
   explain?(deps: Dependencies, domain: DomainRow, facts: AlertFacts): Promise<AlertFacts>;
 }

@@ -2,7 +2,7 @@ import { reasonTitle, type Locale } from '@clickweir/contract';
 import { truncate } from 'lodash-es';
 import { domainToUnicode } from 'node:url';
 import { Format } from '../../../core/format';
-import type { NotificationRow, SpikeDriver, TargetState } from '../model';
+import type { NotificationFacts, SpikeDriver, TargetState } from '../model';
 import { en } from './en';
 import { ptBR } from './pt-BR';
 import type { Facts, Message, NotificationTexts } from './wording';
@@ -24,7 +24,7 @@ function wordDrivers(drivers: SpikeDriver[], locale: Locale): Pick<Facts, 'sourc
 }
 
 function messageOf(
-  { kind, count, details }: NotificationRow,
+  { kind, count, details }: NotificationFacts,
   locale: Locale,
   { lead, syncState }: TargetState = {},
 ): Message {
@@ -54,13 +54,13 @@ function messageOf(
 type Worded = { title: string; body: string };
 
 /** A push is worded without its target's state, and so carries no lead's details. */
-export function wordNotification(facts: NotificationRow, locale: Locale, state?: TargetState): Worded {
+export function wordNotification(facts: NotificationFacts, locale: Locale, state?: TargetState): Worded {
   const [title, body, tap = ''] = messageOf(facts, locale, state);
   return { title, body: `${body} ${tap}`.trim() };
 }
 
 /** For mail and webhooks, where there is nothing to tap. It carries no lead's details either. */
-export function wordAlert(facts: NotificationRow, locale: Locale): Worded {
+export function wordAlert(facts: NotificationFacts, locale: Locale): Worded {
   const [title, body] = messageOf(facts, locale);
   return { title, body: body.trim() };
 }
