@@ -20,7 +20,12 @@ test.each([
 ])('a claim that arrives %s is redeemed once, and opens the picker', async (_, comesAsLink, result) => {
   const { api, records } = app;
   api.delays.claimConnection = 50;
-  memoryRoutes.listConnections = () => ({ items: connections, nextCursor: null, platformsSetUp: ['google'] });
+  memoryRoutes.listConnections = () => ({
+    items: connections,
+    nextCursor: null,
+    platformsSetUp: ['google'],
+    grants: [],
+  });
   memoryRoutes.claimConnection = () => connections[connections.push(connection) - 1];
   const connections = [];
   const connection = sample(AdConnection, {

@@ -11,7 +11,7 @@ function openDashboard(trouble, connection) {
   const items = [sample(AdConnection, { ...connection, externalAccountId: '4100000507' })];
   memoryRoutes.getDashboard = () => sample(Dashboard, { ...health, account: sample(ReportAccount) });
   memoryRoutes.getDomainHealth = () => ({ ...health, lastVisitAt: null });
-  memoryRoutes.listConnections = () => ({ items, nextCursor: null, platformsSetUp: ['google'] });
+  memoryRoutes.listConnections = () => ({ items, nextCursor: null, platformsSetUp: ['google'], grants: [] });
   return app.open();
 }
 

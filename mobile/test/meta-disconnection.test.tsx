@@ -9,7 +9,12 @@ const app = runApp();
 test('a disconnection on which Meta keeps failing names the ad set, and can be forced', async () => {
   const connection = sample(AdConnection, { platform: 'meta', status: 'connected', disconnecting: true });
   const adSet = { id: '1', name: 'Lookalikes', state: 'removing', message: null };
-  memoryRoutes.listConnections = () => ({ items: [connection], nextCursor: null, platformsSetUp: ['meta'] });
+  memoryRoutes.listConnections = () => ({
+    items: [connection],
+    nextCursor: null,
+    platformsSetUp: ['meta'],
+    grants: [],
+  });
   memoryRoutes.getMetaStatus = () => ({ pages: [], protection: sample(MetaProtection, { state: 'failed' }) });
   memoryRoutes.listMetaAdSets = () => ({ items: [adSet], nextCursor: null });
   memoryRoutes.disconnect = () => undefined;

@@ -38,7 +38,7 @@ export type ConnectionStatus = Static<typeof ConnectionStatus>;
 export const connectionFieldErrors = ['account_unreachable', 'account_inactive', 'account_read_only'] as const;
 export type AccountRefusal = (typeof connectionFieldErrors)[number];
 
-/** What someone must put right while a connection's status is `error`. The last two say why one is `expired`. */
+/** What someone must put right while a connection's status is `error`. The last three say why its token is gone. */
 export const CONNECTION_FAULTS = [
   ...connectionFieldErrors,
   'not_ads_user',
@@ -51,6 +51,7 @@ export const CONNECTION_FAULTS = [
   'access_refused',
   'key_changed',
   'consent_in_testing',
+  'consent_ended',
 ] as const;
 export const ConnectionFault = Type.Enum(CONNECTION_FAULTS);
 export type ConnectionFault = Static<typeof ConnectionFault>;
@@ -69,6 +70,8 @@ export const AdConnection = Type.Object({
   status: ConnectionStatus,
   fault: Nullable(ConnectionFault),
   warnings: Type.Array(ConnectionWarning),
+  connectedBy: Nullable(Type.String({ description: 'The e-mail address of whoever gave the consent in use' })),
+  yours: Type.Boolean({ description: 'The caller gave it, and so may list and choose what it reaches' }),
   declinedPermissions: Type.Array(Type.String()),
   allCampaigns: Type.Boolean({ description: 'False when the domain counts only the campaigns chosen for it' }),
   disconnecting: Type.Boolean({ description: 'Our entries are leaving the platform, and then the connection goes' }),
@@ -78,6 +81,14 @@ export const AdConnection = Type.Object({
 });
 export type AdConnection = Static<typeof AdConnection>;
 
+/** A consent of the caller's, with which they can connect further domains. */
+export const UsableGrant = Type.Object({
+  id: Id,
+  platform: Platform,
+  hostnames: Type.Array(Type.String(), { description: 'The domains that use this login' }),
+});
+export type UsableGrant = Static<typeof UsableGrant>;
+
 export const AdAccount = Type.Object({
   externalAccountId: Type.String(),
   name: Type.String(),
@@ -86,6 +97,13 @@ export const AdAccount = Type.Object({
   state: Type.Enum(['active', 'test', 'cancelled', 'suspended', 'closed', 'unreachable']),
 });
 export type AdAccount = Static<typeof AdAccount>;
+
+export const OfferedAccount = Type.Object({
+  ...AdAccount.properties,
+  linked: Type.Boolean({ description: 'Another domain has this account already' }),
+  linkedDomains: Type.Array(Type.String(), { description: 'The hostnames of those that the caller may see' }),
+});
+export type OfferedAccount = Static<typeof OfferedAccount>;
 
 export const CampaignChoice = Type.Object({
   allCampaigns: Type.Boolean(),
@@ -119,6 +137,7 @@ export type LeftBehind = Static<typeof LeftBehind>;
 export const connectionProblems = {
   platform_not_set_up: 409,
   connection_expired: 409,
+  not_your_consent: 403,
   /** Carries `fault`. */
   platform_refused: 409,
   platform_unavailable: 503,
@@ -181,15 +200,30 @@ export const connectionRoutes = {
     body: Type.Object({ claim: Type.String({ minLength: 1, maxLength: 200 }) }, closed),
     response: AdConnection,
   }),
+  connectWithGrant: route({
+    method: 'post',
+    path: '/connections',
+    summary: 'Make or renew the connection with a consent that the caller has given for another domain',
+    access: 'user',
+    needs: 'manager',
+    noKeys: true,
+    domainFrom: 'body',
+    body: Type.Object({ domainId: Id, grantId: Id }, closed),
+    response: AdConnection,
+  }),
   listConnections: route({
     method: 'get',
     path: '/connections',
-    summary: "A domain's connections, and the platforms that this server is set up for",
+    summary: "A domain's connections, the platforms that this server is set up for, and the caller's consents",
     access: 'user',
     needs: 'viewer',
     domainFrom: 'query',
     query: Type.Object({ ...DomainQuery.properties, ...paging }),
-    response: Type.Object({ ...Page(AdConnection).properties, platformsSetUp: Type.Array(Platform) }),
+    response: Type.Object({
+      ...Page(AdConnection).properties,
+      platformsSetUp: Type.Array(Platform),
+      grants: Type.Array(UsableGrant),
+    }),
   }),
   listAdAccounts: route({
     ...ofConnection,
@@ -199,7 +233,7 @@ export const connectionRoutes = {
     needs: 'manager',
     noKeys: true,
     query: Type.Object({ q: Type.Optional(Type.String({ maxLength: 100 })), ...paging }),
-    response: Type.Object({ ...Page(AdAccount).properties, unavailable: Type.Array(AdAccount) }),
+    response: Type.Object({ ...Page(OfferedAccount).properties, unavailable: Type.Array(OfferedAccount) }),
   }),
   chooseAdAccount: route({
     ...ofConnection,

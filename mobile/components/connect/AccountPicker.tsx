@@ -1,4 +1,4 @@
-import type { AdAccount, AdConnection } from '@clickweir/contract';
+import type { AdConnection, OfferedAccount } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
@@ -14,7 +14,7 @@ import { useMutation } from '@/hooks/useMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSearch } from '@/hooks/useSearch';
 import { useTranslation } from '@/hooks/useTranslation';
-import { accountNumber } from './connection-look';
+import { accountNumber, someHostnames } from './connection-look';
 import { NoAccounts } from './NoAccounts';
 
 /** The ad accounts that a connection reaches. Those that cannot be used come last, each with its reason. */
@@ -33,7 +33,7 @@ export function AccountPicker({ connection, onDone }: { connection: AdConnection
   const choice = useMutation('chooseAdAccount');
   const [triedId, setTriedId] = useState<string>();
 
-  async function choose({ externalAccountId, name }: AdAccount): Promise<void> {
+  async function choose({ externalAccountId, name }: OfferedAccount): Promise<void> {
     const isSwitch = connection.externalAccountId !== null && connection.externalAccountId !== externalAccountId;
     const question = {
       title: t('connect.picker.switchTitle', { name }),
@@ -47,8 +47,8 @@ export function AccountPicker({ connection, onDone }: { connection: AdConnection
     onDone();
   }
 
-  function row(account: AdAccount): ReactNode {
-    const { externalAccountId: id, name, currency, managerName, state } = account;
+  function row(account: OfferedAccount): ReactNode {
+    const { externalAccountId: id, name, currency, managerName, state, linked, linkedDomains } = account;
     const isUsable = state === 'active' || state === 'test';
     const number = accountNumber(connection.platform, id);
     const tick = id === connection.externalAccountId && <Icon name="check" color="accent" />;
@@ -65,6 +65,13 @@ export function AccountPicker({ connection, onDone }: { connection: AdConnection
         accessory={id === triedId && choice.isPending ? <ActivityIndicator aria-hidden color={palette.link} /> : tick}
         onPress={isUsable ? () => choose(account) : undefined}
       >
+        {linked && (
+          <Text variant="small" color="info">
+            {linkedDomains.length > 0
+              ? t('connect.picker.linkedTo', { domains: someHostnames(linkedDomains, t) })
+              : t('connect.picker.linked')}
+          </Text>
+        )}
         {state !== 'active' && (
           <Text variant="small" color="waiting">
             {t(`connect.picker.state.${state}`)}

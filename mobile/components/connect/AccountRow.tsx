@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { joinFacts } from '@/components/ui/join-facts';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { accountNumber } from './connection-look';
 import { pickerAddress } from './picker-address';
@@ -13,7 +12,7 @@ export function AccountRow({ connection }: { connection: AdConnection }): ReactN
   const { t } = useTranslation();
   const { platform, externalAccountId: id, accountName, currency, timeZone, status } = connection;
   const facts = id && joinFacts(accountNumber(platform, id), currency, timeZone?.replaceAll('_', ' '));
-  const canList = useMay('listAdAccounts', connection.domainId) && (status === 'connected' || status === 'error');
+  const canList = connection.yours && (status === 'connected' || status === 'error');
   return (
     <SettingsRow
       icon="building"

@@ -42,7 +42,7 @@ export function ConnectionTrouble({ connection, consent }: { connection: AdConne
       )}
       {needsMending(connection) && externalAccountId !== null && (
         <May route="chooseAdAccount" otherwise={<AskOwner />}>
-          <Button compact variant="secondary" icon="refresh-cw" {...check} />
+          {connection.yours && <Button compact variant="secondary" icon="refresh-cw" {...check} />}
         </May>
       )}
     </>

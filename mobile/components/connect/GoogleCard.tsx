@@ -1,7 +1,6 @@
 import type { AdConnection } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { needsMending } from './connection-look';
 import { PlatformCard } from './PlatformCard';
@@ -19,7 +18,6 @@ function SuffixCheckRow({ connection }: { connection: AdConnection }): ReactNode
 /** The domain's Google Ads connection, with the URL suffix that brings each click's keyword. */
 export function GoogleCard({ domainId }: { domainId: string }): ReactNode {
   const { t } = useTranslation();
-  const mayCheck = useMay('chooseAdAccount', domainId);
   return (
     <PlatformCard platform="google" domainId={domainId}>
       {(connection) => {
@@ -33,7 +31,7 @@ export function GoogleCard({ domainId }: { domainId: string }): ReactNode {
             tone={isMissing ? 'waiting' : 'accent'}
             hint={t(isMissing ? 'connect.suffix.missing' : 'connect.suffix.found')}
           />,
-          mayCheck && isOnlyTrouble && <SuffixCheckRow key="check" connection={connection} />,
+          connection.yours && isOnlyTrouble && <SuffixCheckRow key="check" connection={connection} />,
         ];
       }}
     </PlatformCard>

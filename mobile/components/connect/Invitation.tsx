@@ -15,12 +15,15 @@ interface InvitationProps {
   platform: Platform;
   isSetUp: boolean;
   consent: Consent;
+  /** A button for each consent that the user has given already. */
+  grantButtons: ReactNode[];
 }
 
 /** What connecting a platform brings, and the button that starts it. */
-export function Invitation({ platform, isSetUp, consent }: InvitationProps): ReactNode {
+export function Invitation({ platform, isSetUp, consent, grantButtons }: InvitationProps): ReactNode {
   const { t } = useTranslation();
   const named = { platform: t(`ads.${platform}`) };
+  const hasGrants = grantButtons.length > 0;
   return (
     <Card>
       <RowContent leading={<IconBubble icon="plug" />}>
@@ -28,7 +31,13 @@ export function Invitation({ platform, isSetUp, consent }: InvitationProps): Rea
       </RowContent>
       {isSetUp ? (
         <May route="startGoogleConnection" otherwise={<AskOwner />}>
-          <Button label={t('ads.connect', named)} loading={consent.isPending} onPress={consent.ask} />
+          {grantButtons}
+          <Button
+            variant={hasGrants ? 'secondary' : 'primary'}
+            label={hasGrants ? t('connect.grant.another') : t('ads.connect', named)}
+            loading={consent.isPending}
+            onPress={consent.ask}
+          />
           <Text variant="small">{t(`connect.${platform}.signIn`)}</Text>
         </May>
       ) : (

@@ -1,4 +1,4 @@
-import type { AdConnection, Platform } from '@clickweir/contract';
+import type { AdConnection, Platform, RouteResponse } from '@clickweir/contract';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/layout/QueryView';
 import { Column } from '@/components/ui/Column';
@@ -15,6 +15,7 @@ import { CardHeading } from './CardHeading';
 import { stageOf } from './connection-look';
 import { ConnectionTrouble } from './ConnectionTrouble';
 import { DisconnectRow } from './DisconnectRow';
+import { GrantButton } from './GrantButton';
 import { Invitation } from './Invitation';
 import { useConsent } from './useConsent';
 
@@ -43,18 +44,30 @@ export function PlatformCard({ platform, domainId, notices, disconnecting, child
   const isChanging = stage === 'disconnecting' || (stage === 'connected' && !connection?.lastSyncAt);
   useQuery('listConnections', isChanging ? input : null, { everyMs: WHILE_CHANGING_MS });
 
-  function content(platformsSetUp: Platform[]): ReactNode {
+  function content({ platformsSetUp, grants }: RouteResponse<'listConnections'>): ReactNode {
+    const grantButtons = grants
+      .filter((grant) => grant.platform === platform)
+      .map((grant) => <GrantButton key={grant.id} grant={grant} domainId={domainId} />);
     if (!connection)
-      return <Invitation platform={platform} isSetUp={platformsSetUp.includes(platform)} consent={consent} />;
+      return (
+        <Invitation
+          platform={platform}
+          isSetUp={platformsSetUp.includes(platform)}
+          consent={consent}
+          grantButtons={grantButtons}
+        />
+      );
     if (stage === 'disconnecting') {
       const underWay = <Notice icon="unplug" message={t('connect.disconnect.underWay')} />;
       return disconnecting?.(connection, underWay) ?? underWay;
     }
+    const { yours, connectedBy: email } = connection;
     return (
       <>
         <ConnectionTrouble connection={connection} consent={consent} />
+        {mayConnect && stage === 'expired' && grantButtons}
         {notices?.(connection)}
-        <RowGroup>
+        <RowGroup footer={mayConnect && !yours && email ? t('connect.connectedBy', { email }) : undefined}>
           <AccountRow connection={connection} />
           {connection.externalAccountId !== null && <CampaignsRow connection={connection} />}
           {children?.(connection)}
@@ -84,7 +97,7 @@ export function PlatformCard({ platform, domainId, notices, disconnecting, child
           </Loading>
         }
       >
-        {({ platformsSetUp }) => content(platformsSetUp)}
+        {content}
       </QueryView>
     </Column>
   );

@@ -49,7 +49,11 @@ export function PageSwitch({ domainId, page: { id, name, state, message } }: Pag
         />
       }
     >
-      {(state === 'polling' || state === 'no_access') && <Text variant="small">{t(`meta.pages.advice.${state}`)}</Text>}
+      {(state === 'polling' || state === 'no_access') && (
+        <Text variant="small">
+          {t(`meta.pages.advice.${state === 'no_access' && message === null ? 'no_login' : state}`)}
+        </Text>
+      )}
       {!!message && <Text variant="caption">{t('meta.says', { message })}</Text>}
     </ListRow>
   );

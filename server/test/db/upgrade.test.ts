@@ -42,6 +42,21 @@ const RENAMED = {
 /** Their rows were rearranged, and the figures below hold them to account. */
 const ROLLUPS = ['daily_totals', 'list_values', 'free_slots', 'running_totals'];
 
+test("each stored token becomes a consent of the domain's owner, which can serve further domains", async () => {
+  const stored = sortBy(released.tables.connections, 'platform');
+  const grants = await select(db, 'select * from grants order by platform');
+  expect(grants).toMatchObject(
+    stored.map((row) => ({
+      ...pick(row, 'provider_user_id', 'token_sealed'),
+      user_id: storedDomain('outfitter').user_id,
+      token_expires_at: row.token_expires_at && new Date(row.token_expires_at),
+    })),
+  );
+  const answer = await agency.call('listConnections', { query });
+  expect(answer.items).toMatchObject(stored.map(({ id }) => ({ id, status: 'connected', yours: true })));
+  expect(map(answer.grants, 'hostnames')).toEqual([['outfitter.example'], ['outfitter.example']]);
+});
+
 test('every table had rows, and keeps them', () => {
   for (const [table, rows] of Object.entries(released.tables)) {
     expect(rows.length, table).toBeGreaterThan(0);

@@ -33,9 +33,9 @@ export async function openShop(stack: Stack, { timeZone, ...choices }: UserChoic
     async storeMetaAccount(day: string) {
       const bind = { id: randomUUID(), domainId: domain.id, day };
       for (const statement of [
-        `insert into connections (id, domain_id, platform, status, provider_user_id, token_sealed, external_account_id,
+        `insert into connections (id, domain_id, platform, status, external_account_id,
                                   currency, time_zone, connected_at, last_sync_at)
-         values ($id, $domainId, 'meta', 'expired', '1', '', 'act_1', 'EUR', 'UTC', $day, $day)`,
+         values ($id, $domainId, 'meta', 'expired', 'act_1', 'EUR', 'UTC', $day, $day)`,
         `insert into campaigns (domain_id, platform, external_id, id, connection_id, name, status)
          values ($domainId, 'meta', '7', $id, $id, 'Stories', 'ACTIVE')`,
         `insert into metric_days (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros)

@@ -53,7 +53,7 @@ describe.each([
 
   test("disconnecting clears our entries, and revokes only with the person's last connection", async () => {
     google.behaviours = behaviours;
-    await deps.db.query("update connections set provider_user_id = 'someone else'");
+    await deps.db.query("update grants set provider_user_id = 'someone else'");
     const [account, other] = [google.addAccount({ campaigns: [{ id: '9', name: 'Shoes' }] }), google.addAccount()];
     const person = google.addPerson({ accounts: [account, other] });
     account.exclude('198.51.100.1');

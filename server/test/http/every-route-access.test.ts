@@ -24,7 +24,15 @@ const HIDDEN_FROM_VIEWERS = [
   'listReportRecipients',
 ];
 /** These rest on a person's consent at an ad platform. */
-const CLOSED_TO_KEYS = ['startGoogleConnection', 'startMetaConnection', 'listAdAccounts', 'chooseAdAccount'];
+const CLOSED_TO_KEYS = [
+  'startGoogleConnection',
+  'startMetaConnection',
+  'connectWithGrant',
+  'listAdAccounts',
+  'chooseAdAccount',
+];
+/** These reach further with a consent, so they are for whoever gave it, which here is the owner. */
+const GIVER_ONLY = ['listAdAccounts', 'chooseAdAccount', 'chooseMetaPages'];
 
 const namesDomain = (route) => [route.query, route.body].some((schema) => schema?.properties?.domainId);
 const guarded = pickBy(routes, ({ access }) => access !== 'public');
@@ -151,7 +159,7 @@ describe.each([
     expect(pickBy(asOwner, (status) => status === 401 || status === 403 || status >= 500)).toEqual({});
     expect(asOwner).toMatchObject(all(pickBy(ofDomain, isRead), 200));
 
-    const refused = all(pick(ofDomain, [...OWNER_ONLY, ...alsoRefused]), 403);
+    const refused = all(pick(ofDomain, [...OWNER_ONLY, ...GIVER_ONLY, ...alsoRefused]), 403);
     const manager = await makeCaller(managed.user, 'manager');
     expect(await statusesOf(manager, ofDomain, managed.ids)).toEqual({ ...asOwner, ...refused });
   });

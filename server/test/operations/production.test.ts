@@ -47,9 +47,13 @@ describe('the admin command', () => {
     const rotate = (SECRET_KEY, PREVIOUS_SECRET_KEY) =>
       runAdmin({ ...stack.environment, SECRET_KEY, PREVIOUS_SECRET_KEY }, ['key:rotate']);
     expect((await rotate(newKey, oldKey)).code).toBe(0);
-    const [{ sealed }] = await select(db, 'select token_sealed as sealed from connections where id = $id', {
-      id: connection.id,
-    });
+    const [{ sealed }] = await select(
+      db,
+      'select token_sealed as sealed from grants where id = (select grant_id from connections where id = $id)',
+      {
+        id: connection.id,
+      },
+    );
     expect([...stack.google.refreshTokens.keys()]).toContain(createSecrets(newKey).decrypt(sealed));
     await rotate(oldKey, newKey);
   });

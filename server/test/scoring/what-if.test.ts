@@ -16,8 +16,8 @@ async function pricedSite(settings?) {
   const site = await createSite(stack, user, settings);
   const bind = { ...site.query, id: randomUUID(), now: stack.clock.now() };
   for (const sql of [
-    `insert into connections (id, domain_id, platform, status, provider_user_id, token_sealed, external_account_id, currency, connected_at)
-     values ($id, $domainId, 'google', 'connected', 'someone', '', '1234567890', 'USD', $now)`,
+    `insert into connections (id, domain_id, platform, status, external_account_id, currency, connected_at)
+     values ($id, $domainId, 'google', 'connected', '1234567890', 'USD', $now)`,
     `insert into metric_days (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros)
      select $domainId::uuid, 'google', date '2027-03-10' + n, '77', 10, 100, 0, ${10 * CPC} from generate_series(0, 20) n`,
   ]) {

@@ -1,37 +1,32 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { originOf } from '@/components/connect/origin';
-import { pickerAddress } from '@/components/connect/picker-address';
+import { useAfterConnecting } from '@/components/connect/useAfterConnecting';
 import { goBack } from '@/components/layout/go-back';
 import { Screen } from '@/components/layout/Screen';
 import { LinkOfServer } from '@/components/server/LinkOfServer';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { useToast } from '@/components/ui/OverlayProvider';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { CONSENT_ERRORS } from '@/generated/constants';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { useDomains } from '@/hooks/useDomains';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
 
 /** Redeems the claim, and goes on to the picker unless an account is chosen already. */
 function ClaimRedemption(): ReactNode {
   const { t, errorText } = useTranslation();
-  const toast = useToast();
-  const { activate } = useDomains();
   const { claim, error, from } = useLocalSearchParams<{ claim?: string; error?: string; from?: string }>();
   const origin = originOf(from, useActiveDomain().id);
+  const takeUp = useAfterConnecting(from);
   const redemption = useMutation('claimConnection');
 
   async function redeem(): Promise<void> {
     const outcome = claim ? await redemption.run({ body: { claim } }) : null;
     if (!outcome?.ok) return;
-    const { domainId, platform, externalAccountId, status } = outcome.data;
-    activate(domainId);
-    if (!externalAccountId) return router.replace(pickerAddress(platform, from));
-    if (status === 'connected') toast(t('connect.reconnected', { platform: t(`ads.${platform}`) }));
-    goBack(origin);
+    const picker = takeUp(outcome.data);
+    if (picker) router.replace(picker);
+    else goBack(origin);
   }
 
   // A claim works once, and a phone may deliver it twice: as a link, and as the browser sheet's result.

@@ -2,7 +2,8 @@ import type { ConnectionFault } from '@clickweir/contract';
 import type { Static, TSchema } from 'typebox';
 import { DAY, HOUR } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
-import type { ConnectionRow } from '../../protection/connections/model';
+import { findGrantOf } from '../../protection/connections/grants';
+import { findOnSameGrant, type ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
 import { googleClientOf, type AccountPath, type GoogleClient, type Query } from './client';
 import { asGoogleFailure, GoogleFailure } from './failure';
@@ -22,8 +23,10 @@ export function clientOf(deps: Dependencies): GoogleClient {
   return google;
 }
 
-export function refreshTokenOf({ secrets }: Dependencies, { tokenSealed }: ConnectionRow): string {
-  if (secrets.canDecrypt(tokenSealed)) return secrets.decrypt(tokenSealed);
+export async function refreshTokenOf(deps: Dependencies, connection: ConnectionRow): Promise<string> {
+  const grant = await findGrantOf(deps, connection);
+  if (!grant) throw new GoogleFailure('The consent has ended for this domain', { kind: 'token_dead' });
+  if (deps.secrets.canDecrypt(grant.tokenSealed)) return deps.secrets.decrypt(grant.tokenSealed);
   throw new GoogleFailure('The token was encrypted with another SECRET_KEY', { kind: 'token_dead' });
 }
 
@@ -47,7 +50,7 @@ export async function callGoogle<Result>(
   { purpose, customerId, operations = 1 }: Booking,
   call: Send<Result>,
 ): Promise<Result> {
-  const [client, refreshToken] = [clientOf(deps), refreshTokenOf(deps, connection)];
+  const [client, refreshToken] = [clientOf(deps), await refreshTokenOf(deps, connection)];
   await spend(deps, { domainId: connection.domainId, customerId }, purpose, operations);
   return call(client, refreshToken).catch(async (error: unknown) => {
     await obeyThrottle(deps, asGoogleFailure(error), customerId);
@@ -84,12 +87,15 @@ export function accessAccount(
 // Google ends a token this long after the consent while the consent screen is in Testing.
 const TOKEN_LIFE_IN_TESTING = 7 * DAY;
 
-function causeOfDeadToken({ clock, secrets }: Dependencies, connection: ConnectionRow): ConnectionFault | null {
-  const { tokenSealed, grantedAt, connectedAt, lastSyncAt } = connection;
-  if (!secrets.canDecrypt(tokenSealed)) return 'key_changed';
-  const endInTesting = (grantedAt ?? connectedAt).getTime() + TOKEN_LIFE_IN_TESTING;
+async function causeOfDeadToken(deps: Dependencies, connection: ConnectionRow): Promise<ConnectionFault | null> {
+  const { db, clock, secrets } = deps;
+  const grant = await findGrantOf(deps, connection);
+  if (!grant) return null;
+  if (!secrets.canDecrypt(grant.tokenSealed)) return 'key_changed';
+  const endInTesting = grant.grantedAt.getTime() + TOKEN_LIFE_IN_TESTING;
+  const sharing = [connection, ...(await findOnSameGrant(db, connection))];
   // The last access token works for another hour.
-  const workedLater = lastSyncAt !== null && lastSyncAt.getTime() > endInTesting + 2 * HOUR;
+  const workedLater = sharing.some(({ lastSyncAt }) => Number(lastSyncAt) > endInTesting + 2 * HOUR);
   return clock.now().getTime() >= endInTesting - HOUR && !workedLater ? 'consent_in_testing' : null;
 }
 
@@ -103,6 +109,6 @@ export async function markIfBroken(
   if (meaning.kind !== 'token_dead' && meaning.kind !== 'fault') return false;
   deps.log.warn({ err: failure, connectionId: connection.id }, 'a Google Ads connection needs attention');
   if (meaning.kind === 'fault') await markBroken(deps, connection, 'error', meaning.fault);
-  else await markBroken(deps, connection, 'expired', causeOfDeadToken(deps, connection));
+  else await markBroken(deps, connection, 'expired', await causeOfDeadToken(deps, connection));
   return true;
 }

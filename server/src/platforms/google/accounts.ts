@@ -98,7 +98,7 @@ const recentListings = perServer(
       max: 200,
       ttl: 2 * MINUTE,
       ttlAutopurge: true,
-      async fetchMethod(_token, _stale, { context, options }) {
+      async fetchMethod(_key, _stale, { context, options }) {
         const listing = await discover(deps, context);
         if (listing.some(({ account }) => account.state === 'unreachable')) options.ttl = MINUTE / 6;
         return listing;
@@ -107,7 +107,7 @@ const recentListings = perServer(
 );
 
 export function listAccounts(deps: Dependencies, connection: ConnectionRow): Promise<Found[]> {
-  return recentListings(deps).forceFetch(connection.tokenSealed, { context: connection });
+  return recentListings(deps).forceFetch(`${connection.id} ${connection.grantId}`, { context: connection });
 }
 
 async function findPath(

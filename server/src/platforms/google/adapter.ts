@@ -3,7 +3,7 @@ import type { Transaction } from 'sequelize';
 import { shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import type { PlatformAdapter } from '../../protection/connections/platform';
-import { clientOf, refreshTokenOf } from './access';
+import { clientOf } from './access';
 import { inspectAccount, listAccounts } from './accounts';
 import { googleClientOf } from './client';
 import { findStrandedEntries, forgetConnection, resetBlocks } from './exclusions/leaving';
@@ -55,5 +55,5 @@ export const googleAdapter: PlatformAdapter = {
   findLeftBehind: findStrandedEntries,
   release: async (deps, { id }) => (await syncEveryLink(deps, id)) === 0,
   forget: forgetConnection,
-  revoke: async (deps, connection) => clientOf(deps).revoke(refreshTokenOf(deps, connection)),
+  revoke: async (deps, token) => clientOf(deps).revoke(token),
 };

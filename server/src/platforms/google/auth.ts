@@ -29,14 +29,11 @@ function rethrowBare(error: unknown): never {
   );
 }
 
-/**
- * The token came straight from Google, so its signature needs no check. People who cannot be told apart count as one,
- * which can only put off a revocation.
- */
-function subjectOf(idToken?: string | null): string {
+/** The token came straight from Google, so its signature needs no check. */
+function subjectOf(idToken?: string | null): string | null {
   const claims = idToken?.split('.')[1];
   const subject: unknown = claims && get(attempt(JSON.parse, Buffer.from(claims, 'base64url').toString()), 'sub');
-  return typeof subject === 'string' && subject ? subject : 'unknown';
+  return typeof subject === 'string' && subject ? subject : null;
 }
 
 export function createGoogleAuth(settings: Settings): GoogleAuth {

@@ -2,7 +2,6 @@ import { canonicalTimeZone, type AdAccount } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
-import { enqueue } from '../../core/jobs/job';
 import { reportLeftBehind } from '../../protection/connections/left-behind';
 import type { PlatformAdapter } from '../../protection/connections/platform';
 import { enqueueForAccount, MAX_ATTEMPTS } from './account-job';
@@ -14,7 +13,7 @@ import { dialogUrl, redeemCode } from './graph/login';
 import { syncMetaInsights } from './insights';
 import { clientOf, findLink, hasLiveToken, personGraph, whileUserWaits } from './link';
 import { adSets, pages, setups, type SetupRow } from './model';
-import { choosePages, refreshMetaPages } from './pages';
+import { choosePages, dropPageTokens, renewPageTokens } from './pages';
 import { switchProtection, syncMetaProtection } from './protection';
 import { findTroubles } from './status';
 
@@ -85,7 +84,7 @@ export const metaAdapter: PlatformAdapter = {
       await setups(db).update({ ...NEW_ACCOUNT, accountId }, { where: { connectionId }, transaction });
       await adSets(db).destroy({ where: { connectionId }, transaction });
     }
-    await enqueue(deps, refreshMetaPages, { connectionId }, { key: connectionId, transaction });
+    await renewPageTokens(deps, connection, transaction);
     await enqueueForAccount(deps, syncMetaProtection, connection, { transaction });
   },
 
@@ -127,6 +126,7 @@ export const metaAdapter: PlatformAdapter = {
     if (setup) await reportAdSetsLeft(deps, setup, transaction);
   },
 
-  revoke: async (deps, { tokenSealed }) =>
-    change(clientOf(deps).graph(deps.secrets.decrypt(tokenSealed)), 'DELETE', 'me/permissions'),
+  renewDerivedTokens: renewPageTokens,
+  dropDerivedTokens: dropPageTokens,
+  revoke: async (deps, token) => change(clientOf(deps).graph(token), 'DELETE', 'me/permissions'),
 };

@@ -3,6 +3,7 @@ import { domains } from '../../accounts/domains/model';
 import { users } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
+import { findGrantOf } from '../../protection/connections/grants';
 import { connections, type ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
 import { metaClientOf, type Graph, type MetaClient, type UsageListener } from './client';
@@ -52,16 +53,17 @@ export async function updateSetup({ db }: Dependencies, { setup }: Link, values:
   await setups(db).update(values, { where: { connectionId: setup.connectionId, accountId: setup.accountId } });
 }
 
-/** Calls under a stored token. One that no configured key opens fails as an expired one does. */
+/** Calls under a stored token. One that is gone, or that no configured key opens, fails as an expired one does. */
 export function graphOf(deps: Dependencies, tokenSealed: string, onUsage?: UsageListener): Graph {
   if (deps.secrets.canDecrypt(tokenSealed)) return clientOf(deps).graph(deps.secrets.decrypt(tokenSealed), onUsage);
-  return () => Promise.reject(new GraphError('expired', 'The token was encrypted with another SECRET_KEY.'));
+  const cause = tokenSealed ? 'The token was encrypted with another SECRET_KEY.' : 'Its login is no longer connected.';
+  return () => Promise.reject(new GraphError('expired', cause));
 }
 
 /** Calls under the person's token. When Meta says that it is dead, the connection is marked before the error is thrown. */
 export function personGraph(deps: Dependencies, connection: ConnectionRow, onUsage?: UsageListener): Graph {
-  const graph = graphOf(deps, connection.tokenSealed, onUsage);
   return async (request) => {
+    const graph = graphOf(deps, (await findGrantOf(deps, connection))?.tokenSealed ?? '', onUsage);
     try {
       return await graph(request);
     } catch (error) {

@@ -1,6 +1,7 @@
 import { Op, Transaction } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
-import type { Job } from '../../core/jobs/job';
+import { enqueue, type Job } from '../../core/jobs/job';
+import type { ConnectionRow } from '../../protection/connections/model';
 import { DEAD_TOKEN, isFailure, REFUSALS } from './graph/errors';
 import { listPages, type Page } from './graph/lead-ads';
 import { enqueueForPage } from './leads/page-job';
@@ -64,3 +65,20 @@ export const refreshMetaPages: Job<{ connectionId: string }> = {
     await choosePages(deps, connectionId, (taken) => taken ?? onlyPage, offered);
   },
 };
+
+export function renewPageTokens(deps: Dependencies, { id }: ConnectionRow, transaction: Transaction): Promise<void> {
+  return enqueue(deps, refreshMetaPages, { connectionId: id }, { key: id, transaction });
+}
+
+/** A Page's token acts for the person who consented, and would outlive their own. The Pages stay chosen. */
+export async function dropPageTokens(
+  { db }: Dependencies,
+  { id }: ConnectionRow,
+  transaction: Transaction,
+): Promise<void> {
+  await pages(db).destroy({ where: { connectionId: id, state: 'off' }, transaction });
+  await pages(db).update(
+    { tokenSealed: '', state: 'no_access', message: null },
+    { where: { connectionId: id }, transaction },
+  );
+}

@@ -10,11 +10,13 @@ import {
 import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
 import { handle } from '../../accounts/handler';
+import type { Actor } from '../../accounts/users/actor';
 import { plainText } from '../../core/db/plain-text';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { fetchLimit, readCursor, toPage } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
+import { findGrantOf, isGivenBy, requireOwnGrant } from '../../protection/connections/grants';
 import { finishDisconnect } from '../../protection/connections/release';
 import { enqueueForAccount, type AccountLink } from './account-job';
 import { listPixels } from './graph/audiences';
@@ -34,7 +36,8 @@ async function requireAccount(deps: Dependencies, domainId: string): Promise<Acc
   return { ...link, accountId, graph: accountGraph(deps, link.connection, accountId, 'user') };
 }
 
-async function offeredPages(deps: Dependencies, { connection }: Link): Promise<Page[]> {
+async function offeredPages(deps: Dependencies, actor: Actor, { connection }: Link): Promise<Page[]> {
+  await requireOwnGrant(deps, actor, connection);
   return (await whileUserWaits(listPages(personGraph(deps, connection)))).filter((page) => page.access_token);
 }
 
@@ -42,10 +45,11 @@ async function offeredPages(deps: Dependencies, { connection }: Link): Promise<P
  * Those of the wanted Pages that are not chosen yet, or null when Meta does not offer one of them. Meta is asked only
  * when there are some, so a Page can be dropped after the token has ended.
  */
-async function findPagesToAdd(deps: Dependencies, link: Link, wanted: string[]): Promise<Page[] | null> {
+async function findPagesToAdd(deps: Dependencies, actor: Actor, link: Link, wanted: string[]): Promise<Page[] | null> {
   const { pages: chosen } = await statusOf(deps, link.connection.domainId);
   const added = wanted.filter((id) => !chosen.some((page) => page.id === id));
-  const offered = added.length > 0 ? (await offeredPages(deps, link)).filter(({ id }) => added.includes(id)) : [];
+  const offered =
+    added.length > 0 ? (await offeredPages(deps, actor, link)).filter(({ id }) => added.includes(id)) : [];
   return offered.length < added.length ? null : offered;
 }
 
@@ -68,24 +72,27 @@ async function choosePixel(deps: Dependencies, link: AccountLink, pixelId: strin
 export const metaHandlers = [
   handle('getMetaStatus', (deps, { domain }) => statusOf(deps, domain.id)),
 
-  handle('listMetaPages', async (deps, { domain }) => {
-    const offered = await offeredPages(deps, await requireLink(deps, domain.id));
+  handle('listMetaPages', async (deps, { actor, domain }) => {
+    const link = await requireLink(deps, domain.id);
+    // Anyone else sees only the chosen Pages, and can switch those off.
+    const isGiver = isGivenBy(await findGrantOf(deps, link.connection), actor);
+    const offered = isGiver ? await offeredPages(deps, actor, link) : [];
     const unchosen = offered.map(({ id, name = id }): MetaPage => ({ id, name, state: 'off', message: null }));
     const { pages } = await statusOf(deps, domain.id);
     return { items: sortByName(unionBy(pages, unchosen, 'id')), nextCursor: null };
   }),
 
-  handle('chooseMetaPages', async (deps, { domain, body: { pageIds } }) => {
+  handle('chooseMetaPages', async (deps, { actor, domain, body: { pageIds } }) => {
     const link = await requireLink(deps, domain.id);
-    const added = await findPagesToAdd(deps, link, pageIds);
+    const added = await findPagesToAdd(deps, actor, link, pageIds);
     if (!added) throw invalidField('pageIds');
     await choosePages(deps, link.connection.id, () => pageIds, added);
     return statusOf(deps, domain.id);
   }),
 
-  handle('switchMetaPage', async (deps, { domain, params: { id }, body: { enabled } }) => {
+  handle('switchMetaPage', async (deps, { actor, domain, params: { id }, body: { enabled } }) => {
     const link = await findLink(deps, { domainId: domain.id });
-    const added = link?.inService && (await findPagesToAdd(deps, link, enabled ? [id] : []));
+    const added = link?.inService && (await findPagesToAdd(deps, actor, link, enabled ? [id] : []));
     if (!added) throw new ApiError('not_found');
     const choose: PageChoice = (taken) => {
       const pageIds = enabled ? union(taken, [id]) : without(taken, id);

@@ -5,6 +5,7 @@ import { DAY, shift } from '../../core/clock';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { scheduledJob } from '../../core/jobs/job';
+import { findGrantOf } from '../../protection/connections/grants';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { markBroken } from '../../protection/connections/status';
 import { enqueueForAccount, type AccountJob } from './account-job';
@@ -22,7 +23,8 @@ function findLive(
 ): Promise<Pick<ConnectionRow, 'id' | 'externalAccountId'>[]> {
   return select(
     db,
-    `select id, external_account_id as "externalAccountId" from connections join meta_setups setup on connection_id = id
+    `select connections.id, external_account_id as "externalAccountId"
+       from connections join meta_setups setup on connection_id = connections.id join grants on grants.id = grant_id
       where status in ('connected', 'error') and (${condition})`,
     { now: clock.now(), soon: shift(clock.now(), WARN_AHEAD) },
   );
@@ -54,8 +56,9 @@ export const watchMetaTokens = scheduledJob('watchMetaTokens', '7 * * * *', asyn
   const unwarned = 'token_expires_at <= $soon and warned_of_expiry is distinct from token_expires_at';
   for (const { id: connectionId } of await findLive(deps, `token_expires_at <= $now or ${unwarned}`)) {
     const link = await findLink(deps, { connectionId });
-    if (!link?.inService) continue;
-    const { domainId, tokenExpiresAt } = link.connection;
+    const tokenExpiresAt = link?.inService && (await findGrantOf(deps, link.connection))?.tokenExpiresAt;
+    if (!tokenExpiresAt) continue;
+    const { domainId } = link.connection;
     const count = Math.ceil((Number(tokenExpiresAt) - clock.now().getTime()) / DAY);
     if (count <= 0) {
       await markBroken(deps, link.connection, 'expired');

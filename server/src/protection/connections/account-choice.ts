@@ -1,7 +1,10 @@
-import type { AdAccount, RouteQuery, RouteResponse } from '@clickweir/contract';
-import { deburr, partition, sortBy } from 'lodash-es';
-import type { Transaction } from 'sequelize';
+import type { AdAccount, OfferedAccount, RouteQuery, RouteResponse } from '@clickweir/contract';
+import { deburr, groupBy, keyBy, partition, sortBy } from 'lodash-es';
+import { Op, type Transaction } from 'sequelize';
+import { recordActivity } from '../../accounts/activity/record';
 import { lockDomain } from '../../accounts/domains/model';
+import { listDomainsOf } from '../../accounts/domains/roles';
+import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import { pageOfList } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
@@ -16,8 +19,29 @@ const MAX_UNAVAILABLE_LISTED = 50;
 // Google writes ids as 123-456-7890.
 const normalize = (text: string): string => deburr(text).toLowerCase().replaceAll('-', '').trim();
 
-export function pageOfAccounts(
+/** Marks the accounts that other domains have, and names only the domains that the actor can open. */
+export async function markLinked(
+  { db }: Dependencies,
+  actor: Actor,
+  { id, platform }: ConnectionRow,
   accounts: AdAccount[],
+): Promise<OfferedAccount[]> {
+  const externalAccountId = accounts.map((account) => account.externalAccountId);
+  const where = { id: { [Op.ne]: id }, platform, externalAccountId, disconnectingSince: null };
+  const [others, visible] = await Promise.all([
+    connections(db).findAll({ where, raw: true }),
+    listDomainsOf(db, actor),
+  ]);
+  const [connectionsOf, domainOf] = [groupBy(others, 'externalAccountId'), keyBy(visible, 'id')];
+  return accounts.map((account) => {
+    const linked = connectionsOf[account.externalAccountId] ?? [];
+    const linkedDomains = linked.flatMap(({ domainId }) => domainOf[domainId]?.hostname ?? []).sort();
+    return { ...account, linked: linked.length > 0, linkedDomains };
+  });
+}
+
+export function pageOfAccounts(
+  accounts: OfferedAccount[],
   { q = '', cursor, limit }: RouteQuery<'listAdAccounts'>,
 ): RouteResponse<'listAdAccounts'> {
   const found = accounts.filter(({ name, externalAccountId, managerName }) =>
@@ -57,6 +81,7 @@ export async function updateAndActivate(
 
 export async function chooseAccount(
   deps: Dependencies,
+  actor: Actor,
   connection: ConnectionRow,
   typedId: string,
 ): Promise<ConnectionRow> {
@@ -72,8 +97,14 @@ export async function chooseAccount(
     const domain = await lockDomain(db, connection.domainId, transaction);
     const current = domain && (await lockConnection(db, connection.id, transaction));
     if (!current || current.disconnectingSince) throw new ApiError('not_found');
+    // The account was checked with a token that the connection may have lost since.
+    if (current.grantId !== connection.grantId) throw new ApiError('connection_expired');
     const isAnother = current.externalAccountId !== account.externalAccountId;
-    if (isAnother) await deleteFigures(deps, current, transaction);
+    if (isAnother) {
+      await deleteFigures(deps, current, transaction);
+      const change = { domainId: domain.id, action: 'connection.accountChosen', target: account.accountName } as const;
+      await recordActivity(deps, actor, change, transaction);
+    }
     const freshStart = isAnother && { allCampaigns: true, lastSyncAt: null, connectedAt: clock.now() };
     return updateAndActivate(deps, current, { ...columnsOfAccount(account), ...freshStart }, transaction);
   });

@@ -1,74 +1,71 @@
-import { Op } from 'sequelize';
-import { lockDomain } from '../../accounts/domains/model';
-import { requireRole } from '../../accounts/domains/roles';
-import { personActor } from '../../accounts/users/actor';
-import type { UserRow } from '../../accounts/users/model';
+import type { Platform } from '@clickweir/contract';
+import { map } from 'lodash-es';
+import { Op, type Transaction } from 'sequelize';
+import { recordActivity } from '../../accounts/activity/record';
+import { withDomainLock } from '../../accounts/domains/model';
+import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { hashToken } from '../../core/secrets';
-import { columnsOfAccount, updateAndActivate } from './account-choice';
-import { adapterFor } from './adapters';
+import { updateAndActivate } from './account-choice';
+import { adaptersOf } from './adapters';
+import { connectDomain } from './connect';
 import { consents } from './consent';
-import { connections, type ConnectionRow } from './model';
-import type { Grant, PlatformAdapter } from './platform';
+import { grants, type GrantRow } from './grants';
+import { connections, findOnSameGrant, lockConnection, WORKING, type ConnectionRow } from './model';
+import type { Grant } from './platform';
 
-type Renewal = Omit<Grant, 'token'> &
-  Pick<ConnectionRow, 'tokenSealed' | 'grantedAt' | 'status' | 'fault' | 'disconnectingSince'>;
-
-function columnsOfGrant({ secrets, clock }: Dependencies, grantSealed: string): Renewal {
-  const { token, tokenExpiresAt, ...grant } = JSON.parse(secrets.decrypt(grantSealed)) as Grant;
-  return {
-    ...grant,
-    tokenSealed: secrets.encrypt(token),
-    tokenExpiresAt: tokenExpiresAt && new Date(tokenExpiresAt),
-    grantedAt: clock.now(),
-    status: 'connected',
-    fault: null,
-    disconnectingSince: null,
-  };
+/** Stores the grant in place of those that the same person gave with the same login, on every domain that used them. */
+async function saveGrant(
+  { db, secrets, clock }: Dependencies,
+  giver: { userId: string; platform: Platform },
+  grantSealed: string,
+  transaction: Transaction,
+): Promise<GrantRow> {
+  const { token, ...given } = JSON.parse(secrets.decrypt(grantSealed)) as Grant;
+  const { providerUserId } = given;
+  const earlier = providerUserId
+    ? await grants(db).findAll({ where: { ...giver, providerUserId }, order: ['id'], lock: true, transaction })
+    : [];
+  const grant = await grants(db).create(
+    { ...given, ...giver, tokenSealed: secrets.encrypt(token), grantedAt: clock.now() },
+    { transaction },
+  );
+  await connections(db).update({ grantId: grant.id }, { where: { grantId: map(earlier, 'id') }, transaction });
+  await grants(db).destroy({ where: { id: map(earlier, 'id') }, transaction });
+  return grant;
 }
 
-/** A reconnection may come from another person, who need not reach the account that was chosen before. */
-async function recheckAccount(
+/** Sets another domain going again, now that its grant has a new token. */
+async function resume(
   deps: Dependencies,
-  adapter: PlatformAdapter,
-  renewed: ConnectionRow,
-): Promise<Partial<ConnectionRow>> {
-  if (!renewed.externalAccountId) return {};
-  try {
-    const account = await adapter.inspectAccount(deps, renewed, renewed.externalAccountId);
-    return typeof account === 'string' ? { status: 'error', fault: account } : columnsOfAccount(account);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    // If the platform is down, the first later call with this token finds any fault.
-    const { fault } = error.problem;
-    return fault ? { status: 'error', fault } : {};
-  }
+  actor: Actor,
+  { id, domainId, grantId, platform }: ConnectionRow,
+): Promise<void> {
+  await withDomainLock(deps.db, domainId, async (transaction) => {
+    const current = await lockConnection(deps.db, id, transaction);
+    if (current?.grantId !== grantId || current.disconnectingSince) return;
+    await recordActivity(deps, actor, { domainId, action: 'connection.renewed', target: platform }, transaction);
+    if (current.status === 'connected')
+      await adaptersOf(deps)[platform].renewDerivedTokens?.(deps, current, transaction);
+    // An account's own fault ends only when the platform shows that it has.
+    else await updateAndActivate(deps, current, current.status === 'error' ? {} : WORKING, transaction);
+  });
 }
 
-/** Makes the connection, or gives the existing one a new token and keeps all else. */
-export async function redeemClaim(deps: Dependencies, user: UserRow, claim: string): Promise<ConnectionRow> {
+/** Makes the connection or renews it, along with the person's other connections of the same login. */
+export async function redeemClaim(deps: Dependencies, actor: Actor, claim: string): Promise<ConnectionRow> {
   const { db, clock } = deps;
   const consent = await consents(db).findOne({
-    where: { claimHash: hashToken(claim), expiresAt: { [Op.gt]: clock.now() } },
+    where: { claimHash: hashToken(claim), userId: actor.id, expiresAt: { [Op.gt]: clock.now() } },
   });
   if (!consent?.grantSealed || !deps.secrets.canDecrypt(consent.grantSealed)) throw new ApiError('not_found');
-  const { domainId, platform } = consent;
-  const adapter = adapterFor(deps, await requireRole(db, personActor(user), domainId, 'manager'), platform);
+  const { id, userId, platform, grantSealed } = consent;
 
-  const where = { domainId, platform };
-  const renewal = columnsOfGrant(deps, consent.grantSealed);
-  const before = await connections(db).findOne({ where, raw: true });
-  const accountChanges = before && (await recheckAccount(deps, adapter, { ...before, ...renewal }));
-
-  return db.transaction(async (transaction) => {
-    const domain = await lockDomain(db, domainId, transaction);
-    const isFirstUse = domain && (await consents(db).destroy({ where: { id: consent.id }, transaction }));
-    if (!isFirstUse) throw new ApiError('not_found');
-    const current =
-      (await connections(db).findOne({ where, raw: true, transaction })) ??
-      (await connections(db).create({ ...where, ...renewal, connectedAt: clock.now() }, { transaction })).get();
-    const isSameAccount = current.externalAccountId === before?.externalAccountId;
-    return updateAndActivate(deps, current, { ...renewal, ...(isSameAccount && accountChanges) }, transaction);
+  const connection = await connectDomain(deps, actor, consent, async (transaction) => {
+    const isFirstUse = await consents(db).destroy({ where: { id }, transaction });
+    return isFirstUse ? saveGrant(deps, { userId, platform }, grantSealed, transaction) : null;
   });
+  for (const other of await findOnSameGrant(db, connection)) await resume(deps, actor, other);
+  return connection;
 }

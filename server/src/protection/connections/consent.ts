@@ -17,6 +17,8 @@ import { isAllowedReturnAddress } from './return-address';
 export const consents = defineModel('consents', {
   id: column.randomId,
   domainId: column.uuid,
+  /** Who started it. Nobody else can redeem its claim. */
+  userId: column.uuid,
   platform: column.text.of<Platform>(),
   returnUrl: column.text,
   stateHash: column.text.nullable(),
@@ -43,7 +45,7 @@ function requestOf({ settings, secrets }: Dependencies, platform: Platform, stat
 export async function startConsent(
   deps: Dependencies,
   platform: Platform,
-  { domain, body }: Pick<Call<'startGoogleConnection'>, 'domain' | 'body'>,
+  { user, domain, body }: Pick<Call<'startGoogleConnection'>, 'user' | 'domain' | 'body'>,
 ): Promise<{ url: string }> {
   const { db, clock, settings } = deps;
   const adapter = adapterFor(deps, domain, platform);
@@ -53,7 +55,14 @@ export async function startConsent(
 
   const state = randomToken();
   const expiresAt = shift(clock.now(), STATE_LASTS);
-  await consents(db).create({ domainId: domain.id, platform, returnUrl, stateHash: hashToken(state), expiresAt });
+  await consents(db).create({
+    domainId: domain.id,
+    userId: user.id,
+    platform,
+    returnUrl,
+    stateHash: hashToken(state),
+    expiresAt,
+  });
   return { url: adapter.consentUrl(deps, requestOf(deps, platform, state)) };
 }
 

@@ -1,6 +1,5 @@
-import type { AdConnection, ConnectionFault, ConnectionStatus, ConnectionWarning, Platform } from '@clickweir/contract';
-import { pick } from 'lodash-es';
-import { Transaction, type Sequelize } from 'sequelize';
+import type { ConnectionFault, ConnectionStatus, ConnectionWarning, Platform } from '@clickweir/contract';
+import { Op, Transaction, type Sequelize } from 'sequelize';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 
@@ -10,13 +9,8 @@ export const connections = defineModel('connections', {
   platform: column.text.of<Platform>(),
   status: column.text.of<ConnectionStatus>(),
   fault: column.text.of<ConnectionFault>().nullable(),
-  /** Who consented, in the platform's terms. Revoking one of their tokens ends them all. */
-  providerUserId: column.text,
-  tokenSealed: column.text,
-  tokenExpiresAt: column.timestamp.nullable(),
-  /** When the token was given, if that is known. */
-  grantedAt: column.timestamp.nullable(),
-  declinedPermissions: column.texts.default([]),
+  /** Null once whoever gave it no longer manages the domain. A new token comes as a new grant. */
+  grantId: column.uuid.nullable(),
   /** This and the account's other facts are null until one is chosen. */
   externalAccountId: column.text.nullable(),
   accountName: column.text.nullable(),
@@ -36,18 +30,18 @@ export const connections = defineModel('connections', {
 });
 export type ConnectionRow = RowOf<typeof connections>;
 
+export const WORKING = { status: 'connected', fault: null } as const;
+
 /** The connection as it now is, held until the commit. Whoever also locks its domain does that first. */
 export function lockConnection(db: Sequelize, id: string, transaction: Transaction): Promise<ConnectionRow | null> {
   return connections(db).findByPk(id, { lock: Transaction.LOCK.NO_KEY_UPDATE, raw: true, transaction });
 }
 
-export function presentConnection(row: ConnectionRow): AdConnection {
-  return {
-    ...pick(row, 'id', 'domainId', 'platform', 'externalAccountId', 'accountName', 'currency', 'timeZone'),
-    ...pick(row, 'status', 'fault', 'warnings', 'declinedPermissions', 'allCampaigns'),
-    disconnecting: row.disconnectingSince !== null,
-    tokenExpiresAt: row.tokenExpiresAt?.toISOString() ?? null,
-    connectedAt: row.connectedAt.toISOString(),
-    lastSyncAt: row.lastSyncAt?.toISOString() ?? null,
-  };
+export async function findOnSameGrant(db: Sequelize, { id, grantId }: ConnectionRow): Promise<ConnectionRow[]> {
+  return grantId ? connections(db).findAll({ where: { grantId, id: { [Op.ne]: id } }, raw: true }) : [];
+}
+
+/** Nothing shows any longer that the domain may use its ad account, so it has no say in that account's list. */
+export function hasLostAccount({ fault }: ConnectionRow): boolean {
+  return fault === 'account_unreachable' || fault === 'consent_ended';
 }

@@ -2,6 +2,7 @@ import type { AccountRefusal, AdAccount, ConnectionFault, ConnectionWarning } fr
 import type { Transaction } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import type { Finding } from './findings';
+import type { GrantRow } from './grants';
 import type { ConnectionRow } from './model';
 
 export interface ConsentRequest {
@@ -12,7 +13,7 @@ export interface ConsentRequest {
 }
 
 /** What a person's consent yields. */
-export type Grant = Pick<ConnectionRow, 'providerUserId' | 'tokenExpiresAt' | 'declinedPermissions'> & {
+export type Grant = Pick<GrantRow, 'providerUserId' | 'tokenExpiresAt' | 'declinedPermissions'> & {
   token: string;
 };
 
@@ -52,8 +53,12 @@ interface Connecting {
   activate(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
   /** Clears what does not cascade from the connection, under the domain's lock, as the connection is deleted. */
   forget?(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
-  /** Ends the person's grant. Runs only after their last connection is deleted, and may throw. */
-  revoke(deps: Dependencies, connection: ConnectionRow): Promise<void>;
+  /** Queues fetching anew the tokens that the platform issued under the grant, which has been renewed. */
+  renewDerivedTokens?(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** Deletes those tokens, as the connection stops using the grant of the person whom they stand for. */
+  dropDerivedTokens?(deps: Dependencies, connection: ConnectionRow, transaction: Transaction): Promise<void>;
+  /** Ends every token of this one's login. Runs only after that login's last grant is deleted, and may throw. */
+  revoke(deps: Dependencies, token: string): Promise<void>;
 }
 
 /** Keeping offenders from seeing the ads, and undoing that. */

@@ -1,11 +1,12 @@
 import type { LeftBehind, Platform } from '@clickweir/contract';
-import { Op } from 'sequelize';
+import { recordActivity } from '../../accounts/activity/record';
 import { lockDomain } from '../../accounts/domains/model';
+import type { Actor } from '../../accounts/users/actor';
 import { DAY, SECOND, shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import { adaptersOf } from './adapters';
-import { consents } from './consent';
+import { deleteUnusedGrant } from './end-grants';
 import { accountChanged } from './events';
 import { deleteFigures } from './figures';
 import { connections, lockConnection, type ConnectionRow } from './model';
@@ -26,34 +27,22 @@ export async function findLeftBehind(deps: Dependencies, domainId: string, only?
   return found.filter(({ entries }) => entries.length > 0);
 }
 
-/** False when the user has reconnected meanwhile. */
-function deleteConnection(deps: Dependencies, { id, domainId }: ConnectionRow): Promise<boolean> {
+/** Does nothing when the user has reconnected meanwhile. */
+function deleteConnection(deps: Dependencies, { id, domainId }: ConnectionRow): Promise<void> {
   const { db } = deps;
   return db.transaction(async (transaction) => {
     const domain = await lockDomain(db, domainId, transaction);
     const connection = await lockConnection(db, id, transaction);
-    if (!connection?.disconnectingSince) return false;
+    if (!connection?.disconnectingSince) return;
     await adaptersOf(deps)[connection.platform].forget?.(deps, connection, transaction);
     await connections(db).destroy({ where: { id }, transaction });
     if (domain) {
       await deleteFigures(deps, connection, transaction);
       await accountChanged.publish(deps, connection, transaction);
     }
-    return true;
+    const { grantId } = connection;
+    if (grantId) await enqueue(deps, deleteUnusedGrant, { grantId, revoke: true }, { transaction });
   });
-}
-
-/** Revoking ends every token that the person gave this installation, so it waits for the last of them. */
-async function revokeIfLast(deps: Dependencies, connection: ConnectionRow): Promise<void> {
-  const { db, clock, log } = deps;
-  const { platform, providerUserId } = connection;
-  const where = { platform, providerUserId };
-  const unclaimed = await consents(db).count({ where: { ...where, expiresAt: { [Op.gt]: clock.now() } } });
-  const adapter = adaptersOf(deps)[platform];
-  if (!adapter.isSetUp(deps) || unclaimed > 0 || (await connections(db).count({ where })) > 0) return;
-  await adapter
-    .revoke(deps, connection)
-    .catch((error: unknown) => log.info({ err: error, platform }, 'a deleted token could not be revoked'));
 }
 
 async function releaseConnection(deps: Dependencies, connection: ConnectionRow): Promise<boolean> {
@@ -62,7 +51,7 @@ async function releaseConnection(deps: Dependencies, connection: ConnectionRow):
   const isOverdue = shift(disconnectingSince, GIVE_UP_AFTER) <= deps.clock.now();
   const adapter = adaptersOf(deps)[platform];
   if (adapter.isSetUp(deps) && !isOverdue && !(await adapter.release(deps, connection))) return false;
-  if (await deleteConnection(deps, connection)) await revokeIfLast(deps, connection);
+  await deleteConnection(deps, connection);
   return true;
 }
 
@@ -88,11 +77,13 @@ export const finishDisconnect: Job<{ connectionId: string }> = {
   },
 };
 
-export function beginDisconnect(deps: Dependencies, connectionId: string): Promise<void> {
+export function beginDisconnect(deps: Dependencies, actor: Actor, connection: ConnectionRow): Promise<void> {
+  const { id: connectionId, domainId, platform: target } = connection;
   const { db, clock } = deps;
   return db.transaction(async (transaction) => {
     const where = { id: connectionId, disconnectingSince: null };
-    await connections(db).update({ disconnectingSince: clock.now() }, { where, transaction });
+    const [begun] = await connections(db).update({ disconnectingSince: clock.now() }, { where, transaction });
+    if (begun) await recordActivity(deps, actor, { domainId, action: 'connection.ended', target }, transaction);
     await enqueue(deps, finishDisconnect, { connectionId }, { key: connectionId, transaction });
   });
 }

@@ -3,12 +3,15 @@ import { handle } from '../../accounts/handler';
 import type { DomainWithRole } from '../../accounts/domains/roles';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
-import { chooseAccount, pageOfAccounts } from './account-choice';
+import { chooseAccount, markLinked, pageOfAccounts } from './account-choice';
 import { adapterFor, adaptersOf } from './adapters';
 import { chooseCampaigns, findCampaignChoice } from './campaign-choice';
 import { redeemClaim } from './claim';
+import { connectWithGrant } from './connect';
 import { finishConsent, startConsent } from './consent';
-import { connections, presentConnection, type ConnectionRow } from './model';
+import { listUsableGrants, requireOwnGrant } from './grants';
+import { connections, type ConnectionRow } from './model';
+import { presentConnection } from './present';
 import { beginDisconnect, findLeftBehind } from './release';
 
 async function findConnection({ db }: Dependencies, id: string): Promise<ConnectionRow> {
@@ -30,38 +33,46 @@ export const connectionHandlers = [
   handle('googleCallback', (deps, call) => finishConsent(deps, 'google', call)),
   handle('metaCallback', (deps, call) => finishConsent(deps, 'meta', call)),
 
-  handle('claimConnection', async (deps, { user, body }) =>
-    presentConnection(await redeemClaim(deps, user, body.claim)),
+  handle('claimConnection', async (deps, { actor, body }) =>
+    presentConnection(deps, actor, await redeemClaim(deps, actor, body.claim)),
   ),
 
-  handle('listConnections', async (deps, { domain }) => {
+  handle('connectWithGrant', async (deps, { actor, domain, body }) =>
+    presentConnection(deps, actor, await connectWithGrant(deps, actor, domain, body.grantId)),
+  ),
+
+  handle('listConnections', async (deps, { actor, domain }) => {
     const rows = await connections(deps.db).findAll({
       where: { domainId: domain.id },
       order: ['platform'],
       raw: true,
     });
     const platformsSetUp = PLATFORMS.filter((platform) => adaptersOf(deps)[platform].isSetUp(deps));
-    return { items: rows.map(presentConnection), nextCursor: null, platformsSetUp };
+    const items = await Promise.all(rows.map((row) => presentConnection(deps, actor, row)));
+    return { items, nextCursor: null, platformsSetUp, grants: await listUsableGrants(deps, actor) };
   }),
 
-  handle('listAdAccounts', async (deps, { domain, params, query }) => {
+  handle('listAdAccounts', async (deps, { actor, domain, params, query }) => {
     const connection = await findUsableConnection(deps, domain, params.id);
-    return pageOfAccounts(await adaptersOf(deps)[connection.platform].listAccounts(deps, connection), query);
+    await requireOwnGrant(deps, actor, connection);
+    const accounts = await adaptersOf(deps)[connection.platform].listAccounts(deps, connection);
+    return pageOfAccounts(await markLinked(deps, actor, connection, accounts), query);
   }),
 
-  handle('chooseAdAccount', async (deps, { domain, params, body }) => {
+  handle('chooseAdAccount', async (deps, { actor, domain, params, body }) => {
     const connection = await findUsableConnection(deps, domain, params.id);
-    return presentConnection(await chooseAccount(deps, connection, body.externalAccountId));
+    await requireOwnGrant(deps, actor, connection);
+    return presentConnection(deps, actor, await chooseAccount(deps, actor, connection, body.externalAccountId));
   }),
 
   // Needs no plan: someone who has left Enterprise can still take us out of their Meta account.
-  handle('disconnect', async (deps, { params, query }) => {
+  handle('disconnect', async (deps, { actor, params, query }) => {
     const connection = await findConnection(deps, params.id);
-    const { id, domainId, platform } = connection;
+    const { domainId, platform } = connection;
     const leftBehind = query.force ? [] : await findLeftBehind(deps, domainId, platform);
     if (leftBehind.length > 0) throw new ApiError('cleanup_needs_reconnect', { leftBehind });
     if (query.force) await adaptersOf(deps)[platform].acceptLeftBehind?.(deps, connection);
-    await beginDisconnect(deps, id);
+    await beginDisconnect(deps, actor, connection);
   }),
 
   handle('getCampaignChoice', async (deps, { domain, params }) =>

@@ -1,9 +1,11 @@
+import { groupBy, partition } from 'lodash-es';
 import { lockDomain } from '../../accounts/domains/model';
 import type { Dependencies } from '../../core/dependencies';
 import { scheduledJob } from '../../core/jobs/job';
 import type { Service } from '../../core/module';
 import { updateAndActivate } from './account-choice';
-import { connections, lockConnection, type ConnectionRow } from './model';
+import { grants } from './grants';
+import { connections, lockConnection, WORKING, type ConnectionRow } from './model';
 import { markBroken } from './status';
 
 function restore(deps: Dependencies, { id, domainId }: ConnectionRow): Promise<void> {
@@ -11,17 +13,17 @@ function restore(deps: Dependencies, { id, domainId }: ConnectionRow): Promise<v
   return db.transaction(async (transaction) => {
     const current = (await lockDomain(db, domainId, transaction)) && (await lockConnection(db, id, transaction));
     if (current?.fault !== 'key_changed') return;
-    await updateAndActivate(deps, current, { status: 'connected', fault: null }, transaction);
+    await updateAndActivate(deps, current, WORKING, transaction);
   });
 }
 
 /** Expires the connections whose token no configured key opens, and restores them if that key comes back. */
 export const checkTokenKeys = scheduledJob('checkTokenKeys', '*/10 * * * *', async (deps) => {
-  for (const connection of await connections(deps.db).findAll({ raw: true })) {
-    const isReadable = deps.secrets.canDecrypt(connection.tokenSealed);
-    const isMarked = connection.fault === 'key_changed';
-    if (isReadable && isMarked) await restore(deps, connection);
-    if (!isReadable && !isMarked) await markBroken(deps, connection, 'expired', 'key_changed');
+  const connectionsOf = groupBy(await connections(deps.db).findAll({ raw: true }), 'grantId');
+  for (const { id, tokenSealed } of await grants(deps.db).findAll({ raw: true })) {
+    const [marked, [unmarked]] = partition(connectionsOf[id], { fault: 'key_changed' });
+    if (deps.secrets.canDecrypt(tokenSealed)) for (const connection of marked) await restore(deps, connection);
+    else if (unmarked) await markBroken(deps, unmarked, 'expired', 'key_changed');
   }
 });
 

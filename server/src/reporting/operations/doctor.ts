@@ -94,7 +94,7 @@ const CHECKS: Record<string, (deps: Dependencies) => Finding | Promise<Finding>>
   },
 
   async 'stored tokens'({ db, secrets }) {
-    const tokens = await select<{ sealed: string }>(db, 'select token_sealed as sealed from connections');
+    const tokens = await select<{ sealed: string }>(db, 'select token_sealed as sealed from grants');
     for (const { sealed } of tokens) secrets.decrypt(sealed);
     return ok(`all ${tokens.length} can be read`);
   },

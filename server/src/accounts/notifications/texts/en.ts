@@ -141,6 +141,7 @@ const causes: NotificationTexts['causes'] = {
   login_deleted: 'The login was deleted. Connect with another.',
   signup_incomplete: "The ad account's sign-up is unfinished. Finish it in Google Ads.",
   access_refused: "Access was refused. Check the login's access to the ad account.",
+  consent_ended: 'The person who connected it no longer manages the domain, so their login is no longer used.',
   key_changed: "This server's secret key was changed, so the saved access cannot be read.",
   consent_in_testing:
     'Google ends access after seven days while the consent screen is in “Testing”. Ask whoever runs this server to publish it.',

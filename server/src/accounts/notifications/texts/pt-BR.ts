@@ -148,6 +148,7 @@ const causes: NotificationTexts['causes'] = {
   login_deleted: 'O login foi excluído. Conecte com outro.',
   signup_incomplete: 'O cadastro da conta de anúncios está incompleto. Conclua-o no Google Ads.',
   access_refused: 'O acesso foi recusado. Confira o acesso do login à conta de anúncios.',
+  consent_ended: 'Quem fez a conexão não gerencia mais o domínio, então o login dessa pessoa não é mais usado.',
   key_changed: 'A chave secreta deste servidor mudou, e o acesso salvo não pode mais ser lido.',
   consent_in_testing:
     'O Google encerra o acesso após sete dias enquanto a tela de consentimento está em “Teste”. Peça a quem administra este servidor para publicá-la.',

@@ -4,7 +4,7 @@ import { Op, type Sequelize, type Transaction } from 'sequelize';
 import { allowlistEntries } from '../../../protection/blocks/model';
 import { ValueIndex } from '../../../protection/blocks/value-index';
 import { rangeWithout } from '../../../protection/blocks/values';
-import { connections } from '../../../protection/connections/model';
+import { connections, hasLostAccount } from '../../../protection/connections/model';
 
 // One address out of a /24 leaves 8 entries. Out of a /64 it would leave 64, to keep out one household.
 const MAX_ENTRIES_OF_A_BLOCK = 32;
@@ -21,7 +21,7 @@ export class AccountAllowlist {
   static async load(db: Sequelize, customerId: string, transaction?: Transaction): Promise<AccountAllowlist> {
     const onAccount = { platform: 'google', externalAccountId: customerId, disconnectingSince: null };
     const domainId = (await connections(db).findAll({ where: onAccount, raw: true, transaction }))
-      .filter(({ fault }) => fault !== 'account_unreachable')
+      .filter((connection) => !hasLostAccount(connection))
       .map((connection) => connection.domainId);
     return AccountAllowlist.ofDomains(db, domainId, transaction);
   }

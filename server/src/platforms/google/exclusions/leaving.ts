@@ -59,7 +59,7 @@ async function mayEdit(deps: Dependencies, link: Link): Promise<boolean> {
   if (connection.status !== 'connected') return false;
   try {
     // This costs no quota, so it answers even when the second check cannot.
-    await clientOf(deps).accessToken(refreshTokenOf(deps, connection), { renew: true });
+    await clientOf(deps).accessToken(await refreshTokenOf(deps, connection), { renew: true });
     await checkWriteAccess(accessAccount(deps, connection, link, 'requested'));
     return true;
   } catch (error) {

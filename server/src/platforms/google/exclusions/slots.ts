@@ -2,7 +2,7 @@ import { EXCLUSION_SLOTS } from '@clickweir/contract';
 import { difference, intersection, map } from 'lodash-es';
 import { handle } from '../../../accounts/handler';
 import { blocks } from '../../../protection/blocks/model';
-import { connections } from '../../../protection/connections/model';
+import { connections, hasLostAccount } from '../../../protection/connections/model';
 import type { PlatformAdapter } from '../../../protection/connections/platform';
 import { findLinkOfDomain } from '../links';
 import { allotSlots, type Want } from './allot';
@@ -43,7 +43,7 @@ export const slotsHandler = handle('getSlots', async (deps, { domain }) => {
   const { db } = deps;
   const connection = await connections(db).findOne({ where: { domainId: domain.id, platform: 'google' }, raw: true });
   const list = connection?.externalAccountId && (await lists(db).findByPk(connection.externalAccountId, { raw: true }));
-  if (!list || connection.fault === 'account_unreachable') return NO_SLOTS;
+  if (!list || hasLostAccount(connection)) return NO_SLOTS;
 
   const { customerId, foreignEntries, readAt } = list;
   const ours = (await findEntries(db, customerId)).filter(({ listed }) => listed);

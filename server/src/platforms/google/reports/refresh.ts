@@ -27,8 +27,8 @@ const REFRESHED_LINKS = `${STAYING_LINKS} and connection.status in ('connected',
 
 /** Takes up a new name and mended warnings, finds a login that may no longer edit, and ends a mended `error`. */
 async function recheckAccount(deps: Dependencies, link: Link, access: AccountAccess): Promise<void> {
-  const { id, tokenSealed, status } = link.connection;
-  const where = { id, tokenSealed, externalAccountId: link.customerId };
+  const { id, grantId, status } = link.connection;
+  const where = { id, grantId, externalAccountId: link.customerId };
   const { accountName, warnings } = await describeAccount(access);
   await connections(deps.db).update({ accountName, warnings }, { where });
 
@@ -91,7 +91,7 @@ export const refreshGoogleReports: Job<LinkKey> = {
   async run(deps, key) {
     const { db, clock, log } = deps;
     const link = await findLink(db, key);
-    if (!link || link.isLeaving || link.connection.status === 'expired') return;
+    if (!link || link.isLeaving || ['expired', 'revoked'].includes(link.connection.status)) return;
 
     const failure = await refresh(deps, link).catch(asGoogleFailure);
     let pause = await usualInterval(deps);

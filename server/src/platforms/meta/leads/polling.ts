@@ -129,7 +129,8 @@ export const pollLeads: Job<PageKey> = {
     if (!link) return;
     try {
       if (link.page.state === 'off') return await leave(deps, link);
-      if (!link.inService || Number(link.page.pausedUntil) > deps.clock.now().getTime()) return;
+      if (!link.inService || !link.page.tokenSealed) return;
+      if (Number(link.page.pausedUntil) > deps.clock.now().getTime()) return;
       const outcome = await follow(deps, link);
       await saveOutcome(deps, link, outcome, pauseAfter(link.usage));
     } catch (error) {

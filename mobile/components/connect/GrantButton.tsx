@@ -1,0 +1,32 @@
+import type { UsableGrant } from '@clickweir/contract';
+import { router, usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/Button';
+import { useToast } from '@/components/ui/OverlayProvider';
+import { Text } from '@/components/ui/Text';
+import { useMutation } from '@/hooks/useMutation';
+import { useTranslation } from '@/hooks/useTranslation';
+import { someHostnames } from './connection-look';
+import { useAfterConnecting } from './useAfterConnecting';
+
+/** Connects a domain with a consent that the user gave for another, without a trip to the platform. */
+export function GrantButton({ grant, domainId }: { grant: UsableGrant; domainId: string }): ReactNode {
+  const { t, errorText } = useTranslation();
+  const toast = useToast();
+  const takeUp = useAfterConnecting(usePathname() === '/setup' ? 'setup' : undefined);
+  const { run, isPending } = useMutation('connectWithGrant');
+
+  async function connect(): Promise<void> {
+    const outcome = await run({ body: { domainId, grantId: grant.id } });
+    if (!outcome.ok) return toast(errorText(outcome.error), 'bad');
+    const picker = takeUp(outcome.data);
+    if (picker) router.push(picker);
+  }
+
+  return (
+    <>
+      <Button icon="link" label={t('connect.grant.use')} loading={isPending} onPress={connect} />
+      <Text variant="small">{t('connect.grant.hint', { domains: someHostnames(grant.hostnames, t) })}</Text>
+    </>
+  );
+}
