@@ -1,5 +1,4 @@
 import type { BlockValue } from '@clickweir/contract';
-import { isMatch } from 'lodash-es';
 import { Op, type Transaction } from 'sequelize';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
@@ -102,7 +101,8 @@ export const blockHandlers = [
     const { transaction } = locked;
     const again = { ...FRESH_TRIES, syncState: block.syncState === 'failed' ? 'pending' : block.syncState } as const;
     await blocks(deps.db).update(again, { where: { domainId: block.domainId, id: block.id }, transaction });
-    if (!isMatch(block, again)) await recordDone(deps, locked, 'block.retried', [block]);
+    const hasFailed = block.syncState === 'failed' || block.syncAttempts > 0;
+    if (hasFailed) await recordDone(deps, locked, 'block.retried', [block]);
     return { ...block, ...again };
   }),
 

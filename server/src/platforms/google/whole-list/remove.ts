@@ -1,5 +1,4 @@
 import type { RouteResponse } from '@clickweir/contract';
-import ipaddr from 'ipaddr.js';
 import { differenceBy, partition, uniqBy } from 'lodash-es';
 import { changesOfEach, type Change } from '../../../accounts/activity/changes';
 import { recordActivity } from '../../../accounts/activity/record';
@@ -11,6 +10,7 @@ import { unblock } from '../../../protection/blocks/unblock';
 import { accessAccount } from '../access';
 import { checkWriteAccess } from '../accounts';
 import { findList, saveEntries, saveForeignList } from '../exclusions/entries';
+import { rangesOf } from '../exclusions/notation';
 import { requestAudit } from '../exclusions/sync';
 import { asGoogleFailure } from '../failure';
 import type { Link } from '../links';
@@ -34,10 +34,7 @@ async function forgetForeign(deps: Dependencies, link: Link, entries: Entry[]): 
 }
 
 function removalOf({ connection }: Link, entries: Entry[]): Change[] {
-  const subjects = entries.map(({ value }) => ({
-    value,
-    network: ipaddr.isValid(value) || ipaddr.isValidCIDR(value) ? value : null,
-  }));
+  const subjects = entries.map(({ value }) => ({ value, network: rangesOf(value)[0]?.value }));
   return changesOfEach(connection.domainId, 'exclusion.removed', subjects);
 }
 
