@@ -49,8 +49,16 @@ export function hasLiveToken({ status }: ConnectionRow): boolean {
 }
 
 /** Changes nothing when another ad account has been chosen since the link was read. */
-export async function updateSetup({ db }: Dependencies, { setup }: Link, values: Partial<SetupRow>): Promise<void> {
-  await setups(db).update(values, { where: { connectionId: setup.connectionId, accountId: setup.accountId } });
+export async function updateSetup(
+  { db }: Dependencies,
+  { setup }: Link,
+  values: Partial<SetupRow>,
+  transaction?: Transaction,
+): Promise<void> {
+  await setups(db).update(values, {
+    where: { connectionId: setup.connectionId, accountId: setup.accountId },
+    transaction,
+  });
 }
 
 /** Calls under a stored token. One that is gone, or that no configured key opens, fails as an expired one does. */

@@ -1,4 +1,8 @@
+import { map } from 'lodash-es';
 import { Op, Transaction } from 'sequelize';
+import { changedSettings } from '../../accounts/activity/changes';
+import { recordActivity } from '../../accounts/activity/record';
+import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
 import type { ConnectionRow } from '../../protection/connections/model';
@@ -21,12 +25,14 @@ export function choosePages(
   connectionId: string,
   choose: PageChoice,
   offered: Page[],
+  actor?: Actor,
 ): Promise<void> {
   const { db, secrets } = deps;
   const where = { connectionId };
   return db.transaction(async (transaction) => {
     const setup = await setups(db).findByPk(connectionId, { lock: Transaction.LOCK.NO_KEY_UPDATE, transaction });
-    const taken = await pages(db).findAll({ where: { ...where, state: { [Op.ne]: 'off' } }, transaction });
+    const inUse = { where: { ...where, state: { [Op.ne]: 'off' } }, transaction };
+    const taken = await pages(db).findAll(inUse);
     const pageIds = setup && choose(setup.pagesChosen ? taken.map(({ id }) => id) : null);
     if (!setup || !pageIds) return;
 
@@ -46,6 +52,14 @@ export function choosePages(
     }
     for (const { id } of await pages(db).findAll({ where, transaction }))
       await enqueueForPage(deps, pollLeads, { connectionId, pageId: id }, { transaction });
+
+    const [before, after] = [taken, await pages(db).findAll(inUse)];
+    const changes = changedSettings(
+      setup.domainId,
+      { metaPages: map(before, 'name') },
+      { metaPages: map(after, 'name') },
+    );
+    if (actor) await recordActivity(deps, actor, changes, transaction);
   });
 }
 

@@ -1,7 +1,10 @@
 import type { AdSetState, AdSetsToRestore, ProtectionState } from '@clickweir/contract';
 import { compact, difference, intersection, union, without } from 'lodash-es';
 import { Transaction, type UpdateOptions } from 'sequelize';
+import type { Change } from '../../accounts/activity/changes';
+import { recordActivity } from '../../accounts/activity/record';
 import { notify } from '../../accounts/notifications/notify';
+import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import type { ConnectionRow } from '../../protection/connections/model';
 import { accountJob, enqueueForAccount, MAX_ATTEMPTS, type AccountLink } from './account-job';
@@ -10,9 +13,14 @@ import { createAudience, listAudiences, listPixels } from './graph/audiences';
 import { change } from './graph/calls';
 import { isFailure, REFUSALS } from './graph/errors';
 import { updateSetup } from './link';
-import { adSets, exclusions, setups, type AdSetRow } from './model';
+import { adSets, exclusions, setups, type AdSetRow, type SetupRow } from './model';
 
 const NAMED_IN_A_NOTIFICATION = 3;
+
+function changeOfSwitch({ domainId, protecting: before }: SetupRow, after: boolean): Change {
+  if (before === after) return { domainId, action: 'connection.retried', target: 'meta' };
+  return { domainId, action: 'setting.changed', target: 'metaProtection', before, after };
+}
 
 /** The chosen pixel. An account's only one needs no choosing. */
 async function pixelOf(deps: Dependencies, link: AccountLink): Promise<string | null> {
@@ -125,7 +133,7 @@ export function switchProtection(
   deps: Dependencies,
   connection: ConnectionRow,
   protecting: boolean,
-  restore: AdSetsToRestore = [],
+  { actor, restore = [] }: { actor?: Actor; restore?: AdSetsToRestore } = {},
 ): Promise<void> {
   const { db } = deps;
   const where = { connectionId: connection.id };
@@ -133,6 +141,7 @@ export function switchProtection(
     const lock = Transaction.LOCK.NO_KEY_UPDATE;
     const setup = await setups(db).findOne({ where, lock, transaction });
     if (!setup) return;
+    if (actor) await recordActivity(deps, actor, changeOfSwitch(setup, protecting), transaction);
     const among = (...state: AdSetState[]): UpdateOptions<AdSetRow> => ({ where: { ...where, state }, transaction });
     if (setup.protecting !== protecting) await adSets(db).destroy(among('refused', 'removed', 'pending'));
     const cleared = { protectionMessage: null, eventsMessage: null, failedSyncs: 0 };

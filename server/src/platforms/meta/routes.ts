@@ -9,6 +9,8 @@ import {
 } from '@clickweir/contract';
 import { compact, union, unionBy, without } from 'lodash-es';
 import { Type } from 'typebox';
+import { changedSettings } from '../../accounts/activity/changes';
+import { recordActivity } from '../../accounts/activity/record';
 import { handle } from '../../accounts/handler';
 import type { Actor } from '../../accounts/users/actor';
 import { plainText } from '../../core/db/plain-text';
@@ -56,16 +58,21 @@ async function findPagesToAdd(deps: Dependencies, actor: Actor, link: Link, want
 const offeredPixels = ({ graph, accountId }: AccountLink): Promise<MetaPixel[]> =>
   whileUserWaits(listPixels(graph, accountId));
 
-async function choosePixel(deps: Dependencies, link: AccountLink, pixelId: string): Promise<void> {
-  const { audienceId, formerAudienceIds, protectionState } = link.setup;
+async function choosePixel(deps: Dependencies, actor: Actor, link: AccountLink, pixelId: string): Promise<void> {
+  const { domainId, pixelName, audienceId, formerAudienceIds, protectionState } = link.setup;
   if (audienceId && protectionState !== 'off') throw new ApiError('meta_protection_on');
   const pixel = (await offeredPixels(link)).find(({ id }) => id === pixelId);
   if (!pixel) throw invalidField('pixelId');
-  await updateSetup(deps, link, {
+  const chosen = {
     pixelId,
     pixelName: pixel.name,
     audienceId: null,
     formerAudienceIds: union(formerAudienceIds, compact([audienceId])),
+  };
+  const changes = changedSettings(domainId, { metaPixel: pixelName }, { metaPixel: pixel.name });
+  await deps.db.transaction(async (transaction) => {
+    await updateSetup(deps, link, chosen, transaction);
+    await recordActivity(deps, actor, changes, transaction);
   });
 }
 
@@ -86,7 +93,7 @@ export const metaHandlers = [
     const link = await requireLink(deps, domain.id);
     const added = await findPagesToAdd(deps, actor, link, pageIds);
     if (!added) throw invalidField('pageIds');
-    await choosePages(deps, link.connection.id, () => pageIds, added);
+    await choosePages(deps, link.connection.id, () => pageIds, added, actor);
     return statusOf(deps, domain.id);
   }),
 
@@ -99,7 +106,7 @@ export const metaHandlers = [
       if (pageIds.length > MAX_META_PAGES) throw new ApiError('too_many_pages');
       return pageIds;
     };
-    await choosePages(deps, link.connection.id, choose, added);
+    await choosePages(deps, link.connection.id, choose, added, actor);
     return statusOf(deps, domain.id);
   }),
 
@@ -108,20 +115,21 @@ export const metaHandlers = [
     nextCursor: null,
   })),
 
-  handle('updateMetaProtection', async (deps, { domain, body }) => {
+  handle('updateMetaProtection', async (deps, { actor, domain, body }) => {
     const link = await requireAccount(deps, domain.id);
     const { protecting } = link.setup;
     const { enabled = protecting, pixelId } = body;
     const isNewPixel = pixelId !== undefined && pixelId !== link.setup.pixelId;
-    if (isNewPixel) await choosePixel(deps, link, pixelId);
-    if (enabled !== protecting || (enabled && isNewPixel)) await switchProtection(deps, link.connection, enabled);
+    if (isNewPixel) await choosePixel(deps, actor, link, pixelId);
+    if (enabled !== protecting || (enabled && isNewPixel))
+      await switchProtection(deps, link.connection, enabled, { actor });
     return statusOf(deps, domain.id);
   }),
 
-  handle('retryMetaProtection', async (deps, { domain, body }) => {
+  handle('retryMetaProtection', async (deps, { actor, domain, body }) => {
     const { connection, setup } = await requireLink(deps, domain.id, 'entitled');
     if (!connection.externalAccountId) throw new ApiError('meta_not_connected');
-    await switchProtection(deps, connection, setup.protecting, body.restore);
+    await switchProtection(deps, connection, setup.protecting, { actor, restore: body.restore });
     // In the account's queue it runs right after the retry.
     if (connection.disconnectingSince) await enqueueForAccount(deps, finishDisconnect, connection);
     return statusOf(deps, domain.id);

@@ -1,5 +1,15 @@
-import { chosenCampaignIds, mergeChoice, sortByName, type CampaignChoice, type RouteBody } from '@clickweir/contract';
+import {
+  chosenCampaignIds,
+  mergeChoice,
+  sortByName,
+  type CampaignChoice,
+  type Platform,
+  type RouteBody,
+} from '@clickweir/contract';
 import type { Sequelize, Transaction } from 'sequelize';
+import { changedSettings } from '../../accounts/activity/changes';
+import { recordActivity } from '../../accounts/activity/record';
+import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { figuresChanged } from './events';
@@ -22,9 +32,18 @@ export async function findCampaignChoice(
   return { allCampaigns, campaigns: sortByName(rows) };
 }
 
+function asSetting(platform: Platform, choice: CampaignChoice): object {
+  return {
+    [`${platform}Campaigns`]: choice.allCampaigns
+      ? null
+      : choice.campaigns.filter(({ chosen }) => chosen).map(({ name }) => name),
+  };
+}
+
 /** Figures are kept for every campaign, so a new choice shows at once and asks nothing of the platform. */
 export async function chooseCampaigns(
   deps: Dependencies,
+  actor: Actor,
   connection: ConnectionRow,
   { campaignIds: wanted, previousCampaignIds: previous }: RouteBody<'chooseCampaigns'>,
 ): Promise<CampaignChoice> {
@@ -44,6 +63,13 @@ export async function chooseCampaigns(
     if (ids)
       await campaigns(db).update({ chosen: true }, { where: { domainId, platform, externalId: ids }, transaction });
     await figuresChanged.publish(deps, connection, transaction);
-    return findCampaignChoice(db, { ...current, allCampaigns }, transaction);
+    const choice = await findCampaignChoice(db, { ...current, allCampaigns }, transaction);
+    await recordActivity(
+      deps,
+      actor,
+      changedSettings(domainId, asSetting(platform, saved), asSetting(platform, choice)),
+      transaction,
+    );
+    return choice;
   });
 }

@@ -79,7 +79,7 @@ export const connectionHandlers = [
     findCampaignChoice(deps.db, await findUsableConnection(deps, domain, params.id)),
   ),
 
-  handle('chooseCampaigns', async (deps, { domain, params, body }) =>
-    chooseCampaigns(deps, await findUsableConnection(deps, domain, params.id), body),
+  handle('chooseCampaigns', async (deps, { actor, domain, params, body }) =>
+    chooseCampaigns(deps, actor, await findUsableConnection(deps, domain, params.id), body),
   ),
 ];
