@@ -1,5 +1,6 @@
 import { coversHost } from '../../accounts/domains/hostname';
 import type { ClickRow, SessionWithClick } from '../traffic/clicks';
+import { packFlags } from '../traffic/flags';
 import { timeOrderedId } from '../traffic/ids';
 import type { VisitorRow } from '../traffic/model';
 import type { AdmittedHit } from './steps/admit';
@@ -17,7 +18,7 @@ export function newVisitor({ domain, ip, deviceFingerprint, network, device, vie
     deviceType: device.type,
     browser: device.browser,
     os: device.os,
-    flags: network.flags,
+    flags: packFlags(network.flags),
     riskScore: 0,
     firstSeen: viewBegan,
     lastSeen: viewBegan,

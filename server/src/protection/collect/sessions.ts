@@ -3,6 +3,7 @@ import { CLOCK_SLACK, shift } from '../../core/clock';
 import { isDataCentre } from '../scoring/address';
 import { observe, type Observations } from '../scoring/observations';
 import type { SessionWithClick } from '../traffic/clicks';
+import { packFlags } from '../traffic/flags';
 import type { ViewRow, VisitorRow } from '../traffic/model';
 import { isCarriedOn, mayBeMailScanner } from './copied-links';
 import { newSession, newVisitor } from './new-rows';
@@ -29,7 +30,7 @@ export const isOpen = ({ startedAt, lastHitAt }: SessionWithClick, at: Date): bo
 function visitorOf(traffic: Traffic, hit: AdmittedHit): VisitorRow {
   const key = visitorKey(hit);
   const known = traffic.visitorsByDevice.get(hit.domain.id, key);
-  if (known) return Object.assign(known, { flags: hit.network.flags });
+  if (known) return Object.assign(known, { flags: packFlags(hit.network.flags) });
   return traffic.visitorsByDevice.set(hit.domain.id, key, traffic.visitors.add(newVisitor(hit)));
 }
 

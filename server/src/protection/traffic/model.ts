@@ -1,8 +1,9 @@
-import type { DeviceType, Flags } from '@clickweir/contract';
+import type { DeviceType } from '@clickweir/contract';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 import type { Observations } from '../scoring/observations';
 import type { Verdict } from '../scoring/visit';
+import type { PackedFlags } from './flags';
 
 /** One address with one device. Its counts run from `firstSeen`. */
 export const visitors = defineModel('visitors', {
@@ -17,7 +18,7 @@ export const visitors = defineModel('visitors', {
   deviceType: column.text.of<DeviceType>(),
   browser: column.text.nullable(),
   os: column.text.nullable(),
-  flags: column.jsonb.of<Flags>(),
+  flags: column.text.of<PackedFlags>(),
   riskScore: column.smallint,
   firstSeen: column.timestamp,
   lastSeen: column.timestamp,

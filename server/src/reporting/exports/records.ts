@@ -1,4 +1,4 @@
-import { boundsOfSpan, FLAGS, reasonTitle, type AnswerKind, type LeadAnswer, type Period } from '@clickweir/contract';
+import { boundsOfSpan, reasonTitle, type AnswerKind, type LeadAnswer, type Period } from '@clickweir/contract';
 import { Op } from 'sequelize';
 import { readInChunks } from '../../core/db/chunks';
 import { select } from '../../core/db/sql';
@@ -6,6 +6,7 @@ import type { Dependencies } from '../../core/dependencies';
 import { blocks, type BlockRow } from '../../protection/blocks/model';
 import { leads, type LeadRow } from '../../protection/leads/model';
 import { IS_AD_CLICK, SESSIONS_WITH_CLICKS } from '../../protection/traffic/clicks';
+import { raisedFlags } from '../../protection/traffic/flags';
 import type { VisitorRow } from '../../protection/traffic/model';
 import type { Columns } from './csv';
 import { say } from './words';
@@ -21,7 +22,10 @@ export const VISITOR_COLUMNS: Columns<ExportedVisitor> = {
   isp: ({ isp }) => isp,
   device: ({ deviceType }, locale) => say(deviceType, locale),
   fingerprint: ({ deviceFingerprint }) => deviceFingerprint,
-  flags: ({ flags }, locale) => FLAGS.flatMap((flag) => (flags[flag] ? say(flag, locale) : [])).join(' | '),
+  flags: ({ flags }, locale) =>
+    raisedFlags(flags)
+      .map((flag) => say(flag, locale))
+      .join(' | '),
   riskScore: ({ riskScore }) => riskScore,
   visits: ({ sessionCount }) => sessionCount,
   adClicks: ({ adClicks }) => adClicks,

@@ -11,7 +11,7 @@ export interface Filter {
   /** A query for at least the first page of matches that also meet `others`, through indexes of their own. */
   lookUp(order: Order, others: string): string;
   /** Common matches can make that query slow, so this many looks at the order's first visitors come before it. */
-  glances: 0 | 1 | 2;
+  glances: 1 | 2;
 }
 
 const FEW_PLACES = 50;
@@ -52,6 +52,15 @@ export function blockedOnes(glance: number, isFirstPage: boolean): Filter {
   };
 }
 
+const dayOf = (time: string): string => `timezone('UTC', ${time})::date`;
+
+/** The indexes by ISP and by city keep the order of time only to the day. */
+function byDayFirst(order: Order): Order {
+  if (!order.isByTime) return order;
+  const rows = `${order.rows} and ${dayOf('last_seen')} <= ${dayOf('$at::timestamptz')}`;
+  return { ...order, rows, orderBy: `order by ${dayOf('last_seen')} desc, last_seen desc, id desc` };
+}
+
 const placesNamed = (kind: string): string =>
   `from visitor_places where domain_id = $domainId and kind = '${kind}' and strpos(folded, $text) > 0`;
 
@@ -85,7 +94,7 @@ export async function searchFor(
   return {
     bind,
     condition: [...exact, ...places.map(({ kind, names }) => `${kind} in ${names}`)].join(' or '),
-    glances: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew) ? 0 : 2,
+    glances: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew) ? 1 : 2,
     lookUp: (order, others) =>
       [
         ...exact.map((condition) =>
@@ -93,7 +102,7 @@ export async function searchFor(
         ),
         ...places.map(
           ({ kind, names }) =>
-            `select found.* from ${names} place, lateral ${firstPage(order, `${kind} = place.name and ${others}`)} found`,
+            `select found.* from ${names} place, lateral ${firstPage(byDayFirst(order), `${kind} = place.name and ${others}`)} found`,
         ),
       ].join(' union '),
   };

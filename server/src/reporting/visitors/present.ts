@@ -4,6 +4,7 @@ import type { Sequelize } from 'sequelize';
 import { select } from '../../core/db/sql';
 import { isAdClick, type SessionWithClick } from '../../protection/traffic/clicks';
 import { coveringBlocks } from '../../protection/traffic/coverage';
+import { unpackFlags } from '../../protection/traffic/flags';
 import type { ListedVisitor } from './search';
 
 const SESSION_FIELDS = Object.keys(Session.properties) as (keyof Session)[];
@@ -11,11 +12,12 @@ const SESSION_FIELDS = Object.keys(Session.properties) as (keyof Session)[];
 export function presentVisitor({
   lastSessionId,
   recentSessions,
+  flags,
   firstSeen,
   lastSeen,
   ...shown
 }: ListedVisitor): Visitor {
-  return { ...shown, firstSeen: firstSeen.toISOString(), lastSeen: lastSeen.toISOString() };
+  return { ...shown, flags: unpackFlags(flags), firstSeen: firstSeen.toISOString(), lastSeen: lastSeen.toISOString() };
 }
 
 export function presentSession(row: SessionWithClick): Session {

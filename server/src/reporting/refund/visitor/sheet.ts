@@ -1,9 +1,10 @@
-import { dayOf, FLAGS, reasonTitle, type Locale } from '@clickweir/contract';
+import { dayOf, reasonTitle, type Locale } from '@clickweir/contract';
 import { compact, orderBy, sumBy } from 'lodash-es';
 import { domainToUnicode } from 'node:url';
 import type { DomainRow } from '../../../accounts/domains/model';
 import type { Dependencies } from '../../../core/dependencies';
 import { Format } from '../../../core/format';
+import { raisedFlags } from '../../../protection/traffic/flags';
 import type { VisitorRow } from '../../../protection/traffic/model';
 import { layOutChart } from '../../documents/chart';
 import type { Labelled } from '../../documents/page';
@@ -24,7 +25,7 @@ function factsOf(visitor: VisitorRow, userAgent: string, locale: Locale): Labell
     { label: say('ip', locale), value: ip },
     { label: say('isp', locale), value: joined(' · ', isp, asn !== null && `AS${asn}`) },
     { label: evidenceTexts[locale].place, value: joined(', ', city, country && new Format(locale).country(country)) },
-    { label: say('flags', locale), value: joined(', ', ...FLAGS.map((flag) => flags[flag] && say(flag, locale))) },
+    { label: say('flags', locale), value: joined(', ', ...raisedFlags(flags).map((flag) => say(flag, locale))) },
     { label: say('device', locale), value: joined(' · ', say(deviceType, locale), browser, os) },
     { label: say('fingerprint', locale), value: deviceFingerprint },
     { label: say('userAgent', locale), value: userAgent },
