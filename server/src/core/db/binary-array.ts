@@ -3,7 +3,7 @@
  * collector a quarter of its rate.
  */
 const TYPE_IDS = { boolean: 16, bytea: 17, text: 25, float8: 701, timestamptz: 1184, uuid: 2950 };
-type ElementType = keyof typeof TYPE_IDS;
+export type ElementType = keyof typeof TYPE_IDS;
 
 const POSTGRES_EPOCH = Date.UTC(2000, 0, 1);
 const BUFFER_BYTES = 256 * 1024;

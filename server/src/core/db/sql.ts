@@ -3,6 +3,11 @@ import { QueryTypes, type Sequelize, type Transaction } from 'sequelize';
 /** Values for the `$name` parameters of a statement. */
 export type Bind = Record<string, unknown>;
 
+export type Runner = (sql: string, bind?: Bind) => Promise<{ rows: object[]; rowCount: number | null }>;
+
+/** While a store works in a transaction, it runs that transaction's SQL too, as prepared statements. */
+export const runners = new WeakMap<Transaction, Runner>();
+
 /** The rows of any statement that returns some. `bigint` arrives as a number, and `date` as `YYYY-MM-DD`. */
 export async function select<Row extends object>(
   db: Sequelize,
@@ -10,13 +15,16 @@ export async function select<Row extends object>(
   bind?: Bind,
   transaction?: Transaction,
 ): Promise<Row[]> {
-  const [rows] = await db.query(sql, { bind, transaction });
+  const run = transaction && runners.get(transaction);
+  const rows = run ? (await run(sql, bind)).rows : (await db.query(sql, { bind, transaction }))[0];
   // Left in the driver's result, the rows of a long export would pile up until a full garbage collection.
   return rows.splice(0) as Row[];
 }
 
 /** Runs a statement, and gives the number of rows that it changed. */
-export function execute(db: Sequelize, sql: string, bind?: Bind, transaction?: Transaction): Promise<number> {
+export async function execute(db: Sequelize, sql: string, bind?: Bind, transaction?: Transaction): Promise<number> {
+  const run = transaction && runners.get(transaction);
+  if (run) return (await run(sql, bind)).rowCount ?? 0;
   return db.query(sql, { type: QueryTypes.BULKUPDATE, bind, transaction });
 }
 

@@ -1,87 +1,66 @@
-/** The store's SQL, made from the models. Each column's values are one parameter, whatever the number of rows. */
-import { map, memoize, sumBy, uniqueId } from 'lodash-es';
-import type { Model, ModelStatic } from 'sequelize';
-import { binaryArray, elementTypeOf } from './binary-array';
+/** The store's SQL, made from the models. */
+import { map, memoize, partition, sumBy, uniq, uniqueId } from 'lodash-es';
+import {
+  columnsOf,
+  parameterOf,
+  rowReader,
+  selectAll,
+  type AnyModel,
+  type AnyRow,
+  type Column,
+  type Received,
+} from './store-columns';
 
 /** Without one the rows must be new, which is the cheapest. */
 export type OnConflict = 'overwrite' | 'ignore';
 
-/** A row as it is sent back. `part` says which of the statements in a query found it. */
-export interface Received {
-  part?: number;
-  found: unknown[];
-  bytes: Buffer | null;
-}
-
 export interface Statement {
   name: string;
+  /** The first word of its SQL. */
+  verb: string | undefined;
   parameterCount: number;
   /** Its SQL, when so many parameters come before its own. */
   textAfter(parameters: number): string;
-  valuesFor(rows: object[]): Buffer[];
+  valuesFor(rows: AnyRow[]): unknown[];
   rowOf(received: Received): object;
 }
 
-type AnyModel = ModelStatic<Model>;
+/** A statement in its two forms. */
+export type Statements = (isOneDomain: boolean) => Statement;
 
-interface Column {
-  field: string;
-  name: string;
-  type: string;
-  isKey: boolean;
-}
+/** `sent` is a query that gives the rows, and `domainId` SQL for a row's domain. */
+type Write = (sent: string, domainId: string) => string;
 
-function columnsOf(model: AnyModel): Column[] {
-  return Object.entries(model.getAttributes()).map(([field, { field: name = field, type, primaryKey = false }]) => ({
-    field,
-    name,
-    type: String(type).toLowerCase(),
-    isKey: primaryKey,
-  }));
-}
+const namesOf = (columns: Column[]): string => map(columns, 'name').join();
+const isDomainId = ({ field }: Column): boolean => field === 'domainId';
 
-const namesOf = (columns: Column[]): string => columns.map(({ name }) => name).join();
-
-// One JSON value for each row is cheaper to receive than its columns. Bytes stand beside it, since JSON slows them.
-function selectAll(model: AnyModel): string {
-  const { tableName } = model;
-  const columns = columnsOf(model);
-  const [bytes, ...moreBytes] = columns.filter(({ type }) => type === 'bytea');
-  if (moreBytes.length > 0) throw new Error(`The store reads only one column of bytes, and ${tableName} has more.`);
-  const found = columns.map((column) => (column === bytes ? 'null' : `${tableName}.${column.name}`));
-  const beside = bytes ? `${tableName}.${bytes.name}` : 'null::bytea';
-  return `select json_build_array(${found}) as found, ${beside} as bytes from ${tableName}`;
-}
-
-function rowOf(columns: Column[], { found, bytes }: Received): object {
-  const row: Record<string, unknown> = {};
-  columns.forEach(({ field, type }, index) => {
-    const value = type === 'bytea' ? bytes : found[index];
-    row[field] = value && type.startsWith('timestamp') ? new Date(value as string) : value;
-  });
-  return row;
-}
-
-function valuesOf({ field, type }: Column, rows: object[]): unknown[] {
-  const values = rows.map((row) => (row as Record<string, unknown>)[field]);
-  return type.startsWith('json') ? values.map((value) => (value == null ? null : JSON.stringify(value))) : values;
-}
-
-/** `write` gets a query that gives the rows. */
-function prepare(model: AnyModel, columns: Column[], write: (rows: string) => string): Statement {
-  const sent = columns.map((column) => ({ ...column, elementType: elementTypeOf(column.type) }));
-  const casts = sent.map(({ name, type }) => `${name}::${type}`);
-  const all = columnsOf(model);
+/** The values of `shared` are the same in every row, and are sent once. */
+function prepareForm(model: AnyModel, shared: Column | undefined, columns: Column[], write: Write): Statement {
+  const varying = columns.filter((column) => column !== shared);
   return {
     name: uniqueId('store'),
-    parameterCount: sent.length,
+    verb: write('', '').split(' ')[0],
+    parameterCount: columns.length,
     textAfter(parameters) {
-      const arrays = sent.map(({ elementType }, index) => `$${parameters + index + 1}::${elementType}[]`);
-      return write(`select ${casts} from unnest(${arrays}) as sent (${namesOf(sent)})`);
+      const parameter = (column: Column): string =>
+        `$${parameters + columns.indexOf(column) + 1}::${column.elementType}`;
+      const values = columns.map(
+        (each) => `${each === shared ? parameter(each) : each.name}::${each.type} as ${each.name}`,
+      );
+      const arrays = varying.map((column) => `${parameter(column)}[]`);
+      const sent = `select ${values} from unnest(${arrays}) as sent (${namesOf(varying)})`;
+      return write(sent, shared ? parameter(shared) : 'wanted.domain_id');
     },
-    valuesFor: (rows) => sent.map((column) => binaryArray(column.elementType, valuesOf(column, rows))),
-    rowOf: (received) => rowOf(all, received),
+    valuesFor: (rows) => columns.map((each) => (each === shared ? rows[0]?.[each.field] : parameterOf(each, rows))),
+    rowOf: rowReader(model),
   };
+}
+
+/** A statement for one domain's rows names that domain, so that Citus can pass it whole to one shard. */
+function prepare(model: AnyModel, columns: Column[], write: Write): Statements {
+  const forOne = prepareForm(model, columns.find(isDomainId), columns, write);
+  const forMany = prepareForm(model, undefined, columns, write);
+  return (isOneDomain) => (isOneDomain ? forOne : forMany);
 }
 
 /** The name and the text of one query that runs all these statements. */
@@ -91,26 +70,41 @@ export const queryOf = memoize(
     const texts = statements.map((each, part) => each.textAfter(sumBy(statements.slice(0, part), 'parameterCount')));
     if (texts.length === 1) return { name, text: texts.join() };
     const parts = texts.map((text, part) => `part${part} as (${text})`);
-    const found = texts.flatMap((text, part) =>
-      text.startsWith('select') ? `select ${part} as part, * from part${part}` : [],
+    const found = statements.flatMap(({ verb }, part) =>
+      verb === 'select' ? `select ${part} as part, * from part${part}` : [],
     );
     return { name, text: `with ${parts} ${found.join(' union all ') || 'select where false'}` };
   },
   (statements) => map(statements, 'name').join(),
 );
 
+/** SQL with its `$name` parameters numbered, and those names in their order. */
+export const numberParameters = memoize((sql: string): { name: string; text: string; parameters: string[] } => {
+  const named = /\B\$(\w+)/g;
+  const parameters = uniq(Array.from(sql.matchAll(named), ([, name]) => name as string));
+  const text = sql.replace(named, (_, name: string) => `$${parameters.indexOf(name) + 1}`);
+  return { name: uniqueId('store'), text, parameters };
+});
+
+function isWanted({ tableName }: AnyModel, key: Column[], domainId: string, condition?: string): string {
+  const equal = key.filter((column) => !isDomainId(column)).map(({ name }) => `${tableName}.${name} = wanted.${name}`);
+  return `${tableName}.domain_id = ${domainId} and (${condition ?? equal.join(' and ')})`;
+}
+
 export const findStatement = memoize(
-  (model: AnyModel, fields: string[], condition?: string): Statement => {
+  (model: AnyModel, fields: string[], condition?: string): Statements => {
     const key = columnsOf(model).filter(({ field }) => fields.includes(field));
-    const isEqual = (name: string): string => `${model.tableName}.${name} = wanted.${name}`;
-    const conditions = condition ? [isEqual('domain_id'), `(${condition})`] : key.map(({ name }) => isEqual(name));
-    return prepare(model, key, (keys) => `${selectAll(model)} join (${keys}) wanted on ${conditions.join(' and ')}`);
+    return prepare(
+      model,
+      key,
+      (keys, domainId) => `${selectAll(model)} join (${keys}) wanted on ${isWanted(model, key, domainId, condition)}`,
+    );
   },
   (model, fields, condition) => `${model.tableName} ${fields} ${condition}`,
 );
 
 export const lockStatement = memoize(
-  (model: AnyModel): Statement =>
+  (model: AnyModel): Statements =>
     prepare(
       model,
       columnsOf(model).filter(({ name }) => name === 'id'),
@@ -121,13 +115,27 @@ export const lockStatement = memoize(
 );
 
 export const insertStatement = memoize(
-  (model: AnyModel, onConflict?: OnConflict): Statement => {
+  (model: AnyModel, onConflict?: OnConflict): Statements => {
     const columns = columnsOf(model);
-    const key = namesOf(columns.filter(({ isKey }) => isKey));
-    const changes = columns.filter(({ isKey }) => !isKey).map(({ name }) => `${name} = excluded.${name}`);
+    const [key, others] = partition(columns, 'isKey');
+    const changes = others.map(({ name }) => `${name} = excluded.${name}`);
     const action = onConflict === 'overwrite' ? `update set ${changes}` : 'nothing';
-    const ending = onConflict ? `on conflict (${key}) do ${action}` : '';
+    const ending = onConflict ? `on conflict (${namesOf(key)}) do ${action}` : '';
     return prepare(model, columns, (rows) => `insert into ${model.tableName} (${namesOf(columns)}) ${rows} ${ending}`);
   },
   (model, onConflict) => `${model.tableName} ${onConflict}`,
+);
+
+export const updateStatement = memoize(
+  (model: AnyModel, fields: string[]): Statements => {
+    const columns = columnsOf(model).filter(({ field, isKey }) => isKey || fields.includes(field));
+    const [key, others] = partition(columns, 'isKey');
+    const update = `update ${model.tableName} set ${others.map(({ name }) => `${name} = wanted.${name}`)}`;
+    return prepare(
+      model,
+      columns,
+      (rows, domainId) => `${update} from (${rows}) wanted where ${isWanted(model, key, domainId)}`,
+    );
+  },
+  (model, fields) => `${model.tableName} ${fields}`,
 );

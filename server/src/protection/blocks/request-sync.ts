@@ -8,19 +8,13 @@ import { adaptersOf } from '../connections/adapters';
 /** The tables whose rows have a sync state. */
 export const SYNCED_TABLES = ['blocks', 'placement_exclusions'] as const;
 
-/** With no ad account there is no platform to wait for: blocks say so, and those being removed go at once. */
-async function settleUnconnected({ db }: Dependencies, domainIds: string[], transaction?: Transaction): Promise<void> {
-  const theirs = 'domain_id = any($domainIds)';
-  for (const table of SYNCED_TABLES) {
-    await execute(
-      db,
-      `update ${table} set sync_reason = 'not_connected' where ${theirs} and sync_state = 'pending' and sync_reason is null`,
-      { domainIds },
-      transaction,
-    );
-    await execute(db, `delete from ${table} where ${theirs} and sync_state = 'removing'`, { domainIds }, transaction);
-  }
-}
+const THEIRS = 'domain_id = any($domainIds)';
+const SETTLE = `with ${SYNCED_TABLES.map(
+  (table) => `
+    waiting_${table} as (update ${table} set sync_reason = 'not_connected'
+                          where ${THEIRS} and sync_state = 'pending' and sync_reason is null),
+    removed_${table} as (delete from ${table} where ${THEIRS} and sync_state = 'removing')`,
+)} select`;
 
 /** Says that these domains' blocks or excluded placements changed, so that the platforms are brought in line after the commit. */
 export async function requestSync(deps: Dependencies, domainIds: string[], transaction?: Transaction): Promise<void> {
@@ -29,7 +23,8 @@ export async function requestSync(deps: Dependencies, domainIds: string[], trans
   for (const adapter of Object.values(adaptersOf(deps))) {
     unconnected = difference(unconnected, (await adapter.syncBlocks?.(deps, domainIds, transaction)) ?? []);
   }
-  if (unconnected.length > 0) await settleUnconnected(deps, unconnected, transaction);
+  // With no ad account there is no platform to wait for: blocks say so, and those being removed go at once.
+  if (unconnected.length > 0) await execute(deps.db, SETTLE, { domainIds: unconnected }, transaction);
 }
 
 /** How many of these blocks get no slot on Google's list. One that is not saved yet counts as imported. */

@@ -1,14 +1,9 @@
 import { DomainMap } from '../../accounts/domains/domain-map';
+import type { Change } from '../../core/db/store';
 
 interface Keyed {
   domainId: string;
   id: string;
-}
-
-export interface Change<Row> {
-  /** Null for a new row. */
-  before: Row | null;
-  after: Row;
 }
 
 /** The rows of one table that a batch works on. They are changed in place, and a changed field gets a new value. */

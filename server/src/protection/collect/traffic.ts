@@ -1,8 +1,8 @@
-import { compact, groupBy, keyBy, uniqBy } from 'lodash-es';
+import { compact, groupBy, uniqBy } from 'lodash-es';
 import { DomainMap } from '../../accounts/domains/domain-map';
 import { CLOCK_SLACK, HOUR, shift } from '../../core/clock';
 import type { Store } from '../../core/db/store';
-import { clicks, type SessionWithClick } from '../traffic/clicks';
+import { clicks, type ClickRow, type SessionWithClick } from '../traffic/clicks';
 import { timeOfId } from '../traffic/ids';
 import { sessions, views, visitors, type ViewRow, type VisitorRow } from '../traffic/model';
 import { Rows } from './rows';
@@ -93,12 +93,17 @@ async function findSessionsAround(store: Store, hits: IdentifiedHit[]): Promise<
   return [...ofAddress, ...ofBrowser].map(({ domainId, id }) => ({ domainId, id }));
 }
 
-async function findSessions(store: Store, wanted: RowKey[]): Promise<SessionWithClick[]> {
-  const keys = uniqBy(wanted, 'id');
-  const clickKeys = keys.map((key) => ({ ...key, startedAt: new Date(timeOfId(key.id)) }));
-  const [rows, theirClicks] = await Promise.all([store.find(sessions, keys), store.find(clicks, clickKeys)]);
-  const clickOf = keyBy(theirClicks, 'id');
-  return rows.map((row) => ({ ...row, click: clickOf[row.id] ?? null }));
+async function findSessions(store: Store, wanted: RowKey[], knownClicks: ClickRow[] = []): Promise<SessionWithClick[]> {
+  const keys = uniqBy(wanted, ({ id }) => id);
+  const clickOf = new Map(knownClicks.map((click) => [click.id, click]));
+  const clickKeys = keys
+    .filter(({ id }) => !clickOf.has(id))
+    .map(({ domainId, id }) => ({ domainId, id, startedAt: new Date(timeOfId(id)) }));
+  const [rows, theirClicks] = await Promise.all(
+    store.together(() => [store.find(sessions, keys), store.find(clicks, clickKeys)] as const),
+  );
+  for (const click of theirClicks) clickOf.set(click.id, click);
+  return rows.map((row) => Object.assign(row, { click: clickOf.get(row.id) ?? null }));
 }
 
 /** One round trip when every hit is a new visitor's, and up to three otherwise. */
@@ -116,13 +121,14 @@ export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<
     findSessionsAround(store, hits),
   ]);
 
-  const knownSessions = await findSessions(store, [
+  const sessionKeys = [
     ...around,
     ...hits.flatMap(({ site, logged }) => rowKeys(site.id, logged?.sessionId)),
     ...knownViews.flatMap(({ domainId, sessionId }) => rowKeys(domainId, sessionId)),
     ...knownClicks.flatMap(({ domainId, id }) => rowKeys(domainId, id)),
     ...[...knownVisitors, ...converters].flatMap(({ domainId, lastSessionId }) => rowKeys(domainId, lastSessionId)),
-  ]);
+  ];
+  const knownSessions = await findSessions(store, sessionKeys, knownClicks);
   const visitorIds = new Set(knownVisitors.map(({ id }) => id));
   const otherVisitors = await store.find(
     visitors,

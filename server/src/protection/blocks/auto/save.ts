@@ -8,7 +8,7 @@ import { execute } from '../../../core/db/sql';
 import type { Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
 import { LEAVING } from '../change-blocks';
-import { blockListChanged, blocksAdded, type BlockFacts, type BlocksAdded } from '../events';
+import { blockListChanged, blocksAdded, type BlockFacts } from '../events';
 import { blocks } from '../model';
 import { requestSync } from '../request-sync';
 import { blockPeriods } from './block-periods';
@@ -69,25 +69,54 @@ async function imposeBlocks({ db }: Dependencies, imposed: Imposed[], transactio
   );
 }
 
-/** Marks the blocks as `removing`, and gives those that no longer count as having been added. */
+/** Marks the blocks as `removing`. One that is withdrawn no longer counts as having been added. */
 async function liftBlocks(
   deps: Dependencies,
   domains: Map<string, DomainRow>,
   lifted: Change[],
   transaction: Transaction,
-): Promise<BlocksAdded[]> {
-  const uncounted: BlocksAdded[] = [];
+): Promise<void> {
   for (const [domainId, ofDomain] of Object.entries(groupBy(lifted, 'domainId'))) {
     const where = { domainId, value: map(ofDomain, 'value'), source: 'auto', syncState: { [Op.ne]: 'removing' } };
     const [, rows] = await blocks(deps.db).update(LEAVING, { where, returning: true, transaction });
     const withdrawn = new Set(ofDomain.filter(({ action }) => action === 'withdraw').map(({ value }) => value));
     const [takenBack, merged] = partition(rows, ({ value }) => withdrawn.has(value));
-    for (const { createdAt: at } of takenBack) uncounted.push({ domainId, at, count: -1 });
+    const uncounted = takenBack.map(({ createdAt: at }) => ({ domainId, at, count: -1 }));
+    await blocksAdded.publish(deps, uncounted, transaction);
     const removal = { domain: domains.get(domainId) ?? { id: domainId }, change: 'removed' } as const;
     await blockListChanged.publish(deps, { ...removal, cause: 'withdrawn', blocks: takenBack }, transaction);
     await blockListChanged.publish(deps, { ...removal, cause: 'merged', blocks: merged }, transaction);
+    await requestSync(deps, [domainId], transaction);
   }
-  return uncounted;
+}
+
+function notifyOf(deps: Dependencies, added: Imposed[], transaction: Transaction): Promise<void>[] {
+  const news = added.filter(({ offence: { at, readAt = at } }) => readAt - at < STILL_NEWS);
+  return map(groupBy(news, 'domainId'), (ofDomain, domainId) => {
+    const latest = ofDomain.at(-1);
+    const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: ofDomain.length };
+    return notify(deps, { domainId, kind: 'blockAdded', ...about }, transaction);
+  });
+}
+
+/** None of these waits for another, as the domains' locks are held meanwhile. */
+async function announceBlocks(
+  deps: Dependencies,
+  domains: Map<string, DomainRow>,
+  added: Imposed[],
+  transaction: Transaction,
+): Promise<void> {
+  const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.readAt ?? offence.at) }));
+  const byDomain = groupBy(added, 'domainId');
+  await Promise.all([
+    requestSync(deps, Object.keys(byDomain), transaction),
+    blocksAdded.publish(deps, counted, transaction),
+    ...notifyOf(deps, added, transaction),
+    ...map(byDomain, (ofDomain, id) => {
+      const addition = { domain: domains.get(id) ?? { id }, change: 'added', cause: 'offence' } as const;
+      return blockListChanged.publish(deps, { ...addition, blocks: ofDomain.map(factsOf) }, transaction);
+    }),
+  ]);
 }
 
 /** Writes what a batch decided. An offender who is already blocked costs two statements, and no offender none. */
@@ -111,22 +140,7 @@ export async function saveAutoBlocks(
     uniqBy([...changedPeriods].reverse(), ({ startedAt }) => startedAt.getTime()),
   );
   store.insert(blockPeriods, periods, 'overwrite');
-  await imposeBlocks(deps, imposed, transaction);
-  const uncounted = await liftBlocks(deps, domains, lifted, transaction);
-
   const added = imposed.filter(({ action }) => action === 'add');
-  const counted = added.map(({ domainId, offence }) => ({ domainId, at: new Date(offence.readAt ?? offence.at) }));
-  await blocksAdded.publish(deps, [...counted, ...uncounted], transaction);
-  for (const [id, ofDomain] of Object.entries(groupBy(added, 'domainId'))) {
-    const addition = { domain: domains.get(id) ?? { id }, change: 'added', cause: 'offence' } as const;
-    await blockListChanged.publish(deps, { ...addition, blocks: ofDomain.map(factsOf) }, transaction);
-  }
-  const news = added.filter(({ offence: { at, readAt = at } }) => readAt - at < STILL_NEWS);
-  for (const [domainId, ofDomain] of Object.entries(groupBy(news, 'domainId'))) {
-    const latest = ofDomain.at(-1);
-    const about = { targetId: latest?.offence.visitorId ?? domainId, value: latest?.value, count: ofDomain.length };
-    await notify(deps, { domainId, kind: 'blockAdded', ...about }, transaction);
-  }
-  const changedDomains = new Set([...added, ...lifted].map(({ domainId }) => domainId));
-  if (changedDomains.size > 0) await requestSync(deps, [...changedDomains], transaction);
+  await Promise.all([imposeBlocks(deps, imposed, transaction), announceBlocks(deps, domains, added, transaction)]);
+  await liftBlocks(deps, domains, lifted, transaction);
 }

@@ -1,7 +1,6 @@
 import { partition, uniq } from 'lodash-es';
 import { domains } from '../../../accounts/domains/model';
-import type { Table } from '../../../core/db/model';
-import type { Store } from '../../../core/db/store';
+import type { Change, Store } from '../../../core/db/store';
 import type { Dependencies } from '../../../core/dependencies';
 import { saveAutoBlocks } from '../../blocks/auto/save';
 import { changesToCount, totalChanges } from '../../rollups/changes';
@@ -15,7 +14,6 @@ import { sessions, views, visitors, type VisitorRow } from '../../traffic/model'
 import { savePlaces } from '../../traffic/places';
 import { trackerReports } from '../../traffic/sources';
 import { tally } from '../../traffic/tally';
-import type { Change } from '../rows';
 import type { Traffic } from '../traffic';
 import type { AdmittedHit } from './admit';
 import type { DecidedVisit } from './decide';
@@ -29,17 +27,6 @@ interface Batch extends Loaded {
 }
 
 const rowsAfter = <Row>(changes: Change<Row>[]): Row[] => changes.map(({ after }) => after);
-
-function saveChanges<Row extends object>(
-  store: Store,
-  table: Table<Row>,
-  changes: Change<Row>[],
-  mayExist = ({ before }: Change<Row>) => before !== null,
-): void {
-  const [stored, added] = partition(changes, mayExist);
-  store.insert(table, rowsAfter(added));
-  store.insert(table, rowsAfter(stored), 'overwrite');
-}
 
 function tallyVisitors(traffic: Traffic, changes: Change<SessionWithClick>[]): void {
   const count = (session: SessionWithClick | null, sign: 1 | -1): void => {
@@ -61,7 +48,7 @@ function saveVisitors(store: Store, batch: Batch, changedSessions: Change<Sessio
     if (visitor) visitor.metBlock = true;
   }
   const changes = traffic.visitors.changes();
-  saveChanges(store, visitors, changes);
+  store.save(visitors, changes);
   return changes;
 }
 
@@ -70,10 +57,12 @@ function saveSessions(store: Store, traffic: Traffic, changes: Change<SessionWit
   const changedClicks = changes.flatMap(({ before, after: { click } }) =>
     click && click !== before?.click ? { before: before?.click ?? null, after: click } : [],
   );
-  saveChanges(store, sessions, changes);
-  saveChanges(store, clicks, changedClicks);
+  store.save(sessions, changes);
+  store.save(clicks, changedClicks);
   // A forwarding view is written without having been loaded.
-  saveChanges(store, views, traffic.views.changes(), ({ before, after }) => !!before || isForwardingId(after.id));
+  const [forwarding, pages] = partition(traffic.views.changes(), ({ after }) => isForwardingId(after.id));
+  store.save(views, pages);
+  store.insert(views, rowsAfter(forwarding), 'overwrite');
 }
 
 /** A returning visitor who consents leaves an anonymous twin behind, without a session. */
@@ -112,9 +101,8 @@ function unwantedAmong(visits: DecidedVisit[]): UnwantedVisit[] {
     }));
 }
 
-/** Writes all that the batch changed. The number of statements does not grow with its hits. */
-export async function save(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
-  const { traffic, visits, baselines, histories } = batch;
+async function saveTraffic(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
+  const { traffic, baselines, histories } = batch;
   const changedSessions = traffic.sessions.changes();
   // These take PostgreSQL the longest, so it writes them while the rest is put together.
   const changedVisitors = saveVisitors(store, batch, changedSessions);
@@ -128,7 +116,16 @@ export async function save(deps: Dependencies, store: Store, batch: Batch): Prom
     store.insert(trackerReports, reports, 'overwrite');
   });
   await deleteTwins(deps, store, rowsAfter(changedVisitors));
-  await unwantedVisitsSeen.publish(deps, unwantedAmong(visits), store.transaction);
-  await saveAutoBlocks(deps, store, batch.domains, uniq(visits.map(({ blocking }) => blocking.scope)));
   await saveDomains(deps, store, latest);
+}
+
+/** Writes all that the batch changed. The number of statements does not grow with its hits. */
+export async function save(deps: Dependencies, store: Store, batch: Batch): Promise<void> {
+  const { visits } = batch;
+  // The first two wait for answers, which come while the traffic is put together.
+  await Promise.all([
+    saveAutoBlocks(deps, store, batch.domains, uniq(visits.map(({ blocking }) => blocking.scope))),
+    unwantedVisitsSeen.publish(deps, unwantedAmong(visits), store.transaction),
+    saveTraffic(deps, store, batch),
+  ]);
 }

@@ -40,13 +40,13 @@ export function findHistoryRows(
 
 /** The baselines of a batch's domains, which its hits change in place. */
 export class Baselines {
-  private readonly baselines = new Map<string, { baseline: Baseline; asLoaded: string }>();
+  private readonly baselines = new Map<string, { baseline: Baseline; asLoaded: string | undefined }>();
 
   constructor(domainIds: string[], rows: ClickHistoryRow[]) {
     const stored = DomainMap.of(rows, ({ key }) => key);
     for (const id of domainIds) {
-      const baseline = (stored.get(id, BASELINE_KEY)?.state as Baseline | undefined) ?? emptyBaseline();
-      this.baselines.set(id, { baseline, asLoaded: JSON.stringify(baseline) });
+      const baseline = stored.get(id, BASELINE_KEY)?.state as Baseline | undefined;
+      this.baselines.set(id, { baseline: baseline ?? emptyBaseline(), asLoaded: baseline && JSON.stringify(baseline) });
     }
   }
 
@@ -54,9 +54,9 @@ export class Baselines {
     return this.baselines.get(domainId)?.baseline ?? emptyBaseline();
   }
 
-  changed(): { domainId: string; baseline: Baseline }[] {
+  changed(): { domainId: string; baseline: Baseline; isStored: boolean }[] {
     return [...this.baselines].flatMap(([domainId, { baseline, asLoaded }]) =>
-      JSON.stringify(baseline) === asLoaded ? [] : { domainId, baseline },
+      JSON.stringify(baseline) === asLoaded ? [] : { domainId, baseline, isStored: asLoaded !== undefined },
     );
   }
 }
@@ -82,8 +82,8 @@ export function saveHistories(
   touchedAt: Date,
 ): void {
   const [added, stored]: [ClickHistoryRow[], ClickHistoryRow[]] = [[], []];
-  for (const { domainId, baseline } of baselines.changed()) {
-    stored.push({ domainId, key: BASELINE_KEY, touchedAt, records: NO_RECORDS, state: baseline });
+  for (const { domainId, baseline, isStored } of baselines.changed()) {
+    (isStored ? stored : added).push({ domainId, key: BASELINE_KEY, touchedAt, records: NO_RECORDS, state: baseline });
   }
   for (const [domainId, history] of histories) {
     for (const key of history.changed) {
@@ -92,7 +92,7 @@ export function saveHistories(
     }
   }
   store.insert(clickHistories, added);
-  store.insert(clickHistories, stored, 'overwrite');
+  store.update(clickHistories, stored, ['touchedAt', 'state', 'records']);
 }
 
 /** Clears the clicks in these click histories, and notes when. The caller holds the domain's lock. */
