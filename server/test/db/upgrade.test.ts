@@ -136,3 +136,21 @@ test('the queued jobs run', async () => {
   expect(await tablesHolding(db, [storedDomain('closed').id])).toEqual([]);
   expect(await select(db, 'select 1 from total_states where rebuild is not null')).toEqual([]);
 });
+
+test('an account owns all its domains and no others, with all the rights that it had', async () => {
+  stack.deps.settings.SIGN_UP = 'closed';
+  const me = await agency.call('getMe');
+  const stored = released.tables.domains.filter((row) => row.user_id === me.id && !row.deleting_since);
+  const { items } = await agency.call('listDomains');
+  expect(sortBy(items, 'id')).toMatchObject(
+    sortBy(stored, 'id').map(({ id }) => ({ id, role: 'owner', plan: me.plan })),
+  );
+
+  const params = { id: query.domainId };
+  expect((await (await signIn('pro@clickweir.example')).refusal('getDomain', { params })).status).toBe(404);
+  await agency.call('createDomain', { body: { hostname: 'added.example', displayName: 'Added' } });
+  await agency.call('updateDomain', { params, body: { fraudThreshold: 80 } });
+  await agency.call('createBlock', { body: { ...query, kind: 'ip', value: '203.0.113.222' } });
+  await agency.call('renewServerKey', { params });
+  expect((await agency.send('deleteDomain', { params })).status).toBe(202);
+});
