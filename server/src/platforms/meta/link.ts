@@ -1,4 +1,5 @@
 import { planIncludes } from '@clickweir/contract';
+import type { Transaction } from 'sequelize';
 import { domains } from '../../accounts/domains/model';
 import { users } from '../../accounts/users/model';
 import type { Dependencies } from '../../core/dependencies';
