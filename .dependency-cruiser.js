@@ -11,6 +11,7 @@ const FLOORS = {
     'leads',
     'rollups',
     'placements',
+    'all-domains',
     'erasure',
     'collect',
     'conversions',

@@ -1,6 +1,7 @@
 export * from './api/accounts';
 export * from './api/activity';
 export * from './api/alert-mail';
+export * from './api/all-domains';
 export * from './api/allowlist';
 export * from './api/api-keys';
 export * from './api/block-values';

@@ -1,5 +1,6 @@
 import { Type, type Static } from 'typebox';
 import { accountProblems } from './api/accounts';
+import { allDomainsProblems } from './api/all-domains';
 import { apiKeyProblems } from './api/api-keys';
 import { blockProblemDetails, blockProblems } from './api/blocks';
 import { clientReportProblems } from './api/client-report';
@@ -33,6 +34,7 @@ export const PROBLEM_STATUS = {
   ...memberProblems,
   ...apiKeyProblems,
   ...blockProblems,
+  ...allDomainsProblems,
   ...connectionProblems,
   ...metaProblems,
   ...logProblems,

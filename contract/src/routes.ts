@@ -2,6 +2,7 @@ import type { Static, TSchema } from 'typebox';
 import { accountRoutes } from './api/accounts';
 import { activityRoutes } from './api/activity';
 import { alertMailRoutes } from './api/alert-mail';
+import { allDomainsRoutes } from './api/all-domains';
 import { allowlistRoutes } from './api/allowlist';
 import { apiKeyRoutes } from './api/api-keys';
 import { blockRoutes } from './api/blocks';
@@ -47,6 +48,7 @@ export const routes = {
   ...connectionRoutes,
   ...exclusionRoutes,
   ...placementRoutes,
+  ...allDomainsRoutes,
   ...metaRoutes,
   ...leadRoutes,
   ...conversionRoutes,

@@ -18,6 +18,7 @@ import { googleModule } from './platforms/google/module';
 import { metaAdapter } from './platforms/meta/adapter';
 import { createMetaClient, metaClientOf } from './platforms/meta/client';
 import { metaModule } from './platforms/meta/module';
+import { allDomainsModule } from './protection/all-domains/module';
 import { blocksModule } from './protection/blocks/module';
 import { readBlockStates } from './protection/blocks/notification-states';
 import { collectModule } from './protection/collect/module';
@@ -45,6 +46,7 @@ import { createResolver, type Resolve } from './reporting/webhooks/resolver';
 
 export const modules: Module[] = [
   accountsModule,
+  allDomainsModule,
   blocksModule,
   clientReportModule,
   collectModule,

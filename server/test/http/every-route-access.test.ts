@@ -12,7 +12,7 @@ import { fingerprintTables } from '../support/tables';
 import { useStack } from '../support/use-stack';
 
 const ACCOUNT_PATHS =
-  /^\/(auth|me(?!\/address)|members|memberships|invitations|api-keys|webhook-endpoints|webhook-deliveries|alert-mail|notifications|push-token|report-brand)(\/|$)/;
+  /^\/(auth|me(?!\/address)|members|memberships|invitations|api-keys|webhook-endpoints|webhook-deliveries|alert-mail|notifications|push-token|report-brand|defaults)(\/|$)/;
 const OWNER_ONLY = ['deleteDomain', 'handOverDomain', 'renewServerKey'];
 /** These show other people's addresses, or parts of an ad account that belong to other clients. */
 const HIDDEN_FROM_VIEWERS = [

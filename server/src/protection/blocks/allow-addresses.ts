@@ -1,6 +1,6 @@
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
 import { partition } from 'lodash-es';
-import { col, fn, Op, where } from 'sequelize';
+import { col, fn, Op, where, type WhereOptions } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { findLiveBlocks, type LockedDomain } from './change-blocks';
@@ -12,6 +12,8 @@ import { holds } from './values';
 
 // A /24 less one address takes this many entries. A /64 less one takes 64, an eighth of Google's list.
 const MOST_BLOCKS_UNASKED = 8;
+
+export const overlapping = (value: string): WhereOptions => where(fn('network_overlap', col('network'), value), true);
 
 function countManualBlocks({ db }: Dependencies, { domain, transaction }: LockedDomain): Promise<number> {
   const manual = { domainId: domain.id, source: 'manual', syncState: { [Op.ne]: 'removing' } };
@@ -28,11 +30,7 @@ export async function makeWayForAddresses(
   allowed: BlockValue,
   { splitAtAnyCost }: { splitAtAnyCost: boolean },
 ): Promise<void> {
-  const inTheWay = await findLiveBlocks(
-    deps,
-    locked,
-    where(fn('network_overlap', col('network'), allowed.value), true),
-  );
+  const inTheWay = await findLiveBlocks(deps, locked, overlapping(allowed.value));
   const [inside, wider] = partition(inTheWay, (block) => holds(allowed, block));
   await unblock(deps, locked, inside);
   const range = wider[0]?.value;

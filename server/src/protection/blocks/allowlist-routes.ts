@@ -2,8 +2,8 @@ import { rangeAround, type BlockValue } from '@clickweir/contract';
 import { handle } from '../../accounts/handler';
 import { clientAddress } from '../../core/http/client-address';
 import { pageByCreation } from '../../core/http/paging';
-import { allow } from './allow';
-import { changeBlocks, recordDone } from './change-blocks';
+import { allow, stopAllowing } from './allow';
+import { changeBlocks } from './change-blocks';
 import { allowlistEntries, presentAllowlistEntry } from './model';
 import { readValue } from './values';
 
@@ -20,17 +20,7 @@ export const allowlistHandlers = [
   ),
 
   handle('deleteAllowlistEntry', async (deps, { actor, domain, params }) => {
-    const where = { domainId: domain.id, id: params.id };
-    await changeBlocks(deps, { actor, domain }, async (locked) => {
-      const { transaction } = locked;
-      await recordDone(
-        deps,
-        locked,
-        'allowlist.removed',
-        await allowlistEntries(deps.db).findAll({ where, transaction }),
-      );
-      await allowlistEntries(deps.db).destroy({ where, transaction });
-    });
+    await changeBlocks(deps, { actor, domain }, (locked) => stopAllowing(deps, locked, { id: params.id }));
   }),
 
   handle('getMyAddress', (deps, { request }): BlockValue => {

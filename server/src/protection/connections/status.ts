@@ -1,4 +1,4 @@
-import type { ConnectionFault, ConnectionStatus } from '@clickweir/contract';
+import type { ConnectionFault, ConnectionStatus, SyncReason } from '@clickweir/contract';
 import type { Transaction } from 'sequelize';
 import { lockDomain } from '../../accounts/domains/model';
 import { notify } from '../../accounts/notifications/notify';
@@ -13,6 +13,10 @@ interface Breakage {
   fault: ConnectionFault | null;
   grantId?: null;
 }
+
+/** What a block waits for while its domain's connection is broken. */
+export const waitingFor = (status: Breakage['status']): SyncReason =>
+  status === 'error' ? 'account_problem' : 'connection_expired';
 
 /** Tells the domain's people, unless they have been told already. The caller holds the domain's lock. */
 export async function saveBroken(

@@ -1,4 +1,3 @@
-import type { ConnectionStatus, SyncReason } from '@clickweir/contract';
 import { isEmpty, map } from 'lodash-es';
 import { shift } from '../../../core/clock';
 import { select } from '../../../core/db/sql';
@@ -6,6 +5,7 @@ import type { Dependencies } from '../../../core/dependencies';
 import { enqueue, type Job, type Timing } from '../../../core/jobs/job';
 import { requestSync } from '../../../protection/blocks/request-sync';
 import type { PlatformAdapter } from '../../../protection/connections/platform';
+import { waitingFor } from '../../../protection/connections/status';
 import { markIfBroken } from '../access';
 import { asGoogleFailure, type GoogleFailure } from '../failure';
 import { domainsOnAccount, findLink, keyOf, STAYING_LINKS, updateLink, type Link, type LinkKey } from '../links';
@@ -24,9 +24,6 @@ import { reconcile, settleUnlisted, type Pass, type PassResult } from './reconci
 const STUCK: PassResult = { pauses: [] };
 /** There was no reason to ask Google. */
 const IN_LINE: PassResult = { pauses: [] };
-
-const waitingFor = (status: ConnectionStatus): SyncReason =>
-  status === 'error' ? 'account_problem' : 'connection_expired';
 
 async function handleFailure({ deps, link, demand, states }: Pass, failure: GoogleFailure): Promise<PassResult> {
   const { meaning } = failure;
