@@ -57,6 +57,8 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
         from (values ('192.0.2.1', 'synced', '2027-01-01Z'), ('192.0.2.2', 'synced', '2027-01-07Z'),
                      ('192.0.2.3', 'pending', '2027-01-07Z')) given (value, state, made);
       insert into daily_totals values ('${domainId}', '2027-01-07', 9, 9, 6, 3, 0, 2, 'googleCampaign', '1');
+      insert into metric_days (domain_id, platform, day, campaign_id, clicks, impressions, conversions, cost_micros)
+      values ('${domainId}', 'google', '2027-01-07', '1', 9, 90, 0, 9);
       insert into money_days values ('${domainId}', '2027-01-07', 'google', 3, 6)`);
     await upgrade();
 

@@ -40,7 +40,7 @@ const RENAMED = {
   network_file_pieces: 'network_file_chunks',
 };
 /** Their rows were rearranged, and the figures below hold them to account. */
-const ROLLUPS = ['daily_totals', 'list_values', 'free_slots', 'running_totals'];
+const ROLLUPS = ['daily_totals', 'list_values', 'free_slots', 'running_totals', 'money_days'];
 
 test("each stored token becomes a consent of the domain's owner, which can serve further domains", async () => {
   const stored = sortBy(released.tables.connections, 'platform');

@@ -6,6 +6,7 @@ import { connectGoogle } from '../../../dev/support/connect-google';
 import type { UserChoices } from '../../../dev/support/installation';
 import type { Stack } from '../../../dev/support/stack';
 import { execute } from '../../src/core/db/sql';
+import { repriceDays } from '../../src/protection/rollups/money-days';
 import type { FlatSession } from '../rollups/store-sessions';
 import { addSessions, session } from '../rollups/store-sessions';
 
@@ -43,6 +44,7 @@ export async function openShop(stack: Stack, { timeZone, ...choices }: UserChoic
       ]) {
         await execute(stack.deps.db, statement, bind);
       }
+      await repriceDays(stack.deps, { domainId: domain.id, platform: 'meta' });
     },
   };
 }

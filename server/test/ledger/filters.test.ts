@@ -9,11 +9,14 @@ import {
   SUMMARY_LISTS,
 } from '@clickweir/contract';
 import fc from 'fast-check';
-import { filter, map, mapValues, orderBy, pick, reject, uniq } from 'lodash-es';
+import { chunk, filter, map, mapValues, omit, orderBy, pick, pickBy, reject, uniq } from 'lodash-es';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { HOUR, MINUTE, shift } from '../../src/core/clock';
-import { addSessions, session } from '../rollups/store-sessions';
+import { select } from '../../src/core/db/sql';
+import { flushTotals } from '../../src/protection/rollups/flush';
+import { continuePacking } from '../../src/protection/rollups/pack-clicks';
+import { addSessions, changeSessions, session } from '../rollups/store-sessions';
 import { useStack } from '../support/use-stack';
 
 const stack = await useStack({ now: '2027-04-10T12:00:00Z' });
@@ -75,9 +78,12 @@ describe.each([
   const time = fc
     .tuple(fc.integer({ min: -50, max: 100 }), fc.constantFrom(0, -1))
     .map(([halfHours, edge]) => shift(startOfDay(day, timeZone), halfHours * 30 * MINUTE + edge));
-  const clicks = fc
-    .sample(fc.noBias(fc.tuple(time, fc.record(facts))), 400)
-    .map(([at, given]) => ({ ...session(domainId, at, given), day: dayOf(at, timeZone), values: valuesOf(given) }));
+  const [clicks, spare] = chunk(
+    fc
+      .sample(fc.noBias(fc.tuple(time, fc.record(facts))), 420)
+      .map(([at, given]) => ({ ...session(domainId, at, given), day: dayOf(at, timeZone), values: valuesOf(given) })),
+    400,
+  );
   await addSessions(stack.deps, clicks);
 
   const anySpan = fc
@@ -92,7 +98,7 @@ describe.each([
   const passing = (among: typeof clicks, filters: object) =>
     among.filter(({ values }) => Object.entries(filters).every(([name, value]) => values[name].includes(value)));
 
-  it('every total, page, summary and export equals a recount of the clicks', { timeout: 60_000 }, () =>
+  const expectRecount = (numRuns: number) =>
     fc.assert(
       fc.asyncProperty(anySpan, anyFilters, fc.constantFrom('desc', 'asc'), async (span, filters, order) => {
         const query = { domainId, ...span, ...filters };
@@ -122,9 +128,42 @@ describe.each([
           expect(summary[list]).toEqual(orderBy(all, ['adClicks', 'value'], ['desc', 'asc']).slice(0, 5));
         }
       }),
-      { numRuns: 15, unbiased: true },
-    ),
-  );
+      { numRuns, unbiased: true },
+    );
+
+  async function pack(clicksPerPack?: number) {
+    await flushTotals(stack.deps, domainId);
+    while (await continuePacking(stack.deps, domainId, clicksPerPack));
+    const sql = 'select sum(size) from click_packs where domain_id = $domainId';
+    expect((await select(stack.deps.db, sql, { domainId }))[0].sum).toBeGreaterThan(200);
+  }
+
+  describe('every total, page, summary and export equals a recount of the clicks', { timeout: 60_000 }, () => {
+    it('before they are packed', () => expectRecount(10));
+
+    it('once they are packed', async () => {
+      await pack(50);
+      await expectRecount(15);
+    });
+
+    it('when packed clicks change, go, or get a late neighbour', async () => {
+      const [gone] = clicks.splice(-1, 1, spare[0]);
+      const changes = Object.keys(facts).map((fact, index) => {
+        const after = { ...clicks[index], [fact]: spare[index][fact] };
+        return { before: clicks.splice(index, 1, { ...after, values: valuesOf(after) })[0], after };
+      });
+      for (const change of [{ before: gone, after: null }, { before: null, after: spare[0] }, ...changes]) {
+        await pack();
+        await changeSessions(stack.deps, [change]);
+        const { values, day: on } = change.after ?? change.before;
+        const own = mapValues(pickBy(omit(change.after ? valuesOf(change.after) : values, 'visitorId'), 'length'), '0');
+        const expected = passing(filter(clicks, { day: on }), own);
+        const { totals } = await user.call('listClicks', { query: { domainId, from: on, to: on, ...own } });
+        expect(totals).toEqual({ ...figuresOf(expected), deniedClicks: filter(expected, 'denied').length });
+      }
+      await expectRecount(3);
+    });
+  });
 
   it('each row of a list, and each point of a chart, opens on its own figures', { timeout: 60_000 }, async () => {
     const query = { domainId, from: day, to: day };

@@ -20,6 +20,12 @@ export const exclusionPeriods = defineModel('exclusion_periods', {
   rotating: column.boolean,
   /** Its fake clicks that came all the same. */
   arrived: column.integer,
+  /** Once it is settled: the time zone in which the figures below were worked out. */
+  settledIn: column.text.nullable(),
+  daysBefore: column.integer.nullable(),
+  countedDays: column.integer.nullable(),
+  expected: column.integer.nullable(),
+  days: column.double.nullable(),
 });
 
 const LISTED = `from blocks where domain_id = $domainId and sync_state = 'synced' and network is not null`;

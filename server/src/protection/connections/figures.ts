@@ -12,9 +12,9 @@ import { connections, lockConnection, type ConnectionRow } from './model';
 
 const ROWS_PER_STATEMENT = 5000;
 
-const NEW_CAMPAIGN = `
-  select unnest($ids::text[])
-  except select external_id from campaigns where domain_id = $domainId and platform = $platform limit 1`;
+const NEW_CAMPAIGNS = `
+  select unnest($ids::text[]) as id
+  except select external_id from campaigns where domain_id = $domainId and platform = $platform`;
 
 const SAVE_CAMPAIGNS = `
   insert into campaigns (domain_id, platform, external_id, id, connection_id, name, status, chosen)
@@ -59,9 +59,11 @@ export function storeFigures(deps: Dependencies, connection: ConnectionRow, figu
     };
     const theseDays = { domainId, day: { [Op.between]: [span.from, span.to] } };
 
-    const [newCampaign] = await select(db, NEW_CAMPAIGN, { ...bind, ids: map(listed, 'externalId') }, transaction);
+    const ids = map(listed, 'externalId');
+    const campaignIds = map(await select<{ id: string }>(db, NEW_CAMPAIGNS, { ...bind, ids }, transaction), 'id');
     await write(SAVE_CAMPAIGNS, listed);
-    if (newCampaign) await campaignsDiscovered.publish(deps, connection, transaction);
+    if (campaignIds.length > 0)
+      await campaignsDiscovered.publish(deps, { domainId, platform, campaignIds }, transaction);
     if (adaptersOf(deps)[platform].omitsOnlyEmptyDays) {
       await campaignDays(db).destroy({ where: { ...theseDays, platform }, transaction });
     }

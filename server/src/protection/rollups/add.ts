@@ -3,7 +3,7 @@ import { filter } from 'lodash-es';
 import { execute, select, type Bind } from '../../core/db/sql';
 import { DAILY_DIMENSIONS, DIMENSION_NAMES, eachMeasure, NO_COUNTS } from './dimensions';
 import { dailyTotals } from './model';
-import { priceDays, reviseSavings } from './money-days';
+import { PRICED_MEASURES, priceDays, reviseSavings } from './money-days';
 import { countArrivals } from './offender-clicks';
 import { addToRunningTotals } from './running-totals';
 import type { HeldTotals } from './state';
@@ -41,7 +41,9 @@ export interface Addition {
 
 async function updateMoney(totals: HeldTotals, day: string, added: ValueCounts[]): Promise<void> {
   for (const platform of PLATFORMS) {
-    const changed = added.some((row) => row.dimension === `${platform}Campaign` && (row.fakeClicks || row.savedClicks));
+    const changed = added.some(
+      (row) => row.dimension === `${platform}Campaign` && PRICED_MEASURES.some((name) => row[name]),
+    );
     if (changed) await priceDays(totals, platform, { from: day, to: day });
   }
   const cameUnderBlock = added.some(

@@ -4,8 +4,7 @@ import type { Sequelize } from 'sequelize';
 import { select, type Bind } from '../../core/db/sql';
 import { CHOSEN_METRICS, CLICK_PRICE, IS_CHOSEN } from '../connections/prices';
 import { CAMPAIGN_OF_VALUE, ACCOUNT_INDEX_OF_VALUE } from './campaign-values';
-import { asCount } from './days';
-import { CAMPAIGN_MEASURES, eachMeasure } from './dimensions';
+import { asCount, CAMPAIGN_MEASURES, eachMeasure } from './dimensions';
 
 /** One ad account's share of a domain's clicks. */
 export interface AccountScope {
@@ -79,6 +78,17 @@ export const MONEY = {
   fakeSpendMicros: `${SPENT} * price`,
   deniedClicks: '"deniedClicks"',
   deniedMicros: '"deniedClicks" * price',
+};
+
+/** What `money_days` keeps of an account's day: the platform's figures, and all that is priced. */
+export const DAY_SUMS = {
+  clicks: 'clicks',
+  impressions: 'impressions',
+  conversions: 'conversions',
+  costMicros: 'cost_micros',
+  invalidClicks: 'invalid_clicks',
+  ...MONEY,
+  unguardedMicros: '"unguardedClicks" * price',
 };
 
 export function sumEach(amounts: Record<string, string>): string {

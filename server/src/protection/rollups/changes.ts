@@ -6,6 +6,7 @@ import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
 import type { Dependencies } from '../../core/dependencies';
 import type { SessionWithClick } from '../traffic/clicks';
+import { outdatesPacks } from './click-packs';
 import { entryOf } from './entries';
 
 /** `before` is null for a new session, and `after` for one that should no longer count. */
@@ -23,6 +24,7 @@ export const totalChanges = defineModel('total_changes', {
   /** Sessions, as `entryOf` gives them. */
   added: column.json.of<unknown[][]>(),
   removed: column.json.of<unknown[][]>(),
+  outdatesPacks: column.boolean,
 });
 type QueueRow = RowOf<typeof totalChanges>;
 
@@ -37,21 +39,23 @@ export function quarterOf(instant: Date): number {
 export function changesToCount({ clock }: Dependencies, changes: readonly SessionChange[]): QueueRow[] {
   const recordedAt = clock.now();
   const rows = new DomainMap<number, QueueRow>();
-  const rowFor = ({ domainId, startedAt }: SessionWithClick): QueueRow => {
+  const rowFor = ({ domainId, startedAt }: SessionWithClick, outdates: boolean): QueueRow => {
     const quarter = quarterOf(startedAt);
     const key = { domainId, quarter: new Date(quarter), recordedAt };
     const row =
       rows.get(domainId, quarter) ??
-      rows.set(domainId, quarter, { ...key, id: randomUUID(), size: 0, added: [], removed: [] });
+      rows.set(domainId, quarter, { ...key, id: randomUUID(), size: 0, added: [], removed: [], outdatesPacks: false });
     row.size += 1;
+    row.outdatesPacks ||= outdates;
     return row;
   };
   for (const { before, after } of changes) {
     const was = before ? entryOf(before) : [];
     const is = after ? entryOf(after) : [];
-    if (before && after && was.every((value, index) => value === is[index])) continue;
-    if (before) rowFor(before).removed.push(was);
-    if (after) rowFor(after).added.push(is);
+    const outdates = outdatesPacks(before, after, recordedAt);
+    if (!outdates && before && after && was.every((value, index) => value === is[index])) continue;
+    if (before) rowFor(before, outdates).removed.push(was);
+    if (after) rowFor(after, outdates).added.push(is);
   }
   return rows.values();
 }

@@ -2,27 +2,23 @@ import type { DaySpan } from '@clickweir/contract';
 import { sumBy } from 'lodash-es';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { eachMeasure, type SiteCounts } from './dimensions';
+import { asCount, eachMeasure, type SiteCounts } from './dimensions';
 import { dailyTotals } from './model';
 
 export { NO_COUNTS, type SiteCounts } from './dimensions';
 
-/** A measure of `daily_totals` under its name in SiteCounts. It can be negative between a change of zone and its rebuild. */
-export const asCount = (column: string, name: string): string => `greatest(${column}, 0) as "${name}"`;
-
 /** Whole-site totals by day, or by hour, where `value` is the hours since the day began. Days without visits have no row. */
-export function readSiteDays<Measure extends keyof SiteCounts = keyof SiteCounts>(
+export function readSiteDays(
   { db }: Dependencies,
-  domainIds: string[],
+  domainId: string,
   { from, to }: DaySpan,
   dimension: 'site' | 'hour' = 'site',
-  measures?: Measure[],
-): Promise<(Pick<SiteCounts, NoInfer<Measure>> & { domainId: string; day: string; value: string })[]> {
+): Promise<(SiteCounts & { day: string; value: string })[]> {
   return select(
     db,
-    `select domain_id as "domainId", day, value, ${eachMeasure(asCount, measures)} from daily_totals
-      where domain_id = any($domainIds::uuid[]) and dimension = $dimension and day between $from and $to`,
-    { domainIds, dimension, from, to },
+    `select day, value, ${eachMeasure(asCount)} from daily_totals
+      where domain_id = $domainId and dimension = $dimension and day between $from and $to`,
+    { domainId, dimension, from, to },
   );
 }
 

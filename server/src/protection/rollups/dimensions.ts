@@ -70,6 +70,9 @@ export function eachMeasure(
   return names.map((name) => write(snakeCase(name), name)).join(', ');
 }
 
+/** A measure of `daily_totals` under its name in SiteCounts. It can be negative between a change of zone and its rebuild. */
+export const asCount = (column: string, name: string): string => `greatest(${column}, 0) as "${name}"`;
+
 /** SQL that adds up entries (a sign and the counted columns) of the day that begins at `$start`, by dimension and value. */
 export function countEntries(entries: string): string {
   const values = Object.entries(DIMENSIONS).map(([name, { value }]) => `('${name}', ${value})`);

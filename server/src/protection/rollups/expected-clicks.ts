@@ -38,24 +38,30 @@ const LEAD_DAYS = 2 * LONGEST_RUN;
 const dayNumberOf = (instant: string): string =>
   `(width_bucket(${instant}, $dayStarts::timestamptz[]) - ${LEAD_DAYS + 1})`;
 
-/** The offenders who were on Google's list in a period. */
-export const LISTED_IN_PERIOD = `
-  select network, listed_at, ended_at, blocked_at, first_click_at, clicks_before, rotating, arrived,
-         coalesce(campaign_id, '${NO_VALUE}') as campaign_id, ${accountIndexAt('listed_at', 'google')} as account_index
-    from exclusion_periods
-   where domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
-     and (ended_at is null or ended_at >= $start::timestamptz)`;
+/** With `clicks_before` at 0, the block was not an offender's. */
+const IS_LISTED_IN_PERIOD = `domain_id = $domainId and clicks_before > 0 and listed_at < $end::timestamptz
+  and (ended_at is null or ended_at >= $start::timestamptz)`;
+
+export const CAMPAIGN_AND_ACCOUNT = `coalesce(campaign_id, '${NO_VALUE}') as campaign_id,
+  ${accountIndexAt('listed_at', 'google')} as account_index`;
+
+/** The day numbers reach back only so far. Asking for the date is slower. */
+const DAYS_BEFORE = `1 + case when first_click_at >= ($dayStarts::timestamptz[])[1] then blocked_on - ${dayNumberOf('first_click_at')}
+  else (blocked_at at time zone $timeZone)::date - (first_click_at at time zone $timeZone)::date end`;
 
 /**
- * A day counts when it began with the offender on the list. Those are the days from `first_day` to `last_day`, where 1
- * is the day after the block. The offsets have PostgreSQL work each number out once, and not at each use.
+ * The offenders who were on Google's list in a period. A day counts when it began with the offender on the list. Those
+ * are the days from `first_day` to `last_day`, where 1 is the day after the block. The offsets have PostgreSQL work each
+ * number out once, and not at each use.
  */
-export const EXCLUDED_OFFENDERS = `
-  select *, blocked_on - ${dayNumberOf('first_click_at')} + 1 as days_before,
+export const excludedOffenders = (condition = 'true'): string => `
+  select *, ${DAYS_BEFORE} as days_before,
          greatest(listed_on + 1, 0) - blocked_on as first_day, ended_on - blocked_on as last_day
-    from (select *, ${dayNumberOf('blocked_at')} as blocked_on, ${dayNumberOf('listed_at')} as listed_on,
+    from (select network, listed_at, ended_at, blocked_at, first_click_at, clicks_before, rotating, arrived,
+                 ${CAMPAIGN_AND_ACCOUNT},
+                 ${dayNumberOf('blocked_at')} as blocked_on, ${dayNumberOf('listed_at')} as listed_on,
                  ${dayNumberOf("coalesce(ended_at, 'infinity')")} as ended_on
-            from (${LISTED_IN_PERIOD}) listed offset 0) numbered
+            from exclusion_periods where ${IS_LISTED_IN_PERIOD} and (${condition}) offset 0) numbered
   offset 0`;
 
 export function bindPeriod(period: Period): Bind {
@@ -82,7 +88,7 @@ const BY_DAY = `
          (round(sum(clicks) over so_far) - round(sum(clicks) over so_far - clicks))::integer as clicks
     from (select $from::date + blocked_on + nth as day, account_index, campaign_id,
                  sum(${expectedBetween('nth', 'nth')}) as clicks
-            from (${EXCLUDED_OFFENDERS}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
+            from (${excludedOffenders('counted_days is distinct from 0 or settled_in is distinct from $timeZone')}) offenders, generate_series(first_day, least(last_day, ${LONGEST_RUN})) nth
            group by 1, 2, 3) days
   window so_far as (partition by account_index, campaign_id order by day)`;
 

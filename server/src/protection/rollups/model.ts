@@ -1,6 +1,7 @@
 import { mapValues } from 'lodash-es';
 import { column } from '../../core/db/column';
 import { defineModel } from '../../core/db/model';
+import { DAY_SUMS } from './campaign-days';
 import { NO_COUNTS, type Dimension } from './dimensions';
 
 export interface ListState {
@@ -57,14 +58,22 @@ export const runningTotals = defineModel('running_totals', {
   fakeClicks: column.integers,
 });
 
-/** Each day's savings and fake spend, for the overview. Pricing all campaigns of all domains at each read is slow. */
-export const moneyDays = defineModel('money_days', {
-  domainId,
-  day: column.day.key(),
-  platform: column.text.key(),
-  savingsMicros: column.double,
-  fakeSpendMicros: column.double,
-});
+const accountDay = { domainId, day: column.day.key(), platform: column.text.key() };
+
+/** Each day's sums over the connected account's chosen campaigns. Pricing them all at each read is slow. */
+export const moneyDays = defineModel('money_days', { ...accountDay, ...mapValues(DAY_SUMS, () => column.double) });
+
+/** The unknown campaigns of a day share one line, without an id, as they share the account's CPC. */
+export type MoneyLine = [
+  campaignId: string | null,
+  price: number | null,
+  spentClicks: number,
+  savingsClicks: number,
+  expectedClicks: number,
+];
+
+/** The working behind `money_days`, for Savings. It is kept apart so that those rows stay short. */
+export const moneyLines = defineModel('money_lines', { ...accountDay, lines: column.json.of<MoneyLine[]>() });
 
 export const blockTotals = defineModel('block_totals', {
   domainId,

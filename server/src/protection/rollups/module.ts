@@ -4,14 +4,21 @@ import { exclusionsChanged } from '../blocks/events';
 import { accountChanged, figuresChanged } from '../connections/events';
 import { recordBlocksAdded } from './blocks-added';
 import { totalsCommands } from './commands';
-import { repriceAccount, repriceDays, requestSavingsUpdate, updateSavings } from './money-days';
+import {
+  repriceAccount,
+  repriceDays,
+  repriceDiscoveredCampaigns,
+  requestSavingsUpdate,
+  updateSavings,
+} from './money-days';
+import { packClicks } from './pack-clicks';
 import { pruneTotals } from './prune';
 import { rebuildTotals, recountCrowdedCampaigns } from './rebuild';
 import { totalsSweep } from './flush';
 import { refreshReportTimeZone } from './time-zone';
 
 export const rollupsModule: Module = {
-  jobs: [rebuildTotals, pruneTotals, repriceAccount, updateSavings],
+  jobs: [rebuildTotals, pruneTotals, packClicks, repriceAccount, updateSavings],
   services: [totalsSweep],
   commands: totalsCommands,
   subscriptions: [
@@ -20,7 +27,9 @@ export const rollupsModule: Module = {
       if (holdout !== undefined) await requestSavingsUpdate(deps, id, transaction);
     }),
     accountChanged.subscribe((deps, { domainId }, transaction) => refreshReportTimeZone(deps, domainId, transaction)),
+    accountChanged.subscribe(repriceDays),
     recountCrowdedCampaigns,
+    repriceDiscoveredCampaigns,
     figuresChanged.subscribe(repriceDays),
     recordBlocksAdded,
     exclusionsChanged.subscribe((deps, { domainId }, transaction) => requestSavingsUpdate(deps, domainId, transaction)),

@@ -8,13 +8,14 @@ import { enqueue, type Job } from '../../core/jobs/job';
 import { campaignsDiscovered } from '../connections/events';
 import { sessions } from '../traffic/model';
 import { addToTotals } from './add';
+import { clickPacks } from './click-packs';
 import { countEntries, DAILY_DIMENSIONS } from './dimensions';
 import { SESSION_ENTRIES } from './entries';
 import { flushTotals } from './flush';
 import { dailyTotals, runningTotals, type RebuildState } from './model';
 import { priceDays, reviseSavings } from './money-days';
 import { pruneLists } from './prune';
-import { TAKEN_ENTRIES } from './roll-up';
+import { takeChanges, TAKEN_ENTRIES } from './roll-up';
 import { withTotals, type HeldTotals } from './state';
 
 const ROWS_PER_STEP = 4000;
@@ -46,12 +47,7 @@ async function clearNextDay(totals: HeldTotals, from: string): Promise<string | 
 
 // One statement sees the sessions and the queue as of one moment, so the collector need not stop. The queued changes
 // that it drops are already in the sessions that it counts. Later ones are rolled up as usual.
-const COUNT_SESSIONS = `
-  taken as (
-    delete from total_changes
-     where domain_id = $domainId and quarter >= $start::timestamptz and quarter < $end::timestamptz
-    returning added, removed
-  ), counted as (${countEntries(`${TAKEN_ENTRIES} union all ${SESSION_ENTRIES}`)})`;
+const COUNT_SESSIONS = `${takeChanges()}, counted as (${countEntries(`${TAKEN_ENTRIES} union all ${SESSION_ENTRIES}`)})`;
 
 /** Counts the next `rows` sessions, and gives where to go on. A day that fits one step is never seen half done. */
 async function rebuildStep(totals: HeldTotals, at: RebuildState, rows: number): Promise<RebuildState | null> {
@@ -91,6 +87,7 @@ export const rebuildTotals: Job<{ domainId: string }> = {
 export async function beginRebuild(deps: Dependencies, domainId: string, transaction?: Transaction): Promise<void> {
   const begin = async (totals: HeldTotals): Promise<void> => {
     totals.state.rebuild = { day: totals.firstKeptDay };
+    await clickPacks(deps.db).destroy({ where: { domainId }, transaction: totals.transaction });
     await enqueue(deps, rebuildTotals, { domainId }, { key: domainId, transaction: totals.transaction });
   };
   await withTotals(deps, domainId, begin, transaction);

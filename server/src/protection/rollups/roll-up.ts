@@ -17,16 +17,23 @@ export const TAKEN_ENTRIES = `
                         jsonb_array_elements(entries::jsonb) entry offset 0) e
    where e.started_at < $since::timestamptz`;
 
-const TAKE_OLDEST = `
+/** Queries for a WITH clause. They take the day's changes off the queue as `taken`, and delete the packs that these outdate. */
+export const takeChanges = (condition = 'true'): string => `
   taken as (
     delete from total_changes
-     where domain_id = $domainId and quarter >= $start::timestamptz and quarter < $end::timestamptz
-       and id = any(array(
-             select id from (select id, sum(size) over (order by recorded_at, id) - size as ahead from total_changes
-                              where domain_id = $domainId and quarter >= $start and quarter < $end) queue
-              where ahead < ${ENTRIES_PER_BATCH}))
-    returning added, removed
-  ), counted as (${countEntries(TAKEN_ENTRIES)})`;
+     where domain_id = $domainId and quarter >= $start::timestamptz and quarter < $end::timestamptz and ${condition}
+    returning quarter, added, removed, outdates_packs
+  ), unpacked as (
+    delete from click_packs
+     where domain_id = $domainId and ended_at > (select min(quarter) from taken where outdates_packs) and started_at < $end
+  )`;
+
+const IS_AMONG_OLDEST = `id = any(array(
+  select id from (select id, sum(size) over (order by recorded_at, id) - size as ahead from total_changes
+                   where domain_id = $domainId and quarter >= $start and quarter < $end) queue
+   where ahead < ${ENTRIES_PER_BATCH}))`;
+
+const TAKE_OLDEST = `${takeChanges(IS_AMONG_OLDEST)}, counted as (${countEntries(TAKEN_ENTRIES)})`;
 
 /** A domain's queued changes. */
 export interface Backlog {

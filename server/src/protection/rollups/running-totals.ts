@@ -2,6 +2,7 @@
  * A list over any span is one subtraction: its totals through the last day, less those before the first. A row holds
  * a chunk of consecutive value ids as arrays, and a chunk has a row only for the days on which it changed.
  */
+import { isAmong } from '../../core/db/is-among';
 import { execute } from '../../core/db/sql';
 import type { Dimension } from './dimensions';
 import type { HeldTotals } from './state';
@@ -20,22 +21,38 @@ const rowsOfChunk = (dimension: string): string => `
    where r.domain_id = $domainId and r.dimension = ${dimension} and r.chunk = chunks.chunk`;
 const LATEST = 'order by day desc limit 1';
 
+const THROUGH_AND_BEFORE = `
+  join lateral (${rowsOfChunk('$dimension')} and day between $from and $to ${LATEST}) through on true
+  left join lateral (${rowsOfChunk('$dimension')} and day < $from ${LATEST}) before on true`;
+
+/** It can be negative between a change of zone and its rebuild. */
+const difference = (through: string, before: string): string => `greatest(${through} - coalesce(${before}, 0), 0)`;
+
+export const LAST_CHUNK =
+  'select max(chunk) from running_totals where domain_id = $domainId and dimension = $dimension';
+
 /**
- * Each value id of `$dimension` with its counts from `$from` to `$to`. Chunks that did not change in those days are
- * left out. A difference can be negative between a change of zone and its rebuild.
+ * Each value id of `$dimension` with its counts from `$from` to `$to`, for one of so many shares of the chunks. Chunks
+ * that did not change in those days are left out.
  */
-export const TOTALS_OVER_SPAN = `
-  select value_id, ${eachCount((column, name) => `greatest(${column} - coalesce(${column}_before, 0), 0) as ${name}`)}
+export const shareOfTotals = (share: number, shares: number): string => `
+  select value_id, ${eachCount((column, name) => `${difference(column, `${column}_before`)} as ${name}`)}
     from (select generate_series(chunk * ${CHUNK_SIZE}, (chunk + 1) * ${CHUNK_SIZE} - 1) as value_id,
                  ${eachCount((column) => `unnest(through.${column}) as ${column}`)},
                  ${eachCount((column) => `unnest(before.${column}) as ${column}_before`)}
-            from (select generate_series(0, max(chunk)) as chunk from running_totals
-                   where domain_id = $domainId and dimension = $dimension) chunks
-            join lateral (${rowsOfChunk('$dimension')} and day between $from and $to ${LATEST}) through on true
-            left join lateral (${rowsOfChunk('$dimension')} and day < $from ${LATEST}) before on true) ends`;
+            from (select generate_series(${share}, max, ${shares}) as chunk from (${LAST_CHUNK}) last) chunks
+            ${THROUGH_AND_BEFORE}) ends`;
 
-/** Written so that PostgreSQL always hashes the ids. With a plain IN, a wrong estimate has it scan them for each row. */
-export const idIsIn = (from: string): string => `(value_id in (select unnest(array(select value_id ${from})))) is true`;
+export const TOTALS_OVER_SPAN = shareOfTotals(0, 1);
+
+const OWN_CELL = `[value_id % ${CHUNK_SIZE} + 1]`;
+
+/** The same counts for the one `value_id` of the query around it. */
+export const TOTALS_OF_VALUE = `
+  select ${eachCount((column, name) => `${difference(`through.${column}${OWN_CELL}`, `before.${column}${OWN_CELL}`)} as ${name}`)}
+    from (select value_id / ${CHUNK_SIZE} as chunk) chunks ${THROUGH_AND_BEFORE}`;
+
+export const idIsIn = (from: string): string => isAmong('value_id', `select value_id ${from}`);
 
 const sumOfArrays = (a: string, b: string): string =>
   `array(select coalesce(a, 0) + coalesce(b, 0) from (select unnest(${a}) as a, unnest(${b}) as b) pairs)`;

@@ -28,7 +28,7 @@ export const fraudSpike: Alert = {
   calm: 36 * HOUR,
   async check(deps, { id, reportTimeZone }) {
     const to = dayOf(deps.clock.now(), reportTimeZone);
-    const [today, before] = partition(await readSiteDays(deps, [id], { from: addDays(to, -BASELINE_DAYS), to }), {
+    const [today, before] = partition(await readSiteDays(deps, id, { from: addDays(to, -BASELINE_DAYS), to }), {
       day: to,
     });
     const spike = findSpike(addUp(NO_COUNTS, today), addUp(NO_COUNTS, before));

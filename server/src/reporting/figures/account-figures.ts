@@ -8,15 +8,15 @@ import {
   type PricedClicks,
   type SavedClicks,
 } from '@clickweir/contract';
-import { groupBy, map, mapValues } from 'lodash-es';
+import { groupBy, map, mapValues, snakeCase } from 'lodash-es';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
-import { CHOSEN_METRICS, OVER_THE_DAY } from '../../protection/connections/prices';
+import { OVER_THE_DAY } from '../../protection/connections/prices';
 import {
-  bindCampaignDays,
   CAMPAIGN_DAYS,
-  MONEY,
+  DAY_SUMS,
+  type MONEY,
   selectCampaignDays,
   sumEach,
   type AccountScope,
@@ -31,21 +31,12 @@ const MISSING = `round(${UNSEEN} * greatest(0,
       / nullif(sum(${UNSEEN}) ${OVER_THE_DAY}, 0)))`;
 const whileTracked = (amount: string): string => `case when day > $trackedSince::date then ${amount} end`;
 
-const REPORTED = {
-  clicks: 'clicks',
-  impressions: 'impressions',
-  conversions: 'conversions',
-  costMicros: 'cost_micros',
-  invalidClicks: 'invalid_clicks',
-};
 const SUMS = {
-  ...REPORTED,
+  ...DAY_SUMS,
   adClicks: '"adClicks"',
   fakeClicks: '"fakeClicks"',
   blockedClicks: '"blockedClicks"',
   blockedVisitors: '"blockedVisitors"',
-  ...MONEY,
-  unguardedMicros: '"unguardedClicks" * price',
   trackedClicks: whileTracked('clicks'),
   missingClicks: whileTracked('missing'),
 };
@@ -69,18 +60,19 @@ export function readDaySums({ db }: Dependencies, scope: AccountScope, span: Day
   return selectCampaignDays(db, sumsBy('day'), scope, span, { trackedSince: null });
 }
 
-/** The platform's figures and the two amounts of `money_days`. It is far quicker, and leaves all other sums at zero. */
+const STORED_SUMS = map(DAY_SUMS, (_amount, name) => `${snakeCase(name)} as "${name}"`).join();
+
+/** The connected account's DAY_SUMS. It is far quicker, and leaves the site's own counts at zero. */
 export async function readStoredDaySums(
   { db }: Dependencies,
-  scope: AccountScope,
-  span: DaySpan,
+  domainId: string,
+  platform: Platform,
+  { from, to }: DaySpan,
 ): Promise<AccountDay[]> {
-  const days = await select<Partial<AccountSums> & { day: string }>(
+  const days = await select<{ day: string }>(
     db,
-    `select reported.*, coalesce(savings_micros, 0) as "savingsMicros", coalesce(fake_spend_micros, 0) as "fakeSpendMicros"
-       from (select day, ${sumEach(REPORTED)} from (${CHOSEN_METRICS}) metrics group by day) reported
-       left join money_days m on m.domain_id = $domainId and m.day = reported.day and m.platform = $platform`,
-    bindCampaignDays(scope, span),
+    `select day, ${STORED_SUMS} from money_days where domain_id = $domainId and platform = $platform and day between $from and $to`,
+    { domainId, platform, from, to },
   );
   return days.map((day) => ({ ...NO_SUMS, ...day }));
 }

@@ -6,15 +6,7 @@ import { addUp, NO_COUNTS, readSiteDays, within } from '../../protection/rollups
 import type { Dimension } from '../../protection/rollups/dimensions';
 import { readList } from '../../protection/rollups/lists';
 import { readHealth } from '../health/read-health';
-import {
-  figuresOf,
-  findAccountScope,
-  moneyOf,
-  NO_SUMS,
-  pricedClicks,
-  readDaySums,
-  readStoredDaySums,
-} from './account-figures';
+import { figuresOf, moneyOf, NO_SUMS, pricedClicks, readStoredDaySums } from './account-figures';
 import { comparableDays } from './comparison';
 import { asKeywordRow } from './keywords';
 import { flushedPeriod } from './period';
@@ -31,16 +23,13 @@ export const dashboardHandler = handle('getDashboard', async (deps, { domain, qu
   const before = previousSpan(period);
   // Beside a period that is only partly fetched, every figure would seem to have risen.
   const isComparable = (account?.figuresSince ?? before.from) <= before.from;
-  // The earlier period's counts of clicks serve only to tell an unknown amount from none.
-  const readEarlierSums =
-    isComparable && hasDelivered(account, { ...period, ...before }) ? readStoredDaySums : readDaySums;
-  const scope = await findAccountScope(deps, domain.id, platform);
+  const bothPeriods = { from: before.from, to: period.to };
   const mostFaked = async (dimension: Dimension): Promise<BreakdownRow[]> =>
     map(await readList(deps, { domainId: domain.id, dimension, span: period, ...TOP_FIVE }), 'row');
   const [accountDays, [topKeywords, topCountries, topDevices], siteDays, series, healthOf] = await Promise.all([
-    Promise.all([readDaySums(deps, scope, period), readEarlierSums(deps, scope, before)]).then((days) => days.flat()),
+    readStoredDaySums(deps, domain.id, platform, bothPeriods),
     Promise.all([mostFaked('keyword'), mostFaked('country'), mostFaked('device')]),
-    readSiteDays(deps, [domain.id], { from: before.from, to: period.to }),
+    readSiteDays(deps, domain.id, bothPeriods),
     readSeries(deps, domain.id, period),
     readHealth(deps, [domain]),
   ]);

@@ -1,14 +1,12 @@
-import { addDays, listDays, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
-import { groupBy, keyBy, map, max, memoize, min, orderBy, uniq } from 'lodash-es';
-import { Op } from 'sequelize';
+import { addDays, countDays, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
+import { find, groupBy, keyBy, map, memoize, orderBy, pick, sum, uniq } from 'lodash-es';
 import { listDomainsOf, type DomainWithRole } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
+import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { namesDates, readDates } from '../../core/http/period';
 import { hasDelivered, listAccountsInPlan } from '../../protection/connections/ad-accounts';
-import { addUp, readSiteDays, within } from '../../protection/rollups/days';
 import { flushBeforeRead } from '../../protection/rollups/flush';
-import { moneyDays } from '../../protection/rollups/model';
 import { readHealth } from '../health/read-health';
 import { fraudFiguresOf } from './account-figures';
 
@@ -20,15 +18,37 @@ function trendStart({ from, to }: DaySpan): string {
   return from < weekStart ? from : weekStart;
 }
 
-function countsOn(
-  days: string[],
-  rows: { day: string; adClicks: number; fakeClicks: number }[],
-): Omit<DomainOverview['trend'], 'from'> {
-  const byDay = keyBy(rows, 'day');
-  return {
-    adClicks: days.map((day) => byDay[day]?.adClicks ?? 0),
-    fakeClicks: days.map((day) => byDay[day]?.fakeClicks ?? 0),
-  };
+type Trend = DomainOverview['trend'];
+interface Money {
+  domainId: string;
+  platform: string;
+  savingsMicros: number;
+  fakeSpendMicros: number;
+}
+
+const OF_DOMAINS = 'domain_id = any($domainIds::uuid[]) and day between $from and $to';
+
+// Thousands of days are read many times faster as JSON than as rows.
+const COUNTED_DAYS = `
+  select domain_id as "domainId", json_agg(day - $from::date) as offsets,
+         json_agg(greatest(ad_clicks, 0)) as "adClicks", json_agg(greatest(fake_clicks, 0)) as "fakeClicks"
+    from daily_totals where dimension = 'site' and ${OF_DOMAINS} group by 1`;
+
+const MONEY = `
+  select domain_id as "domainId", platform, sum(savings_micros) as "savingsMicros", sum(fake_spend_micros) as "fakeSpendMicros"
+    from money_days where ${OF_DOMAINS} group by 1, 2`;
+
+async function readTrends({ db }: Dependencies, domainIds: string[], span: DaySpan): Promise<[string, Trend][]> {
+  const rows = await select<Omit<Trend, 'from'> & { offsets: number[] }>(db, COUNTED_DAYS, { domainIds, ...span });
+  const rowOf = keyBy(rows, 'domainId');
+  return domainIds.map((id) => {
+    const eachDay = (measure: 'adClicks' | 'fakeClicks'): number[] => {
+      const [row, counts] = [rowOf[id], Array<number>(countDays(span)).fill(0)];
+      row?.offsets.forEach((offset, index) => (counts[offset] = row[measure][index] ?? 0));
+      return counts;
+    };
+    return [id, { from: span.from, adClicks: eachDay('adClicks'), fakeClicks: eachDay('fakeClicks') }];
+  });
 }
 
 /** These domains, trouble first, in a number of statements that does not grow with them. */
@@ -38,38 +58,40 @@ export async function readOverview(
   spanIn: (timeZone: string) => DaySpan,
 ): Promise<DomainOverview[]> {
   const spans = domains.map((domain) => ({ domain, ...spanIn(domain.reportTimeZone) }));
-  const [from, to] = [min(spans.map(trendStart)), max(spans.map((span) => span.to))];
-  if (!from || !to) return [];
-
   const domainIds = domains.map(({ id }) => id);
   const [inPlan] = await Promise.all([listAccountsInPlan(deps, domains), flushBeforeRead(deps, domainIds)]);
   const accounts = groupBy(inPlan, 'domainId');
-  const [healthOf, siteDays, money] = await Promise.all([
+  // At any moment the world's zones are on three different days at most.
+  const groups = map(
+    groupBy(spans, ({ from, to }) => from + to),
+    (alike) => ({
+      ...pick(alike[0] as DaySpan, 'from', 'to'),
+      domainIds: alike.map(({ domain }) => domain.id),
+    }),
+  );
+  const [healthOf, trends, money] = await Promise.all([
     readHealth(deps, domains),
-    readSiteDays(deps, domainIds, { from, to }, 'site', ['adClicks', 'fakeClicks']),
-    moneyDays(deps.db).findAll({ where: { domainId: domainIds, day: { [Op.between]: [from, to] } }, raw: true }),
+    Promise.all(groups.map((group) => readTrends(deps, group.domainIds, { from: trendStart(group), to: group.to }))),
+    Promise.all(groups.map((group) => select<Money>(deps.db, MONEY, group))),
   ]);
-  const [siteDaysOf, moneyOf] = [groupBy(siteDays, 'domainId'), groupBy(money, 'domainId')];
-  // Most domains share their days, and listing a year of them is slow.
-  const daysOf = memoize(listDays, (span) => span.from + span.to);
+  const [trendOf, moneyOf] = [new Map(trends.flat()), groupBy(money.flat(), 'domainId')];
 
   const items = spans.map(({ domain, ...span }): DomainOverview => {
     const { id, hostname, displayName } = domain;
-    const trendSpan = { from: trendStart(span), to: span.to };
-    const shown = accounts[id]?.[0];
-    const itsDays = moneyOf[id]?.filter(({ platform }) => platform === shown?.platform) ?? [];
+    const [shown, trend] = [accounts[id]?.[0], trendOf.get(id) as Trend];
+    const inSpan = (counts: number[]): number => sum(counts.slice(-countDays(span)));
     const { savingsMicros, fakeSpendMicros } = hasDelivered(shown, { ...span, timeZone: domain.reportTimeZone })
-      ? addUp({ savingsMicros: 0, fakeSpendMicros: 0 }, within(itsDays, span))
+      ? (find(moneyOf[id], { platform: shown?.platform }) ?? { savingsMicros: 0, fakeSpendMicros: 0 })
       : { savingsMicros: null, fakeSpendMicros: null };
     return {
       domainId: id,
       hostname,
       displayName,
       currency: shown?.currency ?? null,
-      ...fraudFiguresOf(addUp({ adClicks: 0, fakeClicks: 0 }, within(siteDaysOf[id] ?? [], span))),
+      ...fraudFiguresOf({ adClicks: inSpan(trend.adClicks), fakeClicks: inSpan(trend.fakeClicks) }),
       savingsMicros,
       fakeSpendMicros,
-      trend: { from: trendSpan.from, ...countsOn(daysOf(trendSpan), siteDaysOf[id] ?? []) },
+      trend,
       ...healthOf(id),
     };
   });

@@ -19,7 +19,7 @@ export async function readSeries(deps: Dependencies, domainId: string, period: P
   const hourly = days.length === 1;
   const starts = hourly ? hourStarts(bounds, deps.clock.now()) : days.map((day) => startOfDay(day, timeZone));
   const [traffic, blocks] = await Promise.all([
-    readSiteDays(deps, [domainId], period, hourly ? 'hour' : 'site'),
+    readSiteDays(deps, domainId, period, hourly ? 'hour' : 'site'),
     select<{ bucket: number; blocks: number }>(
       deps.db,
       `select width_bucket(quarter, $starts::timestamptz[]) - 1 as bucket, greatest(sum(blocks), 0) as blocks

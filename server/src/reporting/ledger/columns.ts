@@ -1,4 +1,6 @@
-/** The filters that are one column of `clicks`. */
+import type { PackedField } from '../../protection/rollups/click-packs';
+
+/** The column of `clicks` that each filter looks at. */
 export const COLUMNS = {
   platform: 'platform',
   campaignId: 'campaign_id',
@@ -8,4 +10,6 @@ export const COLUMNS = {
   country: 'visitor_country',
   deviceType: 'visitor_device',
   isp: 'visitor_isp',
-};
+  ip: 'visitor_ip',
+  reason: 'reason_codes',
+} satisfies Record<PackedField, string>;

@@ -1,29 +1,38 @@
-import { boundsOfSpan } from '@clickweir/contract';
-import { range } from 'lodash-es';
-import { shift } from '../../core/clock';
+import { orderBy, uniq } from 'lodash-es';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { addUp } from '../../protection/rollups/days';
 import { pastCursor, readClicks, type Click, type ClickPage } from './clicks';
-import { CLICK_COUNTS, countClicks, NO_CLICKS, type ClickCounts } from './counts';
-import { byTimeIndex, IN_PERIOD, inScope, narrowed, type ClickScope } from './scope';
+import { CLICK_COUNTS, countClicks, countPacked, NO_CLICKS, type ClickCounts } from './counts';
+import type { MatchedPack } from './packs';
+import { passOver } from './pass';
+import { IN_PERIOD, inScope, narrowed, type ClickScope } from './scope';
 
-const NEAREST_CLICKS = 5000;
-const PARTS = 4;
+const NEAREST_CLICKS = 2000;
 
-/** Divides the time from the period's first click to its last, so that the parts can be counted side by side. */
-async function splitByTime({ db }: Dependencies, scope: ClickScope): Promise<ClickScope[]> {
-  const { start, end } = boundsOfSpan(scope.period, scope.period.timeZone);
-  const [clicked] = await select<{ first: Date | null; last: Date | null }>(
+/** `times` are those of the first clicks from the cursor on, in milliseconds. */
+type Found = ClickCounts & { times: number[] };
+
+async function findInRows({ db }: Dependencies, scope: ClickScope, page: ClickPage): Promise<Found> {
+  const [{ sql, bind }, past] = [inScope(scope), pastCursor(page)];
+  const [found] = await select<ClickCounts & { times: Date[] | null }>(
     db,
-    `select min(started_at) as first, max(started_at) as last from clicks where ${IN_PERIOD}`,
-    { domainId: scope.domainId, start, end },
+    `select ${CLICK_COUNTS}, (array_agg(started_at order by started_at ${page.order}) filter (where ${past.sql}))[:$limit] as times
+       from clicks where ${sql}`,
+    { ...bind, ...past.bind, limit: page.limit },
   );
-  const [first, last] = [clicked?.first ?? start, clicked?.last ?? end];
-  const cuts = range(1, PARTS).map((nth) => shift(first, ((last.getTime() - first.getTime()) * nth) / PARTS));
-  return [start, ...cuts].map((partStart, index) =>
-    narrowed(scope, byTimeIndex({ start: partStart, end: cuts[index] ?? end })),
-  );
+  return { ...NO_CLICKS, ...found, times: found?.times?.map(Number) ?? [] };
+}
+
+function findInPack(pack: MatchedPack, { order, after, limit }: ClickPage): Found {
+  const [offsets, direction] = [pack.times(), order === 'asc' ? 1 : -1];
+  const cursor = after ? Date.parse(after.at) : -direction * Infinity;
+  const times = new Set<number>();
+  for (const click of order === 'asc' ? pack.matches : pack.matches.toReversed()) {
+    const time = pack.start.getTime() + (offsets[click] as number);
+    if ((time - cursor) * direction >= 0 && times.add(time).size > limit) break;
+  }
+  return { ...countPacked(pack), times: [...times] };
 }
 
 /**
@@ -39,25 +48,19 @@ export async function readFilteredPage(
   const [upTo, farthest] = order === 'asc' ? ['<=', '$end'] : ['>=', '$start'];
   const isNear = `started_at ${upTo} coalesce((select started_at from clicks where ${IN_PERIOD} and ${past.sql}
                                              order by started_at ${order} offset ${NEAREST_CLICKS} limit 1), ${farthest})`;
-  const [nearest, parts] = await Promise.all([
-    readClicks(deps, narrowed(scope, { sql: isNear }), page),
-    splitByTime(deps, scope),
-  ]);
-  if (nearest.length === limit) {
-    return [nearest, addUp(NO_CLICKS, await Promise.all(parts.map((part) => countClicks(deps, part))))];
-  }
+  const nearest = await readClicks(deps, narrowed(scope, { sql: isNear }), page);
+  if (nearest.length === limit) return [nearest, await countClicks(deps, scope)];
 
-  const passes = parts.map((part) => {
-    const { sql, bind } = inScope(part);
-    return select<ClickCounts & { times: Date[] | null }>(
-      deps.db,
-      `select ${CLICK_COUNTS}, (array_agg(started_at order by started_at ${order}) filter (where ${past.sql}))[:$limit] as times
-         from clicks where ${sql}`,
-      { ...bind, ...past.bind, limit },
-    );
+  const found = await passOver(deps, scope, {
+    withTimes: true,
+    inPack: (pack) => findInPack(pack, page),
+    inRows: (part) => findInRows(deps, part, page),
   });
-  const found = (await Promise.all(passes)).flat();
-  const times = found.flatMap((part) => part.times ?? []);
-  const onPage = { sql: 'started_at = any($times::timestamptz[])', bind: { times } };
+  // A pack has no ids, so the cursor's own time may be among these without having a click past the cursor.
+  const times = orderBy(uniq(found.flatMap((part) => part.times)), Number, order).slice(0, limit + 1);
+  const onPage = {
+    sql: 'started_at = any($times::timestamptz[])',
+    bind: { times: times.map((time) => new Date(time)) },
+  };
   return [await readClicks(deps, narrowed(scope, onPage), page), addUp(NO_CLICKS, found)];
 }

@@ -3,55 +3,59 @@ import { NO_KEYWORD, NO_VALUE, OTHER_VALUES, PLATFORMS, type ClickFilter, type P
 import { compact } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import { HOUR, shift } from '../../core/clock';
+import { isAmong } from '../../core/db/is-among';
 import type { Dependencies } from '../../core/dependencies';
 import { accountIndexAt, loadAccountHistory } from '../../protection/connections/former-accounts';
+import type { PackedField } from '../../protection/rollups/click-packs';
 import { isCopiedReason } from '../../protection/traffic/click-copies';
 import { COLUMNS } from './columns';
-import { IN_PERIOD, type ClickCondition, type ClickScope } from './scope';
+import { IN_PERIOD, joined, onField, type ClickCondition, type ClickScope } from './scope';
 import { searchFor } from './search';
 
-function hasValue(name: keyof typeof COLUMNS, value: string): ClickCondition {
-  const column = COLUMNS[name];
-  const isNone = value === (name === 'keyword' ? NO_KEYWORD : NO_VALUE);
-  return {
-    sql: isNone ? `coalesce(${column}, '') in ('', $${name})` : `${column} = $${name}`,
-    bind: { [name]: value },
-  };
+function hasValue(field: PackedField, value: string): ClickCondition {
+  const column = COLUMNS[field];
+  const isNone = value === (field === 'keyword' ? NO_KEYWORD : NO_VALUE);
+  return onField(field, isNone ? `coalesce(${column}, '') in ('', $${field})` : `${column} = $${field}`, {
+    [field]: value,
+  });
 }
 
 /** The clicks of a list's row. Those of OTHER_VALUES have a value for which the list had no room on their day. */
 function inRow(list: 'keyword' | 'network' | 'placement' | 'country', value: string, timeZone: string): ClickCondition {
   if (value !== OTHER_VALUES) return hasValue(list, value);
-  const sql = `${COLUMNS[list]} <> '' and not exists (
-    select from list_values v
-     where v.domain_id = $domainId and dimension = '${list}' and value = ${COLUMNS[list]} and value <> '${OTHER_VALUES}'
-       and (named_after is null or (started_at at time zone $timeZone)::date > named_after))`;
-  return { sql, bind: { timeZone } };
+  const column = COLUMNS[list];
+  const listed = `from list_values v where v.domain_id = $domainId and dimension = '${list}' and value <> '${OTHER_VALUES}'`;
+  const sql = `${column} <> '' and not ${isAmong(column, `select value ${listed} and named_after is null`)}
+    and not exists (select ${listed} and value = ${column} and (started_at at time zone $timeZone)::date > named_after)`;
+  return onField(list, sql, { timeZone });
 }
 
 /** The last row of a platform's campaigns: the clicks of its current ad account that name none of them. */
 async function namesNoCampaign({ db }: Dependencies, domainId: string): Promise<ClickCondition> {
   const history = await loadAccountHistory(db, domainId);
-  const alternatives = PLATFORMS.map(
-    (platform) => `platform = '${platform}'
-      and ${accountIndexAt('started_at', platform)} in (${history.indexesOf(platform).join()})
-      and coalesce(campaign_id, '') not in (select external_id from campaigns c
-                                             where c.domain_id = $domainId and c.platform = '${platform}')`,
-  );
-  return { sql: alternatives.join(' or '), bind: history.ends };
+  const alternatives = PLATFORMS.map((platform) => {
+    const isCurrent = `${accountIndexAt('started_at', platform)} in (${history.indexesOf(platform).join()})`;
+    const known = `select external_id from campaigns c where c.domain_id = $domainId and c.platform = '${platform}'`;
+    return joined('and', [
+      onField('platform', `platform = '${platform}' and ${isCurrent}`, history.ends),
+      onField('campaignId', `coalesce(campaign_id, '') not in (${known})`),
+    ]);
+  });
+  return joined('or', alternatives);
 }
 
 const ofSessions = (condition: string): string =>
   `(started_at, id) in (select started_at, id from sessions where ${IN_PERIOD} and ${condition})`;
 
-function hasReason(reason: string): ClickCondition {
-  // Each first test is many times quicker, and rules out most rows.
-  const sql = isCopiedReason(reason)
-    ? "strpos(reason_codes, $reason) > 0 and $reason = any(string_to_array(reason_codes, ' '))"
-    : ofSessions(`strpos(reasons::text, $reason) > 0
-                  and reasons::jsonb @> jsonb_build_array(jsonb_build_object('code', $reason::text))`);
-  return { sql, bind: { reason } };
-}
+// In both forms the first test is many times quicker, and rules out most rows.
+const HAS_CODE = "strpos(reason_codes, $reason) > 0 and $reason = any(string_to_array(reason_codes, ' '))";
+const SESSION_HAS_CODE = ofSessions(`strpos(reasons::text, $reason) > 0
+  and reasons::jsonb @> jsonb_build_array(jsonb_build_object('code', $reason::text))`);
+
+const hasReason = (reason: string): ClickCondition => ({
+  ...onField('reason', HAS_CODE, { reason }),
+  ...(!isCopiedReason(reason) && { sql: SESSION_HAS_CODE }),
+});
 
 const inHour = (hourStart: Date): ClickCondition => ({
   sql: 'started_at >= $hourStart and started_at < $hourEnd',
@@ -68,7 +72,7 @@ export async function scopeOf(
   const { reason, hour, visitorId, ids } = filter;
   const [q, { timeZone }] = [filter.q?.trim(), period];
   const conditions = compact<ClickCondition>([
-    verdict && { sql: verdict === 'fake' ? 'fake' : 'not fake' },
+    verdict && { sql: verdict === 'fake' ? 'fake' : 'not fake', inPacks: { fake: verdict === 'fake' } },
     platform && hasValue('platform', platform),
     campaignId === OTHER_VALUES
       ? await namesNoCampaign(deps, domain.id)

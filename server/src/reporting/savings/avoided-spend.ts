@@ -1,5 +1,5 @@
 import { costPerClick, type AvoidedSpend, type Between, type ExcludedOffender, type Period } from '@clickweir/contract';
-import { round } from 'lodash-es';
+import { mapValues, round } from 'lodash-es';
 import type { DomainRow } from '../../accounts/domains/model';
 import { handle } from '../../accounts/handler';
 import { select, type Bind } from '../../core/db/sql';
@@ -9,49 +9,37 @@ import { FEWEST_OFFENDERS, measuredRate, rangeOfReturns } from '../../protection
 import { findAccount } from '../../protection/connections/ad-accounts';
 import { loadAccountHistory } from '../../protection/connections/former-accounts';
 import { IS_CHOSEN } from '../../protection/connections/prices';
+import { sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
-import {
-  bindPeriod,
-  EXCLUDED_OFFENDERS,
-  expectedBetween,
-  LISTED_IN_PERIOD,
-  LONGEST_RUN,
-} from '../../protection/rollups/expected-clicks';
-import { NO_SUMS, readDaySums, type AccountSums } from '../figures/account-figures';
+import { bindPeriod } from '../../protection/rollups/expected-clicks';
+import { OTHER_PERIODS, SETTLED_PERIODS } from '../../protection/rollups/settled-periods';
+import { NO_SUMS, readStoredDaySums, type AccountSums } from '../figures/account-figures';
 import { flushedPeriod } from '../figures/period';
 
 const OFFENDERS_LISTED = 50;
 
-const OF_THE_ACCOUNT = `account_index = any($accountIndexes::integer[]) and ${IS_CHOSEN}`;
-
-const OFFENDERS = `
-  select *, ${expectedBetween('first_day', 'last_day')} as expected,
-         date_part('epoch', least(ended_at, $now::timestamptz, $end) - greatest(listed_at, $start)) / 86400 as days
-    from (${EXCLUDED_OFFENDERS}) offenders
-   where ${OF_THE_ACCOUNT}`;
+const ofTheAccount = (periods: string): string =>
+  `select * from (${periods}) periods where account_index = any($accountIndexes::integer[]) and ${IS_CHOSEN}`;
 
 const REPEATS_A_DAY = 'case when clicks_before > 1 then (clicks_before - 1) / days_before::float8 end';
 
-/** `low` and `high` bound the clicks that the offenders' exclusion is assumed to have prevented. */
-type Excluded = Between & { days: number; countedDays: number };
+/** `repeated` and `atOwnPace` are the clicks from which the low and the high estimate are made. */
+const SUMMED = {
+  days: 'days',
+  countedDays: 'counted_days',
+  repeated: 'case when clicks_before > 1 then expected end',
+  atOwnPace: `days * greatest(${REPEATS_A_DAY}, 1 / 7::float8)`,
+};
+const NONE_EXCLUDED = { offenders: 0, ...mapValues(SUMMED, () => 0) };
 
-async function sumOffenders({ db }: Dependencies, bind: Bind): Promise<Excluded> {
-  const [sums] = await select(
-    db,
-    `select coalesce(sum(days), 0) as days,
-            coalesce(sum(greatest(least(last_day, ${LONGEST_RUN}) - first_day + 1, 0)), 0) as "countedDays",
-            floor(coalesce(sum(expected) filter (where clicks_before > 1), 0) / 2) as low,
-            round(coalesce(sum(days * greatest(${REPEATS_A_DAY}, 1 / 7::float8)), 0)) as high
-       from (${OFFENDERS}) offenders`,
-    bind,
-  );
-  return sums as Excluded;
-}
+const sumsOf = (periods: string, offenders: string): string => `
+  select count(${offenders}) as offenders, ${sumEach(SUMMED)}
+    from (${ofTheAccount(periods)}) offenders`;
 
-/** This takes nearly as long as all the sums, so it runs beside them. */
-async function countOffenders({ db }: Dependencies, bind: Bind): Promise<number> {
-  const sql = `select count(distinct network) from (${LISTED_IN_PERIOD}) listed where ${OF_THE_ACCOUNT}`;
-  return (await select<{ count: number }>(db, sql, bind))[0]?.count ?? 0;
+async function sumOffenders({ db }: Dependencies, bind: Bind): Promise<typeof NONE_EXCLUDED> {
+  const queries = [sumsOf(SETTLED_PERIODS, '*'), sumsOf(OTHER_PERIODS, 'distinct network')];
+  const parts = await Promise.all(queries.map((sql) => select<typeof NONE_EXCLUDED>(db, sql, bind)));
+  return addUp(NONE_EXCLUDED, parts.flat());
 }
 
 async function listOffenders({ db }: Dependencies, bind: Bind): Promise<ExcludedOffender[]> {
@@ -60,7 +48,8 @@ async function listOffenders({ db }: Dependencies, bind: Bind): Promise<Excluded
     `select abbrev(network::inet) as value, "blockedAt", "clicksBefore", "daysBefore", arrived, "expectedClicks"
        from (select network, blocked_at as "blockedAt", max(clicks_before) as "clicksBefore",
                     max(days_before) as "daysBefore", max(arrived) as arrived, sum(expected) as "expectedClicks"
-               from (${OFFENDERS}) offenders
+               from ((${ofTheAccount(SETTLED_PERIODS)} and expected > 0 order by expected desc, network limit ${OFFENDERS_LISTED})
+                     union all ${ofTheAccount(OTHER_PERIODS)}) offenders
               where expected > 0
               group by blocked_at, network order by "expectedClicks" desc, network limit ${OFFENDERS_LISTED}) worst
       order by "expectedClicks" desc, network`,
@@ -99,17 +88,17 @@ export async function estimateAvoidedSpend(
   ]);
   const scope = { domainId: domain.id, platform: 'google' as const, accountIndexes: history.indexesOf('google') };
   const rate = domain.holdout ? measuredRate(sample) : null;
-  const bind = { ...scope, ...history.ends, ...bindPeriod(period), rate, now };
-  const [days, excluded, blockedOffenders, offenders] = await Promise.all([
-    readDaySums(deps, scope, period),
+  const bind = { ...scope, ...history.ends, ...bindPeriod(period), rate: null, now };
+  const [days, excluded, offenders] = await Promise.all([
+    readStoredDaySums(deps, domain.id, 'google', period),
     sumOffenders(deps, bind),
-    countOffenders(deps, bind),
     rate === null ? listOffenders(deps, bind) : [],
   ]);
 
   const sums = addUp(NO_SUMS, days);
-  const isEstimable = sums.expectedClicks > 0 || blockedOffenders >= FEWEST_OFFENDERS;
-  const likely = rate === null ? excluded : rangeOfReturns(sample, excluded.days / sample.days);
+  const isEstimable = sums.expectedClicks > 0 || excluded.offenders >= FEWEST_OFFENDERS;
+  const assumed = { low: Math.floor(excluded.repeated / 2), high: Math.round(excluded.atOwnPace) };
+  const likely = rate === null ? assumed : rangeOfReturns(sample, excluded.days / sample.days);
   const clicks = isEstimable ? around(sums.expectedClicks, likely) : null;
   return {
     basis: !clicks ? 'too_little_data' : rate === null ? 'assumed' : 'measured',
@@ -118,7 +107,7 @@ export async function estimateAvoidedSpend(
     ...priceRange(clicks, sums),
     currency: account?.currency ?? null,
     offenders,
-    blockedOffenders,
+    blockedOffenders: excluded.offenders,
     blockedDays: round(excluded.days, 1),
     countedDays: excluded.countedDays,
     heldOutOffenders: sample.offenders,

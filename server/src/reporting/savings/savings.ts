@@ -6,7 +6,8 @@ import {
   type SavingsDay,
   type SavingsLine,
 } from '@clickweir/contract';
-import { filter, groupBy, mapValues, orderBy } from 'lodash-es';
+import { orderBy, sumBy } from 'lodash-es';
+import { Op } from 'sequelize';
 import { handle } from '../../accounts/handler';
 import type { Dependencies } from '../../core/dependencies';
 import {
@@ -15,80 +16,97 @@ import {
   presentAccount,
   type DomainPlan,
 } from '../../protection/connections/ad-accounts';
-import { IS_UNKNOWN_CAMPAIGN } from '../../protection/connections/prices';
-import { CAMPAIGN_DAYS, MONEY, selectCampaignDays, sumEach } from '../../protection/rollups/campaign-days';
 import { addUp } from '../../protection/rollups/days';
-import { findAccountScope, moneyOf, pricedClicks } from '../figures/account-figures';
+import { moneyLines, type MoneyLine } from '../../protection/rollups/model';
+import { moneyOf, NO_SUMS, pricedClicks, readStoredDaySums, type MoneySums } from '../figures/account-figures';
 import { listChosenCampaigns } from '../figures/campaigns';
 import { flushedPeriod } from '../figures/period';
 
-const COUNTED_CLICKS = `${MONEY.fakeSpendClicks} + ${MONEY.savingsClicks}`;
-const SUMS = { ...MONEY, unpricedClicks: `case when price is null then ${COUNTED_CLICKS} end` };
-type Sums = Record<keyof typeof SUMS, number>;
-const NO_MONEY: Sums = mapValues(SUMS, () => 0);
-
-/** The unknown campaigns of a day share one row, as they share the account's CPC. */
-const BY_DAY = `
-  select case when not (${IS_UNKNOWN_CAMPAIGN}) then campaign_id end as "campaignId", day, price, ${sumEach(SUMS)}
-    from (${CAMPAIGN_DAYS}) days
-   where "fakeClicks" > 0 or "expectedClicks" > 0 or "deniedClicks" > 0
-   group by 1, 2, 3`;
-
-// Thousands of days are read many times faster as JSON than as rows.
-const BY_CAMPAIGN = `
-  select "campaignId", ${sumEach(mapValues(SUMS, (_amount, name) => `days."${name}"`))},
-         json_agg(shown order by day desc) filter (where "fakeSpendClicks" + "savingsClicks" > 0) as days
-    from (${BY_DAY}) days,
-         lateral (select day as date, price::bigint as "cpcMicros", "fakeSpendClicks"::integer as "spentClicks",
-                         ("savingsClicks" - "expectedClicks")::integer as "seenClicks",
-                         "expectedClicks"::integer as "expectedClicks") shown
-   group by 1`;
-
-type MoneyRow = Sums & { campaignId: string | null; days: SavingsDay[] | null };
-
-async function readRows(deps: Dependencies, domainId: string, platform: Platform, period: Period): Promise<MoneyRow[]> {
-  return selectCampaignDays(deps.db, BY_CAMPAIGN, await findAccountScope(deps, domainId, platform), period);
+interface DayOfLines {
+  day: string;
+  lines: MoneyLine[];
 }
 
-function workingOf(rows: MoneyRow[], names: Map<string | null, string | null>, isDelivered: boolean): SavingsLine[] {
-  const lines = Object.values(groupBy(filter(rows, 'days'), 'campaignId')).map((parts): SavingsLine => {
-    const externalId = parts[0]?.campaignId ?? null;
-    const sums = addUp(NO_MONEY, parts);
-    const priced = sums.fakeSpendClicks + sums.savingsClicks - sums.unpricedClicks;
-    return {
-      externalId,
-      name: names.get(externalId) ?? null,
-      cpcMicros: costPerClick(sums.fakeSpendMicros + sums.savingsMicros, priced),
-      ...moneyOf(sums, isDelivered),
-      days: parts.flatMap(({ days }) => days ?? []),
-    };
-  });
-  return orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']);
+/** One campaign's days, latest first, and their sums. */
+interface Working {
+  days: SavingsDay[];
+  sums: MoneySums;
+  unpricedClicks: number;
+}
+
+function readLines(
+  { db }: Dependencies,
+  domainId: string,
+  platform: Platform,
+  { from, to }: Period,
+): Promise<DayOfLines[]> {
+  const where = { domainId, platform, day: { [Op.between]: [from, to] } };
+  return moneyLines(db).findAll({ attributes: ['day', 'lines'], where, order: [['day', 'desc']], raw: true });
+}
+
+function byCampaign(stored: DayOfLines[]): Map<string | null, Working> {
+  const campaigns = new Map<string | null, Working>();
+  for (const { day: date, lines } of stored) {
+    for (const [id, cpcMicros, spentClicks, savingsClicks, expectedClicks] of lines) {
+      let working = campaigns.get(id);
+      if (!working) campaigns.set(id, (working = { days: [], sums: { ...NO_SUMS }, unpricedClicks: 0 }));
+      const { days, sums } = working;
+      days.push({ date, cpcMicros, spentClicks, seenClicks: savingsClicks - expectedClicks, expectedClicks });
+      sums.fakeSpendClicks += spentClicks;
+      sums.fakeSpendMicros += spentClicks * (cpcMicros ?? 0);
+      sums.savingsClicks += savingsClicks;
+      sums.savingsMicros += savingsClicks * (cpcMicros ?? 0);
+      sums.expectedClicks += expectedClicks;
+      if (cpcMicros === null) working.unpricedClicks += spentClicks + savingsClicks;
+    }
+  }
+  return campaigns;
+}
+
+function presentWorking(
+  { days, sums, unpricedClicks }: Working,
+  isDelivered: boolean,
+): Omit<SavingsLine, 'externalId' | 'name'> {
+  const priced = sums.fakeSpendClicks + sums.savingsClicks - unpricedClicks;
+  return {
+    cpcMicros: costPerClick(sums.fakeSpendMicros + sums.savingsMicros, priced),
+    ...moneyOf(sums, isDelivered),
+    days,
+  };
 }
 
 export async function readSavings(deps: Dependencies, domain: DomainPlan, period: Period): Promise<Savings> {
   const domainId = domain.id;
   const [account, ...others] = await listAccountsInPlan(deps, [domain]);
   const platform = account?.platform ?? 'google';
-  const [campaigns, rows, ...rowsOfOthers] = await Promise.all([
+  const sumsOn = async (its: Platform): Promise<MoneySums> =>
+    addUp(NO_SUMS, await readStoredDaySums(deps, domainId, its, period));
+  const [campaigns, stored, total, ...totalsOfOthers] = await Promise.all([
     listChosenCampaigns(deps, domainId, platform),
-    readRows(deps, domainId, platform, period),
-    ...others.map((other) => readRows(deps, domainId, other.platform, period)),
+    readLines(deps, domainId, platform, period),
+    sumsOn(platform),
+    ...others.map((other) => sumsOn(other.platform)),
   ]);
   const isDelivered = hasDelivered(account, period);
-  const total = addUp(NO_MONEY, rows);
+  const names = new Map(campaigns.map(({ externalId, name }) => [externalId, name]));
+  const workings = byCampaign(stored);
+  const lines = [...workings].map(([externalId, working]) => ({
+    externalId,
+    name: names.get(externalId) ?? null,
+    ...presentWorking(working, isDelivered),
+  }));
   return {
     period,
     ...presentAccount(account),
     ...moneyOf(total, isDelivered),
-    unpricedClicks: total.unpricedClicks,
+    unpricedClicks: sumBy([...workings.values()], 'unpricedClicks'),
     deniedClicks: total.deniedClicks,
     deniedMicros: pricedClicks(total.deniedClicks, total.deniedMicros, isDelivered).micros,
     otherSpend: others.map((other, index) => {
-      const { fakeSpend } = moneyOf(addUp(NO_MONEY, rowsOfOthers[index] ?? []), hasDelivered(other, period));
+      const { fakeSpend } = moneyOf(totalsOfOthers[index] ?? NO_SUMS, hasDelivered(other, period));
       return { platform: other.platform, currency: other.currency, ...fakeSpend };
     }),
-    working: workingOf(rows, new Map(campaigns.map(({ externalId, name }) => [externalId, name])), isDelivered),
+    working: orderBy(lines, ['fakeSpend.micros', 'fakeSpend.clicks', 'externalId'], ['desc', 'desc', 'asc']),
   };
 }
 
