@@ -6,6 +6,11 @@ import tseslint from 'typescript-eslint';
 
 const WORKSPACES = ['contract', 'mobile', 'server', 'tracker'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
+/** A value from the contract's index brings every schema with it. */
+const ONLY_TYPES_OF_CONTRACT = {
+  tracker: 'A value import bloats the tracker.',
+  mobile: 'Take constants from @/generated/constants, and functions from @clickweir/contract/light.',
+};
 
 /** Imports point one way: a workspace may use the contract, and never a sibling or the tooling. */
 function importDirection(workspace) {
@@ -18,13 +23,11 @@ function importDirection(workspace) {
       message: 'Product code imports only its own workspace and @clickweir/contract.',
     },
   ];
-  const paths =
-    workspace === 'tracker'
-      ? [{ name: '@clickweir/contract', allowTypeImports: true, message: 'A value import bloats the tracker.' }]
-      : [];
+  const message = ONLY_TYPES_OF_CONTRACT[workspace];
+  const paths = message ? [{ name: '@clickweir/contract', allowTypeImports: true, message }] : [];
   return {
     files: [`${workspace}/**/*.{ts,tsx}`],
-    ignores: TESTS,
+    ignores: [...TESTS, 'mobile/scripts/**'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths }] },
   };
 }

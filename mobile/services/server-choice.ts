@@ -1,5 +1,5 @@
-import { SERVER_PAGE } from '@clickweir/contract/light';
 import { router } from 'expo-router';
+import { SERVER_PAGE } from '@/generated/constants';
 import type { ServerChoice } from './server-choice-type';
 import { readStored, writeStored } from './storage';
 

@@ -1,5 +1,5 @@
-import { SERVER_COOKIE, SERVER_PAGE } from '@clickweir/contract/light';
 import once from 'lodash/once';
+import { SERVER_COOKIE, SERVER_PAGE } from '@/generated/constants';
 import type { ServerChoice } from './server-choice-type';
 
 // A page's content policy says which servers it may call, and is fixed when the page loads. So every step is a load.

@@ -1,4 +1,5 @@
-import { reasonTitle, type Block } from '@clickweir/contract';
+import type { Block } from '@clickweir/contract';
+import { reasonTitle } from '@clickweir/contract/reasons';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RelatedActivity } from '@/components/activity/RelatedActivity';

@@ -1,4 +1,4 @@
-import { fillPath, SERVER_PAGE } from '@clickweir/contract/light';
+import { fillPath } from '@clickweir/contract/light';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
@@ -7,6 +7,7 @@ import { Code } from '@/components/ui/Code';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { SERVER_PAGE } from '@/generated/constants';
 import { useCopy } from '@/hooks/useCopy';
 import { useTranslation } from '@/hooks/useTranslation';
 import { nameOfServer, serverUrl } from '@/services/server-url';
