@@ -99,11 +99,16 @@ export const endpointHandlers = [
     });
   }),
 
-  handle('renewWebhookSecret', ({ db, secrets }, { user, params }) =>
-    changeEndpoints(db, user.id, async (transaction) => {
-      const { id } = await requireEndpoint(db, user.id, params.id, transaction);
+  handle('renewWebhookSecret', (deps, { actor, user, params }) =>
+    changeEndpoints(deps.db, user.id, async (transaction) => {
+      const { db, secrets } = deps;
+      const endpoint = await requireEndpoint(db, user.id, params.id, transaction);
       const secret = newSecret();
-      await endpoints(db).update({ secretSealed: secrets.encrypt(secret) }, { where: { id }, transaction });
+      await endpoints(db).update(
+        { secretSealed: secrets.encrypt(secret) },
+        { where: { id: endpoint.id }, transaction },
+      );
+      await record(deps, actor, 'webhook.changed', [endpoint], transaction);
       return { secret };
     }),
   ),
