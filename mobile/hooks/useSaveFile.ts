@@ -13,13 +13,14 @@ export type FileRoute = { [Name in RouteName]: Routes[Name] extends { produces: 
 export interface FileRequest<Name extends FileRoute> {
   route: Name;
   input: RouteInput<Name>;
-  /** The domain's hostname goes before it. */
   fileName: string;
+  /** Goes before the name, in place of the active domain's hostname. */
+  prefix?: string;
 }
 
 /** Hands one of the active domain's files to the user, and says so when that fails. */
 export function useSaveFile<Name extends FileRoute>(
-  { route, input, fileName }: FileRequest<Name>,
+  { route, input, fileName, prefix }: FileRequest<Name>,
   handOver = handOverFile,
 ): { save: () => void; isPending: boolean } {
   const { errorText } = useTranslation();
@@ -32,7 +33,7 @@ export function useSaveFile<Name extends FileRoute>(
     setIsPending(true);
     const outcome: Outcome<unknown> = await store.run(() => callApi({ name: route, input }));
     try {
-      if (outcome.ok) await handOver(outcome.data as Response, `${hostname}-${fileName}`);
+      if (outcome.ok) await handOver(outcome.data as Response, `${prefix ?? hostname}-${fileName}`);
       else toast(errorText(outcome.error), 'bad');
     } catch {
       toast(errorText({ code: 'not_saved' }), 'bad');

@@ -212,6 +212,16 @@ export const reportRoutes = {
     query: Type.Object(rangeQuery),
     response: ReportDays,
   }),
+  exportOverview: route({
+    method: 'get',
+    path: '/exports/overview.csv',
+    summary: "One row for each of the user's domains, with its money in its own currency. The range defaults to 7 days",
+    access: 'user',
+    needs: 'viewer',
+    heavy: true,
+    query: Dates,
+    produces: 'text/csv',
+  }),
   getOverview: route({
     method: 'get',
     path: '/overview',

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AllowlistForm } from '@/components/blocks/AllowlistForm';
 import { AllowMyAddress } from '@/components/blocks/AllowMyAddress';
 import { KIND_ICONS } from '@/components/blocks/block-look';
+import { RemoveAllowed } from '@/components/blocks/RemoveAllowed';
 import { StillRemoving } from '@/components/blocks/StillRemoving';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { PagedList } from '@/components/layout/PagedList';
@@ -13,10 +14,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { joinFacts } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
-import { useConfirm } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
-import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useFormat } from '@/hooks/useFormat';
 import { useMay } from '@/hooks/useMay';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -25,21 +24,11 @@ import { useTranslation } from '@/hooks/useTranslation';
 export default function AllowlistScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const confirm = useConfirm();
   const domainId = useActiveDomain().id;
   const query = usePagedQuery('listAllowlist', { query: { domainId } });
-  const removal = useAnnouncedMutation('deleteAllowlistEntry');
   const [mayAdd, mayRemove] = [useMay('createAllowlistEntry'), useMay('deleteAllowlistEntry')];
   const [adding, setAdding] = useState(false);
-
-  async function remove({ id, value }: AllowlistEntry): Promise<void> {
-    const question = {
-      title: t('allowlist.remove.title', { value }),
-      message: t('allowlist.remove.message'),
-      confirmLabel: t('allowlist.remove.confirm'),
-    };
-    if (await confirm({ ...question, destructive: true })) await removal.run({ params: { id } });
-  }
+  const [removing, setRemoving] = useState<AllowlistEntry>();
 
   return (
     <Screen
@@ -72,7 +61,7 @@ export default function AllowlistScreen(): ReactNode {
                   bare
                   icon="trash"
                   label={t('allowlist.remove.label', { value: entry.value })}
-                  onPress={() => void remove(entry)}
+                  onPress={() => setRemoving(entry)}
                 />
               )
             }
@@ -90,6 +79,7 @@ export default function AllowlistScreen(): ReactNode {
         }
       />
       <AllowlistForm domainId={domainId} visible={adding} onClose={() => setAdding(false)} />
+      {removing && <RemoveAllowed entry={removing} onClose={() => setRemoving(undefined)} />}
     </Screen>
   );
 }

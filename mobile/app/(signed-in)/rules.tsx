@@ -3,13 +3,13 @@ import { mergeChoice } from '@clickweir/contract/light';
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
 import { useState, type ReactNode } from 'react';
+import { useDomainCount } from '@/components/all-domains/useAllDomains';
 import { Screen } from '@/components/layout/Screen';
-import { ClickLimitRule } from '@/components/settings/ClickLimitRule';
-import { CountriesRule } from '@/components/settings/CountriesRule';
 import { RehearsalSheet } from '@/components/settings/RehearsalSheet';
+import { RuleFields } from '@/components/settings/RuleFields';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
+import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -39,16 +39,13 @@ export default function RulesScreen(): ReactNode {
   const domain = useActiveDomain();
   // By domain, because a tapped push can switch the domain while this screen is open.
   const [drafts, setDrafts] = useState<Record<string, Draft>>({});
-  const [isRehearsing, setIsRehearsing] = useState(false);
+  const [rehearsing, setRehearsing] = useState<'one' | 'all'>();
   const mayChange = useMay('updateDomain');
   const rules = withDraft(domain.rules, mayChange ? drafts[domain.id] : undefined);
   const hasChanges = !isEqual(rules, domain.rules);
   useLeaveGuard(hasChanges);
-
-  function setterOf<Name extends keyof DomainRules>(name: Name): ((rule: DomainRules[Name]) => void) | undefined {
-    if (!mayChange) return undefined;
-    return (rule) => setDrafts({ [domain.id]: draftOf(domain.rules, { ...rules, [name]: rule }) });
-  }
+  const domainCount = useDomainCount();
+  const change = (wanted: DomainRules): void => setDrafts({ [domain.id]: draftOf(domain.rules, wanted) });
 
   return (
     <Screen
@@ -57,27 +54,27 @@ export default function RulesScreen(): ReactNode {
       subtitle={domain.hostname}
       back="/settings"
       footer={
-        mayChange && <Button label={t('rehearsal.open')} disabled={!hasChanges} onPress={() => setIsRehearsing(true)} />
+        mayChange && <Button label={t('rehearsal.open')} disabled={!hasChanges} onPress={() => setRehearsing('one')} />
       }
     >
       <Text color="secondary">{t('rules.lead')}</Text>
-      <ClickLimitRule limit={rules.clickLimit} onChange={setterOf('clickLimit')} />
-      <CountriesRule countries={rules.countries} onChange={setterOf('countries')} />
-      <RowGroup>
-        <SwitchRow
-          icon="eye-off"
-          label={t('rules.vpn.label')}
-          hint={t('rules.vpn.hint')}
-          value={rules.vpnIsFake}
-          onChange={setterOf('vpnIsFake')}
-        />
-      </RowGroup>
-      {isRehearsing && (
+      <RuleFields rules={rules} onChange={mayChange ? change : undefined} />
+      {domainCount > 1 && (
+        <RowGroup>
+          <SettingsRow
+            icon="globe"
+            label={t('allDomains.useRules', { count: domainCount })}
+            onPress={() => setRehearsing('all')}
+          />
+        </RowGroup>
+      )}
+      {rehearsing && (
         <RehearsalSheet
           domain={domain}
           edits={draftOf(domain.rules, rules)}
+          forAll={rehearsing === 'all'}
           onSaved={() => setDrafts({})}
-          onClose={() => setIsRehearsing(false)}
+          onClose={() => setRehearsing(undefined)}
         />
       )}
     </Screen>

@@ -54,6 +54,7 @@ const FILES: Partial<Record<string, TextKey>> = {
   'keywords.csv': 'activity.file.keywords',
   'visitors.csv': 'activity.file.visitors',
   'blocks.csv': 'activity.file.blocks',
+  'overview.csv': 'activity.file.overview',
   'leads.csv': 'activity.file.leads',
   'conversions.csv': 'activity.file.conversions',
   'conversion-adjustments.csv': 'activity.file.adjustments',

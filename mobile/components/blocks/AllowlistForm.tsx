@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { AllDomainsSwitch } from '@/components/all-domains/AllDomainsSwitch';
+import { useAllDomains } from '@/components/all-domains/useAllDomains';
 import { FormError } from '@/components/forms/FormError';
 import { FormField } from '@/components/forms/FormField';
 import { Button } from '@/components/ui/Button';
@@ -20,9 +22,17 @@ export function AllowlistForm({ domainId, visible, onClose }: AllowlistFormProps
   const { t } = useTranslation();
   const create = useAllow();
   const form = useRouteForm('createAllowlistEntry', { domainId, kind: 'ip', value: '', note: '' }, checkValue);
+  const everywhere = useAllDomains('addToAllDomains');
+  const [isForAll, setIsForAll] = useState(false);
+  const isAddress = useWatch({ control: form.control, name: 'kind' }) !== 'device';
 
   const submit = form.handleSubmit(async (values) => {
-    if (!(await create.run({ ...values, domainId }, form.showFailure))) return;
+    const { value, note } = values;
+    const isAdded = await (isForAll && isAddress
+      ? everywhere.run(value, { domainId, list: 'allowlist', value, note }, form.showFailure)
+      : create.run({ ...values, domainId }, form.showFailure));
+    if (!isAdded) return;
+    setIsForAll(false);
     form.reset();
     onClose();
   });
@@ -32,7 +42,7 @@ export function AllowlistForm({ domainId, visible, onClose }: AllowlistFormProps
       visible={visible}
       title={t('allowlist.add')}
       onClose={onClose}
-      footer={<Button label={t('visitor.allow')} loading={create.isPending} onPress={submit} />}
+      footer={<Button label={t('visitor.allow')} loading={create.isPending || everywhere.isPending} onPress={submit} />}
     >
       <FormProvider {...form}>
         <ValueFields onSubmit={submit} />
@@ -44,6 +54,7 @@ export function AllowlistForm({ domainId, visible, onClose }: AllowlistFormProps
         placeholder={t('allowlist.noteExample')}
         onSubmitEditing={submit}
       />
+      {isAddress && <AllDomainsSwitch value={isForAll} onChange={setIsForAll} />}
       <FormError control={form.control} />
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { reasonTitle } from '@clickweir/contract/reasons';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RelatedActivity } from '@/components/activity/RelatedActivity';
+import { AllDomainsRows } from '@/components/all-domains/AllDomainsRows';
 import { OutsideNotice } from '@/components/exclusions/OutsideNotice';
 import { AskOwner } from '@/components/team/AskOwner';
 import { May } from '@/components/team/May';
@@ -125,6 +126,7 @@ export function BlockSheet({ block, onClose }: { block: Block; onClose: () => vo
           )}
         </RowGroup>
       )}
+      {canChange && block.kind !== 'device' && <AllDomainsRows list="blocks" value={block.value} onDone={close} />}
       <RelatedActivity subjects={[block.value]} onLeave={close} />
     </Sheet>
   );

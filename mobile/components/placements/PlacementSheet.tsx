@@ -1,6 +1,7 @@
 import type { Placement, PlacementExclusion } from '@clickweir/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AllDomainsRows } from '@/components/all-domains/AllDomainsRows';
 import { MENDED_BY_CONNECTING, SYNC_TONES } from '@/components/blocks/block-look';
 import { useGoogleStage } from '@/components/connect/useGoogleStage';
 import { openLedger } from '@/components/ledger/address';
@@ -113,6 +114,7 @@ export function PlacementSheet({ placement, currency, exclusions, onClose }: Pla
           [t('metrics.costMicros'), money(placement.costMicros, currency)],
         ]}
       />
+      {excludable && <AllDomainsRows list="placements" value={value} onDone={onClose} />}
     </Sheet>
   );
 }

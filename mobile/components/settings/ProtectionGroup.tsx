@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { BlockLengthRow } from './BlockLengthRow';
 import { ThresholdRow } from './ThresholdRow';
@@ -13,6 +15,9 @@ import { ThresholdRow } from './ThresholdRow';
 export function ProtectionGroup({ domain }: { domain: Domain }): ReactNode {
   const { t } = useTranslation();
   const autoBlock = useDomainSwitch(domain, 'autoBlock');
+  const mayChange = useMay('updateDomain', domain.id);
+  const update = useAnnouncedMutation('updateDomain');
+  const setLength = (blockDays: number): void => void update.run({ params: { id: domain.id }, body: { blockDays } });
   const count = Object.values(domain.rules).filter(Boolean).length;
   return (
     <RowGroup title={t('settings.protection.title')}>
@@ -32,7 +37,11 @@ export function ProtectionGroup({ domain }: { domain: Domain }): ReactNode {
         value={count > 0 ? t('settings.protection.rulesOn', { count }) : t('settings.protection.noRules')}
         onPress={() => router.push('/rules')}
       />
-      <BlockLengthRow domain={domain} />
+      <BlockLengthRow
+        value={domain.blockDays}
+        loading={update.isPending}
+        onChange={mayChange ? setLength : undefined}
+      />
     </RowGroup>
   );
 }

@@ -1,15 +1,13 @@
 import type { Domain } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SliderRow } from '@/components/forms/SliderRow';
 import { Button } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Inline';
-import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { THRESHOLD } from '@/generated/constants';
 import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 import { RehearsalSheet } from './RehearsalSheet';
+import { ThresholdSlider } from './ThresholdSlider';
 
 /** The fraud threshold. Moving it only proposes a value, which is rehearsed before it is saved. */
 export function ThresholdRow({ domain }: { domain: Domain }): ReactNode {
@@ -20,20 +18,7 @@ export function ThresholdRow({ domain }: { domain: Domain }): ReactNode {
   const value = proposed ?? domain.fraudThreshold;
 
   return (
-    <SliderRow
-      icon="gauge"
-      tone="waiting"
-      label={t('settings.protection.threshold')}
-      hint={t('settings.protection.thresholdHint')}
-      min={THRESHOLD.min}
-      max={THRESHOLD.max}
-      value={value}
-      onChange={mayChange ? setProposed : undefined}
-    >
-      <Inline spread style={styles.ends}>
-        <Text variant="caption">{t('settings.protection.strict')}</Text>
-        <Text variant="caption">{t('settings.protection.lenient')}</Text>
-      </Inline>
+    <ThresholdSlider value={value} onChange={mayChange ? setProposed : undefined}>
       {value !== domain.fraudThreshold && (
         <Inline wrap style={styles.buttons}>
           <Button compact variant="plain" label={t('common.cancel')} onPress={() => setProposed(null)} />
@@ -48,11 +33,10 @@ export function ThresholdRow({ domain }: { domain: Domain }): ReactNode {
           onClose={() => setIsRehearsing(false)}
         />
       )}
-    </SliderRow>
+    </ThresholdSlider>
   );
 }
 
 const styles = StyleSheet.create({
-  ends: { marginTop: space.xs },
   buttons: { justifyContent: 'flex-end', marginTop: space.md },
 });

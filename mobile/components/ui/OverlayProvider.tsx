@@ -9,9 +9,11 @@ const FAILURE_TOAST_MS = 8000;
 
 type Confirm = (question: Question) => Promise<boolean>;
 type ShowToast = (message: string, tone?: Tone) => void;
+type ShowSheet = (draw: (onClose: () => void) => ReactNode) => void;
 
 const ConfirmContext = createContext<Confirm>(() => Promise.resolve(false));
 const ToastContext = createContext<ShowToast>(() => undefined);
+const SheetContext = createContext<ShowSheet>(() => undefined);
 
 /** Asks before something that cannot be undone. `Alert.alert` would do nothing in a browser. */
 export function useConfirm(): Confirm {
@@ -22,12 +24,19 @@ export function useToast(): ShowToast {
   return useContext(ToastContext);
 }
 
-/** Draws questions and toasts over whichever screen asks for them. */
+/** Opens a sheet that outlasts the form or screen that asked for it. */
+export function useShowSheet(): ShowSheet {
+  return useContext(SheetContext);
+}
+
+/** Draws questions, sheets and toasts over whichever screen asks for them. */
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [asked, setAsked] = useState<{ question: Question; resolve: (answer: boolean) => void }>();
   const [toast, setToast] = useState<ToastProps>();
+  const [sheet, setSheet] = useState<ReactNode>();
 
   const confirm = useCallback<Confirm>((question) => new Promise((resolve) => setAsked({ question, resolve })), []);
+  const showSheet = useCallback<ShowSheet>((draw) => setSheet(draw(() => setSheet(undefined))), []);
   const showToast = useCallback<ShowToast>((message, tone = 'good') => {
     // A keyboard would cover it.
     Keyboard.dismiss();
@@ -49,7 +58,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
   return (
     <ConfirmContext value={confirm}>
       <ToastContext value={showToast}>
-        {children}
+        <SheetContext value={showSheet}>{children}</SheetContext>
+        {sheet}
         {toast && <Toast key={toast.message} {...toast} />}
         {asked && <ConfirmSheet {...asked.question} onAnswer={answer} />}
       </ToastContext>

@@ -77,6 +77,17 @@ test("one domain's refusal of an allowlist entry changes nothing there, and stop
   expect(await resultsOf(user, 'removeFromAllDomains', sites, entry)).toEqual(['not_there', 'removed', 'removed']);
 });
 
+test('taking a range back removes its parts where it has been split', async () => {
+  const user = await stack.addUser();
+  const sites = [await addSite(user), await addSite(user)];
+  const entry = { list: 'blocks', value: '203.0.113.*' };
+  await sites[0].block('203.0.113.200');
+  await resultsOf(user, 'addToAllDomains', sites, entry);
+  await sites[0].allow(OFFICE);
+  expect(await resultsOf(user, 'removeFromAllDomains', sites, entry)).toEqual(['removed', 'removed']);
+  expect(map(await sites[0].blocks(), 'value')).toEqual(['203.0.113.200']);
+});
+
 test('a placement is excluded on every account, and undone on all', async () => {
   const user = await stack.addUser();
   const sites = [await addConnectedSite({ user }), await addSite(user)];

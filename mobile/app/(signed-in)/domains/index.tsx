@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { sortedRows, TROUBLE_FIRST } from '@/components/domains/domain-rows';
 import { DomainCard } from '@/components/domains/DomainCard';
+import { ExportOverview } from '@/components/domains/ExportOverview';
 import { NoDomains } from '@/components/domains/NoDomains';
 import { useDomainColumns } from '@/components/domains/useDomainColumns';
 import { useOpenDomain } from '@/components/domains/useOpenDomain';
@@ -74,7 +75,12 @@ export default function DomainsScreen(): ReactNode {
         t('domains.count', { count: domains.length }),
         unwell > 0 && t('domains.needAttention', { count: unwell }),
       )}
-      actions={isWide && add}
+      actions={
+        <>
+          <ExportOverview />
+          {isWide && add}
+        </>
+      }
       footer={!isWide && add}
     >
       <PagedList

@@ -20,7 +20,7 @@ export type Cell = string | number | boolean | Date | null;
 interface Records<Row> {
   name: string;
   headings: string[][];
-  chunks: AsyncIterable<Row[]>;
+  chunks: AsyncIterable<Row[]> | Row[][];
   recordOf: (row: Row) => Cell[];
   dialect?: Pick<Options, 'delimiter' | 'cast'>;
 }

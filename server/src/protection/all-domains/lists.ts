@@ -1,5 +1,6 @@
 /** One value's way onto and off each of a domain's three lists, with what became of it. */
-import type { DomainResult, EntryList, ListEntry, SyncReason } from '@clickweir/contract';
+import type { BlockValue, DomainResult, EntryList, ListEntry, SyncReason } from '@clickweir/contract';
+import { map } from 'lodash-es';
 import { Op } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { invalidField } from '../../core/http/problem';
@@ -10,7 +11,8 @@ import { findLiveBlocks, type LockedDomain } from '../blocks/change-blocks';
 import { allowlistEntries, blocks } from '../blocks/model';
 import { countWaiting } from '../blocks/request-sync';
 import { unblock } from '../blocks/unblock';
-import { holds, readValue } from '../blocks/values';
+import { ValueIndex } from '../blocks/value-index';
+import { holds, rangeWithout, readValue } from '../blocks/values';
 import { excludeByHand, readPlacement, undoExclusions } from '../placements/by-hand';
 
 export type Outcome = Pick<DomainResult, 'result'> & Partial<Pick<DomainResult, 'waitsFor' | 'refusal'>>;
@@ -32,8 +34,13 @@ const addedUnless = (waitsFor: SyncReason | null): Outcome => ({ result: waitsFo
 const leavingGoogle = ({ obstacle }: Target): Outcome =>
   obstacle === 'not_connected' ? { result: 'removed' } : { result: 'removing', waitsFor: obstacle };
 
-export const addressOf = (value: string): ReturnType<typeof readValue> => readValue({ kind: 'ip', value });
+export const addressOf = (value: string): BlockValue => readValue({ kind: 'ip', value });
 const readAddress = (typed: string): string => addressOf(typed).value;
+
+async function allowedAround({ db }: Dependencies, target: Target, value: string): Promise<ValueIndex<BlockValue>> {
+  const where = { domainId: target.domain.id, [Op.and]: [overlapping(value)] };
+  return new ValueIndex(await allowlistEntries(db).findAll({ where, raw: true, transaction: target.transaction }));
+}
 
 const allowlist: List = {
   read: readAddress,
@@ -47,9 +54,7 @@ const allowlist: List = {
   },
   async remove(deps, target, value) {
     if (await stopAllowing(deps, target, { value })) return { result: 'removed' };
-    const where = { domainId: target.domain.id, [Op.and]: [overlapping(value)] };
-    const others = await allowlistEntries(deps.db).findAll({ where, transaction: target.transaction });
-    return others.some((other) => holds(other, addressOf(value))) ? IN_RANGE : { result: 'not_there' };
+    return (await allowedAround(deps, target, value)).holding(addressOf(value)) ? IN_RANGE : { result: 'not_there' };
   },
 };
 
@@ -80,7 +85,10 @@ const blockList: List = {
     const around = await findLiveBlocks(deps, target, overlapping(value));
     // Under a wider block the address would stay excluded, so "removed" would mislead.
     if (around.some((block) => block.value !== value && holds(block, addressOf(value)))) return IN_RANGE;
-    const equal = around.filter((block) => block.value === value);
+    // A range may have been split around allowed addresses since it was blocked.
+    const allowed = (await allowedAround(deps, target, value)).inside(addressOf(value));
+    const parts = map(rangeWithout(value, ...map(allowed, 'value')), 'value');
+    const equal = around.filter((block) => parts.includes(block.value));
     await unblock(deps, target, equal);
     return equal.length > 0 ? leavingGoogle(target) : { result: 'not_there' };
   },

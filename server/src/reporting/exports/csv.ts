@@ -25,7 +25,7 @@ export interface CsvFile<Row> {
   name: string;
   locale: Locale;
   columns: Columns<Row>;
-  chunks: AsyncIterable<Row[]>;
+  chunks: AsyncIterable<Row[]> | Row[][];
 }
 
 export function sendCsv<Row>(response: Response, { columns, locale, ...file }: CsvFile<Row>): Promise<void> {

@@ -5,9 +5,12 @@ import { scopeOf } from '../ledger/filters';
 import { sendClicks } from './clicks';
 import { fileName, sendCsv } from './csv';
 import { KEYWORD_COLUMNS, keywordChunks } from './keywords';
+import { overviewExportHandler } from './overview';
 import { BLOCK_COLUMNS, blockChunks, LEAD_COLUMNS, leadChunks, VISITOR_COLUMNS, visitorChunks } from './records';
 
 export const exportHandlers = [
+  overviewExportHandler,
+
   handle('exportClicks', async (deps, { query, ...call }) => {
     const scope = await scopeOf(deps, call.domain, await flushedPeriod(deps, call.domain, query), query);
     await sendClicks(deps, call, scope, query.verdict ? `${query.verdict}-clicks.csv` : 'clicks.csv');

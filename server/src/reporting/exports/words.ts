@@ -39,6 +39,17 @@ const WORDS = {
   cost: ['Cost', 'Custo'],
   currency: ['Currency', 'Moeda'],
 
+  domain: ['Domain', 'Domínio'],
+  firstDay: ['First day', 'Primeiro dia'],
+  lastDay: ['Last day', 'Último dia'],
+  timeZone: ['Time zone', 'Fuso horário'],
+  savings: ['Estimated savings', 'Economia estimada'],
+  fakeSpend: ['Spent on fake clicks', 'Gasto com cliques falsos'],
+  status: ['Status now', 'Situação atual'],
+  goodHealth: ['protected', 'protegido'],
+  attentionHealth: ['needs attention', 'precisa de atenção'],
+  troubleHealth: ['has a problem', 'com problema'],
+
   city: ['City', 'Cidade'],
   isp: ['ISP', 'Provedor'],
   fingerprint: ['Device fingerprint', 'Identificador do dispositivo'],

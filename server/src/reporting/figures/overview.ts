@@ -1,4 +1,4 @@
-import { addDays, countDays, TROUBLES, type DaySpan, type DomainOverview } from '@clickweir/contract';
+import { addDays, countDays, TROUBLES, type Dates, type DaySpan, type DomainOverview } from '@clickweir/contract';
 import { find, groupBy, keyBy, map, memoize, orderBy, pick, sum, uniq } from 'lodash-es';
 import { listDomainsOf, type DomainWithRole } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
@@ -99,8 +99,16 @@ export async function readOverview(
   return orderBy(items, [gravity, ({ fraudRate }) => fraudRate ?? -1, 'hostname'], ['asc', 'desc', 'asc']);
 }
 
+/** The days that a request for the overview names, in any of its domains' zones. They default to the last seven. */
+export function readOverviewDates(
+  deps: Dependencies,
+  dates: Dates,
+  domains: DomainWithRole[],
+): (timeZone: string) => DaySpan {
+  return memoize(readDates(deps, namesDates(dates) ? dates : { range: '7d' }, uniq(map(domains, 'reportTimeZone'))));
+}
+
 export const overviewHandler = handle('getOverview', async (deps, { actor, query }) => {
   const domains = await listDomainsOf(deps.db, actor);
-  const spanIn = readDates(deps, namesDates(query) ? query : { range: '7d' }, uniq(map(domains, 'reportTimeZone')));
-  return { items: await readOverview(deps, domains, memoize(spanIn)) };
+  return { items: await readOverview(deps, domains, readOverviewDates(deps, query, domains)) };
 });
