@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { pull } from 'lodash-es';
 import { expect, test } from 'vitest';
+import { domains } from '../../src/accounts/domains/model';
 import { column } from '../../src/core/db/column';
 import { ALL_MODELS, defineModel } from '../../src/core/db/model';
 import { select } from '../../src/core/db/sql';
@@ -85,4 +86,40 @@ test('calls that are sent together each get their own rows, and do not see what 
     return Promise.all([...together, find(3)]);
   });
   expect(found).toMatchObject([[rowOf(2)], [], [rowOf(1)], [rowOf(3)]]);
+});
+
+test('saving changes leaves each row as it was given, and the rows of other domains alone', async () => {
+  const fields = fc.record({ note: fc.option(text), score: fc.integer({ min: 0, max: 2 }), plain: fc.array(text) });
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(fc.option(fields), fields)), async (pairs) => {
+      const [domainId, otherId] = [crypto.randomUUID(), crypto.randomUUID()];
+      const changes = pairs.map(([before, after], id) => ({
+        before: before && { domainId, id: -1 - id, ...before },
+        after: { domainId, id: -1 - id, ...after },
+      }));
+      const stored = changes.flatMap(({ before }) => before ?? []);
+      const others = stored.map((row) => ({ ...row, domainId: otherId }));
+      await withStore(db, async (store) => {
+        store.insert(samples, [...stored, ...others]);
+        await store.lock(domains, [domainId], 1000);
+        store.save(samples, changes);
+      });
+      const rowsOf = (id) => samples(db).findAll({ where: { domainId: id }, order: [['id', 'desc']], raw: true });
+      expect(await rowsOf(domainId)).toMatchObject(changes.map(({ after }) => after));
+      expect(await rowsOf(otherId)).toMatchObject(others);
+    }),
+    { numRuns: 25 },
+  );
+});
+
+test("SQL in a store's transaction sees its writes, and is refused once the transaction has ended", async () => {
+  const domainId = crypto.randomUUID();
+  const sql = 'select id, $note::text as note from samples where domain_id = $domainId and note = $note';
+  const bind = { domainId, note: "it's $1" };
+  const ended = await withStore(db, async (store) => {
+    store.insert(samples, [{ ...bind, id: -1 }]);
+    expect(await select(db, sql, bind, store.transaction)).toEqual([{ id: -1, note: bind.note }]);
+    return store.transaction;
+  });
+  await expect(select(db, sql, bind, ended)).rejects.toThrow('commit has been called');
 });

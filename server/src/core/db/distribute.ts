@@ -24,10 +24,14 @@ export async function findShardingObstacles(db: Sequelize): Promise<string[]> {
   return rows.map(({ obstacle }) => obstacle).sort();
 }
 
+export async function hasCitus(db: Sequelize, transaction?: Transaction): Promise<boolean> {
+  return (await select(db, "select from pg_extension where extname = 'citus'", undefined, transaction)).length > 0;
+}
+
 async function listDistributedTables(db: Sequelize, transaction?: Transaction): Promise<string[]> {
-  const [citus] = await select(db, "select from pg_extension where extname = 'citus'", undefined, transaction);
+  if (!(await hasCitus(db, transaction))) return [];
   const sql = "select logicalrelid::text as name from pg_dist_partition where partmethod = 'h'";
-  return citus ? map(await select<{ name: string }>(db, sql, undefined, transaction), 'name') : [];
+  return map(await select<{ name: string }>(db, sql, undefined, transaction), 'name');
 }
 
 async function distributeTable(db: Sequelize, table: string, transaction?: Transaction): Promise<void> {

@@ -1,5 +1,5 @@
 /** The store's SQL, made from the models. */
-import { map, memoize, partition, sumBy, uniq, uniqueId } from 'lodash-es';
+import { map, memoize, partition, reject, sumBy, uniq, uniqueId } from 'lodash-es';
 import {
   columnsOf,
   parameterOf,
@@ -28,36 +28,47 @@ export interface Statement {
 /** A statement in its two forms. */
 export type Statements = (isOneDomain: boolean) => Statement;
 
-/** `sent` is a query that gives the rows, and `domainId` SQL for a row's domain. */
-type Write = (sent: string, domainId: string) => string;
+/** SQL for what a statement is sent. */
+interface Sent {
+  /** A query that gives the rows. */
+  rows: string;
+  /** The domain, in the form that names it. */
+  domainId: string | undefined;
+  arrayOf(column: Column): string;
+}
 
 const namesOf = (columns: Column[]): string => map(columns, 'name').join();
 const isDomainId = ({ field }: Column): boolean => field === 'domainId';
 
 /** The values of `shared` are the same in every row, and are sent once. */
-function prepareForm(model: AnyModel, shared: Column | undefined, columns: Column[], write: Write): Statement {
+function prepareForm(
+  model: AnyModel,
+  shared: Column | undefined,
+  columns: Column[],
+  write: (sent: Sent) => string,
+): Statement {
   const varying = columns.filter((column) => column !== shared);
+  function textAfter(parameters: number): string {
+    const parameter = (column: Column): string => `$${parameters + columns.indexOf(column) + 1}::${column.elementType}`;
+    const arrayOf = (column: Column): string => `${parameter(column)}[]`;
+    const values = columns.map(
+      (each) => `${each === shared ? parameter(each) : each.name}::${each.type} as ${each.name}`,
+    );
+    const rows = `select ${values} from unnest(${varying.map(arrayOf)}) as sent (${namesOf(varying)})`;
+    return write({ rows, domainId: shared && parameter(shared), arrayOf });
+  }
   return {
     name: uniqueId('store'),
-    verb: write('', '').split(' ')[0],
+    verb: textAfter(0).split(' ')[0],
     parameterCount: columns.length,
-    textAfter(parameters) {
-      const parameter = (column: Column): string =>
-        `$${parameters + columns.indexOf(column) + 1}::${column.elementType}`;
-      const values = columns.map(
-        (each) => `${each === shared ? parameter(each) : each.name}::${each.type} as ${each.name}`,
-      );
-      const arrays = varying.map((column) => `${parameter(column)}[]`);
-      const sent = `select ${values} from unnest(${arrays}) as sent (${namesOf(varying)})`;
-      return write(sent, shared ? parameter(shared) : 'wanted.domain_id');
-    },
+    textAfter,
     valuesFor: (rows) => columns.map((each) => (each === shared ? rows[0]?.[each.field] : parameterOf(each, rows))),
     rowOf: rowReader(model),
   };
 }
 
 /** A statement for one domain's rows names that domain, so that Citus can pass it whole to one shard. */
-function prepare(model: AnyModel, columns: Column[], write: Write): Statements {
+function prepare(model: AnyModel, columns: Column[], write: (sent: Sent) => string): Statements {
   const forOne = prepareForm(model, columns.find(isDomainId), columns, write);
   const forMany = prepareForm(model, undefined, columns, write);
   return (isOneDomain) => (isOneDomain ? forOne : forMany);
@@ -86,19 +97,20 @@ export const numberParameters = memoize((sql: string): { name: string; text: str
   return { name: uniqueId('store'), text, parameters };
 });
 
-function isWanted({ tableName }: AnyModel, key: Column[], domainId: string, condition?: string): string {
-  const equal = key.filter((column) => !isDomainId(column)).map(({ name }) => `${tableName}.${name} = wanted.${name}`);
+function isWanted({ tableName }: AnyModel, key: Column[], domainId = 'wanted.domain_id', condition?: string): string {
+  const equal = reject(key, isDomainId).map(({ name }) => `${tableName}.${name} = wanted.${name}`);
   return `${tableName}.domain_id = ${domainId} and (${condition ?? equal.join(' and ')})`;
 }
 
 export const findStatement = memoize(
   (model: AnyModel, fields: string[], condition?: string): Statements => {
     const key = columnsOf(model).filter(({ field }) => fields.includes(field));
-    return prepare(
-      model,
-      key,
-      (keys, domainId) => `${selectAll(model)} join (${keys}) wanted on ${isWanted(model, key, domainId, condition)}`,
-    );
+    return prepare(model, key, ({ rows, domainId }) => {
+      const matches = isWanted(model, key, domainId, condition);
+      if (!domainId) return `${selectAll(model)} join (${rows}) wanted on ${matches}`;
+      // Given a domain, the planner might read all its rows. The offset makes it one look for each key.
+      return `select looked.* from (${rows}) wanted, lateral (${selectAll(model)} where ${matches} offset 0) looked`;
+    });
   },
   (model, fields, condition) => `${model.tableName} ${fields} ${condition}`,
 );
@@ -108,8 +120,8 @@ export const lockStatement = memoize(
     prepare(
       model,
       columnsOf(model).filter(({ name }) => name === 'id'),
-      (ids) =>
-        `select locked.* from (${ids}) wanted, lateral (${selectAll(model)} where id = wanted.id for no key update) locked`,
+      ({ rows }) =>
+        `select locked.* from (${rows}) wanted, lateral (${selectAll(model)} where id = wanted.id for no key update) locked`,
     ),
   (model) => model.tableName,
 );
@@ -121,7 +133,11 @@ export const insertStatement = memoize(
     const changes = others.map(({ name }) => `${name} = excluded.${name}`);
     const action = onConflict === 'overwrite' ? `update set ${changes}` : 'nothing';
     const ending = onConflict ? `on conflict (${namesOf(key)}) do ${action}` : '';
-    return prepare(model, columns, (rows) => `insert into ${model.tableName} (${namesOf(columns)}) ${rows} ${ending}`);
+    return prepare(
+      model,
+      columns,
+      ({ rows }) => `insert into ${model.tableName} (${namesOf(columns)}) ${rows} ${ending}`,
+    );
   },
   (model, onConflict) => `${model.tableName} ${onConflict}`,
 );
@@ -131,11 +147,13 @@ export const updateStatement = memoize(
     const columns = columnsOf(model).filter(({ field, isKey }) => isKey || fields.includes(field));
     const [key, others] = partition(columns, 'isKey');
     const update = `update ${model.tableName} set ${others.map(({ name }) => `${name} = wanted.${name}`)}`;
-    return prepare(
-      model,
-      columns,
-      (rows, domainId) => `${update} from (${rows}) wanted where ${isWanted(model, key, domainId)}`,
-    );
+    return prepare(model, columns, ({ rows, domainId, arrayOf }) => {
+      // Given a domain, the planner might read all its rows, so it gets the keys in the same way.
+      const bounds = (domainId ? reject(key, isDomainId) : []).map(
+        (column) => ` and ${model.tableName}.${column.name} = any(${arrayOf(column)}::${column.type}[])`,
+      );
+      return `${update} from (${rows}) wanted where ${isWanted(model, key, domainId)}${bounds.join('')}`;
+    });
   },
   (model, fields) => `${model.tableName} ${fields}`,
 );
