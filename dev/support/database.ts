@@ -51,6 +51,8 @@ function onWorkers(url: string): URL[] {
   return splitList(loadEnvironment().CITUS_WORKERS ?? '').map((host) => Object.assign(new URL(url), { host }));
 }
 
+export const hasCitusWorkers = (): boolean => onWorkers(databaseUrl()).length > 0;
+
 /** Does for a new database what a Citus operator would. */
 async function joinCluster(url: string, lastMigration?: string): Promise<void> {
   const node = ({ hostname, port }: URL): string => `${pg.escapeLiteral(hostname)}, ${Number(port || 5432)}`;
@@ -71,9 +73,13 @@ export type Purpose = 'dev' | 'test' | 'bench';
  * Makes a new database, with an earlier schema if `lastMigration` is given. Development's always has the same name, and
  * replaces the last.
  */
-export async function createScratchDatabase(purpose: Purpose, lastMigration?: string): Promise<OwnDatabase> {
+export async function createScratchDatabase(
+  purpose: Purpose,
+  lastMigration?: string,
+  { distributed } = { distributed: true },
+): Promise<OwnDatabase> {
   const name = purpose === 'dev' ? 'clickweir_dev' : `clickweir_${purpose}_${randomBytes(6).toString('hex')}`;
-  const servers = [databaseUrl(), ...onWorkers(databaseUrl()).map(String)];
+  const servers = [databaseUrl(), ...(distributed ? onWorkers(databaseUrl()) : []).map(String)];
   const onEach = async (statement: string): Promise<void> => {
     for (const server of servers) await administer(server, statement);
   };
