@@ -36,7 +36,7 @@ expo.process.on('exit', (code) => exit(code ?? 0));
 
 const starting = startStack({
   purpose: temporary ? 'test' : 'dev',
-  ports: { mail: 4101, google: 4102, meta: 4103 },
+  ports: { mail: 4101, google: 4102, meta: 4103, receiver: 4104 },
   settings: {
     PUBLIC_URL: serverUrl,
     APP_URL: expo.url,
@@ -74,6 +74,7 @@ Clickweir is running. Ctrl-C ends it.
   Caught mail           ${stack.mail.url}
   Google's exclusions   ${stack.google.url}
   Submit a Meta lead    ${stack.meta.url}
+  Received webhooks     ${stack.receiver.url}
 
 Test logins, each with the password ${TEST_PASSWORD}
 

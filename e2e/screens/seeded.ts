@@ -12,6 +12,9 @@ async function seed(stack: Stack) {
   const syncTimes = async () => (await user.call('listConnections', { query })).items.map((item) => item.lastSyncAt);
   await expect.poll(syncTimes).not.toContain(null);
   await expect.poll(async () => (await user.call('listLeads', { query })).items).not.toEqual([]);
+  const webhook = { url: `${stack.receiver.url}/status/503`, events: ['lead.received'], domainIds: null };
+  const { id } = await user.call('createWebhookEndpoint', { body: webhook });
+  await user.call('testWebhookEndpoint', { params: { id } });
   return { user, domain, account, query };
 }
 
@@ -22,6 +25,7 @@ export async function everyScreenOf({ user, query }: Seeded) {
   const [blocked] = (await user.call('listVisitors', { query: { ...query, filter: 'blocked' } })).items;
   const ids: Record<string, string> = {
     domains: query.domainId,
+    integrations: (await user.call('listWebhookEndpoints')).items[0].id,
     visitor: blocked.id,
     conversions: (await user.call('listConversions', { query })).items[0].id,
     leads: (await user.call('listLeads', { query })).items[0].id,

@@ -1,6 +1,7 @@
 import type { NotificationKind, PushData } from '@clickweir/contract';
 import { router, type Href } from 'expo-router';
 import { REMEDIES } from '@/components/dashboard/remedies';
+import { webhookScreen } from '@/components/integrations/webhook-look';
 import { openSpike } from '@/components/ledger/address';
 import { useAppStore } from '@/store/hooks';
 import { preferencesChanged } from '@/store/preferences';
@@ -22,8 +23,8 @@ const TARGETS: Record<Exclude<NotificationKind, 'fraudSpike'>, (id: string) => H
   suspectPlacement: () => '/placements',
   placementSyncFailed: () => '/placements?filter=excluded',
   placementStillExcluded: () => '/placements',
-  webhookGone: () => '/settings',
-  webhookFailing: () => '/settings',
+  webhookGone: webhookScreen,
+  webhookFailing: webhookScreen,
 };
 
 /** Opens what a notification is about, on its domain, and marks it read. */

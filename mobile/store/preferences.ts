@@ -1,4 +1,4 @@
-import type { Locale } from '@clickweir/contract';
+import type { Locale, PushData } from '@clickweir/contract';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { deviceLocale } from '@/i18n';
 import type { RangeChoice } from './dates';
@@ -16,6 +16,8 @@ export interface Preferences {
   askedForPush: boolean;
   /** Android can deliver a tap on a push again after a relaunch. */
   lastOpenedPush: string | null;
+  /** A mail's link led to it. It is kept over signing in, which may end in another tab. */
+  alertToOpen: PushData | null;
 }
 
 export const preferencesSlice = createSlice({
@@ -28,6 +30,7 @@ export const preferencesSlice = createSlice({
     lockEnabled: false,
     askedForPush: false,
     lastOpenedPush: null,
+    alertToOpen: null,
   }),
   reducers: {
     preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({ ...state, ...payload }),

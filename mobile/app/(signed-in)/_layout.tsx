@@ -3,6 +3,7 @@ import { Fragment, type ReactNode } from 'react';
 import { AppLock } from '@/components/frame/AppLock';
 import { behindDomainGate } from '@/components/frame/DomainGate';
 import { LostDomainExit } from '@/components/frame/LostDomainExit';
+import { MailedAlert } from '@/components/frame/MailedAlert';
 import { useStackOptions } from '@/components/frame/navigation';
 import { PushTaps } from '@/components/frame/PushTaps';
 import { RailFrame } from '@/components/frame/RailFrame';
@@ -27,6 +28,7 @@ export default function SignedInLayout(): ReactNode {
         <Stack screenOptions={options} screenLayout={behindDomainGate} />
       </RailFrame>
       <PushTaps />
+      <MailedAlert />
       <LostDomainExit />
       <Refusals />
       <AppLock />

@@ -5,6 +5,7 @@ import { Code } from '@/components/ui/Code';
 import { Notice } from '@/components/ui/Notice';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { ShownOnce } from '@/components/ui/ShownOnce';
 import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/useCopy';
 import { useFormat } from '@/hooks/useFormat';
@@ -22,9 +23,7 @@ function NewKey({ domainId, serverKey }: { domainId: string; serverKey: string }
   const command = `tail -n 20000 /var/log/nginx/access.log | gzip | ${post}`;
   return (
     <>
-      <Notice tone="waiting" message={t('serverKey.shownOnce')} />
-      <Code>{serverKey}</Code>
-      <Button compact icon="copy" label={t('serverKey.copy')} onPress={() => copy(serverKey)} />
+      <ShownOnce secret={serverKey} copyLabel={t('serverKey.copy')} />
       <Text color="secondary">{t('serverKey.command')}</Text>
       <Code>{command}</Code>
       <Button

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
@@ -8,7 +9,7 @@ import { useUser } from '@/hooks/useUser';
 import { TestPushRow } from './TestPushRow';
 import { usePhonePushes } from './usePhonePushes';
 
-/** Pushes and the weekly mail. */
+/** Pushes, alerts by mail and the weekly digest. */
 export function AlertsGroup(): ReactNode {
   const { t } = useTranslation();
   const user = useUser();
@@ -41,8 +42,14 @@ export function AlertsGroup(): ReactNode {
         />
       )}
       {isRegistered && !obstacle && <TestPushRow />}
-      <SwitchRow
+      <SettingsRow
         icon="mail"
+        label={t('alertMail.title')}
+        hint={t('alertMail.hint')}
+        onPress={() => router.push('/alert-mail')}
+      />
+      <SwitchRow
+        icon="calendar"
         label={t('settings.alerts.digest')}
         hint={t('settings.alerts.digestHint')}
         value={user.weeklyDigest}

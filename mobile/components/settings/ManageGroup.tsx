@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useOwnDomains } from '@/components/team/useOwnDomains';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useDomains } from '@/hooks/useDomains';
@@ -17,6 +18,7 @@ const PLACES = [
 export function ManageGroup(): ReactNode {
   const { t } = useTranslation();
   const count = useDomains().domains.length;
+  const isOwner = useOwnDomains().length > 0;
   return (
     <RowGroup title={t('settings.manage.title')}>
       <SettingsRow
@@ -46,6 +48,14 @@ export function ManageGroup(): ReactNode {
         hint={t('activity.hint')}
         onPress={() => router.push('/activity')}
       />
+      {isOwner && (
+        <SettingsRow
+          icon="link"
+          label={t('integrations.title')}
+          hint={t('integrations.hint')}
+          onPress={() => router.push('/integrations')}
+        />
+      )}
     </RowGroup>
   );
 }

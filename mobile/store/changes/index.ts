@@ -3,6 +3,7 @@ import { blockOverlays } from './blocks';
 import { connectionOverlays } from './connections';
 import { conversionOverlays } from './conversions';
 import { domainOverlays } from './domains';
+import { integrationOverlays } from './integrations';
 import { leadOverlays } from './leads';
 import { memberOverlays } from './members';
 import { notificationOverlays } from './notifications';
@@ -17,6 +18,7 @@ const overlays: Overlays = {
   ...connectionOverlays,
   ...conversionOverlays,
   ...domainOverlays,
+  ...integrationOverlays,
   ...leadOverlays,
   ...memberOverlays,
   ...notificationOverlays,

@@ -24,7 +24,7 @@ async function serverOf({ domain }) {
 describe('from the tracker', () => {
   test('a conversion is listed with its details, leads to its visit, and is announced once', async () => {
     const announced = [];
-    subscriptionsOf(stack.deps).push(conversionsStored.subscribe(async (_deps, rows) => announced.push(...rows)));
+    subscriptionsOf(stack.deps).push(conversionsStored.subscribe(async (_deps, { rows }) => announced.push(...rows)));
     const shop = await newShop();
     await shop.convert({ orderId: 1001, value: 19.99, currency: 'brl', lead: CUSTOMER });
     await shop.convert({ orderId: ' 1001 ', value: 5, lead: JUNK }, { ip: '203.0.113.77' });
