@@ -5,9 +5,11 @@ import {
   AndroidImportance,
   clearLastNotificationResponse,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getExpoPushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   setBadgeCountAsync,
   setNotificationChannelAsync,
@@ -72,6 +74,13 @@ export function onPushTapped(listener: (data: PushData) => void): () => void {
   report(getLastNotificationResponse());
   const subscription = addNotificationResponseReceivedListener(report);
   return () => subscription.remove();
+}
+
+/** Takes these domains' pushes out of the phone's notification centre. */
+export async function dismissPushesOf(domainIds: string[]): Promise<void> {
+  const shown = (await getPresentedNotificationsAsync().catch(() => [])).map(({ request }) => request);
+  const theirs = shown.filter(({ content: { data } }) => isPushData(data) && domainIds.includes(data.domainId));
+  await Promise.allSettled(theirs.map(({ identifier }) => dismissNotificationAsync(identifier)));
 }
 
 /** After signing out, this phone shows nothing more of that user, even if the server could not be told. */

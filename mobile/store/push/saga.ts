@@ -1,7 +1,16 @@
 import { buffers, channel } from 'redux-saga';
 import { all, call, fork, put, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 import { translationFor } from '@/i18n';
-import { askPushPermission, CAN_PUSH, fetchPushToken, onPushReceived, preparePushes, setBadge } from '@/services/push';
+import {
+  askPushPermission,
+  CAN_PUSH,
+  dismissPushesOf,
+  fetchPushToken,
+  onPushReceived,
+  preparePushes,
+  setBadge,
+} from '@/services/push';
+import { accessChanged } from '../access/slice';
 import { callApi } from '../call-api';
 import { isWakeUp } from '../device';
 import { dispatchFrom } from '../dispatch-from';
@@ -80,12 +89,18 @@ function* showBadge(): SagaGenerator<void> {
   if (count !== undefined) yield* call(setBadge, count);
 }
 
+function* dismissLost({ payload: changes }: ReturnType<typeof accessChanged>): SagaGenerator<void> {
+  const lostIds = changes.flatMap(({ domainId, after }) => (after ? [] : domainId));
+  yield* call(dismissPushesOf, lostIds);
+}
+
 /** Keeps this phone's push token on the server, and the icon's badge equal to the unread count. */
 export function* runPush(): SagaGenerator<void> {
   if (!CAN_PUSH) return;
   yield* all([
     keepRegistered(),
     keepUp(selectBadge, showBadge),
+    takeEvery(accessChanged, dismissLost),
     dispatchFrom((dispatch) => onPushReceived(() => dispatch(readsOutdated()))),
   ]);
 }
