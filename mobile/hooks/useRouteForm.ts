@@ -11,8 +11,8 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
-import * as bodyChecks from '@/generated/bodies';
 import type { Failure } from '@/services/api';
+import { bodyChecks } from '@/services/tables';
 
 type FormRoute = keyof typeof bodyChecks;
 export type ValuesOf<Name extends FormRoute> = Extract<RouteBody<Name>, FieldValues>;

@@ -3,8 +3,7 @@ import { getLocales } from 'expo-localization';
 import { I18n } from 'i18n-js';
 import memoize from 'lodash/memoize';
 import type { Failure } from '@/services/api';
-import en from './en.json';
-import ptBR from './pt-BR.json';
+import { texts } from '@/services/tables';
 
 type KeysOf<Group> = {
   [Key in keyof Group & string]: Group[Key] extends string | { one: string; other: string }
@@ -12,7 +11,7 @@ type KeysOf<Group> = {
     : `${Key}.${KeysOf<Group[Key]>}`;
 }[keyof Group & string];
 
-export type TextKey = KeysOf<typeof en>;
+export type TextKey = KeysOf<typeof texts.en>;
 /** `count` chooses between a text's `one` and `other` forms. */
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
@@ -24,7 +23,7 @@ export interface Translation {
 
 export const translationFor = memoize((locale: Locale): Translation => {
   const i18n = new I18n({}, { locale });
-  i18n.translations = { en, 'pt-BR': ptBR };
+  i18n.translations = texts;
   const numbers = new Intl.NumberFormat(locale);
   // One pass, so that a value which looks like a placeholder stays text.
   i18n.interpolate = ({ placeholder }, message, values) =>
@@ -33,7 +32,8 @@ export const translationFor = memoize((locale: Locale): Translation => {
       return typeof value === 'number' ? numbers.format(value) : String(value);
     });
 
-  const t: Translate = (key, values) => i18n.t(key, values);
+  const plainText = memoize((key: TextKey) => i18n.t(key));
+  const t: Translate = (key, values) => (values ? i18n.t(key, values) : plainText(key));
 
   function errorText({ code, problem }: Failure): string {
     if (problem?.fault && problem.platform) {

@@ -2,6 +2,7 @@
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { constantFiles } from './constants';
 import { countryNames } from './country-names';
+import { firstTexts } from './first-script';
 import { routeTable } from './route-table';
 import { validatorFiles } from './validators';
 import { zoneNames } from './zone-names';
@@ -15,6 +16,7 @@ const files = {
   'zones.json': JSON.stringify(zoneNames()),
   'routes.json': JSON.stringify(routeTable()),
   'route-files.json': JSON.stringify(routeFiles.sort()),
+  'first-texts.json': JSON.stringify(firstTexts()),
   ...constantFiles(),
   ...validatorFiles(),
 };

@@ -3,6 +3,7 @@ import { Ajv, type Options } from 'ajv';
 import addFormats from 'ajv-formats';
 import standaloneCode from 'ajv/dist/standalone';
 import mapValues from 'lodash/mapValues';
+import { namedInFirstScript } from './first-script';
 
 type Schemas = Record<string, object>;
 
@@ -49,8 +50,11 @@ function moduleFiles(name: string, schemas: Schemas, options: Options = {}): Rec
 
 /** ajv's checks, compiled ahead of time: the web build's content policy forbids compiling them in the app. */
 export function validatorFiles(): Record<string, string> {
+  const [answers, bodies] = [{ ...schemasOf('response'), Problem, PushData }, schemasOf('body')];
   return {
-    ...moduleFiles('answers', { ...schemasOf('response'), Problem, PushData }),
-    ...moduleFiles('bodies', schemasOf('body'), { allErrors: true }),
+    ...moduleFiles('answers', answers),
+    ...moduleFiles('bodies', bodies, { allErrors: true }),
+    ...moduleFiles('first-answers', namedInFirstScript(answers)),
+    ...moduleFiles('first-bodies', namedInFirstScript(bodies), { allErrors: true }),
   };
 }

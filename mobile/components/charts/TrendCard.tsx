@@ -1,7 +1,8 @@
-import { startOfDay } from '@clickweir/contract';
+import { startOfDay } from '@clickweir/contract/light';
 import sumBy from 'lodash/sumBy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { TrendChart } from '@/components/late/parts';
 import { openLedger, type LedgerFilter } from '@/components/ledger/address';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -15,7 +16,7 @@ import { useActiveDomain } from '@/hooks/useActiveDomain';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Format } from '@/i18n/format';
-import { TrendChart, type TrendLine } from './TrendChart';
+import type { TrendLine } from './TrendChart';
 
 const WEEK = 7;
 const YEAR = 365;

@@ -1,9 +1,9 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { gestureScript, useScript } from '@/components/late/scripts';
 import type { GestureRowProps } from './GestureRow';
-import { GesturesContext } from './gestures-context';
 
 /** Until the code for gestures has arrived, the row takes taps only. */
 export function SwipeRow(props: GestureRowProps): ReactNode {
-  const gestures = use(GesturesContext);
+  const gestures = useScript(gestureScript).exports;
   return gestures ? <gestures.GestureRow {...props} /> : props.children(props.onPress);
 }

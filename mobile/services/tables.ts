@@ -1,0 +1,1 @@
+export { answerChecks, bodyChecks, texts } from './whole-tables';
