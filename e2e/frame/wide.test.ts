@@ -50,6 +50,8 @@ test('twelve clients fit a desktop, and are sorted and opened by keyboard', asyn
 
 test('a long table sorts all its rows and mounts few, beside the rail', async ({ page, shop }) => {
   await Promise.all(range(100, 300).map((n) => shop.click({ ip: `2001:db8:${n}::1`, keyword: `keys ${n}` })));
+  // A busy page is never idle, and must mount further rows all the same.
+  await page.addInitScript('requestIdleCallback = () => 1');
   await openApp(page, shop.user, '/keywords');
   const rows = page.getByTestId('keyword');
 
@@ -57,11 +59,8 @@ test('a long table sorts all its rows and mounts few, beside the rail', async ({
   await expect(rows.first()).toContainText('keys 100');
   await button(page, 'Keyword').click();
   await button(page, 'keys 299').focus();
-  await expect(async () => {
-    await page.keyboard.press('End');
-    // The list mounts further rows while the page is idle.
-    await expect(button(page, 'keys 100')).toBeFocused({ timeout: 500 });
-  }).toPass({ intervals: [100] });
+  const pressEnd = () => page.keyboard.press('End').then(() => page.locator(':focus').textContent());
+  await expect.poll(pressEnd, { intervals: [0] }).toBe('keys 100');
   await expect.poll(() => rows.count()).toBeLessThan(120);
 
   await page.getByRole('tab', { name: 'Visitors' }).click();

@@ -1,6 +1,7 @@
-import { use, type ReactNode, type Ref } from 'react';
+import { use, useMemo, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
+  InteractionManager,
   Platform,
   ScrollView,
   StyleSheet,
@@ -10,28 +11,28 @@ import {
 } from 'react-native';
 import { ContentWidth } from '@/components/ui/grid-context';
 import { size, space, surfaces } from '@/constants/theme';
-import type { Selection } from '@/hooks/useSelection';
 import { useTranslation } from '@/hooks/useTranslation';
 import { columnsThatFit, type TableColumn } from './columns';
 import { RowCheckbox } from './RowCheckbox';
 import { TableHead, type SortProps } from './TableHead';
-import { TableRow } from './TableRow';
+import { TableRow, type RowSpec } from './TableRow';
 import { useRowFocus } from './useRowFocus';
 
-const FIRST_ROWS = 20;
+/** Rows are mounted a few at a time, so that no batch holds up a tap or a scroll. */
+const BATCH = { rows: 5, everyMs: 10 };
 /** How many heights of the window are kept mounted. */
 const MOUNTED_WINDOWS = 5;
 /** What `aria-rowcount` says of a list whose end is not known yet. */
 const UNKNOWN_COUNT = -1;
 
+// Without a deadline, React Native for Web mounts the next batch only when the page is idle, which a busy one never is.
+if (Platform.OS === 'web') InteractionManager.setDeadline(BATCH.everyMs);
+
 /** What a screen says about its table. */
-export interface TableSpec<Item, Key extends string> extends SortProps<Key> {
+export interface TableSpec<Item, Key extends string> extends SortProps<Key>, RowSpec<Item> {
   label: string;
   /** The first one names the row. */
   columns: readonly TableColumn<Item, Key>[];
-  onOpen: (item: Item) => void;
-  selection?: Selection<Item> & { nameOf: (item: Item) => string };
-  rowTestID?: string;
 }
 
 interface Surroundings {
@@ -80,25 +81,10 @@ export function Table<Item, Key extends string>(props: TableProps<Item, Key>): R
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const room = (use(ContentWidth) ?? size.column) - space.xl - (selection ? size.touch : 0);
-  const columns = columnsThatFit(props.columns, room / fontScale);
-  const focusOf = useRowFocus(items.length);
+  const columns = useMemo(() => columnsThatFit(props.columns, room / fontScale), [props.columns, room, fontScale]);
+  const { tabStop, focusOf } = useRowFocus(items.length);
   const [selectable, chosen] = [new Set(selection?.selectable), new Set(selection?.chosen)];
   const hasAll = chosen.size > 0 && chosen.size === selectable.size;
-
-  function renderRow(item: Item, index: number): ReactNode {
-    const focus = focusOf(index);
-    const checkbox =
-      selection &&
-      (selectable.has(item) ? (
-        <RowCheckbox
-          label={t('table.select', { name: selection.nameOf(item) })}
-          checked={chosen.has(item)}
-          {...focus.checkbox}
-          onPress={() => (chosen.size === 1 && chosen.has(item) ? selection.end() : selection.toggle(item))}
-        />
-      ) : null);
-    return <TableRow {...{ item, index, columns, checkbox, focus }} testID={rowTestID} onOpen={() => onOpen(item)} />;
-  }
 
   const selectAll = selection && (
     <RowCheckbox
@@ -113,9 +99,17 @@ export function Table<Item, Key extends string>(props: TableProps<Item, Key>): R
     <FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => <>{renderRow(item, index)}</>}
+      renderItem={({ item, index }) => (
+        <TableRow
+          {...{ item, index, columns, onOpen, selection, rowTestID, focusOf }}
+          checked={selectable.has(item) ? chosen.has(item) : undefined}
+          isTabStop={index === tabStop}
+        />
+      )}
       renderScrollComponent={(scrolling) => <Page {...scrolling} {...{ above, below, label, rowCount, head }} />}
-      initialNumToRender={FIRST_ROWS}
+      initialNumToRender={BATCH.rows}
+      maxToRenderPerBatch={BATCH.rows}
+      updateCellsBatchingPeriod={BATCH.everyMs}
       windowSize={MOUNTED_WINDOWS}
       removeClippedSubviews={false}
       onEndReached={onEndReached}

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
-import { ARROW_ROOM, cellStyle, isNumeric, type Sorting, type TableColumn } from './columns';
+import { ARROW_ROOM, cellStyles, isNumeric, type Sorting, type TableColumn } from './columns';
 
 const ORDERS = {
   asc: { name: 'ascending', icon: 'arrow-up', reversed: 'desc' },
@@ -36,7 +36,7 @@ export function TableHead<Item, Key extends string>(props: TableHeadProps<Item, 
           </Text>
         );
         return (
-          <View key={title} role="columnheader" aria-sort={order?.name} style={cellStyle(kind)}>
+          <View key={title} role="columnheader" aria-sort={order?.name} style={cellStyles[kind]}>
             {sort && onSort ? (
               <Touchable
                 onPress={() => onSort({ sort, order: order?.reversed ?? firstOrder })}

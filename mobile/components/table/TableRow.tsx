@@ -1,25 +1,36 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
-import { cellStyle, isNumeric, type TableColumn } from './columns';
-import type { RowFocus } from './useRowFocus';
+import type { Selection } from '@/hooks/useSelection';
+import { useTranslation } from '@/hooks/useTranslation';
+import { cellStyles, isNumeric, type TableColumn } from './columns';
+import { RowCheckbox } from './RowCheckbox';
+import type { FocusOf } from './useRowFocus';
 
-interface TableRowProps<Item> {
+/** What a screen says about its table's rows. */
+export interface RowSpec<Item> {
+  onOpen: (item: Item) => void;
+  selection?: Selection<Item> & { nameOf: (item: Item) => string };
+  rowTestID?: string;
+}
+
+interface TableRowProps<Item> extends RowSpec<Item> {
   item: Item;
   index: number;
   columns: readonly TableColumn<Item>[];
-  focus: RowFocus;
-  onOpen: () => void;
-  /** Null leaves the place of a checkbox empty. */
-  checkbox?: ReactNode;
-  testID?: string;
+  /** Undefined for a row that cannot be selected. */
+  checked: boolean | undefined;
+  isTabStop: boolean;
+  focusOf: FocusOf;
 }
 
-/** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
-export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
-  const { item, index, columns, onOpen, checkbox, testID, focus } = props;
+function Row<Item>(props: TableRowProps<Item>): ReactNode {
+  const { item, index, columns, selection, checked, rowTestID } = props;
+  const { t } = useTranslation();
+  const focus = props.focusOf(index, props.isTabStop);
+  const onOpen = (): void => props.onOpen(item);
   const [isHovered, setIsHovered] = useState(false);
   const [hasFocus, setHasFocus] = useState(false);
   const focusWithin = { onFocus: () => setHasFocus(true), onBlur: () => setHasFocus(false) };
@@ -40,20 +51,27 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
       aria-rowindex={index + 2}
       accessible={false}
       tabIndex={-1}
-      testID={testID}
+      testID={rowTestID}
       onPress={onOpen}
       onPointerEnter={() => setIsHovered(true)}
       onPointerLeave={() => setIsHovered(false)}
       style={[styles.row, (isHovered || hasFocus) && styles.lit]}
       {...Platform.select({ web: { onKeyDown: focus.onKeyDown } })}
     >
-      {checkbox !== undefined && (
+      {selection && (
         <View role="cell" style={styles.checkbox} {...focusWithin}>
-          {checkbox}
+          {checked !== undefined && (
+            <RowCheckbox
+              label={t('table.select', { name: selection.nameOf(item) })}
+              checked={checked}
+              {...focus.checkbox}
+              onPress={() => (checked && selection.chosen.length === 1 ? selection.end() : selection.toggle(item))}
+            />
+          )}
         </View>
       )}
       {columns.map((column, place) => (
-        <View key={column.title} role="cell" style={cellStyle(column.kind)} {...focusWithin}>
+        <View key={column.title} role="cell" style={cellStyles[column.kind]} {...focusWithin}>
           {place === 0 ? (
             <Pressable {...focus.name} role="button" onPress={onOpen} style={styles.name}>
               {contentOf(column, true)}
@@ -66,6 +84,9 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
     </Pressable>
   );
 }
+
+/** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
+export const TableRow = memo(Row) as typeof Row;
 
 const styles = StyleSheet.create({
   row: {

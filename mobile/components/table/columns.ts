@@ -1,6 +1,7 @@
+import mapValues from 'lodash/mapValues';
 import sumBy from 'lodash/sumBy';
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { cellWidth, size, space } from '@/constants/theme';
 
 export interface Sorting<Key extends string> {
@@ -37,7 +38,7 @@ export const isNumeric = (kind: keyof typeof cellWidth): boolean => kind === 'fi
 /** Kept free beside figures, so that they end where their title does, before its arrow. */
 export const ARROW_ROOM = space.xs + size.iconTiny;
 
-export function cellStyle(kind: keyof typeof cellWidth): ViewStyle {
+function styleOfCell(kind: keyof typeof cellWidth): ViewStyle {
   return {
     flexBasis: cellWidth[kind],
     flexGrow: kind === 'words' ? 1 : 0,
@@ -50,3 +51,7 @@ export function cellStyle(kind: keyof typeof cellWidth): ViewStyle {
     paddingRight: space.sm + (isNumeric(kind) ? ARROW_ROOM : 0),
   };
 }
+
+export const cellStyles = StyleSheet.create(
+  mapValues(cellWidth, (_, kind) => styleOfCell(kind as keyof typeof cellWidth)),
+);

@@ -18,26 +18,29 @@ export interface FocusStop {
   onFocus: () => void;
 }
 
-export interface RowFocus {
+interface RowFocus {
   name: FocusStop;
   checkbox: FocusStop;
   onKeyDown: (event: KeyboardEvent) => void;
 }
 
-/** Lets the Tab key stop in one row only, so that it can get past an endless list. The arrows move between rows. */
-export function useRowFocus(rowCount: number): (index: number) => RowFocus {
-  const [names] = useState(() => new Map<number, View>());
-  const [checkboxes] = useState(() => new Map<number, View>());
-  const [current, setCurrent] = useState({ index: 0, column: names });
+export type FocusOf = (index: number, isTabStop: boolean) => RowFocus;
 
-  function stopAt(index: number, column: Map<number, View>): FocusStop {
+function trackFocus(onFocused: (index: number) => void): FocusOf {
+  const [names, checkboxes] = [new Map<number, View>(), new Map<number, View>()];
+  let focusedColumn = names;
+
+  function stopAt(index: number, isTabStop: boolean, column: Map<number, View>): FocusStop {
     return {
       ref: (view) => {
         if (view) column.set(index, view);
         else column.delete(index);
       },
-      tabIndex: index === (current.index < rowCount ? current.index : 0) ? 0 : -1,
-      onFocus: () => setCurrent({ index, column }),
+      tabIndex: isTabStop ? 0 : -1,
+      onFocus() {
+        focusedColumn = column;
+        onFocused(index);
+      },
     };
   }
 
@@ -46,12 +49,19 @@ export function useRowFocus(rowCount: number): (index: number) => RowFocus {
     if (!step) return;
     event.preventDefault();
     const to = clamp(from + step, 0, Math.max(...names.keys()));
-    (current.column.get(to) ?? names.get(to))?.focus();
+    (focusedColumn.get(to) ?? names.get(to))?.focus();
   }
 
-  return (index) => ({
-    name: stopAt(index, names),
-    checkbox: stopAt(index, checkboxes),
+  return (index, isTabStop) => ({
+    name: stopAt(index, isTabStop, names),
+    checkbox: stopAt(index, isTabStop, checkboxes),
     onKeyDown: (event) => move(index, event),
   });
+}
+
+/** Lets the Tab key stop in one row only, so that it can get past an endless list. The arrows move between rows. */
+export function useRowFocus(rowCount: number): { tabStop: number; focusOf: FocusOf } {
+  const [focused, setFocused] = useState(0);
+  const [focusOf] = useState(() => trackFocus(setFocused));
+  return { tabStop: focused < rowCount ? focused : 0, focusOf };
 }

@@ -27,8 +27,9 @@ export function Loading({ children }: { children: ReactNode }): ReactNode {
   const [glow] = useState(() => new Animated.Value(1));
   useEffect(() => {
     if (still) return;
+    // A list mounts no further rows during an interaction, and this one would not end.
     const steps = [opacity.disabled, 1].map((toValue) =>
-      Animated.timing(glow, { toValue, duration: 2 * motion.slow, useNativeDriver }),
+      Animated.timing(glow, { toValue, duration: 2 * motion.slow, useNativeDriver, isInteraction: false }),
     );
     const breathing = Animated.loop(Animated.sequence(steps));
     breathing.start();
