@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { palette } from './colors';
 
 export const space = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 40, giant: 48 } as const;
@@ -76,7 +76,7 @@ export const WEB_FONT = '-apple-system, BlinkMacSystemFont, Segoe UI, Roboto, He
 
 const bordered = { backgroundColor: palette.card, borderColor: palette.border, borderWidth: size.border };
 
-export const surfaces = {
+export const surfaces = StyleSheet.create({
   card: { ...bordered, borderRadius: radius.card },
   row: { ...bordered, borderRadius: radius.control },
   /** Centres content, and keeps it readable in a wide window. */
@@ -84,4 +84,4 @@ export const surfaces = {
   page: { width: '100%', maxWidth: size.page, alignSelf: 'center', paddingHorizontal: space.xxl },
   /** Leaves its children to the layout around it, and keeps them mounted for when it has one of its own. */
   none: { display: 'contents' },
-} as const satisfies Record<string, ViewStyle>;
+} as const);

@@ -1,6 +1,5 @@
 import type { RouteInput, RouteName, RouteResponse } from '@clickweir/contract';
-import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import type { ApiRequest, Failure } from '@/services/api';
 import { useAppSelector } from '@/store/hooks';
@@ -8,6 +7,7 @@ import { REFRESH_EVERY_MS } from '@/store/reads/saga';
 import { keyOfRead, readAsked, readUnwatched, readWatched } from '@/store/reads/slice';
 import { answerSelector } from '@/store/selectors';
 import { useLastKnown } from './useLastKnown';
+import { useWhileFocused } from './useWhileFocused';
 
 export interface Query<Data> {
   /** The latest answer, from the cache if need be. It stays when a refresh fails, except on a 403 or a 404. */
@@ -37,17 +37,17 @@ export function useQuery<Name extends RouteName>(
   { everyMs = REFRESH_EVERY_MS, keepPrevious = false }: QueryOptions = {},
 ): Query<RouteResponse<Name>> {
   const dispatch = useDispatch();
-  const isVisible = useIsFocused();
   const key = input ? keyOfRead({ name, input }) : '';
   // Callers write their input inline, so only its text is the same from one render to the next.
   const request = useMemo(() => (key ? (JSON.parse(key) as ApiRequest<Name>) : null), [key]);
 
-  useEffect(() => {
-    if (!request || !isVisible) return undefined;
+  const startWatching = useCallback(() => {
+    if (!request) return undefined;
     const watch = { ...request, key, everyMs };
     dispatch(readWatched(watch));
     return () => void dispatch(readUnwatched(watch));
-  }, [dispatch, request, key, everyMs, isVisible]);
+  }, [dispatch, request, key, everyMs]);
+  useWhileFocused(startWatching);
 
   const answer = useAppSelector(useMemo(() => (request ? answerSelector(request) : () => undefined), [request]));
   const error = useAppSelector(({ reads }) => reads[key]?.error ?? null);

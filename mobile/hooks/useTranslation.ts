@@ -1,7 +1,9 @@
+import type { Locale } from '@clickweir/contract';
+import { createContext, use } from 'react';
 import { translationFor, type Translation } from '@/i18n';
-import { useAppSelector } from '@/store/hooks';
-import { selectLocale } from '@/store/selectors';
+
+export const LocaleContext = createContext<Locale>('en');
 
 export function useTranslation(): Translation {
-  return translationFor(useAppSelector(selectLocale));
+  return translationFor(use(LocaleContext));
 }

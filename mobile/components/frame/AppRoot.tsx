@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import type { AppStore } from '@/store';
 import { GestureRoot } from './GestureRoot';
+import { LanguageProvider } from './LanguageProvider';
 import { navigationTheme } from './navigation';
 import { RootStack } from './RootStack';
 import { SystemBars } from './SystemBars';
@@ -16,9 +17,11 @@ export function AppRoot({ store }: { store: AppStore }): ReactNode {
       <GestureRoot>
         <ThemeProvider value={navigationTheme}>
           <SystemBars />
-          <OverlayProvider>
-            <RootStack />
-          </OverlayProvider>
+          <LanguageProvider>
+            <OverlayProvider>
+              <RootStack />
+            </OverlayProvider>
+          </LanguageProvider>
         </ThemeProvider>
       </GestureRoot>
     </Provider>

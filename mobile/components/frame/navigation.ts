@@ -1,4 +1,5 @@
 import { DarkTheme, router, type NativeStackNavigationOptions } from 'expo-router';
+import { Platform } from 'react-native';
 import { palette } from '@/constants/colors';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
@@ -14,7 +15,12 @@ export const navigationTheme = {
 };
 
 export function useStackOptions(): NativeStackNavigationOptions {
-  return { headerShown: false, animation: useReducedMotion() ? 'none' : 'slide_from_right' };
+  return {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : 'slide_from_right',
+    // With any other, the router takes the screen behind out of a browser's layout. SkippedBehind hides it instead.
+    presentation: Platform.select({ web: 'transparentModal' }),
+  };
 }
 
 /** Goes to the Dashboard and leaves nothing behind it. */

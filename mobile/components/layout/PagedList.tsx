@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { use, type ReactNode, type Ref } from 'react';
+import { use, useCallback, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Table, type TableSpec } from '@/components/table/Table';
@@ -15,8 +15,13 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { keyOfRow, type Row } from '@/store/reads/pages';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryView } from './QueryView';
+import { useUnhurried } from './useUnhurried';
+
+/** How far beyond the view rows are drawn. It is FlashList's own choice on phones, and half of that in a browser. */
+const DRAW_DISTANCE = 250;
 
 interface Pages<Item> extends Pick<Query<unknown>, 'data' | 'error' | 'refresh'> {
+  asOf?: number | null;
   items: readonly Item[];
   hasMore: boolean;
   isLoadingMore: boolean;
@@ -39,18 +44,17 @@ interface PagedListProps<Item, Key extends string> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** The screen renders again only because more rows were asked for or have come, or a refresh found nothing new. */
+function isOnlyLoading({ query: before }: { query: Pages<object> }, { query }: { query: Pages<object> }): boolean {
+  const keepsRows = query.items.length > 0 && query.items[0] === before.items[0];
+  return keepsRows && (query.isLoadingMore !== before.isLoadingMore || query.asOf !== before.asOf);
+}
+
 /** A list that mounts only the rows in view and loads pages as it scrolls. Its Screen needs `scroll={false}`. */
-export function PagedList<Item extends object, Key extends string>({
-  query,
-  renderItem,
-  keyOf = (item) => keyOfRow(item as Row),
-  header,
-  empty,
-  skeleton,
-  table,
-  minCard = Infinity,
-  ref,
-}: PagedListProps<Item, Key>): ReactNode {
+export function PagedList<Item extends object, Key extends string>(props: PagedListProps<Item, Key>): ReactNode {
+  const { query, keyOf = (item) => keyOfRow(item as Row), empty, skeleton, minCard = Infinity, ref } = props;
+  // Drawing the header and every row again at once would hold up the scrolling.
+  const { renderItem, header, table } = useUnhurried(props, isOnlyLoading);
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { active } = useDomains();
@@ -59,6 +63,14 @@ export function PagedList<Item extends object, Key extends string>({
   const column = isOnPage ? styles.onPage : surfaces.column;
   const cardsInLine = Math.max(1, Math.floor((pageWidth ?? 0) / minCard));
   const cardWidth = pageWidth && (pageWidth + space.md) / cardsInLine - space.md;
+  const renderCard = useCallback(
+    ({ item }: { item: Item }) => (
+      <View style={[column, styles.row, isOnPage && styles.card]}>
+        <ContentWidth value={cardWidth}>{renderItem(item)}</ContentWidth>
+      </View>
+    ),
+    [column, isOnPage, cardWidth, renderItem],
+  );
   const more = query.isLoadingMore ? (
     <SkeletonRows count={1} />
   ) : (
@@ -98,11 +110,8 @@ export function PagedList<Item extends object, Key extends string>({
       numColumns={cardsInLine}
       contentContainerStyle={isOnPage ? styles.page : undefined}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <View style={[column, styles.row, isOnPage && styles.card]}>
-          <ContentWidth value={cardWidth}>{renderItem(item)}</ContentWidth>
-        </View>
-      )}
+      renderItem={renderCard}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={above}
       ListEmptyComponent={insteadOfRows}
       ListFooterComponent={end}

@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useRoute } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useConnectAction } from '@/components/connect/useConnectAction';
 import { joinFacts } from '@/components/ui/join-facts';
@@ -16,7 +16,7 @@ export function ReconnectBanner(): ReactNode {
   const reconnect = useConnectAction(t('ui.reconnect'));
   const { data } = useQuery('listConnections', { query: { domainId } });
   // That screen's cards say the same, and have the button.
-  if (usePathname() === '/connect') return null;
+  if (useRoute().name === 'connect/index') return null;
   const lapsed = data?.items.filter(({ status }) => status === 'expired' || status === 'revoked') ?? [];
   return lapsed.map(({ id, platform, lastSyncAt }) => (
     <Notice

@@ -10,6 +10,7 @@ import { Header, type HeaderProps } from './Header';
 import { OfflineStrip } from './OfflineStrip';
 import { PullToRefresh } from './PullToRefresh';
 import { ReconnectBanner } from './ReconnectBanner';
+import { SkippedBehind } from './SkippedBehind';
 
 export interface ScreenProps extends Partial<HeaderProps> {
   /** The main action, which stays at the foot and above the keyboard. */
@@ -37,31 +38,33 @@ export function Screen(props: ScreenProps): ReactNode {
   const safeSides = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const paddingBottom = space.xxl + (footer ? 0 : insets.bottom);
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeSides]}>
-      <Column gap="sm" style={[column, styles.top]}>
-        {title !== undefined && <Header title={title} {...header} />}
-        <OfflineStrip />
-        {header.domainSwitcher && <ReconnectBanner />}
-      </Column>
-      {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={narrow ? undefined : <PullToRefresh />}
-          contentContainerStyle={[column, styles.content, centered && styles.centered, { paddingBottom }]}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={styles.list}>{content}</View>
-      )}
-      {!!footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
-          <Column gap="sm" style={[column, isPage && styles.buttonLine]}>
-            {footer}
-          </Column>
-        </View>
-      )}
-    </KeyboardAvoidingView>
+    <SkippedBehind>
+      <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeSides]}>
+        <Column gap="sm" style={[column, styles.top]}>
+          {title !== undefined && <Header title={title} {...header} />}
+          <OfflineStrip />
+          {header.domainSwitcher && <ReconnectBanner />}
+        </Column>
+        {scroll ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={narrow ? undefined : <PullToRefresh />}
+            contentContainerStyle={[column, styles.content, centered && styles.centered, { paddingBottom }]}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          <View style={styles.list}>{content}</View>
+        )}
+        {!!footer && (
+          <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, space.md) }]}>
+            <Column gap="sm" style={[column, isPage && styles.buttonLine]}>
+              {footer}
+            </Column>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SkippedBehind>
   );
 }
 

@@ -29,15 +29,19 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
   const [lineWidth, setLineWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const scrolled = useRef(0);
-  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
-  const chosenLayout = layouts[String(value)];
+  const layouts = useRef(new Map<Value, LayoutRectangle>());
 
-  // The choice can also change on another screen. Either way, the line moves just enough to show it.
-  useEffect(() => {
-    if (!chosenLayout) return;
-    const [start, end] = [chosenLayout.x - size.touch, chosenLayout.x + chosenLayout.width + size.touch];
-    scroller.current?.scrollTo({ x: Math.max(0, clamp(scrolled.current, end - width, start)), animated: false });
-  }, [chosenLayout, width, lineWidth]);
+  /** Moves the line just enough to show the chosen chip. */
+  function reveal(): void {
+    const chip = layouts.current.get(value);
+    if (!chip) return;
+    const [start, end] = [chip.x - size.touch, chip.x + chip.width + size.touch];
+    const x = Math.max(0, clamp(scrolled.current, end - width, start));
+    if (x !== scrolled.current) scroller.current?.scrollTo({ x, animated: false });
+  }
+
+  // The choice can also change on another screen.
+  useEffect(reveal, [value, width, lineWidth]);
 
   const chips = (
     <View
@@ -53,9 +57,10 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChipsPro
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setLayouts((known) => ({ ...known, [String(option.value)]: layout }))
-            }
+            onLayout={({ nativeEvent: { layout } }) => {
+              layouts.current.set(option.value, layout);
+              if (chosen) reveal();
+            }}
             style={styles.target}
           >
             <View style={[styles.chip, chosen && styles.chosen]}>

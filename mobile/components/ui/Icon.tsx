@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { icons } from '@/constants/icons';
 import { size as sizes } from '@/constants/theme';
@@ -13,11 +13,11 @@ interface IconProps {
 }
 
 /** A line glyph. It is decoration: the control around it carries the label. */
-export function Icon({ name, color = 'main', size = sizes.icon }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'main', size = sizes.icon }: IconProps): ReactNode {
   const Glyph = icons[name];
   return (
     <View aria-hidden>
       <Glyph color={colorOf(color)} size={size} />
     </View>
   );
-}
+});

@@ -1,8 +1,10 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tones, type Tone } from '@/constants/colors';
+import type { Tone } from '@/constants/colors';
 import { radius, size as sizes } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
+import { tints } from './shared-styles';
 
 const SIZES = {
   small: { bubble: sizes.bubbleSmall, glyph: sizes.iconSmall },
@@ -18,13 +20,14 @@ interface IconBubbleProps {
 
 /** A glyph on a round tint of its own colour. */
 export function IconBubble({ icon, tone = 'accent', size = 'medium' }: IconBubbleProps): ReactNode {
-  const { bubble, glyph } = SIZES[size];
   return (
-    <View style={[styles.bubble, { width: bubble, height: bubble, backgroundColor: tones[tone].tint }]}>
-      <Icon name={icon} color={tone} size={glyph} />
+    <View style={[styles.bubble, sides[size], tints[tone]]}>
+      <Icon name={icon} color={tone} size={SIZES[size].glyph} />
     </View>
   );
 }
+
+const sides = StyleSheet.create(mapValues(SIZES, ({ bubble }) => ({ width: bubble, height: bubble })));
 
 const styles = StyleSheet.create({
   bubble: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

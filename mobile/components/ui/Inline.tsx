@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { space } from '@/constants/theme';
+import { gaps } from './shared-styles';
 
 interface InlineProps extends ViewProps {
-  gap?: keyof typeof space;
+  gap?: keyof typeof gaps;
   /** Moves what does not fit to the next line. */
   wrap?: boolean;
   /** Pushes the first and the last child to opposite ends. */
@@ -12,9 +12,7 @@ interface InlineProps extends ViewProps {
 
 /** Children side by side, centred on one line. */
 export function Inline({ gap = 'sm', wrap, spread, style, ...rest }: InlineProps): ReactNode {
-  return (
-    <View style={[styles.line, { gap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]} {...rest} />
-  );
+  return <View style={[styles.line, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,9 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, tones, type Tone } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
+import { tints } from './shared-styles';
 import { Text } from './Text';
 
 export interface PillProps {
@@ -15,8 +17,8 @@ export interface PillProps {
 export function Pill({ label, tone = 'neutral', quiet }: PillProps): ReactNode {
   return (
     <View style={styles.slot}>
-      <View style={[styles.pill, quiet ? styles.quiet : { backgroundColor: tones[tone].tint }]}>
-        {!quiet && <View style={[styles.dot, { backgroundColor: tones[tone].text }]} />}
+      <View style={[styles.pill, quiet ? styles.quiet : tints[tone]]}>
+        {!quiet && <View style={[styles.dot, dots[tone]]} />}
         <Text variant={quiet ? 'caption' : 'tag'} color={quiet ? 'secondary' : tone}>
           {label}
         </Text>
@@ -24,6 +26,8 @@ export function Pill({ label, tone = 'neutral', quiet }: PillProps): ReactNode {
     </View>
   );
 }
+
+const dots = StyleSheet.create(mapValues(tones, ({ text }) => ({ backgroundColor: text })));
 
 const styles = StyleSheet.create({
   // Keeps the pill as narrow as its word, in a column as in a row.

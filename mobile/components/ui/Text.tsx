@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { palette, tones, type Tone } from '@/constants/colors';
@@ -15,19 +16,25 @@ export interface TextProps extends NativeTextProps {
 
 const QUIET_VARIANTS: TextVariant[] = ['label', 'small', 'caption'];
 
-export function colorOf(color: TextColor): string {
-  if (color === 'main') return palette.text;
-  if (color === 'secondary') return palette.textSecondary;
-  if (color === 'faint') return palette.textFaint;
-  return tones[color].text;
-}
+const COLORS: Record<TextColor, string> = {
+  main: palette.text,
+  secondary: palette.textSecondary,
+  faint: palette.textFaint,
+  ...mapValues(tones, ({ text }) => text),
+};
+
+export const colorOf = (color: TextColor): string => COLORS[color];
 
 /** All text in the app, in one of the type scale's steps. */
 export function Text({ variant = 'body', color, align, style, ...rest }: TextProps): ReactNode {
-  const shade = colorOf(color ?? (QUIET_VARIANTS.includes(variant) ? 'secondary' : 'main'));
-  return <NativeText style={[styles.text, typography[variant], { color: shade, textAlign: align }, style]} {...rest} />;
+  const shade = shades[color ?? (QUIET_VARIANTS.includes(variant) ? 'secondary' : 'main')];
+  return <NativeText style={[styles.text, variants[variant], shade, align && styles[align], style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1, maxWidth: '100%', minWidth: 0 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
 });
+const variants = StyleSheet.create(typography);
+const shades = StyleSheet.create(mapValues(COLORS, (color) => ({ color })));

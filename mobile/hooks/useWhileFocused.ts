@@ -1,0 +1,25 @@
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
+
+/**
+ * Keeps a memoized effect going while the screen is in front. The router's `useFocusEffect` and `useIsFocused` would each
+ * render the whole screen once more, in the middle of a tap.
+ */
+export function useWhileFocused(start: () => (() => void) | undefined): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    let stop: (() => void) | undefined;
+    function follow(isFocused: boolean): void {
+      if (!isFocused) stop?.();
+      stop = isFocused ? (stop ?? start()) : undefined;
+    }
+    follow(navigation.isFocused());
+    const stopFocus = navigation.addListener('focus', () => follow(true));
+    const stopBlur = navigation.addListener('blur', () => follow(false));
+    return () => {
+      stopFocus();
+      stopBlur();
+      follow(false);
+    };
+  }, [navigation, start]);
+}
