@@ -5,6 +5,7 @@ import { AdTrafficCard } from '@/components/charts/AdTrafficCard';
 import { DashboardSkeleton } from '@/components/dashboard/DashboardSkeleton';
 import { MetricTiles } from '@/components/dashboard/MetricTiles';
 import { ProtectionStatus } from '@/components/dashboard/ProtectionStatus';
+import { RefusedVisits } from '@/components/dashboard/RefusedVisits';
 import { TopFive } from '@/components/dashboard/TopFive';
 import { WorstPlacements } from '@/components/dashboard/WorstPlacements';
 import { WouldHaveBlocked } from '@/components/dashboard/WouldHaveBlocked';
@@ -15,6 +16,7 @@ import { Screen } from '@/components/layout/Screen';
 import { StartFromLog } from '@/components/logs/StartFromLog';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RangeChips } from '@/components/reports/RangeChips';
+import { installScreen } from '@/components/setup/install-address';
 import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { SideBySide } from '@/components/ui/SideBySide';
@@ -36,6 +38,7 @@ const Figures = memo(function Figures({ dashboard }: { dashboard: Dashboard }): 
         left={
           <>
             <MetricTiles dashboard={dashboard} />
+            {hasDrawnTiles && <RefusedVisits />}
             {hasDrawnTiles && !account && <ConnectPrompt />}
           </>
         }
@@ -79,7 +82,7 @@ export default function DashboardScreen(): ReactNode {
         <Notice
           icon="code"
           message={t('dashboard.logOnly')}
-          action={{ label: t('dashboard.install.action'), onPress: () => router.push(`/domains/${domain.id}`) }}
+          action={{ label: t('dashboard.install.action'), onPress: () => router.push(installScreen(domain.id)) }}
         />
       )}
       {hasFigures && (
