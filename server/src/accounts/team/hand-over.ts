@@ -9,7 +9,7 @@ import { domains, lockDomain, type DomainRow } from '../domains/model';
 import { covers, requireRole } from '../domains/roles';
 import { handle } from '../handler';
 import { members, requireMember, type MemberRow } from '../users/members';
-import { withAccountLock, type UserRow } from '../users/model';
+import { withAccountLocks, type UserRow } from '../users/model';
 import { changeAccess } from './access-changes';
 import { dropFromChoices } from './cleanup';
 
@@ -85,7 +85,7 @@ async function moveDomain(
 export const handOverHandler = handle('handOverDomain', async (deps, { actor, user, domain, body: { memberId } }) => {
   const { db } = deps;
   const successor = await requireSuccessor(deps, domain, memberId);
-  await withAccountLock(db, [user.id, successor.id], async (transaction) => {
+  await withAccountLocks(db, [user.id, successor.id], async (transaction) => {
     await lockDomain(db, domain.id, transaction);
     // Either person's access may have changed while the locks were awaited.
     const { hostname } = await requireRole(db, actor, domain.id, 'owner', transaction);

@@ -9,7 +9,7 @@ import { handle } from '../handler';
 import { personActor } from '../users/actor';
 import { mailProofGuard } from '../users/limits';
 import { members, openInvitations, requireMember, type MemberRow } from '../users/members';
-import { findUserByEmail, users, withAccountLock, type UserRow } from '../users/model';
+import { findUserByEmail, users, withAccountLocks, type UserRow } from '../users/model';
 import { hashPassword } from '../users/passwords';
 import { startSignIn } from '../users/sign-ins';
 import { changeAccess } from './access-changes';
@@ -58,7 +58,7 @@ export const invitationHandlers = [
   handle('acceptInvitation', async (deps, { user, params: { id } }) => {
     const { db } = deps;
     const invitation = await requireMember(db, { id, email: user.email });
-    await withAccountLock(db, [invitation.ownerId, user.id], (transaction) =>
+    await withAccountLocks(db, [invitation.ownerId, user.id], (transaction) =>
       changeAccess(deps, [user.id], transaction, () => accept(deps, id, user, transaction)),
     );
     const [membership] = await addNames(db, [invitation]);
@@ -69,7 +69,7 @@ export const invitationHandlers = [
   handle('declineInvitation', async (deps, { actor, user, params: { id } }) => {
     const where = { id, email: user.email, userId: null };
     const { ownerId } = await requireMember(deps.db, where);
-    await withAccountLock(deps.db, ownerId, async (transaction) => {
+    await withAccountLocks(deps.db, [ownerId], async (transaction) => {
       const member = await requireMember(deps.db, where, transaction);
       await deleteMember(deps, actor, { member, action: 'invitation.declined' }, transaction);
     });
@@ -85,7 +85,7 @@ export const invitationHandlers = [
     const { db, clock } = deps;
     const { id, ownerId, email } = await findByLink(deps, request, token);
     const passwordHash = await hashPassword(password);
-    return withAccountLock(db, ownerId, async (transaction) => {
+    return withAccountLocks(db, [ownerId], async (transaction) => {
       const created = await users(db)
         .create({ email, locale, passwordHash, cameByInvitation: true, createdAt: clock.now() }, { transaction })
         .catch((error: unknown) => {

@@ -1,7 +1,7 @@
 import { pageByCreation } from '../../core/http/paging';
 import { handle } from '../handler';
 import { members, requireMember } from '../users/members';
-import { withAccountLock } from '../users/model';
+import { withAccountLocks } from '../users/model';
 import { deleteMember } from './member-changes';
 import { addNames, presentMembership } from './present';
 
@@ -17,7 +17,7 @@ export const membershipHandlers = [
   handle('leaveMembership', async (deps, { actor, user, params }) => {
     const where = { id: params.id, userId: user.id };
     const { ownerId } = await requireMember(deps.db, where);
-    await withAccountLock(deps.db, ownerId, async (transaction) => {
+    await withAccountLocks(deps.db, [ownerId], async (transaction) => {
       const member = await requireMember(deps.db, where, transaction);
       await deleteMember(deps, actor, { member, action: 'member.left' }, transaction);
     });

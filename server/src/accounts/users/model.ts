@@ -1,4 +1,4 @@
-import type { Locale, Plan, User } from '@clickweir/contract';
+import type { Locale, Plan, ProblemCode, User } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import { Transaction, type Sequelize } from 'sequelize';
 import { column } from '../../core/db/column';
@@ -34,21 +34,29 @@ export function findUserById(db: Sequelize, id: string, transaction?: Transactio
   return users(db).findOne({ where: { id, deletingSince: null }, raw: true, transaction });
 }
 
+type Work<Result> = (transaction: Transaction) => Promise<Result>;
+
 /**
- * Does the work in a transaction under the lock that guards an account's set of domains, members and keys. Closing
- * the account takes it too, so nothing is added to a closed one. It is taken before any domain's lock.
+ * Does the work in a transaction under the locks that guard these accounts' sets of domains, members and keys. Closing
+ * an account takes its lock too, so nothing is added to a closed one. They are taken before any domain's lock.
  */
-export function withAccountLock<Result>(
+export function withAccountLocks<Result>(
   db: Sequelize,
-  userIds: string | string[],
-  work: (transaction: Transaction) => Promise<Result>,
+  userIds: string[],
+  work: Work<Result>,
+  ifClosed: ProblemCode = 'not_found',
 ): Promise<Result> {
-  const where = { id: [userIds].flat(), deletingSince: null };
+  const where = { id: userIds, deletingSince: null };
   return db.transaction(async (transaction) => {
     const open = await users(db).findAll({ where, order: ['id'], lock: Transaction.LOCK.NO_KEY_UPDATE, transaction });
-    if (open.length < where.id.length) throw new ApiError('not_found');
+    if (open.length < userIds.length) throw new ApiError(ifClosed);
     return work(transaction);
   });
+}
+
+/** The same, for the caller's own account. */
+export function withAccountLock<Result>(db: Sequelize, userId: string, work: Work<Result>): Promise<Result> {
+  return withAccountLocks(db, [userId], work, 'unauthorized');
 }
 
 export function mayAddDomains({ SIGN_UP }: Settings, { cameByInvitation }: UserRow): boolean {
