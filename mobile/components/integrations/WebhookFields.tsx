@@ -6,7 +6,7 @@ import { FormField } from '@/components/forms/FormField';
 import { DomainPicker } from '@/components/team/DomainPicker';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { WEBHOOK_EVENTS } from '@/generated/constants';
 import type { ValuesOf } from '@/hooks/useRouteForm';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -39,13 +39,12 @@ export function WebhookFields({ control }: { control: Control<ValuesOf<'createWe
       {/^\s*http:/i.test(url) && <Notice tone="waiting" message={t('webhooks.unencrypted')} />}
       <RowGroup title={t('webhooks.eventsTitle')}>
         {offered.map((event) => (
-          <SettingsRow
+          <SwitchRow
             key={event}
-            multiple
             label={t(`webhooks.events.${event}`)}
             hint={t(`webhooks.eventHints.${event}`)}
-            selected={events.value.includes(event)}
-            onPress={() => events.onChange(xor(events.value, [event]))}
+            value={events.value.includes(event)}
+            onChange={() => events.onChange(xor(events.value, [event]))}
           />
         ))}
       </RowGroup>

@@ -2,7 +2,7 @@ import { severityOf, TROUBLES } from '@clickweir/contract';
 import { map, range } from 'lodash-es';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { makeAccount, makeAdSet } from '../../../dev/stand-ins/meta';
-import { signInToGoogle } from '../../../dev/support/connect-google';
+import { connectGoogle, signInToGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
 import { addMember } from '../../../dev/support/team';
@@ -162,6 +162,15 @@ it("goes to each of the domain's people in their language, unless they have unsu
   await revoke(site);
   await wait(MINUTE);
   expect([mailsTo(site.user).length, mailsTo(client).length]).toEqual([2, 1]);
+});
+
+it('tells the owner when a connection ends because the manager who made it is removed', async () => {
+  const { user, domain } = await stack.addSite(await stack.addUser());
+  const manager = await addMember(user, await stack.addUser());
+  await connectGoogle(manager, google, domain.id);
+  await user.call('removeMember', { params: { id: manager.memberId } });
+  await pass();
+  expect([user, manager].map(subjectsTo)).toEqual([[`Reconnect Google Ads: ${domain.hostname}`], []]);
 });
 
 it('tells of twelve domains on one dead login in one mail', async () => {

@@ -138,6 +138,27 @@ it('gives up one refused message without switching off an endpoint that takes th
   expect(await endpoint.read()).toMatchObject({ enabled: true });
 });
 
+it('no longer calls an endpoint failing once a test has arrived', async () => {
+  const { block, endpoint } = await watchedSite();
+  endpoint.answer(500);
+  await block('203.0.113.9');
+  await wait();
+  endpoint.answer(200);
+  expect((await endpoint.read()).failingSince).not.toBeNull();
+  await endpoint.test();
+  expect((await endpoint.read()).failingSince).toBeNull();
+});
+
+it("shows in a domain's activity by its host alone", async () => {
+  const { user, domainId, endpoint } = await watchedSite();
+  for (const events of [['alert.raised'], ['alert.raised']]) await endpoint.change({ events });
+  await user.call('deleteWebhookEndpoint', { params: { id: endpoint.id } });
+  const { items } = await user.call('listActivity', { query: { domainId } });
+  const { host } = new URL(stack.receiver.url);
+  const actions = items.filter(({ target }) => target === host).map(({ action }) => action);
+  expect(actions).toEqual(['webhook.deleted', 'webhook.changed', 'webhook.created']);
+});
+
 it('is for owners, up to a limit', async () => {
   const { user, domainId } = await watchedSite();
   const manager = await addMember(user, await stack.addUser());

@@ -145,6 +145,18 @@ it("keeps strangers' words inert in `text`, and whole in `data`", async () => {
   }
 });
 
+it('takes a conversion whose text PostgreSQL could not store as it came', async () => {
+  const { user, domain, domainId, endpoint } = await watchedSite();
+  const odd = 'a\0b\ud800';
+  const lead = { name: odd, message: `x${'😀'.repeat(900)}` };
+  await sendClick(stack.url, domain, { keyword: odd, type: 'conversion', conversion: { orderId: odd, lead } });
+  await user.call('reportConversion', { query: { domainId }, body: { orderId: `2${odd}`, lead } });
+  await wait();
+  expect(endpoint.received('conversion.received')).toMatchObject([
+    { text: `2 new conversions on ${domain.hostname}.` },
+  ]);
+});
+
 describe('the log', () => {
   const logHolds = async (mark) => (await tablesHolding(deps.db, [mark])).includes('webhook_deliveries');
 

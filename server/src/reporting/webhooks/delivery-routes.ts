@@ -13,7 +13,7 @@ import { bodyFor } from './chat-tools';
 import { wakeEndpoint } from './deliver';
 import { listOwnedDomains, requireEndpoint, urlOf } from './endpoints';
 import { writeMessage } from './message';
-import { deliveries, type DeliveryRow, type EndpointRow } from './model';
+import { deliveries, endpoints, type DeliveryRow, type EndpointRow } from './model';
 
 const sendsByHand = new RateLimit('webhook-by-hand', 100, 10 * MINUTE);
 
@@ -89,6 +89,8 @@ export const deliveryHandlers = [
     test.set(logOf(await attempt(deps, endpoint, test.id, message), clock.now()));
     // The endpoint can have been deleted during the wait.
     await requireEndpoint(db, user.id, params.id);
+    const { id, urlSealed } = endpoint;
+    if (test.state === 'delivered') await endpoints(db).update({ failingSince: null }, { where: { id, urlSealed } });
     return present(await test.save(), message);
   }),
 

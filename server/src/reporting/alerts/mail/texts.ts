@@ -35,10 +35,10 @@ export const alertMailTexts: Record<Locale, typeof en> = {
     open: (site) => `Abrir ${site} no Clickweir`,
     openApp: 'Abrir no Clickweir',
     openAll: 'Ver todos os alertas',
-    footer: (topics) => `Você recebe e-mails sobre ${topics}. Você pode mudar isso nas configurações.`,
+    footer: (topics) => `Você recebe e-mails sobre ${topics}. Você pode mudar isso em Ajustes.`,
     askToStop: 'Parar de receber estes alertas por e-mail?',
     covers: (topics) =>
-      `Vale para os e-mails sobre ${topics}, em todos os seus domínios. Os alertas continuam no app, e você pode reativar os e-mails nas configurações.`,
+      `Vale para os e-mails sobre ${topics}, em todos os seus domínios. Os alertas continuam no app, e você pode reativar os e-mails em Ajustes.`,
     topics: {
       connections: 'contas de anúncios que param de funcionar',
       tracking: 'visitas que param de chegar',
