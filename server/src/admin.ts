@@ -8,8 +8,8 @@ import type { WithDependencies } from './core/module';
 import { readSettings } from './core/settings';
 import { createDependencies, modules } from './modules';
 
-// Beside a server's 16 connections, this still fits PgBouncer's default pool of 20.
-const DATABASE_POOL_SIZE = 4;
+// Beside a server's 17 connections, this still fits PgBouncer's default pool of 20.
+const DATABASE_POOL_SIZE = 3;
 
 const withDependencies: WithDependencies = async (work) => {
   const settings = readSettings(loadEnvironment());
