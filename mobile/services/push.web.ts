@@ -9,6 +9,7 @@ function onPhonesOnly(): never {
 
 export {
   onPhonesOnly as askPushPermission,
+  onPhonesOnly as dismissPushesOf,
   onPhonesOnly as fetchPushToken,
   onPhonesOnly as onPushReceived,
   onPhonesOnly as onPushTapped,

@@ -48,8 +48,13 @@ export function DomainCard({ domain, overview }: DomainRow): ReactNode {
         >
           <Text variant="heading">{displayName}</Text>
           <Text variant="small">{hostname}</Text>
-          {role !== 'owner' && <Text variant="caption">{t('domains.sharedBy', { owner })}</Text>}
         </RowContent>
+        {role !== 'owner' && (
+          <Inline>
+            <Pill {...rolePill(role, t)} />
+            <Text variant="small">{t('domains.sharedBy', { owner })}</Text>
+          </Inline>
+        )}
         <Inline wrap gap="xs">
           {troubles.map((trouble) => (
             <Pill key={trouble} tone={toneOfTrouble(trouble)} label={t(`domains.troubles.${trouble}`)} />
@@ -59,7 +64,6 @@ export function DomainCard({ domain, overview }: DomainRow): ReactNode {
             label={t(isHeardFrom ? 'domains.verified' : 'domains.troubles.unverified')}
           />
           {health === 'good' && <Pill tone="good" label={t('domains.healthy')} />}
-          {role !== 'owner' && <Pill {...rolePill(role, t)} />}
         </Inline>
         {isHeardFrom && <FigureGrid figures={figures} />}
         {isHeardFrom && overview && <Text variant="small">{fraudFacts(overview, t)}</Text>}

@@ -45,8 +45,8 @@ export function useDomainColumns(trendDays: number | undefined): TableColumn<Dom
   const fraudColumns = useFraudColumns(({ overview }: DomainRow) => overview);
   const { active } = useDomains();
 
-  function detailOf({ id, hostname, role, ownerEmail: owner }: Domain): string {
-    const sharing = role === 'owner' ? [] : [t('domains.sharedBy', { owner }), t(`roles.${role}`)];
+  function detailOf({ id, hostname, role, ownerEmail }: Domain): string {
+    const sharing = role === 'owner' ? [] : [t(`roles.${role}`), ownerEmail];
     return joinFacts(hostname, ...sharing, id === active?.id && t('domains.viewing'));
   }
 

@@ -1,9 +1,7 @@
 import type { Member } from '@clickweir/contract';
 import type { ReactNode } from 'react';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { size } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useTranslation } from '@/hooks/useTranslation';
 import { rolePill, wordHostnames } from './team-words';
@@ -27,7 +25,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress: () => 
       title={email}
       subtitle={domainIds ? wordHostnames(hostnames, t) : t('team.allDomains')}
       pills={pills}
-      accessory={<Icon name="chevron-right" color="faint" size={size.iconSmall} />}
+
       onPress={onPress}
     >
       {status === 'invited' && <Text variant="caption">{t('team.expires', { when: format.relative(expiresAt) })}</Text>}
