@@ -4,6 +4,7 @@ import { useOwnDomains } from '@/components/team/useOwnDomains';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useDomains } from '@/hooks/useDomains';
+import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
 
 const PLACES = [
@@ -19,6 +20,7 @@ export function ManageGroup(): ReactNode {
   const { t } = useTranslation();
   const count = useDomains().domains.length;
   const isOwner = useOwnDomains().length > 0;
+  const mayAddDomains = useMay('createDomain');
   return (
     <RowGroup title={t('settings.manage.title')}>
       <SettingsRow
@@ -27,6 +29,14 @@ export function ManageGroup(): ReactNode {
         hint={t('domains.count', { count })}
         onPress={() => router.push('/domains')}
       />
+      {mayAddDomains && (
+        <SettingsRow
+          icon="list-checks"
+          label={t('defaults.title')}
+          hint={t('defaults.hint')}
+          onPress={() => router.push('/defaults')}
+        />
+      )}
       <SettingsRow
         icon="code"
         label={t('install.title')}
