@@ -11,7 +11,6 @@ const OF_MANY: Partial<Record<ActivityAction, TextKey>> = {
   'block.imported': 'activity.didMany.imported',
   'block.importUndone': 'activity.didMany.importUndone',
   'exclusion.removed': 'activity.didMany.exclusionsRemoved',
-  'allowlist.added': 'activity.didMany.allowed',
   'placement.excluded': 'activity.didMany.placementsExcluded',
   'placement.restored': 'activity.didMany.placementsRestored',
   'placement.retried': 'activity.didMany.placementsRetried',
@@ -134,6 +133,9 @@ export function wordValues(
 /** The line under an entry's sentence: its old and new value, or the first of its many targets. */
 export function wordDetail(entry: ActivityEntry, t: Translate, format: Format): string {
   const values = wordValues(entry, t, format, 3);
+  // A role that was given or ended has no other side.
+  if (values && !isSetting(entry.action) && !(entry.before && entry.after))
+    return entry.after ? values.after : values.before;
   if (values) return t('activity.fromTo', values);
   const { target, count } = entry;
   if (!target || !count || count === 1) return '';
