@@ -17,6 +17,7 @@ import { StartFromLog } from '@/components/logs/StartFromLog';
 import { ConnectPrompt } from '@/components/reports/ConnectPrompt';
 import { RangeChips } from '@/components/reports/RangeChips';
 import { installScreen } from '@/components/setup/install-address';
+import { MyInvitations } from '@/components/team/MyInvitations';
 import { Grid } from '@/components/ui/Grid';
 import { Notice } from '@/components/ui/Notice';
 import { SideBySide } from '@/components/ui/SideBySide';
@@ -66,6 +67,7 @@ export default function DashboardScreen(): ReactNode {
   const hasFigures = hasTraffic(domain) || !!query.data?.account;
   return (
     <Screen fill title={t('tabs.dashboard')} domainSwitcher bell>
+      <MyInvitations />
       {!hasTraffic(domain) && (
         <>
           <Notice
