@@ -15,7 +15,7 @@ import { addEndpoint } from './support';
 
 const stack = await useGoogleStack();
 const live = await useLiveStack({ settings: { WEBHOOK_TIMEOUT_SECONDS: '30' } });
-const { wait, deps } = stack;
+const { wait } = stack;
 
 async function watchedSite() {
   const site = await stack.addSite(await stack.addUser());

@@ -12,7 +12,7 @@ import { tablesHolding } from '../support/tables';
 import { addEndpoint } from './support';
 
 const stack = await useGoogleStack();
-const { wait, google, deps } = stack;
+const { wait, deps } = stack;
 stack.meta.clock = stack.clock;
 
 async function watchedSite({ connected = false, ...given } = {}) {
@@ -146,11 +146,11 @@ it("keeps strangers' words inert in `text`, and whole in `data`", async () => {
 });
 
 it('takes a conversion whose text PostgreSQL could not store as it came', async () => {
-  const { user, domain, domainId, endpoint } = await watchedSite();
+  const { domain, endpoint } = await watchedSite();
   const odd = 'a\0b\ud800';
   const lead = { name: odd, message: `x${'😀'.repeat(900)}` };
   await sendClick(stack.url, domain, { keyword: odd, type: 'conversion', conversion: { orderId: odd, lead } });
-  await user.call('reportConversion', { query: { domainId }, body: { orderId: `2${odd}`, lead } });
+  await sendClick(stack.url, domain, { type: 'conversion' });
   await wait();
   expect(endpoint.received('conversion.received')).toMatchObject([
     { text: `2 new conversions on ${domain.hostname}.` },

@@ -1,6 +1,6 @@
 /** The log holds addresses and leads' answers, so it follows them out. */
 import { map } from 'lodash-es';
-import { col, fn, Op, type Sequelize, type Transaction } from 'sequelize';
+import { col, fn, type Sequelize, type Transaction } from 'sequelize';
 import { domainCreated, domainHandedOver } from '../../accounts/domains/events';
 import { DAY, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
