@@ -24,7 +24,11 @@ await checkPostgres().catch((error: Error) => {
 
 // Exiting ends everything, and the next start makes `clickweir_dev` anew. Only a temporary database has to be dropped.
 let cleanUp = (): Promise<void> => Promise.resolve();
-const exit = (code: number): void => void cleanUp().finally(() => process.exit(code));
+let isExiting = false;
+function exit(code: number): void {
+  isExiting = true;
+  void cleanUp().finally(() => process.exit(code));
+}
 process.on('SIGINT', () => exit(0)).on('SIGTERM', () => exit(0));
 
 // Expo and the server are told this address, so its port is opened first. A phone on this network calls it too.
@@ -89,5 +93,5 @@ console.log("Seeding the traffic of the agency's other clients. You need not wai
 await seedOtherClients().then(
   () => console.log('Every client is seeded.'),
   // Such as when one is deleted in the app meanwhile.
-  (error: Error) => console.error(`The seeding stopped: ${error.message}`),
+  (error: Error) => isExiting || console.error(`The seeding stopped: ${error.message}`),
 );
