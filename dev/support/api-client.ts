@@ -48,7 +48,7 @@ export function apiClient(serverUrl: string, token?: string): ApiClient {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...input.headers,
       },
-      body: typeof input.body === 'string' ? input.body : JSON.stringify(input.body),
+      body: typeof input.body === 'string' || input.body instanceof Blob ? input.body : JSON.stringify(input.body),
     });
   };
   return {

@@ -1,6 +1,6 @@
 import { boundsOfSpan, dayOf, startOfDay } from '@clickweir/contract';
 import { keyBy, map, min, sortBy } from 'lodash-es';
-import { Op } from 'sequelize';
+import { Op, type WhereOperators } from 'sequelize';
 import { domainRound } from '../../accounts/domains/domain-round';
 import { shift } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
@@ -37,8 +37,9 @@ function within<Part extends Interval>(whole: Interval, parts: Part[]): Part[] {
 /** Packs the interval's first `most` clicks, and any that came in the same millisecond as the last. */
 async function writePack(totals: HeldTotals, { start, end: latest }: Interval, most: number): Promise<void> {
   const { db, transaction, domainId } = totals;
+  const startedBefore = (instant: Date): WhereOperators => ({ [Op.gte]: start, [Op.lt]: instant });
   const before = (instant: Date): object => ({
-    where: { domainId, startedAt: { [Op.gte]: start, [Op.lt]: instant } },
+    where: { domainId, startedAt: startedBefore(instant) },
     order: ['startedAt'],
     raw: true,
     transaction,
@@ -46,7 +47,7 @@ async function writePack(totals: HeldTotals, { start, end: latest }: Interval, m
   const last = await clicks(db).findOne({ ...before(latest), attributes: ['startedAt'], offset: most - 1 });
   const end = last ? shift(last.startedAt, 1) : latest;
   const found = await clicks(db).findAll(before(end));
-  const where = { domainId, id: map(found, 'id') };
+  const where = { domainId, startedAt: startedBefore(end), id: map(found, 'id') };
   const sessionOf = keyBy(
     await sessions(db).findAll({ attributes: ['id', 'reasons'], where, raw: true, transaction }),
     'id',

@@ -71,7 +71,7 @@ interface Ranked {
   position: unknown;
 }
 
-const REPORTED = `union all select value, 0, 0, 0, clicks, cost_micros from ${REPORTED_DAYS}`;
+const REPORTED = `union all select value, 0, 0, 0, sum(clicks)::bigint, sum(cost_micros)::bigint from ${REPORTED_DAYS} group by value`;
 
 /**
  * Suspects and exclusions are listed even without a click in the span. Google's count orders only the placements that

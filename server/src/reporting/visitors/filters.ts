@@ -15,6 +15,7 @@ export interface Filter {
 }
 
 const FEW_PLACES = 50;
+const FEW_VISITORS = 300;
 
 export const firstPage = ({ keys, rows, orderBy }: Order, condition: string): string =>
   `(select ${keys} ${rows} and ${condition} ${orderBy} limit $limit)`;
@@ -64,11 +65,30 @@ function byDayFirst(order: Order): Order {
 const placesNamed = (kind: string): string =>
   `from visitor_places where domain_id = $domainId and kind = '${kind}' and strpos(folded, $text) > 0`;
 
+export interface Search extends Filter {
+  bind: Bind;
+  /** Every match, when there are only a few. */
+  fewIds?: string[];
+}
+
+const firstBy = (column: string, condition: string): string =>
+  `(select id from visitors where domain_id = $domainId and ${condition} order by ${column} limit ${FEW_VISITORS})`;
+
+async function findFew(db: Sequelize, lookUps: string[], bind: Bind): Promise<string[] | undefined> {
+  if (lookUps.length === 0) return [];
+  const found = await select<{ id: string }>(
+    db,
+    `select id from (${lookUps.join(' union all ')}) matches limit ${FEW_VISITORS}`,
+    bind,
+  );
+  return found.length < FEW_VISITORS ? found.map(({ id }) => id) : undefined;
+}
+
 /** Visitors whose address, device, ISP or city matches a folded text. */
 export async function searchFor(
   db: Sequelize,
   { domainId, text, amongBlocked }: { domainId: string; text: string; amongBlocked: boolean },
-): Promise<Filter & { bind: Bind }> {
+): Promise<Search> {
   const bind: Bind = { domainId, text };
   const addresses = addressSpans(text).map(([first, last], index) => {
     Object.assign(bind, { [`first${index}`]: first, [`last${index}`]: last });
@@ -90,11 +110,21 @@ export async function searchFor(
     };
   }
   const places = addresses.length > 0 && /[.:]/.test(text) ? [] : await Promise.all(PLACE_KINDS.map(placesOf));
+  const arePlacesFew = places.every(({ areFew }) => areFew);
+  const indexed = [
+    ...addresses.map((condition) => firstBy('ip', condition)),
+    ...devices.map((condition) => firstBy('device_fingerprint', condition)),
+    ...places.map(
+      ({ kind, names }) =>
+        `select id from ${names} place, lateral ${firstBy(dayOf('last_seen'), `${kind} = place.name`)} found`,
+    ),
+  ];
 
   return {
     bind,
+    fewIds: arePlacesFew ? await findFew(db, indexed, bind) : undefined,
     condition: [...exact, ...places.map(({ kind, names }) => `${kind} in ${names}`)].join(' or '),
-    glances: !amongBlocked && addresses.length === 0 && places.every(({ areFew }) => areFew) ? 1 : 2,
+    glances: !amongBlocked && addresses.length === 0 && arePlacesFew ? 1 : 2,
     lookUp: (order, others) =>
       [
         ...exact.map((condition) =>

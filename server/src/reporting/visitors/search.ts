@@ -7,7 +7,7 @@ import { fetchLimit } from '../../core/http/paging';
 import { ACTIVE_BLOCKS, IS_BLOCKED } from '../../protection/traffic/coverage';
 import { visitors, type VisitorRow } from '../../protection/traffic/model';
 import { foldPlace } from '../../protection/traffic/places';
-import { blockedOnes, firstPage, firstPageThatPasses, searchFor, type Filter } from './filters';
+import { blockedOnes, firstPage, firstPageThatPasses, searchFor, type Filter, type Search } from './filters';
 import { ordersOf, type Order } from './orders';
 
 export type ListedVisitor = VisitorRow & { blocked: boolean };
@@ -19,10 +19,12 @@ const PAGES_IN_A_GLANCE = 50;
 const GLANCES_IN_A_SCAN = 40;
 const MANY_BLOCKS = 3000;
 
+const THE_FEW = 'select * from visitors where domain_id = $domainId and id = any($fewIds::uuid[])';
+
 interface Wanted {
   /** The condition on the score, which the orders' indexes answer. */
   flagged: string;
-  search?: Filter;
+  search?: Search;
   blocked?: Filter;
   limit: number;
   bind: Bind;
@@ -36,7 +38,7 @@ async function findInOrder(db: Sequelize, order: Order, wanted: Wanted): Promise
   const { flagged, search, blocked, limit } = wanted;
   const { rows, orderBy } = order;
   const glance = limit * PAGES_IN_A_GLANCE;
-  const bind = { ...wanted.bind, ...order.position, limit };
+  const bind = { ...wanted.bind, ...order.position, limit, fewIds: search?.fewIds };
   const hasMoreThan = async (count: number, from: string): Promise<boolean> =>
     (await select(db, `select ${from} offset ${count} limit 1`, bind)).length > 0;
   const pageOf = (matches: string): Promise<ListedVisitor[]> =>
@@ -45,6 +47,13 @@ async function findInOrder(db: Sequelize, order: Order, wanted: Wanted): Promise
       `${LISTED_VISITORS} and id = any(array(select id from (${matches}) matches ${orderBy} limit $limit)) ${orderBy}`,
       bind,
     );
+
+  if (search?.fewIds) {
+    const page = firstPageThatPasses(order, flagged, blocked?.condition ?? 'true');
+    return search.fewIds.length > 0
+      ? pageOf(`with visitors as materialized (${THE_FEW}) select * from ${page} page`)
+      : [];
+  }
 
   const filters = compact([search, blocked]);
   const allOf = (some: Filter[]): string => [flagged, ...some.map(({ condition }) => `(${condition})`)].join(' and ');
