@@ -1,6 +1,6 @@
 import { MAX_MANUAL_BLOCKS, type BlockValue } from '@clickweir/contract';
 import { partition } from 'lodash-es';
-import { col, fn, Op, where, type WhereOptions } from 'sequelize';
+import { and, col, fn, Op, or, where, type WhereOptions } from 'sequelize';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { findLiveBlocks, type LockedDomain } from './change-blocks';
@@ -13,7 +13,11 @@ import { holds } from './values';
 // A /24 less one address takes this many entries. A /64 less one takes 64, an eighth of Google's list.
 const MOST_BLOCKS_UNASKED = 8;
 
-export const overlapping = (value: string): WhereOptions => where(fn('network_overlap', col('network'), value), true);
+export function overlapping(value: string): WhereOptions {
+  const overlaps = where(fn('network_overlap', col('network'), value), true);
+  // Addresses are allowed by the hundred, and in this form indexes find each one's blocks.
+  return value.includes('/') ? overlaps : or({ value }, and({ kind: 'range' }, overlaps));
+}
 
 function countManualBlocks({ db }: Dependencies, { domain, transaction }: LockedDomain): Promise<number> {
   const manual = { domainId: domain.id, source: 'manual', syncState: { [Op.ne]: 'removing' } };

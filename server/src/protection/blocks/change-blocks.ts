@@ -1,10 +1,11 @@
 import type { ActivityAction } from '@clickweir/contract';
-import { chunk } from 'lodash-es';
+import { chunk, map, without } from 'lodash-es';
 import { Op, type Transaction, type WhereOptions } from 'sequelize';
 import { changeOfAll, changesOfEach, type Subject } from '../../accounts/activity/changes';
 import { recordActivity } from '../../accounts/activity/record';
 import { lockDomain, type DomainRow } from '../../accounts/domains/model';
 import type { Actor } from '../../accounts/users/actor';
+import { execute } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { blocks, type BlockRow } from './model';
@@ -22,7 +23,7 @@ export interface LockedDomain extends Changer {
   transaction: Transaction;
 }
 
-const ROWS_PER_STATEMENT = 100;
+const ROWS_PER_STATEMENT = 1000;
 
 /** The sync columns of a block that gets all its tries again. */
 export const FRESH_TRIES = { syncReason: null, syncAttempts: 0, nextAttemptAt: null } as const;
@@ -40,11 +41,17 @@ export function findLiveBlocks(
 
 /** Writes whole rows, new or changed. */
 export async function saveBlocks({ db }: Dependencies, { transaction }: LockedDomain, rows: BlockRow[]): Promise<void> {
-  const updateOnDuplicate = Object.keys(blocks(db).getAttributes()) as (keyof BlockRow)[];
-  // Building one statement of thousands of rows would hold up the process.
-  for (const some of chunk(rows, ROWS_PER_STATEMENT)) {
-    await blocks(db).bulkCreate(some, { updateOnDuplicate, returning: false, transaction });
-  }
+  const attributes = blocks(db).getAttributes();
+  const columns = map(attributes, 'field');
+  // `bulkCreate` takes seconds to write thousands of rows into its SQL.
+  const sql = `
+    insert into blocks (${columns.join()})
+    select * from json_to_recordset($rows) as given (${map(attributes, ({ type }, name) => `"${name}" ${type as string}`).join()})
+        on conflict (domain_id, id) do update set ${without(columns, 'domain_id', 'id')
+          .map((name) => `${name} = excluded.${name}`)
+          .join()}`;
+  for (const some of chunk(rows, ROWS_PER_STATEMENT))
+    await execute(db, sql, { rows: JSON.stringify(some) }, transaction);
 }
 
 /** Puts into the domain's activity that this was done to these blocks or entries. */

@@ -1,4 +1,5 @@
-import { compact, find, map } from 'lodash-es';
+import { find } from 'lodash-es';
+import { Op } from 'sequelize';
 import type { TargetStateReader } from '../../accounts/notifications/model';
 import { blocks } from './model';
 
@@ -7,7 +8,7 @@ export const readBlockStates: TargetStateReader = async ({ db }, rows) => {
   if (aboutBlocks.length === 0) return [];
   const found = await blocks(db).findAll({
     attributes: ['domainId', 'value', 'syncState'],
-    where: { domainId: map(aboutBlocks, 'domainId'), value: compact(aboutBlocks.map(({ details }) => details.value)) },
+    where: { [Op.or]: aboutBlocks.map(({ domainId, details: { value = '' } }) => ({ domainId, value })) },
     raw: true,
   });
   return aboutBlocks.map(({ id, domainId, details: { value } }) => [

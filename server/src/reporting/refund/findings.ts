@@ -20,21 +20,26 @@ export type Findings = Record<'addresses' | 'keywords' | 'placements' | 'reasons
 
 /** What the claimed clicks have in common. The totals know neither addresses nor reasons. */
 export async function readFindings({ db }: Dependencies, { period, clicks }: Claim): Promise<Findings> {
-  const mostCommon = (value: string, alsoFrom = '', condition = `${value} is not null`): Promise<Finding[]> =>
+  const mostCommon = (value: string, from = 'clicks', condition = `${value} is not null`): Promise<Finding[]> =>
     select(
       db,
       `select ${value} collate "C" as value, count(*) as clicks, count(*) filter (where confirmed) as confirmed,
               count(*) over () as "outOf"
-         from ${CLICKS_WITH_SESSIONS} ${alsoFrom}
+         from ${from}
         where domain_id = $domainId and started_at >= $start and started_at < $end
           and ${clicks.sql} and ${condition}
         group by 1 order by 2 desc, 1 limit ${ROWS_PER_LIST}`,
       { ...clicks.bind, ...boundsOfSpan(period, period.timeZone) },
     );
-  return {
-    addresses: await mostCommon('host(ip)'),
-    keywords: await mostCommon('keyword'),
-    placements: await mostCommon('placement'),
-    reasons: await mostCommon('code', ', json_to_recordset(reasons) as r(code text, points integer)', 'points > 0'),
-  };
+  const [addresses, keywords, placements, reasons] = await Promise.all([
+    mostCommon('host(visitor_ip)'),
+    mostCommon('keyword'),
+    mostCommon('placement'),
+    mostCommon(
+      'code',
+      `${CLICKS_WITH_SESSIONS}, json_to_recordset(reasons) as r(code text, points integer)`,
+      'points > 0',
+    ),
+  ]);
+  return { addresses, keywords, placements, reasons };
 }

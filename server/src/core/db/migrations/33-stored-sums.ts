@@ -109,4 +109,7 @@ create index exclusion_periods_by_end on exclusion_periods (domain_id, ended_at,
 create index exclusion_periods_unsettled on exclusion_periods (domain_id) where settled_in is null and clicks_before > 0;
 create index exclusion_periods_worst on exclusion_periods (domain_id, expected desc, network, listed_at, ended_at)
  where settled_in is not null and expected > 0;
+
+drop index notifications_unread;
+create index notifications_unread on notifications (user_id, target_id) include (domain_id) where not read;
 `;

@@ -5,12 +5,21 @@ import type { Dependencies } from '../../../core/dependencies';
 import { lineOf } from '../../scoring/address';
 import { rentedRangeOf, historyKey } from '../../scoring/history/keys';
 import { forgiveClicks } from '../../scoring/history/store';
-import { liesIn } from '../../traffic/coverage';
+import { lastAddressOf, liesIn, widestAround } from '../../traffic/coverage';
 import type { LockedDomain } from '../change-blocks';
 
 const MOST_VISITORS = 10_000;
 const OTHER_OFFENCES = `from json_array_elements(offences) offence
   where not (offence ->> 'ip')::inet <<= any($values::inet[])`;
+
+// Here and below, each value is looked up through an index. A join would compare it with each of the domain's rows.
+const OVERLAPPING_SCOPES = `
+  select set_masklen(area, bits)
+    from unnest($values::inet[]::cidr[]) area, generate_series(masklen(${widestAround('area')}), masklen(area)) bits
+  union all
+  select scope from unnest($values::inet[]) area,
+         lateral (select scope from block_periods where domain_id = $domainId and scope between area and ${lastAddressOf('area')}
+                   order by scope offset 0) inside`;
 
 /** Clears the clicks behind blocks that the user lifts, so that the next ordinary one does not bring them back. */
 export async function forgive(
@@ -21,8 +30,9 @@ export async function forgive(
   const [domainId, values, now] = [domain.id, map(lifted, 'value'), deps.clock.now()];
   const offenders = await select<{ ip: string; device: string }>(
     deps.db,
-    `select host(ip) as ip, device_fingerprint as device from unnest($values::inet[]) area
-       join visitors on domain_id = $domainId and ${liesIn('area')}
+    `select host(ip) as ip, device_fingerprint as device
+       from unnest($values::inet[]) area,
+            lateral (select * from visitors where domain_id = $domainId and ${liesIn('area')} order by ip offset 0) visitors
       where fake_clicks > 0 order by last_seen desc limit ${MOST_VISITORS}`,
     { domainId, values },
     transaction,
@@ -45,7 +55,7 @@ export async function forgive(
     `update block_periods
         set offences = coalesce((select json_agg(offence) ${OTHER_OFFENCES}), '[]'),
             ends_at = case when exists (select ${OTHER_OFFENCES}) then ends_at else $now end
-      where domain_id = $domainId and scope && any($values::inet[]) and ends_at > $now`,
+      where domain_id = $domainId and scope = any(array(${OVERLAPPING_SCOPES})) and ends_at > $now`,
     { domainId, values, now },
     transaction,
   );
