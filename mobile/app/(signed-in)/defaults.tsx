@@ -5,12 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { DefaultEntries } from '@/components/all-domains/DefaultEntries';
 import { QueryView } from '@/components/layout/QueryView';
 import { Screen } from '@/components/layout/Screen';
+import { AutoBlockRow } from '@/components/settings/AutoBlockRow';
 import { BlockLengthRow } from '@/components/settings/BlockLengthRow';
 import { RuleFields } from '@/components/settings/RuleFields';
 import { ThresholdSlider } from '@/components/settings/ThresholdSlider';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { ENTRY_LISTS } from '@/generated/constants';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
@@ -37,14 +37,7 @@ export default function DefaultsScreen(): ReactNode {
         <DefaultEntries key={list} list={list} entries={filter(entries, { list })} />
       ))}
       <RowGroup title={t('settings.protection.title')}>
-        <SwitchRow
-          icon="shield-check"
-          tone="good"
-          label={t('settings.protection.autoBlock')}
-          hint={t('settings.protection.autoBlockHint')}
-          value={autoBlock}
-          onChange={(value) => edit({ autoBlock: value })}
-        />
+        <AutoBlockRow value={autoBlock} onChange={(value) => edit({ autoBlock: value })} />
         <ThresholdSlider value={fraudThreshold} onChange={(value) => edit({ fraudThreshold: value })} />
         <BlockLengthRow value={blockDays} onChange={(value) => edit({ blockDays: value })} />
       </RowGroup>

@@ -1,7 +1,7 @@
 import type { UsableGrant } from '@clickweir/contract';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { useMutation } from '@/hooks/useMutation';
@@ -9,8 +9,13 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { someHostnames } from './connection-look';
 import { useAfterConnecting } from './useAfterConnecting';
 
+interface GrantButtonProps extends Pick<ButtonProps, 'variant'> {
+  grant: UsableGrant;
+  domainId: string;
+}
+
 /** Connects a domain with a consent that the user gave for another, without a trip to the platform. */
-export function GrantButton({ grant, domainId }: { grant: UsableGrant; domainId: string }): ReactNode {
+export function GrantButton({ grant, domainId, variant }: GrantButtonProps): ReactNode {
   const { t, errorText } = useTranslation();
   const toast = useToast();
   const takeUp = useAfterConnecting(usePathname() === '/setup' ? 'setup' : undefined);
@@ -25,7 +30,7 @@ export function GrantButton({ grant, domainId }: { grant: UsableGrant; domainId:
 
   return (
     <>
-      <Button icon="link" label={t('connect.grant.use')} loading={isPending} onPress={connect} />
+      <Button variant={variant} label={t('connect.grant.use')} loading={isPending} onPress={connect} />
       <Text variant="small">{t('connect.grant.hint', { domains: someHostnames(grant.hostnames, t) })}</Text>
     </>
   );

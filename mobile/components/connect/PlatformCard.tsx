@@ -47,7 +47,9 @@ export function PlatformCard({ platform, domainId, notices, disconnecting, child
   function content({ platformsSetUp, grants }: RouteResponse<'listConnections'>): ReactNode {
     const grantButtons = grants
       .filter((grant) => grant.platform === platform)
-      .map((grant) => <GrantButton key={grant.id} grant={grant} domainId={domainId} />);
+      .map((grant) => (
+        <GrantButton key={grant.id} grant={grant} domainId={domainId} variant={connection && 'secondary'} />
+      ));
     if (!connection)
       return (
         <Invitation

@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useAnnouncedMutation } from '@/hooks/useAnnouncedMutation';
 import { useDomainSwitch } from '@/hooks/useDomainSwitch';
 import { useMay } from '@/hooks/useMay';
 import { useTranslation } from '@/hooks/useTranslation';
+import { AutoBlockRow } from './AutoBlockRow';
 import { BlockLengthRow } from './BlockLengthRow';
 import { ThresholdRow } from './ThresholdRow';
 
@@ -21,13 +21,7 @@ export function ProtectionGroup({ domain }: { domain: Domain }): ReactNode {
   const count = Object.values(domain.rules).filter(Boolean).length;
   return (
     <RowGroup title={t('settings.protection.title')}>
-      <SwitchRow
-        icon="shield-check"
-        tone="good"
-        label={t('settings.protection.autoBlock')}
-        hint={t('settings.protection.autoBlockHint')}
-        {...autoBlock}
-      />
+      <AutoBlockRow {...autoBlock} />
       <ThresholdRow domain={domain} />
       <SettingsRow
         icon="sliders-horizontal"

@@ -157,3 +157,21 @@ describe('a consent ends for a domain', () => {
     expect([first.account.excluded(), await statesOf(first)]).toEqual([['203.0.113.2'], ['synced']]);
   });
 });
+
+test.each([
+  ['manager', 'connected'],
+  ['viewer', 'revoked'],
+])(
+  "the consent of an owner whom a hand-over leaves a %s is then %s, and never the new owner's",
+  async (role, status) => {
+    const site = await addConnectedSite({ user: await stack.addUser() });
+    const heir = await addMember(site.user, await stack.addUser());
+    await heir.addDomain();
+    await addMember(heir, site.user, { role });
+    await site.user.call('handOverDomain', { params: { id: site.domainId }, body: { memberId: heir.memberId } });
+    expect((await site.connectionNow()).status).toBe(status);
+    expect((await heir.refusal('listAdAccounts', { params: { id: site.connection.id } })).code).toBe(
+      'not_your_consent',
+    );
+  },
+);

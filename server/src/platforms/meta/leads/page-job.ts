@@ -27,14 +27,14 @@ export function enqueueForPage(
 }
 
 export async function findPageLink(deps: Dependencies, { connectionId, pageId }: PageKey): Promise<PageLink | null> {
-  const page = await pages(deps.db).findOne({ where: { connectionId, id: pageId }, raw: true });
+  const readPage = (): Promise<PageRow | null> =>
+    pages(deps.db).findOne({ where: { connectionId, id: pageId }, raw: true });
+  const page = await readPage();
   const link = page && (await findLink(deps, { connectionId }));
   if (!page || !link) return null;
   const usage = { percent: 0, rest: 0 };
-  return {
-    ...link,
-    page,
-    usage,
-    graph: graphOf(deps, page.tokenSealed, (latest) => void Object.assign(usage, latest)),
-  };
+  // The token is read for each call, so that a long import stops as soon as it is withdrawn.
+  const graph: Graph = async (request) =>
+    graphOf(deps, (await readPage())?.tokenSealed ?? '', (latest) => void Object.assign(usage, latest))(request);
+  return { ...link, page, usage, graph };
 }
