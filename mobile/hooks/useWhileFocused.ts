@@ -1,12 +1,18 @@
-import { useNavigation } from 'expo-router';
-import { useEffect } from 'react';
+import { createContext, use, useEffect } from 'react';
+
+export interface Focusable {
+  isFocused: () => boolean;
+  addListener: (event: 'focus' | 'blur', listener: () => void) => () => void;
+}
+
+export const ScreenNavigation = createContext<Focusable>({ isFocused: () => true, addListener: () => () => undefined });
 
 /**
- * Keeps a memoized effect going while the screen is in front. The router's `useFocusEffect` and `useIsFocused` would each
+ * Keeps a memoized effect going while the screen is in front. The router's own hooks for this would each
  * render the whole screen once more, in the middle of a tap.
  */
 export function useWhileFocused(start: () => (() => void) | undefined): void {
-  const navigation = useNavigation();
+  const navigation = use(ScreenNavigation);
   useEffect(() => {
     let stop: (() => void) | undefined;
     function follow(isFocused: boolean): void {

@@ -9,6 +9,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { useAppSelector } from '@/store/hooks';
 import { DOMAINS_READ, selectDomains } from '@/store/selectors';
 import { RoleGate } from './RoleGate';
+import { withNavigation, type ScreenLayoutProps } from './with-navigation';
 
 const NEED_NO_DOMAIN = ['domains/index', 'domains/[id]', 'setup', 'account', 'change-password'];
 
@@ -33,12 +34,8 @@ function DomainGate({ route, children }: { route: string; children: ReactNode })
 }
 
 /** A navigator's `screenLayout`. The tabs gate their own screens: a navigator that mounts late loses its address. */
-export function behindDomainGate({
-  route,
-  children,
-}: {
-  route: { name: string };
-  children: ReactElement;
-}): ReactElement {
-  return route.name === '(tabs)' ? children : <DomainGate route={route.name}>{children}</DomainGate>;
+export function behindDomainGate(screen: ScreenLayoutProps): ReactElement {
+  const { route, children } = screen;
+  if (route.name === '(tabs)') return withNavigation(screen);
+  return withNavigation({ ...screen, children: <DomainGate route={route.name}>{children}</DomainGate> });
 }

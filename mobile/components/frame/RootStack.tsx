@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTranslation } from '@/hooks/useTranslation';
 import { useAppSelector } from '@/store/hooks';
+import { withNavigation } from './with-navigation';
 
 /** Keeps the splash up until the last session is known, then offers the sign-in screens or the rest. */
 export function RootStack(): ReactNode {
@@ -21,7 +22,7 @@ export function RootStack(): ReactNode {
 
   if (!isRestored) return null;
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
+    <Stack screenOptions={{ headerShown: false, animation: 'none' }} screenLayout={withNavigation}>
       <Stack.Screen name="index" />
       <Stack.Protected guard={isSignedIn}>
         <Stack.Screen name="(signed-in)" />

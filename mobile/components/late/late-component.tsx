@@ -1,4 +1,4 @@
-import { createElement, Fragment, useEffect, type ComponentType, type ReactNode } from 'react';
+import { createElement, Fragment, memo, useEffect, type ComponentType, type ReactNode } from 'react';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useTranslation } from '@/hooks/useTranslation';
 import { restScript, useScript, type Rest } from './scripts';
@@ -16,7 +16,8 @@ export function lateComponent<Props extends object>(
   skeleton: ReactNode,
   Frame: ComponentType<{ children: ReactNode }> = Fragment,
 ): ComponentType<Props> {
-  return function Late(props) {
+  // The router renders every tab again when the address names another.
+  return memo(function Late(props: Props) {
     const { exports } = useScript(restScript);
     if (exports) return createElement(pick(exports), props);
     return (
@@ -24,5 +25,5 @@ export function lateComponent<Props extends object>(
         <Awaited skeleton={skeleton} />
       </Frame>
     );
-  };
+  });
 }

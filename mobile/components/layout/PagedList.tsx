@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { use, useCallback, type ReactNode, type Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Table, type TableSpec } from '@/components/table/Table';
 import { Column } from '@/components/ui/Column';
 import { ContentWidth } from '@/components/ui/grid-context';
+import { Memo } from '@/components/ui/Memo';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useHeldUnderModals } from '@/components/ui/StackedModal';
 import { TextLink } from '@/components/ui/TextLink';
@@ -15,7 +16,7 @@ import { useTranslation } from '@/hooks/useTranslation';
 import { keyOfRow, type Row } from '@/store/reads/pages';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryView } from './QueryView';
-import { useUnhurried } from './useUnhurried';
+import { useRedrawing } from './useRedrawing';
 
 /** How far beyond the view rows are drawn. It is FlashList's own choice on phones, and half of that in a browser. */
 const DRAW_DISTANCE = 250;
@@ -44,17 +45,19 @@ interface PagedListProps<Item, Key extends string> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
-/** The screen renders again only because more rows were asked for or have come, or a refresh found nothing new. */
-function isOnlyLoading({ query: before }: { query: Pages<object> }, { query }: { query: Pages<object> }): boolean {
-  const keepsRows = query.items.length > 0 && query.items[0] === before.items[0];
-  return keepsRows && (query.isLoadingMore !== before.isLoadingMore || query.asOf !== before.asOf);
-}
-
 /** A list that mounts only the rows in view and loads pages as it scrolls. Its Screen needs `scroll={false}`. */
 export function PagedList<Item extends object, Key extends string>(props: PagedListProps<Item, Key>): ReactNode {
-  const { query, keyOf = (item) => keyOfRow(item as Row), empty, skeleton, minCard = Infinity, ref } = props;
-  // Drawing the header and every row again at once would hold up the scrolling.
-  const { renderItem, header, table } = useUnhurried(props, isOnlyLoading);
+  const {
+    query,
+    renderItem,
+    keyOf = (item) => keyOfRow(item as Row),
+    empty,
+    skeleton,
+    table,
+    minCard = Infinity,
+    ref,
+  } = props;
+  const { header, rowsVersion } = useRedrawing(props);
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { active } = useDomains();
@@ -63,14 +66,13 @@ export function PagedList<Item extends object, Key extends string>(props: PagedL
   const column = isOnPage ? styles.onPage : surfaces.column;
   const cardsInLine = Math.max(1, Math.floor((pageWidth ?? 0) / minCard));
   const cardWidth = pageWidth && (pageWidth + space.md) / cardsInLine - space.md;
-  const renderCard = useCallback(
-    ({ item }: { item: Item }) => (
-      <View style={[column, styles.row, isOnPage && styles.card]}>
-        <ContentWidth value={cardWidth}>{renderItem(item)}</ContentWidth>
-      </View>
-    ),
-    [column, isOnPage, cardWidth, renderItem],
+  const drawCard = (item: Item): ReactNode => (
+    <View style={[column, styles.row, isOnPage && styles.card]}>
+      <ContentWidth value={cardWidth}>{renderItem(item)}</ContentWidth>
+    </View>
   );
+  // In a task of its own, apart from the rows that the same scroll brings.
+  const loadMoreSoon = (): void => void setTimeout(query.loadMore);
   const more = query.isLoadingMore ? (
     <SkeletonRows count={1} />
   ) : (
@@ -94,8 +96,9 @@ export function PagedList<Item extends object, Key extends string>(props: PagedL
         {...table}
         items={query.items}
         keyOf={keyOf}
+        rowsVersion={rowsVersion}
         hasMore={query.hasMore}
-        onEndReached={query.loadMore}
+        onEndReached={loadMoreSoon}
         above={<View style={styles.page}>{above}</View>}
         below={<View style={styles.page}>{query.items.length > 0 ? end : insteadOfRows}</View>}
         refreshControl={<PullToRefresh />}
@@ -110,12 +113,12 @@ export function PagedList<Item extends object, Key extends string>(props: PagedL
       numColumns={cardsInLine}
       contentContainerStyle={isOnPage ? styles.page : undefined}
       keyExtractor={keyOf}
-      renderItem={renderCard}
+      renderItem={({ item }) => <Memo by={[item, rowsVersion, isOnPage, cardWidth]} draw={() => drawCard(item)} />}
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={above}
       ListEmptyComponent={insteadOfRows}
       ListFooterComponent={end}
-      onEndReached={query.loadMore}
+      onEndReached={loadMoreSoon}
       onEndReachedThreshold={2}
       // A new sort or filter must not follow the old first row down the list.
       maintainVisibleContentPosition={{ disabled: true }}

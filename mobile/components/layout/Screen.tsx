@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/ui/Column';
 import { ContentWidth } from '@/components/ui/grid-context';
+import { SkeletonCards } from '@/components/ui/Skeleton';
 import { palette } from '@/constants/colors';
 import { railWidth, size, space, surfaces } from '@/constants/theme';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -11,6 +12,7 @@ import { OfflineStrip } from './OfflineStrip';
 import { PullToRefresh } from './PullToRefresh';
 import { ReconnectBanner } from './ReconnectBanner';
 import { SkippedBehind } from './SkippedBehind';
+import { useIsOpening } from './useIsOpening';
 
 export interface ScreenProps extends Partial<HeaderProps> {
   /** The main action, which stays at the foot and above the keyboard. */
@@ -33,7 +35,10 @@ export function Screen(props: ScreenProps): ReactNode {
   const { width } = useWindowDimensions();
   const isPage = useIsWide() && fill;
   const pageWidth = Math.min(width - railWidth(width), size.page) - 2 * surfaces.page.paddingHorizontal;
-  const content = <ContentWidth value={isPage ? pageWidth : undefined}>{children}</ContentWidth>;
+  const isOpening = useIsOpening() && !narrow;
+  const content = (
+    <ContentWidth value={isPage ? pageWidth : undefined}>{isOpening ? <SkeletonCards /> : children}</ContentWidth>
+  );
   const column = [isPage ? surfaces.page : surfaces.column, narrow && styles.narrow];
   const safeSides = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const paddingBottom = space.xxl + (footer ? 0 : insets.bottom);

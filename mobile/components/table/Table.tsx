@@ -1,4 +1,4 @@
-import { use, useMemo, type ReactNode, type Ref } from 'react';
+import { use, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   InteractionManager,
@@ -10,6 +10,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { ContentWidth } from '@/components/ui/grid-context';
+import { Memo } from '@/components/ui/Memo';
 import { size, space, surfaces } from '@/constants/theme';
 import { useTranslation } from '@/hooks/useTranslation';
 import { columnsThatFit, type TableColumn } from './columns';
@@ -19,7 +20,7 @@ import { TableRow, type RowSpec } from './TableRow';
 import { useRowFocus } from './useRowFocus';
 
 /** Rows are mounted a few at a time, so that no batch holds up a tap or a scroll. */
-const BATCH = { rows: 5, everyMs: 10 };
+const BATCH = { rows: 4, everyMs: 10 };
 /** How many heights of the window are kept mounted. */
 const MOUNTED_WINDOWS = 5;
 /** What `aria-rowcount` says of a list whose end is not known yet. */
@@ -44,6 +45,8 @@ interface TableProps<Item, Key extends string>
   extends TableSpec<Item, Key>, Surroundings, Pick<ScrollViewProps, 'refreshControl'> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
+  /** The rows are drawn again when this changes. */
+  rowsVersion: number;
   hasMore: boolean;
   onEndReached: () => void;
 }
@@ -56,10 +59,16 @@ interface PageProps extends ScrollViewProps, Surroundings {
 }
 
 /** The list's scroll view. What is above and below scrolls with the rows, yet stays outside the element that is the table. */
-function Page({ above, below, label, rowCount, head, children, ...scrolling }: PageProps): ReactNode {
+function Page({ above, below, label, rowCount, head, children, onScroll, ...scrolling }: PageProps): ReactNode {
+  const heightAbove = useRef(0);
+  // The list measures its rows from the first one. It would take rows below the window to be in view, and mount all at once.
+  const reportScroll: ScrollViewProps['onScroll'] = (event) => {
+    const contentOffset = { x: 0, y: Math.max(0, event.nativeEvent.contentOffset.y - heightAbove.current) };
+    onScroll?.({ ...event, nativeEvent: { ...event.nativeEvent, contentOffset } });
+  };
   return (
-    <ScrollView {...scrolling}>
-      {above}
+    <ScrollView {...scrolling} onScroll={reportScroll}>
+      <View onLayout={({ nativeEvent }) => (heightAbove.current = nativeEvent.layout.height)}>{above}</View>
       <View style={surfaces.page}>
         <View role="table" aria-label={label} aria-rowcount={rowCount} style={styles.table}>
           {head}
@@ -76,15 +85,30 @@ function Page({ above, below, label, rowCount, head, children, ...scrolling }: P
  * in the page would not be the one on the screen, and the focus would pass to another row.
  */
 export function Table<Item, Key extends string>(props: TableProps<Item, Key>): ReactNode {
-  const { items, keyOf, hasMore, onEndReached, refreshControl, above, below } = props;
+  const { items, keyOf, rowsVersion, hasMore, onEndReached, refreshControl, above, below } = props;
   const { label, sorting, onSort, onOpen, selection, rowTestID } = props;
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const room = (use(ContentWidth) ?? size.column) - space.xl - (selection ? size.touch : 0);
-  const columns = useMemo(() => columnsThatFit(props.columns, room / fontScale), [props.columns, room, fontScale]);
+  const columns = columnsThatFit(props.columns, room / fontScale);
   const { tabStop, focusOf } = useRowFocus(items.length);
   const [selectable, chosen] = [new Set(selection?.selectable), new Set(selection?.chosen)];
   const hasAll = chosen.size > 0 && chosen.size === selectable.size;
+
+  function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+    const row = {
+      item,
+      index,
+      checked: selectable.has(item) ? chosen.has(item) : undefined,
+      isTabStop: index === tabStop,
+    };
+    return (
+      <Memo
+        by={[...Object.values(row), rowsVersion, columns.length]}
+        draw={() => <TableRow {...row} {...{ columns, onOpen, selection, rowTestID, focusOf }} />}
+      />
+    );
+  }
 
   const selectAll = selection && (
     <RowCheckbox
@@ -99,13 +123,7 @@ export function Table<Item, Key extends string>(props: TableProps<Item, Key>): R
     <FlatList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <TableRow
-          {...{ item, index, columns, onOpen, selection, rowTestID, focusOf }}
-          checked={selectable.has(item) ? chosen.has(item) : undefined}
-          isTabStop={index === tabStop}
-        />
-      )}
+      renderItem={renderRow}
       renderScrollComponent={(scrolling) => <Page {...scrolling} {...{ above, below, label, rowCount, head }} />}
       initialNumToRender={BATCH.rows}
       maxToRenderPerBatch={BATCH.rows}

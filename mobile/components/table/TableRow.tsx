@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/colors';
@@ -26,7 +26,8 @@ interface TableRowProps<Item> extends RowSpec<Item> {
   focusOf: FocusOf;
 }
 
-function Row<Item>(props: TableRowProps<Item>): ReactNode {
+/** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
+export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
   const { item, index, columns, selection, checked, rowTestID } = props;
   const { t } = useTranslation();
   const focus = props.focusOf(index, props.isTabStop);
@@ -84,9 +85,6 @@ function Row<Item>(props: TableRowProps<Item>): ReactNode {
     </Pressable>
   );
 }
-
-/** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
-export const TableRow = memo(Row) as typeof Row;
 
 const styles = StyleSheet.create({
   row: {

@@ -25,7 +25,7 @@ export function GestureRow({ itemId, icon, label, enabled, onAction, onPress, ch
   const [pulled, setPulled] = useState<string>();
   const isPulled = pulled === itemId;
   if (pulled && !isPulled) setPulled(undefined);
-  useEffect(() => swipeable.current?.reset(), [itemId]);
+  useEffect(() => (isPulled ? swipeable.current?.reset : undefined), [isPulled]);
 
   function act(): void {
     swipeable.current?.close();

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tones, type Tone } from '@/constants/colors';
+import type { Tone } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
 import { THRESHOLD } from '@/generated/constants';
 import { useTranslation } from '@/hooks/useTranslation';
+import { tints } from './shared-styles';
 import { Text } from './Text';
 
 const DOUBTFUL_SCORE = 40;
@@ -26,11 +27,7 @@ export function ScoreBadge(props: ScoreProps): ReactNode {
   const { t } = useTranslation();
   const tone = RISK_TONES[riskOf(props)];
   return (
-    <View
-      role="img"
-      aria-label={t('ui.score', { score: props.score })}
-      style={[styles.badge, { backgroundColor: tones[tone].tint }]}
-    >
+    <View role="img" aria-label={t('ui.score', { score: props.score })} style={[styles.badge, tints[tone]]}>
       <Text variant="strong" color={tone}>
         {props.score}
       </Text>
