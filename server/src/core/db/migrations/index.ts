@@ -34,6 +34,7 @@ import { storedSumsSchema } from './33-stored-sums';
 import { webhooksAndAlertMailSchema } from './34-webhooks-and-alert-mail';
 import { smallerVisitorsSchema } from './35-smaller-visitors';
 import { setUpOnceSchema } from './36-set-up-once';
+import { serverKeyMakerSchema } from './37-server-key-maker';
 
 /** Run in this order, a statement at a time: each ends its line with a semicolon. A released migration never changes: add a new one. */
 export const migrations: Record<string, string> = {
@@ -73,4 +74,5 @@ export const migrations: Record<string, string> = {
   '34-webhooks-and-alert-mail': webhooksAndAlertMailSchema,
   '35-smaller-visitors': smallerVisitorsSchema,
   '36-set-up-once': setUpOnceSchema,
+  '37-server-key-maker': serverKeyMakerSchema,
 };

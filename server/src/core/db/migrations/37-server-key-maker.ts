@@ -1,0 +1,3 @@
+export const serverKeyMakerSchema = `
+select 1;
+`;
