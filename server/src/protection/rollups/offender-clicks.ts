@@ -4,6 +4,7 @@ import { DAY, shift } from '../../core/clock';
 import { execute } from '../../core/db/sql';
 import { SIGNS_OF_ROTATION } from '../scoring/rotation';
 import { liesIn, widestAround } from '../traffic/coverage';
+import { lockOpenPeriods } from '../blocks/exclusion-periods';
 import type { HeldTotals } from './state';
 
 /** How far back an offender's clicks count, and how many of them at most. */
@@ -60,6 +61,7 @@ const COUNT_EARLIER_CLICKS = `
 export async function countEarlierClicks({ db, domainId, now, timeZone, transaction }: HeldTotals): Promise<void> {
   const midnight = startOfDay(dayOf(now, timeZone), timeZone);
   const bind = { domainId, midnight, recently: shift(now, -RECOUNTED_FOR), signs: SIGNS_OF_ROTATION };
+  await lockOpenPeriods(db, domainId, transaction);
   await execute(db, COUNT_EARLIER_CLICKS, bind, transaction);
 }
 
@@ -67,5 +69,6 @@ export async function countEarlierClicks({ db, domainId, now, timeZone, transact
 export async function countArrivals({ db, domainId, transaction }: HeldTotals): Promise<boolean> {
   const sql = `update exclusion_periods p set arrived = ${ARRIVED}
                 where domain_id = $domainId and ended_at is null and arrived < clicks_before and arrived < ${ARRIVED}`;
+  await lockOpenPeriods(db, domainId, transaction);
   return (await execute(db, sql, { domainId }, transaction)) > 0;
 }
