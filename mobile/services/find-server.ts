@@ -1,4 +1,4 @@
-import type { ServerAddressFault } from '@clickweir/contract';
+import type { RouteName, ServerAddressFault } from '@clickweir/contract';
 import { parseServerAddress } from '@clickweir/contract/light';
 import { Platform } from 'react-native';
 import { isAnswerTo } from './answer-checks';
@@ -8,7 +8,7 @@ import { parseJson } from './json';
 export interface FoundServer {
   /** Where the server is, or the address that the fault is about. */
   origin: string;
-  fault?: ServerAddressFault | 'noAnswer' | 'notClickweir' | 'redirected' | 'mixedContent';
+  fault?: ServerAddressFault | 'noAnswer' | 'notClickweir' | 'redirected' | 'tooOld' | 'mixedContent';
 }
 
 const TIMEOUT_MS = 8000;
@@ -18,13 +18,16 @@ const isMixedContent = (origin: string): boolean =>
 
 /** Asks the question that Sign in asks first. It carries no token. */
 async function ask(origin: string, signal: AbortSignal): Promise<FoundServer> {
+  const get = (name: RouteName): Promise<Response> => fetch(origin + apiPath(name), { signal, credentials: 'omit' });
   try {
-    const response = await fetch(`${origin}${apiPath('getSignInOptions')}`, { signal, credentials: 'omit' });
+    const response = await get('getSignInOptions');
     if (!response.ok || !isAnswerTo('getSignInOptions', parseJson(await response.text()))) {
       return { origin, fault: response.status >= 500 ? 'noAnswer' : 'notClickweir' };
     }
     // A redirect can lead to any host, or out of HTTPS, so the user has to name that address.
-    return response.redirected ? { origin: new URL(response.url).origin, fault: 'redirected' } : { origin };
+    if (response.redirected) return { origin: new URL(response.url).origin, fault: 'redirected' };
+    // A server from before teams names no roles, without which the app cannot read its answers.
+    return (await get('listInvitations')).status === 404 ? { origin, fault: 'tooOld' } : { origin };
   } catch {
     return { origin, fault: isMixedContent(origin) ? 'mixedContent' : 'noAnswer' };
   }

@@ -1,6 +1,8 @@
 import { parseServerAddress } from '@clickweir/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import omit from 'lodash/omit';
 import { MemoryApi } from './support/memory-api';
 import { phone, PUSH_TOKEN } from './support/phone';
 import { happen, press, runApp, settle } from './support/run-app';
@@ -49,6 +51,15 @@ test('a typed address is found over plain HTTP on the local network, and outlive
   expect([...phone.keychain.keys()]).toEqual([expect.stringMatching(/^[\w.-]+$/)]);
 });
 
+test('a server that is too old for the app is named as such', async () => {
+  const answer = globalThis.fetch;
+  globalThis.fetch = async (url) => (url.endsWith('/invitations') ? { status: 404 } : answer(url));
+  await app.launch(LINK);
+  await press('Use this server');
+  expect(screen.getByText(/ads.agency.example runs an older Clickweir/)).toBeTruthy();
+  expect(other.calls).toEqual([]);
+});
+
 test('a link that starts the app asks first, and only once', async () => {
   await app.launch(LINK);
   await press('Cancel');
@@ -85,6 +96,19 @@ test("one server's token, ids and waiting changes never reach another, and are t
   expect(app.path()).toBe('/dashboard');
   expect(screen.getByText('shop.example')).toBeTruthy();
   expect(app.api.callsTo('deleteBlock')).toMatchObject([{ token: secrets[0] }]);
+});
+
+test("the sign-in and the queue that 0.1.0 stored are the default server's", async () => {
+  const { token, user } = app.api.signIn(app.records);
+  const input = { params: { id: app.records.blocks[0].id } };
+  const change = { name: 'deleteBlock', input, id: 'old', createdAt: '2027-01-07T12:00:00.000Z', place: 1 };
+  phone.keychain.set('clickweir.token', token);
+  await AsyncStorage.setItem('clickweir.user', JSON.stringify(omit(user, 'mayAddDomains')));
+  await AsyncStorage.setItem(`clickweir.queue.${user.id}.old`, JSON.stringify({ change }));
+
+  await app.launch();
+  expect(app.path()).toBe('/dashboard');
+  expect(app.api.callsTo('deleteBlock')).toMatchObject([{ token, input }]);
 });
 
 test('only the server in use has the phone for pushes', async () => {

@@ -27,7 +27,12 @@ const NO_USER = 'public';
 const PREFERENCES = 'preferences';
 
 async function loadSignIn(storage: ServerStorage): Promise<SignIn | null> {
-  const [token, user] = await Promise.all([storage.token.read().catch(() => null), readStored(storage.keyOf(USER))]);
+  const [token, stored] = await Promise.all([
+    storage.token.read().catch(() => null),
+    readStored<object>(storage.keyOf(USER)),
+  ]);
+  // A user whom 0.1.0 stored lacks this field.
+  const user = { mayAddDomains: true, ...stored };
   // The iOS keychain outlives an uninstall and the stored user does not, so a new install starts signed out.
   return token && isAnswerTo('getMe', user) ? { token, user } : null;
 }
