@@ -39,6 +39,19 @@ it('allows many addresses and lifts their blocks, but splits no range at great c
   expect((await site.blocks()).filter(({ syncState }) => syncState !== 'removing')).toMatchObject([{ kind: 'range' }]);
 });
 
+it('fills the allowlist, and names the addresses that found no room', async () => {
+  const domainId = (await addSite(stack, user)).domain.id;
+  const answers = [];
+  for (const first of [45, 46, 47]) {
+    const addresses = range(200).map((number) => `${first}.0.${number}.7`);
+    answers.push(await user.call('allowAddresses', { body: { domainId, addresses } }));
+  }
+  expect(map(answers, 'added')).toEqual([200, 200, 100]);
+  expect(answers[2].refused).toEqual(
+    range(100, 200).map((number) => ({ address: `47.0.${number}.7`, code: 'allowlist_full' })),
+  );
+});
+
 it('changes nothing when one of them is no address', async () => {
   const site = await addSite(stack, user);
   const refusal = await user.refusal('blockAddresses', { body: { domainId: site.domain.id, addresses: [BOT, 'x'] } });

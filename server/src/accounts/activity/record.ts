@@ -34,13 +34,15 @@ export async function recordActivity(
   }));
   await activityEntries(db).bulkCreate(rows, { returning: false, transaction });
 
-  for (const { domainId, id, subjects } of entries) {
-    if (!subjects) continue;
+  const named = entries.flatMap(({ domainId, id, subjects = [] }) =>
+    subjects.map(({ value, network }) => ({ domainId, id, value, network })),
+  );
+  if (named.length > 0) {
     await execute(
       db,
       `insert into activity_subjects (domain_id, entry_id, value, network)
-       select distinct $domainId::uuid, $id::uuid, * from unnest($values::text[], $networks::inet[])`,
-      { domainId, id, values: map(subjects, 'value'), networks: map(subjects, 'network') },
+       select distinct * from json_to_recordset($named) as named ("domainId" uuid, id uuid, value text, network inet)`,
+      { named: JSON.stringify(named) },
       transaction,
     );
   }

@@ -1,10 +1,13 @@
 import { MAX_ALLOWLIST_ENTRIES, type BlockValue } from '@clickweir/contract';
+import { differenceBy, map, partition, uniqBy } from 'lodash-es';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
 import { makeWayForAddresses } from './allow-addresses';
 import { liftBlocksCausedBy } from './allow-device';
-import { changeBlocks, recordDone, type Changer, type LockedDomain } from './change-blocks';
+import { changeBlocks, findLiveBlocks, recordDone, type Changer, type LockedDomain } from './change-blocks';
 import { allowlistEntries, type AllowlistRow } from './model';
+import { unblock } from './unblock';
+import { ValueIndex } from './value-index';
 import { networkOf } from './values';
 
 interface AllowOptions {
@@ -43,6 +46,30 @@ export async function allowUnderLock(
 
 export function allow(deps: Dependencies, changer: Changer, allowed: BlockValue, options: AllowOptions = {}): Allowed {
   return changeBlocks(deps, changer, (locked) => allowUnderLock(deps, locked, allowed, options));
+}
+
+/**
+ * Allows at once all of these addresses that need no range block split. It hands back those that do, and those for which
+ * the allowlist has no room.
+ */
+export async function allowTogether(
+  deps: Dependencies,
+  locked: LockedDomain,
+  addresses: BlockValue[],
+): Promise<{ added: number; inRanges: BlockValue[]; withoutRoom: BlockValue[] }> {
+  const { domain, transaction } = locked;
+  const listed = await allowlistEntries(deps.db).findAll({ where: { domainId: domain.id }, raw: true, transaction });
+  const ranges = new ValueIndex(await findLiveBlocks(deps, locked, { kind: 'range' }));
+  const fresh = differenceBy(uniqBy(addresses, 'value'), listed, 'value');
+  const [inRanges, free] = partition(fresh, (address) => address.kind === 'range' || ranges.holding(address));
+  const withoutRoom = free.splice(Math.max(MAX_ALLOWLIST_ENTRIES - listed.length, 0));
+
+  const shared = { domainId: domain.id, note: null, createdAt: deps.clock.now() };
+  const rows = free.map((address) => ({ ...address, ...shared, network: networkOf(address) }));
+  const entries = await allowlistEntries(deps.db).bulkCreate(rows, { transaction });
+  await unblock(deps, locked, await findLiveBlocks(deps, locked, { value: map(free, 'value') }));
+  await recordDone(deps, locked, 'allowlist.added', entries);
+  return { added: entries.length, inRanges, withoutRoom };
 }
 
 /** Takes an entry off the allowlist, and says whether it was there. */

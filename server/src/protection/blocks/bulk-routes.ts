@@ -3,7 +3,7 @@ import { uniq } from 'lodash-es';
 import { handle } from '../../accounts/handler';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { blocksMadeBy, planManualBlocks, saveManualBlocks } from './add-manual';
-import { allow } from './allow';
+import { allow, allowTogether } from './allow';
 import { changeBlocks } from './change-blocks';
 import { countWaiting } from './request-sync';
 
@@ -41,9 +41,11 @@ export const bulkHandlers = [
 
   handle('allowAddresses', async (deps, { actor, domain, body }) => {
     const { values, refused } = readAddresses(body.addresses);
-    let added = 0;
-    // One at a time, so that the domain's hits get the lock in between.
-    for (const value of values) {
+    const together = await changeBlocks(deps, { actor, domain }, (locked) => allowTogether(deps, locked, values));
+    for (const { value: address } of together.withoutRoom) refused.push({ address, code: 'allowlist_full' });
+    let { added } = together;
+    // Each split can be refused and rolled back by itself.
+    for (const value of together.inRanges) {
       try {
         if ((await allow(deps, { actor, domain }, value)).isNew) added += 1;
       } catch (error) {
