@@ -23,7 +23,7 @@ export function AboutGroup(): ReactNode {
       <SettingsRow
         icon="network"
         label={t('server.label')}
-        hint={nameOfServer(serverUrl())}
+        hint={t('server.inUse', { name: nameOfServer(serverUrl()) })}
         onPress={serverChoice.openScreen}
       />
       {Platform.OS === 'web' && <PhoneLinkRow />}
