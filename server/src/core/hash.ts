@@ -16,15 +16,23 @@ const state = EMPTY.slice();
 /** Most keys begin with the same domain's id, which is longer than the rest of them. */
 const prefix = { text: '', state: EMPTY.slice() };
 
+function absorbFirst(into: Int32Array, text: string): void {
+  into.set(EMPTY);
+  absorb(into, text);
+}
+
+function stateAfterPrefix(text: string): Int32Array {
+  if (text !== prefix.text) {
+    prefix.text = text;
+    absorbFirst(prefix.state, text);
+  }
+  return prefix.state;
+}
+
 /** A 48-bit hash, which a number holds exactly. node:crypto is too slow for the dozen that each hit needs. */
 export function hashOf(first: string, ...others: string[]): number {
-  if (others.length > 0 && first !== prefix.text) {
-    prefix.text = first;
-    prefix.state.set(EMPTY);
-    absorb(prefix.state, first);
-  }
-  state.set(others.length > 0 ? prefix.state : EMPTY);
-  if (others.length === 0) absorb(state, first);
+  if (others.length === 0) absorbFirst(state, first);
+  else state.set(stateAfterPrefix(first));
   for (const text of others) {
     absorb(state, ' ');
     absorb(state, text);
