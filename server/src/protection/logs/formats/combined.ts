@@ -1,6 +1,6 @@
 /** The combined format of nginx and Apache. */
 import { readLeadingFields, trailingFieldsReader } from './combined-fields';
-import { BLANK_REQUEST, QUOTED, readRequestLine, unquote, type LineParser } from './request';
+import { QUOTED, readRequestLine, unquote, type LineParser } from './request';
 import { readCommonTime } from './time';
 
 const TIME = String.raw`\[(\d\d/\w{3}/\d{4}:[\d:.]{8,15} [+-]\d{4})\]`;
@@ -16,7 +16,6 @@ export function combinedParser(): LineParser {
     const leading = readLeadingFields(line.slice(0, match.index));
     const trailing = readTrailingFields(target ? line.slice(match.index + match[0].length) : '');
     return {
-      ...BLANK_REQUEST,
       at: readCommonTime(match[1] ?? ''),
       peer: leading.peer,
       forwardedFor: trailing.forwardedFor ?? leading.forwardedFor ?? '',

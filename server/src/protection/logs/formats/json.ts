@@ -1,6 +1,6 @@
 /** Caddy and Cloudflare Logpush write one JSON object a line. */
 import { attempt, isPlainObject } from 'lodash-es';
-import { BLANK_REQUEST, textOf, type LineParser, type LoggedRequest } from './request';
+import { textOf, type LineParser, type LoggedRequest } from './request';
 import { readJsonTime } from './time';
 
 type Fields = Record<string, unknown>;
@@ -13,7 +13,6 @@ function fromCaddy(entry: Fields): LoggedRequest | null {
   if (typeof request.uri !== 'string' || !request.headers) return null;
   const headers = fieldsOf(request.headers);
   return {
-    ...BLANK_REQUEST,
     at: readJsonTime(entry.ts),
     // `client_ip` differs from the peer only behind the proxies that Caddy itself was told to trust.
     peer: textOf(request.client_ip ?? request.remote_ip ?? request.remote_addr),
@@ -31,9 +30,9 @@ function fromLogpush(entry: Fields): LoggedRequest | null {
   const { ClientIP, ClientRequestURI, ClientRequestUserAgent, EdgeResponseStatus } = entry;
   if ([ClientIP, ClientRequestURI, ClientRequestUserAgent].some((field) => typeof field !== 'string')) return null;
   return {
-    ...BLANK_REQUEST,
     at: readJsonTime(entry.EdgeStartTimestamp ?? entry.EdgeEndTimestamp),
     peer: textOf(ClientIP),
+    forwardedFor: '',
     host: textOf(entry.ClientRequestHost),
     method: textOf(entry.ClientRequestMethod) || 'GET',
     target: textOf(ClientRequestURI),

@@ -1,5 +1,5 @@
 /** AWS's Application and Classic Load Balancers. */
-import { BLANK_REQUEST, QUOTED, readRequestLine, unquote, type LineParser } from './request';
+import { QUOTED, readRequestLine, unquote, type LineParser } from './request';
 import { readIsoTime } from './time';
 
 const FIELDS = new RegExp(
@@ -11,12 +11,14 @@ export const parseLoadBalancerLine: LineParser = (line) => {
   if (!time) return null;
   const [method, target] = readRequestLine(unquote(request));
   return {
-    ...BLANK_REQUEST,
     at: readIsoTime(time),
     peer,
+    forwardedFor: '',
+    host: '',
     method,
     target,
     status: Number(status) || 0,
+    referrer: '',
     userAgent: unquote(userAgent),
   };
 };

@@ -16,22 +16,6 @@ export interface LoggedRequest {
   userAgent: string;
 }
 
-/**
- * Parsers begin each request as a copy of this. Seeing a whole group of plain literals alive, V8 would make all later
- * ones in its old space, where they keep the log's text until a full collection. That costs a quarter of an import's time.
- */
-export const BLANK_REQUEST: LoggedRequest = {
-  at: NaN,
-  peer: '',
-  forwardedFor: '',
-  host: '',
-  method: '',
-  target: '',
-  status: 0,
-  referrer: '',
-  userAgent: '',
-};
-
 /** Gives null for a line that is not in its format. It may remember the file's earlier lines. */
 export type LineParser = (line: string) => LoggedRequest | null;
 

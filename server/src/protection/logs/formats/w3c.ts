@@ -1,6 +1,6 @@
 /** The W3C extended format, whose `#Fields` lines name the columns. IIS separates them by spaces, CloudFront by tabs. */
 import { unescape } from 'node:querystring';
-import { BLANK_REQUEST, textOf, type LineParser } from './request';
+import { textOf, type LineParser } from './request';
 import { readIsoTime } from './time';
 
 type Columns = Map<string, number>;
@@ -50,7 +50,6 @@ export function w3cParser(): LineParser {
     const [query, referrer, userAgent] = [read('cs-uri-query'), read('cs(referer)'), read('cs(user-agent)')];
     const target = read('cs-uri-stem') + (query && `?${query}`);
     return {
-      ...BLANK_REQUEST,
       at: readIsoTime(`${read('date')} ${read('time')}`),
       peer: read('c-ip'),
       forwardedFor: (read('x-forwarded-for') || read('cs(x-forwarded-for)')).replace(/\+|%20|\\x20/g, ''),
