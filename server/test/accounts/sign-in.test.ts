@@ -1,4 +1,4 @@
-import { times } from 'lodash-es';
+import { countBy, times } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
 import { apiClient } from '../../../dev/support/api-client';
 import { TEST_PASSWORD } from '../../../dev/support/installation';
@@ -233,19 +233,36 @@ describe('limits', () => {
     expect((await call('login', { email, password: TEST_PASSWORD })).user.email).toBe(email);
   });
 
-  it('leave the owner a way in behind an unlisted proxy', async () => {
+  const from = (host, body) => ({ body, headers: { 'X-Forwarded-For': `198.51.100.200, 203.0.113.${host}` } });
+
+  it('stop a guesser behind an unlisted proxy, and not the owner', async () => {
     const { anonymous, addUser } = behindUnlistedProxy;
     const owner = await addUser();
     const { email } = owner.user;
-    const from = (host, body) => ({ body, headers: { 'X-Forwarded-For': `203.0.113.${host}` } });
-    await Promise.all(times(10, (host) => anonymous.refusal('login', from(host, { email, password }))));
-    expect((await anonymous.refusal('login', from(11, { email, password }))).status).toBe(429);
+    for (const [route, guess] of Object.entries({ login: { password }, redeemLink: { code: '00000000' } })) {
+      const refusals = await Promise.all(times(11, () => anonymous.refusal(route, from(1, { email, ...guess }))));
+      expect(countBy(refusals, 'status')).toEqual({ 401: 10, 429: 1 });
+    }
+    expect((await anonymous.call('login', from(200, { email, password: TEST_PASSWORD }))).user.email).toBe(email);
     await Promise.all(times(31, (n) => anonymous.send('requestLink', from(1, { email: `${n}@clickweir.example` }))));
 
     await anonymous.call('requestLink', from(200, { email }));
     const { code } = await readMail(email, behindUnlistedProxy);
     expect((await anonymous.call('redeemLink', from(200, { email, code }))).user.email).toBe(email);
     await owner.call('changePassword', from(200, { currentPassword: TEST_PASSWORD, newPassword: password }));
+  });
+
+  it('stop a guesser who has an unlisted proxy name a new address each time, and leave the link', async () => {
+    const { anonymous, addUser } = behindUnlistedProxy;
+    const { email } = (await addUser()).user;
+    const guess = (host) => anonymous.refusal('redeemLink', from(host, { email, code: '00000000' }));
+    const refusals = [];
+    for (const host of times(201)) refusals.push(await guess(host));
+    expect(countBy(refusals, 'status')).toEqual({ 401: 200, 429: 1 });
+
+    await anonymous.call('requestLink', from(250, { email }));
+    const { token } = await readMail(email, behindUnlistedProxy);
+    expect((await anonymous.call('redeemLink', from(250, { token }))).user.email).toBe(email);
   });
 
   it('do not count good sign-ins', async () => {
