@@ -4,7 +4,7 @@ import { route } from '../route';
 import { MailLinkQuery } from './exports';
 
 /** The kinds of alert that are mailed until the user says otherwise. */
-export const URGENT_MAIL_TOPICS = ['connections', 'tracking', 'exclusions', 'meta', 'webhooks'] as const;
+export const URGENT_MAIL_TOPICS = ['connections', 'tracking', 'exclusions', 'meta', 'webhooks', 'serverKeys'] as const;
 export const OPTIONAL_MAIL_TOPICS = ['fraudSpikes', 'removals', 'placements', 'leads', 'blocks'] as const;
 export const MAIL_TOPICS = [...URGENT_MAIL_TOPICS, ...OPTIONAL_MAIL_TOPICS] as const;
 export type MailTopic = (typeof MAIL_TOPICS)[number];

@@ -28,6 +28,8 @@ export const NOTIFICATION_KINDS = [
   'metaUnprotected',
   'webhookGone',
   'webhookFailing',
+  'logQuiet',
+  'serverKeyExposed',
 ] as const;
 export const NotificationKind = Type.Enum(NOTIFICATION_KINDS);
 export type NotificationKind = Static<typeof NotificationKind>;

@@ -4,6 +4,7 @@ const FAULTS = [
   'accountProblem',
   'workerDown',
   'trackerQuiet',
+  'logQuiet',
   'listFull',
   'syncFailed',
   'googleFailing',
@@ -14,7 +15,7 @@ const FAULTS = [
   'fraudSpike',
 ] as const;
 /** Set-up left undone, a choice, or a delay that stops no block. */
-const WARNINGS = ['unverified', 'notConnected', 'autoBlockOff', 'figuresStale'] as const;
+const WARNINGS = ['unverified', 'notConnected', 'autoBlockOff', 'serverKeyExposed', 'figuresStale'] as const;
 
 /** Worst first. */
 export const TROUBLES = [...FAULTS, ...WARNINGS] as const;

@@ -10,6 +10,7 @@ export const REMEDIES: Record<Exclude<Trouble, 'fraudSpike'>, (domainId: string)
   accountProblem: () => '/connect',
   workerDown: () => '/blocked?state=pending',
   trackerQuiet: domainScreen,
+  logQuiet: domainScreen,
   listFull: () => '/exclusions',
   syncFailed: () => '/blocked?state=failed',
   googleFailing: () => '/blocked',
@@ -20,5 +21,6 @@ export const REMEDIES: Record<Exclude<Trouble, 'fraudSpike'>, (domainId: string)
   unverified: installScreen,
   notConnected: () => '/connect',
   autoBlockOff: () => '/settings',
+  serverKeyExposed: domainScreen,
   figuresStale: () => '/connect',
 };

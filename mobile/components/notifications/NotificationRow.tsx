@@ -18,6 +18,7 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   connectionExpired: ['unplug', 'bad'],
   connectionExpiring: ['clock', 'waiting'],
   trackerQuiet: ['activity', 'bad'],
+  logQuiet: ['file-text', 'bad'],
   fraudSpike: ['trending-up', 'bad'],
   quotaSpent: ['gauge', 'waiting'],
   listFull: ['shield-alert', 'bad'],
@@ -34,6 +35,7 @@ const LOOKS: Record<NotificationKind, [IconName, Tone]> = {
   googleFailing: ['circle-alert', 'bad'],
   proxyMisconfigured: ['network', 'bad'],
   metaUnprotected: ['shield-off', 'bad'],
+  serverKeyExposed: ['key-round', 'waiting'],
   webhookGone: ['unplug', 'waiting'],
   webhookFailing: ['unplug', 'waiting'],
 };

@@ -11,6 +11,7 @@ const ICONS: Record<MailTopic, IconName> = {
   exclusions: 'shield-alert',
   meta: 'megaphone',
   webhooks: 'send',
+  serverKeys: 'key-round',
   fraudSpikes: 'trending-up',
   removals: 'ban',
   placements: 'globe',

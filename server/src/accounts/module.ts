@@ -13,6 +13,7 @@ import {
   dropDeletedDomain,
   endTeamOfClosedAccount,
 } from './team/cleanup';
+import { reportExposedServerKeys } from './team/exposed-server-key';
 import { handOverHandler } from './team/hand-over';
 import { sendInvitationMail } from './team/invitation-mail';
 import { invitationHandlers } from './team/invitation-routes';
@@ -42,6 +43,7 @@ export const accountsModule: Module = {
   subscriptions: [
     dropDeletedDomain,
     deleteLostNotifications,
+    ...reportExposedServerKeys,
     endTeamOfClosedAccount,
     deleteDomainsOfClosedAccount,
     forgetClosedAccount,

@@ -2,6 +2,7 @@ import { severityOf, TROUBLES } from '@clickweir/contract';
 import { map, range } from 'lodash-es';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { makeAccount, makeAdSet } from '../../../dev/stand-ins/meta';
+import { combinedLine } from '../../../dev/support/access-log';
 import { connectGoogle, signInToGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
@@ -71,6 +72,14 @@ describe('trouble that stops protection is mailed once, by default', () => {
     trackerQuiet: [
       'The tracker has gone quiet',
       ({ domain }) => sendClick(stack.url, domain).then(() => wait(4 * DAY)),
+    ],
+    logQuiet: [
+      'The server log has stopped arriving',
+      async ({ user, domainId }) => {
+        const body = combinedLine({ at: clock.now(), ip: '203.0.113.9', target: '/' });
+        await user.call('importLog', { query: { domainId }, body });
+        await wait(4 * DAY);
+      },
     ],
     listFull: [
       "Google's list is full",

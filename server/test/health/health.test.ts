@@ -1,5 +1,6 @@
 import { pick } from 'lodash-es';
 import { afterEach, describe, expect, it } from 'vitest';
+import { combinedLine } from '../../../dev/support/access-log';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
@@ -141,4 +142,24 @@ it('calls a tracker quiet after days without a visit, and well again with the ne
 
   await sendClick(stack.url, domain);
   expect(await health()).toEqual(GOOD);
+});
+
+it.each(['log', 'tracker'])('misses the log of a domain without a tracker, until the %s is heard', async (source) => {
+  const { user, domain, connect } = await openShop(stack, {});
+  const health = () => user.call('getDomainHealth', { params: { id: domain.id } });
+  const postLog = () =>
+    user.call('importLog', {
+      query: { domainId: domain.id },
+      body: combinedLine({ at: clock.now(), ip: '203.0.113.9', target: '/' }),
+    });
+  await connect();
+  await postLog();
+  await after(2 * DAY, 'scheduleGoogleReports', 'checkAlerts');
+  expect(await health()).toMatchObject(GOOD);
+  await after(2 * DAY, 'scheduleGoogleReports', 'checkAlerts');
+  expect(await health()).toMatchObject({ health: 'trouble', troubles: ['logQuiet'] });
+  expect((await user.call('listNotifications')).items).toMatchObject([{ kind: 'logQuiet' }]);
+
+  await (source === 'log' ? postLog() : sendClick(stack.url, domain));
+  expect(await health()).toMatchObject(GOOD);
 });

@@ -1,7 +1,8 @@
-import { map } from 'lodash-es';
+import { find, map } from 'lodash-es';
 import { expect, it } from 'vitest';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { addApiKey, addMember } from '../../../dev/support/team';
+import { MINUTE } from '../../src/core/clock';
 import { useStack } from '../support/use-stack';
 import { agencyOn, blockOn, rolesOf } from './support';
 
@@ -86,4 +87,36 @@ it('refuses, and changes nothing, when the successor cannot take the domain', as
   await connectMeta(owner, stack.meta, bakery.id);
   expect(await codeFor(await join({}, { plan: 'pro' }))).toBe('new_owner_lacks_plan');
   expect(await rolesOf(owner)).toEqual({ 'bakery.example': 'owner', 'garage.example': 'owner' });
+});
+
+const LOSSES = {
+  'is removed': (owner, _former, params) => owner.call('removeMember', { params }),
+  'becomes a viewer': (owner, _former, params) => owner.call('updateMember', { params, body: { role: 'viewer' } }),
+  'closes their account': (_owner, former) => former.call('deleteMe'),
+};
+
+it.each(Object.keys(LOSSES))('asks the new owner to renew the server key when its maker %s', async (loss) => {
+  const { owner: former, bakery, join } = await agencyOn(stack);
+  const [owner, colleague] = [await join(), await join({ domainIds: [bakery.id] })];
+  const params = { id: bakery.id };
+  const { serverKey } = await former.call('renewServerKey', { params });
+  await former.call('handOverDomain', handOver(bakery, owner));
+  const isExposed = async () => (await owner.call('getDomainHealth', { params })).troubles.includes('serverKeyExposed');
+  expect(await isExposed()).toBe(false);
+
+  const { id } = find((await owner.call('listMembers')).items, { email: former.user.email });
+  await LOSSES[loss](owner, former, { id });
+  stack.clock.advance(MINUTE);
+  await stack.runDueJobs();
+  expect(await isExposed()).toBe(true);
+  expect((await owner.call('listNotifications')).items).toMatchObject([{ kind: 'serverKeyExposed' }]);
+  expect((await colleague.call('listNotifications')).items).toEqual([]);
+  expect(stack.mail.mails).toContainEqual(
+    expect.objectContaining({ to: owner.user.email, subject: 'Renew the server key: bakery.example' }),
+  );
+  const headers = { Authorization: `Bearer ${serverKey}` };
+  await stack.anonymous.call('reportConversion', { query: { domainId: bakery.id }, body: { orderId: '1' }, headers });
+
+  await owner.call('renewServerKey', { params });
+  expect(await isExposed()).toBe(false);
 });

@@ -34,6 +34,8 @@ export const domains = defineModel('domains', {
   lastLogAt: column.timestamp.nullable(),
   serverKeyHash: column.text.nullable(),
   serverKeyCreatedAt: column.timestamp.nullable(),
+  /** The user who was shown the key. Null once they no longer manage the domain. */
+  serverKeyMadeBy: column.uuid.nullable(),
   /** Grows when places are deleted, so that collectors forget which ones are stored. */
   placesVersion: column.integer.default(0),
   /** Whether a webhook endpoint is for it. The collector looks for endpoints only then. */

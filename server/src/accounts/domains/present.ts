@@ -3,7 +3,7 @@ import type { Settings } from '../../core/settings';
 import type { DomainWithRole } from './roles';
 
 export function presentDomain({ PUBLIC_URL }: Settings, row: DomainWithRole): Domain {
-  const { salt, placesVersion, hasWebhooks, serverKeyHash, deletingSince, ...shown } = row;
+  const { salt, placesVersion, hasWebhooks, serverKeyHash, serverKeyMadeBy, deletingSince, ...shown } = row;
   // Encoded so that it can stand in an attribute or a script's string.
   const trackerUrl = new URL(`${PUBLIC_URL}/t.js`).href.replaceAll("'", '%27');
   return {

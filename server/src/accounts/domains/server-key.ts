@@ -35,7 +35,11 @@ export async function isServerKeyOfSite(deps: Dependencies, key: string, siteKey
 /** Replaces the domain's key. Only its hash is stored, so nobody can read it again. */
 export async function renewServerKey(deps: Dependencies, actor: Actor, { id, siteKey }: DomainRow): Promise<string> {
   const key = PREFIX + randomToken();
-  const renewed = { serverKeyHash: hashToken(key), serverKeyCreatedAt: deps.clock.now() };
+  const renewed = {
+    serverKeyHash: hashToken(key),
+    serverKeyCreatedAt: deps.clock.now(),
+    serverKeyMadeBy: actor.account.id,
+  };
   await deps.db.transaction(async (transaction) => {
     await domains(deps.db).update(renewed, { where: { id }, transaction });
     await recordActivity(deps, actor, { domainId: id, action: 'serverKey.renewed' }, transaction);

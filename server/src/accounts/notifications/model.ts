@@ -33,7 +33,7 @@ export const notifications = defineModel('notifications', {
   domainId: column.uuid,
   kind: column.text.of<NotificationKind>(),
   targetId: column.text,
-  /** Blocks added, rotated or failed; days left for `connectionExpiring`; clicks for `trackerQuiet`. */
+  /** Blocks added, rotated or failed; days left for `connectionExpiring`; clicks for `trackerQuiet` and `logQuiet`. */
   count: column.integer,
   details: column.jsonb.of<NotificationDetails>(),
   read: column.boolean.default(false),

@@ -31,7 +31,7 @@ const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   listFull: DAY,
 };
 
-const FOR_THE_OWNER_ALONE: NotificationKind[] = ['webhookGone', 'webhookFailing'];
+const FOR_THE_OWNER_ALONE: NotificationKind[] = ['webhookGone', 'webhookFailing', 'serverKeyExposed'];
 
 /** Tells the domain's owner and members, in the app and by push. */
 export async function notify(deps: Dependencies, notice: Notice, transaction?: Transaction): Promise<void> {

@@ -12,11 +12,11 @@ import { readHealth } from '../health/read-health';
 import type { Alert, AlertFacts } from './alert';
 import { fraudSpike } from './fraud-spike';
 import { lastingTrouble } from './lasting-trouble';
+import { logQuiet, trackerQuiet } from './quiet-source';
 import { quotaSpent } from './quota-spent';
-import { trackerQuiet } from './tracker-quiet';
 
 const LASTING_TROUBLES = ['workerDown', 'googleFailing', 'proxyMisconfigured', 'metaUnprotected'] as const;
-const ALERTS = [trackerQuiet, fraudSpike, quotaSpent, ...LASTING_TROUBLES.map(lastingTrouble)];
+const ALERTS = [trackerQuiet, logQuiet, fraudSpike, quotaSpent, ...LASTING_TROUBLES.map(lastingTrouble)];
 
 type Episode = RowOf<typeof alertEpisodes>;
 

@@ -22,12 +22,14 @@ interface HealthScope {
 type HealthCheck = (deps: Dependencies, scope: HealthScope) => Finding[] | Promise<Finding[]>;
 
 const checkSetup: HealthCheck = (_deps, { domains }) =>
-  domains.flatMap(({ id: domainId, verified, lastLogAt, autoBlock, proxyMisconfigured }) =>
-    compact<Finding>([
-      !verified && !lastLogAt && { domainId, trouble: 'unverified' },
-      !autoBlock && { domainId, trouble: 'autoBlockOff' },
-      proxyMisconfigured && { domainId, trouble: 'proxyMisconfigured' },
-    ]),
+  domains.flatMap(
+    ({ id: domainId, verified, lastLogAt, autoBlock, proxyMisconfigured, serverKeyHash, serverKeyMadeBy }) =>
+      compact<Finding>([
+        !verified && !lastLogAt && { domainId, trouble: 'unverified' },
+        !autoBlock && { domainId, trouble: 'autoBlockOff' },
+        proxyMisconfigured && { domainId, trouble: 'proxyMisconfigured' },
+        serverKeyHash !== null && !serverKeyMadeBy && { domainId, trouble: 'serverKeyExposed' },
+      ]),
   );
 
 const checkConnections: HealthCheck = (_deps, { domains, connections }) => {
@@ -41,19 +43,21 @@ const checkConnections: HealthCheck = (_deps, { domains, connections }) => {
   ];
 };
 
-/** Alerts are checked every ten minutes, but someone who has just mended the snippet wants to know now. */
-async function isMended(deps: Dependencies, { domainId, trouble }: Finding): Promise<boolean> {
+/** Alerts are checked every ten minutes, but someone who has just mended the snippet or the log wants to know now. */
+async function isMended(deps: Dependencies, domains: DomainRow[], { domainId, trouble }: Finding): Promise<boolean> {
+  if (trouble === 'logQuiet')
+    return domains.some(({ id, verified, lastLogAt }) => id === domainId && (verified || isRecent(deps, lastLogAt)));
   return trouble === 'trackerQuiet' && isRecent(deps, await readLastVisit(deps, domainId));
 }
 
 /** The other episodes only follow what a check here finds, and would outlast it. */
-const FOUND_BY_ALERTS: Trouble[] = ['trackerQuiet', 'fraudSpike', 'quotaSpent'];
+const FOUND_BY_ALERTS: Trouble[] = ['trackerQuiet', 'logQuiet', 'fraudSpike', 'quotaSpent'];
 
 const checkEpisodes: HealthCheck = async (deps, { domains }) => {
   const where = { kind: FOUND_BY_ALERTS, domainId: map(domains, 'id'), holds: true };
   const episodes = await alertEpisodes(deps.db).findAll({ where });
   const running = episodes.map(({ domainId, kind }) => ({ domainId, trouble: kind }));
-  const mended = await Promise.all(running.map((finding) => isMended(deps, finding)));
+  const mended = await Promise.all(running.map((finding) => isMended(deps, domains, finding)));
   return running.filter((_finding, index) => !mended[index]);
 };
 

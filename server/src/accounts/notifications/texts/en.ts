@@ -44,6 +44,12 @@ const wordings: NotificationTexts['wordings'] = {
       ? `No visit has arrived from ${site} for days. Check that the snippet is still on the site.`
       : `Google reports ${count} clicks, but none arrived from ${site}. Check that the snippet is still on the site.`,
   ],
+  logQuiet: ({ none, count, site }) => [
+    'The server log has stopped arriving',
+    none
+      ? `No log has arrived from ${site} for days. Send it again, or install the snippet.`
+      : `Google reports ${count} clicks on ${site} for which no log has arrived. Send it again, or install the snippet.`,
+  ],
   fraudSpike: ({ site, day, rate, usualRate, sources, reason }) => [
     'Fraud spike',
     `${rate} of the ad clicks on ${site} were fake on ${day}. The usual rate is ${usualRate}.` +
@@ -118,6 +124,10 @@ const wordings: NotificationTexts['wordings'] = {
     'Meta protection is not in effect',
     `It is switched on for ${site}, but offenders can still see your Meta ads.`,
     'Tap to see why and retry.',
+  ],
+  serverKeyExposed: ({ site }) => [
+    'Renew the server key',
+    `Whoever made the server key of ${site} no longer manages the domain, but can still get addresses blocked with it. Renew the key, and put the new one on your server.`,
   ],
   webhookGone: ({ value }) => [
     'A webhook was switched off',

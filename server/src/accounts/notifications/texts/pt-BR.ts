@@ -49,6 +49,12 @@ const wordings: NotificationTexts['wordings'] = {
       ? `Há dias não chega nenhuma visita de ${site}. Confira se o código continua no site.`
       : `O Google registrou ${count} cliques, mas nenhum chegou de ${site}. Confira se o código continua no site.`,
   ],
+  logQuiet: ({ none, count, site }) => [
+    'O log do servidor parou de chegar',
+    none
+      ? `Há dias não chega nenhum log de ${site}. Volte a enviá-lo ou instale o código.`
+      : `O Google registrou ${count} cliques em ${site} cujo log não chegou. Volte a enviá-lo ou instale o código.`,
+  ],
   fraudSpike: ({ site, day, rate, usualRate, sources, reason }) => [
     'Pico de fraude',
     `${rate} dos cliques de ${day} em ${site} foram falsos. A taxa habitual é ${usualRate}.` +
@@ -123,6 +129,10 @@ const wordings: NotificationTexts['wordings'] = {
     'A proteção na Meta está sem efeito',
     `Ela está ligada para ${site}, mas os fraudadores ainda podem ver seus anúncios na Meta.`,
     'Toque para ver o motivo e tentar de novo.',
+  ],
+  serverKeyExposed: ({ site }) => [
+    'Renove a chave do servidor',
+    `Quem criou a chave do servidor de ${site} não gerencia mais o domínio, mas ainda pode usá-la para causar bloqueios. Renove a chave e coloque a nova no seu servidor.`,
   ],
   webhookGone: ({ value }) => [
     'Um webhook foi desativado',

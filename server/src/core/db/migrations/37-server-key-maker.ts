@@ -1,3 +1,4 @@
 export const serverKeyMakerSchema = `
-select 1;
+alter table domains add server_key_made_by uuid;
+update domains set server_key_made_by = user_id where server_key_hash is not null;
 `;
