@@ -4,6 +4,7 @@ import { activityHandler } from './activity/routes';
 import { deleteDomain, deleteDomainsOfClosedAccount } from './domains/deletion';
 import { domainHandlers } from './domains/routes';
 import { apiKeyHandlers } from './keys/routes';
+import { shareGatheringNotifications } from './notifications/newcomers';
 import { checkPushReceipts, sendPush } from './notifications/push';
 import { pushHandlers } from './notifications/push-routes';
 import { notificationHandlers } from './notifications/routes';
@@ -42,6 +43,7 @@ export const accountsModule: Module = {
   // Those of a closed account run in this order: its memberships end while its row exists, and its name goes last.
   subscriptions: [
     dropDeletedDomain,
+    shareGatheringNotifications,
     deleteLostNotifications,
     ...reportExposedServerKeys,
     endTeamOfClosedAccount,

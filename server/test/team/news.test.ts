@@ -2,6 +2,7 @@ import { find } from 'lodash-es';
 import { expect, it } from 'vitest';
 import { connectMeta } from '../../../dev/support/connect-meta';
 import { sendClick, sendFakeClick } from '../../../dev/support/hits';
+import { addMember } from '../../../dev/support/team';
 import { notify } from '../../src/accounts/notifications/notify';
 import { LEAD_ANSWERS } from '../support/furnished-user';
 import { useStack } from '../support/use-stack';
@@ -25,6 +26,25 @@ it("tells each of a domain's people in their own language, and each reads for th
   expect(pushTo(otherClient)).toBeUndefined();
   expect(await client.call('readAllNotifications')).toEqual({ unread: 0 });
   expect(await owner.call('getUnreadCount')).toEqual({ unread: 1 });
+});
+
+it('tells those who get a domain while its notification is gathering', async () => {
+  const { owner, bakery, garage, join } = await agencyOn(stack);
+  const [widened, successor] = [await join({ domainIds: [garage.id] }), await join()];
+  await successor.addDomain();
+  const ofSuccessor = await addMember(successor, await stack.addUser());
+  await sendFakeClick(stack.url, bakery, { ip: '203.0.113.1' });
+  await owner.call('readAllNotifications');
+
+  const invited = await join({ domainIds: [bakery.id] });
+  await owner.call('updateMember', { params: { id: widened.memberId }, body: { domainIds: [bakery.id] } });
+  await owner.call('handOverDomain', { params: { id: bakery.id }, body: { memberId: successor.memberId } });
+  await sendFakeClick(stack.url, bakery, { ip: '198.51.100.1' });
+  for (const person of [owner, successor, invited, widened, ofSuccessor]) {
+    expect((await person.call('listNotifications')).items).toMatchObject([
+      { title: '2 offenders caught', read: false },
+    ]);
+  }
 });
 
 it("shows a lead as new until that person has read it, on the owner's plan", async () => {

@@ -6,6 +6,9 @@ export const domainCreated = defineEvent<DomainRow>();
 /** The user has saved these of a domain's settings. */
 export const domainChanged = defineEvent<Partial<DomainRow> & { id: string }>();
 
+/** This person can now open these domains. */
+export const accessGained = defineEvent<{ userId: string; domainIds: string[] }>();
+
 /** This person can no longer open these domains. It is not published for a domain that is being deleted. */
 export const accessLost = defineEvent<{ userId: string; domainIds: string[] }>();
 

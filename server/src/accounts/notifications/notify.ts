@@ -19,7 +19,7 @@ export interface Notice extends Omit<NotificationDetails, 'hostname'> {
 }
 
 /** Notices of these kinds join the domain's last notification for this long. It becomes unread, without a new push. */
-const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
+export const GATHERED_FOR: Partial<Record<NotificationKind, number>> = {
   blockAdded: HOUR,
   syncFailed: HOUR,
   removalFailed: HOUR,

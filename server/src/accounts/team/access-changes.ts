@@ -3,7 +3,7 @@ import { compact, differenceBy, groupBy, intersectionBy, map, reject } from 'lod
 import type { Transaction } from 'sequelize';
 import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
-import { accessLost, becameViewer } from '../domains/events';
+import { accessGained, accessLost, becameViewer } from '../domains/events';
 import { DOMAIN_ROLES } from '../domains/roles';
 
 interface HeldRole {
@@ -15,7 +15,7 @@ interface HeldRole {
 const isViewer = ({ role }: HeldRole): boolean => role === 'viewer';
 const pairOf = ({ userId, domainId }: HeldRole): string => `${userId} ${domainId}`;
 
-/** Makes a change, and publishes what these people lose by it. Everything that can take access away goes through here. */
+/** Makes a change, and publishes what these people gain or lose by it. Every change of access goes through here. */
 export async function changeAccess(
   deps: Dependencies,
   userIds: (string | null)[],
@@ -39,6 +39,7 @@ export async function changeAccess(
   const before = await readRoles();
   await change();
   const after = await readRoles();
+  await publish(accessGained, differenceBy(after, before, pairOf));
   await publish(accessLost, differenceBy(before, after, pairOf));
   await publish(becameViewer, intersectionBy(reject(before, isViewer), after.filter(isViewer), pairOf));
 }

@@ -74,7 +74,8 @@ async function moveDomain(
     { userId: from.id, email: from.email, role: 'manager' },
     ...team.filter(({ domainIds }) => domainIds?.includes(id)),
   ];
-  await changeAccess(deps, [from.id, ...map(team, 'userId')], transaction, async () => {
+  const newTeam = await members(db).findAll({ where: { ownerId: toUserId }, transaction });
+  await changeAccess(deps, [from.id, ...map([...team, ...newTeam], 'userId')], transaction, async () => {
     await domains(db).update({ userId: toUserId }, { where: { id }, transaction });
     await dropFromChoices(deps, { id, userId: from.id }, transaction);
     for (const person of staying) await keepOnDomain(deps, { id, userId: toUserId }, person, transaction);

@@ -91,7 +91,7 @@ export const invitationHandlers = [
         .catch((error: unknown) => {
           throw error instanceof UniqueConstraintError ? new ApiError('account_exists') : error;
         });
-      await accept(deps, id, created.get(), transaction);
+      await changeAccess(deps, [created.id], transaction, () => accept(deps, id, created.get(), transaction));
       return startSignIn(deps, created.get(), transaction);
     });
   }),
