@@ -300,7 +300,15 @@ describe('a lead', () => {
     const shop = await connect();
     await submit(shop, ANA, { createdAt: shift(clock.now(), -89 * DAY) });
     const kept = await submit(shop, ANA);
+    for (const { id } of await shop.leads())
+      await shop.user.call('labelLead', {
+        params: { id },
+        body: { label: 'real' },
+        headers: { 'Idempotency-Key': id },
+      });
     await after(2 * DAY, 'expireLeads', 'scheduleLeadPolling');
+    const keptAnswers = `select answer #>> '{body,id}' as id from idempotency_keys where user_id = $id`;
+    expect(await select(stack.deps.db, keptAnswers, { id: shop.user.user.id })).toEqual([{ id: kept.id }]);
     expect([map(await shop.leads(), 'id'), map(await shop.notices('lead'), 'targetId')]).toEqual([
       [kept.id],
       [kept.id],

@@ -1,7 +1,7 @@
 import type { RouteDefinition } from '@clickweir/contract';
 import type { Request } from 'express';
-import { get } from 'lodash-es';
-import type { Transaction } from 'sequelize';
+import { castArray, get } from 'lodash-es';
+import { Op, type Transaction } from 'sequelize';
 import { SECOND, shift } from '../../core/clock';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
@@ -79,12 +79,13 @@ export async function answerOnce(
   return body;
 }
 
-/** Drops the kept answers that are a copy of a record which is being erased. */
+/** Drops the kept answers that are a copy of records which are being deleted. */
 export async function forgetAnswersAbout(
   { db }: Dependencies,
-  domainId: string,
-  id: string,
-  transaction: Transaction,
+  domainId: string | string[],
+  id: string | string[],
+  transaction?: Transaction,
 ): Promise<void> {
-  await idempotencyKeys(db).destroy({ where: { domainId, answer: { body: { id } } }, transaction });
+  const answer = { body: { id: { [Op.in]: castArray(id) } } };
+  await idempotencyKeys(db).destroy({ where: { domainId, answer }, transaction });
 }

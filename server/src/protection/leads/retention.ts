@@ -1,6 +1,7 @@
 import { map, uniq } from 'lodash-es';
 import { Op } from 'sequelize';
 import { eraseFromActivity } from '../../accounts/activity/forget';
+import { forgetAnswersAbout } from '../../accounts/api/idempotency';
 import { notifications } from '../../accounts/notifications/model';
 import { DAY, shift } from '../../core/clock';
 import { inBatches } from '../../core/db/batches';
@@ -9,7 +10,7 @@ import { DAYS_META_KEEPS_LEADS, erasedLeads, leads } from './model';
 
 const LEADS_PER_BATCH = 1000;
 
-/** Deletes leads past `RETENTION_DAYS`, their names in the activity, and the notifications that would open them. */
+/** Deletes leads past `RETENTION_DAYS`, every copy of their answers, and the notifications that would open them. */
 export const expireLeads: Job = scheduledJob('expireLeads', '23 * * * *', async (deps) => {
   const { db, clock, settings } = deps;
   const where = { createdAt: { [Op.lt]: shift(clock.now(), -settings.RETENTION_DAYS * DAY) } };
@@ -18,6 +19,7 @@ export const expireLeads: Job = scheduledJob('expireLeads', '23 * * * *', async 
     const [id, domainId] = [map(expired, 'id'), uniq(map(expired, 'domainId'))];
     await notifications(db).destroy({ where: { domainId, kind: 'lead', targetId: id } });
     await eraseFromActivity(db, { domainId, value: id });
+    await forgetAnswersAbout(deps, domainId, id);
     await leads(db).destroy({ where: { id } });
     return expired.length === LEADS_PER_BATCH;
   });
