@@ -62,6 +62,42 @@ test.each([{ ip: '2601:646:1:2::9' }, { ip: '73.162.10.0', addressHidden: true }
   },
 );
 
+const HOME_V6 = '2601:646:1:2::9';
+const SEEN_DIFFERENTLY = {
+  'IPv4 and IPv6': [HOME, HOME_V6],
+  'IPv6 and IPv4': [HOME_V6, HOME],
+  "two of a carrier's addresses": ['172.58.10.20', '172.58.11.30'],
+  "its own address and a proxy's": [HOME, '10.0.0.5'],
+};
+
+test.each(Object.keys(SEEN_DIFFERENTLY).flatMap((how) => [true, false].map((first) => [how, first])))(
+  'a click without an id that is seen under %s counts once (log first: %s)',
+  async (how, isLogFirst) => {
+    const site = await open();
+    const [inLog, ip] = SEEN_DIFFERENTLY[how];
+    const landing = line('/?gbraid=Shared', SECOND, { ip: inLog });
+    const witnesses = [() => site.log(landing), () => site.hit(landing.target, { ip, ...TRACKERS[0] })];
+    for (const witness of isLogFirst ? witnesses : witnesses.reverse()) await witness();
+    await stack.wait(5 * MINUTE);
+    await site.log({ ...landing, at: +clock.now() });
+    await site.log(landing);
+    expect(await site.clicks()).toMatchObject([{ sources: ['tracker', 'log'] }]);
+  },
+);
+
+test.each([
+  ['at a neighbour of the tracked one', [[NEIGHBOUR]]],
+  ['in another country', [['2804:14c:1:2::9']]],
+  ["whose line follows the tracked one's", [[HOME], [HOME_V6]]],
+  ["whose line is read with the tracked one's", [[HOME_V6, HOME]]],
+])('a second visitor with the same browser and ad %s is a second click', async (_who, posts) => {
+  const site = await open();
+  await site.hit('/?gbraid=Shared', TRACKERS[0]);
+  for (const addresses of [...posts, ...posts])
+    await site.log(...addresses.map((ip) => line('/?gbraid=Shared', SECOND, { ip })));
+  expect(await site.clicks()).toHaveLength(2);
+});
+
 test('a log gives the same clicks however it is cut into imports, and nothing more when it is read again', async () => {
   const redirect = { status: 301 };
   const lines = [

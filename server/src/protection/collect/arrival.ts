@@ -10,6 +10,8 @@ export interface Logged extends Fetched {
   sessionId?: string;
   /** The address is a proxy's, or was anonymised. */
   addressHidden?: boolean;
+  /** The addresses of the landings that were read together with this one. */
+  readWith?: ReadonlySet<string>;
 }
 
 /** A hit as a source hands it to the pipeline. */

@@ -4,7 +4,8 @@ import { isFromPlatform } from '../scoring/framing';
 import { MOST_LOGGED_PAGES, observe } from '../scoring/observations';
 import type { SessionWithClick } from '../traffic/clicks';
 import type { Logged } from './arrival';
-import { isSameVisitor, mayBeNewClick, moveToSender, openSession, sessionUnderWay, type Placed } from './sessions';
+import { hashAddress, mayBeOneDevice } from './other-address';
+import { isSameVisitor, mayBeNewClick, moveToSender, openSession, pointToSession, sessionUnderWay, type Placed } from './sessions';
 import type { AdmittedHit } from './steps/admit';
 import { VISIT_TIMEOUT } from './steps/identify';
 import type { Traffic } from './traffic';
@@ -21,27 +22,40 @@ const AD_FIELDS = ['platform', 'gclid', 'gbraid', 'wbraid', 'msclkid', 'campaign
 const isHiddenInLog = ({ evidence }: SessionWithClick): boolean =>
   Boolean(evidence.logOnly) && evidence.addressStandIn !== undefined;
 
+const isFromSender = ({ ip, evidence }: SessionWithClick, hit: AdmittedHit): boolean =>
+  ip === hit.ip || evidence.loggedFrom === hashAddress(hit, hit.ip);
+
+/** The tracker's click takes a line from another address only if it has no line of its own. */
+function fitsAddress(traffic: Traffic, session: SessionWithClick, hit: AdmittedHit): boolean {
+  if (isFromSender(session, hit) || hit.fromProxy || isHiddenInLog(session)) return true;
+  const { logOnly, loggedFrom } = session.evidence;
+  const hasOwnLine = logOnly !== undefined || loggedFrom !== undefined || hit.logged?.readWith?.has(session.ip);
+  return !hasOwnLine && mayBeOneDevice(traffic, hit, session);
+}
+
 /**
  * Without a click id, the same browser on the same ad is one click. Within moments, a redirect may have changed the path,
- * and one of the two witnesses may not have seen the visitor's own address.
+ * and the log and the tracker may have seen different addresses.
  */
-function isSameClick(session: SessionWithClick, hit: AdmittedHit): boolean {
+function isSameClick(traffic: Traffic, session: SessionWithClick, hit: AdmittedHit): boolean {
   const { click, landingPath, startedAt } = session;
-  const { domain, ip, device, landing, at } = hit;
-  if (!click || !landing.ad || (session.ip !== ip && !hit.fromProxy && !isHiddenInLog(session))) return false;
-  const isAlike = session.ip === ip && landingPath === landing.path;
+  const { domain, device, landing, at } = hit;
+  if (!click || !landing.ad || session.userAgent !== device.userAgent) return false;
+  const isAlike = isFromSender(session, hit) && landingPath === landing.path;
   return (
     Math.abs(+at - +startedAt) < (isAlike ? VISIT_TIMEOUT : CLOCK_SLACK) &&
-    isMatch(session, { domainId: domain.id, userAgent: device.userAgent, ...pick(landing, 'utmCampaign', 'fbclid') }) &&
-    isMatch(click, pick(landing.ad, AD_FIELDS))
+    isMatch(session, { domainId: domain.id, ...pick(landing, 'utmCampaign', 'fbclid') }) &&
+    isMatch(click, pick(landing.ad, AD_FIELDS)) &&
+    fitsAddress(traffic, session, hit)
   );
 }
 
 function knownSession(traffic: Traffic, hit: AdmittedHit, { sessionId }: Logged): SessionWithClick | undefined {
   if (sessionId) return traffic.sessions.get(hit.domain.id, sessionId);
   if (hit.click?.hasId) return traffic.sessionsByClick.get(hit.domain.id, hit.click.keys[0]);
-  const same = traffic.sessions.values().filter((session) => isSameClick(session, hit));
-  return same.find(({ ip }) => ip === hit.ip) ?? minBy(same, ({ startedAt }) => Math.abs(+startedAt - +hit.at));
+  const same = traffic.sessions.values().filter((session) => isSameClick(traffic, session, hit));
+  const own = same.find((session) => isFromSender(session, hit));
+  return own ?? minBy(same, ({ startedAt }) => Math.abs(+startedAt - +hit.at));
 }
 
 /** Adds what the log shows to a visit that the tracker has not reported. False when nothing was new. */
@@ -69,6 +83,18 @@ function openClick(traffic: Traffic, hit: AdmittedHit, logged: Logged): Placed |
   return { session, effect: 'opened' };
 }
 
+/** The tracker has seen more than a log can add to the verdict, so the line is only noted. */
+function noteLine(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): Placed {
+  const { logged, loggedFrom } = session.evidence;
+  if (!logged) session.evidence = { ...session.evidence, logged: true };
+  if (hit.click?.anonymousId && !hit.fromProxy && loggedFrom === undefined) {
+    session.evidence = { ...session.evidence, loggedFrom: hashAddress(hit, hit.ip) };
+    // By this a reload's line finds the click.
+    if (hit.ip !== session.ip) pointToSession(traffic, hit.click.anonymousId, session, hit.at);
+  }
+  return { session, effect: logged ? 'none' : 'late' };
+}
+
 /** Finds or opens the click that a log shows. Null if it is none, as when a stranger opens a click's link. */
 export function placeLogged(traffic: Traffic, hit: AdmittedHit, logged: Logged): Placed | null {
   const session = knownSession(traffic, hit, logged);
@@ -76,11 +102,7 @@ export function placeLogged(traffic: Traffic, hit: AdmittedHit, logged: Logged):
   if (!isSameVisitor(hit, session)) return null;
 
   const { evidence, click, userAgent } = session;
-  if (!evidence.logOnly) {
-    // The tracker has seen more than a log can add to the verdict.
-    if (!evidence.logged) session.evidence = { ...evidence, logged: true };
-    return { session, effect: evidence.logged ? 'none' : 'late' };
-  }
+  if (!evidence.logOnly) return noteLine(traffic, hit, session);
   // The line was first read before its proxy had been named.
   if (isHiddenInLog(session) && !hit.fromProxy && hit.ip !== session.ip) {
     moveToSender(traffic, hit, session);

@@ -7,6 +7,7 @@ import { packFlags } from '../traffic/flags';
 import type { ViewRow, VisitorRow } from '../traffic/model';
 import { isCarriedOn, mayBeMailScanner } from './copied-links';
 import { newSession, newVisitor } from './new-rows';
+import { hashAddress, mayBeOneDevice } from './other-address';
 import type { AdmittedHit } from './steps/admit';
 import { forwardingId, VISIT_TIMEOUT } from './steps/identify';
 import { visitorKey, type Traffic } from './traffic';
@@ -38,15 +39,16 @@ const isOtherDevice = ({ hit, deviceFingerprint }: AdmittedHit, session: Session
   Boolean(hit.device && session.evidence.hasDeviceId) && deviceFingerprint !== session.deviceFingerprint;
 
 /** The session that began with this hit's click, if the click has been counted. */
-function sessionOfClick({ sessionsByClick, sessions, views }: Traffic, hit: AdmittedHit): SessionWithClick | undefined {
+function sessionOfClick(traffic: Traffic, hit: AdmittedHit): SessionWithClick | undefined {
+  const { sessionsByClick, sessions, views } = traffic;
   const { click, domain, viewBegan } = hit;
   if (!click) return undefined;
   const anonymous = hit.hit.device ? undefined : views.get(domain.id, click.anonymousId);
   const found = click.keys.map((key) => sessionsByClick.get(domain.id, key));
   if (click.hasId) return found[0];
-  const hidden = sessions.get(domain.id, views.get(domain.id, click.hiddenId)?.sessionId);
-  const isOwnHidden = hidden?.evidence.logOnly && isSameVisitor(hit, hidden);
-  return [...found, sessions.get(domain.id, anonymous?.sessionId), isOwnHidden ? hidden : undefined].find(
+  const logged = sessions.get(domain.id, views.get(domain.id, click.loggedId)?.sessionId);
+  const isOwnLogged = logged?.evidence.logOnly && isSameVisitor(hit, logged) && mayBeOneDevice(traffic, hit, logged);
+  return [...found, sessions.get(domain.id, anonymous?.sessionId), isOwnLogged ? logged : undefined].find(
     (session) => session && !isOtherDevice(hit, session) && Math.abs(+viewBegan - +session.startedAt) < VISIT_TIMEOUT,
   );
 }
@@ -89,7 +91,7 @@ export function sessionUnderWay(
 }
 
 /** Adds or renews a view that is no page, and only leads from its id to a session. */
-function pointToSession(
+export function pointToSession(
   { views }: Traffic,
   id: string,
   { domainId, id: sessionId }: SessionWithClick,
@@ -108,10 +110,10 @@ export function openSession(traffic: Traffic, hit: AdmittedHit, isClick: boolean
   if (visitor.firstSeen > hit.viewBegan) visitor.firstSeen = hit.viewBegan;
   if (!session.click) return session;
   traffic.sessionsByClick.set(session.domainId, session.click.key, session);
-  const { linkId, anonymousId, hiddenId } = hit.click ?? {};
+  const { linkId, anonymousId, loggedId } = hit.click ?? {};
   if (linkId && !isDataCentre(hit.network)) pointToSession(traffic, linkId, session, hit.at);
   if (anonymousId && hit.hit.device) pointToSession(traffic, anonymousId, session, hit.at);
-  if (hiddenId && hit.logged && hit.fromProxy) pointToSession(traffic, hiddenId, session, hit.at);
+  if (loggedId && hit.logged) pointToSession(traffic, loggedId, session, hit.at);
   return session;
 }
 
@@ -192,8 +194,10 @@ export function moveToSender(traffic: Traffic, hit: AdmittedHit, session: Sessio
 
 /** From its first hit on, the tracker speaks for a visit that only a log had shown. */
 function takeOverFromLog(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): Placed {
+  const isPairedByAddress = !hit.click?.hasId && session.evidence.addressStandIn === undefined;
+  const loggedFrom = isPairedByAddress ? hashAddress(hit, session.ip) : undefined;
   moveToSender(traffic, hit, session);
-  Object.assign(session, { pageViews: 0, evidence: { ...session.evidence, logOnly: undefined } });
+  Object.assign(session, { pageViews: 0, evidence: { ...session.evidence, logOnly: undefined, loggedFrom } });
   mergeFigures(openView(traffic, hit, session, true), session, hit);
   if (session.lastHitAt < hit.at) session.lastHitAt = hit.at;
   return { session, effect: 'identified' };

@@ -109,7 +109,7 @@ async function findSessions(store: Store, wanted: RowKey[], knownClicks: ClickRo
 /** One round trip when every hit is a new visitor's, and up to three otherwise. */
 export async function loadTraffic(store: Store, hits: IdentifiedHit[]): Promise<Traffic> {
   const viewKeys = hits.flatMap(({ site, viewId, previousViewId, reloadedViewId, click }) =>
-    rowKeys(site.id, viewId, previousViewId, reloadedViewId, click?.linkId, click?.anonymousId, click?.hiddenId),
+    rowKeys(site.id, viewId, previousViewId, reloadedViewId, click?.linkId, click?.anonymousId, click?.loggedId),
   );
   const visitorKeys = hits.map(({ site, ip, deviceFingerprint }) => ({ domainId: site.id, ip, deviceFingerprint }));
   const clickKeys = hits.flatMap(({ site, click }) => click?.keys.map((key) => ({ domainId: site.id, key })) ?? []);

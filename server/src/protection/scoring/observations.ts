@@ -39,6 +39,8 @@ export interface Observations {
   conversion?: Converting;
   /** The site's log shows the click. */
   logged?: boolean;
+  /** For a tracked click without an id: a hash of the address in its log line, so that it takes no one else's line. */
+  loggedFrom?: number;
   /** Set for as long as the tracker has not reported the visit. While it still may, the click is `waiting`. */
   logOnly?: Fetched & { waiting: boolean };
   /** The click is fake, and has blocked nobody because its visitor may have been framed. */
@@ -66,6 +68,7 @@ export function observe(known: Observations, hit: Hit, findings: BrowserFinding[
     addressStandIn: known.addressStandIn,
     conversion: known.conversion,
     logged: known.logged,
+    loggedFrom: known.loggedFrom,
     blockWithheld: known.blockWithheld,
   };
 }

@@ -11,7 +11,7 @@ type Site = Pick<DomainRow, 'siteKey' | 'hostname'>;
 const withoutNuls = (text: string): string => text.replaceAll('\0', '');
 
 /** A logged visit in the form that the pipeline takes. */
-export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readAt: Date): Arrival {
+export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readAt: Date, readWith?: ReadonlySet<string>): Arrival {
   const { landing, assets, pages, sessionId } = visit;
   const origin = `https://${hostname}`;
   const url = origin + withoutNuls(landing.target);
@@ -21,7 +21,7 @@ export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readA
     headers: { origin, 'user-agent': withoutNuls(landing.userAgent) },
     // The web server's clock may run fast.
     at: new Date(Math.min(landing.at, readAt.getTime())),
-    logged: { assets, pages, sessionId, addressHidden: landing.addressHidden, readAt },
+    logged: { assets, pages, sessionId, addressHidden: landing.addressHidden, readAt, readWith },
   };
 }
 

@@ -54,7 +54,8 @@ export class VisitWriter {
 
   private async writeBatch(batch: LoggedVisit[], now: Date): Promise<void> {
     const { deps, domain } = this;
-    const arrivals = batch.map((visit) => arrivalOf(domain, visit, now));
+    const addresses = new Set(batch.map(({ landing }) => landing.ip));
+    const arrivals = batch.map((visit) => arrivalOf(domain, visit, now, addresses));
     const sessionIds: string[] = [];
     const added: Date[] = [];
     for (const { session, opened } of await ingest(deps, arrivals)) {

@@ -37,8 +37,8 @@ export interface IdentifiedHit extends EnrichedHit {
     linkId?: string;
     /** Without a click id: the id of the view by which a hit that names no device finds this click. */
     anonymousId?: string;
-    /** Without a click id: the id of the view by which this browser finds its click in a log that hid its address. */
-    hiddenId?: string;
+    /** Without a click id: the id of the view by which this browser finds its click in a log, under any address. */
+    loggedId?: string;
   } | null;
   /** Who the hit says that its visitor is. */
   caller: Caller;
@@ -105,7 +105,7 @@ function clickOf(enriched: EnrichedHit, salt: string, deviceFingerprint: string)
     hasId: false,
     linkId,
     anonymousId: anonymousIdOf(enriched, salt),
-    hiddenId: forwardingId(fingerprintOf(salt, `${enriched.device.userAgent} ${address}`)),
+    loggedId: forwardingId(fingerprintOf(salt, `${enriched.device.userAgent} ${address}`)),
   };
 }
 
