@@ -44,6 +44,35 @@ describe('a line that is posted alone', () => {
   });
 });
 
+describe('a proxy that was taken for a visitor', () => {
+  const browsers = (count = 8) => times(count, (n) => line(HOSTED, '-', { userAgent: CHROME.replace('141', `1${n}`) }));
+  const customer = (n: number) => line(HOSTED, '-', { target: `/?gclid=${randomUUID()}` }, 3000 - n * n * 60);
+  const SHOWN_BY = {
+    'its browsers': (site) => site.post(...browsers()),
+    'being named': (site) => site.change({ proxies: [HOSTED] }).then(() => site.post(line(HOSTED, HOME))),
+  };
+
+  it.each(Object.keys(SHOWN_BY))('loses its block and its false verdicts once shown by %s', async (how) => {
+    const site = await open();
+    expect((await site.post(...times(7, customer), botClick(HOSTED, '-'))).fakeClicks).toBeGreaterThan(1);
+    expect(await site.blocks()).toMatchObject([{ value: HOSTED }]);
+
+    await SHOWN_BY[how](site);
+    await stack.runDueJobs();
+    expect(await site.blocks()).toEqual([]);
+    expect(await site.totals()).toMatchObject({ adClicks: 8, fakeClicks: 1 });
+  });
+
+  it('stays blocked where visitors come directly, as it is a bot that floods the log', async () => {
+    const site = await open();
+    const direct = times(3, (n) => line(`73.20.3${n}.1`, '-', { target: `/?gclid=${randomUUID()}` }));
+    await site.post(...direct, botClick(HOSTED, '-'));
+    await site.post(...browsers(60));
+    await stack.runDueJobs();
+    expect(await site.blocks()).toMatchObject([{ value: HOSTED }]);
+  });
+});
+
 describe('a click without a click id', () => {
   const target = '/?gbraid=Shared';
   const ORDERS = [

@@ -5,7 +5,15 @@ import { MOST_LOGGED_PAGES, observe } from '../scoring/observations';
 import type { SessionWithClick } from '../traffic/clicks';
 import type { Logged } from './arrival';
 import { hashAddress, mayBeOneDevice } from './other-address';
-import { isSameVisitor, mayBeNewClick, moveToSender, openSession, pointToSession, sessionUnderWay, type Placed } from './sessions';
+import {
+  isSameVisitor,
+  mayBeNewClick,
+  moveToSender,
+  openSession,
+  pointToSession,
+  sessionUnderWay,
+  type Placed,
+} from './sessions';
 import type { AdmittedHit } from './steps/admit';
 import { VISIT_TIMEOUT } from './steps/identify';
 import type { Traffic } from './traffic';
@@ -103,6 +111,11 @@ export function placeLogged(traffic: Traffic, hit: AdmittedHit, logged: Logged):
 
   const { evidence, click, userAgent } = session;
   if (!evidence.logOnly) return noteLine(traffic, hit, session);
+  // Its address has since turned out to be a proxy's.
+  if (logged.sessionId && hit.fromProxy && hit.ip === session.ip && !isHiddenInLog(session)) {
+    moveToSender(traffic, hit, session);
+    return { session, effect: 'identified' };
+  }
   // The line was first read before its proxy had been named.
   if (isHiddenInLog(session) && !hit.fromProxy && hit.ip !== session.ip) {
     moveToSender(traffic, hit, session);

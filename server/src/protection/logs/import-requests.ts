@@ -4,6 +4,7 @@ import { domains, type DomainRow } from '../../accounts/domains/model';
 import { SECOND } from '../../core/clock';
 import type { Dependencies } from '../../core/dependencies';
 import { ApiError } from '../../core/http/problem';
+import { hideProxyClicks } from '../collect/log/hide-proxy-clicks';
 import { ingestLog } from '../collect/log/ingest-log';
 import type { LogLine } from '../collect/log/log-line';
 import { takeUpLists } from '../network/lists/take-up';
@@ -46,6 +47,7 @@ export async function importRequests(
 ): Promise<ImportedRequests> {
   const findHidden = hiddenAddressFinder(deps, domain.id);
   const counts = { ownHosts: 0, otherHosts: 0, proxy_addresses: 0, anonymised_addresses: 0 };
+  const recognisedProxies = new Set<string>();
   let readSender = senderReader(domain.proxies);
 
   /** One at a time, since few of them are kept. */
@@ -58,6 +60,7 @@ export async function importRequests(
       const hidden = hiddenAs(sender);
       if (hidden) counts[hidden] += 1;
       const ip = sender.ip ?? NO_ADDRESS;
+      if (hidden === 'proxy_addresses') recognisedProxies.add(ip);
       yield { at, ip, addressHidden: hidden !== null, method, target, status, referrer, userAgent };
     }
   }
@@ -76,6 +79,8 @@ export async function importRequests(
         domain = await noteHeard(deps, domain.id);
         readSender = senderReader(domain.proxies);
         await takeUpLists(deps);
+        await hideProxyClicks(deps, domain, recognisedProxies);
+        recognisedProxies.clear();
       }
       if (own.length > 0) yield linesOf(own);
       await giveWay();
@@ -83,6 +88,7 @@ export async function importRequests(
   }
 
   const { firstClickAt, lastClickAt, ...clicks } = await ingestLog(deps, domain, ownLines());
+  if (recognisedProxies.size > 0) await hideProxyClicks(deps, domain, recognisedProxies);
   const hidesMost = (reason: HiddenAs): boolean => counts[reason] > counts.ownHosts / 2;
   const warnings: LogWarning[] = (['proxy_addresses', 'anonymised_addresses'] as const).filter(hidesMost);
   if (counts.ownHosts === 0 && counts.otherHosts > 0) warnings.push('only_other_hosts');

@@ -11,7 +11,12 @@ type Site = Pick<DomainRow, 'siteKey' | 'hostname'>;
 const withoutNuls = (text: string): string => text.replaceAll('\0', '');
 
 /** A logged visit in the form that the pipeline takes. */
-export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readAt: Date, readWith?: ReadonlySet<string>): Arrival {
+export function arrivalOf(
+  { siteKey, hostname }: Site,
+  visit: LoggedVisit,
+  readAt: Date,
+  readWith?: ReadonlySet<string>,
+): Arrival {
   const { landing, assets, pages, sessionId } = visit;
   const origin = `https://${hostname}`;
   const url = origin + withoutNuls(landing.target);
@@ -26,8 +31,10 @@ export function arrivalOf({ siteKey, hostname }: Site, visit: LoggedVisit, readA
 }
 
 /** A stored session as a visit to which nothing has been added yet. */
-export function loggedVisitOf({ id, startedAt, ip, userAgent, landingPath, evidence }: SessionRow): LoggedVisit {
-  const addressHidden = evidence.addressStandIn !== undefined;
+export function loggedVisitOf(
+  { id, startedAt, ip, userAgent, landingPath, evidence }: SessionRow,
+  addressHidden = evidence.addressStandIn !== undefined,
+): LoggedVisit {
   const request = { target: encodeURI(landingPath), referrer: '', userAgent: userAgent ?? '' };
   return {
     sessionId: id,

@@ -22,7 +22,7 @@ export function decide(scored: ScoredVisit): DecidedVisit {
   const { cause, session, effect, mayBlock, blocking } = scored;
   const { scope, allowed, deviceBlocked } = blocking;
   scope.advanceTo(cause.logged?.readAt ?? cause.at);
-  if (cause.fromProxy && !cause.logged) scope.withdraw({ ip: cause.ip });
+  if (cause.fromProxy && (!cause.logged || effect === 'identified')) scope.withdraw({ ip: cause.ip });
 
   if (effect === 'opened' && !allowed && cause.addressStandIn === undefined) {
     const covering = scope.blocksAt(session.ip, cause.at);
