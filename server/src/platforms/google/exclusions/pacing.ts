@@ -6,7 +6,8 @@ import type { LinkKey } from '../links';
 
 const PASSES_AT_ONCE = 4;
 const BURST_ENDS_AFTER = 3 * SECOND;
-const GAP_IN_A_BURST = SECOND;
+/** It leaves room for the pass itself within a second. */
+const GAP_IN_A_BURST = 0.75 * SECOND;
 
 const bursts = perServer(
   () => new LRUCache<string, { passes: number; lastAt: number }>({ max: 10_000, ttl: MINUTE, ttlAutopurge: true }),
