@@ -5,7 +5,7 @@ export type Bind = Record<string, unknown>;
 
 export type Runner = (sql: string, bind?: Bind) => Promise<{ rows: object[]; rowCount: number | null }>;
 
-/** While a store works in a transaction, it runs that transaction's SQL too, as prepared statements. */
+/** A store runs all SQL in its transaction. It keeps each text prepared, so values there must be bound. */
 export const runners = new WeakMap<Transaction, Runner>();
 
 /** The rows of any statement that returns some. `bigint` arrives as a number, and `date` as `YYYY-MM-DD`. */

@@ -46,7 +46,7 @@ export interface Store {
   /** A failure shows when the batch is committed. */
   insert<Row extends object, D extends keyof Row>(table: Table<Row, D>, rows: Row[], onConflict?: OnConflict): void;
   update<Row extends object, D extends keyof Row>(table: Table<Row, D>, rows: Row[], fields: (keyof Row)[]): void;
-  /** Inserts the new rows, and updates the fields that differ in the others. */
+  /** Inserts the new rows, and updates the fields that differ in the others. A row's key must not change. */
   save<Row extends object, D extends keyof Row>(table: Table<Row, D>, changes: Change<Row>[]): void;
   /** Sends in one or two queries all that `calls` finds and writes before it returns. None of them sees what another writes. */
   together<Result>(calls: () => Result): Result;
@@ -153,7 +153,11 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
   }
 
   async function workIn(transaction: Transaction): Promise<Result> {
-    return work(openStore(transaction, await planningOn(db, transaction))).finally(() => runners.delete(transaction));
+    try {
+      return await work(openStore(transaction, await planningOn(db, transaction)));
+    } finally {
+      runners.delete(transaction);
+    }
   }
 
   // The first statement that failed is the cause of whatever failed behind it, and turned the commit into a rollback.

@@ -141,6 +141,7 @@ export async function saveAutoBlocks(
   );
   store.insert(blockPeriods, periods, 'overwrite');
   const added = imposed.filter(({ action }) => action === 'add');
+  // Statements run in the order of their calls, so the announcements find the blocks.
   await Promise.all([imposeBlocks(deps, imposed, transaction), announceBlocks(deps, domains, added, transaction)]);
   await liftBlocks(deps, domains, lifted, transaction);
 }
