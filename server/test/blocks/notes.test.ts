@@ -66,7 +66,7 @@ test('notes are searched as plain text, whatever their case and accents', async 
   expect(await site.notes('_')).toEqual({});
 });
 
-test('the export holds notes as text, and importing it blocks no address that a note names', async () => {
+test('the export holds notes as text, and importing it keeps them and blocks no address that a note names', async () => {
   const [site, copy] = [await newSite(), await newSite()];
   await site.block('203.0.113.1', '=1+1');
   await site.block('203.0.113.2', 'Same office as 198.51.100.7');
@@ -77,4 +77,18 @@ test('the export holds notes as text, and importing it blocks no address that a 
   ]);
   const { values } = await user.call('importBlocks', { query: { domainId: copy.domainId }, body });
   expect(values).toEqual(['203.0.113.1', '203.0.113.2']);
+  expect(await copy.notes()).toEqual(await site.notes());
+});
+
+test("an imported note is cut to size, and does not replace an auto block's own", async () => {
+  const site = await newSite();
+  await site.fakeClick({ ip: '203.0.113.1' });
+  await write((await site.blocks())[0], 'Bot');
+  const body = `Valor;Observação\n203.0.113.1;Outra\n203.0.113.2;${'é'.repeat(300)}\n203.0.113.3;`;
+  await user.call('importBlocks', { query: { domainId: site.domainId }, body });
+  expect(await site.notes()).toEqual({
+    '203.0.113.1': 'Bot',
+    '203.0.113.2': `${'é'.repeat(199)}…`,
+    '203.0.113.3': null,
+  });
 });

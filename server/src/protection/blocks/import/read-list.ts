@@ -6,11 +6,13 @@ import { spanOf, valuesOf } from '../spans';
 import { allowingColumns, markAllowedSections, opensAllowedSection } from './allowed-rows';
 import { layoutOf, type ColumnChoice, type ListRow } from './columns';
 import { COMMENT, readEntries, type Entry } from './meaning';
+import { readNotes } from './notes';
 import { MAX_ROWS, readRows, textOf, type Row } from './rows';
 
 /** Something that a line asks to block, or why it blocks nothing. `text` is as the file has it. */
 export interface Listed extends Row {
   found: BlockValue | ImportSkipCode;
+  note?: string;
 }
 
 // A mistyped address, one that a spreadsheet took for a number, a fingerprint or a hostname. No header looks like these.
@@ -103,5 +105,8 @@ export async function readList(file: string, choice: ColumnChoice = {}): Promise
     if (count > MAX_ROWS) throw new ApiError('too_large', { detail: `The file makes more than ${MAX_ROWS} entries.` });
     return values.map((found) => ({ line: row.line, text: entry.text, found }));
   });
-  return [...unread, ...read].sort((a, b) => a.line - b.line);
+  const notes = readNotes(rows, names);
+  return [...unread, ...read]
+    .sort((a, b) => a.line - b.line)
+    .map((listed) => Object.assign(listed, { note: notes.get(listed.line) }));
 }

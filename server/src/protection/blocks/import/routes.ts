@@ -32,6 +32,14 @@ async function leaveOutAllowed({ db }: Dependencies, domainId: string, list: Lis
   });
 }
 
+/** By value. The first line that lists a value is the one that blocks it. */
+function notesIn(list: Listed[]): Map<string, string> {
+  const noted = list.flatMap(({ found, note }) =>
+    note && typeof found !== 'string' ? [[found.value, note] as const] : [],
+  );
+  return new Map(noted.reverse());
+}
+
 async function reportOn(list: Listed[], outcomes: Outcome[]): Promise<Omit<ImportResult, 'importId' | 'waiting'>> {
   const nextOutcomes = outcomes.values();
   const skipped = await flatMapInTurns(list, ({ line, text, found }): ImportResult['skipped'] => {
@@ -49,10 +57,12 @@ export const importHandlers = [
   handle('importBlocks', async (deps, { actor, domain, query, body }) => {
     const list = await leaveOutAllowed(deps, domain.id, await readList(body, query));
     const values = map(list, 'found').filter((found): found is BlockValue => typeof found !== 'string');
+    const notes = notesIn(list);
     const importId = query.dryRun ? null : randomUUID();
 
     async function addValues(locked?: LockedDomain): Promise<{ outcomes: Outcome[]; waiting: number }> {
       const outcomes = await planManualBlocks(deps, locked ?? { domain }, values, { adoptAuto: true, importId });
+      for (const block of blocksMadeBy(outcomes)) block.note ??= notes.get(block.value) ?? null;
       const waiting = await countWaiting(deps, domain.id, blocksMadeBy(outcomes), locked?.transaction);
       if (locked) await saveManualBlocks(deps, locked, outcomes);
       return { outcomes, waiting };
