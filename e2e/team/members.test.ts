@@ -63,9 +63,15 @@ test.describe('where sign-up is closed', () => {
 
 test('removal takes the domain out of the cache and the queue', async ({ page, context, stack, shop }) => {
   await shop.fakeClick({ ip: '198.51.100.77' });
-  const manager = await addMember(shop.user, await stack.addUser());
+  const manager = await stack.addUser();
   await manager.addDomain({ hostname: 'own.example' });
-  await openApp(page, manager, '/visitors');
+  const { id } = await shop.user.call('inviteMember', {
+    body: { email: manager.user.email, role: 'manager', domainIds: null },
+  });
+  await openApp(page, manager, '/dashboard');
+  await button(page, 'Accept').click();
+  await expect(button(page, 'shop.example, switch domain')).toBeVisible();
+  await moveTo(page, '/visitors');
   await expect.poll(() => storedText(page)).toContain('198.51.100.77');
   await moveTo(page, '/blocked');
   await untilLoaded(page);
@@ -73,7 +79,7 @@ test('removal takes the domain out of the cache and the queue', async ({ page, c
   await addBlock(page, '203.0.113.9');
   await addBlock(page, '203.0.113.10');
 
-  await shop.user.call('removeMember', { params: { id: manager.memberId } });
+  await shop.user.call('removeMember', { params: { id } });
   const sent: (string | null)[] = [];
   page.on('request', (request) => sent.push(request.postData()));
   await context.setOffline(false);
