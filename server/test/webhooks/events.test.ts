@@ -113,6 +113,33 @@ it('sends only the chosen events of the chosen domains, and nothing of a change 
   expect(strangers.endpoint.requests()).toEqual([]);
 });
 
+it('retries nothing of a domain or an event that the endpoint has lost since', async () => {
+  const site = await watchedSite();
+  const other = await stack.addSite(site.user);
+  site.endpoint.answer(503);
+  for (const each of [site, other]) await each.unblock(await each.block('203.0.113.8'));
+  await wait();
+  const failed = site.endpoint.requests().length;
+
+  site.endpoint.answer(204);
+  await site.endpoint.change({ domainIds: [site.domainId], events: ['block.added'] });
+  await wait(HOUR);
+  const retried = site.endpoint.requests().slice(failed);
+  expect(retried.map(({ body }) => JSON.parse(body))).toMatchObject([
+    { type: 'block.added', data: { domain: { id: site.domainId } } },
+  ]);
+});
+
+it('tells of the blocks that a new domain starts with', async () => {
+  const { user, endpoint } = await watchedSite();
+  await user.call('addDefaultEntry', { body: { list: 'blocks', value: '203.0.113.8' } });
+  const { domainId } = await stack.addSite(user);
+  await wait();
+  expect(endpoint.received('block.added')).toMatchObject([
+    { data: { domain: { id: domainId }, items: [{ value: '203.0.113.8', active: true }] } },
+  ]);
+});
+
 it('costs the collector no statement for a domain without an endpoint', async () => {
   const site = await watchedSite();
   const asked = async (ip) => {
@@ -189,6 +216,16 @@ describe('the log', () => {
     await wait();
     expect(endpoint.requests()).toHaveLength(sent + 1);
     expect(endpoint.received('block.added').at(-1).text).toMatch(/^73\.4\.4\.4 was put/);
+  });
+
+  it("loses an erased visitor's device", async () => {
+    const { user, domain, query } = await watchedSite();
+    await sendClick(stack.url, domain);
+    const [{ id, deviceFingerprint }] = (await user.call('listVisitors', { query })).items;
+    await user.call('createBlock', { body: { ...query, kind: 'device', value: deviceFingerprint } });
+    expect(await logHolds(deviceFingerprint)).toBe(true);
+    await user.call('eraseVisitor', { params: { id }, query });
+    expect(await logHolds(deviceFingerprint)).toBe(false);
   });
 
   it('ends after 30 days, or with its domain', async () => {

@@ -4,8 +4,7 @@ import type { Dependencies } from '../../core/dependencies';
 import type { Change } from '../activity/changes';
 import { recordActivity } from '../activity/record';
 import type { Actor } from '../users/actor';
-import { domains } from './model';
-import { covers } from './roles';
+import { covers, listOwnedDomains } from './roles';
 
 /** A member's or key's permission was given, changed or ended. */
 export interface PermissionChange extends Pick<Change, 'action' | 'target' | 'subjects'> {
@@ -25,8 +24,7 @@ export async function recordPermissionChange(
   { ownerId, before, after, ...change }: PermissionChange,
   transaction: Transaction,
 ): Promise<void> {
-  const where = { userId: ownerId, deletingSince: null };
-  const changes = (await domains(deps.db).findAll({ attributes: ['id'], where, transaction }))
+  const changes = (await listOwnedDomains(deps.db, ownerId, transaction))
     .map(({ id }) => ({ ...change, domainId: id, before: roleOn(id, before), after: roleOn(id, after) }))
     .filter((onDomain) => onDomain.before !== onDomain.after);
   await recordActivity(deps, actor, changes, transaction);

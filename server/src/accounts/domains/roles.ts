@@ -25,6 +25,10 @@ export function covers({ domainIds }: Pick<Permission, 'domainIds'>, domainId: s
   return domainIds?.includes(domainId) ?? true;
 }
 
+export function listOwnedDomains(db: Sequelize, userId: string, transaction?: Transaction): Promise<DomainRow[]> {
+  return domains(db).findAll({ where: { userId, deletingSince: null }, raw: true, transaction });
+}
+
 /** The domains that a person or key can open, oldest first: all of them, or those among `ids`. */
 export async function listDomainsOf(
   db: Sequelize,

@@ -93,10 +93,10 @@ export async function eraseVisitor(deps: Dependencies, actor: Actor, visitor: Vi
     await deleteUnusedPlaces(db, domainId, [visitor], transaction);
     await eraseFromSharedRecords(db, visitor, transaction);
     await eraseFromNotifications(db, visitor, transaction);
-    const value = [id, visitor.ip, lineOf(visitor.ip), visitor.deviceFingerprint];
-    await eraseFromActivity(db, { domainId, value }, transaction);
+    const identifiers = [id, visitor.ip, lineOf(visitor.ip), visitor.deviceFingerprint];
+    await eraseFromActivity(db, { domainId, value: identifiers }, transaction);
     await recordActivity(deps, actor, { domainId, action: 'visitor.erased' }, transaction);
-    await visitorErased.publish(deps, visitor, transaction);
+    await visitorErased.publish(deps, { domainId, id, identifiers }, transaction);
     if (await eraseSomeSessions(deps, visitor, transaction)) {
       await enqueue(deps, eraseRemainingSessions, { domainId, id }, { transaction });
     }

@@ -13,4 +13,9 @@ export interface UnwantedVisit {
 export const unwantedVisitsSeen = defineEvent<UnwantedVisit[]>();
 
 /** Its sessions are still stored at this point. */
-export const visitorErased = defineEvent<{ domainId: string; id: string; ip: string }>();
+export const visitorErased = defineEvent<{
+  domainId: string;
+  id: string;
+  /** All that other records may know it by: its id, address, network and device. */
+  identifiers: string[];
+}>();

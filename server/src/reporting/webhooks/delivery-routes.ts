@@ -2,6 +2,7 @@ import type { WebhookDelivery, WebhookMessage } from '@clickweir/contract';
 import { pick } from 'lodash-es';
 import { Op, type Sequelize, type WhereOptions } from 'sequelize';
 import { v7 as orderedUuid } from 'uuid';
+import { listOwnedDomains } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
 import type { UserRow } from '../../accounts/users/model';
 import { MINUTE } from '../../core/clock';
@@ -11,7 +12,7 @@ import { RateLimit } from '../../core/http/rate-limit';
 import { attempt, logOf } from './attempt';
 import { bodyFor } from './chat-tools';
 import { wakeEndpoint } from './deliver';
-import { listOwnedDomains, requireEndpoint, urlOf } from './endpoints';
+import { requireEndpoint, urlOf } from './endpoints';
 import { writeMessage } from './message';
 import { deliveries, endpoints, type DeliveryRow, type EndpointRow } from './model';
 

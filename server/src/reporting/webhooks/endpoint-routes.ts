@@ -3,7 +3,7 @@ import { isEqual, uniq } from 'lodash-es';
 import { randomBytes } from 'node:crypto';
 import type { Transaction } from 'sequelize';
 import { recordActivity } from '../../accounts/activity/record';
-import { requireOwnDomains } from '../../accounts/domains/roles';
+import { covers, listOwnedDomains, requireOwnDomains } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
 import type { Actor } from '../../accounts/users/actor';
 import { MINUTE } from '../../core/clock';
@@ -12,7 +12,7 @@ import { pageByCreation } from '../../core/http/paging';
 import { ApiError, invalidField } from '../../core/http/problem';
 import { RateLimit } from '../../core/http/rate-limit';
 import { webhookClientOf } from './client';
-import { changeEndpoints, listOwnedDomains, presentEndpoint, requireEndpoint, switchOff } from './endpoints';
+import { changeEndpoints, dropUnsubscribed, presentEndpoint, requireEndpoint, switchOff } from './endpoints';
 import { endpoints, type EndpointRow } from './model';
 
 const addressChecks = new RateLimit('webhook-address', 100, 10 * MINUTE);
@@ -33,7 +33,7 @@ async function readAddress(
   return { urlSealed: deps.secrets.encrypt(href), host, failingSince: null };
 }
 
-/** In each domain that any version is for. Viewers read this, so it names the host and never the path. */
+/** Records it in each domain that one of the versions covers. It names only the host, since a path can be a secret. */
 async function record(
   deps: Dependencies,
   actor: Actor,
@@ -42,7 +42,7 @@ async function record(
   transaction: Transaction,
 ): Promise<void> {
   const changes = (await listOwnedDomains(deps.db, actor.account.id, transaction)).flatMap(({ id: domainId }) => {
-    const version = versions.find(({ domainIds }) => domainIds?.includes(domainId) ?? true);
+    const version = versions.find((each) => covers(each, domainId));
     return version ? { domainId, action, target: version.host } : [];
   });
   await recordActivity(deps, actor, changes, transaction);
@@ -94,6 +94,7 @@ export const endpointHandlers = [
       await endpoints(db).update(changes, { where: { id }, transaction });
       if (enabled === false) await switchOff(db, id, null, transaction);
       const changed = await requireEndpoint(db, user.id, id, transaction);
+      await dropUnsubscribed(db, changed, transaction);
       if (!isEqual(changed, before)) await record(deps, actor, 'webhook.changed', [changed, before], transaction);
       return presentEndpoint(deps, changed, await listOwnedDomains(db, user.id, transaction));
     });

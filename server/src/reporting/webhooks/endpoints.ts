@@ -1,6 +1,6 @@
 import type { WebhookEndpoint } from '@clickweir/contract';
 import { intersection, map, pick } from 'lodash-es';
-import { Transaction, type Sequelize } from 'sequelize';
+import { Op, Transaction, type Sequelize } from 'sequelize';
 import { domains, type DomainRow } from '../../accounts/domains/model';
 import { withAccountLock } from '../../accounts/users/model';
 import { execute } from '../../core/db/sql';
@@ -47,8 +47,16 @@ export async function requireEndpoint(
   return endpoint;
 }
 
-export function listOwnedDomains(db: Sequelize, userId: string, transaction?: Transaction): Promise<DomainRow[]> {
-  return domains(db).findAll({ where: { userId, deletingSince: null }, raw: true, transaction });
+/** Retries go on for days, and must not bring a receiver the domains or events that it has lost meanwhile. */
+export async function dropUnsubscribed(
+  db: Sequelize,
+  { id: endpointId, events, domainIds }: EndpointRow,
+  transaction: Transaction,
+): Promise<void> {
+  const ofOtherEvents = { type: { [Op.notIn]: [...events, 'webhook.test'] } };
+  const ofOtherDomains = domainIds?.length ? [{ domainId: { [Op.notIn]: domainIds } }] : [];
+  const where = { endpointId, state: 'pending', [Op.or]: [ofOtherEvents, ...ofOtherDomains] };
+  await deliveries(db).destroy({ where, transaction });
 }
 
 export async function giveUpWaiting(db: Sequelize, endpointId: string, transaction?: Transaction): Promise<void> {

@@ -13,7 +13,9 @@ const NO_ALERTS: NotificationKind[] = ['lead', 'blockAdded', 'webhookGone', 'web
 
 export const webhookSubscriptions = [
   blockListChanged.subscribe(async (deps, { domain, change, cause, blocks }, transaction) => {
-    if (domain.hasWebhooks === false) return;
+    // A new domain gets its default blocks before `hasWebhooks` is set.
+    const mayBeDefaults = cause === 'manual' || cause === 'split';
+    if (domain.hasWebhooks === false && !mayBeDefaults) return;
     const items = blocks.map((block) => ({
       ...pick(block, 'kind', 'value', 'source', 'reason', 'visitorId'),
       cause,

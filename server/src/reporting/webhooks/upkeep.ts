@@ -1,4 +1,4 @@
-/** The log holds addresses and leads' answers, so it follows them out. */
+/** The delivery log holds addresses and leads' answers, so erasure, hand-over and retention apply to it too. */
 import { map } from 'lodash-es';
 import { col, fn, type Sequelize, type Transaction } from 'sequelize';
 import { domainCreated, domainHandedOver } from '../../accounts/domains/events';
@@ -7,7 +7,6 @@ import { inBatches } from '../../core/db/batches';
 import { execute, select } from '../../core/db/sql';
 import { scheduledJob } from '../../core/jobs/job';
 import { leadErased } from '../../protection/leads/events';
-import { lineOf } from '../../protection/scoring/address';
 import { conversionErased } from '../../protection/traffic/conversions';
 import { visitorErased } from '../../protection/traffic/events';
 import { markDomains } from './endpoints';
@@ -43,9 +42,9 @@ export const upkeepSubscriptions = [
     ),
   ),
 
-  visitorErased.subscribe(async ({ db }, { domainId, id, ip }, transaction) => {
+  visitorErased.subscribe(async ({ db }, { domainId, id, identifiers }, transaction) => {
     const converted = await select<{ id: string }>(db, CONVERSIONS_OF_VISITOR, { domainId, id }, transaction);
-    await eraseItems(db, domainId, [id, ip, lineOf(ip), ...map(converted, 'id')], transaction);
+    await eraseItems(db, domainId, [...identifiers, ...map(converted, 'id')], transaction);
   }),
 
   domainCreated.subscribe(({ db }, { userId }, transaction) => markDomains(db, userId, transaction)),
