@@ -1,4 +1,4 @@
-import { map, times } from 'lodash-es';
+import { countBy, difference, filter, map, times, uniq } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { combinedLine } from '../../../dev/support/access-log';
 import { apiClient } from '../../../dev/support/api-client';
@@ -115,13 +115,44 @@ test("a day of a site's shipped logs is one entry", async () => {
   expect(await site.entries({ limit: 2 })).toMatchObject([1, 3].map((count) => ({ ...shipped, count })));
 });
 
-test('a viewer reads all but who gets the report', async () => {
-  const site = await addSite();
-  const viewer = await addMember(site.owner, await stack.addUser(), { role: 'viewer' });
-  await site.owner.call('createReportRecipient', { body: { ...site.query, email: 'reader@client.example' } });
-  const [newest, ...others] = await site.entries();
-  expect(newest.target).toBe('reader@client.example');
-  expect(await site.entries({}, viewer)).toEqual(others);
+test("a key's downloads of one list are an entry a day, and a person's an entry each", async () => {
+  const { owner, query, entries } = await addSite();
+  const key = await addApiKey(owner, stack.url, { name: 'Sheets' });
+  for (const hours of [0, 1, 1, 24]) {
+    stack.clock.advance(hours * HOUR);
+    for (const client of [key, owner]) {
+      await (await client.send('exportBlocks', { query })).text();
+      await (await client.send('exportOverview', {})).text();
+    }
+  }
+  const downloads = filter(await entries(), { action: 'file.exported' });
+  expect(countBy(downloads, ({ actorKind, target }) => `${actorKind} ${target}`)).toEqual({
+    'apiKey blocks.csv': 2,
+    'apiKey overview.csv': 2,
+    'person blocks.csv': 4,
+    'person overview.csv': 4,
+  });
+});
+
+test("a viewer is not told who else gets the domain's data, or what was picked among other clients' things", async () => {
+  const { user: owner, domain } = await furnishedUser(stack, 'picked.example');
+  const viewer = await addMember(owner, await stack.addUser(), { role: 'viewer' });
+  const [ofOwner, ofViewer] = await Promise.all(
+    [owner, viewer].map(async (client) => {
+      const { items } = await client.call('listActivity', { query: { domainId: domain.id } });
+      return items.map(({ action, target }) => (action === 'setting.changed' ? target : action));
+    }),
+  );
+  expect(ofViewer).toEqual(expect.arrayContaining(['allowlist.added', 'connection.made', 'metaProtection']));
+  expect(uniq(difference(ofOwner, ofViewer)).sort()).toEqual([
+    'connection.accountChosen',
+    'conversionAction',
+    'key.created',
+    'member.invited',
+    'member.joined',
+    'recipient.added',
+    'webhook.created',
+  ]);
 });
 
 test.each([

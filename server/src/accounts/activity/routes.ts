@@ -18,8 +18,18 @@ const IS_ABOUT = literal(`id = any(array(
     select entry_id from activity_subjects
      where domain_id = $domainId and network between asked and host(broadcast(asked))::inet offset 0) inside))`);
 
-/** A viewer is not told who gets the monthly report. */
-const FOR_VIEWERS = { action: { [Op.notLike]: 'recipient.%' } };
+/** Who else gets the domain's data. */
+const IS_SHARING = { action: { [Op.regexp]: '^(member|invitation|key|webhook|recipient)[.]' } };
+/** A pick from a list that holds other clients' names. One made by mistake would show such a name for months. */
+const IS_PICK = [
+  { action: 'connection.accountChosen' },
+  {
+    action: 'setting.changed',
+    target: ['googleCampaigns', 'metaCampaigns', 'metaPages', 'metaPixel', 'conversionAction'],
+  },
+];
+/** A viewer is often an agency's client. */
+const FOR_VIEWERS = { [Op.not]: { [Op.or]: [IS_SHARING, ...IS_PICK] } };
 
 function about(domainId: string, typed: string): { condition: WhereOptions; bind: Bind } {
   const values = typed.split(',').map((value) => value.trim().toLowerCase());

@@ -1,6 +1,6 @@
 import type { DomainOverview, Period } from '@clickweir/contract';
 import { keyBy, map, max, min, round } from 'lodash-es';
-import { recordActivity } from '../../accounts/activity/record';
+import { recordDownload } from '../../accounts/activity/downloads';
 import { listDomainsOf } from '../../accounts/domains/roles';
 import { handle } from '../../accounts/handler';
 import { readOverview, readOverviewDates } from '../figures/overview';
@@ -34,10 +34,7 @@ export const overviewExportHandler = handle('exportOverview', async (deps, { act
     return { ...row, ...spanIn(timeZone), timeZone };
   });
 
-  const exported = domains.map(
-    ({ id }) => ({ domainId: id, action: 'file.exported', target: 'overview.csv' }) as const,
-  );
-  await deps.db.transaction((transaction) => recordActivity(deps, actor, exported, transaction));
+  await recordDownload(deps, actor, { domainIds: map(domains, 'id'), file: 'overview.csv' });
   const [from, to] = [min(map(rows, 'from')), max(map(rows, 'to'))];
   const name = fileName({ hostname: 'clickweir' }, from && to ? { from, to } : undefined, 'overview.csv');
   await sendCsv(response, { name, locale: actor.account.locale, columns: COLUMNS, chunks: [rows] });
