@@ -110,6 +110,12 @@ test.each([
   expect(errors).toEqual([{ field: 'value', code }]);
 });
 
+test("the defaults refuse to block a CDN's edge, as a domain does", async () => {
+  const { user } = await addSite();
+  const { errors } = await user.refusal('addDefaultEntry', { body: { list: 'blocks', value: '172.70.111.9' } });
+  expect(errors).toEqual([{ field: 'value', code: 'private_address' }]);
+});
+
 test.each(['member', 'key'])(
   "a %s reaches only the owner's domains that it manages, and never the defaults",
   async (kind) => {

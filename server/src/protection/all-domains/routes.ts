@@ -1,8 +1,10 @@
 import { updateDomain } from '../../accounts/domains/update';
 import { handle } from '../../accounts/handler';
+import { invalidField } from '../../core/http/problem';
+import { isProxy } from '../blocks/add-manual';
 import { changeDefaults, readDefaults, withEntry, withoutEntry } from './defaults';
 import { changeEachDomain } from './each-domain';
-import { LISTS, readEntry } from './lists';
+import { addressOf, LISTS, readEntry } from './lists';
 
 export const allDomainsHandlers = [
   handle('addToAllDomains', (deps, call) => {
@@ -36,6 +38,8 @@ export const allDomainsHandlers = [
 
   handle('addDefaultEntry', async (deps, { user, body }) => {
     const entry = readEntry(body);
+    if (entry.list === 'blocks' && isProxy(deps, addressOf(entry.value)))
+      throw invalidField('value', 'private_address');
     return (await changeDefaults(deps, user.id, (saved) => withEntry(saved, entry))).defaults;
   }),
 

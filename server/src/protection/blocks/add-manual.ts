@@ -48,6 +48,10 @@ function manualBlock(domainId: string, value: BlockValue, createdAt: Date): Bloc
   };
 }
 
+export function isProxy(deps: Dependencies, { kind, value }: BlockValue): boolean {
+  return kind === 'ip' && isProxyAddress(deps, value, addressDataOf(deps).lookup(value));
+}
+
 /** Says what blocking each value by hand would do. With `adoptAuto`, an equal auto block is made permanent. */
 export async function planManualBlocks(
   deps: Dependencies,
@@ -76,8 +80,7 @@ export async function planManualBlocks(
     if (range) return { result: 'duplicate', block: range };
     const entry = allowed.overlapping(value);
     if (entry) return { result: 'allowlisted', entry };
-    if (value.kind === 'ip' && isProxyAddress(deps, value.value, addressDataOf(deps).lookup(value.value)))
-      return { result: 'private_address' };
+    if (isProxy(deps, value)) return { result: 'private_address' };
 
     // A block on its way out is taken back, since its entry may still be on the platform.
     const takenBack = equal && { id: equal.id, platformRef: equal.platformRef };
