@@ -3,6 +3,7 @@ import { wordHostnames } from '@/components/team/team-words';
 import { useConfirm, useToast } from '@/components/ui/OverlayProvider';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { useDomains } from '@/hooks/useDomains';
 import { useSignOut } from '@/hooks/useSignOut';
 import { useTranslation } from '@/hooks/useTranslation';
 import type { Outcome } from '@/services/api';
@@ -17,6 +18,9 @@ export function LeaveGroup(): ReactNode {
   const signOut = useSignOut();
   const confirm = useConfirm();
   const toast = useToast();
+  const roles = useDomains().domains.map(({ role }) => role);
+  const isMember = roles.some((role) => role !== 'owner');
+  const isOnlyMember = isMember && !roles.includes('owner');
   const [isDeleting, setIsDeleting] = useState(false);
 
   /** Asks first, naming everyone who would lose access. */
@@ -26,7 +30,8 @@ export function LeaveGroup(): ReactNode {
     const people = preview.data.members.map(({ email, hostnames }) => `${email} (${wordHostnames(hostnames, t)})`);
     const losses = [t('settings.remove.members', { count: people.length }), ...people].join('\n');
     const paragraphs = [
-      t('settings.remove.message'),
+      ...(isOnlyMember ? [] : [t('settings.remove.message')]),
+      ...(isMember ? [t('settings.remove.shared')] : []),
       ...(people.length > 0 ? [losses, t('settings.remove.handOver')] : []),
     ];
     const question = { title: t('settings.remove.title'), message: paragraphs.join('\n\n') };
