@@ -5,24 +5,32 @@ import { FormField } from '@/components/forms/FormField';
 import { useTranslation } from '@/hooks/useTranslation';
 import { TimeZoneRow } from './TimeZoneRow';
 
+interface Props {
+  /** Only a domain's owner may change its hostname. */
+  withHostname?: boolean;
+  onSubmit: () => void;
+}
+
 /** The fields that adding and editing a domain share. */
-export function DomainFields({ onSubmit }: { onSubmit: () => void }): ReactNode {
+export function DomainFields({ withHostname = true, onSubmit }: Props): ReactNode {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<Required<RouteBody<'createDomain'>>>();
   return (
     <>
-      <FormField
-        control={control}
-        name="hostname"
-        label={t('domains.form.hostname')}
-        hint={t('domains.form.hostnameHint')}
-        placeholder={t('domains.form.hostnameExample')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        onSubmitEditing={() => setFocus('displayName')}
-      />
+      {withHostname && (
+        <FormField
+          control={control}
+          name="hostname"
+          label={t('domains.form.hostname')}
+          hint={t('domains.form.hostnameHint')}
+          placeholder={t('domains.form.hostnameExample')}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('displayName')}
+        />
+      )}
       <FormField
         control={control}
         name="displayName"

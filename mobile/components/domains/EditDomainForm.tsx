@@ -31,7 +31,7 @@ export function EditDomainForm({ domain }: { domain: Domain }): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <DomainFields onSubmit={submit} />
+      <DomainFields withHostname={domain.role === 'owner'} onSubmit={submit} />
       {dirtyFields.hostname && domain.verified && <Notice tone="waiting" message={t('domains.edit.reverify')} />}
       {isDirty && <SubmitButton control={form.control} label={t('common.save')} onPress={submit} />}
     </FormProvider>

@@ -175,3 +175,26 @@ it('records who was given or lost access, in the domains concerned and no others
     ['key.deleted', boss, 'Sheets', 'viewer', null],
   ]);
 });
+
+it('records that an invitation is withdrawn from the domains that its successor leaves out', async () => {
+  const { owner, bakery, garage } = await agencyOn(stack);
+  for (const domainIds of [null, [bakery.id]]) {
+    await owner.call('inviteMember', { body: { email: 'baker@client.example', role: 'viewer', domainIds } });
+  }
+  const actionsOf = async ({ id }) =>
+    map((await owner.call('listActivity', { query: { domainId: id } })).items, 'action');
+  expect(await actionsOf(bakery)).toEqual(['member.invited', 'member.invited', 'domain.created']);
+  expect(await actionsOf(garage)).toEqual(['invitation.withdrawn', 'member.invited', 'domain.created']);
+});
+
+it("leaves the hostname to the owner, so that nobody can try out the owner's other sites", async () => {
+  const { owner, bakery, garage, join } = await agencyOn(stack);
+  const domainIds = [bakery.id];
+  const edit = async (client, hostname) =>
+    (await client.send('updateDomain', { params: { id: bakery.id }, body: { hostname, displayName: 'Bread' } })).status;
+  for (const manager of [await join({ domainIds }), await addApiKey(owner, stack.url, { domainIds })]) {
+    expect([await edit(manager, garage.hostname), await edit(manager, 'unknown.example')]).toEqual([403, 403]);
+    expect(await edit(manager, 'https://Bakery.example/')).toBe(200);
+  }
+  expect(await edit(owner, 'bread.example')).toBe(200);
+});

@@ -50,6 +50,9 @@ export const domainHandlers = [
     deps.db.transaction(async (transaction) => {
       const saved = await lockDomain(deps.db, domain.id, transaction);
       if (!saved) throw new ApiError('not_found');
+      // A new hostname ends one site's protection and adds another, and a duplicate would reveal the owner's other sites.
+      const { hostname = saved.hostname } = cleaned(body);
+      if (hostname !== saved.hostname) await requireRole(deps.db, actor, domain.id, 'owner', transaction);
       await updateDomain(deps, { actor, domain: saved, transaction }, body);
       const changed = await domains(deps.db).findByPk(domain.id, { raw: true, rejectOnEmpty: true, transaction });
       return presentDomain(deps.settings, { ...domain, ...changed });

@@ -8,8 +8,9 @@ import { ApiError } from '../../core/http/problem';
 import { RateLimit } from '../../core/http/rate-limit';
 import { enqueue } from '../../core/jobs/job';
 import { recordPermissionChange } from '../domains/permission-changes';
-import { requireOwnDomains } from '../domains/roles';
+import { covers, listOwnedDomains, requireOwnDomains } from '../domains/roles';
 import { handle } from '../handler';
+import type { Actor } from '../users/actor';
 import { members, requireMember, type MemberRow } from '../users/members';
 import { canonicalEmail, withAccountLock } from '../users/model';
 import { changeAccess } from './access-changes';
@@ -18,7 +19,7 @@ import { about, deleteMember } from './member-changes';
 import { addNames, presentMember } from './present';
 
 const invitationsByOwner = new RateLimit('invitation', 200, DAY);
-const invitationsToAddress = new RateLimit('invitation-address', 5, HOUR);
+const invitationsToAddress = new RateLimit('invitation-address', 20, HOUR);
 
 type Wanted = Pick<MemberRow, 'ownerId' | 'email' | 'role' | 'domainIds'>;
 
@@ -29,12 +30,35 @@ async function findOverlapping({ db }: Dependencies, wanted: Wanted, transaction
   return rows.filter((row) => !domainIds || !row.domainIds || intersection(domainIds, row.domainIds).length > 0);
 }
 
+/** Records a withdrawal in each domain that the replaced invitations had and the new one lacks. */
+async function recordReplaced(
+  deps: Dependencies,
+  actor: Actor,
+  replaced: MemberRow[],
+  wanted: Wanted,
+  transaction: Transaction,
+): Promise<void> {
+  const ownedIds = map(await listOwnedDomains(deps.db, wanted.ownerId, transaction), 'id');
+  for (const invitation of replaced) {
+    const domainIds = ownedIds.filter((id) => covers(invitation, id) && !covers(wanted, id));
+    const before = { role: invitation.role, domainIds };
+    const change = { ...about(invitation), action: 'invitation.withdrawn', before } as const;
+    await recordPermissionChange(deps, actor, change, transaction);
+  }
+}
+
 /** A new invitation takes the place of earlier ones to the same domains. */
-async function saveInvitation(deps: Dependencies, wanted: Wanted, transaction: Transaction): Promise<MemberRow> {
+async function saveInvitation(
+  deps: Dependencies,
+  actor: Actor,
+  wanted: Wanted,
+  transaction: Transaction,
+): Promise<MemberRow> {
   const { db, clock } = deps;
   const earlier = await findOverlapping(deps, wanted, transaction);
   if (earlier.some(({ userId }) => userId)) throw new ApiError('duplicate_member');
   await members(db).destroy({ where: { id: map(earlier, 'id') }, transaction });
+  await recordReplaced(deps, actor, earlier, wanted, transaction);
   if ((await members(db).count({ where: { ownerId: wanted.ownerId }, transaction })) >= MAX_MEMBERS) {
     throw new ApiError('too_many_members', {
       detail: `An account has at most ${MAX_MEMBERS} members and invitations.`,
@@ -63,11 +87,8 @@ export const memberHandlers = [
     return withAccountLock(deps.db, user.id, async (transaction) => {
       const domainIds = await requireOwnDomains(deps, user, body.domainIds, transaction);
       if (email === user.email) throw new ApiError('duplicate_member', { detail: "This is the owner's own address." });
-      const invitation = await saveInvitation(
-        deps,
-        { ownerId: user.id, email, role: body.role, domainIds },
-        transaction,
-      );
+      const wanted = { ownerId: user.id, email, role: body.role, domainIds };
+      const invitation = await saveInvitation(deps, actor, wanted, transaction);
       const change = { ...about(invitation), action: 'member.invited', after: invitation } as const;
       await recordPermissionChange(deps, actor, change, transaction);
       const mail = { memberId: invitation.id, locale: body.locale ?? user.locale };
