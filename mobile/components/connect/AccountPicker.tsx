@@ -2,6 +2,7 @@ import type { AdConnection, OfferedAccount } from '@clickweir/contract';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { PagedList } from '@/components/layout/PagedList';
+import { wordHostnames } from '@/components/team/team-words';
 import { Icon } from '@/components/ui/Icon';
 import { joinFacts } from '@/components/ui/join-facts';
 import { ListRow } from '@/components/ui/ListRow';
@@ -14,7 +15,7 @@ import { useMutation } from '@/hooks/useMutation';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSearch } from '@/hooks/useSearch';
 import { useTranslation } from '@/hooks/useTranslation';
-import { accountNumber, someHostnames } from './connection-look';
+import { accountNumber } from './connection-look';
 import { NoAccounts } from './NoAccounts';
 
 /** The ad accounts that a connection reaches. Those that cannot be used come last, each with its reason. */
@@ -68,7 +69,7 @@ export function AccountPicker({ connection, onDone }: { connection: AdConnection
         {linked && (
           <Text variant="small" color="info">
             {linkedDomains.length > 0
-              ? t('connect.picker.linkedTo', { domains: someHostnames(linkedDomains, t) })
+              ? t('connect.picker.linkedTo', { domains: wordHostnames(linkedDomains, t) })
               : t('connect.picker.linked')}
           </Text>
         )}

@@ -1,12 +1,12 @@
 import type { UsableGrant } from '@clickweir/contract';
 import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
+import { wordHostnames } from '@/components/team/team-words';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/OverlayProvider';
 import { Text } from '@/components/ui/Text';
 import { useMutation } from '@/hooks/useMutation';
 import { useTranslation } from '@/hooks/useTranslation';
-import { someHostnames } from './connection-look';
 import { useAfterConnecting } from './useAfterConnecting';
 
 interface GrantButtonProps extends Pick<ButtonProps, 'variant'> {
@@ -31,7 +31,7 @@ export function GrantButton({ grant, domainId, variant }: GrantButtonProps): Rea
   return (
     <>
       <Button variant={variant} label={t('connect.grant.use')} loading={isPending} onPress={connect} />
-      <Text variant="small">{t('connect.grant.hint', { domains: someHostnames(grant.hostnames, t) })}</Text>
+      <Text variant="small">{t('connect.grant.hint', { domains: wordHostnames(grant.hostnames, t) })}</Text>
     </>
   );
 }

@@ -1,7 +1,5 @@
 import type { AdConnection, Platform } from '@clickweir/contract';
 import type { Tone } from '@/constants/colors';
-import type { Translate } from '@/i18n';
-import { readableHostname } from '@/i18n/hostname';
 
 export const TONE_OF_STAGE = {
   none: 'neutral',
@@ -33,13 +31,3 @@ export function accountNumber(platform: Platform, id: string): string {
 /** Someone has to change something in the ad account, and then have it checked again. */
 export const needsMending = ({ fault, warnings }: AdConnection): boolean =>
   fault !== null || warnings.includes('auto_tagging_off');
-
-const MOST_NAMED = 2;
-
-export function someHostnames(hostnames: string[], t: Translate): string {
-  const [names, count] = [
-    hostnames.slice(0, MOST_NAMED).map(readableHostname).join(', '),
-    hostnames.length - MOST_NAMED,
-  ];
-  return count > 0 ? t('connect.andMore', { names, count }) : names;
-}
