@@ -69,6 +69,7 @@ test.describe('with a blocked bot', () => {
     await page.getByRole('tab', { name: 'Visitors' }).click();
     await expect(heading(page, 'Clickweir')).toBeVisible();
     await expect(page.getByRole('main').getByText('has not been downloaded yet')).toBeVisible();
+    expect(await page.content()).not.toContain('[missing');
 
     await button(page, 'Retry').focus();
     await page.unroute(SCREEN_CODE);

@@ -21,6 +21,8 @@ import { useRowFocus } from './useRowFocus';
 
 /** Rows are mounted a few at a time, so that no batch holds up a tap or a scroll. */
 const BATCH = { rows: 4, everyMs: 10 };
+/** A table of up to so many rows is mounted whole, so that End finds its last row from the start. */
+const SHORT_TABLE = 20;
 /** How many heights of the window are kept mounted. */
 const MOUNTED_WINDOWS = 5;
 /** What `aria-rowcount` says of a list whose end is not known yet. */
@@ -125,7 +127,7 @@ export function Table<Item, Key extends string>(props: TableProps<Item, Key>): R
       keyExtractor={keyOf}
       renderItem={renderRow}
       renderScrollComponent={(scrolling) => <Page {...scrolling} {...{ above, below, label, rowCount, head }} />}
-      initialNumToRender={BATCH.rows}
+      initialNumToRender={items.length <= SHORT_TABLE ? SHORT_TABLE : BATCH.rows}
       maxToRenderPerBatch={BATCH.rows}
       updateCellsBatchingPeriod={BATCH.everyMs}
       windowSize={MOUNTED_WINDOWS}

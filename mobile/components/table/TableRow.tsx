@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { palette } from '@/constants/colors';
 import { radius, size, space } from '@/constants/theme';
@@ -26,15 +26,29 @@ interface TableRowProps<Item> extends RowSpec<Item> {
   focusOf: FocusOf;
 }
 
+/** Lights up under the pointer and around the focus. Rows pass under the pointer as they scroll, so the cells are spared. */
+function LitRow({ children, ...props }: PressableProps & { children: ReactNode }): ReactNode {
+  const [isHovered, setIsHovered] = useState(false);
+  const [hasFocus, setHasFocus] = useState(false);
+  return (
+    <Pressable {...props} onPointerEnter={() => setIsHovered(true)} onPointerLeave={() => setIsHovered(false)}>
+      <View
+        onFocus={() => setHasFocus(true)}
+        onBlur={() => setHasFocus(false)}
+        style={[styles.row, (isHovered || hasFocus) && styles.lit]}
+      >
+        {children}
+      </View>
+    </Pressable>
+  );
+}
+
 /** A press anywhere opens the row. For the keyboard and screen readers, its first cell is the button that does. */
 export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
   const { item, index, columns, selection, checked, rowTestID } = props;
   const { t } = useTranslation();
   const focus = props.focusOf(index, props.isTabStop);
   const onOpen = (): void => props.onOpen(item);
-  const [isHovered, setIsHovered] = useState(false);
-  const [hasFocus, setHasFocus] = useState(false);
-  const focusWithin = { onFocus: () => setHasFocus(true), onBlur: () => setHasFocus(false) };
 
   function contentOf({ cell, kind }: TableColumn<Item>, isName: boolean): ReactNode {
     const content = cell(item);
@@ -47,20 +61,17 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
   }
 
   return (
-    <Pressable
+    <LitRow
       role="row"
       aria-rowindex={index + 2}
       accessible={false}
       tabIndex={-1}
       testID={rowTestID}
       onPress={onOpen}
-      onPointerEnter={() => setIsHovered(true)}
-      onPointerLeave={() => setIsHovered(false)}
-      style={[styles.row, (isHovered || hasFocus) && styles.lit]}
       {...Platform.select({ web: { onKeyDown: focus.onKeyDown } })}
     >
       {selection && (
-        <View role="cell" style={styles.checkbox} {...focusWithin}>
+        <View role="cell" style={styles.checkbox}>
           {checked !== undefined && (
             <RowCheckbox
               label={t('table.select', { name: selection.nameOf(item) })}
@@ -72,7 +83,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
         </View>
       )}
       {columns.map((column, place) => (
-        <View key={column.title} role="cell" style={cellStyles[column.kind]} {...focusWithin}>
+        <View key={column.title} role="cell" style={cellStyles[column.kind]}>
           {place === 0 ? (
             <Pressable {...focus.name} role="button" onPress={onOpen} style={styles.name}>
               {contentOf(column, true)}
@@ -82,7 +93,7 @@ export function TableRow<Item>(props: TableRowProps<Item>): ReactNode {
           )}
         </View>
       ))}
-    </Pressable>
+    </LitRow>
   );
 }
 
