@@ -121,7 +121,8 @@ export const domainRoutes = {
   updateDomain: route({
     method: 'patch',
     path: '/domains/:id',
-    summary: 'Change the given fields and rules of a domain. A new hostname must be verified again',
+    summary:
+      'Change the given fields and rules of a domain. Only its owner can give it a new hostname, which must be verified again',
     access: 'user',
     needs: 'manager',
     domainFrom: 'domain',
