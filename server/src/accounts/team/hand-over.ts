@@ -6,7 +6,7 @@ import { ApiError } from '../../core/http/problem';
 import { recordActivity } from '../activity/record';
 import { domainHandedOver } from '../domains/events';
 import { domains, lockDomain, type DomainRow } from '../domains/model';
-import { covers, requireRole } from '../domains/roles';
+import { covers, listOwnedDomains, requireRole } from '../domains/roles';
 import { handle } from '../handler';
 import { members, requireMember, type MemberRow } from '../users/members';
 import { withAccountLocks, type UserRow } from '../users/model';
@@ -33,11 +33,7 @@ async function requireRoom(
   hostname: string,
   transaction: Transaction,
 ): Promise<void> {
-  const owned = await domains(db).findAll({
-    attributes: ['hostname'],
-    where: { userId, deletingSince: null },
-    transaction,
-  });
+  const owned = await listOwnedDomains(db, userId, transaction);
   if (map(owned, 'hostname').includes(hostname)) throw new ApiError('new_owner_has_domain');
   if (owned.length >= MAX_DOMAINS) throw new ApiError('new_owner_is_full');
 }
