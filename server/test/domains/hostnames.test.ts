@@ -167,5 +167,18 @@ it('the installation shows a visit, an ad click with its keyword, and a conversi
   expect(await shop.installation()).toMatchObject({ adClick: { keyword: 'shoes' }, conversion: now() });
 
   await shop.change({ hostname: 'moved.example' });
-  expect((await shop.installation()).visit).toBeNull();
+  expect(await shop.installation()).toMatchObject({ visit: null, adClick: null });
+});
+
+it('does not tick off an ad click that only a log holds', async () => {
+  const shop = await addShop();
+  const visitor = { ip: '73.20.30.40', userAgent: IPHONE };
+  const url = '/?gclid=logged&utm_term=locks';
+  const body = combinedLine({ ...visitor, at: stack.clock.now(), target: url });
+  await user.call('importLog', { query: { domainId: shop.domain.id }, body });
+  await shop.send({ url: '/about' });
+  expect((await shop.installation()).adClick).toBeNull();
+
+  await sendHit(stack.url, shop.domain, { ...visitor, url });
+  expect((await shop.installation()).adClick).toMatchObject({ keyword: 'locks' });
 });
