@@ -119,6 +119,7 @@ test('consent mode stores and fingerprints nothing until it is allowed, and coun
   expect(Object.keys(view).sort()).toEqual(['age', 'browser', 'id', 'navigation', 'site', 'type', 'url']);
   expect(view.browser).toEqual({ webdriver: true, traces: [] });
   expect(await tab.evaluate('touched')).toEqual([]);
+  expect(await tab.evaluate(`clickweir('consent', window.bannerAnswer); localStorage.length`)).toBe(0);
 
   await tab.evaluate(`clickweir('consent')`);
   const identified = await accepted(site, ({ traits }) => traits);

@@ -42,8 +42,10 @@ function convert(given: unknown): void {
   send();
 }
 
-function obey(...[command, value = true]: Call): void {
-  if (command === 'consent') changeConsent(value === true);
+function obey(...call: Call): void {
+  const [command, value] = call;
+  // A banner that has no answer yet passes `undefined`, which is not the same as leaving the value out.
+  if (command === 'consent') changeConsent(value === true || call.length < 2);
   const act = command === 'conversion' ? convert : command === 'verdict' && askVerdict;
   if (!act) return;
   if (wasShown) act(value);
