@@ -121,6 +121,13 @@ test('only the server in use has the phone for pushes', async () => {
   expect([app.api.pushTokens(), other.pushTokens()]).toEqual([[PUSH_TOKEN], []]);
 });
 
+test('pushes go on when the choice of another server cannot be stored', async () => {
+  await app.open();
+  await jest.mocked(AsyncStorage.setItem).withImplementation(() => Promise.reject(new Error('Full')), moveToOther);
+  expect(screen.getByText(/could not store the choice/)).toBeTruthy();
+  expect(app.api.pushTokens()).toEqual([PUSH_TOKEN]);
+});
+
 test('a push from a server that could not be told of the move opens nothing', async () => {
   app.records.user.id = app.records.domains[0].id;
   await app.open();

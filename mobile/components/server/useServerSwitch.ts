@@ -4,6 +4,7 @@ import { findServer, type FoundServer } from '@/services/find-server';
 import { serverChoice } from '@/services/server-choice';
 import { defaultServerUrl, nameOfServer, serverUrl } from '@/services/server-url';
 import { useAppStore } from '@/store/hooks';
+import { registrationRetried } from '@/store/push/slice';
 import { leaveServer } from '@/store/session/actions';
 
 interface ServerSwitch {
@@ -40,7 +41,10 @@ export function useServerSwitch(path?: string): ServerSwitch {
     if (fault) return fail(t(`server.fault.${fault}`, { name: nameOfServer(origin) }));
     if (origin === serverUrl()) return serverChoice.closeScreen('/');
     await store.run(leaveServer);
-    if (!(await serverChoice.choose(origin === defaultServerUrl() ? null : origin, path))) fail(t('server.notStored'));
+    if (isInView.current && (await serverChoice.choose(origin === defaultServerUrl() ? null : origin, path))) return;
+    // The app stays on this server, which has just been told to stop its pushes.
+    store.dispatch(registrationRetried());
+    fail(t('server.notStored'));
   }
 
   return { run, isPending, error, clearError: () => setError(undefined) };
