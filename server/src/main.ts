@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { migrate } from './core/db/migrate';
-import { checkDatabase, checkPoolerRoom } from './core/db/preflight';
+import { checkDatabase, checkRoomForConnections } from './core/db/preflight';
 import { loadEnvironment } from './core/environment';
 import { exitWithFault } from './core/exit';
 import { connectionsOfServer } from './core/jobs/worker';
@@ -11,7 +11,7 @@ import { createServer } from './server';
 async function main(): Promise<void> {
   const settings = readSettings(loadEnvironment());
   const DATABASE_URL = await checkDatabase(settings.DATABASE_URL);
-  await checkPoolerRoom(DATABASE_URL, connectionsOfServer(settings));
+  await checkRoomForConnections(DATABASE_URL, connectionsOfServer(settings));
   await migrate(DATABASE_URL);
   const deps = createDependencies({ ...settings, DATABASE_URL });
   const server = await createServer(deps);

@@ -7,6 +7,15 @@ export type Role = 'collector' | 'api' | 'worker';
 
 const webUrl = (fallback?: string): TString =>
   Type.String({ format: 'url', pattern: '^https?://', default: fallback, description: 'an http(s) address' });
+// A password that is not encoded would otherwise be taken for the host, the port or the path.
+const LOGIN = String.raw`(([^/?#%]|%[\da-fA-F]{2})*@)?`;
+const HOST_AND_PORT = String.raw`(\[[^\]]+\]|[^/?#:@]*)(:\d+)?`;
+const PATH_AND_OPTIONS = String.raw`(/[^?@]*)?(\?([^@]*|[\w.]+=.*))?`;
+const urlWithLogin = (scheme: string, example: string): TString =>
+  Type.String({
+    pattern: `^${scheme}://${LOGIN}${HOST_AND_PORT}${PATH_AND_OPTIONS}$`,
+    description: `like ${example}, with any # % / ? in the password written as %23 %25 %2F %3F`,
+  });
 const wholeNumber = (minimum: number, maximum: number, fallback?: number): TInteger =>
   Type.Integer({ minimum, maximum, default: fallback, description: `a whole number from ${minimum} to ${maximum}` });
 const secretKey = Type.String({ minLength: 32, description: 'at least 32 random characters' });
@@ -18,10 +27,10 @@ const networkList = Type.String({
 const optionalText = Type.Optional(Type.String());
 
 const Environment = Type.Object({
-  DATABASE_URL: Type.String({ pattern: '^postgres(ql)?://', description: 'a postgres:// address' }),
+  DATABASE_URL: urlWithLogin('postgres(ql)?', 'postgres://user:password@host:5432/database'),
   PUBLIC_URL: webUrl(),
   SECRET_KEY: secretKey,
-  SMTP_URL: Type.String({ format: 'url', pattern: '^smtps?://', description: 'an smtp:// or smtps:// address' }),
+  SMTP_URL: urlWithLogin('smtps?(?=://.)', 'smtps://user:password@host'),
   MAIL_FROM: Type.String({ pattern: '\\S@\\S', description: 'an e-mail address' }),
 
   PORT: wholeNumber(0, 65535, 3000),

@@ -9,9 +9,10 @@ import { sendClick, sendFakeClick } from '../../../dev/support/hits';
 import { runAdmin, spawnBuilt, startServerProcess } from '../../../dev/support/server-process';
 import { connect, connectPool, openSession } from '../../src/core/db/connect';
 import { migrate } from '../../src/core/db/migrate';
-import { checkDatabase } from '../../src/core/db/preflight';
+import { checkDatabase, checkRoomForConnections } from '../../src/core/db/preflight';
 import { explainDatabaseFault } from '../../src/core/db/remedies';
 import { select } from '../../src/core/db/sql';
+import { withDefaultSslMode } from '../../src/core/db/ssl-mode';
 import { useLiveStack } from '../support/use-stack';
 import { OPENSSL, PGBOUNCER, usePgBouncers } from './pgbouncer';
 
@@ -113,6 +114,7 @@ describe.skipIf(!isInstalled)('behind PgBouncer', () => {
     ['sslmode=allow'],
     ['sslmode=prefer'],
     ['sslmode=no-verify'],
+    ['sslmode=require&channel_binding=require&sslrootcert=authority'],
     ['sslmode=verify-full&sslrootcert=authority'],
     ['sslmode=verify-ca&sslrootcert=authority', '127.0.0.1'],
   ])('connects with %s', async (query, host = 'localhost') => {
@@ -124,6 +126,7 @@ describe.skipIf(!isInstalled)('behind PgBouncer', () => {
     ['sslmode=disable', /SSL required.* sslmode=require/],
     ['sslmode=required', /sslmode in DATABASE_URL must be one of/],
     ['sslmode=verify-full', /not trusted. Set sslrootcert/],
+    ['sslmode=require&channel_binding=require', /not trusted. Set sslrootcert/],
     ['sslrootcert=system', /not trusted. Set sslrootcert/],
     ['sslmode=require&sslrootcert=stranger', /not trusted. Set sslrootcert/],
     ['sslmode=verify-ca&sslrootcert=stranger', /not trusted. Set sslrootcert/],
@@ -142,6 +145,17 @@ describe.skipIf(!isInstalled)('behind PgBouncer', () => {
   });
 });
 
+it.each([
+  ['db.example/shop', '?sslmode=prefer'],
+  ['db.example/shop?application_name=a', '&sslmode=prefer'],
+  ['db.example/shop?sslmode=disable', ''],
+  ['db.example/shop?ssl=true', ''],
+  ['localhost/shop', ''],
+  ['/shop?host=/run/postgresql', ''],
+])('prefers TLS to another machine, unless the address says otherwise: %s', (address, added) => {
+  expect(withDefaultSslMode(`postgres://user@${address}`)).toBe(`postgres://user@${address}${added}`);
+});
+
 it('names a read-only database', async () => {
   const url = new URL(direct);
   url.searchParams.set('options', '-cdefault_transaction_read_only=on');
@@ -149,7 +163,7 @@ it('names a read-only database', async () => {
 });
 
 // A database on Citus is migrated as it is made.
-it.skipIf(process.env.CITUS_WORKERS)('names the rights that a role lacks', async (context) => {
+it.skipIf(process.env.CITUS_WORKERS)('names the rights and connections that a role lacks', async (context) => {
   const { db } = stack.deps;
   const [isSuperuser] = await select(db, "select where current_setting('is_superuser') = 'on'");
   context.skip(!isSuperuser, 'only a superuser can make the role');
@@ -163,6 +177,9 @@ it.skipIf(process.env.CITUS_WORKERS)('names the rights that a role lacks', async
   await db.query(`alter database ${new URL(fresh).pathname.slice(1)} owner to ${role}`);
   await expect(migrate(await checkDatabase(asRole(fresh)))).resolves.toBeUndefined();
   await expect(checkDatabase(asRole(fresh))).resolves.toContain(role);
+
+  await db.query(`alter role ${role} connection limit 12`);
+  await expect(checkRoomForConnections(asRole(fresh), 17)).rejects.toThrow(/12 of the 17.* DATABASE_POOL_SIZE/);
 
   await migrate(restored);
   expect(await faultOf(asRole(restored))).toMatch(/must own Clickweir's tables.* --no-owner/);

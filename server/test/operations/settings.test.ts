@@ -45,6 +45,25 @@ it('lists every missing or wrong setting in one message, without its value', () 
   expect(message).not.toContain('hunter2');
 });
 
+it.each([
+  'postgresql://owner:npg_x@ep-cool-1.eu-central-1.db.example/neondb?sslmode=require&channel_binding=require',
+  'postgresql://postgres.abcdef:k3%2FZq+x%239w==@pooler.db.example:5432/postgres',
+  'postgres://admin@shop:p@s:s[|<$@db.example/clickweir',
+  'postgres://[::1]:5432/clickweir?user=admin@shop',
+  'postgres://clickweir@/clickweir?host=/var/run/postgresql',
+])('takes the database address %s', (DATABASE_URL) => {
+  expect(readSettings({ ...required, DATABASE_URL })).toMatchObject({ DATABASE_URL });
+});
+
+// The last is what is left where `.env` takes a # for the start of a comment.
+it.each(['k3/Zq@host', '12/Zq@host', '12?Zq@host', 'k3#Zq@host', 'k3%Zq@host', 'k3'])(
+  'says that the password in user:%s must be encoded',
+  (rest) => {
+    const typed = { DATABASE_URL: `postgres://user:${rest}`, SMTP_URL: `smtps://user:${rest}` };
+    expect(() => readSettings({ ...required, ...typed })).toThrow(/DATABASE_URL .*%2F.*SMTP_URL .*%2F/);
+  },
+);
+
 it('opens a sealed token only with its key, and only unchanged', () => {
   const sealed = createSecrets('old').encrypt('refresh-token');
   expect(createSecrets('new', 'old').decrypt(sealed)).toBe('refresh-token');

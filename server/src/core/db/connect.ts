@@ -16,11 +16,13 @@ const FIRST_ANSWER_WITHIN = 7 * SECOND;
 
 export const READ_ONLY = 'PostgreSQL is read-only';
 export const POOL_REMEDY =
-  "Raise PgBouncer's default_pool_size and max_client_conn to fit every process, or lower DATABASE_POOL_SIZE.";
+  "Raise the pooler's size (in PgBouncer, default_pool_size and max_client_conn) to fit every process, or lower DATABASE_POOL_SIZE.";
 const UNANSWERED = `a new connection got no answer, as behind a pooler that is full or cannot reach PostgreSQL. ${POOL_REMEDY}`;
 
-export const isPoolerFull = ({ message }: Error): boolean =>
-  message === UNANSWERED || message.includes('no more connections allowed');
+/** In the words of PgBouncer and of Supabase's pooler. */
+const NO_ROOM = /no more connections allowed|max client(s| connections) reached/i;
+
+export const isPoolerFull = ({ message }: Error): boolean => message === UNANSWERED || NO_ROOM.test(message);
 
 /** Refuses a session that begins read-only, because it would stay so after the database has recovered. */
 async function startSession(client: pg.ClientBase): Promise<void> {

@@ -6,8 +6,8 @@ import pg from 'pg';
 import { ConnectionError } from 'sequelize';
 import { SECOND } from '../clock';
 import { isPoolerFull, openSession, POOL_REMEDY, type Client } from './connect';
-import { isTlsMismatch } from './remedies';
-import { connectionStringsOf } from './ssl-mode';
+import { isTlsMismatch, LIMIT_REMEDY } from './remedies';
+import { connectionStringsOf, withDefaultSslMode } from './ssl-mode';
 
 type Open = (url: string) => Promise<Client>;
 
@@ -66,7 +66,7 @@ async function checkOwnsTables(client: Client): Promise<void> {
 /** Throws unless Clickweir can work on this database. Gives its address, with `sslmode` settled if that left a choice. */
 export function checkDatabase(typedUrl: string): Promise<string> {
   return withSessions(async (open) => {
-    const [firstChoice, secondChoice] = connectionStringsOf(typedUrl);
+    const [firstChoice, secondChoice] = connectionStringsOf(withDefaultSslMode(typedUrl));
     let url = firstChoice;
     const client = await open(url).catch((error: Error) => {
       if (!secondChoice || !isTlsMismatch(error)) throw error;
@@ -85,10 +85,24 @@ async function isDirect(client: Client): Promise<boolean> {
   return rows[0]?.port === client.socket.localPort;
 }
 
-/** A full pooler refuses nothing, and lets connections wait. PostgreSQL itself says so when it has no room. */
-export function checkPoolerRoom(url: string, needed: number): Promise<void> {
+/** A limit of -1 is none, and only `max_connections` binds a superuser. */
+async function checkConnectionLimits(client: Client, needed: number): Promise<void> {
+  const { rows } = await client.query<{ room: number }>(`
+    select case when rolsuper then total else least(total - reserved, nullif(rolconnlimit, -1), nullif(datconnlimit, -1)) end as room
+      from pg_roles, pg_database, cast(current_setting('max_connections') as int) total,
+           cast(current_setting('superuser_reserved_connections') as int) reserved
+     where rolname = session_user and datname = current_database()`);
+  const room = rows[0]?.room ?? needed;
+  if (room >= needed) return;
+  throw new Error(`it allows ${room} of the ${needed} connections that a server needs. ${LIMIT_REMEDY}`);
+}
+
+/** A full pooler refuses nothing, and lets connections wait. So its room is found by opening them. */
+export function checkRoomForConnections(url: string, needed: number): Promise<void> {
   return withSessions(async (open) => {
-    if (await isDirect(await open(url))) return;
+    const first = await open(url);
+    await checkConnectionLimits(first, needed);
+    if (await isDirect(first)) return;
     for (let room = 1; room < needed; room += 1) {
       await open(url).catch((error: Error) => {
         if (!isPoolerFull(error)) return;

@@ -4,7 +4,11 @@ import { READ_ONLY } from './connect';
 
 // These match Node's and PostgreSQL's error codes, and the words of pg, PgBouncer and pg_hba.conf, which have none.
 const LACKS_TLS = /does not support SSL/;
+const REFUSED_WITH_TLS = /pg_hba\.conf .*, SSL encryption/;
 const DEMANDS_TLS = /(SSL|TLS)\b.* required|no encryption|connection is insecure/;
+
+export const LIMIT_REMEDY =
+  'Raise max_connections or the connection limit of the role or database, or lower DATABASE_POOL_SIZE.';
 
 const REMEDIES: [RegExp, string][] = [
   [LACKS_TLS, 'Switch TLS on at the server or, on a network that you trust, set sslmode=disable.'],
@@ -17,6 +21,11 @@ const REMEDIES: [RegExp, string][] = [
   [/CERT_HAS_EXPIRED|CERT_NOT_YET/, "Renew the server's certificate and the one in sslrootcert, or correct the clock."],
   [/client certificate|certificate required/, 'Set sslcert and sslkey to the files of a client certificate.'],
   [/^E[A-Z]+ .*, open /, 'sslrootcert, sslcert and sslkey must name files that this process may read.'],
+  [
+    /(password|SASL) authentication failed|URI malformed/,
+    'Check the user and the password, where % is written as %25.',
+  ],
+  [/^53300 /, LIMIT_REMEDY],
   [/unsupported startup parameter/, "Take it out of the address, or list it in PgBouncer's ignore_startup_parameters."],
   [new RegExp(READ_ONLY), "Use the primary's address and not a replica's, and keep default_transaction_read_only off."],
   [
@@ -25,7 +34,8 @@ const REMEDIES: [RegExp, string][] = [
   ],
 ];
 
-export const isTlsMismatch = ({ message }: Error): boolean => LACKS_TLS.test(message) || DEMANDS_TLS.test(message);
+export const isTlsMismatch = ({ message }: Error): boolean =>
+  [LACKS_TLS, REFUSED_WITH_TLS, DEMANDS_TLS].some((sign) => sign.test(message));
 
 /** Tells an operator why the database cannot be used, and what to change. Null for any other error. */
 export function explainDatabaseFault(error: unknown): string | null {

@@ -11,11 +11,22 @@ const ATTEMPTS = new Map([
   ['verify-full', ['verify-full']],
 ]);
 
+const ON_THIS_MACHINE = /^(localhost|127\.0\.0\.1|\[::1\]|%2F.*|)$/i;
+
+/** Providers hand out addresses without `sslmode`, and count on libpq's default to encrypt the connection. */
+export function withDefaultSslMode(url: string): string {
+  const { hostname = '', search = '' } = URL.parse(url) ?? {};
+  if (ON_THIS_MACHINE.test(hostname) || /[?&]ssl/.test(search) || process.env.PGSSLMODE) return url;
+  return `${url}${url.includes('?') ? '&' : '?'}sslmode=prefer`;
+}
+
 /** The addresses to try, as pg takes them. There is a second one for a mode that accepts both TLS and none. */
 export function connectionStringsOf(url: string): [string, string?] {
   const [base = ''] = url.split('?');
   const query = new URLSearchParams(url.slice(base.length));
-  if (query.get('sslrootcert') === 'system') {
+  // pg cannot insist on channel binding, so only a checked certificate keeps out the impostor that it is meant for.
+  const authority = query.get('sslrootcert') ?? (query.get('channel_binding') === 'require' ? 'system' : null);
+  if (authority === 'system') {
     query.delete('sslrootcert');
     query.set('sslmode', 'verify-full');
   }

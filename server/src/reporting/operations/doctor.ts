@@ -3,7 +3,7 @@ import { refusals } from '../../accounts/notifications/push-records';
 import { buildFolderOf } from '../../core/built-files';
 import { DAY, SECOND } from '../../core/clock';
 import { checkWritable } from '../../core/db/availability';
-import { checkPoolerRoom } from '../../core/db/preflight';
+import { checkRoomForConnections } from '../../core/db/preflight';
 import { databaseTime, select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import { readBacklog } from '../../core/jobs/backlog';
@@ -48,7 +48,7 @@ const CHECKS: Record<string, (deps: Dependencies) => Finding | Promise<Finding>>
     // A running server has made this check as it started, and a second one would take the connections that it needs.
     if (await isAnyWorkerAlive(db)) return ok('each keeps its session');
     const needed = connectionsOfServer(settings);
-    await checkPoolerRoom(settings.DATABASE_URL, needed);
+    await checkRoomForConnections(settings.DATABASE_URL, needed);
     return ok(`each keeps its session, and no pooler holds back any of a server's ${needed}`);
   },
 
