@@ -45,3 +45,23 @@ test("a removed colleague's Page tokens go with their own, and the owner's login
   await stack.runDueJobs();
   expect((await status()).pages).toMatchObject([{ id: page.id, state: 'receiving' }]);
 });
+
+test("one client's Page is not taken unasked for another client's ad account", async () => {
+  const { user, domain } = await addAdvertiser(stack);
+  const [account, otherAccount] = [makeAccount(), makeAccount()];
+  const person = meta.addPerson({ accounts: [account, otherAccount], pages: [makePage({ forms: [makeForm()] })] });
+  await connectMeta(user, meta, domain.id, { account, person });
+  await stack.runDueJobs();
+
+  async function pagesOnceLinkedTo({ id: externalAccountId }, hostname) {
+    const query = { domainId: (await user.addDomain({ hostname })).id };
+    const [{ id: grantId }] = (await user.call('listConnections', { query })).grants;
+    const { id } = await user.call('connectWithGrant', { body: { ...query, grantId } });
+    await stack.runDueJobs();
+    await user.call('chooseAdAccount', { params: { id }, body: { externalAccountId } });
+    await stack.runDueJobs();
+    return (await user.call('getMetaStatus', { query })).pages;
+  }
+  expect(await pagesOnceLinkedTo(otherAccount, 'other-client.example')).toEqual([]);
+  expect(await pagesOnceLinkedTo(account, 'same-client.example')).toHaveLength(1);
+});

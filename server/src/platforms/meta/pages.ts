@@ -5,7 +5,7 @@ import { recordActivity } from '../../accounts/activity/record';
 import type { Actor } from '../../accounts/users/actor';
 import type { Dependencies } from '../../core/dependencies';
 import { enqueue, type Job } from '../../core/jobs/job';
-import type { ConnectionRow } from '../../protection/connections/model';
+import { findOnSameGrant, type ConnectionRow } from '../../protection/connections/model';
 import { DEAD_TOKEN, isFailure, REFUSALS } from './graph/errors';
 import { listPages, type Page } from './graph/lead-ads';
 import { enqueueForPage } from './leads/page-job';
@@ -63,6 +63,14 @@ export function choosePages(
   });
 }
 
+/** A Page that this login already uses with another ad account is likely another client's, whose leads must stay there. */
+async function servesAnotherAccount({ db }: Dependencies, connection: ConnectionRow, { id }: Page): Promise<boolean> {
+  const others = (await findOnSameGrant(db, connection)).filter(
+    ({ externalAccountId }) => !externalAccountId || externalAccountId !== connection.externalAccountId,
+  );
+  return (await pages(db).count({ where: { id, connectionId: map(others, 'id'), state: { [Op.ne]: 'off' } } })) > 0;
+}
+
 /** After each consent: takes fresh tokens for the chosen Pages, or chooses the person's only Page. */
 export const refreshMetaPages: Job<{ connectionId: string }> = {
   name: 'refreshMetaPages',
@@ -75,8 +83,9 @@ export const refreshMetaPages: Job<{ connectionId: string }> = {
       if (isFailure(error, ...DEAD_TOKEN, ...REFUSALS)) return [];
       throw error;
     });
-    const onlyPage = offered.length === 1 ? offered.map(({ id }) => id) : null;
-    await choosePages(deps, connectionId, (taken) => taken ?? onlyPage, offered);
+    const onlyPage = offered.length === 1 && offered[0];
+    const byDefault = onlyPage && !(await servesAnotherAccount(deps, link.connection, onlyPage)) ? [onlyPage.id] : null;
+    await choosePages(deps, connectionId, (taken) => taken ?? byDefault, offered);
   },
 };
 
