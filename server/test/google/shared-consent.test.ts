@@ -67,6 +67,14 @@ test('a dead token stops every domain on it, and one new consent mends them all'
   expect([first.account.excluded(), await storedGrants(person)]).toEqual([['203.0.113.9'], 1]);
 });
 
+test('a new consent for one client is no reconnection in the activity of another that was working', async () => {
+  const { owner, colleague, person, first, second } = await addAgency();
+  const activity = () => owner.call('listActivity', { query: { domainId: second.domainId } });
+  const before = await activity();
+  await signInToGoogle(colleague, first.domainId, person);
+  expect(await activity()).toEqual(before);
+});
+
 test('a call that fails because its domain has just been disconnected stops no other domain', async () => {
   const { owner, first, second } = await addAgency();
   const underWay = await connections(deps.db).findByPk(first.params.id, { raw: true });

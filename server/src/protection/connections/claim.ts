@@ -45,11 +45,15 @@ async function resume(
   await withDomainLock(deps.db, domainId, async (transaction) => {
     const current = await lockConnection(deps.db, id, transaction);
     if (current?.grantId !== grantId || current.disconnectingSince) return;
-    await recordActivity(deps, actor, { domainId, action: 'connection.renewed', target: platform }, transaction);
-    if (current.status === 'connected')
+    if (current.status === 'connected') {
       await adaptersOf(deps)[platform].renewDerivedTokens?.(deps, current, transaction);
-    // An account's own fault ends only when the platform shows that it has.
-    else await updateAndActivate(deps, current, current.status === 'error' ? {} : WORKING, transaction);
+    } else if (current.status === 'error') {
+      // An account's own fault ends only when the platform shows that it has.
+      await updateAndActivate(deps, current, {}, transaction);
+    } else {
+      await updateAndActivate(deps, current, WORKING, transaction);
+      await recordActivity(deps, actor, { domainId, action: 'connection.renewed', target: platform }, transaction);
+    }
   });
 }
 
