@@ -152,5 +152,14 @@ test('an owner withdraws an invitation, changes a role and hands a domain over',
   await button(page, 'Hand over').click();
   await expect(page.getByText('Your role')).toBeVisible();
   await expect(button(page, 'Delete domain')).toBeHidden();
+  await expect(field(page, 'Display name')).toBeVisible();
+  await expect(field(page, 'Site address')).toBeHidden();
   expect(await roleOfClient()).toBe('owner');
+
+  await moveTo(page, '/settings');
+  await expect(button(page, 'Delete account')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Defaults/ })).toBeHidden();
+  await button(page, 'Delete account').click();
+  await expect(sheet(page)).toContainText('stay with their owners');
+  await expect(sheet(page)).not.toContainText('Protection stops');
 });

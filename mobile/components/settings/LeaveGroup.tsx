@@ -35,7 +35,8 @@ export function LeaveGroup(): ReactNode {
       ...(people.length > 0 ? [losses, t('settings.remove.handOver')] : []),
     ];
     const question = { title: t('settings.remove.title'), message: paragraphs.join('\n\n') };
-    const isSure = await confirm({ ...question, confirmLabel: t('settings.remove.confirm'), destructive: true });
+    const confirmLabel = t(isOnlyMember ? 'settings.remove.action' : 'settings.remove.confirm');
+    const isSure = await confirm({ ...question, confirmLabel, destructive: true });
     return isSure ? store.run(deleteAccount) : preview;
   }
 

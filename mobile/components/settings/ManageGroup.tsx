@@ -29,7 +29,7 @@ export function ManageGroup(): ReactNode {
         hint={t('domains.count', { count })}
         onPress={() => router.push('/domains')}
       />
-      {mayAddDomains && (
+      {isOwner && mayAddDomains && (
         <SettingsRow
           icon="list-checks"
           label={t('defaults.title')}
