@@ -9,14 +9,14 @@ import { readSettings } from './core/settings';
 import { createDependencies, modules } from './modules';
 
 // Beside a server's 17 connections, this still fits PgBouncer's default pool of 20.
-const DATABASE_POOL_SIZE = 3;
+const POOL_SIZE = 3;
 
 const withDependencies: WithDependencies = async (work) => {
   const settings = readSettings(loadEnvironment());
   const DATABASE_URL = await checkDatabase(settings.DATABASE_URL);
   const deps = createDependencies(
-    { ...settings, DATABASE_URL, DATABASE_POOL_SIZE },
-    { log: createLog('warn', process.stderr) },
+    { ...settings, DATABASE_URL },
+    { log: createLog('warn', process.stderr), poolSize: POOL_SIZE },
   );
   try {
     await migrate(DATABASE_URL);

@@ -68,13 +68,13 @@ export const modules: Module[] = [
 
 /** What a caller may hand in, in place of the real thing. */
 export type Replacements = Partial<
-  Pick<Dependencies, 'clock' | 'log'> & { network: NetworkDirectory; resolve: Resolve }
+  Pick<Dependencies, 'clock' | 'log'> & { network: NetworkDirectory; resolve: Resolve; poolSize: number }
 >;
 
 export function createDependencies(settings: Settings, given: Replacements = {}): Dependencies {
   const deps: Dependencies = {
     settings,
-    db: connect(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
+    db: connect(settings.DATABASE_URL, given.poolSize ?? settings.DATABASE_POOL_SIZE),
     clock: given.clock ?? systemClock,
     log: given.log ?? createLog(settings.LOG_LEVEL),
     secrets: createSecrets(settings.SECRET_KEY, settings.PREVIOUS_SECRET_KEY),

@@ -78,6 +78,11 @@ describe.skipIf(!isInstalled)('behind PgBouncer', () => {
     ]);
   });
 
+  it("has doctor ask for a server's connections, and not for its own few", async () => {
+    const { output } = await runAdmin(settingsFor(await bouncers.start(direct)), ['doctor']);
+    expect(output).toMatch(/ok +connections.* a server's 17/);
+  });
+
   it('migrates an empty database, and keeps the settings of each session', async () => {
     const url = await bouncers.start(await emptyDatabase());
     await migrate(await checkDatabase(url));
