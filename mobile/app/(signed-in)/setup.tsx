@@ -10,6 +10,7 @@ import { RefusedHostnames } from '@/components/setup/RefusedHostnames';
 import { SetupStep, type Step } from '@/components/setup/SetupStep';
 import { Verification } from '@/components/setup/Verification';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { useDomains } from '@/hooks/useDomains';
 import { useQuery } from '@/hooks/useQuery';
 import { useTranslation } from '@/hooks/useTranslation';
@@ -40,24 +41,22 @@ export default function SetupScreen(): ReactNode {
 
   if (step === 'verify') {
     const footer = (
-      <>
-        <Button
-          variant={domain.verified ? 'primary' : 'secondary'}
-          label={t('common.continue')}
-          onPress={goTo('connect')}
-        />
-        <Button
-          variant="plain"
-          label={t(domain.verified ? 'setup.openDashboard' : 'setup.later')}
-          onPress={openDashboard}
-        />
-      </>
+      <Button
+        variant={domain.verified ? 'primary' : 'secondary'}
+        label={t('common.continue')}
+        onPress={goTo('connect')}
+      />
     );
     return (
       <SetupStep step={step} back={goTo('snippet')} footer={footer}>
         <RefusedHostnames domain={domain} />
         <Verification domain={domain} />
         <OtherHostnames domain={domain} />
+        <Button
+          variant="plain"
+          label={t(domain.verified ? 'setup.openDashboard' : 'setup.later')}
+          onPress={openDashboard}
+        />
       </SetupStep>
     );
   }
@@ -74,6 +73,9 @@ export default function SetupScreen(): ReactNode {
     return (
       <SetupStep step={step} back={goTo('verify')} footer={footer}>
         <GoogleCard domainId={domain.id} />
+        {isConnected === false && (
+          <Text color="secondary">{t('setup.connect.meanwhile', { action: t('paste.title') })}</Text>
+        )}
       </SetupStep>
     );
   }
