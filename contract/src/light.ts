@@ -2,7 +2,7 @@
 export { fillPath } from './route';
 export { covers, networkHolds, parseBlockValue, rangeAround } from './rules/block-values';
 export { chosenCampaignIds, mergeChoice } from './rules/choices';
-export { countDays, spanError } from './rules/days';
+export { spanError } from './rules/days';
 export { severityOf } from './rules/health';
 export { networkName, placementName, placeOfZone, sortByName } from './rules/names';
 export { planIncludes } from './rules/plans';

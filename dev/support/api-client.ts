@@ -17,7 +17,7 @@ interface AnyInput {
   headers?: Record<string, string>;
 }
 
-export class ApiRefusal extends Error {
+class ApiRefusal extends Error {
   constructor(
     name: RouteName,
     readonly problem: Problem,

@@ -12,7 +12,7 @@ const ASSETS = ['/styles.css', '/hero.jpg'];
 const PAGE_TIME = 20 * SECOND;
 
 /** What the site's web server writes down in one visit. */
-export function linesOfVisit(visit: RecordedVisit): LogLine[] {
+function linesOfVisit(visit: RecordedVisit): LogLine[] {
   const { ip, userAgent, url } = visit;
   const { pathname, search } = new URL(url);
   const line = (after: number, target: string, referrer = url): LogLine => {

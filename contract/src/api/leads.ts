@@ -35,7 +35,6 @@ export const LEAD_REASON_CODES = [
   'contact_marked_fake',
   'form_burst',
 ] as const;
-export type LeadReasonCode = (typeof LEAD_REASON_CODES)[number];
 
 export const LeadReason = Type.Object({ code: Type.Enum(LEAD_REASON_CODES), points: Count });
 export type LeadReason = Static<typeof LeadReason>;

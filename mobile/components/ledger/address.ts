@@ -5,7 +5,7 @@ import pickBy from 'lodash/pickBy';
 /** What the ledger's address can hold. A `day` takes the place of the chosen range, which stays as it is. */
 export type LedgerFilter = Omit<ClickFilter, 'ids'> & { day?: string };
 
-export const ledgerAddress = (filter: LedgerFilter): Href => ({ pathname: '/ledger', params: pickBy(filter) });
+const ledgerAddress = (filter: LedgerFilter): Href => ({ pathname: '/ledger', params: pickBy(filter) });
 
 export function openLedger(filter: LedgerFilter): void {
   router.push(ledgerAddress(filter));

@@ -15,7 +15,7 @@ export const statesOf = async (site) =>
   (await site.blocks()).map(({ syncState, syncReason }) => syncReason ?? syncState);
 
 /** Auto blocks as the collector leaves them, each a millisecond newer than the one before. */
-export async function addAutoBlocks(deps, domainId: string, values: string[], facts = {}) {
+async function addAutoBlocks(deps, domainId: string, values: string[], facts = {}) {
   const now = deps.clock.now();
   const rows = values.map((value, index) => {
     const at = shift(now, index - values.length);

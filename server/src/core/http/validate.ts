@@ -2,17 +2,16 @@ import { fieldErrorsOf } from '@clickweir/contract';
 import { Ajv } from 'ajv';
 import addFormats from 'ajv-formats';
 import type { Static, TSchema } from 'typebox';
+import { isStorable } from '../db/storable';
 import { ApiError, invalidField } from './problem';
 
 const MAX_ERRORS_LISTED = 20;
-// PostgreSQL can store neither a NUL nor half of a surrogate pair.
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
 const forJson = addFormats(new Ajv({ allErrors: true }));
 const forUrls = addFormats(new Ajv({ allErrors: true, coerceTypes: true, removeAdditional: 'all' }));
 
 function findUnstorable(value: unknown, path: string[]): string[] | undefined {
-  if (typeof value === 'string') return UNSTORABLE.test(value) ? path : undefined;
+  if (typeof value === 'string') return isStorable(value) ? undefined : path;
   // Ajv turns "Infinity" or "1e999" in a URL into a number, and then skips its minimum and maximum.
   if (typeof value === 'number') return Number.isFinite(value) ? undefined : path;
   if (typeof value !== 'object' || value === null) return undefined;

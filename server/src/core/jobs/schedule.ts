@@ -7,7 +7,7 @@ import { enqueue, type AnyJob } from './job';
 
 const DEFAULT_ATTEMPTS = 3;
 
-export const jobSchedules = defineModel('job_schedules', {
+const jobSchedules = defineModel('job_schedules', {
   name: column.text.key(),
   dueAt: column.timestamp,
 });

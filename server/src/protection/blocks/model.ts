@@ -15,14 +15,19 @@ const listedValueColumns = {
 };
 export type ListedValue = ValuesOf<typeof listedValueColumns>;
 
-export const blocks = defineModel('blocks', {
-  ...listedValueColumns,
+/** What a block and an excluded placement have in common. */
+export const syncedColumns = {
   source: column.text.of<BlockSource>(),
   syncState: column.text.of<SyncState>(),
   syncReason: column.text.of<SyncReason>().nullable(),
   syncAttempts: column.smallint.default(0),
   nextAttemptAt: column.timer.nullable(),
   platformRef: column.text.nullable(),
+};
+
+export const blocks = defineModel('blocks', {
+  ...listedValueColumns,
+  ...syncedColumns,
   note: column.text.nullable(),
   /** The weightiest reason code of the latest offence, and who committed it. */
   reason: column.text.nullable(),

@@ -2,17 +2,17 @@ import type { IncomingMessage } from 'node:http';
 import { fieldErrorsOf, Hit, MAX_HIT_BYTES } from '@clickweir/contract';
 import { Ajv } from 'ajv';
 import readBody from 'raw-body';
+import { toStorable } from '../../core/db/storable';
 import { ApiError } from '../../core/http/problem';
 
 const MEDIA_TYPE = /^(text\/plain|application\/json)\s*(;|$)/i;
-const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
 const isHit = new Ajv({ removeAdditional: 'all' }).compile<Hit>(Hit);
 
 function parse(text: string): unknown {
   // Only an escape can bring in what PostgreSQL cannot store. A page's own text is no reason to lose its click.
   const clean = text.includes('\\u')
-    ? (_key: string, value: unknown) => (typeof value === 'string' ? value.replace(UNSTORABLE, '') : value)
+    ? (_key: string, value: unknown) => (typeof value === 'string' ? toStorable(value) : value)
     : undefined;
   return JSON.parse(text, clean);
 }

@@ -1,6 +1,7 @@
-import type { BlockSource, PlacementExclusion, SyncReason, SyncState } from '@clickweir/contract';
+import type { PlacementExclusion } from '@clickweir/contract';
 import { column } from '../../core/db/column';
 import { defineModel, type RowOf } from '../../core/db/model';
+import { syncedColumns } from '../blocks/model';
 
 export const suspectPlacements = defineModel('suspect_placements', {
   domainId: column.uuid.key(),
@@ -23,12 +24,7 @@ export const SUSPICION_FIELDS = ['clicks', 'readers', 'readersElsewhere', 'repor
 export const placementExclusions = defineModel('placement_exclusions', {
   domainId: column.uuid.key(),
   value: column.text.key(),
-  source: column.text.of<BlockSource>(),
-  syncState: column.text.of<SyncState>(),
-  syncReason: column.text.of<SyncReason>().nullable(),
-  syncAttempts: column.smallint.default(0),
-  nextAttemptAt: column.timer.nullable(),
-  platformRef: column.text.nullable(),
+  ...syncedColumns,
   createdAt: column.timestamp,
 });
 export type PlacementExclusionRow = RowOf<typeof placementExclusions>;

@@ -14,7 +14,7 @@ import type { VisitorRow } from './model';
 export const PLACE_KINDS = ['isp', 'city'] as const;
 
 /** An ISP or city that a domain has seen. Searching this short list spares each new visitor a text index. */
-export const places = defineModel('visitor_places', {
+const places = defineModel('visitor_places', {
   domainId: column.uuid.key(),
   kind: column.text.of<(typeof PLACE_KINDS)[number]>().key(),
   name: column.text.key(),

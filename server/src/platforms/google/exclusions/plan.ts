@@ -2,7 +2,7 @@ import { map, partition, take } from 'lodash-es';
 import { allotSlots, type Allotment, type Claims } from './allot';
 
 /** What each kind of block is booked as. */
-export const PURPOSE_OF_ORIGIN = { manual: 'requested', auto: 'autoBlocks', imported: 'imports' } as const;
+const PURPOSE_OF_ORIGIN = { manual: 'requested', auto: 'autoBlocks', imported: 'imports' } as const;
 
 export interface Situation extends Claims {
   /** Our entries that no block asks for any more. */

@@ -1,12 +1,13 @@
 import { Ajv } from 'ajv';
 import { parse } from 'lossless-json';
 import type { Static, TSchema } from 'typebox';
+import { toStorable } from '../../../core/db/storable';
 
 const ajv = new Ajv();
 
-/** A null means the same as a missing key, and PostgreSQL can store neither a NUL nor half of a surrogate pair. */
+/** A null means the same as a missing key. */
 function storable(_key: string, value: unknown): unknown {
-  return typeof value === 'string' ? value.replace(/[\0\p{Surrogate}]/gu, '\uFFFD') : (value ?? undefined);
+  return typeof value === 'string' ? toStorable(value, '\uFFFD') : (value ?? undefined);
 }
 
 /**
