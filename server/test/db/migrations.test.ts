@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { runMigrations } from 'graphile-worker';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createScratchDatabase } from '../../../dev/support/database';
 import { connect } from '../../src/core/db/connect';
@@ -9,10 +10,16 @@ import { unpackHistory, type PackedHistory } from '../../src/protection/scoring/
 
 const domainId = randomUUID();
 
+const addShop = (reportZone: string) => `
+  insert into users values ('${domainId}', 'owner@shop.example', null, 'pro', 'en', true, true, now());
+  insert into domains values ('${domainId}', '${domainId}', 'shop.example', 'Shop', 'key', 'salt', true, true, 70, 30,
+                              '{}', false, 'UTC', '${reportZone}', false, now())`;
+
 async function databaseBefore(migration: string) {
   const { url, drop } = await createScratchDatabase('test');
   const db = connect(url, 1);
   onTestFinished(() => db.close().then(drop));
+  await runMigrations({ connectionString: url });
   await db.query('create table migrations (name text primary key)');
   for (const [name, sql] of Object.entries(migrations)) {
     if (name < migration) await db.query(`${sql}; insert into migrations values ('${name}')`);
@@ -96,9 +103,7 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
   test("a fraud spike, dated in its domain's zone", async () => {
     const { db, upgrade } = await databaseBefore('16');
     await db.query(`
-      insert into users values ('${domainId}', 'owner@shop.example', null, 'pro', 'en', true, true, now());
-      insert into domains values ('${domainId}', '${domainId}', 'shop.example', 'Shop', 'key', 'salt', true, true, 70, 30,
-                                  '{}', false, 'UTC', 'America/Sao_Paulo', false, now());
+      ${addShop('America/Sao_Paulo')};
       insert into notifications values ('${domainId}', '${domainId}', '${domainId}', 'fraudSpike', '${domainId}', 1,
                                         '{"rate":40}', false, '2027-01-08T01:00:00Z')`);
     await upgrade();
@@ -110,9 +115,7 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
   test("the first day of an account's figures", async () => {
     const { db, upgrade } = await databaseBefore('16');
     await db.query(`
-      insert into users values ('${domainId}', 'owner@shop.example', null, 'pro', 'en', true, true, now());
-      insert into domains values ('${domainId}', '${domainId}', 'shop.example', 'Shop', 'key', 'salt', true, true, 70, 30,
-                                  '{}', false, 'UTC', 'UTC', false, now());
+      ${addShop('UTC')};
       insert into connections (id, domain_id, platform, status, provider_user_id, token_sealed, connected_at, last_sync_at)
       select gen_random_uuid(), '${domainId}', platform, 'expired', '1', '', '2026-12-31T12:00:00Z', synced
         from (values ('google', now()), ('meta', null)) made (platform, synced)`);
@@ -121,6 +124,13 @@ describe.skipIf(process.env.CITUS_WORKERS)('an upgrade keeps', () => {
       { day: '2026-11-01' },
       { day: null },
     ]);
+  });
+
+  test("a server key as its owner's, so that it needs no renewing", async () => {
+    const { db, upgrade } = await databaseBefore('30');
+    await db.query(`${addShop('UTC')}; update domains set server_key_hash = 'hash'`);
+    await upgrade();
+    expect(await select(db, 'select server_key_made_by as id from domains')).toEqual([{ id: domainId }]);
   });
 
   test('blocked visitors findable', async () => {
