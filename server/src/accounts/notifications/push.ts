@@ -34,14 +34,17 @@ export const sendPush: Job<{ notificationId: string; tokenHash?: string }> = {
     const user = notification && find(await listPeopleOf(db, notification.domainId), { id: notification.userId });
     if (!notification || notification.read || !user?.pushEnabled) return;
 
-    const data = pushDataOf(notification);
-    const content = { ...wordNotification(notification, user.locale), badge: await countUnread(db, user.id), data };
     // A repeated run leaves out the phones that an earlier one reached.
     const reached = map(await tickets(db).findAll({ where: { notificationId } }), 'tokenHash');
     const where = { ...oneSignIn, userId: user.id, expiresAt: { [Op.gt]: clock.now() } };
-    for (const { tokenHash, pushToken } of await signIns(db).findAll({ where })) {
-      if (pushToken && !reached.includes(tokenHash)) await pushTo(deps, { tokenHash, pushToken }, content);
-    }
+    const phones = (await signIns(db).findAll({ where })).flatMap(({ tokenHash, pushToken }) =>
+      pushToken && !reached.includes(tokenHash) ? { tokenHash, pushToken } : [],
+    );
+    if (phones.length === 0) return;
+
+    const data = pushDataOf(notification);
+    const content = { ...wordNotification(notification, user.locale), badge: await countUnread(db, user.id), data };
+    for (const phone of phones) await pushTo(deps, phone, content);
   },
 };
 
