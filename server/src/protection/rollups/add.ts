@@ -7,7 +7,7 @@ import { PRICED_MEASURES, priceDays, reviseSavings } from './money-days';
 import { countArrivals } from './offender-clicks';
 import { addToRunningTotals } from './running-totals';
 import type { HeldTotals } from './state';
-import { applyLimit, assignIds, deleteEmptyValues, type IdentifiedCounts, type ValueCounts } from './value-ids';
+import { applyLimit, assignIds, deleteEmptyValues, type ValueCounts } from './value-ids';
 
 // The most visited values come first, and so get the last room in a list.
 const LOOK_UP = `
@@ -74,11 +74,10 @@ export async function addToTotals(
     transaction,
   );
   if (counted.length === 0) return [];
-  const added: IdentifiedCounts[] = [];
-  for (const dimension of DIMENSION_NAMES) {
-    const limited = await applyLimit(totals, dimension, day, filter(counted, { dimension }));
-    added.push(...(await assignIds(totals, dimension, limited)));
-  }
+  const limited: ValueCounts[][] = [];
+  for (const dimension of DIMENSION_NAMES)
+    limited.push(await applyLimit(totals, dimension, day, filter(counted, { dimension })));
+  const added = await assignIds(totals, limited.flat());
   const daily = added.filter(({ dimension }) => DAILY_DIMENSIONS.includes(dimension));
   await execute(db, ADD_TO_DAY, { domainId, day, rows: JSON.stringify(daily) }, transaction);
   await addToRunningTotals(totals, day, skipsLaterDays ? day : 'infinity', added);

@@ -1,12 +1,10 @@
 import { NO_KEYWORD, NO_VALUE, OTHER_VALUES, PLATFORMS } from '@clickweir/contract';
-import { groupBy, map, max } from 'lodash-es';
-import { Op } from 'sequelize';
+import { filter, groupBy, map, max } from 'lodash-es';
 import { execute, select } from '../../core/db/sql';
 import { CAMPAIGN_IDS } from '../connections/prices';
 import { campaignOfValue, otherCampaignsOf } from './campaign-values';
 import { addUp } from './days';
 import { DIMENSIONS, NO_COUNTS, type Dimension, type SiteCounts } from './dimensions';
-import { listValues } from './model';
 import { idIsIn, TOTALS_OVER_SPAN } from './running-totals';
 import type { HeldTotals } from './state';
 
@@ -51,29 +49,47 @@ export async function applyLimit(
   return groups.map((group) => ({ ...(group[0] as ValueCounts), ...addUp(NO_COUNTS, group) }));
 }
 
-/** Gives the next ids of the list to the values that have none. */
+const LAST_IDS = `
+  select name as dimension, (select coalesce(max(value_id), 0) from list_values
+                              where domain_id = $domainId and dimension = name and value_id >= 0) as "lastId"
+    from unnest($dimensions::text[]) name`;
+
+// OTHER_VALUES may be stored already. Updating it to itself returns its id.
+const ADD_VALUES = `
+  insert into list_values (domain_id, dimension, value, named_after, value_id)
+  select $domainId::uuid, *
+    from json_to_recordset($rows::json) as added(dimension text, value text, "namedAfter" date, "valueId" integer)
+      on conflict (domain_id, dimension, value) do update set named_after = excluded.named_after
+  returning dimension, value, value_id as "valueId"`;
+
+type ListValue = Pick<IdentifiedCounts, 'dimension' | 'value' | 'valueId'>;
+const keyOf = ({ dimension, value }: Omit<ListValue, 'valueId'>): string => `${dimension} ${value}`;
+
+/** Gives the next ids of their lists to the values that have none. */
 export async function assignIds(
   { db, transaction, domainId }: HeldTotals,
-  dimension: Dimension,
-  rows: ValueCounts[],
+  counts: ValueCounts[],
 ): Promise<IdentifiedCounts[]> {
-  const unknown = rows.filter(({ valueId }) => valueId === null);
-  if (unknown.length === 0) return rows as IdentifiedCounts[];
-  const where = { domainId, dimension, valueId: { [Op.gte]: 0 } };
-  const nextId = Number(await listValues(db).max('valueId', { where, transaction })) + 1;
-  // OTHER_VALUES may be stored already. Updating it to itself returns its id.
-  const stored = await listValues(db).bulkCreate(
-    unknown.map(({ value, namedAfter }, index) => ({
-      domainId,
+  const unknown = groupBy(filter(counts, { valueId: null }), 'dimension');
+  const dimensions = Object.keys(unknown);
+  if (dimensions.length === 0) return counts as IdentifiedCounts[];
+  const lists = await select<{ dimension: Dimension; lastId: number }>(
+    db,
+    LAST_IDS,
+    { domainId, dimensions },
+    transaction,
+  );
+  const rows = lists.flatMap(({ dimension, lastId }) =>
+    map(unknown[dimension], ({ value, namedAfter }, index) => ({
       dimension,
       value,
       namedAfter,
-      valueId: nextId + index,
+      valueId: lastId + 1 + index,
     })),
-    { updateOnDuplicate: ['namedAfter'], transaction },
   );
-  const idOf = new Map(stored.map(({ value, valueId }) => [value, valueId]));
-  return rows.map((row) => ({ ...row, valueId: row.valueId ?? (idOf.get(row.value) as number) }));
+  const stored = await select<ListValue>(db, ADD_VALUES, { domainId, rows: JSON.stringify(rows) }, transaction);
+  const idOf = new Map(stored.map((row) => [keyOf(row), row.valueId]));
+  return counts.map((row) => ({ ...row, valueId: row.valueId ?? (idOf.get(keyOf(row)) as number) }));
 }
 
 /** Deletes the values that have lost all their visits, so that an erased visitor's path or keyword does not stay. */
