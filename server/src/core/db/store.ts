@@ -9,7 +9,7 @@ import { clientOf } from './connect';
 import type { Table } from './model';
 import { runners } from './sql';
 import type { AnyModel, AnyRow, Received } from './store-columns';
-import { planningOn, type Planning } from './store-planning';
+import { isOnCitus, plannerCommands } from './store-planning';
 import {
   findStatement,
   insertStatement,
@@ -75,7 +75,7 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
   const onCommitted: (() => void)[] = [];
   const answers: Promise<unknown>[] = [];
 
-  function openStore(transaction: Transaction, planning: Planning): Store {
+  function openStore(transaction: Transaction, commands: string[]): Store {
     const client = clientOf(transaction);
     function send(query: pg.QueryConfig): Promise<pg.QueryResult<Received>> {
       const answer = client.query(query).catch((error: Error) => {
@@ -112,7 +112,7 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
     const read = <Row>(statements: Statements, keys: object[]): Promise<Row[]> =>
       new Promise<object[]>((resolve) => call(statements, keys, resolve)) as Promise<Row[]>;
 
-    for (const text of planning.commands) void send({ text });
+    for (const text of commands) void send({ text });
     runners.set(transaction, (sql, bind) => {
       const { parameters, ...query } = numberParameters(sql);
       return send({ ...query, values: parameters.map((name) => bind?.[name]) });
@@ -122,7 +122,7 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
       find: async (table, keys, condition) =>
         keys[0] ? read(findStatement(table(db), Object.keys(keys[0]), condition), keys) : [],
       lock(table, ids, lockWait) {
-        onlyDomain = planning.isCitus && ids.length === 1 ? ids[0] : undefined;
+        onlyDomain = isOnCitus(db) && ids.length === 1 ? ids[0] : undefined;
         void send({ text: `set local lock_timeout = ${lockWait}` });
         const keys = [...ids].sort().map((id) => ({ id }));
         return read(lockStatement(table(db)), keys);
@@ -154,7 +154,7 @@ export async function withStore<Result>(db: Sequelize, work: (store: Store) => P
 
   async function workIn(transaction: Transaction): Promise<Result> {
     try {
-      return await work(openStore(transaction, await planningOn(db, transaction)));
+      return await work(openStore(transaction, await plannerCommands(db, transaction)));
     } finally {
       runners.delete(transaction);
     }

@@ -5,6 +5,7 @@ import pTimeout from 'p-timeout';
 import { findLockedSites } from '../../accounts/domains/model';
 import { SECOND } from '../../core/clock';
 import { isLockTimeout } from '../../core/db/availability';
+import { isOnCitus } from '../../core/db/store-planning';
 import type { Dependencies } from '../../core/dependencies';
 import type { Arrival } from './arrival';
 import { FairQueue } from './fair-queue';
@@ -36,6 +37,7 @@ export class BatchWriter {
   /** The sites that wait for a lock take turns on two connections. */
   private readonly apart = pLimit(2);
   private isDraining = false;
+  private previous = { size: 0, written: Promise.resolve() };
 
   constructor(private readonly deps: Dependencies) {}
 
@@ -57,24 +59,35 @@ export class BatchWriter {
   private async drain(): Promise<void> {
     if (this.isDraining) return;
     this.isDraining = true;
-    let previous = { size: 0, written: Promise.resolve() };
     await nextTurn();
-    while (this.queue.ready > 0) {
-      // Senders that wait for their answers are split into two like groups, so that Node serves one while PostgreSQL
-      // writes the other.
-      const batch = this.queue.take(clamp(Math.ceil((this.queue.ready + previous.size) / 2), SMALL_BATCH, MAX_BATCH));
-      await new Promise<void>((onSent) => {
-        previous = { size: batch.length, written: this.writeTogether(batch, previous.written, onSent).then(onSent) };
-      });
-      await nextTurn();
-      if (this.queue.ready < SMALL_BATCH) await previous.written;
-      if (this.queue.ready > 0 && this.queue.ready < SMALL_BATCH) await sleep(GATHER_TIME);
-    }
+    while (this.queue.ready > 0) await (isOnCitus(this.deps.db) ? this.writeAll() : this.startHalf());
     this.isDraining = false;
   }
 
+  /** Splits the waiting senders into two like groups, so that Node serves one while PostgreSQL writes the other. */
+  private async startHalf(): Promise<void> {
+    const { size, written } = this.previous;
+    const batch = this.queue.take(clamp(Math.ceil((this.queue.ready + size) / 2), SMALL_BATCH, MAX_BATCH));
+    await new Promise<void>((onSent) => {
+      this.previous = { size: batch.length, written: this.writeTogether(batch, written, onSent).then(onSent) };
+    });
+    await nextTurn();
+    if (this.queue.ready < SMALL_BATCH) await this.previous.written;
+    if (this.queue.ready > 0 && this.queue.ready < SMALL_BATCH) await sleep(GATHER_TIME);
+  }
+
+  /** On Citus a batch's statements cost far more than its hits, so the next one waits while hits keep coming. */
+  private async writeAll(): Promise<void> {
+    await this.writeTogether(this.queue.take(MAX_BATCH), this.previous.written);
+    for (let waited = 0, gathered = -1; waited <= GATHER_TIME && this.queue.ready > gathered; waited++) {
+      gathered = this.queue.ready;
+      await sleep(1);
+      await nextTurn();
+    }
+  }
+
   /** A site whose domain turns out to be locked is set apart, so that it holds up no other. */
-  private async writeTogether(batch: Waiting[], previousWritten: Promise<void>, onSent: () => void): Promise<void> {
+  private async writeTogether(batch: Waiting[], previousWritten: Promise<void>, onSent?: () => void): Promise<void> {
     if (await this.write(batch, { lockWait: LOCK_WAIT.together, onSent })) return;
     // The lock may have been the previous batch's own.
     await previousWritten;

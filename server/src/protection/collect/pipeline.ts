@@ -16,7 +16,7 @@ import { sessionize } from './steps/sessionize';
 
 export interface BatchOptions {
   lockWait: number;
-  /** Called when nothing is left to do but wait for the commit. */
+  /** Called once the batch's rows are on their way to the database. */
   onSent?(): void;
 }
 
@@ -45,9 +45,10 @@ export async function runPipeline(
     const { visits, histories } = await recall(store, loaded, placed);
     const scored = visits.flatMap((visit) => score(deps, visit) ?? []);
     const decided = scored.map(decide);
-    await save(deps, store, { ...loaded, histories, hits: admitted, visits: decided });
-    await conversions.batch.save(deps, store, loaded.domains.values(), loaded.traffic.sessions);
+    const saved = save(deps, store, { ...loaded, histories, hits: admitted, visits: decided });
     options.onSent?.();
+    await saved;
+    await conversions.batch.save(deps, store, loaded.domains.values(), loaded.traffic.sessions);
     return results.finish(placed);
   });
 }

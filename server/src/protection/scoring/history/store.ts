@@ -1,4 +1,4 @@
-import { groupBy } from 'lodash-es';
+import { filter, groupBy, keyBy } from 'lodash-es';
 import type { Transaction } from 'sequelize';
 import { DomainMap } from '../../../accounts/domains/domain-map';
 import { column } from '../../../core/db/column';
@@ -43,9 +43,9 @@ export class Baselines {
   private readonly baselines = new Map<string, { baseline: Baseline; asLoaded: string | undefined }>();
 
   constructor(domainIds: string[], rows: ClickHistoryRow[]) {
-    const stored = DomainMap.of(rows, ({ key }) => key);
+    const stored = keyBy(filter(rows, { key: BASELINE_KEY }), 'domainId');
     for (const id of domainIds) {
-      const baseline = stored.get(id, BASELINE_KEY)?.state as Baseline | undefined;
+      const baseline = stored[id]?.state as Baseline | undefined;
       this.baselines.set(id, { baseline: baseline ?? emptyBaseline(), asLoaded: baseline && JSON.stringify(baseline) });
     }
   }
