@@ -69,6 +69,23 @@ async function joinCluster(url: string, lastMigration?: string): Promise<void> {
 
 export type Purpose = 'dev' | 'test' | 'bench';
 
+const unique = (prefix: string): string => `${prefix}_${randomBytes(6).toString('hex')}`;
+const nameFor = (purpose: Purpose): string => (purpose === 'dev' ? 'clickweir_dev' : unique(`clickweir_${purpose}`));
+
+const dropping = (name: string): string => `drop database if exists ${pg.escapeIdentifier(name)} with (force)`;
+
+async function createOn(servers: string[], name: string, template = 'template0'): Promise<OwnDatabase> {
+  const onEach = async (statement: string): Promise<void> => {
+    for (const server of servers) await administer(server, statement);
+  };
+  const drop = (): Promise<void> => onEach(dropping(name));
+  await drop();
+  await onEach(
+    `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${pg.escapeIdentifier(template)}`,
+  );
+  return { url: databaseUrl(name), drop };
+}
+
 /**
  * Makes a new database, with an earlier schema if `lastMigration` is given. Development's always has the same name, and
  * replaces the last.
@@ -78,15 +95,43 @@ export async function createScratchDatabase(
   lastMigration?: string,
   { distributed } = { distributed: true },
 ): Promise<OwnDatabase> {
-  const name = purpose === 'dev' ? 'clickweir_dev' : `clickweir_${purpose}_${randomBytes(6).toString('hex')}`;
   const servers = [databaseUrl(), ...(distributed ? onWorkers(databaseUrl()) : []).map(String)];
-  const onEach = async (statement: string): Promise<void> => {
-    for (const server of servers) await administer(server, statement);
-  };
-  const drop = (): Promise<void> => onEach(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
-  await drop();
-  await onEach(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`);
-  if (servers.length > 1) await joinCluster(databaseUrl(name), lastMigration);
-  else if (lastMigration) await migrate(databaseUrl(name), lastMigration);
-  return { url: databaseUrl(name), drop };
+  const database = await createOn(servers, nameFor(purpose));
+  if (servers.length > 1) await joinCluster(database.url, lastMigration);
+  else if (lastMigration) await migrate(database.url, lastMigration);
+  return database;
+}
+
+/** Makes a new database with today's schema. */
+export async function createMigratedDatabase(purpose: Purpose): Promise<OwnDatabase> {
+  const template = process.env.CLICKWEIR_TEST_TEMPLATE;
+  if (template) {
+    const { url, drop } = await createOn([databaseUrl()], unique(template), template);
+    // Dropping waits for a checkpoint, so the next file does not wait for it. The end of the run drops what is left.
+    return { url, drop: async () => void drop().catch(() => undefined) };
+  }
+  const database = await createScratchDatabase(purpose);
+  try {
+    await migrate(database.url);
+    return database;
+  } catch (error) {
+    await database.drop();
+    throw error;
+  }
+}
+
+/**
+ * Migrates one database for the processes of this test run to copy, which is quicker than migrating each.
+ * Gives the function that drops it and its copies. A distributed database cannot be copied.
+ */
+export async function shareTemplate(): Promise<OwnDatabase['drop'] | undefined> {
+  if (hasCitusWorkers()) return undefined;
+  const template = new URL((await createMigratedDatabase('test')).url).pathname.slice(1);
+  process.env.CLICKWEIR_TEST_TEMPLATE = template;
+  return () =>
+    withClient(databaseUrl(), async (client) => {
+      const ofThisRun = 'select datname from pg_database where starts_with(datname, $1)';
+      const { rows } = await client.query<{ datname: string }>(ofThisRun, [template]);
+      for (const { datname } of rows) await client.query(dropping(datname));
+    });
 }

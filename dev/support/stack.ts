@@ -1,3 +1,4 @@
+import type { Client } from '../../server/src/core/db/connect';
 import { migrate } from '../../server/src/core/db/migrate';
 import { type Dependencies } from '../../server/src/core/dependencies';
 import { createLog } from '../../server/src/core/log';
@@ -6,7 +7,7 @@ import { createDependencies, type Replacements } from '../../server/src/modules'
 import { createServer } from '../../server/src/server';
 import { startStandIns, type StandInPorts, type StandIns } from '../stand-ins';
 import { apiClient, type ApiClient } from './api-client';
-import { createScratchDatabase, type OwnDatabase, type Purpose } from './database';
+import { createMigratedDatabase, type OwnDatabase, type Purpose } from './database';
 import { addUser, localEnvironment, type SignedInUser, type UserChoices } from './installation';
 import { runDueJobs, runJob } from './run-jobs';
 
@@ -32,6 +33,11 @@ export interface Stack extends Omit<StandIns, 'settings'> {
   runDueJobs(): Promise<void>;
 }
 
+/** Tests commit many thousands of times, and none crashes PostgreSQL, so they need not wait for the disk. */
+async function skipDisk(connection: unknown): Promise<void> {
+  await (connection as Client).query('set synchronous_commit = off');
+}
+
 /** A whole installation in this process: a database of its own, the stand-ins, and the real server. */
 export async function startStack({
   purpose = 'test',
@@ -40,8 +46,9 @@ export async function startStack({
   settings,
   deps: given,
 }: StackOptions = {}): Promise<Stack> {
-  const database = existing ?? (await createScratchDatabase(purpose));
-  const [standIns] = await Promise.all([startStandIns(ports), migrate(database.url)]);
+  const database = existing ?? (await createMigratedDatabase(purpose));
+  if (existing) await migrate(existing.url);
+  const standIns = await startStandIns(ports);
   const environment: Record<string, string> = {
     ...localEnvironment(database.url, standIns),
     ...(given?.clock && { ROLES: 'collector,api' }),
@@ -57,6 +64,7 @@ export async function startStack({
   // A developer may try a real chat tool. A test may reach only its own receiver.
   const resolve = purpose === 'dev' ? undefined : standIns.receiver.resolve;
   const deps = createDependencies(readSettings(environment), { log, resolve, ...given });
+  if (purpose === 'test') deps.db.addHook('afterConnect', skipDisk);
   const server = await createServer(deps);
   const url = `http://localhost:${server.port}`;
   // The system chose the port, so the server learns its own address only now.

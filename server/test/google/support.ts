@@ -31,9 +31,6 @@ export async function useGoogleStack(options?) {
   const stack = await useStack(options);
   const { google, clock, deps } = stack;
   google.clock = clock;
-  // These tests commit many thousands of times, and need not wait for the disk.
-  const skipDisk = 'set synchronous_commit = off';
-  await deps.db.query(`alter database ${deps.db.getDatabaseName()} ${skipDisk}; ${skipDisk}`);
   const owner = await stack.addUser();
 
   async function reset() {

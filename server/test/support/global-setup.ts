@@ -1,0 +1,1 @@
+export { shareTemplate as default } from '../../../dev/support/database';
