@@ -1,10 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { expect, test } from '@playwright/test';
 import { loginOf } from '../dev/seed/accounts';
 import { TEST_PASSWORD } from '../dev/support/installation';
 import { listen } from '../dev/support/listen';
 import { field } from './support/app';
+import { expect, test } from './support/test';
 
 // Metro may have to bundle the whole app with nothing in its cache.
 const START_TIMEOUT = 480_000;
@@ -59,10 +59,11 @@ test('npm run dev gets past taken ports, and connects both platforms through the
       const card = page.getByRole('region', { name });
       await card.getByRole('button', { name: 'Disconnect' }).click();
       await page.getByRole('dialog').getByRole('button', { name: 'Disconnect' }).click();
-      await press(`Connect ${name}`);
+      await card.getByRole('button', { name: /^Connect |another login/ }).click();
       await press(consent);
       await page.waitForURL('**/connect/accounts?*');
       expect((await page.request.get(page.url())).status(), 'the picker survives a reload').toBe(200);
+      if (name === 'Google Ads') await field(page, 'Search by name or ID').fill('Outfitter');
       await press(/^Outfitter/);
       await expect(card).toContainText('Connected');
     }

@@ -8,8 +8,9 @@ export async function untilLoaded(page: Page): Promise<void> {
   await page.getByRole('main').first().waitFor();
   do {
     await skeletons.first().waitFor({ state: 'detached' });
-    for (let frame = 0; frame < FRAMES_TO_LAY_OUT; frame += 1)
-      await page.evaluate('new Promise(requestAnimationFrame)');
+    await page.evaluate(async (frames) => {
+      for (let frame = 0; frame < frames; frame += 1) await new Promise(requestAnimationFrame);
+    }, FRAMES_TO_LAY_OUT);
   } while (await skeletons.count());
 }
 

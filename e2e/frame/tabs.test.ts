@@ -16,6 +16,8 @@ const test = base.extend<{ tabs: [Page, Page] }>({
 });
 
 async function block(tab: Page, address: string) {
+  // A tab behind another draws one frame a second, and every click waits for two.
+  await tab.bringToFront();
   await button(tab, 'Add block').first().click();
   await field(tab, 'IP address').fill(address);
   await button(tab, 'Block').click();
@@ -66,6 +68,7 @@ test('two open tabs apply each change once, and both tell of a refusal', async (
   for (const tab of tabs) {
     await expect(tab.getByRole('dialog').getByText(/was not added/)).toHaveText([/203\.0\.113\.3/]);
   }
+  await tabs[1].bringToFront();
   await button(tabs[1], 'OK').click();
   for (const tab of tabs) {
     await expect(tab.getByRole('dialog')).toBeHidden();
@@ -77,6 +80,7 @@ test('two open tabs apply each change once, and both tell of a refusal', async (
 test("signing out in one tab drops every tab's changes", async ({ tabs: [leaving, other] }) => {
   await block(leaving, '203.0.113.1');
   await block(other, '203.0.113.2');
+  await leaving.bringToFront();
   await moveTo(leaving, '/settings');
   await button(leaving, 'Sign out').click();
   await expect(leaving.getByRole('dialog')).toContainText('2 changes');

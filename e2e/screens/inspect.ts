@@ -47,8 +47,10 @@ export function layoutFaults(page: Page) {
 }
 
 export async function accessibilityFaults(page: Page) {
+  // Axe's source is over a megabyte, and would otherwise be sent to the page twice for every check.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // The app has no frames, and this mode saves opening a second page for each check.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

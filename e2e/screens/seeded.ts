@@ -1,3 +1,4 @@
+import { once } from 'lodash-es';
 import { seedDomain } from '../../dev/seed/domain';
 import { seedMeta } from '../../dev/seed/meta';
 import type { Stack } from '../../dev/support/stack';
@@ -34,7 +35,9 @@ export async function everyScreenOf({ user, query }: Seeded) {
   return [...screensOf('(signed-in)').map(withId), `/check?address=${blocked.ip}`, '/ledger?reason=no_input'];
 }
 
+const seedOnce = once(seed);
+
 /** `seeded` is an Enterprise user's domain with simulated traffic, on Google and Meta. A worker's tests share it. */
-export const test = base.extend<object, { seeded: Seeded }>({
-  seeded: [async ({ stack }, provide) => provide(await seed(stack)), { scope: 'worker', timeout: 120_000 }],
+export const test = base.extend<{ seeded: Seeded }>({
+  seeded: [async ({ stack }, provide) => provide(await seedOnce(stack)), { timeout: 120_000 }],
 });

@@ -1,26 +1,12 @@
 import type { Hit } from '@clickweir/contract';
-import puppeteer, { type Browser, type Page } from 'puppeteer-core';
-import { CHROMIUM_ARGS, puppeteerOptions } from '../../dev/support/puppeteer';
+import type { Page } from 'puppeteer-core';
 import { startTrackedSite, type TrackedSite } from '../../dev/support/tracked-site';
 import { test as base, expect } from '../support/test';
 
 export { expect };
 
-// Unlike a name under .localhost, this one is plain HTTP to the browser, without the features that need HTTPS.
-const args = CHROMIUM_ARGS.map((arg) =>
-  arg.replace('-rules=', '-rules=MAP shop.example 127.0.0.1, MAP *.translate.goog 127.0.0.1, '),
-);
-
 /** Puppeteer drives these tests, because under Playwright no page is ever hidden, prerendered or kept for Back. */
-export const test = base.extend<{ site: TrackedSite; tab: Page }, { chromium: Browser }>({
-  chromium: [
-    async ({ browserName: _browserName }, provide) => {
-      const browser = await puppeteer.launch(puppeteerOptions([...args, '--disable-gpu', '--disable-3d-apis']));
-      await provide(browser);
-      await browser.close();
-    },
-    { scope: 'worker' },
-  ],
+export const test = base.extend<{ site: TrackedSite; tab: Page }>({
   site: async ({ stack }, provide) => {
     const visitor = { hostname: 'shop.example', ip: '203.0.113.9' };
     const site = await startTrackedSite(stack.url, await stack.addUser(), visitor);
