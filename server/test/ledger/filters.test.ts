@@ -138,7 +138,7 @@ describe.each([
     expect((await select(stack.deps.db, sql, { domainId }))[0].sum).toBeGreaterThan(200);
   }
 
-  describe('every total, page, summary and export equals a recount of the clicks', { timeout: 60_000 }, () => {
+  describe('every total, page, summary and export equals a recount of the clicks', () => {
     it('before they are packed', () => expectRecount(10));
 
     it('once they are packed', async () => {
@@ -165,7 +165,7 @@ describe.each([
     });
   });
 
-  it('each row of a list, and each point of a chart, opens on its own figures', { timeout: 60_000 }, async () => {
+  it('each row of a list, and each point of a chart, opens on its own figures', async () => {
     const query = { domainId, from: day, to: day };
     const opened = (await user.call('listKeywords', { query })).items.map((row) => [
       row,

@@ -21,7 +21,7 @@ test('ending several periods while the savings are counted deadlocks neither', a
   await withTotals(deps, domainId, async (totals) => {
     await countEarlierClicks(totals);
     ending = deps.db.transaction((transaction) => recordExclusionPeriods(deps, [domainId], transaction));
-    await expect.poll(() => select(deps.db, WAITERS, {}), { timeout: 10_000 }).toHaveLength(1);
+    await expect.poll(() => select(deps.db, WAITERS, {})).toHaveLength(1);
     await periods.update({ arrived: 1 }, { where: counted, transaction: totals.transaction });
   });
   await ending;
