@@ -1,7 +1,7 @@
 import { MAX_WEBHOOK_ENDPOINTS } from '@clickweir/contract';
 import { map, range, uniq } from 'lodash-es';
 import { Webhook } from 'standardwebhooks';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { connectGoogle } from '../../../dev/support/connect-google';
 import { addMember } from '../../../dev/support/team';
 import { notify } from '../../src/accounts/notifications/notify';
@@ -170,4 +170,20 @@ it('is for owners, up to a limit', async () => {
   await expect(addEndpoint(stack, stack.owner, { domainIds: [domainId] })).rejects.toThrow('not_found');
   const added = await Promise.allSettled(range(MAX_WEBHOOK_ENDPOINTS).map(() => addEndpoint(stack, user)));
   expect(added.flatMap(({ reason }) => reason?.problem.code ?? [])).toEqual(['too_many_webhooks']);
+});
+
+it('works through a backlog without waiting for the queue after each message, unless the receiver is failing', async () => {
+  const { domainId, endpoint } = await watchedSite();
+  async function sentInOneRun() {
+    const before = endpoint.requests().length;
+    for (const count of range(5)) await notify(stack.deps, { domainId, targetId: domainId, kind: 'leftBehind', count });
+    await stack.runJob('deliverWebhook', { endpointId: endpoint.id });
+    return endpoint.requests().length - before;
+  }
+  // The turn must not end because the machine is slow.
+  const stopwatch = vi.spyOn(performance, 'now').mockReturnValue(performance.now());
+  onTestFinished(() => stopwatch.mockRestore());
+  expect(await sentInOneRun()).toBe(5);
+  endpoint.answer(429);
+  expect(await sentInOneRun()).toBe(2);
 });

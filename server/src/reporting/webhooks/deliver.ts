@@ -20,6 +20,7 @@ const LONG_FAILURE = 3 * DAY;
 /** With fewer, days without a success may only mean that nothing was sent. */
 const ATTEMPTS_BEFORE_SWITCHING_OFF = 6;
 const GONE = 410;
+const TURN = 2 * SECOND;
 
 function retryTime(now: Date, earlierAttempts: number, { retryAfter = '0' }: Outcome): Date | null {
   const pause = PAUSES[earlierAttempts];
@@ -90,22 +91,27 @@ async function deliver(deps: Dependencies, endpoint: EndpointRow, due: DeliveryR
   });
 }
 
-/** Sends an endpoint's next message. An endpoint has one run at a time, so a slow one holds a single worker. */
+/** Sends an endpoint's due messages for a turn. An endpoint has one run at a time, so a slow one holds a single worker. */
 export const deliverWebhook: Job<{ endpointId: string }> = {
   name: 'deliverWebhook',
   queue: 'webhooks',
   async run(deps, { endpointId }) {
     const { db, clock } = deps;
-    const endpoint = await endpoints(db).findByPk(endpointId, { raw: true });
-    if (!endpoint) return;
-    // A message can have been queued, or been on its way, while the endpoint was switched off.
-    if (!endpoint.enabled) return giveUpWaiting(db, endpointId);
+    const turnEnds = performance.now() + TURN;
+    let endpoint: EndpointRow | null;
+    do {
+      endpoint = await endpoints(db).findByPk(endpointId, { raw: true });
+      if (!endpoint) return;
+      // A message can have been queued, or been on its way, while the endpoint was switched off.
+      if (!endpoint.enabled) return giveUpWaiting(db, endpointId);
 
-    const where = { endpointId, nextAttemptAt: { [Op.ne]: null } };
-    const next = await deliveries(db).findOne({ where, order: ['nextAttemptAt', 'id'], raw: true });
-    if (!next?.nextAttemptAt) return;
-    if (next.nextAttemptAt > clock.now()) return wakeEndpoint(deps, endpointId, { runAt: next.nextAttemptAt });
-    await deliver(deps, endpoint, next);
+      const where = { endpointId, nextAttemptAt: { [Op.ne]: null } };
+      const next = await deliveries(db).findOne({ where, order: ['nextAttemptAt', 'id'], raw: true });
+      if (!next?.nextAttemptAt) return;
+      if (next.nextAttemptAt > clock.now()) return wakeEndpoint(deps, endpointId, { runAt: next.nextAttemptAt });
+      await deliver(deps, endpoint, next);
+      // A receiver that is failing gets one message a turn.
+    } while (!endpoint.failingSince && performance.now() < turnEnds);
     await wakeEndpoint(deps, endpointId);
   },
 };
