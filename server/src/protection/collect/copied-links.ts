@@ -7,8 +7,8 @@ import type { AdmittedHit } from './steps/admit';
 const MAIL_HOST = /(^|\.)(mail|outlook|safelinks|urldefense|mimecast\w*|linkprotect)\./;
 
 /** Mail scanners also run on rented servers. No page with an ad has sent them. */
-export function mayBeMailScanner({ network, referrer, addressStandIn }: AdmittedHit): boolean {
-  return isDataCentre(network) && addressStandIn === undefined && (!referrer || MAIL_HOST.test(referrer));
+export function mayBeMailScanner({ network, referrer, addressAlias }: AdmittedHit): boolean {
+  return isDataCentre(network) && addressAlias === undefined && (!referrer || MAIL_HOST.test(referrer));
 }
 
 /** The site has carried the landing's parameters on to its next page, as a login's return address does. */

@@ -28,7 +28,7 @@ const AD_FIELDS = ['platform', 'gclid', 'gbraid', 'wbraid', 'msclkid', 'campaign
 
 /** Only a log has shown the visit, under a proxy's address or an anonymised one. */
 const isHiddenInLog = ({ evidence }: SessionWithClick): boolean =>
-  Boolean(evidence.logOnly) && evidence.addressStandIn !== undefined;
+  Boolean(evidence.logOnly) && evidence.addressAlias !== undefined;
 
 const isFromSender = ({ ip, evidence }: SessionWithClick, hit: AdmittedHit): boolean =>
   ip === hit.ip || evidence.loggedFrom === hashAddress(hit, hit.ip);

@@ -84,7 +84,7 @@ export function newSession(opening: AdmittedHit, visitorId: string, isClick: boo
     baseScore: null,
     addressKind: null,
     threshold: domain.fraudThreshold,
-    evidence: { addressStandIn: opening.addressStandIn },
+    evidence: { addressAlias: opening.addressAlias },
     underBlock: false,
     denied: false,
     click: isClick ? newClick(opening, id) : null,

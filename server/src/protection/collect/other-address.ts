@@ -12,7 +12,7 @@ export const hashAddress = ({ domain }: AdmittedHit, ip: string): number => hash
 /** One device may use IPv4 and IPv6 side by side, and a carrier or a relay may give each connection another address. */
 export function mayBeOneDevice({ visitors }: Traffic, hit: AdmittedHit, session: SessionWithClick): boolean {
   const { ip, network } = hit;
-  if (hit.addressStandIn !== undefined || session.evidence.addressStandIn !== undefined) return true;
+  if (hit.addressAlias !== undefined || session.evidence.addressAlias !== undefined) return true;
   if (isIP(ip) !== isIP(session.ip)) return !network.country || !session.country || network.country === session.country;
   if (lineOf(ip) === lineOf(session.ip)) return true;
   return isSharedByNature(ip, network) && network.asn === visitors.get(session.domainId, session.visitorId)?.asn;

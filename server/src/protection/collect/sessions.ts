@@ -71,7 +71,7 @@ export function isSameVisitor({ ip, device, at, viewBegan }: AdmittedHit, clicke
 /** A stranger who opens a click's link adds nothing to it, and a colleague's device only if it is automated. */
 function isWitness(hit: AdmittedHit, clicked: SessionWithClick): boolean {
   if (isOtherDevice(hit, clicked) && hit.findings.every(({ strength }) => strength === 'weak')) return false;
-  const isSameAddress = hit.ip === clicked.ip && hit.addressStandIn === clicked.evidence.addressStandIn;
+  const isSameAddress = hit.ip === clicked.ip && hit.addressAlias === clicked.evidence.addressAlias;
   return (isSameAddress || hit.deviceFingerprint === clicked.deviceFingerprint) && isOpen(clicked, hit.at);
 }
 
@@ -186,15 +186,15 @@ function adoptDevice(traffic: Traffic, hit: AdmittedHit, session: SessionWithCli
 
 /** Hands a visit that only a log has shown to the hit's sender, of whom more is known. */
 export function moveToSender(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): void {
-  const { ip, network, device, addressStandIn } = hit;
+  const { ip, network, device, addressAlias } = hit;
   if (visitorKey(hit) !== visitorKey(session)) adoptDevice(traffic, hit, session);
-  const evidence = { ...session.evidence, addressStandIn };
+  const evidence = { ...session.evidence, addressAlias };
   Object.assign(session, { ip, country: network.country, deviceType: device.type, evidence });
 }
 
 /** From its first hit on, the tracker speaks for a visit that only a log had shown. */
 function takeOverFromLog(traffic: Traffic, hit: AdmittedHit, session: SessionWithClick): Placed {
-  const isPairedByAddress = !hit.click?.hasId && session.evidence.addressStandIn === undefined;
+  const isPairedByAddress = !hit.click?.hasId && session.evidence.addressAlias === undefined;
   const loggedFrom = isPairedByAddress ? hashAddress(hit, session.ip) : undefined;
   moveToSender(traffic, hit, session);
   Object.assign(session, { pageViews: 0, evidence: { ...session.evidence, logOnly: undefined, loggedFrom } });

@@ -14,7 +14,7 @@ import type { IdentifiedHit } from './steps/identify';
 
 export interface Forwarding {
   /** Takes the place of an address that is a proxy's, so that the proxy's visitors are not judged as one. */
-  addressStandIn?: number;
+  addressAlias?: number;
   /** Until several visitors have shown a forwarder to be the domain's proxy, its fake clicks are its own. */
   fromProxy: boolean;
   /** Unknown behind a proxy, whose place and network are not its visitors'. */
@@ -85,7 +85,7 @@ export function noteForwarding(baseline: Baseline, hit: IdentifiedHit): Forwardi
   const fromProxy = sender === 'proxy' || (isHidden && visitorsComeBy(visitor.via));
   const isBehindProxy = areEnough(arrivals.forwarded) && !areEnough(arrivals.direct);
   return {
-    addressStandIn: isHidden ? hashOf(site.salt, hit.claimedClient ?? hit.hit.device ?? hit.viewId) : undefined,
+    addressAlias: isHidden ? hashOf(site.salt, hit.claimedClient ?? hit.hit.device ?? hit.viewId) : undefined,
     fromProxy,
     network: fromProxy ? UNKNOWN_NETWORK : hit.network,
     proxyMisconfigured: isBehindProxy || (sender === 'proxy' && sinceDirect(arrivals, visitor.at) >= HOUR_SECONDS),

@@ -65,10 +65,10 @@ export async function reviseVisit(
   const { ip, userAgent, evidence } = session;
   const at = deps.clock.now();
   const network = addressDataOf(deps).lookup(ip, userAgent);
-  const sender = { domain, ip, network, addressStandIn: evidence.addressStandIn };
+  const sender = { domain, ip, network, addressAlias: evidence.addressAlias };
   const visit = visitOf(deps, sender, session);
   const contextKeys = contextKeysOf(visit, at);
-  const fromProxy = sender.addressStandIn !== undefined || isProxyAddress(deps, ip, network);
+  const fromProxy = sender.addressAlias !== undefined || isProxyAddress(deps, ip, network);
   const cause = { ...sender, at, caller: visit, contextKeys, fromProxy, hit: {} };
 
   const context = await findContext(store, [contextKeys]);

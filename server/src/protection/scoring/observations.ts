@@ -35,7 +35,7 @@ export interface Observations {
   /** The visitor may have given input that the tracker cannot count. */
   unseenInput?: boolean;
   /** Set when the address is taken for a proxy's. The visit's history is then kept under this number. */
-  addressStandIn?: number;
+  addressAlias?: number;
   conversion?: Converting;
   /** The site's log shows the click. */
   logged?: boolean;
@@ -65,7 +65,7 @@ export function observe(known: Observations, hit: Hit, findings: BrowserFinding[
     pointer: (hit.pointer?.moves ?? 0) > (known.pointer?.moves ?? 0) ? hit.pointer : known.pointer,
     left: known.left || hit.closing,
     unseenInput: known.unseenInput || hit.unseenInput,
-    addressStandIn: known.addressStandIn,
+    addressAlias: known.addressAlias,
     conversion: known.conversion,
     logged: known.logged,
     loggedFrom: known.loggedFrom,

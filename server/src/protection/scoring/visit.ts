@@ -12,7 +12,7 @@ export interface Caller {
   /** Without a device id it stands for this kind of browser at this address. */
   deviceFingerprint: string;
   network: NetworkFacts;
-  evidence: Pick<Observations, 'hasDeviceId' | 'traits' | 'timeZone' | 'addressStandIn'>;
+  evidence: Pick<Observations, 'hasDeviceId' | 'traits' | 'timeZone' | 'addressAlias'>;
 }
 
 /** Of two callers on one domain. */
@@ -23,7 +23,7 @@ export function isSameCaller(a: Caller, b: Caller): boolean {
     !a.evidence.hasDeviceId === !b.evidence.hasDeviceId &&
     a.evidence.traits === b.evidence.traits &&
     a.evidence.timeZone === b.evidence.timeZone &&
-    a.evidence.addressStandIn === b.evidence.addressStandIn
+    a.evidence.addressAlias === b.evidence.addressAlias
   );
 }
 

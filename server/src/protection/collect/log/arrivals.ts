@@ -33,7 +33,7 @@ export function arrivalOf(
 /** A stored session as a visit to which nothing has been added yet. */
 export function loggedVisitOf(
   { id, startedAt, ip, userAgent, landingPath, evidence }: SessionRow,
-  addressHidden = evidence.addressStandIn !== undefined,
+  addressHidden = evidence.addressAlias !== undefined,
 ): LoggedVisit {
   const request = { target: encodeURI(landingPath), referrer: '', userAgent: userAgent ?? '' };
   return {

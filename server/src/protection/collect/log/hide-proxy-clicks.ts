@@ -23,7 +23,7 @@ export async function hideProxyClicks(deps: Dependencies, domain: DomainRow, rec
     limit: LATEST_VISITS,
     raw: true,
   });
-  const takenForDirect = latest.filter(({ evidence }) => evidence.logOnly && evidence.addressStandIn === undefined);
+  const takenForDirect = latest.filter(({ evidence }) => evidence.logOnly && evidence.addressAlias === undefined);
   const isNamed = inProxyRanges(domain.proxies);
   const [throughProxy, direct] = partition(takenForDirect, ({ ip }) => isNamed(ip) || recognised.has(ip));
   const isBelieved = uniqBy(direct, 'ip').length < DIRECT_VISITORS;

@@ -15,7 +15,7 @@ export interface AdmittedHit extends IdentifiedHit, Forwarding {
 function forwardingInLog({ logged, sender, viewId, network }: IdentifiedHit, domain: DomainRow): Forwarding {
   const fromProxy = logged?.addressHidden || sender === 'proxy';
   return {
-    addressStandIn: fromProxy ? hashOf(viewId) : undefined,
+    addressAlias: fromProxy ? hashOf(viewId) : undefined,
     fromProxy,
     network: fromProxy ? UNKNOWN_NETWORK : network,
     proxyMisconfigured: domain.proxyMisconfigured,

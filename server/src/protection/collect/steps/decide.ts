@@ -24,7 +24,7 @@ export function decide(scored: ScoredVisit): DecidedVisit {
   scope.advanceTo(cause.logged?.readAt ?? cause.at);
   if (cause.fromProxy && (!cause.logged || effect === 'identified')) scope.withdraw({ ip: cause.ip });
 
-  if (effect === 'opened' && !allowed && cause.addressStandIn === undefined) {
+  if (effect === 'opened' && !allowed && cause.addressAlias === undefined) {
     const covering = scope.blocksAt(session.ip, cause.at);
     session.underBlock = covering.length > 0;
     if (session.click && covering.some(({ listed }) => listed)) session.click = { ...session.click, excluded: true };

@@ -14,7 +14,7 @@ export interface ScoredVisit extends RecalledVisit {
 
 function isProxy(deps: Dependencies, { cause, visit: { ip, network, evidence } }: RecalledVisit): boolean {
   if (cause.ip === ip) return cause.fromProxy;
-  return evidence.addressStandIn !== undefined || isProxyAddress(deps, ip, network);
+  return evidence.addressAlias !== undefined || isProxyAddress(deps, ip, network);
 }
 
 /** Gives the session its score and reasons. Null when the verdict stays as it was. */

@@ -11,7 +11,7 @@ import { placeHit, type Placed } from '../sessions';
 import type { Traffic } from '../traffic';
 import type { AdmittedHit } from './admit';
 
-type Sender = Pick<AdmittedHit, 'domain' | 'ip' | 'network' | 'addressStandIn' | 'logged'>;
+type Sender = Pick<AdmittedHit, 'domain' | 'ip' | 'network' | 'addressAlias' | 'logged'>;
 
 /** What the later steps read of a hit, so that evidence which came with none can take them too. */
 interface Cause extends Sender, Pick<AdmittedHit, 'at' | 'caller' | 'contextKeys' | 'fromProxy'> {
@@ -30,8 +30,8 @@ export interface PlacedHit extends HitResult {
 }
 
 function networkOf(deps: Dependencies, hit: Sender, session: SessionWithClick): NetworkFacts {
-  if (session.evidence.addressStandIn !== undefined) return UNKNOWN_NETWORK;
-  const isAsLookedUp = hit.ip === session.ip && hit.addressStandIn === undefined;
+  if (session.evidence.addressAlias !== undefined) return UNKNOWN_NETWORK;
+  const isAsLookedUp = hit.ip === session.ip && hit.addressAlias === undefined;
   return isAsLookedUp ? hit.network : addressDataOf(deps).lookup(session.ip, session.userAgent);
 }
 

@@ -101,8 +101,7 @@ export class DomainHistory {
       click,
       device: deviceTagOf(visit.deviceFingerprint, keys),
       traits: hashOf(String(visit.evidence.traits ?? visit.userAgent), String(visit.evidence.timeZone)) % TAG_VALUES,
-      address:
-        (visit.ip.includes(':') && !visit.evidence.addressStandIn ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
+      address: (visit.ip.includes(':') && !visit.evidence.addressAlias ? hashOf(visit.ip) : keys.address) % TAG_VALUES,
       serial,
       outcome: outcomeOf(conversionDoubts.length > 0 ? { ...visit, converted: false } : visit),
       seconds: visit.durationSec ?? 0,

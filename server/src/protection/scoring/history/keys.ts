@@ -42,9 +42,9 @@ export function keysWhen(
   { domain, ip, deviceFingerprint, evidence }: Omit<Caller, 'network'>,
   { foreignClock, hidden }: { foreignClock: boolean; hidden: boolean },
 ): Histories<number> {
-  const { hasDeviceId, traits, timeZone, addressStandIn } = evidence;
+  const { hasDeviceId, traits, timeZone, addressAlias } = evidence;
   return {
-    address: historyKey(domain.id, 'address', addressStandIn?.toString() ?? lineOf(ip)),
+    address: historyKey(domain.id, 'address', addressAlias?.toString() ?? lineOf(ip)),
     device: hasDeviceId ? historyKey(domain.id, 'device', deviceFingerprint) : undefined,
     range: hidden ? historyKey(domain.id, 'range', rentedRangeOf(ip)) : undefined,
     traits: traits ? historyKey(domain.id, 'traits', traits) : undefined,
