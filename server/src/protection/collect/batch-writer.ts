@@ -78,7 +78,8 @@ export class BatchWriter {
 
   /** On Citus a batch's statements cost far more than its hits, so the next one waits while hits keep coming. */
   private async writeAll(): Promise<void> {
-    await this.writeTogether(this.queue.take(MAX_BATCH), this.previous.written);
+    const batch = this.queue.take(MAX_BATCH);
+    if (!(await this.write(batch, { lockWait: LOCK_WAIT.together }))) this.setApart(batch.map(siteOf));
     for (let waited = 0, gathered = -1; waited <= GATHER_TIME && this.queue.ready > gathered; waited++) {
       gathered = this.queue.ready;
       await sleep(1);
@@ -87,14 +88,17 @@ export class BatchWriter {
   }
 
   /** A site whose domain turns out to be locked is set apart, so that it holds up no other. */
-  private async writeTogether(batch: Waiting[], previousWritten: Promise<void>, onSent?: () => void): Promise<void> {
+  private async writeTogether(batch: Waiting[], previousWritten: Promise<void>, onSent: () => void): Promise<void> {
     if (await this.write(batch, { lockWait: LOCK_WAIT.together, onSent })) return;
     // The lock may have been the previous batch's own.
     await previousWritten;
     // Should this fail, so will the next batch, whose hits are then answered.
-    const locked = await findLockedSites(this.deps.db, uniq(batch.map(siteOf))).catch(() => []);
-    for (const site of locked) if (!this.queue.paused.has(site)) void this.writeApart(site);
+    this.setApart(await findLockedSites(this.deps.db, uniq(batch.map(siteOf))).catch(() => []));
     void this.drain();
+  }
+
+  private setApart(sites: string[]): void {
+    for (const site of sites) if (!this.queue.paused.has(site)) void this.writeApart(site);
   }
 
   private async writeApart(site: string): Promise<void> {
