@@ -54,14 +54,14 @@ const DAYS_BEFORE = `1 + case when first_click_at >= ($dayStarts::timestamptz[])
  * are the days from `first_day` to `last_day`, where 1 is the day after the block. The offsets have PostgreSQL work each
  * number out once, and not at each use.
  */
-export const excludedOffenders = (condition = 'true'): string => `
+export const excludedOffenders = (condition = 'true', periods = 'exclusion_periods'): string => `
   select *, ${DAYS_BEFORE} as days_before,
          greatest(listed_on + 1, 0) - blocked_on as first_day, ended_on - blocked_on as last_day
     from (select network, listed_at, ended_at, blocked_at, first_click_at, clicks_before, rotating, arrived,
                  ${CAMPAIGN_AND_ACCOUNT},
                  ${dayNumberOf('blocked_at')} as blocked_on, ${dayNumberOf('listed_at')} as listed_on,
                  ${dayNumberOf("coalesce(ended_at, 'infinity')")} as ended_on
-            from exclusion_periods where ${IS_LISTED_IN_PERIOD} and (${condition}) offset 0) numbered
+            from ${periods} where ${IS_LISTED_IN_PERIOD} and (${condition}) offset 0) numbered
   offset 0`;
 
 export function bindPeriod(period: Period): Bind {

@@ -11,11 +11,11 @@ import type { HeldTotals } from './state';
 const FIGURES = 'days_before, counted_days, expected, days';
 
 /** FIGURES for the part of each exclusion period that lies between `$start` and `$end`. */
-const workedOut = (condition: string): string => `
+const workedOut = (condition: string, periods?: string): string => `
   select *, greatest(least(last_day, ${LONGEST_RUN}) - first_day + 1, 0) as counted_days,
          ${expectedBetween('first_day', 'last_day')}::integer as expected,
          date_part('epoch', least(ended_at, $now::timestamptz, $end) - greatest(listed_at, $start)) / 86400 as days
-    from (${excludedOffenders(condition)}) offenders`;
+    from (${excludedOffenders(condition, periods)}) offenders`;
 
 const SHOWN = `network, blocked_at, clicks_before, arrived, ${FIGURES}`;
 
@@ -43,12 +43,12 @@ const IS_DUE = `ended_at < $now and settled_in is distinct from $timeZone and 1 
                          order by its.network offset 0) periods
    where clicks_before > 0)`;
 
+// Each row is worked out from itself. Without statistics, a join would compare every pair of the domain's periods.
 const SETTLE = `
-  update exclusion_periods p
-     set settled_in = $timeZone, days_before = due.days_before, counted_days = due.counted_days, expected = due.expected,
-         days = due.days
-    from (${workedOut(IS_DUE)}) due
-   where p.domain_id = $domainId and p.network = due.network and p.listed_at = due.listed_at`;
+  update exclusion_periods
+     set (settled_in, ${FIGURES}) = (
+           select $timeZone::text, ${FIGURES} from (${workedOut('true', '(select exclusion_periods.*) own')}) due)
+   where domain_id = $domainId and clicks_before > 0 and ${IS_DUE}`;
 
 /** Must follow the count of the offenders' earlier clicks. */
 export async function settlePeriods({ db, transaction, domainId, now, timeZone, accounts }: HeldTotals): Promise<void> {
