@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Animated, StyleSheet, View, type DimensionValue } from 'react-native';
+import { Animated, Platform, StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import { palette } from '@/constants/colors';
 import { motion, opacity, radius, size, space, surfaces } from '@/constants/theme';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -20,13 +20,16 @@ export function Skeleton({ width = '100%', height = space.md, round }: SkeletonP
   return <View style={[styles.shape, { width, height }, round && styles.round]} />;
 }
 
+// In a browser, Animated renders on every frame. That restarts a screen's deferred render, which may then never end.
+const BREATHES_IN_CSS = Platform.OS === 'web';
+
 /** Makes the skeletons in it breathe together, and tells screen readers that something is loading. */
 export function Loading({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const still = useReducedMotion();
   const [glow] = useState(() => new Animated.Value(1));
   useEffect(() => {
-    if (still) return;
+    if (still || BREATHES_IN_CSS) return;
     // A list mounts no further rows during an interaction, and this one would not end.
     const steps = [opacity.disabled, 1].map((toValue) =>
       Animated.timing(glow, { toValue, duration: 2 * motion.slow, useNativeDriver, isInteraction: false }),
@@ -41,7 +44,7 @@ export function Loading({ children }: { children: ReactNode }): ReactNode {
       testID="loading"
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.group, { opacity: glow }]}
+      style={[styles.group, { opacity: glow }, BREATHES_IN_CSS && !still && styles.breathing]}
     >
       {children}
     </Animated.View>
@@ -90,5 +93,10 @@ const styles = StyleSheet.create({
   shape: { borderRadius: radius.small, backgroundColor: palette.divider },
   round: { borderRadius: radius.round },
   group: { gap: space.sm },
+  breathing: {
+    animationKeyframes: [{ '50%': { opacity: opacity.disabled } }],
+    animationDuration: `${4 * motion.slow}ms`,
+    animationIterationCount: 'infinite',
+  } as ViewStyle,
   row: { ...surfaces.row, minHeight: size.row, padding: space.md },
 });
