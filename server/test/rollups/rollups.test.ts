@@ -10,7 +10,8 @@ import { DIMENSIONS } from '../../src/protection/rollups/dimensions';
 import { readList } from '../../src/protection/rollups/lists';
 import { pruneLists } from '../../src/protection/rollups/prune';
 import { beginRebuild, continueRebuild } from '../../src/protection/rollups/rebuild';
-import { flushTotals, totalsSweep } from '../../src/protection/rollups/flush';
+import { flushBeforeRead, flushTotals, totalsSweep } from '../../src/protection/rollups/flush';
+import { withTotals } from '../../src/protection/rollups/state';
 import { useStack } from '../support/use-stack';
 import { addSessions, changeSessions, session, type FlatSession } from './store-sessions';
 
@@ -153,21 +154,34 @@ describe('the totals', () => {
         sessions.push(...added);
         await changeSessions(deps, [...changes, ...added.map((after) => ({ before: null, after }))]);
         clock.advance(1);
-        await flushTotals(deps, domainId);
+        await flushBeforeRead(deps, [domainId]);
       }
     };
     await Promise.all([write(0), write(1), finishRebuild(domainId, 8).then(() => (rebuilding = false))]);
     expect(await storedTotals(domainId)).toEqual(expectedTotals(sessions, 'UTC'));
   });
 
-  it('keep their lists right at every step of a rebuild whose days fit a step', async () => {
+  it('keep their lists right at every step of a rebuild, also when a day takes several statements', async () => {
     const domainId = await newDomain();
-    const sessions = range(3).map((days) => session(domainId, shift(clock.now(), -days * DAY)));
+    const sessions = range(3).flatMap((days) =>
+      range(5).map((minutes) => session(domainId, shift(clock.now(), -days * DAY - minutes * MINUTE))),
+    );
     await addSessions(deps, sessions);
     await beginRebuild(deps, domainId);
-    while (await continueRebuild(deps, domainId)) {
-      expect(await listed(domainId, 'keyword', 'yesterday')).toEqual({ shoes: [1, 1, 0] });
+    while (await continueRebuild(deps, domainId, 2)) {
+      expect(await listed(domainId, 'keyword', 'yesterday')).toEqual({ shoes: [5, 5, 0] });
     }
+  });
+
+  it('are read without waiting for the day that a rebuild is counting', async () => {
+    const domainId = await newDomain();
+    const visits = async () => (await user.call('getReports', { query: { domainId, range: 'today' } })).totals.visits;
+    await beginRebuild(deps, domainId);
+    await addSessions(deps, [session(domainId, clock.now())]);
+    expect(await visits()).toBe(1);
+    await addSessions(deps, [session(domainId, clock.now())]);
+    expect(await withTotals(deps, domainId, visits)).toBe(1);
+    expect(await visits()).toBe(2);
   });
 
   it('lose nothing and count nothing twice when a roll-up fails halfway', async () => {

@@ -34,7 +34,7 @@ export interface Addition {
    * `$domainId`, and the day's `$start` and `$end`.
    */
   queries: string;
-  bind: Bind;
+  bind?: Bind;
   /** For a rebuild, which will replace the later days' running totals anyway. */
   skipsLaterDays?: boolean;
 }

@@ -4,6 +4,7 @@ import { select } from '../../core/db/sql';
 import type { Dependencies } from '../../core/dependencies';
 import type { Service } from '../../core/module';
 import { repeat } from '../../core/repeat';
+import { totalStates } from './model';
 import { rollUp, type Backlog } from './roll-up';
 
 const SWEEP_PAUSE = SECOND;
@@ -30,6 +31,15 @@ function findBacklogs({ db }: Dependencies, domainIds: string[]): Promise<SweptB
   );
 }
 
+/** A rebuild holds the totals for as long as it counts a day, and rolls up the queue itself between two days. */
+async function rollUpUnlessRebuilding(deps: Dependencies, backlog: Backlog, sweeping?: AbortSignal): Promise<void> {
+  const states = totalStates(deps.db);
+  const search = { attributes: ['rebuild'], where: { domainId: backlog.domainId }, raw: true };
+  const isRebuilding = Boolean((await states.findOne(search))?.rebuild);
+  if (!isRebuilding || (await states.findOne({ ...search, lock: true, skipLocked: true })))
+    await rollUp(deps, backlog, sweeping);
+}
+
 /** Rolls up all of the domain's queued changes. */
 export async function flushTotals(deps: Dependencies, domainId: string): Promise<void> {
   const [backlog] = await findBacklogs(deps, [domainId]);
@@ -47,7 +57,7 @@ export async function flushBeforeRead(deps: Dependencies, domainIds: string[]): 
   const due = backlogs.filter(
     ({ flow, oldest, sweptAt }) => flow * backlogs.length <= SMALL_BACKLOG || !isRecent(oldest) || !isRecent(sweptAt),
   );
-  await pLimit(3).map(due, (backlog) => rollUp(deps, backlog));
+  await pLimit(3).map(due, (backlog) => rollUpUnlessRebuilding(deps, backlog));
 }
 
 async function sweep(deps: Dependencies, stopping: AbortSignal): Promise<void> {
@@ -57,7 +67,7 @@ async function sweep(deps: Dependencies, stopping: AbortSignal): Promise<void> {
     `${BACKLOGS} group by 1 order by sum(size) - date_part('epoch', min(recorded_at)) desc limit ${DOMAINS_PER_SWEEP}`,
   );
   for (const backlog of backlogs) {
-    await rollUp(deps, backlog, stopping).catch((error: unknown) => {
+    await rollUpUnlessRebuilding(deps, backlog, stopping).catch((error: unknown) => {
       deps.log.warn({ err: error, domainId: backlog.domainId }, 'rolling up totals failed');
     });
   }

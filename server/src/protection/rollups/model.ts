@@ -13,8 +13,6 @@ export interface ListState {
 
 export interface RebuildState {
   day: string;
-  /** Set once the day is begun: its sessions that started before this instant are in the totals, and no others. */
-  countedUntil?: string;
 }
 
 const domainId = column.uuid.key();

@@ -18,7 +18,7 @@ import { pruneLists } from './prune';
 import { takeChanges, TAKEN_ENTRIES } from './roll-up';
 import { withTotals, type HeldTotals } from './state';
 
-const ROWS_PER_STEP = 4000;
+const ROWS_PER_STATEMENT = 4000;
 
 /** The start of the session that comes `offset` after the first one from `since` on. */
 async function findSessionStart(
@@ -47,27 +47,33 @@ async function clearNextDay(totals: HeldTotals, from: string): Promise<string | 
 
 // One statement sees the sessions and the queue as of one moment, so the collector need not stop. The queued changes
 // that it drops are already in the sessions that it counts. Later ones are rolled up as usual.
-const COUNT_SESSIONS = `${takeChanges()}, counted as (${countEntries(`${TAKEN_ENTRIES} union all ${SESSION_ENTRIES}`)})`;
+const COUNT_SESSIONS = `${takeChanges()}, counted as (${countEntries(`${TAKEN_ENTRIES} where e.started_at < $since::timestamptz union all ${SESSION_ENTRIES}`)})`;
 
-/** Counts the next `rows` sessions, and gives where to go on. A day that fits one step is never seen half done. */
-async function rebuildStep(totals: HeldTotals, at: RebuildState, rows: number): Promise<RebuildState | null> {
+/** Counts the next day in one transaction, so that it is never seen half done, and gives where to go on. */
+async function rebuildDay(totals: HeldTotals, at: RebuildState, rows: number): Promise<RebuildState | null> {
   // Retention moves on while a rebuild waits for a worker.
-  const day = at.countedUntil ? at.day : await clearNextDay(totals, max([at.day, totals.firstKeptDay]) ?? at.day);
+  const day = await clearNextDay(totals, max([at.day, totals.firstKeptDay]) ?? at.day);
   if (!day) return null;
   const { start, end } = boundsOfSpan({ from: day, to: day }, totals.timeZone);
-  const since = at.countedUntil ?? start;
-  const lastStart = await findSessionStart(totals, since, rows - 1);
-  const until = lastStart && lastStart < end ? shift(lastStart, 1) : end;
-  await addToTotals(totals, { day, queries: COUNT_SESSIONS, bind: { since, until }, skipsLaterDays: true });
-  return until < end ? { day, countedUntil: until.toISOString() } : { day: addDays(day, 1) };
+  for (let since = start; since < end;) {
+    const lastStart = await findSessionStart(totals, since, rows - 1);
+    const until = lastStart && lastStart < end ? shift(lastStart, 1) : end;
+    await addToTotals(totals, { day, queries: COUNT_SESSIONS, bind: { since, until }, skipsLaterDays: true });
+    since = until;
+  }
+  return { day: addDays(day, 1) };
 }
 
-/** Takes the domain's rebuild one step further, and tells whether more is left. */
-export async function continueRebuild(deps: Dependencies, domainId: string, rows = ROWS_PER_STEP): Promise<boolean> {
+/** Takes the domain's rebuild one day further, and tells whether more is left. */
+export async function continueRebuild(
+  deps: Dependencies,
+  domainId: string,
+  rows = ROWS_PER_STATEMENT,
+): Promise<boolean> {
   await flushTotals(deps, domainId);
   const next = await withTotals(deps, domainId, async (totals) => {
     const at = totals.state.rebuild;
-    totals.state.rebuild = at && (await rebuildStep(totals, at, rows));
+    totals.state.rebuild = at && (await rebuildDay(totals, at, rows));
     if (at && !totals.state.rebuild) await reviseSavings(totals);
     return totals.state.rebuild;
   });

@@ -10,12 +10,11 @@ import { withTotals } from './state';
 
 const ENTRIES_PER_BATCH = 5000;
 
-/** The entries in the rows of `taken`, less those of sessions from `$since` on, which a rebuild has yet to count. */
+/** The entries in the rows of `taken`, as `e`. */
 export const TAKEN_ENTRIES = `
   select * from (select sign, ${ENTRY_COLUMNS}
                    from taken, lateral (values (1, added), (-1, removed)) signed (sign, entries),
-                        jsonb_array_elements(entries::jsonb) entry offset 0) e
-   where e.started_at < $since::timestamptz`;
+                        jsonb_array_elements(entries::jsonb) entry offset 0) e`;
 
 /** Queries for a WITH clause. They take the day's changes off the queue as `taken`, and delete the packs that these outdate. */
 export const takeChanges = (condition = 'true'): string => `
@@ -56,8 +55,7 @@ export async function rollUp(
     await withTotals(deps, domainId, async (totals) => {
       const { state, timeZone } = totals;
       const day = dayOf(quarter, timeZone);
-      const since = (state.rebuild?.day === day && state.rebuild.countedUntil) || 'infinity';
-      const added = await addToTotals(totals, { day, queries: TAKE_OLDEST, bind: { since } });
+      const added = await addToTotals(totals, { day, queries: TAKE_OLDEST });
       if (added.some(({ dimension }) => dimension === 'googlePlacement')) {
         const placements = state.lists.googlePlacement?.inUse ?? 0;
         await placementsCounted.publish(deps, { domainId, placements }, totals.transaction);
