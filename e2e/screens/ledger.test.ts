@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { filter, map, times } from 'lodash-es';
 import { DAY, shift } from '../../server/src/core/clock';
+import { flushTotals } from '../../server/src/protection/rollups/flush';
 import { addSessions, session } from '../../server/test/rollups/store-sessions';
 import { openApp } from '../support/app';
 import { button, expect, expectTiles, test } from './fixtures';
@@ -23,6 +24,8 @@ for (const [size, device] of Object.entries({
       await shop.fakeClick({ ip: '198.51.100.7' });
       const attackers = times(12, (number) => `73.${number}.8.9`);
       for (const ip of attackers) await shop.fakeClick({ ip, url: `/?gclid=${ip}&cw_net=d&cw_plc=games.example` });
+      // After a burst the totals may trail by three seconds, and the alerts are checked only once here.
+      await flushTotals(stack.deps, shop.domainId);
       await stack.runJob('checkAlerts');
       await expect.poll(() => shop.user.call('getUnreadCount')).toEqual({ unread: 2 });
 
